@@ -1,0 +1,51 @@
+import pretty from 'pino-pretty';
+
+import { parseConfig } from '../src/config.js';
+import { migrateDatabase } from '../src/db/migrateDatabase.js';
+import { systemClock } from '../src/lib/clock.js';
+import { createLogger } from '../src/lib/logger.js';
+import { stopOnSignal } from '../src/lib/stopOnSignal.js';
+import { startServer } from '../src/startServer.js';
+import { consoleMailer } from './consoleMailer.js';
+import { createDatabaseIfAbsent, DEVELOPMENT_DATABASE_URL } from './databases.js';
+import { seedDatabase } from './seed/seedDatabase.js';
+import { TEST_LOGINS } from './seed/testLogins.js';
+
+/** Set `HOST` to this computer's LAN address to use the server from a phone. */
+const { HOST = '127.0.0.1', PORT = '3000' } = process.env;
+
+const config = parseConfig({
+  HOST,
+  PUBLIC_URL: `http://${HOST}:${PORT}`,
+  RELAY_BIND_ADDRESS: HOST,
+  SMTP_URL: 'smtp://localhost',
+  MAIL_FROM: 'no-reply@squelch.test',
+  MEDIA_DIRECTORY: '.data/media',
+  LOG_LEVEL: 'warn',
+  ...process.env,
+  DATABASE_URL: DEVELOPMENT_DATABASE_URL,
+});
+const logger = createLogger(config.LOG_LEVEL, pretty());
+
+await createDatabaseIfAbsent(config.DATABASE_URL).catch((error: NodeJS.ErrnoException) => {
+  const { host } = new URL(config.DATABASE_URL);
+  console.error(
+    `Cannot use PostgreSQL at ${host} (${error.message || error.code}). Start it, or set DATABASE_URL.`,
+  );
+  process.exit(1);
+});
+await migrateDatabase(config.DATABASE_URL, logger);
+
+const server = await startServer(config, {
+  clock: systemClock,
+  logger,
+  mailer: consoleMailer,
+});
+await seedDatabase(server.context);
+stopOnSignal(() => server.stop());
+
+console.log(`Squelch server: ${config.PUBLIC_URL}`);
+console.log('Test logins (their sign-in codes are printed here):');
+for (const { email, displayName, tier } of TEST_LOGINS) {
+  console.log(`  ${email.padEnd(22)} ${displayName}, ${tier}`);
+}

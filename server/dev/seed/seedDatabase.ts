@@ -1,0 +1,47 @@
+import type { ServerContext } from '../../src/context.js';
+import { upsertMembership } from '../../src/repositories/memberships.js';
+import { findRoom, insertRoom } from '../../src/repositories/rooms.js';
+import { updateUser, upsertUser } from '../../src/repositories/users.js';
+import { INPUT_LIMITS } from '../../src/schemas/limits.js';
+import { TEST_LOGINS } from './testLogins.js';
+
+export const WALKIE_ROOM_ID = '5c0e1c40-0000-4000-8000-000000000001';
+
+const SEED_ROOMS = [
+  { id: WALKIE_ROOM_ID, name: 'Main Stage Crew', mode: 'walkie', ownerTier: 'premium' },
+] as const;
+
+/** Adds the test logins and their rooms where they are absent, and keeps all other data. */
+export async function seedDatabase({ db, clock }: ServerContext): Promise<void> {
+  const now = clock.now();
+  const users = await Promise.all(
+    TEST_LOGINS.map(async ({ email, ...profile }) => {
+      const user = await upsertUser(db, email, now);
+      return user.displayName ? user : updateUser(db, user.id, profile);
+    }),
+  );
+
+  for (const { ownerTier, ...room } of SEED_ROOMS) {
+    const owner = users.find(user => user.tier === ownerTier);
+    if (!owner || (await findRoom(db, room.id))) {
+      continue;
+    }
+    await insertRoom(db, {
+      ...room,
+      ownerId: owner.id,
+      hidden: false,
+      turnLimitSec: INPUT_LIMITS.turnLimitDefaultSec,
+      createdAt: now,
+    });
+    for (const user of users) {
+      const role = user === owner ? 'host' : 'member';
+      await upsertMembership(db, {
+        roomId: room.id,
+        userId: user.id,
+        role,
+        status: 'active',
+        joinedAt: now,
+      });
+    }
+  }
+}

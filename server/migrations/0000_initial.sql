@@ -1,0 +1,114 @@
+CREATE TYPE "public"."location_mode" AS ENUM('off', 'approx', 'exact');--> statement-breakpoint
+CREATE TYPE "public"."membership_status" AS ENUM('waiting', 'active', 'banned', 'removed');--> statement-breakpoint
+CREATE TYPE "public"."member_role" AS ENUM('host', 'cohost', 'presenter', 'member', 'listener');--> statement-breakpoint
+CREATE TYPE "public"."room_mode" AS ENUM('walkie', 'podium', 'conference');--> statement-breakpoint
+CREATE TYPE "public"."room_state" AS ENUM('idle', 'live', 'ended');--> statement-breakpoint
+CREATE TYPE "public"."tier" AS ENUM('free', 'pro', 'premium');--> statement-breakpoint
+CREATE TABLE "failed_attempts" (
+	"key_hash" text PRIMARY KEY NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL,
+	"locked_until" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"replaced_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"uploader_id" uuid,
+	"room_id" uuid,
+	"is_avatar" boolean DEFAULT false NOT NULL,
+	"name" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"width" integer,
+	"height" integer,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"code" text NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"max_uses" integer,
+	"uses" integer DEFAULT 0 NOT NULL,
+	"revoked" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invites_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"room_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" "member_role" NOT NULL,
+	"status" "membership_status" NOT NULL,
+	"muted_by_host" boolean DEFAULT false NOT NULL,
+	"location_mode" "location_mode" DEFAULT 'off' NOT NULL,
+	"last_read_message_id" uuid,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "memberships_pkey" PRIMARY KEY("room_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rooms" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"mode" "room_mode" NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"hidden" boolean DEFAULT true NOT NULL,
+	"password_hash" text,
+	"encrypted" boolean DEFAULT false NOT NULL,
+	"waiting_room" boolean DEFAULT false NOT NULL,
+	"message_ttl_sec" integer,
+	"turn_limit_sec" integer NOT NULL,
+	"replay_enabled" boolean DEFAULT true NOT NULL,
+	"state" "room_state" DEFAULT 'idle' NOT NULL,
+	"listener_count" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"avatar_url" text,
+	"tier" "tier" DEFAULT 'free' NOT NULL,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"airtime_today_ms" integer DEFAULT 0 NOT NULL,
+	"airtime_date" date,
+	"airtime_resets_at" timestamp (3) with time zone,
+	"ptt_token" text,
+	"push_token" text,
+	"identity_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_ptt_token_unique" UNIQUE("ptt_token"),
+	CONSTRAINT "users_push_token_unique" UNIQUE("push_token")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rooms" ADD CONSTRAINT "rooms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "sessions_one_active_per_user" ON "sessions" USING btree ("user_id") WHERE "sessions"."replaced_at" is null;--> statement-breakpoint
+CREATE INDEX "files_room_index" ON "files" USING btree ("room_id");--> statement-breakpoint
+CREATE INDEX "files_uploader_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "invites_room_index" ON "invites" USING btree ("room_id");--> statement-breakpoint
+CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_list_index" ON "memberships" USING btree ("room_id","status","role","joined_at","user_id");--> statement-breakpoint
+CREATE INDEX "rooms_owner_index" ON "rooms" USING btree ("owner_id");

@@ -1,0 +1,46 @@
+import cors from 'cors';
+import express, { type Express, type Request, type Response } from 'express';
+import helmet from 'helmet';
+import type { Logger } from 'pino';
+import { pinoHttp } from 'pino-http';
+
+import type { ServerContext } from './context.js';
+import { ApiError } from './errors.js';
+import { createRouter } from './routes/createRouter.js';
+import { createErrorHandler } from './routes/errorHandler.js';
+import { operations } from './routes/index.js';
+import { MAX_PAYLOAD_BYTES } from './schemas/limits.js';
+
+/** Logs the route pattern only: URLs and headers hold invite codes, search text and tokens. */
+function createRequestLogger(logger: Logger) {
+  return pinoHttp<Request, Response>({
+    logger,
+    serializers: {
+      req: ({ id, method }: Request) => ({ id, method }),
+      res: ({ statusCode }: Response) => ({ statusCode }),
+    },
+    customSuccessMessage: request =>
+      (request.route as { path: string } | undefined)?.path ?? 'No route',
+  });
+}
+
+export function createApp(context: ServerContext): Express {
+  const app = express();
+  app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
+  app.use(createRequestLogger(context.logger));
+  app.use(helmet());
+  // Requests authenticate with a bearer token and never a cookie, so any origin may send them.
+  app.use(cors({ maxAge: 600 }));
+  // iOS would otherwise keep responses in its HTTP cache after expiry, deletion and sign-out.
+  app.use((_request, response, next) => {
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  app.use(express.json({ limit: MAX_PAYLOAD_BYTES }));
+  app.use(createRouter(context, operations));
+  app.use(request => {
+    throw new ApiError('not_found', `No ${request.method} route matches the path`);
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

@@ -1,0 +1,42 @@
+import type { EventEmitter } from 'node:events';
+
+import type { Logger } from 'pino';
+
+import type { Config } from './config.js';
+import type { Database } from './db/client.js';
+import type { FileStorage } from './integrations/FileStorage.js';
+import type { Mailer } from './integrations/mailer.js';
+import type { Clock } from './lib/clock.js';
+import type { Coalescer } from './lib/Coalescer.js';
+import type { RateLimiter } from './lib/RateLimiter.js';
+import type { RealtimeHub } from './realtime/RealtimeHub.js';
+
+/** What an entry point passes to `startServer`: real integrations, or stand-ins from `dev/`. */
+export interface Integrations {
+  clock: Clock;
+  logger: Logger;
+  mailer: Mailer;
+}
+
+/** Committed changes that the in-memory state of other features depends on. */
+export interface DomainEvents {
+  userConnected: [userId: string];
+  userDisconnected: [userId: string];
+  /** The user signed out, signed in on another phone or deleted the account. */
+  sessionEnded: [userId: string];
+  /** Role, status or mute changed, or the membership was deleted. */
+  membershipChanged: [roomId: string, userId: string];
+  roomChanged: [roomId: string];
+  roomDeleted: [roomId: string];
+}
+
+/** The dependencies of one running server. Every service function takes it first. */
+export interface ServerContext extends Integrations {
+  config: Config;
+  db: Database;
+  storage: FileStorage;
+  hub: RealtimeHub;
+  domainEvents: EventEmitter<DomainEvents>;
+  coalescer: Coalescer;
+  rateLimiter: RateLimiter;
+}

@@ -1,0 +1,20 @@
+import { fileURLToPath } from 'node:url';
+
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import { runMigrations } from 'graphile-worker';
+import type { Logger } from 'pino';
+
+import { createDatabase, createPool } from './client.js';
+
+const MIGRATION_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
+
+/** Applies the pending migrations of the application schema and of the job queue. */
+export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
+  const pool = createPool(databaseUrl, logger);
+  try {
+    await migrate(createDatabase(pool), { migrationsFolder: MIGRATION_DIRECTORY });
+    await runMigrations({ pgPool: pool });
+  } finally {
+    await pool.end();
+  }
+}

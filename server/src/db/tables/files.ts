@@ -1,0 +1,29 @@
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { timestamptz } from '../columns.js';
+import { rooms } from './rooms.js';
+import { users } from './users.js';
+
+/** A file is in use while it has a `roomId` or `isAvatar`. A job deletes the others. */
+export const files = pgTable(
+  'files',
+  {
+    id: uuid().primaryKey(),
+    uploaderId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    roomId: uuid().references(() => rooms.id, { onDelete: 'set null' }),
+    isAvatar: boolean().notNull().default(false),
+    name: text().notNull(),
+    mime: text().notNull(),
+    sizeBytes: integer().notNull(),
+    /** Set for images, which also have a thumbnail. */
+    width: integer(),
+    height: integer(),
+    createdAt: timestamptz().notNull(),
+  },
+  table => [
+    index('files_room_index').on(table.roomId),
+    index('files_uploader_index').on(table.uploaderId),
+  ],
+);
+
+export type FileRow = typeof files.$inferSelect;

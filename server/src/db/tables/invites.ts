@@ -1,0 +1,23 @@
+import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+
+import { timestamptz } from '../columns.js';
+import { rooms } from './rooms.js';
+
+export const invites = pgTable(
+  'invites',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    roomId: uuid()
+      .notNull()
+      .references(() => rooms.id, { onDelete: 'cascade' }),
+    code: text().notNull().unique(),
+    expiresAt: timestamptz(),
+    maxUses: integer(),
+    uses: integer().notNull().default(0),
+    revoked: boolean().notNull().default(false),
+    createdAt: timestamptz().notNull(),
+  },
+  table => [index('invites_room_index').on(table.roomId)],
+);
+
+export type InviteRow = typeof invites.$inferSelect;

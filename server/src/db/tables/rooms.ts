@@ -1,0 +1,80 @@
+import {
+  boolean,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+
+import { timestamptz } from '../columns.js';
+import { users } from './users.js';
+
+export const roomMode = pgEnum('room_mode', ['walkie', 'podium', 'conference']);
+export const roomState = pgEnum('room_state', ['idle', 'live', 'ended']);
+export const role = pgEnum('member_role', ['host', 'cohost', 'presenter', 'member', 'listener']);
+export const membershipStatus = pgEnum('membership_status', [
+  'waiting',
+  'active',
+  'banned',
+  'removed',
+]);
+export const locationMode = pgEnum('location_mode', ['off', 'approx', 'exact']);
+
+export const rooms = pgTable(
+  'rooms',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    name: text().notNull(),
+    mode: roomMode().notNull(),
+    ownerId: uuid()
+      .notNull()
+      .references(() => users.id),
+    hidden: boolean().notNull().default(true),
+    passwordHash: text(),
+    encrypted: boolean().notNull().default(false),
+    waitingRoom: boolean().notNull().default(false),
+    messageTtlSec: integer(),
+    turnLimitSec: integer().notNull(),
+    replayEnabled: boolean().notNull().default(true),
+    state: roomState().notNull().default('idle'),
+    /** The number of people in the room's audio. */
+    listenerCount: integer().notNull().default(0),
+    createdAt: timestamptz().notNull(),
+  },
+  table => [index('rooms_owner_index').on(table.ownerId)],
+);
+
+export const memberships = pgTable(
+  'memberships',
+  {
+    roomId: uuid()
+      .notNull()
+      .references(() => rooms.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    role: role().notNull(),
+    status: membershipStatus().notNull(),
+    mutedByHost: boolean().notNull().default(false),
+    locationMode: locationMode().notNull().default('off'),
+    lastReadMessageId: uuid(),
+    joinedAt: timestamptz().notNull(),
+  },
+  table => [
+    primaryKey({ name: 'memberships_pkey', columns: [table.roomId, table.userId] }),
+    index('memberships_user_index').on(table.userId),
+    index('memberships_list_index').on(
+      table.roomId,
+      table.status,
+      table.role,
+      table.joinedAt,
+      table.userId,
+    ),
+  ],
+);
+
+export type RoomRow = typeof rooms.$inferSelect;
+export type MembershipRow = typeof memberships.$inferSelect;

@@ -1,0 +1,49 @@
+export const HTTP_STATUS_BY_ERROR_CODE = {
+  invalid_request: 400,
+  invalid_code: 400,
+  code_expired: 400,
+  empty_file: 400,
+  invalid_image: 400,
+  file_unavailable: 400,
+  unauthenticated: 401,
+  session_replaced: 401,
+  plan_required: 402,
+  forbidden: 403,
+  banned: 403,
+  not_found: 404,
+  room_not_found: 404,
+  invite_not_found: 404,
+  room_full: 409,
+  room_in_use: 409,
+  invite_expired: 410,
+  payload_too_large: 413,
+  file_too_large: 413,
+  image_too_large: 413,
+  invalid_range: 416,
+  locked: 429,
+  rate_limited: 429,
+  internal: 500,
+  mail_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;
+
+/** An expected failure. `message` is technical; the app maps `code` to the user's words. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+    this.name = 'ApiError';
+  }
+
+  get httpStatus(): number {
+    return HTTP_STATUS_BY_ERROR_CODE[this.code];
+  }
+
+  toJSON(): { code: ErrorCode; message: string } {
+    return { code: this.code, message: this.message };
+  }
+}

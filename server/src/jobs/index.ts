@@ -1,0 +1,4 @@
+import { cleanupJobs } from './cleanup.js';
+import type { Job } from './job.js';
+
+export const jobs: Job[] = [...cleanupJobs];

@@ -1,0 +1,17 @@
+import { parseConfig } from './config.js';
+import { createSmtpMailer } from './integrations/mailer.js';
+import { systemClock } from './lib/clock.js';
+import { createLogger } from './lib/logger.js';
+import { stopOnSignal } from './lib/stopOnSignal.js';
+import { startServer } from './startServer.js';
+
+const config = parseConfig(process.env);
+const logger = createLogger(config.LOG_LEVEL);
+
+const server = await startServer(config, {
+  clock: systemClock,
+  logger,
+  mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+});
+stopOnSignal(() => server.stop());
+logger.info({ host: config.HOST, port: server.port }, 'Server is listening');

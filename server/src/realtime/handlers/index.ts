@@ -1,0 +1,6 @@
+import { connectionHandlers } from './connection.js';
+import type { EventHandlers } from './types.js';
+
+export const eventHandlers: EventHandlers = {
+  ...connectionHandlers,
+};

@@ -1,0 +1,96 @@
+import type { IncomingMessage, Server } from 'node:http';
+
+import { WebSocket, WebSocketServer } from 'ws';
+
+import type { ServerContext } from '../context.js';
+import { ApiError } from '../errors.js';
+import { listActiveRoomIds } from '../repositories/memberships.js';
+import { MAX_PAYLOAD_BYTES } from '../schemas/limits.js';
+import { authenticateToken } from '../services/sessions.js';
+import { EventDispatcher } from './EventDispatcher.js';
+import { startHeartbeat } from './heartbeat.js';
+import { closeSocket } from './RealtimeHub.js';
+
+const SUBPROTOCOL = 'squelch';
+
+function getToken(request: IncomingMessage): string | undefined {
+  return request.headers['sec-websocket-protocol']?.split(',')[1]?.trim();
+}
+
+/** Serves `/realtime` on `httpServer`. Returns a function that closes every connection. */
+export function startRealtime(context: ServerContext, httpServer: Server): () => Promise<void> {
+  const { hub, domainEvents, logger } = context;
+  const dispatcher = new EventDispatcher(context);
+  const socketServer = new WebSocketServer({
+    server: httpServer,
+    path: '/realtime',
+    maxPayload: MAX_PAYLOAD_BYTES,
+    handleProtocols: protocols => protocols.has(SUBPROTOCOL) && SUBPROTOCOL,
+  });
+
+  function registerConnection(userId: string, socket: WebSocket): void {
+    const previousSocket = hub.getSocket(userId);
+    if (previousSocket) {
+      closeSocket(previousSocket, 'connection_replaced');
+      domainEvents.emit('userDisconnected', userId);
+    }
+    hub.addConnection(userId, socket);
+    socket.on('message', (frame: Buffer) => {
+      if (socket.readyState === WebSocket.OPEN) {
+        void dispatcher.dispatchFrame(userId, frame.toString());
+      }
+    });
+    socket.on('close', () => {
+      if (hub.getSocket(userId) === socket) {
+        hub.removeConnection(userId);
+        domainEvents.emit('userDisconnected', userId);
+      }
+    });
+  }
+
+  // The token is checked after the upgrade, because a WebSocket client cannot read an HTTP status.
+  async function acceptConnection(socket: WebSocket, request: IncomingMessage): Promise<void> {
+    const userId = await authenticateToken(context, getToken(request));
+    if (socket.readyState !== WebSocket.OPEN) {
+      return;
+    }
+    registerConnection(userId, socket);
+    const roomIds = await listActiveRoomIds(context.db, userId);
+    if (hub.getSocket(userId) === socket) {
+      hub.addInitialSubscriptions(userId, roomIds);
+      hub.sendToUser(userId, {
+        type: 'connection.ready',
+        serverTime: context.clock.now().toISOString(),
+      });
+      domainEvents.emit('userConnected', userId);
+    }
+  }
+
+  function rejectConnection(socket: WebSocket, error: unknown): void {
+    if (
+      error instanceof ApiError &&
+      (error.code === 'unauthenticated' || error.code === 'session_replaced')
+    ) {
+      closeSocket(socket, error.code);
+    } else {
+      logger.error({ err: error }, 'WebSocket setup failed');
+      socket.terminate();
+    }
+  }
+
+  socketServer.on('connection', (socket, request) => {
+    socket.on('error', error => logger.debug({ err: error }, 'WebSocket protocol error'));
+    startHeartbeat(socket);
+    socket.pause();
+    void acceptConnection(socket, request)
+      .catch((error: unknown) => rejectConnection(socket, error))
+      .finally(() => socket.resume());
+  });
+
+  return async () => {
+    const closed = new Promise(resolve => socketServer.close(resolve));
+    socketServer.clients.forEach(socket => socket.terminate());
+    await closed;
+    await dispatcher.waitUntilIdle();
+  };
+}

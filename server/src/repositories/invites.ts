@@ -1,0 +1,24 @@
+import { eq } from 'drizzle-orm';
+
+import { type Database, getOnlyRow } from '../db/client.js';
+import { type InviteRow, invites } from '../db/tables/invites.js';
+
+export function insertInvite(
+  db: Database,
+  invite: typeof invites.$inferInsert,
+): Promise<InviteRow> {
+  return db.insert(invites).values(invite).returning().then(getOnlyRow);
+}
+
+export async function lockInvite(db: Database, code: string): Promise<InviteRow | undefined> {
+  const [invite] = await db.select().from(invites).where(eq(invites.code, code)).for('update');
+  return invite;
+}
+
+export async function updateInvite(
+  db: Database,
+  inviteId: string,
+  changes: Partial<InviteRow>,
+): Promise<void> {
+  await db.update(invites).set(changes).where(eq(invites.id, inviteId));
+}

@@ -1,0 +1,112 @@
+import { and, count, eq, inArray, sql } from 'drizzle-orm';
+
+import { type Database, getOnlyRow } from '../db/client.js';
+import { type MembershipRow, memberships } from '../db/tables/rooms.js';
+import { users } from '../db/tables/users.js';
+import type { MembershipStatus, MemberSortKey } from '../schemas/members.js';
+import { profileColumns } from './users.js';
+
+const isActive = eq(memberships.status, 'active');
+
+function isMembershipOf(roomId: string, userId: string) {
+  return and(eq(memberships.roomId, roomId), eq(memberships.userId, userId));
+}
+
+export async function findMembership(
+  db: Database,
+  roomId: string,
+  userId: string,
+): Promise<MembershipRow | undefined> {
+  const [membership] = await db.select().from(memberships).where(isMembershipOf(roomId, userId));
+  return membership;
+}
+
+export function upsertMembership(
+  db: Database,
+  membership: typeof memberships.$inferInsert,
+): Promise<MembershipRow> {
+  return db
+    .insert(memberships)
+    .values(membership)
+    .onConflictDoUpdate({ target: [memberships.roomId, memberships.userId], set: membership })
+    .returning()
+    .then(getOnlyRow);
+}
+
+export function updateMembership(
+  db: Database,
+  roomId: string,
+  userId: string,
+  changes: Partial<MembershipRow>,
+): Promise<MembershipRow> {
+  return db
+    .update(memberships)
+    .set(changes)
+    .where(isMembershipOf(roomId, userId))
+    .returning()
+    .then(getOnlyRow);
+}
+
+export async function listActiveRoomIds(db: Database, userId: string): Promise<string[]> {
+  const rows = await db
+    .select({ roomId: memberships.roomId })
+    .from(memberships)
+    .where(and(eq(memberships.userId, userId), isActive));
+  return rows.map(row => row.roomId);
+}
+
+/** Returns the number of active memberships by room id. */
+export async function countActiveMembers(
+  db: Database,
+  roomIds: string[],
+): Promise<Map<string, number>> {
+  const rows = await db
+    .select({ roomId: memberships.roomId, memberCount: count() })
+    .from(memberships)
+    .where(and(inArray(memberships.roomId, roomIds), isActive))
+    .groupBy(memberships.roomId);
+  return new Map(rows.map(row => [row.roomId, row.memberCount]));
+}
+
+export interface Occupancy {
+  /** Active memberships of every role. */
+  totalCount: number;
+  /** Active memberships with the listener role. */
+  listenerCount: number;
+}
+
+export function getOccupancy(db: Database, roomId: string): Promise<Occupancy> {
+  return db
+    .select({
+      totalCount: count(),
+      listenerCount: sql`count(*) filter (where ${memberships.role} = 'listener')`.mapWith(Number),
+    })
+    .from(memberships)
+    .where(and(eq(memberships.roomId, roomId), isActive))
+    .then(getOnlyRow);
+}
+
+interface MemberFilter {
+  roomId: string;
+  status: MembershipStatus;
+  after: MemberSortKey | undefined;
+  limit: number;
+}
+
+/** Sorted by role, hosts first, then by join time. */
+export function listMembers(db: Database, { roomId, status, after, limit }: MemberFilter) {
+  const sortKey = sql`(${memberships.role}, ${memberships.joinedAt}, ${memberships.userId})`;
+  return db
+    .select({ membership: memberships, user: profileColumns })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(
+      and(
+        eq(memberships.roomId, roomId),
+        eq(memberships.status, status),
+        after && sql`${sortKey} > (${after.role}, ${after.joinedAt}, ${after.userId})`,
+      ),
+    )
+    .orderBy(memberships.role, memberships.joinedAt, memberships.userId)
+    .limit(limit);
+}

@@ -1,0 +1,88 @@
+import { and, asc, eq, gt, inArray } from 'drizzle-orm';
+
+import { type Database, getOnlyRow } from '../db/client.js';
+import { type MembershipRow, memberships, type RoomRow, rooms } from '../db/tables/rooms.js';
+import { users } from '../db/tables/users.js';
+import type { Tier } from '../schemas/users.js';
+
+export interface OwnedRoom {
+  room: RoomRow;
+  ownerTier: Tier;
+}
+
+/** Everything that a permission decision depends on. */
+export interface RoomAccess extends OwnedRoom {
+  membership: MembershipRow;
+}
+
+function selectRoomAccess(db: Database) {
+  return db
+    .select({ room: rooms, ownerTier: users.tier, membership: memberships })
+    .from(memberships)
+    .innerJoin(rooms, eq(rooms.id, memberships.roomId))
+    .innerJoin(users, eq(users.id, rooms.ownerId));
+}
+
+export async function findRoomAccess(
+  db: Database,
+  userId: string,
+  roomId: string,
+): Promise<RoomAccess | undefined> {
+  const [access] = await selectRoomAccess(db).where(
+    and(eq(memberships.roomId, roomId), eq(memberships.userId, userId)),
+  );
+  return access;
+}
+
+export function listRoomAccess(
+  db: Database,
+  userId: string,
+  afterRoomId: string | undefined,
+  limit: number,
+): Promise<RoomAccess[]> {
+  return selectRoomAccess(db)
+    .where(
+      and(
+        eq(memberships.userId, userId),
+        inArray(memberships.status, ['active', 'waiting']),
+        afterRoomId ? gt(memberships.roomId, afterRoomId) : undefined,
+      ),
+    )
+    .orderBy(asc(memberships.roomId))
+    .limit(limit);
+}
+
+/** Locks the room until the transaction ends, which serializes capacity checks. */
+export async function lockRoom(db: Database, roomId: string): Promise<OwnedRoom | undefined> {
+  const [room] = await db.select().from(rooms).where(eq(rooms.id, roomId)).for('no key update');
+  if (!room) {
+    return undefined;
+  }
+  const owner = await db
+    .select({ tier: users.tier })
+    .from(users)
+    .where(eq(users.id, room.ownerId))
+    .then(getOnlyRow);
+  return { room, ownerTier: owner.tier };
+}
+
+export async function findRoom(db: Database, roomId: string): Promise<RoomRow | undefined> {
+  const [room] = await db.select().from(rooms).where(eq(rooms.id, roomId));
+  return room;
+}
+
+export function insertRoom(db: Database, room: typeof rooms.$inferInsert): Promise<RoomRow> {
+  return db.insert(rooms).values(room).returning().then(getOnlyRow);
+}
+
+export async function updateRoom(
+  db: Database,
+  roomId: string,
+  changes: Partial<RoomRow>,
+): Promise<void> {
+  await db.update(rooms).set(changes).where(eq(rooms.id, roomId));
+}
+
+export async function deleteRoom(db: Database, roomId: string): Promise<void> {
+  await db.delete(rooms).where(eq(rooms.id, roomId));
+}

@@ -1,0 +1,55 @@
+import { and, eq, inArray, ne } from 'drizzle-orm';
+
+import { type Database, getOnlyRow } from '../db/client.js';
+import { type UserRow, users } from '../db/tables/users.js';
+import type { Profile } from '../schemas/users.js';
+
+export const profileColumns = {
+  id: users.id,
+  displayName: users.displayName,
+  avatarUrl: users.avatarUrl,
+};
+
+export async function findUser(db: Database, userId: string): Promise<UserRow | undefined> {
+  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  return user;
+}
+
+export async function lockUser(db: Database, userId: string): Promise<UserRow | undefined> {
+  const [user] = await db.select().from(users).where(eq(users.id, userId)).for('no key update');
+  return user;
+}
+
+export function findProfiles(db: Database, userIds: string[]): Promise<Profile[]> {
+  return db.select(profileColumns).from(users).where(inArray(users.id, userIds));
+}
+
+/** Returns the user with `email`, created if absent, and locks the row. */
+export function upsertUser(db: Database, email: string, createdAt: Date): Promise<UserRow> {
+  return db
+    .insert(users)
+    .values({ email, createdAt })
+    .onConflictDoUpdate({ target: users.email, set: { email } })
+    .returning()
+    .then(getOnlyRow);
+}
+
+export function updateUser(
+  db: Database,
+  userId: string,
+  changes: Partial<UserRow>,
+): Promise<UserRow> {
+  return db.update(users).set(changes).where(eq(users.id, userId)).returning().then(getOnlyRow);
+}
+
+export async function clearDeviceTokenOfOtherUsers(
+  db: Database,
+  userId: string,
+  column: 'pushToken' | 'pttToken',
+  token: string,
+): Promise<void> {
+  await db
+    .update(users)
+    .set({ [column]: null })
+    .where(and(eq(users[column], token), ne(users.id, userId)));
+}

@@ -1,0 +1,168 @@
+import { randomInt, randomUUID } from 'node:crypto';
+
+import supertest from 'supertest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
+
+import { startTestServer } from '../../test/startTestServer.js';
+import { sessions, signInCodes } from '../db/tables/auth.js';
+
+vi.mock('node:crypto', async importOriginal => {
+  const crypto = await importOriginal();
+  return { ...crypto, randomInt: vi.fn(crypto.randomInt) };
+});
+
+const MINUTE_MS = 60_000;
+
+const server = await startTestServer();
+const client = supertest(server.url);
+afterAll(() => server.stop());
+
+const createEmail = () => `${randomUUID()}@squelch.test`;
+const getWrongCode = code => (code === '000000' ? '111111' : '000000');
+const verifyCode = (email, code) => client.post('/auth/verify').send({ email, code });
+
+async function requestCode(email) {
+  await client.post('/auth/code').send({ email }).expect(204);
+  return server.smtpServer.getSignInCode(email);
+}
+
+async function submitWrongCodes(email, code, count) {
+  const responses = await Promise.all(
+    Array.from({ length: count }, () => verifyCode(email, getWrongCode(code))),
+  );
+  return responses.map(response => response.body.error.code);
+}
+
+describe('sign-in codes', () => {
+  it('exchanges the mailed code for a working token', async () => {
+    const email = createEmail();
+    const { body } = await verifyCode(email, await requestCode(email)).expect(200);
+
+    const response = await client.get('/me').auth(body.token, { type: 'bearer' });
+
+    expect(response.body).toMatchObject({ email, tier: 'free', displayName: '' });
+  });
+
+  it('treats an email with other case and surrounding spaces as the same account', async () => {
+    const user = await server.createUser();
+    const code = await requestCode(user.email);
+
+    const response = await verifyCode(` ${user.email.toUpperCase()}\u200B\n`, code);
+
+    expect(response.body.user.id).toBe(user.id);
+  });
+
+  it.each([' 012345 ', '012 345', '012-345', '０１２３４５'])(
+    'accepts code 012345 pasted as "%s" without counting a failed attempt',
+    async pastedCode => {
+      const email = createEmail();
+      vi.mocked(randomInt).mockReturnValueOnce(12_345);
+      const code = await requestCode(email);
+      await submitWrongCodes(email, code, 4);
+
+      expect(code).toBe('012345');
+      await verifyCode(email, pastedCode).expect(200);
+    },
+  );
+
+  it('accepts a code once', async () => {
+    const email = createEmail();
+    const code = await requestCode(email);
+
+    const responses = await Promise.all([verifyCode(email, code), verifyCode(email, code)]);
+
+    expect(responses.map(response => response.status).sort()).toEqual([200, 400]);
+  });
+
+  it('rejects a code after 10 minutes', async () => {
+    const email = createEmail();
+    const code = await requestCode(email);
+    server.clock.advance(10 * MINUTE_MS);
+
+    const response = await verifyCode(email, code);
+
+    expect(response.body.error.code).toBe('code_expired');
+  });
+
+  it('stores neither the code nor the token', async () => {
+    const email = createEmail();
+    const { body } = await verifyCode(email, await requestCode(email));
+    const code = await requestCode(email);
+
+    const rows = [
+      ...(await server.db.select().from(signInCodes)),
+      ...(await server.db.select().from(sessions)),
+    ];
+
+    expect(rows.flatMap(Object.values)).not.toContain(code);
+    expect(rows.flatMap(Object.values)).not.toContain(body.token);
+  });
+
+  it('limits the codes mailed to one address', async () => {
+    const email = createEmail();
+    await Promise.all(Array.from({ length: 10 }, () => requestCode(email)));
+
+    const response = await client.post('/auth/code').send({ email });
+
+    expect(response.body.error.code).toBe('rate_limited');
+  });
+});
+
+describe('lockout', () => {
+  it('locks the email on the fifth of many simultaneous wrong codes', async () => {
+    const email = createEmail();
+
+    const errorCodes = await submitWrongCodes(email, await requestCode(email), 30);
+
+    expect(errorCodes.filter(code => code === 'invalid_code')).toHaveLength(4);
+    expect(errorCodes.filter(code => code === 'locked')).toHaveLength(26);
+  });
+
+  it('keeps the failure count when a new code is requested', async () => {
+    const email = createEmail();
+    await submitWrongCodes(email, await requestCode(email), 4);
+
+    expect(await submitWrongCodes(email, await requestCode(email), 1)).toEqual(['locked']);
+  });
+
+  it('rejects the correct code until 10 minutes have passed', async () => {
+    const email = createEmail();
+    await submitWrongCodes(email, await requestCode(email), 5);
+    server.clock.advance(9 * MINUTE_MS);
+    const code = await requestCode(email);
+
+    expect((await verifyCode(email, code)).body.error.code).toBe('locked');
+    server.clock.advance(MINUTE_MS);
+    expect((await verifyCode(email, code)).status).toBe(200);
+  });
+});
+
+describe('sessions', () => {
+  it('tells the earlier phone that a new sign-in replaced it', async () => {
+    const user = await server.createUser();
+    const socket = await user.connect();
+
+    await verifyCode(user.email, await requestCode(user.email));
+
+    expect(await socket.waitForEvent('connection.closing')).toMatchObject({
+      reason: 'session_replaced',
+    });
+    expect((await user.get('/me')).body.error.code).toBe('session_replaced');
+  });
+
+  it("clears the earlier phone's push tokens on sign-in", async () => {
+    const user = await server.createUser({ pushToken: 'aa11', pttToken: 'bb22' });
+
+    const response = await verifyCode(user.email, await requestCode(user.email));
+
+    expect(response.body.user).toMatchObject({ pushToken: null, pttToken: null });
+  });
+
+  it('revokes the token on sign-out', async () => {
+    const user = await server.createUser();
+
+    await user.delete('/auth/session').expect(204);
+
+    expect((await user.get('/me')).body.error.code).toBe('unauthenticated');
+  });
+});

@@ -1,0 +1,108 @@
+import { promisify } from 'node:util';
+
+import type { Request, Response } from 'express';
+import multer, { MulterError } from 'multer';
+import { z } from 'zod';
+
+import type { ServerContext } from '../context.js';
+import { ApiError } from '../errors.js';
+import { idSchema } from '../schemas/common.js';
+import { mediaFileSchema } from '../schemas/files.js';
+import { INPUT_LIMITS } from '../schemas/limits.js';
+import { getReadableFile, getThumbnailKey } from '../services/files.js';
+import { storeUpload, type Upload } from '../services/uploads.js';
+import { defineOperation } from './operation.js';
+
+const UPLOAD_RATE_LIMIT = { name: 'uploads', maxCount: 200, windowSec: 600 };
+
+const DOWNLOAD_OPTIONS = {
+  dotfiles: 'allow',
+  cacheControl: false,
+  headers: {
+    // Revalidation repeats the access check, and the sandbox keeps a file from running as a page.
+    'Cache-Control': 'private, no-cache',
+    'Content-Security-Policy': "sandbox; default-src 'none'",
+  },
+} as const;
+
+const fileParamsSchema = z.object({ fileId: idSchema });
+
+function toUploadError(error: unknown): unknown {
+  if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
+    return new ApiError('file_too_large', `file exceeds ${INPUT_LIMITS.uploadMaxBytes} bytes`);
+  }
+  const isFileSystemError = error instanceof Error && 'syscall' in error;
+  return isFileSystemError
+    ? error
+    : new ApiError('invalid_request', 'Expected a multipart body with one field, "file"', {
+        cause: error,
+      });
+}
+
+/** Streams the multipart field `file` to a temporary file. */
+async function receiveUpload(
+  { storage }: ServerContext,
+  request: Request,
+  response: Response,
+): Promise<Upload> {
+  const middleware = multer({
+    dest: storage.uploadDirectory,
+    defParamCharset: 'utf8',
+    limits: { fileSize: INPUT_LIMITS.uploadMaxBytes, files: 1, fields: 10, fieldSize: 1024 },
+  }).single('file');
+  try {
+    await promisify(middleware)(request, response);
+  } catch (error) {
+    throw toUploadError(error);
+  }
+  if (!request.file) {
+    throw new ApiError('invalid_request', 'file: Expected a multipart file field');
+  }
+  const { path, originalname, mimetype, size } = request.file;
+  return { temporaryPath: path, name: originalname, declaredMime: mimetype, sizeBytes: size };
+}
+
+export const fileOperations = [
+  defineOperation({
+    operationId: 'uploadFile',
+    method: 'post',
+    path: '/media',
+    summary: 'Upload a file',
+    tags: ['Files'],
+    consumesFile: true,
+    response: mediaFileSchema,
+    status: 201,
+    async handle(context, { userId, request, response }) {
+      await context.rateLimiter.consume(UPLOAD_RATE_LIMIT, userId);
+      return storeUpload(context, userId, await receiveUpload(context, request, response));
+    },
+  }),
+  defineOperation({
+    operationId: 'downloadFile',
+    method: 'get',
+    path: '/media/{fileId}',
+    summary: 'Download a file, whole or by range',
+    tags: ['Files'],
+    params: fileParamsSchema,
+    produces: 'application/octet-stream',
+    async handle(context, { userId, params, response }) {
+      const file = await getReadableFile(context, userId, params.fileId);
+      response.attachment(file.name).type(file.mime);
+      response.sendFile(context.storage.getPath(file.id), DOWNLOAD_OPTIONS);
+    },
+  }),
+  defineOperation({
+    operationId: 'downloadThumbnail',
+    method: 'get',
+    path: '/media/{fileId}/thumbnail',
+    summary: 'Download the thumbnail of an image',
+    tags: ['Files'],
+    params: fileParamsSchema,
+    produces: 'image/webp',
+    async handle(context, { userId, params, response }) {
+      const file = await getReadableFile(context, userId, params.fileId);
+      response.type('image/webp');
+      response.sendFile(context.storage.getPath(getThumbnailKey(file.id)), DOWNLOAD_OPTIONS);
+    },
+  }),
+];

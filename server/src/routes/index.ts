@@ -1,0 +1,19 @@
+import { authOperations } from './auth.js';
+import { fileOperations } from './files.js';
+import { healthOperations } from './health.js';
+import { inviteOperations } from './invites.js';
+import { memberOperations } from './members.js';
+import type { Operation } from './operation.js';
+import { roomOperations } from './rooms.js';
+import { userOperations } from './users.js';
+
+/** Routes match in this order. */
+export const operations: Operation[] = [
+  ...authOperations,
+  ...fileOperations,
+  ...healthOperations,
+  ...inviteOperations,
+  ...memberOperations,
+  ...roomOperations,
+  ...userOperations,
+];

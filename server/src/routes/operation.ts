@@ -1,0 +1,92 @@
+import type { Request, Response } from 'express';
+import { z } from 'zod';
+
+import type { ServerContext } from '../context.js';
+import { parseInput } from '../lib/parseInput.js';
+import { authenticateToken } from '../services/sessions.js';
+
+const USER_RATE_LIMIT = { name: 'requests', maxCount: 1200, windowSec: 60 };
+/** Admits 500 people who sign in at once from one network. */
+const ADDRESS_RATE_LIMIT = { name: 'unauthenticated requests', maxCount: 5000, windowSec: 300 };
+
+interface Contract<Params, Query, Body, Result> {
+  /** Names the app's generated hook: `listRooms` becomes `useListRoomsQuery`. */
+  operationId: string;
+  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
+  /** In OpenAPI syntax: `/rooms/{roomId}`. */
+  path: string;
+  summary: string;
+  /** In the app, a mutation invalidates the cached queries that share one of its tags. */
+  tags: string[];
+  params?: Params;
+  query?: Query;
+  body?: Body;
+  /** The request is multipart with one `file` field, which the handler reads. */
+  consumesFile?: boolean;
+  /** Without a response schema the status is 204. */
+  response?: Result;
+  /** The media type of a response that the handler writes itself. */
+  produces?: string;
+  status?: 200 | 201;
+}
+
+/** One definition validates a route's input, types its handler and documents it in OpenAPI. */
+export interface Operation extends Contract<z.ZodObject, z.ZodObject, z.ZodType, z.ZodType> {
+  isPublic: boolean;
+  execute(context: ServerContext, request: Request, response: Response): Promise<unknown>;
+}
+
+interface Input<Params, Query, Body> {
+  params: z.output<Params>;
+  query: z.output<Query>;
+  body: z.output<Body>;
+  request: Request;
+  response: Response;
+}
+
+function createOperationFactory<Caller>(
+  isPublic: boolean,
+  identifyCaller: (context: ServerContext, request: Request) => Promise<Caller>,
+) {
+  return <
+    Params extends z.ZodObject,
+    Query extends z.ZodObject,
+    Body extends z.ZodType,
+    Result extends z.ZodType = z.ZodVoid,
+  >({
+    handle,
+    ...contract
+  }: Contract<Params, Query, Body, Result> & {
+    handle: (
+      context: ServerContext,
+      input: Input<Params, Query, Body> & Caller,
+    ) => Promise<z.output<Result>>;
+  }): Operation => ({
+    ...contract,
+    isPublic,
+    async execute(context, request, response) {
+      const caller = await identifyCaller(context, request);
+      const input = {
+        params: parseInput(contract.params ?? z.unknown(), request.params),
+        query: parseInput(contract.query ?? z.unknown(), request.query),
+        body: parseInput(contract.body ?? z.unknown(), request.body ?? {}),
+        request,
+        response,
+      } as Input<Params, Query, Body>;
+      return handle(context, { ...input, ...caller });
+    },
+  });
+}
+
+/** Defines a route that requires a session token. Its handler receives `userId`. */
+export const defineOperation = createOperationFactory(false, async (context, request) => {
+  const token = request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1];
+  const userId = await authenticateToken(context, token);
+  await context.rateLimiter.consume(USER_RATE_LIMIT, userId);
+  return { userId };
+});
+
+export const definePublicOperation = createOperationFactory(true, async (context, request) => {
+  await context.rateLimiter.consume(ADDRESS_RATE_LIMIT, request.ip ?? 'unknown');
+  return {};
+});

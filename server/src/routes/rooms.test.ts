@@ -1,0 +1,134 @@
+import { afterAll, describe, expect, it } from 'vitest';
+
+import { startTestServer } from '../../test/startTestServer.js';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+describe('creating a room', () => {
+  it('makes a hidden room with 30 s turns and the creator as host', async () => {
+    const host = await server.createUser();
+
+    const room = await host.createRoom();
+
+    expect(room).toMatchObject({
+      ownerId: host.id,
+      hidden: true,
+      turnLimitSec: 30,
+      membership: { role: 'host' },
+    });
+  });
+
+  it('normalizes whitespace and control characters in the name', async () => {
+    const host = await server.createUser();
+
+    const room = await host.createRoom({ name: '  Road\u0000 \n Trip ' });
+
+    expect(room.name).toBe('Road Trip');
+  });
+
+  it('counts an emoji sequence as one character', async () => {
+    const host = await server.createUser();
+    const name = '👨‍👩‍👧‍👦'.repeat(60);
+
+    expect(await host.createRoom({ name })).toMatchObject({ name });
+  });
+
+  it.each([
+    ['name', { name: '   ' }],
+    ['name', { name: 'x'.repeat(61) }],
+    ['turnLimitSec', { turnLimitSec: 9 }],
+    ['turnLimitSec', { turnLimitSec: 121 }],
+    ['mode', { mode: 'radio' }],
+  ])('names the invalid field %s in %j', async (field, settings) => {
+    const host = await server.createUser();
+
+    const response = await host.post('/rooms', { name: 'Crew', mode: 'walkie', ...settings });
+
+    expect(response.body.error).toEqual({
+      code: 'invalid_request',
+      message: expect.stringContaining(field),
+    });
+  });
+
+  it.each(['podium', 'conference'])('refuses mode %s on the free tier', async mode => {
+    const host = await server.createUser();
+
+    const response = await host.post('/rooms', { name: 'Crew', mode });
+
+    expect(response.body.error.code).toBe('plan_required');
+    expect((await host.get('/rooms')).body.items).toEqual([]);
+  });
+});
+
+describe('reading rooms', () => {
+  it('returns each room once across pages', async () => {
+    const host = await server.createUser();
+    const rooms = await Promise.all([host.createRoom(), host.createRoom(), host.createRoom()]);
+
+    const { body: firstPage } = await host.get('/rooms?limit=2');
+    const { body: lastPage } = await host.get(`/rooms?limit=2&cursor=${firstPage.nextCursor}`);
+
+    expect([...firstPage.items, ...lastPage.items].map(room => room.id)).toEqual(
+      rooms.map(room => room.id).sort(),
+    );
+    expect(lastPage.nextCursor).toBeNull();
+  });
+
+  it('does not confirm to a non-member that a room exists', async () => {
+    const [host, nonMember] = await Promise.all([server.createUser(), server.createUser()]);
+    const room = await host.createRoom();
+
+    expect((await nonMember.get(`/rooms/${room.id}`)).body.error.code).toBe('room_not_found');
+  });
+
+  it("pages the members, host first, without anyone's email", async () => {
+    const [host, member] = await Promise.all([server.createUser(), server.createUser()]);
+    const room = await host.createRoom({ members: [member] });
+
+    const firstPage = await member.get(`/rooms/${room.id}/members?limit=1`);
+    const lastPage = await member.get(
+      `/rooms/${room.id}/members?cursor=${firstPage.body.nextCursor}`,
+    );
+
+    expect(firstPage.body.items).toMatchObject([{ userId: host.id }]);
+    expect(lastPage.body.items).toMatchObject([{ userId: member.id }]);
+    expect(firstPage.text).not.toContain(host.email);
+  });
+});
+
+describe('changing a room', () => {
+  it('notifies the members of new settings', async () => {
+    const [host, member] = await Promise.all([server.createUser(), server.createUser()]);
+    const room = await host.createRoom({ members: [member] });
+    const socket = await member.connect();
+
+    await host.patch(`/rooms/${room.id}`, { turnLimitSec: 10 }).expect(200);
+    await socket.waitForEvent('room.updated');
+
+    expect((await member.get(`/rooms/${room.id}`)).body).toMatchObject({
+      name: room.name,
+      turnLimitSec: 10,
+    });
+  });
+
+  it('refuses an edit by a member', async () => {
+    const [host, member] = await Promise.all([server.createUser(), server.createUser()]);
+    const room = await host.createRoom({ members: [member] });
+
+    expect((await member.patch(`/rooms/${room.id}`, { name: 'Mine' })).body.error.code).toBe(
+      'forbidden',
+    );
+  });
+
+  it('removes a deleted room for its members', async () => {
+    const [host, member] = await Promise.all([server.createUser(), server.createUser()]);
+    const room = await host.createRoom({ members: [member] });
+    const socket = await member.connect();
+
+    await host.delete(`/rooms/${room.id}`).expect(204);
+
+    expect(await socket.waitForEvent('room.deleted')).toMatchObject({ roomId: room.id });
+    expect((await member.get('/rooms')).body.items).toEqual([]);
+  });
+});

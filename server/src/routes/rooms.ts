@@ -1,0 +1,59 @@
+import { roomParamsSchema } from '../schemas/common.js';
+import { pageQuerySchema } from '../schemas/pagination.js';
+import { newRoomSchema, roomPageSchema, roomSchema, roomUpdateSchema } from '../schemas/rooms.js';
+import { createRoom, deleteRoom, getRoom, listRooms, updateRoom } from '../services/rooms.js';
+import { defineOperation } from './operation.js';
+
+export const roomOperations = [
+  defineOperation({
+    operationId: 'listRooms',
+    method: 'get',
+    path: '/rooms',
+    summary: 'List the rooms in which the user is active or waiting',
+    tags: ['Rooms'],
+    query: pageQuerySchema,
+    response: roomPageSchema,
+    handle: (context, { userId, query }) => listRooms(context, userId, query),
+  }),
+  defineOperation({
+    operationId: 'createRoom',
+    method: 'post',
+    path: '/rooms',
+    summary: 'Create a room with the user as its host',
+    tags: ['Rooms'],
+    body: newRoomSchema,
+    response: roomSchema,
+    status: 201,
+    handle: (context, { userId, body }) => createRoom(context, userId, body),
+  }),
+  defineOperation({
+    operationId: 'getRoom',
+    method: 'get',
+    path: '/rooms/{roomId}',
+    summary: "Get a room with the user's membership and permissions",
+    tags: ['Rooms'],
+    params: roomParamsSchema,
+    response: roomSchema,
+    handle: (context, { userId, params }) => getRoom(context, userId, params.roomId),
+  }),
+  defineOperation({
+    operationId: 'updateRoom',
+    method: 'patch',
+    path: '/rooms/{roomId}',
+    summary: 'Update the settings of a room',
+    tags: ['Rooms'],
+    params: roomParamsSchema,
+    body: roomUpdateSchema,
+    response: roomSchema,
+    handle: (context, { userId, params, body }) => updateRoom(context, userId, params.roomId, body),
+  }),
+  defineOperation({
+    operationId: 'deleteRoom',
+    method: 'delete',
+    path: '/rooms/{roomId}',
+    summary: 'Delete a room and its content',
+    tags: ['Rooms'],
+    params: roomParamsSchema,
+    handle: (context, { userId, params }) => deleteRoom(context, userId, params.roomId),
+  }),
+];

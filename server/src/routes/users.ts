@@ -1,0 +1,25 @@
+import { userSchema, userUpdateSchema } from '../schemas/users.js';
+import { getUser, updateUser } from '../services/users.js';
+import { defineOperation } from './operation.js';
+
+export const userOperations = [
+  defineOperation({
+    operationId: 'getMe',
+    method: 'get',
+    path: '/me',
+    summary: 'Get the signed-in user',
+    tags: ['Me'],
+    response: userSchema,
+    handle: (context, { userId }) => getUser(context, userId),
+  }),
+  defineOperation({
+    operationId: 'updateMe',
+    method: 'patch',
+    path: '/me',
+    summary: 'Update the profile, time zone or device tokens',
+    tags: ['Me'],
+    body: userUpdateSchema,
+    response: userSchema,
+    handle: (context, { userId, body }) => updateUser(context, userId, body),
+  }),
+];

@@ -1,0 +1,22 @@
+import { z } from 'zod';
+
+import { type ErrorCode, HTTP_STATUS_BY_ERROR_CODE } from '../errors.js';
+
+/** Lower-cased, because ids are also compared as strings and used as map keys. */
+export const idSchema = z.uuid().toLowerCase();
+
+export const timestampSchema = z.iso.datetime({ offset: true });
+
+export const roomParamsSchema = z.object({ roomId: idSchema });
+
+const errorCodeSchema = z
+  .enum(Object.keys(HTTP_STATUS_BY_ERROR_CODE) as ErrorCode[])
+  .meta({ id: 'ErrorCode' });
+
+export const errorDetailSchema = z
+  .object({ code: errorCodeSchema, message: z.string() })
+  .meta({ id: 'ErrorDetail' });
+
+export const errorResponseSchema = z
+  .object({ error: errorDetailSchema })
+  .meta({ id: 'ErrorResponse' });

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { errorDetailSchema, timestampSchema } from './common.js';
+
+/** Any client event can carry a `requestId`; the server then answers with `ack` or `error`. */
+export const envelopeSchema = z.object({ requestId: z.string().max(64).optional() });
+
+const closeReasonSchema = z
+  .enum(['unauthenticated', 'session_replaced', 'connection_replaced'])
+  .meta({ id: 'CloseReason' });
+
+export const connectionClientEvents = [z.object({ type: z.literal('connection.ping') })] as const;
+
+export const connectionServerEvents = [
+  z
+    .object({ type: z.literal('connection.ready'), serverTime: timestampSchema })
+    .describe("The connection now receives the events of all its user's active rooms."),
+  z.object({ type: z.literal('connection.pong') }),
+  z
+    .object({ type: z.literal('connection.closing'), reason: closeReasonSchema })
+    .describe('The last event of a connection that the client must not reopen by itself.'),
+  z.object({ type: z.literal('ack'), requestId: z.string() }),
+  z.object({
+    type: z.literal('error'),
+    requestId: z.string().optional(),
+    error: errorDetailSchema,
+  }),
+] as const;
+
+export type CloseReason = z.infer<typeof closeReasonSchema>;

@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+import { connectionClientEvents, connectionServerEvents } from './connection.js';
+import { memberServerEvents } from './members.js';
+import { roomServerEvents } from './rooms.js';
+import { userServerEvents } from './users.js';
+
+export const clientEventSchema = z
+  .discriminatedUnion('type', [...connectionClientEvents])
+  .meta({ id: 'ClientEvent' });
+
+export const serverEventSchema = z
+  .discriminatedUnion('type', [
+    ...connectionServerEvents,
+    ...memberServerEvents,
+    ...roomServerEvents,
+    ...userServerEvents,
+  ])
+  .meta({ id: 'ServerEvent' });
+
+export type ClientEvent = z.infer<typeof clientEventSchema>;
+export type ServerEvent = z.infer<typeof serverEventSchema>;
+export type ClientEventOf<Type extends ClientEvent['type']> = Extract<ClientEvent, { type: Type }>;
+export type ServerEventOf<Type extends ServerEvent['type']> = Extract<ServerEvent, { type: Type }>;

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+export const inputLimitsSchema = z
+  .object({
+    displayNameMaxLength: z.int(),
+    roomNameMaxLength: z.int(),
+    passwordMinLength: z.int(),
+    passwordMaxLength: z.int(),
+    turnLimitMinSec: z.int(),
+    turnLimitMaxSec: z.int(),
+    turnLimitDefaultSec: z.int(),
+    messageMaxLength: z.int(),
+    messageMaxAttachmentCount: z.int(),
+    uploadMaxBytes: z.int(),
+  })
+  .meta({ id: 'InputLimits' });
+
+/** The request schemas enforce these, and `GET /me` passes them to the app's forms. */
+export const INPUT_LIMITS: z.infer<typeof inputLimitsSchema> = {
+  displayNameMaxLength: 40,
+  roomNameMaxLength: 60,
+  passwordMinLength: 4,
+  passwordMaxLength: 64,
+  turnLimitMinSec: 10,
+  turnLimitMaxSec: 120,
+  turnLimitDefaultSec: 30,
+  messageMaxLength: 4000,
+  messageMaxAttachmentCount: 10,
+  uploadMaxBytes: 25 * 1024 * 1024,
+};
+
+/** The size limit of a JSON body and of a WebSocket frame. */
+export const MAX_PAYLOAD_BYTES = 256 * 1024;

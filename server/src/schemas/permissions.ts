@@ -1,0 +1,24 @@
+import { z } from 'zod';
+
+export const permissionSchema = z
+  .enum([
+    'view',
+    'editRoom',
+    'deleteRoom',
+    'transferOwnership',
+    'invite',
+    'manageInvites',
+    'moderate',
+    'speak',
+    'replay',
+    'chat',
+    'pinMessage',
+    'present',
+    'controlBroadcast',
+    'createEngagement',
+    'useMap',
+    'record',
+  ])
+  .meta({ id: 'Permission' });
+
+export type Permission = z.infer<typeof permissionSchema>;

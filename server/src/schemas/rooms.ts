@@ -1,0 +1,76 @@
+import { z } from 'zod';
+
+import { roomMode, roomState } from '../db/tables/rooms.js';
+import { idSchema, timestampSchema } from './common.js';
+import { INPUT_LIMITS } from './limits.js';
+import { membershipSchema } from './members.js';
+import { createPageSchema } from './pagination.js';
+import { permissionSchema } from './permissions.js';
+import { createLineSchema } from './text.js';
+import { tierLimitsSchema } from './users.js';
+
+export const roomModeSchema = z.enum(roomMode.enumValues).meta({ id: 'RoomMode' });
+export const roomStateSchema = z.enum(roomState.enumValues).meta({ id: 'RoomState' });
+
+export const roomSchema = z
+  .object({
+    id: idSchema,
+    name: z.string(),
+    mode: roomModeSchema,
+    ownerId: idSchema,
+    hidden: z.boolean(),
+    hasPassword: z.boolean(),
+    encrypted: z.boolean(),
+    waitingRoom: z.boolean(),
+    messageTtlSec: z.int().nullable(),
+    turnLimitSec: z.int(),
+    replayEnabled: z.boolean(),
+    maxMembers: z.int(),
+    memberCount: z.int().describe('Active memberships, podium listeners included.'),
+    state: roomStateSchema,
+    listenerCount: z.int().describe("People in the room's audio."),
+    createdAt: timestampSchema,
+    limits: tierLimitsSchema,
+    membership: membershipSchema,
+    permissions: z.array(permissionSchema),
+  })
+  .meta({ id: 'Room' });
+
+export const roomPageSchema = createPageSchema('RoomPage', roomSchema);
+
+const roomSettingsSchema = z.object({
+  name: createLineSchema(1, INPUT_LIMITS.roomNameMaxLength),
+  mode: roomModeSchema,
+  hidden: z.boolean().optional(),
+  password: createLineSchema(
+    INPUT_LIMITS.passwordMinLength,
+    INPUT_LIMITS.passwordMaxLength,
+  ).nullish(),
+  waitingRoom: z.boolean().optional(),
+  messageTtlSec: z.literal([3600, 86_400, 604_800]).nullish(),
+  turnLimitSec: z
+    .int()
+    .min(INPUT_LIMITS.turnLimitMinSec)
+    .max(INPUT_LIMITS.turnLimitMaxSec)
+    .optional(),
+  replayEnabled: z.boolean().optional(),
+});
+
+export const newRoomSchema = roomSettingsSchema
+  .extend({ encrypted: z.boolean().optional() })
+  .meta({ id: 'NewRoom' });
+
+/** Strict, so that an attempt to change `encrypted` fails instead of being ignored. */
+export const roomUpdateSchema = roomSettingsSchema.partial().strict().meta({ id: 'RoomUpdate' });
+
+export const roomServerEvents = [
+  z
+    .object({ type: z.literal('room.updated'), roomId: idSchema })
+    .describe('Settings changed. Permissions differ per viewer, so each client fetches the room.'),
+  z.object({ type: z.literal('room.deleted'), roomId: idSchema }),
+] as const;
+
+export type RoomMode = z.infer<typeof roomModeSchema>;
+export type Room = z.infer<typeof roomSchema>;
+export type NewRoom = z.infer<typeof newRoomSchema>;
+export type RoomUpdate = z.infer<typeof roomUpdateSchema>;

@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import { tier } from '../db/tables/users.js';
+import { idSchema, timestampSchema } from './common.js';
+import { fileUrlSchema } from './files.js';
+import { INPUT_LIMITS, inputLimitsSchema } from './limits.js';
+import { createLineSchema } from './text.js';
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const tierSchema = z.enum(tier.enumValues).meta({ id: 'Tier' });
+
+export const tierLimitsSchema = z
+  .object({
+    maxMembers: z.int(),
+    maxListeners: z.int().describe('0 when the tier has no podium mode.'),
+    maxConferenceParticipants: z.int().describe('0 when the tier has no conference mode.'),
+    dailyAirtimeSec: z.int().nullable().describe('null when unlimited.'),
+    recordings: z.boolean(),
+    ai: z.boolean(),
+  })
+  .meta({ id: 'TierLimits' });
+
+/** What other users see of a user. */
+export const profileSchema = z
+  .object({ id: idSchema, displayName: z.string(), avatarUrl: z.string().nullable() })
+  .meta({ id: 'Profile' });
+
+export const userSchema = z
+  .object({
+    ...profileSchema.shape,
+    email: z.string(),
+    tier: tierSchema,
+    timeZone: z.string(),
+    airtimeTodaySec: z.int(),
+    airtimeDate: z.iso.date(),
+    airtimeResetsAt: timestampSchema,
+    pttToken: z.string().nullable(),
+    pushToken: z.string().nullable(),
+    identityKey: z.string().nullable(),
+    createdAt: timestampSchema,
+    limits: tierLimitsSchema,
+    inputLimits: inputLimitsSchema,
+  })
+  .meta({ id: 'User' });
+
+const deviceTokenSchema = z.string().regex(/^[\w-]{1,512}$/);
+
+export const userUpdateSchema = z
+  .object({
+    displayName: createLineSchema(1, INPUT_LIMITS.displayNameMaxLength),
+    avatarUrl: fileUrlSchema.nullable(),
+    timeZone: z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone'),
+    pttToken: deviceTokenSchema.nullable(),
+    pushToken: deviceTokenSchema.nullable(),
+  })
+  .partial()
+  .meta({ id: 'UserUpdate' });
+
+export const userServerEvents = [
+  z.object({ type: z.literal('user.updated'), user: userSchema }),
+] as const;
+
+export type Tier = z.infer<typeof tierSchema>;
+export type TierLimits = z.infer<typeof tierLimitsSchema>;
+export type Profile = z.infer<typeof profileSchema>;
+export type User = z.infer<typeof userSchema>;
+export type UserUpdate = z.infer<typeof userUpdateSchema>;

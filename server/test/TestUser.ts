@@ -1,0 +1,74 @@
+import supertest from 'supertest';
+
+import type { Invite } from '../src/schemas/invites.js';
+import type { NewRoom, Room } from '../src/schemas/rooms.js';
+import { TestSocket } from './TestSocket.js';
+
+/** A signed-in client that uses the server through its public interfaces only. */
+export class TestUser {
+  constructor(
+    readonly serverUrl: string,
+    readonly id: string,
+    readonly email: string,
+    readonly token: string,
+  ) {}
+
+  get(path: string) {
+    return this.request('get', path);
+  }
+
+  post(path: string, body?: object) {
+    return this.request('post', path).send(body);
+  }
+
+  put(path: string, body?: object) {
+    return this.request('put', path).send(body);
+  }
+
+  patch(path: string, body: object) {
+    return this.request('patch', path).send(body);
+  }
+
+  delete(path: string) {
+    return this.request('delete', path);
+  }
+
+  request(method: 'get' | 'post' | 'put' | 'patch' | 'delete', path: string) {
+    return supertest(this.serverUrl)[method](path).auth(this.token, { type: 'bearer' });
+  }
+
+  uploadFile(content: Buffer, fileName: string) {
+    return this.request('post', '/media').attach('file', content, fileName);
+  }
+
+  async connect(): Promise<TestSocket> {
+    const socket = new TestSocket(this.serverUrl, this.token);
+    await socket.waitForEvent('connection.ready');
+    return socket;
+  }
+
+  async createInvite(roomId: string): Promise<Invite> {
+    const response = await this.post(`/rooms/${roomId}/invites`, {}).expect(201);
+    return response.body as Invite;
+  }
+
+  /** Creates a room that this user hosts, and joins `members` to it by invite. */
+  async createRoom({
+    members = [],
+    ...settings
+  }: Partial<NewRoom> & { members?: TestUser[] } = {}): Promise<Room> {
+    const response = await this.post('/rooms', {
+      name: 'Main Stage Crew',
+      mode: 'walkie',
+      ...settings,
+    }).expect(201);
+    const room = response.body as Room;
+    if (members.length > 0) {
+      const { code } = await this.createInvite(room.id);
+      for (const member of members) {
+        await member.post(`/invites/${code}/accept`, {}).expect(200);
+      }
+    }
+    return room;
+  }
+}

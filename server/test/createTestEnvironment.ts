@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import {
+  createDatabaseIfAbsent,
+  DEVELOPMENT_DATABASE_URL,
+  dropDatabase,
+  replaceDatabaseName,
+} from '../dev/databases.js';
+import { createDatabase, createPool, getOnlyRow } from '../src/db/client.js';
+import { migrateDatabase } from '../src/db/migrateDatabase.js';
+import { sessions } from '../src/db/tables/auth.js';
+import { type UserRow, users } from '../src/db/tables/users.js';
+import { hashSha256 } from '../src/lib/hash.js';
+import { createLogger } from '../src/lib/logger.js';
+import { TestUser } from './TestUser.js';
+
+/** Creates a migrated database and a media directory, and the variables that point a server at them. */
+export async function createTestEnvironment() {
+  const databaseName = `squelch_test_${randomUUID().replaceAll('-', '')}`;
+  const databaseUrl = replaceDatabaseName(DEVELOPMENT_DATABASE_URL, databaseName);
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'squelch-media-'));
+  const logger = createLogger('silent');
+  await createDatabaseIfAbsent(databaseUrl);
+  await migrateDatabase(databaseUrl, logger);
+  const pool = createPool(databaseUrl, logger);
+  const db = createDatabase(pool);
+
+  return {
+    db,
+    variables: {
+      DATABASE_URL: databaseUrl,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      PUBLIC_URL: 'https://squelch.app',
+      SMTP_URL: 'smtp://127.0.0.1',
+      MAIL_FROM: 'no-reply@squelch.test',
+      MEDIA_DIRECTORY: mediaDirectory,
+      RELAY_BIND_ADDRESS: '127.0.0.1',
+      LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
+    },
+
+    async createUser(serverUrl: string, fields: Partial<UserRow> = {}): Promise<TestUser> {
+      const token = randomUUID();
+      const createdAt = new Date();
+      const user = await db
+        .insert(users)
+        .values({
+          email: `${randomUUID()}@squelch.test`,
+          displayName: 'Alex',
+          createdAt,
+          ...fields,
+        })
+        .returning()
+        .then(getOnlyRow);
+      await db
+        .insert(sessions)
+        .values({ tokenHash: hashSha256(token), userId: user.id, createdAt });
+      return new TestUser(serverUrl, user.id, user.email, token);
+    },
+
+    async destroy(): Promise<void> {
+      await pool.end();
+      await dropDatabase(databaseUrl);
+      await rm(mediaDirectory, { recursive: true, force: true });
+    },
+  };
+}

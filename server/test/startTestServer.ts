@@ -1,0 +1,57 @@
+import { parseConfig } from '../src/config.js';
+import type { Integrations } from '../src/context.js';
+import type { UserRow } from '../src/db/tables/users.js';
+import { createSmtpMailer } from '../src/integrations/mailer.js';
+import { jobs } from '../src/jobs/index.js';
+import { createLogger } from '../src/lib/logger.js';
+import { startServer } from '../src/startServer.js';
+import { createTestEnvironment } from './createTestEnvironment.js';
+import { startSmtpServer } from './startSmtpServer.js';
+import { TestClock } from './TestClock.js';
+
+interface TestServerOptions {
+  variables?: Record<string, string>;
+  integrations?: Partial<Integrations>;
+}
+
+/** Starts the real server in this process, with its own database, SMTP server and clock. */
+export async function startTestServer({ variables, integrations }: TestServerOptions = {}) {
+  const environment = await createTestEnvironment();
+  const smtpServer = await startSmtpServer();
+  const config = parseConfig({ ...environment.variables, SMTP_URL: smtpServer.url, ...variables });
+  const clock = new TestClock();
+  const server = await startServer(config, {
+    clock,
+    logger: createLogger(config.LOG_LEVEL),
+    mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    ...integrations,
+  });
+  const url = `http://127.0.0.1:${server.port}`;
+
+  return {
+    url,
+    clock,
+    smtpServer,
+    context: server.context,
+    db: environment.db,
+
+    createUser: (fields?: Partial<UserRow>) => environment.createUser(url, fields),
+
+    /** Runs a job now. The queue follows PostgreSQL's clock, which `clock.advance` does not move. */
+    async runJob(name: string, payload?: unknown): Promise<void> {
+      const job = jobs.find(candidate => candidate.name === name);
+      if (!job) {
+        throw new Error(`No job is named "${name}"`);
+      }
+      await job.run(server.context, payload);
+    },
+
+    async stop(): Promise<void> {
+      await server.stop();
+      await smtpServer.stop();
+      await environment.destroy();
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
