@@ -1,5 +1,11 @@
 import { z } from 'zod';
 
+const portRangeSchema = z
+  .string()
+  .regex(/^\d+-\d+$/, 'Expected first-last, such as 40000-40999')
+  .transform(range => range.split('-').map(Number))
+  .pipe(z.tuple([z.number().min(1), z.number().max(65_535)]));
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, '')),
@@ -13,6 +19,9 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 
   RELAY_BIND_ADDRESS: z.ipv4().default('0.0.0.0'),
+  RELAY_PUBLIC_ADDRESS: z.ipv4().optional(),
+  RELAY_PORT_RANGE: portRangeSchema.optional(),
+  RELAY_WORKER_COUNT: z.coerce.number().int().min(1).max(64).default(2),
 });
 
 export type Config = z.infer<typeof environmentSchema>;

@@ -10,12 +10,15 @@ import type { Clock } from './lib/clock.js';
 import type { Coalescer } from './lib/Coalescer.js';
 import type { RateLimiter } from './lib/RateLimiter.js';
 import type { RealtimeHub } from './realtime/RealtimeHub.js';
+import type { MediaRelay } from './relay/MediaRelay.js';
 
 /** What an entry point passes to `startServer`: real integrations, or stand-ins from `dev/`. */
 export interface Integrations {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  /** Node options of the relay workers. Defaults to those of this process. */
+  relayWorkerExecArgv?: string[];
 }
 
 /** Committed changes that the in-memory state of other features depends on. */
@@ -36,6 +39,7 @@ export interface ServerContext extends Integrations {
   db: Database;
   storage: FileStorage;
   hub: RealtimeHub;
+  relay: MediaRelay;
   domainEvents: EventEmitter<DomainEvents>;
   coalescer: Coalescer;
   rateLimiter: RateLimiter;

@@ -13,5 +13,6 @@ const server = await startServer(config, {
   logger,
   mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
 });
+server.context.relay.startWorkers();
 stopOnSignal(() => server.stop());
 logger.info({ host: config.HOST, port: server.port }, 'Server is listening');

@@ -12,6 +12,7 @@ import { Coalescer } from './lib/Coalescer.js';
 import { RateLimiter } from './lib/RateLimiter.js';
 import { RealtimeHub } from './realtime/RealtimeHub.js';
 import { startRealtime } from './realtime/startRealtime.js';
+import { createMediaRelay } from './relay/createMediaRelay.js';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
 
@@ -40,6 +41,7 @@ export async function startServer(
     db: createDatabase(pool),
     storage: await FileStorage.open(config.MEDIA_DIRECTORY),
     hub: new RealtimeHub(),
+    relay: createMediaRelay(config, { logger, execArgv: integrations.relayWorkerExecArgv }),
     domainEvents: new EventEmitter(),
     coalescer: new Coalescer(error => logger.error({ err: error }, 'Coalesced task failed')),
     rateLimiter: new RateLimiter(),
@@ -55,6 +57,7 @@ export async function startServer(
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
       await Promise.all([closeHttpServer(httpServer), stopRealtime(), jobRunner.stop()]);
+      await context.relay.stop();
       context.coalescer.cancelAll();
       await pool.end();
     },

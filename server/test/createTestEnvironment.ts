@@ -39,6 +39,7 @@ export async function createTestEnvironment() {
       MAIL_FROM: 'no-reply@squelch.test',
       MEDIA_DIRECTORY: mediaDirectory,
       RELAY_BIND_ADDRESS: '127.0.0.1',
+      RELAY_WORKER_COUNT: '1',
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     },
 

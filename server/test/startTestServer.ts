@@ -6,6 +6,7 @@ import { jobs } from '../src/jobs/index.js';
 import { createLogger } from '../src/lib/logger.js';
 import { startServer } from '../src/startServer.js';
 import { createTestEnvironment } from './createTestEnvironment.js';
+import { relayWorkerExecArgv } from './relayWorkerExecArgv.js';
 import { startSmtpServer } from './startSmtpServer.js';
 import { TestClock } from './TestClock.js';
 
@@ -24,6 +25,7 @@ export async function startTestServer({ variables, integrations }: TestServerOpt
     clock,
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    relayWorkerExecArgv,
     ...integrations,
   });
   const url = `http://127.0.0.1:${server.port}`;

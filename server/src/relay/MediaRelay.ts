@@ -33,6 +33,18 @@ export interface Playback extends PeerAddress {
   kind: 'queued' | 'replay';
 }
 
+/** Counts and `cpuTimeMs` are totals since the worker started. */
+export interface WorkerStats {
+  pid: number;
+  roomIds: string[];
+  /** Connected main connections. */
+  peerCount: number;
+  sentPacketCount: number;
+  failedPacketCount: number;
+  cpuTimeMs: number;
+  memoryBytes: number;
+}
+
 export interface RelayEvents {
   /** The peer can send and receive media. */
   peerConnected: [PeerAddress];
@@ -72,5 +84,9 @@ export interface MediaRelay {
   replayTurns(request: PeerAddress & { turnIds: string[] }): void;
   stopReplay(peer: PeerAddress): void;
 
+  /** Starts every worker now. Otherwise a worker starts when a room first needs it. */
+  startWorkers(): void;
+  /** One entry per running worker. */
+  getStats(): Promise<WorkerStats[]>;
   stop(): Promise<void>;
 }

@@ -1,0 +1,81 @@
+import { randomBytes } from 'node:crypto';
+
+import { afterAll, expect, it } from 'vitest';
+
+import { createNumberedFrames } from '../../dev/opusFrames.js';
+import { RelayClient } from '../../dev/RelayClient.js';
+import { createTestRelay, TestRelayRoom } from '../../test/TestRelayRoom.js';
+
+const relay = createTestRelay();
+afterAll(() => relay.stop());
+
+const frames = createNumberedFrames(5);
+
+function createOffer(options = {}) {
+  const client = new RelayClient(options);
+  const offerSdp = client.createOffer();
+  client.close();
+  return offerSdp;
+}
+
+it.each([
+  ['is empty', ''],
+  ['is not SDP', 'hello\nm=\na=:'],
+  ['lacks Opus', createOffer().replace(/opus/i, 'PCMU')],
+  ['lacks a fingerprint', createOffer().replace(/a=fingerprint.*\r\n/, '')],
+  ['lacks ICE credentials', createOffer().replace(/a=ice-pwd.*\r\n/, '')],
+  ['has the m-lines of another mode', createOffer({ audioTrackCount: 3 })],
+])('rejects an offer that %s, and keeps the existing peer', async (_name, offerSdp) => {
+  const room = new TestRelayRoom(relay);
+  await room.connect('a');
+
+  await expect(
+    relay.connectPeer({ roomId: room.roomId, userId: 'a', offerSdp }),
+  ).rejects.toMatchObject({ name: 'ApiError', code: 'invalid_request' });
+  expect(await relay.getStats()).toMatchObject([{ peerCount: 1 }]);
+});
+
+it('ignores malformed RTP and RTCP', async () => {
+  const room = new TestRelayRoom(relay);
+  const [a, b] = await Promise.all([room.connect('a'), room.connect('b')]);
+  await room.startTurn('a');
+
+  a.sendPacket(Buffer.from('806f00010000000000000007', 'hex'));
+  a.sendPacket(Buffer.from('a06f00020000000000000007f8ff', 'hex'));
+  for (const header of ['81c8ffff', '9fc90001', '81cd0002', '81cdffff', '81ce0000']) {
+    a.sendPacket(Buffer.concat([Buffer.from(header, 'hex'), randomBytes(12)]));
+  }
+  a.sendFrames(frames);
+
+  await expect.poll(() => b.audioFrames).toEqual(frames);
+});
+
+it('reports a disconnection only when the client closed the connection', async () => {
+  const room = new TestRelayRoom(relay);
+  const disconnections = room.collectEvents('peerDisconnected');
+  const [a] = await Promise.all([room.connect('a'), room.connect('b')]);
+
+  await room.connect('b');
+  relay.disconnectPeer({ roomId: room.roomId, userId: 'b' });
+  await relay.getStats();
+  a.close();
+
+  await expect.poll(() => disconnections).toEqual([{ roomId: room.roomId, userId: 'a' }]);
+});
+
+it('reports the rooms of a killed worker and serves them again', async () => {
+  const room = new TestRelayRoom(relay);
+  const { roomId } = room;
+  const losses = room.collectEvents('roomLost');
+  const turn = await room.startTurn('a');
+  const [{ pid }] = await relay.getStats();
+
+  process.kill(pid, 'SIGKILL');
+  await relay.endTurn({ ...turn, drain: true });
+
+  await expect.poll(() => losses).toEqual([{ roomId }]);
+  relay.configureRoom({ roomId, mode: 'walkie', replayEnabled: true });
+  const [a, b] = await Promise.all([room.connect('a'), room.connect('b')]);
+  await room.sendTurn('a', a, frames);
+  await expect.poll(() => b.audioFrames).toEqual(frames);
+});

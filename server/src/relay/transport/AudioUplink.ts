@@ -1,0 +1,89 @@
+import {
+  createSsrc,
+  parseRtpPacket,
+  type RtpPacket,
+  subtractSequenceNumbers,
+} from '../rtp/rtpPacket.js';
+import type { DownlinkTrack } from './DownlinkTrack.js';
+import type { OfferedMedia } from './sdp.js';
+
+export const AUDIO_LEVEL_URI = 'urn:ietf:params:rtp-hdrext:ssrc-audio-level';
+export const SILENCE_DBOV = -127;
+
+const PACKETS_PER_REPORT = 25;
+
+/**
+ * The Opus encoder adds in-band FEC only for the loss that is reported to it. The same packets
+ * also cross every listener's link, so a report never states less than this.
+ */
+const MIN_REPORTED_LOSS_RATIO = 0.08;
+
+export interface UplinkPacket extends RtpPacket {
+  /** From `SILENCE_DBOV` to 0. */
+  levelDbov: number;
+  /** A packet with a higher sequence number has already arrived. */
+  isReordered: boolean;
+}
+
+/** Finds the RFC 6464 level among one-byte header extension elements (RFC 8285). */
+function readLevelDbov(extensions: Buffer, extensionId: number | undefined): number {
+  let offset = 0;
+  while (offset + 1 < extensions.length) {
+    const header = extensions.readUInt8(offset);
+    if (header >> 4 === extensionId) {
+      return -(extensions.readUInt8(offset + 1) & 0x7f);
+    }
+    offset += header === 0 ? 1 : 2 + (header & 0x0f);
+  }
+  return SILENCE_DBOV;
+}
+
+/** Parses one client's microphone packets and answers them with receiver reports. */
+export class AudioUplink {
+  /** Replaces the client's SSRC, which another connection could also choose. */
+  private readonly ssrc = createSsrc();
+  private highestSequenceNumber: number | undefined;
+  private expectedCount = 0;
+  private receivedCount = 0;
+
+  constructor(
+    private readonly media: OfferedMedia,
+    private readonly feedbackTrack: DownlinkTrack,
+  ) {}
+
+  receive(data: Buffer): UplinkPacket | undefined {
+    const packet = parseRtpPacket(data);
+    if (packet?.payloadType !== this.media.payloadType) {
+      return undefined;
+    }
+    const { sequenceNumber, timestamp, marker, payload, extensions } = packet;
+    const previous = this.highestSequenceNumber ?? sequenceNumber - 1;
+    const step = Math.max(subtractSequenceNumbers(sequenceNumber, previous), 0);
+    this.highestSequenceNumber = previous + step;
+    this.expectedCount += step;
+    this.receivedCount += 1;
+    if (this.expectedCount >= PACKETS_PER_REPORT) {
+      this.sendReceiverReport(packet.ssrc, this.highestSequenceNumber);
+    }
+    const levelDbov = readLevelDbov(extensions, this.media.extensionIdsByUri.get(AUDIO_LEVEL_URI));
+    const isReordered = step === 0;
+    return { ssrc: this.ssrc, sequenceNumber, timestamp, marker, payload, levelDbov, isReordered };
+  }
+
+  /** RFC 3550, section 6.4.2, with one report block. */
+  private sendReceiverReport(sourceSsrc: number, highestSequenceNumber: number): void {
+    const lossRatio = Math.max(
+      1 - this.receivedCount / this.expectedCount,
+      MIN_REPORTED_LOSS_RATIO,
+    );
+    const report = Buffer.alloc(32);
+    report.set([0x81, 201, 0, 7]);
+    report.writeUInt32BE(this.feedbackTrack.ssrc, 4);
+    report.writeUInt32BE(sourceSsrc, 8);
+    report.writeUInt8(Math.floor(lossRatio * 255), 12);
+    report.writeUInt32BE(highestSequenceNumber >>> 0, 16);
+    this.feedbackTrack.send(report);
+    this.expectedCount = 0;
+    this.receivedCount = 0;
+  }
+}

@@ -1,0 +1,78 @@
+import { type MediaDescription, parse, write } from 'sdp-transform';
+
+import { ApiError } from '../../errors.js';
+
+const CODEC_BY_KIND = { audio: 'opus', video: 'vp8' } as const;
+const MAX_ONE_BYTE_EXTENSION_ID = 14;
+const MID_PATTERN = /^[\w-]{1,16}$/;
+
+/** One m-line of an offer. `sends` and `receives` are from the client's point of view. */
+export interface OfferedMedia {
+  kind: keyof typeof CODEC_BY_KIND;
+  mid: string;
+  payloadType: number;
+  sends: boolean;
+  receives: boolean;
+  extensionIdsByUri: Map<string, number>;
+}
+
+export interface Offer {
+  /** Has no candidates, so the relay sends only to addresses that it has received checks from. */
+  sdp: string;
+  audio: OfferedMedia[];
+  video: OfferedMedia[];
+}
+
+export function createOfferError(reason: string, cause?: unknown): ApiError {
+  return new ApiError('invalid_request', `Invalid offerSdp: ${reason}`, { cause });
+}
+
+function parseMedia(media: MediaDescription): OfferedMedia {
+  const { type: kind, direction = 'sendrecv' } = media;
+  if (kind !== 'audio' && kind !== 'video') {
+    throw createOfferError('every m-line must be audio or video');
+  }
+  // sdp-transform converts numeric strings to numbers, whatever its types say.
+  const mid = String(media.mid ?? '');
+  const codec = media.rtp.find(entry => String(entry.codec).toLowerCase() === CODEC_BY_KIND[kind]);
+  if (!MID_PATTERN.test(mid) || !codec || !(codec.payload > 0 && codec.payload <= 127)) {
+    throw createOfferError(`every ${kind} m-line needs a mid and the ${CODEC_BY_KIND[kind]} codec`);
+  }
+  const extensions = (media.ext ?? []).filter(({ value }) => value <= MAX_ONE_BYTE_EXTENSION_ID);
+  return {
+    kind,
+    mid,
+    payloadType: codec.payload,
+    sends: direction === 'sendrecv' || direction === 'sendonly',
+    receives: direction === 'sendrecv' || direction === 'recvonly',
+    extensionIdsByUri: new Map(extensions.map(({ uri, value }) => [uri, value])),
+  };
+}
+
+export function parseOffer(offerSdp: string): Offer {
+  const session = parse(offerSdp);
+  const media = session.media.map(parseMedia);
+  if (new Set(media.map(({ mid }) => mid)).size !== media.length) {
+    throw createOfferError('mids must be unique');
+  }
+  return {
+    sdp: write(session).replace(/^a=(candidate|end-of-candidates).*\r\n/gm, ''),
+    audio: media.filter(({ kind }) => kind === 'audio'),
+    video: media.filter(({ kind }) => kind === 'video'),
+  };
+}
+
+/** Advertises `publicAddress` in place of the host's own addresses, for a server behind 1:1 NAT. */
+export function applyPublicAddress(answerSdp: string, publicAddress: string | undefined): string {
+  if (!publicAddress) {
+    return answerSdp;
+  }
+  const session = parse(answerSdp);
+  for (const media of session.media) {
+    media.connection = { version: 4, ip: publicAddress };
+    media.candidates = media.candidates
+      ?.slice(0, 1)
+      .map(candidate => ({ ...candidate, ip: publicAddress }));
+  }
+  return write(session);
+}

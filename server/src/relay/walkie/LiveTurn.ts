@@ -1,0 +1,56 @@
+import { EventEmitter, once } from 'node:events';
+
+import type { TurnGrant } from '../MediaRelay.js';
+import { AudioRewriter } from '../rtp/AudioRewriter.js';
+import type { RtpPacket } from '../rtp/rtpPacket.js';
+import type { UplinkPacket } from '../transport/AudioUplink.js';
+import { TurnAudio } from './TurnAudio.js';
+
+const MEDIA_TIMEOUT_MS = 2000;
+/** The release travels over TCP and can overtake the last packets by about this much. */
+const DRAIN_IDLE_MS = 120;
+/** Bounds the drain of a client that keeps sending after its release. */
+const DRAIN_TIMEOUT_MS = 500;
+
+/** The floor holder's uplink, from the grant until the deadline or the end of the drain. */
+export class LiveTurn extends EventEmitter<{ mediaTimedOut: []; ended: [] }> {
+  readonly audio: TurnAudio;
+
+  private readonly startedAtMs = performance.now();
+  private readonly rewriter = new AudioRewriter();
+  private readonly deadlineTimers: NodeJS.Timeout[];
+  /** Restarted by every packet. */
+  private idleTimer = setTimeout(() => this.emit('mediaTimedOut'), MEDIA_TIMEOUT_MS);
+
+  constructor(readonly grant: TurnGrant) {
+    super();
+    this.audio = new TurnAudio(grant.turnId);
+    this.deadlineTimers = [setTimeout(() => this.end(), grant.maxDurationMs)];
+  }
+
+  /** Stores the packet and returns it in the turn's numbering, unless it predates the turn. */
+  accept(packet: UplinkPacket): RtpPacket | undefined {
+    if (packet.isReordered && this.audio.sizeBytes === 0) {
+      return undefined;
+    }
+    const output = this.rewriter.rewrite(packet, performance.now() - this.startedAtMs);
+    if (output) {
+      this.idleTimer.refresh();
+      this.audio.append(output);
+    }
+    return output;
+  }
+
+  async drain(): Promise<void> {
+    clearTimeout(this.idleTimer);
+    this.idleTimer = setTimeout(() => this.end(), DRAIN_IDLE_MS);
+    this.deadlineTimers.push(setTimeout(() => this.end(), DRAIN_TIMEOUT_MS));
+    await once(this, 'ended');
+  }
+
+  end(): void {
+    [this.idleTimer, ...this.deadlineTimers].forEach(timer => clearTimeout(timer));
+    this.audio.complete();
+    this.emit('ended');
+  }
+}

@@ -1,0 +1,65 @@
+import type { UplinkPacket } from '../transport/AudioUplink.js';
+import type { AudioProfile } from '../transport/mediaDescriptions.js';
+import { Peer } from '../transport/Peer.js';
+import { type Offer, parseOffer } from '../transport/sdp.js';
+import type { WorkerContext } from './WorkerContext.js';
+
+/** The peers of one room in one worker. A subclass decides what is forwarded to whom. */
+export abstract class Room {
+  protected readonly peers = new Map<string, Peer>();
+
+  constructor(
+    protected readonly context: WorkerContext,
+    protected readonly roomId: string,
+    private readonly audioProfile: AudioProfile,
+  ) {}
+
+  /** Throws if `offer` does not have the m-lines that the mode needs. */
+  protected abstract validateOffer(offer: Offer): void;
+  protected abstract attachPeer(userId: string, peer: Peer): void;
+  protected abstract detachPeer(userId: string): void;
+  protected abstract handleAudio(userId: string, packet: UplinkPacket): void;
+
+  connectPeer(userId: string, offerSdp: string): string {
+    const offer = parseOffer(offerSdp);
+    this.validateOffer(offer);
+    const peer = new Peer(this.context, offer, this.audioProfile);
+    this.removePeer(userId);
+    this.peers.set(userId, peer);
+
+    const address = { roomId: this.roomId, userId };
+    peer.on('audio', packet => this.handleAudio(userId, packet));
+    peer.on('connected', () => {
+      this.context.emit('peerConnected', address);
+      this.attachPeer(userId, peer);
+    });
+    peer.on('disconnected', () => {
+      this.removePeer(userId);
+      this.context.emit('peerDisconnected', address);
+    });
+    return peer.answerSdp;
+  }
+
+  disconnectPeer(userId: string): void {
+    this.removePeer(userId);
+  }
+
+  countConnectedPeers(): number {
+    return [...this.peers.values()].filter(peer => peer.state === 'connected').length;
+  }
+
+  close(): void {
+    for (const userId of this.peers.keys()) {
+      this.removePeer(userId);
+    }
+  }
+
+  private removePeer(userId: string): void {
+    const peer = this.peers.get(userId);
+    if (peer) {
+      this.peers.delete(userId);
+      this.detachPeer(userId);
+      peer.close();
+    }
+  }
+}
