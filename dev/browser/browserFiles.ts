@@ -1,0 +1,29 @@
+import type { FileSystem, LocalFile } from '../../src/platform/files';
+import type { PhotoPicker } from '../../src/platform/photoPicker';
+
+function toLocalFile(file: File): LocalFile {
+  return { uri: URL.createObjectURL(file), name: file.name, mime: file.type, sizeBytes: file.size };
+}
+
+function openFileDialog(accept: string, maxCount: number): Promise<LocalFile[]> {
+  return new Promise(resolve => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = accept;
+    input.multiple = maxCount > 1;
+    input.onchange = () => resolve(Array.from(input.files ?? [], toLocalFile).slice(0, maxCount));
+    input.oncancel = () => resolve([]);
+    input.click();
+  });
+}
+
+export const browserPhotoPicker: PhotoPicker = {
+  pickPhotos: ({ maxCount }) => openFileDialog('image/*', maxCount),
+};
+
+export const browserFileSystem: FileSystem = {
+  async createFormDataPart({ uri, name, mime }) {
+    const response = await fetch(uri);
+    return new File([await response.blob()], name, { type: mime });
+  },
+};

@@ -1,0 +1,86 @@
+import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import axiosRetry, { exponentialDelay, isSafeRequestError } from 'axios-retry';
+
+import type { FileSystem, LocalFile } from '../platform/files';
+import { toRequestError } from './errors';
+import type { MediaFile } from './generated';
+
+const REQUEST_TIMEOUT_MS = 12_000;
+const UPLOAD_TIMEOUT_MS = 15 * 60_000;
+const UPLOAD_RETRY_COUNT = 3;
+
+export interface UploadOptions {
+  signal?: AbortSignal;
+  /** `fraction` runs from 0 to 1. */
+  onProgress?: (fraction: number) => void;
+}
+
+export interface FileSource {
+  uri: string;
+  headers: Record<string, string>;
+}
+
+/** Sends authenticated requests. Every failure is a `RequestError`. */
+export class HttpClient {
+  private readonly axios: AxiosInstance;
+  private headers: Record<string, string> = {};
+
+  constructor(
+    private readonly serverUrl: string,
+    private readonly fileSystem: FileSystem,
+  ) {
+    this.axios = axios.create({
+      baseURL: serverUrl,
+      allowAbsoluteUrls: false,
+      timeout: REQUEST_TIMEOUT_MS,
+    });
+    axiosRetry(this.axios, {
+      retries: 2,
+      retryCondition: isSafeRequestError,
+      retryDelay: exponentialDelay,
+    });
+  }
+
+  setToken(token: string | null): void {
+    this.headers = token ? { Authorization: `Bearer ${token}` } : {};
+  }
+
+  /** Returns what an image, player or download needs to fetch `fileUrl`, a path on the server. */
+  getFileSource(fileUrl: string): FileSource {
+    return { uri: `${this.serverUrl}/${fileUrl.replace(/^\//, '')}`, headers: this.headers };
+  }
+
+  async request<Data>(config: AxiosRequestConfig): Promise<Data> {
+    try {
+      const response = await this.axios.request<Data>({
+        ...config,
+        headers: { ...config.headers, ...this.headers },
+      });
+      return response.data;
+    } catch (error) {
+      throw toRequestError(error);
+    }
+  }
+
+  async uploadFile(
+    file: LocalFile,
+    { signal, onProgress }: UploadOptions = {},
+  ): Promise<MediaFile> {
+    const data = new FormData();
+    data.append('file', await this.fileSystem.createFormDataPart(file));
+    return this.request({
+      method: 'POST',
+      url: '/media',
+      data,
+      // On Android, axios would otherwise label the body as URL-encoded, which OkHttp rejects.
+      headers: { 'Content-Type': 'multipart/form-data' },
+      signal,
+      timeout: UPLOAD_TIMEOUT_MS,
+      onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+      'axios-retry': {
+        retries: UPLOAD_RETRY_COUNT,
+        retryCondition: error => ['no_connection', 'internal'].includes(toRequestError(error).code),
+      },
+    });
+  }
+}

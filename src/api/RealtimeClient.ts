@@ -1,0 +1,151 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+import { getBackoffDelayMs } from '../utils/backoff';
+import { RequestError } from './errors';
+import type { ClientEvent, ServerEvent } from './generated';
+import { PendingRequests } from './PendingRequests';
+
+const CONNECT_TIMEOUT_MS = 8000;
+
+/** A dead connection matters sooner while audio is live, and pings cost battery when it is not. */
+const TIMINGS = {
+  idle: { pingIntervalMs: 25_000, pongTimeoutMs: 10_000, maxRetryDelayMs: 30_000 },
+  live: { pingIntervalMs: 2000, pongTimeoutMs: 4000, maxRetryDelayMs: 500 },
+};
+
+export type RealtimePriority = keyof typeof TIMINGS;
+
+interface RealtimeCallbacks {
+  onEvent(event: ServerEvent): void;
+  onDisconnect(): void;
+}
+
+/** Keeps one WebSocket open from `start` to `stop`, with a heartbeat and reconnection. */
+export class RealtimeClient {
+  private readonly pendingRequests = new PendingRequests();
+  private token: string | null = null;
+  private socket: WebSocket | null = null;
+  private isReady = false;
+  private retryCount = 0;
+  private timings = TIMINGS.idle;
+  /** The next step: a connect timeout, ping, pong timeout or retry. Only one is pending. */
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly serverUrl: string,
+    private readonly callbacks: RealtimeCallbacks,
+  ) {}
+
+  start(token: string): void {
+    this.token = token;
+    this.reconnect();
+  }
+
+  stop(): void {
+    this.token = null;
+    this.closeSocket();
+  }
+
+  /** Replaces the socket now. Call it when the network has changed. */
+  reconnect(): void {
+    this.closeSocket();
+    this.retryCount = 0;
+    this.openSocket();
+  }
+
+  /** Pings an open connection, or retries a closed one without waiting for the backoff. */
+  checkConnection(): void {
+    if (this.isReady) {
+      this.sendPing();
+    } else if (!this.socket) {
+      this.reconnect();
+    }
+  }
+
+  setPriority(priority: RealtimePriority): void {
+    this.timings = TIMINGS[priority];
+    this.checkConnection();
+  }
+
+  /** Drops `event` while disconnected: nothing is queued. Returns whether it was sent. */
+  send(event: ClientEvent & { requestId?: string }): boolean {
+    if (this.isReady) {
+      this.socket?.send(JSON.stringify(event));
+    }
+    return this.isReady;
+  }
+
+  /** Resolves when the server has handled `event`. Rejects with a `RequestError`. */
+  request(event: ClientEvent): Promise<void> {
+    const requestId = nanoid();
+    return this.send({ ...event, requestId })
+      ? this.pendingRequests.waitForReply(requestId)
+      : Promise.reject(new RequestError('no_connection', 'The WebSocket is not connected'));
+  }
+
+  private openSocket(): void {
+    if (!this.token) {
+      return;
+    }
+    this.socket = new WebSocket(`${this.serverUrl.replace(/^http/, 'ws')}/realtime`, [
+      'squelch',
+      this.token,
+    ]);
+    this.socket.onmessage = ({ data }) =>
+      this.handleEvent(JSON.parse(data as string) as ServerEvent);
+    this.socket.onclose = () => this.scheduleRetry();
+    this.setTimer(() => this.scheduleRetry(), CONNECT_TIMEOUT_MS);
+  }
+
+  private closeSocket(): void {
+    clearTimeout(this.timer);
+    if (!this.socket) {
+      return;
+    }
+    this.socket.onmessage = null;
+    this.socket.onclose = null;
+    this.socket.close();
+    this.socket = null;
+    this.isReady = false;
+    this.pendingRequests.rejectAll(new RequestError('no_connection', 'The WebSocket closed'));
+    this.callbacks.onDisconnect();
+  }
+
+  private scheduleRetry(): void {
+    this.closeSocket();
+    this.setTimer(
+      () => this.openSocket(),
+      getBackoffDelayMs(this.retryCount, this.timings.maxRetryDelayMs),
+    );
+    this.retryCount += 1;
+  }
+
+  private sendPing(): void {
+    this.send({ type: 'connection.ping' });
+    this.setTimer(() => this.scheduleRetry(), this.timings.pongTimeoutMs);
+  }
+
+  private setTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(this.timer);
+    this.timer = setTimeout(callback, delayMs);
+  }
+
+  private handleEvent(event: ServerEvent): void {
+    if (event.type === 'connection.ready') {
+      this.isReady = true;
+      this.retryCount = 0;
+    }
+    this.setTimer(() => this.sendPing(), this.timings.pingIntervalMs);
+
+    if (event.type === 'ack') {
+      this.pendingRequests.settle(event.requestId);
+    } else if (event.type === 'error' && event.requestId) {
+      this.pendingRequests.settle(
+        event.requestId,
+        new RequestError(event.error.code, event.error.message),
+      );
+    } else if (event.type !== 'connection.pong') {
+      this.callbacks.onEvent(event);
+    }
+  }
+}

@@ -1,0 +1,496 @@
+import { baseApi as api } from './baseApi';
+export const addTagTypes = [
+  'Auth',
+  'Files',
+  'Health',
+  'Invites',
+  'Members',
+  'Rooms',
+  'Me',
+  'Realtime',
+] as const;
+const injectedRtkApi = api
+  .enhanceEndpoints({
+    addTagTypes,
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
+        query: queryArg => ({
+          url: `/auth/code`,
+          method: 'POST',
+          body: queryArg.codeRequest,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
+        query: queryArg => ({
+          url: `/auth/verify`,
+          method: 'POST',
+          body: queryArg.credentials,
+        }),
+        invalidatesTags: ['Auth'],
+      }),
+      deleteSession: build.mutation<DeleteSessionApiResponse, DeleteSessionApiArg>({
+        query: () => ({ url: `/auth/session`, method: 'DELETE' }),
+        invalidatesTags: ['Auth'],
+      }),
+      uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
+        query: queryArg => ({
+          url: `/media`,
+          method: 'POST',
+          body: queryArg.body,
+        }),
+        invalidatesTags: ['Files'],
+      }),
+      downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
+        query: queryArg => ({ url: `/media/${queryArg.fileId}` }),
+        providesTags: ['Files'],
+      }),
+      downloadThumbnail: build.query<DownloadThumbnailApiResponse, DownloadThumbnailApiArg>({
+        query: queryArg => ({ url: `/media/${queryArg.fileId}/thumbnail` }),
+        providesTags: ['Files'],
+      }),
+      getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
+        query: () => ({ url: `/health` }),
+        providesTags: ['Health'],
+      }),
+      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>({
+        query: queryArg => ({
+          url: `/rooms/${queryArg.roomId}/invites`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Invites'],
+      }),
+      acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>({
+        query: queryArg => ({
+          url: `/invites/${queryArg.code}/accept`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Invites'],
+      }),
+      listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
+        query: queryArg => ({
+          url: `/rooms/${queryArg.roomId}/members`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Members'],
+      }),
+      listRooms: build.query<ListRoomsApiResponse, ListRoomsApiArg>({
+        query: queryArg => ({
+          url: `/rooms`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Rooms'],
+      }),
+      createRoom: build.mutation<CreateRoomApiResponse, CreateRoomApiArg>({
+        query: queryArg => ({
+          url: `/rooms`,
+          method: 'POST',
+          body: queryArg.newRoom,
+        }),
+        invalidatesTags: ['Rooms'],
+      }),
+      getRoom: build.query<GetRoomApiResponse, GetRoomApiArg>({
+        query: queryArg => ({ url: `/rooms/${queryArg.roomId}` }),
+        providesTags: ['Rooms'],
+      }),
+      updateRoom: build.mutation<UpdateRoomApiResponse, UpdateRoomApiArg>({
+        query: queryArg => ({
+          url: `/rooms/${queryArg.roomId}`,
+          method: 'PATCH',
+          body: queryArg.roomUpdate,
+        }),
+        invalidatesTags: ['Rooms'],
+      }),
+      deleteRoom: build.mutation<DeleteRoomApiResponse, DeleteRoomApiArg>({
+        query: queryArg => ({
+          url: `/rooms/${queryArg.roomId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Rooms'],
+      }),
+      getMe: build.query<GetMeApiResponse, GetMeApiArg>({
+        query: () => ({ url: `/me` }),
+        providesTags: ['Me'],
+      }),
+      updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
+        query: queryArg => ({
+          url: `/me`,
+          method: 'PATCH',
+          body: queryArg.userUpdate,
+        }),
+        invalidatesTags: ['Me'],
+      }),
+      openRealtime: build.query<OpenRealtimeApiResponse, OpenRealtimeApiArg>({
+        query: queryArg => ({ url: `/realtime`, body: queryArg.clientEvent }),
+        providesTags: ['Realtime'],
+      }),
+    }),
+    overrideExisting: false,
+  });
+export { injectedRtkApi as api };
+export type RequestCodeApiResponse = unknown;
+export type RequestCodeApiArg = {
+  codeRequest: CodeRequest;
+};
+export type VerifyCodeApiResponse = /** status 200 Success */ Session;
+export type VerifyCodeApiArg = {
+  credentials: Credentials;
+};
+export type DeleteSessionApiResponse = unknown;
+export type DeleteSessionApiArg = void;
+export type UploadFileApiResponse = /** status 201 Success */ MediaFile;
+export type UploadFileApiArg = {
+  body: {
+    file: Blob;
+  };
+};
+export type DownloadFileApiResponse = /** status 200 Success */ Blob;
+export type DownloadFileApiArg = {
+  fileId: string;
+};
+export type DownloadThumbnailApiResponse = /** status 200 Success */ Blob;
+export type DownloadThumbnailApiArg = {
+  fileId: string;
+};
+export type GetHealthApiResponse = /** status 200 Success */ {
+  status: 'ok';
+};
+export type GetHealthApiArg = void;
+export type CreateInviteApiResponse = /** status 201 Success */ Invite;
+export type CreateInviteApiArg = {
+  roomId: string;
+};
+export type AcceptInviteApiResponse = /** status 200 Success */ Membership;
+export type AcceptInviteApiArg = {
+  /** Case, spaces and hyphens are ignored. */
+  code: string;
+};
+export type ListMembersApiResponse = /** status 200 Success */ MemberPage;
+export type ListMembersApiArg = {
+  roomId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type ListRoomsApiResponse = /** status 200 Success */ RoomPage;
+export type ListRoomsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateRoomApiResponse = /** status 201 Success */ Room;
+export type CreateRoomApiArg = {
+  newRoom: NewRoom;
+};
+export type GetRoomApiResponse = /** status 200 Success */ Room;
+export type GetRoomApiArg = {
+  roomId: string;
+};
+export type UpdateRoomApiResponse = /** status 200 Success */ Room;
+export type UpdateRoomApiArg = {
+  roomId: string;
+  roomUpdate: RoomUpdate;
+};
+export type DeleteRoomApiResponse = unknown;
+export type DeleteRoomApiArg = {
+  roomId: string;
+};
+export type GetMeApiResponse = /** status 200 Success */ User;
+export type GetMeApiArg = void;
+export type UpdateMeApiResponse = /** status 200 Success */ User;
+export type UpdateMeApiArg = {
+  userUpdate: UserUpdate;
+};
+export type OpenRealtimeApiResponse = /** status 200 A server frame */ ServerEvent;
+export type OpenRealtimeApiArg = {
+  clientEvent: ClientEvent;
+};
+export type ErrorCode =
+  | 'invalid_request'
+  | 'invalid_code'
+  | 'code_expired'
+  | 'empty_file'
+  | 'invalid_image'
+  | 'file_unavailable'
+  | 'unauthenticated'
+  | 'session_replaced'
+  | 'plan_required'
+  | 'forbidden'
+  | 'banned'
+  | 'not_found'
+  | 'room_not_found'
+  | 'invite_not_found'
+  | 'room_full'
+  | 'room_in_use'
+  | 'invite_expired'
+  | 'payload_too_large'
+  | 'file_too_large'
+  | 'image_too_large'
+  | 'invalid_range'
+  | 'locked'
+  | 'rate_limited'
+  | 'internal'
+  | 'mail_unavailable';
+export type ErrorDetail = {
+  code: ErrorCode;
+  message: string;
+};
+export type ErrorResponse = {
+  error: ErrorDetail;
+};
+export type CodeRequest = {
+  email: any & any;
+};
+export type Tier = 'free' | 'pro' | 'premium';
+export type TierLimits = {
+  maxMembers: number;
+  /** 0 when the tier has no podium mode. */
+  maxListeners: number;
+  /** 0 when the tier has no conference mode. */
+  maxConferenceParticipants: number;
+  /** null when unlimited. */
+  dailyAirtimeSec: number | null;
+  recordings: boolean;
+  ai: boolean;
+};
+export type InputLimits = {
+  displayNameMaxLength: number;
+  roomNameMaxLength: number;
+  passwordMinLength: number;
+  passwordMaxLength: number;
+  turnLimitMinSec: number;
+  turnLimitMaxSec: number;
+  turnLimitDefaultSec: number;
+  messageMaxLength: number;
+  messageMaxAttachmentCount: number;
+  uploadMaxBytes: number;
+};
+export type User = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  email: string;
+  tier: Tier;
+  timeZone: string;
+  airtimeTodaySec: number;
+  airtimeDate: string;
+  airtimeResetsAt: string;
+  pttToken: string | null;
+  pushToken: string | null;
+  identityKey: string | null;
+  createdAt: string;
+  limits: TierLimits;
+  inputLimits: InputLimits;
+};
+export type Session = {
+  token: string;
+  user: User;
+};
+export type Credentials = {
+  email: any & any;
+  /** Spaces and punctuation are ignored. */
+  code: string;
+};
+export type MediaFile = {
+  /** Relative to the server address. */
+  url: string;
+  mime: string;
+  sizeBytes: number;
+  name: string;
+  thumbnailUrl: string | null;
+  width: number | null;
+  height: number | null;
+};
+export type Invite = {
+  id: string;
+  roomId: string;
+  code: string;
+  url: string;
+  expiresAt: string | null;
+  maxUses: number | null;
+  uses: number;
+  revoked: boolean;
+};
+export type Role = 'host' | 'cohost' | 'presenter' | 'member' | 'listener';
+export type MembershipStatus = 'waiting' | 'active' | 'banned' | 'removed';
+export type LocationMode = 'off' | 'approx' | 'exact';
+export type Membership = {
+  roomId: string;
+  userId: string;
+  role: Role;
+  status: MembershipStatus;
+  mutedByHost: boolean;
+  locationMode: LocationMode;
+  lastReadMessageId: string | null;
+  joinedAt: string;
+};
+export type Profile = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+};
+export type Member = {
+  roomId: string;
+  userId: string;
+  role: Role;
+  status: MembershipStatus;
+  mutedByHost: boolean;
+  locationMode: LocationMode;
+  lastReadMessageId: string | null;
+  joinedAt: string;
+  user: Profile;
+};
+export type MemberPage = {
+  items: Member[];
+  nextCursor: string | null;
+};
+export type RoomMode = 'walkie' | 'podium' | 'conference';
+export type RoomState = 'idle' | 'live' | 'ended';
+export type Permission =
+  | 'view'
+  | 'editRoom'
+  | 'deleteRoom'
+  | 'transferOwnership'
+  | 'invite'
+  | 'manageInvites'
+  | 'moderate'
+  | 'speak'
+  | 'replay'
+  | 'chat'
+  | 'pinMessage'
+  | 'present'
+  | 'controlBroadcast'
+  | 'createEngagement'
+  | 'useMap'
+  | 'record';
+export type Room = {
+  id: string;
+  name: string;
+  mode: RoomMode;
+  ownerId: string;
+  hidden: boolean;
+  hasPassword: boolean;
+  encrypted: boolean;
+  waitingRoom: boolean;
+  messageTtlSec: number | null;
+  turnLimitSec: number;
+  replayEnabled: boolean;
+  maxMembers: number;
+  /** Active memberships, podium listeners included. */
+  memberCount: number;
+  state: RoomState;
+  /** People in the room's audio. */
+  listenerCount: number;
+  createdAt: string;
+  limits: TierLimits;
+  membership: Membership;
+  permissions: Permission[];
+};
+export type RoomPage = {
+  items: Room[];
+  nextCursor: string | null;
+};
+export type NewRoom = {
+  /** 1 to 60 characters (grapheme clusters). */
+  name: string;
+  mode: RoomMode;
+  hidden?: boolean;
+  password?: string | null;
+  waitingRoom?: boolean;
+  messageTtlSec?: (3600 | 86400 | 604800) | null;
+  turnLimitSec?: number;
+  replayEnabled?: boolean;
+  encrypted?: boolean;
+};
+export type RoomUpdate = {
+  /** 1 to 60 characters (grapheme clusters). */
+  name?: string;
+  mode?: RoomMode;
+  hidden?: boolean;
+  password?: string | null;
+  waitingRoom?: boolean;
+  messageTtlSec?: (3600 | 86400 | 604800) | null;
+  turnLimitSec?: number;
+  replayEnabled?: boolean;
+};
+export type UserUpdate = {
+  /** 1 to 40 characters (grapheme clusters). */
+  displayName?: string;
+  avatarUrl?: string | null;
+  timeZone?: string;
+  pttToken?: string | null;
+  pushToken?: string | null;
+};
+export type CloseReason = 'unauthenticated' | 'session_replaced' | 'connection_replaced';
+export type ServerEvent =
+  | {
+      type: 'connection.ready';
+      serverTime: string;
+    }
+  | {
+      type: 'connection.pong';
+    }
+  | {
+      type: 'connection.closing';
+      reason: CloseReason;
+    }
+  | {
+      type: 'ack';
+      requestId: string;
+    }
+  | {
+      type: 'error';
+      requestId?: string;
+      error: ErrorDetail;
+    }
+  | {
+      type: 'membership.updated';
+      roomId: string;
+      membership: Membership;
+    }
+  | {
+      type: 'members.changed';
+      roomId: string;
+      memberCount: number;
+    }
+  | {
+      type: 'room.updated';
+      roomId: string;
+    }
+  | {
+      type: 'room.deleted';
+      roomId: string;
+    }
+  | {
+      type: 'user.updated';
+      user: User;
+    };
+export type ClientEvent = {
+  type: 'connection.ping';
+};
+export const {
+  useRequestCodeMutation,
+  useVerifyCodeMutation,
+  useDeleteSessionMutation,
+  useUploadFileMutation,
+  useDownloadFileQuery,
+  useDownloadThumbnailQuery,
+  useGetHealthQuery,
+  useCreateInviteMutation,
+  useAcceptInviteMutation,
+  useListMembersQuery,
+  useListRoomsQuery,
+  useCreateRoomMutation,
+  useGetRoomQuery,
+  useUpdateRoomMutation,
+  useDeleteRoomMutation,
+  useGetMeQuery,
+  useUpdateMeMutation,
+  useOpenRealtimeQuery,
+} = injectedRtkApi;

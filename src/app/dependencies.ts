@@ -1,0 +1,24 @@
+import { createContext, useContext } from 'react';
+
+import type { HttpClient } from '../api/HttpClient';
+import type { RealtimeClient } from '../api/RealtimeClient';
+import type { AppConfig } from '../config/appConfig';
+import type { PlatformServices } from '../platform/services';
+
+/** Thunks and listeners receive this as `extra`; components call `useDependencies`. */
+export interface Dependencies {
+  config: AppConfig;
+  services: PlatformServices;
+  http: HttpClient;
+  realtime: RealtimeClient;
+}
+
+export const DependenciesContext = createContext<Dependencies | null>(null);
+
+export function useDependencies(): Dependencies {
+  const dependencies = useContext(DependenciesContext);
+  if (!dependencies) {
+    throw new Error('useDependencies was called outside DependenciesContext');
+  }
+  return dependencies;
+}

@@ -1,0 +1,32 @@
+import { rememberEnhancer } from 'redux-remember';
+
+import type { PlatformServices } from '../platform/services';
+import { rootReducer, type RootState } from './rootReducer';
+
+/** Format version 1. A change that renames or retypes a stored field needs a migration. */
+const STORAGE_KEY_PREFIX = 'v1:';
+
+/** The fields of each slice that survive a restart. Other fields start from their initial value. */
+const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] } = {
+  account: ['user'],
+  navigation: ['requestedRoute'],
+  preferences: ['appearance', 'isHandsFree', 'areSoundsEnabled', 'isVibrationEnabled'],
+  rooms: ['ids', 'entities', 'isLoaded'],
+};
+
+export function createPersistenceEnhancer({ storage, crashReporter }: PlatformServices) {
+  const initialState = rootReducer(undefined, { type: 'persistence/initialize' });
+
+  return rememberEnhancer(storage, Object.keys(PERSISTED_FIELDS), {
+    prefix: STORAGE_KEY_PREFIX,
+    errorHandler: crashReporter.reportError,
+    serialize(slice: Record<string, unknown>, name) {
+      const fields = PERSISTED_FIELDS[name as keyof RootState] ?? [];
+      return JSON.stringify(Object.fromEntries(fields.map(field => [field, slice[field]])));
+    },
+    unserialize: (json: string, name) => ({
+      ...initialState[name as keyof RootState],
+      ...(JSON.parse(json) as object),
+    }),
+  });
+}

@@ -1,0 +1,34 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+
+import { baseApi } from '../api/baseApi';
+import { accountSlice } from '../features/account/accountSlice';
+import { connectionSlice } from '../features/connection/connectionSlice';
+import { preferencesSlice } from '../features/preferences/preferencesSlice';
+import { roomsSlice } from '../features/rooms/roomsSlice';
+import { sessionSlice, signedOut } from '../features/session/sessionSlice';
+import { toastSlice } from '../features/toast/toastSlice';
+import { navigationSlice } from '../navigation/navigationSlice';
+
+const combinedReducer = combineSlices(
+  accountSlice,
+  baseApi,
+  connectionSlice,
+  navigationSlice,
+  preferencesSlice,
+  roomsSlice,
+  sessionSlice,
+  toastSlice,
+);
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+/** Sign-out resets every slice, and so its stored copy, except the phone's own preferences. */
+export function rootReducer(
+  state: Partial<RootState> | undefined,
+  action: UnknownAction,
+): RootState {
+  return combinedReducer(
+    signedOut.match(action) ? { preferences: state?.preferences } : state,
+    action,
+  );
+}

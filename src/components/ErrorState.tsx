@@ -1,0 +1,24 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+
+import { getErrorMessage } from '../api/errorMessages';
+import { getErrorCode } from '../api/errors';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+  const content =
+    getErrorCode(error) === 'no_connection'
+      ? {
+          icon: CloudOff,
+          title: 'No connection',
+          message: 'This will load as soon as there’s signal.',
+        }
+      : { icon: TriangleAlert, title: 'Couldn’t load this', message: getErrorMessage(error) };
+
+  return (
+    <EmptyState tone="warning" {...content}>
+      <Button label="Try again" variant="secondary" onPress={onRetry} />
+    </EmptyState>
+  );
+}

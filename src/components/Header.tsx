@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import { makeStyles } from '../theme/theme';
+import { IconButton } from './IconButton';
+import { StatusDot } from './StatusDot';
+import { Text } from './Text';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Shows a dot before the subtitle. */
+  statusColor?: ColorName;
+}
+
+/** The header of a pushed screen. `children` are its actions. */
+export function Header({ title, subtitle, statusColor, children }: PropsWithChildren<HeaderProps>) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+
+  return (
+    <View style={[styles.bar, styles.barWithBack]}>
+      <IconButton
+        icon={ChevronLeft}
+        label="Back"
+        variant="plain"
+        onPress={() => navigation.goBack()}
+      />
+      <View style={styles.titles}>
+        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <View style={styles.subtitleRow}>
+            {statusColor && <StatusDot color={statusColor} />}
+            <Text
+              variant="caption"
+              color="onSurfaceVariant"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.5}
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </Text>
+          </View>
+        ) : null}
+      </View>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+/** The header of a top-level tab. `children` are its actions. */
+export function LargeHeader({ title, children }: PropsWithChildren<{ title: string }>) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bar, styles.largeBar]}>
+      <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+        {title}
+      </Text>
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 60,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  barWithBack: { paddingLeft: spacing.xs },
+  largeBar: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+  },
+  titles: { flex: 1, paddingLeft: spacing.xs, paddingRight: spacing.sm },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  subtitle: { flexShrink: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+}));

@@ -1,0 +1,77 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { type AccessibilityProps, View } from 'react-native';
+
+import type { ColorName } from '../theme/colors';
+import { makeStyles } from '../theme/theme';
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps extends AccessibilityProps {
+  title: string;
+  subtitle?: string;
+  subtitleColor?: ColorName;
+  icon?: LucideIcon;
+  leading?: ReactNode;
+  /** The current setting, shown before the chevron. */
+  value?: string;
+  /** Replaces the chevron. Pass `null` for neither. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  subtitleColor = 'onSurfaceVariant',
+  icon,
+  leading,
+  value,
+  trailing,
+  isDestructive,
+  ...props
+}: ListRowProps) {
+  const styles = useStyles();
+  const Container = props.onPress ? Touchable : View;
+  const hasChevron = props.onPress && trailing === undefined && !isDestructive;
+
+  return (
+    <Container style={styles.row} {...props}>
+      {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} />}
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="heading" color={isDestructive ? 'error' : 'onSurface'} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color={subtitleColor}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="caption" color="onSurfaceVariant">
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+      {hasChevron && <Icon icon={ChevronRight} size={18} color="onSurfaceVariant" />}
+    </Container>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+}));

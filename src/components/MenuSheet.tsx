@@ -1,0 +1,46 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { ListRow, type ListRowProps } from './ListRow';
+import { RadioRow } from './RadioRow';
+import { Sheet, type SheetProps } from './Sheet';
+import { useSheetSelection } from './useSheetSelection';
+
+export interface MenuItem extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'icon' | 'isDestructive' | 'disabled'
+> {
+  /** Makes the item one of a set of choices. */
+  isSelected?: boolean;
+  /** Runs after the sheet has closed. */
+  onPress: () => void;
+}
+
+interface Props extends SheetProps {
+  /** `false` entries are skipped, so that an item can be conditional. */
+  items: (MenuItem | false)[];
+}
+
+export function MenuSheet({ items, children, ...props }: PropsWithChildren<Props>) {
+  const { selectAction, sheetProps } = useSheetSelection(props);
+
+  function renderItem({ isSelected, onPress, ...item }: MenuItem) {
+    return isSelected === undefined ? (
+      <ListRow key={item.title} {...item} trailing={null} onPress={() => selectAction(onPress)} />
+    ) : (
+      <RadioRow
+        key={item.title}
+        {...item}
+        isSelected={isSelected}
+        onPress={() => selectAction(onPress)}
+      />
+    );
+  }
+
+  return (
+    <Sheet {...props} {...sheetProps}>
+      {children}
+      <View>{items.filter(item => item !== false).map(renderItem)}</View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,78 @@
+import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
+
+import { makeStyles, useTheme } from '../theme/theme';
+import { Text } from './Text';
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Called when the sheet has left the screen, whether the user or `isOpen` closed it. */
+  onClose: () => void;
+  title?: string;
+  message?: string;
+}
+
+/** A bottom sheet that scrolls and follows the keyboard. `children` are mounted only while it is open. */
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  message,
+  children,
+}: PropsWithChildren<SheetProps>) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const sheetRef = useRef<ActionSheetRef>(null);
+  // The library positions the sheet when its size changes. Following the backdrop's width makes that
+  // happen after a rotation has been measured, not before.
+  const [width, setWidth] = useState<number>();
+
+  useEffect(() => {
+    if (isOpen) {
+      sheetRef.current?.show();
+    } else if (sheetRef.current?.isOpen()) {
+      sheetRef.current.hide();
+    }
+  }, [isOpen]);
+
+  return (
+    <ActionSheet
+      ref={sheetRef}
+      gestureEnabled
+      onClose={onClose}
+      overlayColor={colors.scrim}
+      defaultOverlayOpacity={0.55}
+      backdropProps={{
+        role: 'button',
+        'aria-label': 'Close sheet',
+        onLayout: ({ nativeEvent }) => setWidth(nativeEvent.layout.width),
+      }}
+      containerStyle={{ ...styles.sheet, width: width ?? '100%' }}
+      indicatorStyle={styles.handle}
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {title ? (
+          <View style={styles.titles}>
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {message ? <Text color="onSurfaceVariant">{message}</Text> : null}
+          </View>
+        ) : null}
+        {children}
+      </ScrollView>
+    </ActionSheet>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  sheet: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: { width: 44, height: 5, marginTop: spacing.md, backgroundColor: colors.outline },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+  titles: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+}));

@@ -1,0 +1,14 @@
+import type { ColorName } from '../theme/colors';
+
+export type ControlVariant = 'primary' | 'secondary' | 'tonal' | 'danger' | 'text';
+
+export const CONTROL_COLORS: Record<
+  ControlVariant,
+  { foreground: ColorName; background?: ColorName }
+> = {
+  primary: { foreground: 'onPrimary', background: 'primary' },
+  secondary: { foreground: 'onSurface', background: 'surfaceVariant' },
+  tonal: { foreground: 'primary', background: 'primaryContainer' },
+  danger: { foreground: 'onError', background: 'error' },
+  text: { foreground: 'primary' },
+};

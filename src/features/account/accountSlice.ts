@@ -1,0 +1,31 @@
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+
+import { api, type User } from '../../api/generated';
+import { getEventAction } from '../../api/serverEvents';
+
+interface AccountState {
+  user: User | null;
+}
+
+const { getMe, updateMe, verifyCode } = api.endpoints;
+
+export const accountSlice = createSlice({
+  name: 'account',
+  initialState: (): AccountState => ({ user: null }),
+  reducers: {},
+  extraReducers: builder => {
+    builder
+      .addCase(getEventAction('user.updated'), (state, { payload }) => {
+        state.user = payload.user;
+      })
+      .addMatcher(verifyCode.matchFulfilled, (state, { payload }) => {
+        state.user = payload.user;
+      })
+      .addMatcher(isAnyOf(getMe.matchFulfilled, updateMe.matchFulfilled), (state, { payload }) => {
+        // A response can arrive after sign-out.
+        if (state.user?.id === payload.id) {
+          state.user = payload;
+        }
+      });
+  },
+});

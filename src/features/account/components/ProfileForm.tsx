@@ -1,0 +1,68 @@
+import { type PropsWithChildren, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { getErrorMessage } from '../../../api/errorMessages';
+import { useUpdateMeMutation } from '../../../api/generated';
+import { Button } from '../../../components/Button';
+import { FormTextField } from '../../../components/FormTextField';
+import { InlineError } from '../../../components/InlineError';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { createTextValidator } from '../../../utils/text';
+import { useCurrentUser } from '../useCurrentUser';
+import { AvatarPicker } from './AvatarPicker';
+
+interface Props {
+  submitLabel: string;
+  onSaved?: () => void;
+}
+
+/** `children` are shown above the fields. */
+export function ProfileForm({ submitLabel, onSaved, children }: PropsWithChildren<Props>) {
+  const { id, displayName, avatarUrl, inputLimits } = useCurrentUser();
+  const [updateMe, { error, isLoading }] = useUpdateMeMutation();
+  const [isUploading, setIsUploading] = useState(false);
+  const { control, handleSubmit, setValue, watch } = useForm({
+    defaultValues: { displayName, avatarUrl },
+  });
+
+  const saveProfile = handleSubmit(async userUpdate => {
+    const { data } = await updateMe({ userUpdate });
+    if (data) {
+      onSaved?.();
+    }
+  });
+
+  return (
+    <ScrollBody
+      footer={
+        <Button
+          label={submitLabel}
+          disabled={isUploading}
+          isLoading={isLoading}
+          onPress={saveProfile}
+        />
+      }
+    >
+      {children}
+      <AvatarPicker
+        profile={{ id, ...watch() }}
+        isUploading={isUploading}
+        onUploadingChange={setIsUploading}
+        onChange={url => setValue('avatarUrl', url, { shouldDirty: true })}
+      />
+      <FormTextField
+        control={control}
+        name="displayName"
+        rules={{
+          validate: createTextValidator('Enter your name.', inputLimits.displayNameMaxLength),
+        }}
+        label="Your name"
+        characterLimit={inputLimits.displayNameMaxLength}
+        autoComplete="name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
+      <InlineError message={error && getErrorMessage(error)} />
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,21 @@
+import { Linking } from 'react-native';
+
+import { appStarted, type StartListening } from '../../app/redux';
+import { routeRequested } from '../../navigation/navigationSlice';
+import { parseInviteLink } from './lib/inviteCode';
+
+export function addInviteListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: appStarted,
+    async effect(_action, { dispatch }) {
+      function openLink(url: string | null) {
+        const code = url && parseInviteLink(url);
+        if (code) {
+          dispatch(routeRequested({ name: 'JoinRoom', params: { code } }));
+        }
+      }
+      Linking.addEventListener('url', ({ url }) => openLink(url));
+      openLink(await Linking.getInitialURL());
+    },
+  });
+}

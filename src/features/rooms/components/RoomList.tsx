@@ -1,0 +1,67 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListCardItem } from '../../../components/ListCard';
+import { SearchField } from '../../../components/SearchField';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useRefreshControl } from '../../../components/useRefreshControl';
+import { makeStyles } from '../../../theme/theme';
+import { foldText } from '../../../utils/text';
+import { OfflineBanner } from '../../connection/OfflineBanner';
+import { selectRooms } from '../roomsSlice';
+import { loadRooms } from '../roomThunks';
+import { RoomListPlaceholder } from './RoomListPlaceholder';
+import { RoomRow } from './RoomRow';
+
+export function RoomList() {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const rooms = useAppSelector(selectRooms);
+  const refreshControl = useRefreshControl(() => dispatch(loadRooms()));
+  const [query, setQuery] = useState('');
+
+  const listedRooms = rooms
+    .filter(room => foldText(room.name).includes(foldText(query)))
+    .sort((first, second) => second.membership.joinedAt.localeCompare(first.membership.joinedAt));
+
+  const header = (
+    <View style={styles.header}>
+      <SearchField label="Search your rooms" value={query} onChangeText={setQuery} />
+      <OfflineBanner />
+      {listedRooms.length > 0 && <SectionHeader title="All rooms" />}
+    </View>
+  );
+  const noMatches = query ? (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title="No matches"
+      message="None of your rooms has that name."
+    />
+  ) : null;
+
+  return (
+    <FlatList
+      data={listedRooms}
+      renderItem={({ item, index }) => (
+        <ListCardItem index={index} count={listedRooms.length}>
+          <RoomRow room={item} />
+        </ListCardItem>
+      )}
+      ListHeaderComponent={rooms.length > 0 ? header : null}
+      ListEmptyComponent={rooms.length > 0 ? noMatches : <RoomListPlaceholder />}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.xs },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+}));

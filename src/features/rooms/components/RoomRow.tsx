@@ -1,0 +1,42 @@
+import Lock from 'lucide-react-native/icons/lock';
+import { View } from 'react-native';
+
+import type { Room } from '../../../api/generated';
+import { Badge } from '../../../components/Badge';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useMainNavigation } from '../../../navigation/types';
+import { makeStyles } from '../../../theme/theme';
+import { describeAttendance, ROOM_MODES } from '../lib/roomLabels';
+import { RoomIcon } from './RoomIcon';
+
+export function RoomRow({ room }: { room: Room }) {
+  const styles = useStyles();
+  const navigation = useMainNavigation();
+
+  return (
+    <Touchable onPress={() => navigation.navigate('Room', { roomId: room.id })} style={styles.row}>
+      <RoomIcon room={room} />
+      <View style={styles.texts}>
+        <View style={styles.nameRow}>
+          <Text variant="heading" numberOfLines={1} style={styles.name}>
+            {room.name}
+          </Text>
+          {room.encrypted && <Icon icon={Lock} size={14} color="onSurfaceVariant" />}
+        </View>
+        <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+          {ROOM_MODES[room.mode].label} · {describeAttendance(room)}
+        </Text>
+      </View>
+      {room.state === 'live' && <Badge label="Live" tone="receive" hasDot />}
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  texts: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flexShrink: 1 },
+}));

@@ -1,0 +1,34 @@
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAppDispatch, useAppSelector } from '../../app/redux';
+import { makeStyles } from '../../theme/theme';
+import { toastDismissed } from './toastSlice';
+
+const DURATION_MS = 4000;
+
+/** Shown at the top, where it covers neither the talk button nor the keyboard. */
+export function Toast() {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { top } = useSafeAreaInsets();
+  const { message, isVisible } = useAppSelector(state => state.toast);
+
+  return (
+    <Snackbar
+      key={message}
+      visible={isVisible}
+      duration={DURATION_MS}
+      onDismiss={() => dispatch(toastDismissed())}
+      wrapperStyle={[styles.wrapper, { top }]}
+      style={styles.snackbar}
+    >
+      {message}
+    </Snackbar>
+  );
+}
+
+const useStyles = makeStyles(({ radius, spacing }) => ({
+  wrapper: { bottom: 'auto', marginTop: 56 },
+  snackbar: { borderRadius: radius.lg, marginHorizontal: spacing.lg },
+}));

@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+
+import { RoomsScreen } from '../screens/main/RoomsScreen';
+import { createTabOptions, renderTabBar } from './TabBar';
+import type { HomeTabParams } from './types';
+
+const Tabs = createBottomTabNavigator<HomeTabParams>();
+
+export function HomeTabs() {
+  return (
+    <Tabs.Navigator tabBar={renderTabBar}>
+      <Tabs.Screen
+        name="Rooms"
+        component={RoomsScreen}
+        options={createTabOptions('Rooms', RadioTower)}
+      />
+    </Tabs.Navigator>
+  );
+}

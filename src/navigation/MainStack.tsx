@@ -1,0 +1,49 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { RoomProvider } from '../features/rooms/components/RoomProvider';
+import { CreateRoomScreen } from '../screens/main/CreateRoomScreen';
+import { JoinRoomScreen } from '../screens/main/JoinRoomScreen';
+import { EditRoomScreen } from '../screens/room/EditRoomScreen';
+import { HomeTabs } from './HomeTabs';
+import { RoomTabs } from './RoomTabs';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import type { MainStackParams } from './types';
+import { useRequestedRoute } from './useRequestedRoute';
+
+const Stack = createNativeStackNavigator<MainStackParams>();
+
+function renderRoomLayout({
+  route,
+  children,
+}: {
+  route: { params?: object };
+  children: ReactElement;
+}) {
+  const { roomId } = route.params as { roomId: string };
+  return (
+    <RoomProvider key={roomId} roomId={roomId}>
+      {children}
+    </RoomProvider>
+  );
+}
+
+export function MainStack() {
+  const containerProps = useRequestedRoute();
+
+  return (
+    <ThemedNavigationContainer {...containerProps}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="CreateRoom" component={CreateRoomScreen} />
+        <Stack.Screen name="JoinRoom" component={JoinRoomScreen} />
+
+        {/* These screens take a `roomId` parameter and read the room with `useRoom`. */}
+        <Stack.Group screenLayout={renderRoomLayout}>
+          <Stack.Screen name="Room" component={RoomTabs} />
+          <Stack.Screen name="EditRoom" component={EditRoomScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </ThemedNavigationContainer>
+  );
+}

@@ -1,0 +1,20 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { ROOM_MODES } from '../features/rooms/lib/roomLabels';
+import { useRoom } from '../features/rooms/RoomContext';
+import { TalkScreen } from '../screens/room/TalkScreen';
+import { createTabOptions, renderTabBar } from './TabBar';
+import type { RoomTabParams } from './types';
+
+const Tabs = createBottomTabNavigator<RoomTabParams>();
+
+export function RoomTabs() {
+  const room = useRoom();
+  const { tabLabel, icon } = ROOM_MODES[room.mode];
+
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} backBehavior="none">
+      <Tabs.Screen name="Live" component={TalkScreen} options={createTabOptions(tabLabel, icon)} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,40 @@
+import { type NavigatorScreenParams, useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type AuthStackParams = {
+  SignIn: undefined;
+  VerifyCode: { email: string };
+};
+
+export type HomeTabParams = {
+  Rooms: undefined;
+};
+
+export type RoomTabParams = {
+  Live: undefined;
+};
+
+export type MainStackParams = {
+  Home: NavigatorScreenParams<HomeTabParams> | undefined;
+  CreateRoom: undefined;
+  JoinRoom: { code: string } | undefined;
+
+  Room: { roomId: string } & Partial<NavigatorScreenParams<RoomTabParams>>;
+  EditRoom: { roomId: string };
+};
+
+export type AuthScreenProps<Name extends keyof AuthStackParams> = NativeStackScreenProps<
+  AuthStackParams,
+  Name
+>;
+export type MainScreenProps<Name extends keyof MainStackParams> = NativeStackScreenProps<
+  MainStackParams,
+  Name
+>;
+
+export function useMainNavigation() {
+  return useNavigation<NativeStackNavigationProp<MainStackParams>>();
+}

@@ -1,0 +1,16 @@
+export type AudioRoute = 'speaker' | 'earpiece' | 'bluetooth' | 'wired';
+
+export type AudioSessionEvent =
+  | { type: 'routesChanged'; availableRoutes: AudioRoute[]; currentRoute: AudioRoute }
+  /** A phone call or another app took the audio. */
+  | { type: 'interruptionStarted' }
+  | { type: 'interruptionEnded' };
+
+/** The phone's audio mode, focus and output while the user is in a room's audio. */
+export interface AudioSession {
+  /** Uses a connected headset, or else the loudspeaker. Calling it again changes `usage`. */
+  start(usage: 'walkie' | 'call'): Promise<void>;
+  stop(): Promise<void>;
+  setRoute(route: AudioRoute): Promise<void>;
+  addListener(listener: (event: AudioSessionEvent) => void): void;
+}

@@ -1,0 +1,13 @@
+/**
+ * - `call`: conference or broadcast audio, with the microphone if it is permitted.
+ * - `location`: location sharing.
+ * - `messages`: the "Stay connected" setting.
+ */
+export type ActivityKind = 'call' | 'location' | 'messages';
+
+/** Keeps the app running in the background. Android's foreground service runs while any activity does. */
+export interface BackgroundActivity {
+  /** `description` is shown in the notification. Starting requires the foreground. */
+  start(kind: ActivityKind, description: string): Promise<void>;
+  stop(kind: ActivityKind): Promise<void>;
+}

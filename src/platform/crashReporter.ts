@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** For unexpected failures only. Can be passed as a callback. */
+  reportError: (error: unknown) => void;
+}

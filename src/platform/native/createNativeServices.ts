@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { AppConfig } from '../../config/appConfig';
+import type { PlatformServices } from '../services';
+import { createSentryReporter } from './createSentryReporter';
+import { keychainStorage } from './keychainStorage';
+import { nativeFileSystem } from './nativeFileSystem';
+import { nativePhotoPicker } from './nativePhotoPicker';
+import { nativeSystemUi } from './nativeSystemUi';
+
+export function createNativeServices(config: AppConfig): PlatformServices {
+  return {
+    crashReporter: createSentryReporter(config.sentryDsn),
+    fileSystem: nativeFileSystem,
+    photoPicker: nativePhotoPicker,
+    secureStorage: keychainStorage,
+    storage: AsyncStorage,
+    systemUi: nativeSystemUi,
+  };
+}

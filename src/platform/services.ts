@@ -1,0 +1,15 @@
+import type { CrashReporter } from './crashReporter';
+import type { FileSystem } from './files';
+import type { PhotoPicker } from './photoPicker';
+import type { KeyValueStorage, SecureStorage } from './storage';
+import type { SystemUi } from './system';
+
+/** What the app needs from the phone. An entry point builds these and passes them in. */
+export interface PlatformServices {
+  crashReporter: CrashReporter;
+  fileSystem: FileSystem;
+  photoPicker: PhotoPicker;
+  secureStorage: SecureStorage;
+  storage: KeyValueStorage;
+  systemUi: SystemUi;
+}

@@ -1,0 +1,5 @@
+/** Screens of the operating system that the app opens. */
+export interface SystemUi {
+  shareText(text: string): Promise<void>;
+  openSettings(): Promise<void>;
+}

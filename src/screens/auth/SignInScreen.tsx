@@ -1,0 +1,92 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import Mail from 'lucide-react-native/icons/mail';
+import { useForm } from 'react-hook-form';
+import { useWindowDimensions, View } from 'react-native';
+
+import { getErrorMessage } from '../../api/errorMessages';
+import { getErrorCode } from '../../api/errors';
+import { useRequestCodeMutation } from '../../api/generated';
+import { useAppSelector } from '../../app/redux';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { FormTextField } from '../../components/FormTextField';
+import { Logo } from '../../components/Logo';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { Text } from '../../components/Text';
+import type { AuthScreenProps } from '../../navigation/types';
+import { makeStyles } from '../../theme/theme';
+
+const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
+
+export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
+  const styles = useStyles();
+  const { height } = useWindowDimensions();
+  const signOutReason = useAppSelector(state => state.session.signOutReason);
+  const [requestCode, { isLoading }] = useRequestCodeMutation();
+  const { control, handleSubmit, setError } = useForm({ defaultValues: { email: '' } });
+
+  const submitEmail = handleSubmit(async ({ email }) => {
+    const { error } = await requestCode({ codeRequest: { email } });
+    if (error) {
+      const isInvalid = getErrorCode(error) === 'invalid_request';
+      setError('email', { message: isInvalid ? INVALID_EMAIL_MESSAGE : getErrorMessage(error) });
+    } else {
+      navigation.navigate('VerifyCode', { email: email.trim() });
+    }
+  });
+
+  const form = (
+    <View style={styles.form}>
+      <FormTextField
+        control={control}
+        name="email"
+        rules={{ required: INVALID_EMAIL_MESSAGE }}
+        label="Email"
+        icon={Mail}
+        placeholder="name@example.com"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onSubmitEditing={submitEmail}
+      />
+      <Button label="Send me a code" isLoading={isLoading} onPress={submitEmail} />
+      <Text variant="caption" color="onSurfaceVariant" align="center">
+        No password. No ads. We’ll email you a 6-digit code.
+      </Text>
+    </View>
+  );
+
+  return (
+    <Screen>
+      <ScrollBody footer={form}>
+        {signOutReason && (
+          <Banner
+            tone="warning"
+            icon={LogOut}
+            message={getErrorMessage({ code: signOutReason })}
+            style={styles.banner}
+          />
+        )}
+        <View style={styles.hero}>
+          <Logo size={Math.min(184, height * 0.24)} />
+          <Text role="heading" variant="display" style={styles.name} maxFontSizeMultiplier={1.2}>
+            Squelch
+          </Text>
+          <Text color="onSurfaceVariant" align="center">
+            Hold, talk, and everyone hears you.
+          </Text>
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  banner: { marginTop: spacing.md },
+  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  name: { marginTop: spacing.lg, fontSize: 42, lineHeight: 52, letterSpacing: -1 },
+  form: { gap: spacing.md },
+}));

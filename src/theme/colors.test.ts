@@ -1,0 +1,43 @@
+import { ACCENT_COLORS, darkColors, lightColors, TONES } from './colors';
+
+const MIN_CONTRAST_RATIO = 4.5;
+
+function getLuminance(hexColor) {
+  const [red, green, blue] = hexColor.match(/\w\w/g).map(hex => {
+    const channel = parseInt(hex, 16) / 255;
+    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+function getContrastRatio(...hexColors) {
+  const luminances = hexColors.map(getLuminance);
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+const COLOR_PAIRS = [
+  ...Object.values(TONES).flatMap(({ foreground, background }) => [
+    [foreground, background],
+    [foreground, 'background'],
+    [foreground, 'surface'],
+  ]),
+  ['onPrimary', 'primary'],
+  ['onTransmit', 'transmit'],
+  ['onError', 'error'],
+];
+
+it.each([
+  ['light', lightColors],
+  ['dark', darkColors],
+])('keeps a text contrast of 4.5:1 in the %s theme', (_name, colors) => {
+  const weakPairs = COLOR_PAIRS.filter(
+    ([foreground, background]) =>
+      getContrastRatio(colors[foreground], colors[background]) < MIN_CONTRAST_RATIO,
+  );
+
+  expect(weakPairs).toEqual([]);
+});
+
+it.each(ACCENT_COLORS)('keeps initials readable on accent %s', accent => {
+  expect(getContrastRatio(lightColors.onAccent, accent)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+});

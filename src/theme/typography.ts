@@ -1,0 +1,21 @@
+import type { TextStyle } from 'react-native';
+
+/** PostScript names, which are also the file names in assets/fonts. */
+export const fonts = {
+  medium: 'Manrope-Medium',
+  bold: 'Manrope-Bold',
+  extraBold: 'Manrope-ExtraBold',
+} as const;
+
+export const typography = {
+  display: { fontFamily: fonts.extraBold, fontSize: 30, lineHeight: 36, letterSpacing: -0.6 },
+  title: { fontFamily: fonts.extraBold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
+  heading: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: fonts.medium, fontSize: 15, lineHeight: 21 },
+  bodyStrong: { fontFamily: fonts.bold, fontSize: 15, lineHeight: 21 },
+  caption: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
+  label: { fontFamily: fonts.bold, fontSize: 13, lineHeight: 18 },
+  micro: { fontFamily: fonts.bold, fontSize: 11, lineHeight: 14 },
+} as const satisfies Record<string, TextStyle>;
+
+export type TextVariant = keyof typeof typography;

@@ -1,0 +1,67 @@
+import { createRuntime, type Runtime } from '../src/app/createRuntime';
+import type { PlatformServices } from '../src/platform/services';
+import type { KeyValueStorage } from '../src/platform/storage';
+import { FakeWebSocket } from './FakeWebSocket';
+import { testUser } from './fixtures';
+
+export function createMemoryStorage(entries: Record<string, string> = {}): KeyValueStorage {
+  const values = new Map(Object.entries(entries));
+  return {
+    getItem: key => Promise.resolve(values.get(key) ?? null),
+    setItem: (key, value) => Promise.resolve(void values.set(key, value)),
+    removeItem: key => Promise.resolve(void values.delete(key)),
+  };
+}
+
+/** Returns an object in which a property that `overrides` lacks is made by `createDefault`. */
+function addDefaults<Target extends object>(
+  overrides: Partial<Target>,
+  createDefault: () => unknown,
+) {
+  const properties: Record<string | symbol, unknown> = { ...overrides };
+  return new Proxy(properties, {
+    get: (target, name) => (target[name] ??= createDefault()),
+  }) as Target;
+}
+
+/** Returns a service whose other methods are Jest mocks that resolve with `undefined`. */
+export function mockService<Service extends object>(overrides: Partial<Service> = {}): Service {
+  return addDefaults(overrides, () => jest.fn(() => Promise.resolve()));
+}
+
+/**
+ * Starts the app's runtime, signed in and with no screen. Its socket is a `FakeWebSocket`, and
+ * `responses` maps a request such as `GET /rooms` to its body; other requests never finish.
+ */
+export async function createTestRuntime(
+  services: Partial<PlatformServices> = {},
+  responses: Record<string, unknown> = {},
+): Promise<Runtime> {
+  FakeWebSocket.install();
+  const runtime = createRuntime(
+    { serverUrl: 'https://server.example' },
+    addDefaults<PlatformServices>(
+      {
+        secureStorage: createMemoryStorage({ sessionToken: 'session-token' }),
+        storage: createMemoryStorage({ 'v1:account': JSON.stringify({ user: testUser }) }),
+        ...services,
+      },
+      mockService,
+    ),
+  );
+  jest.spyOn(runtime.dependencies.http, 'request').mockImplementation(({ method = 'GET', url }) => {
+    const key = `${method} ${url}`;
+    return key in responses ? Promise.resolve(responses[key]) : new Promise(() => {});
+  });
+
+  await new Promise<void>(resolve => {
+    runtime.store.subscribe(
+      () => runtime.store.getState().session.status !== 'restoring' && resolve(),
+    );
+  });
+  FakeWebSocket.getLatest()?.receive({
+    type: 'connection.ready',
+    serverTime: new Date().toISOString(),
+  });
+  return runtime;
+}

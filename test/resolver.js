@@ -1,0 +1,10 @@
+const resolveReactNative = require('@react-native/jest-preset/jest/resolver');
+const resolveWorklets = require('react-native-worklets/jest/resolver');
+
+// Jest takes one resolver, and both libraries ship their own.
+module.exports = (request, options) =>
+  resolveWorklets(request, {
+    ...options,
+    defaultResolver: (path, workletOptions) =>
+      resolveReactNative(path, { ...workletOptions, defaultResolver: options.defaultResolver }),
+  });
