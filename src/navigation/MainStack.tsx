@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { RoomProvider } from '../features/rooms/components/RoomProvider';
 import { CreateRoomScreen } from '../screens/main/CreateRoomScreen';
 import { JoinRoomScreen } from '../screens/main/JoinRoomScreen';
+import { PlansScreen } from '../screens/main/PlansScreen';
 import { EditRoomScreen } from '../screens/room/EditRoomScreen';
 import { HomeTabs } from './HomeTabs';
 import { RoomTabs } from './RoomTabs';
@@ -36,6 +37,7 @@ export function MainStack() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="CreateRoom" component={CreateRoomScreen} />
+        <Stack.Screen name="Plans" component={PlansScreen} />
         <Stack.Screen name="JoinRoom" component={JoinRoomScreen} />
 
         {/* These screens take a `roomId` parameter and read the room with `useRoom`. */}

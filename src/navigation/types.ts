@@ -4,6 +4,8 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { UpgradeReason } from '../features/billing/lib/upgradeReasons';
+
 export type AuthStackParams = {
   SignIn: undefined;
   VerifyCode: { email: string };
@@ -20,6 +22,7 @@ export type RoomTabParams = {
 export type MainStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   CreateRoom: undefined;
+  Plans: { reason?: UpgradeReason } | undefined;
   JoinRoom: { code: string } | undefined;
 
   Room: { roomId: string } & Partial<NavigatorScreenParams<RoomTabParams>>;

@@ -1,0 +1,59 @@
+/** The limit that sent the user to the Plans screen. */
+export type UpgradeReason =
+  | 'conference'
+  | 'podium'
+  | 'members'
+  | 'listeners'
+  | 'participants'
+  | 'airtime'
+  | 'recordings'
+  | 'ai';
+
+interface UpgradePrompt {
+  headline: string;
+  explanation: string;
+}
+
+const DEFAULT_PROMPT: UpgradePrompt = {
+  headline: 'Choose your plan',
+  explanation: 'Joining and listening are always free.',
+};
+
+const PROMPTS: Record<UpgradeReason, UpgradePrompt> = {
+  conference: {
+    headline: 'Bring everyone on camera',
+    explanation: 'Conference rooms come with Pro and Premium.',
+  },
+  podium: {
+    headline: 'Speak to a crowd',
+    explanation: 'Broadcast rooms come with Pro and Premium.',
+  },
+  members: {
+    headline: 'Make room for more people',
+    explanation: 'The host’s plan sets how many members a room holds.',
+  },
+  listeners: {
+    headline: 'Reach more listeners',
+    explanation: 'The host’s plan sets how many people can listen.',
+  },
+  participants: {
+    headline: 'Fit more people in the call',
+    explanation: 'The host’s plan sets how many people a call holds.',
+  },
+  airtime: {
+    headline: 'Talk as much as you like',
+    explanation: 'Pro and Premium have no daily airtime limit.',
+  },
+  recordings: {
+    headline: 'Keep every word',
+    explanation: 'Recordings come with Premium.',
+  },
+  ai: {
+    headline: 'Catch up in seconds',
+    explanation: 'Transcripts, summaries and the assistant come with Premium.',
+  },
+};
+
+export function getUpgradePrompt(reason: UpgradeReason | undefined): UpgradePrompt {
+  return reason ? PROMPTS[reason] : DEFAULT_PROMPT;
+}
