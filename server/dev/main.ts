@@ -7,6 +7,7 @@ import { createLogger } from '../src/lib/logger.js';
 import { stopOnSignal } from '../src/lib/stopOnSignal.js';
 import { startServer } from '../src/startServer.js';
 import { consoleMailer } from './consoleMailer.js';
+import { consolePushSender } from './consolePushSender.js';
 import { createDatabaseIfAbsent, DEVELOPMENT_DATABASE_URL } from './databases.js';
 import { seedDatabase } from './seed/seedDatabase.js';
 import { TEST_LOGINS } from './seed/testLogins.js';
@@ -40,6 +41,7 @@ const server = await startServer(config, {
   clock: systemClock,
   logger,
   mailer: consoleMailer,
+  pushSender: consolePushSender,
 });
 await seedDatabase(server.context);
 stopOnSignal(() => server.stop());

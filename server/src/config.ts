@@ -18,6 +18,12 @@ const environmentSchema = z.object({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 
+  APNS_KEY_FILE: z.string().optional(),
+  APNS_KEY_ID: z.string().optional(),
+  APNS_TEAM_ID: z.string().optional(),
+  APNS_BUNDLE_ID: z.string().default('app.squelch'),
+  APNS_ENVIRONMENT: z.enum(['production', 'sandbox']).default('production'),
+
   RELAY_BIND_ADDRESS: z.ipv4().default('0.0.0.0'),
   RELAY_PUBLIC_ADDRESS: z.ipv4().optional(),
   RELAY_PORT_RANGE: portRangeSchema.optional(),

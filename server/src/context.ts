@@ -6,6 +6,7 @@ import type { Config } from './config.js';
 import type { Database } from './db/client.js';
 import type { FileStorage } from './integrations/FileStorage.js';
 import type { Mailer } from './integrations/mailer.js';
+import type { PushSender } from './integrations/pushSender.js';
 import type { Clock } from './lib/clock.js';
 import type { Coalescer } from './lib/Coalescer.js';
 import type { RateLimiter } from './lib/RateLimiter.js';
@@ -17,6 +18,7 @@ export interface Integrations {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  pushSender: PushSender;
   /** Node options of the relay workers. Defaults to those of this process. */
   relayWorkerExecArgv?: string[];
 }

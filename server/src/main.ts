@@ -1,5 +1,6 @@
 import { parseConfig } from './config.js';
 import { createSmtpMailer } from './integrations/mailer.js';
+import { createPushSender } from './integrations/pushApns.js';
 import { systemClock } from './lib/clock.js';
 import { createLogger } from './lib/logger.js';
 import { stopOnSignal } from './lib/stopOnSignal.js';
@@ -12,6 +13,7 @@ const server = await startServer(config, {
   clock: systemClock,
   logger,
   mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+  pushSender: createPushSender(config, logger),
 });
 server.context.relay.startWorkers();
 stopOnSignal(() => server.stop());

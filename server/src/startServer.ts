@@ -59,6 +59,7 @@ export async function startServer(
       await Promise.all([closeHttpServer(httpServer), stopRealtime(), jobRunner.stop()]);
       await context.relay.stop();
       context.coalescer.cancelAll();
+      await context.pushSender.close();
       await pool.end();
     },
   };

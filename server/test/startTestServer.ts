@@ -9,6 +9,7 @@ import { createTestEnvironment } from './createTestEnvironment.js';
 import { relayWorkerExecArgv } from './relayWorkerExecArgv.js';
 import { startSmtpServer } from './startSmtpServer.js';
 import { TestClock } from './TestClock.js';
+import { TestPushSender } from './TestPushSender.js';
 
 interface TestServerOptions {
   variables?: Record<string, string>;
@@ -21,10 +22,12 @@ export async function startTestServer({ variables, integrations }: TestServerOpt
   const smtpServer = await startSmtpServer();
   const config = parseConfig({ ...environment.variables, SMTP_URL: smtpServer.url, ...variables });
   const clock = new TestClock();
+  const pushSender = new TestPushSender();
   const server = await startServer(config, {
     clock,
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    pushSender,
     relayWorkerExecArgv,
     ...integrations,
   });
@@ -34,6 +37,7 @@ export async function startTestServer({ variables, integrations }: TestServerOpt
     url,
     clock,
     smtpServer,
+    pushSender,
     context: server.context,
     db: environment.db,
 
