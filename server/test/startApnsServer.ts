@@ -64,7 +64,7 @@ export async function startApnsServer() {
     publicKey,
     async stop(): Promise<void> {
       await pushSender.close();
-      await once(server.close(), 'close');
+      await new Promise(resolve => server.close(resolve));
     },
   };
 }

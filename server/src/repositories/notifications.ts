@@ -1,4 +1,4 @@
-import { subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns/subMinutes';
 import { lt, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
