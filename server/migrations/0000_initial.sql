@@ -1,3 +1,4 @@
+CREATE TYPE "public"."moderation_action" AS ENUM('mute', 'unmute', 'remove', 'ban', 'unban', 'admit', 'deny', 'role');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('message', 'meet_pin', 'event_reminder', 'member_waiting', 'report', 'broadcast_live');--> statement-breakpoint
 CREATE TYPE "public"."notification_level" AS ENUM('all', 'mentions', 'off');--> statement-breakpoint
 CREATE TYPE "public"."location_mode" AS ENUM('off', 'approx', 'exact');--> statement-breakpoint
@@ -26,6 +27,12 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	CONSTRAINT "blocks_pkey" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
 CREATE TABLE "files" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"uploader_id" uuid,
@@ -42,6 +49,7 @@ CREATE TABLE "files" (
 CREATE TABLE "invites" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"room_id" uuid NOT NULL,
+	"creator_id" uuid,
 	"code" text NOT NULL,
 	"expires_at" timestamp (3) with time zone,
 	"max_uses" integer,
@@ -49,6 +57,17 @@ CREATE TABLE "invites" (
 	"revoked" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "invites_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
+CREATE TABLE "moderation_log" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "moderation_log_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"room_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"action" "moderation_action" NOT NULL,
+	"target_id" uuid,
+	"role" "member_role",
+	"at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "notification_levels" (
@@ -79,6 +98,7 @@ CREATE TABLE "memberships" (
 	"muted_by_host" boolean DEFAULT false NOT NULL,
 	"location_mode" "location_mode" DEFAULT 'off' NOT NULL,
 	"last_read_message_id" uuid,
+	"invite_id" uuid,
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "memberships_pkey" PRIMARY KEY("room_id","user_id")
 );
@@ -120,9 +140,15 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_levels" ADD CONSTRAINT "notification_levels_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_levels" ADD CONSTRAINT "notification_levels_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -132,9 +158,14 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREI
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_one_active_per_user" ON "sessions" USING btree ("user_id") WHERE "sessions"."replaced_at" is null;--> statement-breakpoint
+CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "files_room_index" ON "files" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "files_uploader_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
-CREATE INDEX "invites_room_index" ON "invites" USING btree ("room_id");--> statement-breakpoint
+CREATE INDEX "invites_room_index" ON "invites" USING btree ("room_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invites_creator_index" ON "invites" USING btree ("creator_id","room_id");--> statement-breakpoint
+CREATE INDEX "moderation_log_room_index" ON "moderation_log" USING btree ("room_id","sequence");--> statement-breakpoint
+CREATE INDEX "moderation_log_actor_index" ON "moderation_log" USING btree ("actor_id");--> statement-breakpoint
+CREATE INDEX "moderation_log_target_index" ON "moderation_log" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "notification_levels_user_index" ON "notification_levels" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "notifications_room_index" ON "notifications" USING btree ("room_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_author_index" ON "notifications" USING btree ("author_id");--> statement-breakpoint

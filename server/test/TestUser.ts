@@ -1,6 +1,7 @@
 import supertest from 'supertest';
 
 import type { Invite } from '../src/schemas/invites.js';
+import type { ModerationAction, ModerationRequest } from '../src/schemas/moderation.js';
 import type { NewRoom, Room } from '../src/schemas/rooms.js';
 import { TestSocket } from './TestSocket.js';
 
@@ -47,9 +48,18 @@ export class TestUser {
     return socket;
   }
 
-  async createInvite(roomId: string): Promise<Invite> {
-    const response = await this.post(`/rooms/${roomId}/invites`, {}).expect(201);
+  async createInvite(roomId: string, limits: object = {}): Promise<Invite> {
+    const response = await this.post(`/rooms/${roomId}/invites`, limits).expect(201);
     return response.body as Invite;
+  }
+
+  moderateMember(
+    roomId: string,
+    action: ModerationAction,
+    target: TestUser,
+    role?: ModerationRequest['role'],
+  ) {
+    return this.post(`/rooms/${roomId}/moderation`, { action, targetId: target.id, role });
   }
 
   /** Creates a room that this user hosts, and joins `members` to it by invite. */

@@ -18,8 +18,10 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   invite_not_found: 'We can’t find that invite. Check the code and try again.',
   locked: 'Too many wrong tries. Try again in 10 minutes.',
   mail_unavailable: 'We couldn’t send the email. Check the address and try again.',
+  member_not_found: 'That person has left, or another host got there first.',
   no_connection: 'No connection',
   not_found: 'That’s no longer available.',
+  password_required: 'Enter the room’s password.',
   payload_too_large: 'That’s too long to send.',
   plan_required: 'That needs a paid plan.',
   rate_limited: 'That’s too many in a short time. Wait a few minutes.',
@@ -28,6 +30,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   room_not_found: 'You’re no longer in this room.',
   session_replaced: 'You were signed out because your account signed in on another phone.',
   unauthenticated: 'You were signed out. Sign in again to continue.',
+  wrong_password: 'That password isn’t right. Check it with a host.',
 };
 
 /** Returns the user's words for any thrown or stored error. */

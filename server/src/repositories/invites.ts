@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { type InviteRow, invites } from '../db/tables/invites.js';
@@ -21,4 +21,22 @@ export async function updateInvite(
   changes: Partial<InviteRow>,
 ): Promise<void> {
   await db.update(invites).set(changes).where(eq(invites.id, inviteId));
+}
+
+export async function addInviteUses(db: Database, inviteId: string, delta: 1 | -1): Promise<void> {
+  await db
+    .update(invites)
+    .set({ uses: sql`${invites.uses} + ${delta}` })
+    .where(eq(invites.id, inviteId));
+}
+
+export async function revokeInvitesOfCreator(
+  db: Database,
+  roomId: string,
+  creatorId: string,
+): Promise<void> {
+  await db
+    .update(invites)
+    .set({ revoked: true })
+    .where(and(eq(invites.roomId, roomId), eq(invites.creatorId, creatorId)));
 }

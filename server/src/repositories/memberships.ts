@@ -1,9 +1,9 @@
-import { and, count, eq, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { type MembershipRow, memberships } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
-import type { MembershipStatus, MemberSortKey } from '../schemas/members.js';
+import type { MembershipStatus, MemberSortKey, Role } from '../schemas/members.js';
 import { profileColumns } from './users.js';
 
 const isActive = eq(memberships.status, 'active');
@@ -45,6 +45,73 @@ export function updateMembership(
     .where(isMembershipOf(roomId, userId))
     .returning()
     .then(getOnlyRow);
+}
+
+export function updateMemberships(
+  db: Database,
+  roomId: string,
+  userIds: string[],
+  changes: Partial<MembershipRow>,
+): Promise<MembershipRow[]> {
+  return db
+    .update(memberships)
+    .set(changes)
+    .where(and(eq(memberships.roomId, roomId), inArray(memberships.userId, userIds)))
+    .returning();
+}
+
+/** Gives `newRole` to the active members who have one of `oldRoles`. */
+export function replaceRoles(
+  db: Database,
+  roomId: string,
+  oldRoles: Role[],
+  newRole: Role,
+): Promise<MembershipRow[]> {
+  return db
+    .update(memberships)
+    .set({ role: newRole })
+    .where(and(eq(memberships.roomId, roomId), isActive, inArray(memberships.role, oldRoles)))
+    .returning();
+}
+
+/** In order of arrival. */
+export async function listWaitingUserIds(db: Database, roomId: string): Promise<string[]> {
+  const rows = await db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(and(eq(memberships.roomId, roomId), eq(memberships.status, 'waiting')))
+    .orderBy(memberships.joinedAt, memberships.userId);
+  return rows.map(row => row.userId);
+}
+
+export async function listModeratorIds(db: Database, roomId: string): Promise<string[]> {
+  const rows = await db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(
+      and(eq(memberships.roomId, roomId), isActive, inArray(memberships.role, ['host', 'cohost'])),
+    );
+  return rows.map(row => row.userId);
+}
+
+/** Returns the longest-standing co-host, else member or presenter, else listener. */
+export async function lockSuccessorId(
+  db: Database,
+  roomId: string,
+  ownerId: string,
+): Promise<string | undefined> {
+  const [successor] = await db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(and(eq(memberships.roomId, roomId), isActive, ne(memberships.userId, ownerId)))
+    .orderBy(
+      sql`case ${memberships.role} when 'cohost' then 0 when 'listener' then 2 else 1 end`,
+      memberships.joinedAt,
+      memberships.userId,
+    )
+    .limit(1)
+    .for('no key update');
+  return successor?.userId;
 }
 
 export async function listActiveRoomIds(db: Database, userId: string): Promise<string[]> {

@@ -66,6 +66,16 @@ export async function lockRoom(db: Database, roomId: string): Promise<OwnedRoom 
   return { room, ownerTier: owner.tier };
 }
 
+export async function lockOwnedRoomIds(db: Database, ownerId: string): Promise<string[]> {
+  const rows = await db
+    .select({ id: rooms.id })
+    .from(rooms)
+    .where(eq(rooms.ownerId, ownerId))
+    .orderBy(rooms.id)
+    .for('no key update');
+  return rows.map(row => row.id);
+}
+
 export async function findRoom(db: Database, roomId: string): Promise<RoomRow | undefined> {
   const [room] = await db.select().from(rooms).where(eq(rooms.id, roomId));
   return room;

@@ -1,8 +1,10 @@
 import { authOperations } from './auth.js';
+import { blockOperations } from './blocks.js';
 import { fileOperations } from './files.js';
 import { healthOperations } from './health.js';
 import { inviteOperations } from './invites.js';
 import { memberOperations } from './members.js';
+import { moderationOperations } from './moderation.js';
 import type { Operation } from './operation.js';
 import { roomOperations } from './rooms.js';
 import { userOperations } from './users.js';
@@ -10,10 +12,12 @@ import { userOperations } from './users.js';
 /** Routes match in this order. */
 export const operations: Operation[] = [
   ...authOperations,
+  ...blockOperations,
   ...fileOperations,
   ...healthOperations,
   ...inviteOperations,
   ...memberOperations,
+  ...moderationOperations,
   ...roomOperations,
   ...userOperations,
 ];

@@ -36,6 +36,10 @@ export const memberSortKeySchema = membershipSchema.pick({
   userId: true,
 });
 
+export const ownershipTransferSchema = z
+  .object({ targetId: idSchema })
+  .meta({ id: 'OwnershipTransfer' });
+
 export const memberServerEvents = [
   z
     .object({

@@ -1,9 +1,13 @@
 import type { ServerContext } from '../context.js';
+import type { Database } from '../db/client.js';
 import type { MembershipRow } from '../db/tables/rooms.js';
+import { ApiError } from '../errors.js';
+import { addInviteUses } from '../repositories/invites.js';
 import * as membershipRepository from '../repositories/memberships.js';
+import { lockRoom } from '../repositories/rooms.js';
 import { type Member, type Membership, memberSortKeySchema } from '../schemas/members.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/pagination.js';
-import { requirePermission } from './permissions.js';
+import { requirePermission, requireRoomAccess } from './permissions.js';
 
 const MEMBER_LIST_EVENT_INTERVAL_MS = 1000;
 
@@ -41,6 +45,40 @@ export function publishMembershipChange(context: ServerContext, membership: Memb
   });
   context.domainEvents.emit('membershipChanged', roomId, userId);
   publishMemberListChange(context, roomId);
+}
+
+/** Keeps the row, so that a ban or a host's mute still applies when the user comes back. */
+export async function endMembership(
+  transaction: Database,
+  membership: MembershipRow,
+  status: 'removed' | 'banned',
+): Promise<MembershipRow> {
+  // A waiting person reserves one use of the invite, which is returned if they never enter.
+  if (membership.status === 'waiting' && membership.inviteId) {
+    await addInviteUses(transaction, membership.inviteId, -1);
+  }
+  return membershipRepository.updateMembership(transaction, membership.roomId, membership.userId, {
+    status,
+    role: 'member',
+    locationMode: 'off',
+  });
+}
+
+/** Also withdraws a request to join. */
+export async function leaveRoom(
+  context: ServerContext,
+  userId: string,
+  roomId: string,
+): Promise<void> {
+  const membership = await context.db.transaction(async transaction => {
+    await lockRoom(transaction, roomId);
+    const access = await requireRoomAccess(transaction, userId, roomId);
+    if (access.room.ownerId === userId) {
+      throw new ApiError('forbidden', 'The owner must transfer or delete the room instead');
+    }
+    return endMembership(transaction, access.membership, 'removed');
+  });
+  publishMembershipChange(context, membership);
 }
 
 export async function listMembers(

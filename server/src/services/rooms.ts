@@ -124,7 +124,7 @@ export async function updateRoom(
   roomId: string,
   { password, ...settings }: RoomUpdate,
 ): Promise<Room> {
-  await context.db.transaction(async transaction => {
+  const changedMemberships = await context.db.transaction(async transaction => {
     await roomRepository.lockRoom(transaction, roomId);
     const access = await requirePermission(transaction, userId, roomId, 'editRoom');
     const { room } = access;
@@ -137,9 +137,25 @@ export async function updateRoom(
     }
     const passwordHash = password && (await hash(password));
     await roomRepository.updateRoom(transaction, roomId, { ...settings, mode, passwordHash });
+    // The other modes have no stage and no audience.
+    return room.mode === 'podium' && mode !== 'podium'
+      ? membershipRepository.replaceRoles(transaction, roomId, ['presenter', 'listener'], 'member')
+      : [];
   });
+  changedMemberships.forEach(membership => publishMembershipChange(context, membership));
   publishRoomChange(context, roomId);
   return getRoom(context, userId, roomId);
+}
+
+export async function deleteRoomWithFiles(transaction: Database, roomId: string): Promise<void> {
+  await deleteFiles(transaction, await fileRepository.listRoomFileIds(transaction, roomId));
+  await roomRepository.deleteRoom(transaction, roomId);
+}
+
+export function publishRoomDeletion(context: ServerContext, roomId: string): void {
+  context.hub.sendToRoom(roomId, { type: 'room.deleted', roomId });
+  context.hub.removeRoom(roomId);
+  context.domainEvents.emit('roomDeleted', roomId);
 }
 
 export async function deleteRoom(
@@ -150,10 +166,7 @@ export async function deleteRoom(
   await context.db.transaction(async transaction => {
     await roomRepository.lockRoom(transaction, roomId);
     await requirePermission(transaction, userId, roomId, 'deleteRoom');
-    await deleteFiles(transaction, await fileRepository.listRoomFileIds(transaction, roomId));
-    await roomRepository.deleteRoom(transaction, roomId);
+    await deleteRoomWithFiles(transaction, roomId);
   });
-  context.hub.sendToRoom(roomId, { type: 'room.deleted', roomId });
-  context.hub.removeRoom(roomId);
-  context.domainEvents.emit('roomDeleted', roomId);
+  publishRoomDeletion(context, roomId);
 }

@@ -2,6 +2,7 @@ import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-cor
 
 import { timestamptz } from '../columns.js';
 import { rooms } from './rooms.js';
+import { users } from './users.js';
 
 export const invites = pgTable(
   'invites',
@@ -10,6 +11,7 @@ export const invites = pgTable(
     roomId: uuid()
       .notNull()
       .references(() => rooms.id, { onDelete: 'cascade' }),
+    creatorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     code: text().notNull().unique(),
     expiresAt: timestamptz(),
     maxUses: integer(),
@@ -17,7 +19,10 @@ export const invites = pgTable(
     revoked: boolean().notNull().default(false),
     createdAt: timestamptz().notNull(),
   },
-  table => [index('invites_room_index').on(table.roomId)],
+  table => [
+    index('invites_room_index').on(table.roomId, table.createdAt, table.id),
+    index('invites_creator_index').on(table.creatorId, table.roomId),
+  ],
 );
 
 export type InviteRow = typeof invites.$inferSelect;

@@ -61,6 +61,8 @@ export const memberships = pgTable(
     mutedByHost: boolean().notNull().default(false),
     locationMode: locationMode().notNull().default('off'),
     lastReadMessageId: uuid(),
+    /** The invite that the user last joined with. */
+    inviteId: uuid(),
     joinedAt: timestamptz().notNull(),
   },
   table => [

@@ -1,0 +1,39 @@
+import type { ServerContext } from '../context.js';
+import { ApiError } from '../errors.js';
+import * as blockRepository from '../repositories/blocks.js';
+import { findUser } from '../repositories/users.js';
+import { idSchema } from '../schemas/common.js';
+import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/pagination.js';
+import type { Profile } from '../schemas/users.js';
+
+export async function blockUser(
+  { db }: ServerContext,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  if (blockedId === blockerId) {
+    throw new ApiError('invalid_request', 'blockedId: Expected the id of another user');
+  }
+  if (!(await findUser(db, blockedId))) {
+    throw new ApiError('not_found', `No user has id ${blockedId}`);
+  }
+  await blockRepository.insertBlock(db, blockerId, blockedId);
+}
+
+export function unblockUser(
+  { db }: ServerContext,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
+  return blockRepository.deleteBlock(db, blockerId, blockedId);
+}
+
+export async function listBlockedUsers(
+  { db }: ServerContext,
+  blockerId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Profile>> {
+  const afterUserId = decodeCursor(idSchema, cursor);
+  const profiles = await blockRepository.listBlockedProfiles(db, blockerId, afterUserId, limit + 1);
+  return buildPage(profiles, limit, profile => profile.id);
+}
