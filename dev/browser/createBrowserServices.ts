@@ -1,9 +1,15 @@
 import type { PlatformServices } from '../../src/platform/services';
+import { FakeBilling } from '../FakeBilling';
 import { browserFileSystem, browserPhotoPicker } from './browserFiles';
 import { createTabStorage } from './createTabStorage';
 
 export function createBrowserServices(): PlatformServices {
+  // In the browser's console, `fakeBilling.outcome = 'fail'` makes the store fail.
+  const fakeBilling = new FakeBilling();
+  Object.assign(globalThis, { fakeBilling });
+
   return {
+    billing: fakeBilling,
     crashReporter: { reportError: error => reportError(error) },
     fileSystem: browserFileSystem,
     photoPicker: browserPhotoPicker,

@@ -9,6 +9,7 @@ import { startServer } from '../src/startServer.js';
 import { consoleMailer } from './consoleMailer.js';
 import { consolePushSender } from './consolePushSender.js';
 import { createDatabaseIfAbsent, DEVELOPMENT_DATABASE_URL } from './databases.js';
+import { createFakeStores } from './fakeStores.js';
 import { seedDatabase } from './seed/seedDatabase.js';
 import { TEST_LOGINS } from './seed/testLogins.js';
 
@@ -42,6 +43,7 @@ const server = await startServer(config, {
   logger,
   mailer: consoleMailer,
   pushSender: consolePushSender,
+  stores: createFakeStores(),
 });
 await seedDatabase(server.context);
 stopOnSignal(() => server.stop());

@@ -6,6 +6,8 @@ CREATE TYPE "public"."membership_status" AS ENUM('waiting', 'active', 'banned', 
 CREATE TYPE "public"."member_role" AS ENUM('host', 'cohost', 'presenter', 'member', 'listener');--> statement-breakpoint
 CREATE TYPE "public"."room_mode" AS ENUM('walkie', 'podium', 'conference');--> statement-breakpoint
 CREATE TYPE "public"."room_state" AS ENUM('idle', 'live', 'ended');--> statement-breakpoint
+CREATE TYPE "public"."store_name" AS ENUM('app_store', 'play_store');--> statement-breakpoint
+CREATE TYPE "public"."subscription_status" AS ENUM('active', 'inactive', 'replaced');--> statement-breakpoint
 CREATE TYPE "public"."tier" AS ENUM('free', 'pro', 'premium');--> statement-breakpoint
 CREATE TABLE "failed_attempts" (
 	"key_hash" text PRIMARY KEY NOT NULL,
@@ -120,6 +122,18 @@ CREATE TABLE "rooms" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"store" "store_name" NOT NULL,
+	"purchase_id" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"tier" "tier" NOT NULL,
+	"status" "subscription_status" NOT NULL,
+	"will_renew" boolean NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "subscriptions_pkey" PRIMARY KEY("store","purchase_id")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -156,6 +170,7 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_author_id_users_id_fk"
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_one_active_per_user" ON "sessions" USING btree ("user_id") WHERE "sessions"."replaced_at" is null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
@@ -172,4 +187,6 @@ CREATE INDEX "notifications_author_index" ON "notifications" USING btree ("autho
 CREATE INDEX "notifications_due_index" ON "notifications" USING btree ("next_attempt_at") WHERE "notifications"."next_attempt_at" is not null;--> statement-breakpoint
 CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_list_index" ON "memberships" USING btree ("room_id","status","role","joined_at","user_id");--> statement-breakpoint
-CREATE INDEX "rooms_owner_index" ON "rooms" USING btree ("owner_id");
+CREATE INDEX "rooms_owner_index" ON "rooms" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "subscriptions_expiry_index" ON "subscriptions" USING btree ("expires_at") WHERE "subscriptions"."status" = 'active';

@@ -24,6 +24,15 @@ const environmentSchema = z.object({
   APNS_BUNDLE_ID: z.string().default('app.squelch'),
   APNS_ENVIRONMENT: z.enum(['production', 'sandbox']).default('production'),
 
+  APP_STORE_KEY_FILE: z.string().optional(),
+  APP_STORE_KEY_ID: z.string().optional(),
+  APP_STORE_ISSUER_ID: z.string().optional(),
+  APP_STORE_APP_ID: z.coerce.number().int().optional(),
+  APP_STORE_ROOT_CERTIFICATE_FILE: z.string().optional(),
+  APP_STORE_API_URL: z.url().default('https://api.storekit.apple.com'),
+  APP_STORE_SANDBOX_API_URL: z.url().default('https://api.storekit-sandbox.apple.com'),
+  PLAY_STORE_KEY_FILE: z.string().optional(),
+
   RELAY_BIND_ADDRESS: z.ipv4().default('0.0.0.0'),
   RELAY_PUBLIC_ADDRESS: z.ipv4().optional(),
   RELAY_PORT_RANGE: portRangeSchema.optional(),

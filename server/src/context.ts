@@ -7,6 +7,7 @@ import type { Database } from './db/client.js';
 import type { FileStorage } from './integrations/FileStorage.js';
 import type { Mailer } from './integrations/mailer.js';
 import type { PushSender } from './integrations/pushSender.js';
+import type { Stores } from './integrations/stores/store.js';
 import type { Clock } from './lib/clock.js';
 import type { Coalescer } from './lib/Coalescer.js';
 import type { RateLimiter } from './lib/RateLimiter.js';
@@ -19,6 +20,7 @@ export interface Integrations {
   logger: Logger;
   mailer: Mailer;
   pushSender: PushSender;
+  stores: Stores;
   /** Node options of the relay workers. Defaults to those of this process. */
   relayWorkerExecArgv?: string[];
 }

@@ -5,6 +5,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   empty_file: 400,
   invalid_image: 400,
   file_unavailable: 400,
+  invalid_receipt: 400,
   unauthenticated: 401,
   session_replaced: 401,
   plan_required: 402,
@@ -16,6 +17,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   room_not_found: 404,
   invite_not_found: 404,
   member_not_found: 404,
+  purchase_in_use: 409,
   room_full: 409,
   room_in_use: 409,
   invite_expired: 410,
@@ -26,7 +28,9 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   locked: 429,
   rate_limited: 429,
   internal: 500,
+  billing_not_configured: 501,
   mail_unavailable: 503,
+  store_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;

@@ -1,6 +1,7 @@
 import { parseConfig } from './config.js';
 import { createSmtpMailer } from './integrations/mailer.js';
 import { createPushSender } from './integrations/pushApns.js';
+import { createStores } from './integrations/stores/createStores.js';
 import { systemClock } from './lib/clock.js';
 import { createLogger } from './lib/logger.js';
 import { stopOnSignal } from './lib/stopOnSignal.js';
@@ -14,6 +15,7 @@ const server = await startServer(config, {
   logger,
   mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
   pushSender: createPushSender(config, logger),
+  stores: createStores(config),
 });
 server.context.relay.startWorkers();
 stopOnSignal(() => server.stop());

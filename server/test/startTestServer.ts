@@ -1,3 +1,4 @@
+import { createFakeStores } from '../dev/fakeStores.js';
 import { parseConfig } from '../src/config.js';
 import type { Integrations } from '../src/context.js';
 import type { UserRow } from '../src/db/tables/users.js';
@@ -29,6 +30,7 @@ export async function startTestServer({ variables, integrations }: TestServerOpt
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     pushSender,
     relayWorkerExecArgv,
+    stores: createFakeStores(),
     ...integrations,
   });
   const url = `http://127.0.0.1:${server.port}`;

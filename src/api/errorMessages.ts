@@ -2,6 +2,7 @@ import { getErrorCode, type RequestErrorCode } from './errors';
 
 const MESSAGES: Record<RequestErrorCode, string> = {
   banned: 'A host has banned you from this room.',
+  billing_not_configured: 'Purchases aren’t set up on this server yet.',
   cancelled: 'Cancelled.',
   code_expired: 'That code has expired. Ask for a new one.',
   empty_file: 'That file is empty.',
@@ -13,6 +14,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   invalid_code: 'That code isn’t right. Check the newest email from us.',
   invalid_image: 'That photo is damaged and can’t be opened.',
   invalid_range: 'That file couldn’t be downloaded.',
+  invalid_receipt: 'The store couldn’t confirm that purchase.',
   invalid_request: 'Something you entered wasn’t accepted. Check it and try again.',
   invite_expired: 'This invite has expired. Ask for a new one.',
   invite_not_found: 'We can’t find that invite. Check the code and try again.',
@@ -24,11 +26,13 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   password_required: 'Enter the room’s password.',
   payload_too_large: 'That’s too long to send.',
   plan_required: 'That needs a paid plan.',
+  purchase_in_use: 'That subscription belongs to another Squelch account. Sign in with its email.',
   rate_limited: 'That’s too many in a short time. Wait a few minutes.',
   room_full: 'This room is full.',
   room_in_use: 'The mode can’t change while others are listening.',
   room_not_found: 'You’re no longer in this room.',
   session_replaced: 'You were signed out because your account signed in on another phone.',
+  store_unavailable: 'The store isn’t responding. Please try again.',
   unauthenticated: 'You were signed out. Sign in again to continue.',
   wrong_password: 'That password isn’t right. Check it with a host.',
 };

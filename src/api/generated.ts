@@ -1,223 +1,236 @@
-import { baseApi as api } from "./baseApi";
+import { baseApi as api } from './baseApi';
 export const addTagTypes = [
-  "Auth",
-  "Blocks",
-  "Files",
-  "Health",
-  "Invites",
-  "Members",
-  "Rooms",
-  "Me",
-  "Realtime",
+  'Auth',
+  'Billing',
+  'Blocks',
+  'Files',
+  'Health',
+  'Invites',
+  'Members',
+  'Rooms',
+  'Me',
+  'Realtime',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: (build) => ({
+    endpoints: build => ({
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/auth/code`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.codeRequest,
         }),
-        invalidatesTags: ["Auth"],
+        invalidatesTags: ['Auth'],
       }),
       verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/auth/verify`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.credentials,
         }),
-        invalidatesTags: ["Auth"],
+        invalidatesTags: ['Auth'],
       }),
-      deleteSession: build.mutation<
-        DeleteSessionApiResponse,
-        DeleteSessionApiArg
-      >({
-        query: () => ({ url: `/auth/session`, method: "DELETE" }),
-        invalidatesTags: ["Auth"],
+      deleteSession: build.mutation<DeleteSessionApiResponse, DeleteSessionApiArg>({
+        query: () => ({ url: `/auth/session`, method: 'DELETE' }),
+        invalidatesTags: ['Auth'],
       }),
-      listBlockedUsers: build.query<
-        ListBlockedUsersApiResponse,
-        ListBlockedUsersApiArg
+      getBillingOverview: build.query<GetBillingOverviewApiResponse, GetBillingOverviewApiArg>({
+        query: () => ({ url: `/billing` }),
+        providesTags: ['Billing'],
+      }),
+      verifyPurchase: build.mutation<VerifyPurchaseApiResponse, VerifyPurchaseApiArg>({
+        query: queryArg => ({
+          url: `/billing/verify`,
+          method: 'POST',
+          body: queryArg.purchaseReceipt,
+        }),
+        invalidatesTags: ['Billing'],
+      }),
+      receiveAppStoreNotification: build.mutation<
+        ReceiveAppStoreNotificationApiResponse,
+        ReceiveAppStoreNotificationApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
+          url: `/billing/notifications/app-store`,
+          method: 'POST',
+          body: queryArg.appStoreNotification,
+        }),
+        invalidatesTags: ['Billing'],
+      }),
+      receivePlayStoreNotification: build.mutation<
+        ReceivePlayStoreNotificationApiResponse,
+        ReceivePlayStoreNotificationApiArg
+      >({
+        query: queryArg => ({
+          url: `/billing/notifications/play-store`,
+          method: 'POST',
+          body: queryArg.playStoreNotification,
+        }),
+        invalidatesTags: ['Billing'],
+      }),
+      listBlockedUsers: build.query<ListBlockedUsersApiResponse, ListBlockedUsersApiArg>({
+        query: queryArg => ({
           url: `/me/blocks`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["Blocks"],
+        providesTags: ['Blocks'],
       }),
       blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/me/blocks/${queryArg.blockedId}`,
-          method: "PUT",
+          method: 'PUT',
         }),
-        invalidatesTags: ["Blocks"],
+        invalidatesTags: ['Blocks'],
       }),
       unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/me/blocks/${queryArg.blockedId}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Blocks"],
+        invalidatesTags: ['Blocks'],
       }),
       uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/media`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Files"],
+        invalidatesTags: ['Files'],
       }),
       downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
-        query: (queryArg) => ({ url: `/media/${queryArg.fileId}` }),
-        providesTags: ["Files"],
+        query: queryArg => ({ url: `/media/${queryArg.fileId}` }),
+        providesTags: ['Files'],
       }),
-      downloadThumbnail: build.query<
-        DownloadThumbnailApiResponse,
-        DownloadThumbnailApiArg
-      >({
-        query: (queryArg) => ({ url: `/media/${queryArg.fileId}/thumbnail` }),
-        providesTags: ["Files"],
+      downloadThumbnail: build.query<DownloadThumbnailApiResponse, DownloadThumbnailApiArg>({
+        query: queryArg => ({ url: `/media/${queryArg.fileId}/thumbnail` }),
+        providesTags: ['Files'],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ["Health"],
+        providesTags: ['Health'],
       }),
-      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/rooms/${queryArg.roomId}/invites`,
-            method: "POST",
-          }),
-          invalidatesTags: ["Invites"],
-        },
-      ),
-      acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/invites/${queryArg.code}/accept`,
-            method: "POST",
-          }),
-          invalidatesTags: ["Invites"],
-        },
-      ),
+      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>({
+        query: queryArg => ({
+          url: `/rooms/${queryArg.roomId}/invites`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Invites'],
+      }),
+      acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>({
+        query: queryArg => ({
+          url: `/invites/${queryArg.code}/accept`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['Invites'],
+      }),
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/members`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["Members"],
+        providesTags: ['Members'],
       }),
       leaveRoom: build.mutation<LeaveRoomApiResponse, LeaveRoomApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/leave`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Rooms"],
+        invalidatesTags: ['Rooms'],
       }),
-      transferOwnership: build.mutation<
-        TransferOwnershipApiResponse,
-        TransferOwnershipApiArg
-      >({
-        query: (queryArg) => ({
+      transferOwnership: build.mutation<TransferOwnershipApiResponse, TransferOwnershipApiArg>({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/transfer`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.ownershipTransfer,
         }),
-        invalidatesTags: ["Rooms", "Members"],
+        invalidatesTags: ['Rooms', 'Members'],
       }),
-      moderateMember: build.mutation<
-        ModerateMemberApiResponse,
-        ModerateMemberApiArg
-      >({
-        query: (queryArg) => ({
+      moderateMember: build.mutation<ModerateMemberApiResponse, ModerateMemberApiArg>({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/moderation`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.moderationRequest,
         }),
-        invalidatesTags: ["Members"],
+        invalidatesTags: ['Members'],
       }),
-      listModerationLog: build.query<
-        ListModerationLogApiResponse,
-        ListModerationLogApiArg
-      >({
-        query: (queryArg) => ({
+      listModerationLog: build.query<ListModerationLogApiResponse, ListModerationLogApiArg>({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/moderation`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["Members"],
+        providesTags: ['Members'],
       }),
       admitAll: build.mutation<AdmitAllApiResponse, AdmitAllApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/moderation/admit-all`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Members"],
+        invalidatesTags: ['Members'],
       }),
       listRooms: build.query<ListRoomsApiResponse, ListRoomsApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["Rooms"],
+        providesTags: ['Rooms'],
       }),
       createRoom: build.mutation<CreateRoomApiResponse, CreateRoomApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.newRoom,
         }),
-        invalidatesTags: ["Rooms"],
+        invalidatesTags: ['Rooms'],
       }),
       getRoom: build.query<GetRoomApiResponse, GetRoomApiArg>({
-        query: (queryArg) => ({ url: `/rooms/${queryArg.roomId}` }),
-        providesTags: ["Rooms"],
+        query: queryArg => ({ url: `/rooms/${queryArg.roomId}` }),
+        providesTags: ['Rooms'],
       }),
       updateRoom: build.mutation<UpdateRoomApiResponse, UpdateRoomApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.roomUpdate,
         }),
-        invalidatesTags: ["Rooms"],
+        invalidatesTags: ['Rooms'],
       }),
       deleteRoom: build.mutation<DeleteRoomApiResponse, DeleteRoomApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Rooms"],
+        invalidatesTags: ['Rooms'],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ["Me"],
+        providesTags: ['Me'],
       }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/me`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.userUpdate,
         }),
-        invalidatesTags: ["Me"],
+        invalidatesTags: ['Me'],
       }),
       openRealtime: build.query<OpenRealtimeApiResponse, OpenRealtimeApiArg>({
-        query: (queryArg) => ({ url: `/realtime`, body: queryArg.clientEvent }),
-        providesTags: ["Realtime"],
+        query: queryArg => ({ url: `/realtime`, body: queryArg.clientEvent }),
+        providesTags: ['Realtime'],
       }),
     }),
     overrideExisting: false,
@@ -233,8 +246,21 @@ export type VerifyCodeApiArg = {
 };
 export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
-export type ListBlockedUsersApiResponse =
-  /** status 200 Success */ BlockedUserPage;
+export type GetBillingOverviewApiResponse = /** status 200 Success */ BillingOverview;
+export type GetBillingOverviewApiArg = void;
+export type VerifyPurchaseApiResponse = /** status 200 Success */ User;
+export type VerifyPurchaseApiArg = {
+  purchaseReceipt: PurchaseReceipt;
+};
+export type ReceiveAppStoreNotificationApiResponse = unknown;
+export type ReceiveAppStoreNotificationApiArg = {
+  appStoreNotification: AppStoreNotification;
+};
+export type ReceivePlayStoreNotificationApiResponse = unknown;
+export type ReceivePlayStoreNotificationApiArg = {
+  playStoreNotification: PlayStoreNotification;
+};
+export type ListBlockedUsersApiResponse = /** status 200 Success */ BlockedUserPage;
 export type ListBlockedUsersApiArg = {
   cursor?: string;
   limit?: number;
@@ -262,7 +288,7 @@ export type DownloadThumbnailApiArg = {
   fileId: string;
 };
 export type GetHealthApiResponse = /** status 200 Success */ {
-  status: "ok";
+  status: 'ok';
 };
 export type GetHealthApiArg = void;
 export type CreateInviteApiResponse = /** status 201 Success */ Invite;
@@ -294,8 +320,7 @@ export type ModerateMemberApiArg = {
   roomId: string;
   moderationRequest: ModerationRequest;
 };
-export type ListModerationLogApiResponse =
-  /** status 200 Success */ ModerationLogPage;
+export type ListModerationLogApiResponse = /** status 200 Success */ ModerationLogPage;
 export type ListModerationLogApiArg = {
   roomId: string;
   cursor?: string;
@@ -333,40 +358,43 @@ export type UpdateMeApiResponse = /** status 200 Success */ User;
 export type UpdateMeApiArg = {
   userUpdate: UserUpdate;
 };
-export type OpenRealtimeApiResponse =
-  /** status 200 A server frame */ ServerEvent;
+export type OpenRealtimeApiResponse = /** status 200 A server frame */ ServerEvent;
 export type OpenRealtimeApiArg = {
   clientEvent: ClientEvent;
 };
 export type ErrorCode =
-  | "invalid_request"
-  | "invalid_code"
-  | "code_expired"
-  | "empty_file"
-  | "invalid_image"
-  | "file_unavailable"
-  | "unauthenticated"
-  | "session_replaced"
-  | "plan_required"
-  | "forbidden"
-  | "banned"
-  | "password_required"
-  | "wrong_password"
-  | "not_found"
-  | "room_not_found"
-  | "invite_not_found"
-  | "member_not_found"
-  | "room_full"
-  | "room_in_use"
-  | "invite_expired"
-  | "payload_too_large"
-  | "file_too_large"
-  | "image_too_large"
-  | "invalid_range"
-  | "locked"
-  | "rate_limited"
-  | "internal"
-  | "mail_unavailable";
+  | 'invalid_request'
+  | 'invalid_code'
+  | 'code_expired'
+  | 'empty_file'
+  | 'invalid_image'
+  | 'file_unavailable'
+  | 'invalid_receipt'
+  | 'unauthenticated'
+  | 'session_replaced'
+  | 'plan_required'
+  | 'forbidden'
+  | 'banned'
+  | 'password_required'
+  | 'wrong_password'
+  | 'not_found'
+  | 'room_not_found'
+  | 'invite_not_found'
+  | 'member_not_found'
+  | 'purchase_in_use'
+  | 'room_full'
+  | 'room_in_use'
+  | 'invite_expired'
+  | 'payload_too_large'
+  | 'file_too_large'
+  | 'image_too_large'
+  | 'invalid_range'
+  | 'locked'
+  | 'rate_limited'
+  | 'internal'
+  | 'billing_not_configured'
+  | 'mail_unavailable'
+  | 'store_unavailable';
 export type ErrorDetail = {
   code: ErrorCode;
   message: string;
@@ -377,7 +405,7 @@ export type ErrorResponse = {
 export type CodeRequest = {
   email: any & any;
 };
-export type Tier = "free" | "pro" | "premium";
+export type Tier = 'free' | 'pro' | 'premium';
 export type TierLimits = {
   maxMembers: number;
   /** 0 when the tier has no podium mode. */
@@ -427,6 +455,36 @@ export type Credentials = {
   /** Spaces and punctuation are ignored. */
   code: string;
 };
+export type Plan = {
+  tier: Tier;
+  limits: TierLimits;
+};
+export type StoreName = 'app_store' | 'play_store';
+export type Subscription = {
+  store: StoreName;
+  tier: Tier;
+  willRenew: boolean;
+  expiresAt: string;
+};
+export type BillingOverview = {
+  /** From the lowest tier to the highest. */
+  plans: Plan[];
+  /** The source of the user's tier. */
+  subscription: Subscription | null;
+};
+export type PurchaseReceipt = {
+  store: StoreName;
+  /** A signed StoreKit 2 transaction, or a Google Play purchase token. */
+  receipt: string;
+};
+export type AppStoreNotification = {
+  signedPayload: string;
+};
+export type PlayStoreNotification = {
+  message: {
+    data: string;
+  };
+};
 export type Profile = {
   id: string;
   displayName: string;
@@ -456,9 +514,9 @@ export type Invite = {
   uses: number;
   revoked: boolean;
 };
-export type Role = "host" | "cohost" | "presenter" | "member" | "listener";
-export type MembershipStatus = "waiting" | "active" | "banned" | "removed";
-export type LocationMode = "off" | "approx" | "exact";
+export type Role = 'host' | 'cohost' | 'presenter' | 'member' | 'listener';
+export type MembershipStatus = 'waiting' | 'active' | 'banned' | 'removed';
+export type LocationMode = 'off' | 'approx' | 'exact';
 export type Membership = {
   roomId: string;
   userId: string;
@@ -484,25 +542,25 @@ export type MemberPage = {
   items: Member[];
   nextCursor: string | null;
 };
-export type RoomMode = "walkie" | "podium" | "conference";
-export type RoomState = "idle" | "live" | "ended";
+export type RoomMode = 'walkie' | 'podium' | 'conference';
+export type RoomState = 'idle' | 'live' | 'ended';
 export type Permission =
-  | "view"
-  | "editRoom"
-  | "deleteRoom"
-  | "transferOwnership"
-  | "invite"
-  | "manageInvites"
-  | "moderate"
-  | "speak"
-  | "replay"
-  | "chat"
-  | "pinMessage"
-  | "present"
-  | "controlBroadcast"
-  | "createEngagement"
-  | "useMap"
-  | "record";
+  | 'view'
+  | 'editRoom'
+  | 'deleteRoom'
+  | 'transferOwnership'
+  | 'invite'
+  | 'manageInvites'
+  | 'moderate'
+  | 'speak'
+  | 'replay'
+  | 'chat'
+  | 'pinMessage'
+  | 'present'
+  | 'controlBroadcast'
+  | 'createEngagement'
+  | 'useMap'
+  | 'record';
 export type Room = {
   id: string;
   name: string;
@@ -530,8 +588,8 @@ export type OwnershipTransfer = {
   targetId: string;
 };
 export type ModerationAction =
-  "mute" | "unmute" | "remove" | "ban" | "unban" | "admit" | "deny" | "role";
-export type AssignableRole = "cohost" | "presenter" | "member" | "listener";
+  'mute' | 'unmute' | 'remove' | 'ban' | 'unban' | 'admit' | 'deny' | 'role';
+export type AssignableRole = 'cohost' | 'presenter' | 'member' | 'listener';
 export type ModerationRequest = {
   action: ModerationAction;
   targetId: string;
@@ -594,58 +652,61 @@ export type UserUpdate = {
   pttToken?: string | null;
   pushToken?: string | null;
 };
-export type CloseReason =
-  "unauthenticated" | "session_replaced" | "connection_replaced";
+export type CloseReason = 'unauthenticated' | 'session_replaced' | 'connection_replaced';
 export type ServerEvent =
   | {
-      type: "connection.ready";
+      type: 'connection.ready';
       serverTime: string;
     }
   | {
-      type: "connection.pong";
+      type: 'connection.pong';
     }
   | {
-      type: "connection.closing";
+      type: 'connection.closing';
       reason: CloseReason;
     }
   | {
-      type: "ack";
+      type: 'ack';
       requestId: string;
     }
   | {
-      type: "error";
+      type: 'error';
       requestId?: string;
       error: ErrorDetail;
     }
   | {
-      type: "membership.updated";
+      type: 'membership.updated';
       roomId: string;
       membership: Membership;
     }
   | {
-      type: "members.changed";
+      type: 'members.changed';
       roomId: string;
       memberCount: number;
     }
   | {
-      type: "room.updated";
+      type: 'room.updated';
       roomId: string;
     }
   | {
-      type: "room.deleted";
+      type: 'room.deleted';
       roomId: string;
     }
   | {
-      type: "user.updated";
+      type: 'user.updated';
       user: User;
     };
 export type ClientEvent = {
-  type: "connection.ping";
+  type: 'connection.ping';
 };
 export const {
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useDeleteSessionMutation,
+  useGetBillingOverviewQuery,
+  useVerifyPurchaseMutation,
+  useReceiveAppStoreNotificationMutation,
+  useReceivePlayStoreNotificationMutation,
   useListBlockedUsersQuery,
   useBlockUserMutation,
   useUnblockUserMutation,

@@ -1,3 +1,4 @@
+import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { FileSystem } from './files';
 import type { PhotoPicker } from './photoPicker';
@@ -6,6 +7,7 @@ import type { SystemUi } from './system';
 
 /** What the app needs from the phone. An entry point builds these and passes them in. */
 export interface PlatformServices {
+  billing: Billing;
   crashReporter: CrashReporter;
   fileSystem: FileSystem;
   photoPicker: PhotoPicker;

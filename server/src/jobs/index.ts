@@ -1,4 +1,5 @@
+import { billingJobs } from './billing.js';
 import { cleanupJobs } from './cleanup.js';
 import type { Job } from './job.js';
 
-export const jobs: Job[] = [...cleanupJobs];
+export const jobs: Job[] = [...billingJobs, ...cleanupJobs];

@@ -1,4 +1,5 @@
 import { authOperations } from './auth.js';
+import { billingOperations } from './billing.js';
 import { blockOperations } from './blocks.js';
 import { fileOperations } from './files.js';
 import { healthOperations } from './health.js';
@@ -12,6 +13,7 @@ import { userOperations } from './users.js';
 /** Routes match in this order. */
 export const operations: Operation[] = [
   ...authOperations,
+  ...billingOperations,
   ...blockOperations,
   ...fileOperations,
   ...healthOperations,

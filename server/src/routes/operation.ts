@@ -78,10 +78,13 @@ function createOperationFactory<Caller>(
   });
 }
 
+export function getBearerToken(request: Request): string | undefined {
+  return request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1];
+}
+
 /** Defines a route that requires a session token. Its handler receives `userId`. */
 export const defineOperation = createOperationFactory(false, async (context, request) => {
-  const token = request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1];
-  const userId = await authenticateToken(context, token);
+  const userId = await authenticateToken(context, getBearerToken(request));
   await context.rateLimiter.consume(USER_RATE_LIMIT, userId);
   return { userId };
 });

@@ -1,0 +1,11 @@
+import {
+  acknowledgePurchase,
+  acknowledgePurchaseJob,
+  expireSubscriptions,
+} from '../services/subscriptions.js';
+import { defineJob, type Job } from './job.js';
+
+export const billingJobs: Job[] = [
+  defineJob(acknowledgePurchaseJob, acknowledgePurchase),
+  { name: 'expireSubscriptions', schedule: '*/10 * * * *', run: expireSubscriptions },
+];
