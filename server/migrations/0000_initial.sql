@@ -61,6 +61,29 @@ CREATE TABLE "invites" (
 	CONSTRAINT "invites_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "locations" (
+	"room_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"accuracy_m" double precision NOT NULL,
+	"mode" "location_mode" NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "locations_pkey" PRIMARY KEY("room_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "meet_pins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"creator_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"label" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "meet_pins_room_creator_key" UNIQUE("room_id","creator_id")
+);
+--> statement-breakpoint
 CREATE TABLE "moderation_log" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "moderation_log_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -160,6 +183,9 @@ ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "files" ADD CONSTRAINT "files_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "locations" ADD CONSTRAINT "locations_membership_fkey" FOREIGN KEY ("room_id","user_id") REFERENCES "public"."memberships"("room_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meet_pins" ADD CONSTRAINT "meet_pins_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "meet_pins" ADD CONSTRAINT "meet_pins_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -178,6 +204,7 @@ CREATE INDEX "files_room_index" ON "files" USING btree ("room_id");--> statement
 CREATE INDEX "files_uploader_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "invites_room_index" ON "invites" USING btree ("room_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_creator_index" ON "invites" USING btree ("creator_id","room_id");--> statement-breakpoint
+CREATE INDEX "meet_pins_creator_index" ON "meet_pins" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "moderation_log_room_index" ON "moderation_log" USING btree ("room_id","sequence");--> statement-breakpoint
 CREATE INDEX "moderation_log_actor_index" ON "moderation_log" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "moderation_log_target_index" ON "moderation_log" USING btree ("target_id");--> statement-breakpoint

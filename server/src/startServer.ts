@@ -13,6 +13,7 @@ import { RateLimiter } from './lib/RateLimiter.js';
 import { RealtimeHub } from './realtime/RealtimeHub.js';
 import { startRealtime } from './realtime/startRealtime.js';
 import { createMediaRelay } from './relay/createMediaRelay.js';
+import { startLocationRevocation } from './services/locations.js';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
 
@@ -47,6 +48,7 @@ export async function startServer(
     rateLimiter: new RateLimiter(),
   };
 
+  startLocationRevocation(context);
   const jobRunner = await startJobRunner(context, pool);
   const httpServer = createServer(createApp(context));
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');

@@ -1,236 +1,301 @@
-import { baseApi as api } from './baseApi';
+import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
-  'Auth',
-  'Billing',
-  'Blocks',
-  'Files',
-  'Health',
-  'Invites',
-  'Members',
-  'Rooms',
-  'Me',
-  'Realtime',
+  "Auth",
+  "Billing",
+  "Blocks",
+  "Files",
+  "Health",
+  "Invites",
+  "Map",
+  "Members",
+  "Rooms",
+  "Me",
+  "Realtime",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: build => ({
+    endpoints: (build) => ({
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/auth/code`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.codeRequest,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: ["Auth"],
       }),
       verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/auth/verify`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.credentials,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: ["Auth"],
       }),
-      deleteSession: build.mutation<DeleteSessionApiResponse, DeleteSessionApiArg>({
-        query: () => ({ url: `/auth/session`, method: 'DELETE' }),
-        invalidatesTags: ['Auth'],
+      deleteSession: build.mutation<
+        DeleteSessionApiResponse,
+        DeleteSessionApiArg
+      >({
+        query: () => ({ url: `/auth/session`, method: "DELETE" }),
+        invalidatesTags: ["Auth"],
       }),
-      getBillingOverview: build.query<GetBillingOverviewApiResponse, GetBillingOverviewApiArg>({
+      getBillingOverview: build.query<
+        GetBillingOverviewApiResponse,
+        GetBillingOverviewApiArg
+      >({
         query: () => ({ url: `/billing` }),
-        providesTags: ['Billing'],
+        providesTags: ["Billing"],
       }),
-      verifyPurchase: build.mutation<VerifyPurchaseApiResponse, VerifyPurchaseApiArg>({
-        query: queryArg => ({
+      verifyPurchase: build.mutation<
+        VerifyPurchaseApiResponse,
+        VerifyPurchaseApiArg
+      >({
+        query: (queryArg) => ({
           url: `/billing/verify`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.purchaseReceipt,
         }),
-        invalidatesTags: ['Billing'],
+        invalidatesTags: ["Billing"],
       }),
       receiveAppStoreNotification: build.mutation<
         ReceiveAppStoreNotificationApiResponse,
         ReceiveAppStoreNotificationApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/billing/notifications/app-store`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.appStoreNotification,
         }),
-        invalidatesTags: ['Billing'],
+        invalidatesTags: ["Billing"],
       }),
       receivePlayStoreNotification: build.mutation<
         ReceivePlayStoreNotificationApiResponse,
         ReceivePlayStoreNotificationApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/billing/notifications/play-store`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.playStoreNotification,
         }),
-        invalidatesTags: ['Billing'],
+        invalidatesTags: ["Billing"],
       }),
-      listBlockedUsers: build.query<ListBlockedUsersApiResponse, ListBlockedUsersApiArg>({
-        query: queryArg => ({
+      listBlockedUsers: build.query<
+        ListBlockedUsersApiResponse,
+        ListBlockedUsersApiArg
+      >({
+        query: (queryArg) => ({
           url: `/me/blocks`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Blocks'],
+        providesTags: ["Blocks"],
       }),
       blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/me/blocks/${queryArg.blockedId}`,
-          method: 'PUT',
+          method: "PUT",
         }),
-        invalidatesTags: ['Blocks'],
+        invalidatesTags: ["Blocks"],
       }),
       unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/me/blocks/${queryArg.blockedId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Blocks'],
+        invalidatesTags: ["Blocks"],
       }),
       uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/media`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: ['Files'],
+        invalidatesTags: ["Files"],
       }),
       downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
-        query: queryArg => ({ url: `/media/${queryArg.fileId}` }),
-        providesTags: ['Files'],
+        query: (queryArg) => ({ url: `/media/${queryArg.fileId}` }),
+        providesTags: ["Files"],
       }),
-      downloadThumbnail: build.query<DownloadThumbnailApiResponse, DownloadThumbnailApiArg>({
-        query: queryArg => ({ url: `/media/${queryArg.fileId}/thumbnail` }),
-        providesTags: ['Files'],
+      downloadThumbnail: build.query<
+        DownloadThumbnailApiResponse,
+        DownloadThumbnailApiArg
+      >({
+        query: (queryArg) => ({ url: `/media/${queryArg.fileId}/thumbnail` }),
+        providesTags: ["Files"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ['Health'],
+        providesTags: ["Health"],
       }),
-      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>({
-        query: queryArg => ({
-          url: `/rooms/${queryArg.roomId}/invites`,
-          method: 'POST',
-        }),
-        invalidatesTags: ['Invites'],
+      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/rooms/${queryArg.roomId}/invites`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Invites"],
+        },
+      ),
+      acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invites/${queryArg.code}/accept`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Invites"],
+        },
+      ),
+      getRoomMap: build.query<GetRoomMapApiResponse, GetRoomMapApiArg>({
+        query: (queryArg) => ({ url: `/rooms/${queryArg.roomId}/map` }),
+        providesTags: ["Map"],
       }),
-      acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>({
-        query: queryArg => ({
-          url: `/invites/${queryArg.code}/accept`,
-          method: 'POST',
+      setLocationMode: build.mutation<
+        SetLocationModeApiResponse,
+        SetLocationModeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/location-mode`,
+          method: "PUT",
+          body: queryArg.locationModeUpdate,
         }),
-        invalidatesTags: ['Invites'],
+        invalidatesTags: ["Map"],
+      }),
+      createMeetPin: build.mutation<
+        CreateMeetPinApiResponse,
+        CreateMeetPinApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/meet-pins`,
+          method: "POST",
+          body: queryArg.newMeetPin,
+        }),
+        invalidatesTags: ["Map"],
+      }),
+      deleteMeetPin: build.mutation<
+        DeleteMeetPinApiResponse,
+        DeleteMeetPinApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/meet-pins/${queryArg.pinId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Map"],
       }),
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/members`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Members'],
+        providesTags: ["Members"],
       }),
       leaveRoom: build.mutation<LeaveRoomApiResponse, LeaveRoomApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/leave`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Rooms'],
+        invalidatesTags: ["Rooms"],
       }),
-      transferOwnership: build.mutation<TransferOwnershipApiResponse, TransferOwnershipApiArg>({
-        query: queryArg => ({
+      transferOwnership: build.mutation<
+        TransferOwnershipApiResponse,
+        TransferOwnershipApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/transfer`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.ownershipTransfer,
         }),
-        invalidatesTags: ['Rooms', 'Members'],
+        invalidatesTags: ["Rooms", "Members"],
       }),
-      moderateMember: build.mutation<ModerateMemberApiResponse, ModerateMemberApiArg>({
-        query: queryArg => ({
+      moderateMember: build.mutation<
+        ModerateMemberApiResponse,
+        ModerateMemberApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/moderation`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.moderationRequest,
         }),
-        invalidatesTags: ['Members'],
+        invalidatesTags: ["Members"],
       }),
-      listModerationLog: build.query<ListModerationLogApiResponse, ListModerationLogApiArg>({
-        query: queryArg => ({
+      listModerationLog: build.query<
+        ListModerationLogApiResponse,
+        ListModerationLogApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/moderation`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Members'],
+        providesTags: ["Members"],
       }),
       admitAll: build.mutation<AdmitAllApiResponse, AdmitAllApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/moderation/admit-all`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Members'],
+        invalidatesTags: ["Members"],
       }),
       listRooms: build.query<ListRoomsApiResponse, ListRoomsApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Rooms'],
+        providesTags: ["Rooms"],
       }),
       createRoom: build.mutation<CreateRoomApiResponse, CreateRoomApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.newRoom,
         }),
-        invalidatesTags: ['Rooms'],
+        invalidatesTags: ["Rooms"],
       }),
       getRoom: build.query<GetRoomApiResponse, GetRoomApiArg>({
-        query: queryArg => ({ url: `/rooms/${queryArg.roomId}` }),
-        providesTags: ['Rooms'],
+        query: (queryArg) => ({ url: `/rooms/${queryArg.roomId}` }),
+        providesTags: ["Rooms"],
       }),
       updateRoom: build.mutation<UpdateRoomApiResponse, UpdateRoomApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.roomUpdate,
         }),
-        invalidatesTags: ['Rooms'],
+        invalidatesTags: ["Rooms"],
       }),
       deleteRoom: build.mutation<DeleteRoomApiResponse, DeleteRoomApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Rooms'],
+        invalidatesTags: ["Rooms"],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ['Me'],
+        providesTags: ["Me"],
       }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/me`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.userUpdate,
         }),
-        invalidatesTags: ['Me'],
+        invalidatesTags: ["Me"],
       }),
       openRealtime: build.query<OpenRealtimeApiResponse, OpenRealtimeApiArg>({
-        query: queryArg => ({ url: `/realtime`, body: queryArg.clientEvent }),
-        providesTags: ['Realtime'],
+        query: (queryArg) => ({ url: `/realtime`, body: queryArg.clientEvent }),
+        providesTags: ["Realtime"],
       }),
     }),
     overrideExisting: false,
@@ -246,7 +311,8 @@ export type VerifyCodeApiArg = {
 };
 export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
-export type GetBillingOverviewApiResponse = /** status 200 Success */ BillingOverview;
+export type GetBillingOverviewApiResponse =
+  /** status 200 Success */ BillingOverview;
 export type GetBillingOverviewApiArg = void;
 export type VerifyPurchaseApiResponse = /** status 200 Success */ User;
 export type VerifyPurchaseApiArg = {
@@ -260,7 +326,8 @@ export type ReceivePlayStoreNotificationApiResponse = unknown;
 export type ReceivePlayStoreNotificationApiArg = {
   playStoreNotification: PlayStoreNotification;
 };
-export type ListBlockedUsersApiResponse = /** status 200 Success */ BlockedUserPage;
+export type ListBlockedUsersApiResponse =
+  /** status 200 Success */ BlockedUserPage;
 export type ListBlockedUsersApiArg = {
   cursor?: string;
   limit?: number;
@@ -288,7 +355,7 @@ export type DownloadThumbnailApiArg = {
   fileId: string;
 };
 export type GetHealthApiResponse = /** status 200 Success */ {
-  status: 'ok';
+  status: "ok";
 };
 export type GetHealthApiArg = void;
 export type CreateInviteApiResponse = /** status 201 Success */ Invite;
@@ -299,6 +366,25 @@ export type AcceptInviteApiResponse = /** status 200 Success */ Membership;
 export type AcceptInviteApiArg = {
   /** Case, spaces and hyphens are ignored. */
   code: string;
+};
+export type GetRoomMapApiResponse = /** status 200 Success */ RoomMap;
+export type GetRoomMapApiArg = {
+  roomId: string;
+};
+export type SetLocationModeApiResponse = /** status 200 Success */ Membership;
+export type SetLocationModeApiArg = {
+  roomId: string;
+  locationModeUpdate: LocationModeUpdate;
+};
+export type CreateMeetPinApiResponse = /** status 201 Success */ MeetPin;
+export type CreateMeetPinApiArg = {
+  roomId: string;
+  newMeetPin: NewMeetPin;
+};
+export type DeleteMeetPinApiResponse = unknown;
+export type DeleteMeetPinApiArg = {
+  roomId: string;
+  pinId: string;
 };
 export type ListMembersApiResponse = /** status 200 Success */ MemberPage;
 export type ListMembersApiArg = {
@@ -320,7 +406,8 @@ export type ModerateMemberApiArg = {
   roomId: string;
   moderationRequest: ModerationRequest;
 };
-export type ListModerationLogApiResponse = /** status 200 Success */ ModerationLogPage;
+export type ListModerationLogApiResponse =
+  /** status 200 Success */ ModerationLogPage;
 export type ListModerationLogApiArg = {
   roomId: string;
   cursor?: string;
@@ -358,43 +445,44 @@ export type UpdateMeApiResponse = /** status 200 Success */ User;
 export type UpdateMeApiArg = {
   userUpdate: UserUpdate;
 };
-export type OpenRealtimeApiResponse = /** status 200 A server frame */ ServerEvent;
+export type OpenRealtimeApiResponse =
+  /** status 200 A server frame */ ServerEvent;
 export type OpenRealtimeApiArg = {
   clientEvent: ClientEvent;
 };
 export type ErrorCode =
-  | 'invalid_request'
-  | 'invalid_code'
-  | 'code_expired'
-  | 'empty_file'
-  | 'invalid_image'
-  | 'file_unavailable'
-  | 'invalid_receipt'
-  | 'unauthenticated'
-  | 'session_replaced'
-  | 'plan_required'
-  | 'forbidden'
-  | 'banned'
-  | 'password_required'
-  | 'wrong_password'
-  | 'not_found'
-  | 'room_not_found'
-  | 'invite_not_found'
-  | 'member_not_found'
-  | 'purchase_in_use'
-  | 'room_full'
-  | 'room_in_use'
-  | 'invite_expired'
-  | 'payload_too_large'
-  | 'file_too_large'
-  | 'image_too_large'
-  | 'invalid_range'
-  | 'locked'
-  | 'rate_limited'
-  | 'internal'
-  | 'billing_not_configured'
-  | 'mail_unavailable'
-  | 'store_unavailable';
+  | "invalid_request"
+  | "invalid_code"
+  | "code_expired"
+  | "empty_file"
+  | "invalid_image"
+  | "file_unavailable"
+  | "invalid_receipt"
+  | "unauthenticated"
+  | "session_replaced"
+  | "plan_required"
+  | "forbidden"
+  | "banned"
+  | "password_required"
+  | "wrong_password"
+  | "not_found"
+  | "room_not_found"
+  | "invite_not_found"
+  | "member_not_found"
+  | "purchase_in_use"
+  | "room_full"
+  | "room_in_use"
+  | "invite_expired"
+  | "payload_too_large"
+  | "file_too_large"
+  | "image_too_large"
+  | "invalid_range"
+  | "locked"
+  | "rate_limited"
+  | "internal"
+  | "billing_not_configured"
+  | "mail_unavailable"
+  | "store_unavailable";
 export type ErrorDetail = {
   code: ErrorCode;
   message: string;
@@ -405,7 +493,7 @@ export type ErrorResponse = {
 export type CodeRequest = {
   email: any & any;
 };
-export type Tier = 'free' | 'pro' | 'premium';
+export type Tier = "free" | "pro" | "premium";
 export type TierLimits = {
   maxMembers: number;
   /** 0 when the tier has no podium mode. */
@@ -427,6 +515,7 @@ export type InputLimits = {
   turnLimitDefaultSec: number;
   messageMaxLength: number;
   messageMaxAttachmentCount: number;
+  pinLabelMaxLength: number;
   uploadMaxBytes: number;
 };
 export type User = {
@@ -459,7 +548,7 @@ export type Plan = {
   tier: Tier;
   limits: TierLimits;
 };
-export type StoreName = 'app_store' | 'play_store';
+export type StoreName = "app_store" | "play_store";
 export type Subscription = {
   store: StoreName;
   tier: Tier;
@@ -514,9 +603,9 @@ export type Invite = {
   uses: number;
   revoked: boolean;
 };
-export type Role = 'host' | 'cohost' | 'presenter' | 'member' | 'listener';
-export type MembershipStatus = 'waiting' | 'active' | 'banned' | 'removed';
-export type LocationMode = 'off' | 'approx' | 'exact';
+export type Role = "host" | "cohost" | "presenter" | "member" | "listener";
+export type MembershipStatus = "waiting" | "active" | "banned" | "removed";
+export type LocationMode = "off" | "approx" | "exact";
 export type Membership = {
   roomId: string;
   userId: string;
@@ -526,6 +615,38 @@ export type Membership = {
   locationMode: LocationMode;
   lastReadMessageId: string | null;
   joinedAt: string;
+};
+export type MemberLocation = {
+  roomId: string;
+  userId: string;
+  lat: number;
+  lng: number;
+  accuracyM: number;
+  mode: LocationMode;
+  /** When the phone measured the position. */
+  updatedAt: string;
+};
+export type MeetPin = {
+  id: string;
+  roomId: string;
+  creatorId: string;
+  lat: number;
+  lng: number;
+  label: string;
+  createdAt: string;
+};
+export type RoomMap = {
+  locations: MemberLocation[];
+  pins: MeetPin[];
+};
+export type LocationModeUpdate = {
+  mode: LocationMode;
+};
+export type NewMeetPin = {
+  lat: number;
+  lng: number;
+  /** 1 to 60 characters (grapheme clusters). */
+  label: string;
 };
 export type Member = {
   roomId: string;
@@ -542,25 +663,25 @@ export type MemberPage = {
   items: Member[];
   nextCursor: string | null;
 };
-export type RoomMode = 'walkie' | 'podium' | 'conference';
-export type RoomState = 'idle' | 'live' | 'ended';
+export type RoomMode = "walkie" | "podium" | "conference";
+export type RoomState = "idle" | "live" | "ended";
 export type Permission =
-  | 'view'
-  | 'editRoom'
-  | 'deleteRoom'
-  | 'transferOwnership'
-  | 'invite'
-  | 'manageInvites'
-  | 'moderate'
-  | 'speak'
-  | 'replay'
-  | 'chat'
-  | 'pinMessage'
-  | 'present'
-  | 'controlBroadcast'
-  | 'createEngagement'
-  | 'useMap'
-  | 'record';
+  | "view"
+  | "editRoom"
+  | "deleteRoom"
+  | "transferOwnership"
+  | "invite"
+  | "manageInvites"
+  | "moderate"
+  | "speak"
+  | "replay"
+  | "chat"
+  | "pinMessage"
+  | "present"
+  | "controlBroadcast"
+  | "createEngagement"
+  | "useMap"
+  | "record";
 export type Room = {
   id: string;
   name: string;
@@ -588,8 +709,8 @@ export type OwnershipTransfer = {
   targetId: string;
 };
 export type ModerationAction =
-  'mute' | 'unmute' | 'remove' | 'ban' | 'unban' | 'admit' | 'deny' | 'role';
-export type AssignableRole = 'cohost' | 'presenter' | 'member' | 'listener';
+  "mute" | "unmute" | "remove" | "ban" | "unban" | "admit" | "deny" | "role";
+export type AssignableRole = "cohost" | "presenter" | "member" | "listener";
 export type ModerationRequest = {
   action: ModerationAction;
   targetId: string;
@@ -652,53 +773,84 @@ export type UserUpdate = {
   pttToken?: string | null;
   pushToken?: string | null;
 };
-export type CloseReason = 'unauthenticated' | 'session_replaced' | 'connection_replaced';
+export type CloseReason =
+  "unauthenticated" | "session_replaced" | "connection_replaced";
 export type ServerEvent =
   | {
-      type: 'connection.ready';
+      type: "connection.ready";
       serverTime: string;
     }
   | {
-      type: 'connection.pong';
+      type: "connection.pong";
     }
   | {
-      type: 'connection.closing';
+      type: "connection.closing";
       reason: CloseReason;
     }
   | {
-      type: 'ack';
+      type: "ack";
       requestId: string;
     }
   | {
-      type: 'error';
+      type: "error";
       requestId?: string;
       error: ErrorDetail;
     }
   | {
-      type: 'membership.updated';
+      type: "location.updated";
+      roomId: string;
+      location: MemberLocation;
+    }
+  | {
+      type: "location.removed";
+      roomId: string;
+      userId: string;
+    }
+  | {
+      type: "pin.created";
+      roomId: string;
+      pin: MeetPin;
+    }
+  | {
+      type: "pin.removed";
+      roomId: string;
+      pinId: string;
+    }
+  | {
+      type: "membership.updated";
       roomId: string;
       membership: Membership;
     }
   | {
-      type: 'members.changed';
+      type: "members.changed";
       roomId: string;
       memberCount: number;
     }
   | {
-      type: 'room.updated';
+      type: "room.updated";
       roomId: string;
     }
   | {
-      type: 'room.deleted';
+      type: "room.deleted";
       roomId: string;
     }
   | {
-      type: 'user.updated';
+      type: "user.updated";
       user: User;
     };
-export type ClientEvent = {
-  type: 'connection.ping';
-};
+export type ClientEvent =
+  | {
+      type: "connection.ping";
+    }
+  | {
+      type: "location.update";
+      roomId: string;
+      lat: number;
+      lng: number;
+      accuracyM: number;
+      /** In server time. Defaults to now. */
+      measuredAt?: string;
+    };
 export const {
   useRequestCodeMutation,
   useVerifyCodeMutation,
@@ -716,6 +868,10 @@ export const {
   useGetHealthQuery,
   useCreateInviteMutation,
   useAcceptInviteMutation,
+  useGetRoomMapQuery,
+  useSetLocationModeMutation,
+  useCreateMeetPinMutation,
+  useDeleteMeetPinMutation,
   useListMembersQuery,
   useLeaveRoomMutation,
   useTransferOwnershipMutation,

@@ -4,6 +4,7 @@ import { blockOperations } from './blocks.js';
 import { fileOperations } from './files.js';
 import { healthOperations } from './health.js';
 import { inviteOperations } from './invites.js';
+import { mapOperations } from './map.js';
 import { memberOperations } from './members.js';
 import { moderationOperations } from './moderation.js';
 import type { Operation } from './operation.js';
@@ -18,6 +19,7 @@ export const operations: Operation[] = [
   ...fileOperations,
   ...healthOperations,
   ...inviteOperations,
+  ...mapOperations,
   ...memberOperations,
   ...moderationOperations,
   ...roomOperations,

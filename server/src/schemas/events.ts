@@ -1,17 +1,19 @@
 import { z } from 'zod';
 
 import { connectionClientEvents, connectionServerEvents } from './connection.js';
+import { mapClientEvents, mapServerEvents } from './map.js';
 import { memberServerEvents } from './members.js';
 import { roomServerEvents } from './rooms.js';
 import { userServerEvents } from './users.js';
 
 export const clientEventSchema = z
-  .discriminatedUnion('type', [...connectionClientEvents])
+  .discriminatedUnion('type', [...connectionClientEvents, ...mapClientEvents])
   .meta({ id: 'ClientEvent' });
 
 export const serverEventSchema = z
   .discriminatedUnion('type', [
     ...connectionServerEvents,
+    ...mapServerEvents,
     ...memberServerEvents,
     ...roomServerEvents,
     ...userServerEvents,

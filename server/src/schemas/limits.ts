@@ -11,6 +11,7 @@ export const inputLimitsSchema = z
     turnLimitDefaultSec: z.int(),
     messageMaxLength: z.int(),
     messageMaxAttachmentCount: z.int(),
+    pinLabelMaxLength: z.int(),
     uploadMaxBytes: z.int(),
   })
   .meta({ id: 'InputLimits' });
@@ -26,6 +27,7 @@ export const INPUT_LIMITS: z.infer<typeof inputLimitsSchema> = {
   turnLimitDefaultSec: 30,
   messageMaxLength: 4000,
   messageMaxAttachmentCount: 10,
+  pinLabelMaxLength: 60,
   uploadMaxBytes: 25 * 1024 * 1024,
 };
 

@@ -1,6 +1,8 @@
 import { connectionHandlers } from './connection.js';
+import { locationHandlers } from './location.js';
 import type { EventHandlers } from './types.js';
 
 export const eventHandlers: EventHandlers = {
   ...connectionHandlers,
+  ...locationHandlers,
 };

@@ -1,0 +1,6 @@
+import { updateLocation } from '../../services/locations.js';
+import type { EventHandlers } from './types.js';
+
+export const locationHandlers: EventHandlers<'location'> = {
+  'location.update': updateLocation,
+};

@@ -1,0 +1,63 @@
+import { roomParamsSchema } from '../schemas/common.js';
+import {
+  locationModeUpdateSchema,
+  meetPinParamsSchema,
+  meetPinSchema,
+  newMeetPinSchema,
+  roomMapSchema,
+} from '../schemas/map.js';
+import { membershipSchema } from '../schemas/members.js';
+import { listLocations, setLocationMode } from '../services/locations.js';
+import { createMeetPin, deleteMeetPin, listMeetPins } from '../services/meetPins.js';
+import { defineOperation } from './operation.js';
+
+export const mapOperations = [
+  defineOperation({
+    operationId: 'getRoomMap',
+    method: 'get',
+    path: '/rooms/{roomId}/map',
+    summary: 'Get the shared positions and meet pins',
+    tags: ['Map'],
+    params: roomParamsSchema,
+    response: roomMapSchema,
+    handle: async (context, { userId, params }) => ({
+      locations: await listLocations(context, userId, params.roomId),
+      pins: await listMeetPins(context, userId, params.roomId),
+    }),
+  }),
+  defineOperation({
+    operationId: 'setLocationMode',
+    method: 'put',
+    path: '/rooms/{roomId}/location-mode',
+    summary: 'Set how the caller shares a position with the room',
+    tags: ['Map'],
+    params: roomParamsSchema,
+    body: locationModeUpdateSchema,
+    response: membershipSchema,
+    handle: (context, { userId, params, body }) =>
+      setLocationMode(context, userId, params.roomId, body.mode),
+  }),
+  defineOperation({
+    operationId: 'createMeetPin',
+    method: 'post',
+    path: '/rooms/{roomId}/meet-pins',
+    summary: "Drop a meet pin, which replaces the caller's earlier one and notifies the room",
+    tags: ['Map'],
+    params: roomParamsSchema,
+    body: newMeetPinSchema,
+    response: meetPinSchema,
+    status: 201,
+    handle: (context, { userId, params, body }) =>
+      createMeetPin(context, userId, params.roomId, body),
+  }),
+  defineOperation({
+    operationId: 'deleteMeetPin',
+    method: 'delete',
+    path: '/rooms/{roomId}/meet-pins/{pinId}',
+    summary: 'Remove a meet pin, as its creator or a host',
+    tags: ['Map'],
+    params: meetPinParamsSchema,
+    handle: (context, { userId, params }) =>
+      deleteMeetPin(context, userId, params.roomId, params.pinId),
+  }),
+];
