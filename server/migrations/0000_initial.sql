@@ -45,6 +45,7 @@ CREATE TABLE "files" (
 	"size_bytes" integer NOT NULL,
 	"width" integer,
 	"height" integer,
+	"expires_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -82,6 +83,42 @@ CREATE TABLE "meet_pins" (
 	"label" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "meet_pins_room_creator_key" UNIQUE("room_id","creator_id")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_events" (
+	"room_id" uuid NOT NULL,
+	"event_id" integer NOT NULL,
+	"message_ids" uuid[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "chat_events_pkey" PRIMARY KEY("room_id","event_id")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"sequence" integer NOT NULL,
+	"author_id" uuid,
+	"is_from_assistant" boolean DEFAULT false NOT NULL,
+	"client_message_id" text NOT NULL,
+	"body" text NOT NULL,
+	"search_terms" text[] DEFAULT '{}' NOT NULL,
+	"reply_to_id" uuid,
+	"attachments" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"mentions" uuid[] DEFAULT '{}' NOT NULL,
+	"pinned" boolean DEFAULT false NOT NULL,
+	"has_unpublished_reactions" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"expires_at" timestamp (3) with time zone,
+	"removed_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "reactions" (
+	"message_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"emoji" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reactions_pkey" PRIMARY KEY("message_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "moderation_log" (
@@ -123,6 +160,7 @@ CREATE TABLE "memberships" (
 	"muted_by_host" boolean DEFAULT false NOT NULL,
 	"location_mode" "location_mode" DEFAULT 'off' NOT NULL,
 	"last_read_message_id" uuid,
+	"last_read_sequence" integer DEFAULT 0 NOT NULL,
 	"invite_id" uuid,
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "memberships_pkey" PRIMARY KEY("room_id","user_id")
@@ -142,6 +180,7 @@ CREATE TABLE "rooms" (
 	"replay_enabled" boolean DEFAULT true NOT NULL,
 	"state" "room_state" DEFAULT 'idle' NOT NULL,
 	"listener_count" integer DEFAULT 0 NOT NULL,
+	"last_event_id" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -186,6 +225,11 @@ ALTER TABLE "invites" ADD CONSTRAINT "invites_creator_id_users_id_fk" FOREIGN KE
 ALTER TABLE "locations" ADD CONSTRAINT "locations_membership_fkey" FOREIGN KEY ("room_id","user_id") REFERENCES "public"."memberships"("room_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meet_pins" ADD CONSTRAINT "meet_pins_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "meet_pins" ADD CONSTRAINT "meet_pins_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_events" ADD CONSTRAINT "chat_events_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_message_id_messages_id_fk" FOREIGN KEY ("message_id") REFERENCES "public"."messages"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reactions" ADD CONSTRAINT "reactions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderation_log" ADD CONSTRAINT "moderation_log_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -205,6 +249,16 @@ CREATE INDEX "files_uploader_index" ON "files" USING btree ("uploader_id");--> s
 CREATE INDEX "invites_room_index" ON "invites" USING btree ("room_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_creator_index" ON "invites" USING btree ("creator_id","room_id");--> statement-breakpoint
 CREATE INDEX "meet_pins_creator_index" ON "meet_pins" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "chat_events_age_index" ON "chat_events" USING btree ("created_at");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_client_id_index" ON "messages" USING btree ("author_id","client_message_id");--> statement-breakpoint
+CREATE INDEX "messages_room_index" ON "messages" USING btree ("room_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_history_index" ON "messages" USING btree ("room_id","sequence") WHERE "messages"."removed_at" is null;--> statement-breakpoint
+CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id","sequence") WHERE "messages"."pinned";--> statement-breakpoint
+CREATE INDEX "messages_unpublished_index" ON "messages" USING btree ("room_id") WHERE "messages"."has_unpublished_reactions";--> statement-breakpoint
+CREATE INDEX "messages_expiry_index" ON "messages" USING btree ("expires_at") WHERE "messages"."expires_at" is not null and "messages"."removed_at" is null;--> statement-breakpoint
+CREATE INDEX "messages_tombstone_index" ON "messages" USING btree ("removed_at") WHERE "messages"."removed_at" is not null;--> statement-breakpoint
+CREATE INDEX "messages_search_index" ON "messages" USING gin (array_to_tsvector("search_terms"));--> statement-breakpoint
+CREATE INDEX "reactions_user_index" ON "reactions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "moderation_log_room_index" ON "moderation_log" USING btree ("room_id","sequence");--> statement-breakpoint
 CREATE INDEX "moderation_log_actor_index" ON "moderation_log" USING btree ("actor_id");--> statement-breakpoint
 CREATE INDEX "moderation_log_target_index" ON "moderation_log" USING btree ("target_id");--> statement-breakpoint

@@ -21,6 +21,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   locked: 'Too many wrong tries. Try again in 10 minutes.',
   mail_unavailable: 'We couldn’t send the email. Check the address and try again.',
   member_not_found: 'That person has left, or another host got there first.',
+  message_too_long: 'A message can have up to 4,000 characters.',
   no_connection: 'No connection',
   not_found: 'That’s no longer available.',
   password_required: 'Enter the room’s password.',
@@ -33,6 +34,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   room_not_found: 'You’re no longer in this room.',
   session_replaced: 'You were signed out because your account signed in on another phone.',
   store_unavailable: 'The store isn’t responding. Please try again.',
+  too_many_pins: 'This room has 50 pinned messages. Unpin one first.',
   unauthenticated: 'You were signed out. Sign in again to continue.',
   wrong_password: 'That password isn’t right. Check it with a host.',
 };

@@ -9,6 +9,9 @@ export const addTagTypes = [
   "Map",
   "Members",
   "Rooms",
+  "Messages",
+  "Reactions",
+  "Readers",
   "Me",
   "Realtime",
 ] as const;
@@ -213,6 +216,56 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Rooms", "Members"],
       }),
+      syncChat: build.query<SyncChatApiResponse, SyncChatApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/chat`,
+          params: {
+            lastEventId: queryArg.lastEventId,
+          },
+        }),
+        providesTags: ["Messages"],
+      }),
+      listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/messages`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            direction: queryArg.direction,
+            fromSequence: queryArg.fromSequence,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ["Messages"],
+      }),
+      getMessage: build.query<GetMessageApiResponse, GetMessageApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/messages/${queryArg.messageId}`,
+        }),
+        providesTags: ["Messages"],
+      }),
+      listReactions: build.query<ListReactionsApiResponse, ListReactionsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/rooms/${queryArg.roomId}/messages/${queryArg.messageId}/reactions`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["Reactions"],
+        },
+      ),
+      listReaders: build.query<ListReadersApiResponse, ListReadersApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/messages/${queryArg.messageId}/readers`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Readers"],
+      }),
       moderateMember: build.mutation<
         ModerateMemberApiResponse,
         ModerateMemberApiArg
@@ -401,6 +454,41 @@ export type TransferOwnershipApiArg = {
   roomId: string;
   ownershipTransfer: OwnershipTransfer;
 };
+export type SyncChatApiResponse = /** status 200 Success */ ChatSync;
+export type SyncChatApiArg = {
+  roomId: string;
+  lastEventId?: number;
+};
+export type ListMessagesApiResponse = /** status 200 Success */ MessagePage;
+export type ListMessagesApiArg = {
+  roomId: string;
+  cursor?: string;
+  limit?: number;
+  direction?: "older" | "newer";
+  /** Exclusive. `cursor` overrides it. */
+  fromSequence?: number;
+  /** Words, or their beginnings, to search for. */
+  query?: string;
+};
+export type GetMessageApiResponse = /** status 200 Success */ Message;
+export type GetMessageApiArg = {
+  roomId: string;
+  messageId: string;
+};
+export type ListReactionsApiResponse = /** status 200 Success */ ReactionPage;
+export type ListReactionsApiArg = {
+  roomId: string;
+  messageId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type ListReadersApiResponse = /** status 200 Success */ ReaderPage;
+export type ListReadersApiArg = {
+  roomId: string;
+  messageId: string;
+  cursor?: string;
+  limit?: number;
+};
 export type ModerateMemberApiResponse = /** status 200 Success */ Membership;
 export type ModerateMemberApiArg = {
   roomId: string;
@@ -472,10 +560,12 @@ export type ErrorCode =
   | "purchase_in_use"
   | "room_full"
   | "room_in_use"
+  | "too_many_pins"
   | "invite_expired"
   | "payload_too_large"
   | "file_too_large"
   | "image_too_large"
+  | "message_too_long"
   | "invalid_range"
   | "locked"
   | "rate_limited"
@@ -708,6 +798,86 @@ export type Room = {
 export type OwnershipTransfer = {
   targetId: string;
 };
+export type Quote = {
+  id: string;
+  /** Orders the room's messages. Not contiguous. */
+  sequence: number;
+  /** A user id, "assistant", or null for a deleted user. */
+  authorId: string | null;
+  author: Profile | null;
+  /** Ciphertext in an encrypted room. */
+  body: string;
+  attachments: MediaFile[];
+  expiresAt: string | null;
+};
+export type RemovalReason = "deleted" | "expired";
+export type Message = {
+  id: string;
+  /** Orders the room's messages. Not contiguous. */
+  sequence: number;
+  /** A user id, "assistant", or null for a deleted user. */
+  authorId: string | null;
+  author: Profile | null;
+  /** Ciphertext in an encrypted room. */
+  body: string;
+  attachments: MediaFile[];
+  expiresAt: string | null;
+  roomId: string;
+  clientMessageId: string;
+  replyToId: string | null;
+  /** The message of `replyToId`, while it exists. */
+  quote: Quote | null;
+  quoteRemovalReason: RemovalReason | null;
+  mentions: string[];
+  mentionNames: string[];
+  pinned: boolean;
+  reactions: {
+    emoji: string;
+    count: number;
+  }[];
+  /** The viewer's emoji. Absent from events that the whole room receives. */
+  ownReaction?: string | null;
+  createdAt: string;
+  editedAt: string | null;
+};
+export type MessageRemoval = {
+  messageId: string;
+  reason: RemovalReason;
+};
+export type ReadPosition = {
+  userId: string;
+  sequence: number;
+};
+export type ChatSync = {
+  eventId: number;
+  /** null: `messages` holds the changes. Otherwise it replaces the cache, and holds the pins and every message from this sequence on. */
+  snapshotStartSequence: number | null;
+  messages: Message[];
+  removals: MessageRemoval[];
+  lastReadSequence: number;
+  /** The two furthest positions, which tell any author whether someone else has read. */
+  readPositions: ReadPosition[];
+};
+export type MessagePage = {
+  items: Message[];
+  nextCursor: string | null;
+  /** The page reflects every event up to this one. */
+  eventId: number;
+};
+export type Reaction = {
+  messageId: string;
+  userId: string;
+  emoji: string;
+  user: Profile;
+};
+export type ReactionPage = {
+  items: Reaction[];
+  nextCursor: string | null;
+};
+export type ReaderPage = {
+  items: Profile[];
+  nextCursor: string | null;
+};
 export type ModerationAction =
   "mute" | "unmute" | "remove" | "ban" | "unban" | "admit" | "deny" | "role";
 export type AssignableRole = "cohost" | "presenter" | "member" | "listener";
@@ -777,6 +947,47 @@ export type CloseReason =
   "unauthenticated" | "session_replaced" | "connection_replaced";
 export type ServerEvent =
   | {
+      type: "chat.ack";
+      roomId: string;
+      clientMessageId: string;
+      /** null if it was posted earlier and is now removed. */
+      message: Message | null;
+    }
+  | {
+      type: "chat.message";
+      roomId: string;
+      eventId: number;
+      message: Message;
+    }
+  | {
+      type: "chat.updated";
+      roomId: string;
+      eventId: number;
+      messages: Message[];
+    }
+  | {
+      type: "chat.removed";
+      roomId: string;
+      eventId: number;
+      removals: MessageRemoval[];
+    }
+  | {
+      type: "chat.invalidated";
+      roomId: string;
+      eventId: number;
+    }
+  | {
+      type: "chat.read";
+      roomId: string;
+      /** The two furthest positions, which tell any author whether someone else has read. */
+      readPositions: ReadPosition[];
+    }
+  | {
+      type: "chat.typing";
+      roomId: string;
+      userId: string;
+    }
+  | {
       type: "connection.ready";
       serverTime: string;
     }
@@ -840,6 +1051,52 @@ export type ServerEvent =
     };
 export type ClientEvent =
   | {
+      type: "chat.send";
+      roomId: string;
+      clientMessageId: string;
+      /** Up to 4000 characters, or ciphertext of any length. */
+      body: string;
+      mentions?: string[];
+      attachments?: {
+        url: string;
+      }[];
+      replyToId?: string | null;
+    }
+  | {
+      type: "chat.edit";
+      roomId: string;
+      messageId: string;
+      /** Up to 4000 characters, or ciphertext of any length. */
+      body: string;
+      mentions?: string[];
+    }
+  | {
+      type: "chat.delete";
+      roomId: string;
+      messageId: string;
+    }
+  | {
+      type: "chat.pin";
+      roomId: string;
+      messageId: string;
+      pinned: boolean;
+    }
+  | {
+      type: "chat.react";
+      roomId: string;
+      messageId: string;
+      emoji: string | null;
+    }
+  | {
+      type: "chat.read";
+      roomId: string;
+      messageId: string;
+    }
+  | {
+      type: "chat.typing";
+      roomId: string;
+    }
+  | {
       type: "connection.ping";
     }
   | {
@@ -875,6 +1132,11 @@ export const {
   useListMembersQuery,
   useLeaveRoomMutation,
   useTransferOwnershipMutation,
+  useSyncChatQuery,
+  useListMessagesQuery,
+  useGetMessageQuery,
+  useListReactionsQuery,
+  useListReadersQuery,
   useModerateMemberMutation,
   useListModerationLogQuery,
   useAdmitAllMutation,

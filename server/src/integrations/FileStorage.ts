@@ -1,4 +1,5 @@
-import { mkdir, rename, rm } from 'node:fs/promises';
+import { statSync } from 'node:fs';
+import { mkdir, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 /** Stores files under `MEDIA_DIRECTORY`. Keys come from the server, never from a client. */
@@ -29,5 +30,17 @@ export class FileStorage {
 
   deleteFile(key: string): Promise<void> {
     return rm(this.getPath(key), { force: true });
+  }
+
+  /** Deletes the temporary files of uploads that a crash interrupted. */
+  async deleteStaleUploads(modifiedBefore: Date): Promise<void> {
+    for (const fileName of await readdir(this.uploadDirectory)) {
+      const filePath = path.join(this.uploadDirectory, fileName);
+      // An upload in progress can finish, and move its file, after `readdir`.
+      const stats = statSync(filePath, { throwIfNoEntry: false });
+      if (stats && stats.mtime < modifiedBefore) {
+        await rm(filePath, { force: true });
+      }
+    }
   }
 }

@@ -1,5 +1,6 @@
 import { billingJobs } from './billing.js';
+import { chatJobs } from './chat.js';
 import { cleanupJobs } from './cleanup.js';
 import type { Job } from './job.js';
 
-export const jobs: Job[] = [...billingJobs, ...cleanupJobs];
+export const jobs: Job[] = [...billingJobs, ...chatJobs, ...cleanupJobs];

@@ -5,7 +5,7 @@ import { type FileRow, files } from '../db/tables/files.js';
 
 const isUnused = and(isNull(files.roomId), eq(files.isAvatar, false));
 
-export type FileUsage = { roomId: string } | { isAvatar: true };
+export type FileUsage = { roomId: string; expiresAt?: Date | null } | { isAvatar: true };
 
 export function insertFile(db: Database, file: typeof files.$inferInsert): Promise<FileRow> {
   return db.insert(files).values(file).returning().then(getOnlyRow);

@@ -6,6 +6,7 @@ import { healthOperations } from './health.js';
 import { inviteOperations } from './invites.js';
 import { mapOperations } from './map.js';
 import { memberOperations } from './members.js';
+import { messageOperations } from './messages.js';
 import { moderationOperations } from './moderation.js';
 import type { Operation } from './operation.js';
 import { roomOperations } from './rooms.js';
@@ -21,6 +22,7 @@ export const operations: Operation[] = [
   ...inviteOperations,
   ...mapOperations,
   ...memberOperations,
+  ...messageOperations,
   ...moderationOperations,
   ...roomOperations,
   ...userOperations,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { chatClientEvents, chatServerEvents } from './chatEvents.js';
 import { connectionClientEvents, connectionServerEvents } from './connection.js';
 import { mapClientEvents, mapServerEvents } from './map.js';
 import { memberServerEvents } from './members.js';
@@ -7,11 +8,12 @@ import { roomServerEvents } from './rooms.js';
 import { userServerEvents } from './users.js';
 
 export const clientEventSchema = z
-  .discriminatedUnion('type', [...connectionClientEvents, ...mapClientEvents])
+  .discriminatedUnion('type', [...chatClientEvents, ...connectionClientEvents, ...mapClientEvents])
   .meta({ id: 'ClientEvent' });
 
 export const serverEventSchema = z
   .discriminatedUnion('type', [
+    ...chatServerEvents,
     ...connectionServerEvents,
     ...mapServerEvents,
     ...memberServerEvents,

@@ -68,8 +68,9 @@ export async function deleteStoredFiles(
   }
 }
 
-export async function deleteUnusedFiles({ db, clock }: ServerContext): Promise<void> {
+export async function deleteUnusedFiles({ db, clock, storage }: ServerContext): Promise<void> {
   const cutoff = subHours(clock.now(), UNUSED_FILE_LIFETIME_HOURS);
+  await storage.deleteStaleUploads(cutoff);
   await db.transaction(async transaction => {
     const fileIds = await fileRepository.lockUnusedFileIds(transaction, cutoff, CLEANUP_BATCH_SIZE);
     await deleteFiles(transaction, fileIds);
@@ -88,12 +89,13 @@ async function canReadFile(db: Database, userId: string, file: FileRow): Promise
 }
 
 export async function getReadableFile(
-  { db }: ServerContext,
+  { db, clock }: ServerContext,
   userId: string,
   fileId: string,
 ): Promise<FileRow> {
   const file = await fileRepository.findFile(db, fileId);
-  if (!file || !(await canReadFile(db, userId, file))) {
+  const isExpired = file?.expiresAt && file.expiresAt <= clock.now();
+  if (!file || isExpired || !(await canReadFile(db, userId, file))) {
     throw new ApiError('not_found', `User can read no file with id ${fileId}`);
   }
   return file;

@@ -18,6 +18,8 @@ export const files = pgTable(
     /** Set for images, which also have a thumbnail. */
     width: integer(),
     height: integer(),
+    /** Set for the attachment of a message that expires. */
+    expiresAt: timestamptz(),
     createdAt: timestamptz().notNull(),
   },
   table => [

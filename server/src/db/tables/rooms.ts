@@ -42,6 +42,8 @@ export const rooms = pgTable(
     state: roomState().notNull().default('idle'),
     /** The number of people in the room's audio. */
     listenerCount: integer().notNull().default(0),
+    /** The newest entry of the room's event log. */
+    lastEventId: integer().notNull().default(0),
     createdAt: timestamptz().notNull(),
   },
   table => [index('rooms_owner_index').on(table.ownerId)],
@@ -61,6 +63,8 @@ export const memberships = pgTable(
     mutedByHost: boolean().notNull().default(false),
     locationMode: locationMode().notNull().default('off'),
     lastReadMessageId: uuid(),
+    /** Keeps the position after that message has been removed. */
+    lastReadSequence: integer().notNull().default(0),
     /** The invite that the user last joined with. */
     inviteId: uuid(),
     joinedAt: timestamptz().notNull(),

@@ -1,8 +1,10 @@
+import { chatHandlers } from './chat.js';
 import { connectionHandlers } from './connection.js';
 import { locationHandlers } from './location.js';
 import type { EventHandlers } from './types.js';
 
 export const eventHandlers: EventHandlers = {
+  ...chatHandlers,
   ...connectionHandlers,
   ...locationHandlers,
 };

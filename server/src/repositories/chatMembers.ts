@@ -1,0 +1,78 @@
+import { and, desc, eq, gt, gte, inArray, lt, ne } from 'drizzle-orm';
+
+import type { Database } from '../db/client.js';
+import type { MessageRow } from '../db/tables/messages.js';
+import { memberships } from '../db/tables/rooms.js';
+import { users } from '../db/tables/users.js';
+import type { Profile } from '../schemas/users.js';
+import { profileColumns } from './users.js';
+
+function isActiveIn(roomId: string) {
+  return and(eq(memberships.roomId, roomId), eq(memberships.status, 'active'));
+}
+
+export async function filterActiveMemberIds(
+  db: Database,
+  roomId: string,
+  userIds: string[] = [],
+): Promise<string[]> {
+  if (userIds.length === 0) {
+    return [];
+  }
+  const rows = await db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(and(isActiveIn(roomId), inArray(memberships.userId, userIds)));
+  return [...new Set(userIds)].filter(userId => rows.some(row => row.userId === userId));
+}
+
+/** Returns whether the position moved. It never moves backwards. */
+export async function advanceReadPosition(
+  db: Database,
+  userId: string,
+  message: Pick<MessageRow, 'id' | 'roomId' | 'sequence'>,
+): Promise<boolean> {
+  const { rowCount } = await db
+    .update(memberships)
+    .set({ lastReadMessageId: message.id, lastReadSequence: message.sequence })
+    .where(
+      and(
+        eq(memberships.roomId, message.roomId),
+        eq(memberships.userId, userId),
+        lt(memberships.lastReadSequence, message.sequence),
+      ),
+    );
+  return rowCount === 1;
+}
+
+export function listFurthestReadPositions(db: Database, roomId: string) {
+  return db
+    .select({ userId: memberships.userId, sequence: memberships.lastReadSequence })
+    .from(memberships)
+    .where(and(isActiveIn(roomId), gt(memberships.lastReadSequence, 0)))
+    .orderBy(desc(memberships.lastReadSequence))
+    .limit(2);
+}
+
+/** Excludes the author. */
+export function listReaders(
+  db: Database,
+  message: MessageRow,
+  afterUserId: string | undefined,
+  limit: number,
+): Promise<Profile[]> {
+  return db
+    .select(profileColumns)
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(
+      and(
+        isActiveIn(message.roomId),
+        gte(memberships.lastReadSequence, message.sequence),
+        message.authorId ? ne(memberships.userId, message.authorId) : undefined,
+        afterUserId ? gt(memberships.userId, afterUserId) : undefined,
+      ),
+    )
+    .orderBy(memberships.userId)
+    .limit(limit);
+}

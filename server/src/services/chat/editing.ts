@@ -1,0 +1,56 @@
+import type { ServerContext } from '../../context.js';
+import { ApiError } from '../../errors.js';
+import { filterActiveMemberIds } from '../../repositories/chatMembers.js';
+import * as messageRepository from '../../repositories/messages.js';
+import type { ClientEventOf } from '../../schemas/events.js';
+import { requirePermission } from '../permissions.js';
+import { commitChatChange, recordUpdate } from './eventLog.js';
+import { parseBody } from './messageBody.js';
+import { requireVisibleMessage } from './messageViews.js';
+import { CHAT_RATE_LIMIT } from './sending.js';
+
+/** Every snapshot carries all pins. */
+export const MAX_PIN_COUNT = 50;
+
+export async function editMessage(
+  context: ServerContext,
+  userId: string,
+  edit: ClientEventOf<'chat.edit'>,
+): Promise<void> {
+  const { roomId, messageId } = edit;
+  await context.rateLimiter.consume(CHAT_RATE_LIMIT, userId);
+  await commitChatChange(context, roomId, async (transaction, now) => {
+    const { room } = await requirePermission(transaction, userId, roomId, 'chat');
+    const message = await requireVisibleMessage(transaction, edit, now);
+    if (message.authorId !== userId) {
+      throw new ApiError('forbidden', `User is not the author of message ${messageId}`);
+    }
+    await messageRepository.updateMessage(transaction, messageId, {
+      ...parseBody(room, edit.body, message.attachments.length),
+      mentions: await filterActiveMemberIds(transaction, roomId, edit.mentions),
+      editedAt: now,
+    });
+    return recordUpdate(transaction, roomId, [messageId], now);
+  });
+}
+
+export async function setMessagePinned(
+  context: ServerContext,
+  userId: string,
+  { roomId, messageId, pinned }: Omit<ClientEventOf<'chat.pin'>, 'type'>,
+): Promise<void> {
+  await context.rateLimiter.consume(CHAT_RATE_LIMIT, userId);
+  await commitChatChange(context, roomId, async (transaction, now) => {
+    await requirePermission(transaction, userId, roomId, 'pinMessage');
+    const message = await requireVisibleMessage(transaction, { roomId, messageId }, now);
+    if (message.pinned === pinned) {
+      return undefined;
+    }
+    const pinCount = await messageRepository.countPinnedMessages(transaction, roomId, now);
+    if (pinned && pinCount >= MAX_PIN_COUNT) {
+      throw new ApiError('too_many_pins', `Room ${roomId} already has ${MAX_PIN_COUNT} pins`);
+    }
+    await messageRepository.updateMessage(transaction, messageId, { pinned });
+    return recordUpdate(transaction, roomId, [messageId], now);
+  });
+}

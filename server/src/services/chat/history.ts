@@ -1,0 +1,44 @@
+import type { ServerContext } from '../../context.js';
+import { getOnlyRow } from '../../db/client.js';
+import { listDetailsByIds, listHistory } from '../../repositories/messageDetails.js';
+import {
+  type Message,
+  type MessagePage,
+  type MessageQuery,
+  sequenceSchema,
+} from '../../schemas/messages.js';
+import { buildPage, decodeCursor } from '../../schemas/pagination.js';
+import { requirePermission } from '../permissions.js';
+import { extractSearchTerms } from './messageBody.js';
+import { type MessageTarget, requireVisibleMessage, toViewerMessage } from './messageViews.js';
+
+export async function listMessages(
+  { db, clock }: ServerContext,
+  userId: string,
+  roomId: string,
+  { cursor, limit, direction, fromSequence, query }: MessageQuery,
+): Promise<MessagePage> {
+  const { room } = await requirePermission(db, userId, roomId, 'view');
+  const now = clock.now();
+  const rows = await listHistory(db, userId, {
+    roomId,
+    now,
+    direction,
+    limit: limit + 1,
+    fromSequence: decodeCursor(sequenceSchema, cursor) ?? fromSequence,
+    searchTerms: query === undefined ? undefined : extractSearchTerms(query),
+  });
+  const messages = rows.map(row => toViewerMessage(row, now));
+  return { ...buildPage(messages, limit, message => message.sequence), eventId: room.lastEventId };
+}
+
+export async function getMessage(
+  { db, clock }: ServerContext,
+  userId: string,
+  target: MessageTarget,
+): Promise<Message> {
+  await requirePermission(db, userId, target.roomId, 'view');
+  const now = clock.now();
+  const { id } = await requireVisibleMessage(db, target, now);
+  return toViewerMessage(getOnlyRow(await listDetailsByIds(db, userId, [id])), now);
+}
