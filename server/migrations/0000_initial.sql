@@ -269,5 +269,6 @@ CREATE INDEX "notifications_due_index" ON "notifications" USING btree ("next_att
 CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_list_index" ON "memberships" USING btree ("room_id","status","role","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "rooms_owner_index" ON "rooms" USING btree ("owner_id");--> statement-breakpoint
+CREATE INDEX "rooms_search_index" ON "rooms" USING btree ("hidden","created_at","id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_expiry_index" ON "subscriptions" USING btree ("expires_at") WHERE "subscriptions"."status" = 'active';

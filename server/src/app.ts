@@ -6,6 +6,7 @@ import { pinoHttp } from 'pino-http';
 
 import type { ServerContext } from './context.js';
 import { ApiError } from './errors.js';
+import { createPageRouter } from './pages/index.js';
 import { createRouter } from './routes/createRouter.js';
 import { createErrorHandler } from './routes/errorHandler.js';
 import { operations } from './routes/index.js';
@@ -38,6 +39,7 @@ export function createApp(context: ServerContext): Express {
   });
   app.use(express.json({ limit: MAX_PAYLOAD_BYTES }));
   app.use(createRouter(context, operations));
+  app.use(createPageRouter(context));
   app.use(request => {
     throw new ApiError('not_found', `No ${request.method} route matches the path`);
   });

@@ -6,6 +6,20 @@ const portRangeSchema = z
   .transform(range => range.split('-').map(Number))
   .pipe(z.tuple([z.number().min(1), z.number().max(65_535)]));
 
+const fingerprintListSchema = z
+  .string()
+  .transform(list => list.split(',').map(fingerprint => fingerprint.trim().toUpperCase()))
+  .pipe(
+    z.array(
+      z
+        .string()
+        .regex(
+          /^[\dA-F]{2}(:[\dA-F]{2}){31}$/,
+          'Expected 32 hexadecimal bytes separated by colons',
+        ),
+    ),
+  );
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform(url => url.replace(/\/+$/, '')),
@@ -32,6 +46,13 @@ const environmentSchema = z.object({
   APP_STORE_API_URL: z.url().default('https://api.storekit.apple.com'),
   APP_STORE_SANDBOX_API_URL: z.url().default('https://api.storekit-sandbox.apple.com'),
   PLAY_STORE_KEY_FILE: z.string().optional(),
+
+  OPERATOR_EMAIL: z.email().optional(),
+
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintListSchema.optional(),
+  APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
+  PLAY_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
 
   RELAY_BIND_ADDRESS: z.ipv4().default('0.0.0.0'),
   RELAY_PUBLIC_ADDRESS: z.ipv4().optional(),

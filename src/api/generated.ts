@@ -6,9 +6,10 @@ export const addTagTypes = [
   "Files",
   "Health",
   "Invites",
-  "Map",
   "Members",
+  "Previews",
   "Rooms",
+  "Map",
   "Messages",
   "Reactions",
   "Readers",
@@ -139,8 +140,44 @@ const injectedRtkApi = api
           query: (queryArg) => ({
             url: `/rooms/${queryArg.roomId}/invites`,
             method: "POST",
+            body: queryArg.newInvite,
           }),
           invalidatesTags: ["Invites"],
+        },
+      ),
+      listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/invites`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Invites", "Members"],
+      }),
+      ensurePersonalInvite: build.mutation<
+        EnsurePersonalInviteApiResponse,
+        EnsurePersonalInviteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/invites/personal`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Invites"],
+      }),
+      revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/rooms/${queryArg.roomId}/invites/${queryArg.inviteId}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["Invites"],
+        },
+      ),
+      previewInvite: build.query<PreviewInviteApiResponse, PreviewInviteApiArg>(
+        {
+          query: (queryArg) => ({ url: `/invites/${queryArg.code}` }),
+          providesTags: ["Previews"],
         },
       ),
       acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>(
@@ -148,8 +185,9 @@ const injectedRtkApi = api
           query: (queryArg) => ({
             url: `/invites/${queryArg.code}/accept`,
             method: "POST",
+            body: queryArg.joinRequest,
           }),
-          invalidatesTags: ["Invites"],
+          invalidatesTags: ["Invites", "Rooms"],
         },
       ),
       getRoomMap: build.query<GetRoomMapApiResponse, GetRoomMapApiArg>({
@@ -194,6 +232,8 @@ const injectedRtkApi = api
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
+            query: queryArg.query,
+            status: queryArg.status,
           },
         }),
         providesTags: ["Members"],
@@ -315,6 +355,35 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Rooms"],
       }),
+      searchRooms: build.query<SearchRoomsApiResponse, SearchRoomsApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/search`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ["Rooms"],
+      }),
+      previewPublicRoom: build.query<
+        PreviewPublicRoomApiResponse,
+        PreviewPublicRoomApiArg
+      >({
+        query: (queryArg) => ({ url: `/rooms/${queryArg.roomId}/preview` }),
+        providesTags: ["Previews"],
+      }),
+      joinPublicRoom: build.mutation<
+        JoinPublicRoomApiResponse,
+        JoinPublicRoomApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/join`,
+          method: "POST",
+          body: queryArg.joinRequest,
+        }),
+        invalidatesTags: ["Rooms"],
+      }),
       getRoom: build.query<GetRoomApiResponse, GetRoomApiArg>({
         query: (queryArg) => ({ url: `/rooms/${queryArg.roomId}` }),
         providesTags: ["Rooms"],
@@ -414,11 +483,33 @@ export type GetHealthApiArg = void;
 export type CreateInviteApiResponse = /** status 201 Success */ Invite;
 export type CreateInviteApiArg = {
   roomId: string;
+  newInvite: NewInvite;
+};
+export type ListInvitesApiResponse = /** status 200 Success */ InvitePage;
+export type ListInvitesApiArg = {
+  roomId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type EnsurePersonalInviteApiResponse = /** status 200 Success */ Invite;
+export type EnsurePersonalInviteApiArg = {
+  roomId: string;
+};
+export type RevokeInviteApiResponse = unknown;
+export type RevokeInviteApiArg = {
+  roomId: string;
+  inviteId: string;
+};
+export type PreviewInviteApiResponse = /** status 200 Success */ RoomPreview;
+export type PreviewInviteApiArg = {
+  /** Case, spaces and hyphens are ignored. */
+  code: string;
 };
 export type AcceptInviteApiResponse = /** status 200 Success */ Membership;
 export type AcceptInviteApiArg = {
   /** Case, spaces and hyphens are ignored. */
   code: string;
+  joinRequest: JoinRequest;
 };
 export type GetRoomMapApiResponse = /** status 200 Success */ RoomMap;
 export type GetRoomMapApiArg = {
@@ -444,6 +535,9 @@ export type ListMembersApiArg = {
   roomId: string;
   cursor?: string;
   limit?: number;
+  /** Words of the name, in any case and order. */
+  query?: string;
+  status?: "waiting" | "active" | "banned";
 };
 export type LeaveRoomApiResponse = unknown;
 export type LeaveRoomApiArg = {
@@ -513,6 +607,23 @@ export type ListRoomsApiArg = {
 export type CreateRoomApiResponse = /** status 201 Success */ Room;
 export type CreateRoomApiArg = {
   newRoom: NewRoom;
+};
+export type SearchRoomsApiResponse = /** status 200 Success */ RoomPreviewPage;
+export type SearchRoomsApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** Words of the name, in any case and order. */
+  query?: string;
+};
+export type PreviewPublicRoomApiResponse =
+  /** status 200 Success */ RoomPreview;
+export type PreviewPublicRoomApiArg = {
+  roomId: string;
+};
+export type JoinPublicRoomApiResponse = /** status 200 Success */ Membership;
+export type JoinPublicRoomApiArg = {
+  roomId: string;
+  joinRequest: JoinRequest;
 };
 export type GetRoomApiResponse = /** status 200 Success */ Room;
 export type GetRoomApiArg = {
@@ -692,6 +803,45 @@ export type Invite = {
   maxUses: number | null;
   uses: number;
   revoked: boolean;
+  createdAt: string;
+};
+export type NewInvite = {
+  expiresAt?: string | null;
+  maxUses?: number | null;
+};
+export type ListedInvite = {
+  id: string;
+  roomId: string;
+  code: string;
+  url: string;
+  expiresAt: string | null;
+  maxUses: number | null;
+  uses: number;
+  revoked: boolean;
+  createdAt: string;
+  creator: Profile | null;
+};
+export type InvitePage = {
+  items: ListedInvite[];
+  nextCursor: string | null;
+};
+export type RoomMode = "walkie" | "podium" | "conference";
+export type RoomState = "idle" | "live" | "ended";
+export type RoomPreview = {
+  id: string;
+  name: string;
+  mode: RoomMode;
+  hasPassword: boolean;
+  encrypted: boolean;
+  waitingRoom: boolean;
+  state: RoomState;
+  /** People in the room's audio. */
+  listenerCount: number;
+  /** Active memberships, podium listeners included. */
+  memberCount: number;
+  createdAt: string;
+  /** The viewer is an active or waiting member. */
+  hasJoined: boolean;
 };
 export type Role = "host" | "cohost" | "presenter" | "member" | "listener";
 export type MembershipStatus = "waiting" | "active" | "banned" | "removed";
@@ -705,6 +855,10 @@ export type Membership = {
   locationMode: LocationMode;
   lastReadMessageId: string | null;
   joinedAt: string;
+};
+export type JoinRequest = {
+  /** 0 to 64 characters (grapheme clusters). */
+  password?: string;
 };
 export type MemberLocation = {
   roomId: string;
@@ -753,8 +907,6 @@ export type MemberPage = {
   items: Member[];
   nextCursor: string | null;
 };
-export type RoomMode = "walkie" | "podium" | "conference";
-export type RoomState = "idle" | "live" | "ended";
 export type Permission =
   | "view"
   | "editRoom"
@@ -923,6 +1075,10 @@ export type NewRoom = {
   turnLimitSec?: number;
   replayEnabled?: boolean;
   encrypted?: boolean;
+};
+export type RoomPreviewPage = {
+  items: RoomPreview[];
+  nextCursor: string | null;
 };
 export type RoomUpdate = {
   /** 1 to 60 characters (grapheme clusters). */
@@ -1124,6 +1280,10 @@ export const {
   useDownloadThumbnailQuery,
   useGetHealthQuery,
   useCreateInviteMutation,
+  useListInvitesQuery,
+  useEnsurePersonalInviteMutation,
+  useRevokeInviteMutation,
+  usePreviewInviteQuery,
   useAcceptInviteMutation,
   useGetRoomMapQuery,
   useSetLocationModeMutation,
@@ -1142,6 +1302,9 @@ export const {
   useAdmitAllMutation,
   useListRoomsQuery,
   useCreateRoomMutation,
+  useSearchRoomsQuery,
+  usePreviewPublicRoomQuery,
+  useJoinPublicRoomMutation,
   useGetRoomQuery,
   useUpdateRoomMutation,
   useDeleteRoomMutation,

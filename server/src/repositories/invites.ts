@@ -1,7 +1,11 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
+import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
 import { type InviteRow, invites } from '../db/tables/invites.js';
+import { users } from '../db/tables/users.js';
+import type { CreationKey } from '../schemas/creationKey.js';
+import { profileColumns } from './users.js';
 
 export function insertInvite(
   db: Database,
@@ -10,17 +14,69 @@ export function insertInvite(
   return db.insert(invites).values(invite).returning().then(getOnlyRow);
 }
 
-export async function lockInvite(db: Database, code: string): Promise<InviteRow | undefined> {
-  const [invite] = await db.select().from(invites).where(eq(invites.code, code)).for('update');
+export async function findInvite(db: Database, code: string): Promise<InviteRow | undefined> {
+  const [invite] = await db.select().from(invites).where(eq(invites.code, code));
   return invite;
 }
 
-export async function updateInvite(
+export async function findUnlimitedInvite(
   db: Database,
+  roomId: string,
+  creatorId: string,
+): Promise<InviteRow | undefined> {
+  const [invite] = await db
+    .select()
+    .from(invites)
+    .where(
+      and(
+        eq(invites.roomId, roomId),
+        eq(invites.creatorId, creatorId),
+        eq(invites.revoked, false),
+        isNull(invites.expiresAt),
+        isNull(invites.maxUses),
+      ),
+    )
+    .orderBy(invites.createdAt)
+    .limit(1);
+  return invite;
+}
+
+interface InviteFilter {
+  roomId: string;
+  now: Date;
+  before: CreationKey | undefined;
+  limit: number;
+}
+
+/** Includes exhausted invites, which become usable again when a waiting person is denied. */
+export function listCurrentInvites(db: Database, { roomId, now, before, limit }: InviteFilter) {
+  return db
+    .select({ invite: invites, creator: profileColumns })
+    .from(invites)
+    .leftJoin(users, eq(users.id, invites.creatorId))
+    .where(
+      and(
+        eq(invites.roomId, roomId),
+        eq(invites.revoked, false),
+        or(isNull(invites.expiresAt), gt(invites.expiresAt, now)),
+        isCreatedBefore(invites, before),
+      ),
+    )
+    .orderBy(...orderNewestFirst(invites))
+    .limit(limit);
+}
+
+/** Returns whether the room has the invite. */
+export async function revokeInvite(
+  db: Database,
+  roomId: string,
   inviteId: string,
-  changes: Partial<InviteRow>,
-): Promise<void> {
-  await db.update(invites).set(changes).where(eq(invites.id, inviteId));
+): Promise<boolean> {
+  const { rowCount } = await db
+    .update(invites)
+    .set({ revoked: true })
+    .where(and(eq(invites.roomId, roomId), eq(invites.id, inviteId)));
+  return rowCount === 1;
 }
 
 export async function addInviteUses(db: Database, inviteId: string, delta: 1 | -1): Promise<void> {

@@ -1,6 +1,7 @@
 import { and, count, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
+import { matchName } from '../db/nameSearch.js';
 import { type MembershipRow, memberships } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import type { MembershipStatus, MemberSortKey, Role } from '../schemas/members.js';
@@ -156,12 +157,13 @@ export function getOccupancy(db: Database, roomId: string): Promise<Occupancy> {
 interface MemberFilter {
   roomId: string;
   status: MembershipStatus;
+  query?: string;
   after: MemberSortKey | undefined;
   limit: number;
 }
 
 /** Sorted by role, hosts first, then by join time. */
-export function listMembers(db: Database, { roomId, status, after, limit }: MemberFilter) {
+export function listMembers(db: Database, { roomId, status, query, after, limit }: MemberFilter) {
   const sortKey = sql`(${memberships.role}, ${memberships.joinedAt}, ${memberships.userId})`;
   return db
     .select({ membership: memberships, user: profileColumns })
@@ -171,6 +173,7 @@ export function listMembers(db: Database, { roomId, status, after, limit }: Memb
       and(
         eq(memberships.roomId, roomId),
         eq(memberships.status, status),
+        matchName(users.displayName, query),
         after && sql`${sortKey} > (${after.role}, ${after.joinedAt}, ${after.userId})`,
       ),
     )

@@ -1,8 +1,11 @@
 import { and, asc, eq, gt, inArray } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
+import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
+import { matchName } from '../db/nameSearch.js';
 import { type MembershipRow, memberships, type RoomRow, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
+import type { CreationKey } from '../schemas/creationKey.js';
 import type { Tier } from '../schemas/users.js';
 
 export interface OwnedRoom {
@@ -74,6 +77,38 @@ export async function lockOwnedRoomIds(db: Database, ownerId: string): Promise<s
     .orderBy(rooms.id)
     .for('no key update');
   return rows.map(row => row.id);
+}
+
+export async function findOwnedRoom(db: Database, roomId: string): Promise<OwnedRoom | undefined> {
+  const [ownedRoom] = await db
+    .select({ room: rooms, ownerTier: users.tier })
+    .from(rooms)
+    .innerJoin(users, eq(users.id, rooms.ownerId))
+    .where(eq(rooms.id, roomId));
+  return ownedRoom;
+}
+
+interface RoomSearchFilter {
+  viewerId: string;
+  query: string | undefined;
+  before: CreationKey | undefined;
+  limit: number;
+}
+
+/** Newest first. `status` is that of the viewer's membership. */
+export function searchPublicRooms(
+  db: Database,
+  { viewerId, query, before, limit }: RoomSearchFilter,
+) {
+  return db
+    .select({ room: rooms, status: memberships.status })
+    .from(rooms)
+    .leftJoin(memberships, and(eq(memberships.roomId, rooms.id), eq(memberships.userId, viewerId)))
+    .where(
+      and(eq(rooms.hidden, false), matchName(rooms.name, query), isCreatedBefore(rooms, before)),
+    )
+    .orderBy(...orderNewestFirst(rooms))
+    .limit(limit);
 }
 
 export async function findRoom(db: Database, roomId: string): Promise<RoomRow | undefined> {

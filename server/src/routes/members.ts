@@ -1,6 +1,9 @@
 import { roomParamsSchema } from '../schemas/common.js';
-import { memberPageSchema, ownershipTransferSchema } from '../schemas/members.js';
-import { pageQuerySchema } from '../schemas/pagination.js';
+import {
+  memberPageSchema,
+  memberQuerySchema,
+  ownershipTransferSchema,
+} from '../schemas/members.js';
 import { roomSchema } from '../schemas/rooms.js';
 import { leaveRoom, listMembers } from '../services/members.js';
 import { transferOwnership } from '../services/ownership.js';
@@ -11,10 +14,10 @@ export const memberOperations = [
     operationId: 'listMembers',
     method: 'get',
     path: '/rooms/{roomId}/members',
-    summary: 'List the active members, hosts first',
+    summary: 'List members, hosts first. Only hosts can list waiting and banned people',
     tags: ['Members'],
     params: roomParamsSchema,
-    query: pageQuerySchema,
+    query: memberQuerySchema,
     response: memberPageSchema,
     handle: (context, { userId, params, query }) =>
       listMembers(context, userId, params.roomId, query),

@@ -1,7 +1,17 @@
 import { roomParamsSchema } from '../schemas/common.js';
+import { joinRequestSchema, membershipSchema, nameQuerySchema } from '../schemas/members.js';
 import { pageQuerySchema } from '../schemas/pagination.js';
-import { newRoomSchema, roomPageSchema, roomSchema, roomUpdateSchema } from '../schemas/rooms.js';
+import {
+  newRoomSchema,
+  roomPageSchema,
+  roomPreviewPageSchema,
+  roomPreviewSchema,
+  roomSchema,
+  roomUpdateSchema,
+} from '../schemas/rooms.js';
+import { joinRoom, previewRoom } from '../services/joining.js';
 import { createRoom, deleteRoom, getRoom, listRooms, updateRoom } from '../services/rooms.js';
+import { searchRooms } from '../services/roomSearch.js';
 import { defineOperation } from './operation.js';
 
 export const roomOperations = [
@@ -25,6 +35,37 @@ export const roomOperations = [
     response: roomSchema,
     status: 201,
     handle: (context, { userId, body }) => createRoom(context, userId, body),
+  }),
+  defineOperation({
+    operationId: 'searchRooms',
+    method: 'get',
+    path: '/rooms/search',
+    summary: 'Search the rooms that are not hidden, newest first',
+    tags: ['Rooms'],
+    query: nameQuerySchema,
+    response: roomPreviewPageSchema,
+    handle: (context, { userId, query }) => searchRooms(context, userId, query),
+  }),
+  defineOperation({
+    operationId: 'previewPublicRoom',
+    method: 'get',
+    path: '/rooms/{roomId}/preview',
+    summary: 'Describe a room that is not hidden, or return the refusal that joining it would get',
+    tags: ['Previews'],
+    params: roomParamsSchema,
+    response: roomPreviewSchema,
+    handle: (context, { userId, params }) => previewRoom(context, userId, params),
+  }),
+  defineOperation({
+    operationId: 'joinPublicRoom',
+    method: 'post',
+    path: '/rooms/{roomId}/join',
+    summary: 'Join a room that is not hidden, or its waiting room',
+    tags: ['Rooms'],
+    params: roomParamsSchema,
+    body: joinRequestSchema,
+    response: membershipSchema,
+    handle: (context, { userId, params, body }) => joinRoom(context, userId, params, body.password),
   }),
   defineOperation({
     operationId: 'getRoom',

@@ -1,6 +1,10 @@
 import { z } from 'zod';
 
-import { idSchema, timestampSchema } from './common.js';
+import { idSchema, roomParamsSchema, timestampSchema } from './common.js';
+import { createPageSchema } from './pagination.js';
+import { profileSchema } from './users.js';
+
+const MAX_INVITE_USES = 100_000;
 
 export const inviteParamsSchema = z.object({
   code: z
@@ -15,6 +19,15 @@ export const inviteParamsSchema = z.object({
     .describe('Case, spaces and hyphens are ignored.'),
 });
 
+export const inviteIdParamsSchema = roomParamsSchema.extend({ inviteId: idSchema });
+
+export const newInviteSchema = z
+  .object({
+    expiresAt: timestampSchema.nullish(),
+    maxUses: z.int().min(1).max(MAX_INVITE_USES).nullish(),
+  })
+  .meta({ id: 'NewInvite' });
+
 export const inviteSchema = z
   .object({
     id: idSchema,
@@ -25,7 +38,16 @@ export const inviteSchema = z
     maxUses: z.int().nullable(),
     uses: z.int(),
     revoked: z.boolean(),
+    createdAt: timestampSchema,
   })
   .meta({ id: 'Invite' });
 
+const listedInviteSchema = z
+  .object({ ...inviteSchema.shape, creator: profileSchema.nullable() })
+  .meta({ id: 'ListedInvite' });
+
+export const invitePageSchema = createPageSchema('InvitePage', listedInviteSchema);
+
 export type Invite = z.infer<typeof inviteSchema>;
+export type NewInvite = z.infer<typeof newInviteSchema>;
+export type ListedInvite = z.infer<typeof listedInviteSchema>;

@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import { locationMode, membershipStatus, role } from '../db/tables/rooms.js';
 import { idSchema, timestampSchema } from './common.js';
-import { createPageSchema } from './pagination.js';
+import { INPUT_LIMITS } from './limits.js';
+import { createPageSchema, pageQuerySchema } from './pagination.js';
+import { createLineSchema } from './text.js';
 import { profileSchema } from './users.js';
 
 export const roleSchema = z.enum(role.enumValues).meta({ id: 'Role' });
@@ -36,6 +38,19 @@ export const memberSortKeySchema = membershipSchema.pick({
   userId: true,
 });
 
+export const nameQuerySchema = pageQuerySchema.extend({
+  query: createLineSchema(0, 200).optional().describe('Words of the name, in any case and order.'),
+});
+
+export const memberQuerySchema = nameQuerySchema.extend({
+  status: membershipStatusSchema.exclude(['removed']).default('active'),
+});
+
+/** Normalized like the stored password. A short one is not invalid, only wrong. */
+export const joinRequestSchema = z
+  .object({ password: createLineSchema(0, INPUT_LIMITS.passwordMaxLength).optional() })
+  .meta({ id: 'JoinRequest' });
+
 export const ownershipTransferSchema = z
   .object({ targetId: idSchema })
   .meta({ id: 'OwnershipTransfer' });
@@ -57,4 +72,6 @@ export type Role = z.infer<typeof roleSchema>;
 export type MembershipStatus = z.infer<typeof membershipStatusSchema>;
 export type Membership = z.infer<typeof membershipSchema>;
 export type Member = z.infer<typeof memberSchema>;
+export type NameQuery = z.infer<typeof nameQuerySchema>;
+export type MemberQuery = z.infer<typeof memberQuerySchema>;
 export type MemberSortKey = z.infer<typeof memberSortKeySchema>;

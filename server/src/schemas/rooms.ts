@@ -38,6 +38,25 @@ export const roomSchema = z
 
 export const roomPageSchema = createPageSchema('RoomPage', roomSchema);
 
+/** What someone who is not a member sees of a room. */
+export const roomPreviewSchema = roomSchema
+  .pick({
+    id: true,
+    name: true,
+    mode: true,
+    hasPassword: true,
+    encrypted: true,
+    waitingRoom: true,
+    state: true,
+    listenerCount: true,
+    memberCount: true,
+    createdAt: true,
+  })
+  .extend({ hasJoined: z.boolean().describe('The viewer is an active or waiting member.') })
+  .meta({ id: 'RoomPreview' });
+
+export const roomPreviewPageSchema = createPageSchema('RoomPreviewPage', roomPreviewSchema);
+
 const roomSettingsSchema = z.object({
   name: createLineSchema(1, INPUT_LIMITS.roomNameMaxLength),
   mode: roomModeSchema,
@@ -72,5 +91,6 @@ export const roomServerEvents = [
 
 export type RoomMode = z.infer<typeof roomModeSchema>;
 export type Room = z.infer<typeof roomSchema>;
+export type RoomPreview = z.infer<typeof roomPreviewSchema>;
 export type NewRoom = z.infer<typeof newRoomSchema>;
 export type RoomUpdate = z.infer<typeof roomUpdateSchema>;

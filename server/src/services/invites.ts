@@ -4,13 +4,11 @@ import type { ServerContext } from '../context.js';
 import type { InviteRow } from '../db/tables/invites.js';
 import { ApiError } from '../errors.js';
 import * as inviteRepository from '../repositories/invites.js';
-import * as membershipRepository from '../repositories/memberships.js';
-import * as roomRepository from '../repositories/rooms.js';
-import type { Invite } from '../schemas/invites.js';
-import type { Membership } from '../schemas/members.js';
-import { publishMembershipChange, toMembership } from './members.js';
+import { findRoom } from '../repositories/rooms.js';
+import { creationKeySchema, getCreationKey } from '../schemas/creationKey.js';
+import type { Invite, ListedInvite, NewInvite } from '../schemas/invites.js';
+import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/pagination.js';
 import { requirePermission } from './permissions.js';
-import { requireCapacity } from './tiers.js';
 
 /** Omits 0, O, 1, I, L, U and V, which are confused when read or typed. */
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTWXYZ';
@@ -33,10 +31,11 @@ function toInvite(invite: InviteRow, publicUrl: string): Invite {
     maxUses: invite.maxUses,
     uses: invite.uses,
     revoked: invite.revoked,
+    createdAt: invite.createdAt.toISOString(),
   };
 }
 
-function isUsable(invite: InviteRow, now: Date): boolean {
+export function isInviteUsable(invite: InviteRow, now: Date): boolean {
   const isExpired = invite.expiresAt !== null && invite.expiresAt <= now;
   const isExhausted = invite.maxUses !== null && invite.uses >= invite.maxUses;
   return !invite.revoked && !isExpired && !isExhausted;
@@ -46,58 +45,78 @@ export async function createInvite(
   { db, clock, config }: ServerContext,
   userId: string,
   roomId: string,
+  limits: NewInvite,
 ): Promise<Invite> {
   await requirePermission(db, userId, roomId, 'invite');
+  const createdAt = clock.now();
+  const expiresAt = limits.expiresAt ? new Date(limits.expiresAt) : null;
+  if (expiresAt && expiresAt <= createdAt) {
+    throw new ApiError('invalid_request', 'expiresAt: Expected a time in the future');
+  }
   const invite = await inviteRepository.insertInvite(db, {
     roomId,
+    creatorId: userId,
     code: generateCode(),
-    createdAt: clock.now(),
+    expiresAt,
+    maxUses: limits.maxUses,
+    createdAt,
   });
   return toInvite(invite, config.PUBLIC_URL);
 }
 
-export async function acceptInvite(
+/** Returns the user's invite without limits, so that sharing a room twice shares one link. */
+export async function ensurePersonalInvite(
   context: ServerContext,
   userId: string,
-  code: string,
-): Promise<Membership> {
-  const now = context.clock.now();
-  const membership = await context.db.transaction(async transaction => {
-    const invite = await inviteRepository.lockInvite(transaction, code);
-    const ownedRoom = invite && (await roomRepository.lockRoom(transaction, invite.roomId));
-    if (!invite || !ownedRoom) {
-      throw new ApiError('invite_not_found', 'No invite has this code');
-    }
-    const { roomId } = invite;
-    const existing = await membershipRepository.findMembership(transaction, roomId, userId);
-    if (existing?.status === 'banned') {
-      throw new ApiError('banned', `User is banned from room ${roomId}`);
-    }
-    if (existing && existing.status !== 'removed') {
-      return existing;
-    }
-    if (!isUsable(invite, now)) {
-      throw new ApiError('invite_expired', 'The invite is revoked, expired or out of uses');
-    }
+  roomId: string,
+): Promise<Invite> {
+  await requirePermission(context.db, userId, roomId, 'invite');
+  const invite = await inviteRepository.findUnlimitedInvite(context.db, roomId, userId);
+  return invite
+    ? toInvite(invite, context.config.PUBLIC_URL)
+    : createInvite(context, userId, roomId, {});
+}
 
-    const role = ownedRoom.room.mode === 'podium' ? 'listener' : 'member';
-    const { totalCount, listenerCount } = await membershipRepository.getOccupancy(
-      transaction,
-      roomId,
-    );
-    requireCapacity(ownedRoom, {
-      totalCount: totalCount + 1,
-      listenerCount: role === 'listener' ? listenerCount + 1 : listenerCount,
-    });
-    await inviteRepository.updateInvite(transaction, invite.id, { uses: invite.uses + 1 });
-    return membershipRepository.upsertMembership(transaction, {
-      roomId,
-      userId,
-      role,
-      status: 'active',
-      joinedAt: now,
-    });
+export async function listInvites(
+  { db, clock, config }: ServerContext,
+  userId: string,
+  roomId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<ListedInvite>> {
+  await requirePermission(db, userId, roomId, 'manageInvites');
+  const rows = await inviteRepository.listCurrentInvites(db, {
+    roomId,
+    now: clock.now(),
+    before: decodeCursor(creationKeySchema, cursor),
+    limit: limit + 1,
   });
-  publishMembershipChange(context, membership);
-  return toMembership(membership);
+  const invites = rows.map(({ invite, creator }) => ({
+    ...toInvite(invite, config.PUBLIC_URL),
+    creator,
+  }));
+  return buildPage(invites, limit, getCreationKey);
+}
+
+export async function revokeInvite(
+  { db }: ServerContext,
+  userId: string,
+  roomId: string,
+  inviteId: string,
+): Promise<void> {
+  await requirePermission(db, userId, roomId, 'manageInvites');
+  if (!(await inviteRepository.revokeInvite(db, roomId, inviteId))) {
+    throw new ApiError('invite_not_found', `Room ${roomId} has no invite ${inviteId}`);
+  }
+}
+
+/** Returns `undefined` unless `code` belongs to a usable invite. */
+export async function findInvitedRoomName(
+  { db, clock }: ServerContext,
+  code: string,
+): Promise<string | undefined> {
+  const invite = await inviteRepository.findInvite(db, code);
+  if (!invite || !isInviteUsable(invite, clock.now())) {
+    return undefined;
+  }
+  return (await findRoom(db, invite.roomId))?.name;
 }

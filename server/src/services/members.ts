@@ -5,8 +5,13 @@ import { ApiError } from '../errors.js';
 import { addInviteUses } from '../repositories/invites.js';
 import * as membershipRepository from '../repositories/memberships.js';
 import { lockRoom } from '../repositories/rooms.js';
-import { type Member, type Membership, memberSortKeySchema } from '../schemas/members.js';
-import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/pagination.js';
+import {
+  type Member,
+  type MemberQuery,
+  type Membership,
+  memberSortKeySchema,
+} from '../schemas/members.js';
+import { buildPage, decodeCursor, type Page } from '../schemas/pagination.js';
 import { requirePermission, requireRoomAccess } from './permissions.js';
 
 const MEMBER_LIST_EVENT_INTERVAL_MS = 1000;
@@ -85,12 +90,13 @@ export async function listMembers(
   { db }: ServerContext,
   viewerId: string,
   roomId: string,
-  { cursor, limit }: PageQuery,
+  { status, query, cursor, limit }: MemberQuery,
 ): Promise<Page<Member>> {
-  await requirePermission(db, viewerId, roomId, 'view');
+  await requirePermission(db, viewerId, roomId, status === 'active' ? 'view' : 'moderate');
   const rows = await membershipRepository.listMembers(db, {
     roomId,
-    status: 'active',
+    status,
+    query,
     after: decodeCursor(memberSortKeySchema, cursor),
     limit: limit + 1,
   });

@@ -24,7 +24,7 @@ export function JoinRoomScreen({ navigation, route }: MainScreenProps<'JoinRoom'
       setError('text', { message: 'Enter an invite link or its 10-character code.' });
       return;
     }
-    const { data: membership, error } = await acceptInvite({ code });
+    const { data: membership, error } = await acceptInvite({ code, joinRequest: {} });
     if (membership) {
       navigation.replace('Room', { roomId: membership.roomId });
     } else {

@@ -46,7 +46,10 @@ export const rooms = pgTable(
     lastEventId: integer().notNull().default(0),
     createdAt: timestamptz().notNull(),
   },
-  table => [index('rooms_owner_index').on(table.ownerId)],
+  table => [
+    index('rooms_owner_index').on(table.ownerId),
+    index('rooms_search_index').on(table.hidden, table.createdAt, table.id),
+  ],
 );
 
 export const memberships = pgTable(

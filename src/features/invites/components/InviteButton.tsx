@@ -65,7 +65,7 @@ export function InviteButton() {
   function openSheet() {
     setIsOpen(true);
     if (!invite) {
-      void createInvite({ roomId: room.id });
+      void createInvite({ roomId: room.id, newInvite: {} });
     }
   }
 

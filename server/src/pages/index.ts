@@ -1,0 +1,18 @@
+import { fileURLToPath } from 'node:url';
+
+import express, { Router } from 'express';
+
+import type { ServerContext } from '../context.js';
+import { createAppLinkRouter } from './appLinks.js';
+import { createInvitePageRouter } from './invitePage.js';
+
+const PUBLIC_DIRECTORY = fileURLToPath(new URL('../../public', import.meta.url));
+
+/** What browsers and the phones' link verifiers fetch. None of it is part of the JSON API. */
+export function createPageRouter(context: ServerContext): Router {
+  const router = Router();
+  router.use('/static', express.static(PUBLIC_DIRECTORY));
+  router.use(createAppLinkRouter(context));
+  router.use(createInvitePageRouter(context));
+  return router;
+}
