@@ -3,9 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished } from 'vitest';
 
 import { RelayClient, type RelayClientOptions } from '../dev/RelayClient.js';
+import type { VideoUplinkClient } from '../dev/VideoUplinkClient.js';
 import { createLogger } from '../src/lib/logger.js';
 import { createMediaRelay } from '../src/relay/createMediaRelay.js';
-import type { MediaRelay, RelayEvents, TurnGrant } from '../src/relay/MediaRelay.js';
+import type {
+  MediaRelay,
+  RelayEvents,
+  SendPermissions,
+  TurnGrant,
+  VideoKind,
+} from '../src/relay/MediaRelay.js';
 import type { RelayConfig } from '../src/relay/workerSettings.js';
 import type { RoomMode } from '../src/schemas/rooms.js';
 import { relayWorkerExecArgv } from './relayWorkerExecArgv.js';
@@ -61,6 +68,20 @@ export class TestRelayRoom {
     });
     await expect.poll(() => connections).toContainEqual(address);
     return client;
+  }
+
+  /** Allows everything that `permissions` does not forbid. */
+  allowSending(userId: string, permissions: Partial<SendPermissions> = {}): void {
+    const defaults = { audio: true, camera: true, screen: true };
+    this.relay.setSendPermissions({ roomId: this.roomId, userId, ...defaults, ...permissions });
+  }
+
+  async connectUplink(userId: string, kind: VideoKind, client: VideoUplinkClient): Promise<void> {
+    const address = { roomId: this.roomId, userId, kind };
+    const changes = this.collectEvents('videoUplinkChanged');
+    onTestFinished(() => client.close());
+    await client.connect(offerSdp => this.relay.connectVideoUplink({ ...address, offerSdp }));
+    await expect.poll(() => changes).toContainEqual({ ...address, isConnected: true });
   }
 
   async startTurn(speakerId: string, grant: Partial<TurnGrant> = {}) {

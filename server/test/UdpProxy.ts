@@ -22,35 +22,35 @@ export interface LinkConditions {
 class Link {
   conditions: LinkConditions = {};
 
-  private readonly queue: { dueAtMs: number; deliver: () => void }[] = [];
-  private busyUntilMs = 0;
-  private timer: NodeJS.Timeout | undefined;
+  readonly #queue: { dueAtMs: number; deliver: () => void }[] = [];
+  #busyUntilMs = 0;
+  #timer: NodeJS.Timeout | undefined;
 
   transmit(sizeBytes: number, deliver: () => void): void {
     const { delayMs = 0, lossRatio = 0, bitsPerSecond = Infinity, blackHole } = this.conditions;
     const nowMs = performance.now();
-    if (blackHole || Math.random() < lossRatio || this.busyUntilMs - nowMs > MAX_QUEUE_DELAY_MS) {
+    if (blackHole || Math.random() < lossRatio || this.#busyUntilMs - nowMs > MAX_QUEUE_DELAY_MS) {
       return;
     }
     const transmissionMs = ((sizeBytes + IP_AND_UDP_HEADER_BYTES) * 8000) / bitsPerSecond;
-    this.busyUntilMs = Math.max(this.busyUntilMs, nowMs) + transmissionMs;
-    this.queue.push({ dueAtMs: this.busyUntilMs + delayMs, deliver });
-    this.deliverDuePackets();
+    this.#busyUntilMs = Math.max(this.#busyUntilMs, nowMs) + transmissionMs;
+    this.#queue.push({ dueAtMs: this.#busyUntilMs + delayMs, deliver });
+    this.#deliverDuePackets();
   }
 
   close(): void {
-    clearTimeout(this.timer);
+    clearTimeout(this.#timer);
   }
 
-  private deliverDuePackets(): void {
-    clearTimeout(this.timer);
-    for (let next = this.queue[0]; next; next = this.queue[0]) {
+  #deliverDuePackets(): void {
+    clearTimeout(this.#timer);
+    for (let next = this.#queue[0]; next; next = this.#queue[0]) {
       const waitMs = next.dueAtMs - performance.now();
       if (waitMs > 0) {
-        this.timer = setTimeout(() => this.deliverDuePackets(), waitMs);
+        this.#timer = setTimeout(() => this.#deliverDuePackets(), waitMs);
         return;
       }
-      this.queue.shift();
+      this.#queue.shift();
       next.deliver();
     }
   }
@@ -62,7 +62,7 @@ export class UdpProxy {
   readonly uplink = new Link();
   readonly downlink = new Link();
 
-  private readonly sockets: Socket[] = [];
+  readonly #sockets: Socket[] = [];
 
   constructor(conditions: LinkConditions = {}) {
     this.setConditions(conditions);
@@ -82,7 +82,7 @@ export class UdpProxy {
     if (!relayPort || candidates.some(({ ip }) => ip !== LOOPBACK_ADDRESS)) {
       throw new Error(`answerSdp must have candidates on ${LOOPBACK_ADDRESS} only`);
     }
-    const proxyPort = await this.listen(relayPort);
+    const proxyPort = await this.#listen(relayPort);
     for (const candidate of candidates) {
       candidate.port = proxyPort;
     }
@@ -92,16 +92,16 @@ export class UdpProxy {
   close(): void {
     this.uplink.close();
     this.downlink.close();
-    this.sockets.splice(0).forEach(socket => socket.close());
+    this.#sockets.splice(0).forEach(socket => socket.close());
   }
 
-  private async listen(relayPort: number): Promise<number> {
-    const clientSocket = this.openSocket();
+  async #listen(relayPort: number): Promise<number> {
+    const clientSocket = this.#openSocket();
     const relaySocketsByClientPort = new Map<number, Socket>();
     clientSocket.on('message', (data, client) => {
       const relaySocket =
         relaySocketsByClientPort.get(client.port) ??
-        this.openSocket().on('message', reply => {
+        this.#openSocket().on('message', reply => {
           this.downlink.transmit(reply.length, () =>
             clientSocket.send(reply, client.port, client.address),
           );
@@ -113,9 +113,9 @@ export class UdpProxy {
     return clientSocket.address().port;
   }
 
-  private openSocket(): Socket {
+  #openSocket(): Socket {
     const socket = createSocket('udp4').bind(0, LOOPBACK_ADDRESS);
-    this.sockets.push(socket);
+    this.#sockets.push(socket);
     return socket;
   }
 }

@@ -33,6 +33,37 @@ export interface Playback extends PeerAddress {
   kind: 'queued' | 'replay';
 }
 
+export type VideoKind = 'camera' | 'screen';
+
+/** What a user may send in a conference or podium room. */
+export type SendPermissions = Record<'audio' | VideoKind, boolean>;
+
+/** One user's camera or screen, from the sender's side. */
+export interface VideoUplinkAddress extends PeerAddress {
+  kind: VideoKind;
+}
+
+/** One user's camera or screen, from a receiver's side. */
+export interface VideoSourceId {
+  senderId: string;
+  kind: VideoKind;
+}
+
+export interface VideoSubscription extends VideoSourceId {
+  /** The index among the video m-lines of the receiver's offer. */
+  slotIndex: number;
+  /** The largest simulcast layer that the tile needs. Layer 0 is the smallest. */
+  maxLayer: number;
+}
+
+export interface RecordingTarget {
+  roomId: string;
+  /** Created if absent. `readRecording` reads it. */
+  directory: string;
+  /** The present position in the recording: 0 at first, the elapsed time when starting again. */
+  offsetMs: number;
+}
+
 /** Counts and `cpuTimeMs` are totals since the worker started. */
 export interface WorkerStats {
   pid: number;
@@ -57,6 +88,23 @@ export interface RelayEvents {
   playbackEnded: [Playback & { hasNext: boolean }];
   /** A worker died. The room is closed, with its peers and stored audio, until `configureRoom`. */
   roomLost: [{ roomId: string }];
+
+  /** Up to three users who are speaking and forwarded, in the order in which they started. */
+  activeSpeakersChanged: [{ roomId: string; userIds: string[] }];
+  /** A video uplink connected, or a connected one ended for any reason, a replacement included. */
+  videoUplinkChanged: [VideoUplinkAddress & { isConnected: boolean }];
+  /** Only the lowest `layerCount` layers are needed, so the sender can pause the rest. */
+  videoDemandChanged: [VideoUplinkAddress & { layerCount: number }];
+  /**
+   * The receiver has acknowledged a whole key frame of `source` on this slot. `null` means that
+   * the slot stopped: it was reassigned, its source ended, or the downlink is too weak for it.
+   */
+  videoSlotChanged: [PeerAddress & { slotIndex: number; source: VideoSourceId | null }];
+  /** `isWeak` is true while the receiver gets less video than it subscribed to. */
+  downlinkChanged: [PeerAddress & { isWeak: boolean }];
+
+  /** A write failed and the recording stopped. What was written stays readable. */
+  recordingFailed: [{ roomId: string }];
 }
 
 /**
@@ -72,6 +120,7 @@ export interface MediaRelay {
 
   /** Replaces the user's peer and returns the SDP answer, which lists the relay's candidates. */
   connectPeer(peer: PeerAddress & { offerSdp: string }): Promise<string>;
+  /** Also closes the user's video uplinks. */
   disconnectPeer(peer: PeerAddress): void;
 
   /** Resolves when the relay forwards the speaker. */
@@ -83,6 +132,26 @@ export interface MediaRelay {
   /** Plays stored turns to one listener, in order. A live turn or `stopReplay` interrupts it. */
   replayTurns(request: PeerAddress & { turnIds: string[] }): void;
   stopReplay(peer: PeerAddress): void;
+
+  /**
+   * A user may send nothing until this is called. Permissions last until the room closes, across
+   * connections. Revoking `camera` or `screen` closes that uplink.
+   */
+  setSendPermissions(request: PeerAddress & SendPermissions): void;
+  /** Replaces the user's uplink of that kind and returns the SDP answer. Rejects with `forbidden`. */
+  connectVideoUplink(uplink: VideoUplinkAddress & { offerSdp: string }): Promise<string>;
+  disconnectVideoUplink(uplink: VideoUplinkAddress): void;
+  /**
+   * Replaces the subscriptions of the user's present connection, so call it again after every
+   * `connectPeer`. The order is the priority on a weak downlink. A source may be absent; its slot
+   * starts when it connects. An unknown or repeated `slotIndex` is ignored.
+   */
+  setVideoSubscriptions(request: PeerAddress & { subscriptions: VideoSubscription[] }): void;
+
+  /** Writes an open room's forwarded audio to disk, until `stopRecording` or the room closes. */
+  startRecording(target: RecordingTarget): Promise<void>;
+  /** Resolves when the files are complete. Never rejects. */
+  stopRecording(roomId: string): Promise<void>;
 
   /** Starts every worker now. Otherwise a worker starts when a room first needs it. */
   startWorkers(): void;

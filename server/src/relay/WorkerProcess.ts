@@ -40,18 +40,18 @@ interface PendingRequest {
 
 /** The server's handle on one worker. The first command starts the process; a crash restarts it. */
 export class WorkerProcess extends EventEmitter<WorkerProcessEvents> {
-  private readonly pendingRequests = new Map<number, PendingRequest>();
-  private child: ChildProcess | undefined;
-  private restartTimer: NodeJS.Timeout | undefined;
-  private nextRequestId = 0;
-  private isStopped = false;
+  readonly #pendingRequests = new Map<number, PendingRequest>();
+  #child: ChildProcess | undefined;
+  #restartTimer: NodeJS.Timeout | undefined;
+  #nextRequestId = 0;
+  #isStopped = false;
 
   constructor(private readonly options: WorkerProcessOptions) {
     super();
   }
 
   get isRunning(): boolean {
-    return this.child !== undefined;
+    return this.#child !== undefined;
   }
 
   request<Name extends CommandName>(
@@ -59,29 +59,38 @@ export class WorkerProcess extends EventEmitter<WorkerProcessEvents> {
     input: CommandInput<Name>,
   ): Promise<CommandResult<Name>> {
     return new Promise((resolve, reject) => {
-      if (this.isStopped) {
+      if (this.#isStopped) {
         throw new Error(`Cannot run ${name}: the relay has stopped`);
       }
-      const message: CommandMessage = { requestId: this.nextRequestId++, name, input };
-      this.pendingRequests.set(message.requestId, { resolve, reject });
-      (this.child ?? this.spawn()).send(message, error => error && reject(error));
+      const message: CommandMessage = { requestId: this.#nextRequestId++, name, input };
+      this.#pendingRequests.set(message.requestId, { resolve, reject });
+      (this.#child ?? this.#spawn()).send(message, error => error && reject(error));
     });
   }
 
   /** Like `request`, for a caller that needs no result. A failure is logged. */
   send<Name extends CommandName>(name: Name, input: CommandInput<Name>): void {
-    this.request(name, input).catch((error: unknown) => this.logFailure(name, error));
+    void this.sendAndWait(name, input);
+  }
+
+  /** Resolves when the command has run or failed. A failure is logged. */
+  async sendAndWait<Name extends CommandName>(
+    name: Name,
+    input: CommandInput<Name>,
+  ): Promise<void> {
+    await this.request(name, input).catch((error: unknown) => this.logFailure(name, error));
   }
 
   logFailure(command: CommandName, error: unknown): void {
-    const level = this.isStopped ? 'debug' : 'error';
+    const level = this.#isStopped ? 'debug' : 'error';
     this.options.logger[level]({ err: error, command }, 'Relay command failed');
   }
 
   async stop(): Promise<void> {
-    this.isStopped = true;
-    clearTimeout(this.restartTimer);
-    const { child } = this;
+    this.#isStopped = true;
+    this.removeAllListeners();
+    clearTimeout(this.#restartTimer);
+    const child = this.#child;
     if (!child) {
       return;
     }
@@ -93,31 +102,31 @@ export class WorkerProcess extends EventEmitter<WorkerProcessEvents> {
     clearTimeout(killTimer);
   }
 
-  private spawn(): ChildProcess {
+  #spawn(): ChildProcess {
     const { settings, execArgv } = this.options;
-    clearTimeout(this.restartTimer);
+    clearTimeout(this.#restartTimer);
     const child = fork(ENTRY_PATH, [JSON.stringify(settings)], {
       execArgv,
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
-    child.on('message', (message: WorkerMessage) => this.handleMessage(message));
-    child.on('error', error => this.handleExit(child, error));
+    child.on('message', (message: WorkerMessage) => this.#handleMessage(message));
+    child.on('error', error => this.#handleExit(child, error));
     child.on('exit', (exitCode, signal) => {
-      this.handleExit(child, new Error(`Relay worker exited with ${signal ?? exitCode}`));
+      this.#handleExit(child, new Error(`Relay worker exited with ${signal ?? exitCode}`));
     });
-    this.child = child;
+    this.#child = child;
     return child;
   }
 
-  private handleMessage(message: WorkerMessage): void {
+  #handleMessage(message: WorkerMessage): void {
     switch (message.type) {
       case 'result':
-        this.takeRequest(message.requestId)?.resolve(message.result);
+        this.#takeRequest(message.requestId)?.resolve(message.result);
         break;
       case 'failure': {
         const { requestId, code, error } = message;
-        this.takeRequest(requestId)?.reject(code ? new ApiError(code, error.message) : error);
+        this.#takeRequest(requestId)?.reject(code ? new ApiError(code, error.message) : error);
         break;
       }
       case 'event':
@@ -129,22 +138,22 @@ export class WorkerProcess extends EventEmitter<WorkerProcessEvents> {
     }
   }
 
-  private takeRequest(requestId: number): PendingRequest | undefined {
-    const request = this.pendingRequests.get(requestId);
-    this.pendingRequests.delete(requestId);
+  #takeRequest(requestId: number): PendingRequest | undefined {
+    const request = this.#pendingRequests.get(requestId);
+    this.#pendingRequests.delete(requestId);
     return request;
   }
 
-  private handleExit(child: ChildProcess, error: Error): void {
-    if (this.child !== child) {
+  #handleExit(child: ChildProcess, error: Error): void {
+    if (this.#child !== child) {
       return;
     }
-    this.child = undefined;
-    this.pendingRequests.forEach(request => request.reject(error));
-    this.pendingRequests.clear();
-    if (!this.isStopped) {
+    this.#child = undefined;
+    this.#pendingRequests.forEach(request => request.reject(error));
+    this.#pendingRequests.clear();
+    if (!this.#isStopped) {
       this.options.logger.error({ err: error }, 'Relay worker crashed');
-      this.restartTimer = setTimeout(() => this.spawn(), RESTART_DELAY_MS);
+      this.#restartTimer = setTimeout(() => this.#spawn(), RESTART_DELAY_MS);
       this.emit('crashed');
     }
   }

@@ -4,6 +4,7 @@ import { afterAll, expect, it } from 'vitest';
 
 import { createNumberedFrames } from '../../dev/opusFrames.js';
 import { RelayClient } from '../../dev/RelayClient.js';
+import { connectWeriftClient } from '../../test/connectWeriftClient.js';
 import { createTestRelay, TestRelayRoom } from '../../test/TestRelayRoom.js';
 
 const relay = createTestRelay();
@@ -53,12 +54,16 @@ it('ignores malformed RTP and RTCP', async () => {
 it('reports a disconnection only when the client closed the connection', async () => {
   const room = new TestRelayRoom(relay);
   const disconnections = room.collectEvents('peerDisconnected');
-  const [a] = await Promise.all([room.connect('a'), room.connect('b')]);
+  const a = await connectWeriftClient(['audio'], offerSdp =>
+    relay.connectPeer({ roomId: room.roomId, userId: 'a', offerSdp }),
+  );
+  await room.connect('b');
+  await expect.poll(() => relay.getStats()).toMatchObject([{ peerCount: 2 }]);
 
   await room.connect('b');
   relay.disconnectPeer({ roomId: room.roomId, userId: 'b' });
   await relay.getStats();
-  a.close();
+  await a.close();
 
   await expect.poll(() => disconnections).toEqual([{ roomId: room.roomId, userId: 'a' }]);
 });

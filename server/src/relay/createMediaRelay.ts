@@ -1,69 +1,109 @@
 import { EventEmitter } from 'node:events';
 
-import type { MediaRelay, RelayEvents } from './MediaRelay.js';
+import type { MediaRelay, PeerAddress, RelayEvents } from './MediaRelay.js';
+import { RoomPlacement } from './RoomPlacement.js';
 import { WorkerProcess, type WorkerProcessOptions } from './WorkerProcess.js';
 import { createWorkerSettings, type RelayConfig } from './workerSettings.js';
 
-/** Routes each call to the worker process that holds the room. */
+const MAIN_CONNECTION_EVENTS = new Set<keyof RelayEvents>([
+  'peerConnected',
+  'peerDisconnected',
+  'videoSlotChanged',
+  'downlinkChanged',
+]);
+
+/** Routes each call to the worker process that holds the room or the peer. */
 export function createMediaRelay(
   config: RelayConfig,
   options: Omit<WorkerProcessOptions, 'settings'>,
 ): MediaRelay {
   const events = new EventEmitter<RelayEvents>();
-  const rooms = new Map<string, WorkerProcess>();
+  const rooms = new Map<string, RoomPlacement>();
   const workers = Array.from({ length: config.RELAY_WORKER_COUNT }, (_, index) => {
     const worker = new WorkerProcess({ ...options, settings: createWorkerSettings(config, index) });
-    worker.on('event', (name, payload) => events.emit(name, payload as never));
-    worker.on('crashed', () => {
-      const roomIds = listRoomIds(worker);
-      roomIds.forEach(roomId => rooms.delete(roomId));
-      roomIds.forEach(roomId => events.emit('roomLost', { roomId }));
-    });
+    worker.on('event', (name, payload) => handleEvent(worker, name, payload));
+    worker.on('crashed', () => handleCrash(worker));
     return worker;
   });
 
-  function listRoomIds(worker: WorkerProcess): string[] {
-    return [...rooms.keys()].filter(roomId => rooms.get(roomId) === worker);
+  function handleEvent(worker: WorkerProcess, name: keyof RelayEvents, payload: unknown): void {
+    if (MAIN_CONNECTION_EVENTS.has(name)) {
+      const { roomId, userId } = payload as PeerAddress;
+      if (!rooms.get(roomId)?.isCurrentPeer(userId, worker)) {
+        return;
+      }
+    }
+    events.emit(name, payload as never);
   }
 
-  function getWorker(roomId: string): WorkerProcess {
-    const worker = rooms.get(roomId);
-    if (!worker) {
+  function handleCrash(worker: WorkerProcess): void {
+    const lostRooms = [...rooms].filter(([, room]) => room.origin === worker);
+    for (const [roomId, room] of lostRooms) {
+      rooms.delete(roomId);
+      room.close();
+    }
+    const lostPeers = [...rooms].flatMap(([roomId, room]) =>
+      room.removeEdge(worker).map(userId => ({ roomId, userId })),
+    );
+    lostRooms.forEach(([roomId]) => events.emit('roomLost', { roomId }));
+    lostPeers.forEach(peer => events.emit('peerDisconnected', peer));
+  }
+
+  function findLeastUsedWorker(): WorkerProcess {
+    const origins = [...rooms.values()].map(room => room.origin);
+    const countRooms = (worker: WorkerProcess) =>
+      origins.filter(origin => origin === worker).length;
+    return workers.reduce((best, worker) =>
+      countRooms(worker) < countRooms(best) ? worker : best,
+    );
+  }
+
+  function requireRoom(roomId: string): RoomPlacement {
+    const room = rooms.get(roomId);
+    if (!room) {
       throw new Error(`Room ${roomId} is not open in the relay`);
     }
-    return worker;
+    return room;
   }
+
+  const findOrigin = (roomId: string) => rooms.get(roomId)?.origin;
 
   return {
     events,
 
     configureRoom(settings) {
-      const worker =
-        rooms.get(settings.roomId) ??
-        workers.reduce((best, next) =>
-          listRoomIds(next).length < listRoomIds(best).length ? next : best,
-        );
-      rooms.set(settings.roomId, worker);
-      worker.send('configureRoom', settings);
+      const room =
+        rooms.get(settings.roomId) ?? new RoomPlacement(settings, findLeastUsedWorker(), workers);
+      rooms.set(settings.roomId, room);
+      room.origin.send('configureRoom', settings);
     },
     closeRoom(roomId) {
-      rooms.get(roomId)?.send('closeRoom', { roomId });
+      rooms.get(roomId)?.close();
       rooms.delete(roomId);
     },
-    connectPeer: async peer => getWorker(peer.roomId).request('connectPeer', peer),
-    disconnectPeer: peer => rooms.get(peer.roomId)?.send('disconnectPeer', peer),
+    connectPeer: async peer => requireRoom(peer.roomId).connectPeer(peer),
+    disconnectPeer: peer => rooms.get(peer.roomId)?.disconnectPeer(peer),
 
-    startTurn: async grant => getWorker(grant.roomId).request('startTurn', grant),
-    async endTurn(turn) {
-      const worker = rooms.get(turn.roomId);
-      await worker?.request('endTurn', turn).catch(error => worker.logFailure('endTurn', error));
-    },
+    startTurn: async grant => requireRoom(grant.roomId).origin.request('startTurn', grant),
+    endTurn: async turn => findOrigin(turn.roomId)?.sendAndWait('endTurn', turn),
     listReplayableTurnIds: async roomId =>
-      rooms.get(roomId)?.request('listReplayableTurnIds', { roomId }) ?? [],
-    replayTurns: request => rooms.get(request.roomId)?.send('replayTurns', request),
-    stopReplay: peer => rooms.get(peer.roomId)?.send('stopReplay', peer),
+      findOrigin(roomId)?.request('listReplayableTurnIds', { roomId }) ?? [],
+    replayTurns: request => findOrigin(request.roomId)?.send('replayTurns', request),
+    stopReplay: peer => findOrigin(peer.roomId)?.send('stopReplay', peer),
 
-    startWorkers: () => workers.forEach(worker => worker.send('getStats', undefined)),
+    setSendPermissions: request => findOrigin(request.roomId)?.send('setSendPermissions', request),
+    connectVideoUplink: async uplink =>
+      requireRoom(uplink.roomId).origin.request('connectVideoUplink', uplink),
+    disconnectVideoUplink: uplink =>
+      findOrigin(uplink.roomId)?.send('disconnectVideoUplink', uplink),
+    setVideoSubscriptions: request =>
+      rooms.get(request.roomId)?.findWorker(request.userId)?.send('setVideoSubscriptions', request),
+
+    startRecording: async target =>
+      requireRoom(target.roomId).origin.request('startRecording', target),
+    stopRecording: async roomId => findOrigin(roomId)?.sendAndWait('stopRecording', { roomId }),
+
+    startWorkers: () => workers.forEach(worker => worker.send('preloadModules', undefined)),
     getStats: () =>
       Promise.all(
         workers

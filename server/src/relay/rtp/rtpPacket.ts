@@ -97,6 +97,11 @@ export function serializeRtpPacket(packet: RtpPacket, extensions?: Buffer): Buff
   return data;
 }
 
+/** Declares that the payload ends in padding, whose last byte is the padding's length. */
+export function writePaddingFlag(data: Buffer): void {
+  data.writeUInt8(data.readUInt8(0) | PADDING_BIT, 0);
+}
+
 export function writePayloadType(data: Buffer, payloadType: number): void {
   data.writeUInt8((data.readUInt8(1) & MARKER_BIT) | payloadType, 1);
 }

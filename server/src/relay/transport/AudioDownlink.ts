@@ -4,20 +4,20 @@ import type { DownlinkTrack } from './DownlinkTrack.js';
 
 /** An audio track with its own RTP numbering, for a listener whose stream differs from others'. */
 export class AudioDownlink {
-  private readonly rewriter: AudioRewriter;
+  readonly #rewriter: AudioRewriter;
 
   constructor(private readonly track: DownlinkTrack) {
-    this.rewriter = new AudioRewriter(track.ssrc);
+    this.#rewriter = new AudioRewriter(track.ssrc);
   }
 
   send(packet: RtpPacket): void {
-    const output = this.rewriter.rewrite(packet);
+    const output = this.#rewriter.rewrite(packet);
     if (output) {
       this.track.sendRtp(serializeRtpPacket(output));
     }
   }
 
   endSpurt(): void {
-    this.rewriter.endSpurt();
+    this.#rewriter.endSpurt();
   }
 }

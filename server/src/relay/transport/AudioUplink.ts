@@ -41,10 +41,10 @@ function readLevelDbov(extensions: Buffer, extensionId: number | undefined): num
 /** Parses one client's microphone packets and answers them with receiver reports. */
 export class AudioUplink {
   /** Replaces the client's SSRC, which another connection could also choose. */
-  private readonly ssrc = createSsrc();
-  private highestSequenceNumber: number | undefined;
-  private expectedCount = 0;
-  private receivedCount = 0;
+  readonly #ssrc = createSsrc();
+  #highestSequenceNumber: number | undefined;
+  #expectedCount = 0;
+  #receivedCount = 0;
 
   constructor(
     private readonly media: OfferedMedia,
@@ -57,23 +57,23 @@ export class AudioUplink {
       return undefined;
     }
     const { sequenceNumber, timestamp, marker, payload, extensions } = packet;
-    const previous = this.highestSequenceNumber ?? sequenceNumber - 1;
+    const previous = this.#highestSequenceNumber ?? sequenceNumber - 1;
     const step = Math.max(subtractSequenceNumbers(sequenceNumber, previous), 0);
-    this.highestSequenceNumber = previous + step;
-    this.expectedCount += step;
-    this.receivedCount += 1;
-    if (this.expectedCount >= PACKETS_PER_REPORT) {
-      this.sendReceiverReport(packet.ssrc, this.highestSequenceNumber);
+    this.#highestSequenceNumber = previous + step;
+    this.#expectedCount += step;
+    this.#receivedCount += 1;
+    if (this.#expectedCount >= PACKETS_PER_REPORT) {
+      this.#sendReceiverReport(packet.ssrc, this.#highestSequenceNumber);
     }
     const levelDbov = readLevelDbov(extensions, this.media.extensionIdsByUri.get(AUDIO_LEVEL_URI));
     const isReordered = step === 0;
-    return { ssrc: this.ssrc, sequenceNumber, timestamp, marker, payload, levelDbov, isReordered };
+    return { ssrc: this.#ssrc, sequenceNumber, timestamp, marker, payload, levelDbov, isReordered };
   }
 
   /** RFC 3550, section 6.4.2, with one report block. */
-  private sendReceiverReport(sourceSsrc: number, highestSequenceNumber: number): void {
+  #sendReceiverReport(sourceSsrc: number, highestSequenceNumber: number): void {
     const lossRatio = Math.max(
-      1 - this.receivedCount / this.expectedCount,
+      1 - this.#receivedCount / this.#expectedCount,
       MIN_REPORTED_LOSS_RATIO,
     );
     const report = Buffer.alloc(32);
@@ -83,7 +83,7 @@ export class AudioUplink {
     report.writeUInt8(Math.floor(lossRatio * 255), 12);
     report.writeUInt32BE(highestSequenceNumber >>> 0, 16);
     this.feedbackTrack.send(report);
-    this.expectedCount = 0;
-    this.receivedCount = 0;
+    this.#expectedCount = 0;
+    this.#receivedCount = 0;
   }
 }

@@ -2,19 +2,20 @@ import type { Track } from 'node-datachannel';
 
 import { writePayloadType } from '../rtp/rtpPacket.js';
 import type { PacketCounters } from '../worker/WorkerContext.js';
+import type { OfferedMedia } from './sdp.js';
 
 /** The sending half of one m-line. Its SSRC is fixed while its source changes. */
 export class DownlinkTrack {
   constructor(
     readonly ssrc: number,
-    private readonly payloadType: number,
+    readonly media: OfferedMedia,
     private readonly track: Track,
     private readonly counters: PacketCounters,
   ) {}
 
   /** The native track copies `data`, so one buffer can be sent to many tracks. */
   sendRtp(data: Buffer): void {
-    writePayloadType(data, this.payloadType);
+    writePayloadType(data, this.media.payloadType);
     this.send(data);
   }
 

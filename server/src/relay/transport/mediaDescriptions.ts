@@ -1,7 +1,10 @@
-import { Audio, type Direction } from 'node-datachannel';
+import { Audio, type Direction, Video } from 'node-datachannel';
 
 import { AUDIO_LEVEL_URI } from './AudioUplink.js';
 import type { OfferedMedia } from './sdp.js';
+
+export const TRANSPORT_SEQUENCE_URI =
+  'http://www.ietf.org/id/draft-holmer-rmcat-transport-wide-cc-extensions-01';
 
 const OPUS_PARAMETERS = 'minptime=10;useinbandfec=1;usedtx=0';
 
@@ -30,6 +33,20 @@ export function describeAudio(media: OfferedMedia, ssrc: number, profile: AudioP
   const levelExtensionId = media.extensionIdsByUri.get(AUDIO_LEVEL_URI);
   if (levelExtensionId) {
     description.parseSdpLine(`a=extmap:${levelExtensionId} ${AUDIO_LEVEL_URI}`);
+  }
+  return description;
+}
+
+export function describeVideo(media: OfferedMedia, ssrc: number): Video {
+  const description = new Video(media.mid, getAnswerDirection(media));
+  const streamId = `video-${media.mid}`;
+  description.addVP8Codec(media.payloadType);
+  description.addSSRC(ssrc, streamId, streamId, streamId);
+  description.parseSdpLine('a=rtcp-rsize');
+  const extensionId = media.extensionIdsByUri.get(TRANSPORT_SEQUENCE_URI);
+  if (extensionId) {
+    description.parseSdpLine(`a=extmap:${extensionId} ${TRANSPORT_SEQUENCE_URI}`);
+    description.parseSdpLine(`a=rtcp-fb:${media.payloadType} transport-cc`);
   }
   return description;
 }

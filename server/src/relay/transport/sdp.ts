@@ -14,6 +14,8 @@ export interface OfferedMedia {
   sends: boolean;
   receives: boolean;
   extensionIdsByUri: Map<string, number>;
+  /** The ids of the simulcast layers, in the order offered. */
+  rids: string[];
 }
 
 export interface Offer {
@@ -46,6 +48,7 @@ function parseMedia(media: MediaDescription): OfferedMedia {
     sends: direction === 'sendrecv' || direction === 'sendonly',
     receives: direction === 'sendrecv' || direction === 'recvonly',
     extensionIdsByUri: new Map(extensions.map(({ uri, value }) => [uri, value])),
+    rids: (media.rids ?? []).map(({ id }) => String(id)),
   };
 }
 
@@ -54,6 +57,10 @@ export function parseOffer(offerSdp: string): Offer {
   const media = session.media.map(parseMedia);
   if (new Set(media.map(({ mid }) => mid)).size !== media.length) {
     throw createOfferError('mids must be unique');
+  }
+  const { fingerprint, iceUfrag, icePwd } = { ...session, ...session.media[0] };
+  if (!fingerprint || !iceUfrag || !icePwd) {
+    throw createOfferError('expected a fingerprint, ice-ufrag and ice-pwd');
   }
   return {
     sdp: write(session).replace(/^a=(candidate|end-of-candidates).*\r\n/gm, ''),

@@ -16,16 +16,16 @@ const DRAIN_TIMEOUT_MS = 500;
 export class LiveTurn extends EventEmitter<{ mediaTimedOut: []; ended: [] }> {
   readonly audio: TurnAudio;
 
-  private readonly startedAtMs = performance.now();
-  private readonly rewriter = new AudioRewriter();
-  private readonly deadlineTimers: NodeJS.Timeout[];
+  readonly #startedAtMs = performance.now();
+  readonly #rewriter = new AudioRewriter();
+  readonly #deadlineTimers: NodeJS.Timeout[];
   /** Restarted by every packet. */
-  private idleTimer = setTimeout(() => this.emit('mediaTimedOut'), MEDIA_TIMEOUT_MS);
+  #idleTimer = setTimeout(() => this.emit('mediaTimedOut'), MEDIA_TIMEOUT_MS);
 
   constructor(readonly grant: TurnGrant) {
     super();
     this.audio = new TurnAudio(grant.turnId);
-    this.deadlineTimers = [setTimeout(() => this.end(), grant.maxDurationMs)];
+    this.#deadlineTimers = [setTimeout(() => this.end(), grant.maxDurationMs)];
   }
 
   /** Stores the packet and returns it in the turn's numbering, unless it predates the turn. */
@@ -33,23 +33,23 @@ export class LiveTurn extends EventEmitter<{ mediaTimedOut: []; ended: [] }> {
     if (packet.isReordered && this.audio.sizeBytes === 0) {
       return undefined;
     }
-    const output = this.rewriter.rewrite(packet, performance.now() - this.startedAtMs);
+    const output = this.#rewriter.rewrite(packet, performance.now() - this.#startedAtMs);
     if (output) {
-      this.idleTimer.refresh();
+      this.#idleTimer.refresh();
       this.audio.append(output);
     }
     return output;
   }
 
   async drain(): Promise<void> {
-    clearTimeout(this.idleTimer);
-    this.idleTimer = setTimeout(() => this.end(), DRAIN_IDLE_MS);
-    this.deadlineTimers.push(setTimeout(() => this.end(), DRAIN_TIMEOUT_MS));
+    clearTimeout(this.#idleTimer);
+    this.#idleTimer = setTimeout(() => this.end(), DRAIN_IDLE_MS);
+    this.#deadlineTimers.push(setTimeout(() => this.end(), DRAIN_TIMEOUT_MS));
     await once(this, 'ended');
   }
 
   end(): void {
-    [this.idleTimer, ...this.deadlineTimers].forEach(timer => clearTimeout(timer));
+    [this.#idleTimer, ...this.#deadlineTimers].forEach(timer => clearTimeout(timer));
     this.audio.complete();
     this.emit('ended');
   }

@@ -17,50 +17,50 @@ interface RoomEntries {
 
 /** The recent turns of every room in one worker. Over a limit, the oldest turns are discarded. */
 export class ReplayStore {
-  private readonly rooms = new Map<string, RoomEntries>();
-  private readonly all = { entries: new Set<Entry>(), sizeBytes: 0 };
+  readonly #rooms = new Map<string, RoomEntries>();
+  readonly #all = { entries: new Set<Entry>(), sizeBytes: 0 };
 
   constructor(private readonly limits = DEFAULT_LIMITS) {}
 
   add(roomId: string, audio: TurnAudio): void {
-    const room = this.rooms.get(roomId) ?? { roomId, entries: new Set(), sizeBytes: 0 };
-    this.rooms.set(roomId, room);
-    const expiryTimer = setTimeout(() => this.remove(entry), RETENTION_MS);
+    const room = this.#rooms.get(roomId) ?? { roomId, entries: new Set(), sizeBytes: 0 };
+    this.#rooms.set(roomId, room);
+    const expiryTimer = setTimeout(() => this.#remove(entry), RETENTION_MS);
     const entry: Entry = { room, audio, expiryTimer };
-    for (const group of [room, this.all]) {
+    for (const group of [room, this.#all]) {
       group.entries.add(entry);
       group.sizeBytes += audio.sizeBytes;
     }
-    this.evictOldest(room, this.limits.roomBytes);
-    this.evictOldest(this.all, this.limits.totalBytes);
+    this.#evictOldest(room, this.limits.roomBytes);
+    this.#evictOldest(this.#all, this.limits.totalBytes);
   }
 
   /** Oldest first. */
   list(roomId: string): TurnAudio[] {
-    return Array.from(this.rooms.get(roomId)?.entries ?? [], entry => entry.audio);
+    return Array.from(this.#rooms.get(roomId)?.entries ?? [], entry => entry.audio);
   }
 
   clear(roomId: string): void {
-    this.rooms.get(roomId)?.entries.forEach(entry => this.remove(entry));
+    this.#rooms.get(roomId)?.entries.forEach(entry => this.#remove(entry));
   }
 
-  private evictOldest(group: Omit<RoomEntries, 'roomId'>, maxBytes: number): void {
+  #evictOldest(group: Omit<RoomEntries, 'roomId'>, maxBytes: number): void {
     for (const entry of group.entries) {
       if (group.sizeBytes <= maxBytes) {
         return;
       }
-      this.remove(entry);
+      this.#remove(entry);
     }
   }
 
-  private remove(entry: Entry): void {
+  #remove(entry: Entry): void {
     clearTimeout(entry.expiryTimer);
-    for (const group of [entry.room, this.all]) {
+    for (const group of [entry.room, this.#all]) {
       group.entries.delete(entry);
       group.sizeBytes -= entry.audio.sizeBytes;
     }
     if (entry.room.entries.size === 0) {
-      this.rooms.delete(entry.room.roomId);
+      this.#rooms.delete(entry.room.roomId);
     }
   }
 }

@@ -11,9 +11,9 @@ import { WalkieListener } from './WalkieListener.js';
 
 /** Forwards the floor holder, and nobody else, to every other peer. */
 export class WalkieRoom extends Room {
-  private readonly listeners = new Map<string, WalkieListener>();
-  private turn: LiveTurn | undefined;
-  private replayEnabled = false;
+  readonly #listeners = new Map<string, WalkieListener>();
+  #turn: LiveTurn | undefined;
+  #replayEnabled = false;
 
   constructor(
     context: WorkerContext,
@@ -24,68 +24,72 @@ export class WalkieRoom extends Room {
   }
 
   setReplayEnabled(replayEnabled: boolean): void {
-    this.replayEnabled = replayEnabled;
+    this.#replayEnabled = replayEnabled;
     if (!replayEnabled) {
       this.replayStore.clear(this.roomId);
-      this.listeners.forEach(listener => listener.stopReplay());
+      this.#listeners.forEach(listener => listener.stopReplay());
     }
   }
 
   startTurn(grant: TurnGrant): void {
-    this.turn?.end();
+    this.#turn?.end();
     const turn = new LiveTurn(grant);
-    this.turn = turn;
+    this.#turn = turn;
     turn.once('mediaTimedOut', () => {
       this.context.emit('turnMediaTimedOut', { roomId: this.roomId, turnId: grant.turnId });
     });
     turn.once('ended', () => {
-      this.turn = undefined;
-      if (this.replayEnabled && turn.audio.sizeBytes > 0) {
+      this.#turn = undefined;
+      if (this.#replayEnabled && turn.audio.sizeBytes > 0) {
         this.replayStore.add(this.roomId, turn.audio);
       }
     });
 
-    const wakingListeners = new Set(grant.wakingListenerIds.map(id => this.getListener(id)));
-    for (const [userId, listener] of this.listeners) {
+    const wakingListeners = new Set(grant.wakingListenerIds.map(id => this.#getListener(id)));
+    for (const [userId, listener] of this.#listeners) {
       listener.stopReplay();
       if (userId !== grant.speakerId) {
         listener.handleTurnStart(turn.audio, wakingListeners.has(listener));
       }
       if (listener.isUnused) {
-        this.listeners.delete(userId);
+        this.#listeners.delete(userId);
       }
     }
   }
 
   async endTurn(turnId: string, drain: boolean): Promise<void> {
-    if (this.turn?.grant.turnId !== turnId) {
+    if (this.#turn?.grant.turnId !== turnId) {
       return;
     }
     if (drain) {
-      await this.turn.drain();
+      await this.#turn.drain();
     } else {
-      this.turn.end();
+      this.#turn.end();
     }
   }
 
+  listReplayableTurnIds(): string[] {
+    return this.replayStore.list(this.roomId).map(turn => turn.turnId);
+  }
+
   replayTurns(userId: string, turnIds: string[]): void {
-    if (this.turn) {
+    if (this.#turn) {
       return;
     }
     const storedTurns = new Map(
       this.replayStore.list(this.roomId).map(turn => [turn.turnId, turn]),
     );
-    this.getListener(userId).startReplay(turnIds.flatMap(turnId => storedTurns.get(turnId) ?? []));
+    this.#getListener(userId).startReplay(turnIds.flatMap(turnId => storedTurns.get(turnId) ?? []));
   }
 
   stopReplay(userId: string): void {
-    this.listeners.get(userId)?.stopReplay();
+    this.#listeners.get(userId)?.stopReplay();
   }
 
-  override close(): void {
-    this.turn?.end();
+  override async close(): Promise<void> {
+    this.#turn?.end();
     this.replayStore.clear(this.roomId);
-    super.close();
+    await super.close();
   }
 
   protected validateOffer({ audio, video }: Offer): void {
@@ -95,30 +99,31 @@ export class WalkieRoom extends Room {
   }
 
   protected attachPeer(userId: string, peer: Peer): void {
-    peer.audioTracks.forEach(track => this.getListener(userId).attach(new AudioDownlink(track)));
+    peer.audioTracks.forEach(track => this.#getListener(userId).attach(new AudioDownlink(track)));
   }
 
   protected detachPeer(userId: string): void {
-    this.listeners.get(userId)?.detach();
+    this.#listeners.get(userId)?.detach();
   }
 
   protected handleAudio(speakerId: string, uplinkPacket: UplinkPacket): void {
-    const packet = this.turn?.grant.speakerId === speakerId && this.turn.accept(uplinkPacket);
+    const packet = this.#turn?.grant.speakerId === speakerId && this.#turn.accept(uplinkPacket);
     if (!packet) {
       return;
     }
-    for (const [userId, listener] of this.listeners) {
+    this.recorder?.write(speakerId, packet);
+    for (const [userId, listener] of this.#listeners) {
       if (userId !== speakerId) {
         listener.sendLive(packet);
       }
     }
   }
 
-  private getListener(userId: string): WalkieListener {
+  #getListener(userId: string): WalkieListener {
     const listener =
-      this.listeners.get(userId) ??
+      this.#listeners.get(userId) ??
       new WalkieListener(this.context, { roomId: this.roomId, userId });
-    this.listeners.set(userId, listener);
+    this.#listeners.set(userId, listener);
     return listener;
   }
 }

@@ -1,3 +1,7 @@
+import { mkdir } from 'node:fs/promises';
+
+import type { RecordingTarget } from '../MediaRelay.js';
+import { RoomRecorder } from '../recording/RoomRecorder.js';
 import type { UplinkPacket } from '../transport/AudioUplink.js';
 import type { AudioProfile } from '../transport/mediaDescriptions.js';
 import { Peer } from '../transport/Peer.js';
@@ -7,6 +11,7 @@ import type { WorkerContext } from './WorkerContext.js';
 /** The peers of one room in one worker. A subclass decides what is forwarded to whom. */
 export abstract class Room {
   protected readonly peers = new Map<string, Peer>();
+  protected recorder: RoomRecorder | undefined;
 
   constructor(
     protected readonly context: WorkerContext,
@@ -24,7 +29,7 @@ export abstract class Room {
     const offer = parseOffer(offerSdp);
     this.validateOffer(offer);
     const peer = new Peer(this.context, offer, this.audioProfile);
-    this.removePeer(userId);
+    this.#removePeer(userId);
     this.peers.set(userId, peer);
 
     const address = { roomId: this.roomId, userId };
@@ -34,27 +39,47 @@ export abstract class Room {
       this.attachPeer(userId, peer);
     });
     peer.on('disconnected', () => {
-      this.removePeer(userId);
+      this.#removePeer(userId);
       this.context.emit('peerDisconnected', address);
     });
     return peer.answerSdp;
   }
 
   disconnectPeer(userId: string): void {
-    this.removePeer(userId);
+    this.#removePeer(userId);
   }
 
   countConnectedPeers(): number {
     return [...this.peers.values()].filter(peer => peer.state === 'connected').length;
   }
 
-  close(): void {
-    for (const userId of this.peers.keys()) {
-      this.removePeer(userId);
-    }
+  async startRecording({ directory, offsetMs }: RecordingTarget): Promise<void> {
+    const recorder = new RoomRecorder(directory, offsetMs, error => {
+      this.context.logError(error);
+      this.context.emit('recordingFailed', { roomId: this.roomId });
+    });
+    await mkdir(directory, { recursive: true });
+    await this.#replaceRecorder(recorder);
   }
 
-  private removePeer(userId: string): void {
+  async stopRecording(): Promise<void> {
+    await this.#replaceRecorder(undefined);
+  }
+
+  async close(): Promise<void> {
+    for (const userId of this.peers.keys()) {
+      this.#removePeer(userId);
+    }
+    await this.stopRecording();
+  }
+
+  async #replaceRecorder(recorder: RoomRecorder | undefined): Promise<void> {
+    const previousRecorder = this.recorder;
+    this.recorder = recorder;
+    await previousRecorder?.close();
+  }
+
+  #removePeer(userId: string): void {
     const peer = this.peers.get(userId);
     if (peer) {
       this.peers.delete(userId);

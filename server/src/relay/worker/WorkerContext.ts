@@ -11,7 +11,7 @@ export interface WorkerContext {
   settings: WorkerSettings;
   counters: PacketCounters;
   emit<Name extends keyof RelayEvents>(name: Name, payload: RelayEvents[Name][0]): void;
-  logError(error: unknown): void;
+  logError: (error: unknown) => void;
 }
 
 /** Wraps a library callback. Node reports an exception in a native callback only as a warning. */

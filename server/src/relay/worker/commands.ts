@@ -1,57 +1,73 @@
-import type {
-  PeerAddress,
-  RoomSettings,
-  TurnAddress,
-  TurnGrant,
-  WorkerStats,
-} from '../MediaRelay.js';
-import { ReplayStore } from '../walkie/ReplayStore.js';
-import { WalkieRoom } from '../walkie/WalkieRoom.js';
+import type { MediaRelay, WorkerStats } from '../MediaRelay.js';
+import { importVideoRooms, RoomRegistry } from './RoomRegistry.js';
 import type { WorkerContext } from './WorkerContext.js';
+
+type Input<Method extends Exclude<keyof MediaRelay, 'events'>> = Parameters<MediaRelay[Method]>[0];
+
+interface RoomAddress {
+  roomId: string;
+}
+
+function requireRoom<Room>(rooms: Map<string, Room>, roomId: string): Room {
+  const room = rooms.get(roomId);
+  if (!room) {
+    throw new Error(`Room ${roomId} is not open in a mode that supports this command`);
+  }
+  return room;
+}
 
 /** The operations that the server process can call in a worker. */
 export function createCommands(context: WorkerContext) {
-  const rooms = new Map<string, WalkieRoom>();
-  const replayStore = new ReplayStore();
-
-  function getRoom(roomId: string): WalkieRoom {
-    const room = rooms.get(roomId);
-    if (!room) {
-      throw new Error(`Room ${roomId} is not open in this worker`);
-    }
-    return room;
-  }
+  const rooms = new RoomRegistry(context);
 
   return {
-    configureRoom: ({ roomId, replayEnabled }: RoomSettings) => {
-      const room = rooms.get(roomId) ?? new WalkieRoom(context, roomId, replayStore);
-      rooms.set(roomId, room);
-      room.setReplayEnabled(replayEnabled);
-    },
-    closeRoom: ({ roomId }: { roomId: string }) => {
-      getRoom(roomId).close();
-      rooms.delete(roomId);
-    },
-    connectPeer: ({ roomId, userId, offerSdp }: PeerAddress & { offerSdp: string }) =>
-      getRoom(roomId).connectPeer(userId, offerSdp),
-    disconnectPeer: ({ roomId, userId }: PeerAddress) => getRoom(roomId).disconnectPeer(userId),
+    configureRoom: (settings: Input<'configureRoom'>) => rooms.configure(settings),
+    closeRoom: ({ roomId }: RoomAddress) => rooms.close(roomId),
+    closeAllRooms: () => Promise.all([...rooms.all.keys()].map(roomId => rooms.close(roomId))),
+    connectPeer: ({ roomId, userId, offerSdp }: Input<'connectPeer'>) =>
+      requireRoom(rooms.all, roomId).connectPeer(userId, offerSdp),
+    disconnectPeer: ({ roomId, userId }: Input<'disconnectPeer'>) =>
+      rooms.all.get(roomId)?.disconnectPeer(userId),
 
-    startTurn: (grant: TurnGrant) => getRoom(grant.roomId).startTurn(grant),
-    endTurn: ({ roomId, turnId, drain }: TurnAddress & { drain: boolean }) =>
-      getRoom(roomId).endTurn(turnId, drain),
-    listReplayableTurnIds: ({ roomId }: { roomId: string }) =>
-      replayStore.list(roomId).map(turn => turn.turnId),
-    replayTurns: ({ roomId, userId, turnIds }: PeerAddress & { turnIds: string[] }) =>
-      getRoom(roomId).replayTurns(userId, turnIds),
-    stopReplay: ({ roomId, userId }: PeerAddress) => getRoom(roomId).stopReplay(userId),
+    startTurn: (grant: Input<'startTurn'>) =>
+      requireRoom(rooms.walkie, grant.roomId).startTurn(grant),
+    endTurn: ({ roomId, turnId, drain }: Input<'endTurn'>) =>
+      rooms.walkie.get(roomId)?.endTurn(turnId, drain),
+    listReplayableTurnIds: ({ roomId }: RoomAddress) =>
+      rooms.walkie.get(roomId)?.listReplayableTurnIds() ?? [],
+    replayTurns: ({ roomId, userId, turnIds }: Input<'replayTurns'>) =>
+      rooms.walkie.get(roomId)?.replayTurns(userId, turnIds),
+    stopReplay: ({ roomId, userId }: Input<'stopReplay'>) =>
+      rooms.walkie.get(roomId)?.stopReplay(userId),
 
+    setSendPermissions: ({ roomId, userId, ...permissions }: Input<'setSendPermissions'>) =>
+      rooms.video.get(roomId)?.setSendPermissions(userId, permissions),
+    connectVideoUplink: ({ roomId, userId, kind, offerSdp }: Input<'connectVideoUplink'>) =>
+      requireRoom(rooms.video, roomId).connectVideoUplink(userId, kind, offerSdp),
+    disconnectVideoUplink: ({ roomId, userId, kind }: Input<'disconnectVideoUplink'>) =>
+      rooms.video.get(roomId)?.disconnectVideoUplink(userId, kind),
+    setVideoSubscriptions: ({ roomId, userId, subscriptions }: Input<'setVideoSubscriptions'>) =>
+      rooms.video.get(roomId)?.setVideoSubscriptions(userId, subscriptions),
+
+    listenForEdges: ({ roomId }: RoomAddress) => requireRoom(rooms.podium, roomId).listenForEdges(),
+    connectToOrigin: ({ roomId, socketPath }: RoomAddress & { socketPath: string }) =>
+      requireRoom(rooms.podium, roomId).connectToOrigin(socketPath),
+
+    startRecording: (target: Input<'startRecording'>) =>
+      requireRoom(rooms.all, target.roomId).startRecording(target),
+    stopRecording: ({ roomId }: RoomAddress) => rooms.all.get(roomId)?.stopRecording(),
+
+    preloadModules: async () => {
+      await importVideoRooms();
+    },
     getStats: (): WorkerStats => {
       const { user, system } = process.cpuUsage();
+      const peerCounts = [...rooms.all.values()].map(room => room.countConnectedPeers());
       return {
         ...context.counters,
         pid: process.pid,
-        roomIds: [...rooms.keys()],
-        peerCount: [...rooms.values()].reduce((sum, room) => sum + room.countConnectedPeers(), 0),
+        roomIds: [...rooms.all.keys()],
+        peerCount: peerCounts.reduce((sum, count) => sum + count, 0),
         cpuTimeMs: (user + system) / 1000,
         memoryBytes: process.memoryUsage.rss(),
       };

@@ -5,8 +5,12 @@ import { createCommands } from './commands.js';
 import type { CommandMessage, WorkerMessage } from './protocol.js';
 
 function sendMessage(message: WorkerMessage): void {
-  // A write fails only when the server process has ended, before `disconnect` is emitted.
-  process.send?.(message, undefined, undefined, error => error && process.exit(0));
+  // A write fails only when the channel has closed, which the `disconnect` listener handles.
+  process.send?.(message, undefined, undefined, () => undefined);
+}
+
+function logError(error: unknown): void {
+  sendMessage({ type: 'error', error });
 }
 
 const roomQueue = new KeyedQueue();
@@ -14,7 +18,7 @@ const commands = createCommands({
   settings: JSON.parse(process.argv[2] ?? '') as WorkerSettings,
   counters: { sentPacketCount: 0, failedPacketCount: 0 },
   emit: (name, payload) => sendMessage({ type: 'event', name, payload }),
-  logError: error => sendMessage({ type: 'error', error }),
+  logError,
 });
 
 async function runCommand({ requestId, name, input }: CommandMessage): Promise<void> {
@@ -30,7 +34,9 @@ async function runCommand({ requestId, name, input }: CommandMessage): Promise<v
 process.on('message', (message: CommandMessage) => {
   void roomQueue.run(message.input?.roomId ?? '', () => runCommand(message));
 });
+// werift does not await all of its promises, and one connection's failure must not end every room.
+process.on('unhandledRejection', logError);
 // The channel also closes when the server process is killed.
-process.on('disconnect', () => process.exit(0));
+process.on('disconnect', () => void commands.closeAllRooms().finally(() => process.exit(0)));
 // Ctrl-C signals the whole process group, and the server stops its workers last.
 process.on('SIGINT', () => undefined);

@@ -1,0 +1,81 @@
+import { type Track, Video } from 'node-datachannel';
+import {
+  PictureLossIndication,
+  RtcpPacketConverter,
+  RTP_EXTENSION_URI,
+  serializeTransportWideCC,
+  Vp8Packetizer,
+} from 'werift';
+
+import { createSsrc } from '../src/relay/rtp/rtpPacket.js';
+import { ClientConnection } from './ClientConnection.js';
+
+const PAYLOAD_TYPE = 96;
+const RID_EXTENSION_ID = 1;
+const TRANSPORT_SEQUENCE_EXTENSION_ID = 2;
+const TICKS_PER_MS = 90;
+
+interface VideoUplinkClientEvents {
+  closed: [];
+  keyFrameRequested: [layer: number];
+}
+
+/** Sends already encoded VP8 frames to the relay, as a phone's camera or screen does. */
+export class VideoUplinkClient extends ClientConnection<VideoUplinkClientEvents> {
+  readonly #layers: { ssrc: number; rid: string; packetizer: Vp8Packetizer }[];
+  readonly #track: Track;
+  #transportSequenceNumber = 0;
+
+  constructor({ layerCount = 3, bindAddress }: { layerCount?: number; bindAddress?: string } = {}) {
+    super(bindAddress);
+    this.#layers = Array.from({ length: layerCount }, (_, layer) => {
+      const ssrc = createSsrc();
+      const packetizer = new Vp8Packetizer({ ssrc, payloadType: PAYLOAD_TYPE });
+      return { ssrc, rid: `r${layer}`, packetizer };
+    });
+    const description = new Video('0', 'SendOnly');
+    description.addVP8Codec(PAYLOAD_TYPE);
+    [
+      `a=rtcp-fb:${PAYLOAD_TYPE} transport-cc`,
+      `a=extmap:${RID_EXTENSION_ID} ${RTP_EXTENSION_URI.sdesRTPStreamID}`,
+      `a=extmap:${TRANSPORT_SEQUENCE_EXTENSION_ID} ${RTP_EXTENSION_URI.transportWideCC}`,
+      ...this.#layers.map(({ rid }) => `a=rid:${rid} send`),
+      `a=simulcast:send ${this.#layers.map(({ rid }) => rid).join(';')}`,
+    ].forEach(line => description.parseSdpLine(line));
+    this.#track = this.addTrack(description, data => this.#handleFeedback(data));
+  }
+
+  sendFrame(layer: number, frame: Buffer): void {
+    const stream = this.#layers[layer];
+    if (!stream) {
+      throw new RangeError(`layer must be below ${this.#layers.length}, but is ${layer}`);
+    }
+    const timestamp = (performance.now() * TICKS_PER_MS) >>> 0;
+    for (const packet of stream.packetizer.packetize(frame, timestamp)) {
+      packet.header.extensions = [
+        { id: RID_EXTENSION_ID, payload: Buffer.from(stream.rid) },
+        {
+          id: TRANSPORT_SEQUENCE_EXTENSION_ID,
+          payload: serializeTransportWideCC(this.#transportSequenceNumber++ & 0xffff),
+        },
+      ];
+      this.sendOnTrack(this.#track, packet.serialize());
+    }
+  }
+
+  protected handleClosure(): void {
+    this.emit('closed');
+  }
+
+  #handleFeedback(data: Buffer): void {
+    for (const packet of RtcpPacketConverter.deSerialize(data)) {
+      if ('feedback' in packet && packet.feedback instanceof PictureLossIndication) {
+        const { mediaSsrc } = packet.feedback;
+        this.emit(
+          'keyFrameRequested',
+          this.#layers.findIndex(({ ssrc }) => ssrc === mediaSsrc),
+        );
+      }
+    }
+  }
+}

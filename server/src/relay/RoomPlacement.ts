@@ -1,0 +1,107 @@
+import type { PeerAddress, RoomSettings } from './MediaRelay.js';
+import { parseOffer } from './transport/sdp.js';
+import type { WorkerProcess } from './WorkerProcess.js';
+
+/**
+ * Records which workers hold a room's peers. Everyone is on `origin`, except that a podium's
+ * receive-only peers are spread over all workers. The other workers are the room's edges.
+ */
+export class RoomPlacement {
+  readonly #userIdsByWorker = new Map<WorkerProcess, Set<string>>();
+  readonly #pendingChanges = new Map<string, Promise<unknown>>();
+
+  constructor(
+    private readonly settings: RoomSettings,
+    readonly origin: WorkerProcess,
+    private readonly workers: WorkerProcess[],
+  ) {
+    this.#userIdsByWorker.set(origin, new Set());
+  }
+
+  findWorker(userId: string): WorkerProcess | undefined {
+    return this.workers.find(worker => this.#userIdsByWorker.get(worker)?.has(userId));
+  }
+
+  /** False for an event about a connection that a later call has replaced or disconnected. */
+  isCurrentPeer(userId: string, worker: WorkerProcess): boolean {
+    return this.findWorker(userId) === worker && !this.#pendingChanges.has(userId);
+  }
+
+  async connectPeer({
+    roomId,
+    userId,
+    offerSdp,
+  }: PeerAddress & { offerSdp: string }): Promise<string> {
+    const previousWorker = this.findWorker(userId);
+    const worker = this.#isListener(offerSdp)
+      ? (previousWorker ?? this.#findLeastUsedWorker())
+      : this.origin;
+    if (previousWorker && previousWorker !== worker) {
+      this.disconnectPeer({ roomId, userId });
+    }
+    (this.#userIdsByWorker.get(worker) ?? this.#openEdge(worker)).add(userId);
+
+    const answer = worker.request('connectPeer', { roomId, userId, offerSdp });
+    this.#pendingChanges.set(userId, answer);
+    try {
+      return await answer;
+    } finally {
+      if (this.#pendingChanges.get(userId) === answer) {
+        this.#pendingChanges.delete(userId);
+      }
+    }
+  }
+
+  disconnectPeer(peer: PeerAddress): void {
+    // The origin holds the user's video uplinks, wherever the main connection is.
+    for (const [worker, userIds] of this.#userIdsByWorker) {
+      if (userIds.delete(peer.userId) || worker === this.origin) {
+        worker.send('disconnectPeer', peer);
+      }
+    }
+  }
+
+  /** Forgets a crashed edge, and returns the users who were connected to it. */
+  removeEdge(worker: WorkerProcess): string[] {
+    const userIds = [...(this.#userIdsByWorker.get(worker) ?? [])];
+    this.#userIdsByWorker.delete(worker);
+    return userIds;
+  }
+
+  close(): void {
+    for (const worker of this.#userIdsByWorker.keys()) {
+      if (worker.isRunning) {
+        worker.send('closeRoom', { roomId: this.settings.roomId });
+      }
+    }
+    this.#userIdsByWorker.clear();
+  }
+
+  #isListener(offerSdp: string): boolean {
+    return this.settings.mode === 'podium' && !parseOffer(offerSdp).audio[0]?.sends;
+  }
+
+  #findLeastUsedWorker(): WorkerProcess {
+    const countPeers = (worker: WorkerProcess) => this.#userIdsByWorker.get(worker)?.size ?? 0;
+    return this.workers.reduce(
+      (best, worker) => (countPeers(worker) < countPeers(best) ? worker : best),
+      this.origin,
+    );
+  }
+
+  #openEdge(edge: WorkerProcess): Set<string> {
+    const { roomId } = this.settings;
+    const userIds = new Set<string>();
+    this.#userIdsByWorker.set(edge, userIds);
+    edge.send('configureRoom', this.settings);
+    this.origin.request('listenForEdges', { roomId }).then(
+      socketPath => {
+        if (this.#userIdsByWorker.get(edge) === userIds) {
+          edge.send('connectToOrigin', { roomId, socketPath });
+        }
+      },
+      (error: unknown) => this.origin.logFailure('listenForEdges', error),
+    );
+    return userIds;
+  }
+}

@@ -1,0 +1,54 @@
+import type { TransportWideCC } from 'werift';
+
+/** Bounds the memory used for a client that sends no feedback. */
+const HISTORY_SIZE = 2048;
+
+export interface SentPacket {
+  sequenceNumber: number;
+  sentAtMs: number;
+  sizeBytes: number;
+  status: 'unknown' | 'lost' | 'received';
+}
+
+export interface Delivery {
+  sentAtMs: number;
+  sizeBytes: number;
+  /** On the client's clock. Absent for a lost packet. */
+  receivedAtMs?: number;
+}
+
+/** Numbers one client's video packets, and matches its transport-wide feedback to them. */
+export class DeliveryTracker {
+  sentBytes = 0;
+
+  readonly #history: SentPacket[] = [];
+  #nextSequenceNumber = 0;
+
+  /** Feedback updates the `status` of the returned object. */
+  addPacket(sizeBytes: number): SentPacket {
+    const sequenceNumber = this.#nextSequenceNumber++ & 0xffff;
+    const sentAtMs = performance.now();
+    const packet: SentPacket = { sequenceNumber, sentAtMs, sizeBytes, status: 'unknown' };
+    this.#history[sequenceNumber % HISTORY_SIZE] = packet;
+    this.sentBytes += sizeBytes;
+    return packet;
+  }
+
+  /** Returns first reports only: the timing of a retransmission says nothing about the link. */
+  applyFeedback(feedback: TransportWideCC): Delivery[] {
+    const deliveries: Delivery[] = [];
+    const results = feedback.packetStatusCount <= HISTORY_SIZE ? feedback.packetResults : [];
+    for (const { sequenceNumber, received, receivedAtMs } of results) {
+      const packet = this.#history[sequenceNumber % HISTORY_SIZE];
+      if (packet?.sequenceNumber !== sequenceNumber || packet.status === 'received') {
+        continue;
+      }
+      if (packet.status === 'unknown') {
+        const { sentAtMs, sizeBytes } = packet;
+        deliveries.push({ sentAtMs, sizeBytes, receivedAtMs: received ? receivedAtMs : undefined });
+      }
+      packet.status = received ? 'received' : 'lost';
+    }
+    return deliveries;
+  }
+}
