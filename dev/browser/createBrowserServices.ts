@@ -1,6 +1,7 @@
 import type { PlatformServices } from '../../src/platform/services';
 import { FakeBilling } from '../FakeBilling';
 import { browserFileSystem, browserPhotoPicker } from './browserFiles';
+import { browserQrCamera } from './browserQrCamera';
 import { createTabStorage } from './createTabStorage';
 
 export function createBrowserServices(): PlatformServices {
@@ -13,6 +14,7 @@ export function createBrowserServices(): PlatformServices {
     crashReporter: { reportError: error => reportError(error) },
     fileSystem: browserFileSystem,
     photoPicker: browserPhotoPicker,
+    qrCamera: browserQrCamera,
     secureStorage: createTabStorage('keychain:'),
     storage: createTabStorage('storage:'),
     systemUi: {

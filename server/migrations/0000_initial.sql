@@ -1,6 +1,7 @@
 CREATE TYPE "public"."moderation_action" AS ENUM('mute', 'unmute', 'remove', 'ban', 'unban', 'admit', 'deny', 'role');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('message', 'meet_pin', 'event_reminder', 'member_waiting', 'report', 'broadcast_live');--> statement-breakpoint
 CREATE TYPE "public"."notification_level" AS ENUM('all', 'mentions', 'off');--> statement-breakpoint
+CREATE TYPE "public"."report_reason" AS ENUM('spam', 'harassment', 'inappropriate', 'other');--> statement-breakpoint
 CREATE TYPE "public"."location_mode" AS ENUM('off', 'approx', 'exact');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('waiting', 'active', 'banned', 'removed');--> statement-breakpoint
 CREATE TYPE "public"."member_role" AS ENUM('host', 'cohost', 'presenter', 'member', 'listener');--> statement-breakpoint
@@ -152,6 +153,18 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_subject_unique" UNIQUE("room_id","kind","subject_id")
 );
 --> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"reporter_id" uuid,
+	"target_id" uuid,
+	"message_id" uuid,
+	"reason" "report_reason" NOT NULL,
+	"details" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "memberships" (
 	"room_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -237,6 +250,9 @@ ALTER TABLE "notification_levels" ADD CONSTRAINT "notification_levels_room_id_ro
 ALTER TABLE "notification_levels" ADD CONSTRAINT "notification_levels_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -266,6 +282,9 @@ CREATE INDEX "notification_levels_user_index" ON "notification_levels" USING btr
 CREATE INDEX "notifications_room_index" ON "notifications" USING btree ("room_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_author_index" ON "notifications" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "notifications_due_index" ON "notifications" USING btree ("next_attempt_at") WHERE "notifications"."next_attempt_at" is not null;--> statement-breakpoint
+CREATE INDEX "reports_room_index" ON "reports" USING btree ("room_id","resolved_at","created_at");--> statement-breakpoint
+CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_target_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "memberships_list_index" ON "memberships" USING btree ("room_id","status","role","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "rooms_owner_index" ON "rooms" USING btree ("owner_id");--> statement-breakpoint

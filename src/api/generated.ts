@@ -13,6 +13,7 @@ export const addTagTypes = [
   "Messages",
   "Reactions",
   "Readers",
+  "Reports",
   "Me",
   "Realtime",
 ] as const;
@@ -337,6 +338,36 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Members"],
       }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/rooms/${queryArg.roomId}/reports`,
+            method: "POST",
+            body: queryArg.newReport,
+          }),
+          invalidatesTags: ["Reports"],
+        },
+      ),
+      listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/reports`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Reports", "Members"],
+      }),
+      resolveReport: build.mutation<
+        ResolveReportApiResponse,
+        ResolveReportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/reports/${queryArg.reportId}/resolve`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Reports"],
+      }),
       listRooms: build.query<ListRoomsApiResponse, ListRoomsApiArg>({
         query: (queryArg) => ({
           url: `/rooms`,
@@ -598,6 +629,22 @@ export type ListModerationLogApiArg = {
 export type AdmitAllApiResponse = /** status 200 Success */ AdmissionResult;
 export type AdmitAllApiArg = {
   roomId: string;
+};
+export type CreateReportApiResponse = unknown;
+export type CreateReportApiArg = {
+  roomId: string;
+  newReport: NewReport;
+};
+export type ListReportsApiResponse = /** status 200 Success */ ReportPage;
+export type ListReportsApiArg = {
+  roomId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type ResolveReportApiResponse = unknown;
+export type ResolveReportApiArg = {
+  roomId: string;
+  reportId: string;
 };
 export type ListRoomsApiResponse = /** status 200 Success */ RoomPage;
 export type ListRoomsApiArg = {
@@ -1060,6 +1107,30 @@ export type AdmissionResult = {
   /** People who still wait because the room is full. */
   waitingCount: number;
 };
+export type ReportReason = "spam" | "harassment" | "inappropriate" | "other";
+export type NewReport = {
+  /** The reported person. Ignored with messageId. */
+  targetId?: string;
+  messageId?: string;
+  reason: ReportReason;
+  /** 0 to 4000 characters (grapheme clusters). */
+  details?: string;
+};
+export type Report = {
+  id: string;
+  reporter: Profile | null;
+  target: Member | null;
+  messageId: string | null;
+  /** null if the message is gone or encrypted. */
+  messageText: string | null;
+  reason: ReportReason;
+  details: string;
+  createdAt: string;
+};
+export type ReportPage = {
+  items: Report[];
+  nextCursor: string | null;
+};
 export type RoomPage = {
   items: Room[];
   nextCursor: string | null;
@@ -1194,6 +1265,10 @@ export type ServerEvent =
       memberCount: number;
     }
   | {
+      type: "reports.changed";
+      roomId: string;
+    }
+  | {
       type: "room.updated";
       roomId: string;
     }
@@ -1300,6 +1375,9 @@ export const {
   useModerateMemberMutation,
   useListModerationLogQuery,
   useAdmitAllMutation,
+  useCreateReportMutation,
+  useListReportsQuery,
+  useResolveReportMutation,
   useListRoomsQuery,
   useCreateRoomMutation,
   useSearchRoomsQuery,

@@ -1,13 +1,17 @@
 import { addConnectionListeners } from '../features/connection/connectionListeners';
 import { addInviteListeners } from '../features/invites/inviteListeners';
+import { addBlockListeners } from '../features/blocks/blockListeners';
+import { addReportListeners } from '../features/reports/reportListeners';
 import { addRoomListeners } from '../features/rooms/roomListeners';
 import { addSessionListeners } from '../features/session/sessionListeners';
 import type { StartListening } from './redux';
 
 /** Side effects run here, outside React, so that they also run with no screen mounted. */
 export function addAppListeners(startListening: StartListening): void {
+  addBlockListeners(startListening);
   addConnectionListeners(startListening);
   addInviteListeners(startListening);
+  addReportListeners(startListening);
   addRoomListeners(startListening);
   addSessionListeners(startListening);
 }

@@ -9,6 +9,7 @@ const STORAGE_KEY_PREFIX = 'v1:';
 /** The fields of each slice that survive a restart. Other fields start from their initial value. */
 const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] } = {
   account: ['user'],
+  blocks: ['ids', 'entities', 'isLoaded'],
   navigation: ['requestedRoute'],
   preferences: ['appearance', 'isHandsFree', 'areSoundsEnabled', 'isVibrationEnabled'],
   rooms: ['ids', 'entities', 'isLoaded'],

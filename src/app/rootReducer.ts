@@ -2,6 +2,7 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { baseApi } from '../api/baseApi';
 import { accountSlice } from '../features/account/accountSlice';
+import { blocksSlice } from '../features/blocks/blocksSlice';
 import { connectionSlice } from '../features/connection/connectionSlice';
 import { preferencesSlice } from '../features/preferences/preferencesSlice';
 import { roomsSlice } from '../features/rooms/roomsSlice';
@@ -12,6 +13,7 @@ import { navigationSlice } from '../navigation/navigationSlice';
 const combinedReducer = combineSlices(
   accountSlice,
   baseApi,
+  blocksSlice,
   connectionSlice,
   navigationSlice,
   preferencesSlice,

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { RoomProvider } from '../features/rooms/components/RoomProvider';
+import { BlockedPeopleScreen } from '../screens/main/BlockedPeopleScreen';
 import { CreateRoomScreen } from '../screens/main/CreateRoomScreen';
 import { JoinRoomScreen } from '../screens/main/JoinRoomScreen';
 import { PlansScreen } from '../screens/main/PlansScreen';
@@ -39,6 +40,7 @@ export function MainStack() {
         <Stack.Screen name="CreateRoom" component={CreateRoomScreen} />
         <Stack.Screen name="Plans" component={PlansScreen} />
         <Stack.Screen name="JoinRoom" component={JoinRoomScreen} />
+        <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
 
         {/* These screens take a `roomId` parameter and read the room with `useRoom`. */}
         <Stack.Group screenLayout={renderRoomLayout}>

@@ -24,6 +24,7 @@ export type MainStackParams = {
   CreateRoom: undefined;
   Plans: { reason?: UpgradeReason } | undefined;
   JoinRoom: { code: string } | undefined;
+  BlockedPeople: undefined;
 
   Room: { roomId: string } & Partial<NavigatorScreenParams<RoomTabParams>>;
   EditRoom: { roomId: string };

@@ -2,6 +2,7 @@ import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { FileSystem } from './files';
 import type { PhotoPicker } from './photoPicker';
+import type { QrCamera } from './qrCamera';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { SystemUi } from './system';
 
@@ -11,6 +12,7 @@ export interface PlatformServices {
   crashReporter: CrashReporter;
   fileSystem: FileSystem;
   photoPicker: PhotoPicker;
+  qrCamera: QrCamera;
   secureStorage: SecureStorage;
   storage: KeyValueStorage;
   systemUi: SystemUi;

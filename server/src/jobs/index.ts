@@ -2,5 +2,6 @@ import { billingJobs } from './billing.js';
 import { chatJobs } from './chat.js';
 import { cleanupJobs } from './cleanup.js';
 import type { Job } from './job.js';
+import { reportJobs } from './reports.js';
 
-export const jobs: Job[] = [...billingJobs, ...chatJobs, ...cleanupJobs];
+export const jobs: Job[] = [...billingJobs, ...chatJobs, ...cleanupJobs, ...reportJobs];

@@ -9,6 +9,7 @@ import { memberOperations } from './members.js';
 import { messageOperations } from './messages.js';
 import { moderationOperations } from './moderation.js';
 import type { Operation } from './operation.js';
+import { reportOperations } from './reports.js';
 import { roomOperations } from './rooms.js';
 import { userOperations } from './users.js';
 
@@ -24,6 +25,7 @@ export const operations: Operation[] = [
   ...memberOperations,
   ...messageOperations,
   ...moderationOperations,
+  ...reportOperations,
   ...roomOperations,
   ...userOperations,
 ];

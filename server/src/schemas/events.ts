@@ -4,6 +4,7 @@ import { chatClientEvents, chatServerEvents } from './chatEvents.js';
 import { connectionClientEvents, connectionServerEvents } from './connection.js';
 import { mapClientEvents, mapServerEvents } from './map.js';
 import { memberServerEvents } from './members.js';
+import { reportServerEvents } from './reports.js';
 import { roomServerEvents } from './rooms.js';
 import { userServerEvents } from './users.js';
 
@@ -17,6 +18,7 @@ export const serverEventSchema = z
     ...connectionServerEvents,
     ...mapServerEvents,
     ...memberServerEvents,
+    ...reportServerEvents,
     ...roomServerEvents,
     ...userServerEvents,
   ])

@@ -1,21 +1,16 @@
 import { getErrorCode } from '../../api/errors';
-import { api, type Room } from '../../api/generated';
+import { fetchAllPages } from '../../api/fetchAllPages';
+import { api } from '../../api/generated';
 import { FETCH_ONCE } from '../../api/queryOptions';
 import type { AppThunk } from '../../app/redux';
 import { roomsLoaded, roomsLoadFailed } from './roomsSlice';
 
 export function loadRooms(): AppThunk<Promise<void>> {
   return async dispatch => {
-    const rooms: Room[] = [];
-    let cursor: string | undefined;
     try {
-      do {
-        const page = await dispatch(
-          api.endpoints.listRooms.initiate({ cursor, limit: 200 }, FETCH_ONCE),
-        ).unwrap();
-        rooms.push(...page.items);
-        cursor = page.nextCursor ?? undefined;
-      } while (cursor);
+      const rooms = await fetchAllPages(query =>
+        dispatch(api.endpoints.listRooms.initiate(query, FETCH_ONCE)).unwrap(),
+      );
       dispatch(roomsLoaded(rooms));
     } catch (error) {
       dispatch(roomsLoadFailed(getErrorCode(error) ?? 'internal'));

@@ -7,6 +7,7 @@ import { keychainStorage } from './keychainStorage';
 import { nativeBilling } from './nativeBilling';
 import { nativeFileSystem } from './nativeFileSystem';
 import { nativePhotoPicker } from './nativePhotoPicker';
+import { nativeQrCamera } from './nativeQrCamera';
 import { nativeSystemUi } from './nativeSystemUi';
 
 export function createNativeServices(config: AppConfig): PlatformServices {
@@ -15,6 +16,7 @@ export function createNativeServices(config: AppConfig): PlatformServices {
     crashReporter: createSentryReporter(config.sentryDsn),
     fileSystem: nativeFileSystem,
     photoPicker: nativePhotoPicker,
+    qrCamera: nativeQrCamera,
     secureStorage: keychainStorage,
     storage: AsyncStorage,
     systemUi: nativeSystemUi,

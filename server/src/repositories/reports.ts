@@ -1,0 +1,98 @@
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+
+import { type Database, getOnlyRow } from '../db/client.js';
+import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
+import { messages } from '../db/tables/messages.js';
+import { type ReportRow, reports } from '../db/tables/reports.js';
+import { memberships, rooms } from '../db/tables/rooms.js';
+import { users } from '../db/tables/users.js';
+import type { CreationKey } from '../schemas/creationKey.js';
+import { isVisibleIn } from './messages.js';
+import { profileColumns } from './users.js';
+
+const reporters = alias(users, 'reporters');
+
+function selectReports(db: Database, roomId: string, now: Date) {
+  return db
+    .select({
+      report: reports,
+      room: { name: rooms.name, encrypted: rooms.encrypted },
+      reporter: {
+        id: reporters.id,
+        displayName: reporters.displayName,
+        avatarUrl: reporters.avatarUrl,
+      },
+      target: profileColumns,
+      targetMembership: memberships,
+      message: { body: messages.body, attachments: messages.attachments },
+    })
+    .from(reports)
+    .innerJoin(rooms, eq(rooms.id, reports.roomId))
+    .leftJoin(reporters, eq(reporters.id, reports.reporterId))
+    .leftJoin(users, eq(users.id, reports.targetId))
+    .leftJoin(
+      memberships,
+      and(eq(memberships.roomId, reports.roomId), eq(memberships.userId, reports.targetId)),
+    )
+    .leftJoin(messages, and(eq(messages.id, reports.messageId), isVisibleIn(roomId, now)));
+}
+
+export type ReportDetails = Awaited<ReturnType<typeof selectReports>>[number];
+
+/** A host can neither read nor resolve a report about themselves. */
+function isOpenFor(roomId: string, viewerId: string) {
+  return and(
+    eq(reports.roomId, roomId),
+    isNull(reports.resolvedAt),
+    sql`${reports.targetId} is distinct from ${viewerId}`,
+  );
+}
+
+export function insertReport(
+  db: Database,
+  report: typeof reports.$inferInsert,
+): Promise<ReportRow> {
+  return db.insert(reports).values(report).returning().then(getOnlyRow);
+}
+
+export async function findReport(
+  db: Database,
+  roomId: string,
+  reportId: string,
+  now: Date,
+): Promise<ReportDetails | undefined> {
+  const [details] = await selectReports(db, roomId, now).where(eq(reports.id, reportId));
+  return details;
+}
+
+interface ReportFilter {
+  roomId: string;
+  viewerId: string;
+  now: Date;
+  before: CreationKey | undefined;
+  limit: number;
+}
+
+export function listOpenReports(
+  db: Database,
+  { roomId, viewerId, now, before, limit }: ReportFilter,
+): Promise<ReportDetails[]> {
+  return selectReports(db, roomId, now)
+    .where(and(isOpenFor(roomId, viewerId), isCreatedBefore(reports, before)))
+    .orderBy(...orderNewestFirst(reports))
+    .limit(limit);
+}
+
+export async function resolveReport(
+  db: Database,
+  roomId: string,
+  viewerId: string,
+  reportId: string,
+  resolvedAt: Date,
+): Promise<void> {
+  await db
+    .update(reports)
+    .set({ resolvedAt })
+    .where(and(eq(reports.id, reportId), isOpenFor(roomId, viewerId)));
+}

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { reportReason } from '../db/tables/reports.js';
+import { idSchema, roomParamsSchema, timestampSchema } from './common.js';
+import { INPUT_LIMITS } from './limits.js';
+import { memberSchema } from './members.js';
+import { createPageSchema } from './pagination.js';
+import { createTextSchema } from './text.js';
+import { profileSchema } from './users.js';
+
+const reportReasonSchema = z.enum(reportReason.enumValues).meta({ id: 'ReportReason' });
+
+export const reportParamsSchema = roomParamsSchema.extend({ reportId: idSchema });
+
+export const newReportSchema = z
+  .object({
+    targetId: idSchema.optional().describe('The reported person. Ignored with messageId.'),
+    messageId: idSchema.optional(),
+    reason: reportReasonSchema,
+    details: createTextSchema(0, INPUT_LIMITS.messageMaxLength).optional(),
+  })
+  .meta({ id: 'NewReport' });
+
+const reportSchema = z
+  .object({
+    id: idSchema,
+    reporter: profileSchema.nullable(),
+    target: memberSchema.nullable(),
+    messageId: idSchema.nullable(),
+    messageText: z.string().nullable().describe('null if the message is gone or encrypted.'),
+    reason: reportReasonSchema,
+    details: z.string(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'Report' });
+
+export const reportPageSchema = createPageSchema('ReportPage', reportSchema);
+
+export const reportServerEvents = [
+  z
+    .object({ type: z.literal('reports.changed'), roomId: idSchema })
+    .describe("Sent to the room's hosts."),
+] as const;
+
+export type NewReport = z.infer<typeof newReportSchema>;
+export type Report = z.infer<typeof reportSchema>;

@@ -1,0 +1,20 @@
+import type { Profile } from '../../../api/generated';
+import { useAppDispatch } from '../../../app/redux';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import type { SheetProps } from '../../../components/Sheet';
+import { blockUser } from '../blockThunks';
+
+export function BlockSheet({ user, isOpen, onClose }: SheetProps & { user: Profile }) {
+  const dispatch = useAppDispatch();
+
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={`Block ${user.displayName}?`}
+      message="You won’t see their messages or get alerts from them, and they won’t be told. You’ll still hear them live in rooms you share."
+      confirmLabel="Block"
+      onConfirm={() => dispatch(blockUser(user))}
+    />
+  );
+}

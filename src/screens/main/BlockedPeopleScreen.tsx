@@ -1,0 +1,15 @@
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { BlockedUserList } from '../../features/blocks/components/BlockedUserList';
+
+export function BlockedPeopleScreen() {
+  return (
+    <Screen>
+      <Header title="Blocked people" />
+      <ScrollBody>
+        <BlockedUserList />
+      </ScrollBody>
+    </Screen>
+  );
+}
