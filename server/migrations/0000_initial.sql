@@ -209,6 +209,20 @@ CREATE TABLE "subscriptions" (
 	CONSTRAINT "subscriptions_pkey" PRIMARY KEY("store","purchase_id")
 );
 --> statement-breakpoint
+CREATE TABLE "channel_listeners" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"room_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "turns" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"speaker_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone,
+	"duration_sec" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -257,6 +271,10 @@ ALTER TABLE "memberships" ADD CONSTRAINT "memberships_room_id_rooms_id_fk" FOREI
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channel_listeners" ADD CONSTRAINT "channel_listeners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "channel_listeners" ADD CONSTRAINT "channel_listeners_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "turns" ADD CONSTRAINT "turns_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "turns" ADD CONSTRAINT "turns_speaker_id_users_id_fk" FOREIGN KEY ("speaker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_one_active_per_user" ON "sessions" USING btree ("user_id") WHERE "sessions"."replaced_at" is null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
@@ -290,4 +308,8 @@ CREATE INDEX "memberships_list_index" ON "memberships" USING btree ("room_id","s
 CREATE INDEX "rooms_owner_index" ON "rooms" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "rooms_search_index" ON "rooms" USING btree ("hidden","created_at","id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "subscriptions_expiry_index" ON "subscriptions" USING btree ("expires_at") WHERE "subscriptions"."status" = 'active';
+CREATE INDEX "subscriptions_expiry_index" ON "subscriptions" USING btree ("expires_at") WHERE "subscriptions"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "channel_listeners_room_index" ON "channel_listeners" USING btree ("room_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "turns_one_open_per_room" ON "turns" USING btree ("room_id") WHERE "turns"."ended_at" is null;--> statement-breakpoint
+CREATE INDEX "turns_room_index" ON "turns" USING btree ("room_id");--> statement-breakpoint
+CREATE INDEX "turns_speaker_index" ON "turns" USING btree ("speaker_id");

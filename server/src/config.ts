@@ -54,6 +54,13 @@ const environmentSchema = z.object({
   APP_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
   PLAY_STORE_URL: z.url({ protocol: /^https$/ }).optional(),
 
+  TURN_URLS: z
+    .string()
+    .transform(urls => urls.split(',').map(url => url.trim()))
+    .pipe(z.array(z.string().regex(/^turns?:/, 'Expected a turn: or turns: URL')))
+    .optional(),
+  TURN_SECRET: z.string().optional(),
+
   RELAY_BIND_ADDRESS: z.ipv4().default('0.0.0.0'),
   RELAY_PUBLIC_ADDRESS: z.ipv4().optional(),
   RELAY_PORT_RANGE: portRangeSchema.optional(),

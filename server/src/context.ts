@@ -13,6 +13,7 @@ import type { Coalescer } from './lib/Coalescer.js';
 import type { RateLimiter } from './lib/RateLimiter.js';
 import type { RealtimeHub } from './realtime/RealtimeHub.js';
 import type { MediaRelay } from './relay/MediaRelay.js';
+import type { LiveRooms } from './services/live/LiveRooms.js';
 
 /** What an entry point passes to `startServer`: real integrations, or stand-ins from `dev/`. */
 export interface Integrations {
@@ -27,7 +28,7 @@ export interface Integrations {
 
 /** Committed changes that the in-memory state of other features depends on. */
 export interface DomainEvents {
-  userConnected: [userId: string];
+  userConnected: [userId: string, activeRoomIds: string[]];
   userDisconnected: [userId: string];
   /** The user signed out, signed in on another phone or deleted the account. */
   sessionEnded: [userId: string];
@@ -44,6 +45,7 @@ export interface ServerContext extends Integrations {
   storage: FileStorage;
   hub: RealtimeHub;
   relay: MediaRelay;
+  liveRooms: LiveRooms;
   domainEvents: EventEmitter<DomainEvents>;
   coalescer: Coalescer;
   rateLimiter: RateLimiter;

@@ -18,6 +18,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   invite_not_found: 404,
   member_not_found: 404,
   purchase_in_use: 409,
+  channel_busy: 409,
   room_full: 409,
   room_in_use: 409,
   too_many_pins: 409,

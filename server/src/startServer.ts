@@ -13,6 +13,8 @@ import { RateLimiter } from './lib/RateLimiter.js';
 import { RealtimeHub } from './realtime/RealtimeHub.js';
 import { startRealtime } from './realtime/startRealtime.js';
 import { createMediaRelay } from './relay/createMediaRelay.js';
+import { LiveRooms } from './services/live/LiveRooms.js';
+import { startLiveRooms } from './services/live/startLiveRooms.js';
 import { startLocationRevocation } from './services/locations.js';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
@@ -43,6 +45,7 @@ export async function startServer(
     storage: await FileStorage.open(config.MEDIA_DIRECTORY),
     hub: new RealtimeHub(),
     relay: createMediaRelay(config, { logger, execArgv: integrations.relayWorkerExecArgv }),
+    liveRooms: new LiveRooms(),
     domainEvents: new EventEmitter(),
     coalescer: new Coalescer(error => logger.error({ err: error }, 'Coalesced task failed')),
     rateLimiter: new RateLimiter(),
@@ -50,6 +53,7 @@ export async function startServer(
 
   startLocationRevocation(context);
   const jobRunner = await startJobRunner(context, pool);
+  const stopLiveRooms = await startLiveRooms(context);
   const httpServer = createServer(createApp(context));
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const stopRealtime = startRealtime(context, httpServer);
@@ -59,6 +63,7 @@ export async function startServer(
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
       await Promise.all([closeHttpServer(httpServer), stopRealtime(), jobRunner.stop()]);
+      await stopLiveRooms();
       await context.relay.stop();
       context.coalescer.cancelAll();
       await context.pushSender.close();

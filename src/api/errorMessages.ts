@@ -4,6 +4,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   banned: 'A host has banned you from this room.',
   billing_not_configured: 'Purchases aren’t set up on this server yet.',
   cancelled: 'Cancelled.',
+  channel_busy: 'Someone is talking. Try again when they finish.',
   code_expired: 'That code has expired. Ask for a new one.',
   empty_file: 'That file is empty.',
   file_too_large: 'That file is larger than 25 MB.',

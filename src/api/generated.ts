@@ -716,6 +716,7 @@ export type ErrorCode =
   | "invite_not_found"
   | "member_not_found"
   | "purchase_in_use"
+  | "channel_busy"
   | "room_full"
   | "room_in_use"
   | "too_many_pins"
@@ -1170,8 +1171,32 @@ export type UserUpdate = {
   pttToken?: string | null;
   pushToken?: string | null;
 };
+export type IceServer = {
+  urls: string[];
+  username: string;
+  credential: string;
+};
 export type CloseReason =
   "unauthenticated" | "session_replaced" | "connection_replaced";
+export type OpenTurn = {
+  turnId: string;
+  speakerId: string;
+  speaker: Profile;
+  startedAt: string;
+  /** The room's turn limit, or the speaker's remaining airtime if that is less. */
+  limitMs: number;
+  /** At the time of sending, so that a countdown needs no shared clock. */
+  remainingMs: number;
+};
+export type StoredTurn = {
+  turnId: string;
+  speaker: Profile;
+  startedAt: string;
+  durationSec: number;
+};
+export type TurnDenialReason = "busy" | "muted" | "listener" | "airtime";
+export type TurnEndReason =
+  "released" | "time_limit" | "disconnected" | "no_audio" | "moderator";
 export type ServerEvent =
   | {
       type: "chat.ack";
@@ -1217,6 +1242,7 @@ export type ServerEvent =
   | {
       type: "connection.ready";
       serverTime: string;
+      iceServers: IceServer[];
     }
   | {
       type: "connection.pong";
@@ -1255,6 +1281,30 @@ export type ServerEvent =
       pinId: string;
     }
   | {
+      type: "media.answer";
+      roomId: string;
+      /** Chosen by the client, and repeated in the answer. */
+      offerId: string;
+      answerSdp: string;
+      /** Fresh credentials for the next connection. */
+      iceServers: IceServer[];
+    }
+  | {
+      type: "media.closed";
+      roomId: string;
+      /** Chosen by the client, and repeated in the answer. */
+      offerId: string;
+    }
+  | {
+      type: "room.state";
+      roomId: string;
+      state: RoomState;
+      listenerCount: number;
+      /** Empty in a podium room. */
+      listenerIds: string[];
+      turn: OpenTurn | null;
+    }
+  | {
       type: "membership.updated";
       roomId: string;
       membership: Membership;
@@ -1263,6 +1313,25 @@ export type ServerEvent =
       type: "members.changed";
       roomId: string;
       memberCount: number;
+    }
+  | {
+      type: "replay.list";
+      roomId: string;
+      turns: StoredTurn[];
+    }
+  | {
+      type: "replay.started";
+      roomId: string;
+      turnId: string;
+      speaker: Profile;
+      /** `queued` is a turn that waited for a waking phone. */
+      kind: "queued" | "replay";
+    }
+  | {
+      type: "replay.ended";
+      roomId: string;
+      turnId: string;
+      hasNext: boolean;
     }
   | {
       type: "reports.changed";
@@ -1275,6 +1344,31 @@ export type ServerEvent =
   | {
       type: "room.deleted";
       roomId: string;
+    }
+  | {
+      type: "turn.granted";
+      roomId: string;
+      turnId: string;
+      speakerId: string;
+      speaker: Profile;
+      startedAt: string;
+      /** The room's turn limit, or the speaker's remaining airtime if that is less. */
+      limitMs: number;
+      /** At the time of sending, so that a countdown needs no shared clock. */
+      remainingMs: number;
+    }
+  | {
+      type: "turn.denied";
+      roomId: string;
+      reason: TurnDenialReason;
+    }
+  | {
+      type: "turn.end";
+      roomId: string;
+      turnId: string;
+      speakerId: string;
+      durationMs: number;
+      reason: TurnEndReason;
     }
   | {
       type: "user.updated";
@@ -1329,6 +1423,44 @@ export type ClientEvent =
     }
   | {
       type: "connection.ping";
+    }
+  | {
+      type: "media.join";
+      roomId: string;
+      /** Chosen by the client, and repeated in the answer. */
+      offerId: string;
+      offerSdp: string;
+    }
+  | {
+      type: "media.suspend";
+      roomId: string;
+    }
+  | {
+      type: "media.leave";
+      roomId: string;
+    }
+  | {
+      type: "replay.list";
+      roomId: string;
+    }
+  | {
+      type: "replay.start";
+      roomId: string;
+      turnIds: string[];
+    }
+  | {
+      type: "replay.stop";
+      roomId: string;
+    }
+  | {
+      type: "turn.request";
+      roomId: string;
+    }
+  | {
+      type: "turn.end";
+      roomId: string;
+      /** A moderator passes it to end another member's turn. */
+      turnId?: string;
     }
   | {
       type: "location.update";

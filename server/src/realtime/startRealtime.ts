@@ -6,6 +6,7 @@ import type { ServerContext } from '../context.js';
 import { ApiError } from '../errors.js';
 import { listActiveRoomIds } from '../repositories/memberships.js';
 import { MAX_PAYLOAD_BYTES } from '../schemas/limits.js';
+import { createIceServers } from '../services/live/iceServers.js';
 import { authenticateToken } from '../services/sessions.js';
 import { EventDispatcher } from './EventDispatcher.js';
 import { startHeartbeat } from './heartbeat.js';
@@ -61,8 +62,9 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
       hub.sendToUser(userId, {
         type: 'connection.ready',
         serverTime: context.clock.now().toISOString(),
+        iceServers: createIceServers(context, userId),
       });
-      domainEvents.emit('userConnected', userId);
+      domainEvents.emit('userConnected', userId, roomIds);
     }
   }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { errorDetailSchema, timestampSchema } from './common.js';
+import { iceServerSchema } from './media.js';
 
 /** Any client event can carry a `requestId`; the server then answers with `ack` or `error`. */
 export const envelopeSchema = z.object({ requestId: z.string().max(64).optional() });
@@ -13,7 +14,11 @@ export const connectionClientEvents = [z.object({ type: z.literal('connection.pi
 
 export const connectionServerEvents = [
   z
-    .object({ type: z.literal('connection.ready'), serverTime: timestampSchema })
+    .object({
+      type: z.literal('connection.ready'),
+      serverTime: timestampSchema,
+      iceServers: z.array(iceServerSchema),
+    })
     .describe("The connection now receives the events of all its user's active rooms."),
   z.object({ type: z.literal('connection.pong') }),
   z

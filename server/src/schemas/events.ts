@@ -3,13 +3,23 @@ import { z } from 'zod';
 import { chatClientEvents, chatServerEvents } from './chatEvents.js';
 import { connectionClientEvents, connectionServerEvents } from './connection.js';
 import { mapClientEvents, mapServerEvents } from './map.js';
+import { mediaClientEvents, mediaServerEvents } from './media.js';
 import { memberServerEvents } from './members.js';
 import { reportServerEvents } from './reports.js';
+import { replayClientEvents, replayServerEvents } from './replay.js';
 import { roomServerEvents } from './rooms.js';
+import { turnClientEvents, turnServerEvents } from './turns.js';
 import { userServerEvents } from './users.js';
 
 export const clientEventSchema = z
-  .discriminatedUnion('type', [...chatClientEvents, ...connectionClientEvents, ...mapClientEvents])
+  .discriminatedUnion('type', [
+    ...chatClientEvents,
+    ...connectionClientEvents,
+    ...mediaClientEvents,
+    ...replayClientEvents,
+    ...turnClientEvents,
+    ...mapClientEvents,
+  ])
   .meta({ id: 'ClientEvent' });
 
 export const serverEventSchema = z
@@ -17,9 +27,12 @@ export const serverEventSchema = z
     ...chatServerEvents,
     ...connectionServerEvents,
     ...mapServerEvents,
+    ...mediaServerEvents,
     ...memberServerEvents,
+    ...replayServerEvents,
     ...reportServerEvents,
     ...roomServerEvents,
+    ...turnServerEvents,
     ...userServerEvents,
   ])
   .meta({ id: 'ServerEvent' });

@@ -1,0 +1,55 @@
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+
+import type { Database } from '../db/client.js';
+import { memberships } from '../db/tables/rooms.js';
+import { channelListeners } from '../db/tables/turns.js';
+import { users } from '../db/tables/users.js';
+
+export interface WakeableListener {
+  userId: string;
+  pttToken: string;
+}
+
+export async function upsertListener(db: Database, roomId: string, userId: string): Promise<void> {
+  await db
+    .insert(channelListeners)
+    .values({ roomId, userId })
+    .onConflictDoUpdate({ target: channelListeners.userId, set: { roomId } });
+}
+
+export async function deleteListener(db: Database, roomId: string, userId: string): Promise<void> {
+  await db
+    .delete(channelListeners)
+    .where(and(eq(channelListeners.roomId, roomId), eq(channelListeners.userId, userId)));
+}
+
+export async function deleteRoomListeners(db: Database, roomId: string): Promise<void> {
+  await db.delete(channelListeners).where(eq(channelListeners.roomId, roomId));
+}
+
+export async function findListenedRoomId(
+  db: Database,
+  userId: string,
+): Promise<string | undefined> {
+  const [listener] = await db
+    .select()
+    .from(channelListeners)
+    .where(eq(channelListeners.userId, userId));
+  return listener?.roomId;
+}
+
+/** Returns the listeners whose phone a push can wake. */
+export function listWakeableListeners(db: Database, roomId: string): Promise<WakeableListener[]> {
+  return db
+    .select({ userId: users.id, pttToken: sql<string>`${users.pttToken}` })
+    .from(channelListeners)
+    .innerJoin(users, eq(users.id, channelListeners.userId))
+    .innerJoin(memberships, and(eq(memberships.roomId, roomId), eq(memberships.userId, users.id)))
+    .where(
+      and(
+        eq(channelListeners.roomId, roomId),
+        eq(memberships.status, 'active'),
+        isNotNull(users.pttToken),
+      ),
+    );
+}

@@ -1,0 +1,27 @@
+import { eq, gt, sql } from 'drizzle-orm';
+
+import type { Database } from '../db/client.js';
+import { type RoomRow, rooms } from '../db/tables/rooms.js';
+
+/** Stores the count and returns the room's state. Only its host changes the state of a podium. */
+export async function updateListenerCount(
+  db: Database,
+  roomId: string,
+  listenerCount: number,
+): Promise<RoomRow['state'] | undefined> {
+  const state = listenerCount > 0 ? 'live' : 'idle';
+  const [room] = await db
+    .update(rooms)
+    .set({
+      listenerCount,
+      state: sql`case when ${rooms.mode} = 'podium' then ${rooms.state} else ${state} end`,
+    })
+    .where(eq(rooms.id, roomId))
+    .returning({ state: rooms.state });
+  return room?.state;
+}
+
+export async function listOccupiedRoomIds(db: Database): Promise<string[]> {
+  const rows = await db.select({ id: rooms.id }).from(rooms).where(gt(rooms.listenerCount, 0));
+  return rows.map(row => row.id);
+}

@@ -1,0 +1,50 @@
+import { and, eq, inArray, isNull } from 'drizzle-orm';
+
+import { type Database, getOnlyRow } from '../db/client.js';
+import { turns } from '../db/tables/turns.js';
+import { users } from '../db/tables/users.js';
+import { profileColumns } from './users.js';
+
+/**
+ * Opens a turn and returns its id. The caller has checked that the floor is free, so an open row
+ * is left from a crash; it is closed with no duration.
+ */
+export async function openTurn(db: Database, turn: typeof turns.$inferInsert): Promise<string> {
+  const [inserted] = await db
+    .insert(turns)
+    .values(turn)
+    .onConflictDoNothing()
+    .returning({ id: turns.id });
+  if (inserted) {
+    return inserted.id;
+  }
+  await db
+    .update(turns)
+    .set({ endedAt: turns.startedAt })
+    .where(and(eq(turns.roomId, turn.roomId), isNull(turns.endedAt)));
+  return getOnlyRow(await db.insert(turns).values(turn).returning({ id: turns.id })).id;
+}
+
+export async function closeTurn(
+  db: Database,
+  turnId: string,
+  endedAt: Date,
+  durationSec: number,
+): Promise<void> {
+  await db.update(turns).set({ endedAt, durationSec }).where(eq(turns.id, turnId));
+}
+
+/** Returns the turns oldest first. */
+export function listTurns(db: Database, turnIds: string[]) {
+  return db
+    .select({
+      turnId: turns.id,
+      startedAt: turns.startedAt,
+      durationSec: turns.durationSec,
+      speaker: profileColumns,
+    })
+    .from(turns)
+    .innerJoin(users, eq(users.id, turns.speakerId))
+    .where(inArray(turns.id, turnIds))
+    .orderBy(turns.startedAt);
+}

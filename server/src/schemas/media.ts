@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { idSchema } from './common.js';
+import { roomStateSchema } from './rooms.js';
+import { openTurnSchema } from './turns.js';
+
+export const iceServerSchema = z
+  .object({ urls: z.array(z.string()), username: z.string(), credential: z.string() })
+  .meta({ id: 'IceServer' });
+
+const offerIdSchema = z
+  .string()
+  .max(64)
+  .describe('Chosen by the client, and repeated in the answer.');
+
+export const mediaClientEvents = [
+  z
+    .object({
+      type: z.literal('media.join'),
+      roomId: idSchema,
+      offerId: offerIdSchema,
+      offerSdp: z.string(),
+    })
+    .describe("Enters the room's audio, and leaves that of any other room."),
+  z
+    .object({ type: z.literal('media.suspend'), roomId: idSchema })
+    .describe(
+      'Closes the media connection. A user with a pttToken stays a listener and is woken by push.',
+    ),
+  z.object({ type: z.literal('media.leave'), roomId: idSchema }),
+] as const;
+
+export const mediaServerEvents = [
+  z.object({
+    type: z.literal('media.answer'),
+    roomId: idSchema,
+    offerId: offerIdSchema,
+    answerSdp: z.string(),
+    iceServers: z.array(iceServerSchema).describe('Fresh credentials for the next connection.'),
+  }),
+  z
+    .object({ type: z.literal('media.closed'), roomId: idSchema, offerId: offerIdSchema })
+    .describe('The relay lost the connection. The client joins again.'),
+  z.object({
+    type: z.literal('room.state'),
+    roomId: idSchema,
+    state: roomStateSchema,
+    listenerCount: z.int(),
+    listenerIds: z.array(idSchema).describe('Empty in a podium room.'),
+    turn: openTurnSchema.nullable(),
+  }),
+] as const;
+
+export type IceServer = z.infer<typeof iceServerSchema>;

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { idSchema, timestampSchema } from './common.js';
+import { profileSchema } from './users.js';
+
+const storedTurnSchema = z
+  .object({
+    turnId: idSchema,
+    speaker: profileSchema,
+    startedAt: timestampSchema,
+    durationSec: z.int(),
+  })
+  .meta({ id: 'StoredTurn' });
+
+export const replayClientEvents = [
+  z.object({ type: z.literal('replay.list'), roomId: idSchema }),
+  z.object({
+    type: z.literal('replay.start'),
+    roomId: idSchema,
+    turnIds: z.array(idSchema).min(1).max(1000),
+  }),
+  z.object({ type: z.literal('replay.stop'), roomId: idSchema }),
+] as const;
+
+export const replayServerEvents = [
+  z
+    .object({ type: z.literal('replay.list'), roomId: idSchema, turns: z.array(storedTurnSchema) })
+    .describe('The turns that the receiver can replay, oldest first.'),
+  z.object({
+    type: z.literal('replay.started'),
+    roomId: idSchema,
+    turnId: idSchema,
+    speaker: profileSchema,
+    kind: z
+      .enum(['queued', 'replay'])
+      .describe('`queued` is a turn that waited for a waking phone.'),
+  }),
+  z.object({
+    type: z.literal('replay.ended'),
+    roomId: idSchema,
+    turnId: idSchema,
+    hasNext: z.boolean(),
+  }),
+] as const;
+
+export type StoredTurn = z.infer<typeof storedTurnSchema>;

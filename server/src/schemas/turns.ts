@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { idSchema, timestampSchema } from './common.js';
+import { profileSchema } from './users.js';
+
+export const openTurnSchema = z
+  .object({
+    turnId: idSchema,
+    speakerId: idSchema,
+    speaker: profileSchema,
+    startedAt: timestampSchema,
+    limitMs: z
+      .int()
+      .describe("The room's turn limit, or the speaker's remaining airtime if that is less."),
+    remainingMs: z
+      .int()
+      .describe('At the time of sending, so that a countdown needs no shared clock.'),
+  })
+  .meta({ id: 'OpenTurn' });
+
+const denialReasonSchema = z
+  .enum(['busy', 'muted', 'listener', 'airtime'])
+  .meta({ id: 'TurnDenialReason' });
+
+const endReasonSchema = z
+  .enum(['released', 'time_limit', 'disconnected', 'no_audio', 'moderator'])
+  .meta({ id: 'TurnEndReason' });
+
+export const turnClientEvents = [
+  z.object({ type: z.literal('turn.request'), roomId: idSchema }),
+  z.object({
+    type: z.literal('turn.end'),
+    roomId: idSchema,
+    turnId: idSchema.optional().describe("A moderator passes it to end another member's turn."),
+  }),
+] as const;
+
+export const turnServerEvents = [
+  z.object({ type: z.literal('turn.granted'), roomId: idSchema, ...openTurnSchema.shape }),
+  z.object({ type: z.literal('turn.denied'), roomId: idSchema, reason: denialReasonSchema }),
+  z
+    .object({
+      type: z.literal('turn.end'),
+      roomId: idSchema,
+      turnId: idSchema,
+      speakerId: idSchema,
+      durationMs: z.int(),
+      reason: endReasonSchema,
+    })
+    .describe("Sent after the relay has forwarded the turn's last packet."),
+] as const;
+
+export type OpenTurn = z.infer<typeof openTurnSchema>;
+export type TurnDenialReason = z.infer<typeof denialReasonSchema>;
+export type TurnEndReason = z.infer<typeof endReasonSchema>;

@@ -1,0 +1,123 @@
+import type { ServerContext } from '../../context.js';
+import * as listenerRepository from '../../repositories/channelListeners.js';
+import { findRoomAccess } from '../../repositories/rooms.js';
+import type { ClientEventOf } from '../../schemas/events.js';
+import { hasPermission, requirePermission } from '../permissions.js';
+import { endTurnOfUser } from './endTurn.js';
+import { createIceServers } from './iceServers.js';
+import { publishRoomState } from './presence.js';
+import { openLiveRoom, restartIdleTimer } from './roomLifecycle.js';
+
+/** Closes the user's media connection and ends their turn. Call it in the room's queue. */
+export async function disconnectPeer(
+  context: ServerContext,
+  roomId: string,
+  userId: string,
+): Promise<void> {
+  const liveRoom = context.liveRooms.rooms.get(roomId);
+  if (liveRoom?.peers.delete(userId)) {
+    context.relay.disconnectPeer({ roomId, userId });
+    restartIdleTimer(context, liveRoom);
+    publishRoomState(context, roomId);
+  }
+  await endTurnOfUser(context, roomId, userId, 'disconnected');
+}
+
+/** Like `disconnectPeer`, and the user's phone is no longer woken for turns. */
+async function removeListener(
+  context: ServerContext,
+  roomId: string,
+  userId: string,
+): Promise<void> {
+  await disconnectPeer(context, roomId, userId);
+  await listenerRepository.deleteListener(context.db, roomId, userId);
+  publishRoomState(context, roomId);
+}
+
+export function suspendAudio(
+  context: ServerContext,
+  userId: string,
+  roomId: string,
+): Promise<void> {
+  return context.liveRooms.queue.run(roomId, () => disconnectPeer(context, roomId, userId));
+}
+
+export function leaveAudio(context: ServerContext, userId: string, roomId: string): Promise<void> {
+  return context.liveRooms.queue.run(roomId, () => removeListener(context, roomId, userId));
+}
+
+/** Records `roomId` as the user's one audible room, and leaves the previous one. */
+export async function switchAudibleRoom(
+  context: ServerContext,
+  userId: string,
+  roomId: string,
+): Promise<void> {
+  const previousRoomId = context.liveRooms.roomIdByUser.get(userId);
+  context.liveRooms.roomIdByUser.set(userId, roomId);
+  if (previousRoomId && previousRoomId !== roomId) {
+    await leaveAudio(context, userId, previousRoomId);
+  }
+}
+
+/** Leaves the walkie room that the user listened to on an earlier socket, unless it is `keptRoomId`. */
+export async function leaveStoredChannel(
+  context: ServerContext,
+  userId: string,
+  keptRoomId?: string,
+): Promise<void> {
+  const roomId = await listenerRepository.findListenedRoomId(context.db, userId);
+  if (roomId && roomId !== keptRoomId) {
+    await leaveAudio(context, userId, roomId);
+  }
+}
+
+export async function joinAudio(
+  context: ServerContext,
+  userId: string,
+  { roomId, offerId, offerSdp }: ClientEventOf<'media.join'>,
+): Promise<void> {
+  const { db, hub, liveRooms, relay } = context;
+  await switchAudibleRoom(context, userId, roomId);
+  await leaveStoredChannel(context, userId, roomId);
+
+  await liveRooms.queue.run(roomId, async () => {
+    const { room } = await requirePermission(db, userId, roomId, 'view');
+    await disconnectPeer(context, roomId, userId);
+    const liveRoom = openLiveRoom(context, room);
+    const answerSdp = await relay.connectPeer({ roomId, userId, offerSdp });
+    liveRoom.peers.set(userId, { offerId, isConnected: false });
+    hub.sendToUser(userId, {
+      type: 'media.answer',
+      roomId,
+      offerId,
+      answerSdp,
+      iceServers: createIceServers(context, userId),
+    });
+    if (room.mode === 'walkie') {
+      await listenerRepository.upsertListener(db, roomId, userId);
+    }
+  });
+}
+
+export function markPeerConnected(context: ServerContext, roomId: string, userId: string): void {
+  const peer = context.liveRooms.rooms.get(roomId)?.peers.get(userId);
+  if (peer) {
+    peer.isConnected = true;
+    publishRoomState(context, roomId);
+  }
+}
+
+/** Makes a mute, role change, removal or ban act on the user's audio. */
+export async function applyMembership(
+  context: ServerContext,
+  roomId: string,
+  userId: string,
+): Promise<void> {
+  const access = await findRoomAccess(context.db, userId, roomId);
+  if (!access || !hasPermission(access, 'speak')) {
+    await endTurnOfUser(context, roomId, userId, 'moderator');
+  }
+  if (!access || !hasPermission(access, 'view')) {
+    await removeListener(context, roomId, userId);
+  }
+}

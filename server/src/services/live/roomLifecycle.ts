@@ -1,0 +1,77 @@
+import type { ServerContext } from '../../context.js';
+import type { RoomRow } from '../../db/tables/rooms.js';
+import { deleteRoomListeners } from '../../repositories/channelListeners.js';
+import { findRoom } from '../../repositories/rooms.js';
+import { endTurn } from './endTurn.js';
+import type { LiveRoom } from './LiveRooms.js';
+import { publishRoomState } from './presence.js';
+
+/** An empty room stays open for as long as the relay keeps its turns for replay. */
+const IDLE_TIMEOUT_MS = 15 * 60_000;
+
+/** Queues a task that no client waits for, such as the reaction to a timer or a relay event. */
+export function queueRoomTask(
+  context: ServerContext,
+  roomId: string,
+  task: () => Promise<void> | void,
+): void {
+  context.liveRooms.queue
+    .run(roomId, task)
+    .catch((error: unknown) =>
+      context.logger.error({ err: error, roomId }, 'Live room task failed'),
+    );
+}
+
+/** Ends the turn and every media connection. Clients that are still members join again. */
+export async function closeLiveRoom(context: ServerContext, roomId: string): Promise<void> {
+  const liveRoom = context.liveRooms.rooms.get(roomId);
+  if (!liveRoom) {
+    return;
+  }
+  await endTurn(context, roomId, 'disconnected');
+  liveRoom.cancelIdleTimer?.();
+  context.liveRooms.rooms.delete(roomId);
+  context.relay.closeRoom(roomId);
+  for (const [userId, { offerId }] of liveRoom.peers) {
+    context.hub.sendToUser(userId, { type: 'media.closed', roomId, offerId });
+  }
+  publishRoomState(context, roomId);
+}
+
+export function restartIdleTimer(context: ServerContext, liveRoom: LiveRoom): void {
+  liveRoom.cancelIdleTimer?.();
+  liveRoom.cancelIdleTimer = context.clock.setTimer(() => {
+    queueRoomTask(context, liveRoom.roomId, async () => {
+      if (liveRoom.peers.size === 0 && !liveRoom.floor) {
+        await closeLiveRoom(context, liveRoom.roomId);
+      }
+    });
+  }, IDLE_TIMEOUT_MS);
+}
+
+/** Returns the live room, and opens it in the relay if it is not open. */
+export function openLiveRoom(
+  context: ServerContext,
+  { id: roomId, mode, replayEnabled }: RoomRow,
+): LiveRoom {
+  let liveRoom = context.liveRooms.rooms.get(roomId);
+  if (!liveRoom) {
+    liveRoom = { roomId, mode, peers: new Map() };
+    context.liveRooms.rooms.set(roomId, liveRoom);
+    context.relay.configureRoom({ roomId, mode, replayEnabled });
+  }
+  restartIdleTimer(context, liveRoom);
+  return liveRoom;
+}
+
+export async function applyRoomSettings(context: ServerContext, roomId: string): Promise<void> {
+  const room = await findRoom(context.db, roomId);
+  if (room && room.mode === context.liveRooms.rooms.get(roomId)?.mode) {
+    context.relay.configureRoom({ roomId, mode: room.mode, replayEnabled: room.replayEnabled });
+    return;
+  }
+  if (room?.mode !== 'walkie') {
+    await deleteRoomListeners(context.db, roomId);
+  }
+  await closeLiveRoom(context, roomId);
+}

@@ -1,0 +1,94 @@
+import type { ServerContext } from '../../context.js';
+import { listOccupiedRoomIds } from '../../repositories/presence.js';
+import { endTurnById } from './endTurn.js';
+import {
+  applyMembership,
+  disconnectPeer,
+  leaveStoredChannel,
+  markPeerConnected,
+} from './participants.js';
+import { publishRoomState } from './presence.js';
+import { announcePlayback } from './replay.js';
+import { applyRoomSettings, closeLiveRoom, queueRoomTask } from './roomLifecycle.js';
+
+function subscribeToDomainEvents(context: ServerContext): void {
+  const { domainEvents, liveRooms, logger } = context;
+
+  domainEvents.on('userConnected', (_userId, roomIds) => {
+    roomIds
+      .filter(roomId => liveRooms.rooms.has(roomId))
+      .forEach(roomId => publishRoomState(context, roomId));
+  });
+  domainEvents.on('userDisconnected', userId => {
+    const roomId = liveRooms.roomIdByUser.get(userId);
+    if (roomId) {
+      liveRooms.roomIdByUser.delete(userId);
+      queueRoomTask(context, roomId, () => disconnectPeer(context, roomId, userId));
+    }
+  });
+  domainEvents.on('sessionEnded', userId => {
+    leaveStoredChannel(context, userId).catch((error: unknown) =>
+      logger.error({ err: error }, 'Leaving the channel of an ended session failed'),
+    );
+  });
+  domainEvents.on('membershipChanged', (roomId, userId) =>
+    queueRoomTask(context, roomId, () => applyMembership(context, roomId, userId)),
+  );
+  domainEvents.on('roomChanged', roomId =>
+    queueRoomTask(context, roomId, () => applyRoomSettings(context, roomId)),
+  );
+  domainEvents.on('roomDeleted', roomId =>
+    queueRoomTask(context, roomId, () => closeLiveRoom(context, roomId)),
+  );
+}
+
+function subscribeToRelayEvents(context: ServerContext): void {
+  const { hub, liveRooms, relay } = context;
+
+  relay.events.on('peerConnected', ({ roomId, userId }) =>
+    queueRoomTask(context, roomId, () => markPeerConnected(context, roomId, userId)),
+  );
+  relay.events.on('peerDisconnected', ({ roomId, userId }) => {
+    // A join that is already queued replaces this peer, and its successor must stay.
+    const peer = liveRooms.rooms.get(roomId)?.peers.get(userId);
+    queueRoomTask(context, roomId, async () => {
+      if (peer && peer === liveRooms.rooms.get(roomId)?.peers.get(userId)) {
+        hub.sendToUser(userId, { type: 'media.closed', roomId, offerId: peer.offerId });
+        await disconnectPeer(context, roomId, userId);
+      }
+    });
+  });
+  relay.events.on('turnMediaTimedOut', ({ roomId, turnId }) =>
+    queueRoomTask(context, roomId, () => endTurnById(context, roomId, turnId, 'no_audio')),
+  );
+  relay.events.on('playbackStarted', playback =>
+    queueRoomTask(context, playback.roomId, () => announcePlayback(context, playback)),
+  );
+  relay.events.on('playbackEnded', ({ roomId, userId, turnId, hasNext }) =>
+    queueRoomTask(context, roomId, () =>
+      hub.sendToUser(userId, { type: 'replay.ended', roomId, turnId, hasNext }),
+    ),
+  );
+  relay.events.on('roomLost', ({ roomId }) =>
+    queueRoomTask(context, roomId, () => closeLiveRoom(context, roomId)),
+  );
+}
+
+/** Connects live rooms to the rest of the server. Returns a function that closes them all. */
+export async function startLiveRooms(context: ServerContext): Promise<() => Promise<void>> {
+  const { db, liveRooms } = context;
+  subscribeToDomainEvents(context);
+  subscribeToRelayEvents(context);
+
+  // The stored counts include the listeners of the previous process.
+  for (const roomId of await listOccupiedRoomIds(db)) {
+    publishRoomState(context, roomId);
+  }
+
+  return async () => {
+    for (const roomId of liveRooms.rooms.keys()) {
+      queueRoomTask(context, roomId, () => closeLiveRoom(context, roomId));
+    }
+    await liveRooms.queue.waitUntilIdle();
+  };
+}
