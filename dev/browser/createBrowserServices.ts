@@ -1,5 +1,7 @@
 import type { PlatformServices } from '../../src/platform/services';
 import { FakeBilling } from '../FakeBilling';
+import { browserAudioSession } from './browserAudioSession';
+import { browserBackgroundActivity, browserBackgroundPushToTalk } from './browserBackground';
 import { browserFileSystem, browserPhotoPicker } from './browserFiles';
 import { browserQrCamera } from './browserQrCamera';
 import { createTabStorage } from './createTabStorage';
@@ -10,6 +12,9 @@ export function createBrowserServices(): PlatformServices {
   Object.assign(globalThis, { fakeBilling });
 
   return {
+    audioSession: browserAudioSession,
+    backgroundActivity: browserBackgroundActivity,
+    backgroundPushToTalk: browserBackgroundPushToTalk,
     billing: fakeBilling,
     crashReporter: { reportError: error => reportError(error) },
     fileSystem: browserFileSystem,

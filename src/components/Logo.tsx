@@ -1,29 +1,30 @@
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '../theme/theme';
-import { buildTickPath, RING_VIEW_SIZE, TICK_COUNT } from './tickRing';
+import { LOGO_PARTS } from './logoParts';
+import { RING_VIEW_SIZE } from './tickRing';
 
-const WAVEFORM_PATH = 'M72 95v10M86 83v34M100 73v54M114 86v28M128 94v12';
+function Stroke({
+  path,
+  strokeWidth,
+  color,
+}: {
+  path: string;
+  strokeWidth: number;
+  color: string;
+}) {
+  return <Path d={path} stroke={color} strokeWidth={strokeWidth} strokeLinecap="round" />;
+}
 
 /** The Squelch mark: a waveform inside the countdown ring. */
 export function Logo({ size }: { size: number }) {
   const { colors } = useTheme();
   return (
     <Svg width={size} height={size} viewBox={`0 0 ${RING_VIEW_SIZE} ${RING_VIEW_SIZE}`} aria-hidden>
-      <Path
-        d={buildTickPath(TICK_COUNT)}
-        stroke={colors.outline}
-        strokeWidth={2.6}
-        strokeLinecap="round"
-      />
-      <Path
-        d={buildTickPath(TICK_COUNT * 0.75)}
-        stroke={colors.primary}
-        strokeWidth={2.6}
-        strokeLinecap="round"
-      />
-      <Circle cx="50%" cy="50%" r={79} fill={colors.primary} />
-      <Path d={WAVEFORM_PATH} stroke={colors.onPrimary} strokeWidth={7} strokeLinecap="round" />
+      <Stroke {...LOGO_PARTS.track} color={colors.outline} />
+      <Stroke {...LOGO_PARTS.ticks} color={colors.primary} />
+      <Path d={LOGO_PARTS.disc.path} fill={colors.primary} />
+      <Stroke {...LOGO_PARTS.waveform} color={colors.onPrimary} />
     </Svg>
   );
 }

@@ -1,3 +1,6 @@
+import type { AudioSession } from './audioSession';
+import type { BackgroundActivity } from './backgroundActivity';
+import type { BackgroundPushToTalk } from './backgroundPushToTalk';
 import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { FileSystem } from './files';
@@ -8,6 +11,9 @@ import type { SystemUi } from './system';
 
 /** What the app needs from the phone. An entry point builds these and passes them in. */
 export interface PlatformServices {
+  audioSession: AudioSession;
+  backgroundActivity: BackgroundActivity;
+  backgroundPushToTalk: BackgroundPushToTalk;
   billing: Billing;
   crashReporter: CrashReporter;
   fileSystem: FileSystem;

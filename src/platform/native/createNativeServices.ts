@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { AppConfig } from '../../config/appConfig';
 import type { PlatformServices } from '../services';
+import NativeAudioSession from '../specs/NativeAudioSession';
+import { createBackgroundServices } from './createBackgroundServices';
 import { createSentryReporter } from './createSentryReporter';
 import { keychainStorage } from './keychainStorage';
 import { nativeBilling } from './nativeBilling';
@@ -9,11 +11,15 @@ import { nativeFileSystem } from './nativeFileSystem';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeQrCamera } from './nativeQrCamera';
 import { nativeSystemUi } from './nativeSystemUi';
+import { RoutedAudioSession } from './RoutedAudioSession';
 
 export function createNativeServices(config: AppConfig): PlatformServices {
+  const crashReporter = createSentryReporter(config.sentryDsn);
   return {
+    ...createBackgroundServices(crashReporter),
+    audioSession: new RoutedAudioSession(NativeAudioSession, crashReporter),
     billing: nativeBilling,
-    crashReporter: createSentryReporter(config.sentryDsn),
+    crashReporter,
     fileSystem: nativeFileSystem,
     photoPicker: nativePhotoPicker,
     qrCamera: nativeQrCamera,

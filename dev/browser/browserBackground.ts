@@ -1,0 +1,31 @@
+import type { BackgroundActivity } from '../../src/platform/backgroundActivity';
+import type {
+  BackgroundPushToTalk,
+  BackgroundTalkEvent,
+} from '../../src/platform/backgroundPushToTalk';
+
+declare global {
+  interface WindowEventMap {
+    backgroundTalk: CustomEvent<BackgroundTalkEvent>;
+  }
+}
+
+const resolveImmediately = () => Promise.resolve();
+
+/** A hidden tab keeps running without being asked. */
+export const browserBackgroundActivity: BackgroundActivity = {
+  start: resolveImmediately,
+  stop: resolveImmediately,
+};
+
+/** To act as the Lock Screen: `dispatchEvent(new CustomEvent('backgroundTalk', { detail: event }))`. */
+export const browserBackgroundPushToTalk: BackgroundPushToTalk = {
+  suspendsBetweenTurns: false,
+  setChannel: resolveImmediately,
+  setSpeakerName: resolveImmediately,
+  beginTransmission: resolveImmediately,
+  endTransmission: resolveImmediately,
+  hasSystemTones: () => false,
+  addListener: listener =>
+    window.addEventListener('backgroundTalk', event => listener(event.detail)),
+};

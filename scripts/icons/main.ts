@@ -1,0 +1,5 @@
+import { writeAndroidResources } from './writeAndroidResources';
+import { writeIosAssets } from './writeIosAssets';
+
+writeAndroidResources();
+void writeIosAssets();

@@ -1,0 +1,122 @@
+import { SerialQueue } from '../../utils/SerialQueue';
+import type { AudioRoute, AudioSession, AudioSessionEvent } from '../audioSession';
+import type { CrashReporter } from '../crashReporter';
+import type { Spec } from '../specs/NativeAudioSession';
+import { BufferedEmitter } from './BufferedEmitter';
+
+export const ROUTE_TIMEOUT_MS = 5000;
+
+const HEADSET_ROUTES: AudioRoute[] = ['wired', 'bluetooth'];
+
+interface Session {
+  isCall: boolean;
+  isInterrupted: boolean;
+  availableRoutes: AudioRoute[];
+  selectedRoute?: AudioRoute;
+}
+
+/** Prefers a headset that was just connected, then the selected route, any headset, the loudspeaker. */
+function chooseRoute(session: Session, availableRoutes: AudioRoute[]): AudioRoute {
+  const headsets = HEADSET_ROUTES.filter(route => availableRoutes.includes(route));
+  return (
+    headsets.find(route => !session.availableRoutes.includes(route)) ??
+    availableRoutes.find(route => route === session.selectedRoute) ??
+    headsets[0] ??
+    'speaker'
+  );
+}
+
+/** The routing policy of both platforms. The native module only applies a route and reports state. */
+export class RoutedAudioSession implements AudioSession {
+  private readonly events = new BufferedEmitter<AudioSessionEvent>();
+  private readonly queue = new SerialQueue();
+  private session?: Session;
+  private routeTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    private readonly nativeModule: Spec,
+    private readonly crashReporter: CrashReporter,
+  ) {
+    nativeModule.onStateChange(() => {
+      this.runInSession(session => this.synchronizeState(session)).catch(crashReporter.reportError);
+    });
+  }
+
+  start(usage: 'walkie' | 'call'): Promise<void> {
+    return this.queue.run(async () => {
+      const isCall = usage === 'call';
+      await this.nativeModule.activate(isCall);
+      this.session = { isInterrupted: false, availableRoutes: [], ...this.session, isCall };
+      await this.synchronizeState(this.session);
+    });
+  }
+
+  stop(): Promise<void> {
+    return this.runInSession(session => {
+      clearTimeout(this.routeTimer);
+      this.setInterrupted(session, false);
+      this.session = undefined;
+      return this.nativeModule.deactivate();
+    });
+  }
+
+  setRoute(route: AudioRoute): Promise<void> {
+    return this.runInSession(async session => {
+      await this.nativeModule.selectRoute(route);
+      session.selectedRoute = route;
+      await this.reportRoutes(session);
+    });
+  }
+
+  addListener(listener: (event: AudioSessionEvent) => void): void {
+    this.events.addListener(listener);
+  }
+
+  private runInSession(task: (session: Session) => Promise<void>): Promise<void> {
+    return this.queue.run(async () => this.session && task(this.session));
+  }
+
+  private setInterrupted(session: Session, isInterrupted: boolean): void {
+    if (session.isInterrupted !== isInterrupted) {
+      session.isInterrupted = isInterrupted;
+      this.events.emit({ type: isInterrupted ? 'interruptionStarted' : 'interruptionEnded' });
+    }
+  }
+
+  private async synchronizeState(session: Session): Promise<void> {
+    const { availableRoutes, isInterrupted } = await this.nativeModule.getState();
+    const hasResumed = session.isInterrupted && !isInterrupted;
+    this.setInterrupted(session, isInterrupted);
+    if (isInterrupted) {
+      // Selecting a route now would redirect the phone call.
+      clearTimeout(this.routeTimer);
+      return;
+    }
+
+    // A phone call resets both the audio mode and the route.
+    if (hasResumed) {
+      await this.nativeModule.activate(session.isCall);
+    }
+    const route = chooseRoute(session, availableRoutes);
+    session.availableRoutes = availableRoutes;
+    if (hasResumed || route !== session.selectedRoute) {
+      session.selectedRoute = route;
+      // Audio still plays on the system's route, so this failure does not fail the session.
+      await this.nativeModule.selectRoute(route).catch(this.crashReporter.reportError);
+    }
+    await this.reportRoutes(session);
+  }
+
+  private async reportRoutes(session: Session): Promise<void> {
+    const { availableRoutes, currentRoute } = await this.nativeModule.getState();
+    this.events.emit({ type: 'routesChanged', availableRoutes, currentRoute });
+
+    // When a headset fails to connect, the system uses the earpiece, which is inaudible in a pocket.
+    clearTimeout(this.routeTimer);
+    if (currentRoute === 'earpiece' && session.selectedRoute !== 'earpiece') {
+      this.routeTimer = setTimeout(() => {
+        this.setRoute('speaker').catch(this.crashReporter.reportError);
+      }, ROUTE_TIMEOUT_MS);
+    }
+  }
+}

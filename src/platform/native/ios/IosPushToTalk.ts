@@ -1,0 +1,196 @@
+import { SerialQueue } from '../../../utils/SerialQueue';
+import type { BackgroundPushToTalk, BackgroundTalkEvent, TalkChannel } from '../../backgroundPushToTalk';
+import type { CrashReporter } from '../../crashReporter';
+import type { ChannelEvent, Spec } from '../../specs/NativePushToTalkIOS';
+import { BufferedEmitter } from '../BufferedEmitter';
+import { ConditionWaiter } from './ConditionWaiter';
+import { Transmitter } from './Transmitter';
+
+export const PUSHED_TURN_TIMEOUT_MS = 15_000;
+
+/**
+ * Drives Apple's PushToTalk framework. While no channel is joined, WebRTC activates audio itself,
+ * so talking still works in the foreground after iOS has refused a join.
+ */
+export class IosPushToTalk implements BackgroundPushToTalk {
+  readonly suspendsBetweenTurns = true;
+
+  private readonly events = new BufferedEmitter<BackgroundTalkEvent>();
+  private readonly channelQueue = new SerialQueue();
+  private readonly waiters = {
+    channel: new ConditionWaiter(),
+    playback: new ConditionWaiter(),
+    transmission: new ConditionWaiter(),
+  };
+  private readonly transmitter: Transmitter;
+  private isJoined = false;
+  private isLeaveRequested = false;
+  private isAudioActive = false;
+  /** Between `beginTransmission` and `endTransmission`, with or without a channel. */
+  private isAppTransmitting = false;
+  private speakerName: string | null = null;
+  private pushedTurnTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    private readonly nativeModule: Spec,
+    private readonly crashReporter: CrashReporter,
+  ) {
+    this.transmitter = new Transmitter(nativeModule);
+    nativeModule.onChannelEvent(event => {
+      this.handleEvent(event);
+      Object.values(this.waiters).forEach(waiter => waiter.checkConditions());
+    });
+    nativeModule.startEvents();
+  }
+
+  setChannel(channel: TalkChannel | null): Promise<void> {
+    return this.channelQueue.run(() => (channel ? this.applyChannel(channel) : this.leaveChannel()));
+  }
+
+  async setSpeakerName(name: string | null): Promise<void> {
+    // A repeated `null` must not clear a speaker that a push has set: iOS would suspend the app.
+    if (name !== this.speakerName) {
+      this.speakerName = name;
+      await this.applySpeakerName();
+    }
+    await this.waiters.playback.waitUntil(
+      'PushToTalk audio activation',
+      () => this.isAudioActive || !this.isJoined || this.speakerName === null,
+    );
+  }
+
+  async beginTransmission(): Promise<void> {
+    this.isAppTransmitting = true;
+    if (!this.isJoined) {
+      // A join in progress is about to take the audio session from WebRTC.
+      await this.channelQueue.run(() => Promise.resolve());
+    }
+    if (!this.isJoined || !this.isAppTransmitting) {
+      return;
+    }
+
+    const { transmitter } = this;
+    transmitter.setRequested(true);
+    try {
+      await this.waiters.transmission.waitUntil(
+        'PushToTalk transmission',
+        () => !transmitter.isRequested || (transmitter.status === 'transmitting' && this.isAudioActive),
+      );
+    } catch (error) {
+      this.isAppTransmitting = false;
+      transmitter.handleBeginFailure();
+      throw error;
+    }
+  }
+
+  endTransmission(): Promise<void> {
+    this.isAppTransmitting = false;
+    this.transmitter.setRequested(false);
+    this.waiters.transmission.checkConditions();
+    return Promise.resolve();
+  }
+
+  hasSystemTones(): boolean {
+    return this.isJoined;
+  }
+
+  addListener(listener: (event: BackgroundTalkEvent) => void): void {
+    this.events.addListener(listener);
+  }
+
+  private async applyChannel({ roomId, roomName, canTalk, isConnected }: TalkChannel): Promise<void> {
+    const wasJoined = this.isJoined;
+    this.isLeaveRequested = false;
+    if (!wasJoined) {
+      const join = this.waiters.channel.waitUntil('PushToTalk join', () => this.isJoined);
+      await Promise.all([join, this.nativeModule.requestJoin(roomId, roomName)]);
+    }
+    await this.nativeModule.updateChannel(roomId, roomName, canTalk, isConnected);
+
+    // A turn that began before the join is silent until iOS knows of it.
+    if (!wasJoined && this.isAppTransmitting) {
+      this.transmitter.setRequested(true);
+    }
+    if (!wasJoined && this.speakerName !== null) {
+      await this.applySpeakerName();
+    }
+  }
+
+  private async leaveChannel(): Promise<void> {
+    if (this.isJoined) {
+      this.isLeaveRequested = true;
+      this.nativeModule.requestLeave();
+      await this.waiters.channel.waitUntil('PushToTalk leave', () => !this.isJoined);
+    }
+  }
+
+  private async applySpeakerName(): Promise<void> {
+    clearTimeout(this.pushedTurnTimer);
+    if (this.isJoined) {
+      await this.nativeModule.setSpeakerName(this.speakerName);
+    }
+  }
+
+  private async handlePush(roomId: string): Promise<void> {
+    // iOS shows the push's speaker until it is cleared, even if the turn never reaches the app.
+    clearTimeout(this.pushedTurnTimer);
+    this.pushedTurnTimer = setTimeout(() => {
+      this.applySpeakerName().catch(this.crashReporter.reportError);
+    }, PUSHED_TURN_TIMEOUT_MS);
+
+    await this.waiters.playback.waitUntil('Audio activation after a push', () => this.isAudioActive);
+    this.events.emit({ type: 'turnPushReceived', roomId });
+  }
+
+  private handleEvent({ type, detail }: ChannelEvent): void {
+    switch (type) {
+      case 'joined':
+        this.isJoined = true;
+        break;
+      case 'restored':
+        if (!this.isJoined) {
+          this.isJoined = true;
+          this.events.emit({ type: 'channelRestored', roomId: detail });
+        }
+        break;
+      case 'left':
+        this.isJoined = false;
+        this.transmitter.reset();
+        if (!this.isLeaveRequested) {
+          this.events.emit({ type: 'channelLeft' });
+        }
+        break;
+      case 'joinFailed':
+      case 'leaveFailed':
+        this.waiters.channel.rejectAll(new Error(`PushToTalk ${type}: ${detail}`));
+        break;
+      case 'appTransmissionBegan':
+        this.transmitter.handleBegin('app');
+        break;
+      case 'systemTransmissionBegan':
+        this.transmitter.handleBegin('system');
+        this.events.emit({ type: 'transmissionStarted' });
+        break;
+      case 'beginFailed':
+        this.transmitter.handleBeginFailure();
+        this.waiters.transmission.rejectAll(new Error(`PushToTalk ${type}: ${detail}`));
+        break;
+      case 'transmissionEnded':
+        if (this.transmitter.handleEnd()) {
+          this.isAppTransmitting = false;
+          this.events.emit({ type: 'transmissionEnded' });
+        }
+        break;
+      case 'audioActivated':
+      case 'audioDeactivated':
+        this.isAudioActive = type === 'audioActivated';
+        break;
+      case 'pushReceived':
+        this.handlePush(detail).catch(this.crashReporter.reportError);
+        break;
+      case 'tokenReceived':
+        this.events.emit({ type: 'tokenReceived', token: detail });
+        break;
+    }
+  }
+}
