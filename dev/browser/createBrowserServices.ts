@@ -1,3 +1,4 @@
+import { version } from '../../package.json';
 import type { PlatformServices } from '../../src/platform/services';
 import { FakeBilling } from '../FakeBilling';
 import { browserAudioSession } from './browserAudioSession';
@@ -12,6 +13,7 @@ export function createBrowserServices(): PlatformServices {
   Object.assign(globalThis, { fakeBilling });
 
   return {
+    appVersion: version,
     audioSession: browserAudioSession,
     backgroundActivity: browserBackgroundActivity,
     backgroundPushToTalk: browserBackgroundPushToTalk,

@@ -236,6 +236,8 @@ CREATE TABLE "users" (
 	"ptt_token" text,
 	"push_token" text,
 	"identity_key" text,
+	"terms_version" text,
+	"terms_accepted_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_ptt_token_unique" UNIQUE("ptt_token"),

@@ -1,234 +1,202 @@
-import { baseApi as api } from "./baseApi";
+import { baseApi as api } from './baseApi';
 export const addTagTypes = [
-  "Auth",
-  "Billing",
-  "Blocks",
-  "Files",
-  "Health",
-  "Invites",
-  "Members",
-  "Previews",
-  "Rooms",
-  "Map",
-  "Messages",
-  "Reactions",
-  "Readers",
-  "Reports",
-  "Me",
-  "Realtime",
+  'Auth',
+  'Billing',
+  'Blocks',
+  'Files',
+  'Health',
+  'Invites',
+  'Members',
+  'Previews',
+  'Rooms',
+  'Map',
+  'Messages',
+  'Reactions',
+  'Readers',
+  'Reports',
+  'Me',
+  'Realtime',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: (build) => ({
+    endpoints: build => ({
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/auth/code`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.codeRequest,
         }),
-        invalidatesTags: ["Auth"],
+        invalidatesTags: ['Auth'],
       }),
       verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/auth/verify`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.credentials,
         }),
-        invalidatesTags: ["Auth"],
+        invalidatesTags: ['Auth'],
       }),
-      deleteSession: build.mutation<
-        DeleteSessionApiResponse,
-        DeleteSessionApiArg
-      >({
-        query: () => ({ url: `/auth/session`, method: "DELETE" }),
-        invalidatesTags: ["Auth"],
+      deleteSession: build.mutation<DeleteSessionApiResponse, DeleteSessionApiArg>({
+        query: () => ({ url: `/auth/session`, method: 'DELETE' }),
+        invalidatesTags: ['Auth'],
       }),
-      getBillingOverview: build.query<
-        GetBillingOverviewApiResponse,
-        GetBillingOverviewApiArg
-      >({
+      getBillingOverview: build.query<GetBillingOverviewApiResponse, GetBillingOverviewApiArg>({
         query: () => ({ url: `/billing` }),
-        providesTags: ["Billing"],
+        providesTags: ['Billing'],
       }),
-      verifyPurchase: build.mutation<
-        VerifyPurchaseApiResponse,
-        VerifyPurchaseApiArg
-      >({
-        query: (queryArg) => ({
+      verifyPurchase: build.mutation<VerifyPurchaseApiResponse, VerifyPurchaseApiArg>({
+        query: queryArg => ({
           url: `/billing/verify`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.purchaseReceipt,
         }),
-        invalidatesTags: ["Billing"],
+        invalidatesTags: ['Billing'],
       }),
       receiveAppStoreNotification: build.mutation<
         ReceiveAppStoreNotificationApiResponse,
         ReceiveAppStoreNotificationApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/billing/notifications/app-store`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.appStoreNotification,
         }),
-        invalidatesTags: ["Billing"],
+        invalidatesTags: ['Billing'],
       }),
       receivePlayStoreNotification: build.mutation<
         ReceivePlayStoreNotificationApiResponse,
         ReceivePlayStoreNotificationApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/billing/notifications/play-store`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.playStoreNotification,
         }),
-        invalidatesTags: ["Billing"],
+        invalidatesTags: ['Billing'],
       }),
-      listBlockedUsers: build.query<
-        ListBlockedUsersApiResponse,
-        ListBlockedUsersApiArg
-      >({
-        query: (queryArg) => ({
+      listBlockedUsers: build.query<ListBlockedUsersApiResponse, ListBlockedUsersApiArg>({
+        query: queryArg => ({
           url: `/me/blocks`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["Blocks"],
+        providesTags: ['Blocks'],
       }),
       blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/me/blocks/${queryArg.blockedId}`,
-          method: "PUT",
+          method: 'PUT',
         }),
-        invalidatesTags: ["Blocks"],
+        invalidatesTags: ['Blocks'],
       }),
       unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/me/blocks/${queryArg.blockedId}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Blocks"],
+        invalidatesTags: ['Blocks'],
       }),
       uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/media`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["Files"],
+        invalidatesTags: ['Files'],
       }),
       downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
-        query: (queryArg) => ({ url: `/media/${queryArg.fileId}` }),
-        providesTags: ["Files"],
+        query: queryArg => ({ url: `/media/${queryArg.fileId}` }),
+        providesTags: ['Files'],
       }),
-      downloadThumbnail: build.query<
-        DownloadThumbnailApiResponse,
-        DownloadThumbnailApiArg
-      >({
-        query: (queryArg) => ({ url: `/media/${queryArg.fileId}/thumbnail` }),
-        providesTags: ["Files"],
+      downloadThumbnail: build.query<DownloadThumbnailApiResponse, DownloadThumbnailApiArg>({
+        query: queryArg => ({ url: `/media/${queryArg.fileId}/thumbnail` }),
+        providesTags: ['Files'],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ["Health"],
+        providesTags: ['Health'],
       }),
-      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/rooms/${queryArg.roomId}/invites`,
-            method: "POST",
-            body: queryArg.newInvite,
-          }),
-          invalidatesTags: ["Invites"],
-        },
-      ),
+      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>({
+        query: queryArg => ({
+          url: `/rooms/${queryArg.roomId}/invites`,
+          method: 'POST',
+          body: queryArg.newInvite,
+        }),
+        invalidatesTags: ['Invites'],
+      }),
       listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/invites`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["Invites", "Members"],
+        providesTags: ['Invites', 'Members'],
       }),
       ensurePersonalInvite: build.mutation<
         EnsurePersonalInviteApiResponse,
         EnsurePersonalInviteApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/invites/personal`,
-          method: "PUT",
+          method: 'PUT',
         }),
-        invalidatesTags: ["Invites"],
+        invalidatesTags: ['Invites'],
       }),
-      revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/rooms/${queryArg.roomId}/invites/${queryArg.inviteId}`,
-            method: "DELETE",
-          }),
-          invalidatesTags: ["Invites"],
-        },
-      ),
-      previewInvite: build.query<PreviewInviteApiResponse, PreviewInviteApiArg>(
-        {
-          query: (queryArg) => ({ url: `/invites/${queryArg.code}` }),
-          providesTags: ["Previews"],
-        },
-      ),
-      acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/invites/${queryArg.code}/accept`,
-            method: "POST",
-            body: queryArg.joinRequest,
-          }),
-          invalidatesTags: ["Invites", "Rooms"],
-        },
-      ),
+      revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>({
+        query: queryArg => ({
+          url: `/rooms/${queryArg.roomId}/invites/${queryArg.inviteId}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['Invites'],
+      }),
+      previewInvite: build.query<PreviewInviteApiResponse, PreviewInviteApiArg>({
+        query: queryArg => ({ url: `/invites/${queryArg.code}` }),
+        providesTags: ['Previews'],
+      }),
+      acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>({
+        query: queryArg => ({
+          url: `/invites/${queryArg.code}/accept`,
+          method: 'POST',
+          body: queryArg.joinRequest,
+        }),
+        invalidatesTags: ['Invites', 'Rooms'],
+      }),
       getRoomMap: build.query<GetRoomMapApiResponse, GetRoomMapApiArg>({
-        query: (queryArg) => ({ url: `/rooms/${queryArg.roomId}/map` }),
-        providesTags: ["Map"],
+        query: queryArg => ({ url: `/rooms/${queryArg.roomId}/map` }),
+        providesTags: ['Map'],
       }),
-      setLocationMode: build.mutation<
-        SetLocationModeApiResponse,
-        SetLocationModeApiArg
-      >({
-        query: (queryArg) => ({
+      setLocationMode: build.mutation<SetLocationModeApiResponse, SetLocationModeApiArg>({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/location-mode`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.locationModeUpdate,
         }),
-        invalidatesTags: ["Map"],
+        invalidatesTags: ['Map'],
       }),
-      createMeetPin: build.mutation<
-        CreateMeetPinApiResponse,
-        CreateMeetPinApiArg
-      >({
-        query: (queryArg) => ({
+      createMeetPin: build.mutation<CreateMeetPinApiResponse, CreateMeetPinApiArg>({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/meet-pins`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.newMeetPin,
         }),
-        invalidatesTags: ["Map"],
+        invalidatesTags: ['Map'],
       }),
-      deleteMeetPin: build.mutation<
-        DeleteMeetPinApiResponse,
-        DeleteMeetPinApiArg
-      >({
-        query: (queryArg) => ({
+      deleteMeetPin: build.mutation<DeleteMeetPinApiResponse, DeleteMeetPinApiArg>({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/meet-pins/${queryArg.pinId}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Map"],
+        invalidatesTags: ['Map'],
       }),
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/members`,
           params: {
             cursor: queryArg.cursor,
@@ -237,37 +205,34 @@ const injectedRtkApi = api
             status: queryArg.status,
           },
         }),
-        providesTags: ["Members"],
+        providesTags: ['Members'],
       }),
       leaveRoom: build.mutation<LeaveRoomApiResponse, LeaveRoomApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/leave`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Rooms"],
+        invalidatesTags: ['Rooms'],
       }),
-      transferOwnership: build.mutation<
-        TransferOwnershipApiResponse,
-        TransferOwnershipApiArg
-      >({
-        query: (queryArg) => ({
+      transferOwnership: build.mutation<TransferOwnershipApiResponse, TransferOwnershipApiArg>({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/transfer`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.ownershipTransfer,
         }),
-        invalidatesTags: ["Rooms", "Members"],
+        invalidatesTags: ['Rooms', 'Members'],
       }),
       syncChat: build.query<SyncChatApiResponse, SyncChatApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/chat`,
           params: {
             lastEventId: queryArg.lastEventId,
           },
         }),
-        providesTags: ["Messages"],
+        providesTags: ['Messages'],
       }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/messages`,
           params: {
             cursor: queryArg.cursor,
@@ -277,117 +242,104 @@ const injectedRtkApi = api
             query: queryArg.query,
           },
         }),
-        providesTags: ["Messages"],
+        providesTags: ['Messages'],
       }),
       getMessage: build.query<GetMessageApiResponse, GetMessageApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/messages/${queryArg.messageId}`,
         }),
-        providesTags: ["Messages"],
+        providesTags: ['Messages'],
       }),
-      listReactions: build.query<ListReactionsApiResponse, ListReactionsApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/rooms/${queryArg.roomId}/messages/${queryArg.messageId}/reactions`,
-            params: {
-              cursor: queryArg.cursor,
-              limit: queryArg.limit,
-            },
-          }),
-          providesTags: ["Reactions"],
-        },
-      ),
+      listReactions: build.query<ListReactionsApiResponse, ListReactionsApiArg>({
+        query: queryArg => ({
+          url: `/rooms/${queryArg.roomId}/messages/${queryArg.messageId}/reactions`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['Reactions'],
+      }),
       listReaders: build.query<ListReadersApiResponse, ListReadersApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/messages/${queryArg.messageId}/readers`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["Readers"],
+        providesTags: ['Readers'],
       }),
-      moderateMember: build.mutation<
-        ModerateMemberApiResponse,
-        ModerateMemberApiArg
-      >({
-        query: (queryArg) => ({
+      moderateMember: build.mutation<ModerateMemberApiResponse, ModerateMemberApiArg>({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/moderation`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.moderationRequest,
         }),
-        invalidatesTags: ["Members"],
+        invalidatesTags: ['Members'],
       }),
-      listModerationLog: build.query<
-        ListModerationLogApiResponse,
-        ListModerationLogApiArg
-      >({
-        query: (queryArg) => ({
+      listModerationLog: build.query<ListModerationLogApiResponse, ListModerationLogApiArg>({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/moderation`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["Members"],
+        providesTags: ['Members'],
       }),
       admitAll: build.mutation<AdmitAllApiResponse, AdmitAllApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/moderation/admit-all`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Members"],
+        invalidatesTags: ['Members'],
       }),
-      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/rooms/${queryArg.roomId}/reports`,
-            method: "POST",
-            body: queryArg.newReport,
-          }),
-          invalidatesTags: ["Reports"],
-        },
-      ),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
+        query: queryArg => ({
+          url: `/rooms/${queryArg.roomId}/reports`,
+          method: 'POST',
+          body: queryArg.newReport,
+        }),
+        invalidatesTags: ['Reports'],
+      }),
       listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/reports`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["Reports", "Members"],
+        providesTags: ['Reports', 'Members'],
       }),
-      resolveReport: build.mutation<
-        ResolveReportApiResponse,
-        ResolveReportApiArg
-      >({
-        query: (queryArg) => ({
+      resolveReport: build.mutation<ResolveReportApiResponse, ResolveReportApiArg>({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/reports/${queryArg.reportId}/resolve`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["Reports"],
+        invalidatesTags: ['Reports'],
       }),
       listRooms: build.query<ListRoomsApiResponse, ListRoomsApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["Rooms"],
+        providesTags: ['Rooms'],
       }),
       createRoom: build.mutation<CreateRoomApiResponse, CreateRoomApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.newRoom,
         }),
-        invalidatesTags: ["Rooms"],
+        invalidatesTags: ['Rooms'],
       }),
       searchRooms: build.query<SearchRoomsApiResponse, SearchRoomsApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/search`,
           params: {
             cursor: queryArg.cursor,
@@ -395,60 +347,64 @@ const injectedRtkApi = api
             query: queryArg.query,
           },
         }),
-        providesTags: ["Rooms"],
+        providesTags: ['Rooms'],
       }),
-      previewPublicRoom: build.query<
-        PreviewPublicRoomApiResponse,
-        PreviewPublicRoomApiArg
-      >({
-        query: (queryArg) => ({ url: `/rooms/${queryArg.roomId}/preview` }),
-        providesTags: ["Previews"],
+      previewPublicRoom: build.query<PreviewPublicRoomApiResponse, PreviewPublicRoomApiArg>({
+        query: queryArg => ({ url: `/rooms/${queryArg.roomId}/preview` }),
+        providesTags: ['Previews'],
       }),
-      joinPublicRoom: build.mutation<
-        JoinPublicRoomApiResponse,
-        JoinPublicRoomApiArg
-      >({
-        query: (queryArg) => ({
+      joinPublicRoom: build.mutation<JoinPublicRoomApiResponse, JoinPublicRoomApiArg>({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}/join`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.joinRequest,
         }),
-        invalidatesTags: ["Rooms"],
+        invalidatesTags: ['Rooms'],
       }),
       getRoom: build.query<GetRoomApiResponse, GetRoomApiArg>({
-        query: (queryArg) => ({ url: `/rooms/${queryArg.roomId}` }),
-        providesTags: ["Rooms"],
+        query: queryArg => ({ url: `/rooms/${queryArg.roomId}` }),
+        providesTags: ['Rooms'],
       }),
       updateRoom: build.mutation<UpdateRoomApiResponse, UpdateRoomApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.roomUpdate,
         }),
-        invalidatesTags: ["Rooms"],
+        invalidatesTags: ['Rooms'],
       }),
       deleteRoom: build.mutation<DeleteRoomApiResponse, DeleteRoomApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/rooms/${queryArg.roomId}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["Rooms"],
+        invalidatesTags: ['Rooms'],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ["Me"],
+        providesTags: ['Me'],
       }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/me`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.userUpdate,
         }),
-        invalidatesTags: ["Me"],
+        invalidatesTags: ['Me'],
+      }),
+      deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
+        query: queryArg => ({
+          url: `/me`,
+          method: 'DELETE',
+          params: {
+            deleteMessages: queryArg.deleteMessages,
+          },
+        }),
+        invalidatesTags: ['Me'],
       }),
       openRealtime: build.query<OpenRealtimeApiResponse, OpenRealtimeApiArg>({
-        query: (queryArg) => ({ url: `/realtime`, body: queryArg.clientEvent }),
-        providesTags: ["Realtime"],
+        query: queryArg => ({ url: `/realtime`, body: queryArg.clientEvent }),
+        providesTags: ['Realtime'],
       }),
     }),
     overrideExisting: false,
@@ -464,8 +420,7 @@ export type VerifyCodeApiArg = {
 };
 export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
-export type GetBillingOverviewApiResponse =
-  /** status 200 Success */ BillingOverview;
+export type GetBillingOverviewApiResponse = /** status 200 Success */ BillingOverview;
 export type GetBillingOverviewApiArg = void;
 export type VerifyPurchaseApiResponse = /** status 200 Success */ User;
 export type VerifyPurchaseApiArg = {
@@ -479,8 +434,7 @@ export type ReceivePlayStoreNotificationApiResponse = unknown;
 export type ReceivePlayStoreNotificationApiArg = {
   playStoreNotification: PlayStoreNotification;
 };
-export type ListBlockedUsersApiResponse =
-  /** status 200 Success */ BlockedUserPage;
+export type ListBlockedUsersApiResponse = /** status 200 Success */ BlockedUserPage;
 export type ListBlockedUsersApiArg = {
   cursor?: string;
   limit?: number;
@@ -508,7 +462,7 @@ export type DownloadThumbnailApiArg = {
   fileId: string;
 };
 export type GetHealthApiResponse = /** status 200 Success */ {
-  status: "ok";
+  status: 'ok';
 };
 export type GetHealthApiArg = void;
 export type CreateInviteApiResponse = /** status 201 Success */ Invite;
@@ -568,7 +522,7 @@ export type ListMembersApiArg = {
   limit?: number;
   /** Words of the name, in any case and order. */
   query?: string;
-  status?: "waiting" | "active" | "banned";
+  status?: 'waiting' | 'active' | 'banned';
 };
 export type LeaveRoomApiResponse = unknown;
 export type LeaveRoomApiArg = {
@@ -589,7 +543,7 @@ export type ListMessagesApiArg = {
   roomId: string;
   cursor?: string;
   limit?: number;
-  direction?: "older" | "newer";
+  direction?: 'older' | 'newer';
   /** Exclusive. `cursor` overrides it. */
   fromSequence?: number;
   /** Words, or their beginnings, to search for. */
@@ -619,8 +573,7 @@ export type ModerateMemberApiArg = {
   roomId: string;
   moderationRequest: ModerationRequest;
 };
-export type ListModerationLogApiResponse =
-  /** status 200 Success */ ModerationLogPage;
+export type ListModerationLogApiResponse = /** status 200 Success */ ModerationLogPage;
 export type ListModerationLogApiArg = {
   roomId: string;
   cursor?: string;
@@ -662,8 +615,7 @@ export type SearchRoomsApiArg = {
   /** Words of the name, in any case and order. */
   query?: string;
 };
-export type PreviewPublicRoomApiResponse =
-  /** status 200 Success */ RoomPreview;
+export type PreviewPublicRoomApiResponse = /** status 200 Success */ RoomPreview;
 export type PreviewPublicRoomApiArg = {
   roomId: string;
 };
@@ -691,47 +643,50 @@ export type UpdateMeApiResponse = /** status 200 Success */ User;
 export type UpdateMeApiArg = {
   userUpdate: UserUpdate;
 };
-export type OpenRealtimeApiResponse =
-  /** status 200 A server frame */ ServerEvent;
+export type DeleteMeApiResponse = unknown;
+export type DeleteMeApiArg = {
+  deleteMessages?: boolean;
+};
+export type OpenRealtimeApiResponse = /** status 200 A server frame */ ServerEvent;
 export type OpenRealtimeApiArg = {
   clientEvent: ClientEvent;
 };
 export type ErrorCode =
-  | "invalid_request"
-  | "invalid_code"
-  | "code_expired"
-  | "empty_file"
-  | "invalid_image"
-  | "file_unavailable"
-  | "invalid_receipt"
-  | "unauthenticated"
-  | "session_replaced"
-  | "plan_required"
-  | "forbidden"
-  | "banned"
-  | "password_required"
-  | "wrong_password"
-  | "not_found"
-  | "room_not_found"
-  | "invite_not_found"
-  | "member_not_found"
-  | "purchase_in_use"
-  | "channel_busy"
-  | "room_full"
-  | "room_in_use"
-  | "too_many_pins"
-  | "invite_expired"
-  | "payload_too_large"
-  | "file_too_large"
-  | "image_too_large"
-  | "message_too_long"
-  | "invalid_range"
-  | "locked"
-  | "rate_limited"
-  | "internal"
-  | "billing_not_configured"
-  | "mail_unavailable"
-  | "store_unavailable";
+  | 'invalid_request'
+  | 'invalid_code'
+  | 'code_expired'
+  | 'empty_file'
+  | 'invalid_image'
+  | 'file_unavailable'
+  | 'invalid_receipt'
+  | 'unauthenticated'
+  | 'session_replaced'
+  | 'plan_required'
+  | 'forbidden'
+  | 'banned'
+  | 'password_required'
+  | 'wrong_password'
+  | 'not_found'
+  | 'room_not_found'
+  | 'invite_not_found'
+  | 'member_not_found'
+  | 'purchase_in_use'
+  | 'channel_busy'
+  | 'room_full'
+  | 'room_in_use'
+  | 'too_many_pins'
+  | 'invite_expired'
+  | 'payload_too_large'
+  | 'file_too_large'
+  | 'image_too_large'
+  | 'message_too_long'
+  | 'invalid_range'
+  | 'locked'
+  | 'rate_limited'
+  | 'internal'
+  | 'billing_not_configured'
+  | 'mail_unavailable'
+  | 'store_unavailable';
 export type ErrorDetail = {
   code: ErrorCode;
   message: string;
@@ -742,7 +697,7 @@ export type ErrorResponse = {
 export type CodeRequest = {
   email: any & any;
 };
-export type Tier = "free" | "pro" | "premium";
+export type Tier = 'free' | 'pro' | 'premium';
 export type TierLimits = {
   maxMembers: number;
   /** 0 when the tier has no podium mode. */
@@ -797,7 +752,7 @@ export type Plan = {
   tier: Tier;
   limits: TierLimits;
 };
-export type StoreName = "app_store" | "play_store";
+export type StoreName = 'app_store' | 'play_store';
 export type Subscription = {
   store: StoreName;
   tier: Tier;
@@ -873,8 +828,8 @@ export type InvitePage = {
   items: ListedInvite[];
   nextCursor: string | null;
 };
-export type RoomMode = "walkie" | "podium" | "conference";
-export type RoomState = "idle" | "live" | "ended";
+export type RoomMode = 'walkie' | 'podium' | 'conference';
+export type RoomState = 'idle' | 'live' | 'ended';
 export type RoomPreview = {
   id: string;
   name: string;
@@ -891,9 +846,9 @@ export type RoomPreview = {
   /** The viewer is an active or waiting member. */
   hasJoined: boolean;
 };
-export type Role = "host" | "cohost" | "presenter" | "member" | "listener";
-export type MembershipStatus = "waiting" | "active" | "banned" | "removed";
-export type LocationMode = "off" | "approx" | "exact";
+export type Role = 'host' | 'cohost' | 'presenter' | 'member' | 'listener';
+export type MembershipStatus = 'waiting' | 'active' | 'banned' | 'removed';
+export type LocationMode = 'off' | 'approx' | 'exact';
 export type Membership = {
   roomId: string;
   userId: string;
@@ -956,22 +911,22 @@ export type MemberPage = {
   nextCursor: string | null;
 };
 export type Permission =
-  | "view"
-  | "editRoom"
-  | "deleteRoom"
-  | "transferOwnership"
-  | "invite"
-  | "manageInvites"
-  | "moderate"
-  | "speak"
-  | "replay"
-  | "chat"
-  | "pinMessage"
-  | "present"
-  | "controlBroadcast"
-  | "createEngagement"
-  | "useMap"
-  | "record";
+  | 'view'
+  | 'editRoom'
+  | 'deleteRoom'
+  | 'transferOwnership'
+  | 'invite'
+  | 'manageInvites'
+  | 'moderate'
+  | 'speak'
+  | 'replay'
+  | 'chat'
+  | 'pinMessage'
+  | 'present'
+  | 'controlBroadcast'
+  | 'createEngagement'
+  | 'useMap'
+  | 'record';
 export type Room = {
   id: string;
   name: string;
@@ -1010,7 +965,7 @@ export type Quote = {
   attachments: MediaFile[];
   expiresAt: string | null;
 };
-export type RemovalReason = "deleted" | "expired";
+export type RemovalReason = 'deleted' | 'expired';
 export type Message = {
   id: string;
   /** Orders the room's messages. Not contiguous. */
@@ -1079,8 +1034,8 @@ export type ReaderPage = {
   nextCursor: string | null;
 };
 export type ModerationAction =
-  "mute" | "unmute" | "remove" | "ban" | "unban" | "admit" | "deny" | "role";
-export type AssignableRole = "cohost" | "presenter" | "member" | "listener";
+  'mute' | 'unmute' | 'remove' | 'ban' | 'unban' | 'admit' | 'deny' | 'role';
+export type AssignableRole = 'cohost' | 'presenter' | 'member' | 'listener';
 export type ModerationRequest = {
   action: ModerationAction;
   targetId: string;
@@ -1108,7 +1063,7 @@ export type AdmissionResult = {
   /** People who still wait because the room is full. */
   waitingCount: number;
 };
-export type ReportReason = "spam" | "harassment" | "inappropriate" | "other";
+export type ReportReason = 'spam' | 'harassment' | 'inappropriate' | 'other';
 export type NewReport = {
   /** The reported person. Ignored with messageId. */
   targetId?: string;
@@ -1177,7 +1132,7 @@ export type IceServer = {
   credential: string;
 };
 export type CloseReason =
-  "unauthenticated" | "session_replaced" | "connection_replaced";
+  'unauthenticated' | 'session_replaced' | 'connection_replaced' | 'account_deleted';
 export type OpenTurn = {
   turnId: string;
   speakerId: string;
@@ -1194,94 +1149,93 @@ export type StoredTurn = {
   startedAt: string;
   durationSec: number;
 };
-export type TurnDenialReason = "busy" | "muted" | "listener" | "airtime";
-export type TurnEndReason =
-  "released" | "time_limit" | "disconnected" | "no_audio" | "moderator";
+export type TurnDenialReason = 'busy' | 'muted' | 'listener' | 'airtime';
+export type TurnEndReason = 'released' | 'time_limit' | 'disconnected' | 'no_audio' | 'moderator';
 export type ServerEvent =
   | {
-      type: "chat.ack";
+      type: 'chat.ack';
       roomId: string;
       clientMessageId: string;
       /** null if it was posted earlier and is now removed. */
       message: Message | null;
     }
   | {
-      type: "chat.message";
+      type: 'chat.message';
       roomId: string;
       eventId: number;
       message: Message;
     }
   | {
-      type: "chat.updated";
+      type: 'chat.updated';
       roomId: string;
       eventId: number;
       messages: Message[];
     }
   | {
-      type: "chat.removed";
+      type: 'chat.removed';
       roomId: string;
       eventId: number;
       removals: MessageRemoval[];
     }
   | {
-      type: "chat.invalidated";
+      type: 'chat.invalidated';
       roomId: string;
       eventId: number;
     }
   | {
-      type: "chat.read";
+      type: 'chat.read';
       roomId: string;
       /** The two furthest positions, which tell any author whether someone else has read. */
       readPositions: ReadPosition[];
     }
   | {
-      type: "chat.typing";
+      type: 'chat.typing';
       roomId: string;
       userId: string;
     }
   | {
-      type: "connection.ready";
+      type: 'connection.ready';
       serverTime: string;
       iceServers: IceServer[];
     }
   | {
-      type: "connection.pong";
+      type: 'connection.pong';
     }
   | {
-      type: "connection.closing";
+      type: 'connection.closing';
       reason: CloseReason;
     }
   | {
-      type: "ack";
+      type: 'ack';
       requestId: string;
     }
   | {
-      type: "error";
+      type: 'error';
       requestId?: string;
       error: ErrorDetail;
     }
   | {
-      type: "location.updated";
+      type: 'location.updated';
       roomId: string;
       location: MemberLocation;
     }
   | {
-      type: "location.removed";
+      type: 'location.removed';
       roomId: string;
       userId: string;
     }
   | {
-      type: "pin.created";
+      type: 'pin.created';
       roomId: string;
       pin: MeetPin;
     }
   | {
-      type: "pin.removed";
+      type: 'pin.removed';
       roomId: string;
       pinId: string;
     }
   | {
-      type: "media.answer";
+      type: 'media.answer';
       roomId: string;
       /** Chosen by the client, and repeated in the answer. */
       offerId: string;
@@ -1290,13 +1244,13 @@ export type ServerEvent =
       iceServers: IceServer[];
     }
   | {
-      type: "media.closed";
+      type: 'media.closed';
       roomId: string;
       /** Chosen by the client, and repeated in the answer. */
       offerId: string;
     }
   | {
-      type: "room.state";
+      type: 'room.state';
       roomId: string;
       state: RoomState;
       listenerCount: number;
@@ -1305,48 +1259,48 @@ export type ServerEvent =
       turn: OpenTurn | null;
     }
   | {
-      type: "membership.updated";
+      type: 'membership.updated';
       roomId: string;
       membership: Membership;
     }
   | {
-      type: "members.changed";
+      type: 'members.changed';
       roomId: string;
       memberCount: number;
     }
   | {
-      type: "replay.list";
+      type: 'replay.list';
       roomId: string;
       turns: StoredTurn[];
     }
   | {
-      type: "replay.started";
+      type: 'replay.started';
       roomId: string;
       turnId: string;
       speaker: Profile;
       /** `queued` is a turn that waited for a waking phone. */
-      kind: "queued" | "replay";
+      kind: 'queued' | 'replay';
     }
   | {
-      type: "replay.ended";
+      type: 'replay.ended';
       roomId: string;
       turnId: string;
       hasNext: boolean;
     }
   | {
-      type: "reports.changed";
+      type: 'reports.changed';
       roomId: string;
     }
   | {
-      type: "room.updated";
+      type: 'room.updated';
       roomId: string;
     }
   | {
-      type: "room.deleted";
+      type: 'room.deleted';
       roomId: string;
     }
   | {
-      type: "turn.granted";
+      type: 'turn.granted';
       roomId: string;
       turnId: string;
       speakerId: string;
@@ -1358,12 +1312,12 @@ export type ServerEvent =
       remainingMs: number;
     }
   | {
-      type: "turn.denied";
+      type: 'turn.denied';
       roomId: string;
       reason: TurnDenialReason;
     }
   | {
-      type: "turn.end";
+      type: 'turn.end';
       roomId: string;
       turnId: string;
       speakerId: string;
@@ -1371,12 +1325,12 @@ export type ServerEvent =
       reason: TurnEndReason;
     }
   | {
-      type: "user.updated";
+      type: 'user.updated';
       user: User;
     };
 export type ClientEvent =
   | {
-      type: "chat.send";
+      type: 'chat.send';
       roomId: string;
       clientMessageId: string;
       /** Up to 4000 characters, or ciphertext of any length. */
@@ -1388,7 +1342,7 @@ export type ClientEvent =
       replyToId?: string | null;
     }
   | {
-      type: "chat.edit";
+      type: 'chat.edit';
       roomId: string;
       messageId: string;
       /** Up to 4000 characters, or ciphertext of any length. */
@@ -1396,74 +1350,74 @@ export type ClientEvent =
       mentions?: string[];
     }
   | {
-      type: "chat.delete";
+      type: 'chat.delete';
       roomId: string;
       messageId: string;
     }
   | {
-      type: "chat.pin";
+      type: 'chat.pin';
       roomId: string;
       messageId: string;
       pinned: boolean;
     }
   | {
-      type: "chat.react";
+      type: 'chat.react';
       roomId: string;
       messageId: string;
       emoji: string | null;
     }
   | {
-      type: "chat.read";
+      type: 'chat.read';
       roomId: string;
       messageId: string;
     }
   | {
-      type: "chat.typing";
+      type: 'chat.typing';
       roomId: string;
     }
   | {
-      type: "connection.ping";
+      type: 'connection.ping';
     }
   | {
-      type: "media.join";
+      type: 'media.join';
       roomId: string;
       /** Chosen by the client, and repeated in the answer. */
       offerId: string;
       offerSdp: string;
     }
   | {
-      type: "media.suspend";
+      type: 'media.suspend';
       roomId: string;
     }
   | {
-      type: "media.leave";
+      type: 'media.leave';
       roomId: string;
     }
   | {
-      type: "replay.list";
+      type: 'replay.list';
       roomId: string;
     }
   | {
-      type: "replay.start";
+      type: 'replay.start';
       roomId: string;
       turnIds: string[];
     }
   | {
-      type: "replay.stop";
+      type: 'replay.stop';
       roomId: string;
     }
   | {
-      type: "turn.request";
+      type: 'turn.request';
       roomId: string;
     }
   | {
-      type: "turn.end";
+      type: 'turn.end';
       roomId: string;
       /** A moderator passes it to end another member's turn. */
       turnId?: string;
     }
   | {
-      type: "location.update";
+      type: 'location.update';
       roomId: string;
       lat: number;
       lng: number;
@@ -1520,5 +1474,6 @@ export const {
   useDeleteRoomMutation,
   useGetMeQuery,
   useUpdateMeMutation,
+  useDeleteMeMutation,
   useOpenRealtimeQuery,
 } = injectedRtkApi;

@@ -1,3 +1,4 @@
+import { addBillingListeners } from '../features/billing/billingListeners';
 import { addConnectionListeners } from '../features/connection/connectionListeners';
 import { addInviteListeners } from '../features/invites/inviteListeners';
 import { addBlockListeners } from '../features/blocks/blockListeners';
@@ -8,6 +9,7 @@ import type { StartListening } from './redux';
 
 /** Side effects run here, outside React, so that they also run with no screen mounted. */
 export function addAppListeners(startListening: StartListening): void {
+  addBillingListeners(startListening);
   addBlockListeners(startListening);
   addConnectionListeners(startListening);
   addInviteListeners(startListening);

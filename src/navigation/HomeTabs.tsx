@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Settings from 'lucide-react-native/icons/settings';
 
 import { RoomsScreen } from '../screens/main/RoomsScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { createTabOptions, renderTabBar } from './TabBar';
 import type { HomeTabParams } from './types';
 
@@ -14,6 +16,11 @@ export function HomeTabs() {
         name="Rooms"
         component={RoomsScreen}
         options={createTabOptions('Rooms', RadioTower)}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions('Settings', Settings)}
       />
     </Tabs.Navigator>
   );

@@ -7,6 +7,13 @@ import { CreateRoomScreen } from '../screens/main/CreateRoomScreen';
 import { JoinRoomScreen } from '../screens/main/JoinRoomScreen';
 import { PlansScreen } from '../screens/main/PlansScreen';
 import { EditRoomScreen } from '../screens/room/EditRoomScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
+import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
+import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
+import { EditProfileScreen } from '../screens/settings/EditProfileScreen';
+import { LicensesScreen } from '../screens/settings/LicensesScreen';
+import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { TalkSettingsScreen } from '../screens/settings/TalkSettingsScreen';
 import { HomeTabs } from './HomeTabs';
 import { RoomTabs } from './RoomTabs';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
@@ -41,6 +48,14 @@ export function MainStack() {
         <Stack.Screen name="Plans" component={PlansScreen} />
         <Stack.Screen name="JoinRoom" component={JoinRoomScreen} />
         <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
+
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="TalkSettings" component={TalkSettingsScreen} />
+        <Stack.Screen name="Appearance" component={AppearanceScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+        <Stack.Screen name="Licenses" component={LicensesScreen} />
+        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
 
         {/* These screens take a `roomId` parameter and read the room with `useRoom`. */}
         <Stack.Group screenLayout={renderRoomLayout}>

@@ -13,6 +13,7 @@ export type AuthStackParams = {
 
 export type HomeTabParams = {
   Rooms: undefined;
+  Settings: undefined;
 };
 
 export type RoomTabParams = {
@@ -25,6 +26,14 @@ export type MainStackParams = {
   Plans: { reason?: UpgradeReason } | undefined;
   JoinRoom: { code: string } | undefined;
   BlockedPeople: undefined;
+
+  EditProfile: undefined;
+  TalkSettings: undefined;
+  Appearance: undefined;
+  Privacy: undefined;
+  About: undefined;
+  Licenses: undefined;
+  DeleteAccount: undefined;
 
   Room: { roomId: string } & Partial<NavigatorScreenParams<RoomTabParams>>;
   EditRoom: { roomId: string };

@@ -11,6 +11,7 @@ import type { SystemUi } from './system';
 
 /** What the app needs from the phone. An entry point builds these and passes them in. */
 export interface PlatformServices {
+  appVersion: string;
   audioSession: AudioSession;
   backgroundActivity: BackgroundActivity;
   backgroundPushToTalk: BackgroundPushToTalk;

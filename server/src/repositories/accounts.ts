@@ -1,13 +1,57 @@
-import { eq } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, isNull } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
-import { rooms } from '../db/tables/rooms.js';
+import { signInCodes } from '../db/tables/auth.js';
+import { files } from '../db/tables/files.js';
+import { meetPins } from '../db/tables/map.js';
+import { messages } from '../db/tables/messages.js';
+import { type MembershipRow, memberships, rooms } from '../db/tables/rooms.js';
+import { users } from '../db/tables/users.js';
+
+export async function findUserIdByEmail(db: Database, email: string): Promise<string | undefined> {
+  const [user] = await db.select({ id: users.id }).from(users).where(eq(users.email, email));
+  return user?.id;
+}
 
 export async function listOwnedRoomIds(db: Database, userId: string): Promise<string[]> {
-  const rows = await db
-    .select({ id: rooms.id })
-    .from(rooms)
-    .where(eq(rooms.ownerId, userId))
-    .orderBy(rooms.id);
+  const rows = await db.select({ id: rooms.id }).from(rooms).where(eq(rooms.ownerId, userId));
   return rows.map(row => row.id);
+}
+
+export function listMemberships(db: Database, userId: string): Promise<MembershipRow[]> {
+  return db.select().from(memberships).where(eq(memberships.userId, userId));
+}
+
+export function listMeetPinKeys(db: Database, userId: string) {
+  return db
+    .select({ roomId: meetPins.roomId, pinId: meetPins.id })
+    .from(meetPins)
+    .where(eq(meetPins.creatorId, userId));
+}
+
+export function listMentioningMessages(db: Database, userId: string) {
+  const roomIds = db
+    .select({ roomId: memberships.roomId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  return db
+    .select()
+    .from(messages)
+    .where(and(inArray(messages.roomId, roomIds), arrayContains(messages.mentions, [userId])))
+    .orderBy(messages.roomId);
+}
+
+/** The avatar, and the uploads that were never posted to a room. */
+export async function listPersonalFileIds(db: Database, userId: string): Promise<string[]> {
+  const rows = await db
+    .select({ id: files.id })
+    .from(files)
+    .where(and(eq(files.uploaderId, userId), isNull(files.roomId)));
+  return rows.map(row => row.id);
+}
+
+/** Foreign keys delete or detach the user's rows in all other tables. */
+export async function deleteUser(db: Database, userId: string, emailHash: string): Promise<void> {
+  await db.delete(signInCodes).where(eq(signInCodes.emailHash, emailHash));
+  await db.delete(users).where(eq(users.id, userId));
 }

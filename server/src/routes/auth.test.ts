@@ -5,6 +5,8 @@ import { afterAll, describe, expect, it, vi } from 'vitest';
 
 import { startTestServer } from '../../test/startTestServer.js';
 import { sessions, signInCodes } from '../db/tables/auth.js';
+import { findUser } from '../repositories/users.js';
+import { TERMS_VERSION } from '../services/terms.js';
 
 vi.mock('node:crypto', async importOriginal => {
   const crypto = await importOriginal();
@@ -164,5 +166,16 @@ describe('sessions', () => {
     await user.delete('/auth/session').expect(204);
 
     expect((await user.get('/me')).body.error.code).toBe('unauthenticated');
+  });
+});
+
+it('records the accepted terms at sign-up', async () => {
+  const email = createEmail();
+
+  const { body } = await verifyCode(email, await requestCode(email));
+
+  expect(await findUser(server.db, body.user.id)).toMatchObject({
+    termsVersion: TERMS_VERSION,
+    termsAcceptedAt: new Date(body.user.createdAt),
   });
 });

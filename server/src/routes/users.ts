@@ -1,4 +1,5 @@
-import { userSchema, userUpdateSchema } from '../schemas/users.js';
+import { accountDeletionOptionsSchema, userSchema, userUpdateSchema } from '../schemas/users.js';
+import { deleteAccount } from '../services/accountDeletion.js';
 import { getUser, updateUser } from '../services/users.js';
 import { defineOperation } from './operation.js';
 
@@ -21,5 +22,14 @@ export const userOperations = [
     body: userUpdateSchema,
     response: userSchema,
     handle: (context, { userId, body }) => updateUser(context, userId, body),
+  }),
+  defineOperation({
+    operationId: 'deleteMe',
+    method: 'delete',
+    path: '/me',
+    summary: "Delete the account, and pass on or delete the user's rooms",
+    tags: ['Me'],
+    query: accountDeletionOptionsSchema,
+    handle: (context, { userId, query }) => deleteAccount(context, userId, query),
   }),
 ];

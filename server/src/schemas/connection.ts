@@ -7,7 +7,7 @@ import { iceServerSchema } from './media.js';
 export const envelopeSchema = z.object({ requestId: z.string().max(64).optional() });
 
 const closeReasonSchema = z
-  .enum(['unauthenticated', 'session_replaced', 'connection_replaced'])
+  .enum(['unauthenticated', 'session_replaced', 'connection_replaced', 'account_deleted'])
   .meta({ id: 'CloseReason' });
 
 export const connectionClientEvents = [z.object({ type: z.literal('connection.ping') })] as const;

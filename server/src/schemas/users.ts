@@ -64,6 +64,10 @@ export const userUpdateSchema = z
   .partial()
   .meta({ id: 'UserUpdate' });
 
+export const accountDeletionOptionsSchema = z.object({
+  deleteMessages: z.stringbool().default(false).meta({ type: 'boolean' }),
+});
+
 export const userServerEvents = [
   z.object({ type: z.literal('user.updated'), user: userSchema }),
 ] as const;
@@ -73,3 +77,4 @@ export type TierLimits = z.infer<typeof tierLimitsSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type User = z.infer<typeof userSchema>;
 export type UserUpdate = z.infer<typeof userUpdateSchema>;
+export type AccountDeletionOptions = z.infer<typeof accountDeletionOptionsSchema>;

@@ -8,6 +8,7 @@ import * as userRepository from '../repositories/users.js';
 import type { Credentials, Session } from '../schemas/auth.js';
 import type { CloseReason } from '../schemas/connection.js';
 import { consumeCode } from './signInCodes.js';
+import { recordTermsAcceptance } from './terms.js';
 import { toUser } from './users.js';
 
 const TOKEN_BYTE_COUNT = 32;
@@ -27,7 +28,9 @@ export async function createSession(context: ServerContext, email: string): Prom
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
   const now = context.clock.now();
   const user = await context.db.transaction(async transaction => {
-    const { id: userId } = await userRepository.upsertUser(transaction, email, now);
+    const account = await userRepository.upsertUser(transaction, email, now);
+    const userId = account.id;
+    await recordTermsAcceptance(transaction, account, now);
     await sessionRepository.replaceSession(transaction, {
       tokenHash: hashSha256(token),
       userId,

@@ -7,7 +7,12 @@ interface AccountState {
   user: User | null;
 }
 
-const { getMe, updateMe, verifyCode } = api.endpoints;
+const { getMe, updateMe, verifyCode, verifyPurchase } = api.endpoints;
+const isUserResponse = isAnyOf(
+  getMe.matchFulfilled,
+  updateMe.matchFulfilled,
+  verifyPurchase.matchFulfilled,
+);
 
 export const accountSlice = createSlice({
   name: 'account',
@@ -21,7 +26,7 @@ export const accountSlice = createSlice({
       .addMatcher(verifyCode.matchFulfilled, (state, { payload }) => {
         state.user = payload.user;
       })
-      .addMatcher(isAnyOf(getMe.matchFulfilled, updateMe.matchFulfilled), (state, { payload }) => {
+      .addMatcher(isUserResponse, (state, { payload }) => {
         // A response can arrive after sign-out.
         if (state.user?.id === payload.id) {
           state.user = payload;

@@ -15,6 +15,11 @@ export function addSessionListeners(startListening: StartListening): void {
     effect: ({ payload }, { dispatch }) => dispatch(startSession(payload.token)),
   });
 
+  startListening({
+    matcher: api.endpoints.deleteMe.matchFulfilled,
+    effect: (_action, { dispatch }) => dispatch(endSession('account_deleted')),
+  });
+
   // Only a second device with a copy of this token can replace an open connection.
   listenToEvent(startListening, 'connection.closing', ({ reason }, { dispatch }) =>
     dispatch(endSession(reason === 'connection_replaced' ? 'session_replaced' : reason)),

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getBuildNumber, getVersion } from 'react-native-device-info';
 
 import type { AppConfig } from '../../config/appConfig';
 import type { PlatformServices } from '../services';
@@ -16,6 +17,7 @@ import { RoutedAudioSession } from './RoutedAudioSession';
 export function createNativeServices(config: AppConfig): PlatformServices {
   const crashReporter = createSentryReporter(config.sentryDsn);
   return {
+    appVersion: `${getVersion()} (${getBuildNumber()})`,
     ...createBackgroundServices(crashReporter),
     audioSession: new RoutedAudioSession(NativeAudioSession, crashReporter),
     billing: nativeBilling,

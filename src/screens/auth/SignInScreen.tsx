@@ -1,4 +1,3 @@
-import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import { useForm } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
@@ -6,14 +5,14 @@ import { useWindowDimensions, View } from 'react-native';
 import { getErrorMessage } from '../../api/errorMessages';
 import { getErrorCode } from '../../api/errors';
 import { useRequestCodeMutation } from '../../api/generated';
-import { useAppSelector } from '../../app/redux';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
+import { LegalLinks } from '../../features/about/LegalLinks';
+import { SignOutBanner } from '../../features/session/components/SignOutBanner';
 import type { AuthScreenProps } from '../../navigation/types';
 import { makeStyles } from '../../theme/theme';
 
@@ -22,7 +21,6 @@ const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const signOutReason = useAppSelector(state => state.session.signOutReason);
   const [requestCode, { isLoading }] = useRequestCodeMutation();
   const { control, handleSubmit, setError } = useForm({ defaultValues: { email: '' } });
 
@@ -53,23 +51,19 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
         onSubmitEditing={submitEmail}
       />
       <Button label="Send me a code" isLoading={isLoading} onPress={submitEmail} />
-      <Text variant="caption" color="onSurfaceVariant" align="center">
-        No password. No ads. We’ll email you a 6-digit code.
-      </Text>
+      <View style={styles.terms}>
+        <Text variant="caption" color="onSurfaceVariant" align="center">
+          No password. No ads. By continuing, you agree to our terms of use and privacy policy.
+        </Text>
+        <LegalLinks />
+      </View>
     </View>
   );
 
   return (
     <Screen>
       <ScrollBody footer={form}>
-        {signOutReason && (
-          <Banner
-            tone="warning"
-            icon={LogOut}
-            message={getErrorMessage({ code: signOutReason })}
-            style={styles.banner}
-          />
-        )}
+        <SignOutBanner style={styles.banner} />
         <View style={styles.hero}>
           <Logo size={Math.min(184, height * 0.24)} />
           <Text role="heading" variant="display" style={styles.name} maxFontSizeMultiplier={1.2}>
@@ -88,5 +82,6 @@ const useStyles = makeStyles(({ spacing }) => ({
   banner: { marginTop: spacing.md },
   hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   name: { marginTop: spacing.lg, fontSize: 42, lineHeight: 52, letterSpacing: -1 },
+  terms: { marginBottom: -spacing.md },
   form: { gap: spacing.md },
 }));

@@ -1,22 +1,78 @@
+import { View } from 'react-native';
+
+import { type Tier, useGetBillingOverviewQuery } from '../../api/generated';
+import { ErrorState } from '../../components/ErrorState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { PlanComparison } from '../../features/billing/components/PlanComparison';
+import { TIER_NAMES } from '../../features/billing/lib/planLabels';
 import { getUpgradePrompt } from '../../features/billing/lib/upgradeReasons';
+import { useToast } from '../../features/toast/useToast';
 import type { MainScreenProps } from '../../navigation/types';
+import { radius } from '../../theme/layout';
+import { makeStyles } from '../../theme/theme';
 
-export function PlansScreen({ route }: MainScreenProps<'Plans'>) {
-  const prompt = getUpgradePrompt(route.params?.reason);
+const SKELETON_CARD_HEIGHTS = [84, 132, 156];
+
+export function PlansScreen({ navigation, route }: MainScreenProps<'Plans'>) {
+  const styles = useStyles();
+  const toast = useToast();
+  const {
+    data: overview,
+    error,
+    refetch,
+  } = useGetBillingOverviewQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
+  const reason = route.params?.reason;
+  const prompt = getUpgradePrompt(reason);
+
+  function handleActivation(tier: Tier) {
+    toast.showMessage(`You’re on ${TIER_NAMES[tier]} now.`);
+    // Returns to the task that the limit interrupted, unless the user has already left.
+    if (reason && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  const introduction = (
+    <View style={styles.introduction}>
+      <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+        {prompt.headline}
+      </Text>
+      <Text color="onSurfaceVariant">{prompt.explanation}</Text>
+    </View>
+  );
 
   return (
     <Screen>
       <Header title="Plans" />
-      <ScrollBody>
-        <Text role="heading" variant="display">
-          {prompt.headline}
-        </Text>
-        <Text color="onSurfaceVariant">{prompt.explanation}</Text>
-      </ScrollBody>
+      {overview ? (
+        <PlanComparison overview={overview} reason={reason} onActivated={handleActivation}>
+          {introduction}
+        </PlanComparison>
+      ) : (
+        <ScrollBody>
+          {introduction}
+          {error ? (
+            <ErrorState error={error} onRetry={refetch} />
+          ) : (
+            <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
+              {SKELETON_CARD_HEIGHTS.map(height => (
+                <Skeleton key={height} height={height} borderRadius={radius.card} />
+              ))}
+            </View>
+          )}
+        </ScrollBody>
+      )}
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({ spacing }) => ({
+  introduction: { gap: spacing.xs },
+  skeleton: { gap: spacing.md },
+}));

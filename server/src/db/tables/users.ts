@@ -18,6 +18,8 @@ export const users = pgTable('users', {
   pttToken: text().unique('users_ptt_token_unique'),
   pushToken: text().unique('users_push_token_unique'),
   identityKey: text(),
+  termsVersion: text(),
+  termsAcceptedAt: timestamptz(),
   createdAt: timestamptz().notNull(),
 });
 

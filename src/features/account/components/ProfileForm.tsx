@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { useUpdateMeMutation } from '../../../api/generated';
 import { Button } from '../../../components/Button';
+import { DiscardGuard } from '../../../components/DiscardGuard';
 import { FormTextField } from '../../../components/FormTextField';
 import { InlineError } from '../../../components/InlineError';
 import { ScrollBody } from '../../../components/ScrollBody';
@@ -13,17 +14,25 @@ import { AvatarPicker } from './AvatarPicker';
 
 interface Props {
   submitLabel: string;
+  /** Asks before unsaved changes are discarded. The form must then be inside a navigator. */
+  hasDiscardGuard?: boolean;
   onSaved?: () => void;
 }
 
 /** `children` are shown above the fields. */
-export function ProfileForm({ submitLabel, onSaved, children }: PropsWithChildren<Props>) {
+export function ProfileForm({
+  submitLabel,
+  hasDiscardGuard,
+  onSaved,
+  children,
+}: PropsWithChildren<Props>) {
   const { id, displayName, avatarUrl, inputLimits } = useCurrentUser();
   const [updateMe, { error, isLoading }] = useUpdateMeMutation();
   const [isUploading, setIsUploading] = useState(false);
-  const { control, handleSubmit, setValue, watch } = useForm({
+  const { control, formState, handleSubmit, setValue, watch } = useForm({
     defaultValues: { displayName, avatarUrl },
   });
+  const { isDirty, isSubmitting } = formState;
 
   const saveProfile = handleSubmit(async userUpdate => {
     const { data } = await updateMe({ userUpdate });
@@ -63,6 +72,7 @@ export function ProfileForm({ submitLabel, onSaved, children }: PropsWithChildre
         enterKeyHint="done"
       />
       <InlineError message={error && getErrorMessage(error)} />
+      {hasDiscardGuard && <DiscardGuard hasChanges={isDirty && !isSubmitting} />}
     </ScrollBody>
   );
 }

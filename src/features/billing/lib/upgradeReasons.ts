@@ -1,3 +1,5 @@
+import type { Plan, Tier, TierLimits } from '../../../api/generated';
+
 /** The limit that sent the user to the Plans screen. */
 export type UpgradeReason =
   | 'conference'
@@ -56,4 +58,26 @@ const PROMPTS: Record<UpgradeReason, UpgradePrompt> = {
 
 export function getUpgradePrompt(reason: UpgradeReason | undefined): UpgradePrompt {
   return reason ? PROMPTS[reason] : DEFAULT_PROMPT;
+}
+
+/** How much of the limited thing a tier allows. */
+const ALLOWANCE_GETTERS: Record<UpgradeReason, (limits: TierLimits) => number> = {
+  conference: limits => limits.maxConferenceParticipants,
+  podium: limits => limits.maxListeners,
+  members: limits => limits.maxMembers,
+  listeners: limits => limits.maxListeners,
+  participants: limits => limits.maxConferenceParticipants,
+  airtime: limits => limits.dailyAirtimeSec ?? Infinity,
+  recordings: limits => Number(limits.recordings),
+  ai: limits => Number(limits.ai),
+};
+
+/** Returns the lowest tier above `current` that raises the limit, or the current tier if none does. */
+export function getSuggestedTier(plans: Plan[], current: Plan, reason?: UpgradeReason): Tier {
+  const higherPlans = plans.slice(plans.findIndex(plan => plan.tier === current.tier) + 1);
+  const getAllowance = reason && ALLOWANCE_GETTERS[reason];
+  const suggestedPlan = higherPlans.find(
+    plan => !getAllowance || getAllowance(plan.limits) > getAllowance(current.limits),
+  );
+  return (suggestedPlan ?? current).tier;
 }

@@ -1,0 +1,24 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { Router } from 'express';
+
+import type { ServerContext } from '../context.js';
+import { TERMS_VERSION } from '../services/terms.js';
+import { sendPage } from './sendPage.js';
+
+const TITLES_BY_VIEW_NAME = {
+  terms: 'Terms of use',
+  privacy: 'Privacy policy',
+  support: 'Help and contact',
+};
+
+export function createInformationPageRouter({ config }: ServerContext): Router {
+  const router = Router();
+  const updateDate = format(parseISO(TERMS_VERSION), 'd MMMM yyyy');
+  for (const [viewName, title] of Object.entries(TITLES_BY_VIEW_NAME)) {
+    router.get(`/${viewName}`, (_request, response) => {
+      sendPage(response, viewName, { title, updateDate, contactEmail: config.OPERATOR_EMAIL });
+    });
+  }
+  return router;
+}

@@ -1,0 +1,69 @@
+import type { ServerContext } from '../context.js';
+import type { Database } from '../db/client.js';
+import { hashSha256 } from '../lib/hash.js';
+import * as accountRepository from '../repositories/accounts.js';
+import { lockUser } from '../repositories/users.js';
+import type { Credentials } from '../schemas/auth.js';
+import type { AccountDeletionOptions } from '../schemas/users.js';
+import { removeMentions } from './chat/mentionRemoval.js';
+import { removeMessageAuthor } from './chat/removal.js';
+import { deleteFiles } from './files.js';
+import { endMembership, publishMembershipChange } from './members.js';
+import { publishRoomSuccessions, releaseOwnedRooms } from './ownership.js';
+import { publishSessionEnd } from './sessions.js';
+import { consumeCode } from './signInCodes.js';
+import { requireUser } from './users.js';
+
+async function endMemberships(transaction: Database, userId: string) {
+  const endedMemberships = [];
+  for (const membership of await accountRepository.listMemberships(transaction, userId)) {
+    endedMemberships.push(await endMembership(transaction, membership, 'removed'));
+  }
+  return endedMemberships;
+}
+
+export async function deleteAccount(
+  context: ServerContext,
+  userId: string,
+  { deleteMessages }: AccountDeletionOptions,
+): Promise<void> {
+  const { clock, db, hub } = context;
+
+  const changes = await db.transaction(async transaction => {
+    const user = requireUser(await lockUser(transaction, userId));
+    const successions = await releaseOwnedRooms(transaction, userId);
+    const authorEvents = await removeMessageAuthor(transaction, userId, {
+      shouldDeleteMessages: deleteMessages,
+      now: clock.now(),
+    });
+    const mentionEvents = await removeMentions(transaction, user);
+    const memberships = await endMemberships(transaction, userId);
+    const pins = await accountRepository.listMeetPinKeys(transaction, userId);
+    await deleteFiles(
+      transaction,
+      await accountRepository.listPersonalFileIds(transaction, userId),
+    );
+    await accountRepository.deleteUser(transaction, userId, hashSha256(user.email));
+    return { successions, chatEvents: [...authorEvents, ...mentionEvents], memberships, pins };
+  });
+
+  publishSessionEnd(context, userId, 'account_deleted');
+  changes.memberships.forEach(membership => publishMembershipChange(context, membership));
+  publishRoomSuccessions(context, changes.successions);
+  changes.chatEvents.forEach(event => hub.sendToRoom(event.roomId, event));
+  changes.pins.forEach(pin => hub.sendToRoom(pin.roomId, { type: 'pin.removed', ...pin }));
+}
+
+/** For the web page, which has no session. Returns false if the email has no account. */
+export async function deleteAccountWithCode(
+  context: ServerContext,
+  credentials: Credentials,
+  options: AccountDeletionOptions,
+): Promise<boolean> {
+  await consumeCode(context, credentials);
+  const userId = await accountRepository.findUserIdByEmail(context.db, credentials.email);
+  if (userId) {
+    await deleteAccount(context, userId, options);
+  }
+  return userId !== undefined;
+}

@@ -1,0 +1,56 @@
+import LogOut from 'lucide-react-native/icons/log-out';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useAppDispatch } from '../../../app/redux';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { IconTile } from '../../../components/IconTile';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { useMainNavigation } from '../../../navigation/types';
+import { useTheme } from '../../../theme/theme';
+import { signOut } from '../../session/sessionThunks';
+import { useCurrentUser } from '../useCurrentUser';
+
+export function AccountActions() {
+  const { colors } = useTheme();
+  const dispatch = useAppDispatch();
+  const navigation = useMainNavigation();
+  const { email } = useCurrentUser();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [isSigningOut, setIsSigningOut] = useState(false);
+
+  async function confirmSignOut() {
+    setIsSigningOut(true);
+    await dispatch(signOut());
+  }
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title="Sign out"
+          leading={<IconTile icon={LogOut} tone="neutral" />}
+          trailing={isSigningOut && <ActivityIndicator color={colors.primary} />}
+          disabled={isSigningOut}
+          onPress={() => setIsConfirming(true)}
+        />
+        <ListRow
+          title="Delete account"
+          icon={Trash}
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ListCard>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title="Sign out?"
+        message={`You won’t hear your rooms on this phone until you sign in as ${email} again.`}
+        confirmLabel="Sign out"
+        onConfirm={confirmSignOut}
+      />
+    </>
+  );
+}

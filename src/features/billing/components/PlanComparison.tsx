@@ -1,0 +1,87 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type PropsWithChildren, useState } from 'react';
+import { View } from 'react-native';
+
+import type { BillingOverview, Tier } from '../../../api/generated';
+import { useDependencies } from '../../../app/dependencies';
+import { Banner } from '../../../components/Banner';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { Text } from '../../../components/Text';
+import { makeStyles } from '../../../theme/theme';
+import { LegalLinks } from '../../about/LegalLinks';
+import { useCurrentUser } from '../../account/useCurrentUser';
+import { useGetStorePlansQuery } from '../billingApi';
+import { describeRenewal, listAddedFeatures, STORE_NAMES, TIER_NAMES } from '../lib/planLabels';
+import { getSuggestedTier, type UpgradeReason } from '../lib/upgradeReasons';
+import { PlanCard } from './PlanCard';
+import { PurchaseActions } from './PurchaseActions';
+
+interface Props {
+  overview: BillingOverview;
+  reason?: UpgradeReason;
+  onActivated: (tier: Tier) => void;
+}
+
+/** `children` are shown above the plans. */
+export function PlanComparison({
+  overview: { plans, subscription },
+  reason,
+  onActivated,
+  children,
+}: PropsWithChildren<Props>) {
+  const styles = useStyles();
+  const { billing } = useDependencies().services;
+  const user = useCurrentUser();
+  const storePlans = useGetStorePlansQuery();
+  const [selectedTier, setSelectedTier] = useState(() => getSuggestedTier(plans, user, reason));
+  const getPrice = (tier: Tier) => storePlans.data?.find(plan => plan.id === tier)?.displayPrice;
+
+  return (
+    <ScrollBody
+      footer={
+        <PurchaseActions
+          selectedTier={selectedTier}
+          hasPrice={getPrice(selectedTier) !== undefined}
+          subscription={subscription}
+          onActivated={onActivated}
+        />
+      }
+    >
+      {children}
+      {!storePlans.data && !storePlans.isFetching && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          message="We couldn’t get prices from the store."
+          action={{ label: 'Try again', onPress: () => void storePlans.refetch() }}
+        />
+      )}
+      <View role="radiogroup" aria-label="Plan" style={styles.plans}>
+        {plans.map(({ tier, limits }, index) => (
+          <PlanCard
+            key={tier}
+            name={TIER_NAMES[tier]}
+            features={listAddedFeatures(limits, plans[index - 1]?.limits)}
+            price={getPrice(tier)}
+            isPriceLoading={tier !== 'free' && !storePlans.data && storePlans.isFetching}
+            footnote={subscription?.tier === tier ? describeRenewal(subscription) : undefined}
+            isCurrent={tier === user.tier}
+            isSelected={tier === selectedTier}
+            onPress={() => setSelectedTier(tier)}
+          />
+        ))}
+      </View>
+      <View>
+        <Text variant="caption" color="onSurfaceVariant" align="center">
+          Each plan includes the one before it. A paid plan renews every month until you cancel it
+          in {STORE_NAMES[subscription?.store ?? billing.store]}.
+        </Text>
+        <LegalLinks />
+      </View>
+    </ScrollBody>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  plans: { gap: spacing.md },
+}));

@@ -1,0 +1,35 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import User from 'lucide-react-native/icons/user';
+
+import { Header } from '../../components/Header';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { SectionHeader } from '../../components/SectionHeader';
+import { PublicPageRow } from '../../features/about/PublicPageRow';
+
+export function PrivacyScreen() {
+  return (
+    <Screen>
+      <Header title="Privacy" />
+      <ScrollBody>
+        <ListCard>
+          <PublicPageRow title="Privacy policy" icon={FileText} page="privacy" />
+        </ListCard>
+        <SectionHeader title="What others see" />
+        <ListCard>
+          <ListRow title="Name and photo" subtitle="Shown to people in your rooms." icon={User} />
+          <ListRow title="Email" subtitle="Never shown to other people." icon={Mail} />
+          <ListRow
+            title="Location"
+            subtitle="Off until you share it on a room’s map, and then only with that room."
+            icon={MapPin}
+          />
+        </ListCard>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import Gem from 'lucide-react-native/icons/gem';
+import Info from 'lucide-react-native/icons/info';
+import Palette from 'lucide-react-native/icons/palette';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+
+import { useAppSelector } from '../../app/redux';
+import { Avatar } from '../../components/Avatar';
+import { LargeHeader } from '../../components/Header';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { AccountActions } from '../../features/account/components/AccountActions';
+import { AirtimeCard } from '../../features/account/components/AirtimeCard';
+import { useCurrentUser } from '../../features/account/useCurrentUser';
+import { TIER_NAMES } from '../../features/billing/lib/planLabels';
+import { OfflineBanner } from '../../features/connection/OfflineBanner';
+import { APPEARANCE_NAMES } from '../../features/preferences/appearanceNames';
+import { useMainNavigation } from '../../navigation/types';
+
+export function SettingsScreen() {
+  const navigation = useMainNavigation();
+  const user = useCurrentUser();
+  const appearance = useAppSelector(state => state.preferences.appearance);
+
+  return (
+    <Screen>
+      <LargeHeader title="Settings" />
+      <ScrollBody>
+        <OfflineBanner />
+        <ListCard>
+          <ListRow
+            title={user.displayName}
+            subtitle={user.email}
+            leading={<Avatar profile={user} size={52} />}
+            accessibilityHint="Edits your name and photo"
+            onPress={() => navigation.navigate('EditProfile')}
+          />
+        </ListCard>
+        <AirtimeCard />
+        <ListCard>
+          <ListRow
+            title="Plan"
+            icon={Gem}
+            value={TIER_NAMES[user.tier]}
+            onPress={() => navigation.navigate('Plans')}
+          />
+          <ListRow
+            title="Talk and sound"
+            icon={Volume2}
+            onPress={() => navigation.navigate('TalkSettings')}
+          />
+          <ListRow
+            title="Appearance"
+            icon={Palette}
+            value={APPEARANCE_NAMES[appearance]}
+            onPress={() => navigation.navigate('Appearance')}
+          />
+          <ListRow
+            title="Privacy"
+            icon={ShieldCheck}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <ListRow title="About" icon={Info} onPress={() => navigation.navigate('About')} />
+        </ListCard>
+        <AccountActions />
+      </ScrollBody>
+    </Screen>
+  );
+}
