@@ -3,6 +3,7 @@ import type { PlatformServices } from '../../src/platform/services';
 import { FakeBilling } from '../FakeBilling';
 import { browserAudioSession } from './browserAudioSession';
 import { browserBackgroundActivity, browserBackgroundPushToTalk } from './browserBackground';
+import { browserDateTimePicker } from './browserDateTimePicker';
 import { browserFileSystem, browserPhotoPicker } from './browserFiles';
 import { browserQrCamera } from './browserQrCamera';
 import { createTabStorage } from './createTabStorage';
@@ -19,6 +20,7 @@ export function createBrowserServices(): PlatformServices {
     backgroundPushToTalk: browserBackgroundPushToTalk,
     billing: fakeBilling,
     crashReporter: { reportError: error => reportError(error) },
+    dateTimePicker: browserDateTimePicker,
     fileSystem: browserFileSystem,
     photoPicker: browserPhotoPicker,
     qrCamera: browserQrCamera,

@@ -7,6 +7,7 @@ CREATE TYPE "public"."membership_status" AS ENUM('waiting', 'active', 'banned', 
 CREATE TYPE "public"."member_role" AS ENUM('host', 'cohost', 'presenter', 'member', 'listener');--> statement-breakpoint
 CREATE TYPE "public"."room_mode" AS ENUM('walkie', 'podium', 'conference');--> statement-breakpoint
 CREATE TYPE "public"."room_state" AS ENUM('idle', 'live', 'ended');--> statement-breakpoint
+CREATE TYPE "public"."rsvp_answer" AS ENUM('yes', 'maybe', 'no');--> statement-breakpoint
 CREATE TYPE "public"."store_name" AS ENUM('app_store', 'play_store');--> statement-breakpoint
 CREATE TYPE "public"."subscription_status" AS ENUM('active', 'inactive', 'replaced');--> statement-breakpoint
 CREATE TYPE "public"."tier" AS ENUM('free', 'pro', 'premium');--> statement-breakpoint
@@ -153,6 +154,53 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_subject_unique" UNIQUE("room_id","kind","subject_id")
 );
 --> statement-breakpoint
+CREATE TABLE "polls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"creator_id" uuid,
+	"question" text NOT NULL,
+	"options" text[] NOT NULL,
+	"is_quiz" boolean NOT NULL,
+	"correct_index" integer,
+	"closes_at" timestamp (3) with time zone,
+	"is_closed" boolean DEFAULT false NOT NULL,
+	"is_scored" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "polls_quiz_check" CHECK ("polls"."is_quiz" = ("polls"."correct_index" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "quiz_scores" (
+	"room_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"score" integer NOT NULL,
+	"total_answered_ms" bigint NOT NULL,
+	CONSTRAINT "quiz_scores_pkey" PRIMARY KEY("user_id","room_id")
+);
+--> statement-breakpoint
+CREATE TABLE "votes" (
+	"poll_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"option_index" integer NOT NULL,
+	"answered_ms" bigint NOT NULL,
+	CONSTRAINT "votes_pkey" PRIMARY KEY("poll_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "question_upvotes" (
+	"question_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "question_upvotes_pkey" PRIMARY KEY("question_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "questions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"upvote_count" integer DEFAULT 0 NOT NULL,
+	"answered" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"room_id" uuid NOT NULL,
@@ -195,6 +243,24 @@ CREATE TABLE "rooms" (
 	"listener_count" integer DEFAULT 0 NOT NULL,
 	"last_event_id" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rsvps" (
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"answer" "rsvp_answer" NOT NULL,
+	CONSTRAINT "rsvps_pkey" PRIMARY KEY("user_id","event_id")
+);
+--> statement-breakpoint
+CREATE TABLE "scheduled_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"creator_id" uuid,
+	"is_reminder_sent" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "scheduled_events_time_check" CHECK ("scheduled_events"."ends_at" > "scheduled_events"."starts_at")
 );
 --> statement-breakpoint
 CREATE TABLE "subscriptions" (
@@ -266,12 +332,26 @@ ALTER TABLE "notification_levels" ADD CONSTRAINT "notification_levels_room_id_ro
 ALTER TABLE "notification_levels" ADD CONSTRAINT "notification_levels_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "polls" ADD CONSTRAINT "polls_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "polls" ADD CONSTRAINT "polls_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_scores" ADD CONSTRAINT "quiz_scores_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quiz_scores" ADD CONSTRAINT "quiz_scores_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "votes" ADD CONSTRAINT "votes_poll_id_polls_id_fk" FOREIGN KEY ("poll_id") REFERENCES "public"."polls"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "votes" ADD CONSTRAINT "votes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_upvotes" ADD CONSTRAINT "question_upvotes_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "question_upvotes" ADD CONSTRAINT "question_upvotes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "questions" ADD CONSTRAINT "questions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_event_id_scheduled_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."scheduled_events"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rsvps" ADD CONSTRAINT "rsvps_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scheduled_events" ADD CONSTRAINT "scheduled_events_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scheduled_events" ADD CONSTRAINT "scheduled_events_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_listeners" ADD CONSTRAINT "channel_listeners_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "channel_listeners" ADD CONSTRAINT "channel_listeners_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -302,6 +382,14 @@ CREATE INDEX "notification_levels_user_index" ON "notification_levels" USING btr
 CREATE INDEX "notifications_room_index" ON "notifications" USING btree ("room_id","created_at");--> statement-breakpoint
 CREATE INDEX "notifications_author_index" ON "notifications" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "notifications_due_index" ON "notifications" USING btree ("next_attempt_at") WHERE "notifications"."next_attempt_at" is not null;--> statement-breakpoint
+CREATE INDEX "polls_room_index" ON "polls" USING btree ("room_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "polls_creator_index" ON "polls" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "quiz_scores_rank_index" ON "quiz_scores" USING btree ("room_id",(-"score"),"total_answered_ms","user_id");--> statement-breakpoint
+CREATE INDEX "votes_user_index" ON "votes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "question_upvotes_user_index" ON "question_upvotes" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "questions_newest_index" ON "questions" USING btree ("room_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_votes_index" ON "questions" USING btree ("room_id","answered",(-"upvote_count"),"created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_author_index" ON "questions" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "reports_room_index" ON "reports" USING btree ("room_id","resolved_at","created_at");--> statement-breakpoint
 CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_target_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
@@ -309,6 +397,9 @@ CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");-
 CREATE INDEX "memberships_list_index" ON "memberships" USING btree ("room_id","status","role","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "rooms_owner_index" ON "rooms" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "rooms_search_index" ON "rooms" USING btree ("hidden","created_at","id");--> statement-breakpoint
+CREATE INDEX "rsvps_event_index" ON "rsvps" USING btree ("event_id","answer","user_id");--> statement-breakpoint
+CREATE INDEX "scheduled_events_room_index" ON "scheduled_events" USING btree ("room_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "scheduled_events_creator_index" ON "scheduled_events" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_expiry_index" ON "subscriptions" USING btree ("expires_at") WHERE "subscriptions"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "channel_listeners_room_index" ON "channel_listeners" USING btree ("room_id");--> statement-breakpoint

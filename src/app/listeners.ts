@@ -1,7 +1,10 @@
 import { addBillingListeners } from '../features/billing/billingListeners';
 import { addConnectionListeners } from '../features/connection/connectionListeners';
+import { addScheduleListeners } from '../features/events/scheduleListeners';
 import { addInviteListeners } from '../features/invites/inviteListeners';
 import { addBlockListeners } from '../features/blocks/blockListeners';
+import { addPollListeners } from '../features/polls/pollListeners';
+import { addQuestionListeners } from '../features/questions/questionListeners';
 import { addReportListeners } from '../features/reports/reportListeners';
 import { addRoomListeners } from '../features/rooms/roomListeners';
 import { addSessionListeners } from '../features/session/sessionListeners';
@@ -14,6 +17,9 @@ export function addAppListeners(startListening: StartListening): void {
   addConnectionListeners(startListening);
   addInviteListeners(startListening);
   addReportListeners(startListening);
+  addPollListeners(startListening);
+  addQuestionListeners(startListening);
   addRoomListeners(startListening);
+  addScheduleListeners(startListening);
   addSessionListeners(startListening);
 }

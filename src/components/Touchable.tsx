@@ -9,11 +9,13 @@ import {
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress?: () => void;
+  /** Like `disabled`, but not dimmed, for a control that still shows a result. */
+  isReadOnly?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a pressed state, a disabled state and a haptic tick. */
-export function Touchable({ onPress, disabled, style, ...props }: TouchableProps) {
+export function Touchable({ onPress, disabled, isReadOnly, style, ...props }: TouchableProps) {
   function handlePress() {
     void selectionAsync();
     onPress?.();
@@ -22,7 +24,7 @@ export function Touchable({ onPress, disabled, style, ...props }: TouchableProps
   return (
     <Pressable
       role="button"
-      disabled={disabled}
+      disabled={disabled || isReadOnly}
       onPress={onPress && handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}

@@ -7,6 +7,7 @@ import { CreateRoomScreen } from '../screens/main/CreateRoomScreen';
 import { JoinRoomScreen } from '../screens/main/JoinRoomScreen';
 import { PlansScreen } from '../screens/main/PlansScreen';
 import { EditRoomScreen } from '../screens/room/EditRoomScreen';
+import { EventEditorScreen } from '../screens/room/EventEditorScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
@@ -61,6 +62,7 @@ export function MainStack() {
         <Stack.Group screenLayout={renderRoomLayout}>
           <Stack.Screen name="Room" component={RoomTabs} />
           <Stack.Screen name="EditRoom" component={EditRoomScreen} />
+          <Stack.Screen name="EventEditor" component={EventEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </ThemedNavigationContainer>

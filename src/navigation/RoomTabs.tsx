@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
 
 import { ROOM_MODES } from '../features/rooms/lib/roomLabels';
 import { useRoom } from '../features/rooms/RoomContext';
+import { EngageScreen } from '../screens/room/EngageScreen';
 import { TalkScreen } from '../screens/room/TalkScreen';
 import { createTabOptions, renderTabBar } from './TabBar';
 import type { RoomTabParams } from './types';
@@ -15,6 +17,11 @@ export function RoomTabs() {
   return (
     <Tabs.Navigator tabBar={renderTabBar} backBehavior="none">
       <Tabs.Screen name="Live" component={TalkScreen} options={createTabOptions(tabLabel, icon)} />
+      <Tabs.Screen
+        name="Engage"
+        component={EngageScreen}
+        options={createTabOptions('Engage', ChartColumn)}
+      />
     </Tabs.Navigator>
   );
 }

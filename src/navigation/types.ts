@@ -4,6 +4,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
+import type { ScheduledEvent } from '../api/generated';
 import type { UpgradeReason } from '../features/billing/lib/upgradeReasons';
 
 export type AuthStackParams = {
@@ -18,6 +19,7 @@ export type HomeTabParams = {
 
 export type RoomTabParams = {
   Live: undefined;
+  Engage: { section: 'polls' | 'questions' | 'events' } | undefined;
 };
 
 export type MainStackParams = {
@@ -37,6 +39,7 @@ export type MainStackParams = {
 
   Room: { roomId: string } & Partial<NavigatorScreenParams<RoomTabParams>>;
   EditRoom: { roomId: string };
+  EventEditor: { roomId: string; event?: ScheduledEvent };
 };
 
 export type AuthScreenProps<Name extends keyof AuthStackParams> = NativeStackScreenProps<

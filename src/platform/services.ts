@@ -3,6 +3,7 @@ import type { BackgroundActivity } from './backgroundActivity';
 import type { BackgroundPushToTalk } from './backgroundPushToTalk';
 import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
+import type { DateTimePicker } from './dateTimePicker';
 import type { FileSystem } from './files';
 import type { PhotoPicker } from './photoPicker';
 import type { QrCamera } from './qrCamera';
@@ -17,6 +18,7 @@ export interface PlatformServices {
   backgroundPushToTalk: BackgroundPushToTalk;
   billing: Billing;
   crashReporter: CrashReporter;
+  dateTimePicker: DateTimePicker;
   fileSystem: FileSystem;
   photoPicker: PhotoPicker;
   qrCamera: QrCamera;

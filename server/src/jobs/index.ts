@@ -1,7 +1,14 @@
 import { billingJobs } from './billing.js';
 import { chatJobs } from './chat.js';
 import { cleanupJobs } from './cleanup.js';
+import { engagementJobs } from './engagement.js';
 import type { Job } from './job.js';
 import { reportJobs } from './reports.js';
 
-export const jobs: Job[] = [...billingJobs, ...chatJobs, ...cleanupJobs, ...reportJobs];
+export const jobs: Job[] = [
+  ...billingJobs,
+  ...chatJobs,
+  ...cleanupJobs,
+  ...engagementJobs,
+  ...reportJobs,
+];

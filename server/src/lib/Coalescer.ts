@@ -9,6 +9,7 @@ type Task = () => Promise<void> | void;
 export class Coalescer {
   readonly #activeKeys = new Set<string>();
   readonly #pendingTasks = new Map<string, Task>();
+  readonly #pendingIds = new Map<string, Set<string>>();
 
   constructor(private readonly onError: (error: unknown) => void) {}
 
@@ -19,7 +20,23 @@ export class Coalescer {
     }
   }
 
+  /** Like `schedule`, and `task` receives the distinct `id` of every call that its run replaces. */
+  scheduleBatch(
+    key: string,
+    intervalMs: number,
+    id: string,
+    task: (ids: string[]) => Promise<void>,
+  ): void {
+    const ids = this.#pendingIds.get(key) ?? new Set();
+    this.#pendingIds.set(key, ids.add(id));
+    this.schedule(key, intervalMs, () => {
+      this.#pendingIds.delete(key);
+      return task([...ids]);
+    });
+  }
+
   cancelAll(): void {
+    this.#pendingIds.clear();
     this.#pendingTasks.clear();
   }
 

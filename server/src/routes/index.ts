@@ -9,8 +9,11 @@ import { memberOperations } from './members.js';
 import { messageOperations } from './messages.js';
 import { moderationOperations } from './moderation.js';
 import type { Operation } from './operation.js';
+import { pollOperations } from './polls.js';
+import { questionOperations } from './questions.js';
 import { reportOperations } from './reports.js';
 import { roomOperations } from './rooms.js';
+import { scheduledEventOperations } from './scheduledEvents.js';
 import { userOperations } from './users.js';
 
 /** Routes match in this order. */
@@ -26,6 +29,9 @@ export const operations: Operation[] = [
   ...messageOperations,
   ...moderationOperations,
   ...reportOperations,
+  ...pollOperations,
+  ...questionOperations,
   ...roomOperations,
+  ...scheduledEventOperations,
   ...userOperations,
 ];

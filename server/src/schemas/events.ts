@@ -5,9 +5,12 @@ import { connectionClientEvents, connectionServerEvents } from './connection.js'
 import { mapClientEvents, mapServerEvents } from './map.js';
 import { mediaClientEvents, mediaServerEvents } from './media.js';
 import { memberServerEvents } from './members.js';
+import { pollClientEvents, pollServerEvents } from './polls.js';
+import { questionClientEvents, questionServerEvents } from './questions.js';
 import { reportServerEvents } from './reports.js';
 import { replayClientEvents, replayServerEvents } from './replay.js';
 import { roomServerEvents } from './rooms.js';
+import { scheduledEventServerEvents } from './scheduledEvents.js';
 import { turnClientEvents, turnServerEvents } from './turns.js';
 import { userServerEvents } from './users.js';
 
@@ -19,6 +22,8 @@ export const clientEventSchema = z
     ...replayClientEvents,
     ...turnClientEvents,
     ...mapClientEvents,
+    ...pollClientEvents,
+    ...questionClientEvents,
   ])
   .meta({ id: 'ClientEvent' });
 
@@ -31,7 +36,10 @@ export const serverEventSchema = z
     ...memberServerEvents,
     ...replayServerEvents,
     ...reportServerEvents,
+    ...pollServerEvents,
+    ...questionServerEvents,
     ...roomServerEvents,
+    ...scheduledEventServerEvents,
     ...turnServerEvents,
     ...userServerEvents,
   ])

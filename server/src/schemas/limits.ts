@@ -13,6 +13,12 @@ export const inputLimitsSchema = z
     messageMaxAttachmentCount: z.int(),
     pinLabelMaxLength: z.int(),
     uploadMaxBytes: z.int(),
+    pollQuestionMaxLength: z.int(),
+    pollOptionMaxLength: z.int(),
+    pollMinOptionCount: z.int(),
+    pollMaxOptionCount: z.int(),
+    questionMaxLength: z.int(),
+    eventTitleMaxLength: z.int(),
   })
   .meta({ id: 'InputLimits' });
 
@@ -29,6 +35,12 @@ export const INPUT_LIMITS: z.infer<typeof inputLimitsSchema> = {
   messageMaxAttachmentCount: 10,
   pinLabelMaxLength: 60,
   uploadMaxBytes: 25 * 1024 * 1024,
+  pollQuestionMaxLength: 200,
+  pollOptionMaxLength: 80,
+  pollMinOptionCount: 2,
+  pollMaxOptionCount: 10,
+  questionMaxLength: 300,
+  eventTitleMaxLength: 80,
 };
 
 /** The size limit of a JSON body and of a WebSocket frame. */

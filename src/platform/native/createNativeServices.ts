@@ -8,6 +8,7 @@ import { createBackgroundServices } from './createBackgroundServices';
 import { createSentryReporter } from './createSentryReporter';
 import { keychainStorage } from './keychainStorage';
 import { nativeBilling } from './nativeBilling';
+import { nativeDateTimePicker } from './nativeDateTimePicker';
 import { nativeFileSystem } from './nativeFileSystem';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeQrCamera } from './nativeQrCamera';
@@ -22,6 +23,7 @@ export function createNativeServices(config: AppConfig): PlatformServices {
     audioSession: new RoutedAudioSession(NativeAudioSession, crashReporter),
     billing: nativeBilling,
     crashReporter,
+    dateTimePicker: nativeDateTimePicker,
     fileSystem: nativeFileSystem,
     photoPicker: nativePhotoPicker,
     qrCamera: nativeQrCamera,

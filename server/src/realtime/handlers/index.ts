@@ -1,5 +1,6 @@
 import { chatHandlers } from './chat.js';
 import { connectionHandlers } from './connection.js';
+import { engagementHandlers } from './engagement.js';
 import { liveHandlers } from './live.js';
 import { locationHandlers } from './location.js';
 import type { EventHandlers } from './types.js';
@@ -7,6 +8,7 @@ import type { EventHandlers } from './types.js';
 export const eventHandlers: EventHandlers = {
   ...chatHandlers,
   ...connectionHandlers,
+  ...engagementHandlers,
   ...liveHandlers,
   ...locationHandlers,
 };

@@ -1,0 +1,77 @@
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
+
+import type { ServerContext } from '../../src/context.js';
+import { castVote, closePoll, createPoll } from '../../src/services/polls.js';
+import { askQuestion, setAnswered, setUpvote } from '../../src/services/questions.js';
+import { createScheduledEvent, setRsvp } from '../../src/services/scheduledEvents.js';
+
+interface SeededRoom {
+  roomId: string;
+  hostId: string;
+  /** The members other than the host. */
+  memberIds: string[];
+}
+
+const QUESTIONS = [
+  { text: 'Where do we pick up spare radio batteries?', answered: false },
+  { text: 'Is the north gate staying open after the headliner?', answered: false },
+  { text: 'Can volunteers use the crew canteen?', answered: true },
+];
+
+const EVENTS = [
+  { title: 'Soundcheck', startsInHours: 3, durationHours: 1 },
+  { title: 'Load-out and crew dinner', startsInHours: 52, durationHours: 3 },
+];
+
+async function seedPolls(context: ServerContext, { roomId, hostId, memberIds }: SeededRoom) {
+  const quiz = await createPoll(context, hostId, roomId, {
+    question: 'Which gate is the emergency exit?',
+    options: ['Gate A', 'Gate C', 'Gate D'],
+    isQuiz: true,
+    correctIndex: 1,
+  });
+  const poll = await createPoll(context, hostId, roomId, {
+    question: 'When should we break for dinner?',
+    options: ['Before soundcheck', 'After soundcheck', 'In two shifts'],
+    isQuiz: false,
+  });
+  for (const [index, userId] of [...memberIds, hostId].entries()) {
+    const optionIndex = index === 0 ? 0 : 1;
+    await castVote(context, userId, { roomId, pollId: quiz.id, optionIndex });
+    await castVote(context, userId, { roomId, pollId: poll.id, optionIndex });
+  }
+  await closePoll(context, hostId, { roomId, pollId: quiz.id });
+}
+
+async function seedQuestions(context: ServerContext, { roomId, hostId, memberIds }: SeededRoom) {
+  for (const [index, { text, answered }] of QUESTIONS.entries()) {
+    const question = await askQuestion(context, memberIds[index] ?? hostId, roomId, text);
+    const params = { roomId, questionId: question.id };
+    for (const userId of [hostId, ...memberIds].slice(index)) {
+      await setUpvote(context, userId, params, true);
+    }
+    await setAnswered(context, hostId, params, answered);
+  }
+}
+
+async function seedEvents(context: ServerContext, { roomId, hostId, memberIds }: SeededRoom) {
+  for (const { title, startsInHours, durationHours } of EVENTS) {
+    const startsAt = addHours(startOfHour(context.clock.now()), startsInHours);
+    const event = await createScheduledEvent(context, hostId, roomId, {
+      title,
+      startsAt: startsAt.toISOString(),
+      endsAt: addHours(startsAt, durationHours).toISOString(),
+    });
+    for (const [index, userId] of memberIds.entries()) {
+      await setRsvp(context, userId, { roomId, eventId: event.id }, index === 0 ? 'maybe' : 'yes');
+    }
+  }
+}
+
+/** Adds a closed quiz, an open poll, questions and upcoming events to a new room. */
+export async function seedEngagement(context: ServerContext, room: SeededRoom): Promise<void> {
+  await seedPolls(context, room);
+  await seedQuestions(context, room);
+  await seedEvents(context, room);
+}

@@ -1,0 +1,8 @@
+import { sendEventReminder, sendEventReminderJob } from '../services/eventReminders.js';
+import { finalizePoll, finalizePollJob } from '../services/polls.js';
+import { defineJob, type Job } from './job.js';
+
+export const engagementJobs: Job[] = [
+  defineJob(finalizePollJob, finalizePoll),
+  defineJob(sendEventReminderJob, sendEventReminder),
+];

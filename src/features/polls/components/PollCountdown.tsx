@@ -1,0 +1,19 @@
+import { Text } from '../../../components/Text';
+import { useServerTime } from '../../connection/useServerTime';
+import { formatCountdown } from '../lib/pollLabels';
+
+const WARNING_THRESHOLD_MS = 10_000;
+
+export function PollCountdown({ closesAt }: { closesAt: string }) {
+  const remainingMs = Date.parse(closesAt) - useServerTime(500);
+  return (
+    <Text
+      role="timer"
+      variant="caption"
+      color={remainingMs <= WARNING_THRESHOLD_MS ? 'warning' : 'onSurfaceVariant'}
+      isTabular
+    >
+      {formatCountdown(remainingMs)}
+    </Text>
+  );
+}

@@ -1,0 +1,17 @@
+import { api, type Poll } from '../../api/generated';
+import { listenToEvent } from '../../app/listenToEvent';
+import type { StartListening } from '../../app/redux';
+import { mergeItems } from '../engage/lib/pages';
+import { updateCachedPolls } from './pollsApi';
+
+const NOT_VOTED: Pick<Poll, 'ownOptionIndex'> = { ownOptionIndex: null };
+
+export function addPollListeners(startListening: StartListening): void {
+  listenToEvent(startListening, 'poll.updated', ({ roomId, polls, deletedIds }, { dispatch }) =>
+    dispatch(updateCachedPolls(roomId, data => mergeItems(data, polls, deletedIds, NOT_VOTED))),
+  );
+
+  listenToEvent(startListening, 'leaderboard.changed', (_event, { dispatch }) => {
+    dispatch(api.util.invalidateTags(['Leaderboard']));
+  });
+}

@@ -1,0 +1,49 @@
+import { api, type Poll, type PollPage } from '../../api/generated';
+import type { AppThunk } from '../../app/redux';
+import { CURSOR_PAGINATION, type Pages, updateItem } from '../engage/lib/pages';
+import { selectClockOffsetMs } from '../connection/connectionSlice';
+import { type PollFormValues, toNewPoll } from './lib/pollForm';
+
+const pollsApi = api.injectEndpoints({
+  endpoints: build => ({
+    polls: build.infiniteQuery<PollPage, string, string | null>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg: roomId, pageParam: cursor }) => ({
+        url: `/rooms/${roomId}/polls`,
+        params: { cursor },
+      }),
+      providesTags: ['Polls'],
+    }),
+  }),
+});
+
+export const { usePollsInfiniteQuery } = pollsApi;
+
+/** Waits for a running request first, because its older response would undo `update`. */
+export function updateCachedPolls(
+  roomId: string,
+  update: (data: Pages<Poll>) => void,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(pollsApi.util.getRunningQueryThunk('polls', roomId));
+    dispatch(pollsApi.util.updateQueryData('polls', roomId, data => void update(data)));
+  };
+}
+
+export function castVote({ id, roomId }: Poll, optionIndex: number): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { realtime }) => {
+    await realtime.request({ type: 'poll.vote', roomId, pollId: id, optionIndex });
+    await dispatch(
+      updateCachedPolls(roomId, data => updateItem(data, id, { ownOptionIndex: optionIndex })),
+    );
+  };
+}
+
+export function createPoll(roomId: string, values: PollFormValues): AppThunk<Promise<Poll>> {
+  return (dispatch, getState) => {
+    const newPoll = toNewPoll(values, Date.now() + selectClockOffsetMs(getState()));
+    return dispatch(
+      api.endpoints.createPoll.initiate({ roomId, newPoll }, { track: false }),
+    ).unwrap();
+  };
+}

@@ -1,0 +1,51 @@
+import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
+import { useState } from 'react';
+
+import type { QuestionSort } from '../../../api/generated';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListSkeleton } from '../../../components/Skeleton';
+import { useServerTime } from '../../connection/useServerTime';
+import { FilterChips } from '../../engage/components/FilterChips';
+import { PagedList } from '../../engage/components/PagedList';
+import { listItems } from '../../engage/lib/pages';
+import { useRoom } from '../../rooms/RoomContext';
+import { SORT_OPTIONS, sortQuestions } from '../lib/sortQuestions';
+import { useQuestionsInfiniteQuery } from '../questionsApi';
+import { QuestionCard } from './QuestionCard';
+
+export function QuestionList({ onCreate }: { onCreate?: () => void }) {
+  const [sort, setSort] = useState<QuestionSort>('votes');
+  const query = useQuestionsInfiniteQuery({ roomId: useRoom().id, sort });
+  const nowMs = useServerTime(30_000);
+  const questions = sortQuestions(listItems(query.currentData), sort);
+  const isEmpty = query.currentData !== undefined && questions.length === 0;
+
+  return (
+    <PagedList
+      query={query}
+      items={questions}
+      renderItem={question => <QuestionCard question={question} nowMs={nowMs} />}
+      header={
+        isEmpty ? undefined : (
+          <FilterChips
+            label="Sort questions"
+            options={SORT_OPTIONS}
+            value={sort}
+            onChange={setSort}
+          />
+        )
+      }
+      skeleton={<ListSkeleton rowCount={3} />}
+      emptyState={
+        <EmptyState
+          icon={MessageCircleQuestion}
+          title="No questions yet"
+          message="Ask without interrupting. The most upvoted questions rise to the top."
+        >
+          {onCreate && <Button label="Ask the first question" onPress={onCreate} />}
+        </EmptyState>
+      }
+    />
+  );
+}
