@@ -1,7 +1,7 @@
 import { getErrorMessage } from '../../api/errorMessages';
 import { getErrorCode } from '../../api/errors';
-import { fetchAllPages } from '../../api/fetchAllPages';
 import { api, type Profile } from '../../api/generated';
+import { fetchAllPages } from '../../api/pagination';
 import { FETCH_ONCE } from '../../api/queryOptions';
 import type { AppThunk } from '../../app/redux';
 import { toastShown } from '../toast/toastSlice';

@@ -1,6 +1,6 @@
 import { getErrorCode } from '../../api/errors';
-import { fetchAllPages } from '../../api/fetchAllPages';
 import { api } from '../../api/generated';
+import { fetchAllPages } from '../../api/pagination';
 import { FETCH_ONCE } from '../../api/queryOptions';
 import type { AppThunk } from '../../app/redux';
 import { roomsLoaded, roomsLoadFailed } from './roomsSlice';
