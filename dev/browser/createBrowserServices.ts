@@ -6,6 +6,8 @@ import { browserBackgroundActivity, browserBackgroundPushToTalk } from './browse
 import { browserDateTimePicker } from './browserDateTimePicker';
 import { browserFileSystem, browserPhotoPicker } from './browserFiles';
 import { browserQrCamera } from './browserQrCamera';
+import { browserSoundPlayer } from './browserSoundPlayer';
+import { browserWebRtc } from './browserWebRtc';
 import { createTabStorage } from './createTabStorage';
 
 export function createBrowserServices(): PlatformServices {
@@ -25,11 +27,13 @@ export function createBrowserServices(): PlatformServices {
     photoPicker: browserPhotoPicker,
     qrCamera: browserQrCamera,
     secureStorage: createTabStorage('keychain:'),
+    soundPlayer: browserSoundPlayer,
     storage: createTabStorage('storage:'),
     systemUi: {
       shareText: text => Promise.resolve(alert(`A phone opens its share sheet with:\n\n${text}`)),
       openSettings: () =>
         Promise.resolve(alert("Change the permission in this browser's site settings.")),
     },
+    webRtc: browserWebRtc,
   };
 }

@@ -9,8 +9,18 @@ const CONNECT_TIMEOUT_MS = 8000;
 
 /** A dead connection matters sooner while audio is live, and pings cost battery when it is not. */
 const TIMINGS = {
-  idle: { pingIntervalMs: 25_000, pongTimeoutMs: 10_000, maxRetryDelayMs: 30_000 },
-  live: { pingIntervalMs: 2000, pongTimeoutMs: 4000, maxRetryDelayMs: 500 },
+  idle: {
+    pingIntervalMs: 25_000,
+    pongTimeoutMs: 10_000,
+    retriesPerBackoffStep: 1,
+    maxRetryDelayMs: 30_000,
+  },
+  live: {
+    pingIntervalMs: 2000,
+    pongTimeoutMs: 4000,
+    retriesPerBackoffStep: 60,
+    maxRetryDelayMs: 5000,
+  },
 };
 
 export type RealtimePriority = keyof typeof TIMINGS;
@@ -112,11 +122,10 @@ export class RealtimeClient {
   }
 
   private scheduleRetry(): void {
+    const { retriesPerBackoffStep, maxRetryDelayMs } = this.timings;
+    const backoffStep = Math.floor(this.retryCount / retriesPerBackoffStep);
     this.closeSocket();
-    this.setTimer(
-      () => this.openSocket(),
-      getBackoffDelayMs(this.retryCount, this.timings.maxRetryDelayMs),
-    );
+    this.setTimer(() => this.openSocket(), getBackoffDelayMs(backoffStep, maxRetryDelayMs));
     this.retryCount += 1;
   }
 

@@ -7,6 +7,7 @@ import { RealtimeClient } from '../api/RealtimeClient';
 import { getEventAction } from '../api/serverEvents';
 import type { AppConfig } from '../config/appConfig';
 import { connectionLost } from '../features/connection/connectionSlice';
+import { MediaSession } from '../media/MediaSession';
 import type { PlatformServices } from '../platform/services';
 import type { Dependencies } from './dependencies';
 import { addAppListeners } from './listeners';
@@ -25,6 +26,7 @@ export function createRuntime(config: AppConfig, services: PlatformServices): Ru
     config,
     services,
     http: new HttpClient(config.serverUrl, services.fileSystem),
+    media: new MediaSession(services.webRtc),
     realtime: new RealtimeClient(config.serverUrl, {
       onEvent: event => store.dispatch(getEventAction(event.type)(event)),
       onDisconnect: () => store.dispatch(connectionLost()),

@@ -3,6 +3,7 @@ import { createContext, useContext } from 'react';
 import type { HttpClient } from '../api/HttpClient';
 import type { RealtimeClient } from '../api/RealtimeClient';
 import type { AppConfig } from '../config/appConfig';
+import type { MediaSession } from '../media/MediaSession';
 import type { PlatformServices } from '../platform/services';
 
 /** Thunks and listeners receive this as `extra`; components call `useDependencies`. */
@@ -11,6 +12,7 @@ export interface Dependencies {
   services: PlatformServices;
   http: HttpClient;
   realtime: RealtimeClient;
+  media: MediaSession;
 }
 
 export const DependenciesContext = createContext<Dependencies | null>(null);

@@ -6,6 +6,9 @@ import { addBlockListeners } from '../features/blocks/blockListeners';
 import { addPollListeners } from '../features/polls/pollListeners';
 import { addQuestionListeners } from '../features/questions/questionListeners';
 import { addReportListeners } from '../features/reports/reportListeners';
+import { addLiveListeners } from '../features/live/liveListeners';
+import { addReplayListeners } from '../features/replay/replayListeners';
+import { addTalkListeners } from '../features/talk/listeners';
 import { addRoomListeners } from '../features/rooms/roomListeners';
 import { addSessionListeners } from '../features/session/sessionListeners';
 import type { StartListening } from './redux';
@@ -19,7 +22,10 @@ export function addAppListeners(startListening: StartListening): void {
   addReportListeners(startListening);
   addPollListeners(startListening);
   addQuestionListeners(startListening);
+  addLiveListeners(startListening);
+  addReplayListeners(startListening);
   addRoomListeners(startListening);
   addScheduleListeners(startListening);
   addSessionListeners(startListening);
+  addTalkListeners(startListening);
 }

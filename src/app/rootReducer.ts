@@ -5,6 +5,9 @@ import { accountSlice } from '../features/account/accountSlice';
 import { blocksSlice } from '../features/blocks/blocksSlice';
 import { connectionSlice } from '../features/connection/connectionSlice';
 import { preferencesSlice } from '../features/preferences/preferencesSlice';
+import { liveSlice } from '../features/live/liveSlice';
+import { replaySlice } from '../features/replay/replaySlice';
+import { talkSlice } from '../features/talk/talkSlice';
 import { roomsSlice } from '../features/rooms/roomsSlice';
 import { sessionSlice, signedOut } from '../features/session/sessionSlice';
 import { toastSlice } from '../features/toast/toastSlice';
@@ -15,10 +18,13 @@ const combinedReducer = combineSlices(
   baseApi,
   blocksSlice,
   connectionSlice,
+  liveSlice,
   navigationSlice,
   preferencesSlice,
+  replaySlice,
   roomsSlice,
   sessionSlice,
+  talkSlice,
   toastSlice,
 );
 

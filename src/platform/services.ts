@@ -9,6 +9,8 @@ import type { PhotoPicker } from './photoPicker';
 import type { QrCamera } from './qrCamera';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { SystemUi } from './system';
+import type { SoundPlayer } from './soundPlayer';
+import type { WebRtc } from './webRtc';
 
 /** What the app needs from the phone. An entry point builds these and passes them in. */
 export interface PlatformServices {
@@ -23,6 +25,8 @@ export interface PlatformServices {
   photoPicker: PhotoPicker;
   qrCamera: QrCamera;
   secureStorage: SecureStorage;
+  soundPlayer: SoundPlayer;
   storage: KeyValueStorage;
   systemUi: SystemUi;
+  webRtc: WebRtc;
 }

@@ -29,6 +29,10 @@ export const roomsSlice = createSlice({
   },
   extraReducers: builder => {
     builder
+      .addCase(getEventAction('room.state'), (state, { payload }) => {
+        const changes = { state: payload.state, listenerCount: payload.listenerCount };
+        adapter.updateOne(state, { id: payload.roomId, changes });
+      })
       .addCase(getEventAction('room.deleted'), (state, { payload }) => {
         adapter.removeOne(state, payload.roomId);
       })

@@ -12,7 +12,9 @@ import { nativeDateTimePicker } from './nativeDateTimePicker';
 import { nativeFileSystem } from './nativeFileSystem';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeQrCamera } from './nativeQrCamera';
+import { nativeSoundPlayer } from './nativeSoundPlayer';
 import { nativeSystemUi } from './nativeSystemUi';
+import { nativeWebRtc } from './nativeWebRtc';
 import { RoutedAudioSession } from './RoutedAudioSession';
 
 export function createNativeServices(config: AppConfig): PlatformServices {
@@ -28,7 +30,9 @@ export function createNativeServices(config: AppConfig): PlatformServices {
     photoPicker: nativePhotoPicker,
     qrCamera: nativeQrCamera,
     secureStorage: keychainStorage,
+    soundPlayer: nativeSoundPlayer,
     storage: AsyncStorage,
     systemUi: nativeSystemUi,
+    webRtc: nativeWebRtc,
   };
 }

@@ -1,13 +1,73 @@
+import { useEffect } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useAppDispatch } from '../../app/redux';
 import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
 import { InviteButton } from '../../features/invites/components/InviteButton';
+import { roomOpened } from '../../features/live/liveSlice';
 import { RoomHeader } from '../../features/rooms/components/RoomHeader';
+import { describeAttendance } from '../../features/rooms/lib/roomLabels';
+import { useRoom } from '../../features/rooms/RoomContext';
+import { ChannelAction } from '../../features/talk/components/ChannelAction';
+import { ChannelCard } from '../../features/talk/components/ChannelCard';
+import { MemberStrip } from '../../features/talk/components/MemberStrip';
+import { TalkButton } from '../../features/talk/components/TalkButton';
+import { TalkOptions } from '../../features/talk/components/TalkOptions';
+import { MIN_TOUCH_SIZE } from '../../theme/layout';
+import { makeStyles } from '../../theme/theme';
+
+const MIN_REGULAR_HEIGHT = 740;
 
 export function TalkScreen() {
+  const styles = useStyles();
+  const room = useRoom();
+  const dispatch = useAppDispatch();
+  const { width, height } = useWindowDimensions();
+  const isLandscape = width > height;
+  const isCompact = height < MIN_REGULAR_HEIGHT;
+
+  useEffect(() => {
+    dispatch(roomOpened(room.id));
+  }, [dispatch, room.id]);
+
+  // The talk button keeps its position in the tree, so that a rotation does not end a turn.
   return (
     <Screen>
-      <RoomHeader>
+      <RoomHeader subtitle={`${describeAttendance(room)} · ${room.turnLimitSec} s turns`}>
         <InviteButton />
       </RoomHeader>
+      <ScrollBody
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.body, isLandscape && styles.landscapeBody]}
+      >
+        <View style={isLandscape && styles.landscapeStatus}>
+          <View style={styles.status}>
+            <MemberStrip roomId={room.id} isCompact={isCompact} />
+            <ChannelCard roomId={room.id} isCompact={isCompact} />
+          </View>
+          <View style={!isCompact && styles.reservedAction}>
+            <ChannelAction />
+          </View>
+          {isLandscape && <TalkOptions />}
+        </View>
+        <TalkButton roomId={room.id} />
+        {!isLandscape && (
+          <View style={!isCompact && styles.spacedOptions}>
+            <TalkOptions />
+          </View>
+        )}
+      </ScrollBody>
     </Screen>
   );
 }
+
+const useStyles = makeStyles(({ spacing }) => ({
+  body: { gap: spacing.sm, paddingTop: 0, paddingBottom: spacing.sm },
+  landscapeBody: { flexDirection: 'row', gap: spacing.xl },
+  landscapeStatus: { flex: 1, justifyContent: 'space-between' },
+  status: { gap: spacing.md },
+  // The space is kept while there is no action, so that the talk button does not move.
+  reservedAction: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.sm },
+  spacedOptions: { paddingTop: spacing.xl, paddingBottom: spacing.xs },
+}));

@@ -11,6 +11,8 @@ import { useRefreshControl } from '../../../components/useRefreshControl';
 import { makeStyles } from '../../../theme/theme';
 import { foldText } from '../../../utils/text';
 import { OfflineBanner } from '../../connection/OfflineBanner';
+import { selectAudibleRoom } from '../../live/liveSelectors';
+import { AudibleRoomCard } from './AudibleRoomCard';
 import { selectRooms } from '../roomsSlice';
 import { loadRooms } from '../roomThunks';
 import { RoomListPlaceholder } from './RoomListPlaceholder';
@@ -20,17 +22,19 @@ export function RoomList() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const rooms = useAppSelector(selectRooms);
+  const audibleRoom = useAppSelector(selectAudibleRoom);
   const refreshControl = useRefreshControl(() => dispatch(loadRooms()));
   const [query, setQuery] = useState('');
 
   const listedRooms = rooms
-    .filter(room => foldText(room.name).includes(foldText(query)))
+    .filter(room => (query ? foldText(room.name).includes(foldText(query)) : room !== audibleRoom))
     .sort((first, second) => second.membership.joinedAt.localeCompare(first.membership.joinedAt));
 
   const header = (
     <View style={styles.header}>
       <SearchField label="Search your rooms" value={query} onChangeText={setQuery} />
       <OfflineBanner />
+      {audibleRoom && !query && <AudibleRoomCard room={audibleRoom} />}
       {listedRooms.length > 0 && <SectionHeader title="All rooms" />}
     </View>
   );

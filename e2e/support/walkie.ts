@@ -1,0 +1,75 @@
+import { startTcpProxy } from '../../server/test/startTcpProxy.js';
+import { UdpProxy } from '../../server/test/UdpProxy.js';
+import { withAudioProbe } from './audioProbe.js';
+import { expect, test as baseTest } from './fixtures.js';
+
+export const HOST_TONE_HZ = 400;
+export const MEMBER_TONE_HZ = 1200;
+
+/** Puts the finger on the talk control and leaves it there. */
+export async function pressTalkButton(phone, label = 'Hold to talk') {
+  await phone.getButton(label).hover();
+  await phone.page.mouse.down();
+}
+
+export async function startTalking(phone) {
+  await pressTalkButton(phone);
+  await expect(phone.getButton('Release to end')).toBeVisible();
+}
+
+export function releaseTalkButton(phone) {
+  return phone.page.mouse.up();
+}
+
+export const test = baseTest.extend({
+  /** A walkie room with two users. `enter(user, options)` opens a phone and waits for its audio. */
+  async walkie({ server, openPhone }, use) {
+    const host = await server.createUser({ displayName: 'Maya' });
+    const member = await server.createUser({ displayName: 'Jonas' });
+    const room = await host.createRoom({ members: [member] });
+
+    async function enter(user, { captureDelayMs, ...options } = {}) {
+      const toneHz = user === host ? HOST_TONE_HZ : MEMBER_TONE_HZ;
+      const phone = await openPhone(user, {
+        ...withAudioProbe(toneHz, { captureDelayMs }),
+        ...options,
+      });
+      await phone.openRoom(room.name);
+      await expect(phone.getByRole('listitem', 'You, listening')).toBeVisible();
+      return phone;
+    }
+
+    await use({ host, member, room, enter });
+  },
+
+  /** `proxyNetwork(user)` routes that user's socket and media through proxies that a test can impair. */
+  async proxyNetwork({ server }, use) {
+    const closeFunctions = [];
+    await use(async (user, { conditions = {}, getTcpDelayMs } = {}) => {
+      const tcpProxy = await startTcpProxy(server.url, getTcpDelayMs);
+      const udpProxies = [];
+      const { relay } = server.context;
+      const connectPeer = relay.connectPeer;
+      relay.connectPeer = async peer => {
+        const answerSdp = await connectPeer.call(relay, peer);
+        if (peer.userId !== user.id) {
+          return answerSdp;
+        }
+        udpProxies.push(new UdpProxy(conditions));
+        return udpProxies.at(-1).routeAnswer(answerSdp);
+      };
+      closeFunctions.push(tcpProxy.stop, () => udpProxies.forEach(proxy => proxy.close()));
+
+      return {
+        serverUrl: tcpProxy.url,
+        setMode(mode) {
+          tcpProxy.setMode(mode);
+          udpProxies.forEach(proxy =>
+            proxy.setConditions({ ...conditions, blackHole: mode !== 'online' }),
+          );
+        },
+      };
+    });
+    closeFunctions.forEach(close => close());
+  },
+});

@@ -1,0 +1,119 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { RequestErrorCode } from '../../api/errors';
+import type { IceServer } from '../../api/generated';
+import { getEventAction } from '../../api/serverEvents';
+import type { AudioRoute, AudioSessionEvent } from '../../platform/audioSession';
+
+interface LiveState {
+  /** The one room whose audio plays, on every screen. */
+  audibleRoomId: string | null;
+  isMediaConnected: boolean;
+  /** The media connection is closed on purpose until a push or the user wakes the app. */
+  isSuspended: boolean;
+  /** A phone call has taken the audio. */
+  isInterrupted: boolean;
+  /** Why the server refused the last join. */
+  refusal: { roomId: string; code: RequestErrorCode } | null;
+  isMicrophoneDenied: boolean;
+  audioRoute: AudioRoute;
+  availableAudioRoutes: AudioRoute[];
+  iceServers: IceServer[];
+  listenerIdsByRoom: Record<string, string[]>;
+}
+
+const NO_LISTENERS: string[] = [];
+
+const initialState: LiveState = {
+  audibleRoomId: null,
+  isMediaConnected: false,
+  isSuspended: false,
+  isInterrupted: false,
+  refusal: null,
+  isMicrophoneDenied: false,
+  audioRoute: 'speaker',
+  availableAudioRoutes: ['speaker'],
+  iceServers: [],
+  listenerIdsByRoom: {},
+};
+
+function setAudibleRoom(state: LiveState, roomId: string): void {
+  state.audibleRoomId = roomId;
+  state.isSuspended = false;
+  state.refusal = null;
+}
+
+export const liveSlice = createSlice({
+  name: 'live',
+  initialState,
+  reducers: {
+    listeningStarted: (state, action: PayloadAction<string>) =>
+      setAudibleRoom(state, action.payload),
+    /** Opening a room makes it audible, unless the user is listening to another. */
+    roomOpened(state, action: PayloadAction<string>) {
+      if (!state.audibleRoomId) {
+        setAudibleRoom(state, action.payload);
+      }
+    },
+    listeningStopped(state) {
+      state.audibleRoomId = null;
+      state.isInterrupted = false;
+    },
+    joinRefused(state, action: PayloadAction<LiveState['refusal']>) {
+      state.audibleRoomId = null;
+      state.refusal = action.payload;
+    },
+    mediaConnected(state) {
+      state.isMediaConnected = true;
+    },
+    mediaDisconnected(state) {
+      state.isMediaConnected = false;
+    },
+    suspensionChanged(state, action: PayloadAction<boolean>) {
+      state.isSuspended = action.payload;
+    },
+    microphonePermissionChecked(state, action: PayloadAction<{ isGranted: boolean }>) {
+      state.isMicrophoneDenied = !action.payload.isGranted;
+    },
+    audioSessionChanged(state, { payload: event }: PayloadAction<AudioSessionEvent>) {
+      if (event.type === 'routesChanged') {
+        state.audioRoute = event.currentRoute;
+        state.availableAudioRoutes = event.availableRoutes;
+      } else {
+        state.isInterrupted = event.type === 'interruptionStarted';
+      }
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addCase(getEventAction('connection.ready'), (state, { payload }) => {
+        state.iceServers = payload.iceServers;
+        state.listenerIdsByRoom = {};
+      })
+      .addCase(getEventAction('media.answer'), (state, { payload }) => {
+        state.iceServers = payload.iceServers;
+      })
+      .addCase(getEventAction('room.state'), (state, { payload }) => {
+        state.listenerIdsByRoom[payload.roomId] = payload.listenerIds;
+      });
+  },
+  selectors: {
+    selectAudibleRoomId: state => state.audibleRoomId,
+    selectIsMediaConnected: state => state.isMediaConnected,
+    selectListenerIds: (state, roomId: string) => state.listenerIdsByRoom[roomId] ?? NO_LISTENERS,
+  },
+});
+
+export const {
+  audioSessionChanged,
+  joinRefused,
+  listeningStarted,
+  listeningStopped,
+  mediaConnected,
+  mediaDisconnected,
+  microphonePermissionChecked,
+  roomOpened,
+  suspensionChanged,
+} = liveSlice.actions;
+export const { selectAudibleRoomId, selectIsMediaConnected, selectListenerIds } =
+  liveSlice.selectors;

@@ -1,0 +1,12 @@
+import type { AppThunk } from '../../app/redux';
+import { microphonePermissionChecked } from './liveSlice';
+
+/** Prompts if the system allows it, and resolves with whether the microphone may be used. */
+export function requestMicrophonePermission(): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { services: { webRtc } }) => {
+    const isGranted =
+      (await webRtc.hasPermission('microphone')) || (await webRtc.requestPermission('microphone'));
+    dispatch(microphonePermissionChecked({ isGranted }));
+    return isGranted;
+  };
+}

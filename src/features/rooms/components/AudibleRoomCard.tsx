@@ -1,0 +1,52 @@
+import Power from 'lucide-react-native/icons/power';
+import { View } from 'react-native';
+
+import type { Room } from '../../../api/generated';
+import { useAppDispatch } from '../../../app/redux';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { IconButton } from '../../../components/IconButton';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { makeStyles } from '../../../theme/theme';
+import { listeningStopped } from '../../live/liveSlice';
+import { CompactTalkButton } from '../../talk/components/CompactTalkButton';
+import { useCurrentSpeaker } from '../../talk/useCurrentSpeaker';
+import { RoomRow } from './RoomRow';
+
+/** The room that the user hears, at the top of the Rooms list. */
+export function AudibleRoomCard({ room }: { room: Room }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const speaker = useCurrentSpeaker(room.id);
+  const stopProps = {
+    icon: Power,
+    label: room.mode === 'conference' ? 'Leave call' : 'Stop listening',
+    variant: 'secondary',
+    onPress: () => dispatch(listeningStopped()),
+  } as const;
+
+  return (
+    <>
+      <SectionHeader title={speaker?.title ?? 'You’re in'} />
+      <Card style={styles.card}>
+        <RoomRow room={room} />
+        {room.mode === 'walkie' ? (
+          <View style={styles.controls}>
+            <View style={styles.talkButton}>
+              <CompactTalkButton roomId={room.id} shape="wide" />
+            </View>
+            <IconButton {...stopProps} size={52} />
+          </View>
+        ) : (
+          <Button {...stopProps} />
+        )}
+      </Card>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  card: { gap: 0, paddingTop: spacing.xs },
+  controls: { flexDirection: 'row', gap: spacing.sm },
+  talkButton: { flex: 1 },
+}));

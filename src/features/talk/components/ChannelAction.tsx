@@ -1,0 +1,46 @@
+import { useDependencies } from '../../../app/dependencies';
+import { useAppSelector } from '../../../app/redux';
+import { Button } from '../../../components/Button';
+import { useMainNavigation } from '../../../navigation/types';
+import { selectPlayback } from '../../replay/replaySlice';
+import { useRoom } from '../../rooms/RoomContext';
+import { useToast } from '../../toast/useToast';
+import { selectTalkAvailability } from '../talkSelectors';
+import { useCurrentSpeaker } from '../useCurrentSpeaker';
+
+function useChannelAction(): { label: string; onPress: () => unknown } | undefined {
+  const { id: roomId, permissions } = useRoom();
+  const { realtime, services } = useDependencies();
+  const { showError } = useToast();
+  const navigation = useMainNavigation();
+  const availability = useAppSelector(state => selectTalkAvailability(state, roomId));
+  const playback = useAppSelector(selectPlayback);
+  const speaker = useCurrentSpeaker(roomId);
+
+  if (playback?.roomId === roomId && playback.kind === 'replay') {
+    return { label: 'Stop replay', onPress: () => realtime.send({ type: 'replay.stop', roomId }) };
+  }
+  if (speaker?.liveTurn && speaker.direction === 'incoming' && permissions.includes('moderate')) {
+    const { turnId } = speaker.liveTurn;
+    return {
+      label: 'End their turn',
+      onPress: () => realtime.request({ type: 'turn.end', roomId, turnId }).catch(showError),
+    };
+  }
+  if (availability === 'airtime') {
+    return {
+      label: 'Get unlimited airtime',
+      onPress: () => navigation.navigate('Plans', { reason: 'airtime' }),
+    };
+  }
+  if (availability === 'microphoneDenied') {
+    return { label: 'Open Settings', onPress: () => services.systemUi.openSettings() };
+  }
+  return undefined;
+}
+
+/** The one thing that the user can do about the channel's state, if there is one. */
+export function ChannelAction() {
+  const action = useChannelAction();
+  return action ? <Button {...action} variant="text" size="compact" /> : null;
+}

@@ -1,0 +1,119 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useAppSelector } from '../../../app/redux';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { IconTile } from '../../../components/IconTile';
+import { Text } from '../../../components/Text';
+import { makeStyles } from '../../../theme/theme';
+import { formatAge, formatCount } from '../../../utils/format';
+import { useCurrentUser } from '../../account/useCurrentUser';
+import { selectClockOffsetMs } from '../../connection/connectionSlice';
+import { useServerTime } from '../../connection/useServerTime';
+import { LevelMeter } from '../../live/components/LevelMeter';
+import { selectListenerIds } from '../../live/liveSlice';
+import { AIRTIME_WARNINGS_SEC, describeRemainingAirtime } from '../lib/airtime';
+import { CHANNEL_NOTICES } from '../lib/channelNotices';
+import { selectRemainingAirtimeSec, selectTalkAvailability } from '../talkSelectors';
+import { type CurrentSpeaker, useCurrentSpeaker } from '../useCurrentSpeaker';
+import { RemainingSeconds } from './RemainingSeconds';
+
+function FreeChannelDetail({ roomId }: { roomId: string }): ReactNode {
+  const user = useCurrentUser();
+  const lastTurn = useAppSelector(state => state.talk.lastTurnByRoom[roomId]);
+  const remainingAirtimeSec = useAppSelector(selectRemainingAirtimeSec);
+  const nowMs = useServerTime(20_000) - useAppSelector(selectClockOffsetMs);
+
+  if (remainingAirtimeSec <= AIRTIME_WARNINGS_SEC[0]) {
+    return (
+      <Text variant="label" color="warning">
+        {describeRemainingAirtime(remainingAirtimeSec)}
+      </Text>
+    );
+  }
+  if (!lastTurn) {
+    return CHANNEL_NOTICES.ready.message;
+  }
+  const name = lastTurn.speaker.id === user.id ? 'You' : lastTurn.speaker.displayName;
+  return `${name} spoke ${formatAge(nowMs - lastTurn.endedAtMs)}`;
+}
+
+function SpeakerDetail({
+  roomId,
+  speaker,
+}: {
+  roomId: string;
+  speaker: CurrentSpeaker;
+}): ReactNode {
+  const otherListenerCount = useAppSelector(
+    state => selectListenerIds(state, roomId).filter(id => id !== speaker.profile.id).length,
+  );
+
+  if (speaker.direction === 'outgoing') {
+    return otherListenerCount > 0
+      ? `${formatCount(otherListenerCount, 'person', 'people')} can hear you`
+      : 'Nobody else is listening';
+  }
+  if (!speaker.liveTurn) {
+    return 'An earlier turn';
+  }
+  return (
+    <>
+      <RemainingSeconds endsAtMs={speaker.liveTurn.endsAtMs} /> s left
+    </>
+  );
+}
+
+/** Who is talking, or why the user cannot. */
+export function ChannelCard({ roomId, isCompact }: { roomId: string; isCompact: boolean }) {
+  const styles = useStyles();
+  const availability = useAppSelector(state => selectTalkAvailability(state, roomId));
+  const speaker = useCurrentSpeaker(roomId);
+  const notice = CHANNEL_NOTICES[availability];
+  const iconSize = isCompact ? 40 : 56;
+
+  return (
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
+      {speaker ? (
+        <Avatar profile={speaker.profile} size={iconSize} ringColor={speaker.tone} />
+      ) : (
+        <IconTile icon={notice.icon} tone={notice.tone} size={iconSize} shape="circle" />
+      )}
+      <View style={styles.texts}>
+        <Text
+          variant={isCompact ? 'heading' : 'title'}
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={1.4}
+        >
+          {speaker?.title ?? notice.title}
+        </Text>
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          isTabular
+        >
+          {speaker && <SpeakerDetail roomId={roomId} speaker={speaker} />}
+          {!speaker &&
+            (availability === 'ready' ? <FreeChannelDetail roomId={roomId} /> : notice.message)}
+        </Text>
+      </View>
+      {speaker && availability !== 'notListening' && <LevelMeter direction={speaker.direction} />}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    minHeight: 96,
+    paddingVertical: spacing.sm,
+  },
+  compactCard: { gap: spacing.md, minHeight: 68, paddingVertical: spacing.xs },
+  texts: { flex: 1 },
+}));

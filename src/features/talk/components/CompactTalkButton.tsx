@@ -1,0 +1,43 @@
+import { useAppSelector } from '../../../app/redux';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { MIN_TOUCH_SIZE } from '../../../theme/layout';
+import { makeStyles } from '../../../theme/theme';
+import { selectTurn } from '../talkSlice';
+import { useTalkDisplay } from '../useTalkDisplay';
+import { RemainingSeconds } from './RemainingSeconds';
+import { TalkTouchArea } from './TalkTouchArea';
+
+interface Props {
+  roomId: string;
+  /** `wide` shows the label too. */
+  shape?: 'round' | 'wide';
+}
+
+export function CompactTalkButton({ roomId, shape = 'round' }: Props) {
+  const styles = useStyles();
+  const display = useTalkDisplay(roomId);
+  const turn = useAppSelector(state => selectTurn(state, roomId));
+
+  return (
+    <TalkTouchArea roomId={roomId} display={display} style={styles[shape]}>
+      {display.phase === 'onAir' && turn ? (
+        <Text variant="heading" color={display.foreground} isTabular maxFontSizeMultiplier={1.2}>
+          <RemainingSeconds endsAtMs={turn.endsAtMs} />
+        </Text>
+      ) : (
+        <Icon icon={display.icon} color={display.foreground} />
+      )}
+      {shape === 'wide' && (
+        <Text variant="bodyStrong" color={display.foreground}>
+          {display.label}
+        </Text>
+      )}
+    </TalkTouchArea>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  round: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
+  wide: { flexDirection: 'row', gap: spacing.sm, minHeight: 52, paddingHorizontal: spacing.lg },
+}));

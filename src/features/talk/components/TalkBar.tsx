@@ -1,0 +1,88 @@
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import type { Room } from '../../../api/generated';
+import { useAppSelector } from '../../../app/redux';
+import { Avatar } from '../../../components/Avatar';
+import { IconTile } from '../../../components/IconTile';
+import { Text } from '../../../components/Text';
+import { TONES } from '../../../theme/colors';
+import { makeStyles, useTheme } from '../../../theme/theme';
+import { LevelMeter } from '../../live/components/LevelMeter';
+import { useRoom } from '../../rooms/RoomContext';
+import { CHANNEL_NOTICES } from '../lib/channelNotices';
+import { selectAudibleWalkieRoom, selectTalkAvailability } from '../talkSelectors';
+import { useCurrentSpeaker } from '../useCurrentSpeaker';
+import { CompactTalkButton } from './CompactTalkButton';
+
+interface Props {
+  /** `false` where the screen places the talk button itself. */
+  hasButton?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+function AudibleTalkBar({ room, hasButton = true, style }: Props & { room: Room }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isOtherRoom = useRoom().id !== room.id;
+  const speaker = useCurrentSpeaker(room.id);
+  const notice = CHANNEL_NOTICES[useAppSelector(state => selectTalkAvailability(state, room.id))];
+
+  return (
+    <View
+      style={[
+        styles.bar,
+        speaker && { backgroundColor: colors[TONES[speaker.tone].background] },
+        style,
+      ]}
+    >
+      <View style={styles.status}>
+        {speaker ? (
+          <Avatar profile={speaker.profile} size={32} />
+        ) : (
+          <IconTile icon={notice.icon} tone={notice.tone} size={32} shape="circle" />
+        )}
+        <Text
+          variant="label"
+          color={speaker?.tone ?? 'onSurfaceVariant'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {speaker?.title ?? notice.title}
+          {isOtherRoom && ` · ${room.name}`}
+        </Text>
+        {speaker && <LevelMeter direction={speaker.direction} height={18} />}
+      </View>
+      {(hasButton || isOtherRoom) && <CompactTalkButton roomId={room.id} />}
+    </View>
+  );
+}
+
+/** The audible walkie room's speaker and talk button, for the tabs other than Talk. */
+export function TalkBar(props: Props) {
+  const room = useAppSelector(selectAudibleWalkieRoom);
+  return room ? <AudibleTalkBar room={room} {...props} /> : null;
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
+    padding: 2,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: 3,
+    paddingRight: spacing.md,
+  },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,80 @@
+import type { LucideIcon } from 'lucide-react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
+import Radio from 'lucide-react-native/icons/radio';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
+
+import type { Tone } from '../../../theme/colors';
+import type { TalkAvailability } from '../talkSelectors';
+
+interface ChannelNotice {
+  icon: LucideIcon;
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+const FREE_CHANNEL: ChannelNotice = {
+  icon: Radio,
+  tone: 'primary',
+  title: 'Channel is free',
+  message: 'Speak after the click',
+};
+
+/** What is shown in place of the speaker while nobody talks. */
+export const CHANNEL_NOTICES: Record<TalkAvailability, ChannelNotice> = {
+  ready: FREE_CHANNEL,
+  busy: FREE_CHANNEL,
+  connecting: {
+    icon: RadioTower,
+    tone: 'neutral',
+    title: 'Joining the channel',
+    message: 'This takes a moment.',
+  },
+  notListening: {
+    icon: VolumeOff,
+    tone: 'neutral',
+    title: 'You’re not listening',
+    message: 'You can hear one room at a time.',
+  },
+  offline: {
+    icon: CloudOff,
+    tone: 'warning',
+    title: 'You’re offline',
+    message: 'We’ll put you back in the room as soon as there’s signal.',
+  },
+  interrupted: {
+    icon: PhoneCall,
+    tone: 'neutral',
+    title: 'Paused for your call',
+    message: 'Listening resumes when it ends.',
+  },
+  muted: {
+    icon: MicOff,
+    tone: 'warning',
+    title: 'A host muted you',
+    message: 'You can still listen and chat.',
+  },
+  listener: {
+    icon: Headphones,
+    tone: 'primary',
+    title: 'You’re a listener',
+    message: 'A host can let you talk.',
+  },
+  airtime: {
+    icon: Hourglass,
+    tone: 'warning',
+    title: 'Daily limit reached',
+    message: 'You can talk again at midnight.',
+  },
+  microphoneDenied: {
+    icon: MicOff,
+    tone: 'warning',
+    title: 'Microphone is off',
+    message: 'Allow it to talk. You can still listen.',
+  },
+};

@@ -1,0 +1,16 @@
+import type { StartListening } from '../../../app/redux';
+import { addAirtimeListeners } from './airtime';
+import { addCueListeners } from './cues';
+import { addFloorListeners } from './floor';
+import { addSuspensionListeners } from './suspension';
+import { addSystemControlListeners } from './systemControls';
+import { addTransmissionListeners } from './transmission';
+
+export function addTalkListeners(startListening: StartListening): void {
+  addAirtimeListeners(startListening);
+  addCueListeners(startListening);
+  addFloorListeners(startListening);
+  addSuspensionListeners(startListening);
+  addSystemControlListeners(startListening);
+  addTransmissionListeners(startListening);
+}

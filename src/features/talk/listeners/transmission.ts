@@ -1,0 +1,140 @@
+import { RequestError } from '../../../api/errors';
+import type { ListenerApi } from '../../../app/listenToEvent';
+import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { getActivePress, type TalkState } from '../lib/talkMachine';
+import { selectAudibleWalkieRoomId, selectTalkAvailability } from '../talkSelectors';
+import { selectTalkState, selectTalkStatus, selectTurn, talkInputReceived } from '../talkSlice';
+
+/** The longest time from a press to sending. After it, the press is refused. */
+const START_TIMEOUT_MS = 5000;
+const SEND_POLL_INTERVAL_MS = 20;
+/** Speech from just before the release is still in the capture buffer and the encoder. */
+const RELEASE_TAIL_MS = 120;
+
+function selectAvailability(state: RootState) {
+  return selectTalkAvailability(state, selectAudibleWalkieRoomId(state));
+}
+
+/** A system press can have woken a suspended app, which then has no socket yet. */
+function selectIsConnecting(state: RootState): boolean {
+  const availability = selectAvailability(state);
+  return (
+    availability === 'connecting' ||
+    (availability === 'offline' && getActivePress(selectTalkState(state)) === 'system')
+  );
+}
+
+async function prepareTurn({
+  condition,
+  dispatch,
+  extra,
+  getState,
+  pause,
+}: ListenerApi): Promise<void> {
+  if (selectIsConnecting(getState())) {
+    await condition((_action, state) => !selectIsConnecting(state));
+  }
+  if (selectAvailability(getState()) === 'ready') {
+    // iOS refuses to transmit while it still shows the previous speaker.
+    await pause(extra.services.backgroundPushToTalk.setSpeakerName(null));
+    await pause(
+      Promise.all([
+        extra.media.microphone.open(),
+        extra.services.backgroundPushToTalk.beginTransmission(),
+      ]),
+    );
+  }
+  const roomId = selectAudibleWalkieRoomId(getState());
+  const isReady = roomId && selectAvailability(getState()) === 'ready';
+  dispatch(talkInputReceived(isReady ? { type: 'prepared', roomId } : { type: 'refused' }));
+}
+
+async function startSending({
+  delay,
+  dispatch,
+  extra: { media },
+  pause,
+}: ListenerApi): Promise<void> {
+  const [initialPacketCount] = await pause(
+    Promise.all([media.getSentPacketCount(), media.startSending()]),
+  );
+  do {
+    await delay(SEND_POLL_INTERVAL_MS);
+  } while ((await pause(media.getSentPacketCount())) <= initialPacketCount);
+  dispatch(talkInputReceived({ type: 'sendingStarted' }));
+}
+
+/** The server ends the turn too, but its event may never arrive. */
+async function stopAtLimit(
+  { delay, dispatch, getState }: ListenerApi,
+  roomId: string,
+): Promise<void> {
+  await delay((selectTurn(getState(), roomId)?.endsAtMs ?? 0) - Date.now());
+  dispatch(talkInputReceived({ type: 'released' }));
+}
+
+async function releaseFloor(
+  { dispatch, extra, pause }: ListenerApi,
+  roomId: string,
+): Promise<void> {
+  // A request fails when the socket has closed, and the server then frees the floor by itself.
+  await pause(Promise.allSettled([extra.realtime.request({ type: 'turn.end', roomId })]));
+  dispatch(talkInputReceived({ type: 'releaseConfirmed' }));
+}
+
+/** Does the work that leads out of `state`. The next change of status cancels it. */
+async function runTalkState(state: TalkState, listenerApi: ListenerApi): Promise<void> {
+  const { media, realtime, services } = listenerApi.extra;
+  switch (state.status) {
+    case 'preparing':
+      return prepareTurn(listenerApi);
+    case 'requesting':
+      return listenerApi.pause(realtime.request({ type: 'turn.request', roomId: state.roomId }));
+    case 'starting':
+      return startSending(listenerApi);
+    case 'transmitting':
+      return stopAtLimit(listenerApi, state.roomId);
+    case 'releasing':
+      if (state.outcome === 'ended') {
+        await listenerApi.delay(RELEASE_TAIL_MS);
+      }
+      return media.stopSending().finally(() => releaseFloor(listenerApi, state.roomId));
+    case 'idle':
+      await Promise.all([media.stopSending(), services.backgroundPushToTalk.endTransmission()]);
+  }
+}
+
+function selectIsStartPending(state: RootState): boolean {
+  return ['preparing', 'requesting', 'starting'].includes(selectTalkStatus(state));
+}
+
+export function addTransmissionListeners(startListening: StartListening): void {
+  startListening({
+    predicate: matchChange(selectTalkStatus),
+    async effect(_action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      try {
+        // Lets the other listeners see this state before it changes again.
+        await listenerApi.pause(Promise.resolve());
+        await runTalkState(selectTalkState(listenerApi.getState()), listenerApi);
+      } catch (error) {
+        listenerApi.throwIfCancelled();
+        listenerApi.dispatch(talkInputReceived({ type: 'refused' }));
+        if (!(error instanceof RequestError)) {
+          throw error;
+        }
+      }
+    },
+  });
+
+  startListening({
+    predicate: matchChange(selectIsStartPending),
+    async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
+      cancelActiveListeners();
+      if (selectIsStartPending(getState())) {
+        await delay(START_TIMEOUT_MS);
+        dispatch(talkInputReceived({ type: 'refused' }));
+      }
+    },
+  });
+}

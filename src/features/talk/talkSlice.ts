@@ -1,0 +1,91 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { OpenTurn, Profile } from '../../api/generated';
+import { getEventAction } from '../../api/serverEvents';
+import { connectionLost } from '../connection/connectionSlice';
+import { mediaDisconnected } from '../live/liveSlice';
+import {
+  getNextTalkState,
+  INITIAL_TALK_STATE,
+  type TalkInput,
+  type TalkState,
+} from './lib/talkMachine';
+
+export interface Turn {
+  turnId: string;
+  speaker: Profile;
+  limitMs: number;
+  /** On this phone's clock. */
+  endsAtMs: number;
+}
+
+interface TalkSliceState {
+  machine: TalkState;
+  turnByRoom: Record<string, Turn | undefined>;
+  lastTurnByRoom: Record<string, { speaker: Profile; endedAtMs: number } | undefined>;
+  /** The PushToTalk token of the joined iOS channel. */
+  pttToken: string | null;
+}
+
+const initialState: TalkSliceState = {
+  machine: INITIAL_TALK_STATE,
+  turnByRoom: {},
+  lastTurnByRoom: {},
+  pttToken: null,
+};
+
+export const talkSlice = createSlice({
+  name: 'talk',
+  initialState,
+  reducers: {
+    talkInputReceived(state, action: PayloadAction<TalkInput>) {
+      state.machine = getNextTalkState(state.machine, action.payload);
+    },
+    turnReported(
+      state,
+      action: PayloadAction<{ roomId: string; turn: OpenTurn | null; receivedAtMs: number }>,
+    ) {
+      const { roomId, turn, receivedAtMs } = action.payload;
+      if (!turn) {
+        delete state.turnByRoom[roomId];
+      } else if (turn.turnId !== state.turnByRoom[roomId]?.turnId) {
+        const { turnId, speaker, limitMs, remainingMs } = turn;
+        state.turnByRoom[roomId] = {
+          turnId,
+          speaker,
+          limitMs,
+          endsAtMs: receivedAtMs + remainingMs,
+        };
+      }
+    },
+    pttTokenReceived(state, action: PayloadAction<string>) {
+      state.pttToken = action.payload;
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addCase(getEventAction('turn.end'), (state, { payload: { roomId, turnId, durationMs } }) => {
+        const turn = state.turnByRoom[roomId];
+        if (turn?.turnId === turnId) {
+          const endedAtMs = turn.endsAtMs - turn.limitMs + durationMs;
+          state.lastTurnByRoom[roomId] = { speaker: turn.speaker, endedAtMs };
+          delete state.turnByRoom[roomId];
+        }
+        state.machine = getNextTalkState(state.machine, { type: 'turnEnded', turnId });
+      })
+      .addCase(connectionLost, state => {
+        state.turnByRoom = {};
+      })
+      .addMatcher(isAnyOf(connectionLost, mediaDisconnected), state => {
+        state.machine = getNextTalkState(state.machine, { type: 'disconnected' });
+      });
+  },
+  selectors: {
+    selectTalkState: state => state.machine,
+    selectTalkStatus: state => state.machine.status,
+    selectTurn: (state, roomId: string) => state.turnByRoom[roomId],
+  },
+});
+
+export const { pttTokenReceived, talkInputReceived, turnReported } = talkSlice.actions;
+export const { selectTalkState, selectTalkStatus, selectTurn } = talkSlice.selectors;

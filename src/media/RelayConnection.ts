@@ -1,0 +1,63 @@
+import type { IceServer } from '../api/generated';
+import type { PeerConnection, WebRtc } from '../platform/webRtc';
+
+const CONNECT_TIMEOUT_MS = 8000;
+
+/** One WebRTC connection to the relay. It is never renegotiated: a failed one is replaced. */
+export class RelayConnection {
+  readonly peer: PeerConnection;
+  /** Resolves when the transport has failed or `close` was called. */
+  readonly closed: Promise<void>;
+  private readonly connected: Promise<void>;
+  private resolveClosed = () => {};
+  private isClosed = false;
+
+  /** Add transceivers to `peer` before calling `connect`. */
+  constructor(webRtc: WebRtc, iceServers: IceServer[]) {
+    this.peer = webRtc.createPeerConnection({ iceServers, bundlePolicy: 'max-bundle' });
+    this.closed = new Promise(resolve => {
+      this.resolveClosed = resolve;
+    });
+    this.connected = new Promise(resolve => {
+      this.peer.addEventListener('connectionstatechange', () => {
+        if (this.peer.connectionState === 'connected') {
+          resolve();
+        } else if (['disconnected', 'failed', 'closed'].includes(this.peer.connectionState)) {
+          this.close();
+        }
+      });
+    });
+  }
+
+  get isOpen(): boolean {
+    return !this.isClosed;
+  }
+
+  /**
+   * Resolves when media can flow. The offer does not wait for ICE gathering, because the relay
+   * learns this phone's address from its connectivity checks.
+   */
+  async connect(exchangeSdp: (offerSdp: string) => Promise<string>): Promise<void> {
+    const offer = await this.peer.createOffer({});
+    await this.peer.setLocalDescription(offer);
+    await this.peer.setRemoteDescription({
+      type: 'answer',
+      sdp: await exchangeSdp(offer.sdp ?? ''),
+    });
+
+    const timer = setTimeout(() => this.close(), CONNECT_TIMEOUT_MS);
+    await Promise.race([this.connected, this.closed]);
+    clearTimeout(timer);
+    if (this.isClosed) {
+      throw new Error('The relay connection closed before it was established');
+    }
+  }
+
+  close(): void {
+    if (!this.isClosed) {
+      this.isClosed = true;
+      this.peer.close();
+      this.resolveClosed();
+    }
+  }
+}
