@@ -62,5 +62,6 @@ export const nativeBilling: Billing = {
 
   onEntitlementChange(listener) {
     NativeBilling.onPurchasesChanged(listener);
+    NativeBilling.startEvents();
   },
 };

@@ -19,6 +19,7 @@ export interface Spec extends TurboModule {
   syncPurchases(): Promise<void>;
   /** Does nothing on Android, where the server acknowledges the purchase. */
   finishTransaction(transactionId: string): Promise<void>;
+  startEvents(): void;
   readonly onPurchasesChanged: CodegenTypes.EventEmitter<void>;
 }
 

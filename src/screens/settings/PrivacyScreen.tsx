@@ -1,8 +1,10 @@
+import Ban from 'lucide-react-native/icons/ban';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 
+import { useAppSelector } from '../../app/redux';
 import { Header } from '../../components/Header';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
@@ -10,13 +12,23 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
 import { PublicPageRow } from '../../features/about/PublicPageRow';
+import { selectBlockedUsers } from '../../features/blocks/blocksSlice';
+import type { MainScreenProps } from '../../navigation/types';
 
-export function PrivacyScreen() {
+export function PrivacyScreen({ navigation }: MainScreenProps<'Privacy'>) {
+  const blockedCount = useAppSelector(selectBlockedUsers).length;
+
   return (
     <Screen>
       <Header title="Privacy" />
       <ScrollBody>
         <ListCard>
+          <ListRow
+            title="Blocked people"
+            icon={Ban}
+            value={blockedCount > 0 ? String(blockedCount) : 'None'}
+            onPress={() => navigation.navigate('BlockedPeople')}
+          />
           <PublicPageRow title="Privacy policy" icon={FileText} page="privacy" />
         </ListCard>
         <SectionHeader title="What others see" />

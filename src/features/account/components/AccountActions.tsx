@@ -48,7 +48,7 @@ export function AccountActions() {
         onClose={() => setIsConfirming(false)}
         title="Sign out?"
         message={`You won’t hear your rooms on this phone until you sign in as ${email} again.`}
-        confirmLabel="Sign out"
+        confirmLabel="Sign out of this phone"
         onConfirm={confirmSignOut}
       />
     </>
