@@ -1,0 +1,260 @@
+import fc from 'fast-check';
+
+import { createNativeEvent } from '../../../../test/createNativeEvent';
+import { SYSTEM_TIMEOUT_MS } from './ConditionWaiter';
+import { IosPushToTalk, PUSHED_TURN_TIMEOUT_MS } from './IosPushToTalk';
+import { MAX_STOP_ATTEMPTS, STOP_RETRY_DELAY_MS } from './Transmitter';
+
+const CHANNEL = { roomId: 'room-1', roomName: 'Ridge crew', canTalk: true, isConnected: true };
+
+let nativeModule;
+let pushToTalk;
+let events;
+
+jest.useFakeTimers();
+
+async function emitEvent(type, detail = '') {
+  nativeModule.onChannelEvent.emit({ type, detail });
+  await jest.advanceTimersByTimeAsync(0);
+}
+
+function trackPromise(promise) {
+  const result = { status: 'pending' };
+  promise.then(
+    () => (result.status = 'resolved'),
+    () => (result.status = 'rejected'),
+  );
+  return result;
+}
+
+function createPushToTalk() {
+  jest.clearAllTimers();
+  nativeModule = {
+    startEvents: jest.fn(),
+    requestJoin: jest.fn(() => emitEvent('joined')),
+    requestLeave: jest.fn(() => emitEvent('left')),
+    requestBeginTransmitting: jest.fn(),
+    requestStopTransmitting: jest.fn(),
+    updateChannel: jest.fn(),
+    setSpeakerName: jest.fn(),
+    onChannelEvent: createNativeEvent(),
+  };
+  pushToTalk = new IosPushToTalk(nativeModule, { reportError: jest.fn() });
+  events = [];
+}
+
+async function joinChannel() {
+  pushToTalk.addListener(event => events.push(event));
+  await pushToTalk.setChannel(CHANNEL);
+}
+
+async function startTransmitting() {
+  const transmission = pushToTalk.beginTransmission();
+  await emitEvent('appTransmissionBegan');
+  await emitEvent('audioActivated');
+  await transmission;
+}
+
+beforeEach(createPushToTalk);
+
+describe('channel', () => {
+  test('changes rooms without joining again', async () => {
+    await joinChannel();
+
+    await pushToTalk.setChannel({ ...CHANNEL, roomId: 'room-2', roomName: 'Base' });
+
+    expect(nativeModule.requestJoin).toHaveBeenCalledTimes(1);
+    expect(nativeModule.updateChannel).toHaveBeenLastCalledWith('room-2', 'Base', true, true);
+  });
+
+  test('reports a leave from the system’s interface', async () => {
+    await joinChannel();
+
+    await emitEvent('left');
+
+    expect(events).toEqual([{ type: 'channelLeft' }]);
+  });
+
+  test('does not report a leave that the app requested', async () => {
+    await joinChannel();
+
+    await pushToTalk.setChannel(null);
+
+    expect(nativeModule.requestLeave).toHaveBeenCalled();
+    expect(events).toEqual([]);
+  });
+
+  test('delivers a restoration and its token once to a late listener', async () => {
+    await emitEvent('restored', 'room-1');
+    await emitEvent('tokenReceived', '0a1b');
+    await emitEvent('restored', 'room-1');
+
+    await joinChannel();
+
+    expect(events).toEqual([{ type: 'channelRestored', roomId: 'room-1' }, { type: 'tokenReceived', token: '0a1b' }]);
+  });
+
+  test('allows talking without the system after a refused join', async () => {
+    nativeModule.requestJoin.mockImplementation(() => emitEvent('joinFailed', 'call active'));
+    await expect(joinChannel()).rejects.toThrow('call active');
+
+    await pushToTalk.beginTransmission();
+
+    expect(nativeModule.requestBeginTransmitting).not.toHaveBeenCalled();
+    expect(pushToTalk.hasSystemTones()).toBe(false);
+  });
+
+  test('shows a speaker whose turn began before the join', async () => {
+    await pushToTalk.setSpeakerName('Maya');
+
+    await joinChannel();
+
+    expect(nativeModule.setSpeakerName.mock.calls).toEqual([['Maya']]);
+  });
+});
+
+describe('transmission', () => {
+  beforeEach(joinChannel);
+
+  test('waits for iOS to activate audio', async () => {
+    const transmission = trackPromise(pushToTalk.beginTransmission());
+
+    await emitEvent('appTransmissionBegan');
+    expect(transmission.status).toBe('pending');
+
+    await emitEvent('audioActivated');
+    expect(transmission.status).toBe('resolved');
+  });
+
+  test('rejects when iOS refuses it', async () => {
+    const transmission = trackPromise(pushToTalk.beginTransmission());
+
+    await emitEvent('beginFailed', 'call active');
+
+    expect(transmission.status).toBe('rejected');
+  });
+
+  test('is stopped if it begins after its timeout', async () => {
+    const transmission = trackPromise(pushToTalk.beginTransmission());
+
+    await jest.advanceTimersByTimeAsync(SYSTEM_TIMEOUT_MS);
+    await emitEvent('appTransmissionBegan');
+
+    expect(transmission.status).toBe('rejected');
+    expect(nativeModule.requestStopTransmitting).toHaveBeenCalledTimes(1);
+  });
+
+  test('defers the stop of a quick tap until iOS has begun', async () => {
+    await Promise.all([pushToTalk.beginTransmission(), pushToTalk.endTransmission()]);
+    expect(nativeModule.requestStopTransmitting).not.toHaveBeenCalled();
+
+    await emitEvent('appTransmissionBegan');
+    expect(nativeModule.requestStopTransmitting).toHaveBeenCalledTimes(1);
+  });
+
+  test('repeats a stop until iOS confirms it', async () => {
+    await startTransmitting();
+
+    await pushToTalk.endTransmission();
+    await jest.advanceTimersByTimeAsync(STOP_RETRY_DELAY_MS);
+    await emitEvent('transmissionEnded');
+    await jest.advanceTimersByTimeAsync(STOP_RETRY_DELAY_MS);
+
+    expect(nativeModule.requestStopTransmitting).toHaveBeenCalledTimes(2);
+  });
+
+  test('can begin again after a stop that iOS never confirms', async () => {
+    await startTransmitting();
+    await pushToTalk.endTransmission();
+
+    trackPromise(pushToTalk.beginTransmission());
+    await jest.advanceTimersByTimeAsync(STOP_RETRY_DELAY_MS * MAX_STOP_ATTEMPTS);
+
+    expect(nativeModule.requestBeginTransmitting).toHaveBeenCalledTimes(2);
+  });
+
+  test('from the Lock Screen is reported and not requested again', async () => {
+    await emitEvent('systemTransmissionBegan');
+    await emitEvent('audioActivated');
+    await pushToTalk.beginTransmission();
+    await emitEvent('transmissionEnded');
+
+    expect(events).toEqual([{ type: 'transmissionStarted' }, { type: 'transmissionEnded' }]);
+    expect(nativeModule.requestBeginTransmitting).not.toHaveBeenCalled();
+  });
+
+  test('follows the last press or release, whenever the callbacks arrive', async () => {
+    const actionLists = fc.array(fc.constantFrom('press', 'release', 'callback'), { maxLength: 20 });
+    const property = fc.asyncProperty(actionLists, async actions => {
+      createPushToTalk();
+      await joinChannel();
+      const pendingCallbacks = [];
+      nativeModule.requestBeginTransmitting = () => pendingCallbacks.push('appTransmissionBegan');
+      nativeModule.requestStopTransmitting = () => pendingCallbacks.push('transmissionEnded');
+      let isSystemTransmitting = false;
+
+      // At most a stop and a begin are outstanding after the last action.
+      for (const action of [...actions, 'callback', 'callback']) {
+        if (action !== 'callback') {
+          trackPromise(action === 'press' ? pushToTalk.beginTransmission() : pushToTalk.endTransmission());
+        } else if (pendingCallbacks.length > 0) {
+          isSystemTransmitting = pendingCallbacks[0] === 'appTransmissionBegan';
+          await emitEvent(pendingCallbacks.shift());
+        }
+      }
+
+      expect(isSystemTransmitting).toBe(actions.findLast(action => action !== 'callback') === 'press');
+      expect(events).toEqual([]);
+    });
+
+    await fc.assert(property, { seed: 1 });
+  });
+});
+
+describe('incoming turn', () => {
+  beforeEach(joinChannel);
+
+  test('is audible only after iOS activates audio', async () => {
+    const playback = trackPromise(pushToTalk.setSpeakerName('Maya'));
+
+    await jest.advanceTimersByTimeAsync(0);
+    expect(playback.status).toBe('pending');
+
+    await emitEvent('audioActivated');
+    expect(playback.status).toBe('resolved');
+  });
+
+  test('from a push is reported once audio is active', async () => {
+    await emitEvent('pushReceived', 'room-1');
+    expect(events).toEqual([]);
+
+    await emitEvent('audioActivated');
+    expect(events).toEqual([{ type: 'turnPushReceived', roomId: 'room-1' }]);
+  });
+
+  test('from a push stays active while the app knows of no speaker yet', async () => {
+    await emitEvent('pushReceived', 'room-1');
+
+    await pushToTalk.setSpeakerName(null);
+
+    expect(nativeModule.setSpeakerName).not.toHaveBeenCalled();
+  });
+
+  test('from a push is cleared if it never reaches the app', async () => {
+    await emitEvent('pushReceived', 'room-1');
+
+    await jest.advanceTimersByTimeAsync(PUSHED_TURN_TIMEOUT_MS);
+
+    expect(nativeModule.setSpeakerName.mock.calls).toEqual([[null]]);
+  });
+
+  test('from a push is not cleared while the app plays it', async () => {
+    await emitEvent('pushReceived', 'room-1');
+    await emitEvent('audioActivated');
+
+    await pushToTalk.setSpeakerName('Maya');
+    await jest.advanceTimersByTimeAsync(PUSHED_TURN_TIMEOUT_MS);
+
+    expect(nativeModule.setSpeakerName.mock.calls).toEqual([['Maya']]);
+  });
+});
