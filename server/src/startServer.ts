@@ -16,6 +16,7 @@ import { createMediaRelay } from './relay/createMediaRelay.js';
 import { LiveRooms } from './services/live/LiveRooms.js';
 import { startLiveRooms } from './services/live/startLiveRooms.js';
 import { startLocationRevocation } from './services/locations.js';
+import { startNotificationDelivery } from './services/notifications/outbox.js';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
 
@@ -57,6 +58,7 @@ export async function startServer(
   const httpServer = createServer(createApp(context));
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const stopRealtime = startRealtime(context, httpServer);
+  const stopNotificationDelivery = startNotificationDelivery(context);
 
   return {
     context,
@@ -66,6 +68,7 @@ export async function startServer(
       await stopLiveRooms();
       await context.relay.stop();
       context.coalescer.cancelAll();
+      await stopNotificationDelivery();
       await context.pushSender.close();
       await pool.end();
     },

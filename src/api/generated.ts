@@ -13,6 +13,8 @@ export const addTagTypes = [
   "Messages",
   "Reactions",
   "Readers",
+  "Notifications",
+  "NotificationLevels",
   "Reports",
   "Polls",
   "Leaderboard",
@@ -341,6 +343,31 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["Members"],
+      }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: () => ({ url: `/notifications` }),
+        providesTags: ["Notifications"],
+      }),
+      listNotificationLevels: build.query<
+        ListNotificationLevelsApiResponse,
+        ListNotificationLevelsApiArg
+      >({
+        query: () => ({ url: `/notification-levels` }),
+        providesTags: ["NotificationLevels"],
+      }),
+      setNotificationLevel: build.mutation<
+        SetNotificationLevelApiResponse,
+        SetNotificationLevelApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/notification-level`,
+          method: "PUT",
+          body: queryArg.notificationLevelUpdate,
+        }),
+        invalidatesTags: ["NotificationLevels"],
       }),
       createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
         {
@@ -798,6 +825,17 @@ export type ListModerationLogApiArg = {
 export type AdmitAllApiResponse = /** status 200 Success */ AdmissionResult;
 export type AdmitAllApiArg = {
   roomId: string;
+};
+export type ListNotificationsApiResponse =
+  /** status 200 Success */ NotificationPage;
+export type ListNotificationsApiArg = void;
+export type ListNotificationLevelsApiResponse =
+  /** status 200 Success */ NotificationLevelPage;
+export type ListNotificationLevelsApiArg = void;
+export type SetNotificationLevelApiResponse = unknown;
+export type SetNotificationLevelApiArg = {
+  roomId: string;
+  notificationLevelUpdate: NotificationLevelUpdate;
 };
 export type CreateReportApiResponse = unknown;
 export type CreateReportApiArg = {
@@ -1382,6 +1420,43 @@ export type AdmissionResult = {
   /** People who still wait because the room is full. */
   waitingCount: number;
 };
+export type NotificationKind =
+  | "message"
+  | "meet_pin"
+  | "event_reminder"
+  | "member_waiting"
+  | "report"
+  | "broadcast_live";
+export type RoomNotification = {
+  id: string;
+  kind: NotificationKind;
+  roomId: string;
+  /** The message, pin, event, waiting user, report or room. */
+  subjectId: string;
+  title: string;
+  body: string;
+  /** Replaces `body` where the notification could outlive `expiresAt`. */
+  redactedBody: string | null;
+  isMention: boolean;
+  createdAt: string;
+  expiresAt: string;
+};
+export type NotificationPage = {
+  items: RoomNotification[];
+  nextCursor: string | null;
+};
+export type NotificationLevel = "all" | "mentions" | "off";
+export type RoomNotificationLevel = {
+  roomId: string;
+  level: NotificationLevel;
+};
+export type NotificationLevelPage = {
+  items: RoomNotificationLevel[];
+  nextCursor: string | null;
+};
+export type NotificationLevelUpdate = {
+  level: NotificationLevel;
+};
 export type ReportReason = "spam" | "harassment" | "inappropriate" | "other";
 export type NewReport = {
   /** The reported person. Ignored with messageId. */
@@ -1723,6 +1798,11 @@ export type ServerEvent =
       memberCount: number;
     }
   | {
+      type: "notification.created";
+      roomId: string;
+      notification: RoomNotification;
+    }
+  | {
       type: "replay.list";
       roomId: string;
       turns: StoredTurn[];
@@ -1948,6 +2028,9 @@ export const {
   useModerateMemberMutation,
   useListModerationLogQuery,
   useAdmitAllMutation,
+  useListNotificationsQuery,
+  useListNotificationLevelsQuery,
+  useSetNotificationLevelMutation,
   useCreateReportMutation,
   useListReportsQuery,
   useResolveReportMutation,

@@ -3,6 +3,7 @@ import { chatJobs } from './chat.js';
 import { cleanupJobs } from './cleanup.js';
 import { engagementJobs } from './engagement.js';
 import type { Job } from './job.js';
+import { notificationJobs } from './notifications.js';
 import { reportJobs } from './reports.js';
 
 export const jobs: Job[] = [
@@ -10,5 +11,6 @@ export const jobs: Job[] = [
   ...chatJobs,
   ...cleanupJobs,
   ...engagementJobs,
+  ...notificationJobs,
   ...reportJobs,
 ];

@@ -1,8 +1,10 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import { lt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNull, lt, lte, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
-import { notifications } from '../db/tables/notifications.js';
+import { messages } from '../db/tables/messages.js';
+import { type NotificationRow, notifications } from '../db/tables/notifications.js';
+import { memberships } from '../db/tables/rooms.js';
 
 const DEDUPLICATION_WINDOW_MINUTES = 5;
 
@@ -29,4 +31,65 @@ export async function enqueueNotification(
       set: { ...values, id: sql`excluded.id`, attemptCount: 0, retryUserIds: null },
       setWhere: lt(notifications.createdAt, windowStart),
     });
+}
+
+/** Leases due rows until `leaseEnd`. They become due again then, if their server has died. */
+export function leaseDueNotifications(
+  db: Database,
+  now: Date,
+  leaseEnd: Date,
+  limit: number,
+): Promise<NotificationRow[]> {
+  const dueIds = db
+    .select({ id: notifications.id })
+    .from(notifications)
+    .where(lte(notifications.nextAttemptAt, now))
+    .orderBy(notifications.nextAttemptAt)
+    .limit(limit)
+    .for('update', { skipLocked: true });
+  return db
+    .update(notifications)
+    .set({ nextAttemptAt: leaseEnd, attemptCount: sql`${notifications.attemptCount} + 1` })
+    .where(inArray(notifications.id, dueIds))
+    .returning();
+}
+
+export async function updateNotifications(
+  db: Database,
+  ids: string[],
+  changes: Pick<NotificationRow, 'nextAttemptAt' | 'retryUserIds'>,
+): Promise<void> {
+  await db.update(notifications).set(changes).where(inArray(notifications.id, ids));
+}
+
+/** Returns the newest rows of each of the user's rooms, without those of read messages. */
+export function listRecentNotifications(
+  db: Database,
+  userId: string,
+  limitPerRoom: number,
+): Promise<NotificationRow[]> {
+  const recent = db
+    .select()
+    .from(notifications)
+    .where(eq(notifications.roomId, memberships.roomId))
+    .orderBy(desc(notifications.createdAt))
+    .limit(limitPerRoom)
+    .as('recent');
+  const unreadIds = db
+    .select({ id: recent.id })
+    .from(memberships)
+    .crossJoinLateral(recent)
+    .leftJoin(messages, eq(messages.id, recent.subjectId))
+    .where(
+      and(
+        eq(memberships.userId, userId),
+        eq(memberships.status, 'active'),
+        or(isNull(messages.id), gt(messages.sequence, memberships.lastReadSequence)),
+      ),
+    );
+  return db.select().from(notifications).where(inArray(notifications.id, unreadIds));
+}
+
+export async function deleteNotificationsBefore(db: Database, time: Date): Promise<void> {
+  await db.delete(notifications).where(lt(notifications.createdAt, time));
 }

@@ -8,6 +8,7 @@ import { mapOperations } from './map.js';
 import { memberOperations } from './members.js';
 import { messageOperations } from './messages.js';
 import { moderationOperations } from './moderation.js';
+import { notificationOperations } from './notifications.js';
 import type { Operation } from './operation.js';
 import { pollOperations } from './polls.js';
 import { questionOperations } from './questions.js';
@@ -28,6 +29,7 @@ export const operations: Operation[] = [
   ...memberOperations,
   ...messageOperations,
   ...moderationOperations,
+  ...notificationOperations,
   ...reportOperations,
   ...pollOperations,
   ...questionOperations,

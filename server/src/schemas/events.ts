@@ -5,6 +5,7 @@ import { connectionClientEvents, connectionServerEvents } from './connection.js'
 import { mapClientEvents, mapServerEvents } from './map.js';
 import { mediaClientEvents, mediaServerEvents } from './media.js';
 import { memberServerEvents } from './members.js';
+import { notificationServerEvents } from './notifications.js';
 import { pollClientEvents, pollServerEvents } from './polls.js';
 import { questionClientEvents, questionServerEvents } from './questions.js';
 import { reportServerEvents } from './reports.js';
@@ -34,6 +35,7 @@ export const serverEventSchema = z
     ...mapServerEvents,
     ...mediaServerEvents,
     ...memberServerEvents,
+    ...notificationServerEvents,
     ...replayServerEvents,
     ...reportServerEvents,
     ...pollServerEvents,

@@ -1,0 +1,161 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import { subHours } from 'date-fns/subHours';
+
+import type { ServerContext } from '../../context.js';
+import type { NotificationRow } from '../../db/tables/notifications.js';
+import { clearDeviceToken } from '../../repositories/deviceTokens.js';
+import * as notificationRepository from '../../repositories/notifications.js';
+import type { RoomNotification } from '../../schemas/notifications.js';
+import {
+  type Delivery,
+  groupByRoom,
+  NOTIFICATION_LIFETIME_HOURS,
+  resolveDeliveries,
+} from './resolveDeliveries.js';
+
+/** Polling batches a busy room's messages, and keeps NOTIFY out of the sender's transaction. */
+const POLL_INTERVAL_MS = 1000;
+const BATCH_SIZE = 500;
+const LEASE_SEC = 120;
+const MAX_ATTEMPT_COUNT = 10;
+const FIRST_RETRY_DELAY_SEC = 10;
+const MAX_CONCURRENT_PUSH_COUNT = 250;
+
+async function sendAlert(
+  context: ServerContext,
+  deviceToken: string,
+  notification: RoomNotification,
+) {
+  // iOS cannot withdraw an alert while the app is not running.
+  const body = notification.redactedBody ?? notification.body;
+  const result = await context.pushSender.sendAlert({
+    deviceToken,
+    id: notification.id,
+    threadId: notification.roomId,
+    title: notification.title,
+    body,
+    expiresAt: new Date(notification.expiresAt),
+    data: { notification: JSON.stringify({ ...notification, body, redactedBody: null }) },
+  });
+  if (result === 'token_invalid') {
+    await clearDeviceToken(context.db, 'pushToken', deviceToken);
+  }
+  return result;
+}
+
+/** Returns the ids of the users whose push failed. A retry sends only to those. */
+async function sendDelivery(context: ServerContext, delivery: Delivery): Promise<string[]> {
+  const { row, notification } = delivery;
+  const targets = delivery.recipients
+    .map(({ membership, pushToken }) => ({ userId: membership.userId, pushToken }))
+    .filter(({ userId }) => row.retryUserIds?.includes(userId) ?? true);
+  if (!row.retryUserIds) {
+    context.hub.sendToUsers(
+      targets.map(target => target.userId),
+      { type: 'notification.created', roomId: row.roomId, notification },
+    );
+  }
+  if (!context.pushSender.isConfigured) {
+    return [];
+  }
+
+  const failedUserIds: string[] = [];
+  for (let index = 0; index < targets.length; index += MAX_CONCURRENT_PUSH_COUNT) {
+    await Promise.all(
+      targets.slice(index, index + MAX_CONCURRENT_PUSH_COUNT).map(async ({ userId, pushToken }) => {
+        if (pushToken && (await sendAlert(context, pushToken, notification)) === 'failed') {
+          failedUserIds.push(userId);
+        }
+      }),
+    );
+  }
+  return failedUserIds;
+}
+
+/** Sends one room's deliveries in order, then completes each row or schedules its retry. */
+async function sendRoomDeliveries(
+  context: ServerContext,
+  rows: NotificationRow[],
+  deliveries: Delivery[],
+): Promise<void> {
+  const failuresByRow = new Map(rows.map(row => [row, new Array<string>()]));
+  for (const delivery of deliveries) {
+    const failedUserIds = await sendDelivery(context, delivery);
+    failuresByRow.get(delivery.row)?.push(...failedUserIds);
+  }
+
+  const completedIds: string[] = [];
+  for (const [{ id, attemptCount }, retryUserIds] of failuresByRow) {
+    if (retryUserIds.length > 0 && attemptCount < MAX_ATTEMPT_COUNT) {
+      const delaySec = FIRST_RETRY_DELAY_SEC * 2 ** (attemptCount - 1);
+      const nextAttemptAt = addSeconds(context.clock.now(), delaySec);
+      await notificationRepository.updateNotifications(context.db, [id], {
+        nextAttemptAt,
+        retryUserIds,
+      });
+    } else {
+      completedIds.push(id);
+    }
+  }
+  await notificationRepository.updateNotifications(context.db, completedIds, {
+    nextAttemptAt: null,
+    retryUserIds: null,
+  });
+}
+
+/** Delivers one batch and returns its size. A room that fails is retried when its lease ends. */
+export async function deliverDueNotifications(context: ServerContext): Promise<number> {
+  const { db, clock, logger } = context;
+  const leaseEnd = addSeconds(clock.now(), LEASE_SEC);
+  const batch = await notificationRepository.leaseDueNotifications(
+    db,
+    clock.now(),
+    leaseEnd,
+    BATCH_SIZE,
+  );
+
+  // Rooms are resolved one at a time, to leave the pool to requests. Their pushes overlap.
+  const pendingSends: Promise<void>[] = [];
+  for (const [roomId, rows] of groupByRoom(batch)) {
+    const logError = (error: unknown) =>
+      logger.error({ err: error, roomId }, 'Notification delivery failed');
+    const deliveries = await resolveDeliveries(db, { roomId, rows, now: clock.now() }).catch(
+      logError,
+    );
+    if (deliveries) {
+      pendingSends.push(sendRoomDeliveries(context, rows, deliveries).catch(logError));
+    }
+  }
+  await Promise.all(pendingSends);
+  return batch.length;
+}
+
+/** Polls the outbox. Returns a function that stops after the poll in progress. */
+export function startNotificationDelivery(context: ServerContext): () => Promise<void> {
+  let activePoll: Promise<void> | undefined;
+
+  async function drainOutbox(): Promise<void> {
+    let rowCount: number;
+    do {
+      rowCount = await deliverDueNotifications(context);
+    } while (rowCount === BATCH_SIZE);
+  }
+
+  const timer = setInterval(() => {
+    activePoll ??= drainOutbox()
+      .catch((error: unknown) => context.logger.error({ err: error }, 'Outbox poll failed'))
+      .finally(() => (activePoll = undefined));
+  }, POLL_INTERVAL_MS);
+
+  return async () => {
+    clearInterval(timer);
+    await activePoll;
+  };
+}
+
+export function deleteOldNotifications({ db, clock }: ServerContext): Promise<void> {
+  return notificationRepository.deleteNotificationsBefore(
+    db,
+    subHours(clock.now(), NOTIFICATION_LIFETIME_HOURS),
+  );
+}

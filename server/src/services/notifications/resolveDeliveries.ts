@@ -1,0 +1,152 @@
+import { addHours } from 'date-fns/addHours';
+import { min } from 'date-fns/min';
+
+import type { Database } from '../../db/client.js';
+import type { NotificationRow } from '../../db/tables/notifications.js';
+import type { RoomRow } from '../../db/tables/rooms.js';
+import { listRecipients, type Recipient } from '../../repositories/notificationRecipients.js';
+import { findOwnedRoom, type OwnedRoom } from '../../repositories/rooms.js';
+import { findProfiles } from '../../repositories/users.js';
+import type { RoomNotification } from '../../schemas/notifications.js';
+import { hasPermission } from '../permissions.js';
+import { type Subject, SUBJECT_TYPES } from './subjects.js';
+import { truncateText } from './truncateText.js';
+
+export const NOTIFICATION_LIFETIME_HOURS = 24;
+/** Of the messages resolved together, a recipient gets the newest few and every mention. */
+const MAX_PLAIN_MESSAGE_COUNT = 3;
+/** These keep an APNs payload, which holds each text twice and escaped, under its 4,096 bytes. */
+const MAX_TITLE_BYTE_COUNT = 120;
+const MAX_BODY_BYTE_COUNT = 400;
+
+/** One notification and everyone who gets it in exactly this form. */
+export interface Delivery {
+  row: NotificationRow;
+  notification: RoomNotification;
+  recipients: Recipient[];
+}
+
+interface Candidate {
+  row: NotificationRow;
+  subject: Subject;
+  authorName: string;
+  expiresAt: Date;
+}
+
+export function groupByRoom(rows: NotificationRow[]): [string, NotificationRow[]][] {
+  const roomIds = new Set(rows.map(row => row.roomId));
+  return [...roomIds].map(roomId => [roomId, rows.filter(row => row.roomId === roomId)]);
+}
+
+/** Returns the rows whose subject is still current, oldest first. */
+async function loadCandidates(db: Database, room: RoomRow, rows: NotificationRow[], now: Date) {
+  const authors = await findProfiles(db, [...new Set(rows.flatMap(row => row.authorId ?? []))]);
+  const candidates: Candidate[] = [];
+  for (const kind of new Set(rows.map(row => row.kind))) {
+    const kindRows = rows.filter(row => row.kind === kind);
+    const subjectIds = kindRows.map(row => row.subjectId);
+    const subjects = await SUBJECT_TYPES[kind].findSubjects(db, room, subjectIds, now);
+    for (const row of kindRows) {
+      const subject = subjects.find(({ id }) => id === row.subjectId);
+      const lifetimeEnd = addHours(row.createdAt, NOTIFICATION_LIFETIME_HOURS);
+      const expiresAt = min([lifetimeEnd, subject?.expiresAt ?? lifetimeEnd]);
+      const authorName = authors.find(({ id }) => id === row.authorId)?.displayName || 'Someone';
+      if (subject && expiresAt > now) {
+        candidates.push({ row, subject, authorName, expiresAt });
+      }
+    }
+  }
+  return candidates.sort((a, b) => a.row.createdAt.getTime() - b.row.createdAt.getTime());
+}
+
+function isMentioned({ subject }: Candidate, { membership }: Recipient): boolean {
+  return subject.mentionedUserIds?.includes(membership.userId) ?? false;
+}
+
+function isEligible(
+  { row, subject }: Candidate,
+  recipient: Recipient,
+  ownedRoom: OwnedRoom,
+): boolean {
+  const { membership, blockedUserIds } = recipient;
+  return (
+    row.authorId !== membership.userId &&
+    !(row.authorId && blockedUserIds.includes(row.authorId)) &&
+    row.createdAt >= membership.joinedAt &&
+    hasPermission({ ...ownedRoom, membership }, SUBJECT_TYPES[row.kind].permission) &&
+    (subject.isRelevantTo?.(membership) ?? true)
+  );
+}
+
+function selectCandidates(candidates: Candidate[], recipient: Recipient, ownedRoom: OwnedRoom) {
+  const eligible = candidates.filter(candidate => isEligible(candidate, recipient, ownedRoom));
+  const isPlainMessage = (candidate: Candidate) =>
+    candidate.row.kind === 'message' && !isMentioned(candidate, recipient);
+  const plainMessages = recipient.level === 'all' ? eligible.filter(isPlainMessage) : [];
+  return new Set([
+    ...eligible.filter(candidate => !isPlainMessage(candidate)),
+    ...plainMessages.slice(-MAX_PLAIN_MESSAGE_COUNT),
+  ]);
+}
+
+function toNotification(candidate: Candidate, room: RoomRow, isMention: boolean): RoomNotification {
+  const { row, subject, authorName, expiresAt } = candidate;
+  const redactedBody = subject.formatRedactedBody?.(authorName);
+  return {
+    id: row.id,
+    kind: row.kind,
+    roomId: room.id,
+    subjectId: row.subjectId,
+    title: truncateText(isMention ? `Mentioned in ${room.name}` : room.name, MAX_TITLE_BYTE_COUNT),
+    body: truncateText(subject.formatBody(authorName), MAX_BODY_BYTE_COUNT),
+    redactedBody: redactedBody ? truncateText(redactedBody, MAX_BODY_BYTE_COUNT) : null,
+    isMention,
+    createdAt: row.createdAt.toISOString(),
+    expiresAt: expiresAt.toISOString(),
+  };
+}
+
+/**
+ * Decides the text and the recipients of one room's outbox rows from the present state, oldest
+ * first. `userId` restricts the recipients to that user.
+ */
+export async function resolveDeliveries(
+  db: Database,
+  {
+    roomId,
+    rows,
+    now,
+    userId,
+  }: { roomId: string; rows: NotificationRow[]; now: Date; userId?: string },
+): Promise<Delivery[]> {
+  const ownedRoom = await findOwnedRoom(db, roomId);
+  if (!ownedRoom) {
+    return [];
+  }
+  const { room } = ownedRoom;
+  const candidates = await loadCandidates(db, room, rows, now);
+  // With only chat to deliver, the query skips the members who want nothing but mentions.
+  const mentionedUserIds = candidates.every(({ row }) => row.kind === 'message')
+    ? [...new Set(candidates.flatMap(({ subject }) => subject.mentionedUserIds ?? []))]
+    : undefined;
+  const members = await listRecipients(db, roomId, { userId, mentionedUserIds });
+  const selections = new Map(
+    members.map(member => [member, selectCandidates(candidates, member, ownedRoom)]),
+  );
+
+  return candidates.flatMap(candidate =>
+    [true, false].flatMap(isMention => {
+      const recipients = members.filter(
+        member =>
+          selections.get(member)?.has(candidate) && isMentioned(candidate, member) === isMention,
+      );
+      return recipients.length > 0
+        ? {
+            row: candidate.row,
+            notification: toNotification(candidate, room, isMention),
+            recipients,
+          }
+        : [];
+    }),
+  );
+}

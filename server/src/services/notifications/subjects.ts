@@ -1,0 +1,119 @@
+import type { Database } from '../../db/client.js';
+import type { MessageRow } from '../../db/tables/messages.js';
+import type { MembershipRow, RoomRow } from '../../db/tables/rooms.js';
+import * as subjectRepository from '../../repositories/notificationSubjects.js';
+import type { NotificationKind } from '../../schemas/notifications.js';
+import type { Permission } from '../../schemas/permissions.js';
+
+/** The current state of what a notification refers to. */
+export interface Subject {
+  id: string;
+  formatBody: (authorName: string) => string;
+  /** Set if the body holds text that must not be visible after `expiresAt`. */
+  formatRedactedBody?: (authorName: string) => string;
+  expiresAt?: Date;
+  mentionedUserIds?: string[];
+  isRelevantTo?: (membership: MembershipRow) => boolean;
+}
+
+interface SubjectType {
+  /** What a member needs in order to be notified. */
+  permission: Permission;
+  /** Omits each subject that was deleted, has expired or no longer needs attention. */
+  findSubjects(db: Database, room: RoomRow, ids: string[], now: Date): Promise<Subject[]>;
+}
+
+function describeMessage({ body, attachments }: MessageRow): string {
+  if (body) {
+    return body;
+  }
+  const noun = attachments.every(file => file.thumbnailUrl) ? 'photo' : 'file';
+  return attachments.length === 1 ? `Sent a ${noun}` : `Sent ${attachments.length} ${noun}s`;
+}
+
+function toMessageSubject(message: MessageRow, room: RoomRow): Subject {
+  const createFormatter = (text: string) => (authorName: string) =>
+    `${message.isFromAssistant ? 'Assistant' : authorName}: ${text}`;
+  return {
+    id: message.id,
+    formatBody: createFormatter(room.encrypted ? 'New message' : describeMessage(message)),
+    mentionedUserIds: message.mentions,
+    isRelevantTo: membership => membership.lastReadSequence < message.sequence,
+    ...(message.expiresAt && {
+      expiresAt: message.expiresAt,
+      formatRedactedBody: createFormatter('Disappearing message'),
+    }),
+  };
+}
+
+export const SUBJECT_TYPES: Record<NotificationKind, SubjectType> = {
+  message: {
+    permission: 'view',
+    async findSubjects(db, room, ids, now) {
+      const messages = await subjectRepository.findVisibleMessages(db, room.id, ids, now);
+      return messages.map(message => toMessageSubject(message, room));
+    },
+  },
+
+  meet_pin: {
+    permission: 'useMap',
+    async findSubjects(db, room, ids) {
+      const pins = await subjectRepository.findMeetPins(db, ids);
+      return pins.map(({ id, label }) => ({
+        id,
+        formatBody: name =>
+          `${name} dropped a meet pin${label && !room.encrypted ? `: ${label}` : ''}`,
+      }));
+    },
+  },
+
+  event_reminder: {
+    permission: 'view',
+    async findSubjects(db, room, ids) {
+      const rows = await subjectRepository.findAttendedEvents(db, ids);
+      // Moving an event's start clears `isReminderSent`.
+      return rows
+        .filter(({ event }) => event.isReminderSent)
+        .map(({ event, attendeeIds }) => {
+          const attendeeIdSet = new Set(attendeeIds);
+          return {
+            id: event.id,
+            formatBody: () =>
+              room.encrypted ? 'An event is starting soon' : `Starting soon: ${event.title}`,
+            expiresAt: event.endsAt,
+            isRelevantTo: ({ userId }) => attendeeIdSet.has(userId),
+          };
+        });
+    },
+  },
+
+  member_waiting: {
+    permission: 'moderate',
+    async findSubjects(db, room, ids) {
+      const members = await subjectRepository.findWaitingMembers(db, room.id, ids);
+      return members.map(({ id }) => ({ id, formatBody: name => `${name} is waiting to join` }));
+    },
+  },
+
+  report: {
+    permission: 'moderate',
+    async findSubjects(db, _room, ids) {
+      const reports = await subjectRepository.findOpenReports(db, ids);
+      return reports.map(({ id, targetId }) => ({
+        id,
+        formatBody: () => 'A new report needs your review',
+        isRelevantTo: ({ userId }) => userId !== targetId,
+      }));
+    },
+  },
+
+  broadcast_live: {
+    permission: 'view',
+    findSubjects: (_db, room, ids) =>
+      Promise.resolve(
+        room.state === 'live'
+          ? ids.map(id => ({ id, formatBody: name => `${name} is live now` }))
+          : [],
+      ),
+  },
+};
