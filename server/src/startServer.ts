@@ -67,7 +67,7 @@ export async function startServer(
       await Promise.all([closeHttpServer(httpServer), stopRealtime(), jobRunner.stop()]);
       await stopLiveRooms();
       await context.relay.stop();
-      context.coalescer.cancelAll();
+      await context.coalescer.stop();
       await stopNotificationDelivery();
       await context.pushSender.close();
       await pool.end();

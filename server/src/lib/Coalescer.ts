@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { KeyedQueue } from './KeyedQueue.js';
+
 type Task = () => Promise<void> | void;
 
 /**
@@ -10,10 +12,15 @@ export class Coalescer {
   readonly #activeKeys = new Set<string>();
   readonly #pendingTasks = new Map<string, Task>();
   readonly #pendingIds = new Map<string, Set<string>>();
+  readonly #runningTasks = new KeyedQueue();
+  #isStopped = false;
 
   constructor(private readonly onError: (error: unknown) => void) {}
 
   schedule(key: string, intervalMs: number, task: Task): void {
+    if (this.#isStopped) {
+      return;
+    }
     this.#pendingTasks.set(key, task);
     if (!this.#activeKeys.has(key)) {
       void this.#runPendingTasks(key, intervalMs);
@@ -35,20 +42,18 @@ export class Coalescer {
     });
   }
 
-  cancelAll(): void {
-    this.#pendingIds.clear();
+  /** Drops the pending tasks and waits for those that are running. */
+  async stop(): Promise<void> {
+    this.#isStopped = true;
     this.#pendingTasks.clear();
+    await this.#runningTasks.waitUntilIdle();
   }
 
   async #runPendingTasks(key: string, intervalMs: number): Promise<void> {
     this.#activeKeys.add(key);
     for (let task = this.#pendingTasks.get(key); task; task = this.#pendingTasks.get(key)) {
       this.#pendingTasks.delete(key);
-      try {
-        await task();
-      } catch (error) {
-        this.onError(error);
-      }
+      await this.#runningTasks.run(key, task).catch(this.onError);
       await sleep(intervalMs, undefined, { ref: false });
     }
     this.#activeKeys.delete(key);

@@ -14,6 +14,7 @@ import { AskQuestionSheet } from '../../features/questions/components/AskQuestio
 import { QuestionList } from '../../features/questions/components/QuestionList';
 import { RoomHeader } from '../../features/rooms/components/RoomHeader';
 import { useRoom } from '../../features/rooms/RoomContext';
+import { TalkBar } from '../../features/talk/components/TalkBar';
 import { type RoomTabParams, useMainNavigation } from '../../navigation/types';
 import { makeStyles } from '../../theme/theme';
 
@@ -65,6 +66,7 @@ export function EngageScreen({ navigation, route }: BottomTabScreenProps<RoomTab
           <IconButton icon={Plus} label={section.createLabel} onPress={openCreationForm} />
         )}
       </RoomHeader>
+      <TalkBar />
       <View style={styles.controls}>
         <SegmentedControl
           label="Section"

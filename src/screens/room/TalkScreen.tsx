@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { InviteButton } from '../../features/invites/components/InviteButton';
 import { roomOpened } from '../../features/live/liveSlice';
+import { OpenPollCard } from '../../features/polls/components/OpenPollCard';
 import { RoomHeader } from '../../features/rooms/components/RoomHeader';
 import { describeAttendance } from '../../features/rooms/lib/roomLabels';
 import { useRoom } from '../../features/rooms/RoomContext';
@@ -45,6 +46,7 @@ export function TalkScreen() {
           <View style={styles.status}>
             <MemberStrip roomId={room.id} isCompact={isCompact} />
             <ChannelCard roomId={room.id} isCompact={isCompact} />
+            <OpenPollCard />
           </View>
           <View style={!isCompact && styles.reservedAction}>
             <ChannelAction />
