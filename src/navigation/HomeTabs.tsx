@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Compass from 'lucide-react-native/icons/compass';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Settings from 'lucide-react-native/icons/settings';
 
+import { DiscoverScreen } from '../screens/main/DiscoverScreen';
 import { RoomsScreen } from '../screens/main/RoomsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { createTabOptions, renderTabBar } from './TabBar';
@@ -16,6 +18,11 @@ export function HomeTabs() {
         name="Rooms"
         component={RoomsScreen}
         options={createTabOptions('Rooms', RadioTower)}
+      />
+      <Tabs.Screen
+        name="Discover"
+        component={DiscoverScreen}
+        options={createTabOptions('Discover', Compass)}
       />
       <Tabs.Screen
         name="Settings"

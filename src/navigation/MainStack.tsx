@@ -6,8 +6,15 @@ import { BlockedPeopleScreen } from '../screens/main/BlockedPeopleScreen';
 import { CreateRoomScreen } from '../screens/main/CreateRoomScreen';
 import { JoinRoomScreen } from '../screens/main/JoinRoomScreen';
 import { PlansScreen } from '../screens/main/PlansScreen';
+import { RoomPreviewScreen } from '../screens/main/RoomPreviewScreen';
+import { ScanInviteScreen } from '../screens/main/ScanInviteScreen';
+import { BannedPeopleScreen } from '../screens/room/BannedPeopleScreen';
 import { EditRoomScreen } from '../screens/room/EditRoomScreen';
 import { EventEditorScreen } from '../screens/room/EventEditorScreen';
+import { HostToolsScreen } from '../screens/room/HostToolsScreen';
+import { MembersScreen } from '../screens/room/MembersScreen';
+import { RoomInfoScreen } from '../screens/room/RoomInfoScreen';
+import { TransferRoomScreen } from '../screens/room/TransferRoomScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
@@ -48,6 +55,8 @@ export function MainStack() {
         <Stack.Screen name="CreateRoom" component={CreateRoomScreen} />
         <Stack.Screen name="Plans" component={PlansScreen} />
         <Stack.Screen name="JoinRoom" component={JoinRoomScreen} />
+        <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
+        <Stack.Screen name="RoomPreview" component={RoomPreviewScreen} />
         <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
 
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
@@ -62,6 +71,11 @@ export function MainStack() {
         <Stack.Group screenLayout={renderRoomLayout}>
           <Stack.Screen name="Room" component={RoomTabs} />
           <Stack.Screen name="EditRoom" component={EditRoomScreen} />
+          <Stack.Screen name="RoomInfo" component={RoomInfoScreen} />
+          <Stack.Screen name="Members" component={MembersScreen} />
+          <Stack.Screen name="TransferRoom" component={TransferRoomScreen} />
+          <Stack.Screen name="HostTools" component={HostToolsScreen} />
+          <Stack.Screen name="BannedPeople" component={BannedPeopleScreen} />
           <Stack.Screen name="EventEditor" component={EventEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>

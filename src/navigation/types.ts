@@ -14,6 +14,7 @@ export type AuthStackParams = {
 
 export type HomeTabParams = {
   Rooms: undefined;
+  Discover: undefined;
   Settings: undefined;
 };
 
@@ -26,7 +27,9 @@ export type MainStackParams = {
   Home: NavigatorScreenParams<HomeTabParams> | undefined;
   CreateRoom: undefined;
   Plans: { reason?: UpgradeReason } | undefined;
-  JoinRoom: { code: string } | undefined;
+  JoinRoom: undefined;
+  ScanInvite: undefined;
+  RoomPreview: { code: string } | { roomId: string };
   BlockedPeople: undefined;
 
   EditProfile: undefined;
@@ -39,6 +42,11 @@ export type MainStackParams = {
 
   Room: { roomId: string } & Partial<NavigatorScreenParams<RoomTabParams>>;
   EditRoom: { roomId: string };
+  RoomInfo: { roomId: string };
+  Members: { roomId: string };
+  TransferRoom: { roomId: string };
+  HostTools: { roomId: string; tab?: 'people' | 'invites' | 'log' | 'reports' };
+  BannedPeople: { roomId: string };
   EventEditor: { roomId: string; event?: ScheduledEvent };
 };
 

@@ -11,7 +11,7 @@ export function addInviteListeners(startListening: StartListening): void {
       function openLink(url: string | null) {
         const code = url && parseInviteLink(url);
         if (code) {
-          dispatch(routeRequested({ name: 'JoinRoom', params: { code } }));
+          dispatch(routeRequested({ name: 'RoomPreview', params: { code } }));
         }
       }
       Linking.addEventListener('url', ({ url }) => openLink(url));

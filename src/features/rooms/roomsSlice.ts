@@ -1,22 +1,55 @@
-import { createEntityAdapter, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createEntityAdapter,
+  createSlice,
+  type EntityState,
+  isAnyOf,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 import { getErrorCode, type RequestErrorCode } from '../../api/errors';
 import { api, type Room } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 
-interface LoadState {
+/** Why a room left the list, for a screen that still shows it. */
+interface RoomExit {
+  roomName: string;
+  reason: 'banned' | 'removed' | 'denied' | 'left' | 'deleted';
+}
+
+interface RoomsState extends EntityState<Room, string> {
+  exits: Partial<Record<string, RoomExit>>;
+  /** The server reports leaving and being removed with the same event. */
+  leavingRoomId?: string;
   isLoaded: boolean;
   loadErrorCode?: RequestErrorCode;
 }
 
-const { createRoom, getRoom, updateRoom } = api.endpoints;
+const {
+  acceptInvite,
+  createRoom,
+  deleteRoom,
+  getRoom,
+  joinPublicRoom,
+  leaveRoom,
+  transferOwnership,
+  updateRoom,
+} = api.endpoints;
 const adapter = createEntityAdapter<Room>();
 const { selectAll } = adapter.getSelectors();
+
+function removeRoom(state: RoomsState, roomId: string, reason: RoomExit['reason']): void {
+  const room = state.entities[roomId];
+  if (room) {
+    const isDenial = reason === 'removed' && room.membership.status === 'waiting';
+    state.exits[roomId] = { roomName: room.name, reason: isDenial ? 'denied' : reason };
+    adapter.removeOne(state, roomId);
+  }
+}
 
 /** The user's rooms. They live in a persisted slice, not the query cache, so that they open offline. */
 export const roomsSlice = createSlice({
   name: 'rooms',
-  initialState: adapter.getInitialState<LoadState>({ isLoaded: false }),
+  initialState: (): RoomsState => adapter.getInitialState({ isLoaded: false, exits: {} }),
   reducers: {
     roomsLoaded(state, action: PayloadAction<Room[]>) {
       adapter.setAll(state, action.payload);
@@ -34,7 +67,7 @@ export const roomsSlice = createSlice({
         adapter.updateOne(state, { id: payload.roomId, changes });
       })
       .addCase(getEventAction('room.deleted'), (state, { payload }) => {
-        adapter.removeOne(state, payload.roomId);
+        removeRoom(state, payload.roomId, 'deleted');
       })
       .addCase(getEventAction('members.changed'), (state, { payload: { roomId, memberCount } }) => {
         adapter.updateOne(state, { id: roomId, changes: { memberCount } });
@@ -43,12 +76,35 @@ export const roomsSlice = createSlice({
         getEventAction('membership.updated'),
         (state, { payload: { roomId, membership } }) => {
           if (membership.status === 'removed' || membership.status === 'banned') {
-            adapter.removeOne(state, roomId);
+            removeRoom(state, roomId, roomId === state.leavingRoomId ? 'left' : membership.status);
           }
         },
       )
+      .addMatcher(leaveRoom.matchPending, (state, { meta }) => {
+        state.leavingRoomId = meta.arg.originalArgs.roomId;
+      })
+      .addMatcher(isAnyOf(leaveRoom.matchFulfilled, leaveRoom.matchRejected), state => {
+        state.leavingRoomId = undefined;
+      })
+      .addMatcher(leaveRoom.matchFulfilled, (state, { meta }) => {
+        removeRoom(state, meta.arg.originalArgs.roomId, 'left');
+      })
+      .addMatcher(deleteRoom.matchFulfilled, (state, { meta }) => {
+        removeRoom(state, meta.arg.originalArgs.roomId, 'deleted');
+      })
       .addMatcher(
-        isAnyOf(createRoom.matchFulfilled, getRoom.matchFulfilled, updateRoom.matchFulfilled),
+        isAnyOf(acceptInvite.matchFulfilled, joinPublicRoom.matchFulfilled),
+        (state, { payload }) => {
+          delete state.exits[payload.roomId];
+        },
+      )
+      .addMatcher(
+        isAnyOf(
+          createRoom.matchFulfilled,
+          getRoom.matchFulfilled,
+          updateRoom.matchFulfilled,
+          transferOwnership.matchFulfilled,
+        ),
         (state, { payload }) => {
           adapter.setOne(state, payload);
         },
@@ -62,8 +118,9 @@ export const roomsSlice = createSlice({
   selectors: {
     selectRooms: state => selectAll(state),
     selectRoom: (state, roomId: string): Room | undefined => state.entities[roomId],
+    selectRoomExit: (state, roomId: string) => state.exits[roomId],
   },
 });
 
 export const { roomsLoaded, roomsLoadFailed } = roomsSlice.actions;
-export const { selectRoom, selectRooms } = roomsSlice.selectors;
+export const { selectRoom, selectRoomExit, selectRooms } = roomsSlice.selectors;

@@ -1,21 +1,28 @@
 import Link from 'lucide-react-native/icons/link';
+import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useForm } from 'react-hook-form';
 
 import { getErrorMessage } from '../../api/errorMessages';
+import { getErrorCode } from '../../api/errors';
 import { useAcceptInviteMutation } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Header } from '../../components/Header';
+import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
-import { formatInviteCode, parseInviteCode } from '../../features/invites/lib/inviteCode';
+import { parseInviteCode } from '../../features/invites/lib/inviteCode';
 import type { MainScreenProps } from '../../navigation/types';
 
-export function JoinRoomScreen({ navigation, route }: MainScreenProps<'JoinRoom'>) {
+/** The code is right, and the preview screen asks for the password or explains the refusal. */
+const PREVIEW_ERROR_CODES = ['password_required', 'banned', 'invite_expired', 'room_full'];
+
+export function JoinRoomScreen({ navigation }: MainScreenProps<'JoinRoom'>) {
   const [acceptInvite, { isLoading }] = useAcceptInviteMutation();
   const { control, handleSubmit, setError } = useForm({
-    values: { text: route.params ? formatInviteCode(route.params.code) : '' },
+    defaultValues: { text: '' },
   });
 
   const joinRoom = handleSubmit(async ({ text }) => {
@@ -27,6 +34,8 @@ export function JoinRoomScreen({ navigation, route }: MainScreenProps<'JoinRoom'
     const { data: membership, error } = await acceptInvite({ code, joinRequest: {} });
     if (membership) {
       navigation.replace('Room', { roomId: membership.roomId });
+    } else if (PREVIEW_ERROR_CODES.some(errorCode => errorCode === getErrorCode(error))) {
+      navigation.navigate('RoomPreview', { code });
     } else {
       setError('text', { message: getErrorMessage(error) });
     }
@@ -42,7 +51,7 @@ export function JoinRoomScreen({ navigation, route }: MainScreenProps<'JoinRoom'
           label="Invite link or code"
           icon={Link}
           placeholder="ABCDE-23456"
-          autoFocus={!route.params}
+          autoFocus
           autoCapitalize="characters"
           autoCorrect={false}
           enterKeyHint="go"
@@ -51,6 +60,14 @@ export function JoinRoomScreen({ navigation, route }: MainScreenProps<'JoinRoom'
         <Text variant="caption" color="onSurfaceVariant">
           You can paste the whole message you were sent.
         </Text>
+        <ListCard>
+          <ListRow
+            icon={ScanQrCode}
+            title="Scan a QR code"
+            subtitle="From a poster or a friend’s phone"
+            onPress={() => navigation.navigate('ScanInvite')}
+          />
+        </ListCard>
       </ScrollBody>
     </Screen>
   );

@@ -1,15 +1,31 @@
-import { useUpdateRoomMutation } from '../../api/generated';
+import { useState } from 'react';
+
+import {
+  type NewRoom,
+  type Room,
+  type RoomUpdate,
+  useUpdateRoomMutation,
+} from '../../api/generated';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { RoomForm, type RoomFormValues } from '../../features/rooms/components/RoomForm';
+import { RoomForm } from '../../features/rooms/components/RoomForm';
 import { useRoom } from '../../features/rooms/RoomContext';
 import type { MainScreenProps } from '../../navigation/types';
 
+/** Sending only these keeps what another host saved while the form was open. */
+function getChangedSettings(room: Room, settings: NewRoom): RoomUpdate {
+  return Object.fromEntries(
+    Object.entries(settings).filter(([name, value]) => value !== room[name as keyof Room]),
+  );
+}
+
 export function EditRoomScreen({ navigation }: MainScreenProps<'EditRoom'>) {
   const room = useRoom();
+  const [initialRoom] = useState(room);
   const [updateRoom] = useUpdateRoomMutation();
 
-  async function submitRoom(roomUpdate: RoomFormValues) {
+  async function submitRoom(settings: NewRoom) {
+    const roomUpdate = getChangedSettings(initialRoom, settings);
     await updateRoom({ roomId: room.id, roomUpdate }).unwrap();
     navigation.goBack();
   }

@@ -1,40 +1,76 @@
-import { Controller, useForm } from 'react-hook-form';
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Lock from 'lucide-react-native/icons/lock';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { type Control, Controller, useController, useForm, useWatch } from 'react-hook-form';
 
 import { getErrorMessage } from '../../../api/errorMessages';
-import type { Room } from '../../../api/generated';
+import { getErrorCode } from '../../../api/errors';
+import type { NewRoom, Room } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { FormTextField } from '../../../components/FormTextField';
 import { InlineError } from '../../../components/InlineError';
+import { ListCard } from '../../../components/ListCard';
+import type { ListRowProps } from '../../../components/ListRow';
 import { ScrollBody } from '../../../components/ScrollBody';
+import { SwitchRow } from '../../../components/SwitchRow';
 import { createTextValidator } from '../../../utils/text';
 import { useCurrentUser } from '../../account/useCurrentUser';
+import { getMessageExpiryOption } from '../lib/messageExpiry';
+import { MessageExpiryRow } from './MessageExpiryRow';
+import { ModeCards } from './ModeCards';
+import { PasswordRow } from './PasswordRow';
 import { TurnLimitCard } from './TurnLimitCard';
 
-export type RoomFormValues = Pick<Room, 'name' | 'mode' | 'turnLimitSec'>;
+interface SettingSwitchProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle'> {
+  control: Control<NewRoom>;
+  name: 'encrypted' | 'hidden' | 'waitingRoom' | 'replayEnabled';
+}
+
+function SettingSwitch({ control, name, ...props }: SettingSwitchProps) {
+  const { field } = useController({ control, name });
+  return <SwitchRow {...props} value={field.value === true} onChange={field.onChange} />;
+}
+
+function describeSaveError(error: unknown): string {
+  return getErrorCode(error) === 'room_full'
+    ? 'This room has too many people for that mode.'
+    : getErrorMessage(error);
+}
 
 interface Props {
   /** The room to edit. Absent for a new room. */
   room?: Room;
   submitLabel: string;
   /** A rejection is shown in the form, with the values kept. */
-  onSubmit: (values: RoomFormValues) => Promise<void>;
+  onSubmit: (settings: NewRoom) => Promise<void>;
 }
 
 export function RoomForm({ room, submitLabel, onSubmit }: Props) {
   const { roomNameMaxLength, turnLimitDefaultSec } = useCurrentUser().inputLimits;
-  const { control, formState, handleSubmit, setError } = useForm<RoomFormValues>({
+  const { control, formState, handleSubmit, setError } = useForm<NewRoom>({
     defaultValues: {
       name: room?.name ?? '',
       mode: room?.mode ?? 'walkie',
       turnLimitSec: room?.turnLimitSec ?? turnLimitDefaultSec,
+      encrypted: room?.encrypted ?? false,
+      hidden: room?.hidden ?? true,
+      waitingRoom: room?.waitingRoom ?? false,
+      password: undefined,
+      messageTtlSec: getMessageExpiryOption(room?.messageTtlSec).value,
+      replayEnabled: room?.replayEnabled ?? true,
     },
   });
   const { errors, isDirty, isSubmitting } = formState;
+  const [mode, isEncrypted, isHidden] = useWatch({
+    control,
+    name: ['mode', 'encrypted', 'hidden'],
+  });
 
-  const submitForm = handleSubmit(values =>
-    onSubmit(values).catch((error: unknown) =>
-      setError('root', { message: getErrorMessage(error) }),
+  const submitForm = handleSubmit(settings =>
+    onSubmit(settings).catch((error: unknown) =>
+      setError('root', { message: describeSaveError(error) }),
     ),
   );
 
@@ -59,9 +95,50 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
       />
       <Controller
         control={control}
-        name="turnLimitSec"
-        render={({ field }) => <TurnLimitCard value={field.value} onChange={field.onChange} />}
+        name="mode"
+        render={({ field }) => (
+          <ModeCards room={room} value={field.value} onChange={field.onChange} />
+        )}
       />
+      {mode === 'walkie' && (
+        <Controller
+          control={control}
+          name="turnLimitSec"
+          render={({ field }) => (
+            <TurnLimitCard value={field.value ?? turnLimitDefaultSec} onChange={field.onChange} />
+          )}
+        />
+      )}
+      <ListCard>
+        {!room && (
+          <SettingSwitch
+            control={control}
+            name="encrypted"
+            icon={Lock}
+            title="End-to-end encryption"
+            subtitle="Can’t be changed later"
+          />
+        )}
+        <SettingSwitch
+          control={control}
+          name="hidden"
+          icon={EyeOff}
+          title="Hidden"
+          subtitle={isHidden ? 'Join by invite only' : 'Anyone can find it in Discover'}
+        />
+        <SettingSwitch control={control} name="waitingRoom" icon={DoorOpen} title="Waiting room" />
+        <PasswordRow control={control} hasSavedPassword={room?.hasPassword ?? false} />
+        <MessageExpiryRow control={control} />
+        {mode === 'walkie' && !isEncrypted && (
+          <SettingSwitch
+            control={control}
+            name="replayEnabled"
+            icon={RotateCcw}
+            title="Replay"
+            subtitle="Hear the last 15 minutes again"
+          />
+        )}
+      </ListCard>
       <DiscardGuard hasChanges={isDirty && !isSubmitting} />
     </ScrollBody>
   );

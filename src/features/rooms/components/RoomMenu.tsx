@@ -1,25 +1,57 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Shield from 'lucide-react-native/icons/shield';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { CountBadge } from '../../../components/CountBadge';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { useMainNavigation } from '../../../navigation/types';
+import { formatCount } from '../../../utils/format';
+import { useHostTasks } from '../../moderation/useHostTasks';
 import { useRoom } from '../RoomContext';
 
 export function RoomMenu() {
   const { id: roomId, name, permissions } = useRoom();
   const navigation = useMainNavigation();
   const [isOpen, setIsOpen] = useState(false);
+  const { waitingMembers, reportCount } = useHostTasks();
+  const hostTasks = [
+    waitingMembers.length > 0 && `${waitingMembers.length} waiting`,
+    reportCount > 0 && formatCount(reportCount, 'report'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 
   return (
     <>
-      <IconButton icon={Ellipsis} label="Room menu" onPress={() => setIsOpen(true)} />
+      <View>
+        <IconButton
+          icon={Ellipsis}
+          label="Room menu"
+          accessibilityHint={hostTasks}
+          onPress={() => setIsOpen(true)}
+        />
+        <CountBadge count={waitingMembers.length + reportCount} style={styles.badge} />
+      </View>
       <MenuSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={name}
         items={[
+          {
+            title: 'Room info',
+            icon: Info,
+            onPress: () => navigation.navigate('RoomInfo', { roomId }),
+          },
+          permissions.includes('moderate') && {
+            title: 'Host tools',
+            subtitle: hostTasks,
+            icon: Shield,
+            onPress: () => navigation.navigate('HostTools', { roomId }),
+          },
           permissions.includes('editRoom') && {
             title: 'Edit room',
             icon: Pencil,
@@ -30,3 +62,7 @@ export function RoomMenu() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  badge: { position: 'absolute', top: -4, right: -4, pointerEvents: 'none' },
+});

@@ -1,56 +1,55 @@
-import DoorClosed from 'lucide-react-native/icons/door-closed';
 import type { PropsWithChildren } from 'react';
 
 import { getErrorCode } from '../../../api/errors';
 import { useGetRoomQuery } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { ListSkeleton } from '../../../components/Skeleton';
-import { useMainNavigation } from '../../../navigation/types';
 import { RoomContext } from '../RoomContext';
-import { selectRoom } from '../roomsSlice';
+import { selectRoom, selectRoomExit } from '../roomsSlice';
+import { AccessNotice } from './AccessNotice';
+import { WaitingRoom } from './WaitingRoom';
 
 /** Fetches a room that is not in the store, and explains a failure. */
 function MissingRoom({ roomId }: { roomId: string }) {
-  const navigation = useMainNavigation();
-  const { error, refetch } = useGetRoomQuery({ roomId }, { refetchOnMountOrArgChange: true });
+  const { error, isFetching, refetch } = useGetRoomQuery(
+    { roomId },
+    { refetchOnMountOrArgChange: true },
+  );
 
-  if (!error) {
+  if (!error || isFetching) {
     return <ListSkeleton />;
   }
-  if (getErrorCode(error) !== 'room_not_found') {
-    return <ErrorState error={error} onRetry={refetch} />;
-  }
-  return (
-    <EmptyState
-      icon={DoorClosed}
-      tone="neutral"
-      title="You’re no longer in this room"
-      message="It was deleted, or a host removed you."
-    >
-      <Button label="Back to Rooms" onPress={() => navigation.popToTop()} />
-    </EmptyState>
+  return getErrorCode(error) === 'room_not_found' ? (
+    <AccessNotice reason="notMember" />
+  ) : (
+    <ErrorState error={error} onRetry={refetch} />
   );
 }
 
-/** Renders `children` only while the user is in the room. */
+/** Renders `children` only while the user is an active member of the room. */
 export function RoomProvider({ roomId, children }: PropsWithChildren<{ roomId: string }>) {
   const room = useAppSelector(state => selectRoom(state, roomId));
+  const exit = useAppSelector(state => selectRoomExit(state, roomId));
 
-  if (room) {
+  if (room?.membership.status === 'active') {
     return <RoomContext value={room}>{children}</RoomContext>;
   }
+
+  function renderStatus() {
+    if (room) {
+      return <WaitingRoom room={room} />;
+    }
+    return exit ? <AccessNotice reason={exit.reason} /> : <MissingRoom roomId={roomId} />;
+  }
+
   return (
     <Screen>
-      <Header title="Room" />
-      <ScrollBody>
-        <MissingRoom roomId={roomId} />
-      </ScrollBody>
+      <Header title={room?.name ?? exit?.roomName ?? 'Room'} />
+      <ScrollBody>{renderStatus()}</ScrollBody>
     </Screen>
   );
 }

@@ -14,6 +14,7 @@ import { RoomIcon } from './RoomIcon';
 export function RoomRow({ room }: { room: Room }) {
   const styles = useStyles();
   const navigation = useMainNavigation();
+  const isWaiting = room.membership.status === 'waiting';
 
   return (
     <Touchable onPress={() => navigation.navigate('Room', { roomId: room.id })} style={styles.row}>
@@ -29,7 +30,8 @@ export function RoomRow({ room }: { room: Room }) {
           {ROOM_MODES[room.mode].label} · {describeAttendance(room)}
         </Text>
       </View>
-      {room.state === 'live' && <Badge label="Live" tone="receive" hasDot />}
+      {isWaiting && <Badge label="Waiting" tone="warning" />}
+      {!isWaiting && room.state === 'live' && <Badge label="Live" tone="receive" hasDot />}
     </Touchable>
   );
 }

@@ -1,0 +1,81 @@
+import Link from 'lucide-react-native/icons/link';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+
+import type { Invite, ListedInvite } from '../../../api/generated';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListRow } from '../../../components/ListRow';
+import { PagedList } from '../../../components/PagedList';
+import { makeStyles } from '../../../theme/theme';
+import { useServerTime } from '../../connection/useServerTime';
+import { useRoom } from '../../rooms/RoomContext';
+import { useInvitesInfiniteQuery } from '../invitesApi';
+import { describeInviteEnd, describeInviteLimits } from '../lib/describeInvite';
+import { formatInviteCode } from '../lib/inviteCode';
+import { ManageInviteSheet } from './ManageInviteSheet';
+import { NewInviteSheet } from './NewInviteSheet';
+
+export function InviteList() {
+  const styles = useStyles();
+  const query = useInvitesInfiniteQuery(useRoom().id, { refetchOnMountOrArgChange: true });
+  const nowMs = useServerTime(10_000);
+  const [openSheet, setOpenSheet] = useState<'new' | 'manage'>();
+  const [selectedInvite, setSelectedInvite] = useState<Invite>();
+  const closeSheet = () => setOpenSheet(undefined);
+
+  function showInvite(invite: Invite) {
+    setSelectedInvite(invite);
+    setOpenSheet('manage');
+  }
+
+  function renderInvite(invite: ListedInvite) {
+    const endLabel = describeInviteEnd(invite, nowMs);
+    return (
+      <ListRow
+        icon={Link}
+        title={formatInviteCode(invite.code)}
+        subtitle={`${describeInviteLimits(invite, nowMs)}\nBy ${invite.creator?.displayName ?? 'Deleted user'}`}
+        trailing={endLabel && <Badge label={endLabel} tone="neutral" />}
+        onPress={() => showInvite(invite)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        isGrouped
+        renderItem={renderInvite}
+        emptyState={
+          <EmptyState
+            icon={Link}
+            title="No active invites"
+            message="Make a link that expires, or that works for a set number of people."
+          />
+        }
+      />
+      <Button
+        label="New invite"
+        icon={Plus}
+        style={styles.newButton}
+        onPress={() => setOpenSheet('new')}
+      />
+      <NewInviteSheet isOpen={openSheet === 'new'} onClose={closeSheet} onCreated={showInvite} />
+      {selectedInvite && (
+        <ManageInviteSheet
+          invite={selectedInvite}
+          nowMs={nowMs}
+          isOpen={openSheet === 'manage'}
+          onClose={closeSheet}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  newButton: { margin: spacing.lg, marginTop: spacing.sm },
+}));

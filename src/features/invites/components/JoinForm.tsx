@@ -1,0 +1,110 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
+import Lock from 'lucide-react-native/icons/lock';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '../../../api/errorMessages';
+import { getErrorCode } from '../../../api/errors';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ErrorState } from '../../../components/ErrorState';
+import { InlineError } from '../../../components/InlineError';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { Skeleton } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
+import { makeStyles } from '../../../theme/theme';
+import { AccessNotice, type AccessReason } from '../../rooms/components/AccessNotice';
+import { PasswordField } from '../../rooms/components/PasswordField';
+import { RoomSummary } from '../../rooms/components/RoomSummary';
+import { getJoinRefusal } from '../lib/joinRefusals';
+import { type JoinTarget, useJoinTarget } from '../useJoinTarget';
+
+interface Props {
+  target: JoinTarget;
+  onJoined: (roomId: string) => void;
+}
+
+/** Shows a room before the user joins it, asks for its password and explains a refusal. */
+export function JoinForm({ target, onJoined }: Props) {
+  const styles = useStyles();
+  const { preview, joinRoom } = useJoinTarget(target);
+  const { control, formState, handleSubmit, setError } = useForm({
+    defaultValues: { password: '' },
+  });
+  const [joinRefusal, setJoinRefusal] = useState<AccessReason>();
+  const room = preview.currentData;
+  const refusal = joinRefusal ?? getJoinRefusal(preview.error);
+
+  const submitForm = handleSubmit(async joinRequest => {
+    const { data: membership, error } = await joinRoom(joinRequest);
+    if (membership) {
+      onJoined(membership.roomId);
+    } else if (getJoinRefusal(error)) {
+      setJoinRefusal(getJoinRefusal(error));
+    } else if (getErrorCode(error) === 'wrong_password') {
+      setError('password', { message: getErrorMessage(error) });
+    } else {
+      setError('root', { message: getErrorMessage(error) });
+      // A host can have added a password since the preview was loaded.
+      void preview.refetch();
+    }
+  });
+
+  function reloadPreview() {
+    setJoinRefusal(undefined);
+    void preview.refetch();
+  }
+
+  function renderPlaceholder() {
+    if (preview.isFetching) {
+      return <Skeleton height={220} borderRadius={24} />;
+    }
+    if (!refusal) {
+      return <ErrorState error={preview.error} onRetry={reloadPreview} />;
+    }
+    const isTemporary = refusal === 'full' || refusal === 'locked';
+    return <AccessNotice reason={refusal} onRetry={isTemporary ? reloadPreview : undefined} />;
+  }
+
+  if (refusal || !room) {
+    return <ScrollBody>{renderPlaceholder()}</ScrollBody>;
+  }
+
+  const joinLabel = room.waitingRoom ? 'Ask to join' : 'Join room';
+  return (
+    <ScrollBody
+      footer={
+        <>
+          <InlineError message={formState.errors.root?.message} />
+          <Button
+            label={room.hasJoined ? 'Open room' : joinLabel}
+            isLoading={formState.isSubmitting}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <Card style={styles.card}>
+        <RoomSummary room={room} />
+        <View style={styles.badges}>
+          {room.state === 'live' && <Badge label="Live" tone="receive" hasDot />}
+          {room.encrypted && <Badge label="Encrypted" icon={Lock} />}
+          {room.waitingRoom && <Badge label="A host lets you in" icon={DoorOpen} />}
+        </View>
+        <Text variant="caption" color="onSurfaceVariant" align="center">
+          People in the room see your name and photo, never your email.
+        </Text>
+      </Card>
+      {room.hasPassword && !room.hasJoined && (
+        <PasswordField control={control} onSubmit={submitForm} />
+      )}
+    </ScrollBody>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  card: { gap: spacing.sm, padding: spacing.xl },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+}));

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { type Invite, useRevokeInviteMutation } from '../../../api/generated';
+import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { Sheet, type SheetProps } from '../../../components/Sheet';
+import { useSheetSelection } from '../../../components/useSheetSelection';
+import { useToast } from '../../toast/useToast';
+import { describeInviteEnd, describeInviteLimits } from '../lib/describeInvite';
+import { formatInviteCode } from '../lib/inviteCode';
+import { InviteDetails } from './InviteDetails';
+
+interface Props extends SheetProps {
+  invite: Invite;
+  nowMs: number;
+}
+
+export function ManageInviteSheet({ invite, nowMs, ...props }: Props) {
+  const { selectAction, sheetProps } = useSheetSelection(props);
+  const { showError, showMessage } = useToast();
+  const [revokeInvite] = useRevokeInviteMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const endLabel = describeInviteEnd(invite, nowMs);
+
+  function confirmRevocation() {
+    revokeInvite({ roomId: invite.roomId, inviteId: invite.id })
+      .unwrap()
+      .then(() => showMessage('Invite revoked'), showError);
+  }
+
+  return (
+    <>
+      <Sheet
+        {...sheetProps}
+        title={endLabel ?? 'Invite'}
+        message={describeInviteLimits(invite, nowMs)}
+      >
+        {!endLabel && <InviteDetails invite={invite} />}
+        <Button
+          label="Revoke invite"
+          variant="text"
+          onPress={() => selectAction(() => setIsConfirming(true))}
+        />
+      </Sheet>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={`Revoke ${formatInviteCode(invite.code)}?`}
+        message="Its link and QR code stop working. People who already joined stay."
+        confirmLabel="Revoke"
+        onConfirm={confirmRevocation}
+      />
+    </>
+  );
+}

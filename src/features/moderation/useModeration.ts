@@ -1,0 +1,61 @@
+import { getErrorCode } from '../../api/errors';
+import {
+  type AssignableRole,
+  type ModerationAction,
+  type Profile,
+  useAdmitAllMutation,
+  useModerateMemberMutation,
+} from '../../api/generated';
+import { useMainNavigation } from '../../navigation/types';
+import { formatCount } from '../../utils/format';
+import { useCurrentUser } from '../account/useCurrentUser';
+import { useRoom } from '../rooms/RoomContext';
+import { useToast } from '../toast/useToast';
+import { describeLogEntry } from './lib/describeLogEntry';
+
+/** Sends moderation requests for the current room and shows each outcome in a toast. */
+export function useModeration() {
+  const { id: roomId, mode, ownerId } = useRoom();
+  const user = useCurrentUser();
+  const navigation = useMainNavigation();
+  const { showError, showMessage } = useToast();
+  const [sendModeration, { isLoading }] = useModerateMemberMutation();
+  const [sendAdmitAll] = useAdmitAllMutation();
+
+  function offerLargerPlan() {
+    if (user.id === ownerId && user.tier !== 'premium') {
+      navigation.navigate('Plans', { reason: mode === 'podium' ? 'listeners' : 'members' });
+    }
+  }
+
+  function moderateMember(action: ModerationAction, target: Profile, role?: AssignableRole) {
+    sendModeration({ roomId, moderationRequest: { action, targetId: target.id, role } })
+      .unwrap()
+      .then(membership =>
+        showMessage(
+          describeLogEntry({ action, actor: user, target, role: membership.role }, user.id),
+        ),
+      )
+      .catch((error: unknown) => {
+        showError(error);
+        if (action === 'admit' && getErrorCode(error) === 'room_full') {
+          offerLargerPlan();
+        }
+      });
+  }
+
+  function admitAll() {
+    sendAdmitAll({ roomId })
+      .unwrap()
+      .then(({ admittedCount, waitingCount }) => {
+        if (waitingCount === 0) {
+          showMessage(`You admitted ${formatCount(admittedCount, 'person', 'people')}`);
+        } else {
+          showMessage(`The room is full, with ${waitingCount} still waiting.`);
+          offerLargerPlan();
+        }
+      }, showError);
+  }
+
+  return { moderateMember, admitAll, isLoading };
+}

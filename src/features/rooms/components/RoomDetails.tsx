@@ -1,0 +1,55 @@
+import Compass from 'lucide-react-native/icons/compass';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Lock from 'lucide-react-native/icons/lock';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Timer from 'lucide-react-native/icons/timer';
+
+import type { Room } from '../../../api/generated';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { getMessageExpiryOption } from '../lib/messageExpiry';
+import { useRoom } from '../RoomContext';
+
+function describeEntry({ hidden, hasPassword, waitingRoom }: Room): string {
+  return [
+    hidden ? 'Join by invite only.' : 'Anyone can find it in Discover.',
+    hasPassword && 'Needs a password.',
+    waitingRoom && 'A host admits each person.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Tells members who can enter the room and what it keeps. */
+export function RoomDetails() {
+  const room = useRoom();
+
+  return (
+    <ListCard>
+      <ListRow
+        icon={room.hidden ? EyeOff : Compass}
+        title={room.hidden ? 'Hidden room' : 'Public room'}
+        subtitle={describeEntry(room)}
+      />
+      {room.encrypted && <ListRow icon={Lock} title="End-to-end encrypted" />}
+      {room.mode === 'walkie' && (
+        <ListRow
+          icon={RotateCcw}
+          title={room.replayEnabled ? 'Replay is on' : 'Replay is off'}
+          subtitle={
+            room.replayEnabled
+              ? 'The last 15 minutes of talk stay in the server’s memory, never on disk, so members can hear them again.'
+              : 'Members can’t play back earlier turns.'
+          }
+        />
+      )}
+      {room.messageTtlSec !== null && (
+        <ListRow
+          icon={Timer}
+          title="Messages disappear"
+          subtitle={`${getMessageExpiryOption(room.messageTtlSec).label} after they’re sent.`}
+        />
+      )}
+    </ListCard>
+  );
+}

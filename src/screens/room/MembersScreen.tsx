@@ -1,0 +1,27 @@
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { OfflineBanner } from '../../features/connection/OfflineBanner';
+import { InviteButton } from '../../features/invites/components/InviteButton';
+import { MemberList } from '../../features/members/components/MemberList';
+import { MemberRow } from '../../features/members/components/MemberRow';
+import { describeOccupancy } from '../../features/members/lib/describeOccupancy';
+import { useMemberMenu } from '../../features/members/useMemberMenu';
+import { useRoom } from '../../features/rooms/RoomContext';
+
+export function MembersScreen() {
+  const room = useRoom();
+  const { openMemberMenu, memberMenu } = useMemberMenu();
+
+  return (
+    <Screen>
+      <Header title={describeOccupancy(room)} subtitle={room.name}>
+        <InviteButton />
+      </Header>
+      <MemberList
+        header={<OfflineBanner />}
+        renderMember={member => <MemberRow member={member} onSelect={openMemberMenu} />}
+      />
+      {memberMenu}
+    </Screen>
+  );
+}

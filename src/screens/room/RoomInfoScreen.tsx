@@ -1,0 +1,40 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+
+import { Header } from '../../components/Header';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { OfflineBanner } from '../../features/connection/OfflineBanner';
+import { InviteButton } from '../../features/invites/components/InviteButton';
+import { MemberPreview } from '../../features/members/components/MemberPreview';
+import { RoomDetails } from '../../features/rooms/components/RoomDetails';
+import { RoomExitActions } from '../../features/rooms/components/RoomExitActions';
+import { RoomSummary } from '../../features/rooms/components/RoomSummary';
+import { useRoom } from '../../features/rooms/RoomContext';
+import type { MainScreenProps } from '../../navigation/types';
+
+export function RoomInfoScreen({ navigation }: MainScreenProps<'RoomInfo'>) {
+  const room = useRoom();
+
+  return (
+    <Screen>
+      <Header title="Room info">
+        <InviteButton />
+        {room.permissions.includes('editRoom') && (
+          <IconButton
+            icon={Pencil}
+            label="Edit room"
+            onPress={() => navigation.navigate('EditRoom', { roomId: room.id })}
+          />
+        )}
+      </Header>
+      <ScrollBody>
+        <OfflineBanner />
+        <RoomSummary room={room} />
+        <RoomDetails />
+        <MemberPreview />
+        <RoomExitActions />
+      </ScrollBody>
+    </Screen>
+  );
+}
