@@ -41,6 +41,11 @@ export function DeleteAccountScreen() {
     <Screen>
       <Header title="Delete account" subtitle={email} />
       <ScrollBody footer={footer}>
+        <Banner
+          tone={tier === 'free' ? 'neutral' : 'warning'}
+          icon={CreditCard}
+          message="Deleting your account doesn’t cancel a subscription. The store keeps billing you until you cancel it there."
+        />
         <ListCard>
           <ListRow
             title="Your profile is erased"
@@ -68,11 +73,6 @@ export function DeleteAccountScreen() {
             onChange={setDeleteMessages}
           />
         </ListCard>
-        <Banner
-          tone={tier === 'free' ? 'neutral' : 'warning'}
-          icon={CreditCard}
-          message="Deleting your account doesn’t cancel a subscription. The store keeps billing you until you cancel it there."
-        />
         {tier !== 'free' && <ManageSubscriptionButton />}
       </ScrollBody>
       <ConfirmSheet

@@ -1,3 +1,4 @@
+import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type PropsWithChildren, useState } from 'react';
 import { View } from 'react-native';
@@ -33,7 +34,10 @@ export function PlanComparison({
   const { billing } = useDependencies().services;
   const user = useCurrentUser();
   const storePlans = useGetStorePlansQuery();
-  const [selectedTier, setSelectedTier] = useState(() => getSuggestedTier(plans, user, reason));
+  const suggestedTier = getSuggestedTier(plans, user, reason);
+  const [selectedTier, setSelectedTier] = useState(suggestedTier);
+  // Kept from the first render, so that a purchase does not make the banner appear.
+  const [hasHighestLimit] = useState(reason !== undefined && suggestedTier === user.tier);
   const getPrice = (tier: Tier) => storePlans.data?.find(plan => plan.id === tier)?.displayPrice;
 
   return (
@@ -48,6 +52,9 @@ export function PlanComparison({
       }
     >
       {children}
+      {hasHighestLimit && (
+        <Banner icon={Info} message="No plan offers more of this than yours. A room follows its host’s plan." />
+      )}
       {!storePlans.data && !storePlans.isFetching && (
         <Banner
           tone="warning"
