@@ -89,6 +89,14 @@ h2 {
   font-size: 1.15rem;
 }
 
+p + h2 {
+  margin-top: 0.5rem;
+}
+
+h2 + p {
+  margin-top: -0.5rem;
+}
+
 a {
   color: var(--primary);
 }
@@ -111,6 +119,19 @@ input:not([type='checkbox']) {
   background: var(--surface);
   color: inherit;
   font: inherit;
+}
+
+.checkbox {
+  display: flex;
+  align-items: center;
+  gap: 0.75rem;
+  min-height: 2.75rem;
+}
+
+.checkbox input {
+  flex: none;
+  width: 1.4rem;
+  height: 1.4rem;
 }
 
 .button {
