@@ -11,6 +11,8 @@ import { DEVELOPMENT_SERVER_URL } from './serverUrl';
 // A phone draws neither a focus ring nor a scroll bar gutter.
 const phoneStyles = new CSSStyleSheet();
 phoneStyles.replaceSync('input, textarea { outline: none } * { scrollbar-width: none }');
+// A phone's multiline input grows with its text.
+phoneStyles.insertRule('textarea { field-sizing: content }');
 document.adoptedStyleSheets.push(phoneStyles);
 
 /** End-to-end tests pass the address of their own server as `?server=`. */

@@ -1,5 +1,7 @@
-import type { FileSystem, LocalFile } from '../../src/platform/files';
+import type { FileSystem, FileUi, LocalFile } from '../../src/platform/files';
 import type { PhotoPicker } from '../../src/platform/photoPicker';
+
+const ACCEPTED_TYPES = { allFiles: '', pdf: 'application/pdf', audio: 'audio/*' };
 
 function toLocalFile(file: File): LocalFile {
   return { uri: URL.createObjectURL(file), name: file.name, mime: file.type, sizeBytes: file.size };
@@ -16,6 +18,19 @@ function openFileDialog(accept: string, maxCount: number): Promise<LocalFile[]> 
     input.click();
   });
 }
+
+function saveFile({ uri, name }: LocalFile): Promise<void> {
+  Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+  return Promise.resolve();
+}
+
+/** A browser saves the file where a phone opens its viewer or its share sheet. */
+export const browserFileUi: FileUi = {
+  pickFiles: ({ type, allowsMultiple }) =>
+    openFileDialog(ACCEPTED_TYPES[type], allowsMultiple ? Infinity : 1),
+  openFile: file => saveFile(file).then(() => true),
+  shareFile: saveFile,
+};
 
 export const browserPhotoPicker: PhotoPicker = {
   pickPhotos: ({ maxCount }) => openFileDialog('image/*', maxCount),

@@ -4,7 +4,8 @@ import { FakeBilling } from '../FakeBilling';
 import { browserAudioSession } from './browserAudioSession';
 import { browserBackgroundActivity, browserBackgroundPushToTalk } from './browserBackground';
 import { browserDateTimePicker } from './browserDateTimePicker';
-import { browserFileSystem, browserPhotoPicker } from './browserFiles';
+import { browserFileSystem, browserFileUi, browserPhotoPicker } from './browserFiles';
+import { browserFileStore } from './browserFileStore';
 import { browserQrCamera } from './browserQrCamera';
 import { browserSoundPlayer } from './browserSoundPlayer';
 import { browserWebRtc } from './browserWebRtc';
@@ -23,7 +24,9 @@ export function createBrowserServices(): PlatformServices {
     billing: fakeBilling,
     crashReporter: { reportError: error => reportError(error) },
     dateTimePicker: browserDateTimePicker,
+    fileStore: browserFileStore,
     fileSystem: browserFileSystem,
+    fileUi: browserFileUi,
     photoPicker: browserPhotoPicker,
     qrCamera: browserQrCamera,
     secureStorage: createTabStorage('keychain:'),

@@ -1,4 +1,5 @@
 import { addBillingListeners } from '../features/billing/billingListeners';
+import { addChatListeners } from '../features/chat/chatListeners';
 import { addConnectionListeners } from '../features/connection/connectionListeners';
 import { addScheduleListeners } from '../features/events/scheduleListeners';
 import { addInviteListeners } from '../features/invites/inviteListeners';
@@ -17,6 +18,7 @@ import type { StartListening } from './redux';
 export function addAppListeners(startListening: StartListening): void {
   addBillingListeners(startListening);
   addBlockListeners(startListening);
+  addChatListeners(startListening);
   addConnectionListeners(startListening);
   addInviteListeners(startListening);
   addReportListeners(startListening);

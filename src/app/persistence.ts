@@ -10,7 +10,10 @@ const STORAGE_KEY_PREFIX = 'v1:';
 const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] } = {
   account: ['user'],
   blocks: ['ids', 'entities', 'isLoaded'],
+  connection: ['clockOffsetMs'],
+  drafts: ['byRoomId'],
   navigation: ['requestedRoute'],
+  outbox: ['messages'],
   preferences: ['appearance', 'isHandsFree', 'areSoundsEnabled', 'isVibrationEnabled'],
   rooms: ['ids', 'entities', 'isLoaded'],
 };

@@ -3,6 +3,10 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { accountSlice } from '../features/account/accountSlice';
 import { blocksSlice } from '../features/blocks/blocksSlice';
+import { chatSlice } from '../features/chat/chatSlice';
+import { draftsSlice } from '../features/chat/draftsSlice';
+import { outboxSlice } from '../features/chat/outboxSlice';
+import { typingSlice } from '../features/chat/typingSlice';
 import { connectionSlice } from '../features/connection/connectionSlice';
 import { preferencesSlice } from '../features/preferences/preferencesSlice';
 import { liveSlice } from '../features/live/liveSlice';
@@ -17,15 +21,19 @@ const combinedReducer = combineSlices(
   accountSlice,
   baseApi,
   blocksSlice,
+  chatSlice,
   connectionSlice,
+  draftsSlice,
   liveSlice,
   navigationSlice,
+  outboxSlice,
   preferencesSlice,
   replaySlice,
   roomsSlice,
   sessionSlice,
   talkSlice,
   toastSlice,
+  typingSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

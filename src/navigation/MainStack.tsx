@@ -22,6 +22,8 @@ import { EditProfileScreen } from '../screens/settings/EditProfileScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { TalkSettingsScreen } from '../screens/settings/TalkSettingsScreen';
+import { PinnedMessagesScreen } from '../screens/room/PinnedMessagesScreen';
+import { SearchMessagesScreen } from '../screens/room/SearchMessagesScreen';
 import { HomeTabs } from './HomeTabs';
 import { RoomTabs } from './RoomTabs';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
@@ -71,6 +73,8 @@ export function MainStack() {
         <Stack.Group screenLayout={renderRoomLayout}>
           <Stack.Screen name="Room" component={RoomTabs} />
           <Stack.Screen name="EditRoom" component={EditRoomScreen} />
+          <Stack.Screen name="PinnedMessages" component={PinnedMessagesScreen} />
+          <Stack.Screen name="SearchMessages" component={SearchMessagesScreen} />
           <Stack.Screen name="RoomInfo" component={RoomInfoScreen} />
           <Stack.Screen name="Members" component={MembersScreen} />
           <Stack.Screen name="TransferRoom" component={TransferRoomScreen} />

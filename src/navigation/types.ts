@@ -20,6 +20,7 @@ export type HomeTabParams = {
 
 export type RoomTabParams = {
   Live: undefined;
+  Chat: { messageId?: string } | undefined;
   Engage: { section: 'polls' | 'questions' | 'events' } | undefined;
 };
 
@@ -42,6 +43,8 @@ export type MainStackParams = {
 
   Room: { roomId: string } & Partial<NavigatorScreenParams<RoomTabParams>>;
   EditRoom: { roomId: string };
+  PinnedMessages: { roomId: string };
+  SearchMessages: { roomId: string };
   RoomInfo: { roomId: string };
   Members: { roomId: string };
   TransferRoom: { roomId: string };

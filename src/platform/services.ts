@@ -4,7 +4,7 @@ import type { BackgroundPushToTalk } from './backgroundPushToTalk';
 import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimePicker } from './dateTimePicker';
-import type { FileSystem } from './files';
+import type { FileStore, FileSystem, FileUi } from './files';
 import type { PhotoPicker } from './photoPicker';
 import type { QrCamera } from './qrCamera';
 import type { KeyValueStorage, SecureStorage } from './storage';
@@ -21,7 +21,9 @@ export interface PlatformServices {
   billing: Billing;
   crashReporter: CrashReporter;
   dateTimePicker: DateTimePicker;
+  fileStore: FileStore;
   fileSystem: FileSystem;
+  fileUi: FileUi;
   photoPicker: PhotoPicker;
   qrCamera: QrCamera;
   secureStorage: SecureStorage;

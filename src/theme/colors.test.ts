@@ -1,4 +1,4 @@
-import { ACCENT_COLORS, darkColors, lightColors, TONES } from './colors';
+import { ACCENT_COLORS, darkColors, LIGHT_ACCENT_COLORS, lightColors, TONES } from './colors';
 
 const MIN_CONTRAST_RATIO = 4.5;
 
@@ -40,4 +40,8 @@ it.each([
 
 it.each(ACCENT_COLORS)('keeps initials readable on accent %s', accent => {
   expect(getContrastRatio(lightColors.onAccent, accent)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
+});
+
+it.each(LIGHT_ACCENT_COLORS)('keeps a name in %s readable on the dark surface', accent => {
+  expect(getContrastRatio(darkColors.surface, accent)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
 });

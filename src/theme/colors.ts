@@ -81,8 +81,29 @@ export const ACCENT_COLORS = [
   '#B0453C',
 ] as const;
 
+/** The same hues as `ACCENT_COLORS`, light enough for text on a dark surface. */
+export const LIGHT_ACCENT_COLORS = [
+  '#A3ADFF',
+  '#F291BF',
+  '#6CC4EE',
+  '#BFA0FA',
+  '#F0B068',
+  '#5FD4B0',
+  '#8DB2FA',
+  '#F59A91',
+] as const;
+
+function pickColor(palette: readonly [string, ...string[]], id: string): string {
+  const checksum = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  return palette[checksum % palette.length] ?? palette[0];
+}
+
 /** Returns the same colour for a user or room on every phone. Draw on it with `onAccent`. */
 export function getAccentColor(id: string): string {
-  const checksum = [...id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  return ACCENT_COLORS[checksum % ACCENT_COLORS.length] ?? ACCENT_COLORS[0];
+  return pickColor(ACCENT_COLORS, id);
+}
+
+/** Returns the hue of `getAccentColor` for text on `surface`. */
+export function getAccentTextColor(id: string, isDark: boolean): string {
+  return pickColor(isDark ? LIGHT_ACCENT_COLORS : ACCENT_COLORS, id);
 }

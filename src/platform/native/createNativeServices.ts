@@ -9,7 +9,9 @@ import { createSentryReporter } from './createSentryReporter';
 import { keychainStorage } from './keychainStorage';
 import { nativeBilling } from './nativeBilling';
 import { nativeDateTimePicker } from './nativeDateTimePicker';
+import { nativeFileStore } from './nativeFileStore';
 import { nativeFileSystem } from './nativeFileSystem';
+import { nativeFileUi } from './nativeFileUi';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeQrCamera } from './nativeQrCamera';
 import { nativeSoundPlayer } from './nativeSoundPlayer';
@@ -26,7 +28,9 @@ export function createNativeServices(config: AppConfig): PlatformServices {
     billing: nativeBilling,
     crashReporter,
     dateTimePicker: nativeDateTimePicker,
+    fileStore: nativeFileStore,
     fileSystem: nativeFileSystem,
+    fileUi: nativeFileUi,
     photoPicker: nativePhotoPicker,
     qrCamera: nativeQrCamera,
     secureStorage: keychainStorage,

@@ -1,6 +1,7 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { EmptyState } from '../../../components/EmptyState';
@@ -10,10 +11,10 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { useRefreshControl } from '../../../components/useRefreshControl';
 import { makeStyles } from '../../../theme/theme';
 import { foldText } from '../../../utils/text';
+import { selectRoomsByActivity } from '../../chat/chatSelectors';
 import { OfflineBanner } from '../../connection/OfflineBanner';
 import { selectAudibleRoom } from '../../live/liveSelectors';
 import { AudibleRoomCard } from './AudibleRoomCard';
-import { selectRooms } from '../roomsSlice';
 import { loadRooms } from '../roomThunks';
 import { RoomListPlaceholder } from './RoomListPlaceholder';
 import { RoomRow } from './RoomRow';
@@ -21,14 +22,14 @@ import { RoomRow } from './RoomRow';
 export function RoomList() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const rooms = useAppSelector(selectRooms);
+  const rooms = useAppSelector(selectRoomsByActivity, shallowEqual);
   const audibleRoom = useAppSelector(selectAudibleRoom);
   const refreshControl = useRefreshControl(() => dispatch(loadRooms()));
   const [query, setQuery] = useState('');
 
-  const listedRooms = rooms
-    .filter(room => (query ? foldText(room.name).includes(foldText(query)) : room !== audibleRoom))
-    .sort((first, second) => second.membership.joinedAt.localeCompare(first.membership.joinedAt));
+  const listedRooms = rooms.filter(room =>
+    query ? foldText(room.name).includes(foldText(query)) : room !== audibleRoom,
+  );
 
   const header = (
     <View style={styles.header}>

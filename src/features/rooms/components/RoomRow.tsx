@@ -2,12 +2,17 @@ import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
 import type { Room } from '../../../api/generated';
+import { useAppSelector } from '../../../app/redux';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useMainNavigation } from '../../../navigation/types';
 import { makeStyles } from '../../../theme/theme';
+import { useCurrentUser } from '../../account/useCurrentUser';
+import { selectLatestEntry } from '../../chat/chatSelectors';
+import { RoomActivity } from '../../chat/components/RoomActivity';
+import { describeEntry } from '../../chat/lib/chatLabels';
 import { describeAttendance, ROOM_MODES } from '../lib/roomLabels';
 import { RoomIcon } from './RoomIcon';
 
@@ -15,6 +20,12 @@ export function RoomRow({ room }: { room: Room }) {
   const styles = useStyles();
   const navigation = useMainNavigation();
   const isWaiting = room.membership.status === 'waiting';
+  const isLive = !isWaiting && room.state === 'live';
+  const userId = useCurrentUser().id;
+  const previewEntry = useAppSelector(state =>
+    isLive ? undefined : selectLatestEntry(state, room.id),
+  );
+  const summary = previewEntry ? describeEntry(previewEntry, userId) : describeAttendance(room);
 
   return (
     <Touchable onPress={() => navigation.navigate('Room', { roomId: room.id })} style={styles.row}>
@@ -27,11 +38,12 @@ export function RoomRow({ room }: { room: Room }) {
           {room.encrypted && <Icon icon={Lock} size={14} color="onSurfaceVariant" />}
         </View>
         <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-          {ROOM_MODES[room.mode].label} · {describeAttendance(room)}
+          {ROOM_MODES[room.mode].label} · {summary}
         </Text>
       </View>
+      <RoomActivity roomId={room.id} timestamp={previewEntry?.createdAt} />
       {isWaiting && <Badge label="Waiting" tone="warning" />}
-      {!isWaiting && room.state === 'live' && <Badge label="Live" tone="receive" hasDot />}
+      {isLive && <Badge label="Live" tone="receive" hasDot />}
     </Touchable>
   );
 }

@@ -1,0 +1,44 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+import type { FileStore } from '../../src/platform/files';
+
+const CACHE_NAME_KEY = 'fileStore:cacheName';
+
+/** Tabs share Cache Storage, so each tab names a cache of its own. */
+function openCache(): Promise<Cache> {
+  const cacheName = sessionStorage.getItem(CACHE_NAME_KEY) ?? nanoid();
+  sessionStorage.setItem(CACHE_NAME_KEY, cacheName);
+  return caches.open(cacheName);
+}
+
+async function storeResponse(key: string, response: Response): Promise<void> {
+  if (!response.ok) {
+    throw new Error(`The download failed with status ${response.status}`);
+  }
+  const cache = await openCache();
+  await cache.put(`/${key}`, new Response(await response.blob()));
+}
+
+export const browserFileStore: FileStore = {
+  importFile: async (sourceUri, { key }) => storeResponse(key, await fetch(sourceUri)),
+
+  downloadFile: async ({ uri, headers, signal }, { key }) =>
+    storeResponse(key, await fetch(uri, { headers, signal })),
+
+  async findFile(file) {
+    const cache = await openCache();
+    const response = await cache.match(`/${file.key}`);
+    return response ? { ...file, uri: URL.createObjectURL(await response.blob()) } : null;
+  },
+
+  async listKeys() {
+    const cache = await openCache();
+    const requests = await cache.keys();
+    return requests.map(request => new URL(request.url).pathname.slice(1));
+  },
+
+  async deleteFile(key) {
+    const cache = await openCache();
+    await cache.delete(`/${key}`);
+  },
+};

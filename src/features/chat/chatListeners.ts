@@ -1,0 +1,48 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { api } from '../../api/generated';
+import { getEventAction } from '../../api/serverEvents';
+import { listenToEvent } from '../../app/listenToEvent';
+import type { StartListening } from '../../app/redux';
+import { highlightChanged } from './chatSlice';
+import { addCacheListeners } from './listeners/cacheListeners';
+import { addExpiryListeners } from './listeners/expiryListeners';
+import { addOutboxListeners } from './listeners/outboxListeners';
+import { addSyncListeners } from './listeners/syncListeners';
+import { addTypingListeners } from './listeners/typingListeners';
+
+const HIGHLIGHT_DURATION_MS = 2000;
+
+export function addChatListeners(startListening: StartListening): void {
+  addCacheListeners(startListening);
+  addExpiryListeners(startListening);
+  addOutboxListeners(startListening);
+  addSyncListeners(startListening);
+  addTypingListeners(startListening);
+
+  startListening({
+    actionCreator: highlightChanged,
+    async effect({ payload: messageId }, { cancelActiveListeners, delay, dispatch }) {
+      if (messageId) {
+        cancelActiveListeners();
+        await delay(HIGHLIGHT_DURATION_MS);
+        dispatch(highlightChanged(null));
+      }
+    },
+  });
+
+  // Search results and the lists of who reacted and who has read are cached queries.
+  startListening({
+    matcher: isAnyOf(
+      getEventAction('chat.updated'),
+      getEventAction('chat.removed'),
+      getEventAction('chat.invalidated'),
+    ),
+    effect(_action, { dispatch }) {
+      dispatch(api.util.invalidateTags(['Messages', 'Reactions']));
+    },
+  });
+  listenToEvent(startListening, 'chat.read', (_event, { dispatch }) => {
+    dispatch(api.util.invalidateTags(['Readers']));
+  });
+}

@@ -1,0 +1,116 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { Message, Room } from '../../api/generated';
+import type { RootState } from '../../app/redux';
+import { selectBlockedUserIds } from '../blocks/blocksSlice';
+import { selectRoom, selectRooms } from '../rooms/roomsSlice';
+import { selectRoomChat } from './chatSlice';
+import { getShownRange } from './lib/historyPages';
+import type { ChatEntry } from './lib/messageContent';
+
+const selectUserId = (state: RootState) => state.account.user?.id;
+
+export function getServerTimeMs(state: RootState): number {
+  return Date.now() + state.connection.clockOffsetMs;
+}
+
+export const selectActiveRoomIds = createSelector([selectRooms], rooms =>
+  rooms.filter(room => room.membership.status === 'active').map(room => room.id),
+);
+
+/** Every loaded message, except those of blocked users. */
+export const selectMessages = createSelector(
+  [
+    (state: RootState, roomId: string) => selectRoomChat(state, roomId).messages,
+    selectBlockedUserIds,
+  ],
+  (messages, blockedUserIds) =>
+    messages.filter(({ authorId }) => !authorId || !blockedUserIds.has(authorId)),
+);
+
+export const selectMessage = createSelector(
+  [selectMessages, (_state: RootState, _roomId: string, messageId?: string | null) => messageId],
+  (messages, messageId) => messages.find(message => message.id === messageId),
+);
+
+/** Newest first. */
+export const selectPinnedMessages = createSelector([selectMessages], messages =>
+  messages.filter(message => message.pinned).reverse(),
+);
+
+const selectQueuedMessages = createSelector(
+  [(state: RootState) => state.outbox.messages, (_state: RootState, roomId: string) => roomId],
+  (messages, roomId) => messages.filter(message => message.roomId === roomId),
+);
+
+/** What the list shows: a range of the history, followed by the queue if it is the newest range. */
+export const selectShownEntries = createSelector(
+  [
+    selectMessages,
+    selectQueuedMessages,
+    selectUserId,
+    (state: RootState, roomId: string) => getShownRange(selectRoomChat(state, roomId)).start,
+    (state: RootState, roomId: string) => getShownRange(selectRoomChat(state, roomId)).end,
+  ],
+  (messages, queuedMessages, userId, start, end): ChatEntry[] => {
+    const shownMessages = messages.filter(({ sequence }) => sequence >= start && sequence <= end);
+    if (end < Infinity || queuedMessages.length === 0) {
+      return shownMessages;
+    }
+    // A message reaches the history before its acknowledgement takes it off the queue.
+    const ownMessages = shownMessages.filter(message => message.authorId === userId);
+    const sentIds = new Set(ownMessages.map(message => message.clientMessageId));
+    return [
+      ...shownMessages,
+      ...queuedMessages.filter(entry => !sentIds.has(entry.clientMessageId)),
+    ];
+  },
+);
+
+/** Returns the messages of others after `sequence`, without those that predate the membership. */
+export const selectMessagesAfter = createSelector(
+  [
+    selectMessages,
+    selectUserId,
+    (state: RootState, roomId: string) => selectRoom(state, roomId)?.membership.joinedAt ?? '',
+    (_state: RootState, _roomId: string, sequence: number) => sequence,
+  ],
+  (messages, userId, joinedAt, sequence) =>
+    messages.filter(
+      message =>
+        message.sequence > sequence && message.authorId !== userId && message.createdAt >= joinedAt,
+    ),
+);
+
+function selectUnreadMessages(state: RootState, roomId: string): Message[] {
+  return selectMessagesAfter(state, roomId, selectRoomChat(state, roomId).lastReadSequence);
+}
+
+export function selectUnreadCount(state: RootState, roomId: string): number {
+  return selectUnreadMessages(state, roomId).length;
+}
+
+export function selectHasUnreadMention(state: RootState, roomId: string): boolean {
+  const userId = selectUserId(state) ?? '';
+  return selectUnreadMessages(state, roomId).some(message => message.mentions.includes(userId));
+}
+
+export function selectIsReadByOthers(state: RootState, message: Message): boolean {
+  return selectRoomChat(state, message.roomId).readPositions.some(
+    ({ userId, sequence }) => userId !== message.authorId && sequence >= message.sequence,
+  );
+}
+
+export function selectLatestEntry(state: RootState, roomId: string): ChatEntry | undefined {
+  return selectQueuedMessages(state, roomId).at(-1) ?? selectMessages(state, roomId).at(-1);
+}
+
+/** Returns a new array on each call: pass `shallowEqual` to `useAppSelector`. */
+export function selectRoomsByActivity(state: RootState): Room[] {
+  const getActivityTimeMs = ({ id, membership: { joinedAt } }: Room) =>
+    Math.max(Date.parse(joinedAt), Date.parse(selectLatestEntry(state, id)?.createdAt ?? joinedAt));
+  return selectRooms(state)
+    .map(room => ({ room, activityTimeMs: getActivityTimeMs(room) }))
+    .sort((first, second) => second.activityTimeMs - first.activityTimeMs)
+    .map(({ room }) => room);
+}

@@ -1,0 +1,159 @@
+import { createSlice, current, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { RequestErrorCode } from '../../api/errors';
+import type { ChatSync, MessagePage } from '../../api/generated';
+import { getEventAction } from '../../api/serverEvents';
+import { roomsForgotten } from './chatActions';
+import { receiveAcknowledgement, receiveEvents, receiveSync } from './lib/eventLog';
+import {
+  type AdjacentPage,
+  receiveAdjacentPage,
+  receiveSurroundingPages,
+} from './lib/historyPages';
+import { EMPTY_ROOM_CHAT, removeExpiredMessages, type RoomChat, trimHistory } from './lib/roomChat';
+
+interface ChatState {
+  rooms: Record<string, RoomChat>;
+  isCacheLoaded: boolean;
+  /** The room whose Chat tab has focus. */
+  openRoomId: string | null;
+  highlightedMessageId: string | null;
+}
+
+export type RoomAction<Fields = unknown> = PayloadAction<{ roomId: string } & Fields>;
+
+const isLogEvent = isAnyOf(
+  getEventAction('chat.message'),
+  getEventAction('chat.updated'),
+  getEventAction('chat.removed'),
+  getEventAction('chat.invalidated'),
+);
+
+/** `update` receives a plain object, because a draft would wrap each message in a proxy. */
+function updateRoom(state: ChatState, roomId: string, update: (chat: RoomChat) => RoomChat): void {
+  const chat = state.rooms[roomId];
+  if (chat) {
+    state.rooms[roomId] = update(current(chat));
+  }
+}
+
+export const chatSlice = createSlice({
+  name: 'chat',
+  initialState: (): ChatState => ({
+    rooms: {},
+    isCacheLoaded: false,
+    openRoomId: null,
+    highlightedMessageId: null,
+  }),
+  reducers: {
+    cacheLoaded(state, action: PayloadAction<Record<string, RoomChat>>) {
+      state.rooms = action.payload;
+      state.isCacheLoaded = true;
+    },
+    syncStarted(state, { payload: { roomId } }: RoomAction) {
+      state.rooms[roomId] = { ...(state.rooms[roomId] ?? EMPTY_ROOM_CHAT), isStale: false };
+    },
+    syncFinished(state, { payload }: RoomAction<{ sync: ChatSync; requestedEventId: number }>) {
+      const { roomId, sync, requestedEventId } = payload;
+      updateRoom(state, roomId, chat => receiveSync(chat, sync, requestedEventId));
+    },
+    syncFailed(state, { payload }: RoomAction<{ errorCode: RequestErrorCode }>) {
+      const { roomId, errorCode } = payload;
+      updateRoom(state, roomId, chat => ({ ...chat, isStale: true, syncErrorCode: errorCode }));
+    },
+    adjacentPageLoaded(state, { payload }: RoomAction<AdjacentPage>) {
+      updateRoom(state, payload.roomId, chat => receiveAdjacentPage(chat, payload));
+    },
+    surroundingPagesLoaded(state, { payload }: RoomAction<{ pages: [MessagePage, MessagePage] }>) {
+      updateRoom(state, payload.roomId, chat => receiveSurroundingPages(chat, ...payload.pages));
+    },
+    historyReleased(state, { payload }: RoomAction) {
+      updateRoom(state, payload.roomId, trimHistory);
+    },
+    expiryReached(state, { payload: nowMs }: PayloadAction<number>) {
+      for (const roomId of Object.keys(state.rooms)) {
+        updateRoom(state, roomId, chat => removeExpiredMessages(chat, nowMs));
+      }
+    },
+    reactionSaved(state, { payload }: RoomAction<{ messageId: string; emoji: string | null }>) {
+      const { roomId, messageId, emoji } = payload;
+      updateRoom(state, roomId, chat => ({
+        ...chat,
+        messages: chat.messages.map(message =>
+          message.id === messageId ? { ...message, ownReaction: emoji } : message,
+        ),
+      }));
+    },
+    roomRead(state, { payload }: RoomAction<{ messageId: string; sequence: number }>) {
+      const chat = state.rooms[payload.roomId];
+      if (chat && payload.sequence > chat.lastReadSequence) {
+        chat.lastReadSequence = payload.sequence;
+        chat.unreportedReadMessageId = payload.messageId;
+      }
+    },
+    readReported(state, { payload }: RoomAction<{ messageId: string }>) {
+      const chat = state.rooms[payload.roomId];
+      if (chat?.unreportedReadMessageId === payload.messageId) {
+        chat.unreportedReadMessageId = null;
+      }
+    },
+    chatFocused(state, { payload }: RoomAction) {
+      state.openRoomId = payload.roomId;
+    },
+    chatBlurred(state, { payload }: RoomAction) {
+      if (state.openRoomId === payload.roomId) {
+        state.openRoomId = null;
+      }
+    },
+    highlightChanged(state, action: PayloadAction<string | null>) {
+      state.highlightedMessageId = action.payload;
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addCase(roomsForgotten, (state, { payload: roomIds }) => {
+        roomIds.forEach(roomId => delete state.rooms[roomId]);
+      })
+      .addCase(getEventAction('connection.ready'), state => {
+        for (const chat of Object.values(state.rooms)) {
+          chat.isStale = true;
+        }
+      })
+      .addCase(getEventAction('chat.ack'), (state, { payload: { roomId, message } }) => {
+        if (message) {
+          updateRoom(state, roomId, chat => receiveAcknowledgement(chat, message));
+        }
+      })
+      .addCase(getEventAction('chat.read'), (state, { payload: { roomId, readPositions } }) => {
+        updateRoom(state, roomId, chat => ({ ...chat, readPositions }));
+      })
+      .addMatcher(isLogEvent, (state, { payload: event }) => {
+        const shouldTrim = event.type === 'chat.message' && event.roomId !== state.openRoomId;
+        updateRoom(state, event.roomId, chat =>
+          receiveEvents(shouldTrim ? trimHistory(chat) : chat, [event]),
+        );
+      });
+  },
+  selectors: {
+    selectRoomChat: (state, roomId: string) => state.rooms[roomId] ?? EMPTY_ROOM_CHAT,
+    selectOpenChatRoomId: state => state.openRoomId,
+  },
+});
+
+export const {
+  adjacentPageLoaded,
+  cacheLoaded,
+  chatBlurred,
+  chatFocused,
+  expiryReached,
+  highlightChanged,
+  historyReleased,
+  reactionSaved,
+  readReported,
+  roomRead,
+  surroundingPagesLoaded,
+  syncFailed,
+  syncFinished,
+  syncStarted,
+} = chatSlice.actions;
+export const { selectOpenChatRoomId, selectRoomChat } = chatSlice.selectors;

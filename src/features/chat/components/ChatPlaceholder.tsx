@@ -1,0 +1,76 @@
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import { ScrollView, View } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { ErrorState } from '../../../components/ErrorState';
+import { Skeleton } from '../../../components/Skeleton';
+import { makeStyles } from '../../../theme/theme';
+import { selectIsOffline } from '../../connection/connectionSlice';
+import { useRoom } from '../../rooms/RoomContext';
+import { useToast } from '../../toast/useToast';
+import { selectRoomChat } from '../chatSlice';
+import { syncRoom } from '../historyThunks';
+import { BUBBLE_RADIUS } from './message/bubbleTheme';
+
+const SKELETON_BUBBLES = [
+  { width: '58%', height: 56, alignItems: 'flex-start' },
+  { width: '72%', height: 76, alignItems: 'flex-start' },
+  { width: '46%', height: 40, alignItems: 'flex-end' },
+  { width: '64%', height: 56, alignItems: 'flex-start' },
+  { width: '34%', height: 40, alignItems: 'flex-end' },
+] as const;
+
+/** Shown while the room has no message to list: loading, failed or empty. */
+export function ChatPlaceholder() {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { showError } = useToast();
+  const roomId = useRoom().id;
+  const { lastEventId, syncErrorCode } = useAppSelector(state => selectRoomChat(state, roomId));
+  const errorCode = useAppSelector(selectIsOffline) ? 'no_connection' : syncErrorCode;
+  const isLoaded = lastEventId !== null;
+
+  if (!isLoaded && !errorCode) {
+    return (
+      <View accessible role="progressbar" aria-label="Loading messages" style={styles.skeleton}>
+        {SKELETON_BUBBLES.map(({ alignItems, ...size }) => (
+          <View key={size.width} style={{ alignItems }}>
+            <Skeleton {...size} borderRadius={BUBBLE_RADIUS} />
+          </View>
+        ))}
+      </View>
+    );
+  }
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <Card style={styles.card}>
+        {isLoaded ? (
+          <EmptyState
+            icon={MessageCircle}
+            title="No messages yet"
+            message="Write the first one, or share a photo or a file."
+          />
+        ) : (
+          <ErrorState
+            error={{ code: errorCode }}
+            onRetry={() => dispatch(syncRoom(roomId)).catch(showError)}
+          />
+        )}
+      </Card>
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  skeleton: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    overflow: 'hidden',
+  },
+  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
+  card: { padding: 0 },
+}));

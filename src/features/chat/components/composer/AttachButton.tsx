@@ -1,0 +1,78 @@
+import Camera from 'lucide-react-native/icons/camera';
+import FileText from 'lucide-react-native/icons/file-text';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useDependencies } from '../../../../app/dependencies';
+import { useAppDispatch } from '../../../../app/redux';
+import { IconButton } from '../../../../components/IconButton';
+import { MenuSheet } from '../../../../components/MenuSheet';
+import { PermissionBanner } from '../../../../components/PermissionBanner';
+import { PermissionDeniedError } from '../../../../platform/permissions';
+import { useCurrentUser } from '../../../account/useCurrentUser';
+import { useRoom } from '../../../rooms/RoomContext';
+import { draftChanged } from '../../draftsSlice';
+import { addDraftFiles } from '../../messageThunks';
+
+const PHOTO_MAX_SIZE_PX = 2560;
+
+type FileSource = 'library' | 'camera' | 'files';
+
+export function AttachButton() {
+  const dispatch = useAppDispatch();
+  const { crashReporter, fileUi, photoPicker } = useDependencies().services;
+  const roomId = useRoom().id;
+  const { inputLimits } = useCurrentUser();
+  const [menuState, setMenuState] = useState<'closed' | 'open' | 'cameraDenied'>('closed');
+
+  function pickFiles(source: FileSource) {
+    const maxCount = inputLimits.messageMaxAttachmentCount;
+    return source === 'files'
+      ? fileUi.pickFiles({ type: 'allFiles', allowsMultiple: true })
+      : photoPicker.pickPhotos({ source, maxCount, maxSizePx: PHOTO_MAX_SIZE_PX });
+  }
+
+  async function attachFiles(source: FileSource) {
+    try {
+      await dispatch(addDraftFiles(roomId, await pickFiles(source), inputLimits));
+    } catch (error) {
+      if (error instanceof PermissionDeniedError) {
+        setMenuState('cameraDenied');
+      } else {
+        crashReporter.reportError(error);
+        dispatch(
+          draftChanged({ roomId, errorMessage: 'That couldn’t be attached. Please try again.' }),
+        );
+      }
+    }
+  }
+
+  return (
+    <>
+      <IconButton
+        icon={Plus}
+        label="Attach"
+        onPress={() => {
+          Keyboard.dismiss();
+          setMenuState('open');
+        }}
+      />
+      <MenuSheet
+        isOpen={menuState !== 'closed'}
+        onClose={() => setMenuState('closed')}
+        title="Add to your message"
+        items={[
+          { title: 'Photos', icon: ImageIcon, onPress: () => void attachFiles('library') },
+          { title: 'Camera', icon: Camera, onPress: () => void attachFiles('camera') },
+          { title: 'Files', icon: FileText, onPress: () => void attachFiles('files') },
+        ]}
+      >
+        {menuState === 'cameraDenied' && (
+          <PermissionBanner icon={Camera} message="Allow the camera to take a photo." />
+        )}
+      </MenuSheet>
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Reply from 'lucide-react-native/icons/reply';
+import type { ReactNode, RefObject } from 'react';
+import type { TextInput } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../../../app/redux';
+import { IconButton } from '../../../../components/IconButton';
+import { useCurrentUser } from '../../../account/useCurrentUser';
+import { useRoom } from '../../../rooms/RoomContext';
+import { selectMessage } from '../../chatSelectors';
+import { type Draft, draftChanged, selectDraft } from '../../draftsSlice';
+import { useOtherMembers } from '../../hooks/useOtherMembers';
+import { validateFileCount, validateText } from '../../lib/draftValidation';
+import { getAuthor, summarizeContent } from '../../lib/messageContent';
+import { sendDraft } from '../../messageThunks';
+import { AttachButton } from './AttachButton';
+import { ComposerContextBar } from './ComposerContextBar';
+import { DraftFiles } from './DraftFiles';
+import { MessageInput } from './MessageInput';
+
+interface Props {
+  inputRef: RefObject<TextInput | null>;
+  /** Shown instead of Send while the draft is empty. */
+  trailing?: ReactNode;
+  onSend: () => void;
+}
+
+export function Composer({ inputRef, trailing, onSend }: Props) {
+  const dispatch = useAppDispatch();
+  const room = useRoom();
+  const members = useOtherMembers(room);
+  const { inputLimits } = useCurrentUser();
+  const draft = useAppSelector(state => selectDraft(state, room.id));
+  const quotedMessage = useAppSelector(state => selectMessage(state, room.id, draft.replyToId));
+  const isEmpty = draft.text.trim() === '' && draft.files.length === 0;
+  const limitError =
+    validateText(draft.text, inputLimits) ?? validateFileCount(draft.files.length, inputLimits);
+
+  const updateDraft = (changes: Partial<Draft>) =>
+    dispatch(draftChanged({ roomId: room.id, ...changes }));
+
+  const sendButton = (
+    <IconButton
+      icon={ArrowUp}
+      label="Send"
+      variant={isEmpty ? 'secondary' : 'primary'}
+      disabled={isEmpty || limitError !== null}
+      onPress={() => {
+        dispatch(sendDraft(room.id, members));
+        onSend();
+      }}
+    />
+  );
+
+  return (
+    <MessageInput
+      inputRef={inputRef}
+      label="Message"
+      value={draft}
+      onChange={updateDraft}
+      members={members}
+      errorMessage={limitError ?? draft.errorMessage}
+      leading={<AttachButton />}
+      trailing={isEmpty && trailing ? trailing : sendButton}
+    >
+      {draft.replyToId && (
+        <ComposerContextBar
+          icon={Reply}
+          title={quotedMessage ? `Reply to ${getAuthor(quotedMessage).displayName}` : 'Reply'}
+          summary={quotedMessage ? summarizeContent(quotedMessage) : 'An earlier message'}
+          cancelLabel="Cancel reply"
+          onCancel={() => updateDraft({ replyToId: null })}
+        />
+      )}
+      {draft.files.length > 0 && (
+        <DraftFiles files={draft.files} onChange={files => updateDraft({ files })} />
+      )}
+    </MessageInput>
+  );
+}

@@ -1,0 +1,96 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import X from 'lucide-react-native/icons/x';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../../../components/Icon';
+import { IconTile } from '../../../../components/IconTile';
+import { Text } from '../../../../components/Text';
+import { Touchable } from '../../../../components/Touchable';
+import type { StoredFile } from '../../../../platform/files';
+import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
+import { makeStyles } from '../../../../theme/theme';
+import { formatFileSize } from '../../lib/chatLabels';
+import { isPhoto } from '../../lib/messageContent';
+import { PhotoThumbnail } from '../PhotoThumbnail';
+
+const TILE_SIZE = 68;
+
+interface Props {
+  files: StoredFile[];
+  onChange: (files: StoredFile[]) => void;
+}
+
+export function DraftFiles({ files, onChange }: Props) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
+      {files.map(file => (
+        <View key={file.key} style={styles.tile}>
+          {isPhoto(file) ? (
+            <PhotoThumbnail photo={file} style={StyleSheet.absoluteFill} />
+          ) : (
+            <View style={styles.document}>
+              <IconTile icon={FileText} />
+              <View style={styles.texts}>
+                <Text variant="label" numberOfLines={1}>
+                  {file.name}
+                </Text>
+                <Text variant="caption" color="onSurfaceVariant">
+                  {formatFileSize(file.sizeBytes)}
+                </Text>
+              </View>
+            </View>
+          )}
+          <Touchable
+            aria-label={`Remove ${file.name}`}
+            onPress={() => onChange(files.filter(other => other !== file))}
+            style={styles.removeButton}
+          >
+            <View style={styles.removeIcon}>
+              <Icon icon={X} size={14} color="onMedia" />
+            </View>
+          </Touchable>
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  strip: { flexGrow: 0 },
+  content: { gap: 6 },
+  tile: {
+    minWidth: TILE_SIZE,
+    minHeight: TILE_SIZE,
+    justifyContent: 'center',
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  document: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xxl,
+  },
+  texts: { maxWidth: 140 },
+  removeButton: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    padding: spacing.xs,
+  },
+  removeIcon: { padding: 3, borderRadius: radius.pill, backgroundColor: colors.mediaOverlay },
+}));

@@ -1,0 +1,79 @@
+import Check from 'lucide-react-native/icons/check';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
+
+import { getErrorMessage } from '../../../../api/errorMessages';
+import type { Message } from '../../../../api/generated';
+import { useAppDispatch } from '../../../../app/redux';
+import { IconButton } from '../../../../components/IconButton';
+import { useCurrentUser } from '../../../account/useCurrentUser';
+import { useRoom } from '../../../rooms/RoomContext';
+import { useOtherMembers } from '../../hooks/useOtherMembers';
+import { validateText } from '../../lib/draftValidation';
+import { resolveMentions } from '../../lib/mentions';
+import { getContent, summarizeContent } from '../../lib/messageContent';
+import { editMessage } from '../../messageThunks';
+import { ComposerContextBar } from './ComposerContextBar';
+import { MessageInput, type MessageInputValue } from './MessageInput';
+
+/** Replaces the composer during an edit, which leaves the room's draft untouched. */
+export function MessageEditor({ message, onClose }: { message: Message; onClose: () => void }) {
+  const dispatch = useAppDispatch();
+  const members = useOtherMembers(useRoom());
+  const { inputLimits } = useCurrentUser();
+  const inputRef = useRef<TextInput>(null);
+  const originalText = getContent(message).text;
+  const [value, setValue] = useState<MessageInputValue>({
+    text: originalText,
+    mentionedUsers: members.filter(user => message.mentions.includes(user.id)),
+  });
+  const [isSaving, setIsSaving] = useState(false);
+  const [saveError, setSaveError] = useState<string | null>(null);
+  const body = value.text.trim();
+  const limitError = validateText(body, inputLimits);
+  const isEmpty = body === '' && message.attachments.length === 0;
+
+  async function saveEdit() {
+    setIsSaving(true);
+    setSaveError(null);
+    try {
+      await dispatch(
+        editMessage(message, body, resolveMentions(body, value.mentionedUsers, members)),
+      );
+      onClose();
+    } catch (error) {
+      setSaveError(getErrorMessage(error));
+      setIsSaving(false);
+    }
+  }
+
+  return (
+    <MessageInput
+      inputRef={inputRef}
+      label="Edit message"
+      autoFocus
+      value={value}
+      onChange={setValue}
+      members={members}
+      errorMessage={limitError ?? saveError}
+      trailing={
+        <IconButton
+          icon={Check}
+          label="Save"
+          variant="primary"
+          disabled={isSaving || isEmpty || limitError !== null}
+          onPress={body === originalText ? onClose : saveEdit}
+        />
+      }
+    >
+      <ComposerContextBar
+        icon={Pencil}
+        title="Edit message"
+        summary={summarizeContent(message)}
+        cancelLabel="Cancel editing"
+        onCancel={onClose}
+      />
+    </MessageInput>
+  );
+}

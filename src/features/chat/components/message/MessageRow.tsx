@@ -1,0 +1,66 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import type { Message } from '../../../../api/generated';
+import { useAppSelector } from '../../../../app/redux';
+import { Avatar } from '../../../../components/Avatar';
+import { IconTile } from '../../../../components/IconTile';
+import { makeStyles } from '../../../../theme/theme';
+import type { ChatRow } from '../../lib/chatRows';
+import { ASSISTANT_AUTHOR_ID, getAuthor, isSent } from '../../lib/messageContent';
+import { MessageBubble } from './MessageBubble';
+import { DaySeparator, UnreadDivider } from './RowSeparators';
+import { SendProgress } from './SendProgress';
+import { SwipeToReply } from './SwipeToReply';
+
+const AVATAR_SIZE = 30;
+
+function AuthorAvatar({ message }: { message: Message }) {
+  return message.authorId === ASSISTANT_AUTHOR_ID ? (
+    <IconTile icon={Sparkles} size={AVATAR_SIZE} shape="circle" />
+  ) : (
+    <Avatar profile={getAuthor(message)} size={AVATAR_SIZE} />
+  );
+}
+
+export const MessageRow = memo(function MessageRow(row: ChatRow) {
+  const { entry, isOwn, startsDay, startsUnread, startsGroup, endsGroup } = row;
+  const styles = useStyles();
+  const message = isSent(entry) ? entry : undefined;
+  const isHighlighted = useAppSelector(state => state.chat.highlightedMessageId === message?.id);
+
+  return (
+    <View style={startsGroup && styles.groupStart}>
+      {startsDay && <DaySeparator timestamp={entry.createdAt} />}
+      {startsUnread && <UnreadDivider />}
+      <SwipeToReply message={message}>
+        {isHighlighted && <View style={styles.highlight} />}
+        <View style={[styles.row, isOwn && styles.ownRow]}>
+          {!isOwn && (
+            <View style={styles.avatar}>
+              {endsGroup && message && <AuthorAvatar message={message} />}
+            </View>
+          )}
+          <MessageBubble entry={entry} isOwn={isOwn} startsGroup={startsGroup} />
+        </View>
+      </SwipeToReply>
+      {!isSent(entry) && <SendProgress message={entry} />}
+    </View>
+  );
+});
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  groupStart: { paddingTop: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: 14,
+    paddingTop: 2,
+    paddingBottom: 1,
+  },
+  ownRow: { justifyContent: 'flex-end' },
+  avatar: { width: AVATAR_SIZE },
+  highlight: { position: 'absolute', inset: 0, opacity: 0.2, backgroundColor: colors.primary },
+}));

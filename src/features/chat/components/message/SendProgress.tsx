@@ -1,0 +1,99 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '../../../../api/errorMessages';
+import { useAppDispatch, useAppSelector } from '../../../../app/redux';
+import { Icon } from '../../../../components/Icon';
+import { IconButton } from '../../../../components/IconButton';
+import { Text } from '../../../../components/Text';
+import { Touchable } from '../../../../components/Touchable';
+import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
+import { makeStyles } from '../../../../theme/theme';
+import { formatPercent } from '../../lib/chatLabels';
+import { messageCancelled, messageRetried, type OutgoingMessage } from '../../outboxSlice';
+
+/** Below a queued message: its upload, or its failure. */
+export function SendProgress({
+  message: { clientMessageId, errorCode },
+}: {
+  message: OutgoingMessage;
+}) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const fraction = useAppSelector(state => state.outbox.uploadProgress[clientMessageId]);
+
+  if (errorCode) {
+    return (
+      <Touchable
+        onPress={() => dispatch(messageRetried({ clientMessageId }))}
+        style={[styles.bar, styles.failure]}
+      >
+        <Icon icon={RotateCw} size={16} color="error" />
+        <View style={styles.texts}>
+          <Text variant="label" color="error">
+            Failed, tap to retry
+          </Text>
+          {errorCode !== 'no_connection' && (
+            <Text variant="caption" color="error">
+              {getErrorMessage({ code: errorCode })}
+            </Text>
+          )}
+        </View>
+      </Touchable>
+    );
+  }
+  if (fraction === undefined) {
+    return null;
+  }
+  return (
+    <View style={[styles.bar, styles.upload]}>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${fraction * 100}%` }]} />
+      </View>
+      <Text
+        variant="label"
+        color="onSurfaceVariant"
+        isTabular
+        aria-label={`Uploading, ${formatPercent(fraction)}`}
+      >
+        {formatPercent(fraction)}
+      </Text>
+      <IconButton
+        icon={X}
+        label="Cancel upload"
+        variant="plain"
+        onPress={() => dispatch(messageCancelled({ clientMessageId }))}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+    gap: spacing.sm,
+    maxWidth: '82%',
+    minHeight: MIN_TOUCH_SIZE,
+    marginHorizontal: 14,
+    marginVertical: 2,
+    paddingLeft: spacing.lg,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+  },
+  failure: {
+    paddingRight: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.errorContainer,
+  },
+  upload: { backgroundColor: colors.surface },
+  texts: { flexShrink: 1 },
+  track: {
+    width: 110,
+    height: 6,
+    borderRadius: radius.pill,
+    backgroundColor: colors.surfaceVariant,
+  },
+  fill: { height: 6, borderRadius: radius.pill, backgroundColor: colors.primary },
+}));

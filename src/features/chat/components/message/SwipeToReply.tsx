@@ -1,0 +1,79 @@
+import { selectionAsync } from 'expo-haptics';
+import Reply from 'lucide-react-native/icons/reply';
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { Message } from '../../../../api/generated';
+import { IconTile } from '../../../../components/IconTile';
+import { makeStyles } from '../../../../theme/theme';
+import { useMessageCommands } from '../../MessageCommandsContext';
+
+const ACTIVATION_DISTANCE = 14;
+const REPLY_DISTANCE = 56;
+const MAX_DISTANCE = 72;
+const ICON_SIZE = 32;
+
+/** A swipe either way replies. A queued message, which has no id yet, does not move. */
+export function SwipeToReply({ message, children }: PropsWithChildren<{ message?: Message }>) {
+  const styles = useStyles();
+  const { startReply } = useMessageCommands();
+  const offset = useSharedValue(0);
+
+  function replyToMessage() {
+    if (message) {
+      void selectionAsync();
+      startReply(message);
+    }
+  }
+
+  const pan = Gesture.Pan()
+    .enabled(message !== undefined)
+    .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onUpdate(({ translationX }) => offset.set(clamp(translationX, -MAX_DISTANCE, MAX_DISTANCE)))
+    .onEnd((_event, isCompleted) => {
+      if (isCompleted && Math.abs(offset.get()) >= REPLY_DISTANCE) {
+        scheduleOnRN(replyToMessage);
+      }
+      offset.set(withTiming(0, { duration: 160 }));
+    });
+
+  const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  // The icon waits outside the edge that the row moves away from.
+  const iconStyle = useAnimatedStyle(() => ({
+    alignItems: offset.get() > 0 ? 'flex-start' : 'flex-end',
+  }));
+
+  return (
+    <GestureDetector gesture={pan} touchAction="pan-y">
+      <View collapsable={false} style={styles.container}>
+        <Animated.View style={contentStyle}>
+          <Animated.View style={[styles.icon, iconStyle]}>
+            <IconTile icon={Reply} size={ICON_SIZE} shape="circle" />
+          </Animated.View>
+          {children}
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  container: { overflow: 'hidden' },
+  icon: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -ICON_SIZE - spacing.sm,
+    right: -ICON_SIZE - spacing.sm,
+    justifyContent: 'center',
+  },
+}));

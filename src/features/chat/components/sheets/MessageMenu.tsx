@@ -1,0 +1,80 @@
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Flag from 'lucide-react-native/icons/flag';
+import Heart from 'lucide-react-native/icons/heart';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import Reply from 'lucide-react-native/icons/reply';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+
+import type { Message } from '../../../../api/generated';
+import { useAppDispatch } from '../../../../app/redux';
+import { MenuSheet } from '../../../../components/MenuSheet';
+import type { SheetProps } from '../../../../components/Sheet';
+import { useCurrentUser } from '../../../account/useCurrentUser';
+import { useRoom } from '../../../rooms/RoomContext';
+import { useToast } from '../../../toast/useToast';
+import { useMessageCommands } from '../../MessageCommandsContext';
+import { togglePin, toggleReaction } from '../../messageThunks';
+import { EmojiPicker } from './EmojiPicker';
+import { MessageSummary } from './MessageSummary';
+import { useCopyMenuItem } from './useCopyMenuItem';
+
+export type MessageSheetType = 'reactions' | 'readers' | 'report' | 'delete';
+
+interface Props extends Omit<SheetProps, 'message'> {
+  message: Message;
+  onEdit: () => void;
+  onOpenSheet: (type: MessageSheetType) => void;
+}
+
+export function MessageMenu({ message, isOpen, onClose, onEdit, onOpenSheet }: Props) {
+  const dispatch = useAppDispatch();
+  const { showError } = useToast();
+  const { startReply } = useMessageCommands();
+  const { permissions } = useRoom();
+  const isOwn = useCurrentUser().id === message.authorId;
+  const copyItem = useCopyMenuItem(message);
+  const [hasReacted, setHasReacted] = useState(false);
+  // Fixed at opening, so that an arriving reaction moves no row under the user's finger.
+  const [hadReactions] = useState(message.reactions.length > 0);
+
+  function sendReaction(emoji: string) {
+    setHasReacted(true);
+    dispatch(toggleReaction(message, emoji)).catch(showError);
+  }
+
+  return (
+    <MenuSheet
+      isOpen={isOpen && !hasReacted}
+      onClose={onClose}
+      items={[
+        { title: 'Reply', icon: Reply, onPress: () => startReply(message) },
+        copyItem,
+        isOwn && { title: 'Edit', icon: Pencil, onPress: onEdit },
+        permissions.includes('pinMessage') && {
+          title: message.pinned ? 'Unpin' : 'Pin',
+          icon: message.pinned ? PinOff : Pin,
+          onPress: () => void dispatch(togglePin(message)).catch(showError),
+        },
+        { title: 'Read by', icon: CheckCheck, onPress: () => onOpenSheet('readers') },
+        hadReactions && {
+          title: 'Reactions',
+          icon: Heart,
+          onPress: () => onOpenSheet('reactions'),
+        },
+        !isOwn && { title: 'Report', icon: Flag, onPress: () => onOpenSheet('report') },
+        (isOwn || permissions.includes('moderate')) && {
+          title: 'Delete',
+          icon: Trash,
+          isDestructive: true,
+          onPress: () => onOpenSheet('delete'),
+        },
+      ]}
+    >
+      <MessageSummary entry={message} />
+      <EmojiPicker selectedEmoji={message.ownReaction} onSelect={sendReaction} />
+    </MenuSheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import type { Profile } from '../../api/generated';
+import type { StoredFile } from '../../platform/files';
+import { roomsForgotten } from './chatActions';
+import type { RoomAction } from './chatSlice';
+import { describeFileError } from './lib/draftValidation';
+import { fileRejected, messageQueued } from './outboxSlice';
+
+export interface Draft {
+  text: string;
+  /** Picked from the list, which tells two members with the same name apart. */
+  mentionedUsers: Profile[];
+  /** The id only, so that a stored draft keeps no text of an expired message. */
+  replyToId: string | null;
+  files: StoredFile[];
+  errorMessage: string | null;
+}
+
+interface DraftsState {
+  byRoomId: Record<string, Draft>;
+}
+
+const EMPTY_DRAFT: Draft = {
+  text: '',
+  mentionedUsers: [],
+  replyToId: null,
+  files: [],
+  errorMessage: null,
+};
+
+function getDraft(state: DraftsState, roomId: string): Draft {
+  return state.byRoomId[roomId] ?? EMPTY_DRAFT;
+}
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState: (): DraftsState => ({ byRoomId: {} }),
+  reducers: {
+    draftChanged(state, { payload: { roomId, ...changes } }: RoomAction<Partial<Draft>>) {
+      state.byRoomId[roomId] = { ...getDraft(state, roomId), errorMessage: null, ...changes };
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addCase(messageQueued, (state, { payload }) => {
+        delete state.byRoomId[payload.roomId];
+      })
+      .addCase(fileRejected, (state, { payload: { message, file, errorCode } }) => {
+        const draft = getDraft(state, message.roomId);
+        state.byRoomId[message.roomId] = {
+          text: [message.body, draft.text].filter(Boolean).join('\n'),
+          mentionedUsers: [...message.mentionedUsers, ...draft.mentionedUsers],
+          replyToId: draft.replyToId ?? message.replyToId,
+          files: [...message.files.filter(({ key }) => key !== file.key), ...draft.files],
+          errorMessage: describeFileError(file.name, errorCode),
+        };
+      })
+      .addCase(roomsForgotten, (state, { payload: roomIds }) => {
+        roomIds.forEach(roomId => delete state.byRoomId[roomId]);
+      });
+  },
+  selectors: { selectDraft: getDraft },
+});
+
+export const { draftChanged } = draftsSlice.actions;
+export const { selectDraft } = draftsSlice.selectors;

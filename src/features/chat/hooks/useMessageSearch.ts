@@ -1,0 +1,53 @@
+import { useEffect, useMemo, useState } from 'react';
+
+import { type Room, useListMessagesQuery } from '../../../api/generated';
+import { useAppSelector } from '../../../app/redux';
+import { useDebouncedValue } from '../../../utils/useDebouncedValue';
+import { selectBlockedUserIds } from '../../blocks/blocksSlice';
+import { selectIsOffline } from '../../connection/connectionSlice';
+import { useServerTime } from '../../connection/useServerTime';
+import { selectMessages } from '../chatSelectors';
+import { summarizeContent } from '../lib/messageContent';
+import { matchesQuery } from '../lib/searchExcerpt';
+
+const MAX_RESULT_COUNT = 100;
+
+/** The server searches the whole history. Offline or in an encrypted room, the phone searches its own copy. */
+export function useMessageSearch(room: Room, input: string) {
+  const query = useDebouncedValue(input.trim());
+  const isLocal = useAppSelector(selectIsOffline) || room.encrypted;
+  const loadedMessages = useAppSelector(state => selectMessages(state, room.id));
+  const blockedUserIds = useAppSelector(selectBlockedUserIds);
+  const nowMs = useServerTime(1000);
+  const {
+    currentData: page,
+    error,
+    isFetching,
+    refetch,
+  } = useListMessagesQuery(
+    { roomId: room.id, query, limit: MAX_RESULT_COUNT },
+    { skip: isLocal || query === '', refetchOnMountOrArgChange: true },
+  );
+
+  const localMatches = useMemo(
+    () =>
+      isLocal && query !== ''
+        ? loadedMessages.filter(message => matchesQuery(summarizeContent(message), query)).reverse()
+        : [],
+    [isLocal, loadedMessages, query],
+  );
+  const serverMatches = page?.items.filter(
+    ({ authorId, expiresAt }) =>
+      !blockedUserIds.has(authorId ?? '') && (!expiresAt || Date.parse(expiresAt) > nowMs),
+  );
+
+  return {
+    query,
+    messages: serverMatches ?? localMatches,
+    isLocal,
+    isTruncated: Boolean(page?.nextCursor),
+    isFetching,
+    error,
+    refetch,
+  };
+}

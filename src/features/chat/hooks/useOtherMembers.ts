@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+
+import type { Profile, Room } from '../../../api/generated';
+import { useAppSelector } from '../../../app/redux';
+import { useCurrentUser } from '../../account/useCurrentUser';
+import { selectBlockedUserIds } from '../../blocks/blocksSlice';
+import { useMembers } from '../../rooms/useMembers';
+import { selectMessages } from '../chatSelectors';
+
+const RECENT_AUTHOR_MESSAGE_COUNT = 100;
+
+/**
+ * Returns the people whom the user can mention. Recent authors fill in where the member list is
+ * incomplete: offline, and in a large broadcast.
+ */
+export function useOtherMembers(room: Room): Profile[] {
+  const userId = useCurrentUser().id;
+  const { members } = useMembers(room.id);
+  const blockedUserIds = useAppSelector(selectBlockedUserIds);
+  const messages = useAppSelector(state =>
+    members.length < room.memberCount ? selectMessages(state, room.id) : undefined,
+  );
+
+  return useMemo(() => {
+    const recentMessages = messages?.slice(-RECENT_AUTHOR_MESSAGE_COUNT) ?? [];
+    const users = [
+      ...recentMessages.flatMap(message => message.author ?? []),
+      ...members.map(member => member.user),
+    ].filter(user => user.id !== userId && !blockedUserIds.has(user.id));
+    return [...new Map(users.map(user => [user.id, user])).values()];
+  }, [blockedUserIds, members, messages, userId]);
+}

@@ -1,0 +1,66 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { isSameDay } from 'date-fns/isSameDay';
+
+import { type ChatEntry, isSent } from './messageContent';
+
+const MAX_GROUP_GAP_MS = 5 * 60_000;
+
+export interface ChatRow {
+  /** Stays the same when a queued message becomes a sent one. */
+  rowKey: string;
+  entry: ChatEntry;
+  isOwn: boolean;
+  startsDay: boolean;
+  startsUnread: boolean;
+  startsGroup: boolean;
+  endsGroup: boolean;
+}
+
+function areGrouped(first: ChatEntry | undefined, second: ChatEntry | undefined): boolean {
+  return (
+    first !== undefined &&
+    first.authorId === second?.authorId &&
+    Date.parse(second.createdAt) - Date.parse(first.createdAt) < MAX_GROUP_GAP_MS &&
+    isSameDay(first.createdAt, second.createdAt)
+  );
+}
+
+/** Memoized, so that a new message costs date arithmetic for two rows and not for all of them. */
+const createRow = weakMapMemoize(
+  (
+    entry: ChatEntry,
+    previous: ChatEntry | undefined,
+    next: ChatEntry | undefined,
+    isOwn: boolean,
+    startsUnread: boolean,
+  ): ChatRow => ({
+    rowKey: isOwn || !isSent(entry) ? entry.clientMessageId : entry.id,
+    entry,
+    isOwn,
+    startsDay: !previous || !isSameDay(previous.createdAt, entry.createdAt),
+    startsUnread,
+    startsGroup: startsUnread || !areGrouped(previous, entry),
+    endsGroup: !areGrouped(entry, next),
+  }),
+);
+
+export function buildRows(
+  entries: ChatEntry[],
+  userId: string,
+  firstUnread?: ChatEntry,
+): ChatRow[] {
+  return entries.map((entry, index) => {
+    const next = entries[index + 1];
+    return createRow(
+      entry,
+      entries[index - 1],
+      next === firstUnread ? undefined : next,
+      entry.authorId === userId,
+      entry === firstUnread,
+    );
+  });
+}
+
+export function findEntryIndex(entries: ChatEntry[], messageId: string): number {
+  return entries.findIndex(entry => isSent(entry) && entry.id === messageId);
+}

@@ -1,0 +1,63 @@
+import type { MediaFile, Message, Profile, Quote } from '../../../api/generated';
+import type { StoredFile } from '../../../platform/files';
+import type { OutgoingMessage } from '../outboxSlice';
+
+export const ASSISTANT_AUTHOR_ID = 'assistant';
+
+const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
+
+/** A message in the list, sent or still queued. */
+export type ChatEntry = Message | OutgoingMessage;
+
+/** A file on the server, or one that waits on this phone to be uploaded. */
+export type Attachment = MediaFile | StoredFile;
+
+export interface MessageContent {
+  text: string;
+  photos: Attachment[];
+  files: Attachment[];
+}
+
+export function isSent(entry: ChatEntry): entry is Message {
+  return 'id' in entry;
+}
+
+export function isPhoto(attachment: Attachment): boolean {
+  return PHOTO_MIME_TYPES.includes(attachment.mime);
+}
+
+/** Every screen reads a message's text and attachments through this function. */
+export function getContent(message: Quote | OutgoingMessage): MessageContent {
+  const attachments: Attachment[] = 'files' in message ? message.files : message.attachments;
+  return {
+    text: message.body,
+    photos: attachments.filter(isPhoto),
+    files: attachments.filter(attachment => !isPhoto(attachment)),
+  };
+}
+
+/** Returns one line for previews, quotes and pins. */
+export function summarizeContent(message: Quote | OutgoingMessage): string {
+  const { text, photos, files } = getContent(message);
+  if (text) {
+    return text.replace(/\s+/g, ' ');
+  }
+  if (files.length > 0) {
+    return files.map(file => file.name).join(', ');
+  }
+  return photos.length === 1 ? 'Photo' : `${photos.length} photos`;
+}
+
+export function getAuthor({ author, authorId }: Quote): Profile {
+  const displayName = authorId === ASSISTANT_AUTHOR_ID ? 'Assistant' : 'Deleted user';
+  return author ?? { id: authorId ?? '', displayName, avatarUrl: null };
+}
+
+/** Returns where this phone keeps its copy of `attachment`. */
+export function toStoredFile(attachment: Attachment): StoredFile {
+  if ('key' in attachment) {
+    return attachment;
+  }
+  const { url, name, mime, sizeBytes } = attachment;
+  return { key: url.slice(url.lastIndexOf('/') + 1), name, mime, sizeBytes };
+}

@@ -1,0 +1,116 @@
+import type { RequestErrorCode } from '../../../api/errors';
+import type { Message, MessageRemoval, Quote, ReadPosition } from '../../../api/generated';
+import type { ServerEventOf } from '../../../api/serverEvents';
+
+/** The size of the server's snapshot, which is enough to count unread messages up to "99+". */
+const RECENT_MESSAGE_COUNT = 100;
+
+export type ChatLogEvent = ServerEventOf<
+  'chat.message' | 'chat.updated' | 'chat.removed' | 'chat.invalidated'
+>;
+
+/** Both ends are inclusive. A `start` of 0 means that no older message exists. */
+export interface SequenceRange {
+  start: number;
+  end: number;
+}
+
+/** This phone's copy of one room's chat. */
+export interface RoomChat {
+  /** Sorted by `sequence`. Complete from `startSequence` on, and within `detachedRange`. */
+  messages: Message[];
+  startSequence: number;
+  /** Older history that the list shows after a jump, until paging joins it to the rest. */
+  detachedRange: SequenceRange | null;
+  /** Every event up to this one has been applied. null before the first snapshot. */
+  lastEventId: number | null;
+  /** Events that arrived after a gap. They apply once a resume has filled it. */
+  pendingEvents: ChatLogEvent[];
+  isStale: boolean;
+  syncErrorCode: RequestErrorCode | null;
+  lastReadSequence: number;
+  unreportedReadMessageId: string | null;
+  readPositions: ReadPosition[];
+}
+
+export const EMPTY_ROOM_CHAT: RoomChat = {
+  messages: [],
+  startSequence: 0,
+  detachedRange: null,
+  lastEventId: null,
+  pendingEvents: [],
+  isStale: true,
+  syncErrorCode: null,
+  lastReadSequence: 0,
+  unreportedReadMessageId: null,
+  readPositions: [],
+};
+
+function refreshQuote(message: Message, updates: Map<string, Message>): Message {
+  const { quote } = message;
+  const original = quote && updates.get(quote.id);
+  return original && original.body !== quote.body
+    ? { ...message, quote: { ...quote, body: original.body } }
+    : message;
+}
+
+/** Every message from the server enters the store here. Merging keeps `ownReaction`. */
+export function upsertMessages(chat: RoomChat, incomingMessages: Message[]): RoomChat {
+  if (incomingMessages.length === 0) {
+    return chat;
+  }
+  const updates = new Map(incomingMessages.map(message => [message.id, message]));
+  const additions = new Map(updates);
+  const knownMessages = chat.messages.map(message =>
+    additions.delete(message.id)
+      ? { ...message, ...updates.get(message.id) }
+      : refreshQuote(message, updates),
+  );
+  const messages = [...knownMessages, ...additions.values()];
+  return { ...chat, messages: messages.sort((first, second) => first.sequence - second.sequence) };
+}
+
+/** Also clears the quotes of the removed messages. */
+export function removeMessages(chat: RoomChat, removals: MessageRemoval[]): RoomChat {
+  if (removals.length === 0) {
+    return chat;
+  }
+  const reasons = new Map(removals.map(({ messageId, reason }) => [messageId, reason]));
+  const messages = chat.messages
+    .filter(message => !reasons.has(message.id))
+    .map(message => {
+      const quoteRemovalReason = message.quote && reasons.get(message.quote.id);
+      return quoteRemovalReason ? { ...message, quote: null, quoteRemovalReason } : message;
+    });
+  return { ...chat, messages };
+}
+
+/** Includes quotes, whose originals can be outside the loaded history. */
+export function listExpiries(chat: RoomChat): { messageId: string; expiresAtMs: number }[] {
+  return chat.messages
+    .flatMap<Quote | null>(message => [message, message.quote])
+    .flatMap(content =>
+      content?.expiresAt
+        ? { messageId: content.id, expiresAtMs: Date.parse(content.expiresAt) }
+        : [],
+    );
+}
+
+export function removeExpiredMessages(chat: RoomChat, nowMs: number): RoomChat {
+  const removals = listExpiries(chat)
+    .filter(({ expiresAtMs }) => expiresAtMs <= nowMs)
+    .map(({ messageId }): MessageRemoval => ({ messageId, reason: 'expired' }));
+  return removeMessages(chat, removals);
+}
+
+/** Keeps the recent messages and the pins. */
+export function trimHistory(chat: RoomChat): RoomChat {
+  const startSequence = Math.max(
+    chat.startSequence,
+    chat.messages.at(-RECENT_MESSAGE_COUNT)?.sequence ?? 0,
+  );
+  const messages = chat.messages.filter(
+    message => message.sequence >= startSequence || message.pinned,
+  );
+  return { ...chat, messages, startSequence, detachedRange: null };
+}

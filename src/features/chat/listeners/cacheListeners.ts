@@ -1,0 +1,102 @@
+import type { ListenerApi } from '../../../app/listenToEvent';
+import { appStarted, matchChange, type RootState, type StartListening } from '../../../app/redux';
+import type { FileStore } from '../../../platform/files';
+import { signedOut } from '../../session/sessionSlice';
+import { roomsForgotten } from '../chatActions';
+import { selectActiveRoomIds } from '../chatSelectors';
+import { cacheLoaded } from '../chatSlice';
+import { ChatCache } from '../lib/ChatCache';
+import { toStoredFile } from '../lib/messageContent';
+
+const SAVE_INTERVAL_MS = 250;
+
+function listReferencedFileKeys({ chat, drafts, outbox }: RootState): string[] {
+  const messages = Object.values(chat.rooms).flatMap(room => room.messages);
+  const files = [
+    ...messages.flatMap(message => message.attachments.map(toStoredFile)),
+    ...Object.values(drafts.byRoomId).flatMap(draft => draft.files),
+    ...outbox.messages.flatMap(message => message.files),
+  ];
+  return files.map(file => file.key);
+}
+
+/** Considers only `knownKeys`, which it updates: a file that is being imported has no reference yet. */
+async function deleteUnreferencedFiles(
+  fileStore: FileStore,
+  knownKeys: Set<string>,
+  state: RootState,
+): Promise<void> {
+  const referencedKeys = new Set(listReferencedFileKeys(state));
+  referencedKeys.forEach(key => knownKeys.add(key));
+  for (const key of [...knownKeys].filter(knownKey => !referencedKeys.has(knownKey))) {
+    await fileStore.deleteFile(key);
+    knownKeys.delete(key);
+  }
+}
+
+function hasContentChanged(state: RootState, savedState: RootState): boolean {
+  return (
+    state.chat.rooms !== savedState.chat.rooms ||
+    state.outbox.messages !== savedState.outbox.messages ||
+    state.drafts !== savedState.drafts
+  );
+}
+
+/** Loads the cache, then mirrors the state to it for as long as the app runs. */
+async function maintainCache({ condition, dispatch, extra, getState }: ListenerApi) {
+  const { crashReporter, fileStore, storage } = extra.services;
+  const cache = new ChatCache(storage);
+  dispatch(cacheLoaded((await cache.loadChats().catch(crashReporter.reportError)) ?? {}));
+  const knownFileKeys = new Set(
+    (await fileStore.listKeys().catch(crashReporter.reportError)) ?? [],
+  );
+
+  for (;;) {
+    const savedState = getState();
+    await cache.saveChats(savedState.chat.rooms).catch(crashReporter.reportError);
+    await deleteUnreferencedFiles(fileStore, knownFileKeys, savedState).catch(
+      crashReporter.reportError,
+    );
+    if (!hasContentChanged(getState(), savedState)) {
+      await condition((_action, state) => hasContentChanged(state, savedState));
+    }
+    // Android runs no timers in the background, and the process can end there at any time.
+    if (getState().connection.isForeground) {
+      await condition((_action, state) => !state.connection.isForeground, SAVE_INTERVAL_MS);
+    }
+  }
+}
+
+function listFormerRoomIds(state: RootState): string[] {
+  const activeRoomIds = selectActiveRoomIds(state);
+  return [
+    ...Object.keys(state.chat.rooms),
+    ...Object.keys(state.drafts.byRoomId),
+    ...state.outbox.messages.map(message => message.roomId),
+  ].filter(roomId => !activeRoomIds.includes(roomId));
+}
+
+export function addCacheListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: appStarted,
+    effect: (_action, listenerApi) => maintainCache(listenerApi),
+  });
+
+  // Sign-out has reset the slice, and the next account has nothing to load.
+  startListening({
+    actionCreator: signedOut,
+    effect: (_action, { dispatch }) => void dispatch(cacheLoaded({})),
+  });
+
+  const hasRoomListChanged = matchChange(selectActiveRoomIds);
+  startListening({
+    predicate: (action, ...states) =>
+      cacheLoaded.match(action) || hasRoomListChanged(action, ...states),
+    effect(_action, { dispatch, getState }) {
+      const roomIds = listFormerRoomIds(getState());
+      if (roomIds.length > 0) {
+        dispatch(roomsForgotten(roomIds));
+      }
+    },
+  });
+}

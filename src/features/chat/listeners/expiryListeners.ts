@@ -1,0 +1,32 @@
+import type { RootState, StartListening } from '../../../app/redux';
+import { getServerTimeMs } from '../chatSelectors';
+import { expiryReached } from '../chatSlice';
+import { listExpiries } from '../lib/roomChat';
+
+function getNextExpiryMs(state: RootState): number {
+  return Object.values(state.chat.rooms)
+    .flatMap(listExpiries)
+    .reduce((earliestMs, { expiresAtMs }) => Math.min(earliestMs, expiresAtMs), Infinity);
+}
+
+/** Removes each message at its `expiresAt`, with or without a connection. */
+export function addExpiryListeners(startListening: StartListening): void {
+  startListening({
+    // `connection` holds the clock offset, and changes when a suspended app resumes.
+    predicate: (_action, state, previousState) =>
+      state.chat.rooms !== previousState.chat.rooms ||
+      state.connection !== previousState.connection,
+    async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
+      cancelActiveListeners();
+      const expiryMs = getNextExpiryMs(getState());
+      if (expiryMs === Infinity) {
+        return;
+      }
+      const remainingMs = expiryMs - getServerTimeMs(getState());
+      if (remainingMs > 0) {
+        await delay(remainingMs);
+      }
+      dispatch(expiryReached(Math.max(expiryMs, getServerTimeMs(getState()))));
+    },
+  });
+}

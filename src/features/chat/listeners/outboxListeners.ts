@@ -1,0 +1,109 @@
+import { RequestError, type RequestErrorCode, toRequestError } from '../../../api/errors';
+import type { ListenerApi } from '../../../app/listenToEvent';
+import { matchChange, type StartListening } from '../../../app/redux';
+import type { StoredFile } from '../../../platform/files';
+import {
+  fileRejected,
+  messageFailed,
+  type OutgoingMessage,
+  selectOutgoingMessage,
+  uploadFinished,
+  uploadProgressed,
+} from '../outboxSlice';
+import { addRoomWorker } from './addRoomWorker';
+
+const TRANSIENT_ERROR_CODES: RequestErrorCode[] = ['no_connection', 'rate_limited'];
+const REJECTED_FILE_ERROR_CODES: RequestErrorCode[] = [
+  'empty_file',
+  'file_too_large',
+  'image_too_large',
+  'invalid_image',
+];
+
+/** `http.uploadFile` makes the three retries, so any error here is final. */
+async function uploadAttachment(
+  message: OutgoingMessage,
+  file: StoredFile,
+  signal: AbortSignal,
+  { dispatch, extra: { http, services } }: ListenerApi,
+): Promise<void> {
+  const { clientMessageId, files, uploadedUrls } = message;
+  function reportProgress(fileFraction: number): void {
+    const fraction = (uploadedUrls.length + fileFraction) / files.length;
+    dispatch(uploadProgressed({ clientMessageId, fraction }));
+  }
+
+  try {
+    reportProgress(0);
+    const localFile = await services.fileStore.findFile(file);
+    if (!localFile) {
+      throw new RequestError('file_unavailable', `The file store has no key ${file.key}`);
+    }
+    const { url } = await http.uploadFile(localFile, { signal, onProgress: reportProgress });
+    dispatch(uploadFinished({ clientMessageId, url }));
+  } catch (error) {
+    const errorCode = toRequestError(error).code;
+    dispatch(
+      REJECTED_FILE_ERROR_CODES.includes(errorCode)
+        ? fileRejected({ message, file, errorCode })
+        : messageFailed({ clientMessageId, errorCode }),
+    );
+  }
+}
+
+/** The server's `chat.ack` takes the message off the queue. Until then it is safe to send again. */
+async function postMessage(
+  { roomId, clientMessageId, body, replyToId, mentionedUsers, uploadedUrls }: OutgoingMessage,
+  { dispatch, extra: { realtime } }: ListenerApi,
+): Promise<void> {
+  try {
+    await realtime.request({
+      type: 'chat.send',
+      roomId,
+      clientMessageId,
+      body,
+      replyToId,
+      mentions: mentionedUsers.map(user => user.id),
+      attachments: uploadedUrls.map(url => ({ url })),
+    });
+  } catch (error) {
+    const errorCode = toRequestError(error).code;
+    if (TRANSIENT_ERROR_CODES.includes(errorCode)) {
+      throw error;
+    }
+    dispatch(messageFailed({ clientMessageId, errorCode }));
+  }
+}
+
+export function addOutboxListeners(startListening: StartListening): void {
+  const uploadControllers = new Map<string, AbortController>();
+
+  addRoomWorker(startListening, {
+    selectTask(state, roomId) {
+      const oldestMessage = state.outbox.messages.find(message => message.roomId === roomId);
+      return oldestMessage?.errorCode ? null : oldestMessage;
+    },
+    async runTask(message, listenerApi) {
+      const nextFile = message.files[message.uploadedUrls.length];
+      if (!nextFile) {
+        return postMessage(message, listenerApi);
+      }
+      const controller = new AbortController();
+      uploadControllers.set(message.clientMessageId, controller);
+      await uploadAttachment(message, nextFile, controller.signal, listenerApi);
+      uploadControllers.delete(message.clientMessageId);
+    },
+  });
+
+  // Cancelling, leaving the room and signing out all remove the message.
+  startListening({
+    predicate: matchChange(state => state.outbox.messages),
+    effect(_action, { getState }) {
+      uploadControllers.forEach((controller, clientMessageId) => {
+        if (!selectOutgoingMessage(getState(), clientMessageId)) {
+          controller.abort();
+        }
+      });
+    },
+  });
+}

@@ -1,0 +1,33 @@
+import { getErrorCode } from '../../../api/errors';
+import type { StartListening } from '../../../app/redux';
+import { readReported, selectRoomChat } from '../chatSlice';
+import { syncRoom } from '../historyThunks';
+import { addRoomWorker } from './addRoomWorker';
+
+export function addSyncListeners(startListening: StartListening): void {
+  addRoomWorker(startListening, {
+    selectTask(state, roomId) {
+      const { isStale, pendingEvents } = selectRoomChat(state, roomId);
+      return isStale || pendingEvents.length > 0 ? roomId : null;
+    },
+    runTask: (roomId, { dispatch }) => dispatch(syncRoom(roomId)),
+  });
+
+  addRoomWorker(startListening, {
+    selectTask(state, roomId) {
+      const messageId = selectRoomChat(state, roomId).unreportedReadMessageId;
+      return messageId ? { roomId, messageId } : null;
+    },
+    async runTask(target, { dispatch, extra: { realtime } }) {
+      try {
+        await realtime.request({ type: 'chat.read', ...target });
+      } catch (error) {
+        // A retry cannot succeed once the server has no trace of the message.
+        if (getErrorCode(error) !== 'not_found') {
+          throw error;
+        }
+      }
+      dispatch(readReported(target));
+    },
+  });
+}

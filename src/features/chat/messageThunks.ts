@@ -1,0 +1,95 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+import type { InputLimits, Message, Profile } from '../../api/generated';
+import type { AppThunk } from '../../app/redux';
+import type { LocalFile } from '../../platform/files';
+import { getServerTimeMs } from './chatSelectors';
+import { reactionSaved } from './chatSlice';
+import { draftChanged, selectDraft } from './draftsSlice';
+import { validateFile, validateFileCount } from './lib/draftValidation';
+import { resolveMentions } from './lib/mentions';
+import { messageQueued } from './outboxSlice';
+
+/** Copies the acceptable files into the draft, and explains the others. */
+export function addDraftFiles(
+  roomId: string,
+  pickedFiles: LocalFile[],
+  limits: InputLimits,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    const getDraftFiles = () => selectDraft(getState(), roomId).files;
+    const errorMessages = new Set<string>();
+    for (const pickedFile of pickedFiles) {
+      const errorMessage =
+        validateFile(pickedFile, limits) ?? validateFileCount(getDraftFiles().length + 1, limits);
+      if (errorMessage) {
+        errorMessages.add(errorMessage);
+        continue;
+      }
+      const { uri, ...metadata } = pickedFile;
+      const file = { ...metadata, key: nanoid() };
+      await services.fileStore.importFile(uri, file);
+      dispatch(draftChanged({ roomId, files: [...getDraftFiles(), file] }));
+    }
+    if (errorMessages.size > 0) {
+      dispatch(draftChanged({ roomId, errorMessage: [...errorMessages].join('\n') }));
+    }
+  };
+}
+
+/** Moves the room's draft to the outbox. A second tap finds the draft empty. */
+export function sendDraft(roomId: string, members: Profile[]): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const { text, files, replyToId, mentionedUsers } = selectDraft(state, roomId);
+    const body = text.trim();
+    if (body === '' && files.length === 0) {
+      return;
+    }
+    dispatch(
+      messageQueued({
+        roomId,
+        clientMessageId: nanoid(),
+        authorId: state.account.user?.id ?? null,
+        body,
+        files,
+        replyToId,
+        mentionedUsers: resolveMentions(body, mentionedUsers, members),
+        createdAt: new Date(getServerTimeMs(state)).toISOString(),
+        uploadedUrls: [],
+        errorCode: null,
+      }),
+    );
+  };
+}
+
+export function editMessage(
+  { roomId, id: messageId }: Message,
+  body: string,
+  mentionedUsers: Profile[],
+): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { realtime }) => {
+    const mentions = mentionedUsers.map(user => user.id);
+    return realtime.request({ type: 'chat.edit', roomId, messageId, body, mentions });
+  };
+}
+
+/** Choosing the current reaction again removes it. */
+export function toggleReaction(message: Message, chosenEmoji: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { realtime }) => {
+    const emoji = message.ownReaction === chosenEmoji ? null : chosenEmoji;
+    const reaction = { roomId: message.roomId, messageId: message.id, emoji };
+    await realtime.request({ type: 'chat.react', ...reaction });
+    dispatch(reactionSaved(reaction));
+  };
+}
+
+export function togglePin({ roomId, id: messageId, pinned }: Message): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { realtime }) =>
+    realtime.request({ type: 'chat.pin', roomId, messageId, pinned: !pinned });
+}
+
+export function deleteMessage({ roomId, id: messageId }: Message): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { realtime }) =>
+    realtime.request({ type: 'chat.delete', roomId, messageId });
+}

@@ -1,0 +1,114 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { RequestErrorCode } from '../../api/errors';
+import type { Message, Profile } from '../../api/generated';
+import { getEventAction } from '../../api/serverEvents';
+import type { StoredFile } from '../../platform/files';
+import { roomsForgotten } from './chatActions';
+
+export interface OutgoingMessage extends Pick<
+  Message,
+  'roomId' | 'clientMessageId' | 'authorId' | 'body' | 'replyToId' | 'createdAt'
+> {
+  mentionedUsers: Profile[];
+  files: StoredFile[];
+  /** One for each of the first `files`, so that a retry skips the finished uploads. */
+  uploadedUrls: string[];
+  /** A failed message holds back the later ones of its room, which keeps their order. */
+  errorCode: RequestErrorCode | null;
+}
+
+interface OutboxState {
+  messages: OutgoingMessage[];
+  /** From 0 to 1, by the `clientMessageId` of each message whose files are uploading. */
+  uploadProgress: Record<string, number>;
+}
+
+type MessageAction<Fields = unknown> = PayloadAction<{ clientMessageId: string } & Fields>;
+
+function findMessage(state: OutboxState, clientMessageId: string) {
+  return state.messages.find(message => message.clientMessageId === clientMessageId);
+}
+
+function removeMessage(state: OutboxState, clientMessageId: string): void {
+  state.messages = state.messages.filter(message => message.clientMessageId !== clientMessageId);
+  delete state.uploadProgress[clientMessageId];
+}
+
+/** The messages that the server has not acknowledged, in sending order. Persisted. */
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState: (): OutboxState => ({ messages: [], uploadProgress: {} }),
+  reducers: {
+    messageQueued(state, action: PayloadAction<OutgoingMessage>) {
+      state.messages.push(action.payload);
+    },
+    uploadProgressed(state, { payload }: MessageAction<{ fraction: number }>) {
+      state.uploadProgress[payload.clientMessageId] = payload.fraction;
+    },
+    uploadFinished(state, { payload }: MessageAction<{ url: string }>) {
+      findMessage(state, payload.clientMessageId)?.uploadedUrls.push(payload.url);
+    },
+    messageFailed(state, { payload }: MessageAction<{ errorCode: RequestErrorCode }>) {
+      const message = findMessage(state, payload.clientMessageId);
+      delete state.uploadProgress[payload.clientMessageId];
+      if (!message) {
+        return;
+      }
+      message.errorCode = payload.errorCode;
+      // The server deletes an upload that stays unused for a day.
+      if (payload.errorCode === 'file_unavailable') {
+        message.uploadedUrls = [];
+      }
+    },
+    messageRetried(state, { payload }: MessageAction) {
+      const message = findMessage(state, payload.clientMessageId);
+      if (message) {
+        message.errorCode = null;
+      }
+    },
+    messageCancelled(state, { payload }: MessageAction) {
+      removeMessage(state, payload.clientMessageId);
+    },
+    /** The server will never accept `file`. The rest of the message returns to the draft. */
+    fileRejected(
+      state,
+      action: PayloadAction<{
+        message: OutgoingMessage;
+        file: StoredFile;
+        errorCode: RequestErrorCode;
+      }>,
+    ) {
+      removeMessage(state, action.payload.message.clientMessageId);
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addCase(getEventAction('chat.ack'), (state, { payload }) => {
+        removeMessage(state, payload.clientMessageId);
+      })
+      .addCase(getEventAction('connection.ready'), state => {
+        for (const message of state.messages) {
+          message.errorCode = null;
+        }
+      })
+      .addCase(roomsForgotten, (state, { payload: roomIds }) => {
+        state.messages = state.messages.filter(message => !roomIds.includes(message.roomId));
+      });
+  },
+  selectors: {
+    selectUnsentMessageCount: state => state.messages.length,
+    selectOutgoingMessage: findMessage,
+  },
+});
+
+export const {
+  fileRejected,
+  messageCancelled,
+  messageFailed,
+  messageQueued,
+  messageRetried,
+  uploadFinished,
+  uploadProgressed,
+} = outboxSlice.actions;
+export const { selectOutgoingMessage, selectUnsentMessageCount } = outboxSlice.selectors;

@@ -1,0 +1,35 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import Search from 'lucide-react-native/icons/search';
+
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { ChatView } from '../../features/chat/components/ChatView';
+import { useTypingLabel } from '../../features/chat/hooks/useTypingLabel';
+import { RoomHeader } from '../../features/rooms/components/RoomHeader';
+import { useRoom } from '../../features/rooms/RoomContext';
+import { type RoomTabParams, useMainNavigation } from '../../navigation/types';
+
+function ChatHeader() {
+  const navigation = useMainNavigation();
+  const room = useRoom();
+  const typingLabel = useTypingLabel(room);
+
+  return (
+    <RoomHeader subtitle={typingLabel}>
+      <IconButton
+        icon={Search}
+        label="Search messages"
+        onPress={() => navigation.navigate('SearchMessages', { roomId: room.id })}
+      />
+    </RoomHeader>
+  );
+}
+
+export function ChatScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Chat'>) {
+  return (
+    <Screen>
+      <ChatHeader />
+      <ChatView jumpTarget={route.params} />
+    </Screen>
+  );
+}
