@@ -17,8 +17,10 @@ module.exports = {
   // The first render of a run also compiles the React Native modules that load lazily.
   testTimeout: 120_000,
   projects: [
-    createProject('ios'),
+    { ...createProject('ios'), testPathIgnorePatterns: ['<rootDir>/test/native/'] },
     // Only components and native adapters differ by platform.
     { ...createProject('android'), testMatch: ['**/*.test.tsx', '**/platform/**/*.test.ts'] },
+    // Checks android/ and ios/ without an SDK.
+    { displayName: 'native', roots: ['<rootDir>/test/native'] },
   ],
 };

@@ -7,8 +7,10 @@ import { browserDateTimePicker } from './browserDateTimePicker';
 import { browserFileSystem, browserFileUi, browserPhotoPicker } from './browserFiles';
 import { browserFileStore } from './browserFileStore';
 import { browserQrCamera } from './browserQrCamera';
+import { browserScreenCapture } from './browserScreenCapture';
 import { browserSoundPlayer } from './browserSoundPlayer';
 import { browserWebRtc } from './browserWebRtc';
+import { CanvasVideoEffects } from './CanvasVideoEffects';
 import { createTabStorage } from './createTabStorage';
 
 export function createBrowserServices(): PlatformServices {
@@ -29,6 +31,7 @@ export function createBrowserServices(): PlatformServices {
     fileUi: browserFileUi,
     photoPicker: browserPhotoPicker,
     qrCamera: browserQrCamera,
+    screenCapture: browserScreenCapture,
     secureStorage: createTabStorage('keychain:'),
     soundPlayer: browserSoundPlayer,
     storage: createTabStorage('storage:'),
@@ -37,6 +40,7 @@ export function createBrowserServices(): PlatformServices {
       openSettings: () =>
         Promise.resolve(alert("Change the permission in this browser's site settings.")),
     },
+    videoEffects: new CanvasVideoEffects(),
     webRtc: browserWebRtc,
   };
 }

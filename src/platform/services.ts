@@ -7,9 +7,11 @@ import type { DateTimePicker } from './dateTimePicker';
 import type { FileStore, FileSystem, FileUi } from './files';
 import type { PhotoPicker } from './photoPicker';
 import type { QrCamera } from './qrCamera';
+import type { ScreenCapture } from './screenCapture';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { SystemUi } from './system';
 import type { SoundPlayer } from './soundPlayer';
+import type { VideoEffects } from './videoEffects';
 import type { WebRtc } from './webRtc';
 
 /** What the app needs from the phone. An entry point builds these and passes them in. */
@@ -26,9 +28,11 @@ export interface PlatformServices {
   fileUi: FileUi;
   photoPicker: PhotoPicker;
   qrCamera: QrCamera;
+  screenCapture: ScreenCapture;
   secureStorage: SecureStorage;
   soundPlayer: SoundPlayer;
   storage: KeyValueStorage;
   systemUi: SystemUi;
+  videoEffects: VideoEffects;
   webRtc: WebRtc;
 }

@@ -4,8 +4,10 @@ import { getBuildNumber, getVersion } from 'react-native-device-info';
 import type { AppConfig } from '../../config/appConfig';
 import type { PlatformServices } from '../services';
 import NativeAudioSession from '../specs/NativeAudioSession';
+import NativeVideoEffects from '../specs/NativeVideoEffects';
 import { createBackgroundServices } from './createBackgroundServices';
 import { createSentryReporter } from './createSentryReporter';
+import { FrameProcessorEffects } from './FrameProcessorEffects';
 import { keychainStorage } from './keychainStorage';
 import { nativeBilling } from './nativeBilling';
 import { nativeDateTimePicker } from './nativeDateTimePicker';
@@ -14,6 +16,7 @@ import { nativeFileSystem } from './nativeFileSystem';
 import { nativeFileUi } from './nativeFileUi';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeQrCamera } from './nativeQrCamera';
+import { nativeScreenCapture } from './nativeScreenCapture';
 import { nativeSoundPlayer } from './nativeSoundPlayer';
 import { nativeSystemUi } from './nativeSystemUi';
 import { nativeWebRtc } from './nativeWebRtc';
@@ -33,10 +36,12 @@ export function createNativeServices(config: AppConfig): PlatformServices {
     fileUi: nativeFileUi,
     photoPicker: nativePhotoPicker,
     qrCamera: nativeQrCamera,
+    screenCapture: nativeScreenCapture,
     secureStorage: keychainStorage,
     soundPlayer: nativeSoundPlayer,
     storage: AsyncStorage,
     systemUi: nativeSystemUi,
+    videoEffects: new FrameProcessorEffects(NativeVideoEffects),
     webRtc: nativeWebRtc,
   };
 }
