@@ -127,7 +127,7 @@ test("an event shows in each viewer's time zone and collects RSVPs", async ({
   await berlinPhone.getField('Start time').fill('20:00');
   await berlinPhone.getButton('Create event').click();
 
-  await expect(newYorkPhone.getText(/Jul 1, 2090, 2:00\sPM – 3:00\sPM/)).toBeVisible();
+  await expect(newYorkPhone.getText(/Jul 1, 2090\s2:00\sPM – 3:00\sPM/)).toBeVisible();
   await newYorkPhone.getByRole('radio', 'Maybe').click();
   await berlinPhone.getButton('1 going · 1 maybe').click();
   await expect(berlinPhone.getText('Jonas')).toBeVisible();

@@ -1,5 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
+import { subSeconds } from 'date-fns/subSeconds';
 
 import type { ServerContext } from '../../src/context.js';
 import { castVote, closePoll, createPoll } from '../../src/services/polls.js';
@@ -24,8 +25,14 @@ const EVENTS = [
   { title: 'Load-out and crew dinner', startsInHours: 52, durationHours: 3 },
 ];
 
+/** Returns a context whose clock is `ageSec` behind, to give content an age and an answer time. */
+function rewindClock(context: ServerContext, ageSec: number): ServerContext {
+  const now = () => subSeconds(context.clock.now(), ageSec);
+  return { ...context, clock: { ...context.clock, now } };
+}
+
 async function seedPolls(context: ServerContext, { roomId, hostId, memberIds }: SeededRoom) {
-  const quiz = await createPoll(context, hostId, roomId, {
+  const quiz = await createPoll(rewindClock(context, 600), hostId, roomId, {
     question: 'Which gate is the emergency exit?',
     options: ['Gate A', 'Gate C', 'Gate D'],
     isQuiz: true,
@@ -38,7 +45,8 @@ async function seedPolls(context: ServerContext, { roomId, hostId, memberIds }: 
   });
   for (const [index, userId] of [...memberIds, hostId].entries()) {
     const optionIndex = index === 0 ? 0 : 1;
-    await castVote(context, userId, { roomId, pollId: quiz.id, optionIndex });
+    const answerContext = rewindClock(context, 595 - index * 4);
+    await castVote(answerContext, userId, { roomId, pollId: quiz.id, optionIndex });
     await castVote(context, userId, { roomId, pollId: poll.id, optionIndex });
   }
   await closePoll(context, hostId, { roomId, pollId: quiz.id });
@@ -46,7 +54,8 @@ async function seedPolls(context: ServerContext, { roomId, hostId, memberIds }: 
 
 async function seedQuestions(context: ServerContext, { roomId, hostId, memberIds }: SeededRoom) {
   for (const [index, { text, answered }] of QUESTIONS.entries()) {
-    const question = await askQuestion(context, memberIds[index] ?? hostId, roomId, text);
+    const askContext = rewindClock(context, 420 * (index + 1));
+    const question = await askQuestion(askContext, memberIds[index] ?? hostId, roomId, text);
     const params = { roomId, questionId: question.id };
     for (const userId of [hostId, ...memberIds].slice(index)) {
       await setUpvote(context, userId, params, true);

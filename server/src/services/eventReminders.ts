@@ -5,6 +5,7 @@ import type { ServerContext } from '../context.js';
 import type { Database } from '../db/client.js';
 import type { ScheduledEventRow } from '../db/tables/scheduledEvents.js';
 import { enqueueJob, type JobType } from '../repositories/jobQueue.js';
+import { enqueueNotification } from '../repositories/notifications.js';
 import { lockEvent, updateEvent } from '../repositories/scheduledEvents.js';
 import { timestampSchema } from '../schemas/common.js';
 import { scheduledEventParamsSchema } from '../schemas/scheduledEvents.js';
@@ -39,12 +40,21 @@ export async function scheduleReminder(
 }
 
 /** Does nothing for an event that was cancelled or moved, or whose reminder was sent. */
-export async function sendEventReminder({ db }: ServerContext, reminder: Reminder): Promise<void> {
+export async function sendEventReminder(
+  { db, clock }: ServerContext,
+  reminder: Reminder,
+): Promise<void> {
   await db.transaction(async transaction => {
     const event = await lockEvent(transaction, reminder);
     if (event?.startsAt.toISOString() !== reminder.startsAt || event.isReminderSent) {
       return;
     }
     await updateEvent(transaction, event.id, { isReminderSent: true });
+    await enqueueNotification(transaction, {
+      kind: 'event_reminder',
+      roomId: event.roomId,
+      subjectId: event.id,
+      createdAt: clock.now(),
+    });
   });
 }

@@ -11,6 +11,13 @@ export function addPollListeners(startListening: StartListening): void {
     dispatch(updateCachedPolls(roomId, data => mergeItems(data, polls, deletedIds, NOT_VOTED))),
   );
 
+  // A user who was waiting or had left the room received none of its `poll.updated` events.
+  listenToEvent(startListening, 'membership.updated', ({ membership }, { dispatch }) => {
+    if (membership.status === 'active') {
+      dispatch(api.util.invalidateTags(['Polls', 'Leaderboard']));
+    }
+  });
+
   listenToEvent(startListening, 'leaderboard.changed', (_event, { dispatch }) => {
     dispatch(api.util.invalidateTags(['Leaderboard']));
   });

@@ -118,8 +118,8 @@ export function EventCard({ event, nowMs }: { event: ScheduledEvent; nowMs: numb
 const useStyles = makeStyles(({ radius, spacing }) => ({
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   dateTile: {
-    width: 52,
-    height: 54,
+    width: 56,
+    height: 60,
     alignItems: 'center',
     justifyContent: 'center',
     paddingTop: 2,

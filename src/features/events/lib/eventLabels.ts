@@ -29,10 +29,12 @@ function formatDay(timestamp: string, nowMs: number): string {
   );
 }
 
-/** Formats in the phone's time zone and locale. */
+/** Formats as two lines, in the phone's time zone and locale. */
 export function formatEventTime({ startsAt, endsAt }: ScheduledEvent, nowMs: number): string {
-  const endDay = isSameDay(startsAt, endsAt) ? '' : `${formatDay(endsAt, nowMs)}, `;
-  return `${formatDay(startsAt, nowMs)}, ${formatTime(startsAt)} – ${endDay}${formatTime(endsAt)}`;
+  const startDay = formatDay(startsAt, nowMs);
+  return isSameDay(startsAt, endsAt)
+    ? `${startDay}\n${formatTime(startsAt)} – ${formatTime(endsAt)}`
+    : `${startDay}, ${formatTime(startsAt)} –\n${formatDay(endsAt, nowMs)}, ${formatTime(endsAt)}`;
 }
 
 export function describeRsvps({ rsvpCounts }: ScheduledEvent): string {

@@ -29,13 +29,13 @@ function PollPrompt({ poll, style, onPress }: { poll: Poll } & TouchableProps) {
       <Icon icon={icon} size={22} color={color} />
       <View style={styles.texts}>
         <Text variant="bodyStrong" numberOfLines={1}>
-          {poll.question}
+          {title}
         </Text>
         {poll.closesAt ? (
           <PollCountdown closesAt={poll.closesAt} />
         ) : (
-          <Text variant="caption" color="onSurfaceVariant">
-            {title}
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+            {poll.question}
           </Text>
         )}
       </View>

@@ -19,7 +19,7 @@ function describeQuizState({ isClosed, ownOptionIndex, correctIndex }: Poll): st
     return isClosed ? 'You didn’t answer this one.' : 'Your first answer is final.';
   }
   if (!isClosed) {
-    return 'Locked in. The answer shows when the quiz closes.';
+    return 'Your answer is locked in.';
   }
   return ownOptionIndex === correctIndex ? 'You got it right.' : 'Not this time.';
 }

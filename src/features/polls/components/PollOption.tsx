@@ -6,14 +6,13 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { TONES } from '../../../theme/colors';
 import { makeStyles, useTheme } from '../../../theme/theme';
 
 const APPEARANCES = {
-  plain: { tone: 'primary', icon: undefined, description: undefined },
-  selected: { tone: 'primary', icon: CircleCheck, description: undefined },
-  correct: { tone: 'receive', icon: CircleCheck, description: 'correct answer' },
-  incorrect: { tone: 'error', icon: CircleX, description: 'wrong answer' },
+  plain: { color: 'primary', icon: undefined, description: undefined },
+  selected: { color: 'primary', icon: CircleCheck, description: undefined },
+  correct: { color: 'receive', icon: CircleCheck, description: 'correct answer' },
+  incorrect: { color: 'error', icon: CircleX, description: 'wrong answer' },
 } as const;
 
 interface Props {
@@ -41,8 +40,7 @@ export function PollOption(props: Props) {
   const { label, percentage, isSelected, onPress } = props;
   const styles = useStyles();
   const { colors } = useTheme();
-  const { tone, icon, description } = getAppearance(props);
-  const { foreground, background } = TONES[tone];
+  const { color, icon, description } = getAppearance(props);
   const percentageLabel = percentage === undefined ? undefined : `${percentage}%`;
   const barScale = percentage === undefined ? Number(isSelected) : percentage / 100;
   const barStyle = useAnimatedStyle(() => ({
@@ -58,13 +56,13 @@ export function PollOption(props: Props) {
       onPress={onPress}
       style={styles.option}
     >
-      <Animated.View style={[styles.bar, { backgroundColor: colors[background] }, barStyle]} />
-      {icon && <View style={[styles.outline, { borderColor: colors[foreground] }]} />}
+      <Animated.View style={[styles.bar, { backgroundColor: colors[color] }, barStyle]} />
+      {icon && <View style={[styles.outline, { borderColor: colors[color] }]} />}
       <View style={styles.labelRow}>
         <Text variant="bodyStrong" style={styles.label}>
           {label}
         </Text>
-        {icon && <Icon icon={icon} size={18} color={foreground} />}
+        {icon && <Icon icon={icon} size={18} color={color} />}
       </View>
       <Text variant="bodyStrong" isTabular>
         {percentageLabel}
@@ -73,7 +71,7 @@ export function PollOption(props: Props) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+const useStyles = makeStyles(({ colors, isDark, radius, spacing }) => ({
   option: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -85,7 +83,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     overflow: 'hidden',
     backgroundColor: colors.background,
   },
-  bar: { position: 'absolute', inset: 0, transformOrigin: 'left' },
+  bar: { position: 'absolute', inset: 0, opacity: isDark ? 0.28 : 0.16, transformOrigin: 'left' },
   outline: { position: 'absolute', inset: 0, borderRadius: radius.lg, borderWidth: 1.5 },
   labelRow: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
   label: { flexShrink: 1 },

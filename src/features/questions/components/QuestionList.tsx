@@ -16,7 +16,10 @@ import { QuestionCard } from './QuestionCard';
 
 export function QuestionList({ onCreate }: { onCreate?: () => void }) {
   const [sort, setSort] = useState<QuestionSort>('votes');
-  const query = useQuestionsInfiniteQuery({ roomId: useRoom().id, sort });
+  const query = useQuestionsInfiniteQuery(
+    { roomId: useRoom().id, sort },
+    { refetchOnMountOrArgChange: true },
+  );
   const nowMs = useServerTime(30_000);
   const questions = sortQuestions(listItems(query.currentData), sort);
   const isEmpty = query.currentData !== undefined && questions.length === 0;
