@@ -137,7 +137,7 @@ describe('the reminder', () => {
   }
 
   async function listNotificationBodies(user) {
-    return (await user.get('').expect(200)).body.items.map(item => item.body);
+    return (await user.get('/notifications').expect(200)).body.items.map(item => item.body);
   }
 
   it.each([
