@@ -3,6 +3,7 @@ import { upsertMembership } from '../../src/repositories/memberships.js';
 import { findRoom, insertRoom } from '../../src/repositories/rooms.js';
 import { updateUser, upsertUser } from '../../src/repositories/users.js';
 import { INPUT_LIMITS } from '../../src/schemas/limits.js';
+import { seedEngagement } from './seedEngagement.js';
 import { TEST_LOGINS } from './testLogins.js';
 
 export const WALKIE_ROOM_ID = '5c0e1c40-0000-4000-8000-000000000001';
@@ -12,7 +13,8 @@ const SEED_ROOMS = [
 ] as const;
 
 /** Adds the test logins and their rooms where they are absent, and keeps all other data. */
-export async function seedDatabase({ db, clock }: ServerContext): Promise<void> {
+export async function seedDatabase(context: ServerContext): Promise<void> {
+  const { db, clock } = context;
   const now = clock.now();
   const users = await Promise.all(
     TEST_LOGINS.map(async ({ email, ...profile }) => {
@@ -43,5 +45,7 @@ export async function seedDatabase({ db, clock }: ServerContext): Promise<void> 
         joinedAt: now,
       });
     }
+    const memberIds = users.filter(user => user !== owner).map(user => user.id);
+    await seedEngagement(context, { roomId: room.id, hostId: owner.id, memberIds });
   }
 }

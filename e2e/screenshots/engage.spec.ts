@@ -1,0 +1,99 @@
+import { seedEngagement } from '../../server/dev/seed/seedEngagement.js';
+import { captureScreen } from '../support/captureScreen.js';
+import { expect, test } from '../support/fixtures.js';
+import { openEngageTab } from '../support/openEngageTab.js';
+
+const DISPLAY_NAMES = ['Alex', 'Omar', 'Ines', 'Maximiliane Featherstonehaugh-Okonkwo'];
+
+async function createBriefingRoom(server, roomSettings = {}) {
+  const [host, ...members] = await Promise.all(DISPLAY_NAMES.map(displayName => server.createUser({ displayName, tier: 'premium' })));
+  const room = await host.createRoom({ name: 'Safety Briefing', members, ...roomSettings });
+  return { host, members, room };
+}
+
+test('engage content', async ({ server, openPhone }) => {
+  const { host, members, room } = await createBriefingRoom(server);
+  const memberIds = members.map(member => member.id);
+  await seedEngagement(server.context, { roomId: room.id, hostId: host.id, memberIds });
+  const phone = await openEngageTab(await openPhone(host), room);
+  await expect(phone.getText('Quiz leaderboard')).toBeVisible();
+  await captureScreen(phone, 'engage-polls');
+
+  await phone.openTab('Q&A');
+  await expect(phone.getText('Answered')).toBeVisible();
+  await captureScreen(phone, 'engage-questions');
+
+  await phone.openTab('Events');
+  await expect(phone.getText('Soundcheck')).toBeVisible();
+  await captureScreen(phone, 'engage-events');
+
+  await phone.getButton('3 going · 1 maybe').first().click();
+  await expect(phone.getText('Going · 3')).toBeVisible();
+  await captureScreen(phone, 'engage-rsvps');
+});
+
+test('engage quiz', async ({ server, openPhone }) => {
+  const { host, members, room } = await createBriefingRoom(server);
+  const phone = await openPhone(members[0]);
+  await phone.openRoom(room.name);
+  const { body: quiz } = await host.post(`/rooms/${room.id}/polls`, {
+    question: 'Who do you call first when a barrier fails?',
+    options: ['The stage manager', 'Event control, on the emergency channel', 'Security'],
+    isQuiz: true,
+    correctIndex: 1,
+    closesAt: new Date(Date.now() + 59_000).toISOString(),
+  });
+  await expect(phone.getText('Answer')).toBeVisible();
+  await captureScreen(phone, 'engage-open-poll-card');
+
+  await phone.getText('Answer').click();
+  await phone.getByRole('radio', 'Security').click();
+  await captureScreen(phone, 'engage-quiz-answered');
+
+  await host.post(`/rooms/${room.id}/polls/${quiz.id}/close`);
+  await expect(phone.getText('Not this time.')).toBeVisible();
+  await captureScreen(phone, 'engage-quiz-revealed');
+});
+
+test('engage forms', async ({ server, openPhone }) => {
+  const { host, room } = await createBriefingRoom(server, { encrypted: true });
+  const phone = await openEngageTab(await openPhone(host), room);
+  await expect(phone.getText('No polls yet')).toBeVisible();
+  await captureScreen(phone, 'engage-polls-empty');
+
+  await phone.getButton('Create a poll').click();
+  await phone.getByRole('radio', 'Quiz').click();
+  await phone.getField('Question').fill('Which gate is the emergency exit?');
+  await phone.getField('Option 1').fill('Gate A');
+  await phone.getField('Option 2').fill('Gate C');
+  await phone.getByRole('radio', 'Option 2 is correct').click();
+  await phone.getButton('Add option').click();
+  await captureScreen(phone, 'engage-new-quiz');
+  await phone.getButton('Start quiz').click();
+
+  await phone.openTab('Q&A');
+  await phone.getButton('Ask a question').click();
+  await phone.getField('Your question').fill('Where do we pick up spare batteries?');
+  await captureScreen(phone, 'engage-ask');
+  await phone.getButton('Send question').click();
+
+  await phone.openTab('Events');
+  await phone.getButton('Plan an event').click();
+  await phone.getField('Title').fill('Soundcheck');
+  await phone.getField('End date').fill('2020-01-01');
+  await expect(phone.getText('The event must end after it starts.')).toBeVisible();
+  await captureScreen(phone, 'engage-new-event');
+});
+
+test('engage loading and error', async ({ server, openPhone }) => {
+  const { host, room } = await createBriefingRoom(server);
+  const phone = await openPhone(host);
+  await phone.page.route('**/rooms/*/polls*', () => {});
+  await phone.page.route('**/rooms/*/questions*', route => route.abort());
+  await openEngageTab(phone, room);
+  await captureScreen(phone, 'engage-loading');
+
+  await phone.openTab('Q&A');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureScreen(phone, 'engage-error');
+});
