@@ -1,5 +1,6 @@
 import { afterAll, describe, expect, it } from 'vitest';
 
+import { joinWalkieRoom } from '../../test/createWalkieRoom.js';
 import { startTestServer } from '../../test/startTestServer.js';
 
 const server = await startTestServer();
@@ -130,5 +131,53 @@ describe('changing a room', () => {
 
     expect(await socket.waitForEvent('room.deleted')).toMatchObject({ roomId: room.id });
     expect((await member.get('/rooms')).body.items).toEqual([]);
+  });
+});
+
+describe('changing the mode', () => {
+  async function createProRoom() {
+    const [host, member] = await Promise.all([
+      server.createUser({ tier: 'pro' }),
+      server.createUser(),
+    ]);
+    return { host, member, room: await host.createRoom({ members: [member] }) };
+  }
+
+  it('is refused while another member is in the audio', async () => {
+    const { host, member, room } = await createProRoom();
+    await joinWalkieRoom(member, room.id);
+
+    const response = await host.patch(`/rooms/${room.id}`, { mode: 'conference' });
+
+    expect(response.body.error.code).toBe('room_in_use');
+  });
+
+  it('is allowed while only the editor is in the audio', async () => {
+    const { host, room } = await createProRoom();
+    await joinWalkieRoom(host, room.id);
+
+    const response = await host.patch(`/rooms/${room.id}`, { mode: 'conference' });
+
+    expect(response.body.mode).toBe('conference');
+  });
+});
+
+describe('searching rooms', async () => {
+  const host = await server.createUser();
+  await host.createRoom({ name: 'Zoë’s Sunday Riders', hidden: false });
+  await host.createRoom({ name: 'Велоклуб 100%', hidden: false });
+  await host.createRoom({ name: 'Sunday Surprise', hidden: true });
+
+  it.each([
+    ['sunday', ['Zoë’s Sunday Riders']],
+    ["  riders  ZOE'S ", ['Zoë’s Sunday Riders']],
+    ['велоклуб', ['Велоклуб 100%']],
+    ['%', ['Велоклуб 100%']],
+    ['', ['Велоклуб 100%', 'Zoë’s Sunday Riders']],
+    ['Sunday Surprise', []],
+  ])('finds for %j the public rooms %j', async (query, expectedNames) => {
+    const response = await host.get('/rooms/search').query({ query });
+
+    expect(response.body.items.map(room => room.name)).toEqual(expectedNames);
   });
 });

@@ -6,12 +6,13 @@ import { ApiError } from '../errors.js';
 import * as fileRepository from '../repositories/files.js';
 import * as membershipRepository from '../repositories/memberships.js';
 import * as roomRepository from '../repositories/rooms.js';
-import type { OwnedRoom, RoomAccess } from '../repositories/rooms.js';
+import type { RoomAccess } from '../repositories/rooms.js';
 import { idSchema } from '../schemas/common.js';
 import { INPUT_LIMITS } from '../schemas/limits.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/pagination.js';
 import type { NewRoom, Room, RoomMode, RoomUpdate } from '../schemas/rooms.js';
 import { deleteFiles } from './files.js';
+import { listListenerIds } from './live/presence.js';
 import { publishMembershipChange, toMembership } from './members.js';
 import { listPermissions, requirePermission, requireRoomAccess } from './permissions.js';
 import { requireCapacity, requireModeInTier, TIER_LIMITS } from './tiers.js';
@@ -109,13 +110,18 @@ export async function createRoom(
 }
 
 async function requireModeChangeAllowed(
+  { liveRooms }: ServerContext,
   db: Database,
-  { room, ownerTier }: OwnedRoom,
+  { room, ownerTier, membership }: RoomAccess,
   mode: RoomMode,
 ): Promise<void> {
   requireModeInTier(ownerTier, mode);
   const occupancy = await membershipRepository.getOccupancy(db, room.id);
   requireCapacity({ room: { ...room, mode }, ownerTier }, occupancy);
+  const listenerIds = await listListenerIds({ db, liveRooms }, room.id);
+  if (listenerIds.some(listenerId => listenerId !== membership.userId)) {
+    throw new ApiError('room_in_use', `Other members are in the audio of room ${room.id}`);
+  }
 }
 
 export async function updateRoom(
@@ -133,7 +139,7 @@ export async function updateRoom(
     }
     const mode = settings.mode ?? room.mode;
     if (mode !== room.mode) {
-      await requireModeChangeAllowed(transaction, access, mode);
+      await requireModeChangeAllowed(context, transaction, access, mode);
     }
     const passwordHash = password && (await hash(password));
     await roomRepository.updateRoom(transaction, roomId, { ...settings, mode, passwordHash });

@@ -1,0 +1,104 @@
+import { afterAll, describe, expect, it } from 'vitest';
+
+import { startTestServer } from '../../test/startTestServer.js';
+
+const OPERATOR_EMAIL = 'operator@squelch.test';
+
+const server = await startTestServer({ variables: { OPERATOR_EMAIL } });
+afterAll(() => server.stop());
+
+async function createRoom(settings = {}) {
+  const [host, reporter, author] = await Promise.all(
+    ['Alex', 'Maya', 'Theo'].map(displayName => server.createUser({ displayName })),
+  );
+  const { id: roomId } = await host.createRoom({ members: [reporter, author], ...settings });
+  return { host, reporter, author, roomId, path: `/rooms/${roomId}/reports` };
+}
+
+async function postMessage({ author, roomId }) {
+  const socket = await author.connect();
+  socket.send({ type: 'chat.send', roomId, clientMessageId: 'first', body: 'Cheap tickets' });
+  return (await socket.waitForEvent('chat.ack')).message.id;
+}
+
+async function createReportedRoom(settings) {
+  const room = await createRoom(settings);
+  await room.reporter
+    .post(room.path, { messageId: await postMessage(room), reason: 'spam' })
+    .expect(204);
+  return room;
+}
+
+describe('reports', () => {
+  it('shows the host a reported message and its author', async () => {
+    const { host, author, path } = await createReportedRoom();
+
+    expect((await host.get(path)).body.items).toMatchObject([
+      { reason: 'spam', messageText: 'Cheap tickets', target: { userId: author.id } },
+    ]);
+  });
+
+  it('mails the report to the operator', async () => {
+    const { roomId } = await createReportedRoom();
+
+    await expect
+      .poll(() => server.smtpServer.mails.find(mail => mail.source.includes(roomId)))
+      .toEqual({ recipients: [OPERATOR_EMAIL], source: expect.stringContaining('Cheap tickets') });
+  });
+
+  it('keeps no text of an expired message', async () => {
+    const { host, path } = await createReportedRoom({ messageTtlSec: 3600 });
+
+    server.clock.advance(3600_000);
+
+    expect((await host.get(path)).body.items).toMatchObject([{ messageText: null }]);
+  });
+
+  it('refuses a message of another room', async () => {
+    const { reporter, path } = await createRoom();
+    const messageId = await postMessage(await createRoom());
+
+    expect((await reporter.post(path, { messageId, reason: 'spam' })).body.error.code).toBe(
+      'not_found',
+    );
+  });
+
+  it('hides a report from the host whom it is about', async () => {
+    const { host, reporter, path } = await createRoom();
+
+    await reporter.post(path, { targetId: host.id, reason: 'harassment' }).expect(204);
+
+    expect((await host.get(path)).body.items).toEqual([]);
+  });
+
+  it('stops listing a resolved report', async () => {
+    const { host, path } = await createReportedRoom();
+    const [report] = (await host.get(path)).body.items;
+
+    await host.post(`${path}/${report.id}/resolve`);
+
+    expect((await host.get(path)).body.items).toEqual([]);
+  });
+});
+
+describe('blocks', () => {
+  it('lists a person who was blocked twice once', async () => {
+    const [user, blockedUser] = await Promise.all([server.createUser(), server.createUser()]);
+
+    await user.put(`/me/blocks/${blockedUser.id}`).expect(204);
+    await user.put(`/me/blocks/${blockedUser.id}`).expect(204);
+
+    expect((await user.get('/me/blocks')).body.items).toMatchObject([{ id: blockedUser.id }]);
+  });
+
+  it("removes only the user's own block", async () => {
+    const [user, otherUser] = await Promise.all([server.createUser(), server.createUser()]);
+    await user.put(`/me/blocks/${otherUser.id}`);
+    await otherUser.put(`/me/blocks/${user.id}`);
+
+    await user.delete(`/me/blocks/${otherUser.id}`);
+
+    expect((await user.get('/me/blocks')).body.items).toEqual([]);
+    expect((await otherUser.get('/me/blocks')).body.items).toHaveLength(1);
+  });
+});

@@ -1,0 +1,12 @@
+import type { PermissionRow } from '../permissionRow.js';
+
+export const rows: PermissionRow[] = [
+  { name: 'getHealth', scope: 'public' },
+  { name: 'requestCode', scope: 'public' },
+  { name: 'verifyCode', scope: 'public' },
+  { name: 'deleteSession', scope: 'account' },
+  { name: 'getMe', scope: 'account' },
+  { name: 'updateMe', scope: 'account' },
+  { name: 'deleteMe', scope: 'account' },
+  { name: 'connection.ping', scope: 'account' },
+];

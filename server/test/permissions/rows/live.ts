@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+
+import { RelayClient } from '../../../dev/RelayClient.js';
+import {
+  ALL_ACTORS,
+  ALL_ROLES,
+  MODERATORS,
+  NON_LISTENERS,
+  type PermissionRow,
+} from '../permissionRow.js';
+
+/** Takes the offer of a client that never gets its answer. */
+async function createOffer() {
+  const client = new RelayClient();
+  const offerSdp = await new Promise<string>((resolve, reject) => {
+    client.connect(sdp => new Promise(() => resolve(sdp))).catch(reject);
+  });
+  client.close();
+  return { offerId: randomUUID(), offerSdp };
+}
+
+export const rows: PermissionRow[] = [
+  { name: 'media.join', allowed: ALL_ROLES, prepare: createOffer },
+  { name: 'media.leave', allowed: ALL_ROLES },
+  { name: 'turn.request', allowed: NON_LISTENERS, refusalEvent: 'turn.denied' },
+  {
+    name: 'turn.end',
+    variant: 'of another speaker',
+    allowed: MODERATORS,
+    input: { turnId: randomUUID() },
+  },
+  { name: 'replay.list', allowed: ALL_ROLES },
+  { name: 'replay.list', variant: 'with Replay off', room: { replayEnabled: false }, allowed: [] },
+  {
+    name: 'replay.start',
+    allowed: ALL_ROLES,
+    allowedCode: 'not_found',
+    input: { turnIds: [randomUUID()] },
+  },
+
+  // These only stop something of the sender's own, and reveal nothing.
+  { name: 'turn.end', allowed: ALL_ACTORS },
+  { name: 'media.suspend', allowed: ALL_ACTORS },
+  { name: 'replay.stop', allowed: ALL_ACTORS },
+];
