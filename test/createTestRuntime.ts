@@ -3,6 +3,7 @@ import type { PlatformServices } from '../src/platform/services';
 import type { KeyValueStorage } from '../src/platform/storage';
 import { FakeWebSocket } from './FakeWebSocket';
 import { testUser } from './fixtures';
+import { TestNotificationDisplay } from './TestNotificationDisplay';
 
 export function createMemoryStorage(entries: Record<string, string> = {}): KeyValueStorage {
   const values = new Map(Object.entries(entries));
@@ -42,6 +43,7 @@ export async function createTestRuntime(
     { serverUrl: 'https://server.example' },
     addDefaults<PlatformServices>(
       {
+        notificationDisplay: new TestNotificationDisplay(),
         secureStorage: createMemoryStorage({ sessionToken: 'session-token' }),
         storage: createMemoryStorage({ 'v1:account': JSON.stringify({ user: testUser }) }),
         ...services,

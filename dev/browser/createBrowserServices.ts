@@ -1,6 +1,7 @@
 import { version } from '../../package.json';
 import type { PlatformServices } from '../../src/platform/services';
 import { FakeBilling } from '../FakeBilling';
+import { FakePush } from '../FakePush';
 import { browserAudioSession } from './browserAudioSession';
 import { browserBackgroundActivity, browserBackgroundPushToTalk } from './browserBackground';
 import { browserDateTimePicker } from './browserDateTimePicker';
@@ -11,12 +12,14 @@ import { browserScreenCapture } from './browserScreenCapture';
 import { browserSoundPlayer } from './browserSoundPlayer';
 import { browserWebRtc } from './browserWebRtc';
 import { CanvasVideoEffects } from './CanvasVideoEffects';
+import { createBrowserNotificationDisplay } from './createBrowserNotificationDisplay';
 import { createTabStorage } from './createTabStorage';
 
 export function createBrowserServices(): PlatformServices {
   // In the browser's console, `fakeBilling.outcome = 'fail'` makes the store fail.
   const fakeBilling = new FakeBilling();
-  Object.assign(globalThis, { fakeBilling });
+  const fakePush = new FakePush();
+  Object.assign(globalThis, { fakeBilling, fakePush });
 
   return {
     appVersion: version,
@@ -29,7 +32,9 @@ export function createBrowserServices(): PlatformServices {
     fileStore: browserFileStore,
     fileSystem: browserFileSystem,
     fileUi: browserFileUi,
+    notificationDisplay: createBrowserNotificationDisplay(),
     photoPicker: browserPhotoPicker,
+    push: fakePush,
     qrCamera: browserQrCamera,
     screenCapture: browserScreenCapture,
     secureStorage: createTabStorage('keychain:'),

@@ -4,6 +4,7 @@ import { addConnectionListeners } from '../features/connection/connectionListene
 import { addScheduleListeners } from '../features/events/scheduleListeners';
 import { addInviteListeners } from '../features/invites/inviteListeners';
 import { addBlockListeners } from '../features/blocks/blockListeners';
+import { addNotificationListeners } from '../features/notifications/notificationListeners';
 import { addPollListeners } from '../features/polls/pollListeners';
 import { addQuestionListeners } from '../features/questions/questionListeners';
 import { addReportListeners } from '../features/reports/reportListeners';
@@ -22,6 +23,7 @@ export function addAppListeners(startListening: StartListening): void {
   addConnectionListeners(startListening);
   addInviteListeners(startListening);
   addReportListeners(startListening);
+  addNotificationListeners(startListening);
   addPollListeners(startListening);
   addQuestionListeners(startListening);
   addLiveListeners(startListening);

@@ -14,7 +14,15 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
   drafts: ['byRoomId'],
   navigation: ['requestedRoute'],
   outbox: ['messages'],
-  preferences: ['appearance', 'isHandsFree', 'areSoundsEnabled', 'isVibrationEnabled'],
+  notifications: ['hasRequestedPermission', 'handledIdsByRoom'],
+  preferences: [
+    'appearance',
+    'isHandsFree',
+    'areSoundsEnabled',
+    'isVibrationEnabled',
+    'areNotificationsEnabled',
+    'isStayConnectedEnabled',
+  ],
   rooms: ['ids', 'entities', 'isLoaded'],
 };
 

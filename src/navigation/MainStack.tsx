@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { useScreenFocusReporting } from '../features/notifications/useScreenFocusReporting';
 import { RoomProvider } from '../features/rooms/components/RoomProvider';
 import { BlockedPeopleScreen } from '../screens/main/BlockedPeopleScreen';
 import { CreateRoomScreen } from '../screens/main/CreateRoomScreen';
@@ -20,6 +21,7 @@ import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
 import { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/settings/EditProfileScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
+import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { TalkSettingsScreen } from '../screens/settings/TalkSettingsScreen';
 import { PinnedMessagesScreen } from '../screens/room/PinnedMessagesScreen';
@@ -49,6 +51,7 @@ function renderRoomLayout({
 
 export function MainStack() {
   const containerProps = useRequestedRoute();
+  useScreenFocusReporting(containerProps.ref);
 
   return (
     <ThemedNavigationContainer {...containerProps}>
@@ -62,6 +65,7 @@ export function MainStack() {
         <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
 
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         <Stack.Screen name="TalkSettings" component={TalkSettingsScreen} />
         <Stack.Screen name="Appearance" component={AppearanceScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -34,6 +34,7 @@ export type MainStackParams = {
   BlockedPeople: undefined;
 
   EditProfile: undefined;
+  NotificationSettings: undefined;
   TalkSettings: undefined;
   Appearance: undefined;
   Privacy: undefined;

@@ -8,6 +8,8 @@ export interface Preferences {
   isHandsFree: boolean;
   areSoundsEnabled: boolean;
   isVibrationEnabled: boolean;
+  areNotificationsEnabled: boolean;
+  isStayConnectedEnabled: boolean;
 }
 
 const initialState: Preferences = {
@@ -15,6 +17,8 @@ const initialState: Preferences = {
   isHandsFree: false,
   areSoundsEnabled: true,
   isVibrationEnabled: true,
+  areNotificationsEnabled: true,
+  isStayConnectedEnabled: false,
 };
 
 export const preferencesSlice = createSlice({

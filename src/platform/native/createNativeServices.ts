@@ -6,6 +6,8 @@ import type { PlatformServices } from '../services';
 import NativeAudioSession from '../specs/NativeAudioSession';
 import NativeVideoEffects from '../specs/NativeVideoEffects';
 import { createBackgroundServices } from './createBackgroundServices';
+import { createNativePush } from './createNativePush';
+import { createNotifeeDisplay } from './createNotifeeDisplay';
 import { createSentryReporter } from './createSentryReporter';
 import { FrameProcessorEffects } from './FrameProcessorEffects';
 import { keychainStorage } from './keychainStorage';
@@ -34,7 +36,9 @@ export function createNativeServices(config: AppConfig): PlatformServices {
     fileStore: nativeFileStore,
     fileSystem: nativeFileSystem,
     fileUi: nativeFileUi,
+    notificationDisplay: createNotifeeDisplay(),
     photoPicker: nativePhotoPicker,
+    push: createNativePush(),
     qrCamera: nativeQrCamera,
     screenCapture: nativeScreenCapture,
     secureStorage: keychainStorage,

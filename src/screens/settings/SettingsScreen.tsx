@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import Gem from 'lucide-react-native/icons/gem';
 import Info from 'lucide-react-native/icons/info';
 import Palette from 'lucide-react-native/icons/palette';
@@ -16,6 +17,7 @@ import { AirtimeCard } from '../../features/account/components/AirtimeCard';
 import { useCurrentUser } from '../../features/account/useCurrentUser';
 import { TIER_NAMES } from '../../features/billing/lib/planLabels';
 import { OfflineBanner } from '../../features/connection/OfflineBanner';
+import { selectAreNotificationsOn } from '../../features/notifications/notificationSelectors';
 import { APPEARANCE_NAMES } from '../../features/preferences/appearanceNames';
 import { useMainNavigation } from '../../navigation/types';
 
@@ -23,6 +25,7 @@ export function SettingsScreen() {
   const navigation = useMainNavigation();
   const user = useCurrentUser();
   const appearance = useAppSelector(state => state.preferences.appearance);
+  const areNotificationsOn = useAppSelector(selectAreNotificationsOn);
 
   return (
     <Screen>
@@ -45,6 +48,12 @@ export function SettingsScreen() {
             icon={Gem}
             value={TIER_NAMES[user.tier]}
             onPress={() => navigation.navigate('Plans')}
+          />
+          <ListRow
+            title="Notifications"
+            icon={Bell}
+            value={areNotificationsOn ? 'On' : 'Off'}
+            onPress={() => navigation.navigate('NotificationSettings')}
           />
           <ListRow
             title="Talk and sound"

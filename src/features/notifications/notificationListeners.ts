@@ -1,0 +1,132 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { api, type RoomNotification } from '../../api/generated';
+import { getEventAction } from '../../api/serverEvents';
+import { listenToEvent } from '../../app/listenToEvent';
+import { appStarted, matchChange, type StartListening } from '../../app/redux';
+import { routeRequested } from '../../navigation/navigationSlice';
+import {
+  clockSynchronized,
+  foregroundChanged,
+  selectIsForeground,
+} from '../connection/connectionSlice';
+import { selectRoom } from '../rooms/roomsSlice';
+import { sessionNotFound, signedOut } from '../session/sessionSlice';
+import { getNotificationRoute } from './lib/notificationRoutes';
+import { selectIsTargetVisible, selectRemainingMs } from './notificationSelectors';
+import { screenFocused } from './notificationsSlice';
+import {
+  isSystemDeliveryActive,
+  notificationShown,
+  showNotification,
+  synchronizeNotifications,
+  withdrawNotifications,
+} from './notificationThunks';
+import { addRegistrationListeners } from './registrationListeners';
+
+/** Android drops an app's new notifications once it has a few dozen. */
+const MAX_SHOWN_COUNT = 20;
+
+function addDisplayListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: appStarted,
+    effect(_action, { dispatch, extra: { services } }) {
+      const openTarget = (notification: RoomNotification) => {
+        dispatch(routeRequested(getNotificationRoute(notification)));
+      };
+      services.notificationDisplay.onPress(openTarget);
+      services.push.onPress(openTarget);
+      services.push.onMessage(notification => {
+        dispatch(showNotification(notification)).catch(services.crashReporter.reportError);
+      });
+    },
+  });
+
+  listenToEvent(
+    startListening,
+    'notification.created',
+    async ({ notification }, { dispatch, getState, extra }) => {
+      const state = getState();
+      if (selectIsForeground(state) || !isSystemDeliveryActive(state, extra.services.push)) {
+        await dispatch(showNotification(notification));
+      }
+    },
+  );
+
+  listenToEvent(startListening, 'connection.ready', (_event, { dispatch }) =>
+    dispatch(synchronizeNotifications()),
+  );
+}
+
+function addWithdrawalListeners(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(screenFocused, foregroundChanged),
+    effect(_action, { dispatch, getState }) {
+      const state = getState();
+      return dispatch(withdrawNotifications(shown => selectIsTargetVisible(state, shown)));
+    },
+  });
+
+  listenToEvent(startListening, 'chat.removed', ({ removals }, { dispatch }) => {
+    const messageIds = new Set(removals.map(removal => removal.messageId));
+    return dispatch(withdrawNotifications(({ subjectId }) => messageIds.has(subjectId)));
+  });
+
+  listenToEvent(startListening, 'pin.removed', ({ pinId }, { dispatch }) =>
+    dispatch(withdrawNotifications(({ subjectId }) => subjectId === pinId)),
+  );
+
+  listenToEvent(startListening, 'chat.invalidated', (_event, { dispatch }) =>
+    dispatch(synchronizeNotifications()),
+  );
+
+  startListening({
+    predicate: matchChange(state => state.rooms.ids),
+    effect(_action, { dispatch, getState }) {
+      const state = getState();
+      return dispatch(
+        withdrawNotifications(({ roomId }) => state.rooms.isLoaded && !selectRoom(state, roomId)),
+      );
+    },
+  });
+
+  startListening({
+    matcher: isAnyOf(signedOut, sessionNotFound),
+    effect: (_action, { dispatch }) => dispatch(withdrawNotifications(() => true)),
+  });
+
+  // Withdraws the oldest notifications beyond the limit now, and each of the others at its expiry.
+  startListening({
+    matcher: isAnyOf(notificationShown, clockSynchronized, foregroundChanged),
+    async effect(_action, { cancelActiveListeners, delay, pause, getState, extra }) {
+      cancelActiveListeners();
+      const display = extra.services.notificationDisplay;
+      const shown = await pause(display.listShown());
+
+      shown.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
+      await Promise.all(shown.splice(MAX_SHOWN_COUNT).map(({ id }) => display.withdraw(id)));
+
+      shown.sort((a, b) => Date.parse(a.expiresAt) - Date.parse(b.expiresAt));
+      for (const notification of shown) {
+        await delay(Math.max(0, selectRemainingMs(getState(), notification)));
+        await display.withdraw(notification.id);
+      }
+    },
+  });
+}
+
+export function addNotificationListeners(startListening: StartListening): void {
+  addRegistrationListeners(startListening);
+  addDisplayListeners(startListening);
+  addWithdrawalListeners(startListening);
+
+  // The list of levels has one item per room, whose default depends on the user's role.
+  const membershipUpdated = getEventAction('membership.updated');
+  startListening({
+    predicate: (action, state, previousState) =>
+      membershipUpdated.match(action) || state.rooms.ids.length > previousState.rooms.ids.length,
+    effect(_action, { dispatch }) {
+      dispatch(api.util.invalidateTags(['NotificationLevels']));
+    },
+  });
+}

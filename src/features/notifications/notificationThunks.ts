@@ -1,0 +1,73 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import { api, type RoomNotification } from '../../api/generated';
+import { FETCH_ONCE } from '../../api/queryOptions';
+import type { AppThunk, RootState } from '../../app/redux';
+import type { Push } from '../../platform/push';
+import {
+  selectAreNotificationsOn,
+  selectIsHandled,
+  selectIsTargetVisible,
+  selectRemainingMs,
+} from './notificationSelectors';
+import { idHandled } from './notificationsSlice';
+
+export const notificationShown = createAction('notifications/notificationShown');
+
+/** Whether the operating system shows what arrives while the app is not in the foreground. */
+export function isSystemDeliveryActive(state: RootState, push: Push): boolean {
+  return push.hasSystemDelivery && Boolean(state.account.user?.pushToken);
+}
+
+/** The socket, a push and a reconnect can each bring the same notification. It is shown once. */
+export function showNotification(notification: RoomNotification): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    const state = getState();
+    if (state.session.status !== 'signedIn' || selectIsHandled(state, notification)) {
+      return;
+    }
+    dispatch(idHandled({ roomId: notification.roomId, id: notification.id }));
+
+    const remainingMs = selectRemainingMs(state, notification);
+    // Nothing on the Engage tab changes when a reminder is due.
+    const isRedundant =
+      notification.kind !== 'event_reminder' && selectIsTargetVisible(state, notification);
+    if (selectAreNotificationsOn(state) && remainingMs > 0 && !isRedundant) {
+      await services.notificationDisplay.show(notification, remainingMs);
+      dispatch(notificationShown());
+    }
+  };
+}
+
+export function withdrawNotifications(
+  predicate: (notification: RoomNotification) => boolean,
+): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { services: { notificationDisplay } }) => {
+    const matches = (await notificationDisplay.listShown()).filter(predicate);
+    await Promise.all(matches.map(({ id }) => notificationDisplay.withdraw(id)));
+  };
+}
+
+/** Withdraws what became obsolete while the socket was closed, and shows what was missed. */
+export function synchronizeNotifications(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    // Listed before the request, because the response cannot contain a later notification.
+    const shownNotifications = await services.notificationDisplay.listShown();
+    const { data, isSuccess } = await dispatch(
+      api.endpoints.listNotifications.initiate(undefined, FETCH_ONCE),
+    );
+    if (!isSuccess) {
+      return;
+    }
+
+    const obsoleteIds = new Set(shownNotifications.map(({ id }) => id));
+    data.items.forEach(({ id }) => obsoleteIds.delete(id));
+    await dispatch(withdrawNotifications(({ id }) => obsoleteIds.has(id)));
+
+    if (!isSystemDeliveryActive(getState(), services.push)) {
+      for (const notification of data.items) {
+        await dispatch(showNotification(notification));
+      }
+    }
+  };
+}

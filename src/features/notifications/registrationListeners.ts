@@ -1,0 +1,64 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { api } from '../../api/generated';
+import type { RootState, StartListening } from '../../app/redux';
+import { foregroundChanged, selectIsForeground } from '../connection/connectionSlice';
+import { signedIn } from '../session/sessionSlice';
+import { selectShouldStayConnected } from './notificationSelectors';
+import { checkPermission, requestPermission, synchronizePushToken } from './registrationThunks';
+
+/** The user has a room to hear from, and no dialog about the microphone is due on these screens. */
+function isPermissionRequestDue(state: RootState): boolean {
+  const { focusedScreen, hasRequestedPermission, isPermitted } = state.notifications;
+  return (
+    isPermitted === false &&
+    !hasRequestedPermission &&
+    state.preferences.areNotificationsEnabled &&
+    selectIsForeground(state) &&
+    state.rooms.ids.length > 0 &&
+    (focusedScreen?.name === 'Chat' || focusedScreen?.name === 'Rooms')
+  );
+}
+
+/** Keeps the phone reachable: the permission, the push token and Android's "Stay connected". */
+export function addRegistrationListeners(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(foregroundChanged, signedIn),
+    effect: (_action, { dispatch }) => dispatch(checkPermission()),
+  });
+
+  startListening({
+    predicate: (_action, state) => isPermissionRequestDue(state),
+    effect: (_action, { dispatch }) => dispatch(requestPermission()),
+  });
+
+  // Each connection loads the user, whose token the server may have cleared.
+  startListening({
+    matcher: api.endpoints.getMe.matchFulfilled,
+    effect: (_action, { dispatch }) => dispatch(synchronizePushToken()),
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      state.session.status === 'signedIn' &&
+      state.preferences.areNotificationsEnabled !==
+        previousState.preferences.areNotificationsEnabled,
+    effect: (_action, { dispatch }) => dispatch(synchronizePushToken()),
+  });
+
+  // Android refuses to start a foreground service from the background.
+  const canStartService = (state: RootState) =>
+    selectShouldStayConnected(state) && selectIsForeground(state);
+  startListening({
+    predicate: (_action, state, previousState) =>
+      canStartService(state) && !canStartService(previousState),
+    effect: (_action, { extra: { services } }) =>
+      services.backgroundActivity.start('messages', 'Connected for new messages'),
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      !selectShouldStayConnected(state) && selectShouldStayConnected(previousState),
+    effect: (_action, { extra: { services } }) => services.backgroundActivity.stop('messages'),
+  });
+}

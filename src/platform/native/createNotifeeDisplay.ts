@@ -1,0 +1,110 @@
+import notifee, {
+  type AndroidChannel,
+  AndroidImportance,
+  AndroidStyle,
+  AuthorizationStatus,
+  type Event,
+  EventType,
+  type Notification,
+  type NotificationSettings,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+
+import type { RoomNotification } from '../../api/generated';
+import type { NotificationDisplay } from '../notificationDisplay';
+import { BufferedEmitter } from './BufferedEmitter';
+
+function getChannel({ kind, isMention }: RoomNotification): AndroidChannel {
+  const importance = AndroidImportance.HIGH;
+  if (kind === 'message') {
+    return isMention
+      ? { id: 'mentions', name: 'Mentions', importance }
+      : { id: 'messages', name: 'Messages', importance };
+  }
+  return kind === 'member_waiting' || kind === 'report'
+    ? { id: 'hosting', name: 'Join requests and reports', importance }
+    : { id: 'activity', name: 'Meet pins, events and broadcasts', importance };
+}
+
+/** Android renders a notification's title and body as HTML. */
+function escapeHtml(text: string): string {
+  return text.replace(/&/g, '&amp;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
+}
+
+async function showOnAndroid(notification: RoomNotification, timeoutMs: number): Promise<void> {
+  const body = escapeHtml(notification.body);
+  await notifee.displayNotification({
+    id: notification.id,
+    title: escapeHtml(notification.title),
+    body,
+    data: { notification: JSON.stringify(notification) },
+    android: {
+      channelId: await notifee.createChannel(getChannel(notification)),
+      smallIcon: 'ic_notification',
+      style: { type: AndroidStyle.BIGTEXT, text: body },
+      pressAction: { id: 'default' },
+      timestamp: Date.parse(notification.createdAt),
+      showTimestamp: true,
+      timeoutAfter: timeoutMs,
+    },
+  });
+}
+
+/** iOS has no timeout, and a suspended app cannot withdraw, so disappearing text is left out. */
+async function showOnIos(notification: RoomNotification): Promise<void> {
+  const body = notification.redactedBody ?? notification.body;
+  await notifee.displayNotification({
+    id: notification.id,
+    title: notification.title,
+    body,
+    data: { notification: JSON.stringify({ ...notification, body }) },
+    ios: { threadId: notification.roomId, sound: 'default' },
+  });
+}
+
+/** Returns `undefined` for the app's other notifications, such as the foreground service's. */
+function parseNotification(source: Notification | undefined): RoomNotification | undefined {
+  const json = source?.data?.notification;
+  return typeof json === 'string' ? (JSON.parse(json) as RoomNotification) : undefined;
+}
+
+function isAuthorized(settings: NotificationSettings): boolean {
+  return settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
+export function createNotifeeDisplay(): NotificationDisplay {
+  const isAndroid = Platform.OS === 'android';
+  const presses = new BufferedEmitter<RoomNotification>();
+
+  function handlePress(source: Notification | undefined): void {
+    const notification = parseNotification(source);
+    if (notification) {
+      presses.emit(notification);
+    }
+  }
+
+  function handleEvent({ type, detail }: Event): void {
+    if (type === EventType.PRESS) {
+      handlePress(detail.notification);
+    }
+  }
+
+  // Registered at launch, because the tap that started the app arrives before `onPress` is called.
+  notifee.onForegroundEvent(handleEvent);
+  notifee.onBackgroundEvent(event => Promise.resolve(handleEvent(event)));
+  if (isAndroid) {
+    void notifee.getInitialNotification().then(initial => handlePress(initial?.notification));
+  }
+
+  return {
+    hasPermission: () => notifee.getNotificationSettings().then(isAuthorized),
+    requestPermission: () => notifee.requestPermission().then(isAuthorized),
+    show: isAndroid ? showOnAndroid : showOnIos,
+    async listShown() {
+      const entries = await notifee.getDisplayedNotifications();
+      return entries.flatMap(entry => parseNotification(entry.notification) ?? []);
+    },
+    withdraw: notificationId => notifee.cancelDisplayedNotification(notificationId),
+    onPress: listener => presses.addListener(listener),
+  };
+}

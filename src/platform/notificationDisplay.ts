@@ -1,0 +1,15 @@
+import type { RoomNotification } from '../api/generated';
+import type { NotificationListener } from './push';
+
+export interface NotificationDisplay {
+  hasPermission(): Promise<boolean>;
+  /** Shows the system's dialog, unless the user has already answered it. */
+  requestPermission(): Promise<boolean>;
+  /** Android withdraws the notification after `timeoutMs`, even if the app is not running. */
+  show(notification: RoomNotification, timeoutMs: number): Promise<void>;
+  /** Includes pushes that the operating system showed, and notifications of an earlier launch. */
+  listShown(): Promise<RoomNotification[]>;
+  withdraw(notificationId: string): Promise<void>;
+  /** Reports a tap on a notification from `show`, including one that launched the app. */
+  onPress(listener: NotificationListener): void;
+}

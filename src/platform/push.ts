@@ -1,0 +1,15 @@
+import type { RoomNotification } from '../api/generated';
+
+export type NotificationListener = (notification: RoomNotification) => void;
+
+/** The phone's push service: APNs on iOS. Android has none, and relies on the app's own socket. */
+export interface Push {
+  /** Whether the operating system shows a push by itself while the app is in the background. */
+  readonly hasSystemDelivery: boolean;
+  /** Resolves with the device token, or `null` if the phone has no push service. */
+  register(): Promise<string | null>;
+  /** Reports a push that arrived in the foreground. The operating system does not show it. */
+  onMessage(listener: NotificationListener): void;
+  /** Reports a tap on a push that the operating system showed, including one that launched the app. */
+  onPress(listener: NotificationListener): void;
+}
