@@ -10,7 +10,8 @@ import { consoleMailer } from './consoleMailer.js';
 import { consolePushSender } from './consolePushSender.js';
 import { createDatabaseIfAbsent, DEVELOPMENT_DATABASE_URL } from './databases.js';
 import { createFakeStores } from './fakeStores.js';
-import { seedDatabase } from './seed/seedDatabase.js';
+import { startEchoBot } from './echoBot/startEchoBot.js';
+import { seedDatabase, WALKIE_ROOM_ID } from './seed/seedDatabase.js';
 import { TEST_LOGINS } from './seed/testLogins.js';
 
 /** Set `HOST` to this computer's LAN address to use the server from a phone. */
@@ -46,7 +47,11 @@ const server = await startServer(config, {
   stores: createFakeStores(),
 });
 await seedDatabase(server.context);
-stopOnSignal(() => server.stop());
+const stopEchoBot = await startEchoBot(server, WALKIE_ROOM_ID);
+stopOnSignal(() => {
+  stopEchoBot();
+  return server.stop();
+});
 
 console.log(`Squelch server: ${config.PUBLIC_URL}`);
 console.log('Test logins (their sign-in codes are printed here):');

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 /**
  * - `online` forwards.
@@ -9,7 +10,7 @@ import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 type ProxyMode = 'online' | 'offline' | 'blackhole';
 
 /** A faulty network between one client and the server. Give the client `url` as its server address. */
-export async function startTcpProxy(serverUrl: string, getOneWayDelayMs = () => 0) {
+export async function startTcpProxy(serverUrl: string, getOneWayDelayMs?: () => number) {
   const sockets = new Set<Socket>();
   const stalledSockets = new WeakSet<Socket>();
   let mode: ProxyMode = 'online';
@@ -20,7 +21,7 @@ export async function startTcpProxy(serverUrl: string, getOneWayDelayMs = () => 
       if (stalledSockets.has(source)) {
         return;
       }
-      const delay = new Promise(resolve => setTimeout(resolve, getOneWayDelayMs()));
+      const delay = getOneWayDelayMs && sleep(getOneWayDelayMs());
       previousDelivery = Promise.all([previousDelivery, delay]).then(deliver);
     }
 

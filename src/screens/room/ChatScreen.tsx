@@ -1,12 +1,16 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import Search from 'lucide-react-native/icons/search';
 
+import { useAppSelector } from '../../app/redux';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ChatView } from '../../features/chat/components/ChatView';
 import { useTypingLabel } from '../../features/chat/hooks/useTypingLabel';
 import { RoomHeader } from '../../features/rooms/components/RoomHeader';
 import { useRoom } from '../../features/rooms/RoomContext';
+import { CompactTalkButton } from '../../features/talk/components/CompactTalkButton';
+import { TalkBar } from '../../features/talk/components/TalkBar';
+import { selectAudibleWalkieRoomId } from '../../features/talk/talkSelectors';
 import { type RoomTabParams, useMainNavigation } from '../../navigation/types';
 
 function ChatHeader() {
@@ -26,10 +30,17 @@ function ChatHeader() {
 }
 
 export function ChatScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Chat'>) {
+  const room = useRoom();
+  const hasTalkButton = useAppSelector(selectAudibleWalkieRoomId) === room.id;
+
   return (
     <Screen>
       <ChatHeader />
-      <ChatView jumpTarget={route.params} />
+      <TalkBar hasButton={!hasTalkButton} />
+      <ChatView
+        jumpTarget={route.params}
+        composerTrailing={hasTalkButton ? <CompactTalkButton roomId={room.id} /> : undefined}
+      />
     </Screen>
   );
 }

@@ -10,7 +10,8 @@ import { OpenPollCard } from '../../features/polls/components/OpenPollCard';
 import { RoomHeader } from '../../features/rooms/components/RoomHeader';
 import { describeAttendance } from '../../features/rooms/lib/roomLabels';
 import { useRoom } from '../../features/rooms/RoomContext';
-import { ChannelAction } from '../../features/talk/components/ChannelAction';
+import { useChannelAction } from '../../features/talk/useChannelAction';
+import { Button } from '../../components/Button';
 import { ChannelCard } from '../../features/talk/components/ChannelCard';
 import { MemberStrip } from '../../features/talk/components/MemberStrip';
 import { TalkButton } from '../../features/talk/components/TalkButton';
@@ -25,6 +26,7 @@ export function TalkScreen() {
   const room = useRoom();
   const dispatch = useAppDispatch();
   const { width, height } = useWindowDimensions();
+  const action = useChannelAction();
   const isLandscape = width > height;
   const isCompact = height < MIN_REGULAR_HEIGHT;
 
@@ -44,13 +46,21 @@ export function TalkScreen() {
       >
         <View style={isLandscape && styles.landscapeStatus}>
           <View style={styles.status}>
-            <MemberStrip roomId={room.id} isCompact={isCompact} />
+            <View style={styles.members}>
+              {isCompact && action ? (
+                <Button {...action} variant="tonal" size="compact" />
+              ) : (
+                <MemberStrip roomId={room.id} isCompact={isCompact} />
+              )}
+            </View>
             <ChannelCard roomId={room.id} isCompact={isCompact} />
             <OpenPollCard />
           </View>
-          <View style={!isCompact && styles.reservedAction}>
-            <ChannelAction />
-          </View>
+          {!isCompact && (
+            <View style={styles.action}>
+              {action && <Button {...action} variant="text" size="compact" />}
+            </View>
+          )}
           {isLandscape && <TalkOptions />}
         </View>
         <TalkButton roomId={room.id} />
@@ -69,7 +79,8 @@ const useStyles = makeStyles(({ spacing }) => ({
   landscapeBody: { flexDirection: 'row', gap: spacing.xl },
   landscapeStatus: { flex: 1, justifyContent: 'space-between' },
   status: { gap: spacing.md },
-  // The space is kept while there is no action, so that the talk button does not move.
-  reservedAction: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.sm },
+  // Both keep their height when an action comes or goes, so that the talk button does not move.
+  members: { minHeight: 63, justifyContent: 'center' },
+  action: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.sm },
   spacedOptions: { paddingTop: spacing.xl, paddingBottom: spacing.xs },
 }));

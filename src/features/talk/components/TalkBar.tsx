@@ -53,7 +53,7 @@ function AudibleTalkBar({ room, hasButton = true, style }: Props & { room: Room 
         </Text>
         {speaker && <LevelMeter direction={speaker.direction} height={18} />}
       </View>
-      {(hasButton || isOtherRoom) && <CompactTalkButton roomId={room.id} />}
+      {hasButton && <CompactTalkButton roomId={room.id} />}
     </View>
   );
 }

@@ -49,6 +49,7 @@ export function TalkButton({ roomId }: { roomId: string }) {
 
   return (
     <View
+      testID="talk-button-area"
       style={styles.container}
       onLayout={({ nativeEvent: { layout } }) =>
         setRingSize(Math.min(layout.width, layout.height, MAX_RING_SIZE))

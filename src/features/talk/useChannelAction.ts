@@ -1,14 +1,14 @@
-import { useDependencies } from '../../../app/dependencies';
-import { useAppSelector } from '../../../app/redux';
-import { Button } from '../../../components/Button';
-import { useMainNavigation } from '../../../navigation/types';
-import { selectPlayback } from '../../replay/replaySlice';
-import { useRoom } from '../../rooms/RoomContext';
-import { useToast } from '../../toast/useToast';
-import { selectTalkAvailability } from '../talkSelectors';
-import { useCurrentSpeaker } from '../useCurrentSpeaker';
+import { useDependencies } from '../../app/dependencies';
+import { useAppSelector } from '../../app/redux';
+import { useMainNavigation } from '../../navigation/types';
+import { selectPlayback } from '../replay/replaySlice';
+import { useRoom } from '../rooms/RoomContext';
+import { useToast } from '../toast/useToast';
+import { selectTalkAvailability } from './talkSelectors';
+import { useCurrentSpeaker } from './useCurrentSpeaker';
 
-function useChannelAction(): { label: string; onPress: () => unknown } | undefined {
+/** Returns the one thing that the user can do about the channel's state, if there is one. */
+export function useChannelAction(): { label: string; onPress: () => unknown } | undefined {
   const { id: roomId, permissions } = useRoom();
   const { realtime, services } = useDependencies();
   const { showError } = useToast();
@@ -37,10 +37,4 @@ function useChannelAction(): { label: string; onPress: () => unknown } | undefin
     return { label: 'Open Settings', onPress: () => services.systemUi.openSettings() };
   }
   return undefined;
-}
-
-/** The one thing that the user can do about the channel's state, if there is one. */
-export function ChannelAction() {
-  const action = useChannelAction();
-  return action ? <Button {...action} variant="text" size="compact" /> : null;
 }

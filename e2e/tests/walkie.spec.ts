@@ -1,0 +1,221 @@
+import { listTurns } from '../../server/src/repositories/turns.js';
+import { updateUser } from '../../server/src/repositories/users.js';
+import {
+  getSentPacketCount,
+  getToneDurationMs,
+  listSounds,
+  setMicrophoneTone,
+} from '../support/audioProbe.js';
+import { expect } from '../support/fixtures.js';
+import {
+  HOST_TONE_HZ,
+  MEMBER_TONE_HZ,
+  pressTalkButton,
+  releaseTalkButton,
+  startTalking,
+  test,
+} from '../support/walkie.js';
+
+const OFF_AIR_TONE_HZ = 2400;
+
+test(
+  'a new account has no rooms, and its first walkie room is live with the user as host',
+  { tag: '@acceptance-1' },
+  async ({ openPhone, server }) => {
+    const email = 'new-user@squelch.test';
+    const phone = await openPhone();
+    await phone.getField('Email').fill(email);
+    await phone.getButton('Send me a code').click();
+    await expect(phone.getField('6-digit code')).toBeVisible();
+    await phone.getField('6-digit code').fill(server.smtpServer.getSignInCode(email));
+    await phone.getField('Your name').fill('Alex');
+    await phone.getButton(/continue/i).click();
+    await expect(phone.getText('Create or join a room')).toBeVisible();
+
+    await phone.getButton('Create').click();
+    await phone.getField('Room name').fill('Road Trip');
+    await phone.getButton('Create room').click();
+    await expect(phone.getButton('Hold to talk')).toBeEnabled();
+    await phone.getButton('Room menu').click();
+    await phone.getButton(/^Room info/).click();
+    await expect(phone.getText('Host')).toBeVisible();
+    await phone.getButton('Back').click();
+    await phone.getButton('Back').click();
+
+    await expect(phone.getButton(/^Road Trip/)).toContainText('Live');
+  },
+);
+
+test(
+  'a listener sees the speaker and "Channel busy"',
+  { tag: '@acceptance-2' },
+  async ({ walkie }) => {
+    const [speaker, listener] = await Promise.all([
+      walkie.enter(walkie.host),
+      walkie.enter(walkie.member),
+    ]);
+
+    await startTalking(speaker);
+
+    await expect(listener.getText('Maya is talking')).toBeVisible();
+    await expect(listener.getButton('Channel busy')).toBeDisabled();
+  },
+);
+
+test(
+  'holding for 15 s gives one 10 s turn that ends with the click',
+  { tag: '@acceptance-3' },
+  async ({ server, walkie }) => {
+    await walkie.host.patch(`/rooms/${walkie.room.id}`, { turnLimitSec: 10 });
+    const speaker = await walkie.enter(walkie.host);
+
+    await pressTalkButton(speaker);
+    await speaker.page.waitForTimeout(15_000);
+
+    await expect(speaker.getButton('Hold to talk')).toBeEnabled();
+    expect(await listSounds(speaker)).toEqual(['granted', 'warning', 'ended']);
+    const turnIds = await server.context.relay.listReplayableTurnIds(walkie.room.id);
+    expect(await listTurns(server.db, turnIds)).toMatchObject([{ durationSec: 10 }]);
+    await releaseTalkButton(speaker);
+    await startTalking(speaker);
+  },
+);
+
+test(
+  'a free user with 29 minutes of airtime is stopped after 60 s',
+  { tag: '@acceptance-4' },
+  async ({ server, walkie }) => {
+    const airtimeResetsAt = new Date(Date.now() + 3_600_000);
+    await updateUser(server.db, walkie.host.id, {
+      airtimeTodayMs: 29 * 60_000,
+      airtimeDate: '2027-01-01',
+      airtimeResetsAt,
+    });
+    await walkie.host.patch(`/rooms/${walkie.room.id}`, { turnLimitSec: 120 });
+    const speaker = await walkie.enter(walkie.host);
+    await expect(speaker.getText('1 min of airtime left today')).toBeVisible();
+
+    await startTalking(speaker);
+    server.clock.advance(60_000);
+
+    await expect(speaker.getButton('No airtime left')).toBeDisabled();
+    await expect(speaker.getText('Daily limit reached')).toBeVisible();
+  },
+);
+
+test("the listener decodes the speaker's tone during the turn and only then", async ({
+  walkie,
+}) => {
+  const [speaker, listener] = await Promise.all([
+    walkie.enter(walkie.host),
+    walkie.enter(walkie.member),
+  ]);
+  await setMicrophoneTone(speaker, OFF_AIR_TONE_HZ);
+  await speaker.page.waitForTimeout(500);
+  expect(await getSentPacketCount(speaker)).toBe(0);
+
+  await setMicrophoneTone(speaker, HOST_TONE_HZ);
+  await startTalking(speaker);
+  await expect.poll(() => getToneDurationMs(listener, HOST_TONE_HZ)).toBeGreaterThan(500);
+  await releaseTalkButton(speaker);
+  await expect(listener.getButton('Hold to talk')).toBeEnabled();
+  const sentPacketCount = await getSentPacketCount(speaker);
+  await setMicrophoneTone(speaker, OFF_AIR_TONE_HZ);
+  await speaker.page.waitForTimeout(500);
+
+  expect(await getSentPacketCount(speaker)).toBe(sentPacketCount);
+  expect(await getToneDurationMs(listener, OFF_AIR_TONE_HZ)).toBe(0);
+  expect(await listSounds(listener)).toEqual(['granted', 'ended']);
+});
+
+test('a 100 ms tone at the click arrives whole when the microphone takes 2 s to open', async ({
+  walkie,
+}) => {
+  const listener = await walkie.enter(walkie.member);
+  const speaker = await walkie.enter(walkie.host, { captureDelayMs: 2000 });
+  await speaker.page.evaluate(() => {
+    const { audioContext, gain } = window.audioProbe;
+    gain.gain.value = 0;
+    window.audioProbe.onSound = name => {
+      if (name === 'granted') {
+        const startTime = audioContext.currentTime + 0.02;
+        gain.gain.setValueAtTime(0.3, startTime).setValueAtTime(0, startTime + 0.1);
+      }
+    };
+  });
+
+  await startTalking(speaker);
+
+  // The first and last 10 ms frames are partial, so their tone can be misread.
+  await expect.poll(() => getToneDurationMs(listener, HOST_TONE_HZ)).toBeGreaterThanOrEqual(80);
+});
+
+test('a user without microphone permission still hears', async ({ walkie }) => {
+  const [speaker, listener] = await Promise.all([
+    walkie.enter(walkie.host),
+    walkie.enter(walkie.member, { permissions: [] }),
+  ]);
+
+  await startTalking(speaker);
+
+  await expect(listener.getButton('Listen only')).toBeDisabled();
+  await expect.poll(() => getToneDurationMs(listener, HOST_TONE_HZ)).toBeGreaterThan(200);
+});
+
+test('audio works both ways after the network dropped all traffic during a turn', async ({
+  proxyNetwork,
+  walkie,
+}) => {
+  const network = await proxyNetwork(walkie.host);
+  const [hostPhone, memberPhone] = await Promise.all([
+    walkie.enter(walkie.host, { serverUrl: network.serverUrl }),
+    walkie.enter(walkie.member),
+  ]);
+  await startTalking(hostPhone);
+
+  network.setMode('blackhole');
+  await expect(memberPhone.getButton('Hold to talk')).toBeEnabled();
+  await expect(hostPhone.getButton('No connection')).toBeDisabled();
+  await releaseTalkButton(hostPhone);
+  network.setMode('online');
+
+  await setMicrophoneTone(hostPhone, OFF_AIR_TONE_HZ);
+  await startTalking(hostPhone);
+  await expect.poll(() => getToneDurationMs(memberPhone, OFF_AIR_TONE_HZ)).toBeGreaterThan(200);
+  await releaseTalkButton(hostPhone);
+  await startTalking(memberPhone);
+  await expect.poll(() => getToneDurationMs(hostPhone, MEMBER_TONE_HZ)).toBeGreaterThan(200);
+  await expect(memberPhone.getText(/^2 listening/)).toBeVisible();
+});
+
+test('a turn that was missed in a dead spot can be replayed', async ({ proxyNetwork, walkie }) => {
+  const network = await proxyNetwork(walkie.member);
+  const [speaker, listener] = await Promise.all([
+    walkie.enter(walkie.host),
+    walkie.enter(walkie.member, { serverUrl: network.serverUrl }),
+  ]);
+  network.setMode('offline');
+  await startTalking(speaker);
+  await speaker.page.waitForTimeout(600);
+  await releaseTalkButton(speaker);
+  await expect(speaker.getText('You spoke just now')).toBeVisible();
+  network.setMode('online');
+
+  await listener.getButton('Replay, 1 missed').click();
+  await listener.getButton('Play 1 missed turn').click();
+
+  await expect.poll(() => getToneDurationMs(listener, HOST_TONE_HZ)).toBeGreaterThan(400);
+  await expect(listener.getButton('Replay')).toBeVisible();
+});
+
+test('the room stays audible on the Rooms list, which has a talk control', async ({ walkie }) => {
+  const [speaker, listener] = await Promise.all([
+    walkie.enter(walkie.host),
+    walkie.enter(walkie.member),
+  ]);
+  await Promise.all([speaker, listener].map(phone => phone.getButton('Back').click()));
+
+  await startTalking(speaker);
+
+  await expect.poll(() => getToneDurationMs(listener, HOST_TONE_HZ)).toBeGreaterThan(200);
+});

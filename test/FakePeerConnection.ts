@@ -1,0 +1,44 @@
+/** Connects as soon as it has an answer, and "sends" a packet per `getStats` while it has a track. */
+export class FakePeerConnection {
+  connectionState = 'new';
+  sentTrack: unknown = null;
+  private sentPacketCount = 0;
+  private onStateChange = () => {};
+
+  get isSending(): boolean {
+    return this.sentTrack !== null && this.connectionState === 'connected';
+  }
+
+  addEventListener(type: string, listener: () => void): void {
+    if (type === 'connectionstatechange') {
+      this.onStateChange = listener;
+    }
+  }
+
+  addTransceiver() {
+    const replaceTrack = (track: unknown) => Promise.resolve(void (this.sentTrack = track));
+    return { sender: { replaceTrack } };
+  }
+
+  createOffer() {
+    return Promise.resolve({ type: 'offer', sdp: 'offer' });
+  }
+
+  setLocalDescription(): void {}
+
+  setRemoteDescription(): void {
+    this.connectionState = 'connected';
+    this.onStateChange();
+  }
+
+  getStats() {
+    this.sentPacketCount += Number(this.isSending);
+    return Promise.resolve([
+      { type: 'outbound-rtp', kind: 'audio', packetsSent: this.sentPacketCount },
+    ]);
+  }
+
+  close(): void {
+    this.connectionState = 'closed';
+  }
+}
