@@ -7,7 +7,7 @@ function createProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
-      '/node_modules/(?!(@?react-native|@?expo|jest-expo|@react-navigation|standard-navigation|@sentry/react-native|@legendapp|@noble|@notifee|@reduxjs|immer|lucide-react-native|react-redux|redux-remember))',
+      '/node_modules/(?!(@?react-native|@?expo|jest-expo|@react-navigation|standard-navigation|@sentry/react-native|@legendapp|@noble|@notifee|@reduxjs|immer|lucide-react-native|pbf|react-redux|redux-remember))',
     ],
   };
 }

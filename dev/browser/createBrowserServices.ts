@@ -7,6 +7,7 @@ import { browserBackgroundActivity, browserBackgroundPushToTalk } from './browse
 import { browserDateTimePicker } from './browserDateTimePicker';
 import { browserFileSystem, browserFileUi, browserPhotoPicker } from './browserFiles';
 import { browserFileStore } from './browserFileStore';
+import { browserGeolocation } from './browserGeolocation';
 import { browserQrCamera } from './browserQrCamera';
 import { browserScreenCapture } from './browserScreenCapture';
 import { browserSoundPlayer } from './browserSoundPlayer';
@@ -31,6 +32,7 @@ export function createBrowserServices(): PlatformServices {
     dateTimePicker: browserDateTimePicker,
     fileStore: browserFileStore,
     fileSystem: browserFileSystem,
+    geolocation: browserGeolocation,
     fileUi: browserFileUi,
     notificationDisplay: createBrowserNotificationDisplay(),
     photoPicker: browserPhotoPicker,

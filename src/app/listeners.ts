@@ -4,6 +4,7 @@ import { addConnectionListeners } from '../features/connection/connectionListene
 import { addScheduleListeners } from '../features/events/scheduleListeners';
 import { addInviteListeners } from '../features/invites/inviteListeners';
 import { addBlockListeners } from '../features/blocks/blockListeners';
+import { addMapListeners } from '../features/map/mapListeners';
 import { addNotificationListeners } from '../features/notifications/notificationListeners';
 import { addPollListeners } from '../features/polls/pollListeners';
 import { addQuestionListeners } from '../features/questions/questionListeners';
@@ -28,6 +29,7 @@ export function addAppListeners(startListening: StartListening): void {
   addQuestionListeners(startListening);
   addLiveListeners(startListening);
   addReplayListeners(startListening);
+  addMapListeners(startListening);
   addRoomListeners(startListening);
   addScheduleListeners(startListening);
   addSessionListeners(startListening);

@@ -12,6 +12,7 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
   blocks: ['ids', 'entities', 'isLoaded'],
   connection: ['clockOffsetMs'],
   drafts: ['byRoomId'],
+  map: ['hasRequestedPermission'],
   navigation: ['requestedRoute'],
   outbox: ['messages'],
   notifications: ['hasRequestedPermission', 'handledIdsByRoom'],

@@ -8,6 +8,7 @@ import { draftsSlice } from '../features/chat/draftsSlice';
 import { outboxSlice } from '../features/chat/outboxSlice';
 import { typingSlice } from '../features/chat/typingSlice';
 import { connectionSlice } from '../features/connection/connectionSlice';
+import { mapSlice } from '../features/map/mapSlice';
 import { notificationsSlice } from '../features/notifications/notificationsSlice';
 import { preferencesSlice } from '../features/preferences/preferencesSlice';
 import { liveSlice } from '../features/live/liveSlice';
@@ -26,6 +27,7 @@ const combinedReducer = combineSlices(
   connectionSlice,
   draftsSlice,
   liveSlice,
+  mapSlice,
   navigationSlice,
   notificationsSlice,
   outboxSlice,

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import MapIcon from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 
 import { useAppSelector } from '../app/redux';
@@ -8,8 +9,9 @@ import { ROOM_MODES } from '../features/rooms/lib/roomLabels';
 import { useRoom } from '../features/rooms/RoomContext';
 import { ChatScreen } from '../screens/room/ChatScreen';
 import { EngageScreen } from '../screens/room/EngageScreen';
+import { MapScreen } from '../screens/room/MapScreen';
 import { TalkScreen } from '../screens/room/TalkScreen';
-import { createTabOptions, renderTabBar } from './TabBar';
+import { createTabOptions, OVERLAY_TAB_BAR_STYLE, renderTabBar } from './TabBar';
 import type { RoomTabParams } from './types';
 
 const Tabs = createBottomTabNavigator<RoomTabParams>();
@@ -27,6 +29,13 @@ export function RoomTabs() {
         component={ChatScreen}
         options={createTabOptions('Chat', MessageCircle, unreadCount)}
       />
+      {room.permissions.includes('useMap') && (
+        <Tabs.Screen
+          name="Map"
+          component={MapScreen}
+          options={{ ...createTabOptions('Map', MapIcon), tabBarStyle: OVERLAY_TAB_BAR_STYLE }}
+        />
+      )}
       <Tabs.Screen
         name="Engage"
         component={EngageScreen}

@@ -5,12 +5,20 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import { useContext } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { CountBadge } from '../components/CountBadge';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { makeStyles, useTheme } from '../theme/theme';
+
+/** The `tabBarStyle` of a tab that draws under the bar and keeps its own controls clear of it. */
+export const OVERLAY_TAB_BAR_STYLE = {
+  position: 'absolute',
+  left: 0,
+  right: 0,
+  bottom: 0,
+} as const;
 
 export function createTabOptions(
   title: string,
@@ -34,15 +42,19 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   const { colors, spacing } = useTheme();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  const focusedOptions = descriptors[state.routes[state.index]?.key ?? '']?.options;
 
   return (
     <View
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
-      style={{
-        paddingLeft: insets.left,
-        paddingRight: insets.right,
-        paddingBottom: Math.max(insets.bottom, spacing.sm),
-      }}
+      style={[
+        {
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+          paddingBottom: Math.max(insets.bottom, spacing.sm),
+        },
+        focusedOptions?.tabBarStyle as StyleProp<ViewStyle>,
+      ]}
     >
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {

@@ -21,6 +21,7 @@ export type HomeTabParams = {
 export type RoomTabParams = {
   Live: undefined;
   Chat: { messageId?: string } | undefined;
+  Map: undefined;
   Engage: { section: 'polls' | 'questions' | 'events' } | undefined;
 };
 

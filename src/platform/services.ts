@@ -5,6 +5,7 @@ import type { Billing } from './billing';
 import type { CrashReporter } from './crashReporter';
 import type { DateTimePicker } from './dateTimePicker';
 import type { FileStore, FileSystem, FileUi } from './files';
+import type { Geolocation } from './geolocation';
 import type { NotificationDisplay } from './notificationDisplay';
 import type { PhotoPicker } from './photoPicker';
 import type { Push } from './push';
@@ -27,6 +28,7 @@ export interface PlatformServices {
   dateTimePicker: DateTimePicker;
   fileStore: FileStore;
   fileSystem: FileSystem;
+  geolocation: Geolocation;
   fileUi: FileUi;
   notificationDisplay: NotificationDisplay;
   photoPicker: PhotoPicker;

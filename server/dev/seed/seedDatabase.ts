@@ -4,6 +4,7 @@ import { findRoom, insertRoom } from '../../src/repositories/rooms.js';
 import { updateUser, upsertUser } from '../../src/repositories/users.js';
 import { INPUT_LIMITS } from '../../src/schemas/limits.js';
 import { seedEngagement } from './seedEngagement.js';
+import { seedMap } from './seedMap.js';
 import { TEST_LOGINS } from './testLogins.js';
 
 export const WALKIE_ROOM_ID = '5c0e1c40-0000-4000-8000-000000000001';
@@ -44,6 +45,9 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
         status: 'active',
         joinedAt: now,
       });
+    }
+    if (room.id === WALKIE_ROOM_ID) {
+      await seedMap(context, room.id, users);
     }
     const memberIds = users.filter(user => user !== owner).map(user => user.id);
     await seedEngagement(context, { roomId: room.id, hostId: owner.id, memberIds });

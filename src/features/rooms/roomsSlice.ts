@@ -109,6 +109,12 @@ export const roomsSlice = createSlice({
           adapter.setOne(state, payload);
         },
       )
+      .addMatcher(
+        api.endpoints.setLocationMode.matchFulfilled,
+        (state, { payload: membership }) => {
+          adapter.updateOne(state, { id: membership.roomId, changes: { membership } });
+        },
+      )
       .addMatcher(getRoom.matchRejected, (state, { payload, meta }) => {
         if (getErrorCode(payload) === 'room_not_found') {
           adapter.removeOne(state, meta.arg.originalArgs.roomId);

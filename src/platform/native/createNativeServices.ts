@@ -16,6 +16,7 @@ import { nativeDateTimePicker } from './nativeDateTimePicker';
 import { nativeFileStore } from './nativeFileStore';
 import { nativeFileSystem } from './nativeFileSystem';
 import { nativeFileUi } from './nativeFileUi';
+import { nativeGeolocation } from './nativeGeolocation';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeQrCamera } from './nativeQrCamera';
 import { nativeScreenCapture } from './nativeScreenCapture';
@@ -35,6 +36,7 @@ export function createNativeServices(config: AppConfig): PlatformServices {
     dateTimePicker: nativeDateTimePicker,
     fileStore: nativeFileStore,
     fileSystem: nativeFileSystem,
+    geolocation: nativeGeolocation,
     fileUi: nativeFileUi,
     notificationDisplay: createNotifeeDisplay(),
     photoPicker: nativePhotoPicker,

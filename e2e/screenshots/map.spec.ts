@@ -1,0 +1,96 @@
+import { captureScreen } from '../support/captureScreen.js';
+import { test } from '../support/fixtures.js';
+import {
+  closeSheet,
+  getLocationOptions,
+  longPressMap,
+  openMap,
+  sharePosition,
+} from '../support/map.js';
+
+const OWN_POSITION = { lat: -31.9505, lng: 115.8262 };
+const CREW = [
+  { displayName: 'Maya', lat: -31.9482, lng: 115.8338 },
+  { displayName: 'Theo', lat: -31.9522, lng: 115.8165, ageMin: 14 },
+  { displayName: 'Priya', lat: -31.9415, lng: 115.817, mode: 'approx' },
+  {
+    displayName: 'Maximiliana Featherstonehaugh-Cholmondel',
+    lat: -31.9483,
+    lng: 115.8339,
+    ageMin: 2,
+  },
+];
+
+async function openCrewMap(server, openPhone) {
+  const user = await server.createUser({ displayName: 'Alex' });
+  const members = await Promise.all(
+    CREW.map(({ displayName }) => server.createUser({ displayName })),
+  );
+  const room = await user.createRoom({ members });
+  await Promise.all(members.map((member, index) => sharePosition(member, room.id, CREW[index])));
+  await members[0].post(`/rooms/${room.id}/meet-pins`, {
+    label: 'Gate B',
+    lat: -31.9402,
+    lng: 115.8302,
+  });
+  const phone = await openPhone(user, getLocationOptions(OWN_POSITION));
+  await openMap(phone, room);
+  await phone.getByRole('radio', 'Exact').click();
+  await phone.getText('5 sharing location').waitFor();
+  return phone;
+}
+
+async function changeZoom(phone, stepCount) {
+  for (let step = 0; step < Math.abs(stepCount); step++) {
+    await phone.getButton(stepCount > 0 ? 'Zoom in' : 'Zoom out').click();
+    await phone.page.waitForTimeout(450);
+  }
+}
+
+test('map at each zoom', async ({ server, openPhone }) => {
+  const phone = await openCrewMap(server, openPhone);
+  await captureScreen(phone, 'map');
+  await phone.getButton('Centre on me').click();
+  await captureScreen(phone, 'map-street');
+  for (const [name, stepCount] of Object.entries({
+    district: -3,
+    city: -2,
+    state: -3,
+    continent: -4,
+    world: -2,
+  })) {
+    await changeZoom(phone, stepCount);
+    await captureScreen(phone, `map-${name}`);
+  }
+});
+
+test('map sheets', async ({ server, openPhone }) => {
+  const phone = await openCrewMap(server, openPhone);
+  await phone.getButton('People on the map').click();
+  await captureScreen(phone, 'map-people');
+  await closeSheet(phone);
+  await phone.getButton('Meeting point: Gate B').click();
+  await captureScreen(phone, 'map-pin');
+  await closeSheet(phone);
+  await longPressMap(phone);
+  await captureScreen(phone, 'map-new-pin');
+});
+
+test('map without positions', async ({ server, openPhone }) => {
+  const user = await server.createUser();
+  const room = await user.createRoom();
+  const phone = await openPhone(user);
+  const heldRoutes = [];
+  await phone.page.route('**/rooms/*/map', route => void heldRoutes.push(route));
+  await phone.openRoom(room.name);
+  await phone.openTab('Map');
+  await captureScreen(phone, 'map-loading');
+  await heldRoutes[0].fulfill({ status: 400, json: {} });
+  await phone.page.unrouteAll();
+  await captureScreen(phone, 'map-error');
+  await phone.getButton('Try again').click();
+  await captureScreen(phone, 'map-empty');
+  await phone.getButton('Centre on me').click();
+  await phone.getButton('Open Settings').waitFor();
+  await captureScreen(phone, 'map-denied');
+});

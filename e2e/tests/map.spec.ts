@@ -1,0 +1,158 @@
+import { expect, test } from '../support/fixtures.js';
+import { getLocationOptions, longPressMap, openMap, sharePosition } from '../support/map.js';
+
+const POSITION = { lat: -31.9487654, lng: 115.8262345 };
+
+async function createRoom(server) {
+  const host = await server.createUser({ displayName: 'Alex' });
+  const member = await server.createUser({ displayName: 'Priya' });
+  return { host, member, room: await host.createRoom({ members: [member] }) };
+}
+
+/** React reports each commit to the developer tools' hook, in production builds too. */
+function countCommits() {
+  globalThis.commitCount = 0;
+  globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+    supportsFiber: true,
+    inject: () => 1,
+    onCommitFiberRoot: () => globalThis.commitCount++,
+  };
+}
+
+test('others see an approximate location as a circle, not a point @acceptance-9', async ({
+  server,
+  openPhone,
+}) => {
+  const { host, member, room } = await createRoom(server);
+  const sentData = [];
+  const hostPhone = await openPhone(host);
+  const memberPhone = await openPhone(member, {
+    ...getLocationOptions(POSITION),
+    prepare(page) {
+      page.on('request', request => sentData.push(request.url(), request.postData()));
+      page.on('websocket', socket => socket.on('framesent', frame => sentData.push(frame.payload)));
+    },
+  });
+  await Promise.all([openMap(hostPhone, room), openMap(memberPhone, room)]);
+
+  await memberPhone.getByRole('radio', 'Approximate').click();
+
+  await expect(hostPhone.getButton('Priya, approximate location')).toBeVisible();
+  const circle = hostPhone.page.getByTestId('approximate-area');
+  await expect.poll(async () => (await circle.boundingBox()).width).toBeGreaterThan(200);
+  await expect(hostPhone.page.getByTestId('exact-point')).toHaveCount(0);
+
+  await test.step('the exact coordinates reached no request', () => {
+    expect(sentData.join()).toContain('location.update');
+    expect(sentData.join()).not.toMatch(/31\.94876|115\.82623/);
+  });
+});
+
+test('a long press drops a pin, which a host opens in the maps app and removes', async ({
+  server,
+  openPhone,
+}) => {
+  const { host, member, room } = await createRoom(server);
+  const [hostPhone, memberPhone] = await Promise.all([openPhone(host), openPhone(member)]);
+  await Promise.all([openMap(hostPhone, room), openMap(memberPhone, room)]);
+
+  await longPressMap(memberPhone);
+  await memberPhone.getField('Label').fill('Gate B');
+  await memberPhone.getButton('Drop pin').click();
+
+  const dialogMessages = [];
+  hostPhone.page.on('dialog', dialog => {
+    dialogMessages.push(dialog.message());
+    return dialog.accept();
+  });
+  await hostPhone.getButton('Directions').click();
+  await expect.poll(() => dialogMessages.join()).toContain('Gate B');
+
+  await hostPhone.getButton('Meeting point: Gate B').click();
+  await hostPhone.getButton('Remove pin').click();
+  await hostPhone.getButton('Remove').click();
+  await expect(memberPhone.getText('Set a meeting point')).toBeVisible();
+});
+
+test('a phone without location access shows the others only', async ({ server, openPhone }) => {
+  const { host, member, room } = await createRoom(server);
+  await sharePosition(member, room.id, { ...POSITION, ageMin: 14 });
+  const phone = await openPhone(host);
+  await openMap(phone, room);
+
+  await phone.getByRole('radio', 'Exact').click();
+
+  await expect(phone.getText(/^Location access is off/)).toBeVisible();
+  await expect(phone.getButton(/^Priya, exact location, 1\d min ago$/)).toBeVisible();
+  await expect(phone.page.getByTestId('exact-point')).toHaveCount(1);
+});
+
+test('a double tap and a pinch zoom in', async ({ server, openPhone }) => {
+  const { host, member, room } = await createRoom(server);
+  await sharePosition(member, room.id, { ...POSITION, mode: 'approx' });
+  const phone = await openPhone(host, { hasTouch: true });
+  await openMap(phone, room);
+  const getRadius = async () =>
+    Number(await phone.page.getByTestId('approximate-area').getAttribute('r'));
+  await expect.poll(getRadius).toBeGreaterThan(100);
+  const initialRadius = await getRadius();
+
+  await phone.page.mouse.dblclick(100, 260);
+  await expect.poll(getRadius).toBeCloseTo(2 * initialRadius);
+
+  const session = await phone.page.context().newCDPSession(phone.page);
+  for (let spread = 20; spread <= 120; spread += 10) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: spread === 20 ? 'touchStart' : 'touchMove',
+      touchPoints: [
+        { x: 160 - spread, y: 260 },
+        { x: 160 + spread, y: 260 },
+      ],
+    });
+  }
+  await expect.poll(getRadius).toBeGreaterThan(3 * initialRadius);
+});
+
+test('panning with 100 markers causes no render per frame', async ({ server, openPhone }) => {
+  const frameCount = 120;
+  const host = await server.createUser({ tier: 'pro' });
+  const members = await Promise.all(Array.from({ length: 99 }, () => server.createUser()));
+  const room = await host.createRoom({ members });
+  await Promise.all(
+    members.map((member, index) =>
+      sharePosition(member, room.id, {
+        lat: POSITION.lat + Math.floor(index / 9) / 500,
+        lng: POSITION.lng + (index % 9) / 500,
+      }),
+    ),
+  );
+  await host.post(`/rooms/${room.id}/meet-pins`, {
+    label: 'Gate B',
+    lat: POSITION.lat + 0.011,
+    lng: POSITION.lng + 0.007,
+  });
+  const phone = await openPhone(host, { prepare: page => page.addInitScript(countCommits) });
+  const { page } = phone;
+  await openMap(phone, room);
+  await expect.poll(() => page.getByTestId('exact-point').count()).toBeGreaterThan(15);
+  const getPinLeft = async () => (await phone.getButton(/^Gate B and/).boundingBox()).x;
+  const getCommitCount = () => page.evaluate(() => globalThis.commitCount);
+  const initialLeft = await getPinLeft();
+  const initialCommitCount = await getCommitCount();
+
+  await page.mouse.move(4, 300);
+  await page.mouse.down();
+  for (let frame = 1; frame <= frameCount; frame++) {
+    await page.mouse.move(4 + 1.5 * frame, 300);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+
+  expect(await getPinLeft()).toBeGreaterThan(initialLeft + 150);
+  expect(initialCommitCount).toBeGreaterThan(0);
+  console.log(
+    'COMMITS',
+    (await getCommitCount()) - initialCommitCount,
+    await page.getByTestId('exact-point').count(),
+  );
+  expect((await getCommitCount()) - initialCommitCount).toBeLessThan(frameCount / 10);
+});

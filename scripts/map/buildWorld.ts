@@ -1,0 +1,14 @@
+import { writeFileSync } from 'node:fs';
+
+import { encodeLabels, WORLD_LABEL_ZOOMS } from '../../src/features/map/lib/labels';
+import type { TileIndex } from '../../src/features/map/lib/tiles';
+import { buildWorldLabels } from './worldLabels';
+import { buildWorldTiles } from './worldTiles';
+
+function writeIndex(filePath: string, index: TileIndex<string>): void {
+  writeFileSync(filePath, `${JSON.stringify(index, null, 1)}\n`);
+  console.log(`Wrote ${Object.keys(index).length} tiles to ${filePath}`);
+}
+
+writeIndex('assets/map/worldTiles.json', buildWorldTiles());
+writeIndex('assets/map/worldLabels.json', encodeLabels(buildWorldLabels(), WORLD_LABEL_ZOOMS));

@@ -1,0 +1,169 @@
+import { impactAsync } from 'expo-haptics';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
+import { makeStyles } from '../../../theme/theme';
+import { useCurrentUser } from '../../account/useCurrentUser';
+import { hasStreets } from '../lib/baseMap';
+import { getInsetCenter, getPointAtOffset, type Size } from '../lib/camera';
+import type { Cluster } from '../lib/clusterPoints';
+import { createOwnItem, isApproximateItem, type MapItem } from '../lib/mapItems';
+import { type Coordinates, type Point, unprojectPoint } from '../lib/projection';
+import { requestPosition } from '../mapThunks';
+import { useCameraTracking } from '../useCameraTracking';
+import type { SharedItems } from '../useSharedItems';
+import { readCamera } from '../viewport/sharedCamera';
+import { useMapCamera } from '../viewport/useMapCamera';
+import { ItemListSheet } from './ItemListSheet';
+import { MapCanvas } from './MapCanvas';
+import { MapControls } from './MapControls';
+import { MapLegend } from './MapLegend';
+import { MapPanel } from './MapPanel';
+import { NewPinSheet } from './NewPinSheet';
+import { PinSheet } from './PinSheet';
+import { PinSummary } from './PinSummary';
+import { SurroundingsChip } from './SurroundingsChip';
+
+/** In screen points. Keeps fitted markers and their names clear of the controls. */
+const FIT_PADDING = { top: 72, right: 76, bottom: 32, left: 32 };
+const MIN_ZOOM_BUTTONS_HEIGHT = 220;
+const MIN_SURROUNDINGS_ZOOM = 10;
+
+interface Props {
+  shared: SharedItems;
+  size: Size;
+  /** The height of the tab bar, which lies over the map. */
+  bottomInset: number;
+  isListOpen: boolean;
+  onListClose: () => void;
+}
+
+export function RoomMap({ shared, size, bottomInset, isListOpen, onListClose }: Props) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const user = useCurrentUser();
+  const position = useAppSelector(state => state.map.position);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [clusterIds, setClusterIds] = useState<string[]>();
+  const [openPinId, setOpenPinId] = useState<string>();
+  const [newPinCoordinates, setNewPinCoordinates] = useState<Coordinates>();
+
+  const ownItem = position && createOwnItem(user, position);
+  const pins = shared.items.filter(item => item.type === 'pin');
+  const otherMembers = shared.items.filter(item => item.type === 'member' && !item.isSelf);
+  const items = [...pins, ...(ownItem ? [ownItem] : []), ...otherMembers];
+  const [newestPin] = pins;
+
+  const insets = { ...FIT_PADDING, bottom: FIT_PADDING.bottom + footerHeight };
+  const { camera, view } = useMapCamera();
+  const tracking = useCameraTracking({ camera, items, size, insets });
+  const viewCenter = getPointAtOffset(view, getInsetCenter(insets));
+
+  const startNewPin = useCallback((point: Point) => {
+    void impactAsync();
+    setNewPinCoordinates(unprojectPoint(point));
+  }, []);
+
+  function selectCluster(cluster: Cluster<MapItem>) {
+    if (cluster.length === 1 && cluster[0].type === 'pin') {
+      setOpenPinId(cluster[0].id);
+    } else {
+      setClusterIds(cluster.map(({ id }) => id));
+    }
+  }
+
+  function selectItem({ id, type }: MapItem) {
+    tracking.trackItem(id);
+    setOpenPinId(type === 'pin' ? id : undefined);
+  }
+
+  function selectSummary() {
+    if (newestPin) {
+      selectItem(newestPin);
+    } else {
+      startNewPin(getPointAtOffset(readCamera(camera), getInsetCenter(insets)));
+    }
+  }
+
+  function locateUser() {
+    tracking.trackItem(user.id);
+    void dispatch(requestPosition());
+  }
+
+  return (
+    <>
+      <MapCanvas
+        camera={camera}
+        view={view}
+        size={size}
+        items={items}
+        areas={shared.items.filter(isApproximateItem).filter(area => position ?? !area.isSelf)}
+        ownItem={ownItem}
+        pin={newestPin}
+        newPinCoordinates={newPinCoordinates}
+        onSelect={selectCluster}
+        onMoveStart={tracking.stopTracking}
+        onLongPress={startNewPin}
+      />
+      <View style={styles.header}>
+        {view.zoom >= MIN_SURROUNDINGS_ZOOM && !hasStreets(viewCenter, view.zoom) && (
+          <SurroundingsChip {...viewCenter} />
+        )}
+        <MapControls
+          hasZoomButtons={size.height - footerHeight >= MIN_ZOOM_BUTTONS_HEIGHT}
+          onLocate={locateUser}
+          onFit={items.length > 0 ? tracking.trackAll : undefined}
+          onZoom={tracking.changeZoom}
+        />
+      </View>
+      <View
+        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+        style={[styles.footer, { paddingBottom: bottomInset }]}
+      >
+        <MapLegend camera={camera} view={view} size={size} />
+        <MapPanel shared={shared}>
+          <PinSummary pin={newestPin} origin={position} onPress={selectSummary} />
+        </MapPanel>
+      </View>
+
+      <ItemListSheet
+        items={isListOpen ? items : clusterIds && items.filter(({ id }) => clusterIds.includes(id))}
+        origin={position}
+        onSelect={selectItem}
+        onClose={() => {
+          setClusterIds(undefined);
+          onListClose();
+        }}
+      />
+      <PinSheet
+        pin={pins.find(({ id }) => id === openPinId)}
+        origin={position}
+        onClose={() => setOpenPinId(undefined)}
+      />
+      <NewPinSheet
+        coordinates={newPinCoordinates}
+        isReplacement={pins.some(({ creatorId }) => creatorId === user.id)}
+        onClose={() => setNewPinCoordinates(undefined)}
+      />
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+    padding: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  footer: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    bottom: spacing.xs,
+    gap: 6,
+    pointerEvents: 'box-none',
+  },
+}));

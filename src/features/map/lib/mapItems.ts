@@ -1,0 +1,115 @@
+import type { Member, Profile, RoomMap } from '../../../api/generated';
+import type { DevicePosition } from '../../../platform/geolocation';
+import type { Circle } from './camera';
+import { formatDisplacement, formatDistance, getCompassPoint, getDistanceM } from './distance';
+import { type Coordinates, getMetersPerUnit, projectCoordinates } from './projection';
+import { CELL_RADIUS_M } from './snapToCell';
+
+const STALE_AGE_MS = 10 * 60_000;
+const SAME_SPOT_DISTANCE_M = 10;
+
+interface BaseItem extends Coordinates, Circle {
+  id: string;
+  name: string;
+}
+
+export interface MemberItem extends BaseItem {
+  type: 'member';
+  profile: Profile;
+  isSelf: boolean;
+  isApproximate: boolean;
+  isStale: boolean;
+  ageMs: number;
+}
+
+export interface PinItem extends BaseItem {
+  type: 'pin';
+  creatorId: string;
+  creatorName: string;
+}
+
+/** Something that has a marker. */
+export type MapItem = MemberItem | PinItem;
+
+export function projectCircle({ lat, lng }: Coordinates, radiusM = 0): Coordinates & Circle {
+  const point = projectCoordinates({ lat, lng });
+  return { lat, lng, ...point, radius: radiusM / getMetersPerUnit(point) };
+}
+
+function getName({ id, displayName }: Profile, viewerId: string): string {
+  return id === viewerId ? 'You' : displayName;
+}
+
+/** Returns what the room shares: the pins, newest first, and the members' positions. */
+export function listSharedItems(
+  { locations, pins }: RoomMap,
+  members: Member[],
+  viewerId: string,
+  nowMs: number,
+): MapItem[] {
+  const profiles = new Map(members.map(({ user }) => [user.id, user]));
+  const pinItems = pins.map((pin): PinItem => {
+    const creator = profiles.get(pin.creatorId);
+    return {
+      type: 'pin',
+      id: pin.id,
+      name: pin.label,
+      ...projectCircle(pin),
+      creatorId: pin.creatorId,
+      creatorName: pin.creatorId === viewerId ? 'you' : (creator?.displayName ?? 'a former member'),
+    };
+  });
+  const memberItems = locations.flatMap((position): MemberItem[] => {
+    const profile = profiles.get(position.userId);
+    if (!profile) {
+      return [];
+    }
+    const isApproximate = position.mode === 'approx';
+    const ageMs = nowMs - Date.parse(position.updatedAt);
+    return [
+      {
+        type: 'member',
+        id: profile.id,
+        name: getName(profile, viewerId),
+        ...projectCircle(position, isApproximate ? CELL_RADIUS_M : 0),
+        profile,
+        isSelf: profile.id === viewerId,
+        isApproximate,
+        isStale: ageMs > STALE_AGE_MS,
+        ageMs,
+      },
+    ];
+  });
+  // A fixed order keeps each cluster at the same member from one update to the next.
+  return [...pinItems, ...memberItems.sort((first, second) => (first.id < second.id ? -1 : 1))];
+}
+
+/** The viewer's own dot, which comes from the phone and is exact in every sharing mode. */
+export function createOwnItem(profile: Profile, position: DevicePosition): MemberItem {
+  return {
+    type: 'member',
+    id: profile.id,
+    name: getName(profile, profile.id),
+    ...projectCircle(position),
+    profile,
+    isSelf: true,
+    isApproximate: false,
+    isStale: false,
+    ageMs: 0,
+  };
+}
+
+export function isApproximateItem(item: MapItem): item is MemberItem & { isApproximate: true } {
+  return item.type === 'member' && item.isApproximate;
+}
+
+/** Claims no more precision than the item has. */
+export function describeDistance(origin: Coordinates, item: MapItem): string {
+  const distanceM = getDistanceM(origin, item);
+  if (!isApproximateItem(item)) {
+    return distanceM < SAME_SPOT_DISTANCE_M ? 'Right here' : formatDisplacement(origin, item);
+  }
+  return distanceM <= CELL_RADIUS_M
+    ? 'In your area'
+    : `About ${formatDistance(Math.round(distanceM / 1000) * 1000)} ${getCompassPoint(origin, item)}`;
+}

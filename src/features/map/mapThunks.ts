@@ -1,0 +1,59 @@
+import { api, type LocationMode, type NewMeetPin, type Room } from '../../api/generated';
+import type { AppThunk } from '../../app/redux';
+import type { DevicePosition } from '../../platform/geolocation';
+import { selectClockOffsetMs } from '../connection/connectionSlice';
+import { snapToCell } from './lib/snapToCell';
+import { permissionRequestEnded, permissionRequestStarted } from './mapSlice';
+
+/** Asks for the permission and restarts the watch, unless positions already arrive. */
+export function requestPosition(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    const { position, isRequestingPermission } = getState().map;
+    if (position || isRequestingPermission) {
+      return;
+    }
+    dispatch(permissionRequestStarted());
+    try {
+      await services.geolocation.requestPermission();
+    } finally {
+      dispatch(permissionRequestEnded());
+    }
+  };
+}
+
+export function changeLocationMode(roomId: string, mode: LocationMode): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await Promise.all([
+      dispatch(
+        api.endpoints.setLocationMode.initiate({ roomId, locationModeUpdate: { mode } }),
+      ).unwrap(),
+      mode === 'off' ? undefined : dispatch(requestPosition()),
+    ]);
+  };
+}
+
+/** The only way by which a position leaves the phone. */
+export function sendPosition(room: Room, position: DevicePosition): AppThunk<Promise<void>> {
+  return (_dispatch, getState, { realtime }) => {
+    const { lat, lng, accuracyM } =
+      room.membership.locationMode === 'exact' ? position : snapToCell(position);
+    const measuredAt = new Date(
+      position.measuredAtMs + selectClockOffsetMs(getState()),
+    ).toISOString();
+    return realtime.request({
+      type: 'location.update',
+      roomId: room.id,
+      lat,
+      lng,
+      accuracyM,
+      measuredAt,
+    });
+  };
+}
+
+/** The only way by which a pin leaves the phone. */
+export function sendMeetPin(room: Room, newMeetPin: NewMeetPin): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(api.endpoints.createMeetPin.initiate({ roomId: room.id, newMeetPin })).unwrap();
+  };
+}

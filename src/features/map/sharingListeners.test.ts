@@ -1,0 +1,155 @@
+import { snapToCell } from './lib/snapToCell';
+import { mapVisibilityChanged } from './mapSlice';
+import { changeLocationMode, requestPosition } from './mapThunks';
+import { createTestRuntime, mockService } from '../../../test/createTestRuntime';
+import { FakeWebSocket } from '../../../test/FakeWebSocket';
+import { testRoom } from '../../../test/fixtures';
+import { foregroundChanged } from '../connection/connectionSlice';
+import { listeningStarted } from '../live/liveSlice';
+import { roomsLoaded } from '../rooms/roomsSlice';
+import { signedOut } from '../session/sessionSlice';
+
+const POSITION = { lat: -31.9487654, lng: 115.8262345, accuracyM: 5 };
+
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+afterEach(() => jest.clearAllTimers());
+
+async function startApp(locationMode, responses = {}) {
+  const watchPosition = jest.fn();
+  const { store, dependencies } = await createTestRuntime(
+    {
+      geolocation: mockService({ watchPosition }),
+      webRtc: mockService({ createPeerConnection: () => mockService() }),
+    },
+    responses,
+  );
+  const socket = FakeWebSocket.getLatest();
+  const request = jest.spyOn(dependencies.realtime, 'request').mockResolvedValue();
+  setInterval(() => socket.receive({ type: 'connection.pong' }), 1000);
+  store.dispatch(
+    roomsLoaded([{ ...testRoom, membership: { ...testRoom.membership, locationMode } }]),
+  );
+
+  return {
+    dispatch: store.dispatch,
+    services: dependencies.services,
+    isWatching: () => watchPosition.mock.calls.some(([, signal]) => !signal.aborted),
+    reportPosition: (fields = {}) =>
+      watchPosition.mock.lastCall[0].onPosition({
+        ...POSITION,
+        measuredAtMs: Date.now(),
+        ...fields,
+      }),
+    reportFailure: failure => watchPosition.mock.lastCall[0].onFailure(failure),
+    listUpdates: () =>
+      request.mock.calls.map(([event]) => event).filter(({ type }) => type === 'location.update'),
+  };
+}
+
+it('does not measure a position merely because the map is open', async () => {
+  const app = await startApp('off');
+
+  app.dispatch(mapVisibilityChanged(true));
+
+  expect(app.isWatching()).toBe(false);
+});
+
+it('sends nothing when the user only centres the map on their position', async () => {
+  const app = await startApp('off');
+  app.dispatch(mapVisibilityChanged(true));
+  await app.dispatch(requestPosition());
+
+  app.reportPosition();
+
+  expect(app.listUpdates()).toEqual([]);
+});
+
+it('snaps an approximate position before sending it', async () => {
+  const app = await startApp('approx');
+
+  app.reportPosition();
+
+  expect(app.listUpdates()).toMatchObject([snapToCell(POSITION)]);
+});
+
+it('sends only the newest position of each 15 seconds', async () => {
+  const app = await startApp('exact');
+
+  for (const lat of [1, 2, 3]) {
+    app.reportPosition({ lat });
+    await jest.advanceTimersByTimeAsync(4000);
+  }
+  expect(app.listUpdates()).toMatchObject([{ lat: 1 }]);
+
+  await jest.advanceTimersByTimeAsync(3000);
+  expect(app.listUpdates()).toMatchObject([{ lat: 1 }, { lat: 3 }]);
+});
+
+it('sends no exact position while a switch to approximate is unconfirmed', async () => {
+  const app = await startApp('exact');
+  void app.dispatch(changeLocationMode(testRoom.id, 'approx'));
+  await jest.advanceTimersByTimeAsync(0);
+
+  app.reportPosition();
+
+  expect(app.listUpdates()).toEqual([]);
+});
+
+it('sends the position in the new mode as soon as the switch is confirmed', async () => {
+  const app = await startApp('exact', {
+    [`PUT /rooms/${testRoom.id}/location-mode`]: { ...testRoom.membership, locationMode: 'approx' },
+  });
+  app.reportPosition();
+
+  await app.dispatch(changeLocationMode(testRoom.id, 'approx'));
+
+  expect(app.listUpdates()).toMatchObject([POSITION, snapToCell(POSITION)]);
+});
+
+it('stops measuring in the background when the room is not audible', async () => {
+  const app = await startApp('exact');
+
+  app.dispatch(foregroundChanged(false));
+
+  expect(app.isWatching()).toBe(false);
+});
+
+it('keeps sharing with the audible room in the background', async () => {
+  const app = await startApp('exact');
+  app.dispatch(listeningStarted(testRoom.id));
+  app.dispatch(foregroundChanged(false));
+
+  app.reportPosition();
+
+  expect(app.listUpdates()).toMatchObject([POSITION]);
+});
+
+it('names the audible room in the background indicator', async () => {
+  const app = await startApp('exact');
+  app.dispatch(listeningStarted(testRoom.id));
+
+  app.reportPosition();
+
+  expect(app.services.backgroundActivity.start).toHaveBeenCalledWith(
+    'location',
+    'Sharing your location with Main Stage Crew',
+  );
+});
+
+it('measures again when the user returns from the settings after a denial', async () => {
+  const app = await startApp('exact');
+  app.reportFailure('denied');
+  expect(app.isWatching()).toBe(false);
+
+  app.dispatch(foregroundChanged(true));
+
+  expect(app.isWatching()).toBe(true);
+});
+
+it('stops measuring on sign-out', async () => {
+  const app = await startApp('exact');
+
+  app.dispatch(signedOut());
+
+  expect(app.isWatching()).toBe(false);
+});

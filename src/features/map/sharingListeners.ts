@@ -1,0 +1,133 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import { getErrorCode, type RequestErrorCode } from '../../api/errors';
+import { api, type Room } from '../../api/generated';
+import type { ListenerApi } from '../../app/listenToEvent';
+import { matchChange, type RootState, type StartListening } from '../../app/redux';
+import type { DevicePosition } from '../../platform/geolocation';
+import { selectIsForeground, selectIsOnline } from '../connection/connectionSlice';
+import {
+  selectBackgroundSharingRoom,
+  selectSharingRooms,
+  selectShouldWatchPosition,
+} from './mapSelectors';
+import { positionFailed, positionMeasured, watchStopped } from './mapSlice';
+import { sendPosition } from './mapThunks';
+
+const UPDATE_INTERVAL_MS = 15_000;
+
+/** Makes the listener look for a position that was measured during the interval. */
+const updateIntervalElapsed = createAction('map/updateIntervalElapsed');
+
+/** The connection or the membership ended while an update was on its way. */
+const EXPECTED_ERROR_CODES: (RequestErrorCode | undefined)[] = [
+  'no_connection',
+  'forbidden',
+  'room_not_found',
+];
+
+/** A room whose mode is changing receives nothing, so no position is sent under the earlier mode. */
+function selectRecipientRooms(state: RootState) {
+  return selectIsOnline(state)
+    ? selectSharingRooms(state).filter(room => !state.map.pendingModes[room.id])
+    : [];
+}
+
+/** Android refuses to start a location service before the permission is granted. */
+function selectActivityDescription(state: RootState): string | undefined {
+  const room = selectBackgroundSharingRoom(state);
+  return room && state.map.position && `Sharing your location with ${room.name}`;
+}
+
+function addWatchListener(startListening: StartListening): void {
+  let watch: AbortController | undefined;
+  startListening({
+    predicate: matchChange(selectShouldWatchPosition),
+    async effect(_action, { dispatch, getState, extra: { services } }) {
+      watch?.abort();
+      if (!selectShouldWatchPosition(getState())) {
+        dispatch(watchStopped());
+        return;
+      }
+      watch = new AbortController();
+      await services.geolocation.watchPosition(
+        {
+          onPosition: position => dispatch(positionMeasured(position)),
+          onFailure: failure => dispatch(positionFailed(failure)),
+        },
+        watch.signal,
+      );
+    },
+  });
+}
+
+function addSendListeners(startListening: StartListening): void {
+  const lastUpdates = new Map<string, { position: DevicePosition; isThrottled: boolean }>();
+
+  function listDueRooms(state: RootState): Room[] {
+    const { position } = state.map;
+    return selectRecipientRooms(state).filter(room => {
+      const update = lastUpdates.get(room.id);
+      return position && position !== update?.position && !update?.isThrottled;
+    });
+  }
+
+  async function updateRoom(
+    room: Room,
+    position: DevicePosition,
+    { dispatch, delay, extra }: ListenerApi,
+  ) {
+    const update = { position, isThrottled: true };
+    lastUpdates.set(room.id, update);
+    await dispatch(sendPosition(room, position)).catch((error: unknown) => {
+      if (!EXPECTED_ERROR_CODES.includes(getErrorCode(error))) {
+        extra.services.crashReporter.reportError(error);
+      }
+    });
+    // Counted from the reply, so that the server never sees a shorter interval.
+    await delay(UPDATE_INTERVAL_MS);
+    update.isThrottled = false;
+    dispatch(updateIntervalElapsed());
+  }
+
+  // The server deletes the stored position on a change of mode, so the next one is due at once.
+  startListening({
+    matcher: api.endpoints.setLocationMode.matchFulfilled,
+    effect: ({ payload }) => void lastUpdates.delete(payload.roomId),
+  });
+
+  startListening({
+    predicate: (_action, state) => listDueRooms(state).length > 0,
+    async effect(_action, listenerApi) {
+      const state = listenerApi.getState();
+      const { position } = state.map;
+      if (position) {
+        await Promise.all(listDueRooms(state).map(room => updateRoom(room, position, listenerApi)));
+      }
+    },
+  });
+}
+
+function addBackgroundActivityListener(startListening: StartListening): void {
+  startListening({
+    predicate: matchChange(selectActivityDescription),
+    async effect(_action, { cancelActiveListeners, condition, getState, extra: { services } }) {
+      cancelActiveListeners();
+      const description = selectActivityDescription(getState());
+      if (!description) {
+        await services.backgroundActivity.stop('location');
+        return;
+      }
+      if (!selectIsForeground(getState())) {
+        await condition((_nextAction, state) => selectIsForeground(state));
+      }
+      await services.backgroundActivity.start('location', description);
+    },
+  });
+}
+
+export function addSharingListeners(startListening: StartListening): void {
+  addWatchListener(startListening);
+  addSendListeners(startListening);
+  addBackgroundActivityListener(startListening);
+}

@@ -1,0 +1,47 @@
+import { useMemo, useState } from 'react';
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import type { Camera } from '../lib/camera';
+import { getWorldSize } from '../lib/projection';
+import { readCamera, type SharedCamera } from './sharedCamera';
+
+/** In screen points. React renders once for each step that the camera pans. */
+export const PAN_STEP = 96;
+const ZOOM_STEP = 0.25;
+const WORLD_CAMERA: Camera = { x: 0.47, y: 0.51, zoom: 2.25 };
+
+function floorZoom(zoom: number): number {
+  'worklet';
+  return Math.floor(zoom / ZOOM_STEP) * ZOOM_STEP;
+}
+
+/**
+ * `camera` changes each frame, on the UI thread. `view` follows it in steps, and selects which tiles,
+ * labels and markers are mounted.
+ */
+export function useMapCamera() {
+  const x = useSharedValue(WORLD_CAMERA.x);
+  const y = useSharedValue(WORLD_CAMERA.y);
+  const zoom = useSharedValue(WORLD_CAMERA.zoom);
+  const camera: SharedCamera = useMemo(() => ({ x, y, zoom }), [x, y, zoom]);
+  const [view, setView] = useState(WORLD_CAMERA);
+  const reportedView = useSharedValue(view);
+
+  useAnimatedReaction(
+    () => readCamera(camera),
+    current => {
+      const previous = reportedView.get();
+      const next = { ...current, zoom: floorZoom(current.zoom) };
+      const panDistance =
+        Math.max(Math.abs(next.x - previous.x), Math.abs(next.y - previous.y)) *
+        getWorldSize(next.zoom);
+      if (next.zoom !== previous.zoom || panDistance >= PAN_STEP) {
+        reportedView.set(next);
+        scheduleOnRN(setView, next);
+      }
+    },
+  );
+
+  return { camera, view };
+}

@@ -1,0 +1,63 @@
+import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { useFocusEffect } from '@react-navigation/native';
+import Users from 'lucide-react-native/icons/users';
+import { useCallback, useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
+
+import { useAppDispatch } from '../../app/redux';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { RoomMap } from '../../features/map/components/RoomMap';
+import type { Size } from '../../features/map/lib/camera';
+import { mapVisibilityChanged } from '../../features/map/mapSlice';
+import { useSharedItems } from '../../features/map/useSharedItems';
+import { RoomHeader } from '../../features/rooms/components/RoomHeader';
+import { useRoom } from '../../features/rooms/RoomContext';
+
+export function MapScreen() {
+  const dispatch = useAppDispatch();
+  const tabBarHeight = useBottomTabBarHeight();
+  const shared = useSharedItems(useRoom().id);
+  const [size, setSize] = useState<Size>();
+  const [isListOpen, setIsListOpen] = useState(false);
+  const sharingCount = shared.items.filter(item => item.type === 'member').length;
+  const subtitle = sharingCount > 0 ? `${sharingCount} sharing location` : 'Nobody sharing yet';
+
+  useFocusEffect(
+    useCallback(() => {
+      dispatch(mapVisibilityChanged(true));
+      return () => void dispatch(mapVisibilityChanged(false));
+    }, [dispatch]),
+  );
+
+  function measureMap({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    // A hidden tab has no size.
+    if (layout.height > 0) {
+      setSize({ width: layout.width, height: layout.height });
+    }
+  }
+
+  return (
+    <Screen>
+      <RoomHeader subtitle={shared.isLoaded ? subtitle : undefined}>
+        <IconButton
+          icon={Users}
+          label="People on the map"
+          disabled={!shared.isLoaded}
+          onPress={() => setIsListOpen(true)}
+        />
+      </RoomHeader>
+      <View onLayout={measureMap} style={{ flex: 1 }}>
+        {size && (
+          <RoomMap
+            shared={shared}
+            size={size}
+            bottomInset={tabBarHeight}
+            isListOpen={isListOpen}
+            onListClose={() => setIsListOpen(false)}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
