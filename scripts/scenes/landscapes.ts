@@ -5,6 +5,7 @@ import {
   defineGradient,
   drawBand,
   drawCircle,
+  drawCloudStreaks,
   drawMountains,
   drawPine,
   drawRectangle,
@@ -33,7 +34,8 @@ function drawForest(
       fill,
     );
   });
-  return pines + drawRectangle(0, bottom, SIZE, SIZE - bottom, fill);
+  const ground = `M0 ${bottom - height * 0.15}q${SIZE / 2} ${height * 0.3} ${SIZE} 0V${SIZE}H0z`;
+  return `${pines}<path d="${ground}" fill="${fill}"/>`;
 }
 
 export function drawRidge(): string {
@@ -51,19 +53,7 @@ export function drawRidge(): string {
     drawBand('sky', 0, 760, ['#4C5BB8', '#9C8FD0', '#F4B3AE', '#FFD9A8', '#FFE8C2']),
     applyBlur(70, drawCircle(880, 490, 190, '#FFEFC9')),
     drawCircle(880, 490, 58, '#FFFAEA'),
-    applyBlur(
-      11,
-      repeatShape(14, () =>
-        drawRectangle(
-          random(-150, SIZE),
-          random(130, 400),
-          random(180, 420),
-          random(8, 22),
-          '#FFDCD270',
-          11,
-        ),
-      ),
-    ),
+    drawCloudStreaks(random, 130, 400, '#FFDCD270'),
     ...layers.map(
       ({ heights, colors }, index) =>
         defineGradient(`layer${index}`, colors) +

@@ -4,6 +4,7 @@ import {
   createRandom,
   drawBand,
   drawCircle,
+  drawCloudStreaks,
   drawRectangle,
   drawStars,
   type Random,
@@ -60,19 +61,7 @@ export function drawSkyline(): string {
     drawStars(random, 90, 280),
     applyBlur(36, drawCircle(900, 330, 70, '#FFE9D880')),
     drawCircle(900, 330, 32, '#FFF4E4'),
-    applyBlur(
-      12,
-      repeatShape(14, () =>
-        drawRectangle(
-          random(-150, SIZE),
-          random(340, 600),
-          random(200, 440),
-          random(8, 22),
-          '#FFB5A070',
-          11,
-        ),
-      ),
-    ),
+    drawCloudStreaks(random, 340, 600, '#FFB5A070'),
     drawBand('water', WATERLINE, SIZE, ['#D98A88', '#55458A', '#171A48']),
     applyBlur(
       5,

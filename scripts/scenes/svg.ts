@@ -115,3 +115,22 @@ export function drawStars(random: Random, count: number, bottom: number): string
     ),
   );
 }
+
+export function drawCloudStreaks(
+  random: Random,
+  top: number,
+  bottom: number,
+  fill: string,
+): string {
+  const streaks = repeatShape(14, () =>
+    drawRectangle(
+      random(-150, SIZE),
+      random(top, bottom),
+      random(180, 420),
+      random(8, 22),
+      fill,
+      11,
+    ),
+  );
+  return applyBlur(11, streaks);
+}

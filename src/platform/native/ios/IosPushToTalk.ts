@@ -6,7 +6,8 @@ import { BufferedEmitter } from '../BufferedEmitter';
 import { ConditionWaiter } from './ConditionWaiter';
 import { Transmitter } from './Transmitter';
 
-export const PUSHED_TURN_TIMEOUT_MS = 15_000;
+/** Longer than the 30 s for which the relay keeps a turn for a waking phone. */
+export const PUSHED_TURN_TIMEOUT_MS = 35_000;
 
 /**
  * Drives Apple's PushToTalk framework. While no channel is joined, WebRTC activates audio itself,
@@ -29,6 +30,7 @@ export class IosPushToTalk implements BackgroundPushToTalk {
   /** Between `beginTransmission` and `endTransmission`, with or without a channel. */
   private isAppTransmitting = false;
   private speakerName: string | null = null;
+  /** Set while iOS shows the speaker of a push instead of `speakerName`. */
   private pushedTurnTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
@@ -48,8 +50,7 @@ export class IosPushToTalk implements BackgroundPushToTalk {
   }
 
   async setSpeakerName(name: string | null): Promise<void> {
-    // A repeated `null` must not clear a speaker that a push has set: iOS would suspend the app.
-    if (name !== this.speakerName) {
+    if (name !== this.speakerName || this.pushedTurnTimer !== undefined) {
       this.speakerName = name;
       await this.applySpeakerName();
     }
@@ -126,6 +127,7 @@ export class IosPushToTalk implements BackgroundPushToTalk {
 
   private async applySpeakerName(): Promise<void> {
     clearTimeout(this.pushedTurnTimer);
+    this.pushedTurnTimer = undefined;
     if (this.isJoined) {
       await this.nativeModule.setSpeakerName(this.speakerName);
     }
