@@ -11,9 +11,9 @@ import type { PhotoPicker } from './photoPicker';
 import type { Push } from './push';
 import type { QrCamera } from './qrCamera';
 import type { ScreenCapture } from './screenCapture';
+import type { SoundPlayer } from './soundPlayer';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { SystemUi } from './system';
-import type { SoundPlayer } from './soundPlayer';
 import type { VideoEffects } from './videoEffects';
 import type { WebRtc } from './webRtc';
 
