@@ -1,11 +1,17 @@
+import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
 
 import { afterAll, expect, it } from 'vitest';
 
 import { createNumberedFrames } from '../../dev/opusFrames.js';
 import { RelayClient } from '../../dev/RelayClient.js';
 import { connectWeriftClient } from '../../test/connectWeriftClient.js';
+import { relayWorkerExecArgv } from '../../test/relayWorkerExecArgv.js';
 import { createTestRelay, TestRelayRoom } from '../../test/TestRelayRoom.js';
+import { applyPublicAddress } from './transport/sdp.js';
+import { createWorkerSettings } from './workerSettings.js';
 
 const relay = createTestRelay();
 afterAll(() => relay.stop());
@@ -83,4 +89,31 @@ it('reports the rooms of a killed worker and serves them again', async () => {
   const [a, b] = await Promise.all([room.connect('a'), room.connect('b')]);
   await room.sendTurn('a', a, frames);
   await expect.poll(() => b.audioFrames).toEqual(frames);
+});
+
+it('ends its workers when the server process is killed', async () => {
+  const script = fileURLToPath(new URL('../../test/relayProcess.ts', import.meta.url));
+  const server = spawn(process.execPath, [...relayWorkerExecArgv, script]);
+  await once(server.stdout, 'data');
+
+  server.kill('SIGKILL');
+
+  // The worker shares this pipe, so it ends only when both processes have exited.
+  server.stderr.resume();
+  await expect.poll(() => server.stderr.readableEnded).toBe(true);
+});
+
+it('gives each worker its own part of the port range', () => {
+  const config = { RELAY_PORT_RANGE: [40_000, 40_999], RELAY_WORKER_COUNT: 2 };
+
+  expect([0, 1].map(index => createWorkerSettings(config, index).ports)).toEqual([
+    { main: 40_000, videoUplinkRange: [40_001, 40_499] },
+    { main: 40_500, videoUplinkRange: [40_501, 40_999] },
+  ]);
+});
+
+it('advertises the public address in place of its own', () => {
+  const sdp = applyPublicAddress(createOffer(), '192.0.2.1');
+
+  expect(sdp.match(/^a=candidate.*/gm)).toEqual([expect.stringContaining(' 192.0.2.1 ')]);
 });

@@ -12,6 +12,12 @@ export const SILENCE_DBOV = -127;
 
 const PACKETS_PER_REPORT = 25;
 
+// Every packet is multiplied by the audience and may go to disk, so a sender is limited to
+// 160 kbit/s and 125 packets per second. The burst covers the backlog of a network stall.
+const MAX_BYTES_PER_MS = 20;
+const MIN_PACKET_INTERVAL_MS = 8;
+const MAX_BURST_MS = 10_000;
+
 /**
  * The Opus encoder adds in-band FEC only for the loss that is reported to it. The same packets
  * also cross every listener's link, so a report never states less than this.
@@ -45,6 +51,7 @@ export class AudioUplink {
   #highestSequenceNumber: number | undefined;
   #expectedCount = 0;
   #receivedCount = 0;
+  #allowanceUsedUntilMs = 0;
 
   constructor(
     private readonly media: OfferedMedia,
@@ -53,7 +60,7 @@ export class AudioUplink {
 
   receive(data: Buffer): UplinkPacket | undefined {
     const packet = parseRtpPacket(data);
-    if (packet?.payloadType !== this.media.payloadType) {
+    if (packet?.payloadType !== this.media.payloadType || !this.#consumeAllowance(data.length)) {
       return undefined;
     }
     const { sequenceNumber, timestamp, marker, payload, extensions } = packet;
@@ -68,6 +75,16 @@ export class AudioUplink {
     const levelDbov = readLevelDbov(extensions, this.media.extensionIdsByUri.get(AUDIO_LEVEL_URI));
     const isReordered = step === 0;
     return { ssrc: this.#ssrc, sequenceNumber, timestamp, marker, payload, levelDbov, isReordered };
+  }
+
+  #consumeAllowance(sizeBytes: number): boolean {
+    const nowMs = performance.now();
+    if (this.#allowanceUsedUntilMs > nowMs + MAX_BURST_MS) {
+      return false;
+    }
+    const costMs = Math.max(sizeBytes / MAX_BYTES_PER_MS, MIN_PACKET_INTERVAL_MS);
+    this.#allowanceUsedUntilMs = Math.max(this.#allowanceUsedUntilMs, nowMs) + costMs;
+    return true;
   }
 
   /** RFC 3550, section 6.4.2, with one report block. */

@@ -2,6 +2,7 @@ import { EventEmitter, once } from 'node:events';
 
 import type { TurnGrant } from '../MediaRelay.js';
 import { AudioRewriter } from '../rtp/AudioRewriter.js';
+import { OPUS_SAMPLES_PER_MS } from '../rtp/opus.js';
 import type { RtpPacket } from '../rtp/rtpPacket.js';
 import type { UplinkPacket } from '../transport/AudioUplink.js';
 import { TurnAudio } from './TurnAudio.js';
@@ -11,6 +12,8 @@ const MEDIA_TIMEOUT_MS = 2000;
 const DRAIN_IDLE_MS = 120;
 /** Bounds the drain of a client that keeps sending after its release. */
 const DRAIN_TIMEOUT_MS = 500;
+/** RTP time sets the length of a playback, so it may not run far past the turn's limit. */
+const TIMESTAMP_TOLERANCE_MS = 1000;
 
 /** The floor holder's uplink, from the grant until the deadline or the end of the drain. */
 export class LiveTurn extends EventEmitter<{ mediaTimedOut: []; ended: [] }> {
@@ -28,16 +31,18 @@ export class LiveTurn extends EventEmitter<{ mediaTimedOut: []; ended: [] }> {
     this.#deadlineTimers = [setTimeout(() => this.end(), grant.maxDurationMs)];
   }
 
-  /** Stores the packet and returns it in the turn's numbering, unless it predates the turn. */
+  /** Stores the packet and returns it in the turn's numbering, unless it is outside the turn. */
   accept(packet: UplinkPacket): RtpPacket | undefined {
     if (packet.isReordered && this.audio.sizeBytes === 0) {
       return undefined;
     }
     const output = this.#rewriter.rewrite(packet, performance.now() - this.#startedAtMs);
-    if (output) {
-      this.#idleTimer.refresh();
-      this.audio.append(output);
+    const maxOffsetMs = this.grant.maxDurationMs + TIMESTAMP_TOLERANCE_MS;
+    if (!output || output.timestamp > maxOffsetMs * OPUS_SAMPLES_PER_MS) {
+      return undefined;
     }
+    this.#idleTimer.refresh();
+    this.audio.append(output);
     return output;
   }
 

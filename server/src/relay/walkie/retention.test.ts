@@ -1,5 +1,6 @@
 import { describe, expect, it, vi } from 'vitest';
 
+import { LiveTurn } from './LiveTurn.js';
 import { ReplayStore } from './ReplayStore.js';
 import { TurnAudio } from './TurnAudio.js';
 import { WalkieListener } from './WalkieListener.js';
@@ -32,6 +33,19 @@ describe('ReplayStore', () => {
     const { listTurnIds } = createStore({ a: ['1', '2'], b: ['3', '4'] });
 
     expect(['a', 'b'].flatMap(listTurnIds)).toEqual(['2', '3', '4']);
+  });
+});
+
+describe('LiveTurn', () => {
+  it('refuses audio whose RTP time is more than a second past the limit', () => {
+    const turn = new LiveTurn({ turnId: 'turn', maxDurationMs: 1000 });
+    const payload = Buffer.from([0xf8]);
+
+    const outputs = Array.from({ length: 500 }, (_, sequenceNumber) =>
+      turn.accept({ ssrc: 1, sequenceNumber, timestamp: sequenceNumber * 960, payload }),
+    );
+
+    expect(outputs.findLast(Boolean).timestamp / 48).toBe(2000);
   });
 });
 
