@@ -28,6 +28,7 @@ function createOffer(options = {}) {
 it.each([
   ['is empty', ''],
   ['is not SDP', 'hello\nm=\na=:'],
+  ['is too long', createOffer() + 'a=padding\r\n'.repeat(12_000)],
   ['lacks Opus', createOffer().replace(/opus/i, 'PCMU')],
   ['lacks a fingerprint', createOffer().replace(/a=fingerprint.*\r\n/, '')],
   ['lacks ICE credentials', createOffer().replace(/a=ice-pwd.*\r\n/, '')],

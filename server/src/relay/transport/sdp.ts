@@ -3,6 +3,8 @@ import { type MediaDescription, parse, write } from 'sdp-transform';
 import { ApiError } from '../../errors.js';
 
 const CODEC_BY_KIND = { audio: 'opus', video: 'vp8' } as const;
+/** Chromium's offer for 16 slots, with every codec, is about 85,000 characters. */
+const MAX_OFFER_LENGTH = 128_000;
 const MAX_ONE_BYTE_EXTENSION_ID = 14;
 const MID_PATTERN = /^[\w-]{1,16}$/;
 
@@ -53,6 +55,9 @@ function parseMedia(media: MediaDescription): OfferedMedia {
 }
 
 export function parseOffer(offerSdp: string): Offer {
+  if (offerSdp.length > MAX_OFFER_LENGTH) {
+    throw createOfferError(`longer than ${MAX_OFFER_LENGTH} characters`);
+  }
   const session = parse(offerSdp);
   const media = session.media.map(parseMedia);
   if (new Set(media.map(({ mid }) => mid)).size !== media.length) {
