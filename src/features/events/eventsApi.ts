@@ -6,8 +6,9 @@ import {
   type ScheduledEvent,
   type ScheduledEventPage,
 } from '../../api/generated';
+import { CURSOR_PAGINATION } from '../../api/pagination';
 import type { AppThunk } from '../../app/redux';
-import { CURSOR_PAGINATION, updateItem } from '../engage/lib/pages';
+import { updateItem } from '../engage/lib/pages';
 
 const eventsApi = api.injectEndpoints({
   endpoints: build => ({

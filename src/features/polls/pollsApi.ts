@@ -1,6 +1,7 @@
 import { api, type Poll, type PollPage } from '../../api/generated';
+import { CURSOR_PAGINATION } from '../../api/pagination';
 import type { AppThunk } from '../../app/redux';
-import { CURSOR_PAGINATION, type Pages, updateItem } from '../engage/lib/pages';
+import { type Pages, updateItem } from '../engage/lib/pages';
 import { selectClockOffsetMs } from '../connection/connectionSlice';
 import { type PollFormValues, toNewPoll } from './lib/pollForm';
 

@@ -1,6 +1,7 @@
 import { api, type Question, type QuestionPage, type QuestionSort } from '../../api/generated';
+import { CURSOR_PAGINATION } from '../../api/pagination';
 import type { AppThunk } from '../../app/redux';
-import { CURSOR_PAGINATION, type Pages, updateItem } from '../engage/lib/pages';
+import { type Pages, updateItem } from '../engage/lib/pages';
 import { SORT_OPTIONS } from './lib/sortQuestions';
 
 const questionsApi = api.injectEndpoints({

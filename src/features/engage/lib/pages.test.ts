@@ -1,4 +1,5 @@
-import { listItems, mergeItems } from './pages';
+import { listItems } from '../../../api/pagination';
+import { mergeItems } from './pages';
 
 function createPages() {
   return { pages: [{ items: [{ id: 'first', upvoteCount: 1, upvoted: true }] }] };

@@ -7,18 +7,6 @@ export interface Pages<Item> {
   pages: { items: Item[] }[];
 }
 
-/** The `infiniteQueryOptions` of a list that the server pages with `nextCursor`. */
-export const CURSOR_PAGINATION = {
-  initialPageParam: null,
-  getNextPageParam: (lastPage: { nextCursor: string | null }) => lastPage.nextCursor,
-};
-
-/** Lists each item once: one that moved between two requests can be in two pages. */
-export function listItems<Item extends Entity>(data: Pages<Item> | undefined): Item[] {
-  const items = data?.pages.flatMap(page => page.items) ?? [];
-  return [...new Map(items.map(item => [item.id, item])).values()];
-}
-
 /** Mutates `data`. Returns whether it holds an item with `id`. */
 export function updateItem<Item extends Entity>(
   data: Pages<Item>,

@@ -2,13 +2,12 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useState } from 'react';
 
 import type { EventPeriod } from '../../../api/generated';
+import { listItems } from '../../../api/pagination';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { ListSkeleton } from '../../../components/Skeleton';
+import { PagedList } from '../../../components/PagedList';
 import { useServerTime } from '../../connection/useServerTime';
 import { FilterChips } from '../../engage/components/FilterChips';
-import { PagedList } from '../../engage/components/PagedList';
-import { listItems } from '../../engage/lib/pages';
 import { useRoom } from '../../rooms/RoomContext';
 import { useEventsInfiniteQuery } from '../eventsApi';
 import { EventCard } from './EventCard';
@@ -41,7 +40,6 @@ export function EventList({ onCreate }: { onCreate?: () => void }) {
           onChange={setPeriod}
         />
       }
-      skeleton={<ListSkeleton rowCount={3} />}
       emptyState={
         period === 'past' ? (
           <EmptyState

@@ -4,12 +4,13 @@ import { useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { Poll } from '../../../api/generated';
+import { listItems } from '../../../api/pagination';
 import { Icon } from '../../../components/Icon';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import { makeStyles } from '../../../theme/theme';
-import { compareNewestFirst, listItems } from '../../engage/lib/pages';
+import { compareNewestFirst } from '../../engage/lib/pages';
 import { useRoom } from '../../rooms/RoomContext';
 import { usePollsInfiniteQuery } from '../pollsApi';
 import { PollContent } from './PollContent';

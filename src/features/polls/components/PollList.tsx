@@ -1,15 +1,16 @@
 import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import { View } from 'react-native';
 
+import { listItems } from '../../../api/pagination';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
+import { PagedList } from '../../../components/PagedList';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Skeleton } from '../../../components/Skeleton';
 import { radius } from '../../../theme/layout';
 import { makeStyles } from '../../../theme/theme';
-import { PagedList } from '../../engage/components/PagedList';
-import { compareNewestFirst, listItems } from '../../engage/lib/pages';
+import { compareNewestFirst } from '../../engage/lib/pages';
 import { useRoom } from '../../rooms/RoomContext';
 import { usePollsInfiniteQuery } from '../pollsApi';
 import { Leaderboard } from './Leaderboard';

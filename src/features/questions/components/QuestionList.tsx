@@ -2,13 +2,12 @@ import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-ques
 import { useState } from 'react';
 
 import type { QuestionSort } from '../../../api/generated';
+import { listItems } from '../../../api/pagination';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { ListSkeleton } from '../../../components/Skeleton';
+import { PagedList } from '../../../components/PagedList';
 import { useServerTime } from '../../connection/useServerTime';
 import { FilterChips } from '../../engage/components/FilterChips';
-import { PagedList } from '../../engage/components/PagedList';
-import { listItems } from '../../engage/lib/pages';
 import { useRoom } from '../../rooms/RoomContext';
 import { SORT_OPTIONS, sortQuestions } from '../lib/sortQuestions';
 import { useQuestionsInfiniteQuery } from '../questionsApi';
@@ -39,7 +38,6 @@ export function QuestionList({ onCreate }: { onCreate?: () => void }) {
           />
         )
       }
-      skeleton={<ListSkeleton rowCount={3} />}
       emptyState={
         <EmptyState
           icon={MessageCircleQuestion}
