@@ -1,4 +1,4 @@
-import { and, asc, eq, gt, inArray } from 'drizzle-orm';
+import { and, asc, eq, gt, inArray, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
@@ -26,14 +26,28 @@ function selectRoomAccess(db: Database) {
     .innerJoin(users, eq(users.id, rooms.ownerId));
 }
 
+function prepareAccessQuery(db: Database) {
+  return selectRoomAccess(db)
+    .where(
+      and(
+        eq(memberships.roomId, sql.placeholder('roomId')),
+        eq(memberships.userId, sql.placeholder('userId')),
+      ),
+    )
+    .prepare('find_room_access');
+}
+
+/** Nearly every request and event runs this query, so it is built and planned once. */
+const accessQueries = new WeakMap<Database, ReturnType<typeof prepareAccessQuery>>();
+
 export async function findRoomAccess(
   db: Database,
   userId: string,
   roomId: string,
 ): Promise<RoomAccess | undefined> {
-  const [access] = await selectRoomAccess(db).where(
-    and(eq(memberships.roomId, roomId), eq(memberships.userId, userId)),
-  );
+  const query = accessQueries.get(db) ?? prepareAccessQuery(db);
+  accessQueries.set(db, query);
+  const [access] = await query.execute({ roomId, userId });
   return access;
 }
 
