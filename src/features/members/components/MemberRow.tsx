@@ -13,6 +13,7 @@ import { makeStyles } from '../../../theme/theme';
 import { selectIsBlocked } from '../../blocks/blocksSlice';
 import { ROLE_LABELS } from '../../rooms/lib/roomLabels';
 import { useRoom } from '../../rooms/RoomContext';
+import { usePresence } from '../usePresence';
 
 interface Props {
   member: Member;
@@ -26,6 +27,7 @@ export function MemberRow({ member, onSelect, hasMenuIcon = true }: Props) {
   const room = useRoom();
   const { user, role, mutedByHost } = member;
   const isBlocked = useAppSelector(state => selectIsBlocked(state, user.id));
+  const presence = usePresence(user.id);
   const isSelf = user.id === room.membership.userId;
   const hasDefaultRole = role === (room.mode === 'podium' ? 'listener' : 'member');
 
@@ -33,6 +35,8 @@ export function MemberRow({ member, onSelect, hasMenuIcon = true }: Props) {
     <ListRow
       leading={<Avatar profile={user} />}
       title={isSelf ? `${user.displayName} (you)` : user.displayName}
+      subtitle={presence}
+      subtitleColor={presence === 'Talking' ? 'receive' : undefined}
       onPress={isSelf ? undefined : () => onSelect(member)}
       trailing={
         <>

@@ -1,0 +1,130 @@
+import { TestParticipant } from '../../server/test/TestParticipant.js';
+import { captureScreen } from '../support/captureScreen.js';
+import { expect, test } from '../support/fixtures.js';
+import { selectRoomMenuItem } from '../support/roomMenu.js';
+
+const NAMES = [
+  'Alex',
+  'Maya',
+  'Theo',
+  'Maximiliana Featherstonehaugh-Cholmonde',
+  'Priya',
+  'Sam',
+  'Omar',
+  'Ines',
+];
+
+async function createBusyRoom(server) {
+  const [host, maya, theo, maximiliana, priya, sam, ...joiners] = await Promise.all(
+    NAMES.map(displayName => server.createUser({ displayName })),
+  );
+  const room = await host.createRoom({
+    members: [maya, theo, maximiliana, priya, sam],
+    messageTtlSec: 86_400,
+  });
+  await host.patch(`/rooms/${room.id}`, { waitingRoom: true });
+  await host.moderateMember(room.id, 'role', maya, 'cohost');
+  await maya.moderateMember(room.id, 'mute', theo);
+  await maya.moderateMember(room.id, 'ban', sam);
+  const { code } = await maya.createInvite(room.id, { maxUses: 2 });
+  for (const joiner of joiners) {
+    await joiner.post(`/invites/${code}/accept`);
+  }
+  const socket = await theo.connect();
+  socket.send({
+    type: 'chat.send',
+    roomId: room.id,
+    clientMessageId: 'first',
+    body: 'Selling backstage passes, message me',
+  });
+  const { message } = await socket.waitForEvent('chat.ack');
+  await priya.post(`/rooms/${room.id}/reports`, {
+    messageId: message.id,
+    reason: 'spam',
+    details: 'Third time today.',
+  });
+  return { host, maya, room };
+}
+
+test('host tools', async ({ openPhone, server }) => {
+  const { host, maya, room } = await createBusyRoom(server);
+  const phone = await openPhone(host);
+  await phone.openRoom(room.name);
+  await phone.getButton('Room menu').click();
+  await captureScreen(phone, 'host-room-menu');
+  await phone.getButton(/^Host tools/).click();
+  const speaker = await TestParticipant.join(maya, room.id);
+  await speaker.startTalking();
+  await expect(phone.getText('Talking')).toBeVisible();
+  await captureScreen(phone, 'host-people');
+  speaker.close();
+
+  await phone.getButton(/^Theo/).click();
+  await captureScreen(phone, 'host-member-menu');
+  await phone.getButton('Change role').click();
+  await expect(phone.getText('Role for Theo')).toBeVisible();
+  await captureScreen(phone, 'host-role');
+  await phone.getByRole('radio', /^Listener/).click();
+  await phone.getButton('Banned people').click();
+  await captureScreen(phone, 'host-banned');
+  await phone.getButton('Unban Sam').click();
+  await expect(phone.getText('Nobody is banned')).toBeVisible();
+  await phone.getButton('Back').click();
+
+  await phone.openTab('Log');
+  await captureScreen(phone, 'host-log');
+  await phone.openTab('Reports');
+  await captureScreen(phone, 'host-reports');
+  await phone.getButton('Resolve').click();
+  await expect(phone.getText('No open reports')).toBeVisible();
+
+  await phone.openTab('Invites');
+  await captureScreen(phone, 'host-invites');
+  await phone.getButton('New invite').click();
+  await captureScreen(phone, 'host-invite-new');
+  await phone.getButton('Create invite').click();
+  await expect(phone.getButton('Share link')).toBeVisible();
+  await captureScreen(phone, 'host-invite');
+  await phone.getButton('Revoke invite').click();
+  await phone.getButton('Revoke').click();
+  await expect(phone.getText('Invite revoked')).toBeVisible();
+
+  await phone.openTab('People');
+  await phone.getButton('Admit all').click();
+  await expect(phone.getText('Members · 7 of 15')).toBeVisible();
+  await captureScreen(phone, 'host-people-admitted');
+});
+
+test('room info', async ({ openPhone, server }) => {
+  const { host, room } = await createBusyRoom(server);
+  const phone = await openPhone(host);
+  await phone.openRoom(room.name);
+  await selectRoomMenuItem(phone, 'Room info');
+  await expect(phone.getText('Replay is on')).toBeVisible();
+  await captureScreen(phone, 'room-info');
+
+  await phone.getButton(/^Theo/).click();
+  await phone.getButton('Report').click();
+  await expect(phone.getText('Report Theo')).toBeVisible();
+  await captureScreen(phone, 'room-info-report');
+  await phone.getButton('Send report').click();
+  await phone.getButton(/^Theo/).click();
+  await phone.getButton('Block').click();
+  await expect(phone.getText('Block Theo?')).toBeVisible();
+  await phone.getButton('Block').click();
+  await expect(phone.getText('Blocked')).toBeVisible();
+  await phone.getButton('Delete room').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'room-info-actions');
+
+  await phone.getButton(/^Transfer ownership/).click();
+  await phone.getButton(/^Maya/).click();
+  await captureScreen(phone, 'room-info-transfer');
+  await phone.getButton('Transfer').click();
+  await expect(phone.getButton('Leave room')).toBeVisible();
+
+  await phone.page.reload();
+  await phone.openTab('Settings');
+  await phone.getButton(/^Privacy/).click();
+  await phone.getButton(/^Blocked people/).click();
+  await captureScreen(phone, 'blocked-people');
+});
