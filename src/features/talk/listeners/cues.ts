@@ -22,6 +22,11 @@ function selectIncomingTurnId(state: RootState): string | undefined {
   return (state.replay.playback ?? selectTurn(state, roomId))?.turnId;
 }
 
+function selectHasOutage(state: RootState): boolean {
+  const { isMediaConnected, isSuspended } = state.live;
+  return selectAudibleWalkieRoomId(state) !== undefined && !isMediaConnected && !isSuspended;
+}
+
 export function addCueListeners(startListening: StartListening): void {
   const cuePlayer = new CuePlayer();
 
@@ -63,11 +68,13 @@ export function addCueListeners(startListening: StartListening): void {
 
   startListening({
     predicate: matchChange(selectIncomingTurnId),
-    async effect(_action, { delay, getState }) {
+    async effect(_action, { delay, extra, getState }) {
       const state = getState();
       const speaker = selectIncomingTurnId(state) && selectIncomingSpeaker(state);
       if (speaker) {
         AccessibilityInfo.announceForAccessibility(`${speaker.displayName} is talking`);
+        // Resolves when the system has activated audio output.
+        await extra.services.backgroundPushToTalk.setSpeakerName(speaker.displayName);
       } else {
         await delay(END_CLICK_DELAY_MS);
       }
@@ -83,15 +90,14 @@ export function addCueListeners(startListening: StartListening): void {
     async effect(_action, listenerApi) {
       listenerApi.cancelActiveListeners();
       // A speaker has already been told by the outcome of the turn.
-      const isListener = selectTalkStatus(listenerApi.getState()) === 'idle';
-      await listenerApi.delay(OUTAGE_NOTICE_DELAY_MS);
-      const state = listenerApi.getState();
       if (
-        isListener &&
-        selectAudibleWalkieRoomId(state) &&
-        !state.live.isMediaConnected &&
-        !state.live.isSuspended
+        selectTalkStatus(listenerApi.getState()) !== 'idle' ||
+        !selectHasOutage(listenerApi.getState())
       ) {
+        return;
+      }
+      await listenerApi.delay(OUTAGE_NOTICE_DELAY_MS);
+      if (selectHasOutage(listenerApi.getState())) {
         playCue('disconnected', listenerApi);
       }
     },

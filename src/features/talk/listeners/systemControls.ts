@@ -10,6 +10,7 @@ import {
 import type { BackgroundTalkEvent, TalkChannel } from '../../../platform/backgroundPushToTalk';
 import { selectIsOffline, selectIsOnline } from '../../connection/connectionSlice';
 import { listeningStarted, listeningStopped } from '../../live/liveSlice';
+import { selectRoom } from '../../rooms/roomsSlice';
 import { signedIn } from '../../session/sessionSlice';
 import {
   selectAudibleWalkieRoom,
@@ -48,7 +49,7 @@ function selectUnsavedToken(state: RootState): string | null | undefined {
 }
 
 function handleSystemEvent(event: BackgroundTalkEvent): AppThunk<unknown> {
-  return dispatch => {
+  return (dispatch, getState, { services }) => {
     switch (event.type) {
       case 'transmissionStarted':
         dispatch(resumeConnection());
@@ -58,7 +59,9 @@ function handleSystemEvent(event: BackgroundTalkEvent): AppThunk<unknown> {
       case 'channelLeft':
         return dispatch(listeningStopped());
       case 'channelRestored':
-        return dispatch(listeningStarted(event.roomId));
+        return selectRoom(getState(), event.roomId)?.mode === 'walkie'
+          ? dispatch(listeningStarted(event.roomId))
+          : services.backgroundPushToTalk.setChannel(null);
       case 'turnPushReceived':
         return dispatch(turnPushReceived());
       case 'tokenReceived':

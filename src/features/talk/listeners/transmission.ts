@@ -1,4 +1,5 @@
 import { RequestError } from '../../../api/errors';
+import { getEventAction } from '../../../api/serverEvents';
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
 import { getActivePress, type TalkState } from '../lib/talkMachine';
@@ -10,6 +11,8 @@ const START_TIMEOUT_MS = 5000;
 const SEND_POLL_INTERVAL_MS = 20;
 /** Speech from just before the release is still in the capture buffer and the encoder. */
 const RELEASE_TAIL_MS = 120;
+
+const turnEnded = getEventAction('turn.end');
 
 function selectAvailability(state: RootState) {
   return selectTalkAvailability(state, selectAudibleWalkieRoomId(state));
@@ -35,8 +38,6 @@ async function prepareTurn({
     await condition((_action, state) => !selectIsConnecting(state));
   }
   if (selectAvailability(getState()) === 'ready') {
-    // iOS refuses to transmit while it still shows the previous speaker.
-    await pause(extra.services.backgroundPushToTalk.setSpeakerName(null));
     await pause(
       Promise.all([
         extra.media.microphone.open(),
@@ -96,7 +97,7 @@ async function runTalkState(state: TalkState, listenerApi: ListenerApi): Promise
       return stopAtLimit(listenerApi, state.roomId);
     case 'releasing':
       if (state.outcome === 'ended') {
-        await listenerApi.delay(RELEASE_TAIL_MS);
+        await listenerApi.take(turnEnded.match, RELEASE_TAIL_MS);
       }
       return media.stopSending().finally(() => releaseFloor(listenerApi, state.roomId));
     case 'idle':
