@@ -50,3 +50,19 @@ test('deleting the account returns to sign-in with a confirmation', async ({
 
   await expect(phone.getText('Your account has been deleted.')).toBeVisible();
 });
+
+test('the messages of a deleted account read "Deleted user"', async ({ openPhone, server }) => {
+  const author = await server.createUser({ displayName: 'Maya' });
+  const reader = await server.createUser();
+  const room = await author.createRoom({ members: [reader] });
+  const socket = await author.connect();
+  await socket.request({ type: 'chat.send', roomId: room.id, clientMessageId: '1', body: 'Hello' });
+  const phone = await openPhone(reader);
+  await phone.openRoom(room.name);
+  await phone.openTab('Chat');
+  await expect(phone.getText('Maya')).toBeVisible();
+
+  await author.delete('/me').expect(204);
+
+  await expect(phone.getText('Deleted user')).toBeVisible();
+});

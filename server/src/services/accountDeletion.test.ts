@@ -6,6 +6,7 @@ import sharp from 'sharp';
 import supertest from 'supertest';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
+import { createWalkieRoom } from '../../test/createWalkieRoom.js';
 import { findTablesContaining } from '../../test/findTablesContaining.js';
 import { startTestServer } from '../../test/startTestServer.js';
 import { hashSha256 } from '../lib/hash.js';
@@ -72,6 +73,10 @@ describe('stored data', () => {
     });
     await sendMessage(user, roomId, 'Gate C is open');
     await sendMessage(member, roomId, `Thanks @${name}`, { mentions: [user.id] });
+    await user.post(`/rooms/${roomId}/questions`, { text: 'When do we start?' }).expect(201);
+    await user.post(`/rooms/${roomId}/reports`, { targetId: member.id, reason: 'spam' });
+    const receipt = `fake:${user.id}:pro:${Date.now() + 3_600_000}`;
+    await user.post('/billing/verify', { store: 'app_store', receipt }).expect(200);
     await client.post('/auth/code').send({ email }).expect(204);
 
     Object.assign(personalData, {
@@ -161,6 +166,15 @@ describe('rooms', () => {
     expect(await findTablesContaining(server.db, 'Private Rehearsal')).toEqual([]);
   });
 
+  it('frees the floor that the user holds', async () => {
+    const { host, member } = await createWalkieRoom(server);
+    await member.startTalking();
+
+    await member.user.delete('/me').expect(204);
+
+    expect((await host.socket.waitForEvent('turn.end')).speakerId).toBe(member.user.id);
+  });
+
   it("removes the user's meet pin from other members' maps", async () => {
     const { user, member, roomId } = await createSharedRoom();
     const pin = await user.post(`/rooms/${roomId}/meet-pins`, { lat: 1, lng: 2, label: 'Gate' });
@@ -180,6 +194,10 @@ describe('web page', () => {
     await submitEmail(` ${email.toUpperCase()} `).expect(200);
     return server.smtpServer.getSignInCode(email);
   }
+
+  it.each(['/terms', '/privacy', '/support'])('is linked from %s', async path => {
+    expect((await client.get(path)).text).toContain('href="/delete-account"');
+  });
 
   it('deletes the account with the mailed code', async () => {
     const { id, email } = await server.createUser();

@@ -1,15 +1,19 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { useAppDispatch } from '../../../app/redux';
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
+import { Banner } from '../../../components/Banner';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconTile } from '../../../components/IconTile';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { useMainNavigation } from '../../../navigation/types';
 import { useTheme } from '../../../theme/theme';
+import { formatCount } from '../../../utils/format';
+import { selectUnsentMessageCount } from '../../chat/outboxSlice';
 import { signOut } from '../../session/sessionThunks';
 import { useCurrentUser } from '../useCurrentUser';
 
@@ -18,6 +22,7 @@ export function AccountActions() {
   const dispatch = useAppDispatch();
   const navigation = useMainNavigation();
   const { email } = useCurrentUser();
+  const unsentCount = useAppSelector(selectUnsentMessageCount);
   const [isConfirming, setIsConfirming] = useState(false);
   const [isSigningOut, setIsSigningOut] = useState(false);
 
@@ -50,7 +55,15 @@ export function AccountActions() {
         message={`You won’t hear your rooms on this phone until you sign in as ${email} again.`}
         confirmLabel="Sign out of this phone"
         onConfirm={confirmSignOut}
-      />
+      >
+        {unsentCount > 0 && (
+          <Banner
+            tone="warning"
+            icon={TriangleAlert}
+            message={`${formatCount(unsentCount, 'unsent message')} will be deleted.`}
+          />
+        )}
+      </ConfirmSheet>
     </>
   );
 }

@@ -1,0 +1,87 @@
+import { captureScreen } from '../support/captureScreen.js';
+import { expect, test } from '../support/fixtures.js';
+import { openSetting, setBillingOutcome } from '../support/settings.js';
+
+function createUser(server, fields = {}) {
+  const now = new Date();
+  return server.createUser({
+    email: 'alex@example.com',
+    airtimeTodayMs: 18 * 60_000,
+    airtimeDate: now.toISOString().slice(0, 10),
+    airtimeResetsAt: new Date(now.setUTCHours(24, 0, 0, 0)),
+    ...fields,
+  });
+}
+
+test('settings', async ({ openPhone, server }) => {
+  const phone = await openPhone(await createUser(server));
+  await phone.openTab('Settings');
+  await captureScreen(phone, 'settings');
+
+  for (const [title, name] of [
+    ['Alex', 'profile'],
+    ['Talk and sound', 'talk'],
+    ['Appearance', 'appearance'],
+    ['Privacy', 'privacy'],
+  ]) {
+    await openSetting(phone, title);
+    await captureScreen(phone, `settings-${name}`);
+    await phone.getButton('Back').click();
+  }
+
+  await openSetting(phone, 'About');
+  await captureScreen(phone, 'settings-about');
+  await phone.getButton('Open-source licences').click();
+  await captureScreen(phone, 'settings-licenses');
+  await phone.getButton(/MIT/).first().click();
+  await captureScreen(phone, 'settings-license-text');
+});
+
+test('sign-out and account deletion', async ({ openPhone, server }) => {
+  const displayName = 'Alexandria Wolfeschlegelstein-Fairweather';
+  const phone = await openPhone(await createUser(server, { tier: 'pro', displayName }));
+  await openSetting(phone, 'Sign out');
+  await captureScreen(phone, 'settings-sign-out');
+  await phone.getButton('Cancel').click();
+
+  await openSetting(phone, 'Delete account');
+  await captureScreen(phone, 'delete-account');
+  await phone.getButton('Delete my account').click();
+  await captureScreen(phone, 'delete-account-confirmation');
+  await phone.getButton('Delete for good').click();
+  await expect(phone.getText('Your account has been deleted.')).toBeVisible();
+  await captureScreen(phone, 'delete-account-done');
+});
+
+test('plans', async ({ openPhone, server }) => {
+  const phone = await openPhone(await createUser(server));
+  await phone.openTab('Settings');
+  await setBillingOutcome(phone, 'fail');
+  await openSetting(phone, 'Get unlimited');
+  await captureScreen(phone, 'plans-no-prices');
+
+  await setBillingOutcome(phone, 'grant');
+  await phone.getButton('Try again').click();
+  await captureScreen(phone, 'plans');
+
+  await setBillingOutcome(phone, 'fail');
+  await phone.getButton('Continue with Pro').click();
+  await captureScreen(phone, 'plans-failed');
+
+  await setBillingOutcome(phone, 'grant');
+  await phone.getButton('Continue with Pro').click();
+  await openSetting(phone, 'Plan');
+  await phone.getByRole('radio', /^Pro/).click();
+  await captureScreen(phone, 'plans-subscribed');
+});
+
+test('web pages', async ({ page, server }) => {
+  for (const name of ['terms', 'privacy', 'support', 'delete-account']) {
+    await page.goto(`${server.url}/${name}`);
+    await captureScreen({ page }, `web-${name}`);
+  }
+  await page.getByLabel('Email').fill('alex@example.com');
+  await page.getByRole('button').click();
+  await expect(page.getByLabel('6-digit code')).toBeVisible();
+  await captureScreen({ page }, 'web-delete-account-code');
+});
