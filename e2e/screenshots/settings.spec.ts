@@ -75,6 +75,23 @@ test('plans', async ({ openPhone, server }) => {
   await captureScreen(phone, 'plans-subscribed');
 });
 
+test('plans while loading, offline and on Premium', async ({ openPhone, server }) => {
+  const phone = await openPhone(await createUser(server, { tier: 'premium' }));
+  const pendingRoutes = [];
+  await phone.page.route('**/billing', route => void pendingRoutes.push(route));
+  await openSetting(phone, 'Plan');
+  await captureScreen(phone, 'plans-loading');
+
+  await Promise.all(pendingRoutes.map(route => route.abort()));
+  await phone.page.route('**/billing', route => route.abort());
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureScreen(phone, 'plans-offline');
+
+  await phone.page.unrouteAll();
+  await phone.getButton('Try again').click();
+  await captureScreen(phone, 'plans-premium');
+});
+
 test('web pages', async ({ page, server }) => {
   for (const name of ['terms', 'privacy', 'support', 'delete-account']) {
     await page.goto(`${server.url}/${name}`);

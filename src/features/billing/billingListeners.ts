@@ -24,8 +24,9 @@ export function addBillingListeners(startListening: StartListening): void {
   const settledReceiptKeys = new Set<string>();
   startListening({
     matcher: isAnyOf(entitlementChanged, foregroundChanged, getEventAction('connection.ready')),
-    async effect(_action, { dispatch, getState, extra }) {
-      const state = getState();
+    async effect(_action, listenerApi) {
+      const { dispatch, extra } = listenerApi;
+      const state = listenerApi.getState();
       if (!selectIsOnline(state) || !selectIsForeground(state)) {
         return;
       }
