@@ -9,8 +9,8 @@ import { startServer } from '../src/startServer.js';
 import { consoleMailer } from './consoleMailer.js';
 import { consolePushSender } from './consolePushSender.js';
 import { createDatabaseIfAbsent, DEVELOPMENT_DATABASE_URL } from './databases.js';
-import { createFakeStores } from './fakeStores.js';
 import { startEchoBot } from './echoBot/startEchoBot.js';
+import { createFakeStores } from './fakeStores.js';
 import { seedDatabase, WALKIE_ROOM_ID } from './seed/seedDatabase.js';
 import { TEST_LOGINS } from './seed/testLogins.js';
 
