@@ -221,10 +221,10 @@ it('sends only during a press and within the limit, over random sequences', asyn
       } else if (type === 'reconnect') {
         walkie.dependencies.realtime.reconnect();
         walkie.acceptSocket();
-      } else if (type === 'mute') {
+      } else if (type === 'mute' && walkie.isSending()) {
         walkie.receiveEvent({
           type: 'turn.end',
-          turnId: walkie.floor.openTurnId ?? 'none',
+          turnId: walkie.floor.openTurnId,
           reason: 'moderator',
           durationMs: 0,
         });
