@@ -1,3 +1,5 @@
+import { memberships } from '../../server/src/db/tables/rooms.js';
+import { users } from '../../server/src/db/tables/users.js';
 import { TestParticipant } from '../../server/test/TestParticipant.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
@@ -127,4 +129,44 @@ test('room info', async ({ openPhone, server }) => {
   await phone.getButton(/^Privacy/).click();
   await phone.getButton(/^Blocked people/).click();
   await captureScreen(phone, 'blocked-people');
+});
+
+test('a broadcast with 5,000 listeners', async ({ openPhone, server }) => {
+  const host = await server.createUser({ tier: 'premium' });
+  const room = await host.createRoom({ name: 'Safety Briefing', mode: 'podium' });
+  const createdAt = server.clock.now();
+  const listeners = await server.db
+    .insert(users)
+    .values(
+      Array.from({ length: 5000 }, (_, index) => ({
+        email: `steward-${index}@squelch.test`,
+        displayName: `Steward ${index + 1}`,
+        createdAt,
+      })),
+    )
+    .returning();
+  await server.db
+    .insert(memberships)
+    .values(
+      listeners.map(({ id }) => ({
+        roomId: room.id,
+        userId: id,
+        role: 'listener',
+        status: 'active',
+        joinedAt: createdAt,
+      })),
+    );
+  const phone = await openPhone(host);
+  await phone.openRoom(room.name);
+  await selectRoomMenuItem(phone, 'Room info');
+  await phone.getButton('See everyone').click();
+  await expect(phone.getButton('Show more')).toBeAttached();
+  await captureScreen(phone, 'members');
+
+  const nextPage = phone.page.waitForResponse(/\/members\?.*cursor=/);
+  await phone.getButton('Show more').dispatchEvent('click');
+  expect((await nextPage).ok()).toBe(true);
+  await phone.getField('Search people').fill('4999');
+  await expect(phone.getText('Steward 4999')).toBeVisible();
+  await captureScreen(phone, 'members-search');
 });

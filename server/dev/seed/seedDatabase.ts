@@ -3,6 +3,7 @@ import { upsertMembership } from '../../src/repositories/memberships.js';
 import { findRoom, insertRoom } from '../../src/repositories/rooms.js';
 import { updateUser, upsertUser } from '../../src/repositories/users.js';
 import { INPUT_LIMITS } from '../../src/schemas/limits.js';
+import { seedAccess } from './seedAccess.js';
 import { seedEngagement } from './seedEngagement.js';
 import { seedMap } from './seedMap.js';
 import { TEST_LOGINS } from './testLogins.js';
@@ -47,6 +48,7 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
       });
     }
     if (room.id === WALKIE_ROOM_ID) {
+      await seedAccess(context, room.id);
       await seedMap(context, room.id, users);
     }
     const memberIds = users.filter(user => user !== owner).map(user => user.id);

@@ -12,14 +12,9 @@ export function addRoomListeners(startListening: StartListening): void {
     dispatch(loadRoom(event.roomId)),
   );
 
-  listenToEvent(
-    startListening,
-    'membership.updated',
-    async ({ roomId, membership }, { dispatch }) => {
-      if (membership.status === 'active' || membership.status === 'waiting') {
-        await dispatch(loadRoom(roomId));
-      }
-    },
+  // Also after a removal, which a response that is still on its way would undo.
+  listenToEvent(startListening, 'membership.updated', (event, { dispatch }) =>
+    dispatch(loadRoom(event.roomId)),
   );
 
   listenToEvent(startListening, 'members.changed', (_event, { dispatch }) => {

@@ -1,6 +1,7 @@
 import Link from 'lucide-react-native/icons/link';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { getErrorCode } from '../../api/errors';
@@ -35,11 +36,17 @@ export function JoinRoomScreen({ navigation }: MainScreenProps<'JoinRoom'>) {
     if (membership) {
       navigation.replace('Room', { roomId: membership.roomId });
     } else if (PREVIEW_ERROR_CODES.some(errorCode => errorCode === getErrorCode(error))) {
+      Keyboard.dismiss();
       navigation.navigate('RoomPreview', { code });
     } else {
       setError('text', { message: getErrorMessage(error) });
     }
   });
+
+  function openScanner() {
+    Keyboard.dismiss();
+    navigation.navigate('ScanInvite');
+  }
 
   return (
     <Screen>
@@ -65,7 +72,7 @@ export function JoinRoomScreen({ navigation }: MainScreenProps<'JoinRoom'>) {
             icon={ScanQrCode}
             title="Scan a QR code"
             subtitle="From a poster or a friend’s phone"
-            onPress={() => navigation.navigate('ScanInvite')}
+            onPress={openScanner}
           />
         </ListCard>
       </ScrollBody>

@@ -2,11 +2,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
+import { ListCard } from '../../components/ListCard';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { OfflineBanner } from '../../features/connection/OfflineBanner';
 import { InviteButton } from '../../features/invites/components/InviteButton';
 import { MemberPreview } from '../../features/members/components/MemberPreview';
+import { NotificationLevelRow } from '../../features/notifications/components/NotificationLevelRow';
 import { RoomDetails } from '../../features/rooms/components/RoomDetails';
 import { RoomExitActions } from '../../features/rooms/components/RoomExitActions';
 import { RoomSummary } from '../../features/rooms/components/RoomSummary';
@@ -31,6 +33,9 @@ export function RoomInfoScreen({ navigation }: MainScreenProps<'RoomInfo'>) {
       <ScrollBody>
         <OfflineBanner />
         <RoomSummary room={room} />
+        <ListCard>
+          <NotificationLevelRow roomId={room.id} />
+        </ListCard>
         <RoomDetails />
         <MemberPreview />
         <RoomExitActions />

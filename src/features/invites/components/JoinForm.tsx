@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import { getErrorCode } from '../../../api/errors';
@@ -34,6 +35,8 @@ export function JoinForm({ target, onJoined }: Props) {
     defaultValues: { password: '' },
   });
   const [joinRefusal, setJoinRefusal] = useState<AccessReason>();
+  // On a small phone, the card would push the password field behind the keyboard.
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const room = preview.currentData;
   const refusal = joinRefusal ?? getJoinRefusal(preview.error);
 
@@ -86,7 +89,7 @@ export function JoinForm({ target, onJoined }: Props) {
         </>
       }
     >
-      <Card style={styles.card}>
+      <Card style={[styles.card, isKeyboardVisible && styles.hidden]}>
         <RoomSummary room={room} />
         <View style={styles.badges}>
           {room.state === 'live' && <Badge label="Live" tone="receive" hasDot />}
@@ -106,5 +109,6 @@ export function JoinForm({ target, onJoined }: Props) {
 
 const useStyles = makeStyles(({ spacing }) => ({
   card: { gap: spacing.sm, padding: spacing.xl },
+  hidden: { display: 'none' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
 }));

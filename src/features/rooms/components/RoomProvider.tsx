@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 
 import { getErrorCode } from '../../../api/errors';
 import { useGetRoomQuery } from '../../../api/generated';
@@ -14,7 +14,7 @@ import { AccessNotice } from './AccessNotice';
 import { WaitingRoom } from './WaitingRoom';
 
 /** Fetches a room that is not in the store, and explains a failure. */
-function MissingRoom({ roomId }: { roomId: string }) {
+function MissingRoom({ roomId, wasWaiting }: { roomId: string; wasWaiting: boolean }) {
   const { error, isFetching, refetch } = useGetRoomQuery(
     { roomId },
     { refetchOnMountOrArgChange: true },
@@ -24,7 +24,7 @@ function MissingRoom({ roomId }: { roomId: string }) {
     return <ListSkeleton />;
   }
   return getErrorCode(error) === 'room_not_found' ? (
-    <AccessNotice reason="notMember" />
+    <AccessNotice reason={wasWaiting ? 'denied' : 'notMember'} />
   ) : (
     <ErrorState error={error} onRetry={refetch} />
   );
@@ -35,6 +35,12 @@ export function RoomProvider({ roomId, children }: PropsWithChildren<{ roomId: s
   const room = useAppSelector(state => selectRoom(state, roomId));
   const exit = useAppSelector(state => selectRoomExit(state, roomId));
 
+  // A denial that happens while the phone is offline sends no event, and so leaves no `exit`.
+  const [lastStatus, setLastStatus] = useState(room?.membership.status);
+  if (room && room.membership.status !== lastStatus) {
+    setLastStatus(room.membership.status);
+  }
+
   if (room?.membership.status === 'active') {
     return <RoomContext value={room}>{children}</RoomContext>;
   }
@@ -43,7 +49,11 @@ export function RoomProvider({ roomId, children }: PropsWithChildren<{ roomId: s
     if (room) {
       return <WaitingRoom room={room} />;
     }
-    return exit ? <AccessNotice reason={exit.reason} /> : <MissingRoom roomId={roomId} />;
+    return exit ? (
+      <AccessNotice reason={exit.reason} />
+    ) : (
+      <MissingRoom roomId={roomId} wasWaiting={lastStatus === 'waiting'} />
+    );
   }
 
   return (

@@ -24,7 +24,7 @@ export function WaitingRoom({ room }: { room: Room }) {
       <EmptyState
         icon={Hourglass}
         title="Waiting for host"
-        message="You’ll go straight in when a host admits you. You can leave this screen while you wait."
+        message="You’ll go straight in when a host admits you. Going back keeps your place."
       >
         <Button
           label="Cancel request"
