@@ -34,7 +34,11 @@ export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void>
     [name],
   );
   if (rowCount === 0) {
-    await queryMaintenanceDatabase(databaseUrl, `create database ${pg.escapeIdentifier(name)}`);
+    // A cluster that was created without a locale defaults to SQL_ASCII, and name search needs UTF8.
+    await queryMaintenanceDatabase(
+      databaseUrl,
+      `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`,
+    );
   }
 }
 

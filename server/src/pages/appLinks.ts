@@ -2,9 +2,7 @@ import { Router } from 'express';
 
 import type { ServerContext } from '../context.js';
 import { ApiError } from '../errors.js';
-
-/** The iOS bundle id and the Android package name. */
-const APP_ID = 'app.squelch';
+import { APPLICATION_ID } from '../integrations/stores/store.js';
 
 /** The files with which iOS and Android verify that the app may open this host's invite links. */
 export function createAppLinkRouter({ config }: ServerContext): Router {
@@ -14,7 +12,7 @@ export function createAppLinkRouter({ config }: ServerContext): Router {
     if (!config.APPLE_TEAM_ID) {
       throw new ApiError('not_found', 'APPLE_TEAM_ID is not set');
     }
-    const appIDs = [`${config.APPLE_TEAM_ID}.${APP_ID}`];
+    const appIDs = [`${config.APPLE_TEAM_ID}.${APPLICATION_ID}`];
     response.json({ applinks: { details: [{ appIDs, components: [{ '/': '/join/*' }] }] } });
   });
 
@@ -27,7 +25,7 @@ export function createAppLinkRouter({ config }: ServerContext): Router {
         relation: ['delegate_permission/common.handle_all_urls'],
         target: {
           namespace: 'android_app',
-          package_name: APP_ID,
+          package_name: APPLICATION_ID,
           sha256_cert_fingerprints: config.ANDROID_CERTIFICATE_FINGERPRINTS,
         },
       },
