@@ -13,6 +13,7 @@ import { mapVisibilityChanged } from '../../features/map/mapSlice';
 import { useSharedItems } from '../../features/map/useSharedItems';
 import { RoomHeader } from '../../features/rooms/components/RoomHeader';
 import { useRoom } from '../../features/rooms/RoomContext';
+import { TalkBar } from '../../features/talk/components/TalkBar';
 
 export function MapScreen() {
   const dispatch = useAppDispatch();
@@ -47,6 +48,7 @@ export function MapScreen() {
           onPress={() => setIsListOpen(true)}
         />
       </RoomHeader>
+      <TalkBar />
       <View onLayout={measureMap} style={{ flex: 1 }}>
         {size && (
           <RoomMap
