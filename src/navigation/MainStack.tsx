@@ -75,7 +75,12 @@ export function MainStack() {
 
         {/* These screens take a `roomId` parameter and read the room with `useRoom`. */}
         <Stack.Group screenLayout={renderRoomLayout}>
-          <Stack.Screen name="Room" component={RoomTabs} />
+          {/* From iOS 26 a swipe anywhere goes back, which would compete with panning the map. */}
+          <Stack.Screen
+            name="Room"
+            component={RoomTabs}
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="EditRoom" component={EditRoomScreen} />
           <Stack.Screen name="PinnedMessages" component={PinnedMessagesScreen} />
           <Stack.Screen name="SearchMessages" component={SearchMessagesScreen} />
