@@ -9,7 +9,7 @@ export function getNotificationRoute({ kind, roomId, subjectId }: RoomNotificati
     case 'message':
       return { name: 'Room', params: { roomId, screen: 'Chat', params: { messageId: subjectId } } };
     case 'meet_pin':
-      return { name: 'Room', params: { roomId } };
+      return { name: 'Room', params: { roomId, screen: 'Map' } };
     case 'event_reminder':
       return { name: 'Room', params: { roomId, screen: 'Engage', params: { section: 'events' } } };
     case 'broadcast_live':
