@@ -61,9 +61,11 @@ function addDisplayListeners(startListening: StartListening): void {
 function addWithdrawalListeners(startListening: StartListening): void {
   startListening({
     matcher: isAnyOf(screenFocused, foregroundChanged),
-    effect(_action, { dispatch, getState }) {
-      const state = getState();
-      return dispatch(withdrawNotifications(shown => selectIsTargetVisible(state, shown)));
+    effect(_action, listenerApi) {
+      const state = listenerApi.getState();
+      return listenerApi.dispatch(
+        withdrawNotifications(shown => selectIsTargetVisible(state, shown)),
+      );
     },
   });
 
@@ -82,9 +84,9 @@ function addWithdrawalListeners(startListening: StartListening): void {
 
   startListening({
     predicate: matchChange(state => state.rooms.ids),
-    effect(_action, { dispatch, getState }) {
-      const state = getState();
-      return dispatch(
+    effect(_action, listenerApi) {
+      const state = listenerApi.getState();
+      return listenerApi.dispatch(
         withdrawNotifications(({ roomId }) => state.rooms.isLoaded && !selectRoom(state, roomId)),
       );
     },
@@ -98,17 +100,18 @@ function addWithdrawalListeners(startListening: StartListening): void {
   // Withdraws the oldest notifications beyond the limit now, and each of the others at its expiry.
   startListening({
     matcher: isAnyOf(notificationShown, clockSynchronized, foregroundChanged),
-    async effect(_action, { cancelActiveListeners, delay, pause, getState, extra }) {
-      cancelActiveListeners();
-      const display = extra.services.notificationDisplay;
-      const shown = await pause(display.listShown());
+    async effect(_action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      const display = listenerApi.extra.services.notificationDisplay;
+      const shown = await listenerApi.pause(display.listShown());
 
       shown.sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
       await Promise.all(shown.splice(MAX_SHOWN_COUNT).map(({ id }) => display.withdraw(id)));
 
       shown.sort((a, b) => Date.parse(a.expiresAt) - Date.parse(b.expiresAt));
       for (const notification of shown) {
-        await delay(Math.max(0, selectRemainingMs(getState(), notification)));
+        const remainingMs = selectRemainingMs(listenerApi.getState(), notification);
+        await listenerApi.delay(Math.max(0, remainingMs));
         await display.withdraw(notification.id);
       }
     },

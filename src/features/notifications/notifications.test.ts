@@ -7,6 +7,7 @@ import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
 import { TestNotificationDisplay } from '../../../test/TestNotificationDisplay';
 import { foregroundChanged } from '../connection/connectionSlice';
+import { microphonePermissionChecked } from '../live/liveSlice';
 import { preferencesChanged } from '../preferences/preferencesSlice';
 import { endSession } from '../session/sessionThunks';
 import { screenFocused } from './notificationsSlice';
@@ -206,7 +207,10 @@ describe('registration', () => {
     expect(app.getShownIds()).toEqual(['a']);
   });
 
-  test('the permission is requested once, and not on the screen that needs the microphone', async () => {
+  test.each([
+    ['a chat is opened', screenFocused({ name: 'Chat', roomId })],
+    ['the microphone dialog is answered', microphonePermissionChecked({ isGranted: true })],
+  ])('the permission is requested once, when %s', async (_description, action) => {
     const display = new TestNotificationDisplay();
     display.hasPermission.mockResolvedValue(false);
     display.requestPermission.mockResolvedValue(false);
@@ -215,8 +219,8 @@ describe('registration', () => {
     await app.dispatchAction(screenFocused({ name: 'Live', roomId }));
     expect(display.requestPermission).not.toHaveBeenCalled();
 
-    await app.dispatchAction(screenFocused({ name: 'Chat', roomId }));
-    await app.dispatchAction(screenFocused({ name: 'Rooms' }));
+    await app.dispatchAction(action);
+    await app.dispatchAction(action);
     expect(display.requestPermission).toHaveBeenCalledTimes(1);
   });
 

@@ -1,14 +1,18 @@
-import { isAnyOf } from '@reduxjs/toolkit';
+import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
 import { api } from '../../api/generated';
 import type { RootState, StartListening } from '../../app/redux';
 import { foregroundChanged, selectIsForeground } from '../connection/connectionSlice';
+import { microphonePermissionChecked } from '../live/liveSlice';
 import { signedIn } from '../session/sessionSlice';
 import { selectShouldStayConnected } from './notificationSelectors';
 import { checkPermission, requestPermission, synchronizePushToken } from './registrationThunks';
 
-/** The user has a room to hear from, and no dialog about the microphone is due on these screens. */
-function isPermissionRequestDue(state: RootState): boolean {
+/**
+ * Asks once the user has a room to hear from, and never on top of the microphone's dialog. It
+ * follows that dialog, because Android's lock-screen talk controls are a notification.
+ */
+function isPermissionRequestDue(action: UnknownAction, state: RootState): boolean {
   const { focusedScreen, hasRequestedPermission, isPermitted } = state.notifications;
   return (
     isPermitted === false &&
@@ -16,7 +20,9 @@ function isPermissionRequestDue(state: RootState): boolean {
     state.preferences.areNotificationsEnabled &&
     selectIsForeground(state) &&
     state.rooms.ids.length > 0 &&
-    (focusedScreen?.name === 'Chat' || focusedScreen?.name === 'Rooms')
+    (microphonePermissionChecked.match(action) ||
+      focusedScreen?.name === 'Chat' ||
+      focusedScreen?.name === 'Rooms')
   );
 }
 
@@ -28,7 +34,7 @@ export function addRegistrationListeners(startListening: StartListening): void {
   });
 
   startListening({
-    predicate: (_action, state) => isPermissionRequestDue(state),
+    predicate: isPermissionRequestDue,
     effect: (_action, { dispatch }) => dispatch(requestPermission()),
   });
 

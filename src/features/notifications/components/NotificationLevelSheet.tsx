@@ -2,11 +2,11 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import { type NotificationLevel, useSetNotificationLevelMutation } from '../../../api/generated';
+import { useAppSelector } from '../../../app/redux';
 import { InlineError } from '../../../components/InlineError';
 import { RadioRow } from '../../../components/RadioRow';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
 import { useSheetSelection } from '../../../components/useSheetSelection';
-import { useAppSelector } from '../../../app/redux';
 import { selectRoom } from '../../rooms/roomsSlice';
 import { LEVEL_LABELS, NOTIFICATION_LEVELS } from '../lib/notificationLevels';
 import { useNotificationLevel } from '../useNotificationLevel';
