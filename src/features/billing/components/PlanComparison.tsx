@@ -53,7 +53,10 @@ export function PlanComparison({
     >
       {children}
       {hasHighestLimit && (
-        <Banner icon={Info} message="No plan offers more of this than yours. A room follows its host’s plan." />
+        <Banner
+          icon={Info}
+          message="No plan offers more of this than yours. A room follows its host’s plan."
+        />
       )}
       {!storePlans.data && !storePlans.isFetching && (
         <Banner
