@@ -1,4 +1,5 @@
 import type { WebRtc } from '../../src/platform/webRtc';
+import { BrowserVideoView } from './BrowserVideoView';
 
 function playIncomingAudio({ track }: RTCTrackEvent): void {
   if (track.kind === 'audio') {
@@ -10,6 +11,8 @@ function playIncomingAudio({ track }: RTCTrackEvent): void {
 }
 
 export const browserWebRtc: WebRtc = {
+  VideoView: BrowserVideoView,
+
   createPeerConnection(configuration) {
     const connection = new RTCPeerConnection(configuration);
     connection.addEventListener('track', playIncomingAudio);
@@ -17,6 +20,10 @@ export const browserWebRtc: WebRtc = {
   },
 
   getUserMedia: constraints => navigator.mediaDevices.getUserMedia(constraints),
+
+  releaseStream: stream => stream.getTracks().forEach(track => track.stop()),
+
+  listVideoDecoders: () => RTCRtpReceiver.getCapabilities('video')?.codecs ?? [],
 
   hasPermission: async name => (await navigator.permissions.query({ name })).state === 'granted',
 

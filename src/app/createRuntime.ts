@@ -26,7 +26,7 @@ export function createRuntime(config: AppConfig, services: PlatformServices): Ru
     config,
     services,
     http: new HttpClient(config.serverUrl, services.fileSystem),
-    media: new MediaSession(services.webRtc),
+    media: new MediaSession(services),
     realtime: new RealtimeClient(config.serverUrl, {
       onEvent: event => store.dispatch(getEventAction(event.type)(event)),
       onDisconnect: () => store.dispatch(connectionLost()),

@@ -1,4 +1,5 @@
 import { addBillingListeners } from '../features/billing/billingListeners';
+import { addCallListeners } from '../features/call/listeners';
 import { addChatListeners } from '../features/chat/chatListeners';
 import { addConnectionListeners } from '../features/connection/connectionListeners';
 import { addScheduleListeners } from '../features/events/scheduleListeners';
@@ -28,6 +29,7 @@ export function addAppListeners(startListening: StartListening): void {
   addPollListeners(startListening);
   addQuestionListeners(startListening);
   addLiveListeners(startListening);
+  addCallListeners(startListening);
   addReplayListeners(startListening);
   addMapListeners(startListening);
   addRoomListeners(startListening);

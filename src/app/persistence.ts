@@ -23,6 +23,9 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
     'isVibrationEnabled',
     'areNotificationsEnabled',
     'isStayConnectedEnabled',
+    'joinsWithMicrophone',
+    'joinsWithCamera',
+    'videoBackground',
   ],
   rooms: ['ids', 'entities', 'isLoaded'],
 };

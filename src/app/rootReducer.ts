@@ -3,6 +3,7 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { accountSlice } from '../features/account/accountSlice';
 import { blocksSlice } from '../features/blocks/blocksSlice';
+import { callSlice } from '../features/call/callSlice';
 import { chatSlice } from '../features/chat/chatSlice';
 import { draftsSlice } from '../features/chat/draftsSlice';
 import { outboxSlice } from '../features/chat/outboxSlice';
@@ -23,6 +24,7 @@ const combinedReducer = combineSlices(
   accountSlice,
   baseApi,
   blocksSlice,
+  callSlice,
   chatSlice,
   connectionSlice,
   draftsSlice,

@@ -9,6 +9,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 const VARIANT_COLORS = {
   ...CONTROL_COLORS,
   surface: { foreground: 'onSurface', background: 'surface' },
+  inverse: { foreground: 'background', background: 'onSurface' },
+  overlay: { foreground: 'onMedia', background: 'mediaOverlay' },
   plain: { foreground: 'onSurface', background: undefined },
 } as const;
 

@@ -1,8 +1,15 @@
-import type { IceServer } from '../api/generated';
-import type { WebRtc } from '../platform/webRtc';
+import type { IceServer, VideoKind } from '../api/generated';
+import type { PlatformServices } from '../platform/services';
+import type { PeerConnection, WebRtc } from '../platform/webRtc';
+import { Camera } from './Camera';
 import { Microphone } from './Microphone';
 import { RelayConnection } from './RelayConnection';
+import { ScreenShare } from './ScreenShare';
 import { readAudioStatistic, type StatisticField } from './statistics';
+import { VideoUplink } from './VideoUplink';
+
+/** The relay uses no others, and each codec lengthens every video m-line of an offer. */
+const VIDEO_MIME_TYPES = ['video/VP8', 'video/rtx'];
 
 /** The fixed tracks of a main connection. The relay switches what each one carries. */
 export interface TrackLayout {
@@ -11,14 +18,22 @@ export interface TrackLayout {
   videoSlotCount: number;
 }
 
-/** The main connection to the audible room, and the microphone that feeds it. */
+/** The main connection to the audible room, and the devices that feed that room. */
 export class MediaSession {
   readonly microphone: Microphone;
+  readonly camera: Camera;
+  readonly screen: ScreenShare;
+  /** The incoming video of the main connection, by slot index. */
+  slotStreams: (MediaStream | undefined)[] = [];
+  private readonly webRtc: WebRtc;
   private connection: RelayConnection | null = null;
   private audioSender: RTCRtpSender | null = null;
 
-  constructor(private readonly webRtc: WebRtc) {
+  constructor({ screenCapture, videoEffects, webRtc }: PlatformServices) {
+    this.webRtc = webRtc;
     this.microphone = new Microphone(webRtc);
+    this.camera = new Camera(webRtc, videoEffects);
+    this.screen = new ScreenShare(screenCapture);
   }
 
   /** Replaces the main connection. The new one sends nothing until `startSending`. */
@@ -32,10 +47,20 @@ export class MediaSession {
     for (let index = 1; index < layout.audioTrackCount; index += 1) {
       peer.addTransceiver('audio', { direction: 'recvonly' });
     }
+    this.slotStreams = [];
     for (let index = 0; index < layout.videoSlotCount; index += 1) {
-      peer.addTransceiver('video', { direction: 'recvonly' });
+      this.addVideoSlot(peer, index);
     }
     return this.connection;
+  }
+
+  /** Requires an open camera or screen. The caller closes the uplink. */
+  createVideoUplink(iceServers: IceServer[], kind: VideoKind): VideoUplink {
+    const track = this[kind].stream?.getVideoTracks()[0];
+    if (!track) {
+      throw new Error(`createVideoUplink requires an open ${kind}`);
+    }
+    return new VideoUplink(this.webRtc, iceServers, kind, track);
   }
 
   closeConnection(): void {
@@ -70,6 +95,18 @@ export class MediaSession {
       direction === 'outgoing' ? 'media-source' : 'inbound-rtp',
       'audioLevel',
     );
+  }
+
+  private addVideoSlot(peer: PeerConnection, slotIndex: number): void {
+    const transceiver = peer.addTransceiver('video', { direction: 'recvonly' });
+    transceiver.setCodecPreferences(
+      this.webRtc.listVideoDecoders().filter(({ mimeType }) => VIDEO_MIME_TYPES.includes(mimeType)),
+    );
+    peer.addEventListener('track', event => {
+      if (event.transceiver === transceiver) {
+        this.slotStreams[slotIndex] = event.streams[0];
+      }
+    });
   }
 
   private async getAudioStatistic(type: RTCStatsType, field: StatisticField): Promise<number> {

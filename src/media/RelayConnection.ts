@@ -40,6 +40,9 @@ export class RelayConnection {
   async connect(exchangeSdp: (offerSdp: string) => Promise<string>): Promise<void> {
     const offer = await this.peer.createOffer({});
     await this.peer.setLocalDescription(offer);
+    if (this.isClosed) {
+      throw new Error('The relay connection closed before its offer was sent');
+    }
     await this.peer.setRemoteDescription({
       type: 'answer',
       sdp: await exchangeSdp(offer.sdp ?? ''),

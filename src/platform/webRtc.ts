@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 /** The part of the standard API that react-native-webrtc implements and the app uses. */
 export type PeerConnection = Pick<
   RTCPeerConnection,
@@ -13,10 +15,25 @@ export type PeerConnection = Pick<
 
 export type CaptureDevice = 'microphone' | 'camera';
 
+export interface VideoViewProps {
+  stream: MediaStream;
+  fit: 'cover' | 'contain';
+  isMirrored?: boolean;
+  /** Required on Android for a view that lies over another video view. */
+  isOverlay?: boolean;
+  /** Receives the size of the video in pixels. */
+  onResize?: (size: { width: number; height: number }) => void;
+}
+
 export interface WebRtc {
+  /** Fills its parent. */
+  VideoView: ComponentType<VideoViewProps>;
   /** The connection plays its incoming audio by itself. */
   createPeerConnection(configuration: RTCConfiguration): PeerConnection;
   getUserMedia(constraints: MediaStreamConstraints): Promise<MediaStream>;
+  /** Stops and frees the tracks of a stream from `getUserMedia`. */
+  releaseStream(stream: MediaStream): void;
+  listVideoDecoders(): RTCRtpCodec[];
   /** Never prompts. */
   hasPermission(device: CaptureDevice): Promise<boolean>;
   /** Prompts if the system allows it, and resolves with whether the permission is granted. */

@@ -91,7 +91,7 @@ export interface RelayEvents {
 
   /** Up to three users who are speaking and forwarded, in the order in which they started. */
   activeSpeakersChanged: [{ roomId: string; userIds: string[] }];
-  /** A video uplink connected, or a connected one ended for any reason, a replacement included. */
+  /** A video uplink connected, or ended for any reason, a replacement included. */
   videoUplinkChanged: [VideoUplinkAddress & { isConnected: boolean }];
   /** Only the lowest `layerCount` layers are needed, so the sender can pause the rest. */
   videoDemandChanged: [VideoUplinkAddress & { layerCount: number }];

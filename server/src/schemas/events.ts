@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { callClientEvents, callServerEvents } from './call.js';
 import { chatClientEvents, chatServerEvents } from './chatEvents.js';
 import { connectionClientEvents, connectionServerEvents } from './connection.js';
 import { mapClientEvents, mapServerEvents } from './map.js';
@@ -17,6 +18,7 @@ import { userServerEvents } from './users.js';
 
 export const clientEventSchema = z
   .discriminatedUnion('type', [
+    ...callClientEvents,
     ...chatClientEvents,
     ...connectionClientEvents,
     ...mediaClientEvents,
@@ -30,6 +32,7 @@ export const clientEventSchema = z
 
 export const serverEventSchema = z
   .discriminatedUnion('type', [
+    ...callServerEvents,
     ...chatServerEvents,
     ...connectionServerEvents,
     ...mapServerEvents,

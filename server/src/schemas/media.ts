@@ -8,7 +8,7 @@ export const iceServerSchema = z
   .object({ urls: z.array(z.string()), username: z.string(), credential: z.string() })
   .meta({ id: 'IceServer' });
 
-const offerIdSchema = z
+export const offerIdSchema = z
   .string()
   .max(64)
   .describe('Chosen by the client, and repeated in the answer.');

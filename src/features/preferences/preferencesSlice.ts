@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { VideoBackground } from '../../platform/videoEffects';
 import type { Appearance } from '../../theme/ThemeProvider';
 
 /** Settings of this phone. They survive sign-out. */
@@ -10,6 +11,9 @@ export interface Preferences {
   isVibrationEnabled: boolean;
   areNotificationsEnabled: boolean;
   isStayConnectedEnabled: boolean;
+  joinsWithMicrophone: boolean;
+  joinsWithCamera: boolean;
+  videoBackground: VideoBackground;
 }
 
 const initialState: Preferences = {
@@ -19,6 +23,9 @@ const initialState: Preferences = {
   isVibrationEnabled: true,
   areNotificationsEnabled: true,
   isStayConnectedEnabled: false,
+  joinsWithMicrophone: true,
+  joinsWithCamera: true,
+  videoBackground: 'none',
 };
 
 export const preferencesSlice = createSlice({

@@ -1,3 +1,4 @@
+import { callHandlers } from './call.js';
 import { chatHandlers } from './chat.js';
 import { connectionHandlers } from './connection.js';
 import { engagementHandlers } from './engagement.js';
@@ -6,6 +7,7 @@ import { locationHandlers } from './location.js';
 import type { EventHandlers } from './types.js';
 
 export const eventHandlers: EventHandlers = {
+  ...callHandlers,
   ...chatHandlers,
   ...connectionHandlers,
   ...engagementHandlers,

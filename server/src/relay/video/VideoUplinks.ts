@@ -34,10 +34,8 @@ export class VideoUplinks {
     }
     this.#entries.delete(getSourceKey(id));
     entry.uplink.close();
-    if (this.router.findSource(id)) {
-      this.router.removeSource(id);
-      this.context.emit('videoUplinkChanged', { ...this.#getAddress(id), isConnected: false });
-    }
+    this.router.removeSource(id);
+    this.context.emit('videoUplinkChanged', { ...this.#getAddress(id), isConnected: false });
   }
 
   close(): void {

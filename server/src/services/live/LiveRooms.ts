@@ -1,5 +1,7 @@
 import type { CancelTimer } from '../../lib/clock.js';
 import { KeyedQueue } from '../../lib/KeyedQueue.js';
+import type { VideoKind } from '../../relay/MediaRelay.js';
+import type { Role } from '../../schemas/members.js';
 import type { RoomMode } from '../../schemas/rooms.js';
 import type { Profile } from '../../schemas/users.js';
 
@@ -17,12 +19,30 @@ export interface LivePeer {
   isConnected: boolean;
 }
 
+/** A user in a conference, or on the stage of a podium. */
+export interface LiveParticipant {
+  profile: Profile;
+  role: Role;
+  isMutedByHost: boolean;
+  isMicrophoneOn: boolean;
+  hasWeakConnection: boolean;
+  uplinks: Map<VideoKind, LivePeer>;
+}
+
 /** A room that is open in the relay. */
 export interface LiveRoom {
   roomId: string;
   mode: RoomMode;
   /** Keyed by user id. */
   peers: Map<string, LivePeer>;
+  /** Keyed by user id. Each also has a peer. Empty in a walkie room. */
+  participants: Map<string, LiveParticipant>;
+  speakerIds: string[];
+  /**
+   * The conference limit under which each user joined, until they leave. A user who reconnects
+   * keeps it, so a lapsed plan evicts nobody.
+   */
+  admissionLimits: Map<string, number>;
   floor?: Floor;
   cancelIdleTimer?: CancelTimer;
 }
@@ -32,6 +52,6 @@ export class LiveRooms {
   readonly rooms = new Map<string, LiveRoom>();
   /** A user is in the audio of at most one room. */
   readonly roomIdByUser = new Map<string, string>();
-  /** Keyed by room id. Every change of a `LiveRoom` runs in it, so a check and its change are atomic. */
+  /** Keyed by room id. A change of a `LiveRoom` that awaits runs in it, so that it is atomic. */
   readonly queue = new KeyedQueue();
 }

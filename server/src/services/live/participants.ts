@@ -2,6 +2,8 @@ import type { ServerContext } from '../../context.js';
 import * as listenerRepository from '../../repositories/channelListeners.js';
 import { findRoomAccess } from '../../repositories/rooms.js';
 import type { ClientEventOf } from '../../schemas/events.js';
+import { announceConnection } from '../call/callEvents.js';
+import { admitToConference, applyCallAccess, removeParticipant } from '../call/callParticipants.js';
 import { hasPermission, requirePermission } from '../permissions.js';
 import { endTurnOfUser } from './endTurn.js';
 import { createIceServers } from './iceServers.js';
@@ -17,6 +19,7 @@ export async function disconnectPeer(
   const liveRoom = context.liveRooms.rooms.get(roomId);
   if (liveRoom?.peers.delete(userId)) {
     context.relay.disconnectPeer({ roomId, userId });
+    removeParticipant(context, liveRoom, userId);
     restartIdleTimer(context, liveRoom);
     publishRoomState(context, roomId);
   }
@@ -30,6 +33,7 @@ async function removeListener(
   userId: string,
 ): Promise<void> {
   await disconnectPeer(context, roomId, userId);
+  context.liveRooms.rooms.get(roomId)?.admissionLimits.delete(userId);
   await listenerRepository.deleteListener(context.db, roomId, userId);
   publishRoomState(context, roomId);
 }
@@ -81,11 +85,16 @@ export async function joinAudio(
   await leaveStoredChannel(context, userId, roomId);
 
   await liveRooms.queue.run(roomId, async () => {
-    const { room } = await requirePermission(db, userId, roomId, 'view');
+    const access = await requirePermission(db, userId, roomId, 'view');
+    const { room } = access;
     await disconnectPeer(context, roomId, userId);
     const liveRoom = openLiveRoom(context, room);
+    if (room.mode === 'conference') {
+      admitToConference(liveRoom, access);
+    }
     const answerSdp = await relay.connectPeer({ roomId, userId, offerSdp });
     liveRoom.peers.set(userId, { offerId, isConnected: false });
+    await applyCallAccess(context, access);
     hub.sendToUser(userId, {
       type: 'media.answer',
       roomId,
@@ -100,14 +109,19 @@ export async function joinAudio(
 }
 
 export function markPeerConnected(context: ServerContext, roomId: string, userId: string): void {
-  const peer = context.liveRooms.rooms.get(roomId)?.peers.get(userId);
-  if (peer) {
-    peer.isConnected = true;
-    publishRoomState(context, roomId);
+  const liveRoom = context.liveRooms.rooms.get(roomId);
+  const peer = liveRoom?.peers.get(userId);
+  if (!liveRoom || !peer) {
+    return;
+  }
+  peer.isConnected = true;
+  publishRoomState(context, roomId);
+  if (liveRoom.mode !== 'walkie') {
+    announceConnection(context, liveRoom, userId);
   }
 }
 
-/** Makes a mute, role change, removal or ban act on the user's audio. */
+/** Makes a mute, role change, removal or ban act on the user's audio and video. */
 export async function applyMembership(
   context: ServerContext,
   roomId: string,
@@ -119,5 +133,7 @@ export async function applyMembership(
   }
   if (!access || !hasPermission(access, 'view')) {
     await removeListener(context, roomId, userId);
+  } else {
+    await applyCallAccess(context, access);
   }
 }

@@ -56,7 +56,14 @@ export function openLiveRoom(
 ): LiveRoom {
   let liveRoom = context.liveRooms.rooms.get(roomId);
   if (!liveRoom) {
-    liveRoom = { roomId, mode, peers: new Map() };
+    liveRoom = {
+      roomId,
+      mode,
+      peers: new Map(),
+      participants: new Map(),
+      speakerIds: [],
+      admissionLimits: new Map(),
+    };
     context.liveRooms.rooms.set(roomId, liveRoom);
     context.relay.configureRoom({ roomId, mode, replayEnabled });
   }

@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../context.js';
 import { listOccupiedRoomIds } from '../../repositories/presence.js';
+import { subscribeToCallEvents } from '../call/subscribeToCallEvents.js';
 import { endTurnById } from './endTurn.js';
 import {
   applyMembership,
@@ -79,6 +80,7 @@ export async function startLiveRooms(context: ServerContext): Promise<() => Prom
   const { db, liveRooms } = context;
   subscribeToDomainEvents(context);
   subscribeToRelayEvents(context);
+  subscribeToCallEvents(context);
 
   // The stored counts include the listeners of the previous process.
   for (const roomId of await listOccupiedRoomIds(db)) {

@@ -15,6 +15,7 @@ import { Icon } from '../../../../components/Icon';
 import { ServerImage } from '../../../../components/ServerImage';
 import { Text } from '../../../../components/Text';
 import { Touchable, type TouchableProps } from '../../../../components/Touchable';
+import { type SwipeDirection, ZoomableView } from '../../../../components/ZoomableView';
 import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
 import { makeStyles } from '../../../../theme/theme';
 import { formatTime } from '../../../../utils/format';
@@ -23,7 +24,6 @@ import { useAttachmentDownload } from '../../hooks/useAttachmentDownload';
 import { formatDay } from '../../lib/chatLabels';
 import { getAuthor, getContent } from '../../lib/messageContent';
 import { PhotoThumbnail } from '../PhotoThumbnail';
-import { type SwipeDirection, ZoomableView } from './ZoomableView';
 
 const MAX_DECODED_PIXEL_COUNT = 16_000_000;
 

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -9,6 +9,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { useMeasuredSize } from './useMeasuredSize';
+
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
 const SWIPE_DISTANCE = 90;
@@ -16,15 +18,16 @@ const SWIPE_DISTANCE = 90;
 export type SwipeDirection = 'left' | 'right' | 'vertical';
 
 interface Props {
-  /** The width of the content divided by its height. The content is fitted to the window. */
+  /** The width of the content divided by its height. The content is fitted to the view. */
   aspectRatio: number;
   /** Called for a swipe while the content is not zoomed. */
-  onSwipe: (direction: SwipeDirection) => void;
+  onSwipe?: (direction: SwipeDirection) => void;
 }
 
-/** Fills the window. Pinch or double tap to zoom, and drag to pan. */
+/** Fills its parent. Pinch or double tap to zoom, and drag to pan. */
 export function ZoomableView({ aspectRatio, onSwipe, children }: PropsWithChildren<Props>) {
-  const { width, height } = useWindowDimensions();
+  const { size, onLayout } = useMeasuredSize();
+  const { width, height } = size;
   const contentWidth = Math.min(width, height * aspectRatio);
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
@@ -52,13 +55,19 @@ export function ZoomableView({ aspectRatio, onSwipe, children }: PropsWithChildr
 
   const pan = Gesture.Pan()
     .maxPointers(1)
+    .onTouchesDown((_event, gestureState) => {
+      // Leaves the drag to a scroll view around this one.
+      if (!onSwipe && scale.get() === 1) {
+        gestureState.fail();
+      }
+    })
     .onChange(({ changeX, changeY }) => {
       offsetX.set(offsetX.get() + changeX);
       offsetY.set(offsetY.get() + changeY);
     })
     .onEnd(({ translationX, translationY }, isCompleted) => {
       const distance = Math.hypot(translationX, translationY);
-      if (isCompleted && scale.get() === 1 && distance > SWIPE_DISTANCE) {
+      if (onSwipe && isCompleted && scale.get() === 1 && distance > SWIPE_DISTANCE) {
         const side = translationX < 0 ? 'left' : 'right';
         scheduleOnRN(onSwipe, Math.abs(translationY) > Math.abs(translationX) ? 'vertical' : side);
       }
@@ -86,7 +95,7 @@ export function ZoomableView({ aspectRatio, onSwipe, children }: PropsWithChildr
 
   return (
     <GestureDetector gesture={Gesture.Race(doubleTap, Gesture.Simultaneous(pinch, pan))}>
-      <View collapsable={false} style={styles.container}>
+      <View collapsable={false} onLayout={onLayout} style={styles.container}>
         <Animated.View style={[StyleSheet.absoluteFill, contentStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>

@@ -1,0 +1,28 @@
+import type { ServerContext } from '../../context.js';
+import type { SendPermissions } from '../../relay/MediaRelay.js';
+import { findRoomAccess, type RoomAccess } from '../../repositories/rooms.js';
+import { hasPermission } from '../permissions.js';
+
+/** The only rule for what a member may send in a conference or podium room. */
+export function getSendPermissions(access: RoomAccess): SendPermissions {
+  const canSend = hasPermission(access, 'speak');
+  return { audio: canSend, screen: canSend, camera: canSend && access.room.mode === 'conference' };
+}
+
+export function applySendPermissions({ relay }: ServerContext, access: RoomAccess): void {
+  const { roomId, userId } = access.membership;
+  relay.setSendPermissions({ roomId, userId, ...getSendPermissions(access) });
+}
+
+/** Applies `getSendPermissions` again to every participant. Call it in the room's queue. */
+export async function refreshSendPermissions(
+  context: ServerContext,
+  roomId: string,
+): Promise<void> {
+  for (const userId of context.liveRooms.rooms.get(roomId)?.participants.keys() ?? []) {
+    const access = await findRoomAccess(context.db, userId, roomId);
+    if (access) {
+      applySendPermissions(context, access);
+    }
+  }
+}

@@ -1,0 +1,60 @@
+import type { CallParticipant, Room, VideoSource } from '../../api/generated';
+import type { RootState } from '../../app/redux';
+import { selectAudibleRoom } from '../live/liveSelectors';
+import { isSameSource } from './lib/videoSlots';
+
+/** The audible room, if it is a conference or a podium. */
+export function selectCallRoom(state: RootState): Room | undefined {
+  const room = selectAudibleRoom(state);
+  return room?.mode === 'walkie' ? undefined : room;
+}
+
+/** The id of the call's room while media can flow. */
+export function selectConnectedCallId(state: RootState): string | undefined {
+  return state.live.isMediaConnected ? selectCallRoom(state)?.id : undefined;
+}
+
+/** When this turns false, the microphone, camera and screen are switched off, and they stay off. */
+export function selectCanSend(state: RootState): boolean {
+  return selectCallRoom(state)?.permissions.includes('speak') ?? false;
+}
+
+export function selectParticipants(state: RootState): CallParticipant[] {
+  return state.call.participants;
+}
+
+export function selectOwnParticipant(state: RootState): CallParticipant | undefined {
+  return state.call.participants.find(({ id }) => id === state.account.user?.id);
+}
+
+export function selectScreenSharer(state: RootState): CallParticipant | undefined {
+  return state.call.participants.find(({ isSharingScreen }) => isSharingScreen);
+}
+
+export function selectIsSpeaking(state: RootState, userId: string): boolean {
+  return state.live.isMediaConnected && state.call.speakerIds.includes(userId);
+}
+
+export function selectIsMicrophoneOn(state: RootState): boolean {
+  return state.call.isMicrophoneOn && selectCanSend(state);
+}
+
+export function selectIsCameraOn(state: RootState): boolean {
+  return state.call.isCameraOn && selectCanSend(state);
+}
+
+export function selectIsSharingScreen(state: RootState): boolean {
+  return state.call.streamIds.screen !== null;
+}
+
+export function selectSlotIndex(state: RootState, source: VideoSource): number | undefined {
+  return state.live.isMediaConnected
+    ? state.call.subscriptions.find(subscription => isSameSource(subscription, source))?.slotIndex
+    : undefined;
+}
+
+/** Until this is true, the slot of `source` can still show another sender. */
+export function selectIsVideoPlaying(state: RootState, source: VideoSource): boolean {
+  const slotIndex = selectSlotIndex(state, source);
+  return slotIndex !== undefined && isSameSource(state.call.slotSources[slotIndex], source);
+}

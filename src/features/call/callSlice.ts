@@ -1,0 +1,130 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type {
+  CallParticipant,
+  VideoKind,
+  VideoSource,
+  VideoSubscription,
+} from '../../api/generated';
+import { getEventAction } from '../../api/serverEvents';
+import type { CameraFacing } from '../../media/Camera';
+import { assignSlots, type VideoRequest } from './lib/videoSlots';
+
+/** What lasts from joining a conference or podium room until leaving it. */
+interface SessionState {
+  participants: CallParticipant[];
+  speakerIds: string[];
+  /** The user's choice. It outlasts a reconnection, during which nothing is sent. */
+  isMicrophoneOn: boolean;
+  /** The user's choice. The camera itself is closed while the app is in the background. */
+  isCameraOn: boolean;
+  /** What each video slot shows, as confirmed by the relay. */
+  slotSources: Record<number, VideoSource | null>;
+}
+
+interface CallState extends SessionState {
+  subscriptions: VideoSubscription[];
+  /** The ids of `media.camera.stream` and `media.screen.stream`, which cannot be stored here. */
+  streamIds: Record<VideoKind, string | null>;
+  cameraFacing: CameraFacing;
+  /** The number of views that show the camera to the user alone. */
+  cameraPreviewCount: number;
+  cameraFailure: 'denied' | 'unavailable' | null;
+}
+
+const initialSessionState: SessionState = {
+  participants: [],
+  speakerIds: [],
+  isMicrophoneOn: false,
+  isCameraOn: false,
+  slotSources: {},
+};
+
+const initialState: CallState = {
+  ...initialSessionState,
+  subscriptions: [],
+  streamIds: { camera: null, screen: null },
+  cameraFacing: 'user',
+  cameraPreviewCount: 0,
+  cameraFailure: null,
+};
+
+export const callSlice = createSlice({
+  name: 'call',
+  initialState,
+  reducers: {
+    callEnded: state => ({ ...state, ...initialSessionState }),
+    microphoneSwitched(state, action: PayloadAction<boolean>) {
+      state.isMicrophoneOn = action.payload;
+    },
+    cameraSwitched(state, action: PayloadAction<boolean>) {
+      state.isCameraOn = action.payload;
+    },
+    cameraFlipped(state) {
+      state.cameraFacing = state.cameraFacing === 'user' ? 'environment' : 'user';
+    },
+    cameraPreviewOpened(state) {
+      state.cameraPreviewCount += 1;
+    },
+    cameraPreviewClosed(state) {
+      // Sign-out resets the count before the previews unmount.
+      state.cameraPreviewCount = Math.max(0, state.cameraPreviewCount - 1);
+    },
+    cameraOpened(state, action: PayloadAction<{ streamId: string }>) {
+      state.streamIds.camera = action.payload.streamId;
+      state.cameraFailure = null;
+    },
+    cameraClosed(state) {
+      state.streamIds.camera = null;
+    },
+    cameraFailed(state, action: PayloadAction<CallState['cameraFailure']>) {
+      state.isCameraOn = false;
+      state.cameraFailure = action.payload;
+    },
+    screenShareStarted(state, action: PayloadAction<{ streamId: string }>) {
+      state.streamIds.screen = action.payload.streamId;
+    },
+    screenShareStopped(state) {
+      state.streamIds.screen = null;
+    },
+    sendingRevoked(state) {
+      state.isMicrophoneOn = false;
+      state.isCameraOn = false;
+      state.streamIds.screen = null;
+    },
+    videoRequested(state, action: PayloadAction<VideoRequest[]>) {
+      state.subscriptions = assignSlots(action.payload, state.subscriptions);
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addCase(getEventAction('media.answer'), state => {
+        state.slotSources = {};
+      })
+      .addCase(getEventAction('call.participants'), (state, { payload }) => {
+        state.participants = payload.participants;
+      })
+      .addCase(getEventAction('call.speakers'), (state, { payload }) => {
+        state.speakerIds = payload.userIds;
+      })
+      .addCase(getEventAction('video.slot'), (state, { payload }) => {
+        state.slotSources[payload.slotIndex] = payload.source;
+      });
+  },
+});
+
+export const {
+  callEnded,
+  cameraClosed,
+  cameraFailed,
+  cameraFlipped,
+  cameraOpened,
+  cameraPreviewClosed,
+  cameraPreviewOpened,
+  cameraSwitched,
+  microphoneSwitched,
+  screenShareStarted,
+  screenShareStopped,
+  sendingRevoked,
+  videoRequested,
+} = callSlice.actions;

@@ -1,0 +1,28 @@
+import type { AppThunk } from '../../app/redux';
+import { toastShown } from '../toast/toastSlice';
+import { selectCallRoom, selectCanSend, selectScreenSharer } from './callSelectors';
+import { screenShareStarted, screenShareStopped } from './callSlice';
+
+/** Shows the system's prompt. Never rejects: a failure is shown as a toast. */
+export function startScreenShare(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { media, services }) => {
+    const sharer = selectScreenSharer(getState());
+    if (sharer && sharer.id !== getState().account.user?.id) {
+      dispatch(toastShown(`${sharer.displayName} is already sharing a screen.`));
+      return;
+    }
+    const roomId = selectCallRoom(getState())?.id;
+    try {
+      const stream = await media.screen.open(() => dispatch(screenShareStopped()));
+      // The call can have ended while the prompt was open.
+      if (selectCallRoom(getState())?.id !== roomId || !selectCanSend(getState())) {
+        media.screen.close();
+      } else if (stream) {
+        dispatch(screenShareStarted({ streamId: stream.id }));
+      }
+    } catch (error) {
+      services.crashReporter.reportError(error);
+      dispatch(toastShown('Couldn’t start sharing your screen.'));
+    }
+  };
+}

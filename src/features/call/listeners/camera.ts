@@ -1,0 +1,58 @@
+import type { ListenerApi } from '../../../app/listenToEvent';
+import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import type { CameraFacing } from '../../../media/Camera';
+import { selectIsForeground } from '../../connection/connectionSlice';
+import { toastShown } from '../../toast/toastSlice';
+import { selectIsCameraOn } from '../callSelectors';
+import { cameraClosed, cameraFailed, cameraOpened, cameraSwitched } from '../callSlice';
+
+/** The camera that has to be open. Neither phone lets an app capture video in the background. */
+function selectRequiredFacing(state: RootState): CameraFacing | null {
+  const isRequired = selectIsCameraOn(state) || state.call.cameraPreviewCount > 0;
+  return isRequired && selectIsForeground(state) ? state.call.cameraFacing : null;
+}
+
+async function openCamera(
+  { dispatch, extra: { media, services }, getState, pause, throwIfCancelled }: ListenerApi,
+  facing: CameraFacing,
+): Promise<void> {
+  // Prompting here would loop on Android, where the prompt sends the app to the background.
+  if (!(await pause(services.webRtc.hasPermission('camera')))) {
+    dispatch(cameraFailed('denied'));
+    return;
+  }
+  try {
+    const stream = await pause(media.camera.open(facing, getState().preferences.videoBackground));
+    dispatch(cameraOpened({ streamId: stream.id }));
+  } catch {
+    // Usually another app holds the camera, which the screen then explains.
+    throwIfCancelled();
+    dispatch(cameraFailed('unavailable'));
+    await media.camera.close();
+  }
+}
+
+export function addCameraListeners(startListening: StartListening): void {
+  startListening({
+    predicate: matchChange(selectRequiredFacing),
+    async effect(_action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      listenerApi.dispatch(cameraClosed());
+      const facing = selectRequiredFacing(listenerApi.getState());
+      await (facing ? openCamera(listenerApi, facing) : listenerApi.extra.media.camera.close());
+    },
+  });
+
+  startListening({
+    predicate: matchChange(state => state.preferences.videoBackground),
+    async effect(_action, { dispatch, extra, getState }) {
+      try {
+        await extra.media.camera.setBackground(getState().preferences.videoBackground);
+      } catch (error) {
+        dispatch(cameraSwitched(false));
+        dispatch(toastShown('That background couldn’t be applied, so your camera is off.'));
+        throw error;
+      }
+    },
+  });
+}

@@ -1,0 +1,74 @@
+import type { VideoSubscription } from '../../../api/generated';
+import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { selectIsForeground } from '../../connection/connectionSlice';
+import {
+  selectCallRoom,
+  selectCanSend,
+  selectConnectedCallId,
+  selectIsSharingScreen,
+} from '../callSelectors';
+import { callEnded, sendingRevoked } from '../callSlice';
+import { addCameraListeners } from './camera';
+import { addMicrophoneListeners } from './microphone';
+import { addUplinkListeners } from './uplinks';
+
+const NO_SUBSCRIPTIONS: VideoSubscription[] = [];
+
+/** `undefined` while disconnected, so that every new connection gets the subscriptions again. */
+function selectActiveSubscriptions(state: RootState): VideoSubscription[] | undefined {
+  if (!selectConnectedCallId(state)) {
+    return undefined;
+  }
+  return selectIsForeground(state) ? state.call.subscriptions : NO_SUBSCRIPTIONS;
+}
+
+function selectActivityDescription(state: RootState): string | undefined {
+  const room = selectCallRoom(state);
+  return room && `${room.mode === 'conference' ? 'In a call' : 'In a broadcast'}: ${room.name}`;
+}
+
+export function addCallListeners(startListening: StartListening): void {
+  startListening({
+    predicate: matchChange(state => selectCallRoom(state)?.id),
+    effect: (_action, { dispatch }) => void dispatch(callEnded()),
+  });
+
+  startListening({
+    predicate: (action, state, previousState) =>
+      callEnded.match(action) || (selectCanSend(previousState) && !selectCanSend(state)),
+    effect: (_action, { dispatch }) => void dispatch(sendingRevoked()),
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectIsSharingScreen(previousState) && !selectIsSharingScreen(state),
+    effect: (_action, { extra }) => extra.media.screen.close(),
+  });
+
+  startListening({
+    predicate: matchChange(selectActiveSubscriptions),
+    effect(_action, { extra, getState }) {
+      const roomId = selectConnectedCallId(getState());
+      const subscriptions = selectActiveSubscriptions(getState());
+      if (roomId && subscriptions) {
+        extra.realtime.send({ type: 'video.subscribe', roomId, subscriptions });
+      }
+    },
+  });
+
+  startListening({
+    predicate: matchChange(selectActivityDescription),
+    async effect(_action, { extra, getState }) {
+      const { backgroundActivity } = extra.services;
+      const description = selectActivityDescription(getState());
+      await (description
+        ? backgroundActivity.start('call', description)
+        : backgroundActivity.stop('call'));
+    },
+  });
+
+  addMicrophoneListeners(startListening);
+  addCameraListeners(startListening);
+  addUplinkListeners(startListening, 'camera');
+  addUplinkListeners(startListening, 'screen');
+}
