@@ -1,20 +1,20 @@
 import { addBillingListeners } from '../features/billing/billingListeners';
+import { addBlockListeners } from '../features/blocks/blockListeners';
 import { addCallListeners } from '../features/call/listeners';
 import { addChatListeners } from '../features/chat/chatListeners';
 import { addConnectionListeners } from '../features/connection/connectionListeners';
 import { addScheduleListeners } from '../features/events/scheduleListeners';
 import { addInviteListeners } from '../features/invites/inviteListeners';
-import { addBlockListeners } from '../features/blocks/blockListeners';
+import { addLiveListeners } from '../features/live/liveListeners';
 import { addMapListeners } from '../features/map/mapListeners';
 import { addNotificationListeners } from '../features/notifications/notificationListeners';
 import { addPollListeners } from '../features/polls/pollListeners';
 import { addQuestionListeners } from '../features/questions/questionListeners';
-import { addReportListeners } from '../features/reports/reportListeners';
-import { addLiveListeners } from '../features/live/liveListeners';
 import { addReplayListeners } from '../features/replay/replayListeners';
-import { addTalkListeners } from '../features/talk/listeners';
+import { addReportListeners } from '../features/reports/reportListeners';
 import { addRoomListeners } from '../features/rooms/roomListeners';
 import { addSessionListeners } from '../features/session/sessionListeners';
+import { addTalkListeners } from '../features/talk/listeners';
 import type { StartListening } from './redux';
 
 /** Side effects run here, outside React, so that they also run with no screen mounted. */

@@ -9,14 +9,14 @@ import { draftsSlice } from '../features/chat/draftsSlice';
 import { outboxSlice } from '../features/chat/outboxSlice';
 import { typingSlice } from '../features/chat/typingSlice';
 import { connectionSlice } from '../features/connection/connectionSlice';
+import { liveSlice } from '../features/live/liveSlice';
 import { mapSlice } from '../features/map/mapSlice';
 import { notificationsSlice } from '../features/notifications/notificationsSlice';
 import { preferencesSlice } from '../features/preferences/preferencesSlice';
-import { liveSlice } from '../features/live/liveSlice';
 import { replaySlice } from '../features/replay/replaySlice';
-import { talkSlice } from '../features/talk/talkSlice';
 import { roomsSlice } from '../features/rooms/roomsSlice';
 import { sessionSlice, signedOut } from '../features/session/sessionSlice';
+import { talkSlice } from '../features/talk/talkSlice';
 import { toastSlice } from '../features/toast/toastSlice';
 import { navigationSlice } from '../navigation/navigationSlice';
 
