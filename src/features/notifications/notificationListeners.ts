@@ -42,16 +42,15 @@ function addDisplayListeners(startListening: StartListening): void {
     },
   });
 
-  listenToEvent(
-    startListening,
-    'notification.created',
-    async ({ notification }, { dispatch, getState, extra }) => {
-      const state = getState();
-      if (selectIsForeground(state) || !isSystemDeliveryActive(state, extra.services.push)) {
-        await dispatch(showNotification(notification));
-      }
-    },
-  );
+  listenToEvent(startListening, 'notification.created', async ({ notification }, listenerApi) => {
+    const state = listenerApi.getState();
+    if (
+      selectIsForeground(state) ||
+      !isSystemDeliveryActive(state, listenerApi.extra.services.push)
+    ) {
+      await listenerApi.dispatch(showNotification(notification));
+    }
+  });
 
   listenToEvent(startListening, 'connection.ready', (_event, { dispatch }) =>
     dispatch(synchronizeNotifications()),
