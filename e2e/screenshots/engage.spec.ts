@@ -6,7 +6,9 @@ import { openEngageTab } from '../support/openEngageTab.js';
 const DISPLAY_NAMES = ['Alex', 'Omar', 'Ines', 'Maximiliane Featherstonehaugh-Okonkwo'];
 
 async function createBriefingRoom(server, roomSettings = {}) {
-  const [host, ...members] = await Promise.all(DISPLAY_NAMES.map(displayName => server.createUser({ displayName, tier: 'premium' })));
+  const [host, ...members] = await Promise.all(
+    DISPLAY_NAMES.map(displayName => server.createUser({ displayName, tier: 'premium' })),
+  );
   const room = await host.createRoom({ name: 'Safety Briefing', members, ...roomSettings });
   return { host, members, room };
 }
@@ -30,6 +32,14 @@ test('engage content', async ({ server, openPhone }) => {
   await phone.getButton('3 going · 1 maybe').first().click();
   await expect(phone.getText('Going · 3')).toBeVisible();
   await captureScreen(phone, 'engage-rsvps');
+
+  await phone.page.mouse.click(195, 100);
+  await phone.openTab('Polls');
+  await phone.page.context().setOffline(true);
+  await expect(phone.getText(/^You’re offline. Results/)).toBeVisible();
+  await phone.getByRole('radio', /^In two shifts/).click();
+  await expect(phone.getText('No connection')).toBeVisible();
+  await captureScreen(phone, 'engage-offline');
 });
 
 test('engage quiz', async ({ server, openPhone }) => {

@@ -132,3 +132,21 @@ test("an event shows in each viewer's time zone and collects RSVPs", async ({
   await berlinPhone.getButton('1 going · 1 maybe').click();
   await expect(berlinPhone.getText('Jonas')).toBeVisible();
 });
+
+test('the list follows an event that is edited, then cancelled', async ({ server, openPhone }) => {
+  const { host, room } = await createCrew(server);
+  const times = { startsAt: '2090-07-01T18:00:00Z', endsAt: '2090-07-01T19:00:00Z' };
+  await host.post(`/rooms/${room.id}/events`, { title: 'Soundcheck', ...times }).expect(201);
+  const phone = await openEngageTab(await openPhone(host), room, 'Events');
+
+  await phone.getButton('Options for Soundcheck').click();
+  await phone.getButton('Edit event').click();
+  await phone.getField('Title').fill('Load-in');
+  await phone.getButton('Save changes').click();
+  await phone.getButton('Options for Load-in').click();
+  await phone.getButton('Cancel event').click();
+  await expect(phone.getText('Cancel event?')).toBeVisible();
+  await phone.getButton('Cancel event').click();
+
+  await expect(phone.getText('Nothing planned')).toBeVisible();
+});

@@ -1,8 +1,8 @@
 import { api, type Poll, type PollPage } from '../../api/generated';
 import { CURSOR_PAGINATION } from '../../api/pagination';
 import type { AppThunk } from '../../app/redux';
-import { type Pages, updateItem } from '../engage/lib/pages';
 import { selectClockOffsetMs } from '../connection/connectionSlice';
+import { type Pages, updateItem } from '../engage/lib/pages';
 import { type PollFormValues, toNewPoll } from './lib/pollForm';
 
 const pollsApi = api.injectEndpoints({

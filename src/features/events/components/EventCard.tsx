@@ -59,7 +59,7 @@ function EventMenu({ event, hasEnded }: { event: ScheduledEvent; hasEnded: boole
       deletion={{
         label: hasEnded ? 'Delete event' : 'Cancel event',
         consequence: 'and its RSVPs will be removed for everyone.',
-        onConfirm: () => cancelEvent({ roomId, eventId: event.id }).unwrap().catch(showError),
+        onConfirm: () => void cancelEvent({ roomId, eventId: event.id }).unwrap().catch(showError),
       }}
     />
   );

@@ -70,7 +70,7 @@ export function Leaderboard() {
         tone="warning"
         icon={Trophy}
         message="Couldn’t load the leaderboard."
-        action={{ label: 'Try again', onPress: refetch }}
+        action={{ label: 'Try again', onPress: () => void refetch() }}
       />
     );
   }

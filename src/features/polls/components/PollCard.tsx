@@ -22,13 +22,13 @@ function PollMenu({ poll }: { poll: Poll }) {
           title: 'Close now',
           subtitle: poll.isQuiz ? 'Reveals the answer to everyone' : 'Makes the results final',
           icon: TimerOff,
-          onPress: () => closePoll(params).unwrap().catch(showError),
+          onPress: () => void closePoll(params).unwrap().catch(showError),
         },
       ]}
       deletion={{
         label: poll.isQuiz ? 'Delete quiz' : 'Delete poll',
         consequence: `and its ${poll.isQuiz ? 'points' : 'votes'} will be removed for everyone.`,
-        onConfirm: () => deletePoll(params).unwrap().catch(showError),
+        onConfirm: () => void deletePoll(params).unwrap().catch(showError),
       }}
     />
   );

@@ -1,15 +1,15 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useFieldArray, type UseFormReturn, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { Button } from '../../../components/Button';
-import Plus from 'lucide-react-native/icons/plus';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles } from '../../../theme/theme';

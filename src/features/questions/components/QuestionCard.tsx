@@ -37,7 +37,7 @@ function QuestionMenu({ question }: { question: Question }) {
           title: question.answered ? 'Mark as unanswered' : 'Mark as answered',
           icon: question.answered ? Undo : Check,
           onPress: () =>
-            updateQuestion({ ...params, questionUpdate })
+            void updateQuestion({ ...params, questionUpdate })
               .unwrap()
               .catch(showError),
         },
@@ -45,7 +45,7 @@ function QuestionMenu({ question }: { question: Question }) {
       deletion={{
         label: 'Delete question',
         consequence: 'will be removed for everyone.',
-        onConfirm: () => deleteQuestion(params).unwrap().catch(showError),
+        onConfirm: () => void deleteQuestion(params).unwrap().catch(showError),
       }}
     />
   );
