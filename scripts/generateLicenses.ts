@@ -5,7 +5,7 @@ import path from 'node:path';
 import type { PackageLicense } from '../src/features/about/licenses';
 
 const OUTPUT_FILE = 'assets/licenses.json';
-const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice|ofl)([.-]|$)/i;
+const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice|ofl)([._-]|$)/i;
 const COPYRIGHT_LINE_PATTERN = /^[ \t]*Copyright (\([cC]\)|©|\d{4}).*$/gm;
 
 interface LockEntry {
@@ -48,8 +48,22 @@ function unwrapParagraphs(text: string): string {
 }
 
 const font = { name: 'Manrope', license: 'OFL-1.1', directory: 'assets/fonts' };
+// A development dependency whose code ships inside assets/pdfViewer.html.
+const pdfViewer = {
+  name: 'pdfjs-dist',
+  license: 'Apache-2.0',
+  directory: 'node_modules/pdfjs-dist',
+};
+const pdfViewerData = ['cmaps', 'standard_fonts', 'wasm'].map(name => ({
+  name: `${pdfViewer.name}/${name}`,
+  license: 'Custom',
+  directory: `${pdfViewer.directory}/${name}`,
+}));
 const sourcesByName = new Map(
-  [font, ...listProductionPackages()].map(source => [source.name, source]),
+  [font, pdfViewer, ...pdfViewerData, ...listProductionPackages()].map(source => [
+    source.name,
+    source,
+  ]),
 );
 
 const texts: string[] = [];

@@ -48,6 +48,47 @@ function createHiss(durationMs: number): number[] {
   });
 }
 
+/** A struck bar with a soft octave. `noteNumber` is a MIDI note. */
+function getChimeSample(noteNumber: number, timeSec: number, decayRate: number): number {
+  const phase = 2 * Math.PI * 440 * 2 ** ((noteNumber - 69) / 12) * timeSec;
+  const envelope =
+    timeSec < 0 ? 0 : Math.min(1, timeSec / FADE_SEC) * Math.exp(-timeSec * decayRate);
+  return envelope * (Math.sin(phase) + 0.35 * envelope * Math.sin(2 * phase));
+}
+
+/** Arpeggios of D, B minor, G and A over their roots, then a D major chord that rings out. */
+function createSplashTune(): number[] {
+  const stepSec = 0.22;
+  const bars = [
+    { root: 50, melody: [62, 69, 74, 76, 78, 76, 74, 69] },
+    { root: 47, melody: [62, 66, 71, 74, 78, 74, 71, 66] },
+    { root: 43, melody: [62, 67, 71, 74, 79, 78, 74, 71] },
+    { root: 45, melody: [64, 69, 73, 76, 81, 79, 78, 76] },
+  ];
+  const notes = [
+    ...bars.flatMap(({ root, melody }, barIndex) => [
+      { noteNumber: root, step: barIndex * 8, decayRate: 1.2 },
+      ...melody.map((noteNumber, index) => ({
+        noteNumber,
+        step: barIndex * 8 + index,
+        decayRate: 4,
+      })),
+    ]),
+    ...[50, 66, 69, 74].map((noteNumber, index) => ({
+      noteNumber,
+      step: 32 + index / 5,
+      decayRate: 1.8,
+    })),
+  ];
+  return renderSamples(10_000, timeSec =>
+    notes.reduce(
+      (sum, { noteNumber, step, decayRate }) =>
+        sum + 0.19 * getChimeSample(noteNumber, timeSec - step * stepSec, decayRate),
+      0,
+    ),
+  );
+}
+
 function encodeWav(samples: number[]): Buffer {
   const data = Buffer.from(Int16Array.from(samples, sample => sample * 32_767).buffer);
   const header = Buffer.alloc(44);
@@ -72,6 +113,7 @@ const SOUNDS = {
   warning: [createTone(1040, 45), createSilence(70), createTone(1040, 45)],
   ended: [createHiss(110), createClick()],
   disconnected: [createTone(880, 100), createTone(660, 100), createTone(440, 180)],
+  splash: [createSplashTune()],
 };
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });

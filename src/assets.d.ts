@@ -19,3 +19,7 @@ declare module '*.ttf' {
 declare module '*.wav' {
   export { default } from '*.png';
 }
+
+declare module '*.html' {
+  export { default } from '*.png';
+}

@@ -41,4 +41,12 @@ export const browserFileSystem: FileSystem = {
     const response = await fetch(uri);
     return new File([await response.blob()], name, { type: mime });
   },
+
+  async readAsBase64({ uri }) {
+    const response = await fetch(uri);
+    const reader = new FileReader();
+    reader.readAsDataURL(await response.blob());
+    await new Promise(resolve => reader.addEventListener('loadend', resolve));
+    return (reader.result as string).split(',')[1] ?? '';
+  },
 };

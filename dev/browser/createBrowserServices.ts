@@ -12,6 +12,7 @@ import { browserQrCamera } from './browserQrCamera';
 import { browserScreenCapture } from './browserScreenCapture';
 import { browserSoundPlayer } from './browserSoundPlayer';
 import { browserWebRtc } from './browserWebRtc';
+import { browserWebView } from './browserWebView';
 import { CanvasVideoEffects } from './CanvasVideoEffects';
 import { createBrowserNotificationDisplay } from './createBrowserNotificationDisplay';
 import { createTabStorage } from './createTabStorage';
@@ -49,5 +50,6 @@ export function createBrowserServices(): PlatformServices {
     },
     videoEffects: new CanvasVideoEffects(),
     webRtc: browserWebRtc,
+    webView: browserWebView,
   };
 }

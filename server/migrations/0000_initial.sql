@@ -1,3 +1,4 @@
+CREATE TYPE "public"."ink_color" AS ENUM('orange', 'blue', 'green', 'black');--> statement-breakpoint
 CREATE TYPE "public"."moderation_action" AS ENUM('mute', 'unmute', 'remove', 'ban', 'unban', 'admit', 'deny', 'role');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('message', 'meet_pin', 'event_reminder', 'member_waiting', 'report', 'broadcast_live');--> statement-breakpoint
 CREATE TYPE "public"."notification_level" AS ENUM('all', 'mentions', 'off');--> statement-breakpoint
@@ -35,6 +36,24 @@ CREATE TABLE "blocks" (
 	"blocker_id" uuid NOT NULL,
 	"blocked_id" uuid NOT NULL,
 	CONSTRAINT "blocks_pkey" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "ink_strokes" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "ink_strokes_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"document_id" uuid NOT NULL,
+	"page_index" integer NOT NULL,
+	"author_id" uuid NOT NULL,
+	"color" "ink_color" NOT NULL,
+	"points" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stage_documents" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"room_id" uuid NOT NULL,
+	"page_count" integer NOT NULL,
+	"page_index" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "stage_documents_roomId_unique" UNIQUE("room_id")
 );
 --> statement-breakpoint
 CREATE TABLE "files" (
@@ -201,6 +220,13 @@ CREATE TABLE "questions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "raised_hands" (
+	"room_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "raised_hands_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	CONSTRAINT "raised_hands_pkey" PRIMARY KEY("room_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"room_id" uuid NOT NULL,
@@ -240,6 +266,11 @@ CREATE TABLE "rooms" (
 	"turn_limit_sec" integer NOT NULL,
 	"replay_enabled" boolean DEFAULT true NOT NULL,
 	"state" "room_state" DEFAULT 'idle' NOT NULL,
+	"splash_start_url" text,
+	"splash_end_url" text,
+	"splash_music_url" text,
+	"splash_music_name" text,
+	"stage_occupied_at" timestamp (3) with time zone,
 	"listener_count" integer DEFAULT 0 NOT NULL,
 	"last_event_id" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
@@ -313,6 +344,10 @@ CREATE TABLE "users" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ink_strokes" ADD CONSTRAINT "ink_strokes_document_id_stage_documents_id_fk" FOREIGN KEY ("document_id") REFERENCES "public"."stage_documents"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ink_strokes" ADD CONSTRAINT "ink_strokes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stage_documents" ADD CONSTRAINT "stage_documents_id_files_id_fk" FOREIGN KEY ("id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stage_documents" ADD CONSTRAINT "stage_documents_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -342,6 +377,8 @@ ALTER TABLE "question_upvotes" ADD CONSTRAINT "question_upvotes_question_id_ques
 ALTER TABLE "question_upvotes" ADD CONSTRAINT "question_upvotes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "raised_hands" ADD CONSTRAINT "raised_hands_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "raised_hands" ADD CONSTRAINT "raised_hands_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -360,6 +397,8 @@ ALTER TABLE "turns" ADD CONSTRAINT "turns_speaker_id_users_id_fk" FOREIGN KEY ("
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_one_active_per_user" ON "sessions" USING btree ("user_id") WHERE "sessions"."replaced_at" is null;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "ink_strokes_page_index" ON "ink_strokes" USING btree ("document_id","page_index","sequence");--> statement-breakpoint
+CREATE INDEX "ink_strokes_author_index" ON "ink_strokes" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "files_room_index" ON "files" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "files_uploader_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "invites_room_index" ON "invites" USING btree ("room_id","created_at","id");--> statement-breakpoint
@@ -390,6 +429,7 @@ CREATE INDEX "question_upvotes_user_index" ON "question_upvotes" USING btree ("u
 CREATE INDEX "questions_newest_index" ON "questions" USING btree ("room_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_votes_index" ON "questions" USING btree ("room_id","answered",(-"upvote_count"),"created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_author_index" ON "questions" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "raised_hands_user_index" ON "raised_hands" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "reports_room_index" ON "reports" USING btree ("room_id","resolved_at","created_at");--> statement-breakpoint
 CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_target_index" ON "reports" USING btree ("target_id");--> statement-breakpoint

@@ -13,6 +13,7 @@ import { RateLimiter } from './lib/RateLimiter.js';
 import { RealtimeHub } from './realtime/RealtimeHub.js';
 import { startRealtime } from './realtime/startRealtime.js';
 import { createMediaRelay } from './relay/createMediaRelay.js';
+import { startBroadcasts } from './services/broadcast/startBroadcasts.js';
 import { LiveRooms } from './services/live/LiveRooms.js';
 import { startLiveRooms } from './services/live/startLiveRooms.js';
 import { startLocationRevocation } from './services/locations.js';
@@ -58,6 +59,7 @@ export async function startServer(
   const httpServer = createServer(createApp(context));
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const stopRealtime = startRealtime(context, httpServer);
+  const stopBroadcasts = startBroadcasts(context);
   const stopNotificationDelivery = startNotificationDelivery(context);
 
   return {
@@ -65,6 +67,7 @@ export async function startServer(
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
       await Promise.all([closeHttpServer(httpServer), stopRealtime(), jobRunner.stop()]);
+      stopBroadcasts();
       await stopLiveRooms();
       await context.relay.stop();
       await context.coalescer.stop();

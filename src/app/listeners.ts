@@ -14,6 +14,7 @@ import { addReplayListeners } from '../features/replay/replayListeners';
 import { addReportListeners } from '../features/reports/reportListeners';
 import { addRoomListeners } from '../features/rooms/roomListeners';
 import { addSessionListeners } from '../features/session/sessionListeners';
+import { addStageListeners } from '../features/stage/stageListeners';
 import { addTalkListeners } from '../features/talk/listeners';
 import type { StartListening } from './redux';
 
@@ -35,5 +36,6 @@ export function addAppListeners(startListening: StartListening): void {
   addRoomListeners(startListening);
   addScheduleListeners(startListening);
   addSessionListeners(startListening);
+  addStageListeners(startListening);
   addTalkListeners(startListening);
 }

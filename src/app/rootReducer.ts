@@ -9,6 +9,7 @@ import { draftsSlice } from '../features/chat/draftsSlice';
 import { outboxSlice } from '../features/chat/outboxSlice';
 import { typingSlice } from '../features/chat/typingSlice';
 import { connectionSlice } from '../features/connection/connectionSlice';
+import { documentSlice } from '../features/documents/documentSlice';
 import { liveSlice } from '../features/live/liveSlice';
 import { mapSlice } from '../features/map/mapSlice';
 import { notificationsSlice } from '../features/notifications/notificationsSlice';
@@ -16,6 +17,8 @@ import { preferencesSlice } from '../features/preferences/preferencesSlice';
 import { replaySlice } from '../features/replay/replaySlice';
 import { roomsSlice } from '../features/rooms/roomsSlice';
 import { sessionSlice, signedOut } from '../features/session/sessionSlice';
+import { splashSlice } from '../features/splash/splashSlice';
+import { stageSlice } from '../features/stage/stageSlice';
 import { talkSlice } from '../features/talk/talkSlice';
 import { toastSlice } from '../features/toast/toastSlice';
 import { navigationSlice } from '../navigation/navigationSlice';
@@ -27,6 +30,7 @@ const combinedReducer = combineSlices(
   callSlice,
   chatSlice,
   connectionSlice,
+  documentSlice,
   draftsSlice,
   liveSlice,
   mapSlice,
@@ -37,6 +41,8 @@ const combinedReducer = combineSlices(
   replaySlice,
   roomsSlice,
   sessionSlice,
+  splashSlice,
+  stageSlice,
   talkSlice,
   toastSlice,
   typingSlice,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
@@ -14,10 +14,18 @@ export interface HeaderProps {
   subtitle?: string;
   /** Shows a dot before the subtitle. */
   statusColor?: ColorName;
+  /** Replaces the dot. */
+  badge?: ReactNode;
 }
 
 /** The header of a pushed screen. `children` are its actions. */
-export function Header({ title, subtitle, statusColor, children }: PropsWithChildren<HeaderProps>) {
+export function Header({
+  title,
+  subtitle,
+  statusColor,
+  badge,
+  children,
+}: PropsWithChildren<HeaderProps>) {
   const styles = useStyles();
   const navigation = useNavigation();
 
@@ -35,7 +43,7 @@ export function Header({ title, subtitle, statusColor, children }: PropsWithChil
         </Text>
         {subtitle ? (
           <View style={styles.subtitleRow}>
-            {statusColor && <StatusDot color={statusColor} />}
+            {badge ?? (statusColor && <StatusDot color={statusColor} />)}
             <Text
               variant="caption"
               color="onSurfaceVariant"

@@ -17,6 +17,8 @@ import { MembersScreen } from '../screens/room/MembersScreen';
 import { PinnedMessagesScreen } from '../screens/room/PinnedMessagesScreen';
 import { RoomInfoScreen } from '../screens/room/RoomInfoScreen';
 import { SearchMessagesScreen } from '../screens/room/SearchMessagesScreen';
+import { SplashEditorScreen } from '../screens/room/SplashEditorScreen';
+import { StageFullScreen } from '../screens/room/StageFullScreen';
 import { TransferRoomScreen } from '../screens/room/TransferRoomScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
@@ -89,6 +91,12 @@ export function MainStack() {
           <Stack.Screen name="TransferRoom" component={TransferRoomScreen} />
           <Stack.Screen name="HostTools" component={HostToolsScreen} />
           <Stack.Screen name="BannedPeople" component={BannedPeopleScreen} />
+          <Stack.Screen name="SplashEditor" component={SplashEditorScreen} />
+          <Stack.Screen
+            name="StageFullScreen"
+            component={StageFullScreen}
+            options={{ animation: 'fade', gestureEnabled: false }}
+          />
           <Stack.Screen name="EventEditor" component={EventEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>

@@ -2,7 +2,9 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import MapIcon from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ComponentType } from 'react';
 
+import type { RoomMode } from '../api/generated';
 import { useAppSelector } from '../app/redux';
 import { selectUnreadCount } from '../features/chat/chatSelectors';
 import { ROOM_MODES } from '../features/rooms/lib/roomLabels';
@@ -10,11 +12,18 @@ import { useRoom } from '../features/rooms/RoomContext';
 import { ChatScreen } from '../screens/room/ChatScreen';
 import { EngageScreen } from '../screens/room/EngageScreen';
 import { MapScreen } from '../screens/room/MapScreen';
+import { StageScreen } from '../screens/room/StageScreen';
 import { TalkScreen } from '../screens/room/TalkScreen';
 import { createTabOptions, OVERLAY_TAB_BAR_STYLE, renderTabBar } from './TabBar';
 import type { RoomTabParams } from './types';
 
 const Tabs = createBottomTabNavigator<RoomTabParams>();
+
+const LIVE_SCREENS: Record<RoomMode, ComponentType> = {
+  walkie: TalkScreen,
+  podium: StageScreen,
+  conference: TalkScreen,
+};
 
 export function RoomTabs() {
   const room = useRoom();
@@ -23,7 +32,11 @@ export function RoomTabs() {
 
   return (
     <Tabs.Navigator tabBar={renderTabBar} backBehavior="none">
-      <Tabs.Screen name="Live" component={TalkScreen} options={createTabOptions(tabLabel, icon)} />
+      <Tabs.Screen
+        name="Live"
+        component={LIVE_SCREENS[room.mode]}
+        options={createTabOptions(tabLabel, icon)}
+      />
       <Tabs.Screen
         name="Chat"
         component={ChatScreen}

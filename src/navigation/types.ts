@@ -52,6 +52,8 @@ export type MainStackParams = {
   TransferRoom: { roomId: string };
   HostTools: { roomId: string; tab?: 'people' | 'invites' | 'log' | 'reports' };
   BannedPeople: { roomId: string };
+  SplashEditor: { roomId: string };
+  StageFullScreen: { roomId: string };
   EventEditor: { roomId: string; event?: ScheduledEvent };
 };
 

@@ -9,6 +9,7 @@ export interface LocalFile {
 export interface FileSystem {
   /** Returns the value that `FormData.append` needs to upload `file`. */
   createFormDataPart(file: LocalFile): Promise<Blob>;
+  readAsBase64(file: LocalFile): Promise<string>;
 }
 
 /** Refers to a file by key, because iOS moves the app's directory on an update. */
@@ -19,9 +20,9 @@ export interface StoredFile extends Omit<LocalFile, 'uri'> {
 export interface DownloadRequest {
   uri: string;
   headers: Record<string, string>;
-  signal: AbortSignal;
+  signal?: AbortSignal;
   /** `fraction` runs from 0 to 1. */
-  onProgress: (fraction: number) => void;
+  onProgress?: (fraction: number) => void;
 }
 
 /** Private copies of files. They survive a restart, unlike the files that a picker returns. */

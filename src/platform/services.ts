@@ -16,6 +16,7 @@ import type { KeyValueStorage, SecureStorage } from './storage';
 import type { SystemUi } from './system';
 import type { VideoEffects } from './videoEffects';
 import type { WebRtc } from './webRtc';
+import type { WebView } from './webView';
 
 /** What the app needs from the phone. An entry point builds these and passes them in. */
 export interface PlatformServices {
@@ -41,4 +42,5 @@ export interface PlatformServices {
   systemUi: SystemUi;
   videoEffects: VideoEffects;
   webRtc: WebRtc;
+  webView: WebView;
 }

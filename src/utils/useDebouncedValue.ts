@@ -3,13 +3,13 @@ import { useEffect, useState } from 'react';
 const DEBOUNCE_MS = 250;
 
 /** Returns `value` once it has stopped changing. */
-export function useDebouncedValue<Value>(value: Value): Value {
+export function useDebouncedValue<Value>(value: Value, delayMs = DEBOUNCE_MS): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedValue(value), DEBOUNCE_MS);
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timer);
-  }, [value]);
+  }, [delayMs, value]);
 
   return debouncedValue;
 }

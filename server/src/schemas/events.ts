@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { callClientEvents, callServerEvents } from './call.js';
 import { chatClientEvents, chatServerEvents } from './chatEvents.js';
 import { connectionClientEvents, connectionServerEvents } from './connection.js';
+import { documentClientEvents, documentServerEvents } from './documents.js';
 import { mapClientEvents, mapServerEvents } from './map.js';
 import { mediaClientEvents, mediaServerEvents } from './media.js';
 import { memberServerEvents } from './members.js';
@@ -13,6 +14,7 @@ import { replayClientEvents, replayServerEvents } from './replay.js';
 import { reportServerEvents } from './reports.js';
 import { roomServerEvents } from './rooms.js';
 import { scheduledEventServerEvents } from './scheduledEvents.js';
+import { stageClientEvents, stageServerEvents } from './stage.js';
 import { turnClientEvents, turnServerEvents } from './turns.js';
 import { userServerEvents } from './users.js';
 
@@ -21,6 +23,8 @@ export const clientEventSchema = z
     ...callClientEvents,
     ...chatClientEvents,
     ...connectionClientEvents,
+    ...documentClientEvents,
+    ...stageClientEvents,
     ...mediaClientEvents,
     ...replayClientEvents,
     ...turnClientEvents,
@@ -35,6 +39,7 @@ export const serverEventSchema = z
     ...callServerEvents,
     ...chatServerEvents,
     ...connectionServerEvents,
+    ...documentServerEvents,
     ...mapServerEvents,
     ...mediaServerEvents,
     ...memberServerEvents,
@@ -45,6 +50,7 @@ export const serverEventSchema = z
     ...questionServerEvents,
     ...roomServerEvents,
     ...scheduledEventServerEvents,
+    ...stageServerEvents,
     ...turnServerEvents,
     ...userServerEvents,
   ])

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { roomMode, roomState } from '../db/tables/rooms.js';
 import { idSchema, timestampSchema } from './common.js';
+import { fileUrlSchema } from './files.js';
 import { INPUT_LIMITS } from './limits.js';
 import { membershipSchema } from './members.js';
 import { createPageSchema } from './pagination.js';
@@ -29,6 +30,10 @@ export const roomSchema = z
     memberCount: z.int().describe('Active memberships, podium listeners included.'),
     state: roomStateSchema,
     listenerCount: z.int().describe("People in the room's audio."),
+    splashStartUrl: z.string().nullable(),
+    splashEndUrl: z.string().nullable(),
+    splashMusicUrl: z.string().nullable(),
+    splashMusicName: z.string().nullable(),
     createdAt: timestampSchema,
     limits: tierLimitsSchema,
     membership: membershipSchema,
@@ -79,8 +84,18 @@ export const newRoomSchema = roomSettingsSchema
   .extend({ encrypted: z.boolean().optional() })
   .meta({ id: 'NewRoom' });
 
+const splashUrlSchema = fileUrlSchema.nullable().describe('null restores the default.');
+
 /** Strict, so that an attempt to change `encrypted` fails instead of being ignored. */
-export const roomUpdateSchema = roomSettingsSchema.partial().strict().meta({ id: 'RoomUpdate' });
+export const roomUpdateSchema = roomSettingsSchema
+  .extend({
+    splashStartUrl: splashUrlSchema,
+    splashEndUrl: splashUrlSchema,
+    splashMusicUrl: splashUrlSchema,
+  })
+  .partial()
+  .strict()
+  .meta({ id: 'RoomUpdate' });
 
 export const roomServerEvents = [
   z

@@ -11,6 +11,7 @@ import { idSchema } from '../schemas/common.js';
 import { INPUT_LIMITS } from '../schemas/limits.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/pagination.js';
 import type { NewRoom, Room, RoomMode, RoomUpdate } from '../schemas/rooms.js';
+import { replaceSplashFiles } from './broadcast/splashFiles.js';
 import { deleteFiles } from './files.js';
 import { listListenerIds } from './live/presence.js';
 import { publishMembershipChange, toMembership } from './members.js';
@@ -37,6 +38,10 @@ function toRoom(access: RoomAccess, memberCount: number): Room {
     memberCount,
     state: room.state,
     listenerCount: room.listenerCount,
+    splashStartUrl: room.splashStartUrl,
+    splashEndUrl: room.splashEndUrl,
+    splashMusicUrl: room.splashMusicUrl,
+    splashMusicName: room.splashMusicName,
     createdAt: room.createdAt.toISOString(),
     limits: TIER_LIMITS[ownerTier],
     membership: toMembership(membership),
@@ -140,7 +145,9 @@ export async function updateRoom(
     const mode = settings.mode ?? room.mode;
     if (mode !== room.mode) {
       await requireModeChangeAllowed(context, transaction, access, mode);
+      await roomRepository.updateRoom(transaction, roomId, { state: 'idle' });
     }
+    await replaceSplashFiles(transaction, access, settings);
     const passwordHash = password && (await hash(password));
     await roomRepository.updateRoom(transaction, roomId, { ...settings, mode, passwordHash });
     // The other modes have no stage and no audience.

@@ -16,7 +16,9 @@ export function selectConnectedCallId(state: RootState): string | undefined {
 
 /** When this turns false, the microphone, camera and screen are switched off, and they stay off. */
 export function selectCanSend(state: RootState): boolean {
-  return selectCallRoom(state)?.permissions.includes('speak') ?? false;
+  const room = selectCallRoom(state);
+  const isOffAir = room?.mode === 'podium' && room.state !== 'live';
+  return room !== undefined && room.permissions.includes('speak') && !isOffAir;
 }
 
 export function selectParticipants(state: RootState): CallParticipant[] {

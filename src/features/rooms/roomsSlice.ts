@@ -66,6 +66,9 @@ export const roomsSlice = createSlice({
         const changes = { state: payload.state, listenerCount: payload.listenerCount };
         adapter.updateOne(state, { id: payload.roomId, changes });
       })
+      .addCase(getEventAction('stage.changed'), (state, { payload }) => {
+        adapter.updateOne(state, { id: payload.roomId, changes: { state: payload.state } });
+      })
       .addCase(getEventAction('room.deleted'), (state, { payload }) => {
         removeRoom(state, payload.roomId, 'deleted');
       })

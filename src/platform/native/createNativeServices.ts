@@ -23,6 +23,7 @@ import { nativeScreenCapture } from './nativeScreenCapture';
 import { nativeSoundPlayer } from './nativeSoundPlayer';
 import { nativeSystemUi } from './nativeSystemUi';
 import { nativeWebRtc } from './nativeWebRtc';
+import { nativeWebView } from './nativeWebView';
 import { RoutedAudioSession } from './RoutedAudioSession';
 
 export function createNativeServices(config: AppConfig): PlatformServices {
@@ -49,5 +50,6 @@ export function createNativeServices(config: AppConfig): PlatformServices {
     systemUi: nativeSystemUi,
     videoEffects: new FrameProcessorEffects(NativeVideoEffects),
     webRtc: nativeWebRtc,
+    webView: nativeWebView,
   };
 }

@@ -32,7 +32,7 @@ export const nativeFileStore: FileStore = {
       headers,
       signal,
       idempotent: true,
-      onProgress: ({ bytesWritten }) => onProgress(bytesWritten / file.sizeBytes),
+      onProgress: ({ bytesWritten }) => onProgress?.(bytesWritten / file.sizeBytes),
     });
     await download.move(createDestination(file), { overwrite: true });
   },

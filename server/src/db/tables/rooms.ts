@@ -40,6 +40,12 @@ export const rooms = pgTable(
     turnLimitSec: integer().notNull(),
     replayEnabled: boolean().notNull().default(true),
     state: roomState().notNull().default('idle'),
+    splashStartUrl: text(),
+    splashEndUrl: text(),
+    splashMusicUrl: text(),
+    splashMusicName: text(),
+    /** When someone was last seen on the stage of a live podium. */
+    stageOccupiedAt: timestamptz(),
     /** The number of people in the room's audio. */
     listenerCount: integer().notNull().default(0),
     /** The newest entry of the room's event log. */

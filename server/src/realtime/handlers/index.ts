@@ -1,3 +1,4 @@
+import { broadcastHandlers } from './broadcast.js';
 import { callHandlers } from './call.js';
 import { chatHandlers } from './chat.js';
 import { connectionHandlers } from './connection.js';
@@ -7,6 +8,7 @@ import { locationHandlers } from './location.js';
 import type { EventHandlers } from './types.js';
 
 export const eventHandlers: EventHandlers = {
+  ...broadcastHandlers,
   ...callHandlers,
   ...chatHandlers,
   ...connectionHandlers,

@@ -5,7 +5,8 @@ import { hasPermission } from '../permissions.js';
 
 /** The only rule for what a member may send in a conference or podium room. */
 export function getSendPermissions(access: RoomAccess): SendPermissions {
-  const canSend = hasPermission(access, 'speak');
+  const isOffAir = access.room.mode === 'podium' && access.room.state !== 'live';
+  const canSend = hasPermission(access, 'speak') && !isOffAir;
   return { audio: canSend, screen: canSend, camera: canSend && access.room.mode === 'conference' };
 }
 

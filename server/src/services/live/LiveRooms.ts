@@ -3,6 +3,7 @@ import { KeyedQueue } from '../../lib/KeyedQueue.js';
 import type { VideoKind } from '../../relay/MediaRelay.js';
 import type { Role } from '../../schemas/members.js';
 import type { RoomMode } from '../../schemas/rooms.js';
+import type { Splash } from '../../schemas/stage.js';
 import type { Profile } from '../../schemas/users.js';
 
 export interface Floor {
@@ -44,6 +45,7 @@ export interface LiveRoom {
    */
   admissionLimits: Map<string, number>;
   floor?: Floor;
+  splash?: { kind: Splash['kind']; endsAtMs: number; cancelTimer: CancelTimer };
   cancelIdleTimer?: CancelTimer;
 }
 

@@ -1,14 +1,18 @@
 import type { PropsWithChildren } from 'react';
 
 import { useAppSelector } from '../../../app/redux';
-import { Header } from '../../../components/Header';
+import { Header, type HeaderProps } from '../../../components/Header';
 import { selectIsOffline } from '../../connection/connectionSlice';
 import { describeAttendance } from '../lib/roomLabels';
 import { useRoom } from '../RoomContext';
 import { RoomMenu } from './RoomMenu';
 
 /** The header of every room tab. `children` are the tab's own actions. */
-export function RoomHeader({ subtitle, children }: PropsWithChildren<{ subtitle?: string }>) {
+export function RoomHeader({
+  subtitle,
+  badge,
+  children,
+}: PropsWithChildren<Pick<HeaderProps, 'subtitle' | 'badge'>>) {
   const room = useRoom();
   const isOffline = useAppSelector(selectIsOffline);
   const liveColor = room.state === 'live' ? 'receive' : undefined;
@@ -17,6 +21,7 @@ export function RoomHeader({ subtitle, children }: PropsWithChildren<{ subtitle?
     <Header
       title={room.name}
       subtitle={isOffline ? 'Reconnecting…' : (subtitle ?? describeAttendance(room))}
+      badge={isOffline ? undefined : badge}
       statusColor={isOffline ? 'warning' : liveColor}
     >
       {children}

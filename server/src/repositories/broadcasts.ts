@@ -1,0 +1,27 @@
+import { and, eq, inArray, lt } from 'drizzle-orm';
+
+import type { Database } from '../db/client.js';
+import { rooms } from '../db/tables/rooms.js';
+
+const isBroadcasting = and(eq(rooms.mode, 'podium'), eq(rooms.state, 'live'));
+
+export async function markStagesOccupied(
+  db: Database,
+  roomIds: string[],
+  now: Date,
+): Promise<void> {
+  await db
+    .update(rooms)
+    .set({ stageOccupiedAt: now })
+    .where(and(isBroadcasting, inArray(rooms.id, roomIds)));
+}
+
+/** Returns the ids of the rooms whose broadcast it ended. */
+export async function endVacantBroadcasts(db: Database, occupiedBefore: Date): Promise<string[]> {
+  const rows = await db
+    .update(rooms)
+    .set({ state: 'ended' })
+    .where(and(isBroadcasting, lt(rooms.stageOccupiedAt, occupiedBefore)))
+    .returning({ id: rooms.id });
+  return rows.map(row => row.id);
+}

@@ -1,0 +1,83 @@
+import defaultTune from '../../../assets/sounds/splash.wav';
+import type { Room } from '../../api/generated';
+import type { Dependencies } from '../../app/dependencies';
+import type { ListenerApi } from '../../app/listenToEvent';
+import { matchChange, type RootState, type StartListening } from '../../app/redux';
+import type { Sound } from '../../platform/soundPlayer';
+import { SerialQueue } from '../../utils/SerialQueue';
+import { selectIsMicrophoneOn } from '../call/callSelectors';
+import { selectRoom } from '../rooms/roomsSlice';
+import { selectStageRoom } from '../stage/stageSelectors';
+import { selectSplashPlayback, splashTimedOut } from './splashSlice';
+
+/** Low enough for a host to speak over. */
+const MAX_VOLUME = 0.6;
+const FADE_DURATION_MS = 1500;
+const VOLUME_INTERVAL_MS = 100;
+
+/** Returns the room's music as a source for `SoundPlayer`, and downloads it the first time. */
+async function fetchMusic(
+  { http, services: { fileStore } }: Dependencies,
+  room: Room | undefined,
+): Promise<number | string> {
+  if (!room?.splashMusicUrl || !room.splashMusicName) {
+    return defaultTune;
+  }
+  const key = room.splashMusicUrl.replaceAll('/', '');
+  const file = { key, name: room.splashMusicName, mime: 'audio/*', sizeBytes: 0 };
+  if (!(await fileStore.findFile(file))) {
+    await fileStore.downloadFile(http.getFileSource(room.splashMusicUrl), file);
+  }
+  return (await fileStore.findFile(file))?.uri ?? defaultTune;
+}
+
+/** An open microphone would send the music to the audience a second time. */
+function selectVolume(state: RootState): number {
+  return state.splash.isMuted || selectIsMicrophoneOn(state) ? 0 : MAX_VOLUME;
+}
+
+async function playUntil({ delay, getState }: ListenerApi, sound: Sound | void, endsAtMs: number) {
+  sound?.setVolume(selectVolume(getState()));
+  sound?.play();
+  while (Date.now() < endsAtMs) {
+    const fadeRatio = Math.min(1, (endsAtMs - Date.now()) / FADE_DURATION_MS);
+    sound?.setVolume(selectVolume(getState()) * Math.max(0, fadeRatio));
+    await delay(VOLUME_INTERVAL_MS);
+  }
+}
+
+export function addSplashListeners(startListening: StartListening): void {
+  const downloadQueue = new SerialQueue();
+
+  // Listeners download the music as they arrive, instead of all at once when the broadcast starts.
+  startListening({
+    predicate: matchChange(state => selectStageRoom(state)?.splashMusicUrl),
+    async effect(_action, { extra, getState }) {
+      await downloadQueue.run(() => fetchMusic(extra, selectStageRoom(getState())));
+    },
+  });
+
+  startListening({
+    predicate: matchChange(selectSplashPlayback),
+    async effect(_action, listenerApi) {
+      const { cancelActiveListeners, dispatch, extra, getState, throwIfCancelled } = listenerApi;
+      cancelActiveListeners();
+      const playback = selectSplashPlayback(getState());
+      if (!playback) {
+        return;
+      }
+      const endsAtMs = Date.now() + playback.remainingMs;
+      const sound = await downloadQueue
+        .run(() => fetchMusic(extra, selectRoom(getState(), playback.roomId)))
+        .then(source => extra.services.soundPlayer.loadSound(source))
+        .catch(extra.services.crashReporter.reportError);
+      try {
+        throwIfCancelled();
+        await playUntil(listenerApi, sound, endsAtMs);
+        dispatch(splashTimedOut());
+      } finally {
+        sound?.release();
+      }
+    },
+  });
+}

@@ -1,0 +1,71 @@
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Splash, SplashKind } from '../../api/generated';
+import { getEventAction } from '../../api/serverEvents';
+import { stageRoomChanged } from '../stage/stageActions';
+
+const PREVIEW_DURATION_MS = 10_000;
+
+export interface SplashPlayback extends Splash {
+  roomId: string;
+}
+
+interface SplashState {
+  stageRoomId: string | null;
+  /** The splash that the audible room is showing. */
+  broadcast: SplashPlayback | null;
+  /** The splash that the editor is showing, on this phone only. */
+  preview: SplashPlayback | null;
+  isMuted: boolean;
+}
+
+const initialState: SplashState = {
+  stageRoomId: null,
+  broadcast: null,
+  preview: null,
+  isMuted: false,
+};
+
+export const splashSlice = createSlice({
+  name: 'splash',
+  initialState,
+  reducers: {
+    previewStarted(state, { payload }: PayloadAction<{ roomId: string; kind: SplashKind }>) {
+      state.preview = { ...payload, remainingMs: PREVIEW_DURATION_MS };
+      state.isMuted = false;
+    },
+    previewStopped(state) {
+      state.preview = null;
+    },
+    splashTimedOut(state) {
+      state.broadcast = null;
+      state.preview = null;
+    },
+    musicMuteToggled(state) {
+      state.isMuted = !state.isMuted;
+    },
+  },
+  extraReducers: builder => {
+    builder
+      .addCase(stageRoomChanged, (state, { payload: roomId }) => {
+        state.stageRoomId = roomId;
+        state.broadcast = null;
+      })
+      .addMatcher(
+        isAnyOf(getEventAction('stage.changed'), getEventAction('stage.splash')),
+        (state, { payload: { roomId, splash } }) => {
+          // A repeated event would otherwise restart the music.
+          if (roomId === state.stageRoomId && splash?.kind !== state.broadcast?.kind) {
+            state.broadcast = splash && { ...splash, roomId };
+          }
+        },
+      );
+  },
+  selectors: {
+    selectSplashPlayback: state => state.broadcast ?? state.preview,
+  },
+});
+
+export const { musicMuteToggled, previewStarted, previewStopped, splashTimedOut } =
+  splashSlice.actions;
+export const { selectSplashPlayback } = splashSlice.selectors;

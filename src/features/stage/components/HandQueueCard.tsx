@@ -1,0 +1,74 @@
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useAppSelector } from '../../../app/redux';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { makeStyles } from '../../../theme/theme';
+import { formatCount } from '../../../utils/format';
+import { useModeration } from '../../moderation/useModeration';
+import { useRoom } from '../../rooms/RoomContext';
+import { useRequest } from '../useRequest';
+
+const COLLAPSED_ROW_COUNT = 3;
+
+/** The raised hands in order, for moderators. Renders nothing while there are none. */
+export function HandQueueCard() {
+  const styles = useStyles();
+  const { id: roomId } = useRoom();
+  const sendRequest = useRequest();
+  const { moderateMember } = useModeration();
+  const { handCount, handUsers } = useAppSelector(state => state.stage);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const toggleAction = {
+    label: isExpanded ? 'Show fewer' : 'Show more',
+    onPress: () => setIsExpanded(!isExpanded),
+  };
+
+  if (handUsers.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader
+        title={formatCount(handCount, 'raised hand')}
+        action={handUsers.length > COLLAPSED_ROW_COUNT ? toggleAction : undefined}
+      />
+      <ListCard>
+        {handUsers.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map(user => (
+          <ListRow
+            key={user.id}
+            title={user.displayName}
+            leading={<Avatar profile={user} size={36} />}
+            trailing={
+              <View style={styles.actions}>
+                <Button
+                  label="Invite"
+                  aria-label={`Invite ${user.displayName} to the stage`}
+                  variant="tonal"
+                  size="compact"
+                  onPress={() => moderateMember('role', user, 'presenter')}
+                />
+                <IconButton
+                  icon={X}
+                  label={`Lower ${user.displayName}’s hand`}
+                  variant="plain"
+                  onPress={() => sendRequest({ type: 'hand.lower', roomId, targetId: user.id })}
+                />
+              </View>
+            }
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  actions: { flexDirection: 'row', marginRight: -spacing.sm, marginVertical: -spacing.xs },
+}));

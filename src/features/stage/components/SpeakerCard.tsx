@@ -1,0 +1,163 @@
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { CallParticipant, Role } from '../../../api/generated';
+import { useAppSelector } from '../../../app/redux';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { IconTile } from '../../../components/IconTile';
+import { MenuSheet } from '../../../components/MenuSheet';
+import { Skeleton } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { makeStyles } from '../../../theme/theme';
+import { selectIsSpeaking, selectParticipants } from '../../call/callSelectors';
+import { useModeration } from '../../moderation/useModeration';
+import { ROLE_LABELS } from '../../rooms/lib/roomLabels';
+import { useRoom } from '../../rooms/RoomContext';
+
+const ROLE_ORDER: Role[] = ['host', 'cohost', 'presenter'];
+
+interface SpeakerProps {
+  speaker: CallParticipant;
+  avatarSize: number;
+  onPress?: () => void;
+}
+
+function Speaker({ speaker, avatarSize, onPress }: SpeakerProps) {
+  const styles = useStyles();
+  const isSelf = useRoom().membership.userId === speaker.id;
+  const isSpeaking = useAppSelector(state => selectIsSpeaking(state, speaker.id));
+  const name = isSelf ? 'You' : speaker.displayName;
+  const speakingColor = isSelf ? 'transmit' : 'receive';
+  const isMuted = !speaker.isMicrophoneOn && !isSpeaking;
+  const label = [name, ROLE_LABELS[speaker.role], isSpeaking && 'speaking', isMuted && 'muted'];
+
+  return (
+    <Touchable
+      role={onPress ? 'button' : 'img'}
+      aria-label={label.filter(Boolean).join(', ')}
+      isReadOnly={!onPress}
+      onPress={onPress}
+      style={[styles.speaker, { width: avatarSize + 24 }]}
+    >
+      <View style={styles.avatar}>
+        <Avatar
+          profile={speaker}
+          size={avatarSize}
+          ringColor={isSpeaking ? speakingColor : undefined}
+        />
+        {isMuted && (
+          <View style={styles.muteBadge}>
+            <Icon icon={MicOff} size={13} color="onSurfaceVariant" />
+          </View>
+        )}
+      </View>
+      <Text variant="bodyStrong" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        {name}
+      </Text>
+      <Text
+        variant="caption"
+        color="onSurfaceVariant"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+      >
+        {ROLE_LABELS[speaker.role]}
+      </Text>
+    </Touchable>
+  );
+}
+
+function EmptyStage({ avatarSize }: { avatarSize: number }) {
+  const styles = useStyles();
+  const isLoaded = useAppSelector(state => state.stage.isHostAbsent);
+  return isLoaded ? (
+    <View style={styles.placeholder}>
+      <IconTile icon={MicOff} tone="neutral" shape="circle" size={avatarSize} />
+      <Text color="onSurfaceVariant" align="center">
+        Nobody is on stage right now.
+      </Text>
+    </View>
+  ) : (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.placeholder}>
+      <Skeleton width={avatarSize} height={avatarSize} borderRadius={avatarSize} />
+      <Skeleton width={56} height={14} />
+      <Skeleton width={40} height={11} />
+    </View>
+  );
+}
+
+/** The people on stage. With `isExpanded` it fills the space that a document would take. */
+export function SpeakerCard({ isExpanded }: { isExpanded?: boolean }) {
+  const styles = useStyles();
+  const canModerate = useRoom().permissions.includes('moderate');
+  const { moderateMember } = useModeration();
+  const [selectedSpeaker, setSelectedSpeaker] = useState<CallParticipant>();
+  const speakers = [...useAppSelector(selectParticipants)].sort(
+    (first, second) => ROLE_ORDER.indexOf(first.role) - ROLE_ORDER.indexOf(second.role),
+  );
+  const avatarSize = isExpanded && speakers.length <= 4 ? 96 : 60;
+
+  return (
+    <>
+      <Card style={[styles.card, isExpanded && styles.expandedCard]}>
+        {speakers.length === 0 && <EmptyStage avatarSize={avatarSize} />}
+        {speakers.map(speaker => (
+          <Speaker
+            key={speaker.id}
+            speaker={speaker}
+            avatarSize={avatarSize}
+            onPress={
+              canModerate && speaker.role === 'presenter'
+                ? () => setSelectedSpeaker(speaker)
+                : undefined
+            }
+          />
+        ))}
+      </Card>
+      {selectedSpeaker && (
+        <MenuSheet
+          isOpen
+          onClose={() => setSelectedSpeaker(undefined)}
+          title={selectedSpeaker.displayName}
+          items={[
+            {
+              title: 'Return to audience',
+              icon: Users,
+              onPress: () => moderateMember('role', selectedSpeaker, 'listener'),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-evenly',
+    columnGap: spacing.xs,
+    rowGap: spacing.lg,
+    paddingHorizontal: spacing.sm,
+  },
+  expandedCard: { flexGrow: 1, rowGap: spacing.xl },
+  speaker: { alignItems: 'center' },
+  avatar: { marginTop: spacing.xs, marginBottom: spacing.sm },
+  muteBadge: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -2,
+    padding: spacing.xs,
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.surfaceVariant,
+  },
+  placeholder: { alignItems: 'center', gap: spacing.md },
+}));

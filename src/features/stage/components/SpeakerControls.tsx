@@ -1,0 +1,131 @@
+import Images from 'lucide-react-native/icons/images';
+import RadioTower from 'lucide-react-native/icons/radio-tower';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { getErrorCode } from '../../../api/errors';
+import { useDependencies } from '../../../app/dependencies';
+import { useAppDispatch } from '../../../app/redux';
+import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { IconButton } from '../../../components/IconButton';
+import { useMainNavigation } from '../../../navigation/types';
+import { makeStyles } from '../../../theme/theme';
+import { microphoneSwitched } from '../../call/callSlice';
+import {
+  CALL_BUTTON_SIZE,
+  MicrophoneToggle,
+  ScreenShareToggle,
+} from '../../call/components/CallToggle';
+import { DocumentButton } from '../../documents/components/DocumentButton';
+import { useRoom } from '../../rooms/RoomContext';
+import { useToast } from '../../toast/useToast';
+import { useRequest } from '../useRequest';
+
+function GoLiveButton() {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const navigation = useMainNavigation();
+  const { realtime } = useDependencies();
+  const { showError } = useToast();
+  const { id: roomId } = useRoom();
+  const [isStarting, setIsStarting] = useState(false);
+
+  async function startBroadcast() {
+    setIsStarting(true);
+    try {
+      await realtime.request({ type: 'stage.start', roomId });
+      dispatch(microphoneSwitched(true));
+    } catch (error) {
+      setIsStarting(false);
+      if (getErrorCode(error) === 'plan_required') {
+        navigation.navigate('Plans', { reason: 'podium' });
+      } else {
+        showError(error);
+      }
+    }
+  }
+
+  return (
+    <Button
+      label="Go live"
+      icon={RadioTower}
+      isLoading={isStarting}
+      style={styles.mainButton}
+      onPress={startBroadcast}
+    />
+  );
+}
+
+function EndButton() {
+  const styles = useStyles();
+  const sendRequest = useRequest();
+  const { id: roomId, name } = useRoom();
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <Button
+        label="End"
+        variant="danger"
+        style={styles.mainButton}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={`End “${name}”?`}
+        message="Everyone sees the closing screen. You can go live again later."
+        confirmLabel="End broadcast"
+        onConfirm={() => sendRequest({ type: 'stage.end', roomId })}
+      />
+    </>
+  );
+}
+
+function LeaveStageButton() {
+  const styles = useStyles();
+  const sendRequest = useRequest();
+  const { id: roomId } = useRoom();
+  return (
+    <Button
+      label="Leave stage"
+      variant="secondary"
+      style={styles.mainButton}
+      onPress={() => sendRequest({ type: 'stage.leave', roomId })}
+    />
+  );
+}
+
+/** The controls of hosts and presenters. */
+export function SpeakerControls() {
+  const styles = useStyles();
+  const navigation = useMainNavigation();
+  const { id: roomId, state, permissions } = useRoom();
+  const isLive = state === 'live';
+  const isHost = permissions.includes('controlBroadcast');
+  const HostButton = isLive ? EndButton : GoLiveButton;
+
+  return (
+    <View style={styles.row}>
+      {isLive && <MicrophoneToggle />}
+      {isLive && <ScreenShareToggle />}
+      {!isLive && isHost && (
+        <IconButton
+          icon={Images}
+          label="Splash screens"
+          variant="secondary"
+          size={CALL_BUTTON_SIZE}
+          onPress={() => navigation.navigate('SplashEditor', { roomId })}
+        />
+      )}
+      <DocumentButton size={CALL_BUTTON_SIZE} />
+      {isHost ? <HostButton /> : <LeaveStageButton />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  mainButton: { flex: 1, paddingHorizontal: spacing.sm },
+}));

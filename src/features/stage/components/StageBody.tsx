@@ -1,0 +1,69 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { ScrollBody } from '../../../components/ScrollBody';
+import { makeStyles } from '../../../theme/theme';
+import { SharedScreen } from '../../call/components/SharedScreen';
+import { DocumentCard } from '../../documents/components/DocumentCard';
+import { OpenPollCard } from '../../polls/components/OpenPollCard';
+import { useRoom } from '../../rooms/RoomContext';
+import { usePresentation } from '../usePresentation';
+import { ContentCaption } from './ContentCaption';
+import { HandQueueCard } from './HandQueueCard';
+import { ListenerControls } from './ListenerControls';
+import { OffAirCard } from './OffAirCard';
+import { SpeakerCard } from './SpeakerCard';
+import { SpeakerControls } from './SpeakerControls';
+import { StageNotice } from './StageNotice';
+import { StageSplash } from './StageSplash';
+
+/** The stage of the audible room. In landscape, the presentation and the rest are two columns. */
+export function StageBody() {
+  const styles = useStyles();
+  const { state, permissions } = useRoom();
+  const { width, height } = useWindowDimensions();
+  const presentation = usePresentation();
+  const isLandscape = width > height;
+  const fillsHeight = presentation.type !== 'document';
+  const controls = permissions.includes('present') ? <SpeakerControls /> : <ListenerControls />;
+
+  return (
+    <ScrollBody
+      alwaysBounceVertical={false}
+      footer={!isLandscape && controls}
+      contentContainerStyle={[styles.body, isLandscape && styles.landscapeBody]}
+    >
+      <View style={[styles.group, fillsHeight && styles.filling, isLandscape && styles.column]}>
+        <StageNotice />
+        {presentation.type === 'splash' && <StageSplash />}
+        {presentation.type === 'speakers' && <SpeakerCard isExpanded />}
+        {presentation.type === 'document' && (
+          <DocumentCard
+            key={presentation.stageDocument.id}
+            stageDocument={presentation.stageDocument}
+          />
+        )}
+        {presentation.type === 'screen' && (
+          <>
+            <SharedScreen sharer={presentation.sharer} style={styles.sharedScreen} />
+            <ContentCaption title={presentation.sharer.displayName} detail="Shared screen" />
+          </>
+        )}
+      </View>
+      <View style={[styles.group, isLandscape && styles.column]}>
+        {isLandscape && controls}
+        {permissions.includes('moderate') && <HandQueueCard />}
+        {state === 'live' ? presentation.type !== 'speakers' && <SpeakerCard /> : <OffAirCard />}
+        <OpenPollCard />
+      </View>
+    </ScrollBody>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  body: { paddingBottom: spacing.xs },
+  landscapeBody: { flexDirection: 'row' },
+  group: { gap: spacing.md },
+  filling: { flexGrow: 1 },
+  column: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  sharedScreen: { flexGrow: 1, minHeight: 220 },
+}));

@@ -1,0 +1,50 @@
+import MicOff from 'lucide-react-native/icons/mic-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+
+import { useAppSelector } from '../../../app/redux';
+import { Banner } from '../../../components/Banner';
+import { PermissionBanner } from '../../../components/PermissionBanner';
+import { useDebouncedValue } from '../../../utils/useDebouncedValue';
+import { selectIsOffline } from '../../connection/connectionSlice';
+import { OfflineBanner } from '../../connection/OfflineBanner';
+import { selectIsMediaConnected } from '../../live/liveSlice';
+import { useRoom } from '../../rooms/RoomContext';
+
+/** A shorter gap, as when someone is invited to the stage, is not worth moving the layout for. */
+const CONNECTION_NOTICE_DELAY_MS = 1500;
+
+/** The most important thing that keeps the user from hearing or being heard. */
+export function StageNotice() {
+  const { state: roomState, membership, permissions } = useRoom();
+  const isOffline = useAppSelector(selectIsOffline);
+  const isConnected = useAppSelector(selectIsMediaConnected);
+  const wasConnected = useDebouncedValue(isConnected, CONNECTION_NOTICE_DELAY_MS);
+  const isHostAbsent = useAppSelector(state => state.stage.isHostAbsent);
+  const isMicrophoneDenied = useAppSelector(state => state.live.isMicrophoneDenied);
+  const isOnStage = permissions.includes('present');
+
+  if (isOffline) {
+    const consequence = isOnStage ? 'Nobody can hear you' : 'You can’t hear the broadcast';
+    return <OfflineBanner message={`You’re offline. ${consequence} until you reconnect.`} />;
+  }
+  if (roomState !== 'live') {
+    return null;
+  }
+  if (!isConnected) {
+    return !wasConnected && <Banner icon={RefreshCw} tone="neutral" message="Connecting audio…" />;
+  }
+  if (isHostAbsent) {
+    return (
+      <Banner icon={RefreshCw} tone="warning" message="The host is reconnecting. Stay tuned." />
+    );
+  }
+  if (isOnStage && membership.mutedByHost) {
+    return <Banner icon={MicOff} tone="warning" message="A host has muted you." />;
+  }
+  return (
+    isOnStage &&
+    isMicrophoneDenied && (
+      <PermissionBanner icon={MicOff} message="Allow the microphone to speak on stage." />
+    )
+  );
+}

@@ -1,0 +1,45 @@
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Volume from 'lucide-react-native/icons/volume-2';
+import VolumeOff from 'lucide-react-native/icons/volume-x';
+import { StyleSheet } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
+import { IconButton } from '../../../components/IconButton';
+import { selectIsMicrophoneOn } from '../../call/callSelectors';
+import { useRoom } from '../../rooms/RoomContext';
+import { SplashView } from '../../splash/components/SplashView';
+import { musicMuteToggled } from '../../splash/splashSlice';
+import { useRequest } from '../useRequest';
+
+/** Stays on the stage, without music, while the room is not live. */
+export function StageSplash() {
+  const dispatch = useAppDispatch();
+  const sendRequest = useRequest();
+  const { id: roomId, state: roomState, permissions } = useRoom();
+  const isPlaying = useAppSelector(state => state.splash.broadcast?.roomId === roomId);
+  const isMuted = useAppSelector(state => state.splash.isMuted);
+  const isMicrophoneOn = useAppSelector(selectIsMicrophoneOn);
+
+  return (
+    <SplashView kind={roomState === 'ended' ? 'closing' : 'opening'} style={styles.splash}>
+      {isPlaying && !isMicrophoneOn && (
+        <IconButton
+          icon={isMuted ? VolumeOff : Volume}
+          label={isMuted ? 'Unmute music' : 'Mute music'}
+          variant="overlay"
+          onPress={() => dispatch(musicMuteToggled())}
+        />
+      )}
+      {isPlaying && permissions.includes('controlBroadcast') && (
+        <IconButton
+          icon={SkipForward}
+          label="Skip for everyone"
+          variant="overlay"
+          onPress={() => sendRequest({ type: 'stage.skipSplash', roomId })}
+        />
+      )}
+    </SplashView>
+  );
+}
+
+const styles = StyleSheet.create({ splash: { flexGrow: 1 } });

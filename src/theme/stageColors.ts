@@ -1,0 +1,17 @@
+/** Ink and pointer lie on a document's paper, so they are the same in both themes. */
+export const INK_COLORS = {
+  orange: '#F25C05',
+  blue: '#2563EB',
+  green: '#12A150',
+  black: '#111A2B',
+} as const;
+
+export const POINTER_COLORS = { dot: '#FF2233', halo: 'rgba(255, 34, 51, 0.24)' } as const;
+
+export const PAPER_COLOR = '#FFFFFF';
+
+/** The default splash screens. Text on them is `onMedia`. */
+export const SPLASH_COLORS = {
+  opening: { top: '#161B5C', bottom: '#4450CE', glow: '#FF8347' },
+  closing: { top: '#070A1A', bottom: '#3A2A86', glow: '#919DFF' },
+} as const;
