@@ -2,6 +2,7 @@ import { addBillingListeners } from '../features/billing/billingListeners';
 import { addBlockListeners } from '../features/blocks/blockListeners';
 import { addCallListeners } from '../features/call/listeners';
 import { addChatListeners } from '../features/chat/chatListeners';
+import { addConferenceListeners } from '../features/conference/conferenceListeners';
 import { addConnectionListeners } from '../features/connection/connectionListeners';
 import { addScheduleListeners } from '../features/events/scheduleListeners';
 import { addInviteListeners } from '../features/invites/inviteListeners';
@@ -31,6 +32,7 @@ export function addAppListeners(startListening: StartListening): void {
   addQuestionListeners(startListening);
   addLiveListeners(startListening);
   addCallListeners(startListening);
+  addConferenceListeners(startListening);
   addReplayListeners(startListening);
   addMapListeners(startListening);
   addRoomListeners(startListening);

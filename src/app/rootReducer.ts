@@ -8,6 +8,7 @@ import { chatSlice } from '../features/chat/chatSlice';
 import { draftsSlice } from '../features/chat/draftsSlice';
 import { outboxSlice } from '../features/chat/outboxSlice';
 import { typingSlice } from '../features/chat/typingSlice';
+import { conferenceSlice } from '../features/conference/conferenceSlice';
 import { connectionSlice } from '../features/connection/connectionSlice';
 import { documentSlice } from '../features/documents/documentSlice';
 import { liveSlice } from '../features/live/liveSlice';
@@ -29,6 +30,7 @@ const combinedReducer = combineSlices(
   blocksSlice,
   callSlice,
   chatSlice,
+  conferenceSlice,
   connectionSlice,
   documentSlice,
   draftsSlice,

@@ -10,6 +10,7 @@ const VARIANT_COLORS = {
   ...CONTROL_COLORS,
   surface: { foreground: 'onSurface', background: 'surface' },
   inverse: { foreground: 'background', background: 'onSurface' },
+  hangUp: { foreground: 'onAccent', background: 'hangUp' },
   overlay: { foreground: 'onMedia', background: 'mediaOverlay' },
   plain: { foreground: 'onSurface', background: undefined },
 } as const;

@@ -3,6 +3,7 @@ import type { PlatformServices } from '../platform/services';
 import type { PeerConnection, WebRtc } from '../platform/webRtc';
 import { Camera } from './Camera';
 import { Microphone } from './Microphone';
+import { MicrophoneLoopback } from './MicrophoneLoopback';
 import { RelayConnection } from './RelayConnection';
 import { ScreenShare } from './ScreenShare';
 import { readAudioStatistic, type StatisticField } from './statistics';
@@ -10,6 +11,8 @@ import { VideoUplink } from './VideoUplink';
 
 /** The relay uses no others, and each codec lengthens every video m-line of an offer. */
 const VIDEO_MIME_TYPES = ['video/VP8', 'video/rtx'];
+
+export type AudioDirection = 'outgoing' | 'incoming' | 'loopback';
 
 /** The fixed tracks of a main connection. The relay switches what each one carries. */
 export interface TrackLayout {
@@ -21,6 +24,7 @@ export interface TrackLayout {
 /** The main connection to the audible room, and the devices that feed that room. */
 export class MediaSession {
   readonly microphone: Microphone;
+  readonly loopback: MicrophoneLoopback;
   readonly camera: Camera;
   readonly screen: ScreenShare;
   /** The incoming video of the main connection, by slot index. */
@@ -32,6 +36,7 @@ export class MediaSession {
   constructor({ screenCapture, videoEffects, webRtc }: PlatformServices) {
     this.webRtc = webRtc;
     this.microphone = new Microphone(webRtc);
+    this.loopback = new MicrophoneLoopback(webRtc);
     this.camera = new Camera(webRtc, videoEffects);
     this.screen = new ScreenShare(screenCapture);
   }
@@ -90,7 +95,10 @@ export class MediaSession {
   }
 
   /** Returns the linear level, from 0 to 1, of what is being sent or of the loudest incoming track. */
-  getAudioLevel(direction: 'outgoing' | 'incoming'): Promise<number> {
+  getAudioLevel(direction: AudioDirection): Promise<number> {
+    if (direction === 'loopback') {
+      return this.loopback.getAudioLevel();
+    }
     return this.getAudioStatistic(
       direction === 'outgoing' ? 'media-source' : 'inbound-rtp',
       'audioLevel',

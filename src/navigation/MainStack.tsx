@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
+import { OngoingCallBar } from '../features/call/components/OngoingCallBar';
 import { useScreenFocusReporting } from '../features/notifications/useScreenFocusReporting';
 import { RoomProvider } from '../features/rooms/components/RoomProvider';
 import { BlockedPeopleScreen } from '../screens/main/BlockedPeopleScreen';
@@ -51,13 +52,17 @@ function renderRoomLayout({
   );
 }
 
+function renderStackLayout({ children }: { children: ReactNode }) {
+  return <OngoingCallBar>{children}</OngoingCallBar>;
+}
+
 export function MainStack() {
   const containerProps = useRequestedRoute();
   useScreenFocusReporting(containerProps.ref);
 
   return (
     <ThemedNavigationContainer {...containerProps}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator layout={renderStackLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="CreateRoom" component={CreateRoomScreen} />
         <Stack.Screen name="Plans" component={PlansScreen} />

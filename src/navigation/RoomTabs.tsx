@@ -9,6 +9,7 @@ import { useAppSelector } from '../app/redux';
 import { selectUnreadCount } from '../features/chat/chatSelectors';
 import { ROOM_MODES } from '../features/rooms/lib/roomLabels';
 import { useRoom } from '../features/rooms/RoomContext';
+import { CallScreen } from '../screens/room/CallScreen';
 import { ChatScreen } from '../screens/room/ChatScreen';
 import { EngageScreen } from '../screens/room/EngageScreen';
 import { MapScreen } from '../screens/room/MapScreen';
@@ -22,7 +23,7 @@ const Tabs = createBottomTabNavigator<RoomTabParams>();
 const LIVE_SCREENS: Record<RoomMode, ComponentType> = {
   walkie: TalkScreen,
   podium: StageScreen,
-  conference: TalkScreen,
+  conference: CallScreen,
 };
 
 export function RoomTabs() {

@@ -4,9 +4,11 @@ import type { ComponentType } from 'react';
 export type PeerConnection = Pick<
   RTCPeerConnection,
   | 'addEventListener'
+  | 'addIceCandidate'
   | 'addTransceiver'
   | 'close'
   | 'connectionState'
+  | 'createAnswer'
   | 'createOffer'
   | 'getStats'
   | 'setLocalDescription'

@@ -4,6 +4,7 @@ const fixedColors = {
   scrim: '#050713',
   mediaBackground: '#050713',
   mediaOverlay: 'rgba(5, 7, 19, 0.68)',
+  hangUp: '#D92D3F',
   onMedia: '#FFFFFF',
 };
 

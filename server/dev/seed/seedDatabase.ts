@@ -9,9 +9,11 @@ import { seedMap } from './seedMap.js';
 import { TEST_LOGINS } from './testLogins.js';
 
 export const WALKIE_ROOM_ID = '5c0e1c40-0000-4000-8000-000000000001';
+const CONFERENCE_ROOM_ID = '5c0e1c40-0000-4000-8000-00000000000c';
 
 const SEED_ROOMS = [
   { id: WALKIE_ROOM_ID, name: 'Main Stage Crew', mode: 'walkie', ownerTier: 'premium' },
+  { id: CONFERENCE_ROOM_ID, name: 'Production Sync', mode: 'conference', ownerTier: 'premium' },
 ] as const;
 
 /** Adds the test logins and their rooms where they are absent, and keeps all other data. */

@@ -25,8 +25,11 @@ async function openCamera(
     const stream = await pause(media.camera.open(facing, getState().preferences.videoBackground));
     dispatch(cameraOpened({ streamId: stream.id }));
   } catch {
-    // Usually another app holds the camera, which the screen then explains.
+    // Usually another app holds the camera.
     throwIfCancelled();
+    if (selectIsCameraOn(getState())) {
+      dispatch(toastShown('The camera didn’t start. Close other apps that use it.'));
+    }
     dispatch(cameraFailed('unavailable'));
     await media.camera.close();
   }

@@ -1,11 +1,13 @@
 import type { VideoSubscription } from '../../../api/generated';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
 import { selectIsForeground } from '../../connection/connectionSlice';
+import { toastShown } from '../../toast/toastSlice';
 import {
   selectCallRoom,
   selectCanSend,
   selectConnectedCallId,
   selectIsSharingScreen,
+  selectOwnParticipant,
 } from '../callSelectors';
 import { callEnded, sendingRevoked } from '../callSlice';
 import { addCameraListeners } from './camera';
@@ -43,6 +45,13 @@ export function addCallListeners(startListening: StartListening): void {
     predicate: (_action, state, previousState) =>
       selectIsSharingScreen(previousState) && !selectIsSharingScreen(state),
     effect: (_action, { extra }) => extra.media.screen.close(),
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      selectOwnParticipant(previousState)?.isMutedByHost === false &&
+      selectOwnParticipant(state)?.isMutedByHost === true,
+    effect: (_action, { dispatch }) => void dispatch(toastShown('A host muted you.')),
   });
 
   startListening({

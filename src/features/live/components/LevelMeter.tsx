@@ -10,6 +10,7 @@ import Animated, {
 
 import { useDependencies } from '../../../app/dependencies';
 import { useAppSelector } from '../../../app/redux';
+import type { AudioDirection } from '../../../media/MediaSession';
 import { useTheme } from '../../../theme/theme';
 import { selectIsForeground } from '../../connection/connectionSlice';
 
@@ -44,7 +45,7 @@ export function LevelMeter({
   direction,
   height = 32,
 }: {
-  direction: 'outgoing' | 'incoming';
+  direction: AudioDirection;
   height?: number;
 }) {
   const { media, services } = useDependencies();

@@ -1,12 +1,14 @@
 import type { Room } from '../../../api/generated';
 import type { TrackLayout } from '../../../media/MediaSession';
 
+export const CONFERENCE_SLOT_COUNT = 8;
+
 export function getTrackLayout({ mode, permissions }: Room): TrackLayout {
   switch (mode) {
     case 'walkie':
       return { canSend: true, audioTrackCount: 1, videoSlotCount: 0 };
     case 'conference':
-      return { canSend: true, audioTrackCount: 3, videoSlotCount: 8 };
+      return { canSend: true, audioTrackCount: 3, videoSlotCount: CONFERENCE_SLOT_COUNT };
     case 'podium':
       return { canSend: permissions.includes('present'), audioTrackCount: 3, videoSlotCount: 1 };
   }

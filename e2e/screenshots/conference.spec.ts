@@ -1,0 +1,87 @@
+import { encodeTone } from '../../server/dev/opusFrames.js';
+import { switchMicrophone } from '../../server/test/callActions.js';
+import { captureScreen } from '../support/captureScreen.js';
+import { expectVideo, getTile, pressJoin, test } from '../support/conference.js';
+import { recordClip } from '../support/ReplayCamera.js';
+
+const PEOPLE = { Maya: 'rose', Jonas: 'blue', Priya: null, Theo: 'olive', Ines: 'green' };
+const LATE_NAMES = ['Omar', 'Maximiliane Hohenzollern-Sigmaringen III', 'ليلى', 'Sam', 'Noor'];
+
+async function captureLandscape({ page }, name) {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.waitForTimeout(1000);
+  await page.screenshot({ path: `screenshots/${name}-landscape.png` });
+  await page.setViewportSize({ width: 390, height: 844 });
+}
+
+test('conference room', async ({ browser, conference, previewUrl, proxyNetwork }) => {
+  const participants = [];
+  for (const [name, colorName] of Object.entries(PEOPLE)) {
+    const clip =
+      colorName && (await recordClip(browser, previewUrl, { colorName, durationSec: 1 }));
+    participants.push(await conference.addParticipant(name, clip));
+    await switchMicrophone(participants.at(-1), participants.length % 2 === 1);
+  }
+  const tone = encodeTone(400, 1000);
+  void participants[0].media.playFrames(Array(300).fill(tone).flat());
+
+  const network = await proxyNetwork(conference.host);
+  const phone = await conference.open(conference.host, { serverUrl: network.serverUrl });
+  await expectVideo(phone.page.getByTestId('camera-preview'), 'violet');
+  await captureScreen(phone, 'conference-check');
+  await captureLandscape(phone, 'conference-check');
+
+  await pressJoin(phone);
+  await expectVideo(getTile(phone, 'Ines'), 'green');
+  await captureScreen(phone, 'conference-grid');
+  await captureLandscape(phone, 'conference-grid');
+
+  await phone.getButton('Change background').click();
+  await phone.getByRole('radio', 'Ridge').click();
+  await captureScreen(phone, 'conference-background');
+  await phone.getButton('Done').click();
+
+  await getTile(phone, 'Jonas').click();
+  await captureScreen(phone, 'conference-tile-menu');
+  await phone.getButton(/^Pin/).click();
+  await expectVideo(phone.page.getByTestId('stage'), 'blue');
+  await captureScreen(phone, 'conference-pinned');
+  await captureLandscape(phone, 'conference-pinned');
+
+  for (const name of LATE_NAMES) {
+    await conference.addParticipant(name);
+  }
+  await phone.getButton('Grid view').click();
+  await phone.getButton('Next page').click();
+  await phone.getByRole('img', 'Page 2 of 2').waitFor();
+  await captureScreen(phone, 'conference-second-page');
+
+  await phone.openTab('Chat');
+  await captureScreen(phone, 'conference-call-bar');
+  await phone.openTab('Call');
+
+  network.setMode('offline');
+  await captureScreen(phone, 'conference-offline');
+  network.setMode('online');
+  await phone.getButton('Leave call').click();
+  await captureScreen(phone, 'conference-left');
+});
+
+test('conference of two with a shared screen', async ({ conference }) => {
+  const sharer = await conference.join(conference.host, { colorName: 'blue' });
+  await captureScreen(sharer, 'conference-alone');
+
+  const member = await conference.addMember('Maya');
+  const viewer = await conference.open(member, { permissions: [] });
+  await viewer.getText('Camera access is off.').waitFor();
+  await captureScreen(viewer, 'conference-camera-denied');
+  await pressJoin(viewer);
+  await expectVideo(getTile(viewer, 'Alex'), 'blue');
+  await captureScreen(viewer, 'conference-two-people');
+
+  await conference.host.moderateMember(conference.room.id, 'mute', member);
+  await sharer.getButton('Share your screen').click();
+  await expectVideo(viewer.getByRole('img', 'Alex’s screen'), 'white');
+  await captureScreen(sharer, 'conference-sharing');
+  await captureScreen(viewer, 'conference-shared-screen');
+});

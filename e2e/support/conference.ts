@@ -1,0 +1,72 @@
+import { joinCall, publishVideo } from '../../server/test/callActions.js';
+import { withAudioProbe } from './audioProbe.js';
+import { expect } from './fixtures.js';
+import { ReplayCamera } from './ReplayCamera.js';
+import { addVideoProbe, readVideoColor } from './videoProbe.js';
+import { test as baseTest } from './walkie.js';
+
+/** Matches a tile in any state. Its label is the name followed by those states. */
+export function getTile(phone, name: string) {
+  return phone.getButton(new RegExp(`^${name}(,|$)`));
+}
+
+export function expectVideo(container, colorName: string | null) {
+  return expect.poll(() => readVideoColor(container)).toBe(colorName);
+}
+
+export async function pressJoin(phone) {
+  await phone.getButton(/^(Join|Start) call$/).click();
+  await expect(phone.getButton('Leave call')).toBeVisible();
+  await expect(phone.getText('Joining…')).toBeHidden();
+}
+
+export const test = baseTest.extend({
+  /** A conference room that `host` owns, and ways to put people into it. */
+  async conference({ server, openPhone }, use) {
+    const host = await server.createUser({ displayName: 'Alex', tier: 'premium' });
+    const room = await host.createRoom({ name: 'Production Sync', mode: 'conference' });
+    const { code } = await host.createInvite(room.id);
+    const connections = [];
+
+    async function addMember(displayName) {
+      const user = await server.createUser({ displayName });
+      await user.post(`/invites/${code}/accept`, {}).expect(200);
+      return user;
+    }
+
+    /** Opens a phone at the device check. */
+    async function open(user, { colorName = 'violet', toneHz = 0, grain, ...options } = {}) {
+      const phone = await openPhone(user, {
+        async prepare(page) {
+          await withAudioProbe(toneHz).prepare(page);
+          await addVideoProbe(page, colorName, { grain });
+        },
+        ...options,
+      });
+      await phone.openRoom(room.name);
+      return phone;
+    }
+
+    async function join(user, options) {
+      const phone = await open(user, options);
+      await pressJoin(phone);
+      return phone;
+    }
+
+    /** Joins from Node, with a camera if `clip` is given. */
+    async function addParticipant(displayName, clip) {
+      const user = await addMember(displayName);
+      const participant = await joinCall(user, room.id, { collectPackets: false });
+      connections.push(participant);
+      if (clip) {
+        const camera = new ReplayCamera(clip, participant.socket);
+        connections.push(camera);
+        await publishVideo(participant, 'camera', camera);
+      }
+      return participant;
+    }
+
+    await use({ host, room, addMember, addParticipant, open, join });
+    connections.forEach(connection => connection.close());
+  },
+});

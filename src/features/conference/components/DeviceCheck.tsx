@@ -1,0 +1,88 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { RequestErrorCode } from '../../../api/errors';
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
+import { Button } from '../../../components/Button';
+import { ScrollBody } from '../../../components/ScrollBody';
+import { Text } from '../../../components/Text';
+import { makeStyles } from '../../../theme/theme';
+import { CallToggle } from '../../call/components/CallToggle';
+import { selectIsOffline } from '../../connection/connectionSlice';
+import { selectAudibleRoom } from '../../live/liveSelectors';
+import { OpenPollCard } from '../../polls/components/OpenPollCard';
+import { preferencesChanged } from '../../preferences/preferencesSlice';
+import { useRoom } from '../../rooms/RoomContext';
+import { joinConference } from '../conferenceThunks';
+import { Attendees } from './Attendees';
+import { BackgroundButton } from './BackgroundButton';
+import { CameraPreview } from './CameraPreview';
+import { MicrophoneTestButton } from './MicrophoneTestButton';
+import { RefusalBanner } from './RefusalBanner';
+import { SendingNotice } from './SendingNotice';
+
+/** The camera and microphone check before joining. Nothing is sent from here. */
+export function DeviceCheck({ refusalCode }: { refusalCode: RequestErrorCode | undefined }) {
+  const styles = useStyles();
+  const room = useRoom();
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const { width, height } = useWindowDimensions();
+  const { joinsWithCamera, joinsWithMicrophone } = useAppSelector(state => state.preferences);
+  const otherRoom = useAppSelector(selectAudibleRoom);
+  const isOffline = useAppSelector(selectIsOffline);
+  const canSend = room.permissions.includes('speak');
+  const isLandscape = width > height;
+  const joinLabel = room.state === 'live' ? 'Join call' : 'Start call';
+
+  return (
+    <ScrollBody
+      alwaysBounceVertical={false}
+      contentContainerStyle={[styles.body, isLandscape && styles.landscapeBody]}
+    >
+      <CameraPreview isEnabled={isFocused && canSend && joinsWithCamera} style={styles.preview}>
+        {/* Another room's audio holds the microphone and the audio session. */}
+        {isFocused && canSend && !otherRoom && <MicrophoneTestButton />}
+      </CameraPreview>
+      <View style={[styles.panel, isLandscape && styles.landscapePanel]}>
+        <View style={styles.toggles}>
+          <CallToggle
+            source="microphone"
+            isOn={canSend && joinsWithMicrophone}
+            disabled={!canSend}
+            onChange={isOn => dispatch(preferencesChanged({ joinsWithMicrophone: isOn }))}
+          />
+          <CallToggle
+            source="camera"
+            isOn={canSend && joinsWithCamera}
+            disabled={!canSend}
+            onChange={isOn => dispatch(preferencesChanged({ joinsWithCamera: isOn }))}
+          />
+          <BackgroundButton />
+        </View>
+        {refusalCode ? <RefusalBanner code={refusalCode} /> : <Attendees />}
+        <SendingNotice />
+        <Button
+          label={isOffline ? 'No connection' : joinLabel}
+          disabled={isOffline}
+          onPress={() => dispatch(joinConference(room.id))}
+        />
+        {otherRoom && (
+          <Text variant="caption" color="onSurfaceVariant" align="center">
+            You’ll stop hearing {otherRoom.name}.
+          </Text>
+        )}
+        <OpenPollCard />
+      </View>
+    </ScrollBody>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  body: { paddingTop: 0, paddingBottom: spacing.sm, paddingHorizontal: spacing.md },
+  landscapeBody: { flexDirection: 'row', gap: spacing.xl },
+  preview: { flex: 1, minHeight: 170 },
+  panel: { gap: spacing.md },
+  landscapePanel: { flex: 1, justifyContent: 'center' },
+  toggles: { flexDirection: 'row', justifyContent: 'center', gap: spacing.lg },
+}));

@@ -1,0 +1,127 @@
+import ScreenShare from 'lucide-react-native/icons/screen-share';
+import { useCallback, useState } from 'react';
+import { FlatList, View, type ViewToken } from 'react-native';
+
+import { useAppSelector } from '../../../app/redux';
+import { Icon } from '../../../components/Icon';
+import { useMeasuredSize } from '../../../components/useMeasuredSize';
+import { makeStyles } from '../../../theme/theme';
+import { selectScreenSharer } from '../../call/callSelectors';
+import { SharedScreen } from '../../call/components/SharedScreen';
+import type { VideoRequest } from '../../call/lib/videoSlots';
+import { useVideoSubscriptions } from '../../call/useVideoSubscriptions';
+import { CONFERENCE_SLOT_COUNT } from '../../live/lib/trackLayout';
+import { selectActiveSpeakerId, selectOtherTiles, selectPinnedId } from '../conferenceSelectors';
+import { TILE_GAP } from '../lib/tileLayout';
+import { getVideoRequests, type Tile } from '../lib/tiles';
+import { useOwnTile } from '../useOwnTile';
+import { ParticipantTile } from './ParticipantTile';
+import { TileLabel } from './TileLabel';
+
+const THUMBNAIL_SIZE = { width: 98, height: 104 };
+const INSET_SIZE = { width: 104, height: 148 };
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 10 };
+
+interface Props {
+  isLandscape: boolean;
+  onSelect: (tile: Tile) => void;
+}
+
+/** One large subject and a filmstrip. A pin comes before a shared screen, and that before a speaker. */
+export function SpeakerView({ isLandscape, onSelect }: Props) {
+  const styles = useStyles();
+  const { size: stageSize, onLayout } = useMeasuredSize();
+  const ownTile = useOwnTile();
+  const tiles = [ownTile, ...useAppSelector(selectOtherTiles)];
+  const pinnedId = useAppSelector(selectPinnedId);
+  const activeSpeakerId = useAppSelector(selectActiveSpeakerId);
+  const sharer = useAppSelector(state => (pinnedId ? undefined : selectScreenSharer(state)));
+  const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
+  // FlatList requires the same function on every render.
+  const handleViewableItems = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<Tile>[] }) =>
+      setVisibleIndexes(viewableItems.map(({ index }) => index)),
+    [],
+  );
+
+  const stageId = sharer ? undefined : (pinnedId ?? activeSpeakerId ?? ownTile.id);
+  const stageTile = tiles.find(({ id }) => id === stageId);
+  const thumbnails = tiles.filter(tile => tile !== stageTile);
+  const hasOwnInset = stageTile?.isOwn === false && thumbnails.length === 1;
+  const remoteSharer = sharer?.id === ownTile.id ? undefined : sharer;
+
+  const screenRequests: VideoRequest[] = remoteSharer
+    ? [{ senderId: remoteSharer.id, kind: 'screen', maxLayer: 0 }]
+    : [];
+  useVideoSubscriptions(
+    [
+      ...(stageTile ? getVideoRequests(stageTile, stageSize) : screenRequests),
+      ...thumbnails
+        .filter((_, index) => visibleIndexes.includes(index))
+        .flatMap(tile => getVideoRequests(tile, THUMBNAIL_SIZE)),
+    ].slice(0, CONFERENCE_SLOT_COUNT),
+  );
+
+  return (
+    <View style={[styles.view, isLandscape && styles.landscapeView]}>
+      <View testID="stage" style={styles.fill} onLayout={onLayout}>
+        {sharer && <SharedScreen sharer={sharer} style={styles.fill} />}
+        {remoteSharer && (
+          <TileLabel name={`${remoteSharer.displayName}’s screen`}>
+            <Icon icon={ScreenShare} size={14} color="onMedia" />
+          </TileLabel>
+        )}
+        {stageTile && (
+          <ParticipantTile
+            key={stageTile.id}
+            tile={stageTile}
+            size={stageSize}
+            onSelect={onSelect}
+            style={styles.stageTile}
+          />
+        )}
+        {hasOwnInset && (
+          <ParticipantTile
+            tile={ownTile}
+            size={INSET_SIZE}
+            onSelect={onSelect}
+            isOverlay
+            style={styles.inset}
+          />
+        )}
+      </View>
+      {!hasOwnInset && thumbnails.length > 0 && (
+        <FlatList
+          key={String(isLandscape)}
+          horizontal={!isLandscape}
+          showsHorizontalScrollIndicator={false}
+          showsVerticalScrollIndicator={false}
+          data={thumbnails}
+          renderItem={({ item }) => (
+            <ParticipantTile tile={item} size={THUMBNAIL_SIZE} onSelect={onSelect} />
+          )}
+          windowSize={3}
+          viewabilityConfig={VIEWABILITY_CONFIG}
+          onViewableItemsChanged={handleViewableItems}
+          style={styles.filmstrip}
+          contentContainerStyle={styles.filmstripContent}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors, spacing }) => ({
+  view: { flex: 1, gap: TILE_GAP, paddingHorizontal: spacing.md },
+  landscapeView: { flexDirection: 'row' },
+  fill: { flex: 1 },
+  stageTile: { position: 'absolute' },
+  inset: {
+    position: 'absolute',
+    right: spacing.sm,
+    bottom: spacing.sm,
+    boxShadow: `0 2px 12px ${colors.mediaOverlay}`,
+  },
+  filmstrip: { flexGrow: 0, flexShrink: 0 },
+  filmstripContent: { flexGrow: 1, justifyContent: 'center', gap: TILE_GAP },
+}));

@@ -1,0 +1,71 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
+import { type MenuItem, MenuSheet } from '../../../components/MenuSheet';
+import { cameraFlipped } from '../../call/callSlice';
+import { useMemberMenu } from '../../members/useMemberMenu';
+import { useModeration } from '../../moderation/useModeration';
+import { useRoom } from '../../rooms/RoomContext';
+import { useMembers } from '../../rooms/useMembers';
+import { selectPinnedId } from '../conferenceSelectors';
+import { pinToggled } from '../conferenceSlice';
+import { getTileName, type Tile } from '../lib/tiles';
+
+/** Open while `tile` is set. */
+export function TileMenu({ tile, onClose }: { tile: Tile | undefined; onClose: () => void }) {
+  const room = useRoom();
+  const dispatch = useAppDispatch();
+  const pinnedId = useAppSelector(selectPinnedId);
+  const { members } = useMembers(room.id);
+  const { moderateMember } = useModeration();
+  const { openMemberMenu, memberMenu } = useMemberMenu();
+
+  function listItems(subject: Tile): (MenuItem | false)[] {
+    const member = members.find(({ userId }) => userId === subject.id);
+    const canMute =
+      room.permissions.includes('moderate') && !subject.isOwn && subject.id !== room.ownerId;
+    return [
+      {
+        ...(pinnedId === subject.id
+          ? { title: 'Unpin', icon: PinOff }
+          : { title: 'Pin', subtitle: 'Stays large, on your screen only', icon: Pin }),
+        onPress: () => dispatch(pinToggled(subject.id)),
+      },
+      subject.isOwn &&
+        subject.isCameraOn && {
+          title: 'Flip camera',
+          icon: SwitchCamera,
+          onPress: () => dispatch(cameraFlipped()),
+        },
+      canMute && {
+        ...(subject.isMutedByHost
+          ? { title: 'Allow to speak', icon: Mic }
+          : { title: 'Mute for everyone', subtitle: 'Also stops their video', icon: MicOff }),
+        onPress: () => moderateMember(subject.isMutedByHost ? 'unmute' : 'mute', subject),
+      },
+      !subject.isOwn &&
+        member !== undefined && {
+          title: 'More options',
+          icon: Ellipsis,
+          onPress: () => openMemberMenu(member),
+        },
+    ];
+  }
+
+  return (
+    <>
+      <MenuSheet
+        isOpen={tile !== undefined}
+        onClose={onClose}
+        title={tile && getTileName(tile)}
+        items={tile ? listItems(tile) : []}
+      />
+      {memberMenu}
+    </>
+  );
+}

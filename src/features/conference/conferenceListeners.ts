@@ -1,0 +1,91 @@
+import { AccessibilityInfo } from 'react-native';
+
+import type { ListenerApi } from '../../app/listenToEvent';
+import { matchChange, type RootState, type StartListening } from '../../app/redux';
+import { selectCallRoom, selectScreenSharer } from '../call/callSelectors';
+import { selectAudibleRoomId } from '../live/liveSlice';
+import { requestMicrophonePermission } from '../live/microphoneThunks';
+import { toastShown } from '../toast/toastSlice';
+import { selectOtherTiles } from './conferenceSelectors';
+import {
+  activeSpeakerChanged,
+  microphoneTestSwitched,
+  sharedScreenOpened,
+} from './conferenceSlice';
+
+/** The relay reports even a cough for most of a second. */
+const SPEAKER_SWITCH_DELAY_MS = 1200;
+
+/** Another user who is speaking while the active speaker is not. */
+function selectNextSpeakerId(state: RootState): string | undefined {
+  const speakerIds = state.call.speakerIds.filter(id => id !== state.account.user?.id);
+  const isActiveSpeakerSilent = speakerIds.every(id => id !== state.conference.recentSpeakerIds[0]);
+  const isConference = selectCallRoom(state)?.mode === 'conference';
+  return isConference && isActiveSpeakerSilent ? speakerIds[0] : undefined;
+}
+
+async function startMicrophoneTest({ dispatch, extra, pause }: ListenerApi): Promise<void> {
+  const { media, services } = extra;
+  if (!(await pause(dispatch(requestMicrophonePermission())))) {
+    dispatch(microphoneTestSwitched(false));
+    return;
+  }
+  await pause(services.audioSession.start('call'));
+  await pause(media.microphone.open());
+  if (media.microphone.track) {
+    await pause(media.loopback.open(media.microphone.track, services.crashReporter.reportError));
+  }
+}
+
+async function stopMicrophoneTest({ extra, getState }: ListenerApi): Promise<void> {
+  extra.media.loopback.close();
+  extra.media.microphone.close();
+  // Joining ends the test too, and the call then owns the audio session.
+  if (!selectAudibleRoomId(getState())) {
+    await extra.services.audioSession.stop();
+  }
+}
+
+export function addConferenceListeners(startListening: StartListening): void {
+  startListening({
+    predicate: matchChange(selectNextSpeakerId),
+    async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
+      cancelActiveListeners();
+      await delay(SPEAKER_SWITCH_DELAY_MS);
+      const tiles = selectOtherTiles(getState());
+      const speaker = tiles.find(({ id }) => id === selectNextSpeakerId(getState()));
+      if (speaker) {
+        const otherIds = tiles.map(({ id }) => id);
+        dispatch(activeSpeakerChanged({ speakerId: speaker.id, otherIds }));
+        AccessibilityInfo.announceForAccessibility(`${speaker.displayName} is speaking`);
+      }
+    },
+  });
+
+  startListening({
+    predicate: matchChange(state => selectScreenSharer(state)?.id),
+    effect(_action, { dispatch, getState }) {
+      if (selectScreenSharer(getState())) {
+        dispatch(sharedScreenOpened());
+      }
+    },
+  });
+
+  startListening({
+    predicate: matchChange(state => state.conference.isTestingMicrophone),
+    async effect(_action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      if (!listenerApi.getState().conference.isTestingMicrophone) {
+        return stopMicrophoneTest(listenerApi);
+      }
+      try {
+        await startMicrophoneTest(listenerApi);
+      } catch (error) {
+        listenerApi.throwIfCancelled();
+        listenerApi.dispatch(microphoneTestSwitched(false));
+        listenerApi.dispatch(toastShown('Couldn’t test your microphone.'));
+        throw error;
+      }
+    },
+  });
+}

@@ -1,0 +1,64 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { callEnded } from '../call/callSlice';
+import { promoteSpeaker } from './lib/tileOrder';
+
+export type ConferenceView = 'grid' | 'speaker';
+
+interface ConferenceState {
+  /** `null` until the user chooses; `selectView` then decides. */
+  chosenView: ConferenceView | null;
+  pinnedId: string | null;
+  /** Other users who have been the active speaker, newest first. */
+  recentSpeakerIds: string[];
+  /** The order of the other users' tiles. */
+  orderedIds: string[];
+  isTestingMicrophone: boolean;
+}
+
+const initialState: ConferenceState = {
+  chosenView: null,
+  pinnedId: null,
+  recentSpeakerIds: [],
+  orderedIds: [],
+  isTestingMicrophone: false,
+};
+
+export const conferenceSlice = createSlice({
+  name: 'conference',
+  initialState,
+  reducers: {
+    viewChosen(state, action: PayloadAction<ConferenceView>) {
+      state.chosenView = action.payload;
+      state.pinnedId = null;
+    },
+    pinToggled(state, action: PayloadAction<string>) {
+      state.pinnedId = state.pinnedId === action.payload ? null : action.payload;
+    },
+    sharedScreenOpened(state) {
+      state.pinnedId = null;
+      if (state.chosenView === 'grid') {
+        state.chosenView = null;
+      }
+    },
+    activeSpeakerChanged(state, action: PayloadAction<{ speakerId: string; otherIds: string[] }>) {
+      const { speakerId, otherIds } = action.payload;
+      state.orderedIds = promoteSpeaker(otherIds, speakerId, state.recentSpeakerIds);
+      state.recentSpeakerIds = [...new Set([speakerId, ...state.recentSpeakerIds])];
+    },
+    microphoneTestSwitched(state, action: PayloadAction<boolean>) {
+      state.isTestingMicrophone = action.payload;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(callEnded, () => initialState);
+  },
+});
+
+export const {
+  activeSpeakerChanged,
+  microphoneTestSwitched,
+  pinToggled,
+  sharedScreenOpened,
+  viewChosen,
+} = conferenceSlice.actions;
