@@ -141,21 +141,20 @@ test('a broadcast with 5,000 listeners', async ({ openPhone, server }) => {
       Array.from({ length: 5000 }, (_, index) => ({
         email: `steward-${index}@squelch.test`,
         displayName: `Steward ${index + 1}`,
+        foldedName: `steward ${index + 1}`,
         createdAt,
       })),
     )
     .returning();
-  await server.db
-    .insert(memberships)
-    .values(
-      listeners.map(({ id }) => ({
-        roomId: room.id,
-        userId: id,
-        role: 'listener',
-        status: 'active',
-        joinedAt: createdAt,
-      })),
-    );
+  await server.db.insert(memberships).values(
+    listeners.map(({ id }) => ({
+      roomId: room.id,
+      userId: id,
+      role: 'listener',
+      status: 'active',
+      joinedAt: createdAt,
+    })),
+  );
   const phone = await openPhone(host);
   await phone.openRoom(room.name);
   await selectRoomMenuItem(phone, 'Room info');

@@ -34,7 +34,7 @@ export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void>
     [name],
   );
   if (rowCount === 0) {
-    // A cluster that was created without a locale defaults to SQL_ASCII, and name search needs UTF8.
+    // A cluster that was created without a locale defaults to SQL_ASCII.
     await queryMaintenanceDatabase(
       databaseUrl,
       `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`,

@@ -256,6 +256,7 @@ CREATE TABLE "memberships" (
 CREATE TABLE "rooms" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
+	"folded_name" text DEFAULT '' NOT NULL,
 	"mode" "room_mode" NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"hidden" boolean DEFAULT true NOT NULL,
@@ -324,6 +325,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"display_name" text DEFAULT '' NOT NULL,
+	"folded_name" text DEFAULT '' NOT NULL,
 	"avatar_url" text,
 	"tier" "tier" DEFAULT 'free' NOT NULL,
 	"time_zone" text DEFAULT 'UTC' NOT NULL,

@@ -1,12 +1,22 @@
 import { and, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 
-/** Removes case, accents and apostrophes, which phone keyboards write in several ways. */
-function foldName(text: SQLWrapper | string): SQL {
-  return sql`lower(regexp_replace(normalize(${text}, nfkd), '[\\u0300-\\u036f\\u2019'']', '', 'g') collate "und-x-icu")`;
+/** Removes case, accents and apostrophes. Not done in SQL, where it depends on the database's locale. */
+function foldName(name: string): string {
+  return name
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f\u2019']/g, '')
+    .toLowerCase();
+}
+
+/** Keeps `foldedName` in step with a name that `values` sets. */
+export function addFoldedName<Values>(values: Values, name: string | undefined): Values {
+  return name === undefined ? values : { ...values, foldedName: foldName(name) };
 }
 
 /** Matches a name that contains every word of `query`. Without a word, it matches every name. */
-export function matchName(column: SQLWrapper, query = ''): SQL | undefined {
-  const words = query.split(' ').filter(word => word !== '');
-  return and(...words.map(word => sql`strpos(${foldName(column)}, ${foldName(word)}) > 0`));
+export function matchName(foldedName: SQLWrapper, query = ''): SQL | undefined {
+  const words = foldName(query)
+    .split(' ')
+    .filter(word => word !== '');
+  return and(...words.map(word => sql`strpos(${foldedName}, ${word}) > 0`));
 }

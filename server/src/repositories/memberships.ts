@@ -173,7 +173,7 @@ export function listMembers(db: Database, { roomId, status, query, after, limit 
       and(
         eq(memberships.roomId, roomId),
         eq(memberships.status, status),
-        matchName(users.displayName, query),
+        matchName(users.foldedName, query),
         after && sql`${sortKey} > (${after.role}, ${after.joinedAt}, ${after.userId})`,
       ),
     )

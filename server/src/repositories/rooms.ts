@@ -2,7 +2,7 @@ import { and, asc, eq, gt, inArray, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
-import { matchName } from '../db/nameSearch.js';
+import { addFoldedName, matchName } from '../db/nameSearch.js';
 import { type MembershipRow, memberships, type RoomRow, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import type { CreationKey } from '../schemas/creationKey.js';
@@ -119,7 +119,11 @@ export function searchPublicRooms(
     .from(rooms)
     .leftJoin(memberships, and(eq(memberships.roomId, rooms.id), eq(memberships.userId, viewerId)))
     .where(
-      and(eq(rooms.hidden, false), matchName(rooms.name, query), isCreatedBefore(rooms, before)),
+      and(
+        eq(rooms.hidden, false),
+        matchName(rooms.foldedName, query),
+        isCreatedBefore(rooms, before),
+      ),
     )
     .orderBy(...orderNewestFirst(rooms))
     .limit(limit);
@@ -131,7 +135,7 @@ export async function findRoom(db: Database, roomId: string): Promise<RoomRow | 
 }
 
 export function insertRoom(db: Database, room: typeof rooms.$inferInsert): Promise<RoomRow> {
-  return db.insert(rooms).values(room).returning().then(getOnlyRow);
+  return db.insert(rooms).values(addFoldedName(room, room.name)).returning().then(getOnlyRow);
 }
 
 export async function updateRoom(
@@ -139,7 +143,7 @@ export async function updateRoom(
   roomId: string,
   changes: Partial<RoomRow>,
 ): Promise<void> {
-  await db.update(rooms).set(changes).where(eq(rooms.id, roomId));
+  await db.update(rooms).set(addFoldedName(changes, changes.name)).where(eq(rooms.id, roomId));
 }
 
 export async function deleteRoom(db: Database, roomId: string): Promise<void> {

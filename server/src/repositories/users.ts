@@ -1,6 +1,7 @@
 import { and, eq, inArray, ne } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
+import { addFoldedName } from '../db/nameSearch.js';
 import { type UserRow, users } from '../db/tables/users.js';
 import type { Profile } from '../schemas/users.js';
 
@@ -39,7 +40,12 @@ export function updateUser(
   userId: string,
   changes: Partial<UserRow>,
 ): Promise<UserRow> {
-  return db.update(users).set(changes).where(eq(users.id, userId)).returning().then(getOnlyRow);
+  return db
+    .update(users)
+    .set(addFoldedName(changes, changes.displayName))
+    .where(eq(users.id, userId))
+    .returning()
+    .then(getOnlyRow);
 }
 
 export async function clearDeviceTokenOfOtherUsers(

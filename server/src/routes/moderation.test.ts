@@ -177,6 +177,17 @@ describe('roles and ownership', () => {
     expect(response.body).toMatchObject({ ownerId: member.id, membership: { role: 'cohost' } });
   });
 
+  it("passes a deleted account's room to a co-host before a longer-standing member", async () => {
+    const { host, roomId, joinRoom } = await createRoom();
+    const cohost = await server.createUser();
+    await joinRoom(cohost);
+    await host.moderateMember(roomId, 'role', cohost, 'cohost');
+
+    await host.delete('/me');
+
+    expect((await cohost.get(`/rooms/${roomId}`)).body.ownerId).toBe(cohost.id);
+  });
+
   it('unmutes a new owner', async () => {
     const { host, member, roomId } = await createRoom();
     await host.moderateMember(roomId, 'mute', member).expect(200);

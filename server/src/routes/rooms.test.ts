@@ -181,3 +181,14 @@ describe('searching rooms', async () => {
     expect(response.body.items.map(room => room.name)).toEqual(expectedNames);
   });
 });
+
+it('finds a member by a name that they have changed', async () => {
+  const [host, member] = await Promise.all([server.createUser(), server.createUser()]);
+  const room = await host.createRoom({ members: [member] });
+
+  await member.patch('/me', { displayName: 'Inès' });
+
+  expect((await host.get(`/rooms/${room.id}/members?query=ines`)).body.items).toMatchObject([
+    { userId: member.id },
+  ]);
+});

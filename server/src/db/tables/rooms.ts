@@ -28,6 +28,8 @@ export const rooms = pgTable(
   {
     id: uuid().primaryKey().defaultRandom(),
     name: text().notNull(),
+    /** For search. The repository derives it from `name`. */
+    foldedName: text().notNull().default(''),
     mode: roomMode().notNull(),
     ownerId: uuid()
       .notNull()

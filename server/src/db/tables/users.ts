@@ -9,6 +9,8 @@ export const users = pgTable('users', {
   email: text().notNull().unique(),
   /** Empty until the first-run screen has been completed. */
   displayName: text().notNull().default(''),
+  /** For search. The repository derives it from `displayName`. */
+  foldedName: text().notNull().default(''),
   avatarUrl: text(),
   tier: tier().notNull().default('free'),
   timeZone: text().notNull().default('UTC'),
