@@ -134,21 +134,22 @@ test('panning with 100 markers causes no render per frame', async ({ server, ope
   const phone = await openPhone(host, { prepare: page => page.addInitScript(countCommits) });
   const { page } = phone;
   await openMap(phone, room);
-  await expect.poll(() => page.getByTestId('exact-point').count()).toBeGreaterThan(15);
-  const getPinLeft = async () => (await phone.getButton(/^Gate B and/).boundingBox()).x;
+  const pinMarker = phone.getButton(/^Gate B and/);
   const getCommitCount = () => page.evaluate(() => globalThis.commitCount);
-  const initialLeft = await getPinLeft();
+  // Hovering waits until the camera has come to rest.
+  await pinMarker.hover();
+  await page.mouse.move(4, 140);
+  await page.mouse.down();
+  await page.mouse.move(50, 140, { steps: 2 });
+  const initialLeft = (await pinMarker.boundingBox()).x;
   const initialCommitCount = await getCommitCount();
 
-  await page.mouse.move(4, 300);
-  await page.mouse.down();
   for (let frame = 1; frame <= frameCount; frame++) {
-    await page.mouse.move(30 + 2 * frame, 300);
+    await page.mouse.move(50 + 2 * frame, 140);
     await page.evaluate(() => new Promise(requestAnimationFrame));
   }
 
-  expect(await getPinLeft()).toBeGreaterThan(initialLeft + 150);
+  expect((await pinMarker.boundingBox()).x).toBeGreaterThan(initialLeft + 150);
   expect(initialCommitCount).toBeGreaterThan(0);
-  // Each step of the view commits once, and so does each street image that loads.
-  expect((await getCommitCount()) - initialCommitCount).toBeLessThan(frameCount / 4);
+  expect((await getCommitCount()) - initialCommitCount).toBeLessThan(frameCount / 10);
 });

@@ -1,6 +1,3 @@
-import { snapToCell } from './lib/snapToCell';
-import { mapVisibilityChanged } from './mapSlice';
-import { changeLocationMode, requestPosition } from './mapThunks';
 import { createTestRuntime, mockService } from '../../../test/createTestRuntime';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom } from '../../../test/fixtures';
@@ -8,6 +5,9 @@ import { foregroundChanged } from '../connection/connectionSlice';
 import { listeningStarted } from '../live/liveSlice';
 import { roomsLoaded } from '../rooms/roomsSlice';
 import { signedOut } from '../session/sessionSlice';
+import { snapToCell } from './lib/snapToCell';
+import { mapVisibilityChanged } from './mapSlice';
+import { changeLocationMode, requestPosition } from './mapThunks';
 
 const POSITION = { lat: -31.9487654, lng: 115.8262345, accuracyM: 5 };
 

@@ -43,14 +43,15 @@ function addWatchListener(startListening: StartListening): void {
   let watch: AbortController | undefined;
   startListening({
     predicate: matchChange(selectShouldWatchPosition),
-    async effect(_action, { dispatch, getState, extra: { services } }) {
+    async effect(_action, listenerApi) {
+      const { dispatch, extra } = listenerApi;
       watch?.abort();
-      if (!selectShouldWatchPosition(getState())) {
+      if (!selectShouldWatchPosition(listenerApi.getState())) {
         dispatch(watchStopped());
         return;
       }
       watch = new AbortController();
-      await services.geolocation.watchPosition(
+      await extra.services.geolocation.watchPosition(
         {
           onPosition: position => dispatch(positionMeasured(position)),
           onFailure: failure => dispatch(positionFailed(failure)),
@@ -72,11 +73,8 @@ function addSendListeners(startListening: StartListening): void {
     });
   }
 
-  async function updateRoom(
-    room: Room,
-    position: DevicePosition,
-    { dispatch, delay, extra }: ListenerApi,
-  ) {
+  async function updateRoom(room: Room, position: DevicePosition, listenerApi: ListenerApi) {
+    const { dispatch, extra } = listenerApi;
     const update = { position, isThrottled: true };
     lastUpdates.set(room.id, update);
     await dispatch(sendPosition(room, position)).catch((error: unknown) => {
@@ -85,7 +83,7 @@ function addSendListeners(startListening: StartListening): void {
       }
     });
     // Counted from the reply, so that the server never sees a shorter interval.
-    await delay(UPDATE_INTERVAL_MS);
+    await listenerApi.delay(UPDATE_INTERVAL_MS);
     update.isThrottled = false;
     dispatch(updateIntervalElapsed());
   }
@@ -111,15 +109,16 @@ function addSendListeners(startListening: StartListening): void {
 function addBackgroundActivityListener(startListening: StartListening): void {
   startListening({
     predicate: matchChange(selectActivityDescription),
-    async effect(_action, { cancelActiveListeners, condition, getState, extra: { services } }) {
-      cancelActiveListeners();
-      const description = selectActivityDescription(getState());
+    async effect(_action, listenerApi) {
+      const { services } = listenerApi.extra;
+      listenerApi.cancelActiveListeners();
+      const description = selectActivityDescription(listenerApi.getState());
       if (!description) {
         await services.backgroundActivity.stop('location');
         return;
       }
-      if (!selectIsForeground(getState())) {
-        await condition((_nextAction, state) => selectIsForeground(state));
+      if (!selectIsForeground(listenerApi.getState())) {
+        await listenerApi.condition((_nextAction, state) => selectIsForeground(state));
       }
       await services.backgroundActivity.start('location', description);
     },

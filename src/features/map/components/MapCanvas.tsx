@@ -24,7 +24,7 @@ import { BearingLine } from './BearingLine';
 import { Marker } from './Marker';
 import { getRings, RangeRingLabels, RangeRings } from './RangeRings';
 
-const MIN_LOCAL_ZOOM = 11;
+const MIN_LOCAL_ZOOM = 12;
 
 interface Props extends LayerProps, GestureCallbacks {
   camera: SharedCamera;

@@ -9,9 +9,10 @@ import type { ReadonlyCamera } from '../viewport/sharedCamera';
 import { useMapColors } from '../viewport/useMapColors';
 
 const RING_NUMBERS = [1, 2, 3, 4, 5, 6];
-/** In screen points, as are the next two. */
+/** In screen points, as are the next three. */
 const MAX_RING_INTERVAL = 110;
 const MAX_COMPASS_RADIUS = 135;
+const DIAL_WIDTH = 26;
 const TICK_LENGTH = 5;
 const TICK_COUNT = 72;
 const CARDINAL_DIRECTIONS = [
@@ -80,7 +81,12 @@ export function RangeRings({ camera, rings }: Props) {
 
   return (
     <>
-      <OverlayPath camera={camera} buildPath={buildDial} fill={compassDial} />
+      <OverlayPath
+        camera={camera}
+        buildPath={buildDial}
+        stroke={compassDial}
+        strokeWidth={DIAL_WIDTH}
+      />
       <OverlayPath
         camera={camera}
         buildPath={buildRings}

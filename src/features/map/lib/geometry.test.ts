@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
+import { snapToCell as snapOnServer } from '../../../../server/src/lib/snapToCell';
 import { fitCamera, getPointAtOffset, getScreenOffset, MAX_ZOOM, zoomCamera } from './camera';
 import { clusterPoints } from './clusterPoints';
 import { formatDisplacement, formatDistance, getDistanceM } from './distance';
 import { projectCircle } from './mapItems';
 import { MAX_LATITUDE, projectCoordinates, unprojectPoint } from './projection';
 import { CELL_RADIUS_M, snapToCell } from './snapToCell';
-import { snapToCell as snapOnServer } from '../../../../server/src/lib/snapToCell';
 
 fc.configureGlobal({ seed: 20270109, numRuns: 1000 });
 
