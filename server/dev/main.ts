@@ -1,7 +1,10 @@
+import { generateKeyPairSync } from 'node:crypto';
+
 import pretty from 'pino-pretty';
 
 import { parseConfig } from '../src/config.js';
 import { migrateDatabase } from '../src/db/migrateDatabase.js';
+import { createAiClients } from '../src/integrations/ai/createAiClients.js';
 import { systemClock } from '../src/lib/clock.js';
 import { createLogger } from '../src/lib/logger.js';
 import { stopOnSignal } from '../src/lib/stopOnSignal.js';
@@ -10,6 +13,7 @@ import { consoleMailer } from './consoleMailer.js';
 import { consolePushSender } from './consolePushSender.js';
 import { createDatabaseIfAbsent, DEVELOPMENT_DATABASE_URL } from './databases.js';
 import { startEchoBot } from './echoBot/startEchoBot.js';
+import { fakeAiClients } from './fakeAi.js';
 import { createFakeStores } from './fakeStores.js';
 import { seedDatabase, WALKIE_ROOM_ID } from './seed/seedDatabase.js';
 import { TEST_LOGINS } from './seed/testLogins.js';
@@ -40,7 +44,10 @@ await createDatabaseIfAbsent(config.DATABASE_URL).catch((error: NodeJS.ErrnoExce
 await migrateDatabase(config.DATABASE_URL, logger);
 
 const server = await startServer(config, {
+  ...fakeAiClients,
+  ...createAiClients(config),
   clock: systemClock,
+  exportSigningKey: generateKeyPairSync('ed25519').privateKey,
   logger,
   mailer: consoleMailer,
   pushSender: consolePushSender,

@@ -2,6 +2,9 @@ CREATE TYPE "public"."ink_color" AS ENUM('orange', 'blue', 'green', 'black');-->
 CREATE TYPE "public"."moderation_action" AS ENUM('mute', 'unmute', 'remove', 'ban', 'unban', 'admit', 'deny', 'role');--> statement-breakpoint
 CREATE TYPE "public"."notification_kind" AS ENUM('message', 'meet_pin', 'event_reminder', 'member_waiting', 'report', 'broadcast_live');--> statement-breakpoint
 CREATE TYPE "public"."notification_level" AS ENUM('all', 'mentions', 'off');--> statement-breakpoint
+CREATE TYPE "public"."ai_state" AS ENUM('pending', 'ready', 'failed', 'rate_limited', 'plan_required', 'turned_off', 'not_configured');--> statement-breakpoint
+CREATE TYPE "public"."translation_language" AS ENUM('en', 'es', 'fr', 'de', 'pt', 'ja', 'zh', 'ar');--> statement-breakpoint
+CREATE TYPE "public"."recording_state" AS ENUM('recording', 'processing', 'ready', 'failed');--> statement-breakpoint
 CREATE TYPE "public"."report_reason" AS ENUM('spam', 'harassment', 'inappropriate', 'other');--> statement-breakpoint
 CREATE TYPE "public"."location_mode" AS ENUM('off', 'approx', 'exact');--> statement-breakpoint
 CREATE TYPE "public"."membership_status" AS ENUM('waiting', 'active', 'banned', 'removed');--> statement-breakpoint
@@ -120,6 +123,7 @@ CREATE TABLE "messages" (
 	"sequence" integer NOT NULL,
 	"author_id" uuid,
 	"is_from_assistant" boolean DEFAULT false NOT NULL,
+	"assistant_state" "ai_state",
 	"client_message_id" text NOT NULL,
 	"body" text NOT NULL,
 	"search_terms" text[] DEFAULT '{}' NOT NULL,
@@ -227,6 +231,41 @@ CREATE TABLE "raised_hands" (
 	CONSTRAINT "raised_hands_pkey" PRIMARY KEY("room_id","user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "recordings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"room_id" uuid NOT NULL,
+	"state" "recording_state" DEFAULT 'recording' NOT NULL,
+	"ai_state" "ai_state" DEFAULT 'pending' NOT NULL,
+	"duration_sec" double precision DEFAULT 0 NOT NULL,
+	"audio_sha256" text,
+	"waveform" integer[] DEFAULT '{}' NOT NULL,
+	"chapters" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"summary" text,
+	"share_token" text,
+	"share_expires_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "transcript_segments" (
+	"recording_id" uuid NOT NULL,
+	"segment_index" integer NOT NULL,
+	"start_sec" double precision NOT NULL,
+	"speaker_id" uuid,
+	"speaker_number" integer NOT NULL,
+	"text" text NOT NULL,
+	CONSTRAINT "transcript_segments_pkey" PRIMARY KEY("recording_id","segment_index")
+);
+--> statement-breakpoint
+CREATE TABLE "translations" (
+	"recording_id" uuid NOT NULL,
+	"language" "translation_language" NOT NULL,
+	"state" "ai_state" NOT NULL,
+	"summary" text,
+	"chapter_titles" text[] DEFAULT '{}' NOT NULL,
+	"transcript_texts" text[] DEFAULT '{}' NOT NULL,
+	CONSTRAINT "translations_pkey" PRIMARY KEY("recording_id","language")
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"room_id" uuid NOT NULL,
@@ -266,6 +305,8 @@ CREATE TABLE "rooms" (
 	"message_ttl_sec" integer,
 	"turn_limit_sec" integer NOT NULL,
 	"replay_enabled" boolean DEFAULT true NOT NULL,
+	"ai_enabled" boolean DEFAULT true NOT NULL,
+	"recording_started_at" timestamp (3) with time zone,
 	"state" "room_state" DEFAULT 'idle' NOT NULL,
 	"splash_start_url" text,
 	"splash_end_url" text,
@@ -343,6 +384,11 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_push_token_unique" UNIQUE("push_token")
 );
 --> statement-breakpoint
+CREATE TABLE "worker_pools" (
+	"id" text PRIMARY KEY NOT NULL,
+	"heartbeat_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -381,6 +427,10 @@ ALTER TABLE "questions" ADD CONSTRAINT "questions_room_id_rooms_id_fk" FOREIGN K
 ALTER TABLE "questions" ADD CONSTRAINT "questions_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "raised_hands" ADD CONSTRAINT "raised_hands_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "raised_hands" ADD CONSTRAINT "raised_hands_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recordings" ADD CONSTRAINT "recordings_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transcript_segments" ADD CONSTRAINT "transcript_segments_recording_id_recordings_id_fk" FOREIGN KEY ("recording_id") REFERENCES "public"."recordings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "transcript_segments" ADD CONSTRAINT "transcript_segments_speaker_id_users_id_fk" FOREIGN KEY ("speaker_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "translations" ADD CONSTRAINT "translations_recording_id_recordings_id_fk" FOREIGN KEY ("recording_id") REFERENCES "public"."recordings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_target_id_users_id_fk" FOREIGN KEY ("target_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -432,6 +482,10 @@ CREATE INDEX "questions_newest_index" ON "questions" USING btree ("room_id","cre
 CREATE INDEX "questions_votes_index" ON "questions" USING btree ("room_id","answered",(-"upvote_count"),"created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_author_index" ON "questions" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "raised_hands_user_index" ON "raised_hands" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "recordings_list_index" ON "recordings" USING btree ("room_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "recordings_share_index" ON "recordings" USING btree ("share_token");--> statement-breakpoint
+CREATE UNIQUE INDEX "recordings_active_index" ON "recordings" USING btree ("room_id") WHERE "recordings"."state" = 'recording';--> statement-breakpoint
+CREATE INDEX "transcript_segments_speaker_index" ON "transcript_segments" USING btree ("speaker_id");--> statement-breakpoint
 CREATE INDEX "reports_room_index" ON "reports" USING btree ("room_id","resolved_at","created_at");--> statement-breakpoint
 CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_target_index" ON "reports" USING btree ("target_id");--> statement-breakpoint

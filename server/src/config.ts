@@ -47,6 +47,16 @@ const environmentSchema = z.object({
   APP_STORE_SANDBOX_API_URL: z.url().default('https://api.storekit-sandbox.apple.com'),
   PLAY_STORE_KEY_FILE: z.string().optional(),
 
+  LANGUAGE_MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
+  LANGUAGE_MODEL_NAME: z.string().default('default'),
+  LANGUAGE_MODEL_API_KEY: z.string().optional(),
+  TRANSCRIBER_URL: z.url({ protocol: /^https?$/ }).optional(),
+  TRANSCRIBER_MODEL_NAME: z.string().default('default'),
+  TRANSCRIBER_API_KEY: z.string().optional(),
+  TRANSCRIBER_LANGUAGE: z.string().optional(),
+  AI_TIMEOUT_SEC: z.coerce.number().positive().max(300).default(120),
+  EXPORT_SIGNING_KEY_FILE: z.string().optional(),
+
   OPERATOR_EMAIL: z.email().optional(),
 
   APPLE_TEAM_ID: z.string().optional(),

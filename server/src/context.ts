@@ -1,9 +1,11 @@
+import type { KeyObject } from 'node:crypto';
 import type { EventEmitter } from 'node:events';
 
 import type { Logger } from 'pino';
 
 import type { Config } from './config.js';
 import type { Database } from './db/client.js';
+import type { AiClients } from './integrations/ai/ai.js';
 import type { FileStorage } from './integrations/FileStorage.js';
 import type { Mailer } from './integrations/mailer.js';
 import type { PushSender } from './integrations/pushSender.js';
@@ -16,13 +18,15 @@ import type { MediaRelay } from './relay/MediaRelay.js';
 import type { LiveRooms } from './services/live/LiveRooms.js';
 
 /** What an entry point passes to `startServer`: real integrations, or stand-ins from `dev/`. */
-export interface Integrations {
+export interface Integrations extends AiClients {
   clock: Clock;
+  /** The Ed25519 private key that signs exports of recordings. */
+  exportSigningKey?: KeyObject;
   logger: Logger;
   mailer: Mailer;
   pushSender: PushSender;
   stores: Stores;
-  /** Node options of the relay workers. Defaults to those of this process. */
+  /** Node options of the relay workers and audio tasks. Defaults to those of this process. */
   relayWorkerExecArgv?: string[];
 }
 

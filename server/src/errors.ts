@@ -15,6 +15,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   plan_required: 402,
   forbidden: 403,
   banned: 403,
+  assistant_unavailable: 403,
   password_required: 403,
   wrong_password: 403,
   not_found: 404,
@@ -34,6 +35,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   already_answered: 409,
   event_ended: 409,
   too_many_pins: 409,
+  recording_not_ready: 409,
   invite_expired: 410,
   payload_too_large: 413,
   file_too_large: 413,
@@ -44,6 +46,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   rate_limited: 429,
   internal: 500,
   billing_not_configured: 501,
+  export_not_configured: 501,
   mail_unavailable: 503,
   store_unavailable: 503,
 } as const;

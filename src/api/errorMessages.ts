@@ -2,6 +2,7 @@ import { getErrorCode, type RequestErrorCode } from './errors';
 
 const MESSAGES: Record<RequestErrorCode, string> = {
   already_answered: 'You’ve already answered. Your first answer counts.',
+  assistant_unavailable: 'The assistant can’t read an end-to-end encrypted room.',
   banned: 'A host has banned you from this room.',
   billing_not_configured: 'Purchases aren’t set up on this server yet.',
   call_full: 'This call is full. You can join when someone leaves.',
@@ -10,6 +11,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   code_expired: 'That code has expired. Ask for a new one.',
   empty_file: 'That file is empty.',
   event_ended: 'That event is already over.',
+  export_not_configured: 'Signed exports aren’t set up on this server yet.',
   file_too_large: 'That file is larger than 25 MB.',
   file_unavailable: 'That upload is no longer available. Add the file again.',
   forbidden: 'You don’t have permission to do that in this room.',
@@ -41,6 +43,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   purchase_in_use: 'That subscription belongs to another Squelch account. Sign in with its email.',
   poll_closed: 'Voting closed before your answer arrived.',
   rate_limited: 'That’s too many in a short time. Wait a few minutes.',
+  recording_not_ready: 'That recording isn’t ready yet.',
   room_full: 'This room is full.',
   room_in_use: 'The mode can’t change while others are listening.',
   room_not_found: 'You’re no longer in this room.',

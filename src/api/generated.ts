@@ -1,5 +1,6 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "Assistant",
   "Auth",
   "Billing",
   "Blocks",
@@ -15,6 +16,7 @@ export const addTagTypes = [
   "Readers",
   "Notifications",
   "NotificationLevels",
+  "Recordings",
   "Reports",
   "Polls",
   "Leaderboard",
@@ -29,6 +31,16 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      retryAssistantQuestion: build.mutation<
+        RetryAssistantQuestionApiResponse,
+        RetryAssistantQuestionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/messages/${queryArg.messageId}/assistant-retry`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Assistant"],
+      }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
         query: (queryArg) => ({
           url: `/auth/code`,
@@ -369,6 +381,122 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["NotificationLevels"],
       }),
+      listRecordings: build.query<
+        ListRecordingsApiResponse,
+        ListRecordingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/recordings`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Recordings"],
+      }),
+      startRecording: build.mutation<
+        StartRecordingApiResponse,
+        StartRecordingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/recordings`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Recordings"],
+      }),
+      stopRecording: build.mutation<
+        StopRecordingApiResponse,
+        StopRecordingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/recordings/stop`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Recordings"],
+      }),
+      getRecording: build.query<GetRecordingApiResponse, GetRecordingApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}`,
+        }),
+        providesTags: ["Recordings"],
+      }),
+      deleteRecording: build.mutation<
+        DeleteRecordingApiResponse,
+        DeleteRecordingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Recordings"],
+      }),
+      downloadRecordingAudio: build.query<
+        DownloadRecordingAudioApiResponse,
+        DownloadRecordingAudioApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}/audio.m4a`,
+        }),
+        providesTags: ["Recordings"],
+      }),
+      retryRecording: build.mutation<
+        RetryRecordingApiResponse,
+        RetryRecordingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}/retry`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Recordings"],
+      }),
+      translateRecording: build.mutation<
+        TranslateRecordingApiResponse,
+        TranslateRecordingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}/translations/${queryArg.language}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Recordings"],
+      }),
+      issueShareLink: build.mutation<
+        IssueShareLinkApiResponse,
+        IssueShareLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}/share-link`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Recordings"],
+      }),
+      revokeShareLink: build.mutation<
+        RevokeShareLinkApiResponse,
+        RevokeShareLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}/share-link`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Recordings"],
+      }),
+      getRecordingExport: build.query<
+        GetRecordingExportApiResponse,
+        GetRecordingExportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}/export`,
+        }),
+        providesTags: ["Recordings"],
+      }),
+      downloadRecordingExport: build.query<
+        DownloadRecordingExportApiResponse,
+        DownloadRecordingExportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}/export/${queryArg.verificationHash}`,
+        }),
+        providesTags: ["Recordings"],
+      }),
       createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
         {
           query: (queryArg) => ({
@@ -650,6 +778,11 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type RetryAssistantQuestionApiResponse = unknown;
+export type RetryAssistantQuestionApiArg = {
+  roomId: string;
+  messageId: string;
+};
 export type RequestCodeApiResponse = unknown;
 export type RequestCodeApiArg = {
   codeRequest: CodeRequest;
@@ -837,6 +970,70 @@ export type SetNotificationLevelApiArg = {
   roomId: string;
   notificationLevelUpdate: NotificationLevelUpdate;
 };
+export type ListRecordingsApiResponse = /** status 200 Success */ RecordingPage;
+export type ListRecordingsApiArg = {
+  roomId: string;
+  cursor?: string;
+  limit?: number;
+};
+export type StartRecordingApiResponse =
+  /** status 201 Success */ RecordingListItem;
+export type StartRecordingApiArg = {
+  roomId: string;
+};
+export type StopRecordingApiResponse = unknown;
+export type StopRecordingApiArg = {
+  roomId: string;
+};
+export type GetRecordingApiResponse = /** status 200 Success */ Recording;
+export type GetRecordingApiArg = {
+  roomId: string;
+  recordingId: string;
+};
+export type DeleteRecordingApiResponse = unknown;
+export type DeleteRecordingApiArg = {
+  roomId: string;
+  recordingId: string;
+};
+export type DownloadRecordingAudioApiResponse = /** status 200 Success */ Blob;
+export type DownloadRecordingAudioApiArg = {
+  roomId: string;
+  recordingId: string;
+};
+export type RetryRecordingApiResponse = unknown;
+export type RetryRecordingApiArg = {
+  roomId: string;
+  recordingId: string;
+};
+export type TranslateRecordingApiResponse = unknown;
+export type TranslateRecordingApiArg = {
+  roomId: string;
+  recordingId: string;
+  language: Language;
+};
+export type IssueShareLinkApiResponse = /** status 201 Success */ ShareLink;
+export type IssueShareLinkApiArg = {
+  roomId: string;
+  recordingId: string;
+};
+export type RevokeShareLinkApiResponse = unknown;
+export type RevokeShareLinkApiArg = {
+  roomId: string;
+  recordingId: string;
+};
+export type GetRecordingExportApiResponse =
+  /** status 200 Success */ RecordingExport;
+export type GetRecordingExportApiArg = {
+  roomId: string;
+  recordingId: string;
+};
+export type DownloadRecordingExportApiResponse = /** status 200 Success */ Blob;
+export type DownloadRecordingExportApiArg = {
+  roomId: string;
+  recordingId: string;
+  /** The SHA-256 hash of the signed manifest. */
+  verificationHash: string;
+};
 export type CreateReportApiResponse = unknown;
 export type CreateReportApiArg = {
   roomId: string;
@@ -1014,6 +1211,7 @@ export type ErrorCode =
   | "plan_required"
   | "forbidden"
   | "banned"
+  | "assistant_unavailable"
   | "password_required"
   | "wrong_password"
   | "not_found"
@@ -1033,6 +1231,7 @@ export type ErrorCode =
   | "already_answered"
   | "event_ended"
   | "too_many_pins"
+  | "recording_not_ready"
   | "invite_expired"
   | "payload_too_large"
   | "file_too_large"
@@ -1043,6 +1242,7 @@ export type ErrorCode =
   | "rate_limited"
   | "internal"
   | "billing_not_configured"
+  | "export_not_configured"
   | "mail_unavailable"
   | "store_unavailable";
 export type ErrorDetail = {
@@ -1201,6 +1401,10 @@ export type RoomPreview = {
   hasPassword: boolean;
   encrypted: boolean;
   waitingRoom: boolean;
+  /** `aiEnabled`, in an unencrypted room whose plan includes AI. */
+  usesAi: boolean;
+  /** Set while the room is recorded. */
+  recordingStartedAt: string | null;
   state: RoomState;
   /** People in the room's audio. */
   listenerCount: number;
@@ -1303,6 +1507,12 @@ export type Room = {
   messageTtlSec: number | null;
   turnLimitSec: number;
   replayEnabled: boolean;
+  /** The hosts' setting. */
+  aiEnabled: boolean;
+  /** `aiEnabled`, in an unencrypted room whose plan includes AI. */
+  usesAi: boolean;
+  /** Set while the room is recorded. */
+  recordingStartedAt: string | null;
   maxMembers: number;
   /** Active memberships, podium listeners included. */
   memberCount: number;
@@ -1334,6 +1544,14 @@ export type Quote = {
   expiresAt: string | null;
 };
 export type RemovalReason = "deleted" | "expired";
+export type AiState =
+  | "pending"
+  | "ready"
+  | "failed"
+  | "rate_limited"
+  | "plan_required"
+  | "turned_off"
+  | "not_configured";
 export type Message = {
   id: string;
   /** Orders the room's messages. Not contiguous. */
@@ -1353,6 +1571,8 @@ export type Message = {
   quoteRemovalReason: RemovalReason | null;
   mentions: string[];
   mentionNames: string[];
+  /** Set on a question to the assistant. */
+  assistantState: AiState | null;
   pinned: boolean;
   reactions: {
     emoji: string;
@@ -1468,6 +1688,74 @@ export type NotificationLevelPage = {
 export type NotificationLevelUpdate = {
   level: NotificationLevel;
 };
+export type RecordingState = "recording" | "processing" | "ready" | "failed";
+export type RecordingListItem = {
+  id: string;
+  roomId: string;
+  state: RecordingState;
+  /** Set once the audio is mixed, before `state` is ready. */
+  mediaUrl: string | null;
+  durationSec: number;
+  createdAt: string;
+};
+export type RecordingPage = {
+  items: RecordingListItem[];
+  nextCursor: string | null;
+};
+export type Chapter = {
+  title: string;
+  startSec: number;
+};
+export type TranscriptSegment = {
+  startSec: number;
+  /** null for a deleted user. */
+  speakerId: string | null;
+  text: string;
+};
+export type Translation = {
+  state: AiState;
+  summary: string | null;
+  /** One per entry of `chapters`. */
+  chapterTitles: string[];
+  /** One per entry of `transcript`. */
+  transcriptTexts: string[];
+};
+export type ShareLink = {
+  url: string;
+  expiresAt: string;
+};
+export type Recording = {
+  id: string;
+  roomId: string;
+  state: RecordingState;
+  /** Set once the audio is mixed, before `state` is ready. */
+  mediaUrl: string | null;
+  durationSec: number;
+  createdAt: string;
+  aiState: AiState;
+  /** The levels of equal intervals, from 0 to 100. */
+  waveform: number[];
+  chapters: Chapter[];
+  transcript: TranscriptSegment[];
+  speakers: Profile[];
+  summary: string | null;
+  /** Keyed by `Language`. */
+  translations: {
+    [key: string]: Translation;
+  };
+  /** Only hosts and co-hosts see an active link. */
+  shareToken: string | null;
+  shareLink: ShareLink | null;
+};
+export type Language = "en" | "es" | "fr" | "de" | "pt" | "ja" | "zh" | "ar";
+export type RecordingExport = {
+  url: string;
+  name: string;
+  /** The total size of the files in the archive. */
+  sizeBytes: number;
+  /** The SHA-256 hash of the signed manifest. */
+  verificationHash: string;
+};
 export type ReportReason = "spam" | "harassment" | "inappropriate" | "other";
 export type NewReport = {
   /** The reported person. Ignored with messageId. */
@@ -1570,6 +1858,7 @@ export type NewRoom = {
   messageTtlSec?: (3600 | 86400 | 604800) | null;
   turnLimitSec?: number;
   replayEnabled?: boolean;
+  aiEnabled?: boolean;
   encrypted?: boolean;
 };
 export type RoomPreviewPage = {
@@ -1586,6 +1875,7 @@ export type RoomUpdate = {
   messageTtlSec?: (3600 | 86400 | 604800) | null;
   turnLimitSec?: number;
   replayEnabled?: boolean;
+  aiEnabled?: boolean;
   /** null restores the default. */
   splashStartUrl?: string | null;
   /** null restores the default. */
@@ -1931,6 +2221,16 @@ export type ServerEvent =
       notification: RoomNotification;
     }
   | {
+      type: "recording.toggled";
+      roomId: string;
+      recordingStartedAt: string | null;
+    }
+  | {
+      type: "recording.changed";
+      roomId: string;
+      recordingId: string;
+    }
+  | {
       type: "replay.list";
       roomId: string;
       turns: StoredTurn[];
@@ -2265,6 +2565,7 @@ export type ClientEvent =
       upvoted?: boolean;
     };
 export const {
+  useRetryAssistantQuestionMutation,
   useRequestCodeMutation,
   useVerifyCodeMutation,
   useDeleteSessionMutation,
@@ -2303,6 +2604,18 @@ export const {
   useListNotificationsQuery,
   useListNotificationLevelsQuery,
   useSetNotificationLevelMutation,
+  useListRecordingsQuery,
+  useStartRecordingMutation,
+  useStopRecordingMutation,
+  useGetRecordingQuery,
+  useDeleteRecordingMutation,
+  useDownloadRecordingAudioQuery,
+  useRetryRecordingMutation,
+  useTranslateRecordingMutation,
+  useIssueShareLinkMutation,
+  useRevokeShareLinkMutation,
+  useGetRecordingExportQuery,
+  useDownloadRecordingExportQuery,
   useCreateReportMutation,
   useListReportsQuery,
   useResolveReportMutation,

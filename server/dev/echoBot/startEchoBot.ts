@@ -18,7 +18,7 @@ const REPLY_DELAY_MS = 900;
 type ServerEvents = { [Type in ServerEvent['type']]: [ServerEventOf<Type>] };
 
 /** greeting.wav is 48 kHz mono speech from eSpeak NG. */
-async function encodeGreeting(): Promise<Buffer[]> {
+export async function encodeGreeting(): Promise<Buffer[]> {
   const wav = await readFile(new URL('greeting.wav', import.meta.url));
   return encodeSamples(new Int16Array(new Uint8Array(wav.subarray(WAV_HEADER_BYTES)).buffer));
 }

@@ -6,6 +6,7 @@ import { INPUT_LIMITS } from '../../src/schemas/limits.js';
 import { seedAccess } from './seedAccess.js';
 import { seedEngagement } from './seedEngagement.js';
 import { seedMap } from './seedMap.js';
+import { seedRecording } from './seedRecording.js';
 import { TEST_LOGINS } from './testLogins.js';
 
 export const WALKIE_ROOM_ID = '5c0e1c40-0000-4000-8000-000000000001';
@@ -52,6 +53,7 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
     if (room.id === WALKIE_ROOM_ID) {
       await seedAccess(context, room.id);
       await seedMap(context, room.id, users);
+      await seedRecording(context, room.id, users);
     }
     const memberIds = users.filter(user => user !== owner).map(user => user.id);
     await seedEngagement(context, { roomId: room.id, hostId: owner.id, memberIds });

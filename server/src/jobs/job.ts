@@ -5,16 +5,19 @@ export interface Job {
   name: string;
   /** A cron expression, for a job that runs on a schedule. */
   schedule?: string;
-  run(context: ServerContext, payload: unknown): Promise<void>;
+  /** Slow jobs have workers of their own, so that they delay no others. */
+  workerPool?: 'recordings' | 'assistant';
+  /** `signal` aborts when the server stops. A job that then throws runs again later. */
+  run(context: ServerContext, payload: unknown, signal?: AbortSignal): Promise<void>;
 }
 
 /** A job can run more than once, so `run` must be idempotent. */
 export function defineJob<Payload>(
   jobType: JobType<Payload>,
-  run: (context: ServerContext, payload: Payload) => Promise<void>,
+  run: (context: ServerContext, payload: Payload, signal?: AbortSignal) => Promise<void>,
 ): Job {
   return {
     name: jobType.name,
-    run: (context, payload) => run(context, jobType.payloadSchema.parse(payload)),
+    run: (context, payload, signal) => run(context, jobType.payloadSchema.parse(payload), signal),
   };
 }

@@ -7,6 +7,7 @@ import { createAccountDeletionPageRouter } from './accountDeletionPage.js';
 import { createAppLinkRouter } from './appLinks.js';
 import { createInformationPageRouter } from './informationPages.js';
 import { createInvitePageRouter } from './invitePage.js';
+import { createRecordingPageRouter } from './recordingPage.js';
 
 const PUBLIC_DIRECTORY = fileURLToPath(new URL('../../public', import.meta.url));
 
@@ -18,5 +19,6 @@ export function createPageRouter(context: ServerContext): Router {
   router.use(createAppLinkRouter(context));
   router.use(createInformationPageRouter(context));
   router.use(createInvitePageRouter(context));
+  router.use(createRecordingPageRouter(context));
   return router;
 }

@@ -115,8 +115,9 @@ export function searchPublicRooms(
   { viewerId, query, before, limit }: RoomSearchFilter,
 ) {
   return db
-    .select({ room: rooms, status: memberships.status })
+    .select({ room: rooms, ownerTier: users.tier, status: memberships.status })
     .from(rooms)
+    .innerJoin(users, eq(users.id, rooms.ownerId))
     .leftJoin(memberships, and(eq(memberships.roomId, rooms.id), eq(memberships.userId, viewerId)))
     .where(
       and(

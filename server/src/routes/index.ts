@@ -1,3 +1,4 @@
+import { assistantOperations } from './assistant.js';
 import { authOperations } from './auth.js';
 import { billingOperations } from './billing.js';
 import { blockOperations } from './blocks.js';
@@ -12,6 +13,7 @@ import { notificationOperations } from './notifications.js';
 import type { Operation } from './operation.js';
 import { pollOperations } from './polls.js';
 import { questionOperations } from './questions.js';
+import { recordingOperations } from './recordings.js';
 import { reportOperations } from './reports.js';
 import { roomOperations } from './rooms.js';
 import { scheduledEventOperations } from './scheduledEvents.js';
@@ -19,6 +21,7 @@ import { userOperations } from './users.js';
 
 /** Routes match in this order. */
 export const operations: Operation[] = [
+  ...assistantOperations,
   ...authOperations,
   ...billingOperations,
   ...blockOperations,
@@ -30,6 +33,7 @@ export const operations: Operation[] = [
   ...messageOperations,
   ...moderationOperations,
   ...notificationOperations,
+  ...recordingOperations,
   ...reportOperations,
   ...pollOperations,
   ...questionOperations,

@@ -10,6 +10,7 @@ import { memberServerEvents } from './members.js';
 import { notificationServerEvents } from './notifications.js';
 import { pollClientEvents, pollServerEvents } from './polls.js';
 import { questionClientEvents, questionServerEvents } from './questions.js';
+import { recordingServerEvents } from './recordings.js';
 import { replayClientEvents, replayServerEvents } from './replay.js';
 import { reportServerEvents } from './reports.js';
 import { roomServerEvents } from './rooms.js';
@@ -44,6 +45,7 @@ export const serverEventSchema = z
     ...mediaServerEvents,
     ...memberServerEvents,
     ...notificationServerEvents,
+    ...recordingServerEvents,
     ...replayServerEvents,
     ...reportServerEvents,
     ...pollServerEvents,

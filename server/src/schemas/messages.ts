@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { aiStateSchema } from './ai.js';
 import { idSchema, roomParamsSchema, timestampSchema } from './common.js';
 import { mediaFileSchema } from './files.js';
 import { createPageSchema, pageQuerySchema } from './pagination.js';
@@ -45,6 +46,7 @@ export const messageSchema = z
     quoteRemovalReason: removalReasonSchema.nullable(),
     mentions: z.array(idSchema),
     mentionNames: z.array(z.string()),
+    assistantState: aiStateSchema.nullable().describe('Set on a question to the assistant.'),
     pinned: z.boolean(),
     reactions: z.array(z.object({ emoji: z.string(), count: z.int() })),
     ownReaction: z

@@ -26,6 +26,9 @@ export const roomSchema = z
     messageTtlSec: z.int().nullable(),
     turnLimitSec: z.int(),
     replayEnabled: z.boolean(),
+    aiEnabled: z.boolean().describe("The hosts' setting."),
+    usesAi: z.boolean().describe('`aiEnabled`, in an unencrypted room whose plan includes AI.'),
+    recordingStartedAt: timestampSchema.nullable().describe('Set while the room is recorded.'),
     maxMembers: z.int(),
     memberCount: z.int().describe('Active memberships, podium listeners included.'),
     state: roomStateSchema,
@@ -52,6 +55,8 @@ export const roomPreviewSchema = roomSchema
     hasPassword: true,
     encrypted: true,
     waitingRoom: true,
+    usesAi: true,
+    recordingStartedAt: true,
     state: true,
     listenerCount: true,
     memberCount: true,
@@ -78,6 +83,7 @@ const roomSettingsSchema = z.object({
     .max(INPUT_LIMITS.turnLimitMaxSec)
     .optional(),
   replayEnabled: z.boolean().optional(),
+  aiEnabled: z.boolean().optional(),
 });
 
 export const newRoomSchema = roomSettingsSchema

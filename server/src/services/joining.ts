@@ -87,9 +87,9 @@ export async function previewRoom(
   userId: string,
   target: JoinTarget,
 ): Promise<RoomPreview> {
-  const { room, membership } = await checkJoin(db, userId, target, clock.now());
+  const { room, ownerTier, membership } = await checkJoin(db, userId, target, clock.now());
   const { totalCount } = await membershipRepository.getOccupancy(db, room.id);
-  return toRoomPreview(room, totalCount, membership?.status ?? null);
+  return toRoomPreview({ room, ownerTier }, totalCount, membership?.status ?? null);
 }
 
 export async function joinRoom(

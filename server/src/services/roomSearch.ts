@@ -1,14 +1,14 @@
 import type { ServerContext } from '../context.js';
-import type { RoomRow } from '../db/tables/rooms.js';
 import { countActiveMembers } from '../repositories/memberships.js';
-import { searchPublicRooms } from '../repositories/rooms.js';
+import { type OwnedRoom, searchPublicRooms } from '../repositories/rooms.js';
 import { creationKeySchema, getCreationKey } from '../schemas/creationKey.js';
 import type { MembershipStatus, NameQuery } from '../schemas/members.js';
 import { buildPage, decodeCursor, type Page } from '../schemas/pagination.js';
 import type { RoomPreview } from '../schemas/rooms.js';
+import { getAiRefusal } from './aiAccess.js';
 
 export function toRoomPreview(
-  room: RoomRow,
+  { room, ownerTier }: OwnedRoom,
   memberCount: number,
   membershipStatus: MembershipStatus | null,
 ): RoomPreview {
@@ -19,6 +19,8 @@ export function toRoomPreview(
     hasPassword: room.passwordHash !== null,
     encrypted: room.encrypted,
     waitingRoom: room.waitingRoom,
+    usesAi: !getAiRefusal({ room, ownerTier }),
+    recordingStartedAt: room.recordingStartedAt?.toISOString() ?? null,
     state: room.state,
     listenerCount: room.listenerCount,
     memberCount,
@@ -42,8 +44,8 @@ export async function searchRooms(
     db,
     rows.map(({ room }) => room.id),
   );
-  const previews = rows.map(({ room, status }) =>
-    toRoomPreview(room, memberCounts.get(room.id) ?? 0, status),
+  const previews = rows.map(row =>
+    toRoomPreview(row, memberCounts.get(row.room.id) ?? 0, row.status),
   );
   return buildPage(previews, limit, getCreationKey);
 }

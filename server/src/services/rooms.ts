@@ -4,6 +4,7 @@ import type { ServerContext } from '../context.js';
 import type { Database } from '../db/client.js';
 import { ApiError } from '../errors.js';
 import * as fileRepository from '../repositories/files.js';
+import { enqueueJob } from '../repositories/jobQueue.js';
 import * as membershipRepository from '../repositories/memberships.js';
 import * as roomRepository from '../repositories/rooms.js';
 import type { RoomAccess } from '../repositories/rooms.js';
@@ -11,11 +12,13 @@ import { idSchema } from '../schemas/common.js';
 import { INPUT_LIMITS } from '../schemas/limits.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/pagination.js';
 import type { NewRoom, Room, RoomMode, RoomUpdate } from '../schemas/rooms.js';
+import { getAiRefusal } from './aiAccess.js';
 import { replaceSplashFiles } from './broadcast/splashFiles.js';
 import { deleteFiles } from './files.js';
 import { listListenerIds } from './live/presence.js';
 import { publishMembershipChange, toMembership } from './members.js';
 import { listPermissions, requirePermission, requireRoomAccess } from './permissions.js';
+import { deleteRecordingFilesJob } from './recordings/recordingFiles.js';
 import { requireCapacity, requireModeInTier, TIER_LIMITS } from './tiers.js';
 
 const ROOM_CREATION_RATE_LIMIT = { name: 'new rooms', maxCount: 100, windowSec: 3600 };
@@ -34,6 +37,9 @@ function toRoom(access: RoomAccess, memberCount: number): Room {
     messageTtlSec: room.messageTtlSec,
     turnLimitSec: room.turnLimitSec,
     replayEnabled: room.replayEnabled,
+    aiEnabled: room.aiEnabled,
+    usesAi: !getAiRefusal(access),
+    recordingStartedAt: room.recordingStartedAt?.toISOString() ?? null,
     maxMembers: TIER_LIMITS[ownerTier].maxMembers,
     memberCount,
     state: room.state,
@@ -162,6 +168,7 @@ export async function updateRoom(
 
 export async function deleteRoomWithFiles(transaction: Database, roomId: string): Promise<void> {
   await deleteFiles(transaction, await fileRepository.listRoomFileIds(transaction, roomId));
+  await enqueueJob(transaction, deleteRecordingFilesJob, { roomId });
   await roomRepository.deleteRoom(transaction, roomId);
 }
 

@@ -13,6 +13,7 @@ import {
 
 import type { MediaFile } from '../../schemas/files.js';
 import { timestamptz } from '../columns.js';
+import { aiState } from './recordings.js';
 import { rooms } from './rooms.js';
 import { users } from './users.js';
 
@@ -28,6 +29,8 @@ export const messages = pgTable(
     /** Null for the assistant and for a deleted account. */
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     isFromAssistant: boolean().notNull().default(false),
+    /** Set on a question to the assistant. */
+    assistantState: aiState(),
     clientMessageId: text().notNull(),
     body: text().notNull(),
     /** Empty in an encrypted room. */

@@ -41,6 +41,9 @@ export const rooms = pgTable(
     messageTtlSec: integer(),
     turnLimitSec: integer().notNull(),
     replayEnabled: boolean().notNull().default(true),
+    aiEnabled: boolean().notNull().default(true),
+    /** The `createdAt` of the room's active recording. */
+    recordingStartedAt: timestamptz(),
     state: roomState().notNull().default('idle'),
     splashStartUrl: text(),
     splashEndUrl: text(),

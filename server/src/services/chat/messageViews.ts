@@ -44,6 +44,7 @@ function toMessage(details: MessageDetails, now: Date): Message {
     quoteRemovalReason,
     mentions: message.mentions,
     mentionNames: details.mentionNames,
+    assistantState: message.assistantState,
     pinned: message.pinned,
     reactions: details.reactionCounts,
     createdAt: message.createdAt.toISOString(),

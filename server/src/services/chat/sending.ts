@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { min } from 'date-fns/min';
+
 import type { ServerContext } from '../../context.js';
 import { type Database, getOnlyRow } from '../../db/client.js';
 import type { RoomRow } from '../../db/tables/rooms.js';
@@ -11,6 +13,11 @@ import { enqueueNotification } from '../../repositories/notifications.js';
 import type { ClientEventOf, ServerEventOf } from '../../schemas/events.js';
 import type { MediaFile } from '../../schemas/files.js';
 import { ASSISTANT_AUTHOR_ID, type Message } from '../../schemas/messages.js';
+import {
+  isAssistantQuestion,
+  requestAnswer,
+  requireUnencryptedRoom,
+} from '../assistant/requests.js';
 import { attachFile } from '../files.js';
 import { requirePermission } from '../permissions.js';
 import { commitChatChange } from './eventLog.js';
@@ -22,20 +29,31 @@ export const CHAT_RATE_LIMIT = { name: 'chat changes', maxCount: 600, windowSec:
 
 export type NewMessage = Omit<ClientEventOf<'chat.send'>, 'type' | 'roomId'>;
 
-/** Call inside `commitChatChange`. `authorId` is a user id or `ASSISTANT_AUTHOR_ID`. */
+function getExpiry({ messageTtlSec }: RoomRow, now: Date, deadlines: Date[]): Date | null {
+  const candidates = messageTtlSec
+    ? [...deadlines, new Date(now.getTime() + messageTtlSec * 1000)]
+    : deadlines;
+  return candidates.length > 0 ? min(candidates) : null;
+}
+
+/**
+ * Call inside `commitChatChange`. `authorId` is a user id or `ASSISTANT_AUTHOR_ID`. The message
+ * expires no later than any of `expiryDeadlines`.
+ */
 export async function createMessage(
   transaction: Database,
   room: RoomRow,
   authorId: string,
   { clientMessageId, body, attachments: uploads = [], mentions, replyToId }: NewMessage,
   now: Date,
+  expiryDeadlines: Date[] = [],
 ): Promise<ServerEventOf<'chat.message'>> {
   const id = randomUUID();
   const roomId = room.id;
   const isFromAssistant = authorId === ASSISTANT_AUTHOR_ID;
   const authorUserId = isFromAssistant ? null : authorId;
   const storedBody = parseBody(room, body, uploads.length);
-  const expiresAt = room.messageTtlSec ? new Date(now.getTime() + room.messageTtlSec * 1000) : null;
+  const expiresAt = getExpiry(room, now, expiryDeadlines);
   const attachments: MediaFile[] = [];
   for (const { url } of uploads) {
     attachments.push(await attachFile(transaction, authorId, url, { roomId, expiresAt }));
@@ -76,12 +94,19 @@ export async function sendMessage(
   await context.rateLimiter.consume(CHAT_RATE_LIMIT, userId);
   let existingMessage: Message | undefined;
   const event = await commitChatChange(context, roomId, async (transaction, now) => {
-    const { room } = await requirePermission(transaction, userId, roomId, 'chat');
+    const access = await requirePermission(transaction, userId, roomId, 'chat');
+    const { room } = access;
     const duplicate = await messageRepository.findSentMessage(
       transaction,
       userId,
       newMessage.clientMessageId,
     );
+    if (!duplicate && isAssistantQuestion(newMessage.body)) {
+      requireUnencryptedRoom(access);
+      const question = await createMessage(transaction, room, userId, newMessage, now);
+      const assistantState = await requestAnswer(context, transaction, access, question.message.id);
+      return { ...question, message: { ...question.message, assistantState } };
+    }
     if (!duplicate) {
       return createMessage(transaction, room, userId, newMessage, now);
     }

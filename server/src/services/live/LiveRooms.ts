@@ -45,6 +45,8 @@ export interface LiveRoom {
    */
   admissionLimits: Map<string, number>;
   floor?: Floor;
+  /** The recording that the relay is writing. */
+  recordingId?: string;
   splash?: { kind: Splash['kind']; endsAtMs: number; cancelTimer: CancelTimer };
   cancelIdleTimer?: CancelTimer;
 }

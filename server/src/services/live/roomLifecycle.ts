@@ -3,6 +3,7 @@ import type { RoomRow } from '../../db/tables/rooms.js';
 import { deleteRoomListeners } from '../../repositories/channelListeners.js';
 import { findRoom } from '../../repositories/rooms.js';
 import { endSplash } from '../broadcast/splashes.js';
+import { syncRelayRecording } from '../recordings/syncRelayRecording.js';
 import { endTurn } from './endTurn.js';
 import type { LiveRoom } from './LiveRooms.js';
 import { publishRoomState } from './presence.js';
@@ -68,6 +69,7 @@ export function openLiveRoom(
     };
     context.liveRooms.rooms.set(roomId, liveRoom);
     context.relay.configureRoom({ roomId, mode, replayEnabled });
+    queueRoomTask(context, roomId, () => syncRelayRecording(context, roomId));
   }
   restartIdleTimer(context, liveRoom);
   return liveRoom;
@@ -77,6 +79,7 @@ export async function applyRoomSettings(context: ServerContext, roomId: string):
   const room = await findRoom(context.db, roomId);
   if (room && room.mode === context.liveRooms.rooms.get(roomId)?.mode) {
     context.relay.configureRoom({ roomId, mode: room.mode, replayEnabled: room.replayEnabled });
+    await syncRelayRecording(context, roomId);
     return;
   }
   if (room?.mode !== 'walkie') {

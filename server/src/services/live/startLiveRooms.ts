@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../context.js';
 import { listOccupiedRoomIds } from '../../repositories/presence.js';
 import { subscribeToCallEvents } from '../call/subscribeToCallEvents.js';
+import { finishRecording } from '../recordings/capture.js';
 import { endTurnById } from './endTurn.js';
 import {
   applyMembership,
@@ -69,6 +70,9 @@ function subscribeToRelayEvents(context: ServerContext): void {
     queueRoomTask(context, roomId, () =>
       hub.sendToUser(userId, { type: 'replay.ended', roomId, turnId, hasNext }),
     ),
+  );
+  relay.events.on('recordingFailed', ({ roomId }) =>
+    queueRoomTask(context, roomId, () => finishRecording(context, roomId)),
   );
   relay.events.on('roomLost', ({ roomId }) =>
     queueRoomTask(context, roomId, () => closeLiveRoom(context, roomId)),

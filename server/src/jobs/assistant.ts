@@ -1,0 +1,7 @@
+import { answerQuestion } from '../services/assistant/answering.js';
+import { answerQuestionJob } from '../services/assistant/requests.js';
+import { defineJob, type Job } from './job.js';
+
+export const assistantJobs: Job[] = [
+  { ...defineJob(answerQuestionJob, answerQuestion), workerPool: 'assistant' },
+];

@@ -1,0 +1,15 @@
+import { finishOverlongRecordings } from '../services/recordings/capture.js';
+import { processRecording, processRecordingJob } from '../services/recordings/processing.js';
+import {
+  deleteRecordingFiles,
+  deleteRecordingFilesJob,
+} from '../services/recordings/recordingFiles.js';
+import { translateRecording, translateRecordingJob } from '../services/recordings/translation.js';
+import { defineJob, type Job } from './job.js';
+
+export const recordingJobs: Job[] = [
+  { ...defineJob(processRecordingJob, processRecording), workerPool: 'recordings' },
+  { ...defineJob(translateRecordingJob, translateRecording), workerPool: 'recordings' },
+  defineJob(deleteRecordingFilesJob, ({ storage }, key) => deleteRecordingFiles(storage, key)),
+  { name: 'finishOverlongRecordings', schedule: '* * * * *', run: finishOverlongRecordings },
+];

@@ -1,0 +1,43 @@
+import { and, eq, ne } from 'drizzle-orm';
+
+import type { Database } from '../db/client.js';
+import {
+  type TranscriptSegmentRow,
+  transcriptSegments,
+  type TranslationRow,
+  translations,
+} from '../db/tables/recordings.js';
+
+export async function insertSegment(db: Database, segment: TranscriptSegmentRow): Promise<void> {
+  await db.insert(transcriptSegments).values(segment).onConflictDoNothing();
+}
+
+export function countSegments(db: Database, recordingId: string): Promise<number> {
+  return db.$count(transcriptSegments, eq(transcriptSegments.recordingId, recordingId));
+}
+
+/** Returns the segments that have text, in time order. */
+export function listTranscript(db: Database, recordingId: string): Promise<TranscriptSegmentRow[]> {
+  return db
+    .select()
+    .from(transcriptSegments)
+    .where(and(eq(transcriptSegments.recordingId, recordingId), ne(transcriptSegments.text, '')))
+    .orderBy(transcriptSegments.segmentIndex);
+}
+
+export function listTranslations(db: Database, recordingId: string): Promise<TranslationRow[]> {
+  return db.select().from(translations).where(eq(translations.recordingId, recordingId));
+}
+
+export async function upsertTranslation(
+  db: Database,
+  translation: typeof translations.$inferInsert,
+): Promise<void> {
+  await db
+    .insert(translations)
+    .values(translation)
+    .onConflictDoUpdate({
+      target: [translations.recordingId, translations.language],
+      set: translation,
+    });
+}

@@ -1,0 +1,97 @@
+import { mkdir } from 'node:fs/promises';
+
+import { subSeconds } from 'date-fns/subSeconds';
+
+import type { ServerContext } from '../../context.js';
+import type { RecordingRow } from '../../db/tables/recordings.js';
+import { ApiError } from '../../errors.js';
+import { enqueueJob } from '../../repositories/jobQueue.js';
+import * as recordingRepository from '../../repositories/recordings.js';
+import { lockRoom, updateRoom } from '../../repositories/rooms.js';
+import type { RecordingListItem } from '../../schemas/recordings.js';
+import { requirePermission } from '../permissions.js';
+import { publishRoomChange } from '../rooms.js';
+import { TIER_LIMITS } from '../tiers.js';
+import { processRecordingJob } from './processing.js';
+import { getPacketDirectory } from './recordingFiles.js';
+import { getRecordingKey, publishRecordingChange, toRecordingListItem } from './recordingViews.js';
+
+const MIN_DURATION_SEC = 1;
+const MAX_DURATION_SEC = 4 * 3600;
+const START_RATE_LIMIT = { name: 'new recordings', maxCount: 60, windowSec: 3600 };
+
+/** The live room reacts to `roomChanged` by starting or stopping the capture in the relay. */
+function publishToggle(
+  context: ServerContext,
+  recording: RecordingRow,
+  recordingStartedAt: string | null,
+): void {
+  const { roomId } = recording;
+  context.hub.sendToRoom(roomId, { type: 'recording.toggled', roomId, recordingStartedAt });
+  publishRecordingChange(context, getRecordingKey(recording));
+  publishRoomChange(context, roomId);
+}
+
+/** Returns the active recording if another host has already started one. */
+export async function startRecording(
+  context: ServerContext,
+  userId: string,
+  roomId: string,
+): Promise<RecordingListItem> {
+  await context.rateLimiter.consume(START_RATE_LIMIT, userId);
+  const recording = await context.db.transaction(async transaction => {
+    await lockRoom(transaction, roomId);
+    const { ownerTier } = await requirePermission(transaction, userId, roomId, 'record');
+    const activeRecording = await recordingRepository.findActiveRecording(transaction, roomId);
+    if (activeRecording) {
+      return activeRecording;
+    }
+    if (!TIER_LIMITS[ownerTier].recordings) {
+      throw new ApiError('plan_required', `Tier "${ownerTier}" does not include recordings`);
+    }
+    const createdAt = context.clock.now();
+    const row = await recordingRepository.insertRecording(transaction, { roomId, createdAt });
+    await updateRoom(transaction, roomId, { recordingStartedAt: createdAt });
+    await mkdir(getPacketDirectory(context.storage, getRecordingKey(row)), { recursive: true });
+    return row;
+  });
+  publishToggle(context, recording, recording.createdAt.toISOString());
+  return toRecordingListItem(recording);
+}
+
+/** Ends the room's active recording, if it has one, and queues its processing. */
+export async function finishRecording(context: ServerContext, roomId: string): Promise<void> {
+  const recording = await context.db.transaction(async transaction => {
+    await lockRoom(transaction, roomId);
+    const row = await recordingRepository.findActiveRecording(transaction, roomId);
+    if (row) {
+      const elapsedSec = (context.clock.now().getTime() - row.createdAt.getTime()) / 1000;
+      await recordingRepository.updateRecording(transaction, row.id, {
+        state: 'processing',
+        durationSec: Math.min(Math.max(elapsedSec, MIN_DURATION_SEC), MAX_DURATION_SEC),
+      });
+      await updateRoom(transaction, roomId, { recordingStartedAt: null });
+      await enqueueJob(transaction, processRecordingJob, getRecordingKey(row));
+    }
+    return row;
+  });
+  if (recording) {
+    publishToggle(context, recording, null);
+  }
+}
+
+export async function stopRecording(
+  context: ServerContext,
+  userId: string,
+  roomId: string,
+): Promise<void> {
+  await requirePermission(context.db, userId, roomId, 'record');
+  await finishRecording(context, roomId);
+}
+
+export async function finishOverlongRecordings(context: ServerContext): Promise<void> {
+  const cutoff = subSeconds(context.clock.now(), MAX_DURATION_SEC);
+  for (const { roomId } of await recordingRepository.listActiveRecordings(context.db, cutoff)) {
+    await finishRecording(context, roomId);
+  }
+}
