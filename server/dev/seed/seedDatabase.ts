@@ -4,6 +4,7 @@ import { findRoom, insertRoom } from '../../src/repositories/rooms.js';
 import { updateUser, upsertUser } from '../../src/repositories/users.js';
 import { INPUT_LIMITS } from '../../src/schemas/limits.js';
 import { seedAccess } from './seedAccess.js';
+import { seedBroadcast } from './seedBroadcast.js';
 import { seedEngagement } from './seedEngagement.js';
 import { seedMap } from './seedMap.js';
 import { seedRecording } from './seedRecording.js';
@@ -11,10 +12,12 @@ import { TEST_LOGINS } from './testLogins.js';
 
 export const WALKIE_ROOM_ID = '5c0e1c40-0000-4000-8000-000000000001';
 const CONFERENCE_ROOM_ID = '5c0e1c40-0000-4000-8000-00000000000c';
+const PODIUM_ROOM_ID = '5c0e1c40-0000-4000-8000-00000000000b';
 
 const SEED_ROOMS = [
   { id: WALKIE_ROOM_ID, name: 'Main Stage Crew', mode: 'walkie', ownerTier: 'premium' },
   { id: CONFERENCE_ROOM_ID, name: 'Production Sync', mode: 'conference', ownerTier: 'premium' },
+  { id: PODIUM_ROOM_ID, name: 'Safety Briefing', mode: 'podium', ownerTier: 'pro' },
 ] as const;
 
 /** Adds the test logins and their rooms where they are absent, and keeps all other data. */
@@ -54,6 +57,9 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
       await seedAccess(context, room.id);
       await seedMap(context, room.id, users);
       await seedRecording(context, room.id, users);
+    }
+    if (room.id === PODIUM_ROOM_ID) {
+      await seedBroadcast(context, room.id, owner.id);
     }
     const memberIds = users.filter(user => user !== owner).map(user => user.id);
     await seedEngagement(context, { roomId: room.id, hostId: owner.id, memberIds });

@@ -14,7 +14,10 @@ async function connectRecipients(count) {
   const recipients = [];
   while (recipients.length < count) {
     const client = new WebSocket(`ws://127.0.0.1:${server.address().port}`);
-    const [[socket, request]] = await Promise.all([once(server, 'connection'), once(client, 'open')]);
+    const [[socket, request]] = await Promise.all([
+      once(server, 'connection'),
+      once(client, 'open'),
+    ]);
     const messages = [];
     client.on('message', frame => messages.push(String(frame)));
     onTestFinished(() => client.terminate());

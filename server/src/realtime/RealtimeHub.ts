@@ -2,23 +2,13 @@ import type { WebSocket } from 'ws';
 
 import type { CloseReason } from '../schemas/connection.js';
 import type { ServerEvent } from '../schemas/events.js';
+import { FrameWriter, type Recipient } from './FrameWriter.js';
 
-/** A client that is further behind is dropped. It reconnects and resumes. */
-const MAX_BUFFERED_BYTES = 1024 * 1024;
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
 
-interface Connection {
-  socket: WebSocket;
+interface Connection extends Recipient {
   /** `false` marks a room that the user left, which an older query result must not restore. */
   subscriptions: Map<string, boolean>;
-}
-
-function sendFrame(socket: WebSocket, frame: Buffer): void {
-  if (socket.bufferedAmount > MAX_BUFFERED_BYTES) {
-    socket.terminate();
-  } else {
-    socket.send(frame, { binary: false });
-  }
 }
 
 function serializeEvent(event: ServerEvent): Buffer {
@@ -26,7 +16,7 @@ function serializeEvent(event: ServerEvent): Buffer {
 }
 
 export function closeSocket(socket: WebSocket, reason: CloseReason): void {
-  sendFrame(socket, serializeEvent({ type: 'connection.closing', reason }));
+  socket.send(serializeEvent({ type: 'connection.closing', reason }), { binary: false });
   socket.close(POLICY_VIOLATION_CLOSE_CODE, reason);
 }
 
@@ -34,10 +24,11 @@ export function closeSocket(socket: WebSocket, reason: CloseReason): void {
 export class RealtimeHub {
   readonly #connections = new Map<string, Connection>();
   readonly #userIdsByRoom = new Map<string, Set<string>>();
+  readonly #frameWriter = new FrameWriter();
 
-  addConnection(userId: string, socket: WebSocket): void {
+  addConnection(userId: string, recipient: Recipient): void {
     this.removeConnection(userId);
-    this.#connections.set(userId, { socket, subscriptions: new Map() });
+    this.#connections.set(userId, { ...recipient, subscriptions: new Map() });
   }
 
   removeConnection(userId: string): void {
@@ -93,13 +84,8 @@ export class RealtimeHub {
   }
 
   sendToUsers(userIds: Iterable<string>, event: ServerEvent): void {
-    const frame = serializeEvent(event);
-    for (const userId of userIds) {
-      const socket = this.getSocket(userId);
-      if (socket) {
-        sendFrame(socket, frame);
-      }
-    }
+    const connections = [...userIds].flatMap(userId => this.#connections.get(userId) ?? []);
+    this.#frameWriter.sendFrame(connections, serializeEvent(event));
   }
 
   /** Sends to the room's connected active members. */

@@ -1,4 +1,5 @@
 import type { IncomingMessage, Server } from 'node:http';
+import type { Duplex } from 'node:stream';
 
 import { WebSocket, WebSocketServer } from 'ws';
 
@@ -29,13 +30,13 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
     handleProtocols: protocols => protocols.has(SUBPROTOCOL) && SUBPROTOCOL,
   });
 
-  function registerConnection(userId: string, socket: WebSocket): void {
+  function registerConnection(userId: string, socket: WebSocket, transport: Duplex): void {
     const previousSocket = hub.getSocket(userId);
     if (previousSocket) {
       closeSocket(previousSocket, 'connection_replaced');
       domainEvents.emit('userDisconnected', userId);
     }
-    hub.addConnection(userId, socket);
+    hub.addConnection(userId, { socket, transport });
     socket.on('message', (frame: Buffer) => {
       if (socket.readyState === WebSocket.OPEN) {
         void dispatcher.dispatchFrame(userId, frame.toString());
@@ -55,7 +56,7 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
     if (socket.readyState !== WebSocket.OPEN) {
       return;
     }
-    registerConnection(userId, socket);
+    registerConnection(userId, socket, request.socket);
     const roomIds = await listActiveRoomIds(context.db, userId);
     if (hub.getSocket(userId) === socket) {
       hub.addInitialSubscriptions(userId, roomIds);

@@ -1,9 +1,9 @@
 import { api } from '../../api/generated';
-import { listenToEvent } from '../../app/listenToEvent';
 import type { StartListening } from '../../app/redux';
+import { refetchOnEvent } from '../rooms/audiencePacing';
 
 export function addScheduleListeners(startListening: StartListening): void {
-  listenToEvent(startListening, 'schedule.changed', (_event, { dispatch }) => {
+  refetchOnEvent(startListening, 'schedule.changed', (_roomId, { dispatch }) => {
     dispatch(api.util.invalidateTags(['ScheduledEvents']));
   });
 }

@@ -2,6 +2,7 @@ import { api, type Poll } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
 import type { StartListening } from '../../app/redux';
 import { mergeItems } from '../engage/lib/pages';
+import { refetchOnEvent } from '../rooms/audiencePacing';
 import { updateCachedPolls } from './pollsApi';
 
 const NOT_VOTED: Pick<Poll, 'ownOptionIndex'> = { ownOptionIndex: null };
@@ -18,7 +19,7 @@ export function addPollListeners(startListening: StartListening): void {
     }
   });
 
-  listenToEvent(startListening, 'leaderboard.changed', (_event, { dispatch }) => {
+  refetchOnEvent(startListening, 'leaderboard.changed', (_roomId, { dispatch }) => {
     dispatch(api.util.invalidateTags(['Leaderboard']));
   });
 }

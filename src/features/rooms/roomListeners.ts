@@ -1,6 +1,7 @@
 import { api } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
 import type { StartListening } from '../../app/redux';
+import { refetchOnEvent, selectLargeAudienceSize } from './audiencePacing';
 import { loadRoom, loadRooms } from './roomThunks';
 
 export function addRoomListeners(startListening: StartListening): void {
@@ -8,8 +9,8 @@ export function addRoomListeners(startListening: StartListening): void {
     dispatch(loadRooms()),
   );
 
-  listenToEvent(startListening, 'room.updated', (event, { dispatch }) =>
-    dispatch(loadRoom(event.roomId)),
+  refetchOnEvent(startListening, 'room.updated', (roomId, { dispatch }) =>
+    dispatch(loadRoom(roomId)),
   );
 
   // Also after a removal, which a response that is still on its way would undo.
@@ -17,7 +18,10 @@ export function addRoomListeners(startListening: StartListening): void {
     dispatch(loadRoom(event.roomId)),
   );
 
-  listenToEvent(startListening, 'members.changed', (_event, { dispatch }) => {
-    dispatch(api.util.invalidateTags(['Members']));
+  // A large audience changes every second, so its listeners follow only the count.
+  listenToEvent(startListening, 'members.changed', ({ roomId }, listenerApi) => {
+    if (selectLargeAudienceSize(listenerApi.getState(), roomId) === 0) {
+      listenerApi.dispatch(api.util.invalidateTags(['Members']));
+    }
   });
 }

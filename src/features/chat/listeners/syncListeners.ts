@@ -1,5 +1,6 @@
 import { getErrorCode } from '../../../api/errors';
 import type { StartListening } from '../../../app/redux';
+import { waitForRequestSlot } from '../../rooms/audiencePacing';
 import { readReported, selectRoomChat } from '../chatSlice';
 import { syncRoom } from '../historyThunks';
 import { addRoomWorker } from './addRoomWorker';
@@ -18,16 +19,17 @@ export function addSyncListeners(startListening: StartListening): void {
       const messageId = selectRoomChat(state, roomId).unreportedReadMessageId;
       return messageId ? { roomId, messageId } : null;
     },
-    async runTask(target, { dispatch, extra: { realtime } }) {
+    async runTask(target, listenerApi) {
+      await waitForRequestSlot(listenerApi, target.roomId);
       try {
-        await realtime.request({ type: 'chat.read', ...target });
+        await listenerApi.extra.realtime.request({ type: 'chat.read', ...target });
       } catch (error) {
         // A retry cannot succeed once the server has no trace of the message.
         if (getErrorCode(error) !== 'not_found') {
           throw error;
         }
       }
-      dispatch(readReported(target));
+      listenerApi.dispatch(readReported(target));
     },
   });
 }
