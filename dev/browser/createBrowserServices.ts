@@ -2,6 +2,7 @@ import { version } from '../../package.json';
 import type { PlatformServices } from '../../src/platform/services';
 import { FakeBilling } from '../FakeBilling';
 import { FakePush } from '../FakePush';
+import { browserAudioPlayer } from './browserAudioPlayer';
 import { browserAudioSession } from './browserAudioSession';
 import { browserBackgroundActivity, browserBackgroundPushToTalk } from './browserBackground';
 import { browserDateTimePicker } from './browserDateTimePicker';
@@ -25,6 +26,7 @@ export function createBrowserServices(): PlatformServices {
 
   return {
     appVersion: version,
+    audioPlayer: browserAudioPlayer,
     audioSession: browserAudioSession,
     backgroundActivity: browserBackgroundActivity,
     backgroundPushToTalk: browserBackgroundPushToTalk,

@@ -11,6 +11,7 @@ import { addMapListeners } from '../features/map/mapListeners';
 import { addNotificationListeners } from '../features/notifications/notificationListeners';
 import { addPollListeners } from '../features/polls/pollListeners';
 import { addQuestionListeners } from '../features/questions/questionListeners';
+import { addRecordingListeners } from '../features/recordings/recordingListeners';
 import { addReplayListeners } from '../features/replay/replayListeners';
 import { addReportListeners } from '../features/reports/reportListeners';
 import { addRoomListeners } from '../features/rooms/roomListeners';
@@ -33,6 +34,7 @@ export function addAppListeners(startListening: StartListening): void {
   addLiveListeners(startListening);
   addCallListeners(startListening);
   addConferenceListeners(startListening);
+  addRecordingListeners(startListening);
   addReplayListeners(startListening);
   addMapListeners(startListening);
   addRoomListeners(startListening);

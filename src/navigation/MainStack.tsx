@@ -16,6 +16,8 @@ import { EventEditorScreen } from '../screens/room/EventEditorScreen';
 import { HostToolsScreen } from '../screens/room/HostToolsScreen';
 import { MembersScreen } from '../screens/room/MembersScreen';
 import { PinnedMessagesScreen } from '../screens/room/PinnedMessagesScreen';
+import { RecordingScreen } from '../screens/room/RecordingScreen';
+import { RecordingsScreen } from '../screens/room/RecordingsScreen';
 import { RoomInfoScreen } from '../screens/room/RoomInfoScreen';
 import { SearchMessagesScreen } from '../screens/room/SearchMessagesScreen';
 import { SplashEditorScreen } from '../screens/room/SplashEditorScreen';
@@ -95,6 +97,12 @@ export function MainStack() {
           <Stack.Screen name="Members" component={MembersScreen} />
           <Stack.Screen name="TransferRoom" component={TransferRoomScreen} />
           <Stack.Screen name="HostTools" component={HostToolsScreen} />
+          <Stack.Screen name="Recordings" component={RecordingsScreen} />
+          <Stack.Screen
+            name="Recording"
+            component={RecordingScreen}
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="BannedPeople" component={BannedPeopleScreen} />
           <Stack.Screen name="SplashEditor" component={SplashEditorScreen} />
           <Stack.Screen

@@ -51,6 +51,8 @@ export type MainStackParams = {
   Members: { roomId: string };
   TransferRoom: { roomId: string };
   HostTools: { roomId: string; tab?: 'people' | 'invites' | 'log' | 'reports' };
+  Recordings: { roomId: string };
+  Recording: { roomId: string; recordingId: string };
   BannedPeople: { roomId: string };
   SplashEditor: { roomId: string };
   StageFullScreen: { roomId: string };

@@ -1,3 +1,4 @@
+import type { AudioPlayer } from './audioPlayer';
 import type { AudioSession } from './audioSession';
 import type { BackgroundActivity } from './backgroundActivity';
 import type { BackgroundPushToTalk } from './backgroundPushToTalk';
@@ -21,6 +22,7 @@ import type { WebView } from './webView';
 /** What the app needs from the phone. An entry point builds these and passes them in. */
 export interface PlatformServices {
   appVersion: string;
+  audioPlayer: AudioPlayer;
   audioSession: AudioSession;
   backgroundActivity: BackgroundActivity;
   backgroundPushToTalk: BackgroundPushToTalk;

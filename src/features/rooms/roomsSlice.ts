@@ -69,6 +69,10 @@ export const roomsSlice = createSlice({
       .addCase(getEventAction('stage.changed'), (state, { payload }) => {
         adapter.updateOne(state, { id: payload.roomId, changes: { state: payload.state } });
       })
+      .addCase(getEventAction('recording.toggled'), (state, { payload }) => {
+        const changes = { recordingStartedAt: payload.recordingStartedAt };
+        adapter.updateOne(state, { id: payload.roomId, changes });
+      })
       .addCase(getEventAction('room.deleted'), (state, { payload }) => {
         removeRoom(state, payload.roomId, 'deleted');
       })

@@ -11,6 +11,7 @@ import { createNotifeeDisplay } from './createNotifeeDisplay';
 import { createSentryReporter } from './createSentryReporter';
 import { FrameProcessorEffects } from './FrameProcessorEffects';
 import { keychainStorage } from './keychainStorage';
+import { nativeAudioPlayer } from './nativeAudioPlayer';
 import { nativeBilling } from './nativeBilling';
 import { nativeDateTimePicker } from './nativeDateTimePicker';
 import { nativeFileStore } from './nativeFileStore';
@@ -31,6 +32,7 @@ export function createNativeServices(config: AppConfig): PlatformServices {
   return {
     appVersion: `${getVersion()} (${getBuildNumber()})`,
     ...createBackgroundServices(crashReporter),
+    audioPlayer: nativeAudioPlayer,
     audioSession: new RoutedAudioSession(NativeAudioSession, crashReporter),
     billing: nativeBilling,
     crashReporter,

@@ -9,6 +9,7 @@ import { refreshSendPermissions } from '../call/sendPermissions.js';
 import { openLiveRoom } from '../live/roomLifecycle.js';
 import { publishMembershipChange } from '../members.js';
 import { hasPermission, requirePermission } from '../permissions.js';
+import { finishRecording } from '../recordings/capture.js';
 import { requireModeInTier } from '../tiers.js';
 import { publishHandQueue, removeHands } from './hands.js';
 import { endSplash, getSplash, startSplash } from './splashes.js';
@@ -62,6 +63,9 @@ export async function applyBroadcastState(
     state,
     splash: getSplash(context, roomId),
   });
+  if (state === 'ended') {
+    await finishRecording(context, roomId);
+  }
 }
 
 export function setBroadcastState(

@@ -1,13 +1,7 @@
-import Clipboard from '@react-native-clipboard/clipboard';
-import Check from 'lucide-react-native/icons/check';
-import Copy from 'lucide-react-native/icons/copy';
-import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Invite } from '../../../api/generated';
-import { useDependencies } from '../../../app/dependencies';
-import { Button } from '../../../components/Button';
+import { LinkActions } from '../../../components/LinkActions';
 import { QrCode } from '../../../components/QrCode';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
@@ -17,14 +11,7 @@ import { formatInviteCode } from '../lib/inviteCode';
 export function InviteDetails({ invite }: { invite: Invite }) {
   const styles = useStyles();
   const room = useRoom();
-  const { systemUi } = useDependencies().services;
   const qrSize = Math.max(120, Math.min(184, useWindowDimensions().height * 0.22));
-  const [isCopied, setIsCopied] = useState(false);
-
-  function copyLink() {
-    Clipboard.setString(invite.url);
-    setIsCopied(true);
-  }
 
   return (
     <>
@@ -41,17 +28,7 @@ export function InviteDetails({ invite }: { invite: Invite }) {
           {formatInviteCode(invite.code)}
         </Text>
       </View>
-      <Button
-        label="Share link"
-        icon={Share}
-        onPress={() => systemUi.shareText(`Join “${room.name}” on Squelch: ${invite.url}`)}
-      />
-      <Button
-        label={isCopied ? 'Copied' : 'Copy link'}
-        icon={isCopied ? Check : Copy}
-        variant="secondary"
-        onPress={copyLink}
-      />
+      <LinkActions url={invite.url} introduction={`Join “${room.name}” on Squelch`} />
     </>
   );
 }

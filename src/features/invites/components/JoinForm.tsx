@@ -1,5 +1,6 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Lock from 'lucide-react-native/icons/lock';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
@@ -8,6 +9,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { getErrorCode } from '../../../api/errors';
 import { Badge } from '../../../components/Badge';
+import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ErrorState } from '../../../components/ErrorState';
@@ -16,6 +18,7 @@ import { ScrollBody } from '../../../components/ScrollBody';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
+import { AI_DISCLOSURE } from '../../assistant/aiDisclosure';
 import { AccessNotice, type AccessReason } from '../../rooms/components/AccessNotice';
 import { PasswordField } from '../../rooms/components/PasswordField';
 import { RoomSummary } from '../../rooms/components/RoomSummary';
@@ -93,6 +96,7 @@ export function JoinForm({ target, onJoined }: Props) {
         <RoomSummary room={room} />
         <View style={styles.badges}>
           {room.state === 'live' && <Badge label="Live" tone="receive" hasDot />}
+          {room.recordingStartedAt !== null && <Badge label="Being recorded" tone="error" hasDot />}
           {room.encrypted && <Badge label="Encrypted" icon={Lock} />}
           {room.waitingRoom && <Badge label="A host lets you in" icon={DoorOpen} />}
         </View>
@@ -100,6 +104,9 @@ export function JoinForm({ target, onJoined }: Props) {
           People in the room see your name and photo, never your email.
         </Text>
       </Card>
+      {room.usesAi && !isKeyboardVisible && (
+        <Banner icon={Sparkles} message={`AI features are on. ${AI_DISCLOSURE}`} />
+      )}
       {room.hasPassword && !room.hasJoined && (
         <PasswordField control={control} onSubmit={submitForm} />
       )}

@@ -9,6 +9,7 @@ import { IconButton } from '../../../components/IconButton';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { makeStyles } from '../../../theme/theme';
 import { listeningStopped } from '../../live/liveSlice';
+import { RecordingIndicator } from '../../recordings/components/RecordingIndicator';
 import { CompactTalkButton } from '../../talk/components/CompactTalkButton';
 import { useCurrentSpeaker } from '../../talk/useCurrentSpeaker';
 import { RoomRow } from './RoomRow';
@@ -30,6 +31,13 @@ export function AudibleRoomCard({ room }: { room: Room }) {
       <SectionHeader title={speaker?.title ?? 'You’re in'} />
       <Card style={styles.card}>
         <RoomRow room={room} />
+        {room.recordingStartedAt ? (
+          <RecordingIndicator
+            startedAt={room.recordingStartedAt}
+            label="Being recorded"
+            style={styles.indicator}
+          />
+        ) : null}
         {room.mode === 'walkie' ? (
           <View style={styles.controls}>
             <View style={styles.talkButton}>
@@ -47,6 +55,7 @@ export function AudibleRoomCard({ room }: { room: Room }) {
 
 const useStyles = makeStyles(({ spacing }) => ({
   card: { gap: 0, paddingTop: spacing.xs },
+  indicator: { marginBottom: spacing.md },
   controls: { flexDirection: 'row', gap: spacing.sm },
   talkButton: { flex: 1 },
 }));

@@ -2,11 +2,13 @@ import Compass from 'lucide-react-native/icons/compass';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import Timer from 'lucide-react-native/icons/timer';
 
 import type { Room } from '../../../api/generated';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
+import { AI_DISCLOSURE } from '../../assistant/aiDisclosure';
 import { getMessageExpiryOption } from '../lib/messageExpiry';
 import { useRoom } from '../RoomContext';
 
@@ -49,6 +51,9 @@ export function RoomDetails() {
           title="Messages disappear"
           subtitle={`${getMessageExpiryOption(room.messageTtlSec).label} after they’re sent.`}
         />
+      )}
+      {room.usesAi && (
+        <ListRow icon={Sparkles} title="AI features are on" subtitle={AI_DISCLOSURE} />
       )}
     </ListCard>
   );

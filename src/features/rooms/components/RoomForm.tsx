@@ -2,6 +2,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type Control, Controller, useController, useForm, useWatch } from 'react-hook-form';
 
 import { getErrorMessage } from '../../../api/errorMessages';
@@ -25,7 +26,7 @@ import { TurnLimitCard } from './TurnLimitCard';
 
 interface SettingSwitchProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle'> {
   control: Control<NewRoom>;
-  name: 'encrypted' | 'hidden' | 'waitingRoom' | 'replayEnabled';
+  name: 'encrypted' | 'hidden' | 'waitingRoom' | 'replayEnabled' | 'aiEnabled';
 }
 
 function SettingSwitch({ control, name, ...props }: SettingSwitchProps) {
@@ -48,7 +49,8 @@ interface Props {
 }
 
 export function RoomForm({ room, submitLabel, onSubmit }: Props) {
-  const { roomNameMaxLength, turnLimitDefaultSec } = useCurrentUser().inputLimits;
+  const user = useCurrentUser();
+  const { roomNameMaxLength, turnLimitDefaultSec } = user.inputLimits;
   const { control, formState, handleSubmit, setError } = useForm<NewRoom>({
     defaultValues: {
       name: room?.name ?? '',
@@ -60,6 +62,7 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
       password: undefined,
       messageTtlSec: getMessageExpiryOption(room?.messageTtlSec).value,
       replayEnabled: room?.replayEnabled ?? true,
+      aiEnabled: room?.aiEnabled ?? true,
     },
   });
   const { errors, isDirty, isSubmitting } = formState;
@@ -136,6 +139,15 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
             icon={RotateCcw}
             title="Replay"
             subtitle="Hear the last 15 minutes again"
+          />
+        )}
+        {(room ?? user).limits.ai && !isEncrypted && (
+          <SettingSwitch
+            control={control}
+            name="aiEnabled"
+            icon={Sparkles}
+            title="AI features"
+            subtitle="Transcripts, summaries and @assistant"
           />
         )}
       </ListCard>

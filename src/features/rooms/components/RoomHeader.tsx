@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { useAppSelector } from '../../../app/redux';
 import { Header, type HeaderProps } from '../../../components/Header';
 import { selectIsOffline } from '../../connection/connectionSlice';
+import { RoomRecordingBar } from '../../recordings/components/RoomRecordingBar';
 import { describeAttendance } from '../lib/roomLabels';
 import { useRoom } from '../RoomContext';
 import { RoomMenu } from './RoomMenu';
@@ -18,14 +19,17 @@ export function RoomHeader({
   const liveColor = room.state === 'live' ? 'receive' : undefined;
 
   return (
-    <Header
-      title={room.name}
-      subtitle={isOffline ? 'Reconnecting…' : (subtitle ?? describeAttendance(room))}
-      badge={isOffline ? undefined : badge}
-      statusColor={isOffline ? 'warning' : liveColor}
-    >
-      {children}
-      <RoomMenu />
-    </Header>
+    <>
+      <Header
+        title={room.name}
+        subtitle={isOffline ? 'Reconnecting…' : (subtitle ?? describeAttendance(room))}
+        badge={isOffline ? undefined : badge}
+        statusColor={isOffline ? 'warning' : liveColor}
+      >
+        {children}
+        <RoomMenu />
+      </Header>
+      <RoomRecordingBar />
+    </>
   );
 }

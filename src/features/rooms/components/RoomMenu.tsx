@@ -1,3 +1,5 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -11,6 +13,7 @@ import { MenuSheet } from '../../../components/MenuSheet';
 import { useMainNavigation } from '../../../navigation/types';
 import { formatCount } from '../../../utils/format';
 import { useHostTasks } from '../../moderation/useHostTasks';
+import { useRecordingControls } from '../../recordings/useRecordingControls';
 import { useRoom } from '../RoomContext';
 
 export function RoomMenu() {
@@ -18,6 +21,7 @@ export function RoomMenu() {
   const navigation = useMainNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const { waitingMembers, reportCount } = useHostTasks();
+  const { canRecord, isRecording, startRecording } = useRecordingControls();
   const hostTasks = [
     waitingMembers.length > 0 && `${waitingMembers.length} waiting`,
     reportCount > 0 && formatCount(reportCount, 'report'),
@@ -51,6 +55,18 @@ export function RoomMenu() {
             subtitle: hostTasks,
             icon: Shield,
             onPress: () => navigation.navigate('HostTools', { roomId }),
+          },
+          canRecord &&
+            !isRecording && {
+              title: 'Start recording',
+              subtitle: 'Everyone in the room will see it',
+              icon: CircleDot,
+              onPress: () => void startRecording(),
+            },
+          {
+            title: 'Recordings',
+            icon: AudioLines,
+            onPress: () => navigation.navigate('Recordings', { roomId }),
           },
           permissions.includes('editRoom') && {
             title: 'Edit room',

@@ -30,7 +30,8 @@ function selectChannel(state: RootState): TalkChannel | null {
   }
   return {
     roomId: room.id,
-    roomName: room.name,
+    // The Lock Screen and the notification can start a turn, and show only this text.
+    roomName: room.recordingStartedAt ? `Recording · ${room.name}` : room.name,
     canTalk: !selectTalkRestriction(state),
     isConnected: state.live.isSuspended || !selectIsOffline(state),
   };

@@ -1,0 +1,23 @@
+import type { Language } from '../../../api/generated';
+
+export const LANGUAGE_NAMES: Record<Language, { english: string; native: string }> = {
+  en: { english: 'English', native: 'English' },
+  es: { english: 'Spanish', native: 'Español' },
+  fr: { english: 'French', native: 'Français' },
+  de: { english: 'German', native: 'Deutsch' },
+  pt: { english: 'Portuguese', native: 'Português' },
+  ja: { english: 'Japanese', native: '日本語' },
+  zh: { english: 'Chinese', native: '中文' },
+  ar: { english: 'Arabic', native: 'العربية' },
+};
+
+/** Formats as "45 s", "24 min" or "1 h 5 min". */
+export function formatLength(durationSec: number): string {
+  if (durationSec < 60) {
+    return `${Math.floor(durationSec)} s`;
+  }
+  const totalMinutes = Math.round(durationSec / 60);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
+}

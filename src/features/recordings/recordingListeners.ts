@@ -1,0 +1,37 @@
+import { api } from '../../api/generated';
+import { listenToEvent } from '../../app/listenToEvent';
+import { matchChange, type RootState, type StartListening } from '../../app/redux';
+import { toStoredFile } from '../chat/lib/messageContent';
+import { selectAudibleRoom } from '../live/liveSelectors';
+import { signedOut } from '../session/sessionSlice';
+import { toastShown } from '../toast/toastSlice';
+import { toExportFile } from './lib/toExportFile';
+
+function selectIsAudibleRoomRecorded(state: RootState): boolean {
+  return Boolean(selectAudibleRoom(state)?.recordingStartedAt);
+}
+
+export function addRecordingListeners(startListening: StartListening): void {
+  listenToEvent(startListening, 'recording.changed', (_event, { dispatch }) => {
+    dispatch(api.util.invalidateTags(['Recordings']));
+  });
+
+  // A room stays audible on screens that have no indicator, such as Settings.
+  startListening({
+    predicate: matchChange(selectIsAudibleRoomRecorded),
+    effect(_action, { dispatch, getState }) {
+      if (selectIsAudibleRoomRecorded(getState())) {
+        dispatch(toastShown('The room you’re in is being recorded'));
+      }
+    },
+  });
+
+  // The next launch also deletes a downloaded export, because no message refers to it.
+  startListening({
+    matcher: api.endpoints.getRecordingExport.matchFulfilled,
+    async effect({ payload }, { extra, take }) {
+      await take(signedOut.match);
+      await extra.services.fileStore.deleteFile(toStoredFile(toExportFile(payload)).key);
+    },
+  });
+}

@@ -1,0 +1,17 @@
+import { type Recording, useRetryRecordingMutation } from '../../api/generated';
+import { useRoom } from '../rooms/RoomContext';
+import { useToast } from '../toast/useToast';
+
+/** Returns a function that processes `recording` again, if the user may do that. */
+export function useRecordingRetry({
+  id: recordingId,
+  roomId,
+}: Recording): (() => void) | undefined {
+  const { permissions } = useRoom();
+  const { showError } = useToast();
+  const [retryRecording] = useRetryRecordingMutation();
+
+  return permissions.includes('record')
+    ? () => void retryRecording({ roomId, recordingId }).unwrap().catch(showError)
+    : undefined;
+}

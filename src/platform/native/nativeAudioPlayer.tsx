@@ -1,0 +1,46 @@
+import { useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import Video, { type VideoRef } from 'react-native-video';
+
+import type { AudioPlayer, AudioPlayerProps } from '../audioPlayer';
+
+function Player({
+  ref,
+  source,
+  isPlaying,
+  rate,
+  isRoomAudible,
+  onLoad,
+  onProgress,
+  onInterruption,
+  onEnd,
+  onError,
+}: AudioPlayerProps) {
+  const videoRef = useRef<VideoRef>(null);
+  useImperativeHandle(ref, () => ({ seekTo: positionSec => videoRef.current?.seek(positionSec) }));
+
+  return (
+    <Video
+      ref={videoRef}
+      source={source}
+      paused={!isPlaying}
+      rate={rate}
+      disableAudioSessionManagement={isRoomAudible}
+      disableFocus={isRoomAudible}
+      ignoreSilentSwitch="ignore"
+      playInBackground
+      playWhenInactive
+      onLoad={onLoad}
+      onProgress={({ currentTime }) => onProgress(currentTime)}
+      onAudioBecomingNoisy={onInterruption}
+      onAudioFocusChanged={({ hasAudioFocus }) => !hasAudioFocus && onInterruption()}
+      onEnd={onEnd}
+      onError={onError}
+      style={styles.hidden}
+    />
+  );
+}
+
+export const nativeAudioPlayer: AudioPlayer = { Player };
+
+const styles = StyleSheet.create({ hidden: { position: 'absolute', width: 0, height: 0 } });
