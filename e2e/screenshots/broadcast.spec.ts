@@ -6,7 +6,15 @@ import { openSlideDeck, SPEAKER_OFFER } from '../../server/test/createPodiumRoom
 import { startTcpProxy } from '../../server/test/startTcpProxy.js';
 import { TestParticipant } from '../../server/test/TestParticipant.js';
 import { captureScreen } from '../support/captureScreen.js';
-import { createEllipse, drawOnPage, getDocumentPage, pickPdf, test } from '../support/stage.js';
+import {
+  createEllipse,
+  drawOnPage,
+  getDocumentPage,
+  pickPdf,
+  startBroadcast,
+  test,
+} from '../support/stage.js';
+import { addVideoProbe } from '../support/videoProbe.js';
 
 const PEAK_CIRCLE = createEllipse({ x: 0.575, y: 0.42 }, 0.105, 0.1);
 
@@ -111,4 +119,15 @@ test('broadcast restrictions', async ({ podium }) => {
   await phone.getButton('Back').click();
   await phone.openRoom(name);
   await captureScreen(phone, 'stage-not-listening');
+});
+
+test('broadcast with a shared screen', async ({ podium }) => {
+  await startBroadcast(await podium.host.connect(), podium.roomId);
+  await podium.host.moderateMember(podium.roomId, 'role', podium.listener, 'presenter');
+  const host = await podium.enter(podium.host, { prepare: page => addVideoProbe(page, 'white') });
+  const presenter = await podium.enter(podium.listener);
+  await host.getButton('Share your screen').click();
+  await presenter.getButton('Full screen').waitFor();
+  await captureScreen(host, 'stage-sharing-screen');
+  await captureScreen(presenter, 'stage-shared-screen');
 });

@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+
 import sharp from 'sharp';
 
 import { createPdf, createSlideDeck, drawText } from '../../server/dev/samplePdf.js';
@@ -7,7 +9,7 @@ import {
   dragOnPage,
   drawOnPage,
   getDocumentPage,
-  pickPdf,
+  pickFile,
   presentPdf,
   startBroadcast,
   test,
@@ -155,7 +157,10 @@ test('a locked, corrupt or oversized PDF is explained and cannot be presented', 
   const host = await podium.enter(podium.host);
 
   for (const [message, pdf] of cases) {
-    await pickPdf(host, pdf);
+    // Playwright takes many seconds to pass a large buffer to the browser.
+    const path = test.info().outputPath('Crowd plan.pdf');
+    await writeFile(path, pdf);
+    await pickFile(host, 'Present a document', path);
     await expect(host.getText(message)).toBeVisible();
     await expect(host.getButton('Present')).toBeHidden();
     await host.getButton('Close').click();

@@ -10,8 +10,9 @@ export const POINTER_COLORS = { dot: '#FF2233', halo: 'rgba(255, 34, 51, 0.24)' 
 
 export const PAPER_COLOR = '#FFFFFF';
 
-/** The default splash screens. Text on them is `onMedia`. */
-export const SPLASH_COLORS = {
+/** The backdrop of the stage and its default splash screens. Text on it is `onMedia`. */
+export const ARTWORK_COLORS = {
   opening: { top: '#161B5C', bottom: '#4450CE', glow: '#FF8347' },
+  live: { top: '#0B1030', bottom: '#161B5C', glow: '#4450CE' },
   closing: { top: '#070A1A', bottom: '#3A2A86', glow: '#919DFF' },
 } as const;

@@ -36,13 +36,13 @@ function selectVolume(state: RootState): number {
   return state.splash.isMuted || selectIsMicrophoneOn(state) ? 0 : MAX_VOLUME;
 }
 
-async function playUntil({ delay, getState }: ListenerApi, sound: Sound | void, endsAtMs: number) {
-  sound?.setVolume(selectVolume(getState()));
+async function playUntil(listenerApi: ListenerApi, sound: Sound | void, endsAtMs: number) {
+  sound?.setVolume(selectVolume(listenerApi.getState()));
   sound?.play();
   while (Date.now() < endsAtMs) {
     const fadeRatio = Math.min(1, (endsAtMs - Date.now()) / FADE_DURATION_MS);
-    sound?.setVolume(selectVolume(getState()) * Math.max(0, fadeRatio));
-    await delay(VOLUME_INTERVAL_MS);
+    sound?.setVolume(selectVolume(listenerApi.getState()) * Math.max(0, fadeRatio));
+    await listenerApi.delay(VOLUME_INTERVAL_MS);
   }
 }
 
@@ -51,24 +51,29 @@ export function addSplashListeners(startListening: StartListening): void {
 
   // Listeners download the music as they arrive, instead of all at once when the broadcast starts.
   startListening({
-    predicate: matchChange(state => selectStageRoom(state)?.splashMusicUrl),
-    async effect(_action, { extra, getState }) {
-      await downloadQueue.run(() => fetchMusic(extra, selectStageRoom(getState())));
+    predicate: matchChange(
+      state => state.live.isMediaConnected && selectStageRoom(state)?.splashMusicUrl,
+    ),
+    async effect(_action, listenerApi) {
+      const state = listenerApi.getState();
+      if (state.live.isMediaConnected) {
+        await downloadQueue.run(() => fetchMusic(listenerApi.extra, selectStageRoom(state)));
+      }
     },
   });
 
   startListening({
     predicate: matchChange(selectSplashPlayback),
     async effect(_action, listenerApi) {
-      const { cancelActiveListeners, dispatch, extra, getState, throwIfCancelled } = listenerApi;
+      const { cancelActiveListeners, dispatch, extra, throwIfCancelled } = listenerApi;
       cancelActiveListeners();
-      const playback = selectSplashPlayback(getState());
+      const playback = selectSplashPlayback(listenerApi.getState());
       if (!playback) {
         return;
       }
       const endsAtMs = Date.now() + playback.remainingMs;
       const sound = await downloadQueue
-        .run(() => fetchMusic(extra, selectRoom(getState(), playback.roomId)))
+        .run(() => fetchMusic(extra, selectRoom(listenerApi.getState(), playback.roomId)))
         .then(source => extra.services.soundPlayer.loadSound(source))
         .catch(extra.services.crashReporter.reportError);
       try {

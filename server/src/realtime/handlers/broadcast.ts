@@ -6,12 +6,8 @@ import {
   turnPage,
 } from '../../services/broadcast/documents.js';
 import { lowerHand, raiseHand } from '../../services/broadcast/hands.js';
-import {
-  leaveStage,
-  setBroadcastState,
-  skipSplash,
-  syncStage,
-} from '../../services/broadcast/stage.js';
+import { skipSplash } from '../../services/broadcast/splashes.js';
+import { leaveStage, setBroadcastState, syncStage } from '../../services/broadcast/stage.js';
 import type { EventHandlers } from './types.js';
 
 export const broadcastHandlers: EventHandlers<'stage' | 'hand' | 'doc'> = {

@@ -100,10 +100,11 @@ describe('going live', () => {
     expect(splash.remainingMs).toBeLessThanOrEqual(7000);
   });
 
-  it('announces the end of the splash', async () => {
-    const { hostSocket } = await createBroadcast();
-
+  it('has no splash after 10 seconds', async () => {
+    const { hostSocket, roomId } = await createBroadcast();
     server.clock.advance(10_000);
+
+    hostSocket.send({ type: 'stage.sync', roomId });
 
     expect((await hostSocket.waitForEvent('stage.splash')).splash).toBeNull();
   });

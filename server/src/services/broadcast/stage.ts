@@ -12,11 +12,11 @@ import { hasPermission, requirePermission } from '../permissions.js';
 import { finishRecording } from '../recordings/capture.js';
 import { requireModeInTier } from '../tiers.js';
 import { publishHandQueue, removeHands } from './hands.js';
-import { endSplash, getSplash, startSplash } from './splashes.js';
+import { getSplash, startSplash } from './splashes.js';
 
 type BroadcastState = 'live' | 'ended';
 
-/** Returns `undefined` if the room already has `state`. */
+/** Returns `undefined` if there is nothing to start or end. */
 function storeBroadcastState(
   { clock, db }: ServerContext,
   userId: string,
@@ -31,7 +31,7 @@ function storeBroadcastState(
       roomId,
       'controlBroadcast',
     );
-    if (room.state === state) {
+    if (room.state === state || (room.state === 'idle' && state === 'ended')) {
       return undefined;
     }
     if (state === 'live') {
@@ -81,15 +81,6 @@ export function setBroadcastState(
       await applyBroadcastState(context, roomId, state);
     }
   });
-}
-
-export async function skipSplash(
-  context: ServerContext,
-  userId: string,
-  roomId: string,
-): Promise<void> {
-  await requirePermission(context.db, userId, roomId, 'controlBroadcast');
-  endSplash(context, roomId);
 }
 
 export async function syncStage(

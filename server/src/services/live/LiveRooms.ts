@@ -47,7 +47,7 @@ export interface LiveRoom {
   floor?: Floor;
   /** The recording that the relay is writing. */
   recordingId?: string;
-  splash?: { kind: Splash['kind']; endsAtMs: number; cancelTimer: CancelTimer };
+  splash?: { kind: Splash['kind']; endsAtMs: number };
   cancelIdleTimer?: CancelTimer;
 }
 

@@ -2,7 +2,6 @@ import type { ServerContext } from '../../context.js';
 import type { RoomRow } from '../../db/tables/rooms.js';
 import { deleteRoomListeners } from '../../repositories/channelListeners.js';
 import { findRoom } from '../../repositories/rooms.js';
-import { endSplash } from '../broadcast/splashes.js';
 import { syncRelayRecording } from '../recordings/syncRelayRecording.js';
 import { endTurn } from './endTurn.js';
 import type { LiveRoom } from './LiveRooms.js';
@@ -31,7 +30,6 @@ export async function closeLiveRoom(context: ServerContext, roomId: string): Pro
     return;
   }
   await endTurn(context, roomId, 'disconnected');
-  endSplash(context, roomId);
   liveRoom.cancelIdleTimer?.();
   context.liveRooms.rooms.delete(roomId);
   context.relay.closeRoom(roomId);

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { StageDocument } from '../../../api/generated';
@@ -21,6 +22,7 @@ export function DocumentCard({ stageDocument }: { stageDocument: StageDocument }
   const file = useAppSelector(selectDocumentFile);
   const { pageIndex, pageCount } = stageDocument;
   const viewer = usePdfViewer(file, pageIndex);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <>

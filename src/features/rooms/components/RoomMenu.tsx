@@ -1,6 +1,7 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Shield from 'lucide-react-native/icons/shield';
@@ -67,6 +68,11 @@ export function RoomMenu() {
             title: 'Recordings',
             icon: AudioLines,
             onPress: () => navigation.navigate('Recordings', { roomId }),
+          },
+          permissions.includes('controlBroadcast') && {
+            title: 'Splash screens',
+            icon: Images,
+            onPress: () => navigation.navigate('SplashEditor', { roomId }),
           },
           permissions.includes('editRoom') && {
             title: 'Edit room',

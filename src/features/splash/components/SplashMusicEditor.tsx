@@ -20,7 +20,7 @@ export function SplashMusicEditor() {
       <ListRow
         icon={Music}
         title={splashMusicName ?? 'Squelch theme'}
-        subtitle="Plays on both screens"
+        subtitle="Both screens"
         trailing={
           <Button
             label="Change"

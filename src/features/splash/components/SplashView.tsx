@@ -6,8 +6,8 @@ import { ServerImage } from '../../../components/ServerImage';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { useRoom } from '../../rooms/RoomContext';
+import { StageArtwork } from '../../stage/components/StageArtwork';
 import { SPLASH_IMAGE_FIELDS } from '../splashFields';
-import { SplashArtwork } from './SplashArtwork';
 
 const TEXTS = {
   opening: { label: 'Opening screen', greeting: 'Welcome to' },
@@ -36,7 +36,7 @@ export function SplashView({ kind, style, children }: PropsWithChildren<Props>) 
           </>
         ) : (
           <>
-            <SplashArtwork kind={kind} />
+            <StageArtwork variant={kind} />
             <View style={styles.titles}>
               <Text variant="bodyStrong" color="onMedia" align="center" maxFontSizeMultiplier={1.3}>
                 {TEXTS[kind].greeting}

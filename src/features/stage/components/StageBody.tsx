@@ -1,5 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 
+import { Card } from '../../../components/Card';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { makeStyles } from '../../../theme/theme';
 import { SharedScreen } from '../../call/components/SharedScreen';
@@ -7,12 +8,13 @@ import { DocumentCard } from '../../documents/components/DocumentCard';
 import { OpenPollCard } from '../../polls/components/OpenPollCard';
 import { useRoom } from '../../rooms/RoomContext';
 import { usePresentation } from '../usePresentation';
+import { AudioStage } from './AudioStage';
 import { ContentCaption } from './ContentCaption';
 import { HandQueueCard } from './HandQueueCard';
 import { ListenerControls } from './ListenerControls';
 import { OffAirCard } from './OffAirCard';
-import { SpeakerCard } from './SpeakerCard';
 import { SpeakerControls } from './SpeakerControls';
+import { SpeakerGrid } from './SpeakerGrid';
 import { StageNotice } from './StageNotice';
 import { StageSplash } from './StageSplash';
 
@@ -35,7 +37,7 @@ export function StageBody() {
       <View style={[styles.group, fillsHeight && styles.filling, isLandscape && styles.column]}>
         <StageNotice />
         {presentation.type === 'splash' && <StageSplash />}
-        {presentation.type === 'speakers' && <SpeakerCard isExpanded />}
+        {presentation.type === 'speakers' && <AudioStage />}
         {presentation.type === 'document' && (
           <DocumentCard
             key={presentation.stageDocument.id}
@@ -51,9 +53,14 @@ export function StageBody() {
       </View>
       <View style={[styles.group, isLandscape && styles.column]}>
         {isLandscape && controls}
-        {permissions.includes('moderate') && <HandQueueCard />}
-        {state === 'live' ? presentation.type !== 'speakers' && <SpeakerCard /> : <OffAirCard />}
+        {state !== 'live' && <OffAirCard />}
         <OpenPollCard />
+        {permissions.includes('moderate') && <HandQueueCard />}
+        {state === 'live' && presentation.type !== 'speakers' && (
+          <Card style={styles.speakers}>
+            <SpeakerGrid />
+          </Card>
+        )}
       </View>
     </ScrollBody>
   );
@@ -65,5 +72,6 @@ const useStyles = makeStyles(({ spacing }) => ({
   group: { gap: spacing.md },
   filling: { flexGrow: 1 },
   column: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  speakers: { paddingHorizontal: spacing.sm },
   sharedScreen: { flexGrow: 1, minHeight: 220 },
 }));

@@ -10,8 +10,7 @@ import Svg, {
   Stop,
 } from 'react-native-svg';
 
-import type { SplashKind } from '../../../api/generated';
-import { SPLASH_COLORS } from '../../../theme/stageColors';
+import { ARTWORK_COLORS } from '../../../theme/stageColors';
 import { useTheme } from '../../../theme/theme';
 
 const SIZE = 400;
@@ -26,10 +25,10 @@ const WAVEFORM_PATH = Array.from({ length: BAR_COUNT }, (_, index) => {
   return `M${position * SIZE} ${SIZE}v${-height.toFixed(1)}`;
 }).join('');
 
-/** The default design: a signal that spreads from the horizon. Fills its parent. */
-export function SplashArtwork({ kind }: { kind: SplashKind }) {
+/** A signal that spreads from the horizon. Fills its parent. */
+export function StageArtwork({ variant }: { variant: keyof typeof ARTWORK_COLORS }) {
   const { onMedia } = useTheme().colors;
-  const { top, bottom, glow } = SPLASH_COLORS[kind];
+  const { top, bottom, glow } = ARTWORK_COLORS[variant];
   const id = useId();
 
   return (
@@ -65,13 +64,15 @@ export function SplashArtwork({ kind }: { kind: SplashKind }) {
           strokeOpacity={18 / radius}
         />
       ))}
-      <Path
-        d={WAVEFORM_PATH}
-        stroke={onMedia}
-        strokeOpacity={0.55}
-        strokeWidth={4}
-        strokeLinecap="round"
-      />
+      {variant !== 'live' && (
+        <Path
+          d={WAVEFORM_PATH}
+          stroke={onMedia}
+          strokeOpacity={0.55}
+          strokeWidth={4}
+          strokeLinecap="round"
+        />
+      )}
     </Svg>
   );
 }

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import type { CallParticipant, Role } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
 import { Avatar } from '../../../components/Avatar';
-import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { MenuSheet } from '../../../components/MenuSheet';
@@ -90,8 +89,8 @@ function EmptyStage({ avatarSize }: { avatarSize: number }) {
   );
 }
 
-/** The people on stage. With `isExpanded` it fills the space that a document would take. */
-export function SpeakerCard({ isExpanded }: { isExpanded?: boolean }) {
+/** The people on stage, hosts first. */
+export function SpeakerGrid({ isLarge }: { isLarge?: boolean }) {
   const styles = useStyles();
   const canModerate = useRoom().permissions.includes('moderate');
   const { moderateMember } = useModeration();
@@ -99,11 +98,11 @@ export function SpeakerCard({ isExpanded }: { isExpanded?: boolean }) {
   const speakers = [...useAppSelector(selectParticipants)].sort(
     (first, second) => ROLE_ORDER.indexOf(first.role) - ROLE_ORDER.indexOf(second.role),
   );
-  const avatarSize = isExpanded && speakers.length <= 4 ? 96 : 60;
+  const avatarSize = isLarge && speakers.length <= 4 ? 96 : 60;
 
   return (
     <>
-      <Card style={[styles.card, isExpanded && styles.expandedCard]}>
+      <View style={styles.grid}>
         {speakers.length === 0 && <EmptyStage avatarSize={avatarSize} />}
         {speakers.map(speaker => (
           <Speaker
@@ -117,7 +116,7 @@ export function SpeakerCard({ isExpanded }: { isExpanded?: boolean }) {
             }
           />
         ))}
-      </Card>
+      </View>
       {selectedSpeaker && (
         <MenuSheet
           isOpen
@@ -137,16 +136,13 @@ export function SpeakerCard({ isExpanded }: { isExpanded?: boolean }) {
 }
 
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({
-  card: {
+  grid: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignContent: 'center',
     justifyContent: 'space-evenly',
     columnGap: spacing.xs,
     rowGap: spacing.lg,
-    paddingHorizontal: spacing.sm,
   },
-  expandedCard: { flexGrow: 1, rowGap: spacing.xl },
   speaker: { alignItems: 'center' },
   avatar: { marginTop: spacing.xs, marginBottom: spacing.sm },
   muteBadge: {
