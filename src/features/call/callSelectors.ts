@@ -9,6 +9,11 @@ export function selectCallRoom(state: RootState): Room | undefined {
   return room?.mode === 'walkie' ? undefined : room;
 }
 
+export function selectIsCallOnScreen(state: RootState): boolean {
+  const screen = state.notifications.focusedScreen;
+  return screen?.name === 'Live' && screen.roomId === selectCallRoom(state)?.id;
+}
+
 /** The id of the call's room while media can flow. */
 export function selectConnectedCallId(state: RootState): string | undefined {
   return state.live.isMediaConnected ? selectCallRoom(state)?.id : undefined;

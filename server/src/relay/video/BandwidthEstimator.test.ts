@@ -13,7 +13,11 @@ function createSimulation() {
   let nowMs = 0;
   let busyUntilMs = 0;
 
-  return function runLink(durationMs, { capacity = 1e8, lossInterval = Infinity } = {}) {
+  return function runLink(
+    durationMs,
+    { capacity = 1e8, lossInterval = Infinity, stallMs = 0 } = {},
+  ) {
+    busyUntilMs += stallMs;
     let maxQueueDelayMs = 0;
     for (let count = 1; count <= durationMs / PACKET_INTERVAL_MS; count++) {
       nowMs += PACKET_INTERVAL_MS;
@@ -24,7 +28,7 @@ function createSimulation() {
       busyUntilMs = Math.max(busyUntilMs, nowMs) + (isLost ? 0 : (sizeBytes * 8000) / capacity);
       maxQueueDelayMs = Math.max(maxQueueDelayMs, busyUntilMs - nowMs);
       const receivedAtMs = isLost ? undefined : busyUntilMs;
-      estimator.addDeliveries([{ sentAtMs: nowMs, sizeBytes, receivedAtMs }], nowMs);
+      estimator.addDeliveries([{ sentAtMs: nowMs, sizeBytes, receivedAtMs }], videoBitrate, nowMs);
       if (nowMs % UPDATE_INTERVAL_MS === 0) {
         estimator.update(videoBitrate < SUBSCRIBED_BITRATE, nowMs);
       }
@@ -43,6 +47,20 @@ describe('BandwidthEstimator', () => {
 
     expect(bitrate).toBeGreaterThan(0.6 * capacity);
     expect(bitrate).toBeLessThan(capacity);
+  });
+
+  it('reacts to a sudden cap before the queue is full', () => {
+    const runLink = createSimulation();
+    runLink(2000);
+
+    expect(runLink(5000, { capacity: 200_000 }).maxQueueDelayMs).toBeLessThan(MAX_QUEUE_DELAY_MS);
+  });
+
+  it('sets no limit after a fast link stalls once', () => {
+    const runLink = createSimulation();
+    runLink(2000);
+
+    expect(runLink(2000, { stallMs: 250 }).bitrate).toBe(Infinity);
   });
 
   it('probes a capped link without filling its queue', () => {

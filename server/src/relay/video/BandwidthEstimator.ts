@@ -1,4 +1,5 @@
 import type { Delivery } from './DeliveryTracker.js';
+import { measureBottleneck } from './measureBottleneck.js';
 
 export const UPDATE_INTERVAL_MS = 500;
 
@@ -13,6 +14,9 @@ const BASE_DELAY_UPDATE_COUNT = 60;
 const DELIVERY_WINDOW_MS = 400;
 /** The share of a measured bitrate that video may use. */
 const UTILIZATION = 0.85;
+/** Lower, because video that floods a link also takes the share of audio. */
+const COLLAPSE_UTILIZATION = 0.6;
+const RECENT_ARRIVAL_COUNT = 32;
 const MIN_PROBE_BITRATE = 50_000;
 const PROBE_GROWTH = 1.25;
 /** Low enough that a failed probe does not interrupt audio. */
@@ -32,17 +36,24 @@ export class BandwidthEstimator {
   probeBitrate = 0;
 
   #arrivals: Required<Delivery>[] = [];
+  #recentArrivals: Required<Delivery>[] = [];
   #sampleCount = 0;
   #lostCount = 0;
   /** Minimum one-way delays. Each includes the unknown offset between the two clocks. */
   #recentDelaysMs: number[] = [];
+  #baseDelayMs = Infinity;
   #delayMs = Infinity;
   #previousQueueDelayMs = 0;
   #reducedAtMs = -Infinity;
   #limitedAtMs = 0;
   #nextProbeAtMs = 0;
 
-  addDeliveries(deliveries: Delivery[], nowMs: number): void {
+  /** Reports a link that has fallen below half of `sentBitrate`, which cannot wait for `update`. */
+  addDeliveries(
+    deliveries: Delivery[],
+    sentBitrate: number,
+    nowMs: number,
+  ): { isCongested: boolean } {
     let delayMs = Infinity;
     for (const { sentAtMs, sizeBytes, receivedAtMs } of deliveries) {
       if (sentAtMs <= this.#reducedAtMs) {
@@ -53,6 +64,7 @@ export class BandwidthEstimator {
         this.#lostCount += 1;
       } else {
         this.#arrivals.push({ sentAtMs, sizeBytes, receivedAtMs });
+        this.#checkForCollapse({ sentAtMs, sizeBytes, receivedAtMs }, sentBitrate, nowMs);
         delayMs = Math.min(delayMs, receivedAtMs - sentAtMs);
       }
     }
@@ -60,6 +72,7 @@ export class BandwidthEstimator {
     if (this.probeBitrate > 0 && this.#getQueueDelayMs(delayMs) > PROBE_ABORT_DELAY_MS) {
       this.#stopProbe(nowMs);
     }
+    return { isCongested: this.#reducedAtMs === nowMs };
   }
 
   /** Call every `UPDATE_INTERVAL_MS`. `isLimited` says that the client could use more bitrate. */
@@ -67,14 +80,11 @@ export class BandwidthEstimator {
     const deliveredBitrate = this.#takeDeliveredBitrate();
     const hasStandingQueue = this.#detectStandingQueue();
     const isCongested = this.#detectHeavyLoss() || hasStandingQueue;
-    if (isCongested || isLimited) {
+    if (isLimited) {
       this.#limitedAtMs = nowMs;
     }
     if (isCongested) {
-      this.availableBitrate = UTILIZATION * Math.min(this.availableBitrate, deliveredBitrate);
-      this.#reducedAtMs = nowMs;
-      this.#previousQueueDelayMs = 0;
-      this.#stopProbe(nowMs);
+      this.#reduceTo(UTILIZATION * Math.min(this.availableBitrate, deliveredBitrate), nowMs);
     } else if (!isLimited) {
       this.probeBitrate = 0;
       if (nowMs - this.#limitedAtMs > LIMIT_EXPIRY_MS) {
@@ -84,6 +94,28 @@ export class BandwidthEstimator {
       this.#advanceProbe(deliveredBitrate);
     }
     return { isCongested };
+  }
+
+  #checkForCollapse(arrival: Required<Delivery>, sentBitrate: number, nowMs: number): void {
+    if (this.#recentArrivals.push(arrival) > RECENT_ARRIVAL_COUNT) {
+      this.#recentArrivals.shift();
+    }
+    const queueDelayMs = this.#getQueueDelayMs(arrival.receivedAtMs - arrival.sentAtMs);
+    if (queueDelayMs > CONGESTION_DELAY_MS) {
+      const linkBitrate = measureBottleneck(this.#recentArrivals, queueDelayMs) ?? Infinity;
+      if (linkBitrate < sentBitrate / 2) {
+        this.#reduceTo(COLLAPSE_UTILIZATION * linkBitrate, nowMs);
+      }
+    }
+  }
+
+  #reduceTo(bitrate: number, nowMs: number): void {
+    this.availableBitrate = bitrate;
+    this.#reducedAtMs = nowMs;
+    this.#limitedAtMs = nowMs;
+    this.#previousQueueDelayMs = 0;
+    this.#recentArrivals = [];
+    this.#stopProbe(nowMs);
   }
 
   #advanceProbe(deliveredBitrate: number): void {
@@ -99,7 +131,7 @@ export class BandwidthEstimator {
   }
 
   #getQueueDelayMs(delayMs: number): number {
-    return delayMs === Infinity ? 0 : delayMs - Math.min(delayMs, ...this.#recentDelaysMs);
+    return delayMs === Infinity ? 0 : delayMs - Math.min(delayMs, this.#baseDelayMs);
   }
 
   #takeDeliveredBitrate(): number {
@@ -116,6 +148,7 @@ export class BandwidthEstimator {
     const queueDelayMs = this.#getQueueDelayMs(this.#delayMs);
     this.#previousQueueDelayMs = queueDelayMs;
     this.#recentDelaysMs = [...this.#recentDelaysMs, this.#delayMs].slice(-BASE_DELAY_UPDATE_COUNT);
+    this.#baseDelayMs = Math.min(...this.#recentDelaysMs);
     this.#delayMs = Infinity;
     return (
       Math.min(previousMs, queueDelayMs) > CONGESTION_DELAY_MS &&

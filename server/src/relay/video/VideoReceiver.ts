@@ -86,8 +86,7 @@ export class VideoReceiver {
   #updateEstimate(): void {
     const { isCongested } = this.#estimator.update(this.#isWeak, performance.now());
     if (isCongested) {
-      this.assignSlots(this.#estimator.availableBitrate);
-      this.#slots.forEach(slot => slot.enforceMaxLayer());
+      this.#enforceEstimate();
     } else {
       this.assignSlots();
     }
@@ -95,6 +94,23 @@ export class VideoReceiver {
     if (this.#estimator.probeBitrate > 0) {
       this.#startPadding();
     }
+  }
+
+  #enforceEstimate(): void {
+    this.assignSlots(this.#estimator.availableBitrate);
+    this.#slots.forEach(slot => slot.enforceMaxLayer());
+  }
+
+  #handleDeliveryReport(feedback: TransportWideCC): void {
+    const { isCongested } = this.#estimator.addDeliveries(
+      this.#tracker.applyFeedback(feedback),
+      this.#getAllocatedBitrate(),
+      performance.now(),
+    );
+    if (isCongested) {
+      this.#enforceEstimate();
+    }
+    this.#slots.forEach(slot => slot.checkKeyFrameDelivery());
   }
 
   /** Adds padding to the video until their total is the probe's bitrate. */
@@ -115,8 +131,7 @@ export class VideoReceiver {
     for (const packet of RtcpPacketConverter.deSerialize(data)) {
       const feedback = 'feedback' in packet ? packet.feedback : undefined;
       if (feedback instanceof TransportWideCC) {
-        this.#estimator.addDeliveries(this.#tracker.applyFeedback(feedback), performance.now());
-        this.#slots.forEach(anySlot => anySlot.checkKeyFrameDelivery());
+        this.#handleDeliveryReport(feedback);
       } else if (
         feedback instanceof GenericNack &&
         feedback.mediaSourceSsrc === slot?.downlink.ssrc

@@ -17,6 +17,7 @@ import { listeningStopped } from '../../live/liveSlice';
 import {
   selectCallRoom,
   selectCanSend,
+  selectIsCallOnScreen,
   selectIsCameraOn,
   selectIsMicrophoneOn,
   selectIsSharingScreen,
@@ -28,11 +29,9 @@ const BAR_HEIGHT = MIN_TOUCH_SIZE + spacing.xs;
 /** The room of a call in which the user takes part, while its own tab is not on screen. */
 function selectUnseenCallRoom(state: RootState): Room | undefined {
   const room = selectCallRoom(state);
-  const screen = state.notifications.focusedScreen;
-  const isOnScreen = screen?.name === 'Live' && screen.roomId === room?.id;
   const takesPart =
     room?.mode === 'conference' || selectIsMicrophoneOn(state) || selectIsSharingScreen(state);
-  return takesPart && !isOnScreen ? room : undefined;
+  return takesPart && !selectIsCallOnScreen(state) ? room : undefined;
 }
 
 function selectStatusLabel(state: RootState): string {

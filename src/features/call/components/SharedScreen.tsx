@@ -24,13 +24,14 @@ function OwnScreenNotice() {
         You’re sharing your screen
       </Text>
       <Text variant="caption" color="onSurfaceVariant" align="center" maxFontSizeMultiplier={1.3}>
-        Everyone here sees what you open, notifications too.
+        Others can see your notifications too.
       </Text>
       <Button
         label="Stop sharing"
         variant="secondary"
         size="compact"
         onPress={() => dispatch(screenShareStopped())}
+        style={styles.stopButton}
       />
     </View>
   );
@@ -84,6 +85,7 @@ export function SharedScreen({
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   frame: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.surface },
   screen: { flex: 1 },
+  stopButton: { marginTop: spacing.sm },
   notice: {
     flex: 1,
     alignItems: 'center',

@@ -6,6 +6,7 @@ import {
   selectCallRoom,
   selectCanSend,
   selectConnectedCallId,
+  selectIsCallOnScreen,
   selectIsSharingScreen,
   selectOwnParticipant,
 } from '../callSelectors';
@@ -50,7 +51,8 @@ export function addCallListeners(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
       selectOwnParticipant(previousState)?.isMutedByHost === false &&
-      selectOwnParticipant(state)?.isMutedByHost === true,
+      selectOwnParticipant(state)?.isMutedByHost === true &&
+      !selectIsCallOnScreen(state),
     effect: (_action, { dispatch }) => void dispatch(toastShown('A host muted you.')),
   });
 

@@ -17,6 +17,7 @@ import { joinConference } from '../conferenceThunks';
 import { Attendees } from './Attendees';
 import { BackgroundButton } from './BackgroundButton';
 import { CameraPreview } from './CameraPreview';
+import { CameraToggle } from './CameraToggle';
 import { MicrophoneTestButton } from './MicrophoneTestButton';
 import { RefusalBanner } from './RefusalBanner';
 import { SendingNotice } from './SendingNotice';
@@ -31,6 +32,7 @@ export function DeviceCheck({ refusalCode }: { refusalCode: RequestErrorCode | u
   const { joinsWithCamera, joinsWithMicrophone } = useAppSelector(state => state.preferences);
   const otherRoom = useAppSelector(selectAudibleRoom);
   const isOffline = useAppSelector(selectIsOffline);
+  const isCameraDenied = useAppSelector(state => state.call.cameraFailure === 'denied');
   const canSend = room.permissions.includes('speak');
   const isLandscape = width > height;
   const joinLabel = room.state === 'live' ? 'Join call' : 'Start call';
@@ -52,10 +54,8 @@ export function DeviceCheck({ refusalCode }: { refusalCode: RequestErrorCode | u
             disabled={!canSend}
             onChange={isOn => dispatch(preferencesChanged({ joinsWithMicrophone: isOn }))}
           />
-          <CallToggle
-            source="camera"
-            isOn={canSend && joinsWithCamera}
-            disabled={!canSend}
+          <CameraToggle
+            isOn={canSend && joinsWithCamera && !isCameraDenied}
             onChange={isOn => dispatch(preferencesChanged({ joinsWithCamera: isOn }))}
           />
           <BackgroundButton />

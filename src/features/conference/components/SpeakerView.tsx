@@ -1,9 +1,12 @@
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import Minimize from 'lucide-react-native/icons/minimize-2';
 import ScreenShare from 'lucide-react-native/icons/screen-share';
 import { useCallback, useState } from 'react';
 import { FlatList, View, type ViewToken } from 'react-native';
 
 import { useAppSelector } from '../../../app/redux';
 import { Icon } from '../../../components/Icon';
+import { IconButton } from '../../../components/IconButton';
 import { useMeasuredSize } from '../../../components/useMeasuredSize';
 import { makeStyles } from '../../../theme/theme';
 import { selectScreenSharer } from '../../call/callSelectors';
@@ -37,6 +40,7 @@ export function SpeakerView({ isLandscape, onSelect }: Props) {
   const activeSpeakerId = useAppSelector(selectActiveSpeakerId);
   const sharer = useAppSelector(state => (pinnedId ? undefined : selectScreenSharer(state)));
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
+  const [isScreenEnlarged, setIsScreenEnlarged] = useState(false);
   // FlatList requires the same function on every render.
   const handleViewableItems = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<Tile>[] }) =>
@@ -44,11 +48,12 @@ export function SpeakerView({ isLandscape, onSelect }: Props) {
     [],
   );
 
+  const remoteSharer = sharer?.id === ownTile.id ? undefined : sharer;
   const stageId = sharer ? undefined : (pinnedId ?? activeSpeakerId ?? ownTile.id);
   const stageTile = tiles.find(({ id }) => id === stageId);
-  const thumbnails = tiles.filter(tile => tile !== stageTile);
+  const thumbnails =
+    remoteSharer && isScreenEnlarged ? [] : tiles.filter(tile => tile !== stageTile);
   const hasOwnInset = stageTile?.isOwn === false && thumbnails.length === 1;
-  const remoteSharer = sharer?.id === ownTile.id ? undefined : sharer;
 
   const screenRequests: VideoRequest[] = remoteSharer
     ? [{ senderId: remoteSharer.id, kind: 'screen', maxLayer: 0 }]
@@ -67,9 +72,18 @@ export function SpeakerView({ isLandscape, onSelect }: Props) {
       <View testID="stage" style={styles.fill} onLayout={onLayout}>
         {sharer && <SharedScreen sharer={sharer} style={styles.fill} />}
         {remoteSharer && (
-          <TileLabel name={`${remoteSharer.displayName}’s screen`}>
-            <Icon icon={ScreenShare} size={14} color="onMedia" />
-          </TileLabel>
+          <>
+            <TileLabel name={`${remoteSharer.displayName}’s screen`}>
+              <Icon icon={ScreenShare} size={14} color="onMedia" />
+            </TileLabel>
+            <IconButton
+              icon={isScreenEnlarged ? Minimize : Maximize}
+              label={isScreenEnlarged ? 'Show people' : 'Enlarge screen'}
+              variant="overlay"
+              onPress={() => setIsScreenEnlarged(!isScreenEnlarged)}
+              style={styles.enlargeButton}
+            />
+          </>
         )}
         {stageTile && (
           <ParticipantTile
@@ -116,6 +130,7 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   landscapeView: { flexDirection: 'row' },
   fill: { flex: 1 },
   stageTile: { position: 'absolute' },
+  enlargeButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
   inset: {
     position: 'absolute',
     right: spacing.sm,
