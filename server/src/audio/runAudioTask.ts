@@ -16,9 +16,16 @@ export function runAudioTask<Name extends keyof AudioTasks>(
   options: { execArgv?: string[]; signal?: AbortSignal },
 ): Promise<TaskResult<Name>> {
   return new Promise((resolve, reject) => {
-    const child = fork(ENTRY_PATH, [taskName, JSON.stringify(input)], options);
+    const child = fork(ENTRY_PATH, [taskName, JSON.stringify(input)], {
+      ...options,
+      serialization: 'advanced',
+    });
     child.once('message', result => {
-      resolve(result as TaskResult<Name>);
+      if (result instanceof Error) {
+        reject(result);
+      } else {
+        resolve(result as TaskResult<Name>);
+      }
       child.disconnect();
     });
     child.once('error', reject);

@@ -1,0 +1,143 @@
+import { encodeGreeting } from '../../server/dev/echoBot/startEchoBot.js';
+import { storeRecording } from '../../server/dev/storeRecording.js';
+import { insertRecording, updateRecording } from '../../server/src/repositories/recordings.js';
+import { publishRecordingChange } from '../../server/src/services/recordings/recordingViews.js';
+import {
+  createPremiumRoom,
+  startRecording,
+  toRecordingPath,
+  waitForRecording,
+} from '../../server/test/recordings.js';
+import { sendCompletion } from '../../server/test/startAiServer.js';
+import { captureScreen } from '../support/captureScreen.js';
+import { expect } from '../support/fixtures.js';
+import { askAssistant, holdRequests, openRecordings, test } from '../support/recordings.js';
+
+const LINES = [
+  'Morning, everyone. This is the safety briefing for tonight.',
+  'All stewards are here.',
+  'Most people arrive between seven and eight.',
+  'So we open gates C and D at half past six, with two people on each.',
+  'I’ll take gate D.',
+  'First aid moves to the tent behind the sound desk.',
+  'If the wind picks up, we lower the side screens first.',
+  'Understood. Radios stay on channel one.',
+];
+
+const SUMMARY = {
+  summary:
+    'Gates C and D open at 6:30 with two people on each, and SPEAKER_1 takes gate D. First aid moves behind the sound desk. In strong wind the side screens come down first.',
+  chapters: [
+    { title: 'Roll call', lineIndex: 0 },
+    { title: 'Gates and arrivals', lineIndex: 2 },
+    { title: 'First aid', lineIndex: 5 },
+    { title: 'What to do if the wind picks up during the show', lineIndex: 6 },
+  ],
+};
+
+async function createBriefing(server, aiServer, { host, member, roomId }) {
+  const remainingLines = [...LINES];
+  aiServer.interceptors = {
+    transcription: response => response.json({ text: remainingLines.shift() }),
+    chat: response => sendCompletion(response, JSON.stringify(SUMMARY)),
+  };
+  const frames = await encodeGreeting();
+  const turnSec = frames.length / 50;
+  const utterances = LINES.map((_line, index) => ({
+    speakerId: [host, member][index % 2].id,
+    startSec: index * turnSec,
+    frames,
+  }));
+  const key = await storeRecording(server.context, {
+    roomId,
+    utterances,
+    durationSec: LINES.length * turnSec,
+  });
+  await waitForRecording(host, toRecordingPath(key));
+  return key;
+}
+
+test('recordings', async ({ aiServer, openPhone, page, server }) => {
+  const crew = await createPremiumRoom(server, { name: 'Safety Briefing' });
+  const phone = await openPhone(crew.host);
+  async function captureWithText(text, name) {
+    await expect(phone.getText(text).first()).toBeVisible();
+    await captureScreen(phone, `recording-${name}`);
+  }
+  await openRecordings(phone, crew.room);
+  await captureWithText('No recordings yet', 'list-empty');
+
+  const key = await createBriefing(server, aiServer, crew);
+  await phone.getText(/^Today/).click();
+  await captureWithText(/^Gates C and D/, 'summary');
+  await phone.openTab('Transcript');
+  await phone.getText(LINES[3]).click();
+  await phone.getButton('Pause').click();
+  await captureWithText('Chapter 2 of 4', 'transcript');
+  await phone.openTab('Chapters');
+  await phone.getButton('Language, Original').click();
+  await captureWithText('Español', 'languages');
+  await phone.getText('Español').click();
+  await captureWithText('The translation failed.', 'chapters');
+
+  await phone.getButton('Share recording').click();
+  await phone.getButton('Create link').click();
+  await captureWithText('Turn off link', 'share');
+  const shareUrl = new URL(await phone.getText(/\/listen\//).innerText());
+  await page.goto(`${server.url}${shareUrl.pathname}`);
+  await captureScreen({ page }, 'recording-public-page');
+  await phone.page.keyboard.press('Escape');
+  await phone.getButton('Export recording').click();
+  await captureWithText('Verification hash', 'export');
+  await phone.page.keyboard.press('Escape');
+
+  for (const [name, text, changes] of [
+    ['ai-pending', /^Writing the/, { aiState: 'pending', chapters: [] }],
+    ['ai-failed', 'No chapters', { aiState: 'failed' }],
+    ['failed', /^Couldn’t process/, { state: 'failed', audioSha256: null }],
+    ['processing', 'Processing', { state: 'processing' }],
+  ]) {
+    await updateRecording(server.db, key.recordingId, changes);
+    publishRecordingChange(server.context, key);
+    await captureWithText(text, name);
+  }
+
+  for (const [ageDays, state, durationSec] of [
+    [1, 'ready', 1448],
+    [3, 'failed', 310],
+    [20, 'ready', 3900],
+  ]) {
+    const createdAt = new Date(Date.now() - ageDays * 86_400_000);
+    await insertRecording(server.db, { roomId: crew.roomId, state, durationSec, createdAt });
+  }
+  await phone.getButton('Back').click();
+  await phone.getButton('Start recording').click();
+  await captureWithText('Recording now', 'list');
+  await phone.getButton('Back').click();
+  await captureWithText('Recording', 'indicator-host');
+});
+
+test('recording indicator and assistant', async ({ aiServer, openPhone, server }) => {
+  const { host, roomId } = await createPremiumRoom(server);
+  await startRecording(host, roomId);
+  const { code } = await host.createInvite(roomId);
+  const phone = await openPhone(await server.createUser(), { path: `/join/${code}` });
+  await expect(phone.getText('Being recorded')).toBeVisible();
+  await captureScreen(phone, 'recording-join');
+  await phone.getButton('Join room').click();
+
+  await phone.openTab('Chat');
+  await askAssistant(phone, 'When do the gates open?');
+  await expect(phone.getText(/^Stand-in answer/)).toBeVisible();
+  aiServer.interceptors.chat = response => response.sendStatus(400);
+  await askAssistant(phone, 'Who has gate D?');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  const releaseAnswer = holdRequests(aiServer, 'chat');
+  await askAssistant(phone, 'Where is first aid?');
+  await expect(phone.getText('The assistant is answering…')).toBeVisible();
+  await captureScreen(phone, 'recording-assistant');
+  releaseAnswer();
+
+  await phone.getButton('Back').click();
+  await captureScreen(phone, 'recording-rooms');
+});
