@@ -4,16 +4,18 @@ import { readdir } from 'node:fs/promises';
 import { sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import supertest from 'supertest';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 
+import { fakeAiClients } from '../../dev/fakeAi.js';
 import { createWalkieRoom } from '../../test/createWalkieRoom.js';
 import { findTablesContaining } from '../../test/findTablesContaining.js';
+import { createRecording, waitForRecording } from '../../test/recordings.js';
 import { startTestServer } from '../../test/startTestServer.js';
 import { hashSha256 } from '../lib/hash.js';
 import { findUser } from '../repositories/users.js';
 import { getFileId } from '../schemas/files.js';
 
-const server = await startTestServer();
+const server = await startTestServer({ integrations: fakeAiClients });
 const client = supertest(server.url);
 afterAll(() => server.stop());
 
@@ -46,6 +48,17 @@ async function listMessages(user, roomId) {
   return (await user.get(`/rooms/${roomId}/messages`)).body.items;
 }
 
+/** The stand-in model names `user` in its summary, its translation and its answer. */
+async function useAiFeatures(user) {
+  const host = await server.createUser({ tier: 'premium' });
+  const { id: roomId } = await host.createRoom({ members: [user] });
+  const { path } = await createRecording(server, roomId, [user]);
+  await user.put(`${path}/translations/es`).expect(204);
+  await waitForRecording(user, path, ({ translations }) => translations.es.state === 'ready');
+  await sendMessage(user, roomId, '@assistant Who am I?');
+  await vi.waitFor(async () => expect(await listMessages(user, roomId)).toHaveLength(2), 10_000);
+}
+
 describe('stored data', () => {
   const personalData = {
     name: 'Wilhelmina',
@@ -75,6 +88,7 @@ describe('stored data', () => {
     await sendMessage(member, roomId, `Thanks @${name}`, { mentions: [user.id] });
     await user.post(`/rooms/${roomId}/questions`, { text: 'When do we start?' }).expect(201);
     await user.post(`/rooms/${roomId}/reports`, { targetId: member.id, reason: 'spam' });
+    await useAiFeatures(user);
     const receipt = `fake:${user.id}:pro:${Date.now() + 3_600_000}`;
     await user.post('/billing/verify', { store: 'app_store', receipt }).expect(200);
     await client.post('/auth/code').send({ email }).expect(204);

@@ -51,7 +51,8 @@ function CallBar({ room }: { room: Room }) {
   const { top, left, right } = useSafeAreaInsets();
   const isMicrophoneOn = useAppSelector(selectIsMicrophoneOn);
   const canSend = useAppSelector(selectCanSend);
-  const statusLabel = useAppSelector(selectStatusLabel);
+  const mediaLabel = useAppSelector(selectStatusLabel);
+  const statusLabel = room.recordingStartedAt ? `Recording · ${mediaLabel}` : mediaLabel;
   const color = isMicrophoneOn ? 'onTransmit' : 'onPrimary';
 
   return (

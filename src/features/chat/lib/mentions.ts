@@ -5,6 +5,13 @@ import { foldText } from '../../../utils/text';
 const WORD_CHARACTER = '[\\w\\u00c0-\\u052f]';
 const QUERY_PATTERN = new RegExp(`(?<!${WORD_CHARACTER})[@＠](?!\\s)([^@＠\\n]{0,40})$`);
 
+/** Completed and highlighted like a member, but never listed in a message's `mentions`. */
+export const ASSISTANT_PROFILE: Profile = {
+  id: 'assistant',
+  displayName: 'assistant',
+  avatarUrl: null,
+};
+
 export interface TextRange {
   start: number;
   end: number;

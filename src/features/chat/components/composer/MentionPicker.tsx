@@ -1,11 +1,14 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import { FlatList, View } from 'react-native';
 
 import type { Profile } from '../../../../api/generated';
 import { Avatar } from '../../../../components/Avatar';
+import { IconTile } from '../../../../components/IconTile';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
 import { makeStyles } from '../../../../theme/theme';
+import { ASSISTANT_PROFILE } from '../../lib/mentions';
 
 const VISIBLE_ROW_COUNT = 3.7;
 
@@ -31,7 +34,11 @@ export function MentionPicker({ users, onSelect }: Props) {
             onPress={() => onSelect(user)}
             style={styles.row}
           >
-            <Avatar profile={user} size={30} />
+            {user === ASSISTANT_PROFILE ? (
+              <IconTile icon={Sparkles} size={30} shape="circle" />
+            ) : (
+              <Avatar profile={user} size={30} />
+            )}
             <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
               {user.displayName}
             </Text>

@@ -7,8 +7,14 @@ import { IconButton } from '../../../../components/IconButton';
 import { InlineError } from '../../../../components/InlineError';
 import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
 import { makeStyles, useTheme } from '../../../../theme/theme';
+import { useRoom } from '../../../rooms/RoomContext';
 import type { Draft } from '../../draftsSlice';
-import { filterMentionCandidates, findMentionQuery, type TextRange } from '../../lib/mentions';
+import {
+  ASSISTANT_PROFILE,
+  filterMentionCandidates,
+  findMentionQuery,
+  type TextRange,
+} from '../../lib/mentions';
 import { MentionPicker } from './MentionPicker';
 
 export type MessageInputValue = Pick<Draft, 'text' | 'mentionedUsers'>;
@@ -43,6 +49,8 @@ export function MessageInput({
   const [selectionEnd, setSelectionEnd] = useState(Infinity);
   const cursorIndex = Math.min(selectionEnd, text.length);
   const mention = findMentionQuery(text, cursorIndex);
+  const { usesAi } = useRoom();
+  const candidates = usesAi && mention?.start === 0 ? [ASSISTANT_PROFILE, ...members] : members;
 
   function replaceRange(
     { start, end }: TextRange,
@@ -66,8 +74,10 @@ export function MessageInput({
     <View style={styles.container}>
       {mention && (
         <MentionPicker
-          users={filterMentionCandidates(members, mention.query)}
-          onSelect={user => replaceRange(mention, `@${user.displayName} `, [user])}
+          users={filterMentionCandidates(candidates, mention.query)}
+          onSelect={user =>
+            replaceRange(mention, `@${user.displayName} `, user === ASSISTANT_PROFILE ? [] : [user])
+          }
         />
       )}
       {children}

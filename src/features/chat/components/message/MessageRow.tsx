@@ -7,6 +7,7 @@ import { useAppSelector } from '../../../../app/redux';
 import { Avatar } from '../../../../components/Avatar';
 import { IconTile } from '../../../../components/IconTile';
 import { makeStyles } from '../../../../theme/theme';
+import { AssistantStatus } from '../../../assistant/AssistantStatus';
 import type { ChatRow } from '../../lib/chatRows';
 import { ASSISTANT_AUTHOR_ID, getAuthor, isSent } from '../../lib/messageContent';
 import { MessageBubble } from './MessageBubble';
@@ -45,6 +46,9 @@ export const MessageRow = memo(function MessageRow(row: ChatRow) {
           <MessageBubble entry={entry} isOwn={isOwn} startsGroup={startsGroup} />
         </View>
       </SwipeToReply>
+      {message?.assistantState && (
+        <AssistantStatus question={message} state={message.assistantState} isOwn={isOwn} />
+      )}
       {!isSent(entry) && <SendProgress message={entry} />}
     </View>
   );

@@ -2,6 +2,7 @@ import { Linking, StyleSheet } from 'react-native';
 
 import { Text } from '../../../../components/Text';
 import { useToast } from '../../../toast/useToast';
+import { ASSISTANT_PROFILE } from '../../lib/mentions';
 import { splitIntoSegments, type TextSegment } from '../../lib/textSegments';
 import { getBubbleColors } from './bubbleTheme';
 
@@ -44,7 +45,7 @@ export function MessageText({ text, mentionNames, isOwn, onLongPress }: Props) {
 
   return (
     <Text color={colors.text} style={styles.text}>
-      {splitIntoSegments(text, mentionNames).map(renderSegment)}
+      {splitIntoSegments(text, [...mentionNames, ASSISTANT_PROFILE.displayName]).map(renderSegment)}
     </Text>
   );
 }
