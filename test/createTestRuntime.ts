@@ -3,6 +3,7 @@ import type { PlatformServices } from '../src/platform/services';
 import type { KeyValueStorage } from '../src/platform/storage';
 import { FakeWebSocket } from './FakeWebSocket';
 import { testUser } from './fixtures';
+import { nodeCryptography } from './nodeCryptography';
 import { TestNotificationDisplay } from './TestNotificationDisplay';
 
 export function createMemoryStorage(entries: Record<string, string> = {}): KeyValueStorage {
@@ -44,6 +45,7 @@ export async function createTestRuntime(
     addDefaults<PlatformServices>(
       {
         notificationDisplay: new TestNotificationDisplay(),
+        cryptography: nodeCryptography,
         secureStorage: createMemoryStorage({ sessionToken: 'session-token' }),
         storage: createMemoryStorage({ 'v1:account': JSON.stringify({ user: testUser }) }),
         ...services,

@@ -1,10 +1,13 @@
 import { version } from '../../package.json';
+import { expoCryptography } from '../../src/platform/native/expoCryptography';
+import { expoPhotoEncoder } from '../../src/platform/native/expoPhotoEncoder';
 import type { PlatformServices } from '../../src/platform/services';
 import { FakeBilling } from '../FakeBilling';
 import { FakePush } from '../FakePush';
 import { browserAudioPlayer } from './browserAudioPlayer';
 import { browserAudioSession } from './browserAudioSession';
 import { browserBackgroundActivity, browserBackgroundPushToTalk } from './browserBackground';
+import { browserBinaryFiles } from './browserBinaryFiles';
 import { browserDateTimePicker } from './browserDateTimePicker';
 import { browserFileSystem, browserFileUi, browserPhotoPicker } from './browserFiles';
 import { browserFileStore } from './browserFileStore';
@@ -32,12 +35,15 @@ export function createBrowserServices(): PlatformServices {
     backgroundPushToTalk: browserBackgroundPushToTalk,
     billing: fakeBilling,
     crashReporter: { reportError: error => reportError(error) },
+    binaryFiles: browserBinaryFiles,
+    cryptography: expoCryptography,
     dateTimePicker: browserDateTimePicker,
     fileStore: browserFileStore,
     fileSystem: browserFileSystem,
     geolocation: browserGeolocation,
     fileUi: browserFileUi,
     notificationDisplay: createBrowserNotificationDisplay(),
+    photoEncoder: expoPhotoEncoder,
     photoPicker: browserPhotoPicker,
     push: fakePush,
     qrCamera: browserQrCamera,

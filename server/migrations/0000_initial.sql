@@ -54,9 +54,43 @@ CREATE TABLE "ink_strokes" (
 CREATE TABLE "stage_documents" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"room_id" uuid NOT NULL,
+	"envelope" text,
 	"page_count" integer NOT NULL,
 	"page_index" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "stage_documents_roomId_unique" UNIQUE("room_id")
+);
+--> statement-breakpoint
+CREATE TABLE "identity_keys" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"identity_key" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "key_epochs" (
+	"room_id" uuid NOT NULL,
+	"epoch" integer NOT NULL,
+	"distributor_key" text NOT NULL,
+	"roster_hash" text NOT NULL,
+	"commitment" text NOT NULL,
+	"signature" text NOT NULL,
+	"recipient_count" integer NOT NULL,
+	CONSTRAINT "key_epochs_pkey" PRIMARY KEY("room_id","epoch")
+);
+--> statement-breakpoint
+CREATE TABLE "key_grants" (
+	"room_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"key_epoch" integer NOT NULL,
+	"envelope" text NOT NULL,
+	CONSTRAINT "key_grants_pkey" PRIMARY KEY("room_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "key_shares" (
+	"room_id" uuid NOT NULL,
+	"epoch" integer NOT NULL,
+	"user_id" uuid NOT NULL,
+	"identity_key" text NOT NULL,
+	"wrapped_key" text NOT NULL,
+	CONSTRAINT "key_shares_pkey" PRIMARY KEY("room_id","epoch","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "files" (
@@ -89,9 +123,7 @@ CREATE TABLE "invites" (
 CREATE TABLE "locations" (
 	"room_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
-	"lat" double precision NOT NULL,
-	"lng" double precision NOT NULL,
-	"accuracy_m" double precision NOT NULL,
+	"content" jsonb NOT NULL,
 	"mode" "location_mode" NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"received_at" timestamp (3) with time zone NOT NULL,
@@ -102,9 +134,7 @@ CREATE TABLE "meet_pins" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"room_id" uuid NOT NULL,
 	"creator_id" uuid NOT NULL,
-	"lat" double precision NOT NULL,
-	"lng" double precision NOT NULL,
-	"label" text NOT NULL,
+	"content" jsonb NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "meet_pins_room_creator_key" UNIQUE("room_id","creator_id")
 );
@@ -396,6 +426,11 @@ ALTER TABLE "ink_strokes" ADD CONSTRAINT "ink_strokes_document_id_stage_document
 ALTER TABLE "ink_strokes" ADD CONSTRAINT "ink_strokes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stage_documents" ADD CONSTRAINT "stage_documents_id_files_id_fk" FOREIGN KEY ("id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stage_documents" ADD CONSTRAINT "stage_documents_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "identity_keys" ADD CONSTRAINT "identity_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "key_epochs" ADD CONSTRAINT "key_epochs_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "key_grants" ADD CONSTRAINT "key_grants_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "key_shares" ADD CONSTRAINT "key_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "key_shares" ADD CONSTRAINT "key_shares_epoch_fkey" FOREIGN KEY ("room_id","epoch") REFERENCES "public"."key_epochs"("room_id","epoch") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -451,6 +486,7 @@ CREATE UNIQUE INDEX "sessions_one_active_per_user" ON "sessions" USING btree ("u
 CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "ink_strokes_page_index" ON "ink_strokes" USING btree ("document_id","page_index","sequence");--> statement-breakpoint
 CREATE INDEX "ink_strokes_author_index" ON "ink_strokes" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "key_shares_user_index" ON "key_shares" USING btree ("user_id","room_id","epoch");--> statement-breakpoint
 CREATE INDEX "files_room_index" ON "files" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "files_uploader_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "invites_room_index" ON "invites" USING btree ("room_id","created_at","id");--> statement-breakpoint

@@ -3,6 +3,7 @@ import { getErrorCode, type RequestErrorCode } from './errors';
 const MESSAGES: Record<RequestErrorCode, string> = {
   already_answered: 'You’ve already answered. Your first answer counts.',
   assistant_unavailable: 'The assistant can’t read an end-to-end encrypted room.',
+  approval_required: 'A safety number has changed. Accept it in Chat first.',
   banned: 'A host has banned you from this room.',
   billing_not_configured: 'Purchases aren’t set up on this server yet.',
   call_full: 'This call is full. You can join when someone leaves.',
@@ -49,6 +50,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   room_not_found: 'You’re no longer in this room.',
   screen_in_use: 'Someone else is already sharing a screen.',
   session_replaced: 'You were signed out because your account signed in on another phone.',
+  stale_room_key: 'Someone just joined or left. Please try again.',
   store_unavailable: 'The store isn’t responding. Please try again.',
   too_many_pins: 'This room has 50 pinned messages. Unpin one first.',
   unauthenticated: 'You were signed out. Sign in again to continue.',

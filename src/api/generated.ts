@@ -4,6 +4,7 @@ export const addTagTypes = [
   "Auth",
   "Billing",
   "Blocks",
+  "Encryption",
   "Files",
   "Health",
   "Invites",
@@ -131,6 +132,45 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Blocks"],
       }),
+      setIdentityKey: build.mutation<
+        SetIdentityKeyApiResponse,
+        SetIdentityKeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/identity-key`,
+          method: "PUT",
+          body: queryArg.identityKeyUpdate,
+        }),
+        invalidatesTags: ["Encryption"],
+      }),
+      getRoomKeys: build.query<GetRoomKeysApiResponse, GetRoomKeysApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/keys`,
+          params: {
+            afterEpoch: queryArg.afterEpoch,
+          },
+        }),
+        providesTags: ["Encryption"],
+      }),
+      distributeRoomKey: build.mutation<
+        DistributeRoomKeyApiResponse,
+        DistributeRoomKeyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/keys`,
+          method: "POST",
+          body: queryArg.keyDistribution,
+        }),
+        invalidatesTags: ["Encryption"],
+      }),
+      setKeyGrant: build.mutation<SetKeyGrantApiResponse, SetKeyGrantApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/key-grants/${queryArg.itemId}`,
+          method: "PUT",
+          body: queryArg.encryptedContent,
+        }),
+        invalidatesTags: ["Encryption"],
+      }),
       uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
         query: (queryArg) => ({
           url: `/media`,
@@ -232,6 +272,17 @@ const injectedRtkApi = api
           url: `/rooms/${queryArg.roomId}/meet-pins`,
           method: "POST",
           body: queryArg.newMeetPin,
+        }),
+        invalidatesTags: ["Map"],
+      }),
+      createEncryptedMeetPin: build.mutation<
+        CreateEncryptedMeetPinApiResponse,
+        CreateEncryptedMeetPinApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/encrypted-meet-pins`,
+          method: "POST",
+          body: queryArg.encryptedContent,
         }),
         invalidatesTags: ["Map"],
       }),
@@ -822,6 +873,26 @@ export type UnblockUserApiResponse = unknown;
 export type UnblockUserApiArg = {
   blockedId: string;
 };
+export type SetIdentityKeyApiResponse = unknown;
+export type SetIdentityKeyApiArg = {
+  identityKeyUpdate: IdentityKeyUpdate;
+};
+export type GetRoomKeysApiResponse = /** status 200 Success */ RoomKeys;
+export type GetRoomKeysApiArg = {
+  roomId: string;
+  afterEpoch?: number;
+};
+export type DistributeRoomKeyApiResponse = unknown;
+export type DistributeRoomKeyApiArg = {
+  roomId: string;
+  keyDistribution: KeyDistribution;
+};
+export type SetKeyGrantApiResponse = unknown;
+export type SetKeyGrantApiArg = {
+  roomId: string;
+  itemId: string;
+  encryptedContent: EncryptedContent;
+};
 export type UploadFileApiResponse = /** status 201 Success */ MediaFile;
 export type UploadFileApiArg = {
   body: {
@@ -880,10 +951,17 @@ export type SetLocationModeApiArg = {
   roomId: string;
   locationModeUpdate: LocationModeUpdate;
 };
-export type CreateMeetPinApiResponse = /** status 201 Success */ MeetPin;
+export type CreateMeetPinApiResponse =
+  /** status 201 Success */ MeetPin | EncryptedMeetPin;
 export type CreateMeetPinApiArg = {
   roomId: string;
   newMeetPin: NewMeetPin;
+};
+export type CreateEncryptedMeetPinApiResponse =
+  /** status 201 Success */ MeetPin | EncryptedMeetPin;
+export type CreateEncryptedMeetPinApiArg = {
+  roomId: string;
+  encryptedContent: EncryptedContent;
 };
 export type DeleteMeetPinApiResponse = unknown;
 export type DeleteMeetPinApiArg = {
@@ -1231,6 +1309,7 @@ export type ErrorCode =
   | "already_answered"
   | "event_ended"
   | "too_many_pins"
+  | "stale_room_key"
   | "recording_not_ready"
   | "invite_expired"
   | "payload_too_large"
@@ -1351,6 +1430,65 @@ export type BlockedUserPage = {
   items: Profile[];
   nextCursor: string | null;
 };
+export type IdentityKeyUpdate = {
+  /** The Ed25519 key, then the X25519 key. */
+  identityKey: string;
+};
+export type KeyShare = {
+  epoch: number;
+  /** The Ed25519 key, then the X25519 key. */
+  distributorKey: string;
+  rosterHash: string;
+  commitment: string;
+  signature: string;
+  wrappedKey: string;
+};
+export type MemberIdentity = {
+  userId: string;
+  /** The Ed25519 key, then the X25519 key. */
+  identityKey: string;
+};
+export type GrantableItem = {
+  id: string;
+  envelope: string;
+  grant: string | null;
+};
+export type RoomKeys = {
+  /** The active members who have published an identity key. */
+  members: {
+    user: Profile;
+    /** The Ed25519 key, then the X25519 key. */
+    identityKey: string;
+  }[];
+  /** 0 before the first distribution. */
+  latestEpoch: number;
+  /** The latest key was not wrapped to exactly `members`. */
+  needsRotation: boolean;
+  /** The caller's, after `afterEpoch`, oldest first. */
+  shares: KeyShare[];
+  /** Everyone who received a key of `shares`, oldest first. */
+  recipients: MemberIdentity[];
+  grantableItems: GrantableItem[];
+};
+export type KeyDistribution = {
+  epoch: number;
+  /** The Ed25519 key, then the X25519 key. */
+  distributorKey: string;
+  rosterHash: string;
+  commitment: string;
+  signature: string;
+  recipients: {
+    userId: string;
+    /** The Ed25519 key, then the X25519 key. */
+    identityKey: string;
+    wrappedKey: string;
+  }[];
+};
+export type EncryptedContent = {
+  envelope: string;
+  /** The epoch of the envelope. Refused with `stale_room_key` unless its key is the current one. */
+  keyEpoch: number;
+};
 export type MediaFile = {
   /** Relative to the server address. */
   url: string;
@@ -1441,6 +1579,14 @@ export type MemberLocation = {
   /** When the phone measured the position. */
   updatedAt: string;
 };
+export type EncryptedLocation = {
+  roomId: string;
+  userId: string;
+  mode: LocationMode;
+  /** When the phone measured the position. */
+  updatedAt: string;
+  envelope: string;
+};
 export type MeetPin = {
   id: string;
   roomId: string;
@@ -1450,9 +1596,16 @@ export type MeetPin = {
   label: string;
   createdAt: string;
 };
+export type EncryptedMeetPin = {
+  id: string;
+  roomId: string;
+  creatorId: string;
+  createdAt: string;
+  envelope: string;
+};
 export type RoomMap = {
-  locations: MemberLocation[];
-  pins: MeetPin[];
+  locations: (MemberLocation | EncryptedLocation)[];
+  pins: (MeetPin | EncryptedMeetPin)[];
 };
 export type LocationModeUpdate = {
   mode: LocationMode;
@@ -1972,6 +2125,8 @@ export type InkStroke = {
 export type StageDocument = {
   id: string;
   file: MediaFile;
+  /** Describes `file` in an encrypted room. */
+  envelope: string | null;
   pageCount: number;
   pageIndex: number;
   /** The ink of the current page, oldest first. */
@@ -2162,9 +2317,13 @@ export type ServerEvent =
       authorId: string;
     }
   | {
+      type: "keys.changed";
+      roomId: string;
+    }
+  | {
       type: "location.updated";
       roomId: string;
-      location: MemberLocation;
+      location: MemberLocation | EncryptedLocation;
     }
   | {
       type: "location.removed";
@@ -2174,7 +2333,7 @@ export type ServerEvent =
   | {
       type: "pin.created";
       roomId: string;
-      pin: MeetPin;
+      pin: MeetPin | EncryptedMeetPin;
     }
   | {
       type: "pin.removed";
@@ -2384,6 +2543,8 @@ export type ClientEvent =
       /** Up to 4000 characters, or ciphertext of any length. */
       body: string;
       mentions?: string[];
+      /** The epoch of the envelope. Refused with `stale_room_key` unless its key is the current one. */
+      keyEpoch?: number;
       attachments?: {
         url: string;
       }[];
@@ -2396,6 +2557,8 @@ export type ClientEvent =
       /** Up to 4000 characters, or ciphertext of any length. */
       body: string;
       mentions?: string[];
+      /** The epoch of the envelope. Refused with `stale_room_key` unless its key is the current one. */
+      keyEpoch?: number;
     }
   | {
       type: "chat.delete";
@@ -2434,6 +2597,9 @@ export type ClientEvent =
       type: "doc.open";
       roomId: string;
       fileUrl: string;
+      envelope?: string;
+      /** The epoch of the envelope. Refused with `stale_room_key` unless its key is the current one. */
+      keyEpoch?: number;
       pageCount: number;
     }
   | {
@@ -2552,6 +2718,15 @@ export type ClientEvent =
       measuredAt?: string;
     }
   | {
+      roomId: string;
+      /** In server time. Defaults to now. */
+      measuredAt?: string;
+      type: "location.updateEncrypted";
+      envelope: string;
+      /** The epoch of the envelope. Refused with `stale_room_key` unless its key is the current one. */
+      keyEpoch: number;
+    }
+  | {
       type: "poll.vote";
       roomId: string;
       pollId: string;
@@ -2576,6 +2751,10 @@ export const {
   useListBlockedUsersQuery,
   useBlockUserMutation,
   useUnblockUserMutation,
+  useSetIdentityKeyMutation,
+  useGetRoomKeysQuery,
+  useDistributeRoomKeyMutation,
+  useSetKeyGrantMutation,
   useUploadFileMutation,
   useDownloadFileQuery,
   useDownloadThumbnailQuery,
@@ -2589,6 +2768,7 @@ export const {
   useGetRoomMapQuery,
   useSetLocationModeMutation,
   useCreateMeetPinMutation,
+  useCreateEncryptedMeetPinMutation,
   useDeleteMeetPinMutation,
   useListMembersQuery,
   useLeaveRoomMutation,

@@ -6,6 +6,7 @@ import { HttpClient } from '../api/HttpClient';
 import { RealtimeClient } from '../api/RealtimeClient';
 import { getEventAction } from '../api/serverEvents';
 import type { AppConfig } from '../config/appConfig';
+import { Keyring } from '../crypto/Keyring';
 import { connectionLost } from '../features/connection/connectionSlice';
 import { MediaSession } from '../media/MediaSession';
 import type { PlatformServices } from '../platform/services';
@@ -26,6 +27,7 @@ export function createRuntime(config: AppConfig, services: PlatformServices): Ru
     config,
     services,
     http: new HttpClient(config.serverUrl, services.fileSystem),
+    keyring: new Keyring(),
     media: new MediaSession(services),
     realtime: new RealtimeClient(config.serverUrl, {
       onEvent: event => store.dispatch(getEventAction(event.type)(event)),

@@ -3,6 +3,7 @@ import { createContext, useContext } from 'react';
 import type { HttpClient } from '../api/HttpClient';
 import type { RealtimeClient } from '../api/RealtimeClient';
 import type { AppConfig } from '../config/appConfig';
+import type { Keyring } from '../crypto/Keyring';
 import type { MediaSession } from '../media/MediaSession';
 import type { PlatformServices } from '../platform/services';
 
@@ -13,6 +14,7 @@ export interface Dependencies {
   http: HttpClient;
   realtime: RealtimeClient;
   media: MediaSession;
+  keyring: Keyring;
 }
 
 export const DependenciesContext = createContext<Dependencies | null>(null);

@@ -4,6 +4,7 @@ import { addCallListeners } from '../features/call/listeners';
 import { addChatListeners } from '../features/chat/chatListeners';
 import { addConferenceListeners } from '../features/conference/conferenceListeners';
 import { addConnectionListeners } from '../features/connection/connectionListeners';
+import { addEncryptionListeners } from '../features/encryption/listeners';
 import { addScheduleListeners } from '../features/events/scheduleListeners';
 import { addInviteListeners } from '../features/invites/inviteListeners';
 import { addLiveListeners } from '../features/live/liveListeners';
@@ -26,6 +27,7 @@ export function addAppListeners(startListening: StartListening): void {
   addBlockListeners(startListening);
   addChatListeners(startListening);
   addConnectionListeners(startListening);
+  addEncryptionListeners(startListening);
   addInviteListeners(startListening);
   addReportListeners(startListening);
   addNotificationListeners(startListening);

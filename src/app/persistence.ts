@@ -1,5 +1,6 @@
 import { rememberEnhancer } from 'redux-remember';
 
+import { createEncryptedStorage } from '../crypto/createEncryptedStorage';
 import type { PlatformServices } from '../platform/services';
 import { rootReducer, type RootState } from './rootReducer';
 
@@ -12,6 +13,7 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
   blocks: ['ids', 'entities', 'isLoaded'],
   connection: ['clockOffsetMs'],
   drafts: ['byRoomId'],
+  encryption: ['identityKey', 'rooms'],
   map: ['hasRequestedPermission'],
   navigation: ['requestedRoute'],
   outbox: ['messages'],
@@ -27,15 +29,20 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
     'joinsWithCamera',
     'videoBackground',
   ],
-  rooms: ['ids', 'entities', 'isLoaded'],
+  rooms: ['ids', 'entities', 'encryptedIds', 'isLoaded'],
 };
 
-export function createPersistenceEnhancer({ storage, crashReporter }: PlatformServices) {
+/** These hold the unsent text of every room, encrypted rooms included. */
+const ENCRYPTED_SLICE_NAMES: (keyof RootState)[] = ['drafts', 'outbox'];
+
+export function createPersistenceEnhancer(services: PlatformServices) {
+  const encryptedKeys = ENCRYPTED_SLICE_NAMES.map(name => STORAGE_KEY_PREFIX + name);
+  const storage = createEncryptedStorage(services, encryptedKeys);
   const initialState = rootReducer(undefined, { type: 'persistence/initialize' });
 
   return rememberEnhancer(storage, Object.keys(PERSISTED_FIELDS), {
     prefix: STORAGE_KEY_PREFIX,
-    errorHandler: crashReporter.reportError,
+    errorHandler: services.crashReporter.reportError,
     serialize(slice: Record<string, unknown>, name) {
       const fields = PERSISTED_FIELDS[name as keyof RootState] ?? [];
       return JSON.stringify(Object.fromEntries(fields.map(field => [field, slice[field]])));

@@ -1,6 +1,6 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
-import { baseApi } from '../api/baseApi';
+import { api } from '../api/generated';
 import { accountSlice } from '../features/account/accountSlice';
 import { blocksSlice } from '../features/blocks/blocksSlice';
 import { callSlice } from '../features/call/callSlice';
@@ -11,6 +11,7 @@ import { typingSlice } from '../features/chat/typingSlice';
 import { conferenceSlice } from '../features/conference/conferenceSlice';
 import { connectionSlice } from '../features/connection/connectionSlice';
 import { documentSlice } from '../features/documents/documentSlice';
+import { encryptionSlice } from '../features/encryption/encryptionSlice';
 import { liveSlice } from '../features/live/liveSlice';
 import { mapSlice } from '../features/map/mapSlice';
 import { notificationsSlice } from '../features/notifications/notificationsSlice';
@@ -26,7 +27,7 @@ import { navigationSlice } from '../navigation/navigationSlice';
 
 const combinedReducer = combineSlices(
   accountSlice,
-  baseApi,
+  api,
   blocksSlice,
   callSlice,
   chatSlice,
@@ -34,6 +35,7 @@ const combinedReducer = combineSlices(
   connectionSlice,
   documentSlice,
   draftsSlice,
+  encryptionSlice,
   liveSlice,
   mapSlice,
   navigationSlice,

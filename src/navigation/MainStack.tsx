@@ -19,6 +19,9 @@ import { PinnedMessagesScreen } from '../screens/room/PinnedMessagesScreen';
 import { RecordingScreen } from '../screens/room/RecordingScreen';
 import { RecordingsScreen } from '../screens/room/RecordingsScreen';
 import { RoomInfoScreen } from '../screens/room/RoomInfoScreen';
+import { SafetyNumberScreen } from '../screens/room/SafetyNumberScreen';
+import { SafetyNumbersScreen } from '../screens/room/SafetyNumbersScreen';
+import { ScanSafetyNumberScreen } from '../screens/room/ScanSafetyNumberScreen';
 import { SearchMessagesScreen } from '../screens/room/SearchMessagesScreen';
 import { SplashEditorScreen } from '../screens/room/SplashEditorScreen';
 import { StageFullScreen } from '../screens/room/StageFullScreen';
@@ -95,6 +98,9 @@ export function MainStack() {
           <Stack.Screen name="SearchMessages" component={SearchMessagesScreen} />
           <Stack.Screen name="RoomInfo" component={RoomInfoScreen} />
           <Stack.Screen name="Members" component={MembersScreen} />
+          <Stack.Screen name="SafetyNumbers" component={SafetyNumbersScreen} />
+          <Stack.Screen name="SafetyNumber" component={SafetyNumberScreen} />
+          <Stack.Screen name="ScanSafetyNumber" component={ScanSafetyNumberScreen} />
           <Stack.Screen name="TransferRoom" component={TransferRoomScreen} />
           <Stack.Screen name="HostTools" component={HostToolsScreen} />
           <Stack.Screen name="Recordings" component={RecordingsScreen} />

@@ -4,8 +4,9 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { ScheduledEvent } from '../api/generated';
+import type { Profile, ScheduledEvent } from '../api/generated';
 import type { UpgradeReason } from '../features/billing/lib/upgradeReasons';
+import type { SafetyNumber } from '../features/encryption/useSafetyNumber';
 
 export type AuthStackParams = {
   SignIn: undefined;
@@ -49,6 +50,9 @@ export type MainStackParams = {
   SearchMessages: { roomId: string };
   RoomInfo: { roomId: string };
   Members: { roomId: string };
+  SafetyNumbers: { roomId: string };
+  SafetyNumber: { roomId: string; user: Profile };
+  ScanSafetyNumber: { roomId: string; user: Profile; safetyNumber: SafetyNumber };
   TransferRoom: { roomId: string };
   HostTools: { roomId: string; tab?: 'people' | 'invites' | 'log' | 'reports' };
   Recordings: { roomId: string };

@@ -30,7 +30,7 @@ export async function seedMap(context: ServerContext, roomId: string, users: Use
     if (mode === 'exact') {
       const createdAt = context.clock.now();
       await upsertMeetPin(context.db, {
-        ...SEED_PIN,
+        content: SEED_PIN,
         id: randomUUID(),
         roomId,
         creatorId: userId,

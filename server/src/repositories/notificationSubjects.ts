@@ -17,7 +17,7 @@ export function findVisibleMessages(db: Database, roomId: string, ids: string[],
 
 export function findMeetPins(db: Database, ids: string[]) {
   return db
-    .select({ id: meetPins.id, label: meetPins.label })
+    .select({ id: meetPins.id, content: meetPins.content })
     .from(meetPins)
     .where(inArray(meetPins.id, ids));
 }

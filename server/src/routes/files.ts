@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
 
 import type { Request, Response } from 'express';
@@ -7,6 +8,7 @@ import { z } from 'zod';
 import type { ServerContext } from '../context.js';
 import { ApiError } from '../errors.js';
 import { idSchema } from '../schemas/common.js';
+import { ENCRYPTED_FILE_MIME, ENCRYPTED_FILE_OVERHEAD_BYTES } from '../schemas/encryption.js';
 import { mediaFileSchema } from '../schemas/files.js';
 import { INPUT_LIMITS } from '../schemas/limits.js';
 import { getReadableFile, getThumbnailKey } from '../services/files.js';
@@ -27,9 +29,13 @@ const DOWNLOAD_OPTIONS = {
 
 const fileParamsSchema = z.object({ fileId: idSchema });
 
+function createSizeError(): ApiError {
+  return new ApiError('file_too_large', `file exceeds ${INPUT_LIMITS.uploadMaxBytes} bytes`);
+}
+
 function toUploadError(error: unknown): unknown {
   if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
-    return new ApiError('file_too_large', `file exceeds ${INPUT_LIMITS.uploadMaxBytes} bytes`);
+    return createSizeError();
   }
   const isFileSystemError = error instanceof Error && 'syscall' in error;
   return isFileSystemError
@@ -48,7 +54,12 @@ async function receiveUpload(
   const middleware = multer({
     dest: storage.uploadDirectory,
     defParamCharset: 'utf8',
-    limits: { fileSize: INPUT_LIMITS.uploadMaxBytes, files: 1, fields: 10, fieldSize: 1024 },
+    limits: {
+      fileSize: INPUT_LIMITS.uploadMaxBytes + ENCRYPTED_FILE_OVERHEAD_BYTES,
+      files: 1,
+      fields: 10,
+      fieldSize: 1024,
+    },
   }).single('file');
   try {
     await promisify(middleware)(request, response);
@@ -59,6 +70,10 @@ async function receiveUpload(
     throw new ApiError('invalid_request', 'file: Expected a multipart file field');
   }
   const { path, originalname, mimetype, size } = request.file;
+  if (size > INPUT_LIMITS.uploadMaxBytes && mimetype !== ENCRYPTED_FILE_MIME) {
+    await rm(path);
+    throw createSizeError();
+  }
   return { temporaryPath: path, name: originalname, declaredMime: mimetype, sizeBytes: size };
 }
 

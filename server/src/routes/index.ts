@@ -2,6 +2,7 @@ import { assistantOperations } from './assistant.js';
 import { authOperations } from './auth.js';
 import { billingOperations } from './billing.js';
 import { blockOperations } from './blocks.js';
+import { encryptionOperations } from './encryption.js';
 import { fileOperations } from './files.js';
 import { healthOperations } from './health.js';
 import { inviteOperations } from './invites.js';
@@ -25,6 +26,7 @@ export const operations: Operation[] = [
   ...authOperations,
   ...billingOperations,
   ...blockOperations,
+  ...encryptionOperations,
   ...fileOperations,
   ...healthOperations,
   ...inviteOperations,

@@ -1,10 +1,11 @@
 import { roomParamsSchema } from '../schemas/common.js';
+import { encryptedContentSchema } from '../schemas/encryption.js';
 import {
   locationModeUpdateSchema,
   meetPinParamsSchema,
-  meetPinSchema,
   newMeetPinSchema,
   roomMapSchema,
+  storedMeetPinSchema,
 } from '../schemas/map.js';
 import { membershipSchema } from '../schemas/members.js';
 import { listLocations, setLocationMode } from '../services/locations.js';
@@ -45,7 +46,20 @@ export const mapOperations = [
     tags: ['Map'],
     params: roomParamsSchema,
     body: newMeetPinSchema,
-    response: meetPinSchema,
+    response: storedMeetPinSchema,
+    status: 201,
+    handle: (context, { userId, params, body }) =>
+      createMeetPin(context, userId, params.roomId, body),
+  }),
+  defineOperation({
+    operationId: 'createEncryptedMeetPin',
+    method: 'post',
+    path: '/rooms/{roomId}/encrypted-meet-pins',
+    summary: 'Drop a meet pin in an encrypted room',
+    tags: ['Map'],
+    params: roomParamsSchema,
+    body: encryptedContentSchema,
+    response: storedMeetPinSchema,
     status: 201,
     handle: (context, { userId, params, body }) =>
       createMeetPin(context, userId, params.roomId, body),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from './common.js';
+import { keyEpochSchema } from './encryption.js';
 import { fileUrlSchema } from './files.js';
 import { INPUT_LIMITS } from './limits.js';
 import { messageRemovalSchema, messageSchema, readPositionsSchema } from './messages.js';
@@ -14,6 +15,7 @@ const contentFields = {
     .string()
     .describe(`Up to ${INPUT_LIMITS.messageMaxLength} characters, or ciphertext of any length.`),
   mentions: z.array(idSchema).max(100).optional(),
+  keyEpoch: keyEpochSchema.optional(),
 };
 
 export const chatClientEvents = [

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { inkColor } from '../db/tables/documents.js';
 import { idSchema } from './common.js';
+import { encryptedContentSchema } from './encryption.js';
 import { fileUrlSchema, mediaFileSchema } from './files.js';
 
 const MAX_PAGE_COUNT = 100_000;
@@ -36,6 +37,7 @@ const stageDocumentSchema = z
   .object({
     id: idSchema,
     file: mediaFileSchema,
+    envelope: z.string().nullable().describe('Describes `file` in an encrypted room.'),
     pageCount: z.int(),
     pageIndex: z.int(),
     strokes: z.array(inkStrokeSchema).describe('The ink of the current page, oldest first.'),
@@ -62,6 +64,7 @@ export const documentClientEvents = [
       type: z.literal('doc.open'),
       roomId: idSchema,
       fileUrl: fileUrlSchema,
+      ...encryptedContentSchema.partial().shape,
       pageCount: z.int().min(1).max(MAX_PAGE_COUNT),
     })
     .describe('Deletes the previous document with its ink.'),

@@ -4,6 +4,7 @@ import { callClientEvents, callServerEvents } from './call.js';
 import { chatClientEvents, chatServerEvents } from './chatEvents.js';
 import { connectionClientEvents, connectionServerEvents } from './connection.js';
 import { documentClientEvents, documentServerEvents } from './documents.js';
+import { encryptionServerEvents } from './encryption.js';
 import { mapClientEvents, mapServerEvents } from './map.js';
 import { mediaClientEvents, mediaServerEvents } from './media.js';
 import { memberServerEvents } from './members.js';
@@ -41,6 +42,7 @@ export const serverEventSchema = z
     ...chatServerEvents,
     ...connectionServerEvents,
     ...documentServerEvents,
+    ...encryptionServerEvents,
     ...mapServerEvents,
     ...mediaServerEvents,
     ...memberServerEvents,

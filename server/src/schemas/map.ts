@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, roomParamsSchema, timestampSchema } from './common.js';
+import { encryptedContentSchema } from './encryption.js';
 import { INPUT_LIMITS } from './limits.js';
 import { locationModeSchema } from './members.js';
 import { createLineSchema } from './text.js';
@@ -22,7 +23,7 @@ const locationSchema = z
   })
   .meta({ id: 'MemberLocation' });
 
-export const meetPinSchema = z
+const meetPinSchema = z
   .object({
     id: idSchema,
     roomId: idSchema,
@@ -33,6 +34,19 @@ export const meetPinSchema = z
   })
   .meta({ id: 'MeetPin' });
 
+const encryptedLocationSchema = locationSchema
+  .omit({ lat: true, lng: true, accuracyM: true })
+  .extend({ envelope: z.string() })
+  .meta({ id: 'EncryptedLocation' });
+
+const encryptedMeetPinSchema = meetPinSchema
+  .omit({ lat: true, lng: true, label: true })
+  .extend({ envelope: z.string() })
+  .meta({ id: 'EncryptedMeetPin' });
+
+const storedLocationSchema = z.union([locationSchema, encryptedLocationSchema]);
+export const storedMeetPinSchema = z.union([meetPinSchema, encryptedMeetPinSchema]);
+
 export const newMeetPinSchema = z
   .object({ ...coordinatesShape, label: createLineSchema(1, INPUT_LIMITS.pinLabelMaxLength) })
   .meta({ id: 'NewMeetPin' });
@@ -40,7 +54,7 @@ export const newMeetPinSchema = z
 export const meetPinParamsSchema = roomParamsSchema.extend({ pinId: idSchema });
 
 export const roomMapSchema = z
-  .object({ locations: z.array(locationSchema), pins: z.array(meetPinSchema) })
+  .object({ locations: z.array(storedLocationSchema), pins: z.array(storedMeetPinSchema) })
   .meta({ id: 'RoomMap' });
 
 export const locationModeUpdateSchema = z
@@ -56,19 +70,27 @@ const locationUpdateSchema = z
   })
   .describe('Ignored while sharing is off, within 15 s of the last update, or if older than it.');
 
-export const mapClientEvents = [locationUpdateSchema] as const;
+const encryptedLocationUpdateSchema = locationUpdateSchema
+  .pick({ roomId: true, measuredAt: true })
+  .extend({ type: z.literal('location.updateEncrypted'), ...encryptedContentSchema.shape });
+
+export const mapClientEvents = [locationUpdateSchema, encryptedLocationUpdateSchema] as const;
 
 export const mapServerEvents = [
-  z.object({ type: z.literal('location.updated'), roomId: idSchema, location: locationSchema }),
+  z.object({
+    type: z.literal('location.updated'),
+    roomId: idSchema,
+    location: storedLocationSchema,
+  }),
   z.object({ type: z.literal('location.removed'), roomId: idSchema, userId: idSchema }),
   z
-    .object({ type: z.literal('pin.created'), roomId: idSchema, pin: meetPinSchema })
+    .object({ type: z.literal('pin.created'), roomId: idSchema, pin: storedMeetPinSchema })
     .describe("Replaces the creator's earlier pin."),
   z.object({ type: z.literal('pin.removed'), roomId: idSchema, pinId: idSchema }),
 ] as const;
 
-export type MemberLocation = z.infer<typeof locationSchema>;
+export type MemberLocation = z.infer<typeof storedLocationSchema>;
 export type LocationMode = z.infer<typeof locationModeSchema>;
-export type LocationUpdate = z.infer<typeof locationUpdateSchema>;
-export type MeetPin = z.infer<typeof meetPinSchema>;
+export type LocationUpdate = z.infer<(typeof mapClientEvents)[number]>;
+export type MeetPin = z.infer<typeof storedMeetPinSchema>;
 export type NewMeetPin = z.infer<typeof newMeetPinSchema>;

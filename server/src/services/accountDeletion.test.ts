@@ -10,6 +10,7 @@ import { fakeAiClients } from '../../dev/fakeAi.js';
 import { createWalkieRoom } from '../../test/createWalkieRoom.js';
 import { findTablesContaining } from '../../test/findTablesContaining.js';
 import { createRecording, waitForRecording } from '../../test/recordings.js';
+import { publishIdentityKey, rotateRoomKey } from '../../test/roomKeys.js';
 import { startTestServer } from '../../test/startTestServer.js';
 import { hashSha256 } from '../lib/hash.js';
 import { findUser } from '../repositories/users.js';
@@ -89,6 +90,9 @@ describe('stored data', () => {
     await user.post(`/rooms/${roomId}/questions`, { text: 'When do we start?' }).expect(201);
     await user.post(`/rooms/${roomId}/reports`, { targetId: member.id, reason: 'spam' });
     await useAiFeatures(user);
+    const encryptedRoom = await user.createRoom({ encrypted: true, members: [member] });
+    await Promise.all([user, member].map(publishIdentityKey));
+    await rotateRoomKey(user, encryptedRoom.id);
     const receipt = `fake:${user.id}:pro:${Date.now() + 3_600_000}`;
     await user.post('/billing/verify', { store: 'app_store', receipt }).expect(200);
     await client.post('/auth/code').send({ email }).expect(204);
@@ -112,6 +116,12 @@ describe('stored data', () => {
       await expect.poll(() => findTablesContaining(server.db, personalData[field])).toEqual([]);
     },
   );
+
+  it('covers the identity key and the wrapped room keys', () => {
+    expect(tableNamesBeforeDeletion.id).toEqual(
+      expect.arrayContaining(['identity_keys', 'key_shares']),
+    );
+  });
 
   it('deletes the avatar and its thumbnail from the disk', async () => {
     const listFiles = () => readdir(server.context.config.MEDIA_DIRECTORY, { recursive: true });

@@ -1,13 +1,14 @@
 import { clamp, subDays, subSeconds } from 'date-fns';
 
 import type { ServerContext } from '../context.js';
-import type { LocationRow } from '../db/tables/map.js';
+import type { LocationContent, LocationRow } from '../db/tables/map.js';
 import { snapToCell } from '../lib/snapToCell.js';
 import * as locationRepository from '../repositories/locations.js';
 import { updateMembership } from '../repositories/memberships.js';
 import { findRoom, findRoomAccess } from '../repositories/rooms.js';
 import type { LocationMode, LocationUpdate, MemberLocation } from '../schemas/map.js';
 import type { Membership } from '../schemas/members.js';
+import { requireRoomEncryption } from './encryption/currentKey.js';
 import { listMapViewerIds } from './mapViewers.js';
 import { toMembership } from './members.js';
 import { hasPermission, requirePermission } from './permissions.js';
@@ -15,8 +16,16 @@ import { hasPermission, requirePermission } from './permissions.js';
 const UPDATE_INTERVAL_SEC = 15;
 
 function toMemberLocation(row: LocationRow): MemberLocation {
-  const { roomId, userId, lat, lng, accuracyM, mode } = row;
-  return { roomId, userId, lat, lng, accuracyM, mode, updatedAt: row.updatedAt.toISOString() };
+  const { roomId, userId, content, mode } = row;
+  return { roomId, userId, ...content, mode, updatedAt: row.updatedAt.toISOString() };
+}
+
+function toLocationContent(update: LocationUpdate, mode: LocationMode): LocationContent {
+  if (update.type === 'location.updateEncrypted') {
+    return { envelope: update.envelope };
+  }
+  const { lat, lng, accuracyM } = update;
+  return mode === 'exact' ? { lat, lng, accuracyM } : snapToCell({ lat, lng });
 }
 
 async function findOwnerAccess({ db }: ServerContext, roomId: string) {
@@ -70,8 +79,9 @@ export async function setLocationMode(
 export async function updateLocation(
   { db, hub, clock }: ServerContext,
   userId: string,
-  { roomId, lat, lng, accuracyM, measuredAt }: LocationUpdate,
+  update: LocationUpdate,
 ): Promise<void> {
+  const { roomId, measuredAt } = update;
   const now = clock.now();
   // A phone with a wrong clock must not store a position that looks fresh for ever.
   const updatedAt = clamp(measuredAt ?? now, { start: subDays(now, 1), end: now });
@@ -79,14 +89,15 @@ export async function updateLocation(
   const result = await db.transaction(async transaction => {
     await locationRepository.lockLocationMode(transaction, roomId, userId);
     const access = await requirePermission(transaction, userId, roomId, 'useMap');
+    await requireRoomEncryption(transaction, access.room, update);
     const mode = access.membership.locationMode;
     if (mode === 'off') {
       return undefined;
     }
-    const position = mode === 'exact' ? { lat, lng, accuracyM } : snapToCell({ lat, lng });
+    const content = toLocationContent(update, mode);
     const row = await locationRepository.upsertLocation(
       transaction,
-      { roomId, userId, ...position, mode, updatedAt, receivedAt: now },
+      { roomId, userId, content, mode, updatedAt, receivedAt: now },
       subSeconds(now, UPDATE_INTERVAL_SEC),
     );
     return row && { row, viewerIds: await listMapViewerIds(transaction, access) };

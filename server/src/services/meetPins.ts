@@ -5,15 +5,17 @@ import type { MeetPinRow } from '../db/tables/map.js';
 import { ApiError } from '../errors.js';
 import * as pinRepository from '../repositories/meetPins.js';
 import { enqueueNotification } from '../repositories/notifications.js';
+import type { EncryptedContent } from '../schemas/encryption.js';
 import type { MeetPin, NewMeetPin } from '../schemas/map.js';
+import { requireRoomEncryption } from './encryption/currentKey.js';
 import { listMapViewerIds } from './mapViewers.js';
 import { hasPermission, requirePermission } from './permissions.js';
 
 /** Each pin notifies the whole room. */
 const PIN_RATE_LIMIT = { name: 'meet pins', maxCount: 20, windowSec: 300 };
 
-function toMeetPin(row: MeetPinRow): MeetPin {
-  return { ...row, createdAt: row.createdAt.toISOString() };
+function toMeetPin({ content, ...row }: MeetPinRow): MeetPin {
+  return { ...row, ...content, createdAt: row.createdAt.toISOString() };
 }
 
 export async function listMeetPins(
@@ -30,9 +32,10 @@ export async function createMeetPin(
   { db, hub, clock, rateLimiter }: ServerContext,
   creatorId: string,
   roomId: string,
-  newPin: NewMeetPin,
+  newPin: NewMeetPin | EncryptedContent,
 ): Promise<MeetPin> {
   const access = await requirePermission(db, creatorId, roomId, 'useMap');
+  await requireRoomEncryption(db, access.room, newPin);
   await rateLimiter.consume(PIN_RATE_LIMIT, creatorId);
   const id = randomUUID();
   const createdAt = clock.now();
@@ -45,7 +48,7 @@ export async function createMeetPin(
       createdAt,
     });
     return pinRepository.upsertMeetPin(transaction, {
-      ...newPin,
+      content: 'envelope' in newPin ? { envelope: newPin.envelope } : newPin,
       id,
       roomId,
       creatorId,

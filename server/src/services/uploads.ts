@@ -6,6 +6,7 @@ import { fileTypeFromFile } from 'file-type';
 import type { ServerContext } from '../context.js';
 import { ApiError } from '../errors.js';
 import * as fileRepository from '../repositories/files.js';
+import { ENCRYPTED_FILE_MIME } from '../schemas/encryption.js';
 import type { MediaFile } from '../schemas/files.js';
 import { deleteStoredFiles, getThumbnailKey, toMediaFile } from './files.js';
 import { IMAGE_MIME_TYPES, normalizeImage } from './images.js';
@@ -28,6 +29,10 @@ export interface Upload {
 }
 
 async function detectMime({ temporaryPath, declaredMime }: Upload): Promise<string> {
+  // The random first bytes of ciphertext can match the signature of a format.
+  if (declaredMime === ENCRYPTED_FILE_MIME) {
+    return declaredMime;
+  }
   const detectedType = await fileTypeFromFile(temporaryPath);
   if (detectedType) {
     return detectedType.mime;

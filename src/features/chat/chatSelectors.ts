@@ -3,6 +3,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Message, Room } from '../../api/generated';
 import type { RootState } from '../../app/redux';
 import { selectBlockedUserIds } from '../blocks/blocksSlice';
+import { selectReadingContext } from '../encryption/encryptionSelectors';
+import { type DecryptedMessage, decryptMessages } from '../encryption/lib/encryptedMessages';
 import { selectRoom, selectRooms } from '../rooms/roomsSlice';
 import { selectRoomChat } from './chatSlice';
 import { getShownRange } from './lib/historyPages';
@@ -18,12 +20,18 @@ export const selectActiveRoomIds = createSelector([selectRooms], rooms =>
   rooms.filter(room => room.membership.status === 'active').map(room => room.id),
 );
 
-/** Every loaded message, except those of blocked users. */
-export const selectMessages = createSelector(
+const selectDecryptedMessages = createSelector(
   [
     (state: RootState, roomId: string) => selectRoomChat(state, roomId).messages,
-    selectBlockedUserIds,
+    selectReadingContext,
   ],
+  (messages, context): DecryptedMessage[] =>
+    context ? decryptMessages(messages, context) : messages,
+);
+
+/** Every loaded message, except those of blocked users. */
+export const selectMessages = createSelector(
+  [selectDecryptedMessages, selectBlockedUserIds],
   (messages, blockedUserIds) =>
     messages.filter(({ authorId }) => !authorId || !blockedUserIds.has(authorId)),
 );

@@ -3,6 +3,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import type { InputLimits, Message, Profile } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
 import type { LocalFile } from '../../platform/files';
+import { sendMessageBody } from '../encryption/sendingThunks';
 import { getServerTimeMs } from './chatSelectors';
 import { reactionSaved } from './chatSlice';
 import { draftChanged, selectDraft } from './draftsSlice';
@@ -56,7 +57,7 @@ export function sendDraft(roomId: string, members: Profile[]): AppThunk {
         replyToId,
         mentionedUsers: resolveMentions(body, mentionedUsers, members),
         createdAt: new Date(getServerTimeMs(state)).toISOString(),
-        uploadedUrls: [],
+        uploads: [],
         errorCode: null,
       }),
     );
@@ -64,13 +65,18 @@ export function sendDraft(roomId: string, members: Profile[]): AppThunk {
 }
 
 export function editMessage(
-  { roomId, id: messageId }: Message,
+  message: Message,
   body: string,
   mentionedUsers: Profile[],
 ): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { realtime }) => {
+  return (dispatch, _getState, { realtime }) => {
+    const { roomId, id: messageId } = message;
     const mentions = mentionedUsers.map(user => user.id);
-    return realtime.request({ type: 'chat.edit', roomId, messageId, body, mentions });
+    return dispatch(
+      sendMessageBody(roomId, { ...message, body }, bodyFields =>
+        realtime.request({ type: 'chat.edit', roomId, messageId, ...bodyFields, mentions }),
+      ),
+    );
   };
 }
 

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { RequestErrorCode } from '../../api/errors';
-import type { Message, Profile } from '../../api/generated';
+import type { MediaFile, Message, Profile } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import type { StoredFile } from '../../platform/files';
 import { roomsForgotten } from './chatActions';
@@ -13,7 +13,7 @@ export interface OutgoingMessage extends Pick<
   mentionedUsers: Profile[];
   files: StoredFile[];
   /** One for each of the first `files`, so that a retry skips the finished uploads. */
-  uploadedUrls: string[];
+  uploads: MediaFile[];
   /** A failed message holds back the later ones of its room, which keeps their order. */
   errorCode: RequestErrorCode | null;
 }
@@ -46,8 +46,8 @@ export const outboxSlice = createSlice({
     uploadProgressed(state, { payload }: MessageAction<{ fraction: number }>) {
       state.uploadProgress[payload.clientMessageId] = payload.fraction;
     },
-    uploadFinished(state, { payload }: MessageAction<{ url: string }>) {
-      findMessage(state, payload.clientMessageId)?.uploadedUrls.push(payload.url);
+    uploadFinished(state, { payload }: MessageAction<{ upload: MediaFile }>) {
+      findMessage(state, payload.clientMessageId)?.uploads.push(payload.upload);
     },
     messageFailed(state, { payload }: MessageAction<{ errorCode: RequestErrorCode }>) {
       const message = findMessage(state, payload.clientMessageId);
@@ -58,7 +58,7 @@ export const outboxSlice = createSlice({
       message.errorCode = payload.errorCode;
       // The server deletes an upload that stays unused for a day.
       if (payload.errorCode === 'file_unavailable') {
-        message.uploadedUrls = [];
+        message.uploads = [];
       }
     },
     messageRetried(state, { payload }: MessageAction) {

@@ -1,18 +1,25 @@
 import { listenToEvent } from '../../app/listenToEvent';
 import { matchChange, type StartListening } from '../../app/redux';
+import { selectDocumentSource } from '../encryption/encryptionSelectors';
 import { downloadChanged, downloadRetried, selectDocument } from './documentSlice';
 import { loadDocument } from './documentTransfer';
 
 const hasDocumentChanged = matchChange(state => selectDocument(state)?.id);
 
+/** The key of an encrypted document can arrive after the document. */
+const hasReadabilityChanged = matchChange(state => typeof selectDocumentSource(state) === 'object');
+
 export function addDocumentListeners(startListening: StartListening): void {
   startListening({
     predicate: (action, ...states) =>
-      downloadRetried.match(action) || hasDocumentChanged(action, ...states),
+      downloadRetried.match(action) ||
+      hasDocumentChanged(action, ...states) ||
+      hasReadabilityChanged(action, ...states),
     async effect(_action, { cancelActiveListeners, dispatch, getState, pause, signal }) {
       cancelActiveListeners();
       const stageDocument = selectDocument(getState());
-      if (!stageDocument) {
+      const source = selectDocumentSource(getState());
+      if (!stageDocument || typeof source !== 'object') {
         return;
       }
       function onProgress(progress: number) {
@@ -21,7 +28,9 @@ export function addDocumentListeners(startListening: StartListening): void {
         }
       }
       const file = await pause(
-        dispatch(loadDocument(stageDocument, { signal, onProgress })).catch(() => null),
+        dispatch(loadDocument({ ...stageDocument, file: source }, { signal, onProgress })).catch(
+          () => null,
+        ),
       );
       dispatch(downloadChanged(file ? { status: 'loaded', file } : { status: 'failed' }));
     },

@@ -2,6 +2,7 @@ import { api, type LocationMode, type NewMeetPin, type Room } from '../../api/ge
 import type { AppThunk } from '../../app/redux';
 import type { DevicePosition } from '../../platform/geolocation';
 import { selectClockOffsetMs } from '../connection/connectionSlice';
+import { sendEncrypted } from '../encryption/sendingThunks';
 import { snapToCell } from './lib/snapToCell';
 import { permissionRequestEnded, permissionRequestStarted } from './mapSlice';
 
@@ -34,26 +35,44 @@ export function changeLocationMode(roomId: string, mode: LocationMode): AppThunk
 
 /** The only way by which a position leaves the phone. */
 export function sendPosition(room: Room, position: DevicePosition): AppThunk<Promise<void>> {
-  return (_dispatch, getState, { realtime }) => {
+  return (dispatch, getState, { realtime }) => {
     const { lat, lng, accuracyM } =
       room.membership.locationMode === 'exact' ? position : snapToCell(position);
     const measuredAt = new Date(
       position.measuredAtMs + selectClockOffsetMs(getState()),
     ).toISOString();
-    return realtime.request({
-      type: 'location.update',
-      roomId: room.id,
-      lat,
-      lng,
-      accuracyM,
-      measuredAt,
-    });
+    const roomId = room.id;
+    const content = { lat, lng, accuracyM, measuredAt };
+    if (!room.encrypted) {
+      return realtime.request({ type: 'location.update', roomId, ...content });
+    }
+    return dispatch(
+      sendEncrypted(roomId, { kind: 'location', content }, encryptedContent =>
+        realtime.request({
+          type: 'location.updateEncrypted',
+          roomId,
+          measuredAt,
+          ...encryptedContent,
+        }),
+      ),
+    );
   };
 }
 
 /** The only way by which a pin leaves the phone. */
 export function sendMeetPin(room: Room, newMeetPin: NewMeetPin): AppThunk<Promise<void>> {
   return async dispatch => {
-    await dispatch(api.endpoints.createMeetPin.initiate({ roomId: room.id, newMeetPin })).unwrap();
+    const { createEncryptedMeetPin, createMeetPin } = api.endpoints;
+    const roomId = room.id;
+    if (!room.encrypted) {
+      await dispatch(createMeetPin.initiate({ roomId, newMeetPin })).unwrap();
+      return;
+    }
+    const content = { ...newMeetPin, label: newMeetPin.label.trim() };
+    await dispatch(
+      sendEncrypted(roomId, { kind: 'pin', content }, encryptedContent =>
+        dispatch(createEncryptedMeetPin.initiate({ roomId, encryptedContent })).unwrap(),
+      ),
+    );
   };
 }

@@ -6,6 +6,7 @@ import type { ListenerApi } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
 import type { DevicePosition } from '../../platform/geolocation';
 import { selectIsForeground, selectIsOnline } from '../connection/connectionSlice';
+import { roomKeysLoaded } from '../encryption/encryptionSlice';
 import {
   selectBackgroundSharingRoom,
   selectSharingRooms,
@@ -19,11 +20,13 @@ const UPDATE_INTERVAL_MS = 15_000;
 /** Makes the listener look for a position that was measured during the interval. */
 const updateIntervalElapsed = createAction('map/updateIntervalElapsed');
 
-/** The connection or the membership ended while an update was on its way. */
+/** The connection, the membership or a key changed while an update was on its way. */
 const EXPECTED_ERROR_CODES: (RequestErrorCode | undefined)[] = [
   'no_connection',
   'forbidden',
   'room_not_found',
+  'approval_required',
+  'stale_room_key',
 ];
 
 /** A room whose mode is changing receives nothing, so no position is sent under the earlier mode. */
@@ -63,7 +66,7 @@ function addWatchListener(startListening: StartListening): void {
 }
 
 function addSendListeners(startListening: StartListening): void {
-  const lastUpdates = new Map<string, { position: DevicePosition; isThrottled: boolean }>();
+  const lastUpdates = new Map<string, { position?: DevicePosition; isThrottled: boolean }>();
 
   function listDueRooms(state: RootState): Room[] {
     const { position } = state.map;
@@ -92,6 +95,12 @@ function addSendListeners(startListening: StartListening): void {
   startListening({
     matcher: api.endpoints.setLocationMode.matchFulfilled,
     effect: ({ payload }) => void lastUpdates.delete(payload.roomId),
+  });
+
+  // A new member or phone cannot read the stored position, so even an unchanged one is due again.
+  startListening({
+    actionCreator: roomKeysLoaded,
+    effect: ({ payload }) => void delete lastUpdates.get(payload.roomId)?.position,
   });
 
   startListening({

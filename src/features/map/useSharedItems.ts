@@ -1,8 +1,11 @@
 import { useMemo } from 'react';
 
 import { useGetRoomMapQuery } from '../../api/generated';
+import { useAppSelector } from '../../app/redux';
 import { useCurrentUser } from '../account/useCurrentUser';
 import { useServerTime } from '../connection/useServerTime';
+import { selectReadingContext } from '../encryption/encryptionSelectors';
+import { toReadableMap } from '../encryption/lib/encryptedMap';
 import { useMembers } from '../rooms/useMembers';
 import { listSharedItems } from './lib/mapItems';
 
@@ -14,11 +17,15 @@ export function useSharedItems(roomId: string) {
   const nowMs = useServerTime(AGE_REFRESH_INTERVAL_MS);
   const mapQuery = useGetRoomMapQuery({ roomId }, { refetchOnMountOrArgChange: true });
   const { members, ...memberQuery } = useMembers(roomId);
+  const readingContext = useAppSelector(state => selectReadingContext(state, roomId));
   const roomMap = members.length > 0 ? mapQuery.currentData : undefined;
 
   const items = useMemo(
-    () => (roomMap ? listSharedItems(roomMap, members, viewerId, nowMs) : []),
-    [roomMap, members, viewerId, nowMs],
+    () =>
+      roomMap
+        ? listSharedItems(toReadableMap(roomMap, readingContext), members, viewerId, nowMs)
+        : [],
+    [roomMap, readingContext, members, viewerId, nowMs],
   );
 
   return {

@@ -17,6 +17,8 @@ interface RoomExit {
 }
 
 interface RoomsState extends EntityState<Room, string> {
+  /** Every room that was ever seen as encrypted. The server cannot turn that off again. */
+  encryptedIds: string[];
   exits: Partial<Record<string, RoomExit>>;
   /** The server reports leaving and being removed with the same event. */
   leavingRoomId?: string;
@@ -46,15 +48,31 @@ function removeRoom(state: RoomsState, roomId: string, reason: RoomExit['reason'
   }
 }
 
+/** Call after storing a room from the server. */
+function pinEncryption(state: RoomsState, additionalIds: string[] = []): void {
+  const reportedIds = state.ids.filter(roomId => state.entities[roomId]?.encrypted);
+  for (const roomId of [...state.encryptedIds, ...reportedIds, ...additionalIds]) {
+    if (!state.encryptedIds.includes(roomId)) {
+      state.encryptedIds.push(roomId);
+    }
+    adapter.updateOne(state, { id: roomId, changes: { encrypted: true } });
+  }
+}
+
 /** The user's rooms. They live in a persisted slice, not the query cache, so that they open offline. */
 export const roomsSlice = createSlice({
   name: 'rooms',
-  initialState: (): RoomsState => adapter.getInitialState({ isLoaded: false, exits: {} }),
+  initialState: (): RoomsState =>
+    adapter.getInitialState({ isLoaded: false, encryptedIds: [], exits: {} }),
   reducers: {
     roomsLoaded(state, action: PayloadAction<Room[]>) {
       adapter.setAll(state, action.payload);
+      pinEncryption(state);
       state.isLoaded = true;
       state.loadErrorCode = undefined;
+    },
+    encryptedRoomsRestored(state, action: PayloadAction<string[]>) {
+      pinEncryption(state, action.payload);
     },
     roomsLoadFailed(state, action: PayloadAction<RequestErrorCode>) {
       state.loadErrorCode = action.payload;
@@ -114,8 +132,12 @@ export const roomsSlice = createSlice({
         ),
         (state, { payload }) => {
           adapter.setOne(state, payload);
+          pinEncryption(state);
         },
       )
+      .addMatcher(createRoom.matchFulfilled, (state, { payload, meta }) => {
+        pinEncryption(state, meta.arg.originalArgs.newRoom.encrypted ? [payload.id] : []);
+      })
       .addMatcher(
         api.endpoints.setLocationMode.matchFulfilled,
         (state, { payload: membership }) => {
@@ -131,9 +153,11 @@ export const roomsSlice = createSlice({
   selectors: {
     selectRooms: state => selectAll(state),
     selectRoom: (state, roomId: string): Room | undefined => state.entities[roomId],
+    selectIsRoomEncrypted: (state, roomId: string) => state.encryptedIds.includes(roomId),
     selectRoomExit: (state, roomId: string) => state.exits[roomId],
   },
 });
 
-export const { roomsLoaded, roomsLoadFailed } = roomsSlice.actions;
-export const { selectRoom, selectRoomExit, selectRooms } = roomsSlice.selectors;
+export const { encryptedRoomsRestored, roomsLoaded, roomsLoadFailed } = roomsSlice.actions;
+export const { selectIsRoomEncrypted, selectRoom, selectRoomExit, selectRooms } =
+  roomsSlice.selectors;

@@ -9,10 +9,13 @@ import { createBackgroundServices } from './createBackgroundServices';
 import { createNativePush } from './createNativePush';
 import { createNotifeeDisplay } from './createNotifeeDisplay';
 import { createSentryReporter } from './createSentryReporter';
+import { expoCryptography } from './expoCryptography';
+import { expoPhotoEncoder } from './expoPhotoEncoder';
 import { FrameProcessorEffects } from './FrameProcessorEffects';
 import { keychainStorage } from './keychainStorage';
 import { nativeAudioPlayer } from './nativeAudioPlayer';
 import { nativeBilling } from './nativeBilling';
+import { nativeBinaryFiles } from './nativeBinaryFiles';
 import { nativeDateTimePicker } from './nativeDateTimePicker';
 import { nativeFileStore } from './nativeFileStore';
 import { nativeFileSystem } from './nativeFileSystem';
@@ -36,12 +39,15 @@ export function createNativeServices(config: AppConfig): PlatformServices {
     audioSession: new RoutedAudioSession(NativeAudioSession, crashReporter),
     billing: nativeBilling,
     crashReporter,
+    binaryFiles: nativeBinaryFiles,
+    cryptography: expoCryptography,
     dateTimePicker: nativeDateTimePicker,
     fileStore: nativeFileStore,
     fileSystem: nativeFileSystem,
     geolocation: nativeGeolocation,
     fileUi: nativeFileUi,
     notificationDisplay: createNotifeeDisplay(),
+    photoEncoder: expoPhotoEncoder,
     photoPicker: nativePhotoPicker,
     push: createNativePush(),
     qrCamera: nativeQrCamera,

@@ -7,6 +7,7 @@ import { type LayoutChangeEvent, View } from 'react-native';
 import { useAppDispatch } from '../../app/redux';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { KeyChangeBanner } from '../../features/encryption/components/KeyChangeBanner';
 import { RoomMap } from '../../features/map/components/RoomMap';
 import type { Size } from '../../features/map/lib/camera';
 import { mapVisibilityChanged } from '../../features/map/mapSlice';
@@ -49,6 +50,7 @@ export function MapScreen() {
         />
       </RoomHeader>
       <TalkBar />
+      <KeyChangeBanner style={{ marginHorizontal: 14, marginBottom: 8 }} />
       <View onLayout={measureMap} style={{ flex: 1 }}>
         {size && (
           <RoomMap

@@ -6,6 +6,8 @@ import { ListCard } from '../../components/ListCard';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { OfflineBanner } from '../../features/connection/OfflineBanner';
+import { EncryptionCard } from '../../features/encryption/components/EncryptionCard';
+import { KeyChangeBanner } from '../../features/encryption/components/KeyChangeBanner';
 import { InviteButton } from '../../features/invites/components/InviteButton';
 import { MemberPreview } from '../../features/members/components/MemberPreview';
 import { NotificationLevelRow } from '../../features/notifications/components/NotificationLevelRow';
@@ -32,11 +34,13 @@ export function RoomInfoScreen({ navigation }: MainScreenProps<'RoomInfo'>) {
       </Header>
       <ScrollBody>
         <OfflineBanner />
+        <KeyChangeBanner />
         <RoomSummary room={room} />
         <ListCard>
           <NotificationLevelRow roomId={room.id} />
         </ListCard>
         <RoomDetails />
+        {room.encrypted && <EncryptionCard />}
         <MemberPreview />
         <RoomExitActions />
       </ScrollBody>

@@ -1,4 +1,4 @@
-import { bigint, index, integer, jsonb, pgEnum, pgTable, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { files } from './files.js';
 import { rooms } from './rooms.js';
@@ -15,6 +15,8 @@ export const stageDocuments = pgTable('stage_documents', {
     .notNull()
     .unique()
     .references(() => rooms.id, { onDelete: 'cascade' }),
+  /** Holds the name and the key of the file in an encrypted room. */
+  envelope: text(),
   pageCount: integer().notNull(),
   pageIndex: integer().notNull().default(0),
 });

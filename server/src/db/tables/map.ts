@@ -1,17 +1,13 @@
-import {
-  doublePrecision,
-  foreignKey,
-  index,
-  pgTable,
-  primaryKey,
-  text,
-  unique,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { foreignKey, index, jsonb, pgTable, primaryKey, unique, uuid } from 'drizzle-orm/pg-core';
 
 import { timestamptz } from '../columns.js';
 import { locationMode, memberships, rooms } from './rooms.js';
 import { users } from './users.js';
+
+// An encrypted room stores an envelope instead of the fields.
+export type LocationContent =
+  { lat: number; lng: number; accuracyM: number } | { envelope: string };
+export type MeetPinContent = { lat: number; lng: number; label: string } | { envelope: string };
 
 /** The newest position of each member who shares one. There is no history. */
 export const locations = pgTable(
@@ -19,9 +15,7 @@ export const locations = pgTable(
   {
     roomId: uuid().notNull(),
     userId: uuid().notNull(),
-    lat: doublePrecision().notNull(),
-    lng: doublePrecision().notNull(),
-    accuracyM: doublePrecision().notNull(),
+    content: jsonb().$type<LocationContent>().notNull(),
     mode: locationMode().notNull(),
     /** When the phone measured the position. */
     updatedAt: timestamptz().notNull(),
@@ -48,9 +42,7 @@ export const meetPins = pgTable(
     creatorId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    lat: doublePrecision().notNull(),
-    lng: doublePrecision().notNull(),
-    label: text().notNull(),
+    content: jsonb().$type<MeetPinContent>().notNull(),
     createdAt: timestamptz().notNull(),
   },
   table => [

@@ -3,4 +3,5 @@ import type { EventHandlers } from './types.js';
 
 export const locationHandlers: EventHandlers<'location'> = {
   'location.update': updateLocation,
+  'location.updateEncrypted': updateLocation,
 };

@@ -6,6 +6,7 @@ import { listStrokes } from '../../repositories/inkStrokes.js';
 import type { PageAddress } from '../../schemas/documents.js';
 import type { ClientEventOf, ServerEventOf } from '../../schemas/events.js';
 import { getFileId } from '../../schemas/files.js';
+import { requireCurrentKey } from '../encryption/currentKey.js';
 import { attachFile, deleteFiles, toMediaFile } from '../files.js';
 import { requirePermission } from '../permissions.js';
 
@@ -27,9 +28,9 @@ async function loadDocumentState(
   if (!row) {
     return { type: 'doc.state', roomId, document: null };
   }
-  const { id, file, pageCount, pageIndex } = row;
+  const { id, file, envelope, pageCount, pageIndex } = row;
   const strokes = await listStrokes(db, { documentId: id, pageIndex });
-  const document = { id, file: toMediaFile(file), pageCount, pageIndex, strokes };
+  const document = { id, file: toMediaFile(file), envelope, pageCount, pageIndex, strokes };
   return { type: 'doc.state', roomId, document };
 }
 
@@ -73,11 +74,14 @@ export async function syncDocument(
 export async function openDocument(
   context: ServerContext,
   userId: string,
-  { roomId, fileUrl, pageCount }: ClientEventOf<'doc.open'>,
+  { roomId, fileUrl, pageCount, envelope, keyEpoch }: ClientEventOf<'doc.open'>,
 ): Promise<void> {
   const { room } = await requirePermission(context.db, userId, roomId, 'present');
   await queueDocumentTask(context, roomId, async () => {
     await context.db.transaction(async transaction => {
+      if (keyEpoch) {
+        await requireCurrentKey(transaction, roomId, keyEpoch);
+      }
       const { mime } = await attachFile(transaction, userId, fileUrl, { roomId });
       if (mime !== 'application/pdf' && !room.encrypted) {
         throw new ApiError('invalid_document', `fileUrl has type ${mime}, not application/pdf`);
@@ -85,7 +89,7 @@ export async function openDocument(
       const previous = await documentRepository.findDocument(transaction, roomId);
       await deleteFiles(transaction, previous ? [previous.id] : []);
       const id = getFileId(fileUrl);
-      await documentRepository.insertDocument(transaction, { id, roomId, pageCount });
+      await documentRepository.insertDocument(transaction, { id, roomId, envelope, pageCount });
     });
     await publishDocumentState(context, roomId);
   });

@@ -3,6 +3,7 @@ import { ApiError } from '../../errors.js';
 import { filterActiveMemberIds } from '../../repositories/chatMembers.js';
 import * as messageRepository from '../../repositories/messages.js';
 import type { ClientEventOf } from '../../schemas/events.js';
+import { requireCurrentKey } from '../encryption/currentKey.js';
 import { requirePermission } from '../permissions.js';
 import { commitChatChange, recordUpdate } from './eventLog.js';
 import { parseBody } from './messageBody.js';
@@ -24,6 +25,9 @@ export async function editMessage(
     const message = await requireVisibleMessage(transaction, edit, now);
     if (message.authorId !== userId) {
       throw new ApiError('forbidden', `User is not the author of message ${messageId}`);
+    }
+    if (edit.keyEpoch) {
+      await requireCurrentKey(transaction, roomId, edit.keyEpoch);
     }
     await messageRepository.updateMessage(transaction, messageId, {
       ...parseBody(room, edit.body, message.attachments.length),

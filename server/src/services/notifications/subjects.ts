@@ -59,10 +59,10 @@ export const SUBJECT_TYPES: Record<NotificationKind, SubjectType> = {
     permission: 'useMap',
     async findSubjects(db, room, ids) {
       const pins = await subjectRepository.findMeetPins(db, ids);
-      return pins.map(({ id, label }) => ({
+      return pins.map(({ id, content }) => ({
         id,
         formatBody: name =>
-          `${name} dropped a meet pin${label && !room.encrypted ? `: ${label}` : ''}`,
+          `${name} dropped a meet pin${'label' in content ? `: ${content.label}` : ''}`,
       }));
     },
   },

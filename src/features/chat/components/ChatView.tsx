@@ -5,6 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { makeStyles } from '../../../theme/theme';
 import { OfflineBanner } from '../../connection/OfflineBanner';
+import { KeyChangeBanner } from '../../encryption/components/KeyChangeBanner';
 import { useRoom } from '../../rooms/RoomContext';
 import { selectMessage } from '../chatSelectors';
 import { draftChanged } from '../draftsSlice';
@@ -63,6 +64,7 @@ export function ChatView({ jumpTarget, composerTrailing }: Props) {
     <MessageCommandsContext value={commands}>
       <KeyboardAvoidingView behavior="padding" style={styles.container}>
         <OfflineBanner message="You’re offline. Messages will send later." style={styles.banner} />
+        <KeyChangeBanner style={styles.banner} />
         <PinnedBar />
         <MessageArea timeline={timeline} />
         {editedMessage ? (

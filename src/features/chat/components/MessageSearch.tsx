@@ -10,6 +10,7 @@ import { SearchField } from '../../../components/SearchField';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
+import { EarlierHistoryButton } from '../../encryption/components/EarlierHistoryButton';
 import { useRoom } from '../../rooms/RoomContext';
 import { useMessageSearch } from '../hooks/useMessageSearch';
 import { MessageResultList } from './MessageResultList';
@@ -17,7 +18,8 @@ import { MessageResultList } from './MessageResultList';
 export function MessageSearch() {
   const styles = useStyles();
   const [input, setInput] = useState('');
-  const search = useMessageSearch(useRoom(), input);
+  const room = useRoom();
+  const search = useMessageSearch(room, input);
 
   function renderPlaceholder() {
     if (search.query === '') {
@@ -41,6 +43,7 @@ export function MessageSearch() {
       <View style={styles.field}>
         <SearchField label="Search messages" value={input} onChangeText={setInput} autoFocus />
       </View>
+      {room.encrypted && search.query !== '' && <EarlierHistoryButton />}
       <MessageResultList
         messages={search.messages}
         query={search.query}

@@ -4,6 +4,8 @@ import { useEffect, useState } from 'react';
 import { useDependencies } from '../../../app/dependencies';
 import { ServerImage } from '../../../components/ServerImage';
 import type { LocalFile, StoredFile } from '../../../platform/files';
+import { EncryptedImage } from '../../encryption/components/EncryptedImage';
+import { isEncryptedFile } from '../../encryption/lib/encryptedFiles';
 import type { Attachment } from '../lib/messageContent';
 
 type Props = Omit<ImageProps, 'source'>;
@@ -20,6 +22,9 @@ function StoredImage({ file, ...props }: Props & { file: StoredFile }) {
 }
 
 export function PhotoThumbnail({ photo, ...props }: Props & { photo: Attachment }) {
+  if (isEncryptedFile(photo)) {
+    return <EncryptedImage photo={photo} {...props} />;
+  }
   return 'url' in photo ? (
     <ServerImage url={photo.thumbnailUrl ?? photo.url} {...props} />
   ) : (

@@ -2,13 +2,15 @@ import { useEffect, useRef, useState } from 'react';
 
 import type { MediaFile } from '../../../api/generated';
 import { useDependencies } from '../../../app/dependencies';
+import { useAppDispatch } from '../../../app/redux';
 import type { LocalFile } from '../../../platform/files';
+import { downloadRoomFile } from '../../encryption/fileTransfer';
 import { toStoredFile } from '../lib/messageContent';
 
 /** Opens or shares an attachment, after downloading it once. `onError` receives the user's words. */
 export function useAttachmentDownload(onError: (message: string) => void) {
-  const { http, services } = useDependencies();
-  const { fileStore, fileUi } = services;
+  const dispatch = useAppDispatch();
+  const { fileStore, fileUi } = useDependencies().services;
   const controllerRef = useRef<AbortController>(null);
   /** From 0 to 1 during a download. */
   const [progress, setProgress] = useState<number | null>(null);
@@ -22,9 +24,9 @@ export function useAttachmentDownload(onError: (message: string) => void) {
     const { signal } = controllerRef.current;
     setProgress(0);
     try {
-      const source = http.getFileSource(attachment.url);
-      await fileStore.downloadFile({ ...source, signal, onProgress: setProgress }, file);
-      return await fileStore.findFile(file);
+      return await dispatch(
+        downloadRoomFile(attachment, file, { signal, onProgress: setProgress }),
+      );
     } catch {
       if (!signal.aborted) {
         onError('That couldn’t be downloaded. Check your connection and try again.');

@@ -32,7 +32,12 @@ export function useMessageSearch(room: Room, input: string) {
   const localMatches = useMemo(
     () =>
       isLocal && query !== ''
-        ? loadedMessages.filter(message => matchesQuery(summarizeContent(message), query)).reverse()
+        ? loadedMessages
+            .filter(
+              message =>
+                !message.unreadableStatus && matchesQuery(summarizeContent(message), query),
+            )
+            .reverse()
         : [],
     [isLocal, loadedMessages, query],
   );

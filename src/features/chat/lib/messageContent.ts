@@ -1,5 +1,6 @@
-import type { MediaFile, Message, Profile, Quote } from '../../../api/generated';
+import type { MediaFile, Profile, Quote } from '../../../api/generated';
 import type { StoredFile } from '../../../platform/files';
+import type { DecryptedMessage } from '../../encryption/lib/encryptedMessages';
 import type { OutgoingMessage } from '../outboxSlice';
 
 export const ASSISTANT_AUTHOR_ID = 'assistant';
@@ -7,7 +8,7 @@ export const ASSISTANT_AUTHOR_ID = 'assistant';
 const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
 
 /** A message in the list, sent or still queued. */
-export type ChatEntry = Message | OutgoingMessage;
+export type ChatEntry = DecryptedMessage | OutgoingMessage;
 
 /** A file on the server, or one that waits on this phone to be uploaded. */
 export type Attachment = MediaFile | StoredFile;
@@ -18,7 +19,7 @@ export interface MessageContent {
   files: Attachment[];
 }
 
-export function isSent(entry: ChatEntry): entry is Message {
+export function isSent(entry: ChatEntry): entry is DecryptedMessage {
   return 'id' in entry;
 }
 

@@ -2,6 +2,9 @@ import { RequestError, type RequestErrorCode, toRequestError } from '../../../ap
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { matchChange, type StartListening } from '../../../app/redux';
 import type { StoredFile } from '../../../platform/files';
+import { selectNeedsApproval } from '../../encryption/encryptionSelectors';
+import { uploadRoomFile } from '../../encryption/fileTransfer';
+import { sendMessageBody } from '../../encryption/sendingThunks';
 import {
   fileRejected,
   messageFailed,
@@ -12,7 +15,12 @@ import {
 } from '../outboxSlice';
 import { addRoomWorker } from './addRoomWorker';
 
-const TRANSIENT_ERROR_CODES: RequestErrorCode[] = ['no_connection', 'rate_limited'];
+const TRANSIENT_ERROR_CODES: RequestErrorCode[] = [
+  'approval_required',
+  'no_connection',
+  'rate_limited',
+  'stale_room_key',
+];
 const REJECTED_FILE_ERROR_CODES: RequestErrorCode[] = [
   'empty_file',
   'file_too_large',
@@ -25,11 +33,11 @@ async function uploadAttachment(
   message: OutgoingMessage,
   file: StoredFile,
   signal: AbortSignal,
-  { dispatch, extra: { http, services } }: ListenerApi,
+  { dispatch, extra: { services } }: ListenerApi,
 ): Promise<void> {
-  const { clientMessageId, files, uploadedUrls } = message;
+  const { roomId, clientMessageId, files, uploads } = message;
   function reportProgress(fileFraction: number): void {
-    const fraction = (uploadedUrls.length + fileFraction) / files.length;
+    const fraction = (uploads.length + fileFraction) / files.length;
     dispatch(uploadProgressed({ clientMessageId, fraction }));
   }
 
@@ -39,8 +47,9 @@ async function uploadAttachment(
     if (!localFile) {
       throw new RequestError('file_unavailable', `The file store has no key ${file.key}`);
     }
-    const { url } = await http.uploadFile(localFile, { signal, onProgress: reportProgress });
-    dispatch(uploadFinished({ clientMessageId, url }));
+    const options = { signal, onProgress: reportProgress };
+    const upload = await dispatch(uploadRoomFile(roomId, localFile, options));
+    dispatch(uploadFinished({ clientMessageId, upload }));
   } catch (error) {
     const errorCode = toRequestError(error).code;
     dispatch(
@@ -53,19 +62,24 @@ async function uploadAttachment(
 
 /** The server's `chat.ack` takes the message off the queue. Until then it is safe to send again. */
 async function postMessage(
-  { roomId, clientMessageId, body, replyToId, mentionedUsers, uploadedUrls }: OutgoingMessage,
+  { roomId, clientMessageId, body, replyToId, mentionedUsers, uploads }: OutgoingMessage,
   { dispatch, extra: { realtime } }: ListenerApi,
 ): Promise<void> {
+  const content = { clientMessageId, replyToId, body, attachments: uploads };
   try {
-    await realtime.request({
-      type: 'chat.send',
-      roomId,
-      clientMessageId,
-      body,
-      replyToId,
-      mentions: mentionedUsers.map(user => user.id),
-      attachments: uploadedUrls.map(url => ({ url })),
-    });
+    await dispatch(
+      sendMessageBody(roomId, content, bodyFields =>
+        realtime.request({
+          type: 'chat.send',
+          roomId,
+          clientMessageId,
+          ...bodyFields,
+          replyToId,
+          mentions: mentionedUsers.map(user => user.id),
+          attachments: uploads.map(({ url }) => ({ url })),
+        }),
+      ),
+    );
   } catch (error) {
     const errorCode = toRequestError(error).code;
     if (TRANSIENT_ERROR_CODES.includes(errorCode)) {
@@ -81,10 +95,12 @@ export function addOutboxListeners(startListening: StartListening): void {
   addRoomWorker(startListening, {
     selectTask(state, roomId) {
       const oldestMessage = state.outbox.messages.find(message => message.roomId === roomId);
-      return oldestMessage?.errorCode ? null : oldestMessage;
+      return !oldestMessage || oldestMessage.errorCode || selectNeedsApproval(state, roomId)
+        ? null
+        : oldestMessage;
     },
     async runTask(message, listenerApi) {
-      const nextFile = message.files[message.uploadedUrls.length];
+      const nextFile = message.files[message.uploads.length];
       if (!nextFile) {
         return postMessage(message, listenerApi);
       }

@@ -1,6 +1,7 @@
 import type { StageDocument } from '../../../api/generated';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { Button } from '../../../components/Button';
+import { selectDocumentSource } from '../../encryption/encryptionSelectors';
 import { useRoom } from '../../rooms/RoomContext';
 import { downloadRetried } from '../documentSlice';
 import type { PdfViewer } from '../usePdfViewer';
@@ -11,7 +12,19 @@ import { PdfPage } from './PdfPage';
 function LoadingStatus({ viewer }: { viewer: PdfViewer }) {
   const dispatch = useAppDispatch();
   const download = useAppSelector(state => state.document.download);
+  const source = useAppSelector(selectDocumentSource);
 
+  if (source === 'unavailable') {
+    return <PageNotice message="Waiting for another member’s phone to unlock the document…" />;
+  }
+  if (source === 'rejected') {
+    return (
+      <PageNotice
+        isError
+        message="This document couldn’t be verified. It needs to be presented again."
+      />
+    );
+  }
   if (download.status === 'failed') {
     return (
       <PageNotice isError message="The document couldn’t be downloaded.">

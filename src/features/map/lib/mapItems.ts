@@ -1,5 +1,6 @@
-import type { Member, Profile, RoomMap } from '../../../api/generated';
+import type { Member, Profile } from '../../../api/generated';
 import type { DevicePosition } from '../../../platform/geolocation';
+import type { ReadableMap } from '../../encryption/lib/encryptedMap';
 import type { Circle } from './camera';
 import { formatDisplacement, formatDistance, getCompassPoint, getDistanceM } from './distance';
 import { type Coordinates, getMetersPerUnit, projectCoordinates } from './projection';
@@ -42,7 +43,7 @@ function getName({ id, displayName }: Profile, viewerId: string): string {
 
 /** Returns what the room shares: the pins, newest first, and the members' positions. */
 export function listSharedItems(
-  { locations, pins }: RoomMap,
+  { locations, pins }: ReadableMap,
   members: Member[],
   viewerId: string,
   nowMs: number,

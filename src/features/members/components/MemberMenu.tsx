@@ -3,6 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Hand from 'lucide-react-native/icons/hand';
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
@@ -12,6 +13,7 @@ import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { MenuSheet } from '../../../components/MenuSheet';
 import type { SheetProps } from '../../../components/Sheet';
+import { useMainNavigation } from '../../../navigation/types';
 import { selectIsBlocked } from '../../blocks/blocksSlice';
 import { unblockUser } from '../../blocks/blockThunks';
 import { BlockSheet } from '../../blocks/components/BlockSheet';
@@ -26,6 +28,7 @@ type SheetName = 'role' | 'remove' | 'ban' | 'report' | 'block';
 /** What the user can do about another person in the room. */
 export function MemberMenu({ member, ...props }: SheetProps & { member: Member }) {
   const dispatch = useAppDispatch();
+  const navigation = useMainNavigation();
   const room = useRoom();
   const { moderateMember } = useModeration();
   const { user, status, mutedByHost } = member;
@@ -57,6 +60,12 @@ export function MemberMenu({ member, ...props }: SheetProps & { member: Member }
             icon: UserCog,
             onPress: () => setOpenSheet('role'),
           },
+          room.encrypted &&
+            status === 'active' && {
+              title: 'Safety number',
+              icon: ShieldCheck,
+              onPress: () => navigation.navigate('SafetyNumber', { roomId: room.id, user }),
+            },
           { title: 'Report', icon: Flag, onPress: () => setOpenSheet('report') },
           isBlocked
             ? { title: 'Unblock', icon: Hand, onPress: () => void dispatch(unblockUser(user)) }

@@ -1,6 +1,5 @@
 import Compass from 'lucide-react-native/icons/compass';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Lock from 'lucide-react-native/icons/lock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Timer from 'lucide-react-native/icons/timer';
@@ -33,7 +32,6 @@ export function RoomDetails() {
         title={room.hidden ? 'Hidden room' : 'Public room'}
         subtitle={describeEntry(room)}
       />
-      {room.encrypted && <ListRow icon={Lock} title="End-to-end encrypted" />}
       {room.mode === 'walkie' && (
         <ListRow
           icon={RotateCcw}

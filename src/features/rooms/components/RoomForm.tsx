@@ -18,6 +18,7 @@ import { ScrollBody } from '../../../components/ScrollBody';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { createTextValidator } from '../../../utils/text';
 import { useCurrentUser } from '../../account/useCurrentUser';
+import { CoverageRows } from '../../encryption/components/CoverageRows';
 import { getMessageExpiryOption } from '../lib/messageExpiry';
 import { MessageExpiryRow } from './MessageExpiryRow';
 import { ModeCards } from './ModeCards';
@@ -122,6 +123,7 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
             subtitle="Can’t be changed later"
           />
         )}
+        {!room && isEncrypted && <CoverageRows />}
         <SettingSwitch
           control={control}
           name="hidden"

@@ -6,6 +6,7 @@ import type { TextInput } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../../app/redux';
 import { IconButton } from '../../../../components/IconButton';
 import { useCurrentUser } from '../../../account/useCurrentUser';
+import { validateAssistantUse } from '../../../encryption/lib/assistantRefusal';
 import { useRoom } from '../../../rooms/RoomContext';
 import { selectMessage } from '../../chatSelectors';
 import { type Draft, draftChanged, selectDraft } from '../../draftsSlice';
@@ -33,8 +34,10 @@ export function Composer({ inputRef, trailing, onSend }: Props) {
   const draft = useAppSelector(state => selectDraft(state, room.id));
   const quotedMessage = useAppSelector(state => selectMessage(state, room.id, draft.replyToId));
   const isEmpty = draft.text.trim() === '' && draft.files.length === 0;
-  const limitError =
-    validateText(draft.text, inputLimits) ?? validateFileCount(draft.files.length, inputLimits);
+  const inputError =
+    validateAssistantUse(draft.text, room) ??
+    validateText(draft.text, inputLimits) ??
+    validateFileCount(draft.files.length, inputLimits);
 
   const updateDraft = (changes: Partial<Draft>) =>
     dispatch(draftChanged({ roomId: room.id, ...changes }));
@@ -44,7 +47,7 @@ export function Composer({ inputRef, trailing, onSend }: Props) {
       icon={ArrowUp}
       label="Send"
       variant={isEmpty ? 'secondary' : 'primary'}
-      disabled={isEmpty || limitError !== null}
+      disabled={isEmpty || inputError !== null}
       onPress={() => {
         dispatch(sendDraft(room.id, members));
         onSend();
@@ -59,7 +62,7 @@ export function Composer({ inputRef, trailing, onSend }: Props) {
       value={draft}
       onChange={updateDraft}
       members={members}
-      errorMessage={limitError ?? draft.errorMessage}
+      errorMessage={inputError ?? draft.errorMessage}
       leading={<AttachButton />}
       trailing={isEmpty && trailing ? trailing : sendButton}
     >

@@ -8,6 +8,7 @@ import type { Message } from '../../../../api/generated';
 import { useAppDispatch } from '../../../../app/redux';
 import { IconButton } from '../../../../components/IconButton';
 import { useCurrentUser } from '../../../account/useCurrentUser';
+import { validateAssistantUse } from '../../../encryption/lib/assistantRefusal';
 import { useRoom } from '../../../rooms/RoomContext';
 import { useOtherMembers } from '../../hooks/useOtherMembers';
 import { validateText } from '../../lib/draftValidation';
@@ -20,7 +21,8 @@ import { MessageInput, type MessageInputValue } from './MessageInput';
 /** Replaces the composer during an edit, which leaves the room's draft untouched. */
 export function MessageEditor({ message, onClose }: { message: Message; onClose: () => void }) {
   const dispatch = useAppDispatch();
-  const members = useOtherMembers(useRoom());
+  const room = useRoom();
+  const members = useOtherMembers(room);
   const { inputLimits } = useCurrentUser();
   const inputRef = useRef<TextInput>(null);
   const originalText = getContent(message).text;
@@ -31,7 +33,7 @@ export function MessageEditor({ message, onClose }: { message: Message; onClose:
   const [isSaving, setIsSaving] = useState(false);
   const [saveError, setSaveError] = useState<string | null>(null);
   const body = value.text.trim();
-  const limitError = validateText(body, inputLimits);
+  const inputError = validateAssistantUse(body, room) ?? validateText(body, inputLimits);
   const isEmpty = body === '' && message.attachments.length === 0;
 
   async function saveEdit() {
@@ -56,13 +58,13 @@ export function MessageEditor({ message, onClose }: { message: Message; onClose:
       value={value}
       onChange={setValue}
       members={members}
-      errorMessage={limitError ?? saveError}
+      errorMessage={inputError ?? saveError}
       trailing={
         <IconButton
           icon={Check}
           label="Save"
           variant="primary"
-          disabled={isSaving || isEmpty || limitError !== null}
+          disabled={isSaving || isEmpty || inputError !== null}
           onPress={body === originalText ? onClose : saveEdit}
         />
       }

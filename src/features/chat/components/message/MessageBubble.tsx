@@ -4,10 +4,11 @@ import { Pressable, View } from 'react-native';
 import { Text } from '../../../../components/Text';
 import { getAccentTextColor } from '../../../../theme/colors';
 import { makeStyles, useTheme } from '../../../../theme/theme';
+import { FormerKeyLabel, UnreadableText } from '../../../encryption/components/MessageNotices';
 import type { ChatRow } from '../../lib/chatRows';
 import { getAuthor, getContent, isSent, toStoredFile } from '../../lib/messageContent';
 import { useMessageCommands } from '../../MessageCommandsContext';
-import { BUBBLE_PADDING, BUBBLE_RADIUS } from './bubbleTheme';
+import { BUBBLE_PADDING, BUBBLE_RADIUS, getBubbleColors } from './bubbleTheme';
 import { FileTile } from './FileTile';
 import { MessageQuote } from './MessageQuote';
 import { MessageStatus } from './MessageStatus';
@@ -29,6 +30,7 @@ export function MessageBubble({
   const { text, photos, files } = getContent(entry);
   const message = isSent(entry) ? entry : undefined;
   const author = message && startsGroup && !isOwn ? getAuthor(message) : undefined;
+  const noticeColor = getBubbleColors(isOwn).secondary;
   const mentionNames = isSent(entry)
     ? entry.mentionNames
     : entry.mentionedUsers.map(user => user.displayName);
@@ -74,8 +76,10 @@ export function MessageBubble({
       {files.map(file => (
         <FileTile key={toStoredFile(file).key} file={file} isOwn={isOwn} onLongPress={openMenu} />
       ))}
+      {message?.authorKey && <FormerKeyLabel message={message} color={noticeColor} />}
       <View style={styles.footer}>
-        {text !== '' && (
+        {message?.unreadableStatus && <UnreadableText message={message} color={noticeColor} />}
+        {text !== '' && !message?.unreadableStatus && (
           <MessageText
             text={text}
             mentionNames={mentionNames}

@@ -8,6 +8,7 @@ import { Avatar } from '../../../../components/Avatar';
 import { IconTile } from '../../../../components/IconTile';
 import { makeStyles } from '../../../../theme/theme';
 import { AssistantStatus } from '../../../assistant/AssistantStatus';
+import { UnavailableHistoryNotice } from '../../../encryption/components/MessageNotices';
 import type { ChatRow } from '../../lib/chatRows';
 import { ASSISTANT_AUTHOR_ID, getAuthor, isSent } from '../../lib/messageContent';
 import { MessageBubble } from './MessageBubble';
@@ -31,6 +32,9 @@ export const MessageRow = memo(function MessageRow(row: ChatRow) {
   const message = isSent(entry) ? entry : undefined;
   const isHighlighted = useAppSelector(state => state.chat.highlightedMessageId === message?.id);
 
+  if (message?.unreadableStatus === 'unavailable') {
+    return <UnavailableHistoryNotice />;
+  }
   return (
     <View style={startsGroup && styles.groupStart}>
       {startsDay && <DaySeparator timestamp={entry.createdAt} />}

@@ -8,11 +8,11 @@ import Reply from 'lucide-react-native/icons/reply';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import type { Message } from '../../../../api/generated';
 import { useAppDispatch } from '../../../../app/redux';
 import { MenuSheet } from '../../../../components/MenuSheet';
 import type { SheetProps } from '../../../../components/Sheet';
 import { useCurrentUser } from '../../../account/useCurrentUser';
+import type { DecryptedMessage } from '../../../encryption/lib/encryptedMessages';
 import { useRoom } from '../../../rooms/RoomContext';
 import { useToast } from '../../../toast/useToast';
 import { useMessageCommands } from '../../MessageCommandsContext';
@@ -24,7 +24,7 @@ import { useCopyMenuItem } from './useCopyMenuItem';
 export type MessageSheetType = 'reactions' | 'readers' | 'report' | 'delete';
 
 interface Props extends Omit<SheetProps, 'message'> {
-  message: Message;
+  message: DecryptedMessage;
   onEdit: () => void;
   onOpenSheet: (type: MessageSheetType) => void;
 }
@@ -52,7 +52,7 @@ export function MessageMenu({ message, isOpen, onClose, onEdit, onOpenSheet }: P
       items={[
         { title: 'Reply', icon: Reply, onPress: () => startReply(message) },
         copyItem,
-        isOwn && { title: 'Edit', icon: Pencil, onPress: onEdit },
+        isOwn && !message.unreadableStatus && { title: 'Edit', icon: Pencil, onPress: onEdit },
         permissions.includes('pinMessage') && {
           title: message.pinned ? 'Unpin' : 'Pin',
           icon: message.pinned ? PinOff : Pin,

@@ -12,7 +12,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Message } from '../../../../api/generated';
 import { Banner } from '../../../../components/Banner';
 import { Icon } from '../../../../components/Icon';
-import { ServerImage } from '../../../../components/ServerImage';
 import { Text } from '../../../../components/Text';
 import { Touchable, type TouchableProps } from '../../../../components/Touchable';
 import { type SwipeDirection, ZoomableView } from '../../../../components/ZoomableView';
@@ -88,8 +87,8 @@ export function PhotoViewer({ message, initialIndex, onClose }: Props) {
           onSwipe={handleSwipe}
         >
           <PhotoThumbnail photo={photo} contentFit="contain" style={StyleSheet.absoluteFill} />
-          <ServerImage
-            url={photo.url}
+          <PhotoThumbnail
+            photo={{ ...photo, thumbnailUrl: null }}
             accessibilityLabel={photo.name}
             contentFit="contain"
             style={StyleSheet.absoluteFill}

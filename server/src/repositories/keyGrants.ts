@@ -1,0 +1,52 @@
+import { and, eq, lt, notInArray, sql } from 'drizzle-orm';
+
+import type { Database } from '../db/client.js';
+import { stageDocuments } from '../db/tables/documents.js';
+import { keyGrants } from '../db/tables/encryption.js';
+import { meetPins } from '../db/tables/map.js';
+import type { GrantableItem } from '../schemas/encryption.js';
+
+const ITEM_SOURCES = {
+  document: { table: stageDocuments, envelope: sql<string | null>`${stageDocuments.envelope}` },
+  pin: { table: meetPins, envelope: sql<string | null>`${meetPins.content} ->> 'envelope'` },
+};
+
+export async function listItems(
+  db: Database,
+  roomId: string,
+  kind: keyof typeof ITEM_SOURCES,
+): Promise<GrantableItem[]> {
+  const { table, envelope } = ITEM_SOURCES[kind];
+  const rows = await db
+    .select({ id: table.id, envelope, grant: keyGrants.envelope })
+    .from(table)
+    .leftJoin(keyGrants, and(eq(keyGrants.roomId, roomId), eq(keyGrants.itemId, table.id)))
+    .where(eq(table.roomId, roomId));
+  return rows.flatMap(row => (row.envelope ? { ...row, envelope: row.envelope } : []));
+}
+
+/** The first grant of an epoch stays. Returns whether `grant` was stored. */
+export async function upsertGrant(
+  db: Database,
+  grant: typeof keyGrants.$inferInsert,
+): Promise<boolean> {
+  const { rowCount } = await db
+    .insert(keyGrants)
+    .values(grant)
+    .onConflictDoUpdate({
+      target: [keyGrants.roomId, keyGrants.itemId],
+      set: grant,
+      setWhere: lt(keyGrants.keyEpoch, grant.keyEpoch),
+    });
+  return rowCount === 1;
+}
+
+export async function deleteOrphanedGrants(db: Database, roomId: string): Promise<void> {
+  const conditions = Object.values(ITEM_SOURCES).map(({ table }) =>
+    notInArray(
+      keyGrants.itemId,
+      db.select({ id: table.id }).from(table).where(eq(table.roomId, roomId)),
+    ),
+  );
+  await db.delete(keyGrants).where(and(eq(keyGrants.roomId, roomId), ...conditions));
+}

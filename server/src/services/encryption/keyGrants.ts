@@ -1,0 +1,37 @@
+import type { ServerContext } from '../../context.js';
+import type { Database } from '../../db/client.js';
+import { ApiError } from '../../errors.js';
+import * as grantRepository from '../../repositories/keyGrants.js';
+import type { RoomAccess } from '../../repositories/rooms.js';
+import type { EncryptedContent, GrantableItem } from '../../schemas/encryption.js';
+import { hasPermission, requirePermission } from '../permissions.js';
+import { requireCurrentKey } from './currentKey.js';
+
+/** A broadcast's listeners hold the room key, so they must not receive the envelopes of pins. */
+export async function listGrantableItems(
+  db: Database,
+  access: RoomAccess,
+): Promise<GrantableItem[]> {
+  const roomId = access.room.id;
+  const documents = await grantRepository.listItems(db, roomId, 'document');
+  return hasPermission(access, 'useMap')
+    ? [...documents, ...(await grantRepository.listItems(db, roomId, 'pin'))]
+    : documents;
+}
+
+export async function setKeyGrant(
+  { db, hub }: ServerContext,
+  userId: string,
+  { roomId, itemId }: { roomId: string; itemId: string },
+  grant: EncryptedContent,
+): Promise<void> {
+  const items = await listGrantableItems(db, await requirePermission(db, userId, roomId, 'view'));
+  if (!items.some(item => item.id === itemId)) {
+    throw new ApiError('not_found', `Room ${roomId} has no pin or document ${itemId}`);
+  }
+  await requireCurrentKey(db, roomId, grant.keyEpoch);
+  if (await grantRepository.upsertGrant(db, { roomId, itemId, ...grant })) {
+    hub.sendToRoom(roomId, { type: 'keys.changed', roomId });
+    await grantRepository.deleteOrphanedGrants(db, roomId);
+  }
+}

@@ -1,0 +1,77 @@
+import type { ServerContext } from '../../context.js';
+import type { Database } from '../../db/client.js';
+import { ApiError } from '../../errors.js';
+import * as keyRepository from '../../repositories/roomKeys.js';
+import { lockRoom, type RoomAccess } from '../../repositories/rooms.js';
+import type { KeyDistribution, RoomKeys } from '../../schemas/encryption.js';
+import { requirePermission } from '../permissions.js';
+import { getKeyState, matchesMembers } from './currentKey.js';
+import { listGrantableItems } from './keyGrants.js';
+
+/** Allows one rotation for each person while a room of 100 fills. */
+const DISTRIBUTION_RATE_LIMIT = { name: 'key distributions', maxCount: 200, windowSec: 600 };
+
+async function requireEncryptedRoom(
+  db: Database,
+  userId: string,
+  roomId: string,
+): Promise<RoomAccess> {
+  const access = await requirePermission(db, userId, roomId, 'view');
+  if (!access.room.encrypted) {
+    throw new ApiError('invalid_request', `Room ${roomId} is not encrypted`);
+  }
+  return access;
+}
+
+/** Reads one snapshot, because the app never asks again for the epochs up to `latestEpoch`. */
+export function getRoomKeys(
+  { db }: ServerContext,
+  userId: string,
+  roomId: string,
+  afterEpoch: number,
+): Promise<RoomKeys> {
+  async function readKeys(snapshot: Database): Promise<RoomKeys> {
+    const access = await requireEncryptedRoom(snapshot, userId, roomId);
+    const keyState = await getKeyState(snapshot, roomId);
+    const identityKey = keyState.members.find(member => member.user.id === userId)?.identityKey;
+    const shares = identityKey
+      ? await keyRepository.listShares(snapshot, roomId, { userId, identityKey }, afterEpoch)
+      : [];
+    const epochs = shares.map(share => share.epoch);
+    return {
+      ...keyState,
+      shares,
+      recipients: await keyRepository.listRecipients(snapshot, roomId, epochs),
+      grantableItems: await listGrantableItems(snapshot, access),
+    };
+  }
+  return db.transaction(readKeys, { isolationLevel: 'repeatable read' });
+}
+
+/** Of two members who distribute the same epoch, the second gets `stale_room_key`. */
+export async function distributeRoomKey(
+  { db, hub, rateLimiter }: ServerContext,
+  userId: string,
+  roomId: string,
+  distribution: KeyDistribution,
+): Promise<void> {
+  const { epoch, distributorKey, recipients } = distribution;
+  await rateLimiter.consume(DISTRIBUTION_RATE_LIMIT, userId);
+  await db.transaction(async transaction => {
+    await lockRoom(transaction, roomId);
+    await requireEncryptedRoom(transaction, userId, roomId);
+    const { members, latestEpoch } = await getKeyState(transaction, roomId);
+    const expectedEpoch = latestEpoch + 1;
+    if (epoch !== expectedEpoch) {
+      throw new ApiError('stale_room_key', `epoch: Expected ${expectedEpoch}, received ${epoch}`);
+    }
+    if (!matchesMembers(recipients, members)) {
+      throw new ApiError('stale_room_key', 'recipients: Expected the current key of each member');
+    }
+    if (members.find(member => member.user.id === userId)?.identityKey !== distributorKey) {
+      throw new ApiError('invalid_request', "distributorKey: Expected the caller's identity key");
+    }
+    await keyRepository.insertDistribution(transaction, roomId, distribution);
+  });
+  hub.sendToRoom(roomId, { type: 'keys.changed', roomId });
+}

@@ -1,0 +1,34 @@
+import { buildDistribution, publishIdentityKey, rotateRoomKey } from '../../roomKeys.js';
+import {
+  ALL_ROLES,
+  NON_LISTENERS,
+  type PermissionRow,
+  type RoomFixture,
+} from '../permissionRow.js';
+
+const room = { mode: 'podium', encrypted: true } as const;
+
+async function prepareDistribution({ actor, roomId }: RoomFixture) {
+  await publishIdentityKey(actor);
+  return buildDistribution(actor, roomId);
+}
+
+async function prepareContent({ host, roomId }: RoomFixture) {
+  await publishIdentityKey(host);
+  return rotateRoomKey(host, roomId);
+}
+
+async function prepareGrant(fixture: RoomFixture) {
+  const content = await prepareContent(fixture);
+  const response = await fixture.host.post(`/rooms/${fixture.roomId}/encrypted-meet-pins`, content);
+  return { itemId: (response.body as { id: string }).id, ...content };
+}
+
+export const rows: PermissionRow[] = [
+  { name: 'setIdentityKey', scope: 'account' },
+  { name: 'getRoomKeys', room, allowed: ALL_ROLES },
+  { name: 'distributeRoomKey', room, allowed: ALL_ROLES, prepare: prepareDistribution },
+  { name: 'createEncryptedMeetPin', room, allowed: NON_LISTENERS, prepare: prepareContent },
+  { name: 'location.updateEncrypted', room, allowed: NON_LISTENERS, prepare: prepareContent },
+  { name: 'setKeyGrant', room: { encrypted: true }, allowed: ALL_ROLES, prepare: prepareGrant },
+];

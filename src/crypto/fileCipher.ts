@@ -1,0 +1,73 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+
+import type { TemporaryFile } from '../platform/binaryFiles';
+import type { PlatformServices } from '../platform/services';
+import { decodeBase64, encodeBase64 } from './encoding';
+import { KEY_LENGTH } from './symmetric';
+
+export const CHUNK_LENGTH = 1024 * 1024;
+/** The nonce and the tag of AES-GCM. */
+export const CHUNK_OVERHEAD_LENGTH = 28;
+
+type Services = Pick<PlatformServices, 'binaryFiles' | 'cryptography'>;
+
+/** Travels inside a signed envelope. */
+export interface FileSecret {
+  key: string;
+  /** Covers the encrypted chunks and their order, so a holder of `key` cannot replace the file. */
+  digest: string;
+}
+
+/** Resolves with the size of the file. */
+async function readChunks(
+  { binaryFiles }: Services,
+  uri: string,
+  chunkLength: number,
+  handleChunk: (chunk: Uint8Array) => Promise<void>,
+): Promise<number> {
+  let offset = 0;
+  for (;;) {
+    const chunk = await binaryFiles.readBytes(uri, offset, chunkLength);
+    if (chunk.length === 0) {
+      return offset;
+    }
+    await handleChunk(chunk);
+    offset += chunk.length;
+  }
+}
+
+/** Encrypts with a new key. `sizeBytes` is the size of the plaintext. */
+export async function encryptFile(
+  services: Services,
+  sourceUri: string,
+  output: TemporaryFile,
+): Promise<{ secret: FileSecret; sizeBytes: number }> {
+  const { cryptography } = services;
+  const key = cryptography.getRandomBytes(KEY_LENGTH);
+  const hash = sha256.create();
+  const sizeBytes = await readChunks(services, sourceUri, CHUNK_LENGTH, async chunk => {
+    const ciphertext = await cryptography.encryptBytes(key, chunk);
+    hash.update(await cryptography.hashBytes(ciphertext));
+    output.appendBytes(ciphertext);
+  });
+  return { secret: { key: encodeBase64(key), digest: encodeBase64(hash.digest()) }, sizeBytes };
+}
+
+/** After a rejection, `output` holds unverified data and must be deleted. */
+export async function decryptFile(
+  services: Services,
+  sourceUri: string,
+  output: TemporaryFile,
+  secret: FileSecret,
+): Promise<void> {
+  const { cryptography } = services;
+  const key = decodeBase64(secret.key);
+  const hash = sha256.create();
+  await readChunks(services, sourceUri, CHUNK_LENGTH + CHUNK_OVERHEAD_LENGTH, async chunk => {
+    hash.update(await cryptography.hashBytes(chunk));
+    output.appendBytes(await cryptography.decryptBytes(key, chunk));
+  });
+  if (encodeBase64(hash.digest()) !== secret.digest) {
+    throw new Error('The encrypted file does not match secret.digest');
+  }
+}

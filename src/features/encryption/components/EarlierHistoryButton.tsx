@@ -1,0 +1,43 @@
+import { useState } from 'react';
+
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
+import { selectRoomChat } from '../../chat/chatSlice';
+import { PagingIndicator } from '../../chat/components/PagingIndicator';
+import { loadVisiblePage } from '../../chat/historyThunks';
+import { getPageBoundary } from '../../chat/lib/historyPages';
+import { useRoom } from '../../rooms/RoomContext';
+import { useToast } from '../../toast/useToast';
+
+const PAGE_COUNT_PER_PRESS = 10;
+
+/** The server cannot search ciphertext, so a search reaches further by loading more history. */
+export function EarlierHistoryButton() {
+  const dispatch = useAppDispatch();
+  const { showError } = useToast();
+  const roomId = useRoom().id;
+  const [isLoading, setIsLoading] = useState(false);
+  const hasMore = useAppSelector(
+    state => getPageBoundary(selectRoomChat(state, roomId), 'older') !== null,
+  );
+
+  async function loadPages() {
+    setIsLoading(true);
+    try {
+      for (let pageIndex = 0; pageIndex < PAGE_COUNT_PER_PRESS; pageIndex += 1) {
+        await dispatch(loadVisiblePage(roomId, 'older'));
+      }
+    } catch (error) {
+      showError(error);
+    }
+    setIsLoading(false);
+  }
+
+  return (
+    <PagingIndicator
+      label="Search earlier messages"
+      hasMore={hasMore}
+      isLoading={isLoading}
+      loadPage={() => void loadPages()}
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Lock from 'lucide-react-native/icons/lock';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import { View } from 'react-native';
+
+import { useAppSelector } from '../../../app/redux';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import type { ColorName } from '../../../theme/colors';
+import { makeStyles } from '../../../theme/theme';
+import { selectContact } from '../encryptionSlice';
+import type { DecryptedMessage } from '../lib/encryptedMessages';
+
+function NoticeLine({ icon, text, color }: { icon: LucideIcon; text: string; color: ColorName }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.line}>
+      <Icon icon={icon} size={15} color={color} />
+      <Text variant="caption" color={color} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** Stands for a run of messages whose key this phone was never given. */
+export function UnavailableHistoryNotice() {
+  const styles = useStyles();
+  return (
+    <View style={styles.history}>
+      <NoticeLine
+        icon={Lock}
+        color="onSurfaceVariant"
+        text="Earlier messages were encrypted before you joined or set up this phone, so they can’t be read here."
+      />
+    </View>
+  );
+}
+
+interface Props {
+  message: DecryptedMessage;
+  color: ColorName;
+}
+
+/** Replaces the text of a bubble that has no verified content. */
+export function UnreadableText({ message, color }: Props) {
+  const icon = message.unreadableStatus === 'rejected' ? ShieldAlert : Lock;
+  return <NoticeLine icon={icon} text={message.body} color={color} />;
+}
+
+/** Marks a message that the author's current safety number does not cover. */
+export function FormerKeyLabel({ message: { authorId, authorKey }, color }: Props) {
+  const currentKey = useAppSelector(state => selectContact(state, authorId ?? '')?.identityKey);
+  if (!currentKey || currentKey === authorKey) {
+    return null;
+  }
+  return (
+    <Text variant="micro" color={color}>
+      Earlier safety number
+    </Text>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  line: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.sm },
+  text: { flexShrink: 1, paddingVertical: 1.5 },
+  history: {
+    marginHorizontal: spacing.xl,
+    marginVertical: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radius.lg,
+    backgroundColor: colors.surfaceVariant,
+  },
+}));

@@ -1,0 +1,71 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { MediaFile, MemberIdentity, Profile } from '../../api/generated';
+import type { RootState } from '../../app/redux';
+import { selectRoomChat } from '../chat/chatSlice';
+import { selectDocument } from '../documents/documentSlice';
+import { selectIsRoomEncrypted, selectRooms } from '../rooms/roomsSlice';
+import { selectContact, selectContacts, selectRoomKeys } from './encryptionSlice';
+import { hasWarning } from './lib/contacts';
+import { parseEncryptedFile } from './lib/encryptedFiles';
+import { readEnvelope, type ReadingContext, type UnreadableStatus } from './lib/envelopeReading';
+
+export const selectEncryptedRoomIds = createSelector([selectRooms], rooms =>
+  rooms.filter(room => room.encrypted && room.membership.status === 'active').map(room => room.id),
+);
+
+const selectEncryptedRoomContext = createSelector(
+  [
+    selectRoomKeys,
+    (state: RootState, roomId: string) => state.encryption.openedEnvelopes[roomId],
+    selectContacts,
+  ],
+  (keys, openedEnvelopes = {}, contacts): ReadingContext => ({ keys, openedEnvelopes, contacts }),
+);
+
+/** Returns null for an unencrypted room. */
+export function selectReadingContext(state: RootState, roomId: string): ReadingContext | null {
+  return selectIsRoomEncrypted(state, roomId) ? selectEncryptedRoomContext(state, roomId) : null;
+}
+
+/** The file of the stage's document, with its key in an encrypted room. */
+export const selectDocumentSource = createSelector(
+  [selectDocument, (state: RootState) => selectReadingContext(state, state.document.roomId ?? '')],
+  (stageDocument, context): MediaFile | UnreadableStatus | undefined => {
+    if (!stageDocument || !context) {
+      return stageDocument?.file;
+    }
+    const reading = readEnvelope(context, stageDocument.envelope ?? '', { kind: 'document' });
+    return typeof reading === 'string'
+      ? reading
+      : (parseEncryptedFile(stageDocument.file.url, reading.content) ?? 'rejected');
+  },
+);
+
+/** Takes each key from `contacts`, so a room key goes only to the key behind the safety number. */
+export function selectRoster(state: RootState, roomId: string): MemberIdentity[] {
+  const members = selectRoomKeys(state, roomId)?.members ?? [];
+  return members.flatMap(({ user }) => {
+    const contact = selectContact(state, user.id);
+    return contact ? { userId: user.id, identityKey: contact.identityKey } : [];
+  });
+}
+
+export function selectNeedsApproval(state: RootState, roomId: string): boolean {
+  const members = selectReadingContext(state, roomId)?.keys?.members ?? [];
+  return members.some(({ user }) => selectContact(state, user.id)?.status === 'needsApproval');
+}
+
+/** Includes the authors of messages, so that hiding a member does not hide the warning. */
+export const selectUserWithWarning = createSelector(
+  [
+    (state: RootState, roomId: string) => selectRoomKeys(state, roomId)?.members,
+    (state: RootState, roomId: string) => selectRoomChat(state, roomId).messages,
+    selectContacts,
+  ],
+  (members, messages, contacts): Profile | undefined =>
+    members &&
+    [...members.map(({ user }) => user), ...messages.flatMap(({ author }) => author ?? [])].find(
+      user => hasWarning(contacts[user.id]),
+    ),
+);

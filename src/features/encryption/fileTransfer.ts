@@ -1,0 +1,108 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+import { RequestError } from '../../api/errors';
+import type { MediaFile } from '../../api/generated';
+import type { UploadOptions } from '../../api/HttpClient';
+import type { Dependencies } from '../../app/dependencies';
+import type { AppThunk } from '../../app/redux';
+import { decryptFile, encryptFile, type FileSecret } from '../../crypto/fileCipher';
+import type { DownloadRequest, LocalFile, StoredFile } from '../../platform/files';
+import type { PlatformServices } from '../../platform/services';
+import { selectIsRoomEncrypted } from '../rooms/roomsSlice';
+import { type EncryptedFile, isEncryptedFile } from './lib/encryptedFiles';
+
+const CIPHERTEXT_FIELDS = { name: 'encrypted', mime: 'application/vnd.squelch.encrypted' };
+/** A GIF has no GPS tag, and would lose its animation. */
+const REENCODED_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+
+async function encryptAndUpload(
+  { http, services }: Dependencies,
+  { uri, name, mime, width, height }: LocalFile & Pick<MediaFile, 'width' | 'height'>,
+  options: UploadOptions,
+): Promise<EncryptedFile> {
+  const output = services.binaryFiles.createTemporaryFile();
+  try {
+    const { secret, sizeBytes } = await encryptFile(services, uri, output);
+    const ciphertextFile = { ...CIPHERTEXT_FIELDS, uri: output.getUri(), sizeBytes };
+    const { url } = await http.uploadFile(ciphertextFile, options);
+    return { url, thumbnailUrl: null, name, mime, sizeBytes, width, height, secret };
+  } finally {
+    services.binaryFiles.deleteFile(output.getUri());
+  }
+}
+
+/** The server cannot turn an encrypted photo upright or remove its GPS tag, so the phone does. */
+async function uploadEncryptedPhoto(
+  dependencies: Dependencies,
+  photo: LocalFile,
+  options: UploadOptions,
+): Promise<EncryptedFile> {
+  const { binaryFiles, photoEncoder } = dependencies.services;
+  const copy = await photoEncoder.reencodePhoto(photo).catch(() => {
+    throw new RequestError('invalid_image', `The photo cannot be decoded as ${photo.mime}`);
+  });
+  try {
+    return await encryptAndUpload(dependencies, { ...photo, ...copy }, options);
+  } finally {
+    binaryFiles.deleteFile(copy.uri);
+  }
+}
+
+/** In an encrypted room it uploads ciphertext, and resolves with an `EncryptedFile`. */
+export function uploadRoomFile(
+  roomId: string,
+  file: LocalFile,
+  options: UploadOptions,
+): AppThunk<Promise<MediaFile>> {
+  return (_dispatch, getState, dependencies) => {
+    if (!selectIsRoomEncrypted(getState(), roomId)) {
+      return dependencies.http.uploadFile(file, options);
+    }
+    return REENCODED_MIME_TYPES.includes(file.mime)
+      ? uploadEncryptedPhoto(dependencies, file, options)
+      : encryptAndUpload(dependencies, { ...file, width: null, height: null }, options);
+  };
+}
+
+/** The plaintext enters the store only after the whole file has been verified. */
+async function downloadAndDecrypt(
+  services: PlatformServices,
+  request: DownloadRequest,
+  secret: FileSecret,
+  destination: StoredFile,
+): Promise<void> {
+  const { binaryFiles, fileStore } = services;
+  const ciphertextFile = { ...destination, ...CIPHERTEXT_FIELDS, key: nanoid() };
+  const output = binaryFiles.createTemporaryFile();
+  try {
+    await fileStore.downloadFile(request, ciphertextFile);
+    const download = await fileStore.findFile(ciphertextFile);
+    if (!download) {
+      throw new Error(`The file store has no key ${ciphertextFile.key}`);
+    }
+    await decryptFile(services, download.uri, output, secret);
+    await fileStore.importFile(output.getUri(), destination);
+  } finally {
+    binaryFiles.deleteFile(output.getUri());
+    await fileStore.deleteFile(ciphertextFile.key);
+  }
+}
+
+/** Stores the readable content of `source` as `destination`. */
+export function downloadRoomFile(
+  source: MediaFile,
+  destination: StoredFile,
+  options: Pick<DownloadRequest, 'signal' | 'onProgress'>,
+): AppThunk<Promise<LocalFile | null>> {
+  return (_dispatch, _getState, { http, keyring, services }) =>
+    // A photo's tile and its viewer can ask for the same file at once.
+    keyring.runExclusively(`download:${destination.key}`, async () => {
+      const request = { ...http.getFileSource(source.url), ...options };
+      if (!isEncryptedFile(source)) {
+        await services.fileStore.downloadFile(request, destination);
+      } else if (!(await services.fileStore.findFile(destination))) {
+        await downloadAndDecrypt(services, request, source.secret, destination);
+      }
+      return services.fileStore.findFile(destination);
+    });
+}

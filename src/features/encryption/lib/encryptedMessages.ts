@@ -1,0 +1,115 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
+import type { Message, Quote } from '../../../api/generated';
+import type { OpenedEnvelope } from '../../../crypto/envelope';
+import { type FileDescriptor, parseEncryptedFile } from './encryptedFiles';
+import {
+  hasFields,
+  readEnvelope,
+  type ReadingContext,
+  type UnreadableStatus,
+} from './envelopeReading';
+
+/** A message is sealed just before it is sent. The margin covers a change of the sender's clock. */
+const MAX_DELIVERY_DELAY_MS = 24 * 3_600_000;
+
+const PLACEHOLDERS: Record<UnreadableStatus, string> = {
+  pending: 'Decrypting…',
+  unavailable: 'Encrypted message',
+  rejected: 'This message couldn’t be verified.',
+};
+
+/** The content of a message's envelope. */
+export interface MessagePlaintext extends Pick<Message, 'clientMessageId' | 'replyToId' | 'body'> {
+  /** In the order of the message's attachments. */
+  files: FileDescriptor[];
+}
+
+interface EncryptionFields {
+  /** When set, `body` is a placeholder. */
+  unreadableStatus?: UnreadableStatus;
+  /** The identity key that signed the message. */
+  authorKey?: string;
+}
+
+export type DecryptedMessage = Message & EncryptionFields;
+
+type Reading = OpenedEnvelope | UnreadableStatus;
+
+function toPlaceholder<Target extends Quote>(target: Target, unreadableStatus: UnreadableStatus) {
+  return { ...target, body: PLACEHOLDERS[unreadableStatus], attachments: [], unreadableStatus };
+}
+
+function applyReading<Target extends Quote>(
+  target: Target,
+  reading: Reading,
+): Target & EncryptionFields {
+  if (typeof reading === 'string') {
+    return toPlaceholder(target, reading);
+  }
+  const { content, authorKey } = reading;
+  if (
+    !hasFields<MessagePlaintext>(content, { body: 'string' }) ||
+    !Array.isArray(content.files) ||
+    content.files.length !== target.attachments.length
+  ) {
+    return toPlaceholder(target, 'rejected');
+  }
+  const files = target.attachments.map(({ url }, index) =>
+    parseEncryptedFile(url, content.files[index]),
+  );
+  return files.every(file => file !== null)
+    ? { ...target, body: content.body, attachments: files, authorKey }
+    : toPlaceholder(target, 'rejected');
+}
+
+/** Memoized, so that a row renders again only when its own message changes. */
+const createDecryptedMessage = weakMapMemoize(
+  (message: Message, reading: Reading, quoteReading: Reading | null): DecryptedMessage => ({
+    ...applyReading(message, reading),
+    quote: message.quote && quoteReading && applyReading(message.quote, quoteReading),
+    pinned: message.pinned && reading !== 'unavailable',
+  }),
+);
+
+function readBody(context: ReadingContext, { body, authorId }: Quote): Reading {
+  return readEnvelope(context, body, { kind: 'message', authorId });
+}
+
+function isSealedFor(message: Message, { content, sealedAtMs }: OpenedEnvelope): boolean {
+  return (
+    hasFields<MessagePlaintext>(content, { clientMessageId: 'string' }) &&
+    content.clientMessageId === message.clientMessageId &&
+    content.replyToId === message.replyToId &&
+    Date.parse(message.createdAt) - sealedAtMs <= MAX_DELIVERY_DELAY_MS
+  );
+}
+
+/** Adds the message to `seenIds`, and rejects a second copy of it. */
+function readMessage(context: ReadingContext, message: Message, seenIds: Set<string>): Reading {
+  const reading = readBody(context, message);
+  if (typeof reading === 'string') {
+    return reading;
+  }
+  const id = `${reading.authorId}:${message.clientMessageId}`;
+  if (!isSealedFor(message, reading) || seenIds.has(id)) {
+    return 'rejected';
+  }
+  seenIds.add(id);
+  return reading;
+}
+
+/** Of each run of unavailable messages only the last remains, to carry one explanation. */
+export function decryptMessages(messages: Message[], context: ReadingContext): DecryptedMessage[] {
+  const seenIds = new Set<string>();
+  const isUnavailable = (message?: DecryptedMessage) => message?.unreadableStatus === 'unavailable';
+  return messages
+    .map(message =>
+      createDecryptedMessage(
+        message,
+        readMessage(context, message, seenIds),
+        message.quote && readBody(context, message.quote),
+      ),
+    )
+    .filter((message, index, all) => !(isUnavailable(message) && isUnavailable(all[index + 1])));
+}

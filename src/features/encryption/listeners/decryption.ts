@@ -1,0 +1,135 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+
+import { api } from '../../../api/generated';
+import type { RootState, StartListening } from '../../../app/redux';
+import { type OpenedEnvelope, openEnvelope, readEpoch } from '../../../crypto/envelope';
+import type { Keyring, KeySource } from '../../../crypto/Keyring';
+import { TimeSlice } from '../../../crypto/TimeSlice';
+import { selectRoomChat } from '../../chat/chatSlice';
+import { selectEncryptedRoomIds } from '../encryptionSelectors';
+import { openedEnvelopesChanged, selectRoomKeys } from '../encryptionSlice';
+import { findKeySource, type OpenedEnvelopes } from '../lib/envelopeReading';
+
+interface PendingEnvelope {
+  envelope: string;
+  source: KeySource;
+}
+
+interface DecryptionTask {
+  roomId: string;
+  /** The opened envelopes that the store still refers to. */
+  retainedEnvelopes: OpenedEnvelopes;
+  pendingEnvelopes: PendingEnvelope[];
+}
+
+const getMapSelector = weakMapMemoize((roomId: string) =>
+  api.endpoints.getRoomMap.select({ roomId }),
+);
+
+/** Every envelope of the room in the store, the most urgent first. */
+const selectEnvelopes = createSelector(
+  [
+    (state: RootState, roomId: string) => selectRoomChat(state, roomId).messages,
+    (state: RootState, roomId: string) => getMapSelector(roomId)(state).data,
+    (state: RootState, roomId: string) => selectRoomKeys(state, roomId)?.grantableItems,
+    (state: RootState, roomId: string) =>
+      state.document.roomId === roomId ? state.document.current?.envelope : null,
+  ],
+  (messages, roomMap, grantableItems = [], documentEnvelope) => {
+    const items = [...(roomMap?.pins ?? []), ...(roomMap?.locations ?? []), ...grantableItems];
+    const texts = [
+      documentEnvelope ?? '',
+      ...items.map(item => ('envelope' in item ? item.envelope : '')),
+      ...messages.flatMap(({ body, quote }) => [quote?.body ?? '', body]).reverse(),
+    ];
+    return [...new Set(texts)].filter(text => readEpoch(text) !== null);
+  },
+);
+
+const selectRoomTask = createSelector(
+  [
+    (_state: RootState, roomId: string) => roomId,
+    selectEnvelopes,
+    selectRoomKeys,
+    (state: RootState, roomId: string) => state.encryption.openedEnvelopes[roomId],
+  ],
+  (roomId, envelopes, keys, openedEnvelopes = {}): DecryptionTask | null => {
+    const retainedEnvelopes: OpenedEnvelopes = {};
+    const pendingEnvelopes: PendingEnvelope[] = [];
+    for (const envelope of envelopes) {
+      const isOpened = envelope in openedEnvelopes;
+      const source = !isOpened && keys && findKeySource(keys, envelope);
+      if (isOpened) {
+        retainedEnvelopes[envelope] = openedEnvelopes[envelope];
+      } else if (source) {
+        pendingEnvelopes.push({ envelope, source });
+      }
+    }
+    const hasRemovals = Object.keys(retainedEnvelopes).length < Object.keys(openedEnvelopes).length;
+    return hasRemovals || pendingEnvelopes.length > 0
+      ? { roomId, retainedEnvelopes, pendingEnvelopes }
+      : null;
+  },
+);
+
+/** Prefers the open chat, and then a room whose preview is still missing. */
+function selectNextTask(state: RootState): DecryptionTask | undefined {
+  if (!state.encryption.isIdentityLoaded) {
+    return undefined;
+  }
+  const tasks = selectEncryptedRoomIds(state).flatMap(id => selectRoomTask(state, id) ?? []);
+  return (
+    tasks.find(({ roomId }) => roomId === state.chat.openRoomId) ??
+    tasks.find(({ roomId }) => !state.encryption.openedEnvelopes[roomId]) ??
+    tasks[0]
+  );
+}
+
+/** Returns null for an invalid envelope, which the screens report. */
+function tryOpenEnvelope(
+  keyring: Keyring,
+  roomId: string,
+  { envelope, source }: PendingEnvelope,
+): OpenedEnvelope | null {
+  try {
+    return openEnvelope(roomId, keyring.getContentKey(roomId, source, envelope), envelope);
+  } catch {
+    return null;
+  }
+}
+
+function runTask(keyring: Keyring, task: DecryptionTask, timeSlice: TimeSlice): OpenedEnvelopes {
+  const envelopes = { ...task.retainedEnvelopes };
+  for (const pendingEnvelope of task.pendingEnvelopes) {
+    envelopes[pendingEnvelope.envelope] = tryOpenEnvelope(keyring, task.roomId, pendingEnvelope);
+    if (timeSlice.isExhausted) {
+      break;
+    }
+  }
+  return envelopes;
+}
+
+/**
+ * Opens each envelope that enters the store, and drops its plaintext when it leaves. The first one
+ * opens within the dispatch, so a single new message never renders as a placeholder.
+ */
+export function addDecryptionListener(startListening: StartListening): void {
+  let isRunning = false;
+  startListening({
+    predicate: (_action, state) => !isRunning && selectNextTask(state) !== undefined,
+    async effect(_action, listenerApi) {
+      const getTask = () => selectNextTask(listenerApi.getState());
+      const timeSlice = new TimeSlice();
+      isRunning = true;
+      try {
+        for (let task = getTask(); task; task = getTask()) {
+          const envelopes = runTask(listenerApi.extra.keyring, task, timeSlice);
+          listenerApi.dispatch(openedEnvelopesChanged({ roomId: task.roomId, envelopes }));
+          await timeSlice.yieldIfExhausted();
+        }
+      } finally {
+        isRunning = false;
+      }
+    },
+  });
+}

@@ -1,0 +1,70 @@
+import type { GrantableItem } from '../../../api/generated';
+import type { ListenerApi } from '../../../app/listenToEvent';
+import type { RootState, StartListening } from '../../../app/redux';
+import { encodeBase64 } from '../../../crypto/encoding';
+import { readEpoch } from '../../../crypto/envelope';
+import type { KeySource } from '../../../crypto/Keyring';
+import { addRoomWorker } from '../../chat/listeners/addRoomWorker';
+import { selectIsRoomEncrypted } from '../../rooms/roomsSlice';
+import { selectNeedsApproval, selectReadingContext, selectRoster } from '../encryptionSelectors';
+import { roomKeysInvalidated, selectHasCurrentKeys } from '../encryptionSlice';
+import { findKeySource } from '../lib/envelopeReading';
+import { loadRoomKeys } from '../roomKeyThunks';
+import { sendEncrypted } from '../sendingThunks';
+
+/** Every online member could write a grant. A random delay usually leaves it to one. */
+const GRANT_DELAY_PER_MEMBER_MS = 150;
+
+interface DueGrant {
+  item: GrantableItem;
+  source: KeySource;
+}
+
+/** Returns the pins and documents that this phone can read and a newer member cannot. */
+function listDueGrants(state: RootState, roomId: string): DueGrant[] {
+  const { keys, openedEnvelopes } = selectReadingContext(state, roomId) ?? {};
+  if (!keys || !selectHasCurrentKeys(state, roomId)) {
+    return [];
+  }
+  const dueGrants = keys.grantableItems.flatMap(item => {
+    const isDue = keys.needsRotation || readEpoch(item.grant ?? item.envelope) !== keys.latestEpoch;
+    // The kind is signed, so the server cannot obtain a grant for an old message or position.
+    const kind = openedEnvelopes?.[item.envelope]?.kind;
+    const isGrantable = kind === 'pin' || kind === 'document';
+    const source = isDue && isGrantable && findKeySource(keys, item.envelope);
+    return source ? { item, source } : [];
+  });
+  return dueGrants.length > 0 && selectNeedsApproval(state, roomId) ? [] : dueGrants;
+}
+
+function sendGrant(roomId: string, { item, source }: DueGrant, listenerApi: ListenerApi) {
+  const { http, keyring } = listenerApi.extra;
+  const content = encodeBase64(keyring.getContentKey(roomId, source, item.envelope));
+  return listenerApi.dispatch(
+    sendEncrypted(roomId, { kind: 'grant', content }, data =>
+      http.request({ method: 'PUT', url: `/rooms/${roomId}/key-grants/${item.id}`, data }),
+    ),
+  );
+}
+
+export function addRoomKeyListeners(startListening: StartListening): void {
+  addRoomWorker(startListening, {
+    selectTask: (state, roomId) =>
+      selectIsRoomEncrypted(state, roomId) && !selectHasCurrentKeys(state, roomId) ? roomId : null,
+    runTask: (roomId, { dispatch }) => dispatch(loadRoomKeys(roomId)),
+  });
+
+  addRoomWorker(startListening, {
+    selectTask: (state, roomId) => (listDueGrants(state, roomId).length > 0 ? roomId : null),
+    async runTask(roomId, listenerApi) {
+      const memberCount = selectRoster(listenerApi.getState(), roomId).length;
+      await listenerApi.delay(Math.random() * memberCount * GRANT_DELAY_PER_MEMBER_MS);
+      for (const dueGrant of listDueGrants(listenerApi.getState(), roomId)) {
+        // Also after a failure, because the item may have been removed.
+        await sendGrant(roomId, dueGrant, listenerApi).finally(() =>
+          listenerApi.dispatch(roomKeysInvalidated({ roomId })),
+        );
+      }
+    },
+  });
+}

@@ -1,0 +1,83 @@
+import { RequestError, toRequestError } from '../../api/errors';
+import type { RoomKeys } from '../../api/generated';
+import type { AppThunk } from '../../app/redux';
+import type { RoomKey } from '../../crypto/envelope';
+import { createDistribution, matchesRoster } from '../../crypto/keyDistribution';
+import { selectNeedsApproval, selectRoster } from './encryptionSelectors';
+import {
+  roomKeysFailed,
+  roomKeysInvalidated,
+  roomKeysLoaded,
+  roomKeysRequested,
+  selectHasCurrentKeys,
+  selectRoomKeys,
+} from './encryptionSlice';
+import { publishIdentity, requireUserId } from './identityThunks';
+
+/** Does nothing if the room's keys have not changed since they were loaded. */
+export function loadRoomKeys(roomId: string): AppThunk<Promise<void>> {
+  return (dispatch, getState, { http, keyring }) =>
+    keyring.runExclusively(`load:${roomId}`, async () => {
+      if (selectHasCurrentKeys(getState(), roomId)) {
+        return;
+      }
+      const viewerId = requireUserId(getState());
+      try {
+        await dispatch(publishIdentity());
+        dispatch(roomKeysRequested({ roomId }));
+        const params = { afterEpoch: selectRoomKeys(getState(), roomId)?.latestEpoch };
+        const keys = await http.request<RoomKeys>({ url: `/rooms/${roomId}/keys`, params });
+        requireUserId(getState(), viewerId);
+        dispatch(roomKeysLoaded({ roomId, viewerId, keys }));
+      } catch (error) {
+        dispatch(roomKeysFailed({ roomId, errorCode: toRequestError(error).code }));
+        throw error;
+      }
+    });
+}
+
+/** Resolves with the newest key if exactly the current members hold it. */
+function findCurrentKey(roomId: string): AppThunk<Promise<RoomKey | null>> {
+  return async (dispatch, getState, { keyring }) => {
+    await dispatch(loadRoomKeys(roomId));
+    const state = getState();
+    if (selectNeedsApproval(state, roomId)) {
+      throw new RequestError('approval_required', `A verified key changed in room ${roomId}`);
+    }
+    const keys = selectRoomKeys(state, roomId);
+    const share = keys?.shares.findLast(({ epoch }) => epoch === keys.latestEpoch);
+    if (!share || !matchesRoster(share, selectRoster(state, roomId))) {
+      return null;
+    }
+    try {
+      return keyring.getRoomKey(roomId, share);
+    } catch {
+      // An invalid share is replaced like an outdated one.
+      return null;
+    }
+  };
+}
+
+function rotateRoomKey(roomId: string): AppThunk<Promise<RoomKey | null>> {
+  return async (dispatch, getState, { http, keyring }) => {
+    const epoch = (selectRoomKeys(getState(), roomId)?.latestEpoch ?? 0) + 1;
+    const roster = selectRoster(getState(), roomId);
+    const data = await createDistribution(keyring.getIdentity(), roomId, epoch, roster);
+    await http.request({ method: 'POST', url: `/rooms/${roomId}/keys`, data });
+    dispatch(roomKeysInvalidated({ roomId }));
+    return dispatch(findCurrentKey(roomId));
+  };
+}
+
+/** Rejects with `stale_room_key` if another member or a membership change came first. */
+export function getSendingKey(roomId: string): AppThunk<Promise<RoomKey>> {
+  return (dispatch, _getState, { keyring }) =>
+    keyring.runExclusively(`rotate:${roomId}`, async () => {
+      const roomKey =
+        (await dispatch(findCurrentKey(roomId))) ?? (await dispatch(rotateRoomKey(roomId)));
+      if (!roomKey) {
+        throw new RequestError('stale_room_key', `Room ${roomId} changed during a rotation`);
+      }
+      return roomKey;
+    });
+}

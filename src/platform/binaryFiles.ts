@@ -1,0 +1,13 @@
+export interface TemporaryFile {
+  appendBytes(bytes: Uint8Array): void;
+  /** Call after the last `appendBytes`. */
+  getUri(): string;
+}
+
+/** Reads and writes files in parts, so that no call holds the JavaScript thread for long. */
+export interface BinaryFiles {
+  /** Resolves with fewer than `length` bytes at the end of the file. */
+  readBytes(uri: string, offset: number, length: number): Promise<Uint8Array>;
+  createTemporaryFile(): TemporaryFile;
+  deleteFile(uri: string): void;
+}
