@@ -3,7 +3,7 @@ import type { EncryptedContent, StageDocument } from '../../api/generated';
 import type { UploadOptions } from '../../api/HttpClient';
 import type { AppThunk } from '../../app/redux';
 import type { DownloadRequest, LocalFile } from '../../platform/files';
-import { downloadRoomFile, uploadRoomFile } from '../encryption/fileTransfer';
+import { downloadRoomFile, uploadPickedFile } from '../encryption/fileTransfer';
 import { isEncryptedFile, toFileDescriptor } from '../encryption/lib/encryptedFiles';
 import { sendEncrypted } from '../encryption/sendingThunks';
 
@@ -12,7 +12,7 @@ export function presentDocument(
   options: UploadOptions,
 ): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { realtime }) => {
-    const upload = await dispatch(uploadRoomFile(roomId, file, options));
+    const upload = await dispatch(uploadPickedFile(roomId, file, options));
     const sendRequest = (encryptedContent?: EncryptedContent) =>
       realtime.request({
         type: 'doc.open',

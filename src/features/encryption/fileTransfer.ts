@@ -6,7 +6,7 @@ import type { UploadOptions } from '../../api/HttpClient';
 import type { Dependencies } from '../../app/dependencies';
 import type { AppThunk } from '../../app/redux';
 import { decryptFile, encryptFile, type FileSecret } from '../../crypto/fileCipher';
-import type { DownloadRequest, LocalFile, StoredFile } from '../../platform/files';
+import type { DownloadRequest, FileStore, LocalFile, StoredFile } from '../../platform/files';
 import type { PlatformServices } from '../../platform/services';
 import { selectIsRoomEncrypted } from '../rooms/roomsSlice';
 import { type EncryptedFile, isEncryptedFile } from './lib/encryptedFiles';
@@ -14,6 +14,14 @@ import { type EncryptedFile, isEncryptedFile } from './lib/encryptedFiles';
 const CIPHERTEXT_FIELDS = { name: 'encrypted', mime: 'application/vnd.squelch.encrypted' };
 /** A GIF has no GPS tag, and would lose its animation. */
 const REENCODED_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+
+async function requireFile(fileStore: FileStore, storedFile: StoredFile): Promise<LocalFile> {
+  const file = await fileStore.findFile(storedFile);
+  if (!file) {
+    throw new Error(`The file store has no key ${storedFile.key}`);
+  }
+  return file;
+}
 
 async function encryptAndUpload(
   { http, services }: Dependencies,
@@ -64,6 +72,23 @@ export function uploadRoomFile(
   };
 }
 
+/** Android's picker can return a stream, and encryption needs a file that it can read by offset. */
+export function uploadPickedFile(
+  roomId: string,
+  pickedFile: LocalFile,
+  options: UploadOptions,
+): AppThunk<Promise<MediaFile>> {
+  return async (dispatch, _getState, { services: { fileStore } }) => {
+    const copy = { ...pickedFile, key: nanoid() };
+    try {
+      await fileStore.importFile(pickedFile.uri, copy);
+      return await dispatch(uploadRoomFile(roomId, await requireFile(fileStore, copy), options));
+    } finally {
+      await fileStore.deleteFile(copy.key);
+    }
+  };
+}
+
 /** The plaintext enters the store only after the whole file has been verified. */
 async function downloadAndDecrypt(
   services: PlatformServices,
@@ -76,10 +101,7 @@ async function downloadAndDecrypt(
   const output = binaryFiles.createTemporaryFile();
   try {
     await fileStore.downloadFile(request, ciphertextFile);
-    const download = await fileStore.findFile(ciphertextFile);
-    if (!download) {
-      throw new Error(`The file store has no key ${ciphertextFile.key}`);
-    }
+    const download = await requireFile(fileStore, ciphertextFile);
     await decryptFile(services, download.uri, output, secret);
     await fileStore.importFile(output.getUri(), destination);
   } finally {
