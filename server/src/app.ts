@@ -1,5 +1,5 @@
 import cors from 'cors';
-import express, { type Express, type Request, type Response } from 'express';
+import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import helmet from 'helmet';
 import type { Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
@@ -12,6 +12,10 @@ import { createErrorHandler } from './routes/errorHandler.js';
 import { operations } from './routes/index.js';
 import { MAX_PAYLOAD_BYTES } from './schemas/limits.js';
 
+function getRoutePattern(request: Request): string {
+  return (request.route as { path: string } | undefined)?.path ?? 'No route';
+}
+
 /** Logs the route pattern only: URLs and headers hold invite codes, search text and tokens. */
 function createRequestLogger(logger: Logger) {
   return pinoHttp<Request, Response>({
@@ -20,21 +24,35 @@ function createRequestLogger(logger: Logger) {
       req: ({ id, method }: Request) => ({ id, method }),
       res: ({ statusCode }: Response) => ({ statusCode }),
     },
-    customSuccessMessage: request =>
-      (request.route as { path: string } | undefined)?.path ?? 'No route',
+    customSuccessMessage: getRoutePattern,
   });
+}
+
+function createRequestTimer({ metrics }: ServerContext): RequestHandler {
+  return (request, response, next) => {
+    const stopTimer = metrics.requestDuration.startTimer({ method: request.method });
+    response.once('finish', () =>
+      stopTimer({ route: getRoutePattern(request), status: response.statusCode }),
+    );
+    next();
+  };
 }
 
 export function createApp(context: ServerContext): Express {
   const app = express();
   app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
   app.use(createRequestLogger(context.logger));
+  app.use(createRequestTimer(context));
   app.use(helmet());
   // Requests authenticate with a bearer token and never a cookie, so any origin may send them.
   app.use(cors({ maxAge: 600 }));
   // iOS would otherwise keep responses in its HTTP cache after expiry, deletion and sign-out.
   app.use((_request, response, next) => {
     response.set('Cache-Control', 'no-store');
+    next();
+  });
+  app.use((_request, _response, next) => {
+    context.cluster.requireConnection();
     next();
   });
   app.use(express.json({ limit: MAX_PAYLOAD_BYTES }));

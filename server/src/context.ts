@@ -1,8 +1,10 @@
 import type { KeyObject } from 'node:crypto';
-import type { EventEmitter } from 'node:events';
 
 import type { Logger } from 'pino';
 
+import type { ClusterBus } from './cluster/ClusterBus.js';
+import type { DomainEventBus } from './cluster/DomainEventBus.js';
+import type { RoomRouter } from './cluster/RoomRouter.js';
 import type { Config } from './config.js';
 import type { Database } from './db/client.js';
 import type { AiClients } from './integrations/ai/ai.js';
@@ -13,6 +15,7 @@ import type { Stores } from './integrations/stores/store.js';
 import type { Clock } from './lib/clock.js';
 import type { Coalescer } from './lib/Coalescer.js';
 import type { RateLimiter } from './lib/RateLimiter.js';
+import type { Metrics } from './metrics/createMetrics.js';
 import type { RealtimeHub } from './realtime/RealtimeHub.js';
 import type { MediaRelay } from './relay/MediaRelay.js';
 import type { LiveRooms } from './services/live/LiveRooms.js';
@@ -33,6 +36,7 @@ export interface Integrations extends AiClients {
 /** Committed changes that the in-memory state of other features depends on. */
 export interface DomainEvents {
   userConnected: [userId: string, activeRoomIds: string[]];
+  /** Also precedes each new connection, since the previous one can have been on a lost instance. */
   userDisconnected: [userId: string];
   /** The user signed out, signed in on another phone or deleted the account. */
   sessionEnded: [userId: string];
@@ -47,10 +51,14 @@ export interface ServerContext extends Integrations {
   config: Config;
   db: Database;
   storage: FileStorage;
+  cluster: ClusterBus;
+  roomRouter: RoomRouter;
   hub: RealtimeHub;
   relay: MediaRelay;
+  /** Holds this instance's rooms only. A route or a job reaches a room through `roomRouter`. */
   liveRooms: LiveRooms;
-  domainEvents: EventEmitter<DomainEvents>;
+  domainEvents: DomainEventBus;
   coalescer: Coalescer;
   rateLimiter: RateLimiter;
+  metrics: Metrics;
 }

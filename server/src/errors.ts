@@ -49,6 +49,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   billing_not_configured: 501,
   export_not_configured: 501,
   mail_unavailable: 503,
+  service_unavailable: 503,
   store_unavailable: 503,
 } as const;
 

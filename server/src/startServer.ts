@@ -1,8 +1,11 @@
-import { EventEmitter, once } from 'node:events';
+import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { createApp } from './app.js';
+import { ClusterBus } from './cluster/ClusterBus.js';
+import { DomainEventBus } from './cluster/DomainEventBus.js';
+import { RoomRouter } from './cluster/RoomRouter.js';
 import type { Config } from './config.js';
 import type { Integrations, ServerContext } from './context.js';
 import { createDatabase, createPool } from './db/client.js';
@@ -10,6 +13,9 @@ import { FileStorage } from './integrations/FileStorage.js';
 import { startJobRunner } from './jobs/startJobRunner.js';
 import { Coalescer } from './lib/Coalescer.js';
 import { RateLimiter } from './lib/RateLimiter.js';
+import { createMetrics } from './metrics/createMetrics.js';
+import { startMetricsServer } from './metrics/startMetricsServer.js';
+import { createRoomCommands } from './realtime/createRoomCommands.js';
 import { RealtimeHub } from './realtime/RealtimeHub.js';
 import { startRealtime } from './realtime/startRealtime.js';
 import { createMediaRelay } from './relay/createMediaRelay.js';
@@ -24,8 +30,13 @@ const SHUTDOWN_TIMEOUT_MS = 5000;
 export interface RunningServer {
   context: ServerContext;
   port: number;
+  metricsPort: number | undefined;
   /** Finishes the requests, events and jobs in progress, then releases every resource. */
   stop(): Promise<void>;
+}
+
+function getPort(httpServer: Server): number {
+  return (httpServer.address() as AddressInfo).port;
 }
 
 async function closeHttpServer(httpServer: Server): Promise<void> {
@@ -40,38 +51,58 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { logger } = integrations;
   const pool = createPool(config.DATABASE_URL, logger);
+  const db = createDatabase(pool);
+  const cluster = new ClusterBus(config.DATABASE_URL, logger);
+  const roomRouter = new RoomRouter(cluster, db, logger);
+  const domainEvents = new DomainEventBus(cluster, roomRouter, logger);
   const context: ServerContext = {
     ...integrations,
     config,
-    db: createDatabase(pool),
+    db,
     storage: await FileStorage.open(config.MEDIA_DIRECTORY),
-    hub: new RealtimeHub(),
+    cluster,
+    roomRouter,
+    hub: new RealtimeHub(cluster, domainEvents),
     relay: createMediaRelay(config, { logger, execArgv: integrations.relayWorkerExecArgv }),
     liveRooms: new LiveRooms(),
-    domainEvents: new EventEmitter(),
+    domainEvents,
     coalescer: new Coalescer(error => logger.error({ err: error }, 'Coalesced task failed')),
-    rateLimiter: new RateLimiter(),
+    rateLimiter: new RateLimiter(pool),
+    metrics: createMetrics(),
   };
 
+  roomRouter.setCommands(createRoomCommands(context));
+  cluster.on('connectionLost', () => pool.destroySockets());
   startLocationRevocation(context);
+  await cluster.start();
+  const stopLiveRooms = startLiveRooms(context);
   const jobRunner = await startJobRunner(context, pool);
-  const stopLiveRooms = await startLiveRooms(context);
   const httpServer = createServer(createApp(context));
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const stopRealtime = startRealtime(context, httpServer);
   const stopBroadcasts = startBroadcasts(context);
   const stopNotificationDelivery = startNotificationDelivery(context);
+  const metricsServer =
+    config.METRICS_PORT === undefined ? undefined : await startMetricsServer(context, pool);
 
   return {
     context,
-    port: (httpServer.address() as AddressInfo).port,
+    port: getPort(httpServer),
+    metricsPort: metricsServer && getPort(metricsServer),
     async stop() {
-      await Promise.all([closeHttpServer(httpServer), stopRealtime(), jobRunner.stop()]);
+      await Promise.all([
+        closeHttpServer(httpServer),
+        metricsServer && closeHttpServer(metricsServer),
+        stopRealtime(),
+        jobRunner.stop(),
+        stopNotificationDelivery(),
+      ]);
       stopBroadcasts();
+      await roomRouter.drain();
       await stopLiveRooms();
-      await context.relay.stop();
       await context.coalescer.stop();
-      await stopNotificationDelivery();
+      await cluster.stop();
+      await context.relay.stop();
       await context.pushSender.close();
       await pool.end();
     },

@@ -14,6 +14,11 @@ export class TestUser {
     readonly token: string,
   ) {}
 
+  /** The same user and session, as a client of another instance. */
+  withServer({ url }: { url: string }): TestUser {
+    return new TestUser(url, this.id, this.email, this.token);
+  }
+
   get(path: string) {
     return this.request('get', path);
   }

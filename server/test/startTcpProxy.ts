@@ -43,11 +43,8 @@ export async function startTcpProxy(serverUrl: string, getOneWayDelayMs?: () => 
   }
 
   const proxy = createServer({ noDelay: true }, client => {
-    const upstream = connect({
-      host: '127.0.0.1',
-      port: Number(new URL(serverUrl).port),
-      noDelay: true,
-    });
+    const { hostname, port } = new URL(serverUrl);
+    const upstream = connect({ host: hostname, port: Number(port), noDelay: true });
     forwardData(client, upstream);
     forwardData(upstream, client);
     [client, upstream].forEach(applyMode);

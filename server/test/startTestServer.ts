@@ -37,6 +37,7 @@ export async function startTestServer({ variables, integrations }: TestServerOpt
 
   return {
     url,
+    variables: environment.variables,
     clock,
     smtpServer,
     pushSender,

@@ -79,7 +79,8 @@ export class HttpClient {
       onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
       'axios-retry': {
         retries: UPLOAD_RETRY_COUNT,
-        retryCondition: error => ['no_connection', 'internal'].includes(toRequestError(error).code),
+        retryCondition: error =>
+          ['no_connection', 'internal', 'service_unavailable'].includes(toRequestError(error).code),
       },
     });
   }

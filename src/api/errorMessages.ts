@@ -49,6 +49,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   room_in_use: 'The mode can’t change while others are listening.',
   room_not_found: 'You’re no longer in this room.',
   screen_in_use: 'Someone else is already sharing a screen.',
+  service_unavailable: 'Squelch is briefly unavailable. Try again in a moment.',
   session_replaced: 'You were signed out because your account signed in on another phone.',
   stale_room_key: 'Someone just joined or left. Please try again.',
   store_unavailable: 'The store isn’t responding. Please try again.',

@@ -1323,6 +1323,7 @@ export type ErrorCode =
   | "billing_not_configured"
   | "export_not_configured"
   | "mail_unavailable"
+  | "service_unavailable"
   | "store_unavailable";
 export type ErrorDetail = {
   code: ErrorCode;

@@ -44,6 +44,8 @@ function startWorkerPool(
     concurrency: CONCURRENT_JOBS_PER_POOL,
     noHandleSignals: true,
     gracefulShutdownAbortTimeout: 0,
+    // Without batching, a job result that cannot be stored is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new Logger(() => (_level, message) => context.logger.debug(message)),
     taskList: Object.fromEntries(poolJobs.map(job => [job.name, createTask(context, job)])),
     parsedCronItems: parseCronItems(
@@ -52,39 +54,48 @@ function startWorkerPool(
   });
 }
 
-/** graphile-worker alone would keep the jobs of a crashed process locked for 4 hours. */
-async function sendHeartbeat({ db, logger }: ServerContext, poolIds: string[]): Promise<void> {
-  try {
-    await recordHeartbeat(db, poolIds);
-    await unlockOrphanedJobs(db, HEARTBEAT_TIMEOUT_SEC);
-  } catch (error) {
-    logger.warn({ err: error }, 'Worker pool heartbeat failed');
-  }
-}
-
 export async function startJobRunner(
   context: ServerContext,
   pgPool: pg.Pool,
 ): Promise<{ stop(): Promise<void> }> {
-  const runners: Runner[] = [];
-  const poolIds: string[] = [];
-  for (const workerPool of new Set(jobs.map(job => job.workerPool))) {
-    const events: WorkerEvents = new EventEmitter();
-    events.once('pool:create', event => poolIds.push(event.workerPool.id));
-    const poolJobs = jobs.filter(job => job.workerPool === workerPool);
-    runners.push(await startWorkerPool(context, pgPool, poolJobs, events));
+  const runners = new Map<Job['workerPool'], Runner>();
+  const poolIds = new Map<Job['workerPool'], string>();
+
+  /** A pool stops itself when it cannot store a job's result, as in a database outage. */
+  async function startMissingPools(): Promise<void> {
+    for (const { workerPool: name } of jobs) {
+      if (!runners.has(name)) {
+        const events: WorkerEvents = new EventEmitter();
+        events.once('pool:create', ({ workerPool }) => poolIds.set(name, workerPool.id));
+        events.once('stop', () => runners.delete(name));
+        const poolJobs = jobs.filter(job => job.workerPool === name);
+        runners.set(name, await startWorkerPool(context, pgPool, poolJobs, events));
+      }
+    }
   }
 
-  let heartbeat = sendHeartbeat(context, poolIds);
+  /** graphile-worker alone would keep the jobs of a crashed process locked for 4 hours. */
+  async function runHeartbeat(): Promise<void> {
+    await startMissingPools();
+    await recordHeartbeat(context.db, [...poolIds.values()]);
+    await unlockOrphanedJobs(context.db, HEARTBEAT_TIMEOUT_SEC);
+  }
+
+  await runHeartbeat();
+  let heartbeat: Promise<void> | undefined;
   const timer = setInterval(() => {
-    heartbeat = sendHeartbeat(context, poolIds);
+    heartbeat ??= runHeartbeat()
+      .catch((error: unknown) =>
+        context.logger.warn({ err: error }, 'Worker pool heartbeat failed'),
+      )
+      .finally(() => (heartbeat = undefined));
   }, HEARTBEAT_INTERVAL_MS);
 
   return {
     async stop() {
-      await Promise.all(runners.map(runner => runner.stop()));
       clearInterval(timer);
       await heartbeat;
+      await Promise.all([...runners.values()].map(runner => runner.stop()));
     },
   };
 }

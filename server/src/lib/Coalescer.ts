@@ -42,9 +42,12 @@ export class Coalescer {
     });
   }
 
-  /** Drops the pending tasks and waits for those that are running. */
+  /** Runs the pending tasks now, for the clients of other instances, and waits for every task. */
   async stop(): Promise<void> {
     this.#isStopped = true;
+    for (const [key, task] of this.#pendingTasks) {
+      this.#runningTasks.run(key, task).catch(this.onError);
+    }
     this.#pendingTasks.clear();
     await this.#runningTasks.waitUntilIdle();
   }

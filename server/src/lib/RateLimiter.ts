@@ -1,29 +1,54 @@
-import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { getTableName } from 'drizzle-orm';
+import type pg from 'pg';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 
+import { DatabaseConnectionError } from '../db/connectionErrors.js';
+import { rateLimits } from '../db/tables/cluster.js';
 import { ApiError } from '../errors.js';
+import { hashSha256 } from './hash.js';
 
 export interface RateLimit {
   name: string;
   maxCount: number;
   windowSec: number;
+  /** Counts in the database, across instances and restarts. The default is this process's memory. */
+  isShared?: boolean;
 }
 
-/** Counts in this process's memory. Declare each `RateLimit` beside the code that consumes it. */
+type Limiter = RateLimiterMemory | RateLimiterPostgres;
+
+/** Declare each `RateLimit` beside the code that consumes it. */
 export class RateLimiter {
-  readonly #limiters = new Map<RateLimit, RateLimiterMemory>();
+  readonly #limiters = new Map<RateLimit, Limiter>();
+
+  constructor(private readonly pool: pg.Pool) {}
 
   async consume(limit: RateLimit, key: string): Promise<void> {
-    const limiter =
-      this.#limiters.get(limit) ??
-      new RateLimiterMemory({ points: limit.maxCount, duration: limit.windowSec });
+    const limiter = this.#limiters.get(limit) ?? this.#createLimiter(limit);
     this.#limiters.set(limit, limiter);
     try {
-      await limiter.consume(key);
-    } catch {
+      await limiter.consume(limit.isShared ? hashSha256(`${limit.name}:${key}`) : key);
+    } catch (rejection) {
+      if (!(rejection instanceof RateLimiterRes)) {
+        throw new DatabaseConnectionError(rejection);
+      }
       throw new ApiError(
         'rate_limited',
         `More than ${limit.maxCount} ${limit.name} in ${limit.windowSec} s`,
       );
     }
+  }
+
+  #createLimiter({ maxCount, windowSec, isShared }: RateLimit): Limiter {
+    const options = { points: maxCount, duration: windowSec };
+    return isShared
+      ? new RateLimiterPostgres({
+          ...options,
+          storeClient: this.pool,
+          storeType: 'pool',
+          tableName: getTableName(rateLimits),
+          tableCreated: true,
+        })
+      : new RateLimiterMemory(options);
   }
 }

@@ -2,6 +2,7 @@ import type { ServerContext } from '../context.js';
 import { ApiError } from '../errors.js';
 import { KeyedQueue } from '../lib/KeyedQueue.js';
 import { parseInput } from '../lib/parseInput.js';
+import { reportError } from '../lib/reportError.js';
 import { envelopeSchema } from '../schemas/connection.js';
 import { type ClientEvent, clientEventSchema } from '../schemas/events.js';
 import { eventHandlers } from './handlers/index.js';
@@ -17,9 +18,18 @@ function parseFrame(frame: string): unknown {
   }
 }
 
+export function handleClientEvent(
+  context: ServerContext,
+  userId: string,
+  event: ClientEvent,
+): Promise<void> | void {
+  return (eventHandlers[event.type] as EventHandler<ClientEvent>)(context, userId, event);
+}
+
 /**
  * Validates client frames and runs their handlers. A user's events run in order within a namespace
  * (`chat`, `turn`, …) and concurrently across namespaces, so chat never delays a turn request.
+ * An event with a `roomId` is handled on that room's instance.
  */
 export class EventDispatcher {
   readonly #queue = new KeyedQueue();
@@ -28,18 +38,25 @@ export class EventDispatcher {
 
   /** Never rejects: a failure is sent to the user as an `error` event. */
   async dispatchFrame(userId: string, frame: string): Promise<void> {
-    const { hub, rateLimiter } = this.context;
+    const { hub, logger, metrics, rateLimiter } = this.context;
+    const stopTimer = metrics.eventDuration.startTimer();
+    let type = 'unknown';
     let requestId: string | undefined;
     try {
       const payload = parseFrame(frame);
       requestId = parseInput(envelopeSchema, payload).requestId;
       await rateLimiter.consume(EVENT_RATE_LIMIT, userId);
-      await this.#runHandler(userId, parseInput(clientEventSchema, payload));
+      const event = parseInput(clientEventSchema, payload);
+      type = event.type;
+      await this.#runHandler(userId, event);
+      stopTimer({ type, outcome: 'ok' });
       if (requestId !== undefined) {
         hub.sendToUser(userId, { type: 'ack', requestId });
       }
     } catch (error) {
-      hub.sendToUser(userId, { type: 'error', requestId, error: this.#toApiError(error).toJSON() });
+      const apiError = reportError(logger, error);
+      stopTimer({ type, outcome: apiError.code });
+      hub.sendToUser(userId, { type: 'error', requestId, error: apiError.toJSON() });
     }
   }
 
@@ -48,18 +65,11 @@ export class EventDispatcher {
   }
 
   #runHandler(userId: string, event: ClientEvent): Promise<void> {
-    const handleEvent = eventHandlers[event.type] as EventHandler<ClientEvent>;
     const [namespace] = event.type.split('.');
     return this.#queue.run(`${userId}:${namespace}`, () =>
-      handleEvent(this.context, userId, event),
+      'roomId' in event
+        ? this.context.roomRouter.runCommand('handleClientEvent', event.roomId, userId, event)
+        : handleClientEvent(this.context, userId, event),
     );
-  }
-
-  #toApiError(error: unknown): ApiError {
-    if (error instanceof ApiError) {
-      return error;
-    }
-    this.context.logger.error({ err: error }, 'Event handler failed');
-    return new ApiError('internal', 'Internal server error');
   }
 }

@@ -4,7 +4,7 @@ import type { Duplex } from 'node:stream';
 import { WebSocket, WebSocketServer } from 'ws';
 
 import type { ServerContext } from '../context.js';
-import { ApiError } from '../errors.js';
+import { reportError } from '../lib/reportError.js';
 import { listActiveRoomIds } from '../repositories/memberships.js';
 import { MAX_PAYLOAD_BYTES } from '../schemas/limits.js';
 import { createIceServers } from '../services/live/iceServers.js';
@@ -21,7 +21,7 @@ function getToken(request: IncomingMessage): string | undefined {
 
 /** Serves `/realtime` on `httpServer`. Returns a function that closes every connection. */
 export function startRealtime(context: ServerContext, httpServer: Server): () => Promise<void> {
-  const { hub, domainEvents, logger } = context;
+  const { cluster, hub, domainEvents, logger } = context;
   const dispatcher = new EventDispatcher(context);
   const socketServer = new WebSocketServer({
     server: httpServer,
@@ -31,23 +31,13 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
   });
 
   function registerConnection(userId: string, socket: WebSocket, transport: Duplex): void {
-    const previousSocket = hub.getSocket(userId);
-    if (previousSocket) {
-      closeSocket(previousSocket, 'connection_replaced');
-      domainEvents.emit('userDisconnected', userId);
-    }
     hub.addConnection(userId, { socket, transport });
     socket.on('message', (frame: Buffer) => {
       if (socket.readyState === WebSocket.OPEN) {
         void dispatcher.dispatchFrame(userId, frame.toString());
       }
     });
-    socket.on('close', () => {
-      if (hub.getSocket(userId) === socket) {
-        hub.removeConnection(userId);
-        domainEvents.emit('userDisconnected', userId);
-      }
-    });
+    socket.on('close', () => hub.removeConnection(userId, socket));
   }
 
   // The token is checked after the upgrade, because a WebSocket client cannot read an HTTP status.
@@ -56,6 +46,7 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
     if (socket.readyState !== WebSocket.OPEN) {
       return;
     }
+    cluster.requireConnection();
     registerConnection(userId, socket, request.socket);
     const roomIds = await listActiveRoomIds(context.db, userId);
     if (hub.getSocket(userId) === socket) {
@@ -70,16 +61,20 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
   }
 
   function rejectConnection(socket: WebSocket, error: unknown): void {
-    if (
-      error instanceof ApiError &&
-      (error.code === 'unauthenticated' || error.code === 'session_replaced')
-    ) {
-      closeSocket(socket, error.code);
+    const { code } = reportError(logger, error);
+    if (code === 'unauthenticated' || code === 'session_replaced') {
+      closeSocket(socket, code);
     } else {
-      logger.error({ err: error }, 'WebSocket setup failed');
       socket.terminate();
     }
   }
+
+  function terminateSockets(): void {
+    socketServer.clients.forEach(socket => socket.terminate());
+  }
+
+  // A client that reconnects fetches what it has missed.
+  cluster.on('messagesLost', terminateSockets);
 
   socketServer.on('connection', (socket, request) => {
     socket.on('error', error => logger.debug({ err: error }, 'WebSocket protocol error'));
@@ -92,7 +87,7 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
 
   return async () => {
     const closed = new Promise(resolve => socketServer.close(resolve));
-    socketServer.clients.forEach(socket => socket.terminate());
+    terminateSockets();
     await closed;
     await dispatcher.waitUntilIdle();
   };

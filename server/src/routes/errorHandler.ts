@@ -2,13 +2,11 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 
 import { ApiError } from '../errors.js';
+import { reportError } from '../lib/reportError.js';
 import { MAX_PAYLOAD_BYTES } from '../schemas/limits.js';
 
 /** Express and its middleware report client errors as an `Error` with a `status` property. */
-function toApiError(error: unknown): ApiError {
-  if (error instanceof ApiError) {
-    return error;
-  }
+function translateClientError(error: unknown): unknown {
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;
   switch (status) {
     case 400:
@@ -25,7 +23,7 @@ function toApiError(error: unknown): ApiError {
     case 416:
       return new ApiError('invalid_range', 'The Range header is outside the file');
     default:
-      return new ApiError('internal', 'Internal server error', { cause: error });
+      return error;
   }
 }
 
@@ -35,10 +33,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       next(error);
       return;
     }
-    const apiError = toApiError(error);
-    if (apiError.httpStatus >= 500) {
-      logger.error({ err: apiError.cause ?? apiError }, apiError.message);
-    }
+    const apiError = reportError(logger, translateClientError(error));
     response.removeHeader('Content-Disposition');
     response.status(apiError.httpStatus).type('json').json({ error: apiError });
   };

@@ -16,7 +16,7 @@ import type { Profile } from '../schemas/users.js';
 import { toMembership } from './members.js';
 import { requirePermission } from './permissions.js';
 
-const REPORT_RATE_LIMIT = { name: 'reports', maxCount: 20, windowSec: 600 };
+const REPORT_RATE_LIMIT = { name: 'reports', maxCount: 20, windowSec: 600, isShared: true };
 
 export const mailReportJob = {
   name: 'mailReport',

@@ -15,7 +15,6 @@ import type { NewRoom, Room, RoomMode, RoomUpdate } from '../schemas/rooms.js';
 import { getAiRefusal } from './aiAccess.js';
 import { replaceSplashFiles } from './broadcast/splashFiles.js';
 import { deleteFiles } from './files.js';
-import { listListenerIds } from './live/presence.js';
 import { publishMembershipChange, toMembership } from './members.js';
 import { listPermissions, requirePermission, requireRoomAccess } from './permissions.js';
 import { deleteRecordingFilesJob } from './recordings/recordingFiles.js';
@@ -121,15 +120,14 @@ export async function createRoom(
 }
 
 async function requireModeChangeAllowed(
-  { liveRooms }: ServerContext,
   db: Database,
   { room, ownerTier, membership }: RoomAccess,
   mode: RoomMode,
+  listenerIds: string[],
 ): Promise<void> {
   requireModeInTier(ownerTier, mode);
   const occupancy = await membershipRepository.getOccupancy(db, room.id);
   requireCapacity({ room: { ...room, mode }, ownerTier }, occupancy);
-  const listenerIds = await listListenerIds({ db, liveRooms }, room.id);
   if (listenerIds.some(listenerId => listenerId !== membership.userId)) {
     throw new ApiError('room_in_use', `Other members are in the audio of room ${room.id}`);
   }
@@ -141,6 +139,9 @@ export async function updateRoom(
   roomId: string,
   { password, ...settings }: RoomUpdate,
 ): Promise<Room> {
+  const listenerIds = settings.mode
+    ? await context.roomRouter.runCommand('listListenerIds', roomId)
+    : [];
   const changedMemberships = await context.db.transaction(async transaction => {
     await roomRepository.lockRoom(transaction, roomId);
     const access = await requirePermission(transaction, userId, roomId, 'editRoom');
@@ -150,7 +151,7 @@ export async function updateRoom(
     }
     const mode = settings.mode ?? room.mode;
     if (mode !== room.mode) {
-      await requireModeChangeAllowed(context, transaction, access, mode);
+      await requireModeChangeAllowed(transaction, access, mode, listenerIds);
       await roomRepository.updateRoom(transaction, roomId, { state: 'idle' });
     }
     await replaceSplashFiles(transaction, access, settings);

@@ -12,7 +12,7 @@ import { type Credentials, SIGN_IN_CODE_LENGTH } from '../schemas/auth.js';
 import { verifyWithAttemptLimit } from './attemptLimit.js';
 
 const CODE_LIFETIME_MINUTES = 10;
-const CODE_RATE_LIMIT = { name: 'sign-in codes', maxCount: 10, windowSec: 600 };
+const CODE_RATE_LIMIT = { name: 'sign-in codes', maxCount: 10, windowSec: 600, isShared: true };
 
 function hashCode({ email, code }: Credentials): string {
   return hashSha256(`${email}:${code}`);

@@ -10,6 +10,7 @@ const TRANSIENT_ERROR_CODES: RequestErrorCode[] = [
   'no_connection',
   'internal',
   'rate_limited',
+  'service_unavailable',
   'not_in_call',
 ];
 

@@ -57,8 +57,12 @@ export async function switchAudibleRoom(
   roomId: string,
 ): Promise<void> {
   const previousRoomId = context.liveRooms.roomIdByUser.get(userId);
+  if (previousRoomId === roomId) {
+    return;
+  }
   context.liveRooms.roomIdByUser.set(userId, roomId);
-  if (previousRoomId && previousRoomId !== roomId) {
+  context.cluster.publishToPeers('audibleRoomChanged', userId, roomId);
+  if (previousRoomId) {
     await leaveAudio(context, userId, previousRoomId);
   }
 }
@@ -71,7 +75,7 @@ export async function leaveStoredChannel(
 ): Promise<void> {
   const roomId = await listenerRepository.findListenedRoomId(context.db, userId);
   if (roomId && roomId !== keptRoomId) {
-    await leaveAudio(context, userId, roomId);
+    await context.roomRouter.runCommand('leaveAudio', roomId, userId);
   }
 }
 

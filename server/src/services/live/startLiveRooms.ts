@@ -1,5 +1,4 @@
 import type { ServerContext } from '../../context.js';
-import { listOccupiedRoomIds } from '../../repositories/presence.js';
 import { subscribeToCallEvents } from '../call/subscribeToCallEvents.js';
 import { finishRecording } from '../recordings/capture.js';
 import { endTurnById } from './endTurn.js';
@@ -12,6 +11,7 @@ import {
 import { publishRoomState } from './presence.js';
 import { announcePlayback } from './replay.js';
 import { applyRoomSettings, closeLiveRoom, queueRoomTask } from './roomLifecycle.js';
+import { closeAllLiveRooms, recountListeners, subscribeToCluster } from './subscribeToCluster.js';
 
 function subscribeToDomainEvents(context: ServerContext): void {
   const { domainEvents, liveRooms, logger } = context;
@@ -80,21 +80,15 @@ function subscribeToRelayEvents(context: ServerContext): void {
 }
 
 /** Connects live rooms to the rest of the server. Returns a function that closes them all. */
-export async function startLiveRooms(context: ServerContext): Promise<() => Promise<void>> {
-  const { db, liveRooms } = context;
+export function startLiveRooms(context: ServerContext): () => Promise<void> {
   subscribeToDomainEvents(context);
   subscribeToRelayEvents(context);
   subscribeToCallEvents(context);
+  subscribeToCluster(context);
+  recountListeners(context);
 
-  // The stored counts include the listeners of the previous process.
-  for (const roomId of await listOccupiedRoomIds(db)) {
-    publishRoomState(context, roomId);
-  }
-
-  return async () => {
-    for (const roomId of liveRooms.rooms.keys()) {
-      queueRoomTask(context, roomId, () => closeLiveRoom(context, roomId));
-    }
-    await liveRooms.queue.waitUntilIdle();
+  return () => {
+    closeAllLiveRooms(context);
+    return context.liveRooms.queue.waitUntilIdle();
   };
 }

@@ -19,6 +19,7 @@ const TRANSIENT_ERROR_CODES: RequestErrorCode[] = [
   'approval_required',
   'no_connection',
   'rate_limited',
+  'service_unavailable',
   'stale_room_key',
 ];
 const REJECTED_FILE_ERROR_CODES: RequestErrorCode[] = [

@@ -1,0 +1,46 @@
+import type { DomainEvents } from '../context.js';
+import type { ErrorCode } from '../errors.js';
+import type { CloseReason } from '../schemas/connection.js';
+import type { ClientEvent, ServerEvent } from '../schemas/events.js';
+
+/** Work that needs a room's in-memory state, and so runs on the room's instance. */
+export interface RoomCommands {
+  handleClientEvent(roomId: string, userId: string, event: ClientEvent): Promise<void> | void;
+  emitDomainEvent(roomId: string, name: keyof DomainEvents, args: unknown[]): void;
+  leaveAudio(roomId: string, userId: string): Promise<void>;
+  listListenerIds(roomId: string): Promise<string[]>;
+  publishRoomState(roomId: string): void;
+}
+
+export interface CommandRequest {
+  requestId: string;
+  instanceId: number;
+  name: keyof RoomCommands;
+  args: unknown[];
+}
+
+export interface CommandResponse {
+  requestId: string;
+  result?: unknown;
+  error?: { code: ErrorCode; message: string };
+}
+
+/** What instances tell each other. The arguments travel as JSON. */
+export interface ClusterMessages {
+  usersEvent: [userIds: string[], event: ServerEvent];
+  roomEvent: [roomId: string, event: ServerEvent];
+  subscriptionChanged: [userId: string, roomId: string, isSubscribed: boolean];
+  roomRemoved: [roomId: string];
+
+  connectionOpened: [userId: string, openedAtMs: number];
+  connectionClosed: [userId: string, openedAtMs: number];
+  connectionRevoked: [userId: string, revokedAtMs: number, reason: CloseReason];
+  audibleRoomChanged: [userId: string, roomId: string];
+
+  domainEvent: [name: keyof DomainEvents, args: unknown[]];
+  commandRequest: [CommandRequest];
+  commandResponse: [CommandResponse];
+
+  /** An instance crashed or lost its database connection, so any event can have been lost. */
+  messagesLost: [];
+}
