@@ -26,7 +26,7 @@ function createAnswer(input: { messages: unknown[]; question: { author: string }
 }
 
 /** `schemaName` is that of the requested JSON schema. The assistant requests none. */
-export function createFakeCompletion(inputJson: string, schemaName?: string): string {
+export function createFakeCompletion(inputJson: string, schemaName = 'none'): string {
   const input = JSON.parse(inputJson) as never;
   switch (schemaName) {
     case 'summary':

@@ -1,3 +1,5 @@
+import { AccessibilityInfo } from 'react-native';
+
 import { api } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
@@ -6,6 +8,17 @@ import { selectAudibleRoom } from '../live/liveSelectors';
 import { signedOut } from '../session/sessionSlice';
 import { toastShown } from '../toast/toastSlice';
 import { toExportFile } from './lib/toExportFile';
+
+const RECORDING_NOTICE = 'The room you’re in is being recorded';
+const SCREENS_WITH_INDICATOR = [
+  'Rooms',
+  'Live',
+  'Chat',
+  'Map',
+  'Engage',
+  'Recordings',
+  'Recording',
+];
 
 function selectIsAudibleRoomRecorded(state: RootState): boolean {
   return Boolean(selectAudibleRoom(state)?.recordingStartedAt);
@@ -20,8 +33,14 @@ export function addRecordingListeners(startListening: StartListening): void {
   startListening({
     predicate: matchChange(selectIsAudibleRoomRecorded),
     effect(_action, { dispatch, getState }) {
-      if (selectIsAudibleRoomRecorded(getState())) {
-        dispatch(toastShown('The room you’re in is being recorded'));
+      if (!selectIsAudibleRoomRecorded(getState())) {
+        return;
+      }
+      const screenName = getState().notifications.focusedScreen?.name;
+      if (screenName && !SCREENS_WITH_INDICATOR.includes(screenName)) {
+        dispatch(toastShown(RECORDING_NOTICE));
+      } else {
+        AccessibilityInfo.announceForAccessibility(RECORDING_NOTICE);
       }
     },
   });
@@ -29,9 +48,10 @@ export function addRecordingListeners(startListening: StartListening): void {
   // The next launch also deletes a downloaded export, because no message refers to it.
   startListening({
     matcher: api.endpoints.getRecordingExport.matchFulfilled,
-    async effect({ payload }, { extra, take }) {
-      await take(signedOut.match);
-      await extra.services.fileStore.deleteFile(toStoredFile(toExportFile(payload)).key);
+    async effect({ payload }, listenerApi) {
+      await listenerApi.take(signedOut.match);
+      const { fileStore } = listenerApi.extra.services;
+      await fileStore.deleteFile(toStoredFile(toExportFile(payload)).key);
     },
   });
 }

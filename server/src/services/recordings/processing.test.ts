@@ -157,6 +157,19 @@ describe('failures', () => {
     expect(aiServer.interceptors.transcription).not.toHaveBeenCalled();
   });
 
+  it('stops a running transcription when the host turns AI off', async () => {
+    const { host, member, roomId } = await createPremiumRoom(server);
+    aiServer.interceptors.transcription = (_response, next) =>
+      host.patch(`/rooms/${roomId}`, { aiEnabled: false }).then(next);
+
+    const { recording } = await createRecording(server, roomId, [host, member]);
+
+    expect(recording).toMatchObject({
+      aiState: 'turned_off',
+      transcript: [{ speakerId: host.id }],
+    });
+  });
+
   it('reports that no transcriber is configured', async () => {
     vi.spyOn(server.context, 'transcriber', 'get').mockReturnValue(undefined);
 

@@ -83,7 +83,7 @@ export async function processRecording(
   } catch (error) {
     signal?.throwIfAborted();
     logger.warn({ err: error, ...key }, 'Processing a recording failed');
-    changes = { aiState: 'failed' };
+    changes = { aiState: (await findAiRefusal(db, key.roomId)) ?? 'failed' };
   }
   await updateRecording(db, recording.id, { ...changes, state: hasAudio ? 'ready' : 'failed' });
   publishRecordingChange(context, key);

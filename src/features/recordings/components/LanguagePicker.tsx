@@ -27,7 +27,7 @@ export function LanguagePicker({ language, state, onSelect }: Props) {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const problem = useAiProblem(state, 'The translation failed.', () => onSelect(language));
-  const label = language ? LANGUAGE_NAMES[language].english : 'Original';
+  const label = language ? LANGUAGE_NAMES[language][0] : 'Original';
 
   return (
     <View>
@@ -67,8 +67,7 @@ export function LanguagePicker({ language, state, onSelect }: Props) {
             onPress: () => onSelect(null),
           },
           ...LANGUAGES.map(option => ({
-            title: LANGUAGE_NAMES[option].native,
-            subtitle: LANGUAGE_NAMES[option].english,
+            title: LANGUAGE_NAMES[option].join(' · '),
             isSelected: option === language,
             onPress: () => onSelect(option),
           })),

@@ -58,7 +58,9 @@ const useStyles = makeStyles(({ spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    // The target is taller than the bar, which stays thin to leave room for the talk button.
     minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -6,
     paddingLeft: spacing.md,
   },
 }));

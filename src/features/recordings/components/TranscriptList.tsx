@@ -16,6 +16,39 @@ import type { Playback } from '../usePlayback';
 const ESTIMATED_ROW_HEIGHT = 84;
 const DELETED_SPEAKER: Profile = { id: '', displayName: 'Deleted user', avatarUrl: null };
 
+interface SegmentRowProps {
+  segment: TranscriptSegment;
+  speaker: Profile;
+  isActive: boolean;
+  onPress: () => void;
+}
+
+function SegmentRow({ segment, speaker, isActive, onPress }: SegmentRowProps) {
+  const styles = useStyles();
+
+  return (
+    <Touchable
+      accessibilityHint="Plays from here"
+      aria-selected={isActive}
+      onPress={onPress}
+      style={[styles.row, isActive && styles.activeRow]}
+    >
+      <Avatar profile={speaker} size={32} />
+      <View style={styles.fill}>
+        <View style={styles.byline}>
+          <Text variant="label" numberOfLines={1} style={styles.name}>
+            {speaker.displayName}
+          </Text>
+          <Text variant="caption" color="onSurfaceVariant" isTabular>
+            {formatDuration(segment.startSec)}
+          </Text>
+        </View>
+        <Text>{segment.text}</Text>
+      </View>
+    </Touchable>
+  );
+}
+
 /** Keeps the segment that is playing in view, until the user scrolls. */
 export function TranscriptList({
   recording: { transcript, speakers },
@@ -40,28 +73,15 @@ export function TranscriptList({
   function renderSegment({ item, index }: { item: TranscriptSegment; index: number }) {
     const speaker = speakers.find(({ id }) => id === item.speakerId) ?? DELETED_SPEAKER;
     return (
-      <Touchable
-        accessibilityHint="Plays from here"
-        aria-selected={index === activeIndex}
+      <SegmentRow
+        segment={item}
+        speaker={speaker}
+        isActive={index === activeIndex}
         onPress={() => {
           playback.playFrom(item.startSec);
           setIsFollowing(true);
         }}
-        style={[styles.row, index === activeIndex && styles.activeRow]}
-      >
-        <Avatar profile={speaker} size={32} />
-        <View style={styles.fill}>
-          <View style={styles.byline}>
-            <Text variant="label" numberOfLines={1} style={styles.name}>
-              {speaker.displayName}
-            </Text>
-            <Text variant="caption" color="onSurfaceVariant" isTabular>
-              {formatDuration(item.startSec)}
-            </Text>
-          </View>
-          <Text>{item.text}</Text>
-        </View>
-      </Touchable>
+      />
     );
   }
 
@@ -95,10 +115,11 @@ export function TranscriptList({
 
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   fill: { flex: 1 },
-  content: { paddingHorizontal: spacing.lg, paddingBottom: 64 },
+  content: { paddingBottom: 64 },
   row: {
     flexDirection: 'row',
     gap: spacing.md,
+    marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.md,
     paddingVertical: 10,
     borderRadius: radius.lg,

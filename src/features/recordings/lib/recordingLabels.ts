@@ -1,14 +1,14 @@
 import type { Language } from '../../../api/generated';
 
-export const LANGUAGE_NAMES: Record<Language, { english: string; native: string }> = {
-  en: { english: 'English', native: 'English' },
-  es: { english: 'Spanish', native: 'Español' },
-  fr: { english: 'French', native: 'Français' },
-  de: { english: 'German', native: 'Deutsch' },
-  pt: { english: 'Portuguese', native: 'Português' },
-  ja: { english: 'Japanese', native: '日本語' },
-  zh: { english: 'Chinese', native: '中文' },
-  ar: { english: 'Arabic', native: 'العربية' },
+export const LANGUAGE_NAMES: Record<Language, [english: string, native?: string]> = {
+  en: ['English'],
+  es: ['Spanish', 'Español'],
+  fr: ['French', 'Français'],
+  de: ['German', 'Deutsch'],
+  pt: ['Portuguese', 'Português'],
+  ja: ['Japanese', '日本語'],
+  zh: ['Chinese', '中文'],
+  ar: ['Arabic', 'العربية'],
 };
 
 /** Formats as "45 s", "24 min" or "1 h 5 min". */
