@@ -7,6 +7,7 @@ import { seedAccess } from './seedAccess.js';
 import { seedBroadcast } from './seedBroadcast.js';
 import { seedEngagement } from './seedEngagement.js';
 import { seedMap } from './seedMap.js';
+import { seedMessages } from './seedMessages.js';
 import { seedRecording } from './seedRecording.js';
 import { TEST_LOGINS } from './testLogins.js';
 
@@ -56,6 +57,7 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
     if (room.id === WALKIE_ROOM_ID) {
       await seedAccess(context, room.id);
       await seedMap(context, room.id, users);
+      await seedMessages(context, room.id, users);
       await seedRecording(context, room.id, users);
     }
     if (room.id === PODIUM_ROOM_ID) {

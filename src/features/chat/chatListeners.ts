@@ -22,11 +22,11 @@ export function addChatListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: highlightChanged,
-    async effect({ payload: messageId }, { cancelActiveListeners, delay, dispatch }) {
+    async effect({ payload: messageId }, listenerApi) {
       if (messageId) {
-        cancelActiveListeners();
-        await delay(HIGHLIGHT_DURATION_MS);
-        dispatch(highlightChanged(null));
+        listenerApi.cancelActiveListeners();
+        await listenerApi.delay(HIGHLIGHT_DURATION_MS);
+        listenerApi.dispatch(highlightChanged(null));
       }
     },
   });

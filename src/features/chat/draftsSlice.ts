@@ -14,6 +14,7 @@ export interface Draft {
   /** The id only, so that a stored draft keeps no text of an expired message. */
   replyToId: string | null;
   files: StoredFile[];
+  /** Why a file was left out, in the user's words. */
   errorMessage: string | null;
 }
 
@@ -38,7 +39,7 @@ export const draftsSlice = createSlice({
   initialState: (): DraftsState => ({ byRoomId: {} }),
   reducers: {
     draftChanged(state, { payload: { roomId, ...changes } }: RoomAction<Partial<Draft>>) {
-      state.byRoomId[roomId] = { ...getDraft(state, roomId), errorMessage: null, ...changes };
+      state.byRoomId[roomId] = { ...getDraft(state, roomId), ...changes };
     },
   },
   extraReducers: builder => {

@@ -32,9 +32,7 @@ export function addDraftFiles(
       await services.fileStore.importFile(uri, file);
       dispatch(draftChanged({ roomId, files: [...getDraftFiles(), file] }));
     }
-    if (errorMessages.size > 0) {
-      dispatch(draftChanged({ roomId, errorMessage: [...errorMessages].join('\n') }));
-    }
+    dispatch(draftChanged({ roomId, errorMessage: [...errorMessages].join('\n') || null }));
   };
 }
 

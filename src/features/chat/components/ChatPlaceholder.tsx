@@ -50,7 +50,7 @@ export function ChatPlaceholder() {
           <EmptyState
             icon={MessageCircle}
             title="No messages yet"
-            message="Write the first one, or share a photo or a file."
+            message="Say hello, or share a photo."
           />
         ) : (
           <ErrorState
@@ -63,13 +63,14 @@ export function ChatPlaceholder() {
   );
 }
 
-const useStyles = makeStyles(({ spacing }) => ({
+const useStyles = makeStyles(({ colors, spacing }) => ({
   skeleton: {
     flex: 1,
     justifyContent: 'flex-end',
     gap: spacing.sm,
     padding: spacing.lg,
     overflow: 'hidden',
+    backgroundColor: colors.background,
   },
   content: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
   card: { padding: 0 },

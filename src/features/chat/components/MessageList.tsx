@@ -1,6 +1,5 @@
-import { LegendList } from '@legendapp/list/react-native';
-import { useState } from 'react';
-import type { NativeScrollEvent } from 'react-native';
+import { LegendList, type OnViewableItemsChangedInfo } from '@legendapp/list/react-native';
+import { useCallback, useState } from 'react';
 
 import { makeStyles } from '../../../theme/theme';
 import { useRoom } from '../../rooms/RoomContext';
@@ -13,30 +12,37 @@ import { MessageRow } from './message/MessageRow';
 import { PagingIndicator } from './PagingIndicator';
 
 const ESTIMATED_ROW_HEIGHT = 64;
-const JUMP_BUTTON_MIN_DISTANCE = 160;
+/** The next page loads while one of this many rows at either end is on screen. */
+const PREFETCH_ROW_COUNT = 15;
+const LATEST_ROW_COUNT = 2;
 
 const getRowKey = (row: ChatRow) => row.rowKey;
 const renderRow = ({ item }: { item: ChatRow }) => <MessageRow {...item} />;
-
-function getDistanceFromEnd({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) {
-  return contentSize.height - layoutMeasurement.height - contentOffset.y;
-}
 
 export function MessageList({ timeline }: { timeline: Timeline }) {
   const styles = useStyles();
   const roomId = useRoom().id;
   const { rows, listRef, initialPosition, scrollToLatest } = timeline;
-  const olderPaging = useHistoryPaging(roomId, 'older');
-  const newerPaging = useHistoryPaging(roomId, 'newer');
-  const trackViewableRows = useReadTracking(roomId);
   const [initialScrollIndex] = useState(initialPosition);
-  const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const [viewableRows, setViewableRows] = useState<ChatRow[]>([]);
+  const trackViewableRows = useCallback(
+    ({ viewableItems }: OnViewableItemsChangedInfo<ChatRow>) =>
+      setViewableRows(viewableItems.map(token => token.item)),
+    [],
+  );
+  const isViewable = ({ rowKey }: ChatRow) => viewableRows.some(row => row.rowKey === rowKey);
+  const isNearStart = rows.slice(0, PREFETCH_ROW_COUNT).some(isViewable);
+  const isNearEnd = rows.slice(-PREFETCH_ROW_COUNT).some(isViewable);
+  const isScrolledUp = viewableRows.length > 0 && !rows.slice(-LATEST_ROW_COUNT).some(isViewable);
+
+  const olderPaging = useHistoryPaging(roomId, 'older', isNearStart || rows.length === 0);
+  const newerPaging = useHistoryPaging(roomId, 'newer', isNearEnd);
+  useReadTracking(roomId, viewableRows);
 
   return (
     <>
       <LegendList
         ref={listRef}
-        testID="message-list"
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
@@ -48,12 +54,7 @@ export function MessageList({ timeline }: { timeline: Timeline }) {
         initialScrollAtEnd={!initialScrollIndex}
         maintainScrollAtEnd={!newerPaging.hasMore}
         maintainVisibleContentPosition
-        onStartReached={olderPaging.loadPage}
-        onEndReached={newerPaging.loadPage}
         onViewableItemsChanged={trackViewableRows}
-        onScroll={({ nativeEvent }) =>
-          setIsFarFromEnd(getDistanceFromEnd(nativeEvent) > JUMP_BUTTON_MIN_DISTANCE)
-        }
         ListHeaderComponent={<PagingIndicator {...olderPaging} label="Load earlier messages" />}
         ListFooterComponent={<PagingIndicator {...newerPaging} label="Load newer messages" />}
         keyboardDismissMode="on-drag"
@@ -61,7 +62,7 @@ export function MessageList({ timeline }: { timeline: Timeline }) {
         style={styles.list}
         contentContainerStyle={styles.content}
       />
-      {(isFarFromEnd || newerPaging.hasMore) && <JumpToLatestButton onPress={scrollToLatest} />}
+      {(isScrolledUp || newerPaging.hasMore) && <JumpToLatestButton onPress={scrollToLatest} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { selectIsOnline } from '../../connection/connectionSlice';
@@ -6,32 +6,29 @@ import { selectRoomChat } from '../chatSlice';
 import { loadVisiblePage } from '../historyThunks';
 import { getPageBoundary, type PageDirection } from '../lib/historyPages';
 
-/** Pages the history at one end of the list. */
-export function useHistoryPaging(roomId: string, direction: PageDirection) {
+/** Loads pages at one end of the list for as long as `isNeeded` is true. */
+export function useHistoryPaging(roomId: string, direction: PageDirection, isNeeded: boolean) {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
-  const hasMore = useAppSelector(
-    state => getPageBoundary(selectRoomChat(state, roomId), direction) !== null,
+  const boundary = useAppSelector(state =>
+    getPageBoundary(selectRoomChat(state, roomId), direction),
   );
-  const [status, setStatus] = useState<'idle' | 'loading' | 'failed'>('idle');
+  const [failedBoundary, setFailedBoundary] = useState<number>();
+  const isLoading = isNeeded && boundary !== null && boundary !== failedBoundary;
 
   useEffect(() => {
-    if (status === 'loading') {
-      dispatch(loadVisiblePage(roomId, direction)).then(
-        () => setStatus('idle'),
-        () => setStatus('failed'),
-      );
+    if (isLoading) {
+      dispatch(loadVisiblePage(roomId, direction)).catch(() => setFailedBoundary(boundary));
     }
-  }, [direction, dispatch, roomId, status]);
+  }, [boundary, direction, dispatch, isLoading, roomId]);
 
   useEffect(() => {
     if (isOnline) {
-      setStatus(previous => (previous === 'failed' ? 'loading' : previous));
+      setFailedBoundary(undefined);
     }
   }, [isOnline]);
 
-  const loadPage = useCallback(() => setStatus('loading'), []);
-  return { hasMore, isLoading: status === 'loading', loadPage };
+  return { hasMore: boundary !== null, isLoading, loadPage: () => setFailedBoundary(undefined) };
 }
 
 export type HistoryPaging = ReturnType<typeof useHistoryPaging>;

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { type Room, useListMessagesQuery } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';

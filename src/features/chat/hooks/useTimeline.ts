@@ -21,6 +21,7 @@ import {
 } from '../chatSlice';
 import { loadSurroundingPages } from '../historyThunks';
 import { buildRows, findEntryIndex } from '../lib/chatRows';
+import { getPageBoundary } from '../lib/historyPages';
 
 type ListAnchor = { type: 'unread' | 'latest' } | { type: 'message'; messageId: string };
 
@@ -54,9 +55,12 @@ export function useTimeline(roomId: string) {
       ? message
       : undefined;
   });
+  const hasOlderMessages = useAppSelector(
+    state => getPageBoundary(selectRoomChat(state, roomId), 'older') !== null,
+  );
   const rows = useMemo(
-    () => buildRows(entries, userId, firstUnread),
-    [entries, userId, firstUnread],
+    () => buildRows(entries, userId, firstUnread, hasOlderMessages),
+    [entries, userId, firstUnread, hasOlderMessages],
   );
 
   const remountList = useCallback(
@@ -112,7 +116,7 @@ export function useTimeline(roomId: string) {
       dispatch(historyReleased({ roomId }));
       remountList({ type: 'latest' });
     } else {
-      void listRef.current?.scrollToEnd();
+      void listRef.current?.scrollToEnd({ animated: false });
     }
   }, [dispatch, remountList, roomId, store]);
 
@@ -126,6 +130,7 @@ export function useTimeline(roomId: string) {
 
   return {
     rows,
+    hasOlderMessages,
     listRef,
     listKey,
     /** `undefined` starts the list at its end. */

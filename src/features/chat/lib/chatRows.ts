@@ -47,13 +47,16 @@ const createRow = weakMapMemoize(
 export function buildRows(
   entries: ChatEntry[],
   userId: string,
-  firstUnread?: ChatEntry,
+  firstUnread: ChatEntry | undefined,
+  hasOlderMessages: boolean,
 ): ChatRow[] {
+  // The oldest loaded row gets no heading that the next page would remove, shifting the list.
+  const leadingEntry = hasOlderMessages ? entries[0] : undefined;
   return entries.map((entry, index) => {
     const next = entries[index + 1];
     return createRow(
       entry,
-      entries[index - 1],
+      entries[index - 1] ?? leadingEntry,
       next === firstUnread ? undefined : next,
       entry.authorId === userId,
       entry === firstUnread,

@@ -17,6 +17,23 @@ export interface TextRange {
   end: number;
 }
 
+/** Returns the index in `text` where an edit of `previousText` ends, which is where the cursor is. */
+export function findEditEnd(previousText: string, text: string): number {
+  const maxSharedLength = Math.min(previousText.length, text.length);
+  let prefixLength = 0;
+  while (prefixLength < maxSharedLength && previousText[prefixLength] === text[prefixLength]) {
+    prefixLength += 1;
+  }
+  let suffixLength = 0;
+  while (
+    prefixLength + suffixLength < maxSharedLength &&
+    previousText.at(-1 - suffixLength) === text.at(-1 - suffixLength)
+  ) {
+    suffixLength += 1;
+  }
+  return text.length - suffixLength;
+}
+
 /** Returns the unfinished mention that ends at `cursorIndex`. */
 export function findMentionQuery(
   text: string,

@@ -43,26 +43,31 @@ function hasContentChanged(state: RootState, savedState: RootState): boolean {
 }
 
 /** Loads the cache, then mirrors the state to it for as long as the app runs. */
-async function maintainCache({ condition, dispatch, extra, getState }: ListenerApi) {
-  const { crashReporter, fileStore, storage } = extra.services;
+async function maintainCache(listenerApi: ListenerApi) {
+  const { crashReporter, fileStore, storage } = listenerApi.extra.services;
   const cache = new ChatCache(storage);
-  dispatch(cacheLoaded((await cache.loadChats().catch(crashReporter.reportError)) ?? {}));
+  listenerApi.dispatch(
+    cacheLoaded((await cache.loadChats().catch(crashReporter.reportError)) ?? {}),
+  );
   const knownFileKeys = new Set(
     (await fileStore.listKeys().catch(crashReporter.reportError)) ?? [],
   );
 
   for (;;) {
-    const savedState = getState();
+    const savedState = listenerApi.getState();
     await cache.saveChats(savedState.chat.rooms).catch(crashReporter.reportError);
     await deleteUnreferencedFiles(fileStore, knownFileKeys, savedState).catch(
       crashReporter.reportError,
     );
-    if (!hasContentChanged(getState(), savedState)) {
-      await condition((_action, state) => hasContentChanged(state, savedState));
+    if (!hasContentChanged(listenerApi.getState(), savedState)) {
+      await listenerApi.condition((_action, state) => hasContentChanged(state, savedState));
     }
     // Android runs no timers in the background, and the process can end there at any time.
-    if (getState().connection.isForeground) {
-      await condition((_action, state) => !state.connection.isForeground, SAVE_INTERVAL_MS);
+    if (listenerApi.getState().connection.isForeground) {
+      await listenerApi.condition(
+        (_action, state) => !state.connection.isForeground,
+        SAVE_INTERVAL_MS,
+      );
     }
   }
 }
@@ -85,17 +90,17 @@ export function addCacheListeners(startListening: StartListening): void {
   // Sign-out has reset the slice, and the next account has nothing to load.
   startListening({
     actionCreator: signedOut,
-    effect: (_action, { dispatch }) => void dispatch(cacheLoaded({})),
+    effect: (_action, listenerApi) => void listenerApi.dispatch(cacheLoaded({})),
   });
 
   const hasRoomListChanged = matchChange(selectActiveRoomIds);
   startListening({
     predicate: (action, ...states) =>
       cacheLoaded.match(action) || hasRoomListChanged(action, ...states),
-    effect(_action, { dispatch, getState }) {
-      const roomIds = listFormerRoomIds(getState());
+    effect(_action, listenerApi) {
+      const roomIds = listFormerRoomIds(listenerApi.getState());
       if (roomIds.length > 0) {
-        dispatch(roomsForgotten(roomIds));
+        listenerApi.dispatch(roomsForgotten(roomIds));
       }
     },
   });

@@ -16,17 +16,19 @@ export function addExpiryListeners(startListening: StartListening): void {
     predicate: (_action, state, previousState) =>
       state.chat.rooms !== previousState.chat.rooms ||
       state.connection !== previousState.connection,
-    async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
-      cancelActiveListeners();
-      const expiryMs = getNextExpiryMs(getState());
+    async effect(_action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      const expiryMs = getNextExpiryMs(listenerApi.getState());
       if (expiryMs === Infinity) {
         return;
       }
-      const remainingMs = expiryMs - getServerTimeMs(getState());
+      const remainingMs = expiryMs - getServerTimeMs(listenerApi.getState());
       if (remainingMs > 0) {
-        await delay(remainingMs);
+        await listenerApi.delay(remainingMs);
       }
-      dispatch(expiryReached(Math.max(expiryMs, getServerTimeMs(getState()))));
+      listenerApi.dispatch(
+        expiryReached(Math.max(expiryMs, getServerTimeMs(listenerApi.getState()))),
+      );
     },
   });
 }

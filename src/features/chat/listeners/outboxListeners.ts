@@ -115,9 +115,9 @@ export function addOutboxListeners(startListening: StartListening): void {
   // Cancelling, leaving the room and signing out all remove the message.
   startListening({
     predicate: matchChange(state => state.outbox.messages),
-    effect(_action, { getState }) {
+    effect(_action, listenerApi) {
       uploadControllers.forEach((controller, clientMessageId) => {
-        if (!selectOutgoingMessage(getState(), clientMessageId)) {
+        if (!selectOutgoingMessage(listenerApi.getState(), clientMessageId)) {
           controller.abort();
         }
       });

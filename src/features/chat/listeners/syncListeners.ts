@@ -5,6 +5,9 @@ import { readReported, selectRoomChat } from '../chatSlice';
 import { syncRoom } from '../historyThunks';
 import { addRoomWorker } from './addRoomWorker';
 
+/** Otherwise every open chat would answer every message. */
+const READ_REPORT_INTERVAL_MS = 2000;
+
 export function addSyncListeners(startListening: StartListening): void {
   addRoomWorker(startListening, {
     selectTask(state, roomId) {
@@ -30,6 +33,7 @@ export function addSyncListeners(startListening: StartListening): void {
         }
       }
       listenerApi.dispatch(readReported(target));
+      await listenerApi.delay(READ_REPORT_INTERVAL_MS);
     },
   });
 }

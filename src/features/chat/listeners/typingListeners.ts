@@ -11,12 +11,12 @@ const TYPING_TIMEOUT_MS = 5000;
 export function addTypingListeners(startListening: StartListening): void {
   startListening({
     actionCreator: draftChanged,
-    async effect({ payload: { roomId, text } }, { extra, subscribe, take, unsubscribe }) {
+    async effect({ payload: { roomId, text } }, listenerApi) {
       if (text) {
-        unsubscribe();
-        extra.realtime.send({ type: 'chat.typing', roomId });
-        await take(messageQueued.match, TYPING_REPEAT_INTERVAL_MS);
-        subscribe();
+        listenerApi.unsubscribe();
+        listenerApi.extra.realtime.send({ type: 'chat.typing', roomId });
+        await listenerApi.take(messageQueued.match, TYPING_REPEAT_INTERVAL_MS);
+        listenerApi.subscribe();
       }
     },
   });

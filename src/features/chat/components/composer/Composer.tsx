@@ -1,9 +1,11 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Reply from 'lucide-react-native/icons/reply';
 import type { ReactNode, RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../../../app/redux';
+import { Banner } from '../../../../components/Banner';
 import { IconButton } from '../../../../components/IconButton';
 import { useCurrentUser } from '../../../account/useCurrentUser';
 import { validateAssistantUse } from '../../../encryption/lib/assistantRefusal';
@@ -62,10 +64,18 @@ export function Composer({ inputRef, trailing, onSend }: Props) {
       value={draft}
       onChange={updateDraft}
       members={members}
-      errorMessage={inputError ?? draft.errorMessage}
+      errorMessage={inputError}
       leading={<AttachButton />}
       trailing={isEmpty && trailing ? trailing : sendButton}
     >
+      {draft.errorMessage && (
+        <Banner
+          icon={CircleAlert}
+          tone="error"
+          message={draft.errorMessage}
+          action={{ label: 'OK', onPress: () => updateDraft({ errorMessage: null }) }}
+        />
+      )}
       {draft.replyToId && (
         <ComposerContextBar
           icon={Reply}

@@ -12,6 +12,7 @@ import type { Draft } from '../../draftsSlice';
 import {
   ASSISTANT_PROFILE,
   filterMentionCandidates,
+  findEditEnd,
   findMentionQuery,
   type TextRange,
 } from '../../lib/mentions';
@@ -52,6 +53,12 @@ export function MessageInput({
   const { usesAi } = useRoom();
   const candidates = usesAi && mention?.start === 0 ? [ASSISTANT_PROFILE, ...members] : members;
 
+  // An input method can insert text without reporting the new selection.
+  function changeText(nextText: string) {
+    onChange({ text: nextText, mentionedUsers });
+    setSelectionEnd(findEditEnd(text, nextText));
+  }
+
   function replaceRange(
     { start, end }: TextRange,
     replacement: string,
@@ -90,7 +97,7 @@ export function MessageInput({
             aria-label={label}
             placeholder="Message"
             value={text}
-            onChangeText={nextText => onChange({ text: nextText, mentionedUsers })}
+            onChangeText={changeText}
             onSelectionChange={({ nativeEvent }) => setSelectionEnd(nativeEvent.selection.end)}
             multiline
             autoFocus={autoFocus}

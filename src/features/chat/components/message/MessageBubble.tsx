@@ -31,6 +31,7 @@ export function MessageBubble({
   const message = isSent(entry) ? entry : undefined;
   const author = message && startsGroup && !isOwn ? getAuthor(message) : undefined;
   const noticeColor = getBubbleColors(isOwn).secondary;
+  const startsWithPhoto = photos.length > 0 && !author && !entry.replyToId;
   const mentionNames = isSent(entry)
     ? entry.mentionNames
     : entry.mentionedUsers.map(user => user.displayName);
@@ -50,7 +51,7 @@ export function MessageBubble({
       style={({ pressed }) => [
         styles.bubble,
         isOwn ? styles.own : styles.other,
-        !startsGroup && (isOwn ? styles.groupedOwn : styles.groupedOther),
+        !startsGroup && !startsWithPhoto && (isOwn ? styles.groupedOwn : styles.groupedOther),
         photos.length > 0 && styles.withPhotos,
         pressed && styles.pressed,
       ]}
@@ -68,7 +69,7 @@ export function MessageBubble({
       {photos.length > 0 && (
         <PhotoGrid
           photos={photos}
-          isFirstChild={!author && !entry.replyToId}
+          isFirstChild={startsWithPhoto}
           onPress={message && (index => commands.openPhoto(message, index))}
           onLongPress={openMenu}
         />

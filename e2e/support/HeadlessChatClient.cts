@@ -1,0 +1,77 @@
+import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+
+import { HttpClient } from '../../src/api/HttpClient';
+import { RealtimeClient } from '../../src/api/RealtimeClient';
+import { getEventAction } from '../../src/api/serverEvents';
+import { accountSlice } from '../../src/features/account/accountSlice';
+import { blocksSlice } from '../../src/features/blocks/blocksSlice';
+import { selectShownEntries } from '../../src/features/chat/chatSelectors';
+import { cacheLoaded, chatFocused, chatSlice } from '../../src/features/chat/chatSlice';
+import { draftChanged, draftsSlice } from '../../src/features/chat/draftsSlice';
+import { addOutboxListeners } from '../../src/features/chat/listeners/outboxListeners';
+import { addSyncListeners } from '../../src/features/chat/listeners/syncListeners';
+import { sendDraft } from '../../src/features/chat/messageThunks';
+import { outboxSlice, selectUnsentMessageCount } from '../../src/features/chat/outboxSlice';
+import { connectionLost, connectionSlice } from '../../src/features/connection/connectionSlice';
+import { encryptionSlice } from '../../src/features/encryption/encryptionSlice';
+import { roomsLoaded, roomsSlice } from '../../src/features/rooms/roomsSlice';
+
+const reducer = combineSlices(
+  accountSlice,
+  blocksSlice,
+  chatSlice,
+  connectionSlice,
+  draftsSlice,
+  encryptionSlice,
+  outboxSlice,
+  roomsSlice,
+);
+
+/** The app's own socket, outbox and resume code, without screens. It needs a global `WebSocket`. */
+export class HeadlessChatClient {
+  constructor(serverUrl, user, room) {
+    this.roomId = room.id;
+    this.realtime = new RealtimeClient(serverUrl, {
+      onEvent: event => this.store.dispatch(getEventAction(event.type)(event)),
+      onDisconnect: () => this.store.dispatch(connectionLost()),
+    });
+    const extra = {
+      http: new HttpClient(serverUrl),
+      realtime: this.realtime,
+      services: { crashReporter: { reportError: console.error } },
+    };
+    const listeners = createListenerMiddleware({ extra });
+    addOutboxListeners(listeners.startListening);
+    addSyncListeners(listeners.startListening);
+    this.store = configureStore({
+      reducer,
+      preloadedState: { account: { user: { id: user.id } } },
+      middleware: getDefaultMiddleware =>
+        getDefaultMiddleware({
+          thunk: { extraArgument: extra },
+          immutableCheck: false,
+          serializableCheck: false,
+        }).prepend(listeners.middleware),
+    });
+
+    this.store.dispatch(roomsLoaded([room]));
+    this.store.dispatch(cacheLoaded({}));
+    this.store.dispatch(chatFocused({ roomId: room.id }));
+    extra.http.setToken(user.token);
+    this.realtime.setPriority('live');
+    this.realtime.start(user.token);
+  }
+
+  sendText(text) {
+    this.store.dispatch(draftChanged({ roomId: this.roomId, text }));
+    this.store.dispatch(sendDraft(this.roomId, []));
+  }
+
+  countUnsentMessages() {
+    return selectUnsentMessageCount(this.store.getState());
+  }
+
+  listShownBodies() {
+    return selectShownEntries(this.store.getState(), this.roomId).map(entry => entry.body);
+  }
+}

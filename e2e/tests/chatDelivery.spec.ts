@@ -1,0 +1,148 @@
+import { readFile, writeFile } from 'node:fs/promises';
+
+import sharp from 'sharp';
+
+import { attachFiles, createChatRoom, openChat, sendText, test } from '../support/chat.js';
+import { expect } from '../support/fixtures.js';
+
+const MINUTE_MS = 60_000;
+
+const rotatedPhoto = await sharp({
+  create: { width: 400, height: 300, channels: 3, background: 'teal' },
+})
+  .withMetadata({ orientation: 6 })
+  .jpeg()
+  .toBuffer();
+const photoFile = { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: rotatedPhoto };
+
+const createFile = (name, buffer) => ({ name, mimeType: 'application/octet-stream', buffer });
+
+test('with a 1 h TTL, a message disappears for all after one hour @acceptance-8', async ({
+  openPhone,
+  tcpProxy,
+  server,
+}) => {
+  const { user, host } = await createChatRoom(server, { messageTtlSec: 3600 });
+  const onlinePhone = await openChat(await openPhone(host.user));
+  const offlinePhone = await openChat(
+    await openPhone(user, { serverUrl: tcpProxy.url, prepare: page => page.clock.install() }),
+  );
+  async function advanceTime(durationMs) {
+    server.clock.advance(durationMs);
+    await server.runJob('deleteExpiredMessages');
+    await offlinePhone.page.clock.fastForward(durationMs);
+  }
+  await sendText(onlinePhone, 'door 4821');
+  await expect(offlinePhone.getText('door 4821')).toBeVisible();
+  tcpProxy.setMode('offline');
+
+  await advanceTime(58 * MINUTE_MS);
+  await expect(onlinePhone.getText('door 4821')).toBeVisible();
+  await expect(offlinePhone.getText('door 4821')).toBeVisible();
+  await advanceTime(2 * MINUTE_MS);
+
+  for (const phone of [onlinePhone, offlinePhone]) {
+    await expect(phone.getText('No messages yet')).toBeVisible();
+    await expect
+      .poll(() => phone.page.evaluate(() => JSON.stringify(sessionStorage)))
+      .not.toContain('door 4821');
+  }
+});
+
+test('messages queued offline survive a restart and a failed upload, and arrive in order, once each', async ({
+  openPhone,
+  tcpProxy,
+  server,
+}) => {
+  const { user, host } = await createChatRoom(server);
+  await host.sendMessage('Cached');
+  const phone = await openChat(await openPhone(user, { serverUrl: tcpProxy.url }));
+  await expect(phone.getText('Cached')).toBeVisible();
+  tcpProxy.setMode('offline');
+  await sendText(phone, '1');
+  await attachFiles(phone, 'Photos', photoFile);
+  await phone.getButton('Send').click();
+  await sendText(phone, '2');
+  await sendText(phone, '3');
+  await phone.getField('Message').fill('Unfinished');
+  await phone.page.waitForFunction(() => JSON.stringify(sessionStorage).includes('Unfinished'));
+
+  await phone.page.reload();
+  await openChat(phone);
+  await expect(phone.getText('Cached')).toBeVisible();
+  await expect(phone.getField('Message')).toHaveValue('Unfinished');
+
+  let uploadAttemptCount = 0;
+  await phone.page.route('**/media', route =>
+    ++uploadAttemptCount <= 4 ? route.abort() : route.continue(),
+  );
+  tcpProxy.setMode('online');
+  await phone.getButton('Failed, tap to retry').dblclick();
+
+  await expect
+    .poll(() => host.listBodies({ direction: 'newer' }))
+    .toEqual(['Cached', '1', '', '2', '3']);
+  expect(uploadAttemptCount).toBe(5);
+});
+
+test('unacceptable input gets a clear message, and the draft is kept', async ({
+  openPhone,
+  server,
+}) => {
+  const { user } = await createChatRoom(server);
+  const phone = await openChat(await openPhone(user));
+  const field = phone.getField('Message');
+  await field.fill('My caption');
+
+  const largeFilePath = test.info().outputPath('large.bin');
+  await writeFile(largeFilePath, Buffer.alloc(26 * 1024 * 1024));
+  await attachFiles(phone, 'Files', largeFilePath);
+  await expect(phone.getText('large.bin: That file is larger than 25 MB.')).toBeVisible();
+
+  await attachFiles(phone, 'Files', createFile('empty.bin', Buffer.alloc(0)));
+  await expect(phone.getText('empty.bin: That file is empty.')).toBeVisible();
+
+  await attachFiles(phone, 'Photos', { ...photoFile, buffer: rotatedPhoto.subarray(0, 400) });
+  await expect(phone.getButton('Remove photo.jpg')).toBeVisible();
+  await phone.getButton('Send').click();
+  await expect(
+    phone.getText('photo.jpg: That photo is damaged and can’t be opened.'),
+  ).toBeVisible();
+  await expect(field).toHaveValue('My caption');
+
+  await field.fill('a'.repeat(4002));
+  await expect(phone.getText(/up to 4,000 characters\. Remove 2 characters/)).toBeVisible();
+  await expect(phone.getButton('Send')).toBeDisabled();
+});
+
+test('a rotated JPEG named .HEIC shows as an upright 3:4 photo', async ({ openPhone, server }) => {
+  const { user } = await createChatRoom(server);
+  const phone = await openChat(await openPhone(user));
+
+  await attachFiles(phone, 'Files', {
+    ...photoFile,
+    name: 'IMG_0001.HEIC',
+    mimeType: 'image/heic',
+  });
+  await phone.getButton('Send').click();
+
+  const photo = phone.getButton('Photo');
+  await expect(photo.locator('img')).toHaveJSProperty('naturalWidth', 300);
+  const { width, height } = await photo.boundingBox();
+  expect(width / height).toBeCloseTo(3 / 4);
+});
+
+test('a tap opens a received file', async ({ openPhone, server }) => {
+  const { user, host } = await createChatRoom(server);
+  const { body: file } = await host.user.uploadFile(
+    Buffer.from('16:15 Soundcheck'),
+    'Running order.txt',
+  );
+  await host.sendMessage('', { attachments: [file] });
+  const phone = await openChat(await openPhone(user));
+
+  const download = phone.page.waitForEvent('download');
+  await phone.getButton('Running order.txt, 1 KB').click();
+
+  expect(await readFile(await (await download).path(), 'utf8')).toBe('16:15 Soundcheck');
+});

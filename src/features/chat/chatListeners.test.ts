@@ -1,0 +1,142 @@
+import {
+  createChatResponses,
+  createMessageEvent,
+  createTestMessage,
+} from '../../../test/chatFixtures';
+import { createTestRuntime, mockService } from '../../../test/createTestRuntime';
+import { FakeWebSocket } from '../../../test/FakeWebSocket';
+import { testRoom, testUser } from '../../../test/fixtures';
+import { userBlocked } from '../blocks/blocksSlice';
+import { endSession } from '../session/sessionThunks';
+import { selectLatestEntry, selectShownEntries, selectUnreadCount } from './chatSelectors';
+import { roomRead } from './chatSlice';
+import { draftChanged } from './draftsSlice';
+import { addDraftFiles, sendDraft } from './messageThunks';
+import { messageCancelled } from './outboxSlice';
+
+const MINUTE_MS = 60_000;
+const roomId = testRoom.id;
+const CACHE_KEY = `v1:chat:${roomId}`;
+const pickedFile = {
+  uri: 'file:///plan.pdf',
+  name: 'plan.pdf',
+  mime: 'application/pdf',
+  sizeBytes: 9,
+};
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+const flushListeners = () => jest.advanceTimersByTimeAsync(500);
+const getExpiryInOneHour = () => new Date(Date.now() + 60 * MINUTE_MS).toISOString();
+const listSentEvents = type =>
+  FakeWebSocket.getLatest().sentEvents.filter(event => event.type === type);
+
+async function startApp(messages, services) {
+  const runtime = await createTestRuntime(services, createChatResponses(messages));
+  await flushListeners();
+  return { store: runtime.store, ...runtime.dependencies };
+}
+
+function sendText(store, text) {
+  store.dispatch(draftChanged({ roomId, text }));
+  store.dispatch(sendDraft(roomId, []));
+}
+
+describe('unread count', () => {
+  it.each([
+    ['another member', 'user-2', [2, 0, 1]],
+    ['the user', testUser.id, [0, 0, 0]],
+  ])('follows the expiry of unseen messages from %s', async (_name, authorId, expectedCounts) => {
+    const expiresAt = getExpiryInOneHour();
+    const { store, realtime } = await startApp(
+      [1, 2, 3].map(sequence => createTestMessage(sequence, { authorId, expiresAt })),
+    );
+    const counts = [];
+
+    store.dispatch(roomRead({ roomId, messageId: 'message-1', sequence: 1 }));
+    counts.push(selectUnreadCount(store.getState(), roomId));
+    await jest.advanceTimersByTimeAsync(61 * MINUTE_MS);
+    counts.push(selectUnreadCount(store.getState(), roomId));
+    realtime.reconnect();
+    FakeWebSocket.getLatest().receive(createMessageEvent(4, { authorId }));
+    counts.push(selectUnreadCount(store.getState(), roomId));
+
+    expect(counts).toEqual(expectedCounts);
+  });
+
+  it('leaves out a blocked user, as does the preview', async () => {
+    const message = createTestMessage(1);
+    const { store } = await startApp([message]);
+
+    store.dispatch(userBlocked(message.author));
+
+    expect(selectUnreadCount(store.getState(), roomId)).toBe(0);
+    expect(selectLatestEntry(store.getState(), roomId)).toBeUndefined();
+  });
+});
+
+describe('cache', () => {
+  it('drops a message that expired while the app was closed', async () => {
+    const { services } = await startApp([
+      createTestMessage(1, { body: 'hi' }),
+      createTestMessage(2, { body: 'door 4821', expiresAt: getExpiryInOneHour() }),
+    ]);
+    jest.clearAllTimers();
+    jest.setSystemTime(Date.now() + 61 * MINUTE_MS);
+
+    const { store } = await createTestRuntime({ storage: services.storage });
+    await flushListeners();
+
+    expect(selectLatestEntry(store.getState(), roomId).body).toBe('hi');
+    expect(await services.storage.getItem(CACHE_KEY)).not.toContain('door 4821');
+  });
+
+  it.each([
+    ['sign-out', store => store.dispatch(endSession())],
+    ['room deletion', () => FakeWebSocket.getLatest().receive({ type: 'room.deleted', roomId })],
+  ])('deletes stored messages and files on %s', async (_name, endAccess) => {
+    const attachments = [{ ...pickedFile, url: '/media/file-1' }];
+    const { store, services } = await startApp([createTestMessage(1, { attachments })]);
+
+    await endAccess(store);
+    await flushListeners();
+
+    expect(await services.storage.getItem(CACHE_KEY)).toBeNull();
+    expect(services.fileStore.deleteFile).toHaveBeenCalledWith('file-1');
+  });
+});
+
+describe('outbox', () => {
+  it('lists a message once between its event and its acknowledgement', async () => {
+    const { store } = await startApp();
+    sendText(store, 'Hello');
+    const [{ clientMessageId }] = listSentEvents('chat.send');
+
+    FakeWebSocket.getLatest().receive(
+      createMessageEvent(1, { authorId: testUser.id, clientMessageId }),
+    );
+
+    expect(selectShownEntries(store.getState(), roomId)).toMatchObject([{ id: 'message-1' }]);
+  });
+
+  it('sends the next message when an upload is cancelled', async () => {
+    const fileStore = mockService({ findFile: () => Promise.resolve(pickedFile) });
+    const { store, http } = await startApp([], { fileStore });
+    jest
+      .spyOn(http, 'uploadFile')
+      .mockImplementation(
+        (_file, { signal }) =>
+          new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+      );
+    await store.dispatch(addDraftFiles(roomId, [pickedFile], testUser.inputLimits));
+    sendText(store, 'With a file');
+    sendText(store, 'Next');
+    await flushListeners();
+
+    store.dispatch(messageCancelled(store.getState().outbox.messages[0]));
+    await flushListeners();
+
+    expect(listSentEvents('chat.send')).toMatchObject([{ body: 'Next' }]);
+  });
+});
