@@ -15,9 +15,12 @@ export class FakePeerConnection {
     }
   }
 
-  addTransceiver() {
+  addTransceiver(trackOrKind: unknown) {
+    if (typeof trackOrKind !== 'string') {
+      this.sentTrack = trackOrKind;
+    }
     const replaceTrack = (track: unknown) => Promise.resolve(void (this.sentTrack = track));
-    return { sender: { replaceTrack } };
+    return { sender: { replaceTrack }, setCodecPreferences() {} };
   }
 
   createOffer() {

@@ -24,24 +24,28 @@ function selectNextSpeakerId(state: RootState): string | undefined {
   return isConference && isActiveSpeakerSilent ? speakerIds[0] : undefined;
 }
 
-async function startMicrophoneTest({ dispatch, extra, pause }: ListenerApi): Promise<void> {
+async function startMicrophoneTest(listenerApi: ListenerApi): Promise<void> {
+  const { dispatch, extra } = listenerApi;
   const { media, services } = extra;
-  if (!(await pause(dispatch(requestMicrophonePermission())))) {
+  if (!(await listenerApi.pause(dispatch(requestMicrophonePermission())))) {
     dispatch(microphoneTestSwitched(false));
     return;
   }
-  await pause(services.audioSession.start('call'));
-  await pause(media.microphone.open());
+  await listenerApi.pause(services.audioSession.start('call'));
+  await listenerApi.pause(media.microphone.open());
   if (media.microphone.track) {
-    await pause(media.loopback.open(media.microphone.track, services.crashReporter.reportError));
+    await listenerApi.pause(
+      media.loopback.open(media.microphone.track, services.crashReporter.reportError),
+    );
   }
 }
 
-async function stopMicrophoneTest({ extra, getState }: ListenerApi): Promise<void> {
+async function stopMicrophoneTest(listenerApi: ListenerApi): Promise<void> {
+  const { extra } = listenerApi;
   extra.media.loopback.close();
   extra.media.microphone.close();
   // Joining ends the test too, and the call then owns the audio session.
-  if (!selectAudibleRoomId(getState())) {
+  if (!selectAudibleRoomId(listenerApi.getState())) {
     await extra.services.audioSession.stop();
   }
 }
@@ -49,11 +53,12 @@ async function stopMicrophoneTest({ extra, getState }: ListenerApi): Promise<voi
 export function addConferenceListeners(startListening: StartListening): void {
   startListening({
     predicate: matchChange(selectNextSpeakerId),
-    async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
+    async effect(_action, listenerApi) {
+      const { cancelActiveListeners, dispatch } = listenerApi;
       cancelActiveListeners();
-      await delay(SPEAKER_SWITCH_DELAY_MS);
-      const tiles = selectOtherTiles(getState());
-      const speaker = tiles.find(({ id }) => id === selectNextSpeakerId(getState()));
+      await listenerApi.delay(SPEAKER_SWITCH_DELAY_MS);
+      const tiles = selectOtherTiles(listenerApi.getState());
+      const speaker = tiles.find(({ id }) => id === selectNextSpeakerId(listenerApi.getState()));
       if (speaker) {
         const otherIds = tiles.map(({ id }) => id);
         dispatch(activeSpeakerChanged({ speakerId: speaker.id, otherIds }));
@@ -64,8 +69,9 @@ export function addConferenceListeners(startListening: StartListening): void {
 
   startListening({
     predicate: matchChange(state => selectScreenSharer(state)?.id),
-    effect(_action, { dispatch, getState }) {
-      if (selectScreenSharer(getState())) {
+    effect(_action, listenerApi) {
+      const { dispatch } = listenerApi;
+      if (selectScreenSharer(listenerApi.getState())) {
         dispatch(sharedScreenOpened());
       }
     },

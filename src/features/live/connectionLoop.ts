@@ -24,11 +24,12 @@ const REPLY_TYPES = {
 
 /** Connects, and resolves when `connection` has closed. Rejects if it cannot be established. */
 export async function runConnection(
-  { extra, pause, take }: ListenerApi,
+  listenerApi: ListenerApi,
   connection: RelayConnection,
   event: OfferEvent,
   onConnected?: () => void,
 ): Promise<void> {
+  const { extra, take } = listenerApi;
   const answerReceived = getEventAction(REPLY_TYPES[event.type].answer);
   const closeReceived = getEventAction(REPLY_TYPES[event.type].closed);
 
@@ -43,10 +44,10 @@ export async function runConnection(
   }
 
   try {
-    await pause(connection.connect(exchangeSdp));
+    await listenerApi.pause(connection.connect(exchangeSdp));
     onConnected?.();
     await Promise.race([
-      pause(connection.closed),
+      listenerApi.pause(connection.closed),
       take(action => closeReceived.match(action) && action.payload.offerId === event.offerId),
     ]);
   } finally {
@@ -56,7 +57,7 @@ export async function runConnection(
 
 /** Repeats `connect` until the listener is cancelled. Resolves only with the server's refusal. */
 export async function keepConnected(
-  { delay }: ListenerApi,
+  listenerApi: ListenerApi,
   connect: () => Promise<void>,
 ): Promise<RequestError> {
   let failureCount = 0;
@@ -69,7 +70,7 @@ export async function keepConnected(
         return error;
       }
       // `delay` throws once the listener has been cancelled, which ends the loop.
-      await delay(getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS));
+      await listenerApi.delay(getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS));
       failureCount += 1;
     }
   }

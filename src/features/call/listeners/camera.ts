@@ -12,22 +12,26 @@ function selectRequiredFacing(state: RootState): CameraFacing | null {
   return isRequired && selectIsForeground(state) ? state.call.cameraFacing : null;
 }
 
-async function openCamera(
-  { dispatch, extra: { media, services }, getState, pause, throwIfCancelled }: ListenerApi,
-  facing: CameraFacing,
-): Promise<void> {
+async function openCamera(listenerApi: ListenerApi, facing: CameraFacing): Promise<void> {
+  const {
+    dispatch,
+    extra: { media, services },
+    throwIfCancelled,
+  } = listenerApi;
   // Prompting here would loop on Android, where the prompt sends the app to the background.
-  if (!(await pause(services.webRtc.hasPermission('camera')))) {
+  if (!(await listenerApi.pause(services.webRtc.hasPermission('camera')))) {
     dispatch(cameraFailed('denied'));
     return;
   }
   try {
-    const stream = await pause(media.camera.open(facing, getState().preferences.videoBackground));
+    const stream = await listenerApi.pause(
+      media.camera.open(facing, listenerApi.getState().preferences.videoBackground),
+    );
     dispatch(cameraOpened({ streamId: stream.id }));
   } catch {
     // Usually another app holds the camera.
     throwIfCancelled();
-    if (selectIsCameraOn(getState())) {
+    if (selectIsCameraOn(listenerApi.getState())) {
       dispatch(toastShown('The camera didn’t start. Close other apps that use it.'));
     }
     dispatch(cameraFailed('unavailable'));
@@ -48,9 +52,10 @@ export function addCameraListeners(startListening: StartListening): void {
 
   startListening({
     predicate: matchChange(state => state.preferences.videoBackground),
-    async effect(_action, { dispatch, extra, getState }) {
+    async effect(_action, listenerApi) {
+      const { dispatch, extra } = listenerApi;
       try {
-        await extra.media.camera.setBackground(getState().preferences.videoBackground);
+        await extra.media.camera.setBackground(listenerApi.getState().preferences.videoBackground);
       } catch (error) {
         dispatch(cameraSwitched(false));
         dispatch(toastShown('That background couldn’t be applied, so your camera is off.'));

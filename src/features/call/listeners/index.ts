@@ -58,9 +58,10 @@ export function addCallListeners(startListening: StartListening): void {
 
   startListening({
     predicate: matchChange(selectActiveSubscriptions),
-    effect(_action, { extra, getState }) {
-      const roomId = selectConnectedCallId(getState());
-      const subscriptions = selectActiveSubscriptions(getState());
+    effect(_action, listenerApi) {
+      const { extra } = listenerApi;
+      const roomId = selectConnectedCallId(listenerApi.getState());
+      const subscriptions = selectActiveSubscriptions(listenerApi.getState());
       if (roomId && subscriptions) {
         extra.realtime.send({ type: 'video.subscribe', roomId, subscriptions });
       }
@@ -69,9 +70,10 @@ export function addCallListeners(startListening: StartListening): void {
 
   startListening({
     predicate: matchChange(selectActivityDescription),
-    async effect(_action, { extra, getState }) {
+    async effect(_action, listenerApi) {
+      const { extra } = listenerApi;
       const { backgroundActivity } = extra.services;
-      const description = selectActivityDescription(getState());
+      const description = selectActivityDescription(listenerApi.getState());
       await (description
         ? backgroundActivity.start('call', description)
         : backgroundActivity.stop('call'));

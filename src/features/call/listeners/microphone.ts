@@ -12,24 +12,25 @@ function selectTargetRoomId(state: RootState): string | undefined {
     : undefined;
 }
 
-async function startMicrophone(
-  { dispatch, extra: { media, realtime }, pause }: ListenerApi,
-  roomId: string,
-): Promise<void> {
-  if (!(await pause(dispatch(requestMicrophonePermission())))) {
+async function startMicrophone(listenerApi: ListenerApi, roomId: string): Promise<void> {
+  const {
+    dispatch,
+    extra: { media, realtime },
+  } = listenerApi;
+  if (!(await listenerApi.pause(dispatch(requestMicrophonePermission())))) {
     dispatch(microphoneSwitched(false));
     return;
   }
-  await pause(media.microphone.open());
-  await pause(media.startSending());
+  await listenerApi.pause(media.microphone.open());
+  await listenerApi.pause(media.startSending());
   realtime.send({ type: 'call.microphone', roomId, isOn: true });
 }
 
-async function stopMicrophone({
-  extra: { media, realtime },
-  getState,
-}: ListenerApi): Promise<void> {
-  const roomId = selectConnectedCallId(getState());
+async function stopMicrophone(listenerApi: ListenerApi): Promise<void> {
+  const {
+    extra: { media, realtime },
+  } = listenerApi;
+  const roomId = selectConnectedCallId(listenerApi.getState());
   if (roomId) {
     realtime.send({ type: 'call.microphone', roomId, isOn: false });
   }

@@ -25,9 +25,9 @@ export function addUplinkListeners(startListening: StartListening, kind: VideoKi
   }
 
   function runUplink(listenerApi: ListenerApi, roomId: string): Promise<void> {
-    const { extra, getState } = listenerApi;
+    const { extra } = listenerApi;
     const offerId = nanoid();
-    const uplink = extra.media.createVideoUplink(getState().live.iceServers, kind);
+    const uplink = extra.media.createVideoUplink(listenerApi.getState().live.iceServers, kind);
     newest = { offerId, uplink };
     return runConnection(listenerApi, uplink, { type: 'video.publish', roomId, kind, offerId });
   }
@@ -35,19 +35,22 @@ export function addUplinkListeners(startListening: StartListening, kind: VideoKi
   startListening({
     predicate: matchChange(selectSentStreamId),
     async effect(_action, listenerApi) {
-      const { cancelActiveListeners, dispatch, extra, getState } = listenerApi;
+      const { cancelActiveListeners, dispatch, extra } = listenerApi;
       cancelActiveListeners();
-      const roomId = selectConnectedCallId(getState());
+      const roomId = selectConnectedCallId(listenerApi.getState());
       if (!roomId) {
         return;
       }
-      if (!selectSentStreamId(getState())) {
+      if (!selectSentStreamId(listenerApi.getState())) {
         extra.realtime.send({ type: 'video.unpublish', roomId, kind });
         return;
       }
       const refusal = await keepConnected(listenerApi, () => runUplink(listenerApi, roomId));
       dispatch(stopAction);
-      dispatch(toastShown(getErrorMessage(refusal)));
+      // `forbidden` follows a mute or the end of a broadcast, which have their own notices.
+      if (refusal.code !== 'forbidden') {
+        dispatch(toastShown(getErrorMessage(refusal)));
+      }
     },
   });
 

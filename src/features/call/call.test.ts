@@ -1,0 +1,164 @@
+import { createTestRuntime, mockService } from '../../../test/createTestRuntime';
+import { FakePeerConnection } from '../../../test/FakePeerConnection';
+import { FakeWebSocket } from '../../../test/FakeWebSocket';
+import { testRoom } from '../../../test/fixtures';
+import { selectActiveSpeakerId } from '../conference/conferenceSelectors';
+import { joinConference } from '../conference/conferenceThunks';
+import { foregroundChanged } from '../connection/connectionSlice';
+import { audioSessionChanged, listeningStopped } from '../live/liveSlice';
+import { cameraFlipped, cameraPreviewOpened, cameraSwitched } from './callSlice';
+import { startScreenShare } from './callThunks';
+
+const CAPTURE_DELAY_MS = 200;
+const room = { ...testRoom, mode: 'conference' };
+const ANSWER_TYPES = { 'media.join': 'media.answer', 'video.publish': 'video.answer' };
+
+const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs);
+const receiveEvent = event => FakeWebSocket.getLatest().receive({ roomId: room.id, ...event });
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+function answerOffer(frame) {
+  const { type, offerId, requestId } = JSON.parse(frame);
+  setTimeout(() => {
+    receiveEvent({ type: ANSWER_TYPES[type] ?? 'connection.pong', offerId, iceServers: [] });
+    receiveEvent({ type: 'ack', requestId });
+  });
+}
+
+/** Joins a conference with the microphone and camera on. */
+async function startCall() {
+  jest.spyOn(FakeWebSocket.prototype, 'send').mockImplementation(answerOffer);
+  const openTracks = new Set();
+  const connections = [];
+
+  async function captureStream(label) {
+    await new Promise(resolve => setTimeout(resolve, CAPTURE_DELAY_MS));
+    const track = { label, stop: () => openTracks.delete(track), addEventListener() {} };
+    openTracks.add(track);
+    return {
+      id: `${label}-${Date.now()}`,
+      getAudioTracks: () => [track],
+      getVideoTracks: () => [track],
+    };
+  }
+  const releaseStream = stream => stream.getVideoTracks()[0].stop();
+
+  const responses = { 'GET /rooms': { items: [room], nextCursor: null } };
+  const { store } = await createTestRuntime(
+    {
+      screenCapture: { start: () => captureStream('screen'), stop: releaseStream },
+      videoEffects: mockService({ start: async camera => camera }),
+      webRtc: mockService({
+        createPeerConnection() {
+          connections.push(new FakePeerConnection());
+          return connections.at(-1);
+        },
+        getUserMedia: ({ video }) => captureStream(video ? 'camera' : 'microphone'),
+        hasPermission: async () => true,
+        listVideoDecoders: () => [],
+        releaseStream,
+      }),
+    },
+    responses,
+  );
+
+  /** Dispatches `actions` together, and waits for the devices and connections to follow. */
+  async function runActions(...actions) {
+    actions.forEach(action => store.dispatch(action));
+    await advanceTime(3 * CAPTURE_DELAY_MS);
+  }
+
+  await advanceTime(0);
+  await runActions(joinConference(room.id));
+  return {
+    store,
+    runActions,
+    changePermissions(permissions) {
+      responses[`GET /rooms/${room.id}`] = { ...room, permissions };
+      receiveEvent({ type: 'membership.updated', membership: room.membership });
+      return runActions();
+    },
+    listOpenDevices: () => [...openTracks].map(track => track.label).sort(),
+    listSentDevices: () =>
+      connections.flatMap(peer => (peer.isSending ? peer.sentTrack.label : [])).sort(),
+  };
+}
+
+describe('devices', () => {
+  it('closes every device on leaving', async () => {
+    const call = await startCall();
+    await call.runActions(startScreenShare());
+    expect(call.listSentDevices()).toEqual(['camera', 'microphone', 'screen']);
+
+    await call.runActions(listeningStopped());
+
+    expect(call.listOpenDevices()).toEqual([]);
+  });
+
+  it('closes a camera and a screen that finish opening after leaving', async () => {
+    const call = await startCall();
+    call.store.dispatch(cameraFlipped());
+    call.store.dispatch(startScreenShare());
+    await advanceTime(CAPTURE_DELAY_MS / 2);
+
+    await call.runActions(listeningStopped());
+
+    expect(call.listOpenDevices()).toEqual([]);
+  });
+
+  it('sends only audio in the background', async () => {
+    const call = await startCall();
+
+    await call.runActions(foregroundChanged(false));
+
+    expect(call.listSentDevices()).toEqual(['microphone']);
+  });
+
+  it('sends no audio during a phone call', async () => {
+    const call = await startCall();
+
+    await call.runActions(audioSessionChanged({ type: 'interruptionStarted' }));
+
+    expect(call.listSentDevices()).toEqual(['camera']);
+  });
+
+  it('does not send a camera that is only previewed', async () => {
+    const call = await startCall();
+
+    await call.runActions(cameraSwitched(false), cameraPreviewOpened());
+
+    expect(call.listOpenDevices()).toContain('camera');
+    expect(call.listSentDevices()).toEqual(['microphone']);
+  });
+
+  it('leaves every device off when a host lifts a mute', async () => {
+    const call = await startCall();
+
+    await call.changePermissions(['view']);
+    await call.changePermissions(room.permissions);
+
+    expect(call.listOpenDevices()).toEqual([]);
+  });
+});
+
+describe('the active speaker', () => {
+  it.each([
+    ['ignores a cough', ['theo'], 900, 'ines'],
+    ['stays while another person talks over them', ['theo', 'ines'], 3000, 'ines'],
+    ['changes to a person who keeps talking', ['theo'], 1500, 'theo'],
+  ])('%s', async (_name, userIds, durationMs, expectedId) => {
+    const { store } = await startCall();
+    receiveEvent({ type: 'call.participants', participants: [{ id: 'theo' }, { id: 'ines' }] });
+    receiveEvent({ type: 'call.speakers', userIds: ['ines'] });
+    await advanceTime(1500);
+
+    receiveEvent({ type: 'call.speakers', userIds });
+    await advanceTime(durationMs);
+    receiveEvent({ type: 'call.speakers', userIds: [] });
+    await advanceTime(1500);
+
+    expect(selectActiveSpeakerId(store.getState())).toBe(expectedId);
+  });
+});
