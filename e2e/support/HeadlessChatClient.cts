@@ -16,7 +16,7 @@ import { connectionLost, connectionSlice } from '../../src/features/connection/c
 import { encryptionSlice } from '../../src/features/encryption/encryptionSlice';
 import { roomsLoaded, roomsSlice } from '../../src/features/rooms/roomsSlice';
 
-const reducer = combineSlices(
+const CHAT_SLICES = [
   accountSlice,
   blocksSlice,
   chatSlice,
@@ -25,11 +25,11 @@ const reducer = combineSlices(
   encryptionSlice,
   outboxSlice,
   roomsSlice,
-);
+];
 
 /** The app's own socket, outbox and resume code, without screens. It needs a global `WebSocket`. */
 export class HeadlessChatClient {
-  constructor(serverUrl, user, room) {
+  constructor(serverUrl, user, room, { slices = [], dependencies, services, addListeners } = {}) {
     this.roomId = room.id;
     this.realtime = new RealtimeClient(serverUrl, {
       onEvent: event => this.store.dispatch(getEventAction(event.type)(event)),
@@ -38,13 +38,15 @@ export class HeadlessChatClient {
     const extra = {
       http: new HttpClient(serverUrl),
       realtime: this.realtime,
-      services: { crashReporter: { reportError: console.error } },
+      services: { crashReporter: { reportError: console.error }, ...services },
+      ...dependencies,
     };
     const listeners = createListenerMiddleware({ extra });
     addOutboxListeners(listeners.startListening);
     addSyncListeners(listeners.startListening);
+    addListeners?.(listeners.startListening);
     this.store = configureStore({
-      reducer,
+      reducer: combineSlices(...CHAT_SLICES, ...slices),
       preloadedState: { account: { user: { id: user.id } } },
       middleware: getDefaultMiddleware =>
         getDefaultMiddleware({
