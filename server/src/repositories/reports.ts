@@ -62,7 +62,9 @@ export async function findReport(
   reportId: string,
   now: Date,
 ): Promise<ReportDetails | undefined> {
-  const [details] = await selectReports(db, roomId, now).where(eq(reports.id, reportId));
+  const [details] = await selectReports(db, roomId, now).where(
+    and(eq(reports.id, reportId), eq(reports.roomId, roomId)),
+  );
   return details;
 }
 

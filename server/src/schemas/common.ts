@@ -5,7 +5,11 @@ import { type ErrorCode, HTTP_STATUS_BY_ERROR_CODE } from '../errors.js';
 /** Lower-cased, because ids are also compared as strings and used as map keys. */
 export const idSchema = z.uuid().toLowerCase();
 
-export const timestampSchema = z.iso.datetime({ offset: true });
+/** Bounded and converted to UTC: ISO 8601 allows years, offsets and fractions that PostgreSQL rejects. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite(timestamp => new Date(timestamp).toISOString())
+  .refine(timestamp => /^[1-9]\d{3}-/.test(timestamp), 'Expected a year from 1000 to 9999');
 
 export const roomParamsSchema = z.object({ roomId: idSchema });
 

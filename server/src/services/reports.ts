@@ -125,7 +125,11 @@ export async function resolveReport(
   reportId: string,
 ): Promise<void> {
   await requirePermission(context.db, userId, roomId, 'moderate');
-  await reportRepository.resolveReport(context.db, roomId, userId, reportId, context.clock.now());
+  const now = context.clock.now();
+  if (!(await reportRepository.findReport(context.db, roomId, reportId, now))) {
+    throw new ApiError('not_found', `Room ${roomId} has no report ${reportId}`);
+  }
+  await reportRepository.resolveReport(context.db, roomId, userId, reportId, now);
   await publishReportChange(context, roomId);
 }
 
