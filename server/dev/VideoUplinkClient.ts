@@ -59,8 +59,13 @@ export class VideoUplinkClient extends ClientConnection<VideoUplinkClientEvents>
           payload: serializeTransportWideCC(this.#transportSequenceNumber++ & 0xffff),
         },
       ];
-      this.sendOnTrack(this.#track, packet.serialize());
+      this.sendPacket(packet.serialize());
     }
+  }
+
+  /** Sends one serialized RTP or RTCP packet. */
+  sendPacket(data: Buffer): void {
+    this.sendOnTrack(this.#track, data);
   }
 
   protected handleClosure(): void {

@@ -228,6 +228,7 @@ CREATE TABLE "polls" (
 	"correct_index" integer,
 	"closes_at" timestamp (3) with time zone,
 	"is_closed" boolean DEFAULT false NOT NULL,
+	"final_tallies" integer[],
 	"is_scored" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "polls_quiz_check" CHECK ("polls"."is_quiz" = ("polls"."correct_index" is not null))
@@ -501,6 +502,7 @@ CREATE INDEX "ink_strokes_author_index" ON "ink_strokes" USING btree ("author_id
 CREATE INDEX "key_shares_user_index" ON "key_shares" USING btree ("user_id","room_id","epoch");--> statement-breakpoint
 CREATE INDEX "files_room_index" ON "files" USING btree ("room_id");--> statement-breakpoint
 CREATE INDEX "files_uploader_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
+CREATE INDEX "files_unused_index" ON "files" USING btree ("created_at") WHERE "files"."room_id" is null and not "files"."is_avatar";--> statement-breakpoint
 CREATE INDEX "invites_room_index" ON "invites" USING btree ("room_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_creator_index" ON "invites" USING btree ("creator_id","room_id");--> statement-breakpoint
 CREATE INDEX "meet_pins_creator_index" ON "meet_pins" USING btree ("creator_id");--> statement-breakpoint
@@ -529,24 +531,30 @@ CREATE INDEX "question_upvotes_user_index" ON "question_upvotes" USING btree ("u
 CREATE INDEX "questions_newest_index" ON "questions" USING btree ("room_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_votes_index" ON "questions" USING btree ("room_id","answered",(-"upvote_count"),"created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_author_index" ON "questions" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "raised_hands_queue_index" ON "raised_hands" USING btree ("room_id","sequence");--> statement-breakpoint
 CREATE INDEX "raised_hands_user_index" ON "raised_hands" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "recordings_list_index" ON "recordings" USING btree ("room_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "recordings_share_index" ON "recordings" USING btree ("share_token");--> statement-breakpoint
 CREATE UNIQUE INDEX "recordings_active_index" ON "recordings" USING btree ("room_id") WHERE "recordings"."state" = 'recording';--> statement-breakpoint
 CREATE INDEX "transcript_segments_speaker_index" ON "transcript_segments" USING btree ("speaker_id");--> statement-breakpoint
-CREATE INDEX "reports_room_index" ON "reports" USING btree ("room_id","resolved_at","created_at");--> statement-breakpoint
+CREATE INDEX "reports_room_index" ON "reports" USING btree ("room_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_target_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
-CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "memberships_user_index" ON "memberships" USING btree ("user_id","room_id");--> statement-breakpoint
+CREATE INDEX "memberships_read_index" ON "memberships" USING btree ("room_id","last_read_sequence") WHERE "memberships"."last_read_sequence" > 0;--> statement-breakpoint
 CREATE INDEX "memberships_list_index" ON "memberships" USING btree ("room_id","status","role","joined_at","user_id");--> statement-breakpoint
 CREATE INDEX "rooms_owner_index" ON "rooms" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "rooms_search_index" ON "rooms" USING btree ("hidden","created_at","id");--> statement-breakpoint
+CREATE INDEX "rooms_name_index" ON "rooms" USING gin ("folded_name" gin_trgm_ops) WHERE not "rooms"."hidden";--> statement-breakpoint
+CREATE INDEX "rooms_broadcast_index" ON "rooms" USING btree ("id") WHERE "rooms"."mode" = 'podium' and "rooms"."state" = 'live';--> statement-breakpoint
 CREATE INDEX "rsvps_event_index" ON "rsvps" USING btree ("event_id","answer","user_id");--> statement-breakpoint
 CREATE INDEX "scheduled_events_room_index" ON "scheduled_events" USING btree ("room_id","starts_at","id");--> statement-breakpoint
+CREATE INDEX "scheduled_events_end_index" ON "scheduled_events" USING btree ("room_id","ends_at");--> statement-breakpoint
 CREATE INDEX "scheduled_events_creator_index" ON "scheduled_events" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_user_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_expiry_index" ON "subscriptions" USING btree ("expires_at") WHERE "subscriptions"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "channel_listeners_room_index" ON "channel_listeners" USING btree ("room_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "turns_one_open_per_room" ON "turns" USING btree ("room_id") WHERE "turns"."ended_at" is null;--> statement-breakpoint
 CREATE INDEX "turns_room_index" ON "turns" USING btree ("room_id");--> statement-breakpoint
-CREATE INDEX "turns_speaker_index" ON "turns" USING btree ("speaker_id");
+CREATE INDEX "turns_speaker_index" ON "turns" USING btree ("speaker_id");--> statement-breakpoint
+CREATE INDEX "users_name_index" ON "users" USING gin ("folded_name" gin_trgm_ops);

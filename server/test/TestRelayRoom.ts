@@ -19,10 +19,13 @@ import { relayWorkerExecArgv } from './relayWorkerExecArgv.js';
 import type { UdpProxy } from './UdpProxy.js';
 
 /** The relay alone, with real workers and no database. */
-export function createTestRelay(config: Partial<RelayConfig> = {}): MediaRelay {
+export function createTestRelay(
+  config: Partial<RelayConfig> = {},
+  logger = createLogger(process.env.LOG_LEVEL ?? 'silent'),
+): MediaRelay {
   return createMediaRelay(
     { RELAY_BIND_ADDRESS: '127.0.0.1', RELAY_WORKER_COUNT: 1, ...config },
-    { logger: createLogger(process.env.LOG_LEVEL ?? 'silent'), execArgv: relayWorkerExecArgv },
+    { logger, execArgv: relayWorkerExecArgv },
   );
 }
 

@@ -4,7 +4,7 @@ import { randomBytes } from 'node:crypto';
 import type { EncryptedContent, KeyDistribution, RoomKeys } from '../src/schemas/encryption.js';
 import type { TestUser } from './TestUser.js';
 
-function createRandomBase64(byteCount: number): string {
+export function createRandomBase64(byteCount: number): string {
   return randomBytes(byteCount).toString('base64');
 }
 

@@ -12,6 +12,8 @@ const MIGRATION_DIRECTORY = fileURLToPath(new URL('../../migrations', import.met
 export async function migrateDatabase(databaseUrl: string, logger: Logger): Promise<void> {
   const pool = createPool(databaseUrl, logger);
   try {
+    // The name indexes need it, and drizzle-kit generates no statement for an extension.
+    await pool.query('create extension if not exists pg_trgm');
     await migrate(createDatabase(pool), { migrationsFolder: MIGRATION_DIRECTORY });
     await runMigrations({ pgPool: pool });
   } finally {

@@ -1,4 +1,4 @@
-import { and, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, type Column, like, type SQL } from 'drizzle-orm';
 
 /** Removes case, accents and apostrophes. Not done in SQL, where it depends on the database's locale. */
 function foldName(name: string): string {
@@ -14,9 +14,9 @@ export function addFoldedName<Values>(values: Values, name: string | undefined):
 }
 
 /** Matches a name that contains every word of `query`. Without a word, it matches every name. */
-export function matchName(foldedName: SQLWrapper, query = ''): SQL | undefined {
+export function matchName(foldedName: Column, query = ''): SQL | undefined {
   const words = foldName(query)
     .split(' ')
     .filter(word => word !== '');
-  return and(...words.map(word => sql`strpos(${foldedName}, ${word}) > 0`));
+  return and(...words.map(word => like(foldedName, `%${word.replace(/[\\%_]/g, '\\$&')}%`)));
 }

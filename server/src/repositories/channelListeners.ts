@@ -1,6 +1,7 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
+import { definePreparedQuery } from '../db/definePreparedQuery.js';
 import { memberships } from '../db/tables/rooms.js';
 import { channelListeners } from '../db/tables/turns.js';
 import { users } from '../db/tables/users.js';
@@ -38,18 +39,25 @@ export async function findListenedRoomId(
   return listener?.roomId;
 }
 
-/** Returns the listeners whose phone a push can wake. */
-export function listWakeableListeners(db: Database, roomId: string): Promise<WakeableListener[]> {
-  return db
+const queryWakeableListeners = definePreparedQuery('list_wakeable_listeners', db =>
+  db
     .select({ userId: users.id, pttToken: sql<string>`${users.pttToken}` })
     .from(channelListeners)
     .innerJoin(users, eq(users.id, channelListeners.userId))
-    .innerJoin(memberships, and(eq(memberships.roomId, roomId), eq(memberships.userId, users.id)))
+    .innerJoin(
+      memberships,
+      and(eq(memberships.roomId, channelListeners.roomId), eq(memberships.userId, users.id)),
+    )
     .where(
       and(
-        eq(channelListeners.roomId, roomId),
+        eq(channelListeners.roomId, sql.placeholder('roomId')),
         eq(memberships.status, 'active'),
         isNotNull(users.pttToken),
       ),
-    );
+    ),
+);
+
+/** Returns the listeners whose phone a push can wake. */
+export function listWakeableListeners(db: Database, roomId: string): Promise<WakeableListener[]> {
+  return queryWakeableListeners(db, { roomId });
 }

@@ -1,8 +1,9 @@
-import { and, count, desc, eq, inArray, not, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, not, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
+import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
 import { type PollRow, polls, votes } from '../db/tables/polls.js';
-import type { CreationSortKey } from '../schemas/engagement.js';
+import type { CreationKey } from '../schemas/creationKey.js';
 import type { PollParams } from '../schemas/polls.js';
 
 export function insertPoll(db: Database, poll: typeof polls.$inferInsert): Promise<PollRow> {
@@ -20,19 +21,14 @@ export function findPolls(db: Database, roomId: string, pollIds: string[]): Prom
 export function listPolls(
   db: Database,
   roomId: string,
-  after: CreationSortKey | undefined,
+  before: CreationKey | undefined,
   limit: number,
 ): Promise<PollRow[]> {
   return db
     .select()
     .from(polls)
-    .where(
-      and(
-        eq(polls.roomId, roomId),
-        after && sql`(${polls.createdAt}, ${polls.id}) < (${after.createdAt}, ${after.id})`,
-      ),
-    )
-    .orderBy(desc(polls.createdAt), desc(polls.id))
+    .where(and(eq(polls.roomId, roomId), isCreatedBefore(polls, before)))
+    .orderBy(...orderNewestFirst(polls))
     .limit(limit);
 }
 
@@ -44,6 +40,14 @@ export async function markPollClosed(db: Database, pollId: string): Promise<Poll
     .where(and(eq(polls.id, pollId), not(polls.isClosed)))
     .returning();
   return poll;
+}
+
+export async function setFinalTallies(
+  db: Database,
+  pollId: string,
+  finalTallies: number[],
+): Promise<void> {
+  await db.update(polls).set({ finalTallies }).where(eq(polls.id, pollId));
 }
 
 export async function deletePoll(db: Database, pollId: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { and, asc, eq, gt, inArray, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
+import { definePreparedQuery } from '../db/definePreparedQuery.js';
 import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
 import { addFoldedName, matchName } from '../db/nameSearch.js';
 import { type MembershipRow, memberships, type RoomRow, rooms } from '../db/tables/rooms.js';
@@ -26,28 +27,21 @@ function selectRoomAccess(db: Database) {
     .innerJoin(users, eq(users.id, rooms.ownerId));
 }
 
-function prepareAccessQuery(db: Database) {
-  return selectRoomAccess(db)
-    .where(
-      and(
-        eq(memberships.roomId, sql.placeholder('roomId')),
-        eq(memberships.userId, sql.placeholder('userId')),
-      ),
-    )
-    .prepare('find_room_access');
-}
-
-/** Nearly every request and event runs this query, so it is built and planned once. */
-const accessQueries = new WeakMap<Database, ReturnType<typeof prepareAccessQuery>>();
+const queryRoomAccess = definePreparedQuery('find_room_access', db =>
+  selectRoomAccess(db).where(
+    and(
+      eq(memberships.roomId, sql.placeholder('roomId')),
+      eq(memberships.userId, sql.placeholder('userId')),
+    ),
+  ),
+);
 
 export async function findRoomAccess(
   db: Database,
   userId: string,
   roomId: string,
 ): Promise<RoomAccess | undefined> {
-  const query = accessQueries.get(db) ?? prepareAccessQuery(db);
-  accessQueries.set(db, query);
-  const [access] = await query.execute({ roomId, userId });
+  const [access] = await queryRoomAccess(db, { roomId, userId });
   return access;
 }
 

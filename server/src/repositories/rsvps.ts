@@ -1,23 +1,24 @@
-import { and, count, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, notInArray, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
-import { memberships } from '../db/tables/rooms.js';
-import { rsvps, scheduledEvents } from '../db/tables/scheduledEvents.js';
+import { memberships, membershipStatus } from '../db/tables/rooms.js';
+import { rsvps } from '../db/tables/scheduledEvents.js';
 import { users } from '../db/tables/users.js';
 import type { Rsvp, RsvpSortKey } from '../schemas/scheduledEvents.js';
 import { profileColumns } from './users.js';
 
-/** A subquery without the answers of users who are no longer in the event's room. */
-function selectActiveRsvps(db: Database, eventIds: string[]) {
+const INACTIVE_STATUSES = membershipStatus.enumValues.filter(status => status !== 'active');
+
+/** A subquery without the answers of former members, who are far fewer than the active ones. */
+function selectActiveRsvps(db: Database, roomId: string, eventIds: string[]) {
+  const inactiveUserIds = db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(and(eq(memberships.roomId, roomId), inArray(memberships.status, INACTIVE_STATUSES)));
   return db
-    .select(getTableColumns(rsvps))
+    .select()
     .from(rsvps)
-    .innerJoin(scheduledEvents, eq(scheduledEvents.id, rsvps.eventId))
-    .innerJoin(
-      memberships,
-      and(eq(memberships.roomId, scheduledEvents.roomId), eq(memberships.userId, rsvps.userId)),
-    )
-    .where(and(inArray(rsvps.eventId, eventIds), eq(memberships.status, 'active')))
+    .where(and(inArray(rsvps.eventId, eventIds), notInArray(rsvps.userId, inactiveUserIds)))
     .as('active_rsvps');
 }
 
@@ -32,10 +33,11 @@ export async function upsertRsvp(db: Database, rsvp: typeof rsvps.$inferInsert):
 export function summarizeRsvps(
   db: Database,
   viewerId: string,
+  roomId: string,
   eventIds: string[],
   previewCount: number,
 ) {
-  const activeRsvps = selectActiveRsvps(db, eventIds);
+  const activeRsvps = selectActiveRsvps(db, roomId, eventIds);
   const { eventId, answer, userId } = activeRsvps;
   return db
     .select({
@@ -52,11 +54,12 @@ export function summarizeRsvps(
 /** Sorted by answer: yes, maybe, no. */
 export function listRsvps(
   db: Database,
+  roomId: string,
   eventId: string,
   after: RsvpSortKey | undefined,
   limit: number,
 ): Promise<Rsvp[]> {
-  const activeRsvps = selectActiveRsvps(db, [eventId]);
+  const activeRsvps = selectActiveRsvps(db, roomId, [eventId]);
   const { answer, userId } = activeRsvps;
   return db
     .select({ eventId: activeRsvps.eventId, userId, answer, user: profileColumns })

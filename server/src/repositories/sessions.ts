@@ -1,10 +1,18 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
+import { definePreparedQuery } from '../db/definePreparedQuery.js';
 import { sessions } from '../db/tables/auth.js';
 
+const querySession = definePreparedQuery('find_session', db =>
+  db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+);
+
 export async function findSession(db: Database, tokenHash: string) {
-  const [session] = await db.select().from(sessions).where(eq(sessions.tokenHash, tokenHash));
+  const [session] = await querySession(db, { tokenHash });
   return session;
 }
 

@@ -1,20 +1,31 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
+import { definePreparedQuery } from '../db/definePreparedQuery.js';
 import { turns } from '../db/tables/turns.js';
 import { users } from '../db/tables/users.js';
 import { profileColumns } from './users.js';
+
+type NewTurn = Pick<typeof turns.$inferInsert, 'roomId' | 'speakerId' | 'startedAt'>;
+
+const insertTurnIfNoneOpen = definePreparedQuery('insert_turn', db =>
+  db
+    .insert(turns)
+    .values({
+      roomId: sql.placeholder('roomId'),
+      speakerId: sql.placeholder('speakerId'),
+      startedAt: sql.placeholder('startedAt'),
+    })
+    .onConflictDoNothing()
+    .returning({ id: turns.id }),
+);
 
 /**
  * Opens a turn and returns its id. The caller has checked that the floor is free, so an open row
  * is left from a crash; it is closed with no duration.
  */
-export async function openTurn(db: Database, turn: typeof turns.$inferInsert): Promise<string> {
-  const [inserted] = await db
-    .insert(turns)
-    .values(turn)
-    .onConflictDoNothing()
-    .returning({ id: turns.id });
+export async function openTurn(db: Database, turn: NewTurn): Promise<string> {
+  const [inserted] = await insertTurnIfNoneOpen(db, turn);
   if (inserted) {
     return inserted.id;
   }

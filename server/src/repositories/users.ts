@@ -1,6 +1,7 @@
-import { and, eq, inArray, ne } from 'drizzle-orm';
+import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
+import { definePreparedQuery } from '../db/definePreparedQuery.js';
 import { addFoldedName } from '../db/nameSearch.js';
 import { type UserRow, users } from '../db/tables/users.js';
 import type { Profile } from '../schemas/users.js';
@@ -11,8 +12,15 @@ export const profileColumns = {
   avatarUrl: users.avatarUrl,
 };
 
+const queryUser = definePreparedQuery('find_user', db =>
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId'))),
+);
+
 export async function findUser(db: Database, userId: string): Promise<UserRow | undefined> {
-  const [user] = await db.select().from(users).where(eq(users.id, userId));
+  const [user] = await queryUser(db, { userId });
   return user;
 }
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, roomParamsSchema, timestampSchema } from './common.js';
-import { creationSortKeySchema } from './engagement.js';
+import { creationKeySchema } from './creationKey.js';
 import { INPUT_LIMITS } from './limits.js';
 import { createPageSchema, pageQuerySchema } from './pagination.js';
 import { createLineSchema } from './text.js';
@@ -35,7 +35,7 @@ export const questionQuerySchema = pageQuerySchema.extend({
   sort: questionSortSchema.default('votes'),
 });
 
-export const questionSortKeySchema = creationSortKeySchema.extend({
+export const questionSortKeySchema = creationKeySchema.extend({
   answered: z.boolean(),
   upvoteCount: z.int32().nonnegative(),
 });

@@ -1,7 +1,7 @@
 import type { ServerContext } from '../context.js';
 import type { Database } from '../db/client.js';
 import type { PollRow } from '../db/tables/polls.js';
-import { countVotesByOption, findPolls } from '../repositories/polls.js';
+import { countVotesByOption, findPolls, setFinalTallies } from '../repositories/polls.js';
 import type { SharedPoll } from '../schemas/polls.js';
 import { listMissingIds, UPDATE_INTERVAL_MS } from './engagement.js';
 
@@ -23,14 +23,26 @@ export function toSharedPoll(poll: PollRow, tallies: number[]): SharedPoll {
   };
 }
 
+function getTallies(
+  poll: PollRow,
+  counts: Awaited<ReturnType<typeof countVotesByOption>>,
+): number[] {
+  const pollCounts = counts.filter(({ pollId }) => pollId === poll.id);
+  return poll.options.map(
+    (_, index) => pollCounts.find(({ optionIndex }) => optionIndex === index)?.voteCount ?? 0,
+  );
+}
+
+/** Call after `markPollClosed`, which waits for the votes in progress. */
+export async function storeFinalTallies(transaction: Database, poll: PollRow): Promise<void> {
+  const counts = await countVotesByOption(transaction, [poll.id]);
+  await setFinalTallies(transaction, poll.id, getTallies(poll, counts));
+}
+
 export async function loadSharedPolls(db: Database, polls: PollRow[]): Promise<SharedPoll[]> {
-  const pollIds = polls.map(poll => poll.id);
-  const rows = await countVotesByOption(db, pollIds);
-  const voteCounts = new Map(rows.map(row => [`${row.pollId}:${row.optionIndex}`, row.voteCount]));
-  return polls.map(poll => {
-    const tallies = poll.options.map((_, index) => voteCounts.get(`${poll.id}:${index}`) ?? 0);
-    return toSharedPoll(poll, tallies);
-  });
+  const openPollIds = polls.filter(poll => !poll.isClosed).map(poll => poll.id);
+  const counts = await countVotesByOption(db, openPollIds);
+  return polls.map(poll => toSharedPoll(poll, poll.finalTallies ?? getTallies(poll, counts)));
 }
 
 export function publishPollChange(

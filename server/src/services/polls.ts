@@ -6,13 +6,18 @@ import { enqueueJob, type JobType } from '../repositories/jobQueue.js';
 import * as pollRepository from '../repositories/polls.js';
 import { rebuildScores } from '../repositories/quizScores.js';
 import { lockRoom } from '../repositories/rooms.js';
-import { creationSortKeySchema } from '../schemas/engagement.js';
+import { creationKeySchema } from '../schemas/creationKey.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/pagination.js';
 import { type NewPoll, type Poll, type PollParams, pollParamsSchema } from '../schemas/polls.js';
 import { CREATION_RATE_LIMIT, requireCreatorOrModerator } from './engagement.js';
 import { publishLeaderboardChange } from './leaderboard.js';
 import { requirePermission } from './permissions.js';
-import { loadSharedPolls, publishPollChange, toSharedPoll } from './pollResults.js';
+import {
+  loadSharedPolls,
+  publishPollChange,
+  storeFinalTallies,
+  toSharedPoll,
+} from './pollResults.js';
 
 export const finalizePollJob: JobType<PollParams> = {
   name: 'finalizePoll',
@@ -44,8 +49,8 @@ export async function listPolls(
   { cursor, limit }: PageQuery,
 ): Promise<Page<Poll>> {
   await requirePermission(db, userId, roomId, 'view');
-  const after = decodeCursor(creationSortKeySchema, cursor);
-  const rows = await pollRepository.listPolls(db, roomId, after, limit + 1);
+  const before = decodeCursor(creationKeySchema, cursor);
+  const rows = await pollRepository.listPolls(db, roomId, before, limit + 1);
   const pollIds = rows.map(row => row.id);
   const ownVotes = await pollRepository.findVotesOfUser(db, userId, pollIds);
   const polls = await loadSharedPolls(db, rows);
@@ -122,6 +127,9 @@ export async function finalizePoll(
   const closedPoll = await context.db.transaction(async transaction => {
     await lockRoom(transaction, roomId);
     const poll = await pollRepository.markPollClosed(transaction, pollId);
+    if (poll) {
+      await storeFinalTallies(transaction, poll);
+    }
     if (poll?.isScored) {
       await rebuildScores(transaction, roomId);
     }

@@ -59,12 +59,14 @@ function parseEventInput(input: ScheduledEventInput, now: Date) {
 async function addRsvpSummaries(
   db: Database,
   viewerId: string,
+  roomId: string,
   events: ScheduledEventRow[],
 ): Promise<ScheduledEvent[]> {
   const eventIds = events.map(event => event.id);
   const groups = await rsvpRepository.summarizeRsvps(
     db,
     viewerId,
+    roomId,
     eventIds,
     ATTENDEE_PREVIEW_COUNT,
   );
@@ -108,7 +110,7 @@ export async function listScheduledEvents(
     after: decodeCursor(scheduledEventSortKeySchema, cursor),
     limit: limit + 1,
   });
-  const events = await addRsvpSummaries(db, userId, rows);
+  const events = await addRsvpSummaries(db, userId, roomId, rows);
   return buildPage(events, limit, ({ startsAt, id }) => ({ startsAt, id }));
 }
 
@@ -129,7 +131,7 @@ export async function createScheduledEvent(
     return row;
   });
   publishScheduleChange(context, roomId);
-  return getOnlyRow(await addRsvpSummaries(context.db, userId, [event]));
+  return getOnlyRow(await addRsvpSummaries(context.db, userId, roomId, [event]));
 }
 
 export async function updateScheduledEvent(
@@ -192,6 +194,6 @@ export async function listRsvps(
   await requirePermission(db, userId, params.roomId, 'view');
   const event = requireEvent(await eventRepository.findEvent(db, params));
   const after = decodeCursor(rsvpSortKeySchema, cursor);
-  const rsvps = await rsvpRepository.listRsvps(db, event.id, after, limit + 1);
+  const rsvps = await rsvpRepository.listRsvps(db, event.roomId, event.id, after, limit + 1);
   return buildPage(rsvps, limit, rsvp => rsvpSortKeySchema.parse(rsvp));
 }

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { timestamptz } from '../columns.js';
@@ -25,6 +26,9 @@ export const files = pgTable(
   table => [
     index('files_room_index').on(table.roomId),
     index('files_uploader_index').on(table.uploaderId),
+    index('files_unused_index')
+      .on(table.createdAt)
+      .where(sql`${table.roomId} is null and not ${table.isAvatar}`),
   ],
 );
 

@@ -29,6 +29,8 @@ export const polls = pgTable(
     correctIndex: integer(),
     closesAt: timestamptz(),
     isClosed: boolean().notNull().default(false),
+    /** Votes per option, counted once when the poll closes. */
+    finalTallies: integer().array(),
     /** True for a quiz that closed after the last reset of the leaderboard. */
     isScored: boolean().notNull().default(false),
     createdAt: timestamptz().notNull(),

@@ -16,6 +16,7 @@ export const raisedHands = pgTable(
   },
   table => [
     primaryKey({ name: 'raised_hands_pkey', columns: [table.roomId, table.userId] }),
+    index('raised_hands_queue_index').on(table.roomId, table.sequence),
     index('raised_hands_user_index').on(table.userId),
   ],
 );

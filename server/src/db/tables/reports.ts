@@ -29,7 +29,7 @@ export const reports = pgTable(
     resolvedAt: timestamptz(),
   },
   table => [
-    index('reports_room_index').on(table.roomId, table.resolvedAt, table.createdAt),
+    index('reports_room_index').on(table.roomId, table.createdAt, table.id),
     index('reports_reporter_index').on(table.reporterId),
     index('reports_target_index').on(table.targetId),
   ],

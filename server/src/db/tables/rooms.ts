@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   index,
@@ -60,6 +61,12 @@ export const rooms = pgTable(
   table => [
     index('rooms_owner_index').on(table.ownerId),
     index('rooms_search_index').on(table.hidden, table.createdAt, table.id),
+    index('rooms_name_index')
+      .using('gin', table.foldedName.op('gin_trgm_ops'))
+      .where(sql`not ${table.hidden}`),
+    index('rooms_broadcast_index')
+      .on(table.id)
+      .where(sql`${table.mode} = 'podium' and ${table.state} = 'live'`),
   ],
 );
 
@@ -85,7 +92,10 @@ export const memberships = pgTable(
   },
   table => [
     primaryKey({ name: 'memberships_pkey', columns: [table.roomId, table.userId] }),
-    index('memberships_user_index').on(table.userId),
+    index('memberships_user_index').on(table.userId, table.roomId),
+    index('memberships_read_index')
+      .on(table.roomId, table.lastReadSequence)
+      .where(sql`${table.lastReadSequence} > 0`),
     index('memberships_list_index').on(
       table.roomId,
       table.status,

@@ -31,6 +31,7 @@ export const scheduledEvents = pgTable(
   },
   table => [
     index('scheduled_events_room_index').on(table.roomId, table.startsAt, table.id),
+    index('scheduled_events_end_index').on(table.roomId, table.endsAt),
     index('scheduled_events_creator_index').on(table.creatorId),
     check('scheduled_events_time_check', sql`${table.endsAt} > ${table.startsAt}`),
   ],

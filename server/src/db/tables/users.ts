@@ -1,28 +1,32 @@
-import { date, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { timestamptz } from '../columns.js';
 
 export const tier = pgEnum('tier', ['free', 'pro', 'premium']);
 
-export const users = pgTable('users', {
-  id: uuid().primaryKey().defaultRandom(),
-  email: text().notNull().unique(),
-  /** Empty until the first-run screen has been completed. */
-  displayName: text().notNull().default(''),
-  /** For search. The repository derives it from `displayName`. */
-  foldedName: text().notNull().default(''),
-  avatarUrl: text(),
-  tier: tier().notNull().default('free'),
-  timeZone: text().notNull().default('UTC'),
-  airtimeTodayMs: integer().notNull().default(0),
-  airtimeDate: date(),
-  airtimeResetsAt: timestamptz(),
-  pttToken: text().unique('users_ptt_token_unique'),
-  pushToken: text().unique('users_push_token_unique'),
-  identityKey: text(),
-  termsVersion: text(),
-  termsAcceptedAt: timestamptz(),
-  createdAt: timestamptz().notNull(),
-});
+export const users = pgTable(
+  'users',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    email: text().notNull().unique(),
+    /** Empty until the first-run screen has been completed. */
+    displayName: text().notNull().default(''),
+    /** For search. The repository derives it from `displayName`. */
+    foldedName: text().notNull().default(''),
+    avatarUrl: text(),
+    tier: tier().notNull().default('free'),
+    timeZone: text().notNull().default('UTC'),
+    airtimeTodayMs: integer().notNull().default(0),
+    airtimeDate: date(),
+    airtimeResetsAt: timestamptz(),
+    pttToken: text().unique('users_ptt_token_unique'),
+    pushToken: text().unique('users_push_token_unique'),
+    identityKey: text(),
+    termsVersion: text(),
+    termsAcceptedAt: timestamptz(),
+    createdAt: timestamptz().notNull(),
+  },
+  table => [index('users_name_index').using('gin', table.foldedName.op('gin_trgm_ops'))],
+);
 
 export type UserRow = typeof users.$inferSelect;

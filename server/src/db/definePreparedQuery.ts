@@ -1,0 +1,25 @@
+import type { Database } from './client.js';
+
+type PlaceholderValues = Record<string, unknown>;
+
+interface PreparedQuery<Result> {
+  execute(values: PlaceholderValues): Promise<Result>;
+}
+
+/**
+ * For a query on a hot path: Drizzle builds its SQL, and PostgreSQL parses it, once per connection.
+ * `name` must be unique.
+ */
+export function definePreparedQuery<Result>(
+  name: string,
+  buildQuery: (db: Database) => { prepare(name: string): PreparedQuery<Result> },
+): (db: Database, values: PlaceholderValues) => Promise<Result> {
+  // Each transaction is a new `Database`, but those of one connection share a session.
+  const queriesBySession = new WeakMap<object, PreparedQuery<Result>>();
+  return (db, values) => {
+    const { session } = db._;
+    const query = queriesBySession.get(session) ?? buildQuery(db).prepare(name);
+    queriesBySession.set(session, query);
+    return query.execute(values);
+  };
+}
