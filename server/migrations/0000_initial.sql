@@ -514,6 +514,7 @@ CREATE INDEX "messages_pinned_index" ON "messages" USING btree ("room_id","seque
 CREATE INDEX "messages_unpublished_index" ON "messages" USING btree ("room_id") WHERE "messages"."has_unpublished_reactions";--> statement-breakpoint
 CREATE INDEX "messages_expiry_index" ON "messages" USING btree ("expires_at") WHERE "messages"."expires_at" is not null and "messages"."removed_at" is null;--> statement-breakpoint
 CREATE INDEX "messages_tombstone_index" ON "messages" USING btree ("removed_at") WHERE "messages"."removed_at" is not null;--> statement-breakpoint
+CREATE INDEX "messages_mentions_index" ON "messages" USING gin ("mentions") WHERE "messages"."mentions" <> '{}';--> statement-breakpoint
 CREATE INDEX "messages_search_index" ON "messages" USING gin (array_to_tsvector("search_terms"));--> statement-breakpoint
 CREATE INDEX "reactions_user_index" ON "reactions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "moderation_log_room_index" ON "moderation_log" USING btree ("room_id","sequence");--> statement-breakpoint

@@ -1,4 +1,4 @@
-import { and, arrayContains, eq, inArray, isNull } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { signInCodes } from '../db/tables/auth.js';
@@ -37,7 +37,14 @@ export function listMentioningMessages(db: Database, userId: string) {
   return db
     .select()
     .from(messages)
-    .where(and(inArray(messages.roomId, roomIds), arrayContains(messages.mentions, [userId])))
+    .where(
+      and(
+        inArray(messages.roomId, roomIds),
+        // Repeats the condition of the partial index, which PostgreSQL cannot infer.
+        sql`${messages.mentions} <> '{}'`,
+        arrayContains(messages.mentions, [userId]),
+      ),
+    )
     .orderBy(messages.roomId);
 }
 

@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
-import { definePreparedQuery } from '../db/definePreparedQuery.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
 import { memberships } from '../db/tables/rooms.js';
 import { channelListeners } from '../db/tables/turns.js';
 import { users } from '../db/tables/users.js';

@@ -1,26 +1,37 @@
 import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
+import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';
 import { chatEvents } from '../db/tables/messages.js';
 import { rooms } from '../db/tables/rooms.js';
 
+const isTargetRoom = eq(rooms.id, sql.placeholder('roomId'));
+
+const lockRoomRow = definePreparedQuery('lock_event_log', db =>
+  db.select({ id: rooms.id }).from(rooms).where(isTargetRoom).for('no key update'),
+);
+
+const incrementEventId = definePreparedQuery('allocate_event_id', db =>
+  db
+    .update(rooms)
+    .set({ lastEventId: sql`${rooms.lastEventId} + 1` })
+    .where(isTargetRoom)
+    .returning({ eventId: rooms.lastEventId }),
+);
+
+const insertEvent = definePreparedQuery('insert_chat_event', db =>
+  db
+    .insert(chatEvents)
+    .values(createPlaceholders(['roomId', 'eventId', 'messageIds', 'createdAt'])),
+);
+
 /** Every chat transaction takes this lock first, so events commit in `eventId` order. */
 export async function lockEventLog(transaction: Database, roomId: string): Promise<void> {
-  await transaction
-    .select({ id: rooms.id })
-    .from(rooms)
-    .where(eq(rooms.id, roomId))
-    .for('no key update');
+  await lockRoomRow(transaction, { roomId });
 }
 
 export async function allocateEventId(transaction: Database, roomId: string): Promise<number> {
-  const { eventId } = await transaction
-    .update(rooms)
-    .set({ lastEventId: sql`${rooms.lastEventId} + 1` })
-    .where(eq(rooms.id, roomId))
-    .returning({ eventId: rooms.lastEventId })
-    .then(getOnlyRow);
-  return eventId;
+  return getOnlyRow(await incrementEventId(transaction, { roomId })).eventId;
 }
 
 /** Records that `messageIds` changed, and returns the `eventId`. */
@@ -31,7 +42,7 @@ export async function appendEvent(
   createdAt: Date,
 ): Promise<number> {
   const eventId = await allocateEventId(transaction, roomId);
-  await transaction.insert(chatEvents).values({ roomId, eventId, messageIds, createdAt });
+  await insertEvent(transaction, { roomId, eventId, messageIds, createdAt });
   return eventId;
 }
 

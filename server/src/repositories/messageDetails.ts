@@ -1,11 +1,14 @@
 import { and, asc, desc, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
-import type { Database } from '../db/client.js';
-import { messages, reactions } from '../db/tables/messages.js';
+import { type Database, getOnlyRow } from '../db/client.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
+import { messages } from '../db/tables/messages.js';
 import { users } from '../db/tables/users.js';
 import type { Message } from '../schemas/messages.js';
 import { isVisibleIn } from './messages.js';
+import { searchMessageIds } from './messageSearch.js';
+import { countReactions } from './reactions.js';
 import { profileColumns } from './users.js';
 
 const quotedMessages = alias(messages, 'quoted_messages');
@@ -15,15 +18,7 @@ const mentionNames = sql<string[]>`array(
   select mentioned.display_name from ${users} mentioned where mentioned.id = any(${messages.mentions})
 )`;
 
-const reactionCounts = sql<Message['reactions']>`to_json(array(
-  select json_build_object('emoji', ${reactions.emoji}, 'count', count(*))
-  from ${reactions}
-  where ${reactions.messageId} = ${messages.id}
-  group by ${reactions.emoji}
-  order by min(${reactions.createdAt})
-))`;
-
-function selectDetails(db: Database, viewerId: string | null) {
+function selectDetails(db: Database) {
   return db
     .select({
       message: messages,
@@ -35,11 +30,6 @@ function selectDetails(db: Database, viewerId: string | null) {
         avatarUrl: quotedAuthors.avatarUrl,
       },
       mentionNames,
-      reactionCounts,
-      ownReaction: sql<string | null>`(
-        select ${reactions.emoji} from ${reactions}
-        where ${reactions.messageId} = ${messages.id} and ${reactions.userId} = ${viewerId}
-      )`,
     })
     .from(messages)
     .leftJoin(users, eq(users.id, messages.authorId))
@@ -51,18 +41,55 @@ function selectDetails(db: Database, viewerId: string | null) {
     .leftJoin(quotedAuthors, eq(quotedAuthors.id, quotedMessages.authorId));
 }
 
+type DetailsRow = Awaited<ReturnType<typeof selectDetails>>[number];
+
 /** A message with its author, quote and reactions. */
-export type MessageDetails = Awaited<ReturnType<typeof selectDetails>>[number];
+export interface MessageDetails extends DetailsRow {
+  reactionCounts: Message['reactions'];
+  ownReaction: string | null;
+}
+
+/** Not a subquery: with a few popular messages, PostgreSQL would scan `reactions` once per row. */
+async function addReactions(
+  db: Database,
+  viewerId: string | null,
+  rows: DetailsRow[],
+): Promise<MessageDetails[]> {
+  const messageIds = rows.map(row => row.message.id);
+  const groups = await countReactions(db, viewerId, messageIds);
+  return rows.map(row => {
+    const messageGroups = groups.filter(group => group.messageId === row.message.id);
+    return {
+      ...row,
+      reactionCounts: messageGroups.map(({ emoji, count }) => ({ emoji, count })),
+      ownReaction: messageGroups.find(group => group.includesViewer)?.emoji ?? null,
+    };
+  });
+}
+
+const queryDetails = definePreparedQuery('find_message_details', db =>
+  selectDetails(db).where(eq(messages.id, sql.placeholder('messageId'))),
+);
+
+/** Call in the transaction that inserted the message, so that it cannot have reactions yet. */
+export async function getNewMessageDetails(
+  transaction: Database,
+  messageId: string,
+): Promise<MessageDetails> {
+  const row = getOnlyRow(await queryDetails(transaction, { messageId }));
+  return { ...row, reactionCounts: [], ownReaction: null };
+}
 
 /** Also returns expired messages and tombstones. */
-export function listDetailsByIds(
+export async function listDetailsByIds(
   db: Database,
   viewerId: string | null,
   messageIds: string[],
 ): Promise<MessageDetails[]> {
-  return selectDetails(db, viewerId)
+  const rows = await selectDetails(db)
     .where(inArray(messages.id, messageIds))
     .orderBy(messages.sequence);
+  return addReactions(db, viewerId, rows);
 }
 
 interface HistoryFilter {
@@ -77,22 +104,22 @@ interface HistoryFilter {
   pinned?: true;
 }
 
-export function listHistory(
+export async function listHistory(
   db: Database,
   viewerId: string | null,
   { roomId, now, limit, direction, fromSequence, searchTerms, pinned }: HistoryFilter,
 ): Promise<MessageDetails[]> {
   const [isBeyond, sortBy] = direction === 'older' ? [lt, desc] : [gt, asc];
-  const searchQuery = searchTerms?.map(term => `'${term}':*`).join(' & ');
-  return selectDetails(db, viewerId)
-    .where(
-      and(
-        isVisibleIn(roomId, now),
-        fromSequence === undefined ? undefined : isBeyond(messages.sequence, fromSequence),
-        searchTerms && sql`array_to_tsvector(${messages.searchTerms}) @@ ${searchQuery}::tsquery`,
-        pinned && eq(messages.pinned, true),
-      ),
-    )
+  const condition = and(
+    isVisibleIn(roomId, now),
+    fromSequence === undefined ? undefined : isBeyond(messages.sequence, fromSequence),
+    pinned && eq(messages.pinned, true),
+  );
+  const matchingIds =
+    searchTerms && (await searchMessageIds(db, { condition, searchTerms, sortBy, limit }));
+  const rows = await selectDetails(db)
+    .where(and(condition, matchingIds && inArray(messages.id, matchingIds)))
     .orderBy(sortBy(messages.sequence))
     .limit(limit);
+  return addReactions(db, viewerId, rows);
 }

@@ -1,6 +1,7 @@
-import { and, eq, gt, inArray, isNull, lt, lte, or, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
+import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';
 import { type MessageRow, messages, reactions } from '../db/tables/messages.js';
 
 export type RemovableMessage = Pick<MessageRow, 'id' | 'attachments'>;
@@ -16,11 +17,34 @@ export function isVisibleIn(roomId: string, now: Date) {
   );
 }
 
+const NEW_MESSAGE_COLUMNS = [
+  'id',
+  'roomId',
+  'sequence',
+  'authorId',
+  'isFromAssistant',
+  'clientMessageId',
+  'body',
+  'searchTerms',
+  'replyToId',
+  'attachments',
+  'mentions',
+  'createdAt',
+] satisfies (keyof MessageRow)[];
+
+const insertMessageRow = definePreparedQuery('insert_message', db =>
+  db.insert(messages).values({
+    ...createPlaceholders(NEW_MESSAGE_COLUMNS),
+    // Wrapped in SQL, because Drizzle's timestamp encoder throws when a placeholder is null.
+    expiresAt: sql`${sql.placeholder('expiresAt')}`,
+  }),
+);
+
 export async function insertMessage(
   db: Database,
-  message: typeof messages.$inferInsert,
+  message: Pick<MessageRow, (typeof NEW_MESSAGE_COLUMNS)[number] | 'expiresAt'>,
 ): Promise<void> {
-  await db.insert(messages).values(message);
+  await insertMessageRow(db, message);
 }
 
 /** Also returns an expired message or a tombstone. */
@@ -36,11 +60,20 @@ export async function findMessage(
   return message;
 }
 
-export async function findSentMessage(db: Database, authorId: string, clientMessageId: string) {
-  const [message] = await db
+const querySentMessage = definePreparedQuery('find_sent_message', db =>
+  db
     .select({ id: messages.id, roomId: messages.roomId })
     .from(messages)
-    .where(and(eq(messages.authorId, authorId), eq(messages.clientMessageId, clientMessageId)));
+    .where(
+      and(
+        eq(messages.authorId, sql.placeholder('authorId')),
+        eq(messages.clientMessageId, sql.placeholder('clientMessageId')),
+      ),
+    ),
+);
+
+export async function findSentMessage(db: Database, authorId: string, clientMessageId: string) {
+  const [message] = await querySentMessage(db, { authorId, clientMessageId });
   return message;
 }
 

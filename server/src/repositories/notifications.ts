@@ -2,6 +2,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { and, desc, eq, gt, inArray, isNull, lt, lte, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
+import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';
 import { messages } from '../db/tables/messages.js';
 import { type NotificationRow, notifications } from '../db/tables/notifications.js';
 import { memberships } from '../db/tables/rooms.js';
@@ -13,6 +14,27 @@ type NewNotification = Pick<
   'kind' | 'roomId' | 'subjectId' | 'authorId' | 'createdAt'
 >;
 
+const upsertNotification = definePreparedQuery('upsert_notification', db =>
+  db
+    .insert(notifications)
+    .values({
+      ...createPlaceholders(['kind', 'roomId', 'subjectId', 'authorId', 'createdAt']),
+      nextAttemptAt: sql.placeholder('createdAt'),
+    })
+    .onConflictDoUpdate({
+      target: [notifications.roomId, notifications.kind, notifications.subjectId],
+      set: {
+        id: sql`excluded.id`,
+        authorId: sql`excluded.author_id`,
+        createdAt: sql`excluded.created_at`,
+        nextAttemptAt: sql`excluded.next_attempt_at`,
+        attemptCount: 0,
+        retryUserIds: null,
+      },
+      setWhere: lt(notifications.createdAt, sql.placeholder('windowStart')),
+    }),
+);
+
 /**
  * Call inside the transaction that creates the subject. Recipients and text are resolved at
  * delivery. A repeat for the same subject within the deduplication window is ignored.
@@ -21,16 +43,9 @@ export async function enqueueNotification(
   db: Database,
   notification: NewNotification,
 ): Promise<void> {
-  const values = { ...notification, nextAttemptAt: notification.createdAt };
   const windowStart = subMinutes(notification.createdAt, DEDUPLICATION_WINDOW_MINUTES);
-  await db
-    .insert(notifications)
-    .values(values)
-    .onConflictDoUpdate({
-      target: [notifications.roomId, notifications.kind, notifications.subjectId],
-      set: { ...values, id: sql`excluded.id`, attemptCount: 0, retryUserIds: null },
-      setWhere: lt(notifications.createdAt, windowStart),
-    });
+  const authorId = notification.authorId ?? null;
+  await upsertNotification(db, { ...notification, authorId, windowStart });
 }
 
 /** Leases due rows until `leaseEnd`. They become due again then, if their server has died. */

@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, min, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { reactions } from '../db/tables/messages.js';
@@ -49,4 +49,19 @@ export function listReactions(
     )
     .orderBy(reactions.userId)
     .limit(limit);
+}
+
+/** Returns one row for each message and emoji, in order of first use. */
+export function countReactions(db: Database, viewerId: string | null, messageIds: string[]) {
+  return db
+    .select({
+      messageId: reactions.messageId,
+      emoji: reactions.emoji,
+      count: count(),
+      includesViewer: sql<boolean | null>`bool_or(${reactions.userId} = ${viewerId})`,
+    })
+    .from(reactions)
+    .where(inArray(reactions.messageId, messageIds))
+    .groupBy(reactions.messageId, reactions.emoji)
+    .orderBy(min(reactions.createdAt));
 }

@@ -1,7 +1,7 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
-import { definePreparedQuery } from '../db/definePreparedQuery.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
 import { sessions } from '../db/tables/auth.js';
 
 const querySession = definePreparedQuery('find_session', db =>

@@ -1,7 +1,7 @@
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
-import { definePreparedQuery } from '../db/definePreparedQuery.js';
+import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';
 import { turns } from '../db/tables/turns.js';
 import { users } from '../db/tables/users.js';
 import { profileColumns } from './users.js';
@@ -11,11 +11,7 @@ type NewTurn = Pick<typeof turns.$inferInsert, 'roomId' | 'speakerId' | 'started
 const insertTurnIfNoneOpen = definePreparedQuery('insert_turn', db =>
   db
     .insert(turns)
-    .values({
-      roomId: sql.placeholder('roomId'),
-      speakerId: sql.placeholder('speakerId'),
-      startedAt: sql.placeholder('startedAt'),
-    })
+    .values(createPlaceholders(['roomId', 'speakerId', 'startedAt']))
     .onConflictDoNothing()
     .returning({ id: turns.id }),
 );

@@ -1,7 +1,7 @@
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
-import { definePreparedQuery } from '../db/definePreparedQuery.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
 import { addFoldedName } from '../db/nameSearch.js';
 import { type UserRow, users } from '../db/tables/users.js';
 import type { Profile } from '../schemas/users.js';

@@ -63,6 +63,9 @@ export const messages = pgTable(
       .on(table.expiresAt)
       .where(sql`${table.expiresAt} is not null and ${table.removedAt} is null`),
     index('messages_tombstone_index').on(table.removedAt).where(isNotNull(table.removedAt)),
+    index('messages_mentions_index')
+      .using('gin', table.mentions)
+      .where(sql`${table.mentions} <> '{}'`),
     index('messages_search_index').using('gin', sql`array_to_tsvector(${table.searchTerms})`),
   ],
 );

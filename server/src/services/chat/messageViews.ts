@@ -31,7 +31,7 @@ function toQuote(message: MessageRow, author: Profile | null): Quote {
   };
 }
 
-function toMessage(details: MessageDetails, now: Date): Message {
+export function toMessage(details: MessageDetails, now: Date): Message {
   const { message, quotedMessage } = details;
   const quoteRemovalReason = message.replyToId ? getRemovalReason(quotedMessage, now) : null;
   return {

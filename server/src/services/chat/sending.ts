@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { min } from 'date-fns/min';
 
 import type { ServerContext } from '../../context.js';
-import { type Database, getOnlyRow } from '../../db/client.js';
+import type { Database } from '../../db/client.js';
 import type { RoomRow } from '../../db/tables/rooms.js';
 import { ApiError } from '../../errors.js';
 import { appendEvent } from '../../repositories/chatEvents.js';
 import { filterActiveMemberIds } from '../../repositories/chatMembers.js';
+import { getNewMessageDetails } from '../../repositories/messageDetails.js';
 import * as messageRepository from '../../repositories/messages.js';
 import { enqueueNotification } from '../../repositories/notifications.js';
 import type { ClientEventOf, ServerEventOf } from '../../schemas/events.js';
@@ -23,7 +24,7 @@ import { attachFile } from '../files.js';
 import { requirePermission } from '../permissions.js';
 import { commitChatChange } from './eventLog.js';
 import { parseBody } from './messageBody.js';
-import { loadMessages } from './messageViews.js';
+import { loadMessages, toMessage } from './messageViews.js';
 
 /** High enough for a phone that sends its whole offline queue. */
 export const CHAT_RATE_LIMIT = { name: 'chat changes', maxCount: 600, windowSec: 60 };
@@ -55,6 +56,9 @@ export async function createMessage(
   const authorUserId = isFromAssistant ? null : authorId;
   const storedBody = parseBody(room, body, uploads.length);
   const expiresAt = getExpiry(room, now, expiryDeadlines);
+  if (replyToId && !(await messageRepository.findMessage(transaction, roomId, replyToId))) {
+    throw new ApiError('not_found', `replyToId: Room ${roomId} has no message ${replyToId}`);
+  }
   const attachments: MediaFile[] = [];
   for (const { url } of uploads) {
     attachments.push(await attachFile(transaction, authorId, url, { roomId, expiresAt }));
@@ -68,7 +72,7 @@ export async function createMessage(
     authorId: authorUserId,
     isFromAssistant,
     clientMessageId,
-    replyToId,
+    replyToId: replyToId ?? null,
     attachments,
     mentions: await filterActiveMemberIds(transaction, roomId, mentions),
     createdAt: now,
@@ -81,7 +85,7 @@ export async function createMessage(
     authorId: authorUserId,
     createdAt: now,
   });
-  const message = getOnlyRow(await loadMessages(transaction, [id], now));
+  const message = toMessage(await getNewMessageDetails(transaction, id), now);
   return { type: 'chat.message', roomId, eventId, message };
 }
 

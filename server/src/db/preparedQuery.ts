@@ -1,3 +1,5 @@
+import { type Placeholder, sql } from 'drizzle-orm';
+
 import type { Database } from './client.js';
 
 type PlaceholderValues = Record<string, unknown>;
@@ -22,4 +24,10 @@ export function definePreparedQuery<Result>(
     queriesBySession.set(session, query);
     return query.execute(values);
   };
+}
+
+/** Returns the values of a prepared insert: one placeholder per column, with the column's name. */
+export function createPlaceholders<Name extends string>(names: Name[]): Record<Name, Placeholder> {
+  const entries = names.map(name => [name, sql.placeholder(name)]);
+  return Object.fromEntries(entries) as Record<Name, Placeholder>;
 }
