@@ -1,4 +1,4 @@
-import { GenericNack, PictureLossIndication, RtcpPacketConverter, TransportWideCC } from 'werift';
+import { GenericNack, PictureLossIndication, TransportWideCC } from 'werift';
 
 import type { PeerAddress, VideoSourceId, VideoSubscription } from '../MediaRelay.js';
 import type { Peer } from '../transport/Peer.js';
@@ -6,6 +6,7 @@ import type { WorkerContext } from '../worker/WorkerContext.js';
 import { allocateLayers } from './allocateLayers.js';
 import { BandwidthEstimator, UPDATE_INTERVAL_MS } from './BandwidthEstimator.js';
 import { DeliveryTracker } from './DeliveryTracker.js';
+import { parseRtcpPackets } from './parseRtcpPackets.js';
 import { VideoDownlink } from './VideoDownlink.js';
 import { VideoSlot } from './VideoSlot.js';
 import type { VideoSource } from './VideoSource.js';
@@ -128,7 +129,7 @@ export class VideoReceiver {
   /** A compound packet arrives once for every slot that it mentions. */
   #handleFeedback(slotIndex: number, data: Buffer): void {
     const slot = this.#slots[slotIndex];
-    for (const packet of RtcpPacketConverter.deSerialize(data)) {
+    for (const packet of parseRtcpPackets(data)) {
       const feedback = 'feedback' in packet ? packet.feedback : undefined;
       if (feedback instanceof TransportWideCC) {
         this.#handleDeliveryReport(feedback);
