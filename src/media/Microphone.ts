@@ -2,47 +2,40 @@ import type { WebRtc } from '../platform/webRtc';
 
 /** The microphone track. It stays open between turns, so that a press does not wait for it. */
 export class Microphone {
-  private pendingTrack: Promise<MediaStreamTrack> | null = null;
-  private openTrack: MediaStreamTrack | null = null;
+  private pendingStream: Promise<MediaStream> | null = null;
+  private openStream: MediaStream | null = null;
 
   constructor(private readonly webRtc: WebRtc) {}
 
   /** `null` until `open` has resolved. */
   get track(): MediaStreamTrack | null {
-    return this.openTrack;
+    return this.openStream?.getAudioTracks()[0] ?? null;
   }
 
   /** Idempotent. A failed capture, or one that the system has ended, is started again. */
   async open(): Promise<void> {
-    if (this.openTrack?.readyState === 'ended') {
+    if (this.track?.readyState === 'ended') {
       this.close();
     }
-    const pendingTrack = (this.pendingTrack ??= this.captureTrack());
+    const pendingStream = (this.pendingStream ??= this.webRtc.getUserMedia({ audio: true }));
     try {
-      const track = await pendingTrack;
-      if (this.pendingTrack === pendingTrack) {
-        this.openTrack = track;
+      const stream = await pendingStream;
+      if (this.pendingStream === pendingStream) {
+        this.openStream = stream;
       } else {
-        track.stop();
+        this.webRtc.releaseStream(stream);
       }
     } catch (error) {
-      this.pendingTrack = null;
+      this.pendingStream = null;
       throw error;
     }
   }
 
   close(): void {
-    this.openTrack?.stop();
-    this.openTrack = null;
-    this.pendingTrack = null;
-  }
-
-  private async captureTrack(): Promise<MediaStreamTrack> {
-    const stream = await this.webRtc.getUserMedia({ audio: true });
-    const [track] = stream.getAudioTracks();
-    if (!track) {
-      throw new Error('getUserMedia returned no audio track');
+    if (this.openStream) {
+      this.webRtc.releaseStream(this.openStream);
     }
-    return track;
+    this.openStream = null;
+    this.pendingStream = null;
   }
 }

@@ -15,8 +15,11 @@ type NativeConstraints = Parameters<typeof mediaDevices.getUserMedia>[0];
 // react-native-webrtc follows the standard API but declares its own classes, hence the assertions.
 export const nativeWebRtc: WebRtc = {
   VideoView: NativeVideoView,
-  createPeerConnection: configuration =>
-    new RTCPeerConnection(configuration as NativeConfiguration) as unknown as PeerConnection,
+  createPeerConnection(configuration) {
+    // The constructor mutates each ICE server, and those from the Redux store are frozen.
+    const copy = structuredClone(configuration) as NativeConfiguration;
+    return new RTCPeerConnection(copy) as unknown as PeerConnection;
+  },
   getUserMedia: constraints =>
     mediaDevices.getUserMedia(constraints as NativeConstraints) as unknown as Promise<MediaStream>,
   releaseStream: stream => (stream as unknown as NativeStream).release(),
