@@ -40,6 +40,14 @@ describe('uploading', () => {
     );
   });
 
+  it('decodes a file name that React Native has percent-encoded', async () => {
+    const name = 'Résumé 100% final.txt';
+
+    const response = await uploader.uploadFile(Buffer.from('a'), encodeURIComponent(name));
+
+    expect(response.body.name).toBe(name);
+  });
+
   it('accepts a file of exactly 25 MB', async () => {
     expect((await uploader.uploadFile(Buffer.alloc(25 * 1024 * 1024), 'a.bin')).status).toBe(201);
   });

@@ -1,4 +1,5 @@
 import { rm } from 'node:fs/promises';
+import querystring from 'node:querystring';
 import { promisify } from 'node:util';
 
 import type { Request, Response } from 'express';
@@ -74,7 +75,9 @@ async function receiveUpload(
     await rm(path);
     throw createSizeError();
   }
-  return { temporaryPath: path, name: originalname, declaredMime: mimetype, sizeBytes: size };
+  // React Native percent-encodes the file name. Other clients can send a literal `%`.
+  const name = originalname.replace(/(%[\dA-F]{2})+/g, escapes => querystring.unescape(escapes));
+  return { temporaryPath: path, name, declaredMime: mimetype, sizeBytes: size };
 }
 
 export const fileOperations = [

@@ -4,6 +4,11 @@ import { permissions } from 'react-native-webrtc';
 import { PermissionDeniedError } from '../permissions';
 import type { PhotoPicker } from '../photoPicker';
 
+/** On iOS the picker reports a JPEG as `image/jpg`, which is not a MIME type. */
+function normalizeMime(type: string): string {
+  return type === 'image/jpg' ? 'image/jpeg' : type;
+}
+
 export const nativePhotoPicker: PhotoPicker = {
   async pickPhotos({ source, maxCount, maxSizePx }) {
     // The picker does not request the permission itself when the manifest declares CAMERA.
@@ -28,7 +33,7 @@ export const nativePhotoPicker: PhotoPicker = {
       throw new Error(`The photo picker failed with ${errorCode}: ${errorMessage}`);
     }
     return assets.flatMap(({ uri, fileName = 'photo.jpg', type = 'image/jpeg', fileSize = 0 }) =>
-      uri ? [{ uri, name: fileName, mime: type, sizeBytes: fileSize }] : [],
+      uri ? [{ uri, name: fileName, mime: normalizeMime(type), sizeBytes: fileSize }] : [],
     );
   },
 };
