@@ -33,15 +33,12 @@ const PERMISSION_DENIED_CODE = 1;
 /** Returns the success and error callbacks of the W3C Geolocation API, which the library follows. */
 export function createPositionCallbacks({ onPosition, onFailure }: PositionObserver) {
   function handlePosition({ coords, timestamp }: StandardPosition) {
-    // Core Location marks invalid coordinates with a negative accuracy.
-    if (coords.accuracy >= 0) {
-      onPosition({
-        lat: coords.latitude,
-        lng: coords.longitude,
-        accuracyM: coords.accuracy,
-        measuredAtMs: timestamp,
-      });
-    }
+    onPosition({
+      lat: coords.latitude,
+      lng: coords.longitude,
+      accuracyM: coords.accuracy,
+      measuredAtMs: timestamp,
+    });
   }
   function handleError({ code }: { code: number }) {
     onFailure(code === PERMISSION_DENIED_CODE ? 'denied' : 'unavailable');
