@@ -25,7 +25,6 @@ function Player({
       source={source}
       paused={!isPlaying}
       rate={rate}
-      disableAudioSessionManagement={isRoomAudible}
       disableFocus={isRoomAudible}
       ignoreSilentSwitch="ignore"
       playInBackground

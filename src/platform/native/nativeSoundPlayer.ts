@@ -4,19 +4,22 @@ import NativeSound from 'react-native-sound';
 import type { SoundPlayer } from '../soundPlayer';
 
 /** In a release build on Android, an asset is a resource that must first be copied to a file. */
-async function resolveFilePath(source: number | string): Promise<string> {
-  const uri =
-    typeof source === 'string' ? source : (await Asset.fromModule(source).downloadAsync()).localUri;
-  return decodeURIComponent(String(uri).replace(/^file:\/\//, ''));
+async function resolveFileUri(source: number | string): Promise<string> {
+  if (typeof source === 'string') {
+    return source;
+  }
+  const asset = await Asset.fromModule(source).downloadAsync();
+  return asset.localUri ?? asset.uri;
 }
 
 export const nativeSoundPlayer: SoundPlayer = {
   async loadSound(source) {
-    const filePath = await resolveFilePath(source);
+    // iOS parses the argument as a URL, so a decoded path with a space would not load.
+    const fileUri = await resolveFileUri(source);
     const sound = await new Promise<NativeSound>((resolve, reject) => {
-      const loadingSound: NativeSound = new NativeSound(filePath, '', (error: unknown) =>
+      const loadingSound: NativeSound = new NativeSound(fileUri, '', (error: unknown) =>
         error
-          ? reject(new Error(`Cannot load the sound ${filePath}`, { cause: error }))
+          ? reject(new Error(`Cannot load the sound ${fileUri}`, { cause: error }))
           : resolve(loadingSound),
       );
     });

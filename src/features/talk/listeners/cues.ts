@@ -1,7 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
 
 import type { ListenerApi } from '../../../app/listenToEvent';
-import { appStarted, matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { matchChange, type RootState, type StartListening } from '../../../app/redux';
 import { mediaDisconnected } from '../../live/liveSlice';
 import { type Cue, CuePlayer } from '../lib/CuePlayer';
 import { selectAudibleWalkieRoomId, selectIncomingSpeaker } from '../talkSelectors';
@@ -45,9 +45,13 @@ export function addCueListeners(startListening: StartListening): void {
     }
   }
 
+  // Not at launch: on iOS, loading a sound activates the audio session, which stops other apps' music.
   startListening({
-    actionCreator: appStarted,
-    effect: (_action, { extra }) => cuePlayer.loadSounds(extra.services.soundPlayer),
+    predicate: matchChange(selectAudibleWalkieRoomId),
+    effect(_action, listenerApi) {
+      listenerApi.unsubscribe();
+      return cuePlayer.loadSounds(listenerApi.extra.services.soundPlayer);
+    },
   });
 
   startListening({
