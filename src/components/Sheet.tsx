@@ -1,9 +1,15 @@
 import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
 
 import { makeStyles, useTheme } from '../theme/theme';
 import { Text } from './Text';
+
+/**
+ * The library reports the close before iOS has dismissed the modal. A picker presented in between
+ * is dismissed instead of the modal, which then stays and blocks every touch.
+ */
+const IOS_DISMISSAL_DELAY_MS = 150;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -36,11 +42,19 @@ export function Sheet({
     }
   }, [isOpen]);
 
+  function handleClose() {
+    if (Platform.OS === 'ios') {
+      setTimeout(onClose, IOS_DISMISSAL_DELAY_MS);
+    } else {
+      onClose();
+    }
+  }
+
   return (
     <ActionSheet
       ref={sheetRef}
       gestureEnabled
-      onClose={onClose}
+      onClose={handleClose}
       overlayColor={colors.scrim}
       defaultOverlayOpacity={0.55}
       backdropProps={{

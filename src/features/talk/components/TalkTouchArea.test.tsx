@@ -61,10 +61,13 @@ it.each([
   expect(floor.openTurnId).toBeUndefined();
 });
 
-it('starts a hands-free turn when a screen reader activates it', async () => {
+it.each([
+  ['TalkBack', 'accessibilityAction'],
+  ['VoiceOver', 'accessibilityTap'],
+])('starts a hands-free turn when %s activates it', async (_screenReader, eventName) => {
   await renderTalkButton();
 
-  fireEvent(screen.getByRole('button', { name: 'Hold to talk' }), 'accessibilityAction');
+  fireEvent(screen.getByRole('button', { name: 'Hold to talk' }), eventName);
   await advanceTime(300);
 
   expect(screen.getByRole('button', { name: 'Tap to end' })).toBeVisible();

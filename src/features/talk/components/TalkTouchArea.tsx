@@ -63,6 +63,14 @@ export function TalkTouchArea({ roomId, display, style, children }: PropsWithChi
     transform: [{ scale: withTiming(isDown ? 0.97 : 1, { duration: 90 }) }],
   }));
 
+  function handleScreenReaderTap() {
+    if (isListening) {
+      dispatch(toggleTalk());
+    } else {
+      dispatch(listeningStarted(roomId));
+    }
+  }
+
   return (
     <GestureDetector gesture={gesture}>
       <Animated.View
@@ -73,10 +81,10 @@ export function TalkTouchArea({ roomId, display, style, children }: PropsWithChi
         accessibilityHint={
           isListening ? 'Double-tap to start talking, and again to stop' : undefined
         }
+        // A double tap arrives as the `activate` action from TalkBack, and as a tap from VoiceOver.
         accessibilityActions={[{ name: 'activate' }]}
-        onAccessibilityAction={() =>
-          isListening ? dispatch(toggleTalk()) : dispatch(listeningStarted(roomId))
-        }
+        onAccessibilityAction={handleScreenReaderTap}
+        onAccessibilityTap={handleScreenReaderTap}
         style={[
           {
             alignItems: 'center',
