@@ -83,5 +83,11 @@
         android:name="android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE"
         android:value="Keeps the connection that delivers messages open while the user has turned on Stay connected." />
     </service>
+
+    <!-- It has the same authority as the document viewer's provider, and serves only web uploads. -->
+    <provider
+      android:name="com.reactnativecommunity.webview.RNCWebViewFileProvider"
+      android:authorities="${applicationId}.fileprovider"
+      tools:node="remove" />
   </application>
 </manifest>
