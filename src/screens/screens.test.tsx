@@ -1,0 +1,114 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { createTestRuntime, mockService } from '../../test/createTestRuntime';
+import { FakePeerConnection } from '../../test/FakePeerConnection';
+import { testRoom, testUser } from '../../test/fixtures';
+import { App } from '../app/App';
+import { routeRequested } from '../navigation/navigationSlice';
+
+const roomId = testRoom.id;
+const createdAt = '2027-01-02T09:00:00.000Z';
+const otherUser = { id: 'user-2', displayName: 'Sam', avatarUrl: null };
+
+const message = {
+  id: 'message-1',
+  clientMessageId: 'client-1',
+  roomId,
+  sequence: 1,
+  authorId: otherUser.id,
+  author: otherUser,
+  body: 'Doors open at six',
+  attachments: [],
+  mentions: [],
+  mentionNames: [],
+  reactions: [{ emoji: '👍', count: 2 }],
+  createdAt,
+};
+const poll = {
+  id: 'poll-1',
+  roomId,
+  question: 'Break now?',
+  options: ['Yes', 'No'],
+  tallies: [0, 0],
+  voteCount: 0,
+  ownOptionIndex: null,
+  createdAt,
+};
+const pin = { id: 'pin-1', creatorId: otherUser.id, label: 'Gate B', lat: 43.77, lng: 11.25 };
+
+function createResponses(mode) {
+  const createPage = items => ({ items, nextCursor: null });
+  return {
+    'GET /rooms': createPage([{ ...testRoom, mode }]),
+    [`GET /rooms/${roomId}/members`]: createPage(
+      [testUser, otherUser].map(user => ({ ...testRoom.membership, userId: user.id, user })),
+    ),
+    [`GET /rooms/${roomId}/polls`]: createPage([poll]),
+    [`GET /rooms/${roomId}/map`]: { locations: [], pins: [pin] },
+    [`GET /rooms/${roomId}/chat`]: {
+      eventId: 1,
+      snapshotStartSequence: 0,
+      messages: [message],
+      removals: [],
+      lastReadSequence: 0,
+      readPositions: [],
+    },
+  };
+}
+
+const advanceTime = () => act(() => jest.advanceTimersByTimeAsync(50));
+
+/** Jest computes no layout, and lists, the map and the talk button render only once measured. */
+function emitLayoutEvents() {
+  const nativeEvent = { layout: { x: 0, y: 0, width: 390, height: 600 } };
+  screen.root
+    .findAll(node => typeof node.type === 'string' && node.props.onLayout)
+    .forEach(node => fireEvent(node, 'layout', { nativeEvent }));
+}
+
+/** The browser preview draws a string outside <Text>, but a phone does not. */
+function findStringsOutsideText(node) {
+  if (typeof node === 'string') {
+    return [node];
+  }
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(findStringsOutsideText);
+}
+
+async function renderRoute(route, mode = 'walkie') {
+  const webRtc = mockService({ createPeerConnection: () => new FakePeerConnection() });
+  const runtime = await createTestRuntime({ webRtc }, createResponses(mode));
+  await advanceTime();
+  runtime.store.dispatch(routeRequested(route));
+  render(<App {...runtime} />);
+  await advanceTime();
+  emitLayoutEvents();
+  await advanceTime();
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+it.each([
+  ['Live', 'walkie', 'Stop listening'],
+  ['Live', 'podium', 'Not started yet'],
+  ['Live', 'conference', 'Start call'],
+  ['Chat', 'walkie', message.body],
+  ['Map', 'walkie', 'Pinned by Sam'],
+  ['Engage', 'walkie', poll.question],
+])('renders the %s tab of a %s room', async (tab, mode, expectedText) => {
+  await renderRoute({ name: 'Room', params: { roomId, screen: tab } }, mode);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(findStringsOutsideText(screen.toJSON())).toEqual([]);
+});
+
+it.each([
+  ['Home', { screen: 'Settings' }, 'Airtime today'],
+  ['CreateRoom', undefined, 'Create room'],
+  ['RoomInfo', { roomId }, otherUser.displayName],
+])('renders the %s screen', async (name, params, expectedText) => {
+  await renderRoute({ name, params });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(findStringsOutsideText(screen.toJSON())).toEqual([]);
+});

@@ -1,0 +1,59 @@
+import { render, screen } from '@testing-library/react-native';
+import { AppRegistry, NativeModules, Platform } from 'react-native';
+
+import { mockService } from './createTestRuntime';
+
+// Native code is replaced by a library's own Jest mock, or else in `NativeModules`.
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-device-info', () =>
+  require('react-native-device-info/jest/react-native-device-info-mock'),
+);
+// These create C++ objects when they are imported.
+jest.mock('react-native-vision-camera', () => ({}));
+jest.mock('react-native-vision-camera-barcode-scanner', () => ({}));
+// Sentry does nothing without a DSN, and Jest would have to compile hundreds of its files.
+jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }));
+
+const NATIVE_MODULE_NAMES = [
+  'AudioSession',
+  'Billing',
+  'RNCDatePicker',
+  'RNCGeolocation',
+  'RNCMaterialDatePicker',
+  'RNCMaterialTimePicker',
+  'RNCTimePicker',
+  'RNCWebViewModule',
+  'RNDocumentPicker',
+  'RNDocumentViewer',
+  'RNKeychainManager',
+  'RNSound',
+  'VideoEffects',
+  'WebRTCModule',
+  ...Platform.select({
+    android: ['ForegroundServiceAndroid'],
+    ios: ['LocationIOS', 'PushIOS', 'PushToTalkIOS', 'ScreenBroadcastIOS'],
+  }),
+];
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+it('launches to the sign-in screen without an error', async () => {
+  process.env.EXPO_PUBLIC_SERVER_URL = 'https://server.example';
+  for (const name of NATIVE_MODULE_NAMES) {
+    NativeModules[name] = mockService();
+  }
+  jest.spyOn(AppRegistry, 'registerComponent');
+  jest.spyOn(console, 'error');
+
+  require('../index');
+  const [, getRootComponent] = AppRegistry.registerComponent.mock.lastCall;
+  const RootComponent = getRootComponent();
+  render(<RootComponent />);
+
+  expect(await screen.findByRole('button', { name: 'Send me a code' })).toBeVisible();
+  expect(console.error).not.toHaveBeenCalled();
+});
