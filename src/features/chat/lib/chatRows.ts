@@ -16,6 +16,11 @@ export interface ChatRow {
   endsGroup: boolean;
 }
 
+/** Such a row shows no day or author, so the next row must. */
+function isNotice(entry: ChatEntry | undefined): boolean {
+  return entry !== undefined && isSent(entry) && entry.unreadableStatus === 'unavailable';
+}
+
 function areGrouped(first: ChatEntry | undefined, second: ChatEntry | undefined): boolean {
   return (
     first !== undefined &&
@@ -53,6 +58,7 @@ export function buildRows(
   // The oldest loaded row gets no heading that the next page would remove, shifting the list.
   const leadingEntry = hasOlderMessages ? entries[0] : undefined;
   return entries.map((entry, index) => {
+    const previous = entries[index - 1];
     const next = entries[index + 1];
     return createRow(
       entry,

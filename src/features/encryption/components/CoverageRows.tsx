@@ -21,7 +21,7 @@ const STATEMENTS: { icon: LucideIcon; color: ColorName; title: string; detail: s
     icon: Mic,
     color: 'warning',
     title: 'Voice and video reach the server',
-    detail: 'They’re encrypted on the way there and back. It relays them and stores none.',
+    detail: 'They’re encrypted on the way there and back. The server relays them and stores none.',
   },
   {
     icon: Eye,
@@ -60,7 +60,8 @@ export function CoverageRows() {
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  list: { gap: spacing.md, padding: spacing.lg },
-  row: { flexDirection: 'row', gap: spacing.md },
+  list: { gap: spacing.md, paddingVertical: spacing.lg, paddingLeft: spacing.sm },
+  // Aligns the text with the titles of the card's rows.
+  row: { flexDirection: 'row', gap: spacing.md + spacing.sm },
   texts: { flex: 1, gap: 2 },
 }));

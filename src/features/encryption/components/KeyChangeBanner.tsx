@@ -2,10 +2,11 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
-import { Button } from '../../../components/Button';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { useMainNavigation } from '../../../navigation/types';
+import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles } from '../../../theme/theme';
 import { useRoom } from '../../rooms/RoomContext';
 import { selectUserWithWarning } from '../encryptionSelectors';
@@ -26,46 +27,57 @@ export function KeyChangeBanner({ style }: { style?: StyleProp<ViewStyle> }) {
 
   return (
     <View role="alert" aria-live="polite" style={[styles.banner, style]}>
-      <View style={styles.row}>
-        <Icon icon={ShieldAlert} size={20} color="warning" />
-        <View style={styles.column}>
+      <Touchable
+        accessibilityHint="Opens the safety number"
+        style={styles.summary}
+        onPress={() => navigation.navigate('SafetyNumber', { roomId, user })}
+      >
+        <Icon icon={ShieldAlert} size={18} color="warning" />
+        <View style={styles.texts}>
           <Text variant="label" color="warning">
             Your safety number with {user.displayName} has changed
           </Text>
           <Text variant="caption" color="warning">
             {contact.status === 'needsApproval'
-              ? 'You had verified the old one, so nothing is sent until you accept.'
-              : 'They may have a new phone. Compare numbers to be sure.'}
+              ? 'Messages wait until you accept.'
+              : 'They may have a new phone.'}{' '}
+            Tap to compare.
           </Text>
         </View>
-      </View>
-      <View style={styles.row}>
-        <Button
-          label="Compare"
-          variant="secondary"
-          size="compact"
-          style={styles.column}
-          onPress={() => navigation.navigate('SafetyNumber', { roomId, user })}
-        />
-        <Button
-          label="Accept"
-          variant="secondary"
-          size="compact"
-          style={styles.column}
-          onPress={() => dispatch(identityReviewed(review))}
-        />
-      </View>
+      </Touchable>
+      <Touchable style={styles.action} onPress={() => dispatch(identityReviewed(review))}>
+        <Text variant="label" color="warning">
+          Accept
+        </Text>
+      </Touchable>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: spacing.sm,
-    padding: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radius.lg,
     backgroundColor: colors.warningContainer,
   },
-  row: { flexDirection: 'row', gap: spacing.sm },
-  column: { flex: 1 },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  texts: { flex: 1 },
+  action: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.warning,
+  },
 }));

@@ -27,11 +27,13 @@ export function SafetyNumberCard({ user, groups }: Props) {
   return (
     <Card style={styles.card}>
       <View style={styles.person}>
-        <Avatar profile={user} size={40} />
-        <Text variant="heading" numberOfLines={2} style={styles.name}>
-          {user.displayName}
-        </Text>
-        <TrustBadge userId={user.id} />
+        <Avatar profile={user} size={48} />
+        <View style={styles.titles}>
+          <Text variant="heading" numberOfLines={1}>
+            {user.displayName}
+          </Text>
+          <TrustBadge userId={user.id} />
+        </View>
       </View>
       <View style={styles.frame}>
         {groups ? (
@@ -66,7 +68,7 @@ export function SafetyNumberCard({ user, groups }: Props) {
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   card: { gap: spacing.lg, padding: spacing.lg },
   person: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  name: { flex: 1 },
+  titles: { flex: 1, alignItems: 'flex-start', gap: 2 },
   frame: {
     alignSelf: 'center',
     borderRadius: radius.lg + 1,

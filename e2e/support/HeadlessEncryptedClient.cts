@@ -1,0 +1,74 @@
+import { api } from '../../src/api/generated';
+import { Keyring } from '../../src/crypto/Keyring';
+import { selectMessages } from '../../src/features/chat/chatSelectors';
+import { selectIsOnline } from '../../src/features/connection/connectionSlice';
+import { documentSlice } from '../../src/features/documents/documentSlice';
+import { selectReadingContext } from '../../src/features/encryption/encryptionSelectors';
+import { toReadableMap } from '../../src/features/encryption/lib/encryptedMap';
+import { addEncryptionListeners } from '../../src/features/encryption/listeners';
+import { loadRoomKeys } from '../../src/features/encryption/roomKeyThunks';
+import { sendEncrypted } from '../../src/features/encryption/sendingThunks';
+import { sessionSlice } from '../../src/features/session/sessionSlice';
+import { nodeCryptography } from '../../test/nodeCryptography';
+import { HeadlessChatClient } from './HeadlessChatClient.cts';
+import { deriveContentKey, openEnvelope } from '../../src/crypto/envelope';
+
+/** Adds the app's encryption code. Each instance has an empty keychain, like a new phone. */
+export class HeadlessEncryptedClient extends HeadlessChatClient {
+  constructor(serverUrl, user, room) {
+    const keyring = new Keyring();
+    const keychain = new Map();
+    const secureStorage = {
+      getItem: async key => keychain.get(key) ?? null,
+      setItem: async (key, value) => void keychain.set(key, value),
+    };
+    super(serverUrl, user, room, {
+      slices: [api, documentSlice, sessionSlice],
+      dependencies: { keyring },
+      services: { cryptography: nodeCryptography, secureStorage },
+      addListeners: addEncryptionListeners,
+    });
+    this.keyring = keyring;
+    this.user = user;
+  }
+
+  isOnline() {
+    return selectIsOnline(this.store.getState());
+  }
+
+  loadKeys() {
+    return this.store.dispatch(loadRoomKeys(this.roomId));
+  }
+
+  getKeys() {
+    return this.store.getState().encryption.rooms[this.roomId];
+  }
+
+  listMessages() {
+    return selectMessages(this.store.getState(), this.roomId);
+  }
+
+  /** Tries every room key that this phone holds, whichever epoch the envelope names. */
+  canOpenEnvelope(envelope) {
+    return this.getKeys().shares.some(share => {
+      const contentKey = deriveContentKey(this.keyring.getRoomKey(this.roomId, share), envelope);
+      try {
+        return Boolean(openEnvelope(this.roomId, contentKey, envelope));
+      } catch {
+        return false;
+      }
+    });
+  }
+
+  dropPin(content) {
+    const postPin = body =>
+      this.user.post(`/rooms/${this.roomId}/encrypted-meet-pins`, body).expect(201);
+    return this.store.dispatch(sendEncrypted(this.roomId, { kind: 'pin', content }, postPin));
+  }
+
+  /** Returns the pins that were in the room when its keys last loaded. */
+  async listPins() {
+    const { body: roomMap } = await this.user.get(`/rooms/${this.roomId}/map`);
+    return toReadableMap(roomMap, selectReadingContext(this.store.getState(), this.roomId)).pins;
+  }
+}

@@ -1,0 +1,126 @@
+import { updateMessage } from '../../server/src/repositories/messages.js';
+import { test } from '../support/encryption.js';
+import { expect } from '../support/fixtures.js';
+
+const REJECTED_TEXT = 'This message couldn’t be verified.';
+
+async function sendAndWait(client, text) {
+  client.sendText(text);
+  await expect.poll(() => client.countUnsentMessages()).toBe(0);
+}
+
+/** Oldest first, as the server stores them. */
+async function listStoredMessages({ host, room }) {
+  return (await host.get(`/rooms/${room.id}/messages`)).body.items.reverse();
+}
+
+test('a removed member cannot read later messages', async ({ encryptedRoom }) => {
+  const { host, member, room, startClient } = encryptedRoom;
+  const [sender, removedClient] = [await startClient(host), await startClient(member)];
+  await sendAndWait(sender, 'Before');
+  await expect.poll(() => removedClient.listShownBodies()).toEqual(['Before']);
+
+  await host.moderateMember(room.id, 'remove', member);
+  await sendAndWait(sender, 'After');
+
+  const messages = await listStoredMessages(encryptedRoom);
+  expect(messages.map(({ body }) => removedClient.canOpenEnvelope(body))).toEqual([true, false]);
+});
+
+test('a new member sends with nobody online, and cannot read earlier messages', async ({
+  encryptedRoom,
+}) => {
+  const { host, addMember, startClient } = encryptedRoom;
+  const hostClient = await startClient(host);
+  await sendAndWait(hostClient, 'Before');
+  hostClient.realtime.stop();
+
+  const newClient = await startClient(await addMember());
+  await sendAndWait(newClient, 'After');
+
+  const messages = await listStoredMessages(encryptedRoom);
+  expect(messages.map(({ body }) => newClient.canOpenEnvelope(body))).toEqual([false, true]);
+});
+
+test('two members who rotate the key at once converge', async ({ encryptedRoom }) => {
+  const { host, member, startClient } = encryptedRoom;
+  const clients = [await startClient(host), await startClient(member)];
+  await expect.poll(() => clients.map(client => client.getKeys().members.length)).toEqual([2, 2]);
+  await expect.poll(() => clients.every(client => client.isOnline())).toBe(true);
+
+  clients.forEach((client, index) => client.sendText(`Message ${index}`));
+
+  for (const client of clients) {
+    await expect
+      .poll(() =>
+        client
+          .listMessages()
+          .map(({ body }) => body)
+          .sort(),
+      )
+      .toEqual(['Message 0', 'Message 1']);
+    expect(client.getKeys().latestEpoch).toBe(1);
+  }
+});
+
+test('a member who was offline through several rotations reads everything', async ({
+  encryptedRoom,
+  tcpProxy,
+}) => {
+  const { host, member, room, addMember, startClient } = encryptedRoom;
+  const [sender, reader] = [await startClient(host), await startClient(member, tcpProxy.url)];
+  tcpProxy.setMode('offline');
+
+  await sendAndWait(sender, 'First');
+  const visitor = await addMember();
+  await sendAndWait(await startClient(visitor), 'From a visitor');
+  await host.moderateMember(room.id, 'remove', visitor);
+  await sendAndWait(sender, 'After the removal');
+  sender.realtime.stop();
+  await sendAndWait(await startClient(host), 'From a new phone');
+  tcpProxy.setMode('online');
+
+  await expect
+    .poll(() => reader.listShownBodies())
+    .toEqual(['First', 'From a visitor', 'After the removal', 'From a new phone']);
+  expect(reader.getKeys().latestEpoch).toBe(4);
+});
+
+test('tampered, replayed and re-attributed envelopes are rejected', async ({
+  encryptedRoom,
+  server,
+}) => {
+  const { host, member, startClient } = encryptedRoom;
+  const [sender, reader] = [await startClient(host), await startClient(member)];
+  reader.realtime.stop();
+  for (const text of ['Intact', 'Tampered', 'Replayed', 'Re-attributed']) {
+    await sendAndWait(sender, text);
+  }
+  const [intact, tampered, replayed, reattributed] = await listStoredMessages(encryptedRoom);
+  const getCiphertext = ({ body }) => body.split('.')[4];
+
+  await updateMessage(server.db, tampered.id, {
+    body: tampered.body.replace(getCiphertext(tampered), getCiphertext(intact)),
+  });
+  await updateMessage(server.db, replayed.id, { body: intact.body });
+  await updateMessage(server.db, reattributed.id, { authorId: member.id });
+  reader.realtime.start(member.token);
+
+  await expect
+    .poll(() => reader.listShownBodies())
+    .toEqual(['Intact', REJECTED_TEXT, REJECTED_TEXT, REJECTED_TEXT]);
+});
+
+test('a new member sees the meet pin while its creator is offline', async ({ encryptedRoom }) => {
+  const { host, member, addMember, startClient } = encryptedRoom;
+  await startClient(member);
+  const creator = await startClient(host);
+  await creator.dropPin({ lat: 43.77, lng: 11.25, label: 'Gate B' });
+  creator.realtime.stop();
+
+  const newClient = await startClient(await addMember());
+
+  await expect
+    .poll(() => newClient.listPins())
+    .toMatchObject([{ label: 'Gate B', creatorId: host.id }]);
+});
