@@ -14,7 +14,7 @@ interface ClusterEvents extends ClusterMessages {
   connectionLost: [];
 }
 
-/** Carries messages between the server instances that share a database. See docs/deployment.md. */
+/** Carries messages between the server instances that share a database. See docs/cluster.md. */
 export class ClusterBus extends EventEmitter<ClusterEvents> {
   #session: ClusterSession;
   #reconnectTimer: NodeJS.Timeout | undefined;
