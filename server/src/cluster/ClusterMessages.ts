@@ -7,6 +7,7 @@ import type { ClientEvent, ServerEvent } from '../schemas/events.js';
 export interface RoomCommands {
   handleClientEvent(roomId: string, userId: string, event: ClientEvent): Promise<void> | void;
   emitDomainEvent(roomId: string, name: keyof DomainEvents, args: unknown[]): void;
+  applyBroadcastEnd(roomId: string): void;
   leaveAudio(roomId: string, userId: string): Promise<void>;
   listListenerIds(roomId: string): Promise<string[]>;
   publishRoomState(roomId: string): void;

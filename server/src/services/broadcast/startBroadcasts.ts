@@ -4,7 +4,6 @@ import type { ServerContext } from '../../context.js';
 import { endVacantBroadcasts, markStagesOccupied } from '../../repositories/broadcasts.js';
 import { queueRoomTask } from '../live/roomLifecycle.js';
 import { removeHands } from './hands.js';
-import { applyBroadcastState } from './stage.js';
 
 const VACANCY_CHECK_INTERVAL_MS = 60_000;
 const VACANCY_TIMEOUT_MINUTES = 10;
@@ -18,7 +17,7 @@ async function checkVacancy(context: ServerContext): Promise<void> {
   await markStagesOccupied(db, occupiedRoomIds, clock.now());
   const cutoff = subMinutes(clock.now(), VACANCY_TIMEOUT_MINUTES);
   for (const roomId of await endVacantBroadcasts(db, cutoff)) {
-    queueRoomTask(context, roomId, () => applyBroadcastState(context, roomId, 'ended'));
+    await context.roomRouter.runCommand('applyBroadcastEnd', roomId);
   }
 }
 
