@@ -1,0 +1,154 @@
+import { createTestRuntime, mockService } from '../../../test/createTestRuntime';
+import { FakeWebSocket } from '../../../test/FakeWebSocket';
+import { FakePeerConnection } from '../../../test/FakePeerConnection';
+import { testRoom, testUser } from '../../../test/fixtures';
+import { api } from '../../api/generated';
+import { selectDocument } from '../documents/documentSlice';
+import { drawSegment } from '../documents/inkThunks';
+import { listeningStarted, listeningStopped } from '../live/liveSlice';
+import { roomsLoaded } from '../rooms/roomsSlice';
+
+const roomId = testRoom.id;
+const page = { roomId, documentId: 'document-1', pageIndex: 0 };
+const segment = { strokeId: 'stroke-1', color: 'blue', offset: 0, points: [{ x: 0.5, y: 0.5 }] };
+const documentEvent = {
+  type: 'doc.state',
+  document: {
+    id: page.documentId,
+    file: { url: '/media/document-1', name: 'Plan.pdf' },
+    pageCount: 2,
+    pageIndex: 0,
+    strokes: [],
+  },
+};
+const splashEvent = { type: 'stage.splash', splash: { kind: 'opening', remainingMs: 4000 } };
+
+beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
+afterEach(() => jest.useRealTimers());
+
+async function enterBroadcast(roomFields = {}) {
+  const sound = { play: jest.fn(), setVolume: jest.fn(), release: jest.fn() };
+  const { store, dependencies } = await createTestRuntime({
+    soundPlayer: { loadSound: async () => sound },
+    webRtc: mockService({
+      createPeerConnection: () => new FakePeerConnection(),
+      listVideoDecoders: () => [],
+    }),
+  });
+  const membership = { ...testRoom.membership, role: 'listener' };
+  store.dispatch(
+    roomsLoaded([
+      {
+        ...testRoom,
+        mode: 'podium',
+        state: 'live',
+        membership,
+        permissions: ['view'],
+        ...roomFields,
+      },
+    ]),
+  );
+  store.dispatch(listeningStarted(roomId));
+  await jest.advanceTimersByTimeAsync(0);
+
+  async function receiveEvent(event) {
+    FakeWebSocket.getLatest().receive({ roomId, ...event });
+    await jest.advanceTimersByTimeAsync(0);
+  }
+
+  function countRequests(path) {
+    return dependencies.http.request.mock.calls.filter(([{ url }]) => url === path).length;
+  }
+
+  return { ...dependencies, store, sound, receiveEvent, countRequests };
+}
+
+describe('documents', () => {
+  it('does not repeat ink when the server sends it back to its author', async () => {
+    const { receiveEvent, store } = await enterBroadcast();
+    await receiveEvent(documentEvent);
+
+    void store.dispatch(drawSegment(page, testUser.id, segment));
+    await receiveEvent({ type: 'doc.ink', ...page, authorId: testUser.id, segment });
+
+    expect(selectDocument(store.getState()).strokes).toMatchObject([{ points: segment.points }]);
+  });
+
+  it('ignores ink for another page', async () => {
+    const { receiveEvent, store } = await enterBroadcast();
+    await receiveEvent(documentEvent);
+
+    await receiveEvent({ type: 'doc.ink', ...page, pageIndex: 1, authorId: 'user-2', segment });
+
+    expect(selectDocument(store.getState()).strokes).toEqual([]);
+  });
+
+  it('repeats a failed download after reconnecting', async () => {
+    const { receiveEvent, services } = await enterBroadcast();
+    services.fileStore.downloadFile.mockRejectedValueOnce(new Error('Network request failed'));
+    await receiveEvent(documentEvent);
+
+    await receiveEvent({ type: 'connection.ready', serverTime: new Date().toISOString() });
+
+    expect(services.fileStore.downloadFile).toHaveBeenCalledTimes(2);
+  });
+
+  it("deletes the phone's copy on leaving", async () => {
+    const { receiveEvent, services, store } = await enterBroadcast();
+    await receiveEvent(documentEvent);
+
+    store.dispatch(listeningStopped());
+
+    expect(services.fileStore.deleteFile).toHaveBeenCalledWith(page.documentId);
+  });
+});
+
+describe('splash music', () => {
+  it('does not restart when the splash is announced again', async () => {
+    const { receiveEvent, sound } = await enterBroadcast();
+
+    await receiveEvent(splashEvent);
+    await receiveEvent(splashEvent);
+
+    expect(sound.play).toHaveBeenCalledTimes(1);
+  });
+
+  it('stops after the remaining time', async () => {
+    const { receiveEvent, sound } = await enterBroadcast();
+    await receiveEvent(splashEvent);
+    expect(sound.release).not.toHaveBeenCalled();
+
+    await jest.advanceTimersByTimeAsync(4200);
+
+    expect(sound.release).toHaveBeenCalled();
+  });
+});
+
+describe('a listener', () => {
+  it.each([
+    ['refetches', 100, 1],
+    ['does not refetch', 5000, 0],
+  ])(
+    '%s member lists when a room reaches %i members',
+    async (_title, memberCount, expectedCount) => {
+      const { receiveEvent } = await enterBroadcast();
+      const invalidateTags = jest.spyOn(api.util, 'invalidateTags').mockClear();
+
+      await receiveEvent({ type: 'members.changed', memberCount });
+
+      expect(invalidateTags).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
+
+  it('in a large audience fetches a changed room once, after a delay', async () => {
+    const { countRequests, receiveEvent } = await enterBroadcast({ memberCount: 5000 });
+    jest.spyOn(Math, 'random').mockReturnValueOnce(0.5);
+
+    await receiveEvent({ type: 'room.updated' });
+    await receiveEvent({ type: 'room.updated' });
+    expect(countRequests(`/rooms/${roomId}`)).toBe(0);
+
+    await jest.advanceTimersByTimeAsync(10_000);
+    expect(countRequests(`/rooms/${roomId}`)).toBe(1);
+  });
+});
