@@ -1,7 +1,9 @@
 import type { KeyValueStorage } from '../../../platform/storage';
-import { type RoomChat, trimHistory } from './roomChat';
+import { EMPTY_ROOM_CHAT, type RoomChat, trimHistory } from './roomChat';
 
 const INDEX_KEY = 'v1:chat';
+/** Android cannot read a value over 2 MB, and a UTF-16 code unit takes up to 3 bytes. */
+const MAX_JSON_LENGTH = 650_000;
 
 type Chats = Record<string, RoomChat>;
 
@@ -9,6 +11,7 @@ function getRoomKey(roomId: string): string {
   return `${INDEX_KEY}:${roomId}`;
 }
 
+/** An oversized chat is stored as one that has not loaded, so the next launch fetches it. */
 function serializeChat(chat: RoomChat): string {
   const storedChat: RoomChat = {
     ...trimHistory(chat),
@@ -16,13 +19,11 @@ function serializeChat(chat: RoomChat): string {
     isStale: true,
     syncErrorCode: null,
   };
-  return JSON.stringify(storedChat);
+  const json = JSON.stringify(storedChat);
+  return json.length <= MAX_JSON_LENGTH ? json : JSON.stringify(EMPTY_ROOM_CHAT);
 }
 
-/**
- * Stores the recent messages of each room under a key of its own. A new message then rewrites one
- * room, and no value nears the 2 MB that Android can read.
- */
+/** Stores each room's recent messages under a key of its own, so a new message rewrites one room. */
 export class ChatCache {
   private savedChats: Chats = {};
 
