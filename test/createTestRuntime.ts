@@ -44,6 +44,7 @@ export async function createTestRuntime(
     { serverUrl: 'https://server.example' },
     addDefaults<PlatformServices>(
       {
+        audioPlayer: { Player: () => null, IdlePlayer: () => null },
         notificationDisplay: new TestNotificationDisplay(),
         cryptography: nodeCryptography,
         secureStorage: createMemoryStorage({ sessionToken: 'session-token' }),

@@ -59,4 +59,4 @@ function Player({
   );
 }
 
-export const browserAudioPlayer: AudioPlayer = { Player };
+export const browserAudioPlayer: AudioPlayer = { Player, IdlePlayer: () => null };

@@ -1,3 +1,4 @@
+import { RoomAudioGuard } from '../features/recordings/components/RoomAudioGuard';
 import { Toast } from '../features/toast/Toast';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { AppProviders } from './AppProviders';
@@ -10,6 +11,7 @@ export function App({ store, dependencies }: Runtime) {
       <ErrorBoundary onError={dependencies.services.crashReporter.reportError}>
         <RootNavigator />
         <Toast />
+        <RoomAudioGuard />
       </ErrorBoundary>
     </AppProviders>
   );

@@ -22,4 +22,6 @@ export interface AudioPlayerProps {
 export interface AudioPlayer {
   /** Streams `source` while it is mounted, and draws nothing. */
   Player: ComponentType<AudioPlayerProps>;
+  /** While this is mounted, a `Player` that unmounts leaves the audio session active. */
+  IdlePlayer: ComponentType;
 }

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useRef } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import Video, { type VideoRef } from 'react-native-video';
 
 import type { AudioPlayer, AudioPlayerProps } from '../audioPlayer';
@@ -40,6 +40,11 @@ function Player({
   );
 }
 
-export const nativeAudioPlayer: AudioPlayer = { Player };
+/** On iOS, react-native-video deactivates the audio session when its last view unmounts, whatever its settings. */
+function IdlePlayer() {
+  return Platform.OS === 'ios' ? <Video paused style={styles.hidden} /> : null;
+}
+
+export const nativeAudioPlayer: AudioPlayer = { Player, IdlePlayer };
 
 const styles = StyleSheet.create({ hidden: { position: 'absolute', width: 0, height: 0 } });

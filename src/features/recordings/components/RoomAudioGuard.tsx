@@ -1,0 +1,9 @@
+import { useDependencies } from '../../../app/dependencies';
+import { useAppSelector } from '../../../app/redux';
+import { selectAudibleRoomId } from '../../live/liveSlice';
+
+/** Keeps the audible room from falling silent when the user closes a recording. */
+export function RoomAudioGuard() {
+  const { IdlePlayer } = useDependencies().services.audioPlayer;
+  return useAppSelector(selectAudibleRoomId) ? <IdlePlayer /> : null;
+}
