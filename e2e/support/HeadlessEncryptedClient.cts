@@ -1,4 +1,5 @@
 import { api } from '../../src/api/generated';
+import { deriveContentKey, openEnvelope } from '../../src/crypto/envelope';
 import { Keyring } from '../../src/crypto/Keyring';
 import { selectMessages } from '../../src/features/chat/chatSelectors';
 import { selectIsOnline } from '../../src/features/connection/connectionSlice';
@@ -11,7 +12,6 @@ import { sendEncrypted } from '../../src/features/encryption/sendingThunks';
 import { sessionSlice } from '../../src/features/session/sessionSlice';
 import { nodeCryptography } from '../../test/nodeCryptography';
 import { HeadlessChatClient } from './HeadlessChatClient.cts';
-import { deriveContentKey, openEnvelope } from '../../src/crypto/envelope';
 
 /** Adds the app's encryption code. Each instance has an empty keychain, like a new phone. */
 export class HeadlessEncryptedClient extends HeadlessChatClient {

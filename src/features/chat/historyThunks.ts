@@ -3,6 +3,8 @@ import type { ChatSync, ListMessagesApiArg, Message, MessagePage } from '../../a
 import type { HttpClient } from '../../api/HttpClient';
 import type { AppThunk } from '../../app/redux';
 import { selectIsBlocked } from '../blocks/blocksSlice';
+import { selectReadingContext } from '../encryption/encryptionSelectors';
+import { limitOlderPage } from '../encryption/lib/encryptedMessages';
 import {
   adjacentPageLoaded,
   selectRoomChat,
@@ -42,7 +44,9 @@ export function loadVisiblePage(roomId: string, direction: PageDirection): AppTh
     if (fromSequence === null) {
       return;
     }
-    const page = await fetchPage(http, { roomId, direction, fromSequence });
+    const response = await fetchPage(http, { roomId, direction, fromSequence });
+    const readingContext = selectReadingContext(getState(), roomId);
+    const page = direction === 'older' ? limitOlderPage(response, readingContext) : response;
     dispatch(adjacentPageLoaded({ roomId, direction, fromSequence, page }));
     if (page.items.every(({ authorId }) => selectIsBlocked(getState(), authorId ?? ''))) {
       await dispatch(loadVisiblePage(roomId, direction));

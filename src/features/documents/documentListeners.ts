@@ -15,10 +15,11 @@ export function addDocumentListeners(startListening: StartListening): void {
       downloadRetried.match(action) ||
       hasDocumentChanged(action, ...states) ||
       hasReadabilityChanged(action, ...states),
-    async effect(_action, { cancelActiveListeners, dispatch, getState, pause, signal }) {
-      cancelActiveListeners();
-      const stageDocument = selectDocument(getState());
-      const source = selectDocumentSource(getState());
+    async effect(_action, listenerApi) {
+      const { dispatch, signal } = listenerApi;
+      listenerApi.cancelActiveListeners();
+      const stageDocument = selectDocument(listenerApi.getState());
+      const source = selectDocumentSource(listenerApi.getState());
       if (!stageDocument || typeof source !== 'object') {
         return;
       }
@@ -27,7 +28,7 @@ export function addDocumentListeners(startListening: StartListening): void {
           dispatch(downloadChanged({ status: 'loading', progress }));
         }
       }
-      const file = await pause(
+      const file = await listenerApi.pause(
         dispatch(loadDocument({ ...stageDocument, file: source }, { signal, onProgress })).catch(
           () => null,
         ),
@@ -46,9 +47,9 @@ export function addDocumentListeners(startListening: StartListening): void {
     },
   });
 
-  listenToEvent(startListening, 'connection.ready', (_event, { dispatch, getState }) => {
-    if (getState().document.download.status === 'failed') {
-      dispatch(downloadRetried());
+  listenToEvent(startListening, 'connection.ready', (_event, listenerApi) => {
+    if (listenerApi.getState().document.download.status === 'failed') {
+      listenerApi.dispatch(downloadRetried());
     }
   });
 }

@@ -58,11 +58,11 @@ export function buildRows(
   // The oldest loaded row gets no heading that the next page would remove, shifting the list.
   const leadingEntry = hasOlderMessages ? entries[0] : undefined;
   return entries.map((entry, index) => {
-    const previous = entries[index - 1];
+    const previous = entries[index - 1] ?? leadingEntry;
     const next = entries[index + 1];
     return createRow(
       entry,
-      entries[index - 1] ?? leadingEntry,
+      isNotice(previous) ? undefined : previous,
       next === firstUnread ? undefined : next,
       entry.authorId === userId,
       entry === firstUnread,

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
+import { Button } from '../../../components/Button';
+import { makeStyles } from '../../../theme/theme';
 import { selectRoomChat } from '../../chat/chatSlice';
-import { PagingIndicator } from '../../chat/components/PagingIndicator';
 import { loadVisiblePage } from '../../chat/historyThunks';
 import { getPageBoundary } from '../../chat/lib/historyPages';
 import { useRoom } from '../../rooms/RoomContext';
@@ -12,6 +13,7 @@ const PAGE_COUNT_PER_PRESS = 10;
 
 /** The server cannot search ciphertext, so a search reaches further by loading more history. */
 export function EarlierHistoryButton() {
+  const styles = useStyles();
   const dispatch = useAppDispatch();
   const { showError } = useToast();
   const roomId = useRoom().id;
@@ -32,12 +34,21 @@ export function EarlierHistoryButton() {
     setIsLoading(false);
   }
 
+  if (!hasMore) {
+    return null;
+  }
   return (
-    <PagingIndicator
+    <Button
       label="Search earlier messages"
-      hasMore={hasMore}
+      variant="secondary"
+      size="compact"
       isLoading={isLoading}
-      loadPage={() => void loadPages()}
+      style={styles.button}
+      onPress={loadPages}
     />
   );
 }
+
+const useStyles = makeStyles(({ spacing }) => ({
+  button: { alignSelf: 'center', marginBottom: spacing.sm },
+}));

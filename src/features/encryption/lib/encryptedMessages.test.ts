@@ -1,7 +1,7 @@
 import { validateAssistantUse } from './assistantRefusal';
 import { recordIdentities } from './contacts';
 import { toReadableMap } from './encryptedMap';
-import { decryptMessages } from './encryptedMessages';
+import { decryptMessages, limitOlderPage } from './encryptedMessages';
 
 const SENT_AT = '2027-01-09T08:00:00.000Z';
 const ENVELOPE = 'sq1.2.opened';
@@ -112,6 +112,15 @@ describe('a message', () => {
 
     expect(message.attachments).toMatchObject([{ url: '/media/1', name: 'afdp.exe' }]);
   });
+});
+
+test.each([
+  ['ends at a message from before the join', 'sq1.1.older', null],
+  ['continues after a readable message', ENVELOPE, 'cursor'],
+])('paging %s', (_description, body, expectedCursor) => {
+  const page = { items: [{ body }], nextCursor: 'cursor' };
+
+  expect(limitOlderPage(page, createContext()).nextCursor).toBe(expectedCursor);
 });
 
 describe('the map', () => {

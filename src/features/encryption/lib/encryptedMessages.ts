@@ -1,10 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import type { Message, Quote } from '../../../api/generated';
+import type { Message, MessagePage, Quote } from '../../../api/generated';
 import type { OpenedEnvelope } from '../../../crypto/envelope';
 import { type FileDescriptor, parseEncryptedFile } from './encryptedFiles';
 import {
   hasFields,
+  precedesOwnKeys,
   readEnvelope,
   type ReadingContext,
   type UnreadableStatus,
@@ -97,6 +98,14 @@ function readMessage(context: ReadingContext, message: Message, seenIds: Set<str
   }
   seenIds.add(id);
   return reading;
+}
+
+/** Ends the history at the first page of older messages that reaches past this phone's keys. */
+export function limitOlderPage(page: MessagePage, context: ReadingContext | null): MessagePage {
+  const oldestBody = page.items.at(-1)?.body ?? '';
+  return context?.keys && precedesOwnKeys(context.keys, oldestBody)
+    ? { ...page, nextCursor: null }
+    : page;
 }
 
 /** Of each run of unavailable messages only the last remains, to carry one explanation. */

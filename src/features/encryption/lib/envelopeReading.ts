@@ -38,6 +38,11 @@ export function findKeySource(keys: StoredRoomKeys, envelope: string): KeySource
   return grantShare ? { share: grantShare, grant } : undefined;
 }
 
+/** Returns whether `envelope` is older than every key that this phone has or will get. */
+export function precedesOwnKeys(keys: StoredRoomKeys, envelope: string): boolean {
+  return (readEpoch(envelope) ?? Infinity) < (keys.shares[0]?.epoch ?? keys.latestEpoch + 1);
+}
+
 /** Returns the payload if `envelope` is what the server says it is. */
 export function readEnvelope(
   { keys, openedEnvelopes, contacts }: ReadingContext,

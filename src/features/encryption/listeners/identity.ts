@@ -19,8 +19,9 @@ export function addIdentityListeners(startListening: StartListening): void {
   // Cached messages open without a connection.
   startListening({
     predicate: matchChange(selectSignedInUserId),
-    async effect(_action, { dispatch, extra, getState }) {
-      if (selectSignedInUserId(getState())) {
+    async effect(_action, listenerApi) {
+      const { dispatch, extra } = listenerApi;
+      if (selectSignedInUserId(listenerApi.getState())) {
         await dispatch(loadIdentity()).catch(rethrowUnexpectedError);
       } else {
         extra.keyring.setIdentity(null);
