@@ -13,6 +13,8 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 const CASING = 'snake_case';
 const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** The default page cost assumes a spinning disk, and scans 20,000 users to join 100 members. */
+const SESSION_OPTIONS = '-c random_page_cost=1.1';
 
 export function createPool(databaseUrl: string, logger: Logger) {
   const sockets = new Set<Socket>();
@@ -20,6 +22,7 @@ export function createPool(databaseUrl: string, logger: Logger) {
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    options: SESSION_OPTIONS,
     stream() {
       const socket = new Socket();
       sockets.add(socket);

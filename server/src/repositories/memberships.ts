@@ -1,8 +1,8 @@
-import { and, count, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, type Column, count, eq, inArray, ne, notInArray, type SQL, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { matchName } from '../db/nameSearch.js';
-import { type MembershipRow, memberships } from '../db/tables/rooms.js';
+import { type MembershipRow, memberships, membershipStatus } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import type { MembershipStatus, MemberSortKey, Role } from '../schemas/members.js';
 import { profileColumns } from './users.js';
@@ -11,6 +11,16 @@ const isActive = eq(memberships.status, 'active');
 
 function isMembershipOf(roomId: string, userId: string) {
   return and(eq(memberships.roomId, roomId), eq(memberships.userId, userId));
+}
+
+/** Omits the rows of former members. They are few, so this costs less than a join of the active. */
+export function excludeInactiveMembers(db: Database, roomId: string, userId: Column): SQL {
+  const statuses = membershipStatus.enumValues.filter(status => status !== 'active');
+  const inactiveUserIds = db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(and(eq(memberships.roomId, roomId), inArray(memberships.status, statuses)));
+  return notInArray(userId, inactiveUserIds);
 }
 
 export async function findMembership(

@@ -2,15 +2,16 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { polls, quizScores, votes } from '../db/tables/polls.js';
-import { memberships } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import type { LeaderboardEntry } from '../schemas/polls.js';
+import { excludeInactiveMembers } from './memberships.js';
 import { profileColumns } from './users.js';
 
 const rankOrder = sql`-${quizScores.score}, ${quizScores.totalAnsweredMs}, ${quizScores.userId}`;
 
-const isOfActiveMember = sql`(${quizScores.roomId}, ${quizScores.userId}) in (
-  select room_id, user_id from ${memberships} where status = 'active')`;
+function isRankedIn(db: Database, roomId: string) {
+  return and(eq(quizScores.roomId, roomId), excludeInactiveMembers(db, roomId, quizScores.userId));
+}
 
 function isScoredQuizOf(roomId: string) {
   return and(eq(polls.roomId, roomId), eq(polls.isScored, true));
@@ -60,10 +61,7 @@ export async function listTopEntries(
   roomId: string,
   limit: number,
 ): Promise<LeaderboardEntry[]> {
-  const rows = await selectScores(db)
-    .where(and(eq(quizScores.roomId, roomId), isOfActiveMember))
-    .orderBy(rankOrder)
-    .limit(limit);
+  const rows = await selectScores(db).where(isRankedIn(db, roomId)).orderBy(rankOrder).limit(limit);
   return rows.map((row, index) => ({ ...row, rank: index + 1 }));
 }
 
@@ -78,6 +76,6 @@ export async function findEntry(
     return undefined;
   }
   const ranksHigher = sql`(${rankOrder}) < (${-row.score}, ${row.totalAnsweredMs}, ${userId})`;
-  const higherCount = await db.$count(quizScores, and(isInRoom, isOfActiveMember, ranksHigher));
+  const higherCount = await db.$count(quizScores, and(isRankedIn(db, roomId), ranksHigher));
   return { ...row, rank: higherCount + 1 };
 }

@@ -1,24 +1,18 @@
-import { and, count, eq, inArray, notInArray, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
-import { memberships, membershipStatus } from '../db/tables/rooms.js';
 import { rsvps } from '../db/tables/scheduledEvents.js';
 import { users } from '../db/tables/users.js';
 import type { Rsvp, RsvpSortKey } from '../schemas/scheduledEvents.js';
+import { excludeInactiveMembers } from './memberships.js';
 import { profileColumns } from './users.js';
 
-const INACTIVE_STATUSES = membershipStatus.enumValues.filter(status => status !== 'active');
-
-/** A subquery without the answers of former members, who are far fewer than the active ones. */
+/** A subquery without the answers of users who are no longer in the room. */
 function selectActiveRsvps(db: Database, roomId: string, eventIds: string[]) {
-  const inactiveUserIds = db
-    .select({ userId: memberships.userId })
-    .from(memberships)
-    .where(and(eq(memberships.roomId, roomId), inArray(memberships.status, INACTIVE_STATUSES)));
   return db
     .select()
     .from(rsvps)
-    .where(and(inArray(rsvps.eventId, eventIds), notInArray(rsvps.userId, inactiveUserIds)))
+    .where(and(inArray(rsvps.eventId, eventIds), excludeInactiveMembers(db, roomId, rsvps.userId)))
     .as('active_rsvps');
 }
 
