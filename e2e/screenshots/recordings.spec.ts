@@ -76,8 +76,8 @@ test('recordings', async ({ aiServer, openPhone, page, server }) => {
   await captureWithText('Chapter 2 of 4', 'transcript');
   await phone.openTab('Chapters');
   await phone.getButton('Language, Original').click();
-  await captureWithText('Español', 'languages');
-  await phone.getText('Español').click();
+  await captureWithText('Spanish · Español', 'languages');
+  await phone.getText('Spanish · Español').click();
   await captureWithText('The translation failed.', 'chapters');
 
   await phone.getButton('Share recording').click();
