@@ -1,6 +1,6 @@
 import { createTestRuntime, mockService } from '../../../test/createTestRuntime';
-import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { FakePeerConnection } from '../../../test/FakePeerConnection';
+import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
 import { api } from '../../api/generated';
 import { selectDocument } from '../documents/documentSlice';
