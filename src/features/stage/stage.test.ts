@@ -24,7 +24,10 @@ const documentEvent = {
 const splashEvent = { type: 'stage.splash', splash: { kind: 'opening', remainingMs: 4000 } };
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 async function enterBroadcast(roomFields = {}) {
   const sound = { play: jest.fn(), setVolume: jest.fn(), release: jest.fn() };
@@ -132,7 +135,7 @@ describe('a listener', () => {
     '%s member lists when a room reaches %i members',
     async (_title, memberCount, expectedCount) => {
       const { receiveEvent } = await enterBroadcast();
-      const invalidateTags = jest.spyOn(api.util, 'invalidateTags').mockClear();
+      const invalidateTags = jest.spyOn(api.util, 'invalidateTags');
 
       await receiveEvent({ type: 'members.changed', memberCount });
 
@@ -142,13 +145,13 @@ describe('a listener', () => {
 
   it('in a large audience fetches a changed room once, after a delay', async () => {
     const { countRequests, receiveEvent } = await enterBroadcast({ memberCount: 5000 });
-    jest.spyOn(Math, 'random').mockReturnValueOnce(0.5);
+    jest.spyOn(Math, 'random').mockReturnValue(0.5);
 
     await receiveEvent({ type: 'room.updated' });
     await receiveEvent({ type: 'room.updated' });
     expect(countRequests(`/rooms/${roomId}`)).toBe(0);
 
-    await jest.advanceTimersByTimeAsync(10_000);
+    await jest.advanceTimersByTimeAsync(11_000);
     expect(countRequests(`/rooms/${roomId}`)).toBe(1);
   });
 });

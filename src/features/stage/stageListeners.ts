@@ -21,20 +21,27 @@ function selectIsOnStage(state: RootState): boolean | undefined {
 export function addStageListeners(startListening: StartListening): void {
   startListening({
     predicate: hasRoomChanged,
-    effect(_action, { dispatch, extra: { realtime }, getState }) {
-      const { roomId: previousRoomId, isHandRaised } = getState().stage;
+    effect(_action, listenerApi) {
+      const {
+        dispatch,
+        extra: { realtime },
+      } = listenerApi;
+      const { roomId: previousRoomId, isHandRaised } = listenerApi.getState().stage;
       if (previousRoomId && isHandRaised) {
         realtime.send({ type: 'hand.lower', roomId: previousRoomId });
       }
-      dispatch(stageRoomChanged(selectStageRoom(getState())?.id ?? null));
+      dispatch(stageRoomChanged(selectStageRoom(listenerApi.getState())?.id ?? null));
     },
   });
 
   startListening({
     predicate: matchChange(selectSyncKey),
-    effect(_action, { extra: { realtime }, getState }) {
-      const roomId = selectStageRoom(getState())?.id;
-      if (roomId && selectIsOnline(getState())) {
+    effect(_action, listenerApi) {
+      const {
+        extra: { realtime },
+      } = listenerApi;
+      const roomId = selectStageRoom(listenerApi.getState())?.id;
+      if (roomId && selectIsOnline(listenerApi.getState())) {
         realtime.send({ type: 'stage.sync', roomId });
         realtime.send({ type: 'doc.sync', roomId });
       }
@@ -43,8 +50,9 @@ export function addStageListeners(startListening: StartListening): void {
 
   startListening({
     predicate: (...args) => matchChange(selectIsOnStage)(...args) && !hasRoomChanged(...args),
-    effect(_action, { dispatch, getState }) {
-      const message = selectIsOnStage(getState())
+    effect(_action, listenerApi) {
+      const { dispatch } = listenerApi;
+      const message = selectIsOnStage(listenerApi.getState())
         ? 'You’re on stage. Unmute when you’re ready.'
         : 'You’re back in the audience.';
       dispatch(toastShown(message));

@@ -22,7 +22,7 @@ const WAVEFORM_PATH = Array.from({ length: BAR_COUNT }, (_, index) => {
   const position = index / (BAR_COUNT - 1);
   const height =
     6 + 46 * Math.sin(Math.PI * position) ** 2 * (0.35 + 0.65 * Math.cos(index * 1.1) ** 2);
-  return `M${position * SIZE} ${SIZE}v${-height.toFixed(1)}`;
+  return `M${position * SIZE} ${SIZE}v-${height.toFixed(1)}`;
 }).join('');
 
 /** A signal that spreads from the horizon. Fills its parent. */
