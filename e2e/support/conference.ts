@@ -53,15 +53,15 @@ export const test = baseTest.extend({
       return phone;
     }
 
-    /** Joins from Node, with a camera if `clip` is given. */
-    async function addParticipant(displayName, clip) {
+    /** Joins from Node, sending video if `clip` is given. */
+    async function addParticipant(displayName, clip, kind = 'camera') {
       const user = await addMember(displayName);
       const participant = await joinCall(user, room.id, { collectPackets: false });
       connections.push(participant);
       if (clip) {
         const camera = new ReplayCamera(clip, participant.socket);
         connections.push(camera);
-        await publishVideo(participant, 'camera', camera);
+        await publishVideo(participant, kind, camera);
       }
       return participant;
     }

@@ -170,3 +170,27 @@ test('other screens show an open microphone and lead back to the call', async ({
 
   await expect(phone.getButton('Unmute')).toBeVisible();
 });
+
+test('a shared screen zooms on a double tap and then pans', async ({
+  browser,
+  conference,
+  previewUrl,
+}) => {
+  const clip = await recordClip(browser, previewUrl, { colorName: 'olive', durationSec: 1 });
+  await conference.addParticipant('Maya', clip, 'screen');
+  const phone = await conference.join(conference.host, { permissions: [] });
+  const screen = phone.getByRole('img', 'Maya’s screen');
+  const getVideoBox = () => screen.locator('video').boundingBox();
+  await phone.getButton('Enlarge screen').click();
+  await expectVideo(screen, 'olive');
+  const { width } = await getVideoBox();
+
+  await screen.dblclick();
+  await expect.poll(async () => (await getVideoBox()).width).toBeCloseTo(2.5 * width, 0);
+  const { x } = await getVideoBox();
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(40, 400, { steps: 8 });
+  await phone.page.mouse.up();
+
+  await expect.poll(async () => (await getVideoBox()).x).toBeLessThan(x - 50);
+});
