@@ -24,6 +24,10 @@ for (const { serverUrl, id, email, token } of users) {
   participants.push(participant);
 }
 
+// Unwatched cameras pause, so the other groups join an idle relay.
+process.send('joined');
+await once(process, 'message');
+
 const audioFrames = Array(AUDIO_DURATION_SEC).fill(encodeTone(400, 1000)).flat();
 for (const [index, participant] of participants.entries()) {
   const watched = [...participants, ...participants].slice(index + 1, index + 1 + WATCHED_COUNT);
@@ -31,4 +35,3 @@ for (const [index, participant] of participants.entries()) {
   const levelDbov = index < speakerCount ? SPEECH_DBOV : ROOM_NOISE_DBOV;
   void participant.media.playFrames(audioFrames, { levelDbov });
 }
-process.send('ready');
