@@ -5,6 +5,7 @@ import { signInCodes } from '../db/tables/auth.js';
 import { files } from '../db/tables/files.js';
 import { meetPins } from '../db/tables/map.js';
 import { messages } from '../db/tables/messages.js';
+import { questions } from '../db/tables/questions.js';
 import { type MembershipRow, memberships, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 
@@ -27,6 +28,13 @@ export function listMeetPinKeys(db: Database, userId: string) {
     .select({ roomId: meetPins.roomId, pinId: meetPins.id })
     .from(meetPins)
     .where(eq(meetPins.creatorId, userId));
+}
+
+export function listQuestionKeys(db: Database, userId: string) {
+  return db
+    .select({ roomId: questions.roomId, questionId: questions.id })
+    .from(questions)
+    .where(eq(questions.authorId, userId));
 }
 
 export function listMentioningMessages(db: Database, userId: string) {

@@ -64,27 +64,22 @@ export function listRoomAccess(
 }
 
 /** Locks the room until the transaction ends, which serializes capacity checks. */
-export async function lockRoom(db: Database, roomId: string): Promise<OwnedRoom | undefined> {
-  const [room] = await db.select().from(rooms).where(eq(rooms.id, roomId)).for('no key update');
-  if (!room) {
-    return undefined;
-  }
-  const owner = await db
-    .select({ tier: users.tier })
-    .from(users)
-    .where(eq(users.id, room.ownerId))
-    .then(getOnlyRow);
-  return { room, ownerTier: owner.tier };
+export async function lockRoom(db: Database, roomId: string): Promise<void> {
+  await db.select({ id: rooms.id }).from(rooms).where(eq(rooms.id, roomId)).for('no key update');
 }
 
-export async function lockOwnedRoomIds(db: Database, ownerId: string): Promise<string[]> {
-  const rows = await db
+/** Locks every room that the user is or was in. The fixed order prevents a deadlock. */
+export async function lockRoomsOfUser(db: Database, userId: string): Promise<void> {
+  const roomIds = db
+    .select({ roomId: memberships.roomId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId));
+  await db
     .select({ id: rooms.id })
     .from(rooms)
-    .where(eq(rooms.ownerId, ownerId))
+    .where(inArray(rooms.id, roomIds))
     .orderBy(rooms.id)
     .for('no key update');
-  return rows.map(row => row.id);
 }
 
 export async function findOwnedRoom(db: Database, roomId: string): Promise<OwnedRoom | undefined> {

@@ -79,7 +79,7 @@ describe('stored data', () => {
     await user.uploadFile(photo, `${name}.jpg`);
     await user.put(`/rooms/${roomId}/location-mode`, { mode: 'exact' });
     const lat = Number(position);
-    await sendEvent(user, { type: 'location.update', roomId, lat, lng: 13, accuracyM: 5 });
+    await sendEvent(user, { type: 'loc.update', roomId, lat, lng: 13, accuracyM: 5 });
     await user.post(`/rooms/${roomId}/meet-pins`, {
       lat: Number(pinPosition),
       lng: 11,
@@ -188,6 +188,41 @@ describe('rooms', () => {
     await user.delete('/me').expect(204);
 
     expect(await findTablesContaining(server.db, 'Private Rehearsal')).toEqual([]);
+  });
+
+  it('tells a waiting person that the room was deleted', async () => {
+    const [user, guest] = await Promise.all([server.createUser(), server.createUser()]);
+    const room = await user.createRoom({ waitingRoom: true, members: [guest] });
+    const socket = await guest.connect();
+
+    await user.delete('/me').expect(204);
+
+    expect((await socket.waitForEvent('room.deleted')).roomId).toBe(room.id);
+  });
+
+  it("deletes two accounts at once that have posted in each other's rooms", async () => {
+    const { user, member, roomId } = await createSharedRoom();
+    const otherRoom = await member.createRoom({ members: [user] });
+    await sendMessage(user, otherRoom.id, 'Hello');
+    await sendMessage(member, roomId, 'Hello');
+
+    const responses = await Promise.all([user.delete('/me'), member.delete('/me')]);
+
+    expect(responses.map(response => response.status)).toEqual([204, 204]);
+  });
+
+  it("removes the user's question from other members' lists", async () => {
+    const { user, member, roomId } = await createSharedRoom();
+    const question = await user.post(`/rooms/${roomId}/questions`, { text: 'Parking?' });
+    const socket = await member.connect();
+
+    await user.delete('/me').expect(204);
+
+    const event = await socket.waitForEvent(
+      'qa.updated',
+      ({ questions }) => questions.length === 0,
+    );
+    expect(event.deletedIds).toEqual([question.body.id]);
   });
 
   it('frees the floor that the user holds', async () => {

@@ -2,6 +2,7 @@ import type { ServerContext } from '../context.js';
 import type { Database } from '../db/client.js';
 import { hashSha256 } from '../lib/hash.js';
 import * as accountRepository from '../repositories/accounts.js';
+import { lockRoomsOfUser } from '../repositories/rooms.js';
 import { lockUser } from '../repositories/users.js';
 import type { Credentials } from '../schemas/auth.js';
 import type { AccountDeletionOptions } from '../schemas/users.js';
@@ -9,7 +10,8 @@ import { removeMentions } from './chat/mentionRemoval.js';
 import { removeMessageAuthor } from './chat/removal.js';
 import { deleteFiles } from './files.js';
 import { endMembership, publishMembershipChange } from './members.js';
-import { publishRoomSuccessions, releaseOwnedRooms } from './ownership.js';
+import { publishReleasedRooms, releaseOwnedRooms } from './ownership.js';
+import { publishQuestionChange } from './questions.js';
 import { publishSessionEnd } from './sessions.js';
 import { consumeCode } from './signInCodes.js';
 import { requireUser } from './users.js';
@@ -31,7 +33,8 @@ export async function deleteAccount(
 
   const changes = await db.transaction(async transaction => {
     const user = requireUser(await lockUser(transaction, userId));
-    const successions = await releaseOwnedRooms(transaction, userId);
+    await lockRoomsOfUser(transaction, userId);
+    const releasedRooms = await releaseOwnedRooms(transaction, userId);
     const authorEvents = await removeMessageAuthor(transaction, userId, {
       shouldDeleteMessages: deleteMessages,
       now: clock.now(),
@@ -39,19 +42,22 @@ export async function deleteAccount(
     const mentionEvents = await removeMentions(transaction, user);
     const memberships = await endMemberships(transaction, userId);
     const pins = await accountRepository.listMeetPinKeys(transaction, userId);
+    const questions = await accountRepository.listQuestionKeys(transaction, userId);
     await deleteFiles(
       transaction,
       await accountRepository.listPersonalFileIds(transaction, userId),
     );
     await accountRepository.deleteUser(transaction, userId, hashSha256(user.email));
-    return { successions, chatEvents: [...authorEvents, ...mentionEvents], memberships, pins };
+    const chatEvents = [...authorEvents, ...mentionEvents];
+    return { releasedRooms, chatEvents, memberships, pins, questions };
   });
 
   publishSessionEnd(context, userId, 'account_deleted');
   changes.memberships.forEach(membership => publishMembershipChange(context, membership));
-  publishRoomSuccessions(context, changes.successions);
+  publishReleasedRooms(context, changes.releasedRooms);
   changes.chatEvents.forEach(event => hub.sendToRoom(event.roomId, event));
   changes.pins.forEach(pin => hub.sendToRoom(pin.roomId, { type: 'pin.removed', ...pin }));
+  changes.questions.forEach(question => publishQuestionChange(context, question));
 }
 
 /** For the web page, which has no session. Returns false if the email has no account. */

@@ -2,6 +2,7 @@ import type { ServerContext } from '../context.js';
 import type { Database } from '../db/client.js';
 import type { MembershipRow } from '../db/tables/rooms.js';
 import { ApiError } from '../errors.js';
+import { listOwnedRoomIds } from '../repositories/accounts.js';
 import * as membershipRepository from '../repositories/memberships.js';
 import { insertLogEntries } from '../repositories/moderationLog.js';
 import * as roomRepository from '../repositories/rooms.js';
@@ -9,12 +10,18 @@ import type { Room } from '../schemas/rooms.js';
 import { publishMembershipChange } from './members.js';
 import { requireRoleCapacity } from './occupancy.js';
 import { requirePermission } from './permissions.js';
-import { deleteRoomWithFiles, getRoom, publishRoomChange, publishRoomDeletion } from './rooms.js';
+import {
+  deleteRoomWithFiles,
+  getRoom,
+  publishRoomChange,
+  publishRoomDeletion,
+  type RoomDeletion,
+} from './rooms.js';
 
-export interface RoomSuccession {
-  roomId: string;
-  /** The new owner's membership, or `null` if the room was deleted. */
-  successor: MembershipRow | null;
+interface ReleasedRooms {
+  /** The membership of each new owner. */
+  successors: MembershipRow[];
+  deletions: RoomDeletion[];
 }
 
 /** Also unmutes the new owner, whom nobody could unmute afterwards. */
@@ -60,35 +67,33 @@ export async function transferOwnership(
 
 /**
  * Passes each room of `ownerId` to its longest-standing co-host, else member, and deletes a room
- * that has neither. Pass the result to `publishRoomSuccessions` after the commit.
+ * that has neither. The caller holds the rooms' locks, and passes the result to
+ * `publishReleasedRooms` after the commit.
  */
 export async function releaseOwnedRooms(
   transaction: Database,
   ownerId: string,
-): Promise<RoomSuccession[]> {
-  const successions: RoomSuccession[] = [];
-  for (const roomId of await roomRepository.lockOwnedRoomIds(transaction, ownerId)) {
+): Promise<ReleasedRooms> {
+  const successors: MembershipRow[] = [];
+  const deletions: RoomDeletion[] = [];
+  for (const roomId of await listOwnedRoomIds(transaction, ownerId)) {
     const successorId = await membershipRepository.lockSuccessorId(transaction, roomId, ownerId);
     if (successorId) {
-      successions.push({ roomId, successor: await assignOwner(transaction, roomId, successorId) });
+      successors.push(await assignOwner(transaction, roomId, successorId));
     } else {
-      await deleteRoomWithFiles(transaction, roomId);
-      successions.push({ roomId, successor: null });
+      deletions.push(await deleteRoomWithFiles(transaction, roomId));
     }
   }
-  return successions;
+  return { successors, deletions };
 }
 
-export function publishRoomSuccessions(
+export function publishReleasedRooms(
   context: ServerContext,
-  successions: RoomSuccession[],
+  { successors, deletions }: ReleasedRooms,
 ): void {
-  for (const { roomId, successor } of successions) {
-    if (successor) {
-      publishMembershipChange(context, successor);
-      publishRoomChange(context, roomId);
-    } else {
-      publishRoomDeletion(context, roomId);
-    }
+  for (const successor of successors) {
+    publishMembershipChange(context, successor);
+    publishRoomChange(context, successor.roomId);
   }
+  deletions.forEach(deletion => publishRoomDeletion(context, deletion));
 }

@@ -18,7 +18,7 @@ import {
 } from './engagement.js';
 import { requirePermission } from './permissions.js';
 
-async function requireQuestion(
+export async function requireQuestion(
   db: Database,
   { roomId, questionId }: QuestionParams,
 ): Promise<SharedQuestion> {
@@ -29,7 +29,7 @@ async function requireQuestion(
   return question;
 }
 
-function publishQuestionChange(
+export function publishQuestionChange(
   { coalescer, db, hub }: ServerContext,
   { roomId, questionId }: QuestionParams,
 ): void {

@@ -167,13 +167,29 @@ export async function updateRoom(
   return getRoom(context, userId, roomId);
 }
 
-export async function deleteRoomWithFiles(transaction: Database, roomId: string): Promise<void> {
+export interface RoomDeletion {
+  roomId: string;
+  /** These users receive no room event, so they are told individually. */
+  waitingUserIds: string[];
+}
+
+/** Pass the result to `publishRoomDeletion` after the commit. */
+export async function deleteRoomWithFiles(
+  transaction: Database,
+  roomId: string,
+): Promise<RoomDeletion> {
+  const waitingUserIds = await membershipRepository.listWaitingUserIds(transaction, roomId);
   await deleteFiles(transaction, await fileRepository.listRoomFileIds(transaction, roomId));
   await enqueueJob(transaction, deleteRecordingFilesJob, { roomId });
   await roomRepository.deleteRoom(transaction, roomId);
+  return { roomId, waitingUserIds };
 }
 
-export function publishRoomDeletion(context: ServerContext, roomId: string): void {
+export function publishRoomDeletion(
+  context: ServerContext,
+  { roomId, waitingUserIds }: RoomDeletion,
+): void {
+  context.hub.sendToUsers(waitingUserIds, { type: 'room.deleted', roomId });
   context.hub.sendToRoom(roomId, { type: 'room.deleted', roomId });
   context.hub.removeRoom(roomId);
   context.domainEvents.emit('roomDeleted', roomId);
@@ -184,10 +200,10 @@ export async function deleteRoom(
   userId: string,
   roomId: string,
 ): Promise<void> {
-  await context.db.transaction(async transaction => {
+  const deletion = await context.db.transaction(async transaction => {
     await roomRepository.lockRoom(transaction, roomId);
     await requirePermission(transaction, userId, roomId, 'deleteRoom');
-    await deleteRoomWithFiles(transaction, roomId);
+    return deleteRoomWithFiles(transaction, roomId);
   });
-  publishRoomDeletion(context, roomId);
+  publishRoomDeletion(context, deletion);
 }
