@@ -1,4 +1,4 @@
-import { and, eq, inArray, ne, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { definePreparedQuery } from '../db/preparedQuery.js';
@@ -54,16 +54,4 @@ export function updateUser(
     .where(eq(users.id, userId))
     .returning()
     .then(getOnlyRow);
-}
-
-export async function clearDeviceTokenOfOtherUsers(
-  db: Database,
-  userId: string,
-  column: 'pushToken' | 'pttToken',
-  token: string,
-): Promise<void> {
-  await db
-    .update(users)
-    .set({ [column]: null })
-    .where(and(eq(users[column], token), ne(users.id, userId)));
 }

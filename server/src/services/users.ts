@@ -2,6 +2,8 @@ import type { ServerContext } from '../context.js';
 import type { Database } from '../db/client.js';
 import type { UserRow } from '../db/tables/users.js';
 import { ApiError } from '../errors.js';
+import { findListenedRoomId } from '../repositories/channelListeners.js';
+import { clearDeviceToken } from '../repositories/deviceTokens.js';
 import * as membershipRepository from '../repositories/memberships.js';
 import * as userRepository from '../repositories/users.js';
 import { getFileId } from '../schemas/files.js';
@@ -57,6 +59,14 @@ async function replaceAvatar(db: Database, user: UserRow, avatarUrl: string | nu
   }
 }
 
+/** A phone without a media connection counts as a listener only while it has a `pttToken`. */
+async function recountListenedRoom({ db, roomRouter }: ServerContext, userId: string) {
+  const roomId = await findListenedRoomId(db, userId);
+  if (roomId) {
+    await roomRouter.runCommand('publishRoomState', roomId);
+  }
+}
+
 export async function updateUser(
   context: ServerContext,
   userId: string,
@@ -74,7 +84,7 @@ export async function updateUser(
     for (const column of ['pushToken', 'pttToken'] as const) {
       const token = update[column];
       if (token) {
-        await userRepository.clearDeviceTokenOfOtherUsers(transaction, userId, column, token);
+        await clearDeviceToken(transaction, column, token);
       }
     }
     return userRepository.updateUser(transaction, userId, update);
@@ -84,6 +94,9 @@ export async function updateUser(
     for (const roomId of await membershipRepository.listActiveRoomIds(context.db, userId)) {
       publishMemberListChange(context, roomId);
     }
+  }
+  if (update.pttToken !== undefined) {
+    await recountListenedRoom(context, userId);
   }
   return toUser(updatedUser, context.clock.now());
 }

@@ -129,6 +129,17 @@ describe('a suspended iPhone', () => {
     await expect.poll(() => listener.frameNumbers).toEqual(createRange(175));
   });
 
+  it('stops being a listener when its app clears the token', async () => {
+    const room = await createWalkieRoom(server);
+    const { user } = await addSuspendedListener(room);
+    room.member.close();
+    await expect.poll(() => getRoom(room.host)).toMatchObject({ listenerCount: 2 });
+
+    await user.patch('/me', { pttToken: null }).expect(200);
+
+    await expect.poll(() => getRoom(room.host)).toMatchObject({ listenerCount: 1 });
+  });
+
   it('stops being a listener when APNs rejects its token', async () => {
     const room = await createWalkieRoom(server);
     const { pttToken } = await addSuspendedListener(room);
