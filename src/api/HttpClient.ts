@@ -20,6 +20,10 @@ export interface FileSource {
   headers: Record<string, string>;
 }
 
+export function createAuthHeaders(token: string): Record<string, string> {
+  return { Authorization: `Bearer ${token}` };
+}
+
 /** Sends authenticated requests. Every failure is a `RequestError`. */
 export class HttpClient {
   private readonly axios: AxiosInstance;
@@ -42,7 +46,7 @@ export class HttpClient {
   }
 
   setToken(token: string | null): void {
-    this.headers = token ? { Authorization: `Bearer ${token}` } : {};
+    this.headers = token ? createAuthHeaders(token) : {};
   }
 
   /** Returns what an image, player or download needs to fetch `fileUrl`, a path on the server. */
@@ -54,7 +58,7 @@ export class HttpClient {
     try {
       const response = await this.axios.request<Data>({
         ...config,
-        headers: { ...config.headers, ...this.headers },
+        headers: { ...this.headers, ...config.headers },
       });
       return response.data;
     } catch (error) {

@@ -1,19 +1,34 @@
+import { shallowEqual } from 'react-redux';
+
 import { getErrorCode } from '../../api/errors';
 import { api } from '../../api/generated';
 import { fetchAllPages } from '../../api/pagination';
 import { FETCH_ONCE } from '../../api/queryOptions';
-import type { AppThunk } from '../../app/redux';
-import { roomsLoaded, roomsLoadFailed } from './roomsSlice';
+import type { AppThunk, RootState } from '../../app/redux';
+import { selectIsSignedIn } from '../session/sessionSlice';
+import { roomsLoaded, roomsLoadFailed, selectRooms } from './roomsSlice';
+
+function selectMemberships(state: RootState) {
+  return selectRooms(state).map(room => room.membership);
+}
 
 export function loadRooms(): AppThunk<Promise<void>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
+    const initialMemberships = selectMemberships(getState());
     try {
       const rooms = await fetchAllPages(query =>
         dispatch(api.endpoints.listRooms.initiate(query, FETCH_ONCE)).unwrap(),
       );
+      // The response can predate a join, a removal or a change of location mode, and would undo it.
+      if (!shallowEqual(initialMemberships, selectMemberships(getState()))) {
+        return await dispatch(loadRooms());
+      }
       dispatch(roomsLoaded(rooms));
     } catch (error) {
-      dispatch(roomsLoadFailed(getErrorCode(error) ?? 'internal'));
+      // Sign-out aborts the request, and the next account must not see that failure.
+      if (selectIsSignedIn(getState())) {
+        dispatch(roomsLoadFailed(getErrorCode(error) ?? 'internal'));
+      }
     }
   };
 }

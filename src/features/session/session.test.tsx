@@ -1,9 +1,18 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createMemoryStorage, createTestRuntime } from '../../../test/createTestRuntime';
+import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom } from '../../../test/fixtures';
+import { RequestError } from '../../api/errors';
+import { api } from '../../api/generated';
 import { App } from '../../app/App';
+import { AppProviders } from '../../app/AppProviders';
+import { AccountActions } from '../account/components/AccountActions';
+import { draftChanged } from '../chat/draftsSlice';
+import { sendDraft } from '../chat/messageThunks';
 import { preferencesChanged } from '../preferences/preferencesSlice';
+import { roomsSlice } from '../rooms/roomsSlice';
 import { signOut } from './sessionThunks';
 
 const RESPONSES = {
@@ -23,6 +32,22 @@ it('shows the stored rooms after a restart, before the server answers', async ()
   render(<App {...await createTestRuntime({ storage: dependencies.services.storage })} />);
 
   expect(await screen.findByText(testRoom.name)).toBeVisible();
+});
+
+it('keeps a room that was created while an older room list was on its way', async () => {
+  const emptyPage = { items: [], nextCursor: null };
+  const responses = {
+    'GET /rooms': new Promise(resolve => setTimeout(resolve, 2000, emptyPage)),
+    'POST /rooms': { ...testRoom, mode: 'podium' },
+  };
+  const { store } = await createTestRuntime({}, responses);
+  await waitForPersistence();
+
+  await store.dispatch(api.endpoints.createRoom.initiate({ newRoom: {} }));
+  responses['GET /rooms'] = RESPONSES['GET /rooms'];
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(store.getState().rooms.ids).toEqual([testRoom.id]);
 });
 
 it('ignores a token that the keychain kept through a reinstall', async () => {
@@ -49,4 +74,59 @@ it("keeps the phone's preferences on sign-out", async () => {
   await store.dispatch(signOut());
 
   expect(store.getState().preferences.appearance).toBe('dark');
+});
+
+it('warns about an unsent message before signing out', async () => {
+  const runtime = await createTestRuntime({}, RESPONSES);
+  await waitForPersistence();
+  runtime.store.dispatch(draftChanged({ roomId: testRoom.id, text: 'On my way' }));
+  runtime.store.dispatch(sendDraft(testRoom.id, []));
+  render(
+    <AppProviders {...runtime}>
+      <NavigationContainer>
+        <AccountActions />
+      </NavigationContainer>
+    </AppProviders>,
+  );
+
+  fireEvent.press(screen.getByText('Sign out'));
+
+  expect(await screen.findByText('1 unsent message will be deleted.')).toBeOnTheScreen();
+});
+
+it('ignores a room list that arrives after sign-out', async () => {
+  const response = new Promise(resolve => setTimeout(resolve, 2000, RESPONSES['GET /rooms']));
+  const { store } = await createTestRuntime({}, { ...RESPONSES, 'GET /rooms': response });
+  await waitForPersistence();
+
+  await store.dispatch(signOut());
+  await jest.advanceTimersByTimeAsync(2000);
+
+  expect(store.getState().rooms).toEqual(roomsSlice.getInitialState());
+});
+
+it('revokes the token of an offline sign-out at the next start', async () => {
+  const { store, dependencies } = await createTestRuntime();
+  dependencies.http.request.mockRejectedValue(new RequestError('no_connection', 'Network Error'));
+  await store.dispatch(signOut());
+
+  const restarted = await createTestRuntime({ secureStorage: dependencies.services.secureStorage });
+  await waitForPersistence();
+
+  expect(restarted.dependencies.http.request).toHaveBeenCalledWith({
+    method: 'DELETE',
+    url: '/auth/session',
+    headers: { Authorization: 'Bearer session-token' },
+  });
+});
+
+it('reconnects when an abandoned socket has replaced the current one', async () => {
+  await createTestRuntime();
+  const socket = FakeWebSocket.getLatest();
+
+  socket.receive({ type: 'connection.closing', reason: 'connection_replaced' });
+  socket.onclose();
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(FakeWebSocket.instances).toHaveLength(2);
 });

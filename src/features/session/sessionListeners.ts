@@ -1,8 +1,17 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
 import { api } from '../../api/generated';
 import { FETCH_ONCE } from '../../api/queryOptions';
 import { listenToEvent } from '../../app/listenToEvent';
 import { appStarted, type StartListening } from '../../app/redux';
-import { endSession, restoreSession, startSession } from './sessionThunks';
+import { getBackoffDelayMs } from '../../utils/backoff';
+import {
+  endSession,
+  restoreSession,
+  revocationDeferred,
+  revokeDeferredToken,
+  startSession,
+} from './sessionThunks';
 
 export function addSessionListeners(startListening: StartListening): void {
   startListening({
@@ -20,10 +29,24 @@ export function addSessionListeners(startListening: StartListening): void {
     effect: (_action, { dispatch }) => dispatch(endSession('account_deleted')),
   });
 
-  // Only a second device with a copy of this token can replace an open connection.
-  listenToEvent(startListening, 'connection.closing', ({ reason }, { dispatch }) =>
-    dispatch(endSession(reason === 'connection_replaced' ? 'session_replaced' : reason)),
-  );
+  startListening({
+    matcher: isAnyOf(appStarted, revocationDeferred),
+    async effect(_action, { cancelActiveListeners, delay, dispatch }) {
+      cancelActiveListeners();
+      let failureCount = 0;
+      while (!(await dispatch(revokeDeferredToken()))) {
+        await delay(getBackoffDelayMs(failureCount));
+        failureCount += 1;
+      }
+    },
+  });
+
+  listenToEvent(startListening, 'connection.closing', async ({ reason }, { dispatch }) => {
+    // A socket that this phone has abandoned can reach the server late and replace its successor.
+    if (reason !== 'connection_replaced') {
+      await dispatch(endSession(reason));
+    }
+  });
 
   listenToEvent(startListening, 'connection.ready', async (_event, { dispatch }) => {
     const { data: user } = await dispatch(api.endpoints.getMe.initiate(undefined, FETCH_ONCE));

@@ -21,6 +21,8 @@ export const sessionSlice = createSlice({
       signOutReason: action.payload,
     }),
   },
+  selectors: { selectIsSignedIn: state => state.status === 'signedIn' },
 });
 
 export const { sessionNotFound, signedIn, signedOut } = sessionSlice.actions;
+export const { selectIsSignedIn } = sessionSlice.selectors;

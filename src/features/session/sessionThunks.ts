@@ -1,8 +1,15 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import { getErrorCode } from '../../api/errors';
 import { api } from '../../api/generated';
+import { createAuthHeaders, type HttpClient } from '../../api/HttpClient';
 import type { AppThunk } from '../../app/redux';
 import { sessionNotFound, signedIn, signedOut, type SignOutReason } from './sessionSlice';
 
 const TOKEN_KEY = 'sessionToken';
+const UNREVOKED_TOKEN_KEY = 'unrevokedSessionToken';
+
+export const revocationDeferred = createAction('session/revocationDeferred');
 
 function activateSession(token: string): AppThunk {
   return (dispatch, _getState, { http, realtime }) => {
@@ -44,11 +51,48 @@ export function endSession(reason?: SignOutReason): AppThunk<Promise<void>> {
   };
 }
 
-/** Also works offline: the account's next sign-in then revokes the token. */
+/** Resolves with `false` if the server may still accept `token`. */
+async function revokeToken(http: HttpClient, token: string): Promise<boolean> {
+  try {
+    await http.request({
+      method: 'DELETE',
+      url: '/auth/session',
+      headers: createAuthHeaders(token),
+    });
+    return true;
+  } catch (error) {
+    const code = getErrorCode(error);
+    return code === 'unauthenticated' || code === 'session_replaced';
+  }
+}
+
+/** Revokes the token of an offline sign-out. Resolves with `false` if that needs another attempt. */
+export function revokeDeferredToken(): AppThunk<Promise<boolean>> {
+  return async (_dispatch, _getState, { http, services: { secureStorage } }) => {
+    const token = await secureStorage.getItem(UNREVOKED_TOKEN_KEY);
+    if (!token) {
+      return true;
+    }
+    const isRevoked = await revokeToken(http, token);
+    if (isRevoked) {
+      await secureStorage.removeItem(UNREVOKED_TOKEN_KEY);
+    }
+    return isRevoked;
+  };
+}
+
+/** Also works offline. The revocation is then deferred, because only it stops this phone's pushes. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { realtime }) => {
+  return async (dispatch, _getState, { http, realtime, services: { secureStorage } }) => {
     realtime.stop();
-    await dispatch(api.endpoints.deleteSession.initiate());
-    await dispatch(endSession());
+    try {
+      const token = await secureStorage.getItem(TOKEN_KEY);
+      if (token && !(await revokeToken(http, token))) {
+        await secureStorage.setItem(UNREVOKED_TOKEN_KEY, token);
+        dispatch(revocationDeferred());
+      }
+    } finally {
+      await dispatch(endSession());
+    }
   };
 }
