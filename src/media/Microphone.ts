@@ -26,7 +26,9 @@ export class Microphone {
         this.webRtc.releaseStream(stream);
       }
     } catch (error) {
-      this.pendingStream = null;
+      if (this.pendingStream === pendingStream) {
+        this.pendingStream = null;
+      }
       throw error;
     }
   }

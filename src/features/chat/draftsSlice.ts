@@ -61,8 +61,14 @@ export const draftsSlice = createSlice({
         roomIds.forEach(roomId => delete state.byRoomId[roomId]);
       });
   },
-  selectors: { selectDraft: getDraft },
+  selectors: {
+    selectDraft: getDraft,
+    selectIsDraftEmpty(state, roomId: string) {
+      const { text, files } = getDraft(state, roomId);
+      return text.trim() === '' && files.length === 0;
+    },
+  },
 });
 
 export const { draftChanged } = draftsSlice.actions;
-export const { selectDraft } = draftsSlice.selectors;
+export const { selectDraft, selectIsDraftEmpty } = draftsSlice.selectors;

@@ -5,6 +5,7 @@ import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
 import { foregroundChanged } from '../connection/connectionSlice';
 import { preferencesChanged } from '../preferences/preferencesSlice';
+import { roomsLoaded } from '../rooms/roomsSlice';
 import { beginTouch, endTouch } from './talkThunks';
 
 const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs);
@@ -70,6 +71,17 @@ describe('a held turn', () => {
 
     expect(sounds).toEqual(['granted', 'disconnected']);
   });
+});
+
+it.each([
+  ['the user may no longer speak', { permissions: ['view'] }],
+  ['the audible room is no longer a walkie room', { mode: 'podium' }],
+])('closes the microphone when %s', async (_name, roomChanges) => {
+  const { dependencies, store } = await createWalkieRuntime();
+
+  store.dispatch(roomsLoaded([{ ...testRoom, ...roomChanges }]));
+
+  expect(dependencies.services.webRtc.releaseStream).toHaveBeenCalledTimes(1);
 });
 
 it('refuses an offline press and does not send it after reconnecting', async () => {

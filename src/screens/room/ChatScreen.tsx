@@ -5,6 +5,7 @@ import { useAppSelector } from '../../app/redux';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ChatView } from '../../features/chat/components/ChatView';
+import { selectIsDraftEmpty } from '../../features/chat/draftsSlice';
 import { useTypingLabel } from '../../features/chat/hooks/useTypingLabel';
 import { RoomHeader } from '../../features/rooms/components/RoomHeader';
 import { useRoom } from '../../features/rooms/RoomContext';
@@ -31,15 +32,18 @@ function ChatHeader() {
 
 export function ChatScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Chat'>) {
   const room = useRoom();
-  const hasTalkButton = useAppSelector(selectAudibleWalkieRoomId) === room.id;
+  // With a draft, the composer shows Send, and the talk button moves to the bar.
+  const isButtonInComposer = useAppSelector(
+    state => selectAudibleWalkieRoomId(state) === room.id && selectIsDraftEmpty(state, room.id),
+  );
 
   return (
     <Screen>
       <ChatHeader />
-      <TalkBar hasButton={!hasTalkButton} />
+      <TalkBar hasButton={!isButtonInComposer} />
       <ChatView
         jumpTarget={route.params}
-        composerTrailing={hasTalkButton ? <CompactTalkButton roomId={room.id} /> : undefined}
+        composerTrailing={isButtonInComposer ? <CompactTalkButton roomId={room.id} /> : undefined}
       />
     </Screen>
   );

@@ -6,6 +6,7 @@ import { Avatar } from '../../../components/Avatar';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { TONES } from '../../../theme/colors';
+import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles, useTheme } from '../../../theme/theme';
 import { LevelMeter } from '../../live/components/LevelMeter';
 import { useRoom } from '../../rooms/RoomContext';
@@ -81,6 +82,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
     padding: 3,
     paddingRight: spacing.md,
   },

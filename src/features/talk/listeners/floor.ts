@@ -74,10 +74,9 @@ export function addFloorListeners(startListening: StartListening): void {
     predicate: matchChange(selectMicrophoneRoomId),
     async effect(_action, { cancelActiveListeners, dispatch, extra, getState, pause }) {
       cancelActiveListeners();
-      if (
-        selectMicrophoneRoomId(getState()) &&
-        (await pause(dispatch(requestMicrophonePermission())))
-      ) {
+      if (!selectMicrophoneRoomId(getState())) {
+        extra.media.microphone.close();
+      } else if (await pause(dispatch(requestMicrophonePermission()))) {
         await extra.media.microphone.open();
       }
     },

@@ -11,7 +11,7 @@ import { useCurrentUser } from '../../../account/useCurrentUser';
 import { validateAssistantUse } from '../../../encryption/lib/assistantRefusal';
 import { useRoom } from '../../../rooms/RoomContext';
 import { selectMessage } from '../../chatSelectors';
-import { type Draft, draftChanged, selectDraft } from '../../draftsSlice';
+import { type Draft, draftChanged, selectDraft, selectIsDraftEmpty } from '../../draftsSlice';
 import { useOtherMembers } from '../../hooks/useOtherMembers';
 import { validateFileCount, validateText } from '../../lib/draftValidation';
 import { getAuthor, summarizeContent } from '../../lib/messageContent';
@@ -35,7 +35,7 @@ export function Composer({ inputRef, trailing, onSend }: Props) {
   const { inputLimits } = useCurrentUser();
   const draft = useAppSelector(state => selectDraft(state, room.id));
   const quotedMessage = useAppSelector(state => selectMessage(state, room.id, draft.replyToId));
-  const isEmpty = draft.text.trim() === '' && draft.files.length === 0;
+  const isEmpty = useAppSelector(state => selectIsDraftEmpty(state, room.id));
   const inputError =
     validateAssistantUse(draft.text, room) ??
     validateText(draft.text, inputLimits) ??
