@@ -9,6 +9,8 @@ it.each([
   'squelch://join/k7m2pq9xrt',
   'Join PRODUCTION on Squelch: https://squelch.app/join/K7M2PQ9XRT.',
   'Conference starts soon, the code is K7M2P-Q9XRT, see you!',
+  'PRODUCTION crew: K7M2P-Q9XRT',
+  'Call 5552345678 or use K7M2P-Q9XRT',
 ])('finds the code in %j', text => {
   expect(parseInviteCode(text)).toBe('K7M2PQ9XRT');
 });

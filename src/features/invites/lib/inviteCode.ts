@@ -1,7 +1,7 @@
 const CODE_PATTERN = /^[a-z\d]{10}$/i;
 const LINK_PATTERN = /\/join\/([a-z\d]{5}-?[a-z\d]{5})(?![a-z\d])/i;
-/** In running text, only the printed form counts; any ten-letter word would match otherwise. */
-const PRINTED_CODE_PATTERN = /\b[A-Z\d]{5}-?[A-Z\d]{5}\b/;
+/** In running text, only capitals and digits of the server's alphabet count, and no phone number. */
+const PRINTED_CODE_PATTERN = /\b(?!\d{5}-?\d{5})[2-9A-HJKMNP-TW-Z]{5}-?[2-9A-HJKMNP-TW-Z]{5}\b/;
 
 function normalizeCode(text: string): string {
   return text.replace(/[\s\u2010-\u2015\u200B-\u200F-]/g, '').toUpperCase();
