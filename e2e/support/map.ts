@@ -3,7 +3,7 @@ export async function sharePosition(user, roomId, { mode = 'exact', ageMin = 0, 
   await user.put(`/rooms/${roomId}/location-mode`, { mode }).expect(200);
   const socket = await user.connect();
   const measuredAt = new Date(Date.now() - ageMin * 60_000).toISOString();
-  await socket.request({ type: 'location.update', roomId, lat, lng, accuracyM: 5, measuredAt });
+  await socket.request({ type: 'loc.update', roomId, lat, lng, accuracyM: 5, measuredAt });
   socket.close();
 }
 

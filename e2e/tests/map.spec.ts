@@ -43,7 +43,7 @@ test('others see an approximate location as a circle, not a point @acceptance-9'
   await expect(hostPhone.page.getByTestId('exact-point')).toHaveCount(0);
 
   await test.step('the exact coordinates reached no request', () => {
-    expect(sentData.join()).toContain('location.update');
+    expect(sentData.join()).toContain('loc.update');
     expect(sentData.join()).not.toMatch(/31\.94876|115\.82623/);
   });
 });

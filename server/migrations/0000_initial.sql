@@ -314,6 +314,7 @@ CREATE TABLE "reports" (
 	"reporter_id" uuid,
 	"target_id" uuid,
 	"message_id" uuid,
+	"question_id" uuid,
 	"reason" "report_reason" NOT NULL,
 	"details" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,

@@ -43,12 +43,13 @@ async function seedPolls(context: ServerContext, { roomId, hostId, memberIds }: 
     options: ['Before soundcheck', 'After soundcheck', 'In two shifts'],
     isQuiz: false,
   });
-  for (const [index, userId] of [...memberIds, hostId].entries()) {
+  for (const [index, userId] of memberIds.entries()) {
     const optionIndex = index === 0 ? 0 : 1;
     const answerContext = rewindClock(context, 595 - index * 4);
     await castVote(answerContext, userId, { roomId, pollId: quiz.id, optionIndex });
     await castVote(context, userId, { roomId, pollId: poll.id, optionIndex });
   }
+  await castVote(context, hostId, { roomId, pollId: poll.id, optionIndex: 1 });
   await closePoll(context, hostId, { roomId, pollId: quiz.id });
 }
 

@@ -22,7 +22,7 @@ export async function seedMap(context: ServerContext, roomId: string, users: Use
     }
     await setLocationMode(context, userId, roomId, mode);
     await updateLocation(context, userId, {
-      type: 'location.update',
+      type: 'loc.update',
       roomId,
       ...point,
       accuracyM: 8,

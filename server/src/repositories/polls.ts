@@ -61,9 +61,9 @@ export interface NewVote extends PollParams {
 }
 
 /**
- * Saves the vote if the poll is open and has the option, unless it would change a quiz answer.
- * Returns whether it did. `for share` makes a concurrent `markPollClosed` wait, so the votes of a
- * closed poll are final.
+ * Saves the vote if the poll is open and has the option, unless it would change a quiz answer or
+ * comes from the quiz's creator. Returns whether it did. `for share` makes a concurrent
+ * `markPollClosed` wait, so the votes of a closed poll are final.
  */
 export async function saveVote(db: Database, vote: NewVote): Promise<boolean> {
   const { rowCount } = await db.execute(sql`
@@ -72,6 +72,7 @@ export async function saveVote(db: Database, vote: NewVote): Promise<boolean> {
       where id = ${vote.pollId} and room_id = ${vote.roomId}
         and not is_closed and (closes_at is null or closes_at > ${vote.receivedAt})
         and ${vote.optionIndex} between 0 and cardinality(options) - 1
+        and not (is_quiz and creator_id is not distinct from ${vote.userId})
       for share
     )
     insert into ${votes} (poll_id, user_id, option_index, answered_ms)

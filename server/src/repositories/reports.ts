@@ -4,6 +4,7 @@ import { alias } from 'drizzle-orm/pg-core';
 import { type Database, getOnlyRow } from '../db/client.js';
 import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
 import { messages } from '../db/tables/messages.js';
+import { questions } from '../db/tables/questions.js';
 import { type ReportRow, reports } from '../db/tables/reports.js';
 import { memberships, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
@@ -26,6 +27,7 @@ function selectReports(db: Database, roomId: string, now: Date) {
       target: profileColumns,
       targetMembership: memberships,
       message: { body: messages.body, attachments: messages.attachments },
+      questionText: questions.text,
     })
     .from(reports)
     .innerJoin(rooms, eq(rooms.id, reports.roomId))
@@ -35,7 +37,8 @@ function selectReports(db: Database, roomId: string, now: Date) {
       memberships,
       and(eq(memberships.roomId, reports.roomId), eq(memberships.userId, reports.targetId)),
     )
-    .leftJoin(messages, and(eq(messages.id, reports.messageId), isVisibleIn(roomId, now)));
+    .leftJoin(messages, and(eq(messages.id, reports.messageId), isVisibleIn(roomId, now)))
+    .leftJoin(questions, eq(questions.id, reports.questionId));
 }
 
 export type ReportDetails = Awaited<ReturnType<typeof selectReports>>[number];

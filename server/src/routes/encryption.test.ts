@@ -158,7 +158,7 @@ describe('content', () => {
     const socket = await host.connect();
 
     const reply = await socket.request({
-      type: 'location.update',
+      type: 'loc.update',
       roomId,
       ...POSITION,
       accuracyM: 5,

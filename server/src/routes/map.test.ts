@@ -38,7 +38,7 @@ async function createRoom(settings = {}) {
     pinsPath: `/rooms/${roomId}/meet-pins`,
     setMode: (mode, user = member) => user.put(`/rooms/${roomId}/location-mode`, { mode }),
     sendPosition: (fields = {}, socket = memberSocket) =>
-      socket.request({ type: 'location.update', roomId, ...POSITION, accuracyM: 5, ...fields }),
+      socket.request({ type: 'loc.update', roomId, ...POSITION, accuracyM: 5, ...fields }),
     getMap: async () => (await host.get(`/rooms/${roomId}/map`).expect(200)).body,
     listRows: () => server.db.select().from(locations).where(eq(locations.roomId, roomId)),
     changeMembership: async changes =>
@@ -60,7 +60,7 @@ describe('positions', () => {
   it('sends an exact position to the room', async () => {
     const { hostSocket, member } = await createSharingRoom();
 
-    const event = await hostSocket.waitForEvent('location.updated');
+    const event = await hostSocket.waitForEvent('loc.updated');
 
     expect(event.location).toMatchObject({ ...POSITION, userId: member.id, mode: 'exact' });
   });
@@ -79,7 +79,7 @@ describe('positions', () => {
     const rows = await room.listRows();
     const outputs = [
       rows,
-      await room.hostSocket.waitForEvent('location.updated'),
+      await room.hostSocket.waitForEvent('loc.updated'),
       await room.getMap(),
       logText,
     ];
@@ -94,7 +94,7 @@ describe('positions', () => {
 
     await room.setMode(mode).expect(200);
 
-    await room.hostSocket.waitForEvent('location.removed');
+    await room.hostSocket.waitForEvent('loc.removed');
     expect(await room.listRows()).toEqual([]);
   });
 
@@ -166,7 +166,7 @@ describe('access', () => {
 
       await room.changeMembership(changes);
 
-      await room.hostSocket.waitForEvent('location.removed');
+      await room.hostSocket.waitForEvent('loc.removed');
       expect(await room.listRows()).toEqual([]);
     },
   );
@@ -178,7 +178,7 @@ describe('access', () => {
     await room.sendPosition({}, room.hostSocket);
     await room.host.post(room.pinsPath, PIN).expect(201);
 
-    expect(await room.memberSocket.listEvents('location.updated')).toEqual([]);
+    expect(await room.memberSocket.listEvents('loc.updated')).toEqual([]);
     expect(await room.memberSocket.listEvents('pin.created')).toEqual([]);
   });
 

@@ -184,6 +184,13 @@ describe('a quiz', () => {
     expect((await getPoll()).ownOptionIndex).toBe(0);
   });
 
+  it('refuses an answer from its creator', async () => {
+    const { host, createPoll } = await createRoom();
+    const quiz = await createPoll(GATE_QUIZ);
+
+    expect((await sendVote(await host.connect(), quiz, 1)).error.code).toBe('forbidden');
+  });
+
   it('acknowledges a repeat of the same answer', async () => {
     const { socket, createPoll } = await createRoom();
     const quiz = await createPoll(GATE_QUIZ);

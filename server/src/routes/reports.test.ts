@@ -21,6 +21,10 @@ async function postMessage({ author, roomId }) {
   return (await socket.waitForEvent('chat.ack')).message.id;
 }
 
+async function askQuestion({ author, roomId }) {
+  return (await author.post(`/rooms/${roomId}/questions`, { text: 'Want tickets?' })).body.id;
+}
+
 async function createReportedRoom(settings) {
   const room = await createRoom(settings);
   await room.reporter
@@ -61,6 +65,25 @@ describe('reports', () => {
     expect((await reporter.post(path, { messageId, reason: 'spam' })).body.error.code).toBe(
       'not_found',
     );
+  });
+
+  it('shows the host a reported question and its author', async () => {
+    const room = await createRoom();
+
+    await room.reporter.post(room.path, { questionId: await askQuestion(room), reason: 'spam' });
+
+    expect((await room.host.get(room.path)).body.items).toMatchObject([
+      { questionText: 'Want tickets?', target: { userId: room.author.id } },
+    ]);
+  });
+
+  it('refuses a question of another room', async () => {
+    const { reporter, path } = await createRoom();
+    const questionId = await askQuestion(await createRoom());
+
+    const response = await reporter.post(path, { questionId, reason: 'spam' });
+
+    expect(response.body.error.code).toBe('not_found');
   });
 
   it('hides a report from the host whom it is about', async () => {

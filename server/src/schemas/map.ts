@@ -63,7 +63,7 @@ export const locationModeUpdateSchema = z
 
 const locationUpdateSchema = z
   .object({
-    type: z.literal('location.update'),
+    type: z.literal('loc.update'),
     roomId: idSchema,
     ...positionShape,
     measuredAt: timestampSchema.optional().describe('In server time. Defaults to now.'),
@@ -72,17 +72,17 @@ const locationUpdateSchema = z
 
 const encryptedLocationUpdateSchema = locationUpdateSchema
   .pick({ roomId: true, measuredAt: true })
-  .extend({ type: z.literal('location.updateEncrypted'), ...encryptedContentSchema.shape });
+  .extend({ type: z.literal('loc.updateEncrypted'), ...encryptedContentSchema.shape });
 
 export const mapClientEvents = [locationUpdateSchema, encryptedLocationUpdateSchema] as const;
 
 export const mapServerEvents = [
   z.object({
-    type: z.literal('location.updated'),
+    type: z.literal('loc.updated'),
     roomId: idSchema,
     location: storedLocationSchema,
   }),
-  z.object({ type: z.literal('location.removed'), roomId: idSchema, userId: idSchema }),
+  z.object({ type: z.literal('loc.removed'), roomId: idSchema, userId: idSchema }),
   z
     .object({ type: z.literal('pin.created'), roomId: idSchema, pin: storedMeetPinSchema })
     .describe("Replaces the creator's earlier pin."),

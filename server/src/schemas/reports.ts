@@ -14,8 +14,11 @@ export const reportParamsSchema = roomParamsSchema.extend({ reportId: idSchema }
 
 export const newReportSchema = z
   .object({
-    targetId: idSchema.optional().describe('The reported person. Ignored with messageId.'),
+    targetId: idSchema
+      .optional()
+      .describe('The reported person. Ignored with messageId or questionId.'),
     messageId: idSchema.optional(),
+    questionId: idSchema.optional(),
     reason: reportReasonSchema,
     details: createTextSchema(0, INPUT_LIMITS.messageMaxLength).optional(),
   })
@@ -28,6 +31,8 @@ const reportSchema = z
     target: memberSchema.nullable(),
     messageId: idSchema.nullable(),
     messageText: z.string().nullable().describe('null if the message is gone or encrypted.'),
+    questionId: idSchema.nullable(),
+    questionText: z.string().nullable().describe('null if the question is gone.'),
     reason: reportReasonSchema,
     details: z.string(),
     createdAt: timestampSchema,

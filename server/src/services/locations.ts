@@ -21,7 +21,7 @@ function toMemberLocation(row: LocationRow): MemberLocation {
 }
 
 function toLocationContent(update: LocationUpdate, mode: LocationMode): LocationContent {
-  if (update.type === 'location.updateEncrypted') {
+  if (update.type === 'loc.updateEncrypted') {
     return { envelope: update.envelope };
   }
   const { lat, lng, accuracyM } = update;
@@ -37,7 +37,7 @@ async function publishRemoval(context: ServerContext, roomId: string, userId: st
   const ownerAccess = await findOwnerAccess(context, roomId);
   if (ownerAccess) {
     const viewerIds = await listMapViewerIds(context.db, ownerAccess);
-    context.hub.sendToUsers(viewerIds, { type: 'location.removed', roomId, userId });
+    context.hub.sendToUsers(viewerIds, { type: 'loc.removed', roomId, userId });
   }
 }
 
@@ -106,7 +106,7 @@ export async function updateLocation(
   // No query runs between the commit and the event, so a later removal cannot overtake it.
   if (result) {
     const location = toMemberLocation(result.row);
-    hub.sendToUsers(result.viewerIds, { type: 'location.updated', roomId, location });
+    hub.sendToUsers(result.viewerIds, { type: 'loc.updated', roomId, location });
   }
 }
 

@@ -103,6 +103,9 @@ async function throwVoteError(db: Database, vote: pollRepository.NewVote): Promi
   if (poll.isClosed || (poll.closesAt && poll.closesAt <= vote.receivedAt)) {
     throw new ApiError('poll_closed', `Poll ${poll.id} is closed`);
   }
+  if (poll.creatorId === vote.userId) {
+    throw new ApiError('forbidden', `User is the creator of quiz ${poll.id}`);
+  }
   throw new ApiError('already_answered', `User has already answered quiz ${poll.id}`);
 }
 

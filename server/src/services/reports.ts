@@ -15,6 +15,7 @@ import type { NewReport, Report } from '../schemas/reports.js';
 import type { Profile } from '../schemas/users.js';
 import { toMembership } from './members.js';
 import { requirePermission } from './permissions.js';
+import { requireQuestion } from './questions.js';
 
 const REPORT_RATE_LIMIT = { name: 'reports', maxCount: 20, windowSec: 600, isShared: true };
 
@@ -31,6 +32,7 @@ function toReport({
   target,
   targetMembership,
   message,
+  questionText,
 }: ReportDetails): Report {
   const messageLines = message && [message.body, ...message.attachments.map(file => file.name)];
   return {
@@ -39,6 +41,8 @@ function toReport({
     target: target && targetMembership && { ...toMembership(targetMembership), user: target },
     messageId: report.messageId,
     messageText: messageLines && !room.encrypted ? messageLines.join('\n').trim() : null,
+    questionId: report.questionId,
+    questionText,
     reason: report.reason,
     details: report.details,
     createdAt: report.createdAt.toISOString(),
@@ -52,8 +56,14 @@ async function publishReportChange({ db, hub }: ServerContext, roomId: string): 
 async function getReportedUserId(
   db: Database,
   roomId: string,
-  { targetId, messageId }: NewReport,
+  { targetId, messageId, questionId }: NewReport,
 ): Promise<string | null> {
+  if (messageId && questionId) {
+    throw new ApiError('invalid_request', 'Expected at most one of messageId and questionId');
+  }
+  if (questionId) {
+    return (await requireQuestion(db, { roomId, questionId })).authorId;
+  }
   if (messageId) {
     const message = await findMessage(db, roomId, messageId);
     if (!message) {
@@ -62,7 +72,7 @@ async function getReportedUserId(
     return message.authorId;
   }
   if (!targetId) {
-    throw new ApiError('invalid_request', 'Expected targetId or messageId');
+    throw new ApiError('invalid_request', 'Expected targetId, messageId or questionId');
   }
   if (!(await findMembership(db, roomId, targetId))) {
     throw new ApiError('member_not_found', `User ${targetId} was never in room ${roomId}`);
@@ -155,6 +165,7 @@ export async function mailReport(
     report.details && `\nDetails:\n${report.details}`,
     report.messageId &&
       `\nMessage ${report.messageId}:\n${report.messageText ?? '(encrypted or deleted)'}`,
+    report.questionId && `\nQuestion ${report.questionId}:\n${report.questionText ?? '(deleted)'}`,
   ];
   await mailer.sendMail({
     to: config.OPERATOR_EMAIL,

@@ -17,7 +17,7 @@ function updateRoomMap(
 export function addMapListeners(startListening: StartListening): void {
   addSharingListeners(startListening);
 
-  listenToEvent(startListening, 'location.updated', (event, { dispatch }) =>
+  listenToEvent(startListening, 'loc.updated', (event, { dispatch }) =>
     dispatch(
       updateRoomMap(event.roomId, roomMap => {
         const others = roomMap.locations.filter(({ userId }) => userId !== event.location.userId);
@@ -26,7 +26,7 @@ export function addMapListeners(startListening: StartListening): void {
     ),
   );
 
-  listenToEvent(startListening, 'location.removed', (event, { dispatch }) =>
+  listenToEvent(startListening, 'loc.removed', (event, { dispatch }) =>
     dispatch(
       updateRoomMap(event.roomId, roomMap => {
         roomMap.locations = roomMap.locations.filter(({ userId }) => userId !== event.userId);

@@ -44,12 +44,12 @@ export function sendPosition(room: Room, position: DevicePosition): AppThunk<Pro
     const roomId = room.id;
     const content = { lat, lng, accuracyM, measuredAt };
     if (!room.encrypted) {
-      return realtime.request({ type: 'location.update', roomId, ...content });
+      return realtime.request({ type: 'loc.update', roomId, ...content });
     }
     return dispatch(
       sendEncrypted(roomId, { kind: 'location', content }, encryptedContent =>
         realtime.request({
-          type: 'location.updateEncrypted',
+          type: 'loc.updateEncrypted',
           roomId,
           measuredAt,
           ...encryptedContent,

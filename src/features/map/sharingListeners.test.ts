@@ -42,7 +42,7 @@ async function startApp(locationMode, responses = {}) {
       }),
     reportFailure: failure => watchPosition.mock.lastCall[0].onFailure(failure),
     listUpdates: () =>
-      request.mock.calls.map(([event]) => event).filter(({ type }) => type === 'location.update'),
+      request.mock.calls.map(([event]) => event).filter(({ type }) => type === 'loc.update'),
   };
 }
 

@@ -23,6 +23,7 @@ export const reports = pgTable(
     targetId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     /** A reference and not a copy, so that a report keeps no expired or deleted text. */
     messageId: uuid(),
+    questionId: uuid(),
     reason: reportReason().notNull(),
     details: text().notNull(),
     createdAt: timestamptz().notNull(),

@@ -1,7 +1,7 @@
 import { updateLocation } from '../../services/locations.js';
 import type { EventHandlers } from './types.js';
 
-export const locationHandlers: EventHandlers<'location'> = {
-  'location.update': updateLocation,
-  'location.updateEncrypted': updateLocation,
+export const locationHandlers: EventHandlers<'loc'> = {
+  'loc.update': updateLocation,
+  'loc.updateEncrypted': updateLocation,
 };

@@ -29,6 +29,6 @@ export const rows: PermissionRow[] = [
   { name: 'getRoomKeys', room, allowed: ALL_ROLES },
   { name: 'distributeRoomKey', room, allowed: ALL_ROLES, prepare: prepareDistribution },
   { name: 'createEncryptedMeetPin', room, allowed: NON_LISTENERS, prepare: prepareContent },
-  { name: 'location.updateEncrypted', room, allowed: NON_LISTENERS, prepare: prepareContent },
+  { name: 'loc.updateEncrypted', room, allowed: NON_LISTENERS, prepare: prepareContent },
   { name: 'setKeyGrant', room: { encrypted: true }, allowed: ALL_ROLES, prepare: prepareGrant },
 ];

@@ -12,7 +12,7 @@ const PIN = { ...POSITION, label: 'Gate B' };
 const MAP_ATTEMPTS = [
   { name: 'getRoomMap' },
   { name: 'setLocationMode', input: { mode: 'exact' } },
-  { name: 'location.update', input: { ...POSITION, accuracyM: 10 } },
+  { name: 'loc.update', input: { ...POSITION, accuracyM: 10 } },
   { name: 'createMeetPin', input: PIN },
 ];
 

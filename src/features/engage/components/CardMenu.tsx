@@ -1,6 +1,6 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { View } from 'react-native';
 
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
@@ -13,10 +13,11 @@ interface Props {
   name: string;
   items: (MenuItem | false)[];
   /** The last item, which asks for confirmation. */
-  deletion: { label: string; consequence: string; onConfirm: () => void };
+  deletion?: { label: string; consequence: string; onConfirm: () => void };
 }
 
-export function CardMenu({ name, items, deletion }: Props) {
+/** `children` are the sheets that `items` open. */
+export function CardMenu({ name, items, deletion, children }: PropsWithChildren<Props>) {
   const styles = useStyles();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -34,7 +35,7 @@ export function CardMenu({ name, items, deletion }: Props) {
         onClose={() => setIsMenuOpen(false)}
         items={[
           ...items,
-          {
+          deletion !== undefined && {
             title: deletion.label,
             icon: Trash,
             isDestructive: true,
@@ -42,15 +43,18 @@ export function CardMenu({ name, items, deletion }: Props) {
           },
         ]}
       />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={`${deletion.label}?`}
-        message={`“${name}” ${deletion.consequence}`}
-        confirmLabel={deletion.label}
-        cancelLabel="Keep it"
-        onConfirm={deletion.onConfirm}
-      />
+      {deletion && (
+        <ConfirmSheet
+          isOpen={isConfirming}
+          onClose={() => setIsConfirming(false)}
+          title={`${deletion.label}?`}
+          message={`“${name}” ${deletion.consequence}`}
+          confirmLabel={deletion.label}
+          cancelLabel="Keep it"
+          onConfirm={deletion.onConfirm}
+        />
+      )}
+      {children}
     </View>
   );
 }

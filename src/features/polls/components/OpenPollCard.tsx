@@ -10,8 +10,10 @@ import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable, type TouchableProps } from '../../../components/Touchable';
 import { makeStyles } from '../../../theme/theme';
+import { useCurrentUser } from '../../account/useCurrentUser';
 import { compareNewestFirst } from '../../engage/lib/pages';
 import { useRoom } from '../../rooms/RoomContext';
+import { isAwaitingVote } from '../lib/pollRules';
 import { usePollsInfiniteQuery } from '../pollsApi';
 import { PollContent } from './PollContent';
 import { PollCountdown } from './PollCountdown';
@@ -23,6 +25,7 @@ const PROMPTS = {
 
 function PollPrompt({ poll, style, onPress }: { poll: Poll } & TouchableProps) {
   const styles = useStyles();
+  const userId = useCurrentUser().id;
   const { icon, color, title, action } = poll.isQuiz ? PROMPTS.quiz : PROMPTS.poll;
 
   return (
@@ -42,7 +45,7 @@ function PollPrompt({ poll, style, onPress }: { poll: Poll } & TouchableProps) {
       </View>
       <View style={styles.action}>
         <Text variant="label" color="primary">
-          {poll.ownOptionIndex === null ? action : 'View'}
+          {isAwaitingVote(poll, userId) ? action : 'View'}
         </Text>
       </View>
     </Touchable>
@@ -54,11 +57,12 @@ function PollPrompt({ poll, style, onPress }: { poll: Poll } & TouchableProps) {
  * is open. Its sheet stays after the poll closes, to show a quiz's answer.
  */
 export function OpenPollCard({ style }: { style?: StyleProp<ViewStyle> }) {
+  const userId = useCurrentUser().id;
   const { currentData } = usePollsInfiniteQuery(useRoom().id);
   const [selectedPollId, setSelectedPollId] = useState<string>();
   const polls = listItems(currentData);
   const openPolls = polls.filter(poll => !poll.isClosed).sort(compareNewestFirst);
-  const promptedPoll = openPolls.find(poll => poll.ownOptionIndex === null) ?? openPolls[0];
+  const promptedPoll = openPolls.find(poll => isAwaitingVote(poll, userId)) ?? openPolls[0];
   const selectedPoll = polls.find(poll => poll.id === selectedPollId);
 
   return (

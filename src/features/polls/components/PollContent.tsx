@@ -10,6 +10,8 @@ import { InlineError } from '../../../components/InlineError';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { formatCount } from '../../../utils/format';
+import { useCurrentUser } from '../../account/useCurrentUser';
+import { isQuizCreator } from '../lib/pollRules';
 import { castVote } from '../pollsApi';
 import { PollCountdown } from './PollCountdown';
 import { PollOption } from './PollOption';
@@ -29,7 +31,8 @@ export function PollContent({ poll, menu }: { poll: Poll; menu?: ReactNode }) {
   const dispatch = useAppDispatch();
   const [selectedIndex, setSelectedIndex] = useOptimistic(poll.ownOptionIndex);
   const [errorMessage, setErrorMessage] = useState<string>();
-  const canVote = !poll.isClosed && (!poll.isQuiz || selectedIndex === null);
+  const isOwnQuiz = isQuizCreator(poll, useCurrentUser().id);
+  const canVote = !poll.isClosed && !isOwnQuiz && (!poll.isQuiz || selectedIndex === null);
   const percentages = poll.tallies?.map(tally =>
     Math.round((100 * tally) / Math.max(poll.voteCount, 1)),
   );
@@ -76,12 +79,12 @@ export function PollContent({ poll, menu }: { poll: Poll; menu?: ReactNode }) {
         ))}
       </View>
       <InlineError message={errorMessage} />
-      <PollFooter poll={poll} />
+      <PollFooter poll={poll} isOwnQuiz={isOwnQuiz} />
     </>
   );
 }
 
-function PollFooter({ poll }: { poll: Poll }) {
+function PollFooter({ poll, isOwnQuiz }: { poll: Poll; isOwnQuiz: boolean }) {
   const styles = useStyles();
   const closesAt = poll.isClosed ? null : poll.closesAt;
   if (!poll.isQuiz && !closesAt) {
@@ -91,7 +94,7 @@ function PollFooter({ poll }: { poll: Poll }) {
     <View style={styles.footer}>
       {poll.isQuiz && (
         <Text variant="caption" color="onSurfaceVariant" aria-live="polite">
-          {describeQuizState(poll)}
+          {isOwnQuiz ? 'It’s your quiz, so you sit this one out.' : describeQuizState(poll)}
         </Text>
       )}
       {closesAt && <PollCountdown closesAt={closesAt} />}

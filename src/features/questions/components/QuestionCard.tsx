@@ -1,13 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
-import Undo from 'lucide-react-native/icons/undo-2';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import {
-  type Question,
-  useDeleteQuestionMutation,
-  useUpdateQuestionMutation,
-} from '../../../api/generated';
+import type { Question } from '../../../api/generated';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
@@ -15,41 +10,8 @@ import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { formatAge } from '../../../utils/format';
 import { useCurrentUser } from '../../account/useCurrentUser';
-import { CardMenu } from '../../engage/components/CardMenu';
-import { useCanManage } from '../../engage/useCanManage';
-import { useRoom } from '../../rooms/RoomContext';
-import { useToast } from '../../toast/useToast';
+import { QuestionMenu } from './QuestionMenu';
 import { UpvoteButton } from './UpvoteButton';
-
-function QuestionMenu({ question }: { question: Question }) {
-  const { permissions } = useRoom();
-  const { showError } = useToast();
-  const [updateQuestion] = useUpdateQuestionMutation();
-  const [deleteQuestion] = useDeleteQuestionMutation();
-  const params = { roomId: question.roomId, questionId: question.id };
-  const questionUpdate = { answered: !question.answered };
-
-  return (
-    <CardMenu
-      name={question.text}
-      items={[
-        permissions.includes('moderate') && {
-          title: question.answered ? 'Mark as unanswered' : 'Mark as answered',
-          icon: question.answered ? Undo : Check,
-          onPress: () =>
-            void updateQuestion({ ...params, questionUpdate })
-              .unwrap()
-              .catch(showError),
-        },
-      ]}
-      deletion={{
-        label: 'Delete question',
-        consequence: 'will be removed for everyone.',
-        onConfirm: () => void deleteQuestion(params).unwrap().catch(showError),
-      }}
-    />
-  );
-}
 
 interface Props {
   question: Question;
@@ -58,7 +20,6 @@ interface Props {
 
 export const QuestionCard = memo(function QuestionCard({ question, nowMs }: Props) {
   const styles = useStyles();
-  const canManage = useCanManage(question.authorId);
   const isOwnQuestion = question.authorId === useCurrentUser().id;
 
   return (
@@ -76,7 +37,7 @@ export const QuestionCard = memo(function QuestionCard({ question, nowMs }: Prop
           <Text variant="caption" color="onSurfaceVariant" style={styles.age}>
             {formatAge(nowMs - Date.parse(question.createdAt))}
           </Text>
-          {canManage && <QuestionMenu question={question} />}
+          <QuestionMenu question={question} />
         </View>
         {question.answered && (
           <View style={styles.status}>

@@ -3,9 +3,11 @@ import { useState } from 'react';
 
 import type { QuestionSort } from '../../../api/generated';
 import { listItems } from '../../../api/pagination';
+import { useAppSelector } from '../../../app/redux';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
+import { selectBlockedUserIds } from '../../blocks/blocksSlice';
 import { useServerTime } from '../../connection/useServerTime';
 import { FilterChips } from '../../engage/components/FilterChips';
 import { useRoom } from '../../rooms/RoomContext';
@@ -20,7 +22,10 @@ export function QuestionList({ onCreate }: { onCreate?: () => void }) {
     { refetchOnMountOrArgChange: true },
   );
   const nowMs = useServerTime(30_000);
-  const questions = sortQuestions(listItems(query.currentData), sort);
+  const blockedUserIds = useAppSelector(selectBlockedUserIds);
+  const questions = sortQuestions(listItems(query.currentData), sort).filter(
+    question => !blockedUserIds.has(question.authorId),
+  );
   const isEmpty = query.currentData !== undefined && questions.length === 0;
 
   return (

@@ -19,16 +19,23 @@ interface Props {
   onSelectMember: (member: Member) => void;
 }
 
+function describeMissingText(report: Report, isEncrypted: boolean): string {
+  if (report.questionId) {
+    return 'The question was deleted.';
+  }
+  return isEncrypted
+    ? 'The message is encrypted. Find it in Chat.'
+    : 'The message was deleted or has expired.';
+}
+
 export function ReportCard({ report, onSelectMember }: Props) {
   const styles = useStyles();
   const room = useRoom();
   const { showError } = useToast();
   const [resolveReport, { isLoading }] = useResolveReportMutation();
   const age = formatAge(useServerTime(30_000) - Date.parse(report.createdAt));
-  const { target, reporter, messageText } = report;
-  const missingText = room.encrypted
-    ? 'The message is encrypted. Find it in Chat.'
-    : 'The message was deleted or has expired.';
+  const { target, reporter } = report;
+  const reportedText = report.messageText ?? report.questionText;
 
   return (
     <Card style={styles.card}>
@@ -39,10 +46,10 @@ export function ReportCard({ report, onSelectMember }: Props) {
         subtitleColor="error"
         trailing={target?.status === 'banned' && <Badge label="Banned" tone="error" />}
       />
-      {report.messageId && (
+      {(report.messageId ?? report.questionId) && (
         <View style={styles.quote}>
-          <Text color={messageText === null ? 'onSurfaceVariant' : 'onSurface'}>
-            {messageText ?? missingText}
+          <Text color={reportedText === null ? 'onSurfaceVariant' : 'onSurface'}>
+            {reportedText ?? describeMissingText(report, room.encrypted)}
           </Text>
         </View>
       )}

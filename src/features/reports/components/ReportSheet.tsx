@@ -15,8 +15,17 @@ import { useRoom } from '../../rooms/RoomContext';
 import { useToast } from '../../toast/useToast';
 import { REPORT_REASON_LABELS, REPORT_REASONS } from '../lib/reportReasons';
 
+type ReportSubject = { user: Profile } | { messageId: string } | { questionId: string };
+
 interface Props extends SheetProps {
-  subject: { user: Profile } | { messageId: string };
+  subject: ReportSubject;
+}
+
+function describeSubject(subject: ReportSubject): string {
+  if ('user' in subject) {
+    return subject.user.displayName;
+  }
+  return 'messageId' in subject ? 'this message' : 'this question';
 }
 
 /** Keeps its draft while it is mounted. Give it a `key` if one instance serves several subjects. */
@@ -32,10 +41,12 @@ export function ReportSheet({ subject, ...props }: Props) {
   }>({
     defaultValues: { reason: 'spam', details: '' },
   });
-  const isPerson = 'user' in subject;
 
   const sendReport = handleSubmit(async values => {
-    const newReport = { ...values, ...(isPerson ? { targetId: subject.user.id } : subject) };
+    const newReport = {
+      ...values,
+      ...('user' in subject ? { targetId: subject.user.id } : subject),
+    };
     const { error } = await createReport({ roomId: room.id, newReport });
     if (error) {
       setError('root', { message: getErrorMessage(error) });
@@ -50,7 +61,7 @@ export function ReportSheet({ subject, ...props }: Props) {
   return (
     <Sheet
       {...sheetProps}
-      title={isPerson ? `Report ${subject.user.displayName}` : 'Report this message'}
+      title={`Report ${describeSubject(subject)}`}
       message="It goes to the room’s hosts and the Squelch team. The person you report won’t see it."
     >
       <Controller
