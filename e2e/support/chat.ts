@@ -2,7 +2,7 @@ import { startTcpProxy } from '../../server/test/startTcpProxy.js';
 import { TestChatMember } from '../../server/test/TestChatMember.js';
 import { test as baseTest } from './fixtures.js';
 
-export const ROOM_NAME = 'Main Stage Crew';
+const ROOM_NAME = 'Main Stage Crew';
 
 export const test = baseTest.extend({
   /** Pass its `url` to `openPhone` as `serverUrl`, to take that phone offline. */

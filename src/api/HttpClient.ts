@@ -15,7 +15,7 @@ export interface UploadOptions {
   onProgress?: (fraction: number) => void;
 }
 
-export interface FileSource {
+interface FileSource {
   uri: string;
   headers: Record<string, string>;
 }

@@ -23,7 +23,7 @@ const TIMINGS = {
   },
 };
 
-export type RealtimePriority = keyof typeof TIMINGS;
+type RealtimePriority = keyof typeof TIMINGS;
 
 interface RealtimeCallbacks {
   onEvent(event: ServerEvent): void;

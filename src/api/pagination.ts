@@ -1,3 +1,5 @@
+import { deduplicateById } from '../utils/deduplicateById';
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
@@ -29,6 +31,5 @@ export const CURSOR_PAGINATION = {
 export function listItems<Item extends { id: string }>(
   data: { pages: { items: Item[] }[] } | undefined,
 ): Item[] {
-  const items = data?.pages.flatMap(page => page.items) ?? [];
-  return [...new Map(items.map(item => [item.id, item])).values()];
+  return deduplicateById(data?.pages.flatMap(page => page.items) ?? []);
 }

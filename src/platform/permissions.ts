@@ -1,4 +1,4 @@
-export type DevicePermission = 'microphone' | 'camera' | 'location' | 'notifications';
+type DevicePermission = 'microphone' | 'camera' | 'location' | 'notifications';
 
 export class PermissionDeniedError extends Error {
   constructor(readonly permission: DevicePermission) {

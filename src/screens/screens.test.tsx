@@ -112,3 +112,13 @@ it.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(findStringsOutsideText(screen.toJSON())).toEqual([]);
 });
+
+it('keeps a talk button on the Chat tab while the user types', async () => {
+  await renderRoute({ name: 'Room', params: { roomId } });
+  fireEvent.press(screen.getByText('Chat'));
+  await advanceTime();
+
+  fireEvent.changeText(screen.getByLabelText('Message'), 'Hello');
+
+  expect(screen.getByHintText(/start talking/)).toBeOnTheScreen();
+});

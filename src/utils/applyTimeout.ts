@@ -1,4 +1,4 @@
-export class TimeoutError extends Error {
+class TimeoutError extends Error {
   constructor(timeoutMs: number) {
     super(`The promise did not settle within ${timeoutMs} ms`);
     this.name = 'TimeoutError';

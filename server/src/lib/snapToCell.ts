@@ -2,7 +2,7 @@ const MERIDIAN_LENGTH_KM = 20_015;
 const EQUATOR_LENGTH_KM = 40_030;
 
 /** No point of a cell is further than this from the cell's centre. */
-export const CELL_RADIUS_M = 750;
+const CELL_RADIUS_M = 750;
 
 function snapToInterval(value: number, range: number, intervalCount: number): number {
   const index = Math.min(Math.floor((value / range + 0.5) * intervalCount), intervalCount - 1);

@@ -5,17 +5,11 @@ import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js'
 import { chatEvents } from '../db/tables/messages.js';
 import { rooms } from '../db/tables/rooms.js';
 
-const isTargetRoom = eq(rooms.id, sql.placeholder('roomId'));
-
-const lockRoomRow = definePreparedQuery('lock_event_log', db =>
-  db.select({ id: rooms.id }).from(rooms).where(isTargetRoom).for('no key update'),
-);
-
 const incrementEventId = definePreparedQuery('allocate_event_id', db =>
   db
     .update(rooms)
     .set({ lastEventId: sql`${rooms.lastEventId} + 1` })
-    .where(isTargetRoom)
+    .where(eq(rooms.id, sql.placeholder('roomId')))
     .returning({ eventId: rooms.lastEventId }),
 );
 
@@ -24,11 +18,6 @@ const insertEvent = definePreparedQuery('insert_chat_event', db =>
     .insert(chatEvents)
     .values(createPlaceholders(['roomId', 'eventId', 'messageIds', 'createdAt'])),
 );
-
-/** Every chat transaction takes this lock first, so events commit in `eventId` order. */
-export async function lockEventLog(transaction: Database, roomId: string): Promise<void> {
-  await lockRoomRow(transaction, { roomId });
-}
 
 export async function allocateEventId(transaction: Database, roomId: string): Promise<number> {
   return getOnlyRow(await incrementEventId(transaction, { roomId })).eventId;

@@ -14,7 +14,7 @@ export interface Recipient {
   blockedUserIds: string[];
 }
 
-export interface RecipientFilter {
+interface RecipientFilter {
   userId?: string;
   /** If set, a member whose level is `mentions` is returned only if listed here. */
   mentionedUserIds?: string[];

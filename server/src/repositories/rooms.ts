@@ -63,9 +63,17 @@ export function listRoomAccess(
     .limit(limit);
 }
 
-/** Locks the room until the transaction ends, which serializes capacity checks. */
+const lockRoomRow = definePreparedQuery('lock_room', db =>
+  db
+    .select({ id: rooms.id })
+    .from(rooms)
+    .where(eq(rooms.id, sql.placeholder('roomId')))
+    .for('no key update'),
+);
+
+/** Locks the room until the transaction ends, which serializes capacity checks and chat events. */
 export async function lockRoom(db: Database, roomId: string): Promise<void> {
-  await db.select({ id: rooms.id }).from(rooms).where(eq(rooms.id, roomId)).for('no key update');
+  await lockRoomRow(db, { roomId });
 }
 
 /** Locks every room that the user is or was in. The fixed order prevents a deadlock. */

@@ -5,7 +5,7 @@ import { userSchema } from './users.js';
 export const SIGN_IN_CODE_LENGTH = 6;
 
 /** Pasted addresses often carry invisible format characters, and CJK keyboards type full-width. */
-export const emailSchema = z
+const emailSchema = z
   .string()
   .overwrite(email =>
     email

@@ -104,7 +104,6 @@ export const readerPageSchema = createPageSchema('ReaderPage', profileSchema);
 
 export type Message = z.infer<typeof messageSchema>;
 export type Quote = z.infer<typeof quoteSchema>;
-export type MessageRemoval = z.infer<typeof messageRemovalSchema>;
 export type RemovalReason = z.infer<typeof removalReasonSchema>;
 export type MessagePage = z.infer<typeof messagePageSchema>;
 export type MessageQuery = z.infer<typeof messageQuerySchema>;

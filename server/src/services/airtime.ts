@@ -8,7 +8,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { UserRow } from '../db/tables/users.js';
 import { TIER_LIMITS } from './tiers.js';
 
-export interface Airtime {
+interface Airtime {
   airtimeTodayMs: number;
   airtimeDate: string;
   airtimeResetsAt: Date;

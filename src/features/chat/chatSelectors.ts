@@ -12,9 +12,7 @@ import type { ChatEntry } from './lib/messageContent';
 
 const selectUserId = (state: RootState) => state.account.user?.id;
 
-export function getServerTimeMs(state: RootState): number {
-  return Date.now() + state.connection.clockOffsetMs;
-}
+export { getServerTimeMs } from '../connection/serverTime';
 
 export const selectActiveRoomIds = createSelector([selectRooms], rooms =>
   rooms.filter(room => room.membership.status === 'active').map(room => room.id),

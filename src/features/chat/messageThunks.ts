@@ -4,7 +4,7 @@ import type { InputLimits, Message, Profile } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
 import type { LocalFile } from '../../platform/files';
 import { sendMessageBody } from '../encryption/sendingThunks';
-import { getServerTimeMs } from './chatSelectors';
+import { getServerTimeMs } from '../connection/serverTime';
 import { reactionSaved } from './chatSlice';
 import { draftChanged, selectDraft } from './draftsSlice';
 import { validateFile, validateFileCount } from './lib/draftValidation';

@@ -76,7 +76,11 @@ function addSendListeners(startListening: StartListening): void {
     });
   }
 
-  async function updateRoom(room: Room, position: DevicePosition, listenerApi: ListenerApi) {
+  async function sendThrottledPosition(
+    room: Room,
+    position: DevicePosition,
+    listenerApi: ListenerApi,
+  ) {
     const { dispatch, extra } = listenerApi;
     const update = { position, isThrottled: true };
     lastUpdates.set(room.id, update);
@@ -109,7 +113,9 @@ function addSendListeners(startListening: StartListening): void {
       const state = listenerApi.getState();
       const { position } = state.map;
       if (position) {
-        await Promise.all(listDueRooms(state).map(room => updateRoom(room, position, listenerApi)));
+        await Promise.all(
+          listDueRooms(state).map(room => sendThrottledPosition(room, position, listenerApi)),
+        );
       }
     },
   });

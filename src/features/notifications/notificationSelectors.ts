@@ -1,12 +1,14 @@
 import type { RoomNotification } from '../../api/generated';
 import type { RootState } from '../../app/redux';
-import { selectClockOffsetMs, selectIsForeground } from '../connection/connectionSlice';
+import { selectIsForeground } from '../connection/connectionSlice';
+import { getServerTimeMs } from '../connection/serverTime';
+import { selectIsSignedIn } from '../session/sessionSlice';
 import { getScreenName } from './lib/notificationRoutes';
 
 /** Whether the user has notifications on, both in the app and in the phone's settings. */
 export function selectAreNotificationsOn(state: RootState): boolean {
   return (
-    state.session.status === 'signedIn' &&
+    selectIsSignedIn(state) &&
     state.preferences.areNotificationsEnabled &&
     state.notifications.isPermitted === true
   );
@@ -33,5 +35,5 @@ export function selectIsTargetVisible(state: RootState, notification: RoomNotifi
 }
 
 export function selectRemainingMs(state: RootState, notification: RoomNotification): number {
-  return Date.parse(notification.expiresAt) - Date.now() - selectClockOffsetMs(state);
+  return Date.parse(notification.expiresAt) - getServerTimeMs(state);
 }

@@ -1,5 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 
+import { selectIsSignedIn } from '../session/sessionSlice';
 import { api, type RoomNotification } from '../../api/generated';
 import { FETCH_ONCE } from '../../api/queryOptions';
 import type { AppThunk, RootState } from '../../app/redux';
@@ -23,7 +24,7 @@ export function isSystemDeliveryActive(state: RootState, push: Push): boolean {
 export function showNotification(notification: RoomNotification): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
     const state = getState();
-    if (state.session.status !== 'signedIn' || selectIsHandled(state, notification)) {
+    if (!selectIsSignedIn(state) || selectIsHandled(state, notification)) {
       return;
     }
     dispatch(idHandled({ roomId: notification.roomId, id: notification.id }));

@@ -6,7 +6,7 @@ import { getEventAction } from '../../api/serverEvents';
 const MAX_HANDLED_ID_COUNT_PER_ROOM = 100;
 const MAX_REMOVED_ID_COUNT = 100;
 
-export interface FocusedScreen {
+interface FocusedScreen {
   name: string;
   roomId?: string;
 }

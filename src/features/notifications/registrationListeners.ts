@@ -4,7 +4,7 @@ import { api } from '../../api/generated';
 import type { RootState, StartListening } from '../../app/redux';
 import { foregroundChanged, selectIsForeground } from '../connection/connectionSlice';
 import { microphonePermissionChecked } from '../live/liveSlice';
-import { signedIn } from '../session/sessionSlice';
+import { selectIsSignedIn, signedIn } from '../session/sessionSlice';
 import { selectShouldStayConnected } from './notificationSelectors';
 import { checkPermission, requestPermission, synchronizePushToken } from './registrationThunks';
 
@@ -46,7 +46,7 @@ export function addRegistrationListeners(startListening: StartListening): void {
 
   startListening({
     predicate: (_action, state, previousState) =>
-      state.session.status === 'signedIn' &&
+      selectIsSignedIn(state) &&
       state.preferences.areNotificationsEnabled !==
         previousState.preferences.areNotificationsEnabled,
     effect: (_action, { dispatch }) => dispatch(synchronizePushToken()),

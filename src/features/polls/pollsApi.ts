@@ -1,7 +1,7 @@
 import { api, type Poll, type PollPage } from '../../api/generated';
 import { CURSOR_PAGINATION } from '../../api/pagination';
 import type { AppThunk } from '../../app/redux';
-import { selectClockOffsetMs } from '../connection/connectionSlice';
+import { getServerTimeMs } from '../connection/serverTime';
 import { type Pages, updateItem } from '../engage/lib/pages';
 import { type PollFormValues, toNewPoll } from './lib/pollForm';
 
@@ -42,7 +42,7 @@ export function castVote({ id, roomId }: Poll, optionIndex: number): AppThunk<Pr
 
 export function createPoll(roomId: string, values: PollFormValues): AppThunk<Promise<Poll>> {
   return (dispatch, getState) => {
-    const newPoll = toNewPoll(values, Date.now() + selectClockOffsetMs(getState()));
+    const newPoll = toNewPoll(values, getServerTimeMs(getState()));
     return dispatch(
       api.endpoints.createPoll.initiate({ roomId, newPoll }, { track: false }),
     ).unwrap();

@@ -4,7 +4,7 @@ import type { VideoBackground } from '../../platform/videoEffects';
 import type { Appearance } from '../../theme/ThemeProvider';
 
 /** Settings of this phone. They survive sign-out. */
-export interface Preferences {
+interface Preferences {
   appearance: Appearance;
   isHandsFree: boolean;
   areSoundsEnabled: boolean;

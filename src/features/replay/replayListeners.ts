@@ -1,7 +1,7 @@
 import { getEventAction } from '../../api/serverEvents';
 import { type ListenerApi, listenToEvent } from '../../app/listenToEvent';
 import { matchChange, type StartListening } from '../../app/redux';
-import { selectClockOffsetMs } from '../connection/connectionSlice';
+import { getServerTimeMs } from '../connection/serverTime';
 import { selectAudibleRoom } from '../live/liveSelectors';
 import {
   mediaConnected,
@@ -56,7 +56,7 @@ export function addReplayListeners(startListening: StartListening): void {
   startListening({
     predicate: matchChange(selectAudibleRoomId),
     effect(_action, { dispatch, getState }) {
-      dispatch(replayReset({ listeningSinceMs: Date.now() + selectClockOffsetMs(getState()) }));
+      dispatch(replayReset({ listeningSinceMs: getServerTimeMs(getState()) }));
     },
   });
 

@@ -7,7 +7,7 @@ import { users } from './users.js';
 // An encrypted room stores an envelope instead of the fields.
 export type LocationContent =
   { lat: number; lng: number; accuracyM: number } | { envelope: string };
-export type MeetPinContent = { lat: number; lng: number; label: string } | { envelope: string };
+type MeetPinContent = { lat: number; lng: number; label: string } | { envelope: string };
 
 /** The newest position of each member who shares one. There is no history. */
 export const locations = pgTable(

@@ -31,7 +31,7 @@ const transactionSchema = z.object({
   appAccountToken: z.string().optional(),
 });
 
-export interface AppStoreSettings {
+interface AppStoreSettings {
   appAppleId: number;
   issuerId: string;
   keyId: string;

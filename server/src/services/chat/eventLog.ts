@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import * as eventRepository from '../../repositories/chatEvents.js';
 import { deleteTombstones } from '../../repositories/messages.js';
+import { lockRoom } from '../../repositories/rooms.js';
 import type { ServerEventOf } from '../../schemas/events.js';
 import { loadMessages } from './messageViews.js';
 
@@ -13,14 +14,17 @@ export type ChatLogEvent = ServerEventOf<
   'chat.message' | 'chat.updated' | 'chat.removed' | 'chat.invalidated'
 >;
 
-/** Runs `applyChange` under the room's lock, and sends its event to the room after the commit. */
+/**
+ * Runs `applyChange` under the room's lock, so that events commit in `eventId` order, and sends its
+ * event to the room after the commit.
+ */
 export async function commitChatChange<Event extends ChatLogEvent | undefined>(
   { db, hub, clock }: ServerContext,
   roomId: string,
   applyChange: (transaction: Database, now: Date) => Promise<Event>,
 ): Promise<Event> {
   const event = await db.transaction(async transaction => {
-    await eventRepository.lockEventLog(transaction, roomId);
+    await lockRoom(transaction, roomId);
     return applyChange(transaction, clock.now());
   });
   if (event) {

@@ -169,9 +169,9 @@ describe('the level of a room', () => {
 
   test('cannot be set by a non-member', async () => {
     const { room } = await createChat();
-    const outsider = await server.createUser();
+    const nonMember = await server.createUser();
 
-    const { body } = await outsider.put(`/rooms/${room.id}/notification-level`, { level: 'all' });
+    const { body } = await nonMember.put(`/rooms/${room.id}/notification-level`, { level: 'all' });
     expect(body.error.code).toBe('room_not_found');
   });
 });

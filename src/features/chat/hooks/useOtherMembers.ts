@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Profile, Room } from '../../../api/generated';
+import { deduplicateById } from '../../../utils/deduplicateById';
 import { useAppSelector } from '../../../app/redux';
 import { useCurrentUser } from '../../account/useCurrentUser';
 import { selectBlockedUserIds } from '../../blocks/blocksSlice';
@@ -27,6 +28,6 @@ export function useOtherMembers(room: Room): Profile[] {
       ...recentMessages.flatMap(message => message.author ?? []),
       ...members.map(member => member.user),
     ].filter(user => user.id !== userId && !blockedUserIds.has(user.id));
-    return [...new Map(users.map(user => [user.id, user])).values()];
+    return deduplicateById(users);
   }, [blockedUserIds, members, messages, userId]);
 }

@@ -5,13 +5,9 @@ import { useStore } from 'react-redux';
 
 import { type RootState, useAppDispatch, useAppSelector } from '../../../app/redux';
 import { useCurrentUser } from '../../account/useCurrentUser';
+import { getServerTimeMs } from '../../connection/serverTime';
 import { useToast } from '../../toast/useToast';
-import {
-  getServerTimeMs,
-  selectMessagesAfter,
-  selectShownEntries,
-  selectUnreadCount,
-} from '../chatSelectors';
+import { selectMessagesAfter, selectShownEntries, selectUnreadCount } from '../chatSelectors';
 import {
   chatBlurred,
   chatFocused,

@@ -1,4 +1,5 @@
 import type { Profile } from '../../../api/generated';
+import { deduplicateById } from '../../../utils/deduplicateById';
 import { foldText } from '../../../utils/text';
 
 /** Latin, Greek and Cyrillic. Scripts without spaces need no boundary around a mention. */
@@ -78,5 +79,5 @@ export function resolveMentions(
     const hasName = (user: Profile) => user.displayName.toLowerCase() === name;
     return (pickedUsers.some(hasName) ? pickedUsers : members).filter(hasName);
   });
-  return [...new Map(users.map(user => [user.id, user])).values()];
+  return deduplicateById(users);
 }

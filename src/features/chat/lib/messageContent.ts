@@ -13,7 +13,7 @@ export type ChatEntry = DecryptedMessage | OutgoingMessage;
 /** A file on the server, or one that waits on this phone to be uploaded. */
 export type Attachment = MediaFile | StoredFile;
 
-export interface MessageContent {
+interface MessageContent {
   text: string;
   photos: Attachment[];
   files: Attachment[];

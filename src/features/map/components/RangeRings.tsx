@@ -23,7 +23,7 @@ const CARDINAL_DIRECTIONS = [
 ];
 
 /** Lengths are in projected units. */
-export interface Rings extends Point {
+interface Rings extends Point {
   intervalM: number;
   interval: number;
   compassRadius: number;

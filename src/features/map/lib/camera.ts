@@ -8,7 +8,7 @@ import {
   wrapOffset,
 } from './projection';
 
-export const MIN_ZOOM = 0;
+const MIN_ZOOM = 0;
 export const MAX_ZOOM = 17.5;
 /** Shows a few blocks around one position. */
 export const STREET_ZOOM = 15.5;

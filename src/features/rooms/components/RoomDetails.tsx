@@ -11,7 +11,7 @@ import { AI_DISCLOSURE } from '../../assistant/aiDisclosure';
 import { getMessageExpiryOption } from '../lib/messageExpiry';
 import { useRoom } from '../RoomContext';
 
-function describeEntry({ hidden, hasPassword, waitingRoom }: Room): string {
+function describeJoinRules({ hidden, hasPassword, waitingRoom }: Room): string {
   return [
     hidden ? 'Join by invite only.' : 'Anyone can find it in Discover.',
     hasPassword && 'Needs a password.',
@@ -30,7 +30,7 @@ export function RoomDetails() {
       <ListRow
         icon={room.hidden ? EyeOff : Compass}
         title={room.hidden ? 'Hidden room' : 'Public room'}
-        subtitle={describeEntry(room)}
+        subtitle={describeJoinRules(room)}
       />
       {room.mode === 'walkie' && (
         <ListRow
