@@ -4,9 +4,8 @@ import { memberships } from '../../src/db/tables/rooms.js';
 import type { ErrorCode } from '../../src/errors.js';
 import { updateMembership, upsertMembership } from '../../src/repositories/memberships.js';
 import { insertRoom } from '../../src/repositories/rooms.js';
-import { operations } from '../../src/routes/index.js';
-import type { Operation } from '../../src/routes/operation.js';
 import { publishMembershipChange } from '../../src/services/members.js';
+import { findOperation, sendRequest } from '../requests/sendRequest.js';
 import type { TestUser } from '../TestUser.js';
 import type { ActorName, RoomFixture, RoomRow } from './permissionRow.js';
 
@@ -58,23 +57,6 @@ async function assignMembership(
   );
 }
 
-async function sendRequest(
-  actor: TestUser,
-  { method, path }: Operation,
-  input: object,
-): Promise<Outcome> {
-  const fields = new Map<string, unknown>(Object.entries(input));
-  const url = path.replace(/\{(\w+)\}/g, (_match, name: string) => {
-    const value = String(fields.get(name));
-    fields.delete(name);
-    return value;
-  });
-  const request = actor.request(method, url);
-  const data = Object.fromEntries(fields);
-  const response = await (method === 'get' ? request.query(data) : request.send(data));
-  return response.ok ? 'allowed' : (response.body as { error: { code: ErrorCode } }).error.code;
-}
-
 async function sendEvent(actor: TestUser, row: RoomRow, input: object): Promise<Outcome> {
   const socket = await actor.connect();
   const reply = await socket.request({ type: row.name, ...input });
@@ -94,8 +76,8 @@ export async function attemptRow(
   const fixture = await createFixture(participants, row);
   const input = { roomId: fixture.roomId, ...row.input, ...(await row.prepare?.(fixture)) };
   await assignMembership(fixture, actorName);
-  const operation = operations.find(({ operationId }) => operationId === row.name);
+  const operation = findOperation(row.name);
   return operation
-    ? sendRequest(fixture.actor, operation, input)
+    ? ((await sendRequest(fixture.actor, operation, input)).errorCode ?? 'allowed')
     : sendEvent(fixture.actor, row, input);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { RelayClient } from '../../../dev/RelayClient.js';
+import { createOfferSdp } from '../../createOfferSdp.js';
 import {
   ALL_ACTORS,
   ALL_ROLES,
@@ -9,14 +10,8 @@ import {
   type PermissionRow,
 } from '../permissionRow.js';
 
-/** Takes the offer of a client that never gets its answer. */
-async function createOffer() {
-  const client = new RelayClient();
-  const offerSdp = await new Promise<string>((resolve, reject) => {
-    client.connect(sdp => new Promise(() => resolve(sdp))).catch(reject);
-  });
-  client.close();
-  return { offerId: randomUUID(), offerSdp };
+function createOffer() {
+  return { offerId: randomUUID(), offerSdp: createOfferSdp(new RelayClient()) };
 }
 
 export const rows: PermissionRow[] = [

@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+
+import { addDays } from 'date-fns/addDays';
+
+import type { Mailer } from '../../../src/integrations/mailer.js';
+import { insertBlock } from '../../../src/repositories/blocks.js';
+import { sendCode } from '../../../src/services/signInCodes.js';
+import { createRandomBase64 } from '../../roomKeys.js';
+import type { CaseFixture, RequestCase } from '../requestCase.js';
+
+const AS_NEW_MEMBER = { actorName: 'member', needsNewActor: true } as const;
+const AS_NEW_STRANGER = { actorName: 'stranger', needsNewActor: true } as const;
+
+function createEmail() {
+  return { email: `${randomUUID()}@squelch.test` };
+}
+
+async function createCredentials({ server }: CaseFixture) {
+  const { email } = createEmail();
+  let code: string | undefined;
+  const mailer: Mailer = {
+    sendMail({ subject }) {
+      [code] = subject.split(' ');
+      return Promise.resolve();
+    },
+  };
+  await sendCode({ ...server.context, mailer }, email);
+  return { email, code };
+}
+
+function createReceipt({ actor }: CaseFixture) {
+  return { receipt: `fake:${actor.id}:premium:${addDays(Date.now(), 1).getTime()}` };
+}
+
+async function blockOthers({ server, actor, host, otherMember }: CaseFixture) {
+  await insertBlock(server.db, actor.id, host.id);
+  await insertBlock(server.db, actor.id, otherMember.id);
+  return { blockedId: otherMember.id };
+}
+
+async function createRoom({ actor }: CaseFixture) {
+  return { roomId: (await actor.createRoom()).id };
+}
+
+async function createInvite({ host, roomId }: CaseFixture) {
+  return { code: (await host.createInvite(roomId)).code };
+}
+
+export const accountCases: RequestCase[] = [
+  { name: 'getHealth' },
+  { name: 'connection.ping' },
+  { name: 'requestCode', prepare: createEmail },
+  { name: 'verifyCode', prepare: createCredentials },
+  { name: 'deleteSession', ...AS_NEW_MEMBER },
+  { name: 'getMe' },
+  { name: 'updateMe', input: { displayName: 'Maya' } },
+  { name: 'deleteMe', ...AS_NEW_MEMBER },
+  { name: 'setIdentityKey', prepare: () => ({ identityKey: createRandomBase64(64) }) },
+
+  { name: 'getBillingOverview' },
+  { name: 'verifyPurchase', input: { store: 'app_store' }, prepare: createReceipt },
+  { name: 'receiveAppStoreNotification', input: { signedPayload: 'e30.e30.e30' } },
+  { name: 'receivePlayStoreNotification', input: { message: { data: 'e30=' } } },
+
+  { name: 'listBlockedUsers', actorName: 'member', prepare: blockOthers },
+  { name: 'blockUser', prepare: ({ otherMember }) => ({ blockedId: otherMember.id }) },
+  { name: 'unblockUser', actorName: 'member', prepare: blockOthers },
+  { name: 'listNotifications' },
+  { name: 'listNotificationLevels' },
+
+  { name: 'listRooms', prepare: createRoom },
+  { name: 'createRoom', input: { name: 'Road Trip', mode: 'walkie' } },
+  // The seeded rooms must outlive the request.
+  { name: 'deleteRoom', prepare: createRoom },
+  { name: 'searchRooms', input: { query: 'crew' } },
+  { name: 'searchRooms', variant: 'without a match', input: { query: 'orchestra' } },
+  { name: 'acceptInvite', ...AS_NEW_STRANGER, prepare: createInvite },
+  { name: 'joinPublicRoom', ...AS_NEW_STRANGER, room: { hidden: false } },
+];

@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+
+import { quizScores } from '../../../src/db/tables/polls.js';
+import { updateMembership } from '../../../src/repositories/memberships.js';
+import type { CaseFixture, RequestCase } from '../requestCase.js';
+
+function selectPopularMessage({ popularMessageId }: CaseFixture) {
+  return { messageId: popularMessageId };
+}
+
+function buildReply({ popularMessageId, otherMember }: CaseFixture) {
+  return { clientMessageId: randomUUID(), replyToId: popularMessageId, mentions: [otherMember.id] };
+}
+
+async function shareLocation({ server, roomId, actor }: CaseFixture) {
+  await updateMembership(server.db, roomId, actor.id, { locationMode: 'exact' });
+}
+
+async function addWaitingMember({ server, roomId, otherMember }: CaseFixture) {
+  await updateMembership(server.db, roomId, otherMember.id, { status: 'waiting' });
+}
+
+async function rankActorLast({ server, roomId, actor }: CaseFixture) {
+  await server.db
+    .insert(quizScores)
+    .values({ roomId, userId: actor.id, score: 0, totalAnsweredMs: 60_000 })
+    .onConflictDoNothing();
+}
+
+export const contentCases: RequestCase[] = [
+  { name: 'chat.send', variant: 'with a reply', input: { body: '@Alex Yes' }, prepare: buildReply },
+  { name: 'listMessages', variant: 'with a common word', input: { query: 'gate' } },
+  { name: 'listMessages', variant: 'with a rare word', input: { query: 'ticket4999' } },
+  { name: 'listMessages', variant: 'with a word of other rooms', input: { query: 'welcome' } },
+  { name: 'listReactions', prepare: selectPopularMessage },
+  { name: 'listReaders', prepare: selectPopularMessage },
+  { name: 'listMembers', variant: 'with a common name', input: { query: 'member' } },
+  { name: 'listMembers', variant: 'without a match', input: { query: 'zoe' } },
+  { name: 'listRsvps', prepare: ({ popularEventId }) => ({ eventId: popularEventId }) },
+  { name: 'listScheduledEvents', variant: 'in the past', input: { period: 'past' } },
+  { name: 'getLeaderboard', prepare: rankActorLast },
+  { name: 'admitAll', prepare: addWaitingMember },
+  {
+    name: 'createReport',
+    variant: 'of a message',
+    input: { reason: 'spam' },
+    prepare: selectPopularMessage,
+  },
+  { name: 'getRoomMap', room: { mode: 'walkie' } },
+  {
+    name: 'location.update',
+    room: { mode: 'walkie' },
+    actorName: 'member',
+    needsNewActor: true,
+    input: { lat: 43.77, lng: 11.25, accuracyM: 10 },
+    prepare: shareLocation,
+  },
+];

@@ -1,0 +1,120 @@
+import { randomUUID } from 'node:crypto';
+
+import { subDays } from 'date-fns/subDays';
+
+import { createNumberedFrames } from '../../../dev/opusFrames.js';
+import { RelayClient } from '../../../dev/RelayClient.js';
+import { VideoUplinkClient } from '../../../dev/VideoUplinkClient.js';
+import { updateMembership } from '../../../src/repositories/memberships.js';
+import { deleteHands, insertHand } from '../../../src/repositories/raisedHands.js';
+import { deleteRecording, findActiveRecording } from '../../../src/repositories/recordings.js';
+import { updateRoom } from '../../../src/repositories/rooms.js';
+import { requestTurn } from '../../../src/services/live/turns.js';
+import { createOfferSdp } from '../../createOfferSdp.js';
+import { startRecording } from '../../recordings.js';
+import { TestParticipant } from '../../TestParticipant.js';
+import type { CaseFixture, RequestCase } from '../requestCase.js';
+
+const IN_WALKIE = { room: { mode: 'walkie' } } as const;
+const IN_CONFERENCE = { room: { mode: 'conference' } } as const;
+const AUDIO_OFFER = { offerId: randomUUID(), offerSdp: createOfferSdp(new RelayClient()) };
+const CAMERA_OFFER = {
+  kind: 'camera',
+  offerId: randomUUID(),
+  offerSdp: createOfferSdp(new VideoUplinkClient()),
+};
+const JOIN_EVENT = { type: 'media.join', ...AUDIO_OFFER };
+
+/** Returns a `prepare` function in which the actor sends `events` to the room. */
+function definePreparation(...events: object[]) {
+  return async ({ getSocket, roomId }: CaseFixture) => {
+    const socket = await getSocket();
+    for (const event of events) {
+      const reply = await socket.request({ ...event, roomId });
+      if (reply.type === 'error') {
+        throw new Error(`A preparing event failed: ${reply.error.message}`);
+      }
+    }
+  };
+}
+
+const joinAudio = definePreparation(JOIN_EVENT);
+const publishCamera = definePreparation(JOIN_EVENT, { type: 'video.publish', ...CAMERA_OFFER });
+const releaseTurn = definePreparation({ type: 'turn.end' });
+const takeTurn = definePreparation({ type: 'turn.request' });
+
+async function grantTurnToOtherMember({ server, otherMember, roomId }: CaseFixture) {
+  await requestTurn(server.context, otherMember.id, roomId);
+  return { turnId: server.context.liveRooms.rooms.get(roomId)?.floor?.turnId };
+}
+
+async function ensureStoredTurn({ server, actor, otherMember, roomId }: CaseFixture) {
+  // A member replays only the turns since they joined.
+  await updateMembership(server.db, roomId, actor.id, { joinedAt: subDays(Date.now(), 1) });
+  const [storedTurnId] = await server.context.relay.listReplayableTurnIds(roomId);
+  if (storedTurnId) {
+    return { turnIds: [storedTurnId] };
+  }
+  const speaker = await TestParticipant.join(otherMember, roomId);
+  await speaker.waitUntilListed();
+  const turnId = await speaker.sendTurn(createNumberedFrames(50));
+  speaker.close();
+  return { turnIds: [turnId] };
+}
+
+async function buildSubscription(fixture: CaseFixture) {
+  await joinAudio(fixture);
+  const senderId = fixture.otherMember.id;
+  return { subscriptions: [{ senderId, kind: 'camera', slotIndex: 0, maxLayer: 0 }] };
+}
+
+async function startBroadcast({ server, roomId, actor }: CaseFixture) {
+  await updateRoom(server.db, roomId, { state: 'live', stageOccupiedAt: server.clock.now() });
+  await deleteHands(server.db, roomId, actor.id);
+}
+
+async function raiseHand({ server, roomId, actor }: CaseFixture) {
+  await insertHand(server.db, roomId, actor.id);
+}
+
+/** Deletes the row instead of stopping, because a stop starts a process that mixes the audio. */
+async function discardRecording({ server, roomId }: CaseFixture) {
+  const recording = await findActiveRecording(server.db, roomId);
+  if (recording) {
+    await deleteRecording(server.db, recording.id);
+    await updateRoom(server.db, roomId, { recordingStartedAt: null });
+  }
+}
+
+async function beginRecording({ host, roomId }: CaseFixture) {
+  await startRecording(host, roomId);
+}
+
+export const liveCases: RequestCase[] = [
+  { name: 'media.join', ...IN_WALKIE, input: AUDIO_OFFER },
+  { name: 'media.join', variant: 'as a listener', actorName: 'listener', input: AUDIO_OFFER },
+  { name: 'media.suspend', ...IN_WALKIE, prepare: joinAudio },
+  { name: 'media.leave', ...IN_WALKIE, prepare: joinAudio },
+  { name: 'turn.request', ...IN_WALKIE, prepare: releaseTurn },
+  { name: 'turn.end', ...IN_WALKIE, prepare: takeTurn },
+  {
+    name: 'turn.end',
+    variant: 'of another speaker',
+    ...IN_WALKIE,
+    prepare: grantTurnToOtherMember,
+  },
+  { name: 'replay.list', ...IN_WALKIE, prepare: ensureStoredTurn },
+  { name: 'replay.start', ...IN_WALKIE, prepare: ensureStoredTurn },
+  { name: 'replay.stop', ...IN_WALKIE },
+
+  { name: 'call.microphone', ...IN_CONFERENCE, input: { isOn: true }, prepare: joinAudio },
+  { name: 'video.publish', ...IN_CONFERENCE, input: CAMERA_OFFER, prepare: joinAudio },
+  { name: 'video.unpublish', ...IN_CONFERENCE, input: { kind: 'camera' }, prepare: publishCamera },
+  { name: 'video.subscribe', ...IN_CONFERENCE, prepare: buildSubscription },
+
+  { name: 'stage.end', prepare: startBroadcast },
+  { name: 'hand.raise', actorName: 'listener', prepare: startBroadcast },
+  { name: 'hand.lower', actorName: 'listener', prepare: raiseHand },
+  { name: 'startRecording', prepare: discardRecording },
+  { name: 'stopRecording', prepare: beginRecording },
+];
