@@ -106,6 +106,11 @@ export default defineConfig(
     },
   },
   {
+    // Redux Toolkit types the functions of its listener API as methods, but they do not use `this`.
+    files: ['src/**/*Listeners.ts', 'src/**/listeners/*.ts'],
+    rules: { '@typescript-eslint/unbound-method': 'off' },
+  },
+  {
     files: ['**/*.test.*', 'e2e/**', '**/*.{js,mjs}', '*.config.ts'],
     extends: [tseslint.configs.disableTypeChecked],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
