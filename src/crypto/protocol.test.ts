@@ -5,7 +5,7 @@ import { createDistribution, matchesRoster, unwrapRoomKey } from './keyDistribut
 import { compareQrText, computeSafetyNumber, formatQrText } from './safetyNumber';
 
 const ROOM_ID = 'room';
-const [author, reader, outsider] = ['author', 'reader', 'outsider'].map(createMember);
+const [author, reader, nonMember] = ['author', 'reader', 'nonMember'].map(createMember);
 const roster = [author, reader];
 
 afterEach(() => jest.restoreAllMocks());
@@ -28,7 +28,7 @@ describe('key distribution', () => {
   test("does not open another member's share", async () => {
     const share = await createShare();
 
-    expect(() => unwrapRoomKey(outsider.identity, ROOM_ID, share)).toThrow('tag');
+    expect(() => unwrapRoomKey(nonMember.identity, ROOM_ID, share)).toThrow('tag');
   });
 
   test('rejects a share of another room', async () => {
@@ -39,7 +39,7 @@ describe('key distribution', () => {
 
   test.each([
     ['epoch', () => 2],
-    ['distributorKey', () => outsider.identityKey],
+    ['distributorKey', () => nonMember.identityKey],
     ['rosterHash', alterBase64],
     ['commitment', alterBase64],
   ])('rejects a share with a changed %s', async (field, changeValue) => {
@@ -58,14 +58,14 @@ describe('key distribution', () => {
   test.each([
     ['the same members in another order', [reader, author], true],
     ['a removed member', [author], false],
-    ['an added member', [...roster, outsider], false],
-    ['a changed key', [author, { ...reader, identityKey: outsider.identityKey }], false],
+    ['an added member', [...roster, nonMember], false],
+    ['a changed key', [author, { ...reader, identityKey: nonMember.identityKey }], false],
   ])('compares the roster with %s', async (_description, currentRoster, expected) => {
     expect(matchesRoster(await createShare(), currentRoster)).toBe(expected);
   });
 
   test('does not match a key that someone outside the roster made', async () => {
-    const distribution = await createDistribution(outsider.identity, ROOM_ID, 1, roster);
+    const distribution = await createDistribution(nonMember.identity, ROOM_ID, 1, roster);
 
     expect(matchesRoster(getShare(distribution, reader.userId), roster)).toBe(false);
   });
@@ -146,9 +146,9 @@ describe('safety number', () => {
   });
 
   test('has a QR code that does not match after a key was substituted', async () => {
-    const impostor = { ...reader, identityKey: outsider.identityKey };
+    const substitutedIdentity = { ...reader, identityKey: nonMember.identityKey };
 
-    const text = formatQrText(await computeSafetyNumber(author, impostor));
+    const text = formatQrText(await computeSafetyNumber(author, substitutedIdentity));
 
     expect(compareQrText(groups, text)).toBe('mismatch');
   });

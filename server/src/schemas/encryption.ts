@@ -18,7 +18,7 @@ const identityKeySchema = createBytesSchema(64).describe('The Ed25519 key, then 
 const wrappedKeySchema = createBytesSchema(72);
 const epochSchema = z.int32().min(1);
 
-export const envelopeSchema = z.string().regex(/^[!-~]{1,8192}$/);
+const envelopeSchema = z.string().regex(/^[!-~]{1,8192}$/);
 export const keyEpochSchema = epochSchema.describe(
   'The epoch of the envelope. Refused with `stale_room_key` unless its key is the current one.',
 );

@@ -12,8 +12,6 @@ import type { ChatEntry } from './lib/messageContent';
 
 const selectUserId = (state: RootState) => state.account.user?.id;
 
-export { getServerTimeMs } from '../connection/serverTime';
-
 export const selectActiveRoomIds = createSelector([selectRooms], rooms =>
   rooms.filter(room => room.membership.status === 'active').map(room => room.id),
 );

@@ -2,7 +2,7 @@ import { getErrorCode } from '../../api/errors';
 import type { EncryptedContent, Message } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
 import { type Payload, sealEnvelope } from '../../crypto/envelope';
-import { getServerTimeMs } from '../chat/chatSelectors';
+import { getServerTimeMs } from '../connection/serverTime';
 import { selectIsRoomEncrypted } from '../rooms/roomsSlice';
 import { roomKeysInvalidated } from './encryptionSlice';
 import { requireUserId } from './identityThunks';

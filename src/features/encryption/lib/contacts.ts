@@ -1,7 +1,7 @@
 import type { MemberIdentity } from '../../../api/generated';
 
 /** `needsApproval` is `changed` for a contact who had been verified. It stops sending. */
-export type TrustStatus = 'unverified' | 'verified' | 'changed' | 'needsApproval';
+type TrustStatus = 'unverified' | 'verified' | 'changed' | 'needsApproval';
 
 /** What this phone knows about one person's identity keys, across all rooms. */
 export interface Contact {
