@@ -48,7 +48,7 @@ export const contentCases: RequestCase[] = [
   },
   { name: 'getRoomMap', room: { mode: 'walkie' } },
   {
-    name: 'location.update',
+    name: 'loc.update',
     room: { mode: 'walkie' },
     actorName: 'member',
     needsNewActor: true,
