@@ -183,11 +183,13 @@ describe("when a room's instance stops", () => {
     onTestFinished(() => void child.kill('SIGKILL'));
     const room = await createSplitRoom({ url: `http://127.0.0.1:${port}` });
     await room.host.startTalking();
-    const bystander = await (await first.createUser()).connect();
+    const nonMemberSocket = await (await first.createUser()).connect();
 
     child.kill('SIGKILL');
 
-    await Promise.all([room.member.socket, bystander].map(({ socket }) => once(socket, 'close')));
+    await Promise.all(
+      [room.member.socket, nonMemberSocket].map(({ socket }) => once(socket, 'close')),
+    );
     await expectRoomToWork(room);
   }, 60_000);
 });
