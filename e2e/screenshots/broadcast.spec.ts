@@ -28,7 +28,7 @@ async function captureLandscape({ page }, name) {
 test('broadcast as a listener', async ({ podium, server }) => {
   const { roomId } = podium;
   const proxy = await startTcpProxy(server.url);
-  const phone = await podium.enter(podium.otherListener, { serverUrl: proxy.url });
+  const phone = await podium.enterRoom(podium.otherListener, { serverUrl: proxy.url });
   await captureScreen(phone, 'stage-not-started');
 
   await podium.host.moderateMember(roomId, 'role', podium.listener, 'presenter');
@@ -76,7 +76,7 @@ test('broadcast as a listener', async ({ podium, server }) => {
 
 test('broadcast as the host', async ({ podium, server }) => {
   const { roomId } = podium;
-  const phone = await podium.enter(podium.host);
+  const phone = await podium.enterRoom(podium.host);
   await captureScreen(phone, 'stage-host-ready');
   await phone.getButton('Splash screens').click();
   await captureScreen(phone, 'stage-splash-editor');
@@ -112,7 +112,7 @@ test('broadcast restrictions', async ({ podium }) => {
     name: 'Volunteer Induction for the West Field Campsite and Car Park',
     mode: 'podium',
   });
-  const phone = await podium.enter(podium.host, { permissions: [] });
+  const phone = await podium.enterRoom(podium.host, { permissions: [] });
   await phone.getButton('Go live').click();
   await phone.getButton('Skip for everyone').click();
   await captureScreen(phone, 'stage-no-microphone');
@@ -124,8 +124,10 @@ test('broadcast restrictions', async ({ podium }) => {
 test('broadcast with a shared screen', async ({ podium }) => {
   await startBroadcast(await podium.host.connect(), podium.roomId);
   await podium.host.moderateMember(podium.roomId, 'role', podium.listener, 'presenter');
-  const host = await podium.enter(podium.host, { prepare: page => addVideoProbe(page, 'white') });
-  const presenter = await podium.enter(podium.listener);
+  const host = await podium.enterRoom(podium.host, {
+    prepare: page => addVideoProbe(page, 'white'),
+  });
+  const presenter = await podium.enterRoom(podium.listener);
   await host.getButton('Share your screen').click();
   await presenter.getButton('Full screen').waitFor();
   await captureScreen(host, 'stage-sharing-screen');

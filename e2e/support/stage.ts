@@ -58,16 +58,16 @@ export async function startBroadcast(socket, roomId: string) {
 }
 
 export const test = baseTest.extend({
-  /** A podium room that is not live. `enter(user, options)` opens a phone on its Stage tab. */
+  /** A podium room that is not live. `enterRoom(user, options)` opens a phone on its Stage tab. */
   async podium({ server, openPhone }, use) {
     const podium = await createPodiumRoom(server);
 
-    async function enter(user, options) {
+    async function enterRoom(user, options) {
       const phone = await openPhone(user, options);
       await phone.openRoom(podium.roomName);
       return phone;
     }
 
-    await use({ ...podium, enter });
+    await use({ ...podium, enterRoom });
   },
 });

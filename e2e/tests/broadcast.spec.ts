@@ -40,9 +40,9 @@ function installMusicProbe() {
 test('a listener hears the host and then a promoted presenter, between both splashes', async ({
   podium,
 }) => {
-  const host = await podium.enter(podium.host, withAudioProbe(HOST_TONE_HZ));
-  const presenter = await podium.enter(podium.listener, withAudioProbe(PRESENTER_TONE_HZ));
-  const listener = await podium.enter(podium.otherListener, {
+  const host = await podium.enterRoom(podium.host, withAudioProbe(HOST_TONE_HZ));
+  const presenter = await podium.enterRoom(podium.listener, withAudioProbe(PRESENTER_TONE_HZ));
+  const listener = await podium.enterRoom(podium.otherListener, {
     ...withAudioProbe(2000),
     permissions: [],
   });
@@ -103,8 +103,8 @@ test("a listener gets the host's own image and music, and can mute the music", a
   const image = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } })
     .png()
     .toBuffer();
-  const host = await podium.enter(podium.host);
-  const listener = await podium.enter(podium.listener, {
+  const host = await podium.enterRoom(podium.host);
+  const listener = await podium.enterRoom(podium.listener, {
     prepare: page => page.addInitScript(installMusicProbe),
   });
   const getMusicVolume = () => listener.page.evaluate(() => window.music?.volume ?? -1);
@@ -136,8 +136,10 @@ test("a listener gets the host's own image and music, and can mute the music", a
 
 test("a listener sees the host's shared screen until it stops", async ({ podium }) => {
   await startBroadcast(await podium.host.connect(), podium.roomId);
-  const host = await podium.enter(podium.host, { prepare: page => addVideoProbe(page, 'white') });
-  const listener = await podium.enter(podium.listener);
+  const host = await podium.enterRoom(podium.host, {
+    prepare: page => addVideoProbe(page, 'white'),
+  });
+  const listener = await podium.enterRoom(podium.listener);
   const screen = listener.getByRole('img', 'Maya’s screen');
 
   await host.getButton('Share your screen').click();
@@ -151,7 +153,7 @@ test('a listener is told while the host is reconnecting', async ({ podium }) => 
   const joinStage = () => TestParticipant.join(podium.host, podium.roomId, SPEAKER_OFFER);
   const host = await joinStage();
   await startBroadcast(host.socket, podium.roomId);
-  const listener = await podium.enter(podium.listener);
+  const listener = await podium.enterRoom(podium.listener);
   const notice = listener.getText(/^The host is reconnecting/);
   await expect(listener.getByRole('img', /^Maya, Host/)).toBeVisible();
 

@@ -58,7 +58,7 @@ test.beforeEach(async ({ podium }) => startBroadcast(await podium.host.connect()
 test('a late joiner sees the page, its ink and the open quiz, then follows the presenter', async ({
   podium,
 }) => {
-  const host = await podium.enter(podium.host);
+  const host = await podium.enterRoom(podium.host);
   await presentPdf(host);
   for (let pageNumber = 2; pageNumber <= 7; pageNumber++) {
     await host.getButton('Next page').click();
@@ -73,7 +73,7 @@ test('a late joiner sees the page, its ink and the open quiz, then follows the p
     correctIndex: 1,
   });
 
-  const listener = await podium.enter(podium.listener);
+  const listener = await podium.enterRoom(podium.listener);
   const strokes = listener.page.getByTestId('ink-stroke');
   await expect(getDocumentPage(listener, 7)).toBeVisible();
   await expect(strokes).toHaveCount(1);
@@ -124,8 +124,10 @@ test('ink around a word of a portrait page circles the same word on a wide scree
   const content =
     drawText('Meet at the', { x: 60, y: 600, size: 44 }) +
     drawText('north', { x: 380, y: 600, size: 44, font: 'Bold', color: '1 0 0' });
-  const host = await podium.enter(podium.host);
-  const listener = await podium.enter(podium.listener, { viewport: { width: 1280, height: 720 } });
+  const host = await podium.enterRoom(podium.host);
+  const listener = await podium.enterRoom(podium.listener, {
+    viewport: { width: 1280, height: 720 },
+  });
   await presentPdf(host, createPdf([{ width: 595, height: 842, content }]));
   await listener.getButton('Full screen').click();
   const word = await findColorBounds(host, RED_CHANNEL);
@@ -154,7 +156,7 @@ test('a locked, corrupt or oversized PDF is explained and cannot be presented', 
     [/^This file is damaged/, createSlideDeck().subarray(0, 60)],
     [/^This PDF is larger than 25 MB/, Buffer.alloc(25 * 1024 * 1024 + 1)],
   ];
-  const host = await podium.enter(podium.host);
+  const host = await podium.enterRoom(podium.host);
 
   for (const [message, pdf] of cases) {
     // Playwright takes many seconds to pass a large buffer to the browser.

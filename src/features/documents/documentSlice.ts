@@ -5,7 +5,7 @@ import { getEventAction, type ServerEventOf } from '../../api/serverEvents';
 import type { LocalFile } from '../../platform/files';
 import { stageRoomChanged } from '../stage/stageActions';
 
-export type AnnotationTool = 'pointer' | 'pen';
+type AnnotationTool = 'pointer' | 'pen';
 export type PageAddress = Pick<ServerEventOf<'doc.ink'>, 'roomId' | 'documentId' | 'pageIndex'>;
 type InkUpdate = Omit<ServerEventOf<'doc.ink'>, 'type'>;
 

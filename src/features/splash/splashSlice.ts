@@ -6,7 +6,7 @@ import { stageRoomChanged } from '../stage/stageActions';
 
 const PREVIEW_DURATION_MS = 10_000;
 
-export interface SplashPlayback extends Splash {
+interface SplashPlayback extends Splash {
   roomId: string;
 }
 
