@@ -1,9 +1,9 @@
 import { and, asc, eq, gt, inArray, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
-import { definePreparedQuery } from '../db/preparedQuery.js';
 import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
 import { addFoldedName, matchName } from '../db/nameSearch.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
 import { type MembershipRow, memberships, type RoomRow, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import type { CreationKey } from '../schemas/creationKey.js';

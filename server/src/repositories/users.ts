@@ -1,8 +1,8 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
-import { definePreparedQuery } from '../db/preparedQuery.js';
 import { addFoldedName } from '../db/nameSearch.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
 import { type UserRow, users } from '../db/tables/users.js';
 import type { Profile } from '../schemas/users.js';
 

@@ -1,9 +1,12 @@
+import { sql } from 'drizzle-orm';
 import supertest from 'supertest';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
 import { startPlayStoreServer } from '../../test/startPlayStoreServer.js';
 import { startTestServer } from '../../test/startTestServer.js';
 import { PlayStore } from '../integrations/stores/PlayStore.js';
+import { deleteUser } from '../repositories/accounts.js';
+import { lockUser } from '../repositories/users.js';
 
 let playStore;
 let server;
@@ -119,4 +122,21 @@ it('refuses a notification from another service account', async () => {
   const identityToken = playStore.createIdentityToken('other@squelch.test');
 
   expect((await sendNotification({}, identityToken)).status).toBe(401);
+});
+
+it("accepts a notification that arrives during the buyer's account deletion", async () => {
+  const user = await server.createUser();
+  const subscriptionNotification = { purchaseToken: addPurchase(user).token };
+  const blockedQueries = sql`select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+  let status;
+
+  await server.db.transaction(async transaction => {
+    await lockUser(transaction, user.id);
+    status = sendNotification({ subscriptionNotification }).then(response => response.status);
+    await expect.poll(async () => (await server.db.execute(blockedQueries)).rowCount).toBe(1);
+    await deleteUser(transaction, user.id, 'email-hash');
+  });
+
+  expect(await status).toBe(204);
 });

@@ -98,7 +98,8 @@ export async function syncSubscription(
     }
     const userId =
       (await findAccountId(transaction, current.accountId)) ?? stored?.userId ?? claimantId;
-    if (!userId) {
+    // The user is locked before their subscription, in the same order as in `deleteAccount`.
+    if (!userId || !(await userRepository.lockUser(transaction, userId))) {
       return { ownerId: undefined, changedUsers: [] };
     }
 
@@ -128,9 +129,13 @@ export async function syncSubscription(
   return ownerId;
 }
 
-async function deactivateSubscription(context: ServerContext, key: PurchaseKey): Promise<void> {
+async function deactivateSubscription(
+  context: ServerContext,
+  { userId, ...key }: PurchaseKey & { userId: string },
+): Promise<void> {
   const changedUsers = await context.db.transaction(async transaction => {
-    const userId = await subscriptionRepository.endSubscription(transaction, key, 'inactive');
+    await userRepository.lockUser(transaction, userId);
+    await subscriptionRepository.endSubscription(transaction, key, 'inactive');
     return updateTiers(transaction, [userId]);
   });
   await publishTierChanges(context, changedUsers);

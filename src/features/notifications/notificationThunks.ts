@@ -1,10 +1,10 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import { selectIsSignedIn } from '../session/sessionSlice';
 import { api, type RoomNotification } from '../../api/generated';
 import { FETCH_ONCE } from '../../api/queryOptions';
 import type { AppThunk, RootState } from '../../app/redux';
 import type { Push } from '../../platform/push';
+import { selectIsSignedIn } from '../session/sessionSlice';
 import {
   selectAreNotificationsOn,
   selectIsHandled,

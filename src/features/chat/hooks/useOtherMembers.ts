@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import type { Profile, Room } from '../../../api/generated';
-import { deduplicateById } from '../../../utils/deduplicateById';
 import { useAppSelector } from '../../../app/redux';
+import { deduplicateById } from '../../../utils/deduplicateById';
 import { useCurrentUser } from '../../account/useCurrentUser';
 import { selectBlockedUserIds } from '../../blocks/blocksSlice';
 import { useMembers } from '../../rooms/useMembers';
