@@ -23,7 +23,17 @@ function selectDetails(db: Database) {
     .select({
       message: messages,
       author: profileColumns,
-      quotedMessage: quotedMessages,
+      // Mapping columns is most of the time that a page takes, so a quote selects only its own.
+      quotedMessage: {
+        id: quotedMessages.id,
+        sequence: quotedMessages.sequence,
+        authorId: quotedMessages.authorId,
+        isFromAssistant: quotedMessages.isFromAssistant,
+        body: quotedMessages.body,
+        attachments: quotedMessages.attachments,
+        expiresAt: quotedMessages.expiresAt,
+        removedAt: quotedMessages.removedAt,
+      },
       quotedAuthor: {
         id: quotedAuthors.id,
         displayName: quotedAuthors.displayName,
@@ -43,6 +53,8 @@ function selectDetails(db: Database) {
 
 type DetailsRow = Awaited<ReturnType<typeof selectDetails>>[number];
 
+export type QuoteRow = NonNullable<DetailsRow['quotedMessage']>;
+
 /** A message with its author, quote and reactions. */
 export interface MessageDetails extends DetailsRow {
   reactionCounts: Message['reactions'];
@@ -56,7 +68,7 @@ async function addReactions(
   rows: DetailsRow[],
 ): Promise<MessageDetails[]> {
   const messageIds = rows.map(row => row.message.id);
-  const groups = await countReactions(db, viewerId, messageIds);
+  const groups = rows.length > 0 ? await countReactions(db, viewerId, messageIds) : [];
   return rows.map(row => {
     const messageGroups = groups.filter(group => group.messageId === row.message.id);
     return {

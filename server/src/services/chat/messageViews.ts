@@ -1,7 +1,11 @@
 import type { Database } from '../../db/client.js';
 import type { MessageRow } from '../../db/tables/messages.js';
 import { ApiError } from '../../errors.js';
-import { listDetailsByIds, type MessageDetails } from '../../repositories/messageDetails.js';
+import {
+  listDetailsByIds,
+  type MessageDetails,
+  type QuoteRow,
+} from '../../repositories/messageDetails.js';
 import { findMessage } from '../../repositories/messages.js';
 import {
   ASSISTANT_AUTHOR_ID,
@@ -12,14 +16,14 @@ import {
 import type { Profile } from '../../schemas/users.js';
 
 /** Returns null while the message is visible. */
-export function getRemovalReason(message: MessageRow | null, now: Date): RemovalReason | null {
+export function getRemovalReason(message: QuoteRow | null, now: Date): RemovalReason | null {
   if (message?.expiresAt && message.expiresAt <= (message.removedAt ?? now)) {
     return 'expired';
   }
   return !message || message.removedAt ? 'deleted' : null;
 }
 
-function toQuote(message: MessageRow, author: Profile | null): Quote {
+function toQuote(message: QuoteRow, author: Profile | null): Quote {
   return {
     id: message.id,
     sequence: message.sequence,
