@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';

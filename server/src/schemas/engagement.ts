@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import { timestampSchema } from './common.js';
 
 const MIN_YEAR = 2000;
