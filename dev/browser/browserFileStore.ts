@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import type { FileStore } from '../../src/platform/files';
+import type { FileStore, StoredFile } from '../../src/platform/files';
 
 const CACHE_NAME_KEY = 'fileStore:cacheName';
 
@@ -11,23 +11,27 @@ function openCache(): Promise<Cache> {
   return caches.open(cacheName);
 }
 
-async function storeResponse(key: string, response: Response): Promise<void> {
+function getCacheUrl({ key, variant = 'default' }: StoredFile): string {
+  return `/${key}?${variant}`;
+}
+
+async function storeResponse(file: StoredFile, response: Response): Promise<void> {
   if (!response.ok) {
     throw new Error(`The download failed with status ${response.status}`);
   }
   const cache = await openCache();
-  await cache.put(`/${key}`, new Response(await response.blob()));
+  await cache.put(getCacheUrl(file), new Response(await response.blob()));
 }
 
 export const browserFileStore: FileStore = {
-  importFile: async (sourceUri, { key }) => storeResponse(key, await fetch(sourceUri)),
+  importFile: async (sourceUri, file) => storeResponse(file, await fetch(sourceUri)),
 
-  downloadFile: async ({ uri, headers, signal }, { key }) =>
-    storeResponse(key, await fetch(uri, { headers, signal })),
+  downloadFile: async ({ uri, headers, signal }, file) =>
+    storeResponse(file, await fetch(uri, { headers, signal })),
 
   async findFile(file) {
     const cache = await openCache();
-    const response = await cache.match(`/${file.key}`);
+    const response = await cache.match(getCacheUrl(file));
     return response ? { ...file, uri: URL.createObjectURL(await response.blob()) } : null;
   },
 
@@ -39,6 +43,6 @@ export const browserFileStore: FileStore = {
 
   async deleteFile(key) {
     const cache = await openCache();
-    await cache.delete(`/${key}`);
+    await cache.delete(`/${key}`, { ignoreSearch: true });
   },
 };

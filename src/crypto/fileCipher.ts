@@ -1,8 +1,9 @@
 import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
 
 import type { TemporaryFile } from '../platform/binaryFiles';
 import type { PlatformServices } from '../platform/services';
-import { decodeBase64, encodeBase64 } from './encoding';
+import { decodeBase64, encodeBase64, encodeFields } from './encoding';
 import { KEY_LENGTH } from './symmetric';
 
 export const CHUNK_LENGTH = 1024 * 1024;
@@ -16,6 +17,11 @@ export interface FileSecret {
   key: string;
   /** Covers the encrypted chunks and their order, so a holder of `key` cannot replace the file. */
   digest: string;
+}
+
+/** Returns an identifier of the file's content that is safe in a path and unknown to the server. */
+export function hashFileSecret({ key, digest }: FileSecret): string {
+  return bytesToHex(sha256(encodeFields('file', key, digest)));
 }
 
 /** Resolves with the size of the file. */

@@ -15,6 +15,8 @@ export interface FileSystem {
 /** Refers to a file by key, because iOS moves the app's directory on an update. */
 export interface StoredFile extends Omit<LocalFile, 'uri'> {
   key: string;
+  /** Separates the files of one key. `deleteFile` removes every variant. */
+  variant?: string;
 }
 
 export interface DownloadRequest {

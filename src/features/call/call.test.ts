@@ -3,10 +3,18 @@ import { FakePeerConnection } from '../../../test/FakePeerConnection';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom } from '../../../test/fixtures';
 import { selectActiveSpeakerId } from '../conference/conferenceSelectors';
+import { microphoneTestSwitched } from '../conference/conferenceSlice';
 import { joinConference } from '../conference/conferenceThunks';
 import { foregroundChanged } from '../connection/connectionSlice';
 import { audioSessionChanged, listeningStopped } from '../live/liveSlice';
-import { cameraFlipped, cameraPreviewOpened, cameraSwitched } from './callSlice';
+import { preferencesChanged } from '../preferences/preferencesSlice';
+import { startBroadcast } from '../stage/stageThunks';
+import {
+  cameraFlipped,
+  cameraPreviewOpened,
+  cameraSwitched,
+  microphoneSwitched,
+} from './callSlice';
 import { startScreenShare } from './callThunks';
 
 const CAPTURE_DELAY_MS = 200;
@@ -46,7 +54,7 @@ async function startCall() {
   const releaseStream = stream => stream.getVideoTracks()[0].stop();
 
   const responses = { 'GET /rooms': { items: [room], nextCursor: null } };
-  const { store } = await createTestRuntime(
+  const { store, dependencies } = await createTestRuntime(
     {
       screenCapture: { start: () => captureStream('screen'), stop: releaseStream },
       videoEffects: mockService({ start: async camera => camera }),
@@ -73,6 +81,7 @@ async function startCall() {
   await advanceTime(0);
   await runActions(joinConference(room.id));
   return {
+    ...dependencies,
     store,
     runActions,
     changePermissions(permissions) {
@@ -141,6 +150,63 @@ describe('devices', () => {
 
     expect(call.listOpenDevices()).toEqual([]);
   });
+
+  it('leaves off a device that was switched on during a mute', async () => {
+    const call = await startCall();
+    await call.changePermissions(['view']);
+
+    await call.runActions(microphoneSwitched(true), cameraSwitched(true));
+    await call.changePermissions(room.permissions);
+
+    expect(call.listOpenDevices()).toEqual([]);
+  });
+
+  it('does not unmute when a broadcast starts in another room', async () => {
+    const call = await startCall();
+
+    await call.runActions(microphoneSwitched(false), startBroadcast('other-room'));
+
+    expect(call.listSentDevices()).toEqual(['camera']);
+  });
+
+  it('closes a previewed camera whose background fails', async () => {
+    const call = await startCall();
+    call.services.videoEffects.setBackground.mockRejectedValue(new Error('No segmenter'));
+
+    await call.runActions(cameraPreviewOpened(), preferencesChanged({ videoBackground: 'blur' }));
+
+    expect(call.listOpenDevices()).toEqual(['microphone']);
+  });
+
+  it('ends the microphone test in the background', async () => {
+    const call = await startCall();
+    jest.spyOn(call.media.loopback, 'open').mockResolvedValue();
+    await call.runActions(listeningStopped(), microphoneTestSwitched(true));
+    expect(call.listOpenDevices()).toEqual(['microphone']);
+
+    await call.runActions(foregroundChanged(false));
+
+    expect(call.listOpenDevices()).toEqual([]);
+  });
+});
+
+it('ignores the participants of another room', async () => {
+  const { store } = await startCall();
+
+  receiveEvent({ type: 'call.participants', roomId: 'other-room', participants: [{ id: 'theo' }] });
+
+  expect(store.getState().call.participants).toEqual([]);
+});
+
+it("shows a recording in the call's notification", async () => {
+  const { services } = await startCall();
+
+  receiveEvent({ type: 'recording.toggled', recordingStartedAt: new Date().toISOString() });
+
+  expect(services.backgroundActivity.start).toHaveBeenLastCalledWith(
+    'call',
+    `Recording · In a call: ${room.name}`,
+  );
 });
 
 describe('the active speaker', () => {

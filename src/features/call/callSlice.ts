@@ -23,6 +23,8 @@ interface SessionState {
 }
 
 interface CallState extends SessionState {
+  /** Events of the previous room can still arrive after a switch. */
+  roomId: string | null;
   subscriptions: VideoSubscription[];
   /** The ids of `media.camera.stream` and `media.screen.stream`, which cannot be stored here. */
   streamIds: Record<VideoKind, string | null>;
@@ -42,6 +44,7 @@ const initialSessionState: SessionState = {
 
 const initialState: CallState = {
   ...initialSessionState,
+  roomId: null,
   subscriptions: [],
   streamIds: { camera: null, screen: null },
   cameraFacing: 'user',
@@ -53,7 +56,11 @@ export const callSlice = createSlice({
   name: 'call',
   initialState,
   reducers: {
-    callEnded: state => ({ ...state, ...initialSessionState }),
+    callRoomChanged: (state, { payload: roomId }: PayloadAction<string | null>) => ({
+      ...state,
+      ...initialSessionState,
+      roomId,
+    }),
     microphoneSwitched(state, action: PayloadAction<boolean>) {
       state.isMicrophoneOn = action.payload;
     },
@@ -102,10 +109,14 @@ export const callSlice = createSlice({
         state.slotSources = {};
       })
       .addCase(getEventAction('call.participants'), (state, { payload }) => {
-        state.participants = payload.participants;
+        if (payload.roomId === state.roomId) {
+          state.participants = payload.participants;
+        }
       })
       .addCase(getEventAction('call.speakers'), (state, { payload }) => {
-        state.speakerIds = payload.userIds;
+        if (payload.roomId === state.roomId) {
+          state.speakerIds = payload.userIds;
+        }
       })
       .addCase(getEventAction('video.slot'), (state, { payload }) => {
         state.slotSources[payload.slotIndex] = payload.source;
@@ -114,7 +125,7 @@ export const callSlice = createSlice({
 });
 
 export const {
-  callEnded,
+  callRoomChanged,
   cameraClosed,
   cameraFailed,
   cameraFlipped,

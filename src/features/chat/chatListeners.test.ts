@@ -105,6 +105,16 @@ describe('cache', () => {
     expect(await services.storage.getItem(CACHE_KEY)).toBeNull();
     expect(services.fileStore.deleteFile).toHaveBeenCalledWith('file-1');
   });
+
+  it('deletes a file that no message refers to on sign-out', async () => {
+    const { store, services } = await startApp([]);
+    services.fileStore.listKeys = async () => ['splash-music'];
+
+    await store.dispatch(endSession());
+    await flushListeners();
+
+    expect(services.fileStore.deleteFile).toHaveBeenCalledWith('splash-music');
+  });
 });
 
 describe('outbox', () => {

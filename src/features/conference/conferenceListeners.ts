@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import type { ListenerApi } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
 import { selectCallRoom, selectScreenSharer } from '../call/callSelectors';
+import { selectIsForeground } from '../connection/connectionSlice';
 import { selectAudibleRoomId } from '../live/liveSlice';
 import { requestMicrophonePermission } from '../live/microphoneThunks';
 import { toastShown } from '../toast/toastSlice';
@@ -24,7 +25,8 @@ function selectNextSpeakerId(state: RootState): string | undefined {
   return isConference && isActiveSpeakerSilent ? speakerIds[0] : undefined;
 }
 
-async function startMicrophoneTest(listenerApi: ListenerApi): Promise<void> {
+/** Ends the test when the app leaves the foreground. */
+async function runMicrophoneTest(listenerApi: ListenerApi): Promise<void> {
   const { dispatch, extra } = listenerApi;
   const { media, services } = extra;
   if (!(await listenerApi.pause(dispatch(requestMicrophonePermission())))) {
@@ -38,6 +40,10 @@ async function startMicrophoneTest(listenerApi: ListenerApi): Promise<void> {
       media.loopback.open(media.microphone.track, services.crashReporter.reportError),
     );
   }
+  if (selectIsForeground(listenerApi.getState())) {
+    await listenerApi.condition((_action, state) => !selectIsForeground(state));
+  }
+  dispatch(microphoneTestSwitched(false));
 }
 
 async function stopMicrophoneTest(listenerApi: ListenerApi): Promise<void> {
@@ -85,7 +91,7 @@ export function addConferenceListeners(startListening: StartListening): void {
         return stopMicrophoneTest(listenerApi);
       }
       try {
-        await startMicrophoneTest(listenerApi);
+        await runMicrophoneTest(listenerApi);
       } catch (error) {
         listenerApi.throwIfCancelled();
         listenerApi.dispatch(microphoneTestSwitched(false));

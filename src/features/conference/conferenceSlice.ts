@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { callEnded } from '../call/callSlice';
+import { callRoomChanged } from '../call/callSlice';
 import { promoteSpeaker } from './lib/tileOrder';
 
 export type ConferenceView = 'grid' | 'speaker';
@@ -51,7 +51,7 @@ export const conferenceSlice = createSlice({
     },
   },
   extraReducers: builder => {
-    builder.addCase(callEnded, () => initialState);
+    builder.addCase(callRoomChanged, () => initialState);
   },
 });
 

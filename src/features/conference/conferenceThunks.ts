@@ -1,5 +1,4 @@
 import type { AppThunk } from '../../app/redux';
-import { selectCanSend } from '../call/callSelectors';
 import { cameraSwitched, microphoneSwitched } from '../call/callSlice';
 import { listeningStarted } from '../live/liveSlice';
 
@@ -8,10 +7,7 @@ export function joinConference(roomId: string): AppThunk {
   return (dispatch, getState) => {
     dispatch(listeningStarted(roomId));
     const { call, preferences } = getState();
-    // A user whom a host has muted must not go on air by themselves when the host unmutes them.
-    if (selectCanSend(getState())) {
-      dispatch(microphoneSwitched(preferences.joinsWithMicrophone));
-      dispatch(cameraSwitched(preferences.joinsWithCamera && !call.cameraFailure));
-    }
+    dispatch(microphoneSwitched(preferences.joinsWithMicrophone));
+    dispatch(cameraSwitched(preferences.joinsWithCamera && !call.cameraFailure));
   };
 }

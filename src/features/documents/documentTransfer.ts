@@ -3,6 +3,7 @@ import type { EncryptedContent, StageDocument } from '../../api/generated';
 import type { UploadOptions } from '../../api/HttpClient';
 import type { AppThunk } from '../../app/redux';
 import type { DownloadRequest, LocalFile } from '../../platform/files';
+import { toStoredFile } from '../chat/lib/messageContent';
 import { downloadRoomFile, uploadPickedFile } from '../encryption/fileTransfer';
 import { isEncryptedFile, toFileDescriptor } from '../encryption/lib/encryptedFiles';
 import { sendEncrypted } from '../encryption/sendingThunks';
@@ -38,6 +39,5 @@ export function loadDocument(
   { id, file }: StageDocument,
   options: Pick<DownloadRequest, 'signal' | 'onProgress'>,
 ): AppThunk<Promise<LocalFile | null>> {
-  const { name, mime, sizeBytes } = file;
-  return downloadRoomFile(file, { key: id, name, mime, sizeBytes }, options);
+  return downloadRoomFile(file, { ...toStoredFile(file), key: id }, options);
 }

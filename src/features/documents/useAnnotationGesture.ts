@@ -7,12 +7,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { PagePoint } from '../../api/generated';
 import { useDependencies } from '../../app/dependencies';
 import { useAppDispatch, useAppSelector } from '../../app/redux';
+import type { Size } from '../../components/useMeasuredSize';
 import { useCurrentUser } from '../account/useCurrentUser';
 import { selectIsOnline } from '../connection/connectionSlice';
 import { useRoom } from '../rooms/RoomContext';
 import type { PageAddress } from './documentSlice';
 import { drawSegment } from './inkThunks';
-import { type Size, toPagePoint } from './lib/pageGeometry';
+import { toPagePoint } from './lib/pageGeometry';
 import { PointBatcher } from './lib/PointBatcher';
 
 const POINTER_INTERVAL_MS = 50;

@@ -103,6 +103,10 @@ async function downloadAndDecrypt(
     await fileStore.downloadFile(request, ciphertextFile);
     const download = await requireFile(fileStore, ciphertextFile);
     await decryptFile(services, download.uri, output, secret);
+    // The caller has already deleted `destination`, so nothing would remove this plaintext.
+    if (request.signal?.aborted) {
+      throw new RequestError('cancelled', 'The download was aborted during decryption');
+    }
     await fileStore.importFile(output.getUri(), destination);
   } finally {
     binaryFiles.deleteFile(output.getUri());

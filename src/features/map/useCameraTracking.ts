@@ -1,11 +1,11 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 
+import type { Size } from '../../components/useMeasuredSize';
 import {
   alignCamera,
   fitCamera,
   getInsetCenter,
   type Insets,
-  type Size,
   STREET_ZOOM,
   zoomCamera,
 } from './lib/camera';

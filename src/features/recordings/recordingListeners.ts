@@ -3,11 +3,8 @@ import { AccessibilityInfo } from 'react-native';
 import { api } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
-import { toStoredFile } from '../chat/lib/messageContent';
 import { selectAudibleRoom } from '../live/liveSelectors';
-import { signedOut } from '../session/sessionSlice';
 import { toastShown } from '../toast/toastSlice';
-import { toExportFile } from './lib/toExportFile';
 
 const RECORDING_NOTICE = 'The room you’re in is being recorded';
 const SCREENS_WITH_INDICATOR = [
@@ -42,16 +39,6 @@ export function addRecordingListeners(startListening: StartListening): void {
       } else {
         AccessibilityInfo.announceForAccessibility(RECORDING_NOTICE);
       }
-    },
-  });
-
-  // The next launch also deletes a downloaded export, because no message refers to it.
-  startListening({
-    matcher: api.endpoints.getRecordingExport.matchFulfilled,
-    async effect({ payload }, listenerApi) {
-      await listenerApi.take(signedOut.match);
-      const { fileStore } = listenerApi.extra.services;
-      await fileStore.deleteFile(toStoredFile(toExportFile(payload)).key);
     },
   });
 }

@@ -7,17 +7,18 @@ const DIRECTORY_NAME = 'attachments';
 const MAX_NAME_CODE_POINT_COUNT = 60;
 
 /** Each file has a directory of its own, so that viewers and the share sheet show its real name. */
-function getFile({ key, name }: StoredFile): File {
-  const codePoints = [...name.replace(/[\\/:*?"<>|[\]{}^`]|^\.+/g, '_')];
+function getDirectory({ key, variant = 'default' }: StoredFile): Directory {
+  return new Directory(Paths.document, DIRECTORY_NAME, key, variant);
+}
+
+function getFile(file: StoredFile): File {
+  const codePoints = [...file.name.replace(/[\\/:*?"<>|[\]{}^`]|^\.+/g, '_')];
   const fileName = codePoints.slice(-MAX_NAME_CODE_POINT_COUNT).join('');
-  return new File(Paths.document, DIRECTORY_NAME, key, fileName);
+  return new File(getDirectory(file), fileName);
 }
 
 function createDestination(file: StoredFile): File {
-  new Directory(Paths.document, DIRECTORY_NAME, file.key).create({
-    intermediates: true,
-    idempotent: true,
-  });
+  getDirectory(file).create({ intermediates: true, idempotent: true });
   return getFile(file);
 }
 

@@ -14,6 +14,7 @@ import { routeRequested } from '../../../navigation/navigationSlice';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/layout';
 import { makeStyles } from '../../../theme/theme';
 import { listeningStopped } from '../../live/liveSlice';
+import { addRecordingPrefix } from '../../recordings/lib/recordingLabels';
 import {
   selectCallRoom,
   selectCanSend,
@@ -52,7 +53,7 @@ function CallBar({ room }: { room: Room }) {
   const isMicrophoneOn = useAppSelector(selectIsMicrophoneOn);
   const canSend = useAppSelector(selectCanSend);
   const mediaLabel = useAppSelector(selectStatusLabel);
-  const statusLabel = room.recordingStartedAt ? `Recording · ${mediaLabel}` : mediaLabel;
+  const statusLabel = addRecordingPrefix(room, mediaLabel);
   const color = isMicrophoneOn ? 'onTransmit' : 'onPrimary';
 
   return (

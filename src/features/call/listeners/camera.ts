@@ -4,7 +4,7 @@ import type { CameraFacing } from '../../../media/Camera';
 import { selectIsForeground } from '../../connection/connectionSlice';
 import { toastShown } from '../../toast/toastSlice';
 import { selectIsCameraOn } from '../callSelectors';
-import { cameraClosed, cameraFailed, cameraOpened, cameraSwitched } from '../callSlice';
+import { cameraClosed, cameraFailed, cameraOpened } from '../callSlice';
 
 /** The camera that has to be open. Neither phone lets an app capture video in the background. */
 function selectRequiredFacing(state: RootState): CameraFacing | null {
@@ -57,8 +57,11 @@ export function addCameraListeners(startListening: StartListening): void {
       try {
         await extra.media.camera.setBackground(listenerApi.getState().preferences.videoBackground);
       } catch (error) {
-        dispatch(cameraSwitched(false));
+        // An open preview would keep the camera running with the previous background.
+        dispatch(cameraClosed());
+        dispatch(cameraFailed('unavailable'));
         dispatch(toastShown('That background couldn’t be applied, so your camera is off.'));
+        await extra.media.camera.close();
         throw error;
       }
     },

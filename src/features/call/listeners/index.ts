@@ -1,6 +1,9 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
 import type { VideoSubscription } from '../../../api/generated';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
 import { selectIsForeground } from '../../connection/connectionSlice';
+import { addRecordingPrefix } from '../../recordings/lib/recordingLabels';
 import { toastShown } from '../../toast/toastSlice';
 import {
   selectCallRoom,
@@ -10,12 +13,14 @@ import {
   selectIsSharingScreen,
   selectOwnParticipant,
 } from '../callSelectors';
-import { callEnded, sendingRevoked } from '../callSlice';
+import { callRoomChanged, cameraSwitched, microphoneSwitched, sendingRevoked } from '../callSlice';
 import { addCameraListeners } from './camera';
 import { addMicrophoneListeners } from './microphone';
 import { addUplinkListeners } from './uplinks';
 
 const NO_SUBSCRIPTIONS: VideoSubscription[] = [];
+
+const isDeviceSwitch = isAnyOf(cameraSwitched, microphoneSwitched);
 
 /** `undefined` while disconnected, so that every new connection gets the subscriptions again. */
 function selectActiveSubscriptions(state: RootState): VideoSubscription[] | undefined {
@@ -27,18 +32,31 @@ function selectActiveSubscriptions(state: RootState): VideoSubscription[] | unde
 
 function selectActivityDescription(state: RootState): string | undefined {
   const room = selectCallRoom(state);
-  return room && `${room.mode === 'conference' ? 'In a call' : 'In a broadcast'}: ${room.name}`;
+  if (!room) {
+    return undefined;
+  }
+  const description = `${room.mode === 'conference' ? 'In a call' : 'In a broadcast'}: ${room.name}`;
+  return addRecordingPrefix(room, description);
 }
 
 export function addCallListeners(startListening: StartListening): void {
   startListening({
     predicate: matchChange(state => selectCallRoom(state)?.id),
-    effect: (_action, { dispatch }) => void dispatch(callEnded()),
+    effect(_action, listenerApi) {
+      listenerApi.dispatch(callRoomChanged(selectCallRoom(listenerApi.getState())?.id ?? null));
+    },
   });
 
   startListening({
     predicate: (action, state, previousState) =>
-      callEnded.match(action) || (selectCanSend(previousState) && !selectCanSend(state)),
+      callRoomChanged.match(action) || (selectCanSend(previousState) && !selectCanSend(state)),
+    effect: (_action, { dispatch }) => void dispatch(sendingRevoked()),
+  });
+
+  // A device that is switched on during a host's mute must not start when the host lifts it.
+  startListening({
+    predicate: (action, state) =>
+      isDeviceSwitch(action) && !selectCallRoom(state)?.permissions.includes('speak'),
     effect: (_action, { dispatch }) => void dispatch(sendingRevoked()),
   });
 

@@ -1,5 +1,7 @@
 import type { MediaFile, Profile, Quote } from '../../../api/generated';
+import { hashFileSecret } from '../../../crypto/fileCipher';
 import type { StoredFile } from '../../../platform/files';
+import { isEncryptedFile } from '../../encryption/lib/encryptedFiles';
 import type { DecryptedMessage } from '../../encryption/lib/encryptedMessages';
 import type { OutgoingMessage } from '../outboxSlice';
 
@@ -60,5 +62,7 @@ export function toStoredFile(attachment: Attachment): StoredFile {
     return attachment;
   }
   const { url, name, mime, sizeBytes } = attachment;
-  return { key: url.slice(url.lastIndexOf('/') + 1), name, mime, sizeBytes };
+  // The server chooses `url`, so it alone must not select a copy that another signature covers.
+  const variant = isEncryptedFile(attachment) ? hashFileSecret(attachment.secret) : undefined;
+  return { key: url.slice(url.lastIndexOf('/') + 1), variant, name, mime, sizeBytes };
 }

@@ -93,6 +93,17 @@ export function addCacheListeners(startListening: StartListening): void {
     effect: (_action, listenerApi) => void listenerApi.dispatch(cacheLoaded({})),
   });
 
+  // Includes the files that no message refers to, such as exports and splash music.
+  startListening({
+    actionCreator: signedOut,
+    async effect(_action, { extra }) {
+      const { fileStore } = extra.services;
+      for (const key of await fileStore.listKeys()) {
+        await fileStore.deleteFile(key);
+      }
+    },
+  });
+
   const hasRoomListChanged = matchChange(selectActiveRoomIds);
   startListening({
     predicate: (action, ...states) =>

@@ -3,9 +3,10 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../../app/redux';
 import { useMeasuredSize } from '../../../components/useMeasuredSize';
+import type { Size } from '../../../components/useMeasuredSize';
 import { useVideoSubscriptions } from '../../call/useVideoSubscriptions';
 import { selectActiveSpeakerId, selectOtherTiles } from '../conferenceSelectors';
-import { getTileFrames, paginateTiles, type Size } from '../lib/tileLayout';
+import { getTileFrames, paginateTiles } from '../lib/tileLayout';
 import { getVideoRequests, type Tile } from '../lib/tiles';
 import { useOwnTile } from '../useOwnTile';
 import { PageControl } from './PageControl';

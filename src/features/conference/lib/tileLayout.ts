@@ -1,3 +1,5 @@
+import type { Size } from '../../../components/useMeasuredSize';
+
 export const TILE_GAP = 6;
 
 const MAX_PAGE_SIZE = 6;
@@ -5,11 +7,6 @@ const MAX_PAGE_SIZE = 6;
 const MAX_STRETCHED_ASPECT_RATIO = 16 / 9;
 /** The longest tile side, in points, that each simulcast layer below the largest is used for. */
 const MAX_SIDE_BY_LAYER = [140, 300];
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 export interface TileFrame extends Size {
   left: number;

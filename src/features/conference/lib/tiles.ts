@@ -1,7 +1,8 @@
 import type { CallParticipant } from '../../../api/generated';
+import type { Size } from '../../../components/useMeasuredSize';
 import { formatCount } from '../../../utils/format';
 import type { VideoRequest } from '../../call/lib/videoSlots';
-import { getMaxLayer, type Size } from './tileLayout';
+import { getMaxLayer } from './tileLayout';
 
 export interface Tile extends Omit<CallParticipant, 'role' | 'isSharingScreen'> {
   isOwn: boolean;

@@ -6,10 +6,11 @@ import Svg, { G, Path } from 'react-native-svg';
 
 import type { InkStroke } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
+import type { Size } from '../../../components/useMeasuredSize';
 import { INK_COLORS } from '../../../theme/stageColors';
 import { useCurrentUser } from '../../account/useCurrentUser';
 import type { PageAddress } from '../documentSlice';
-import { buildStrokePath, type Size } from '../lib/pageGeometry';
+import { buildStrokePath } from '../lib/pageGeometry';
 import { useAnnotationGesture } from '../useAnnotationGesture';
 import { LaserPointer } from './LaserPointer';
 

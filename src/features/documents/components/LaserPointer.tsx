@@ -10,8 +10,8 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { PagePoint } from '../../../api/generated';
+import type { Size } from '../../../components/useMeasuredSize';
 import { POINTER_COLORS } from '../../../theme/stageColors';
-import type { Size } from '../lib/pageGeometry';
 
 const HALO_SIZE = 30;
 const DOT_SIZE = 12;

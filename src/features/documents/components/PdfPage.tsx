@@ -3,8 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDependencies } from '../../../app/dependencies';
 import { useMeasuredSize } from '../../../components/useMeasuredSize';
+import type { Size } from '../../../components/useMeasuredSize';
 import { PAPER_COLOR } from '../../../theme/stageColors';
-import { fitPage, type Size } from '../lib/pageGeometry';
+import { fitPage } from '../lib/pageGeometry';
 import type { PdfViewer } from '../usePdfViewer';
 
 interface Props {

@@ -1,9 +1,5 @@
 import type { PagePoint } from '../../../api/generated';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../../../components/useMeasuredSize';
 
 const COORDINATE_STEP_COUNT = 10_000;
 

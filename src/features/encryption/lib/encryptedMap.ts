@@ -6,7 +6,12 @@ import type {
   NewMeetPin,
   RoomMap,
 } from '../../../api/generated';
-import { hasFields, readEnvelope, type ReadingContext } from './envelopeReading';
+import {
+  type ExpectedOrigin,
+  hasFields,
+  readEnvelope,
+  type ReadingContext,
+} from './envelopeReading';
 
 const COORDINATE_TYPES = { lat: 'number', lng: 'number' } as const;
 
@@ -23,12 +28,26 @@ function isInRange({ lat, lng }: { lat: number; lng: number }): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
 }
 
+/**
+ * A verified safety number covers only the current key, and the map has no label for an earlier one,
+ * which the server could have supplied.
+ */
+function readContent(context: ReadingContext, envelope: string, origin: ExpectedOrigin): unknown {
+  const reading = readEnvelope(context, envelope, origin);
+  if (typeof reading === 'string') {
+    return null;
+  }
+  const author = context.contacts[reading.authorId];
+  const isOutsideVerification =
+    author?.status === 'verified' && author.identityKey !== reading.authorKey;
+  return isOutsideVerification ? null : reading.content;
+}
+
 function decryptLocation(
   context: ReadingContext,
   { envelope, ...fields }: EncryptedLocation,
 ): MemberLocation[] {
-  const reading = readEnvelope(context, envelope, { kind: 'location', authorId: fields.userId });
-  const content = typeof reading === 'string' ? null : reading.content;
+  const content = readContent(context, envelope, { kind: 'location', authorId: fields.userId });
   const types = { ...COORDINATE_TYPES, accuracyM: 'number', measuredAt: 'string' } as const;
   if (!hasFields<LocationPlaintext>(content, types) || !isInRange(content)) {
     return [];
@@ -40,8 +59,7 @@ function decryptLocation(
 }
 
 function decryptPin(context: ReadingContext, { envelope, ...fields }: EncryptedMeetPin): MeetPin[] {
-  const reading = readEnvelope(context, envelope, { kind: 'pin', authorId: fields.creatorId });
-  const content = typeof reading === 'string' ? null : reading.content;
+  const content = readContent(context, envelope, { kind: 'pin', authorId: fields.creatorId });
   const types = { ...COORDINATE_TYPES, label: 'string' } as const;
   return hasFields<NewMeetPin>(content, types) && isInRange(content)
     ? [{ ...fields, lat: content.lat, lng: content.lng, label: content.label }]

@@ -138,6 +138,17 @@ describe('the map', () => {
     expect(readLocations({ userId: 'maya', ...position }, position)).toEqual([]);
   });
 
+  test("omits a position that a verified member's earlier key signed", () => {
+    const context = createContext({ kind: 'location', content: position });
+    context.contacts.maya = {
+      identityKey: 'new-key',
+      formerKeys: ['maya-key'],
+      status: 'verified',
+    };
+
+    expect(toReadableMap({ locations: [location], pins: [] }, context).locations).toEqual([]);
+  });
+
   test('omits a position that is out of range', () => {
     expect(readLocations(location, { ...position, lat: 91 })).toEqual([]);
   });

@@ -17,7 +17,7 @@ export interface ReadingContext {
   contacts: Contacts;
 }
 
-interface ExpectedOrigin {
+export interface ExpectedOrigin {
   kind: Payload['kind'];
   /** null for a deleted account. Absent where the app names no author. */
   authorId?: string | null;

@@ -3,10 +3,11 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
+import type { Size } from '../../../components/useMeasuredSize';
 import { makeStyles } from '../../../theme/theme';
 import { useCurrentUser } from '../../account/useCurrentUser';
 import { hasStreets } from '../lib/baseMap';
-import { getInsetCenter, getPointAtOffset, type Size } from '../lib/camera';
+import { getInsetCenter, getPointAtOffset } from '../lib/camera';
 import type { Cluster } from '../lib/clusterPoints';
 import { createOwnItem, isApproximateItem, type MapItem } from '../lib/mapItems';
 import { type Coordinates, type Point, unprojectPoint } from '../lib/projection';

@@ -1,3 +1,4 @@
+import type { Size } from '../../../components/useMeasuredSize';
 import {
   type Bounds,
   clamp,
@@ -16,11 +17,6 @@ export const STREET_ZOOM = 15.5;
 /** `x` and `y` are the point at the centre of the viewport. `x` grows with each turn of the globe. */
 export interface Camera extends Point {
   zoom: number;
-}
-
-export interface Size {
-  width: number;
-  height: number;
 }
 
 export interface Insets {

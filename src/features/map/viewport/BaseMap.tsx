@@ -3,8 +3,9 @@ import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
+import type { Size } from '../../../components/useMeasuredSize';
 import { listLabels, listStreetTiles } from '../lib/baseMap';
-import { type Camera, getScreenOffset, getVisibleBounds, type Size } from '../lib/camera';
+import { type Camera, getScreenOffset, getVisibleBounds } from '../lib/camera';
 import { TILE_SIZE } from '../lib/projection';
 import { listTiles, MAX_STREET_TILE_ZOOM, MIN_STREET_ZOOM, WORLD_TILE_ZOOMS } from '../lib/tiles';
 import { BaseMapLabel } from './BaseMapLabel';

@@ -3,7 +3,8 @@ import { Gesture } from 'react-native-gesture-handler';
 import { cancelAnimation, withDecay } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { getPointAtOffset, type Size, zoomCamera } from '../lib/camera';
+import type { Size } from '../../../components/useMeasuredSize';
+import { getPointAtOffset, zoomCamera } from '../lib/camera';
 import { getWorldSize, type Point } from '../lib/projection';
 import { animateCamera, readCamera, type SharedCamera, writeCamera } from './sharedCamera';
 

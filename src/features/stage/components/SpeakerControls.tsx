@@ -4,14 +4,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { getErrorCode } from '../../../api/errors';
-import { useDependencies } from '../../../app/dependencies';
 import { useAppDispatch } from '../../../app/redux';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
 import { useMainNavigation } from '../../../navigation/types';
 import { makeStyles } from '../../../theme/theme';
-import { microphoneSwitched } from '../../call/callSlice';
 import {
   CALL_BUTTON_SIZE,
   MicrophoneToggle,
@@ -20,28 +18,29 @@ import {
 import { DocumentButton } from '../../documents/components/DocumentButton';
 import { useRoom } from '../../rooms/RoomContext';
 import { useToast } from '../../toast/useToast';
+import { startBroadcast } from '../stageThunks';
 import { useRequest } from '../useRequest';
 
 function GoLiveButton() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useMainNavigation();
-  const { realtime } = useDependencies();
-  const { showError } = useToast();
-  const { id: roomId } = useRoom();
+  const { showError, showMessage } = useToast();
+  const { id: roomId, membership, ownerId } = useRoom();
   const [isStarting, setIsStarting] = useState(false);
 
-  async function startBroadcast() {
+  async function handlePress() {
     setIsStarting(true);
     try {
-      await realtime.request({ type: 'stage.start', roomId });
-      dispatch(microphoneSwitched(true));
+      await dispatch(startBroadcast(roomId));
     } catch (error) {
       setIsStarting(false);
-      if (getErrorCode(error) === 'plan_required') {
+      if (getErrorCode(error) !== 'plan_required') {
+        showError(error);
+      } else if (ownerId === membership.userId) {
         navigation.navigate('Plans', { reason: 'podium' });
       } else {
-        showError(error);
+        showMessage('The room’s owner needs Pro or Premium for broadcasts.');
       }
     }
   }
@@ -52,7 +51,7 @@ function GoLiveButton() {
       icon={RadioTower}
       isLoading={isStarting}
       style={styles.mainButton}
-      onPress={startBroadcast}
+      onPress={handlePress}
     />
   );
 }

@@ -10,6 +10,7 @@ import {
 import type { BackgroundTalkEvent, TalkChannel } from '../../../platform/backgroundPushToTalk';
 import { selectIsOffline, selectIsOnline } from '../../connection/connectionSlice';
 import { listeningStarted, listeningStopped } from '../../live/liveSlice';
+import { addRecordingPrefix } from '../../recordings/lib/recordingLabels';
 import { selectRoom } from '../../rooms/roomsSlice';
 import { signedIn } from '../../session/sessionSlice';
 import {
@@ -31,7 +32,7 @@ function selectChannel(state: RootState): TalkChannel | null {
   return {
     roomId: room.id,
     // The Lock Screen and the notification can start a turn, and show only this text.
-    roomName: room.recordingStartedAt ? `Recording · ${room.name}` : room.name,
+    roomName: addRecordingPrefix(room, room.name),
     canTalk: !selectTalkRestriction(state),
     isConnected: state.live.isSuspended || !selectIsOffline(state),
   };

@@ -1,0 +1,13 @@
+import type { AppThunk } from '../../app/redux';
+import { microphoneSwitched } from '../call/callSlice';
+import { selectStageRoom } from './stageSelectors';
+
+/** Goes live and unmutes, unless the user has moved to another room's audio meanwhile. */
+export function startBroadcast(roomId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { realtime }) => {
+    await realtime.request({ type: 'stage.start', roomId });
+    if (selectStageRoom(getState())?.id === roomId) {
+      dispatch(microphoneSwitched(true));
+    }
+  };
+}
