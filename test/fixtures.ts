@@ -23,6 +23,7 @@ export const testUser = {
     messageMaxLength: 4000,
     messageMaxAttachmentCount: 10,
     uploadMaxBytes: 25 * 1024 * 1024,
+    documentMaxPageCount: 500,
   },
 };
 

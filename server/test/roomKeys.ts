@@ -46,3 +46,12 @@ export async function rotateRoomKey(user: TestUser, roomId: string): Promise<Enc
   await user.post(`/rooms/${roomId}/keys`, distribution).expect(204);
   return { envelope: createRandomBase64(96), keyEpoch: distribution.epoch };
 }
+
+/** Makes `user` the only holder of a room key, and resolves with content under that key. */
+export async function createFirstRoomKey(
+  user: TestUser,
+  roomId: string,
+): Promise<EncryptedContent> {
+  await publishIdentityKey(user);
+  return rotateRoomKey(user, roomId);
+}

@@ -1240,6 +1240,7 @@ export type InputLimits = {
   messageMaxAttachmentCount: number;
   pinLabelMaxLength: number;
   uploadMaxBytes: number;
+  documentMaxPageCount: number;
   pollQuestionMaxLength: number;
   pollOptionMaxLength: number;
   pollMinOptionCount: number;
@@ -2602,6 +2603,8 @@ export type ClientEvent =
       envelope: string;
       /** The epoch of the envelope. Refused with `stale_room_key` unless its key is the current one. */
       keyEpoch: number;
+      /** The update is ignored unless this is the sender's current mode. */
+      mode: LocationMode;
     }
   | {
       type: 'poll.vote';

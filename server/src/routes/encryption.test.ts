@@ -153,6 +153,27 @@ describe('content', () => {
     expect(reply).toMatchObject({ error: { code: 'stale_room_key' } });
   });
 
+  it('refuses a plaintext message', async () => {
+    const { host, roomId } = await createRoom();
+
+    const reply = await sendMessage(host, roomId, { envelope: 'Gate B' });
+
+    expect(reply).toMatchObject({ error: { code: 'invalid_request' } });
+  });
+
+  it.each([
+    ['stores a position of the current mode', 'approx', 1],
+    ['ignores a position that was sealed under an earlier mode', 'exact', 0],
+  ])('%s', async (_title, mode, expectedCount) => {
+    const { host, roomId, content } = await createRoom();
+    await host.put(`/rooms/${roomId}/location-mode`, { mode: 'approx' }).expect(200);
+    const socket = await host.connect();
+
+    await socket.request({ type: 'loc.updateEncrypted', roomId, mode, ...content });
+
+    expect((await host.get(`/rooms/${roomId}/map`)).body.locations).toHaveLength(expectedCount);
+  });
+
   it('refuses a plaintext position', async () => {
     const { host, roomId } = await createRoom();
     const socket = await host.connect();

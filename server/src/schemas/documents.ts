@@ -4,8 +4,8 @@ import { inkColor } from '../db/tables/documents.js';
 import { idSchema } from './common.js';
 import { encryptedContentSchema } from './encryption.js';
 import { fileUrlSchema, mediaFileSchema } from './files.js';
+import { INPUT_LIMITS } from './limits.js';
 
-const MAX_PAGE_COUNT = 100_000;
 const MAX_SEGMENT_POINT_COUNT = 500;
 
 const inkColorSchema = z.enum(inkColor.enumValues).meta({ id: 'InkColor' });
@@ -65,7 +65,7 @@ export const documentClientEvents = [
       roomId: idSchema,
       fileUrl: fileUrlSchema,
       ...encryptedContentSchema.partial().shape,
-      pageCount: z.int().min(1).max(MAX_PAGE_COUNT),
+      pageCount: z.int().min(1).max(INPUT_LIMITS.documentMaxPageCount),
     })
     .describe('Deletes the previous document with its ink.'),
   z.object({ type: z.literal('doc.close'), roomId: idSchema, documentId: idSchema }),

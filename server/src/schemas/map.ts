@@ -72,7 +72,13 @@ const locationUpdateSchema = z
 
 const encryptedLocationUpdateSchema = locationUpdateSchema
   .pick({ roomId: true, measuredAt: true })
-  .extend({ type: z.literal('loc.updateEncrypted'), ...encryptedContentSchema.shape });
+  .extend({
+    type: z.literal('loc.updateEncrypted'),
+    ...encryptedContentSchema.shape,
+    mode: locationModeSchema.describe(
+      "The update is ignored unless this is the sender's current mode.",
+    ),
+  });
 
 export const mapClientEvents = [locationUpdateSchema, encryptedLocationUpdateSchema] as const;
 

@@ -91,7 +91,8 @@ export async function updateLocation(
     const access = await requirePermission(transaction, userId, roomId, 'useMap');
     await requireRoomEncryption(transaction, access.room, update);
     const mode = access.membership.locationMode;
-    if (mode === 'off') {
+    // An envelope cannot be snapped, and one that was sealed under an earlier mode may be exact.
+    if (mode === 'off' || (update.type === 'loc.updateEncrypted' && update.mode !== mode)) {
       return undefined;
     }
     const content = toLocationContent(update, mode);

@@ -52,6 +52,7 @@ export function sendPosition(room: Room, position: DevicePosition): AppThunk<Pro
           type: 'loc.updateEncrypted',
           roomId,
           measuredAt,
+          mode: room.membership.locationMode,
           ...encryptedContent,
         }),
       ),

@@ -67,6 +67,15 @@ describe('documents', () => {
     expect((await fetchDocument()).id).toBe(page.documentId);
   });
 
+  it('refuses a document of more than 500 pages', async () => {
+    const { fetchDocument, roomId, socket } = await createPresentation();
+    const fileUrl = (await fetchDocument()).file.url;
+
+    const reply = await socket.request({ type: 'doc.open', roomId, fileUrl, pageCount: 501 });
+
+    expect(reply.error.message).toContain('pageCount');
+  });
+
   it('deletes the file of a document that is replaced', async () => {
     const { host, listener, page, roomId, socket } = await createPresentation();
 

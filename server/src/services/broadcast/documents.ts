@@ -6,7 +6,7 @@ import { listStrokes } from '../../repositories/inkStrokes.js';
 import type { PageAddress } from '../../schemas/documents.js';
 import type { ClientEventOf, ServerEventOf } from '../../schemas/events.js';
 import { getFileId } from '../../schemas/files.js';
-import { requireCurrentKey } from '../encryption/currentKey.js';
+import { requireRoomEncryption } from '../encryption/currentKey.js';
 import { attachFile, deleteFiles, toMediaFile } from '../files.js';
 import { requirePermission } from '../permissions.js';
 
@@ -74,14 +74,13 @@ export async function syncDocument(
 export async function openDocument(
   context: ServerContext,
   userId: string,
-  { roomId, fileUrl, pageCount, envelope, keyEpoch }: ClientEventOf<'doc.open'>,
+  event: ClientEventOf<'doc.open'>,
 ): Promise<void> {
+  const { roomId, fileUrl, pageCount, envelope } = event;
   const { room } = await requirePermission(context.db, userId, roomId, 'present');
   await queueDocumentTask(context, roomId, async () => {
     await context.db.transaction(async transaction => {
-      if (keyEpoch) {
-        await requireCurrentKey(transaction, roomId, keyEpoch);
-      }
+      await requireRoomEncryption(transaction, room, event);
       const { mime } = await attachFile(transaction, userId, fileUrl, { roomId });
       if (mime !== 'application/pdf' && !room.encrypted) {
         throw new ApiError('invalid_document', `fileUrl has type ${mime}, not application/pdf`);

@@ -3,7 +3,7 @@ import { ApiError } from '../../errors.js';
 import { filterActiveMemberIds } from '../../repositories/chatMembers.js';
 import * as messageRepository from '../../repositories/messages.js';
 import type { ClientEventOf } from '../../schemas/events.js';
-import { requireCurrentKey } from '../encryption/currentKey.js';
+import { requireRoomEncryption } from '../encryption/currentKey.js';
 import { requirePermission } from '../permissions.js';
 import { commitChatChange, recordUpdate } from './eventLog.js';
 import { parseBody } from './messageBody.js';
@@ -26,9 +26,7 @@ export async function editMessage(
     if (message.authorId !== userId) {
       throw new ApiError('forbidden', `User is not the author of message ${messageId}`);
     }
-    if (edit.keyEpoch) {
-      await requireCurrentKey(transaction, roomId, edit.keyEpoch);
-    }
+    await requireRoomEncryption(transaction, room, edit);
     await messageRepository.updateMessage(transaction, messageId, {
       ...parseBody(room, edit.body, message.attachments.length),
       mentions: await filterActiveMemberIds(transaction, roomId, edit.mentions),

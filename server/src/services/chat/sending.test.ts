@@ -1,5 +1,6 @@
 import { afterAll, describe, expect, it } from 'vitest';
 
+import { createFirstRoomKey } from '../../../test/roomKeys.js';
 import { startTestServer } from '../../../test/startTestServer.js';
 import { createTestChat, TestChatMember } from '../../../test/TestChatMember.js';
 import { updateMessage } from '../../repositories/messages.js';
@@ -97,10 +98,11 @@ describe('sending', () => {
   });
 
   it('stores ciphertext unchanged, beyond the length limit of text', async () => {
-    const { host } = await createTestChat(server, { encrypted: true });
+    const { host, roomId } = await createTestChat(server, { encrypted: true });
+    const { keyEpoch } = await createFirstRoomKey(host.user, roomId);
     const ciphertext = 'QUJD'.repeat(2000);
 
-    expect((await host.sendMessage(ciphertext)).body).toBe(ciphertext);
+    expect((await host.sendMessage(ciphertext, { keyEpoch })).body).toBe(ciphertext);
   });
 });
 

@@ -19,7 +19,7 @@ import {
   requestAnswer,
   requireUnencryptedRoom,
 } from '../assistant/requests.js';
-import { requireCurrentKey } from '../encryption/currentKey.js';
+import { requireRoomEncryption } from '../encryption/currentKey.js';
 import { attachFile } from '../files.js';
 import { requirePermission } from '../permissions.js';
 import { commitChatChange } from './eventLog.js';
@@ -113,9 +113,7 @@ export async function sendMessage(
       return { ...question, message: { ...question.message, assistantState } };
     }
     if (!duplicate) {
-      if (newMessage.keyEpoch) {
-        await requireCurrentKey(transaction, roomId, newMessage.keyEpoch);
-      }
+      await requireRoomEncryption(transaction, room, newMessage);
       return createMessage(transaction, room, userId, newMessage, now);
     }
     if (duplicate.roomId !== roomId) {

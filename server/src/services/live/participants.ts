@@ -91,6 +91,11 @@ export async function joinAudio(
   await liveRooms.queue.run(roomId, async () => {
     const access = await requirePermission(db, userId, roomId, 'view');
     const { room } = access;
+    // A phone that reconnects resumes sending before it has loaded its rooms again.
+    if (room.recordingStartedAt) {
+      const recordingStartedAt = room.recordingStartedAt.toISOString();
+      hub.sendToUser(userId, { type: 'recording.toggled', roomId, recordingStartedAt });
+    }
     await disconnectPeer(context, roomId, userId);
     const liveRoom = openLiveRoom(context, room);
     if (room.mode === 'conference') {

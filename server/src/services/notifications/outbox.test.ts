@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { eq, gt } from 'drizzle-orm';
 import { afterAll, describe, expect, test } from 'vitest';
 
+import { createFirstRoomKey } from '../../../test/roomKeys.js';
 import { startTestServer } from '../../../test/startTestServer.js';
 import { notifications } from '../../db/tables/notifications.js';
 import { rooms } from '../../db/tables/rooms.js';
@@ -119,8 +120,9 @@ describe('a chat message', () => {
   });
 
   test('carries no content in an encrypted room', async () => {
-    const { member, sendMessage } = await createChat({ encrypted: true });
-    await sendMessage('Y2lwaGVydGV4dA==');
+    const { host, member, room, sendMessage } = await createChat({ encrypted: true });
+    const { envelope, keyEpoch } = await createFirstRoomKey(host, room.id);
+    await sendMessage(envelope, { keyEpoch });
 
     expect(await listAlertBodies(member)).toEqual(['Maya: New message']);
   });

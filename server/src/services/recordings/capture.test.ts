@@ -55,6 +55,15 @@ describe('starting and stopping', () => {
     expect((await socket.waitForEvent('recording.toggled')).recordingStartedAt).not.toBeNull();
   });
 
+  it('tells a member who joins the audio later', async () => {
+    const { host, member, roomId } = await createPremiumRoom(server);
+    await startRecording(host, roomId);
+
+    const { socket } = await TestParticipant.join(member, roomId);
+
+    expect((await socket.waitForEvent('recording.toggled')).recordingStartedAt).not.toBeNull();
+  });
+
   it('discloses the recording and AI in the preview of an invite', async () => {
     const { host, roomId } = await createPremiumRoom(server);
     const { code } = await host.createInvite(roomId);
@@ -180,16 +189,14 @@ describe('crash recovery', { timeout: 90_000 }, () => {
     const { host, roomId } = await createPremiumRoom(server);
     const finishRequest = await new Promise(resolve => {
       aiServer.interceptors.chat = (_response, next) => resolve(next);
-      void host
-        .connect()
-        .then(socket =>
-          socket.send({
-            type: 'chat.send',
-            roomId,
-            clientMessageId: '1',
-            body: '@assistant Hello',
-          }),
-        );
+      void host.connect().then(socket =>
+        socket.send({
+          type: 'chat.send',
+          roomId,
+          clientMessageId: '1',
+          body: '@assistant Hello',
+        }),
+      );
     });
     onTestFinished(() => finishRequest());
 

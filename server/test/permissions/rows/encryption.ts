@@ -1,4 +1,4 @@
-import { buildDistribution, publishIdentityKey, rotateRoomKey } from '../../roomKeys.js';
+import { buildDistribution, createFirstRoomKey, publishIdentityKey } from '../../roomKeys.js';
 import {
   ALL_ROLES,
   NON_LISTENERS,
@@ -13,9 +13,12 @@ async function prepareDistribution({ actor, roomId }: RoomFixture) {
   return buildDistribution(actor, roomId);
 }
 
-async function prepareContent({ host, roomId }: RoomFixture) {
-  await publishIdentityKey(host);
-  return rotateRoomKey(host, roomId);
+function prepareContent({ host, roomId }: RoomFixture) {
+  return createFirstRoomKey(host, roomId);
+}
+
+async function prepareLocation(fixture: RoomFixture) {
+  return { mode: 'exact', ...(await prepareContent(fixture)) };
 }
 
 async function prepareGrant(fixture: RoomFixture) {
@@ -29,6 +32,6 @@ export const rows: PermissionRow[] = [
   { name: 'getRoomKeys', room, allowed: ALL_ROLES },
   { name: 'distributeRoomKey', room, allowed: ALL_ROLES, prepare: prepareDistribution },
   { name: 'createEncryptedMeetPin', room, allowed: NON_LISTENERS, prepare: prepareContent },
-  { name: 'loc.updateEncrypted', room, allowed: NON_LISTENERS, prepare: prepareContent },
+  { name: 'loc.updateEncrypted', room, allowed: NON_LISTENERS, prepare: prepareLocation },
   { name: 'setKeyGrant', room: { encrypted: true }, allowed: ALL_ROLES, prepare: prepareGrant },
 ];

@@ -21,19 +21,22 @@ const FAILURE_MESSAGES = {
   locked: 'This PDF is locked with a password. Save a copy without one, and present that.',
   corrupt: 'This file is damaged or isn’t a PDF. Export it again, and present the new copy.',
   oversized: 'This PDF is larger than 25 MB. Compress it or split it into parts.',
+  tooManyPages: 'This PDF has more than 500 pages. Split it into parts.',
 };
 
 function DocumentPreview({ file, onDone }: { file: LocalFile; onDone: () => void }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { id: roomId } = useRoom();
-  const isOversized = file.sizeBytes > useCurrentUser().inputLimits.uploadMaxBytes;
+  const { documentMaxPageCount, uploadMaxBytes } = useCurrentUser().inputLimits;
+  const isOversized = file.sizeBytes > uploadMaxBytes;
   const viewer = usePdfViewer(isOversized ? undefined : file, 0);
   const [uploadController] = useState(() => new AbortController());
   const [progress, setProgress] = useState<number>();
   const [errorMessage, setErrorMessage] = useState<string>();
-  const failure = isOversized ? 'oversized' : viewer.failure;
   const pageCount = viewer.shownPageIndex === undefined ? 0 : (viewer.pageCount ?? 0);
+  const contentFailure = pageCount > documentMaxPageCount ? 'tooManyPages' : viewer.failure;
+  const failure = isOversized ? 'oversized' : contentFailure;
 
   useEffect(() => () => uploadController.abort(), [uploadController]);
 
