@@ -41,10 +41,16 @@ test(
     });
 
     await test.step('the fastest correct answer ranks first', async () => {
+      // The quiz's creator cannot answer it, so a fourth member gives the wrong answer.
+      const theo = await server.createUser({ displayName: 'Theo' });
+      await theo.post(`/invites/${(await host.createInvite(room.id)).code}/accept`, {});
+      const socket = await theo.connect();
       await fillPollForm(maya, 'Quiz', 'Which exit?', ['Gate A', 'Gate C']);
       await maya.getByRole('radio', 'Option 2 is correct').click();
       await maya.getButton('Start quiz').click();
-      await maya.getByRole('radio', 'Gate A').click();
+      await expect(maya.getByRole('radio', 'Gate A')).toBeDisabled();
+      const [quiz] = (await theo.get(`/rooms/${room.id}/polls`)).body.items;
+      await socket.request({ type: 'poll.vote', roomId: room.id, pollId: quiz.id, optionIndex: 0 });
       await ines.getByRole('radio', 'Gate C').click();
       await expect(jonas.getText('2 answers')).toBeVisible();
       await jonas.getByRole('radio', 'Gate C').click();
@@ -56,7 +62,7 @@ test(
       await expect(jonas.page.getByRole('listitem')).toHaveText([
         /Ines.*1 of 1/,
         /You.*1 of 1/,
-        /Maya.*0 of 1/,
+        /Theo.*0 of 1/,
       ]);
     });
   },
