@@ -1,25 +1,17 @@
-import { getErrorCode } from '../../api/errors';
 import { useStartRecordingMutation, useStopRecordingMutation } from '../../api/generated';
-import { useMainNavigation } from '../../navigation/types';
+import { usePlanErrorHandler } from '../billing/usePlanErrorHandler';
 import { useRoom } from '../rooms/RoomContext';
 import { useToast } from '../toast/useToast';
 
 export function useRecordingControls() {
-  const { id: roomId, membership, ownerId, permissions, recordingStartedAt } = useRoom();
-  const navigation = useMainNavigation();
+  const { id: roomId, permissions, recordingStartedAt } = useRoom();
   const { showError, showMessage } = useToast();
   const [requestStart, { isLoading: isStarting }] = useStartRecordingMutation();
   const [requestStop, { isLoading: isStopping }] = useStopRecordingMutation();
-
-  function explainStartError(error: unknown) {
-    if (getErrorCode(error) !== 'plan_required') {
-      showError(error);
-    } else if (ownerId === membership.userId) {
-      navigation.navigate('Plans', { reason: 'recordings' });
-    } else {
-      showMessage('The room’s owner needs Premium for recordings.');
-    }
-  }
+  const explainStartError = usePlanErrorHandler(
+    'recordings',
+    'The room’s owner needs Premium for recordings.',
+  );
 
   return {
     canRecord: permissions.includes('record'),

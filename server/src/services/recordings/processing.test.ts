@@ -121,6 +121,17 @@ describe('failures', () => {
     await member.get(recording.mediaUrl).expect(200);
   });
 
+  it('sends no text to the language model after the host turns AI off', async () => {
+    const { host, roomId } = await createPremiumRoom(server);
+    aiServer.interceptors.transcription = (_response, next) =>
+      host.patch(`/rooms/${roomId}`, { aiEnabled: false }).then(next);
+
+    const { recording } = await createRecording(server, roomId, [host]);
+
+    expect(recording.aiState).toBe('turned_off');
+    expect(aiServer.chatInputs).toEqual([]);
+  });
+
   it('transcribes only the remaining segments on a retry', async () => {
     aiServer.interceptors.transcription = vi
       .fn((_response, next) => next())

@@ -8,7 +8,7 @@ import { findRecording, updateRecording } from '../../repositories/recordings.js
 import { lockRoom } from '../../repositories/rooms.js';
 import { listTranscript } from '../../repositories/transcripts.js';
 import { type RecordingKey, recordingKeySchema } from '../../schemas/recordings.js';
-import { findAiRefusal } from '../aiAccess.js';
+import { addAccessCheck, findAiRefusal } from '../aiAccess.js';
 import { getAudioPath, getPacketDirectory } from './recordingFiles.js';
 import { getRecordingKey, publishRecordingChange, requireRecording } from './recordingViews.js';
 import { summarizeTranscript } from './summarization.js';
@@ -58,7 +58,8 @@ async function generateTexts(
   if (!languageModel) {
     return { aiState: 'not_configured' };
   }
-  return { aiState: 'ready', ...(await summarizeTranscript(languageModel, transcript, signal)) };
+  const checkedModel = addAccessCheck(languageModel, db, recording.roomId);
+  return { aiState: 'ready', ...(await summarizeTranscript(checkedModel, transcript, signal)) };
 }
 
 /** Mixes, transcribes and summarizes, skipping whatever an earlier run has stored. */

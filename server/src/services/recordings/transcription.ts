@@ -8,7 +8,7 @@ import type { Transcriber } from '../../integrations/ai/ai.js';
 import { countSegments, insertSegment } from '../../repositories/transcripts.js';
 import { findUser } from '../../repositories/users.js';
 import { createLineSchema } from '../../schemas/text.js';
-import { findAiRefusal } from '../aiAccess.js';
+import { requireAiAccess } from '../aiAccess.js';
 import { getPacketDirectory } from './recordingFiles.js';
 import { getRecordingKey } from './recordingViews.js';
 
@@ -30,9 +30,7 @@ export async function transcribeRecording(
     const remainingEntries = [...segments.entries()].slice(await countSegments(db, recording.id));
 
     for (const [segmentIndex, { speakerId, startSec, wavPath }] of remainingEntries) {
-      if (await findAiRefusal(db, recording.roomId)) {
-        throw new Error(`Room ${recording.roomId} no longer permits AI`);
-      }
+      await requireAiAccess(db, recording.roomId);
       const text = await transcriber.transcribeAudio(await readFile(wavPath), signal);
       const speaker = await findUser(db, speakerId);
       await insertSegment(db, {

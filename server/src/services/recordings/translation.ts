@@ -18,7 +18,7 @@ import {
   translationKeySchema,
 } from '../../schemas/recordings.js';
 import { createTextSchema } from '../../schemas/text.js';
-import { findAiRefusal } from '../aiAccess.js';
+import { addAccessCheck, findAiRefusal } from '../aiAccess.js';
 import { completeJson, splitIntoChunks } from '../modelRequests.js';
 import { publishRecordingChange, requireRecording } from './recordingViews.js';
 import { LABEL_INSTRUCTIONS } from './speakerLabels.js';
@@ -71,7 +71,8 @@ async function generateTranslation(
   if (refusal || !languageModel) {
     return { state: refusal ?? 'not_configured' };
   }
-  const translateAll = (texts: string[]) => translateTexts(languageModel, texts, language, signal);
+  const checkedModel = addAccessCheck(languageModel, db, recording.roomId);
+  const translateAll = (texts: string[]) => translateTexts(checkedModel, texts, language, signal);
   const transcript = await listTranscript(db, recording.id);
   const [summary] = await translateAll(recording.summary ? [recording.summary] : []);
   return {

@@ -2,8 +2,7 @@ import { useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../../app/redux';
-import { useMeasuredSize } from '../../../components/useMeasuredSize';
-import type { Size } from '../../../components/useMeasuredSize';
+import { type Size, useMeasuredSize } from '../../../components/useMeasuredSize';
 import { useVideoSubscriptions } from '../../call/useVideoSubscriptions';
 import { selectActiveSpeakerId, selectOtherTiles } from '../conferenceSelectors';
 import { getTileFrames, paginateTiles } from '../lib/tileLayout';

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDependencies } from '../../../app/dependencies';
-import { useMeasuredSize } from '../../../components/useMeasuredSize';
-import type { Size } from '../../../components/useMeasuredSize';
+import { type Size, useMeasuredSize } from '../../../components/useMeasuredSize';
 import { PAPER_COLOR } from '../../../theme/stageColors';
 import { fitPage } from '../lib/pageGeometry';
 import type { PdfViewer } from '../usePdfViewer';

@@ -3,13 +3,13 @@ import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { getErrorCode } from '../../../api/errors';
 import { useAppDispatch } from '../../../app/redux';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
 import { useMainNavigation } from '../../../navigation/types';
 import { makeStyles } from '../../../theme/theme';
+import { usePlanErrorHandler } from '../../billing/usePlanErrorHandler';
 import {
   CALL_BUTTON_SIZE,
   MicrophoneToggle,
@@ -17,16 +17,17 @@ import {
 } from '../../call/components/CallToggle';
 import { DocumentButton } from '../../documents/components/DocumentButton';
 import { useRoom } from '../../rooms/RoomContext';
-import { useToast } from '../../toast/useToast';
 import { startBroadcast } from '../stageThunks';
 import { useRequest } from '../useRequest';
 
 function GoLiveButton() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const navigation = useMainNavigation();
-  const { showError, showMessage } = useToast();
-  const { id: roomId, membership, ownerId } = useRoom();
+  const explainError = usePlanErrorHandler(
+    'podium',
+    'The room’s owner needs Pro or Premium for broadcasts.',
+  );
+  const { id: roomId } = useRoom();
   const [isStarting, setIsStarting] = useState(false);
 
   async function handlePress() {
@@ -35,13 +36,7 @@ function GoLiveButton() {
       await dispatch(startBroadcast(roomId));
     } catch (error) {
       setIsStarting(false);
-      if (getErrorCode(error) !== 'plan_required') {
-        showError(error);
-      } else if (ownerId === membership.userId) {
-        navigation.navigate('Plans', { reason: 'podium' });
-      } else {
-        showMessage('The room’s owner needs Pro or Premium for broadcasts.');
-      }
+      explainError(error);
     }
   }
 
