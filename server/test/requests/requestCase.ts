@@ -11,7 +11,7 @@ export interface CaseFixture extends RoomFixture, SeededRoom {
 export interface RequestCase extends Pick<RoomRow, 'name' | 'variant' | 'room' | 'input'> {
   /** Defaults to the host. */
   actorName?: Exclude<ActorName, 'waiting' | 'removed' | 'banned'>;
-  /** The request signs the actor out, or only an actor's first request does the work. */
+  /** For a request that one user cannot repeat, such as signing out or joining. */
   needsNewActor?: boolean;
   /** Runs before each request, and returns more `input`. */
   prepare?: (fixture: CaseFixture) => Promise<object | void> | object;

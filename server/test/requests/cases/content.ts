@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { quizScores } from '../../../src/db/tables/polls.js';
 import { updateMembership } from '../../../src/repositories/memberships.js';
+import { updateMessage } from '../../../src/repositories/messages.js';
+import { sendMessage } from '../../../src/services/chat/sending.js';
 import type { CaseFixture, RequestCase } from '../requestCase.js';
 
 function selectPopularMessage({ popularMessageId }: CaseFixture) {
@@ -27,6 +29,13 @@ async function rankActorLast({ server, roomId, actor }: CaseFixture) {
     .onConflictDoNothing();
 }
 
+async function createFailedQuestion({ server, roomId, actor }: CaseFixture) {
+  const question = { clientMessageId: randomUUID(), body: 'Which gate?' };
+  const messageId = (await sendMessage(server.context, actor.id, roomId, question))?.id ?? '';
+  await updateMessage(server.db, messageId, { assistantState: 'failed' });
+  return { messageId };
+}
+
 export const contentCases: RequestCase[] = [
   { name: 'chat.send', variant: 'with a reply', input: { body: '@Alex Yes' }, prepare: buildReply },
   { name: 'listMessages', variant: 'with a common word', input: { query: 'gate' } },
@@ -39,6 +48,12 @@ export const contentCases: RequestCase[] = [
   { name: 'listRsvps', prepare: ({ popularEventId }) => ({ eventId: popularEventId }) },
   { name: 'listScheduledEvents', variant: 'in the past', input: { period: 'past' } },
   { name: 'getLeaderboard', prepare: rankActorLast },
+  {
+    name: 'retryAssistantQuestion',
+    actorName: 'member',
+    needsNewActor: true,
+    prepare: createFailedQuestion,
+  },
   { name: 'admitAll', prepare: addWaitingMember },
   {
     name: 'createReport',
