@@ -14,4 +14,9 @@ config.resolver.blockList = [
   ...['server', 'dist', '.cache', 'screenshots', 'test-results'].map(createDirectoryPattern),
 ];
 
+// A module is evaluated at its first use, so a launch for a pushed turn does not load the map's data.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;
