@@ -1,6 +1,26 @@
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
+/** Replaces Playwright's own list, because Chromium reads the flag once. */
+const DISABLED_FEATURES = [
+  'WebRtcHideLocalIpsWithMdns',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+  // These use the network in the background.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These start renderer processes that no test uses, for each window.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+];
+
 export default defineConfig({
   workers: 1,
   timeout: 90_000,
@@ -18,7 +38,7 @@ export default defineConfig({
         '--use-fake-device-for-media-stream',
         '--allow-loopback-in-peer-connection',
         '--autoplay-policy=no-user-gesture-required',
-        '--disable-features=WebRtcHideLocalIpsWithMdns',
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
       ],
     },
   },

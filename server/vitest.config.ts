@@ -4,7 +4,10 @@ export default defineConfig({
   cacheDir: '.cache/vitest',
   test: {
     include: ['{src,dev,test}/**/*.test.ts'],
-    maxWorkers: 2,
+    // Loading the server takes longer than most files' tests, so files share their worker's modules.
+    isolate: false,
+    // Most tests wait on sockets and real-time audio, not on the CPU.
+    maxWorkers: 3,
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000, interval: 20 } },

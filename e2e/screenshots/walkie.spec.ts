@@ -64,7 +64,7 @@ test('walkie room', async ({ openPhone, proxyNetwork, server }) => {
 
 test('walkie restrictions', async ({ server, walkie }) => {
   await captureScreen(
-    await walkie.enter(walkie.member, { permissions: [] }),
+    await walkie.enterRoom(walkie.member, { permissions: [] }),
     'walkie-no-microphone',
   );
 
@@ -74,5 +74,5 @@ test('walkie restrictions', async ({ server, walkie }) => {
     airtimeDate: '2027-01-01',
     airtimeResetsAt,
   });
-  await captureScreen(await walkie.enter(walkie.host), 'walkie-airtime-limit');
+  await captureScreen(await walkie.enterRoom(walkie.host), 'walkie-airtime-limit');
 });

@@ -22,13 +22,13 @@ export function releaseTalkButton(phone) {
 }
 
 export const test = baseTest.extend({
-  /** A walkie room with two users. `enter(user, options)` opens a phone and waits for its audio. */
+  /** A walkie room with two users. `enterRoom(user, options)` opens a phone and waits for its audio. */
   async walkie({ server, openPhone }, use) {
     const host = await server.createUser({ displayName: 'Maya' });
     const member = await server.createUser({ displayName: 'Jonas' });
     const room = await host.createRoom({ members: [member] });
 
-    async function enter(user, { captureDelayMs, ...options } = {}) {
+    async function enterRoom(user, { captureDelayMs, ...options } = {}) {
       const toneHz = user === host ? HOST_TONE_HZ : MEMBER_TONE_HZ;
       const phone = await openPhone(user, {
         ...withAudioProbe(toneHz, { captureDelayMs }),
@@ -39,7 +39,7 @@ export const test = baseTest.extend({
       return phone;
     }
 
-    await use({ host, member, room, enter });
+    await use({ host, member, room, enterRoom });
   },
 
   /** `proxyNetwork(user)` routes that user's socket and media through proxies that a test can impair. */

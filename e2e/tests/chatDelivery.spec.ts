@@ -65,7 +65,8 @@ test('messages queued offline survive a restart and a failed upload, and arrive 
   await sendText(phone, '2');
   await sendText(phone, '3');
   await phone.getField('Message').fill('Unfinished');
-  await phone.page.waitForFunction(() => JSON.stringify(sessionStorage).includes('Unfinished'));
+  // A timer in the page fires after the shorter one that saves the draft.
+  await phone.page.evaluate(() => new Promise(resolve => setTimeout(resolve, 500)));
 
   await phone.page.reload();
   await openChat(phone);

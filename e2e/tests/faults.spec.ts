@@ -15,7 +15,7 @@ test('the app is heard again after its instance lost the database during a turn'
   peerInstance,
   walkie,
 }) => {
-  const phone = await walkie.enter(walkie.host, { serverUrl: peerInstance.url });
+  const phone = await walkie.enterRoom(walkie.host, { serverUrl: peerInstance.url });
   await startTalking(phone);
 
   peerInstance.databaseProxy.setMode('offline');

@@ -51,8 +51,8 @@ test(
   { tag: '@acceptance-2' },
   async ({ walkie }) => {
     const [speaker, listener] = await Promise.all([
-      walkie.enter(walkie.host),
-      walkie.enter(walkie.member),
+      walkie.enterRoom(walkie.host),
+      walkie.enterRoom(walkie.member),
     ]);
 
     await startTalking(speaker);
@@ -67,7 +67,7 @@ test(
   { tag: '@acceptance-3' },
   async ({ server, walkie }) => {
     await walkie.host.patch(`/rooms/${walkie.room.id}`, { turnLimitSec: 10 });
-    const speaker = await walkie.enter(walkie.host);
+    const speaker = await walkie.enterRoom(walkie.host);
 
     await pressTalkButton(speaker);
     await speaker.page.waitForTimeout(15_000);
@@ -92,7 +92,7 @@ test(
       airtimeResetsAt,
     });
     await walkie.host.patch(`/rooms/${walkie.room.id}`, { turnLimitSec: 120 });
-    const speaker = await walkie.enter(walkie.host);
+    const speaker = await walkie.enterRoom(walkie.host);
     await expect(speaker.getText('1 min of airtime left today')).toBeVisible();
 
     await startTalking(speaker);
@@ -107,8 +107,8 @@ test("the listener decodes the speaker's tone during the turn and only then", as
   walkie,
 }) => {
   const [speaker, listener] = await Promise.all([
-    walkie.enter(walkie.host),
-    walkie.enter(walkie.member),
+    walkie.enterRoom(walkie.host),
+    walkie.enterRoom(walkie.member),
   ]);
   await setMicrophoneTone(speaker, OFF_AIR_TONE_HZ);
   await speaker.page.waitForTimeout(500);
@@ -131,8 +131,8 @@ test("the listener decodes the speaker's tone during the turn and only then", as
 test('a 100 ms tone at the click arrives whole when the microphone takes 2 s to open', async ({
   walkie,
 }) => {
-  const listener = await walkie.enter(walkie.member);
-  const speaker = await walkie.enter(walkie.host, { captureDelayMs: 2000 });
+  const listener = await walkie.enterRoom(walkie.member);
+  const speaker = await walkie.enterRoom(walkie.host, { captureDelayMs: 2000 });
   await speaker.page.evaluate(() => {
     const { audioContext, gain } = window.audioProbe;
     gain.gain.value = 0;
@@ -152,8 +152,8 @@ test('a 100 ms tone at the click arrives whole when the microphone takes 2 s to 
 
 test('a user without microphone permission still hears', async ({ walkie }) => {
   const [speaker, listener] = await Promise.all([
-    walkie.enter(walkie.host),
-    walkie.enter(walkie.member, { permissions: [] }),
+    walkie.enterRoom(walkie.host),
+    walkie.enterRoom(walkie.member, { permissions: [] }),
   ]);
 
   await startTalking(speaker);
@@ -168,8 +168,8 @@ test('audio works both ways after the network dropped all traffic during a turn'
 }) => {
   const network = await proxyNetwork(walkie.host);
   const [hostPhone, memberPhone] = await Promise.all([
-    walkie.enter(walkie.host, { serverUrl: network.serverUrl }),
-    walkie.enter(walkie.member),
+    walkie.enterRoom(walkie.host, { serverUrl: network.serverUrl }),
+    walkie.enterRoom(walkie.member),
   ]);
   await startTalking(hostPhone);
 
@@ -191,8 +191,8 @@ test('audio works both ways after the network dropped all traffic during a turn'
 test('a turn that was missed in a dead spot can be replayed', async ({ proxyNetwork, walkie }) => {
   const network = await proxyNetwork(walkie.member);
   const [speaker, listener] = await Promise.all([
-    walkie.enter(walkie.host),
-    walkie.enter(walkie.member, { serverUrl: network.serverUrl }),
+    walkie.enterRoom(walkie.host),
+    walkie.enterRoom(walkie.member, { serverUrl: network.serverUrl }),
   ]);
   network.setMode('offline');
   await startTalking(speaker);
@@ -210,8 +210,8 @@ test('a turn that was missed in a dead spot can be replayed', async ({ proxyNetw
 
 test('the room stays audible on the Rooms list, which has a talk control', async ({ walkie }) => {
   const [speaker, listener] = await Promise.all([
-    walkie.enter(walkie.host),
-    walkie.enter(walkie.member),
+    walkie.enterRoom(walkie.host),
+    walkie.enterRoom(walkie.member),
   ]);
   await Promise.all([speaker, listener].map(phone => phone.getButton('Back').click()));
 

@@ -1,4 +1,5 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import crypto, { randomUUID } from 'node:crypto';
+import { syncBuiltinESMExports } from 'node:module';
 
 import supertest from 'supertest';
 import { afterAll, describe, expect, it, vi } from 'vitest';
@@ -8,10 +9,8 @@ import { sessions, signInCodes } from '../db/tables/auth.js';
 import { findUser } from '../repositories/users.js';
 import { TERMS_VERSION } from '../services/terms.js';
 
-vi.mock('node:crypto', async importOriginal => {
-  const crypto = await importOriginal();
-  return { ...crypto, randomInt: vi.fn(crypto.randomInt) };
-});
+const randomInt = vi.spyOn(crypto, 'randomInt');
+syncBuiltinESMExports();
 
 const MINUTE_MS = 60_000;
 
@@ -58,7 +57,7 @@ describe('sign-in codes', () => {
     'accepts code 012345 pasted as "%s" without counting a failed attempt',
     async pastedCode => {
       const email = createEmail();
-      vi.mocked(randomInt).mockReturnValueOnce(12_345);
+      randomInt.mockReturnValueOnce(12_345);
       const code = await requestCode(email);
       await submitWrongCodes(email, code, 4);
 

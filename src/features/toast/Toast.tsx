@@ -7,7 +7,7 @@ import { toastDismissed } from './toastSlice';
 
 const DURATION_MS = 4000;
 
-/** Shown at the top, where it covers neither the talk button nor the keyboard. */
+/** Shown over the header, where it covers neither a talk control nor the keyboard. */
 export function Toast() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -17,6 +17,7 @@ export function Toast() {
   return (
     <Snackbar
       key={message}
+      pointerEvents="none"
       visible={isVisible}
       duration={DURATION_MS}
       onDismiss={() => dispatch(toastDismissed())}
@@ -29,6 +30,6 @@ export function Toast() {
 }
 
 const useStyles = makeStyles(({ radius, spacing }) => ({
-  wrapper: { bottom: 'auto', marginTop: 56 },
-  snackbar: { borderRadius: radius.lg, marginHorizontal: spacing.lg },
+  wrapper: { bottom: 'auto' },
+  snackbar: { borderRadius: radius.lg, marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 }));

@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { afterAll, expect, it, vi } from 'vitest';
 import { RtcpPacketConverter, RtpHeader, RtpPacket } from 'werift';
 
 import { AUDIO_LEVEL_URI, AudioUplink } from './AudioUplink.js';
@@ -17,6 +17,8 @@ function createUplink() {
   }
   return { reports, receivePacket };
 }
+
+afterAll(() => vi.useRealTimers());
 
 it('reads the audio level among other header extensions', () => {
   const packet = createUplink().receivePacket(0, [

@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { afterAll, expect, it, vi } from 'vitest';
 
 import { ReorderBuffer } from './ReorderBuffer.js';
 
@@ -14,6 +14,8 @@ function createBuffer() {
   const addPackets = (...numbers) => numbers.forEach(number => buffer.add(number, { number }));
   return { ...callbacks, delivered, addPackets };
 }
+
+afterAll(() => vi.useRealTimers());
 
 it('delivers each packet once and in order, across a wrap', () => {
   const { addPackets, delivered } = createBuffer();

@@ -1,4 +1,4 @@
-import { describe, expect, it, vi } from 'vitest';
+import { afterAll, describe, expect, it, vi } from 'vitest';
 
 import { LiveTurn } from './LiveTurn.js';
 import { ReplayStore } from './ReplayStore.js';
@@ -6,6 +6,8 @@ import { TurnAudio } from './TurnAudio.js';
 import { WalkieListener } from './WalkieListener.js';
 
 vi.useFakeTimers();
+
+afterAll(() => vi.useRealTimers());
 
 describe('ReplayStore', () => {
   function createStore(turnIdsByRoom) {
