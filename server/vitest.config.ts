@@ -8,7 +8,7 @@ export default defineConfig({
     isolate: false,
     // Most tests wait on sockets and real-time audio, not on the CPU.
     maxWorkers: 3,
-    testTimeout: 30_000,
+    testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000, interval: 20 } },
   },

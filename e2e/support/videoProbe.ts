@@ -20,7 +20,7 @@ function installVideoProbe({ color, screenColor, grain }) {
   function captureCanvas({ width, height, frameRate }, drawFrame) {
     const canvas = Object.assign(document.createElement('canvas'), { width, height });
     const context = canvas.getContext('2d', { alpha: false });
-    const stream = canvas.captureStream();
+    const stream = canvas.captureStream(frameRate);
     const [track] = stream.getVideoTracks();
     const timer = setInterval(
       () => (track.readyState === 'live' ? drawFrame(context, canvas) : clearInterval(timer)),

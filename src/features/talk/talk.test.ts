@@ -97,6 +97,25 @@ it('refuses an offline press and does not send it after reconnecting', async () 
   expect(floor.requestCount).toBe(0);
 });
 
+it('starts and ends a 3 s turn on time after twenty 100 ms presses', async () => {
+  const walkie = await createWalkieRuntime();
+  for (let pressCount = 0; pressCount < 20; pressCount += 1) {
+    walkie.store.dispatch(beginTouch());
+    await advanceTime(100);
+    walkie.store.dispatch(endTouch());
+    await advanceTime(100);
+  }
+
+  walkie.store.dispatch(beginTouch());
+  await advanceTime(150);
+  expect(walkie.isSending()).toBe(true);
+
+  await advanceTime(2850);
+  walkie.store.dispatch(endTouch());
+  await advanceTime(500);
+  expectNoTurn(walkie);
+});
+
 it('keeps a hands-free turn from one tap to the next', async () => {
   const walkie = await createWalkieRuntime();
   walkie.store.dispatch(preferencesChanged({ isHandsFree: true }));
