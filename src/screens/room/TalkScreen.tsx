@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useAppDispatch } from '../../app/redux';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { InviteButton } from '../../features/invites/components/InviteButton';
@@ -10,12 +11,11 @@ import { OpenPollCard } from '../../features/polls/components/OpenPollCard';
 import { RoomHeader } from '../../features/rooms/components/RoomHeader';
 import { describeAttendance } from '../../features/rooms/lib/roomLabels';
 import { useRoom } from '../../features/rooms/RoomContext';
-import { useChannelAction } from '../../features/talk/useChannelAction';
-import { Button } from '../../components/Button';
 import { ChannelCard } from '../../features/talk/components/ChannelCard';
 import { MemberStrip } from '../../features/talk/components/MemberStrip';
 import { TalkButton } from '../../features/talk/components/TalkButton';
 import { TalkOptions } from '../../features/talk/components/TalkOptions';
+import { useChannelAction } from '../../features/talk/useChannelAction';
 import { MIN_TOUCH_SIZE } from '../../theme/layout';
 import { makeStyles } from '../../theme/theme';
 

@@ -14,8 +14,8 @@ import { foldText } from '../../../utils/text';
 import { selectRoomsByActivity } from '../../chat/chatSelectors';
 import { OfflineBanner } from '../../connection/OfflineBanner';
 import { selectAudibleRoom } from '../../live/liveSelectors';
-import { AudibleRoomCard } from './AudibleRoomCard';
 import { loadRooms } from '../roomThunks';
+import { AudibleRoomCard } from './AudibleRoomCard';
 import { RoomListPlaceholder } from './RoomListPlaceholder';
 import { RoomRow } from './RoomRow';
 
