@@ -1,265 +1,303 @@
-import { baseApi as api } from './baseApi';
+import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
-  'Assistant',
-  'Auth',
-  'Billing',
-  'Blocks',
-  'Encryption',
-  'Files',
-  'Health',
-  'Invites',
-  'Members',
-  'Previews',
-  'Rooms',
-  'Map',
-  'Messages',
-  'Reactions',
-  'Readers',
-  'Notifications',
-  'NotificationLevels',
-  'Recordings',
-  'Reports',
-  'Polls',
-  'Leaderboard',
-  'Questions',
-  'ScheduledEvents',
-  'Me',
-  'Realtime',
+  "Assistant",
+  "Auth",
+  "Billing",
+  "Blocks",
+  "Encryption",
+  "Files",
+  "Health",
+  "Invites",
+  "Members",
+  "Previews",
+  "Rooms",
+  "Map",
+  "Messages",
+  "Reactions",
+  "Readers",
+  "Notifications",
+  "NotificationLevels",
+  "Recordings",
+  "Reports",
+  "Polls",
+  "Leaderboard",
+  "Questions",
+  "ScheduledEvents",
+  "Me",
+  "Realtime",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: build => ({
+    endpoints: (build) => ({
       retryAssistantQuestion: build.mutation<
         RetryAssistantQuestionApiResponse,
         RetryAssistantQuestionApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/messages/${queryArg.messageId}/assistant-retry`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Assistant'],
+        invalidatesTags: ["Assistant"],
       }),
       requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/auth/code`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.codeRequest,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: ["Auth"],
       }),
       verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/auth/verify`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.credentials,
         }),
-        invalidatesTags: ['Auth'],
+        invalidatesTags: ["Auth"],
       }),
-      deleteSession: build.mutation<DeleteSessionApiResponse, DeleteSessionApiArg>({
-        query: () => ({ url: `/auth/session`, method: 'DELETE' }),
-        invalidatesTags: ['Auth'],
+      deleteSession: build.mutation<
+        DeleteSessionApiResponse,
+        DeleteSessionApiArg
+      >({
+        query: () => ({ url: `/auth/session`, method: "DELETE" }),
+        invalidatesTags: ["Auth"],
       }),
-      getBillingOverview: build.query<GetBillingOverviewApiResponse, GetBillingOverviewApiArg>({
+      getBillingOverview: build.query<
+        GetBillingOverviewApiResponse,
+        GetBillingOverviewApiArg
+      >({
         query: () => ({ url: `/billing` }),
-        providesTags: ['Billing'],
+        providesTags: ["Billing"],
       }),
-      verifyPurchase: build.mutation<VerifyPurchaseApiResponse, VerifyPurchaseApiArg>({
-        query: queryArg => ({
+      verifyPurchase: build.mutation<
+        VerifyPurchaseApiResponse,
+        VerifyPurchaseApiArg
+      >({
+        query: (queryArg) => ({
           url: `/billing/verify`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.purchaseReceipt,
         }),
-        invalidatesTags: ['Billing'],
+        invalidatesTags: ["Billing"],
       }),
       receiveAppStoreNotification: build.mutation<
         ReceiveAppStoreNotificationApiResponse,
         ReceiveAppStoreNotificationApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/billing/notifications/app-store`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.appStoreNotification,
         }),
-        invalidatesTags: ['Billing'],
+        invalidatesTags: ["Billing"],
       }),
       receivePlayStoreNotification: build.mutation<
         ReceivePlayStoreNotificationApiResponse,
         ReceivePlayStoreNotificationApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/billing/notifications/play-store`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.playStoreNotification,
         }),
-        invalidatesTags: ['Billing'],
+        invalidatesTags: ["Billing"],
       }),
-      listBlockedUsers: build.query<ListBlockedUsersApiResponse, ListBlockedUsersApiArg>({
-        query: queryArg => ({
+      listBlockedUsers: build.query<
+        ListBlockedUsersApiResponse,
+        ListBlockedUsersApiArg
+      >({
+        query: (queryArg) => ({
           url: `/me/blocks`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Blocks'],
+        providesTags: ["Blocks"],
       }),
       blockUser: build.mutation<BlockUserApiResponse, BlockUserApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/me/blocks/${queryArg.blockedId}`,
-          method: 'PUT',
+          method: "PUT",
         }),
-        invalidatesTags: ['Blocks'],
+        invalidatesTags: ["Blocks"],
       }),
       unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/me/blocks/${queryArg.blockedId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Blocks'],
+        invalidatesTags: ["Blocks"],
       }),
-      setIdentityKey: build.mutation<SetIdentityKeyApiResponse, SetIdentityKeyApiArg>({
-        query: queryArg => ({
+      setIdentityKey: build.mutation<
+        SetIdentityKeyApiResponse,
+        SetIdentityKeyApiArg
+      >({
+        query: (queryArg) => ({
           url: `/me/identity-key`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.identityKeyUpdate,
         }),
-        invalidatesTags: ['Encryption'],
+        invalidatesTags: ["Encryption"],
       }),
       getRoomKeys: build.query<GetRoomKeysApiResponse, GetRoomKeysApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/keys`,
           params: {
             afterEpoch: queryArg.afterEpoch,
           },
         }),
-        providesTags: ['Encryption'],
+        providesTags: ["Encryption"],
       }),
-      distributeRoomKey: build.mutation<DistributeRoomKeyApiResponse, DistributeRoomKeyApiArg>({
-        query: queryArg => ({
+      distributeRoomKey: build.mutation<
+        DistributeRoomKeyApiResponse,
+        DistributeRoomKeyApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/keys`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.keyDistribution,
         }),
-        invalidatesTags: ['Encryption'],
+        invalidatesTags: ["Encryption"],
       }),
       setKeyGrant: build.mutation<SetKeyGrantApiResponse, SetKeyGrantApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/key-grants/${queryArg.itemId}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.encryptedContent,
         }),
-        invalidatesTags: ['Encryption'],
+        invalidatesTags: ["Encryption"],
       }),
       uploadFile: build.mutation<UploadFileApiResponse, UploadFileApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/media`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: ['Files'],
+        invalidatesTags: ["Files"],
       }),
       downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
-        query: queryArg => ({ url: `/media/${queryArg.fileId}` }),
-        providesTags: ['Files'],
+        query: (queryArg) => ({ url: `/media/${queryArg.fileId}` }),
+        providesTags: ["Files"],
       }),
-      downloadThumbnail: build.query<DownloadThumbnailApiResponse, DownloadThumbnailApiArg>({
-        query: queryArg => ({ url: `/media/${queryArg.fileId}/thumbnail` }),
-        providesTags: ['Files'],
+      downloadThumbnail: build.query<
+        DownloadThumbnailApiResponse,
+        DownloadThumbnailApiArg
+      >({
+        query: (queryArg) => ({ url: `/media/${queryArg.fileId}/thumbnail` }),
+        providesTags: ["Files"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ['Health'],
+        providesTags: ["Health"],
       }),
-      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>({
-        query: queryArg => ({
-          url: `/rooms/${queryArg.roomId}/invites`,
-          method: 'POST',
-          body: queryArg.newInvite,
-        }),
-        invalidatesTags: ['Invites'],
-      }),
+      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/rooms/${queryArg.roomId}/invites`,
+            method: "POST",
+            body: queryArg.newInvite,
+          }),
+          invalidatesTags: ["Invites"],
+        },
+      ),
       listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/invites`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Invites', 'Members'],
+        providesTags: ["Invites", "Members"],
       }),
       ensurePersonalInvite: build.mutation<
         EnsurePersonalInviteApiResponse,
         EnsurePersonalInviteApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/invites/personal`,
-          method: 'PUT',
+          method: "PUT",
         }),
-        invalidatesTags: ['Invites'],
+        invalidatesTags: ["Invites"],
       }),
-      revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>({
-        query: queryArg => ({
-          url: `/rooms/${queryArg.roomId}/invites/${queryArg.inviteId}`,
-          method: 'DELETE',
-        }),
-        invalidatesTags: ['Invites'],
-      }),
-      previewInvite: build.query<PreviewInviteApiResponse, PreviewInviteApiArg>({
-        query: queryArg => ({ url: `/invites/${queryArg.code}` }),
-        providesTags: ['Previews'],
-      }),
-      acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>({
-        query: queryArg => ({
-          url: `/invites/${queryArg.code}/accept`,
-          method: 'POST',
-          body: queryArg.joinRequest,
-        }),
-        invalidatesTags: ['Invites', 'Rooms'],
-      }),
+      revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/rooms/${queryArg.roomId}/invites/${queryArg.inviteId}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["Invites"],
+        },
+      ),
+      previewInvite: build.query<PreviewInviteApiResponse, PreviewInviteApiArg>(
+        {
+          query: (queryArg) => ({ url: `/invites/${queryArg.code}` }),
+          providesTags: ["Previews"],
+        },
+      ),
+      acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invites/${queryArg.code}/accept`,
+            method: "POST",
+            body: queryArg.joinRequest,
+          }),
+          invalidatesTags: ["Invites", "Rooms"],
+        },
+      ),
       getRoomMap: build.query<GetRoomMapApiResponse, GetRoomMapApiArg>({
-        query: queryArg => ({ url: `/rooms/${queryArg.roomId}/map` }),
-        providesTags: ['Map'],
+        query: (queryArg) => ({ url: `/rooms/${queryArg.roomId}/map` }),
+        providesTags: ["Map"],
       }),
-      setLocationMode: build.mutation<SetLocationModeApiResponse, SetLocationModeApiArg>({
-        query: queryArg => ({
+      setLocationMode: build.mutation<
+        SetLocationModeApiResponse,
+        SetLocationModeApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/location-mode`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.locationModeUpdate,
         }),
-        invalidatesTags: ['Map'],
+        invalidatesTags: ["Map"],
       }),
-      createMeetPin: build.mutation<CreateMeetPinApiResponse, CreateMeetPinApiArg>({
-        query: queryArg => ({
+      createMeetPin: build.mutation<
+        CreateMeetPinApiResponse,
+        CreateMeetPinApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/meet-pins`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.newMeetPin,
         }),
-        invalidatesTags: ['Map'],
+        invalidatesTags: ["Map"],
       }),
       createEncryptedMeetPin: build.mutation<
         CreateEncryptedMeetPinApiResponse,
         CreateEncryptedMeetPinApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/encrypted-meet-pins`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.encryptedContent,
         }),
-        invalidatesTags: ['Map'],
+        invalidatesTags: ["Map"],
       }),
-      deleteMeetPin: build.mutation<DeleteMeetPinApiResponse, DeleteMeetPinApiArg>({
-        query: queryArg => ({
+      deleteMeetPin: build.mutation<
+        DeleteMeetPinApiResponse,
+        DeleteMeetPinApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/meet-pins/${queryArg.pinId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Map'],
+        invalidatesTags: ["Map"],
       }),
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/members`,
           params: {
             cursor: queryArg.cursor,
@@ -268,34 +306,37 @@ const injectedRtkApi = api
             status: queryArg.status,
           },
         }),
-        providesTags: ['Members'],
+        providesTags: ["Members"],
       }),
       leaveRoom: build.mutation<LeaveRoomApiResponse, LeaveRoomApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/leave`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Rooms'],
+        invalidatesTags: ["Rooms"],
       }),
-      transferOwnership: build.mutation<TransferOwnershipApiResponse, TransferOwnershipApiArg>({
-        query: queryArg => ({
+      transferOwnership: build.mutation<
+        TransferOwnershipApiResponse,
+        TransferOwnershipApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/transfer`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.ownershipTransfer,
         }),
-        invalidatesTags: ['Rooms', 'Members'],
+        invalidatesTags: ["Rooms", "Members"],
       }),
       syncChat: build.query<SyncChatApiResponse, SyncChatApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/chat`,
           params: {
             lastEventId: queryArg.lastEventId,
           },
         }),
-        providesTags: ['Messages'],
+        providesTags: ["Messages"],
       }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/messages`,
           params: {
             cursor: queryArg.cursor,
@@ -305,292 +346,349 @@ const injectedRtkApi = api
             query: queryArg.query,
           },
         }),
-        providesTags: ['Messages'],
+        providesTags: ["Messages"],
       }),
       getMessage: build.query<GetMessageApiResponse, GetMessageApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/messages/${queryArg.messageId}`,
         }),
-        providesTags: ['Messages'],
+        providesTags: ["Messages"],
       }),
-      listReactions: build.query<ListReactionsApiResponse, ListReactionsApiArg>({
-        query: queryArg => ({
-          url: `/rooms/${queryArg.roomId}/messages/${queryArg.messageId}/reactions`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-          },
-        }),
-        providesTags: ['Reactions'],
-      }),
+      listReactions: build.query<ListReactionsApiResponse, ListReactionsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/rooms/${queryArg.roomId}/messages/${queryArg.messageId}/reactions`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["Reactions"],
+        },
+      ),
       listReaders: build.query<ListReadersApiResponse, ListReadersApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/messages/${queryArg.messageId}/readers`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Readers'],
+        providesTags: ["Readers"],
       }),
-      moderateMember: build.mutation<ModerateMemberApiResponse, ModerateMemberApiArg>({
-        query: queryArg => ({
+      moderateMember: build.mutation<
+        ModerateMemberApiResponse,
+        ModerateMemberApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/moderation`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.moderationRequest,
         }),
-        invalidatesTags: ['Members'],
+        invalidatesTags: ["Members"],
       }),
-      listModerationLog: build.query<ListModerationLogApiResponse, ListModerationLogApiArg>({
-        query: queryArg => ({
+      listModerationLog: build.query<
+        ListModerationLogApiResponse,
+        ListModerationLogApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/moderation`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Members'],
+        providesTags: ["Members"],
       }),
       admitAll: build.mutation<AdmitAllApiResponse, AdmitAllApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/moderation/admit-all`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Members'],
+        invalidatesTags: ["Members"],
       }),
-      listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
         query: () => ({ url: `/notifications` }),
-        providesTags: ['Notifications'],
+        providesTags: ["Notifications"],
       }),
       listNotificationLevels: build.query<
         ListNotificationLevelsApiResponse,
         ListNotificationLevelsApiArg
       >({
         query: () => ({ url: `/notification-levels` }),
-        providesTags: ['NotificationLevels'],
+        providesTags: ["NotificationLevels"],
       }),
       setNotificationLevel: build.mutation<
         SetNotificationLevelApiResponse,
         SetNotificationLevelApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/notification-level`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.notificationLevelUpdate,
         }),
-        invalidatesTags: ['NotificationLevels'],
+        invalidatesTags: ["NotificationLevels"],
       }),
-      listRecordings: build.query<ListRecordingsApiResponse, ListRecordingsApiArg>({
-        query: queryArg => ({
+      listRecordings: build.query<
+        ListRecordingsApiResponse,
+        ListRecordingsApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/recordings`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Recordings'],
+        providesTags: ["Recordings"],
       }),
-      startRecording: build.mutation<StartRecordingApiResponse, StartRecordingApiArg>({
-        query: queryArg => ({
+      startRecording: build.mutation<
+        StartRecordingApiResponse,
+        StartRecordingApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/recordings`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Recordings'],
+        invalidatesTags: ["Recordings"],
       }),
-      stopRecording: build.mutation<StopRecordingApiResponse, StopRecordingApiArg>({
-        query: queryArg => ({
+      stopRecording: build.mutation<
+        StopRecordingApiResponse,
+        StopRecordingApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/recordings/stop`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Recordings'],
+        invalidatesTags: ["Recordings"],
       }),
       getRecording: build.query<GetRecordingApiResponse, GetRecordingApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}`,
         }),
-        providesTags: ['Recordings'],
+        providesTags: ["Recordings"],
       }),
-      deleteRecording: build.mutation<DeleteRecordingApiResponse, DeleteRecordingApiArg>({
-        query: queryArg => ({
+      deleteRecording: build.mutation<
+        DeleteRecordingApiResponse,
+        DeleteRecordingApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Recordings'],
+        invalidatesTags: ["Recordings"],
       }),
       downloadRecordingAudio: build.query<
         DownloadRecordingAudioApiResponse,
         DownloadRecordingAudioApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}/audio.m4a`,
         }),
-        providesTags: ['Recordings'],
+        providesTags: ["Recordings"],
       }),
-      retryRecording: build.mutation<RetryRecordingApiResponse, RetryRecordingApiArg>({
-        query: queryArg => ({
+      retryRecording: build.mutation<
+        RetryRecordingApiResponse,
+        RetryRecordingApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}/retry`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Recordings'],
+        invalidatesTags: ["Recordings"],
       }),
-      translateRecording: build.mutation<TranslateRecordingApiResponse, TranslateRecordingApiArg>({
-        query: queryArg => ({
+      translateRecording: build.mutation<
+        TranslateRecordingApiResponse,
+        TranslateRecordingApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}/translations/${queryArg.language}`,
-          method: 'PUT',
+          method: "PUT",
         }),
-        invalidatesTags: ['Recordings'],
+        invalidatesTags: ["Recordings"],
       }),
-      issueShareLink: build.mutation<IssueShareLinkApiResponse, IssueShareLinkApiArg>({
-        query: queryArg => ({
+      issueShareLink: build.mutation<
+        IssueShareLinkApiResponse,
+        IssueShareLinkApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}/share-link`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Recordings'],
+        invalidatesTags: ["Recordings"],
       }),
-      revokeShareLink: build.mutation<RevokeShareLinkApiResponse, RevokeShareLinkApiArg>({
-        query: queryArg => ({
+      revokeShareLink: build.mutation<
+        RevokeShareLinkApiResponse,
+        RevokeShareLinkApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}/share-link`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Recordings'],
+        invalidatesTags: ["Recordings"],
       }),
-      getRecordingExport: build.query<GetRecordingExportApiResponse, GetRecordingExportApiArg>({
-        query: queryArg => ({
+      getRecordingExport: build.query<
+        GetRecordingExportApiResponse,
+        GetRecordingExportApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}/export`,
         }),
-        providesTags: ['Recordings'],
+        providesTags: ["Recordings"],
       }),
       downloadRecordingExport: build.query<
         DownloadRecordingExportApiResponse,
         DownloadRecordingExportApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}/export/${queryArg.verificationHash}`,
         }),
-        providesTags: ['Recordings'],
+        providesTags: ["Recordings"],
       }),
-      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
-        query: queryArg => ({
-          url: `/rooms/${queryArg.roomId}/reports`,
-          method: 'POST',
-          body: queryArg.newReport,
-        }),
-        invalidatesTags: ['Reports'],
-      }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/rooms/${queryArg.roomId}/reports`,
+            method: "POST",
+            body: queryArg.newReport,
+          }),
+          invalidatesTags: ["Reports"],
+        },
+      ),
       listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/reports`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Reports', 'Members'],
+        providesTags: ["Reports", "Members"],
       }),
-      resolveReport: build.mutation<ResolveReportApiResponse, ResolveReportApiArg>({
-        query: queryArg => ({
+      resolveReport: build.mutation<
+        ResolveReportApiResponse,
+        ResolveReportApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/reports/${queryArg.reportId}/resolve`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Reports'],
+        invalidatesTags: ["Reports"],
       }),
       listPolls: build.query<ListPollsApiResponse, ListPollsApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/polls`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Polls'],
+        providesTags: ["Polls"],
       }),
       createPoll: build.mutation<CreatePollApiResponse, CreatePollApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/polls`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.newPoll,
         }),
-        invalidatesTags: ['Polls'],
+        invalidatesTags: ["Polls"],
       }),
       closePoll: build.mutation<ClosePollApiResponse, ClosePollApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/polls/${queryArg.pollId}/close`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['Polls'],
+        invalidatesTags: ["Polls"],
       }),
       deletePoll: build.mutation<DeletePollApiResponse, DeletePollApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/polls/${queryArg.pollId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Polls'],
+        invalidatesTags: ["Polls"],
       }),
-      getLeaderboard: build.query<GetLeaderboardApiResponse, GetLeaderboardApiArg>({
-        query: queryArg => ({ url: `/rooms/${queryArg.roomId}/leaderboard` }),
-        providesTags: ['Leaderboard'],
+      getLeaderboard: build.query<
+        GetLeaderboardApiResponse,
+        GetLeaderboardApiArg
+      >({
+        query: (queryArg) => ({ url: `/rooms/${queryArg.roomId}/leaderboard` }),
+        providesTags: ["Leaderboard"],
       }),
-      resetLeaderboard: build.mutation<ResetLeaderboardApiResponse, ResetLeaderboardApiArg>({
-        query: queryArg => ({
+      resetLeaderboard: build.mutation<
+        ResetLeaderboardApiResponse,
+        ResetLeaderboardApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/leaderboard`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Leaderboard'],
+        invalidatesTags: ["Leaderboard"],
       }),
-      listQuestions: build.query<ListQuestionsApiResponse, ListQuestionsApiArg>({
-        query: queryArg => ({
-          url: `/rooms/${queryArg.roomId}/questions`,
-          params: {
-            cursor: queryArg.cursor,
-            limit: queryArg.limit,
-            sort: queryArg.sort,
-          },
-        }),
-        providesTags: ['Questions'],
-      }),
+      listQuestions: build.query<ListQuestionsApiResponse, ListQuestionsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/rooms/${queryArg.roomId}/questions`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              sort: queryArg.sort,
+            },
+          }),
+          providesTags: ["Questions"],
+        },
+      ),
       askQuestion: build.mutation<AskQuestionApiResponse, AskQuestionApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/questions`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.newQuestion,
         }),
-        invalidatesTags: ['Questions'],
+        invalidatesTags: ["Questions"],
       }),
-      updateQuestion: build.mutation<UpdateQuestionApiResponse, UpdateQuestionApiArg>({
-        query: queryArg => ({
+      updateQuestion: build.mutation<
+        UpdateQuestionApiResponse,
+        UpdateQuestionApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/questions/${queryArg.questionId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.questionUpdate,
         }),
-        invalidatesTags: ['Questions'],
+        invalidatesTags: ["Questions"],
       }),
-      deleteQuestion: build.mutation<DeleteQuestionApiResponse, DeleteQuestionApiArg>({
-        query: queryArg => ({
+      deleteQuestion: build.mutation<
+        DeleteQuestionApiResponse,
+        DeleteQuestionApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/questions/${queryArg.questionId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Questions'],
+        invalidatesTags: ["Questions"],
       }),
       listRooms: build.query<ListRoomsApiResponse, ListRoomsApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['Rooms'],
+        providesTags: ["Rooms"],
       }),
       createRoom: build.mutation<CreateRoomApiResponse, CreateRoomApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.newRoom,
         }),
-        invalidatesTags: ['Rooms'],
+        invalidatesTags: ["Rooms"],
       }),
       searchRooms: build.query<SearchRoomsApiResponse, SearchRoomsApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/search`,
           params: {
             cursor: queryArg.cursor,
@@ -598,41 +696,50 @@ const injectedRtkApi = api
             query: queryArg.query,
           },
         }),
-        providesTags: ['Rooms'],
+        providesTags: ["Rooms"],
       }),
-      previewPublicRoom: build.query<PreviewPublicRoomApiResponse, PreviewPublicRoomApiArg>({
-        query: queryArg => ({ url: `/rooms/${queryArg.roomId}/preview` }),
-        providesTags: ['Previews'],
+      previewPublicRoom: build.query<
+        PreviewPublicRoomApiResponse,
+        PreviewPublicRoomApiArg
+      >({
+        query: (queryArg) => ({ url: `/rooms/${queryArg.roomId}/preview` }),
+        providesTags: ["Previews"],
       }),
-      joinPublicRoom: build.mutation<JoinPublicRoomApiResponse, JoinPublicRoomApiArg>({
-        query: queryArg => ({
+      joinPublicRoom: build.mutation<
+        JoinPublicRoomApiResponse,
+        JoinPublicRoomApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/join`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.joinRequest,
         }),
-        invalidatesTags: ['Rooms'],
+        invalidatesTags: ["Rooms"],
       }),
       getRoom: build.query<GetRoomApiResponse, GetRoomApiArg>({
-        query: queryArg => ({ url: `/rooms/${queryArg.roomId}` }),
-        providesTags: ['Rooms'],
+        query: (queryArg) => ({ url: `/rooms/${queryArg.roomId}` }),
+        providesTags: ["Rooms"],
       }),
       updateRoom: build.mutation<UpdateRoomApiResponse, UpdateRoomApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.roomUpdate,
         }),
-        invalidatesTags: ['Rooms'],
+        invalidatesTags: ["Rooms"],
       }),
       deleteRoom: build.mutation<DeleteRoomApiResponse, DeleteRoomApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['Rooms'],
+        invalidatesTags: ["Rooms"],
       }),
-      listScheduledEvents: build.query<ListScheduledEventsApiResponse, ListScheduledEventsApiArg>({
-        query: queryArg => ({
+      listScheduledEvents: build.query<
+        ListScheduledEventsApiResponse,
+        ListScheduledEventsApiArg
+      >({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/events`,
           params: {
             cursor: queryArg.cursor,
@@ -640,83 +747,83 @@ const injectedRtkApi = api
             period: queryArg.period,
           },
         }),
-        providesTags: ['ScheduledEvents'],
+        providesTags: ["ScheduledEvents"],
       }),
       createScheduledEvent: build.mutation<
         CreateScheduledEventApiResponse,
         CreateScheduledEventApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/events`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.scheduledEventInput,
         }),
-        invalidatesTags: ['ScheduledEvents'],
+        invalidatesTags: ["ScheduledEvents"],
       }),
       updateScheduledEvent: build.mutation<
         UpdateScheduledEventApiResponse,
         UpdateScheduledEventApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/events/${queryArg.eventId}`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.scheduledEventInput,
         }),
-        invalidatesTags: ['ScheduledEvents'],
+        invalidatesTags: ["ScheduledEvents"],
       }),
       cancelScheduledEvent: build.mutation<
         CancelScheduledEventApiResponse,
         CancelScheduledEventApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/events/${queryArg.eventId}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['ScheduledEvents'],
+        invalidatesTags: ["ScheduledEvents"],
       }),
       setRsvp: build.mutation<SetRsvpApiResponse, SetRsvpApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/events/${queryArg.eventId}/rsvp`,
-          method: 'PUT',
+          method: "PUT",
           body: queryArg.rsvpInput,
         }),
-        invalidatesTags: ['ScheduledEvents'],
+        invalidatesTags: ["ScheduledEvents"],
       }),
       listRsvps: build.query<ListRsvpsApiResponse, ListRsvpsApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/events/${queryArg.eventId}/rsvps`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['ScheduledEvents'],
+        providesTags: ["ScheduledEvents"],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ['Me'],
+        providesTags: ["Me"],
       }),
       updateMe: build.mutation<UpdateMeApiResponse, UpdateMeApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/me`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.userUpdate,
         }),
-        invalidatesTags: ['Me'],
+        invalidatesTags: ["Me"],
       }),
       deleteMe: build.mutation<DeleteMeApiResponse, DeleteMeApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/me`,
-          method: 'DELETE',
+          method: "DELETE",
           params: {
             deleteMessages: queryArg.deleteMessages,
           },
         }),
-        invalidatesTags: ['Me'],
+        invalidatesTags: ["Me"],
       }),
       openRealtime: build.query<OpenRealtimeApiResponse, OpenRealtimeApiArg>({
-        query: queryArg => ({ url: `/realtime`, body: queryArg.clientEvent }),
-        providesTags: ['Realtime'],
+        query: (queryArg) => ({ url: `/realtime`, body: queryArg.clientEvent }),
+        providesTags: ["Realtime"],
       }),
     }),
     overrideExisting: false,
@@ -737,7 +844,8 @@ export type VerifyCodeApiArg = {
 };
 export type DeleteSessionApiResponse = unknown;
 export type DeleteSessionApiArg = void;
-export type GetBillingOverviewApiResponse = /** status 200 Success */ BillingOverview;
+export type GetBillingOverviewApiResponse =
+  /** status 200 Success */ BillingOverview;
 export type GetBillingOverviewApiArg = void;
 export type VerifyPurchaseApiResponse = /** status 200 Success */ User;
 export type VerifyPurchaseApiArg = {
@@ -751,7 +859,8 @@ export type ReceivePlayStoreNotificationApiResponse = unknown;
 export type ReceivePlayStoreNotificationApiArg = {
   playStoreNotification: PlayStoreNotification;
 };
-export type ListBlockedUsersApiResponse = /** status 200 Success */ BlockedUserPage;
+export type ListBlockedUsersApiResponse =
+  /** status 200 Success */ BlockedUserPage;
 export type ListBlockedUsersApiArg = {
   cursor?: string;
   limit?: number;
@@ -799,7 +908,7 @@ export type DownloadThumbnailApiArg = {
   fileId: string;
 };
 export type GetHealthApiResponse = /** status 200 Success */ {
-  status: 'ok';
+  status: "ok";
 };
 export type GetHealthApiArg = void;
 export type CreateInviteApiResponse = /** status 201 Success */ Invite;
@@ -842,7 +951,8 @@ export type SetLocationModeApiArg = {
   roomId: string;
   locationModeUpdate: LocationModeUpdate;
 };
-export type CreateMeetPinApiResponse = /** status 201 Success */ MeetPin | EncryptedMeetPin;
+export type CreateMeetPinApiResponse =
+  /** status 201 Success */ MeetPin | EncryptedMeetPin;
 export type CreateMeetPinApiArg = {
   roomId: string;
   newMeetPin: NewMeetPin;
@@ -865,7 +975,7 @@ export type ListMembersApiArg = {
   limit?: number;
   /** Words of the name, in any case and order. */
   query?: string;
-  status?: 'waiting' | 'active' | 'banned';
+  status?: "waiting" | "active" | "banned";
 };
 export type LeaveRoomApiResponse = unknown;
 export type LeaveRoomApiArg = {
@@ -886,7 +996,7 @@ export type ListMessagesApiArg = {
   roomId: string;
   cursor?: string;
   limit?: number;
-  direction?: 'older' | 'newer';
+  direction?: "older" | "newer";
   /** Exclusive. `cursor` overrides it. */
   fromSequence?: number;
   /** Words, or their beginnings, to search for. */
@@ -916,7 +1026,8 @@ export type ModerateMemberApiArg = {
   roomId: string;
   moderationRequest: ModerationRequest;
 };
-export type ListModerationLogApiResponse = /** status 200 Success */ ModerationLogPage;
+export type ListModerationLogApiResponse =
+  /** status 200 Success */ ModerationLogPage;
 export type ListModerationLogApiArg = {
   roomId: string;
   cursor?: string;
@@ -926,9 +1037,11 @@ export type AdmitAllApiResponse = /** status 200 Success */ AdmissionResult;
 export type AdmitAllApiArg = {
   roomId: string;
 };
-export type ListNotificationsApiResponse = /** status 200 Success */ NotificationPage;
+export type ListNotificationsApiResponse =
+  /** status 200 Success */ NotificationPage;
 export type ListNotificationsApiArg = void;
-export type ListNotificationLevelsApiResponse = /** status 200 Success */ NotificationLevelPage;
+export type ListNotificationLevelsApiResponse =
+  /** status 200 Success */ NotificationLevelPage;
 export type ListNotificationLevelsApiArg = void;
 export type SetNotificationLevelApiResponse = unknown;
 export type SetNotificationLevelApiArg = {
@@ -941,7 +1054,8 @@ export type ListRecordingsApiArg = {
   cursor?: string;
   limit?: number;
 };
-export type StartRecordingApiResponse = /** status 201 Success */ RecordingListItem;
+export type StartRecordingApiResponse =
+  /** status 201 Success */ RecordingListItem;
 export type StartRecordingApiArg = {
   roomId: string;
 };
@@ -985,7 +1099,8 @@ export type RevokeShareLinkApiArg = {
   roomId: string;
   recordingId: string;
 };
-export type GetRecordingExportApiResponse = /** status 200 Success */ RecordingExport;
+export type GetRecordingExportApiResponse =
+  /** status 200 Success */ RecordingExport;
 export type GetRecordingExportApiArg = {
   roomId: string;
   recordingId: string;
@@ -1081,7 +1196,8 @@ export type SearchRoomsApiArg = {
   /** Words of the name, in any case and order. */
   query?: string;
 };
-export type PreviewPublicRoomApiResponse = /** status 200 Success */ RoomPreview;
+export type PreviewPublicRoomApiResponse =
+  /** status 200 Success */ RoomPreview;
 export type PreviewPublicRoomApiArg = {
   roomId: string;
 };
@@ -1103,14 +1219,16 @@ export type DeleteRoomApiResponse = unknown;
 export type DeleteRoomApiArg = {
   roomId: string;
 };
-export type ListScheduledEventsApiResponse = /** status 200 Success */ ScheduledEventPage;
+export type ListScheduledEventsApiResponse =
+  /** status 200 Success */ ScheduledEventPage;
 export type ListScheduledEventsApiArg = {
   roomId: string;
   cursor?: string;
   limit?: number;
   period?: EventPeriod;
 };
-export type CreateScheduledEventApiResponse = /** status 201 Success */ ScheduledEvent;
+export type CreateScheduledEventApiResponse =
+  /** status 201 Success */ ScheduledEvent;
 export type CreateScheduledEventApiArg = {
   roomId: string;
   scheduledEventInput: ScheduledEventInput;
@@ -1149,63 +1267,64 @@ export type DeleteMeApiResponse = unknown;
 export type DeleteMeApiArg = {
   deleteMessages?: boolean;
 };
-export type OpenRealtimeApiResponse = /** status 200 A server frame */ ServerEvent;
+export type OpenRealtimeApiResponse =
+  /** status 200 A server frame */ ServerEvent;
 export type OpenRealtimeApiArg = {
   clientEvent: ClientEvent;
 };
 export type ErrorCode =
-  | 'invalid_request'
-  | 'invalid_code'
-  | 'code_expired'
-  | 'empty_file'
-  | 'invalid_image'
-  | 'invalid_audio'
-  | 'invalid_document'
-  | 'invalid_option'
-  | 'invalid_event_time'
-  | 'file_unavailable'
-  | 'invalid_receipt'
-  | 'unauthenticated'
-  | 'session_replaced'
-  | 'plan_required'
-  | 'forbidden'
-  | 'banned'
-  | 'assistant_unavailable'
-  | 'password_required'
-  | 'wrong_password'
-  | 'not_found'
-  | 'room_not_found'
-  | 'invite_not_found'
-  | 'member_not_found'
-  | 'purchase_in_use'
-  | 'channel_busy'
-  | 'room_full'
-  | 'call_full'
-  | 'not_in_call'
-  | 'screen_in_use'
-  | 'room_in_use'
-  | 'not_live'
-  | 'page_full'
-  | 'poll_closed'
-  | 'already_answered'
-  | 'event_ended'
-  | 'too_many_pins'
-  | 'stale_room_key'
-  | 'recording_not_ready'
-  | 'invite_expired'
-  | 'payload_too_large'
-  | 'file_too_large'
-  | 'image_too_large'
-  | 'message_too_long'
-  | 'invalid_range'
-  | 'locked'
-  | 'rate_limited'
-  | 'internal'
-  | 'billing_not_configured'
-  | 'export_not_configured'
-  | 'mail_unavailable'
-  | 'service_unavailable'
-  | 'store_unavailable';
+  | "invalid_request"
+  | "invalid_code"
+  | "code_expired"
+  | "empty_file"
+  | "invalid_image"
+  | "invalid_audio"
+  | "invalid_document"
+  | "invalid_option"
+  | "invalid_event_time"
+  | "file_unavailable"
+  | "invalid_receipt"
+  | "unauthenticated"
+  | "session_replaced"
+  | "plan_required"
+  | "forbidden"
+  | "banned"
+  | "assistant_unavailable"
+  | "password_required"
+  | "wrong_password"
+  | "not_found"
+  | "room_not_found"
+  | "invite_not_found"
+  | "member_not_found"
+  | "purchase_in_use"
+  | "channel_busy"
+  | "room_full"
+  | "call_full"
+  | "not_in_call"
+  | "screen_in_use"
+  | "room_in_use"
+  | "not_live"
+  | "page_full"
+  | "poll_closed"
+  | "already_answered"
+  | "event_ended"
+  | "too_many_pins"
+  | "stale_room_key"
+  | "recording_not_ready"
+  | "invite_expired"
+  | "payload_too_large"
+  | "file_too_large"
+  | "image_too_large"
+  | "message_too_long"
+  | "invalid_range"
+  | "locked"
+  | "rate_limited"
+  | "internal"
+  | "billing_not_configured"
+  | "export_not_configured"
+  | "mail_unavailable"
+  | "service_unavailable"
+  | "store_unavailable";
 export type ErrorDetail = {
   code: ErrorCode;
   message: string;
@@ -1216,7 +1335,7 @@ export type ErrorResponse = {
 export type CodeRequest = {
   email: any & any;
 };
-export type Tier = 'free' | 'pro' | 'premium';
+export type Tier = "free" | "pro" | "premium";
 export type TierLimits = {
   maxMembers: number;
   /** 0 when the tier has no podium mode. */
@@ -1278,7 +1397,7 @@ export type Plan = {
   tier: Tier;
   limits: TierLimits;
 };
-export type StoreName = 'app_store' | 'play_store';
+export type StoreName = "app_store" | "play_store";
 export type Subscription = {
   store: StoreName;
   tier: Tier;
@@ -1413,8 +1532,8 @@ export type InvitePage = {
   items: ListedInvite[];
   nextCursor: string | null;
 };
-export type RoomMode = 'walkie' | 'podium' | 'conference';
-export type RoomState = 'idle' | 'live' | 'ended';
+export type RoomMode = "walkie" | "podium" | "conference";
+export type RoomState = "idle" | "live" | "ended";
 export type RoomPreview = {
   id: string;
   name: string;
@@ -1435,9 +1554,9 @@ export type RoomPreview = {
   /** The viewer is an active or waiting member. */
   hasJoined: boolean;
 };
-export type Role = 'host' | 'cohost' | 'presenter' | 'member' | 'listener';
-export type MembershipStatus = 'waiting' | 'active' | 'banned' | 'removed';
-export type LocationMode = 'off' | 'approx' | 'exact';
+export type Role = "host" | "cohost" | "presenter" | "member" | "listener";
+export type MembershipStatus = "waiting" | "active" | "banned" | "removed";
+export type LocationMode = "off" | "approx" | "exact";
 export type Membership = {
   roomId: string;
   userId: string;
@@ -1515,22 +1634,22 @@ export type MemberPage = {
   nextCursor: string | null;
 };
 export type Permission =
-  | 'view'
-  | 'editRoom'
-  | 'deleteRoom'
-  | 'transferOwnership'
-  | 'invite'
-  | 'manageInvites'
-  | 'moderate'
-  | 'speak'
-  | 'replay'
-  | 'chat'
-  | 'pinMessage'
-  | 'present'
-  | 'controlBroadcast'
-  | 'createEngagement'
-  | 'useMap'
-  | 'record';
+  | "view"
+  | "editRoom"
+  | "deleteRoom"
+  | "transferOwnership"
+  | "invite"
+  | "manageInvites"
+  | "moderate"
+  | "speak"
+  | "replay"
+  | "chat"
+  | "pinMessage"
+  | "present"
+  | "controlBroadcast"
+  | "createEngagement"
+  | "useMap"
+  | "record";
 export type Room = {
   id: string;
   name: string;
@@ -1579,15 +1698,15 @@ export type Quote = {
   attachments: MediaFile[];
   expiresAt: string | null;
 };
-export type RemovalReason = 'deleted' | 'expired';
+export type RemovalReason = "deleted" | "expired";
 export type AiState =
-  | 'pending'
-  | 'ready'
-  | 'failed'
-  | 'rate_limited'
-  | 'plan_required'
-  | 'turned_off'
-  | 'not_configured';
+  | "pending"
+  | "ready"
+  | "failed"
+  | "rate_limited"
+  | "plan_required"
+  | "turned_off"
+  | "not_configured";
 export type Message = {
   id: string;
   /** Orders the room's messages. Not contiguous. */
@@ -1658,8 +1777,8 @@ export type ReaderPage = {
   nextCursor: string | null;
 };
 export type ModerationAction =
-  'mute' | 'unmute' | 'remove' | 'ban' | 'unban' | 'admit' | 'deny' | 'role';
-export type AssignableRole = 'cohost' | 'presenter' | 'member' | 'listener';
+  "mute" | "unmute" | "remove" | "ban" | "unban" | "admit" | "deny" | "role";
+export type AssignableRole = "cohost" | "presenter" | "member" | "listener";
 export type ModerationRequest = {
   action: ModerationAction;
   targetId: string;
@@ -1688,7 +1807,12 @@ export type AdmissionResult = {
   waitingCount: number;
 };
 export type NotificationKind =
-  'message' | 'meet_pin' | 'event_reminder' | 'member_waiting' | 'report' | 'broadcast_live';
+  | "message"
+  | "meet_pin"
+  | "event_reminder"
+  | "member_waiting"
+  | "report"
+  | "broadcast_live";
 export type RoomNotification = {
   id: string;
   kind: NotificationKind;
@@ -1707,7 +1831,7 @@ export type NotificationPage = {
   items: RoomNotification[];
   nextCursor: string | null;
 };
-export type NotificationLevel = 'all' | 'mentions' | 'off';
+export type NotificationLevel = "all" | "mentions" | "off";
 export type RoomNotificationLevel = {
   roomId: string;
   level: NotificationLevel;
@@ -1719,7 +1843,7 @@ export type NotificationLevelPage = {
 export type NotificationLevelUpdate = {
   level: NotificationLevel;
 };
-export type RecordingState = 'recording' | 'processing' | 'ready' | 'failed';
+export type RecordingState = "recording" | "processing" | "ready" | "failed";
 export type RecordingListItem = {
   id: string;
   roomId: string;
@@ -1778,7 +1902,7 @@ export type Recording = {
   shareToken: string | null;
   shareLink: ShareLink | null;
 };
-export type Language = 'en' | 'es' | 'fr' | 'de' | 'pt' | 'ja' | 'zh' | 'ar';
+export type Language = "en" | "es" | "fr" | "de" | "pt" | "ja" | "zh" | "ar";
 export type RecordingExport = {
   url: string;
   name: string;
@@ -1787,7 +1911,7 @@ export type RecordingExport = {
   /** The SHA-256 hash of the signed manifest. */
   verificationHash: string;
 };
-export type ReportReason = 'spam' | 'harassment' | 'inappropriate' | 'other';
+export type ReportReason = "spam" | "harassment" | "inappropriate" | "other";
 export type NewReport = {
   /** The reported person. Ignored with messageId or questionId. */
   targetId?: string;
@@ -1871,7 +1995,7 @@ export type QuestionPage = {
   items: Question[];
   nextCursor: string | null;
 };
-export type QuestionSort = 'votes' | 'newest';
+export type QuestionSort = "votes" | "newest";
 export type NewQuestion = {
   /** 1 to 300 characters (grapheme clusters). */
   text: string;
@@ -1918,7 +2042,7 @@ export type RoomUpdate = {
   /** null restores the default. */
   splashMusicUrl?: string | null;
 };
-export type RsvpAnswer = 'yes' | 'maybe' | 'no';
+export type RsvpAnswer = "yes" | "maybe" | "no";
 export type ScheduledEvent = {
   id: string;
   roomId: string;
@@ -1939,7 +2063,7 @@ export type ScheduledEventPage = {
   items: ScheduledEvent[];
   nextCursor: string | null;
 };
-export type EventPeriod = 'upcoming' | 'past';
+export type EventPeriod = "upcoming" | "past";
 export type ScheduledEventInput = {
   /** 1 to 80 characters (grapheme clusters). */
   title: string;
@@ -1978,7 +2102,7 @@ export type CallParticipant = {
   isSharingScreen: boolean;
   hasWeakConnection: boolean;
 };
-export type VideoKind = 'camera' | 'screen';
+export type VideoKind = "camera" | "screen";
 export type VideoSource = {
   senderId: string;
   kind: VideoKind;
@@ -1989,8 +2113,11 @@ export type IceServer = {
   credential: string;
 };
 export type CloseReason =
-  'unauthenticated' | 'session_replaced' | 'connection_replaced' | 'account_deleted';
-export type InkColor = 'orange' | 'blue' | 'green' | 'black';
+  | "unauthenticated"
+  | "session_replaced"
+  | "connection_replaced"
+  | "account_deleted";
+export type InkColor = "orange" | "blue" | "green" | "black";
 export type PagePointOutput = {
   x: number;
   y: number;
@@ -2061,119 +2188,120 @@ export type SharedQuestion = {
   answered: boolean;
   createdAt: string;
 };
-export type SplashKind = 'opening' | 'closing';
+export type SplashKind = "opening" | "closing";
 export type Splash = {
   kind: SplashKind;
   remainingMs: number;
 };
-export type TurnDenialReason = 'busy' | 'muted' | 'listener' | 'airtime';
-export type TurnEndReason = 'released' | 'time_limit' | 'disconnected' | 'no_audio' | 'moderator';
+export type TurnDenialReason = "busy" | "muted" | "listener" | "airtime";
+export type TurnEndReason =
+  "released" | "time_limit" | "disconnected" | "no_audio" | "moderator";
 export type ServerEvent =
   | {
-      type: 'call.participants';
+      type: "call.participants";
       roomId: string;
       participants: CallParticipant[];
     }
   | {
-      type: 'call.speakers';
+      type: "call.speakers";
       roomId: string;
       userIds: string[];
     }
   | {
-      type: 'video.answer';
+      type: "video.answer";
       roomId: string;
       /** Chosen by the client, and repeated in the answer. */
       offerId: string;
       answerSdp: string;
     }
   | {
-      type: 'video.closed';
+      type: "video.closed";
       roomId: string;
       /** Chosen by the client, and repeated in the answer. */
       offerId: string;
     }
   | {
-      type: 'video.demand';
+      type: "video.demand";
       roomId: string;
       /** Chosen by the client, and repeated in the answer. */
       offerId: string;
       layerCount: number;
     }
   | {
-      type: 'video.slot';
+      type: "video.slot";
       roomId: string;
       slotIndex: number;
       source: VideoSource | null;
     }
   | {
-      type: 'chat.ack';
+      type: "chat.ack";
       roomId: string;
       clientMessageId: string;
       /** null if it was posted earlier and is now removed. */
       message: Message | null;
     }
   | {
-      type: 'chat.message';
+      type: "chat.message";
       roomId: string;
       eventId: number;
       message: Message;
     }
   | {
-      type: 'chat.updated';
+      type: "chat.updated";
       roomId: string;
       eventId: number;
       messages: Message[];
     }
   | {
-      type: 'chat.removed';
+      type: "chat.removed";
       roomId: string;
       eventId: number;
       removals: MessageRemoval[];
     }
   | {
-      type: 'chat.invalidated';
+      type: "chat.invalidated";
       roomId: string;
       eventId: number;
     }
   | {
-      type: 'chat.read';
+      type: "chat.read";
       roomId: string;
       /** The two furthest positions, which tell any author whether someone else has read. */
       readPositions: ReadPosition[];
     }
   | {
-      type: 'chat.typing';
+      type: "chat.typing";
       roomId: string;
       userId: string;
     }
   | {
-      type: 'connection.ready';
+      type: "connection.ready";
       serverTime: string;
       iceServers: IceServer[];
     }
   | {
-      type: 'connection.pong';
+      type: "connection.pong";
     }
   | {
-      type: 'connection.closing';
+      type: "connection.closing";
       reason: CloseReason;
     }
   | {
-      type: 'ack';
+      type: "ack";
       requestId: string;
     }
   | {
-      type: 'error';
+      type: "error";
       requestId?: string;
       error: ErrorDetail;
     }
   | {
-      type: 'doc.state';
+      type: "doc.state";
       roomId: string;
       document: StageDocument | null;
     }
   | {
-      type: 'doc.ink';
+      type: "doc.ink";
       roomId: string;
       documentId: string;
       pageIndex: number;
@@ -2181,12 +2309,12 @@ export type ServerEvent =
       segment: InkSegmentOutput;
     }
   | {
-      type: 'doc.erased';
+      type: "doc.erased";
       roomId: string;
       strokeIds: string[];
     }
   | {
-      type: 'doc.pointer';
+      type: "doc.pointer";
       roomId: string;
       documentId: string;
       pageIndex: number;
@@ -2195,31 +2323,31 @@ export type ServerEvent =
       authorId: string;
     }
   | {
-      type: 'keys.changed';
+      type: "keys.changed";
       roomId: string;
     }
   | {
-      type: 'loc.updated';
+      type: "loc.updated";
       roomId: string;
       location: MemberLocation | EncryptedLocation;
     }
   | {
-      type: 'loc.removed';
+      type: "loc.removed";
       roomId: string;
       userId: string;
     }
   | {
-      type: 'pin.created';
+      type: "pin.created";
       roomId: string;
       pin: MeetPin | EncryptedMeetPin;
     }
   | {
-      type: 'pin.removed';
+      type: "pin.removed";
       roomId: string;
       pinId: string;
     }
   | {
-      type: 'media.answer';
+      type: "media.answer";
       roomId: string;
       /** Chosen by the client, and repeated in the answer. */
       offerId: string;
@@ -2228,13 +2356,13 @@ export type ServerEvent =
       iceServers: IceServer[];
     }
   | {
-      type: 'media.closed';
+      type: "media.closed";
       roomId: string;
       /** Chosen by the client, and repeated in the answer. */
       offerId: string;
     }
   | {
-      type: 'room.state';
+      type: "room.state";
       roomId: string;
       state: RoomState;
       listenerCount: number;
@@ -2243,106 +2371,106 @@ export type ServerEvent =
       turn: OpenTurn | null;
     }
   | {
-      type: 'membership.updated';
+      type: "membership.updated";
       roomId: string;
       membership: Membership;
     }
   | {
-      type: 'members.changed';
+      type: "members.changed";
       roomId: string;
       memberCount: number;
     }
   | {
-      type: 'notification.created';
+      type: "notification.created";
       roomId: string;
       notification: RoomNotification;
     }
   | {
-      type: 'recording.toggled';
+      type: "recording.toggled";
       roomId: string;
       recordingStartedAt: string | null;
     }
   | {
-      type: 'recording.changed';
+      type: "recording.changed";
       roomId: string;
       recordingId: string;
     }
   | {
-      type: 'replay.list';
+      type: "replay.list";
       roomId: string;
       turns: StoredTurn[];
     }
   | {
-      type: 'replay.started';
+      type: "replay.started";
       roomId: string;
       turnId: string;
       speaker: Profile;
       /** `queued` is a turn that waited for a waking phone. */
-      kind: 'queued' | 'replay';
+      kind: "queued" | "replay";
     }
   | {
-      type: 'replay.ended';
+      type: "replay.ended";
       roomId: string;
       turnId: string;
       hasNext: boolean;
     }
   | {
-      type: 'reports.changed';
+      type: "reports.changed";
       roomId: string;
     }
   | {
-      type: 'poll.updated';
+      type: "poll.updated";
       roomId: string;
       polls: SharedPoll[];
       deletedIds: string[];
     }
   | {
-      type: 'leaderboard.changed';
+      type: "leaderboard.changed";
       roomId: string;
     }
   | {
-      type: 'qa.updated';
+      type: "qa.updated";
       roomId: string;
       questions: SharedQuestion[];
       deletedIds: string[];
     }
   | {
-      type: 'room.updated';
+      type: "room.updated";
       roomId: string;
     }
   | {
-      type: 'room.deleted';
+      type: "room.deleted";
       roomId: string;
     }
   | {
-      type: 'schedule.changed';
+      type: "schedule.changed";
       roomId: string;
     }
   | {
-      type: 'stage.changed';
+      type: "stage.changed";
       roomId: string;
       state: RoomState;
       splash: Splash | null;
     }
   | {
-      type: 'stage.splash';
+      type: "stage.splash";
       roomId: string;
       splash: Splash | null;
     }
   | {
-      type: 'hand.state';
+      type: "hand.state";
       roomId: string;
       isRaised: boolean;
     }
   | {
-      type: 'hand.queue';
+      type: "hand.queue";
       roomId: string;
       totalCount: number;
       /** The first 50, in order. */
       users: Profile[];
     }
   | {
-      type: 'turn.granted';
+      type: "turn.granted";
       roomId: string;
       turnId: string;
       speakerId: string;
@@ -2354,12 +2482,12 @@ export type ServerEvent =
       remainingMs: number;
     }
   | {
-      type: 'turn.denied';
+      type: "turn.denied";
       roomId: string;
       reason: TurnDenialReason;
     }
   | {
-      type: 'turn.end';
+      type: "turn.end";
       roomId: string;
       turnId: string;
       speakerId: string;
@@ -2367,7 +2495,7 @@ export type ServerEvent =
       reason: TurnEndReason;
     }
   | {
-      type: 'user.updated';
+      type: "user.updated";
       user: User;
     };
 export type VideoSubscription = {
@@ -2392,12 +2520,12 @@ export type InkSegment = {
 };
 export type ClientEvent =
   | {
-      type: 'call.microphone';
+      type: "call.microphone";
       roomId: string;
       isOn: boolean;
     }
   | {
-      type: 'video.publish';
+      type: "video.publish";
       roomId: string;
       kind: VideoKind;
       /** Chosen by the client, and repeated in the answer. */
@@ -2405,17 +2533,17 @@ export type ClientEvent =
       offerSdp: string;
     }
   | {
-      type: 'video.unpublish';
+      type: "video.unpublish";
       roomId: string;
       kind: VideoKind;
     }
   | {
-      type: 'video.subscribe';
+      type: "video.subscribe";
       roomId: string;
       subscriptions: VideoSubscription[];
     }
   | {
-      type: 'chat.send';
+      type: "chat.send";
       roomId: string;
       clientMessageId: string;
       /** Up to 4000 characters, or ciphertext of any length. */
@@ -2429,7 +2557,7 @@ export type ClientEvent =
       replyToId?: string | null;
     }
   | {
-      type: 'chat.edit';
+      type: "chat.edit";
       roomId: string;
       messageId: string;
       /** Up to 4000 characters, or ciphertext of any length. */
@@ -2439,40 +2567,40 @@ export type ClientEvent =
       keyEpoch?: number;
     }
   | {
-      type: 'chat.delete';
+      type: "chat.delete";
       roomId: string;
       messageId: string;
     }
   | {
-      type: 'chat.pin';
+      type: "chat.pin";
       roomId: string;
       messageId: string;
       pinned: boolean;
     }
   | {
-      type: 'chat.react';
+      type: "chat.react";
       roomId: string;
       messageId: string;
       emoji: string | null;
     }
   | {
-      type: 'chat.read';
+      type: "chat.read";
       roomId: string;
       messageId: string;
     }
   | {
-      type: 'chat.typing';
+      type: "chat.typing";
       roomId: string;
     }
   | {
-      type: 'connection.ping';
+      type: "connection.ping";
     }
   | {
-      type: 'doc.sync';
+      type: "doc.sync";
       roomId: string;
     }
   | {
-      type: 'doc.open';
+      type: "doc.open";
       roomId: string;
       fileUrl: string;
       envelope?: string;
@@ -2481,37 +2609,37 @@ export type ClientEvent =
       pageCount: number;
     }
   | {
-      type: 'doc.close';
+      type: "doc.close";
       roomId: string;
       documentId: string;
     }
   | {
-      type: 'doc.page';
+      type: "doc.page";
       roomId: string;
       documentId: string;
       pageIndex: number;
     }
   | {
-      type: 'doc.ink';
+      type: "doc.ink";
       roomId: string;
       documentId: string;
       pageIndex: number;
       segment: InkSegment;
     }
   | {
-      type: 'doc.undo';
+      type: "doc.undo";
       roomId: string;
       documentId: string;
       pageIndex: number;
     }
   | {
-      type: 'doc.clear';
+      type: "doc.clear";
       roomId: string;
       documentId: string;
       pageIndex: number;
     }
   | {
-      type: 'doc.pointer';
+      type: "doc.pointer";
       roomId: string;
       documentId: string;
       pageIndex: number;
@@ -2519,75 +2647,75 @@ export type ClientEvent =
       point: PagePoint | null;
     }
   | {
-      type: 'stage.sync';
+      type: "stage.sync";
       roomId: string;
     }
   | {
-      type: 'stage.start';
+      type: "stage.start";
       roomId: string;
     }
   | {
-      type: 'stage.end';
+      type: "stage.end";
       roomId: string;
     }
   | {
-      type: 'stage.skipSplash';
+      type: "stage.skipSplash";
       roomId: string;
     }
   | {
-      type: 'stage.leave';
+      type: "stage.leave";
       roomId: string;
     }
   | {
-      type: 'hand.raise';
+      type: "hand.raise";
       roomId: string;
     }
   | {
-      type: 'hand.lower';
+      type: "hand.lower";
       roomId: string;
       /** For moderators. Defaults to the sender. */
       targetId?: string;
     }
   | {
-      type: 'media.join';
+      type: "media.join";
       roomId: string;
       /** Chosen by the client, and repeated in the answer. */
       offerId: string;
       offerSdp: string;
     }
   | {
-      type: 'media.suspend';
+      type: "media.suspend";
       roomId: string;
     }
   | {
-      type: 'media.leave';
+      type: "media.leave";
       roomId: string;
     }
   | {
-      type: 'replay.list';
+      type: "replay.list";
       roomId: string;
     }
   | {
-      type: 'replay.start';
+      type: "replay.start";
       roomId: string;
       turnIds: string[];
     }
   | {
-      type: 'replay.stop';
+      type: "replay.stop";
       roomId: string;
     }
   | {
-      type: 'turn.request';
+      type: "turn.request";
       roomId: string;
     }
   | {
-      type: 'turn.end';
+      type: "turn.end";
       roomId: string;
       /** A moderator passes it to end another member's turn. */
       turnId?: string;
     }
   | {
-      type: 'loc.update';
+      type: "loc.update";
       roomId: string;
       lat: number;
       lng: number;
@@ -2599,7 +2727,7 @@ export type ClientEvent =
       roomId: string;
       /** In server time. Defaults to now. */
       measuredAt?: string;
-      type: 'loc.updateEncrypted';
+      type: "loc.updateEncrypted";
       envelope: string;
       /** The epoch of the envelope. Refused with `stale_room_key` unless its key is the current one. */
       keyEpoch: number;
@@ -2607,13 +2735,13 @@ export type ClientEvent =
       mode: LocationMode;
     }
   | {
-      type: 'poll.vote';
+      type: "poll.vote";
       roomId: string;
       pollId: string;
       optionIndex: number;
     }
   | {
-      type: 'qa.upvote';
+      type: "qa.upvote";
       roomId: string;
       questionId: string;
       /** false withdraws the upvote. */
