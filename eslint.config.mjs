@@ -115,7 +115,13 @@ export default defineConfig(
     extends: [tseslint.configs.disableTypeChecked],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
     languageOptions: {
-      globals: { __dirname: 'readonly', jest: 'readonly', module: 'readonly', require: 'readonly', setTimeout: 'readonly' },
+      globals: {
+        __dirname: 'readonly',
+        jest: 'readonly',
+        module: 'readonly',
+        require: 'readonly',
+        setTimeout: 'readonly',
+      },
     },
   },
 );
