@@ -1,6 +1,6 @@
 CREATE TYPE "public"."ink_color" AS ENUM('orange', 'blue', 'green', 'black');--> statement-breakpoint
 CREATE TYPE "public"."moderation_action" AS ENUM('mute', 'unmute', 'remove', 'ban', 'unban', 'admit', 'deny', 'role');--> statement-breakpoint
-CREATE TYPE "public"."notification_kind" AS ENUM('message', 'meet_pin', 'event_reminder', 'member_waiting', 'report', 'broadcast_live');--> statement-breakpoint
+CREATE TYPE "public"."notification_kind" AS ENUM('message', 'meet_pin', 'event_reminder', 'event_rescheduled', 'event_cancelled', 'member_waiting', 'report', 'broadcast_live');--> statement-breakpoint
 CREATE TYPE "public"."notification_level" AS ENUM('all', 'mentions', 'off');--> statement-breakpoint
 CREATE TYPE "public"."ai_state" AS ENUM('pending', 'ready', 'failed', 'rate_limited', 'plan_required', 'turned_off', 'not_configured');--> statement-breakpoint
 CREATE TYPE "public"."translation_language" AS ENUM('en', 'es', 'fr', 'de', 'pt', 'ja', 'zh', 'ar');--> statement-breakpoint
@@ -376,6 +376,7 @@ CREATE TABLE "scheduled_events" (
 	"ends_at" timestamp (3) with time zone NOT NULL,
 	"creator_id" uuid,
 	"is_reminder_sent" boolean DEFAULT false NOT NULL,
+	"is_cancelled" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "scheduled_events_time_check" CHECK ("scheduled_events"."ends_at" > "scheduled_events"."starts_at")
 );
 --> statement-breakpoint

@@ -1810,6 +1810,8 @@ export type NotificationKind =
   | "message"
   | "meet_pin"
   | "event_reminder"
+  | "event_rescheduled"
+  | "event_cancelled"
   | "member_waiting"
   | "report"
   | "broadcast_live";

@@ -14,11 +14,15 @@ const PERIOD_OPERATORS = {
   past: { compareEndToNow: lte, compareToCursor: lt, direction: desc },
 };
 
+function isVisibleIn(roomId: string) {
+  return and(eq(scheduledEvents.roomId, roomId), eq(scheduledEvents.isCancelled, false));
+}
+
 function selectEvent(db: Database, { roomId, eventId }: ScheduledEventParams) {
   return db
     .select()
     .from(scheduledEvents)
-    .where(and(eq(scheduledEvents.roomId, roomId), eq(scheduledEvents.id, eventId)));
+    .where(and(isVisibleIn(roomId), eq(scheduledEvents.id, eventId)));
 }
 
 export async function findEvent(
@@ -80,7 +84,7 @@ export function listEvents(
     .from(scheduledEvents)
     .where(
       and(
-        eq(scheduledEvents.roomId, roomId),
+        isVisibleIn(roomId),
         compareEndToNow(scheduledEvents.endsAt, now),
         after && compareToCursor(sortKey, sql`(${after.startsAt}, ${after.id})`),
       ),

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
+import { findTablesContaining } from '../../test/findTablesContaining.js';
 import { startTestServer } from '../../test/startTestServer.js';
 
 const MINUTE_MS = 60_000;
@@ -41,6 +42,10 @@ function sendRsvp(event, answer) {
 async function listEvents(period = 'upcoming', cursor?) {
   const { body } = await listener.get(path).query({ period, cursor, limit: 1 }).expect(200);
   return body.items.concat(body.nextCursor ? await listEvents(period, body.nextCursor) : []);
+}
+
+async function listNotificationBodies(user) {
+  return (await user.get('/notifications').expect(200)).body.items.map(item => item.body);
 }
 
 describe('scheduling', () => {
@@ -131,13 +136,73 @@ describe('an RSVP', () => {
   });
 });
 
+describe('an edit', () => {
+  it('of the start notifies those who are going', async () => {
+    const event = await createEvent();
+    await sendRsvp(event, 'yes');
+
+    await host.put(`${path}/${event.id}`, createInput(120)).expect(204);
+
+    expect(await listNotificationBodies(listener)).toEqual(['New start time: Soundcheck']);
+  });
+
+  it('of the title notifies nobody', async () => {
+    const { id, startsAt, endsAt } = await createEvent();
+    await sendRsvp({ id }, 'yes');
+
+    await host.put(`${path}/${id}`, { title: 'Line check', startsAt, endsAt }).expect(204);
+
+    expect(await listNotificationBodies(listener)).toEqual([]);
+  });
+});
+
+describe('a cancellation', () => {
+  it.each([
+    ['yes', ['Cancelled: Soundcheck']],
+    ['maybe', ['Cancelled: Soundcheck']],
+    ['no', []],
+  ])('for the answer %s is %j', async (answer, expectedBodies) => {
+    const event = await createEvent();
+    await sendRsvp(event, answer);
+
+    await host.delete(`${path}/${event.id}`).expect(204);
+
+    expect(await listNotificationBodies(listener)).toEqual(expectedBodies);
+  });
+
+  it('replaces the notification of a new start', async () => {
+    const event = await createEvent();
+    await sendRsvp(event, 'yes');
+    await host.put(`${path}/${event.id}`, createInput(120)).expect(204);
+
+    await host.delete(`${path}/${event.id}`).expect(204);
+
+    expect(await listNotificationBodies(listener)).toEqual(['Cancelled: Soundcheck']);
+  });
+
+  it('of a past event notifies nobody', async () => {
+    const event = await createEvent();
+    await sendRsvp(event, 'yes');
+    server.clock.advance(120 * MINUTE_MS);
+
+    await host.delete(`${path}/${event.id}`).expect(204);
+
+    expect(await listNotificationBodies(listener)).toEqual([]);
+  });
+
+  it('leaves no title stored after its job has run', async () => {
+    const { body: event } = await host.post(path, { ...createInput(), title: 'Farewell party' });
+    await host.delete(`${path}/${event.id}`).expect(204);
+
+    await server.runJob('deleteCancelledEvent', { roomId: room.id, eventId: event.id });
+
+    expect(await findTablesContaining(server.db, 'Farewell party')).toEqual([]);
+  });
+});
+
 describe('the reminder', () => {
   function runReminderJob({ id, roomId, startsAt }) {
     return server.runJob('sendEventReminder', { roomId, eventId: id, startsAt });
-  }
-
-  async function listNotificationBodies(user) {
-    return (await user.get('/notifications').expect(200)).body.items.map(item => item.body);
   }
 
   it.each([

@@ -1,7 +1,11 @@
+import { addHours } from 'date-fns/addHours';
+
 import type { ServerContext } from '../context.js';
 import { type Database, getOnlyRow } from '../db/client.js';
 import type { ScheduledEventRow } from '../db/tables/scheduledEvents.js';
 import { ApiError } from '../errors.js';
+import { enqueueJob, type JobType } from '../repositories/jobQueue.js';
+import { enqueueNotification } from '../repositories/notifications.js';
 import * as rsvpRepository from '../repositories/rsvps.js';
 import * as eventRepository from '../repositories/scheduledEvents.js';
 import { findProfiles } from '../repositories/users.js';
@@ -13,16 +17,24 @@ import {
   type ScheduledEvent,
   type ScheduledEventInput,
   type ScheduledEventParams,
+  scheduledEventParamsSchema,
   type ScheduledEventQuery,
   scheduledEventSortKeySchema,
 } from '../schemas/scheduledEvents.js';
 import { CREATION_RATE_LIMIT, requireCreatorOrModerator } from './engagement.js';
 import { scheduleReminder } from './eventReminders.js';
+import { NOTIFICATION_LIFETIME_HOURS } from './notifications/resolveDeliveries.js';
 import { requirePermission } from './permissions.js';
 
 const ATTENDEE_PREVIEW_COUNT = 4;
 /** Each `schedule.changed` makes the phones that show the list fetch it again. */
 const CHANGE_INTERVAL_MS = 2000;
+
+export const deleteCancelledEventJob: JobType<ScheduledEventParams> = {
+  name: 'deleteCancelledEvent',
+  payloadSchema: scheduledEventParamsSchema,
+  maxAttempts: 10,
+};
 
 function publishScheduleChange({ coalescer, hub }: ServerContext, roomId: string): void {
   coalescer.schedule(`schedule:${roomId}`, CHANGE_INTERVAL_MS, () =>
@@ -153,6 +165,13 @@ export async function updateScheduledEvent(
     });
     if (hasNewStart) {
       await scheduleReminder(transaction, updatedEvent, now);
+      await enqueueNotification(transaction, {
+        kind: 'event_rescheduled',
+        roomId: event.roomId,
+        subjectId: event.id,
+        authorId: userId,
+        createdAt: now,
+      });
     }
   });
   publishScheduleChange(context, params.roomId);
@@ -163,11 +182,31 @@ export async function cancelScheduledEvent(
   userId: string,
   params: ScheduledEventParams,
 ): Promise<void> {
+  const now = context.clock.now();
   const access = await requirePermission(context.db, userId, params.roomId, 'view');
-  const event = requireEvent(await eventRepository.findEvent(context.db, params));
-  requireCreatorOrModerator(access, event.creatorId);
-  await eventRepository.deleteEvent(context.db, event.id);
+  await context.db.transaction(async transaction => {
+    const event = requireEvent(await eventRepository.lockEvent(transaction, params));
+    requireCreatorOrModerator(access, event.creatorId);
+    await eventRepository.updateEvent(transaction, event.id, { isCancelled: true });
+    await enqueueNotification(transaction, {
+      kind: 'event_cancelled',
+      roomId: event.roomId,
+      subjectId: event.id,
+      authorId: userId,
+      createdAt: now,
+    });
+    await enqueueJob(transaction, deleteCancelledEventJob, params, {
+      runAt: addHours(now, NOTIFICATION_LIFETIME_HOURS),
+    });
+  });
   publishScheduleChange(context, params.roomId);
+}
+
+export function deleteCancelledEvent(
+  { db }: ServerContext,
+  { eventId }: ScheduledEventParams,
+): Promise<void> {
+  return eventRepository.deleteEvent(db, eventId);
 }
 
 export async function setRsvp(

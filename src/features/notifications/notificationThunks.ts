@@ -1,6 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 
-import { api, type RoomNotification } from '../../api/generated';
+import { api, type NotificationKind, type RoomNotification } from '../../api/generated';
 import { FETCH_ONCE } from '../../api/queryOptions';
 import type { AppThunk, RootState } from '../../app/redux';
 import type { Push } from '../../platform/push';
@@ -12,6 +12,9 @@ import {
   selectRemainingMs,
 } from './notificationSelectors';
 import { idHandled } from './notificationsSlice';
+
+/** Shown on the Engage tab too, where nothing else draws attention to them. */
+const EVENT_KINDS: NotificationKind[] = ['event_reminder', 'event_rescheduled', 'event_cancelled'];
 
 export const notificationShown = createAction('notifications/notificationShown');
 
@@ -30,9 +33,8 @@ export function showNotification(notification: RoomNotification): AppThunk<Promi
     dispatch(idHandled({ roomId: notification.roomId, id: notification.id }));
 
     const remainingMs = selectRemainingMs(state, notification);
-    // Nothing on the Engage tab changes when a reminder is due.
     const isRedundant =
-      notification.kind !== 'event_reminder' && selectIsTargetVisible(state, notification);
+      !EVENT_KINDS.includes(notification.kind) && selectIsTargetVisible(state, notification);
     if (selectAreNotificationsOn(state) && remainingMs > 0 && !isRedundant) {
       await services.notificationDisplay.show(notification, remainingMs);
       dispatch(notificationShown());

@@ -9,6 +9,8 @@ export const notificationKind = pgEnum('notification_kind', [
   'message',
   'meet_pin',
   'event_reminder',
+  'event_rescheduled',
+  'event_cancelled',
   'member_waiting',
   'report',
   'broadcast_live',

@@ -28,6 +28,8 @@ export const scheduledEvents = pgTable(
     endsAt: timestamptz().notNull(),
     creatorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     isReminderSent: boolean().notNull().default(false),
+    /** A cancelled event is hidden, and stays only while its notification needs its RSVPs. */
+    isCancelled: boolean().notNull().default(false),
   },
   table => [
     index('scheduled_events_room_index').on(table.roomId, table.startsAt, table.id),

@@ -1,6 +1,7 @@
 import type { Database } from '../../db/client.js';
 import type { MessageRow } from '../../db/tables/messages.js';
 import type { MembershipRow, RoomRow } from '../../db/tables/rooms.js';
+import type { ScheduledEventRow } from '../../db/tables/scheduledEvents.js';
 import * as subjectRepository from '../../repositories/notificationSubjects.js';
 import type { NotificationKind } from '../../schemas/notifications.js';
 import type { Permission } from '../../schemas/permissions.js';
@@ -46,6 +47,32 @@ function toMessageSubject(message: MessageRow, room: RoomRow): Subject {
   };
 }
 
+/** Notifies the members who answered yes or maybe, until the event's end. */
+function createEventSubjectType(options: {
+  isCurrent: (event: ScheduledEventRow) => boolean;
+  titlePrefix: string;
+  encryptedRoomBody: string;
+}): SubjectType {
+  return {
+    permission: 'view',
+    async findSubjects(db, room, ids) {
+      const rows = await subjectRepository.findAttendedEvents(db, ids);
+      return rows
+        .filter(({ event }) => options.isCurrent(event))
+        .map(({ event, attendeeIds }) => {
+          const attendeeIdSet = new Set(attendeeIds);
+          return {
+            id: event.id,
+            formatBody: () =>
+              room.encrypted ? options.encryptedRoomBody : `${options.titlePrefix}: ${event.title}`,
+            expiresAt: event.endsAt,
+            isRelevantTo: ({ userId }) => attendeeIdSet.has(userId),
+          };
+        });
+    },
+  };
+}
+
 export const SUBJECT_TYPES: Record<NotificationKind, SubjectType> = {
   message: {
     permission: 'view',
@@ -67,25 +94,24 @@ export const SUBJECT_TYPES: Record<NotificationKind, SubjectType> = {
     },
   },
 
-  event_reminder: {
-    permission: 'view',
-    async findSubjects(db, room, ids) {
-      const rows = await subjectRepository.findAttendedEvents(db, ids);
-      // Moving an event's start clears `isReminderSent`.
-      return rows
-        .filter(({ event }) => event.isReminderSent)
-        .map(({ event, attendeeIds }) => {
-          const attendeeIdSet = new Set(attendeeIds);
-          return {
-            id: event.id,
-            formatBody: () =>
-              room.encrypted ? 'An event is starting soon' : `Starting soon: ${event.title}`,
-            expiresAt: event.endsAt,
-            isRelevantTo: ({ userId }) => attendeeIdSet.has(userId),
-          };
-        });
-    },
-  },
+  event_reminder: createEventSubjectType({
+    // Moving an event's start clears `isReminderSent`.
+    isCurrent: event => event.isReminderSent && !event.isCancelled,
+    titlePrefix: 'Starting soon',
+    encryptedRoomBody: 'An event is starting soon',
+  }),
+
+  event_rescheduled: createEventSubjectType({
+    isCurrent: event => !event.isCancelled,
+    titlePrefix: 'New start time',
+    encryptedRoomBody: 'An event has a new start time',
+  }),
+
+  event_cancelled: createEventSubjectType({
+    isCurrent: event => event.isCancelled,
+    titlePrefix: 'Cancelled',
+    encryptedRoomBody: 'An event was cancelled',
+  }),
 
   member_waiting: {
     permission: 'moderate',

@@ -58,7 +58,9 @@ function EventMenu({ event, hasEnded }: { event: ScheduledEvent; hasEnded: boole
       ]}
       deletion={{
         label: hasEnded ? 'Delete event' : 'Cancel event',
-        consequence: 'and its RSVPs will be removed for everyone.',
+        consequence: hasEnded
+          ? 'and its RSVPs will be removed for everyone.'
+          : 'will be removed. People who answered Going or Maybe get a notification.',
         onConfirm: () => void cancelEvent({ roomId, eventId: event.id }).unwrap().catch(showError),
       }}
     />

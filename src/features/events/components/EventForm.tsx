@@ -104,7 +104,7 @@ export function EventForm({ event, onSubmit }: Props) {
       <InlineError message={errors.endsAt?.message} />
       <Text variant="caption" color="onSurfaceVariant" style={styles.note}>
         Everyone sees the time in their own time zone. People who answer Going or Maybe get a
-        reminder.
+        reminder, and are told if the start changes.
       </Text>
       <EncryptionNote subject="Events" />
       <DiscardGuard hasChanges={isDirty && !isSubmitting} />

@@ -11,6 +11,8 @@ export function getNotificationRoute({ kind, roomId, subjectId }: RoomNotificati
     case 'meet_pin':
       return { name: 'Room', params: { roomId, screen: 'Map' } };
     case 'event_reminder':
+    case 'event_rescheduled':
+    case 'event_cancelled':
       return { name: 'Room', params: { roomId, screen: 'Engage', params: { section: 'events' } } };
     case 'broadcast_live':
       return { name: 'Room', params: { roomId, screen: 'Live' } };
