@@ -50,8 +50,9 @@ export async function setFinalTallies(
   await db.update(polls).set({ finalTallies }).where(eq(polls.id, pollId));
 }
 
-export async function deletePoll(db: Database, pollId: string): Promise<void> {
-  await db.delete(polls).where(eq(polls.id, pollId));
+export async function deletePoll(db: Database, pollId: string): Promise<PollRow | undefined> {
+  const [poll] = await db.delete(polls).where(eq(polls.id, pollId)).returning();
+  return poll;
 }
 
 export interface NewVote extends PollParams {

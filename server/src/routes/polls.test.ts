@@ -209,6 +209,7 @@ describe('the leaderboard', () => {
       await sendVote(sockets[memberIndex], quiz, optionIndex);
     }
     await closePoll(quiz);
+    await sockets[0].waitForEvent('leaderboard.changed');
     return quiz;
   }
 
@@ -254,6 +255,7 @@ describe('the leaderboard', () => {
     await runQuiz(room, [[0, 1]]);
 
     await room.host.delete(`${room.path}/leaderboard`).expect(204);
+    await room.socket.waitForEvent('leaderboard.changed');
     await runQuiz(room, [[0, 0]]);
 
     expect(await room.getLeaderboard()).toMatchObject({ quizCount: 1, entries: [{ score: 0 }] });
@@ -264,6 +266,7 @@ describe('the leaderboard', () => {
     const quiz = await runQuiz(room, [[0, 1]]);
 
     await room.host.delete(`${room.path}/polls/${quiz.id}`).expect(204);
+    await room.socket.waitForEvent('leaderboard.changed');
 
     expect(await room.getLeaderboard()).toEqual({ quizCount: 0, entries: [] });
   });

@@ -1,4 +1,6 @@
 import type { ServerContext } from '../context.js';
+import type { Database } from '../db/client.js';
+import { enqueueJob } from '../repositories/jobQueue.js';
 import {
   countScoredQuizzes,
   findEntry,
@@ -7,12 +9,31 @@ import {
   rebuildScores,
 } from '../repositories/quizScores.js';
 import { lockRoom } from '../repositories/rooms.js';
+import { roomParamsSchema } from '../schemas/common.js';
 import type { Leaderboard } from '../schemas/polls.js';
 import { requirePermission } from './permissions.js';
 
 const TOP_ENTRY_COUNT = 10;
 
-export function publishLeaderboardChange({ hub }: ServerContext, roomId: string): void {
+export const rebuildLeaderboardJob = {
+  name: 'rebuildLeaderboard',
+  payloadSchema: roomParamsSchema,
+  maxAttempts: 25,
+};
+
+/** Call in each transaction that changes which quizzes count. A rebuild writes a row per member. */
+export function enqueueLeaderboardRebuild(transaction: Database, roomId: string): Promise<void> {
+  return enqueueJob(transaction, rebuildLeaderboardJob, { roomId });
+}
+
+export async function rebuildLeaderboard(
+  { db, hub }: ServerContext,
+  { roomId }: { roomId: string },
+): Promise<void> {
+  await db.transaction(async transaction => {
+    await lockRoom(transaction, roomId);
+    await rebuildScores(transaction, roomId);
+  });
   hub.sendToRoom(roomId, { type: 'leaderboard.changed', roomId });
 }
 
@@ -32,15 +53,13 @@ export async function getLeaderboard(
 }
 
 export async function resetLeaderboard(
-  context: ServerContext,
+  { db }: ServerContext,
   userId: string,
   roomId: string,
 ): Promise<void> {
-  await requirePermission(context.db, userId, roomId, 'moderate');
-  await context.db.transaction(async transaction => {
-    await lockRoom(transaction, roomId);
+  await requirePermission(db, userId, roomId, 'moderate');
+  await db.transaction(async transaction => {
     await markQuizzesUnscored(transaction, roomId);
-    await rebuildScores(transaction, roomId);
+    await enqueueLeaderboardRebuild(transaction, roomId);
   });
-  publishLeaderboardChange(context, roomId);
 }

@@ -4,13 +4,11 @@ import type { PollRow } from '../db/tables/polls.js';
 import { ApiError } from '../errors.js';
 import { enqueueJob, type JobType } from '../repositories/jobQueue.js';
 import * as pollRepository from '../repositories/polls.js';
-import { rebuildScores } from '../repositories/quizScores.js';
-import { lockRoom } from '../repositories/rooms.js';
 import { creationKeySchema } from '../schemas/creationKey.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/pagination.js';
 import { type NewPoll, type Poll, type PollParams, pollParamsSchema } from '../schemas/polls.js';
 import { CREATION_RATE_LIMIT, requireCreatorOrModerator } from './engagement.js';
-import { publishLeaderboardChange } from './leaderboard.js';
+import { enqueueLeaderboardRebuild } from './leaderboard.js';
 import { requirePermission } from './permissions.js';
 import {
   loadSharedPolls,
@@ -128,21 +126,17 @@ export async function finalizePoll(
   { roomId, pollId }: PollParams,
 ): Promise<void> {
   const closedPoll = await context.db.transaction(async transaction => {
-    await lockRoom(transaction, roomId);
     const poll = await pollRepository.markPollClosed(transaction, pollId);
     if (poll) {
       await storeFinalTallies(transaction, poll);
     }
     if (poll?.isScored) {
-      await rebuildScores(transaction, roomId);
+      await enqueueLeaderboardRebuild(transaction, roomId);
     }
     return poll;
   });
   if (closedPoll) {
     publishPollChange(context, roomId, pollId);
-  }
-  if (closedPoll?.isScored) {
-    publishLeaderboardChange(context, roomId);
   }
 }
 
@@ -164,18 +158,12 @@ export async function deletePoll(
 ): Promise<void> {
   const { roomId, pollId } = params;
   const access = await requirePermission(context.db, userId, roomId, 'view');
-  const { isScored } = await context.db.transaction(async transaction => {
-    await lockRoom(transaction, roomId);
-    const poll = await requirePoll(transaction, params);
-    requireCreatorOrModerator(access, poll.creatorId);
-    await pollRepository.deletePoll(transaction, pollId);
-    if (poll.isScored) {
-      await rebuildScores(transaction, roomId);
+  requireCreatorOrModerator(access, (await requirePoll(context.db, params)).creatorId);
+  await context.db.transaction(async transaction => {
+    const deletedPoll = await pollRepository.deletePoll(transaction, pollId);
+    if (deletedPoll?.isScored) {
+      await enqueueLeaderboardRebuild(transaction, roomId);
     }
-    return poll;
   });
   publishPollChange(context, roomId, pollId);
-  if (isScored) {
-    publishLeaderboardChange(context, roomId);
-  }
 }
