@@ -71,11 +71,6 @@ CREATE TABLE "stage_documents" (
 	CONSTRAINT "stage_documents_roomId_unique" UNIQUE("room_id")
 );
 --> statement-breakpoint
-CREATE TABLE "identity_keys" (
-	"user_id" uuid PRIMARY KEY NOT NULL,
-	"identity_key" text NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "key_epochs" (
 	"room_id" uuid NOT NULL,
 	"epoch" integer NOT NULL,
@@ -358,7 +353,8 @@ CREATE TABLE "rooms" (
 	"stage_occupied_at" timestamp (3) with time zone,
 	"listener_count" integer DEFAULT 0 NOT NULL,
 	"last_event_id" integer DEFAULT 0 NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "rsvps" (
@@ -441,7 +437,6 @@ ALTER TABLE "ink_strokes" ADD CONSTRAINT "ink_strokes_document_id_stage_document
 ALTER TABLE "ink_strokes" ADD CONSTRAINT "ink_strokes_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stage_documents" ADD CONSTRAINT "stage_documents_id_files_id_fk" FOREIGN KEY ("id") REFERENCES "public"."files"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stage_documents" ADD CONSTRAINT "stage_documents_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "identity_keys" ADD CONSTRAINT "identity_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "key_epochs" ADD CONSTRAINT "key_epochs_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "key_grants" ADD CONSTRAINT "key_grants_room_id_rooms_id_fk" FOREIGN KEY ("room_id") REFERENCES "public"."rooms"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "key_shares" ADD CONSTRAINT "key_shares_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

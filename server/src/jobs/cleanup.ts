@@ -1,9 +1,13 @@
 import { deleteStoredFiles, deleteStoredFilesJob, deleteUnusedFiles } from '../services/files.js';
+import { eraseRoom, eraseRoomJob } from '../services/roomDeletion.js';
 import { deleteStaleSignInData } from '../services/signInCodes.js';
 import { defineJob, type Job } from './job.js';
 
 export const cleanupJobs: Job[] = [
   defineJob(deleteStoredFilesJob, (context, { fileIds }) => deleteStoredFiles(context, fileIds)),
+  defineJob(eraseRoomJob, ({ db }, { roomId }) =>
+    db.transaction(transaction => eraseRoom(transaction, roomId)),
+  ),
   { name: 'deleteUnusedFiles', schedule: '10 * * * *', run: deleteUnusedFiles },
   { name: 'deleteStaleSignInData', schedule: '20 * * * *', run: deleteStaleSignInData },
 ];

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, lt } from 'drizzle-orm';
+import { and, eq, isNull, lt, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { type FileRow, files } from '../db/tables/files.js';
@@ -51,5 +51,6 @@ export async function lockUnusedFileIds(
 }
 
 export async function deleteFiles(db: Database, fileIds: string[]): Promise<void> {
-  await db.delete(files).where(inArray(files.id, fileIds));
+  // One array parameter, because a room can have more files than a statement can have parameters.
+  await db.delete(files).where(sql`${files.id} = any(${sql.param(fileIds)})`);
 }

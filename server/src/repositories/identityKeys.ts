@@ -1,35 +1,35 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
-import { identityKeys } from '../db/tables/encryption.js';
 import { memberships } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import type { RoomKeys } from '../schemas/encryption.js';
 import { profileColumns } from './users.js';
 
 /** Returns whether the stored key changed. */
-export async function upsertIdentityKey(
+export async function updateIdentityKey(
   db: Database,
   userId: string,
   identityKey: string,
 ): Promise<boolean> {
   const { rowCount } = await db
-    .insert(identityKeys)
-    .values({ userId, identityKey })
-    .onConflictDoUpdate({
-      target: identityKeys.userId,
-      set: { identityKey },
-      setWhere: ne(identityKeys.identityKey, identityKey),
-    });
+    .update(users)
+    .set({ identityKey })
+    .where(and(eq(users.id, userId), sql`${users.identityKey} is distinct from ${identityKey}`));
   return rowCount === 1;
 }
 
 export function listMemberKeys(db: Database, roomId: string): Promise<RoomKeys['members']> {
   return db
-    .select({ user: profileColumns, identityKey: identityKeys.identityKey })
+    .select({ user: profileColumns, identityKey: sql<string>`${users.identityKey}` })
     .from(memberships)
     .innerJoin(users, eq(users.id, memberships.userId))
-    .innerJoin(identityKeys, eq(identityKeys.userId, memberships.userId))
-    .where(and(eq(memberships.roomId, roomId), eq(memberships.status, 'active')))
+    .where(
+      and(
+        eq(memberships.roomId, roomId),
+        eq(memberships.status, 'active'),
+        isNotNull(users.identityKey),
+      ),
+    )
     .orderBy(users.displayName, users.id);
 }

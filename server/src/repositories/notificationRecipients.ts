@@ -6,6 +6,7 @@ import { notificationLevels } from '../db/tables/notifications.js';
 import { type MembershipRow, memberships, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import type { NotificationLevel, RoomNotificationLevel } from '../schemas/notifications.js';
+import { isRoomNotDeleted } from './rooms.js';
 
 export interface Recipient {
   membership: MembershipRow;
@@ -71,7 +72,7 @@ export function listLevels(db: Database, userId: string): Promise<RoomNotificati
     .from(memberships)
     .innerJoin(rooms, eq(rooms.id, memberships.roomId))
     .leftJoin(notificationLevels, isLevelOfMembership)
-    .where(and(eq(memberships.userId, userId), isActive))
+    .where(and(eq(memberships.userId, userId), isActive, isRoomNotDeleted))
     .orderBy(sql`lower(${rooms.name})`, rooms.id);
 }
 

@@ -6,6 +6,7 @@ import { type RecordingRow, recordings } from '../db/tables/recordings.js';
 import { rooms } from '../db/tables/rooms.js';
 import type { CreationKey } from '../schemas/creationKey.js';
 import type { RecordingKey } from '../schemas/recordings.js';
+import { isRoomNotDeleted } from './rooms.js';
 
 const isActive = eq(recordings.state, 'recording');
 
@@ -49,7 +50,7 @@ export async function findSharedRecording(db: Database, shareToken: string, now:
   const [row] = await db
     .select({ recording: recordings, roomName: rooms.name })
     .from(recordings)
-    .innerJoin(rooms, eq(rooms.id, recordings.roomId))
+    .innerJoin(rooms, and(eq(rooms.id, recordings.roomId), isRoomNotDeleted))
     .where(and(eq(recordings.shareToken, shareToken), gt(recordings.shareExpiresAt, now)));
   return row;
 }

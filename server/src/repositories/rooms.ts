@@ -1,4 +1,4 @@
-import { and, asc, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, asc, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
@@ -19,11 +19,13 @@ export interface RoomAccess extends OwnedRoom {
   membership: MembershipRow;
 }
 
+export const isRoomNotDeleted = isNull(rooms.deletedAt);
+
 function selectRoomAccess(db: Database) {
   return db
     .select({ room: rooms, ownerTier: users.tier, membership: memberships })
     .from(memberships)
-    .innerJoin(rooms, eq(rooms.id, memberships.roomId))
+    .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), isRoomNotDeleted))
     .innerJoin(users, eq(users.id, rooms.ownerId));
 }
 
@@ -95,7 +97,7 @@ export async function findOwnedRoom(db: Database, roomId: string): Promise<Owned
     .select({ room: rooms, ownerTier: users.tier })
     .from(rooms)
     .innerJoin(users, eq(users.id, rooms.ownerId))
-    .where(eq(rooms.id, roomId));
+    .where(and(eq(rooms.id, roomId), isRoomNotDeleted));
   return ownedRoom;
 }
 
@@ -119,6 +121,7 @@ export function searchPublicRooms(
     .where(
       and(
         eq(rooms.hidden, false),
+        isRoomNotDeleted,
         matchName(rooms.foldedName, query),
         isCreatedBefore(rooms, before),
       ),
@@ -128,7 +131,10 @@ export function searchPublicRooms(
 }
 
 export async function findRoom(db: Database, roomId: string): Promise<RoomRow | undefined> {
-  const [room] = await db.select().from(rooms).where(eq(rooms.id, roomId));
+  const [room] = await db
+    .select()
+    .from(rooms)
+    .where(and(eq(rooms.id, roomId), isRoomNotDeleted));
   return room;
 }
 

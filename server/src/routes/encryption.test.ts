@@ -47,6 +47,14 @@ async function createPin({ host, roomId, content }) {
 }
 
 describe('identity keys', () => {
+  it('returns the published key with the user', async () => {
+    const user = await server.createUser();
+
+    const identityKey = await publishIdentityKey(user);
+
+    expect((await user.get('/me')).body.identityKey).toBe(identityKey);
+  });
+
   it.each([
     ['of the wrong length', Buffer.alloc(32, 1)],
     ['with an X25519 point of small order', Buffer.alloc(64)],

@@ -10,7 +10,8 @@ import {
   roomUpdateSchema,
 } from '../schemas/rooms.js';
 import { joinRoom, previewRoom } from '../services/joining.js';
-import { createRoom, deleteRoom, getRoom, listRooms, updateRoom } from '../services/rooms.js';
+import { deleteRoom } from '../services/roomDeletion.js';
+import { createRoom, getRoom, listRooms, updateRoom } from '../services/rooms.js';
 import { searchRooms } from '../services/roomSearch.js';
 import { defineOperation } from './operation.js';
 

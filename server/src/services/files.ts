@@ -7,8 +7,9 @@ import type { FileRow } from '../db/tables/files.js';
 import { ApiError } from '../errors.js';
 import * as fileRepository from '../repositories/files.js';
 import { enqueueJob } from '../repositories/jobQueue.js';
-import * as membershipRepository from '../repositories/memberships.js';
+import { findRoomAccess } from '../repositories/rooms.js';
 import { getFileId, getFileUrl, type MediaFile } from '../schemas/files.js';
+import { hasPermission } from './permissions.js';
 
 const UNUSED_FILE_LIFETIME_HOURS = 24;
 const CLEANUP_BATCH_SIZE = 10_000;
@@ -84,8 +85,8 @@ async function canReadFile(db: Database, userId: string, file: FileRow): Promise
   if (!file.roomId) {
     return false;
   }
-  const membership = await membershipRepository.findMembership(db, file.roomId, userId);
-  return membership?.status === 'active';
+  const access = await findRoomAccess(db, userId, file.roomId);
+  return access !== undefined && hasPermission(access, 'view');
 }
 
 export async function getReadableFile(

@@ -10,13 +10,8 @@ import type { Room } from '../schemas/rooms.js';
 import { publishMembershipChange } from './members.js';
 import { requireRoleCapacity } from './occupancy.js';
 import { requirePermission } from './permissions.js';
-import {
-  deleteRoomWithFiles,
-  getRoom,
-  publishRoomChange,
-  publishRoomDeletion,
-  type RoomDeletion,
-} from './rooms.js';
+import { eraseRoom, publishRoomDeletion, type RoomDeletion } from './roomDeletion.js';
+import { getRoom, publishRoomChange } from './rooms.js';
 
 interface ReleasedRooms {
   /** The membership of each new owner. */
@@ -77,11 +72,16 @@ export async function releaseOwnedRooms(
   const successors: MembershipRow[] = [];
   const deletions: RoomDeletion[] = [];
   for (const roomId of await listOwnedRoomIds(transaction, ownerId)) {
-    const successorId = await membershipRepository.lockSuccessorId(transaction, roomId, ownerId);
+    // A deleted room that waits for its job is not found, and must not pass on.
+    const room = await roomRepository.findRoom(transaction, roomId);
+    const successorId =
+      room && (await membershipRepository.lockSuccessorId(transaction, roomId, ownerId));
     if (successorId) {
       successors.push(await assignOwner(transaction, roomId, successorId));
     } else {
-      deletions.push(await deleteRoomWithFiles(transaction, roomId));
+      const waitingUserIds = await membershipRepository.listWaitingUserIds(transaction, roomId);
+      deletions.push({ roomId, waitingUserIds });
+      await eraseRoom(transaction, roomId);
     }
   }
   return { successors, deletions };

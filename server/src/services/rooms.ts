@@ -3,8 +3,6 @@ import { hash } from '@node-rs/argon2';
 import type { ServerContext } from '../context.js';
 import type { Database } from '../db/client.js';
 import { ApiError } from '../errors.js';
-import * as fileRepository from '../repositories/files.js';
-import { enqueueJob } from '../repositories/jobQueue.js';
 import * as membershipRepository from '../repositories/memberships.js';
 import * as roomRepository from '../repositories/rooms.js';
 import type { RoomAccess } from '../repositories/rooms.js';
@@ -14,10 +12,8 @@ import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/p
 import type { NewRoom, Room, RoomMode, RoomUpdate } from '../schemas/rooms.js';
 import { getAiRefusal } from './aiAccess.js';
 import { replaceSplashFiles } from './broadcast/splashFiles.js';
-import { deleteFiles } from './files.js';
 import { publishMembershipChange, toMembership } from './members.js';
 import { listPermissions, requirePermission, requireRoomAccess } from './permissions.js';
-import { deleteRecordingFilesJob } from './recordings/recordingFiles.js';
 import { requireCapacity, requireModeInTier, TIER_LIMITS } from './tiers.js';
 
 const ROOM_CREATION_RATE_LIMIT = { name: 'new rooms', maxCount: 100, windowSec: 3600 };
@@ -165,45 +161,4 @@ export async function updateRoom(
   changedMemberships.forEach(membership => publishMembershipChange(context, membership));
   publishRoomChange(context, roomId);
   return getRoom(context, userId, roomId);
-}
-
-export interface RoomDeletion {
-  roomId: string;
-  /** These users receive no room event, so they are told individually. */
-  waitingUserIds: string[];
-}
-
-/** Pass the result to `publishRoomDeletion` after the commit. */
-export async function deleteRoomWithFiles(
-  transaction: Database,
-  roomId: string,
-): Promise<RoomDeletion> {
-  const waitingUserIds = await membershipRepository.listWaitingUserIds(transaction, roomId);
-  await deleteFiles(transaction, await fileRepository.listRoomFileIds(transaction, roomId));
-  await enqueueJob(transaction, deleteRecordingFilesJob, { roomId });
-  await roomRepository.deleteRoom(transaction, roomId);
-  return { roomId, waitingUserIds };
-}
-
-export function publishRoomDeletion(
-  context: ServerContext,
-  { roomId, waitingUserIds }: RoomDeletion,
-): void {
-  context.hub.sendToUsers(waitingUserIds, { type: 'room.deleted', roomId });
-  context.hub.sendToRoom(roomId, { type: 'room.deleted', roomId });
-  context.hub.removeRoom(roomId);
-  context.domainEvents.emit('roomDeleted', roomId);
-}
-
-export async function deleteRoom(
-  context: ServerContext,
-  userId: string,
-  roomId: string,
-): Promise<void> {
-  const deletion = await context.db.transaction(async transaction => {
-    await roomRepository.lockRoom(transaction, roomId);
-    await requirePermission(transaction, userId, roomId, 'deleteRoom');
-    return deleteRoomWithFiles(transaction, roomId);
-  });
-  publishRoomDeletion(context, deletion);
 }

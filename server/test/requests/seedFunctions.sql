@@ -24,12 +24,12 @@ $$;
 
 -- Users, and small public rooms that no case enters.
 create function seed_background(user_count integer, room_count integer) returns void language sql as $$
-  insert into users (id, email, display_name, folded_name, created_at)
-  select get_user_id(n), n || '@squelch.test', 'Member ' || n, 'member ' || n, now()
+  insert into users (id, email, display_name, folded_name, identity_key, created_at)
+  select get_user_id(n), n || '@squelch.test', 'Member ' || n, 'member ' || n,
+    rpad(md5(n::text), 86, 'A') || '==', now()
   from generate_series(1, user_count) n;
 
   insert into sessions (token_hash, user_id, created_at) select md5(email), id, now() from users;
-  insert into identity_keys (user_id, identity_key) select id, rpad(md5(email), 86, 'A') || '==' from users;
 
   insert into rooms (name, folded_name, mode, owner_id, hidden, turn_limit_sec, last_event_id, created_at)
   select 'Crew ' || n, 'crew ' || n, 'walkie', get_user_id(n), false, 30, 1, now() - n * interval '1 minute'

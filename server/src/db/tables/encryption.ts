@@ -3,14 +3,6 @@ import { foreignKey, index, integer, pgTable, primaryKey, text, uuid } from 'dri
 import { rooms } from './rooms.js';
 import { users } from './users.js';
 
-/** The public key of the phone on which each account is signed in. */
-export const identityKeys = pgTable('identity_keys', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
-  identityKey: text().notNull(),
-});
-
 /** The signed header of each room key. It names no user, so it outlives a deleted account. */
 export const keyEpochs = pgTable(
   'key_epochs',

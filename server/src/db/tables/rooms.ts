@@ -57,6 +57,8 @@ export const rooms = pgTable(
     /** The newest entry of the room's event log. */
     lastEventId: integer().notNull().default(0),
     createdAt: timestamptz().notNull(),
+    /** Set from the deletion until a job has erased the room. Queries use `isRoomNotDeleted`. */
+    deletedAt: timestamptz(),
   },
   table => [
     index('rooms_owner_index').on(table.ownerId),

@@ -21,6 +21,7 @@ export const users = pgTable(
     airtimeResetsAt: timestamptz(),
     pttToken: text().unique('users_ptt_token_unique'),
     pushToken: text().unique('users_push_token_unique'),
+    /** The public key of the phone on which the account is signed in. */
     identityKey: text(),
     termsVersion: text(),
     termsAcceptedAt: timestamptz(),
