@@ -36,8 +36,6 @@ const environmentSchema = z.object({
 
   APNS_KEY_FILE: z.string().optional(),
   APNS_KEY_ID: z.string().optional(),
-  APNS_TEAM_ID: z.string().optional(),
-  APNS_BUNDLE_ID: z.string().default('app.squelch'),
   APNS_ENVIRONMENT: z.enum(['production', 'sandbox']).default('production'),
 
   APP_STORE_KEY_FILE: z.string().optional(),

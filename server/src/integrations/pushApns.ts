@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 
 import type { Config } from '../config.js';
 import { type PushResult, type PushSender, unconfiguredPushSender } from './pushSender.js';
+import { APPLICATION_ID } from './stores/store.js';
 
 const IMMEDIATE_PRIORITY = 10;
 const INVALID_TOKEN_REASONS = ['BadDeviceToken', 'ExpiredToken', 'Unregistered'];
@@ -57,13 +58,13 @@ export function createApnsSender(
 }
 
 export function createPushSender(config: Config, logger: Logger): PushSender {
-  const { APNS_KEY_FILE: key, APNS_KEY_ID: keyId, APNS_TEAM_ID: teamId } = config;
+  const { APNS_KEY_FILE: key, APNS_KEY_ID: keyId, APPLE_TEAM_ID: teamId } = config;
   if (!key || !keyId || !teamId) {
-    logger.warn('iOS push is off: it needs APNS_KEY_FILE, APNS_KEY_ID and APNS_TEAM_ID');
+    logger.warn('iOS push is off: it needs APNS_KEY_FILE, APNS_KEY_ID and APPLE_TEAM_ID');
     return unconfiguredPushSender;
   }
   return createApnsSender(
-    config.APNS_BUNDLE_ID,
+    APPLICATION_ID,
     { token: { key, keyId, teamId }, production: config.APNS_ENVIRONMENT === 'production' },
     logger,
   );
