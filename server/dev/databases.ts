@@ -1,8 +1,5 @@
 import pg from 'pg';
 
-export const DEVELOPMENT_DATABASE_URL =
-  process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/squelch_dev';
-
 export function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${name}`;

@@ -3,12 +3,8 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import {
-  createDatabaseIfAbsent,
-  DEVELOPMENT_DATABASE_URL,
-  dropDatabase,
-  replaceDatabaseName,
-} from '../dev/databases.js';
+import { createDatabaseIfAbsent, dropDatabase, replaceDatabaseName } from '../dev/databases.js';
+import { readDevelopmentEnvironment } from '../dev/environment.js';
 import { createDatabase, createPool, getOnlyRow } from '../src/db/client.js';
 import { migrateDatabase } from '../src/db/migrateDatabase.js';
 import { sessions } from '../src/db/tables/auth.js';
@@ -20,7 +16,7 @@ import { TestUser } from './TestUser.js';
 /** Creates a migrated database and a media directory, and the variables that point a server at them. */
 export async function createTestEnvironment() {
   const databaseName = `squelch_test_${randomUUID().replaceAll('-', '')}`;
-  const databaseUrl = replaceDatabaseName(DEVELOPMENT_DATABASE_URL, databaseName);
+  const databaseUrl = replaceDatabaseName(readDevelopmentEnvironment().DATABASE_URL, databaseName);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'squelch-media-'));
   const logger = createLogger('silent');
   await createDatabaseIfAbsent(databaseUrl);
