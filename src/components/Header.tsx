@@ -11,6 +11,8 @@ import { Text } from './Text';
 
 export interface HeaderProps {
   title: string;
+  /** Follows the title. */
+  titleAccessory?: ReactNode;
   subtitle?: string;
   /** Shows a dot before the subtitle. */
   statusColor?: ColorName;
@@ -21,6 +23,7 @@ export interface HeaderProps {
 /** The header of a pushed screen. `children` are its actions. */
 export function Header({
   title,
+  titleAccessory,
   subtitle,
   statusColor,
   badge,
@@ -38,18 +41,27 @@ export function Header({
         onPress={() => navigation.goBack()}
       />
       <View style={styles.titles}>
-        <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-          {title}
-        </Text>
+        <View style={styles.line}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+            style={styles.text}
+          >
+            {title}
+          </Text>
+          {titleAccessory}
+        </View>
         {subtitle ? (
-          <View style={styles.subtitleRow}>
+          <View style={styles.line}>
             {badge ?? (statusColor && <StatusDot color={statusColor} />)}
             <Text
               variant="caption"
               color="onSurfaceVariant"
               numberOfLines={1}
               maxFontSizeMultiplier={1.5}
-              style={styles.subtitle}
+              style={styles.text}
             >
               {subtitle}
             </Text>
@@ -66,7 +78,7 @@ export function LargeHeader({ title, children }: PropsWithChildren<{ title: stri
   const styles = useStyles();
   return (
     <View style={[styles.bar, styles.largeBar]}>
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+      <Text role="heading" variant="display">
         {title}
       </Text>
       <View style={styles.actions}>{children}</View>
@@ -90,7 +102,7 @@ const useStyles = makeStyles(({ spacing }) => ({
     rowGap: spacing.sm,
   },
   titles: { flex: 1, paddingLeft: spacing.xs, paddingRight: spacing.sm },
-  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  subtitle: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 }));

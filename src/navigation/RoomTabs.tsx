@@ -7,6 +7,7 @@ import type { ComponentType } from 'react';
 import type { RoomMode } from '../api/generated';
 import { useAppSelector } from '../app/redux';
 import { selectUnreadCount } from '../features/chat/chatSelectors';
+import { selectUserWithWarning } from '../features/encryption/encryptionSelectors';
 import { ROOM_MODES } from '../features/rooms/lib/roomLabels';
 import { useRoom } from '../features/rooms/RoomContext';
 import { CallScreen } from '../screens/room/CallScreen';
@@ -29,6 +30,7 @@ const LIVE_SCREENS: Record<RoomMode, ComponentType> = {
 export function RoomTabs() {
   const room = useRoom();
   const unreadCount = useAppSelector(state => selectUnreadCount(state, room.id));
+  const hasKeyChange = useAppSelector(state => selectUserWithWarning(state, room.id) !== undefined);
   const { tabLabel, icon } = ROOM_MODES[room.mode];
 
   return (
@@ -41,7 +43,7 @@ export function RoomTabs() {
       <Tabs.Screen
         name="Chat"
         component={ChatScreen}
-        options={createTabOptions('Chat', MessageCircle, unreadCount)}
+        options={createTabOptions('Chat', MessageCircle, hasKeyChange ? 'warning' : unreadCount)}
       />
       {room.permissions.includes('useMap') && (
         <Tabs.Screen

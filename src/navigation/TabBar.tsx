@@ -4,10 +4,12 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useContext } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { CountBadge } from '../components/CountBadge';
+import { IconTile } from '../components/IconTile';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { makeStyles, useTheme } from '../theme/theme';
@@ -20,15 +22,32 @@ export const OVERLAY_TAB_BAR_STYLE = {
   bottom: 0,
 } as const;
 
+function describeBadge(badge: number | 'warning'): string {
+  return badge === 'warning' ? 'needs attention' : `${badge} new`;
+}
+
+function TabBadge({ badge }: { badge: BottomTabNavigationOptions['tabBarBadge'] }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.badge}>
+      {typeof badge === 'number' && <CountBadge count={badge} />}
+      {badge === 'warning' && (
+        <IconTile icon={TriangleAlert} tone="warning" size={24} shape="circle" />
+      )}
+    </View>
+  );
+}
+
 export function createTabOptions(
   title: string,
   Glyph: LucideIcon,
-  badgeCount = 0,
+  badge: number | 'warning' = 0,
 ): BottomTabNavigationOptions {
   return {
     title,
     headerShown: false,
-    tabBarBadge: badgeCount,
+    tabBarBadge: badge,
+    tabBarAccessibilityLabel: badge ? `${title}, ${describeBadge(badge)}` : title,
     tabBarIcon: ({ color, size }) => <Glyph color={color} size={size} />,
   };
 }
@@ -58,14 +77,14 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
     >
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
-          const { title, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
+          const { title, tabBarAccessibilityLabel, tabBarIcon, tabBarBadge } =
+            descriptors[route.key]?.options ?? {};
           const isFocused = index === state.index;
-          const badgeCount = Number(tabBarBadge ?? 0);
           return (
             <Touchable
               key={route.key}
               role="tab"
-              aria-label={badgeCount > 0 ? `${title}, ${badgeCount} new` : title}
+              aria-label={tabBarAccessibilityLabel}
               aria-selected={isFocused}
               onPress={() => navigation.navigate(route.name)}
               style={styles.tab}
@@ -76,7 +95,7 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
                   size: 20,
                   color: isFocused ? colors.onPrimary : colors.onSurfaceVariant,
                 })}
-                {!isFocused && <CountBadge count={badgeCount} style={styles.badge} />}
+                {!isFocused && <TabBadge badge={tabBarBadge} />}
               </View>
               <Text
                 variant="micro"

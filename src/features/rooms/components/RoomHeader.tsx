@@ -6,6 +6,7 @@ import { selectIsOffline } from '../../connection/connectionSlice';
 import { RoomRecordingBar } from '../../recordings/components/RoomRecordingBar';
 import { describeAttendance } from '../lib/roomLabels';
 import { useRoom } from '../RoomContext';
+import { EncryptedMark } from './EncryptedMark';
 import { RoomMenu } from './RoomMenu';
 
 /** The header of every room tab. `children` are the tab's own actions. */
@@ -22,6 +23,7 @@ export function RoomHeader({
     <>
       <Header
         title={room.name}
+        titleAccessory={room.encrypted && <EncryptedMark />}
         subtitle={isOffline ? 'Reconnecting…' : (subtitle ?? describeAttendance(room))}
         badge={isOffline ? undefined : badge}
         statusColor={isOffline ? 'warning' : liveColor}

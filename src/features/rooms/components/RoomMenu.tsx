@@ -5,6 +5,7 @@ import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Shield from 'lucide-react-native/icons/shield';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +19,7 @@ import { useRecordingControls } from '../../recordings/useRecordingControls';
 import { useRoom } from '../RoomContext';
 
 export function RoomMenu() {
-  const { id: roomId, name, permissions } = useRoom();
+  const { id: roomId, name, encrypted, permissions } = useRoom();
   const navigation = useMainNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const { waitingMembers, reportCount } = useHostTasks();
@@ -64,7 +65,12 @@ export function RoomMenu() {
               icon: CircleDot,
               onPress: () => void startRecording(),
             },
-          {
+          encrypted && {
+            title: 'Safety numbers',
+            icon: ShieldCheck,
+            onPress: () => navigation.navigate('SafetyNumbers', { roomId }),
+          },
+          !encrypted && {
             title: 'Recordings',
             icon: AudioLines,
             onPress: () => navigation.navigate('Recordings', { roomId }),

@@ -1,10 +1,8 @@
-import Lock from 'lucide-react-native/icons/lock';
 import { View } from 'react-native';
 
 import type { Room } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
 import { Badge } from '../../../components/Badge';
-import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useMainNavigation } from '../../../navigation/types';
@@ -14,6 +12,7 @@ import { selectLatestEntry } from '../../chat/chatSelectors';
 import { RoomActivity } from '../../chat/components/RoomActivity';
 import { describeEntry } from '../../chat/lib/chatLabels';
 import { describeAttendance, ROOM_MODES } from '../lib/roomLabels';
+import { EncryptedMark } from './EncryptedMark';
 import { RoomIcon } from './RoomIcon';
 
 export function RoomRow({ room }: { room: Room }) {
@@ -32,10 +31,10 @@ export function RoomRow({ room }: { room: Room }) {
       <RoomIcon room={room} />
       <View style={styles.texts}>
         <View style={styles.nameRow}>
-          <Text variant="heading" numberOfLines={1} style={styles.name}>
+          <Text variant="heading" numberOfLines={2} style={styles.name}>
             {room.name}
           </Text>
-          {room.encrypted && <Icon icon={Lock} size={14} color="onSurfaceVariant" />}
+          {room.encrypted && <EncryptedMark />}
         </View>
         <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
           {ROOM_MODES[room.mode].label} · {summary}
