@@ -31,8 +31,39 @@ async function captureVariant(page, name: string, variant) {
 
 /** Saves screenshots/<name>-<suffix>.png for each variant; the keyboard's while a field has focus. */
 export async function captureScreen({ page }, name: string) {
+  // A sheet that is resized while it opens ends up off screen.
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
   const hasFocusedField = (await page.locator('input:focus, textarea:focus').count()) > 0;
   for (const variant of hasFocusedField ? [KEYBOARD_VARIANT, ...VARIANTS] : VARIANTS) {
     await captureVariant(page, name, variant);
   }
+}
+
+/** Waits until `text` is on screen, then captures it. */
+export async function captureState(phone, text: string | RegExp, name: string) {
+  await phone.getText(text).first().waitFor();
+  await captureScreen(phone, name);
+}
+
+/**
+ * Captures <name>-loading while the requests to `url` that `startLoading` causes are pending, and
+ * <name>-error after they have failed. Then retries them.
+ */
+export async function captureLoadingAndError(phone, url, name: string, startLoading) {
+  let failRequests;
+  const failure = new Promise(resolve => (failRequests = resolve));
+  await phone.page.route(url, async route => {
+    await failure;
+    await route.fulfill({
+      status: 503,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { error: { code: 'service_unavailable', message: 'The database is unavailable' } },
+    });
+  });
+  await startLoading();
+  await captureScreen(phone, `${name}-loading`);
+  failRequests();
+  await captureState(phone, 'Try again', `${name}-error`);
+  await phone.page.unroute(url);
+  await phone.getButton('Try again').click();
 }

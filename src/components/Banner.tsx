@@ -28,16 +28,18 @@ export function Banner({ icon, message, tone = 'primary', action, style }: Props
       style={[styles.banner, { backgroundColor: colors[background] }, style]}
     >
       <Icon icon={icon} size={18} color={foreground} />
-      <Text variant="caption" color={foreground} style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <Touchable onPress={action.onPress} style={styles.action}>
-          <Text variant="label" color={foreground} style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      <View style={styles.content}>
+        <Text variant="caption" color={foreground} style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="label" color={foreground} style={styles.actionLabel}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -50,11 +52,18 @@ const useStyles = makeStyles(({ radius, spacing }) => ({
     paddingHorizontal: spacing.md,
     borderRadius: radius.lg,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  // The action wraps to its own line when it would leave the message less than its flex basis.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 136, paddingVertical: spacing.md },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
-    maxWidth: '40%',
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -16,7 +16,7 @@ export interface ListRowProps extends AccessibilityProps {
   subtitleColor?: ColorName;
   icon?: LucideIcon;
   leading?: ReactNode;
-  /** The current setting, shown before the chevron. */
+  /** The current setting, shown beside the title, or below it where both do not fit. */
   value?: string;
   /** Replaces the chevron. Pass `null` for neither. */
   trailing?: ReactNode;
@@ -45,20 +45,27 @@ export function ListRow({
       {icon && <IconTile icon={icon} tone={isDestructive ? 'error' : 'primary'} />}
       {leading}
       <View style={styles.texts}>
-        <Text variant="heading" color={isDestructive ? 'error' : 'onSurface'} numberOfLines={2}>
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text
+            variant="heading"
+            color={isDestructive ? 'error' : 'onSurface'}
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {value ? (
+            <Text variant="caption" color="onSurfaceVariant">
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {subtitle ? (
           <Text variant="caption" color={subtitleColor}>
             {subtitle}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text variant="caption" color="onSurfaceVariant">
-          {value}
-        </Text>
-      ) : null}
       {trailing}
       {hasChevron && <Icon icon={ChevronRight} size={18} color="onSurfaceVariant" />}
     </Container>
@@ -74,4 +81,6 @@ const useStyles = makeStyles(({ spacing }) => ({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
 }));

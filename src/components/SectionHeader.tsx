@@ -24,10 +24,12 @@ export function SectionHeader({ title, action }: Props) {
 const useStyles = makeStyles(({ spacing }) => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    gap: spacing.sm,
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.xs,
   },
-  title: { flex: 1 },
-  action: { marginVertical: -spacing.md, marginRight: -spacing.lg },
+  title: { flexGrow: 1, flexShrink: 1 },
+  action: { marginVertical: -spacing.md, marginHorizontal: -spacing.lg },
 }));

@@ -88,5 +88,5 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   },
   handle: { width: 44, height: 5, marginTop: spacing.md, backgroundColor: colors.outline },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
-  titles: { gap: spacing.xs, paddingHorizontal: spacing.xs },
+  titles: { gap: spacing.xs },
 }));

@@ -2,7 +2,7 @@ import { Text as NativeText, type TextProps } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/theme';
-import type { TextVariant } from '../theme/typography';
+import { MAX_FONT_SCALE, REDUCED_MAX_FONT_SCALES, type TextVariant } from '../theme/typography';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -23,7 +23,7 @@ export function Text({
   const { colors, typography } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

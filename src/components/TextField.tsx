@@ -3,6 +3,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { makeStyles, useTheme } from '../theme/theme';
+import { MAX_FONT_SCALE } from '../theme/typography';
 import { countCharacters } from '../utils/text';
 import { Icon } from './Icon';
 import { InlineError } from './InlineError';
@@ -36,6 +37,17 @@ export function TextField({
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCharacters(props.value);
+  const counter = characterLimit !== undefined && (
+    <Text
+      variant="caption"
+      color={characterCount > characterLimit ? 'error' : 'onSurfaceVariant'}
+      align="right"
+      isTabular
+      maxFontSizeMultiplier={1.4}
+    >
+      {characterCount}/{characterLimit}
+    </Text>
+  );
 
   return (
     <View style={styles.container}>
@@ -49,7 +61,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.onSurfaceVariant}
           cursorColor={colors.primary}
           onFocus={event => {
@@ -63,17 +75,10 @@ export function TextField({
           style={[styles.input, props.multiline && styles.multiline]}
           {...props}
         />
-        {characterLimit !== undefined && (
-          <Text
-            variant="caption"
-            color={characterCount > characterLimit ? 'error' : 'onSurfaceVariant'}
-            isTabular
-          >
-            {characterCount}/{characterLimit}
-          </Text>
-        )}
+        {!props.multiline && counter}
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
+      {props.multiline && counter}
       <InlineError message={error} />
     </View>
   );
@@ -98,6 +103,7 @@ const useStyles = makeStyles(({ colors, spacing, typography }) => ({
     flex: 1,
     minWidth: 0,
     minHeight: 50,
+    paddingVertical: spacing.sm,
     fontFamily: typography.body.fontFamily,
     fontSize: typography.body.fontSize,
     color: colors.onSurface,

@@ -19,3 +19,11 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+export const MAX_FONT_SCALE = 2;
+
+/** As in the system's own text styles, large type grows less than body text. */
+export const REDUCED_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1.3,
+  title: 1.7,
+};

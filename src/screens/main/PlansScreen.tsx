@@ -40,7 +40,7 @@ export function PlansScreen({ navigation, route }: MainScreenProps<'Plans'>) {
 
   const introduction = (
     <View style={styles.introduction}>
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+      <Text role="heading" variant="display">
         {prompt.headline}
       </Text>
       <Text color="onSurfaceVariant">{prompt.explanation}</Text>

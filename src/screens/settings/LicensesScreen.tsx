@@ -46,9 +46,7 @@ export function LicensesScreen() {
         title={selectedPackage?.name}
         message={selectedPackage?.license}
       >
-        <Text variant="caption" style={styles.licenseText}>
-          {selectedPackage && getLicenseText(selectedPackage)}
-        </Text>
+        <Text variant="caption">{selectedPackage && getLicenseText(selectedPackage)}</Text>
       </Sheet>
     </Screen>
   );
@@ -56,5 +54,4 @@ export function LicensesScreen() {
 
 const useStyles = makeStyles(({ spacing }) => ({
   list: { padding: spacing.lg, paddingTop: spacing.xs },
-  licenseText: { paddingHorizontal: spacing.xs },
 }));

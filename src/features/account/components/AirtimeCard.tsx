@@ -86,9 +86,10 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    gap: spacing.sm,
   },
   track: { height: 8, borderRadius: radius.pill, backgroundColor: colors.surfaceVariant },
   fill: { height: '100%', borderRadius: radius.pill, backgroundColor: colors.primary },
   exhaustedFill: { backgroundColor: colors.warning },
-  action: { marginVertical: -spacing.md, marginRight: -spacing.lg },
+  action: { marginVertical: -spacing.md, marginHorizontal: -spacing.lg },
 }));

@@ -68,6 +68,6 @@ const useStyles = makeStyles(({ colors, radius, raisedSurface, spacing }) => ({
   selectedCard: { padding: spacing.lg - 1, borderWidth: 2, borderColor: colors.primary },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   name: { flexGrow: 1 },
-  featureRow: { flexDirection: 'row', gap: spacing.sm },
+  featureRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   feature: { flex: 1 },
 }));
