@@ -1,12 +1,16 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Vibration } from 'react-native';
 
+import announcementSound from '../../../assets/sounds/recording.wav';
 import { api } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
+import { selectCallRoom } from '../call/callSelectors';
 import { selectAudibleRoom } from '../live/liveSelectors';
+import { selectIsMediaConnected } from '../live/liveSlice';
 import { toastShown } from '../toast/toastSlice';
 
 const RECORDING_NOTICE = 'The room you’re in is being recorded';
+const ANNOUNCEMENT_DURATION_MS = 3000;
 const SCREENS_WITH_INDICATOR = [
   'Rooms',
   'Live',
@@ -19,6 +23,10 @@ const SCREENS_WITH_INDICATOR = [
 
 function selectIsAudibleRoomRecorded(state: RootState): boolean {
   return Boolean(selectAudibleRoom(state)?.recordingStartedAt);
+}
+
+function selectCallRecordingStart(state: RootState): string | null {
+  return selectCallRoom(state)?.recordingStartedAt ?? null;
 }
 
 export function addRecordingListeners(startListening: StartListening): void {
@@ -38,6 +46,29 @@ export function addRecordingListeners(startListening: StartListening): void {
         dispatch(toastShown(RECORDING_NOTICE));
       } else {
         AccessibilityInfo.announceForAccessibility(RECORDING_NOTICE);
+      }
+    },
+  });
+
+  // A call continues while the phone is locked or in another app, so it is also announced aloud.
+  startListening({
+    predicate: matchChange(selectCallRecordingStart),
+    async effect(_action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      if (!selectCallRecordingStart(listenerApi.getState())) {
+        return;
+      }
+      // Until the call's audio session is active, an iPhone's silent switch mutes the sound.
+      if (!selectIsMediaConnected(listenerApi.getState())) {
+        await listenerApi.condition((_nextAction, state) => selectIsMediaConnected(state));
+      }
+      Vibration.vibrate();
+      const sound = await listenerApi.extra.services.soundPlayer.loadSound(announcementSound);
+      try {
+        sound.play();
+        await listenerApi.delay(ANNOUNCEMENT_DURATION_MS);
+      } finally {
+        sound.release();
       }
     },
   });
