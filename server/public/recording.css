@@ -47,3 +47,27 @@ audio {
   font-weight: 800;
   text-decoration: none;
 }
+
+.languages {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.5rem;
+}
+
+.languages a {
+  padding: 0.65rem 1.1rem;
+  border: 1px solid var(--outline);
+  border-radius: 999px;
+  background: var(--surface);
+  color: var(--on-surface-variant);
+  font-size: 0.9rem;
+  font-weight: 800;
+  text-decoration: none;
+  text-transform: capitalize;
+}
+
+.languages a[aria-current='true'] {
+  border-color: var(--primary);
+  background: var(--primary-container);
+  color: var(--primary);
+}

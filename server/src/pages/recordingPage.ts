@@ -7,7 +7,7 @@ import { getPublicKeyPem, PUBLIC_KEY_PATH } from '../services/recordings/exporti
 import { getAudioPath } from '../services/recordings/recordingFiles.js';
 import { getRecordingKey, loadRecordingTexts } from '../services/recordings/recordingViews.js';
 import { resolveShareToken } from '../services/recordings/sharing.js';
-import { formatOffset, toReadableTexts } from '../services/recordings/textViews.js';
+import { listTranslatedLanguages, toReadableTexts } from '../services/recordings/textViews.js';
 import { sendPage } from './sendPage.js';
 
 /** Admits 500 people who play a link at once from one network, with their range requests. */
@@ -39,11 +39,16 @@ export function createRecordingPageRouter(context: ServerContext): Router {
       return;
     }
     const { recording, roomName } = shared;
+    const texts = await loadRecordingTexts(context.db, recording);
+    const languages = listTranslatedLanguages(texts);
+    const language = languages.find(({ code }) => code === request.query.language)?.code;
     sendPage(response, 'recording', {
-      ...toReadableTexts(await loadRecordingTexts(context.db, recording)),
+      ...toReadableTexts(texts, language),
+      languages,
+      language,
+      seekUrlPrefix: language ? `?language=${language}&t=` : '?t=',
       title: roomName,
       date: dateFormat.format(recording.createdAt),
-      duration: formatOffset(recording.durationSec),
       waveform: recording.waveform,
       audioUrl: `/listen/${recording.shareToken}/audio.m4a`,
       startSec: startSecSchema.parse(request.query.t),

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import supertest from 'supertest';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 
-import { createPremiumRoom, createRecording } from '../../../test/recordings.js';
+import { createPremiumRoom, createRecording, waitForRecording } from '../../../test/recordings.js';
 import { startAiServer } from '../../../test/startAiServer.js';
 import { startTestServer } from '../../../test/startTestServer.js';
 import { hashSha256 } from '../../lib/hash.js';
@@ -63,6 +63,21 @@ describe('share links', () => {
     expect(text).toContain('&quot;&gt;&lt;b&gt;Crew&lt;/b&gt;');
     expect(text).toContain('Gate &lt;i&gt;C&lt;/i&gt;');
     expect(text).not.toMatch(/<[bi]>/);
+  });
+
+  it('shows a translation that a member has requested', async () => {
+    await member.put(`${path}/translations/es`).expect(204);
+    await waitForRecording(member, path, ({ translations }) => translations.es.state === 'ready');
+
+    const { text } = await visitor.get(await issueLink()).query({ language: 'es' });
+
+    expect(text).toContain('Stand-in translation (es): Gate');
+  });
+
+  it('shows the original for a language without a translation', async () => {
+    const { text } = await visitor.get(await issueLink()).query({ language: 'constructor' });
+
+    expect(text).toContain('>Gate &lt;i&gt;C');
   });
 
   it('hides the link from a member who cannot issue one', async () => {

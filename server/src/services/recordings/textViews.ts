@@ -7,16 +7,31 @@ export function formatOffset(offsetSec: number): string {
   return clockTime.replace(/^(00:)?0?/, '');
 }
 
+/** Lists the languages whose translation is ready, each with its name in that language. */
+export function listTranslatedLanguages({ translations }: RecordingTexts) {
+  return Object.entries(translations)
+    .filter(([, translation]) => translation.state === 'ready')
+    .map(([code]) => ({ code, name: new Intl.DisplayNames(code, { type: 'language' }).of(code) }));
+}
+
 /** The texts of a recording as the public page and the export show them. */
-export function toReadableTexts({ summary, chapters, transcript, speakers }: RecordingTexts) {
+export function toReadableTexts(
+  { summary, chapters, transcript, speakers, translations }: RecordingTexts,
+  language?: string,
+) {
+  const translation = language ? translations[language] : undefined;
   return {
-    summary,
-    chapters: chapters.map(chapter => ({ ...chapter, time: formatOffset(chapter.startSec) })),
-    transcript: transcript.map(({ startSec, speakerId, text }) => ({
+    summary: translation?.summary ?? summary,
+    chapters: chapters.map(({ startSec, title }, index) => ({
+      startSec,
+      time: formatOffset(startSec),
+      title: translation?.chapterTitles[index] ?? title,
+    })),
+    transcript: transcript.map(({ startSec, speakerId, text }, index) => ({
       startSec,
       time: formatOffset(startSec),
       speakerName: getSpeakerName(speakers, speakerId),
-      text,
+      text: translation?.transcriptTexts[index] ?? text,
     })),
   };
 }
