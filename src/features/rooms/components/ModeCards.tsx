@@ -1,6 +1,7 @@
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-import type { Room, RoomMode } from '../../../api/generated';
+import type { Room, RoomMode, TierLimits } from '../../../api/generated';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -12,6 +13,13 @@ import { useToast } from '../../toast/useToast';
 import { ROOM_MODES } from '../lib/roomLabels';
 
 const MODES: RoomMode[] = ['walkie', 'podium', 'conference'];
+
+type PaidMode = Exclude<RoomMode, 'walkie'>;
+
+function isModeIncluded(limits: TierLimits, mode: PaidMode): boolean {
+  const capacities = { podium: limits.maxListeners, conference: limits.maxConferenceParticipants };
+  return capacities[mode] > 0;
+}
 
 interface Props {
   /** The room being edited, whose owner's plan decides the available modes. */
@@ -26,14 +34,23 @@ export function ModeCards({ room, value, onChange }: Props) {
   const user = useCurrentUser();
   const { showMessage } = useToast();
   const limits = room?.limits ?? user.limits;
-  const capacities = { podium: limits.maxListeners, conference: limits.maxConferenceParticipants };
+  const requestedMode = useRef<PaidMode>(undefined);
+
+  // Completes the choice that led to Plans, once a purchase has made it available.
+  useEffect(() => {
+    if (requestedMode.current && isModeIncluded(limits, requestedMode.current)) {
+      onChange(requestedMode.current);
+      requestedMode.current = undefined;
+    }
+  }, [limits, onChange]);
 
   function selectMode(mode: RoomMode) {
-    if (mode === 'walkie' || mode === room?.mode || capacities[mode] > 0) {
+    if (mode === 'walkie' || mode === room?.mode || isModeIncluded(limits, mode)) {
       onChange(mode);
     } else if (room && room.ownerId !== user.id) {
       showMessage(`The host’s plan doesn’t include ${ROOM_MODES[mode].label} rooms.`);
     } else {
+      requestedMode.current = mode;
       navigation.navigate('Plans', { reason: mode });
     }
   }
