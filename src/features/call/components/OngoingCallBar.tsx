@@ -65,10 +65,10 @@ function CallBar({ room }: { room: Room }) {
         }
         style={styles.status}
       >
-        <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {statusLabel}
         </Text>
-        <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text variant="micro" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
           Return to {room.name}
         </Text>
       </Touchable>

@@ -76,7 +76,7 @@ export function SharedScreen({
   const styles = useStyles();
   const isOwn = useAppSelector(state => state.account.user?.id === sharer.id);
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, !isOwn && styles.letterbox, style]}>
       {isOwn ? <OwnScreenNotice /> : <RemoteScreen key={sharer.id} sharer={sharer} />}
     </View>
   );
@@ -84,6 +84,7 @@ export function SharedScreen({
 
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   frame: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.surface },
+  letterbox: { backgroundColor: colors.surfaceVariant },
   screen: { flex: 1 },
   stopButton: { marginTop: spacing.sm },
   notice: {

@@ -39,5 +39,6 @@ export function CallControls({ isVertical }: { isVertical: boolean }) {
 const useStyles = makeStyles(({ spacing }) => ({
   controls: { justifyContent: 'space-evenly' },
   row: { flexDirection: 'row', paddingTop: spacing.md, paddingBottom: spacing.sm },
-  column: { paddingRight: spacing.md },
+  // A short phone in landscape needs a second column while the recording bar is shown.
+  column: { flexWrap: 'wrap', columnGap: spacing.sm, paddingRight: spacing.md },
 }));

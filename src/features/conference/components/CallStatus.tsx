@@ -25,7 +25,7 @@ export function CallStatus() {
     <View role="status" aria-live="polite" style={styles.bounds}>
       {message && (
         <View style={styles.pill}>
-          <Text variant="label" color="warning" align="center">
+          <Text variant="label" color="warning" align="center" maxFontSizeMultiplier={1.4}>
             {message}
           </Text>
         </View>

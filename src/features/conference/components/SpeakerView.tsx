@@ -23,6 +23,8 @@ import { TileLabel } from './TileLabel';
 
 const THUMBNAIL_SIZE = { width: 98, height: 104 };
 const INSET_SIZE = { width: 104, height: 148 };
+const COMPACT_INSET_SIZE = { width: 72, height: 96 };
+const MIN_REGULAR_STAGE_SIDE = 420;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 10 };
 
 interface Props {
@@ -54,6 +56,7 @@ export function SpeakerView({ isLandscape, onSelect }: Props) {
   const thumbnails =
     remoteSharer && isScreenEnlarged ? [] : tiles.filter(tile => tile !== stageTile);
   const hasOwnInset = stageTile?.isOwn === false && thumbnails.length === 1;
+  const isStageCompact = Math.max(stageSize.width, stageSize.height) < MIN_REGULAR_STAGE_SIDE;
 
   const screenRequests: VideoRequest[] = remoteSharer
     ? [{ senderId: remoteSharer.id, kind: 'screen', maxLayer: 0 }]
@@ -97,7 +100,7 @@ export function SpeakerView({ isLandscape, onSelect }: Props) {
         {hasOwnInset && (
           <ParticipantTile
             tile={ownTile}
-            size={INSET_SIZE}
+            size={isStageCompact ? COMPACT_INSET_SIZE : INSET_SIZE}
             onSelect={onSelect}
             isOverlay
             style={styles.inset}
