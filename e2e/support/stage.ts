@@ -9,7 +9,7 @@ export async function pickFile(phone, buttonName: string, file) {
 }
 
 export function pickPdf(phone, buffer: Buffer) {
-  return pickFile(phone, 'Present a document', {
+  return pickFile(phone, 'Add a PDF', {
     name: 'Crowd plan.pdf',
     mimeType: 'application/pdf',
     buffer,

@@ -147,7 +147,7 @@ test('a host plays, translates, exports and deletes a recording', async ({ openP
   });
 
   await test.step('a language translates the transcript', async () => {
-    await phone.getButton('Language, Original').click();
+    await phone.getButton('Translate').click();
     await phone.getText('Spanish · Español').click();
     await expect(phone.getText('Stand-in translation (es): 800 Hz for 1 s')).toBeVisible();
   });

@@ -1,6 +1,6 @@
 import { api, type Poll, type PollPage } from '../../api/generated';
-import { CURSOR_PAGINATION } from '../../api/pagination';
-import type { AppThunk } from '../../app/redux';
+import { CURSOR_PAGINATION, listItems } from '../../api/pagination';
+import type { AppThunk, RootState } from '../../app/redux';
 import { getServerTimeMs } from '../connection/serverTime';
 import { type Pages, updateItem } from '../engage/lib/pages';
 import { type PollFormValues, toNewPoll } from './lib/pollForm';
@@ -19,6 +19,12 @@ const pollsApi = api.injectEndpoints({
 });
 
 export const { usePollsInfiniteQuery } = pollsApi;
+
+/** `undefined` unless a screen has loaded the room's polls. */
+export function selectCachedPolls(state: RootState, roomId: string): Poll[] | undefined {
+  const { data } = pollsApi.endpoints.polls.select(roomId)(state);
+  return data && listItems(data);
+}
 
 /** Waits for a running request first, because its older response would undo `update`. */
 export function updateCachedPolls(

@@ -5,8 +5,10 @@ import { testRoom, testUser } from '../../../test/fixtures';
 import { api } from '../../api/generated';
 import { selectDocument } from '../documents/documentSlice';
 import { drawSegment } from '../documents/inkThunks';
-import { listeningStarted, listeningStopped } from '../live/liveSlice';
+import { listeningStarted, listeningStopped, mediaConnected } from '../live/liveSlice';
 import { roomsLoaded } from '../rooms/roomsSlice';
+import { recordOnStartSwitched } from './stageSlice';
+import { startBroadcast } from './stageThunks';
 
 const roomId = testRoom.id;
 const page = { roomId, documentId: 'document-1', pageIndex: 0 };
@@ -124,6 +126,53 @@ describe('splash music', () => {
     await jest.advanceTimersByTimeAsync(4200);
 
     expect(sound.release).toHaveBeenCalled();
+  });
+});
+
+describe('the recording announcement', () => {
+  const recordingStartedAt = '2027-01-02T09:00:00.000Z';
+
+  it('plays when a recording starts', async () => {
+    const { receiveEvent, sound, store } = await enterBroadcast();
+    store.dispatch(mediaConnected());
+
+    await receiveEvent({ type: 'recording.toggled', recordingStartedAt });
+
+    expect(sound.play).toHaveBeenCalledTimes(1);
+  });
+
+  it("waits until a late joiner's audio is connected", async () => {
+    const { sound, store } = await enterBroadcast({ recordingStartedAt });
+    expect(sound.play).not.toHaveBeenCalled();
+
+    store.dispatch(mediaConnected());
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(sound.play).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a host', () => {
+  it.each([
+    [true, 1],
+    [false, 0],
+  ])('with recordsOnStart %s starts %i recordings by going live', async (isOn, expectedCount) => {
+    const { countRequests, realtime, store } = await enterBroadcast({ state: 'idle' });
+    jest.spyOn(realtime, 'request').mockResolvedValue();
+    store.dispatch(recordOnStartSwitched(isOn));
+
+    void store.dispatch(startBroadcast(roomId));
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(countRequests(`/rooms/${roomId}/recordings`)).toBe(expectedCount);
+  });
+
+  it('is told of the first raised hand', async () => {
+    const { receiveEvent, store } = await enterBroadcast({ permissions: ['view', 'moderate'] });
+
+    await receiveEvent({ type: 'hand.queue', totalCount: 1, users: [{ displayName: 'Sam' }] });
+
+    expect(store.getState().toast.message).toBe('Sam raised a hand');
   });
 });
 

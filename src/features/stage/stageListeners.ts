@@ -59,6 +59,17 @@ export function addStageListeners(startListening: StartListening): void {
     },
   });
 
+  // The queue is out of view in full screen, on other tabs and below a document on a small phone.
+  startListening({
+    predicate: matchChange(state => state.stage.handCount > 0),
+    effect(_action, { dispatch, getState }) {
+      const [firstUser] = getState().stage.handUsers;
+      if (firstUser && selectStageRoom(getState())?.permissions.includes('moderate')) {
+        dispatch(toastShown(`${firstUser.displayName} raised a hand`));
+      }
+    },
+  });
+
   addDocumentListeners(startListening);
   addSplashListeners(startListening);
 }

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Profile } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
@@ -12,6 +12,8 @@ interface StageState {
   handCount: number;
   /** The front of the queue of raised hands. */
   handUsers: Profile[];
+  /** Going live from this phone also starts a recording. */
+  recordsOnStart: boolean;
 }
 
 const initialState: StageState = {
@@ -20,12 +22,17 @@ const initialState: StageState = {
   isHandRaised: false,
   handCount: 0,
   handUsers: [],
+  recordsOnStart: false,
 };
 
 export const stageSlice = createSlice({
   name: 'stage',
   initialState,
-  reducers: {},
+  reducers: {
+    recordOnStartSwitched(state, action: PayloadAction<boolean>) {
+      state.recordsOnStart = action.payload;
+    },
+  },
   extraReducers: builder => {
     builder
       .addCase(stageRoomChanged, (_state, { payload: roomId }) => ({ ...initialState, roomId }))
@@ -51,3 +58,5 @@ export const stageSlice = createSlice({
       });
   },
 });
+
+export const { recordOnStartSwitched } = stageSlice.actions;

@@ -29,6 +29,7 @@ export function TalkScreen() {
   const action = useChannelAction();
   const isLandscape = width > height;
   const isCompact = height < MIN_REGULAR_HEIGHT;
+  const memberStrip = <MemberStrip roomId={room.id} isCompact={isCompact} />;
 
   useEffect(() => {
     dispatch(roomOpened(room.id));
@@ -47,14 +48,12 @@ export function TalkScreen() {
         <View style={isLandscape && styles.landscapeStatus}>
           <View style={styles.status}>
             <View style={styles.members}>
-              {isCompact && action ? (
-                <Button {...action} variant="tonal" size="compact" />
-              ) : (
-                <MemberStrip roomId={room.id} isCompact={isCompact} />
-              )}
+              {!isCompact && memberStrip}
+              {isCompact && action && <Button {...action} variant="tonal" size="compact" />}
+              {isCompact && !action && <OpenPollCard fallback={memberStrip} />}
             </View>
             <ChannelCard roomId={room.id} isCompact={isCompact} />
-            <OpenPollCard />
+            {!isCompact && <OpenPollCard />}
           </View>
           {!isCompact && (
             <View style={styles.action}>

@@ -5,9 +5,11 @@ import { useState } from 'react';
 
 import { useDependencies } from '../../../app/dependencies';
 import { useAppSelector } from '../../../app/redux';
+import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet } from '../../../components/MenuSheet';
 import type { LocalFile } from '../../../platform/files';
+import { makeStyles } from '../../../theme/theme';
 import { useRoom } from '../../rooms/RoomContext';
 import { useRequest } from '../../stage/useRequest';
 import { useToast } from '../../toast/useToast';
@@ -16,7 +18,8 @@ import { PresentDocumentSheet } from './PresentDocumentSheet';
 
 /** Picks a PDF to present. While one is on the stage, it offers to replace or remove it. */
 export function DocumentButton({ size }: { size: number }) {
-  const { id: roomId } = useRoom();
+  const styles = useStyles();
+  const { id: roomId, state: roomState } = useRoom();
   const { fileUi } = useDependencies().services;
   const { showError } = useToast();
   const sendRequest = useRequest();
@@ -33,13 +36,23 @@ export function DocumentButton({ size }: { size: number }) {
 
   return (
     <>
-      <IconButton
-        icon={documentId ? FileText : FileUp}
-        label={documentId ? 'Document options' : 'Present a document'}
-        variant={documentId ? 'inverse' : 'secondary'}
-        size={size}
-        onPress={documentId ? () => setIsMenuOpen(true) : pickDocument}
-      />
+      {roomState !== 'live' && !documentId ? (
+        <Button
+          label="Add a PDF"
+          icon={FileUp}
+          variant="secondary"
+          style={styles.labelledButton}
+          onPress={pickDocument}
+        />
+      ) : (
+        <IconButton
+          icon={documentId ? FileText : FileUp}
+          label={documentId ? 'Document options' : 'Add a PDF'}
+          variant={documentId ? 'inverse' : 'secondary'}
+          size={size}
+          onPress={documentId ? () => setIsMenuOpen(true) : pickDocument}
+        />
+      )}
       <MenuSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
@@ -61,3 +74,7 @@ export function DocumentButton({ size }: { size: number }) {
     </>
   );
 }
+
+const useStyles = makeStyles(({ spacing }) => ({
+  labelledButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
+}));

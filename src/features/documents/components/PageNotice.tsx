@@ -26,6 +26,7 @@ export function PageNotice({
         color={isError ? 'onSurface' : 'onSurfaceVariant'}
         align="center"
         isTabular
+        maxFontSizeMultiplier={1.4}
       >
         {message}
       </Text>

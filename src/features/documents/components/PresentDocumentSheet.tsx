@@ -79,9 +79,15 @@ function DocumentPreview({ file, onDone }: { file: LocalFile; onDone: () => void
 
 /** Opens a picked file on this phone first, so that the audience never gets one that cannot be shown. */
 export function PresentDocumentSheet({ file, onClose }: { file: LocalFile; onClose: () => void }) {
+  const isLive = useRoom().state === 'live';
   const [isOpen, setIsOpen] = useState(true);
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title="Present a document">
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="Present a document"
+      message={isLive ? undefined : 'Listeners see it once the broadcast is live.'}
+    >
       <DocumentPreview file={file} onDone={() => setIsOpen(false)} />
     </Sheet>
   );

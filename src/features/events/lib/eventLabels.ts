@@ -29,12 +29,20 @@ function formatDay(timestamp: string, nowMs: number): string {
   );
 }
 
+/** With large text, a line then breaks between two times and not before "PM". */
+function formatUnbreakableTime(timestamp: string): string {
+  return formatTime(timestamp).replaceAll(' ', '\u00a0');
+}
+
+export function formatDayAndTime(timestamp: string, nowMs: number): string {
+  return `${formatDay(timestamp, nowMs)}, ${formatUnbreakableTime(timestamp)}`;
+}
+
 /** Formats as two lines, in the phone's time zone and locale. */
 export function formatEventTime({ startsAt, endsAt }: ScheduledEvent, nowMs: number): string {
-  const startDay = formatDay(startsAt, nowMs);
   return isSameDay(startsAt, endsAt)
-    ? `${startDay}\n${formatTime(startsAt)} – ${formatTime(endsAt)}`
-    : `${startDay}, ${formatTime(startsAt)} –\n${formatDay(endsAt, nowMs)}, ${formatTime(endsAt)}`;
+    ? `${formatDay(startsAt, nowMs)}\n${formatUnbreakableTime(startsAt)} – ${formatUnbreakableTime(endsAt)}`
+    : `${formatDayAndTime(startsAt, nowMs)} –\n${formatDayAndTime(endsAt, nowMs)}`;
 }
 
 export function describeRsvps({ rsvpCounts }: ScheduledEvent): string {

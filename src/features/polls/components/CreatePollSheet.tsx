@@ -80,6 +80,8 @@ export function CreatePollSheet({ isOpen, onClose }: SheetProps) {
         rules={{ validate: createTextValidator('Write a question.', pollQuestionMaxLength) }}
         label="Question"
         placeholder="What do you want to ask?"
+        multiline
+        submitBehavior="blurAndSubmit"
       />
       <PollOptionFields form={form} />
       <SectionHeader title="Time limit" />

@@ -38,13 +38,13 @@ function LeaderboardRow({ entry, quizCount }: { entry: LeaderboardEntry; quizCou
         {entry.rank === 1 && entry.score > 0 ? (
           <Icon icon={Trophy} color="warning" />
         ) : (
-          <Text variant="bodyStrong" color="onSurfaceVariant" isTabular>
+          <Text variant="bodyStrong" color="onSurfaceVariant" isTabular maxFontSizeMultiplier={1.4}>
             {entry.rank}
           </Text>
         )}
       </View>
       <Avatar profile={entry.user} size={36} />
-      <Text variant="heading" numberOfLines={1} style={styles.name}>
+      <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.name}>
         {name}
       </Text>
       <Text variant="caption" color="onSurfaceVariant" isTabular maxFontSizeMultiplier={1.3}>

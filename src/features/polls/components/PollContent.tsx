@@ -11,19 +11,22 @@ import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { formatCount } from '../../../utils/format';
 import { useCurrentUser } from '../../account/useCurrentUser';
+import { describeQuizResult } from '../lib/pollLabels';
 import { isQuizCreator } from '../lib/pollRules';
 import { castVote } from '../pollsApi';
 import { PollCountdown } from './PollCountdown';
 import { PollOption } from './PollOption';
+import { RevealAnswerButton } from './RevealAnswerButton';
 
-function describeQuizState({ isClosed, ownOptionIndex, correctIndex }: Poll): string {
+function describeQuizState(quiz: Poll): string {
+  const { isClosed, ownOptionIndex } = quiz;
   if (ownOptionIndex === null) {
     return isClosed ? 'You didn’t answer this one.' : 'Your first answer is final.';
   }
   if (!isClosed) {
     return 'Your answer is locked in.';
   }
-  return ownOptionIndex === correctIndex ? 'You got it right.' : 'Not this time.';
+  return describeQuizResult(quiz, ownOptionIndex);
 }
 
 export function PollContent({ poll, menu }: { poll: Poll; menu?: ReactNode }) {
@@ -80,6 +83,7 @@ export function PollContent({ poll, menu }: { poll: Poll; menu?: ReactNode }) {
       </View>
       <InlineError message={errorMessage} />
       <PollFooter poll={poll} isOwnQuiz={isOwnQuiz} />
+      {isOwnQuiz && !poll.isClosed && <RevealAnswerButton quiz={poll} />}
     </>
   );
 }

@@ -1,10 +1,12 @@
+import type { TextProps } from 'react-native';
+
 import { Text } from '../../../components/Text';
 import { useServerTime } from '../../connection/useServerTime';
 import { formatCountdown } from '../lib/pollLabels';
 
 const WARNING_THRESHOLD_MS = 10_000;
 
-export function PollCountdown({ closesAt }: { closesAt: string }) {
+export function PollCountdown({ closesAt, ...props }: { closesAt: string } & TextProps) {
   const remainingMs = Date.parse(closesAt) - useServerTime(500);
   return (
     <Text
@@ -12,6 +14,7 @@ export function PollCountdown({ closesAt }: { closesAt: string }) {
       variant="caption"
       color={remainingMs <= WARNING_THRESHOLD_MS ? 'warning' : 'onSurfaceVariant'}
       isTabular
+      {...props}
     >
       {formatCountdown(remainingMs)}
     </Text>

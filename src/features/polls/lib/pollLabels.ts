@@ -1,3 +1,4 @@
+import type { SharedPoll } from '../../../api/generated';
 import { formatCount, formatDuration } from '../../../utils/format';
 
 export function formatCountdown(remainingMs: number): string {
@@ -13,6 +14,10 @@ export function formatCountdown(remainingMs: number): string {
   }
   const hours = Math.round(seconds / 3600);
   return `Closes in ${hours < 48 ? `${hours} h` : formatCount(Math.round(hours / 24), 'day')}`;
+}
+
+export function describeQuizResult(quiz: SharedPoll, ownOptionIndex: number): string {
+  return ownOptionIndex === quiz.correctIndex ? 'You got it right.' : 'Not this time.';
 }
 
 export function formatAnswerTime(durationMs: number): string {

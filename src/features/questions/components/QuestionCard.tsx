@@ -31,10 +31,21 @@ export const QuestionCard = memo(function QuestionCard({ question, nowMs }: Prop
         </Text>
         <View style={styles.byline}>
           <Avatar profile={question.author} size={22} />
-          <Text variant="label" color="onSurfaceVariant" numberOfLines={1} style={styles.author}>
+          <Text
+            variant="label"
+            color="onSurfaceVariant"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.author}
+          >
             {isOwnQuestion ? 'You' : question.author.displayName}
           </Text>
-          <Text variant="caption" color="onSurfaceVariant" style={styles.age}>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={1.4}
+            style={styles.age}
+          >
             {formatAge(nowMs - Date.parse(question.createdAt))}
           </Text>
           <QuestionMenu question={question} />

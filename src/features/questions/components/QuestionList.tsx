@@ -2,30 +2,19 @@ import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-ques
 import { useState } from 'react';
 
 import type { QuestionSort } from '../../../api/generated';
-import { listItems } from '../../../api/pagination';
-import { useAppSelector } from '../../../app/redux';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
-import { selectBlockedUserIds } from '../../blocks/blocksSlice';
 import { useServerTime } from '../../connection/useServerTime';
 import { FilterChips } from '../../engage/components/FilterChips';
-import { useRoom } from '../../rooms/RoomContext';
-import { SORT_OPTIONS, sortQuestions } from '../lib/sortQuestions';
-import { useQuestionsInfiniteQuery } from '../questionsApi';
+import { SORT_OPTIONS } from '../lib/sortQuestions';
+import { useQuestions } from '../useQuestions';
 import { QuestionCard } from './QuestionCard';
 
 export function QuestionList({ onCreate }: { onCreate?: () => void }) {
   const [sort, setSort] = useState<QuestionSort>('votes');
-  const query = useQuestionsInfiniteQuery(
-    { roomId: useRoom().id, sort },
-    { refetchOnMountOrArgChange: true },
-  );
+  const { query, questions } = useQuestions(sort);
   const nowMs = useServerTime(30_000);
-  const blockedUserIds = useAppSelector(selectBlockedUserIds);
-  const questions = sortQuestions(listItems(query.currentData), sort).filter(
-    question => !blockedUserIds.has(question.authorId),
-  );
   const isEmpty = query.currentData !== undefined && questions.length === 0;
 
   return (

@@ -27,13 +27,13 @@ export function LanguagePicker({ language, state, onSelect }: Props) {
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const problem = useAiProblem(state, 'The translation failed.', () => onSelect(language));
-  const label = language ? LANGUAGE_NAMES[language][0] : 'Original';
+  const label = language ? LANGUAGE_NAMES[language][0] : 'Translate';
 
   return (
     <View>
       <View style={styles.row}>
         <Touchable
-          aria-label={`Language, ${label}`}
+          aria-label={language ? `Language, ${label}` : label}
           onPress={() => setIsOpen(true)}
           style={styles.target}
         >

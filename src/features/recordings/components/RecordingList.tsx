@@ -1,49 +1,16 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import Lock from 'lucide-react-native/icons/lock';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import type { RecordingListItem } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { IconTile } from '../../../components/IconTile';
-import { ListRow } from '../../../components/ListRow';
 import { PagedList } from '../../../components/PagedList';
-import { useMainNavigation } from '../../../navigation/types';
-import { formatTime } from '../../../utils/format';
-import { formatDay } from '../../chat/lib/chatLabels';
 import { OfflineBanner } from '../../connection/OfflineBanner';
 import { useServerTime } from '../../connection/useServerTime';
 import { useRoom } from '../../rooms/RoomContext';
-import { formatLength } from '../lib/recordingLabels';
 import { useRecordingsInfiniteQuery } from '../recordingsApi';
 import { useRecordingControls } from '../useRecordingControls';
-
-const STATE_APPEARANCES = {
-  recording: { icon: CircleDot, tone: 'error', label: 'Recording now' },
-  processing: { icon: Hourglass, tone: 'warning', label: 'Processing' },
-  ready: { icon: AudioLines, tone: 'primary', label: undefined },
-  failed: { icon: TriangleAlert, tone: 'error', label: 'Couldn’t be processed' },
-} as const;
-
-function RecordingRow({ recording, nowMs }: { recording: RecordingListItem; nowMs: number }) {
-  const navigation = useMainNavigation();
-  const { id: recordingId, roomId, state, createdAt, durationSec } = recording;
-  const { icon, tone, label } = STATE_APPEARANCES[state];
-
-  return (
-    <ListRow
-      leading={<IconTile icon={icon} tone={tone} size={44} shape="circle" />}
-      title={`${formatDay(createdAt, nowMs)}, ${formatTime(createdAt)}`}
-      subtitle={[label, state !== 'recording' && formatLength(durationSec)]
-        .filter(Boolean)
-        .join(' · ')}
-      subtitleColor={label ? tone : undefined}
-      onPress={() => navigation.navigate('Recording', { roomId, recordingId })}
-    />
-  );
-}
+import { RecordingRow } from './RecordingRow';
 
 export function RecordingList() {
   const room = useRoom();

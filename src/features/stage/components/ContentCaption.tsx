@@ -15,10 +15,22 @@ export function ContentCaption({ title, detail }: { title: string; detail: strin
 
   return (
     <View style={styles.row}>
-      <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.title}>
+      <Text
+        variant="caption"
+        color="onSurfaceVariant"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={styles.title}
+      >
         {title}
       </Text>
-      <Text variant="caption" color="onSurfaceVariant" aria-live="polite" style={styles.detail}>
+      <Text
+        variant="caption"
+        color="onSurfaceVariant"
+        aria-live="polite"
+        maxFontSizeMultiplier={1.4}
+        style={styles.detail}
+      >
         {`· ${detail}`}
       </Text>
       <IconButton

@@ -7,8 +7,8 @@ import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { ListCard } from '../../../components/ListCard';
-import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
+import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { formatCount } from '../../../utils/format';
 import { useModeration } from '../../moderation/useModeration';
@@ -41,28 +41,32 @@ export function HandQueueCard() {
       />
       <ListCard>
         {handUsers.slice(0, isExpanded ? undefined : COLLAPSED_ROW_COUNT).map(user => (
-          <ListRow
-            key={user.id}
-            title={user.displayName}
-            leading={<Avatar profile={user} size={36} />}
-            trailing={
-              <View style={styles.actions}>
-                <Button
-                  label="Invite"
-                  aria-label={`Invite ${user.displayName} to the stage`}
-                  variant="tonal"
-                  size="compact"
-                  onPress={() => moderateMember('role', user, 'presenter')}
-                />
-                <IconButton
-                  icon={X}
-                  label={`Lower ${user.displayName}’s hand`}
-                  variant="plain"
-                  onPress={() => sendRequest({ type: 'hand.lower', roomId, targetId: user.id })}
-                />
-              </View>
-            }
-          />
+          <View key={user.id} style={styles.row}>
+            <Avatar profile={user} size={36} />
+            <Text
+              variant="heading"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+              style={styles.name}
+            >
+              {user.displayName}
+            </Text>
+            <View style={styles.actions}>
+              <Button
+                label="Invite"
+                aria-label={`Invite ${user.displayName} to the stage`}
+                variant="tonal"
+                size="compact"
+                onPress={() => moderateMember('role', user, 'presenter')}
+              />
+              <IconButton
+                icon={X}
+                label={`Lower ${user.displayName}’s hand`}
+                variant="plain"
+                onPress={() => sendRequest({ type: 'hand.lower', roomId, targetId: user.id })}
+              />
+            </View>
+          </View>
         ))}
       </ListCard>
     </>
@@ -70,5 +74,7 @@ export function HandQueueCard() {
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  actions: { flexDirection: 'row', marginRight: -spacing.sm, marginVertical: -spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 6 },
+  name: { flex: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.sm },
 }));

@@ -1,13 +1,18 @@
 import Hand from 'lucide-react-native/icons/hand';
 import MessageCircleQuestion from 'lucide-react-native/icons/message-circle-question-mark';
+import Power from 'lucide-react-native/icons/power';
+import { useState } from 'react';
 import { View } from 'react-native';
 
-import { useAppSelector } from '../../../app/redux';
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
-import { useMainNavigation } from '../../../navigation/types';
 import { makeStyles } from '../../../theme/theme';
 import { formatCount } from '../../../utils/format';
+import { CALL_BUTTON_SIZE } from '../../call/components/CallToggle';
+import { listeningStopped } from '../../live/liveSlice';
+import { AskQuestionSheet } from '../../questions/components/AskQuestionSheet';
 import { useRoom } from '../../rooms/RoomContext';
 import { selectHandPosition } from '../stageSelectors';
 import { useRequest } from '../useRequest';
@@ -23,11 +28,12 @@ function describePosition(position: number): string {
 
 export function ListenerControls() {
   const styles = useStyles();
-  const navigation = useMainNavigation();
+  const dispatch = useAppDispatch();
   const sendRequest = useRequest();
   const { id: roomId, state: roomState } = useRoom();
   const isHandRaised = useAppSelector(state => state.stage.isHandRaised);
   const position = useAppSelector(selectHandPosition);
+  const [isAsking, setIsAsking] = useState(false);
 
   return (
     <>
@@ -48,25 +54,30 @@ export function ListenerControls() {
             }
           />
         )}
-        <Button
-          label="Ask"
-          icon={MessageCircleQuestion}
-          variant="secondary"
-          style={styles.button}
-          onPress={() =>
-            navigation.navigate('Room', {
-              roomId,
-              screen: 'Engage',
-              params: { section: 'questions' },
-            })
-          }
-        />
+        <View style={styles.secondaryControls}>
+          <Button
+            label="Ask"
+            icon={MessageCircleQuestion}
+            variant="secondary"
+            style={styles.button}
+            onPress={() => setIsAsking(true)}
+          />
+          <IconButton
+            icon={Power}
+            label="Stop listening"
+            variant="secondary"
+            size={CALL_BUTTON_SIZE}
+            onPress={() => dispatch(listeningStopped())}
+          />
+        </View>
       </View>
+      <AskQuestionSheet isOpen={isAsking} onClose={() => setIsAsking(false)} />
     </>
   );
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1, paddingHorizontal: spacing.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  secondaryControls: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.md },
 }));

@@ -1,22 +1,36 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Clock from 'lucide-react-native/icons/clock';
 
-import { useAppSelector } from '../../../app/redux';
+import { listItems } from '../../../api/pagination';
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
+import { SwitchRow } from '../../../components/SwitchRow';
 import { formatCount } from '../../../utils/format';
+import { useServerTime } from '../../connection/useServerTime';
+import { EventRow } from '../../events/components/EventRow';
+import { useEventsInfiniteQuery } from '../../events/eventsApi';
 import { selectAudibleRoomId } from '../../live/liveSlice';
+import { RecordingRow } from '../../recordings/components/RecordingRow';
+import { useRecordingsInfiniteQuery } from '../../recordings/recordingsApi';
+import { selectLargeAudienceSize } from '../../rooms/audiencePacing';
 import { useRoom } from '../../rooms/RoomContext';
+import { recordOnStartSwitched } from '../stageSlice';
 
-/** Explains a broadcast that has not started, or has ended. */
-export function OffAirCard() {
-  const { id: roomId, state, listenerCount, permissions } = useRoom();
-  const otherCount = listenerCount - (useAppSelector(selectAudibleRoomId) === roomId ? 1 : 0);
+function StatusRow({ isListening }: { isListening: boolean }) {
+  const { state, listenerCount, permissions } = useRoom();
+  const otherCount = listenerCount - (isListening ? 1 : 0);
   const isEnded = state === 'ended';
 
   function getSubtitle(): string {
     if (!permissions.includes('controlBroadcast')) {
-      return isEnded ? 'Chat and Q&A stay open.' : 'You’ll hear it as soon as the host goes live.';
+      if (isEnded) {
+        return 'Chat and Q&A stay open.';
+      }
+      return isListening
+        ? 'You’ll hear it as soon as the host goes live.'
+        : 'Listen here to hear it from the start.';
     }
     if (isEnded) {
       return 'You can go live again at any time.';
@@ -27,13 +41,50 @@ export function OffAirCard() {
   }
 
   return (
+    <ListRow
+      role="status"
+      icon={isEnded ? CircleCheck : Clock}
+      title={isEnded ? 'The broadcast has ended' : 'Not started yet'}
+      subtitle={getSubtitle()}
+    />
+  );
+}
+
+function RecordOnStartRow() {
+  const dispatch = useAppDispatch();
+  return (
+    <SwitchRow
+      icon={CircleDot}
+      title="Record when live"
+      value={useAppSelector(state => state.stage.recordsOnStart)}
+      onChange={isOn => dispatch(recordOnStartSwitched(isOn))}
+    />
+  );
+}
+
+/** Explains a broadcast that is not live, with its latest recording and its next event. */
+export function OffAirCard() {
+  const { id: roomId, limits, permissions, recordingStartedAt } = useRoom();
+  const isListening = useAppSelector(selectAudibleRoomId) === roomId;
+  const nowMs = useServerTime(30_000);
+  // A large audience would request both lists at the moment when the broadcast ends.
+  const skip = useAppSelector(state => selectLargeAudienceSize(state, roomId) > 0);
+  const recordingsQuery = useRecordingsInfiniteQuery(roomId, { skip });
+  const eventsQuery = useEventsInfiniteQuery({ roomId, period: 'upcoming' }, { skip });
+  const [latestRecording] = listItems(recordingsQuery.currentData);
+  const nextEvent = listItems(eventsQuery.currentData).find(
+    event => Date.parse(event.startsAt) > nowMs,
+  );
+  const canRecord = isListening && limits.recordings && permissions.includes('record');
+
+  return (
     <ListCard>
-      <ListRow
-        role="status"
-        icon={isEnded ? CircleCheck : Clock}
-        title={isEnded ? 'The broadcast has ended' : 'Not started yet'}
-        subtitle={getSubtitle()}
-      />
+      <StatusRow isListening={isListening} />
+      {latestRecording && (
+        <RecordingRow title="Latest recording" recording={latestRecording} nowMs={nowMs} />
+      )}
+      {nextEvent && <EventRow event={nextEvent} nowMs={nowMs} />}
+      {canRecord && !recordingStartedAt && <RecordOnStartRow />}
     </ListCard>
   );
 }

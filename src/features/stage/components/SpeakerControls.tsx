@@ -1,4 +1,3 @@
-import Images from 'lucide-react-native/icons/images';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -6,8 +5,6 @@ import { View } from 'react-native';
 import { useAppDispatch } from '../../../app/redux';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { IconButton } from '../../../components/IconButton';
-import { useMainNavigation } from '../../../navigation/types';
 import { makeStyles } from '../../../theme/theme';
 import { usePlanErrorHandler } from '../../billing/usePlanErrorHandler';
 import {
@@ -54,7 +51,7 @@ function GoLiveButton() {
 function EndButton() {
   const styles = useStyles();
   const sendRequest = useRequest();
-  const { id: roomId, name } = useRoom();
+  const { id: roomId, name, recordingStartedAt } = useRoom();
   const [isConfirming, setIsConfirming] = useState(false);
 
   return (
@@ -69,7 +66,7 @@ function EndButton() {
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={`End “${name}”?`}
-        message="Everyone sees the closing screen. You can go live again later."
+        message={`Everyone sees the closing screen${recordingStartedAt ? ', and the recording is saved' : ''}. You can go live again later.`}
         confirmLabel="End broadcast"
         onConfirm={() => sendRequest({ type: 'stage.end', roomId })}
       />
@@ -94,8 +91,7 @@ function LeaveStageButton() {
 /** The controls of hosts and presenters. */
 export function SpeakerControls() {
   const styles = useStyles();
-  const navigation = useMainNavigation();
-  const { id: roomId, state, permissions } = useRoom();
+  const { state, permissions } = useRoom();
   const isLive = state === 'live';
   const isHost = permissions.includes('controlBroadcast');
   const HostButton = isLive ? EndButton : GoLiveButton;
@@ -104,15 +100,6 @@ export function SpeakerControls() {
     <View style={styles.row}>
       {isLive && <MicrophoneToggle />}
       {isLive && <ScreenShareToggle />}
-      {!isLive && isHost && (
-        <IconButton
-          icon={Images}
-          label="Splash screens"
-          variant="secondary"
-          size={CALL_BUTTON_SIZE}
-          onPress={() => navigation.navigate('SplashEditor', { roomId })}
-        />
-      )}
       <DocumentButton size={CALL_BUTTON_SIZE} />
       {isHost ? <HostButton /> : <LeaveStageButton />}
     </View>
@@ -120,6 +107,6 @@ export function SpeakerControls() {
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', gap: spacing.sm },
-  mainButton: { flex: 1, paddingHorizontal: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  mainButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
 }));

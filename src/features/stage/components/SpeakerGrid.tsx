@@ -62,7 +62,7 @@ function Speaker({ speaker, avatarSize, onPress }: SpeakerProps) {
         variant="caption"
         color="onSurfaceVariant"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={1.3}
       >
         {ROLE_LABELS[speaker.role]}
       </Text>

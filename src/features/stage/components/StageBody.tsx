@@ -6,6 +6,7 @@ import { makeStyles } from '../../../theme/theme';
 import { SharedScreen } from '../../call/components/SharedScreen';
 import { DocumentCard } from '../../documents/components/DocumentCard';
 import { OpenPollCard } from '../../polls/components/OpenPollCard';
+import { TopQuestionCard } from '../../questions/components/TopQuestionCard';
 import { useRoom } from '../../rooms/RoomContext';
 import { usePresentation } from '../usePresentation';
 import { AudioStage } from './AudioStage';
@@ -26,7 +27,8 @@ export function StageBody() {
   const presentation = usePresentation();
   const isLandscape = width > height;
   const fillsHeight = presentation.type !== 'document';
-  const controls = permissions.includes('present') ? <SpeakerControls /> : <ListenerControls />;
+  const isOnStage = permissions.includes('present');
+  const controls = isOnStage ? <SpeakerControls /> : <ListenerControls />;
 
   return (
     <ScrollBody
@@ -56,6 +58,7 @@ export function StageBody() {
         {state !== 'live' && <OffAirCard />}
         <OpenPollCard />
         {permissions.includes('moderate') && <HandQueueCard />}
+        {isOnStage && <TopQuestionCard />}
         {state === 'live' && presentation.type !== 'speakers' && (
           <Card style={styles.speakers}>
             <SpeakerGrid />

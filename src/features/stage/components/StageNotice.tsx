@@ -19,7 +19,8 @@ export function StageNotice() {
   const isOffline = useAppSelector(selectIsOffline);
   const isConnected = useAppSelector(selectIsMediaConnected);
   const wasConnected = useDebouncedValue(isConnected, CONNECTION_NOTICE_DELAY_MS);
-  const isHostAbsent = useAppSelector(state => state.stage.isHostAbsent);
+  const isHostAbsent = useAppSelector(state => roomState === 'live' && state.stage.isHostAbsent);
+  const wasHostAbsent = useDebouncedValue(isHostAbsent, CONNECTION_NOTICE_DELAY_MS);
   const isMicrophoneDenied = useAppSelector(state => state.live.isMicrophoneDenied);
   const isOnStage = permissions.includes('present');
 
@@ -33,7 +34,7 @@ export function StageNotice() {
   if (!isConnected) {
     return !wasConnected && <Banner icon={RefreshCw} tone="neutral" message="Connecting audio…" />;
   }
-  if (isHostAbsent) {
+  if (isHostAbsent && wasHostAbsent) {
     return (
       <Banner icon={RefreshCw} tone="warning" message="The host is reconnecting. Stay tuned." />
     );

@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Volume from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-x';
@@ -5,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { IconButton } from '../../../components/IconButton';
+import { useMainNavigation } from '../../../navigation/types';
 import { selectIsMicrophoneOn } from '../../call/callSelectors';
 import { useRoom } from '../../rooms/RoomContext';
 import { SplashView } from '../../splash/components/SplashView';
@@ -14,11 +16,13 @@ import { useRequest } from '../useRequest';
 /** Stays on the stage, without music, while the room is not live. */
 export function StageSplash() {
   const dispatch = useAppDispatch();
+  const navigation = useMainNavigation();
   const sendRequest = useRequest();
   const { id: roomId, state: roomState, permissions } = useRoom();
   const isPlaying = useAppSelector(state => state.splash.broadcast?.roomId === roomId);
   const isMuted = useAppSelector(state => state.splash.isMuted);
   const isMicrophoneOn = useAppSelector(selectIsMicrophoneOn);
+  const isHost = permissions.includes('controlBroadcast');
 
   return (
     <SplashView kind={roomState === 'ended' ? 'closing' : 'opening'} style={styles.splash}>
@@ -30,12 +34,20 @@ export function StageSplash() {
           onPress={() => dispatch(musicMuteToggled())}
         />
       )}
-      {isPlaying && permissions.includes('controlBroadcast') && (
+      {isPlaying && isHost && (
         <IconButton
           icon={SkipForward}
           label="Skip for everyone"
           variant="overlay"
           onPress={() => sendRequest({ type: 'stage.skipSplash', roomId })}
+        />
+      )}
+      {!isPlaying && isHost && (
+        <IconButton
+          icon={Pencil}
+          label="Splash screens"
+          variant="overlay"
+          onPress={() => navigation.navigate('SplashEditor', { roomId })}
         />
       )}
     </SplashView>
