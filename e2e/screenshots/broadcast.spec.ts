@@ -1,15 +1,28 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
 
 import { encodeTone } from '../../server/dev/opusFrames.js';
 import { createSlideDeck } from '../../server/dev/samplePdf.js';
-import { openSlideDeck, SPEAKER_OFFER } from '../../server/test/createPodiumRoom.js';
+import { drawSamplePhoto } from '../../server/dev/seed/drawSamplePhoto.js';
+import { updateUser } from '../../server/src/repositories/users.js';
+import {
+  LISTENER_OFFER,
+  openSlideDeck,
+  SPEAKER_OFFER,
+} from '../../server/test/createPodiumRoom.js';
 import { startTcpProxy } from '../../server/test/startTcpProxy.js';
 import { TestParticipant } from '../../server/test/TestParticipant.js';
+import { captureLandscape } from '../support/captureLandscape.js';
 import { captureScreen } from '../support/captureScreen.js';
+import { dismissSheet } from '../support/dismissSheet.js';
 import {
   createEllipse,
   drawOnPage,
   getDocumentPage,
+  pickFile,
   pickPdf,
   startBroadcast,
   test,
@@ -18,17 +31,17 @@ import { addVideoProbe } from '../support/videoProbe.js';
 
 const PEAK_CIRCLE = createEllipse({ x: 0.575, y: 0.42 }, 0.105, 0.1);
 
-async function captureLandscape({ page }, name) {
-  await page.setViewportSize({ width: 844, height: 390 });
-  await page.waitForTimeout(1000);
-  await page.screenshot({ path: `screenshots/${name}-landscape.png` });
-  await page.setViewportSize({ width: 390, height: 844 });
-}
-
 test('broadcast as a listener', async ({ podium, server }) => {
   const { roomId } = podium;
+  const startsAt = addHours(startOfHour(new Date()), 2);
+  await podium.host.post(`/rooms/${roomId}/events`, {
+    title: 'Stewards’ briefing',
+    startsAt,
+    endsAt: addHours(startsAt, 1),
+  });
   const proxy = await startTcpProxy(server.url);
   const phone = await podium.enterRoom(podium.otherListener, { serverUrl: proxy.url });
+  await phone.getText('Stewards’ briefing').waitFor();
   await captureScreen(phone, 'stage-not-started');
 
   await podium.host.moderateMember(roomId, 'role', podium.listener, 'presenter');
@@ -44,7 +57,15 @@ test('broadcast as a listener', async ({ podium, server }) => {
   await captureScreen(phone, 'stage-hand-raised');
   await phone.getButton('Lower hand').click();
 
+  const download = Promise.withResolvers();
+  await phone.page.route('**/media/*', download.resolve, { times: 1 });
   const page = await openSlideDeck(podium.host, host.socket, roomId);
+  await phone.getText(/^Loading the document/).waitFor();
+  await captureScreen(phone, 'stage-document-loading');
+  await (await download.promise).abort();
+  await phone.getButton('Try again').waitFor();
+  await captureScreen(phone, 'stage-document-error');
+  await phone.getButton('Try again').click();
   const segment = { strokeId: randomUUID(), color: 'orange', offset: 0, points: PEAK_CIRCLE };
   await podium.host.post(`/rooms/${roomId}/polls`, {
     question: 'Which gate opens first?',
@@ -65,21 +86,39 @@ test('broadcast as a listener', async ({ podium, server }) => {
   host.close();
   await phone.getText(/^The host is reconnecting/).waitFor();
   await captureScreen(phone, 'stage-host-reconnecting');
-  await (await podium.host.connect()).request({ type: 'stage.end', roomId });
-  await captureScreen(phone, 'stage-ended');
   proxy.setMode('offline');
   await phone.getText(/^You’re offline/).waitFor();
   await captureScreen(phone, 'stage-offline');
+  proxy.setMode('online');
+  await (await podium.host.connect()).request({ type: 'stage.end', roomId });
+  await phone.getText('The broadcast has ended').waitFor();
+  await captureScreen(phone, 'stage-ended');
   presenter.close();
   proxy.stop();
 });
 
 test('broadcast as the host', async ({ podium, server }) => {
   const { roomId } = podium;
+  await updateUser(server.db, podium.host.id, { tier: 'premium' });
   const phone = await podium.enterRoom(podium.host);
+  await phone.getByRole('switch', 'Record when live').click();
   await captureScreen(phone, 'stage-host-ready');
   await phone.getButton('Splash screens').click();
   await captureScreen(phone, 'stage-splash-editor');
+  await phone.openTab('Closing');
+  await pickFile(phone, 'Choose image', {
+    name: 'Poster.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await drawSamplePhoto(),
+  });
+  await phone.getButton('Use default image').waitFor();
+  await pickFile(phone, 'Change music', {
+    name: 'Festival fanfare.wav',
+    mimeType: 'audio/wav',
+    buffer: await readFile('assets/sounds/splash.wav'),
+  });
+  await phone.getText('Festival fanfare.wav').waitFor();
+  await captureScreen(phone, 'stage-splash-editor-custom');
   await phone.getButton('Back').click();
 
   await pickPdf(phone, Buffer.from('not a PDF'));
@@ -90,21 +129,45 @@ test('broadcast as the host', async ({ podium, server }) => {
   await getDocumentPage(phone, 1).waitFor();
   await captureScreen(phone, 'stage-document-preview');
   await phone.getButton('Present').click();
+  await phone.getButton('Close sheet').waitFor({ state: 'hidden' });
+  await getDocumentPage(phone, 1).waitFor();
+  await captureScreen(phone, 'stage-host-document-ready');
+  await phone.getButton('Document options').click();
+  await captureScreen(phone, 'stage-document-menu');
+  await dismissSheet(phone);
 
   await phone.getButton('Go live').click();
   await phone.getButton('Skip for everyone').click();
   const { code } = await podium.host.createInvite(roomId);
+  const listeners = [];
   for (const displayName of ['Priya', 'Maximiliane von Hohenzollern-Sigmaringen', 'Theo', 'Omar']) {
     const user = await server.createUser({ displayName });
     await user.post(`/invites/${code}/accept`, {});
-    await (await user.connect()).request({ type: 'hand.raise', roomId });
+    listeners.push(await TestParticipant.join(user, roomId, LISTENER_OFFER));
   }
+  await podium.listener.post(`/rooms/${roomId}/questions`, { text: 'Who covers gate D at eight?' });
+  await phone.getText('1 question').waitFor();
+  await captureScreen(phone, 'stage-host-question');
+  for (const { socket } of listeners) {
+    await socket.request({ type: 'hand.raise', roomId });
+  }
+  await phone.getText('4 raised hands').waitFor();
+  await phone.getText('Priya raised a hand').waitFor({ state: 'hidden' });
   await phone.getByRole('switch', 'Pen').click();
   await drawOnPage(phone, 1, PEAK_CIRCLE);
   await captureScreen(phone, 'stage-host-live');
   await phone.getButton('Full screen').click();
   await getDocumentPage(phone, 1).waitFor();
   await captureLandscape(phone, 'stage-host-full-screen');
+  await phone.getButton('Exit full screen').click();
+  await captureLandscape(phone, 'stage-host-live');
+
+  await phone.getButton('End').click();
+  await captureScreen(phone, 'stage-end-confirmation');
+  await phone.getButton('End broadcast').click();
+  await phone.getText('Latest recording').waitFor();
+  await captureScreen(phone, 'stage-host-ended');
+  listeners.forEach(listener => listener.close());
 });
 
 test('broadcast restrictions', async ({ podium }) => {
@@ -132,4 +195,8 @@ test('broadcast with a shared screen', async ({ podium }) => {
   await presenter.getButton('Full screen').waitFor();
   await captureScreen(host, 'stage-sharing-screen');
   await captureScreen(presenter, 'stage-shared-screen');
+  await presenter.getButton('Full screen').click();
+  await captureScreen(presenter, 'stage-shared-full-screen');
+  await host.getButton(/^Jonas, Presenter/).click();
+  await captureScreen(host, 'stage-presenter-menu');
 });

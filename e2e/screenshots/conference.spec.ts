@@ -1,18 +1,15 @@
 import { encodeTone } from '../../server/dev/opusFrames.js';
+import { updateUser } from '../../server/src/repositories/users.js';
 import { switchMicrophone } from '../../server/test/callActions.js';
+import { startRecording } from '../../server/test/recordings.js';
+import { captureLandscape } from '../support/captureLandscape.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { expectVideo, getTile, pressJoin, test } from '../support/conference.js';
+import { dismissSheet } from '../support/dismissSheet.js';
 import { recordClip } from '../support/ReplayCamera.js';
 
 const PEOPLE = { Maya: 'rose', Jonas: 'blue', Priya: null, Theo: 'olive', Ines: 'green' };
 const LATE_NAMES = ['Omar', 'Maximiliane Hohenzollern-Sigmaringen III', 'ليلى', 'Sam', 'Noor'];
-
-async function captureLandscape({ page }, name) {
-  await page.setViewportSize({ width: 844, height: 390 });
-  await page.waitForTimeout(1000);
-  await page.screenshot({ path: `screenshots/${name}-landscape.png` });
-  await page.setViewportSize({ width: 390, height: 844 });
-}
 
 test('conference room', async ({ browser, conference, previewUrl, proxyNetwork }) => {
   const participants = [];
@@ -35,6 +32,11 @@ test('conference room', async ({ browser, conference, previewUrl, proxyNetwork }
   await expectVideo(getTile(phone, 'Ines'), 'green');
   await captureScreen(phone, 'conference-grid');
   await captureLandscape(phone, 'conference-grid');
+
+  await phone.getButton('Speaker view').click();
+  await expectVideo(phone.page.getByTestId('stage'), 'rose');
+  await captureScreen(phone, 'conference-speaker');
+  await phone.getButton('Grid view').click();
 
   await phone.getButton('Change background').click();
   await phone.getByRole('radio', 'Ridge').click();
@@ -78,10 +80,43 @@ test('conference of two with a shared screen', async ({ conference }) => {
   await pressJoin(viewer);
   await expectVideo(getTile(viewer, 'Alex'), 'blue');
   await captureScreen(viewer, 'conference-two-people');
+  await viewer.getButton('Turn camera on').click();
+  await captureScreen(viewer, 'conference-camera-settings');
+  await dismissSheet(viewer);
 
   await conference.host.moderateMember(conference.room.id, 'mute', member);
   await sharer.getButton('Share your screen').click();
   await expectVideo(viewer.getByRole('img', 'Alex’s screen'), 'white');
   await captureScreen(sharer, 'conference-sharing');
   await captureScreen(viewer, 'conference-shared-screen');
+  await viewer.getButton('Enlarge screen').click();
+  await captureLandscape(viewer, 'conference-shared-screen');
+
+  await startRecording(conference.host, conference.room.id);
+  await conference.host
+    .post(`/rooms/${conference.room.id}/polls`, {
+      question: 'Move the soundcheck to four?',
+      options: ['Yes', 'No'],
+      isQuiz: false,
+    })
+    .expect(201);
+  await sharer.getButton('Grid view').click();
+  await sharer.getText('Poll is open').waitFor();
+  await captureScreen(sharer, 'conference-notices');
+  await captureLandscape(sharer, 'conference-notices', { width: 740, height: 336 });
+});
+
+test('conference whose plan has lapsed', async ({ conference, server }) => {
+  await updateUser(server.db, conference.host.id, { tier: 'free' });
+  const phone = await conference.open(conference.host, { toneHz: 400 });
+  await phone.getButton('Test microphone').click();
+  await captureScreen(phone, 'conference-microphone-test');
+
+  await phone.getButton('Start call').click();
+  await phone.getButton('See plans').waitFor();
+  await captureScreen(phone, 'conference-refused');
+
+  await phone.page.context().setOffline(true);
+  await phone.getButton('No connection').waitFor();
+  await captureScreen(phone, 'conference-check-offline');
 });

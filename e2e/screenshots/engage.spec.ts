@@ -1,5 +1,6 @@
 import { seedEngagement } from '../../server/dev/seed/seedEngagement.js';
 import { captureScreen } from '../support/captureScreen.js';
+import { dismissSheet } from '../support/dismissSheet.js';
 import { expect, test } from '../support/fixtures.js';
 import { openEngageTab } from '../support/openEngageTab.js';
 
@@ -20,10 +21,16 @@ test('engage content', async ({ server, openPhone }) => {
   const phone = await openEngageTab(await openPhone(host), room);
   await expect(phone.getText('Quiz leaderboard')).toBeVisible();
   await captureScreen(phone, 'engage-polls');
+  await phone.getButton('Reset').click();
+  await captureScreen(phone, 'engage-reset-leaderboard');
+  await dismissSheet(phone);
 
   await phone.openTab('Q&A');
   await expect(phone.getText('Answered')).toBeVisible();
   await captureScreen(phone, 'engage-questions');
+  await phone.getButton(/^Options for Where/).click();
+  await captureScreen(phone, 'engage-question-menu');
+  await dismissSheet(phone);
 
   await phone.openTab('Events');
   await expect(phone.getText('Soundcheck')).toBeVisible();
@@ -33,7 +40,15 @@ test('engage content', async ({ server, openPhone }) => {
   await expect(phone.getText('Going · 3')).toBeVisible();
   await captureScreen(phone, 'engage-rsvps');
 
-  await phone.page.mouse.click(195, 100);
+  await dismissSheet(phone);
+  await phone.getButton('Options for Soundcheck').click();
+  await phone.getButton('Cancel event').click();
+  await expect(phone.getText('Cancel event?')).toBeVisible();
+  await captureScreen(phone, 'engage-cancel-event');
+  await phone.getButton('Keep it').click();
+  await phone.getByRole('radio', 'Past').click();
+  await captureScreen(phone, 'engage-past-events');
+
   await phone.openTab('Polls');
   await phone.page.context().setOffline(true);
   await expect(phone.getText(/^You’re offline. Results/)).toBeVisible();
@@ -54,6 +69,7 @@ test('engage quiz', async ({ server, openPhone }) => {
     closesAt: new Date(Date.now() + 59_000).toISOString(),
   });
   await expect(phone.getText('Answer')).toBeVisible();
+  await expect(phone.getText('Hold to talk')).toBeVisible();
   await captureScreen(phone, 'engage-open-poll-card');
 
   await phone.getText('Answer').click();
@@ -72,6 +88,9 @@ test('engage forms', async ({ server, openPhone }) => {
   await captureScreen(phone, 'engage-polls-empty');
 
   await phone.getButton('Create a poll').click();
+  await phone.getButton('Start poll').click();
+  await expect(phone.getText('Write a question.')).toBeVisible();
+  await captureScreen(phone, 'engage-new-poll-errors');
   await phone.getByRole('radio', 'Quiz').click();
   await phone.getField('Question').fill('Which gate is the emergency exit?');
   await phone.getField('Option 1').fill('Gate A');
@@ -80,14 +99,20 @@ test('engage forms', async ({ server, openPhone }) => {
   await phone.getButton('Add option').click();
   await captureScreen(phone, 'engage-new-quiz');
   await phone.getButton('Start quiz').click();
+  await expect(phone.getButton('Close sheet')).toBeHidden();
+  await captureScreen(phone, 'engage-own-quiz');
 
   await phone.openTab('Q&A');
+  await expect(phone.getText('No questions yet')).toBeVisible();
+  await captureScreen(phone, 'engage-questions-empty');
   await phone.getButton('Ask a question').click();
   await phone.getField('Your question').fill('Where do we pick up spare batteries?');
   await captureScreen(phone, 'engage-ask');
   await phone.getButton('Send question').click();
 
   await phone.openTab('Events');
+  await expect(phone.getText('Question sent')).toBeHidden();
+  await captureScreen(phone, 'engage-events-empty');
   await phone.getButton('Plan an event').click();
   await phone.getField('Title').fill('Soundcheck');
   await phone.getField('End date').fill('2020-01-01');
@@ -100,8 +125,11 @@ test('engage loading and error', async ({ server, openPhone }) => {
   const phone = await openPhone(host);
   await phone.page.route('**/rooms/*/polls*', () => {});
   await phone.page.route('**/rooms/*/questions*', route => route.abort());
+  await phone.page.route('**/rooms/*/events*', () => {});
   await openEngageTab(phone, room);
   await captureScreen(phone, 'engage-loading');
+  await phone.openTab('Events');
+  await captureScreen(phone, 'engage-events-loading');
 
   await phone.openTab('Q&A');
   await expect(phone.getButton('Try again')).toBeVisible();
