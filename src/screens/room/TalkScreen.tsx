@@ -29,7 +29,16 @@ export function TalkScreen() {
   const action = useChannelAction();
   const isLandscape = width > height;
   const isCompact = height < MIN_REGULAR_HEIGHT;
-  const memberStrip = <MemberStrip roomId={room.id} isCompact={isCompact} />;
+  const isTopRowShared = isCompact && !action;
+  const topRow = (
+    <View style={styles.topRow}>
+      {isCompact && action ? (
+        <Button {...action} variant="tonal" size="compact" />
+      ) : (
+        <MemberStrip roomId={room.id} isCompact={isCompact} />
+      )}
+    </View>
+  );
 
   useEffect(() => {
     dispatch(roomOpened(room.id));
@@ -47,13 +56,9 @@ export function TalkScreen() {
       >
         <View style={isLandscape && styles.landscapeStatus}>
           <View style={styles.status}>
-            <View style={styles.members}>
-              {!isCompact && memberStrip}
-              {isCompact && action && <Button {...action} variant="tonal" size="compact" />}
-              {isCompact && !action && <OpenPollCard fallback={memberStrip} />}
-            </View>
+            {!isTopRowShared && topRow}
+            <OpenPollCard fallback={isTopRowShared && topRow} style={styles.topRow} />
             <ChannelCard roomId={room.id} isCompact={isCompact} />
-            {!isCompact && <OpenPollCard />}
           </View>
           {!isCompact && (
             <View style={styles.action}>
@@ -79,7 +84,7 @@ const useStyles = makeStyles(({ spacing }) => ({
   landscapeStatus: { flex: 1, justifyContent: 'space-between' },
   status: { gap: spacing.md },
   // Both keep their height when an action comes or goes, so that the talk button does not move.
-  members: { minHeight: 63, justifyContent: 'center' },
+  topRow: { minHeight: 63, justifyContent: 'center' },
   action: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.sm },
   spacedOptions: { paddingTop: spacing.xl, paddingBottom: spacing.xs },
 }));

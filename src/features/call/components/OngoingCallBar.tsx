@@ -1,14 +1,14 @@
 import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import PhoneOff from 'lucide-react-native/icons/phone-off';
-import { type PropsWithChildren, useMemo } from 'react';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Room } from '../../../api/generated';
 import { type RootState, useAppDispatch, useAppSelector } from '../../../app/redux';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { TopBarLayout } from '../../../components/TopBarLayout';
 import { Touchable } from '../../../components/Touchable';
 import { routeRequested } from '../../../navigation/navigationSlice';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/layout';
@@ -49,7 +49,6 @@ function selectStatusLabel(state: RootState): string {
 function CallBar({ room }: { room: Room }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { top, left, right } = useSafeAreaInsets();
   const isMicrophoneOn = useAppSelector(selectIsMicrophoneOn);
   const canSend = useAppSelector(selectCanSend);
   const mediaLabel = useAppSelector(selectStatusLabel);
@@ -57,7 +56,7 @@ function CallBar({ room }: { room: Room }) {
   const color = isMicrophoneOn ? 'onTransmit' : 'onPrimary';
 
   return (
-    <View style={[styles.bar, isMicrophoneOn && styles.transmittingBar, { top, left, right }]}>
+    <View style={[styles.bar, isMicrophoneOn && styles.transmittingBar]}>
       <Touchable
         aria-label={`Return to ${room.name}. ${statusLabel}`}
         onPress={() =>
@@ -93,27 +92,18 @@ function CallBar({ room }: { room: Room }) {
   );
 }
 
-/** Shows a running call above every other screen. Screens make room for it as for the status bar. */
+/** Shows a running call above every other screen. */
 export function OngoingCallBar({ children }: PropsWithChildren) {
   const room = useAppSelector(selectUnseenCallRoom);
-  const insets = useSafeAreaInsets();
-  const barHeight = room ? BAR_HEIGHT : 0;
-  const screenInsets = useMemo(
-    () => ({ ...insets, top: insets.top + barHeight }),
-    [barHeight, insets],
-  );
-
   return (
-    <>
-      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
-      {room && <CallBar room={room} />}
-    </>
+    <TopBarLayout bar={room && <CallBar room={room} />} barHeight={BAR_HEIGHT}>
+      {children}
+    </TopBarLayout>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
   bar: {
-    position: 'absolute',
     flexDirection: 'row',
     height: MIN_TOUCH_SIZE,
     marginTop: spacing.xs,

@@ -107,6 +107,6 @@ export function SpeakerControls() {
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
   mainButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
 }));
