@@ -57,12 +57,12 @@ test('broadcast as a listener', async ({ podium, server }) => {
   await captureScreen(phone, 'stage-hand-raised');
   await phone.getButton('Lower hand').click();
 
-  const download = Promise.withResolvers();
-  await phone.page.route('**/media/*', download.resolve, { times: 1 });
+  const downloadRoute = new Promise(resolve => phone.page.route('**/media/*', resolve));
   const page = await openSlideDeck(podium.host, host.socket, roomId);
   await phone.getText(/^Loading the document/).waitFor();
   await captureScreen(phone, 'stage-document-loading');
-  await (await download.promise).abort();
+  await (await downloadRoute).abort();
+  await phone.page.unroute('**/media/*');
   await phone.getButton('Try again').waitFor();
   await captureScreen(phone, 'stage-document-error');
   await phone.getButton('Try again').click();

@@ -11,7 +11,7 @@ import {
 } from '../../server/test/recordings.js';
 import { sendCompletion } from '../../server/test/startAiServer.js';
 import { captureLandscape } from '../support/captureLandscape.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
 import { dismissSheet } from '../support/dismissSheet.js';
 import { expect } from '../support/fixtures.js';
 import { askAssistant, holdRequests, openRecordings, test } from '../support/recordings.js';
@@ -80,10 +80,7 @@ async function createBriefing(server, aiServer, { host, member, roomId }) {
 test('recordings', async ({ aiServer, openPhone, page, server }) => {
   const crew = await createPremiumRoom(server, { name: 'Safety Briefing' });
   const phone = await openPhone(crew.host);
-  async function captureWithText(text, name) {
-    await expect(phone.getText(text).first()).toBeVisible();
-    await captureScreen(phone, `recording-${name}`);
-  }
+  const captureWithText = (text, name) => captureState(phone, text, `recording-${name}`);
   await openRecordings(phone, crew.room);
   await captureWithText('No recordings yet', 'list-empty');
 
@@ -158,21 +155,14 @@ test('recordings that do not load', async ({ aiServer, openPhone, server }) => {
   const { host, member, room } = crew;
   const path = toRecordingPath(await createBriefing(server, aiServer, crew));
   const phone = await openPhone(member);
-  const listRequest = Promise.withResolvers();
-  await phone.page.route('**/recordings', listRequest.resolve, { times: 1 });
-  await openRecordings(phone, room);
-  await captureScreen(phone, 'recording-list-loading');
-  await (await listRequest.promise).abort();
-  await expect(phone.getButton('Try again')).toBeVisible();
-  await captureScreen(phone, 'recording-list-error');
-  await phone.getButton('Try again').click();
+  await captureLoadingAndError(phone, '**/recordings', 'recording-list', () =>
+    openRecordings(phone, room),
+  );
 
-  const detailRequest = Promise.withResolvers();
-  await phone.page.route(`**${path}`, detailRequest.resolve, { times: 1 });
   await phone.page.route('**/audio.m4a', route => route.abort());
-  await phone.getText(/^Today/).click();
-  await captureScreen(phone, 'recording-loading');
-  await (await detailRequest.promise).continue();
+  await captureLoadingAndError(phone, `**${path}`, 'recording', () =>
+    phone.getText(/^Today/).click(),
+  );
   await expect(phone.getText(/^The audio didn’t load/)).toBeVisible();
   await phone.page.context().setOffline(true);
   await expect(phone.getText(/^You’re offline/)).toBeVisible();
