@@ -1,4 +1,5 @@
 import { fork } from 'node:child_process';
+import { constants, setPriority } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -9,7 +10,7 @@ const ENTRY_PATH = path.join(MODULE_PATH.dir, `main${MODULE_PATH.ext}`);
 
 type TaskResult<Name extends keyof AudioTasks> = Awaited<ReturnType<AudioTasks[Name]>>;
 
-/** Runs a task in a child process, so that decoding and encoding never delay a floor grant. */
+/** Runs a task in a low-priority process, so that requests and live audio get the CPU first. */
 export function runAudioTask<Name extends keyof AudioTasks>(
   taskName: Name,
   input: Parameters<AudioTasks[Name]>[0],
@@ -20,6 +21,9 @@ export function runAudioTask<Name extends keyof AudioTasks>(
       ...options,
       serialization: 'advanced',
     });
+    if (child.pid) {
+      setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+    }
     child.once('message', result => {
       if (result instanceof Error) {
         reject(result);
