@@ -1,4 +1,4 @@
-import { and, eq, inArray, lte } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, lte } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { type LocationRow, locations } from '../db/tables/map.js';
@@ -47,14 +47,33 @@ export async function deleteLocation(
   return rowCount === 1;
 }
 
-export function listLocations(db: Database, roomId: string) {
+const isLocationOfMembership = and(
+  eq(memberships.roomId, locations.roomId),
+  eq(memberships.userId, locations.userId),
+);
+
+function isActiveWithRole(roomId: string, roles: Role[]) {
+  return and(
+    eq(memberships.roomId, roomId),
+    eq(memberships.status, 'active'),
+    inArray(memberships.role, roles),
+  );
+}
+
+/** Returns the positions of the active members who have one of `roles`. */
+export function listLocations(db: Database, roomId: string, roles: Role[]): Promise<LocationRow[]> {
   return db
-    .select({ location: locations, membership: memberships })
+    .select(getTableColumns(locations))
     .from(locations)
-    .innerJoin(
-      memberships,
-      and(eq(memberships.roomId, locations.roomId), eq(memberships.userId, locations.userId)),
-    )
+    .innerJoin(memberships, isLocationOfMembership)
+    .where(isActiveWithRole(roomId, roles));
+}
+
+export function listMembershipsWithLocation(db: Database, roomId: string) {
+  return db
+    .select(getTableColumns(memberships))
+    .from(locations)
+    .innerJoin(memberships, isLocationOfMembership)
     .where(eq(locations.roomId, roomId));
 }
 
@@ -66,12 +85,6 @@ export async function listActiveUserIds(
   const rows = await db
     .select({ userId: memberships.userId })
     .from(memberships)
-    .where(
-      and(
-        eq(memberships.roomId, roomId),
-        eq(memberships.status, 'active'),
-        inArray(memberships.role, roles),
-      ),
-    );
+    .where(isActiveWithRole(roomId, roles));
   return rows.map(row => row.userId);
 }

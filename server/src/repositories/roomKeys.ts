@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, inArray, max } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, max, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { keyEpochs, keyShares } from '../db/tables/encryption.js';
@@ -23,9 +23,12 @@ export async function insertDistribution(
   await transaction
     .insert(keyEpochs)
     .values({ roomId, ...header, recipientCount: recipients.length });
-  await transaction
-    .insert(keyShares)
-    .values(recipients.map(recipient => ({ roomId, epoch: header.epoch, ...recipient })));
+  // One parameter, because building and planning five for each recipient takes longer than the insert.
+  await transaction.execute(sql`
+    insert into ${keyShares} (room_id, epoch, user_id, identity_key, wrapped_key)
+    select ${roomId}, ${header.epoch}, "userId", "identityKey", "wrappedKey"
+    from json_to_recordset(${JSON.stringify(recipients)})
+      as recipient ("userId" uuid, "identityKey" text, "wrappedKey" text)`);
 }
 
 export function listShares(

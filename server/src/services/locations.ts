@@ -9,7 +9,7 @@ import { findRoom, findRoomAccess } from '../repositories/rooms.js';
 import type { LocationMode, LocationUpdate, MemberLocation } from '../schemas/map.js';
 import type { Membership } from '../schemas/members.js';
 import { requireRoomEncryption } from './encryption/currentKey.js';
-import { listMapViewerIds } from './mapViewers.js';
+import { listMapRoles, listMapViewerIds } from './mapViewers.js';
 import { toMembership } from './members.js';
 import { hasPermission, requirePermission } from './permissions.js';
 
@@ -47,10 +47,8 @@ export async function listLocations(
   roomId: string,
 ): Promise<MemberLocation[]> {
   const access = await requirePermission(db, viewerId, roomId, 'useMap');
-  const rows = await locationRepository.listLocations(db, roomId);
-  return rows
-    .filter(({ membership }) => hasPermission({ ...access, membership }, 'useMap'))
-    .map(({ location }) => toMemberLocation(location));
+  const rows = await locationRepository.listLocations(db, roomId, listMapRoles(access));
+  return rows.map(toMemberLocation);
 }
 
 /** A change of mode deletes the stored position, which may be more exact than the new mode. */
@@ -129,9 +127,9 @@ async function revokeMemberSharing(context: ServerContext, roomId: string, userI
 
 /** A change of the room's mode can take the map from many members at once. */
 async function revokeRoomSharing(context: ServerContext, roomId: string) {
-  const rows = await locationRepository.listLocations(context.db, roomId);
-  const ownerAccess = rows.length > 0 && (await findOwnerAccess(context, roomId));
-  for (const { membership } of rows) {
+  const memberships = await locationRepository.listMembershipsWithLocation(context.db, roomId);
+  const ownerAccess = memberships.length > 0 && (await findOwnerAccess(context, roomId));
+  for (const membership of memberships) {
     if (ownerAccess && !hasPermission({ ...ownerAccess, membership }, 'useMap')) {
       await revokeMemberSharing(context, roomId, membership.userId);
     }

@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import { ApiError } from '../../errors.js';
+import { listMemberKeys } from '../../repositories/identityKeys.js';
 import * as keyRepository from '../../repositories/roomKeys.js';
 import { lockRoom, type RoomAccess } from '../../repositories/rooms.js';
 import type { KeyDistribution, RoomKeys } from '../../schemas/encryption.js';
@@ -60,11 +61,11 @@ export async function distributeRoomKey(
   await db.transaction(async transaction => {
     await lockRoom(transaction, roomId);
     await requireEncryptedRoom(transaction, userId, roomId);
-    const { members, latestEpoch } = await getKeyState(transaction, roomId);
-    const expectedEpoch = latestEpoch + 1;
+    const expectedEpoch = (await keyRepository.getLatestEpoch(transaction, roomId)).epoch + 1;
     if (epoch !== expectedEpoch) {
       throw new ApiError('stale_room_key', `epoch: Expected ${expectedEpoch}, received ${epoch}`);
     }
+    const members = await listMemberKeys(transaction, roomId);
     if (!matchesMembers(recipients, members)) {
       throw new ApiError('stale_room_key', 'recipients: Expected the current key of each member');
     }
