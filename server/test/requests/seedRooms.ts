@@ -16,6 +16,8 @@ export type SeededRoom = {
   popularMessageId: string;
   /** Every seeded member has answered the scheduled event. */
   popularEventId: string;
+  /** The room's data, as a multiple of the usual counts. */
+  scale: number;
 };
 
 export type SeededRooms = Record<RoomMode | 'encrypted', SeededRoom>;
@@ -29,13 +31,13 @@ export async function seedRooms(db: Database, scale: number): Promise<SeededRoom
   const { members, listeners, messages } = USUAL_COUNTS;
 
   async function seedRoom(mode: RoomMode, memberCount: number, messageCount: number) {
-    const { rows } = await db.execute<SeededRoom>(sql`
+    const { rows } = await db.execute<Omit<SeededRoom, 'scale'>>(sql`
       select * from seed_room(
         ${mode},
         member_count => ${scaleCount(memberCount, scale)},
         message_count => ${scaleCount(messageCount, scale)},
         item_count => ${scaleCount(messageCount / 100, scale)})`);
-    return getOnlyRow(rows);
+    return { ...getOnlyRow(rows), scale };
   }
 
   return {
