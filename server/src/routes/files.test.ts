@@ -52,6 +52,16 @@ describe('uploading', () => {
     expect((await uploader.uploadFile(Buffer.alloc(25 * 1024 * 1024), 'a.bin')).status).toBe(201);
   });
 
+  it('refuses an image of more than 100 megapixels', async () => {
+    const image = await sharp({
+      create: { width: 10_001, height: 10_000, channels: 3, background: 'red' },
+    })
+      .jpeg({ optimiseCoding: false })
+      .toBuffer();
+
+    expect((await uploader.uploadFile(image, 'huge.jpg')).body.error.code).toBe('image_too_large');
+  });
+
   it.each([
     ['empty_file', 'empty.txt', Buffer.alloc(0)],
     ['file_too_large', 'large.bin', Buffer.alloc(26 * 1024 * 1024)],
