@@ -28,7 +28,7 @@ export interface RelayClientOptions {
   bindAddress?: string;
 }
 
-export interface ReceivedPacket extends ParsedRtpPacket {
+interface ReceivedPacket extends ParsedRtpPacket {
   /** The index among the m-lines of the packet's kind. */
   trackIndex: number;
   /** On the clock of `performance.now()`. */

@@ -11,7 +11,7 @@ import { processRecordingJob } from '../src/services/recordings/processing.js';
 import { getPacketDirectory } from '../src/services/recordings/recordingFiles.js';
 import { getRecordingKey } from '../src/services/recordings/recordingViews.js';
 
-export interface Utterance {
+interface Utterance {
   speakerId: string;
   startSec: number;
   /** Opus frames of equal duration. */

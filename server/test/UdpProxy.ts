@@ -8,7 +8,7 @@ const IP_AND_UDP_HEADER_BYTES = 28;
 /** A capped link drops the packets that would wait longer than this. */
 const MAX_QUEUE_DELAY_MS = 300;
 
-export interface LinkConditions {
+interface LinkConditions {
   /** One way. */
   delayMs?: number;
   /** From 0 to 1. */

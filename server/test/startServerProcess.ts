@@ -72,5 +72,3 @@ export async function startServerProcess(extraVariables: Record<string, string> 
     },
   };
 }
-
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

@@ -25,7 +25,7 @@ const AAC_FRAME_LENGTH = 1024;
 const EXTRA_FRAME_COUNT = 8;
 const WAVEFORM_LENGTH = 120;
 
-export interface MixInput {
+interface MixInput {
   packetDirectory: string;
   durationSec: number;
   audioPath: string;

@@ -16,7 +16,7 @@ const MAX_PAUSE_LENGTH = 1.5 * SAMPLE_RATE;
 const LONG_SEGMENT_LENGTH = 15 * SAMPLE_RATE;
 const SHORT_PAUSE_LENGTH = 0.2 * SAMPLE_RATE;
 
-export interface SplitInput {
+interface SplitInput {
   packetDirectory: string;
   durationSec: number;
   outputDirectory: string;

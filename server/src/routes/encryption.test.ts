@@ -101,7 +101,10 @@ describe('distribution', () => {
   it.each([
     ['omits a member', ([first]) => [first]],
     ['repeats a member', ([first]) => [first, first]],
-    ['adds a stranger', recipients => [...recipients, { ...recipients[0], userId: randomUUID() }]],
+    [
+      'adds a non-member',
+      recipients => [...recipients, { ...recipients[0], userId: randomUUID() }],
+    ],
   ])('refuses a distribution that %s', async (_description, changeRecipients) => {
     const { host, roomId } = await createRoom();
     const distribution = await buildDistribution(host, roomId);

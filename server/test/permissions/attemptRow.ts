@@ -40,7 +40,7 @@ async function assignMembership(
   { server, roomId, actor }: RoomFixture,
   actorName: ActorName,
 ): Promise<void> {
-  if (actorName === 'stranger') {
+  if (actorName === 'neverJoined') {
     await server.db
       .delete(memberships)
       .where(and(eq(memberships.roomId, roomId), eq(memberships.userId, actor.id)));

@@ -9,7 +9,7 @@ export const MODERATORS = [...OWNER, 'cohost'] as const;
 export const STAGE_ROLES = [...MODERATORS, 'presenter'] as const;
 export const NON_LISTENERS = [...STAGE_ROLES, 'member'] as const;
 export const ALL_ROLES = [...NON_LISTENERS, 'listener'] as const;
-export const NON_MEMBERS = ['removed', 'banned', 'stranger'] as const;
+export const NON_MEMBERS = ['removed', 'banned', 'neverJoined'] as const;
 export const ALL_ACTORS = [...ALL_ROLES, 'waiting', ...NON_MEMBERS] as const;
 
 export type ActorName = (typeof ALL_ACTORS)[number];

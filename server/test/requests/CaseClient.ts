@@ -82,7 +82,7 @@ export class CaseClient {
       [host.id, 'host'],
       [otherMember.id, 'presenter'],
     ]);
-    if (actorName !== 'stranger') {
+    if (actorName !== 'neverJoined') {
       rolesByUserId.set(actor.id, actorName);
     }
     const joinedAt = server.clock.now();

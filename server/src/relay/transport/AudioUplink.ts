@@ -8,7 +8,7 @@ import type { DownlinkTrack } from './DownlinkTrack.js';
 import type { OfferedMedia } from './sdp.js';
 
 export const AUDIO_LEVEL_URI = 'urn:ietf:params:rtp-hdrext:ssrc-audio-level';
-export const SILENCE_DBOV = -127;
+const SILENCE_DBOV = -127;
 
 const PACKETS_PER_REPORT = 25;
 

@@ -36,7 +36,7 @@ export const translateRecordingJob = {
 
 type TranslationResult = Partial<TranslationRow> & Pick<TranslationRow, 'state'>;
 
-export async function translateTexts(
+async function translateTexts(
   languageModel: LanguageModel,
   texts: string[],
   language: Language,

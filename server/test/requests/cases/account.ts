@@ -9,7 +9,7 @@ import { createRandomBase64 } from '../../roomKeys.js';
 import type { CaseFixture, RequestCase } from '../requestCase.js';
 
 const AS_NEW_MEMBER = { actorName: 'member', needsNewActor: true } as const;
-const AS_NEW_STRANGER = { actorName: 'stranger', needsNewActor: true } as const;
+const AS_NEW_NON_MEMBER = { actorName: 'neverJoined', needsNewActor: true } as const;
 
 function createEmail() {
   return { email: `${randomUUID()}@squelch.test` };
@@ -74,6 +74,6 @@ export const accountCases: RequestCase[] = [
   { name: 'deleteRoom', prepare: createRoom },
   { name: 'searchRooms', input: { query: 'crew' } },
   { name: 'searchRooms', variant: 'without a match', input: { query: 'orchestra' } },
-  { name: 'acceptInvite', ...AS_NEW_STRANGER, prepare: createInvite },
-  { name: 'joinPublicRoom', ...AS_NEW_STRANGER, room: { hidden: false } },
+  { name: 'acceptInvite', ...AS_NEW_NON_MEMBER, prepare: createInvite },
+  { name: 'joinPublicRoom', ...AS_NEW_NON_MEMBER, room: { hidden: false } },
 ];
