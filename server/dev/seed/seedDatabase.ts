@@ -14,11 +14,13 @@ import { TEST_LOGINS } from './testLogins.js';
 export const WALKIE_ROOM_ID = '5c0e1c40-0000-4000-8000-000000000001';
 const CONFERENCE_ROOM_ID = '5c0e1c40-0000-4000-8000-00000000000c';
 const PODIUM_ROOM_ID = '5c0e1c40-0000-4000-8000-00000000000b';
+const ENCRYPTED_ROOM_ID = '5c0e1c40-0000-4000-8000-00000000000e';
 
 const SEED_ROOMS = [
   { id: WALKIE_ROOM_ID, name: 'Main Stage Crew', mode: 'walkie', ownerTier: 'premium' },
   { id: CONFERENCE_ROOM_ID, name: 'Production Sync', mode: 'conference', ownerTier: 'premium' },
   { id: PODIUM_ROOM_ID, name: 'Safety Briefing', mode: 'podium', ownerTier: 'pro' },
+  { id: ENCRYPTED_ROOM_ID, name: 'Road Trip', mode: 'walkie', ownerTier: 'free', encrypted: true },
 ] as const;
 
 /** Adds the test logins and their rooms where they are absent, and keeps all other data. */
@@ -53,6 +55,10 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
         status: 'active',
         joinedAt: now,
       });
+    }
+    // Only phones hold keys, so the server cannot seed this room's content.
+    if (room.id === ENCRYPTED_ROOM_ID) {
+      continue;
     }
     if (room.id === WALKIE_ROOM_ID) {
       await seedAccess(context, room.id);
