@@ -167,6 +167,16 @@ describe('messages', () => {
       { body: '@Deleted user, ask @Anna' },
     ]);
   });
+
+  it('replaces a mention of an earlier display name', async () => {
+    const { user, member, roomId } = await createSharedRoom({ displayName: 'Ann Berg' });
+    await sendMessage(member, roomId, 'Thanks, @Ann Berg', { mentions: [user.id] });
+    await user.patch('/me', { displayName: 'Ann' }).expect(200);
+
+    await user.delete('/me').expect(204);
+
+    expect(await listMessages(member, roomId)).toMatchObject([{ body: 'Thanks, @Deleted user' }]);
+  });
 });
 
 describe('rooms', () => {

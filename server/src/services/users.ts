@@ -10,6 +10,7 @@ import { getFileId } from '../schemas/files.js';
 import { INPUT_LIMITS } from '../schemas/limits.js';
 import type { User, UserUpdate } from '../schemas/users.js';
 import { getAirtime } from './airtime.js';
+import { listFormerNames } from './chat/mentionRemoval.js';
 import { attachFile, deleteFiles } from './files.js';
 import { publishMemberListChange } from './members.js';
 import { TIER_LIMITS } from './tiers.js';
@@ -87,7 +88,8 @@ export async function updateUser(
         await clearDeviceToken(transaction, column, token);
       }
     }
-    return userRepository.updateUser(transaction, userId, update);
+    const formerNames = listFormerNames(user, update.displayName);
+    return userRepository.updateUser(transaction, userId, { ...update, formerNames });
   });
 
   if (update.displayName !== undefined || update.avatarUrl !== undefined) {

@@ -13,6 +13,8 @@ export const users = pgTable(
     displayName: text().notNull().default(''),
     /** For search. The repository derives it from `displayName`. */
     foldedName: text().notNull().default(''),
+    /** Newest first. Account deletion erases them from mentions, and nothing else reads them. */
+    formerNames: text().array().notNull().default([]),
     avatarUrl: text(),
     tier: tier().notNull().default('free'),
     timeZone: text().notNull().default('UTC'),

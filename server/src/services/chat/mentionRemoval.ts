@@ -1,9 +1,22 @@
 import type { Database } from '../../db/client.js';
+import type { UserRow } from '../../db/tables/users.js';
 import { listMentioningMessages } from '../../repositories/accounts.js';
 import { updateMessage } from '../../repositories/messages.js';
-import type { Profile } from '../../schemas/users.js';
 import { type ChatLogEvent, recordInvalidation } from './eventLog.js';
 import { extractSearchTerms } from './messageBody.js';
+
+const MAX_FORMER_NAME_COUNT = 20;
+
+function listNames({ displayName, formerNames }: UserRow): string[] {
+  return [displayName, ...formerNames].filter(name => name !== '');
+}
+
+/** Returns `formerNames` as it is after `user` has taken `nextName`. */
+export function listFormerNames(user: UserRow, nextName = user.displayName): string[] {
+  return listNames(user)
+    .filter(name => name !== nextName)
+    .slice(0, MAX_FORMER_NAME_COUNT);
+}
 
 /** A match that continues with a letter or digit is the start of another, longer name. */
 function replaceMention(body: string, displayName: string): string {
@@ -15,7 +28,7 @@ function replaceMention(body: string, displayName: string): string {
 /** Call in the transaction that deletes `user`. Send each event to its room after the commit. */
 export async function removeMentions(
   transaction: Database,
-  user: Profile,
+  user: UserRow,
 ): Promise<ChatLogEvent[]> {
   const events: ChatLogEvent[] = [];
   const messages = await listMentioningMessages(transaction, user.id);
@@ -23,9 +36,11 @@ export async function removeMentions(
     events.push(await recordInvalidation(transaction, roomId));
   }
 
+  // Longest first, because one name can start with another.
+  const names = listNames(user).sort((first, second) => second.length - first.length);
   // Read again under the rooms' locks, so that a simultaneous edit or deletion is not undone.
   for (const message of await listMentioningMessages(transaction, user.id)) {
-    const body = replaceMention(message.body, user.displayName);
+    const body = names.reduce(replaceMention, message.body);
     await updateMessage(transaction, message.id, {
       body,
       searchTerms: body === message.body ? message.searchTerms : extractSearchTerms(body),
