@@ -1,7 +1,7 @@
 import { updateMessage } from '../../server/src/repositories/messages.js';
 import { publishIdentityKey } from '../../server/test/roomKeys.js';
 import { captureScreen } from '../support/captureScreen.js';
-import { openChat, sendText } from '../support/chat.js';
+import { chooseMenuItem, openChat, sendText } from '../support/chat.js';
 import {
   goBack,
   HISTORY_NOTICE,
@@ -11,7 +11,9 @@ import {
   test,
 } from '../support/encryption.js';
 import { expect } from '../support/fixtures.js';
+import { closeSheet } from '../support/map.js';
 import { selectRoomMenuItem } from '../support/roomMenu.js';
+import { presentPdf, startBroadcast } from '../support/stage.js';
 
 const LONG_NAME = 'Alexandria Featherstonehaugh-Montgomery';
 
@@ -35,6 +37,9 @@ test('an encrypted room', async ({ encryptedRoom, openPhone, server }) => {
     messageId: alteredId,
     emoji: '👀',
   });
+  await chooseMenuItem(phone, 'The side gate code changes at six.', 'Pin');
+  await chooseMenuItem(phone, 'The side gate code changes at six.', 'Reply');
+  await phone.getButton('Cancel reply').waitFor();
   await sendText(phone, 'Thanks, I’ll tell the crew.');
   await phone.getField('Message').fill('@assistant what did I miss?');
   await captureScreen(phone, 'encryption-assistant');
@@ -67,10 +72,81 @@ test('an encrypted room', async ({ encryptedRoom, openPhone, server }) => {
   await goBack(phone, 1);
   await phone.openTab('Map');
   await captureScreen(phone, 'encryption-map-warning');
+  await phone.getButton('Accept').click();
+  await phone.openTab('Chat');
+  await captureScreen(phone, 'encryption-accepted');
 
   await phone.page.reload();
   await phone.getButton(/^Create/).click();
   await phone.getByRole('switch', /^End-to-end encryption/).click();
   await phone.getText('Not available').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'encryption-switch');
+});
+
+test('a new phone', async ({ encryptedRoom, openPhone, tcpProxy }) => {
+  const { host, member, startClient } = encryptedRoom;
+  const memberClient = await startClient(member);
+  const oldPhone = await startClient(host);
+  await oldPhone.dropPin({ lat: -33.9536, lng: 115.0739, label: 'Bakery' });
+  await memberClient.sharePosition({ lat: -33.949, lng: 115.079, accuracyM: 5 });
+  [memberClient, oldPhone].forEach(client => client.realtime.stop());
+
+  const phone = await openChat(await openPhone(host, { serverUrl: tcpProxy.url }));
+  await phone.getText('No messages yet').waitFor();
+  await captureScreen(phone, 'encryption-chat-empty');
+  await phone.openTab('Map');
+  await phone.getText('Meeting point is locked').waitFor();
+  await captureScreen(phone, 'encryption-map-locked');
+  await phone.getButton('People on the map').click();
+  await captureScreen(phone, 'encryption-map-locked-people');
+  await closeSheet(phone);
+
+  memberClient.realtime.start(member.token);
+  await phone.getButton('Directions').waitFor();
+  await captureScreen(phone, 'encryption-map-unlocked');
+
+  await phone.openTab('Chat');
+  tcpProxy.setMode('offline');
+  await sendText(phone, 'New phone, same me. See you at the bakery.');
+  await phone.getText(/Messages will send later/).waitFor();
+  await captureScreen(phone, 'encryption-chat-offline');
+});
+
+test('safety numbers without data', async ({ openPhone, server, tcpProxy }) => {
+  const user = await server.createUser();
+  const room = await user.createRoom({ name: 'Road Trip', encrypted: true });
+  const heldRoutes = [];
+  const prepare = page => page.route('**/keys?*', route => void heldRoutes.push(route));
+  const phone = await openPhone(user, { prepare, serverUrl: tcpProxy.url });
+  await phone.openRoom(room.name);
+  await selectRoomMenuItem(phone, 'Room info');
+  await phone.getButton('Safety numbers').click();
+  await captureScreen(phone, 'encryption-numbers-loading');
+
+  tcpProxy.setMode('offline');
+  await phone.getText('No connection').waitFor();
+  await captureScreen(phone, 'encryption-numbers-offline');
+
+  await Promise.all(heldRoutes.map(route => route.abort()));
+  await phone.page.unrouteAll();
+  tcpProxy.setMode('online');
+  await phone.getText('Nobody to verify yet').waitFor();
+  await captureScreen(phone, 'encryption-numbers-empty');
+});
+
+test('a document that no online member can unlock', async ({ openPhone, server }) => {
+  const host = await server.createUser({ displayName: 'Maya', tier: 'premium' });
+  const listener = await server.createUser();
+  const room = await host.createRoom({ name: 'Safety Briefing', mode: 'podium', encrypted: true });
+  await startBroadcast(await host.connect(), room.id);
+  const hostPhone = await openPhone(host);
+  await hostPhone.openRoom(room.name);
+  await presentPdf(hostPhone);
+  await hostPhone.page.route('**/key-grants/*', () => {});
+
+  await listener.post(`/invites/${(await host.createInvite(room.id)).code}/accept`, {});
+  const phone = await openPhone(listener);
+  await phone.openRoom(room.name);
+  await phone.getText(/^Waiting for another member’s phone/).waitFor();
+  await captureScreen(phone, 'encryption-document-locked');
 });
