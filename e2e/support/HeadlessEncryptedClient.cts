@@ -9,6 +9,8 @@ import { toReadableMap } from '../../src/features/encryption/lib/encryptedMap';
 import { addEncryptionListeners } from '../../src/features/encryption/listeners';
 import { loadRoomKeys } from '../../src/features/encryption/roomKeyThunks';
 import { sendEncrypted } from '../../src/features/encryption/sendingThunks';
+import { mapSlice } from '../../src/features/map/mapSlice';
+import { sendPosition } from '../../src/features/map/mapThunks';
 import { sessionSlice } from '../../src/features/session/sessionSlice';
 import { nodeCryptography } from '../../test/nodeCryptography';
 import { HeadlessChatClient } from './HeadlessChatClient.cts';
@@ -23,7 +25,7 @@ export class HeadlessEncryptedClient extends HeadlessChatClient {
       setItem: async (key, value) => void keychain.set(key, value),
     };
     super(serverUrl, user, room, {
-      slices: [api, documentSlice, sessionSlice],
+      slices: [api, documentSlice, mapSlice, sessionSlice],
       dependencies: { keyring },
       services: { cryptography: nodeCryptography, secureStorage },
       addListeners: addEncryptionListeners,
@@ -64,6 +66,14 @@ export class HeadlessEncryptedClient extends HeadlessChatClient {
     const postPin = body =>
       this.user.post(`/rooms/${this.roomId}/encrypted-meet-pins`, body).expect(201);
     return this.store.dispatch(sendEncrypted(this.roomId, { kind: 'pin', content }, postPin));
+  }
+
+  async sharePosition(position) {
+    const { body: membership } = await this.user.put(`/rooms/${this.roomId}/location-mode`, {
+      mode: 'exact',
+    });
+    const room = { id: this.roomId, encrypted: true, membership };
+    await this.store.dispatch(sendPosition(room, { ...position, measuredAtMs: Date.now() }));
   }
 
   /** Returns the pins that were in the room when its keys last loaded. */

@@ -407,6 +407,7 @@ CREATE TABLE "users" (
 	"email" text NOT NULL,
 	"display_name" text DEFAULT '' NOT NULL,
 	"folded_name" text DEFAULT '' NOT NULL,
+	"former_names" text[] DEFAULT '{}' NOT NULL,
 	"avatar_url" text,
 	"tier" "tier" DEFAULT 'free' NOT NULL,
 	"time_zone" text DEFAULT 'UTC' NOT NULL,

@@ -1,6 +1,7 @@
 import { rememberEnhancer } from 'redux-remember';
 
 import { createEncryptedStorage } from '../crypto/createEncryptedStorage';
+import { trimForPersistence } from '../features/encryption/encryptionSlice';
 import type { PlatformServices } from '../platform/services';
 import { rootReducer, type RootState } from './rootReducer';
 
@@ -14,7 +15,7 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
   connection: ['clockOffsetMs'],
   drafts: ['byRoomId'],
   encryption: ['identityKey', 'rooms'],
-  map: ['hasRequestedPermission'],
+  map: ['hasRequestedPermission', 'pinsByRoomId'],
   navigation: ['requestedRoute'],
   outbox: ['messages'],
   notifications: ['hasRequestedPermission', 'handledIdsByRoom'],
@@ -43,9 +44,12 @@ export function createPersistenceEnhancer(services: PlatformServices) {
   return rememberEnhancer(storage, Object.keys(PERSISTED_FIELDS), {
     prefix: STORAGE_KEY_PREFIX,
     errorHandler: services.crashReporter.reportError,
-    serialize(slice: Record<string, unknown>, name) {
-      const fields = PERSISTED_FIELDS[name as keyof RootState] ?? [];
-      return JSON.stringify(Object.fromEntries(fields.map(field => [field, slice[field]])));
+    serialize(slice: object, name) {
+      const fields: string[] = PERSISTED_FIELDS[name as keyof RootState] ?? [];
+      const trimmedSlice =
+        name === 'encryption' ? trimForPersistence(slice as RootState['encryption']) : slice;
+      const entries = Object.entries(trimmedSlice).filter(([field]) => fields.includes(field));
+      return JSON.stringify(Object.fromEntries(entries));
     },
     unserialize: (json: string, name) => ({
       ...initialState[name as keyof RootState],

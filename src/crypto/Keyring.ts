@@ -1,7 +1,7 @@
 import type { KeyShare } from '../api/generated';
 import { SerialQueue } from '../utils/SerialQueue';
 import { decodeBase64 } from './encoding';
-import { deriveContentKey, openEnvelope, type RoomKey } from './envelope';
+import { deriveContentKey, type OpenedEnvelope, openEnvelope, type RoomKey } from './envelope';
 import type { Identity } from './Identity';
 import { unwrapRoomKey } from './keyDistribution';
 
@@ -10,6 +10,10 @@ export interface KeySource {
   share: KeyShare;
   /** An envelope of the share's epoch that holds the content key of an older envelope. */
   grant?: string;
+}
+
+interface ContentKey extends Pick<OpenedEnvelope, 'grantor'> {
+  secret: Uint8Array;
 }
 
 /** Holds the secret keys in memory, so that they never enter the Redux store. */
@@ -41,13 +45,14 @@ export class Keyring {
     return roomKey;
   }
 
-  getContentKey(roomId: string, { share, grant }: KeySource, envelope: string): Uint8Array {
+  getContentKey(roomId: string, { share, grant }: KeySource, envelope: string): ContentKey {
     const roomKey = this.getRoomKey(roomId, share);
     if (!grant) {
-      return deriveContentKey(roomKey, envelope);
+      return { secret: deriveContentKey(roomKey, envelope) };
     }
-    const { content } = openEnvelope(roomId, deriveContentKey(roomKey, grant), grant);
-    return decodeBase64(content as string);
+    const grantKey = deriveContentKey(roomKey, grant);
+    const { content, authorId, authorKey } = openEnvelope(roomId, grantKey, grant);
+    return { secret: decodeBase64(content as string), grantor: { authorId, authorKey } };
   }
 
   /** Runs the tasks that share `lockName` one at a time. */

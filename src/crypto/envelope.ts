@@ -22,6 +22,8 @@ export interface Payload {
 export interface OpenedEnvelope extends Payload {
   /** The identity key that signed the envelope. */
   authorKey: string;
+  /** The signer of the grant through which the envelope was opened. */
+  grantor?: Pick<OpenedEnvelope, 'authorId' | 'authorKey'>;
 }
 
 export interface RoomKey {

@@ -106,6 +106,39 @@ describe('the identity', () => {
   });
 });
 
+describe('a room with 300 epochs', () => {
+  const shares = Array.from({ length: 300 }, (_, index) => ({ epoch: index + 1 }));
+  const keys = { members: [], recipients: [], grantableItems: [], latestEpoch: 300, shares };
+
+  async function launchApp(services, messages) {
+    const { store } = await createTestRuntime(services, {
+      ...createChatResponses(messages),
+      'GET /rooms': { items: [{ ...testRoom, encrypted: true }], nextCursor: null },
+      [`GET /rooms/${roomId}/keys`]: keys,
+      'PUT /me/identity-key': undefined,
+    });
+    await flushListeners();
+    return store.getState().encryption.rooms[roomId].shares;
+  }
+
+  async function restartWithMessage(body) {
+    const services = {
+      secureStorage: createMemoryStorage({ sessionToken: 'session-token' }),
+      storage: createMemoryStorage({ 'v1:account': JSON.stringify({ user: testUser }) }),
+    };
+    await launchApp(services, []);
+    return launchApp(services, [createTestMessage(1, { body })]);
+  }
+
+  test('keeps only the newest shares through a restart', async () => {
+    expect(await restartWithMessage('sq1.300.newest')).toEqual(shares.slice(-50));
+  });
+
+  test('loads the others again for a message that needs one', async () => {
+    expect(await restartWithMessage('sq1.7.old')).toEqual(shares);
+  });
+});
+
 test('the plaintext of an expired message leaves the store', async () => {
   const body = 'sq1.1.envelope';
   const expiresAt = new Date(Date.now() + 60_000).toISOString();

@@ -1,14 +1,26 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import type { MediaFile, MemberIdentity, Profile } from '../../api/generated';
+import { api, type MediaFile, type MemberIdentity, type Profile } from '../../api/generated';
 import type { RootState } from '../../app/redux';
+import { readEpoch } from '../../crypto/envelope';
 import { selectRoomChat } from '../chat/chatSlice';
 import { selectDocument } from '../documents/documentSlice';
+import { selectMeetPins } from '../map/mapSlice';
 import { selectIsRoomEncrypted, selectRooms } from '../rooms/roomsSlice';
-import { selectContact, selectContacts, selectRoomKeys } from './encryptionSlice';
+import {
+  selectContact,
+  selectContacts,
+  selectHasCurrentKeys,
+  selectRoomKeys,
+} from './encryptionSlice';
 import { hasWarning } from './lib/contacts';
 import { parseEncryptedFile } from './lib/encryptedFiles';
-import { readEnvelope, type ReadingContext, type UnreadableStatus } from './lib/envelopeReading';
+import {
+  needsOmittedShare,
+  readEnvelope,
+  type ReadingContext,
+  type UnreadableStatus,
+} from './lib/envelopeReading';
 
 export const selectEncryptedRoomIds = createSelector([selectRooms], rooms =>
   rooms.filter(room => room.encrypted && room.membership.status === 'active').map(room => room.id),
@@ -26,6 +38,40 @@ const selectEncryptedRoomContext = createSelector(
 /** Returns null for an unencrypted room. */
 export function selectReadingContext(state: RootState, roomId: string): ReadingContext | null {
   return selectIsRoomEncrypted(state, roomId) ? selectEncryptedRoomContext(state, roomId) : null;
+}
+
+const getMapSelector = weakMapMemoize((roomId: string) =>
+  api.endpoints.getRoomMap.select({ roomId }),
+);
+
+/** Every envelope of the room in the store, the most urgent first. */
+export const selectEnvelopes = createSelector(
+  [
+    (state: RootState, roomId: string) => selectRoomChat(state, roomId).messages,
+    selectMeetPins,
+    (state: RootState, roomId: string) => getMapSelector(roomId)(state).data?.locations,
+    (state: RootState, roomId: string) => selectRoomKeys(state, roomId)?.grantableItems,
+    (state: RootState, roomId: string) =>
+      state.document.roomId === roomId ? state.document.current?.envelope : null,
+  ],
+  (messages, pins, locations = [], grantableItems = [], documentEnvelope) => {
+    const items = [...pins, ...locations, ...grantableItems];
+    const texts = [
+      documentEnvelope ?? '',
+      ...items.map(item => ('envelope' in item ? item.envelope : '')),
+      ...messages.flatMap(({ body, quote }) => [quote?.body ?? '', body]).reverse(),
+    ];
+    return [...new Set(texts)].filter(text => readEpoch(text) !== null);
+  },
+);
+
+export const selectNeedsOmittedShares = createSelector(
+  [selectRoomKeys, selectEnvelopes],
+  (keys, envelopes) => envelopes.some(envelope => keys && needsOmittedShare(keys, envelope)),
+);
+
+export function selectShouldLoadKeys(state: RootState, roomId: string): boolean {
+  return !selectHasCurrentKeys(state, roomId) || selectNeedsOmittedShares(state, roomId);
 }
 
 /** The file of the stage's document, with its key in an encrypted room. */

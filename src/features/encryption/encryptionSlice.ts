@@ -5,7 +5,8 @@ import type { MemberIdentity, RoomKeys } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import { roomsForgotten } from '../chat/chatActions';
 import { type Contacts, recordIdentities } from './lib/contacts';
-import type { OpenedEnvelopes, StoredRoomKeys } from './lib/envelopeReading';
+import type { OpenedEnvelopes } from './lib/envelopeReading';
+import { mergeRoomKeys, omitOldShares, type StoredRoomKeys } from './lib/storedRoomKeys';
 
 interface EncryptionState {
   /** The public key that `rooms` holds shares for. */
@@ -14,7 +15,7 @@ interface EncryptionState {
   isIdentityPublished: boolean;
   /** Stored in the keychain, so that a sign-out does not reset them. Includes the user. */
   contacts: Contacts;
-  rooms: Partial<Record<string, StoredRoomKeys>>;
+  rooms: Record<string, StoredRoomKeys>;
   /** A change deletes the room's entry, so a response that predates it is not marked `current`. */
   keyStatuses: Partial<Record<string, 'loading' | 'current'>>;
   loadErrorCodes: Partial<Record<string, RequestErrorCode>>;
@@ -67,16 +68,13 @@ export const encryptionSlice = createSlice({
     roomKeysFailed(state, { payload }: RoomAction<{ errorCode: RequestErrorCode }>) {
       state.loadErrorCodes[payload.roomId] = payload.errorCode;
     },
-    roomKeysLoaded(state, { payload }: RoomAction<{ viewerId: string; keys: RoomKeys }>) {
-      const { roomId, viewerId } = payload;
+    roomKeysLoaded(
+      state,
+      { payload }: RoomAction<{ viewerId: string; afterEpoch: number; keys: RoomKeys }>,
+    ) {
+      const { roomId, viewerId, afterEpoch } = payload;
       const { recipients, ...keys } = payload.keys;
-      const { shares = [], latestEpoch = 0 } = state.rooms[roomId] ?? {};
-      // An epoch never goes back, and a stored share is never replaced.
-      state.rooms[roomId] = {
-        ...keys,
-        latestEpoch: Math.max(latestEpoch, keys.latestEpoch),
-        shares: [...shares, ...keys.shares.filter(share => share.epoch > latestEpoch)],
-      };
+      state.rooms[roomId] = mergeRoomKeys(state.rooms[roomId], keys, afterEpoch);
       const isOther = ({ userId }: MemberIdentity) => userId !== viewerId;
       const members = keys.members.map(({ user, identityKey }) => ({
         userId: user.id,
@@ -142,3 +140,10 @@ export const {
   selectKeyErrorCode,
   selectRoomKeys,
 } = encryptionSlice.selectors;
+
+export function trimForPersistence(state: EncryptionState): EncryptionState {
+  const entries = Object.entries(state.rooms).map(
+    ([id, keys]) => [id, omitOldShares(keys)] as const,
+  );
+  return { ...state, rooms: Object.fromEntries(entries) };
+}

@@ -1,34 +1,43 @@
 import { RequestError, toRequestError } from '../../api/errors';
 import type { RoomKeys } from '../../api/generated';
-import type { AppThunk } from '../../app/redux';
+import type { AppThunk, RootState } from '../../app/redux';
 import type { RoomKey } from '../../crypto/envelope';
 import { createDistribution, matchesRoster } from '../../crypto/keyDistribution';
-import { selectNeedsApproval, selectRoster } from './encryptionSelectors';
+import {
+  selectNeedsApproval,
+  selectNeedsOmittedShares,
+  selectRoster,
+  selectShouldLoadKeys,
+} from './encryptionSelectors';
 import {
   roomKeysFailed,
   roomKeysInvalidated,
   roomKeysLoaded,
   roomKeysRequested,
-  selectHasCurrentKeys,
   selectRoomKeys,
 } from './encryptionSlice';
 import { publishIdentity, requireUserId } from './identityThunks';
 
-/** Does nothing if the room's keys have not changed since they were loaded. */
+function selectLastLoadedEpoch(state: RootState, roomId: string): number {
+  const keys = selectRoomKeys(state, roomId);
+  return keys && !selectNeedsOmittedShares(state, roomId) ? keys.latestEpoch : 0;
+}
+
+/** Does nothing if the phone has the current keys, and every earlier one that it needs. */
 export function loadRoomKeys(roomId: string): AppThunk<Promise<void>> {
   return (dispatch, getState, { http, keyring }) =>
     keyring.runExclusively(`load:${roomId}`, async () => {
-      if (selectHasCurrentKeys(getState(), roomId)) {
+      if (!selectShouldLoadKeys(getState(), roomId)) {
         return;
       }
       const viewerId = requireUserId(getState());
       try {
         await dispatch(publishIdentity());
         dispatch(roomKeysRequested({ roomId }));
-        const params = { afterEpoch: selectRoomKeys(getState(), roomId)?.latestEpoch };
+        const params = { afterEpoch: selectLastLoadedEpoch(getState(), roomId) };
         const keys = await http.request<RoomKeys>({ url: `/rooms/${roomId}/keys`, params });
         requireUserId(getState(), viewerId);
-        dispatch(roomKeysLoaded({ roomId, viewerId, keys }));
+        dispatch(roomKeysLoaded({ roomId, viewerId, keys, ...params }));
       } catch (error) {
         dispatch(roomKeysFailed({ roomId, errorCode: toRequestError(error).code }));
         throw error;

@@ -1,55 +1,48 @@
 import { api, type RoomMap } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
 import type { AppThunk, StartListening } from '../../app/redux';
+import { pinCreated, pinRemoved } from './mapSlice';
 import { addSharingListeners } from './sharingListeners';
 
-function updateRoomMap(
+/** A response that is on its way can be older than an event, so the event is applied after it. */
+function waitForMapQuery(roomId: string) {
+  return api.util.getRunningQueryThunk('getRoomMap', { roomId });
+}
+
+function replaceLocations(
   roomId: string,
-  update: (roomMap: RoomMap) => void,
+  userId: string,
+  userLocations: RoomMap['locations'],
 ): AppThunk<Promise<void>> {
   return async dispatch => {
-    // A response that is on its way can be older than the event.
-    await dispatch(api.util.getRunningQueryThunk('getRoomMap', { roomId }));
-    dispatch(api.util.updateQueryData('getRoomMap', { roomId }, update));
+    await dispatch(waitForMapQuery(roomId));
+    dispatch(
+      api.util.updateQueryData('getRoomMap', { roomId }, roomMap => {
+        const otherLocations = roomMap.locations.filter(location => location.userId !== userId);
+        roomMap.locations = [...otherLocations, ...userLocations];
+      }),
+    );
   };
 }
 
 export function addMapListeners(startListening: StartListening): void {
   addSharingListeners(startListening);
 
-  listenToEvent(startListening, 'loc.updated', (event, { dispatch }) =>
-    dispatch(
-      updateRoomMap(event.roomId, roomMap => {
-        const others = roomMap.locations.filter(({ userId }) => userId !== event.location.userId);
-        roomMap.locations = [...others, event.location];
-      }),
-    ),
+  listenToEvent(startListening, 'loc.updated', ({ roomId, location }, { dispatch }) =>
+    dispatch(replaceLocations(roomId, location.userId, [location])),
   );
 
-  listenToEvent(startListening, 'loc.removed', (event, { dispatch }) =>
-    dispatch(
-      updateRoomMap(event.roomId, roomMap => {
-        roomMap.locations = roomMap.locations.filter(({ userId }) => userId !== event.userId);
-      }),
-    ),
+  listenToEvent(startListening, 'loc.removed', ({ roomId, userId }, { dispatch }) =>
+    dispatch(replaceLocations(roomId, userId, [])),
   );
 
-  listenToEvent(startListening, 'pin.created', ({ roomId, pin }, { dispatch }) =>
-    dispatch(
-      updateRoomMap(roomId, roomMap => {
-        roomMap.pins = [
-          pin,
-          ...roomMap.pins.filter(({ creatorId }) => creatorId !== pin.creatorId),
-        ];
-      }),
-    ),
-  );
+  listenToEvent(startListening, 'pin.created', async ({ roomId, pin }, { dispatch }) => {
+    await dispatch(waitForMapQuery(roomId));
+    dispatch(pinCreated(pin));
+  });
 
-  listenToEvent(startListening, 'pin.removed', ({ roomId, pinId }, { dispatch }) =>
-    dispatch(
-      updateRoomMap(roomId, roomMap => {
-        roomMap.pins = roomMap.pins.filter(({ id }) => id !== pinId);
-      }),
-    ),
-  );
+  listenToEvent(startListening, 'pin.removed', async ({ roomId, pinId }, { dispatch }) => {
+    await dispatch(waitForMapQuery(roomId));
+    dispatch(pinRemoved({ roomId, pinId }));
+  });
 }

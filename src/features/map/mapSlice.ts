@@ -1,8 +1,11 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import { api, type LocationMode } from '../../api/generated';
+import { api, type LocationMode, type RoomMap } from '../../api/generated';
 import type { DevicePosition, PositionFailure } from '../../platform/geolocation';
+import { roomsForgotten } from '../chat/chatActions';
 import { foregroundChanged } from '../connection/connectionSlice';
+
+type StoredPin = RoomMap['pins'][number];
 
 interface MapState {
   isMapOpen: boolean;
@@ -14,9 +17,13 @@ interface MapState {
   failure?: PositionFailure;
   /** Modes that the server has not confirmed yet, by room id. */
   pendingModes: Partial<Record<string, LocationMode>>;
+  /** Persisted in the server's form, so that a meeting point can be found without a connection. */
+  pinsByRoomId: Partial<Record<string, StoredPin[]>>;
 }
 
-const { setLocationMode } = api.endpoints;
+const NO_PINS: StoredPin[] = [];
+
+const { getRoomMap, setLocationMode } = api.endpoints;
 
 export const mapSlice = createSlice({
   name: 'map',
@@ -25,6 +32,7 @@ export const mapSlice = createSlice({
     hasRequestedPermission: false,
     isRequestingPermission: false,
     pendingModes: {},
+    pinsByRoomId: {},
   }),
   reducers: {
     mapVisibilityChanged(state, action: PayloadAction<boolean>) {
@@ -37,6 +45,15 @@ export const mapSlice = createSlice({
     permissionRequestEnded(state) {
       state.isRequestingPermission = false;
       state.failure = undefined;
+    },
+    pinCreated(state, { payload: pin }: PayloadAction<StoredPin>) {
+      const pins = state.pinsByRoomId[pin.roomId] ?? [];
+      const otherPins = pins.filter(({ creatorId }) => creatorId !== pin.creatorId);
+      state.pinsByRoomId[pin.roomId] = [pin, ...otherPins];
+    },
+    pinRemoved(state, { payload }: PayloadAction<{ roomId: string; pinId: string }>) {
+      const { roomId, pinId } = payload;
+      state.pinsByRoomId[roomId] = state.pinsByRoomId[roomId]?.filter(({ id }) => id !== pinId);
     },
     positionMeasured(state, action: PayloadAction<DevicePosition>) {
       state.position = action.payload;
@@ -57,6 +74,12 @@ export const mapSlice = createSlice({
           state.failure = undefined;
         }
       })
+      .addCase(roomsForgotten, (state, { payload: roomIds }) => {
+        roomIds.forEach(roomId => delete state.pinsByRoomId[roomId]);
+      })
+      .addMatcher(getRoomMap.matchFulfilled, (state, { meta, payload }) => {
+        state.pinsByRoomId[meta.arg.originalArgs.roomId] = payload.pins;
+      })
       .addMatcher(setLocationMode.matchPending, (state, { meta }) => {
         const { roomId, locationModeUpdate } = meta.arg.originalArgs;
         state.pendingModes[roomId] = locationModeUpdate.mode;
@@ -68,13 +91,19 @@ export const mapSlice = createSlice({
         },
       );
   },
+  selectors: {
+    selectMeetPins: (state, roomId: string) => state.pinsByRoomId[roomId] ?? NO_PINS,
+  },
 });
 
 export const {
   mapVisibilityChanged,
   permissionRequestEnded,
   permissionRequestStarted,
+  pinCreated,
+  pinRemoved,
   positionFailed,
   positionMeasured,
   watchStopped,
 } = mapSlice.actions;
+export const { selectMeetPins } = mapSlice.selectors;

@@ -1,6 +1,7 @@
 import { createTestRuntime, mockService } from '../../../test/createTestRuntime';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom } from '../../../test/fixtures';
+import { RequestError } from '../../api/errors';
 import { foregroundChanged } from '../connection/connectionSlice';
 import { listeningStarted } from '../live/liveSlice';
 import { roomsLoaded } from '../rooms/roomsSlice';
@@ -33,6 +34,7 @@ async function startApp(locationMode, responses = {}) {
   return {
     dispatch: store.dispatch,
     services: dependencies.services,
+    request,
     isWatching: () => watchPosition.mock.calls.some(([, signal]) => !signal.aborted),
     reportPosition: (fields = {}) =>
       watchPosition.mock.lastCall[0].onPosition({
@@ -52,6 +54,15 @@ it('does not measure a position merely because the map is open', async () => {
   app.dispatch(mapVisibilityChanged(true));
 
   expect(app.isWatching()).toBe(false);
+});
+
+it('asks for the permission when the map opens on a new phone that already shares', async () => {
+  const app = await startApp('exact');
+  app.reportFailure('denied');
+
+  app.dispatch(mapVisibilityChanged(true));
+
+  expect(app.services.geolocation.requestPermission).toHaveBeenCalledTimes(1);
 });
 
 it('sends nothing when the user only centres the map on their position', async () => {
@@ -83,6 +94,16 @@ it('sends only the newest position of each 15 seconds', async () => {
 
   await jest.advanceTimersByTimeAsync(3000);
   expect(app.listUpdates()).toMatchObject([{ lat: 1 }, { lat: 3 }]);
+});
+
+it('sends an unchanged position again after a failure', async () => {
+  const app = await startApp('exact');
+  app.request.mockRejectedValueOnce(new RequestError('no_connection', 'The socket closed'));
+  app.reportPosition();
+
+  await jest.advanceTimersByTimeAsync(15_000);
+
+  expect(app.listUpdates()).toMatchObject([POSITION, POSITION]);
 });
 
 it('sends no exact position while a switch to approximate is unconfirmed', async () => {

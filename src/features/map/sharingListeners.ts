@@ -13,7 +13,7 @@ import {
   selectShouldWatchPosition,
 } from './mapSelectors';
 import { positionFailed, positionMeasured, watchStopped } from './mapSlice';
-import { sendPosition } from './mapThunks';
+import { requestPosition, sendPosition } from './mapThunks';
 
 const UPDATE_INTERVAL_MS = 15_000;
 
@@ -28,6 +28,12 @@ const EXPECTED_ERROR_CODES: (RequestErrorCode | undefined)[] = [
   'approval_required',
   'stale_room_key',
 ];
+
+interface LastUpdate {
+  /** Absent if the room needs the position again, even an unchanged one. */
+  position?: DevicePosition;
+  isThrottled: boolean;
+}
 
 /** A room whose mode is changing receives nothing, so no position is sent under the earlier mode. */
 function selectRecipientRooms(state: RootState) {
@@ -65,8 +71,21 @@ function addWatchListener(startListening: StartListening): void {
   });
 }
 
+/** The sharing mode follows the account to a new phone, which has not asked for the permission. */
+function selectShouldRequestPermission(state: RootState): boolean {
+  const { isMapOpen, hasRequestedPermission, position } = state.map;
+  return isMapOpen && !hasRequestedPermission && !position && selectSharingRooms(state).length > 0;
+}
+
+function addPermissionListener(startListening: StartListening): void {
+  startListening({
+    predicate: (_action, state) => selectShouldRequestPermission(state),
+    effect: (_action, { dispatch }) => dispatch(requestPosition()),
+  });
+}
+
 function addSendListeners(startListening: StartListening): void {
-  const lastUpdates = new Map<string, { position?: DevicePosition; isThrottled: boolean }>();
+  const lastUpdates = new Map<string, LastUpdate>();
 
   function listDueRooms(state: RootState): Room[] {
     const { position } = state.map;
@@ -82,9 +101,10 @@ function addSendListeners(startListening: StartListening): void {
     listenerApi: ListenerApi,
   ) {
     const { dispatch, extra } = listenerApi;
-    const update = { position, isThrottled: true };
+    const update: LastUpdate = { position, isThrottled: true };
     lastUpdates.set(room.id, update);
     await dispatch(sendPosition(room, position)).catch((error: unknown) => {
+      delete update.position;
       if (!EXPECTED_ERROR_CODES.includes(getErrorCode(error))) {
         extra.services.crashReporter.reportError(error);
       }
@@ -142,6 +162,7 @@ function addBackgroundActivityListener(startListening: StartListening): void {
 
 export function addSharingListeners(startListening: StartListening): void {
   addWatchListener(startListening);
+  addPermissionListener(startListening);
   addSendListeners(startListening);
   addBackgroundActivityListener(startListening);
 }

@@ -5,32 +5,37 @@ import { useAppSelector } from '../../app/redux';
 import { useCurrentUser } from '../account/useCurrentUser';
 import { useServerTime } from '../connection/useServerTime';
 import { selectReadingContext } from '../encryption/encryptionSelectors';
-import { toReadableMap } from '../encryption/lib/encryptedMap';
+import { isLockedItem, toReadableMap } from '../encryption/lib/encryptedMap';
 import { useMembers } from '../rooms/useMembers';
 import { listSharedItems } from './lib/mapItems';
+import { selectMeetPins } from './mapSlice';
 
 const AGE_REFRESH_INTERVAL_MS = 15_000;
 
-/** The only reader of received positions and pins. `mapListeners` keeps the query up to date. */
+/** The only reader of received positions and pins. `mapListeners` keeps them up to date. */
 export function useSharedItems(roomId: string) {
   const viewerId = useCurrentUser().id;
   const nowMs = useServerTime(AGE_REFRESH_INTERVAL_MS);
   const mapQuery = useGetRoomMapQuery({ roomId }, { refetchOnMountOrArgChange: true });
   const { members, ...memberQuery } = useMembers(roomId);
   const readingContext = useAppSelector(state => selectReadingContext(state, roomId));
-  const roomMap = members.length > 0 ? mapQuery.currentData : undefined;
+  const pins = useAppSelector(state => selectMeetPins(state, roomId));
+  const locations = mapQuery.currentData?.locations;
 
-  const items = useMemo(
-    () =>
-      roomMap
-        ? listSharedItems(toReadableMap(roomMap, readingContext), members, viewerId, nowMs)
-        : [],
-    [roomMap, readingContext, members, viewerId, nowMs],
-  );
+  const items = useMemo(() => {
+    const readableMap = toReadableMap({ pins, locations: locations ?? [] }, readingContext);
+    return listSharedItems(readableMap, members, viewerId, nowMs);
+  }, [pins, locations, readingContext, members, viewerId, nowMs]);
+  const lockedUserIds = (locations ?? [])
+    .filter(location => location.userId !== viewerId && isLockedItem(readingContext, location))
+    .map(location => location.userId);
 
   return {
     items,
-    isLoaded: roomMap !== undefined,
+    /** The members whose position this phone can read only after their next update. */
+    lockedUsers: members.map(({ user }) => user).filter(({ id }) => lockedUserIds.includes(id)),
+    hasLockedPin: pins.some(pin => isLockedItem(readingContext, pin)),
+    isLoaded: locations !== undefined && members.length > 0,
     error: mapQuery.error ?? memberQuery.error,
     refetch: () => void Promise.all([mapQuery.refetch(), memberQuery.refetch()]),
   };

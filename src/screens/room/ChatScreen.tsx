@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { ChatView } from '../../features/chat/components/ChatView';
 import { selectIsDraftEmpty } from '../../features/chat/draftsSlice';
 import { useTypingLabel } from '../../features/chat/hooks/useTypingLabel';
+import { selectIsOffline } from '../../features/connection/connectionSlice';
 import { RoomHeader } from '../../features/rooms/components/RoomHeader';
 import { useRoom } from '../../features/rooms/RoomContext';
 import { CompactTalkButton } from '../../features/talk/components/CompactTalkButton';
@@ -32,6 +33,8 @@ function ChatHeader() {
 
 export function ChatScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Chat'>) {
   const room = useRoom();
+  // The chat's own offline banner replaces the bar.
+  const isOffline = useAppSelector(selectIsOffline);
   // With a draft, the composer shows Send, and the talk button moves to the bar.
   const isButtonInComposer = useAppSelector(
     state => selectAudibleWalkieRoomId(state) === room.id && selectIsDraftEmpty(state, room.id),
@@ -40,7 +43,7 @@ export function ChatScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Chat'
   return (
     <Screen>
       <ChatHeader />
-      <TalkBar hasButton={!isButtonInComposer} />
+      {!isOffline && <TalkBar hasButton={!isButtonInComposer} />}
       <ChatView
         jumpTarget={route.params}
         composerTrailing={isButtonInComposer ? <CompactTalkButton roomId={room.id} /> : undefined}

@@ -22,7 +22,8 @@ export function MapScreen() {
   const shared = useSharedItems(useRoom().id);
   const [size, setSize] = useState<Size>();
   const [isListOpen, setIsListOpen] = useState(false);
-  const sharingCount = shared.items.filter(item => item.type === 'member').length;
+  const sharingCount =
+    shared.items.filter(item => item.type === 'member').length + shared.lockedUsers.length;
   const subtitle = sharingCount > 0 ? `${sharingCount} sharing location` : 'Nobody sharing yet';
 
   useFocusEffect(

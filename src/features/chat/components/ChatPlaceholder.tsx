@@ -1,3 +1,4 @@
+import Lock from 'lucide-react-native/icons/lock';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { ScrollView, View } from 'react-native';
 
@@ -27,7 +28,7 @@ export function ChatPlaceholder() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { showError } = useToast();
-  const roomId = useRoom().id;
+  const { id: roomId, encrypted } = useRoom();
   const { lastEventId, syncErrorCode } = useAppSelector(state => selectRoomChat(state, roomId));
   const errorCode = useAppSelector(selectIsOffline) ? 'no_connection' : syncErrorCode;
   const isLoaded = lastEventId !== null;
@@ -48,9 +49,13 @@ export function ChatPlaceholder() {
       <Card style={styles.card}>
         {isLoaded ? (
           <EmptyState
-            icon={MessageCircle}
+            icon={encrypted ? Lock : MessageCircle}
             title="No messages yet"
-            message="Say hello, or share a photo."
+            message={
+              encrypted
+                ? 'Say hello. Only the people in this room can read what you send.'
+                : 'Say hello, or share a photo.'
+            }
           />
         ) : (
           <ErrorState

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, View } from 'react-native';
 
-import type { Message } from '../../../api/generated';
 import { Avatar } from '../../../components/Avatar';
 import { ListCardItem } from '../../../components/ListCard';
 import { Text } from '../../../components/Text';
@@ -9,17 +8,19 @@ import { Touchable } from '../../../components/Touchable';
 import { useMainNavigation } from '../../../navigation/types';
 import { makeStyles } from '../../../theme/theme';
 import { useServerTime } from '../../connection/useServerTime';
+import { FormerKeyLabel } from '../../encryption/components/FormerKeyLabel';
+import type { DecryptedMessage } from '../../encryption/lib/encryptedMessages';
 import { formatTimeOrDay } from '../lib/chatLabels';
 import { getAuthor, summarizeContent } from '../lib/messageContent';
 import { buildExcerpt } from '../lib/searchExcerpt';
 
 interface Props {
-  messages: Message[];
+  messages: DecryptedMessage[];
   /** The words to emphasize. */
   query?: string;
   placeholder: ReactElement;
   footer?: ReactElement;
-  renderAction?: (message: Message) => ReactElement | false;
+  renderAction?: (message: DecryptedMessage) => ReactElement | false;
 }
 
 /** Search results or pins. A tap opens the message in the chat. */
@@ -34,7 +35,7 @@ export function MessageResultList({
   const navigation = useMainNavigation();
   const nowMs = useServerTime(60_000);
 
-  function renderMessage({ item: message, index }: { item: Message; index: number }) {
+  function renderMessage({ item: message, index }: { item: DecryptedMessage; index: number }) {
     const author = getAuthor(message);
     const openMessage = () =>
       navigation.popTo('Room', {
@@ -67,6 +68,7 @@ export function MessageResultList({
                   ),
                 )}
               </Text>
+              {message.hasFormerKey && <FormerKeyLabel />}
             </View>
           </Touchable>
           {renderAction?.(message)}

@@ -1,7 +1,8 @@
 import List from 'lucide-react-native/icons/list';
 import Pin from 'lucide-react-native/icons/pin';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useAppSelector } from '../../../app/redux';
 import { Icon } from '../../../components/Icon';
@@ -10,10 +11,14 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useMainNavigation } from '../../../navigation/types';
 import { makeStyles } from '../../../theme/theme';
+import { FormerKeyLabel } from '../../encryption/components/FormerKeyLabel';
 import { useRoom } from '../../rooms/RoomContext';
 import { selectPinnedMessages } from '../chatSelectors';
 import { summarizeContent } from '../lib/messageContent';
 import { useMessageCommands } from '../MessageCommandsContext';
+
+/** In points above the keyboard. A shorter screen needs the bar's space for the composer. */
+const MIN_SCREEN_HEIGHT = 450;
 
 /** A tap scrolls to the shown pin, and moves the bar on to the next older one. */
 export function PinnedBar() {
@@ -25,8 +30,10 @@ export function PinnedBar() {
   const [tapCount, setTapCount] = useState(0);
   const index = tapCount % pins.length;
   const message = pins[index];
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  const screenHeight = useWindowDimensions().height - keyboardHeight;
 
-  if (!message) {
+  if (!message || screenHeight < MIN_SCREEN_HEIGHT) {
     return null;
   }
   return (
@@ -40,12 +47,13 @@ export function PinnedBar() {
       >
         <Icon icon={Pin} size={18} color="primary" />
         <View style={styles.texts}>
-          <Text variant="micro" color="primary">
+          <Text variant="micro" color="primary" maxFontSizeMultiplier={1.4}>
             {pins.length === 1 ? 'Pinned' : `Pinned · ${index + 1} of ${pins.length}`}
           </Text>
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {summarizeContent(message)}
           </Text>
+          {message.hasFormerKey && <FormerKeyLabel />}
         </View>
       </Touchable>
       <IconButton

@@ -43,9 +43,17 @@ export function formatPercent(fraction: number): string {
   return `${Math.floor(fraction * 100)}%`;
 }
 
+export function describeAuthor(entry: ChatEntry, userId?: string): string {
+  if (!isSent(entry)) {
+    return 'You';
+  }
+  const name = entry.authorId === userId ? 'You' : getAuthor(entry).displayName;
+  return entry.hasFormerKey ? `${name} (earlier safety number)` : name;
+}
+
 /** Formats as "Theo: Fuel stop in 10" or "You sent a photo". */
 export function describeEntry(entry: ChatEntry, userId: string): string {
-  const name = isSent(entry) && entry.authorId !== userId ? getAuthor(entry).displayName : 'You';
+  const name = describeAuthor(entry, userId);
   const { text, photos, files } = getContent(entry);
   if (text || files.length > 0) {
     return `${name}: ${summarizeContent(entry)}`;

@@ -4,7 +4,7 @@ import {
   findMentionQuery,
   resolveMentions,
 } from './mentions';
-import { splitIntoSegments } from './textSegments';
+import { isRightToLeft, splitIntoSegments } from './textSegments';
 
 const members = ['Zoë Ann Lee', 'Мария', '李明', 'Ann', 'Ann Marie', 'C++ (Ops)'].map(
   displayName => ({ id: `id of ${displayName}`, displayName }),
@@ -68,4 +68,13 @@ it.each([
   ['@Ann, hi', '@An, hi', 3],
 ])('finds the cursor after "%s" becomes "%s"', (previousText, text, expectedIndex) => {
   expect(findEditEnd(previousText, text)).toBe(expectedIndex);
+});
+
+it.each([
+  ['18:00 نلتقي عند Gate B', true],
+  ['שלום', true],
+  ['The sign says خروج', false],
+  ['👍', false],
+])('reports %j as right-to-left: %s', (text, expected) => {
+  expect(isRightToLeft(text)).toBe(expected);
 });

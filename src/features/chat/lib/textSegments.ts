@@ -35,3 +35,8 @@ export function splitIntoSegments(text: string, mentionNames: string[]): TextSeg
   }
   return [...segments, { text: text.slice(index) }].filter(segment => segment.text !== '');
 }
+
+/** Returns whether `text` has a letter of a right-to-left script before any Latin one. */
+export function isRightToLeft(text: string): boolean {
+  return /^[^a-z]*[\u05D0-\u08C9]/i.test(text);
+}

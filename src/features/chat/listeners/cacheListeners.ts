@@ -77,6 +77,8 @@ function listFormerRoomIds(state: RootState): string[] {
   return [
     ...Object.keys(state.chat.rooms),
     ...Object.keys(state.drafts.byRoomId),
+    ...Object.keys(state.encryption.rooms),
+    ...Object.keys(state.map.pinsByRoomId),
     ...state.outbox.messages.map(message => message.roomId),
   ].filter(roomId => !activeRoomIds.includes(roomId));
 }

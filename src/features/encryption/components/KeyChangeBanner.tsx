@@ -12,6 +12,9 @@ import { useRoom } from '../../rooms/RoomContext';
 import { selectUserWithWarning } from '../encryptionSelectors';
 import { identityReviewed, selectContact } from '../encryptionSlice';
 
+/** The banner does not scroll, so larger text would leave no room for the screen below it. */
+const TEXT_PROPS = { color: 'warning', maxFontSizeMultiplier: 1.3 } as const;
+
 /** Names one person whose identity key has changed, until the user accepts or verifies the new one. */
 export function KeyChangeBanner({ style }: { style?: StyleProp<ViewStyle> }) {
   const styles = useStyles();
@@ -34,19 +37,19 @@ export function KeyChangeBanner({ style }: { style?: StyleProp<ViewStyle> }) {
       >
         <Icon icon={ShieldAlert} size={18} color="warning" />
         <View style={styles.texts}>
-          <Text variant="label" color="warning">
+          <Text variant="label" {...TEXT_PROPS}>
             Your safety number with {user.displayName} has changed
           </Text>
-          <Text variant="caption" color="warning">
+          <Text variant="caption" {...TEXT_PROPS}>
             {contact.status === 'needsApproval'
-              ? 'Messages wait until you accept.'
+              ? 'Your messages and location are on hold.'
               : 'They may have a new phone.'}{' '}
             Tap to compare.
           </Text>
         </View>
       </Touchable>
       <Touchable style={styles.action} onPress={() => dispatch(identityReviewed(review))}>
-        <Text variant="label" color="warning">
+        <Text variant="label" {...TEXT_PROPS}>
           Accept
         </Text>
       </Touchable>

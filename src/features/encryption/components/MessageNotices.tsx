@@ -3,12 +3,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { View } from 'react-native';
 
-import { useAppSelector } from '../../../app/redux';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import type { ColorName } from '../../../theme/colors';
 import { makeStyles } from '../../../theme/theme';
-import { selectContact } from '../encryptionSlice';
 import type { DecryptedMessage } from '../lib/encryptedMessages';
 
 function NoticeLine({ icon, text, color }: { icon: LucideIcon; text: string; color: ColorName }) {
@@ -46,19 +44,6 @@ interface Props {
 export function UnreadableText({ message, color }: Props) {
   const icon = message.unreadableStatus === 'rejected' ? ShieldAlert : Lock;
   return <NoticeLine icon={icon} text={message.body} color={color} />;
-}
-
-/** Marks a message that the author's current safety number does not cover. */
-export function FormerKeyLabel({ message: { authorId, authorKey }, color }: Props) {
-  const currentKey = useAppSelector(state => selectContact(state, authorId ?? '')?.identityKey);
-  if (!currentKey || currentKey === authorKey) {
-    return null;
-  }
-  return (
-    <Text variant="micro" color={color}>
-      Earlier safety number
-    </Text>
-  );
 }
 
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({

@@ -7,8 +7,9 @@ import type {
   RoomMap,
 } from '../../../api/generated';
 import {
-  type ExpectedOrigin,
+  findKeySource,
   hasFields,
+  isSignedWithFormerKey,
   readEnvelope,
   type ReadingContext,
 } from './envelopeReading';
@@ -19,35 +20,33 @@ interface LocationPlaintext extends Pick<MemberLocation, 'lat' | 'lng' | 'accura
   measuredAt: string;
 }
 
+interface ReadablePin extends MeetPin {
+  /** The creator's current safety number does not cover the pin. */
+  hasFormerKey?: boolean;
+}
+
 export interface ReadableMap {
   locations: MemberLocation[];
-  pins: MeetPin[];
+  pins: ReadablePin[];
 }
 
 function isInRange({ lat, lng }: { lat: number; lng: number }): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
 }
 
-/**
- * A verified safety number covers only the current key, and the map has no label for an earlier one,
- * which the server could have supplied.
- */
-function readContent(context: ReadingContext, envelope: string, origin: ExpectedOrigin): unknown {
-  const reading = readEnvelope(context, envelope, origin);
-  if (typeof reading === 'string') {
-    return null;
-  }
-  const author = context.contacts[reading.authorId];
+/** A marker has no label for an earlier key, which the server could have supplied. */
+function readLocation(context: ReadingContext, envelope: string, authorId: string): unknown {
+  const reading = readEnvelope(context, envelope, { kind: 'location', authorId });
   const isOutsideVerification =
-    author?.status === 'verified' && author.identityKey !== reading.authorKey;
-  return isOutsideVerification ? null : reading.content;
+    context.contacts[authorId]?.status === 'verified' && isSignedWithFormerKey(context, reading);
+  return typeof reading === 'string' || isOutsideVerification ? null : reading.content;
 }
 
 function decryptLocation(
   context: ReadingContext,
   { envelope, ...fields }: EncryptedLocation,
 ): MemberLocation[] {
-  const content = readContent(context, envelope, { kind: 'location', authorId: fields.userId });
+  const content = readLocation(context, envelope, fields.userId);
   const types = { ...COORDINATE_TYPES, accuracyM: 'number', measuredAt: 'string' } as const;
   if (!hasFields<LocationPlaintext>(content, types) || !isInRange(content)) {
     return [];
@@ -58,12 +57,27 @@ function decryptLocation(
   return [{ ...fields, lat, lng, accuracyM, updatedAt: isOlder ? measuredAt : fields.updatedAt }];
 }
 
-function decryptPin(context: ReadingContext, { envelope, ...fields }: EncryptedMeetPin): MeetPin[] {
-  const content = readContent(context, envelope, { kind: 'pin', authorId: fields.creatorId });
+function decryptPin(
+  context: ReadingContext,
+  { envelope, ...fields }: EncryptedMeetPin,
+): ReadablePin[] {
+  const reading = readEnvelope(context, envelope, { kind: 'pin', authorId: fields.creatorId });
+  const content = typeof reading === 'string' ? null : reading.content;
   const types = { ...COORDINATE_TYPES, label: 'string' } as const;
-  return hasFields<NewMeetPin>(content, types) && isInRange(content)
-    ? [{ ...fields, lat: content.lat, lng: content.lng, label: content.label }]
-    : [];
+  if (!hasFields<NewMeetPin>(content, types) || !isInRange(content)) {
+    return [];
+  }
+  const { lat, lng, label } = content;
+  return [{ ...fields, lat, lng, label, hasFormerKey: isSignedWithFormerKey(context, reading) }];
+}
+
+/** Returns whether `item` was sealed before this phone had a key, and has not been granted since. */
+export function isLockedItem(
+  context: ReadingContext | null,
+  item: RoomMap['locations' | 'pins'][number],
+): boolean {
+  const keys = context?.keys;
+  return keys !== undefined && 'envelope' in item && !findKeySource(keys, item.envelope);
 }
 
 /** `context` is null in an unencrypted room. An encrypted room shows no unsigned item. */

@@ -1,3 +1,4 @@
+import { describeEntry } from '../../chat/lib/chatLabels';
 import { validateAssistantUse } from './assistantRefusal';
 import { recordIdentities } from './contacts';
 import { toReadableMap } from './encryptedMap';
@@ -6,6 +7,7 @@ import { decryptMessages, limitOlderPage } from './encryptedMessages';
 const SENT_AT = '2027-01-09T08:00:00.000Z';
 const ENVELOPE = 'sq1.2.opened';
 const CONTENT = { clientMessageId: 'first', replyToId: null, body: 'Gate B', files: [] };
+const GRANTOR = { authorId: 'theo', authorKey: 'theo-key' };
 const MESSAGE = {
   id: 'message',
   authorId: 'maya',
@@ -30,6 +32,7 @@ function createContext(payloadChanges) {
   return {
     keys: {
       latestEpoch: 2,
+      lastOmittedEpoch: 0,
       shares: [{ epoch: 2 }],
       grantableItems: [],
       members: [{ user: { id: 'maya' } }],
@@ -40,6 +43,11 @@ function createContext(payloadChanges) {
     },
     openedEnvelopes: { [ENVELOPE]: payload },
   };
+}
+
+function replaceAuthorKey(context) {
+  const maya = { identityKey: 'new-key', formerKeys: ['maya-key'], status: 'verified' };
+  return { ...context, contacts: { ...context.contacts, maya } };
 }
 
 function decryptMessage(messageChanges, payloadChanges) {
@@ -65,6 +73,7 @@ describe('a message', () => {
 
   test.each([
     ["another member signed it in the author's name", { authorKey: 'theo-key' }],
+    ['only a grant stands for its key', { authorKey: 'unknown-key', grantor: GRANTOR }],
     ['it was sealed as another kind', { kind: 'pin' }],
     ['it has no content', { content: null }],
     ['its text is not a string', { content: { ...CONTENT, body: {} } }],
@@ -86,6 +95,15 @@ describe('a message', () => {
 
   test('waits for a key that is newer than the loaded ones', () => {
     expect(decryptMessage({ body: 'sq1.3.newer' }).unreadableStatus).toBe('pending');
+  });
+
+  test('waits for an old key that was not persisted', () => {
+    const context = createContext();
+    context.keys.lastOmittedEpoch = 1;
+
+    const [message] = decryptMessages([{ ...MESSAGE, body: 'sq1.1.older' }], context);
+
+    expect(message.unreadableStatus).toBe('pending');
   });
 
   test('shares one explanation with the other messages from before the join', () => {
@@ -114,6 +132,22 @@ describe('a message', () => {
   });
 });
 
+describe("a message that its author's earlier key signed", () => {
+  const context = replaceAuthorKey(createContext());
+
+  test('is marked in a quote', () => {
+    const reply = { ...MESSAGE, body: 'sq1.3.reply', quote: MESSAGE };
+
+    expect(decryptMessages([reply], context)[0].quote.hasFormerKey).toBe(true);
+  });
+
+  test('is marked in a preview', () => {
+    const [message] = decryptMessages([{ ...MESSAGE, author: { displayName: 'Maya' } }], context);
+
+    expect(describeEntry(message, 'theo')).toBe('Maya (earlier safety number): Gate B');
+  });
+});
+
 test.each([
   ['ends at a message from before the join', 'sq1.1.older', null],
   ['continues after a readable message', ENVELOPE, 'cursor'],
@@ -139,18 +173,35 @@ describe('the map', () => {
   });
 
   test("omits a position that a verified member's earlier key signed", () => {
-    const context = createContext({ kind: 'location', content: position });
-    context.contacts.maya = {
-      identityKey: 'new-key',
-      formerKeys: ['maya-key'],
-      status: 'verified',
-    };
+    const context = replaceAuthorKey(createContext({ kind: 'location', content: position }));
 
     expect(toReadableMap({ locations: [location], pins: [] }, context).locations).toEqual([]);
   });
 
   test('omits a position that is out of range', () => {
     expect(readLocations(location, { ...position, lat: 91 })).toEqual([]);
+  });
+});
+
+describe('a meet pin', () => {
+  const payload = { kind: 'pin', content: { lat: 43.77, lng: 11.25, label: 'Gate B' } };
+  const roomMap = { locations: [], pins: [{ creatorId: 'maya', envelope: ENVELOPE }] };
+  const markedPin = { label: 'Gate B', hasFormerKey: true };
+
+  test("stays, with a mark, after its creator's new phone is verified", () => {
+    const context = replaceAuthorKey(createContext(payload));
+
+    expect(toReadableMap(roomMap, context).pins).toMatchObject([markedPin]);
+  });
+
+  test.each([
+    ["is shown on a member's grant", GRANTOR, [markedPin]],
+    ['is omitted without a grant', undefined, []],
+    ['is omitted on a grant with an unknown key', { ...GRANTOR, authorKey: 'other-key' }, []],
+  ])('with a key that this phone never saw %s', (_description, grantor, expectedPins) => {
+    const context = createContext({ ...payload, authorKey: 'unknown-key', grantor });
+
+    expect(toReadableMap(roomMap, context).pins).toMatchObject(expectedPins);
   });
 });
 

@@ -5,6 +5,7 @@ import type { OpenedEnvelope } from '../../../crypto/envelope';
 import { type FileDescriptor, parseEncryptedFile } from './encryptedFiles';
 import {
   hasFields,
+  isSignedWithFormerKey,
   precedesOwnKeys,
   readEnvelope,
   type ReadingContext,
@@ -29,11 +30,15 @@ export interface MessagePlaintext extends Pick<Message, 'clientMessageId' | 'rep
 interface EncryptionFields {
   /** When set, `body` is a placeholder. */
   unreadableStatus?: UnreadableStatus;
-  /** The identity key that signed the message. */
-  authorKey?: string;
+  /** The author's current safety number does not cover the message. */
+  hasFormerKey?: boolean;
 }
 
-export type DecryptedMessage = Message & EncryptionFields;
+export type DecryptedQuote = Quote & EncryptionFields;
+
+export interface DecryptedMessage extends Message, EncryptionFields {
+  quote: DecryptedQuote | null;
+}
 
 type Reading = OpenedEnvelope | UnreadableStatus;
 
@@ -44,11 +49,12 @@ function toPlaceholder<Target extends Quote>(target: Target, unreadableStatus: U
 function applyReading<Target extends Quote>(
   target: Target,
   reading: Reading,
+  hasFormerKey: boolean,
 ): Target & EncryptionFields {
   if (typeof reading === 'string') {
     return toPlaceholder(target, reading);
   }
-  const { content, authorKey } = reading;
+  const { content } = reading;
   if (
     !hasFields<MessagePlaintext>(content, { body: 'string' }) ||
     !Array.isArray(content.files) ||
@@ -60,18 +66,25 @@ function applyReading<Target extends Quote>(
     parseEncryptedFile(url, content.files[index]),
   );
   return files.every(file => file !== null)
-    ? { ...target, body: content.body, attachments: files, authorKey }
+    ? { ...target, body: content.body, attachments: files, hasFormerKey }
     : toPlaceholder(target, 'rejected');
 }
 
 /** Memoized, so that a row renders again only when its own message changes. */
 const createDecryptedMessage = weakMapMemoize(
-  (message: Message, reading: Reading, quoteReading: Reading | null): DecryptedMessage => ({
-    ...applyReading(message, reading),
-    quote: message.quote && quoteReading && applyReading(message.quote, quoteReading),
+  (
+    message: Message,
+    reading: Reading,
+    hasFormerKey: boolean,
+    quote: DecryptedQuote | null,
+  ): DecryptedMessage => ({
+    ...applyReading(message, reading, hasFormerKey),
+    quote,
     pinned: message.pinned && reading !== 'unavailable',
   }),
 );
+
+const createDecryptedQuote = weakMapMemoize(applyReading<Quote>);
 
 function readBody(context: ReadingContext, { body, authorId }: Quote): Reading {
   return readEnvelope(context, body, { kind: 'message', authorId });
@@ -100,6 +113,11 @@ function readMessage(context: ReadingContext, message: Message, seenIds: Set<str
   return reading;
 }
 
+function decryptQuote(context: ReadingContext, quote: Quote): DecryptedQuote {
+  const reading = readBody(context, quote);
+  return createDecryptedQuote(quote, reading, isSignedWithFormerKey(context, reading));
+}
+
 /** Ends the history at the first page of older messages that reaches past this phone's keys. */
 export function limitOlderPage(page: MessagePage, context: ReadingContext | null): MessagePage {
   const oldestBody = page.items.at(-1)?.body ?? '';
@@ -113,12 +131,11 @@ export function decryptMessages(messages: Message[], context: ReadingContext): D
   const seenIds = new Set<string>();
   const isUnavailable = (message?: DecryptedMessage) => message?.unreadableStatus === 'unavailable';
   return messages
-    .map(message =>
-      createDecryptedMessage(
-        message,
-        readMessage(context, message, seenIds),
-        message.quote && readBody(context, message.quote),
-      ),
-    )
+    .map(message => {
+      const reading = readMessage(context, message, seenIds);
+      const hasFormerKey = isSignedWithFormerKey(context, reading);
+      const quote = message.quote && decryptQuote(context, message.quote);
+      return createDecryptedMessage(message, reading, hasFormerKey, quote);
+    })
     .filter((message, index, all) => !(isUnavailable(message) && isUnavailable(all[index + 1])));
 }

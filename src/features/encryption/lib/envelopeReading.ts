@@ -1,9 +1,7 @@
-import type { RoomKeys } from '../../../api/generated';
 import { type OpenedEnvelope, type Payload, readEpoch } from '../../../crypto/envelope';
 import type { KeySource } from '../../../crypto/Keyring';
 import { type Contacts, isKnownKey } from './contacts';
-
-export type StoredRoomKeys = Omit<RoomKeys, 'recipients'>;
+import type { StoredRoomKeys } from './storedRoomKeys';
 
 /** By the text of each envelope. null marks one that failed to open. */
 export type OpenedEnvelopes = Partial<Record<string, OpenedEnvelope | null>>;
@@ -17,7 +15,7 @@ export interface ReadingContext {
   contacts: Contacts;
 }
 
-export interface ExpectedOrigin {
+interface ExpectedOrigin {
   kind: Payload['kind'];
   /** null for a deleted account. Absent where the app names no author. */
   authorId?: string | null;
@@ -38,9 +36,28 @@ export function findKeySource(keys: StoredRoomKeys, envelope: string): KeySource
   return grantShare ? { share: grantShare, grant } : undefined;
 }
 
+export function needsOmittedShare(keys: StoredRoomKeys, envelope: string): boolean {
+  return (readEpoch(envelope) ?? Infinity) <= keys.lastOmittedEpoch;
+}
+
 /** Returns whether `envelope` is older than every key that this phone has or will get. */
 export function precedesOwnKeys(keys: StoredRoomKeys, envelope: string): boolean {
-  return (readEpoch(envelope) ?? Infinity) < (keys.shares[0]?.epoch ?? keys.latestEpoch + 1);
+  const firstEpoch = keys.shares[0]?.epoch ?? keys.latestEpoch + 1;
+  return (readEpoch(envelope) ?? Infinity) < firstEpoch && !needsOmittedShare(keys, envelope);
+}
+
+export function isGrantableKind(kind: Payload['kind']): boolean {
+  return kind === 'pin' || kind === 'document';
+}
+
+/** A member grants only what they have verified, which covers a key that this phone never saw. */
+function hasKnownGrantor(contacts: Contacts, { kind, grantor }: OpenedEnvelope): boolean {
+  return (
+    grantor !== undefined &&
+    isGrantableKind(kind) &&
+    Object.hasOwn(contacts, grantor.authorId) &&
+    isKnownKey(contacts[grantor.authorId], grantor.authorKey)
+  );
 }
 
 /** Returns the payload if `envelope` is what the server says it is. */
@@ -55,7 +72,11 @@ export function readEnvelope(
     return 'rejected';
   }
   if (!payload) {
-    const isPending = !keys || epoch > keys.latestEpoch || findKeySource(keys, envelope);
+    const isPending =
+      !keys ||
+      epoch > keys.latestEpoch ||
+      needsOmittedShare(keys, envelope) ||
+      findKeySource(keys, envelope);
     return isPending ? 'pending' : 'unavailable';
   }
   const isAttributed =
@@ -65,11 +86,26 @@ export function readEnvelope(
   if (payload.kind !== kind || !isAttributed) {
     return 'rejected';
   }
+  if (hasKnownGrantor(contacts, payload)) {
+    return payload;
+  }
   if (!Object.hasOwn(contacts, payload.authorId)) {
     // The author left or deleted the account before this phone learned the key.
     return 'unavailable';
   }
   return isKnownKey(contacts[payload.authorId], payload.authorKey) ? payload : 'rejected';
+}
+
+/** Returns whether the author's current safety number does not cover `reading`. */
+export function isSignedWithFormerKey(
+  { contacts }: ReadingContext,
+  reading: OpenedEnvelope | UnreadableStatus,
+): boolean {
+  if (typeof reading === 'string') {
+    return false;
+  }
+  const author = contacts[reading.authorId];
+  return author !== undefined && author.identityKey !== reading.authorKey;
 }
 
 type FieldTypes<Content> = Partial<Record<keyof Content, 'string' | 'number'>>;

@@ -1,12 +1,10 @@
-import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 
-import { api } from '../../../api/generated';
 import type { RootState, StartListening } from '../../../app/redux';
-import { type OpenedEnvelope, openEnvelope, readEpoch } from '../../../crypto/envelope';
+import { type OpenedEnvelope, openEnvelope } from '../../../crypto/envelope';
 import type { Keyring, KeySource } from '../../../crypto/Keyring';
 import { TimeSlice } from '../../../crypto/TimeSlice';
-import { selectRoomChat } from '../../chat/chatSlice';
-import { selectEncryptedRoomIds } from '../encryptionSelectors';
+import { selectEncryptedRoomIds, selectEnvelopes } from '../encryptionSelectors';
 import { openedEnvelopesChanged, selectRoomKeys } from '../encryptionSlice';
 import { findKeySource, type OpenedEnvelopes } from '../lib/envelopeReading';
 
@@ -21,30 +19,6 @@ interface DecryptionTask {
   retainedEnvelopes: OpenedEnvelopes;
   pendingEnvelopes: PendingEnvelope[];
 }
-
-const getMapSelector = weakMapMemoize((roomId: string) =>
-  api.endpoints.getRoomMap.select({ roomId }),
-);
-
-/** Every envelope of the room in the store, the most urgent first. */
-const selectEnvelopes = createSelector(
-  [
-    (state: RootState, roomId: string) => selectRoomChat(state, roomId).messages,
-    (state: RootState, roomId: string) => getMapSelector(roomId)(state).data,
-    (state: RootState, roomId: string) => selectRoomKeys(state, roomId)?.grantableItems,
-    (state: RootState, roomId: string) =>
-      state.document.roomId === roomId ? state.document.current?.envelope : null,
-  ],
-  (messages, roomMap, grantableItems = [], documentEnvelope) => {
-    const items = [...(roomMap?.pins ?? []), ...(roomMap?.locations ?? []), ...grantableItems];
-    const texts = [
-      documentEnvelope ?? '',
-      ...items.map(item => ('envelope' in item ? item.envelope : '')),
-      ...messages.flatMap(({ body, quote }) => [quote?.body ?? '', body]).reverse(),
-    ];
-    return [...new Set(texts)].filter(text => readEpoch(text) !== null);
-  },
-);
 
 const selectRoomTask = createSelector(
   [
@@ -92,7 +66,8 @@ function tryOpenEnvelope(
   { envelope, source }: PendingEnvelope,
 ): OpenedEnvelope | null {
   try {
-    return openEnvelope(roomId, keyring.getContentKey(roomId, source, envelope), envelope);
+    const { secret, grantor } = keyring.getContentKey(roomId, source, envelope);
+    return { ...openEnvelope(roomId, secret, envelope), grantor };
   } catch {
     return null;
   }

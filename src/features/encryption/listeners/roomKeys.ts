@@ -6,9 +6,19 @@ import { readEpoch } from '../../../crypto/envelope';
 import type { KeySource } from '../../../crypto/Keyring';
 import { addRoomWorker } from '../../chat/listeners/addRoomWorker';
 import { selectIsRoomEncrypted } from '../../rooms/roomsSlice';
-import { selectNeedsApproval, selectReadingContext, selectRoster } from '../encryptionSelectors';
+import {
+  selectNeedsApproval,
+  selectReadingContext,
+  selectRoster,
+  selectShouldLoadKeys,
+} from '../encryptionSelectors';
 import { roomKeysInvalidated, selectHasCurrentKeys } from '../encryptionSlice';
-import { findKeySource } from '../lib/envelopeReading';
+import {
+  findKeySource,
+  isGrantableKind,
+  readEnvelope,
+  type ReadingContext,
+} from '../lib/envelopeReading';
 import { loadRoomKeys } from '../roomKeyThunks';
 import { sendEncrypted } from '../sendingThunks';
 
@@ -20,18 +30,27 @@ interface DueGrant {
   source: KeySource;
 }
 
+/** The kind is signed, so the server cannot obtain a grant for an old message or position. */
+function isGrantable(context: ReadingContext, envelope: string): boolean {
+  const kind = context.openedEnvelopes[envelope]?.kind;
+  return (
+    kind !== undefined &&
+    isGrantableKind(kind) &&
+    typeof readEnvelope(context, envelope, { kind }) === 'object'
+  );
+}
+
 /** Returns the pins and documents that this phone can read and a newer member cannot. */
 function listDueGrants(state: RootState, roomId: string): DueGrant[] {
-  const { keys, openedEnvelopes } = selectReadingContext(state, roomId) ?? {};
+  const context = selectReadingContext(state, roomId);
+  const keys = context?.keys;
   if (!keys || !selectHasCurrentKeys(state, roomId)) {
     return [];
   }
   const dueGrants = keys.grantableItems.flatMap(item => {
     const isDue = keys.needsRotation || readEpoch(item.grant ?? item.envelope) !== keys.latestEpoch;
-    // The kind is signed, so the server cannot obtain a grant for an old message or position.
-    const kind = openedEnvelopes?.[item.envelope]?.kind;
-    const isGrantable = kind === 'pin' || kind === 'document';
-    const source = isDue && isGrantable && findKeySource(keys, item.envelope);
+    const source =
+      isDue && isGrantable(context, item.envelope) && findKeySource(keys, item.envelope);
     return source ? { item, source } : [];
   });
   return dueGrants.length > 0 && selectNeedsApproval(state, roomId) ? [] : dueGrants;
@@ -39,7 +58,7 @@ function listDueGrants(state: RootState, roomId: string): DueGrant[] {
 
 function sendGrant(roomId: string, { item, source }: DueGrant, listenerApi: ListenerApi) {
   const { http, keyring } = listenerApi.extra;
-  const content = encodeBase64(keyring.getContentKey(roomId, source, item.envelope));
+  const content = encodeBase64(keyring.getContentKey(roomId, source, item.envelope).secret);
   return listenerApi.dispatch(
     sendEncrypted(roomId, { kind: 'grant', content }, data =>
       http.request({ method: 'PUT', url: `/rooms/${roomId}/key-grants/${item.id}`, data }),
@@ -50,7 +69,7 @@ function sendGrant(roomId: string, { item, source }: DueGrant, listenerApi: List
 export function addRoomKeyListeners(startListening: StartListening): void {
   addRoomWorker(startListening, {
     selectTask: (state, roomId) =>
-      selectIsRoomEncrypted(state, roomId) && !selectHasCurrentKeys(state, roomId) ? roomId : null,
+      selectIsRoomEncrypted(state, roomId) && selectShouldLoadKeys(state, roomId) ? roomId : null,
     runTask: (roomId, { dispatch }) => dispatch(loadRoomKeys(roomId)),
   });
 

@@ -1,6 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 
+import type { Profile } from '../../../api/generated';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { EmptyState } from '../../../components/EmptyState';
@@ -57,13 +58,14 @@ function ItemRow({ item, origin, onPress }: RowProps) {
 interface Props {
   /** The sheet is open while this is set. */
   items?: MapItem[];
+  lockedUsers: Profile[];
   origin?: Coordinates;
   onSelect: (item: MapItem) => void;
   onClose: () => void;
 }
 
 /** Lists members and pins, nearest first. */
-export function ItemListSheet({ items, origin, onSelect, onClose }: Props) {
+export function ItemListSheet({ items, lockedUsers, origin, onSelect, onClose }: Props) {
   const { selectAction, sheetProps } = useSheetSelection({ isOpen: items !== undefined, onClose });
   const sortedItems = [...(items ?? [])].sort((first, second) =>
     origin
@@ -73,7 +75,7 @@ export function ItemListSheet({ items, origin, onSelect, onClose }: Props) {
 
   return (
     <Sheet {...sheetProps} title="On the map">
-      {sortedItems.length === 0 ? (
+      {sortedItems.length + lockedUsers.length === 0 ? (
         <EmptyState
           icon={MapPinned}
           title="Nobody is here yet"
@@ -87,6 +89,14 @@ export function ItemListSheet({ items, origin, onSelect, onClose }: Props) {
               item={item}
               origin={origin}
               onPress={() => selectAction(() => onSelect(item))}
+            />
+          ))}
+          {lockedUsers.map(user => (
+            <ListRow
+              key={user.id}
+              title={user.displayName}
+              subtitle="Appears with their next update"
+              leading={<Avatar profile={user} size={LEADING_SIZE} />}
             />
           ))}
         </ListCard>

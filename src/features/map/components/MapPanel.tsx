@@ -9,26 +9,25 @@ import type { SharedItems } from '../useSharedItems';
 import { PinSummarySkeleton } from './PinSummary';
 import { SharingControl } from './SharingControl';
 
-/** The card over the foot of the map. `children` show once the room's pins have loaded. */
+/** The card over the foot of the map. `children` show once the phone knows the room's pins. */
 export function MapPanel({
-  shared: { isLoaded, error, refetch },
+  shared: { items, isLoaded, error, refetch },
   children,
 }: PropsWithChildren<{ shared: SharedItems }>) {
   const styles = useStyles();
-  const placeholder = error ? (
-    <Banner
-      tone="warning"
-      icon={CloudOff}
-      message={`Locations didn’t load. ${getErrorMessage(error)}`}
-      action={{ label: 'Try again', onPress: refetch }}
-    />
-  ) : (
-    <PinSummarySkeleton />
-  );
+  const hasStoredPin = items.some(item => item.type === 'pin');
 
   return (
     <Card style={styles.card}>
-      {isLoaded ? children : placeholder}
+      {isLoaded || hasStoredPin ? children : !error && <PinSummarySkeleton />}
+      {!isLoaded && error && (
+        <Banner
+          tone="warning"
+          icon={CloudOff}
+          message={`Locations didn’t load. ${getErrorMessage(error)}`}
+          action={{ label: 'Try again', onPress: refetch }}
+        />
+      )}
       <SharingControl />
     </Card>
   );

@@ -10,6 +10,7 @@ import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { useSheetSelection } from '../../../components/useSheetSelection';
+import { FormerKeyLabel } from '../../encryption/components/FormerKeyLabel';
 import { useRoom } from '../../rooms/RoomContext';
 import { useToast } from '../../toast/useToast';
 import { describeSurroundings } from '../lib/baseMap';
@@ -29,6 +30,7 @@ function PinDetails({ pin, origin }: { pin: PinItem; origin?: Coordinates }) {
   const [errorMessage, setErrorMessage] = useState<string>();
   return (
     <>
+      {pin.hasFormerKey && <FormerKeyLabel />}
       <ListCard>
         {origin && (
           <ListRow

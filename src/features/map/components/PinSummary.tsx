@@ -8,6 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import { lightColors } from '../../../theme/colors';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles } from '../../../theme/theme';
+import { FormerKeyLabel } from '../../encryption/components/FormerKeyLabel';
 import { useToast } from '../../toast/useToast';
 import { describeDistance, type PinItem } from '../lib/mapItems';
 import type { Coordinates } from '../lib/projection';
@@ -16,19 +17,29 @@ import { DirectionsButton } from './DirectionsButton';
 /** In points at the default text size. A narrower screen shows the button's icon only. */
 const MIN_LABELLED_BUTTON_WIDTH = 375;
 
+const EMPTY_TEXTS = { title: 'Set a meeting point', subtitle: 'Touch and hold the map' };
+const LOCKED_TEXTS = { title: 'Meeting point is locked', subtitle: 'Waiting for a member’s phone' };
+
+function describePin(pin: PinItem, origin?: Coordinates) {
+  const subtitle = origin ? describeDistance(origin, pin) : `Pinned by ${pin.creatorName}`;
+  return { title: pin.name, subtitle };
+}
+
 interface Props {
   pin?: PinItem;
+  /** The room has a pin that this phone cannot decrypt yet. */
+  hasLockedPin: boolean;
   origin?: Coordinates;
   onPress: () => void;
 }
 
 /** The newest pin, or an invitation to drop one. */
-export function PinSummary({ pin, origin, onPress }: Props) {
+export function PinSummary({ pin, hasLockedPin, origin, onPress }: Props) {
   const styles = useStyles();
   const toast = useToast();
   const { width, fontScale } = useWindowDimensions();
-  const pinSubtitle =
-    pin && (origin ? describeDistance(origin, pin) : `Pinned by ${pin.creatorName}`);
+  const placeholderTexts = hasLockedPin ? LOCKED_TEXTS : EMPTY_TEXTS;
+  const { title, subtitle } = pin ? describePin(pin, origin) : placeholderTexts;
 
   return (
     <View style={styles.row}>
@@ -41,7 +52,7 @@ export function PinSummary({ pin, origin, onPress }: Props) {
         />
         <View style={styles.fill}>
           <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-            {pin?.name ?? 'Set a meeting point'}
+            {title}
           </Text>
           <Text
             variant="caption"
@@ -49,8 +60,9 @@ export function PinSummary({ pin, origin, onPress }: Props) {
             numberOfLines={1}
             maxFontSizeMultiplier={1.4}
           >
-            {pinSubtitle ?? 'Touch and hold the map'}
+            {subtitle}
           </Text>
+          {pin?.hasFormerKey && <FormerKeyLabel />}
         </View>
       </Touchable>
       {pin && (

@@ -124,12 +124,18 @@ export function RoomMap({ shared, size, bottomInset, isListOpen, onListClose }: 
       >
         <MapLegend camera={camera} view={view} size={size} />
         <MapPanel shared={shared}>
-          <PinSummary pin={newestPin} origin={position} onPress={selectSummary} />
+          <PinSummary
+            pin={newestPin}
+            hasLockedPin={shared.hasLockedPin}
+            origin={position}
+            onPress={selectSummary}
+          />
         </MapPanel>
       </View>
 
       <ItemListSheet
         items={isListOpen ? items : clusterIds && items.filter(({ id }) => clusterIds.includes(id))}
+        lockedUsers={isListOpen ? shared.lockedUsers : []}
         origin={position}
         onSelect={selectItem}
         onClose={() => {

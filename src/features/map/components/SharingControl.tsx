@@ -9,6 +9,7 @@ import { StatusDot } from '../../../components/StatusDot';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { selectIsOffline } from '../../connection/connectionSlice';
+import { selectNeedsApproval } from '../../encryption/encryptionSelectors';
 import { useRoom } from '../../rooms/RoomContext';
 import { useToast } from '../../toast/useToast';
 import { selectShouldWatchPosition } from '../mapSelectors';
@@ -42,7 +43,7 @@ export function SharingControl() {
   const failure = useAppSelector(({ map }) => (map.position ? undefined : map.failure));
   const mode = pendingMode ?? room.membership.locationMode;
   const status = useAppSelector(state => {
-    if (mode !== 'off' && selectIsOffline(state)) {
+    if (mode !== 'off' && (selectIsOffline(state) || selectNeedsApproval(state, room.id))) {
       return STATUSES.paused;
     }
     const isLocating = !state.map.position && (mode !== 'off' || selectShouldWatchPosition(state));

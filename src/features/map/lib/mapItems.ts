@@ -27,6 +27,7 @@ export interface PinItem extends BaseItem {
   type: 'pin';
   creatorId: string;
   creatorName: string;
+  hasFormerKey?: boolean;
 }
 
 /** Something that has a marker. */
@@ -57,7 +58,8 @@ export function listSharedItems(
       name: pin.label,
       ...projectCircle(pin),
       creatorId: pin.creatorId,
-      creatorName: pin.creatorId === viewerId ? 'you' : (creator?.displayName ?? 'a former member'),
+      creatorName: pin.creatorId === viewerId ? 'you' : (creator?.displayName ?? 'someone else'),
+      hasFormerKey: pin.hasFormerKey,
     };
   });
   const memberItems = locations.flatMap((position): MemberItem[] => {

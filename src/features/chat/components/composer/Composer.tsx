@@ -13,8 +13,9 @@ import { useRoom } from '../../../rooms/RoomContext';
 import { selectMessage } from '../../chatSelectors';
 import { type Draft, draftChanged, selectDraft, selectIsDraftEmpty } from '../../draftsSlice';
 import { useOtherMembers } from '../../hooks/useOtherMembers';
+import { describeAuthor } from '../../lib/chatLabels';
 import { validateFileCount, validateText } from '../../lib/draftValidation';
-import { getAuthor, summarizeContent } from '../../lib/messageContent';
+import { summarizeContent } from '../../lib/messageContent';
 import { sendDraft } from '../../messageThunks';
 import { AttachButton } from './AttachButton';
 import { ComposerContextBar } from './ComposerContextBar';
@@ -79,7 +80,7 @@ export function Composer({ inputRef, trailing, onSend }: Props) {
       {draft.replyToId && (
         <ComposerContextBar
           icon={Reply}
-          title={quotedMessage ? `Reply to ${getAuthor(quotedMessage).displayName}` : 'Reply'}
+          title={quotedMessage ? `Reply to ${describeAuthor(quotedMessage)}` : 'Reply'}
           summary={quotedMessage ? summarizeContent(quotedMessage) : 'An earlier message'}
           cancelLabel="Cancel reply"
           onCancel={() => updateDraft({ replyToId: null })}

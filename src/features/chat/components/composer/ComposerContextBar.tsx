@@ -22,10 +22,15 @@ export function ComposerContextBar({ icon, title, summary, cancelLabel, onCancel
     <View style={styles.bar}>
       <Icon icon={icon} size={18} color="primary" />
       <View style={styles.texts}>
-        <Text variant="label" color="primary" numberOfLines={1}>
+        <Text variant="label" color="primary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
           {title}
         </Text>
-        <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+        >
           {summary}
         </Text>
       </View>

@@ -4,7 +4,8 @@ import { Pressable, View } from 'react-native';
 import { Text } from '../../../../components/Text';
 import { getAccentTextColor } from '../../../../theme/colors';
 import { makeStyles, useTheme } from '../../../../theme/theme';
-import { FormerKeyLabel, UnreadableText } from '../../../encryption/components/MessageNotices';
+import { FormerKeyLabel } from '../../../encryption/components/FormerKeyLabel';
+import { UnreadableText } from '../../../encryption/components/MessageNotices';
 import type { ChatRow } from '../../lib/chatRows';
 import { getAuthor, getContent, isSent, toStoredFile } from '../../lib/messageContent';
 import { useMessageCommands } from '../../MessageCommandsContext';
@@ -77,7 +78,7 @@ export function MessageBubble({
       {files.map(file => (
         <FileTile key={toStoredFile(file).key} file={file} isOwn={isOwn} onLongPress={openMenu} />
       ))}
-      {message?.authorKey && <FormerKeyLabel message={message} color={noticeColor} />}
+      {message?.hasFormerKey && <FormerKeyLabel color={noticeColor} />}
       <View style={styles.footer}>
         {message?.unreadableStatus && <UnreadableText message={message} color={noticeColor} />}
         {text !== '' && !message?.unreadableStatus && (

@@ -6,6 +6,7 @@ import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { makeStyles, useTheme } from '../../../../theme/theme';
 import { selectIsBlocked } from '../../../blocks/blocksSlice';
+import { FormerKeyLabel } from '../../../encryption/components/FormerKeyLabel';
 import { selectMessage } from '../../chatSelectors';
 import { type ChatEntry, getAuthor, isSent, summarizeContent } from '../../lib/messageContent';
 import { useMessageCommands } from '../../MessageCommandsContext';
@@ -69,6 +70,7 @@ export function MessageQuote({ entry, isOwn, onLongPress }: Props) {
       <Text variant="caption" color={colors.text} numberOfLines={1}>
         {summarizeContent(quote)}
       </Text>
+      {quote.hasFormerKey && <FormerKeyLabel color={colors.secondary} />}
     </Touchable>
   );
 }

@@ -1,9 +1,9 @@
-import { Linking, StyleSheet } from 'react-native';
+import { I18nManager, Linking, StyleSheet } from 'react-native';
 
 import { Text } from '../../../../components/Text';
 import { useToast } from '../../../toast/useToast';
 import { ASSISTANT_PROFILE } from '../../lib/mentions';
-import { splitIntoSegments, type TextSegment } from '../../lib/textSegments';
+import { isRightToLeft, splitIntoSegments, type TextSegment } from '../../lib/textSegments';
 import { getBubbleColors } from './bubbleTheme';
 
 interface Props {
@@ -16,6 +16,8 @@ interface Props {
 export function MessageText({ text, mentionNames, isOwn, onLongPress }: Props) {
   const { showMessage } = useToast();
   const colors = getBubbleColors(isOwn);
+  // A phone aligns text by the app's direction, in which `right` is the trailing edge.
+  const align = isRightToLeft(text) === I18nManager.getConstants().isRTL ? undefined : 'right';
 
   function renderSegment({ text: segmentText, url, isMention }: TextSegment, index: number) {
     if (url) {
@@ -44,7 +46,7 @@ export function MessageText({ text, mentionNames, isOwn, onLongPress }: Props) {
   }
 
   return (
-    <Text color={colors.text} style={styles.text}>
+    <Text color={colors.text} align={align} style={styles.text}>
       {splitIntoSegments(text, [...mentionNames, ASSISTANT_PROFILE.displayName]).map(renderSegment)}
     </Text>
   );

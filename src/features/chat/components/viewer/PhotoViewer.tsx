@@ -48,7 +48,8 @@ export function PhotoViewer({ message, initialIndex, onClose }: Props) {
   const [index, setIndex] = useState(initialIndex);
   const [errorMessage, setErrorMessage] = useState<string>();
   const { progress, shareAttachment } = useAttachmentDownload(setErrorMessage);
-  const photos = getContent(message).photos.filter(attachment => 'url' in attachment);
+  const content = getContent(message);
+  const photos = content.photos.filter(attachment => 'url' in attachment);
   const photo = photos[index];
   const sideInsets = { marginLeft: insets.left, marginRight: insets.right };
 
@@ -124,8 +125,18 @@ export function PhotoViewer({ message, initialIndex, onClose }: Props) {
             />
           )}
         </View>
-        {photos.length > 1 && (
-          <View style={[styles.panel, { bottom: 0, paddingBottom: insets.bottom }]}>
+        <View style={[styles.panel, { bottom: 0, paddingBottom: insets.bottom }]}>
+          {content.text !== '' && (
+            <Text
+              color="onMedia"
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.4}
+              style={[styles.caption, sideInsets]}
+            >
+              {content.text}
+            </Text>
+          )}
+          {photos.length > 1 && (
             <View style={[styles.row, sideInsets]}>
               <ViewerButton
                 icon={ChevronLeft}
@@ -143,8 +154,8 @@ export function PhotoViewer({ message, initialIndex, onClose }: Props) {
                 onPress={() => showPhoto(index + 1)}
               />
             </View>
-          </View>
-        )}
+          )}
+        </View>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -154,6 +165,7 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   viewer: { flex: 1, backgroundColor: colors.mediaBackground },
   panel: { position: 'absolute', left: 0, right: 0, backgroundColor: colors.mediaOverlay },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, padding: spacing.sm },
+  caption: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   titles: { flex: 1 },
   button: {
     width: MIN_TOUCH_SIZE,
