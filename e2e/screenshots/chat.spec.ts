@@ -1,7 +1,7 @@
 import { drawSamplePhoto } from '../../server/dev/seed/drawSamplePhoto.js';
 import { seedMessages } from '../../server/dev/seed/seedMessages.js';
 import { sendCompletion } from '../../server/test/startAiServer.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureLoadingAndError, captureScreen } from '../support/captureScreen.js';
 import {
   attachFiles,
   chooseMenuItem,
@@ -95,15 +95,9 @@ test('search', async ({ openPhone, server }) => {
   await expect(phone.getText('No matches')).toBeVisible();
   await captureScreen(phone, 'chat-search-empty');
 
-  const heldRoutes = [];
-  await phone.page.route('**/messages?*', route => void heldRoutes.push(route));
-  await phone.getField('Search messages').fill('doors');
-  await expect.poll(() => heldRoutes.length).toBe(1);
-  await captureScreen(phone, 'chat-search-loading');
-  await heldRoutes[0].fulfill({ status: 400, json: {} });
-  await phone.page.unrouteAll();
-  await captureScreen(phone, 'chat-search-error');
-  await phone.getButton('Try again').click();
+  await captureLoadingAndError(phone, '**/messages?*', 'chat-search', () =>
+    phone.getField('Search messages').fill('doors'),
+  );
   await phone.getButton(/Doors open/).click();
   await captureScreen(phone, 'chat-earlier-message');
 });
@@ -163,7 +157,7 @@ test('loading and error', async ({ openPhone, server }) => {
   const phone = await openPhone(user, { prepare });
   await openChat(phone);
   await captureScreen(phone, 'chat-loading');
-  const failRoute = route => route.fulfill({ status: 400, json: {} });
+  const failRoute = route => route.fulfill({ status: 500, json: { error: { code: 'internal' } } });
   await phone.page.route('**/chat', failRoute);
   await Promise.all(heldRoutes.map(failRoute));
   await expect(phone.getButton('Try again')).toBeVisible();

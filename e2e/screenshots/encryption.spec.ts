@@ -46,6 +46,7 @@ test('an encrypted room', async ({ encryptedRoom, openPhone, server }) => {
   await phone.getField('Message').fill('');
 
   await selectRoomMenuItem(phone, 'Room info');
+  await phone.getText('Only members can read').waitFor();
   await phone.getButton('Safety numbers').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'encryption-room-info');
   await phone.getButton('Safety numbers').click();
@@ -119,8 +120,7 @@ test('safety numbers without data', async ({ openPhone, server, tcpProxy }) => {
   const prepare = page => page.route('**/keys?*', route => void heldRoutes.push(route));
   const phone = await openPhone(user, { prepare, serverUrl: tcpProxy.url });
   await phone.openRoom(room.name);
-  await selectRoomMenuItem(phone, 'Room info');
-  await phone.getButton('Safety numbers').click();
+  await selectRoomMenuItem(phone, 'Safety numbers');
   await captureScreen(phone, 'encryption-numbers-loading');
 
   tcpProxy.setMode('offline');

@@ -1,4 +1,4 @@
-import { captureScreen } from '../support/captureScreen.js';
+import { captureLoadingAndError, captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/chat.js';
 import {
   closeSheet,
@@ -94,15 +94,8 @@ test('map without positions', async ({ server, openPhone }) => {
   const user = await server.createUser();
   const room = await user.createRoom();
   const phone = await openPhone(user);
-  const heldRoutes = [];
-  await phone.page.route('**/rooms/*/map', route => void heldRoutes.push(route));
   await phone.openRoom(room.name);
-  await phone.openTab('Map');
-  await captureScreen(phone, 'map-loading');
-  await heldRoutes[0].fulfill({ status: 400, json: {} });
-  await phone.page.unrouteAll();
-  await captureScreen(phone, 'map-error');
-  await phone.getButton('Try again').click();
+  await captureLoadingAndError(phone, '**/rooms/*/map', 'map', () => phone.openTab('Map'));
   await captureScreen(phone, 'map-empty');
   await phone.getButton('People on the map').click();
   await captureScreen(phone, 'map-people-empty');
