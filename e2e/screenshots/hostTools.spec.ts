@@ -1,7 +1,7 @@
 import { memberships } from '../../server/src/db/tables/rooms.js';
 import { users } from '../../server/src/db/tables/users.js';
 import { TestParticipant } from '../../server/test/TestParticipant.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 import { selectRoomMenuItem } from '../support/roomMenu.js';
 
@@ -57,28 +57,26 @@ test('host tools', async ({ openPhone, server }) => {
   await phone.getButton(/^Host tools/).click();
   const speaker = await TestParticipant.join(maya, room.id);
   await speaker.startTalking();
-  await expect(phone.getText('Talking')).toBeVisible();
-  await captureScreen(phone, 'host-people');
+  await captureState(phone, 'Talking', 'host-people');
   speaker.close();
 
   await phone.getButton(/^Theo/).click();
   await captureScreen(phone, 'host-member-menu');
   await phone.getButton('Change role').click();
-  await expect(phone.getText('Role for Theo')).toBeVisible();
-  await captureScreen(phone, 'host-role');
+  await captureState(phone, 'Role for Theo', 'host-role');
   await phone.getByRole('radio', /^Listener/).click();
   await phone.getButton('Banned people').click();
   await captureScreen(phone, 'host-banned');
   await phone.getButton('Unban Sam').click();
-  await expect(phone.getText('Nobody is banned')).toBeVisible();
+  await captureState(phone, 'Nobody is banned', 'host-banned-empty');
   await phone.getButton('Back').click();
 
-  await phone.openTab('Log');
-  await captureScreen(phone, 'host-log');
+  await captureLoadingAndError(phone, '**/moderation*', 'host-log', () => phone.openTab('Log'));
+  await captureState(phone, 'You unbanned Sam', 'host-log');
   await phone.openTab('Reports');
   await captureScreen(phone, 'host-reports');
   await phone.getButton('Resolve').click();
-  await expect(phone.getText('No open reports')).toBeVisible();
+  await captureState(phone, 'No open reports', 'host-reports-empty');
 
   await phone.openTab('Invites');
   await captureScreen(phone, 'host-invites');
@@ -93,8 +91,22 @@ test('host tools', async ({ openPhone, server }) => {
 
   await phone.openTab('People');
   await phone.getButton('Admit all').click();
-  await expect(phone.getText('Members · 7 of 15')).toBeVisible();
-  await captureScreen(phone, 'host-people-admitted');
+  await captureState(phone, 'Members · 7 of 15', 'host-people-admitted');
+  await phone.getButton(/^Maximiliana/).click();
+  await phone.getButton('Ban from room').click();
+  await captureState(phone, /^Ban Maximiliana/, 'host-ban');
+});
+
+test('host tools of a new room', async ({ openPhone, server }) => {
+  const host = await server.createUser();
+  const room = await host.createRoom();
+  const phone = await openPhone(host);
+  await phone.openRoom(room.name);
+  await selectRoomMenuItem(phone, 'Host tools');
+  await phone.openTab('Invites');
+  await captureState(phone, 'No active invites', 'host-invites-empty');
+  await phone.openTab('Log');
+  await captureState(phone, 'Nothing to show yet', 'host-log-empty');
 });
 
 test('room info', async ({ openPhone, server }) => {
@@ -102,21 +114,22 @@ test('room info', async ({ openPhone, server }) => {
   const phone = await openPhone(host);
   await phone.openRoom(room.name);
   await selectRoomMenuItem(phone, 'Room info');
-  await expect(phone.getText('Replay is on')).toBeVisible();
-  await captureScreen(phone, 'room-info');
+  await captureState(phone, 'Replay is on', 'room-info');
 
   await phone.getButton(/^Theo/).click();
   await phone.getButton('Report').click();
-  await expect(phone.getText('Report Theo')).toBeVisible();
-  await captureScreen(phone, 'room-info-report');
+  await captureState(phone, 'Report Theo', 'room-info-report');
   await phone.getButton('Send report').click();
   await phone.getButton(/^Theo/).click();
   await phone.getButton('Block').click();
-  await expect(phone.getText('Block Theo?')).toBeVisible();
+  await captureState(phone, 'Block Theo?', 'room-info-block');
   await phone.getButton('Block').click();
   await expect(phone.getText('Blocked')).toBeVisible();
   await phone.getButton('Delete room').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'room-info-actions');
+  await phone.getButton('Delete room').click();
+  await captureScreen(phone, 'room-info-delete');
+  await phone.getButton('Cancel').click();
 
   await phone.getButton(/^Transfer ownership/).click();
   await phone.getButton(/^Maya/).click();
@@ -166,6 +179,5 @@ test('a broadcast with 5,000 listeners', async ({ openPhone, server }) => {
   await phone.getButton('Show more').dispatchEvent('click');
   expect((await nextPage).ok()).toBe(true);
   await phone.getField('Search people').fill('4999');
-  await expect(phone.getText('Steward 4999')).toBeVisible();
-  await captureScreen(phone, 'members-search');
+  await captureState(phone, 'Steward 4999', 'members-search');
 });

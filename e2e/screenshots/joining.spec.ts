@@ -1,26 +1,14 @@
-import { captureScreen } from '../support/captureScreen.js';
-import { expect, test } from '../support/fixtures.js';
-
-async function captureState(phone, text, name) {
-  await expect(phone.getText(text)).toBeVisible();
-  await captureScreen(phone, name);
-}
-
-test('room form', async ({ openPhone, server }) => {
-  const phone = await openPhone(await server.createUser());
-  await phone.getButton('Create').click();
-  await phone.getField('Room name').fill('Road Trip');
-  await captureScreen(phone, 'room-form');
-  await phone.getButton(/^Password/).click();
-  await captureScreen(phone, 'room-form-password');
-});
+import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
+import { test } from '../support/fixtures.js';
 
 test('discover and refusals', async ({ openPhone, server }) => {
   const [host, guest, ...members] = await Promise.all(
     Array.from({ length: 16 }, () => server.createUser()),
   );
   const phone = await openPhone(guest);
-  await phone.openTab('Discover');
+  await captureLoadingAndError(phone, '**/rooms/search*', 'discover', () =>
+    phone.openTab('Discover'),
+  );
   await captureState(phone, 'No public rooms yet', 'discover-empty');
 
   const proHost = await server.createUser({ tier: 'pro' });
@@ -36,6 +24,9 @@ test('discover and refusals', async ({ openPhone, server }) => {
   await phone.openTab('Rooms');
   await phone.openTab('Discover');
   await captureState(phone, 'Road Trip', 'discover');
+  await phone.getField('Search public rooms').fill('Bar staff');
+  await captureState(phone, 'No rooms found', 'discover-no-matches');
+  await phone.getButton('Clear search').click();
 
   await phone.openRoom('Sunday Riders');
   await captureState(phone, 'This room is full', 'join-full');
@@ -73,10 +64,15 @@ test('invite entry', async ({ openPhone, server }) => {
   const phone = await openPhone(await server.createUser());
   await phone.getButton('Join').click();
   await captureScreen(phone, 'join-code');
+  await phone.getField('Invite link or code').fill('M9FWC-MH3MJ');
+  await phone.getField('Invite link or code').press('Enter');
+  await captureState(phone, /^We can’t find that invite/, 'join-unknown-code');
   await phone.getButton(/^Scan a QR code/).click();
   await captureScreen(phone, 'join-scan');
   await phone.getField('QR code text').fill(invite.url);
-  await phone.getField('QR code text').press('Enter');
+  await captureLoadingAndError(phone, `**/invites/${invite.code}`, 'join-preview', () =>
+    phone.getField('QR code text').press('Enter'),
+  );
   await captureState(phone, 'This invite has expired', 'join-expired');
 
   await phone.page.context().clearPermissions();

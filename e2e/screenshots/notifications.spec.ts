@@ -1,4 +1,4 @@
-import { captureScreen } from '../support/captureScreen.js';
+import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 import { openNotificationSettings, recordNotifications } from '../support/notifications.js';
 
@@ -15,9 +15,10 @@ test('notification settings', async ({ server, openPhone }) => {
     await user.put(`/rooms/${room.id}/notification-level`, { level });
   }
   const phone = await openPhone(user, recordNotifications());
-  await openNotificationSettings(phone);
-  await expect(phone.getText('Mentions')).toBeVisible();
-  await captureScreen(phone, 'notifications');
+  await captureLoadingAndError(phone, '**/notification-levels', 'notifications', () =>
+    openNotificationSettings(phone),
+  );
+  await captureState(phone, 'Mentions', 'notifications');
 
   await phone.getButton(/^Family/).click();
   await captureScreen(phone, 'notifications-level');

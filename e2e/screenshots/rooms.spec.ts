@@ -1,17 +1,81 @@
-import { captureScreen } from '../support/captureScreen.js';
-import { test } from '../support/fixtures.js';
+import { TestChatMember } from '../../server/test/TestChatMember.js';
+import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
+import { test } from '../support/chat.js';
+import { selectRoomMenuItem } from '../support/roomMenu.js';
 
-test('creating a room and inviting', async ({ openPhone, server }) => {
+const LONG_ROOM_NAME = 'Saturday Morning Trail Runners of the Upper Valley and Lakes';
+
+const ROOMS = [
+  { name: LONG_ROOM_NAME, messages: ['Meet at the lower car park, and bring a head torch'] },
+  { name: 'Safety Briefing', mode: 'podium', messages: [] },
+  { name: 'Family', encrypted: true, messages: [] },
+  { name: 'Production Sync', mode: 'conference', messages: ['Running late', 'Start without me'] },
+];
+
+test('rooms list', async ({ openPhone, server, tcpProxy }) => {
   const user = await server.createUser();
-  await user.createRoom({ name: 'Sunday Riders' });
-  const phone = await openPhone(user);
+  const host = await server.createUser({ displayName: 'Priya', tier: 'pro' });
+  for (const { messages, ...settings } of ROOMS) {
+    const room = await host.createRoom({ ...settings, members: [user] });
+    const sender = await TestChatMember.connect(host, room.id);
+    for (const body of messages) {
+      await sender.sendMessage(body);
+    }
+  }
+  const waitingRoom = await host.createRoom({ name: 'Sunday Riders', waitingRoom: true });
+  await user.post(`/invites/${(await host.createInvite(waitingRoom.id)).code}/accept`, {});
 
+  tcpProxy.setMode('offline');
+  const phone = await openPhone(user, { serverUrl: tcpProxy.url });
+  await captureState(phone, 'No connection', 'rooms-never-loaded');
+  await captureLoadingAndError(
+    phone,
+    url => url.pathname === '/rooms',
+    'rooms',
+    async () => {
+      tcpProxy.setMode('online');
+      await phone.page.reload();
+      await phone.getByRole('progressbar', 'Loading').waitFor();
+    },
+  );
+  await captureState(phone, /Start without me/, 'rooms');
+
+  tcpProxy.setMode('offline');
+  await captureState(phone, /^You’re offline/, 'rooms-offline');
+  await phone.getField('Search your rooms').fill('Bar staff');
+  await captureState(phone, 'No matches', 'rooms-no-matches');
+});
+
+test('creating, inviting and editing', async ({ openPhone, server }) => {
+  const phone = await openPhone(await server.createUser());
   await phone.getButton('Create').click();
+  await phone.getButton('Create room').click();
+  await captureState(phone, 'Give the room a name.', 'room-form-invalid');
   await phone.getField('Room name').fill('Road Trip');
-  await captureScreen(phone, 'room-create');
+  await captureScreen(phone, 'room-form');
+
+  await phone.getButton(/^Password/).click();
+  await phone.getField('Room password').fill('north gate');
+  await captureScreen(phone, 'room-form-password');
+  await phone.getButton('Set password').click();
+  await phone.getButton(/^Messages disappear/).click();
+  await captureScreen(phone, 'room-form-expiry');
+  await phone.getByRole('radio', '24 hours').click();
+  await phone.getButton('Back').click();
+  await captureState(phone, 'Discard your changes?', 'room-form-discard');
+  await phone.getButton('Keep editing').click();
 
   await phone.getButton('Create room').click();
-  await phone.getButton('Invite people').click();
-  await phone.getButton('Share link').waitFor();
-  await captureScreen(phone, 'room-invite');
+  await captureState(phone, 'Hold to talk', 'walkie-new-room');
+  await captureLoadingAndError(phone, '**/invites/personal', 'room-invite', () =>
+    phone.getButton('Invite your group').click(),
+  );
+  await captureState(phone, 'Share link', 'room-invite');
+  await phone.page.keyboard.press('Escape');
+
+  await selectRoomMenuItem(phone, 'Edit room');
+  await phone.getField('Room name').fill(LONG_ROOM_NAME);
+  await phone.page.context().setOffline(true);
+  await phone.getButton('Save changes').click();
+  await captureState(phone, 'No connection', 'room-edit-offline');
 });

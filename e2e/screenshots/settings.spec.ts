@@ -1,4 +1,4 @@
-import { captureScreen } from '../support/captureScreen.js';
+import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
 import { expect, test } from '../support/fixtures.js';
 import { openSetting, setBillingOutcome } from '../support/settings.js';
 
@@ -29,6 +29,18 @@ test('settings', async ({ openPhone, server }) => {
     await phone.getButton('Back').click();
   }
 
+  await openSetting(phone, 'Alex');
+  await phone.getButton('Add a photo').click();
+  await captureScreen(phone, 'settings-profile-photo');
+  await phone.page.keyboard.press('Escape');
+  await phone.getButton('Back').click();
+
+  await openSetting(phone, 'Privacy');
+  await phone.getButton(/^Blocked people/).click();
+  await captureScreen(phone, 'blocked-people-empty');
+  await phone.getButton('Back').click();
+  await phone.getButton('Back').click();
+
   await openSetting(phone, 'About');
   await captureScreen(phone, 'settings-about');
   await phone.getButton('Open-source licences').click();
@@ -49,8 +61,7 @@ test('sign-out and account deletion', async ({ openPhone, server }) => {
   await phone.getButton('Delete my account').click();
   await captureScreen(phone, 'delete-account-confirmation');
   await phone.getButton('Delete for good').click();
-  await expect(phone.getText('Your account has been deleted.')).toBeVisible();
-  await captureScreen(phone, 'delete-account-done');
+  await captureState(phone, 'Your account has been deleted.', 'delete-account-done');
 });
 
 test('plans', async ({ openPhone, server }) => {
@@ -75,21 +86,20 @@ test('plans', async ({ openPhone, server }) => {
   await captureScreen(phone, 'plans-subscribed');
 });
 
-test('plans while loading, offline and on Premium', async ({ openPhone, server }) => {
+test('plans while loading, after a failure and on Premium', async ({ openPhone, server }) => {
   const phone = await openPhone(await createUser(server, { tier: 'premium' }));
-  const pendingRoutes = [];
-  await phone.page.route('**/billing', route => void pendingRoutes.push(route));
+  await captureLoadingAndError(phone, '**/billing', 'plans', () => openSetting(phone, 'Plan'));
+  await captureState(phone, 'Your plan', 'plans-premium');
+});
+
+test('a screen that throws', async ({ openPhone, server }) => {
+  const phone = await openPhone(await createUser(server));
+  await phone.page.route('**/billing', async route =>
+    route.fulfill({ response: await route.fetch(), json: {} }),
+  );
   await openSetting(phone, 'Plan');
-  await captureScreen(phone, 'plans-loading');
-
-  await Promise.all(pendingRoutes.map(route => route.abort()));
-  await phone.page.route('**/billing', route => route.abort());
-  await expect(phone.getButton('Try again')).toBeVisible();
-  await captureScreen(phone, 'plans-offline');
-
-  await phone.page.unrouteAll();
-  await phone.getButton('Try again').click();
-  await captureScreen(phone, 'plans-premium');
+  await captureState(phone, 'Squelch hit a problem', 'error-boundary');
+  expect(phone.uncaughtErrors.splice(0)).not.toEqual([]);
 });
 
 test('web pages', async ({ page, server }) => {

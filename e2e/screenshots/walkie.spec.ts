@@ -1,7 +1,7 @@
 import { encodeSamples } from '../../server/dev/opusFrames.js';
 import { updateUser } from '../../server/src/repositories/users.js';
 import { TestParticipant } from '../../server/test/TestParticipant.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureState } from '../support/captureScreen.js';
 import { releaseTalkButton, startTalking, test } from '../support/walkie.js';
 
 /** A tone whose loudness varies like syllables, so that the level meter has a shape. */
@@ -14,13 +14,22 @@ function encodeSyllables(durationSec) {
   );
 }
 
+function setUsedAirtime(server, user, usedMinutes) {
+  return updateUser(server.db, user.id, {
+    airtimeTodayMs: usedMinutes * 60_000,
+    airtimeDate: '2027-01-01',
+    airtimeResetsAt: new Date(Date.now() + 3_600_000),
+  });
+}
+
 test('walkie room', async ({ openPhone, proxyNetwork, server }) => {
-  const names = ['Alex', 'Maya', 'Jonas', 'Priya', 'Theo', 'Ines'];
+  const names = ['Alex', 'Maya', 'Christopher Oyelaran', 'Priya Raman', 'Theo', 'Ines', 'Omar'];
   const [user, ...members] = await Promise.all(
     names.map(displayName => server.createUser({ displayName })),
   );
   const room = await user.createRoom({ members });
-  await user.createRoom({ name: 'Sunday Riders' });
+  await user.createRoom({ name: 'Sunday Riders', members });
+  await user.moderateMember(room.id, 'mute', members[3]);
   const participants = await Promise.all(
     members.slice(0, 4).map(member => TestParticipant.join(member, room.id)),
   );
@@ -29,12 +38,16 @@ test('walkie room', async ({ openPhone, proxyNetwork, server }) => {
   await phone.openRoom(room.name);
   await phone.getButton('Hold to talk').waitFor();
 
-  await participants[0].takeTurn();
-  const speech = participants[0].media.playFrames(encodeSyllables(9));
-  await phone.page.waitForTimeout(3000);
-  await captureScreen(phone, 'walkie-busy');
-  await speech;
-  await participants[0].releaseTurn();
+  async function captureDuringTurn(participant, name) {
+    await participant.takeTurn();
+    await Promise.all([
+      participant.media.playFrames(encodeSyllables(9)),
+      captureScreen(phone, name),
+    ]);
+    await participant.releaseTurn();
+  }
+
+  await captureDuringTurn(participants[0], 'walkie-busy');
   await captureScreen(phone, 'walkie-free');
 
   await startTalking(phone);
@@ -44,35 +57,67 @@ test('walkie room', async ({ openPhone, proxyNetwork, server }) => {
   await phone.getText('You spoke just now').waitFor();
 
   network.setMode('offline');
-  await participants[1].sendTurn(encodeSyllables(1));
-  await captureScreen(phone, 'walkie-offline');
+  await captureDuringTurn(participants[1], 'walkie-offline');
   network.setMode('online');
+  await phone.openTab('Engage');
+  await captureState(phone, '1 missed', 'walkie-bar-missed');
+  await phone.getButton('Back').click();
+  await captureDuringTurn(participants[2], 'rooms-listening');
+
+  await phone.openRoom(room.name);
   await phone.getButton(/^Replay, /).click();
-  await captureScreen(phone, 'walkie-replay');
-  await phone.page.keyboard.press('Escape');
+  await captureState(phone, 'Missed', 'walkie-replay');
+  await phone.getButton(/^Play \d missed turn/).click();
+  await captureState(phone, /^Replaying/, 'walkie-replaying');
 
   await phone.page.setViewportSize({ width: 844, height: 390 });
   await phone.page.waitForTimeout(1000);
   await phone.page.screenshot({ path: 'screenshots/walkie-landscape.png' });
 
   await phone.getButton('Back').click();
-  await captureScreen(phone, 'rooms-listening');
   await phone.openRoom('Sunday Riders');
   await captureScreen(phone, 'walkie-not-listening');
   participants.forEach(participant => participant.close());
 });
 
-test('walkie restrictions', async ({ server, walkie }) => {
-  await captureScreen(
-    await walkie.enterRoom(walkie.member, { permissions: [] }),
-    'walkie-no-microphone',
-  );
+test('walkie options', async ({ server, walkie }) => {
+  const phone = await walkie.enterRoom(walkie.member);
+  await phone.getButton('Replay').click();
+  await captureState(phone, 'Nothing to replay', 'walkie-replay-empty');
+  await phone.page.keyboard.press('Escape');
+  await phone.getButton(/^Audio output/).click();
+  await captureScreen(phone, 'walkie-audio-output');
+  await phone.getByRole('radio', 'Earpiece').click();
 
-  const airtimeResetsAt = new Date(Date.now() + 3_600_000);
-  await updateUser(server.db, walkie.host.id, {
-    airtimeTodayMs: 1_800_000,
-    airtimeDate: '2027-01-01',
-    airtimeResetsAt,
-  });
-  await captureScreen(await walkie.enterRoom(walkie.host), 'walkie-airtime-limit');
+  await startTalking(phone);
+  server.clock.advance(30_000);
+  await captureState(phone, 'Let go, then hold', 'walkie-time-limit');
+  await releaseTalkButton(phone);
+
+  await phone.getByRole('switch', 'Hands-free').click();
+  await phone.getButton('Tap to talk').click();
+  await captureState(phone, 'Tap to end', 'walkie-hands-free');
+  await phone.getButton('Back').click();
+  await phone.openTab('Settings');
+  await captureScreen(phone, 'walkie-on-air-bar');
+});
+
+test('walkie restrictions', async ({ server, walkie: { enterRoom, host, member, room } }) => {
+  const memberPhone = await enterRoom(member, { permissions: [] });
+  await captureScreen(memberPhone, 'walkie-no-microphone');
+  await host.moderateMember(room.id, 'mute', member);
+  await captureState(memberPhone, 'A host muted you', 'walkie-muted');
+  await memberPhone.page.evaluate(() =>
+    dispatchEvent(new CustomEvent('audioSession', { detail: { type: 'interruptionStarted' } })),
+  );
+  await captureState(memberPhone, 'Paused for your call', 'walkie-phone-call');
+  await host.moderateMember(room.id, 'remove', member);
+  await captureState(memberPhone, 'A host removed you', 'room-removed');
+
+  await setUsedAirtime(server, host, 29.75);
+  const hostPhone = await enterRoom(host);
+  await captureState(hostPhone, /of airtime left today$/, 'walkie-airtime-low');
+  await startTalking(hostPhone);
+  server.clock.advance(15_000);
+  await captureState(hostPhone, 'Daily limit reached', 'walkie-airtime-limit');
 });

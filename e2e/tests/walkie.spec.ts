@@ -72,7 +72,7 @@ test(
     await pressTalkButton(speaker);
     await speaker.page.waitForTimeout(15_000);
 
-    await expect(speaker.getButton('Hold to talk')).toBeEnabled();
+    await expect(speaker.getButton('Let go, then hold')).toBeVisible();
     expect(await listSounds(speaker)).toEqual(['granted', 'warning', 'ended']);
     const turnIds = await server.context.relay.listReplayableTurnIds(walkie.room.id);
     expect(await listTurns(server.db, turnIds)).toMatchObject([{ durationSec: 10 }]);

@@ -31,6 +31,7 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
     'videoBackground',
   ],
   rooms: ['ids', 'entities', 'encryptedIds', 'isLoaded'],
+  talk: ['resumeRoomId'],
 };
 
 /** These hold the unsent text of every room, encrypted rooms included. */

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { OngoingCallBar } from '../features/call/components/OngoingCallBar';
 import { useScreenFocusReporting } from '../features/notifications/useScreenFocusReporting';
 import { RoomProvider } from '../features/rooms/components/RoomProvider';
+import { OnAirBar } from '../features/talk/components/OnAirBar';
 import { BlockedPeopleScreen } from '../screens/main/BlockedPeopleScreen';
 import { CreateRoomScreen } from '../screens/main/CreateRoomScreen';
 import { JoinRoomScreen } from '../screens/main/JoinRoomScreen';
@@ -58,7 +59,11 @@ function renderRoomLayout({
 }
 
 function renderStackLayout({ children }: { children: ReactNode }) {
-  return <OngoingCallBar>{children}</OngoingCallBar>;
+  return (
+    <OngoingCallBar>
+      <OnAirBar>{children}</OnAirBar>
+    </OngoingCallBar>
+  );
 }
 
 export function MainStack() {

@@ -1,9 +1,13 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { createTestRuntime, mockService } from '../../test/createTestRuntime';
+import { createWalkieRuntime } from '../../test/createWalkieRuntime';
 import { FakePeerConnection } from '../../test/FakePeerConnection';
 import { testRoom, testUser } from '../../test/fixtures';
 import { App } from '../app/App';
+import { storedTurnsReceived } from '../features/replay/replaySlice';
+import { roomsLoaded } from '../features/rooms/roomsSlice';
+import { toggleTalk } from '../features/talk/talkThunks';
 import { routeRequested } from '../navigation/navigationSlice';
 
 const roomId = testRoom.id;
@@ -121,4 +125,47 @@ it('keeps a talk button on the Chat tab while the user types', async () => {
   fireEvent.changeText(screen.getByLabelText('Message'), 'Hello');
 
   expect(screen.getByHintText(/start talking/)).toBeOnTheScreen();
+});
+
+it("opens a member's menu from the Talk tab", async () => {
+  await renderRoute({ name: 'Room', params: { roomId } });
+
+  fireEvent.press(screen.getByLabelText('Sam, away'));
+  await advanceTime();
+
+  expect(screen.getByText('Block')).toBeOnTheScreen();
+});
+
+describe('with an audible walkie room', () => {
+  async function renderAfterActions(...actions) {
+    const walkie = await createWalkieRuntime();
+    actions.forEach(action => walkie.store.dispatch(action));
+    await jest.advanceTimersByTimeAsync(300);
+    render(<App {...walkie} />);
+    await advanceTime();
+  }
+
+  it('shows a hands-free turn on a screen that has no talk control', async () => {
+    await renderAfterActions(toggleTalk(), routeRequested({ name: 'Appearance' }));
+
+    expect(screen.getByRole('button', { name: 'Tap to end' })).toBeVisible();
+  });
+
+  it('offers missed turns on the Rooms list', async () => {
+    await renderAfterActions(storedTurnsReceived([{ turnId: 'turn-1', startedAt: '2100-01-01' }]));
+
+    expect(screen.getByText('1 missed')).toBeVisible();
+  });
+
+  it('warns in the invite sheet that the room is full', async () => {
+    await renderAfterActions(
+      roomsLoaded([{ ...testRoom, memberCount: 15, maxMembers: 15 }]),
+      routeRequested({ name: 'Room', params: { roomId } }),
+    );
+
+    fireEvent.press(screen.getByLabelText('Invite people'));
+    await advanceTime();
+
+    expect(screen.getByText(/^This room is full/)).toBeOnTheScreen();
+  });
 });

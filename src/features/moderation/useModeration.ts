@@ -9,6 +9,7 @@ import {
 import { useMainNavigation } from '../../navigation/types';
 import { formatCount } from '../../utils/format';
 import { useCurrentUser } from '../account/useCurrentUser';
+import type { UpgradeReason } from '../billing/lib/upgradeReasons';
 import { useRoom } from '../rooms/RoomContext';
 import { useToast } from '../toast/useToast';
 import { describeLogEntry } from './lib/describeLogEntry';
@@ -21,10 +22,11 @@ export function useModeration() {
   const { showError, showMessage } = useToast();
   const [sendModeration, { isLoading }] = useModerateMemberMutation();
   const [sendAdmitAll] = useAdmitAllMutation();
+  const joinLimit = mode === 'podium' ? 'listeners' : 'members';
 
-  function offerLargerPlan() {
+  function offerLargerPlan(reason: UpgradeReason) {
     if (user.id === ownerId && user.tier !== 'premium') {
-      navigation.navigate('Plans', { reason: mode === 'podium' ? 'listeners' : 'members' });
+      navigation.navigate('Plans', { reason });
     }
   }
 
@@ -38,8 +40,8 @@ export function useModeration() {
       )
       .catch((error: unknown) => {
         showError(error);
-        if (action === 'admit' && getErrorCode(error) === 'room_full') {
-          offerLargerPlan();
+        if (getErrorCode(error) === 'room_full') {
+          offerLargerPlan(action === 'role' ? 'members' : joinLimit);
         }
       });
   }
@@ -52,7 +54,7 @@ export function useModeration() {
           showMessage(`You admitted ${formatCount(admittedCount, 'person', 'people')}`);
         } else {
           showMessage(`The room is full, with ${waitingCount} still waiting.`);
-          offerLargerPlan();
+          offerLargerPlan(joinLimit);
         }
       }, showError);
   }

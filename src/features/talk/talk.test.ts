@@ -1,9 +1,11 @@
 import fc from 'fast-check';
 
+import { createTestRuntime } from '../../../test/createTestRuntime';
 import { createWalkieRuntime, TURN_LIMIT_MS } from '../../../test/createWalkieRuntime';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
 import { foregroundChanged } from '../connection/connectionSlice';
+import { listeningStopped } from '../live/liveSlice';
 import { preferencesChanged } from '../preferences/preferencesSlice';
 import { roomsLoaded } from '../rooms/roomsSlice';
 import { beginTouch, endTouch } from './talkThunks';
@@ -137,6 +139,41 @@ it('warns when a turn leaves 5 minutes of airtime', async () => {
   receiveEvent({ type: 'user.updated', user: { ...testUser, airtimeTodaySec: 1505 } });
 
   expect(store.getState().toast.message).toBe('5 min of airtime left today');
+});
+
+it('tells a user who lets go before the click to keep holding', async () => {
+  const { store } = await startTurn({ captureDelayMs: 2000 });
+
+  store.dispatch(endTouch());
+
+  expect(store.getState().toast.message).toMatch(/^Keep holding/);
+});
+
+it('tells the speaker that the time limit ended the turn', async () => {
+  const { floor, receiveEvent, store } = await startTurn();
+
+  receiveEvent({
+    type: 'turn.end',
+    turnId: floor.openTurnId,
+    speakerId: testUser.id,
+    reason: 'time_limit',
+  });
+
+  expect(store.getState().toast.message).toBe('Your turn reached its time limit.');
+});
+
+it.each([
+  ['resumes listening', [], testRoom.id],
+  ['stays silent if the user had stopped listening', [listeningStopped()], null],
+])('after a restart, %s', async (_name, actions, expectedRoomId) => {
+  const { dependencies, store } = await createWalkieRuntime();
+  actions.forEach(action => store.dispatch(action));
+  await advanceTime(500);
+
+  const { storage, webRtc } = dependencies.services;
+  const restarted = await createTestRuntime({ storage, webRtc });
+
+  expect(restarted.store.getState().live.audibleRoomId).toBe(expectedRoomId);
 });
 
 describe('system controls, with no screen mounted', () => {

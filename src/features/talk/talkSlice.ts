@@ -21,6 +21,10 @@ export interface Turn {
 
 interface TalkSliceState {
   machine: TalkState;
+  /** A finger holds a talk control. It can outlast its turn, or be refused one. */
+  isHeld: boolean;
+  /** The audible walkie room, stored so that listening resumes after a restart. */
+  resumeRoomId: string | null;
   turnByRoom: Record<string, Turn | undefined>;
   lastTurnByRoom: Record<string, { speaker: Profile; endedAtMs: number } | undefined>;
   /** The PushToTalk token of the joined iOS channel. */
@@ -29,6 +33,8 @@ interface TalkSliceState {
 
 const initialState: TalkSliceState = {
   machine: INITIAL_TALK_STATE,
+  isHeld: false,
+  resumeRoomId: null,
   turnByRoom: {},
   lastTurnByRoom: {},
   pttToken: null,
@@ -40,6 +46,12 @@ export const talkSlice = createSlice({
   reducers: {
     talkInputReceived(state, action: PayloadAction<TalkInput>) {
       state.machine = getNextTalkState(state.machine, action.payload);
+    },
+    holdChanged(state, action: PayloadAction<boolean>) {
+      state.isHeld = action.payload;
+    },
+    resumeRoomChanged(state, action: PayloadAction<string | null>) {
+      state.resumeRoomId = action.payload;
     },
     turnReported(
       state,
@@ -75,6 +87,7 @@ export const talkSlice = createSlice({
       })
       .addCase(connectionLost, state => {
         state.turnByRoom = {};
+        state.lastTurnByRoom = {};
       })
       .addMatcher(isAnyOf(connectionLost, mediaDisconnected), state => {
         state.machine = getNextTalkState(state.machine, { type: 'disconnected' });
@@ -87,5 +100,6 @@ export const talkSlice = createSlice({
   },
 });
 
-export const { pttTokenReceived, talkInputReceived, turnReported } = talkSlice.actions;
+export const { holdChanged, pttTokenReceived, resumeRoomChanged, talkInputReceived, turnReported } =
+  talkSlice.actions;
 export const { selectTalkState, selectTalkStatus, selectTurn } = talkSlice.selectors;

@@ -1,6 +1,7 @@
 import type { AppThunk } from '../../app/redux';
+import { toastShown } from '../toast/toastSlice';
 import { getActivePress } from './lib/talkMachine';
-import { selectTalkState, talkInputReceived } from './talkSlice';
+import { holdChanged, selectTalkState, talkInputReceived } from './talkSlice';
 
 /** Starts a hands-free turn, or ends the press that is in progress. */
 export function toggleTalk(): AppThunk {
@@ -20,6 +21,7 @@ export function beginTouch(): AppThunk {
       dispatch(toggleTalk());
     } else {
       dispatch(talkInputReceived({ type: 'pressed', press: 'hold' }));
+      dispatch(holdChanged(true));
     }
   };
 }
@@ -27,8 +29,14 @@ export function beginTouch(): AppThunk {
 /** The finger lifted, or the app can no longer tell whether it is down. */
 export function endTouch(): AppThunk {
   return (dispatch, getState) => {
-    if (getActivePress(selectTalkState(getState())) === 'hold') {
-      dispatch(talkInputReceived({ type: 'released' }));
+    const talkState = selectTalkState(getState());
+    dispatch(holdChanged(false));
+    if (getActivePress(talkState) !== 'hold') {
+      return;
+    }
+    dispatch(talkInputReceived({ type: 'released' }));
+    if (talkState.status !== 'transmitting') {
+      dispatch(toastShown('Keep holding, and speak after the click.'));
     }
   };
 }

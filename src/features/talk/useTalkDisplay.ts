@@ -25,6 +25,11 @@ export interface TalkDisplay {
 
 const PRIMARY_COLORS = { foreground: 'onPrimary', background: 'primary' } as const;
 
+const UNAVAILABLE_COLORS = {
+  foreground: 'onSurfaceVariant',
+  background: 'surfaceVariant',
+} as const;
+
 const UNAVAILABLE_CONTENT = {
   connecting: { label: 'Connecting…', icon: RadioTower },
   offline: { label: 'No connection', icon: WifiOff },
@@ -40,6 +45,7 @@ export function useTalkDisplay(roomId: string): TalkDisplay {
   const availability = useAppSelector(state => selectTalkAvailability(state, roomId));
   const talkState = useAppSelector(selectTalkState);
   const isHandsFree = useAppSelector(state => state.preferences.isHandsFree);
+  const isHeld = useAppSelector(state => state.talk.isHeld);
 
   if (availability === 'notListening') {
     return {
@@ -67,8 +73,7 @@ export function useTalkDisplay(roomId: string): TalkDisplay {
       phase: 'unavailable',
       availability,
       ...UNAVAILABLE_CONTENT[availability],
-      foreground: 'onSurfaceVariant',
-      background: 'surfaceVariant',
+      ...UNAVAILABLE_COLORS,
     };
   }
   if (getActivePress(talkState)) {
@@ -78,6 +83,16 @@ export function useTalkDisplay(roomId: string): TalkDisplay {
       label: 'Wait for the click',
       icon: Mic,
       ...PRIMARY_COLORS,
+    };
+  }
+  // The press was refused or its turn is over. A lit button under the finger would look on air.
+  if (isHeld) {
+    return {
+      phase: 'unavailable',
+      availability,
+      label: 'Let go, then hold',
+      icon: MicOff,
+      ...UNAVAILABLE_COLORS,
     };
   }
   return {

@@ -1,10 +1,14 @@
 import Mail from 'lucide-react-native/icons/mail';
+import Users from 'lucide-react-native/icons/users';
 import { useForm } from 'react-hook-form';
 import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { getErrorCode } from '../../api/errors';
 import { useRequestCodeMutation } from '../../api/generated';
+import { useAppSelector } from '../../app/redux';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Logo } from '../../components/Logo';
@@ -21,6 +25,10 @@ const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const hasInvite = useAppSelector(
+    state => state.navigation.requestedRoute?.name === 'RoomPreview',
+  );
   const [requestCode, { isLoading }] = useRequestCodeMutation();
   const { control, handleSubmit, setError } = useForm({ defaultValues: { email: '' } });
 
@@ -52,10 +60,10 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
       />
       <Button label="Send me a code" isLoading={isLoading} onPress={submitEmail} />
       <View style={styles.terms}>
-        <Text variant="caption" color="onSurfaceVariant" align="center">
+        <Text variant="caption" color="onSurfaceVariant" align="center" maxFontSizeMultiplier={1.4}>
           No password. No ads. By continuing, you agree to our terms of use and privacy policy.
         </Text>
-        <LegalLinks />
+        {!isKeyboardVisible && <LegalLinks />}
       </View>
     </View>
   );
@@ -64,8 +72,15 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
     <Screen>
       <ScrollBody footer={form}>
         <SignOutBanner style={styles.banner} />
+        {hasInvite && (
+          <Banner
+            icon={Users}
+            message="You’re invited to a room. Enter your email to join it."
+            style={styles.banner}
+          />
+        )}
         <View style={styles.hero}>
-          <Logo size={Math.min(184, height * 0.24)} />
+          {!isKeyboardVisible && <Logo size={Math.min(184, height * 0.22)} />}
           <Text role="heading" variant="display" style={styles.name} maxFontSizeMultiplier={1.2}>
             Squelch
           </Text>

@@ -1,5 +1,7 @@
 import { type PropsWithChildren, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import { useUpdateMeMutation } from '../../../api/generated';
@@ -32,6 +34,8 @@ export function ProfileForm({
   const { control, formState, handleSubmit, setValue, watch } = useForm({
     defaultValues: { displayName, avatarUrl },
   });
+  // The photo would push the name field behind the keyboard.
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const { isDirty, isSubmitting } = formState;
 
   const saveProfile = handleSubmit(async userUpdate => {
@@ -53,12 +57,14 @@ export function ProfileForm({
       }
     >
       {children}
-      <AvatarPicker
-        profile={{ id, ...watch() }}
-        isUploading={isUploading}
-        onUploadingChange={setIsUploading}
-        onChange={url => setValue('avatarUrl', url, { shouldDirty: true })}
-      />
+      <View style={isKeyboardVisible && styles.hidden}>
+        <AvatarPicker
+          profile={{ id, ...watch() }}
+          isUploading={isUploading}
+          onUploadingChange={setIsUploading}
+          onChange={url => setValue('avatarUrl', url, { shouldDirty: true })}
+        />
+      </View>
       <FormTextField
         control={control}
         name="displayName"
@@ -76,3 +82,7 @@ export function ProfileForm({
     </ScrollBody>
   );
 }
+
+const styles = StyleSheet.create({
+  hidden: { display: 'none' },
+});

@@ -11,9 +11,10 @@ export const STORE_NAMES: Record<StoreName, string> = {
 function listFeatures(limits: TierLimits): string[] {
   const { dailyAirtimeSec, maxMembers, maxListeners, maxConferenceParticipants } = limits;
   return [
+    `Walkie rooms for ${maxMembers} people`,
     dailyAirtimeSec === null
-      ? `Unlimited airtime, rooms for ${maxMembers}`
-      : `Walkie rooms for ${maxMembers}, ${formatCount(dailyAirtimeSec / 60, 'minute')} a day`,
+      ? 'Unlimited airtime'
+      : `${formatCount(dailyAirtimeSec / 60, 'minute')} of airtime a day`,
     maxListeners > 0 && `Broadcasts to ${formatCount(maxListeners, 'listener')}`,
     maxConferenceParticipants > 0 && `Video conferences for ${maxConferenceParticipants}`,
     limits.recordings && 'Recordings you can share and export',

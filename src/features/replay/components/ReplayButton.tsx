@@ -1,23 +1,21 @@
 import History from 'lucide-react-native/icons/history';
 import { useState } from 'react';
 
-import { useDependencies } from '../../../app/dependencies';
 import { useAppSelector } from '../../../app/redux';
 import { CaptionedButton } from '../../../components/CaptionedButton';
 import { Sheet } from '../../../components/Sheet';
-import { useToast } from '../../toast/useToast';
 import { selectMissedTurnIds } from '../replaySlice';
+import { useTurnPlayer } from '../useTurnPlayer';
 import { ReplayList } from './ReplayList';
 
 export function ReplayButton({ roomId, disabled }: { roomId: string; disabled: boolean }) {
-  const { realtime } = useDependencies();
-  const { showError } = useToast();
+  const playTurns = useTurnPlayer(roomId);
   const missedCount = useAppSelector(state => (disabled ? 0 : selectMissedTurnIds(state).length));
   const [isOpen, setIsOpen] = useState(false);
 
-  function playTurns(turnIds: string[]) {
+  function handlePlay(turnIds: string[]) {
     setIsOpen(false);
-    realtime.request({ type: 'replay.start', roomId, turnIds }).catch(showError);
+    playTurns(turnIds);
   }
 
   return (
@@ -36,7 +34,7 @@ export function ReplayButton({ roomId, disabled }: { roomId: string; disabled: b
         title="Replay"
         message="Turns from the last 15 minutes."
       >
-        <ReplayList roomId={roomId} onPlay={playTurns} />
+        <ReplayList roomId={roomId} onPlay={handlePlay} />
       </Sheet>
     </>
   );

@@ -59,7 +59,7 @@ const NOTICES = {
     icon: Users,
     tone: 'warning',
     title: 'This room is full',
-    message: 'It has as many people as it can hold. Try again when someone has left.',
+    message: 'Ask the host to make space, then try again.',
   },
   locked: {
     icon: LockKeyhole,

@@ -10,6 +10,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { makeStyles } from '../../../theme/theme';
 import { listeningStopped } from '../../live/liveSlice';
 import { RecordingIndicator } from '../../recordings/components/RecordingIndicator';
+import { MissedTurnsButton } from '../../replay/components/MissedTurnsButton';
 import { CompactTalkButton } from '../../talk/components/CompactTalkButton';
 import { useCurrentSpeaker } from '../../talk/useCurrentSpeaker';
 import { RoomRow } from './RoomRow';
@@ -28,9 +29,9 @@ export function AudibleRoomCard({ room }: { room: Room }) {
 
   return (
     <>
-      <SectionHeader title={speaker?.title ?? 'You’re in'} />
+      <SectionHeader title="You’re in" />
       <Card style={styles.card}>
-        <RoomRow room={room} />
+        <RoomRow room={room} speaker={speaker} />
         {room.recordingStartedAt ? (
           <RecordingIndicator
             startedAt={room.recordingStartedAt}
@@ -48,6 +49,7 @@ export function AudibleRoomCard({ room }: { room: Room }) {
         ) : (
           <Button {...stopProps} />
         )}
+        <MissedTurnsButton roomId={room.id} style={styles.missedTurns} />
       </Card>
     </>
   );
@@ -58,4 +60,5 @@ const useStyles = makeStyles(({ spacing }) => ({
   indicator: { marginBottom: spacing.md },
   controls: { flexDirection: 'row', gap: spacing.sm },
   talkButton: { flex: 1 },
+  missedTurns: { marginTop: spacing.sm },
 }));

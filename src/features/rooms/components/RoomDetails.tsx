@@ -1,6 +1,6 @@
 import Compass from 'lucide-react-native/icons/compass';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import History from 'lucide-react-native/icons/history';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Timer from 'lucide-react-native/icons/timer';
 
@@ -34,7 +34,7 @@ export function RoomDetails() {
       />
       {room.mode === 'walkie' && (
         <ListRow
-          icon={RotateCcw}
+          icon={History}
           title={room.replayEnabled ? 'Replay is on' : 'Replay is off'}
           subtitle={
             room.replayEnabled

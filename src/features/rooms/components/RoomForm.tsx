@@ -1,7 +1,7 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import History from 'lucide-react-native/icons/history';
 import Lock from 'lucide-react-native/icons/lock';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type Control, Controller, useController, useForm, useWatch } from 'react-hook-form';
 
@@ -16,6 +16,7 @@ import { ListCard } from '../../../components/ListCard';
 import type { ListRowProps } from '../../../components/ListRow';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { SwitchRow } from '../../../components/SwitchRow';
+import { Text } from '../../../components/Text';
 import { createTextValidator } from '../../../utils/text';
 import { useCurrentUser } from '../../account/useCurrentUser';
 import { CoverageRows } from '../../encryption/components/CoverageRows';
@@ -24,6 +25,12 @@ import { MessageExpiryRow } from './MessageExpiryRow';
 import { ModeCards } from './ModeCards';
 import { PasswordRow } from './PasswordRow';
 import { TurnLimitCard } from './TurnLimitCard';
+
+const MODE_DESCRIPTIONS = {
+  walkie: 'Everyone can hold to talk, one at a time.',
+  podium: 'Hosts and presenters speak to an audience.',
+  conference: 'A video call where everyone can talk.',
+};
 
 interface SettingSwitchProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle'> {
   control: Control<NewRoom>;
@@ -104,6 +111,9 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
           <ModeCards room={room} value={field.value} onChange={field.onChange} />
         )}
       />
+      <Text variant="caption" color="onSurfaceVariant" align="center">
+        {MODE_DESCRIPTIONS[mode]}
+      </Text>
       {mode === 'walkie' && (
         <Controller
           control={control}
@@ -131,14 +141,20 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
           title="Hidden"
           subtitle={isHidden ? 'Join by invite only' : 'Anyone can find it in Discover'}
         />
-        <SettingSwitch control={control} name="waitingRoom" icon={DoorOpen} title="Waiting room" />
+        <SettingSwitch
+          control={control}
+          name="waitingRoom"
+          icon={DoorOpen}
+          title="Waiting room"
+          subtitle="A host admits each person"
+        />
         <PasswordRow control={control} hasSavedPassword={room?.hasPassword ?? false} />
         <MessageExpiryRow control={control} />
         {mode === 'walkie' && !isEncrypted && (
           <SettingSwitch
             control={control}
             name="replayEnabled"
-            icon={RotateCcw}
+            icon={History}
             title="Replay"
             subtitle="Hear the last 15 minutes again"
           />

@@ -11,11 +11,13 @@ import { useCurrentUser } from '../../account/useCurrentUser';
 import { selectLatestEntry } from '../../chat/chatSelectors';
 import { RoomActivity } from '../../chat/components/RoomActivity';
 import { describeEntry } from '../../chat/lib/chatLabels';
+import type { CurrentSpeaker } from '../../talk/useCurrentSpeaker';
 import { describeAttendance, ROOM_MODES } from '../lib/roomLabels';
 import { EncryptedMark } from './EncryptedMark';
 import { RoomIcon } from './RoomIcon';
 
-export function RoomRow({ room }: { room: Room }) {
+/** `speaker` replaces the second line. */
+export function RoomRow({ room, speaker }: { room: Room; speaker?: CurrentSpeaker }) {
   const styles = useStyles();
   const navigation = useMainNavigation();
   const isWaiting = room.membership.status === 'waiting';
@@ -36,8 +38,12 @@ export function RoomRow({ room }: { room: Room }) {
           </Text>
           {room.encrypted && <EncryptedMark />}
         </View>
-        <Text variant="caption" color="onSurfaceVariant" numberOfLines={1}>
-          {ROOM_MODES[room.mode].label} · {summary}
+        <Text
+          variant={speaker ? 'label' : 'caption'}
+          color={speaker?.tone ?? 'onSurfaceVariant'}
+          numberOfLines={1}
+        >
+          {speaker?.title ?? `${ROOM_MODES[room.mode].label} · ${summary}`}
         </Text>
       </View>
       <RoomActivity roomId={room.id} timestamp={previewEntry?.createdAt} />

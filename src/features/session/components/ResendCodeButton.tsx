@@ -1,7 +1,9 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useRequestCodeMutation } from '../../../api/generated';
 import { Button } from '../../../components/Button';
+import { Text } from '../../../components/Text';
 import { useServerTime } from '../../connection/useServerTime';
 import { useToast } from '../../toast/useToast';
 
@@ -25,13 +27,18 @@ export function ResendCodeButton({ email, onSent }: { email: string; onSent: () 
     onSent();
   }
 
+  if (remainingSec > 0) {
+    return (
+      <Text color="onSurfaceVariant" align="center" isTabular style={styles.countdown}>
+        You can ask for a new code in {remainingSec} s
+      </Text>
+    );
+  }
   return (
-    <Button
-      variant="text"
-      label={remainingSec > 0 ? `Send a new code in ${remainingSec} s` : 'Send a new code'}
-      disabled={remainingSec > 0}
-      isLoading={isLoading}
-      onPress={resendCode}
-    />
+    <Button variant="text" label="Send a new code" isLoading={isLoading} onPress={resendCode} />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: 14 },
+});

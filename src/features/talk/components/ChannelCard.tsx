@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useAppSelector } from '../../../app/redux';
+import { type RootState, useAppSelector } from '../../../app/redux';
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
@@ -12,6 +12,7 @@ import { useCurrentUser } from '../../account/useCurrentUser';
 import { selectClockOffsetMs } from '../../connection/connectionSlice';
 import { useServerTime } from '../../connection/useServerTime';
 import { LevelMeter } from '../../live/components/LevelMeter';
+import { selectAudibleRoom } from '../../live/liveSelectors';
 import { selectListenerIds } from '../../live/liveSlice';
 import { AIRTIME_WARNINGS_SEC, describeRemainingAirtime } from '../lib/airtime';
 import { CHANNEL_NOTICES } from '../lib/channelNotices';
@@ -19,10 +20,15 @@ import { selectRemainingAirtimeSec, selectTalkAvailability } from '../talkSelect
 import { type CurrentSpeaker, useCurrentSpeaker } from '../useCurrentSpeaker';
 import { RemainingSeconds } from './RemainingSeconds';
 
+function selectOtherListenerCount(state: RootState, roomId: string): number {
+  return selectListenerIds(state, roomId).filter(id => id !== state.account.user?.id).length;
+}
+
 function FreeChannelDetail({ roomId }: { roomId: string }): ReactNode {
   const user = useCurrentUser();
   const lastTurn = useAppSelector(state => state.talk.lastTurnByRoom[roomId]);
   const remainingAirtimeSec = useAppSelector(selectRemainingAirtimeSec);
+  const isAlone = useAppSelector(state => selectOtherListenerCount(state, roomId) === 0);
   const nowMs = useServerTime(20_000) - useAppSelector(selectClockOffsetMs);
 
   if (remainingAirtimeSec <= AIRTIME_WARNINGS_SEC[0]) {
@@ -33,7 +39,7 @@ function FreeChannelDetail({ roomId }: { roomId: string }): ReactNode {
     );
   }
   if (!lastTurn) {
-    return CHANNEL_NOTICES.ready.message;
+    return isAlone ? 'Nobody else is listening yet' : CHANNEL_NOTICES.ready.message;
   }
   const name = lastTurn.speaker.id === user.id ? 'You' : lastTurn.speaker.displayName;
   return `${name} spoke ${formatAge(nowMs - lastTurn.endedAtMs)}`;
@@ -46,9 +52,7 @@ function SpeakerDetail({
   roomId: string;
   speaker: CurrentSpeaker;
 }): ReactNode {
-  const otherListenerCount = useAppSelector(
-    state => selectListenerIds(state, roomId).filter(id => id !== speaker.profile.id).length,
-  );
+  const otherListenerCount = useAppSelector(state => selectOtherListenerCount(state, roomId));
 
   if (speaker.direction === 'outgoing') {
     return otherListenerCount > 0
@@ -71,7 +75,18 @@ export function ChannelCard({ roomId, isCompact }: { roomId: string; isCompact: 
   const availability = useAppSelector(state => selectTalkAvailability(state, roomId));
   const speaker = useCurrentSpeaker(roomId);
   const notice = CHANNEL_NOTICES[availability];
+  const audibleRoomName = useAppSelector(state => selectAudibleRoom(state)?.name);
   const iconSize = isCompact ? 40 : 56;
+
+  function renderDetail() {
+    if (availability === 'notListening' && audibleRoomName) {
+      return `One room plays at a time. You’re in ${audibleRoomName}.`;
+    }
+    if (speaker) {
+      return <SpeakerDetail roomId={roomId} speaker={speaker} />;
+    }
+    return availability === 'ready' ? <FreeChannelDetail roomId={roomId} /> : notice.message;
+  }
 
   return (
     <Card style={[styles.card, isCompact && styles.compactCard]}>
@@ -83,9 +98,8 @@ export function ChannelCard({ roomId, isCompact }: { roomId: string; isCompact: 
       <View style={styles.texts}>
         <Text
           variant={isCompact ? 'heading' : 'title'}
-          numberOfLines={1}
-          ellipsizeMode="middle"
-          maxFontSizeMultiplier={1.4}
+          numberOfLines={isCompact ? 1 : 2}
+          maxFontSizeMultiplier={1.2}
         >
           {speaker?.title ?? notice.title}
         </Text>
@@ -96,9 +110,7 @@ export function ChannelCard({ roomId, isCompact }: { roomId: string; isCompact: 
           maxFontSizeMultiplier={1.4}
           isTabular
         >
-          {speaker && <SpeakerDetail roomId={roomId} speaker={speaker} />}
-          {!speaker &&
-            (availability === 'ready' ? <FreeChannelDetail roomId={roomId} /> : notice.message)}
+          {renderDetail()}
         </Text>
       </View>
       {speaker && availability !== 'notListening' && <LevelMeter direction={speaker.direction} />}
@@ -111,9 +123,9 @@ const useStyles = makeStyles(({ spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
-    minHeight: 96,
-    paddingVertical: spacing.sm,
+    minHeight: 98,
+    paddingVertical: spacing.xs,
   },
-  compactCard: { gap: spacing.md, minHeight: 68, paddingVertical: spacing.xs },
+  compactCard: { gap: spacing.md, minHeight: 68 },
   texts: { flex: 1 },
 }));

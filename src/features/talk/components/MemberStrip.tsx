@@ -1,16 +1,19 @@
-import { FlatList, View } from 'react-native';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { FlatList } from 'react-native';
 
 import type { Member } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
-import { Avatar } from '../../../components/Avatar';
-import { Skeleton } from '../../../components/Skeleton';
-import { Text } from '../../../components/Text';
+import { Button } from '../../../components/Button';
 import { makeStyles } from '../../../theme/theme';
 import { useCurrentUser } from '../../account/useCurrentUser';
 import { selectIsOnline } from '../../connection/connectionSlice';
+import { useInviteSheet } from '../../invites/useInviteSheet';
 import { selectListenerIds } from '../../live/liveSlice';
+import { useMemberMenu } from '../../members/useMemberMenu';
 import { useMembers } from '../../rooms/useMembers';
+import { shortenName } from '../lib/shortenName';
 import { useCurrentSpeaker } from '../useCurrentSpeaker';
+import { MemberTileSkeleton, MemberTile } from './MemberTile';
 
 /** Every member: the user first, then those who listen, then those who are away. */
 export function MemberStrip({ roomId, isCompact }: { roomId: string; isCompact: boolean }) {
@@ -20,77 +23,62 @@ export function MemberStrip({ roomId, isCompact }: { roomId: string; isCompact: 
   const listenerIds = useAppSelector(state => selectListenerIds(state, roomId));
   const isOnline = useAppSelector(selectIsOnline);
   const speaker = useCurrentSpeaker(roomId);
+  const { openMemberMenu, memberMenu } = useMemberMenu();
+  const { openInviteSheet, inviteSheet } = useInviteSheet();
+  const names = members.map(member => member.user.displayName);
   const avatarSize = isCompact ? 36 : 46;
 
   const getRank = ({ userId }: Member) =>
     userId === user.id ? 0 : listenerIds.includes(userId) ? 1 : 2;
 
   function renderMember({ item: member }: { item: Member }) {
-    const name = member.userId === user.id ? 'You' : member.user.displayName;
-    const talkingColor = speaker?.profile.id === member.userId ? speaker.tone : undefined;
-    const isListening = isOnline && listenerIds.includes(member.userId);
-    const presence = isListening ? 'listening' : 'away';
-
+    const isSelf = member.userId === user.id;
     return (
-      <View
-        accessible
-        role="listitem"
-        aria-label={`${name}, ${talkingColor ? 'talking' : presence}`}
-        style={styles.member}
-      >
-        <View style={!isListening && styles.awayAvatar}>
-          <Avatar profile={member.user} size={avatarSize} ringColor={talkingColor} />
-          {isListening && !talkingColor && <View style={styles.listeningDot} />}
-        </View>
-        <Text
-          variant="micro"
-          color={talkingColor ?? 'onSurfaceVariant'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-        >
-          {name}
-        </Text>
-      </View>
+      <MemberTile
+        member={member}
+        name={isSelf ? 'You' : shortenName(member.user.displayName, names)}
+        avatarSize={avatarSize}
+        isListening={isOnline && listenerIds.includes(member.userId)}
+        talkingColor={speaker?.profile.id === member.userId ? speaker.tone : undefined}
+        onPress={isSelf ? undefined : () => openMemberMenu(member)}
+      />
     );
   }
 
-  const placeholder = (
-    <View style={styles.member}>
-      <Skeleton width={avatarSize} height={avatarSize} borderRadius={avatarSize} />
-      <Skeleton width={32} height={14} />
-    </View>
-  );
-
   return (
-    <FlatList
-      horizontal
-      role="list"
-      aria-label="Members"
-      data={[...members].sort((first, second) => getRank(first) - getRank(second))}
-      keyExtractor={member => member.userId}
-      renderItem={renderMember}
-      ListEmptyComponent={placeholder}
-      showsHorizontalScrollIndicator={false}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <FlatList
+        horizontal
+        role="list"
+        aria-label="Members"
+        data={[...members].sort((first, second) => getRank(first) - getRank(second))}
+        keyExtractor={member => member.userId}
+        renderItem={renderMember}
+        ListEmptyComponent={<MemberTileSkeleton avatarSize={avatarSize} />}
+        ListFooterComponent={
+          members.length === 1 ? (
+            <Button
+              label="Invite your group"
+              icon={UserPlus}
+              variant="tonal"
+              size="compact"
+              onPress={openInviteSheet}
+            />
+          ) : null
+        }
+        ListFooterComponentStyle={styles.footer}
+        showsHorizontalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
+      {memberMenu}
+      {inviteSheet}
+    </>
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+const useStyles = makeStyles(({ spacing }) => ({
   list: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   content: { paddingHorizontal: spacing.md },
-  member: { width: 61, alignItems: 'center', gap: 7, paddingTop: 6, paddingHorizontal: 2 },
-  awayAvatar: { opacity: 0.38 },
-  listeningDot: {
-    position: 'absolute',
-    right: -1,
-    bottom: -1,
-    width: 13,
-    height: 13,
-    borderRadius: radius.pill,
-    borderWidth: 2,
-    borderColor: colors.background,
-    backgroundColor: colors.receive,
-  },
+  footer: { paddingLeft: spacing.sm, paddingTop: 6 },
 }));

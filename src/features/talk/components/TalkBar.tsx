@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { Room } from '../../../api/generated';
@@ -9,7 +10,8 @@ import { TONES } from '../../../theme/colors';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles, useTheme } from '../../../theme/theme';
 import { LevelMeter } from '../../live/components/LevelMeter';
-import { useRoom } from '../../rooms/RoomContext';
+import { MissedTurnsButton } from '../../replay/components/MissedTurnsButton';
+import { RoomContext } from '../../rooms/RoomContext';
 import { CHANNEL_NOTICES } from '../lib/channelNotices';
 import { selectAudibleWalkieRoom, selectTalkAvailability } from '../talkSelectors';
 import { useCurrentSpeaker } from '../useCurrentSpeaker';
@@ -24,7 +26,7 @@ interface Props {
 function AudibleTalkBar({ room, hasButton = true, style }: Props & { room: Room }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isOtherRoom = useRoom().id !== room.id;
+  const isOtherRoom = useContext(RoomContext)?.id !== room.id;
   const speaker = useCurrentSpeaker(room.id);
   const notice = CHANNEL_NOTICES[useAppSelector(state => selectTalkAvailability(state, room.id))];
 
@@ -54,12 +56,13 @@ function AudibleTalkBar({ room, hasButton = true, style }: Props & { room: Room 
         </Text>
         {speaker && <LevelMeter direction={speaker.direction} height={18} />}
       </View>
+      {!speaker && <MissedTurnsButton roomId={room.id} />}
       {hasButton && <CompactTalkButton roomId={room.id} />}
     </View>
   );
 }
 
-/** The audible walkie room's speaker and talk button, for the tabs other than Talk. */
+/** The audible walkie room's speaker and talk button, for screens other than Talk. */
 export function TalkBar(props: Props) {
   const room = useAppSelector(selectAudibleWalkieRoom);
   return room ? <AudibleTalkBar room={room} {...props} /> : null;
@@ -69,6 +72,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.xs,
     marginHorizontal: spacing.lg,
     marginBottom: spacing.sm,
     padding: 2,

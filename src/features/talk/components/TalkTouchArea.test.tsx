@@ -3,7 +3,7 @@ import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { createWalkieRuntime } from '../../../../test/createWalkieRuntime';
+import { TURN_LIMIT_MS, createWalkieRuntime } from '../../../../test/createWalkieRuntime';
 import { testRoom } from '../../../../test/fixtures';
 import { AppProviders } from '../../../app/AppProviders';
 import { TalkButton } from './TalkButton';
@@ -71,4 +71,13 @@ it.each([
   await advanceTime(300);
 
   expect(screen.getByRole('button', { name: 'Tap to end' })).toBeVisible();
+});
+
+it('asks for a new press while the finger outlasts the turn', async () => {
+  const { changeGestureState } = await renderTalkButton();
+
+  changeGestureState(State.UNDETERMINED, State.BEGAN);
+  await advanceTime(TURN_LIMIT_MS + 1000);
+
+  expect(screen.getByRole('button', { name: 'Let go, then hold' })).toBeDisabled();
 });

@@ -39,13 +39,13 @@ export const CHANNEL_NOTICES: Record<TalkAvailability, ChannelNotice> = {
     icon: VolumeOff,
     tone: 'neutral',
     title: 'You’re not listening',
-    message: 'You can hear one room at a time.',
+    message: 'You won’t hear this room until you start.',
   },
   offline: {
     icon: CloudOff,
     tone: 'warning',
     title: 'You’re offline',
-    message: 'We’ll put you back in the room as soon as there’s signal.',
+    message: 'You’ll be back in as soon as there’s signal.',
   },
   interrupted: {
     icon: PhoneCall,

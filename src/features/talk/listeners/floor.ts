@@ -10,6 +10,7 @@ import { talkInputReceived, turnReported } from '../talkSlice';
 import { endTouch } from '../talkThunks';
 
 const END_MESSAGES: Partial<Record<TurnEndReason, string>> = {
+  time_limit: 'Your turn reached its time limit.',
   disconnected: 'Your turn ended because the connection dropped.',
   no_audio: 'Your turn ended because no sound was getting through.',
   moderator: 'A host ended your turn.',

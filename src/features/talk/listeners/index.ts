@@ -2,6 +2,7 @@ import type { StartListening } from '../../../app/redux';
 import { addAirtimeListeners } from './airtime';
 import { addCueListeners } from './cues';
 import { addFloorListeners } from './floor';
+import { addResumeListeners } from './resume';
 import { addSuspensionListeners } from './suspension';
 import { addSystemControlListeners } from './systemControls';
 import { addTransmissionListeners } from './transmission';
@@ -10,6 +11,7 @@ export function addTalkListeners(startListening: StartListening): void {
   addAirtimeListeners(startListening);
   addCueListeners(startListening);
   addFloorListeners(startListening);
+  addResumeListeners(startListening);
   addSuspensionListeners(startListening);
   addSystemControlListeners(startListening);
   addTransmissionListeners(startListening);

@@ -1,0 +1,64 @@
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+
+import { useEnsurePersonalInviteMutation } from '../../api/generated';
+import { Banner } from '../../components/Banner';
+import { ErrorState } from '../../components/ErrorState';
+import { Sheet } from '../../components/Sheet';
+import { Skeleton } from '../../components/Skeleton';
+import { useSheetSelection } from '../../components/useSheetSelection';
+import { useMainNavigation } from '../../navigation/types';
+import { useCurrentUser } from '../account/useCurrentUser';
+import { useRoom } from '../rooms/RoomContext';
+import { InviteDetails } from './components/InviteDetails';
+
+/** The user's own invite to the current room. Render `inviteSheet` once beside the control that opens it. */
+export function useInviteSheet() {
+  const room = useRoom();
+  const user = useCurrentUser();
+  const navigation = useMainNavigation();
+  const [isOpen, setIsOpen] = useState(false);
+  const { selectAction, sheetProps } = useSheetSelection({
+    isOpen,
+    onClose: () => setIsOpen(false),
+  });
+  const [ensureInvite, { data: invite, error, isLoading }] = useEnsurePersonalInviteMutation();
+  // People join a broadcast as listeners, whom `maxMembers` does not limit.
+  const isFull = room.mode !== 'podium' && room.memberCount >= room.maxMembers;
+  const canUpgrade = room.ownerId === user.id && user.tier === 'free';
+
+  // Asks on every opening, because a host can have revoked the invite since the last.
+  function openInviteSheet() {
+    setIsOpen(true);
+    void ensureInvite({ roomId: room.id });
+  }
+
+  function openPlans() {
+    selectAction(() => navigation.navigate('Plans', { reason: 'members' }));
+  }
+
+  const inviteSheet = (
+    <Sheet
+      {...sheetProps}
+      title="Invite people"
+      message={
+        room.hasPassword
+          ? 'They’ll also need the room’s password.'
+          : 'Show the code, or share the link.'
+      }
+    >
+      {isFull && (
+        <Banner
+          tone="warning"
+          icon={Users}
+          message={`This room is full at ${room.maxMembers} members. Nobody else can join.`}
+          action={canUpgrade ? { label: 'See plans', onPress: openPlans } : undefined}
+        />
+      )}
+      {isLoading && <Skeleton height={400} borderRadius={24} />}
+      {error && <ErrorState error={error} onRetry={openInviteSheet} />}
+      {invite && <InviteDetails invite={invite} />}
+    </Sheet>
+  );
+  return { openInviteSheet, inviteSheet };
+}
