@@ -4,8 +4,9 @@ import { createEncryptedStorage } from '../crypto/createEncryptedStorage';
 import { trimForPersistence } from '../features/encryption/encryptionSlice';
 import type { PlatformServices } from '../platform/services';
 import { rootReducer, type RootState } from './rootReducer';
+import { parseStoredValue, serializeStoredValue } from './storedFormats';
 
-/** Format version 1. A change that renames or retypes a stored field needs a migration. */
+/** Never changes: `storedFormats.ts` versions each value. */
 const STORAGE_KEY_PREFIX = 'v1:';
 
 /** The fields of each slice that survive a restart. Other fields start from their initial value. */
@@ -50,11 +51,17 @@ export function createPersistenceEnhancer(services: PlatformServices) {
       const trimmedSlice =
         name === 'encryption' ? trimForPersistence(slice as RootState['encryption']) : slice;
       const entries = Object.entries(trimmedSlice).filter(([field]) => fields.includes(field));
-      return JSON.stringify(Object.fromEntries(entries));
+      return serializeStoredValue(name as keyof RootState, Object.fromEntries(entries));
     },
-    unserialize: (json: string, name) => ({
-      ...initialState[name as keyof RootState],
-      ...(JSON.parse(json) as object),
-    }),
+    unserialize(json: string, name) {
+      const sliceName = name as keyof RootState;
+      try {
+        return { ...initialState[sliceName], ...(parseStoredValue(sliceName, json) as object) };
+      } catch (error) {
+        // redux-remember would discard every slice.
+        services.crashReporter.reportError(error);
+        return initialState[sliceName];
+      }
+    },
   });
 }

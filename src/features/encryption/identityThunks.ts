@@ -1,6 +1,7 @@
 import { RequestError } from '../../api/errors';
 import type { IdentityKeyUpdate } from '../../api/generated';
 import type { AppThunk, RootState } from '../../app/redux';
+import { parseStoredValue, serializeStoredValue } from '../../app/storedFormats';
 import { generateIdentityRecord, Identity, type IdentityRecord } from '../../crypto/Identity';
 import type { PlatformServices } from '../../platform/services';
 import { encryptedRoomsRestored } from '../rooms/roomsSlice';
@@ -35,10 +36,13 @@ async function loadOrCreateRecord(
 ): Promise<IdentityRecord> {
   const json = await secureStorage.getItem(getIdentityEntryName(userId));
   if (json) {
-    return JSON.parse(json) as IdentityRecord;
+    return parseStoredValue('identity', json) as IdentityRecord;
   }
   const record = generateIdentityRecord(cryptography.getRandomBytes);
-  await secureStorage.setItem(getIdentityEntryName(userId), JSON.stringify(record));
+  await secureStorage.setItem(
+    getIdentityEntryName(userId),
+    serializeStoredValue('identity', record),
+  );
   return record;
 }
 
@@ -51,7 +55,7 @@ export function loadIdentity(): AppThunk<Promise<void>> {
       const userId = requireUserId(getState());
       const record = await loadOrCreateRecord(services, userId);
       const trustJson = await services.secureStorage.getItem(getTrustEntryName(userId));
-      const trust = JSON.parse(trustJson ?? '{}') as Partial<TrustRecord>;
+      const trust = parseStoredValue('trust', trustJson ?? '{}') as Partial<TrustRecord>;
       requireUserId(getState(), userId);
       keyring.setIdentity(new Identity(record, services.cryptography.getRandomBytes));
       dispatch(encryptedRoomsRestored(trust.encryptedRoomIds ?? []));
@@ -83,7 +87,7 @@ export function saveTrustRecord(): AppThunk<Promise<void>> {
     };
     const entryName = getTrustEntryName(requireUserId(state));
     return keyring.runExclusively(KEYCHAIN_LOCK, () =>
-      services.secureStorage.setItem(entryName, JSON.stringify(record)),
+      services.secureStorage.setItem(entryName, serializeStoredValue('trust', record)),
     );
   };
 }

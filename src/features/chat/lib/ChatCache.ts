@@ -1,3 +1,4 @@
+import { parseStoredValue, serializeStoredValue } from '../../../app/storedFormats';
 import type { KeyValueStorage } from '../../../platform/storage';
 import { EMPTY_ROOM_CHAT, type RoomChat, trimHistory } from './roomChat';
 
@@ -19,8 +20,8 @@ function serializeChat(chat: RoomChat): string {
     isStale: true,
     syncErrorCode: null,
   };
-  const json = JSON.stringify(storedChat);
-  return json.length <= MAX_JSON_LENGTH ? json : JSON.stringify(EMPTY_ROOM_CHAT);
+  const json = serializeStoredValue('roomChat', storedChat);
+  return json.length <= MAX_JSON_LENGTH ? json : serializeStoredValue('roomChat', EMPTY_ROOM_CHAT);
 }
 
 /** Stores each room's recent messages under a key of its own, so a new message rewrites one room. */
@@ -36,7 +37,7 @@ export class ChatCache {
       roomIds.map(async roomId => {
         const json = await this.storage.getItem(getRoomKey(roomId));
         if (json) {
-          chats[roomId] = JSON.parse(json) as RoomChat;
+          chats[roomId] = parseStoredValue('roomChat', json) as RoomChat;
         }
       }),
     );
