@@ -31,12 +31,17 @@ function requestStoredTurns({ extra, getState }: ListenerApi): void {
  */
 async function waitForTurnAudio(
   turnId: string,
-  { extra: { media }, take }: ListenerApi,
+  { extra: { media }, getState, take }: ListenerApi,
 ): Promise<boolean> {
+  // During a phone call the packets arrive, but are not played.
+  if (getState().live.isInterrupted) {
+    return false;
+  }
   const [initialPacketCount, [action]] = await Promise.all([
     media.getReceivedPacketCount(),
     take(
-      candidate =>
+      (candidate, state) =>
+        state.live.isInterrupted ||
         mediaDisconnected.match(candidate) ||
         (turnEnded.match(candidate) && candidate.payload.turnId === turnId),
     ),

@@ -7,6 +7,7 @@ import { testRoom, testUser } from '../../../test/fixtures';
 import { foregroundChanged } from '../connection/connectionSlice';
 import { listeningStopped } from '../live/liveSlice';
 import { preferencesChanged } from '../preferences/preferencesSlice';
+import { selectMissedTurnIds } from '../replay/replaySlice';
 import { roomsLoaded } from '../rooms/roomsSlice';
 import { beginTouch, endTouch } from './talkThunks';
 
@@ -174,6 +175,19 @@ it.each([
   const restarted = await createTestRuntime({ storage, webRtc });
 
   expect(restarted.store.getState().live.audibleRoomId).toBe(expectedRoomId);
+});
+
+it('counts a turn during a phone call as missed', async () => {
+  const { emitAudioSessionEvent, receiveEvent, store } = await createWalkieRuntime();
+  const turn = { turnId: 'turn-1', speaker: { id: 'user-2' }, startedAt: new Date().toISOString() };
+
+  emitAudioSessionEvent({ type: 'interruptionStarted' });
+  receiveEvent({ type: 'turn.granted', ...turn });
+  receiveEvent({ type: 'turn.end', ...turn, durationMs: 500 });
+  await advanceTime(600);
+  receiveEvent({ type: 'replay.list', turns: [turn] });
+
+  expect(selectMissedTurnIds(store.getState())).toEqual(['turn-1']);
 });
 
 describe('system controls, with no screen mounted', () => {
