@@ -1,6 +1,7 @@
 import { TestChatMember } from '../../server/test/TestChatMember.js';
 import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
 import { test } from '../support/chat.js';
+import { dismissSheet } from '../support/dismissSheet.js';
 import { selectRoomMenuItem } from '../support/roomMenu.js';
 
 const LONG_ROOM_NAME = 'Saturday Morning Trail Runners of the Upper Valley and Lakes';
@@ -71,11 +72,25 @@ test('creating, inviting and editing', async ({ openPhone, server }) => {
     phone.getButton('Invite your group').click(),
   );
   await captureState(phone, 'Share link', 'room-invite');
-  await phone.page.keyboard.press('Escape');
+  await dismissSheet(phone);
 
   await selectRoomMenuItem(phone, 'Edit room');
   await phone.getField('Room name').fill(LONG_ROOM_NAME);
   await phone.page.context().setOffline(true);
   await phone.getButton('Save changes').click();
   await captureState(phone, 'No connection', 'room-edit-offline');
+});
+
+test('inviting to a full room', async ({ openPhone, server }) => {
+  const names = 'Alex Maya Jonas Priya Theo Ines Omar Sam Lena Marco Tom Aisha Zoë Dana Chris';
+  const [host, ...members] = await Promise.all(
+    names.split(' ').map(displayName => server.createUser({ displayName })),
+  );
+  await host.createRoom({ name: LONG_ROOM_NAME, members });
+  const phone = await openPhone(host);
+  await phone.openRoom(LONG_ROOM_NAME);
+  await phone.getButton('Invite people').click();
+  await captureState(phone, 'Share link', 'room-invite-full');
+  await phone.getButton('See plans').click();
+  await phone.getText('Make room for more people').waitFor();
 });

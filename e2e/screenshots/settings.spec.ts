@@ -1,4 +1,5 @@
 import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
+import { dismissSheet } from '../support/dismissSheet.js';
 import { expect, test } from '../support/fixtures.js';
 import { openSetting, setBillingOutcome } from '../support/settings.js';
 
@@ -32,7 +33,7 @@ test('settings', async ({ openPhone, server }) => {
   await openSetting(phone, 'Alex');
   await phone.getButton('Add a photo').click();
   await captureScreen(phone, 'settings-profile-photo');
-  await phone.page.keyboard.press('Escape');
+  await dismissSheet(phone);
   await phone.getButton('Back').click();
 
   await openSetting(phone, 'Privacy');

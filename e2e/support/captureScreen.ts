@@ -10,8 +10,8 @@ const VARIANTS = [
   { suffix: 'light' },
 ];
 
-/** The area that an open keyboard leaves. */
-const KEYBOARD_VARIANT = { suffix: 'keyboard', height: 844 - KEYBOARD_HEIGHT };
+/** The area that an open keyboard leaves. A sheet is repositioned only if the width changes too. */
+const KEYBOARD_VARIANT = { suffix: 'keyboard', width: 393, height: 844 - KEYBOARD_HEIGHT };
 
 async function captureVariant(page, name: string, variant) {
   const { suffix, colorScheme = 'light', width = 390, height = 844, fontScale } = variant;

@@ -64,6 +64,7 @@ const useStyles = makeStyles(({ radius, spacing }) => ({
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
   },

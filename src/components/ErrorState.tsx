@@ -12,7 +12,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
       ? {
           icon: CloudOff,
           title: 'No connection',
-          message: 'This will load as soon as there’s signal.',
+          message: 'Check your signal, then try again.',
         }
       : { icon: TriangleAlert, title: 'Couldn’t load this', message: getErrorMessage(error) };
 

@@ -50,6 +50,7 @@ export function ListRow({
             variant="heading"
             color={isDestructive ? 'error' : 'onSurface'}
             numberOfLines={2}
+            maxFontSizeMultiplier={1.7}
             style={styles.title}
           >
             {title}

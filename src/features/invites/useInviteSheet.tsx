@@ -8,6 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import { Skeleton } from '../../components/Skeleton';
 import { useSheetSelection } from '../../components/useSheetSelection';
 import { useMainNavigation } from '../../navigation/types';
+import { radius } from '../../theme/layout';
 import { useCurrentUser } from '../account/useCurrentUser';
 import { useRoom } from '../rooms/RoomContext';
 import { InviteDetails } from './components/InviteDetails';
@@ -55,7 +56,13 @@ export function useInviteSheet() {
           action={canUpgrade ? { label: 'See plans', onPress: openPlans } : undefined}
         />
       )}
-      {isLoading && <Skeleton height={400} borderRadius={24} />}
+      {isLoading && (
+        <>
+          <Skeleton height={290} borderRadius={radius.card} />
+          <Skeleton height={50} borderRadius={radius.pill} />
+          <Skeleton height={50} borderRadius={radius.pill} />
+        </>
+      )}
       {error && <ErrorState error={error} onRetry={openInviteSheet} />}
       {invite && <InviteDetails invite={invite} />}
     </Sheet>

@@ -5,6 +5,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import Square from 'lucide-react-native/icons/square';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { useAppSelector } from '../../app/redux';
@@ -58,12 +59,14 @@ export function useTalkDisplay(roomId: string): TalkDisplay {
     };
   }
   if (talkState.status === 'transmitting') {
-    const label = talkState.press === 'hold' ? 'Release to end' : 'Tap to end';
+    const content =
+      talkState.press === 'hold'
+        ? { label: 'Release to end', icon: Mic }
+        : { label: 'Tap to end', icon: Square };
     return {
       phase: 'onAir',
       availability,
-      label,
-      icon: Mic,
+      ...content,
       foreground: 'onTransmit',
       background: 'transmit',
     };

@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +15,13 @@ export function Toast() {
   const dispatch = useAppDispatch();
   const { top } = useSafeAreaInsets();
   const { message, isVisible } = useAppSelector(state => state.toast);
+
+  // Snackbar is a live region, which only Android announces.
+  useEffect(() => {
+    if (isVisible && Platform.OS === 'ios') {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [isVisible, message]);
 
   return (
     <Snackbar

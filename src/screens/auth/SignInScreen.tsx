@@ -84,7 +84,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
           <Text role="heading" variant="display" style={styles.name} maxFontSizeMultiplier={1.2}>
             Squelch
           </Text>
-          <Text color="onSurfaceVariant" align="center">
+          <Text color="onSurfaceVariant" align="center" maxFontSizeMultiplier={1.4}>
             Hold, talk, and everyone hears you.
           </Text>
         </View>

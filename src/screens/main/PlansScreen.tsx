@@ -15,7 +15,7 @@ import type { MainScreenProps } from '../../navigation/types';
 import { radius } from '../../theme/layout';
 import { makeStyles } from '../../theme/theme';
 
-const SKELETON_CARD_HEIGHTS = [84, 132, 156];
+const SKELETON_CARD_HEIGHTS = [108, 156, 156];
 
 export function PlansScreen({ navigation, route }: MainScreenProps<'Plans'>) {
   const styles = useStyles();

@@ -6,7 +6,9 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { InviteButton } from '../../features/invites/components/InviteButton';
+import { useInviteSheet } from '../../features/invites/useInviteSheet';
 import { roomOpened } from '../../features/live/liveSlice';
+import { useMemberMenu } from '../../features/members/useMemberMenu';
 import { OpenPollCard } from '../../features/polls/components/OpenPollCard';
 import { RoomHeader } from '../../features/rooms/components/RoomHeader';
 import { describeAttendance } from '../../features/rooms/lib/roomLabels';
@@ -27,6 +29,8 @@ export function TalkScreen() {
   const dispatch = useAppDispatch();
   const { width, height } = useWindowDimensions();
   const action = useChannelAction();
+  const { openMemberMenu, memberMenu } = useMemberMenu();
+  const { openInviteSheet, inviteSheet } = useInviteSheet();
   const isLandscape = width > height;
   const isCompact = height < MIN_REGULAR_HEIGHT;
   const isTopRowShared = isCompact && !action;
@@ -35,7 +39,12 @@ export function TalkScreen() {
       {isCompact && action ? (
         <Button {...action} variant="tonal" size="compact" />
       ) : (
-        <MemberStrip roomId={room.id} isCompact={isCompact} />
+        <MemberStrip
+          roomId={room.id}
+          isCompact={isCompact}
+          onSelect={openMemberMenu}
+          onInvite={openInviteSheet}
+        />
       )}
     </View>
   );
@@ -74,6 +83,8 @@ export function TalkScreen() {
           </View>
         )}
       </ScrollBody>
+      {memberMenu}
+      {inviteSheet}
     </Screen>
   );
 }

@@ -65,7 +65,13 @@ export function JoinForm({ target, onJoined }: Props) {
 
   function renderPlaceholder() {
     if (preview.isFetching) {
-      return <Skeleton height={220} borderRadius={24} />;
+      return (
+        <Card accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
+          <Skeleton width={76} height={76} borderRadius={25} />
+          <Skeleton width="60%" height={20} />
+          <Skeleton width="40%" height={14} />
+        </Card>
+      );
     }
     if (!refusal) {
       return <ErrorState error={preview.error} onRetry={reloadPreview} />;
@@ -116,6 +122,7 @@ export function JoinForm({ target, onJoined }: Props) {
 
 const useStyles = makeStyles(({ spacing }) => ({
   card: { gap: spacing.sm, padding: spacing.xl },
+  skeleton: { alignItems: 'center', padding: spacing.xxl },
   hidden: { display: 'none' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
 }));

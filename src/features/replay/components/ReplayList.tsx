@@ -3,10 +3,10 @@ import Play from 'lucide-react-native/icons/play';
 import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
+import type { StoredTurn } from '../../../api/generated';
 import { useDependencies } from '../../../app/dependencies';
 import { useAppSelector } from '../../../app/redux';
 import { Avatar } from '../../../components/Avatar';
-import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
@@ -39,6 +39,22 @@ export function ReplayList({ roomId, onPlay }: Props) {
   }, [realtime, roomId]);
   useEffect(loadTurns, [loadTurns]);
 
+  function renderTurn({ turnId, speaker, startedAt, durationSec }: StoredTurn) {
+    const isMissed = missedTurnIds.includes(turnId);
+    const timing = `${Math.max(1, durationSec)} s · ${formatAge(nowMs - Date.parse(startedAt))}`;
+    return (
+      <ListRow
+        key={turnId}
+        leading={<Avatar profile={speaker} size={40} />}
+        title={speaker.id === user.id ? 'You' : speaker.displayName}
+        subtitle={isMissed ? `Missed · ${timing}` : timing}
+        subtitleColor={isMissed ? 'warning' : undefined}
+        trailing={<IconTile icon={Play} tone={isMissed ? 'warning' : 'primary'} shape="circle" />}
+        onPress={() => onPlay([turnId])}
+      />
+    );
+  }
+
   if (!result) {
     return <ListSkeleton rowCount={3} />;
   }
@@ -63,23 +79,7 @@ export function ReplayList({ roomId, onPlay }: Props) {
           onPress={() => onPlay(missedTurnIds)}
         />
       )}
-      <View>
-        {[...turns].reverse().map(({ turnId, speaker, startedAt, durationSec }) => (
-          <ListRow
-            key={turnId}
-            leading={<Avatar profile={speaker} size={40} />}
-            title={speaker.id === user.id ? 'You' : speaker.displayName}
-            subtitle={`${Math.max(1, durationSec)} s · ${formatAge(nowMs - Date.parse(startedAt))}`}
-            trailing={
-              <>
-                {missedTurnIds.includes(turnId) && <Badge label="Missed" tone="warning" />}
-                <IconTile icon={Play} shape="circle" />
-              </>
-            }
-            onPress={() => onPlay([turnId])}
-          />
-        ))}
-      </View>
+      <View>{[...turns].reverse().map(renderTurn)}</View>
     </>
   );
 }

@@ -99,7 +99,7 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
         name="name"
         rules={{ validate: createTextValidator('Give the room a name.', roomNameMaxLength) }}
         label="Room name"
-        placeholder="Road Trip"
+        placeholder="Name your room"
         characterLimit={roomNameMaxLength}
         autoCapitalize="words"
         enterKeyHint="done"

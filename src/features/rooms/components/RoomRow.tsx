@@ -33,7 +33,7 @@ export function RoomRow({ room, speaker }: { room: Room; speaker?: CurrentSpeake
       <RoomIcon room={room} />
       <View style={styles.texts}>
         <View style={styles.nameRow}>
-          <Text variant="heading" numberOfLines={2} style={styles.name}>
+          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.7} style={styles.name}>
             {room.name}
           </Text>
           {room.encrypted && <EncryptedMark />}
@@ -46,9 +46,11 @@ export function RoomRow({ room, speaker }: { room: Room; speaker?: CurrentSpeake
           {speaker?.title ?? `${ROOM_MODES[room.mode].label} · ${summary}`}
         </Text>
       </View>
-      <RoomActivity roomId={room.id} timestamp={previewEntry?.createdAt} />
-      {isWaiting && <Badge label="Waiting" tone="warning" />}
-      {isLive && <Badge label="Live" tone="receive" hasDot />}
+      <View style={styles.status}>
+        {isWaiting && <Badge label="Waiting" tone="warning" />}
+        {isLive && <Badge label="Live" tone="receive" hasDot />}
+        <RoomActivity roomId={room.id} timestamp={previewEntry?.createdAt} />
+      </View>
     </Touchable>
   );
 }
@@ -57,5 +59,6 @@ const useStyles = makeStyles(({ spacing }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   texts: { flex: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  status: { alignItems: 'flex-end', gap: spacing.xs },
   name: { flexShrink: 1 },
 }));

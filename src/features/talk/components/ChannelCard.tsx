@@ -33,7 +33,7 @@ function FreeChannelDetail({ roomId }: { roomId: string }): ReactNode {
 
   if (remainingAirtimeSec <= AIRTIME_WARNINGS_SEC[0]) {
     return (
-      <Text variant="label" color="warning">
+      <Text variant="label" color="warning" maxFontSizeMultiplier={1.4}>
         {describeRemainingAirtime(remainingAirtimeSec)}
       </Text>
     );

@@ -10,7 +10,7 @@ import { TalkTouchArea } from './TalkTouchArea';
 
 interface Props {
   roomId: string;
-  /** `wide` shows the label too. */
+  /** `wide` shows the label and the timer too. */
   shape?: 'round' | 'wide';
 }
 
@@ -21,7 +21,7 @@ export function CompactTalkButton({ roomId, shape = 'round' }: Props) {
 
   return (
     <TalkTouchArea roomId={roomId} display={display} style={styles[shape]}>
-      {display.phase === 'onAir' && turn ? (
+      {shape === 'wide' && display.phase === 'onAir' && turn ? (
         <Text variant="heading" color={display.foreground} isTabular maxFontSizeMultiplier={1.2}>
           <RemainingSeconds endsAtMs={turn.endsAtMs} />
         </Text>
@@ -29,7 +29,7 @@ export function CompactTalkButton({ roomId, shape = 'round' }: Props) {
         <Icon icon={display.icon} color={display.foreground} />
       )}
       {shape === 'wide' && (
-        <Text variant="bodyStrong" color={display.foreground}>
+        <Text variant="bodyStrong" color={display.foreground} maxFontSizeMultiplier={1.4}>
           {display.label}
         </Text>
       )}

@@ -7,24 +7,28 @@ import { Button } from '../../../components/Button';
 import { makeStyles } from '../../../theme/theme';
 import { useCurrentUser } from '../../account/useCurrentUser';
 import { selectIsOnline } from '../../connection/connectionSlice';
-import { useInviteSheet } from '../../invites/useInviteSheet';
 import { selectListenerIds } from '../../live/liveSlice';
-import { useMemberMenu } from '../../members/useMemberMenu';
 import { useMembers } from '../../rooms/useMembers';
 import { shortenName } from '../lib/shortenName';
 import { useCurrentSpeaker } from '../useCurrentSpeaker';
 import { MemberTileSkeleton, MemberTile } from './MemberTile';
 
+interface Props {
+  roomId: string;
+  isCompact: boolean;
+  onSelect: (member: Member) => void;
+  /** Offered while the user is the only member. */
+  onInvite: () => void;
+}
+
 /** Every member: the user first, then those who listen, then those who are away. */
-export function MemberStrip({ roomId, isCompact }: { roomId: string; isCompact: boolean }) {
+export function MemberStrip({ roomId, isCompact, onSelect, onInvite }: Props) {
   const styles = useStyles();
   const user = useCurrentUser();
   const { members } = useMembers(roomId);
   const listenerIds = useAppSelector(state => selectListenerIds(state, roomId));
   const isOnline = useAppSelector(selectIsOnline);
   const speaker = useCurrentSpeaker(roomId);
-  const { openMemberMenu, memberMenu } = useMemberMenu();
-  const { openInviteSheet, inviteSheet } = useInviteSheet();
   const names = members.map(member => member.user.displayName);
   const avatarSize = isCompact ? 36 : 46;
 
@@ -40,40 +44,36 @@ export function MemberStrip({ roomId, isCompact }: { roomId: string; isCompact: 
         avatarSize={avatarSize}
         isListening={isOnline && listenerIds.includes(member.userId)}
         talkingColor={speaker?.profile.id === member.userId ? speaker.tone : undefined}
-        onPress={isSelf ? undefined : () => openMemberMenu(member)}
+        onPress={isSelf ? undefined : () => onSelect(member)}
       />
     );
   }
 
   return (
-    <>
-      <FlatList
-        horizontal
-        role="list"
-        aria-label="Members"
-        data={[...members].sort((first, second) => getRank(first) - getRank(second))}
-        keyExtractor={member => member.userId}
-        renderItem={renderMember}
-        ListEmptyComponent={<MemberTileSkeleton avatarSize={avatarSize} />}
-        ListFooterComponent={
-          members.length === 1 ? (
-            <Button
-              label="Invite your group"
-              icon={UserPlus}
-              variant="tonal"
-              size="compact"
-              onPress={openInviteSheet}
-            />
-          ) : null
-        }
-        ListFooterComponentStyle={styles.footer}
-        showsHorizontalScrollIndicator={false}
-        style={styles.list}
-        contentContainerStyle={styles.content}
-      />
-      {memberMenu}
-      {inviteSheet}
-    </>
+    <FlatList
+      horizontal
+      role="list"
+      aria-label="Members"
+      data={[...members].sort((first, second) => getRank(first) - getRank(second))}
+      keyExtractor={member => member.userId}
+      renderItem={renderMember}
+      ListEmptyComponent={<MemberTileSkeleton avatarSize={avatarSize} />}
+      ListFooterComponent={
+        members.length === 1 ? (
+          <Button
+            label="Invite your group"
+            icon={UserPlus}
+            variant="tonal"
+            size="compact"
+            onPress={onInvite}
+          />
+        ) : null
+      }
+      ListFooterComponentStyle={styles.footer}
+      showsHorizontalScrollIndicator={false}
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    />
   );
 }
 

@@ -16,6 +16,7 @@ import { CHANNEL_NOTICES } from '../lib/channelNotices';
 import { selectAudibleWalkieRoom, selectTalkAvailability } from '../talkSelectors';
 import { useCurrentSpeaker } from '../useCurrentSpeaker';
 import { CompactTalkButton } from './CompactTalkButton';
+import { RemainingSeconds } from './RemainingSeconds';
 
 interface Props {
   /** `false` where the screen places the talk button itself. */
@@ -28,6 +29,7 @@ function AudibleTalkBar({ room, hasButton = true, style }: Props & { room: Room 
   const { colors } = useTheme();
   const isOtherRoom = useContext(RoomContext)?.id !== room.id;
   const speaker = useCurrentSpeaker(room.id);
+  const ownTurn = speaker?.direction === 'outgoing' ? speaker.liveTurn : undefined;
   const notice = CHANNEL_NOTICES[useAppSelector(state => selectTalkAvailability(state, room.id))];
 
   return (
@@ -49,9 +51,16 @@ function AudibleTalkBar({ room, hasButton = true, style }: Props & { room: Room 
           color={speaker?.tone ?? 'onSurfaceVariant'}
           numberOfLines={1}
           maxFontSizeMultiplier={1.4}
+          isTabular
           style={styles.title}
         >
           {speaker?.title ?? notice.title}
+          {ownTurn && (
+            <>
+              {' · '}
+              <RemainingSeconds endsAtMs={ownTurn.endsAtMs} /> s
+            </>
+          )}
           {isOtherRoom && ` · ${room.name}`}
         </Text>
         {speaker && <LevelMeter direction={speaker.direction} height={18} />}

@@ -95,7 +95,7 @@ export function TalkButton({ roomId }: { roomId: string }) {
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  container: { flex: 1, minHeight: 180, alignItems: 'center', justifyContent: 'center' },
+  container: { flex: 1, minHeight: 144, alignItems: 'center', justifyContent: 'center' },
   ring: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
   button: { paddingHorizontal: spacing.md },
 }));
