@@ -3,6 +3,10 @@
 import { once } from 'node:events';
 
 import { encodeTone } from '../../server/dev/opusFrames.js';
+import {
+  FEEDBACK_INTERVAL_MS,
+  TransportFeedback,
+} from '../../server/src/relay/video/TransportFeedback.js';
 import { joinCall, publishVideo, watchCameras } from '../../server/test/callActions.js';
 import { TestUser } from '../../server/test/TestUser.js';
 import { ReplayCamera } from './ReplayCamera.js';
@@ -12,6 +16,19 @@ const GRID_LAYER = 1;
 const SPEECH_DBOV = -20;
 const ROOM_NOISE_DBOV = -70;
 const AUDIO_DURATION_SEC = 900;
+const TRANSPORT_SEQUENCE_EXTENSION_ID = 2;
+
+/** Gives the relay the same feedback to process as a phone does. */
+function acknowledgeVideo(media) {
+  const transportFeedback = new TransportFeedback(TRANSPORT_SEQUENCE_EXTENSION_ID);
+  media.on('video', packet => transportFeedback.addPacket(packet, packet.receivedAtMs));
+  setInterval(() => {
+    const feedback = transportFeedback.takeFeedback(1);
+    if (feedback) {
+      media.sendPacket(feedback.serialize());
+    }
+  }, FEEDBACK_INTERVAL_MS);
+}
 
 process.on('disconnect', () => process.kill(process.pid));
 const [{ roomId, users, clip, speakerCount }] = await once(process, 'message');
@@ -19,7 +36,11 @@ const [{ roomId, users, clip, speakerCount }] = await once(process, 'message');
 const participants = [];
 for (const { serverUrl, id, email, token } of users) {
   const user = new TestUser(serverUrl, id, email, token);
-  const participant = await joinCall(user, roomId, { collectPackets: false });
+  const participant = await joinCall(user, roomId, {
+    collectPackets: false,
+    transportSequenceExtensionId: TRANSPORT_SEQUENCE_EXTENSION_ID,
+  });
+  acknowledgeVideo(participant.media);
   await publishVideo(participant, 'camera', new ReplayCamera(clip, participant.socket));
   participants.push(participant);
 }

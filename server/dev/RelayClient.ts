@@ -10,7 +10,7 @@ import {
   serializeRtpPacket,
   writePayloadType,
 } from '../src/relay/rtp/rtpPacket.js';
-import { AUDIO_LEVEL_URI } from '../src/relay/transport/AudioUplink.js';
+import { EXTENSION_URIS } from '../src/relay/transport/extensionUris.js';
 import { ClientConnection } from './ClientConnection.js';
 
 const OPUS_PAYLOAD_TYPE = 111;
@@ -25,6 +25,8 @@ export interface RelayClientOptions {
   receiveOnly?: boolean;
   /** `false` leaves `audioPackets` and `videoPackets` empty, for a client that runs for long. */
   collectPackets?: boolean;
+  /** Asks for transport-wide sequence numbers on video. The caller must send the feedback. */
+  transportSequenceExtensionId?: number;
   bindAddress?: string;
 }
 
@@ -53,7 +55,7 @@ export class RelayClient extends ClientConnection<RelayClientEvents> {
 
   constructor(private readonly options: RelayClientOptions = {}) {
     super(options.bindAddress);
-    const { audioTrackCount = 1, videoSlotCount = 0 } = options;
+    const { audioTrackCount = 1, videoSlotCount = 0, transportSequenceExtensionId } = options;
     this.#microphoneTrack = this.#addAudioTrack(0, !options.receiveOnly);
     for (let index = 1; index < audioTrackCount; index++) {
       this.#addAudioTrack(index, false);
@@ -61,6 +63,11 @@ export class RelayClient extends ClientConnection<RelayClientEvents> {
     for (let index = 0; index < videoSlotCount; index++) {
       const description = new Video(String(this.tracks.length), 'RecvOnly');
       description.addVP8Codec(VP8_PAYLOAD_TYPE);
+      if (transportSequenceExtensionId) {
+        description.parseSdpLine(
+          `a=extmap:${transportSequenceExtensionId} ${EXTENSION_URIS.transportSequence}`,
+        );
+      }
       this.addTrack(description, data => this.#receivePacket('video', index, data));
     }
   }
@@ -121,17 +128,17 @@ export class RelayClient extends ClientConnection<RelayClientEvents> {
     description.addOpusCodec(OPUS_PAYLOAD_TYPE);
     if (sends) {
       description.addSSRC(this.#ssrc, 'microphone');
-      description.parseSdpLine(`a=extmap:${AUDIO_LEVEL_EXTENSION_ID} ${AUDIO_LEVEL_URI}`);
+      description.parseSdpLine(`a=extmap:${AUDIO_LEVEL_EXTENSION_ID} ${EXTENSION_URIS.audioLevel}`);
     }
     return this.addTrack(description, data => this.#receivePacket('audio', trackIndex, data));
   }
 
   #receivePacket(kind: 'audio' | 'video', trackIndex: number, data: Buffer): void {
     const parsedPacket = parseRtpPacket(data);
-    if (!parsedPacket) {
+    if (!parsedPacket?.payload.length) {
       return;
     }
-    const packet = { ...parsedPacket, trackIndex, receivedAtMs: performance.now() };
+    const packet = Object.assign(parsedPacket, { trackIndex, receivedAtMs: performance.now() });
     if (this.options.collectPackets ?? true) {
       (kind === 'audio' ? this.audioPackets : this.videoPackets).push(packet);
     }

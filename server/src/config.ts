@@ -1,11 +1,5 @@
 import { z } from 'zod';
 
-const portRangeSchema = z
-  .string()
-  .regex(/^\d+-\d+$/, 'Expected first-last, such as 40000-40999')
-  .transform(range => range.split('-').map(Number))
-  .pipe(z.tuple([z.number().min(1), z.number().max(65_535)]));
-
 const fingerprintListSchema = z
   .string()
   .transform(list => list.split(',').map(fingerprint => fingerprint.trim().toUpperCase()))
@@ -73,7 +67,7 @@ const environmentSchema = z.object({
 
   RELAY_BIND_ADDRESS: z.ipv4().default('0.0.0.0'),
   RELAY_PUBLIC_ADDRESS: z.ipv4().optional(),
-  RELAY_PORT_RANGE: portRangeSchema.optional(),
+  RELAY_FIRST_PORT: z.coerce.number().int().min(1).max(65_000).optional(),
   RELAY_WORKER_COUNT: z.coerce.number().int().min(1).max(64).default(2),
 });
 

@@ -29,6 +29,21 @@ export function createTestRelay(
   );
 }
 
+function connectClient(
+  client: RelayClient | VideoUplinkClient,
+  proxy: UdpProxy | undefined,
+  exchangeSdp: (offerSdp: string) => Promise<string>,
+): Promise<void> {
+  onTestFinished(() => {
+    client.close();
+    proxy?.close();
+  });
+  return client.connect(async offerSdp => {
+    const answerSdp = await exchangeSdp(offerSdp);
+    return proxy ? proxy.routeAnswer(answerSdp) : answerSdp;
+  });
+}
+
 /** A relay room that is closed, with its clients, when the current test finishes. */
 export class TestRelayRoom {
   readonly roomId = randomUUID();
@@ -61,14 +76,9 @@ export class TestRelayRoom {
     const address = { roomId: this.roomId, userId };
     const connections = this.collectEvents('peerConnected');
     const client = new RelayClient(options);
-    onTestFinished(() => {
-      client.close();
-      proxy?.close();
-    });
-    await client.connect(async offerSdp => {
-      const answerSdp = await this.relay.connectPeer({ ...address, offerSdp });
-      return proxy ? proxy.routeAnswer(answerSdp) : answerSdp;
-    });
+    await connectClient(client, proxy, offerSdp =>
+      this.relay.connectPeer({ ...address, offerSdp }),
+    );
     await expect.poll(() => connections).toContainEqual(address);
     return client;
   }
@@ -79,11 +89,17 @@ export class TestRelayRoom {
     this.relay.setSendPermissions({ roomId: this.roomId, userId, ...defaults, ...permissions });
   }
 
-  async connectUplink(userId: string, kind: VideoKind, client: VideoUplinkClient): Promise<void> {
+  async connectUplink(
+    userId: string,
+    kind: VideoKind,
+    client: VideoUplinkClient,
+    proxy?: UdpProxy,
+  ): Promise<void> {
     const address = { roomId: this.roomId, userId, kind };
     const changes = this.collectEvents('videoUplinkChanged');
-    onTestFinished(() => client.close());
-    await client.connect(offerSdp => this.relay.connectVideoUplink({ ...address, offerSdp }));
+    await connectClient(client, proxy, offerSdp =>
+      this.relay.connectVideoUplink({ ...address, offerSdp }),
+    );
     await expect.poll(() => changes).toContainEqual({ ...address, isConnected: true });
   }
 

@@ -1,7 +1,13 @@
 import { onTestFinished } from 'vitest';
-import { RTCPeerConnection, useOPUS } from 'werift';
-
-import { createWeriftConfig } from '../src/relay/video/weriftConfig.js';
+import {
+  RTCPeerConnection,
+  useNACK,
+  useOPUS,
+  usePLI,
+  useTransportWideCC,
+  useTWCC,
+  useVP8,
+} from 'werift';
 
 /**
  * A receive-only main connection with one m-line per entry of `kinds`. Unlike `RelayClient`, it
@@ -11,10 +17,18 @@ export async function connectWeriftClient(
   kinds: ('audio' | 'video')[],
   exchangeSdp: (offerSdp: string) => Promise<string>,
 ): Promise<RTCPeerConnection> {
-  const config = createWeriftConfig('127.0.0.1');
   const connection = new RTCPeerConnection({
-    ...config,
-    codecs: { ...config.codecs, audio: [useOPUS()] },
+    // Both are needed: each defaults to a public STUN server.
+    iceServers: [],
+    iceUseDefaultStunServer: false,
+    iceUseIpv6: false,
+    iceInterfaceAddresses: { udp4: '127.0.0.1' },
+    bundlePolicy: 'max-bundle',
+    codecs: {
+      audio: [useOPUS()],
+      video: [useVP8({ rtcpFeedback: [useNACK(), usePLI(), useTWCC()] })],
+    },
+    headerExtensions: { video: [useTransportWideCC()] },
   });
   onTestFinished(() => connection.close());
   kinds.forEach(kind => connection.addTransceiver(kind, { direction: 'recvonly' }));

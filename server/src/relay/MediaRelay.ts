@@ -93,6 +93,8 @@ export interface RelayEvents {
   activeSpeakersChanged: [{ roomId: string; userIds: string[] }];
   /** A video uplink connected, or ended for any reason, a replacement included. */
   videoUplinkChanged: [VideoUplinkAddress & { isConnected: boolean }];
+  /** `isWeak` is true while the uplink loses more packets than retransmission can hide. */
+  videoUplinkQualityChanged: [VideoUplinkAddress & { isWeak: boolean }];
   /** Only the lowest `layerCount` layers are needed, so the sender can pause the rest. */
   videoDemandChanged: [VideoUplinkAddress & { layerCount: number }];
   /**

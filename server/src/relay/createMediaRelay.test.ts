@@ -104,13 +104,10 @@ it('ends its workers when the server process is killed', async () => {
   await expect.poll(() => server.stderr.readableEnded).toBe(true);
 });
 
-it('gives each worker its own part of the port range', () => {
-  const config = { RELAY_PORT_RANGE: [40_000, 40_999], RELAY_WORKER_COUNT: 2 };
+it('gives each worker its own port', () => {
+  const config = { RELAY_FIRST_PORT: 40_000 };
 
-  expect([0, 1].map(index => createWorkerSettings(config, index).ports)).toEqual([
-    { main: 40_000, videoUplinkRange: [40_001, 40_499] },
-    { main: 40_500, videoUplinkRange: [40_501, 40_999] },
-  ]);
+  expect([0, 1].map(index => createWorkerSettings(config, index).port)).toEqual([40_000, 40_001]);
 });
 
 it('advertises the public address in place of its own', () => {

@@ -2,7 +2,8 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { ApiError } from '../../errors.js';
 import type { SendPermissions, VideoKind, VideoSubscription } from '../MediaRelay.js';
-import { AUDIO_LEVEL_URI, type UplinkPacket } from '../transport/AudioUplink.js';
+import type { UplinkPacket } from '../transport/AudioUplink.js';
+import { EXTENSION_URIS } from '../transport/extensionUris.js';
 import type { AudioProfile } from '../transport/mediaDescriptions.js';
 import type { Peer } from '../transport/Peer.js';
 import { createOfferError, type Offer } from '../transport/sdp.js';
@@ -56,7 +57,7 @@ export class ConferenceRoom extends Room {
     }
   }
 
-  async connectVideoUplink(userId: string, kind: VideoKind, offerSdp: string): Promise<string> {
+  connectVideoUplink(userId: string, kind: VideoKind, offerSdp: string): string {
     if (!this.#permissions.get(userId)?.[kind]) {
       throw new ApiError('forbidden', `The user may not send ${kind} video`);
     }
@@ -99,8 +100,10 @@ export class ConferenceRoom extends Room {
     ) {
       throw createOfferError('the first audio m-line may be sendrecv; the rest must be recvonly');
     }
-    if (microphone.sends && !microphone.extensionIdsByUri.has(AUDIO_LEVEL_URI)) {
-      throw createOfferError(`the sendrecv m-line needs the ${AUDIO_LEVEL_URI} extension`);
+    if (microphone.sends && !microphone.extensionIdsByUri.has(EXTENSION_URIS.audioLevel)) {
+      throw createOfferError(
+        `the sendrecv m-line needs the ${EXTENSION_URIS.audioLevel} extension`,
+      );
     }
   }
 

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-// RFC 3550, section 5.1. The audio path has its own codec so that it need not load werift.
+// RFC 3550, section 5.1. werift's codec costs several times as much CPU per packet.
 const HEADER_BYTES = 12;
 const VERSION_2 = 0x80;
 const VERSION_MASK = 0xc0;
@@ -46,7 +46,7 @@ export function isRtcp(data: Buffer): boolean {
   return packetType >= 192 && packetType <= 223;
 }
 
-/** Returns `undefined` for RTCP, a malformed packet, or a packet without payload. */
+/** Returns `undefined` for RTCP or a malformed packet. A padding packet has an empty payload. */
 export function parseRtpPacket(data: Buffer): ParsedRtpPacket | undefined {
   const flags = data[0] ?? 0;
   if (data.length <= HEADER_BYTES || (flags & VERSION_MASK) !== VERSION_2 || isRtcp(data)) {
@@ -62,7 +62,7 @@ export function parseRtpPacket(data: Buffer): ParsedRtpPacket | undefined {
     payloadStart = extensionsStart + 4 * data.readUInt16BE(extensionsStart - 2);
   }
   const payloadEnd = data.length - (flags & PADDING_BIT ? data.readUInt8(data.length - 1) : 0);
-  if (payloadStart >= payloadEnd) {
+  if (payloadStart > payloadEnd) {
     return undefined;
   }
   return {
@@ -74,6 +74,23 @@ export function parseRtpPacket(data: Buffer): ParsedRtpPacket | undefined {
     payloadType: data.readUInt8(1) & PAYLOAD_TYPE_MASK,
     extensions: data.subarray(extensionsStart, payloadStart),
   };
+}
+
+/** Returns the value of a one-byte header extension element (RFC 8285). */
+export function findExtension(
+  { extensions }: ParsedRtpPacket,
+  id: number | undefined,
+): Buffer | undefined {
+  let offset = 0;
+  while (offset + 1 < extensions.length) {
+    const header = extensions.readUInt8(offset++);
+    const length = header === 0 ? 0 : 1 + (header & 0x0f);
+    if (header >> 4 === id) {
+      return extensions.subarray(offset, offset + length);
+    }
+    offset += length;
+  }
+  return undefined;
 }
 
 /**

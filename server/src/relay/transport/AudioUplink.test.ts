@@ -1,14 +1,15 @@
 import { afterAll, expect, it, vi } from 'vitest';
 import { RtcpPacketConverter, RtpHeader, RtpPacket } from 'werift';
 
-import { AUDIO_LEVEL_URI, AudioUplink } from './AudioUplink.js';
+import { AudioUplink } from './AudioUplink.js';
+import { EXTENSION_URIS } from './extensionUris.js';
 
 vi.useFakeTimers();
 
 function createUplink() {
   const reports = [];
   const uplink = new AudioUplink(
-    { payloadType: 111, extensionIdsByUri: new Map([[AUDIO_LEVEL_URI, 5]]) },
+    { payloadType: 111, extensionIdsByUri: new Map([[EXTENSION_URIS.audioLevel, 5]]) },
     { ssrc: 1, send: data => reports.push(...RtcpPacketConverter.deSerialize(data)[0].reports) },
   );
   function receivePacket(sequenceNumber, extensions = []) {

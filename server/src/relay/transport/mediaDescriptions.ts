@@ -1,12 +1,10 @@
 import { Audio, type Direction, Video } from 'node-datachannel';
 
-import { AUDIO_LEVEL_URI } from './AudioUplink.js';
+import { EXTENSION_URIS } from './extensionUris.js';
 import type { OfferedMedia } from './sdp.js';
 
-export const TRANSPORT_SEQUENCE_URI =
-  'http://www.ietf.org/id/draft-holmer-rmcat-transport-wide-cc-extensions-01';
-
 const OPUS_PARAMETERS = 'minptime=10;useinbandfec=1;usedtx=0';
+const VIDEO_CLOCK_RATE = 90_000;
 
 export interface AudioProfile {
   packetDurationMs: 20 | 60;
@@ -21,6 +19,14 @@ function getAnswerDirection({ sends, receives }: OfferedMedia): Direction {
   return sends ? 'RecvOnly' : 'Inactive';
 }
 
+function acceptExtensions(description: Audio | Video, media: OfferedMedia, uris: string[]): void {
+  for (const [uri, id] of media.extensionIdsByUri) {
+    if (uris.includes(uri)) {
+      description.parseSdpLine(`a=extmap:${id} ${uri}`);
+    }
+  }
+}
+
 export function describeAudio(media: OfferedMedia, ssrc: number, profile: AudioProfile): Audio {
   const description = new Audio(media.mid, getAnswerDirection(media));
   const streamId = `audio-${media.mid}`;
@@ -30,23 +36,40 @@ export function describeAudio(media: OfferedMedia, ssrc: number, profile: AudioP
   if (profile.retransmits) {
     description.parseSdpLine(`a=rtcp-fb:${media.payloadType} nack`);
   }
-  const levelExtensionId = media.extensionIdsByUri.get(AUDIO_LEVEL_URI);
-  if (levelExtensionId) {
-    description.parseSdpLine(`a=extmap:${levelExtensionId} ${AUDIO_LEVEL_URI}`);
-  }
+  acceptExtensions(description, media, [EXTENSION_URIS.audioLevel]);
   return description;
 }
 
-export function describeVideo(media: OfferedMedia, ssrc: number): Video {
-  const description = new Video(media.mid, getAnswerDirection(media));
-  const streamId = `video-${media.mid}`;
+function describeVideo(media: OfferedMedia, direction: Direction): Video {
+  const description = new Video(media.mid, direction);
   description.addVP8Codec(media.payloadType);
-  description.addSSRC(ssrc, streamId, streamId, streamId);
   description.parseSdpLine('a=rtcp-rsize');
-  const extensionId = media.extensionIdsByUri.get(TRANSPORT_SEQUENCE_URI);
-  if (extensionId) {
-    description.parseSdpLine(`a=extmap:${extensionId} ${TRANSPORT_SEQUENCE_URI}`);
+  if (media.extensionIdsByUri.has(EXTENSION_URIS.transportSequence)) {
     description.parseSdpLine(`a=rtcp-fb:${media.payloadType} transport-cc`);
+  }
+  acceptExtensions(description, media, [EXTENSION_URIS.transportSequence]);
+  return description;
+}
+
+export function describeVideoSlot(media: OfferedMedia, ssrc: number): Video {
+  const description = describeVideo(media, 'SendOnly');
+  const streamId = `video-${media.mid}`;
+  description.addSSRC(ssrc, streamId, streamId, streamId);
+  return description;
+}
+
+/** The video orientation extension is left out, so that phones rotate frames before encoding. */
+export function describeVideoUplink(media: OfferedMedia): Video {
+  const { payloadType, retransmissionPayloadType, rids } = media;
+  const description = describeVideo(media, 'RecvOnly');
+  const { mid, rid, repairedRid } = EXTENSION_URIS;
+  acceptExtensions(description, media, [mid, rid, repairedRid]);
+  if (retransmissionPayloadType) {
+    description.addRTXCodec(retransmissionPayloadType, payloadType, VIDEO_CLOCK_RATE);
+  }
+  if (rids.length > 0) {
+    rids.forEach(id => description.parseSdpLine(`a=rid:${id} recv`));
+    description.parseSdpLine(`a=simulcast:recv ${rids.join(';')}`);
   }
   return description;
 }

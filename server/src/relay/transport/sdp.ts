@@ -6,13 +6,16 @@ const CODEC_BY_KIND = { audio: 'opus', video: 'vp8' } as const;
 /** Chromium's offer for 16 slots, with every codec, is about 85,000 characters. */
 const MAX_OFFER_LENGTH = 128_000;
 const MAX_ONE_BYTE_EXTENSION_ID = 14;
-const MID_PATTERN = /^[\w-]{1,16}$/;
+/** Mids and rids are copied into the answer. */
+const ID_PATTERN = /^[\w-]{1,16}$/;
 
 /** One m-line of an offer. `sends` and `receives` are from the client's point of view. */
 export interface OfferedMedia {
   kind: keyof typeof CODEC_BY_KIND;
   mid: string;
   payloadType: number;
+  /** The RTX payload type that repairs `payloadType` (RFC 4588). */
+  retransmissionPayloadType?: number;
   sends: boolean;
   receives: boolean;
   extensionIdsByUri: Map<string, number>;
@@ -31,6 +34,10 @@ export function createOfferError(reason: string, cause?: unknown): ApiError {
   return new ApiError('invalid_request', `Invalid offerSdp: ${reason}`, { cause });
 }
 
+function isPayloadType(value: number): boolean {
+  return Number.isInteger(value) && value > 0 && value <= 127;
+}
+
 function parseMedia(media: MediaDescription): OfferedMedia {
   const { type: kind, direction = 'sendrecv' } = media;
   if (kind !== 'audio' && kind !== 'video') {
@@ -39,18 +46,28 @@ function parseMedia(media: MediaDescription): OfferedMedia {
   // sdp-transform converts numeric strings to numbers, whatever its types say.
   const mid = String(media.mid ?? '');
   const codec = media.rtp.find(entry => String(entry.codec).toLowerCase() === CODEC_BY_KIND[kind]);
-  if (!MID_PATTERN.test(mid) || !codec || !(codec.payload > 0 && codec.payload <= 127)) {
+  if (!ID_PATTERN.test(mid) || !codec || !isPayloadType(codec.payload)) {
     throw createOfferError(`every ${kind} m-line needs a mid and the ${CODEC_BY_KIND[kind]} codec`);
   }
-  const extensions = (media.ext ?? []).filter(({ value }) => value <= MAX_ONE_BYTE_EXTENSION_ID);
+  const rids = (media.rids ?? []).map(({ id }) => String(id));
+  if (!rids.every(rid => ID_PATTERN.test(rid))) {
+    throw createOfferError(`every rid must match ${ID_PATTERN}`);
+  }
+  const retransmission = media.fmtp.find(
+    ({ config, payload }) => config === `apt=${codec.payload}` && isPayloadType(payload),
+  );
+  const extensions = (media.ext ?? []).filter(
+    ({ value }) => value > 0 && value <= MAX_ONE_BYTE_EXTENSION_ID,
+  );
   return {
     kind,
     mid,
     payloadType: codec.payload,
+    retransmissionPayloadType: retransmission?.payload,
     sends: direction === 'sendrecv' || direction === 'sendonly',
     receives: direction === 'sendrecv' || direction === 'recvonly',
     extensionIdsByUri: new Map(extensions.map(({ uri, value }) => [uri, value])),
-    rids: (media.rids ?? []).map(({ id }) => String(id)),
+    rids,
   };
 }
 

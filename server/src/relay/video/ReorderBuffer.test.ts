@@ -12,7 +12,7 @@ function createBuffer() {
     deliver: packet => delivered.push(packet.number),
   });
   const addPackets = (...numbers) => numbers.forEach(number => buffer.add(number, { number }));
-  return { ...callbacks, delivered, addPackets };
+  return { ...callbacks, buffer, delivered, addPackets };
 }
 
 afterAll(() => vi.useRealTimers());
@@ -25,13 +25,31 @@ it('delivers each packet once and in order, across a wrap', () => {
   expect(delivered).toEqual([65_534, 65_535, 0, 1, 2]);
 });
 
-it('requests missing packets again', () => {
+it('requests each gap as soon as it appears', () => {
   const { addPackets, requestRetransmission } = createBuffer();
-  addPackets(1, 3, 6);
+
+  addPackets(1, 3, 6, 7);
+
+  expect(requestRetransmission.mock.calls).toEqual([[[2]], [[4, 5]]]);
+});
+
+it('repeats the request for packets that are still missing', () => {
+  const { addPackets, requestRetransmission } = createBuffer();
+  addPackets(1, 3, 6, 4);
 
   vi.advanceTimersByTime(100);
 
-  expect(requestRetransmission).toHaveBeenCalledExactlyOnceWith([2, 4, 5]);
+  expect(requestRetransmission).toHaveBeenLastCalledWith([2, 5]);
+});
+
+it('ignores an old packet that a sender repeats to probe for bandwidth', () => {
+  const { addPackets, buffer, delivered } = createBuffer();
+  addPackets(2000);
+
+  buffer.fillGap(1, { number: 1 });
+  addPackets(2001);
+
+  expect(delivered).toEqual([2000, 2001]);
 });
 
 it('reports a gap that is never filled, and continues', () => {

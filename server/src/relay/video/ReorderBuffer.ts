@@ -19,6 +19,7 @@ export class ReorderBuffer<Packet> {
   /** Keyed by sequence numbers that do not wrap. */
   readonly #packets = new Map<number, Packet>();
   #nextSequenceNumber: number | undefined;
+  #highestSequenceNumber = -Infinity;
   #retryTimer: NodeJS.Timeout | undefined;
 
   constructor(private readonly callbacks: ReorderCallbacks<Packet>) {}
@@ -31,8 +32,22 @@ export class ReorderBuffer<Packet> {
       this.callbacks.reportLoss();
       this.add(sequenceNumber, packet);
     } else if (distance >= 0) {
+      const firstUnrequested = Math.max(expected, this.#highestSequenceNumber + 1);
+      this.#highestSequenceNumber = Math.max(this.#highestSequenceNumber, expected + distance);
       this.#packets.set(expected + distance, packet);
+      this.#requestMissingPackets(firstUnrequested);
       this.#deliverFrom(expected);
+    }
+  }
+
+  /** Like `add`, for a retransmission. It can be of any age, so it never restarts the stream. */
+  fillGap(sequenceNumber: number, packet: Packet): void {
+    const expected = this.#nextSequenceNumber;
+    if (
+      expected !== undefined &&
+      Math.abs(subtractSequenceNumbers(sequenceNumber, expected)) <= MAX_SPAN
+    ) {
+      this.add(sequenceNumber, packet);
     }
   }
 
@@ -40,6 +55,7 @@ export class ReorderBuffer<Packet> {
     this.#cancelRetry();
     this.#packets.clear();
     this.#nextSequenceNumber = undefined;
+    this.#highestSequenceNumber = -Infinity;
   }
 
   #deliverFrom(firstSequenceNumber: number): void {
@@ -55,7 +71,18 @@ export class ReorderBuffer<Packet> {
     }
   }
 
-  /** werift sends all of its own NACKs within 50 ms, too early to notice a lost retransmission. */
+  #requestMissingPackets(firstSequenceNumber: number): void {
+    const missing: number[] = [];
+    for (let next = firstSequenceNumber; next < this.#highestSequenceNumber; next += 1) {
+      if (!this.#packets.has(next)) {
+        missing.push(next & 0xffff);
+      }
+    }
+    if (missing.length > 0) {
+      this.callbacks.requestRetransmission(missing);
+    }
+  }
+
   #scheduleRetry(gapStart: number, retryCount: number): void {
     this.#retryTimer = setTimeout(() => {
       if (retryCount === MAX_RETRY_COUNT) {
@@ -63,10 +90,7 @@ export class ReorderBuffer<Packet> {
         this.callbacks.reportLoss();
         return;
       }
-      const length = Math.max(...this.#packets.keys()) - gapStart;
-      const span = Array.from({ length }, (_, index) => gapStart + index);
-      const missing = span.filter(sequenceNumber => !this.#packets.has(sequenceNumber));
-      this.callbacks.requestRetransmission(missing.map(sequenceNumber => sequenceNumber & 0xffff));
+      this.#requestMissingPackets(gapStart);
       this.#scheduleRetry(gapStart, retryCount + 1);
     }, RETRY_INTERVAL_MS);
   }

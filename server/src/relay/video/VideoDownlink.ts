@@ -2,7 +2,7 @@ import { createVp8PayloadDescriptor } from 'werift';
 
 import { serializeRtpPacket, subtractTimestamps, writePaddingFlag } from '../rtp/rtpPacket.js';
 import type { DownlinkTrack } from '../transport/DownlinkTrack.js';
-import { TRANSPORT_SEQUENCE_URI } from '../transport/mediaDescriptions.js';
+import { EXTENSION_URIS } from '../transport/extensionUris.js';
 import type { DeliveryTracker, SentPacket } from './DeliveryTracker.js';
 import { PACKET_OVERHEAD_BYTES, type VideoPacket } from './videoPacket.js';
 
@@ -32,7 +32,7 @@ export class VideoDownlink {
     private readonly track: DownlinkTrack,
     private readonly tracker: DeliveryTracker,
   ) {
-    this.#extensionId = track.media.extensionIdsByUri.get(TRANSPORT_SEQUENCE_URI);
+    this.#extensionId = track.media.extensionIdsByUri.get(EXTENSION_URIS.transportSequence);
   }
 
   get ssrc(): number {

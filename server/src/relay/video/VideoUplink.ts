@@ -1,155 +1,122 @@
-import { EventEmitter } from 'node:events';
+import { RtcpSrPacket } from 'werift';
 
-import {
-  GenericNack,
-  type MediaStreamTrack,
-  RTCPeerConnection,
-  RtcpTransportLayerFeedback,
-  type RTCRtpReceiver,
-  type RtpPacket,
-} from 'werift';
-
-import { applyPublicAddress, createOfferError, parseOffer } from '../transport/sdp.js';
-import { catchErrors, type WorkerContext } from '../worker/WorkerContext.js';
-import { ReorderBuffer } from './ReorderBuffer.js';
-import { parseVideoPacket, type VideoPacket } from './videoPacket.js';
-import { createWeriftConfig } from './weriftConfig.js';
+import { findExtension, isRtcp, type ParsedRtpPacket, parseRtpPacket } from '../rtp/rtpPacket.js';
+import { Connection, type ConnectionEvents } from '../transport/Connection.js';
+import { DownlinkTrack } from '../transport/DownlinkTrack.js';
+import { EXTENSION_URIS } from '../transport/extensionUris.js';
+import { describeVideoUplink } from '../transport/mediaDescriptions.js';
+import { createOfferError, type Offer, type OfferedMedia } from '../transport/sdp.js';
+import type { WorkerContext } from '../worker/WorkerContext.js';
+import { LossMonitor } from './LossMonitor.js';
+import { parseRtcpPackets } from './parseRtcpPackets.js';
+import { FEEDBACK_INTERVAL_MS, TransportFeedback } from './TransportFeedback.js';
+import { UplinkLayer } from './UplinkLayer.js';
+import type { VideoPacket } from './videoPacket.js';
 
 const MAX_LAYER_COUNT = 3;
-const CONNECT_TIMEOUT_MS = 30_000;
+const FEEDBACK_SSRC = 1;
 
-interface VideoUplinkEvents {
-  connected: [];
-  /** The transport failed or the client closed it. Not emitted after `close`. */
-  disconnected: [];
+interface VideoUplinkEvents extends ConnectionEvents {
   /** In order. After a loss, a layer resumes with a key frame. */
   packet: [VideoPacket];
   keyFrameNeeded: [layer: number];
+  qualityChanged: [isWeak: boolean];
 }
 
-interface LayerStream {
-  receiver: RTCRtpReceiver;
-  buffer: ReorderBuffer<RtpPacket>;
-  isDecodable: boolean;
-  /** Unknown until the layer's first packet. */
-  ssrc?: number;
+function requireVideoMedia({ audio, video }: Offer): OfferedMedia {
+  const [media] = video;
+  if (!media?.sends || audio.length + video.length > 1 || media.rids.length > MAX_LAYER_COUNT) {
+    throw createOfferError(`expected one sendonly video m-line of 1 to ${MAX_LAYER_COUNT} layers`);
+  }
+  return media;
 }
 
 /** A connection that receives one camera or screen. */
-export class VideoUplink extends EventEmitter<VideoUplinkEvents> {
-  readonly #connection: RTCPeerConnection;
-  readonly #layers = new Map<number, LayerStream>();
-  readonly #connectTimer = setTimeout(() => this.emit('disconnected'), CONNECT_TIMEOUT_MS);
+export class VideoUplink extends Connection<VideoUplinkEvents> {
+  readonly answerSdp: string;
+  readonly layers: UplinkLayer[] = [];
 
-  constructor(private readonly context: WorkerContext) {
-    super();
-    const { bindAddress, ports } = context.settings;
-    this.#connection = new RTCPeerConnection({
-      ...createWeriftConfig(bindAddress),
-      icePortRange: ports?.videoUplinkRange,
-    });
-    this.#connection.connectionStateChange.subscribe(state => {
-      if (state === 'connected') {
-        clearTimeout(this.#connectTimer);
-        this.emit('connected');
-      } else if (state === 'failed' || state === 'closed') {
-        this.emit('disconnected');
-      }
-    });
+  readonly #media: OfferedMedia;
+  readonly #transportFeedback: TransportFeedback;
+  readonly #lossMonitor = new LossMonitor(isWeak => this.emit('qualityChanged', isWeak));
+  #feedbackTimer: NodeJS.Timeout | undefined;
+
+  constructor(context: WorkerContext, offer: Offer) {
+    const media = requireVideoMedia(offer);
+    super(context);
+    this.#media = media;
+    this.#transportFeedback = new TransportFeedback(
+      media.extensionIdsByUri.get(EXTENSION_URIS.transportSequence),
+    );
+    this.answerSdp = this.acceptOffer(offer, () => this.#addVideoTrack());
   }
 
-  get layerCount(): number {
-    return this.#layers.size;
+  override close(): void {
+    super.close();
+    clearInterval(this.#feedbackTimer);
+    this.layers.forEach(layer => layer.close());
   }
 
-  async createAnswer(offerSdp: string): Promise<string> {
-    const { sdp, audio, video } = parseOffer(offerSdp);
-    const [media] = video;
-    if (!media?.sends || audio.length + video.length > 1 || media.rids.length > MAX_LAYER_COUNT) {
-      throw createOfferError(
-        `expected one sendonly video m-line of 1 to ${MAX_LAYER_COUNT} layers`,
-      );
-    }
-    await this.#connection.setRemoteDescription({ type: 'offer', sdp }).catch((error: Error) => {
-      throw createOfferError(error.message, error);
-    });
-    await this.#connection.setLocalDescription(await this.#connection.createAnswer());
-    for (const receiver of this.#connection.getReceivers()) {
-      const simulcastTracks = media.rids.flatMap(
-        rid => receiver.tracks.find(track => track.rid === rid) ?? [],
-      );
-      const tracks = simulcastTracks.length > 0 ? simulcastTracks : [receiver.track];
-      tracks.forEach((track, layer) => this.#receiveLayer(layer, receiver, track));
-      // A client's `close()` changes only the DTLS state.
-      receiver.dtlsTransport.onStateChange.subscribe(state => {
-        if (state === 'closed') {
-          this.emit('disconnected');
-        }
+  #addVideoTrack(): void {
+    const track = this.addTrack(describeVideoUplink(this.#media), data =>
+      isRtcp(data) ? this.#receiveRtcp(data) : this.#receiveRtp(data),
+    );
+    const feedbackTrack = new DownlinkTrack(
+      FEEDBACK_SSRC,
+      this.#media,
+      track,
+      this.context.counters,
+    );
+    for (let index = 0; index < Math.max(this.#media.rids.length, 1); index += 1) {
+      this.layers[index] = new UplinkLayer(index, feedbackTrack, {
+        onPacket: packet => this.emit('packet', packet),
+        onKeyFrameNeeded: () => this.emit('keyFrameNeeded', index),
       });
     }
-    const answerSdp = this.#connection.localDescription?.sdp;
-    if (!answerSdp?.includes('a=candidate')) {
-      throw new Error('Cannot bind a UDP port; check RELAY_BIND_ADDRESS and RELAY_PORT_RANGE');
-    }
-    return applyPublicAddress(answerSdp, this.context.settings.publicAddress);
-  }
-
-  requestKeyFrame(layer: number): void {
-    const stream = this.#layers.get(layer);
-    if (stream?.ssrc !== undefined) {
-      stream.receiver.sendRtcpPLI(stream.ssrc).catch(this.context.logError);
-    }
-  }
-
-  close(): void {
-    this.removeAllListeners();
-    clearTimeout(this.#connectTimer);
-    this.#layers.forEach(stream => stream.buffer.reset());
-    this.#connection.close().catch(this.context.logError);
-  }
-
-  #receiveLayer(layer: number, receiver: RTCRtpReceiver, track: MediaStreamTrack): void {
-    const stream: LayerStream = {
-      receiver,
-      isDecodable: false,
-      buffer: new ReorderBuffer({
-        deliver: packet => this.#deliverPacket(stream, parseVideoPacket(packet, layer)),
-        requestRetransmission: lost => this.#sendNack(stream, lost),
-        reportLoss: () => {
-          stream.isDecodable = false;
-          this.emit('keyFrameNeeded', layer);
-        },
-      }),
-    };
-    this.#layers.set(layer, stream);
-    track.onReceiveRtp.subscribe(
-      catchErrors(this.context, (packet: RtpPacket) => {
-        stream.ssrc = packet.header.ssrc;
-        stream.buffer.add(packet.header.sequenceNumber, packet);
-      }),
+    this.#feedbackTimer = setInterval(
+      () => this.#sendFeedback(feedbackTrack),
+      FEEDBACK_INTERVAL_MS,
     );
   }
 
-  #deliverPacket(stream: LayerStream, packet: VideoPacket | undefined): void {
-    if (!packet) {
-      return;
-    }
-    stream.isDecodable ||= packet.startsKeyFrame;
-    if (stream.isDecodable) {
-      this.emit('packet', packet);
-    } else {
-      this.emit('keyFrameNeeded', packet.layer);
+  #receiveRtcp(data: Buffer): void {
+    for (const packet of parseRtcpPackets(data)) {
+      if (packet instanceof RtcpSrPacket) {
+        this.layers.forEach(layer => layer.answerSenderReport(packet));
+      }
     }
   }
 
-  #sendNack({ receiver, ssrc }: LayerStream, lost: number[]): void {
-    const feedback = new GenericNack({
-      senderSsrc: receiver.rtcpSsrc,
-      mediaSourceSsrc: ssrc,
-      lost,
-    });
-    receiver.dtlsTransport
-      .sendRtcp([new RtcpTransportLayerFeedback({ feedback })])
-      .catch(this.context.logError);
+  #receiveRtp(data: Buffer): void {
+    const packet = parseRtpPacket(data);
+    if (!packet) {
+      return;
+    }
+    this.#transportFeedback.addPacket(packet, performance.now());
+    if (packet.payloadType === this.#media.payloadType) {
+      this.#findLayer(packet, EXTENSION_URIS.rid)?.addPacket(packet);
+    } else if (packet.payloadType === this.#media.retransmissionPayloadType) {
+      this.#findLayer(packet, EXTENSION_URIS.repairedRid)?.addRetransmission(packet);
+    }
+  }
+
+  /** A sender leaves the rid out once a receiver report has shown that the SSRC is known. */
+  #findLayer(packet: ParsedRtpPacket, ridUri: string): UplinkLayer | undefined {
+    if (this.layers.length === 1) {
+      return this.layers[0];
+    }
+    const { extensionIdsByUri, rids } = this.#media;
+    const rid = findExtension(packet, extensionIdsByUri.get(ridUri));
+    return rid
+      ? this.layers[rids.indexOf(rid.toString())]
+      : this.layers.find(layer => layer.hasSsrc(packet.ssrc));
+  }
+
+  #sendFeedback(track: DownlinkTrack): void {
+    const feedback = this.#transportFeedback.takeFeedback(track.ssrc);
+    this.#lossMonitor.addSample(feedback?.packetStatusCount ?? 0, feedback?.recvDeltas.length ?? 0);
+    if (feedback) {
+      track.send(feedback.serialize());
+    }
   }
 }

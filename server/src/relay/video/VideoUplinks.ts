@@ -1,4 +1,5 @@
 import type { VideoSourceId, VideoUplinkAddress } from '../MediaRelay.js';
+import { parseOffer } from '../transport/sdp.js';
 import type { WorkerContext } from '../worker/WorkerContext.js';
 import type { VideoRouter } from './VideoRouter.js';
 import { getSourceKey } from './VideoSource.js';
@@ -14,17 +15,13 @@ export class VideoUplinks {
     private readonly router: VideoRouter,
   ) {}
 
-  async connect(id: VideoSourceId, offerSdp: string): Promise<string> {
-    const uplink = new VideoUplink(this.context);
-    const answerSdp = await uplink.createAnswer(offerSdp).catch((error: unknown) => {
-      uplink.close();
-      throw error;
-    });
+  connect(id: VideoSourceId, offerSdp: string): string {
+    const uplink = new VideoUplink(this.context, parseOffer(offerSdp));
     this.disconnect(id);
     this.#entries.set(getSourceKey(id), { id, uplink });
     uplink.once('connected', () => this.#addSource(id, uplink));
     uplink.once('disconnected', () => this.disconnect(id));
-    return answerSdp;
+    return uplink.answerSdp;
   }
 
   disconnect(id: VideoSourceId): void {
@@ -46,12 +43,15 @@ export class VideoUplinks {
     const address = this.#getAddress(id);
     this.context.emit('videoUplinkChanged', { ...address, isConnected: true });
     const source = this.router.addSource(id, {
-      layerCount: uplink.layerCount,
-      requestKeyFrame: layer => uplink.requestKeyFrame(layer),
+      layerCount: uplink.layers.length,
+      requestKeyFrame: layer => uplink.layers[layer]?.requestKeyFrame(),
       setDemand: layerCount => this.context.emit('videoDemandChanged', { ...address, layerCount }),
     });
     uplink.on('packet', packet => source.push(packet));
     uplink.on('keyFrameNeeded', layer => source.requestKeyFrame(layer));
+    uplink.on('qualityChanged', isWeak =>
+      this.context.emit('videoUplinkQualityChanged', { ...address, isWeak }),
+    );
   }
 
   #getAddress({ senderId, kind }: VideoSourceId): VideoUplinkAddress {

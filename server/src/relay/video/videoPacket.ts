@@ -1,4 +1,6 @@
-import { type RtpPacket, Vp8RtpPayload } from 'werift';
+import { Vp8RtpPayload } from 'werift';
+
+import type { RtpPacket } from '../rtp/rtpPacket.js';
 
 /** IP, UDP, RTP and VP8 headers and the SRTP tag. Bitrates include them, as a link's limit does. */
 export const PACKET_OVERHEAD_BYTES = 68;
@@ -22,10 +24,10 @@ export function parseVideoPacket(packet: RtpPacket, layer: number): VideoPacket 
     const vp8 = Vp8RtpPayload.deSerialize(packet.payload);
     return {
       layer,
-      timestamp: packet.header.timestamp,
+      timestamp: packet.timestamp,
       startsFrame: vp8.payloadHeaderExist,
       startsKeyFrame: vp8.isKeyframe,
-      endsFrame: packet.header.marker,
+      endsFrame: packet.marker,
       payload: vp8.payload,
     };
   } catch {

@@ -34,8 +34,6 @@ async function runCommand({ requestId, name, input }: CommandMessage): Promise<v
 process.on('message', (message: CommandMessage) => {
   void roomQueue.run(message.input?.roomId ?? '', () => runCommand(message));
 });
-// werift does not await all of its promises, and one connection's failure must not end every room.
-process.on('unhandledRejection', logError);
 // The channel also closes when the server process is killed.
 process.on('disconnect', () => void commands.closeAllRooms().finally(() => process.exit(0)));
 // Ctrl-C signals the whole process group, and the server stops its workers last.

@@ -8,7 +8,7 @@ const EVENT_INTERVAL_MS = 100;
 const PODIUM_EVENT_INTERVAL_MS = 1000;
 
 function toCallParticipant(participant: LiveParticipant): CallParticipant {
-  const { profile, role, isMutedByHost, isMicrophoneOn, hasWeakConnection, uplinks } = participant;
+  const { profile, role, isMutedByHost, isMicrophoneOn, hasWeakDownlink, uplinks } = participant;
   return {
     ...profile,
     role,
@@ -16,7 +16,7 @@ function toCallParticipant(participant: LiveParticipant): CallParticipant {
     isMicrophoneOn: isMicrophoneOn && !isMutedByHost,
     isCameraOn: uplinks.get('camera')?.isConnected ?? false,
     isSharingScreen: uplinks.get('screen')?.isConnected ?? false,
-    hasWeakConnection,
+    hasWeakConnection: hasWeakDownlink || [...uplinks.values()].some(uplink => uplink.isWeak),
   };
 }
 

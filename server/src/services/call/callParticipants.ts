@@ -49,7 +49,7 @@ export async function applyCallAccess(context: ServerContext, access: RoomAccess
   }
   liveRoom.participants.set(userId, {
     isMicrophoneOn: false,
-    hasWeakConnection: false,
+    hasWeakDownlink: false,
     uplinks: new Map(),
     ...liveRoom.participants.get(userId),
     profile,

@@ -29,6 +29,15 @@ export function subscribeToCallEvents(context: ServerContext): void {
     }),
   );
 
+  relay.events.on('videoUplinkQualityChanged', ({ kind, isWeak, ...address }) =>
+    updateParticipant(context, address, ({ uplinks }) => {
+      const uplink = uplinks.get(kind);
+      if (uplink) {
+        uplink.isWeak = isWeak;
+      }
+    }),
+  );
+
   relay.events.on('videoDemandChanged', ({ roomId, userId, kind, layerCount }) => {
     const uplink = liveRooms.rooms.get(roomId)?.participants.get(userId)?.uplinks.get(kind);
     if (uplink) {
@@ -42,7 +51,7 @@ export function subscribeToCallEvents(context: ServerContext): void {
 
   relay.events.on('downlinkChanged', ({ isWeak, ...address }) =>
     updateParticipant(context, address, participant => {
-      participant.hasWeakConnection = isWeak;
+      participant.hasWeakDownlink = isWeak;
     }),
   );
 }

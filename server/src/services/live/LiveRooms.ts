@@ -26,8 +26,8 @@ export interface LiveParticipant {
   role: Role;
   isMutedByHost: boolean;
   isMicrophoneOn: boolean;
-  hasWeakConnection: boolean;
-  uplinks: Map<VideoKind, LivePeer>;
+  hasWeakDownlink: boolean;
+  uplinks: Map<VideoKind, LivePeer & { isWeak?: boolean }>;
 }
 
 /** A room that is open in the relay. */

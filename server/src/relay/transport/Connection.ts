@@ -1,0 +1,117 @@
+import { EventEmitter } from 'node:events';
+
+import { type Audio, PeerConnection, type Track, type Video } from 'node-datachannel';
+
+import { catchErrors, type WorkerContext } from '../worker/WorkerContext.js';
+import { applyPublicAddress, createOfferError, type Offer } from './sdp.js';
+
+const CONNECT_TIMEOUT_MS = 30_000;
+
+export interface ConnectionEvents {
+  connected: [];
+  /** The transport failed or the client closed it. Not emitted after `close`. */
+  disconnected: [];
+}
+
+/** The answering side of one WebRTC connection. All of a worker's connections share a UDP port. */
+export abstract class Connection<
+  Events extends ConnectionEvents & Record<keyof Events, unknown[]>,
+> extends EventEmitter<Events> {
+  state: 'connecting' | 'connected' | 'closed' = 'connecting';
+
+  readonly #connection: PeerConnection;
+  readonly #tracks: Track[] = [];
+  readonly #connectTimer = setTimeout(() => this.#handleClosure(), CONNECT_TIMEOUT_MS);
+
+  constructor(protected readonly context: WorkerContext) {
+    super();
+    const { bindAddress, port } = context.settings;
+    this.#connection = new PeerConnection('relay', {
+      iceServers: [],
+      bindAddress,
+      enableIceUdpMux: true,
+      disableAutoNegotiation: true,
+      ...(port && { portRangeBegin: port, portRangeEnd: port }),
+    });
+    this.#connection.onStateChange(
+      catchErrors(context, state => {
+        if (['disconnected', 'failed', 'closed'].includes(state)) {
+          this.#handleClosure();
+        }
+      }),
+    );
+  }
+
+  close(): void {
+    if (this.state === 'closed') {
+      return;
+    }
+    this.state = 'closed';
+    clearTimeout(this.#connectTimer);
+    // Closing only the connection leaks the native memory of its tracks.
+    this.#tracks.forEach(track => track.close());
+    this.#connection.close();
+  }
+
+  /** Returns the answer. `addTracks` calls `addTrack` for each m-line. Closes after a failure. */
+  protected acceptOffer(offer: Offer, addTracks: () => void): string {
+    try {
+      addTracks();
+      return applyPublicAddress(this.#createAnswer(offer), this.context.settings.publicAddress);
+    } catch (error) {
+      this.close();
+      throw error;
+    }
+  }
+
+  /** `onMessage` receives the track's RTP and RTCP packets. */
+  protected addTrack(description: Audio | Video, onMessage?: (data: Buffer) => void): Track {
+    const track = this.#connection.addTrack(description);
+    this.#tracks.push(track);
+    track.onOpen(catchErrors(this.context, () => this.#handleTrackOpen()));
+    // Tracks close together, and every native callback adds to the cost of each incoming packet.
+    if (this.#tracks.length === 1) {
+      track.onClosed(catchErrors(this.context, () => this.#handleClosure()));
+    }
+    if (onMessage) {
+      track.onMessage(
+        catchErrors(this.context, data => {
+          if (this.state !== 'closed') {
+            onMessage(data);
+          }
+        }),
+      );
+    }
+    return track;
+  }
+
+  #createAnswer(offer: Offer): string {
+    try {
+      this.#connection.setRemoteDescription(offer.sdp, 'offer');
+    } catch (error) {
+      throw createOfferError((error as Error).message, error);
+    }
+    // Without a STUN server, gathering completes within this call.
+    this.#connection.setLocalDescription('answer');
+    const answer = this.#connection.localDescription();
+    if (!answer) {
+      throw new Error('setLocalDescription produced no answer');
+    }
+    return answer.sdp;
+  }
+
+  #handleTrackOpen(): void {
+    if (this.state === 'connecting' && this.#tracks.every(track => track.isOpen())) {
+      this.state = 'connected';
+      clearTimeout(this.#connectTimer);
+      (this as EventEmitter).emit('connected');
+    }
+  }
+
+  #handleClosure(): void {
+    if (this.state !== 'closed') {
+      this.close();
+      (this as EventEmitter).emit('disconnected');
+    }
+  }
+}

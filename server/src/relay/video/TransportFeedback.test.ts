@@ -1,0 +1,51 @@
+import { expect, it } from 'vitest';
+
+import { parseRtcpPackets } from './parseRtcpPackets.js';
+import { TransportFeedback } from './TransportFeedback.js';
+
+const EXTENSION_ID = 2;
+
+/** Returns `[sequenceNumber, receivedAtMs]` as the sender reads them; `null` marks a loss. */
+function reportArrivals(transportFeedback, arrivals) {
+  for (const [sequenceNumber, nowMs] of arrivals) {
+    const extensions = Buffer.from([(EXTENSION_ID << 4) | 1, 0, 0, 0]);
+    extensions.writeUInt16BE(sequenceNumber, 1);
+    transportFeedback.addPacket({ ssrc: 7, extensions }, nowMs);
+  }
+  const [{ feedback }] = parseRtcpPackets(transportFeedback.takeFeedback(1).serialize());
+  return feedback.packetResults.map(({ sequenceNumber, received, receivedAtMs }) => [
+    sequenceNumber,
+    received ? receivedAtMs : null,
+  ]);
+}
+
+it('reports arrival times across a wrap, a long pause and a reordering', () => {
+  const arrivals = [
+    [65_534, 1000.25],
+    [65_535, 1090],
+    [0, 1085],
+  ];
+
+  expect(reportArrivals(new TransportFeedback(EXTENSION_ID), arrivals)).toEqual(arrivals);
+});
+
+it('reports a packet that was lost between two reports', () => {
+  const transportFeedback = new TransportFeedback(EXTENSION_ID);
+  reportArrivals(transportFeedback, [[1, 10]]);
+
+  expect(reportArrivals(transportFeedback, [[3, 120]])).toEqual([
+    [2, null],
+    [3, 120],
+  ]);
+});
+
+it('starts again after a long outage', () => {
+  const transportFeedback = new TransportFeedback(EXTENSION_ID);
+  reportArrivals(transportFeedback, [[1, 10]]);
+
+  expect(reportArrivals(transportFeedback, [[5000, 9000]])).toEqual([[5000, 9000]]);
+});
+
+it('has no feedback while nothing arrives', () => {
+  expect(new TransportFeedback(EXTENSION_ID).takeFeedback(1)).toBeUndefined();
+});
