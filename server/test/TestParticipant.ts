@@ -5,6 +5,15 @@ import { RelayClient, type RelayClientOptions } from '../dev/RelayClient.js';
 import type { TestSocket } from './TestSocket.js';
 import type { TestUser } from './TestUser.js';
 
+export function connectMedia(socket: TestSocket, roomId: string, media: RelayClient) {
+  const offerId = randomUUID();
+  return media.connect(async offerSdp => {
+    socket.send({ type: 'media.join', roomId, offerId, offerSdp });
+    return (await socket.waitForEvent('media.answer', event => event.offerId === offerId))
+      .answerSdp;
+  });
+}
+
 /** A user in a room's audio, with a real socket and a real relay connection. */
 export class TestParticipant {
   private constructor(
@@ -21,10 +30,7 @@ export class TestParticipant {
   ): Promise<TestParticipant> {
     const socket = await user.connect();
     const media = new RelayClient(options);
-    await media.connect(async offerSdp => {
-      socket.send({ type: 'media.join', roomId, offerId: randomUUID(), offerSdp });
-      return (await socket.waitForEvent('media.answer')).answerSdp;
-    });
+    await connectMedia(socket, roomId, media);
     return new TestParticipant(user, roomId, socket, media);
   }
 

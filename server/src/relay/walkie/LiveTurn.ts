@@ -5,11 +5,10 @@ import { AudioRewriter } from '../rtp/AudioRewriter.js';
 import { OPUS_SAMPLES_PER_MS } from '../rtp/opus.js';
 import type { RtpPacket } from '../rtp/rtpPacket.js';
 import type { UplinkPacket } from '../transport/AudioUplink.js';
+import { ArrivalPattern } from './ArrivalPattern.js';
 import { TurnAudio } from './TurnAudio.js';
 
 const MEDIA_TIMEOUT_MS = 2000;
-/** The release travels over TCP and can overtake the last packets by about this much. */
-const DRAIN_IDLE_MS = 120;
 /** Bounds the drain of a client that keeps sending after its release. */
 const DRAIN_TIMEOUT_MS = 500;
 /** RTP time sets the length of a playback, so it may not run far past the turn's limit. */
@@ -21,6 +20,7 @@ export class LiveTurn extends EventEmitter<{ mediaTimedOut: []; ended: [] }> {
 
   readonly #startedAtMs = performance.now();
   readonly #rewriter = new AudioRewriter();
+  readonly #arrivals = new ArrivalPattern();
   readonly #deadlineTimers: NodeJS.Timeout[];
   /** Restarted by every packet. */
   #idleTimer = setTimeout(() => this.emit('mediaTimedOut'), MEDIA_TIMEOUT_MS);
@@ -42,13 +42,18 @@ export class LiveTurn extends EventEmitter<{ mediaTimedOut: []; ended: [] }> {
       return undefined;
     }
     this.#idleTimer.refresh();
+    this.#arrivals.addArrival(performance.now());
     this.audio.append(output);
     return output;
   }
 
+  /** The release travels over TCP and can overtake the last packets. */
   async drain(): Promise<void> {
     clearTimeout(this.#idleTimer);
-    this.#idleTimer = setTimeout(() => this.end(), DRAIN_IDLE_MS);
+    this.#idleTimer = setTimeout(
+      () => this.end(),
+      this.#arrivals.getIdleTimeoutMs(performance.now()),
+    );
     this.#deadlineTimers.push(setTimeout(() => this.end(), DRAIN_TIMEOUT_MS));
     await once(this, 'ended');
   }

@@ -12,7 +12,7 @@ import { updateRoom } from '../../../src/repositories/rooms.js';
 import { requestTurn } from '../../../src/services/live/turns.js';
 import { createOfferSdp } from '../../createOfferSdp.js';
 import { startRecording } from '../../recordings.js';
-import { TestParticipant } from '../../TestParticipant.js';
+import { connectMedia, TestParticipant } from '../../TestParticipant.js';
 import type { CaseFixture, RequestCase } from '../requestCase.js';
 
 const IN_WALKIE = { room: { mode: 'walkie' } } as const;
@@ -42,6 +42,16 @@ const joinAudio = definePreparation(JOIN_EVENT);
 const publishCamera = definePreparation(JOIN_EVENT, { type: 'video.publish', ...CAMERA_OFFER });
 const releaseTurn = definePreparation({ type: 'turn.end' });
 const takeTurn = definePreparation({ type: 'turn.request' });
+
+/** The relay ends a turn by the rhythm of its audio, so the actor speaks for 400 ms. */
+async function speakInTurn(fixture: CaseFixture) {
+  const socket = await fixture.getSocket();
+  const media = new RelayClient();
+  socket.socket.once('close', () => media.close());
+  await connectMedia(socket, fixture.roomId, media);
+  await takeTurn(fixture);
+  await media.playFrames(createNumberedFrames(20));
+}
 
 async function grantTurnToOtherMember({ server, otherMember, roomId }: CaseFixture) {
   await requestTurn(server.context, otherMember.id, roomId);
@@ -96,7 +106,7 @@ export const liveCases: RequestCase[] = [
   { name: 'media.suspend', ...IN_WALKIE, prepare: joinAudio },
   { name: 'media.leave', ...IN_WALKIE, prepare: joinAudio },
   { name: 'turn.request', ...IN_WALKIE, prepare: releaseTurn },
-  { name: 'turn.end', ...IN_WALKIE, prepare: takeTurn },
+  { name: 'turn.end', ...IN_WALKIE, prepare: speakInTurn },
   {
     name: 'turn.end',
     variant: 'of another speaker',
