@@ -40,7 +40,6 @@ export class VideoUplinkClient extends ClientConnection<VideoUplinkClientEvents>
       `a=extmap:${RID_EXTENSION_ID} ${RTP_EXTENSION_URI.sdesRTPStreamID}`,
       `a=extmap:${TRANSPORT_SEQUENCE_EXTENSION_ID} ${RTP_EXTENSION_URI.transportWideCC}`,
       ...this.#layers.map(({ rid }) => `a=rid:${rid} send`),
-      `a=simulcast:send ${this.#layers.map(({ rid }) => rid).join(';')}`,
     ].forEach(line => description.parseSdpLine(line));
     this.#track = this.addTrack(description, data => this.#handleFeedback(data));
   }

@@ -60,16 +60,12 @@ export function describeVideoSlot(media: OfferedMedia, ssrc: number): Video {
 
 /** The video orientation extension is left out, so that phones rotate frames before encoding. */
 export function describeVideoUplink(media: OfferedMedia): Video {
-  const { payloadType, retransmissionPayloadType, rids } = media;
+  const { payloadType, retransmissionPayloadType } = media;
   const description = describeVideo(media, 'RecvOnly');
   const { mid, rid, repairedRid } = EXTENSION_URIS;
   acceptExtensions(description, media, [mid, rid, repairedRid]);
   if (retransmissionPayloadType) {
     description.addRTXCodec(retransmissionPayloadType, payloadType, VIDEO_CLOCK_RATE);
-  }
-  if (rids.length > 0) {
-    rids.forEach(id => description.parseSdpLine(`a=rid:${id} recv`));
-    description.parseSdpLine(`a=simulcast:recv ${rids.join(';')}`);
   }
   return description;
 }

@@ -91,6 +91,17 @@ export function parseOffer(offerSdp: string): Offer {
   };
 }
 
+/** node-datachannel can describe only the layers that it sends, so received ones are added here. */
+export function acceptSimulcast(answerSdp: string, rids: string[]): string {
+  const session = parse(answerSdp);
+  const [media] = session.media;
+  if (media && rids.length > 0) {
+    media.rids = rids.map(id => ({ id, direction: 'recv' }));
+    media.simulcast = { dir1: 'recv', list1: rids.join(';') };
+  }
+  return write(session);
+}
+
 /** Advertises `publicAddress` in place of the host's own addresses, for a server behind 1:1 NAT. */
 export function applyPublicAddress(answerSdp: string, publicAddress: string | undefined): string {
   if (!publicAddress) {

@@ -116,9 +116,11 @@ export class VideoReceiver {
 
   /** Adds padding to the video until their total is the probe's bitrate. */
   #startPadding(): void {
-    let targetBytes = this.#tracker.sentBytes;
+    const startedAtMs = performance.now();
+    const initialBytes = this.#tracker.sentBytes;
     this.#paddingTimer = setInterval(() => {
-      targetBytes += (this.#estimator.probeBitrate * PADDING_INTERVAL_MS) / 8000;
+      const elapsedMs = performance.now() - startedAtMs;
+      const targetBytes = initialBytes + (this.#estimator.probeBitrate * elapsedMs) / 8000;
       const slot = this.#slots.findLast(({ downlink }) => downlink.canSendPadding);
       while (slot && this.#tracker.sentBytes < targetBytes) {
         slot.downlink.sendPadding();

@@ -5,7 +5,12 @@ import { Connection, type ConnectionEvents } from '../transport/Connection.js';
 import { DownlinkTrack } from '../transport/DownlinkTrack.js';
 import { EXTENSION_URIS } from '../transport/extensionUris.js';
 import { describeVideoUplink } from '../transport/mediaDescriptions.js';
-import { createOfferError, type Offer, type OfferedMedia } from '../transport/sdp.js';
+import {
+  acceptSimulcast,
+  createOfferError,
+  type Offer,
+  type OfferedMedia,
+} from '../transport/sdp.js';
 import type { WorkerContext } from '../worker/WorkerContext.js';
 import { LossMonitor } from './LossMonitor.js';
 import { parseRtcpPackets } from './parseRtcpPackets.js';
@@ -48,7 +53,8 @@ export class VideoUplink extends Connection<VideoUplinkEvents> {
     this.#transportFeedback = new TransportFeedback(
       media.extensionIdsByUri.get(EXTENSION_URIS.transportSequence),
     );
-    this.answerSdp = this.acceptOffer(offer, () => this.#addVideoTrack());
+    const answerSdp = this.acceptOffer(offer, () => this.#addVideoTrack());
+    this.answerSdp = acceptSimulcast(answerSdp, media.rids);
   }
 
   override close(): void {
