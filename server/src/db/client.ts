@@ -11,6 +11,8 @@ import { DatabaseConnectionError } from './connectionErrors.js';
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CASING = 'snake_case';
+/** Kept open while idle, so that a press after a quiet period does not wait for a new connection. */
+const MIN_CONNECTION_COUNT = 4;
 const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** The default page cost assumes a spinning disk, and scans 20,000 users to join 100 members. */
@@ -20,6 +22,7 @@ export function createPool(databaseUrl: string, logger: Logger) {
   const sockets = new Set<Socket>();
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    min: MIN_CONNECTION_COUNT,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     options: SESSION_OPTIONS,

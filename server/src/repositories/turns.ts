@@ -1,35 +1,36 @@
-import { and, eq, inArray, isNull } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 
-import { type Database, getOnlyRow } from '../db/client.js';
+import type { Database } from '../db/client.js';
 import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';
 import { turns } from '../db/tables/turns.js';
 import { users } from '../db/tables/users.js';
 import { profileColumns } from './users.js';
 
-type NewTurn = Pick<typeof turns.$inferInsert, 'roomId' | 'speakerId' | 'startedAt'>;
+type NewTurn = Pick<typeof turns.$inferInsert, 'id' | 'roomId' | 'speakerId' | 'startedAt'>;
 
+/** The grant does not wait for the disk. The row is durable once the turn's end is committed. */
 const insertTurnIfNoneOpen = definePreparedQuery('insert_turn', db =>
   db
     .insert(turns)
-    .values(createPlaceholders(['roomId', 'speakerId', 'startedAt']))
+    .values(createPlaceholders(['id', 'roomId', 'speakerId', 'startedAt']))
     .onConflictDoNothing()
-    .returning({ id: turns.id }),
+    .returning({ commitMode: sql`set_config('synchronous_commit', 'off', true)` }),
 );
 
 /**
- * Opens a turn and returns its id. The caller has checked that the floor is free, so an open row
- * is left from a crash; it is closed with no duration.
+ * The caller has checked that the floor is free, so an open row is left from a crash. It is closed
+ * with no duration.
  */
-export async function openTurn(db: Database, turn: NewTurn): Promise<string> {
+export async function openTurn(db: Database, turn: NewTurn): Promise<void> {
   const [inserted] = await insertTurnIfNoneOpen(db, turn);
   if (inserted) {
-    return inserted.id;
+    return;
   }
   await db
     .update(turns)
     .set({ endedAt: turns.startedAt })
     .where(and(eq(turns.roomId, turn.roomId), isNull(turns.endedAt)));
-  return getOnlyRow(await db.insert(turns).values(turn).returning({ id: turns.id })).id;
+  await db.insert(turns).values(turn);
 }
 
 export async function closeTurn(

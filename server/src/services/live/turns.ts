@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { ServerContext } from '../../context.js';
 import type { UserRow } from '../../db/tables/users.js';
 import { ApiError } from '../../errors.js';
@@ -48,22 +50,20 @@ async function grantTurn(
   const { clock, db, hub, relay } = context;
   const { roomId } = liveRoom;
   const speaker = { id: user.id, displayName: user.displayName, avatarUrl: user.avatarUrl };
-  const turnId = await turnRepository.openTurn(db, {
-    roomId,
-    speakerId: speaker.id,
-    startedAt: clock.now(),
-  });
-
+  const turnId = randomUUID();
   const wakingListenerIds = wakeableListeners
     .map(listener => listener.userId)
     .filter(listenerId => !liveRoom.peers.get(listenerId)?.isConnected);
-  await relay.startTurn({
-    roomId,
-    turnId,
-    speakerId: speaker.id,
-    maxDurationMs: limitMs,
-    wakingListenerIds,
-  });
+  const turn = { roomId, speakerId: speaker.id };
+  try {
+    await Promise.all([
+      turnRepository.openTurn(db, { ...turn, id: turnId, startedAt: clock.now() }),
+      relay.startTurn({ ...turn, turnId, maxDurationMs: limitMs, wakingListenerIds }),
+    ]);
+  } catch (error) {
+    await relay.endTurn({ roomId, turnId, drain: false });
+    throw error;
+  }
 
   const cancelTimer = clock.setTimer(() => {
     queueRoomTask(context, roomId, () => endTurnById(context, roomId, turnId, 'time_limit'));
