@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 
 import { runExpo } from './runExpo';
 
@@ -13,12 +14,28 @@ const HERMESC_BY_HOST: Partial<Record<NodeJS.Platform, string>> = {
 const FORBIDDEN_SOURCE_PATTERN =
   /^\/?(dev|test|server|node_modules\/(react-native-web|react-dom))\//;
 
+const { values: options } = parseArgs({
+  options: {
+    platform: { type: 'string', multiple: true, default: ['ios', 'android'] },
+    // Still finds syntax that Hermes lacks, in a fraction of the time.
+    unoptimized: { type: 'boolean' },
+  },
+});
+
 function compileBytecode(bundlePath: string, outputPath: string): void {
   const packageDirectory = path.dirname(require.resolve('hermes-compiler/package.json'));
   const hermescPath = `${packageDirectory}/hermesc/${HERMESC_BY_HOST[process.platform]}`;
   execFileSync(
     hermescPath,
-    ['-emit-binary', '-O', '-w', '-output-source-map', '-out', outputPath, bundlePath],
+    [
+      '-emit-binary',
+      options.unoptimized ? '-O0' : '-O',
+      '-w',
+      '-output-source-map',
+      '-out',
+      outputPath,
+      bundlePath,
+    ],
     { stdio: 'inherit' },
   );
 }
@@ -33,7 +50,7 @@ function assertReleaseSourcesOnly(sourceMapPath: string): void {
   }
 }
 
-for (const platform of ['ios', 'android']) {
+for (const platform of options.platform) {
   const outputDirectory = path.join('dist', platform);
   const bundlePath = path.join(outputDirectory, 'main.jsbundle');
   const sourceMapPath = `${bundlePath}.map`;

@@ -40,7 +40,7 @@ async function encodeCamera({ layers, frameRate, frameCount }) {
 /** Encodes the video probe's camera as three layers of real VP8, for `ReplayCamera`. */
 export async function recordClip(browser, previewUrl, { colorName, durationSec, grain }) {
   const page = await browser.newPage();
-  await addVideoProbe(page, colorName, { grain });
+  await addVideoProbe(page, colorName, { grain, frameRate: FRAME_RATE });
   // WebCodecs needs a secure origin, which the loopback address is.
   await page.route(previewUrl, route => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto(previewUrl);

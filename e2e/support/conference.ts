@@ -35,11 +35,11 @@ export const test = baseTest.extend({
     }
 
     /** Opens a phone at the device check. */
-    async function open(user, { colorName = 'violet', toneHz = 0, grain, ...options } = {}) {
+    async function open(user, { colorName = 'violet', toneHz = 0, camera, ...options } = {}) {
       const phone = await openPhone(user, {
         async prepare(page) {
           await withAudioProbe(toneHz).prepare(page);
-          await addVideoProbe(page, colorName, { grain });
+          await addVideoProbe(page, colorName, camera);
         },
         ...options,
       });

@@ -14,7 +14,7 @@ const COLOR_TOLERANCE = 28;
  * Runs in the page. The camera becomes a moving figure on `color`, and the screen a white chart.
  * `grain` adds noise, so that an encoder reaches its bitrate as it does with a real camera.
  */
-function installVideoProbe({ color, screenColor, grain }) {
+function installVideoProbe({ color, screenColor, grain, cameraFrameRate }) {
   window.videoProbe = { tracks: [] };
 
   function captureCanvas({ width, height, frameRate }, drawFrame) {
@@ -58,17 +58,19 @@ function installVideoProbe({ color, screenColor, grain }) {
   const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
   navigator.mediaDevices.getUserMedia = async constraints =>
     constraints.video?.width
-      ? captureCanvas(constraints.video, drawFigure)
+      ? captureCanvas({ ...constraints.video, frameRate: cameraFrameRate }, drawFigure)
       : getUserMedia(constraints);
   navigator.mediaDevices.getDisplayMedia = async () =>
     captureCanvas({ width: 540, height: 900, frameRate: 5 }, drawChart);
 }
 
-export function addVideoProbe(page, colorName: string, { grain = 0 } = {}) {
+/** The default frame rate is low, so that three software encoders fit on two cores. */
+export function addVideoProbe(page, colorName: string, { grain = 0, frameRate = 4 } = {}) {
   return page.addInitScript(installVideoProbe, {
     color: COLORS[colorName],
     screenColor: COLORS.white,
     grain,
+    cameraFrameRate: frameRate,
   });
 }
 
