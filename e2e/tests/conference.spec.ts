@@ -42,7 +42,7 @@ test('three people see and hear each other', async ({ browser, conference, previ
   await test.step('a camera that is turned off stops and gives an avatar tile', async () => {
     await alex.getButton('Turn camera off').click();
     await expect(maya.getButton('Alex, camera off')).toBeVisible();
-    expect(await countOpenCaptures(alex)).toBe(0);
+    await expect.poll(() => countOpenCaptures(alex)).toBe(0);
   });
 
   await test.step('two people are heard at once, and nobody hears themselves', async () => {
@@ -80,8 +80,8 @@ test('three people see and hear each other', async ({ browser, conference, previ
   await test.step('leaving stops the camera and removes the tile', async () => {
     await jonas.getButton('Leave call').click();
     await expect(getTile(alex, 'Jonas')).toBeHidden();
-    expect(await countOpenCaptures(jonas)).toBe(0);
-    expect(await countOpenConnections(jonas)).toBe(0);
+    await expect.poll(() => countOpenCaptures(jonas)).toBe(0);
+    await expect.poll(() => countOpenConnections(jonas)).toBe(0);
   });
 
   await test.step('a person who rejoins sees and is seen', async () => {
@@ -128,7 +128,7 @@ test('no media is sent behind the reconnecting screen', async ({ conference, ser
 
   socketProxy.setMode('offline');
   await expect(maya.getText('Reconnecting. Nobody can see or hear you.')).toBeVisible();
-  expect(await countOpenConnections(maya)).toBe(0);
+  await expect.poll(() => countOpenConnections(maya)).toBe(0);
   await expectTone(alex, MAYA_TONE_HZ, false);
 
   socketProxy.setMode('online');

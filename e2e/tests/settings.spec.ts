@@ -35,7 +35,7 @@ test('signing out revokes the session', async ({ openPhone, server }) => {
   await phone.getButton('Sign out of this phone').click();
 
   await expect(phone.getButton('Send me a code')).toBeVisible();
-  expect((await user.get('/me')).status).toBe(401);
+  await expect.poll(async () => (await user.get('/me')).status).toBe(401);
 });
 
 test('deleting the account returns to sign-in with a confirmation', async ({

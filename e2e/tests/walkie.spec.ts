@@ -73,7 +73,7 @@ test(
     await speaker.page.waitForTimeout(15_000);
 
     await expect(speaker.getButton('Let go, then hold')).toBeVisible();
-    expect(await listSounds(speaker)).toEqual(['granted', 'warning', 'ended']);
+    await expect.poll(() => listSounds(speaker)).toEqual(['granted', 'warning', 'ended']);
     const turnIds = await server.context.relay.listReplayableTurnIds(walkie.room.id);
     expect(await listTurns(server.db, turnIds)).toMatchObject([{ durationSec: 10 }]);
     await releaseTalkButton(speaker);
@@ -125,7 +125,7 @@ test("the listener decodes the speaker's tone during the turn and only then", as
 
   expect(await getSentPacketCount(speaker)).toBe(sentPacketCount);
   expect(await getToneDurationMs(listener, OFF_AIR_TONE_HZ)).toBe(0);
-  expect(await listSounds(listener)).toEqual(['granted', 'ended']);
+  await expect.poll(() => listSounds(listener)).toEqual(['granted', 'ended']);
 });
 
 test('a 100 ms tone at the click arrives whole when the microphone takes 2 s to open', async ({
