@@ -39,13 +39,6 @@ export function MessageList({ timeline }: { timeline: Timeline }) {
   const newerPaging = useHistoryPaging(roomId, 'newer', isNearEnd);
   useReadTracking(roomId, viewableRows);
 
-  // `maintainScrollAtEnd` stops following when a change of size also re-wraps the rows.
-  function keepLatestRowInView() {
-    if (!newerPaging.hasMore && rows.slice(-1).some(isViewable)) {
-      void listRef.current?.scrollToEnd({ animated: false });
-    }
-  }
-
   return (
     <>
       <LegendList
@@ -61,7 +54,6 @@ export function MessageList({ timeline }: { timeline: Timeline }) {
         initialScrollAtEnd={!initialScrollIndex}
         maintainScrollAtEnd={!newerPaging.hasMore}
         maintainVisibleContentPosition
-        onLayout={keepLatestRowInView}
         onViewableItemsChanged={trackViewableRows}
         ListHeaderComponent={<PagingIndicator {...olderPaging} label="Load earlier messages" />}
         ListFooterComponent={<PagingIndicator {...newerPaging} label="Load newer messages" />}

@@ -112,7 +112,8 @@ export function useTimeline(roomId: string) {
       dispatch(historyReleased({ roomId }));
       remountList({ type: 'latest' });
     } else {
-      void listRef.current?.scrollToEnd({ animated: false });
+      // A row that was just sent has only an estimated height until the next frame.
+      requestAnimationFrame(() => void listRef.current?.scrollToEnd({ animated: false }));
     }
   }, [dispatch, remountList, roomId, store]);
 

@@ -47,20 +47,19 @@ export function SwipeToReply({ message, children }: PropsWithChildren<{ message?
     });
 
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  // The icon waits outside the edge that the row moves away from.
+  // The icon fades in at the edge that the row moves away from.
   const iconStyle = useAnimatedStyle(() => ({
     alignItems: offset.get() > 0 ? 'flex-start' : 'flex-end',
+    opacity: Math.min(Math.abs(offset.get()) / REPLY_DISTANCE, 1),
   }));
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false} style={styles.container}>
-        <Animated.View style={contentStyle}>
-          <Animated.View style={[styles.icon, iconStyle]}>
-            <IconTile icon={Reply} size={ICON_SIZE} shape="circle" />
-          </Animated.View>
-          {children}
+        <Animated.View style={[styles.icon, iconStyle]}>
+          <IconTile icon={Reply} size={ICON_SIZE} shape="circle" />
         </Animated.View>
+        <Animated.View style={contentStyle}>{children}</Animated.View>
       </View>
     </GestureDetector>
   );
@@ -68,12 +67,5 @@ export function SwipeToReply({ message, children }: PropsWithChildren<{ message?
 
 const useStyles = makeStyles(({ spacing }) => ({
   container: { overflow: 'hidden' },
-  icon: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: -ICON_SIZE - spacing.sm,
-    right: -ICON_SIZE - spacing.sm,
-    justifyContent: 'center',
-  },
+  icon: { position: 'absolute', inset: 0, justifyContent: 'center', paddingHorizontal: spacing.md },
 }));
