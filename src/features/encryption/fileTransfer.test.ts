@@ -1,10 +1,11 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 
 import { mockService } from '../../../test/createTestRuntime';
+import { nodeCryptography } from '../../../test/nodeCryptography';
 import { encodeBase64 } from '../../crypto/encoding';
 import { Keyring } from '../../crypto/Keyring';
 import { toStoredFile } from '../chat/lib/messageContent';
-import { downloadRoomFile } from './fileTransfer';
+import { downloadRoomFile, uploadRoomFile } from './fileTransfer';
 
 const emptyFile = {
   url: '/media/1',
@@ -53,4 +54,23 @@ test('stores no plaintext after a cancellation', async () => {
   );
 
   expect(phone.hasCopy(emptyFile)).toBe(false);
+});
+
+test('sends a HEIC file as a re-encoded JPEG', async () => {
+  const state = {
+    rooms: { encryptedIds: ['room-1'], entities: { 'room-1': { encrypted: true } } },
+  };
+  const dependencies = {
+    http: { uploadFile: async () => ({ url: '/media/1' }) },
+    services: {
+      binaryFiles: mockService({ createTemporaryFile: mockService, readBytes: async () => [] }),
+      cryptography: nodeCryptography,
+      photoEncoder: { reencodePhoto: async () => ({ uri: 'copy', width: 40, height: 80 }) },
+    },
+  };
+  const file = { uri: 'original', name: 'IMG_0001.HEIC', mime: 'image/heic' };
+
+  const upload = await uploadRoomFile('room-1', file, {})(null, () => state, dependencies);
+
+  expect(upload).toMatchObject({ name: 'IMG_0001.jpg', mime: 'image/jpeg', width: 40 });
 });

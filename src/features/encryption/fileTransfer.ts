@@ -14,6 +14,8 @@ import { type EncryptedFile, isEncryptedFile } from './lib/encryptedFiles';
 const CIPHERTEXT_FIELDS = { name: 'encrypted', mime: 'application/vnd.squelch.encrypted' };
 /** A GIF has no GPS tag, and would lose its animation. */
 const REENCODED_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
+/** Sent as JPEG, which every phone can show. */
+const CONVERTED_MIME_TYPES = ['image/heic', 'image/heif', 'image/avif'];
 
 async function requireFile(fileStore: FileStore, storedFile: StoredFile): Promise<LocalFile> {
   const file = await fileStore.findFile(storedFile);
@@ -65,6 +67,10 @@ export function uploadRoomFile(
   return (_dispatch, getState, dependencies) => {
     if (!selectIsRoomEncrypted(getState(), roomId)) {
       return dependencies.http.uploadFile(file, options);
+    }
+    if (CONVERTED_MIME_TYPES.includes(file.mime)) {
+      const name = file.name.replace(/\.\w+$/, '.jpg');
+      return uploadEncryptedPhoto(dependencies, { ...file, name, mime: 'image/jpeg' }, options);
     }
     return REENCODED_MIME_TYPES.includes(file.mime)
       ? uploadEncryptedPhoto(dependencies, file, options)
