@@ -44,6 +44,11 @@ test('an encrypted room', async ({ encryptedRoom, openPhone, server }) => {
   await phone.getField('Message').fill('@assistant what did I miss?');
   await captureScreen(phone, 'encryption-assistant');
   await phone.getField('Message').fill('');
+  await phone.getButton('Search messages').click();
+  await phone.getField('Search messages').fill('gate');
+  await phone.getText(/^Only the messages loaded/).waitFor();
+  await captureScreen(phone, 'encryption-search');
+  await goBack(phone, 1);
 
   await selectRoomMenuItem(phone, 'Room info');
   await phone.getText('Only members can read').waitFor();

@@ -42,7 +42,7 @@ export function KeyChangeBanner({ style }: { style?: StyleProp<ViewStyle> }) {
           </Text>
           <Text variant="caption" {...TEXT_PROPS}>
             {contact.status === 'needsApproval'
-              ? 'Your messages and location are on hold.'
+              ? 'Sending is paused.'
               : 'They may have a new phone.'}{' '}
             Tap to compare.
           </Text>

@@ -46,10 +46,20 @@ export function SafetyNumberView({ user }: { user: Profile }) {
     return <MissingKeyNotice user={user} />;
   }
   const isVerified = contact.status === 'verified';
-  const review = { userId: user.id, identityKey: contact.identityKey, isVerified: !isVerified };
+  const identity = { userId: user.id, identityKey: contact.identityKey };
+  const scanButton = (
+    <Button
+      label="Scan their code"
+      icon={ScanLine}
+      disabled={!safetyNumber}
+      onPress={() =>
+        safetyNumber && navigation.navigate('ScanSafetyNumber', { roomId, user, safetyNumber })
+      }
+    />
+  );
 
   return (
-    <ScrollBody>
+    <ScrollBody footer={scanButton}>
       <OfflineBanner message="You’re offline. This is the last number your phone saw." />
       {hasWarning(contact) && (
         <Banner
@@ -64,19 +74,18 @@ export function SafetyNumberView({ user }: { user: Profile }) {
         nobody is in between you.
       </Text>
       <Button
-        label="Scan their code"
-        icon={ScanLine}
-        disabled={!safetyNumber}
-        onPress={() =>
-          safetyNumber && navigation.navigate('ScanSafetyNumber', { roomId, user, safetyNumber })
-        }
-      />
-      <Button
         label={isVerified ? 'Clear verification' : 'Mark as verified'}
         variant="secondary"
         disabled={!safetyNumber}
-        onPress={() => dispatch(identityReviewed(review))}
+        onPress={() => dispatch(identityReviewed({ ...identity, isVerified: !isVerified }))}
       />
+      {hasWarning(contact) && (
+        <Button
+          label="Accept and compare later"
+          variant="text"
+          onPress={() => dispatch(identityReviewed({ ...identity, isVerified: false }))}
+        />
+      )}
     </ScrollBody>
   );
 }

@@ -2,9 +2,11 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { PropsWithChildren } from 'react';
 
 import { getErrorMessage } from '../../../api/errorMessages';
+import { useAppSelector } from '../../../app/redux';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { makeStyles } from '../../../theme/theme';
+import { selectIsOffline } from '../../connection/connectionSlice';
 import type { SharedItems } from '../useSharedItems';
 import { PinSummarySkeleton } from './PinSummary';
 import { SharingControl } from './SharingControl';
@@ -15,12 +17,14 @@ export function MapPanel({
   children,
 }: PropsWithChildren<{ shared: SharedItems }>) {
   const styles = useStyles();
+  // The header reports a lost connection. A banner below a pin would cover a small screen's map.
+  const isOffline = useAppSelector(selectIsOffline);
   const hasStoredPin = items.some(item => item.type === 'pin');
 
   return (
     <Card style={styles.card}>
       {isLoaded || hasStoredPin ? children : !error && <PinSummarySkeleton />}
-      {!isLoaded && error && (
+      {!isLoaded && error && !(isOffline && hasStoredPin) && (
         <Banner
           tone="warning"
           icon={CloudOff}

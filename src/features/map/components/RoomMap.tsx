@@ -27,7 +27,7 @@ import { PinSummary } from './PinSummary';
 import { SurroundingsChip } from './SurroundingsChip';
 
 /** In screen points. Keeps fitted markers and their names clear of the controls. */
-const FIT_PADDING = { top: 72, right: 76, bottom: 32, left: 32 };
+const FIT_PADDING = { top: 72, right: 76, bottom: 32, left: 56 };
 const MIN_ZOOM_BUTTONS_HEIGHT = 220;
 const MIN_SURROUNDINGS_ZOOM = 10;
 
