@@ -60,7 +60,7 @@ test('a banned member is removed and an invite link fails for them @acceptance-7
   await Promise.all([hostPhone.openRoom(room.name), guestPhone.openRoom(room.name)]);
 
   await selectRoomMenuItem(hostPhone, 'Host tools');
-  await hostPhone.getButton(/^Omar/).click();
+  await hostPhone.getButton(/^Omar (Listening|Away)$/).click();
   await hostPhone.getButton('Ban from room').click();
   await hostPhone.getButton('Ban').click();
 

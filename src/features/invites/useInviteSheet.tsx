@@ -52,7 +52,7 @@ export function useInviteSheet() {
         <Banner
           tone="warning"
           icon={Users}
-          message={`This room is full at ${room.maxMembers} members. Nobody else can join.`}
+          message={`This room is full at ${room.maxMembers} members.`}
           action={canUpgrade ? { label: 'See plans', onPress: openPlans } : undefined}
         />
       )}
