@@ -27,7 +27,11 @@ export function RoomActivity({ roomId, timestamp }: { roomId: string; timestamp?
   return (
     <View style={styles.column}>
       {timestamp && (
-        <Text variant="micro" color={unreadCount > 0 ? 'primary' : 'onSurfaceVariant'}>
+        <Text
+          variant="micro"
+          maxFontSizeMultiplier={1.4}
+          color={unreadCount > 0 ? 'primary' : 'onSurfaceVariant'}
+        >
           {formatTimeOrDay(timestamp, nowMs)}
         </Text>
       )}
