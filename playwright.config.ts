@@ -21,6 +21,19 @@ const DISABLED_FEATURES = [
   'WebUIOmniboxPopup',
 ];
 
+const launchOptions = {
+  executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+  args: [
+    '--use-fake-device-for-media-stream',
+    '--allow-loopback-in-peer-connection',
+    '--autoplay-policy=no-user-gesture-required',
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
+  ],
+};
+
+/** A test's pages live for seconds, so V8's optimizing compilers cost more than they save. */
+const NO_OPTIMIZATION_FLAG = '--js-flags=--max-opt=1';
+
 export default defineConfig({
   workers: 2,
   timeout: 180_000,
@@ -32,18 +45,18 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: [
-        '--use-fake-device-for-media-stream',
-        '--allow-loopback-in-peer-connection',
-        '--autoplay-policy=no-user-gesture-required',
-        `--disable-features=${DISABLED_FEATURES.join(',')}`,
-      ],
-    },
+    launchOptions,
   },
   projects: [
-    { name: 'e2e', testDir: 'e2e/tests' },
+    {
+      name: 'e2e',
+      testDir: 'e2e/tests',
+      // Real-time audio breaks up when a shared machine stalls. A test that needs this is listed as flaky.
+      retries: process.env.CI ? 1 : 0,
+      use: {
+        launchOptions: { ...launchOptions, args: [...launchOptions.args, NO_OPTIMIZATION_FLAG] },
+      },
+    },
     {
       name: 'screenshots',
       testDir: 'e2e/screenshots',

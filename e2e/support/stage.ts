@@ -37,6 +37,9 @@ export function createEllipse({ x, y }, radiusX: number, radiusY: number) {
 
 /** Moves a finger through `points`, in fractions of the page, and leaves it on the last. */
 export async function dragOnPage(phone, pageNumber: number, points) {
+  await phone.getButton('Close sheet').waitFor({ state: 'hidden' });
+  // This waits until the page has stopped moving.
+  await getDocumentPage(phone, pageNumber).scrollIntoViewIfNeeded();
   const box = await getDocumentPage(phone, pageNumber).boundingBox();
   for (const [index, { x, y }] of points.entries()) {
     await phone.page.mouse.move(box.x + x * box.width, box.y + y * box.height);

@@ -47,8 +47,9 @@ test('two phones hold a conversation', async ({ openPhone, server }) => {
   });
 
   await test.step('a swipe starts a reply, and typing shows on the other phone', async () => {
+    // Unlike `mouse.move`, this waits until the menu's sheet no longer covers the bubble.
+    await getBubble(receiver, 'Gate B').hover({ position: { x: 6, y: 30 } });
     const { x, y } = await getBubble(receiver, 'Gate B').boundingBox();
-    await receiver.page.mouse.move(x + 6, y + 30);
     await receiver.page.mouse.down();
     await receiver.page.mouse.move(x + 160, y + 30, { steps: 5 });
     await receiver.page.mouse.up();

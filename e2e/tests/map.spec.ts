@@ -136,6 +136,7 @@ test('panning with 100 markers causes no render per frame', async ({ server, ope
   await openMap(phone, room);
   const pinMarker = phone.getButton(/^Gate B and/);
   const getCommitCount = () => page.evaluate(() => globalThis.commitCount);
+  await expect.poll(() => server.context.relay.getStats()).toMatchObject([{ peerCount: 1 }]);
   // Hovering waits until the camera has come to rest.
   await pinMarker.hover();
   await page.mouse.move(4, 140);
@@ -151,6 +152,6 @@ test('panning with 100 markers causes no render per frame', async ({ server, ope
 
   expect((await pinMarker.boundingBox()).x).toBeGreaterThan(initialLeft + 150);
   expect(initialCommitCount).toBeGreaterThan(0);
-  // The count includes the rest of the app, such as the talk bar while its audio connects.
+  // The count includes the rest of the app, such as its clocks.
   expect((await getCommitCount()) - initialCommitCount).toBeLessThan(frameCount / 5);
 });
