@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createTestRuntime, mockService } from '../../test/createTestRuntime';
 import { createWalkieRuntime } from '../../test/createWalkieRuntime';
 import { FakePeerConnection } from '../../test/FakePeerConnection';
+import { FakeWebSocket } from '../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../test/fixtures';
 import { App } from '../app/App';
 import { storedTurnsReceived } from '../features/replay/replaySlice';
@@ -115,6 +116,18 @@ it.each([
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
   expect(findStringsOutsideText(screen.toJSON())).toEqual([]);
+});
+
+it('selects the mode that led to Plans once the plan includes it', async () => {
+  const user = { ...testUser, tier: 'pro', limits: { ...testUser.limits, maxListeners: 500 } };
+  await renderRoute({ name: 'CreateRoom' });
+  const broadcastCard = screen.getByLabelText(/^Broadcast/);
+  fireEvent.press(broadcastCard);
+
+  act(() => FakeWebSocket.getLatest().receive({ type: 'user.updated', user }));
+  await advanceTime();
+
+  expect(broadcastCard).toBeChecked();
 });
 
 it('keeps a talk button on the Chat tab while the user types', async () => {
