@@ -55,8 +55,8 @@ export function StageBody() {
       </View>
       <View style={[styles.group, isLandscape && styles.column]}>
         {isLandscape && controls}
-        {state !== 'live' && <OffAirCard />}
         <OpenPollCard />
+        {state !== 'live' && <OffAirCard />}
         {permissions.includes('moderate') && <HandQueueCard />}
         {isOnStage && <TopQuestionCard />}
         {state === 'live' && presentation.type !== 'speakers' && (
