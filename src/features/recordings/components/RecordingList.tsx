@@ -1,6 +1,5 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Lock from 'lucide-react-native/icons/lock';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -22,13 +21,7 @@ export function RecordingList() {
   const startButton = canRecord && !isRecording && (
     <Button label="Start recording" icon={CircleDot} isLoading={isBusy} onPress={startRecording} />
   );
-  const emptyState = room.encrypted ? (
-    <EmptyState
-      icon={Lock}
-      title="This room can’t be recorded"
-      message="End-to-end encrypted rooms have no recordings, transcripts or summaries."
-    />
-  ) : (
+  const emptyState = (
     <EmptyState
       icon={AudioLines}
       title="No recordings yet"
