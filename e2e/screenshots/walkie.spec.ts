@@ -4,6 +4,7 @@ import { TestParticipant } from '../../server/test/TestParticipant.js';
 import { captureLandscape } from '../support/captureLandscape.js';
 import { captureScreen, captureState } from '../support/captureScreen.js';
 import { dismissSheet } from '../support/dismissSheet.js';
+import { selectRoomMenuItem } from '../support/roomMenu.js';
 import { releaseTalkButton, startTalking, test } from '../support/walkie.js';
 
 /** A tone whose loudness varies like syllables, so that the level meter has a shape. */
@@ -120,4 +121,27 @@ test('walkie restrictions', async ({ server, walkie: { enterRoom, host, member, 
   await startTalking(hostPhone);
   server.clock.advance(15_000);
   await captureState(hostPhone, 'Daily limit reached', 'walkie-airtime-limit');
+});
+
+test('a role that changes, and a room that is deleted', async ({ walkie }) => {
+  const { host, member, room } = walkie;
+  await host.moderateMember(room.id, 'role', member, 'cohost');
+  const phone = await walkie.enterRoom(member);
+  await selectRoomMenuItem(phone, 'Host tools');
+  await phone.openTab('People');
+  await host.moderateMember(room.id, 'role', member, 'listener');
+  await captureState(phone, 'You’re no longer a co-host', 'host-tools-demoted');
+  await phone.getButton('Back').click();
+  await captureState(phone, 'You’re a listener', 'walkie-listener');
+  await host.delete(`/rooms/${room.id}`);
+  await captureState(phone, 'This room was deleted', 'room-deleted');
+});
+
+test('replay on a dead connection', async ({ proxyNetwork, walkie }) => {
+  const network = await proxyNetwork(walkie.member);
+  const phone = await walkie.enterRoom(walkie.member, { serverUrl: network.serverUrl });
+  network.setMode('blackhole');
+  await phone.getButton('Replay').click();
+  await captureScreen(phone, 'walkie-replay-loading');
+  await captureState(phone, 'Try again', 'walkie-replay-error');
 });
