@@ -16,7 +16,7 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
   connection: ['clockOffsetMs'],
   drafts: ['byRoomId'],
   encryption: ['identityKey', 'rooms'],
-  map: ['hasRequestedPermission', 'pinsByRoomId'],
+  map: ['hasRequestedPermission', 'pinsByRoomId', 'queuedModes'],
   navigation: ['requestedRoute'],
   outbox: ['messages'],
   notifications: ['hasRequestedPermission', 'handledIdsByRoom'],

@@ -1,5 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
+import { getErrorCode } from '../../api/errors';
 import { api, type LocationMode, type RoomMap } from '../../api/generated';
 import type { DevicePosition, PositionFailure } from '../../platform/geolocation';
 import { roomsForgotten } from '../chat/chatActions';
@@ -15,8 +16,10 @@ interface MapState {
   /** The phone's exact position. It is never persisted. */
   position?: DevicePosition;
   failure?: PositionFailure;
-  /** Modes that the server has not confirmed yet, by room id. */
+  /** Modes whose request is in progress, by room id. */
   pendingModes: Partial<Record<string, LocationMode>>;
+  /** Modes that were chosen without a connection, by room id. */
+  queuedModes: Record<string, LocationMode>;
   /** Persisted in the server's form, so that a meeting point can be found without a connection. */
   pinsByRoomId: Partial<Record<string, StoredPin[]>>;
 }
@@ -32,6 +35,7 @@ export const mapSlice = createSlice({
     hasRequestedPermission: false,
     isRequestingPermission: false,
     pendingModes: {},
+    queuedModes: {},
     pinsByRoomId: {},
   }),
   reducers: {
@@ -86,13 +90,21 @@ export const mapSlice = createSlice({
       })
       .addMatcher(
         isAnyOf(setLocationMode.matchFulfilled, setLocationMode.matchRejected),
-        (state, { meta }) => {
-          delete state.pendingModes[meta.arg.originalArgs.roomId];
+        (state, { meta, payload }) => {
+          const { roomId, locationModeUpdate } = meta.arg.originalArgs;
+          delete state.pendingModes[roomId];
+          if (getErrorCode(payload) === 'no_connection') {
+            state.queuedModes[roomId] = locationModeUpdate.mode;
+          } else {
+            delete state.queuedModes[roomId];
+          }
         },
       );
   },
   selectors: {
     selectMeetPins: (state, roomId: string) => state.pinsByRoomId[roomId] ?? NO_PINS,
+    selectUnconfirmedMode: (state, roomId: string) =>
+      state.pendingModes[roomId] ?? state.queuedModes[roomId],
   },
 });
 
@@ -106,4 +118,4 @@ export const {
   positionMeasured,
   watchStopped,
 } = mapSlice.actions;
-export const { selectMeetPins } = mapSlice.selectors;
+export const { selectMeetPins, selectUnconfirmedMode } = mapSlice.selectors;

@@ -1,3 +1,4 @@
+import { getErrorCode } from '../../api/errors';
 import { api, type LocationMode, type NewMeetPin, type Room } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
 import type { DevicePosition } from '../../platform/geolocation';
@@ -22,6 +23,7 @@ export function requestPosition(): AppThunk<Promise<void>> {
   };
 }
 
+/** Without a connection the mode is queued, and no position is sent until the server has it. */
 export function changeLocationMode(roomId: string, mode: LocationMode): AppThunk<Promise<void>> {
   return async dispatch => {
     await Promise.all([
@@ -29,7 +31,11 @@ export function changeLocationMode(roomId: string, mode: LocationMode): AppThunk
         api.endpoints.setLocationMode.initiate({ roomId, locationModeUpdate: { mode } }),
       ).unwrap(),
       mode === 'off' ? undefined : dispatch(requestPosition()),
-    ]);
+    ]).catch((error: unknown) => {
+      if (getErrorCode(error) !== 'no_connection') {
+        throw error;
+      }
+    });
   };
 }
 

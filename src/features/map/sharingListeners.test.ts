@@ -34,6 +34,7 @@ async function startApp(locationMode, responses = {}) {
   return {
     dispatch: store.dispatch,
     services: dependencies.services,
+    http: dependencies.http,
     request,
     isWatching: () => watchPosition.mock.calls.some(([, signal]) => !signal.aborted),
     reportPosition: (fields = {}) =>
@@ -125,6 +126,33 @@ it('sends the position in the new mode as soon as the switch is confirmed', asyn
   await app.dispatch(changeLocationMode(testRoom.id, 'approx'));
 
   expect(app.listUpdates()).toMatchObject([POSITION, snapToCell(POSITION)]);
+});
+
+describe('after sharing was turned off without a connection', () => {
+  async function turnSharingOff() {
+    const app = await startApp('exact');
+    app.http.request.mockRejectedValue(new RequestError('no_connection', 'Network Error'));
+    await app.dispatch(changeLocationMode(testRoom.id, 'off'));
+    await jest.advanceTimersByTimeAsync(100);
+    return app;
+  }
+
+  it('sends no position', async () => {
+    const app = await turnSharingOff();
+
+    app.reportPosition();
+
+    expect(app.listUpdates()).toEqual([]);
+  });
+
+  it('sends the mode once the server is reachable', async () => {
+    const app = await turnSharingOff();
+    app.http.request.mockResolvedValue({ ...testRoom.membership, locationMode: 'off' });
+
+    await jest.advanceTimersByTimeAsync(4000);
+
+    expect(app.isWatching()).toBe(false);
+  });
 });
 
 it('stops measuring in the background when the room is not audible', async () => {

@@ -12,12 +12,13 @@ import {
   selectSharingRooms,
   selectShouldWatchPosition,
 } from './mapSelectors';
-import { positionFailed, positionMeasured, watchStopped } from './mapSlice';
+import { positionFailed, positionMeasured, selectUnconfirmedMode, watchStopped } from './mapSlice';
 import { requestPosition, sendPosition } from './mapThunks';
 
 const UPDATE_INTERVAL_MS = 15_000;
+const MODE_RETRY_DELAY_MS = 3000;
 
-/** Makes the listener look for a position that was measured during the interval. */
+/** Makes the listeners look for a position or a mode that became due while they waited. */
 const updateIntervalElapsed = createAction('map/updateIntervalElapsed');
 
 /** The connection, the membership or a key changed while an update was on its way. */
@@ -38,7 +39,7 @@ interface LastUpdate {
 /** A room whose mode is changing receives nothing, so no position is sent under the earlier mode. */
 function selectRecipientRooms(state: RootState) {
   return selectIsOnline(state)
-    ? selectSharingRooms(state).filter(room => !state.map.pendingModes[room.id])
+    ? selectSharingRooms(state).filter(room => !selectUnconfirmedMode(state, room.id))
     : [];
 }
 
@@ -81,6 +82,31 @@ function addPermissionListener(startListening: StartListening): void {
   startListening({
     predicate: (_action, state) => selectShouldRequestPermission(state),
     effect: (_action, { dispatch }) => dispatch(requestPosition()),
+  });
+}
+
+function listSendableModes(state: RootState) {
+  const { pendingModes, queuedModes } = state.map;
+  return selectIsOnline(state)
+    ? Object.entries(queuedModes).filter(([roomId]) => !pendingModes[roomId])
+    : [];
+}
+
+function addQueuedModeListener(startListening: StartListening): void {
+  startListening({
+    predicate: (_action, state) => listSendableModes(state).length > 0,
+    async effect(_action, listenerApi) {
+      const { dispatch } = listenerApi;
+      listenerApi.unsubscribe();
+      for (const [roomId, mode] of listSendableModes(listenerApi.getState())) {
+        void dispatch(
+          api.endpoints.setLocationMode.initiate({ roomId, locationModeUpdate: { mode } }),
+        );
+      }
+      await listenerApi.delay(MODE_RETRY_DELAY_MS);
+      listenerApi.subscribe();
+      dispatch(updateIntervalElapsed());
+    },
   });
 }
 
@@ -163,6 +189,7 @@ function addBackgroundActivityListener(startListening: StartListening): void {
 export function addSharingListeners(startListening: StartListening): void {
   addWatchListener(startListening);
   addPermissionListener(startListening);
+  addQueuedModeListener(startListening);
   addSendListeners(startListening);
   addBackgroundActivityListener(startListening);
 }

@@ -13,6 +13,7 @@ import { selectNeedsApproval } from '../../encryption/encryptionSelectors';
 import { useRoom } from '../../rooms/RoomContext';
 import { useToast } from '../../toast/useToast';
 import { selectShouldWatchPosition } from '../mapSelectors';
+import { selectUnconfirmedMode } from '../mapSlice';
 import { changeLocationMode } from '../mapThunks';
 
 const MODE_OPTIONS = [
@@ -26,6 +27,7 @@ const STATUSES = {
   approx: { text: 'Live, to about 1 km', color: 'receive' },
   exact: { text: 'Live', color: 'receive' },
   locating: { text: 'Finding you…', color: 'onSurfaceVariant' },
+  queued: { text: 'Not sent yet', color: 'warning' },
   paused: { text: 'Paused', color: 'warning' },
 } as const;
 
@@ -41,8 +43,12 @@ export function SharingControl() {
   const room = useRoom();
   const pendingMode = useAppSelector(state => state.map.pendingModes[room.id]);
   const failure = useAppSelector(({ map }) => (map.position ? undefined : map.failure));
-  const mode = pendingMode ?? room.membership.locationMode;
+  const mode =
+    useAppSelector(state => selectUnconfirmedMode(state, room.id)) ?? room.membership.locationMode;
   const status = useAppSelector(state => {
+    if (state.map.queuedModes[room.id]) {
+      return STATUSES.queued;
+    }
     if (mode !== 'off' && (selectIsOffline(state) || selectNeedsApproval(state, room.id))) {
       return STATUSES.paused;
     }
