@@ -2,6 +2,7 @@ import { updateMessage } from '../../server/src/repositories/messages.js';
 import { publishIdentityKey } from '../../server/test/roomKeys.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { chooseMenuItem, openChat, sendText } from '../support/chat.js';
+import { dismissSheet } from '../support/dismissSheet.js';
 import {
   goBack,
   HISTORY_NOTICE,
@@ -11,7 +12,7 @@ import {
   test,
 } from '../support/encryption.js';
 import { expect } from '../support/fixtures.js';
-import { closeSheet } from '../support/map.js';
+import { dismissSheet } from '../support/map.js';
 import { selectRoomMenuItem } from '../support/roomMenu.js';
 import { presentPdf, startBroadcast } from '../support/stage.js';
 
@@ -105,7 +106,7 @@ test('a new phone', async ({ encryptedRoom, openPhone, tcpProxy }) => {
   await captureScreen(phone, 'encryption-map-locked');
   await phone.getButton('People on the map').click();
   await captureScreen(phone, 'encryption-map-locked-people');
-  await closeSheet(phone);
+  await dismissSheet(phone);
 
   memberClient.realtime.start(member.token);
   await phone.getButton('Directions').waitFor();

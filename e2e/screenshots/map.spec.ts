@@ -1,12 +1,7 @@
 import { captureLoadingAndError, captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/chat.js';
-import {
-  closeSheet,
-  getLocationOptions,
-  longPressMap,
-  openMap,
-  sharePosition,
-} from '../support/map.js';
+import { dismissSheet } from '../support/dismissSheet.js';
+import { getLocationOptions, longPressMap, openMap, sharePosition } from '../support/map.js';
 
 const OWN_POSITION = { lat: -31.9505, lng: 115.8262 };
 const CREW = [
@@ -66,13 +61,13 @@ test('map sheets and no connection', async ({ server, openPhone, tcpProxy }) => 
   const phone = await openCrewMap(server, openPhone, tcpProxy.url);
   await phone.getButton('People on the map').click();
   await captureScreen(phone, 'map-people');
-  await closeSheet(phone);
+  await dismissSheet(phone);
   await phone.getButton('Meeting point: Gate B').click();
   await captureScreen(phone, 'map-pin');
   await phone.getButton('Remove pin').click();
   await phone.getButton('Remove').waitFor();
   await captureScreen(phone, 'map-remove-pin');
-  await closeSheet(phone);
+  await dismissSheet(phone);
   await longPressMap(phone);
   await phone.getField('Label').fill('Behind the north car park’s ticket booth');
   await captureScreen(phone, 'map-new-pin');
@@ -99,7 +94,7 @@ test('map without positions', async ({ server, openPhone }) => {
   await captureScreen(phone, 'map-empty');
   await phone.getButton('People on the map').click();
   await captureScreen(phone, 'map-people-empty');
-  await closeSheet(phone);
+  await dismissSheet(phone);
   await phone.getButton('Centre on me').click();
   await phone.getButton('Open Settings').waitFor();
   await captureScreen(phone, 'map-denied');

@@ -24,8 +24,3 @@ export async function openMap(phone, room) {
 export async function longPressMap({ page }) {
   await page.getByTestId('map').click({ position: { x: 90, y: 140 }, delay: 1000 });
 }
-
-export async function closeSheet(phone) {
-  await phone.page.mouse.click(20, 20);
-  await phone.getButton('Close sheet').waitFor({ state: 'detached' });
-}

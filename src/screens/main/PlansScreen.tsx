@@ -61,8 +61,8 @@ export function PlansScreen({ navigation, route }: MainScreenProps<'Plans'>) {
             <ErrorState error={error} onRetry={refetch} />
           ) : (
             <View accessible role="progressbar" aria-label="Loading" style={styles.skeleton}>
-              {SKELETON_CARD_HEIGHTS.map(height => (
-                <Skeleton key={height} height={height} borderRadius={radius.card} />
+              {SKELETON_CARD_HEIGHTS.map((height, index) => (
+                <Skeleton key={index} height={height} borderRadius={radius.card} />
               ))}
             </View>
           )}
