@@ -12,7 +12,6 @@ import {
   test,
 } from '../support/encryption.js';
 import { expect } from '../support/fixtures.js';
-import { dismissSheet } from '../support/map.js';
 import { selectRoomMenuItem } from '../support/roomMenu.js';
 import { presentPdf, startBroadcast } from '../support/stage.js';
 
