@@ -6,9 +6,14 @@ import { selectIsForeground } from '../connection/connectionSlice';
 import { selectAudibleRoomId } from '../live/liveSlice';
 import { selectRooms } from '../rooms/roomsSlice';
 
-const selectEnabledRooms = createSelector([selectRooms], rooms =>
+const selectQueuedModes = (state: RootState) => state.map.queuedModes;
+
+const selectEnabledRooms = createSelector([selectRooms, selectQueuedModes], (rooms, queuedModes) =>
   rooms.filter(
-    room => room.membership.locationMode !== 'off' && room.permissions.includes('useMap'),
+    room =>
+      room.membership.locationMode !== 'off' &&
+      queuedModes[room.id] !== 'off' &&
+      room.permissions.includes('useMap'),
   ),
 );
 

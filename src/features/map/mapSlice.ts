@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
-import { getErrorCode } from '../../api/errors';
+import { getErrorCode, type RequestErrorCode } from '../../api/errors';
 import { api, type LocationMode, type RoomMap } from '../../api/generated';
 import type { DevicePosition, PositionFailure } from '../../platform/geolocation';
 import { roomsForgotten } from '../chat/chatActions';
@@ -16,15 +16,17 @@ interface MapState {
   /** The phone's exact position. It is never persisted. */
   position?: DevicePosition;
   failure?: PositionFailure;
-  /** Modes whose request is in progress, by room id. */
-  pendingModes: Partial<Record<string, LocationMode>>;
-  /** Modes that were chosen without a connection, by room id. */
+  /** Modes that the server has not confirmed, by room id. They are sent until it does. */
   queuedModes: Record<string, LocationMode>;
+  /** The rooms whose mode request is in progress. */
+  sendingRoomIds: string[];
   /** Persisted in the server's form, so that a meeting point can be found without a connection. */
   pinsByRoomId: Partial<Record<string, StoredPin[]>>;
 }
 
 const NO_PINS: StoredPin[] = [];
+/** The user has no map in the room, so the server takes no position either. */
+const REFUSAL_CODES: (RequestErrorCode | undefined)[] = ['forbidden', 'room_not_found'];
 
 const { getRoomMap, setLocationMode } = api.endpoints;
 
@@ -34,8 +36,8 @@ export const mapSlice = createSlice({
     isMapOpen: false,
     hasRequestedPermission: false,
     isRequestingPermission: false,
-    pendingModes: {},
     queuedModes: {},
+    sendingRoomIds: [],
     pinsByRoomId: {},
   }),
   reducers: {
@@ -86,16 +88,15 @@ export const mapSlice = createSlice({
       })
       .addMatcher(setLocationMode.matchPending, (state, { meta }) => {
         const { roomId, locationModeUpdate } = meta.arg.originalArgs;
-        state.pendingModes[roomId] = locationModeUpdate.mode;
+        state.queuedModes[roomId] = locationModeUpdate.mode;
+        state.sendingRoomIds.push(roomId);
       })
       .addMatcher(
         isAnyOf(setLocationMode.matchFulfilled, setLocationMode.matchRejected),
         (state, { meta, payload }) => {
-          const { roomId, locationModeUpdate } = meta.arg.originalArgs;
-          delete state.pendingModes[roomId];
-          if (getErrorCode(payload) === 'no_connection') {
-            state.queuedModes[roomId] = locationModeUpdate.mode;
-          } else {
+          const { roomId } = meta.arg.originalArgs;
+          state.sendingRoomIds = state.sendingRoomIds.filter(id => id !== roomId);
+          if (meta.requestStatus === 'fulfilled' || REFUSAL_CODES.includes(getErrorCode(payload))) {
             delete state.queuedModes[roomId];
           }
         },
@@ -103,8 +104,6 @@ export const mapSlice = createSlice({
   },
   selectors: {
     selectMeetPins: (state, roomId: string) => state.pinsByRoomId[roomId] ?? NO_PINS,
-    selectUnconfirmedMode: (state, roomId: string) =>
-      state.pendingModes[roomId] ?? state.queuedModes[roomId],
   },
 });
 
@@ -118,4 +117,4 @@ export const {
   positionMeasured,
   watchStopped,
 } = mapSlice.actions;
-export const { selectMeetPins, selectUnconfirmedMode } = mapSlice.selectors;
+export const { selectMeetPins } = mapSlice.selectors;

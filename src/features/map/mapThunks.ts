@@ -23,7 +23,7 @@ export function requestPosition(): AppThunk<Promise<void>> {
   };
 }
 
-/** Without a connection the mode is queued, and no position is sent until the server has it. */
+/** The mode stays queued, and the room gets no position, until the server has confirmed it. */
 export function changeLocationMode(roomId: string, mode: LocationMode): AppThunk<Promise<void>> {
   return async dispatch => {
     await Promise.all([

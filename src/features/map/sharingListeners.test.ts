@@ -145,13 +145,26 @@ describe('after sharing was turned off without a connection', () => {
     expect(app.listUpdates()).toEqual([]);
   });
 
-  it('sends the mode once the server is reachable', async () => {
+  it('stops measuring', async () => {
+    expect((await turnSharingOff()).isWatching()).toBe(false);
+  });
+
+  it('stays off when the server fails on the next attempt', async () => {
     const app = await turnSharingOff();
-    app.http.request.mockResolvedValue({ ...testRoom.membership, locationMode: 'off' });
+    app.http.request.mockRejectedValue(new RequestError('service_unavailable', 'No database'));
 
     await jest.advanceTimersByTimeAsync(4000);
 
     expect(app.isWatching()).toBe(false);
+  });
+
+  it('sends the mode until the server confirms it', async () => {
+    const app = await turnSharingOff();
+    app.http.request.mockClear().mockResolvedValue({ ...testRoom.membership, locationMode: 'off' });
+
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(app.http.request.mock.calls).toMatchObject([[{ data: { mode: 'off' } }]]);
   });
 });
 

@@ -12,7 +12,7 @@ import {
   selectSharingRooms,
   selectShouldWatchPosition,
 } from './mapSelectors';
-import { positionFailed, positionMeasured, selectUnconfirmedMode, watchStopped } from './mapSlice';
+import { positionFailed, positionMeasured, watchStopped } from './mapSlice';
 import { requestPosition, sendPosition } from './mapThunks';
 
 const UPDATE_INTERVAL_MS = 15_000;
@@ -39,7 +39,7 @@ interface LastUpdate {
 /** A room whose mode is changing receives nothing, so no position is sent under the earlier mode. */
 function selectRecipientRooms(state: RootState) {
   return selectIsOnline(state)
-    ? selectSharingRooms(state).filter(room => !selectUnconfirmedMode(state, room.id))
+    ? selectSharingRooms(state).filter(room => !state.map.queuedModes[room.id])
     : [];
 }
 
@@ -86,9 +86,9 @@ function addPermissionListener(startListening: StartListening): void {
 }
 
 function listSendableModes(state: RootState) {
-  const { pendingModes, queuedModes } = state.map;
+  const { queuedModes, sendingRoomIds } = state.map;
   return selectIsOnline(state)
-    ? Object.entries(queuedModes).filter(([roomId]) => !pendingModes[roomId])
+    ? Object.entries(queuedModes).filter(([roomId]) => !sendingRoomIds.includes(roomId))
     : [];
 }
 

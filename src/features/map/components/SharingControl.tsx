@@ -13,7 +13,6 @@ import { selectNeedsApproval } from '../../encryption/encryptionSelectors';
 import { useRoom } from '../../rooms/RoomContext';
 import { useToast } from '../../toast/useToast';
 import { selectShouldWatchPosition } from '../mapSelectors';
-import { selectUnconfirmedMode } from '../mapSlice';
 import { changeLocationMode } from '../mapThunks';
 
 const MODE_OPTIONS = [
@@ -41,12 +40,12 @@ export function SharingControl() {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const room = useRoom();
-  const pendingMode = useAppSelector(state => state.map.pendingModes[room.id]);
+  const queuedMode = useAppSelector(state => state.map.queuedModes[room.id]);
+  const isSending = useAppSelector(state => state.map.sendingRoomIds.includes(room.id));
   const failure = useAppSelector(({ map }) => (map.position ? undefined : map.failure));
-  const mode =
-    useAppSelector(state => selectUnconfirmedMode(state, room.id)) ?? room.membership.locationMode;
+  const mode = queuedMode ?? room.membership.locationMode;
   const status = useAppSelector(state => {
-    if (state.map.queuedModes[room.id]) {
+    if (queuedMode && !isSending) {
       return STATUSES.queued;
     }
     if (mode !== 'off' && (selectIsOffline(state) || selectNeedsApproval(state, room.id))) {
@@ -58,7 +57,7 @@ export function SharingControl() {
 
   function selectMode(newMode: LocationMode) {
     // Two requests at once could reach the server in either order.
-    if (newMode !== mode && !pendingMode) {
+    if (newMode !== mode && !isSending) {
       dispatch(changeLocationMode(room.id, newMode)).catch(toast.showError);
     }
   }
