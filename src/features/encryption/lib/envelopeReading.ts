@@ -101,11 +101,9 @@ export function isSignedWithFormerKey(
   { contacts }: ReadingContext,
   reading: OpenedEnvelope | UnreadableStatus,
 ): boolean {
-  if (typeof reading === 'string') {
-    return false;
-  }
-  const author = contacts[reading.authorId];
-  return author !== undefined && author.identityKey !== reading.authorKey;
+  return (
+    typeof reading !== 'string' && contacts[reading.authorId]?.identityKey !== reading.authorKey
+  );
 }
 
 type FieldTypes<Content> = Partial<Record<keyof Content, 'string' | 'number'>>;
