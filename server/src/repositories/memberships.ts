@@ -2,9 +2,10 @@ import { and, type Column, count, eq, inArray, ne, notInArray, type SQL, sql } f
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { matchName } from '../db/nameSearch.js';
-import { type MembershipRow, memberships, membershipStatus } from '../db/tables/rooms.js';
+import { type MembershipRow, memberships, membershipStatus, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import type { MembershipStatus, MemberSortKey, Role } from '../schemas/members.js';
+import { isRoomNotDeleted } from './rooms.js';
 import { profileColumns } from './users.js';
 
 const isActive = eq(memberships.status, 'active');
@@ -129,6 +130,7 @@ export async function listActiveRoomIds(db: Database, userId: string): Promise<s
   const rows = await db
     .select({ roomId: memberships.roomId })
     .from(memberships)
+    .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), isRoomNotDeleted))
     .where(and(eq(memberships.userId, userId), isActive));
   return rows.map(row => row.roomId);
 }

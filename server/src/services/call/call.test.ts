@@ -141,6 +141,15 @@ describe('moderation', () => {
     await pollEntry(host, member).toMatchObject({ isCameraOn: false, isSharingScreen: false });
   });
 
+  it('tells a muted member that their video uplink has closed', async () => {
+    const { roomId, host, member } = await createCall();
+    await startVideo(member);
+
+    await host.user.moderateMember(roomId, 'mute', member.user);
+
+    expect(await member.socket.waitForEvent('video.closed')).toMatchObject({ roomId });
+  });
+
   it('takes a removed member out of the call', async () => {
     const { roomId, host, member } = await createCall();
     await pollEntry(host, member).toBeDefined();

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { createNumberedFrames } from '../../../dev/opusFrames.js';
@@ -41,6 +42,19 @@ describe('the floor', () => {
     await member.sendTurn(createNumberedFrames(1, 99));
 
     await expect.poll(() => host.frameNumbers).toEqual([99]);
+  });
+
+  it('does not forward a speaker whose turn could not be stored', async () => {
+    const { host, member } = await createWalkieRoom(server);
+    await server.db.execute(
+      sql.raw(`alter table turns add check (speaker_id <> '${host.user.id}')`),
+    );
+
+    await host.socket.request({ type: 'turn.request', roomId: host.roomId });
+    await host.media.playFrames(createNumberedFrames(5));
+    await member.sendTurn(createNumberedFrames(1, 99));
+
+    await expect.poll(() => member.frameNumbers.concat(host.frameNumbers)).toEqual([99]);
   });
 
   it('delivers all 50 frames before the end of a turn that is released at once', async () => {
