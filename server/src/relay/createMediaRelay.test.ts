@@ -43,6 +43,14 @@ it.each([
   expect(await relay.getStats()).toMatchObject([{ peerCount: 1 }]);
 });
 
+it('answers with a 64-bit ICE username fragment, so that peers on one port do not collide', async () => {
+  const { roomId } = new TestRelayRoom(relay);
+
+  const answerSdp = await relay.connectPeer({ roomId, userId: 'a', offerSdp: createOffer() });
+
+  expect(answerSdp).toMatch(/^a=ice-ufrag:[0-9a-f]{16}$/m);
+});
+
 it('ignores malformed RTP and RTCP', async () => {
   const room = new TestRelayRoom(relay);
   const [a, b] = await Promise.all([room.connect('a'), room.connect('b')]);

@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 
 import { type Audio, PeerConnection, type Track, type Video } from 'node-datachannel';
@@ -11,6 +12,14 @@ export interface ConnectionEvents {
   connected: [];
   /** The transport failed or the client closed it. Not emitted after `close`. */
   disconnected: [];
+}
+
+/**
+ * A shared port finds a new client's connection by `iceUfrag`, so a duplicate never connects. The
+ * library's own has 24 bits, which collide in one of three full broadcasts.
+ */
+function createIceCredentials() {
+  return { iceUfrag: randomBytes(8).toString('hex'), icePwd: randomBytes(16).toString('hex') };
 }
 
 /** The answering side of one WebRTC connection. All of a worker's connections share a UDP port. */
@@ -92,7 +101,7 @@ export abstract class Connection<
       throw createOfferError((error as Error).message, error);
     }
     // Without a STUN server, gathering completes within this call.
-    this.#connection.setLocalDescription('answer');
+    this.#connection.setLocalDescription('answer', createIceCredentials());
     const answer = this.#connection.localDescription();
     if (!answer) {
       throw new Error('setLocalDescription produced no answer');
