@@ -67,8 +67,9 @@ const environmentSchema = z.object({
 
   RELAY_BIND_ADDRESS: z.ipv4().default('0.0.0.0'),
   RELAY_PUBLIC_ADDRESS: z.ipv4().optional(),
-  RELAY_FIRST_PORT: z.coerce.number().int().min(1).max(65_000).optional(),
+  RELAY_FIRST_PORT: z.coerce.number().int().min(1).max(64_000).optional(),
   RELAY_WORKER_COUNT: z.coerce.number().int().min(1).max(64).default(2),
+  RELAY_EDGE_WORKER_COUNT: z.coerce.number().int().min(1).max(64).default(2),
 });
 
 export type Config = z.infer<typeof environmentSchema>;

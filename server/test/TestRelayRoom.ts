@@ -24,7 +24,12 @@ export function createTestRelay(
   logger = createLogger(process.env.LOG_LEVEL ?? 'silent'),
 ): MediaRelay {
   return createMediaRelay(
-    { RELAY_BIND_ADDRESS: '127.0.0.1', RELAY_WORKER_COUNT: 1, ...config },
+    {
+      RELAY_BIND_ADDRESS: '127.0.0.1',
+      RELAY_WORKER_COUNT: 1,
+      RELAY_EDGE_WORKER_COUNT: 1,
+      ...config,
+    },
     { logger, execArgv: relayWorkerExecArgv },
   );
 }

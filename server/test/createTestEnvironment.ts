@@ -36,6 +36,7 @@ export async function createTestEnvironment() {
       MEDIA_DIRECTORY: mediaDirectory,
       RELAY_BIND_ADDRESS: '127.0.0.1',
       RELAY_WORKER_COUNT: '1',
+      RELAY_EDGE_WORKER_COUNT: '1',
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     },
 

@@ -4,7 +4,7 @@ import type { WorkerProcess } from './WorkerProcess.js';
 
 /**
  * Records which workers hold a room's peers. Everyone is on `origin`, except that a podium's
- * receive-only peers are spread over all workers. The other workers are the room's edges.
+ * receive-only peers are spread over `edges`, where they cannot delay another room's speakers.
  */
 export class RoomPlacement {
   readonly #userIdsByWorker = new Map<WorkerProcess, Set<string>>();
@@ -13,13 +13,15 @@ export class RoomPlacement {
   constructor(
     private readonly settings: RoomSettings,
     readonly origin: WorkerProcess,
-    private readonly workers: WorkerProcess[],
+    private readonly edges: WorkerProcess[],
   ) {
     this.#userIdsByWorker.set(origin, new Set());
   }
 
   findWorker(userId: string): WorkerProcess | undefined {
-    return this.workers.find(worker => this.#userIdsByWorker.get(worker)?.has(userId));
+    return [this.origin, ...this.edges].find(worker =>
+      this.#userIdsByWorker.get(worker)?.has(userId),
+    );
   }
 
   /** False for an event about a connection that a later call has replaced or disconnected. */
@@ -33,9 +35,7 @@ export class RoomPlacement {
     offerSdp,
   }: PeerAddress & { offerSdp: string }): Promise<string> {
     const previousWorker = this.findWorker(userId);
-    const worker = this.#isListener(offerSdp)
-      ? (previousWorker ?? this.#findLeastUsedWorker())
-      : this.origin;
+    const worker = this.#isListener(offerSdp) ? this.#findLeastUsedEdge() : this.origin;
     if (previousWorker && previousWorker !== worker) {
       this.disconnectPeer({ roomId, userId });
     }
@@ -81,12 +81,9 @@ export class RoomPlacement {
     return this.settings.mode === 'podium' && !parseOffer(offerSdp).audio[0]?.sends;
   }
 
-  #findLeastUsedWorker(): WorkerProcess {
+  #findLeastUsedEdge(): WorkerProcess {
     const countPeers = (worker: WorkerProcess) => this.#userIdsByWorker.get(worker)?.size ?? 0;
-    return this.workers.reduce(
-      (best, worker) => (countPeers(worker) < countPeers(best) ? worker : best),
-      this.origin,
-    );
+    return this.edges.reduce((best, edge) => (countPeers(edge) < countPeers(best) ? edge : best));
   }
 
   #openEdge(edge: WorkerProcess): Set<string> {

@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 
+import { parse } from 'sdp-transform';
 import { afterAll, expect, it } from 'vitest';
 
 import { createNumberedFrames } from '../../dev/opusFrames.js';
@@ -112,10 +113,25 @@ it('ends its workers when the server process is killed', async () => {
   await expect.poll(() => server.stderr.readableEnded).toBe(true);
 });
 
-it('gives each worker its own port', () => {
-  const config = { RELAY_FIRST_PORT: 40_000 };
+it("spreads a worker's connections over 10 ports", async () => {
+  const { roomId } = new TestRelayRoom(relay);
 
-  expect([0, 1].map(index => createWorkerSettings(config, index).port)).toEqual([40_000, 40_001]);
+  const answers = await Promise.all(
+    Array.from({ length: 20 }, (_, index) =>
+      relay.connectPeer({ roomId, userId: `user-${index}`, offerSdp: createOffer() }),
+    ),
+  );
+
+  expect(new Set(answers.map(sdp => parse(sdp).media[0].candidates[0].port)).size).toBe(10);
+});
+
+it('gives the second worker the 10 ports after those of the first', () => {
+  const { portRanges } = createWorkerSettings({ RELAY_FIRST_PORT: 40_000 }, 1);
+
+  expect([portRanges[0], portRanges.at(-1)]).toEqual([
+    { portRangeBegin: 40_010, portRangeEnd: 40_010 },
+    { portRangeBegin: 40_019, portRangeEnd: 40_019 },
+  ]);
 });
 
 it('advertises the public address in place of its own', () => {

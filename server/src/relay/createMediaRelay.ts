@@ -19,12 +19,15 @@ export function createMediaRelay(
 ): MediaRelay {
   const events = new EventEmitter<RelayEvents>();
   const rooms = new Map<string, RoomPlacement>();
-  const workers = Array.from({ length: config.RELAY_WORKER_COUNT }, (_, index) => {
+  const workerCount = config.RELAY_WORKER_COUNT + config.RELAY_EDGE_WORKER_COUNT;
+  const workers = Array.from({ length: workerCount }, (_, index) => {
     const worker = new WorkerProcess({ ...options, settings: createWorkerSettings(config, index) });
     worker.on('event', (name, payload) => handleEvent(worker, name, payload));
     worker.on('crashed', () => handleCrash(worker));
     return worker;
   });
+  const originWorkers = workers.slice(0, config.RELAY_WORKER_COUNT);
+  const edgeWorkers = workers.slice(config.RELAY_WORKER_COUNT);
 
   function handleEvent(worker: WorkerProcess, name: keyof RelayEvents, payload: unknown): void {
     if (MAIN_CONNECTION_EVENTS.has(name)) {
@@ -49,11 +52,11 @@ export function createMediaRelay(
     lostPeers.forEach(peer => events.emit('peerDisconnected', peer));
   }
 
-  function findLeastUsedWorker(): WorkerProcess {
+  function findLeastUsedOrigin(): WorkerProcess {
     const origins = [...rooms.values()].map(room => room.origin);
     const countRooms = (worker: WorkerProcess) =>
       origins.filter(origin => origin === worker).length;
-    return workers.reduce((best, worker) =>
+    return originWorkers.reduce((best, worker) =>
       countRooms(worker) < countRooms(best) ? worker : best,
     );
   }
@@ -73,7 +76,8 @@ export function createMediaRelay(
 
     configureRoom(settings) {
       const room =
-        rooms.get(settings.roomId) ?? new RoomPlacement(settings, findLeastUsedWorker(), workers);
+        rooms.get(settings.roomId) ??
+        new RoomPlacement(settings, findLeastUsedOrigin(), edgeWorkers);
       rooms.set(settings.roomId, room);
       room.origin.send('configureRoom', settings);
     },

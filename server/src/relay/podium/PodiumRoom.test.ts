@@ -5,23 +5,23 @@ import { RelayClient } from '../../../dev/RelayClient.js';
 import { readSyntheticFrames, SyntheticCamera } from '../../../test/SyntheticCamera.js';
 import { createTestRelay, TestRelayRoom } from '../../../test/TestRelayRoom.js';
 
-const relay = createTestRelay({ RELAY_WORKER_COUNT: 2 });
+const relay = createTestRelay({ RELAY_EDGE_WORKER_COUNT: 2 });
 relay.startWorkers();
 afterAll(() => relay.stop());
 
 const SPEAKER = { audioTrackCount: 3, videoSlotCount: 1 };
 const LISTENER = { ...SPEAKER, receiveOnly: true };
 
-/** With the host on the origin worker, the first listener goes to the edge. */
+/** Each listener is on an edge worker of their own. */
 async function openRoom() {
   const room = new TestRelayRoom(relay, 'podium');
   room.allowSending('host');
-  const [host, edgeListener, originListener] = await Promise.all([
+  const [host, firstListener, secondListener] = await Promise.all([
     room.connect('host', SPEAKER),
-    room.connect('edge', LISTENER),
-    room.connect('origin', LISTENER),
+    room.connect('first', LISTENER),
+    room.connect('second', LISTENER),
   ]);
-  return { room, roomId: room.roomId, host, edgeListener, originListener };
+  return { room, roomId: room.roomId, host, firstListener, secondListener };
 }
 
 /** Repeats one frame until the test ends, and returns it. */
@@ -40,35 +40,42 @@ it('asks speakers for 60 ms packets', async () => {
   expect(await relay.connectPeer({ roomId, userId: 'host', offerSdp })).toContain('a=ptime:60');
 });
 
-it('forwards the speaker to listeners on both workers', async () => {
-  const { host, edgeListener, originListener } = await openRoom();
+it("keeps listeners off the speakers' worker", async () => {
+  const { room } = await openRoom();
+
+  await Promise.all([room.connect('third', LISTENER), room.connect('fourth', LISTENER)]);
+
+  expect((await relay.getStats()).map(worker => worker.peerCount)).toEqual([1, 2, 2]);
+});
+
+it('forwards the speaker to listeners on both edges', async () => {
+  const { host, firstListener, secondListener } = await openRoom();
 
   const frame = startSpeaking(host);
 
-  expect(await relay.getStats()).toMatchObject([{ peerCount: 2 }, { peerCount: 1 }]);
-  await expect.poll(() => edgeListener.audioFrames).toContainEqual(frame);
-  await expect.poll(() => originListener.audioFrames).toContainEqual(frame);
+  await expect.poll(() => firstListener.audioFrames).toContainEqual(frame);
+  await expect.poll(() => secondListener.audioFrames).toContainEqual(frame);
 });
 
 it('forwards a listener who reconnects as a speaker', async () => {
-  const { room, host, originListener } = await openRoom();
-  room.allowSending('edge');
+  const { room, host, secondListener } = await openRoom();
+  room.allowSending('first');
 
-  const frame = startSpeaking(await room.connect('edge', SPEAKER));
+  const frame = startSpeaking(await room.connect('first', SPEAKER));
 
   await expect.poll(() => host.audioFrames).toContainEqual(frame);
-  await expect.poll(() => originListener.audioFrames).toContainEqual(frame);
+  await expect.poll(() => secondListener.audioFrames).toContainEqual(frame);
 });
 
-it('forwards a screen to a listener on another worker', async () => {
-  const { room, roomId, edgeListener } = await openRoom();
+it('forwards a screen to a listener', async () => {
+  const { room, roomId, firstListener } = await openRoom();
   const subscriptions = [{ slotIndex: 0, senderId: 'host', kind: 'screen', maxLayer: 0 }];
-  relay.setVideoSubscriptions({ roomId, userId: 'edge', subscriptions });
+  relay.setVideoSubscriptions({ roomId, userId: 'first', subscriptions });
 
   await room.connectUplink('host', 'screen', new SyntheticCamera('slides', [200_000]));
 
   await expect
-    .poll(() => readSyntheticFrames(edgeListener.videoPackets)[0])
+    .poll(() => readSyntheticFrames(firstListener.videoPackets)[0])
     .toMatchObject({ label: 'slides', isKeyFrame: true });
 });
 
@@ -80,7 +87,7 @@ it('loses only the listeners of a killed edge worker, who can then reconnect', a
 
   process.kill(edgeWorker.pid, 'SIGKILL');
 
-  await expect.poll(() => disconnections).toEqual([{ roomId, userId: 'edge' }]);
-  const listener = await room.connect('edge', LISTENER);
+  await expect.poll(() => disconnections).toEqual([{ roomId, userId: 'first' }]);
+  const listener = await room.connect('first', LISTENER);
   await expect.poll(() => listener.audioFrames).toContainEqual(frame);
 });

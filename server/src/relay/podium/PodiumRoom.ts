@@ -9,8 +9,8 @@ import { OriginServer } from './OriginServer.js';
 import { type EdgeMessage, type OriginMessage, WorkerLink } from './WorkerLink.js';
 
 /**
- * A conference among the speakers, plus an audience. The room's origin worker holds the speakers
- * and some listeners. An edge worker holds only listeners, and gets the media from the origin.
+ * A conference among the speakers, plus an audience. The room's origin worker holds the speakers.
+ * An edge worker holds listeners, and gets the media from the origin.
  */
 export class PodiumRoom extends ConferenceRoom {
   readonly #audiencesByTrackCount = new Map<number, Audience>();

@@ -16,13 +16,13 @@ export interface ConnectionEvents {
 
 /**
  * A shared port finds a new client's connection by `iceUfrag`, so a duplicate never connects. The
- * library's own has 24 bits, which collide in one of three full broadcasts.
+ * library's own has 24 bits, too few for thousands of listeners.
  */
 function createIceCredentials() {
   return { iceUfrag: randomBytes(8).toString('hex'), icePwd: randomBytes(16).toString('hex') };
 }
 
-/** The answering side of one WebRTC connection. All of a worker's connections share a UDP port. */
+/** The answering side of one WebRTC connection. It shares its UDP port with other connections. */
 export abstract class Connection<
   Events extends ConnectionEvents & Record<keyof Events, unknown[]>,
 > extends EventEmitter<Events> {
@@ -34,17 +34,18 @@ export abstract class Connection<
 
   constructor(protected readonly context: WorkerContext) {
     super();
-    const { bindAddress, port } = context.settings;
     this.#connection = new PeerConnection('relay', {
       iceServers: [],
-      bindAddress,
+      bindAddress: context.settings.bindAddress,
       enableIceUdpMux: true,
       disableAutoNegotiation: true,
-      ...(port && { portRangeBegin: port, portRangeEnd: port }),
+      ...context.getNextPortRange(),
     });
     this.#connection.onStateChange(
       catchErrors(context, state => {
-        if (['disconnected', 'failed', 'closed'].includes(state)) {
+        if (state === 'connected') {
+          this.#waitUntilTracksOpen();
+        } else if (['disconnected', 'failed', 'closed'].includes(state)) {
           this.#handleClosure();
         }
       }),
@@ -77,11 +78,7 @@ export abstract class Connection<
   protected addTrack(description: Audio | Video, onMessage?: (data: Buffer) => void): Track {
     const track = this.#connection.addTrack(description);
     this.#tracks.push(track);
-    track.onOpen(catchErrors(this.context, () => this.#handleTrackOpen()));
-    // Tracks close together, and every native callback adds to the cost of each incoming packet.
-    if (this.#tracks.length === 1) {
-      track.onClosed(catchErrors(this.context, () => this.#handleClosure()));
-    }
+    track.onClosed(catchErrors(this.context, () => this.#handleClosure()));
     if (onMessage) {
       track.onMessage(
         catchErrors(this.context, data => {
@@ -109,12 +106,19 @@ export abstract class Connection<
     return answer.sdp;
   }
 
-  #handleTrackOpen(): void {
-    if (this.state === 'connecting' && this.#tracks.every(track => track.isOpen())) {
-      this.state = 'connected';
-      clearTimeout(this.#connectTimer);
-      (this as EventEmitter).emit('connected');
+  /** Sets `onOpen` only where needed: libuv scans every native callback whenever one is called. */
+  #waitUntilTracksOpen(): void {
+    if (this.state !== 'connecting') {
+      return;
     }
+    const pendingTrack = this.#tracks.findLast(track => !track.isOpen());
+    if (pendingTrack) {
+      pendingTrack.onOpen(catchErrors(this.context, () => this.#waitUntilTracksOpen()));
+      return;
+    }
+    this.state = 'connected';
+    clearTimeout(this.#connectTimer);
+    (this as EventEmitter).emit('connected');
   }
 
   #handleClosure(): void {

@@ -1,5 +1,5 @@
 import type { RelayEvents } from '../MediaRelay.js';
-import type { WorkerSettings } from '../workerSettings.js';
+import type { PortRange, WorkerSettings } from '../workerSettings.js';
 
 export interface PacketCounters {
   sentPacketCount: number;
@@ -10,6 +10,8 @@ export interface PacketCounters {
 export interface WorkerContext {
   settings: WorkerSettings;
   counters: PacketCounters;
+  /** Cycles through `settings.portRanges`. */
+  getNextPortRange: () => PortRange | undefined;
   emit<Name extends keyof RelayEvents>(name: Name, payload: RelayEvents[Name][0]): void;
   logError: (error: unknown) => void;
 }

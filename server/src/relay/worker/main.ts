@@ -13,10 +13,14 @@ function logError(error: unknown): void {
   sendMessage({ type: 'error', error });
 }
 
+const settings = JSON.parse(process.argv[2] ?? '') as WorkerSettings;
+let connectionCount = 0;
+
 const roomQueue = new KeyedQueue();
 const commands = createCommands({
-  settings: JSON.parse(process.argv[2] ?? '') as WorkerSettings,
+  settings,
   counters: { sentPacketCount: 0, failedPacketCount: 0 },
+  getNextPortRange: () => settings.portRanges[connectionCount++ % settings.portRanges.length],
   emit: (name, payload) => sendMessage({ type: 'event', name, payload }),
   logError,
 });
