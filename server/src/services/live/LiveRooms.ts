@@ -1,6 +1,7 @@
 import type { CancelTimer } from '../../lib/clock.js';
 import { KeyedQueue } from '../../lib/KeyedQueue.js';
 import type { VideoKind } from '../../relay/MediaRelay.js';
+import type { ClientEventOf } from '../../schemas/events.js';
 import type { Role } from '../../schemas/members.js';
 import type { RoomMode } from '../../schemas/rooms.js';
 import type { Splash } from '../../schemas/stage.js';
@@ -56,6 +57,7 @@ export class LiveRooms {
   readonly rooms = new Map<string, LiveRoom>();
   /** A user is in the audio of at most one room. */
   readonly roomIdByUser = new Map<string, string>();
+  readonly pendingJoinsByRoom = new Map<string, Set<ClientEventOf<'media.join'>>>();
   /** Keyed by room id. A change of a `LiveRoom` that awaits runs in it, so that it is atomic. */
   readonly queue = new KeyedQueue();
 }
