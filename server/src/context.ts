@@ -14,6 +14,7 @@ import type { PushSender } from './integrations/pushSender.js';
 import type { Stores } from './integrations/stores/store.js';
 import type { Clock } from './lib/clock.js';
 import type { Coalescer } from './lib/Coalescer.js';
+import type { KeyedQueue } from './lib/KeyedQueue.js';
 import type { RateLimiter } from './lib/RateLimiter.js';
 import type { Metrics } from './metrics/createMetrics.js';
 import type { RealtimeHub } from './realtime/RealtimeHub.js';
@@ -50,6 +51,7 @@ export interface DomainEvents {
 export interface ServerContext extends Integrations {
   config: Config;
   db: Database;
+  roomTransactionQueue: KeyedQueue;
   storage: FileStorage;
   cluster: ClusterBus;
   roomRouter: RoomRouter;

@@ -12,6 +12,7 @@ import { createDatabase, createPool } from './db/client.js';
 import { FileStorage } from './integrations/FileStorage.js';
 import { startJobRunner } from './jobs/startJobRunner.js';
 import { Coalescer } from './lib/Coalescer.js';
+import { KeyedQueue } from './lib/KeyedQueue.js';
 import { RateLimiter } from './lib/RateLimiter.js';
 import { createMetrics } from './metrics/createMetrics.js';
 import { startMetricsServer } from './metrics/startMetricsServer.js';
@@ -65,6 +66,7 @@ export async function startServer(
     hub: new RealtimeHub(cluster, domainEvents),
     relay: createMediaRelay(config, { logger, execArgv: integrations.relayWorkerExecArgv }),
     liveRooms: new LiveRooms(),
+    roomTransactionQueue: new KeyedQueue(),
     domainEvents,
     coalescer: new Coalescer(error => logger.error({ err: error }, 'Coalesced task failed')),
     rateLimiter: new RateLimiter(pool),

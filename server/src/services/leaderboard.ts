@@ -8,10 +8,10 @@ import {
   markQuizzesUnscored,
   rebuildScores,
 } from '../repositories/quizScores.js';
-import { lockRoom } from '../repositories/rooms.js';
 import { roomParamsSchema } from '../schemas/common.js';
 import type { Leaderboard } from '../schemas/polls.js';
 import { requirePermission } from './permissions.js';
+import { runRoomTransaction } from './runRoomTransaction.js';
 
 const TOP_ENTRY_COUNT = 10;
 
@@ -27,14 +27,11 @@ export function enqueueLeaderboardRebuild(transaction: Database, roomId: string)
 }
 
 export async function rebuildLeaderboard(
-  { db, hub }: ServerContext,
+  context: ServerContext,
   { roomId }: { roomId: string },
 ): Promise<void> {
-  await db.transaction(async transaction => {
-    await lockRoom(transaction, roomId);
-    await rebuildScores(transaction, roomId);
-  });
-  hub.sendToRoom(roomId, { type: 'leaderboard.changed', roomId });
+  await runRoomTransaction(context, roomId, transaction => rebuildScores(transaction, roomId));
+  context.hub.sendToRoom(roomId, { type: 'leaderboard.changed', roomId });
 }
 
 export async function getLeaderboard(

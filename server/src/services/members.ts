@@ -4,7 +4,6 @@ import type { MembershipRow } from '../db/tables/rooms.js';
 import { ApiError } from '../errors.js';
 import { addInviteUses } from '../repositories/invites.js';
 import * as membershipRepository from '../repositories/memberships.js';
-import { lockRoom } from '../repositories/rooms.js';
 import {
   type Member,
   type MemberQuery,
@@ -13,6 +12,7 @@ import {
 } from '../schemas/members.js';
 import { buildPage, decodeCursor, type Page } from '../schemas/pagination.js';
 import { requirePermission, requireRoomAccess } from './permissions.js';
+import { runRoomTransaction } from './runRoomTransaction.js';
 
 const MEMBER_LIST_EVENT_INTERVAL_MS = 1000;
 
@@ -75,8 +75,7 @@ export async function leaveRoom(
   userId: string,
   roomId: string,
 ): Promise<void> {
-  const membership = await context.db.transaction(async transaction => {
-    await lockRoom(transaction, roomId);
+  const membership = await runRoomTransaction(context, roomId, async transaction => {
     const access = await requireRoomAccess(transaction, userId, roomId);
     if (access.room.ownerId === userId) {
       throw new ApiError('forbidden', 'The owner must transfer or delete the room instead');

@@ -7,7 +7,7 @@ import { ApiError } from '../errors.js';
 import * as inviteRepository from '../repositories/invites.js';
 import * as membershipRepository from '../repositories/memberships.js';
 import * as logRepository from '../repositories/moderationLog.js';
-import { lockRoom, type OwnedRoom } from '../repositories/rooms.js';
+import { type OwnedRoom } from '../repositories/rooms.js';
 import type { Membership, MembershipStatus } from '../schemas/members.js';
 import type {
   ModerationAction,
@@ -18,6 +18,7 @@ import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/p
 import { endMembership, publishMembershipChange, toMembership } from './members.js';
 import { getJoinRole, requireJoinCapacity, requireRoleCapacity } from './occupancy.js';
 import { requirePermission } from './permissions.js';
+import { runRoomTransaction } from './runRoomTransaction.js';
 
 const TARGET_STATUSES: Record<ModerationAction, MembershipStatus[]> = {
   mute: ['active'],
@@ -88,8 +89,7 @@ export async function moderateMember(
   request: ModerationRequest,
 ): Promise<Membership> {
   const { action, targetId } = request;
-  const membership = await context.db.transaction(async transaction => {
-    await lockRoom(transaction, roomId);
+  const membership = await runRoomTransaction(context, roomId, async transaction => {
     const access = await requirePermission(transaction, actorId, roomId, 'moderate');
     if (targetId === access.room.ownerId || targetId === actorId) {
       throw new ApiError('forbidden', 'targetId cannot be the owner or the caller');

@@ -12,6 +12,7 @@ import { requireRoleCapacity } from './occupancy.js';
 import { requirePermission } from './permissions.js';
 import { eraseRoom, publishRoomDeletion, type RoomDeletion } from './roomDeletion.js';
 import { getRoom, publishRoomChange } from './rooms.js';
+import { runRoomTransaction } from './runRoomTransaction.js';
 
 interface ReleasedRooms {
   /** The membership of each new owner. */
@@ -39,8 +40,7 @@ export async function transferOwnership(
   roomId: string,
   targetId: string,
 ): Promise<Room> {
-  const memberships = await context.db.transaction(async transaction => {
-    await roomRepository.lockRoom(transaction, roomId);
+  const memberships = await runRoomTransaction(context, roomId, async transaction => {
     const access = await requirePermission(transaction, ownerId, roomId, 'transferOwnership');
     const target = await membershipRepository.findMembership(transaction, roomId, targetId);
     if (target?.status !== 'active' || targetId === ownerId) {

@@ -8,6 +8,7 @@ import { roomParamsSchema } from '../schemas/common.js';
 import { deleteFiles } from './files.js';
 import { requirePermission } from './permissions.js';
 import { deleteRecordingFilesJob } from './recordings/recordingFiles.js';
+import { runRoomTransaction } from './runRoomTransaction.js';
 
 export const eraseRoomJob = { name: 'eraseRoom', payloadSchema: roomParamsSchema, maxAttempts: 25 };
 
@@ -42,8 +43,7 @@ export async function deleteRoom(
   userId: string,
   roomId: string,
 ): Promise<void> {
-  const waitingUserIds = await context.db.transaction(async transaction => {
-    await roomRepository.lockRoom(transaction, roomId);
+  const waitingUserIds = await runRoomTransaction(context, roomId, async transaction => {
     await requirePermission(transaction, userId, roomId, 'deleteRoom');
     await roomRepository.updateRoom(transaction, roomId, { deletedAt: context.clock.now() });
     await enqueueJob(transaction, eraseRoomJob, { roomId });

@@ -14,6 +14,7 @@ import { getAiRefusal } from './aiAccess.js';
 import { replaceSplashFiles } from './broadcast/splashFiles.js';
 import { publishMembershipChange, toMembership } from './members.js';
 import { listPermissions, requirePermission, requireRoomAccess } from './permissions.js';
+import { runRoomTransaction } from './runRoomTransaction.js';
 import { requireCapacity, requireModeInTier, TIER_LIMITS } from './tiers.js';
 
 const ROOM_CREATION_RATE_LIMIT = { name: 'new rooms', maxCount: 100, windowSec: 3600 };
@@ -138,8 +139,7 @@ export async function updateRoom(
   const listenerIds = settings.mode
     ? await context.roomRouter.runCommand('listListenerIds', roomId)
     : [];
-  const changedMemberships = await context.db.transaction(async transaction => {
-    await roomRepository.lockRoom(transaction, roomId);
+  const changedMemberships = await runRoomTransaction(context, roomId, async transaction => {
     const access = await requirePermission(transaction, userId, roomId, 'editRoom');
     const { room } = access;
     if (settings.replayEnabled && room.encrypted) {

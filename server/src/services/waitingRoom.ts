@@ -3,11 +3,12 @@ import { ApiError } from '../errors.js';
 import * as membershipRepository from '../repositories/memberships.js';
 import type { Occupancy } from '../repositories/memberships.js';
 import { insertLogEntries } from '../repositories/moderationLog.js';
-import { lockRoom, type OwnedRoom } from '../repositories/rooms.js';
+import { type OwnedRoom } from '../repositories/rooms.js';
 import type { AdmissionResult } from '../schemas/moderation.js';
 import { publishMembershipChange } from './members.js';
 import { addJoiners, getJoinRole } from './occupancy.js';
 import { requirePermission } from './permissions.js';
+import { runRoomTransaction } from './runRoomTransaction.js';
 import { requireCapacity } from './tiers.js';
 
 function hasCapacity(ownedRoom: OwnedRoom, occupancy: Occupancy): boolean {
@@ -28,32 +29,35 @@ export async function admitAll(
   actorId: string,
   roomId: string,
 ): Promise<AdmissionResult> {
-  const { admitted, waitingCount } = await context.db.transaction(async transaction => {
-    await lockRoom(transaction, roomId);
-    const access = await requirePermission(transaction, actorId, roomId, 'moderate');
-    const { mode } = access.room;
-    const occupancy = await membershipRepository.getOccupancy(transaction, roomId);
-    const waitingIds = await membershipRepository.listWaitingUserIds(transaction, roomId);
-    const admittedIds = waitingIds.filter((_userId, index) =>
-      hasCapacity(access, addJoiners(occupancy, mode, index + 1)),
-    );
-    if (admittedIds.length === 0) {
-      return { admitted: [], waitingCount: waitingIds.length };
-    }
-    const at = context.clock.now();
-    await insertLogEntries(
-      transaction,
-      admittedIds.map(targetId => ({ roomId, actorId, action: 'admit', targetId, at })),
-    );
-    return {
-      admitted: await membershipRepository.updateMemberships(transaction, roomId, admittedIds, {
-        status: 'active',
-        role: getJoinRole(mode),
-        joinedAt: at,
-      }),
-      waitingCount: waitingIds.length - admittedIds.length,
-    };
-  });
+  const { admitted, waitingCount } = await runRoomTransaction(
+    context,
+    roomId,
+    async transaction => {
+      const access = await requirePermission(transaction, actorId, roomId, 'moderate');
+      const { mode } = access.room;
+      const occupancy = await membershipRepository.getOccupancy(transaction, roomId);
+      const waitingIds = await membershipRepository.listWaitingUserIds(transaction, roomId);
+      const admittedIds = waitingIds.filter((_userId, index) =>
+        hasCapacity(access, addJoiners(occupancy, mode, index + 1)),
+      );
+      if (admittedIds.length === 0) {
+        return { admitted: [], waitingCount: waitingIds.length };
+      }
+      const at = context.clock.now();
+      await insertLogEntries(
+        transaction,
+        admittedIds.map(targetId => ({ roomId, actorId, action: 'admit', targetId, at })),
+      );
+      return {
+        admitted: await membershipRepository.updateMemberships(transaction, roomId, admittedIds, {
+          status: 'active',
+          role: getJoinRole(mode),
+          joinedAt: at,
+        }),
+        waitingCount: waitingIds.length - admittedIds.length,
+      };
+    },
+  );
   admitted.forEach(membership => publishMembershipChange(context, membership));
   return { admittedCount: admitted.length, waitingCount };
 }

@@ -4,12 +4,13 @@ import { ApiError } from '../../errors.js';
 import { updateMembership } from '../../repositories/memberships.js';
 import { enqueueNotification } from '../../repositories/notifications.js';
 import { countHands } from '../../repositories/raisedHands.js';
-import { lockRoom, updateRoom } from '../../repositories/rooms.js';
+import { updateRoom } from '../../repositories/rooms.js';
 import { refreshSendPermissions } from '../call/sendPermissions.js';
 import { openLiveRoom } from '../live/roomLifecycle.js';
 import { publishMembershipChange } from '../members.js';
 import { hasPermission, requirePermission } from '../permissions.js';
 import { finishRecording } from '../recordings/capture.js';
+import { runRoomTransaction } from '../runRoomTransaction.js';
 import { requireModeInTier } from '../tiers.js';
 import { publishHandQueue, removeHands } from './hands.js';
 import { getSplash, startSplash } from './splashes.js';
@@ -18,13 +19,13 @@ type BroadcastState = 'live' | 'ended';
 
 /** Returns `undefined` if there is nothing to start or end. */
 function storeBroadcastState(
-  { clock, db }: ServerContext,
+  context: ServerContext,
   userId: string,
   roomId: string,
   state: BroadcastState,
 ): Promise<RoomRow | undefined> {
-  return db.transaction(async transaction => {
-    await lockRoom(transaction, roomId);
+  const { clock } = context;
+  return runRoomTransaction(context, roomId, async transaction => {
     const { room, ownerTier } = await requirePermission(
       transaction,
       userId,
@@ -103,8 +104,7 @@ export async function leaveStage(
   userId: string,
   roomId: string,
 ): Promise<void> {
-  const listener = await context.db.transaction(async transaction => {
-    await lockRoom(transaction, roomId);
+  const listener = await runRoomTransaction(context, roomId, async transaction => {
     const { membership } = await requirePermission(transaction, userId, roomId, 'present');
     if (membership.role !== 'presenter') {
       throw new ApiError('forbidden', `Role "${membership.role}" cannot leave the stage`);

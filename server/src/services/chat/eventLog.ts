@@ -4,8 +4,8 @@ import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import * as eventRepository from '../../repositories/chatEvents.js';
 import { deleteTombstones } from '../../repositories/messages.js';
-import { lockRoom } from '../../repositories/rooms.js';
 import type { ServerEventOf } from '../../schemas/events.js';
+import { runRoomTransaction } from '../runRoomTransaction.js';
 import { loadMessages } from './messageViews.js';
 
 const RETENTION_DAYS = 30;
@@ -19,16 +19,15 @@ export type ChatLogEvent = ServerEventOf<
  * event to the room after the commit.
  */
 export async function commitChatChange<Event extends ChatLogEvent | undefined>(
-  { db, hub, clock }: ServerContext,
+  context: ServerContext,
   roomId: string,
   applyChange: (transaction: Database, now: Date) => Promise<Event>,
 ): Promise<Event> {
-  const event = await db.transaction(async transaction => {
-    await lockRoom(transaction, roomId);
-    return applyChange(transaction, clock.now());
-  });
+  const event = await runRoomTransaction(context, roomId, transaction =>
+    applyChange(transaction, context.clock.now()),
+  );
   if (event) {
-    hub.sendToRoom(roomId, event);
+    context.hub.sendToRoom(roomId, event);
   }
   return event;
 }

@@ -3,9 +3,10 @@ import type { Database } from '../../db/client.js';
 import { ApiError } from '../../errors.js';
 import { listMemberKeys } from '../../repositories/identityKeys.js';
 import * as keyRepository from '../../repositories/roomKeys.js';
-import { lockRoom, type RoomAccess } from '../../repositories/rooms.js';
+import type { RoomAccess } from '../../repositories/rooms.js';
 import type { KeyDistribution, RoomKeys } from '../../schemas/encryption.js';
 import { requirePermission } from '../permissions.js';
+import { runRoomTransaction } from '../runRoomTransaction.js';
 import { getKeyState, matchesMembers } from './currentKey.js';
 import { listGrantableItems } from './keyGrants.js';
 
@@ -51,15 +52,15 @@ export function getRoomKeys(
 
 /** Of two members who distribute the same epoch, the second gets `stale_room_key`. */
 export async function distributeRoomKey(
-  { db, hub, rateLimiter }: ServerContext,
+  context: ServerContext,
   userId: string,
   roomId: string,
   distribution: KeyDistribution,
 ): Promise<void> {
+  const { hub, rateLimiter } = context;
   const { epoch, distributorKey, recipients } = distribution;
   await rateLimiter.consume(DISTRIBUTION_RATE_LIMIT, userId);
-  await db.transaction(async transaction => {
-    await lockRoom(transaction, roomId);
+  await runRoomTransaction(context, roomId, async transaction => {
     await requireEncryptedRoom(transaction, userId, roomId);
     const expectedEpoch = (await keyRepository.getLatestEpoch(transaction, roomId)).epoch + 1;
     if (epoch !== expectedEpoch) {

@@ -7,10 +7,11 @@ import type { RecordingRow } from '../../db/tables/recordings.js';
 import { ApiError } from '../../errors.js';
 import { enqueueJob } from '../../repositories/jobQueue.js';
 import * as recordingRepository from '../../repositories/recordings.js';
-import { lockRoom, updateRoom } from '../../repositories/rooms.js';
+import { updateRoom } from '../../repositories/rooms.js';
 import type { RecordingListItem } from '../../schemas/recordings.js';
 import { requirePermission } from '../permissions.js';
 import { publishRoomChange } from '../rooms.js';
+import { runRoomTransaction } from '../runRoomTransaction.js';
 import { TIER_LIMITS } from '../tiers.js';
 import { processRecordingJob } from './processing.js';
 import { getPacketDirectory } from './recordingFiles.js';
@@ -39,8 +40,7 @@ export async function startRecording(
   roomId: string,
 ): Promise<RecordingListItem> {
   await context.rateLimiter.consume(START_RATE_LIMIT, userId);
-  const recording = await context.db.transaction(async transaction => {
-    await lockRoom(transaction, roomId);
+  const recording = await runRoomTransaction(context, roomId, async transaction => {
     const { ownerTier } = await requirePermission(transaction, userId, roomId, 'record');
     const activeRecording = await recordingRepository.findActiveRecording(transaction, roomId);
     if (activeRecording) {
@@ -61,8 +61,7 @@ export async function startRecording(
 
 /** Ends the room's active recording, if it has one, and queues its processing. */
 export async function finishRecording(context: ServerContext, roomId: string): Promise<void> {
-  const recording = await context.db.transaction(async transaction => {
-    await lockRoom(transaction, roomId);
+  const recording = await runRoomTransaction(context, roomId, async transaction => {
     const row = await recordingRepository.findActiveRecording(transaction, roomId);
     if (row) {
       const elapsedSec = (context.clock.now().getTime() - row.createdAt.getTime()) / 1000;

@@ -5,10 +5,10 @@ import type { ServerContext } from '../../context.js';
 import type { RecordingRow } from '../../db/tables/recordings.js';
 import { enqueueJob } from '../../repositories/jobQueue.js';
 import { findRecording, updateRecording } from '../../repositories/recordings.js';
-import { lockRoom } from '../../repositories/rooms.js';
 import { listTranscript } from '../../repositories/transcripts.js';
 import { type RecordingKey, recordingKeySchema } from '../../schemas/recordings.js';
 import { addAccessCheck, findAiRefusal } from '../aiAccess.js';
+import { runRoomTransaction } from '../runRoomTransaction.js';
 import { getAudioPath, getPacketDirectory } from './recordingFiles.js';
 import { getRecordingKey, publishRecordingChange, requireRecording } from './recordingViews.js';
 import { summarizeTranscript } from './summarization.js';
@@ -100,8 +100,7 @@ export async function retryRecording(
   key: RecordingKey,
 ): Promise<void> {
   await context.rateLimiter.consume(RETRY_RATE_LIMIT, userId);
-  await context.db.transaction(async transaction => {
-    await lockRoom(transaction, key.roomId);
+  await runRoomTransaction(context, key.roomId, async transaction => {
     const { recording } = await requireRecording(transaction, userId, key, 'record');
     if (recording.aiState !== 'pending' && recording.aiState !== 'ready') {
       await updateRecording(transaction, recording.id, { state: 'processing', aiState: 'pending' });

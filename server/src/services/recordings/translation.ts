@@ -6,7 +6,6 @@ import { ApiError } from '../../errors.js';
 import type { LanguageModel } from '../../integrations/ai/ai.js';
 import { enqueueJob } from '../../repositories/jobQueue.js';
 import { findRecording } from '../../repositories/recordings.js';
-import { lockRoom } from '../../repositories/rooms.js';
 import {
   listTranscript,
   listTranslations,
@@ -20,6 +19,7 @@ import {
 import { createTextSchema } from '../../schemas/text.js';
 import { addAccessCheck, findAiRefusal } from '../aiAccess.js';
 import { completeJson, splitIntoChunks } from '../modelRequests.js';
+import { runRoomTransaction } from '../runRoomTransaction.js';
 import { publishRecordingChange, requireRecording } from './recordingViews.js';
 import { LABEL_INSTRUCTIONS } from './speakerLabels.js';
 
@@ -112,8 +112,7 @@ export async function requestTranslation(
   key: TranslationKey,
 ): Promise<void> {
   const { roomId, recordingId, language } = key;
-  await context.db.transaction(async transaction => {
-    await lockRoom(transaction, roomId);
+  await runRoomTransaction(context, roomId, async transaction => {
     const { recording } = await requireRecording(transaction, userId, key, 'view');
     if (recording.aiState !== 'ready') {
       throw new ApiError('recording_not_ready', `Recording ${recordingId} has no complete text`);
