@@ -1,5 +1,6 @@
 import { appStarted, matchChange, type RootState, type StartListening } from '../../app/redux';
 import { foregroundChanged } from '../connection/connectionSlice';
+import { selectLargeAudienceSize } from '../rooms/audiencePacing';
 import { selectAudibleRoom } from './liveSelectors';
 import {
   audioSessionChanged,
@@ -13,6 +14,12 @@ function selectAudibleMode(state: RootState) {
   return selectAudibleRoom(state)?.mode;
 }
 
+/** The frequent pings and retries of `live` would overload the server from a large audience. */
+function selectRealtimePriority(state: RootState) {
+  const roomId = selectAudibleRoomId(state);
+  return roomId && selectLargeAudienceSize(state, roomId) === 0 ? 'live' : 'idle';
+}
+
 export function addLiveListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appStarted,
@@ -22,13 +29,18 @@ export function addLiveListeners(startListening: StartListening): void {
 
   startListening({
     predicate: matchChange(selectAudibleRoomId),
-    effect(_action, { extra: { realtime }, getOriginalState, getState }) {
+    effect(_action, { extra: { realtime }, getOriginalState }) {
       const previousRoomId = selectAudibleRoomId(getOriginalState());
       if (previousRoomId) {
         realtime.send({ type: 'media.leave', roomId: previousRoomId });
       }
-      realtime.setPriority(selectAudibleRoomId(getState()) ? 'live' : 'idle');
     },
+  });
+
+  startListening({
+    predicate: matchChange(selectRealtimePriority),
+    effect: (_action, { extra, getState }) =>
+      extra.realtime.setPriority(selectRealtimePriority(getState())),
   });
 
   startListening({

@@ -192,6 +192,19 @@ describe('a listener', () => {
     },
   );
 
+  it.each([
+    ['in a small audience checks a quiet connection within 3 s', 100, true],
+    ['in a large audience leaves a quiet connection for longer', 5000, false],
+  ])('%s', async (_title, memberCount, isPingExpected) => {
+    const { receiveEvent } = await enterBroadcast({ memberCount });
+    await receiveEvent({ type: 'connection.ready', serverTime: new Date(), iceServers: [] });
+
+    await jest.advanceTimersByTimeAsync(3000);
+
+    const sentTypes = FakeWebSocket.getLatest().sentEvents.map(event => event.type);
+    expect(sentTypes.includes('connection.ping')).toBe(isPingExpected);
+  });
+
   it('in a large audience fetches a changed room once, after a delay', async () => {
     const { countRequests, receiveEvent } = await enterBroadcast({ memberCount: 5000 });
     jest.spyOn(Math, 'random').mockReturnValue(0.5);
