@@ -3,7 +3,7 @@ import type { ClientEvent } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import type { ListenerApi } from '../../app/listenToEvent';
 import type { RelayConnection } from '../../media/RelayConnection';
-import { getBackoffDelayMs } from '../../utils/backoff';
+import { getBackoffDelayMs, getOverloadDelayMs } from '../../utils/backoff';
 
 const MAX_RETRY_DELAY_MS = 5000;
 const TRANSIENT_ERROR_CODES: RequestErrorCode[] = [
@@ -55,6 +55,12 @@ export async function runConnection(
   }
 }
 
+function getRetryDelayMs(error: unknown, failureCount: number): number {
+  return error instanceof RequestError && error.code === 'rate_limited'
+    ? getOverloadDelayMs(failureCount)
+    : getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS);
+}
+
 /** Repeats `connect` until the listener is cancelled. Resolves only with the server's refusal. */
 export async function keepConnected(
   listenerApi: ListenerApi,
@@ -70,7 +76,7 @@ export async function keepConnected(
         return error;
       }
       // `delay` throws once the listener has been cancelled, which ends the loop.
-      await listenerApi.delay(getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS));
+      await listenerApi.delay(getRetryDelayMs(error, failureCount));
       failureCount += 1;
     }
   }

@@ -24,6 +24,14 @@ const documentEvent = {
   },
 };
 const splashEvent = { type: 'stage.splash', splash: { kind: 'opening', remainingMs: 4000 } };
+const readyEvent = {
+  type: 'connection.ready',
+  serverTime: new Date().toISOString(),
+  iceServers: [],
+};
+
+const listSentEvents = type =>
+  FakeWebSocket.getLatest().sentEvents.filter(event => event.type === type);
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => {
@@ -193,16 +201,30 @@ describe('a listener', () => {
   );
 
   it.each([
-    ['in a small audience checks a quiet connection within 3 s', 100, true],
-    ['in a large audience leaves a quiet connection for longer', 5000, false],
-  ])('%s', async (_title, memberCount, isPingExpected) => {
+    ['in a small audience checks a quiet connection within 3 s', 100, 1],
+    ['in a large audience leaves a quiet connection for longer', 5000, 0],
+  ])('%s', async (_title, memberCount, expectedCount) => {
     const { receiveEvent } = await enterBroadcast({ memberCount });
-    await receiveEvent({ type: 'connection.ready', serverTime: new Date(), iceServers: [] });
+    await receiveEvent(readyEvent);
+    FakeWebSocket.getLatest().sentEvents.length = 0;
 
     await jest.advanceTimersByTimeAsync(3000);
 
-    const sentTypes = FakeWebSocket.getLatest().sentEvents.map(event => event.type);
-    expect(sentTypes.includes('connection.ping')).toBe(isPingExpected);
+    expect(listSentEvents('connection.ping')).toHaveLength(expectedCount);
+  });
+
+  it('offers again after a random pause when the server is busy', async () => {
+    const { receiveEvent } = await enterBroadcast();
+    await receiveEvent(readyEvent);
+    jest.spyOn(Math, 'random').mockReturnValue(0.5);
+    const [{ requestId }] = listSentEvents('media.join');
+
+    await receiveEvent({ type: 'error', requestId, error: { code: 'rate_limited' } });
+
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(listSentEvents('media.join')).toHaveLength(1);
+    await jest.advanceTimersByTimeAsync(1100);
+    expect(listSentEvents('media.join')).toHaveLength(2);
   });
 
   it('in a large audience fetches a changed room once, after a delay', async () => {
