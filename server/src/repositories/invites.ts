@@ -2,6 +2,7 @@ import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
 import { type InviteRow, invites } from '../db/tables/invites.js';
 import { users } from '../db/tables/users.js';
 import type { CreationKey } from '../schemas/creationKey.js';
@@ -14,8 +15,15 @@ export function insertInvite(
   return db.insert(invites).values(invite).returning().then(getOnlyRow);
 }
 
+const queryInvite = definePreparedQuery('find_invite', db =>
+  db
+    .select()
+    .from(invites)
+    .where(eq(invites.code, sql.placeholder('code'))),
+);
+
 export async function findInvite(db: Database, code: string): Promise<InviteRow | undefined> {
-  const [invite] = await db.select().from(invites).where(eq(invites.code, code));
+  const [invite] = await queryInvite(db, { code });
   return invite;
 }
 

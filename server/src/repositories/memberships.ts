@@ -1,7 +1,19 @@
-import { and, type Column, count, eq, inArray, ne, notInArray, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  type Column,
+  count,
+  eq,
+  inArray,
+  ne,
+  notInArray,
+  type Placeholder,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { matchName } from '../db/nameSearch.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
 import { type MembershipRow, memberships, membershipStatus, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import type { MembershipStatus, MemberSortKey, Role } from '../schemas/members.js';
@@ -10,7 +22,7 @@ import { profileColumns } from './users.js';
 
 const isActive = eq(memberships.status, 'active');
 
-function isMembershipOf(roomId: string, userId: string) {
+function isMembershipOf(roomId: string | Placeholder, userId: string | Placeholder) {
   return and(eq(memberships.roomId, roomId), eq(memberships.userId, userId));
 }
 
@@ -24,12 +36,19 @@ export function excludeInactiveMembers(db: Database, roomId: string, userId: Col
   return notInArray(userId, inactiveUserIds);
 }
 
+const queryMembership = definePreparedQuery('find_membership', db =>
+  db
+    .select()
+    .from(memberships)
+    .where(isMembershipOf(sql.placeholder('roomId'), sql.placeholder('userId'))),
+);
+
 export async function findMembership(
   db: Database,
   roomId: string,
   userId: string,
 ): Promise<MembershipRow | undefined> {
-  const [membership] = await db.select().from(memberships).where(isMembershipOf(roomId, userId));
+  const [membership] = await queryMembership(db, { roomId, userId });
   return membership;
 }
 

@@ -92,12 +92,16 @@ export async function lockRoomsOfUser(db: Database, userId: string): Promise<voi
     .for('no key update');
 }
 
-export async function findOwnedRoom(db: Database, roomId: string): Promise<OwnedRoom | undefined> {
-  const [ownedRoom] = await db
+const queryOwnedRoom = definePreparedQuery('find_owned_room', db =>
+  db
     .select({ room: rooms, ownerTier: users.tier })
     .from(rooms)
     .innerJoin(users, eq(users.id, rooms.ownerId))
-    .where(and(eq(rooms.id, roomId), isRoomNotDeleted));
+    .where(and(eq(rooms.id, sql.placeholder('roomId')), isRoomNotDeleted)),
+);
+
+export async function findOwnedRoom(db: Database, roomId: string): Promise<OwnedRoom | undefined> {
+  const [ownedRoom] = await queryOwnedRoom(db, { roomId });
   return ownedRoom;
 }
 
