@@ -101,6 +101,7 @@ export async function startServer(
       ]);
       stopBroadcasts();
       await roomRouter.drain();
+      await context.roomTransactionQueue.waitUntilIdle();
       await stopLiveRooms();
       await context.coalescer.stop();
       await cluster.stop();

@@ -17,7 +17,7 @@ import { isInviteUsable } from './invites.js';
 import { publishMembershipChange, toMembership } from './members.js';
 import { getJoinRole, requireJoinCapacity } from './occupancy.js';
 import { toRoomPreview } from './roomSearch.js';
-import { runRoomTransaction } from './runRoomTransaction.js';
+import { queueRoomTransaction } from './roomTransactions.js';
 
 /** An invite's code, or the id of a room that is not hidden. */
 type JoinTarget = { code: string } | { roomId: string };
@@ -108,7 +108,7 @@ export async function joinRoom(
   await requirePassword(context, userId, precheck.room, password);
 
   const roomId = precheck.room.id;
-  const joined = await runRoomTransaction(context, roomId, async transaction => {
+  const joined = await queueRoomTransaction(context, roomId, async transaction => {
     const now = clock.now();
     const { room, invite, membership } = await checkJoin(transaction, userId, target, now);
     if (membership) {

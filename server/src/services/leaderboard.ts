@@ -11,7 +11,7 @@ import {
 import { roomParamsSchema } from '../schemas/common.js';
 import type { Leaderboard } from '../schemas/polls.js';
 import { requirePermission } from './permissions.js';
-import { runRoomTransaction } from './runRoomTransaction.js';
+import { runRoomTransaction } from './roomTransactions.js';
 
 const TOP_ENTRY_COUNT = 10;
 

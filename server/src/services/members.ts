@@ -12,7 +12,7 @@ import {
 } from '../schemas/members.js';
 import { buildPage, decodeCursor, type Page } from '../schemas/pagination.js';
 import { requirePermission, requireRoomAccess } from './permissions.js';
-import { runRoomTransaction } from './runRoomTransaction.js';
+import { queueRoomTransaction } from './roomTransactions.js';
 
 const MEMBER_LIST_EVENT_INTERVAL_MS = 1000;
 
@@ -75,7 +75,7 @@ export async function leaveRoom(
   userId: string,
   roomId: string,
 ): Promise<void> {
-  const membership = await runRoomTransaction(context, roomId, async transaction => {
+  const membership = await queueRoomTransaction(context, roomId, async transaction => {
     const access = await requireRoomAccess(transaction, userId, roomId);
     if (access.room.ownerId === userId) {
       throw new ApiError('forbidden', 'The owner must transfer or delete the room instead');

@@ -18,7 +18,7 @@ import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/p
 import { endMembership, publishMembershipChange, toMembership } from './members.js';
 import { getJoinRole, requireJoinCapacity, requireRoleCapacity } from './occupancy.js';
 import { requirePermission } from './permissions.js';
-import { runRoomTransaction } from './runRoomTransaction.js';
+import { runRoomTransaction } from './roomTransactions.js';
 
 const TARGET_STATUSES: Record<ModerationAction, MembershipStatus[]> = {
   mute: ['active'],

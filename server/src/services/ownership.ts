@@ -12,7 +12,7 @@ import { requireRoleCapacity } from './occupancy.js';
 import { requirePermission } from './permissions.js';
 import { eraseRoom, publishRoomDeletion, type RoomDeletion } from './roomDeletion.js';
 import { getRoom, publishRoomChange } from './rooms.js';
-import { runRoomTransaction } from './runRoomTransaction.js';
+import { runRoomTransaction } from './roomTransactions.js';
 
 interface ReleasedRooms {
   /** The membership of each new owner. */

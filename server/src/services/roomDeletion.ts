@@ -8,7 +8,7 @@ import { roomParamsSchema } from '../schemas/common.js';
 import { deleteFiles } from './files.js';
 import { requirePermission } from './permissions.js';
 import { deleteRecordingFilesJob } from './recordings/recordingFiles.js';
-import { runRoomTransaction } from './runRoomTransaction.js';
+import { runRoomTransaction } from './roomTransactions.js';
 
 export const eraseRoomJob = { name: 'eraseRoom', payloadSchema: roomParamsSchema, maxAttempts: 25 };
 

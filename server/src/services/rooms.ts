@@ -14,7 +14,7 @@ import { getAiRefusal } from './aiAccess.js';
 import { replaceSplashFiles } from './broadcast/splashFiles.js';
 import { publishMembershipChange, toMembership } from './members.js';
 import { listPermissions, requirePermission, requireRoomAccess } from './permissions.js';
-import { runRoomTransaction } from './runRoomTransaction.js';
+import { runRoomTransaction } from './roomTransactions.js';
 import { requireCapacity, requireModeInTier, TIER_LIMITS } from './tiers.js';
 
 const ROOM_CREATION_RATE_LIMIT = { name: 'new rooms', maxCount: 100, windowSec: 3600 };

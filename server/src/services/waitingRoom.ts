@@ -8,7 +8,7 @@ import type { AdmissionResult } from '../schemas/moderation.js';
 import { publishMembershipChange } from './members.js';
 import { addJoiners, getJoinRole } from './occupancy.js';
 import { requirePermission } from './permissions.js';
-import { runRoomTransaction } from './runRoomTransaction.js';
+import { runRoomTransaction } from './roomTransactions.js';
 import { requireCapacity } from './tiers.js';
 
 function hasCapacity(ownedRoom: OwnedRoom, occupancy: Occupancy): boolean {

@@ -10,7 +10,7 @@ import { openLiveRoom } from '../live/roomLifecycle.js';
 import { publishMembershipChange } from '../members.js';
 import { hasPermission, requirePermission } from '../permissions.js';
 import { finishRecording } from '../recordings/capture.js';
-import { runRoomTransaction } from '../runRoomTransaction.js';
+import { runRoomTransaction } from '../roomTransactions.js';
 import { requireModeInTier } from '../tiers.js';
 import { publishHandQueue, removeHands } from './hands.js';
 import { getSplash, startSplash } from './splashes.js';

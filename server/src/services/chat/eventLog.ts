@@ -5,7 +5,7 @@ import type { Database } from '../../db/client.js';
 import * as eventRepository from '../../repositories/chatEvents.js';
 import { deleteTombstones } from '../../repositories/messages.js';
 import type { ServerEventOf } from '../../schemas/events.js';
-import { runRoomTransaction } from '../runRoomTransaction.js';
+import { queueRoomTransaction } from '../roomTransactions.js';
 import { loadMessages } from './messageViews.js';
 
 const RETENTION_DAYS = 30;
@@ -23,7 +23,7 @@ export async function commitChatChange<Event extends ChatLogEvent | undefined>(
   roomId: string,
   applyChange: (transaction: Database, now: Date) => Promise<Event>,
 ): Promise<Event> {
-  const event = await runRoomTransaction(context, roomId, transaction =>
+  const event = await queueRoomTransaction(context, roomId, transaction =>
     applyChange(transaction, context.clock.now()),
   );
   if (event) {

@@ -6,7 +6,7 @@ import * as keyRepository from '../../repositories/roomKeys.js';
 import type { RoomAccess } from '../../repositories/rooms.js';
 import type { KeyDistribution, RoomKeys } from '../../schemas/encryption.js';
 import { requirePermission } from '../permissions.js';
-import { runRoomTransaction } from '../runRoomTransaction.js';
+import { runRoomTransaction } from '../roomTransactions.js';
 import { getKeyState, matchesMembers } from './currentKey.js';
 import { listGrantableItems } from './keyGrants.js';
 

@@ -11,7 +11,7 @@ import { updateRoom } from '../../repositories/rooms.js';
 import type { RecordingListItem } from '../../schemas/recordings.js';
 import { requirePermission } from '../permissions.js';
 import { publishRoomChange } from '../rooms.js';
-import { runRoomTransaction } from '../runRoomTransaction.js';
+import { runRoomTransaction } from '../roomTransactions.js';
 import { TIER_LIMITS } from '../tiers.js';
 import { processRecordingJob } from './processing.js';
 import { getPacketDirectory } from './recordingFiles.js';

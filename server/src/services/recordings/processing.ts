@@ -8,7 +8,7 @@ import { findRecording, updateRecording } from '../../repositories/recordings.js
 import { listTranscript } from '../../repositories/transcripts.js';
 import { type RecordingKey, recordingKeySchema } from '../../schemas/recordings.js';
 import { addAccessCheck, findAiRefusal } from '../aiAccess.js';
-import { runRoomTransaction } from '../runRoomTransaction.js';
+import { runRoomTransaction } from '../roomTransactions.js';
 import { getAudioPath, getPacketDirectory } from './recordingFiles.js';
 import { getRecordingKey, publishRecordingChange, requireRecording } from './recordingViews.js';
 import { summarizeTranscript } from './summarization.js';

@@ -19,7 +19,7 @@ import {
 import { createTextSchema } from '../../schemas/text.js';
 import { addAccessCheck, findAiRefusal } from '../aiAccess.js';
 import { completeJson, splitIntoChunks } from '../modelRequests.js';
-import { runRoomTransaction } from '../runRoomTransaction.js';
+import { runRoomTransaction } from '../roomTransactions.js';
 import { publishRecordingChange, requireRecording } from './recordingViews.js';
 import { LABEL_INSTRUCTIONS } from './speakerLabels.js';
 
