@@ -8,6 +8,7 @@ import type { WorkerProcess } from './WorkerProcess.js';
  */
 export class RoomPlacement {
   readonly #userIdsByWorker = new Map<WorkerProcess, Set<string>>();
+  readonly #linksByEdge = new Map<WorkerProcess, Promise<void>>();
   readonly #pendingChanges = new Map<string, Promise<unknown>>();
 
   constructor(
@@ -44,7 +45,11 @@ export class RoomPlacement {
     const answer = worker.request('connectPeer', { roomId, userId, offerSdp });
     this.#pendingChanges.set(userId, answer);
     try {
-      return await answer;
+      const [answerSdp] = await Promise.all([
+        answer,
+        worker === this.origin || this.#ensureLink(worker),
+      ]);
+      return answerSdp;
     } finally {
       if (this.#pendingChanges.get(userId) === answer) {
         this.#pendingChanges.delete(userId);
@@ -65,6 +70,7 @@ export class RoomPlacement {
   removeEdge(worker: WorkerProcess): string[] {
     const userIds = [...(this.#userIdsByWorker.get(worker) ?? [])];
     this.#userIdsByWorker.delete(worker);
+    this.#linksByEdge.delete(worker);
     return userIds;
   }
 
@@ -87,18 +93,31 @@ export class RoomPlacement {
   }
 
   #openEdge(edge: WorkerProcess): Set<string> {
-    const { roomId } = this.settings;
     const userIds = new Set<string>();
     this.#userIdsByWorker.set(edge, userIds);
     edge.send('configureRoom', this.settings);
-    this.origin.request('listenForEdges', { roomId }).then(
-      socketPath => {
-        if (this.#userIdsByWorker.get(edge) === userIds) {
-          edge.send('connectToOrigin', { roomId, socketPath });
-        }
-      },
-      (error: unknown) => this.origin.logFailure('listenForEdges', error),
-    );
     return userIds;
+  }
+
+  /** Resolves when `edge` receives the origin's media. After a failure, the next call tries again. */
+  #ensureLink(edge: WorkerProcess): Promise<void> {
+    const link =
+      this.#linksByEdge.get(edge) ??
+      this.#createLink(edge).catch((error: unknown) => {
+        this.#linksByEdge.delete(edge);
+        throw error;
+      });
+    this.#linksByEdge.set(edge, link);
+    return link;
+  }
+
+  async #createLink(edge: WorkerProcess): Promise<void> {
+    const { roomId } = this.settings;
+    const userIds = this.#userIdsByWorker.get(edge);
+    const socketPath = await this.origin.request('listenForEdges', { roomId });
+    // The room can have closed meanwhile, or the edge crashed.
+    if (this.#userIdsByWorker.get(edge) === userIds) {
+      await edge.request('connectToOrigin', { roomId, socketPath });
+    }
   }
 }

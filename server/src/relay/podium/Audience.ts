@@ -5,8 +5,8 @@ import {
 } from '../conference/SpeakerTracks.js';
 import type { Peer } from '../transport/Peer.js';
 
-/** About 2 ms of work. Between batches the worker serves its other rooms. */
-const BATCH_SIZE = 100;
+/** About 8 ms of work. Between batches the worker serves joins, video and its other rooms. */
+const BATCH_SIZE = 500;
 /** An overloaded worker drops packets, so that delay and memory stay bounded. */
 const MAX_QUEUE_LENGTH = 50;
 

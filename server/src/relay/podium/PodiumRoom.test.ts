@@ -1,4 +1,9 @@
-import { afterAll, expect, it } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { mkdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createNumberedFrames } from '../../../dev/opusFrames.js';
 import { RelayClient } from '../../../dev/RelayClient.js';
@@ -77,6 +82,23 @@ it('forwards a screen to a listener', async () => {
   await expect
     .poll(() => readSyntheticFrames(firstListener.videoPackets)[0])
     .toMatchObject({ label: 'slides', isKeyFrame: true });
+});
+
+it('refuses listeners for as long as the edge cannot reach the origin', async () => {
+  const socketDirectory = path.join(tmpdir(), randomUUID().slice(0, 8));
+  const ownRelay = createTestRelay();
+  vi.stubEnv('TMPDIR', socketDirectory);
+  ownRelay.startWorkers();
+  vi.unstubAllEnvs();
+  onTestFinished(async () => {
+    await ownRelay.stop();
+    await rm(socketDirectory, { recursive: true });
+  });
+  const room = new TestRelayRoom(ownRelay, 'podium');
+
+  await expect(room.connect('first', LISTENER)).rejects.toThrow('ENOENT');
+  await mkdir(socketDirectory);
+  expect((await room.connect('first', LISTENER)).isConnected).toBe(true);
 });
 
 it('loses only the listeners of a killed edge worker, who can then reconnect', async () => {

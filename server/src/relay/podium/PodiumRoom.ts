@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { connect } from 'node:net';
 
 import { ConferenceRoom } from '../conference/ConferenceRoom.js';
@@ -27,9 +28,11 @@ export class PodiumRoom extends ConferenceRoom {
     return this.#originServer.socketPath;
   }
 
-  connectToOrigin(socketPath: string): void {
+  async connectToOrigin(socketPath: string): Promise<void> {
+    const socket = connect(socketPath);
+    await once(socket, 'connect');
     this.#originLink = new WorkerLink(
-      connect(socketPath),
+      socket,
       message => this.#handleOriginMessage(message),
       this.context.logError,
     );
