@@ -4,9 +4,9 @@ import { once } from 'node:events';
 
 import { encodeTone } from '../../server/dev/opusFrames.js';
 import {
-  FEEDBACK_INTERVAL_MS,
-  TransportFeedback,
-} from '../../server/src/relay/video/TransportFeedback.js';
+  acknowledgeVideo,
+  TRANSPORT_SEQUENCE_EXTENSION_ID,
+} from '../../server/test/acknowledgeVideo.js';
 import { joinCall, publishVideo, watchCameras } from '../../server/test/callActions.js';
 import { TestUser } from '../../server/test/TestUser.js';
 import { ReplayCamera } from './ReplayCamera.js';
@@ -16,19 +16,6 @@ const GRID_LAYER = 1;
 const SPEECH_DBOV = -20;
 const ROOM_NOISE_DBOV = -70;
 const AUDIO_DURATION_SEC = 900;
-const TRANSPORT_SEQUENCE_EXTENSION_ID = 2;
-
-/** Gives the relay the same feedback to process as a phone does. */
-function acknowledgeVideo(media) {
-  const transportFeedback = new TransportFeedback(TRANSPORT_SEQUENCE_EXTENSION_ID);
-  media.on('video', packet => transportFeedback.addPacket(packet, packet.receivedAtMs));
-  setInterval(() => {
-    const feedback = transportFeedback.takeFeedback(1);
-    if (feedback) {
-      media.sendPacket(feedback.serialize());
-    }
-  }, FEEDBACK_INTERVAL_MS);
-}
 
 process.on('disconnect', () => process.kill(process.pid));
 const [{ roomId, users, clip, speakerCount }] = await once(process, 'message');

@@ -1,5 +1,8 @@
+import { randomUUID } from 'node:crypto';
+
 import { createSlideDeck, SLIDE_COUNT } from '../dev/samplePdf.js';
 import type { MediaFile } from '../src/schemas/files.js';
+import { publishRoomState } from '../src/services/live/presence.js';
 import type { TestServer } from './startTestServer.js';
 import type { TestSocket } from './TestSocket.js';
 import type { TestUser } from './TestUser.js';
@@ -21,6 +24,15 @@ export async function createPodiumRoom(server: Pick<TestServer, 'createUser'>) {
     members: [listener, otherListener],
   });
   return { roomId: room.id, roomName: room.name, host, listener, otherListener };
+}
+
+/** Adds peers without a connection to an open room. Returns a function that removes them. */
+export function simulateListeners({ context }: TestServer, roomId: string, count: number) {
+  const peers = context.liveRooms.rooms.get(roomId)?.peers;
+  const userIds = Array.from({ length: count }, () => randomUUID());
+  userIds.forEach(userId => peers?.set(userId, { offerId: '', isConnected: true }));
+  publishRoomState(context, roomId);
+  return () => userIds.forEach(userId => peers?.delete(userId));
 }
 
 /** Puts the sample slides on the stage, and returns the address of their first page. */

@@ -2236,6 +2236,10 @@ export type ServerEvent =
       source: VideoSource | null;
     }
   | {
+      type: "video.full";
+      roomId: string;
+    }
+  | {
       type: "chat.ack";
       roomId: string;
       clientMessageId: string;

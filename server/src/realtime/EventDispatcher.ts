@@ -7,6 +7,7 @@ import { envelopeSchema } from '../schemas/connection.js';
 import { type ClientEvent, clientEventSchema } from '../schemas/events.js';
 import { eventHandlers } from './handlers/index.js';
 import type { EventHandler } from './handlers/types.js';
+import { JoinLimiter } from './JoinLimiter.js';
 
 const EVENT_RATE_LIMIT = { name: 'events', maxCount: 1500, windowSec: 10 };
 
@@ -33,8 +34,11 @@ export function handleClientEvent(
  */
 export class EventDispatcher {
   readonly #queue = new KeyedQueue();
+  readonly #joinLimiter: JoinLimiter;
 
-  constructor(private readonly context: ServerContext) {}
+  constructor(private readonly context: ServerContext) {
+    this.#joinLimiter = new JoinLimiter(context.clock);
+  }
 
   /** Never rejects: a failure is sent to the user as an `error` event. */
   async dispatchFrame(userId: string, frame: string): Promise<void> {
@@ -48,7 +52,8 @@ export class EventDispatcher {
       await rateLimiter.consume(EVENT_RATE_LIMIT, userId);
       const event = parseInput(clientEventSchema, payload);
       type = event.type;
-      await this.#runHandler(userId, event);
+      const runHandler = () => this.#runHandler(userId, event);
+      await (event.type === 'media.join' ? this.#joinLimiter.run(event, runHandler) : runHandler());
       stopTimer({ type, outcome: 'ok' });
       if (requestId !== undefined) {
         hub.sendToUser(userId, { type: 'ack', requestId });

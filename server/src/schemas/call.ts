@@ -96,6 +96,11 @@ export const callServerEvents = [
       source: videoSourceSchema.nullable(),
     })
     .describe('The slot now shows this source, or has stopped.'),
+  z
+    .object({ type: z.literal('video.full'), roomId: idSchema })
+    .describe(
+      'The shared screen has too many viewers. Sent to each listener who does not get it, and to the sharer.',
+    ),
 ] as const;
 
 export type CallParticipant = z.infer<typeof callParticipantSchema>;

@@ -20,6 +20,8 @@ interface SessionState {
   isCameraOn: boolean;
   /** What each video slot shows, as confirmed by the relay. */
   slotSources: Record<number, VideoSource | null>;
+  /** A podium's shared screen has no capacity for this listener or, for its sharer, for some listeners. */
+  isScreenFull: boolean;
 }
 
 interface CallState extends SessionState {
@@ -40,6 +42,7 @@ const initialSessionState: SessionState = {
   isMicrophoneOn: false,
   isCameraOn: false,
   slotSources: {},
+  isScreenFull: false,
 };
 
 const initialState: CallState = {
@@ -90,6 +93,7 @@ export const callSlice = createSlice({
     },
     screenShareStarted(state, action: PayloadAction<{ streamId: string }>) {
       state.streamIds.screen = action.payload.streamId;
+      state.isScreenFull = false;
     },
     screenShareStopped(state) {
       state.streamIds.screen = null;
@@ -101,12 +105,16 @@ export const callSlice = createSlice({
     },
     videoRequested(state, action: PayloadAction<VideoRequest[]>) {
       state.subscriptions = assignSlots(action.payload, state.subscriptions);
+      if (action.payload.length > 0) {
+        state.isScreenFull = false;
+      }
     },
   },
   extraReducers: builder => {
     builder
       .addCase(getEventAction('media.answer'), state => {
         state.slotSources = {};
+        state.isScreenFull = false;
       })
       .addCase(getEventAction('call.participants'), (state, { payload }) => {
         if (payload.roomId === state.roomId) {
@@ -116,6 +124,11 @@ export const callSlice = createSlice({
       .addCase(getEventAction('call.speakers'), (state, { payload }) => {
         if (payload.roomId === state.roomId) {
           state.speakerIds = payload.userIds;
+        }
+      })
+      .addCase(getEventAction('video.full'), (state, { payload }) => {
+        if (payload.roomId === state.roomId) {
+          state.isScreenFull = true;
         }
       })
       .addCase(getEventAction('video.slot'), (state, { payload }) => {

@@ -1,12 +1,11 @@
-import { joinAudioWithLimit } from '../../services/live/joinAudioWithLimit.js';
-import { leaveAudio, suspendAudio } from '../../services/live/participants.js';
+import { joinAudio, leaveAudio, suspendAudio } from '../../services/live/participants.js';
 import { listReplayableTurns, startReplay } from '../../services/live/replay.js';
 import { releaseTurn, requestTurn } from '../../services/live/turns.js';
 import { requirePermission } from '../../services/permissions.js';
 import type { EventHandlers } from './types.js';
 
 export const liveHandlers: EventHandlers<'media' | 'turn' | 'replay'> = {
-  'media.join': joinAudioWithLimit,
+  'media.join': joinAudio,
   'media.suspend': (context, userId, { roomId }) => suspendAudio(context, userId, roomId),
   async 'media.leave'(context, userId, { roomId }) {
     await requirePermission(context.db, userId, roomId, 'view');

@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
 import type { ClientEventOf } from '../../schemas/events.js';
+import { admitScreenViewer } from '../broadcast/screenViewers.js';
 import type { LiveRoom } from '../live/LiveRooms.js';
 import { requireRoomAccess } from '../permissions.js';
 import { updateParticipant } from './callParticipants.js';
@@ -51,12 +52,18 @@ export function unpublishVideo(
 
 /** Needs no permission check: only a member with `view` has a peer. */
 export function subscribeToVideo(
-  { liveRooms, relay }: ServerContext,
+  context: ServerContext,
   userId: string,
   { roomId, subscriptions }: ClientEventOf<'video.subscribe'>,
 ): void {
-  const liveRoom = liveRooms.rooms.get(roomId);
-  if (liveRoom?.peers.has(userId) && liveRoom.mode !== 'walkie') {
-    relay.setVideoSubscriptions({ roomId, userId, subscriptions });
+  const liveRoom = context.liveRooms.rooms.get(roomId);
+  if (!liveRoom?.peers.has(userId) || liveRoom.mode === 'walkie') {
+    return;
   }
+  if (subscriptions.length === 0) {
+    liveRoom.screenViewerIds.delete(userId);
+  } else if (!liveRoom.participants.has(userId) && !admitScreenViewer(context, liveRoom, userId)) {
+    return;
+  }
+  context.relay.setVideoSubscriptions({ roomId, userId, subscriptions });
 }

@@ -1,7 +1,6 @@
 import type { CancelTimer } from '../../lib/clock.js';
 import { KeyedQueue } from '../../lib/KeyedQueue.js';
 import type { VideoKind } from '../../relay/MediaRelay.js';
-import type { ClientEventOf } from '../../schemas/events.js';
 import type { Role } from '../../schemas/members.js';
 import type { RoomMode } from '../../schemas/rooms.js';
 import type { Splash } from '../../schemas/stage.js';
@@ -40,6 +39,8 @@ export interface LiveRoom {
   /** Keyed by user id. Each also has a peer. Empty in a walkie room. */
   participants: Map<string, LiveParticipant>;
   speakerIds: string[];
+  /** The listeners of a podium who receive its shared screen. */
+  screenViewerIds: Set<string>;
   /**
    * The conference limit under which each user joined, until they leave. A user who reconnects
    * keeps it, so a lapsed plan evicts nobody.
@@ -57,7 +58,6 @@ export class LiveRooms {
   readonly rooms = new Map<string, LiveRoom>();
   /** A user is in the audio of at most one room. */
   readonly roomIdByUser = new Map<string, string>();
-  readonly pendingJoinsByRoom = new Map<string, Set<ClientEventOf<'media.join'>>>();
   /** Keyed by room id. A change of a `LiveRoom` that awaits runs in it, so that it is atomic. */
   readonly queue = new KeyedQueue();
 }

@@ -2,6 +2,7 @@ import type { ServerContext } from '../../context.js';
 import * as listenerRepository from '../../repositories/channelListeners.js';
 import { findRoomAccess } from '../../repositories/rooms.js';
 import type { ClientEventOf } from '../../schemas/events.js';
+import { shedScreenViewer } from '../broadcast/screenViewers.js';
 import { announceConnection } from '../call/callEvents.js';
 import { admitToConference, applyCallAccess, removeParticipant } from '../call/callParticipants.js';
 import { hasPermission, requirePermission } from '../permissions.js';
@@ -19,6 +20,7 @@ export async function disconnectPeer(
   const liveRoom = context.liveRooms.rooms.get(roomId);
   if (liveRoom?.peers.delete(userId)) {
     context.relay.disconnectPeer({ roomId, userId });
+    liveRoom.screenViewerIds.delete(userId);
     removeParticipant(context, liveRoom, userId);
     restartIdleTimer(context, liveRoom);
     publishRoomState(context, roomId);
@@ -127,6 +129,9 @@ export function markPeerConnected(context: ServerContext, roomId: string, userId
   publishRoomState(context, roomId);
   if (liveRoom.mode !== 'walkie') {
     announceConnection(context, liveRoom, userId);
+  }
+  if (liveRoom.mode === 'podium') {
+    shedScreenViewer(context);
   }
 }
 

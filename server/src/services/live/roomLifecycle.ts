@@ -63,6 +63,7 @@ export function openLiveRoom(
       peers: new Map(),
       participants: new Map(),
       speakerIds: [],
+      screenViewerIds: new Set(),
       admissionLimits: new Map(),
     };
     context.liveRooms.rooms.set(roomId, liveRoom);

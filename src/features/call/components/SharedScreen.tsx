@@ -1,5 +1,6 @@
 import ScreenShare from 'lucide-react-native/icons/screen-share';
-import { useState } from 'react';
+import Users from 'lucide-react-native/icons/users';
+import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { CallParticipant } from '../../../api/generated';
@@ -9,31 +10,66 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { ZoomableView } from '../../../components/ZoomableView';
 import { makeStyles, useTheme } from '../../../theme/theme';
-import { selectOwnParticipant } from '../callSelectors';
-import { screenShareStopped } from '../callSlice';
+import { selectIsVideoPlaying, selectOwnParticipant } from '../callSelectors';
+import { screenShareStopped, videoRequested } from '../callSlice';
 import { RemoteVideo } from './RemoteVideo';
 
-/** Showing the capture itself would nest the screen in itself. */
-function OwnScreenNotice() {
+interface NoticeProps {
+  icon: ReactNode;
+  title: string;
+  message: string;
+  action: { label: string; onPress: () => void };
+}
+
+function ScreenNotice({ icon, title, message, action }: NoticeProps) {
   const styles = useStyles();
-  const dispatch = useAppDispatch();
   return (
     <View style={styles.notice}>
-      <Icon icon={ScreenShare} size={32} color="transmit" />
+      {icon}
       <Text variant="heading" align="center" maxFontSizeMultiplier={1.3}>
-        You’re sharing your screen
+        {title}
       </Text>
-      <Text variant="caption" color="onSurfaceVariant" align="center" maxFontSizeMultiplier={1.3}>
-        Others can see your notifications too.
+      <Text
+        variant="caption"
+        color="onSurfaceVariant"
+        align="center"
+        aria-live="polite"
+        maxFontSizeMultiplier={1.3}
+      >
+        {message}
       </Text>
-      <Button
-        label="Stop sharing"
-        variant="secondary"
-        size="compact"
-        onPress={() => dispatch(screenShareStopped())}
-        style={styles.stopButton}
-      />
+      <Button {...action} variant="secondary" size="compact" style={styles.noticeButton} />
     </View>
+  );
+}
+
+/** Showing the capture itself would nest the screen in itself. */
+function OwnScreenNotice({ isFull }: { isFull: boolean }) {
+  const dispatch = useAppDispatch();
+  return (
+    <ScreenNotice
+      icon={<Icon icon={ScreenShare} size={32} color="transmit" />}
+      title="You’re sharing your screen"
+      message={
+        isFull
+          ? 'The audience is too large for everyone to see it. A PDF reaches them all.'
+          : 'Others can see your notifications too.'
+      }
+      action={{ label: 'Stop sharing', onPress: () => dispatch(screenShareStopped()) }}
+    />
+  );
+}
+
+function ViewerLimitNotice() {
+  const dispatch = useAppDispatch();
+  const subscriptions = useAppSelector(state => state.call.subscriptions);
+  return (
+    <ScreenNotice
+      icon={<Icon icon={Users} size={32} color="onSurfaceVariant" />}
+      title="Too many people are watching"
+      message="You can’t see the screen right now, but you’ll still hear everything."
+      action={{ label: 'Try again', onPress: () => dispatch(videoRequested(subscriptions)) }}
+    />
   );
 }
 
@@ -75,9 +111,22 @@ export function SharedScreen({
 }) {
   const styles = useStyles();
   const isOwn = useAppSelector(state => state.account.user?.id === sharer.id);
+  const isFull = useAppSelector(
+    state =>
+      state.call.isScreenFull &&
+      !selectIsVideoPlaying(state, { senderId: sharer.id, kind: 'screen' }),
+  );
+
+  if (isOwn || isFull) {
+    return (
+      <View style={[styles.frame, style]}>
+        {isOwn ? <OwnScreenNotice isFull={isFull} /> : <ViewerLimitNotice />}
+      </View>
+    );
+  }
   return (
-    <View style={[styles.frame, !isOwn && styles.letterbox, style]}>
-      {isOwn ? <OwnScreenNotice /> : <RemoteScreen key={sharer.id} sharer={sharer} />}
+    <View style={[styles.frame, styles.letterbox, style]}>
+      <RemoteScreen key={sharer.id} sharer={sharer} />
     </View>
   );
 }
@@ -86,7 +135,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   frame: { borderRadius: radius.card, overflow: 'hidden', backgroundColor: colors.surface },
   letterbox: { backgroundColor: colors.surfaceVariant },
   screen: { flex: 1 },
-  stopButton: { marginTop: spacing.sm },
+  noticeButton: { marginTop: spacing.sm },
   notice: {
     flex: 1,
     alignItems: 'center',
