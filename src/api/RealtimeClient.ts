@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import { getBackoffDelayMs } from '../utils/backoff';
+import { getBackoffDelayMs, getOverloadDelayMs } from '../utils/backoff';
 import { RequestError } from './errors';
 import type { ClientEvent, ServerEvent } from './generated';
 import { PendingRequests } from './PendingRequests';
@@ -12,15 +12,15 @@ const TIMINGS = {
   idle: {
     pingIntervalMs: 25_000,
     pongTimeoutMs: 10_000,
-    retriesPerBackoffStep: 1,
-    maxRetryDelayMs: 30_000,
+    getRetryDelayMs: (retryCount: number) => getBackoffDelayMs(retryCount),
   },
   live: {
     pingIntervalMs: 2000,
     pongTimeoutMs: 4000,
-    retriesPerBackoffStep: 60,
-    maxRetryDelayMs: 5000,
+    getRetryDelayMs: (retryCount: number) => getBackoffDelayMs(Math.floor(retryCount / 60), 5000),
   },
+  /** Thousands of listeners with the `live` timings would overload the server. */
+  audience: { pingIntervalMs: 25_000, pongTimeoutMs: 10_000, getRetryDelayMs: getOverloadDelayMs },
 };
 
 type RealtimePriority = keyof typeof TIMINGS;
@@ -122,10 +122,8 @@ export class RealtimeClient {
   }
 
   private scheduleRetry(): void {
-    const { retriesPerBackoffStep, maxRetryDelayMs } = this.timings;
-    const backoffStep = Math.floor(this.retryCount / retriesPerBackoffStep);
     this.closeSocket();
-    this.setTimer(() => this.openSocket(), getBackoffDelayMs(backoffStep, maxRetryDelayMs));
+    this.setTimer(() => this.openSocket(), this.timings.getRetryDelayMs(this.retryCount));
     this.retryCount += 1;
   }
 

@@ -55,16 +55,11 @@ export async function runConnection(
   }
 }
 
-function getRetryDelayMs(error: unknown, failureCount: number): number {
-  return error instanceof RequestError && error.code === 'rate_limited'
-    ? getOverloadDelayMs(failureCount)
-    : getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS);
-}
-
 /** Repeats `connect` until the listener is cancelled. Resolves only with the server's refusal. */
 export async function keepConnected(
   listenerApi: ListenerApi,
   connect: () => Promise<void>,
+  onServerBusy?: () => void,
 ): Promise<RequestError> {
   let failureCount = 0;
   for (;;) {
@@ -76,7 +71,12 @@ export async function keepConnected(
         return error;
       }
       // `delay` throws once the listener has been cancelled, which ends the loop.
-      await listenerApi.delay(getRetryDelayMs(error, failureCount));
+      if (error instanceof RequestError && error.code === 'rate_limited') {
+        onServerBusy?.();
+        await listenerApi.delay(getOverloadDelayMs(failureCount));
+      } else {
+        await listenerApi.delay(getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS));
+      }
       failureCount += 1;
     }
   }

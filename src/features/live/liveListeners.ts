@@ -14,10 +14,12 @@ function selectAudibleMode(state: RootState) {
   return selectAudibleRoom(state)?.mode;
 }
 
-/** The frequent pings and retries of `live` would overload the server from a large audience. */
 function selectRealtimePriority(state: RootState) {
   const roomId = selectAudibleRoomId(state);
-  return roomId && selectLargeAudienceSize(state, roomId) === 0 ? 'live' : 'idle';
+  if (!roomId) {
+    return 'idle';
+  }
+  return selectLargeAudienceSize(state, roomId) > 0 ? 'audience' : 'live';
 }
 
 export function addLiveListeners(startListening: StartListening): void {

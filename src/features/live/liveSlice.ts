@@ -9,6 +9,8 @@ interface LiveState {
   /** The one room whose audio plays, on every screen. */
   audibleRoomId: string | null;
   isMediaConnected: boolean;
+  /** The server refused the last join because many people are joining. The app retries. */
+  isJoinDeferred: boolean;
   /** The media connection is closed on purpose until a push or the user wakes the app. */
   isSuspended: boolean;
   /** A phone call has taken the audio. */
@@ -27,6 +29,7 @@ const NO_LISTENERS: string[] = [];
 const initialState: LiveState = {
   audibleRoomId: null,
   isMediaConnected: false,
+  isJoinDeferred: false,
   isSuspended: false,
   isInterrupted: false,
   refusal: null,
@@ -39,6 +42,7 @@ const initialState: LiveState = {
 
 function setAudibleRoom(state: LiveState, roomId: string): void {
   state.audibleRoomId = roomId;
+  state.isJoinDeferred = false;
   state.isSuspended = false;
   state.refusal = null;
 }
@@ -63,8 +67,12 @@ export const liveSlice = createSlice({
       state.audibleRoomId = null;
       state.refusal = action.payload;
     },
+    joinDeferred(state) {
+      state.isJoinDeferred = true;
+    },
     mediaConnected(state) {
       state.isMediaConnected = true;
+      state.isJoinDeferred = false;
     },
     mediaDisconnected(state) {
       state.isMediaConnected = false;
@@ -106,6 +114,7 @@ export const liveSlice = createSlice({
 
 export const {
   audioSessionChanged,
+  joinDeferred,
   joinRefused,
   listeningStarted,
   listeningStopped,

@@ -7,7 +7,7 @@ import { selectIsOnline } from '../connection/connectionSlice';
 import { keepConnected, runConnection } from './connectionLoop';
 import { getTrackLayout } from './lib/trackLayout';
 import { selectAudibleRoom } from './liveSelectors';
-import { joinRefused, mediaConnected, mediaDisconnected } from './liveSlice';
+import { joinDeferred, joinRefused, mediaConnected, mediaDisconnected } from './liveSlice';
 
 /** Changes whenever the media connection has to be opened, replaced or closed. */
 function selectConnectionKey(state: RootState): string | null {
@@ -27,6 +27,8 @@ async function runMainConnection(listenerApi: ListenerApi, room: Room): Promise<
     () => dispatch(mediaConnected()),
   );
   dispatch(mediaDisconnected());
+  // The same network failure can have left the socket dead without closing it.
+  extra.realtime.checkConnection();
 }
 
 export function addMediaListeners(startListening: StartListening): void {
@@ -41,8 +43,10 @@ export function addMediaListeners(startListening: StartListening): void {
       }
       const room = selectAudibleRoom(state);
       if (room && selectConnectionKey(state)) {
-        const { code } = await keepConnected(listenerApi, () =>
-          runMainConnection(listenerApi, room),
+        const { code } = await keepConnected(
+          listenerApi,
+          () => runMainConnection(listenerApi, room),
+          () => listenerApi.dispatch(joinDeferred()),
         );
         listenerApi.dispatch(joinRefused({ roomId: room.id, code }));
       }

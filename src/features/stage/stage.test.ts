@@ -227,6 +227,32 @@ describe('a listener', () => {
     expect(listSentEvents('media.join')).toHaveLength(2);
   });
 
+  it('in a large audience reconnects after a random pause', async () => {
+    await enterBroadcast({ memberCount: 5000 });
+    jest.spyOn(Math, 'random').mockReturnValue(0.5);
+    const closedSocket = FakeWebSocket.getLatest();
+
+    closedSocket.onclose();
+
+    await jest.advanceTimersByTimeAsync(1000);
+    expect(FakeWebSocket.getLatest()).toBe(closedSocket);
+    await jest.advanceTimersByTimeAsync(1100);
+    expect(FakeWebSocket.getLatest()).not.toBe(closedSocket);
+  });
+
+  it('checks the socket as soon as the audio connection closes', async () => {
+    const { receiveEvent } = await enterBroadcast({ memberCount: 5000 });
+    await receiveEvent(readyEvent);
+    const [{ offerId, requestId }] = listSentEvents('media.join');
+    await receiveEvent({ type: 'media.answer', offerId, answerSdp: 'answer', iceServers: [] });
+    await receiveEvent({ type: 'ack', requestId });
+    FakeWebSocket.getLatest().sentEvents.length = 0;
+
+    await receiveEvent({ type: 'media.closed', offerId });
+
+    expect(listSentEvents('connection.ping')).toHaveLength(1);
+  });
+
   it('in a large audience fetches a changed room once, after a delay', async () => {
     const { countRequests, receiveEvent } = await enterBroadcast({ memberCount: 5000 });
     jest.spyOn(Math, 'random').mockReturnValue(0.5);

@@ -1,7 +1,7 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import type { CallParticipant, Role } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
@@ -9,10 +9,9 @@ import { Avatar } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
 import { IconTile } from '../../../components/IconTile';
 import { MenuSheet } from '../../../components/MenuSheet';
-import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { makeStyles } from '../../../theme/theme';
+import { makeStyles, useTheme } from '../../../theme/theme';
 import { selectIsSpeaking, selectParticipants } from '../../call/callSelectors';
 import { useModeration } from '../../moderation/useModeration';
 import { ROLE_LABELS } from '../../rooms/lib/roomLabels';
@@ -72,6 +71,7 @@ function Speaker({ speaker, avatarSize, onPress }: SpeakerProps) {
 
 function EmptyStage({ avatarSize }: { avatarSize: number }) {
   const styles = useStyles();
+  const { colors } = useTheme();
   const isLoaded = useAppSelector(state => state.stage.isHostAbsent);
   return isLoaded ? (
     <View style={styles.placeholder}>
@@ -82,9 +82,12 @@ function EmptyStage({ avatarSize }: { avatarSize: number }) {
     </View>
   ) : (
     <View accessible role="progressbar" aria-label="Loading" style={styles.placeholder}>
-      <Skeleton width={avatarSize} height={avatarSize} borderRadius={avatarSize} />
-      <Skeleton width={56} height={14} />
-      <Skeleton width={40} height={11} />
+      <View style={[styles.spinner, { width: avatarSize, height: avatarSize }]}>
+        <ActivityIndicator color={colors.onSurface} />
+      </View>
+      <Text color="onSurfaceVariant" align="center">
+        Joining the broadcast…
+      </Text>
     </View>
   );
 }
@@ -154,6 +157,11 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     borderWidth: 2,
     borderColor: colors.surface,
     backgroundColor: colors.surfaceVariant,
+  },
+  spinner: {
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.primaryContainer,
   },
   placeholder: { alignItems: 'center', gap: spacing.md },
 }));

@@ -1,5 +1,6 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Users from 'lucide-react-native/icons/users';
 
 import { useAppSelector } from '../../../app/redux';
 import { Banner } from '../../../components/Banner';
@@ -22,11 +23,21 @@ export function StageNotice() {
   const isHostAbsent = useAppSelector(state => roomState === 'live' && state.stage.isHostAbsent);
   const wasHostAbsent = useDebouncedValue(isHostAbsent, CONNECTION_NOTICE_DELAY_MS);
   const isMicrophoneDenied = useAppSelector(state => state.live.isMicrophoneDenied);
+  const isJoinDeferred = useAppSelector(state => state.live.isJoinDeferred);
   const isOnStage = permissions.includes('present');
 
   if (isOffline) {
     const consequence = isOnStage ? 'Nobody can hear you' : 'You can’t hear the broadcast';
     return <OfflineBanner message={`You’re offline. ${consequence} until you reconnect.`} />;
+  }
+  if (isJoinDeferred) {
+    return (
+      <Banner
+        icon={Users}
+        tone="neutral"
+        message="Lots of people are joining. Stay here and you’ll be connected."
+      />
+    );
   }
   if (roomState !== 'live') {
     return null;
