@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import sharp from 'sharp';
 
+import { simulateListeners } from '../../server/test/createPodiumRoom.js';
 import { SPEAKER_OFFER } from '../../server/test/createPodiumRoom.js';
 import { TestParticipant } from '../../server/test/TestParticipant.js';
 import { getToneDurationMs, listSounds, withAudioProbe } from '../support/audioProbe.js';
@@ -35,6 +36,16 @@ function installMusicProbe() {
     }
     return playElement.call(this);
   };
+}
+
+function createPoster() {
+  return sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } })
+    .png()
+    .toBuffer();
+}
+
+function getSplashImage(phone, label) {
+  return phone.getByRole('img', label).locator('img').last();
 }
 
 test('a listener hears the host and then a promoted presenter, between both splashes', async ({
@@ -100,9 +111,6 @@ test('a listener hears the host and then a promoted presenter, between both spla
 test("a listener gets the host's own image and music, and can mute the music", async ({
   podium,
 }) => {
-  const image = await sharp({ create: { width: 64, height: 48, channels: 3, background: 'teal' } })
-    .png()
-    .toBuffer();
   const host = await podium.enterRoom(podium.host);
   const listener = await podium.enterRoom(podium.listener, {
     prepare: page => page.addInitScript(installMusicProbe),
@@ -113,7 +121,7 @@ test("a listener gets the host's own image and music, and can mute the music", a
   await pickFile(host, 'Choose image', {
     name: 'Poster.png',
     mimeType: 'image/png',
-    buffer: image,
+    buffer: await createPoster(),
   });
   await expect(host.getButton('Use default image')).toBeVisible();
   await pickFile(host, 'Change music', {
@@ -125,13 +133,48 @@ test("a listener gets the host's own image and music, and can mute the music", a
   await host.getButton('Back').click();
   await host.getButton('Go live').click();
 
-  await expect(listener.getByRole('img', 'Opening screen').locator('img').last()).toHaveJSProperty(
-    'naturalWidth',
-    64,
-  );
+  await expect(getSplashImage(listener, 'Opening screen')).toHaveJSProperty('naturalWidth', 64);
   await expect.poll(getMusicVolume).toBeGreaterThan(0);
   await listener.getButton('Mute music').click();
   await expect.poll(getMusicVolume).toBe(0);
+});
+
+test('a listener has the closing image before the broadcast ends', async ({ podium }) => {
+  const { host, roomId } = podium;
+  const { url } = (await host.uploadFile(await createPoster(), 'Poster.png')).body;
+  await host.patch(`/rooms/${roomId}`, { splashEndUrl: url }).expect(200);
+  const socket = await host.connect();
+  await startBroadcast(socket, roomId);
+  let download;
+  const listener = await podium.enterRoom(podium.listener, {
+    prepare: page => void (download = page.waitForResponse(`**${url}`)),
+  });
+  await (await download).finished();
+  await listener.page.route('**/media/**', route => route.abort());
+
+  await socket.request({ type: 'stage.end', roomId });
+
+  await expect(getSplashImage(listener, 'Closing screen')).toHaveJSProperty('naturalWidth', 64);
+});
+
+test('a listener of a crowded broadcast gets the screen once it has capacity', async ({
+  podium,
+  server,
+}) => {
+  await startBroadcast(await podium.host.connect(), podium.roomId);
+  const host = await podium.enterRoom(podium.host, {
+    prepare: page => addVideoProbe(page, 'white'),
+  });
+  const listener = await podium.enterRoom(podium.listener);
+  const removeListeners = simulateListeners(server, podium.roomId, 3500);
+
+  await host.getButton('Share your screen').click();
+  await expect(listener.getText('Too many people are watching')).toBeVisible();
+  await expect(host.getText(/^The audience is too large/)).toBeVisible();
+
+  removeListeners();
+  await listener.getButton('Try again').click();
+  await expect.poll(() => readVideoColor(listener.getByRole('img', 'Maya’s screen'))).toBe('white');
 });
 
 test("a listener sees the host's shared screen until it stops", async ({ podium }) => {

@@ -1,6 +1,3 @@
-import defaultTune from '../../../assets/sounds/splash.wav';
-import type { Room } from '../../api/generated';
-import type { Dependencies } from '../../app/dependencies';
 import type { ListenerApi } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
 import type { Sound } from '../../platform/soundPlayer';
@@ -8,32 +5,22 @@ import { SerialQueue } from '../../utils/SerialQueue';
 import { selectIsMicrophoneOn } from '../call/callSelectors';
 import { selectRoom } from '../rooms/roomsSlice';
 import { selectStageRoom } from '../stage/stageSelectors';
-import { selectSplashPlayback, splashTimedOut } from './splashSlice';
+import { fetchImage, fetchMusic } from './splashDownloads';
+import { imageDownloaded, selectSplashPlayback, splashTimedOut } from './splashSlice';
 
 /** Low enough for a host to speak over. */
 const MAX_VOLUME = 0.6;
 const FADE_DURATION_MS = 1500;
 const VOLUME_INTERVAL_MS = 100;
 
-/** Returns the room's music as a source for `SoundPlayer`, and downloads it the first time. */
-async function fetchMusic(
-  { http, services: { fileStore } }: Dependencies,
-  room: Room | undefined,
-): Promise<number | string> {
-  if (!room?.splashMusicUrl || !room.splashMusicName) {
-    return defaultTune;
-  }
-  const key = room.splashMusicUrl.replaceAll('/', '');
-  const file = { key, name: room.splashMusicName, mime: 'audio/*', sizeBytes: 0 };
-  if (!(await fileStore.findFile(file))) {
-    await fileStore.downloadFile(http.getFileSource(room.splashMusicUrl), file);
-  }
-  return (await fileStore.findFile(file))?.uri ?? defaultTune;
-}
-
 /** An open microphone would send the music to the audience a second time. */
 function selectVolume(state: RootState): number {
   return state.splash.isMuted || selectIsMicrophoneOn(state) ? 0 : MAX_VOLUME;
+}
+
+function selectUpcomingImageUrl(state: RootState): string | null {
+  const room = selectStageRoom(state);
+  return state.live.isMediaConnected && room && room.state !== 'ended' ? room.splashEndUrl : null;
 }
 
 async function playUntil(listenerApi: ListenerApi, sound: Sound | void, endsAtMs: number) {
@@ -58,6 +45,18 @@ export function addSplashListeners(startListening: StartListening): void {
       const state = listenerApi.getState();
       if (state.live.isMediaConnected) {
         await downloadQueue.run(() => fetchMusic(listenerApi.extra, selectStageRoom(state)));
+      }
+    },
+  });
+
+  // The same applies to the closing image and the end of the broadcast.
+  startListening({
+    predicate: matchChange(selectUpcomingImageUrl),
+    async effect(_action, { dispatch, extra, getState }) {
+      const url = selectUpcomingImageUrl(getState());
+      const uri = url && (await downloadQueue.run(() => fetchImage(extra, url)));
+      if (url && uri) {
+        dispatch(imageDownloaded({ url, uri }));
       }
     },
   });

@@ -17,6 +17,8 @@ interface SplashState {
   /** The splash that the editor is showing, on this phone only. */
   preview: SplashPlayback | null;
   isMuted: boolean;
+  /** The phone's copies of closing images, by their server URL. */
+  localImageUris: Record<string, string>;
 }
 
 const initialState: SplashState = {
@@ -24,6 +26,7 @@ const initialState: SplashState = {
   broadcast: null,
   preview: null,
   isMuted: false,
+  localImageUris: {},
 };
 
 export const splashSlice = createSlice({
@@ -41,6 +44,9 @@ export const splashSlice = createSlice({
       state.broadcast = null;
       state.preview = null;
     },
+    imageDownloaded(state, { payload }: PayloadAction<{ url: string; uri: string }>) {
+      state.localImageUris[payload.url] = payload.uri;
+    },
     musicMuteToggled(state) {
       state.isMuted = !state.isMuted;
     },
@@ -49,6 +55,7 @@ export const splashSlice = createSlice({
     builder
       .addCase(stageRoomChanged, (state, { payload: roomId }) => {
         state.stageRoomId = roomId;
+        state.localImageUris = {};
         state.broadcast = null;
       })
       .addMatcher(
@@ -66,6 +73,6 @@ export const splashSlice = createSlice({
   },
 });
 
-export const { musicMuteToggled, previewStarted, previewStopped, splashTimedOut } =
+export const { imageDownloaded, musicMuteToggled, previewStarted, previewStopped, splashTimedOut } =
   splashSlice.actions;
 export const { selectSplashPlayback } = splashSlice.selectors;

@@ -1,13 +1,13 @@
 import type { PropsWithChildren } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { SplashKind } from '../../../api/generated';
-import { ServerImage } from '../../../components/ServerImage';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { useRoom } from '../../rooms/RoomContext';
 import { StageArtwork } from '../../stage/components/StageArtwork';
 import { SPLASH_IMAGE_FIELDS } from '../splashFields';
+import { SplashImage } from './SplashImage';
 
 const TEXTS = {
   opening: { label: 'Opening screen', greeting: 'Welcome to' },
@@ -30,10 +30,7 @@ export function SplashView({ kind, style, children }: PropsWithChildren<Props>) 
     <View style={[styles.frame, style]}>
       <View accessible role="img" aria-label={TEXTS[kind].label} style={styles.content}>
         {imageUrl ? (
-          <>
-            <ServerImage url={`${imageUrl}/thumbnail`} blurRadius={30} style={styles.backdrop} />
-            <ServerImage url={imageUrl} contentFit="contain" style={StyleSheet.absoluteFill} />
-          </>
+          <SplashImage url={imageUrl} />
         ) : (
           <>
             <StageArtwork variant={kind} />
@@ -69,7 +66,6 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     backgroundColor: colors.mediaBackground,
   },
   content: { position: 'absolute', inset: 0, justifyContent: 'center' },
-  backdrop: { position: 'absolute', inset: -spacing.xxl, opacity: 0.6 },
   titles: { gap: spacing.xs, padding: spacing.xl },
   controls: {
     position: 'absolute',
