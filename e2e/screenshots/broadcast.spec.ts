@@ -11,12 +11,13 @@ import { updateUser } from '../../server/src/repositories/users.js';
 import {
   LISTENER_OFFER,
   openSlideDeck,
+  simulateListeners,
   SPEAKER_OFFER,
 } from '../../server/test/createPodiumRoom.js';
 import { startTcpProxy } from '../../server/test/startTcpProxy.js';
 import { TestParticipant } from '../../server/test/TestParticipant.js';
 import { captureLandscape } from '../support/captureLandscape.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureState } from '../support/captureScreen.js';
 import { dismissSheet } from '../support/dismissSheet.js';
 import {
   createEllipse,
@@ -199,4 +200,39 @@ test('broadcast with a shared screen', async ({ podium }) => {
   await captureScreen(presenter, 'stage-shared-full-screen');
   await host.getButton(/^Jonas, Presenter/).click();
   await captureScreen(host, 'stage-presenter-menu');
+});
+
+test('broadcast with a large audience', async ({ podium, server }) => {
+  const { roomId } = podium;
+  const host = await podium.enterRoom(podium.host, {
+    prepare: page => addVideoProbe(page, 'white'),
+  });
+  await host.getButton('Invite people').click();
+  await host.getText('Share link').waitFor();
+  server.context.hub.sendToRoom(roomId, { type: 'members.changed', roomId, memberCount: 501 });
+  await captureState(host, /limit of 500 listeners/, 'stage-invite-full');
+  await dismissSheet(host);
+
+  await host.getButton('Go live').click();
+  await host.getButton('Skip for everyone').click();
+  await host.getButton('Share your screen').click();
+  await host.getButton('Stop sharing').waitFor();
+  simulateListeners(server, roomId, 4810);
+
+  let unblockJoins;
+  void server.context.liveRooms.queue.run(
+    roomId,
+    () => new Promise(resolve => (unblockJoins = resolve)),
+  );
+  const socket = await podium.otherListener.connect();
+  socket.send({ type: 'media.join', roomId, offerId: 'offer-1', offerSdp: '' });
+  await socket.request({ type: 'connection.ping' });
+  server.clock.advance(3000);
+  const listener = await podium.enterRoom(podium.listener);
+  await captureState(listener, /^Lots of people are joining/, 'stage-join-deferred');
+  unblockJoins();
+
+  await listener.getText('Too many people are watching').waitFor({ timeout: 30_000 });
+  await captureScreen(listener, 'stage-screen-full');
+  await captureState(host, /^The audience is too large/, 'stage-sharing-screen-full');
 });

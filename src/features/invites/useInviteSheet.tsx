@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
-import { useEnsurePersonalInviteMutation } from '../../api/generated';
+import { type Room, useEnsurePersonalInviteMutation } from '../../api/generated';
 import { Banner } from '../../components/Banner';
 import { ErrorState } from '../../components/ErrorState';
 import { Sheet } from '../../components/Sheet';
@@ -9,9 +9,20 @@ import { Skeleton } from '../../components/Skeleton';
 import { useSheetSelection } from '../../components/useSheetSelection';
 import { useMainNavigation } from '../../navigation/types';
 import { radius } from '../../theme/layout';
+import { formatCount } from '../../utils/format';
 import { useCurrentUser } from '../account/useCurrentUser';
 import { useRoom } from '../rooms/RoomContext';
 import { InviteDetails } from './components/InviteDetails';
+
+function getCapacityWarning({ mode, memberCount, maxMembers, limits }: Room): string | null {
+  if (mode !== 'podium') {
+    return memberCount >= maxMembers ? `This room is full at ${maxMembers} members.` : null;
+  }
+  // `memberCount` includes the stage, so the last few listeners can still fit.
+  return limits.maxListeners > 0 && memberCount > limits.maxListeners
+    ? `This broadcast is at or near its limit of ${formatCount(limits.maxListeners, 'listener')}.`
+    : null;
+}
 
 /** The user's own invite to the current room. Render `inviteSheet` once beside the control that opens it. */
 export function useInviteSheet() {
@@ -24,8 +35,7 @@ export function useInviteSheet() {
     onClose: () => setIsOpen(false),
   });
   const [ensureInvite, { data: invite, error, isLoading }] = useEnsurePersonalInviteMutation();
-  // People join a broadcast as listeners, whom `maxMembers` does not limit.
-  const isFull = room.mode !== 'podium' && room.memberCount >= room.maxMembers;
+  const capacityWarning = getCapacityWarning(room);
   const canUpgrade = room.ownerId === user.id && user.tier === 'free';
 
   // Asks on every opening, because a host can have revoked the invite since the last.
@@ -48,11 +58,11 @@ export function useInviteSheet() {
           : 'Show the code, or share the link.'
       }
     >
-      {isFull && (
+      {capacityWarning && (
         <Banner
           tone="warning"
           icon={Users}
-          message={`This room is full at ${room.maxMembers} members.`}
+          message={capacityWarning}
           action={canUpgrade ? { label: 'See plans', onPress: openPlans } : undefined}
         />
       )}
