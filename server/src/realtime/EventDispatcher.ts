@@ -52,8 +52,7 @@ export class EventDispatcher {
       await rateLimiter.consume(EVENT_RATE_LIMIT, userId);
       const event = parseInput(clientEventSchema, payload);
       type = event.type;
-      const runHandler = () => this.#runHandler(userId, event);
-      await (event.type === 'media.join' ? this.#joinLimiter.run(event, runHandler) : runHandler());
+      await this.#runHandler(userId, event);
       stopTimer({ type, outcome: 'ok' });
       if (requestId !== undefined) {
         hub.sendToUser(userId, { type: 'ack', requestId });
@@ -71,10 +70,12 @@ export class EventDispatcher {
 
   #runHandler(userId: string, event: ClientEvent): Promise<void> {
     const [namespace] = event.type.split('.');
-    return this.#queue.run(`${userId}:${namespace}`, () =>
+    const routeEvent = async () =>
       'roomId' in event
         ? this.context.roomRouter.runCommand('handleClientEvent', event.roomId, userId, event)
-        : handleClientEvent(this.context, userId, event),
+        : handleClientEvent(this.context, userId, event);
+    return this.#queue.run(`${userId}:${namespace}`, () =>
+      event.type === 'media.join' ? this.#joinLimiter.run(event, routeEvent) : routeEvent(),
     );
   }
 }

@@ -57,9 +57,23 @@ it('admits a listener once the pending joins have failed', async () => {
   await expect(limiter.run(createJoinEvent('room-1'), completeJoin)).resolves.toBeUndefined();
 });
 
-it("refuses a listener's media.join while another has been pending for more than 2 s", async () => {
+async function connectTwoListeners() {
   const { listener, otherListener, roomId } = await createPodiumRoom(server);
-  const [socket, otherSocket] = await Promise.all([listener.connect(), otherListener.connect()]);
+  return { roomId, socket: await listener.connect(), otherSocket: await otherListener.connect() };
+}
+
+it("counts one user's repeated media.join as one pending join", async () => {
+  const { otherSocket, roomId, socket } = await connectTwoListeners();
+  for (let count = 0; count < 300; count++) {
+    otherSocket.send({ type: 'media.join', roomId, offerId: 'offer-1', offerSdp: '' });
+  }
+  await otherSocket.request({ type: 'connection.ping' });
+
+  expect((await socket.request(createJoinEvent(roomId))).type).toBe('ack');
+});
+
+it("refuses a listener's media.join while another has been pending for more than 2 s", async () => {
+  const { otherSocket, roomId, socket } = await connectTwoListeners();
   void server.context.liveRooms.queue.run(roomId, () => new Promise(onTestFinished));
   otherSocket.send(createJoinEvent(roomId));
   await otherSocket.request({ type: 'connection.ping' });

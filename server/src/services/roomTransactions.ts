@@ -19,7 +19,7 @@ export function runRoomTransaction<Result>(
 }
 
 /**
- * For a change that a whole audience can make at once. Such changes wait in memory, so that they
+ * For a change that many members can make at once. Such changes wait in memory, so that they
  * neither fill the connection pool nor get ahead of a host's `runRoomTransaction`.
  */
 export function queueRoomTransaction<Result>(

@@ -49,13 +49,16 @@ export function admitScreenViewer(
   return true;
 }
 
-/** Call it after a listener has joined. Under overload, the most watched screen loses its newest viewer. */
+/** Call it after each join. Under overload, the most watched screen loses the viewer who joined last. */
 export function shedScreenViewer(context: ServerContext): void {
   const [liveRoom] = listPodiums(context).sort(
     (first, second) => second.screenViewerIds.size - first.screenViewerIds.size,
   );
-  const userId = liveRoom && [...liveRoom.screenViewerIds].at(-1);
-  if (userId && getFreeCapacity(context) < 0) {
+  if (!liveRoom || getFreeCapacity(context) >= 0) {
+    return;
+  }
+  const userId = [...liveRoom.peers.keys()].findLast(id => liveRoom.screenViewerIds.has(id));
+  if (userId) {
     liveRoom.screenViewerIds.delete(userId);
     context.relay.setVideoSubscriptions({ roomId: liveRoom.roomId, userId, subscriptions: [] });
     announceRefusal(context, liveRoom, userId);

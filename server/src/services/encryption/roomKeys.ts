@@ -6,7 +6,7 @@ import * as keyRepository from '../../repositories/roomKeys.js';
 import type { RoomAccess } from '../../repositories/rooms.js';
 import type { KeyDistribution, RoomKeys } from '../../schemas/encryption.js';
 import { requirePermission } from '../permissions.js';
-import { runRoomTransaction } from '../roomTransactions.js';
+import { queueRoomTransaction } from '../roomTransactions.js';
 import { getKeyState, matchesMembers } from './currentKey.js';
 import { listGrantableItems } from './keyGrants.js';
 
@@ -60,7 +60,7 @@ export async function distributeRoomKey(
   const { hub, rateLimiter } = context;
   const { epoch, distributorKey, recipients } = distribution;
   await rateLimiter.consume(DISTRIBUTION_RATE_LIMIT, userId);
-  await runRoomTransaction(context, roomId, async transaction => {
+  await queueRoomTransaction(context, roomId, async transaction => {
     await requireEncryptedRoom(transaction, userId, roomId);
     const expectedEpoch = (await keyRepository.getLatestEpoch(transaction, roomId)).epoch + 1;
     if (epoch !== expectedEpoch) {

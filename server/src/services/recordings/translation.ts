@@ -19,7 +19,7 @@ import {
 import { createTextSchema } from '../../schemas/text.js';
 import { addAccessCheck, findAiRefusal } from '../aiAccess.js';
 import { completeJson, splitIntoChunks } from '../modelRequests.js';
-import { runRoomTransaction } from '../roomTransactions.js';
+import { queueRoomTransaction } from '../roomTransactions.js';
 import { publishRecordingChange, requireRecording } from './recordingViews.js';
 import { LABEL_INSTRUCTIONS } from './speakerLabels.js';
 
@@ -112,7 +112,7 @@ export async function requestTranslation(
   key: TranslationKey,
 ): Promise<void> {
   const { roomId, recordingId, language } = key;
-  await runRoomTransaction(context, roomId, async transaction => {
+  await queueRoomTransaction(context, roomId, async transaction => {
     const { recording } = await requireRecording(transaction, userId, key, 'view');
     if (recording.aiState !== 'ready') {
       throw new ApiError('recording_not_ready', `Recording ${recordingId} has no complete text`);
