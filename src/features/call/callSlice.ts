@@ -8,6 +8,7 @@ import type {
 } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import type { CameraFacing } from '../../media/Camera';
+import { foregroundChanged } from '../connection/connectionSlice';
 import { assignSlots, type VideoRequest } from './lib/videoSlots';
 
 /** What lasts from joining a conference or podium room until leaving it. */
@@ -115,6 +116,12 @@ export const callSlice = createSlice({
       .addCase(getEventAction('media.answer'), state => {
         state.slotSources = {};
         state.isScreenFull = false;
+      })
+      .addCase(foregroundChanged, (state, { payload: isForeground }) => {
+        // A viewer subscribes again on returning. A sharer has no subscriptions.
+        if (!isForeground && state.subscriptions.length > 0) {
+          state.isScreenFull = false;
+        }
       })
       .addCase(getEventAction('call.participants'), (state, { payload }) => {
         if (payload.roomId === state.roomId) {

@@ -1,7 +1,7 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 
-import { type Room, useEnsurePersonalInviteMutation } from '../../api/generated';
+import { useEnsurePersonalInviteMutation } from '../../api/generated';
 import { Banner } from '../../components/Banner';
 import { ErrorState } from '../../components/ErrorState';
 import { Sheet } from '../../components/Sheet';
@@ -9,20 +9,10 @@ import { Skeleton } from '../../components/Skeleton';
 import { useSheetSelection } from '../../components/useSheetSelection';
 import { useMainNavigation } from '../../navigation/types';
 import { radius } from '../../theme/layout';
-import { formatCount } from '../../utils/format';
 import { useCurrentUser } from '../account/useCurrentUser';
 import { useRoom } from '../rooms/RoomContext';
 import { InviteDetails } from './components/InviteDetails';
-
-function getCapacityWarning({ mode, memberCount, maxMembers, limits }: Room): string | null {
-  if (mode !== 'podium') {
-    return memberCount >= maxMembers ? `This room is full at ${maxMembers} members.` : null;
-  }
-  // `memberCount` includes the stage, so the last few listeners can still fit.
-  return limits.maxListeners > 0 && memberCount > limits.maxListeners
-    ? `This broadcast is at or near its limit of ${formatCount(limits.maxListeners, 'listener')}.`
-    : null;
-}
+import { getCapacityWarning } from './lib/getCapacityWarning';
 
 /** The user's own invite to the current room. Render `inviteSheet` once beside the control that opens it. */
 export function useInviteSheet() {

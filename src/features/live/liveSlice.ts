@@ -100,6 +100,7 @@ export const liveSlice = createSlice({
       })
       .addCase(getEventAction('media.answer'), (state, { payload }) => {
         state.iceServers = payload.iceServers;
+        state.isJoinDeferred = false;
       })
       .addCase(getEventAction('room.state'), (state, { payload }) => {
         state.listenerIdsByRoom[payload.roomId] = payload.listenerIds;

@@ -18,9 +18,8 @@ function selectVolume(state: RootState): number {
   return state.splash.isMuted || selectIsMicrophoneOn(state) ? 0 : MAX_VOLUME;
 }
 
-function selectUpcomingImageUrl(state: RootState): string | null {
-  const room = selectStageRoom(state);
-  return state.live.isMediaConnected && room && room.state !== 'ended' ? room.splashEndUrl : null;
+function selectClosingImageUrl(state: RootState) {
+  return state.live.isMediaConnected ? selectStageRoom(state)?.splashEndUrl : null;
 }
 
 async function playUntil(listenerApi: ListenerApi, sound: Sound | void, endsAtMs: number) {
@@ -34,7 +33,8 @@ async function playUntil(listenerApi: ListenerApi, sound: Sound | void, endsAtMs
 }
 
 export function addSplashListeners(startListening: StartListening): void {
-  const downloadQueue = new SerialQueue();
+  const musicQueue = new SerialQueue();
+  const imageQueue = new SerialQueue();
 
   // Listeners download the music as they arrive, instead of all at once when the broadcast starts.
   startListening({
@@ -44,17 +44,17 @@ export function addSplashListeners(startListening: StartListening): void {
     async effect(_action, listenerApi) {
       const state = listenerApi.getState();
       if (state.live.isMediaConnected) {
-        await downloadQueue.run(() => fetchMusic(listenerApi.extra, selectStageRoom(state)));
+        await musicQueue.run(() => fetchMusic(listenerApi.extra, selectStageRoom(state)));
       }
     },
   });
 
   // The same applies to the closing image and the end of the broadcast.
   startListening({
-    predicate: matchChange(selectUpcomingImageUrl),
+    predicate: matchChange(selectClosingImageUrl),
     async effect(_action, { dispatch, extra, getState }) {
-      const url = selectUpcomingImageUrl(getState());
-      const uri = url && (await downloadQueue.run(() => fetchImage(extra, url)));
+      const url = selectClosingImageUrl(getState());
+      const uri = url && (await imageQueue.run(() => fetchImage(extra, url)));
       if (url && uri) {
         dispatch(imageDownloaded({ url, uri }));
       }
@@ -71,7 +71,7 @@ export function addSplashListeners(startListening: StartListening): void {
         return;
       }
       const endsAtMs = Date.now() + playback.remainingMs;
-      const sound = await downloadQueue
+      const sound = await musicQueue
         .run(() => fetchMusic(extra, selectRoom(listenerApi.getState(), playback.roomId)))
         .then(source => extra.services.soundPlayer.loadSound(source))
         .catch(extra.services.crashReporter.reportError);

@@ -19,6 +19,8 @@ import { addMicrophoneListeners } from './microphone';
 import { addUplinkListeners } from './uplinks';
 
 const NO_SUBSCRIPTIONS: VideoSubscription[] = [];
+/** Opening full screen empties the subscriptions for a moment, which must not end the video. */
+const UNSUBSCRIBE_DELAY_MS = 500;
 
 const isDeviceSwitch = isAnyOf(cameraSwitched, microphoneSwitched);
 
@@ -76,13 +78,18 @@ export function addCallListeners(startListening: StartListening): void {
 
   startListening({
     predicate: matchChange(selectActiveSubscriptions),
-    effect(_action, listenerApi) {
-      const { extra } = listenerApi;
-      const roomId = selectConnectedCallId(listenerApi.getState());
-      const subscriptions = selectActiveSubscriptions(listenerApi.getState());
-      if (roomId && subscriptions) {
-        extra.realtime.send({ type: 'video.subscribe', roomId, subscriptions });
+    async effect(_action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      const state = listenerApi.getState();
+      const roomId = selectConnectedCallId(state);
+      const subscriptions = selectActiveSubscriptions(state);
+      if (!roomId || !subscriptions) {
+        return;
       }
+      if (subscriptions.length === 0 && selectIsForeground(state)) {
+        await listenerApi.delay(UNSUBSCRIBE_DELAY_MS);
+      }
+      listenerApi.extra.realtime.send({ type: 'video.subscribe', roomId, subscriptions });
     },
   });
 

@@ -18,8 +18,8 @@ export function SplashImage({ url }: { url: string }) {
 
   return localUri ? (
     <>
-      <Image source={localUri} {...BACKDROP_PROPS} />
-      <Image source={localUri} {...PICTURE_PROPS} />
+      <Image source={localUri} cachePolicy="memory" {...BACKDROP_PROPS} />
+      <Image source={localUri} cachePolicy="memory" {...PICTURE_PROPS} />
     </>
   ) : (
     <>
