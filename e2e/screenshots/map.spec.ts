@@ -83,6 +83,9 @@ test('map sheets and no connection', async ({ server, openPhone, tcpProxy }) => 
   await phone.getButton('Directions').waitFor();
   await phone.getText('Paused').waitFor();
   await captureScreen(phone, 'map-offline-launch');
+  await phone.getByRole('radio', 'Off').click();
+  await phone.getText('Not sent yet').waitFor();
+  await captureScreen(phone, 'map-mode-queued');
 });
 
 test('map without positions', async ({ server, openPhone }) => {

@@ -139,6 +139,16 @@ test("a listener gets the host's own image and music, and can mute the music", a
   await expect.poll(getMusicVolume).toBe(0);
 });
 
+test("the editor's preview plays the music without going live", async ({ podium }) => {
+  const host = await podium.enterRoom(podium.host, withAudioProbe(HOST_TONE_HZ));
+  await host.getButton('Splash screens').click();
+
+  await host.getButton('Preview with music').click();
+
+  await expect.poll(() => listSounds(host)).toEqual(['splash']);
+  expect((await podium.host.get(`/rooms/${podium.roomId}`)).body.state).toBe('idle');
+});
+
 test('a listener has the closing image before the broadcast ends', async ({ podium }) => {
   const { host, roomId } = podium;
   const { url } = (await host.uploadFile(await createPoster(), 'Poster.png')).body;

@@ -45,10 +45,8 @@ export class RoomPlacement {
     const answer = worker.request('connectPeer', { roomId, userId, offerSdp });
     this.#pendingChanges.set(userId, answer);
     try {
-      const [answerSdp] = await Promise.all([
-        answer,
-        worker === this.origin || this.#ensureLink(worker),
-      ]);
+      const link = worker === this.origin ? undefined : this.#ensureLink(worker);
+      const [answerSdp] = await Promise.all([answer, link]);
       return answerSdp;
     } finally {
       if (this.#pendingChanges.get(userId) === answer) {

@@ -72,7 +72,6 @@ export const liveSlice = createSlice({
     },
     mediaConnected(state) {
       state.isMediaConnected = true;
-      state.isJoinDeferred = false;
     },
     mediaDisconnected(state) {
       state.isMediaConnected = false;

@@ -3,6 +3,7 @@ import { FakePeerConnection } from '../../../test/FakePeerConnection';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
 import { api } from '../../api/generated';
+import { videoRequested } from '../call/callSlice';
 import { selectDocument } from '../documents/documentSlice';
 import { drawSegment } from '../documents/inkThunks';
 import { listeningStarted, listeningStopped, mediaConnected } from '../live/liveSlice';
@@ -69,11 +70,21 @@ async function enterBroadcast(roomFields = {}) {
     await jest.advanceTimersByTimeAsync(0);
   }
 
+  /** Forgets the events that connecting sent, and returns the offer's id. */
+  async function connectAudio() {
+    await receiveEvent(readyEvent);
+    const [{ offerId, requestId }] = listSentEvents('media.join');
+    await receiveEvent({ type: 'media.answer', offerId, answerSdp: 'answer', iceServers: [] });
+    await receiveEvent({ type: 'ack', requestId });
+    FakeWebSocket.getLatest().sentEvents.length = 0;
+    return offerId;
+  }
+
   function countRequests(path) {
     return dependencies.http.request.mock.calls.filter(([{ url }]) => url === path).length;
   }
 
-  return { ...dependencies, store, sound, receiveEvent, countRequests };
+  return { ...dependencies, store, sound, receiveEvent, connectAudio, countRequests };
 }
 
 describe('documents', () => {
@@ -241,16 +252,26 @@ describe('a listener', () => {
   });
 
   it('checks the socket as soon as the audio connection closes', async () => {
-    const { receiveEvent } = await enterBroadcast({ memberCount: 5000 });
-    await receiveEvent(readyEvent);
-    const [{ offerId, requestId }] = listSentEvents('media.join');
-    await receiveEvent({ type: 'media.answer', offerId, answerSdp: 'answer', iceServers: [] });
-    await receiveEvent({ type: 'ack', requestId });
-    FakeWebSocket.getLatest().sentEvents.length = 0;
+    const { connectAudio, receiveEvent } = await enterBroadcast({ memberCount: 5000 });
+    const offerId = await connectAudio();
 
     await receiveEvent({ type: 'media.closed', offerId });
 
     expect(listSentEvents('connection.ping')).toHaveLength(1);
+  });
+
+  it('stays subscribed to a screen while switching to full screen', async () => {
+    const { connectAudio, store } = await enterBroadcast();
+    await connectAudio();
+    const requests = [{ senderId: 'host-1', kind: 'screen', maxLayer: 0 }];
+
+    for (const nextRequests of [requests, [], requests]) {
+      store.dispatch(videoRequested(nextRequests));
+    }
+    await jest.advanceTimersByTimeAsync(1000);
+
+    const counts = listSentEvents('video.subscribe').map(event => event.subscriptions.length);
+    expect(counts).toEqual([1, 1]);
   });
 
   it('in a large audience fetches a changed room once, after a delay', async () => {
