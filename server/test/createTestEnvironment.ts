@@ -3,6 +3,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { eq } from 'drizzle-orm';
+import type pg from 'pg';
+
 import { createDatabaseIfAbsent, dropDatabase, replaceDatabaseName } from '../dev/databases.js';
 import { readDevelopmentEnvironment } from '../dev/environment.js';
 import { createDatabase, createPool, getOnlyRow } from '../src/db/client.js';
@@ -14,15 +17,24 @@ import { createLogger } from '../src/lib/logger.js';
 import { TestUser } from './TestUser.js';
 
 /** Creates a migrated database and a media directory, and the variables that point a server at them. */
-export async function createTestEnvironment() {
+export async function createTestEnvironment(beforeMigration?: (pool: pg.Pool) => Promise<void>) {
   const databaseName = `squelch_test_${randomUUID().replaceAll('-', '')}`;
   const databaseUrl = replaceDatabaseName(readDevelopmentEnvironment().DATABASE_URL, databaseName);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'squelch-media-'));
   const logger = createLogger('silent');
   await createDatabaseIfAbsent(databaseUrl);
-  await migrateDatabase(databaseUrl, logger);
   const pool = createPool(databaseUrl, logger);
+  await beforeMigration?.(pool);
+  await migrateDatabase(databaseUrl, logger);
   const db = createDatabase(pool);
+
+  async function createSession(serverUrl: string, user: UserRow): Promise<TestUser> {
+    const token = randomUUID();
+    await db
+      .insert(sessions)
+      .values({ tokenHash: hashSha256(token), userId: user.id, createdAt: new Date() });
+    return new TestUser(serverUrl, user.id, user.email, token);
+  }
 
   return {
     db,
@@ -41,22 +53,23 @@ export async function createTestEnvironment() {
     },
 
     async createUser(serverUrl: string, fields: Partial<UserRow> = {}): Promise<TestUser> {
-      const token = randomUUID();
-      const createdAt = new Date();
       const user = await db
         .insert(users)
         .values({
           email: `${randomUUID()}@squelch.test`,
           displayName: 'Alex',
-          createdAt,
+          createdAt: new Date(),
           ...fields,
         })
         .returning()
         .then(getOnlyRow);
-      await db
-        .insert(sessions)
-        .values({ tokenHash: hashSha256(token), userId: user.id, createdAt });
-      return new TestUser(serverUrl, user.id, user.email, token);
+      return createSession(serverUrl, user);
+    },
+
+    /** Signs in an existing user who has no session. */
+    async signInUser(serverUrl: string, userId: string): Promise<TestUser> {
+      const user = await db.select().from(users).where(eq(users.id, userId)).then(getOnlyRow);
+      return createSession(serverUrl, user);
     },
 
     async destroy(): Promise<void> {

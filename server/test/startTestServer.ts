@@ -1,3 +1,5 @@
+import type pg from 'pg';
+
 import { createFakeStores } from '../dev/fakeStores.js';
 import { parseConfig } from '../src/config.js';
 import type { Integrations } from '../src/context.js';
@@ -15,11 +17,16 @@ import { TestPushSender } from './TestPushSender.js';
 interface TestServerOptions {
   variables?: Record<string, string>;
   integrations?: Partial<Integrations>;
+  beforeMigration?: (pool: pg.Pool) => Promise<void>;
 }
 
 /** Starts the real server in this process, with its own database, SMTP server and clock. */
-export async function startTestServer({ variables, integrations }: TestServerOptions = {}) {
-  const environment = await createTestEnvironment();
+export async function startTestServer({
+  variables,
+  integrations,
+  beforeMigration,
+}: TestServerOptions = {}) {
+  const environment = await createTestEnvironment(beforeMigration);
   const smtpServer = await startSmtpServer();
   const config = parseConfig({ ...environment.variables, SMTP_URL: smtpServer.url, ...variables });
   const clock = new TestClock();
@@ -45,6 +52,7 @@ export async function startTestServer({ variables, integrations }: TestServerOpt
     db: environment.db,
 
     createUser: (fields?: Partial<UserRow>) => environment.createUser(url, fields),
+    signInUser: (userId: string) => environment.signInUser(url, userId),
 
     /** Runs a job now. The queue follows PostgreSQL's clock, which `clock.advance` does not move. */
     async runJob(name: string, payload?: unknown): Promise<void> {
