@@ -7,4 +7,8 @@ module.exports = {
   exportName: 'api',
   hooks: true,
   tag: true,
+  // `baseApi.ts` sets the headers.
+  endpointOverrides: [
+    { pattern: /./, parameterFilter: (_name, parameter) => parameter.in !== 'header' },
+  ],
 };

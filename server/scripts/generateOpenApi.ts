@@ -11,6 +11,7 @@ import { operations } from '../src/routes/index.js';
 import type { Operation } from '../src/routes/operation.js';
 import { errorResponseSchema } from '../src/schemas/common.js';
 import { clientEventSchema, serverEventSchema } from '../src/schemas/events.js';
+import { idempotencyHeadersSchema } from '../src/schemas/idempotency.js';
 
 const binarySchema = z.string().meta({ format: 'binary' });
 
@@ -47,6 +48,7 @@ function describeOperation(operation: Operation): ZodOpenApiOperationObject {
     requestParams: {
       path: operation.params ?? z.object({}),
       query: operation.query ?? z.object({}),
+      header: operation.isIdempotent ? idempotencyHeadersSchema : z.object({}),
     },
     requestBody: describeRequestBody(operation),
     responses: {

@@ -4,6 +4,7 @@ import axiosRetry, { exponentialDelay, isSafeRequestError } from 'axios-retry';
 import type { FileSystem, LocalFile } from '../platform/files';
 import { toRequestError } from './errors';
 import type { MediaFile } from './generated';
+import { createIdempotencyHeaders, IdempotencyKeys } from './IdempotencyKeys';
 
 const REQUEST_TIMEOUT_MS = 12_000;
 const UPLOAD_TIMEOUT_MS = 15 * 60_000;
@@ -26,6 +27,7 @@ export function createAuthHeaders(token: string): Record<string, string> {
 
 /** Sends authenticated requests. Every failure is a `RequestError`. */
 export class HttpClient {
+  readonly idempotencyKeys = new IdempotencyKeys();
   private readonly axios: AxiosInstance;
   private headers: Record<string, string> = {};
 
@@ -77,7 +79,7 @@ export class HttpClient {
       url: '/media',
       data,
       // On Android, axios would otherwise label the body as URL-encoded, which OkHttp rejects.
-      headers: { 'Content-Type': 'multipart/form-data' },
+      headers: { 'Content-Type': 'multipart/form-data', ...createIdempotencyHeaders() },
       signal,
       timeout: UPLOAD_TIMEOUT_MS,
       onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),

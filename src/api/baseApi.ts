@@ -16,8 +16,13 @@ const sendQuery: BaseQueryFn<
   Pick<RequestError, 'code' | 'message'>
 > = async ({ url, method, body, params }, { extra, signal }) => {
   const { http } = extra as { http: HttpClient };
+  const sendRequest = (headers?: Record<string, string>) =>
+    http.request({ url, method, data: body, params, signal, headers });
   try {
-    return { data: await http.request({ url, method, data: body, params, signal }) };
+    const data = await (method && method !== 'GET'
+      ? http.idempotencyKeys.sendMutation({ method, url, body }, sendRequest)
+      : sendRequest());
+    return { data };
   } catch (error) {
     const { code, message } = toRequestError(error);
     return { error: { code, message } };

@@ -1514,6 +1514,8 @@ export type Invite = {
 };
 export type NewInvite = {
   expiresAt?: string | null;
+  /** Sets the deadline from the time of creation, and overrides its timestamp. */
+  durationSec?: number;
   maxUses?: number | null;
 };
 export type ListedInvite = {
@@ -1969,6 +1971,8 @@ export type NewPoll = {
   isQuiz?: boolean;
   correctIndex?: number | null;
   closesAt?: string | null;
+  /** Sets the deadline from the time of creation, and overrides its timestamp. */
+  durationSec?: number;
 };
 export type LeaderboardEntry = {
   rank: number;

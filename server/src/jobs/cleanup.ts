@@ -1,4 +1,5 @@
 import { deleteStoredFiles, deleteStoredFilesJob, deleteUnusedFiles } from '../services/files.js';
+import { deleteOldIdempotentRequests } from '../services/idempotency.js';
 import { eraseRoom, eraseRoomJob } from '../services/roomDeletion.js';
 import { deleteStaleSignInData } from '../services/signInCodes.js';
 import { defineJob, type Job } from './job.js';
@@ -10,4 +11,5 @@ export const cleanupJobs: Job[] = [
   ),
   { name: 'deleteUnusedFiles', schedule: '10 * * * *', run: deleteUnusedFiles },
   { name: 'deleteStaleSignInData', schedule: '20 * * * *', run: deleteStaleSignInData },
+  { name: 'deleteOldIdempotentRequests', schedule: '25 * * * *', run: deleteOldIdempotentRequests },
 ];

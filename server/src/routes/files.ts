@@ -90,6 +90,7 @@ export const fileOperations = [
     consumesFile: true,
     response: mediaFileSchema,
     status: 201,
+    isIdempotent: true,
     async handle(context, { userId, request, response }) {
       await context.rateLimiter.consume(UPLOAD_RATE_LIMIT, userId);
       return storeUpload(context, userId, await receiveUpload(context, request, response));

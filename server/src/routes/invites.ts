@@ -29,6 +29,7 @@ export const inviteOperations = [
     body: newInviteSchema,
     response: inviteSchema,
     status: 201,
+    isIdempotent: true,
     handle: (context, { userId, params, body }) =>
       createInvite(context, userId, params.roomId, body),
   }),

@@ -48,6 +48,7 @@ export const mapOperations = [
     body: newMeetPinSchema,
     response: storedMeetPinSchema,
     status: 201,
+    isIdempotent: true,
     handle: (context, { userId, params, body }) =>
       createMeetPin(context, userId, params.roomId, body),
   }),
@@ -61,6 +62,7 @@ export const mapOperations = [
     body: encryptedContentSchema,
     response: storedMeetPinSchema,
     status: 201,
+    isIdempotent: true,
     handle: (context, { userId, params, body }) =>
       createMeetPin(context, userId, params.roomId, body),
   }),

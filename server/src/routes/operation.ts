@@ -3,11 +3,14 @@ import { z } from 'zod';
 
 import type { ServerContext } from '../context.js';
 import { parseInput } from '../lib/parseInput.js';
+import { idempotencyHeadersSchema } from '../schemas/idempotency.js';
+import { runIdempotently } from '../services/idempotency.js';
 import { authenticateToken } from '../services/sessions.js';
 
 const USER_RATE_LIMIT = { name: 'requests', maxCount: 1200, windowSec: 60 };
 /** Admits 500 people who sign in at once from one network. */
 const ADDRESS_RATE_LIMIT = { name: 'unauthenticated requests', maxCount: 5000, windowSec: 300 };
+const ATTEMPT_TIMEOUT_MS = 30_000;
 
 interface Contract<Params, Query, Body, Result> {
   /** Names the app's generated hook: `listRooms` becomes `useListRoomsQuery`. */
@@ -28,6 +31,8 @@ interface Contract<Params, Query, Body, Result> {
   /** The media type of a response that the handler writes itself. */
   produces?: string;
   status?: 200 | 201;
+  /** Accepts `Idempotency-Key`. Set it on every authenticated POST that creates something. */
+  isIdempotent?: boolean;
 }
 
 /** One definition validates a route's input, types its handler and documents it in OpenAPI. */
@@ -44,7 +49,11 @@ interface Input<Params, Query, Body> {
   response: Response;
 }
 
-function createOperationFactory<Caller>(
+function getIdempotencyKey(request: Request): string | undefined {
+  return parseInput(idempotencyHeadersSchema, request.headers)['idempotency-key'];
+}
+
+function createOperationFactory<Caller extends { userId?: string }>(
   isPublic: boolean,
   identifyCaller: (context: ServerContext, request: Request) => Promise<Caller>,
 ) {
@@ -73,7 +82,16 @@ function createOperationFactory<Caller>(
         request,
         response,
       } as Input<Params, Query, Body>;
-      return handle(context, { ...input, ...caller });
+      const runHandler = () => handle(context, { ...input, ...caller });
+      const { userId } = caller;
+      const key = contract.isIdempotent && getIdempotencyKey(request);
+      if (!key || !userId) {
+        return runHandler();
+      }
+      // An upload can stall for minutes on a dead connection, so its repeat does not wait for it.
+      const attemptTimeoutMs = contract.consumesFile ? 0 : ATTEMPT_TIMEOUT_MS;
+      const { path } = request;
+      return runIdempotently(context, { userId, path, key, attemptTimeoutMs }, runHandler);
     },
   });
 }

@@ -34,6 +34,7 @@ export const pollOperations = [
     body: newPollSchema,
     response: pollSchema,
     status: 201,
+    isIdempotent: true,
     handle: (context, { userId, params, body }) => createPoll(context, userId, params.roomId, body),
   }),
   defineOperation({

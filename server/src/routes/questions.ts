@@ -33,6 +33,7 @@ export const questionOperations = [
     body: newQuestionSchema,
     response: questionSchema,
     status: 201,
+    isIdempotent: true,
     handle: (context, { userId, params, body }) =>
       askQuestion(context, userId, params.roomId, body.text),
   }),

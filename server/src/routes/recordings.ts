@@ -48,6 +48,7 @@ export const recordingOperations = [
     params: roomParamsSchema,
     response: recordingListItemSchema,
     status: 201,
+    isIdempotent: true,
     handle: (context, { userId, params }) => startRecording(context, userId, params.roomId),
   }),
   defineOperation({
@@ -117,6 +118,7 @@ export const recordingOperations = [
     params: recordingKeySchema,
     response: shareLinkSchema,
     status: 201,
+    isIdempotent: true,
     handle: (context, { userId, params }) => issueShareLink(context, userId, params),
   }),
   defineOperation({

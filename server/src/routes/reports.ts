@@ -13,6 +13,7 @@ export const reportOperations = [
     tags: ['Reports'],
     params: roomParamsSchema,
     body: newReportSchema,
+    isIdempotent: true,
     handle: (context, { userId, params, body }) =>
       createReport(context, userId, params.roomId, body),
   }),

@@ -35,6 +35,7 @@ export const roomOperations = [
     body: newRoomSchema,
     response: roomSchema,
     status: 201,
+    isIdempotent: true,
     handle: (context, { userId, body }) => createRoom(context, userId, body),
   }),
   defineOperation({

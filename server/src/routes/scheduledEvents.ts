@@ -42,6 +42,7 @@ export const scheduledEventOperations = [
     body: scheduledEventInputSchema,
     response: scheduledEventSchema,
     status: 201,
+    isIdempotent: true,
     handle: (context, { userId, params, body }) =>
       createScheduledEvent(context, userId, params.roomId, body),
   }),

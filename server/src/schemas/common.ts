@@ -11,6 +11,12 @@ export const timestampSchema = z.iso
   .overwrite(timestamp => new Date(timestamp).toISOString())
   .refine(timestamp => /^[1-9]\d{3}-/.test(timestamp), 'Expected a year from 1000 to 9999');
 
+export const durationSecSchema = z
+  .int()
+  .min(1)
+  .max(365 * 24 * 3600)
+  .describe('Sets the deadline from the time of creation, and overrides its timestamp.');
+
 export const roomParamsSchema = z.object({ roomId: idSchema });
 
 const errorCodeSchema = z

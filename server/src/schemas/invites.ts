@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, roomParamsSchema, timestampSchema } from './common.js';
+import { durationSecSchema, idSchema, roomParamsSchema, timestampSchema } from './common.js';
 import { createPageSchema } from './pagination.js';
 import { profileSchema } from './users.js';
 
@@ -24,6 +24,7 @@ export const inviteIdParamsSchema = roomParamsSchema.extend({ inviteId: idSchema
 export const newInviteSchema = z
   .object({
     expiresAt: timestampSchema.nullish(),
+    durationSec: durationSecSchema.optional(),
     maxUses: z.int().min(1).max(MAX_INVITE_USES).nullish(),
   })
   .meta({ id: 'NewInvite' });

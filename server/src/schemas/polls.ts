@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, roomParamsSchema, timestampSchema } from './common.js';
+import { durationSecSchema, idSchema, roomParamsSchema, timestampSchema } from './common.js';
 import { scheduledTimeSchema } from './engagement.js';
 import { INPUT_LIMITS } from './limits.js';
 import { createPageSchema } from './pagination.js';
@@ -44,6 +44,7 @@ export const newPollSchema = z
     isQuiz: z.boolean().default(false),
     correctIndex: z.int().nullish(),
     closesAt: scheduledTimeSchema.nullish(),
+    durationSec: durationSecSchema.optional(),
   })
   .refine(poll => poll.isQuiz === (typeof poll.correctIndex === 'number'), {
     path: ['correctIndex'],

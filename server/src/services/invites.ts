@@ -8,6 +8,7 @@ import { findRoom } from '../repositories/rooms.js';
 import { creationKeySchema, getCreationKey } from '../schemas/creationKey.js';
 import type { Invite, ListedInvite, NewInvite } from '../schemas/invites.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/pagination.js';
+import { resolveDeadline } from './deadlines.js';
 import { requirePermission } from './permissions.js';
 
 /** Omits 0, O, 1, I, L, U and V, which are confused when read or typed. */
@@ -49,10 +50,7 @@ export async function createInvite(
 ): Promise<Invite> {
   await requirePermission(db, userId, roomId, 'invite');
   const createdAt = clock.now();
-  const expiresAt = limits.expiresAt ? new Date(limits.expiresAt) : null;
-  if (expiresAt && expiresAt <= createdAt) {
-    throw new ApiError('invalid_request', 'expiresAt: Expected a time in the future');
-  }
+  const expiresAt = resolveDeadline(limits, 'expiresAt', createdAt);
   const invite = await inviteRepository.insertInvite(db, {
     roomId,
     creatorId: userId,

@@ -7,6 +7,7 @@ import * as pollRepository from '../repositories/polls.js';
 import { creationKeySchema } from '../schemas/creationKey.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/pagination.js';
 import { type NewPoll, type Poll, type PollParams, pollParamsSchema } from '../schemas/polls.js';
+import { resolveDeadline } from './deadlines.js';
 import { CREATION_RATE_LIMIT, requireCreatorOrModerator } from './engagement.js';
 import { enqueueLeaderboardRebuild } from './leaderboard.js';
 import { requirePermission } from './permissions.js';
@@ -70,10 +71,7 @@ export async function createPoll(
     requireOptionIndex('correctIndex', newPoll.correctIndex, newPoll.options);
   }
   const createdAt = context.clock.now();
-  const closesAt = newPoll.closesAt ? new Date(newPoll.closesAt) : null;
-  if (closesAt && closesAt <= createdAt) {
-    throw new ApiError('invalid_request', 'closesAt: Expected a time in the future');
-  }
+  const closesAt = resolveDeadline(newPoll, 'closesAt', createdAt);
   await context.rateLimiter.consume(CREATION_RATE_LIMIT, userId);
 
   const poll = await context.db.transaction(async transaction => {

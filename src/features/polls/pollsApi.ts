@@ -1,7 +1,6 @@
 import { api, type Poll, type PollPage } from '../../api/generated';
 import { CURSOR_PAGINATION, listItems } from '../../api/pagination';
 import type { AppThunk, RootState } from '../../app/redux';
-import { getServerTimeMs } from '../connection/serverTime';
 import { type Pages, updateItem } from '../engage/lib/pages';
 import { type PollFormValues, toNewPoll } from './lib/pollForm';
 
@@ -47,8 +46,8 @@ export function castVote({ id, roomId }: Poll, optionIndex: number): AppThunk<Pr
 }
 
 export function createPoll(roomId: string, values: PollFormValues): AppThunk<Promise<Poll>> {
-  return (dispatch, getState) => {
-    const newPoll = toNewPoll(values, getServerTimeMs(getState()));
+  return dispatch => {
+    const newPoll = toNewPoll(values);
     return dispatch(
       api.endpoints.createPoll.initiate({ roomId, newPoll }, { track: false }),
     ).unwrap();

@@ -1,16 +1,14 @@
-import { addHours } from 'date-fns/addHours';
+import { hoursToSeconds } from 'date-fns/hoursToSeconds';
 import { useState } from 'react';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import { type Invite, useCreateInviteMutation } from '../../../api/generated';
-import { useAppSelector } from '../../../app/redux';
 import { Button } from '../../../components/Button';
 import { InlineError } from '../../../components/InlineError';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
 import { useSheetSelection } from '../../../components/useSheetSelection';
-import { selectClockOffsetMs } from '../../connection/connectionSlice';
 import { useRoom } from '../../rooms/RoomContext';
 
 const LIFETIME_HOUR_OPTIONS = [
@@ -35,20 +33,16 @@ interface Props extends SheetProps {
 
 export function NewInviteSheet({ onCreated, ...props }: Props) {
   const room = useRoom();
-  const clockOffsetMs = useAppSelector(selectClockOffsetMs);
   const { selectAction, sheetProps } = useSheetSelection(props);
   const [createInvite, { error, isLoading }] = useCreateInviteMutation();
   const [lifetimeHours, setLifetimeHours] = useState<number | null>(24);
   const [maxUses, setMaxUses] = useState<number | null>(null);
 
   async function submitInvite() {
-    const expiresAt =
-      lifetimeHours === null
-        ? null
-        : addHours(Date.now() + clockOffsetMs, lifetimeHours).toISOString();
+    const durationSec = lifetimeHours === null ? undefined : hoursToSeconds(lifetimeHours);
     const { data: invite } = await createInvite({
       roomId: room.id,
-      newInvite: { expiresAt, maxUses },
+      newInvite: { durationSec, maxUses },
     });
     if (invite) {
       selectAction(() => onCreated(invite));

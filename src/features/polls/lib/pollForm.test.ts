@@ -12,17 +12,17 @@ const quizValues = {
 };
 
 it('keeps the correct option when a blank row before it is dropped', () => {
-  expect(toNewPoll(quizValues, 0)).toMatchObject({ options: ['A', 'C'], correctIndex: 1 });
+  expect(toNewPoll(quizValues)).toMatchObject({ options: ['A', 'C'], correctIndex: 1 });
 });
 
 it('omits correctIndex after a switch from quiz to poll', () => {
-  expect(toNewPoll({ ...quizValues, isQuiz: false }, 0).correctIndex).toBeUndefined();
+  expect(toNewPoll({ ...quizValues, isQuiz: false }).correctIndex).toBeUndefined();
 });
 
-it("counts the time limit from the server's time", () => {
-  const newPoll = toNewPoll({ ...quizValues, durationSec: 30 }, Date.parse('2030-01-01T10:00:00Z'));
+it('sends the time limit as a duration', () => {
+  const newPoll = toNewPoll({ ...quizValues, durationSec: 30 });
 
-  expect(newPoll.closesAt).toBe('2030-01-01T10:00:30.000Z');
+  expect(newPoll.durationSec).toBe(30);
 });
 
 it('treats options that differ only in spaces as duplicates', () => {

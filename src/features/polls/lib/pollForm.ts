@@ -29,13 +29,13 @@ export function findCorrectIndex(options: PollFormValues['options']): number | u
   return index === -1 ? undefined : index;
 }
 
-export function toNewPoll(values: PollFormValues, serverTimeMs: number): NewPoll {
+export function toNewPoll(values: PollFormValues): NewPoll {
   const { question, isQuiz, options, durationSec } = values;
   return {
     question,
     isQuiz,
     options: listFilledOptions(options).map(option => option.text),
     correctIndex: isQuiz ? findCorrectIndex(options) : undefined,
-    closesAt: durationSec ? new Date(serverTimeMs + durationSec * 1000).toISOString() : undefined,
+    durationSec: durationSec || undefined,
   };
 }
