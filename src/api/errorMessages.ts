@@ -22,6 +22,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   invalid_code: 'That code isn’t right. Check the newest email from us.',
   invalid_document: 'That file isn’t a PDF.',
   invalid_event_time: 'The event must end after it starts.',
+  malformed_media: 'That file is damaged, so its location tags can’t be removed.',
   invalid_image: 'That photo is damaged and can’t be opened.',
   invalid_option: 'That isn’t one of the options.',
   invalid_range: 'That file couldn’t be downloaded.',

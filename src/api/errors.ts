@@ -2,7 +2,8 @@ import { isAxiosError, isCancel } from 'axios';
 
 import type { ErrorCode, ErrorResponse } from './generated';
 
-export type RequestErrorCode = ErrorCode | 'no_connection' | 'cancelled' | 'approval_required';
+export type RequestErrorCode =
+  ErrorCode | 'no_connection' | 'cancelled' | 'malformed_media' | 'approval_required';
 
 /** A failed request or event. A plain copy of it, as Redux stores it, has the same fields. */
 export class RequestError extends Error {

@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 
-import type { TemporaryFile } from '../platform/binaryFiles';
+import { readChunks, type TemporaryFile } from '../platform/binaryFiles';
 import type { PlatformServices } from '../platform/services';
 import { decodeBase64, encodeBase64, encodeFields } from './encoding';
 import { KEY_LENGTH } from './symmetric';
@@ -24,34 +24,16 @@ export function hashFileSecret({ key, digest }: FileSecret): string {
   return bytesToHex(sha256(encodeFields('file', key, digest)));
 }
 
-/** Resolves with the size of the file. */
-async function readChunks(
-  { binaryFiles }: Services,
-  uri: string,
-  chunkLength: number,
-  handleChunk: (chunk: Uint8Array) => Promise<void>,
-): Promise<number> {
-  let offset = 0;
-  for (;;) {
-    const chunk = await binaryFiles.readBytes(uri, offset, chunkLength);
-    if (chunk.length === 0) {
-      return offset;
-    }
-    await handleChunk(chunk);
-    offset += chunk.length;
-  }
-}
-
 /** Encrypts with a new key. `sizeBytes` is the size of the plaintext. */
 export async function encryptFile(
   services: Services,
   sourceUri: string,
   output: TemporaryFile,
 ): Promise<{ secret: FileSecret; sizeBytes: number }> {
-  const { cryptography } = services;
+  const { binaryFiles, cryptography } = services;
   const key = cryptography.getRandomBytes(KEY_LENGTH);
   const hash = sha256.create();
-  const sizeBytes = await readChunks(services, sourceUri, CHUNK_LENGTH, async chunk => {
+  const sizeBytes = await readChunks(binaryFiles, sourceUri, CHUNK_LENGTH, async chunk => {
     const ciphertext = await cryptography.encryptBytes(key, chunk);
     hash.update(await cryptography.hashBytes(ciphertext));
     output.appendBytes(ciphertext);
@@ -66,10 +48,10 @@ export async function decryptFile(
   output: TemporaryFile,
   secret: FileSecret,
 ): Promise<void> {
-  const { cryptography } = services;
+  const { binaryFiles, cryptography } = services;
   const key = decodeBase64(secret.key);
   const hash = sha256.create();
-  await readChunks(services, sourceUri, CHUNK_LENGTH + CHUNK_OVERHEAD_LENGTH, async chunk => {
+  await readChunks(binaryFiles, sourceUri, CHUNK_LENGTH + CHUNK_OVERHEAD_LENGTH, async chunk => {
     hash.update(await cryptography.hashBytes(chunk));
     output.appendBytes(await cryptography.decryptBytes(key, chunk));
   });

@@ -11,3 +11,21 @@ export interface BinaryFiles {
   createTemporaryFile(): TemporaryFile;
   deleteFile(uri: string): void;
 }
+
+/** Resolves with the size of the file. */
+export async function readChunks(
+  binaryFiles: BinaryFiles,
+  uri: string,
+  chunkLength: number,
+  handleChunk: (chunk: Uint8Array) => Promise<void> | void,
+): Promise<number> {
+  let offset = 0;
+  for (;;) {
+    const chunk = await binaryFiles.readBytes(uri, offset, chunkLength);
+    if (chunk.length === 0) {
+      return offset;
+    }
+    await handleChunk(chunk);
+    offset += chunk.length;
+  }
+}

@@ -6,13 +6,14 @@ import type { UploadOptions } from '../../api/HttpClient';
 import type { Dependencies } from '../../app/dependencies';
 import type { AppThunk } from '../../app/redux';
 import { decryptFile, encryptFile, type FileSecret } from '../../crypto/fileCipher';
+import { uploadWithoutLocation } from '../../media/locationTags/uploadWithoutLocation';
 import type { DownloadRequest, FileStore, LocalFile, StoredFile } from '../../platform/files';
 import type { PlatformServices } from '../../platform/services';
 import { selectIsRoomEncrypted } from '../rooms/roomsSlice';
 import { type EncryptedFile, isEncryptedFile } from './lib/encryptedFiles';
 
 const CIPHERTEXT_FIELDS = { name: 'encrypted', mime: 'application/vnd.squelch.encrypted' };
-/** A GIF has no GPS tag, and would lose its animation. */
+/** A GIF would lose its animation. */
 const REENCODED_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 /** Sent as JPEG, which every phone can show. */
 const CONVERTED_MIME_TYPES = ['image/heic', 'image/heif', 'image/avif'];
@@ -41,7 +42,7 @@ async function encryptAndUpload(
   }
 }
 
-/** The server cannot turn an encrypted photo upright or remove its GPS tag, so the phone does. */
+/** The server cannot turn an encrypted photo upright, so the phone does. The copy has no tags. */
 async function uploadEncryptedPhoto(
   dependencies: Dependencies,
   photo: LocalFile,
@@ -58,15 +59,22 @@ async function uploadEncryptedPhoto(
   }
 }
 
-/** In an encrypted room it uploads ciphertext, and resolves with an `EncryptedFile`. */
+/**
+ * Every upload passes through here, and loses its location tags. In an encrypted room it uploads
+ * ciphertext, and resolves with an `EncryptedFile`. `roomId` is null for a file that is never
+ * encrypted, such as an avatar.
+ */
 export function uploadRoomFile(
-  roomId: string,
+  roomId: string | null,
   file: LocalFile,
   options: UploadOptions,
 ): AppThunk<Promise<MediaFile>> {
   return (_dispatch, getState, dependencies) => {
-    if (!selectIsRoomEncrypted(getState(), roomId)) {
-      return dependencies.http.uploadFile(file, options);
+    const { http, services } = dependencies;
+    if (roomId === null || !selectIsRoomEncrypted(getState(), roomId)) {
+      return uploadWithoutLocation(services.binaryFiles, file, copy =>
+        http.uploadFile(copy, options),
+      );
     }
     if (CONVERTED_MIME_TYPES.includes(file.mime)) {
       const name = file.name.replace(/\.\w+$/, '.jpg');
@@ -74,15 +82,17 @@ export function uploadRoomFile(
     }
     return REENCODED_MIME_TYPES.includes(file.mime)
       ? uploadEncryptedPhoto(dependencies, file, options)
-      : encryptAndUpload(dependencies, { ...file, width: null, height: null }, options);
+      : uploadWithoutLocation(services.binaryFiles, file, copy =>
+          encryptAndUpload(dependencies, { ...copy, width: null, height: null }, options),
+        );
   };
 }
 
-/** Android's picker can return a stream, and encryption needs a file that it can read by offset. */
+/** Android's picker can return a stream, and an upload needs a file that it can read by offset. */
 export function uploadPickedFile(
-  roomId: string,
+  roomId: string | null,
   pickedFile: LocalFile,
-  options: UploadOptions,
+  options: UploadOptions = {},
 ): AppThunk<Promise<MediaFile>> {
   return async (dispatch, _getState, { services: { fileStore } }) => {
     const copy = { ...pickedFile, key: nanoid() };

@@ -2,9 +2,10 @@ import { useState } from 'react';
 
 import { RequestError } from '../../api/errors';
 import { useUpdateRoomMutation } from '../../api/generated';
-import { useDependencies } from '../../app/dependencies';
+import { useAppDispatch } from '../../app/redux';
 import type { LocalFile } from '../../platform/files';
 import { useCurrentUser } from '../account/useCurrentUser';
+import { uploadPickedFile } from '../encryption/fileTransfer';
 import { useRoom } from '../rooms/RoomContext';
 import { useToast } from '../toast/useToast';
 import type { SplashField } from './splashFields';
@@ -12,7 +13,7 @@ import type { SplashField } from './splashFields';
 /** Replaces one of the room's splash files, or returns it to the default. A failure shows a toast. */
 export function useSplashFile(field: SplashField, pickFiles: () => Promise<LocalFile[]>) {
   const { id: roomId } = useRoom();
-  const { http } = useDependencies();
+  const dispatch = useAppDispatch();
   const { uploadMaxBytes } = useCurrentUser().inputLimits;
   const { showError } = useToast();
   const [updateRoom] = useUpdateRoomMutation();
@@ -24,7 +25,7 @@ export function useSplashFile(field: SplashField, pickFiles: () => Promise<Local
     }
     setIsSaving(true);
     try {
-      const url = file && (await http.uploadFile(file)).url;
+      const url = file && (await dispatch(uploadPickedFile(null, file))).url;
       await updateRoom({ roomId, roomUpdate: { [field]: url } }).unwrap();
     } finally {
       setIsSaving(false);

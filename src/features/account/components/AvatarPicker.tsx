@@ -7,6 +7,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { Profile } from '../../../api/generated';
 import { useDependencies } from '../../../app/dependencies';
+import { useAppDispatch } from '../../../app/redux';
 import { Avatar } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
 import { InlineError } from '../../../components/InlineError';
@@ -16,6 +17,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { PermissionDeniedError } from '../../../platform/permissions';
 import { makeStyles, useTheme } from '../../../theme/theme';
+import { uploadPickedFile } from '../../encryption/fileTransfer';
 
 const AVATAR_SIZE_PX = 1024;
 
@@ -29,7 +31,8 @@ interface Props {
 export function AvatarPicker({ profile, isUploading, onUploadingChange, onChange }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { http, services } = useDependencies();
+  const dispatch = useAppDispatch();
+  const { services } = useDependencies();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [error, setError] = useState<unknown>();
 
@@ -43,7 +46,7 @@ export function AvatarPicker({ profile, isUploading, onUploadingChange, onChange
       });
       if (photo) {
         onUploadingChange(true);
-        onChange((await http.uploadFile(photo)).url);
+        onChange((await dispatch(uploadPickedFile(null, photo))).url);
       }
     } catch (uploadError) {
       setError(uploadError);

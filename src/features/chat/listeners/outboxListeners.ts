@@ -27,6 +27,7 @@ const REJECTED_FILE_ERROR_CODES: RequestErrorCode[] = [
   'file_too_large',
   'image_too_large',
   'invalid_image',
+  'malformed_media',
 ];
 
 /** `http.uploadFile` makes the three retries, so any error here is final. */
