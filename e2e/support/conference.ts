@@ -20,53 +20,62 @@ export async function pressJoin(phone) {
   await expect(phone.getText('Joining…')).toBeHidden();
 }
 
-export const test = baseTest.extend({
-  /** A conference room that `host` owns, and ways to put people into it. */
-  async conference({ server, openPhone }, use) {
-    const host = await server.createUser({ displayName: 'Alex', tier: 'premium' });
-    const room = await host.createRoom({ name: 'Production Sync', mode: 'conference' });
-    const { code } = await host.createInvite(room.id);
-    const connections = [];
+/** Creates a conference room that `host` owns, and returns functions that add participants to it. */
+export async function createConference({ server, openPhone }) {
+  const host = await server.createUser({ displayName: 'Alex', tier: 'premium' });
+  const room = await host.createRoom({ name: 'Production Sync', mode: 'conference' });
+  const { code } = await host.createInvite(room.id);
+  const connections = [];
 
-    async function addMember(displayName) {
-      const user = await server.createUser({ displayName });
-      await user.post(`/invites/${code}/accept`, {}).expect(200);
-      return user;
+  async function addMember(displayName) {
+    const user = await server.createUser({ displayName });
+    await user.post(`/invites/${code}/accept`, {}).expect(200);
+    return user;
+  }
+
+  /** Opens a phone at the device check. */
+  async function open(user, { colorName = 'violet', toneHz = 0, camera, ...options } = {}) {
+    const phone = await openPhone(user, {
+      async prepare(page) {
+        await withAudioProbe(toneHz).prepare(page);
+        await addVideoProbe(page, colorName, camera);
+      },
+      ...options,
+    });
+    await phone.openRoom(room.name);
+    return phone;
+  }
+
+  async function join(user, options) {
+    const phone = await open(user, options);
+    await pressJoin(phone);
+    return phone;
+  }
+
+  /** Joins from Node, sending video if `clip` is given. */
+  async function addParticipant(displayName, clip, kind = 'camera') {
+    const user = await addMember(displayName);
+    const participant = await joinCall(user, room.id, { collectPackets: false });
+    connections.push(participant);
+    if (clip) {
+      const camera = new ReplayCamera(clip, participant.socket);
+      connections.push(camera);
+      await publishVideo(participant, kind, camera);
     }
+    return participant;
+  }
 
-    /** Opens a phone at the device check. */
-    async function open(user, { colorName = 'violet', toneHz = 0, camera, ...options } = {}) {
-      const phone = await openPhone(user, {
-        async prepare(page) {
-          await withAudioProbe(toneHz).prepare(page);
-          await addVideoProbe(page, colorName, camera);
-        },
-        ...options,
-      });
-      await phone.openRoom(room.name);
-      return phone;
-    }
-
-    async function join(user, options) {
-      const phone = await open(user, options);
-      await pressJoin(phone);
-      return phone;
-    }
-
-    /** Joins from Node, sending video if `clip` is given. */
-    async function addParticipant(displayName, clip, kind = 'camera') {
-      const user = await addMember(displayName);
-      const participant = await joinCall(user, room.id, { collectPackets: false });
-      connections.push(participant);
-      if (clip) {
-        const camera = new ReplayCamera(clip, participant.socket);
-        connections.push(camera);
-        await publishVideo(participant, kind, camera);
-      }
-      return participant;
-    }
-
-    await use({ host, room, addMember, addParticipant, open, join });
+  function closeConnections() {
     connections.forEach(connection => connection.close());
+  }
+
+  return { host, room, addMember, addParticipant, open, join, closeConnections };
+}
+
+export const test = baseTest.extend({
+  async conference({ server, openPhone }, use) {
+    const conference = await createConference({ server, openPhone });
+    await use(conference);
+    conference.closeConnections();
   },
 });

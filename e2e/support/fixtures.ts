@@ -5,7 +5,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import sirv from 'sirv';
 
 import { startTestServer } from '../../server/test/startTestServer.js';
-import { Phone } from './Phone.js';
+import { PhoneGroup } from './PhoneGroup.js';
 
 export { expect };
 
@@ -40,18 +40,28 @@ export const test = baseTest.extend({
    * those of `Phone.open`. An uncaught error in the app fails the test.
    */
   async openPhone({ browser, previewUrl, server }, use) {
-    const phones = [];
-    await use(async (user, options) => {
-      const phone = await Phone.open(browser, {
-        previewUrl,
-        serverUrl: server.url,
-        user,
-        ...options,
-      });
-      phones.push(phone);
-      return phone;
-    });
-    await Promise.all(phones.map(phone => phone.close()));
-    expect(phones.flatMap(phone => phone.uncaughtErrors)).toEqual([]);
+    const phoneGroup = new PhoneGroup(browser, { previewUrl, serverUrl: server.url });
+    await use(phoneGroup.openPhone);
+    await phoneGroup.close();
   },
 });
+
+/**
+ * Runs `setUp({ server, openPhone })` once for the enclosing `test.describe`, for a set-up that costs
+ * more than its tests. It may return a teardown function. The tests share that server and those
+ * phones in place of the fixtures, so each must pass both alone and after the ones above it.
+ */
+export function setUpSuite(setUp, serverOptions = {}) {
+  let server, phoneGroup, tearDown;
+
+  test.beforeAll(async ({ browser, previewUrl }) => {
+    server = await startTestServer(serverOptions);
+    phoneGroup = new PhoneGroup(browser, { previewUrl, serverUrl: server.url });
+    tearDown = await setUp({ server, openPhone: phoneGroup.openPhone });
+  });
+
+  // Playwright runs each of these, in order, even if an earlier one throws.
+  test.afterAll(() => tearDown?.());
+  test.afterAll(() => phoneGroup.close());
+  test.afterAll(() => server.stop());
+}

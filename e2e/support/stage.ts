@@ -60,17 +60,21 @@ export async function startBroadcast(socket, roomId: string) {
   await socket.request({ type: 'stage.skipSplash', roomId });
 }
 
+/** Creates a podium room that is not live. `enterRoom(user, options)` opens a phone on its Stage tab. */
+export async function createPodium({ server, openPhone }) {
+  const podium = await createPodiumRoom(server);
+
+  async function enterRoom(user, options) {
+    const phone = await openPhone(user, options);
+    await phone.openRoom(podium.roomName);
+    return phone;
+  }
+
+  return { ...podium, enterRoom };
+}
+
 export const test = baseTest.extend({
-  /** A podium room that is not live. `enterRoom(user, options)` opens a phone on its Stage tab. */
   async podium({ server, openPhone }, use) {
-    const podium = await createPodiumRoom(server);
-
-    async function enterRoom(user, options) {
-      const phone = await openPhone(user, options);
-      await phone.openRoom(podium.roomName);
-      return phone;
-    }
-
-    await use({ ...podium, enterRoom });
+    await use(await createPodium({ server, openPhone }));
   },
 });

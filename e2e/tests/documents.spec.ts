@@ -3,9 +3,10 @@ import { writeFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
 import { createPdf, createSlideDeck, drawText } from '../../server/dev/samplePdf.js';
-import { expect } from '../support/fixtures.js';
+import { expect, setUpSuite } from '../support/fixtures.js';
 import {
   createEllipse,
+  createPodium,
   dragOnPage,
   drawOnPage,
   getDocumentPage,
@@ -53,68 +54,109 @@ async function measureInkMargins(phone) {
   ];
 }
 
-test.beforeEach(async ({ podium }) => startBroadcast(await podium.host.connect(), podium.roomId));
+test.describe('a listener who joins during a presentation', () => {
+  let host, listener, strokes;
 
-test('a late joiner sees the page, its ink and the open quiz, then follows the presenter', async ({
-  podium,
-}) => {
-  const host = await podium.enterRoom(podium.host);
-  await presentPdf(host);
-  for (let pageNumber = 2; pageNumber <= 7; pageNumber++) {
-    await host.getButton('Next page').click();
-    await expect(getDocumentPage(host, pageNumber)).toBeVisible();
-  }
-  await host.getByRole('switch', 'Pen').click();
-  await drawOnPage(host, 7, createEllipse({ x: 0.5, y: 0.5 }, 0.1, 0.1));
-  await podium.host.post(`/rooms/${podium.roomId}/polls`, {
-    question: 'Which exit?',
-    options: ['Gate A', 'Gate C'],
-    isQuiz: true,
-    correctIndex: 1,
+  setUpSuite(async suite => {
+    const podium = await createPodium(suite);
+    await startBroadcast(await podium.host.connect(), podium.roomId);
+    host = await podium.enterRoom(podium.host);
+    await presentPdf(host);
+    for (let pageNumber = 2; pageNumber <= 7; pageNumber++) {
+      await host.getButton('Next page').click();
+      await expect(getDocumentPage(host, pageNumber)).toBeVisible();
+    }
+    await host.getByRole('switch', 'Pen').click();
+    await drawOnPage(host, 7, createEllipse({ x: 0.5, y: 0.5 }, 0.1, 0.1));
+    await podium.host.post(`/rooms/${podium.roomId}/polls`, {
+      question: 'Which exit?',
+      options: ['Gate A', 'Gate C'],
+      isQuiz: true,
+      correctIndex: 1,
+    });
+    listener = await podium.enterRoom(podium.listener);
+    strokes = listener.page.getByTestId('ink-stroke');
   });
 
-  const listener = await podium.enterRoom(podium.listener);
-  const strokes = listener.page.getByTestId('ink-stroke');
-  await expect(getDocumentPage(listener, 7)).toBeVisible();
-  await expect(strokes).toHaveCount(1);
-  await expect(listener.getButton(/Which exit.*Answer/)).toBeVisible();
+  test('sees the current page', async () => {
+    await expect(getDocumentPage(listener, 7)).toBeVisible();
+  });
 
-  await test.step('ink appears and is undone', async () => {
+  test('sees the earlier ink', async () => {
+    await expect(strokes).toHaveCount(1);
+  });
+
+  test('sees the open quiz', async () => {
+    await expect(listener.getButton(/Which exit.*Answer/)).toBeVisible();
+  });
+
+  test('sees a new stroke until the presenter undoes it', async () => {
     await drawOnPage(host, 7, createEllipse({ x: 0.2, y: 0.6 }, 0.1, 0.1));
     await expect(strokes).toHaveCount(2);
+
     await host.getButton('Undo').click();
+
     await expect(strokes).toHaveCount(1);
+  });
+
+  test('sees no ink after the presenter clears it', async () => {
+    await expect(strokes).toHaveCount(1);
+
     await host.getButton('Clear ink').click();
+
     await expect(strokes).toHaveCount(0);
   });
 
-  await test.step('the pointer follows the finger and fades after it lifts', async () => {
-    const pointer = listener.page.getByTestId('laser-pointer');
-    const page = await getDocumentPage(listener, 7).boundingBox();
-    await host.getByRole('switch', 'Laser pointer').click();
-    await dragOnPage(host, 7, [
+  test.describe('with the laser pointer on', () => {
+    const path = [
       { x: 0.2, y: 0.2 },
       { x: 0.5, y: 0.5 },
       { x: 0.75, y: 0.4 },
-    ]);
-    await expect(pointer).toHaveCSS('opacity', '1');
-    await expect(async () => {
-      const { x, y, width, height } = await pointer.boundingBox();
-      expect((x + width / 2 - page.x) / page.width).toBeCloseTo(0.75);
-      expect((y + height / 2 - page.y) / page.height).toBeCloseTo(0.4);
-    }).toPass({ timeout: 15_000 });
-    await host.page.mouse.up();
-    await expect(pointer).toHaveCSS('opacity', '0');
+    ];
+    const getPointer = () => listener.page.getByTestId('laser-pointer');
+
+    test.beforeAll(() => host.getByRole('switch', 'Laser pointer').click());
+
+    test.beforeEach(async () => {
+      await getDocumentPage(listener, 7).waitFor();
+      await dragOnPage(host, 7, path);
+      await expect(getPointer()).toHaveCSS('opacity', '1');
+    });
+
+    test("sees the pointer at the presenter's finger", async () => {
+      const page = await getDocumentPage(listener, 7).boundingBox();
+
+      await expect(async () => {
+        const { x, y, width, height } = await getPointer().boundingBox();
+        expect((x + width / 2 - page.x) / page.width).toBeCloseTo(0.75);
+        expect((y + height / 2 - page.y) / page.height).toBeCloseTo(0.4);
+      }).toPass({ timeout: 15_000 });
+      await host.page.mouse.up();
+    });
+
+    test('sees the pointer fade after the finger lifts', async () => {
+      await host.page.mouse.up();
+
+      await expect(getPointer()).toHaveCSS('opacity', '0');
+    });
   });
 
-  await test.step('full screen follows a page turn, and closes with the document', async () => {
-    await listener.getButton('Full screen').click();
-    await host.getButton('Next page').click();
-    await expect(getDocumentPage(listener, 8)).toBeVisible();
-    await host.getButton('Document options').click();
-    await host.getButton(/^Stop presenting/).click();
-    await listener.getButton('Ask').click();
-    await expect(listener.getField('Your question')).toBeVisible();
+  test.describe('in full screen', () => {
+    test.beforeAll(() => listener.getButton('Full screen').click());
+
+    test('follows a page turn', async () => {
+      await host.getButton('Next page').click();
+
+      await expect(getDocumentPage(listener, 8)).toBeVisible();
+    });
+
+    test('returns to the room when the document closes', async () => {
+      await host.getButton('Document options').click();
+      await host.getButton(/^Stop presenting/).click();
+
+      await listener.getButton('Ask').click();
+      await expect(listener.getField('Your question')).toBeVisible();
+    });
   });
 });
 
@@ -124,6 +166,7 @@ test('ink around a word of a portrait page circles the same word on a wide scree
   const content =
     drawText('Meet at the', { x: 60, y: 600, size: 44 }) +
     drawText('north', { x: 380, y: 600, size: 44, font: 'Bold', color: '1 0 0' });
+  await startBroadcast(await podium.host.connect(), podium.roomId);
   const host = await podium.enterRoom(podium.host);
   const listener = await podium.enterRoom(podium.listener, {
     viewport: { width: 1280, height: 720 },
@@ -146,25 +189,37 @@ test('ink around a word of a portrait page circles the same word on a wide scree
   }).toPass({ timeout: 15_000 });
 });
 
-test('a locked, corrupt or oversized PDF is explained and cannot be presented', async ({
-  podium,
-}) => {
+test.describe('a PDF is explained and cannot be presented', () => {
   const passwordHash = `<${'ab'.repeat(32)}>`;
   const encryption = `/ID [<01> <01>] /Encrypt << /Filter /Standard /V 1 /R 2 /P -4 /O ${passwordHash} /U ${passwordHash} >>`;
-  const cases = [
-    [/^This PDF is locked/, createPdf([{ width: 100, height: 100, content: '' }], encryption)],
-    [/^This file is damaged/, createSlideDeck().subarray(0, 60)],
-    [/^This PDF is larger than 25 MB/, Buffer.alloc(25 * 1024 * 1024 + 1)],
-  ];
-  const host = await podium.enterRoom(podium.host);
+  let host;
 
-  for (const [message, pdf] of cases) {
-    // Playwright takes many seconds to pass a large buffer to the browser.
-    const path = test.info().outputPath('Crowd plan.pdf');
-    await writeFile(path, pdf);
-    await pickFile(host, 'Add a PDF', path);
-    await expect(host.getText(message)).toBeVisible();
-    await expect(host.getButton('Present')).toBeHidden();
-    await host.getButton('Close').click();
+  setUpSuite(async suite => {
+    const podium = await createPodium(suite);
+    await startBroadcast(await podium.host.connect(), podium.roomId);
+    host = await podium.enterRoom(podium.host);
+  });
+
+  test.afterEach(() => host.getButton('Close').click());
+
+  for (const [defect, message, pdf] of [
+    [
+      'locked',
+      /^This PDF is locked/,
+      createPdf([{ width: 100, height: 100, content: '' }], encryption),
+    ],
+    ['corrupt', /^This file is damaged/, createSlideDeck().subarray(0, 60)],
+    ['oversized', /^This PDF is larger than 25 MB/, Buffer.alloc(25 * 1024 * 1024 + 1)],
+  ]) {
+    test(`if it is ${defect}`, async () => {
+      // Playwright takes many seconds to pass a large buffer to the browser.
+      const path = test.info().outputPath('Crowd plan.pdf');
+      await writeFile(path, pdf);
+
+      await pickFile(host, 'Add a PDF', path);
+
+      await expect(host.getText(message)).toBeVisible();
+      await expect(host.getButton('Present')).toBeHidden();
+    });
   }
 });

@@ -5,9 +5,10 @@ import sharp from 'sharp';
 
 import { createLogger } from '../../server/src/lib/logger.js';
 import { findTablesContaining } from '../../server/test/findTablesContaining.js';
+import { startTcpProxy } from '../../server/test/startTcpProxy.js';
 import { attachFiles, chooseMenuItem, getBubble, openChat, sendText } from '../support/chat.js';
-import { goBack, test } from '../support/encryption.js';
-import { expect } from '../support/fixtures.js';
+import { goBack } from '../support/encryption.js';
+import { expect, setUpSuite, test } from '../support/fixtures.js';
 import { getLocationOptions, longPressMap } from '../support/map.js';
 
 const POSITION = { lat: -31.9487654, lng: 115.8262345 };
@@ -25,13 +26,19 @@ const PLAINTEXTS = {
   draft: 'Half a thought',
 };
 
+const rotatedPhoto = await sharp({
+  create: { width: 80, height: 40, channels: 3, background: 'teal' },
+})
+  .withExif({ IFD0: { ImageDescription: PLAINTEXTS.photoMetadata } })
+  .withMetadata({ orientation: 6 })
+  .jpeg()
+  .toBuffer();
+
 const logLines = [];
-test.use({
-  serverOptions: {
-    variables: { OPERATOR_EMAIL: 'operator@squelch.test' },
-    integrations: { logger: createLogger('trace', { write: line => logLines.push(line) }) },
-  },
-});
+const serverOptions = {
+  variables: { OPERATOR_EMAIL: 'operator@squelch.test' },
+  integrations: { logger: createLogger('trace', { write: line => logLines.push(line) }) },
+};
 
 function listPlaintextsIn(data) {
   return Object.values(PLAINTEXTS).filter(text => data.includes(text));
@@ -43,12 +50,8 @@ async function readDirectoryContents(directory) {
   return Promise.all(files.map(file => readFile(path.join(file.parentPath, file.name))));
 }
 
-function createSidewaysPhoto() {
-  return sharp({ create: { width: 80, height: 40, channels: 3, background: 'teal' } })
-    .withExif({ IFD0: { ImageDescription: PLAINTEXTS.photoMetadata } })
-    .withMetadata({ orientation: 6 })
-    .jpeg()
-    .toBuffer();
+function getFileTile(phone) {
+  return phone.getButton(new RegExp(PLAINTEXTS.fileName)).first();
 }
 
 async function saveDownload(phone, button) {
@@ -57,125 +60,183 @@ async function saveDownload(phone, button) {
   return readFile(await (await download).path());
 }
 
-test('a conversation leaves no plaintext on the server or in storage', async ({
-  encryptedRoom,
-  openPhone,
-  server,
-  tcpProxy,
-}) => {
-  test.slow();
-  const { host, member, room, addMember } = encryptedRoom;
-  const absentMember = await addMember();
-  await absentMember.patch('/me', { pushToken: 'absent-member' }).expect(200);
-  const receiver = await openChat(await openPhone(member));
-  const sender = await openChat(
-    await openPhone(host, { ...getLocationOptions(POSITION), serverUrl: tcpProxy.url }),
-  );
+async function exchangeMessages(sender, receiver) {
+  await sendText(sender, PLAINTEXTS.message);
+  await chooseMenuItem(receiver, PLAINTEXTS.message, 'React with 👍');
+  await chooseMenuItem(sender, PLAINTEXTS.message, 'Edit');
+  await sender.getField('Edit message').fill(PLAINTEXTS.edit);
+  await sender.getButton('Save').click();
+  await chooseMenuItem(receiver, PLAINTEXTS.edit, 'Pin');
+  await chooseMenuItem(receiver, PLAINTEXTS.edit, 'Reply');
+  await expect(receiver.getButton('Cancel reply')).toBeVisible();
+  await sendText(receiver, `@Maya ${PLAINTEXTS.reply}`);
+}
 
-  await test.step('text, an edit, a reaction and a pin', async () => {
-    await sendText(sender, PLAINTEXTS.message);
-    await chooseMenuItem(receiver, PLAINTEXTS.message, 'React with 👍');
+async function sendAttachments(sender, receiver) {
+  await attachFiles(sender, 'Files', {
+    name: PLAINTEXTS.fileName,
+    mimeType: 'text/plain',
+    buffer: Buffer.from(PLAINTEXTS.fileContent),
+  });
+  await sender.getButton('Send').click();
+  await getFileTile(receiver).waitFor();
+  await attachFiles(sender, 'Photos', {
+    name: PLAINTEXTS.photoName,
+    mimeType: 'image/jpeg',
+    buffer: rotatedPhoto,
+  });
+  await sender.getButton('Send').click();
+  await receiver.getButton('Photo').waitFor();
+}
+
+async function shareLocationAndPin(sender, receiver) {
+  await Promise.all([sender, receiver].map(phone => phone.openTab('Map')));
+  await sender.getByRole('radio', 'Exact').click();
+  await receiver.getButton(/^Maya, /).waitFor();
+  await longPressMap(sender);
+  await sender.getField('Label').fill(PLAINTEXTS.pinLabel);
+  await sender.getButton('Drop pin').click();
+  await receiver.getButton(/^Meeting point: /).waitFor();
+  await Promise.all([sender, receiver].map(phone => phone.openTab('Chat')));
+}
+
+async function reportNewestMessage(server, user, roomId) {
+  const [{ id: messageId }] = (await user.get(`/rooms/${roomId}/messages`)).body.items;
+  await user.post(`/rooms/${roomId}/reports`, { messageId, reason: 'spam' });
+  await expect.poll(() => JSON.stringify(server.smtpServer.mails)).toContain(messageId);
+}
+
+test.describe('an encrypted conversation', () => {
+  let server, tcpProxy, sender, receiver;
+
+  setUpSuite(async suite => {
+    server = suite.server;
+    tcpProxy = await startTcpProxy(server.url);
+    const host = await server.createUser({ displayName: 'Maya', tier: 'premium' });
+    const member = await server.createUser({ displayName: 'Jonas' });
+    const offlineMember = await server.createUser({ displayName: 'Priya' });
+    await offlineMember.patch('/me', { pushToken: 'offline-member' }).expect(200);
+    const room = await host.createRoom({ encrypted: true, members: [member, offlineMember] });
+    receiver = await openChat(await suite.openPhone(member));
+    sender = await openChat(
+      await suite.openPhone(host, { ...getLocationOptions(POSITION), serverUrl: tcpProxy.url }),
+    );
+
+    await exchangeMessages(sender, receiver);
+    await sendAttachments(sender, receiver);
+    await shareLocationAndPin(sender, receiver);
+    await reportNewestMessage(server, member, room.id);
+    return tcpProxy.stop;
+  }, serverOptions);
+
+  test('shows a reaction', async () => {
     await expect(sender.getButton('👍 1 reaction')).toBeVisible();
-    await chooseMenuItem(sender, PLAINTEXTS.message, 'Edit');
-    await sender.getField('Edit message').fill(PLAINTEXTS.edit);
-    await sender.getButton('Save').click();
-    await chooseMenuItem(receiver, PLAINTEXTS.edit, 'Pin');
+  });
+
+  test('shows the edited text of a pinned message', async () => {
     await expect(sender.getButton(/^Pinned/)).toContainText(PLAINTEXTS.edit);
   });
 
-  await test.step('a reply with a mention', async () => {
-    await chooseMenuItem(receiver, PLAINTEXTS.edit, 'Reply');
-    await expect(receiver.getButton('Cancel reply')).toBeVisible();
-    await sendText(receiver, `@Maya ${PLAINTEXTS.reply}`);
+  test('quotes the original in a reply with a mention', async () => {
     await expect(getBubble(sender, `@Maya ${PLAINTEXTS.reply}`)).toContainText(PLAINTEXTS.edit);
   });
 
-  await test.step('a file', async () => {
-    const buffer = Buffer.from(PLAINTEXTS.fileContent);
-    await attachFiles(sender, 'Files', {
-      name: PLAINTEXTS.fileName,
-      mimeType: 'text/plain',
-      buffer,
-    });
-    await sender.getButton('Send').click();
-    const tile = receiver.getButton(new RegExp(PLAINTEXTS.fileName)).first();
-    expect(await saveDownload(receiver, tile)).toEqual(buffer);
+  test('delivers a file unchanged', async () => {
+    const file = await saveDownload(receiver, getFileTile(receiver));
+
+    expect(file).toEqual(Buffer.from(PLAINTEXTS.fileContent));
   });
 
-  await test.step('a photo, upright and without metadata', async () => {
-    const buffer = await createSidewaysPhoto();
-    await attachFiles(sender, 'Photos', {
-      name: PLAINTEXTS.photoName,
-      mimeType: 'image/jpeg',
-      buffer,
-    });
-    await sender.getButton('Send').click();
+  test('shows a rotated photo upright', async () => {
     await expect(receiver.getButton('Photo').locator('img')).toHaveJSProperty('naturalWidth', 40);
-    await receiver.getButton('Photo').click();
-    const copy = await saveDownload(receiver, receiver.getButton('Share photo'));
-    expect([buffer, copy].map(photo => photo.includes(PLAINTEXTS.photoMetadata))).toEqual([
-      true,
-      false,
-    ]);
-    await receiver.getButton('Close photo').click();
   });
 
-  await test.step('a search on the phone', async () => {
+  test('delivers a photo without its metadata', async () => {
+    await receiver.getButton('Photo').click();
+    const receivedPhoto = await saveDownload(receiver, receiver.getButton('Share photo'));
+    await receiver.getButton('Close photo').click();
+
+    expect(rotatedPhoto.includes(PLAINTEXTS.photoMetadata)).toBe(true);
+    expect(receivedPhoto.includes(PLAINTEXTS.photoMetadata)).toBe(false);
+  });
+
+  test('is searchable on the phone', async () => {
     await receiver.getButton('Search messages').click();
-    await receiver.page
-      .getByLabel('Search messages')
-      .and(receiver.page.locator('input'))
-      .fill('freight');
+    await receiver.getField('Search messages').fill('freight');
+
     await expect(receiver.getButton(/Maya.*freight lift/)).toHaveCount(1);
     await goBack(receiver, 1);
   });
 
-  await test.step('a location and a meet pin', async () => {
-    await Promise.all([sender, receiver].map(phone => phone.openTab('Map')));
-    await sender.getByRole('radio', 'Exact').click();
-    await expect(receiver.getButton(/^Maya, /)).toBeVisible();
-    await longPressMap(sender);
-    await sender.getField('Label').fill(PLAINTEXTS.pinLabel);
-    await sender.getButton('Drop pin').click();
+  test('shows the label of a meet pin', async () => {
+    await receiver.openTab('Map');
+
     await expect(receiver.getButton(`Meeting point: ${PLAINTEXTS.pinLabel}`)).toBeVisible();
-  });
-
-  await test.step('history, the queue and a draft survive a restart without a connection', async () => {
-    await sender.openTab('Chat');
-    tcpProxy.setMode('offline');
-    await sendText(sender, PLAINTEXTS.queuedMessage);
-    await expect(sender.getText(/Messages will send later/)).toBeVisible();
-    const readStoredDrafts = () => sender.page.evaluate(() => sessionStorage['storage:v1:drafts']);
-    const storedDrafts = await readStoredDrafts();
-    await sender.getField('Message').fill(PLAINTEXTS.draft);
-    await expect.poll(readStoredDrafts).not.toBe(storedDrafts);
-    await sender.page.reload();
-    await openChat(sender);
-    await expect(sender.getButton(/^Pinned/)).toContainText(PLAINTEXTS.edit);
-    await expect(sender.getField('Message')).toHaveValue(PLAINTEXTS.draft);
-    expect(
-      listPlaintextsIn(await sender.page.evaluate(() => JSON.stringify(sessionStorage))),
-    ).toEqual([]);
-    tcpProxy.setMode('online');
     await receiver.openTab('Chat');
-    await expect(receiver.getText(PLAINTEXTS.queuedMessage)).toBeVisible();
   });
 
-  await test.step('a report', async () => {
-    const [{ id: messageId }] = (await member.get(`/rooms/${room.id}/messages`)).body.items;
-    await member.post(`/rooms/${room.id}/reports`, { messageId, reason: 'spam' });
-    await expect.poll(() => JSON.stringify(server.smtpServer.mails)).toContain(messageId);
-  });
+  test.describe('after a restart without a connection', () => {
+    test.beforeAll(async () => {
+      tcpProxy.setMode('offline');
+      await sendText(sender, PLAINTEXTS.queuedMessage);
+      await expect(sender.getText(/Messages will send later/)).toBeVisible();
+      const readStoredDrafts = () =>
+        sender.page.evaluate(() => sessionStorage['storage:v1:drafts']);
+      const storedDrafts = await readStoredDrafts();
+      await sender.getField('Message').fill(PLAINTEXTS.draft);
+      await expect.poll(readStoredDrafts).not.toBe(storedDrafts);
+      await sender.page.reload();
+      await openChat(sender);
+    });
 
-  await test.step('the server holds none of it', async () => {
-    for (const text of Object.values(PLAINTEXTS)) {
-      expect(await findTablesContaining(server.db, text), text).toEqual([]);
-    }
-    const mediaFiles = await readDirectoryContents(server.context.config.MEDIA_DIRECTORY);
-    expect(mediaFiles.map(listPlaintextsIn)).toEqual([[], []]);
-    for (const records of [logLines, server.pushSender.alerts, server.smtpServer.mails]) {
-      expect(records).not.toEqual([]);
-      expect(listPlaintextsIn(JSON.stringify(records))).toEqual([]);
-    }
+    test('keeps its history', async () => {
+      await expect(sender.getButton(/^Pinned/)).toContainText(PLAINTEXTS.edit);
+    });
+
+    test('keeps the draft', async () => {
+      await expect(sender.getField('Message')).toHaveValue(PLAINTEXTS.draft);
+    });
+
+    test("leaves no plaintext in the phone's storage", async () => {
+      const storage = await sender.page.evaluate(() => JSON.stringify(sessionStorage));
+
+      expect(listPlaintextsIn(storage)).toEqual([]);
+    });
+
+    test.describe('and a reconnection', () => {
+      test.beforeAll(async () => {
+        tcpProxy.setMode('online');
+        await getBubble(sender, PLAINTEXTS.queuedMessage)
+          .getByRole('button', { name: /, (Sent|Read)/ })
+          .waitFor();
+      });
+
+      test('delivers the queued message', async () => {
+        await expect(receiver.getText(PLAINTEXTS.queuedMessage)).toBeVisible();
+      });
+
+      test('leaves no plaintext in the database', async () => {
+        for (const text of Object.values(PLAINTEXTS)) {
+          expect(await findTablesContaining(server.db, text), text).toEqual([]);
+        }
+      });
+
+      test('leaves no plaintext in the media files', async () => {
+        const mediaFiles = await readDirectoryContents(server.context.config.MEDIA_DIRECTORY);
+
+        expect(mediaFiles.map(listPlaintextsIn)).toEqual([[], []]);
+      });
+
+      for (const [name, getRecords] of [
+        ['log', () => logLines],
+        ['push alerts', () => server.pushSender.alerts],
+        ['mail about a report', () => server.smtpServer.mails],
+      ]) {
+        test(`leaves no plaintext in the ${name}`, () => {
+          expect(getRecords()).not.toEqual([]);
+          expect(listPlaintextsIn(JSON.stringify(getRecords()))).toEqual([]);
+        });
+      }
+    });
   });
 });
