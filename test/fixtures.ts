@@ -44,6 +44,7 @@ export const testRoom = {
     role: 'member',
     status: 'active',
     locationMode: 'off',
+    locationExpiresAt: null,
     joinedAt: '2027-01-01T00:00:00.000Z',
   },
   permissions: [

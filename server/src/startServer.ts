@@ -23,7 +23,7 @@ import { createMediaRelay } from './relay/createMediaRelay.js';
 import { startBroadcasts } from './services/broadcast/startBroadcasts.js';
 import { LiveRooms } from './services/live/LiveRooms.js';
 import { startLiveRooms } from './services/live/startLiveRooms.js';
-import { startLocationRevocation } from './services/locations.js';
+import { startLocationRevocation } from './services/locationSharing.js';
 import { startNotificationDelivery } from './services/notifications/outbox.js';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;

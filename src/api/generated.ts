@@ -1566,6 +1566,8 @@ export type Membership = {
   status: MembershipStatus;
   mutedByHost: boolean;
   locationMode: LocationMode;
+  /** When `locationMode` returns to off, if it has an end. */
+  locationExpiresAt: string | null;
   lastReadMessageId: string | null;
   joinedAt: string;
 };
@@ -1613,6 +1615,8 @@ export type RoomMap = {
 };
 export type LocationModeUpdate = {
   mode: LocationMode;
+  /** When sharing ends: by default, and at the latest, in 8 hours. Null shares until it is turned off. */
+  expiresAt?: string | null;
 };
 export type NewMeetPin = {
   lat: number;
@@ -1627,6 +1631,8 @@ export type Member = {
   status: MembershipStatus;
   mutedByHost: boolean;
   locationMode: LocationMode;
+  /** When `locationMode` returns to off, if it has an end. */
+  locationExpiresAt: string | null;
   lastReadMessageId: string | null;
   joinedAt: string;
   user: Profile;
@@ -1695,6 +1701,8 @@ export type Quote = {
   /** A user id, "assistant", or null for a deleted user. */
   authorId: string | null;
   author: Profile | null;
+  /** On an answer of the assistant: the user who asked. */
+  askerId?: string;
   /** Ciphertext in an encrypted room. */
   body: string;
   attachments: MediaFile[];
@@ -1716,6 +1724,8 @@ export type Message = {
   /** A user id, "assistant", or null for a deleted user. */
   authorId: string | null;
   author: Profile | null;
+  /** On an answer of the assistant: the user who asked. */
+  askerId?: string;
   /** Ciphertext in an encrypted room. */
   body: string;
   attachments: MediaFile[];

@@ -1,3 +1,4 @@
+import { addQueuedExpiry } from '../features/map/lib/addQueuedExpiry';
 import type { RootState } from './rootReducer';
 
 /** A persisted slice, one room's entry in the chat cache, or a keychain record. */
@@ -10,7 +11,9 @@ type Migration = (fields: StoredFields) => StoredFields;
  * Each format's migrations, oldest first. A stored value's `formatVersion` is the number of them
  * that it already reflects. Append one to rename or retype a field, and never edit a released one.
  */
-export const MIGRATIONS: Partial<Record<FormatName, Migration[]>> = {};
+export const MIGRATIONS: Partial<Record<FormatName, Migration[]>> = {
+  map: [addQueuedExpiry],
+};
 
 export function serializeStoredValue(formatName: FormatName, value: object): string {
   return JSON.stringify({ ...value, formatVersion: MIGRATIONS[formatName]?.length ?? 0 });

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../src/context.js';
 import type { UserRow } from '../../src/db/tables/users.js';
 import { upsertMeetPin } from '../../src/repositories/meetPins.js';
-import { setLocationMode, updateLocation } from '../../src/services/locations.js';
+import { updateLocation } from '../../src/services/locations.js';
+import { setLocationMode } from '../../src/services/locationSharing.js';
 
 /** In Subiaco, Perth. The free login shares nothing, and so starts as a new user does. */
 const SEED_POSITIONS = [
@@ -20,7 +21,7 @@ export async function seedMap(context: ServerContext, roomId: string, users: Use
     if (!userId) {
       continue;
     }
-    await setLocationMode(context, userId, roomId, mode);
+    await setLocationMode(context, userId, roomId, { mode, expiresAt: null });
     await updateLocation(context, userId, {
       type: 'loc.update',
       roomId,

@@ -29,7 +29,7 @@ export interface CommandResponse {
 /** What instances tell each other. The arguments travel as JSON. */
 export interface ClusterMessages {
   usersEvent: [userIds: string[], event: ServerEvent];
-  roomEvent: [roomId: string, event: ServerEvent];
+  roomEvent: [roomId: string, event: ServerEvent, excludedUserIds?: string[]];
   subscriptionChanged: [userId: string, roomId: string, isSubscribed: boolean];
   roomRemoved: [roomId: string];
 

@@ -4,6 +4,7 @@ import { chatJobs } from './chat.js';
 import { cleanupJobs } from './cleanup.js';
 import { engagementJobs } from './engagement.js';
 import type { Job } from './job.js';
+import { mapJobs } from './map.js';
 import { notificationJobs } from './notifications.js';
 import { recordingJobs } from './recordings.js';
 import { reportJobs } from './reports.js';
@@ -14,6 +15,7 @@ export const jobs: Job[] = [
   ...chatJobs,
   ...cleanupJobs,
   ...engagementJobs,
+  ...mapJobs,
   ...notificationJobs,
   ...recordingJobs,
   ...reportJobs,

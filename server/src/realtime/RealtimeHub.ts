@@ -36,9 +36,13 @@ export class RealtimeHub {
     domainEvents: DomainEventBus,
   ) {
     cluster.on('usersEvent', (userIds, event) => this.#sendLocally(userIds, event));
-    cluster.on('roomEvent', (roomId, event) =>
-      this.#sendLocally(this.#userIdsByRoom.get(roomId) ?? [], event),
-    );
+    cluster.on('roomEvent', (roomId, event, excludedUserIds = []) => {
+      const userIds = [...(this.#userIdsByRoom.get(roomId) ?? [])];
+      this.#sendLocally(
+        userIds.filter(userId => !excludedUserIds.includes(userId)),
+        event,
+      );
+    });
     cluster.on('subscriptionChanged', (...change) => this.#applySubscription(...change));
     cluster.on('roomRemoved', roomId => this.#userIdsByRoom.delete(roomId));
     cluster.on('connectionRevoked', (...revocation) => this.#closeOlderConnection(...revocation));
@@ -118,8 +122,8 @@ export class RealtimeHub {
   }
 
   /** Sends to the room's connected active members. */
-  sendToRoom(roomId: string, event: ServerEvent): void {
-    this.cluster.publish('roomEvent', roomId, event);
+  sendToRoom(roomId: string, event: ServerEvent, excludedUserIds: string[] = []): void {
+    this.cluster.publish('roomEvent', roomId, event, excludedUserIds);
   }
 
   /** Returns the users who have no connection on this instance. */

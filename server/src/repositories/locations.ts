@@ -1,17 +1,34 @@
-import { and, eq, getTableColumns, inArray, lte } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  gt,
+  inArray,
+  isNull,
+  lte,
+  not,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { type LocationRow, locations } from '../db/tables/map.js';
 import { memberships } from '../db/tables/rooms.js';
 import type { Role } from '../schemas/members.js';
+import { hasBlocked } from './blocks.js';
 
 /** Orders a position update against a concurrent change of the member's mode, role or status. */
 export async function lockLocationMode(db: Database, roomId: string, userId: string) {
-  await db
-    .select({ locationMode: memberships.locationMode })
+  const [sharing] = await db
+    .select({
+      locationMode: memberships.locationMode,
+      locationExpiresAt: memberships.locationExpiresAt,
+    })
     .from(memberships)
     .where(and(eq(memberships.roomId, roomId), eq(memberships.userId, userId)))
     .for('no key update');
+  return sharing;
 }
 
 /** Returns nothing if the stored position is newer or was received after `maxReceivedAt`. */
@@ -60,31 +77,68 @@ function isActiveWithRole(roomId: string, roles: Role[]) {
   );
 }
 
-/** Returns the positions of the active members who have one of `roles`. */
-export function listLocations(db: Database, roomId: string, roles: Role[]): Promise<LocationRow[]> {
+function hasNoBlockWith(userId: string) {
+  return and(
+    not(hasBlocked(userId, memberships.userId)),
+    not(hasBlocked(memberships.userId, userId)),
+  );
+}
+
+/** Returns the positions that `viewerId` may see, of the active members with one of `roles`. */
+export function listLocations(
+  db: Database,
+  { roomId, roles, viewerId, now }: { roomId: string; roles: Role[]; viewerId: string; now: Date },
+): Promise<LocationRow[]> {
   return db
     .select(getTableColumns(locations))
     .from(locations)
     .innerJoin(memberships, isLocationOfMembership)
-    .where(isActiveWithRole(roomId, roles));
+    .where(
+      and(
+        isActiveWithRole(roomId, roles),
+        or(isNull(memberships.locationExpiresAt), gt(memberships.locationExpiresAt, now)),
+        hasNoBlockWith(viewerId),
+      ),
+    );
 }
 
-export function listMembershipsWithLocation(db: Database, roomId: string) {
+function listSharingMemberships(db: Database, condition: SQL | undefined) {
   return db
-    .select(getTableColumns(memberships))
-    .from(locations)
-    .innerJoin(memberships, isLocationOfMembership)
-    .where(eq(locations.roomId, roomId));
+    .select()
+    .from(memberships)
+    .where(and(sql`${memberships.locationMode} <> 'off'`, condition));
 }
 
+export function listRoomShares(db: Database, roomId: string) {
+  return listSharingMemberships(db, eq(memberships.roomId, roomId));
+}
+
+export function listExpiredShares(db: Database, now: Date) {
+  return listSharingMemberships(db, lte(memberships.locationExpiresAt, now));
+}
+
+/** Returns the sharing memberships of `userId` in the rooms that `viewerId` also belongs to. */
+export function listSharesInCommonRooms(db: Database, userId: string, viewerId: string) {
+  const viewerRoomIds = db
+    .select({ roomId: memberships.roomId })
+    .from(memberships)
+    .where(eq(memberships.userId, viewerId));
+  return listSharingMemberships(
+    db,
+    and(eq(memberships.userId, userId), inArray(memberships.roomId, viewerRoomIds)),
+  );
+}
+
+/** With `sharerId`, omits the users who have a block with that user, in either direction. */
 export async function listActiveUserIds(
   db: Database,
   roomId: string,
   roles: Role[],
+  sharerId?: string,
 ): Promise<string[]> {
   const rows = await db
     .select({ userId: memberships.userId })
     .from(memberships)
-    .where(isActiveWithRole(roomId, roles));
+    .where(and(isActiveWithRole(roomId, roles), sharerId ? hasNoBlockWith(sharerId) : undefined));
   return rows.map(row => row.userId);
 }

@@ -29,6 +29,7 @@ function selectDetails(db: Database) {
         sequence: quotedMessages.sequence,
         authorId: quotedMessages.authorId,
         isFromAssistant: quotedMessages.isFromAssistant,
+        askerId: quotedMessages.askerId,
         body: quotedMessages.body,
         attachments: quotedMessages.attachments,
         expiresAt: quotedMessages.expiresAt,

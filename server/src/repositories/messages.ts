@@ -23,6 +23,7 @@ const NEW_MESSAGE_COLUMNS = [
   'sequence',
   'authorId',
   'isFromAssistant',
+  'askerId',
   'clientMessageId',
   'body',
   'searchTerms',

@@ -1,10 +1,17 @@
-import { and, count, eq, gt, inArray, min, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, min, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
+import { blocks } from '../db/tables/blocks.js';
 import { reactions } from '../db/tables/messages.js';
+import { memberships } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import type { Reaction } from '../schemas/messages.js';
+import { hasBlocked } from './blocks.js';
 import { profileColumns } from './users.js';
+
+function isVisibleTo(viewerId: string | null) {
+  return viewerId ? not(hasBlocked(viewerId, reactions.userId)) : undefined;
+}
 
 export async function upsertReaction(
   db: Database,
@@ -28,6 +35,7 @@ export async function deleteReaction(
 
 export function listReactions(
   db: Database,
+  viewerId: string,
   messageId: string,
   afterUserId: string | undefined,
   limit: number,
@@ -44,6 +52,7 @@ export function listReactions(
     .where(
       and(
         eq(reactions.messageId, messageId),
+        isVisibleTo(viewerId),
         afterUserId ? gt(reactions.userId, afterUserId) : undefined,
       ),
     )
@@ -61,7 +70,29 @@ export function countReactions(db: Database, viewerId: string | null, messageIds
       includesViewer: sql<boolean | null>`bool_or(${reactions.userId} = ${viewerId})`,
     })
     .from(reactions)
-    .where(inArray(reactions.messageId, messageIds))
+    .where(and(inArray(reactions.messageId, messageIds), isVisibleTo(viewerId)))
     .groupBy(reactions.messageId, reactions.emoji)
     .orderBy(min(reactions.createdAt));
+}
+
+/** Counts, for each active member of the room, the reactions of the users whom they have blocked. */
+export function countBlockedReactions(db: Database, roomId: string, messageIds: string[]) {
+  return db
+    .select({
+      blockerId: blocks.blockerId,
+      messageId: reactions.messageId,
+      emoji: reactions.emoji,
+      count: count(),
+    })
+    .from(reactions)
+    .innerJoin(blocks, eq(blocks.blockedId, reactions.userId))
+    .innerJoin(memberships, eq(memberships.userId, blocks.blockerId))
+    .where(
+      and(
+        inArray(reactions.messageId, messageIds),
+        eq(memberships.roomId, roomId),
+        eq(memberships.status, 'active'),
+      ),
+    )
+    .groupBy(blocks.blockerId, reactions.messageId, reactions.emoji);
 }

@@ -8,7 +8,8 @@ import {
   storedMeetPinSchema,
 } from '../schemas/map.js';
 import { membershipSchema } from '../schemas/members.js';
-import { listLocations, setLocationMode } from '../services/locations.js';
+import { listLocations } from '../services/locations.js';
+import { setLocationMode } from '../services/locationSharing.js';
 import { createMeetPin, deleteMeetPin, listMeetPins } from '../services/meetPins.js';
 import { defineOperation } from './operation.js';
 
@@ -30,13 +31,13 @@ export const mapOperations = [
     operationId: 'setLocationMode',
     method: 'put',
     path: '/rooms/{roomId}/location-mode',
-    summary: 'Set how the caller shares a position with the room',
+    summary: 'Set how, and until when, the caller shares a position with the room',
     tags: ['Map'],
     params: roomParamsSchema,
     body: locationModeUpdateSchema,
     response: membershipSchema,
     handle: (context, { userId, params, body }) =>
-      setLocationMode(context, userId, params.roomId, body.mode),
+      setLocationMode(context, userId, params.roomId, body),
   }),
   defineOperation({
     operationId: 'createMeetPin',

@@ -58,7 +58,15 @@ export const roomMapSchema = z
   .meta({ id: 'RoomMap' });
 
 export const locationModeUpdateSchema = z
-  .object({ mode: locationModeSchema })
+  .object({
+    mode: locationModeSchema,
+    expiresAt: timestampSchema
+      .nullable()
+      .optional()
+      .describe(
+        'When sharing ends: by default, and at the latest, in 8 hours. Null shares until it is turned off.',
+      ),
+  })
   .meta({ id: 'LocationModeUpdate' });
 
 const locationUpdateSchema = z
@@ -97,6 +105,7 @@ export const mapServerEvents = [
 
 export type MemberLocation = z.infer<typeof storedLocationSchema>;
 export type LocationMode = z.infer<typeof locationModeSchema>;
+export type LocationModeUpdate = z.infer<typeof locationModeUpdateSchema>;
 export type LocationUpdate = z.infer<(typeof mapClientEvents)[number]>;
 export type MeetPin = z.infer<typeof storedMeetPinSchema>;
 export type NewMeetPin = z.infer<typeof newMeetPinSchema>;

@@ -21,6 +21,9 @@ export const membershipSchema = z
     status: membershipStatusSchema,
     mutedByHost: z.boolean(),
     locationMode: locationModeSchema,
+    locationExpiresAt: timestampSchema
+      .nullable()
+      .describe('When `locationMode` returns to off, if it has an end.'),
     lastReadMessageId: idSchema.nullable(),
     joinedAt: timestampSchema,
   })

@@ -30,6 +30,7 @@ const quoteSchema = z
     sequence: z.int().describe("Orders the room's messages. Not contiguous."),
     authorId: z.string().nullable().describe('A user id, "assistant", or null for a deleted user.'),
     author: profileSchema.nullable(),
+    askerId: idSchema.optional().describe('On an answer of the assistant: the user who asked.'),
     body: z.string().describe('Ciphertext in an encrypted room.'),
     attachments: z.array(mediaFileSchema),
     expiresAt: timestampSchema.nullable(),

@@ -5,27 +5,35 @@ import { findUser } from '../repositories/users.js';
 import { idSchema } from '../schemas/common.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/pagination.js';
 import type { Profile } from '../schemas/users.js';
+import { republishLocations } from './locations.js';
+
+async function republishMutualLocations(context: ServerContext, userId: string, otherId: string) {
+  await republishLocations(context, userId, otherId);
+  await republishLocations(context, otherId, userId);
+}
 
 export async function blockUser(
-  { db }: ServerContext,
+  context: ServerContext,
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
   if (blockedId === blockerId) {
     throw new ApiError('invalid_request', 'blockedId: Expected the id of another user');
   }
-  if (!(await findUser(db, blockedId))) {
+  if (!(await findUser(context.db, blockedId))) {
     throw new ApiError('not_found', `No user has id ${blockedId}`);
   }
-  await blockRepository.insertBlock(db, blockerId, blockedId);
+  await blockRepository.insertBlock(context.db, blockerId, blockedId);
+  await republishMutualLocations(context, blockerId, blockedId);
 }
 
-export function unblockUser(
-  { db }: ServerContext,
+export async function unblockUser(
+  context: ServerContext,
   blockerId: string,
   blockedId: string,
 ): Promise<void> {
-  return blockRepository.deleteBlock(db, blockerId, blockedId);
+  await blockRepository.deleteBlock(context.db, blockerId, blockedId);
+  await republishMutualLocations(context, blockerId, blockedId);
 }
 
 export async function listBlockedUsers(

@@ -14,7 +14,16 @@ export function listMapRoles(access: RoomAccess): Role[] {
   );
 }
 
-/** Returns the members who may receive positions and pins. `access` is that of any member. */
+/** Returns the members who may receive pins. `access` is that of any member. */
 export function listMapViewerIds(db: Database, access: RoomAccess): Promise<string[]> {
   return listActiveUserIds(db, access.room.id, listMapRoles(access));
+}
+
+/** Returns the members who may receive the position of `sharerId`. */
+export function listPositionViewerIds(
+  db: Database,
+  access: RoomAccess,
+  sharerId: string,
+): Promise<string[]> {
+  return listActiveUserIds(db, access.room.id, listMapRoles(access), sharerId);
 }

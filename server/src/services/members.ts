@@ -24,6 +24,7 @@ export function toMembership(membership: MembershipRow): Membership {
     status: membership.status,
     mutedByHost: membership.mutedByHost,
     locationMode: membership.locationMode,
+    locationExpiresAt: membership.locationExpiresAt?.toISOString() ?? null,
     lastReadMessageId: membership.lastReadMessageId,
     joinedAt: membership.joinedAt.toISOString(),
   };

@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Message, Room } from '../../api/generated';
 import type { RootState } from '../../app/redux';
 import { selectBlockedUserIds } from '../blocks/blocksSlice';
+import { isBlockedMessage } from '../blocks/isBlockedMessage';
 import { selectReadingContext } from '../encryption/encryptionSelectors';
 import { type DecryptedMessage, decryptMessages } from '../encryption/lib/encryptedMessages';
 import { selectRoom, selectRooms } from '../rooms/roomsSlice';
@@ -29,7 +30,7 @@ const selectDecryptedMessages = createSelector(
 export const selectMessages = createSelector(
   [selectDecryptedMessages, selectBlockedUserIds],
   (messages, blockedUserIds) =>
-    messages.filter(({ authorId }) => !authorId || !blockedUserIds.has(authorId)),
+    messages.filter(message => !isBlockedMessage(message, blockedUserIds)),
 );
 
 export const selectMessage = createSelector(

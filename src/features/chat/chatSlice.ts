@@ -3,6 +3,7 @@ import { createSlice, current, isAnyOf, type PayloadAction } from '@reduxjs/tool
 import type { RequestErrorCode } from '../../api/errors';
 import type { ChatSync, MessagePage } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
+import { userBlocked, userUnblocked } from '../blocks/blocksSlice';
 import { roomsForgotten } from './chatActions';
 import { receiveAcknowledgement, receiveEvents, receiveSync } from './lib/eventLog';
 import {
@@ -126,6 +127,13 @@ export const chatSlice = createSlice({
       })
       .addCase(getEventAction('chat.read'), (state, { payload: { roomId, readPositions } }) => {
         updateRoom(state, roomId, chat => ({ ...chat, readPositions }));
+      })
+      .addMatcher(isAnyOf(userBlocked, userUnblocked), state => {
+        // The server counts reactions without those of blocked users, so each room needs a snapshot.
+        for (const chat of Object.values(state.rooms)) {
+          chat.lastEventId = null;
+          chat.isStale = true;
+        }
       })
       .addMatcher(isLogEvent, (state, { payload: event }) => {
         const shouldTrim = event.type === 'chat.message' && event.roomId !== state.openRoomId;

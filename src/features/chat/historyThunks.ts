@@ -2,7 +2,8 @@ import { toRequestError } from '../../api/errors';
 import type { ChatSync, ListMessagesApiArg, Message, MessagePage } from '../../api/generated';
 import type { HttpClient } from '../../api/HttpClient';
 import type { AppThunk } from '../../app/redux';
-import { selectIsBlocked } from '../blocks/blocksSlice';
+import { selectBlockedUserIds } from '../blocks/blocksSlice';
+import { isBlockedMessage } from '../blocks/isBlockedMessage';
 import { selectReadingContext } from '../encryption/encryptionSelectors';
 import { limitOlderPage } from '../encryption/lib/encryptedMessages';
 import {
@@ -48,7 +49,7 @@ export function loadVisiblePage(roomId: string, direction: PageDirection): AppTh
     const readingContext = selectReadingContext(getState(), roomId);
     const page = direction === 'older' ? limitOlderPage(response, readingContext) : response;
     dispatch(adjacentPageLoaded({ roomId, direction, fromSequence, page }));
-    if (page.items.every(({ authorId }) => selectIsBlocked(getState(), authorId ?? ''))) {
+    if (page.items.every(message => isBlockedMessage(message, selectBlockedUserIds(getState())))) {
       await dispatch(loadVisiblePage(roomId, direction));
     }
   };

@@ -2,6 +2,7 @@ import { api, type RoomMap } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
 import type { AppThunk, StartListening } from '../../app/redux';
 import { pinCreated, pinRemoved } from './mapSlice';
+import { addModeListeners } from './modeListeners';
 import { addSharingListeners } from './sharingListeners';
 
 /** A response that is on its way can be older than an event, so the event is applied after it. */
@@ -26,6 +27,8 @@ function replaceLocations(
 }
 
 export function addMapListeners(startListening: StartListening): void {
+  // First, so that an expired mode is off before a position is measured or sent for it.
+  addModeListeners(startListening);
   addSharingListeners(startListening);
 
   listenToEvent(startListening, 'loc.updated', ({ roomId, location }, { dispatch }) =>

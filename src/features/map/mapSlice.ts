@@ -1,10 +1,12 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 
 import { getErrorCode, type RequestErrorCode } from '../../api/errors';
-import { api, type LocationMode, type RoomMap } from '../../api/generated';
+import { api, type RoomMap } from '../../api/generated';
 import type { DevicePosition, PositionFailure } from '../../platform/geolocation';
 import { roomsForgotten } from '../chat/chatActions';
 import { foregroundChanged } from '../connection/connectionSlice';
+import { getExpiryMs, NO_SHARING, type Sharing } from './lib/sharing';
 
 type StoredPin = RoomMap['pins'][number];
 
@@ -17,9 +19,9 @@ interface MapState {
   position?: DevicePosition;
   failure?: PositionFailure;
   /** Modes that the server has not confirmed, by room id. They are sent until it does. */
-  queuedModes: Record<string, LocationMode>;
-  /** The rooms whose mode request is in progress. */
-  sendingRoomIds: string[];
+  queuedModes: Record<string, Sharing>;
+  /** The rooms whose last mode request failed and will be repeated. */
+  failedRoomIds: string[];
   /** Persisted in the server's form, so that a meeting point can be found without a connection. */
   pinsByRoomId: Partial<Record<string, StoredPin[]>>;
 }
@@ -37,12 +39,15 @@ export const mapSlice = createSlice({
     hasRequestedPermission: false,
     isRequestingPermission: false,
     queuedModes: {},
-    sendingRoomIds: [],
+    failedRoomIds: [],
     pinsByRoomId: {},
   }),
   reducers: {
     mapVisibilityChanged(state, action: PayloadAction<boolean>) {
       state.isMapOpen = action.payload;
+    },
+    modeQueued(state, { payload }: PayloadAction<{ roomId: string; sharing: Sharing }>) {
+      state.queuedModes[payload.roomId] = payload.sharing;
     },
     permissionRequestStarted(state) {
       state.hasRequestedPermission = true;
@@ -68,6 +73,13 @@ export const mapSlice = createSlice({
     positionFailed(state, action: PayloadAction<PositionFailure>) {
       state.failure = action.payload;
     },
+    sharingExpired(state, { payload: nowMs }: PayloadAction<number>) {
+      for (const [roomId, sharing] of Object.entries(state.queuedModes)) {
+        if (getExpiryMs(sharing) <= nowMs) {
+          state.queuedModes[roomId] = NO_SHARING;
+        }
+      }
+    },
     watchStopped(state) {
       state.position = undefined;
     },
@@ -86,17 +98,17 @@ export const mapSlice = createSlice({
       .addMatcher(getRoomMap.matchFulfilled, (state, { meta, payload }) => {
         state.pinsByRoomId[meta.arg.originalArgs.roomId] = payload.pins;
       })
-      .addMatcher(setLocationMode.matchPending, (state, { meta }) => {
-        const { roomId, locationModeUpdate } = meta.arg.originalArgs;
-        state.queuedModes[roomId] = locationModeUpdate.mode;
-        state.sendingRoomIds.push(roomId);
-      })
       .addMatcher(
         isAnyOf(setLocationMode.matchFulfilled, setLocationMode.matchRejected),
         (state, { meta, payload }) => {
-          const { roomId } = meta.arg.originalArgs;
-          state.sendingRoomIds = state.sendingRoomIds.filter(id => id !== roomId);
-          if (meta.requestStatus === 'fulfilled' || REFUSAL_CODES.includes(getErrorCode(payload))) {
+          const { roomId, locationModeUpdate } = meta.arg.originalArgs;
+          const isSettled =
+            meta.requestStatus === 'fulfilled' || REFUSAL_CODES.includes(getErrorCode(payload));
+          state.failedRoomIds = state.failedRoomIds
+            .filter(id => id !== roomId)
+            .concat(isSettled ? [] : roomId);
+          // A choice that the user made during the request stays queued.
+          if (isSettled && shallowEqual(state.queuedModes[roomId], locationModeUpdate)) {
             delete state.queuedModes[roomId];
           }
         },
@@ -109,12 +121,14 @@ export const mapSlice = createSlice({
 
 export const {
   mapVisibilityChanged,
+  modeQueued,
   permissionRequestEnded,
   permissionRequestStarted,
   pinCreated,
   pinRemoved,
   positionFailed,
   positionMeasured,
+  sharingExpired,
   watchStopped,
 } = mapSlice.actions;
 export const { selectMeetPins } = mapSlice.selectors;

@@ -1,11 +1,13 @@
-import { getErrorCode } from '../../api/errors';
 import { api, type LocationMode, type NewMeetPin, type Room } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
 import type { DevicePosition } from '../../platform/geolocation';
 import { selectClockOffsetMs } from '../connection/connectionSlice';
+import { getServerTimeMs } from '../connection/serverTime';
 import { sendEncrypted } from '../encryption/sendingThunks';
+import { DEFAULT_SHARING_HOURS, getExpiry, NO_SHARING } from './lib/sharing';
 import { snapToCell } from './lib/snapToCell';
-import { permissionRequestEnded, permissionRequestStarted } from './mapSlice';
+import { selectSharing, selectViewingRooms } from './mapSelectors';
+import { modeQueued, permissionRequestEnded, permissionRequestStarted } from './mapSlice';
 
 /** Asks for the permission and restarts the watch, unless positions already arrive. */
 export function requestPosition(): AppThunk<Promise<void>> {
@@ -23,19 +25,40 @@ export function requestPosition(): AppThunk<Promise<void>> {
   };
 }
 
-/** The mode stays queued, and the room gets no position, until the server has confirmed it. */
+/**
+ * The mode stays queued, and the room gets no position, until the server has confirmed it. A switch
+ * between exact and approximate keeps the time at which sharing ends.
+ */
 export function changeLocationMode(roomId: string, mode: LocationMode): AppThunk<Promise<void>> {
-  return async dispatch => {
-    await Promise.all([
-      dispatch(
-        api.endpoints.setLocationMode.initiate({ roomId, locationModeUpdate: { mode } }),
-      ).unwrap(),
-      mode === 'off' ? undefined : dispatch(requestPosition()),
-    ]).catch((error: unknown) => {
-      if (getErrorCode(error) !== 'no_connection') {
-        throw error;
-      }
-    });
+  return async (dispatch, getState) => {
+    if (mode === 'off') {
+      dispatch(modeQueued({ roomId, sharing: NO_SHARING }));
+      return;
+    }
+    const sharing = selectSharing(getState(), roomId);
+    const expiresAt =
+      sharing.mode === 'off'
+        ? getExpiry(DEFAULT_SHARING_HOURS, getServerTimeMs(getState()))
+        : sharing.expiresAt;
+    dispatch(modeQueued({ roomId, sharing: { mode, expiresAt } }));
+    await dispatch(requestPosition());
+  };
+}
+
+/** `hours` counts from now. Null shares until the user turns it off. */
+export function changeSharingDuration(roomId: string, hours: number | null): AppThunk {
+  return (dispatch, getState) => {
+    const { mode } = selectSharing(getState(), roomId);
+    const expiresAt = getExpiry(hours, getServerTimeMs(getState()));
+    dispatch(modeQueued({ roomId, sharing: { mode, expiresAt } }));
+  };
+}
+
+export function stopAllSharing(): AppThunk {
+  return (dispatch, getState) => {
+    for (const { id: roomId } of selectViewingRooms(getState())) {
+      dispatch(modeQueued({ roomId, sharing: NO_SHARING }));
+    }
   };
 }
 

@@ -1,56 +1,18 @@
-import { createTestRuntime, mockService } from '../../../test/createTestRuntime';
-import { FakeWebSocket } from '../../../test/FakeWebSocket';
+import { createSharingRuntime, POSITION } from '../../../test/createSharingRuntime';
 import { testRoom } from '../../../test/fixtures';
 import { RequestError } from '../../api/errors';
 import { foregroundChanged } from '../connection/connectionSlice';
 import { listeningStarted } from '../live/liveSlice';
-import { roomsLoaded } from '../rooms/roomsSlice';
 import { signedOut } from '../session/sessionSlice';
 import { snapToCell } from './lib/snapToCell';
 import { mapVisibilityChanged } from './mapSlice';
 import { changeLocationMode, requestPosition } from './mapThunks';
 
-const POSITION = { lat: -31.9487654, lng: 115.8262345, accuracyM: 5 };
-
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.clearAllTimers());
 
-async function startApp(locationMode, responses = {}) {
-  const watchPosition = jest.fn();
-  const { store, dependencies } = await createTestRuntime(
-    {
-      geolocation: mockService({ watchPosition }),
-      webRtc: mockService({ createPeerConnection: () => mockService() }),
-    },
-    responses,
-  );
-  const socket = FakeWebSocket.getLatest();
-  const request = jest.spyOn(dependencies.realtime, 'request').mockResolvedValue();
-  setInterval(() => socket.receive({ type: 'connection.pong' }), 1000);
-  store.dispatch(
-    roomsLoaded([{ ...testRoom, membership: { ...testRoom.membership, locationMode } }]),
-  );
-
-  return {
-    dispatch: store.dispatch,
-    services: dependencies.services,
-    http: dependencies.http,
-    request,
-    isWatching: () => watchPosition.mock.calls.some(([, signal]) => !signal.aborted),
-    reportPosition: (fields = {}) =>
-      watchPosition.mock.lastCall[0].onPosition({
-        ...POSITION,
-        measuredAtMs: Date.now(),
-        ...fields,
-      }),
-    reportFailure: failure => watchPosition.mock.lastCall[0].onFailure(failure),
-    listUpdates: () =>
-      request.mock.calls.map(([event]) => event).filter(({ type }) => type === 'loc.update'),
-  };
-}
-
 it('does not measure a position merely because the map is open', async () => {
-  const app = await startApp('off');
+  const app = await createSharingRuntime('off');
 
   app.dispatch(mapVisibilityChanged(true));
 
@@ -58,7 +20,7 @@ it('does not measure a position merely because the map is open', async () => {
 });
 
 it('asks for the permission when the map opens on a new phone that already shares', async () => {
-  const app = await startApp('exact');
+  const app = await createSharingRuntime('exact');
   app.reportFailure('denied');
 
   app.dispatch(mapVisibilityChanged(true));
@@ -67,7 +29,7 @@ it('asks for the permission when the map opens on a new phone that already share
 });
 
 it('sends nothing when the user only centres the map on their position', async () => {
-  const app = await startApp('off');
+  const app = await createSharingRuntime('off');
   app.dispatch(mapVisibilityChanged(true));
   await app.dispatch(requestPosition());
 
@@ -77,7 +39,7 @@ it('sends nothing when the user only centres the map on their position', async (
 });
 
 it('snaps an approximate position before sending it', async () => {
-  const app = await startApp('approx');
+  const app = await createSharingRuntime('approx');
 
   app.reportPosition();
 
@@ -85,7 +47,7 @@ it('snaps an approximate position before sending it', async () => {
 });
 
 it('sends only the newest position of each 15 seconds', async () => {
-  const app = await startApp('exact');
+  const app = await createSharingRuntime('exact');
 
   for (const lat of [1, 2, 3]) {
     app.reportPosition({ lat });
@@ -98,7 +60,7 @@ it('sends only the newest position of each 15 seconds', async () => {
 });
 
 it('sends an unchanged position again after a failure', async () => {
-  const app = await startApp('exact');
+  const app = await createSharingRuntime('exact');
   app.request.mockRejectedValueOnce(new RequestError('no_connection', 'The socket closed'));
   app.reportPosition();
 
@@ -108,7 +70,7 @@ it('sends an unchanged position again after a failure', async () => {
 });
 
 it('sends no exact position while a switch to approximate is unconfirmed', async () => {
-  const app = await startApp('exact');
+  const app = await createSharingRuntime('exact');
   void app.dispatch(changeLocationMode(testRoom.id, 'approx'));
   await jest.advanceTimersByTimeAsync(0);
 
@@ -118,19 +80,20 @@ it('sends no exact position while a switch to approximate is unconfirmed', async
 });
 
 it('sends the position in the new mode as soon as the switch is confirmed', async () => {
-  const app = await startApp('exact', {
+  const app = await createSharingRuntime('exact', {
     [`PUT /rooms/${testRoom.id}/location-mode`]: { ...testRoom.membership, locationMode: 'approx' },
   });
   app.reportPosition();
 
   await app.dispatch(changeLocationMode(testRoom.id, 'approx'));
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(app.listUpdates()).toMatchObject([POSITION, snapToCell(POSITION)]);
 });
 
 describe('after sharing was turned off without a connection', () => {
   async function turnSharingOff() {
-    const app = await startApp('exact');
+    const app = await createSharingRuntime('exact');
     app.http.request.mockRejectedValue(new RequestError('no_connection', 'Network Error'));
     await app.dispatch(changeLocationMode(testRoom.id, 'off'));
     await jest.advanceTimersByTimeAsync(100);
@@ -169,7 +132,7 @@ describe('after sharing was turned off without a connection', () => {
 });
 
 it('stops measuring in the background when the room is not audible', async () => {
-  const app = await startApp('exact');
+  const app = await createSharingRuntime('exact');
 
   app.dispatch(foregroundChanged(false));
 
@@ -177,7 +140,7 @@ it('stops measuring in the background when the room is not audible', async () =>
 });
 
 it('keeps sharing with the audible room in the background', async () => {
-  const app = await startApp('exact');
+  const app = await createSharingRuntime('exact');
   app.dispatch(listeningStarted(testRoom.id));
   app.dispatch(foregroundChanged(false));
 
@@ -187,7 +150,7 @@ it('keeps sharing with the audible room in the background', async () => {
 });
 
 it('names the audible room in the background indicator', async () => {
-  const app = await startApp('exact');
+  const app = await createSharingRuntime('exact');
   app.dispatch(listeningStarted(testRoom.id));
 
   app.reportPosition();
@@ -199,7 +162,7 @@ it('names the audible room in the background indicator', async () => {
 });
 
 it('measures again when the user returns from the settings after a denial', async () => {
-  const app = await startApp('exact');
+  const app = await createSharingRuntime('exact');
   app.reportFailure('denied');
   expect(app.isWatching()).toBe(false);
 
@@ -209,7 +172,7 @@ it('measures again when the user returns from the settings after a denial', asyn
 });
 
 it('stops measuring on sign-out', async () => {
-  const app = await startApp('exact');
+  const app = await createSharingRuntime('exact');
 
   app.dispatch(signedOut());
 

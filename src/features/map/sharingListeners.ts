@@ -6,7 +6,9 @@ import type { ListenerApi } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
 import type { DevicePosition } from '../../platform/geolocation';
 import { selectIsForeground, selectIsOnline } from '../connection/connectionSlice';
+import { selectNeedsApproval } from '../encryption/encryptionSelectors';
 import { roomKeysLoaded } from '../encryption/encryptionSlice';
+import { selectRoom } from '../rooms/roomsSlice';
 import {
   selectBackgroundSharingRoom,
   selectSharingRooms,
@@ -16,9 +18,8 @@ import { positionFailed, positionMeasured, watchStopped } from './mapSlice';
 import { requestPosition, sendPosition } from './mapThunks';
 
 const UPDATE_INTERVAL_MS = 15_000;
-const MODE_RETRY_DELAY_MS = 3000;
 
-/** Makes the listeners look for a position or a mode that became due while they waited. */
+/** Makes the listeners look for a position that became due while they waited. */
 const updateIntervalElapsed = createAction('map/updateIntervalElapsed');
 
 /** The connection, the membership or a key changed while an update was on its way. */
@@ -46,7 +47,9 @@ function selectRecipientRooms(state: RootState) {
 /** Android refuses to start a location service before the permission is granted. */
 function selectActivityDescription(state: RootState): string | undefined {
   const room = selectBackgroundSharingRoom(state);
-  return room && state.map.position && `Sharing your location with ${room.name}`;
+  return room && state.map.position && !selectNeedsApproval(state, room.id)
+    ? `Sharing your location with ${room.name}`
+    : undefined;
 }
 
 function addWatchListener(startListening: StartListening): void {
@@ -85,31 +88,6 @@ function addPermissionListener(startListening: StartListening): void {
   });
 }
 
-function listSendableModes(state: RootState) {
-  const { queuedModes, sendingRoomIds } = state.map;
-  return selectIsOnline(state)
-    ? Object.entries(queuedModes).filter(([roomId]) => !sendingRoomIds.includes(roomId))
-    : [];
-}
-
-function addQueuedModeListener(startListening: StartListening): void {
-  startListening({
-    predicate: (_action, state) => listSendableModes(state).length > 0,
-    async effect(_action, listenerApi) {
-      const { dispatch } = listenerApi;
-      listenerApi.unsubscribe();
-      for (const [roomId, mode] of listSendableModes(listenerApi.getState())) {
-        void dispatch(
-          api.endpoints.setLocationMode.initiate({ roomId, locationModeUpdate: { mode } }),
-        );
-      }
-      await listenerApi.delay(MODE_RETRY_DELAY_MS);
-      listenerApi.subscribe();
-      dispatch(updateIntervalElapsed());
-    },
-  });
-}
-
 function addSendListeners(startListening: StartListening): void {
   const lastUpdates = new Map<string, LastUpdate>();
 
@@ -142,9 +120,17 @@ function addSendListeners(startListening: StartListening): void {
   }
 
   // The server deletes the stored position on a change of mode, so the next one is due at once.
+  // After a change of duration alone, it would ignore one before the interval has elapsed.
   startListening({
     matcher: api.endpoints.setLocationMode.matchFulfilled,
-    effect: ({ payload }) => void lastUpdates.delete(payload.roomId),
+    effect({ payload: { roomId, locationMode } }, listenerApi) {
+      const room = selectRoom(listenerApi.getOriginalState(), roomId);
+      if (room?.membership.locationMode === locationMode) {
+        delete lastUpdates.get(roomId)?.position;
+      } else {
+        lastUpdates.delete(roomId);
+      }
+    },
   });
 
   // A new member or phone cannot read the stored position, so even an unchanged one is due again.
@@ -189,7 +175,6 @@ function addBackgroundActivityListener(startListening: StartListening): void {
 export function addSharingListeners(startListening: StartListening): void {
   addWatchListener(startListening);
   addPermissionListener(startListening);
-  addQueuedModeListener(startListening);
   addSendListeners(startListening);
   addBackgroundActivityListener(startListening);
 }

@@ -8,7 +8,7 @@ import { selectReadingContext } from '../encryption/encryptionSelectors';
 import { isLockedItem, toReadableMap } from '../encryption/lib/encryptedMap';
 import { useMembers } from '../rooms/useMembers';
 import { listSharedItems } from './lib/mapItems';
-import { selectMeetPins } from './mapSlice';
+import { selectVisiblePins } from './mapSelectors';
 
 const AGE_REFRESH_INTERVAL_MS = 15_000;
 
@@ -19,7 +19,7 @@ export function useSharedItems(roomId: string) {
   const mapQuery = useGetRoomMapQuery({ roomId }, { refetchOnMountOrArgChange: true });
   const { members, ...memberQuery } = useMembers(roomId);
   const readingContext = useAppSelector(state => selectReadingContext(state, roomId));
-  const pins = useAppSelector(state => selectMeetPins(state, roomId));
+  const pins = useAppSelector(state => selectVisiblePins(state, roomId));
   const locations = mapQuery.currentData?.locations;
 
   const items = useMemo(() => {

@@ -9,6 +9,8 @@ import {
 import { getErrorCode, type RequestErrorCode } from '../../api/errors';
 import { api, type Room } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
+import { getExpiryMs, getSharing } from '../map/lib/sharing';
+import { sharingExpired } from '../map/mapSlice';
 
 /** Why a room left the list, for a screen that still shows it. */
 interface RoomExit {
@@ -105,6 +107,13 @@ export const roomsSlice = createSlice({
           }
         },
       )
+      .addCase(sharingExpired, (state, { payload: nowMs }) => {
+        for (const { membership } of Object.values(state.entities)) {
+          if (getExpiryMs(getSharing(membership)) <= nowMs) {
+            membership.locationMode = 'off';
+          }
+        }
+      })
       .addMatcher(leaveRoom.matchPending, (state, { meta }) => {
         state.leavingRoomId = meta.arg.originalArgs.roomId;
       })

@@ -1,7 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 
 import { useAppSelector } from '../../app/redux';
@@ -13,6 +12,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
 import { PublicPageRow } from '../../features/about/PublicPageRow';
 import { selectBlockedUsers } from '../../features/blocks/blocksSlice';
+import { ViewingRoomList } from '../../features/map/components/ViewingRoomList';
 import type { MainScreenProps } from '../../navigation/types';
 
 export function PrivacyScreen({ navigation }: MainScreenProps<'Privacy'>) {
@@ -31,15 +31,11 @@ export function PrivacyScreen({ navigation }: MainScreenProps<'Privacy'>) {
           />
           <PublicPageRow title="Privacy policy" icon={FileText} page="privacy" />
         </ListCard>
+        <ViewingRoomList />
         <SectionHeader title="What others see" />
         <ListCard>
           <ListRow title="Name and photo" subtitle="Shown to people in your rooms." icon={User} />
           <ListRow title="Email" subtitle="Never shown to other people." icon={Mail} />
-          <ListRow
-            title="Location"
-            subtitle="Off until you share it on a room’s map, and then only with that room."
-            icon={MapPin}
-          />
         </ListCard>
       </ScrollBody>
     </Screen>

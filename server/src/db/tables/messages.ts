@@ -29,6 +29,8 @@ export const messages = pgTable(
     /** Null for the assistant and for a deleted account. */
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     isFromAssistant: boolean().notNull().default(false),
+    /** Set on an answer of the assistant, which can outlive its question. */
+    askerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** Set on a question to the assistant. */
     assistantState: aiState(),
     clientMessageId: text().notNull(),
@@ -50,6 +52,7 @@ export const messages = pgTable(
   table => [
     uniqueIndex('messages_client_id_index').on(table.authorId, table.clientMessageId),
     index('messages_room_index').on(table.roomId),
+    index('messages_asker_index').on(table.askerId),
     uniqueIndex('messages_history_index')
       .on(table.roomId, table.sequence)
       .where(isNull(table.removedAt)),

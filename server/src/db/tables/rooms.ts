@@ -85,6 +85,8 @@ export const memberships = pgTable(
     status: membershipStatus().notNull(),
     mutedByHost: boolean().notNull().default(false),
     locationMode: locationMode().notNull().default('off'),
+    /** When `locationMode` returns to `off`. Null if only the member ends the sharing. */
+    locationExpiresAt: timestamptz(),
     lastReadMessageId: uuid(),
     /** Keeps the position after that message has been removed. */
     lastReadSequence: integer().notNull().default(0),
@@ -98,6 +100,9 @@ export const memberships = pgTable(
     index('memberships_read_index')
       .on(table.roomId, table.lastReadSequence)
       .where(sql`${table.lastReadSequence} > 0`),
+    index('memberships_sharing_index')
+      .on(table.roomId, table.locationExpiresAt)
+      .where(sql`${table.locationMode} <> 'off'`),
     index('memberships_list_index').on(
       table.roomId,
       table.status,

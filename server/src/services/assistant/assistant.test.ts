@@ -5,6 +5,8 @@ import { afterAll, afterEach, beforeEach, describe, expect, it, vi } from 'vites
 import { createPremiumRoom } from '../../../test/recordings.js';
 import { startAiServer } from '../../../test/startAiServer.js';
 import { startTestServer } from '../../../test/startTestServer.js';
+import { startUpgradedServer } from '../../../test/startUpgradedServer.js';
+import { TestChatMember } from '../../../test/TestChatMember.js';
 import { updateUser } from '../../repositories/users.js';
 import { convertNamesToMentions } from './convertNamesToMentions.js';
 import { isAssistantQuestion, QUESTION_RATE_LIMIT } from './requests.js';
@@ -52,6 +54,65 @@ async function openChat(settings) {
     deleteMessage: ({ id }) => socket.request({ type: 'chat.delete', roomId, messageId: id }),
   };
 }
+
+describe('blocks', () => {
+  it('names the asker on an answer, also after the question was deleted', async () => {
+    const chat = await openChat();
+    const answer = await chat.askQuestion();
+
+    await chat.deleteMessage({ id: answer.replyToId });
+
+    const { body } = await chat.host.get(`/rooms/${chat.roomId}/messages/${answer.id}`);
+    expect(body).toMatchObject({ askerId: chat.member.id, quote: null });
+  });
+
+  it('notifies nobody who has blocked the asker', async () => {
+    const chat = await openChat();
+    const answer = await chat.askQuestion();
+    const listSubjectIds = async () =>
+      (await chat.host.get('/notifications')).body.items.map(item => item.subjectId);
+    await expect.poll(listSubjectIds).toContain(answer.id);
+
+    await chat.host.put(`/me/blocks/${chat.member.id}`);
+
+    expect(await listSubjectIds()).toEqual([]);
+  });
+
+  it('omits the messages of someone whom the asker has blocked', async () => {
+    const chat = await openChat();
+    await (await TestChatMember.connect(chat.host, chat.roomId)).sendMessage('Gate C is open');
+    await chat.member.put(`/me/blocks/${chat.host.id}`);
+
+    await chat.askQuestion();
+
+    expect(JSON.parse(aiServer.chatInputs[0]).messages).toEqual([]);
+  });
+
+  it('names the asker on an answer of release 1.0', async () => {
+    const upgrade = await startUpgradedServer(async database => {
+      const userId = await database.insertUser();
+      const roomId = await database.insertRoom(userId);
+      const insertMessage = columns =>
+        database.insertRow('messages', {
+          room_id: roomId,
+          client_message_id: randomUUID(),
+          created_at: new Date(),
+          ...columns,
+        });
+      const questionId = await insertMessage({ sequence: 1, author_id: userId, body: QUESTION });
+      const answerId = await insertMessage({
+        sequence: 2,
+        is_from_assistant: true,
+        reply_to_id: questionId,
+        body: 'Gate C',
+      });
+      return { userId, path: `/rooms/${roomId}/messages/${answerId}` };
+    });
+    const user = await upgrade.server.signInUser(upgrade.userId);
+
+    expect((await user.get(upgrade.path)).body.askerId).toBe(user.id);
+  });
+});
 
 describe('answers', () => {
   it('acknowledges a question as pending, then replies to it', async () => {

@@ -3,6 +3,7 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { Database } from '../../db/client.js';
 import type { MessageRow } from '../../db/tables/messages.js';
 import type { CompletionRequest } from '../../integrations/ai/ai.js';
+import { listBlockedIds } from '../../repositories/blocks.js';
 import { listHistory, type MessageDetails } from '../../repositories/messageDetails.js';
 import { splitIntoChunks } from '../modelRequests.js';
 
@@ -24,7 +25,7 @@ function toPromptEntry({ message, author }: MessageDetails) {
   return { author: author?.displayName ?? fallbackName, text: message.body };
 }
 
-/** Returns `question`, followed by the visible messages before it, newest first. */
+/** Returns `question`, followed by the earlier messages that its author sees, newest first. */
 export async function listSources(
   db: Database,
   question: MessageRow,
@@ -37,13 +38,16 @@ export async function listSources(
     direction: 'older',
     fromSequence: question.sequence + 1,
   });
+  const blockedIds = question.authorId ? await listBlockedIds(db, question.authorId) : [];
   const minExpiry = addMinutes(now, MIN_SOURCE_LIFETIME_MINUTES);
   const candidates = history.filter(({ message }) => {
     const expiresSoon = message.expiresAt !== null && message.expiresAt < minExpiry;
     // An earlier answer can quote a message that has been deleted since.
     const isUnrelatedAnswer = message.isFromAssistant && message.id !== question.replyToId;
+    const isBlocked = blockedIds.some(id => id === message.authorId || id === message.askerId);
     return (
-      message.id === question.id || (message.body !== '' && !expiresSoon && !isUnrelatedAnswer)
+      message.id === question.id ||
+      (message.body !== '' && !expiresSoon && !isUnrelatedAnswer && !isBlocked)
     );
   });
   const [sources = []] = splitIntoChunks(candidates, MAX_CONTEXT_BYTES, source =>

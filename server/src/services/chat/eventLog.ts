@@ -6,6 +6,7 @@ import * as eventRepository from '../../repositories/chatEvents.js';
 import { deleteTombstones } from '../../repositories/messages.js';
 import type { ServerEventOf } from '../../schemas/events.js';
 import { queueRoomTransaction } from '../roomTransactions.js';
+import { listBlockerUpdates } from './blockedReactions.js';
 import { loadMessages } from './messageViews.js';
 
 const RETENTION_DAYS = 30;
@@ -23,11 +24,22 @@ export async function commitChatChange<Event extends ChatLogEvent | undefined>(
   roomId: string,
   applyChange: (transaction: Database, now: Date) => Promise<Event>,
 ): Promise<Event> {
-  const event = await queueRoomTransaction(context, roomId, transaction =>
-    applyChange(transaction, context.clock.now()),
+  const { event, blockerUpdates } = await queueRoomTransaction(
+    context,
+    roomId,
+    async transaction => {
+      const event = await applyChange(transaction, context.clock.now());
+      return {
+        event,
+        blockerUpdates:
+          event?.type === 'chat.updated' ? await listBlockerUpdates(transaction, event) : [],
+      };
+    },
   );
   if (event) {
-    context.hub.sendToRoom(roomId, event);
+    const blockerIds = blockerUpdates.map(update => update.blockerId);
+    context.hub.sendToRoom(roomId, event, blockerIds);
+    blockerUpdates.forEach(update => context.hub.sendToUser(update.blockerId, update.event));
   }
   return event;
 }

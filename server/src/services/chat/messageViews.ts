@@ -29,6 +29,7 @@ function toQuote(message: QuoteRow, author: Profile | null): Quote {
     sequence: message.sequence,
     authorId: message.isFromAssistant ? ASSISTANT_AUTHOR_ID : message.authorId,
     author,
+    askerId: message.askerId ?? undefined,
     body: message.body,
     attachments: message.attachments,
     expiresAt: message.expiresAt?.toISOString() ?? null,

@@ -66,6 +66,12 @@ export async function listReactions(
   await requirePermission(db, userId, target.roomId, 'view');
   const message = await requireVisibleMessage(db, target, clock.now());
   const afterUserId = decodeCursor(idSchema, cursor);
-  const reactions = await reactionRepository.listReactions(db, message.id, afterUserId, limit + 1);
+  const reactions = await reactionRepository.listReactions(
+    db,
+    userId,
+    message.id,
+    afterUserId,
+    limit + 1,
+  );
   return buildPage(reactions, limit, reaction => reaction.userId);
 }

@@ -56,7 +56,10 @@ export async function createMessage(
   const authorUserId = isFromAssistant ? null : authorId;
   const storedBody = parseBody(room, body, uploads.length);
   const expiresAt = getExpiry(room, now, expiryDeadlines);
-  if (replyToId && !(await messageRepository.findMessage(transaction, roomId, replyToId))) {
+  const quotedMessage = replyToId
+    ? await messageRepository.findMessage(transaction, roomId, replyToId)
+    : undefined;
+  if (replyToId && !quotedMessage) {
     throw new ApiError('not_found', `replyToId: Room ${roomId} has no message ${replyToId}`);
   }
   const attachments: MediaFile[] = [];
@@ -71,6 +74,7 @@ export async function createMessage(
     sequence: eventId,
     authorId: authorUserId,
     isFromAssistant,
+    askerId: isFromAssistant ? (quotedMessage?.authorId ?? null) : null,
     clientMessageId,
     replyToId: replyToId ?? null,
     attachments,

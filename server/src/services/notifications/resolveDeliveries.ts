@@ -71,7 +71,7 @@ function isEligible(
   const { membership, blockedUserIds } = recipient;
   return (
     row.authorId !== membership.userId &&
-    !(row.authorId && blockedUserIds.includes(row.authorId)) &&
+    !blockedUserIds.some(id => id === row.authorId || id === subject.askerId) &&
     row.createdAt >= membership.joinedAt &&
     hasPermission({ ...ownedRoom, membership }, SUBJECT_TYPES[row.kind].permission) &&
     (subject.isRelevantTo?.(membership) ?? true)

@@ -14,6 +14,8 @@ export interface Subject {
   formatRedactedBody?: (authorName: string) => string;
   expiresAt?: Date;
   mentionedUserIds?: string[];
+  /** The user whom the assistant answers. A block treats that user as the author. */
+  askerId?: string | null;
   isRelevantTo?: (membership: MembershipRow) => boolean;
 }
 
@@ -39,6 +41,7 @@ function toMessageSubject(message: MessageRow, room: RoomRow): Subject {
     id: message.id,
     formatBody: createFormatter(room.encrypted ? 'New message' : describeMessage(message)),
     mentionedUserIds: message.mentions,
+    askerId: message.askerId,
     isRelevantTo: membership => membership.lastReadSequence < message.sequence,
     ...(message.expiresAt && {
       expiresAt: message.expiresAt,

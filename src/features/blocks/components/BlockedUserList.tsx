@@ -58,7 +58,7 @@ export function BlockedUserList() {
         ))}
       </ListCard>
       <Text variant="caption" color="onSurfaceVariant" align="center">
-        You don’t see their messages or get alerts from them.
+        You don’t see their messages or get alerts from them, and they can’t see your location.
       </Text>
     </>
   );

@@ -4,6 +4,7 @@ import { type Room, useListMessagesQuery } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
 import { useDebouncedValue } from '../../../utils/useDebouncedValue';
 import { selectBlockedUserIds } from '../../blocks/blocksSlice';
+import { isBlockedMessage } from '../../blocks/isBlockedMessage';
 import { selectIsOffline } from '../../connection/connectionSlice';
 import { useServerTime } from '../../connection/useServerTime';
 import { selectMessages } from '../chatSelectors';
@@ -42,8 +43,9 @@ export function useMessageSearch(room: Room, input: string) {
     [isLocal, loadedMessages, query],
   );
   const serverMatches = page?.items.filter(
-    ({ authorId, expiresAt }) =>
-      !blockedUserIds.has(authorId ?? '') && (!expiresAt || Date.parse(expiresAt) > nowMs),
+    message =>
+      !isBlockedMessage(message, blockedUserIds) &&
+      (!message.expiresAt || Date.parse(message.expiresAt) > nowMs),
   );
 
   return {

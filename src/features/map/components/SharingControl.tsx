@@ -8,12 +8,11 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StatusDot } from '../../../components/StatusDot';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
-import { selectIsOffline } from '../../connection/connectionSlice';
-import { selectNeedsApproval } from '../../encryption/encryptionSelectors';
 import { useRoom } from '../../rooms/RoomContext';
 import { useToast } from '../../toast/useToast';
-import { selectShouldWatchPosition } from '../mapSelectors';
+import { selectSharing, selectSharingProblem, selectShouldWatchPosition } from '../mapSelectors';
 import { changeLocationMode } from '../mapThunks';
+import { DurationButton } from './DurationButton';
 
 const MODE_OPTIONS = [
   { value: 'off', label: 'Off' },
@@ -40,24 +39,20 @@ export function SharingControl() {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const room = useRoom();
-  const queuedMode = useAppSelector(state => state.map.queuedModes[room.id]);
-  const isSending = useAppSelector(state => state.map.sendingRoomIds.includes(room.id));
   const failure = useAppSelector(({ map }) => (map.position ? undefined : map.failure));
-  const mode = queuedMode ?? room.membership.locationMode;
+  const sharing = useAppSelector(state => selectSharing(state, room.id));
+  const { mode } = sharing;
   const status = useAppSelector(state => {
-    if (queuedMode && !isSending) {
-      return STATUSES.queued;
-    }
-    if (mode !== 'off' && (selectIsOffline(state) || selectNeedsApproval(state, room.id))) {
-      return STATUSES.paused;
+    const problem = selectSharingProblem(state, room.id);
+    if (problem) {
+      return STATUSES[problem === 'stopQueued' || problem === 'changeQueued' ? 'queued' : 'paused'];
     }
     const isLocating = !state.map.position && (mode !== 'off' || selectShouldWatchPosition(state));
     return STATUSES[isLocating ? 'locating' : mode];
   });
 
   function selectMode(newMode: LocationMode) {
-    // Two requests at once could reach the server in either order.
-    if (newMode !== mode && !isSending) {
+    if (newMode !== mode) {
       dispatch(changeLocationMode(room.id, newMode)).catch(toast.showError);
     }
   }
@@ -68,14 +63,15 @@ export function SharingControl() {
         <PermissionBanner icon={LocateOff} message={FAILURE_MESSAGES[failure]} />
       ) : (
         <View style={styles.titleRow}>
-          <Text
-            variant="label"
-            color="onSurfaceVariant"
-            maxFontSizeMultiplier={1.4}
-            style={styles.title}
-          >
-            Share my location
-          </Text>
+          <View style={styles.title}>
+            {mode === 'off' ? (
+              <Text variant="label" color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>
+                Share my location
+              </Text>
+            ) : (
+              <DurationButton roomId={room.id} sharing={sharing} />
+            )}
+          </View>
           <StatusDot color={status.color} />
           <Text role="status" variant="caption" color={status.color} maxFontSizeMultiplier={1.4}>
             {status.text}

@@ -15,6 +15,7 @@ import type { CurrentSpeaker } from '../../talk/useCurrentSpeaker';
 import { describeAttendance, ROOM_MODES } from '../lib/roomLabels';
 import { EncryptedMark } from './EncryptedMark';
 import { RoomIcon } from './RoomIcon';
+import { RoomRowNotice } from './RoomRowNotice';
 
 /** `speaker` replaces the second line. */
 export function RoomRow({ room, speaker }: { room: Room; speaker?: CurrentSpeaker }) {
@@ -45,6 +46,7 @@ export function RoomRow({ room, speaker }: { room: Room; speaker?: CurrentSpeake
         >
           {speaker?.title ?? `${ROOM_MODES[room.mode].label} · ${summary}`}
         </Text>
+        <RoomRowNotice roomId={room.id} />
       </View>
       <View style={styles.status}>
         {isWaiting && <Badge label="Waiting" tone="warning" />}

@@ -5,7 +5,8 @@ import { useAppSelector } from '../../../../app/redux';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { makeStyles, useTheme } from '../../../../theme/theme';
-import { selectIsBlocked } from '../../../blocks/blocksSlice';
+import { selectBlockedUserIds } from '../../../blocks/blocksSlice';
+import { isBlockedMessage } from '../../../blocks/isBlockedMessage';
 import { FormerKeyLabel } from '../../../encryption/components/FormerKeyLabel';
 import { selectMessage } from '../../chatSelectors';
 import { type ChatEntry, getAuthor, isSent, summarizeContent } from '../../lib/messageContent';
@@ -36,7 +37,8 @@ export function MessageQuote({ entry, isOwn, onLongPress }: Props) {
   const quote = useAppSelector(state =>
     isSent(entry) ? entry.quote : selectMessage(state, entry.roomId, entry.replyToId),
   );
-  const isBlocked = useAppSelector(state => selectIsBlocked(state, quote?.authorId ?? ''));
+  const blockedUserIds = useAppSelector(selectBlockedUserIds);
+  const isBlocked = quote ? isBlockedMessage(quote, blockedUserIds) : false;
   const colors = getBubbleColors(isOwn);
   const fill = { backgroundColor: useTheme().colors[colors.accent] };
   const background = (

@@ -1,0 +1,6 @@
+import { endExpiredSharing } from '../services/locationSharing.js';
+import type { Job } from './job.js';
+
+export const mapJobs: Job[] = [
+  { name: 'endExpiredSharing', schedule: '* * * * *', run: endExpiredSharing },
+];

@@ -1,0 +1,111 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import { api } from '../../api/generated';
+import type { ListenerApi } from '../../app/listenToEvent';
+import type { RootState, StartListening } from '../../app/redux';
+import { selectIsForeground, selectIsOnline } from '../connection/connectionSlice';
+import { getServerTimeMs } from '../connection/serverTime';
+import { selectRooms } from '../rooms/roomsSlice';
+import { toastShown } from '../toast/toastSlice';
+import { getExpiryMs, getSharing, type Sharing } from './lib/sharing';
+import { selectRoomsAwaitingApproval } from './mapSelectors';
+import { sharingExpired } from './mapSlice';
+
+const RETRY_DELAY_MS = 3000;
+
+/** Makes the listener look for a mode that is still queued. */
+const modeAttemptEnded = createAction('map/modeAttemptEnded');
+
+/** Sends one request per room at a time, because two could reach the server in either order. */
+function addQueuedModeListener(startListening: StartListening): void {
+  const busyRoomIds = new Set<string>();
+
+  function listSendableModes(state: RootState) {
+    return selectIsOnline(state)
+      ? Object.entries(state.map.queuedModes).filter(([roomId]) => !busyRoomIds.has(roomId))
+      : [];
+  }
+
+  async function sendMode(
+    roomId: string,
+    locationModeUpdate: Sharing,
+    { delay, dispatch }: ListenerApi,
+  ) {
+    const { error } = await dispatch(
+      api.endpoints.setLocationMode.initiate({ roomId, locationModeUpdate }),
+    );
+    if (error) {
+      await delay(RETRY_DELAY_MS);
+    }
+    busyRoomIds.delete(roomId);
+    dispatch(modeAttemptEnded());
+  }
+
+  startListening({
+    predicate: (_action, state) => listSendableModes(state).length > 0,
+    async effect(_action, listenerApi) {
+      const modes = listSendableModes(listenerApi.getState());
+      modes.forEach(([roomId]) => busyRoomIds.add(roomId));
+      await Promise.all(modes.map(([roomId, sharing]) => sendMode(roomId, sharing, listenerApi)));
+    },
+  });
+}
+
+function getNextExpiryMs(state: RootState): number {
+  const confirmedModes = selectRooms(state).map(room => getSharing(room.membership));
+  return Math.min(...[...confirmedModes, ...Object.values(state.map.queuedModes)].map(getExpiryMs));
+}
+
+/** The server enforces the end too. This stops measuring, with or without a connection. */
+function addExpiryListener(startListening: StartListening): void {
+  startListening({
+    // Timers stand still in a suspended app, so a resume and each position check the time again.
+    predicate: (_action, state, previousState) =>
+      state.rooms !== previousState.rooms ||
+      state.map !== previousState.map ||
+      state.connection !== previousState.connection,
+    async effect(_action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      const expiryMs = getNextExpiryMs(listenerApi.getState());
+      if (expiryMs === Infinity) {
+        return;
+      }
+      const nowMs = getServerTimeMs(listenerApi.getState());
+      if (expiryMs > nowMs) {
+        await listenerApi.delay(expiryMs - nowMs);
+      }
+      listenerApi.dispatch(sharingExpired(Math.max(expiryMs, nowMs)));
+    },
+  });
+}
+
+function findNewlyPausedRoom(state: RootState, previousState: RootState) {
+  return selectRoomsAwaitingApproval(state).find(
+    room => !selectRoomsAwaitingApproval(previousState).some(({ id }) => id === room.id),
+  );
+}
+
+/** Announces the pause on whichever screen is open. The room's row shows it for as long as it lasts. */
+function addPauseListener(startListening: StartListening): void {
+  startListening({
+    predicate: (_action, state, previousState) =>
+      Boolean(findNewlyPausedRoom(state, previousState)),
+    async effect(_action, listenerApi) {
+      const room = findNewlyPausedRoom(listenerApi.getState(), listenerApi.getOriginalState());
+      if (!selectIsForeground(listenerApi.getState())) {
+        await listenerApi.condition((_nextAction, state) => selectIsForeground(state));
+      }
+      if (room) {
+        listenerApi.dispatch(
+          toastShown(`Location paused in ${room.name}: a safety number changed`),
+        );
+      }
+    },
+  });
+}
+
+export function addModeListeners(startListening: StartListening): void {
+  addExpiryListener(startListening);
+  addQueuedModeListener(startListening);
+  addPauseListener(startListening);
+}
