@@ -18,6 +18,9 @@ export class FakePush implements Push {
     return Promise.resolve(this.#token);
   }
 
+  /** Only `playScript` delivers a message, so there is nothing to stop. */
+  unregister(): void {}
+
   onMessage(listener: NotificationListener): void {
     this.#messageListener = listener;
   }

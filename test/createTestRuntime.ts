@@ -31,14 +31,11 @@ export function mockService<Service extends object>(overrides: Partial<Service> 
   return addDefaults(overrides, () => jest.fn(() => Promise.resolve()));
 }
 
-/**
- * Starts the app's runtime, signed in and with no screen. Its socket is a `FakeWebSocket`, and
- * `responses` maps a request such as `GET /rooms` to its body; other requests never finish.
- */
-export async function createTestRuntime(
+/** Returns the runtime of `createTestRuntime` before it has read its stored data. */
+export function createUnstartedRuntime(
   services: Partial<PlatformServices> = {},
   responses: Record<string, unknown> = {},
-): Promise<Runtime> {
+): Runtime {
   FakeWebSocket.install();
   const runtime = createRuntime(
     { serverUrl: 'https://server.example' },
@@ -58,7 +55,18 @@ export async function createTestRuntime(
     const key = `${method} ${url}`;
     return key in responses ? Promise.resolve(responses[key]) : new Promise(() => {});
   });
+  return runtime;
+}
 
+/**
+ * Starts the app's runtime, signed in and with no screen. Its socket is a `FakeWebSocket`, and
+ * `responses` maps a request such as `GET /rooms` to its body; other requests never finish.
+ */
+export async function createTestRuntime(
+  services: Partial<PlatformServices> = {},
+  responses: Record<string, unknown> = {},
+): Promise<Runtime> {
+  const runtime = createUnstartedRuntime(services, responses);
   await new Promise<void>(resolve => {
     runtime.store.subscribe(
       () => runtime.store.getState().session.status !== 'restoring' && resolve(),

@@ -42,3 +42,21 @@ test('sign-in from an invite link', async ({ openPhone }) => {
   const phone = await openPhone(undefined, { path: '/join/M9FWCMH3MJ' });
   await captureState(phone, /^You’re invited/, 'sign-in-invited');
 });
+
+test('an unreadable keychain', async ({ openPhone }) => {
+  const breakKeychain = () => {
+    const { getItem } = Storage.prototype;
+    Storage.prototype.getItem = function (key) {
+      if (key.startsWith('keychain:')) {
+        throw new Error('The keychain is locked');
+      }
+      return getItem.call(this, key);
+    };
+    window.reportError = () => {};
+  };
+  const phone = await openPhone(undefined, { prepare: page => page.addInitScript(breakKeychain) });
+  await captureState(phone, 'Can’t open your saved data', 'storage-error');
+
+  await phone.getButton('Continue without it').click();
+  await captureState(phone, 'Delete and continue', 'storage-error-confirm');
+});

@@ -112,6 +112,18 @@ test.describe('a message far back', () => {
   });
 });
 
+test('the chat opens at the first of 300 unread messages', async ({ openPhone, server }) => {
+  const { user, host } = await createChatRoom(server);
+  for (let number = 1; number <= 300; number += 1) {
+    await host.sendMessage(`Unread ${number}`);
+  }
+
+  const phone = await openChat(await openPhone(user));
+
+  await expect(phone.getText('Unread messages')).toBeInViewport();
+  await expect(phone.getText('Unread 1')).toBeInViewport();
+});
+
 test('the chat opens at the first unread message', async ({ openPhone, server }) => {
   const { user, host } = await createChatRoom(server);
   for (let number = 1; number <= 40; number += 1) {

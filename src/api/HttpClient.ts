@@ -29,6 +29,7 @@ export function createAuthHeaders(token: string): Record<string, string> {
 export class HttpClient {
   readonly idempotencyKeys = new IdempotencyKeys();
   private readonly axios: AxiosInstance;
+  private token: string | null = null;
   private headers: Record<string, string> = {};
 
   constructor(
@@ -47,7 +48,12 @@ export class HttpClient {
     });
   }
 
+  getToken(): string | null {
+    return this.token;
+  }
+
   setToken(token: string | null): void {
+    this.token = token;
     this.headers = token ? createAuthHeaders(token) : {};
   }
 

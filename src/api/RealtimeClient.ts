@@ -151,7 +151,7 @@ export class RealtimeClient {
         event.requestId,
         new RequestError(event.error.code, event.error.message),
       );
-    } else if (event.type !== 'connection.pong') {
+    } else {
       this.callbacks.onEvent(event);
     }
   }

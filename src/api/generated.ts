@@ -342,6 +342,7 @@ const injectedRtkApi = api
             cursor: queryArg.cursor,
             limit: queryArg.limit,
             direction: queryArg.direction,
+            since: queryArg.since,
             fromSequence: queryArg.fromSequence,
             query: queryArg.query,
           },
@@ -997,6 +998,8 @@ export type ListMessagesApiArg = {
   cursor?: string;
   limit?: number;
   direction?: "older" | "newer";
+  /** Omits the messages from before the caller joined. */
+  since?: "joining";
   /** Exclusive. `cursor` overrides it. */
   fromSequence?: number;
   /** Words, or their beginnings, to search for. */
@@ -1760,7 +1763,7 @@ export type ReadPosition = {
 };
 export type ChatSync = {
   eventId: number;
-  /** null: `messages` holds the changes. Otherwise it replaces the cache, and holds the pins and every message from this sequence on. */
+  /** null: `messages` holds the changes. Otherwise it replaces the cache, and holds the pins, the newest unread mentions and every message from this sequence on. */
   snapshotStartSequence: number | null;
   messages: Message[];
   removals: MessageRemoval[];
@@ -2301,6 +2304,7 @@ export type ServerEvent =
     }
   | {
       type: "connection.pong";
+      serverTime: string;
     }
   | {
       type: "connection.closing";
@@ -2575,6 +2579,11 @@ export type ClientEvent =
         url: string;
       }[];
       replyToId?: string | null;
+    }
+  | {
+      type: "chat.cancel";
+      roomId: string;
+      clientMessageId: string;
     }
   | {
       type: "chat.edit";

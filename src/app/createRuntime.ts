@@ -8,6 +8,7 @@ import { getEventAction } from '../api/serverEvents';
 import type { AppConfig } from '../config/appConfig';
 import { Keyring } from '../crypto/Keyring';
 import { connectionLost } from '../features/connection/connectionSlice';
+import { storageFailed } from '../features/session/sessionSlice';
 import { MediaSession } from '../media/MediaSession';
 import type { PlatformServices } from '../platform/services';
 import type { Dependencies } from './dependencies';
@@ -15,6 +16,7 @@ import { addAppListeners } from './listeners';
 import { createPersistenceEnhancer } from './persistence';
 import type { AppDispatch } from './redux';
 import { rootReducer, type RootState } from './rootReducer';
+import { StorageReader } from './StorageReader';
 
 /** The whole app except its screens. */
 export interface Runtime {
@@ -32,6 +34,10 @@ export function createRuntime(config: AppConfig, services: PlatformServices): Ru
     realtime: new RealtimeClient(config.serverUrl, {
       onEvent: event => store.dispatch(getEventAction(event.type)(event)),
       onDisconnect: () => store.dispatch(connectionLost()),
+    }),
+    storageReader: new StorageReader(error => {
+      services.crashReporter.reportError(error);
+      store.dispatch(storageFailed());
     }),
   };
 
@@ -54,7 +60,7 @@ export function createRuntime(config: AppConfig, services: PlatformServices): Ru
         .concat(baseApi.middleware),
     // Prepended, so that `appStarted` passes through the middleware.
     enhancers: getDefaultEnhancers =>
-      getDefaultEnhancers().prepend(createPersistenceEnhancer(services)),
+      getDefaultEnhancers().prepend(createPersistenceEnhancer(dependencies)),
   });
 
   return { store, dependencies };

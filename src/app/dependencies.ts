@@ -6,6 +6,7 @@ import type { AppConfig } from '../config/appConfig';
 import type { Keyring } from '../crypto/Keyring';
 import type { MediaSession } from '../media/MediaSession';
 import type { PlatformServices } from '../platform/services';
+import type { StorageReader } from './StorageReader';
 
 /** Thunks and listeners receive this as `extra`; components call `useDependencies`. */
 export interface Dependencies {
@@ -15,6 +16,7 @@ export interface Dependencies {
   realtime: RealtimeClient;
   media: MediaSession;
   keyring: Keyring;
+  storageReader: StorageReader;
 }
 
 export const DependenciesContext = createContext<Dependencies | null>(null);

@@ -2,7 +2,8 @@ import { rememberEnhancer } from 'redux-remember';
 
 import { createEncryptedStorage } from '../crypto/createEncryptedStorage';
 import { trimForPersistence } from '../features/encryption/encryptionSlice';
-import type { PlatformServices } from '../platform/services';
+import type { KeyValueStorage } from '../platform/storage';
+import type { Dependencies } from './dependencies';
 import { rootReducer, type RootState } from './rootReducer';
 import { parseStoredValue, serializeStoredValue } from './storedFormats';
 
@@ -18,7 +19,7 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
   encryption: ['identityKey', 'rooms'],
   map: ['hasRequestedPermission', 'pinsByRoomId', 'queuedModes'],
   navigation: ['requestedRoute'],
-  outbox: ['messages'],
+  outbox: ['messages', 'cancellations'],
   notifications: ['hasRequestedPermission', 'handledIdsByRoom'],
   preferences: [
     'appearance',
@@ -32,15 +33,29 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
     'videoBackground',
   ],
   rooms: ['ids', 'entities', 'encryptedIds', 'isLoaded'],
+  session: ['signOutReason', 'formerUserId'],
   talk: ['resumeRoomId'],
 };
 
 /** These hold the unsent text of every room, encrypted rooms included. */
 const ENCRYPTED_SLICE_NAMES: (keyof RootState)[] = ['drafts', 'outbox'];
 
-export function createPersistenceEnhancer(services: PlatformServices) {
+export function createPersistenceEnhancer({ services, storageReader }: Dependencies) {
+  const addReadRetries = (source: KeyValueStorage): KeyValueStorage => ({
+    getItem: key => storageReader.readItem(source, key),
+    setItem: (key, value) => source.setItem(key, value),
+    removeItem: key => source.removeItem(key),
+  });
   const encryptedKeys = ENCRYPTED_SLICE_NAMES.map(name => STORAGE_KEY_PREFIX + name);
-  const storage = createEncryptedStorage(services, encryptedKeys);
+  const storage = createEncryptedStorage(
+    {
+      crashReporter: services.crashReporter,
+      cryptography: services.cryptography,
+      secureStorage: addReadRetries(services.secureStorage),
+      storage: addReadRetries(services.storage),
+    },
+    encryptedKeys,
+  );
   const initialState = rootReducer(undefined, { type: 'persistence/initialize' });
 
   return rememberEnhancer(storage, Object.keys(PERSISTED_FIELDS), {

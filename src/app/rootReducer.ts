@@ -18,12 +18,13 @@ import { notificationsSlice } from '../features/notifications/notificationsSlice
 import { preferencesSlice } from '../features/preferences/preferencesSlice';
 import { replaySlice } from '../features/replay/replaySlice';
 import { roomsSlice } from '../features/rooms/roomsSlice';
-import { sessionSlice, signedOut } from '../features/session/sessionSlice';
+import { sessionSlice } from '../features/session/sessionSlice';
 import { splashSlice } from '../features/splash/splashSlice';
 import { stageSlice } from '../features/stage/stageSlice';
 import { talkSlice } from '../features/talk/talkSlice';
 import { toastSlice } from '../features/toast/toastSlice';
 import { navigationSlice } from '../navigation/navigationSlice';
+import { getRetainedState } from './retainedState';
 
 const combinedReducer = combineSlices(
   accountSlice,
@@ -54,13 +55,9 @@ const combinedReducer = combineSlices(
 
 export type RootState = ReturnType<typeof combinedReducer>;
 
-/** Sign-out resets every slice, and so its stored copy, except the phone's own preferences. */
 export function rootReducer(
   state: Partial<RootState> | undefined,
   action: UnknownAction,
 ): RootState {
-  return combinedReducer(
-    signedOut.match(action) ? { preferences: state?.preferences } : state,
-    action,
-  );
+  return combinedReducer(state && getRetainedState(state, action), action);
 }

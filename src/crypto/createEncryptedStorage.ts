@@ -8,9 +8,14 @@ import { decryptWithKey, encryptWithKey, KEY_LENGTH } from './symmetric';
 
 const KEYCHAIN_ENTRY_NAME = 'storageKey';
 
+type Services = Pick<
+  PlatformServices,
+  'crashReporter' | 'cryptography' | 'secureStorage' | 'storage'
+>;
+
 /** Wraps `storage`. The values of `encryptedKeys` are encrypted with a key from the keychain. */
 export function createEncryptedStorage(
-  { crashReporter, cryptography, secureStorage, storage }: PlatformServices,
+  { crashReporter, cryptography, secureStorage, storage }: Services,
   encryptedKeys: string[],
 ): KeyValueStorage {
   const queue = new SerialQueue();
@@ -34,8 +39,9 @@ export function createEncryptedStorage(
       if (value === null || !encryptedKeys.includes(key)) {
         return value;
       }
+      const secret = await getSecret();
       try {
-        return decodeUtf8(decryptWithKey(await getSecret(), value));
+        return decodeUtf8(decryptWithKey(secret, value));
       } catch (error) {
         // A backup restores the value without the keychain. The other values must still load.
         crashReporter.reportError(error);

@@ -1,6 +1,7 @@
 import { useAppSelector } from '../app/redux';
 import { Screen } from '../components/Screen';
 import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
+import { StorageErrorScreen } from '../screens/auth/StorageErrorScreen';
 import { AuthStack } from './AuthStack';
 import { MainStack } from './MainStack';
 
@@ -11,6 +12,8 @@ export function RootNavigator() {
   switch (status) {
     case 'restoring':
       return <Screen />;
+    case 'storageFailed':
+      return <StorageErrorScreen />;
     case 'signedOut':
       return <AuthStack />;
     case 'signedIn':

@@ -8,6 +8,8 @@ export interface Push {
   readonly hasSystemDelivery: boolean;
   /** Resolves with the device token, or `null` if the phone has no push service. */
   register(): Promise<string | null>;
+  /** Stops pushes to this phone until the next `register`. Needs no connection. */
+  unregister(): void;
   /** Reports a push that arrived in the foreground. The operating system does not show it. */
   onMessage(listener: NotificationListener): void;
   /** Reports a tap on a push that the operating system showed, including one that launched the app. */

@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, gt, inArray, lt, sql } from 'drizzle-orm';
+import { and, arrayContains, asc, desc, eq, gt, gte, inArray, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { type Database, getOnlyRow } from '../db/client.js';
@@ -115,18 +115,47 @@ interface HistoryFilter {
   /** Each must begin a term of the message. None may contain a quote or a backslash. */
   searchTerms?: string[];
   pinned?: true;
+  createdSince?: Date;
+  /** Selects the messages that mention this member and follow their read position. */
+  unreadMentionsOf?: ReadingMember;
+}
+
+interface ReadingMember {
+  userId: string;
+  lastReadSequence: number;
+}
+
+function isUnreadMentionOf({ userId, lastReadSequence }: ReadingMember) {
+  return and(
+    gt(messages.sequence, lastReadSequence),
+    arrayContains(messages.mentions, [userId]),
+    // The condition of the partial index.
+    sql`${messages.mentions} <> '{}'`,
+  );
 }
 
 export async function listHistory(
   db: Database,
   viewerId: string | null,
-  { roomId, now, limit, direction, fromSequence, searchTerms, pinned }: HistoryFilter,
+  {
+    roomId,
+    now,
+    limit,
+    direction,
+    fromSequence,
+    searchTerms,
+    pinned,
+    createdSince,
+    unreadMentionsOf,
+  }: HistoryFilter,
 ): Promise<MessageDetails[]> {
   const [isBeyond, sortBy] = direction === 'older' ? [lt, desc] : [gt, asc];
   const condition = and(
     isVisibleIn(roomId, now),
     fromSequence === undefined ? undefined : isBeyond(messages.sequence, fromSequence),
     pinned && eq(messages.pinned, true),
+    createdSince && gte(messages.createdAt, createdSince),
+    unreadMentionsOf && isUnreadMentionOf(unreadMentionsOf),
   );
   const matchingIds =
     searchTerms && (await searchMessageIds(db, { condition, searchTerms, sortBy, limit }));

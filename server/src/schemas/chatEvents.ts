@@ -8,6 +8,7 @@ import { messageRemovalSchema, messageSchema, readPositionsSchema } from './mess
 
 const EMOJI_PATTERN = new RegExp('^\\p{RGI_Emoji}$', 'v');
 
+const clientMessageIdSchema = z.string().regex(/^[!-~]{1,128}$/);
 const targetFields = { roomId: idSchema, messageId: idSchema };
 const logFields = { roomId: idSchema, eventId: z.int() };
 const contentFields = {
@@ -23,7 +24,7 @@ export const chatClientEvents = [
     .object({
       type: z.literal('chat.send'),
       roomId: idSchema,
-      clientMessageId: z.string().regex(/^[!-~]{1,128}$/),
+      clientMessageId: clientMessageIdSchema,
       ...contentFields,
       attachments: z
         .array(z.object({ url: fileUrlSchema }))
@@ -32,6 +33,13 @@ export const chatClientEvents = [
       replyToId: idSchema.nullish(),
     })
     .describe('Idempotent: a repeated `clientMessageId` is acknowledged and not posted again.'),
+  z
+    .object({
+      type: z.literal('chat.cancel'),
+      roomId: idSchema,
+      clientMessageId: clientMessageIdSchema,
+    })
+    .describe("Deletes the sender's message with this `clientMessageId`, if it was posted."),
   z.object({ type: z.literal('chat.edit'), ...targetFields, ...contentFields }),
   z.object({ type: z.literal('chat.delete'), ...targetFields }),
   z.object({ type: z.literal('chat.pin'), ...targetFields, pinned: z.boolean() }),

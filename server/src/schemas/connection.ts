@@ -20,7 +20,7 @@ export const connectionServerEvents = [
       iceServers: z.array(iceServerSchema),
     })
     .describe("The connection now receives the events of all its user's active rooms."),
-  z.object({ type: z.literal('connection.pong') }),
+  z.object({ type: z.literal('connection.pong'), serverTime: timestampSchema }),
   z
     .object({ type: z.literal('connection.closing'), reason: closeReasonSchema })
     .describe('The last event of a connection that the client must not reopen by itself.'),

@@ -70,6 +70,10 @@ export const messagePageSchema = z
 
 export const messageQuerySchema = pageQuerySchema.extend({
   direction: z.enum(['older', 'newer']).default('older'),
+  since: z
+    .enum(['joining'])
+    .optional()
+    .describe('Omits the messages from before the caller joined.'),
   fromSequence: sequenceParameterSchema.optional().describe('Exclusive. `cursor` overrides it.'),
   query: createLineSchema(1, 200).optional().describe('Words, or their beginnings, to search for.'),
 });
@@ -87,7 +91,7 @@ export const chatSyncSchema = z
       .int()
       .nullable()
       .describe(
-        'null: `messages` holds the changes. Otherwise it replaces the cache, and holds the pins and every message from this sequence on.',
+        'null: `messages` holds the changes. Otherwise it replaces the cache, and holds the pins, the newest unread mentions and every message from this sequence on.',
       ),
     messages: z.array(messageSchema),
     removals: z.array(messageRemovalSchema),

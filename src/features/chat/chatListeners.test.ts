@@ -130,6 +130,19 @@ describe('outbox', () => {
     expect(selectShownEntries(store.getState(), roomId)).toMatchObject([{ id: 'message-1' }]);
   });
 
+  it('cancels a message whose acknowledgement was lost, also after a restart', async () => {
+    const { store, realtime, services } = await startApp();
+    sendText(store, 'Wrong room');
+    const [{ clientMessageId }] = listSentEvents('chat.send');
+    realtime.stop();
+
+    store.dispatch(messageCancelled({ roomId, clientMessageId }));
+    await flushListeners();
+    await startApp([], { storage: services.storage, secureStorage: services.secureStorage });
+
+    expect(listSentEvents('chat.cancel')).toMatchObject([{ roomId, clientMessageId }]);
+  });
+
   it('sends the next message when an upload is cancelled', async () => {
     const fileStore = mockService({ findFile: () => Promise.resolve(pickedFile) });
     const { store, http } = await startApp([], { fileStore });
@@ -145,6 +158,9 @@ describe('outbox', () => {
     await flushListeners();
 
     store.dispatch(messageCancelled(store.getState().outbox.messages[0]));
+    await flushListeners();
+    const [{ requestId }] = listSentEvents('chat.cancel');
+    FakeWebSocket.getLatest().receive({ type: 'ack', requestId });
     await flushListeners();
 
     expect(listSentEvents('chat.send')).toMatchObject([{ body: 'Next' }]);

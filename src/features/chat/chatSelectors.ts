@@ -87,6 +87,18 @@ export const selectMessagesAfter = createSelector(
     ),
 );
 
+/** Returns whether messages from the user's membership can lie between `sequence` and the list. */
+export function selectHasGapAfter(state: RootState, roomId: string, sequence: number): boolean {
+  const chat = selectRoomChat(state, roomId);
+  const { start } = getShownRange(chat);
+  if (start <= sequence + 1) {
+    return false;
+  }
+  const joinedAt = selectRoom(state, roomId)?.membership.joinedAt ?? '';
+  const oldestMessage = chat.messages.find(message => message.sequence >= start);
+  return !oldestMessage || oldestMessage.createdAt >= joinedAt;
+}
+
 function selectUnreadMessages(state: RootState, roomId: string): Message[] {
   return selectMessagesAfter(state, roomId, selectRoomChat(state, roomId).lastReadSequence);
 }

@@ -4,6 +4,7 @@ import type { RequestErrorCode } from '../../api/errors';
 import type { ChatSync, MessagePage } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import { userBlocked, userUnblocked } from '../blocks/blocksSlice';
+import { clockSynchronized } from '../connection/connectionSlice';
 import { roomsForgotten } from './chatActions';
 import { receiveAcknowledgement, receiveEvents, receiveSync } from './lib/eventLog';
 import {
@@ -11,7 +12,13 @@ import {
   receiveAdjacentPage,
   receiveSurroundingPages,
 } from './lib/historyPages';
-import { EMPTY_ROOM_CHAT, removeExpiredMessages, type RoomChat, trimHistory } from './lib/roomChat';
+import {
+  EMPTY_ROOM_CHAT,
+  removeExpiredMessages,
+  revertEarlyExpiry,
+  type RoomChat,
+  trimHistory,
+} from './lib/roomChat';
 
 interface ChatState {
   rooms: Record<string, RoomChat>;
@@ -51,8 +58,12 @@ export const chatSlice = createSlice({
       state.rooms = action.payload;
       state.isCacheLoaded = true;
     },
-    syncStarted(state, { payload: { roomId } }: RoomAction) {
-      state.rooms[roomId] = { ...(state.rooms[roomId] ?? EMPTY_ROOM_CHAT), isStale: false };
+    syncStarted(state, { payload: { roomId, viewerId } }: RoomAction<Pick<RoomChat, 'viewerId'>>) {
+      state.rooms[roomId] = {
+        ...(state.rooms[roomId] ?? EMPTY_ROOM_CHAT),
+        viewerId,
+        isStale: false,
+      };
     },
     syncFinished(state, { payload }: RoomAction<{ sync: ChatSync; requestedEventId: number }>) {
       const { roomId, sync, requestedEventId } = payload;
@@ -118,6 +129,11 @@ export const chatSlice = createSlice({
       .addCase(getEventAction('connection.ready'), state => {
         for (const chat of Object.values(state.rooms)) {
           chat.isStale = true;
+        }
+      })
+      .addCase(clockSynchronized, (state, { payload: { serverTimeMs } }) => {
+        for (const roomId of Object.keys(state.rooms)) {
+          updateRoom(state, roomId, chat => revertEarlyExpiry(chat, serverTimeMs));
         }
       })
       .addCase(getEventAction('chat.ack'), (state, { payload: { roomId, message } }) => {

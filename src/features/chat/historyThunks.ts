@@ -26,7 +26,7 @@ function fetchPage(http: HttpClient, { roomId, ...params }: ListMessagesApiArg) 
 export function syncRoom(roomId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { http }) => {
     const { lastEventId } = selectRoomChat(getState(), roomId);
-    dispatch(syncStarted({ roomId }));
+    dispatch(syncStarted({ roomId, viewerId: getState().account.user?.id ?? null }));
     try {
       const url = `/rooms/${roomId}/chat`;
       const sync = await http.request<ChatSync>({ url, params: { lastEventId } });
@@ -65,5 +65,20 @@ export function loadSurroundingPages(roomId: string, messageId: string): AppThun
       fetchPage(http, { roomId, direction: 'newer', fromSequence: sequence }),
     ]);
     dispatch(surroundingPagesLoaded({ roomId, pages }));
+  };
+}
+
+/** Shows the history around the first message that the user has not read. */
+export function loadFirstUnreadPages(roomId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { http }) => {
+    const newerPage = await fetchPage(http, {
+      roomId,
+      direction: 'newer',
+      fromSequence: selectRoomChat(getState(), roomId).lastReadSequence,
+      since: 'joining',
+    });
+    const fromSequence = newerPage.items[0]?.sequence;
+    const olderPage = await fetchPage(http, { roomId, direction: 'older', fromSequence });
+    dispatch(surroundingPagesLoaded({ roomId, pages: [olderPage, newerPage] }));
   };
 }

@@ -16,10 +16,16 @@ export interface OutgoingMessage extends Pick<
   uploads: MediaFile[];
   /** A failed message holds back the later ones of its room, which keeps their order. */
   errorCode: RequestErrorCode | null;
+  /** `chat.send` has left the phone, so the room can have the message already. */
+  wasTransmitted?: boolean;
 }
+
+export type Cancellation = Pick<Message, 'roomId' | 'clientMessageId'>;
 
 interface OutboxState {
   messages: OutgoingMessage[];
+  /** Cancelled messages, until the server confirms that the room does not have them. */
+  cancellations: Cancellation[];
   /** From 0 to 1, by the `clientMessageId` of each message whose files are uploading. */
   uploadProgress: Record<string, number>;
 }
@@ -38,7 +44,7 @@ function removeMessage(state: OutboxState, clientMessageId: string): void {
 /** The messages that the server has not acknowledged, in sending order. Persisted. */
 export const outboxSlice = createSlice({
   name: 'outbox',
-  initialState: (): OutboxState => ({ messages: [], uploadProgress: {} }),
+  initialState: (): OutboxState => ({ messages: [], cancellations: [], uploadProgress: {} }),
   reducers: {
     messageQueued(state, action: PayloadAction<OutgoingMessage>) {
       state.messages.push(action.payload);
@@ -67,8 +73,20 @@ export const outboxSlice = createSlice({
         message.errorCode = null;
       }
     },
-    messageCancelled(state, { payload }: MessageAction) {
-      removeMessage(state, payload.clientMessageId);
+    messageTransmitted(state, { payload }: MessageAction) {
+      const message = findMessage(state, payload.clientMessageId);
+      if (message) {
+        message.wasTransmitted = true;
+      }
+    },
+    messageCancelled(state, { payload: { roomId, clientMessageId } }: PayloadAction<Cancellation>) {
+      removeMessage(state, clientMessageId);
+      state.cancellations.push({ roomId, clientMessageId });
+    },
+    cancellationConfirmed(state, { payload }: MessageAction) {
+      state.cancellations = state.cancellations.filter(
+        ({ clientMessageId }) => clientMessageId !== payload.clientMessageId,
+      );
     },
     /** The server will never accept `file`. The rest of the message returns to the draft. */
     fileRejected(
@@ -94,6 +112,7 @@ export const outboxSlice = createSlice({
       })
       .addCase(roomsForgotten, (state, { payload: roomIds }) => {
         state.messages = state.messages.filter(message => !roomIds.includes(message.roomId));
+        state.cancellations = state.cancellations.filter(({ roomId }) => !roomIds.includes(roomId));
       });
   },
   selectors: {
@@ -103,11 +122,13 @@ export const outboxSlice = createSlice({
 });
 
 export const {
+  cancellationConfirmed,
   fileRejected,
   messageCancelled,
   messageFailed,
   messageQueued,
   messageRetried,
+  messageTransmitted,
   uploadFinished,
   uploadProgressed,
 } = outboxSlice.actions;

@@ -5,6 +5,7 @@ import { addTagTypes, api } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
 import { appStarted, type StartListening } from '../../app/redux';
 import { clockSynchronized, foregroundChanged } from './connectionSlice';
+import { getPhoneTime, hasClockDrifted } from './serverTime';
 
 export function addConnectionListeners(startListening: StartListening): void {
   startListening({
@@ -36,8 +37,26 @@ export function addConnectionListeners(startListening: StartListening): void {
   });
 
   listenToEvent(startListening, 'connection.ready', (event, { dispatch }) => {
-    dispatch(clockSynchronized(Date.parse(event.serverTime) - Date.now()));
+    dispatch(clockSynchronized({ serverTimeMs: Date.parse(event.serverTime), ...getPhoneTime() }));
     // Any cached query can have missed an event while the socket was closed.
     dispatch(api.util.invalidateTags([...addTagTypes]));
+  });
+
+  listenToEvent(startListening, 'connection.pong', (event, listenerApi) => {
+    const serverTimeMs = Date.parse(event.serverTime);
+    if (hasClockDrifted(listenerApi.getState(), serverTimeMs)) {
+      listenerApi.dispatch(clockSynchronized({ serverTimeMs, ...getPhoneTime() }));
+    }
+  });
+
+  // Either the clock was set or the phone slept. The pong's time corrects both.
+  startListening({
+    predicate: (_action, state) => hasClockDrifted(state),
+    async effect(_action, listenerApi) {
+      listenerApi.unsubscribe();
+      listenerApi.extra.realtime.send({ type: 'connection.ping' });
+      await listenerApi.condition((_nextAction, state) => !hasClockDrifted(state));
+      listenerApi.subscribe();
+    },
   });
 }

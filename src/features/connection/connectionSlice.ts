@@ -1,12 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { getEventAction } from '../../api/serverEvents';
+import type { PhoneTime } from './serverTime';
 
 interface ConnectionState {
   /** `connecting` lasts until the first attempt has succeeded or failed. */
   status: 'connecting' | 'online' | 'offline';
-  /** Server time minus phone time. Add it to `Date.now()` before comparing with a server timestamp. */
+  /** Server time minus `Date.now()`. Read the server's time with `getServerTimeMs`. */
   clockOffsetMs: number;
+  /** Server time minus `performance.now()`. null while offline, when nothing can correct it. */
+  monotonicOffsetMs: number | null;
   isForeground: boolean;
 }
 
@@ -15,14 +18,17 @@ export const connectionSlice = createSlice({
   initialState: (): ConnectionState => ({
     status: 'connecting',
     clockOffsetMs: 0,
+    monotonicOffsetMs: null,
     isForeground: true,
   }),
   reducers: {
     connectionLost(state) {
       state.status = 'offline';
+      state.monotonicOffsetMs = null;
     },
-    clockSynchronized(state, action: PayloadAction<number>) {
-      state.clockOffsetMs = action.payload;
+    clockSynchronized(state, { payload }: PayloadAction<PhoneTime & { serverTimeMs: number }>) {
+      state.clockOffsetMs = payload.serverTimeMs - payload.wallMs;
+      state.monotonicOffsetMs = payload.serverTimeMs - payload.monotonicMs;
     },
     foregroundChanged(state, action: PayloadAction<boolean>) {
       state.isForeground = action.payload;

@@ -1,17 +1,16 @@
 import { useEffect, useState } from 'react';
 
 import { useAppSelector } from '../../app/redux';
-import { selectClockOffsetMs } from './connectionSlice';
+import { getPhoneTime, getServerTimeMs } from './serverTime';
 
 /** Returns the server's time in epoch milliseconds, and renders again every `intervalMs`. */
 export function useServerTime(intervalMs: number): number {
-  const clockOffsetMs = useAppSelector(selectClockOffsetMs);
-  const [phoneTimeMs, setPhoneTimeMs] = useState(Date.now);
+  const [phoneTime, setPhoneTime] = useState(getPhoneTime);
 
   useEffect(() => {
-    const timer = setInterval(() => setPhoneTimeMs(Date.now()), intervalMs);
+    const timer = setInterval(() => setPhoneTime(getPhoneTime()), intervalMs);
     return () => clearInterval(timer);
   }, [intervalMs]);
 
-  return phoneTimeMs + clockOffsetMs;
+  return useAppSelector(state => getServerTimeMs(state, phoneTime));
 }

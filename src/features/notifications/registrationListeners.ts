@@ -4,7 +4,7 @@ import { api } from '../../api/generated';
 import type { RootState, StartListening } from '../../app/redux';
 import { foregroundChanged, selectIsForeground } from '../connection/connectionSlice';
 import { microphonePermissionChecked } from '../live/liveSlice';
-import { selectIsSignedIn, signedIn } from '../session/sessionSlice';
+import { selectIsSignedIn, sessionNotFound, signedIn, signedOut } from '../session/sessionSlice';
 import { selectShouldStayConnected } from './notificationSelectors';
 import { checkPermission, requestPermission, synchronizePushToken } from './registrationThunks';
 
@@ -50,6 +50,12 @@ export function addRegistrationListeners(startListening: StartListening): void {
       state.preferences.areNotificationsEnabled !==
         previousState.preferences.areNotificationsEnabled,
     effect: (_action, { dispatch }) => dispatch(synchronizePushToken()),
+  });
+
+  // After an offline sign-out, the server keeps pushing until the session has been revoked.
+  startListening({
+    matcher: isAnyOf(signedOut, sessionNotFound),
+    effect: (_action, { extra: { services } }) => services.push.unregister(),
   });
 
   // Android refuses to start a foreground service from the background.

@@ -130,3 +130,23 @@ it('reconnects when an abandoned socket has replaced the current one', async () 
 
   expect(FakeWebSocket.instances).toHaveLength(2);
 });
+
+it('stops pushes on an offline sign-out', async () => {
+  const { store, dependencies } = await createTestRuntime();
+  dependencies.http.request.mockRejectedValue(new RequestError('no_connection', 'Network Error'));
+
+  await store.dispatch(signOut());
+
+  expect(dependencies.services.push.unregister).toHaveBeenCalled();
+});
+
+it('revokes the session although the keychain cannot be read', async () => {
+  const { store, dependencies } = await createTestRuntime({}, RESPONSES);
+  dependencies.services.secureStorage.getItem = () => Promise.reject(new Error('Locked'));
+
+  await store.dispatch(signOut());
+
+  expect(dependencies.http.request).toHaveBeenCalledWith(
+    expect.objectContaining({ method: 'DELETE', url: '/auth/session' }),
+  );
+});

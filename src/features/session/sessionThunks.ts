@@ -27,10 +27,8 @@ export function startSession(token: string): AppThunk<Promise<void>> {
 }
 
 export function restoreSession(): AppThunk<Promise<void>> {
-  return async (dispatch, getState, { services }) => {
-    const token = await services.secureStorage
-      .getItem(TOKEN_KEY)
-      .catch(services.crashReporter.reportError);
+  return async (dispatch, getState, { services, storageReader }) => {
+    const token = await storageReader.readItem(services.secureStorage, TOKEN_KEY);
     // iOS keeps the keychain after an uninstall, so a token alone is not a session.
     if (token && getState().account.user) {
       dispatch(activateSession(token));
@@ -40,7 +38,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
-/** Removes the token and all cached content from this phone. */
+/** Removes the token and the cached content from this phone. See `getRetainedState`. */
 export function endSession(reason?: SignOutReason): AppThunk<Promise<void>> {
   return (dispatch, _getState, { http, realtime, services }) => {
     realtime.stop();
@@ -68,8 +66,8 @@ async function revokeToken(http: HttpClient, token: string): Promise<boolean> {
 
 /** Revokes the token of an offline sign-out. Resolves with `false` if that needs another attempt. */
 export function revokeDeferredToken(): AppThunk<Promise<boolean>> {
-  return async (_dispatch, _getState, { http, services: { secureStorage } }) => {
-    const token = await secureStorage.getItem(UNREVOKED_TOKEN_KEY);
+  return async (_dispatch, _getState, { http, storageReader, services: { secureStorage } }) => {
+    const token = await storageReader.readItem(secureStorage, UNREVOKED_TOKEN_KEY);
     if (!token) {
       return true;
     }
@@ -86,7 +84,7 @@ export function signOut(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { http, realtime, services: { secureStorage } }) => {
     realtime.stop();
     try {
-      const token = await secureStorage.getItem(TOKEN_KEY);
+      const token = http.getToken();
       if (token && !(await revokeToken(http, token))) {
         await secureStorage.setItem(UNREVOKED_TOKEN_KEY, token);
         dispatch(revocationDeferred());

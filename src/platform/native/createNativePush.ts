@@ -17,6 +17,7 @@ export function createNativePush(): Push {
   return {
     hasSystemDelivery: Boolean(NativePushIOS),
     register: () => NativePushIOS?.requestDeviceToken() ?? Promise.resolve(null),
+    unregister: () => NativePushIOS?.unregisterDevice(),
     onMessage: listener => emitters.received.addListener(listener),
     onPress: listener => emitters.pressed.addListener(listener),
   };

@@ -11,6 +11,8 @@ export interface Spec extends TurboModule {
   startEvents(): void;
   /** Resolves with the APNs device token in hexadecimal. */
   requestDeviceToken(): Promise<string>;
+  /** Stops remote notifications until the next `requestDeviceToken`. */
+  unregisterDevice(): void;
 
   readonly onPushEvent: CodegenTypes.EventEmitter<PushEvent>;
 }

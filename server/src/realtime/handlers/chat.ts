@@ -1,7 +1,7 @@
 import { editMessage, setMessagePinned } from '../../services/chat/editing.js';
 import { setReaction } from '../../services/chat/reactions.js';
 import { markMessageRead } from '../../services/chat/readReceipts.js';
-import { deleteMessage } from '../../services/chat/removal.js';
+import { cancelMessage, deleteMessage } from '../../services/chat/removal.js';
 import { sendMessage } from '../../services/chat/sending.js';
 import { publishTyping } from '../../services/chat/typing.js';
 import type { EventHandlers } from './types.js';
@@ -12,6 +12,7 @@ export const chatHandlers: EventHandlers<'chat'> = {
     const message = await sendMessage(context, userId, roomId, event);
     context.hub.sendToUser(userId, { type: 'chat.ack', roomId, clientMessageId, message });
   },
+  'chat.cancel': cancelMessage,
   'chat.edit': editMessage,
   'chat.delete': deleteMessage,
   'chat.pin': setMessagePinned,

@@ -118,3 +118,30 @@ describe('resume', () => {
     });
   });
 });
+
+describe('unread messages', () => {
+  it('omits the messages from before the caller joined', async () => {
+    const { roomId, host } = await createTestChat(server);
+    const newMember = await server.createUser();
+    await host.sendMessage('Before');
+    const { code } = await host.user.createInvite(roomId);
+    await newMember.post(`/invites/${code}/accept`, {}).expect(200);
+    await host.sendMessage('After');
+
+    const { body } = await newMember.get(`/rooms/${roomId}/messages`).query({ since: 'joining' });
+
+    expect(body.items).toMatchObject([{ body: 'After' }]);
+  });
+
+  it('adds an older unread mention to a snapshot', async () => {
+    const { host, member } = await createTestChat(server);
+    await host.sendMessage('@Alex gate 4', { mentions: [member.user.id] });
+    for (let number = 1; number <= 101; number += 1) {
+      await host.sendMessage(`Message ${number}`);
+    }
+
+    const { messages } = await member.syncChat();
+
+    expect(messages.slice(0, 2)).toMatchObject([{ body: '@Alex gate 4' }, { body: 'Message 2' }]);
+  });
+});

@@ -16,9 +16,9 @@ export async function listMessages(
   { db, clock }: ServerContext,
   userId: string,
   roomId: string,
-  { cursor, limit, direction, fromSequence, query }: MessageQuery,
+  { cursor, limit, direction, fromSequence, query, since }: MessageQuery,
 ): Promise<MessagePage> {
-  const { room } = await requirePermission(db, userId, roomId, 'view');
+  const { room, membership } = await requirePermission(db, userId, roomId, 'view');
   const now = clock.now();
   const rows = await listHistory(db, userId, {
     roomId,
@@ -26,6 +26,7 @@ export async function listMessages(
     direction,
     limit: limit + 1,
     fromSequence: decodeCursor(sequenceSchema, cursor) ?? fromSequence,
+    createdSince: since && membership.joinedAt,
     searchTerms: query === undefined ? undefined : extractSearchTerms(query),
   });
   const messages = rows.map(row => toViewerMessage(row, now));

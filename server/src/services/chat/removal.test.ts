@@ -165,3 +165,29 @@ it('deletes the temporary file of an interrupted upload, and keeps one in progre
 
   expect(await readdir(uploadDirectory)).toEqual(['active']);
 });
+
+describe('cancellation', () => {
+  it('deletes a message that was posted', async () => {
+    const { host, member } = await createTestChat(server);
+    const { clientMessageId } = await member.sendMessage('Wrong room');
+
+    await member.sendEvent('chat.cancel', { clientMessageId });
+
+    expect(await host.listBodies()).toEqual([]);
+  });
+
+  it('succeeds for a message that never arrived', async () => {
+    const { member } = await createTestChat(server);
+
+    expect(await member.tryEvent('chat.cancel', { clientMessageId: 'unsent' })).toBeNull();
+  });
+
+  it("keeps another author's message", async () => {
+    const { host, member } = await createTestChat(server);
+    const { clientMessageId } = await host.sendMessage('Stay');
+
+    await member.sendEvent('chat.cancel', { clientMessageId });
+
+    expect(await host.listBodies()).toEqual(['Stay']);
+  });
+});

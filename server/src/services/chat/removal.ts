@@ -3,7 +3,7 @@ import type { Database } from '../../db/client.js';
 import { appendEvent } from '../../repositories/chatEvents.js';
 import * as messageRepository from '../../repositories/messages.js';
 import type { RemovableMessage } from '../../repositories/messages.js';
-import type { ServerEventOf } from '../../schemas/events.js';
+import type { ClientEventOf, ServerEventOf } from '../../schemas/events.js';
 import { getFileId } from '../../schemas/files.js';
 import type { RemovalReason } from '../../schemas/messages.js';
 import { deleteFiles } from '../files.js';
@@ -52,6 +52,22 @@ export async function deleteMessage(
       await requirePermission(transaction, userId, roomId, 'moderate');
     }
     return removeMessages(transaction, roomId, [message], 'deleted', now);
+  });
+}
+
+/** For a sender who got no acknowledgement, and so does not know whether the message was posted. */
+export async function cancelMessage(
+  context: ServerContext,
+  userId: string,
+  { roomId, clientMessageId }: ClientEventOf<'chat.cancel'>,
+): Promise<void> {
+  await commitChatChange(context, roomId, async (transaction, now) => {
+    await requirePermission(transaction, userId, roomId, 'view');
+    const sent = await messageRepository.findSentMessage(transaction, userId, clientMessageId);
+    const message = sent && (await messageRepository.findMessage(transaction, roomId, sent.id));
+    return message && !message.removedAt
+      ? removeMessages(transaction, roomId, [message], 'deleted', now)
+      : undefined;
   });
 }
 

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../../context.js';
-import type { RoomRow } from '../../db/tables/rooms.js';
+import type { MembershipRow, RoomRow } from '../../db/tables/rooms.js';
 import { listEvents } from '../../repositories/chatEvents.js';
 import { listFurthestReadPositions } from '../../repositories/chatMembers.js';
 import { listDetailsByIds, listHistory } from '../../repositories/messageDetails.js';
@@ -10,15 +10,16 @@ import { getRemovalReason, toViewerMessage } from './messageViews.js';
 
 /** Enough for the app to count unread messages up to "99+". */
 const SNAPSHOT_MESSAGE_COUNT = 100;
+const SNAPSHOT_MENTION_COUNT = 20;
 const MAX_RESUME_CHANGE_COUNT = 500;
 
 type SyncContent = Pick<ChatSync, 'snapshotStartSequence' | 'messages' | 'removals'>;
 
 async function loadSnapshot(
   { db, clock }: ServerContext,
-  userId: string,
-  roomId: string,
+  membership: MembershipRow,
 ): Promise<SyncContent> {
+  const { userId, roomId } = membership;
   const now = clock.now();
   const filter = { roomId, now, direction: 'older' } as const;
   const recentRows = await listHistory(db, userId, { ...filter, limit: SNAPSHOT_MESSAGE_COUNT });
@@ -29,9 +30,25 @@ async function loadSnapshot(
     pinned: true,
     limit: MAX_PIN_COUNT,
   });
+  const olderMentionRows =
+    startSequence > membership.lastReadSequence
+      ? await listHistory(db, userId, {
+          ...filter,
+          fromSequence: startSequence,
+          unreadMentionsOf: membership,
+          limit: SNAPSHOT_MENTION_COUNT,
+        })
+      : [];
+  const rows = [
+    ...recentRows,
+    ...olderPinnedRows,
+    ...olderMentionRows.filter(row => !row.message.pinned),
+  ];
   return {
     snapshotStartSequence: startSequence,
-    messages: [...recentRows, ...olderPinnedRows].reverse().map(row => toViewerMessage(row, now)),
+    messages: rows
+      .map(row => toViewerMessage(row, now))
+      .sort((first, second) => first.sequence - second.sequence),
     removals: [],
   };
 }
@@ -79,7 +96,7 @@ export async function syncChat(
   const changes =
     lastEventId === undefined ? undefined : await loadChanges(context, userId, room, lastEventId);
   return {
-    ...(changes ?? (await loadSnapshot(context, userId, roomId))),
+    ...(changes ?? (await loadSnapshot(context, membership))),
     eventId: room.lastEventId,
     lastReadSequence: membership.lastReadSequence,
     readPositions: await listFurthestReadPositions(context.db, roomId),

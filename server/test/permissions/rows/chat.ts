@@ -25,6 +25,7 @@ export const rows: PermissionRow[] = [
   { name: 'listReactions', allowed: ALL_ROLES, prepare: postOtherMessage },
   { name: 'listReaders', allowed: ALL_ROLES, prepare: postOtherMessage },
   { name: 'chat.send', allowed: ALL_ROLES, prepare: buildMessage },
+  { name: 'chat.cancel', allowed: ALL_ROLES, input: { clientMessageId: 'unsent' } },
   { name: 'chat.typing', allowed: ALL_ROLES },
   { name: 'chat.read', allowed: ALL_ROLES, prepare: postOtherMessage },
   { name: 'chat.react', allowed: ALL_ROLES, input: { emoji: '👍' }, prepare: postOtherMessage },

@@ -24,7 +24,7 @@ const SKELETON_BUBBLES = [
 ] as const;
 
 /** Shown while the room has no message to list: loading, failed or empty. */
-export function ChatPlaceholder() {
+export function ChatPlaceholder({ isLoading }: { isLoading: boolean }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { showError } = useToast();
@@ -33,7 +33,7 @@ export function ChatPlaceholder() {
   const errorCode = useAppSelector(selectIsOffline) ? 'no_connection' : syncErrorCode;
   const isLoaded = lastEventId !== null;
 
-  if (!isLoaded && !errorCode) {
+  if (isLoading || (!isLoaded && !errorCode)) {
     return (
       <View accessible role="progressbar" aria-label="Loading messages" style={styles.skeleton}>
         {SKELETON_BUBBLES.map(({ alignItems, ...size }) => (

@@ -6,13 +6,15 @@ import { ChatWallpaper } from './ChatWallpaper';
 import { MessageList } from './MessageList';
 
 export function MessageArea({ timeline }: { timeline: Timeline }) {
+  const isLoading = timeline.unreadStatus === 'loading';
+
   return (
     <View style={{ flex: 1 }}>
       <ChatWallpaper />
-      {timeline.rows.length > 0 || timeline.hasOlderMessages ? (
+      {!isLoading && (timeline.rows.length > 0 || timeline.hasOlderMessages) ? (
         <MessageList key={timeline.listKey} timeline={timeline} />
       ) : (
-        <ChatPlaceholder />
+        <ChatPlaceholder isLoading={isLoading} />
       )}
     </View>
   );

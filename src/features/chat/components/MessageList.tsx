@@ -37,7 +37,7 @@ export function MessageList({ timeline }: { timeline: Timeline }) {
 
   const olderPaging = useHistoryPaging(roomId, 'older', isNearStart || rows.length === 0);
   const newerPaging = useHistoryPaging(roomId, 'newer', isNearEnd);
-  useReadTracking(roomId, viewableRows);
+  useReadTracking(roomId, viewableRows, timeline.unreadStatus === 'ready');
 
   return (
     <>

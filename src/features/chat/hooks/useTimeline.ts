@@ -5,19 +5,27 @@ import { useStore } from 'react-redux';
 
 import { type RootState, useAppDispatch, useAppSelector } from '../../../app/redux';
 import { useCurrentUser } from '../../account/useCurrentUser';
+import { selectIsForeground } from '../../connection/connectionSlice';
 import { getServerTimeMs } from '../../connection/serverTime';
 import { useToast } from '../../toast/useToast';
-import { selectMessagesAfter, selectShownEntries, selectUnreadCount } from '../chatSelectors';
+import {
+  selectHasGapAfter,
+  selectMessagesAfter,
+  selectShownEntries,
+  selectUnreadCount,
+} from '../chatSelectors';
 import {
   chatBlurred,
   chatFocused,
   highlightChanged,
   historyReleased,
+  selectOpenChatRoomId,
   selectRoomChat,
 } from '../chatSlice';
 import { loadSurroundingPages } from '../historyThunks';
 import { buildRows, findEntryIndex } from '../lib/chatRows';
 import { getPageBoundary } from '../lib/historyPages';
+import { useUnreadHistory } from './useUnreadHistory';
 
 type ListAnchor = { type: 'unread' | 'latest' } | { type: 'message'; messageId: string };
 
@@ -27,6 +35,18 @@ function captureReadPosition(state: RootState, roomId: string) {
     sequence: selectRoomChat(state, roomId).lastReadSequence,
     capturedAtMs: getServerTimeMs(state),
   };
+}
+
+function selectFirstUnread(
+  state: RootState,
+  roomId: string,
+  { sequence, capturedAtMs }: ReturnType<typeof captureReadPosition>,
+) {
+  if (selectHasGapAfter(state, roomId, sequence)) {
+    return undefined;
+  }
+  const [message] = selectMessagesAfter(state, roomId, sequence);
+  return message && Date.parse(message.createdAt) <= capturedAtMs ? message : undefined;
 }
 
 /** The rows of the message list, and every way to move through them. */
@@ -44,13 +64,12 @@ export function useTimeline(roomId: string) {
     listKey: 0,
   });
 
+  const isForeground = useAppSelector(selectIsForeground);
+  const isOpen = useAppSelector(state => selectOpenChatRoomId(state) === roomId);
+  const isLoaded = useAppSelector(state => selectRoomChat(state, roomId).lastEventId !== null);
   const entries = useAppSelector(state => selectShownEntries(state, roomId));
-  const firstUnread = useAppSelector(state => {
-    const [message] = selectMessagesAfter(state, roomId, readPosition.sequence);
-    return message && Date.parse(message.createdAt) <= readPosition.capturedAtMs
-      ? message
-      : undefined;
-  });
+  const firstUnread = useAppSelector(state => selectFirstUnread(state, roomId, readPosition));
+  const unreadStatus = useUnreadHistory(roomId, isOpen && anchor.type === 'unread');
   const hasOlderMessages = useAppSelector(
     state => getPageBoundary(selectRoomChat(state, roomId), 'older') !== null,
   );
@@ -65,16 +84,45 @@ export function useTimeline(roomId: string) {
     [],
   );
 
+  /** Leaves the list where it is if nothing is unread. */
+  const anchorAtUnread = useCallback(() => {
+    const state = store.getState();
+    setReadPosition(captureReadPosition(state, roomId));
+    if (selectUnreadCount(state, roomId) === 0) {
+      setListState(previous => ({ ...previous, anchor: { type: 'unread' } }));
+      return;
+    }
+    const { detachedRange, lastReadSequence } = selectRoomChat(state, roomId);
+    if (detachedRange && detachedRange.end < lastReadSequence) {
+      dispatch(historyReleased({ roomId }));
+    }
+    remountList({ type: 'unread' });
+  }, [dispatch, remountList, roomId, store]);
+
   useFocusEffect(
     useCallback(() => {
+      if (!isForeground) {
+        return;
+      }
       dispatch(chatFocused({ roomId }));
-      if (selectUnreadCount(store.getState(), roomId) > 0) {
-        setReadPosition(captureReadPosition(store.getState(), roomId));
-        remountList({ type: 'unread' });
+      if (isLoaded) {
+        anchorAtUnread();
       }
       return () => void dispatch(chatBlurred({ roomId }));
-    }, [dispatch, remountList, roomId, store]),
+    }, [anchorAtUnread, dispatch, isForeground, isLoaded, roomId]),
   );
+
+  // A resume can deliver the unread messages after the chat has opened.
+  const hasDivider = firstUnread !== undefined;
+  useEffect(() => {
+    if (hasDivider) {
+      setListState(previous =>
+        previous.anchor.type === 'unread'
+          ? { ...previous, listKey: previous.listKey + 1 }
+          : previous,
+      );
+    }
+  }, [hasDivider]);
 
   useEffect(() => () => void dispatch(historyReleased({ roomId })), [dispatch, roomId]);
 
@@ -128,6 +176,7 @@ export function useTimeline(roomId: string) {
   return {
     rows,
     hasOlderMessages,
+    unreadStatus,
     listRef,
     listKey,
     /** `undefined` starts the list at its end. */

@@ -8,6 +8,7 @@ it('stores no value over the 2 MB that Android can read', async () => {
     sequence,
     body,
     quote: { body },
+    mentions: [],
   }));
 
   await new ChatCache(storage).saveChats({ 'room-1': { ...EMPTY_ROOM_CHAT, messages } });

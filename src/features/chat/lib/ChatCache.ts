@@ -37,7 +37,7 @@ export class ChatCache {
       roomIds.map(async roomId => {
         const json = await this.storage.getItem(getRoomKey(roomId));
         if (json) {
-          chats[roomId] = parseStoredValue('roomChat', json) as RoomChat;
+          chats[roomId] = { ...EMPTY_ROOM_CHAT, ...(parseStoredValue('roomChat', json) as object) };
         }
       }),
     );

@@ -4,6 +4,9 @@ import type { ServerEventOf } from '../../../api/serverEvents';
 
 /** The size of the server's snapshot, which is enough to count unread messages up to "99+". */
 const RECENT_MESSAGE_COUNT = 100;
+const UNREAD_MENTION_COUNT = 20;
+/** A server time is already this old when it arrives over a slow connection. */
+const SERVER_TIME_TOLERANCE_MS = 5000;
 
 export type ChatLogEvent = ServerEventOf<
   'chat.message' | 'chat.updated' | 'chat.removed' | 'chat.invalidated'
@@ -31,6 +34,10 @@ export interface RoomChat {
   lastReadSequence: number;
   unreportedReadMessageId: string | null;
   readPositions: ReadPosition[];
+  /** The signed-in user. null before the first resume. */
+  viewerId: string | null;
+  /** The latest `expiresAt` of the content that the phone has removed by its own clock. */
+  expiredUntilMs: number;
 }
 
 export const EMPTY_ROOM_CHAT: RoomChat = {
@@ -44,6 +51,8 @@ export const EMPTY_ROOM_CHAT: RoomChat = {
   lastReadSequence: 0,
   unreportedReadMessageId: null,
   readPositions: [],
+  viewerId: null,
+  expiredUntilMs: 0,
 };
 
 function refreshQuote(message: Message, updates: Map<string, Message>): Message {
@@ -97,20 +106,40 @@ export function listExpiries(chat: RoomChat): { messageId: string; expiresAtMs: 
 }
 
 export function removeExpiredMessages(chat: RoomChat, nowMs: number): RoomChat {
-  const removals = listExpiries(chat)
-    .filter(({ expiresAtMs }) => expiresAtMs <= nowMs)
-    .map(({ messageId }): MessageRemoval => ({ messageId, reason: 'expired' }));
-  return removeMessages(chat, removals);
+  const expiries = listExpiries(chat).filter(({ expiresAtMs }) => expiresAtMs <= nowMs);
+  if (expiries.length === 0) {
+    return chat;
+  }
+  const expiredUntilMs = expiries.reduce(
+    (latestMs, { expiresAtMs }) => Math.max(latestMs, expiresAtMs),
+    chat.expiredUntilMs,
+  );
+  return removeMessages(
+    { ...chat, expiredUntilMs },
+    expiries.map(({ messageId }) => ({ messageId, reason: 'expired' })),
+  );
 }
 
-/** Keeps the recent messages and the pins. */
+/** Asks for a snapshot if a wrong clock made the phone remove messages before their time. */
+export function revertEarlyExpiry(chat: RoomChat, serverTimeMs: number): RoomChat {
+  return chat.expiredUntilMs > serverTimeMs + SERVER_TIME_TOLERANCE_MS
+    ? { ...chat, expiredUntilMs: 0, lastEventId: null, isStale: true }
+    : chat;
+}
+
+/** Keeps the recent messages, the pins and the newest unread mentions of the user. */
 export function trimHistory(chat: RoomChat): RoomChat {
   const startSequence = Math.max(
     chat.startSequence,
     chat.messages.at(-RECENT_MESSAGE_COUNT)?.sequence ?? 0,
   );
+  const unreadMentions = chat.messages
+    .filter(({ sequence }) => sequence > chat.lastReadSequence)
+    .filter(({ mentions }) => mentions.some(userId => userId === chat.viewerId))
+    .slice(-UNREAD_MENTION_COUNT);
   const messages = chat.messages.filter(
-    message => message.sequence >= startSequence || message.pinned,
+    message =>
+      message.sequence >= startSequence || message.pinned || unreadMentions.includes(message),
   );
   return { ...chat, messages, startSequence, detachedRange: null };
 }

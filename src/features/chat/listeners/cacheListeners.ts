@@ -73,6 +73,9 @@ async function maintainCache(listenerApi: ListenerApi) {
 }
 
 function listFormerRoomIds(state: RootState): string[] {
+  if (!state.rooms.isLoaded) {
+    return [];
+  }
   const activeRoomIds = selectActiveRoomIds(state);
   return [
     ...Object.keys(state.chat.rooms),
@@ -98,11 +101,10 @@ export function addCacheListeners(startListening: StartListening): void {
   // Includes the files that no message refers to, such as exports and splash music.
   startListening({
     actionCreator: signedOut,
-    async effect(_action, { extra }) {
-      const { fileStore } = extra.services;
-      for (const key of await fileStore.listKeys()) {
-        await fileStore.deleteFile(key);
-      }
+    async effect(_action, listenerApi) {
+      const { fileStore } = listenerApi.extra.services;
+      const fileKeys = new Set(await fileStore.listKeys());
+      await deleteUnreferencedFiles(fileStore, fileKeys, listenerApi.getState());
     },
   });
 

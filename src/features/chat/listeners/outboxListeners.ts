@@ -6,8 +6,11 @@ import { selectNeedsApproval } from '../../encryption/encryptionSelectors';
 import { uploadRoomFile } from '../../encryption/fileTransfer';
 import { sendMessageBody } from '../../encryption/sendingThunks';
 import {
+  type Cancellation,
+  cancellationConfirmed,
   fileRejected,
   messageFailed,
+  messageTransmitted,
   type OutgoingMessage,
   selectOutgoingMessage,
   uploadFinished,
@@ -68,6 +71,7 @@ async function postMessage(
   { dispatch, extra: { realtime } }: ListenerApi,
 ): Promise<void> {
   const content = { clientMessageId, replyToId, body, attachments: uploads };
+  dispatch(messageTransmitted({ clientMessageId }));
   try {
     await dispatch(
       sendMessageBody(roomId, content, bodyFields =>
@@ -91,17 +95,33 @@ async function postMessage(
   }
 }
 
+async function sendCancellation(
+  cancellation: Cancellation,
+  { dispatch, extra: { realtime } }: ListenerApi,
+): Promise<void> {
+  await realtime.request({ type: 'chat.cancel', ...cancellation });
+  dispatch(cancellationConfirmed(cancellation));
+}
+
 export function addOutboxListeners(startListening: StartListening): void {
   const uploadControllers = new Map<string, AbortController>();
 
-  addRoomWorker(startListening, {
+  // One worker does both, so that a cancellation cannot overtake its message.
+  addRoomWorker<OutgoingMessage | Cancellation>(startListening, {
     selectTask(state, roomId) {
+      const cancellation = state.outbox.cancellations.find(entry => entry.roomId === roomId);
+      if (cancellation) {
+        return cancellation;
+      }
       const oldestMessage = state.outbox.messages.find(message => message.roomId === roomId);
       return !oldestMessage || oldestMessage.errorCode || selectNeedsApproval(state, roomId)
         ? null
         : oldestMessage;
     },
     async runTask(message, listenerApi) {
+      if (!('body' in message)) {
+        return sendCancellation(message, listenerApi);
+      }
       const nextFile = message.files[message.uploads.length];
       if (!nextFile) {
         return postMessage(message, listenerApi);

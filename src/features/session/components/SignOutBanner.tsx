@@ -5,10 +5,21 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { getErrorMessage } from '../../../api/errorMessages';
 import { useAppSelector } from '../../../app/redux';
 import { Banner } from '../../../components/Banner';
+import { formatCount } from '../../../utils/format';
+import { selectUnsentMessageCount } from '../../chat/outboxSlice';
+import type { SignOutReason } from '../sessionSlice';
+
+function describeSignOut(reason: SignOutReason, unsentCount: number): string {
+  const explanation = getErrorMessage({ code: reason });
+  return unsentCount === 0
+    ? explanation
+    : `${explanation} ${formatCount(unsentCount, 'unsent message')} will be sent if you sign in with the same email.`;
+}
 
 /** Says why the server ended the previous session. */
 export function SignOutBanner({ style }: { style: StyleProp<ViewStyle> }) {
   const reason = useAppSelector(state => state.session.signOutReason);
+  const unsentCount = useAppSelector(selectUnsentMessageCount);
   if (!reason) {
     return null;
   }
@@ -18,7 +29,7 @@ export function SignOutBanner({ style }: { style: StyleProp<ViewStyle> }) {
     <Banner
       tone="warning"
       icon={LogOut}
-      message={getErrorMessage({ code: reason })}
+      message={describeSignOut(reason, unsentCount)}
       style={style}
     />
   );

@@ -15,7 +15,7 @@ import { messageCancelled, messageRetried, type OutgoingMessage } from '../../ou
 
 /** Below a queued message: its upload, or its failure. */
 export function SendProgress({
-  message: { clientMessageId, errorCode },
+  message: { roomId, clientMessageId, errorCode },
 }: {
   message: OutgoingMessage;
 }) {
@@ -63,7 +63,7 @@ export function SendProgress({
         icon={X}
         label="Cancel upload"
         variant="plain"
-        onPress={() => dispatch(messageCancelled({ clientMessageId }))}
+        onPress={() => dispatch(messageCancelled({ roomId, clientMessageId }))}
       />
     </View>
   );

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useAppDispatch } from '../../../../app/redux';
 import { MenuSheet } from '../../../../components/MenuSheet';
 import type { SheetProps } from '../../../../components/Sheet';
+import { toastShown } from '../../../toast/toastSlice';
 import { messageCancelled, messageRetried, type OutgoingMessage } from '../../outboxSlice';
 import { MessageSummary } from './MessageSummary';
 import { useCopyMenuItem } from './useCopyMenuItem';
@@ -14,7 +15,14 @@ export function QueuedMessageMenu({
 }: Omit<SheetProps, 'message'> & { message: OutgoingMessage }) {
   const dispatch = useAppDispatch();
   const copyItem = useCopyMenuItem(message);
-  const { clientMessageId } = message;
+  const { roomId, clientMessageId } = message;
+
+  function cancelMessage() {
+    dispatch(messageCancelled({ roomId, clientMessageId }));
+    if (message.wasTransmitted && !message.errorCode) {
+      dispatch(toastShown('It may have arrived. It’s deleted for everyone once you’re connected.'));
+    }
+  }
 
   return (
     <MenuSheet
@@ -31,7 +39,7 @@ export function QueuedMessageMenu({
           title: 'Don’t send',
           icon: Trash,
           isDestructive: true,
-          onPress: () => dispatch(messageCancelled({ clientMessageId })),
+          onPress: cancelMessage,
         },
       ]}
     >

@@ -1,0 +1,38 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
+import { api } from '../api/generated';
+import { roomsSlice } from '../features/rooms/roomsSlice';
+import { signedOut } from '../features/session/sessionSlice';
+import type { RootState } from './rootReducer';
+
+type State = Partial<RootState>;
+
+function getOwnerId({ account, session }: State): string | undefined {
+  return account?.user?.id ?? session?.formerUserId;
+}
+
+/** Includes which rooms are encrypted, so that none of the content can be sent as plaintext. */
+function pickUnsentContent(state: State): State {
+  return {
+    drafts: state.drafts,
+    outbox: state.outbox,
+    rooms: { ...roomsSlice.getInitialState(), encryptedIds: state.rooms?.encryptedIds ?? [] },
+    session: { status: 'signedOut', formerUserId: getOwnerId(state) },
+  };
+}
+
+/** Returns the slices that outlast `action`. The others are reset, and so are their stored copies. */
+export function getRetainedState(state: State, action: UnknownAction): State {
+  const { preferences } = state;
+  if (signedOut.match(action)) {
+    const isInvoluntary = action.payload !== undefined && action.payload !== 'account_deleted';
+    return isInvoluntary ? { preferences, ...pickUnsentContent(state) } : { preferences };
+  }
+  if (api.endpoints.verifyCode.matchFulfilled(action)) {
+    const ownerId = getOwnerId(state);
+    if (ownerId && ownerId !== action.payload.user.id) {
+      return { preferences, api: state.api, navigation: state.navigation };
+    }
+  }
+  return state;
+}
