@@ -13,7 +13,7 @@ async function createRoom(server, settings = {}) {
 async function enterInvite(phone, text) {
   await phone.getButton('Join').click();
   await phone.getField('Invite link or code').fill(text);
-  await phone.getButton('Join room').click();
+  await phone.getButton('Continue').click();
 }
 
 test('choosing Conference on the free plan opens Plans @acceptance-5', async ({
@@ -42,6 +42,7 @@ test('a joiner waits until the host admits them, and the log records it @accepta
   await selectRoomMenuItem(hostPhone, 'Host tools');
 
   await enterInvite(guestPhone, invite.code);
+  await guestPhone.getButton('Ask to join').click();
   await expect(guestPhone.getText('Waiting for host')).toBeVisible();
   await hostPhone.getButton('Admit Omar').click();
 

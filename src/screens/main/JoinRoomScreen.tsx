@@ -5,7 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { getErrorCode } from '../../api/errors';
-import { useAcceptInviteMutation } from '../../api/generated';
+import { api } from '../../api/generated';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Header } from '../../components/Header';
@@ -15,27 +15,25 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
 import { parseInviteCode } from '../../features/invites/lib/inviteCode';
+import { getJoinRefusal } from '../../features/invites/lib/joinRefusals';
 import type { MainScreenProps } from '../../navigation/types';
 
-/** The code is right, and the preview screen asks for the password or explains the refusal. */
-const PREVIEW_ERROR_CODES = ['password_required', 'banned', 'invite_expired', 'room_full'];
-
+/** Only finds the invite. The preview, which discloses recording and AI, does the joining. */
 export function JoinRoomScreen({ navigation }: MainScreenProps<'JoinRoom'>) {
-  const [acceptInvite, { isLoading }] = useAcceptInviteMutation();
+  const [previewInvite, { isFetching }] = api.useLazyPreviewInviteQuery();
   const { control, handleSubmit, setError } = useForm({
     defaultValues: { text: '' },
   });
 
-  const joinRoom = handleSubmit(async ({ text }) => {
+  const openPreview = handleSubmit(async ({ text }) => {
     const code = parseInviteCode(text);
     if (!code) {
       setError('text', { message: 'Enter an invite link or its 10-character code.' });
       return;
     }
-    const { data: membership, error } = await acceptInvite({ code, joinRequest: {} });
-    if (membership) {
-      navigation.replace('Room', { roomId: membership.roomId });
-    } else if (PREVIEW_ERROR_CODES.some(errorCode => errorCode === getErrorCode(error))) {
+    const { error } = await previewInvite({ code });
+    // The preview explains a refusal, but an unknown code is corrected here.
+    if (!error || (getJoinRefusal(error) && getErrorCode(error) !== 'invite_not_found')) {
       Keyboard.dismiss();
       navigation.navigate('RoomPreview', { code });
     } else {
@@ -51,7 +49,7 @@ export function JoinRoomScreen({ navigation }: MainScreenProps<'JoinRoom'>) {
   return (
     <Screen>
       <Header title="Join a room" />
-      <ScrollBody footer={<Button label="Join room" isLoading={isLoading} onPress={joinRoom} />}>
+      <ScrollBody footer={<Button label="Continue" isLoading={isFetching} onPress={openPreview} />}>
         <FormTextField
           control={control}
           name="text"
@@ -62,7 +60,7 @@ export function JoinRoomScreen({ navigation }: MainScreenProps<'JoinRoom'>) {
           autoCapitalize="characters"
           autoCorrect={false}
           enterKeyHint="go"
-          onSubmitEditing={joinRoom}
+          onSubmitEditing={openPreview}
         />
         <Text variant="caption" color="onSurfaceVariant">
           You can paste the whole message you were sent.
