@@ -26,6 +26,8 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   channel_busy: 409,
   room_full: 409,
   call_full: 409,
+  call_ended: 409,
+  mode_changed: 409,
   not_in_call: 409,
   screen_in_use: 409,
   room_in_use: 409,

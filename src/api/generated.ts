@@ -1303,6 +1303,8 @@ export type ErrorCode =
   | "channel_busy"
   | "room_full"
   | "call_full"
+  | "call_ended"
+  | "mode_changed"
   | "not_in_call"
   | "screen_in_use"
   | "room_in_use"
@@ -2227,6 +2229,11 @@ export type ServerEvent =
       userIds: string[];
     }
   | {
+      type: "call.revoked";
+      roomId: string;
+      sendGrantId: string;
+    }
+  | {
       type: "video.answer";
       roomId: string;
       /** Chosen by the client, and repeated in the answer. */
@@ -2378,6 +2385,10 @@ export type ServerEvent =
       answerSdp: string;
       /** Fresh credentials for the next connection. */
       iceServers: IceServer[];
+      /** Null in a walkie room and in an audience. */
+      sendGrantId: string | null;
+      /** If false, the client switches its microphone, camera and screen off. */
+      canResume: boolean;
     }
   | {
       type: "media.closed";
@@ -2711,6 +2722,12 @@ export type ClientEvent =
       /** Chosen by the client, and repeated in the answer. */
       offerId: string;
       offerSdp: string;
+      /** The join fails if the room has another mode. */
+      mode?: RoomMode;
+      /** When reconnecting, the newest one from media.answer or call.revoked. */
+      sendGrantId?: string | null;
+      /** How long the client has been waiting for a media connection to this room. */
+      outageMs?: number;
     }
   | {
       type: "media.suspend";

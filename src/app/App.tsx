@@ -1,3 +1,4 @@
+import { OnAirLayout } from '../features/onAir/components/OnAirLayout';
 import { RoomAudioGuard } from '../features/recordings/components/RoomAudioGuard';
 import { Toast } from '../features/toast/Toast';
 import { RootNavigator } from '../navigation/RootNavigator';
@@ -8,11 +9,14 @@ import { ErrorBoundary } from './ErrorBoundary';
 export function App({ store, dependencies }: Runtime) {
   return (
     <AppProviders store={store} dependencies={dependencies}>
+      {/* Outside the boundary, because a failed screen does not stop the microphone. */}
+      <OnAirLayout>
       <ErrorBoundary onError={dependencies.services.crashReporter.reportError}>
         <RootNavigator />
         <Toast />
         <RoomAudioGuard />
       </ErrorBoundary>
+</OnAirLayout>
     </AppProviders>
   );
 }

@@ -4,6 +4,7 @@ import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actio
 
 import { makeStyles, useTheme } from '../theme/theme';
 import { Text } from './Text';
+import { TopBarOutlet } from './TopBarLayout';
 
 /**
  * The library reports the close before iOS has dismissed the modal. A picker presented in between
@@ -64,6 +65,7 @@ export function Sheet({
       }}
       containerStyle={{ ...styles.sheet, width: width ?? '100%' }}
       indicatorStyle={styles.handle}
+      ExtraOverlayComponent={<TopBarOutlet />}
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {title ? (

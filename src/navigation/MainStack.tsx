@@ -1,10 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 
-import { OngoingCallBar } from '../features/call/components/OngoingCallBar';
 import { useScreenFocusReporting } from '../features/notifications/useScreenFocusReporting';
 import { RoomProvider } from '../features/rooms/components/RoomProvider';
-import { OnAirBar } from '../features/talk/components/OnAirBar';
 import { BlockedPeopleScreen } from '../screens/main/BlockedPeopleScreen';
 import { CreateRoomScreen } from '../screens/main/CreateRoomScreen';
 import { JoinRoomScreen } from '../screens/main/JoinRoomScreen';
@@ -58,21 +56,13 @@ function renderRoomLayout({
   );
 }
 
-function renderStackLayout({ children }: { children: ReactNode }) {
-  return (
-    <OngoingCallBar>
-      <OnAirBar>{children}</OnAirBar>
-    </OngoingCallBar>
-  );
-}
-
 export function MainStack() {
   const containerProps = useRequestedRoute();
   useScreenFocusReporting(containerProps.ref);
 
   return (
     <ThemedNavigationContainer {...containerProps}>
-      <Stack.Navigator layout={renderStackLayout} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="CreateRoom" component={CreateRoomScreen} />
         <Stack.Screen name="Plans" component={PlansScreen} />

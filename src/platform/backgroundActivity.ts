@@ -7,7 +7,7 @@ export type ActivityKind = 'call' | 'location' | 'messages';
 
 /** Keeps the app running in the background. Android's foreground service runs while any activity does. */
 export interface BackgroundActivity {
-  /** `description` is shown in the notification. Starting requires the foreground. */
-  start(kind: ActivityKind, description: string): Promise<void>;
+  /** The notification shows `description`, and a Stop button if `onStop` is given. Starting requires the foreground. */
+  start(kind: ActivityKind, description: string, onStop?: () => void): Promise<void>;
   stop(kind: ActivityKind): Promise<void>;
 }

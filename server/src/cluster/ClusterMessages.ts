@@ -11,6 +11,7 @@ export interface RoomCommands {
   leaveAudio(roomId: string, userId: string): Promise<void>;
   listListenerIds(roomId: string): Promise<string[]>;
   publishRoomState(roomId: string): void;
+  watchVacancy(roomId: string): Promise<void>;
 }
 
 export interface CommandRequest {

@@ -1,4 +1,4 @@
-import { finishOverlongRecordings } from '../services/recordings/capture.js';
+import { finishOverlongRecordings, watchRecordedRooms } from '../services/recordings/capture.js';
 import { processRecording, processRecordingJob } from '../services/recordings/processing.js';
 import {
   deleteRecordingFiles,
@@ -12,4 +12,5 @@ export const recordingJobs: Job[] = [
   { ...defineJob(translateRecordingJob, translateRecording), workerPool: 'recordings' },
   defineJob(deleteRecordingFilesJob, ({ storage }, key) => deleteRecordingFiles(storage, key)),
   { name: 'finishOverlongRecordings', schedule: '* * * * *', run: finishOverlongRecordings },
+  { name: 'watchRecordedRooms', schedule: '* * * * *', run: watchRecordedRooms },
 ];

@@ -3,7 +3,7 @@ import type { ServerContext } from '../context.js';
 import { applyBroadcastState } from '../services/broadcast/stage.js';
 import { leaveAudio } from '../services/live/participants.js';
 import { listListenerIds, publishRoomState } from '../services/live/presence.js';
-import { queueRoomTask } from '../services/live/roomLifecycle.js';
+import { queueRoomTask, watchVacancy } from '../services/live/roomLifecycle.js';
 import { handleClientEvent } from './EventDispatcher.js';
 
 export function createRoomCommands(context: ServerContext): RoomCommands {
@@ -15,5 +15,6 @@ export function createRoomCommands(context: ServerContext): RoomCommands {
     leaveAudio: (roomId, userId) => leaveAudio(context, userId, roomId),
     listListenerIds: roomId => listListenerIds(context, roomId),
     publishRoomState: roomId => publishRoomState(context, roomId),
+    watchVacancy: roomId => watchVacancy(context, roomId),
   };
 }

@@ -28,6 +28,10 @@ export async function deleteRoomListeners(db: Database, roomId: string): Promise
   await db.delete(channelListeners).where(eq(channelListeners.roomId, roomId));
 }
 
+export async function countListeners(db: Database, roomId: string): Promise<number> {
+  return db.$count(channelListeners, eq(channelListeners.roomId, roomId));
+}
+
 export async function findListenedRoomId(
   db: Database,
   userId: string,

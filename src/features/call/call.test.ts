@@ -1,10 +1,6 @@
-import { createTestRuntime, mockService } from '../../../test/createTestRuntime';
-import { FakePeerConnection } from '../../../test/FakePeerConnection';
-import { FakeWebSocket } from '../../../test/FakeWebSocket';
-import { testRoom } from '../../../test/fixtures';
+import { CAPTURE_DELAY_MS, receiveEvent, room, startCall } from '../../../test/startCall';
 import { selectActiveSpeakerId } from '../conference/conferenceSelectors';
 import { microphoneTestSwitched } from '../conference/conferenceSlice';
-import { joinConference } from '../conference/conferenceThunks';
 import { foregroundChanged } from '../connection/connectionSlice';
 import { audioSessionChanged, listeningStopped } from '../live/liveSlice';
 import { preferencesChanged } from '../preferences/preferencesSlice';
@@ -17,83 +13,10 @@ import {
 } from './callSlice';
 import { startScreenShare } from './callThunks';
 
-const CAPTURE_DELAY_MS = 200;
-const room = { ...testRoom, mode: 'conference' };
-const ANSWER_TYPES = { 'media.join': 'media.answer', 'video.publish': 'video.answer' };
-
 const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs);
-const receiveEvent = event => FakeWebSocket.getLatest().receive({ roomId: room.id, ...event });
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
-
-function answerOffer(frame) {
-  const { type, offerId, requestId } = JSON.parse(frame);
-  setTimeout(() => {
-    receiveEvent({ type: ANSWER_TYPES[type] ?? 'connection.pong', offerId, iceServers: [] });
-    receiveEvent({ type: 'ack', requestId });
-  });
-}
-
-/** Joins a conference with the microphone and camera on. */
-async function startCall() {
-  jest.spyOn(FakeWebSocket.prototype, 'send').mockImplementation(answerOffer);
-  const openTracks = new Set();
-  const connections = [];
-
-  async function captureStream(label) {
-    await new Promise(resolve => setTimeout(resolve, CAPTURE_DELAY_MS));
-    const track = { label, stop: () => openTracks.delete(track), addEventListener() {} };
-    openTracks.add(track);
-    return {
-      id: `${label}-${Date.now()}`,
-      getAudioTracks: () => [track],
-      getVideoTracks: () => [track],
-    };
-  }
-  const releaseStream = stream => stream.getVideoTracks()[0].stop();
-
-  const responses = { 'GET /rooms': { items: [room], nextCursor: null } };
-  const { store, dependencies } = await createTestRuntime(
-    {
-      screenCapture: { start: () => captureStream('screen'), stop: releaseStream },
-      videoEffects: mockService({ start: async camera => camera }),
-      webRtc: mockService({
-        createPeerConnection() {
-          connections.push(new FakePeerConnection());
-          return connections.at(-1);
-        },
-        getUserMedia: ({ video }) => captureStream(video ? 'camera' : 'microphone'),
-        hasPermission: async () => true,
-        listVideoDecoders: () => [],
-        releaseStream,
-      }),
-    },
-    responses,
-  );
-
-  /** Dispatches `actions` together, and waits for the devices and connections to follow. */
-  async function runActions(...actions) {
-    actions.forEach(action => store.dispatch(action));
-    await advanceTime(3 * CAPTURE_DELAY_MS);
-  }
-
-  await advanceTime(0);
-  await runActions(joinConference(room.id));
-  return {
-    ...dependencies,
-    store,
-    runActions,
-    changePermissions(permissions) {
-      responses[`GET /rooms/${room.id}`] = { ...room, permissions };
-      receiveEvent({ type: 'membership.updated', membership: room.membership });
-      return runActions();
-    },
-    listOpenDevices: () => [...openTracks].map(track => track.label).sort(),
-    listSentDevices: () =>
-      connections.flatMap(peer => (peer.isSending ? peer.sentTrack.label : [])).sort(),
-  };
-}
 
 describe('devices', () => {
   it('closes every device on leaving', async () => {
@@ -205,8 +128,19 @@ it("shows a recording in the call's notification", async () => {
 
   expect(services.backgroundActivity.start).toHaveBeenLastCalledWith(
     'call',
-    `Recording · In a call: ${room.name}`,
+    `Recording · You’re on air: ${room.name}`,
+    expect.any(Function),
   );
+});
+
+it("switches every device off from the call's notification", async () => {
+  const call = await startCall();
+  const [, , onStop] = call.services.backgroundActivity.start.mock.lastCall;
+
+  onStop();
+  await call.runActions();
+
+  expect(call.listOpenDevices()).toEqual([]);
 });
 
 describe('the active speaker', () => {

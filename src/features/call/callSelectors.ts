@@ -1,7 +1,12 @@
-import type { CallParticipant, Room, VideoSource } from '../../api/generated';
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { CallParticipant, Room, VideoKind, VideoSource } from '../../api/generated';
 import type { RootState } from '../../app/redux';
+import { selectIsOnline } from '../connection/connectionSlice';
 import { selectAudibleRoom } from '../live/liveSelectors';
 import { isSameSource } from './lib/videoSlots';
+
+export type Device = 'microphone' | VideoKind;
 
 /** The audible room, if it is a conference or a podium. */
 export function selectCallRoom(state: RootState): Room | undefined {
@@ -23,7 +28,9 @@ export function selectConnectedCallId(state: RootState): string | undefined {
 export function selectCanSend(state: RootState): boolean {
   const room = selectCallRoom(state);
   const isOffAir = room?.mode === 'podium' && room.state !== 'live';
-  return room !== undefined && room.permissions.includes('speak') && !isOffAir;
+  // Offline and without a grant, nothing would record a withdrawal of the permission.
+  const isRevocable = selectIsOnline(state) || state.live.sendGrantId !== null;
+  return room !== undefined && room.permissions.includes('speak') && !isOffAir && isRevocable;
 }
 
 export function selectParticipants(state: RootState): CallParticipant[] {
@@ -52,6 +59,17 @@ export function selectIsCameraOn(state: RootState): boolean {
 
 export function selectIsSharingScreen(state: RootState): boolean {
   return state.call.streamIds.screen !== null;
+}
+
+/** The devices that are sent while the call is connected. */
+export const selectEnabledDevices = createSelector(
+  [selectIsMicrophoneOn, selectIsCameraOn, selectIsSharingScreen],
+  (...isEnabled): Device[] =>
+    (['microphone', 'camera', 'screen'] as const).filter((_device, index) => isEnabled[index]),
+);
+
+export function selectHasEnabledDevice(state: RootState): boolean {
+  return selectEnabledDevices(state).length > 0;
 }
 
 export function selectSlotIndex(state: RootState, source: VideoSource): number | undefined {

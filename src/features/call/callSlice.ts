@@ -99,7 +99,7 @@ export const callSlice = createSlice({
     screenShareStopped(state) {
       state.streamIds.screen = null;
     },
-    sendingRevoked(state) {
+    sendingStopped(state) {
       state.isMicrophoneOn = false;
       state.isCameraOn = false;
       state.streamIds.screen = null;
@@ -156,6 +156,6 @@ export const {
   microphoneSwitched,
   screenShareStarted,
   screenShareStopped,
-  sendingRevoked,
+  sendingStopped,
   videoRequested,
 } = callSlice.actions;

@@ -12,10 +12,12 @@ export function startScreenShare(): AppThunk<Promise<void>> {
       return;
     }
     const roomId = selectCallRoom(getState())?.id;
+    const { sendGrantId } = getState().live;
     try {
       const stream = await media.screen.open(() => dispatch(screenShareStopped()));
-      // The call can have ended while the prompt was open.
-      if (selectCallRoom(getState())?.id !== roomId || !selectCanSend(getState())) {
+      // While the prompt was open, the call can have ended or the permission been withdrawn.
+      const isRevoked = sendGrantId !== null && sendGrantId !== getState().live.sendGrantId;
+      if (isRevoked || selectCallRoom(getState())?.id !== roomId || !selectCanSend(getState())) {
         media.screen.close();
       } else if (stream) {
         dispatch(screenShareStarted({ streamId: stream.id }));

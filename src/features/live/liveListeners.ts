@@ -14,6 +14,11 @@ function selectAudibleMode(state: RootState) {
   return selectAudibleRoom(state)?.mode;
 }
 
+function hasModeChanged(_action: unknown, state: RootState, previousState: RootState): boolean {
+  const [room, previousRoom] = [state, previousState].map(selectAudibleRoom);
+  return room?.id === previousRoom?.id && room?.mode !== previousRoom?.mode;
+}
+
 function selectRealtimePriority(state: RootState) {
   const roomId = selectAudibleRoomId(state);
   if (!roomId) {
@@ -27,6 +32,12 @@ export function addLiveListeners(startListening: StartListening): void {
     actionCreator: appStarted,
     effect: (_action, { dispatch, extra }) =>
       extra.services.audioSession.addListener(event => dispatch(audioSessionChanged(event))),
+  });
+
+  // Listening in one mode is no consent to taking part in another.
+  startListening({
+    predicate: hasModeChanged,
+    effect: (_action, { dispatch }) => void dispatch(listeningStopped()),
   });
 
   startListening({

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { RequestErrorCode } from '../../api/errors';
 import type { IceServer } from '../../api/generated';
@@ -17,6 +17,8 @@ interface LiveState {
   isInterrupted: boolean;
   /** Why the server refused the last join. */
   refusal: { roomId: string; code: RequestErrorCode } | null;
+  /** Shown to the server on reconnecting, which then decides whether devices may resume. */
+  sendGrantId: string | null;
   isMicrophoneDenied: boolean;
   audioRoute: AudioRoute;
   availableAudioRoutes: AudioRoute[];
@@ -33,6 +35,7 @@ const initialState: LiveState = {
   isSuspended: false,
   isInterrupted: false,
   refusal: null,
+  sendGrantId: null,
   isMicrophoneDenied: false,
   audioRoute: 'speaker',
   availableAudioRoutes: ['speaker'],
@@ -41,6 +44,9 @@ const initialState: LiveState = {
 };
 
 function setAudibleRoom(state: LiveState, roomId: string): void {
+  if (roomId !== state.audibleRoomId) {
+    state.sendGrantId = null;
+  }
   state.audibleRoomId = roomId;
   state.isJoinDeferred = false;
   state.isSuspended = false;
@@ -103,6 +109,11 @@ export const liveSlice = createSlice({
       })
       .addCase(getEventAction('room.state'), (state, { payload }) => {
         state.listenerIdsByRoom[payload.roomId] = payload.listenerIds;
+      })
+      .addMatcher(isAnyOf(getEventAction('media.answer'), getEventAction('call.revoked')), (state, { payload }) => {
+        if (payload.roomId === state.audibleRoomId) {
+          state.sendGrantId = payload.sendGrantId;
+        }
       });
   },
   selectors: {

@@ -7,7 +7,7 @@ import { selectIsOnline } from '../connection/connectionSlice';
 import { keepConnected, runConnection } from './connectionLoop';
 import { getTrackLayout } from './lib/trackLayout';
 import { selectAudibleRoom } from './liveSelectors';
-import { joinDeferred, joinRefused, mediaConnected, mediaDisconnected } from './liveSlice';
+import { joinDeferred, joinRefused, listeningStopped, mediaConnected, mediaDisconnected, selectAudibleRoomId, selectIsMediaConnected } from './liveSlice';
 
 /** Changes whenever the media connection has to be opened, replaced or closed. */
 function selectConnectionKey(state: RootState): string | null {
@@ -18,12 +18,13 @@ function selectConnectionKey(state: RootState): string | null {
   return `${room.id}:${room.mode}:${getTrackLayout(room).canSend}`;
 }
 
-async function runMainConnection(listenerApi: ListenerApi, room: Room): Promise<void> {
+async function runMainConnection(listenerApi: ListenerApi, room: Room, outageMs: number): Promise<void> {
   const { dispatch, extra, getState } = listenerApi;
+  const { iceServers, sendGrantId } = getState().live;
   await runConnection(
     listenerApi,
-    extra.media.createConnection(getState().live.iceServers, getTrackLayout(room)),
-    { type: 'media.join', roomId: room.id, offerId: nanoid() },
+    extra.media.createConnection(iceServers, getTrackLayout(room)),
+    { type: 'media.join', roomId: room.id, mode: room.mode, offerId: nanoid(), sendGrantId, outageMs },
     () => dispatch(mediaConnected()),
   );
   dispatch(mediaDisconnected());
@@ -32,6 +33,17 @@ async function runMainConnection(listenerApi: ListenerApi, room: Room): Promise<
 }
 
 export function addMediaListeners(startListening: StartListening): void {
+  // The time of entering the room counts too, so that a join is not carried out minutes later.
+  let outageStartedAtMs = 0;
+  for (const selectCause of [selectAudibleRoomId, selectIsMediaConnected]) {
+    startListening({
+      predicate: matchChange(selectCause),
+      effect() {
+        outageStartedAtMs = Date.now();
+      },
+    });
+  }
+
   startListening({
     predicate: matchChange(selectConnectionKey),
     async effect(_action, listenerApi) {
@@ -45,10 +57,10 @@ export function addMediaListeners(startListening: StartListening): void {
       if (room && selectConnectionKey(state)) {
         const { code } = await keepConnected(
           listenerApi,
-          () => runMainConnection(listenerApi, room),
+          () => runMainConnection(listenerApi, room, Math.max(0, Date.now() - outageStartedAtMs)),
           () => listenerApi.dispatch(joinDeferred()),
         );
-        listenerApi.dispatch(joinRefused({ roomId: room.id, code }));
+        listenerApi.dispatch(code === 'mode_changed' ? listeningStopped() : joinRefused({ roomId: room.id, code }));
       }
     },
   });

@@ -23,6 +23,8 @@ interface TalkSliceState {
   machine: TalkState;
   /** A finger holds a talk control. It can outlast its turn, or be refused one. */
   isHeld: boolean;
+  /** A hands-free turn has just ended, so a tap is probably meant to end it and starts no other. */
+  isRestartBlocked: boolean;
   /** The audible walkie room, stored so that listening resumes after a restart. */
   resumeRoomId: string | null;
   turnByRoom: Record<string, Turn | undefined>;
@@ -34,6 +36,7 @@ interface TalkSliceState {
 const initialState: TalkSliceState = {
   machine: INITIAL_TALK_STATE,
   isHeld: false,
+  isRestartBlocked: false,
   resumeRoomId: null,
   turnByRoom: {},
   lastTurnByRoom: {},
@@ -49,6 +52,9 @@ export const talkSlice = createSlice({
     },
     holdChanged(state, action: PayloadAction<boolean>) {
       state.isHeld = action.payload;
+    },
+    restartBlockChanged(state, action: PayloadAction<boolean>) {
+      state.isRestartBlocked = action.payload;
     },
     resumeRoomChanged(state, action: PayloadAction<string | null>) {
       state.resumeRoomId = action.payload;
@@ -100,6 +106,6 @@ export const talkSlice = createSlice({
   },
 });
 
-export const { holdChanged, pttTokenReceived, resumeRoomChanged, talkInputReceived, turnReported } =
+export const { holdChanged, pttTokenReceived, restartBlockChanged, resumeRoomChanged, talkInputReceived, turnReported } =
   talkSlice.actions;
 export const { selectTalkState, selectTalkStatus, selectTurn } = talkSlice.selectors;

@@ -47,6 +47,7 @@ export function useTalkDisplay(roomId: string): TalkDisplay {
   const talkState = useAppSelector(selectTalkState);
   const isHandsFree = useAppSelector(state => state.preferences.isHandsFree);
   const isHeld = useAppSelector(state => state.talk.isHeld);
+  const isRestartBlocked = useAppSelector(state => state.talk.isRestartBlocked);
 
   if (availability === 'notListening') {
     return {
@@ -89,11 +90,11 @@ export function useTalkDisplay(roomId: string): TalkDisplay {
     };
   }
   // The press was refused or its turn is over. A lit button under the finger would look on air.
-  if (isHeld) {
+  if (isHeld || (isHandsFree && isRestartBlocked)) {
     return {
       phase: 'unavailable',
       availability,
-      label: 'Let go, then hold',
+      label: isHeld ? 'Let go, then hold' : 'Turn ended',
       icon: MicOff,
       ...UNAVAILABLE_COLORS,
     };

@@ -18,6 +18,7 @@ export function CallScreen() {
   const refusalCode = useAppSelector(({ live }) =>
     live.refusal?.roomId === roomId ? live.refusal.code : undefined,
   );
+  const hasCallEnded = refusalCode === 'call_ended';
   // The device check opens the camera, so after a call it returns only on request.
   const [wasInCall, setWasInCall] = useState(false);
   if (isInCall && !wasInCall) {
@@ -36,16 +37,16 @@ export function CallScreen() {
       <RoomHeader>
         <InviteButton />
       </RoomHeader>
-      {wasInCall && !refusalCode ? (
+      {wasInCall && (!refusalCode || hasCallEnded) ? (
         <EmptyState
           icon={PhoneOff}
-          title="You left the call"
+          title={hasCallEnded ? 'The call has ended' : 'You left the call'}
           message="Your camera and microphone are off."
         >
-          <Button label="Rejoin" onPress={() => setWasInCall(false)} />
+          <Button label={hasCallEnded ? 'Call again' : 'Rejoin'} onPress={() => setWasInCall(false)} />
         </EmptyState>
       ) : (
-        <DeviceCheck refusalCode={refusalCode} />
+        <DeviceCheck refusalCode={hasCallEnded ? undefined : refusalCode} />
       )}
     </Screen>
   );

@@ -5,14 +5,11 @@ import { useAppSelector } from '../../app/redux';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ChatView } from '../../features/chat/components/ChatView';
-import { selectIsDraftEmpty } from '../../features/chat/draftsSlice';
 import { useTypingLabel } from '../../features/chat/hooks/useTypingLabel';
 import { selectIsOffline } from '../../features/connection/connectionSlice';
 import { RoomHeader } from '../../features/rooms/components/RoomHeader';
 import { useRoom } from '../../features/rooms/RoomContext';
-import { CompactTalkButton } from '../../features/talk/components/CompactTalkButton';
 import { TalkBar } from '../../features/talk/components/TalkBar';
-import { selectAudibleWalkieRoomId } from '../../features/talk/talkSelectors';
 import { type RoomTabParams, useMainNavigation } from '../../navigation/types';
 
 function ChatHeader() {
@@ -32,21 +29,15 @@ function ChatHeader() {
 }
 
 export function ChatScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Chat'>) {
-  const room = useRoom();
   // The chat's own offline banner replaces the bar.
   const isOffline = useAppSelector(selectIsOffline);
-  // With a draft, the composer shows Send, and the talk button moves to the bar.
-  const isButtonInComposer = useAppSelector(
-    state => selectAudibleWalkieRoomId(state) === room.id && selectIsDraftEmpty(state, room.id),
-  );
 
   return (
     <Screen>
       <ChatHeader />
-      {!isOffline && <TalkBar hasButton={!isButtonInComposer} />}
+      {!isOffline && <TalkBar />}
       <ChatView
         jumpTarget={route.params}
-        composerTrailing={isButtonInComposer ? <CompactTalkButton roomId={room.id} /> : undefined}
       />
     </Screen>
   );

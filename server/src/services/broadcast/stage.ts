@@ -5,6 +5,7 @@ import { updateMembership } from '../../repositories/memberships.js';
 import { enqueueNotification } from '../../repositories/notifications.js';
 import { countHands } from '../../repositories/raisedHands.js';
 import { updateRoom } from '../../repositories/rooms.js';
+import { revokeSendGrants } from '../call/sendGrants.js';
 import { refreshSendPermissions } from '../call/sendPermissions.js';
 import { openLiveRoom } from '../live/roomLifecycle.js';
 import { publishMembershipChange } from '../members.js';
@@ -56,6 +57,9 @@ export async function applyBroadcastState(
   roomId: string,
   state: BroadcastState,
 ): Promise<void> {
+  if (state === 'ended') {
+    revokeSendGrants(context, roomId);
+  }
   await refreshSendPermissions(context, roomId);
   await removeHands(context, roomId);
   context.hub.sendToRoom(roomId, {

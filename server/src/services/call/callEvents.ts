@@ -8,12 +8,12 @@ const EVENT_INTERVAL_MS = 100;
 const PODIUM_EVENT_INTERVAL_MS = 1000;
 
 function toCallParticipant(participant: LiveParticipant): CallParticipant {
-  const { profile, role, isMutedByHost, isMicrophoneOn, hasWeakDownlink, uplinks } = participant;
+  const { profile, role, isMutedByHost, microphoneState, hasWeakDownlink, uplinks } = participant;
   return {
     ...profile,
     role,
     isMutedByHost,
-    isMicrophoneOn: isMicrophoneOn && !isMutedByHost,
+    isMicrophoneOn: microphoneState === 'on' && !isMutedByHost,
     isCameraOn: uplinks.get('camera')?.isConnected ?? false,
     isSharingScreen: uplinks.get('screen')?.isConnected ?? false,
     hasWeakConnection: hasWeakDownlink || [...uplinks.values()].some(uplink => uplink.isWeak),

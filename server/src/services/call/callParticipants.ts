@@ -1,13 +1,12 @@
 import type { ServerContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
-import type { RoomAccess } from '../../repositories/rooms.js';
+import { findRoomAccess, type RoomAccess } from '../../repositories/rooms.js';
 import { findProfiles } from '../../repositories/users.js';
 import type { ClientEventOf } from '../../schemas/events.js';
 import type { LiveParticipant, LiveRoom } from '../live/LiveRooms.js';
-import { hasPermission } from '../permissions.js';
 import { requireModeInTier, TIER_LIMITS } from '../tiers.js';
 import { publishCallState } from './callEvents.js';
-import { applySendPermissions } from './sendPermissions.js';
+import { applySendPermissions, isCallParticipant } from './sendPermissions.js';
 
 /** Throws unless the user, who has no peer in `liveRoom`, fits into the conference. */
 export function admitToConference(liveRoom: LiveRoom, { membership, ownerTier }: RoomAccess): void {
@@ -41,14 +40,13 @@ export async function applyCallAccess(context: ServerContext, access: RoomAccess
   }
   applySendPermissions(context, access);
 
-  const isParticipant = liveRoom.mode === 'conference' || hasPermission(access, 'present');
-  const [profile] = isParticipant ? await findProfiles(context.db, [userId]) : [];
+  const [profile] = isCallParticipant(access) ? await findProfiles(context.db, [userId]) : [];
   if (!profile) {
     removeParticipant(context, liveRoom, userId);
     return;
   }
   liveRoom.participants.set(userId, {
-    isMicrophoneOn: false,
+    microphoneState: 'off',
     hasWeakDownlink: false,
     uplinks: new Map(),
     ...liveRoom.participants.get(userId),
@@ -73,12 +71,22 @@ export function updateParticipant(
   }
 }
 
-export function setMicrophoneState(
+export async function setMicrophoneState(
   context: ServerContext,
   userId: string,
   { roomId, isOn }: ClientEventOf<'call.microphone'>,
-): void {
+): Promise<void> {
+  const { db, liveRooms } = context;
+  const previousState = liveRooms.rooms.get(roomId)?.participants.get(userId)?.microphoneState;
   updateParticipant(context, { roomId, userId }, participant => {
-    participant.isMicrophoneOn = isOn;
+    participant.microphoneState = isOn ? 'on' : 'off';
   });
+  if (previousState === 'revoked') {
+    await liveRooms.queue.run(roomId, async () => {
+      const access = await findRoomAccess(db, userId, roomId);
+      if (access) {
+        applySendPermissions(context, access);
+      }
+    });
+  }
 }

@@ -3,6 +3,11 @@ import type { SendPermissions } from '../../relay/MediaRelay.js';
 import { findRoomAccess, type RoomAccess } from '../../repositories/rooms.js';
 import { hasPermission } from '../permissions.js';
 
+/** Everyone in a conference, and those on the stage of a podium. */
+export function isCallParticipant(access: RoomAccess): boolean {
+  return access.room.mode === 'conference' || hasPermission(access, 'present');
+}
+
 /** The only rule for what a member may send in a conference or podium room. */
 export function getSendPermissions(access: RoomAccess): SendPermissions {
   const isOffAir = access.room.mode === 'podium' && access.room.state !== 'live';
@@ -10,9 +15,12 @@ export function getSendPermissions(access: RoomAccess): SendPermissions {
   return { audio: canSend, screen: canSend, camera: canSend && access.room.mode === 'conference' };
 }
 
-export function applySendPermissions({ relay }: ServerContext, access: RoomAccess): void {
+export function applySendPermissions({ liveRooms, relay }: ServerContext, access: RoomAccess): void {
   const { roomId, userId } = access.membership;
-  relay.setSendPermissions({ roomId, userId, ...getSendPermissions(access) });
+  const permissions = getSendPermissions(access);
+  const participant = liveRooms.rooms.get(roomId)?.participants.get(userId);
+  const audio = permissions.audio && participant?.microphoneState !== 'revoked';
+  relay.setSendPermissions({ roomId, userId, ...permissions, audio });
 }
 
 /** Applies `getSendPermissions` again to every participant. Call it in the room's queue. */

@@ -25,9 +25,17 @@ export interface LiveParticipant {
   profile: Profile;
   role: Role;
   isMutedByHost: boolean;
-  isMicrophoneOn: boolean;
+  /** `revoked`: it was on when the permission was withdrawn, and is blocked until it is switched. */
+  microphoneState: 'off' | 'on' | 'revoked';
   hasWeakDownlink: boolean;
   uplinks: Map<VideoKind, LivePeer & { isWeak?: boolean }>;
+}
+
+/** One unbroken period in which a participant's devices may stay on. It outlasts their connection. */
+export interface SendGrant {
+  id: string;
+  /** Set while the participant is disconnected. */
+  expiresAtMs?: number;
 }
 
 /** A room that is open in the relay. */
@@ -38,6 +46,8 @@ export interface LiveRoom {
   peers: Map<string, LivePeer>;
   /** Keyed by user id. Each also has a peer. Empty in a walkie room. */
   participants: Map<string, LiveParticipant>;
+  /** Keyed by user id. */
+  sendGrants: Map<string, SendGrant>;
   speakerIds: string[];
   /** The listeners of a podium who receive its shared screen. */
   screenViewerIds: Set<string>;

@@ -1,15 +1,18 @@
 import type { ServerContext } from '../../context.js';
+import { ApiError } from '../../errors.js';
 import * as listenerRepository from '../../repositories/channelListeners.js';
 import { findRoomAccess } from '../../repositories/rooms.js';
 import type { ClientEventOf } from '../../schemas/events.js';
 import { shedScreenViewer } from '../broadcast/screenViewers.js';
 import { announceConnection } from '../call/callEvents.js';
 import { admitToConference, applyCallAccess, removeParticipant } from '../call/callParticipants.js';
+import { clearGrantTimeout, decideResumption, expireSendGrants, revokeSendGrant, startGrantTimeout } from '../call/sendGrants.js';
 import { hasPermission, requirePermission } from '../permissions.js';
 import { endTurnOfUser } from './endTurn.js';
 import { createIceServers } from './iceServers.js';
 import { publishRoomState } from './presence.js';
 import { openLiveRoom, restartIdleTimer } from './roomLifecycle.js';
+import { endVacantSession } from './vacancy.js';
 
 /** Closes the user's media connection and ends their turn. Call it in the room's queue. */
 export async function disconnectPeer(
@@ -22,6 +25,7 @@ export async function disconnectPeer(
     context.relay.disconnectPeer({ roomId, userId });
     liveRoom.screenViewerIds.delete(userId);
     removeParticipant(context, liveRoom, userId);
+    startGrantTimeout(context, liveRoom, userId);
     restartIdleTimer(context, liveRoom);
     publishRoomState(context, roomId);
   }
@@ -34,10 +38,16 @@ async function removeListener(
   roomId: string,
   userId: string,
 ): Promise<void> {
+  const liveRoom = context.liveRooms.rooms.get(roomId);
+  const wasInConference = liveRoom?.mode === 'conference' && liveRoom.peers.has(userId);
   await disconnectPeer(context, roomId, userId);
-  context.liveRooms.rooms.get(roomId)?.admissionLimits.delete(userId);
+  liveRoom?.admissionLimits.delete(userId);
+  liveRoom?.sendGrants.delete(userId);
   await listenerRepository.deleteListener(context.db, roomId, userId);
   publishRoomState(context, roomId);
+  if (wasInConference) {
+    await endVacantSession(context, roomId);
+  }
 }
 
 export function suspendAudio(
@@ -84,8 +94,9 @@ export async function leaveStoredChannel(
 export async function joinAudio(
   context: ServerContext,
   userId: string,
-  { roomId, offerId, offerSdp }: ClientEventOf<'media.join'>,
+  event: ClientEventOf<'media.join'>,
 ): Promise<void> {
+  const { roomId, mode, offerId, offerSdp } = event;
   const { db, hub, liveRooms, relay } = context;
   await switchAudibleRoom(context, userId, roomId);
   await leaveStoredChannel(context, userId, roomId);
@@ -93,6 +104,9 @@ export async function joinAudio(
   await liveRooms.queue.run(roomId, async () => {
     const access = await requirePermission(db, userId, roomId, 'view');
     const { room } = access;
+    if (mode && mode !== room.mode) {
+      throw new ApiError('mode_changed', `Room ${roomId} has mode "${room.mode}", not "${mode}"`);
+    }
     // A phone that reconnects resumes sending before it has loaded its rooms again.
     if (room.recordingStartedAt) {
       const recordingStartedAt = room.recordingStartedAt.toISOString();
@@ -102,7 +116,12 @@ export async function joinAudio(
     const liveRoom = openLiveRoom(context, room);
     if (room.mode === 'conference') {
       admitToConference(liveRoom, access);
+      // This join starts a new call, in which the devices of the previous one must not resume.
+      if (!event.sendGrantId && liveRoom.peers.size === 0) {
+        expireSendGrants(context, liveRoom);
+      }
     }
+    const resumeDecision = decideResumption(context, liveRoom, access, event);
     const answerSdp = await relay.connectPeer({ roomId, userId, offerSdp });
     liveRoom.peers.set(userId, { offerId, isConnected: false });
     await applyCallAccess(context, access);
@@ -112,6 +131,7 @@ export async function joinAudio(
       offerId,
       answerSdp,
       iceServers: createIceServers(context, userId),
+      ...resumeDecision,
     });
     if (room.mode === 'walkie') {
       await listenerRepository.upsertListener(db, roomId, userId);
@@ -126,6 +146,7 @@ export function markPeerConnected(context: ServerContext, roomId: string, userId
     return;
   }
   peer.isConnected = true;
+  clearGrantTimeout(liveRoom, userId);
   publishRoomState(context, roomId);
   if (liveRoom.mode !== 'walkie') {
     announceConnection(context, liveRoom, userId);
@@ -143,6 +164,7 @@ export async function applyMembership(
 ): Promise<void> {
   const access = await findRoomAccess(context.db, userId, roomId);
   if (!access || !hasPermission(access, 'speak')) {
+    revokeSendGrant(context, roomId, userId);
     await endTurnOfUser(context, roomId, userId, 'moderator');
   }
   if (!access || !hasPermission(access, 'view')) {

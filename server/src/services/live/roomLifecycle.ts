@@ -2,10 +2,12 @@ import type { ServerContext } from '../../context.js';
 import type { RoomRow } from '../../db/tables/rooms.js';
 import { deleteRoomListeners } from '../../repositories/channelListeners.js';
 import { findRoom } from '../../repositories/rooms.js';
+import { RESUME_TIMEOUT_MS } from '../call/sendGrants.js';
 import { syncRelayRecording } from '../recordings/syncRelayRecording.js';
 import { endTurn } from './endTurn.js';
 import type { LiveRoom } from './LiveRooms.js';
 import { publishRoomState } from './presence.js';
+import { endVacantSession } from './vacancy.js';
 
 /** An empty room stays open for as long as the relay keeps its turns for replay. */
 const IDLE_TIMEOUT_MS = 15 * 60_000;
@@ -40,14 +42,20 @@ export async function closeLiveRoom(context: ServerContext, roomId: string): Pro
 }
 
 export function restartIdleTimer(context: ServerContext, liveRoom: LiveRoom): void {
+  const { roomId } = liveRoom;
+  const scheduleTask = (delayMs: number, task: () => Promise<void>) =>
+    context.clock.setTimer(() => queueRoomTask(context, roomId, task), delayMs);
+
   liveRoom.cancelIdleTimer?.();
-  liveRoom.cancelIdleTimer = context.clock.setTimer(() => {
-    queueRoomTask(context, liveRoom.roomId, async () => {
+  const cancelFunctions = [
+    scheduleTask(RESUME_TIMEOUT_MS, () => endVacantSession(context, roomId)),
+    scheduleTask(IDLE_TIMEOUT_MS, async () => {
       if (liveRoom.peers.size === 0 && !liveRoom.floor) {
-        await closeLiveRoom(context, liveRoom.roomId);
+        await closeLiveRoom(context, roomId);
       }
-    });
-  }, IDLE_TIMEOUT_MS);
+    }),
+  ];
+  liveRoom.cancelIdleTimer = () => cancelFunctions.forEach(cancelTimer => cancelTimer());
 }
 
 /** Returns the live room, and opens it in the relay if it is not open. */
@@ -62,6 +70,7 @@ export function openLiveRoom(
       mode,
       peers: new Map(),
       participants: new Map(),
+      sendGrants: new Map(),
       speakerIds: [],
       screenViewerIds: new Set(),
       admissionLimits: new Map(),
@@ -72,6 +81,16 @@ export function openLiveRoom(
   }
   restartIdleTimer(context, liveRoom);
   return liveRoom;
+}
+
+/** Starts the idle timer of an empty room, which a restart or a lack of joins leaves without one. */
+export function watchVacancy(context: ServerContext, roomId: string): Promise<void> {
+  return context.liveRooms.queue.run(roomId, async () => {
+    const room = await findRoom(context.db, roomId);
+    if (room && !context.liveRooms.rooms.get(roomId)?.peers.size) {
+      openLiveRoom(context, room);
+    }
+  });
 }
 
 export async function applyRoomSettings(context: ServerContext, roomId: string): Promise<void> {

@@ -19,6 +19,8 @@ import { getRecordingKey, publishRecordingChange, toRecordingListItem } from './
 
 const MIN_DURATION_SEC = 1;
 const MAX_DURATION_SEC = 4 * 3600;
+/** A host can start a recording before anyone has joined. */
+const FIRST_JOIN_TIMEOUT_SEC = 300;
 const START_RATE_LIMIT = { name: 'new recordings', maxCount: 60, windowSec: 3600 };
 
 /** The live room reacts to `roomChanged` by starting or stopping the capture in the relay. */
@@ -92,5 +94,13 @@ export async function finishOverlongRecordings(context: ServerContext): Promise<
   const cutoff = subSeconds(context.clock.now(), MAX_DURATION_SEC);
   for (const { roomId } of await recordingRepository.listActiveRecordings(context.db, cutoff)) {
     await finishRecording(context, roomId);
+  }
+}
+
+/** Finds the recordings of rooms that nobody joined, or returned to after a restart. */
+export async function watchRecordedRooms({ clock, db, roomRouter }: ServerContext): Promise<void> {
+  const cutoff = subSeconds(clock.now(), FIRST_JOIN_TIMEOUT_SEC);
+  for (const { roomId } of await recordingRepository.listActiveRecordings(db, cutoff)) {
+    await roomRouter.runCommand('watchVacancy', roomId);
   }
 }

@@ -8,15 +8,13 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { IconButton } from '../../../components/IconButton';
-import { selectCanSend, selectIsMicrophoneOn, selectIsSharingScreen } from '../callSelectors';
+import { type Device, selectCanSend, selectIsMicrophoneOn, selectIsSharingScreen } from '../callSelectors';
 import { microphoneSwitched, screenShareStopped } from '../callSlice';
 import { startScreenShare } from '../callThunks';
 
 export const CALL_BUTTON_SIZE = 52;
 
-type Source = 'microphone' | 'camera' | 'screen';
-
-const APPEARANCES: Record<Source, Record<'on' | 'off', { icon: LucideIcon; label: string }>> = {
+const APPEARANCES: Record<Device, Record<'on' | 'off', { icon: LucideIcon; label: string }>> = {
   microphone: { on: { icon: Mic, label: 'Mute' }, off: { icon: MicOff, label: 'Unmute' } },
   camera: {
     on: { icon: Video, label: 'Turn camera off' },
@@ -29,7 +27,7 @@ const APPEARANCES: Record<Source, Record<'on' | 'off', { icon: LucideIcon; label
 };
 
 interface Props {
-  source: Source;
+  source: Device;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   disabled?: boolean;

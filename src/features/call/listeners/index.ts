@@ -9,13 +9,15 @@ import {
   selectCallRoom,
   selectCanSend,
   selectConnectedCallId,
+  selectHasEnabledDevice,
   selectIsCallOnScreen,
   selectIsSharingScreen,
   selectOwnParticipant,
 } from '../callSelectors';
-import { callRoomChanged, cameraSwitched, microphoneSwitched, sendingRevoked } from '../callSlice';
+import { callRoomChanged, cameraSwitched, microphoneSwitched, sendingStopped } from '../callSlice';
 import { addCameraListeners } from './camera';
 import { addMicrophoneListeners } from './microphone';
+import { addResumptionListeners } from './resumption';
 import { addUplinkListeners } from './uplinks';
 
 const NO_SUBSCRIPTIONS: VideoSubscription[] = [];
@@ -37,8 +39,9 @@ function selectActivityDescription(state: RootState): string | undefined {
   if (!room) {
     return undefined;
   }
-  const description = `${room.mode === 'conference' ? 'In a call' : 'In a broadcast'}: ${room.name}`;
-  return addRecordingPrefix(room, description);
+  const activity = room.mode === 'conference' ? 'In a call' : 'In a broadcast';
+  const status = selectHasEnabledDevice(state) ? 'You’re on air' : activity;
+  return addRecordingPrefix(room, `${status}: ${room.name}`);
 }
 
 export function addCallListeners(startListening: StartListening): void {
@@ -52,14 +55,14 @@ export function addCallListeners(startListening: StartListening): void {
   startListening({
     predicate: (action, state, previousState) =>
       callRoomChanged.match(action) || (selectCanSend(previousState) && !selectCanSend(state)),
-    effect: (_action, { dispatch }) => void dispatch(sendingRevoked()),
+    effect: (_action, { dispatch }) => void dispatch(sendingStopped()),
   });
 
-  // A device that is switched on during a host's mute must not start when the host lifts it.
+  // A device that is switched on during a mute, or off air, must not start when that ends.
   startListening({
     predicate: (action, state) =>
-      isDeviceSwitch(action) && !selectCallRoom(state)?.permissions.includes('speak'),
-    effect: (_action, { dispatch }) => void dispatch(sendingRevoked()),
+      isDeviceSwitch(action) && !selectCanSend(state),
+    effect: (_action, { dispatch }) => void dispatch(sendingStopped()),
   });
 
   startListening({
@@ -96,15 +99,17 @@ export function addCallListeners(startListening: StartListening): void {
   startListening({
     predicate: matchChange(selectActivityDescription),
     async effect(_action, listenerApi) {
-      const { extra } = listenerApi;
+      const { dispatch, extra } = listenerApi;
       const { backgroundActivity } = extra.services;
       const description = selectActivityDescription(listenerApi.getState());
+      const onStop = selectHasEnabledDevice(listenerApi.getState()) ? () => dispatch(sendingStopped()) : undefined;
       await (description
-        ? backgroundActivity.start('call', description)
+        ? backgroundActivity.start('call', description, onStop)
         : backgroundActivity.stop('call'));
     },
   });
 
+  addResumptionListeners(startListening);
   addMicrophoneListeners(startListening);
   addCameraListeners(startListening);
   addUplinkListeners(startListening, 'camera');

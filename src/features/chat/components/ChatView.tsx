@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -20,12 +20,10 @@ import { MessageOverlay, type Overlay } from './sheets/MessageOverlay';
 interface Props {
   /** Each new object jumps to its message. */
   jumpTarget?: { messageId?: string };
-  /** Shown instead of Send while the draft is empty. */
-  composerTrailing?: ReactNode;
 }
 
 /** The Chat tab below its header. It must be the screen's direct child, to follow the keyboard. */
-export function ChatView({ jumpTarget, composerTrailing }: Props) {
+export function ChatView({ jumpTarget }: Props) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const roomId = useRoom().id;
@@ -74,7 +72,7 @@ export function ChatView({ jumpTarget, composerTrailing }: Props) {
             onClose={() => setEditedMessageId(undefined)}
           />
         ) : (
-          <Composer inputRef={inputRef} trailing={composerTrailing} onSend={scrollToLatest} />
+          <Composer inputRef={inputRef} onSend={scrollToLatest} />
         )}
       </KeyboardAvoidingView>
       {overlay && (

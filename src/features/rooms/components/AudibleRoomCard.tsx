@@ -42,7 +42,7 @@ export function AudibleRoomCard({ room }: { room: Room }) {
         {room.mode === 'walkie' ? (
           <View style={styles.controls}>
             <View style={styles.talkButton}>
-              <CompactTalkButton roomId={room.id} shape="wide" />
+              <CompactTalkButton roomId={room.id} shape="wide" isInList />
             </View>
             <IconButton {...stopProps} size={52} />
           </View>

@@ -12,15 +12,16 @@ interface Props {
   roomId: string;
   /** `wide` shows the label and the timer too. */
   shape?: 'round' | 'wide';
+  isInList?: boolean;
 }
 
-export function CompactTalkButton({ roomId, shape = 'round' }: Props) {
+export function CompactTalkButton({ roomId, shape = 'round', isInList }: Props) {
   const styles = useStyles();
   const display = useTalkDisplay(roomId);
   const turn = useAppSelector(state => selectTurn(state, roomId));
 
   return (
-    <TalkTouchArea roomId={roomId} display={display} style={styles[shape]}>
+    <TalkTouchArea roomId={roomId} display={display} isInList={isInList} style={styles[shape]}>
       {shape === 'wide' && display.phase === 'onAir' && turn ? (
         <Text variant="heading" color={display.foreground} isTabular maxFontSizeMultiplier={1.2}>
           <RemainingSeconds endsAtMs={turn.endsAtMs} />

@@ -1,5 +1,5 @@
 import { useContext } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import type { Room } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
@@ -18,13 +18,7 @@ import { useCurrentSpeaker } from '../useCurrentSpeaker';
 import { CompactTalkButton } from './CompactTalkButton';
 import { RemainingSeconds } from './RemainingSeconds';
 
-interface Props {
-  /** `false` where the screen places the talk button itself. */
-  hasButton?: boolean;
-  style?: StyleProp<ViewStyle>;
-}
-
-function AudibleTalkBar({ room, hasButton = true, style }: Props & { room: Room }) {
+function AudibleTalkBar({ room }: { room: Room }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const isOtherRoom = useContext(RoomContext)?.id !== room.id;
@@ -37,7 +31,6 @@ function AudibleTalkBar({ room, hasButton = true, style }: Props & { room: Room 
       style={[
         styles.bar,
         speaker && { backgroundColor: colors[TONES[speaker.tone].background] },
-        style,
       ]}
     >
       <View style={styles.status}>
@@ -66,15 +59,15 @@ function AudibleTalkBar({ room, hasButton = true, style }: Props & { room: Room 
         {speaker && <LevelMeter direction={speaker.direction} height={18} />}
       </View>
       {!speaker && <MissedTurnsButton roomId={room.id} />}
-      {hasButton && <CompactTalkButton roomId={room.id} />}
+      <CompactTalkButton roomId={room.id} />
     </View>
   );
 }
 
 /** The audible walkie room's speaker and talk button, for screens other than Talk. */
-export function TalkBar(props: Props) {
+export function TalkBar() {
   const room = useAppSelector(selectAudibleWalkieRoom);
-  return room ? <AudibleTalkBar room={room} {...props} /> : null;
+  return room ? <AudibleTalkBar room={room} /> : null;
 }
 
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({

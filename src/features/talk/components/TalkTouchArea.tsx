@@ -1,63 +1,31 @@
-import { type PropsWithChildren, useEffect, useMemo, useRef } from 'react';
+import type { PropsWithChildren } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { useAppDispatch } from '../../../app/redux';
 import { useTheme } from '../../../theme/theme';
 import { listeningStarted } from '../../live/liveSlice';
-import { beginTouch, endTouch, toggleTalk } from '../talkThunks';
+import { toggleTalk } from '../talkThunks';
 import type { TalkDisplay } from '../useTalkDisplay';
-
-/** A thumb that drifts, or slides off the control, keeps the turn. */
-const MAX_FINGER_TRAVEL = 10_000;
+import { useTalkGesture } from '../useTalkGesture';
 
 interface Props {
   roomId: string;
   display: TalkDisplay;
+  /** A swipe that starts on the control scrolls its list instead of starting a turn. */
+  isInList?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
 /** The behaviour of every talk control. An unavailable one still takes a press, to sound the refusal. */
-export function TalkTouchArea({ roomId, display, style, children }: PropsWithChildren<Props>) {
+export function TalkTouchArea({ roomId, display, isInList = false, style, children }: PropsWithChildren<Props>) {
   const dispatch = useAppDispatch();
   const { colors, radius } = useTheme();
-  const isTouched = useRef(false);
   const isListening = display.availability !== 'notListening';
   const isDown = display.phase === 'pressed' || display.phase === 'onAir';
 
-  const gesture = useMemo(
-    () =>
-      Gesture.LongPress()
-        .withTestId('talk')
-        .runOnJS(true)
-        .minDuration(0)
-        .maxDistance(MAX_FINGER_TRAVEL)
-        .shouldCancelWhenOutside(false)
-        .onBegin(() => {
-          isTouched.current = true;
-          if (isListening) {
-            dispatch(beginTouch());
-          } else {
-            dispatch(listeningStarted(roomId));
-          }
-        })
-        .onFinalize(() => {
-          isTouched.current = false;
-          dispatch(endTouch());
-        }),
-    [dispatch, isListening, roomId],
-  );
-
-  // An unmounted control receives no release.
-  useEffect(
-    () => () => {
-      if (isTouched.current) {
-        dispatch(endTouch());
-      }
-    },
-    [dispatch],
-  );
+  const gesture = useTalkGesture({ roomId, isListening, isInList });
 
   const scaleStyle = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(isDown ? 0.97 : 1, { duration: 90 }) }],

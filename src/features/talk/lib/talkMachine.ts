@@ -23,6 +23,7 @@ export type TalkState =
 export type TalkInput =
   | { type: 'pressed'; press: PressKind }
   | { type: 'released' }
+  | { type: 'limitReached' }
   | { type: 'prepared'; roomId: string }
   | { type: 'granted'; turnId: string }
   | { type: 'sendingStarted' }
@@ -41,6 +42,7 @@ function findReleasingState(
 ): TalkState | undefined {
   switch (input.type) {
     case 'released':
+    case 'limitReached':
       return {
         status: 'releasing',
         roomId,

@@ -2,7 +2,8 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
-import { mediaDisconnected } from '../../live/liveSlice';
+import { cueRequested } from '../../live/liveActions';
+import { mediaDisconnected, selectAudibleRoomId } from '../../live/liveSlice';
 import { type Cue, CuePlayer } from '../lib/CuePlayer';
 import { selectAudibleWalkieRoomId, selectIncomingSpeaker } from '../talkSelectors';
 import { selectTalkState, selectTalkStatus, selectTurn } from '../talkSlice';
@@ -47,11 +48,16 @@ export function addCueListeners(startListening: StartListening): void {
 
   // Not at launch: on iOS, loading a sound activates the audio session, which stops other apps' music.
   startListening({
-    predicate: matchChange(selectAudibleWalkieRoomId),
+    predicate: matchChange(selectAudibleRoomId),
     effect(_action, listenerApi) {
       listenerApi.unsubscribe();
       return cuePlayer.loadSounds(listenerApi.extra.services.soundPlayer);
     },
+  });
+
+  startListening({
+    actionCreator: cueRequested,
+    effect: ({ payload: cue }, listenerApi) => playCue(cue, listenerApi),
   });
 
   startListening({

@@ -2,6 +2,7 @@ import type { StartListening } from '../../../app/redux';
 import { addAirtimeListeners } from './airtime';
 import { addCueListeners } from './cues';
 import { addFloorListeners } from './floor';
+import { addRestartBlockListeners } from './restartBlock';
 import { addResumeListeners } from './resume';
 import { addSuspensionListeners } from './suspension';
 import { addSystemControlListeners } from './systemControls';
@@ -11,6 +12,7 @@ export function addTalkListeners(startListening: StartListening): void {
   addAirtimeListeners(startListening);
   addCueListeners(startListening);
   addFloorListeners(startListening);
+  addRestartBlockListeners(startListening);
   addResumeListeners(startListening);
   addSuspensionListeners(startListening);
   addSystemControlListeners(startListening);

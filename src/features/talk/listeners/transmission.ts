@@ -34,6 +34,11 @@ async function prepareTurn({
   getState,
   pause,
 }: ListenerApi): Promise<void> {
+  const { isRestartBlocked, machine } = getState().talk;
+  if (isRestartBlocked && getActivePress(machine) !== 'hold') {
+    dispatch(talkInputReceived({ type: 'refused' }));
+    return;
+  }
   if (selectIsConnecting(getState())) {
     await condition((_action, state) => !selectIsConnecting(state));
   }
@@ -71,7 +76,7 @@ async function stopAtLimit(
   roomId: string,
 ): Promise<void> {
   await delay((selectTurn(getState(), roomId)?.endsAtMs ?? 0) - Date.now());
-  dispatch(talkInputReceived({ type: 'released' }));
+  dispatch(talkInputReceived({ type: 'limitReached' }));
 }
 
 async function releaseFloor(

@@ -186,3 +186,13 @@ describe('controls', () => {
     expect(events).toEqual([]);
   });
 });
+
+test('offers Stop for a call that is on air', async () => {
+  const onStop = jest.fn();
+  await service.start('call', 'You’re on air', onStop);
+
+  await pressControl('stop');
+
+  expect(getNotification().controls).toEqual(['stop']);
+  expect(onStop).toHaveBeenCalledTimes(1);
+});

@@ -35,10 +35,16 @@ export class ForegroundService implements BackgroundActivity {
         this.updateState({}).catch(crashReporter.reportError);
       }
     });
+
+    this.addControlListener(control => {
+      if (control === 'stop') {
+        this.state.activities.forEach(({ onStop }) => onStop?.());
+      }
+    });
   }
 
-  start(kind: ActivityKind, description: string): Promise<void> {
-    return this.updateState({ activities: new Map(this.state.activities).set(kind, description) });
+  start(kind: ActivityKind, description: string, onStop?: () => void): Promise<void> {
+    return this.updateState({ activities: new Map(this.state.activities).set(kind, { description, onStop }) });
   }
 
   stop(kind: ActivityKind): Promise<void> {

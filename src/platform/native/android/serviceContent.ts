@@ -9,8 +9,7 @@ export interface ServiceState {
   channel: TalkChannel | null;
   speakerName: string | null;
   isTransmitting: boolean;
-  /** The description of each running activity. */
-  activities: Map<ActivityKind, string>;
+  activities: Map<ActivityKind, { description: string; onStop?: () => void }>;
 }
 
 /** Android throws for a type whose runtime permission is not granted. */
@@ -52,10 +51,12 @@ function getControls(channel: TalkChannel, state: ServiceState): Control[] {
 
 export function buildNotification(state: ServiceState): ServiceNotification {
   const { channel } = state;
-  const descriptions = [...state.activities.values()];
+  const activities = [...state.activities.values()];
+  const descriptions = activities.map(({ description }) => description);
   if (!channel) {
     const [title = '', ...otherDescriptions] = descriptions;
-    return { title, text: otherDescriptions.join(' · '), subText: '', controls: [] };
+    const controls: Control[] = activities.some(({ onStop }) => onStop) ? ['stop'] : [];
+    return { title, text: otherDescriptions.join(' · '), subText: '', controls };
   }
   return {
     title: channel.roomName,

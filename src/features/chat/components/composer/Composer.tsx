@@ -1,7 +1,7 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Reply from 'lucide-react-native/icons/reply';
-import type { ReactNode, RefObject } from 'react';
+import type { RefObject } from 'react';
 import type { TextInput } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../../../app/redux';
@@ -24,12 +24,10 @@ import { MessageInput } from './MessageInput';
 
 interface Props {
   inputRef: RefObject<TextInput | null>;
-  /** Shown instead of Send while the draft is empty. */
-  trailing?: ReactNode;
   onSend: () => void;
 }
 
-export function Composer({ inputRef, trailing, onSend }: Props) {
+export function Composer({ inputRef, onSend }: Props) {
   const dispatch = useAppDispatch();
   const room = useRoom();
   const members = useOtherMembers(room);
@@ -67,7 +65,7 @@ export function Composer({ inputRef, trailing, onSend }: Props) {
       members={members}
       errorMessage={inputError}
       leading={<AttachButton />}
-      trailing={isEmpty && trailing ? trailing : sendButton}
+      trailing={sendButton}
     >
       {draft.errorMessage && (
         <Banner

@@ -5,12 +5,13 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Message } from '../../../../api/generated';
 import { Banner } from '../../../../components/Banner';
+import { FullScreenModal } from '../../../../components/FullScreenModal';
 import { Icon } from '../../../../components/Icon';
 import { Text } from '../../../../components/Text';
 import { Touchable, type TouchableProps } from '../../../../components/Touchable';
@@ -72,14 +73,7 @@ export function PhotoViewer({ message, initialIndex, onClose }: Props) {
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <FullScreenModal onClose={onClose}>
       <StatusBar barStyle="light-content" />
       <GestureHandlerRootView style={styles.viewer}>
         <ZoomableView
@@ -157,7 +151,7 @@ export function PhotoViewer({ message, initialIndex, onClose }: Props) {
           )}
         </View>
       </GestureHandlerRootView>
-    </Modal>
+    </FullScreenModal>
   );
 }
 

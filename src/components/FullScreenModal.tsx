@@ -1,0 +1,22 @@
+import type { PropsWithChildren } from 'react';
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports
+import { Modal } from 'react-native';
+
+import { TopBarOutlet } from './TopBarLayout';
+
+/** Covers everything except the top bar. */
+export function FullScreenModal({ onClose, children }: PropsWithChildren<{ onClose: () => void }>) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      {children}
+      <TopBarOutlet />
+    </Modal>
+  );
+}

@@ -1,0 +1,26 @@
+import type { PropsWithChildren } from 'react';
+
+import { useAppSelector } from '../../../app/redux';
+import { TopBarLayout } from '../../../components/TopBarLayout';
+import { selectAudibleRoom } from '../../live/liveSelectors';
+import { getActivePress } from '../../talk/lib/talkMachine';
+import { selectTalkState } from '../../talk/talkSlice';
+import { selectOnAirStatus } from '../onAirSelectors';
+import { ON_AIR_BAR_HEIGHT, OnAirBar } from './OnAirBar';
+
+/** Shows the on-air bar above every screen, sheet and modal in `children`. */
+export function OnAirLayout({ children }: PropsWithChildren) {
+  const room = useAppSelector(selectAudibleRoom);
+  const status = useAppSelector(selectOnAirStatus);
+  // The talk button must not move under the finger that holds it.
+  const isHeld = useAppSelector(state => getActivePress(selectTalkState(state)) === 'hold');
+
+  return (
+    <TopBarLayout
+      bar={room && status && <OnAirBar room={room} status={status} />}
+      reservedHeight={isHeld ? 0 : ON_AIR_BAR_HEIGHT}
+    >
+      {children}
+    </TopBarLayout>
+  );
+}

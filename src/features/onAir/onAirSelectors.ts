@@ -1,0 +1,36 @@
+import type { RootState } from '../../app/redux';
+import { type Device, selectCallRoom, selectCanSend, selectEnabledDevices } from '../call/callSelectors';
+import { selectTalkStatus } from '../talk/talkSlice';
+
+/**
+ * - `sending`: a device is being sent.
+ * - `connecting`, `interrupted`: nothing is sent, but the listed devices can resume.
+ * - `muted`: the user takes part in a call or broadcast with every device off.
+ */
+export type OnAirStatus = 'sending' | 'connecting' | 'interrupted' | 'muted';
+
+const TURN_DEVICES: Device[] = ['microphone'];
+
+/** The devices that are sent to the audible room, or will be without another action by the user. */
+export function selectOnAirDevices(state: RootState): Device[] {
+  const status = selectTalkStatus(state);
+  return status === 'starting' || status === 'transmitting' ? TURN_DEVICES : selectEnabledDevices(state);
+}
+
+/** Returns `undefined` if the bar is hidden. It never depends on the screen. */
+export function selectOnAirStatus(state: RootState): OnAirStatus | undefined {
+  const devices = selectOnAirDevices(state);
+  // The bar stays while the user is muted, so that muting moves nothing on the screen.
+  const isParticipant = selectCallRoom(state)?.mode === 'conference' || selectCanSend(state);
+  if (devices.length === 0 && !isParticipant) {
+    return undefined;
+  }
+  if (!state.live.isMediaConnected) {
+    return 'connecting';
+  }
+  if (devices.length === 0) {
+    return 'muted';
+  }
+  const hasVideo = devices.some(device => device !== 'microphone');
+  return state.live.isInterrupted && !hasVideo ? 'interrupted' : 'sending';
+}
