@@ -75,11 +75,18 @@ export default defineConfig(
       '@typescript-eslint/no-restricted-imports': [
         'error',
         {
-          paths: [...['lucide-react-native', 'date-fns'].map(name => ({
-            name,
-            allowTypeImports: true,
-            message: 'Import the subpath. Metro bundles all of a barrel file.',
-          })), { name: 'react-native', importNames: ['Modal'], message: 'Use Sheet or FullScreenModal, which keep the on-air bar visible.' }],
+          paths: [
+            ...['lucide-react-native', 'date-fns'].map(name => ({
+              name,
+              allowTypeImports: true,
+              message: 'Import the subpath. Metro bundles all of a barrel file.',
+            })),
+            {
+              name: 'react-native',
+              importNames: ['Modal'],
+              message: 'Use Sheet or FullScreenModal, which keep the on-air bar visible.',
+            },
+          ],
         },
       ],
       'import-x/no-restricted-paths': [

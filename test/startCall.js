@@ -10,11 +10,17 @@ export const room = { ...testRoom, mode: 'conference' };
 const ANSWER_TYPES = { 'media.join': 'media.answer', 'video.publish': 'video.answer' };
 
 const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs);
-export const receiveEvent = event => FakeWebSocket.getLatest().receive({ roomId: room.id, ...event });
+export const receiveEvent = event =>
+  FakeWebSocket.getLatest().receive({ roomId: room.id, ...event });
 
 function answerOffer({ type, offerId, requestId }, answerFields) {
   setTimeout(() => {
-    receiveEvent({ type: ANSWER_TYPES[type] ?? 'connection.pong', offerId, iceServers: [], ...answerFields });
+    receiveEvent({
+      type: ANSWER_TYPES[type] ?? 'connection.pong',
+      offerId,
+      iceServers: [],
+      ...answerFields,
+    });
     receiveEvent({ type: 'ack', requestId });
   });
 }
@@ -98,4 +104,3 @@ export async function startCall() {
       connections.flatMap(peer => (peer.isSending ? peer.sentTrack.label : [])).sort(),
   };
 }
-

@@ -99,7 +99,13 @@ for (const mode of ['walkie', 'podium', 'conference']) {
       expect(violations).toEqual([]);
     }
 
-    async function runRound({ screenName, outageSec, withdrawals, isUndoneDuringOutage, guestAction }) {
+    async function runRound({
+      screenName,
+      outageSec,
+      withdrawals,
+      isUndoneDuringOutage,
+      guestAction,
+    }) {
       async function runHostActions(direction) {
         for (const name of withdrawals) {
           await hostActions[name][direction]();
@@ -149,7 +155,11 @@ for (const mode of ['walkie', 'podium', 'conference']) {
 
     try {
       await waitUntilSettled();
-      for (const round of fc.sample(roundArbitrary, { seed: SEED, numRuns: ROUND_COUNT, unbiased: true })) {
+      for (const round of fc.sample(roundArbitrary, {
+        seed: SEED,
+        numRuns: ROUND_COUNT,
+        unbiased: true,
+      })) {
         await test.step(JSON.stringify(round), () => runRound(round));
       }
     } finally {

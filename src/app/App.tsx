@@ -11,12 +11,12 @@ export function App({ store, dependencies }: Runtime) {
     <AppProviders store={store} dependencies={dependencies}>
       {/* Outside the boundary, because a failed screen does not stop the microphone. */}
       <OnAirLayout>
-      <ErrorBoundary onError={dependencies.services.crashReporter.reportError}>
-        <RootNavigator />
-        <Toast />
-        <RoomAudioGuard />
-      </ErrorBoundary>
-</OnAirLayout>
+        <ErrorBoundary onError={dependencies.services.crashReporter.reportError}>
+          <RootNavigator />
+          <Toast />
+          <RoomAudioGuard />
+        </ErrorBoundary>
+      </OnAirLayout>
     </AppProviders>
   );
 }

@@ -22,7 +22,9 @@ export function TopBarLayout({ bar, reservedHeight, children }: PropsWithChildre
   const { top, left, right } = insets;
   const screenTop = bar ? top + reservedHeight : top;
   const screenInsets = useMemo(() => ({ ...insets, top: screenTop }), [insets, screenTop]);
-  const positionedBar = bar ? <View style={{ position: 'absolute', top, left, right }}>{bar}</View> : null;
+  const positionedBar = bar ? (
+    <View style={{ position: 'absolute', top, left, right }}>{bar}</View>
+  ) : null;
 
   return (
     <TopBarContext value={positionedBar}>

@@ -40,7 +40,9 @@ const callParticipantSchema = z
 export const callClientEvents = [
   z
     .object({ type: z.literal('call.microphone'), roomId: idSchema, isOn: z.boolean() })
-    .describe('Sets what others see, and unblocks a microphone that was on at call.revoked. It is off after every media.join.'),
+    .describe(
+      'Sets what others see, and unblocks a microphone that was on at call.revoked. It is off after every media.join.',
+    ),
   z
     .object({
       type: z.literal('video.publish'),
@@ -73,7 +75,9 @@ export const callServerEvents = [
     .describe('Up to three users who are speaking, in the order in which they started.'),
   z
     .object({ type: z.literal('call.revoked'), roomId: idSchema, sendGrantId: idSchema })
-    .describe('The permission to send was withdrawn. The client switches its microphone, camera and screen off.'),
+    .describe(
+      'The permission to send was withdrawn. The client switches its microphone, camera and screen off.',
+    ),
   z.object({
     type: z.literal('video.answer'),
     roomId: idSchema,

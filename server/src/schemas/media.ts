@@ -21,8 +21,14 @@ export const mediaClientEvents = [
       offerId: offerIdSchema,
       offerSdp: z.string(),
       mode: roomModeSchema.optional().describe('The join fails if the room has another mode.'),
-      sendGrantId: idSchema.nullish().describe('When reconnecting, the newest one from media.answer or call.revoked.'),
-      outageMs: z.int().min(0).optional().describe('How long the client has been waiting for a media connection to this room.'),
+      sendGrantId: idSchema
+        .nullish()
+        .describe('When reconnecting, the newest one from media.answer or call.revoked.'),
+      outageMs: z
+        .int()
+        .min(0)
+        .optional()
+        .describe('How long the client has been waiting for a media connection to this room.'),
     })
     .describe("Enters the room's audio, and leaves that of any other room."),
   z
@@ -41,7 +47,9 @@ export const mediaServerEvents = [
     answerSdp: z.string(),
     iceServers: z.array(iceServerSchema).describe('Fresh credentials for the next connection.'),
     sendGrantId: idSchema.nullable().describe('Null in a walkie room and in an audience.'),
-    canResume: z.boolean().describe('If false, the client switches its microphone, camera and screen off.'),
+    canResume: z
+      .boolean()
+      .describe('If false, the client switches its microphone, camera and screen off.'),
   }),
   z
     .object({ type: z.literal('media.closed'), roomId: idSchema, offerId: offerIdSchema })

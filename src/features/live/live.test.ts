@@ -14,6 +14,8 @@ it('leaves the audio instead of joining a call when a walkie room becomes a conf
   store.dispatch(roomsLoaded([{ ...testRoom, mode: 'conference' }]));
   await jest.advanceTimersByTimeAsync(1000);
 
-  const mediaEventTypes = sentEvents.map(({ type }) => type).filter(type => type.startsWith('media.'));
+  const mediaEventTypes = sentEvents
+    .map(({ type }) => type)
+    .filter(type => type.startsWith('media.'));
   expect(mediaEventTypes).toEqual(['media.leave']);
 });

@@ -110,11 +110,14 @@ export const liveSlice = createSlice({
       .addCase(getEventAction('room.state'), (state, { payload }) => {
         state.listenerIdsByRoom[payload.roomId] = payload.listenerIds;
       })
-      .addMatcher(isAnyOf(getEventAction('media.answer'), getEventAction('call.revoked')), (state, { payload }) => {
-        if (payload.roomId === state.audibleRoomId) {
-          state.sendGrantId = payload.sendGrantId;
-        }
-      });
+      .addMatcher(
+        isAnyOf(getEventAction('media.answer'), getEventAction('call.revoked')),
+        (state, { payload }) => {
+          if (payload.roomId === state.audibleRoomId) {
+            state.sendGrantId = payload.sendGrantId;
+          }
+        },
+      );
   },
   selectors: {
     selectAudibleRoomId: state => state.audibleRoomId,

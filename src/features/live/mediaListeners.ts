@@ -7,7 +7,15 @@ import { selectIsOnline } from '../connection/connectionSlice';
 import { keepConnected, runConnection } from './connectionLoop';
 import { getTrackLayout } from './lib/trackLayout';
 import { selectAudibleRoom } from './liveSelectors';
-import { joinDeferred, joinRefused, listeningStopped, mediaConnected, mediaDisconnected, selectAudibleRoomId, selectIsMediaConnected } from './liveSlice';
+import {
+  joinDeferred,
+  joinRefused,
+  listeningStopped,
+  mediaConnected,
+  mediaDisconnected,
+  selectAudibleRoomId,
+  selectIsMediaConnected,
+} from './liveSlice';
 
 /** Changes whenever the media connection has to be opened, replaced or closed. */
 function selectConnectionKey(state: RootState): string | null {
@@ -18,13 +26,24 @@ function selectConnectionKey(state: RootState): string | null {
   return `${room.id}:${room.mode}:${getTrackLayout(room).canSend}`;
 }
 
-async function runMainConnection(listenerApi: ListenerApi, room: Room, outageMs: number): Promise<void> {
+async function runMainConnection(
+  listenerApi: ListenerApi,
+  room: Room,
+  outageMs: number,
+): Promise<void> {
   const { dispatch, extra, getState } = listenerApi;
   const { iceServers, sendGrantId } = getState().live;
   await runConnection(
     listenerApi,
     extra.media.createConnection(iceServers, getTrackLayout(room)),
-    { type: 'media.join', roomId: room.id, mode: room.mode, offerId: nanoid(), sendGrantId, outageMs },
+    {
+      type: 'media.join',
+      roomId: room.id,
+      mode: room.mode,
+      offerId: nanoid(),
+      sendGrantId,
+      outageMs,
+    },
     () => dispatch(mediaConnected()),
   );
   dispatch(mediaDisconnected());
@@ -60,7 +79,9 @@ export function addMediaListeners(startListening: StartListening): void {
           () => runMainConnection(listenerApi, room, Math.max(0, Date.now() - outageStartedAtMs)),
           () => listenerApi.dispatch(joinDeferred()),
         );
-        listenerApi.dispatch(code === 'mode_changed' ? listeningStopped() : joinRefused({ roomId: room.id, code }));
+        listenerApi.dispatch(
+          code === 'mode_changed' ? listeningStopped() : joinRefused({ roomId: room.id, code }),
+        );
       }
     },
   });

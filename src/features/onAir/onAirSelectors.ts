@@ -1,5 +1,10 @@
 import type { RootState } from '../../app/redux';
-import { type Device, selectCallRoom, selectCanSend, selectEnabledDevices } from '../call/callSelectors';
+import {
+  type Device,
+  selectCallRoom,
+  selectCanSend,
+  selectEnabledDevices,
+} from '../call/callSelectors';
 import { selectTalkStatus } from '../talk/talkSlice';
 
 /**
@@ -14,7 +19,9 @@ const TURN_DEVICES: Device[] = ['microphone'];
 /** The devices that are sent to the audible room, or will be without another action by the user. */
 export function selectOnAirDevices(state: RootState): Device[] {
   const status = selectTalkStatus(state);
-  return status === 'starting' || status === 'transmitting' ? TURN_DEVICES : selectEnabledDevices(state);
+  return status === 'starting' || status === 'transmitting'
+    ? TURN_DEVICES
+    : selectEnabledDevices(state);
 }
 
 /** Returns `undefined` if the bar is hidden. It never depends on the screen. */

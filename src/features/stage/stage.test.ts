@@ -74,7 +74,13 @@ async function enterBroadcast(roomFields = {}) {
   async function connectAudio() {
     await receiveEvent(readyEvent);
     const [{ offerId, requestId }] = listSentEvents('media.join');
-    await receiveEvent({ type: 'media.answer', offerId, answerSdp: 'answer', iceServers: [], canResume: true });
+    await receiveEvent({
+      type: 'media.answer',
+      offerId,
+      answerSdp: 'answer',
+      iceServers: [],
+      canResume: true,
+    });
     await receiveEvent({ type: 'ack', requestId });
     FakeWebSocket.getLatest().sentEvents.length = 0;
     return offerId;

@@ -106,6 +106,12 @@ export const talkSlice = createSlice({
   },
 });
 
-export const { holdChanged, pttTokenReceived, restartBlockChanged, resumeRoomChanged, talkInputReceived, turnReported } =
-  talkSlice.actions;
+export const {
+  holdChanged,
+  pttTokenReceived,
+  restartBlockChanged,
+  resumeRoomChanged,
+  talkInputReceived,
+  turnReported,
+} = talkSlice.actions;
 export const { selectTalkState, selectTalkStatus, selectTurn } = talkSlice.selectors;

@@ -47,7 +47,15 @@ function createDelayedGesture(holdDelayMs: number, { onPress, onRelease }: Touch
   return Gesture.Race(hold, tap);
 }
 
-export function useTalkGesture({ roomId, isListening, isInList }: { roomId: string; isListening: boolean; isInList: boolean }) {
+export function useTalkGesture({
+  roomId,
+  isListening,
+  isInList,
+}: {
+  roomId: string;
+  isListening: boolean;
+  isInList: boolean;
+}) {
   const dispatch = useAppDispatch();
   const isHandsFree = useAppSelector(state => state.preferences.isHandsFree);
   const isTouched = useRef(false);
@@ -81,6 +89,8 @@ export function useTalkGesture({ roomId, isListening, isInList }: { roomId: stri
     if (isHandsFree) {
       return createDelayedGesture(HANDS_FREE_HOLD_DELAY_MS, callbacks);
     }
-    return isInList ? createDelayedGesture(LIST_HOLD_DELAY_MS, callbacks) : createImmediateGesture(callbacks);
+    return isInList
+      ? createDelayedGesture(LIST_HOLD_DELAY_MS, callbacks)
+      : createImmediateGesture(callbacks);
   }, [dispatch, isHandsFree, isInList, isListening, roomId]);
 }

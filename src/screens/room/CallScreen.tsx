@@ -43,7 +43,10 @@ export function CallScreen() {
           title={hasCallEnded ? 'The call has ended' : 'You left the call'}
           message="Your camera and microphone are off."
         >
-          <Button label={hasCallEnded ? 'Call again' : 'Rejoin'} onPress={() => setWasInCall(false)} />
+          <Button
+            label={hasCallEnded ? 'Call again' : 'Rejoin'}
+            onPress={() => setWasInCall(false)}
+          />
         </EmptyState>
       ) : (
         <DeviceCheck refusalCode={hasCallEnded ? undefined : refusalCode} />

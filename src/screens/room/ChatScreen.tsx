@@ -36,9 +36,7 @@ export function ChatScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Chat'
     <Screen>
       <ChatHeader />
       {!isOffline && <TalkBar />}
-      <ChatView
-        jumpTarget={route.params}
-      />
+      <ChatView jumpTarget={route.params} />
     </Screen>
   );
 }

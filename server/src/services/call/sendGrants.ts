@@ -46,7 +46,11 @@ export function decideResumption(
 }
 
 /** Starts the grant's timeout. A reconnection that fails does not extend it. */
-export function startGrantTimeout({ clock }: ServerContext, liveRoom: LiveRoom, userId: string): void {
+export function startGrantTimeout(
+  { clock }: ServerContext,
+  liveRoom: LiveRoom,
+  userId: string,
+): void {
   const grant = liveRoom.sendGrants.get(userId);
   if (grant) {
     grant.expiresAtMs ??= clock.now().getTime() + RESUME_TIMEOUT_MS;
@@ -64,7 +68,11 @@ export function expireSendGrants({ clock }: ServerContext, liveRoom: LiveRoom): 
 }
 
 /** Keeps the user's devices off until they switch them on again, whether or not they are connected. */
-export function revokeSendGrant({ hub, liveRooms }: ServerContext, roomId: string, userId: string): void {
+export function revokeSendGrant(
+  { hub, liveRooms }: ServerContext,
+  roomId: string,
+  userId: string,
+): void {
   const liveRoom = liveRooms.rooms.get(roomId);
   const grant = liveRoom?.sendGrants.get(userId);
   if (grant) {

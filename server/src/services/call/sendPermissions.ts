@@ -15,7 +15,10 @@ export function getSendPermissions(access: RoomAccess): SendPermissions {
   return { audio: canSend, screen: canSend, camera: canSend && access.room.mode === 'conference' };
 }
 
-export function applySendPermissions({ liveRooms, relay }: ServerContext, access: RoomAccess): void {
+export function applySendPermissions(
+  { liveRooms, relay }: ServerContext,
+  access: RoomAccess,
+): void {
   const { roomId, userId } = access.membership;
   const permissions = getSendPermissions(access);
   const participant = liveRooms.rooms.get(roomId)?.participants.get(userId);

@@ -6,7 +6,13 @@ import type { ClientEventOf } from '../../schemas/events.js';
 import { shedScreenViewer } from '../broadcast/screenViewers.js';
 import { announceConnection } from '../call/callEvents.js';
 import { admitToConference, applyCallAccess, removeParticipant } from '../call/callParticipants.js';
-import { clearGrantTimeout, decideResumption, expireSendGrants, revokeSendGrant, startGrantTimeout } from '../call/sendGrants.js';
+import {
+  clearGrantTimeout,
+  decideResumption,
+  expireSendGrants,
+  revokeSendGrant,
+  startGrantTimeout,
+} from '../call/sendGrants.js';
 import { hasPermission, requirePermission } from '../permissions.js';
 import { endTurnOfUser } from './endTurn.js';
 import { createIceServers } from './iceServers.js';

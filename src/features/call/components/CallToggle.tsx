@@ -8,7 +8,12 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { IconButton } from '../../../components/IconButton';
-import { type Device, selectCanSend, selectIsMicrophoneOn, selectIsSharingScreen } from '../callSelectors';
+import {
+  type Device,
+  selectCanSend,
+  selectIsMicrophoneOn,
+  selectIsSharingScreen,
+} from '../callSelectors';
 import { microphoneSwitched, screenShareStopped } from '../callSlice';
 import { startScreenShare } from '../callThunks';
 

@@ -60,8 +60,7 @@ export function addCallListeners(startListening: StartListening): void {
 
   // A device that is switched on during a mute, or off air, must not start when that ends.
   startListening({
-    predicate: (action, state) =>
-      isDeviceSwitch(action) && !selectCanSend(state),
+    predicate: (action, state) => isDeviceSwitch(action) && !selectCanSend(state),
     effect: (_action, { dispatch }) => void dispatch(sendingStopped()),
   });
 
@@ -102,7 +101,9 @@ export function addCallListeners(startListening: StartListening): void {
       const { dispatch, extra } = listenerApi;
       const { backgroundActivity } = extra.services;
       const description = selectActivityDescription(listenerApi.getState());
-      const onStop = selectHasEnabledDevice(listenerApi.getState()) ? () => dispatch(sendingStopped()) : undefined;
+      const onStop = selectHasEnabledDevice(listenerApi.getState())
+        ? () => dispatch(sendingStopped())
+        : undefined;
       await (description
         ? backgroundActivity.start('call', description, onStop)
         : backgroundActivity.stop('call'));

@@ -4,7 +4,12 @@ import type { RootState, StartListening } from '../../../app/redux';
 import { cueRequested } from '../../live/liveActions';
 import { joinRefused } from '../../live/liveSlice';
 import { toastShown } from '../../toast/toastSlice';
-import { selectCallRoom, selectConnectedCallId, selectHasEnabledDevice, selectIsCallOnScreen } from '../callSelectors';
+import {
+  selectCallRoom,
+  selectConnectedCallId,
+  selectHasEnabledDevice,
+  selectIsCallOnScreen,
+} from '../callSelectors';
 import { sendingStopped } from '../callSlice';
 
 function selectIsPaused(state: RootState): boolean {

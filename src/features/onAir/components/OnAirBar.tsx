@@ -24,9 +24,16 @@ import { stopSending } from '../onAirThunks';
 const PILL_HEIGHT = 48;
 export const ON_AIR_BAR_HEIGHT = PILL_HEIGHT + spacing.xs;
 
-const DEVICE_LABELS: Record<Device, string> = { microphone: 'Mic', camera: 'Camera', screen: 'Screen' };
+const DEVICE_LABELS: Record<Device, string> = {
+  microphone: 'Mic',
+  camera: 'Camera',
+  screen: 'Screen',
+};
 
-const APPEARANCES: Record<OnAirStatus, { title: string; foreground: ColorName; background: ColorName }> = {
+const APPEARANCES: Record<
+  OnAirStatus,
+  { title: string; foreground: ColorName; background: ColorName }
+> = {
   sending: { title: 'You’re on air', foreground: 'onTransmit', background: 'transmit' },
   connecting: { title: 'Connecting…', ...TONES.warning },
   interrupted: { title: 'Mic paused', ...TONES.warning },
@@ -58,7 +65,10 @@ export function OnAirBar({ room, status }: { room: Room; status: OnAirStatus }) 
   const turn = useAppSelector(state => selectTurn(state, room.id));
   const { title, foreground, background } = APPEARANCES[status];
   const deviceLabel = devices.map(device => DEVICE_LABELS[device]).join(' + ');
-  const detail = addRecordingPrefix(room, deviceLabel ? `${deviceLabel} · ${room.name}` : `In ${room.name}`);
+  const detail = addRecordingPrefix(
+    room,
+    deviceLabel ? `${deviceLabel} · ${room.name}` : `In ${room.name}`,
+  );
   const textProps = { color: foreground, numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
   return (
@@ -93,7 +103,11 @@ export function OnAirBar({ room, status }: { room: Room; status: OnAirStatus }) 
         </Text>
       </Touchable>
       {devices.length > 0 && (
-        <Touchable aria-label="Stop sending" onPress={() => dispatch(stopSending())} style={styles.action}>
+        <Touchable
+          aria-label="Stop sending"
+          onPress={() => dispatch(stopSending())}
+          style={styles.action}
+        >
           <View style={[styles.stop, { backgroundColor: colors[foreground] }]}>
             <Text variant="label" {...textProps} color={background}>
               Stop
@@ -102,7 +116,11 @@ export function OnAirBar({ room, status }: { room: Room; status: OnAirStatus }) 
         </Touchable>
       )}
       {room.mode === 'conference' && (
-        <Touchable aria-label="Hang up" onPress={() => dispatch(listeningStopped())} style={styles.action}>
+        <Touchable
+          aria-label="Hang up"
+          onPress={() => dispatch(listeningStopped())}
+          style={styles.action}
+        >
           <Icon icon={PhoneOff} color={foreground} />
         </Touchable>
       )}

@@ -28,10 +28,7 @@ function AudibleTalkBar({ room }: { room: Room }) {
 
   return (
     <View
-      style={[
-        styles.bar,
-        speaker && { backgroundColor: colors[TONES[speaker.tone].background] },
-      ]}
+      style={[styles.bar, speaker && { backgroundColor: colors[TONES[speaker.tone].background] }]}
     >
       <View style={styles.status}>
         {speaker ? (

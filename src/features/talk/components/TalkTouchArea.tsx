@@ -19,7 +19,13 @@ interface Props {
 }
 
 /** The behaviour of every talk control. An unavailable one still takes a press, to sound the refusal. */
-export function TalkTouchArea({ roomId, display, isInList = false, style, children }: PropsWithChildren<Props>) {
+export function TalkTouchArea({
+  roomId,
+  display,
+  isInList = false,
+  style,
+  children,
+}: PropsWithChildren<Props>) {
   const dispatch = useAppDispatch();
   const { colors, radius } = useTheme();
   const isListening = display.availability !== 'notListening';
