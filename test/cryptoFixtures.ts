@@ -4,8 +4,9 @@ import { nodeCryptography } from './nodeCryptography';
 
 export function createMember(userId: string) {
   const { getRandomBytes } = nodeCryptography;
-  const identity = new Identity(generateIdentityRecord(getRandomBytes), getRandomBytes);
-  return { userId, identity, identityKey: identity.publicKey };
+  const record = generateIdentityRecord(getRandomBytes);
+  const identity = new Identity(record, getRandomBytes);
+  return { userId, record, identity, identityKey: identity.publicKey, hasMapKey: true };
 }
 
 /** Returns the part of `distribution` that the server gives to one member. */

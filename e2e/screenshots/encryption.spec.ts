@@ -1,7 +1,7 @@
 import { updateMessage } from '../../server/src/repositories/messages.js';
 import { publishIdentityKey } from '../../server/test/roomKeys.js';
 import { captureScreen } from '../support/captureScreen.js';
-import { chooseMenuItem, openChat, sendText } from '../support/chat.js';
+import { attachFiles, chooseMenuItem, openChat, sendText } from '../support/chat.js';
 import { dismissSheet } from '../support/dismissSheet.js';
 import {
   goBack,
@@ -154,4 +154,44 @@ test('a document that no online member can unlock', async ({ openPhone, server }
   await phone.openRoom(room.name);
   await phone.getText(/^Waiting for another member’s phone/).waitFor();
   await captureScreen(phone, 'encryption-document-locked');
+});
+
+test('new readers, sending again and resetting keys', async ({ encryptedRoom, openPhone }) => {
+  const { host, member, addMember, startClient } = encryptedRoom;
+  await publishIdentityKey(member);
+  const phone = await openChat(await openPhone(host));
+  await phone.getText(/^Jonas can read/).waitFor();
+  await captureScreen(phone, 'encryption-readers-empty');
+  await attachFiles(phone, 'Files', {
+    name: 'Codes.txt',
+    mimeType: 'text/plain',
+    buffer: Buffer.from('7731'),
+  });
+  await phone.getText('Codes.txt').waitFor();
+  await sendText(phone, 'The side gate code changes at six.');
+  await phone.getButton(/, Sent\./).waitFor();
+  const newPhone = await startClient(member);
+  (await startClient(await addMember(LONG_NAME))).sendText('Hello, everyone');
+  await phone.getText('Hello, everyone').waitFor();
+  await phone.getButton('Accept').click();
+  await captureScreen(phone, 'encryption-send-again');
+
+  await phone.getButton('Send again').click();
+  await expect
+    .poll(() => newPhone.listMessages().at(-1))
+    .toMatchObject({
+      body: 'The side gate code changes at six.',
+      attachments: [{ name: 'Codes.txt' }],
+    });
+
+  await selectRoomMenuItem(phone, 'Safety numbers');
+  await captureScreen(phone, 'encryption-reset-row');
+  await phone.getButton(/^Reset my keys/).click();
+  await captureScreen(phone, 'encryption-reset');
+  await phone.getButton('Reset keys').click();
+  await phone.getText('You have new keys').waitFor();
+  await goBack(phone, 1);
+  await sendText(phone, 'I have new keys.');
+  await expect.poll(() => newPhone.listShownBodies()).toContain('I have new keys.');
+  await captureScreen(phone, 'encryption-reset-done');
 });

@@ -2,6 +2,7 @@ import { api } from '../../src/api/generated';
 import { deriveContentKey, openEnvelope } from '../../src/crypto/envelope';
 import { Keyring } from '../../src/crypto/Keyring';
 import { selectMessages } from '../../src/features/chat/chatSelectors';
+import { editMessage } from '../../src/features/chat/messageThunks';
 import { selectIsOnline } from '../../src/features/connection/connectionSlice';
 import { documentSlice } from '../../src/features/documents/documentSlice';
 import { selectReadingContext } from '../../src/features/encryption/encryptionSelectors';
@@ -50,16 +51,26 @@ export class HeadlessEncryptedClient extends HeadlessChatClient {
     return selectMessages(this.store.getState(), this.roomId);
   }
 
-  /** Tries every room key that this phone holds, whichever epoch the envelope names. */
+  /** Tries every key that this phone holds, whichever epoch the envelope names. */
   canOpenEnvelope(envelope) {
-    return this.getKeys().shares.some(share => {
-      const contentKey = deriveContentKey(this.keyring.getRoomKey(this.roomId, share), envelope);
+    const { shares } = this.getKeys();
+    const sources = shares.flatMap(share => [
+      { share },
+      { share, isMapKey: true },
+      ...shares.map(editShare => ({ share, editShare })),
+    ]);
+    return sources.some(source => {
       try {
+        const contentKey = deriveContentKey(this.keyring.getRoomKey(this.roomId, source), envelope);
         return Boolean(openEnvelope(this.roomId, contentKey, envelope));
       } catch {
         return false;
       }
     });
+  }
+
+  editMessage(message, body) {
+    return this.store.dispatch(editMessage(message, body, []));
   }
 
   dropPin(content) {

@@ -124,3 +124,65 @@ test('a new member sees the meet pin while its creator is offline', async ({ enc
     .poll(() => newClient.listPins())
     .toMatchObject([{ label: 'Gate B', creatorId: host.id }]);
 });
+
+test('an edit opens neither for someone who joined since nor for someone who left', async ({
+  encryptedRoom,
+}) => {
+  const { host, member, room, addMember, startClient } = encryptedRoom;
+  const visitor = await addMember('Visitor');
+  const [sender, reader] = [await startClient(host), await startClient(member)];
+  const removedClient = await startClient(visitor);
+  await sendAndWait(sender, 'Code 1234');
+  await expect.poll(() => removedClient.listShownBodies()).toEqual(['Code 1234']);
+  await host.moderateMember(room.id, 'remove', visitor);
+  const newClient = await startClient(await addMember());
+
+  await sender.editMessage(sender.listMessages()[0], 'Code 5678');
+
+  await expect.poll(() => reader.listShownBodies()).toEqual(['Code 5678']);
+  await expect.poll(() => newClient.getKeys().latestEpoch).toBe(2);
+  const [{ body }] = await listStoredMessages(encryptedRoom);
+  const clients = [reader, newClient, removedClient];
+  expect(clients.map(client => client.canOpenEnvelope(body))).toEqual([true, false, false]);
+});
+
+test('a message opens although its author joined and deleted the account in the meantime', async ({
+  encryptedRoom,
+}) => {
+  const { member, addMember, startClient } = encryptedRoom;
+  const reader = await startClient(member);
+  reader.realtime.stop();
+  const visitor = await addMember();
+  await sendAndWait(await startClient(visitor), 'From a visitor');
+  await visitor.delete('/me').expect(204);
+
+  reader.realtime.start(member.token);
+
+  await expect
+    .poll(() => reader.listMessages())
+    .toMatchObject([{ body: 'From a visitor', author: null, hasFormerKey: false }]);
+});
+
+test("a broadcast's listener holds no key to a position, a pin or its grant", async ({
+  encryptedRoom,
+}) => {
+  const { host, room, addMember, startClient } = encryptedRoom;
+  await host.patch(`/rooms/${room.id}`, { mode: 'podium' }).expect(200);
+  const sender = await startClient(host);
+  await sender.dropPin({ lat: 43.77, lng: 11.25, label: 'Gate B' });
+  const listener = await startClient(await addMember());
+  await sendAndWait(sender, 'Welcome');
+  await sender.sharePosition({ lat: 43.77, lng: 11.25, accuracyM: 5 });
+  await expect.poll(() => listener.listShownBodies()).toEqual(['Welcome']);
+  await expect.poll(() => sender.getKeys().grantableItems[0]?.grant).toBeTruthy();
+
+  const { locations, pins } = (await host.get(`/rooms/${room.id}/map`)).body;
+  const envelopes = [
+    locations[0].envelope,
+    pins[0].envelope,
+    sender.getKeys().grantableItems[0].grant,
+  ];
+
+  expect(envelopes.map(envelope => sender.canOpenEnvelope(envelope))).toEqual([true, true, true]);
+  expect(envelopes.filter(envelope => listener.canOpenEnvelope(envelope))).toEqual([]);
+});

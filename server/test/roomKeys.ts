@@ -28,13 +28,15 @@ export async function buildDistribution(user: TestUser, roomId: string): Promise
   const { members, latestEpoch } = await getRoomKeys(user, roomId);
   return {
     epoch: latestEpoch + 1,
+    version: 2,
     distributorKey: members.find(member => member.user.id === user.id)?.identityKey ?? '',
     rosterHash: createRandomBase64(32),
     commitment: createRandomBase64(32),
     signature: createRandomBase64(64),
-    recipients: members.map(({ user: { id }, identityKey }) => ({
+    recipients: members.map(({ user: { id }, identityKey, hasMapKey }) => ({
       userId: id,
       identityKey,
+      hasMapKey,
       wrappedKey: createRandomBase64(72),
     })),
   };

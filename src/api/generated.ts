@@ -1448,12 +1448,27 @@ export type KeyShare = {
   rosterHash: string;
   commitment: string;
   signature: string;
+  /** 1 if release 1.0 made the key. */
+  version: number;
   wrappedKey: string;
 };
-export type MemberIdentity = {
+export type KeyRecipient = {
+  /** null for a deleted account. */
+  user: Profile | null;
+  /** Stands for the user id in the signed roster. */
+  userHash: string;
+  /** The Ed25519 key, then the X25519 key. */
+  identityKey: string;
+  /** Whether the key also opens positions and meet pins. */
+  hasMapKey: boolean;
+  /** The epochs whose roster has this entry, ascending. */
+  epochs: number[];
+};
+export type ReplacedKey = {
   userId: string;
   /** The Ed25519 key, then the X25519 key. */
   identityKey: string;
+  lastReadSequence: number;
 };
 export type GrantableItem = {
   id: string;
@@ -1466,6 +1481,8 @@ export type RoomKeys = {
     user: Profile;
     /** The Ed25519 key, then the X25519 key. */
     identityKey: string;
+    /** Whether the key also opens positions and meet pins. */
+    hasMapKey: boolean;
   }[];
   /** 0 before the first distribution. */
   latestEpoch: number;
@@ -1473,8 +1490,9 @@ export type RoomKeys = {
   needsRotation: boolean;
   /** The caller's, after `afterEpoch`, oldest first. */
   shares: KeyShare[];
-  /** Everyone who received a key of `shares`, oldest first. */
-  recipients: MemberIdentity[];
+  /** The rosters of `shares`. */
+  recipients: KeyRecipient[];
+  replacedKeys: ReplacedKey[];
   grantableItems: GrantableItem[];
 };
 export type KeyDistribution = {
@@ -1484,10 +1502,13 @@ export type KeyDistribution = {
   rosterHash: string;
   commitment: string;
   signature: string;
+  version: 2;
   recipients: {
     userId: string;
     /** The Ed25519 key, then the X25519 key. */
     identityKey: string;
+    /** Whether the key also opens positions and meet pins. */
+    hasMapKey: boolean;
     wrappedKey: string;
   }[];
 };
@@ -1770,7 +1791,7 @@ export type ChatSync = {
   messages: Message[];
   removals: MessageRemoval[];
   lastReadSequence: number;
-  /** The two furthest positions, which tell any author whether someone else has read. */
+  /** The two furthest positions, which tell any author whether someone else has read. Every position in an encrypted room. */
   readPositions: ReadPosition[];
 };
 export type MessagePage = {
@@ -2296,7 +2317,7 @@ export type ServerEvent =
   | {
       type: "chat.read";
       roomId: string;
-      /** The two furthest positions, which tell any author whether someone else has read. */
+      /** The two furthest positions, which tell any author whether someone else has read. Every position in an encrypted room. */
       readPositions: ReadPosition[];
     }
   | {

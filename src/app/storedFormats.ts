@@ -1,3 +1,4 @@
+import { markSharesUnchecked } from '../features/encryption/lib/storedFormat';
 import { addQueuedExpiry } from '../features/map/lib/addQueuedExpiry';
 import type { RootState } from './rootReducer';
 
@@ -12,6 +13,7 @@ type Migration = (fields: StoredFields) => StoredFields;
  * that it already reflects. Append one to rename or retype a field, and never edit a released one.
  */
 export const MIGRATIONS: Partial<Record<FormatName, Migration[]>> = {
+  encryption: [markSharesUnchecked],
   map: [addQueuedExpiry],
 };
 

@@ -5,7 +5,7 @@ import { parseStoredValue } from '../app/storedFormats';
 import { deriveContentKey, openEnvelope } from './envelope';
 import { decryptFile } from './fileCipher';
 import { Identity } from './Identity';
-import { unwrapRoomKey } from './keyDistribution';
+import { unwrapSecrets } from './keyDistribution';
 
 const roomId = testRoom.id;
 const { share, envelope, file, fileSecret } = firstRelease.server;
@@ -13,7 +13,11 @@ const { share, envelope, file, fileSecret } = firstRelease.server;
 test('opens an envelope of release 1.0 with its key share', () => {
   const record = parseStoredValue('identity', firstRelease.keychain[`identity.${testUser.id}`]);
   const identity = new Identity(record, nodeCryptography.getRandomBytes);
-  const roomKey = { roomId, epoch: share.epoch, secret: unwrapRoomKey(identity, roomId, share) };
+  const roomKey = {
+    roomId,
+    epoch: share.epoch,
+    secret: unwrapSecrets(identity, roomId, share).roomKey,
+  };
 
   const { content } = openEnvelope(roomId, deriveContentKey(roomKey, envelope), envelope);
 

@@ -1,16 +1,21 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-
-import type { KeyDistribution, KeyShare, MemberIdentity } from '../api/generated';
+import type { KeyDistribution, KeyShare } from '../api/generated';
 import { encodeBase64, encodeFields } from './encoding';
 import { type Identity, requireValidSignature } from './Identity';
+import { DISTRIBUTION_VERSION, hashRoster, type RosterMember } from './roster';
 import { decryptWithKey, deriveKey, encryptWithKey, KEY_LENGTH } from './symmetric';
 import { TimeSlice } from './TimeSlice';
 
 type KeyHeader = Omit<KeyShare, 'signature' | 'wrappedKey'>;
 
-function hashRoster(roster: MemberIdentity[]): string {
-  const entries = roster.map(({ userId, identityKey }) => JSON.stringify([userId, identityKey]));
-  return encodeBase64(sha256(encodeFields('roster', ...entries.sort())));
+export interface EpochSecrets {
+  roomKey: Uint8Array;
+  /** Absent for a broadcast's listener, and in version 1. */
+  mapKey?: Uint8Array;
+}
+
+/** One-way, so the map key opens everything and the room key opens no position or pin. */
+function deriveRoomKey(mapKey: Uint8Array): Uint8Array {
+  return deriveKey(mapKey, encodeFields('room'));
 }
 
 /** Signed, so that a distributor cannot give members different keys for one epoch. */
@@ -20,7 +25,8 @@ function computeCommitment(roomKey: Uint8Array): string {
 
 function encodeHeader(roomId: string, header: KeyHeader): Uint8Array {
   const { epoch, distributorKey, rosterHash, commitment } = header;
-  return encodeFields('distribution', roomId, epoch, distributorKey, rosterHash, commitment);
+  const purpose = header.version === DISTRIBUTION_VERSION ? 'distribution/2' : 'distribution';
+  return encodeFields(purpose, roomId, epoch, distributorKey, rosterHash, commitment);
 }
 
 function deriveWrappingKey(
@@ -33,48 +39,60 @@ function deriveWrappingKey(
   return deriveKey(pairwiseSecret, info);
 }
 
-/** Generates the room key of `epoch` and wraps it to each member of `roster`. */
+/** Generates the keys of `epoch`, and wraps one of them to each member of `roster`. */
 export async function createDistribution(
   identity: Identity,
   roomId: string,
   epoch: number,
-  roster: MemberIdentity[],
+  roster: RosterMember[],
 ): Promise<KeyDistribution> {
-  const roomKey = identity.getRandomBytes(KEY_LENGTH);
+  const mapKey = identity.getRandomBytes(KEY_LENGTH);
+  const roomKey = deriveRoomKey(mapKey);
   const header = {
     epoch,
+    version: DISTRIBUTION_VERSION,
     distributorKey: identity.publicKey,
-    rosterHash: hashRoster(roster),
+    rosterHash: hashRoster(roomId, roster),
     commitment: computeCommitment(roomKey),
-  };
+  } as const;
   const timeSlice = new TimeSlice();
   const recipients: KeyDistribution['recipients'] = [];
-  for (const { userId, identityKey } of roster) {
+  for (const { userId, identityKey, hasMapKey } of roster) {
     const secret = identity.getPairwiseSecret(identityKey);
     const wrappingKey = deriveWrappingKey(secret, roomId, header, identityKey);
-    const wrappedKey = encryptWithKey(wrappingKey, roomKey, identity.getRandomBytes);
-    recipients.push({ userId, identityKey, wrappedKey });
+    const wrappedKey = encryptWithKey(
+      wrappingKey,
+      hasMapKey ? mapKey : roomKey,
+      identity.getRandomBytes,
+    );
+    recipients.push({ userId, identityKey, hasMapKey, wrappedKey });
     await timeSlice.yieldIfExhausted();
   }
   return { ...header, signature: identity.signData(encodeHeader(roomId, header)), recipients };
 }
 
+export function isSignedByDistributor(roomId: string, share: KeyShare): boolean {
+  try {
+    requireValidSignature(share.distributorKey, encodeHeader(roomId, share), share.signature);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** Throws unless the distributor signed `share` for this room and wrapped it to `identity`. */
-export function unwrapRoomKey(identity: Identity, roomId: string, share: KeyShare): Uint8Array {
+export function unwrapSecrets(identity: Identity, roomId: string, share: KeyShare): EpochSecrets {
   requireValidSignature(share.distributorKey, encodeHeader(roomId, share), share.signature);
   const secret = identity.getPairwiseSecret(share.distributorKey);
   const wrappingKey = deriveWrappingKey(secret, roomId, share, identity.publicKey);
-  const roomKey = decryptWithKey(wrappingKey, share.wrappedKey);
-  if (computeCommitment(roomKey) !== share.commitment) {
+  const key = decryptWithKey(wrappingKey, share.wrappedKey);
+  const candidates: EpochSecrets[] = [
+    { roomKey: deriveRoomKey(key), mapKey: key },
+    { roomKey: key },
+  ];
+  const secrets = candidates.find(({ roomKey }) => computeCommitment(roomKey) === share.commitment);
+  if (!secrets) {
     throw new Error(`The room key of epoch ${share.epoch} does not match its commitment`);
   }
-  return roomKey;
-}
-
-/** Returns whether a member of `roster` made the key, for exactly the members of `roster`. */
-export function matchesRoster(share: KeyShare, roster: MemberIdentity[]): boolean {
-  return (
-    share.rosterHash === hashRoster(roster) &&
-    roster.some(member => member.identityKey === share.distributorKey)
-  );
+  return secrets;
 }

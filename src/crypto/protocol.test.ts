@@ -1,7 +1,8 @@
 import { alterBase64, createMember, getShare } from '../../test/cryptoFixtures';
 import { nodeCryptography } from '../../test/nodeCryptography';
 import { deriveContentKey, openEnvelope, sealEnvelope } from './envelope';
-import { createDistribution, matchesRoster, unwrapRoomKey } from './keyDistribution';
+import { createDistribution, unwrapSecrets } from './keyDistribution';
+import { matchesRoster } from './roster';
 import { compareQrText, computeSafetyNumber, formatQrText } from './safetyNumber';
 
 const ROOM_ID = 'room';
@@ -18,23 +19,33 @@ describe('key distribution', () => {
     const distribution = await distribute();
 
     const [firstKey, secondKey] = roster.map(({ identity, userId }) =>
-      unwrapRoomKey(identity, ROOM_ID, getShare(distribution, userId)),
+      unwrapSecrets(identity, ROOM_ID, getShare(distribution, userId)),
     );
 
-    expect(firstKey).toHaveLength(32);
+    expect(firstKey.roomKey).toHaveLength(32);
     expect(secondKey).toEqual(firstKey);
+  });
+
+  test('gives a listener the room key and no map key', async () => {
+    const distribution = await distribute([author, { ...reader, hasMapKey: false }]);
+
+    const [memberSecrets, listenerSecrets] = roster.map(({ identity, userId }) =>
+      unwrapSecrets(identity, ROOM_ID, getShare(distribution, userId)),
+    );
+
+    expect(listenerSecrets).toEqual({ roomKey: memberSecrets.roomKey });
   });
 
   test("does not open another member's share", async () => {
     const share = await createShare();
 
-    expect(() => unwrapRoomKey(nonMember.identity, ROOM_ID, share)).toThrow('tag');
+    expect(() => unwrapSecrets(nonMember.identity, ROOM_ID, share)).toThrow('tag');
   });
 
   test('rejects a share of another room', async () => {
     const share = await createShare();
 
-    expect(() => unwrapRoomKey(reader.identity, 'other room', share)).toThrow('signature');
+    expect(() => unwrapSecrets(reader.identity, 'other room', share)).toThrow('signature');
   });
 
   test.each([
@@ -46,28 +57,29 @@ describe('key distribution', () => {
     const share = await createShare();
     const changedShare = { ...share, [field]: changeValue(share[field]) };
 
-    expect(() => unwrapRoomKey(reader.identity, ROOM_ID, changedShare)).toThrow('signature');
+    expect(() => unwrapSecrets(reader.identity, ROOM_ID, changedShare)).toThrow('signature');
   });
 
   test('rejects a second key that the distributor wrapped for the same epoch', async () => {
     const share = { ...(await createShare()), wrappedKey: (await createShare()).wrappedKey };
 
-    expect(() => unwrapRoomKey(reader.identity, ROOM_ID, share)).toThrow('commitment');
+    expect(() => unwrapSecrets(reader.identity, ROOM_ID, share)).toThrow('commitment');
   });
 
   test.each([
     ['the same members in another order', [reader, author], true],
     ['a removed member', [author], false],
     ['an added member', [...roster, nonMember], false],
+    ['a member who became a listener', [author, { ...reader, hasMapKey: false }], false],
     ['a changed key', [author, { ...reader, identityKey: nonMember.identityKey }], false],
   ])('compares the roster with %s', async (_description, currentRoster, expected) => {
-    expect(matchesRoster(await createShare(), currentRoster)).toBe(expected);
+    expect(matchesRoster(ROOM_ID, await createShare(), currentRoster)).toBe(expected);
   });
 
   test('does not match a key that someone outside the roster made', async () => {
     const distribution = await createDistribution(nonMember.identity, ROOM_ID, 1, roster);
 
-    expect(matchesRoster(getShare(distribution, reader.userId), roster)).toBe(false);
+    expect(matchesRoster(ROOM_ID, getShare(distribution, reader.userId), roster)).toBe(false);
   });
 
   test('returns to the event loop after each of 100 slow key agreements', async () => {

@@ -1,8 +1,8 @@
 import { sha512 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 
-import type { MemberIdentity } from '../api/generated';
 import { encodeFields } from './encoding';
+import type { MemberIdentity } from './roster';
 import { TimeSlice } from './TimeSlice';
 
 /** Each round multiplies the cost of searching for another key with the same digits. */

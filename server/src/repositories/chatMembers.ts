@@ -2,7 +2,7 @@ import { and, desc, eq, gt, gte, inArray, lt, ne } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import type { MessageRow } from '../db/tables/messages.js';
-import { memberships } from '../db/tables/rooms.js';
+import { memberships, type RoomRow } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import type { Profile } from '../schemas/users.js';
 import { profileColumns } from './users.js';
@@ -45,13 +45,14 @@ export async function advanceReadPosition(
   return rowCount === 1;
 }
 
-export function listFurthestReadPositions(db: Database, roomId: string) {
-  return db
+/** Returns all of an encrypted room, where the furthest members may be unable to open a message. */
+export function listFurthestReadPositions(db: Database, room: RoomRow) {
+  const query = db
     .select({ userId: memberships.userId, sequence: memberships.lastReadSequence })
     .from(memberships)
-    .where(and(isActiveIn(roomId), gt(memberships.lastReadSequence, 0)))
-    .orderBy(desc(memberships.lastReadSequence))
-    .limit(2);
+    .where(and(isActiveIn(room.id), gt(memberships.lastReadSequence, 0)))
+    .orderBy(desc(memberships.lastReadSequence));
+  return room.encrypted ? query : query.limit(2);
 }
 
 /** Excludes the author. */

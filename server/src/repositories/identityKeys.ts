@@ -1,9 +1,10 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
-import { memberships } from '../db/tables/rooms.js';
+import { replacedKeys } from '../db/tables/encryption.js';
+import { memberships, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
-import type { RoomKeys } from '../schemas/encryption.js';
+import type { ReplacedKey } from '../schemas/encryption.js';
 import { profileColumns } from './users.js';
 
 /** Returns whether the stored key changed. */
@@ -19,10 +20,16 @@ export async function updateIdentityKey(
   return rowCount === 1;
 }
 
-export function listMemberKeys(db: Database, roomId: string): Promise<RoomKeys['members']> {
+export function listMemberKeys(db: Database, roomId: string) {
   return db
-    .select({ user: profileColumns, identityKey: sql<string>`${users.identityKey}` })
+    .select({
+      user: profileColumns,
+      identityKey: sql<string>`${users.identityKey}`,
+      role: memberships.role,
+      roomMode: rooms.mode,
+    })
     .from(memberships)
+    .innerJoin(rooms, eq(rooms.id, memberships.roomId))
     .innerJoin(users, eq(users.id, memberships.userId))
     .where(
       and(
@@ -32,4 +39,40 @@ export function listMemberKeys(db: Database, roomId: string): Promise<RoomKeys['
       ),
     )
     .orderBy(users.displayName, users.id);
+}
+
+/** Records the user's read position in each encrypted room, if `nextKey` replaces another key. */
+export async function upsertReplacedKeys(
+  transaction: Database,
+  userId: string,
+  nextKey: string,
+): Promise<void> {
+  const readPositions = transaction
+    .select({
+      roomId: memberships.roomId,
+      userId: memberships.userId,
+      identityKey: sql<string>`${users.identityKey}`.as('identity_key'),
+      lastReadSequence: memberships.lastReadSequence,
+    })
+    .from(memberships)
+    .innerJoin(rooms, eq(rooms.id, memberships.roomId))
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(users.id, userId), ne(users.identityKey, nextKey), eq(rooms.encrypted, true)));
+  await transaction
+    .insert(replacedKeys)
+    .select(readPositions)
+    .onConflictDoUpdate({
+      target: [replacedKeys.roomId, replacedKeys.userId, replacedKeys.identityKey],
+      set: { lastReadSequence: sql`excluded.last_read_sequence` },
+    });
+}
+
+/** Omits a key that is in use again, because its owner returned to the earlier phone. */
+export function listReplacedKeys(db: Database, roomId: string): Promise<ReplacedKey[]> {
+  const { userId, identityKey, lastReadSequence } = replacedKeys;
+  return db
+    .select({ userId, identityKey, lastReadSequence })
+    .from(replacedKeys)
+    .innerJoin(users, eq(users.id, userId))
+    .where(and(eq(replacedKeys.roomId, roomId), ne(users.identityKey, identityKey)));
 }

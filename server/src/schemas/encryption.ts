@@ -30,9 +30,28 @@ export const identityKeyUpdateSchema = z
   .object({ identityKey: identityKeySchema })
   .meta({ id: 'IdentityKeyUpdate' });
 
-const memberIdentitySchema = z
-  .object({ userId: idSchema, identityKey: identityKeySchema })
-  .meta({ id: 'MemberIdentity' });
+const hasMapKeySchema = z.boolean().describe('Whether the key also opens positions and meet pins.');
+
+const rosterEntrySchema = z.object({
+  userId: idSchema,
+  identityKey: identityKeySchema,
+  hasMapKey: hasMapKeySchema,
+});
+
+const keyRecipientSchema = z
+  .object({
+    user: profileSchema.nullable().describe('null for a deleted account.'),
+    userHash: z.string().describe('Stands for the user id in the signed roster.'),
+    identityKey: identityKeySchema,
+    hasMapKey: hasMapKeySchema,
+    epochs: z.array(epochSchema).describe('The epochs whose roster has this entry, ascending.'),
+  })
+  .meta({ id: 'KeyRecipient' });
+
+const replacedKeySchema = z
+  .object({ userId: idSchema, identityKey: identityKeySchema, lastReadSequence: z.int() })
+  .describe("A member's earlier key, and how far they had read when it was replaced.")
+  .meta({ id: 'ReplacedKey' });
 
 const headerShape = {
   epoch: epochSchema,
@@ -45,12 +64,17 @@ const headerShape = {
 export const keyDistributionSchema = z
   .object({
     ...headerShape,
-    recipients: z.array(z.object({ ...memberIdentitySchema.shape, wrappedKey: wrappedKeySchema })),
+    version: z.literal(2),
+    recipients: z.array(z.object({ ...rosterEntrySchema.shape, wrappedKey: wrappedKeySchema })),
   })
   .meta({ id: 'KeyDistribution' });
 
 const keyShareSchema = z
-  .object({ ...headerShape, wrappedKey: wrappedKeySchema })
+  .object({
+    ...headerShape,
+    version: z.int().describe('1 if release 1.0 made the key.'),
+    wrappedKey: wrappedKeySchema,
+  })
   .meta({ id: 'KeyShare' });
 
 const grantableItemSchema = z
@@ -61,14 +85,19 @@ const grantableItemSchema = z
 export const roomKeysSchema = z
   .object({
     members: z
-      .array(z.object({ user: profileSchema, identityKey: identityKeySchema }))
+      .array(
+        z.object({
+          user: profileSchema,
+          identityKey: identityKeySchema,
+          hasMapKey: hasMapKeySchema,
+        }),
+      )
       .describe('The active members who have published an identity key.'),
     latestEpoch: z.int().describe('0 before the first distribution.'),
     needsRotation: z.boolean().describe('The latest key was not wrapped to exactly `members`.'),
     shares: z.array(keyShareSchema).describe("The caller's, after `afterEpoch`, oldest first."),
-    recipients: z
-      .array(memberIdentitySchema)
-      .describe('Everyone who received a key of `shares`, oldest first.'),
+    recipients: z.array(keyRecipientSchema).describe('The rosters of `shares`.'),
+    replacedKeys: z.array(replacedKeySchema),
     grantableItems: z.array(grantableItemSchema),
   })
   .meta({ id: 'RoomKeys' });
@@ -94,5 +123,7 @@ export type EncryptedContent = z.infer<typeof encryptedContentSchema>;
 export type GrantableItem = z.infer<typeof grantableItemSchema>;
 export type KeyDistribution = z.infer<typeof keyDistributionSchema>;
 export type KeyShare = z.infer<typeof keyShareSchema>;
-export type MemberIdentity = z.infer<typeof memberIdentitySchema>;
+export type KeyRecipient = z.infer<typeof keyRecipientSchema>;
+export type ReplacedKey = z.infer<typeof replacedKeySchema>;
+export type RosterEntry = z.infer<typeof rosterEntrySchema>;
 export type RoomKeys = z.infer<typeof roomKeysSchema>;

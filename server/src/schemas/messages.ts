@@ -80,7 +80,9 @@ export const messageQuerySchema = pageQuerySchema.extend({
 
 export const readPositionsSchema = z
   .array(z.object({ userId: idSchema, sequence: z.int() }).meta({ id: 'ReadPosition' }))
-  .describe('The two furthest positions, which tell any author whether someone else has read.');
+  .describe(
+    'The two furthest positions, which tell any author whether someone else has read. Every position in an encrypted room.',
+  );
 
 export const chatSyncQuerySchema = z.object({ lastEventId: sequenceParameterSchema.optional() });
 

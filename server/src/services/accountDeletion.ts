@@ -2,6 +2,7 @@ import type { ServerContext } from '../context.js';
 import type { Database } from '../db/client.js';
 import { hashSha256 } from '../lib/hash.js';
 import * as accountRepository from '../repositories/accounts.js';
+import { insertDeletedRecipient } from '../repositories/roomKeys.js';
 import { lockRoomsOfUser } from '../repositories/rooms.js';
 import { lockUser } from '../repositories/users.js';
 import type { Credentials } from '../schemas/auth.js';
@@ -47,6 +48,7 @@ export async function deleteAccount(
       transaction,
       await accountRepository.listPersonalFileIds(transaction, userId),
     );
+    await insertDeletedRecipient(transaction, userId);
     await accountRepository.deleteUser(transaction, userId, hashSha256(user.email));
     const chatEvents = [...authorEvents, ...mentionEvents];
     return { releasedRooms, chatEvents, memberships, pins, questions };

@@ -15,6 +15,13 @@ const isPodium: Rule = ({ room }) => room.mode === 'podium';
 const hasSpeakingRole: Rule = access =>
   isPodium(access) ? isOnStage(access) : !isListener(access);
 
+export function hasMapAccess(
+  mode: RoomAccess['room']['mode'],
+  role: RoomAccess['membership']['role'],
+): boolean {
+  return mode !== 'podium' || role !== 'listener';
+}
+
 /** Who may do what. Every rule also requires an active membership. */
 const RULES: Record<Permission, Rule> = {
   view: isMember,
@@ -31,7 +38,7 @@ const RULES: Record<Permission, Rule> = {
   present: access => isPodium(access) && isOnStage(access),
   controlBroadcast: access => isPodium(access) && isModerator(access),
   createEngagement: access => !isPodium(access) || isOnStage(access),
-  useMap: access => !(isPodium(access) && isListener(access)),
+  useMap: ({ room, membership }) => hasMapAccess(room.mode, membership.role),
   record: access => isModerator(access) && !access.room.encrypted,
 };
 

@@ -5,7 +5,9 @@ import type { RootState } from '../../app/redux';
 import { selectBlockedUserIds } from '../blocks/blocksSlice';
 import { isBlockedMessage } from '../blocks/isBlockedMessage';
 import { selectReadingContext } from '../encryption/encryptionSelectors';
+import { selectRoomKeys } from '../encryption/encryptionSlice';
 import { type DecryptedMessage, decryptMessages } from '../encryption/lib/encryptedMessages';
+import { couldOpenMessage } from '../encryption/lib/readers';
 import { selectRoom, selectRooms } from '../rooms/roomsSlice';
 import { selectRoomChat } from './chatSlice';
 import { getShownRange } from './lib/historyPages';
@@ -112,9 +114,13 @@ export function selectHasUnreadMention(state: RootState, roomId: string): boolea
   return selectUnreadMessages(state, roomId).some(message => message.mentions.includes(userId));
 }
 
-export function selectIsReadByOthers(state: RootState, message: Message): boolean {
+export function selectIsReadByOthers(state: RootState, message: DecryptedMessage): boolean {
+  const keys = selectRoomKeys(state, message.roomId);
   return selectRoomChat(state, message.roomId).readPositions.some(
-    ({ userId, sequence }) => userId !== message.authorId && sequence >= message.sequence,
+    ({ userId, sequence }) =>
+      userId !== message.authorId &&
+      sequence >= message.sequence &&
+      couldOpenMessage(keys, message, userId),
   );
 }
 

@@ -4,6 +4,7 @@ import type { InputLimits, Message, Profile } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
 import type { LocalFile } from '../../platform/files';
 import { getServerTimeMs } from '../connection/serverTime';
+import type { DecryptedMessage } from '../encryption/lib/encryptedMessages';
 import { sendMessageBody } from '../encryption/sendingThunks';
 import { reactionSaved } from './chatSlice';
 import { draftChanged, selectDraft } from './draftsSlice';
@@ -63,7 +64,7 @@ export function sendDraft(roomId: string, members: Profile[]): AppThunk {
 }
 
 export function editMessage(
-  message: Message,
+  message: DecryptedMessage,
   body: string,
   mentionedUsers: Profile[],
 ): AppThunk<Promise<void>> {

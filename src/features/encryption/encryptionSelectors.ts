@@ -1,8 +1,9 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
-import { api, type MediaFile, type MemberIdentity, type Profile } from '../../api/generated';
+import { api, type MediaFile, type Profile } from '../../api/generated';
 import type { RootState } from '../../app/redux';
 import { readEpoch } from '../../crypto/envelope';
+import type { RosterMember } from '../../crypto/roster';
 import { selectRoomChat } from '../chat/chatSlice';
 import { selectDocument } from '../documents/documentSlice';
 import { selectMeetPins } from '../map/mapSlice';
@@ -21,6 +22,8 @@ import {
   type ReadingContext,
   type UnreadableStatus,
 } from './lib/envelopeReading';
+import { findProfile, listProfiles } from './lib/profiles';
+import { listReaderChanges } from './lib/readers';
 
 export const selectEncryptedRoomIds = createSelector([selectRooms], rooms =>
   rooms.filter(room => room.encrypted && room.membership.status === 'active').map(room => room.id),
@@ -89,11 +92,11 @@ export const selectDocumentSource = createSelector(
 );
 
 /** Takes each key from `contacts`, so a room key goes only to the key behind the safety number. */
-export function selectRoster(state: RootState, roomId: string): MemberIdentity[] {
+export function selectRoster(state: RootState, roomId: string): RosterMember[] {
   const members = selectRoomKeys(state, roomId)?.members ?? [];
-  return members.flatMap(({ user }) => {
+  return members.flatMap(({ user, hasMapKey }) => {
     const contact = selectContact(state, user.id);
-    return contact ? { userId: user.id, identityKey: contact.identityKey } : [];
+    return contact ? { userId: user.id, identityKey: contact.identityKey, hasMapKey } : [];
   });
 }
 
@@ -102,16 +105,32 @@ export function selectNeedsApproval(state: RootState, roomId: string): boolean {
   return members.some(({ user }) => selectContact(state, user.id)?.status === 'needsApproval');
 }
 
-/** Includes the authors of messages, so that hiding a member does not hide the warning. */
+/** Includes the rosters and authors, so that hiding a member does not hide the warning. */
 export const selectUserWithWarning = createSelector(
   [
-    (state: RootState, roomId: string) => selectRoomKeys(state, roomId)?.members,
+    selectRoomKeys,
     (state: RootState, roomId: string) => selectRoomChat(state, roomId).messages,
     selectContacts,
   ],
-  (members, messages, contacts): Profile | undefined =>
-    members &&
-    [...members.map(({ user }) => user), ...messages.flatMap(({ author }) => author ?? [])].find(
-      user => hasWarning(contacts[user.id]),
+  (keys, messages, contacts): Profile | undefined =>
+    keys &&
+    [...listProfiles(keys), ...messages.flatMap(({ author }) => author ?? [])].find(user =>
+      hasWarning(contacts[user.id]),
     ),
+);
+
+/** Each gain of access by someone other than the user, oldest first. */
+export const selectReaderChanges = createSelector(
+  [selectRoomKeys, selectContacts, (state: RootState) => state.account.user?.id],
+  (keys, contacts, userId) => {
+    if (!keys) {
+      return [];
+    }
+    return listReaderChanges(keys)
+      .filter(({ user }) => user?.id !== userId)
+      .map(({ epoch, type, user }) => {
+        const profile = user && findProfile(keys, contacts, user.id);
+        return { epoch, type, name: profile?.displayName ?? 'Deleted user' };
+      });
+  },
 );

@@ -1,11 +1,12 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, original, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { RequestErrorCode } from '../../api/errors';
-import type { MemberIdentity, RoomKeys } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
+import type { MemberIdentity } from '../../crypto/roster';
 import { roomsForgotten } from '../chat/chatActions';
 import { type Contacts, recordIdentities } from './lib/contacts';
 import type { OpenedEnvelopes } from './lib/envelopeReading';
+import type { CheckedRoomKeys } from './lib/rosterVerification';
 import { mergeRoomKeys, omitOldShares, type StoredRoomKeys } from './lib/storedRoomKeys';
 
 interface EncryptionState {
@@ -48,6 +49,9 @@ export const encryptionSlice = createSlice({
       const { userId, identityKey, contacts } = payload;
       if (identityKey !== state.identityKey) {
         state.rooms = {};
+        state.keyStatuses = {};
+        state.openedEnvelopes = {};
+        state.isIdentityPublished = false;
       }
       state.identityKey = identityKey;
       state.isIdentityLoaded = true;
@@ -70,11 +74,14 @@ export const encryptionSlice = createSlice({
     },
     roomKeysLoaded(
       state,
-      { payload }: RoomAction<{ viewerId: string; afterEpoch: number; keys: RoomKeys }>,
+      { payload }: RoomAction<{ viewerId: string; afterEpoch: number; keys: CheckedRoomKeys }>,
     ) {
       const { roomId, viewerId, afterEpoch } = payload;
-      const { recipients, ...keys } = payload.keys;
-      state.rooms[roomId] = mergeRoomKeys(state.rooms[roomId], keys, afterEpoch);
+      const keys = mergeRoomKeys(original(state)?.rooms[roomId], payload.keys, afterEpoch);
+      state.rooms[roomId] = keys;
+      const recipients = keys.recipients.flatMap(({ user, identityKey }) =>
+        user ? { userId: user.id, identityKey } : [],
+      );
       const isOther = ({ userId }: MemberIdentity) => userId !== viewerId;
       const members = keys.members.map(({ user, identityKey }) => ({
         userId: user.id,

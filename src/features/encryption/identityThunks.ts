@@ -29,21 +29,27 @@ export function requireUserId(state: RootState, expectedId?: string): string {
   return userId;
 }
 
-/** A keychain error propagates: treating it as an absent entry would replace the identity. */
-async function loadOrCreateRecord(
+async function createRecord(
   { cryptography, secureStorage }: PlatformServices,
   userId: string,
 ): Promise<IdentityRecord> {
-  const json = await secureStorage.getItem(getIdentityEntryName(userId));
-  if (json) {
-    return parseStoredValue('identity', json) as IdentityRecord;
-  }
   const record = generateIdentityRecord(cryptography.getRandomBytes);
   await secureStorage.setItem(
     getIdentityEntryName(userId),
     serializeStoredValue('identity', record),
   );
   return record;
+}
+
+/** A keychain error propagates: treating it as an absent entry would replace the identity. */
+async function loadOrCreateRecord(
+  services: PlatformServices,
+  userId: string,
+): Promise<IdentityRecord> {
+  const json = await services.secureStorage.getItem(getIdentityEntryName(userId));
+  return json
+    ? (parseStoredValue('identity', json) as IdentityRecord)
+    : createRecord(services, userId);
 }
 
 export function loadIdentity(): AppThunk<Promise<void>> {
@@ -76,6 +82,28 @@ export function publishIdentity(): AppThunk<Promise<void>> {
         dispatch(identityPublished());
       }
     });
+}
+
+/** Replaces the identity, as a new phone would. Other people's keys keep their status. */
+export function resetIdentity(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { keyring, services }) => {
+    const userId = requireUserId(getState());
+
+    async function replaceRecord(): Promise<void> {
+      const record = await createRecord(services, userId);
+      requireUserId(getState(), userId);
+      keyring.setIdentity(new Identity(record, services.cryptography.getRandomBytes));
+      const { contacts } = getState().encryption;
+      dispatch(identityLoaded({ userId, identityKey: record.publicKey, contacts }));
+    }
+
+    await dispatch(loadIdentity());
+    // A publication of the earlier key must not finish later and count for the new one.
+    await keyring.runExclusively(PUBLICATION_LOCK, () =>
+      keyring.runExclusively(KEYCHAIN_LOCK, replaceRecord),
+    );
+    await dispatch(publishIdentity());
+  };
 }
 
 export function saveTrustRecord(): AppThunk<Promise<void>> {

@@ -1,8 +1,8 @@
 import { RequestError, toRequestError } from '../../api/errors';
 import type { RoomKeys } from '../../api/generated';
 import type { AppThunk, RootState } from '../../app/redux';
-import type { RoomKey } from '../../crypto/envelope';
-import { createDistribution, matchesRoster } from '../../crypto/keyDistribution';
+import { createDistribution } from '../../crypto/keyDistribution';
+import { matchesRoster } from '../../crypto/roster';
 import {
   selectNeedsApproval,
   selectNeedsOmittedShares,
@@ -17,10 +17,14 @@ import {
   selectRoomKeys,
 } from './encryptionSlice';
 import { publishIdentity, requireUserId } from './identityThunks';
+import { type CheckedShare, checkRoomKeys } from './lib/rosterVerification';
+import { findShare, hasUncheckedShares } from './lib/storedRoomKeys';
 
 function selectLastLoadedEpoch(state: RootState, roomId: string): number {
   const keys = selectRoomKeys(state, roomId);
-  return keys && !selectNeedsOmittedShares(state, roomId) ? keys.latestEpoch : 0;
+  return keys && !hasUncheckedShares(keys) && !selectNeedsOmittedShares(state, roomId)
+    ? keys.latestEpoch
+    : 0;
 }
 
 /** Does nothing if the phone has the current keys, and every earlier one that it needs. */
@@ -35,8 +39,13 @@ export function loadRoomKeys(roomId: string): AppThunk<Promise<void>> {
         await dispatch(publishIdentity());
         dispatch(roomKeysRequested({ roomId }));
         const params = { afterEpoch: selectLastLoadedEpoch(getState(), roomId) };
-        const keys = await http.request<RoomKeys>({ url: `/rooms/${roomId}/keys`, params });
+        const viewer = { userId: viewerId, identityKey: keyring.getIdentity().publicKey };
+        const response = await http.request<RoomKeys>({ url: `/rooms/${roomId}/keys`, params });
+        const keys = await checkRoomKeys(roomId, viewer, response);
         requireUserId(getState(), viewerId);
+        if (getState().encryption.identityKey !== viewer.identityKey) {
+          throw new RequestError('stale_room_key', 'The identity was reset during the request');
+        }
         dispatch(roomKeysLoaded({ roomId, viewerId, keys, ...params }));
       } catch (error) {
         dispatch(roomKeysFailed({ roomId, errorCode: toRequestError(error).code }));
@@ -45,8 +54,8 @@ export function loadRoomKeys(roomId: string): AppThunk<Promise<void>> {
     });
 }
 
-/** Resolves with the newest key if exactly the current members hold it. */
-function findCurrentKey(roomId: string): AppThunk<Promise<RoomKey | null>> {
+/** Resolves with the newest share if exactly the current members hold it. */
+function findCurrentShare(roomId: string): AppThunk<Promise<CheckedShare | null>> {
   return async (dispatch, getState, { keyring }) => {
     await dispatch(loadRoomKeys(roomId));
     const state = getState();
@@ -54,12 +63,16 @@ function findCurrentKey(roomId: string): AppThunk<Promise<RoomKey | null>> {
       throw new RequestError('approval_required', `A verified key changed in room ${roomId}`);
     }
     const keys = selectRoomKeys(state, roomId);
-    const share = keys?.shares.findLast(({ epoch }) => epoch === keys.latestEpoch);
-    if (!share || !matchesRoster(share, selectRoster(state, roomId))) {
+    const share = keys && findShare(keys, keys.latestEpoch);
+    if (
+      share?.rosterStatus !== 'verified' ||
+      !matchesRoster(roomId, share, selectRoster(state, roomId))
+    ) {
       return null;
     }
     try {
-      return keyring.getRoomKey(roomId, share);
+      keyring.getRoomKey(roomId, { share });
+      return share;
     } catch {
       // An invalid share is replaced like an outdated one.
       return null;
@@ -67,26 +80,26 @@ function findCurrentKey(roomId: string): AppThunk<Promise<RoomKey | null>> {
   };
 }
 
-function rotateRoomKey(roomId: string): AppThunk<Promise<RoomKey | null>> {
+function rotateRoomKey(roomId: string): AppThunk<Promise<CheckedShare | null>> {
   return async (dispatch, getState, { http, keyring }) => {
     const epoch = (selectRoomKeys(getState(), roomId)?.latestEpoch ?? 0) + 1;
     const roster = selectRoster(getState(), roomId);
     const data = await createDistribution(keyring.getIdentity(), roomId, epoch, roster);
     await http.request({ method: 'POST', url: `/rooms/${roomId}/keys`, data });
     dispatch(roomKeysInvalidated({ roomId }));
-    return dispatch(findCurrentKey(roomId));
+    return dispatch(findCurrentShare(roomId));
   };
 }
 
 /** Rejects with `stale_room_key` if another member or a membership change came first. */
-export function getSendingKey(roomId: string): AppThunk<Promise<RoomKey>> {
+export function getSendingShare(roomId: string): AppThunk<Promise<CheckedShare>> {
   return (dispatch, _getState, { keyring }) =>
     keyring.runExclusively(`rotate:${roomId}`, async () => {
-      const roomKey =
-        (await dispatch(findCurrentKey(roomId))) ?? (await dispatch(rotateRoomKey(roomId)));
-      if (!roomKey) {
+      const share =
+        (await dispatch(findCurrentShare(roomId))) ?? (await dispatch(rotateRoomKey(roomId)));
+      if (!share) {
         throw new RequestError('stale_room_key', `Room ${roomId} changed during a rotation`);
       }
-      return roomKey;
+      return share;
     });
 }

@@ -1,6 +1,7 @@
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
+import { ResetKeysCard } from '../../features/encryption/components/ResetKeysCard';
 import { SafetyNumberList } from '../../features/encryption/components/SafetyNumberList';
 import { InviteButton } from '../../features/invites/components/InviteButton';
 import { useRoom } from '../../features/rooms/RoomContext';
@@ -13,6 +14,7 @@ export function SafetyNumbersScreen() {
       </Header>
       <ScrollBody>
         <SafetyNumberList />
+        <ResetKeysCard />
       </ScrollBody>
     </Screen>
   );

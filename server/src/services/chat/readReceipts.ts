@@ -16,14 +16,14 @@ export async function markMessageRead(
   userId: string,
   { roomId, messageId }: MessageTarget,
 ): Promise<void> {
-  await requirePermission(db, userId, roomId, 'view');
+  const { room } = await requirePermission(db, userId, roomId, 'view');
   const message = await findMessage(db, roomId, messageId);
   if (!message) {
     throw new ApiError('not_found', `Room ${roomId} has no message ${messageId}`);
   }
   if (await chatMemberRepository.advanceReadPosition(db, userId, message)) {
     coalescer.schedule(`reads:${roomId}`, READ_EVENT_INTERVAL_MS, async () => {
-      const readPositions = await chatMemberRepository.listFurthestReadPositions(db, roomId);
+      const readPositions = await chatMemberRepository.listFurthestReadPositions(db, room);
       hub.sendToRoom(roomId, { type: 'chat.read', roomId, readPositions });
     });
   }

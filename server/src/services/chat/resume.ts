@@ -99,6 +99,6 @@ export async function syncChat(
     ...(changes ?? (await loadSnapshot(context, membership))),
     eventId: room.lastEventId,
     lastReadSequence: membership.lastReadSequence,
-    readPositions: await listFurthestReadPositions(context.db, roomId),
+    readPositions: await listFurthestReadPositions(context.db, room),
   };
 }

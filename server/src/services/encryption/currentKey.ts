@@ -2,17 +2,27 @@ import type { Database } from '../../db/client.js';
 import type { RoomRow } from '../../db/tables/rooms.js';
 import { ApiError } from '../../errors.js';
 import { listMemberKeys } from '../../repositories/identityKeys.js';
-import { getLatestEpoch, listRecipients } from '../../repositories/roomKeys.js';
-import type { EncryptedContent, MemberIdentity, RoomKeys } from '../../schemas/encryption.js';
+import { getLatestEpoch, listRoster } from '../../repositories/roomKeys.js';
+import type { EncryptedContent, RoomKeys, RosterEntry } from '../../schemas/encryption.js';
+import { hasMapAccess } from '../permissions.js';
 
-export function matchesMembers(
-  recipients: MemberIdentity[],
-  members: RoomKeys['members'],
-): boolean {
-  const keysByUserId = new Map(recipients.map(({ userId, identityKey }) => [userId, identityKey]));
+/** Returns the members for whom the room's key must be made. */
+export async function listKeyMembers(db: Database, roomId: string): Promise<RoomKeys['members']> {
+  const rows = await listMemberKeys(db, roomId);
+  return rows.map(({ roomMode, role, ...member }) => ({
+    ...member,
+    hasMapKey: hasMapAccess(roomMode, role),
+  }));
+}
+
+export function matchesMembers(roster: RosterEntry[], members: RoomKeys['members']): boolean {
+  const entriesByUserId = new Map(roster.map(entry => [entry.userId, entry]));
   return (
-    recipients.length === members.length &&
-    members.every(({ user, identityKey }) => keysByUserId.get(user.id) === identityKey)
+    roster.length === members.length &&
+    members.every(({ user, identityKey, hasMapKey }) => {
+      const entry = entriesByUserId.get(user.id);
+      return entry?.identityKey === identityKey && entry.hasMapKey === hasMapKey;
+    })
   );
 }
 
@@ -20,11 +30,11 @@ export async function getKeyState(
   db: Database,
   roomId: string,
 ): Promise<Pick<RoomKeys, 'members' | 'latestEpoch' | 'needsRotation'>> {
-  const members = await listMemberKeys(db, roomId);
+  const members = await listKeyMembers(db, roomId);
   const { epoch, recipientCount } = await getLatestEpoch(db, roomId);
   const isCurrent =
     recipientCount === members.length &&
-    matchesMembers(await listRecipients(db, roomId, [epoch]), members);
+    matchesMembers(await listRoster(db, roomId, epoch), members);
   return { members, latestEpoch: epoch, needsRotation: !isCurrent };
 }
 

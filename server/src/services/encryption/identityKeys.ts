@@ -2,7 +2,7 @@ import { createPublicKey, diffieHellman, generateKeyPairSync } from 'node:crypto
 
 import type { ServerContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
-import { updateIdentityKey } from '../../repositories/identityKeys.js';
+import { updateIdentityKey, upsertReplacedKeys } from '../../repositories/identityKeys.js';
 import { listActiveRoomIds } from '../../repositories/memberships.js';
 import { findRoom } from '../../repositories/rooms.js';
 
@@ -26,7 +26,11 @@ export async function setIdentityKey(
   identityKey: string,
 ): Promise<void> {
   requireValidAgreementKey(identityKey);
-  if (!(await updateIdentityKey(db, userId, identityKey))) {
+  const hasChanged = await db.transaction(async transaction => {
+    await upsertReplacedKeys(transaction, userId, identityKey);
+    return updateIdentityKey(transaction, userId, identityKey);
+  });
+  if (!hasChanged) {
     return;
   }
   for (const roomId of await listActiveRoomIds(db, userId)) {

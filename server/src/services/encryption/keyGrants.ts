@@ -7,7 +7,7 @@ import type { EncryptedContent, GrantableItem } from '../../schemas/encryption.j
 import { hasPermission, requirePermission } from '../permissions.js';
 import { requireCurrentKey } from './currentKey.js';
 
-/** A broadcast's listeners hold the room key, so they must not receive the envelopes of pins. */
+/** A broadcast's listeners have no map key, so they can neither read nor grant a pin. */
 export async function listGrantableItems(
   db: Database,
   access: RoomAccess,

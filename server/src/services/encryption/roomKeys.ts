@@ -1,13 +1,13 @@
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import { ApiError } from '../../errors.js';
-import { listMemberKeys } from '../../repositories/identityKeys.js';
+import { listReplacedKeys } from '../../repositories/identityKeys.js';
 import * as keyRepository from '../../repositories/roomKeys.js';
 import type { RoomAccess } from '../../repositories/rooms.js';
 import type { KeyDistribution, RoomKeys } from '../../schemas/encryption.js';
 import { requirePermission } from '../permissions.js';
 import { queueRoomTransaction } from '../roomTransactions.js';
-import { getKeyState, matchesMembers } from './currentKey.js';
+import { getKeyState, listKeyMembers, matchesMembers } from './currentKey.js';
 import { listGrantableItems } from './keyGrants.js';
 
 /** Allows one rotation for each person while a room of 100 fills. */
@@ -44,6 +44,7 @@ export function getRoomKeys(
       ...keyState,
       shares,
       recipients: await keyRepository.listRecipients(snapshot, roomId, epochs),
+      replacedKeys: await listReplacedKeys(snapshot, roomId),
       grantableItems: await listGrantableItems(snapshot, access),
     };
   }
@@ -66,7 +67,7 @@ export async function distributeRoomKey(
     if (epoch !== expectedEpoch) {
       throw new ApiError('stale_room_key', `epoch: Expected ${expectedEpoch}, received ${epoch}`);
     }
-    const members = await listMemberKeys(transaction, roomId);
+    const members = await listKeyMembers(transaction, roomId);
     if (!matchesMembers(recipients, members)) {
       throw new ApiError('stale_room_key', 'recipients: Expected the current key of each member');
     }

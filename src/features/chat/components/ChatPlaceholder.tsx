@@ -9,6 +9,7 @@ import { ErrorState } from '../../../components/ErrorState';
 import { Skeleton } from '../../../components/Skeleton';
 import { makeStyles } from '../../../theme/theme';
 import { selectIsOffline } from '../../connection/connectionSlice';
+import { ReaderNotice } from '../../encryption/components/ReaderNotice';
 import { useRoom } from '../../rooms/RoomContext';
 import { useToast } from '../../toast/useToast';
 import { selectRoomChat } from '../chatSlice';
@@ -64,6 +65,7 @@ export function ChatPlaceholder({ isLoading }: { isLoading: boolean }) {
           />
         )}
       </Card>
+      {isLoaded && <ReaderNotice />}
     </ScrollView>
   );
 }
@@ -77,6 +79,6 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     overflow: 'hidden',
     backgroundColor: colors.background,
   },
-  content: { flexGrow: 1, justifyContent: 'center', padding: spacing.xl },
-  card: { padding: 0 },
+  content: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xl },
+  card: { marginHorizontal: spacing.xl, padding: 0 },
 }));

@@ -2,6 +2,7 @@ import { LegendList, type OnViewableItemsChangedInfo } from '@legendapp/list/rea
 import { useCallback, useState } from 'react';
 
 import { makeStyles } from '../../../theme/theme';
+import { ReaderNotice } from '../../encryption/components/ReaderNotice';
 import { useRoom } from '../../rooms/RoomContext';
 import { useHistoryPaging } from '../hooks/useHistoryPaging';
 import { useReadTracking } from '../hooks/useReadTracking';
@@ -56,7 +57,12 @@ export function MessageList({ timeline }: { timeline: Timeline }) {
         maintainVisibleContentPosition
         onViewableItemsChanged={trackViewableRows}
         ListHeaderComponent={<PagingIndicator {...olderPaging} label="Load earlier messages" />}
-        ListFooterComponent={<PagingIndicator {...newerPaging} label="Load newer messages" />}
+        ListFooterComponent={
+          <>
+            {!newerPaging.hasMore && <ReaderNotice afterEpoch={rows.at(-1)?.epoch} />}
+            <PagingIndicator {...newerPaging} label="Load newer messages" />
+          </>
+        }
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         style={styles.list}

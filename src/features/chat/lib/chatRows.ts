@@ -14,6 +14,9 @@ export interface ChatRow {
   startsUnread: boolean;
   startsGroup: boolean;
   endsGroup: boolean;
+  /** The key epoch of the last verified message up to this row. 0 if there is none. */
+  epoch: number;
+  previousEpoch: number;
 }
 
 /** Such a row shows no day or author, so the next row must. */
@@ -38,6 +41,7 @@ const createRow = weakMapMemoize(
     next: ChatEntry | undefined,
     isOwn: boolean,
     startsUnread: boolean,
+    previousEpoch: number,
   ): ChatRow => ({
     rowKey: isOwn || !isSent(entry) ? entry.clientMessageId : entry.id,
     entry,
@@ -46,6 +50,9 @@ const createRow = weakMapMemoize(
     startsUnread,
     startsGroup: startsUnread || !areGrouped(previous, entry),
     endsGroup: !areGrouped(entry, next),
+    // A queued message will be sealed in the newest epoch.
+    epoch: isSent(entry) ? (entry.keyEpoch ?? previousEpoch) : Infinity,
+    previousEpoch,
   }),
 );
 
@@ -57,16 +64,20 @@ export function buildRows(
 ): ChatRow[] {
   // The oldest loaded row gets no heading that the next page would remove, shifting the list.
   const leadingEntry = hasOlderMessages ? entries[0] : undefined;
+  let previousEpoch = 0;
   return entries.map((entry, index) => {
     const previous = entries[index - 1] ?? leadingEntry;
     const next = entries[index + 1];
-    return createRow(
+    const row = createRow(
       entry,
       isNotice(previous) ? undefined : previous,
       next === firstUnread ? undefined : next,
       entry.authorId === userId,
       entry === firstUnread,
+      previousEpoch,
     );
+    previousEpoch = row.epoch;
+    return row;
   });
 }
 

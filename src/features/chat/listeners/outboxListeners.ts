@@ -5,6 +5,7 @@ import type { StoredFile } from '../../../platform/files';
 import { selectNeedsApproval } from '../../encryption/encryptionSelectors';
 import { uploadRoomFile } from '../../encryption/fileTransfer';
 import { sendMessageBody } from '../../encryption/sendingThunks';
+import { selectMessage } from '../chatSelectors';
 import {
   type Cancellation,
   cancellationConfirmed,
@@ -68,9 +69,10 @@ async function uploadAttachment(
 /** The server's `chat.ack` takes the message off the queue. Until then it is safe to send again. */
 async function postMessage(
   { roomId, clientMessageId, body, replyToId, mentionedUsers, uploads }: OutgoingMessage,
-  { dispatch, extra: { realtime } }: ListenerApi,
+  { dispatch, getState, extra: { realtime } }: ListenerApi,
 ): Promise<void> {
-  const content = { clientMessageId, replyToId, body, attachments: uploads };
+  const quotedSignedId = selectMessage(getState(), roomId, replyToId)?.signedId;
+  const content = { clientMessageId, replyToId, quotedSignedId, body, attachments: uploads };
   dispatch(messageTransmitted({ clientMessageId }));
   try {
     await dispatch(

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import type { ColorName } from '../../../theme/colors';
+import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles } from '../../../theme/theme';
 import type { DecryptedMessage } from '../lib/encryptedMessages';
 
@@ -21,17 +22,23 @@ function NoticeLine({ icon, text, color }: { icon: LucideIcon; text: string; col
   );
 }
 
-/** Stands for a run of messages whose key this phone was never given. */
-export function UnavailableHistoryNotice() {
+/** A row of the chat that is not a message. */
+export function NoticeRow({ icon, text }: { icon: LucideIcon; text: string }) {
   const styles = useStyles();
   return (
-    <View style={styles.history}>
-      <NoticeLine
-        icon={Lock}
-        color="onSurfaceVariant"
-        text="Earlier messages were encrypted before you joined or set up this phone, so they can’t be read here."
-      />
+    <View style={styles.row}>
+      <NoticeLine icon={icon} color="onSurfaceVariant" text={text} />
     </View>
+  );
+}
+
+/** Stands for a run of messages whose key this phone was never given. */
+export function UnavailableHistoryNotice() {
+  return (
+    <NoticeRow
+      icon={Lock}
+      text="Earlier messages were encrypted before you joined, set up this phone or reset your keys, so they can’t be read here."
+    />
   );
 }
 
@@ -49,7 +56,9 @@ export function UnreadableText({ message, color }: Props) {
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   line: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: spacing.sm },
   text: { flexShrink: 1, paddingVertical: 1.5 },
-  history: {
+  row: {
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
     marginHorizontal: spacing.xl,
     marginVertical: spacing.sm,
     padding: spacing.md,

@@ -1,4 +1,4 @@
-import type { MemberIdentity } from '../../../api/generated';
+import type { MemberIdentity } from '../../../crypto/roster';
 
 /** `needsApproval` is `changed` for a contact who had been verified. It stops sending. */
 type TrustStatus = 'unverified' | 'verified' | 'changed' | 'needsApproval';

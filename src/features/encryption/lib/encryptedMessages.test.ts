@@ -7,7 +7,9 @@ import { decryptMessages, limitOlderPage } from './encryptedMessages';
 const SENT_AT = '2027-01-09T08:00:00.000Z';
 const ENVELOPE = 'sq1.2.opened';
 const CONTENT = { clientMessageId: 'first', replyToId: null, body: 'Gate B', files: [] };
-const GRANTOR = { authorId: 'theo', authorKey: 'theo-key' };
+const MAYA = { id: 'maya', displayName: 'Maya' };
+const THEO = { id: 'theo', displayName: 'Theo' };
+const GRANTOR = { authorId: 'theo', authorKey: 'theo-key', epoch: 2 };
 const MESSAGE = {
   id: 'message',
   authorId: 'maya',
@@ -33,9 +35,10 @@ function createContext(payloadChanges) {
     keys: {
       latestEpoch: 2,
       lastOmittedEpoch: 0,
-      shares: [{ epoch: 2 }],
+      shares: [{ epoch: 2, rosterStatus: 'verified' }],
+      recipients: [MAYA, THEO].map(user => ({ user, identityKey: `${user.id}-key`, epochs: [2] })),
       grantableItems: [],
-      members: [{ user: { id: 'maya' } }],
+      members: [{ user: MAYA }],
     },
     contacts: {
       maya: { identityKey: 'maya-key', formerKeys: [] },
@@ -142,7 +145,7 @@ describe("a message that its author's earlier key signed", () => {
   });
 
   test('is marked in a preview', () => {
-    const [message] = decryptMessages([{ ...MESSAGE, author: { displayName: 'Maya' } }], context);
+    const [message] = decryptMessages([MESSAGE], context);
 
     expect(describeEntry(message, 'theo')).toBe('Maya (earlier safety number): Gate B');
   });

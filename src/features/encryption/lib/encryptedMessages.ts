@@ -1,7 +1,7 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
-import type { Message, MessagePage, Quote } from '../../../api/generated';
-import type { OpenedEnvelope } from '../../../crypto/envelope';
+import type { Message, MessagePage, Profile, Quote } from '../../../api/generated';
+import { type OpenedEnvelope, readEpoch } from '../../../crypto/envelope';
 import { type FileDescriptor, parseEncryptedFile } from './encryptedFiles';
 import {
   hasFields,
@@ -11,6 +11,7 @@ import {
   type ReadingContext,
   type UnreadableStatus,
 } from './envelopeReading';
+import { findProfile } from './profiles';
 
 /** A message is sealed just before it is sent. The margin covers a change of the sender's clock. */
 const MAX_DELIVERY_DELAY_MS = 24 * 3_600_000;
@@ -25,9 +26,15 @@ const PLACEHOLDERS: Record<UnreadableStatus, string> = {
 export interface MessagePlaintext extends Pick<Message, 'clientMessageId' | 'replyToId' | 'body'> {
   /** In the order of the message's attachments. */
   files: FileDescriptor[];
+  /** The `signedId` of the message of `replyToId`, if the sender could read it. */
+  quotedSignedId?: string;
 }
 
-interface EncryptionFields {
+interface EncryptionFields extends Pick<MessagePlaintext, 'quotedSignedId'> {
+  /** The epoch in which a verified message was first sent. */
+  keyEpoch?: number;
+  /** Identifies a verified message by signed fields, because the server chooses `id`. */
+  signedId?: string;
   /** When set, `body` is a placeholder. */
   unreadableStatus?: UnreadableStatus;
   /** The author's current safety number does not cover the message. */
@@ -46,10 +53,19 @@ function toPlaceholder<Target extends Quote>(target: Target, unreadableStatus: U
   return { ...target, body: PLACEHOLDERS[unreadableStatus], attachments: [], unreadableStatus };
 }
 
+function getPlaintextFields(reading: Reading): Partial<MessagePlaintext> {
+  return typeof reading === 'string' ? {} : (Object(reading.content) as Partial<MessagePlaintext>);
+}
+
+function getSignedId(reading: OpenedEnvelope): string {
+  return JSON.stringify([reading.authorId, getPlaintextFields(reading).clientMessageId]);
+}
+
 function applyReading<Target extends Quote>(
   target: Target,
   reading: Reading,
   hasFormerKey: boolean,
+  author: Profile | null,
 ): Target & EncryptionFields {
   if (typeof reading === 'string') {
     return toPlaceholder(target, reading);
@@ -65,9 +81,19 @@ function applyReading<Target extends Quote>(
   const files = target.attachments.map(({ url }, index) =>
     parseEncryptedFile(url, content.files[index]),
   );
-  return files.every(file => file !== null)
-    ? { ...target, body: content.body, attachments: files, hasFormerKey }
-    : toPlaceholder(target, 'rejected');
+  if (!files.every(file => file !== null)) {
+    return toPlaceholder(target, 'rejected');
+  }
+  return {
+    ...target,
+    author,
+    body: content.body,
+    attachments: files,
+    hasFormerKey,
+    keyEpoch: readEpoch(target.body) ?? undefined,
+    signedId: getSignedId(reading),
+    quotedSignedId: content.quotedSignedId,
+  };
 }
 
 /** Memoized, so that a row renders again only when its own message changes. */
@@ -76,9 +102,10 @@ const createDecryptedMessage = weakMapMemoize(
     message: Message,
     reading: Reading,
     hasFormerKey: boolean,
+    author: Profile | null,
     quote: DecryptedQuote | null,
   ): DecryptedMessage => ({
-    ...applyReading(message, reading, hasFormerKey),
+    ...applyReading(message, reading, hasFormerKey, author),
     quote,
     pinned: message.pinned && reading !== 'unavailable',
   }),
@@ -88,6 +115,11 @@ const createDecryptedQuote = weakMapMemoize(applyReading<Quote>);
 
 function readBody(context: ReadingContext, { body, authorId }: Quote): Reading {
   return readEnvelope(context, body, { kind: 'message', authorId });
+}
+
+/** `readBody` compares `authorId` with the signed id. Nothing signs `author`. */
+function findAuthor({ keys, contacts }: ReadingContext, { authorId, author }: Quote) {
+  return keys && authorId ? findProfile(keys, contacts, authorId, author) : null;
 }
 
 function isSealedFor(message: Message, { content, sealedAtMs }: OpenedEnvelope): boolean {
@@ -105,7 +137,7 @@ function readMessage(context: ReadingContext, message: Message, seenIds: Set<str
   if (typeof reading === 'string') {
     return reading;
   }
-  const id = `${reading.authorId}:${message.clientMessageId}`;
+  const id = getSignedId(reading);
   if (!isSealedFor(message, reading) || seenIds.has(id)) {
     return 'rejected';
   }
@@ -113,9 +145,17 @@ function readMessage(context: ReadingContext, message: Message, seenIds: Set<str
   return reading;
 }
 
-function decryptQuote(context: ReadingContext, quote: Quote): DecryptedQuote {
-  const reading = readBody(context, quote);
-  return createDecryptedQuote(quote, reading, isSignedWithFormerKey(context, reading));
+function isQuotedBy(reply: Reading, quoteId: string, quote: OpenedEnvelope): boolean {
+  const signedId = getSignedId(quote);
+  const { replyToId = quoteId, quotedSignedId = signedId } = getPlaintextFields(reply);
+  return replyToId === quoteId && quotedSignedId === signedId;
+}
+
+function decryptQuote(context: ReadingContext, quote: Quote, reply: Reading): DecryptedQuote {
+  const body = readBody(context, quote);
+  const reading = typeof body === 'string' || isQuotedBy(reply, quote.id, body) ? body : 'rejected';
+  const hasFormerKey = isSignedWithFormerKey(context, reading);
+  return createDecryptedQuote(quote, reading, hasFormerKey, findAuthor(context, quote));
 }
 
 /** Ends the history at the first page of older messages that reaches past this phone's keys. */
@@ -134,8 +174,14 @@ export function decryptMessages(messages: Message[], context: ReadingContext): D
     .map(message => {
       const reading = readMessage(context, message, seenIds);
       const hasFormerKey = isSignedWithFormerKey(context, reading);
-      const quote = message.quote && decryptQuote(context, message.quote);
-      return createDecryptedMessage(message, reading, hasFormerKey, quote);
+      const quote = message.quote && decryptQuote(context, message.quote, reading);
+      return createDecryptedMessage(
+        message,
+        reading,
+        hasFormerKey,
+        findAuthor(context, message),
+        quote,
+      );
     })
     .filter((message, index, all) => !(isUnavailable(message) && isUnavailable(all[index + 1])));
 }

@@ -1,7 +1,13 @@
-import { type OpenedEnvelope, type Payload, readEpoch } from '../../../crypto/envelope';
+import {
+  type OpenedEnvelope,
+  type Payload,
+  readEpoch,
+  readKeyId,
+  type Signer,
+} from '../../../crypto/envelope';
 import type { KeySource } from '../../../crypto/Keyring';
 import { type Contacts, isKnownKey } from './contacts';
-import type { StoredRoomKeys } from './storedRoomKeys';
+import { findShare, getRoster, type StoredRoomKeys } from './storedRoomKeys';
 
 /** By the text of each envelope. null marks one that failed to open. */
 export type OpenedEnvelopes = Partial<Record<string, OpenedEnvelope | null>>;
@@ -21,19 +27,27 @@ interface ExpectedOrigin {
   authorId?: string | null;
 }
 
-function findShare(keys: StoredRoomKeys, envelope: string) {
-  const epoch = readEpoch(envelope);
-  return keys.shares.findLast(share => share.epoch === epoch);
+function findOwnKeySource(keys: StoredRoomKeys, envelope: string): KeySource | undefined {
+  const { epoch = 0, isMapKey, editEpoch } = readKeyId(envelope) ?? {};
+  const share = findShare(keys, epoch);
+  if (!share || (isMapKey && !share.hasMapKey)) {
+    return undefined;
+  }
+  if (!editEpoch) {
+    return { share, isMapKey };
+  }
+  const editShare = findShare(keys, editEpoch);
+  return editShare && { share, editShare };
 }
 
 export function findKeySource(keys: StoredRoomKeys, envelope: string): KeySource | undefined {
-  const share = findShare(keys, envelope);
-  if (share) {
-    return { share };
+  const ownSource = findOwnKeySource(keys, envelope);
+  if (ownSource) {
+    return ownSource;
   }
   const grant = keys.grantableItems.find(item => item.envelope === envelope)?.grant;
-  const grantShare = grant && findShare(keys, grant);
-  return grantShare ? { share: grantShare, grant } : undefined;
+  const grantSource = grant && findOwnKeySource(keys, grant);
+  return grantSource ? { ...grantSource, grant } : undefined;
 }
 
 export function needsOmittedShare(keys: StoredRoomKeys, envelope: string): boolean {
@@ -50,14 +64,20 @@ export function isGrantableKind(kind: Payload['kind']): boolean {
   return kind === 'pin' || kind === 'document';
 }
 
-/** A member grants only what they have verified, which covers a key that this phone never saw. */
-function hasKnownGrantor(contacts: Contacts, { kind, grantor }: OpenedEnvelope): boolean {
+/** An epoch of release 1.0 whose roster is not available excludes nobody. */
+function isInRoster(keys: StoredRoomKeys, epoch: number, { authorId, authorKey }: Signer): boolean {
+  const status = findShare(keys, epoch)?.rosterStatus;
   return (
-    grantor !== undefined &&
-    isGrantableKind(kind) &&
-    Object.hasOwn(contacts, grantor.authorId) &&
-    isKnownKey(contacts[grantor.authorId], grantor.authorKey)
+    status === 'incomplete' ||
+    status === 'unchecked' ||
+    getRoster(keys, epoch).some(
+      ({ user, identityKey }) => identityKey === authorKey && (!user || user.id === authorId),
+    )
   );
+}
+
+function isKnownSigner(contacts: Contacts, { authorId, authorKey }: Signer): boolean {
+  return Object.hasOwn(contacts, authorId) && isKnownKey(contacts[authorId], authorKey);
 }
 
 /** Returns the payload if `envelope` is what the server says it is. */
@@ -66,44 +86,48 @@ export function readEnvelope(
   envelope: string,
   { kind, authorId }: ExpectedOrigin,
 ): OpenedEnvelope | UnreadableStatus {
-  const epoch = readEpoch(envelope);
+  const keyId = readKeyId(envelope);
   const payload = openedEnvelopes[envelope];
-  if (epoch === null || payload === null) {
+  if (keyId === null || payload === null) {
     return 'rejected';
   }
+  if (!keys) {
+    return 'pending';
+  }
+  const { epoch, editEpoch = epoch } = keyId;
   if (!payload) {
     const isPending =
-      !keys ||
-      epoch > keys.latestEpoch ||
+      editEpoch > keys.latestEpoch ||
       needsOmittedShare(keys, envelope) ||
       findKeySource(keys, envelope);
     return isPending ? 'pending' : 'unavailable';
   }
   const isAttributed =
     authorId === null
-      ? !keys?.members.some(({ user }) => user.id === payload.authorId)
+      ? !keys.members.some(({ user }) => user.id === payload.authorId)
       : (authorId ?? payload.authorId) === payload.authorId;
-  if (payload.kind !== kind || !isAttributed) {
-    return 'rejected';
-  }
-  if (hasKnownGrantor(contacts, payload)) {
-    return payload;
-  }
-  if (!Object.hasOwn(contacts, payload.authorId)) {
-    // The author left or deleted the account before this phone learned the key.
-    return 'unavailable';
-  }
-  return isKnownKey(contacts[payload.authorId], payload.authorKey) ? payload : 'rejected';
+  const { grantor } = payload;
+  // A member grants only what they have verified, which covers an epoch that this phone never saw.
+  const isAuthorized = grantor
+    ? isGrantableKind(kind) &&
+      isInRoster(keys, grantor.epoch, grantor) &&
+      isKnownSigner(contacts, grantor)
+    : isInRoster(keys, epoch, payload) &&
+      isInRoster(keys, editEpoch, payload) &&
+      (authorId === null || isKnownSigner(contacts, payload));
+  return payload.kind === kind && isAttributed && isAuthorized ? payload : 'rejected';
 }
 
-/** Returns whether the author's current safety number does not cover `reading`. */
+/** Returns whether the author has a safety number, and it does not cover `reading`. */
 export function isSignedWithFormerKey(
   { contacts }: ReadingContext,
   reading: OpenedEnvelope | UnreadableStatus,
 ): boolean {
-  return (
-    typeof reading !== 'string' && contacts[reading.authorId]?.identityKey !== reading.authorKey
-  );
+  if (typeof reading === 'string') {
+    return false;
+  }
+  const contact = contacts[reading.authorId];
+  return contact !== undefined && contact.identityKey !== reading.authorKey;
 }
 
 type FieldTypes<Content> = Partial<Record<keyof Content, 'string' | 'number'>>;

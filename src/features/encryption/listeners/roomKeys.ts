@@ -2,7 +2,7 @@ import type { GrantableItem } from '../../../api/generated';
 import type { ListenerApi } from '../../../app/listenToEvent';
 import type { RootState, StartListening } from '../../../app/redux';
 import { encodeBase64 } from '../../../crypto/encoding';
-import { readEpoch } from '../../../crypto/envelope';
+import { type Payload, readEpoch } from '../../../crypto/envelope';
 import type { KeySource } from '../../../crypto/Keyring';
 import { addRoomWorker } from '../../chat/listeners/addRoomWorker';
 import { selectIsRoomEncrypted } from '../../rooms/roomsSlice';
@@ -27,17 +27,18 @@ const GRANT_DELAY_PER_MEMBER_MS = 150;
 
 interface DueGrant {
   item: GrantableItem;
+  kind: Payload['kind'];
   source: KeySource;
 }
 
 /** The kind is signed, so the server cannot obtain a grant for an old message or position. */
-function isGrantable(context: ReadingContext, envelope: string): boolean {
+function findGrantableKind(context: ReadingContext, envelope: string): Payload['kind'] | null {
   const kind = context.openedEnvelopes[envelope]?.kind;
-  return (
+  const isGrantable =
     kind !== undefined &&
     isGrantableKind(kind) &&
-    typeof readEnvelope(context, envelope, { kind }) === 'object'
-  );
+    typeof readEnvelope(context, envelope, { kind }) === 'object';
+  return isGrantable ? kind : null;
 }
 
 /** Returns the pins and documents that this phone can read and a newer member cannot. */
@@ -49,18 +50,18 @@ function listDueGrants(state: RootState, roomId: string): DueGrant[] {
   }
   const dueGrants = keys.grantableItems.flatMap(item => {
     const isDue = keys.needsRotation || readEpoch(item.grant ?? item.envelope) !== keys.latestEpoch;
-    const source =
-      isDue && isGrantable(context, item.envelope) && findKeySource(keys, item.envelope);
-    return source ? { item, source } : [];
+    const kind = isDue && findGrantableKind(context, item.envelope);
+    const source = kind && findKeySource(keys, item.envelope);
+    return source ? { item, kind, source } : [];
   });
   return dueGrants.length > 0 && selectNeedsApproval(state, roomId) ? [] : dueGrants;
 }
 
-function sendGrant(roomId: string, { item, source }: DueGrant, listenerApi: ListenerApi) {
+function sendGrant(roomId: string, { item, kind, source }: DueGrant, listenerApi: ListenerApi) {
   const { http, keyring } = listenerApi.extra;
   const content = encodeBase64(keyring.getContentKey(roomId, source, item.envelope).secret);
   return listenerApi.dispatch(
-    sendEncrypted(roomId, { kind: 'grant', content }, data =>
+    sendEncrypted(roomId, { kind: 'grant', grantedKind: kind, content }, data =>
       http.request({ method: 'PUT', url: `/rooms/${roomId}/key-grants/${item.id}`, data }),
     ),
   );

@@ -9,9 +9,11 @@ import { IconTile } from '../../../../components/IconTile';
 import { makeStyles } from '../../../../theme/theme';
 import { AssistantStatus } from '../../../assistant/AssistantStatus';
 import { UnavailableHistoryNotice } from '../../../encryption/components/MessageNotices';
+import { ReaderNotice } from '../../../encryption/components/ReaderNotice';
 import type { ChatRow } from '../../lib/chatRows';
 import { ASSISTANT_AUTHOR_ID, getAuthor, isSent } from '../../lib/messageContent';
 import { MessageBubble } from './MessageBubble';
+import { ResendOffer } from './ResendOffer';
 import { DaySeparator, UnreadDivider } from './RowSeparators';
 import { SendProgress } from './SendProgress';
 import { SwipeToReply } from './SwipeToReply';
@@ -27,7 +29,8 @@ function AuthorAvatar({ message }: { message: Message }) {
 }
 
 export const MessageRow = memo(function MessageRow(row: ChatRow) {
-  const { entry, isOwn, startsDay, startsUnread, startsGroup, endsGroup } = row;
+  const { entry, isOwn, startsDay, startsUnread, startsGroup, endsGroup, epoch, previousEpoch } =
+    row;
   const styles = useStyles();
   const message = isSent(entry) ? entry : undefined;
   const isHighlighted = useAppSelector(state => state.chat.highlightedMessageId === message?.id);
@@ -39,6 +42,7 @@ export const MessageRow = memo(function MessageRow(row: ChatRow) {
     <View style={startsGroup && styles.groupStart}>
       {startsDay && <DaySeparator timestamp={entry.createdAt} />}
       {startsUnread && <UnreadDivider />}
+      {epoch > previousEpoch && <ReaderNotice afterEpoch={previousEpoch} throughEpoch={epoch} />}
       <SwipeToReply message={message}>
         {isHighlighted && <View style={styles.highlight} />}
         <View style={[styles.row, isOwn && styles.ownRow]}>
@@ -53,6 +57,7 @@ export const MessageRow = memo(function MessageRow(row: ChatRow) {
       {message?.assistantState && (
         <AssistantStatus question={message} state={message.assistantState} isOwn={isOwn} />
       )}
+      {isOwn && message?.keyEpoch !== undefined && <ResendOffer message={message} />}
       {!isSent(entry) && <SendProgress message={entry} />}
     </View>
   );

@@ -7,18 +7,22 @@ import {
   useListReactionsQuery,
   useListReadersQuery,
 } from '../../../../api/generated';
+import { useAppSelector } from '../../../../app/redux';
 import { Avatar } from '../../../../components/Avatar';
 import { ErrorState } from '../../../../components/ErrorState';
 import { ListRow } from '../../../../components/ListRow';
 import { Sheet, type SheetProps } from '../../../../components/Sheet';
 import { ListSkeleton } from '../../../../components/Skeleton';
 import { Text } from '../../../../components/Text';
+import { selectRoomKeys } from '../../../encryption/encryptionSlice';
+import type { DecryptedMessage } from '../../../encryption/lib/encryptedMessages';
+import { couldOpenMessage } from '../../../encryption/lib/readers';
 import { MessageSummary } from './MessageSummary';
 
 const MAX_ROW_COUNT = 100;
 const QUERY_OPTIONS = { refetchOnMountOrArgChange: true };
 
-type Props = Omit<SheetProps, 'message'> & { message: Message };
+type Props = Omit<SheetProps, 'message'> & { message: DecryptedMessage };
 
 interface PeopleSheetProps extends Omit<Props, 'message'> {
   entry: Message;
@@ -79,13 +83,15 @@ export function ReactionsSheet({ message, ...props }: Props) {
 
 export function ReadersSheet({ message, ...props }: Props) {
   const query = useListReadersQuery(getQueryArguments(message), QUERY_OPTIONS);
+  const keys = useAppSelector(state => selectRoomKeys(state, message.roomId));
+  const readers = query.data?.items.filter(user => couldOpenMessage(keys, message, user.id));
   return (
     <PeopleSheet
       {...props}
       title="Read by"
       entry={message}
       query={query}
-      rows={query.data?.items.map(user => ({ user }))}
+      rows={readers?.map(user => ({ user }))}
       emptyText="Nobody has read this yet."
     />
   );

@@ -1,0 +1,84 @@
+import { nanoid } from '@reduxjs/toolkit';
+
+import { RequestError } from '../../api/errors';
+import type { MediaFile, Message, Profile } from '../../api/generated';
+import type { AppThunk, RootState } from '../../app/redux';
+import type { StoredFile } from '../../platform/files';
+import { getServerTimeMs } from '../connection/serverTime';
+import { selectRoomKeys } from '../encryption/encryptionSlice';
+import { downloadRoomFile } from '../encryption/fileTransfer';
+import type { DecryptedMessage } from '../encryption/lib/encryptedMessages';
+import { listUnreachedMembers } from '../encryption/lib/readers';
+import { selectRoomChat } from './chatSlice';
+import { toStoredFile } from './lib/messageContent';
+import { messageQueued } from './outboxSlice';
+
+const ID_SEPARATOR = '+';
+
+/** A copy's `clientMessageId` starts with this prefix, so the history records what was sent again. */
+function getCopyPrefix({ clientMessageId }: Message): string {
+  return clientMessageId.slice(clientMessageId.lastIndexOf(ID_SEPARATOR) + 1) + ID_SEPARATOR;
+}
+
+function selectHasCopy(state: RootState, message: Message): boolean {
+  const prefix = getCopyPrefix(message);
+  const isCopy = ({ authorId, clientMessageId }: Pick<Message, 'authorId' | 'clientMessageId'>) =>
+    authorId === message.authorId && clientMessageId.startsWith(prefix);
+  return (
+    state.outbox.messages.some(isCopy) ||
+    selectRoomChat(state, message.roomId).messages.some(isCopy)
+  );
+}
+
+/**
+ * The members who cannot open `message` on their new phone, until it is sent again. Returns a new
+ * array on each call: pass `shallowEqual` to `useAppSelector`.
+ */
+export function selectUnreachedMembers(state: RootState, message: DecryptedMessage): Profile[] {
+  const keys = selectRoomKeys(state, message.roomId);
+  const members = keys ? listUnreachedMembers(keys, message) : [];
+  return members.length > 0 && selectHasCopy(state, message) ? [] : members;
+}
+
+/** An upload belongs to one message, so a copy uploads its files again. */
+function copyAttachment(attachment: MediaFile): AppThunk<Promise<StoredFile>> {
+  return async (dispatch, _getState, { services }) => {
+    const source = await dispatch(downloadRoomFile(attachment, toStoredFile(attachment), {}));
+    if (!source) {
+      throw new RequestError('file_unavailable', `The download of ${attachment.url} left no file`);
+    }
+    const { name, mime, sizeBytes } = attachment;
+    const file = { key: nanoid(), name, mime, sizeBytes };
+    await services.fileStore.importFile(source.uri, file);
+    return file;
+  };
+}
+
+/** Queues a copy of `message` as a new message, which is sealed for the current members. */
+export function resendMessage(message: DecryptedMessage): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { roomId, authorId, body, replyToId, attachments, mentions } = message;
+    const files = await Promise.all(attachments.map(file => dispatch(copyAttachment(file))));
+    const state = getState();
+    if (selectHasCopy(state, message)) {
+      return;
+    }
+    dispatch(
+      messageQueued({
+        roomId,
+        clientMessageId: getCopyPrefix(message) + nanoid(),
+        authorId,
+        body,
+        files,
+        replyToId,
+        // The other members have had their mention.
+        mentionedUsers: selectUnreachedMembers(state, message).filter(({ id }) =>
+          mentions.includes(id),
+        ),
+        createdAt: new Date(getServerTimeMs(state)).toISOString(),
+        uploads: [],
+        errorCode: null,
+      }),
+    );
+  };
+}
