@@ -1,5 +1,5 @@
 import { joinCall, publishVideo } from '../../server/test/callActions.js';
-import { withAudioProbe } from './audioProbe.js';
+import { listToneTimes, withAudioProbe } from './audioProbe.js';
 import { expect } from './fixtures.js';
 import { ReplayCamera } from './ReplayCamera.js';
 import { addVideoProbe, readVideoColor } from './videoProbe.js';
@@ -12,6 +12,19 @@ export function getTile(phone, name: string) {
 
 export function expectVideo(container, colorName: string | null) {
   return expect.poll(() => readVideoColor(container)).toBe(colorName);
+}
+
+export function expectTone(phone, toneHz, isAudible = true) {
+  const isRecent = timeMs => Date.now() - timeMs < 700;
+  return expect
+    .poll(async () => (await listToneTimes(phone, toneHz)).filter(isRecent).length > 10)
+    .toBe(isAudible);
+}
+
+export function countOpenConnections({ page }) {
+  return page.evaluate(
+    () => window.audioProbe.connections.filter(peer => peer.connectionState !== 'closed').length,
+  );
 }
 
 export async function pressJoin(phone) {

@@ -10,38 +10,47 @@ const { HeadlessEncryptedClient } = createRequire(import.meta.url)('./HeadlessEn
 export const KEY_CHANGE_WARNING = /^Your safety number with .+ has changed$/;
 export const HISTORY_NOTICE = /^Earlier messages were encrypted before you joined/;
 
-export const test = chatTest.extend({
-  /** An encrypted room of `host` and `member`. `startClient(user)` runs the app without screens. */
-  async encryptedRoom({ server }, use) {
-    const host = await server.createUser({ displayName: 'Maya', tier: 'premium' });
-    const member = await server.createUser({ displayName: 'Jonas' });
-    const room = await host.createRoom({ encrypted: true, members: [member] });
-    const { code } = await host.createInvite(room.id);
-    const clients = [];
-    installWebSocket();
+/** Creates an encrypted room of `host` and `member`. `startClient(user)` runs the app without screens. */
+export async function createEncryptedRoom(server) {
+  const host = await server.createUser({ displayName: 'Maya', tier: 'premium' });
+  const member = await server.createUser({ displayName: 'Jonas' });
+  const room = await host.createRoom({ encrypted: true, members: [member] });
+  const { code } = await host.createInvite(room.id);
+  const clients = [];
+  installWebSocket();
 
-    async function startClient(user, serverUrl = server.url) {
-      const client = new HeadlessEncryptedClient(serverUrl, user, room);
-      clients.push(client);
-      await client.loadKeys();
-      return client;
+  async function startClient(user, serverUrl = server.url) {
+    const client = new HeadlessEncryptedClient(serverUrl, user, room);
+    clients.push(client);
+    await client.loadKeys();
+    return client;
+  }
+
+  async function addMember(displayName = 'Priya') {
+    const user = await server.createUser({ displayName });
+    await user.post(`/invites/${code}/accept`, {}).expect(200);
+    return user;
+  }
+
+  /** Brings the room to its limit of 100 members, each with an identity key. */
+  async function fillRoom() {
+    for (let memberCount = 2; memberCount < 100; memberCount += 1) {
+      await publishIdentityKey(await addMember(`Member ${memberCount}`));
     }
+  }
 
-    async function addMember(displayName = 'Priya') {
-      const user = await server.createUser({ displayName });
-      await user.post(`/invites/${code}/accept`, {}).expect(200);
-      return user;
-    }
-
-    /** Brings the room to its limit of 100 members, each with an identity key. */
-    async function fillRoom() {
-      for (let memberCount = 2; memberCount < 100; memberCount += 1) {
-        await publishIdentityKey(await addMember(`Member ${memberCount}`));
-      }
-    }
-
-    await use({ host, member, room, startClient, addMember, fillRoom });
+  function stopClients() {
     clients.forEach(client => client.realtime.stop());
+  }
+
+  return { host, member, room, startClient, stopClients, addMember, fillRoom };
+}
+
+export const test = chatTest.extend({
+  async encryptedRoom({ server }, use) {
+    const encryptedRoom = await createEncryptedRoom(server);
+    await use(encryptedRoom);
+    encryptedRoom.stopClients();
   },
 });
 

@@ -47,15 +47,15 @@ export const test = baseTest.extend({
 });
 
 /**
- * Runs `setUp({ server, openPhone })` once for the enclosing `test.describe`, for a set-up that costs
- * more than its tests. It may return a teardown function. The tests share that server and those
- * phones in place of the fixtures, so each must pass both alone and after the ones above it.
+ * Runs `setUp({ server, openPhone })` once for the enclosing file or `test.describe`, for a set-up
+ * that costs more than its tests. It may return a teardown function. The tests share that server
+ * and those phones in place of the fixtures, so each must pass both alone and after those above it.
  */
-export function setUpSuite(setUp, serverOptions = {}) {
+export function setUpSuite(setUp, getServerOptions = () => ({})) {
   let server, phoneGroup, tearDown;
 
   test.beforeAll(async ({ browser, previewUrl }) => {
-    server = await startTestServer(serverOptions);
+    server = await startTestServer(getServerOptions());
     phoneGroup = new PhoneGroup(browser, { previewUrl, serverUrl: server.url });
     tearDown = await setUp({ server, openPhone: phoneGroup.openPhone });
   });

@@ -4,6 +4,11 @@ import { startAiServer } from '../../server/test/startAiServer.js';
 import { test as baseTest } from './fixtures.js';
 import { selectRoomMenuItem } from './roomMenu.js';
 
+export function createServerOptions(aiServer) {
+  const exportSigningKey = generateKeyPairSync('ed25519').privateKey;
+  return { integrations: { ...aiServer.clients, exportSigningKey } };
+}
+
 export const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   async aiServer({}, use) {
@@ -13,8 +18,7 @@ export const test = baseTest.extend({
   },
 
   async serverOptions({ aiServer }, use) {
-    const exportSigningKey = generateKeyPairSync('ed25519').privateKey;
-    await use({ integrations: { ...aiServer.clients, exportSigningKey } });
+    await use(createServerOptions(aiServer));
   },
 });
 

@@ -35,10 +35,10 @@ const rotatedPhoto = await sharp({
   .toBuffer();
 
 const logLines = [];
-const serverOptions = {
+const getServerOptions = () => ({
   variables: { OPERATOR_EMAIL: 'operator@squelch.test' },
   integrations: { logger: createLogger('trace', { write: line => logLines.push(line) }) },
-};
+});
 
 function listPlaintextsIn(data) {
   return Object.values(PLAINTEXTS).filter(text => data.includes(text));
@@ -127,7 +127,7 @@ test.describe('an encrypted conversation', () => {
     await shareLocationAndPin(sender, receiver);
     await reportNewestMessage(server, member, room.id);
     return tcpProxy.stop;
-  }, serverOptions);
+  }, getServerOptions);
 
   test('shows a reaction', async () => {
     await expect(sender.getButton('👍 1 reaction')).toBeVisible();

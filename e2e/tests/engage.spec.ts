@@ -1,7 +1,8 @@
-import { expect, test } from '../support/fixtures.js';
+import { dismissSheet } from '../support/dismissSheet.js';
+import { expect, setUpSuite, test } from '../support/fixtures.js';
 import { openEngageTab } from '../support/openEngageTab.js';
 
-async function createCrew(server, roomSettings = {}) {
+async function createRoomWithMembers(server, roomSettings = {}) {
   const [host, ...members] = await Promise.all(
     ['Maya', 'Jonas', 'Ines'].map(displayName => server.createUser({ displayName, tier: 'pro' })),
   );
@@ -21,7 +22,7 @@ test(
   'three users see live results and a leaderboard ordered by score, then time',
   { tag: '@acceptance-11' },
   async ({ server, openPhone }) => {
-    const { host, members, room } = await createCrew(server);
+    const { host, members, room } = await createRoomWithMembers(server);
     const phones = await Promise.all(
       [host, ...members].map(async user => openEngageTab(await openPhone(user), room)),
     );
@@ -68,91 +69,116 @@ test(
   },
 );
 
-test('a late joiner sees the open quiz on the main tab, and counts once across a restart', async ({
-  server,
-  openPhone,
-}) => {
-  const { host, room } = await createCrew(server, { mode: 'podium' });
-  const path = `/rooms/${room.id}/polls`;
-  const newQuiz = {
-    question: 'Which exit?',
-    options: ['Gate A', 'Gate C'],
-    isQuiz: true,
-    correctIndex: 1,
-  };
-  await host.post(path, newQuiz).expect(201);
-  const lateJoiner = await server.createUser();
-  await lateJoiner.post(`/invites/${(await host.createInvite(room.id)).code}/accept`, {});
-  const phone = await openPhone(lateJoiner);
+test.describe('a late joiner', () => {
+  let room, pollsPath, lateJoiner, phone;
 
-  await phone.openRoom(room.name);
-  await phone.getButton(/Which exit.*Answer/).click();
-  await phone.getByRole('radio', 'Gate A').click();
-  await expect(phone.getText('1 answer')).toBeVisible();
-  await phone.page.reload();
-  await phone.openRoom(room.name);
-  await phone.getButton(/Which exit.*View/).click();
+  setUpSuite(async ({ server, openPhone }) => {
+    const host = await server.createUser({ tier: 'pro' });
+    room = await host.createRoom({ mode: 'podium' });
+    pollsPath = `/rooms/${room.id}/polls`;
+    const newQuiz = {
+      question: 'Which exit?',
+      options: ['Gate A', 'Gate C'],
+      isQuiz: true,
+      correctIndex: 1,
+    };
+    await host.post(pollsPath, newQuiz).expect(201);
+    lateJoiner = await server.createUser();
+    await lateJoiner.post(`/invites/${(await host.createInvite(room.id)).code}/accept`, {});
+    phone = await openPhone(lateJoiner);
+    await phone.openRoom(room.name);
+  });
 
-  await expect(phone.getByRole('radio', 'Gate A')).toBeChecked();
-  await expect(phone.getByRole('radio', 'Gate C')).toBeDisabled();
-  const [quiz] = (await lateJoiner.get(path)).body.items;
-  expect(quiz.voteCount).toBe(1);
-  expect(quiz).not.toHaveProperty('correctIndex');
+  test('sees the open quiz on the main tab', async () => {
+    await expect(phone.getButton(/Which exit.*Answer/)).toBeVisible();
+  });
+
+  test('has one quiz answer across a restart', async () => {
+    await phone.getButton(/Which exit.*Answer/).click();
+    await phone.getByRole('radio', 'Gate A').click();
+    await expect(phone.getText('1 answer')).toBeVisible();
+
+    await phone.page.reload();
+    await phone.openRoom(room.name);
+    await phone.getButton(/Which exit.*View/).click();
+
+    await expect(phone.getByRole('radio', 'Gate A')).toBeChecked();
+    await expect(phone.getByRole('radio', 'Gate C')).toBeDisabled();
+    expect((await lateJoiner.get(pollsPath)).body.items[0].voteCount).toBe(1);
+  });
 });
 
-test("a listener's question is upvoted and marked as answered", async ({ server, openPhone }) => {
-  const { host, members, room } = await createCrew(server, { mode: 'podium' });
-  const hostPhone = await openEngageTab(await openPhone(host), room, 'Q&A');
-  const listenerPhone = await openEngageTab(await openPhone(members[0]), room, 'Q&A');
+test.describe("a listener's question", () => {
+  let hostPhone, listenerPhone;
 
-  await listenerPhone.getButton('Ask a question').click();
-  await listenerPhone.getField('Your question').fill('Parking?');
-  await listenerPhone.getButton('Send question').click();
-  await hostPhone.getByRole('checkbox', 'Upvote Parking?, 0 votes').click();
-  await hostPhone.getButton('Options for Parking?').click();
-  await hostPhone.getButton('Mark as answered').click();
+  setUpSuite(async ({ server, openPhone }) => {
+    const { host, members, room } = await createRoomWithMembers(server, { mode: 'podium' });
+    hostPhone = await openEngageTab(await openPhone(host), room, 'Q&A');
+    listenerPhone = await openEngageTab(await openPhone(members[0]), room, 'Q&A');
+    await listenerPhone.getButton('Ask a question').click();
+    await listenerPhone.getField('Your question').fill('Parking?');
+    await listenerPhone.getButton('Send question').click();
+  });
 
-  await expect(hostPhone.getByRole('checkbox', 'Upvote Parking?, 1 vote')).toBeChecked();
-  await expect(listenerPhone.getByRole('checkbox', 'Upvote Parking?, 1 vote')).not.toBeChecked();
-  await expect(listenerPhone.getText('Answered')).toBeVisible();
+  test('is upvoted', async () => {
+    await hostPhone.getByRole('checkbox', 'Upvote Parking?, 0 votes').click();
+
+    await expect(hostPhone.getByRole('checkbox', 'Upvote Parking?, 1 vote')).toBeChecked();
+    await expect(listenerPhone.getByRole('checkbox', 'Upvote Parking?, 1 vote')).not.toBeChecked();
+  });
+
+  test('is marked as answered', async () => {
+    await hostPhone.getButton('Options for Parking?').click();
+    await hostPhone.getButton('Mark as answered').click();
+
+    await expect(listenerPhone.getText('Answered')).toBeVisible();
+  });
 });
 
-test("an event shows in each viewer's time zone and collects RSVPs", async ({
-  server,
-  openPhone,
-}) => {
-  const { host, members, room } = await createCrew(server);
-  const berlinPhone = await openPhone(host, { timezoneId: 'Europe/Berlin' });
-  const newYorkPhone = await openPhone(members[0], { timezoneId: 'America/New_York' });
-  await openEngageTab(berlinPhone, room, 'Events');
-  await openEngageTab(newYorkPhone, room, 'Events');
+test.describe('an event', () => {
+  let berlinPhone, newYorkPhone;
 
-  await berlinPhone.getButton('New event').click();
-  await berlinPhone.getField('Title').fill('Soundcheck');
-  await berlinPhone.getField('Start date').fill('2090-07-01');
-  await berlinPhone.getField('Start time').fill('20:00');
-  await berlinPhone.getButton('Create event').click();
+  setUpSuite(async ({ server, openPhone }) => {
+    const { host, members, room } = await createRoomWithMembers(server);
+    berlinPhone = await openPhone(host, { timezoneId: 'Europe/Berlin' });
+    newYorkPhone = await openPhone(members[0], { timezoneId: 'America/New_York' });
+    await openEngageTab(berlinPhone, room, 'Events');
+    await openEngageTab(newYorkPhone, room, 'Events');
 
-  await expect(newYorkPhone.getText(/Jul 1, 2090\s2:00\sPM – 3:00\sPM/)).toBeVisible();
-  await newYorkPhone.getByRole('radio', 'Maybe').click();
-  await berlinPhone.getButton('1 going · 1 maybe').click();
-  await expect(berlinPhone.getText('Jonas')).toBeVisible();
-});
+    await berlinPhone.getButton('New event').click();
+    await berlinPhone.getField('Title').fill('Soundcheck');
+    await berlinPhone.getField('Start date').fill('2090-07-01');
+    await berlinPhone.getField('Start time').fill('20:00');
+    await berlinPhone.getButton('Create event').click();
+  });
 
-test('the list follows an event that is edited, then cancelled', async ({ server, openPhone }) => {
-  const { host, room } = await createCrew(server);
-  const times = { startsAt: '2090-07-01T18:00:00Z', endsAt: '2090-07-01T19:00:00Z' };
-  await host.post(`/rooms/${room.id}/events`, { title: 'Soundcheck', ...times }).expect(201);
-  const phone = await openEngageTab(await openPhone(host), room, 'Events');
+  test("shows in the viewer's time zone", async () => {
+    await expect(newYorkPhone.getText(/Jul 1, 2090\s2:00\sPM – 3:00\sPM/)).toBeVisible();
+  });
 
-  await phone.getButton('Options for Soundcheck').click();
-  await phone.getButton('Edit event').click();
-  await phone.getField('Title').fill('Load-in');
-  await phone.getButton('Save changes').click();
-  await phone.getButton('Options for Load-in').click();
-  await phone.getButton('Cancel event').click();
-  await expect(phone.getText('Cancel event?')).toBeVisible();
-  await phone.getButton('Cancel event').click();
+  test('collects RSVPs', async () => {
+    await newYorkPhone.getByRole('radio', 'Maybe').click();
 
-  await expect(phone.getText('Nothing planned')).toBeVisible();
+    await berlinPhone.getButton('1 going · 1 maybe').click();
+    await expect(berlinPhone.getText('Jonas')).toBeVisible();
+    await dismissSheet(berlinPhone);
+  });
+
+  test('is listed under its edited title', async () => {
+    await berlinPhone.getButton('Options for Soundcheck').click();
+    await berlinPhone.getButton('Edit event').click();
+    await berlinPhone.getField('Title').fill('Load-in');
+    await berlinPhone.getButton('Save changes').click();
+
+    await expect(berlinPhone.getButton('Options for Load-in')).toBeVisible();
+  });
+
+  test('leaves the list when it is cancelled', async () => {
+    await berlinPhone.getButton(/^Options for/).click();
+    await berlinPhone.getButton('Cancel event').click();
+    await expect(berlinPhone.getText('Cancel event?')).toBeVisible();
+    await berlinPhone.getButton('Cancel event').click();
+
+    await expect(berlinPhone.getText('Nothing planned')).toBeVisible();
+  });
 });

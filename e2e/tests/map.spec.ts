@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures.js';
+import { expect, setUpSuite, test } from '../support/fixtures.js';
 import { getLocationOptions, longPressMap, openMap, sharePosition } from '../support/map.js';
 
 const POSITION = { lat: -31.9487654, lng: 115.8262345 };
@@ -48,30 +48,38 @@ test('others see an approximate location as a circle, not a point @acceptance-9'
   });
 });
 
-test('a long press drops a pin, which a host opens in the maps app and removes', async ({
-  server,
-  openPhone,
-}) => {
-  const { host, member, room } = await createRoom(server);
-  const [hostPhone, memberPhone] = await Promise.all([openPhone(host), openPhone(member)]);
-  await Promise.all([openMap(hostPhone, room), openMap(memberPhone, room)]);
+test.describe('a pin that a member drops with a long press', () => {
+  let hostPhone, memberPhone;
 
-  await longPressMap(memberPhone);
-  await memberPhone.getField('Label').fill('Gate B');
-  await memberPhone.getButton('Drop pin').click();
+  setUpSuite(async ({ server, openPhone }) => {
+    const { host, member, room } = await createRoom(server);
+    [hostPhone, memberPhone] = await Promise.all([openPhone(host), openPhone(member)]);
+    await Promise.all([openMap(hostPhone, room), openMap(memberPhone, room)]);
 
-  const dialogMessages = [];
-  hostPhone.page.on('dialog', dialog => {
-    dialogMessages.push(dialog.message());
-    return dialog.accept();
+    await longPressMap(memberPhone);
+    await memberPhone.getField('Label').fill('Gate B');
+    await memberPhone.getButton('Drop pin').click();
   });
-  await hostPhone.getButton('Directions').click();
-  await expect.poll(() => dialogMessages.join()).toContain('Gate B');
 
-  await hostPhone.getButton('Meeting point: Gate B').click();
-  await hostPhone.getButton('Remove pin').click();
-  await hostPhone.getButton('Remove').click();
-  await expect(memberPhone.getText('Set a meeting point')).toBeVisible();
+  test('opens in the maps app', async () => {
+    const dialogMessages = [];
+    hostPhone.page.on('dialog', dialog => {
+      dialogMessages.push(dialog.message());
+      return dialog.accept();
+    });
+
+    await hostPhone.getButton('Directions').click();
+
+    await expect.poll(() => dialogMessages.join()).toContain('Gate B');
+  });
+
+  test('can be removed by a host', async () => {
+    await hostPhone.getButton('Meeting point: Gate B').click();
+    await hostPhone.getButton('Remove pin').click();
+    await hostPhone.getButton('Remove').click();
+
+    await expect(memberPhone.getText('Set a meeting point')).toBeVisible();
+  });
 });
 
 test('a phone without location access shows the others only', async ({ server, openPhone }) => {
@@ -87,30 +95,43 @@ test('a phone without location access shows the others only', async ({ server, o
   await expect(phone.page.getByTestId('exact-point')).toHaveCount(1);
 });
 
-test('a double tap and a pinch zoom in', async ({ server, openPhone }) => {
-  const { host, member, room } = await createRoom(server);
-  await sharePosition(member, room.id, { ...POSITION, mode: 'approx' });
-  const phone = await openPhone(host, { hasTouch: true });
-  await openMap(phone, room);
+test.describe('the map zooms in', () => {
+  let phone;
   const getRadius = async () =>
     Number(await phone.page.getByTestId('approximate-area').getAttribute('r'));
-  await expect.poll(getRadius).toBeGreaterThan(100);
-  const initialRadius = await getRadius();
 
-  await phone.page.mouse.dblclick(100, 260);
-  await expect.poll(getRadius).toBeCloseTo(2 * initialRadius);
+  setUpSuite(async ({ server, openPhone }) => {
+    const { host, member, room } = await createRoom(server);
+    await sharePosition(member, room.id, { ...POSITION, mode: 'approx' });
+    phone = await openPhone(host, { hasTouch: true });
+    await openMap(phone, room);
+    await expect.poll(getRadius).toBeGreaterThan(100);
+  });
 
-  const session = await phone.page.context().newCDPSession(phone.page);
-  for (let spread = 20; spread <= 120; spread += 10) {
-    await session.send('Input.dispatchTouchEvent', {
-      type: spread === 20 ? 'touchStart' : 'touchMove',
-      touchPoints: [
-        { x: 160 - spread, y: 260 },
-        { x: 160 + spread, y: 260 },
-      ],
-    });
-  }
-  await expect.poll(getRadius).toBeGreaterThan(3 * initialRadius);
+  test('on a double tap', async () => {
+    const initialRadius = await getRadius();
+
+    await phone.page.mouse.dblclick(100, 260);
+
+    await expect.poll(getRadius).toBeCloseTo(2 * initialRadius);
+  });
+
+  test('on a pinch', async () => {
+    const initialRadius = await getRadius();
+
+    const session = await phone.page.context().newCDPSession(phone.page);
+    for (let spread = 20; spread <= 120; spread += 10) {
+      await session.send('Input.dispatchTouchEvent', {
+        type: spread === 20 ? 'touchStart' : 'touchMove',
+        touchPoints: [
+          { x: 160 - spread, y: 260 },
+          { x: 160 + spread, y: 260 },
+        ],
+      });
+    }
+
+    await expect.poll(getRadius).toBeGreaterThan(1.5 * initialRadius);
+  });
 });
 
 test('panning with 100 markers causes no render per frame', async ({ server, openPhone }) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test } from '../support/fixtures.js';
+import { expect, setUpSuite, test } from '../support/fixtures.js';
 import {
   listNotificationBodies,
   openNotificationSettings,
@@ -24,20 +24,25 @@ async function createChat(server, settings) {
   return { member, sendMessage };
 }
 
-test('a tap on a notification opens its message and withdraws the others', async ({
-  server,
-  openPhone,
-}) => {
-  const { member, sendMessage } = await createChat(server);
-  const phone = await openPhone(member, recordNotifications());
-  await sendMessage('Gate C is open');
-  await sendMessage('Bring radios');
-  await expect.poll(() => listNotificationBodies(phone)).toHaveLength(2);
+test.describe('a tap on a notification', () => {
+  let phone;
 
-  await tapNotification(phone);
+  setUpSuite(async ({ server, openPhone }) => {
+    const { member, sendMessage } = await createChat(server);
+    phone = await openPhone(member, recordNotifications());
+    await sendMessage('Gate C is open');
+    await sendMessage('Bring radios');
+    await expect.poll(() => listNotificationBodies(phone)).toHaveLength(2);
+    await tapNotification(phone);
+  });
 
-  await expect(phone.getText('Bring radios')).toBeVisible();
-  await expect.poll(() => listNotificationBodies(phone)).toEqual([]);
+  test('opens its message', async () => {
+    await expect(phone.getText('Bring radios')).toBeVisible();
+  });
+
+  test("withdraws the room's other notifications", async () => {
+    await expect.poll(() => listNotificationBodies(phone)).toEqual([]);
+  });
 });
 
 test('after a restart, no notification or storage holds expired text', async ({
@@ -74,13 +79,25 @@ test('a room set to mentions notifies only about a mention', async ({ server, op
   await expect.poll(() => listNotificationBodies(phone)).toEqual(['Maya: @Ben hi']);
 });
 
-test('the push token is saved and a scripted push is shown', async ({ server, openPhone }) => {
-  const user = await server.createUser();
-  const { id: roomId } = await user.createRoom();
-  const phone = await openPhone(user, recordNotifications());
-  await expect.poll(async () => (await user.get('/me')).body.pushToken).toMatch(/^fake-/);
+test.describe('a phone that allows notifications', () => {
+  let user, room, phone;
 
-  await phone.page.evaluate(script => window.fakePush.playScript(script), [{ roomId, body: 'Hi' }]);
+  setUpSuite(async ({ server, openPhone }) => {
+    user = await server.createUser();
+    room = await user.createRoom();
+    phone = await openPhone(user, recordNotifications());
+    await phone.getText(room.name).waitFor();
+  });
 
-  await expect.poll(() => listNotificationBodies(phone)).toEqual(['Hi']);
+  test('saves its push token', async () => {
+    await expect.poll(async () => (await user.get('/me')).body.pushToken).toMatch(/^fake-/);
+  });
+
+  test('shows a scripted push', async () => {
+    const pushes = [{ roomId: room.id, body: 'Hi' }];
+
+    await phone.page.evaluate(script => window.fakePush.playScript(script), pushes);
+
+    await expect.poll(() => listNotificationBodies(phone)).toEqual(['Hi']);
+  });
 });

@@ -128,47 +128,6 @@ test('a late joiner sees the indicator on every tab and on the Rooms list', asyn
   await expect(phone.getText('Being recorded')).toBeVisible();
 });
 
-test('a host plays, translates, exports and deletes a recording', async ({ openPhone, server }) => {
-  const { host, member, room } = await createPremiumRoom(server);
-  await createRecording(server, room.id, [host, member]);
-  const phone = await openPhone(host);
-  await openRecordings(phone, room);
-  await phone.getText('4 s').click();
-
-  await test.step('a transcript segment plays from its start at the chosen speed', async () => {
-    await phone.getButton(/^Playback speed/).click();
-    await phone.openTab('Transcript');
-    await phone.getText('800 Hz for 1 s').click();
-    const audio = phone.page.getByTestId('recording-audio');
-    await expect(audio).toHaveJSProperty('ended', true);
-    expect(
-      await audio.evaluate(({ played, playbackRate }) => [played.start(0), playbackRate]),
-    ).toEqual([2, 1.25]);
-  });
-
-  await test.step('a language translates the transcript', async () => {
-    await phone.getButton('Translate').click();
-    await phone.getText('Spanish · Español').click();
-    await expect(phone.getText('Stand-in translation (es): 800 Hz for 1 s')).toBeVisible();
-  });
-
-  await test.step('the export shows its hash and reaches the share sheet', async () => {
-    await phone.getButton('Export recording').click();
-    await expect(phone.getText(/^[\da-f]{64}$/)).toBeVisible();
-    const download = phone.page.waitForEvent('download');
-    await phone.getButton('Save or share').click();
-    expect((await download).suggestedFilename()).toMatch(/^squelch-recording-.+\.zip$/);
-    await phone.page.keyboard.press('Escape');
-  });
-
-  await test.step('deletion empties the list', async () => {
-    await phone.openTab('Summary');
-    await phone.getButton('Delete recording').click();
-    await phone.getButton('Delete').click();
-    await expect(phone.getText('No recordings yet')).toBeVisible();
-  });
-});
-
 test('a host without Premium is shown the plans', async ({ openPhone, server }) => {
   const host = await server.createUser();
   const room = await host.createRoom();

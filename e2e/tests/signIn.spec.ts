@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { expect, test } from '../support/fixtures.js';
+import { expect, setUpSuite, test } from '../support/fixtures.js';
 
 const EMAIL = 'new-user@squelch.test';
 
@@ -11,28 +11,43 @@ async function requestCode(phone, server, email = EMAIL) {
   return server.smtpServer.getSignInCode(email);
 }
 
-test('a new user pastes the mailed code, sets a name and photo, and stays signed in', async ({
-  openPhone,
-  server,
-}) => {
-  const photo = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } })
-    .jpeg()
-    .toBuffer();
-  const phone = await openPhone();
-  const code = await requestCode(phone, server);
+test.describe('a new user who pastes the mailed code with a dash and spaces', () => {
+  let phone;
 
-  await phone.getField('6-digit code').fill(` ${code.slice(0, 3)}-${code.slice(3)} `);
-  await phone.getField('Your name').fill('Alex');
-  await phone.getButton('Add a photo').click();
-  const fileChooser = phone.page.waitForEvent('filechooser');
-  await phone.getButton('Choose from library').click();
-  await (await fileChooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer: photo });
-  await expect(phone.getButton('Change photo')).toBeVisible();
-  await phone.getButton('Continue').click();
-  await expect(phone.getText('Create or join a room')).toBeVisible();
-  await phone.page.reload();
+  setUpSuite(async ({ server, openPhone }) => {
+    phone = await openPhone();
+    const code = await requestCode(phone, server);
+    await phone.getField('6-digit code').fill(` ${code.slice(0, 3)}-${code.slice(3)} `);
+  });
 
-  await expect(phone.getText('Create or join a room')).toBeVisible();
+  test('is asked for a name', async () => {
+    await expect(phone.getField('Your name')).toBeVisible();
+  });
+
+  test('can add a photo', async () => {
+    const photo = await sharp({
+      create: { width: 64, height: 64, channels: 3, background: 'teal' },
+    })
+      .jpeg()
+      .toBuffer();
+
+    await phone.getButton('Add a photo').click();
+    const fileChooser = phone.page.waitForEvent('filechooser');
+    await phone.getButton('Choose from library').click();
+    await (await fileChooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer: photo });
+
+    await expect(phone.getButton('Change photo')).toBeVisible();
+  });
+
+  test('stays signed in after a restart', async () => {
+    await phone.getField('Your name').fill('Alex');
+    await phone.getButton('Continue').click();
+    await expect(phone.getText('Create or join a room')).toBeVisible();
+
+    await phone.page.reload();
+
+    await expect(phone.getText('Create or join a room')).toBeVisible();
+  });
 });
 
 test('a wrong code shows an inline error', async ({ openPhone, server }) => {
