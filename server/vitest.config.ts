@@ -4,6 +4,7 @@ export default defineConfig({
   cacheDir: '.cache/vitest',
   test: {
     include: ['{src,dev,test}/**/*.test.ts'],
+    globalSetup: 'test/setUpTemplateDatabase.ts',
     // Loading the server takes longer than most files' tests, so files share their worker's modules.
     isolate: false,
     // Most tests wait on sockets and real-time audio, not on the CPU.

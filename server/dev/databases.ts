@@ -23,7 +23,7 @@ async function queryMaintenanceDatabase(databaseUrl: string, text: string, value
   }
 }
 
-export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void> {
+export async function createDatabaseIfAbsent(databaseUrl: string, templateName = 'template0'): Promise<void> {
   const name = getDatabaseName(databaseUrl);
   const { rowCount } = await queryMaintenanceDatabase(
     databaseUrl,
@@ -34,7 +34,7 @@ export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void>
     // A cluster that was created without a locale defaults to SQL_ASCII.
     await queryMaintenanceDatabase(
       databaseUrl,
-      `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`,
+      `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template ${pg.escapeIdentifier(templateName)}`,
     );
   }
 }
