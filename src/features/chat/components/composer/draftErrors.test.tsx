@@ -1,0 +1,59 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { createChatResponses } from '../../../../../test/chatFixtures';
+import { createTestRuntime } from '../../../../../test/createTestRuntime';
+import { testRoom, testUser } from '../../../../../test/fixtures';
+import { AppProviders } from '../../../../app/AppProviders';
+import { RoomContext } from '../../../rooms/RoomContext';
+import { addDraftFiles } from '../../messageThunks';
+import { ChatView } from '../ChatView';
+
+const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(1000));
+
+async function renderDraft(text) {
+  const runtime = await createTestRuntime({}, createChatResponses());
+  await flushUpdates();
+  render(
+    <AppProviders {...runtime}>
+      <NavigationContainer>
+        <RoomContext value={testRoom}>
+          <ChatView />
+        </RoomContext>
+      </NavigationContainer>
+    </AppProviders>,
+  );
+  await flushUpdates();
+  fireEvent.changeText(screen.getByLabelText('Message'), text);
+  await flushUpdates();
+  return runtime;
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+it.each([
+  ['large.bin', 26 * 1024 * 1024, 'large.bin: That file is larger than 25 MB.'],
+  ['empty.bin', 0, 'empty.bin: That file is empty.'],
+])('shows the error of %s beside the unchanged draft', async (name, sizeBytes, expectedText) => {
+  const { store } = await renderDraft('My caption');
+  const file = { uri: `file:///${name}`, name, mime: 'application/octet-stream', sizeBytes };
+
+  await act(() => store.dispatch(addDraftFiles(testRoom.id, [file], testUser.inputLimits)));
+  await flushUpdates();
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('My caption');
+});
+
+it('says how many characters to remove from a text over the limit', async () => {
+  await renderDraft('a'.repeat(4002));
+
+  expect(screen.getByText(/up to 4,000 characters\. Remove 2 characters/)).toBeOnTheScreen();
+});
+
+it('disables Send for a text over the limit', async () => {
+  await renderDraft('a'.repeat(4002));
+
+  expect(screen.getByLabelText('Send')).toBeDisabled();
+});
