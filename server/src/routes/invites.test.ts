@@ -174,12 +174,19 @@ describe('with a password', () => {
 });
 
 describe('the landing page', () => {
-  it('links to the app and shows the room name as text', async () => {
-    const { invite } = await createRoomWithInvite({ name: '<b>Tom & "Jerry"</b>' });
+  it('links to the app', async () => {
+    const { invite } = await createRoomWithInvite();
 
     const { text } = await supertest(server.url).get(new URL(invite.url).pathname).expect(200);
 
     expect(text).toContain(`href="squelch://join/${invite.code}"`);
+  });
+
+  it('shows the room name as text', async () => {
+    const { invite } = await createRoomWithInvite({ name: '<b>Tom & "Jerry"</b>' });
+
+    const { text } = await supertest(server.url).get(new URL(invite.url).pathname).expect(200);
+
     expect(text).toContain('&lt;b&gt;Tom &amp; &quot;Jerry&quot;&lt;/b&gt;');
     expect(text).not.toContain('<b>');
   });
