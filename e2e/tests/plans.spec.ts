@@ -23,4 +23,3 @@ test('an ended subscription returns the account to Free', async ({ openPhone, se
 
   await expect(phone.getByRole('radio', /^Free/)).toContainText('Your plan');
 });
-

@@ -23,7 +23,10 @@ async function queryMaintenanceDatabase(databaseUrl: string, text: string, value
   }
 }
 
-export async function createDatabaseIfAbsent(databaseUrl: string, templateName = 'template0'): Promise<void> {
+export async function createDatabaseIfAbsent(
+  databaseUrl: string,
+  templateName = 'template0',
+): Promise<void> {
   const name = getDatabaseName(databaseUrl);
   const { rowCount } = await queryMaintenanceDatabase(
     databaseUrl,

@@ -196,7 +196,10 @@ describe("when a room's instance stops", () => {
 
 describe('metrics', () => {
   it.each([
-    ['requests by route pattern', '_count{method="POST",route="/invites/:code/accept",status="200"}'],
+    [
+      'requests by route pattern',
+      '_count{method="POST",route="/invites/:code/accept",status="200"}',
+    ],
     ['events by type', '_count{type="media.join",outcome="ok"}'],
     ['cluster peers', 'squelch_cluster_peers 1'],
     ['relay peers', /squelch_relay_peers\{pid="\d+"\} [1-9]/],
