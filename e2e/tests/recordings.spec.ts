@@ -3,7 +3,6 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { encodeTone } from '../../server/dev/opusFrames.js';
 import {
   createPremiumRoom,
-  createRecording,
   startRecording,
   waitForRecording,
 } from '../../server/test/recordings.js';
