@@ -5,6 +5,7 @@ import { upsertTranslation } from '../../server/src/repositories/transcripts.js'
 import { publishRecordingChange } from '../../server/src/services/recordings/recordingViews.js';
 import {
   createPremiumRoom,
+  createRecording,
   startRecording,
   toRecordingPath,
   waitForRecording,
@@ -199,4 +200,20 @@ test('recording indicator and assistant', async ({ aiServer, openPhone, server }
 
   await phone.getButton('Back').click();
   await captureScreen(phone, 'recording-rooms');
+});
+
+test('an earlier export', async ({ openPhone, server }) => {
+  const { host, member, room, roomId } = await createPremiumRoom(server);
+  const { path } = await createRecording(server, roomId, [host, member]);
+  await host.get((await host.get(`${path}/export`)).body.url).responseType('blob');
+  await member.patch('/me', { displayName: 'Maya' });
+  const phone = await openPhone(host);
+  await openRecordings(phone, room);
+  await phone.getText(/^Today/).click();
+  await phone.openTab('Transcript');
+  await captureState(phone, 'Maya (speaker 2)', 'recording-numbered-speakers');
+
+  await member.delete('/me').expect(204);
+  await phone.getButton('Export recording').click();
+  await captureState(phone, 'Earlier exports', 'recording-earlier-export');
 });

@@ -1905,6 +1905,8 @@ export type TranscriptSegment = {
   startSec: number;
   /** null for a deleted user. */
   speakerId: string | null;
+  /** No two speakers of a recording have the same one. */
+  speakerName: string;
   text: string;
 };
 export type Translation = {
@@ -1950,6 +1952,12 @@ export type RecordingExport = {
   sizeBytes: number;
   /** The SHA-256 hash of the signed manifest. */
   verificationHash: string;
+  /** Exports that were downloaded before the texts changed, newest first. */
+  earlierExports: {
+    /** The SHA-256 hash of the signed manifest. */
+    verificationHash: string;
+    issuedAt: string;
+  }[];
 };
 export type ReportReason = "spam" | "harassment" | "inappropriate" | "other";
 export type NewReport = {
@@ -1966,10 +1974,12 @@ export type Report = {
   reporter: Profile | null;
   target: Member | null;
   messageId: string | null;
-  /** null if the message is gone or encrypted. */
+  /** As it was when reported. null if it was gone by then, and after 30 days. */
+  message: Message | null;
+  /** The body and file names of `message`, unless it is encrypted. */
   messageText: string | null;
   questionId: string | null;
-  /** null if the question is gone. */
+  /** As it was when reported. null after 30 days. */
   questionText: string | null;
   reason: ReportReason;
   details: string;

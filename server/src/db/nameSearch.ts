@@ -1,7 +1,7 @@
 import { and, type Column, like, type SQL } from 'drizzle-orm';
 
 /** Removes case, accents and apostrophes. Not done in SQL, where it depends on the database's locale. */
-function foldName(name: string): string {
+export function foldName(name: string): string {
   return name
     .normalize('NFKD')
     .replace(/[\u0300-\u036f\u2019']/g, '')

@@ -1,8 +1,10 @@
-import { mailReport, mailReportJob } from '../services/reports.js';
+import { eraseExpiredReportCopies } from '../services/reportCopies.js';
+import { mailReport, mailReportJob } from '../services/reportMail.js';
 import { defineJob, type Job } from './job.js';
 
 export const reportJobs: Job[] = [
   defineJob(mailReportJob, (context, { roomId, reportId }) =>
     mailReport(context, roomId, reportId),
   ),
+  { name: 'eraseExpiredReportCopies', schedule: '40 * * * *', run: eraseExpiredReportCopies },
 ];

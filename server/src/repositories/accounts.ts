@@ -3,7 +3,6 @@ import { and, arrayContains, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Database } from '../db/client.js';
 import { signInCodes } from '../db/tables/auth.js';
 import { files } from '../db/tables/files.js';
-import { meetPins } from '../db/tables/map.js';
 import { messages } from '../db/tables/messages.js';
 import { questions } from '../db/tables/questions.js';
 import { type MembershipRow, memberships, rooms } from '../db/tables/rooms.js';
@@ -21,13 +20,6 @@ export async function listOwnedRoomIds(db: Database, userId: string): Promise<st
 
 export function listMemberships(db: Database, userId: string): Promise<MembershipRow[]> {
   return db.select().from(memberships).where(eq(memberships.userId, userId));
-}
-
-export function listMeetPinKeys(db: Database, userId: string) {
-  return db
-    .select({ roomId: meetPins.roomId, pinId: meetPins.id })
-    .from(meetPins)
-    .where(eq(meetPins.creatorId, userId));
 }
 
 export function listQuestionKeys(db: Database, userId: string) {

@@ -1,4 +1,4 @@
-import { and, eq, isNull, lt, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { type FileRow, files } from '../db/tables/files.js';
@@ -29,6 +29,10 @@ export async function setFileUsage(
     .where(and(eq(files.id, fileId), eq(files.uploaderId, uploaderId), isUnused))
     .returning();
   return file;
+}
+
+export async function expireFiles(db: Database, fileIds: string[], now: Date): Promise<void> {
+  await db.update(files).set({ expiresAt: now }).where(inArray(files.id, fileIds));
 }
 
 export async function listRoomFileIds(db: Database, roomId: string): Promise<string[]> {

@@ -31,6 +31,7 @@ export async function findUnlimitedInvite(
   db: Database,
   roomId: string,
   creatorId: string,
+  createdAfter: Date | undefined,
 ): Promise<InviteRow | undefined> {
   const [invite] = await db
     .select()
@@ -42,6 +43,7 @@ export async function findUnlimitedInvite(
         eq(invites.revoked, false),
         isNull(invites.expiresAt),
         isNull(invites.maxUses),
+        createdAfter && gt(invites.createdAt, createdAfter),
       ),
     )
     .orderBy(invites.createdAt)

@@ -36,3 +36,19 @@ export function listMeetPins(db: Database, roomId: string): Promise<MeetPinRow[]
 export async function deleteMeetPin(db: Database, pinId: string): Promise<void> {
   await db.delete(meetPins).where(eq(meetPins.id, pinId));
 }
+
+export interface MeetPinKey {
+  roomId: string;
+  pinId: string;
+}
+
+export function deleteMeetPinsOfCreator(
+  db: Database,
+  roomId: string,
+  creatorId: string,
+): Promise<MeetPinKey[]> {
+  return db
+    .delete(meetPins)
+    .where(and(eq(meetPins.roomId, roomId), eq(meetPins.creatorId, creatorId)))
+    .returning({ roomId: meetPins.roomId, pinId: meetPins.id });
+}

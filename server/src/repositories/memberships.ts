@@ -91,18 +91,22 @@ export function updateMemberships(
     .returning();
 }
 
-/** Gives `newRole` to the active members who have one of `oldRoles`. */
-export function replaceRoles(
+/**
+ * Gives `newRole` to all who have one of `oldRoles`, and returns the active ones. It includes former
+ * and waiting members, who would otherwise enter with their old role.
+ */
+export async function replaceRoles(
   db: Database,
   roomId: string,
   oldRoles: Role[],
   newRole: Role,
 ): Promise<MembershipRow[]> {
-  return db
+  const rows = await db
     .update(memberships)
     .set({ role: newRole })
-    .where(and(eq(memberships.roomId, roomId), isActive, inArray(memberships.role, oldRoles)))
+    .where(and(eq(memberships.roomId, roomId), inArray(memberships.role, oldRoles)))
     .returning();
+  return rows.filter(row => row.status === 'active');
 }
 
 /** In order of arrival. */

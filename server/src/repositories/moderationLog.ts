@@ -40,3 +40,24 @@ export function listLogEntries(
     .orderBy(desc(moderationLog.sequence))
     .limit(limit);
 }
+
+/** Returns when a host last removed `targetId` from the room or, without it, anyone. */
+export async function findLastRemovalTime(
+  db: Database,
+  roomId: string,
+  targetId?: string,
+): Promise<Date | undefined> {
+  const [entry] = await db
+    .select({ at: moderationLog.at })
+    .from(moderationLog)
+    .where(
+      and(
+        eq(moderationLog.roomId, roomId),
+        eq(moderationLog.action, 'remove'),
+        targetId === undefined ? undefined : eq(moderationLog.targetId, targetId),
+      ),
+    )
+    .orderBy(desc(moderationLog.sequence))
+    .limit(1);
+  return entry?.at;
+}

@@ -1,4 +1,4 @@
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
@@ -14,7 +14,12 @@ export function insertRecording(
   db: Database,
   recording: typeof recordings.$inferInsert,
 ): Promise<RecordingRow> {
-  return db.insert(recordings).values(recording).returning().then(getOnlyRow);
+  const roomName = sql`(select name from ${rooms} where id = ${recording.roomId})`;
+  return db
+    .insert(recordings)
+    .values({ ...recording, roomName })
+    .returning()
+    .then(getOnlyRow);
 }
 
 export async function findRecording(

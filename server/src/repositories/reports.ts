@@ -1,20 +1,17 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
-import { messages } from '../db/tables/messages.js';
-import { questions } from '../db/tables/questions.js';
 import { type ReportRow, reports } from '../db/tables/reports.js';
 import { memberships, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import type { CreationKey } from '../schemas/creationKey.js';
-import { isVisibleIn } from './messages.js';
 import { profileColumns } from './users.js';
 
 const reporters = alias(users, 'reporters');
 
-function selectReports(db: Database, roomId: string, now: Date) {
+function selectReports(db: Database) {
   return db
     .select({
       report: reports,
@@ -26,8 +23,6 @@ function selectReports(db: Database, roomId: string, now: Date) {
       },
       target: profileColumns,
       targetMembership: memberships,
-      message: { body: messages.body, attachments: messages.attachments },
-      questionText: questions.text,
     })
     .from(reports)
     .innerJoin(rooms, eq(rooms.id, reports.roomId))
@@ -36,15 +31,13 @@ function selectReports(db: Database, roomId: string, now: Date) {
     .leftJoin(
       memberships,
       and(eq(memberships.roomId, reports.roomId), eq(memberships.userId, reports.targetId)),
-    )
-    .leftJoin(messages, and(eq(messages.id, reports.messageId), isVisibleIn(roomId, now)))
-    .leftJoin(questions, eq(questions.id, reports.questionId));
+    );
 }
 
 export type ReportDetails = Awaited<ReturnType<typeof selectReports>>[number];
 
 /** A host can neither read nor resolve a report about themselves. */
-function isOpenFor(roomId: string, viewerId: string) {
+export function isOpenFor(roomId: string, viewerId: string) {
   return and(
     eq(reports.roomId, roomId),
     isNull(reports.resolvedAt),
@@ -63,9 +56,8 @@ export async function findReport(
   db: Database,
   roomId: string,
   reportId: string,
-  now: Date,
 ): Promise<ReportDetails | undefined> {
-  const [details] = await selectReports(db, roomId, now).where(
+  const [details] = await selectReports(db).where(
     and(eq(reports.id, reportId), eq(reports.roomId, roomId)),
   );
   return details;
@@ -74,30 +66,45 @@ export async function findReport(
 interface ReportFilter {
   roomId: string;
   viewerId: string;
-  now: Date;
   before: CreationKey | undefined;
   limit: number;
 }
 
 export function listOpenReports(
   db: Database,
-  { roomId, viewerId, now, before, limit }: ReportFilter,
+  { roomId, viewerId, before, limit }: ReportFilter,
 ): Promise<ReportDetails[]> {
-  return selectReports(db, roomId, now)
+  return selectReports(db)
     .where(and(isOpenFor(roomId, viewerId), isCreatedBefore(reports, before)))
     .orderBy(...orderNewestFirst(reports))
     .limit(limit);
 }
 
+/** Returns whether the report was open for `viewerId`. */
 export async function resolveReport(
   db: Database,
   roomId: string,
   viewerId: string,
   reportId: string,
   resolvedAt: Date,
-): Promise<void> {
-  await db
+): Promise<boolean> {
+  const { rowCount } = await db
     .update(reports)
     .set({ resolvedAt })
     .where(and(eq(reports.id, reportId), isOpenFor(roomId, viewerId)));
+  return rowCount === 1;
+}
+
+export async function clearCopy(db: Database, reportId: string): Promise<void> {
+  await db
+    .update(reports)
+    .set({ messageCopy: null, questionText: null, copyExpiresAt: null })
+    .where(eq(reports.id, reportId));
+}
+
+export function listExpiredCopies(db: Database, now: Date) {
+  return db
+    .select({ id: reports.id, roomId: reports.roomId })
+    .from(reports)
+    .where(lte(reports.copyExpiresAt, now));
 }

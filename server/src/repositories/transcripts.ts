@@ -2,6 +2,7 @@ import { and, eq, ne } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import {
+  recordingSpeakers,
   type TranscriptSegmentRow,
   transcriptSegments,
   type TranslationRow,
@@ -10,6 +11,21 @@ import {
 
 export async function insertSegment(db: Database, segment: TranscriptSegmentRow): Promise<void> {
   await db.insert(transcriptSegments).values(segment).onConflictDoNothing();
+}
+
+/** Keeps the name that was stored first. */
+export async function insertSpeaker(
+  db: Database,
+  speaker: typeof recordingSpeakers.$inferInsert,
+): Promise<void> {
+  await db.insert(recordingSpeakers).values(speaker).onConflictDoNothing();
+}
+
+export function listRecordedSpeakers(db: Database, recordingId: string) {
+  return db
+    .select({ id: recordingSpeakers.userId, displayName: recordingSpeakers.displayName })
+    .from(recordingSpeakers)
+    .where(eq(recordingSpeakers.recordingId, recordingId));
 }
 
 export function countSegments(db: Database, recordingId: string): Promise<number> {

@@ -39,6 +39,7 @@ const transcriptSegmentSchema = z
   .object({
     startSec: z.number(),
     speakerId: idSchema.nullable().describe('null for a deleted user.'),
+    speakerName: z.string().describe('No two speakers of a recording have the same one.'),
     text: z.string(),
   })
   .meta({ id: 'TranscriptSegment' });
@@ -77,6 +78,9 @@ export const recordingExportSchema = z
     name: z.string(),
     sizeBytes: z.int().describe('The total size of the files in the archive.'),
     verificationHash: verificationHashSchema,
+    earlierExports: z
+      .array(z.object({ verificationHash: verificationHashSchema, issuedAt: timestampSchema }))
+      .describe('Exports that were downloaded before the texts changed, newest first.'),
   })
   .meta({ id: 'RecordingExport' });
 

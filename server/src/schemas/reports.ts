@@ -4,6 +4,7 @@ import { reportReason } from '../db/tables/reports.js';
 import { idSchema, roomParamsSchema, timestampSchema } from './common.js';
 import { INPUT_LIMITS } from './limits.js';
 import { memberSchema } from './members.js';
+import { messageSchema } from './messages.js';
 import { createPageSchema } from './pagination.js';
 import { createTextSchema } from './text.js';
 import { profileSchema } from './users.js';
@@ -30,9 +31,15 @@ const reportSchema = z
     reporter: profileSchema.nullable(),
     target: memberSchema.nullable(),
     messageId: idSchema.nullable(),
-    messageText: z.string().nullable().describe('null if the message is gone or encrypted.'),
+    message: messageSchema
+      .nullable()
+      .describe('As it was when reported. null if it was gone by then, and after 30 days.'),
+    messageText: z
+      .string()
+      .nullable()
+      .describe('The body and file names of `message`, unless it is encrypted.'),
     questionId: idSchema.nullable(),
-    questionText: z.string().nullable().describe('null if the question is gone.'),
+    questionText: z.string().nullable().describe('As it was when reported. null after 30 days.'),
     reason: reportReasonSchema,
     details: z.string(),
     createdAt: timestampSchema,

@@ -10,6 +10,7 @@ import type { AccountDeletionOptions } from '../schemas/users.js';
 import { removeMentions } from './chat/mentionRemoval.js';
 import { removeMessageAuthor } from './chat/removal.js';
 import { deleteFiles } from './files.js';
+import { publishPinRemovals, withdrawInvitesAndPins } from './memberRemoval.js';
 import { endMembership, publishMembershipChange } from './members.js';
 import { publishReleasedRooms, releaseOwnedRooms } from './ownership.js';
 import { publishQuestionChange } from './questions.js';
@@ -18,11 +19,13 @@ import { consumeCode } from './signInCodes.js';
 import { requireUser } from './users.js';
 
 async function endMemberships(transaction: Database, userId: string) {
-  const endedMemberships = [];
+  const memberships = [];
+  const pins = [];
   for (const membership of await accountRepository.listMemberships(transaction, userId)) {
-    endedMemberships.push(await endMembership(transaction, membership, 'removed'));
+    pins.push(...(await withdrawInvitesAndPins(transaction, membership)));
+    memberships.push(await endMembership(transaction, membership, 'removed'));
   }
-  return endedMemberships;
+  return { memberships, pins };
 }
 
 export async function deleteAccount(
@@ -41,8 +44,7 @@ export async function deleteAccount(
       now: clock.now(),
     });
     const mentionEvents = await removeMentions(transaction, user);
-    const memberships = await endMemberships(transaction, userId);
-    const pins = await accountRepository.listMeetPinKeys(transaction, userId);
+    const { memberships, pins } = await endMemberships(transaction, userId);
     const questions = await accountRepository.listQuestionKeys(transaction, userId);
     await deleteFiles(
       transaction,
@@ -58,7 +60,7 @@ export async function deleteAccount(
   changes.memberships.forEach(membership => publishMembershipChange(context, membership));
   publishReleasedRooms(context, changes.releasedRooms);
   changes.chatEvents.forEach(event => hub.sendToRoom(event.roomId, event));
-  changes.pins.forEach(pin => hub.sendToRoom(pin.roomId, { type: 'pin.removed', ...pin }));
+  publishPinRemovals(context, changes.pins);
   changes.questions.forEach(question => publishQuestionChange(context, question));
 }
 

@@ -7,6 +7,7 @@ import type { FileRow } from '../db/tables/files.js';
 import { ApiError } from '../errors.js';
 import * as fileRepository from '../repositories/files.js';
 import { enqueueJob } from '../repositories/jobQueue.js';
+import { isFileInOpenReport, listReportedFileIds } from '../repositories/reportFiles.js';
 import { findRoomAccess } from '../repositories/rooms.js';
 import { getFileId, getFileUrl, type MediaFile } from '../schemas/files.js';
 import { hasPermission } from './permissions.js';
@@ -59,6 +60,20 @@ export async function deleteFiles(transaction: Database, fileIds: string[]): Pro
   }
 }
 
+/** A file that a report holds expires instead, which leaves it readable only through the report. */
+export async function deleteAttachments(
+  transaction: Database,
+  fileIds: string[],
+  now: Date,
+): Promise<void> {
+  if (fileIds.length > 0) {
+    const reportedIds = await listReportedFileIds(transaction, fileIds);
+    const otherIds = fileIds.filter(fileId => !reportedIds.includes(fileId));
+    await fileRepository.expireFiles(transaction, reportedIds, now);
+    await deleteFiles(transaction, otherIds);
+  }
+}
+
 export async function deleteStoredFiles(
   { storage }: ServerContext,
   fileIds: string[],
@@ -78,7 +93,27 @@ export async function deleteUnusedFiles({ db, clock, storage }: ServerContext): 
   });
 }
 
-async function canReadFile(db: Database, userId: string, file: FileRow): Promise<boolean> {
+async function canReviewFile(
+  db: Database,
+  viewerId: string,
+  { id: fileId, roomId }: FileRow,
+): Promise<boolean> {
+  if (!roomId || !(await isFileInOpenReport(db, { roomId, viewerId, fileId }))) {
+    return false;
+  }
+  const access = await findRoomAccess(db, viewerId, roomId);
+  return access !== undefined && hasPermission(access, 'moderate');
+}
+
+async function canReadFile(
+  db: Database,
+  userId: string,
+  file: FileRow,
+  now: Date,
+): Promise<boolean> {
+  if (file.expiresAt && file.expiresAt <= now) {
+    return canReviewFile(db, userId, file);
+  }
   if (file.isAvatar || file.uploaderId === userId) {
     return true;
   }
@@ -95,8 +130,7 @@ export async function getReadableFile(
   fileId: string,
 ): Promise<FileRow> {
   const file = await fileRepository.findFile(db, fileId);
-  const isExpired = file?.expiresAt && file.expiresAt <= clock.now();
-  if (!file || isExpired || !(await canReadFile(db, userId, file))) {
+  if (!file || !(await canReadFile(db, userId, file, clock.now()))) {
     throw new ApiError('not_found', `User can read no file with id ${fileId}`);
   }
   return file;

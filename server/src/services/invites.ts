@@ -4,12 +4,14 @@ import type { ServerContext } from '../context.js';
 import type { InviteRow } from '../db/tables/invites.js';
 import { ApiError } from '../errors.js';
 import * as inviteRepository from '../repositories/invites.js';
+import { findLastRemovalTime } from '../repositories/moderationLog.js';
 import { findRoom } from '../repositories/rooms.js';
 import { creationKeySchema, getCreationKey } from '../schemas/creationKey.js';
 import type { Invite, ListedInvite, NewInvite } from '../schemas/invites.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/pagination.js';
 import { resolveDeadline } from './deadlines.js';
 import { requirePermission } from './permissions.js';
+import { queueRoomTransaction } from './roomTransactions.js';
 
 /** Omits 0, O, 1, I, L, U and V, which are confused when read or typed. */
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTWXYZ';
@@ -43,33 +45,39 @@ export function isInviteUsable(invite: InviteRow, now: Date): boolean {
 }
 
 export async function createInvite(
-  { db, clock, config }: ServerContext,
+  context: ServerContext,
   userId: string,
   roomId: string,
   limits: NewInvite,
 ): Promise<Invite> {
-  await requirePermission(db, userId, roomId, 'invite');
-  const createdAt = clock.now();
-  const expiresAt = resolveDeadline(limits, 'expiresAt', createdAt);
-  const invite = await inviteRepository.insertInvite(db, {
-    roomId,
-    creatorId: userId,
-    code: generateCode(),
-    expiresAt,
-    maxUses: limits.maxUses,
-    createdAt,
+  // Under the room's lock, a simultaneous removal either refuses this invite or revokes it.
+  const invite = await queueRoomTransaction(context, roomId, async transaction => {
+    await requirePermission(transaction, userId, roomId, 'invite');
+    const createdAt = context.clock.now();
+    return inviteRepository.insertInvite(transaction, {
+      roomId,
+      creatorId: userId,
+      code: generateCode(),
+      expiresAt: resolveDeadline(limits, 'expiresAt', createdAt),
+      maxUses: limits.maxUses,
+      createdAt,
+    });
   });
-  return toInvite(invite, config.PUBLIC_URL);
+  return toInvite(invite, context.config.PUBLIC_URL);
 }
 
-/** Returns the user's invite without limits, so that sharing a room twice shares one link. */
+/**
+ * Returns the user's invite without limits, so that sharing a room twice shares one link. After a
+ * removal it is a new one, because the removed person cannot use an earlier link.
+ */
 export async function ensurePersonalInvite(
   context: ServerContext,
   userId: string,
   roomId: string,
 ): Promise<Invite> {
   await requirePermission(context.db, userId, roomId, 'invite');
-  const invite = await inviteRepository.findUnlimitedInvite(context.db, roomId, userId);
+  const removedAt = await findLastRemovalTime(context.db, roomId);
+  const invite = await inviteRepository.findUnlimitedInvite(context.db, roomId, userId, removedAt);
   return invite
     ? toInvite(invite, context.config.PUBLIC_URL)
     : createInvite(context, userId, roomId, {});

@@ -7,10 +7,11 @@ import type { MembershipRow, RoomRow } from '../db/tables/rooms.js';
 import { ApiError } from '../errors.js';
 import * as inviteRepository from '../repositories/invites.js';
 import * as membershipRepository from '../repositories/memberships.js';
+import { findLastRemovalTime } from '../repositories/moderationLog.js';
 import { enqueueNotification } from '../repositories/notifications.js';
 import * as roomRepository from '../repositories/rooms.js';
 import type { OwnedRoom } from '../repositories/rooms.js';
-import type { Membership } from '../schemas/members.js';
+import type { Membership, Role } from '../schemas/members.js';
 import type { RoomPreview } from '../schemas/rooms.js';
 import { verifyWithAttemptLimit } from './attemptLimit.js';
 import { isInviteUsable } from './invites.js';
@@ -42,13 +43,19 @@ async function resolveTarget(db: Database, target: JoinTarget): Promise<Resolved
   return { ...ownedRoom, invite };
 }
 
+/** A removed person needs an invite that was made after the removal. */
+async function precedesRemoval(db: Database, invite: InviteRow, userId: string): Promise<boolean> {
+  const removedAt = await findLastRemovalTime(db, invite.roomId, userId);
+  return removedAt !== undefined && invite.createdAt <= removedAt;
+}
+
 /** Throws every refusal except a password's. `membership` is set for a user who has already joined. */
 async function checkJoin(
   db: Database,
   userId: string,
   target: JoinTarget,
   now: Date,
-): Promise<ResolvedTarget & { membership?: MembershipRow }> {
+): Promise<ResolvedTarget & { membership?: MembershipRow; formerRole?: Role }> {
   const resolved = await resolveTarget(db, target);
   const membership = await membershipRepository.findMembership(db, resolved.room.id, userId);
   if (membership?.status === 'banned') {
@@ -60,8 +67,11 @@ async function checkJoin(
   if (resolved.invite && !isInviteUsable(resolved.invite, now)) {
     throw new ApiError('invite_expired', 'The invite is revoked, expired or out of uses');
   }
+  if (resolved.invite && membership && (await precedesRemoval(db, resolved.invite, userId))) {
+    throw new ApiError('invite_expired', 'The invite was created before the user was removed');
+  }
   await requireJoinCapacity(db, resolved);
-  return resolved;
+  return { ...resolved, formerRole: membership?.role };
 }
 
 async function requirePassword(
@@ -110,7 +120,12 @@ export async function joinRoom(
   const roomId = precheck.room.id;
   const joined = await queueRoomTransaction(context, roomId, async transaction => {
     const now = clock.now();
-    const { room, invite, membership } = await checkJoin(transaction, userId, target, now);
+    const { room, invite, membership, formerRole } = await checkJoin(
+      transaction,
+      userId,
+      target,
+      now,
+    );
     if (membership) {
       return membership;
     }
@@ -132,7 +147,7 @@ export async function joinRoom(
     return membershipRepository.upsertMembership(transaction, {
       roomId,
       userId,
-      role: getJoinRole(room.mode),
+      role: getJoinRole(room.mode, formerRole),
       status: room.waitingRoom ? 'waiting' : 'active',
       inviteId: invite?.id ?? null,
       joinedAt: now,

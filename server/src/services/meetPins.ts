@@ -10,6 +10,7 @@ import type { MeetPin, NewMeetPin } from '../schemas/map.js';
 import { requireRoomEncryption } from './encryption/currentKey.js';
 import { listMapViewerIds } from './mapViewers.js';
 import { hasPermission, requirePermission } from './permissions.js';
+import { runRoomTransaction } from './roomTransactions.js';
 
 /** Each pin notifies the whole room. */
 const PIN_RATE_LIMIT = { name: 'meet pins', maxCount: 20, windowSec: 300 };
@@ -29,17 +30,20 @@ export async function listMeetPins(
 }
 
 export async function createMeetPin(
-  { db, hub, clock, rateLimiter }: ServerContext,
+  context: ServerContext,
   creatorId: string,
   roomId: string,
   newPin: NewMeetPin | EncryptedContent,
 ): Promise<MeetPin> {
+  const { db, hub, clock, rateLimiter } = context;
   const access = await requirePermission(db, creatorId, roomId, 'useMap');
   await requireRoomEncryption(db, access.room, newPin);
   await rateLimiter.consume(PIN_RATE_LIMIT, creatorId);
   const id = randomUUID();
   const createdAt = clock.now();
-  const row = await db.transaction(async transaction => {
+  const row = await runRoomTransaction(context, roomId, async transaction => {
+    // Repeated under the room's lock, so that the pin cannot outlast a simultaneous removal.
+    await requirePermission(transaction, creatorId, roomId, 'useMap');
     await enqueueNotification(transaction, {
       kind: 'meet_pin',
       roomId,

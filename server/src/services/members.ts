@@ -53,7 +53,7 @@ export function publishMembershipChange(context: ServerContext, membership: Memb
   publishMemberListChange(context, roomId);
 }
 
-/** Keeps the row, so that a ban or a host's mute still applies when the user comes back. */
+/** Keeps the row, so that a ban, a mute or a demotion still applies when the user comes back. */
 export async function endMembership(
   transaction: Database,
   membership: MembershipRow,
@@ -65,7 +65,7 @@ export async function endMembership(
   }
   return membershipRepository.updateMembership(transaction, membership.roomId, membership.userId, {
     status,
-    role: 'member',
+    role: membership.role === 'listener' ? 'listener' : 'member',
     locationMode: 'off',
   });
 }

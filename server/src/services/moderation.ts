@@ -4,7 +4,6 @@ import type { ServerContext } from '../context.js';
 import type { Database } from '../db/client.js';
 import type { MembershipRow } from '../db/tables/rooms.js';
 import { ApiError } from '../errors.js';
-import * as inviteRepository from '../repositories/invites.js';
 import * as membershipRepository from '../repositories/memberships.js';
 import * as logRepository from '../repositories/moderationLog.js';
 import { type OwnedRoom } from '../repositories/rooms.js';
@@ -15,6 +14,7 @@ import type {
   ModerationRequest,
 } from '../schemas/moderation.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../schemas/pagination.js';
+import { publishPinRemovals, withdrawInvitesAndPins } from './memberRemoval.js';
 import { endMembership, publishMembershipChange, toMembership } from './members.js';
 import { getJoinRole, requireJoinCapacity, requireRoleCapacity } from './occupancy.js';
 import { requirePermission } from './permissions.js';
@@ -68,11 +68,10 @@ async function applyAction(
       await requireJoinCapacity(transaction, ownedRoom);
       return updateTarget({
         status: 'active',
-        role: getJoinRole(ownedRoom.room.mode),
+        role: getJoinRole(ownedRoom.room.mode, target.role),
         joinedAt: now,
       });
     case 'ban':
-      await inviteRepository.revokeInvitesOfCreator(transaction, target.roomId, target.userId);
       return endMembership(transaction, target, 'banned');
     case 'remove':
     case 'deny':
@@ -81,37 +80,53 @@ async function applyAction(
   }
 }
 
-/** Applies and logs one action. Returns the target's membership. */
+/** Checks, logs and applies one action. Returns the target's membership. */
+async function commitAction(
+  transaction: Database,
+  actorId: string,
+  roomId: string,
+  request: ModerationRequest,
+  at: Date,
+): Promise<MembershipRow> {
+  const { action, targetId } = request;
+  const access = await requirePermission(transaction, actorId, roomId, 'moderate');
+  if (targetId === access.room.ownerId || targetId === actorId) {
+    throw new ApiError('forbidden', 'targetId cannot be the owner or the caller');
+  }
+  const target = await membershipRepository.findMembership(transaction, roomId, targetId);
+  if (target && isAlreadyApplied(target, request)) {
+    return target;
+  }
+  if (!target || !TARGET_STATUSES[action].includes(target.status)) {
+    throw new ApiError(
+      'member_not_found',
+      `Action "${action}" requires a target with status ${TARGET_STATUSES[action].join(' or ')}`,
+    );
+  }
+  const role = action === 'role' ? request.role : null;
+  await logRepository.insertLogEntries(transaction, [
+    { roomId, actorId, action, targetId, role, at },
+  ]);
+  return applyAction(transaction, access, target, request, at);
+}
+
 export async function moderateMember(
   context: ServerContext,
   actorId: string,
   roomId: string,
   request: ModerationRequest,
 ): Promise<Membership> {
-  const { action, targetId } = request;
-  const membership = await runRoomTransaction(context, roomId, async transaction => {
-    const access = await requirePermission(transaction, actorId, roomId, 'moderate');
-    if (targetId === access.room.ownerId || targetId === actorId) {
-      throw new ApiError('forbidden', 'targetId cannot be the owner or the caller');
-    }
-    const target = await membershipRepository.findMembership(transaction, roomId, targetId);
-    if (target && isAlreadyApplied(target, request)) {
-      return target;
-    }
-    if (!target || !TARGET_STATUSES[action].includes(target.status)) {
-      throw new ApiError(
-        'member_not_found',
-        `Action "${action}" requires a target with status ${TARGET_STATUSES[action].join(' or ')}`,
-      );
-    }
-    const at = context.clock.now();
-    const role = action === 'role' ? request.role : null;
-    await logRepository.insertLogEntries(transaction, [
-      { roomId, actorId, action, targetId, role, at },
-    ]);
-    return applyAction(transaction, access, target, request, at);
+  const isRemoval = request.action === 'remove' || request.action === 'ban';
+  const { membership, pins } = await runRoomTransaction(context, roomId, async transaction => {
+    const target = await commitAction(transaction, actorId, roomId, request, context.clock.now());
+    return {
+      membership: target,
+      // This also covers a target who left just before the removal.
+      pins: isRemoval ? await withdrawInvitesAndPins(transaction, target) : [],
+    };
   });
   publishMembershipChange(context, membership);
+  publishPinRemovals(context, pins);
   return toMembership(membership);
 }
 

@@ -5,8 +5,9 @@ import type { Role } from '../schemas/members.js';
 import type { RoomMode } from '../schemas/rooms.js';
 import { requireCapacity } from './tiers.js';
 
-export function getJoinRole(mode: RoomMode): Role {
-  return mode === 'podium' ? 'listener' : 'member';
+/** A demotion to listener survives a rejoin. */
+export function getJoinRole(mode: RoomMode, formerRole?: Role): Role {
+  return mode === 'podium' || formerRole === 'listener' ? 'listener' : 'member';
 }
 
 export function addJoiners(occupancy: Occupancy, mode: RoomMode, joinerCount: number): Occupancy {

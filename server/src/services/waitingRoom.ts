@@ -6,7 +6,7 @@ import { insertLogEntries } from '../repositories/moderationLog.js';
 import { type OwnedRoom } from '../repositories/rooms.js';
 import type { AdmissionResult } from '../schemas/moderation.js';
 import { publishMembershipChange } from './members.js';
-import { addJoiners, getJoinRole } from './occupancy.js';
+import { addJoiners } from './occupancy.js';
 import { requirePermission } from './permissions.js';
 import { runRoomTransaction } from './roomTransactions.js';
 import { requireCapacity } from './tiers.js';
@@ -51,7 +51,8 @@ export async function admitAll(
       return {
         admitted: await membershipRepository.updateMemberships(transaction, roomId, admittedIds, {
           status: 'active',
-          role: getJoinRole(mode),
+          // The room can have become a podium since they asked. Otherwise each keeps their role.
+          role: mode === 'podium' ? 'listener' : undefined,
           joinedAt: at,
         }),
         waitingCount: waitingIds.length - admittedIds.length,

@@ -7,6 +7,7 @@ import type { RosterMember } from '../../crypto/roster';
 import { selectRoomChat } from '../chat/chatSlice';
 import { selectDocument } from '../documents/documentSlice';
 import { selectMeetPins } from '../map/mapSlice';
+import { selectReportedMessages } from '../reports/reportsApi';
 import { selectIsRoomEncrypted, selectRooms } from '../rooms/roomsSlice';
 import {
   selectContact,
@@ -56,12 +57,14 @@ export const selectEnvelopes = createSelector(
     (state: RootState, roomId: string) => selectRoomKeys(state, roomId)?.grantableItems,
     (state: RootState, roomId: string) =>
       state.document.roomId === roomId ? state.document.current?.envelope : null,
+    selectReportedMessages,
   ],
-  (messages, pins, locations = [], grantableItems = [], documentEnvelope) => {
+  (messages, pins, locations = [], grantableItems = [], documentEnvelope, reportedMessages) => {
     const items = [...pins, ...locations, ...grantableItems];
     const texts = [
       documentEnvelope ?? '',
       ...items.map(item => ('envelope' in item ? item.envelope : '')),
+      ...reportedMessages.map(({ body }) => body),
       ...messages.flatMap(({ body, quote }) => [quote?.body ?? '', body]).reverse(),
     ];
     return [...new Set(texts)].filter(text => readEpoch(text) !== null);

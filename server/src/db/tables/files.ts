@@ -19,7 +19,7 @@ export const files = pgTable(
     /** Set for images, which also have a thumbnail. */
     width: integer(),
     height: integer(),
-    /** Set for the attachment of a message that expires. */
+    /** Set for the attachment of a message that expires, or that only a report still holds. */
     expiresAt: timestamptz(),
     createdAt: timestamptz().notNull(),
   },

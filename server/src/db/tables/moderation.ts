@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { bigint, index, pgEnum, pgTable, uuid } from 'drizzle-orm/pg-core';
 
 import { timestamptz } from '../columns.js';
@@ -33,6 +34,9 @@ export const moderationLog = pgTable(
   },
   table => [
     index('moderation_log_room_index').on(table.roomId, table.sequence),
+    index('moderation_log_removal_index')
+      .on(table.roomId, table.sequence)
+      .where(sql`${table.action} = 'remove'`),
     index('moderation_log_actor_index').on(table.actorId),
     index('moderation_log_target_index').on(table.targetId),
   ],

@@ -52,6 +52,8 @@ export const recordings = pgTable(
     roomId: uuid()
       .notNull()
       .references(() => rooms.id, { onDelete: 'cascade' }),
+    /** The room's name when the recording started, for exports. The repository sets it. */
+    roomName: text().notNull().default(''),
     state: recordingState().notNull().default('recording'),
     aiState: aiState().notNull().default('pending'),
     durationSec: doublePrecision().notNull().default(0),
@@ -95,6 +97,42 @@ export const transcriptSegments = pgTable(
       columns: [table.recordingId, table.segmentIndex],
     }),
     index('transcript_segments_speaker_index').on(table.speakerId),
+  ],
+);
+
+/** Each speaker's name when first transcribed, for exports. It is deleted with the account. */
+export const recordingSpeakers = pgTable(
+  'recording_speakers',
+  {
+    recordingId: uuid()
+      .notNull()
+      .references(() => recordings.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    displayName: text().notNull(),
+  },
+  table => [
+    primaryKey({ name: 'recording_speakers_pkey', columns: [table.recordingId, table.userId] }),
+    index('recording_speakers_user_index').on(table.userId),
+  ],
+);
+
+/** The hash of every export that was downloaded. */
+export const recordingExports = pgTable(
+  'recording_exports',
+  {
+    recordingId: uuid()
+      .notNull()
+      .references(() => recordings.id, { onDelete: 'cascade' }),
+    verificationHash: text().notNull(),
+    issuedAt: timestamptz().notNull(),
+  },
+  table => [
+    primaryKey({
+      name: 'recording_exports_pkey',
+      columns: [table.recordingId, table.verificationHash],
+    }),
   ],
 );
 

@@ -1,6 +1,9 @@
-import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { isNotNull } from 'drizzle-orm';
+import { index, jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
+import type { MediaFile } from '../../schemas/files.js';
 import { timestamptz } from '../columns.js';
+import { files } from './files.js';
 import { rooms } from './rooms.js';
 import { users } from './users.js';
 
@@ -11,6 +14,18 @@ export const reportReason = pgEnum('report_reason', [
   'other',
 ]);
 
+/** A message as it was when reported. In an encrypted room, `body` is its envelope. */
+export interface MessageCopy {
+  sequence: number;
+  isFromAssistant: boolean;
+  clientMessageId: string;
+  replyToId: string | null;
+  body: string;
+  attachments: MediaFile[];
+  createdAt: string;
+  editedAt: string | null;
+}
+
 export const reports = pgTable(
   'reports',
   {
@@ -20,10 +35,13 @@ export const reports = pgTable(
       .references(() => rooms.id, { onDelete: 'cascade' }),
     reporterId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** Null for a message of the assistant or of a deleted account. */
-    targetId: uuid().references(() => users.id, { onDelete: 'cascade' }),
-    /** A reference and not a copy, so that a report keeps no expired or deleted text. */
+    targetId: uuid().references(() => users.id, { onDelete: 'set null' }),
     messageId: uuid(),
     questionId: uuid(),
+    messageCopy: jsonb().$type<MessageCopy>(),
+    questionText: text(),
+    /** When a job erases `messageCopy` and `questionText`, unless resolving has done so. */
+    copyExpiresAt: timestamptz(),
     reason: reportReason().notNull(),
     details: text().notNull(),
     createdAt: timestamptz().notNull(),
@@ -33,6 +51,26 @@ export const reports = pgTable(
     index('reports_room_index').on(table.roomId, table.createdAt, table.id),
     index('reports_reporter_index').on(table.reporterId),
     index('reports_target_index').on(table.targetId),
+    index('reports_copy_expiry_index')
+      .on(table.copyExpiresAt)
+      .where(isNotNull(table.copyExpiresAt)),
+  ],
+);
+
+/** The attachments of a `messageCopy`. They stay stored when their message is removed. */
+export const reportFiles = pgTable(
+  'report_files',
+  {
+    reportId: uuid()
+      .notNull()
+      .references(() => reports.id, { onDelete: 'cascade' }),
+    fileId: uuid()
+      .notNull()
+      .references(() => files.id, { onDelete: 'cascade' }),
+  },
+  table => [
+    primaryKey({ name: 'report_files_pkey', columns: [table.reportId, table.fileId] }),
+    index('report_files_file_index').on(table.fileId),
   ],
 );
 

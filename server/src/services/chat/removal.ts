@@ -6,7 +6,7 @@ import type { RemovableMessage } from '../../repositories/messages.js';
 import type { ClientEventOf, ServerEventOf } from '../../schemas/events.js';
 import { getFileId } from '../../schemas/files.js';
 import type { RemovalReason } from '../../schemas/messages.js';
-import { deleteFiles } from '../files.js';
+import { deleteAttachments } from '../files.js';
 import { requirePermission } from '../permissions.js';
 import { type ChatLogEvent, commitChatChange, recordInvalidation } from './eventLog.js';
 import { type MessageTarget, requireVisibleMessage } from './messageViews.js';
@@ -22,7 +22,7 @@ async function eraseMessages(
   const messageIds = messages.map(message => message.id);
   const fileIds = messages.flatMap(message => message.attachments.map(({ url }) => getFileId(url)));
   await messageRepository.replaceWithTombstones(transaction, messageIds, now);
-  await deleteFiles(transaction, fileIds);
+  await deleteAttachments(transaction, fileIds, now);
 }
 
 async function removeMessages(

@@ -8,6 +8,7 @@ import type { ServerContext } from '../../context.js';
 import type { RecordingRow } from '../../db/tables/recordings.js';
 import { ApiError } from '../../errors.js';
 import { hashSha256 } from '../../lib/hash.js';
+import { insertExport, listExports } from '../../repositories/recordingExports.js';
 import type { ExportKey, RecordingExport, RecordingKey } from '../../schemas/recordings.js';
 import { getAudioPath } from './recordingFiles.js';
 import {
@@ -40,14 +41,14 @@ function encodeLines(lines: string[]): Buffer {
   return Buffer.from(lines.map(line => `${line}\n`).join(''));
 }
 
+/** Any change to these bytes changes the verification hash of every recording. */
 async function createTextFiles(
   { config, db }: ServerContext,
   recording: RecordingRow,
-  roomName: string,
 ): Promise<Record<string, Buffer>> {
-  const { id, createdAt, durationSec } = recording;
+  const { id, roomName, createdAt, durationSec } = recording;
   const { summary, chapters, transcript } = toReadableTexts(
-    await loadRecordingTexts(db, recording),
+    await loadRecordingTexts(db, recording, 'recorded'),
   );
   return {
     'recording.json': encodeLines([
@@ -72,9 +73,9 @@ async function createTextFiles(
 
 /** The result depends only on the stored recording, so the hash is known before the download. */
 async function prepareExport(context: ServerContext, userId: string, key: RecordingKey) {
-  const { access, recording } = await requireRecording(context.db, userId, key, 'view');
+  const { recording } = await requireRecording(context.db, userId, key, 'view');
   const signingKey = requireSigningKey(context);
-  const textFiles = await createTextFiles(context, recording, access.room.name);
+  const textFiles = await createTextFiles(context, recording);
   const manifest = encodeLines([
     `${requireAudio(recording)}  ${AUDIO_FILE_NAME}`,
     ...Object.entries(textFiles).map(([name, content]) => `${hashSha256(content)}  ${name}`),
@@ -98,11 +99,18 @@ export async function describeExport(
 ): Promise<RecordingExport> {
   const { recording, name, verificationHash, files } = await prepareExport(context, userId, key);
   const audioStats = await stat(getAudioPath(context.storage, key));
+  const issuedExports = await listExports(context.db, recording.id);
   return {
     url: `${getRecordingUrl(recording)}/export/${verificationHash}`,
     name,
     sizeBytes: Object.values(files).reduce((sum, file) => sum + file.length, audioStats.size),
     verificationHash,
+    earlierExports: issuedExports
+      .filter(row => row.verificationHash !== verificationHash)
+      .map(row => ({
+        verificationHash: row.verificationHash,
+        issuedAt: row.issuedAt.toISOString(),
+      })),
   };
 }
 
@@ -116,6 +124,8 @@ export async function createExportArchive(
   if (verificationHash !== key.verificationHash) {
     throw new ApiError('not_found', 'The recording has changed since verificationHash was issued');
   }
+  const issuedAt = context.clock.now();
+  await insertExport(context.db, { recordingId: key.recordingId, verificationHash, issuedAt });
   const audioFile = await open(getAudioPath(context.storage, key));
   const audioStream = audioFile.createReadStream();
   const archive = new ZipFile();

@@ -3,12 +3,16 @@ import type { Database } from '../../db/client.js';
 import type { RecordingRow } from '../../db/tables/recordings.js';
 import { ApiError } from '../../errors.js';
 import { findRecording } from '../../repositories/recordings.js';
-import { listTranscript, listTranslations } from '../../repositories/transcripts.js';
+import {
+  listRecordedSpeakers,
+  listTranscript,
+  listTranslations,
+} from '../../repositories/transcripts.js';
 import { findProfiles } from '../../repositories/users.js';
 import type { Permission } from '../../schemas/permissions.js';
 import type { Recording, RecordingKey, RecordingListItem } from '../../schemas/recordings.js';
 import { requirePermission } from '../permissions.js';
-import { getSpeakerName, replaceSpeakerLabels } from './speakerLabels.js';
+import { assignSpeakerNames, getSpeakerName, replaceSpeakerLabels } from './speakerLabels.js';
 
 export type RecordingTexts = Pick<
   Recording,
@@ -34,23 +38,30 @@ export function toRecordingListItem(recording: RecordingRow): RecordingListItem 
   };
 }
 
-/** Loads the texts of `recording`, with the speakers' current names in place of their labels. */
+/** Loads the texts of `recording`, with the speakers' names in place of their labels. */
 export async function loadRecordingTexts(
   db: Database,
   recording: RecordingRow,
+  nameSource: 'current' | 'recorded' = 'current',
 ): Promise<RecordingTexts> {
   const segments = await listTranscript(db, recording.id);
   const translations = await listTranslations(db, recording.id);
   const speakerIds = new Set(segments.flatMap(segment => segment.speakerId ?? []));
   const speakers = await findProfiles(db, [...speakerIds]);
-  const namesByNumber = new Map(
-    segments.map(segment => [segment.speakerNumber, getSpeakerName(speakers, segment.speakerId)]),
+  const namesByNumber = assignSpeakerNames(
+    segments,
+    nameSource === 'current' ? speakers : await listRecordedSpeakers(db, recording.id),
   );
   const insertNames = (text: string) => replaceSpeakerLabels(text, namesByNumber);
 
   return {
     speakers,
-    transcript: segments.map(({ startSec, speakerId, text }) => ({ startSec, speakerId, text })),
+    transcript: segments.map(({ startSec, speakerId, speakerNumber, text }) => ({
+      startSec,
+      speakerId,
+      speakerName: getSpeakerName(namesByNumber, speakerNumber),
+      text,
+    })),
     chapters: recording.chapters.map(({ title, startSec }) => ({
       title: insertNames(title),
       startSec,

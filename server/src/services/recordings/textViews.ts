@@ -1,5 +1,4 @@
 import type { RecordingTexts } from './recordingViews.js';
-import { getSpeakerName } from './speakerLabels.js';
 
 /** Formats as `m:ss`, or as `h:mm:ss` from one hour. */
 export function formatOffset(offsetSec: number): string {
@@ -16,7 +15,7 @@ export function listTranslatedLanguages({ translations }: RecordingTexts) {
 
 /** The texts of a recording as the public page and the export show them. */
 export function toReadableTexts(
-  { summary, chapters, transcript, speakers, translations }: RecordingTexts,
+  { summary, chapters, transcript, translations }: RecordingTexts,
   language?: string,
 ) {
   const translation = language ? translations[language] : undefined;
@@ -27,10 +26,10 @@ export function toReadableTexts(
       time: formatOffset(startSec),
       title: translation?.chapterTitles[index] ?? title,
     })),
-    transcript: transcript.map(({ startSec, speakerId, text }, index) => ({
+    transcript: transcript.map(({ startSec, speakerName, text }, index) => ({
       startSec,
       time: formatOffset(startSec),
-      speakerName: getSpeakerName(speakers, speakerId),
+      speakerName,
       text: translation?.transcriptTexts[index] ?? text,
     })),
   };

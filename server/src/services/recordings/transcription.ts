@@ -5,7 +5,7 @@ import { runAudioTask } from '../../audio/runAudioTask.js';
 import type { ServerContext } from '../../context.js';
 import type { RecordingRow } from '../../db/tables/recordings.js';
 import type { Transcriber } from '../../integrations/ai/ai.js';
-import { countSegments, insertSegment } from '../../repositories/transcripts.js';
+import { countSegments, insertSegment, insertSpeaker } from '../../repositories/transcripts.js';
 import { findUser } from '../../repositories/users.js';
 import { createLineSchema } from '../../schemas/text.js';
 import { requireAiAccess } from '../aiAccess.js';
@@ -33,6 +33,10 @@ export async function transcribeRecording(
       await requireAiAccess(db, recording.roomId);
       const text = await transcriber.transcribeAudio(await readFile(wavPath), signal);
       const speaker = await findUser(db, speakerId);
+      if (speaker) {
+        const { id: userId, displayName } = speaker;
+        await insertSpeaker(db, { recordingId: recording.id, userId, displayName });
+      }
       await insertSegment(db, {
         recordingId: recording.id,
         segmentIndex,

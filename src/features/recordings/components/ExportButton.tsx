@@ -15,6 +15,7 @@ import { Skeleton } from '../../../components/Skeleton';
 import { useAttachmentDownload } from '../../chat/hooks/useAttachmentDownload';
 import { formatFileSize, formatPercent } from '../../chat/lib/chatLabels';
 import { toExportFile } from '../lib/toExportFile';
+import { EarlierExports } from './EarlierExports';
 import { ValueBox } from './ValueBox';
 
 function ExportDetails({ recording: { id: recordingId, roomId } }: { recording: Recording }) {
@@ -66,6 +67,7 @@ function ExportDetails({ recording: { id: recordingId, roomId } }: { recording: 
         />
       )}
       <CopyButton label="Copy hash" text={data.verificationHash} />
+      <EarlierExports earlierExports={data.earlierExports} />
     </>
   );
 }

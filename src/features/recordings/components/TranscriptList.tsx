@@ -36,8 +36,8 @@ function SegmentRow({ segment, speaker, isActive, onPress }: SegmentRowProps) {
       <Avatar profile={speaker} size={32} />
       <View style={styles.fill}>
         <View style={styles.byline}>
-          <Text variant="label" numberOfLines={1} style={styles.name}>
-            {speaker.displayName}
+          <Text variant="label" style={styles.name}>
+            {segment.speakerName}
           </Text>
           <Text variant="caption" color="onSurfaceVariant" isTabular>
             {formatDuration(segment.startSec)}

@@ -9,23 +9,23 @@ import { ListRow } from '../../../components/ListRow';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { formatAge } from '../../../utils/format';
+import { getAuthor } from '../../chat/lib/messageContent';
 import { useServerTime } from '../../connection/useServerTime';
 import { useRoom } from '../../rooms/RoomContext';
 import { useToast } from '../../toast/useToast';
 import { REPORT_REASON_LABELS } from '../lib/reportReasons';
+import { ReportedContent } from './ReportedContent';
 
 interface Props {
   report: Report;
   onSelectMember: (member: Member) => void;
 }
 
-function describeMissingText(report: Report, isEncrypted: boolean): string {
-  if (report.questionId) {
-    return 'The question was deleted.';
+function describeTarget({ target, message, messageId }: Report): string {
+  if (message) {
+    return getAuthor(message).displayName;
   }
-  return isEncrypted
-    ? 'The message is encrypted. Find it in Chat.'
-    : 'The message was deleted or has expired.';
+  return target?.user.displayName ?? (messageId ? 'A message' : 'Deleted user');
 }
 
 export function ReportCard({ report, onSelectMember }: Props) {
@@ -35,24 +35,17 @@ export function ReportCard({ report, onSelectMember }: Props) {
   const [resolveReport, { isLoading }] = useResolveReportMutation();
   const age = formatAge(useServerTime(30_000) - Date.parse(report.createdAt));
   const { target, reporter } = report;
-  const reportedText = report.messageText ?? report.questionText;
 
   return (
     <Card style={styles.card}>
       <ListRow
         leading={target && <Avatar profile={target.user} />}
-        title={target?.user.displayName ?? 'A message'}
+        title={describeTarget(report)}
         subtitle={REPORT_REASON_LABELS[report.reason]}
         subtitleColor="error"
         trailing={target?.status === 'banned' && <Badge label="Banned" tone="error" />}
       />
-      {(report.messageId ?? report.questionId) && (
-        <View style={styles.quote}>
-          <Text color={reportedText === null ? 'onSurfaceVariant' : 'onSurface'}>
-            {reportedText ?? describeMissingText(report, room.encrypted)}
-          </Text>
-        </View>
-      )}
+      {(report.messageId ?? report.questionId) && <ReportedContent report={report} />}
       {report.details !== '' && <Text>{report.details}</Text>}
       <Text variant="caption" color="onSurfaceVariant">
         Reported by {reporter?.displayName ?? 'a deleted user'} · {age}
@@ -81,9 +74,8 @@ export function ReportCard({ report, onSelectMember }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+const useStyles = makeStyles(({ spacing }) => ({
   card: { gap: spacing.sm, paddingTop: spacing.xs },
-  quote: { padding: spacing.md, borderRadius: radius.md, backgroundColor: colors.surfaceVariant },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.xs },
   action: { flexGrow: 1 },
 }));

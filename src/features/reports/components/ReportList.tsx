@@ -8,7 +8,7 @@ import { useReportsInfiniteQuery } from '../reportsApi';
 import { ReportCard } from './ReportCard';
 
 export function ReportList() {
-  // A cached report can quote a message that has expired since.
+  // A cached report can hold a copy that has expired since.
   const query = useReportsInfiniteQuery(useRoom().id, { refetchOnMountOrArgChange: true });
   const { openMemberMenu, memberMenu } = useMemberMenu();
 

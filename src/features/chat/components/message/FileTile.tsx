@@ -18,7 +18,7 @@ import { getBubbleColors } from './bubbleTheme';
 interface Props {
   file: Attachment;
   isOwn: boolean;
-  onLongPress: () => void;
+  onLongPress?: () => void;
 }
 
 export function FileTile({ file, isOwn, onLongPress }: Props) {

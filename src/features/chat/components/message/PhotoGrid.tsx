@@ -22,7 +22,7 @@ interface Props {
   /** Extends the grid to the top edge of the bubble. */
   isFirstChild: boolean;
   onPress?: (index: number) => void;
-  onLongPress: () => void;
+  onLongPress?: () => void;
 }
 
 /** One photo keeps its shape. Several form two columns, with a wide first tile for an odd count. */

@@ -1,0 +1,32 @@
+import type { RecordingExport } from '../../../api/generated';
+import { Text } from '../../../components/Text';
+import { formatTime } from '../../../utils/format';
+import { formatDay } from '../../chat/lib/chatLabels';
+import { useServerTime } from '../../connection/useServerTime';
+import { ValueBox } from './ValueBox';
+
+export function EarlierExports({ earlierExports }: Pick<RecordingExport, 'earlierExports'>) {
+  const nowMs = useServerTime(60_000);
+
+  if (earlierExports.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <Text variant="heading" role="heading">
+        Earlier exports
+      </Text>
+      <Text color="onSurfaceVariant">
+        These are still valid. They were saved before the transcript was finished, or before a
+        speaker deleted their account.
+      </Text>
+      {earlierExports.map(({ verificationHash, issuedAt }) => (
+        <ValueBox
+          key={verificationHash}
+          label={`${formatDay(issuedAt, nowMs)}, ${formatTime(issuedAt)}`}
+          value={verificationHash}
+        />
+      ))}
+    </>
+  );
+}
