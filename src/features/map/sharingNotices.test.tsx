@@ -1,14 +1,16 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { createTestRuntime } from '../../../test/createTestRuntime';
+import { createTestRuntime, mockService } from '../../../test/createTestRuntime';
 import { createMember } from '../../../test/cryptoFixtures';
+import { FakePeerConnection } from '../../../test/FakePeerConnection';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom } from '../../../test/fixtures';
 import { RequestError } from '../../api/errors';
 import { App } from '../../app/App';
 import { routeRequested } from '../../navigation/navigationSlice';
 import { identityReviewed } from '../encryption/encryptionSlice';
-import { positionFailed } from './mapSlice';
+import { listeningStarted } from '../live/liveSlice';
+import { positionFailed, positionMeasured } from './mapSlice';
 
 const OTHER_USER = { id: 'user-2', displayName: 'Sam', avatarUrl: null };
 
@@ -24,7 +26,8 @@ function createRoom(id, locationMode, fields = {}) {
 
 async function renderApp(rooms, otherResponses = {}) {
   const responses = { 'GET /rooms': { items: rooms, nextCursor: null }, ...otherResponses };
-  const runtime = await createTestRuntime({}, responses);
+  const webRtc = mockService({ createPeerConnection: () => new FakePeerConnection() });
+  const runtime = await createTestRuntime({ webRtc }, responses);
   render(<App {...runtime} />);
   await advanceTime();
 
@@ -108,7 +111,7 @@ describe("after a verified member's key has changed", () => {
     app.responses['GET /rooms/A/keys'] = createKeys(newKey);
     act(() => FakeWebSocket.getLatest().receive({ type: 'keys.changed', roomId: 'A' }));
     await advanceTime();
-    return { acceptNewKey: () => reviewKey(newKey) };
+    return { ...app, acceptNewKey: () => reviewKey(newKey) };
   }
 
   it('announces that sharing is paused', async () => {
@@ -126,6 +129,20 @@ describe("after a verified member's key has changed", () => {
     await acceptNewKey();
 
     expect(screen.getByText('Sees your location until turned off')).toBeOnTheScreen();
+  });
+
+  it('shows the background indicator only once the key is accepted', async () => {
+    const app = await changeVerifiedKey();
+    const { start } = app.services.backgroundActivity;
+    await app.dispatchAction(listeningStarted('A'));
+    await app.dispatchAction(
+      positionMeasured({ lat: 43.77, lng: 11.25, accuracyM: 5, measuredAtMs: Date.now() }),
+    );
+    expect(start).not.toHaveBeenCalledWith('location', expect.anything());
+
+    await app.acceptNewKey();
+
+    expect(start).toHaveBeenCalledWith('location', 'Sharing your location with Room A');
   });
 
   it('marks a room in which only messages wait', async () => {
