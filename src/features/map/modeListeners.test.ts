@@ -1,5 +1,6 @@
 import { createSharingRuntime } from '../../../test/createSharingRuntime';
 import { createMemoryStorage, createTestRuntime } from '../../../test/createTestRuntime';
+import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
 import { RequestError } from '../../api/errors';
 import { changeLocationMode } from './mapThunks';
@@ -11,6 +12,12 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 const getTimestampIn = durationMs => new Date(Date.now() + durationMs).toISOString();
+
+/** Lets time pass without running a timer, as in a suspended app, which then reconnects. */
+function resumeAfter(durationMs) {
+  jest.setSystemTime(Date.now() + durationMs);
+  FakeWebSocket.getLatest().receive({ type: 'connection.ready', serverTime: getTimestampIn(0) });
+}
 
 async function listModeRequests({ http }) {
   await jest.advanceTimersByTimeAsync(4000);
@@ -52,7 +59,7 @@ it('measures nothing when the app opens after the end', async () => {
 
 it('sends no position when the end passed while the app was suspended', async () => {
   const app = await createSharingRuntime('exact', {}, getTimestampIn(HOUR_MS));
-  jest.setSystemTime(Date.now() + 2 * HOUR_MS);
+  resumeAfter(2 * HOUR_MS);
 
   app.reportPosition();
 
@@ -64,7 +71,7 @@ it('does not start sharing that ended before it could be sent', async () => {
   app.http.request.mockRejectedValue(new RequestError('no_connection', 'Network Error'));
   await app.dispatch(changeLocationMode(testRoom.id, 'exact'));
 
-  jest.setSystemTime(Date.now() + 9 * HOUR_MS);
+  resumeAfter(9 * HOUR_MS);
 
   expect((await listModeRequests(app)).at(-1).mode).toBe('off');
 });
