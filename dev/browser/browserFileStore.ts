@@ -1,15 +1,7 @@
-import { nanoid } from '@reduxjs/toolkit';
-
 import type { FileStore, StoredFile } from '../../src/platform/files';
+import { openTabCache } from './openTabCache';
 
-const CACHE_NAME_KEY = 'fileStore:cacheName';
-
-/** Tabs share Cache Storage, so each tab names a cache of its own. */
-function openCache(): Promise<Cache> {
-  const cacheName = sessionStorage.getItem(CACHE_NAME_KEY) ?? nanoid();
-  sessionStorage.setItem(CACHE_NAME_KEY, cacheName);
-  return caches.open(cacheName);
-}
+const openCache = () => openTabCache('fileStore');
 
 function getCacheUrl({ key, variant = 'default' }: StoredFile): string {
   return `/${key}?${variant}`;

@@ -15,6 +15,7 @@ import { browserGeolocation } from './browserGeolocation';
 import { browserQrCamera } from './browserQrCamera';
 import { browserScreenCapture } from './browserScreenCapture';
 import { browserSoundPlayer } from './browserSoundPlayer';
+import { browserTileStore } from './browserTileStore';
 import { browserWebRtc } from './browserWebRtc';
 import { browserWebView } from './browserWebView';
 import { CanvasVideoEffects } from './CanvasVideoEffects';
@@ -56,6 +57,7 @@ export function createBrowserServices(): PlatformServices {
       openSettings: () =>
         Promise.resolve(alert("Change the permission in this browser's site settings.")),
     },
+    tileStore: browserTileStore,
     videoEffects: new CanvasVideoEffects(),
     webRtc: browserWebRtc,
     webView: browserWebView,

@@ -1,6 +1,6 @@
 import { writeFileSync } from 'node:fs';
 
-import { encodeLabels, WORLD_LABEL_ZOOMS } from '../../src/features/map/lib/labels';
+import { encodeLabels } from '../../src/features/map/lib/labels';
 import type { TileIndex } from '../../src/features/map/lib/tiles';
 import { buildWorldLabels } from './worldLabels';
 import { buildWorldTiles } from './worldTiles';
@@ -11,4 +11,4 @@ function writeIndex(filePath: string, index: TileIndex<string>): void {
 }
 
 writeIndex('assets/map/worldTiles.json', buildWorldTiles());
-writeIndex('assets/map/worldLabels.json', encodeLabels(buildWorldLabels(), WORLD_LABEL_ZOOMS));
+writeIndex('assets/map/worldLabels.json', encodeLabels(buildWorldLabels()));

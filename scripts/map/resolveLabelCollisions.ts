@@ -1,4 +1,5 @@
-import { LABEL_KINDS, type MapLabel } from '../../src/features/map/lib/labels';
+import { estimateLabelWidth } from '../../src/features/map/lib/labelLayout';
+import { MAX_ZOOM_BY_WORLD_LABEL_KIND, type WorldLabel } from '../../src/features/map/lib/labels';
 import { getWorldSize, type Point, toRadians } from '../../src/features/map/lib/projection';
 import { getDistanceToSegment, getLength, interpolatePoint } from './geometry';
 
@@ -17,18 +18,11 @@ interface Options {
   spacing: number;
 }
 
-const CHARACTER_WIDTH_EM = 0.56;
-const CAPITAL_WIDTH_EM = 0.76;
 /** The least distance between equal names. Also the cell size of the spatial hash. */
 const REPEAT_DISTANCE = 260;
 const SAMPLE_FRACTIONS = [0, 0.125, 0.25, 0.375, 0.5, 0.625, 0.75, 0.875, 1];
 
-export function estimateLabelWidth({ text, kind }: Pick<MapLabel, 'text' | 'kind'>): number {
-  const widthEm = kind === 'country' || kind === 'district' ? CAPITAL_WIDTH_EM : CHARACTER_WIDTH_EM;
-  return text.length * LABEL_KINDS[kind].fontSize * widthEm;
-}
-
-function getBaseline(label: MapLabel, zoom: number): Baseline {
+function getBaseline(label: WorldLabel, zoom: number): Baseline {
   const center = { x: label.x * getWorldSize(zoom), y: label.y * getWorldSize(zoom) };
   const radius = estimateLabelWidth(label) / 2;
   const angle = toRadians(label.angle);
@@ -70,18 +64,18 @@ function createSpatialHash() {
  * never have. Earlier candidates win. Zooming in only separates labels, so the app tests no overlap.
  */
 export function resolveLabelCollisions(
-  candidates: MapLabel[],
+  candidates: WorldLabel[],
   { minZoom, maxZoom, spacing }: Options,
-): MapLabel[] {
-  const labels: MapLabel[] = [];
+): WorldLabel[] {
+  const labels: WorldLabel[] = [];
   const remainingCandidates = new Set(candidates);
   for (let zoom = minZoom; zoom <= maxZoom; zoom += 0.5) {
     const hash = createSpatialHash();
-    for (const label of labels.filter(({ kind }) => zoom <= LABEL_KINDS[kind].maxZoom)) {
+    for (const label of labels.filter(({ kind }) => zoom <= MAX_ZOOM_BY_WORLD_LABEL_KIND[kind])) {
       hash.addBaseline(getBaseline(label, zoom));
     }
     for (const candidate of remainingCandidates) {
-      if (zoom < candidate.minZoom || zoom > LABEL_KINDS[candidate.kind].maxZoom) {
+      if (zoom < candidate.minZoom || zoom > MAX_ZOOM_BY_WORLD_LABEL_KIND[candidate.kind]) {
         continue;
       }
       const baseline = getBaseline(candidate, zoom);

@@ -51,6 +51,10 @@ const environmentSchema = z.object({
   AI_TIMEOUT_SEC: z.coerce.number().positive().max(300).default(120),
   EXPORT_SIGNING_KEY_FILE: z.string().optional(),
 
+  STREET_MAP_FILE: z.string().optional(),
+  STREET_MAP_WORKER_COUNT: z.coerce.number().int().min(1).max(64).default(2),
+  STREET_MAP_CACHE_MB: z.coerce.number().int().min(1).default(256),
+
   OPERATOR_EMAIL: z.email().optional(),
 
   APPLE_TEAM_ID: z.string().optional(),

@@ -20,6 +20,7 @@ import type { Metrics } from './metrics/createMetrics.js';
 import type { RealtimeHub } from './realtime/RealtimeHub.js';
 import type { MediaRelay } from './relay/MediaRelay.js';
 import type { LiveRooms } from './services/live/LiveRooms.js';
+import type { StreetMap } from './streetMap/StreetMap.js';
 
 /** What an entry point passes to `startServer`: real integrations, or stand-ins from `dev/`. */
 export interface Integrations extends AiClients {
@@ -53,6 +54,8 @@ export interface ServerContext extends Integrations {
   db: Database;
   roomTransactionQueue: KeyedQueue;
   storage: FileStorage;
+  /** Absent without `STREET_MAP_FILE`. */
+  streetMap?: StreetMap;
   cluster: ClusterBus;
   roomRouter: RoomRouter;
   hub: RealtimeHub;

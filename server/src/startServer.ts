@@ -25,6 +25,7 @@ import { LiveRooms } from './services/live/LiveRooms.js';
 import { startLiveRooms } from './services/live/startLiveRooms.js';
 import { startLocationRevocation } from './services/locationSharing.js';
 import { startNotificationDelivery } from './services/notifications/outbox.js';
+import { StreetMap } from './streetMap/StreetMap.js';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
 
@@ -51,6 +52,7 @@ export async function startServer(
   integrations: Integrations,
 ): Promise<RunningServer> {
   const { logger } = integrations;
+  const streetMap = await StreetMap.open(config, integrations.relayWorkerExecArgv);
   const pool = createPool(config.DATABASE_URL, logger);
   const db = createDatabase(pool);
   const cluster = new ClusterBus(config.DATABASE_URL, logger);
@@ -61,6 +63,7 @@ export async function startServer(
     config,
     db,
     storage: await FileStorage.open(config.MEDIA_DIRECTORY),
+    streetMap,
     cluster,
     roomRouter,
     hub: new RealtimeHub(cluster, domainEvents),
@@ -106,6 +109,7 @@ export async function startServer(
       await context.coalescer.stop();
       await cluster.stop();
       await context.relay.stop();
+      await streetMap?.stop();
       await context.pushSender.close();
       await pool.end();
     },

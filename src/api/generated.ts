@@ -23,6 +23,7 @@ export const addTagTypes = [
   "Leaderboard",
   "Questions",
   "ScheduledEvents",
+  "StreetMap",
   "Me",
   "Realtime",
 ] as const;
@@ -800,6 +801,28 @@ const injectedRtkApi = api
         }),
         providesTags: ["ScheduledEvents"],
       }),
+      getStreetMap: build.query<GetStreetMapApiResponse, GetStreetMapApiArg>({
+        query: () => ({ url: `/street-map` }),
+        providesTags: ["StreetMap"],
+      }),
+      downloadStreetImage: build.query<
+        DownloadStreetImageApiResponse,
+        DownloadStreetImageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/street-map/images/${queryArg.scheme}/${queryArg.zoom}/${queryArg.column}/${queryArg.row}`,
+        }),
+        providesTags: ["StreetMap"],
+      }),
+      getStreetLabels: build.query<
+        GetStreetLabelsApiResponse,
+        GetStreetLabelsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/street-map/labels/${queryArg.zoom}/${queryArg.column}/${queryArg.row}`,
+        }),
+        providesTags: ["StreetMap"],
+      }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["Me"],
@@ -1259,6 +1282,21 @@ export type ListRsvpsApiArg = {
   eventId: string;
   cursor?: string;
   limit?: number;
+};
+export type GetStreetMapApiResponse = /** status 200 Success */ StreetMap;
+export type GetStreetMapApiArg = void;
+export type DownloadStreetImageApiResponse = /** status 200 Success */ Blob;
+export type DownloadStreetImageApiArg = {
+  zoom: number;
+  column: number;
+  row: number;
+  scheme: "light" | "dark";
+};
+export type GetStreetLabelsApiResponse = /** status 200 Success */ StreetLabels;
+export type GetStreetLabelsApiArg = {
+  zoom: number;
+  column: number;
+  row: number;
 };
 export type GetMeApiResponse = /** status 200 Success */ User;
 export type GetMeApiArg = void;
@@ -2135,6 +2173,63 @@ export type RsvpPage = {
   items: Rsvp[];
   nextCursor: string | null;
 };
+export type GeoBounds = {
+  west: number;
+  south: number;
+  east: number;
+  north: number;
+};
+export type StreetCoverage = {
+  /** Changes with the archive and with the style. */
+  version: string;
+  bounds: GeoBounds;
+  /** Each tile from this zoom up that touches `bounds` exists. */
+  minZoom: number;
+};
+export type StreetMap = {
+  coverage: StreetCoverage | null;
+};
+export type StreetLabelKind =
+  | "city"
+  | "town"
+  | "district"
+  | "street"
+  | "route"
+  | "water"
+  | "airport"
+  | "station"
+  | "parking"
+  | "park"
+  | "peak"
+  | "camp"
+  | "sport"
+  | "beach"
+  | "medical"
+  | "school"
+  | "landmark"
+  | "civic"
+  | "lodging"
+  | "restaurant"
+  | "cafe"
+  | "shop"
+  | "toilets";
+export type StreetLabel = {
+  text: string;
+  kind: StreetLabelKind;
+  /** Web Mercator, from 0 to 1 eastwards. */
+  x: number;
+  /** Web Mercator, from 0 to 1 southwards. */
+  y: number;
+  /** Clockwise, in degrees. */
+  angle: number;
+  /** Of two labels that overlap, the one with the lower rank shows. */
+  rank: number;
+  /** The straight length of the street or river under the label, in units of `x`. */
+  span?: number;
+};
+export type StreetLabels = {
+  labels: StreetLabel[];
+};
 export type UserUpdate = {
   /** 1 to 40 characters (grapheme clusters). */
   displayName?: string;
@@ -2908,6 +3003,9 @@ export const {
   useCancelScheduledEventMutation,
   useSetRsvpMutation,
   useListRsvpsQuery,
+  useGetStreetMapQuery,
+  useDownloadStreetImageQuery,
+  useGetStreetLabelsQuery,
   useGetMeQuery,
   useUpdateMeMutation,
   useDeleteMeMutation,

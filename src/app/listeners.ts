@@ -9,6 +9,7 @@ import { addScheduleListeners } from '../features/events/scheduleListeners';
 import { addInviteListeners } from '../features/invites/inviteListeners';
 import { addLiveListeners } from '../features/live/liveListeners';
 import { addMapListeners } from '../features/map/mapListeners';
+import { addStreetListeners } from '../features/map/streets/streetListeners';
 import { addNotificationListeners } from '../features/notifications/notificationListeners';
 import { addPollListeners } from '../features/polls/pollListeners';
 import { addQuestionListeners } from '../features/questions/questionListeners';
@@ -43,5 +44,6 @@ export function addAppListeners(startListening: StartListening): void {
   addScheduleListeners(startListening);
   addSessionListeners(startListening);
   addStageListeners(startListening);
+  addStreetListeners(startListening);
   addTalkListeners(startListening);
 }

@@ -34,6 +34,7 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
   ],
   rooms: ['ids', 'entities', 'encryptedIds', 'isLoaded'],
   session: ['signOutReason', 'formerUserId'],
+  streets: ['coverage', 'cacheSizeBytes', 'consentByRoomId', 'savedAreas'],
   talk: ['resumeRoomId'],
 };
 

@@ -14,6 +14,7 @@ import { documentSlice } from '../features/documents/documentSlice';
 import { encryptionSlice } from '../features/encryption/encryptionSlice';
 import { liveSlice } from '../features/live/liveSlice';
 import { mapSlice } from '../features/map/mapSlice';
+import { streetsSlice } from '../features/map/streets/streetsSlice';
 import { notificationsSlice } from '../features/notifications/notificationsSlice';
 import { preferencesSlice } from '../features/preferences/preferencesSlice';
 import { replaySlice } from '../features/replay/replaySlice';
@@ -48,6 +49,7 @@ const combinedReducer = combineSlices(
   sessionSlice,
   splashSlice,
   stageSlice,
+  streetsSlice,
   talkSlice,
   toastSlice,
   typingSlice,

@@ -32,6 +32,7 @@ import { EditProfileScreen } from '../screens/settings/EditProfileScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { SavedAreasScreen } from '../screens/settings/SavedAreasScreen';
 import { TalkSettingsScreen } from '../screens/settings/TalkSettingsScreen';
 import { HomeTabs } from './HomeTabs';
 import { RoomTabs } from './RoomTabs';
@@ -70,6 +71,7 @@ export function MainStack() {
         <Stack.Screen name="ScanInvite" component={ScanInviteScreen} />
         <Stack.Screen name="RoomPreview" component={RoomPreviewScreen} />
         <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
+        <Stack.Screen name="SavedAreas" component={SavedAreasScreen} />
 
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />

@@ -34,6 +34,7 @@ export type MainStackParams = {
   ScanInvite: undefined;
   RoomPreview: { code: string } | { roomId: string };
   BlockedPeople: undefined;
+  SavedAreas: undefined;
 
   EditProfile: undefined;
   NotificationSettings: undefined;

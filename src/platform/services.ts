@@ -18,6 +18,7 @@ import type { ScreenCapture } from './screenCapture';
 import type { SoundPlayer } from './soundPlayer';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { SystemUi } from './system';
+import type { TileStore } from './tileStore';
 import type { VideoEffects } from './videoEffects';
 import type { WebRtc } from './webRtc';
 import type { WebView } from './webView';
@@ -48,6 +49,7 @@ export interface PlatformServices {
   soundPlayer: SoundPlayer;
   storage: KeyValueStorage;
   systemUi: SystemUi;
+  tileStore: TileStore;
   videoEffects: VideoEffects;
   webRtc: WebRtc;
   webView: WebView;

@@ -7,7 +7,7 @@ import { rateLimits } from '../db/tables/cluster.js';
 import { ApiError } from '../errors.js';
 import { hashSha256 } from './hash.js';
 
-interface RateLimit {
+export interface RateLimit {
   name: string;
   maxCount: number;
   windowSec: number;

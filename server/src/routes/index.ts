@@ -18,6 +18,7 @@ import { recordingOperations } from './recordings.js';
 import { reportOperations } from './reports.js';
 import { roomOperations } from './rooms.js';
 import { scheduledEventOperations } from './scheduledEvents.js';
+import { streetMapOperations } from './streetMap.js';
 import { userOperations } from './users.js';
 
 /** Routes match in this order. */
@@ -41,5 +42,6 @@ export const operations: Operation[] = [
   ...questionOperations,
   ...roomOperations,
   ...scheduledEventOperations,
+  ...streetMapOperations,
   ...userOperations,
 ];

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { ServerContext } from '../context.js';
 import { parseInput } from '../lib/parseInput.js';
+import type { RateLimit } from '../lib/RateLimiter.js';
 import { idempotencyHeadersSchema } from '../schemas/idempotency.js';
 import { runIdempotently } from '../services/idempotency.js';
 import { authenticateToken } from '../services/sessions.js';
@@ -31,6 +32,8 @@ interface Contract<Params, Query, Body, Result> {
   /** The media type of a response that the handler writes itself. */
   produces?: string;
   status?: 200 | 201;
+  /** Counts the route's requests instead of the limit that a caller's other requests share. */
+  rateLimit?: RateLimit;
   /** Accepts `Idempotency-Key`. Set it on every authenticated POST that creates something. */
   isIdempotent?: boolean;
 }
@@ -55,7 +58,11 @@ function getIdempotencyKey(request: Request): string | undefined {
 
 function createOperationFactory<Caller extends { userId?: string }>(
   isPublic: boolean,
-  identifyCaller: (context: ServerContext, request: Request) => Promise<Caller>,
+  identifyCaller: (
+    context: ServerContext,
+    request: Request,
+    rateLimit?: RateLimit,
+  ) => Promise<Caller>,
 ) {
   return <
     Params extends z.ZodObject,
@@ -74,7 +81,7 @@ function createOperationFactory<Caller extends { userId?: string }>(
     ...contract,
     isPublic,
     async execute(context, request, response) {
-      const caller = await identifyCaller(context, request);
+      const caller = await identifyCaller(context, request, contract.rateLimit);
       const input = {
         params: parseInput(contract.params ?? z.unknown(), request.params),
         query: parseInput(contract.query ?? z.unknown(), request.query),
@@ -101,13 +108,19 @@ export function getBearerToken(request: Request): string | undefined {
 }
 
 /** Defines a route that requires a session token. Its handler receives `userId`. */
-export const defineOperation = createOperationFactory(false, async (context, request) => {
-  const userId = await authenticateToken(context, getBearerToken(request));
-  await context.rateLimiter.consume(USER_RATE_LIMIT, userId);
-  return { userId };
-});
+export const defineOperation = createOperationFactory(
+  false,
+  async (context, request, rateLimit = USER_RATE_LIMIT) => {
+    const userId = await authenticateToken(context, getBearerToken(request));
+    await context.rateLimiter.consume(rateLimit, userId);
+    return { userId };
+  },
+);
 
-export const definePublicOperation = createOperationFactory(true, async (context, request) => {
-  await context.rateLimiter.consume(ADDRESS_RATE_LIMIT, request.ip ?? 'unknown');
-  return {};
-});
+export const definePublicOperation = createOperationFactory(
+  true,
+  async (context, request, rateLimit = ADDRESS_RATE_LIMIT) => {
+    await context.rateLimiter.consume(rateLimit, request.ip ?? 'unknown');
+    return {};
+  },
+);

@@ -7,6 +7,7 @@ import { accountCases } from './cases/account.js';
 import { contentCases } from './cases/content.js';
 import { fileCases } from './cases/files.js';
 import { liveCases } from './cases/live.js';
+import { streetMapCases } from './cases/streetMap.js';
 import { getCaseTitle, type RequestCase } from './requestCase.js';
 
 const ROW_DIRECTORY = new URL('../permissions/rows/', import.meta.url);
@@ -33,7 +34,14 @@ function convertRow(row: PermissionRow): RequestCase[] {
  */
 export async function listRequestCases(): Promise<RequestCase[]> {
   const rowCases = (await loadPermissionRows()).flatMap(convertRow);
-  const cases = [...rowCases, ...accountCases, ...contentCases, ...fileCases, ...liveCases];
+  const cases = [
+    ...rowCases,
+    ...accountCases,
+    ...contentCases,
+    ...fileCases,
+    ...liveCases,
+    ...streetMapCases,
+  ];
   const missingNames = [
     ...operations.map(operation => operation.operationId),
     ...clientEventSchema.options.map(({ shape }) => shape.type.value),

@@ -26,6 +26,7 @@ import { nativeQrCamera } from './nativeQrCamera';
 import { nativeScreenCapture } from './nativeScreenCapture';
 import { nativeSoundPlayer } from './nativeSoundPlayer';
 import { nativeSystemUi } from './nativeSystemUi';
+import { nativeTileStore } from './nativeTileStore';
 import { nativeWebRtc } from './nativeWebRtc';
 import { nativeWebView } from './nativeWebView';
 import { RoutedAudioSession } from './RoutedAudioSession';
@@ -56,6 +57,7 @@ export function createNativeServices(config: AppConfig): PlatformServices {
     soundPlayer: nativeSoundPlayer,
     storage: AsyncStorage,
     systemUi: nativeSystemUi,
+    tileStore: nativeTileStore,
     videoEffects: new FrameProcessorEffects(NativeVideoEffects),
     webRtc: nativeWebRtc,
     webView: nativeWebView,

@@ -1,6 +1,7 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Gem from 'lucide-react-native/icons/gem';
 import Info from 'lucide-react-native/icons/info';
+import MapIcon from 'lucide-react-native/icons/map';
 import Palette from 'lucide-react-native/icons/palette';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Volume2 from 'lucide-react-native/icons/volume-2';
@@ -17,6 +18,7 @@ import { AirtimeCard } from '../../features/account/components/AirtimeCard';
 import { useCurrentUser } from '../../features/account/useCurrentUser';
 import { TIER_NAMES } from '../../features/billing/lib/planLabels';
 import { OfflineBanner } from '../../features/connection/OfflineBanner';
+import { selectHasOfflineMaps } from '../../features/map/streets/streetsSlice';
 import { selectAreNotificationsOn } from '../../features/notifications/notificationSelectors';
 import { APPEARANCE_NAMES } from '../../features/preferences/appearanceNames';
 import { useMainNavigation } from '../../navigation/types';
@@ -26,6 +28,7 @@ export function SettingsScreen() {
   const user = useCurrentUser();
   const appearance = useAppSelector(state => state.preferences.appearance);
   const areNotificationsOn = useAppSelector(selectAreNotificationsOn);
+  const hasOfflineMaps = useAppSelector(selectHasOfflineMaps);
 
   return (
     <Screen>
@@ -66,6 +69,13 @@ export function SettingsScreen() {
             value={APPEARANCE_NAMES[appearance]}
             onPress={() => navigation.navigate('Appearance')}
           />
+          {hasOfflineMaps && (
+            <ListRow
+              title="Saved areas"
+              icon={MapIcon}
+              onPress={() => navigation.navigate('SavedAreas')}
+            />
+          )}
           <ListRow
             title="Privacy"
             icon={ShieldCheck}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { useMainNavigation } from '../../../navigation/types';
 import { makeStyles } from '../../../theme/theme';
@@ -44,23 +45,11 @@ export function AirtimeCard() {
         </Text>
       ) : (
         <>
-          <View
-            accessible
-            role="progressbar"
-            aria-label="Airtime used"
-            aria-valuemin={0}
-            aria-valuemax={100}
-            aria-valuenow={usedPercent}
-            style={styles.track}
-          >
-            <View
-              style={[
-                styles.fill,
-                usedSec >= limitSec && styles.exhaustedFill,
-                { width: `${usedPercent}%` },
-              ]}
-            />
-          </View>
+          <ProgressBar
+            label="Airtime used"
+            fraction={usedPercent / 100}
+            color={usedSec >= limitSec ? 'warning' : 'primary'}
+          />
           <View style={styles.row}>
             <Text variant="caption" color="onSurfaceVariant">
               {describeResetTime(resetsAt)}
@@ -79,7 +68,7 @@ export function AirtimeCard() {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+const useStyles = makeStyles(({ spacing }) => ({
   card: { gap: spacing.sm },
   row: {
     flexDirection: 'row',
@@ -88,8 +77,5 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     justifyContent: 'space-between',
     gap: spacing.sm,
   },
-  track: { height: 8, borderRadius: radius.pill, backgroundColor: colors.surfaceVariant },
-  fill: { height: '100%', borderRadius: radius.pill, backgroundColor: colors.primary },
-  exhaustedFill: { backgroundColor: colors.warning },
   action: { marginVertical: -spacing.md, marginHorizontal: -spacing.lg },
 }));

@@ -4,7 +4,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import { IconTile } from '../../../components/IconTile';
-import { hasStreets } from '../lib/baseMap';
 import { getVisibleBounds } from '../lib/camera';
 import { type Cluster, clusterPoints } from '../lib/clusterPoints';
 import type { MapItem, MemberItem, PinItem } from '../lib/mapItems';
@@ -14,9 +13,11 @@ import {
   getWorldSize,
   projectCoordinates,
 } from '../lib/projection';
+import { hasStreets } from '../lib/streetTiles';
 import { Anchor } from '../viewport/Anchor';
-import { BaseMap, type LayerProps, MOUNT_MARGIN } from '../viewport/BaseMap';
+import { BaseMap, type LayerProps } from '../viewport/BaseMap';
 import type { SharedCamera } from '../viewport/sharedCamera';
+import { MOUNT_MARGIN } from '../viewport/useMapCamera';
 import { useMapColors } from '../viewport/useMapColors';
 import { type GestureCallbacks, useMapGesture } from '../viewport/useMapGesture';
 import { ApproximateArea } from './ApproximateArea';
@@ -42,6 +43,7 @@ export function MapCanvas({
   camera,
   view,
   size,
+  streets,
   items,
   areas,
   ownItem,
@@ -69,7 +71,10 @@ export function MapCanvas({
   // Without streets, rings give the distance and direction from the viewer, or else from the pin.
   const ringCenter = [ownItem, pin].find(item => item && isNearViewport(item)) ?? ownItem ?? pin;
   const rings =
-    ringCenter && isLocal && !hasStreets(ringCenter, view.zoom) && getRings(ringCenter, view.zoom);
+    ringCenter &&
+    isLocal &&
+    !hasStreets(streets.shownTiles, view) &&
+    getRings(ringCenter, view.zoom);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -77,7 +82,7 @@ export function MapCanvas({
         testID="map"
         style={[styles.canvas, { backgroundColor: isLocal ? colors.land : colors.water }]}
       >
-        <BaseMap camera={camera} view={view} size={size} />
+        <BaseMap camera={camera} view={view} size={size} streets={streets} />
         <View aria-hidden style={styles.overlay}>
           <Svg
             width={width}

@@ -2,6 +2,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
@@ -15,13 +16,21 @@ interface Props {
   onZoom: (zoomChange: number) => void;
 }
 
-export function MapControls({ hasZoomButtons, onLocate, onFit, onZoom }: Props) {
+/** `children` are further buttons. */
+export function MapControls({
+  hasZoomButtons,
+  onLocate,
+  onFit,
+  onZoom,
+  children,
+}: PropsWithChildren<Props>) {
   const styles = useStyles();
   return (
     <View style={styles.column}>
       <View style={styles.group}>
         <IconButton icon={LocateFixed} label="Centre on me" variant="plain" onPress={onLocate} />
         {onFit && <IconButton icon={Scan} label="Show everyone" variant="plain" onPress={onFit} />}
+        {children}
       </View>
       {hasZoomButtons && (
         <View style={styles.group}>

@@ -3,13 +3,11 @@ import { View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { fonts } from '../../../theme/typography';
-import { getAttribution } from '../lib/baseMap';
-import { getVisibleBounds } from '../lib/camera';
-import { type LayerProps, MOUNT_MARGIN } from '../viewport/BaseMap';
+import type { LayerProps } from '../viewport/BaseMap';
 import { ScaleBar } from '../viewport/ScaleBar';
 import { useMapColors } from '../viewport/useMapColors';
 
-export function MapLegend({ camera, view, size }: LayerProps) {
+export function MapLegend({ camera, view, streets }: Omit<LayerProps, 'size'>) {
   const styles = useStyles();
   const { land, minorLabel } = useMapColors();
   return (
@@ -22,7 +20,9 @@ export function MapLegend({ camera, view, size }: LayerProps) {
         maxFontSizeMultiplier={1.3}
         style={[styles.backing, styles.attribution, { color: minorLabel, backgroundColor: land }]}
       >
-        {getAttribution(getVisibleBounds(view, size, MOUNT_MARGIN), view.zoom)}
+        {streets.shownTiles.length > 0
+          ? '© OpenStreetMap contributors'
+          : 'Natural Earth · GeoNames'}
       </Text>
     </View>
   );

@@ -6,16 +6,20 @@ import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import type { Size } from '../../../components/useMeasuredSize';
 import { makeStyles } from '../../../theme/theme';
 import { useCurrentUser } from '../../account/useCurrentUser';
-import { hasStreets } from '../lib/baseMap';
+import { useRoom } from '../../rooms/RoomContext';
 import { getInsetCenter, getPointAtOffset } from '../lib/camera';
 import type { Cluster } from '../lib/clusterPoints';
 import { createOwnItem, isApproximateItem, type MapItem } from '../lib/mapItems';
 import { type Coordinates, type Point, unprojectPoint } from '../lib/projection';
+import { hasStreets } from '../lib/streetTiles';
 import { requestPosition } from '../mapThunks';
+import { StreetConsentCard } from '../streets/StreetConsentCard';
+import { StreetsButton } from '../streets/StreetsButton';
 import { useCameraTracking } from '../useCameraTracking';
 import type { SharedItems } from '../useSharedItems';
 import { readCamera } from '../viewport/sharedCamera';
 import { useMapCamera } from '../viewport/useMapCamera';
+import { useStreetLayer } from '../viewport/useStreetLayer';
 import { ItemListSheet } from './ItemListSheet';
 import { MapCanvas } from './MapCanvas';
 import { MapControls } from './MapControls';
@@ -28,7 +32,7 @@ import { SurroundingsChip } from './SurroundingsChip';
 
 /** In screen points. Keeps fitted markers and their names clear of the controls. */
 const FIT_PADDING = { top: 72, right: 76, bottom: 32, left: 56 };
-const MIN_ZOOM_BUTTONS_HEIGHT = 220;
+const MIN_ZOOM_BUTTONS_HEIGHT = 264;
 const MIN_SURROUNDINGS_ZOOM = 10;
 
 interface Props {
@@ -58,8 +62,12 @@ export function RoomMap({ shared, size, bottomInset, isListOpen, onListClose }: 
 
   const insets = { ...FIT_PADDING, bottom: FIT_PADDING.bottom + footerHeight };
   const { camera, view } = useMapCamera();
+  const streets = useStreetLayer(useRoom().id, view, size);
   const tracking = useCameraTracking({ camera, items, size, insets });
   const viewCenter = getPointAtOffset(view, getInsetCenter(insets));
+  const needsConsent = streets.isViewCovered && streets.hasConsent === undefined;
+  const needsSurroundings =
+    view.zoom >= MIN_SURROUNDINGS_ZOOM && !hasStreets(streets.shownTiles, viewCenter);
 
   const startNewPin = useCallback((point: Point) => {
     void impactAsync();
@@ -98,6 +106,7 @@ export function RoomMap({ shared, size, bottomInset, isListOpen, onListClose }: 
         camera={camera}
         view={view}
         size={size}
+        streets={streets}
         items={items}
         areas={shared.items.filter(isApproximateItem).filter(area => position ?? !area.isSelf)}
         ownItem={ownItem}
@@ -108,21 +117,22 @@ export function RoomMap({ shared, size, bottomInset, isListOpen, onListClose }: 
         onLongPress={startNewPin}
       />
       <View style={styles.header}>
-        {view.zoom >= MIN_SURROUNDINGS_ZOOM && !hasStreets(viewCenter, view.zoom) && (
-          <SurroundingsChip {...viewCenter} />
-        )}
+        {needsConsent && <StreetConsentCard />}
+        {needsSurroundings && !needsConsent && <SurroundingsChip {...viewCenter} />}
         <MapControls
           hasZoomButtons={size.height - footerHeight >= MIN_ZOOM_BUTTONS_HEIGHT}
           onLocate={locateUser}
           onFit={items.length > 0 ? tracking.trackAll : undefined}
           onZoom={tracking.changeZoom}
-        />
+        >
+          <StreetsButton camera={camera} size={size} streets={streets} />
+        </MapControls>
       </View>
       <View
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
         style={[styles.footer, { paddingBottom: bottomInset }]}
       >
-        <MapLegend camera={camera} view={view} size={size} />
+        <MapLegend camera={camera} view={view} streets={streets} />
         <MapPanel shared={shared}>
           <PinSummary
             pin={newestPin}

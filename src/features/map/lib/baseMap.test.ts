@@ -1,4 +1,4 @@
-import { describeSurroundings, listLabels, readWorldTile } from './baseMap';
+import { describeSurroundings, readWorldTile, searchWorldLabels } from './baseMap';
 import { getBoundsAround, projectCoordinates } from './projection';
 import { listTiles } from './tiles';
 
@@ -20,7 +20,10 @@ it('has no land in the open sea', () => {
 });
 
 it('names the countries and cities of a continent', () => {
-  const labels = listLabels(getBoundsAround(projectCoordinates({ lat: 48, lng: 5 }), 0.05), 5);
+  const labels = searchWorldLabels(
+    getBoundsAround(projectCoordinates({ lat: 48, lng: 5 }), 0.05),
+    5,
+  );
 
   expect(labels.map(({ text }) => text)).toEqual(expect.arrayContaining(['France', 'London']));
 });

@@ -1,41 +1,39 @@
+import type { StreetLabelKind } from '../../../api/generated';
 import { type Bounds, containsPoint, type Point } from './projection';
 import { getTileKey, listTiles, type Tile, type TileIndex } from './tiles';
 
-/** `scripts/map` reserves room for a label from its font size. */
-export const LABEL_KINDS = {
-  ocean: { fontSize: 12, maxZoom: 6 },
-  country: { fontSize: 11, maxZoom: 6.5 },
-  city: { fontSize: 13, maxZoom: Infinity },
-  town: { fontSize: 11, maxZoom: Infinity },
-  district: { fontSize: 11, maxZoom: 15.5 },
-  street: { fontSize: 10, maxZoom: Infinity },
-  park: { fontSize: 11, maxZoom: Infinity },
-  landmark: { fontSize: 11, maxZoom: Infinity },
-};
-
-export type LabelKind = keyof typeof LABEL_KINDS;
+export type LabelKind = StreetLabelKind | 'ocean' | 'country';
 
 export interface MapLabel extends Point {
   text: string;
   kind: LabelKind;
-  /** From this zoom on, the label overlaps no other. */
-  minZoom: number;
   /** Clockwise, in degrees. */
   angle: number;
 }
 
-/** A label is stored in the tile of the highest of these zooms that is not above its `minZoom`. */
-export const WORLD_LABEL_ZOOMS = [0, 3, 6];
-export const STREET_LABEL_ZOOMS = [11, 14];
+export const MAX_ZOOM_BY_WORLD_LABEL_KIND = {
+  ocean: 6,
+  country: 6.5,
+  city: Infinity,
+  town: Infinity,
+};
 
+export interface WorldLabel extends MapLabel {
+  kind: keyof typeof MAX_ZOOM_BY_WORLD_LABEL_KIND;
+  /** From this zoom on, the label overlaps no other. */
+  minZoom: number;
+}
+
+/** A label is stored in the tile of the highest of these zooms that is not above its `minZoom`. */
+const INDEX_ZOOMS = [0, 3, 6];
 const RADIX = 36;
 const EXTENT = RADIX ** 4;
 
 /** Each tile is one string, so the app parses only the labels near the viewport. */
-export function encodeLabels(labels: MapLabel[], indexZooms: number[]): TileIndex<string> {
+export function encodeLabels(labels: WorldLabel[]): TileIndex<string> {
   const index: TileIndex<string> = {};
   for (const { text, kind, x, y, minZoom, angle } of labels) {
-    const zoom = Math.max(...indexZooms.filter(indexZoom => indexZoom <= minZoom));
+    const zoom = Math.max(...INDEX_ZOOMS.filter(indexZoom => indexZoom <= minZoom));
     const count = 2 ** zoom;
     const key = getTileKey({ zoom, column: Math.floor(x * count), row: Math.floor(y * count) });
     const offsets = [x, y].map(value => Math.floor(((value * count) % 1) * EXTENT).toString(RADIX));
@@ -51,11 +49,11 @@ export function encodeLabels(labels: MapLabel[], indexZooms: number[]): TileInde
   return index;
 }
 
-function decodeLabel(record: string, { zoom, column, row }: Tile): MapLabel {
+function decodeLabel(record: string, { zoom, column, row }: Tile): WorldLabel {
   const [text = '', kind, offsetX = '', offsetY = '', minZoom, angle = 0] = record.split('|');
   return {
     text,
-    kind: kind as LabelKind,
+    kind: kind as WorldLabel['kind'],
     x: (column + parseInt(offsetX, RADIX) / EXTENT) / 2 ** zoom,
     y: (row + parseInt(offsetY, RADIX) / EXTENT) / 2 ** zoom,
     minZoom: Number(minZoom),
@@ -64,10 +62,10 @@ function decodeLabel(record: string, { zoom, column, row }: Tile): MapLabel {
 }
 
 /** Returns a search for the labels that show within `bounds` at `zoom`. Labels keep their identity. */
-export function createLabelSearch(index: TileIndex<string>, indexZooms: number[]) {
-  const labelsByTile: TileIndex<MapLabel[]> = {};
+export function createLabelSearch(index: TileIndex<string>) {
+  const labelsByTile: TileIndex<WorldLabel[]> = {};
 
-  function getTileLabels(tile: Tile): MapLabel[] {
+  function getTileLabels(tile: Tile): WorldLabel[] {
     const key = getTileKey(tile);
     const records = index[key];
     return records
@@ -75,12 +73,11 @@ export function createLabelSearch(index: TileIndex<string>, indexZooms: number[]
       : [];
   }
 
-  return (bounds: Bounds, zoom: number): MapLabel[] => {
-    const labels = indexZooms
-      .filter(indexZoom => indexZoom <= zoom)
+  return (bounds: Bounds, zoom: number): WorldLabel[] => {
+    const labels = INDEX_ZOOMS.filter(indexZoom => indexZoom <= zoom)
       .flatMap(indexZoom => listTiles(bounds, indexZoom))
       .flatMap(getTileLabels)
-      .filter(label => label.minZoom <= zoom && zoom <= LABEL_KINDS[label.kind].maxZoom)
+      .filter(label => label.minZoom <= zoom && zoom <= MAX_ZOOM_BY_WORLD_LABEL_KIND[label.kind])
       .filter(label => containsPoint(bounds, label));
     // Bounds that are wider than the world list a tile twice.
     return [...new Set(labels)];

@@ -66,6 +66,17 @@ export function getBoundsAround({ x, y }: Point, radiusX: number, radiusY = radi
   return { minX: x - radiusX, minY: y - radiusY, maxX: x + radiusX, maxY: y + radiusY };
 }
 
+export function getBoundsCenter({ minX, minY, maxX, maxY }: Bounds): Point {
+  return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
+}
+
+/** Bounds that only touch do not overlap. They may lie in different copies of the world. */
+export function overlapsBounds(first: Bounds, second: Bounds): boolean {
+  const offsetX = wrapOffset(getBoundsCenter(first).x - getBoundsCenter(second).x);
+  const totalWidth = first.maxX - first.minX + second.maxX - second.minX;
+  return Math.abs(offsetX) < totalWidth / 2 && first.minY < second.maxY && second.minY < first.maxY;
+}
+
 /** `bounds` and `point` may lie in different copies of the world. */
 export function containsPoint({ minX, minY, maxX, maxY }: Bounds, { x, y }: Point): boolean {
   const offsetX = wrapOffset(x - (minX + maxX) / 2);

@@ -1,3 +1,4 @@
+import type { StreetLabel } from '../../../api/generated';
 import type { MapScheme } from '../../../theme/mapColors';
 import type { Bounds } from './projection';
 
@@ -19,17 +20,11 @@ export const WORLD_TILE_EXTENT = 1024;
 export type WorldLayer = (typeof WORLD_LAYERS)[number];
 
 /** A street tile is an image that is shown at twice `TILE_SIZE`, one zoom level above its own. */
-export const MIN_STREET_TILE_ZOOM = 11;
 export const MAX_STREET_TILE_ZOOM = 16;
-/** The camera zoom from which street regions show. */
-export const MIN_STREET_ZOOM = MIN_STREET_TILE_ZOOM + 1;
 
+/** The streets that `npm run map:region` has bundled. Each scheme has the asset id of an image. */
 export interface StreetRegion {
-  name: string;
-  bounds: Bounds;
-  labels: TileIndex<string>;
-  /** Asset ids. */
-  tiles: TileIndex<Record<MapScheme, number>>;
+  tiles: TileIndex<Record<MapScheme, number> & { readLabels: () => StreetLabel[] }>;
 }
 
 export function getTileKey({ zoom, column, row }: Tile): string {

@@ -1,27 +1,28 @@
-import { Image } from 'expo-image';
-import { memo, useMemo } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
+import type { StreetLabel } from '../../../api/generated';
 import type { Size } from '../../../components/useMeasuredSize';
-import { listLabels, listStreetTiles } from '../lib/baseMap';
+import { searchWorldLabels } from '../lib/baseMap';
 import { type Camera, getScreenOffset, getVisibleBounds } from '../lib/camera';
-import { TILE_SIZE } from '../lib/projection';
-import { listTiles, MAX_STREET_TILE_ZOOM, MIN_STREET_ZOOM, WORLD_TILE_ZOOMS } from '../lib/tiles';
+import { placeLabels } from '../lib/placeLabels';
+import { containsPoint, TILE_SIZE } from '../lib/projection';
+import { getMountKey, hasStreets } from '../lib/streetTiles';
+import { listTiles, WORLD_TILE_ZOOMS } from '../lib/tiles';
 import { BaseMapLabel } from './BaseMapLabel';
 import { readCamera, type ReadonlyCamera } from './sharedCamera';
+import { StreetTile } from './StreetTile';
 import { TileFrame } from './TileFrame';
-import { PAN_STEP } from './useMapCamera';
-import { useMapScheme } from './useMapColors';
+import { MOUNT_MARGIN, PAN_STEP } from './useMapCamera';
+import type { StreetLayer } from './useStreetLayer';
 import { WorldTile } from './WorldTile';
-
-/** In screen points. Leaves React half a step of panning to mount the next tiles. */
-export const MOUNT_MARGIN = 1.5 * PAN_STEP;
 
 export interface LayerProps {
   camera: ReadonlyCamera;
   view: Camera;
   size: Size;
+  streets: StreetLayer;
 }
 
 function roundToTile(value: number, zoom: number): number {
@@ -46,36 +47,49 @@ function useLayerOrigin(camera: ReadonlyCamera) {
   return { origin, remainder };
 }
 
-/** The world, the street regions over it, and the names of both. */
-export const BaseMap = memo(function BaseMap({ camera, view, size }: LayerProps) {
-  const scheme = useMapScheme();
+/** A label stays while the user pans, and each zoom step selects afresh. */
+function usePlacedLabels(candidates: StreetLabel[], zoom: number): StreetLabel[] {
+  const shown = useRef({ zoom, labels: [] as StreetLabel[] });
+  const labels = placeLabels(
+    candidates,
+    zoom,
+    shown.current.zoom === zoom ? shown.current.labels : [],
+  );
+  useEffect(() => {
+    shown.current = { zoom, labels };
+  });
+  return labels;
+}
+
+/** The world, the streets over it, and the names of both. */
+export const BaseMap = memo(function BaseMap({ camera, view, size, streets }: LayerProps) {
   const { origin, remainder } = useLayerOrigin(camera);
-  const bounds = getVisibleBounds(view, size, MOUNT_MARGIN);
-  const tileZoom = Math.max(Math.round(view.zoom), WORLD_TILE_ZOOMS[0]);
-  const streetTileZoom = Math.min(tileZoom - 1, MAX_STREET_TILE_ZOOM);
-  // The coarser level shows while the images of the finer one are decoded.
-  const streetTileZooms = view.zoom >= MIN_STREET_ZOOM ? [streetTileZoom - 1, streetTileZoom] : [];
+  const worldTiles = listTiles(
+    getVisibleBounds(view, size, MOUNT_MARGIN),
+    Math.max(Math.round(view.zoom), WORLD_TILE_ZOOMS[0]),
+  );
+  const labelBounds = getVisibleBounds(view, size, PAN_STEP);
+  const worldLabels = searchWorldLabels(labelBounds, view.zoom).filter(
+    label => !hasStreets(streets.shownTiles, label),
+  );
+  const streetLabels = usePlacedLabels(
+    streets.labels.filter(label => containsPoint(labelBounds, label)),
+    view.zoom,
+  );
 
   return (
     <Animated.View aria-hidden pointerEvents="none" style={[StyleSheet.absoluteFill, remainder]}>
-      {listTiles(bounds, tileZoom).map(tile => (
-        <TileFrame
-          key={`${tile.zoom}_${tile.column}_${tile.row}`}
-          camera={origin}
-          tile={tile}
-          size={TILE_SIZE}
-        >
+      {worldTiles.map(tile => (
+        <TileFrame key={getMountKey(tile)} camera={origin} tile={tile} size={TILE_SIZE}>
           <WorldTile {...tile} />
         </TileFrame>
       ))}
-      {streetTileZooms
-        .flatMap(zoom => listStreetTiles(bounds, zoom))
-        .map(({ key, tile, images }) => (
-          <TileFrame key={key} camera={origin} tile={tile} size={2 * TILE_SIZE}>
-            <Image source={images[scheme]} style={StyleSheet.absoluteFill} />
-          </TileFrame>
-        ))}
-      {listLabels(getVisibleBounds(view, size, PAN_STEP), view.zoom).map(label => (
+      {streets.mountedTiles.map(tile => (
+        <TileFrame key={getMountKey(tile)} camera={origin} tile={tile} size={2 * TILE_SIZE}>
+          <StreetTile {...tile} canDownload={streets.canDownload} onResult={streets.setResult} />
+        </TileFrame>
+      ))}
+      {[...worldLabels, ...streetLabels].map(label => (
         <BaseMapLabel key={`${label.x}_${label.y}_${label.kind}`} camera={origin} label={label} />
       ))}
     </Animated.View>

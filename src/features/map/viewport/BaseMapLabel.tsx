@@ -1,29 +1,23 @@
 import { memo } from 'react';
-import { StyleSheet, Text, type TextStyle, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
-import type { MapColors } from '../../../theme/mapColors';
 import { fonts } from '../../../theme/typography';
-import { LABEL_KINDS, type LabelKind, type MapLabel } from '../lib/labels';
+import {
+  DOT_TEXT_OFFSET,
+  getLabelLayout,
+  ICON_SIZE,
+  ICON_TEXT_LINE_HEIGHT,
+  ICON_TEXT_WIDTH,
+} from '../lib/labelLayout';
+import type { MapLabel } from '../lib/labels';
 import { Anchor } from './Anchor';
+import { LABEL_APPEARANCES } from './labelAppearances';
 import type { ReadonlyCamera } from './sharedCamera';
 import { useMapColors } from './useMapColors';
 
-const DOT_CLEARANCE = 12;
-const CAPITALS: TextStyle = { textTransform: 'uppercase', letterSpacing: 1 };
-
-const APPEARANCES: Record<
-  LabelKind,
-  { color: keyof MapColors; style?: TextStyle; hasDot?: boolean }
-> = {
-  ocean: { color: 'waterLabel', style: { fontFamily: fonts.medium, letterSpacing: 0.6 } },
-  country: { color: 'minorLabel', style: CAPITALS },
-  city: { color: 'label', hasDot: true },
-  town: { color: 'minorLabel', hasDot: true },
-  district: { color: 'minorLabel', style: CAPITALS },
-  street: { color: 'minorLabel', style: { fontFamily: fonts.medium } },
-  park: { color: 'parkLabel' },
-  landmark: { color: 'minorLabel', hasDot: true },
-};
+const GLYPH_SIZE = 10;
+/** Keeps the halo inside the text's own bounds, where Android draws it. */
+const HALO_PADDING = 4;
 
 interface Props {
   camera: ReadonlyCamera;
@@ -32,20 +26,38 @@ interface Props {
 
 export const BaseMapLabel = memo(function BaseMapLabel({ camera, label }: Props) {
   const colors = useMapColors();
-  const { color, style, hasDot } = APPEARANCES[label.kind];
-  const textStyle = {
-    color: colors[color],
-    fontSize: LABEL_KINDS[label.kind].fontSize,
-    textShadowColor: label.kind === 'ocean' ? colors.water : colors.land,
-    transform: [{ translateY: hasDot ? -DOT_CLEARANCE : 0 }, { rotate: `${label.angle}deg` }],
-  };
+  const { fontSize, symbol, isUpperCase } = getLabelLayout(label.kind);
+  const { color: colorName, icon: Glyph, isIconFilled } = LABEL_APPEARANCES[label.kind];
+  const color = colors[colorName];
+  const isOnWater = label.kind === 'ocean' || label.kind === 'water';
+  const outline = { borderColor: color, backgroundColor: colors.land };
 
   return (
     <Anchor camera={camera} point={label}>
-      {hasDot && (
-        <View style={[styles.dot, { borderColor: colors[color], backgroundColor: colors.land }]} />
+      {symbol === 'dot' && <View style={[styles.dot, outline]} />}
+      {Glyph && (
+        <View style={[styles.icon, { backgroundColor: color }]}>
+          <Glyph
+            size={GLYPH_SIZE}
+            color={colors.land}
+            fill={isIconFilled ? colors.land : 'none'}
+            strokeWidth={isIconFilled ? 1.5 : 2.6}
+          />
+        </View>
       )}
-      <Text allowFontScaling={false} numberOfLines={1} style={[styles.text, textStyle, style]}>
+      <Text
+        allowFontScaling={false}
+        style={[
+          styles.text,
+          { color, fontSize, textShadowColor: isOnWater ? colors.water : colors.land },
+          { transform: [{ rotate: `${label.angle}deg` }] },
+          symbol === 'dot' && styles.aboveDot,
+          symbol === 'icon' && styles.belowIcon,
+          isUpperCase && styles.upperCase,
+          isOnWater && styles.water,
+          label.kind === 'route' && [styles.shield, outline],
+        ]}
+      >
         {label.text}
       </Text>
     </Anchor>
@@ -53,6 +65,29 @@ export const BaseMapLabel = memo(function BaseMapLabel({ camera, label }: Props)
 });
 
 const styles = StyleSheet.create({
-  text: { fontFamily: fonts.bold, paddingHorizontal: 4, textShadowRadius: 3 },
+  text: {
+    fontFamily: fonts.bold,
+    textAlign: 'center',
+    paddingHorizontal: HALO_PADDING,
+    textShadowRadius: 3,
+  },
+  aboveDot: { transform: [{ translateY: -DOT_TEXT_OFFSET }] },
+  belowIcon: {
+    position: 'absolute',
+    top: '50%',
+    width: ICON_TEXT_WIDTH + 2 * HALO_PADDING,
+    marginTop: ICON_SIZE / 2 + 1,
+    lineHeight: ICON_TEXT_LINE_HEIGHT,
+  },
+  upperCase: { textTransform: 'uppercase', letterSpacing: 1 },
+  water: { fontFamily: fonts.medium, letterSpacing: 0.6 },
+  shield: { borderWidth: 1, borderRadius: 4, overflow: 'hidden', paddingHorizontal: 3 },
   dot: { position: 'absolute', width: 6, height: 6, borderRadius: 3, borderWidth: 1.5 },
+  icon: {
+    width: ICON_SIZE,
+    height: ICON_SIZE,
+    borderRadius: ICON_SIZE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

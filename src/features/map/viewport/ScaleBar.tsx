@@ -12,7 +12,7 @@ const TARGET_WIDTH = 64;
 /** Bounds the bar in the frames between a jump of the camera and the next render. */
 const MAX_WIDTH = 120;
 
-export function ScaleBar({ camera, view }: Omit<LayerProps, 'size'>) {
+export function ScaleBar({ camera, view }: Pick<LayerProps, 'camera' | 'view'>) {
   const color = useMapColors().minorLabel;
   const distanceM = getRoundDistanceM(
     (TARGET_WIDTH * getMetersPerUnit(view)) / getWorldSize(view.zoom),

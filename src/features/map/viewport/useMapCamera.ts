@@ -8,6 +8,8 @@ import { readCamera, type SharedCamera } from './sharedCamera';
 
 /** In screen points. React renders once for each step that the camera pans. */
 export const PAN_STEP = 96;
+/** In screen points. Leaves React half a step of panning to mount the next tiles. */
+export const MOUNT_MARGIN = 1.5 * PAN_STEP;
 const ZOOM_STEP = 0.25;
 const WORLD_CAMERA: Camera = { x: 0.47, y: 0.51, zoom: 2.25 };
 

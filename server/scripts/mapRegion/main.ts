@@ -1,13 +1,12 @@
-import { existsSync } from 'node:fs';
+// `npm run map:region`, in the app's package: bundles streets with the app.
+
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
-import type { Header } from 'pmtiles';
-
-import { type Bounds, projectCoordinates } from '../../src/features/map/lib/projection';
-import { writeRegionIndex } from './regionModules';
-import { renderRegion } from './renderRegion';
-import { StreetArchive } from './StreetArchive';
+import type { GeoBounds } from '../../src/schemas/streetMap.js';
+import { StreetArchive } from '../../src/streetMap/StreetArchive.js';
+import { writeRegionIndex } from './regionModules.js';
+import { renderRegion } from './renderRegion.js';
 
 const { values: options, positionals: archivePaths } = parseArgs({
   allowPositionals: true,
@@ -18,19 +17,23 @@ const { values: options, positionals: archivePaths } = parseArgs({
   },
 });
 
-/** Returns the part of the archive that lies within `--bounds`. */
-function getRegionBounds({ minLon, minLat, maxLon, maxLat }: Header): Bounds {
+/** Returns the part of `archiveBounds` that lies within `--bounds`. */
+function getRegionBounds(archiveBounds: GeoBounds): GeoBounds {
   const [west = NaN, south = NaN, east = NaN, north = NaN] = options.bounds
     .split(',')
     .map(parseFloat);
-  const min = projectCoordinates({ lng: Math.max(west, minLon), lat: Math.min(north, maxLat) });
-  const max = projectCoordinates({ lng: Math.min(east, maxLon), lat: Math.max(south, minLat) });
-  if (!(min.x < max.x && min.y < max.y)) {
+  const bounds = {
+    west: Math.max(west, archiveBounds.west),
+    south: Math.max(south, archiveBounds.south),
+    east: Math.min(east, archiveBounds.east),
+    north: Math.min(north, archiveBounds.north),
+  };
+  if (!(bounds.west < bounds.east && bounds.south < bounds.north)) {
     throw new Error(
-      `--bounds=${options.bounds} must be west,south,east,north and overlap the archive's ${[minLon, minLat, maxLon, maxLat].join()}`,
+      `--bounds=${options.bounds} must be west,south,east,north and overlap the archive's ${Object.values(archiveBounds).join()}`,
     );
   }
-  return { minX: min.x, minY: min.y, maxX: max.x, maxY: max.y };
+  return bounds;
 }
 
 /** Android derives resource names from asset paths, and allows only these characters. */
@@ -44,12 +47,10 @@ function getRegionName(archivePath: string): string {
 
 async function buildRegions(): Promise<void> {
   for (const archivePath of archivePaths) {
-    if (!existsSync(archivePath)) {
-      throw new Error(`${archivePath} does not exist`);
-    }
     const archive = await StreetArchive.open(archivePath);
     const regionDirectory = path.join(options.output, getRegionName(archivePath));
-    await renderRegion(archive, getRegionBounds(archive.header), regionDirectory);
+    await renderRegion(archive, getRegionBounds(archive.bounds), regionDirectory);
+    await archive.close();
   }
   console.log(`Bundled regions: ${writeRegionIndex(options.output).join(', ') || 'none'}`);
 }

@@ -1,0 +1,54 @@
+import { View } from 'react-native';
+
+import { useAppDispatch } from '../../../app/redux';
+import { Button } from '../../../components/Button';
+import { Text } from '../../../components/Text';
+import { makeStyles } from '../../../theme/theme';
+import { useRoom } from '../../rooms/RoomContext';
+import { consentChanged } from './streetsSlice';
+
+/** An encrypted room's question before its map requests the first tile. */
+export function StreetConsentCard() {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const roomId = useRoom().id;
+  const setConsent = (hasConsent: boolean) => dispatch(consentChanged({ roomId, hasConsent }));
+
+  return (
+    <View aria-live="polite" style={styles.card}>
+      <Text role="heading" variant="heading" maxFontSizeMultiplier={1.3}>
+        Show streets?
+      </Text>
+      <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
+        The server would see which area you look at. Positions and pins stay encrypted.
+      </Text>
+      <View style={styles.buttons}>
+        <Button
+          label="Show"
+          size="compact"
+          style={styles.button}
+          onPress={() => setConsent(true)}
+        />
+        <Button
+          label="No thanks"
+          size="compact"
+          variant="secondary"
+          style={styles.button}
+          onPress={() => setConsent(false)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ radius, raisedSurface, spacing }) => ({
+  card: {
+    ...raisedSurface,
+    flex: 1,
+    maxWidth: 360,
+    padding: spacing.md,
+    borderRadius: radius.card,
+  },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
+  button: { flexGrow: 1 },
+}));
