@@ -158,8 +158,11 @@ test('a document that no online member can unlock', async ({ openPhone, server }
 
 test('new readers, sending again and resetting keys', async ({ encryptedRoom, openPhone }) => {
   const { host, member, addMember, startClient } = encryptedRoom;
-  await publishIdentityKey(member);
+  const oldPhone = await startClient(member);
   const phone = await openChat(await openPhone(host));
+  await expect.poll(() => oldPhone.getKeys().members.length).toBe(2);
+  await oldPhone.dropPin({ lat: -33.9536, lng: 115.0739, label: 'Bakery' });
+  oldPhone.realtime.stop();
   await phone.getText(/^Jonas can read/).waitFor();
   await captureScreen(phone, 'encryption-readers-empty');
   await attachFiles(phone, 'Files', {

@@ -55,7 +55,7 @@ export function sendEncrypted(
         const roomKey = await dispatch(getSendingKey(roomId, item));
         const payload = { kind, content, authorId, sealedAtMs: getServerTimeMs(getState()) };
         const envelope = sealEnvelope(keyring.getIdentity(), roomKey, payload);
-        await sendRequest({ envelope, keyEpoch: roomKey.epoch });
+        await sendRequest({ envelope, keyEpoch: roomKey.editEpoch ?? roomKey.epoch });
         return;
       } catch (error) {
         if (getErrorCode(error) !== 'stale_room_key' || attempt === MAX_ATTEMPT_COUNT) {
