@@ -7,8 +7,8 @@ import { getOpusSampleCount, OPUS_SAMPLES_PER_MS } from '../src/relay/rtp/opus.j
 import { enqueueJob } from '../src/repositories/jobQueue.js';
 import { insertRecording } from '../src/repositories/recordings.js';
 import type { RecordingKey } from '../src/schemas/recordings.js';
+import { getPacketDirectory } from '../src/services/files/recordingFiles.js';
 import { processRecordingJob } from '../src/services/recordings/processing.js';
-import { getPacketDirectory } from '../src/services/recordings/recordingFiles.js';
 import { getRecordingKey } from '../src/services/recordings/recordingViews.js';
 
 interface Utterance {

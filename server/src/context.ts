@@ -19,7 +19,7 @@ import type { RateLimiter } from './lib/RateLimiter.js';
 import type { Metrics } from './metrics/createMetrics.js';
 import type { RealtimeHub } from './realtime/RealtimeHub.js';
 import type { MediaRelay } from './relay/MediaRelay.js';
-import type { LiveRooms } from './services/live/LiveRooms.js';
+import type { LiveRooms } from './services/live/base/LiveRooms.js';
 import type { StreetMap } from './streetMap/StreetMap.js';
 
 /** What an entry point passes to `startServer`: real integrations, or stand-ins from `dev/`. */

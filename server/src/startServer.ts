@@ -20,10 +20,10 @@ import { createRoomCommands } from './realtime/createRoomCommands.js';
 import { RealtimeHub } from './realtime/RealtimeHub.js';
 import { startRealtime } from './realtime/startRealtime.js';
 import { createMediaRelay } from './relay/createMediaRelay.js';
-import { startBroadcasts } from './services/broadcast/startBroadcasts.js';
-import { LiveRooms } from './services/live/LiveRooms.js';
+import { LiveRooms } from './services/live/base/LiveRooms.js';
+import { startBroadcasts } from './services/live/podium/startPodiums.js';
 import { startLiveRooms } from './services/live/startLiveRooms.js';
-import { startLocationRevocation } from './services/locationSharing.js';
+import { startLocationRevocation } from './services/map/locationSharing.js';
 import { startNotificationDelivery } from './services/notifications/outbox.js';
 import { StreetMap } from './streetMap/StreetMap.js';
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createSlideDeck, SLIDE_COUNT } from '../dev/samplePdf.js';
 import type { MediaFile } from '../src/schemas/files.js';
-import { publishRoomState } from '../src/services/live/presence.js';
+import { publishRoomState } from '../src/services/live/base/presence.js';
 import type { TestServer } from './startTestServer.js';
 import type { TestSocket } from './TestSocket.js';
 import type { TestUser } from './TestUser.js';

@@ -7,7 +7,7 @@ import { WebSocket } from 'ws';
 import { upsertMembership } from '../../src/repositories/memberships.js';
 import { updateUser } from '../../src/repositories/users.js';
 import type { ClientEvent, ServerEvent, ServerEventOf } from '../../src/schemas/events.js';
-import { createSession } from '../../src/services/sessions.js';
+import { createSession } from '../../src/services/accounts/sessions.js';
 import type { RunningServer } from '../../src/startServer.js';
 import { encodeSamples } from '../opusFrames.js';
 import { RelayClient } from '../RelayClient.js';

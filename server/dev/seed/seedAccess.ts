@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../src/context.js';
 import { upsertMembership } from '../../src/repositories/memberships.js';
 import { updateUser, upsertUser } from '../../src/repositories/users.js';
-import { createRoom } from '../../src/services/rooms.js';
+import { createRoom } from '../../src/services/rooms/rooms.js';
 
 /** Adds a person who waits at a room that was just created, and who hosts a room for Discover. */
 export async function seedAccess(context: ServerContext, roomId: string): Promise<void> {

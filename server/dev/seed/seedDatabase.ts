@@ -4,10 +4,10 @@ import { findRoom, insertRoom } from '../../src/repositories/rooms.js';
 import { updateUser, upsertUser } from '../../src/repositories/users.js';
 import { INPUT_LIMITS } from '../../src/schemas/limits.js';
 import { seedAccess } from './seedAccess.js';
-import { seedBroadcast } from './seedBroadcast.js';
 import { seedEngagement } from './seedEngagement.js';
 import { seedMap } from './seedMap.js';
 import { seedMessages } from './seedMessages.js';
+import { seedBroadcast } from './seedPodium.js';
 import { seedRecording } from './seedRecording.js';
 import { TEST_LOGINS } from './testLogins.js';
 

@@ -3,9 +3,9 @@ import { startOfHour } from 'date-fns/startOfHour';
 import { subSeconds } from 'date-fns/subSeconds';
 
 import type { ServerContext } from '../../src/context.js';
-import { castVote, closePoll, createPoll } from '../../src/services/polls.js';
-import { askQuestion, setAnswered, setUpvote } from '../../src/services/questions.js';
-import { createScheduledEvent, setRsvp } from '../../src/services/scheduledEvents.js';
+import { castVote, closePoll, createPoll } from '../../src/services/engagement/polls.js';
+import { askQuestion, setAnswered, setUpvote } from '../../src/services/engagement/questions.js';
+import { createScheduledEvent, setRsvp } from '../../src/services/engagement/scheduledEvents.js';
 
 interface SeededRoom {
   roomId: string;

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../src/context.js';
 import type { UserRow } from '../../src/db/tables/users.js';
 import { upsertMeetPin } from '../../src/repositories/meetPins.js';
-import { updateLocation } from '../../src/services/locations.js';
-import { setLocationMode } from '../../src/services/locationSharing.js';
+import { updateLocation } from '../../src/services/map/locations.js';
+import { setLocationMode } from '../../src/services/map/locationSharing.js';
 
 /** In Subiaco, Perth. The free login shares nothing, and so starts as a new user does. */
 const SEED_POSITIONS = [

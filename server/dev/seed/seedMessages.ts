@@ -6,12 +6,12 @@ import { subMinutes } from 'date-fns/subMinutes';
 
 import type { ServerContext } from '../../src/context.js';
 import type { UserRow } from '../../src/db/tables/users.js';
+import { requirePermission } from '../../src/services/access/permissions.js';
 import { setMessagePinned } from '../../src/services/chat/editing.js';
 import { commitChatChange } from '../../src/services/chat/eventLog.js';
 import { setReaction } from '../../src/services/chat/reactions.js';
 import { createMessage, type NewMessage } from '../../src/services/chat/sending.js';
-import { requirePermission } from '../../src/services/permissions.js';
-import { storeUpload } from '../../src/services/uploads.js';
+import { storeUpload } from '../../src/services/files/uploads.js';
 import { drawSamplePhoto } from './drawSamplePhoto.js';
 
 const RUNNING_ORDER = '16:15 Soundcheck\n18:00 Radios on\n18:30 Doors\n20:00 Headliner\n';

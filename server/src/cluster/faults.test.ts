@@ -11,7 +11,7 @@ import { messages } from '../db/tables/messages.js';
 import { jobs } from '../jobs/index.js';
 import { enqueueJob } from '../repositories/jobQueue.js';
 import { lockRoom } from '../repositories/rooms.js';
-import { deleteStoredFilesJob } from '../services/files.js';
+import { deleteStoredFilesJob } from '../services/files/files.js';
 
 const WRITER_COUNT = 5;
 const MESSAGE_COUNT_PER_PHASE = 30;

@@ -2,7 +2,7 @@ import {
   acknowledgePurchase,
   acknowledgePurchaseJob,
   expireSubscriptions,
-} from '../services/subscriptions.js';
+} from '../services/billing/subscriptions.js';
 import { defineJob, type Job } from './job.js';
 
 export const billingJobs: Job[] = [

@@ -1,7 +1,7 @@
-import { deleteStoredFiles, deleteStoredFilesJob, deleteUnusedFiles } from '../services/files.js';
-import { deleteOldIdempotentRequests } from '../services/idempotency.js';
-import { eraseRoom, eraseRoomJob } from '../services/roomDeletion.js';
-import { deleteStaleSignInData } from '../services/signInCodes.js';
+import { deleteStaleSignInData } from '../services/accounts/signInCodes.js';
+import { deleteStoredFiles, deleteStoredFilesJob, deleteUnusedFiles } from '../services/files/files.js';
+import { deleteOldIdempotentRequests } from '../services/requests/idempotency.js';
+import { eraseRoom, eraseRoomJob } from '../services/rooms/roomDeletion.js';
 import { defineJob, type Job } from './job.js';
 
 export const cleanupJobs: Job[] = [

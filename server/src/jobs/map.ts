@@ -1,4 +1,4 @@
-import { endExpiredSharing } from '../services/locationSharing.js';
+import { endExpiredSharing } from '../services/map/locationSharing.js';
 import type { Job } from './job.js';
 
 export const mapJobs: Job[] = [

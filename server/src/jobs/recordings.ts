@@ -1,9 +1,9 @@
-import { finishOverlongRecordings, watchRecordedRooms } from '../services/recordings/capture.js';
-import { processRecording, processRecordingJob } from '../services/recordings/processing.js';
 import {
   deleteRecordingFiles,
   deleteRecordingFilesJob,
-} from '../services/recordings/recordingFiles.js';
+} from '../services/files/recordingFiles.js';
+import { finishOverlongRecordings, watchRecordedRooms } from '../services/recordings/capture.js';
+import { processRecording, processRecordingJob } from '../services/recordings/processing.js';
 import { translateRecording, translateRecordingJob } from '../services/recordings/translation.js';
 import { defineJob, type Job } from './job.js';
 

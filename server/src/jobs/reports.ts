@@ -1,5 +1,5 @@
-import { eraseExpiredReportCopies } from '../services/reportCopies.js';
-import { mailReport, mailReportJob } from '../services/reportMail.js';
+import { eraseExpiredReportCopies } from '../services/moderation/reportCopies.js';
+import { mailReport, mailReportJob } from '../services/moderation/reportMail.js';
 import { defineJob, type Job } from './job.js';
 
 export const reportJobs: Job[] = [

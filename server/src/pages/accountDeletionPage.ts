@@ -6,8 +6,8 @@ import { ApiError, type ErrorCode } from '../errors.js';
 import { parseInput } from '../lib/parseInput.js';
 import { codeRequestSchema, credentialsSchema } from '../schemas/auth.js';
 import { accountDeletionOptionsSchema } from '../schemas/users.js';
-import { deleteAccountWithCode } from '../services/accountDeletion.js';
-import { sendCode } from '../services/signInCodes.js';
+import { deleteAccountWithCode } from '../services/accounts/accountDeletion.js';
+import { sendCode } from '../services/accounts/signInCodes.js';
 import { sendPage } from './sendPage.js';
 
 const FORM_RATE_LIMIT = { name: 'account deletion forms', maxCount: 1000, windowSec: 300 };

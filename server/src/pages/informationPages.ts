@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { Router } from 'express';
 
 import type { ServerContext } from '../context.js';
-import { TERMS_VERSION } from '../services/terms.js';
+import { TERMS_VERSION } from '../services/accounts/terms.js';
 import { sendPage } from './sendPage.js';
 
 const TITLES_BY_VIEW_NAME = {

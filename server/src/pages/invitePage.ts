@@ -2,7 +2,7 @@ import { Router } from 'express';
 
 import type { ServerContext } from '../context.js';
 import { inviteParamsSchema } from '../schemas/invites.js';
-import { findInvitedRoomName } from '../services/invites.js';
+import { findInvitedRoomName } from '../services/joining/invites.js';
 import { sendPage } from './sendPage.js';
 
 /** Admits 500 people who open a link at once from one network. */

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import type { ServerContext } from '../context.js';
 import { sendAudio } from '../lib/sendAudio.js';
+import { getAudioPath } from '../services/files/recordingFiles.js';
 import { getPublicKeyPem, PUBLIC_KEY_PATH } from '../services/recordings/exporting.js';
-import { getAudioPath } from '../services/recordings/recordingFiles.js';
 import { getRecordingKey, loadRecordingTexts } from '../services/recordings/recordingViews.js';
 import { resolveShareToken } from '../services/recordings/sharing.js';
 import { listTranslatedLanguages, toReadableTexts } from '../services/recordings/textViews.js';

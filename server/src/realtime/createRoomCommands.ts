@@ -1,8 +1,8 @@
 import type { RoomCommands } from '../cluster/ClusterMessages.js';
 import type { ServerContext } from '../context.js';
-import { applyBroadcastState } from '../services/broadcast/stage.js';
+import { listListenerIds, publishRoomState } from '../services/live/base/presence.js';
 import { leaveAudio } from '../services/live/participants.js';
-import { listListenerIds, publishRoomState } from '../services/live/presence.js';
+import { applyBroadcastState } from '../services/live/podium/podiumState.js';
 import { queueRoomTask, watchVacancy } from '../services/live/roomLifecycle.js';
 import { handleClientEvent } from './EventDispatcher.js';
 

@@ -1,5 +1,5 @@
 import { messageParamsSchema } from '../schemas/messages.js';
-import { retryQuestion } from '../services/assistant/requests.js';
+import { retryQuestion } from '../services/chat/assistantQuestions.js';
 import { defineOperation } from './operation.js';
 
 export const assistantOperations = [

@@ -7,7 +7,7 @@ import { afterAll, describe, expect, it, vi } from 'vitest';
 import { startTestServer } from '../../test/startTestServer.js';
 import { sessions, signInCodes } from '../db/tables/auth.js';
 import { findUser } from '../repositories/users.js';
-import { TERMS_VERSION } from '../services/terms.js';
+import { TERMS_VERSION } from '../services/accounts/terms.js';
 
 const randomInt = vi.spyOn(crypto, 'randomInt');
 syncBuiltinESMExports();

@@ -1,6 +1,6 @@
 import { codeRequestSchema, credentialsSchema, sessionSchema } from '../schemas/auth.js';
-import { signIn, signOut } from '../services/sessions.js';
-import { sendCode } from '../services/signInCodes.js';
+import { signIn, signOut } from '../services/accounts/sessions.js';
+import { sendCode } from '../services/accounts/signInCodes.js';
 import { defineOperation, definePublicOperation } from './operation.js';
 
 export const authOperations = [

@@ -9,7 +9,7 @@ import {
   getBillingOverview,
   handleStoreNotification,
   verifyPurchase,
-} from '../services/billing.js';
+} from '../services/billing/billing.js';
 import { defineOperation, definePublicOperation, getBearerToken } from './operation.js';
 
 export const billingOperations = [

@@ -1,6 +1,6 @@
 import { blockedUserPageSchema, blockParamsSchema } from '../schemas/blocks.js';
 import { pageQuerySchema } from '../schemas/pagination.js';
-import { blockUser, listBlockedUsers, unblockUser } from '../services/blocks.js';
+import { blockUser, listBlockedUsers, unblockUser } from '../services/moderation/blocks.js';
 import { defineOperation } from './operation.js';
 
 export const blockOperations = [

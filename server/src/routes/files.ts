@@ -12,8 +12,8 @@ import { idSchema } from '../schemas/common.js';
 import { ENCRYPTED_FILE_MIME, ENCRYPTED_FILE_OVERHEAD_BYTES } from '../schemas/encryption.js';
 import { mediaFileSchema } from '../schemas/files.js';
 import { INPUT_LIMITS } from '../schemas/limits.js';
-import { getReadableFile, getThumbnailKey } from '../services/files.js';
-import { storeUpload, type Upload } from '../services/uploads.js';
+import { getReadableFile, getThumbnailKey } from '../services/files/files.js';
+import { storeUpload, type Upload } from '../services/files/uploads.js';
 import { defineOperation } from './operation.js';
 
 const UPLOAD_RATE_LIMIT = { name: 'uploads', maxCount: 200, windowSec: 600 };

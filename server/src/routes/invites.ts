@@ -14,8 +14,8 @@ import {
   ensurePersonalInvite,
   listInvites,
   revokeInvite,
-} from '../services/invites.js';
-import { joinRoom, previewRoom } from '../services/joining.js';
+} from '../services/joining/invites.js';
+import { joinRoom, previewRoom } from '../services/joining/joining.js';
 import { defineOperation } from './operation.js';
 
 export const inviteOperations = [

@@ -8,7 +8,7 @@ import { locations } from '../db/tables/map.js';
 import { createLogger } from '../lib/logger.js';
 import { snapToCell } from '../lib/snapToCell.js';
 import { updateMembership } from '../repositories/memberships.js';
-import { publishMembershipChange } from '../services/members.js';
+import { publishMembershipChange } from '../services/rooms/members.js';
 
 const POSITION = { lat: -31.9487654, lng: 115.8262345 };
 const OTHER_POSITION = { lat: 43.77, lng: 11.25 };

@@ -8,9 +8,9 @@ import {
   storedMeetPinSchema,
 } from '../schemas/map.js';
 import { membershipSchema } from '../schemas/members.js';
-import { listLocations } from '../services/locations.js';
-import { setLocationMode } from '../services/locationSharing.js';
-import { createMeetPin, deleteMeetPin, listMeetPins } from '../services/meetPins.js';
+import { listLocations } from '../services/map/locations.js';
+import { setLocationMode } from '../services/map/locationSharing.js';
+import { createMeetPin, deleteMeetPin, listMeetPins } from '../services/map/meetPins.js';
 import { defineOperation } from './operation.js';
 
 export const mapOperations = [

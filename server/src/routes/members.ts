@@ -5,8 +5,8 @@ import {
   ownershipTransferSchema,
 } from '../schemas/members.js';
 import { roomSchema } from '../schemas/rooms.js';
-import { leaveRoom, listMembers } from '../services/members.js';
-import { transferOwnership } from '../services/ownership.js';
+import { leaveRoom, listMembers } from '../services/rooms/members.js';
+import { transferOwnership } from '../services/rooms/ownership.js';
 import { defineOperation } from './operation.js';
 
 export const memberOperations = [

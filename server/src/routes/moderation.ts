@@ -6,8 +6,8 @@ import {
   moderationRequestSchema,
 } from '../schemas/moderation.js';
 import { pageQuerySchema } from '../schemas/pagination.js';
-import { listModerationLog, moderateMember } from '../services/moderation.js';
-import { admitAll } from '../services/waitingRoom.js';
+import { admitAll } from '../services/joining/waitingRoom.js';
+import { listModerationLog, moderateMember } from '../services/moderation/moderation.js';
 import { defineOperation } from './operation.js';
 
 export const moderationOperations = [

@@ -5,8 +5,8 @@ import type { ServerContext } from '../context.js';
 import { parseInput } from '../lib/parseInput.js';
 import type { RateLimit } from '../lib/RateLimiter.js';
 import { idempotencyHeadersSchema } from '../schemas/idempotency.js';
-import { runIdempotently } from '../services/idempotency.js';
-import { authenticateToken } from '../services/sessions.js';
+import { authenticateToken } from '../services/accounts/sessions.js';
+import { runIdempotently } from '../services/requests/idempotency.js';
 
 const USER_RATE_LIMIT = { name: 'requests', maxCount: 1200, windowSec: 60 };
 /** Admits 500 people who sign in at once from one network. */

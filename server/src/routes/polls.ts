@@ -7,8 +7,8 @@ import {
   pollParamsSchema,
   pollSchema,
 } from '../schemas/polls.js';
-import { getLeaderboard, resetLeaderboard } from '../services/leaderboard.js';
-import { closePoll, createPoll, deletePoll, listPolls } from '../services/polls.js';
+import { getLeaderboard, resetLeaderboard } from '../services/engagement/leaderboard.js';
+import { closePoll, createPoll, deletePoll, listPolls } from '../services/engagement/polls.js';
 import { defineOperation } from './operation.js';
 
 export const pollOperations = [

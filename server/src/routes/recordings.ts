@@ -15,13 +15,13 @@ import {
 } from '../schemas/recordings.js';
 import { startRecording, stopRecording } from '../services/recordings/capture.js';
 import { createExportArchive, describeExport } from '../services/recordings/exporting.js';
+import { retryRecording } from '../services/recordings/processing.js';
 import {
   deleteRecording,
   getReadableAudioPath,
   getRecording,
   listRecordings,
-} from '../services/recordings/library.js';
-import { retryRecording } from '../services/recordings/processing.js';
+} from '../services/recordings/recordings.js';
 import { issueShareLink, revokeShareLink } from '../services/recordings/sharing.js';
 import { requestTranslation } from '../services/recordings/translation.js';
 import { defineOperation } from './operation.js';

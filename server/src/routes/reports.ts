@@ -1,7 +1,7 @@
 import { roomParamsSchema } from '../schemas/common.js';
 import { pageQuerySchema } from '../schemas/pagination.js';
 import { newReportSchema, reportPageSchema, reportParamsSchema } from '../schemas/reports.js';
-import { createReport, listReports, resolveReport } from '../services/reports.js';
+import { createReport, listReports, resolveReport } from '../services/moderation/reports.js';
 import { defineOperation } from './operation.js';
 
 export const reportOperations = [

@@ -9,10 +9,10 @@ import {
   roomSchema,
   roomUpdateSchema,
 } from '../schemas/rooms.js';
-import { joinRoom, previewRoom } from '../services/joining.js';
-import { deleteRoom } from '../services/roomDeletion.js';
-import { createRoom, getRoom, listRooms, updateRoom } from '../services/rooms.js';
-import { searchRooms } from '../services/roomSearch.js';
+import { joinRoom, previewRoom } from '../services/joining/joining.js';
+import { deleteRoom } from '../services/rooms/roomDeletion.js';
+import { createRoom, getRoom, listRooms, updateRoom } from '../services/rooms/rooms.js';
+import { searchRooms } from '../services/rooms/roomSearch.js';
 import { defineOperation } from './operation.js';
 
 export const roomOperations = [

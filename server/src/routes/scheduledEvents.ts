@@ -16,7 +16,7 @@ import {
   listScheduledEvents,
   setRsvp,
   updateScheduledEvent,
-} from '../services/scheduledEvents.js';
+} from '../services/engagement/scheduledEvents.js';
 import { defineOperation } from './operation.js';
 
 export const scheduledEventOperations = [

@@ -1,6 +1,6 @@
 import { accountDeletionOptionsSchema, userSchema, userUpdateSchema } from '../schemas/users.js';
-import { deleteAccount } from '../services/accountDeletion.js';
-import { getUser, updateUser } from '../services/users.js';
+import { deleteAccount } from '../services/accounts/accountDeletion.js';
+import { getUser, updateUser } from '../services/accounts/users.js';
 import { defineOperation } from './operation.js';
 
 export const userOperations = [

@@ -9,6 +9,7 @@ import { mapClientEvents, mapServerEvents } from './map.js';
 import { mediaClientEvents, mediaServerEvents } from './media.js';
 import { memberServerEvents } from './members.js';
 import { notificationServerEvents } from './notifications.js';
+import { stageClientEvents, stageServerEvents } from './podium.js';
 import { pollClientEvents, pollServerEvents } from './polls.js';
 import { questionClientEvents, questionServerEvents } from './questions.js';
 import { recordingServerEvents } from './recordings.js';
@@ -16,7 +17,6 @@ import { replayClientEvents, replayServerEvents } from './replay.js';
 import { reportServerEvents } from './reports.js';
 import { roomServerEvents } from './rooms.js';
 import { scheduledEventServerEvents } from './scheduledEvents.js';
-import { stageClientEvents, stageServerEvents } from './stage.js';
 import { turnClientEvents, turnServerEvents } from './turns.js';
 import { userServerEvents } from './users.js';
 

@@ -4,7 +4,7 @@ import { memberships } from '../../src/db/tables/rooms.js';
 import type { ErrorCode } from '../../src/errors.js';
 import { updateMembership, upsertMembership } from '../../src/repositories/memberships.js';
 import { insertRoom } from '../../src/repositories/rooms.js';
-import { publishMembershipChange } from '../../src/services/members.js';
+import { publishMembershipChange } from '../../src/services/rooms/members.js';
 import { findOperation, sendRequest } from '../requests/sendRequest.js';
 import type { TestUser } from '../TestUser.js';
 import type { ActorName, RoomFixture, RoomRow } from './permissionRow.js';

@@ -1,5 +1,5 @@
-import { setMicrophoneState } from '../../services/call/callParticipants.js';
-import { publishVideo, subscribeToVideo, unpublishVideo } from '../../services/call/video.js';
+import { setMicrophoneState } from '../../services/live/call/callParticipants.js';
+import { publishVideo, subscribeToVideo, unpublishVideo } from '../../services/live/call/video.js';
 import type { EventHandlers } from './types.js';
 
 export const callHandlers: EventHandlers<'call' | 'video'> = {

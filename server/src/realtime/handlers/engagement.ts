@@ -1,5 +1,5 @@
-import { castVote } from '../../services/polls.js';
-import { setUpvote } from '../../services/questions.js';
+import { castVote } from '../../services/engagement/polls.js';
+import { setUpvote } from '../../services/engagement/questions.js';
 import type { EventHandlers } from './types.js';
 
 export const engagementHandlers: EventHandlers<'poll' | 'qa'> = {

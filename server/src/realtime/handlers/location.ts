@@ -1,4 +1,4 @@
-import { updateLocation } from '../../services/locations.js';
+import { updateLocation } from '../../services/map/locations.js';
 import type { EventHandlers } from './types.js';
 
 export const locationHandlers: EventHandlers<'loc'> = {

@@ -7,7 +7,7 @@ import { findRoom } from '../../repositories/rooms.js';
 import { findProfiles } from '../../repositories/users.js';
 import type { AiState } from '../../schemas/ai.js';
 import { ASSISTANT_AUTHOR_ID } from '../../schemas/messages.js';
-import { findAiRefusal } from '../aiAccess.js';
+import { findAiRefusal } from '../access/aiAccess.js';
 import { type ChatLogEvent, commitChatChange, recordUpdate } from '../chat/eventLog.js';
 import { getRemovalReason, loadMessages, type MessageTarget } from '../chat/messageViews.js';
 import { createMessage } from '../chat/sending.js';

@@ -8,8 +8,8 @@ import { startTestServer } from '../../../test/startTestServer.js';
 import { startUpgradedServer } from '../../../test/startUpgradedServer.js';
 import { TestChatMember } from '../../../test/TestChatMember.js';
 import { updateUser } from '../../repositories/users.js';
+import { isAssistantQuestion, QUESTION_RATE_LIMIT } from '../chat/assistantQuestions.js';
 import { convertNamesToMentions } from './convertNamesToMentions.js';
-import { isAssistantQuestion, QUESTION_RATE_LIMIT } from './requests.js';
 
 const QUESTION = '@assistant Which gate is open?';
 

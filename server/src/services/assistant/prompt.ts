@@ -3,9 +3,9 @@ import { addMinutes } from 'date-fns/addMinutes';
 import type { Database } from '../../db/client.js';
 import type { MessageRow } from '../../db/tables/messages.js';
 import type { CompletionRequest } from '../../integrations/ai/ai.js';
+import { splitIntoChunks } from '../../integrations/ai/modelRequests.js';
 import { listBlockedIds } from '../../repositories/blocks.js';
 import { listHistory, type MessageDetails } from '../../repositories/messageDetails.js';
-import { splitIntoChunks } from '../modelRequests.js';
 
 const MAX_MESSAGE_COUNT = 40;
 const MAX_CONTEXT_BYTES = 7000;

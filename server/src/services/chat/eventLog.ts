@@ -5,7 +5,7 @@ import type { Database } from '../../db/client.js';
 import * as eventRepository from '../../repositories/chatEvents.js';
 import { deleteTombstones } from '../../repositories/messages.js';
 import type { ServerEventOf } from '../../schemas/events.js';
-import { queueRoomTransaction } from '../roomTransactions.js';
+import { queueRoomTransaction } from '../rooms/roomTransactions.js';
 import { listBlockerUpdates } from './blockedReactions.js';
 import { loadMessages } from './messageViews.js';
 

@@ -8,7 +8,7 @@ import {
   sequenceSchema,
 } from '../../schemas/messages.js';
 import { buildPage, decodeCursor } from '../../schemas/pagination.js';
-import { requirePermission } from '../permissions.js';
+import { requirePermission } from '../access/permissions.js';
 import { extractSearchTerms } from './messageBody.js';
 import { type MessageTarget, requireVisibleMessage, toViewerMessage } from './messageViews.js';
 

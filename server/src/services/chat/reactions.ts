@@ -4,7 +4,7 @@ import * as reactionRepository from '../../repositories/reactions.js';
 import { idSchema } from '../../schemas/common.js';
 import type { Reaction } from '../../schemas/messages.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schemas/pagination.js';
-import { requirePermission } from '../permissions.js';
+import { requirePermission } from '../access/permissions.js';
 import { commitChatChange, recordUpdate } from './eventLog.js';
 import { type MessageTarget, requireVisibleMessage } from './messageViews.js';
 import { CHAT_RATE_LIMIT } from './sending.js';

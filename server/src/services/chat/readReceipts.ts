@@ -5,7 +5,7 @@ import { findMessage } from '../../repositories/messages.js';
 import { idSchema } from '../../schemas/common.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schemas/pagination.js';
 import type { Profile } from '../../schemas/users.js';
-import { requirePermission } from '../permissions.js';
+import { requirePermission } from '../access/permissions.js';
 import { type MessageTarget, requireVisibleMessage } from './messageViews.js';
 
 const READ_EVENT_INTERVAL_MS = 500;

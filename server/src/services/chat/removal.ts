@@ -6,8 +6,8 @@ import type { RemovableMessage } from '../../repositories/messages.js';
 import type { ClientEventOf, ServerEventOf } from '../../schemas/events.js';
 import { getFileId } from '../../schemas/files.js';
 import type { RemovalReason } from '../../schemas/messages.js';
-import { deleteAttachments } from '../files.js';
-import { requirePermission } from '../permissions.js';
+import { requirePermission } from '../access/permissions.js';
+import { deleteAttachments } from '../files/files.js';
 import { type ChatLogEvent, commitChatChange, recordInvalidation } from './eventLog.js';
 import { type MessageTarget, requireVisibleMessage } from './messageViews.js';
 

@@ -4,7 +4,7 @@ import { listEvents } from '../../repositories/chatEvents.js';
 import { listFurthestReadPositions } from '../../repositories/chatMembers.js';
 import { listDetailsByIds, listHistory } from '../../repositories/messageDetails.js';
 import type { ChatSync } from '../../schemas/messages.js';
-import { requirePermission } from '../permissions.js';
+import { requirePermission } from '../access/permissions.js';
 import { MAX_PIN_COUNT } from './editing.js';
 import { getRemovalReason, toViewerMessage } from './messageViews.js';
 

@@ -14,14 +14,14 @@ import { enqueueNotification } from '../../repositories/notifications.js';
 import type { ClientEventOf, ServerEventOf } from '../../schemas/events.js';
 import type { MediaFile } from '../../schemas/files.js';
 import { ASSISTANT_AUTHOR_ID, type Message } from '../../schemas/messages.js';
+import { requirePermission } from '../access/permissions.js';
+import { requireRoomEncryption } from '../encryption/currentKey.js';
+import { attachFile } from '../files/files.js';
 import {
   isAssistantQuestion,
   requestAnswer,
   requireUnencryptedRoom,
-} from '../assistant/requests.js';
-import { requireRoomEncryption } from '../encryption/currentKey.js';
-import { attachFile } from '../files.js';
-import { requirePermission } from '../permissions.js';
+} from './assistantQuestions.js';
 import { commitChatChange } from './eventLog.js';
 import { parseBody } from './messageBody.js';
 import { loadMessages, toMessage } from './messageViews.js';

@@ -1,5 +1,5 @@
 import type { ServerContext } from '../../context.js';
-import { requirePermission } from '../permissions.js';
+import { requirePermission } from '../access/permissions.js';
 
 const TYPING_EVENT_INTERVAL_MS = 500;
 

@@ -4,7 +4,7 @@ import { ApiError } from '../../errors.js';
 import { listMemberKeys } from '../../repositories/identityKeys.js';
 import { getLatestEpoch, listRoster } from '../../repositories/roomKeys.js';
 import type { EncryptedContent, RoomKeys, RosterEntry } from '../../schemas/encryption.js';
-import { hasMapAccess } from '../permissions.js';
+import { hasMapAccess } from '../access/permissions.js';
 
 /** Returns the members for whom the room's key must be made. */
 export async function listKeyMembers(db: Database, roomId: string): Promise<RoomKeys['members']> {

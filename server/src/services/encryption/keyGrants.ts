@@ -4,7 +4,7 @@ import { ApiError } from '../../errors.js';
 import * as grantRepository from '../../repositories/keyGrants.js';
 import type { RoomAccess } from '../../repositories/rooms.js';
 import type { EncryptedContent, GrantableItem } from '../../schemas/encryption.js';
-import { hasPermission, requirePermission } from '../permissions.js';
+import { hasPermission, requirePermission } from '../access/permissions.js';
 import { requireCurrentKey } from './currentKey.js';
 
 /** A broadcast's listeners have no map key, so they can neither read nor grant a pin. */

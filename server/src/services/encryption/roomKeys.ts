@@ -5,8 +5,8 @@ import { listReplacedKeys } from '../../repositories/identityKeys.js';
 import * as keyRepository from '../../repositories/roomKeys.js';
 import type { RoomAccess } from '../../repositories/rooms.js';
 import type { KeyDistribution, RoomKeys } from '../../schemas/encryption.js';
-import { requirePermission } from '../permissions.js';
-import { queueRoomTransaction } from '../roomTransactions.js';
+import { requirePermission } from '../access/permissions.js';
+import { queueRoomTransaction } from '../rooms/roomTransactions.js';
 import { getKeyState, listKeyMembers, matchesMembers } from './currentKey.js';
 import { listGrantableItems } from './keyGrants.js';
 

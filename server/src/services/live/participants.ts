@@ -3,22 +3,22 @@ import { ApiError } from '../../errors.js';
 import * as listenerRepository from '../../repositories/channelListeners.js';
 import { findRoomAccess } from '../../repositories/rooms.js';
 import type { ClientEventOf } from '../../schemas/events.js';
-import { shedScreenViewer } from '../broadcast/screenViewers.js';
-import { announceConnection } from '../call/callEvents.js';
-import { admitToConference, applyCallAccess, removeParticipant } from '../call/callParticipants.js';
+import { createIceServers } from '../access/iceServers.js';
+import { hasPermission, requirePermission } from '../access/permissions.js';
+import { publishRoomState } from './base/presence.js';
+import { announceConnection } from './call/callEvents.js';
+import { admitToConference, applyCallAccess, removeParticipant } from './call/callParticipants.js';
 import {
   clearGrantTimeout,
   decideResumption,
   expireSendGrants,
   revokeSendGrant,
   startGrantTimeout,
-} from '../call/sendGrants.js';
-import { hasPermission, requirePermission } from '../permissions.js';
-import { endTurnOfUser } from './endTurn.js';
-import { createIceServers } from './iceServers.js';
-import { publishRoomState } from './presence.js';
+} from './call/sendGrants.js';
+import { endVacantSession } from './idleSessions.js';
+import { shedScreenViewer } from './podium/screenViewers.js';
 import { openLiveRoom, restartIdleTimer } from './roomLifecycle.js';
-import { endVacantSession } from './vacancy.js';
+import { endTurnOfUser } from './walkie/endTurn.js';
 
 /** Closes the user's media connection and ends their turn. Call it in the room's queue. */
 export async function disconnectPeer(

@@ -2,12 +2,12 @@ import type { ServerContext } from '../../context.js';
 import type { RoomRow } from '../../db/tables/rooms.js';
 import { deleteRoomListeners } from '../../repositories/channelListeners.js';
 import { findRoom } from '../../repositories/rooms.js';
-import { RESUME_TIMEOUT_MS } from '../call/sendGrants.js';
-import { syncRelayRecording } from '../recordings/syncRelayRecording.js';
-import { endTurn } from './endTurn.js';
-import type { LiveRoom } from './LiveRooms.js';
-import { publishRoomState } from './presence.js';
-import { endVacantSession } from './vacancy.js';
+import type { LiveRoom } from './base/LiveRooms.js';
+import { publishRoomState } from './base/presence.js';
+import { syncRelayRecording } from './base/syncRelayRecording.js';
+import { RESUME_TIMEOUT_MS } from './call/sendGrants.js';
+import { endVacantSession } from './idleSessions.js';
+import { endTurn } from './walkie/endTurn.js';
 
 /** An empty room stays open for as long as the relay keeps its turns for replay. */
 const IDLE_TIMEOUT_MS = 15 * 60_000;

@@ -1,17 +1,17 @@
 import type { ServerContext } from '../../context.js';
-import { subscribeToCallEvents } from '../call/subscribeToCallEvents.js';
 import { finishRecording } from '../recordings/capture.js';
-import { endTurnById } from './endTurn.js';
+import { publishRoomState } from './base/presence.js';
+import { subscribeToCallEvents } from './call/subscribeToCallEvents.js';
 import {
   applyMembership,
   disconnectPeer,
   leaveStoredChannel,
   markPeerConnected,
 } from './participants.js';
-import { publishRoomState } from './presence.js';
-import { announcePlayback } from './replay.js';
 import { applyRoomSettings, closeLiveRoom, queueRoomTask } from './roomLifecycle.js';
 import { closeAllLiveRooms, recountListeners, subscribeToCluster } from './subscribeToCluster.js';
+import { endTurnById } from './walkie/endTurn.js';
+import { announcePlayback } from './walkie/replay.js';
 
 function subscribeToDomainEvents(context: ServerContext): void {
   const { domainEvents, liveRooms, logger } = context;

@@ -8,7 +8,7 @@ import { listRecipients, type Recipient } from '../../repositories/notificationR
 import { findOwnedRoom, type OwnedRoom } from '../../repositories/rooms.js';
 import { findProfiles } from '../../repositories/users.js';
 import type { RoomNotification } from '../../schemas/notifications.js';
-import { hasPermission } from '../permissions.js';
+import { hasPermission } from '../access/permissions.js';
 import { type Subject, SUBJECT_TYPES } from './subjects.js';
 import { truncateText } from './truncateText.js';
 

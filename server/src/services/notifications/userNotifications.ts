@@ -3,7 +3,7 @@ import { listLevels, upsertLevel } from '../../repositories/notificationRecipien
 import { listRecentNotifications } from '../../repositories/notifications.js';
 import type { RoomNotification, RoomNotificationLevel } from '../../schemas/notifications.js';
 import type { Page } from '../../schemas/pagination.js';
-import { requirePermission } from '../permissions.js';
+import { requirePermission } from '../access/permissions.js';
 import { groupByRoom, resolveDeliveries } from './resolveDeliveries.js';
 
 const MAX_ROW_COUNT_PER_ROOM = 50;

@@ -9,12 +9,12 @@ import { enqueueJob } from '../../repositories/jobQueue.js';
 import * as recordingRepository from '../../repositories/recordings.js';
 import { updateRoom } from '../../repositories/rooms.js';
 import type { RecordingListItem } from '../../schemas/recordings.js';
-import { requirePermission } from '../permissions.js';
-import { publishRoomChange } from '../rooms.js';
-import { runRoomTransaction } from '../roomTransactions.js';
-import { TIER_LIMITS } from '../tiers.js';
+import { requirePermission } from '../access/permissions.js';
+import { TIER_LIMITS } from '../access/tiers.js';
+import { getPacketDirectory } from '../files/recordingFiles.js';
+import { publishRoomChange } from '../rooms/rooms.js';
+import { runRoomTransaction } from '../rooms/roomTransactions.js';
 import { processRecordingJob } from './processing.js';
-import { getPacketDirectory } from './recordingFiles.js';
 import { getRecordingKey, publishRecordingChange, toRecordingListItem } from './recordingViews.js';
 
 const MIN_DURATION_SEC = 1;

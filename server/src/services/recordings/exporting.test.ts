@@ -8,7 +8,7 @@ import { fakeAiClients } from '../../../dev/fakeAi.js';
 import { createPremiumRoom, createRecording, toRecordingPath } from '../../../test/recordings.js';
 import { startTestServer } from '../../../test/startTestServer.js';
 import { startUpgradedServer } from '../../../test/startUpgradedServer.js';
-import { getAudioPath } from './recordingFiles.js';
+import { getAudioPath } from '../files/recordingFiles.js';
 import { assignSpeakerNames } from './speakerLabels.js';
 
 const exportSigningKey = generateKeyPairSync('ed25519').privateKey;

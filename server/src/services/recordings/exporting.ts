@@ -10,7 +10,7 @@ import { ApiError } from '../../errors.js';
 import { hashSha256 } from '../../lib/hash.js';
 import { insertExport, listExports } from '../../repositories/recordingExports.js';
 import type { ExportKey, RecordingExport, RecordingKey } from '../../schemas/recordings.js';
-import { getAudioPath } from './recordingFiles.js';
+import { getAudioPath } from '../files/recordingFiles.js';
 import {
   getRecordingUrl,
   loadRecordingTexts,

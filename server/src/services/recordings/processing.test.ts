@@ -12,7 +12,7 @@ import {
 import { sendCompletion, startAiServer } from '../../../test/startAiServer.js';
 import { startTestServer } from '../../../test/startTestServer.js';
 import { insertRecording } from '../../repositories/recordings.js';
-import { getPacketDirectory } from './recordingFiles.js';
+import { getPacketDirectory } from '../files/recordingFiles.js';
 
 const aiServer = await startAiServer();
 const server = await startTestServer({ integrations: aiServer.clients });

@@ -11,7 +11,7 @@ import {
 import { findProfiles } from '../../repositories/users.js';
 import type { Permission } from '../../schemas/permissions.js';
 import type { Recording, RecordingKey, RecordingListItem } from '../../schemas/recordings.js';
-import { requirePermission } from '../permissions.js';
+import { requirePermission } from '../access/permissions.js';
 import { assignSpeakerNames, getSpeakerName, replaceSpeakerLabels } from './speakerLabels.js';
 
 export type RecordingTexts = Pick<

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import type { TranscriptSegmentRow } from '../../db/tables/recordings.js';
 import type { LanguageModel } from '../../integrations/ai/ai.js';
+import { completeJson, splitIntoChunks } from '../../integrations/ai/modelRequests.js';
 import type { Chapter } from '../../schemas/recordings.js';
 import { createLineSchema, createTextSchema } from '../../schemas/text.js';
-import { completeJson, splitIntoChunks } from '../modelRequests.js';
 import { formatSpeakerLabel, LABEL_INSTRUCTIONS } from './speakerLabels.js';
 
 /** With the instructions, the earlier summary and the reply, a chunk fits in 4,096 tokens. */

@@ -8,8 +8,8 @@ import type { Transcriber } from '../../integrations/ai/ai.js';
 import { countSegments, insertSegment, insertSpeaker } from '../../repositories/transcripts.js';
 import { findUser } from '../../repositories/users.js';
 import { createLineSchema } from '../../schemas/text.js';
-import { requireAiAccess } from '../aiAccess.js';
-import { getPacketDirectory } from './recordingFiles.js';
+import { requireAiAccess } from '../access/aiAccess.js';
+import { getPacketDirectory } from '../files/recordingFiles.js';
 import { getRecordingKey } from './recordingViews.js';
 
 const segmentTextSchema = createLineSchema(0, 4000);

@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context.js';
 import type { RecordingRow, TranslationRow } from '../../db/tables/recordings.js';
 import { ApiError } from '../../errors.js';
 import type { LanguageModel } from '../../integrations/ai/ai.js';
+import { completeJson, splitIntoChunks } from '../../integrations/ai/modelRequests.js';
 import { enqueueJob } from '../../repositories/jobQueue.js';
 import { findRecording } from '../../repositories/recordings.js';
 import {
@@ -17,9 +18,8 @@ import {
   translationKeySchema,
 } from '../../schemas/recordings.js';
 import { createTextSchema } from '../../schemas/text.js';
-import { addAccessCheck, findAiRefusal } from '../aiAccess.js';
-import { completeJson, splitIntoChunks } from '../modelRequests.js';
-import { queueRoomTransaction } from '../roomTransactions.js';
+import { addAccessCheck, findAiRefusal } from '../access/aiAccess.js';
+import { queueRoomTransaction } from '../rooms/roomTransactions.js';
 import { publishRecordingChange, requireRecording } from './recordingViews.js';
 import { LABEL_INSTRUCTIONS } from './speakerLabels.js';
 

@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 import { getFileId, type MediaFile } from '../../../src/schemas/files.js';
-import { attachFile } from '../../../src/services/files.js';
+import { attachFile } from '../../../src/services/files/files.js';
 import { ALL_ROLES, type PermissionRow, type RoomFixture } from '../permissionRow.js';
 
 async function postPhoto({ server, roomId, otherMember }: RoomFixture) {

@@ -4,7 +4,7 @@ import { addDays } from 'date-fns/addDays';
 
 import type { Mailer } from '../../../src/integrations/mailer.js';
 import { insertBlock } from '../../../src/repositories/blocks.js';
-import { sendCode } from '../../../src/services/signInCodes.js';
+import { sendCode } from '../../../src/services/accounts/signInCodes.js';
 import { createRandomBase64 } from '../../roomKeys.js';
 import type { CaseFixture, RequestCase } from '../requestCase.js';
 

@@ -9,7 +9,7 @@ import { findDocument } from '../../../src/repositories/documents.js';
 import { insertRecording } from '../../../src/repositories/recordings.js';
 import { getFileId, type MediaFile } from '../../../src/schemas/files.js';
 import type { RecordingExport } from '../../../src/schemas/recordings.js';
-import { getAudioPath } from '../../../src/services/recordings/recordingFiles.js';
+import { getAudioPath } from '../../../src/services/files/recordingFiles.js';
 import { toRecordingPath } from '../../recordings.js';
 import type { CaseFixture, RequestCase } from '../requestCase.js';
 

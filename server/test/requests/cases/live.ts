@@ -9,7 +9,7 @@ import { updateMembership } from '../../../src/repositories/memberships.js';
 import { deleteHands, insertHand } from '../../../src/repositories/raisedHands.js';
 import { deleteRecording, findActiveRecording } from '../../../src/repositories/recordings.js';
 import { updateRoom } from '../../../src/repositories/rooms.js';
-import { requestTurn } from '../../../src/services/live/turns.js';
+import { requestTurn } from '../../../src/services/live/walkie/turns.js';
 import { createOfferSdp } from '../../createOfferSdp.js';
 import { startRecording } from '../../recordings.js';
 import { connectMedia, TestParticipant } from '../../TestParticipant.js';

@@ -1,0 +1,32 @@
+import { addInk, clearInk, movePointer, undoInk } from '../../services/live/podium/annotations.js';
+import {
+  closeDocument,
+  openDocument,
+  syncDocument,
+  turnPage,
+} from '../../services/live/podium/documents.js';
+import { lowerHand, raiseHand } from '../../services/live/podium/hands.js';
+import { leaveStage, setBroadcastState, syncStage } from '../../services/live/podium/podiumState.js';
+import { skipSplash } from '../../services/live/podium/splashes.js';
+import type { EventHandlers } from './types.js';
+
+export const broadcastHandlers: EventHandlers<'stage' | 'hand' | 'doc'> = {
+  'stage.sync': (context, userId, { roomId }) => syncStage(context, userId, roomId),
+  'stage.start': (context, userId, { roomId }) =>
+    setBroadcastState(context, userId, roomId, 'live'),
+  'stage.end': (context, userId, { roomId }) => setBroadcastState(context, userId, roomId, 'ended'),
+  'stage.skipSplash': (context, userId, { roomId }) => skipSplash(context, userId, roomId),
+  'stage.leave': (context, userId, { roomId }) => leaveStage(context, userId, roomId),
+
+  'hand.raise': raiseHand,
+  'hand.lower': lowerHand,
+
+  'doc.sync': syncDocument,
+  'doc.open': openDocument,
+  'doc.close': closeDocument,
+  'doc.page': turnPage,
+  'doc.ink': addInk,
+  'doc.undo': undoInk,
+  'doc.clear': clearInk,
+  'doc.pointer': movePointer,
+};

@@ -1,0 +1,80 @@
+import type { Database } from '../../db/client.js';
+import { ApiError } from '../../errors.js';
+import { findRoomAccess, type RoomAccess } from '../../repositories/rooms.js';
+import { type Permission, permissionSchema } from '../../schemas/permissions.js';
+
+type Rule = (access: RoomAccess) => boolean;
+
+const isMember: Rule = () => true;
+const isOwner: Rule = ({ room, membership }) => room.ownerId === membership.userId;
+const isModerator: Rule = ({ membership }) =>
+  membership.role === 'host' || membership.role === 'cohost';
+const isOnStage: Rule = access => isModerator(access) || access.membership.role === 'presenter';
+const isListener: Rule = ({ membership }) => membership.role === 'listener';
+const isPodium: Rule = ({ room }) => room.mode === 'podium';
+const hasSpeakingRole: Rule = access =>
+  isPodium(access) ? isOnStage(access) : !isListener(access);
+
+export function hasMapAccess(
+  mode: RoomAccess['room']['mode'],
+  role: RoomAccess['membership']['role'],
+): boolean {
+  return mode !== 'podium' || role !== 'listener';
+}
+
+/** Who may do what. Every rule also requires an active membership. */
+const RULES: Record<Permission, Rule> = {
+  view: isMember,
+  editRoom: isModerator,
+  deleteRoom: isOwner,
+  transferOwnership: isOwner,
+  invite: access => !isListener(access),
+  manageInvites: isModerator,
+  moderate: isModerator,
+  speak: access => hasSpeakingRole(access) && !access.membership.mutedByHost,
+  replay: ({ room }) => room.mode === 'walkie' && room.replayEnabled,
+  chat: isMember,
+  pinMessage: access => !isPodium(access) || isModerator(access),
+  present: access => isPodium(access) && isOnStage(access),
+  controlBroadcast: access => isPodium(access) && isModerator(access),
+  createEngagement: access => !isPodium(access) || isOnStage(access),
+  useMap: ({ room, membership }) => hasMapAccess(room.mode, membership.role),
+  record: access => isModerator(access) && !access.room.encrypted,
+};
+
+export function hasPermission(access: RoomAccess, permission: Permission): boolean {
+  return access.membership.status === 'active' && RULES[permission](access);
+}
+
+export function listPermissions(access: RoomAccess): Permission[] {
+  return permissionSchema.options.filter(permission => hasPermission(access, permission));
+}
+
+/**
+ * Returns the access of an active or waiting member. Any other user gets `room_not_found`, so a
+ * response never confirms that a hidden room exists.
+ */
+export async function requireRoomAccess(
+  db: Database,
+  userId: string,
+  roomId: string,
+): Promise<RoomAccess> {
+  const access = await findRoomAccess(db, userId, roomId);
+  if (access?.membership.status !== 'active' && access?.membership.status !== 'waiting') {
+    throw new ApiError('room_not_found', `User has no membership in room ${roomId}`);
+  }
+  return access;
+}
+
+export async function requirePermission(
+  db: Database,
+  userId: string,
+  roomId: string,
+  permission: Permission,
+): Promise<RoomAccess> {
+  const access = await requireRoomAccess(db, userId, roomId);
+  if (!hasPermission(access, permission)) {
+    throw new ApiError('forbidden', `User lacks permission "${permission}" in room ${roomId}`);
+  }
+  return access;
+}

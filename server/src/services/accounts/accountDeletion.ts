@@ -1,0 +1,79 @@
+import type { ServerContext } from '../../context.js';
+import type { Database } from '../../db/client.js';
+import { hashSha256 } from '../../lib/hash.js';
+import * as accountRepository from '../../repositories/accounts.js';
+import { insertDeletedRecipient } from '../../repositories/roomKeys.js';
+import { lockRoomsOfUser } from '../../repositories/rooms.js';
+import { lockUser } from '../../repositories/users.js';
+import type { Credentials } from '../../schemas/auth.js';
+import type { AccountDeletionOptions } from '../../schemas/users.js';
+import { removeMentions } from '../chat/mentionRemoval.js';
+import { removeMessageAuthor } from '../chat/removal.js';
+import { publishQuestionChange } from '../engagement/questions.js';
+import { deleteFiles } from '../files/files.js';
+import { publishPinRemovals, withdrawInvitesAndPins } from '../moderation/memberRemoval.js';
+import { endMembership, publishMembershipChange } from '../rooms/members.js';
+import { publishReleasedRooms, releaseOwnedRooms } from '../rooms/ownership.js';
+import { publishSessionEnd } from './sessions.js';
+import { consumeCode } from './signInCodes.js';
+import { requireUser } from './users.js';
+
+async function endMemberships(transaction: Database, userId: string) {
+  const memberships = [];
+  const pins = [];
+  for (const membership of await accountRepository.listMemberships(transaction, userId)) {
+    pins.push(...(await withdrawInvitesAndPins(transaction, membership)));
+    memberships.push(await endMembership(transaction, membership, 'removed'));
+  }
+  return { memberships, pins };
+}
+
+export async function deleteAccount(
+  context: ServerContext,
+  userId: string,
+  { deleteMessages }: AccountDeletionOptions,
+): Promise<void> {
+  const { clock, db, hub } = context;
+
+  const changes = await db.transaction(async transaction => {
+    const user = requireUser(await lockUser(transaction, userId));
+    await lockRoomsOfUser(transaction, userId);
+    const releasedRooms = await releaseOwnedRooms(transaction, userId);
+    const authorEvents = await removeMessageAuthor(transaction, userId, {
+      shouldDeleteMessages: deleteMessages,
+      now: clock.now(),
+    });
+    const mentionEvents = await removeMentions(transaction, user);
+    const { memberships, pins } = await endMemberships(transaction, userId);
+    const questions = await accountRepository.listQuestionKeys(transaction, userId);
+    await deleteFiles(
+      transaction,
+      await accountRepository.listPersonalFileIds(transaction, userId),
+    );
+    await insertDeletedRecipient(transaction, userId);
+    await accountRepository.deleteUser(transaction, userId, hashSha256(user.email));
+    const chatEvents = [...authorEvents, ...mentionEvents];
+    return { releasedRooms, chatEvents, memberships, pins, questions };
+  });
+
+  publishSessionEnd(context, userId, 'account_deleted');
+  changes.memberships.forEach(membership => publishMembershipChange(context, membership));
+  publishReleasedRooms(context, changes.releasedRooms);
+  changes.chatEvents.forEach(event => hub.sendToRoom(event.roomId, event));
+  publishPinRemovals(context, changes.pins);
+  changes.questions.forEach(question => publishQuestionChange(context, question));
+}
+
+/** For the web page, which has no session. Returns false if the email has no account. */
+export async function deleteAccountWithCode(
+  context: ServerContext,
+  credentials: Credentials,
+  options: AccountDeletionOptions,
+): Promise<boolean> {
+  await consumeCode(context, credentials);
+  const userId = await accountRepository.findUserIdByEmail(context.db, credentials.email);
+  if (userId) {
+    await deleteAccount(context, userId, options);
+  }
+  return userId !== undefined;
+}

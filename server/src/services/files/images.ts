@@ -1,0 +1,45 @@
+import sharp from 'sharp';
+
+import { ApiError } from '../../errors.js';
+
+const MAX_PIXEL_COUNT = 100_000_000;
+const THUMBNAIL_SIZE_PX = 640;
+const JPEG_QUALITY = 88;
+
+export const IMAGE_MIME_TYPES = new Set(['image/jpeg', 'image/png', 'image/webp', 'image/gif']);
+
+interface ImagePaths {
+  sourcePath: string;
+  outputPath: string;
+  thumbnailPath: string;
+}
+
+function throwInvalidImage(error: unknown): never {
+  throw new ApiError('invalid_image', 'file is not a decodable image', { cause: error });
+}
+
+/** Writes an upright copy without metadata, such as GPS tags, and a WebP thumbnail. */
+export async function normalizeImage({ sourcePath, outputPath, thumbnailPath }: ImagePaths) {
+  const metadata = await sharp(sourcePath, { limitInputPixels: false })
+    .metadata()
+    .catch(throwInvalidImage);
+  const pixelCount = metadata.width * metadata.height * (metadata.pages ?? 1);
+  if (pixelCount > MAX_PIXEL_COUNT) {
+    throw new ApiError(
+      'image_too_large',
+      `file has ${pixelCount} pixels, the limit is ${MAX_PIXEL_COUNT}`,
+    );
+  }
+
+  // Some phone cameras write JPEGs that decode with a warning, which is sharp's default threshold.
+  const options = { autoOrient: true, failOn: 'error' } as const;
+  const output = await sharp(sourcePath, { ...options, animated: true })
+    .jpeg({ quality: JPEG_QUALITY, force: false })
+    .toFile(outputPath)
+    .catch(throwInvalidImage);
+  await sharp(sourcePath, options)
+    .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
+    .webp()
+    .toFile(thumbnailPath);
+  return { sizeBytes: output.size, ...metadata.autoOrient };
+}

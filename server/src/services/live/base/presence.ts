@@ -1,0 +1,64 @@
+import type { ServerContext } from '../../../context.js';
+import { listWakeableListeners } from '../../../repositories/channelListeners.js';
+import { updateListenerCount } from '../../../repositories/presence.js';
+import type { ServerEventOf } from '../../../schemas/events.js';
+import type { OpenTurn } from '../../../schemas/turns.js';
+import type { Floor } from './LiveRooms.js';
+
+const STATE_EVENT_INTERVAL_MS = 200;
+const PODIUM_STATE_EVENT_INTERVAL_MS = 2000;
+
+export function toOpenTurn({ turnId, speaker, startedAt, limitMs }: Floor, now: Date): OpenTurn {
+  const remainingMs = Math.max(0, startedAt.getTime() + limitMs - now.getTime());
+  return {
+    turnId,
+    speakerId: speaker.id,
+    speaker,
+    startedAt: startedAt.toISOString(),
+    limitMs,
+    remainingMs,
+  };
+}
+
+/** Returns the users who hear the room: those connected, and those whom a push wakes. */
+export async function listListenerIds(
+  { db, liveRooms }: Pick<ServerContext, 'db' | 'liveRooms'>,
+  roomId: string,
+): Promise<string[]> {
+  const wakeableListeners = await listWakeableListeners(db, roomId);
+  const listenerIds = new Set(wakeableListeners.map(listener => listener.userId));
+  for (const [userId, peer] of liveRooms.rooms.get(roomId)?.peers ?? []) {
+    if (peer.isConnected) {
+      listenerIds.add(userId);
+    }
+  }
+  return [...listenerIds];
+}
+
+async function sendRoomState(context: ServerContext, roomId: string): Promise<void> {
+  const listenerIds = await listListenerIds(context, roomId);
+  const state = await updateListenerCount(context.db, roomId, listenerIds.length);
+  if (!state) {
+    return;
+  }
+  // Read after the last await, so that this event never contradicts an earlier turn event.
+  const liveRoom = context.liveRooms.rooms.get(roomId);
+  const event: ServerEventOf<'room.state'> = {
+    type: 'room.state',
+    roomId,
+    state,
+    listenerCount: listenerIds.length,
+    listenerIds: liveRoom?.mode === 'podium' ? [] : listenerIds,
+    turn: liveRoom?.floor ? toOpenTurn(liveRoom.floor, context.clock.now()) : null,
+  };
+  context.hub.sendToRoom(roomId, event);
+}
+
+/** Stores the room's listener count and sends `room.state` to its members. Coalesced. */
+export function publishRoomState(context: ServerContext, roomId: string): void {
+  const isPodium = context.liveRooms.rooms.get(roomId)?.mode === 'podium';
+  const intervalMs = isPodium ? PODIUM_STATE_EVENT_INTERVAL_MS : STATE_EVENT_INTERVAL_MS;
+  context.coalescer.schedule(`roomState:${roomId}`, intervalMs, () =>
+    sendRoomState(context, roomId),
+  );
+}

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ServerContext } from '../../../context.js';
+import { ApiError } from '../../../errors.js';
+import type { RoomAccess } from '../../../repositories/rooms.js';
+import type { ClientEventOf } from '../../../schemas/events.js';
+import type { LiveRoom } from '../base/LiveRooms.js';
+import { getSendPermissions, isCallParticipant } from './sendPermissions.js';
+
+/** The longest outage after which devices resume, and for which an empty call lasts. */
+export const RESUME_TIMEOUT_MS = 30_000;
+
+interface ResumeDecision {
+  sendGrantId: string | null;
+  canResume: boolean;
+}
+
+/**
+ * Decides whether the devices that a joining user has switched on may be sent. Throws `call_ended`
+ * if the join would restart a finished conference. The user must have no peer in `liveRoom`.
+ */
+export function decideResumption(
+  { clock }: ServerContext,
+  liveRoom: LiveRoom,
+  access: RoomAccess,
+  { sendGrantId, outageMs = 0 }: ClientEventOf<'media.join'>,
+): ResumeDecision {
+  const { userId } = access.membership;
+  if (!isCallParticipant(access)) {
+    liveRoom.sendGrants.delete(userId);
+    return { sendGrantId: null, canResume: false };
+  }
+
+  const storedGrant = sendGrantId ? liveRoom.sendGrants.get(userId) : undefined;
+  // Either side can notice an outage late, so both measurements count.
+  const isExpired =
+    outageMs > RESUME_TIMEOUT_MS || clock.now().getTime() >= (storedGrant?.expiresAtMs ?? Infinity);
+  if (isExpired && liveRoom.mode === 'conference' && liveRoom.peers.size === 0) {
+    throw new ApiError('call_ended', `The call in room ${liveRoom.roomId} has ended`);
+  }
+
+  const grant = storedGrant && !isExpired ? storedGrant : { id: randomUUID() };
+  liveRoom.sendGrants.set(userId, grant);
+  const isContinuous = !isExpired && (!sendGrantId || sendGrantId === grant.id);
+  return { sendGrantId: grant.id, canResume: isContinuous && getSendPermissions(access).audio };
+}
+
+/** Starts the grant's timeout. A reconnection that fails does not extend it. */
+export function startGrantTimeout(
+  { clock }: ServerContext,
+  liveRoom: LiveRoom,
+  userId: string,
+): void {
+  const grant = liveRoom.sendGrants.get(userId);
+  if (grant) {
+    grant.expiresAtMs ??= clock.now().getTime() + RESUME_TIMEOUT_MS;
+  }
+}
+
+export function clearGrantTimeout(liveRoom: LiveRoom, userId: string): void {
+  delete liveRoom.sendGrants.get(userId)?.expiresAtMs;
+}
+
+export function expireSendGrants({ clock }: ServerContext, liveRoom: LiveRoom): void {
+  for (const grant of liveRoom.sendGrants.values()) {
+    grant.expiresAtMs = clock.now().getTime();
+  }
+}
+
+/** Keeps the user's devices off until they switch them on again, whether or not they are connected. */
+export function revokeSendGrant(
+  { hub, liveRooms }: ServerContext,
+  roomId: string,
+  userId: string,
+): void {
+  const liveRoom = liveRooms.rooms.get(roomId);
+  const grant = liveRoom?.sendGrants.get(userId);
+  if (grant) {
+    grant.id = randomUUID();
+    hub.sendToUser(userId, { type: 'call.revoked', roomId, sendGrantId: grant.id });
+  }
+  const participant = liveRoom?.participants.get(userId);
+  if (participant?.microphoneState === 'on') {
+    participant.microphoneState = 'revoked';
+  }
+}
+
+export function revokeSendGrants(context: ServerContext, roomId: string): void {
+  for (const userId of context.liveRooms.rooms.get(roomId)?.sendGrants.keys() ?? []) {
+    revokeSendGrant(context, roomId, userId);
+  }
+}

@@ -1,0 +1,40 @@
+import type { ServerContext } from '../../../context.js';
+import type { SendPermissions } from '../../../relay/MediaRelay.js';
+import { findRoomAccess, type RoomAccess } from '../../../repositories/rooms.js';
+import { hasPermission } from '../../access/permissions.js';
+
+/** Everyone in a conference, and those on the stage of a podium. */
+export function isCallParticipant(access: RoomAccess): boolean {
+  return access.room.mode === 'conference' || hasPermission(access, 'present');
+}
+
+/** The only rule for what a member may send in a conference or podium room. */
+export function getSendPermissions(access: RoomAccess): SendPermissions {
+  const isOffAir = access.room.mode === 'podium' && access.room.state !== 'live';
+  const canSend = hasPermission(access, 'speak') && !isOffAir;
+  return { audio: canSend, screen: canSend, camera: canSend && access.room.mode === 'conference' };
+}
+
+export function applySendPermissions(
+  { liveRooms, relay }: ServerContext,
+  access: RoomAccess,
+): void {
+  const { roomId, userId } = access.membership;
+  const permissions = getSendPermissions(access);
+  const participant = liveRooms.rooms.get(roomId)?.participants.get(userId);
+  const audio = permissions.audio && participant?.microphoneState !== 'revoked';
+  relay.setSendPermissions({ roomId, userId, ...permissions, audio });
+}
+
+/** Applies `getSendPermissions` again to every participant. Call it in the room's queue. */
+export async function refreshSendPermissions(
+  context: ServerContext,
+  roomId: string,
+): Promise<void> {
+  for (const userId of context.liveRooms.rooms.get(roomId)?.participants.keys() ?? []) {
+    const access = await findRoomAccess(context.db, userId, roomId);
+    if (access) {
+      applySendPermissions(context, access);
+    }
+  }
+}

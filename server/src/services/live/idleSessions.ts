@@ -1,0 +1,25 @@
+import type { ServerContext } from '../../context.js';
+import { countListeners } from '../../repositories/channelListeners.js';
+import { findRoom } from '../../repositories/rooms.js';
+import { finishRecording } from '../recordings/capture.js';
+import { expireSendGrants } from './call/sendGrants.js';
+
+/** Ends the call and the recording of a room that everyone has left. Call it in the room's queue. */
+export async function endVacantSession(context: ServerContext, roomId: string): Promise<void> {
+  const liveRoom = context.liveRooms.rooms.get(roomId);
+  if (!liveRoom || liveRoom.peers.size > 0) {
+    return;
+  }
+  expireSendGrants(context, liveRoom);
+
+  const room = await findRoom(context.db, roomId);
+  // A live broadcast has its own timeout, which also ends its recording.
+  const isBroadcasting = room?.mode === 'podium' && room.state === 'live';
+  if (!room?.recordingStartedAt || isBroadcasting) {
+    return;
+  }
+  // A walkie listener who is suspended or has no signal has not left.
+  if ((await countListeners(context.db, roomId)) === 0) {
+    await finishRecording(context, roomId);
+  }
+}

@@ -1,0 +1,273 @@
+import { readFileSync } from 'node:fs';
+
+import { sql } from 'drizzle-orm';
+import sharp from 'sharp';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+
+import { createNumberedFrames } from '../../../../dev/opusFrames.js';
+import { createPodiumRoom, LISTENER_OFFER, SPEAKER_OFFER } from '../../../../test/createPodiumRoom.js';
+import { startTestServer } from '../../../../test/startTestServer.js';
+import { TestParticipant } from '../../../../test/TestParticipant.js';
+import { updateUser } from '../../../repositories/users.js';
+
+const PERMITTED_FRAME_NUMBER = 1000;
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+async function joinAudio(user, roomId, offer) {
+  const participant = await TestParticipant.join(user, roomId, offer);
+  onTestFinished(() => participant.close());
+  await participant.socket.waitForEvent('call.participants');
+  return participant;
+}
+
+async function createBroadcast() {
+  const podium = await createPodiumRoom(server);
+  const hostSocket = await podium.host.connect();
+  await hostSocket.request({ type: 'stage.start', roomId: podium.roomId });
+  return { ...podium, hostSocket };
+}
+
+async function getRoom(user, roomId) {
+  return (await user.get(`/rooms/${roomId}`)).body;
+}
+
+describe('audio', () => {
+  /** Returns the frames that arrived before those of a permitted speaker, who speaks last. */
+  async function listEarlierFrames(receiver, permittedSpeaker) {
+    void permittedSpeaker.media.playFrames(createNumberedFrames(500, PERMITTED_FRAME_NUMBER));
+    await expect
+      .poll(() => Math.max(...receiver.frameNumbers))
+      .toBeGreaterThan(PERMITTED_FRAME_NUMBER);
+    return receiver.frameNumbers.filter(frameNumber => frameNumber < PERMITTED_FRAME_NUMBER);
+  }
+
+  it.each([
+    ['before going live', []],
+    ['after the end', ['stage.start', 'stage.end']],
+  ])('does not forward what the host says %s', async (_title, eventTypes) => {
+    const { host, listener, roomId } = await createPodiumRoom(server);
+    const speaker = await joinAudio(host, roomId, SPEAKER_OFFER);
+    const receiver = await joinAudio(listener, roomId, LISTENER_OFFER);
+    for (const type of eventTypes) {
+      await speaker.socket.request({ type, roomId });
+    }
+    // The relay answers in order, so it has applied the permissions by then.
+    await server.context.relay.getStats();
+
+    await speaker.media.playFrames(createNumberedFrames(10));
+    await speaker.socket.request({ type: 'stage.start', roomId });
+
+    expect(await listEarlierFrames(receiver, speaker)).toEqual([]);
+  });
+
+  it("does not forward a listener who connects with a speaker's offer", async () => {
+    const { host, listener, otherListener, roomId } = await createBroadcast();
+    const speaker = await joinAudio(host, roomId, SPEAKER_OFFER);
+    const sendingListener = await joinAudio(listener, roomId, SPEAKER_OFFER);
+    const receiver = await joinAudio(otherListener, roomId, LISTENER_OFFER);
+
+    await sendingListener.media.playFrames(createNumberedFrames(10));
+
+    expect(await listEarlierFrames(receiver, speaker)).toEqual([]);
+  });
+});
+
+describe('going live', () => {
+  it('notifies a member who is away', async () => {
+    const { host, listener, roomId } = await createPodiumRoom(server);
+    await listener.patch('/me', { pushToken: listener.id });
+
+    await (await host.connect()).request({ type: 'stage.start', roomId });
+
+    await expect
+      .poll(() =>
+        JSON.stringify(server.pushSender.alerts.filter(push => push.deviceToken === listener.id)),
+      )
+      .toContain('Maya is live now');
+  });
+
+  it('gives a late joiner the rest of the opening splash', async () => {
+    const { listener, roomId } = await createBroadcast();
+    server.clock.advance(3000);
+    const socket = await listener.connect();
+
+    socket.send({ type: 'stage.sync', roomId });
+
+    const { splash } = await socket.waitForEvent('stage.splash');
+    expect(splash.kind).toBe('opening');
+    expect(splash.remainingMs).toBeLessThanOrEqual(7000);
+  });
+
+  it('has no splash after 10 seconds', async () => {
+    const { hostSocket, roomId } = await createBroadcast();
+    server.clock.advance(10_000);
+
+    hostSocket.send({ type: 'stage.sync', roomId });
+
+    expect((await hostSocket.waitForEvent('stage.splash')).splash).toBeNull();
+  });
+
+  it('ignores a repeated start', async () => {
+    const { hostSocket, roomId } = await createBroadcast();
+
+    await hostSocket.request({ type: 'stage.start', roomId });
+
+    expect(await hostSocket.listEvents('stage.changed')).toHaveLength(1);
+  });
+
+  it('lets a host whose plan lapsed end, but not start again', async () => {
+    const { host, hostSocket, roomId } = await createBroadcast();
+    await updateUser(server.db, host.id, { tier: 'free' });
+
+    expect((await hostSocket.request({ type: 'stage.end', roomId })).type).toBe('ack');
+    expect((await hostSocket.request({ type: 'stage.start', roomId })).error.code).toBe(
+      'plan_required',
+    );
+  });
+
+  it('ends only the broadcast whose stage has been empty for 10 minutes', async () => {
+    const [vacant, occupied] = await Promise.all([createBroadcast(), createBroadcast()]);
+    await joinAudio(occupied.host, occupied.roomId, SPEAKER_OFFER);
+
+    server.clock.advance(11 * 60_000);
+
+    await vacant.hostSocket.waitForEvent('stage.changed', ({ state }) => state === 'ended');
+    expect((await getRoom(occupied.host, occupied.roomId)).state).toBe('live');
+  });
+
+  it('does not go live because a live walkie room becomes a podium', async () => {
+    const host = await server.createUser({ tier: 'pro' });
+    const { id: roomId } = await host.createRoom();
+    const participant = await TestParticipant.join(host, roomId);
+    onTestFinished(() => participant.close());
+    await participant.waitUntilListed();
+
+    const { body } = await host.patch(`/rooms/${roomId}`, { mode: 'podium' });
+
+    expect(body.state).toBe('idle');
+  });
+});
+
+describe('raised hands', () => {
+  async function raiseHand(user, roomId) {
+    const socket = await user.connect();
+    await socket.request({ type: 'hand.raise', roomId });
+    return socket;
+  }
+
+  it('keeps their order when someone reconnects and raises again', async () => {
+    const { host, listener, otherListener, roomId } = await createBroadcast();
+    for (const user of [otherListener, listener, otherListener]) {
+      await raiseHand(user, roomId);
+    }
+    const hostSocket = await host.connect();
+
+    hostSocket.send({ type: 'stage.sync', roomId });
+
+    const { users } = await hostSocket.waitForEvent('hand.queue', event => event.totalCount === 2);
+    expect(users.map(user => user.displayName)).toEqual(['Ines', 'Jonas']);
+  });
+
+  it('sends the queue to no listener outside it', async () => {
+    const { hostSocket, listener, otherListener, roomId } = await createBroadcast();
+    const otherSocket = await otherListener.connect();
+
+    await raiseHand(listener, roomId);
+
+    await hostSocket.waitForEvent('hand.queue');
+    expect(await otherSocket.listEvents('hand.queue')).toEqual([]);
+  });
+
+  it.each([
+    [
+      'is invited to the stage',
+      ({ host, listener, roomId }) => host.moderateMember(roomId, 'role', listener, 'presenter'),
+    ],
+    ['is removed', ({ host, listener, roomId }) => host.moderateMember(roomId, 'remove', listener)],
+    [
+      'is there at the end',
+      ({ hostSocket, roomId }) => hostSocket.request({ type: 'stage.end', roomId }),
+    ],
+  ])('lowers the hand of a listener who %s', async (_title, applyChange) => {
+    const broadcast = await createBroadcast();
+    const socket = await raiseHand(broadcast.listener, broadcast.roomId);
+    await socket.waitForEvent('hand.state');
+
+    await applyChange(broadcast);
+
+    expect((await socket.waitForEvent('hand.state')).isRaised).toBe(false);
+  });
+});
+
+describe('splash files', () => {
+  const music = readFileSync(new URL('../../../../dev/echoBot/greeting.wav', import.meta.url));
+  const createImage = () =>
+    sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
+      .png()
+      .toBuffer();
+
+  async function setSplashFile({ host, roomId }, field, content, fileName = 'file') {
+    const { url } = (await host.uploadFile(content, fileName)).body;
+    return (await host.patch(`/rooms/${roomId}`, { [field]: url })).body;
+  }
+
+  it('lets a listener download the music', async () => {
+    const podium = await createPodiumRoom(server);
+
+    await setSplashFile(podium, 'splashMusicUrl', music, 'Fanfare.wav');
+
+    const room = await getRoom(podium.listener, podium.roomId);
+    expect(room.splashMusicName).toBe('Fanfare.wav');
+    expect((await podium.listener.get(room.splashMusicUrl)).status).toBe(200);
+  });
+
+  it('deletes an image when the default is restored', async () => {
+    const podium = await createPodiumRoom(server);
+    const { splashStartUrl } = await setSplashFile(podium, 'splashStartUrl', await createImage());
+
+    await podium.host.patch(`/rooms/${podium.roomId}`, { splashStartUrl: null }).expect(200);
+
+    expect((await podium.host.get(splashStartUrl)).body.error.code).toBe('not_found');
+  });
+
+  it.each([
+    ['splashMusicUrl', 'invalid_audio'],
+    ['splashEndUrl', 'invalid_image'],
+  ])('refuses a text file as %s', async (field, expectedCode) => {
+    const { error } = await setSplashFile(
+      await createPodiumRoom(server),
+      field,
+      Buffer.from('text'),
+    );
+
+    expect(error.code).toBe(expectedCode);
+  });
+});
+
+it.each([
+  ['pro', 500],
+  ['premium', 5000],
+])('admits to a %s podium exactly %i listeners', async (tier, limit) => {
+  const [host, lastListener, extraListener] = await Promise.all([
+    server.createUser({ tier }),
+    server.createUser(),
+    server.createUser(),
+  ]);
+  const { id: roomId } = await host.createRoom({ mode: 'podium' });
+  const { code } = await host.createInvite(roomId);
+  await server.db.execute(sql`
+    with listeners as (
+      insert into users (email, created_at)
+      select gen_random_uuid(), now() from generate_series(2, ${limit})
+      returning id
+    )
+    insert into memberships (room_id, user_id, role, status, joined_at)
+    select ${roomId}, id, 'listener', 'active', now() from listeners`);
+
+  expect((await lastListener.post(`/invites/${code}/accept`, {})).status).toBe(200);
+  expect((await extraListener.post(`/invites/${code}/accept`, {})).body.error.code).toBe(
+    'room_full',
+  );
+});

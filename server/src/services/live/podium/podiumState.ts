@@ -1,0 +1,119 @@
+import type { ServerContext } from '../../../context.js';
+import type { RoomRow } from '../../../db/tables/rooms.js';
+import { ApiError } from '../../../errors.js';
+import { updateMembership } from '../../../repositories/memberships.js';
+import { enqueueNotification } from '../../../repositories/notifications.js';
+import { countHands } from '../../../repositories/raisedHands.js';
+import { updateRoom } from '../../../repositories/rooms.js';
+import { hasPermission, requirePermission } from '../../access/permissions.js';
+import { requireModeInTier } from '../../access/tiers.js';
+import { finishRecording } from '../../recordings/capture.js';
+import { publishMembershipChange } from '../../rooms/members.js';
+import { runRoomTransaction } from '../../rooms/roomTransactions.js';
+import { revokeSendGrants } from '../call/sendGrants.js';
+import { refreshSendPermissions } from '../call/sendPermissions.js';
+import { openLiveRoom } from '../roomLifecycle.js';
+import { publishHandQueue, removeHands } from './hands.js';
+import { getSplash, startSplash } from './splashes.js';
+
+type BroadcastState = 'live' | 'ended';
+
+/** Returns `undefined` if there is nothing to start or end. */
+function storeBroadcastState(
+  context: ServerContext,
+  userId: string,
+  roomId: string,
+  state: BroadcastState,
+): Promise<RoomRow | undefined> {
+  const { clock } = context;
+  return runRoomTransaction(context, roomId, async transaction => {
+    const { room, ownerTier } = await requirePermission(
+      transaction,
+      userId,
+      roomId,
+      'controlBroadcast',
+    );
+    if (room.state === state || (room.state === 'idle' && state === 'ended')) {
+      return undefined;
+    }
+    if (state === 'live') {
+      requireModeInTier(ownerTier, 'podium');
+      await enqueueNotification(transaction, {
+        kind: 'broadcast_live',
+        roomId,
+        subjectId: roomId,
+        authorId: userId,
+        createdAt: clock.now(),
+      });
+    }
+    await updateRoom(transaction, roomId, { state, stageOccupiedAt: clock.now() });
+    return room;
+  });
+}
+
+/** Call it in the room's queue, after `state` has been committed. */
+export async function applyBroadcastState(
+  context: ServerContext,
+  roomId: string,
+  state: BroadcastState,
+): Promise<void> {
+  if (state === 'ended') {
+    revokeSendGrants(context, roomId);
+  }
+  await refreshSendPermissions(context, roomId);
+  await removeHands(context, roomId);
+  context.hub.sendToRoom(roomId, {
+    type: 'stage.changed',
+    roomId,
+    state,
+    splash: getSplash(context, roomId),
+  });
+  if (state === 'ended') {
+    await finishRecording(context, roomId);
+  }
+}
+
+export function setBroadcastState(
+  context: ServerContext,
+  userId: string,
+  roomId: string,
+  state: BroadcastState,
+): Promise<void> {
+  return context.liveRooms.queue.run(roomId, async () => {
+    const room = await storeBroadcastState(context, userId, roomId, state);
+    if (room) {
+      startSplash(context, openLiveRoom(context, room), state === 'live' ? 'opening' : 'closing');
+      await applyBroadcastState(context, roomId, state);
+    }
+  });
+}
+
+export async function syncStage(
+  context: ServerContext,
+  userId: string,
+  roomId: string,
+): Promise<void> {
+  const { db, hub } = context;
+  const access = await requirePermission(db, userId, roomId, 'view');
+  const isRaised = (await countHands(db, roomId, userId)) > 0;
+  hub.sendToUser(userId, { type: 'stage.splash', roomId, splash: getSplash(context, roomId) });
+  hub.sendToUser(userId, { type: 'hand.state', roomId, isRaised });
+  if (isRaised || hasPermission(access, 'moderate')) {
+    publishHandQueue(context, roomId);
+  }
+}
+
+export async function leaveStage(
+  context: ServerContext,
+  userId: string,
+  roomId: string,
+): Promise<void> {
+  const listener = await runRoomTransaction(context, roomId, async transaction => {
+    const { membership } = await requirePermission(transaction, userId, roomId, 'present');
+    if (membership.role !== 'presenter') {
+      throw new ApiError('forbidden', `Role "${membership.role}" cannot leave the stage`);
+    }
+    return updateMembership(transaction, roomId, userId, { role: 'listener' });
+  });
+  publishMembershipChange(context, listener);
+}

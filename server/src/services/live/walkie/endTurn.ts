@@ -1,0 +1,89 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+
+import type { ServerContext } from '../../../context.js';
+import * as turnRepository from '../../../repositories/turns.js';
+import * as userRepository from '../../../repositories/users.js';
+import type { TurnEndReason } from '../../../schemas/turns.js';
+import { addAirtime } from '../../access/airtime.js';
+import { toUser } from '../../accounts/users.js';
+import type { Floor } from '../base/LiveRooms.js';
+
+async function storeTurn(
+  { db, clock, hub }: ServerContext,
+  floor: Floor,
+  durationMs: number,
+): Promise<void> {
+  const endedAt = addMilliseconds(floor.startedAt, durationMs);
+  const speaker = await db.transaction(async transaction => {
+    const user = await userRepository.lockUser(transaction, floor.speaker.id);
+    await turnRepository.closeTurn(
+      transaction,
+      floor.turnId,
+      endedAt,
+      Math.round(durationMs / 1000),
+    );
+    return (
+      user &&
+      userRepository.updateUser(transaction, user.id, addAirtime(user, floor.startedAt, endedAt))
+    );
+  });
+  if (speaker) {
+    hub.sendToUser(speaker.id, { type: 'user.updated', user: toUser(speaker, clock.now()) });
+  }
+}
+
+/**
+ * Frees the floor, if it is held. Call it in the room's queue. The database is written last, so
+ * that its failure cannot keep the floor held.
+ */
+export async function endTurn(
+  context: ServerContext,
+  roomId: string,
+  reason: TurnEndReason,
+): Promise<void> {
+  const liveRoom = context.liveRooms.rooms.get(roomId);
+  const floor = liveRoom?.floor;
+  if (!floor) {
+    return;
+  }
+  const { turnId, speaker, startedAt, limitMs } = floor;
+  const elapsedMs = context.clock.now().getTime() - startedAt.getTime();
+  const durationMs = reason === 'time_limit' ? limitMs : Math.max(0, Math.min(elapsedMs, limitMs));
+
+  floor.cancelTimer();
+  await context.relay.endTurn({ roomId, turnId, drain: reason === 'released' });
+  liveRoom.floor = undefined;
+  context.hub.sendToRoom(roomId, {
+    type: 'turn.end',
+    roomId,
+    turnId,
+    speakerId: speaker.id,
+    durationMs,
+    reason,
+  });
+  await storeTurn(context, floor, durationMs).catch((error: unknown) =>
+    context.logger.error({ err: error, turnId }, 'The end of a turn was not stored'),
+  );
+}
+
+export async function endTurnOfUser(
+  context: ServerContext,
+  roomId: string,
+  userId: string,
+  reason: TurnEndReason,
+): Promise<void> {
+  if (context.liveRooms.rooms.get(roomId)?.floor?.speaker.id === userId) {
+    await endTurn(context, roomId, reason);
+  }
+}
+
+export async function endTurnById(
+  context: ServerContext,
+  roomId: string,
+  turnId: string,
+  reason: TurnEndReason,
+): Promise<void> {
+  if (context.liveRooms.rooms.get(roomId)?.floor?.turnId === turnId) {
+    await endTurn(context, roomId, reason);
+  }
+}

@@ -1,0 +1,149 @@
+import fc from 'fast-check';
+import { afterAll, expect, it, vi } from 'vitest';
+
+import { startTestServer } from '../../../../test/startTestServer.js';
+import { findUser } from '../../../repositories/users.js';
+
+const TURN_LIMIT_MS = 10_000;
+const DAILY_AIRTIME_MS = 1_800_000;
+const INITIAL_AIRTIME_MS = DAILY_AIRTIME_MS - 15_000;
+
+/** Stands still between calls of `advance`, so that every duration is exact. */
+function createManualClock() {
+  const timers = new Set();
+  let nowMs = Date.parse('2027-01-01T00:00:00Z');
+  return {
+    now: () => new Date(nowMs),
+    setTimer(callback, delayMs) {
+      const timer = { callback, dueAtMs: nowMs + delayMs };
+      timers.add(timer);
+      return () => timers.delete(timer);
+    },
+    advance(durationMs) {
+      nowMs += durationMs;
+      for (const timer of [...timers].filter(({ dueAtMs }) => dueAtMs <= nowMs)) {
+        timers.delete(timer);
+        timer.callback();
+      }
+    },
+  };
+}
+
+/** The rules of the floor, with none of the server's concurrency. */
+class FloorModel {
+  turns = [];
+  airtimeMs = [INITIAL_AIRTIME_MS, INITIAL_AIRTIME_MS];
+  isMuted = [false, false];
+  floor;
+
+  apply({ type, userIndex, durationMs }) {
+    if (type === 'press') {
+      const limitMs = Math.min(TURN_LIMIT_MS, DAILY_AIRTIME_MS - this.airtimeMs[userIndex]);
+      if (!this.floor && !this.isMuted[userIndex] && limitMs > 0) {
+        this.floor = { userIndex, limitMs, durationMs: 0 };
+      }
+    } else if (type === 'wait' && this.floor) {
+      this.floor.durationMs = Math.min(this.floor.limitMs, this.floor.durationMs + durationMs);
+    } else if (type === 'mute' || type === 'unmute') {
+      this.isMuted[userIndex] = type === 'mute';
+    }
+    const endsOwnTurn =
+      ['release', 'disconnect', 'mute'].includes(type) && this.floor?.userIndex === userIndex;
+    if (this.floor && (endsOwnTurn || this.floor.durationMs === this.floor.limitMs)) {
+      this.airtimeMs[this.floor.userIndex] += this.floor.durationMs;
+      this.turns.push(this.floor);
+      this.floor = undefined;
+    }
+  }
+}
+
+const clock = createManualClock();
+const server = await startTestServer({ integrations: { clock } });
+afterAll(() => server.stop());
+
+// These clients send no audio, and the relay's media timeout and drain run on real time.
+const { relay, liveRooms } = server.context;
+const endRelayTurn = relay.endTurn;
+relay.events.removeAllListeners('turnMediaTimedOut');
+vi.spyOn(relay, 'endTurn').mockImplementation(turn => endRelayTurn({ ...turn, drain: false }));
+
+async function runCommands(commands) {
+  const airtimeFields = {
+    airtimeTodayMs: INITIAL_AIRTIME_MS,
+    airtimeDate: '2027-01-01',
+    airtimeResetsAt: new Date('2027-01-02'),
+  };
+  const [host, ...members] = await Promise.all(
+    [{}, airtimeFields, airtimeFields].map(fields => server.createUser(fields)),
+  );
+  const { id: roomId } = await host.createRoom({ members, turnLimitSec: TURN_LIMIT_MS / 1000 });
+  const [observer, ...sockets] = await Promise.all([host, ...members].map(user => user.connect()));
+
+  for (const { type, userIndex, durationMs } of commands) {
+    if (type === 'press' || type === 'release') {
+      await sockets[userIndex].request({
+        type: type === 'press' ? 'turn.request' : 'turn.end',
+        roomId,
+      });
+    } else if (type === 'disconnect') {
+      sockets[userIndex].close();
+      sockets[userIndex] = await members[userIndex].connect();
+    } else if (type === 'wait') {
+      clock.advance(durationMs);
+    } else {
+      await host.post(`/rooms/${roomId}/moderation`, {
+        action: type,
+        targetId: members[userIndex].id,
+      });
+    }
+    await liveRooms.queue.waitUntilIdle();
+  }
+
+  await observer.request({ type: 'connection.ping' });
+  const users = await Promise.all(members.map(member => findUser(server.db, member.id)));
+  return { users, turnEvents: observer.events.filter(event => event.type.startsWith('turn.')) };
+}
+
+const commandArbitrary = fc.record({
+  type: fc.constantFrom(
+    'press',
+    'press',
+    'press',
+    'wait',
+    'wait',
+    'wait',
+    'release',
+    'disconnect',
+    'mute',
+    'unmute',
+  ),
+  userIndex: fc.constantFrom(0, 1),
+  durationMs: fc.integer({ min: 1, max: 12_000 }),
+});
+
+it(
+  'keeps one speaker, the turn limit and exact airtime over random sequences',
+  { timeout: 120_000 },
+  async () => {
+    const property = fc.asyncProperty(
+      fc.array(commandArbitrary, { minLength: 30, maxLength: 40 }),
+      async randomCommands => {
+        const commands = [...randomCommands, { type: 'wait', durationMs: TURN_LIMIT_MS }];
+        const model = new FloorModel();
+        commands.forEach(command => model.apply(command));
+
+        const { users, turnEvents } = await runCommands(commands);
+
+        expect(turnEvents).toMatchObject(
+          model.turns.flatMap(({ userIndex, limitMs, durationMs }) => [
+            { type: 'turn.granted', speakerId: users[userIndex].id, limitMs },
+            { type: 'turn.end', speakerId: users[userIndex].id, durationMs },
+          ]),
+        );
+        expect(users.map(user => user.airtimeTodayMs)).toEqual(model.airtimeMs);
+      },
+    );
+
+    await fc.assert(property, { seed: 20270109, numRuns: 20 });
+  },
+);

@@ -1,0 +1,26 @@
+import type { ServerContext } from '../../../context.js';
+import type { TurnPush } from '../../../integrations/pushSender.js';
+import type { WakeableListener } from '../../../repositories/channelListeners.js';
+import { clearDeviceToken } from '../../../repositories/deviceTokens.js';
+import { publishRoomState } from '../base/presence.js';
+
+async function sendWakePush(context: ServerContext, push: TurnPush): Promise<void> {
+  if ((await context.pushSender.sendTurnPush(push)) === 'token_invalid') {
+    await clearDeviceToken(context.db, 'pttToken', push.deviceToken);
+    publishRoomState(context, push.roomId);
+  }
+}
+
+/** A phone that looks connected gets a push too, because iOS can have suspended it unannounced. */
+export function sendWakePushes(
+  context: ServerContext,
+  roomId: string,
+  speakerName: string,
+  listeners: WakeableListener[],
+): void {
+  for (const { pttToken } of listeners) {
+    sendWakePush(context, { deviceToken: pttToken, roomId, speakerName }).catch((error: unknown) =>
+      context.logger.error({ err: error, roomId }, 'Wake push failed'),
+    );
+  }
+}

@@ -1,0 +1,57 @@
+import { z } from 'zod';
+
+import type { ServerContext } from '../../context.js';
+import { findReport, type ReportDetails } from '../../repositories/reports.js';
+import { getFileId } from '../../schemas/files.js';
+import type { Profile } from '../../schemas/users.js';
+import { getThumbnailKey } from '../files/files.js';
+
+export const mailReportJob = {
+  name: 'mailReport',
+  payloadSchema: z.object({ roomId: z.uuid(), reportId: z.uuid() }),
+  maxAttempts: 12,
+};
+
+/** Returns the body and the file names, or null if the copy is encrypted or gone. */
+export function formatMessageText({ report: { messageCopy }, room }: ReportDetails): string | null {
+  return messageCopy && !room.encrypted
+    ? [messageCopy.body, ...messageCopy.attachments.map(file => file.name)].join('\n').trim()
+    : null;
+}
+
+function describeUser(user: Profile | null): string {
+  return user ? `${user.displayName} (${user.id})` : 'no account';
+}
+
+export async function mailReport(
+  { db, config, mailer, storage }: ServerContext,
+  roomId: string,
+  reportId: string,
+): Promise<void> {
+  const details = await findReport(db, roomId, reportId);
+  if (!details || !config.OPERATOR_EMAIL) {
+    return;
+  }
+  const { report, room, reporter, target } = details;
+  const lines = [
+    `Room: ${room.name} (${roomId})`,
+    `Reported: ${describeUser(target)}`,
+    `Reporter: ${describeUser(reporter)}`,
+    `Time: ${report.createdAt.toISOString()}`,
+    report.details && `\nDetails:\n${report.details}`,
+    report.messageId &&
+      `\nMessage ${report.messageId}:\n${formatMessageText(details) ?? '(encrypted or deleted)'}`,
+    report.questionId && `\nQuestion ${report.questionId}:\n${report.questionText ?? '(deleted)'}`,
+  ];
+  const photos = report.messageCopy?.attachments.filter(file => file.thumbnailUrl) ?? [];
+  await mailer.sendMail({
+    to: config.OPERATOR_EMAIL,
+    subject: `Squelch report: ${report.reason}`,
+    text: lines.filter(Boolean).join('\n'),
+    // Thumbnails, because the photos themselves can exceed a mail server's size limit.
+    attachments: photos.map(({ url }, index) => ({
+      filename: `photo-${index + 1}.webp`,
+      path: storage.getPath(getThumbnailKey(getFileId(url))),
+    })),
+  });
+}

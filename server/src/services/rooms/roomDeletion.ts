@@ -1,0 +1,53 @@
+import type { ServerContext } from '../../context.js';
+import type { Database } from '../../db/client.js';
+import { listRoomFileIds } from '../../repositories/files.js';
+import { enqueueJob } from '../../repositories/jobQueue.js';
+import { listWaitingUserIds } from '../../repositories/memberships.js';
+import * as roomRepository from '../../repositories/rooms.js';
+import { roomParamsSchema } from '../../schemas/common.js';
+import { requirePermission } from '../access/permissions.js';
+import { deleteFiles } from '../files/files.js';
+import { deleteRecordingFilesJob } from '../files/recordingFiles.js';
+import { runRoomTransaction } from './roomTransactions.js';
+
+export const eraseRoomJob = { name: 'eraseRoom', payloadSchema: roomParamsSchema, maxAttempts: 25 };
+
+export interface RoomDeletion {
+  roomId: string;
+  /** These users receive no room event, so they are told individually. */
+  waitingUserIds: string[];
+}
+
+/** Deletes the room's rows and files. Its time grows with the room's history. */
+export async function eraseRoom(transaction: Database, roomId: string): Promise<void> {
+  await roomRepository.lockRoom(transaction, roomId);
+  await deleteFiles(transaction, await listRoomFileIds(transaction, roomId));
+  await enqueueJob(transaction, deleteRecordingFilesJob, { roomId });
+  await roomRepository.deleteRoom(transaction, roomId);
+}
+
+/** Call after the commit. */
+export function publishRoomDeletion(
+  context: ServerContext,
+  { roomId, waitingUserIds }: RoomDeletion,
+): void {
+  context.hub.sendToUsers(waitingUserIds, { type: 'room.deleted', roomId });
+  context.hub.sendToRoom(roomId, { type: 'room.deleted', roomId });
+  context.hub.removeRoom(roomId);
+  context.domainEvents.emit('roomDeleted', roomId);
+}
+
+/** Ends all access to the room at once, and leaves `eraseRoom` to a job. */
+export async function deleteRoom(
+  context: ServerContext,
+  userId: string,
+  roomId: string,
+): Promise<void> {
+  const waitingUserIds = await runRoomTransaction(context, roomId, async transaction => {
+    await requirePermission(transaction, userId, roomId, 'deleteRoom');
+    await roomRepository.updateRoom(transaction, roomId, { deletedAt: context.clock.now() });
+    await enqueueJob(transaction, eraseRoomJob, { roomId });
+    return listWaitingUserIds(transaction, roomId);
+  });
+  publishRoomDeletion(context, { roomId, waitingUserIds });
+}

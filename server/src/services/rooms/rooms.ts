@@ -1,0 +1,164 @@
+import { hash } from '@node-rs/argon2';
+
+import type { ServerContext } from '../../context.js';
+import type { Database } from '../../db/client.js';
+import { ApiError } from '../../errors.js';
+import * as membershipRepository from '../../repositories/memberships.js';
+import * as roomRepository from '../../repositories/rooms.js';
+import type { RoomAccess } from '../../repositories/rooms.js';
+import { idSchema } from '../../schemas/common.js';
+import { INPUT_LIMITS } from '../../schemas/limits.js';
+import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schemas/pagination.js';
+import type { NewRoom, Room, RoomMode, RoomUpdate } from '../../schemas/rooms.js';
+import { getAiRefusal } from '../access/aiAccess.js';
+import { listPermissions, requirePermission, requireRoomAccess } from '../access/permissions.js';
+import { requireCapacity, requireModeInTier, TIER_LIMITS } from '../access/tiers.js';
+import { publishMembershipChange, toMembership } from './members.js';
+import { runRoomTransaction } from './roomTransactions.js';
+import { replaceSplashFiles } from './splashFiles.js';
+
+const ROOM_CREATION_RATE_LIMIT = { name: 'new rooms', maxCount: 100, windowSec: 3600 };
+
+function toRoom(access: RoomAccess, memberCount: number): Room {
+  const { room, membership, ownerTier } = access;
+  return {
+    id: room.id,
+    name: room.name,
+    mode: room.mode,
+    ownerId: room.ownerId,
+    hidden: room.hidden,
+    hasPassword: room.passwordHash !== null,
+    encrypted: room.encrypted,
+    waitingRoom: room.waitingRoom,
+    messageTtlSec: room.messageTtlSec,
+    turnLimitSec: room.turnLimitSec,
+    replayEnabled: room.replayEnabled,
+    aiEnabled: room.aiEnabled,
+    usesAi: !getAiRefusal(access),
+    recordingStartedAt: room.recordingStartedAt?.toISOString() ?? null,
+    maxMembers: TIER_LIMITS[ownerTier].maxMembers,
+    memberCount,
+    state: room.state,
+    listenerCount: room.listenerCount,
+    splashStartUrl: room.splashStartUrl,
+    splashEndUrl: room.splashEndUrl,
+    splashMusicUrl: room.splashMusicUrl,
+    splashMusicName: room.splashMusicName,
+    createdAt: room.createdAt.toISOString(),
+    limits: TIER_LIMITS[ownerTier],
+    membership: toMembership(membership),
+    permissions: listPermissions(access),
+  };
+}
+
+/** Call after every commit that changes a field of `Room` for all members. */
+export function publishRoomChange(context: ServerContext, roomId: string): void {
+  context.hub.sendToRoom(roomId, { type: 'room.updated', roomId });
+  context.domainEvents.emit('roomChanged', roomId);
+}
+
+export async function getRoom(
+  { db }: ServerContext,
+  userId: string,
+  roomId: string,
+): Promise<Room> {
+  const access = await requireRoomAccess(db, userId, roomId);
+  const { totalCount } = await membershipRepository.getOccupancy(db, roomId);
+  return toRoom(access, totalCount);
+}
+
+export async function listRooms(
+  { db }: ServerContext,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Room>> {
+  const rows = await roomRepository.listRoomAccess(
+    db,
+    userId,
+    decodeCursor(idSchema, cursor),
+    limit + 1,
+  );
+  const roomIds = rows.map(access => access.room.id);
+  const memberCounts = await membershipRepository.countActiveMembers(db, roomIds);
+  const rooms = rows.map(access => toRoom(access, memberCounts.get(access.room.id) ?? 0));
+  return buildPage(rooms, limit, room => room.id);
+}
+
+export async function createRoom(
+  context: ServerContext,
+  userId: string,
+  { password, ...settings }: NewRoom,
+): Promise<Room> {
+  await context.rateLimiter.consume(ROOM_CREATION_RATE_LIMIT, userId);
+  const passwordHash = password && (await hash(password));
+  const now = context.clock.now();
+  const access = await context.db.transaction(async transaction => {
+    const { id: roomId } = await roomRepository.insertRoom(transaction, {
+      turnLimitSec: INPUT_LIMITS.turnLimitDefaultSec,
+      ...settings,
+      replayEnabled: settings.encrypted ? false : settings.replayEnabled,
+      passwordHash,
+      ownerId: userId,
+      createdAt: now,
+    });
+    await membershipRepository.upsertMembership(transaction, {
+      roomId,
+      userId,
+      role: 'host',
+      status: 'active',
+      joinedAt: now,
+    });
+    const ownerAccess = await requireRoomAccess(transaction, userId, roomId);
+    requireModeInTier(ownerAccess.ownerTier, settings.mode);
+    return ownerAccess;
+  });
+  publishMembershipChange(context, access.membership);
+  return toRoom(access, 1);
+}
+
+async function requireModeChangeAllowed(
+  db: Database,
+  { room, ownerTier, membership }: RoomAccess,
+  mode: RoomMode,
+  listenerIds: string[],
+): Promise<void> {
+  requireModeInTier(ownerTier, mode);
+  const occupancy = await membershipRepository.getOccupancy(db, room.id);
+  requireCapacity({ room: { ...room, mode }, ownerTier }, occupancy);
+  if (listenerIds.some(listenerId => listenerId !== membership.userId)) {
+    throw new ApiError('room_in_use', `Other members are in the audio of room ${room.id}`);
+  }
+}
+
+export async function updateRoom(
+  context: ServerContext,
+  userId: string,
+  roomId: string,
+  { password, ...settings }: RoomUpdate,
+): Promise<Room> {
+  const listenerIds = settings.mode
+    ? await context.roomRouter.runCommand('listListenerIds', roomId)
+    : [];
+  const changedMemberships = await runRoomTransaction(context, roomId, async transaction => {
+    const access = await requirePermission(transaction, userId, roomId, 'editRoom');
+    const { room } = access;
+    if (settings.replayEnabled && room.encrypted) {
+      throw new ApiError('forbidden', 'replayEnabled cannot be true in an encrypted room');
+    }
+    const mode = settings.mode ?? room.mode;
+    if (mode !== room.mode) {
+      await requireModeChangeAllowed(transaction, access, mode, listenerIds);
+      await roomRepository.updateRoom(transaction, roomId, { state: 'idle' });
+    }
+    await replaceSplashFiles(transaction, access, settings);
+    const passwordHash = password && (await hash(password));
+    await roomRepository.updateRoom(transaction, roomId, { ...settings, mode, passwordHash });
+    // The other modes have no stage and no audience.
+    return room.mode === 'podium' && mode !== 'podium'
+      ? membershipRepository.replaceRoles(transaction, roomId, ['presenter', 'listener'], 'member')
+      : [];
+  });
+  changedMemberships.forEach(membership => publishMembershipChange(context, membership));
+  publishRoomChange(context, roomId);
+  return getRoom(context, userId, roomId);
+}
