@@ -21,7 +21,7 @@ import { RealtimeHub } from './realtime/RealtimeHub.js';
 import { startRealtime } from './realtime/startRealtime.js';
 import { createMediaRelay } from './relay/createMediaRelay.js';
 import { LiveRooms } from './services/live/base/LiveRooms.js';
-import { startBroadcasts } from './services/live/podium/startPodiums.js';
+import { startPodiums } from './services/live/podium/startPodiums.js';
 import { startLiveRooms } from './services/live/startLiveRooms.js';
 import { startLocationRevocation } from './services/map/locationSharing.js';
 import { startNotificationDelivery } from './services/notifications/outbox.js';
@@ -85,7 +85,7 @@ export async function startServer(
   const httpServer = createServer(createApp(context));
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const stopRealtime = startRealtime(context, httpServer);
-  const stopBroadcasts = startBroadcasts(context);
+  const stopPodiums = startPodiums(context);
   const stopNotificationDelivery = startNotificationDelivery(context);
   const metricsServer =
     config.METRICS_PORT === undefined ? undefined : await startMetricsServer(context, pool);
@@ -102,7 +102,7 @@ export async function startServer(
         jobRunner.stop(),
         stopNotificationDelivery(),
       ]);
-      stopBroadcasts();
+      stopPodiums();
       await roomRouter.drain();
       await context.roomTransactionQueue.waitUntilIdle();
       await stopLiveRooms();

@@ -7,7 +7,7 @@ import { seedAccess } from './seedAccess.js';
 import { seedEngagement } from './seedEngagement.js';
 import { seedMap } from './seedMap.js';
 import { seedMessages } from './seedMessages.js';
-import { seedBroadcast } from './seedPodium.js';
+import { seedPodium } from './seedPodium.js';
 import { seedRecording } from './seedRecording.js';
 import { TEST_LOGINS } from './testLogins.js';
 
@@ -67,7 +67,7 @@ export async function seedDatabase(context: ServerContext): Promise<void> {
       await seedRecording(context, room.id, users);
     }
     if (room.id === PODIUM_ROOM_ID) {
-      await seedBroadcast(context, room.id, owner.id);
+      await seedPodium(context, room.id, owner.id);
     }
     const memberIds = users.filter(user => user !== owner).map(user => user.id);
     await seedEngagement(context, { roomId: room.id, hostId: owner.id, memberIds });

@@ -12,7 +12,7 @@ const SEED_POSITIONS = [
   { tier: 'premium', mode: 'approx', lat: -31.944, lng: 115.819 },
 ] as const;
 
-const SEED_PIN = { label: 'Gate B', lat: -31.9437, lng: 115.8302 };
+const SEED_MEET_PIN = { label: 'Gate B', lat: -31.9437, lng: 115.8302 };
 
 /** Adds positions and a pin to a room that was just created with `users` as its members. */
 export async function seedMap(context: ServerContext, roomId: string, users: UserRow[]) {
@@ -31,7 +31,7 @@ export async function seedMap(context: ServerContext, roomId: string, users: Use
     if (mode === 'exact') {
       const createdAt = context.clock.now();
       await upsertMeetPin(context.db, {
-        content: SEED_PIN,
+        content: SEED_MEET_PIN,
         id: randomUUID(),
         roomId,
         creatorId: userId,

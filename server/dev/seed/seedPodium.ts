@@ -8,7 +8,7 @@ import { openDocument } from '../../src/services/live/podium/documents.js';
 import { createSlideDeck, SLIDE_COUNT } from '../samplePdf.js';
 
 /** Makes the members listeners and puts a slide deck on the stage, ready for the host to go live. */
-export async function seedBroadcast(
+export async function seedPodium(
   context: ServerContext,
   roomId: string,
   hostId: string,

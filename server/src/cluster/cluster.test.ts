@@ -125,7 +125,7 @@ describe('events', () => {
 
     await sendMessage(host, 'New door code');
 
-    // The refusal follows the host's message on the same channel.
+    // The denial follows the host's message on the same channel.
     await sendMessage(member, 'Hello?');
     expect(await listBodies(member.socket)).toEqual([]);
   });

@@ -3,7 +3,7 @@ import { ApiError } from '../errors.js';
 import { KeyedQueue } from '../lib/KeyedQueue.js';
 import { parseInput } from '../lib/parseInput.js';
 import { reportError } from '../lib/reportError.js';
-import { envelopeSchema } from '../schemas/connection.js';
+import { frameHeaderSchema } from '../schemas/connection.js';
 import { type ClientEvent, clientEventSchema } from '../schemas/events.js';
 import { eventHandlers } from './handlers/index.js';
 import type { EventHandler } from './handlers/types.js';
@@ -48,7 +48,7 @@ export class EventDispatcher {
     let requestId: string | undefined;
     try {
       const payload = parseFrame(frame);
-      requestId = parseInput(envelopeSchema, payload).requestId;
+      requestId = parseInput(frameHeaderSchema, payload).requestId;
       await rateLimiter.consume(EVENT_RATE_LIMIT, userId);
       const event = parseInput(clientEventSchema, payload);
       type = event.type;

@@ -2,7 +2,7 @@ import type { RoomCommands } from '../cluster/ClusterMessages.js';
 import type { ServerContext } from '../context.js';
 import { listListenerIds, publishRoomState } from '../services/live/base/presence.js';
 import { leaveAudio } from '../services/live/participants.js';
-import { applyBroadcastState } from '../services/live/podium/podiumState.js';
+import { applyPodiumState } from '../services/live/podium/podiumState.js';
 import { queueRoomTask, watchVacancy } from '../services/live/roomLifecycle.js';
 import { handleClientEvent } from './EventDispatcher.js';
 
@@ -11,7 +11,7 @@ export function createRoomCommands(context: ServerContext): RoomCommands {
     handleClientEvent: (_roomId, userId, event) => handleClientEvent(context, userId, event),
     emitDomainEvent: (_roomId, name, args) => context.domainEvents.emitLocally(name, args),
     applyBroadcastEnd: roomId =>
-      queueRoomTask(context, roomId, () => applyBroadcastState(context, roomId, 'ended')),
+      queueRoomTask(context, roomId, () => applyPodiumState(context, roomId, 'ended')),
     leaveAudio: (roomId, userId) => leaveAudio(context, userId, roomId),
     listListenerIds: roomId => listListenerIds(context, roomId),
     publishRoomState: roomId => publishRoomState(context, roomId),

@@ -11,7 +11,7 @@ const ITEM_SOURCES = {
   pin: { table: meetPins, envelope: sql<string | null>`${meetPins.content} ->> 'envelope'` },
 };
 
-export async function listItems(
+export async function listEncryptedItems(
   db: Database,
   roomId: string,
   kind: keyof typeof ITEM_SOURCES,
@@ -26,7 +26,7 @@ export async function listItems(
 }
 
 /** The first grant of an epoch stays. Returns whether `grant` was stored. */
-export async function upsertGrant(
+export async function upsertKeyGrant(
   db: Database,
   grant: typeof keyGrants.$inferInsert,
 ): Promise<boolean> {
@@ -41,7 +41,7 @@ export async function upsertGrant(
   return rowCount === 1;
 }
 
-export async function deleteOrphanedGrants(db: Database, roomId: string): Promise<void> {
+export async function deleteOrphanedKeyGrants(db: Database, roomId: string): Promise<void> {
   const conditions = Object.values(ITEM_SOURCES).map(({ table }) =>
     notInArray(
       keyGrants.itemId,

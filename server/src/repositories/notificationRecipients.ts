@@ -27,7 +27,7 @@ const isLevelOfMembership = and(
   eq(notificationLevels.userId, memberships.userId),
 );
 
-/** A broadcast's audience defaults to `mentions`, because thousands of people share its chat. */
+/** A podium's audience defaults to `mentions`, because thousands of people share its chat. */
 const effectiveLevel = sql<NotificationLevel>`coalesce(
   ${notificationLevels.level}::text,
   case when ${rooms.mode} = 'podium' and ${memberships.role} = 'listener' then 'mentions' else 'all' end

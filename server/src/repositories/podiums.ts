@@ -3,7 +3,7 @@ import { and, eq, inArray, lt } from 'drizzle-orm';
 import type { Database } from '../db/client.js';
 import { rooms } from '../db/tables/rooms.js';
 
-const isBroadcasting = and(eq(rooms.mode, 'podium'), eq(rooms.state, 'live'));
+const isPodiumOnAir = and(eq(rooms.mode, 'podium'), eq(rooms.state, 'live'));
 
 export async function markStagesOccupied(
   db: Database,
@@ -13,15 +13,15 @@ export async function markStagesOccupied(
   await db
     .update(rooms)
     .set({ stageOccupiedAt: now })
-    .where(and(isBroadcasting, inArray(rooms.id, roomIds)));
+    .where(and(isPodiumOnAir, inArray(rooms.id, roomIds)));
 }
 
-/** Returns the ids of the rooms whose broadcast it ended. */
-export async function endVacantBroadcasts(db: Database, occupiedBefore: Date): Promise<string[]> {
+/** Returns the ids of the rooms whose podium it ended. */
+export async function markIdlePodiumsEnded(db: Database, occupiedBefore: Date): Promise<string[]> {
   const rows = await db
     .update(rooms)
     .set({ state: 'ended' })
-    .where(and(isBroadcasting, lt(rooms.stageOccupiedAt, occupiedBefore)))
+    .where(and(isPodiumOnAir, lt(rooms.stageOccupiedAt, occupiedBefore)))
     .returning({ id: rooms.id });
   return rows.map(row => row.id);
 }

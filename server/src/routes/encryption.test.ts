@@ -42,7 +42,7 @@ async function sendMessage(user, roomId, { envelope: body, keyEpoch }) {
   });
 }
 
-async function createPin({ host, roomId, content }) {
+async function createMeetPin({ host, roomId, content }) {
   return (await host.post(`/rooms/${roomId}/encrypted-meet-pins`, content).expect(201)).body.id;
 }
 
@@ -225,7 +225,7 @@ describe('content', () => {
 describe('grants', () => {
   it('keeps the first grant of an epoch', async () => {
     const room = await createRoom();
-    const path = `/rooms/${room.roomId}/key-grants/${await createPin(room)}`;
+    const path = `/rooms/${room.roomId}/key-grants/${await createMeetPin(room)}`;
     const { keyEpoch } = await rotateRoomKey(room.host, room.roomId);
 
     await room.host.put(path, { envelope: 'first', keyEpoch }).expect(204);
@@ -235,9 +235,9 @@ describe('grants', () => {
     expect(grantableItems).toMatchObject([{ grant: 'first' }]);
   });
 
-  it("gives a broadcast's listener no envelope of a pin", async () => {
+  it("gives a podium's listener no envelope of a pin", async () => {
     const room = await createRoom({ mode: 'podium' });
-    await createPin(room);
+    await createMeetPin(room);
 
     expect((await getRoomKeys(room.member, room.roomId)).grantableItems).toEqual([]);
   });

@@ -116,7 +116,7 @@ it('returns the same personal invite until it is revoked', async () => {
 describe('with a password', () => {
   const createProtectedRoom = () => createRoomWithInvite({ password: 'café gate' }, { maxUses: 1 });
 
-  async function failFiveTimes(joiner, invite) {
+  async function submitWrongPasswords(joiner, invite) {
     for (let attempt = 0; attempt < 5; attempt += 1) {
       await acceptInvite(joiner, invite, 'wrong');
     }
@@ -141,7 +141,7 @@ describe('with a password', () => {
   it('refuses the right password for 10 minutes after five wrong ones', async () => {
     const { invite } = await createProtectedRoom();
     const joiner = await server.createUser();
-    await failFiveTimes(joiner, invite);
+    await submitWrongPasswords(joiner, invite);
 
     server.clock.advance(9 * 60_000);
     expect((await acceptInvite(joiner, invite, 'café gate')).body.error.code).toBe('locked');
@@ -151,7 +151,7 @@ describe('with a password', () => {
 
   it("neither locks others out nor spends the invite on one user's failures", async () => {
     const { invite } = await createProtectedRoom();
-    await failFiveTimes(await server.createUser(), invite);
+    await submitWrongPasswords(await server.createUser(), invite);
 
     const response = await acceptInvite(await server.createUser(), invite, 'café gate');
 

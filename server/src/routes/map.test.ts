@@ -12,7 +12,7 @@ import { publishMembershipChange } from '../services/rooms/members.js';
 
 const POSITION = { lat: -31.9487654, lng: 115.8262345 };
 const OTHER_POSITION = { lat: 43.77, lng: 11.25 };
-const PIN = { ...POSITION, label: 'Gate B' };
+const MEET_PIN = { ...POSITION, label: 'Gate B' };
 
 let server;
 let logText = '';
@@ -35,7 +35,7 @@ async function createRoom(settings = {}) {
     member,
     hostSocket,
     memberSocket,
-    pinsPath: `/rooms/${roomId}/meet-pins`,
+    meetPinsPath: `/rooms/${roomId}/meet-pins`,
     setMode: (mode, user = member) => user.put(`/rooms/${roomId}/location-mode`, { mode }),
     sendPosition: (fields = {}, socket = memberSocket) =>
       socket.request({ type: 'loc.update', roomId, ...POSITION, accuracyM: 5, ...fields }),
@@ -171,22 +171,22 @@ describe('access', () => {
     },
   );
 
-  it('sends a broadcast listener no position or pin', async () => {
+  it('sends a podium listener no position or pin', async () => {
     const room = await createRoom({ mode: 'podium' });
 
     await room.setMode('exact', room.host).expect(200);
     await room.sendPosition({}, room.hostSocket);
-    await room.host.post(room.pinsPath, PIN).expect(201);
+    await room.host.post(room.meetPinsPath, MEET_PIN).expect(201);
 
     expect(await room.memberSocket.listEvents('loc.updated')).toEqual([]);
     expect(await room.memberSocket.listEvents('pin.created')).toEqual([]);
   });
 
-  it('refuses every map request of a broadcast listener', async () => {
+  it('refuses every map request of a podium listener', async () => {
     const room = await createRoom({ mode: 'podium' });
 
     await room.member.get(`/rooms/${room.roomId}/map`).expect(403);
-    await room.member.post(room.pinsPath, PIN).expect(403);
+    await room.member.post(room.meetPinsPath, MEET_PIN).expect(403);
     await room.setMode('exact').expect(403);
     expect(await room.sendPosition()).toMatchObject({ error: { code: 'forbidden' } });
   });
@@ -201,53 +201,53 @@ describe('access', () => {
 
 describe('meet pins', () => {
   it('sends a new pin to the room, with its label trimmed', async () => {
-    const { member, hostSocket, pinsPath } = await createRoom();
+    const { member, hostSocket, meetPinsPath } = await createRoom();
 
-    await member.post(pinsPath, { ...PIN, label: '  Gate \n B ' }).expect(201);
+    await member.post(meetPinsPath, { ...MEET_PIN, label: '  Gate \n B ' }).expect(201);
 
-    expect((await hostSocket.waitForEvent('pin.created')).pin).toMatchObject(PIN);
+    expect((await hostSocket.waitForEvent('pin.created')).pin).toMatchObject(MEET_PIN);
   });
 
   it("replaces only the creator's earlier pin", async () => {
-    const { host, member, pinsPath, getMap } = await createRoom();
-    await host.post(pinsPath, PIN);
-    await member.post(pinsPath, { ...PIN, label: 'Gate C' });
+    const { host, member, meetPinsPath, getMap } = await createRoom();
+    await host.post(meetPinsPath, MEET_PIN);
+    await member.post(meetPinsPath, { ...MEET_PIN, label: 'Gate C' });
 
-    await member.post(pinsPath, { ...PIN, label: 'Gate D' });
+    await member.post(meetPinsPath, { ...MEET_PIN, label: 'Gate D' });
 
     expect((await getMap()).pins).toMatchObject([{ label: 'Gate D' }, { label: 'Gate B' }]);
   });
 
   it.each(['member', 'host'])("lets the %s remove the member's pin", async actor => {
     const room = await createRoom();
-    const { body: pin } = await room.member.post(room.pinsPath, PIN);
+    const { body: pin } = await room.member.post(room.meetPinsPath, MEET_PIN);
 
-    await room[actor].delete(`${room.pinsPath}/${pin.id}`).expect(204);
+    await room[actor].delete(`${room.meetPinsPath}/${pin.id}`).expect(204);
 
     await room.memberSocket.waitForEvent('pin.removed');
     expect((await room.getMap()).pins).toEqual([]);
   });
 
   it("refuses a member who removes another member's pin", async () => {
-    const { host, member, pinsPath } = await createRoom();
-    const { body: pin } = await host.post(pinsPath, PIN);
+    const { host, member, meetPinsPath } = await createRoom();
+    const { body: pin } = await host.post(meetPinsPath, MEET_PIN);
 
-    await member.delete(`${pinsPath}/${pin.id}`).expect(403);
+    await member.delete(`${meetPinsPath}/${pin.id}`).expect(403);
   });
 
   it('refuses a host who removes the pin of another room', async () => {
     const [room, otherRoom] = await Promise.all([createRoom(), createRoom()]);
-    const { body: pin } = await otherRoom.host.post(otherRoom.pinsPath, PIN);
+    const { body: pin } = await otherRoom.host.post(otherRoom.meetPinsPath, MEET_PIN);
 
-    await room.host.delete(`${room.pinsPath}/${pin.id}`).expect(404);
+    await room.host.delete(`${room.meetPinsPath}/${pin.id}`).expect(404);
   });
 
   it.each([{ lat: -91 }, { lng: 181 }, { label: ' ' }, { label: 'x'.repeat(61) }])(
     'refuses %o',
     async fields => {
-      const { host, pinsPath } = await createRoom();
+      const { host, meetPinsPath } = await createRoom();
 
-      await host.post(pinsPath, { ...PIN, ...fields }).expect(400);
+      await host.post(meetPinsPath, { ...MEET_PIN, ...fields }).expect(400);
     },
   );
 });

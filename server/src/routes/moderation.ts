@@ -6,7 +6,7 @@ import {
   moderationRequestSchema,
 } from '../schemas/moderation.js';
 import { pageQuerySchema } from '../schemas/pagination.js';
-import { admitAll } from '../services/joining/waitingRoom.js';
+import { admitWaitingMembers } from '../services/joining/waitingRoom.js';
 import { listModerationLog, moderateMember } from '../services/moderation/moderation.js';
 import { defineOperation } from './operation.js';
 
@@ -43,6 +43,6 @@ export const moderationOperations = [
     tags: ['Members'],
     params: roomParamsSchema,
     response: admissionResultSchema,
-    handle: (context, { userId, params }) => admitAll(context, userId, params.roomId),
+    handle: (context, { userId, params }) => admitWaitingMembers(context, userId, params.roomId),
   }),
 ];

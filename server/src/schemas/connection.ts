@@ -4,7 +4,7 @@ import { errorDetailSchema, timestampSchema } from './common.js';
 import { iceServerSchema } from './media.js';
 
 /** Any client event can carry a `requestId`; the server then answers with `ack` or `error`. */
-export const envelopeSchema = z.object({ requestId: z.string().max(64).optional() });
+export const frameHeaderSchema = z.object({ requestId: z.string().max(64).optional() });
 
 const closeReasonSchema = z
   .enum(['unauthenticated', 'session_replaced', 'connection_replaced', 'account_deleted'])

@@ -9,7 +9,7 @@ import { mapClientEvents, mapServerEvents } from './map.js';
 import { mediaClientEvents, mediaServerEvents } from './media.js';
 import { memberServerEvents } from './members.js';
 import { notificationServerEvents } from './notifications.js';
-import { stageClientEvents, stageServerEvents } from './podium.js';
+import { podiumClientEvents, podiumServerEvents } from './podium.js';
 import { pollClientEvents, pollServerEvents } from './polls.js';
 import { questionClientEvents, questionServerEvents } from './questions.js';
 import { recordingServerEvents } from './recordings.js';
@@ -26,7 +26,7 @@ export const clientEventSchema = z
     ...chatClientEvents,
     ...connectionClientEvents,
     ...documentClientEvents,
-    ...stageClientEvents,
+    ...podiumClientEvents,
     ...mediaClientEvents,
     ...replayClientEvents,
     ...turnClientEvents,
@@ -54,7 +54,7 @@ export const serverEventSchema = z
     ...questionServerEvents,
     ...roomServerEvents,
     ...scheduledEventServerEvents,
-    ...stageServerEvents,
+    ...podiumServerEvents,
     ...turnServerEvents,
     ...userServerEvents,
   ])

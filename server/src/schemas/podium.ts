@@ -10,7 +10,7 @@ const splashSchema = z
   .object({ kind: splashKindSchema, remainingMs: z.int() })
   .meta({ id: 'Splash' });
 
-export const stageClientEvents = [
+export const podiumClientEvents = [
   z
     .object({ type: z.literal('stage.sync'), roomId: idSchema })
     .describe('Asks for stage.splash, hand.state and hand.queue.'),
@@ -28,7 +28,7 @@ export const stageClientEvents = [
   }),
 ] as const;
 
-export const stageServerEvents = [
+export const podiumServerEvents = [
   z
     .object({
       type: z.literal('stage.changed'),

@@ -32,7 +32,7 @@ const server = await startCaseServer({ logger });
 const rooms = await seedData(server.db, DATA_SCALE);
 const otherRooms = await seedRooms(server.db, DATA_SCALE);
 const cases = await listRequestCases();
-// A refusal by a rate limit would hide the code behind it.
+// A denial by a rate limit would hide the code behind it.
 vi.spyOn(server.context.rateLimiter, 'consume').mockResolvedValue();
 
 afterEach(() => expect(takeErrors()).toEqual([]));

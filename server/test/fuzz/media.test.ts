@@ -24,7 +24,7 @@ afterEach(async () => {
 });
 afterAll(() => relay.stop());
 
-async function expectAnswerOrRefusal(client, connect) {
+async function expectAnswerOrDenial(client, connect) {
   const outcomes = new Set();
   for (const offerSdp of sampleValues(mutateSdp(createOfferSdp(client)), OFFER_COUNT)) {
     const outcome = await connect(offerSdp).then(
@@ -37,18 +37,18 @@ async function expectAnswerOrRefusal(client, connect) {
 }
 
 async function sendMutatedPackets(client, kind) {
-  let refusedCount = 0;
+  let rejectedCount = 0;
   for (const packet of listMutatedPackets(kind, PACKET_COUNT)) {
     try {
       client.sendPacket(packet);
     } catch {
       // The client's own SRTP refuses a header that is longer than its packet.
-      refusedCount += 1;
+      rejectedCount += 1;
     }
     // Waiting for the worker keeps its receive buffer from overflowing.
     await relay.getStats();
   }
-  expect(refusedCount).toBeLessThan(PACKET_COUNT / 2);
+  expect(rejectedCount).toBeLessThan(PACKET_COUNT / 2);
 }
 
 async function openCall() {
@@ -74,7 +74,7 @@ describe('a mutated offer is answered or refused', () => {
   it('for a main connection', async () => {
     const { roomId } = new TestRelayRoom(relay, 'conference');
 
-    await expectAnswerOrRefusal(
+    await expectAnswerOrDenial(
       new RelayClient({ audioTrackCount: 3, videoSlotCount: 1 }),
       offerSdp => relay.connectPeer({ roomId, userId: 'sender', offerSdp }),
     );
@@ -84,7 +84,7 @@ describe('a mutated offer is answered or refused', () => {
     const room = new TestRelayRoom(relay, 'conference');
     room.allowSending('sender');
 
-    await expectAnswerOrRefusal(new VideoUplinkClient(), offerSdp =>
+    await expectAnswerOrDenial(new VideoUplinkClient(), offerSdp =>
       relay.connectVideoUplink({ roomId: room.roomId, userId: 'sender', kind: 'camera', offerSdp }),
     );
   });

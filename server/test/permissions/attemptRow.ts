@@ -64,7 +64,7 @@ async function sendEvent(actor: TestUser, row: RoomRow, input: object): Promise<
   if (reply.type === 'error') {
     return reply.error.code;
   }
-  return socket.events.some(event => event.type === row.refusalEvent) ? 'forbidden' : 'allowed';
+  return socket.events.some(event => event.type === row.denialEvent) ? 'forbidden' : 'allowed';
 }
 
 /** Tries the operation or event of `row` in a new room, through the server's public interfaces. */

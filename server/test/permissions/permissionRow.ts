@@ -38,9 +38,9 @@ export interface RoomRow {
   /** Creates what the attempt acts on, and returns more `input`. */
   prepare?: (fixture: RoomFixture) => Promise<object> | object;
   /** Defaults to `room_not_found` for non-members and `forbidden` for the others. */
-  refusalCode?: ErrorCode;
+  denialCode?: ErrorCode;
   /** An event that the server sends instead of a `forbidden` error. */
-  refusalEvent?: ServerEvent['type'];
+  denialEvent?: ServerEvent['type'];
   /** The error that an allowed actor gets, where success needs more than `prepare` sets up. */
   allowedCode?: ErrorCode;
 }

@@ -31,7 +31,7 @@ function getExpectedOutcome(row, actorName) {
   if (row.allowed.includes(actorName)) {
     return row.allowedCode ?? 'allowed';
   }
-  return row.refusalCode ?? (NON_MEMBERS.includes(actorName) ? 'room_not_found' : 'forbidden');
+  return row.denialCode ?? (NON_MEMBERS.includes(actorName) ? 'room_not_found' : 'forbidden');
 }
 
 it('has a row in rows/ for every operation and client event', () => {

@@ -5,7 +5,7 @@ import { memberships } from '../../src/db/tables/rooms.js';
 import { upsertMembership } from '../../src/repositories/memberships.js';
 import { updateRoom } from '../../src/repositories/rooms.js';
 import type { Role } from '../../src/schemas/members.js';
-import { leaveAudio } from '../../src/services/live/participants.js';
+import { leaveMedia } from '../../src/services/live/participants.js';
 import type { TestServer } from '../startTestServer.js';
 import type { TestSocket } from '../TestSocket.js';
 import type { TestUser } from '../TestUser.js';
@@ -98,7 +98,7 @@ export class CaseClient {
     const { server, roomId } = this.fixture;
     const userIds = users.map(user => user.id);
     this.#socket?.close();
-    await Promise.all(userIds.map(userId => leaveAudio(server.context, userId, roomId)));
+    await Promise.all(userIds.map(userId => leaveMedia(server.context, userId, roomId)));
     await server.db
       .delete(memberships)
       .where(and(eq(memberships.roomId, roomId), inArray(memberships.userId, userIds)));

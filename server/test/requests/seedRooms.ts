@@ -6,7 +6,7 @@ import { type Database, getOnlyRow } from '../../src/db/client.js';
 import type { RoomMode } from '../../src/schemas/rooms.js';
 
 /** At ten times these counts, the rooms are just below the limits of the premium tier. */
-const USUAL_COUNTS = { users: 2000, rooms: 1000, members: 9, listeners: 490, messages: 5000 };
+const BASELINE_COUNTS = { users: 2000, rooms: 1000, members: 9, listeners: 490, messages: 5000 };
 /** Gives every list a second page at a `limit` of 1, even one that omits the author. */
 const MIN_COUNT = 3;
 
@@ -16,7 +16,7 @@ export type SeededRoom = {
   popularMessageId: string;
   /** Every seeded member has answered the scheduled event. */
   popularEventId: string;
-  /** The room's data, as a multiple of the usual counts. */
+  /** The room's data, as a multiple of the baseline counts. */
   scale: number;
 };
 
@@ -28,7 +28,7 @@ function scaleCount(count: number, scale: number): number {
 
 /** Adds one more set of rooms to a database that `seedData` has filled. */
 export async function seedRooms(db: Database, scale: number): Promise<SeededRooms> {
-  const { members, listeners, messages } = USUAL_COUNTS;
+  const { members, listeners, messages } = BASELINE_COUNTS;
 
   async function seedRoom(mode: RoomMode, memberCount: number, messageCount: number) {
     const { rows } = await db.execute<Omit<SeededRoom, 'scale'>>(sql`
@@ -48,10 +48,10 @@ export async function seedRooms(db: Database, scale: number): Promise<SeededRoom
   };
 }
 
-/** Fills the database with `scale` times the usual data, and returns the rooms that cases use. */
+/** Fills the database with `scale` times the baseline data, and returns the rooms that cases use. */
 export async function seedData(db: Database, scale: number): Promise<SeededRooms> {
-  const userCount = scaleCount(USUAL_COUNTS.users, scale);
-  const roomCount = scaleCount(USUAL_COUNTS.rooms, scale);
+  const userCount = scaleCount(BASELINE_COUNTS.users, scale);
+  const roomCount = scaleCount(BASELINE_COUNTS.rooms, scale);
   await db.execute(sql.raw(await readFile(new URL('seedFunctions.sql', import.meta.url), 'utf8')));
   await db.execute(sql`select seed_background(${userCount}, ${roomCount})`);
   const rooms = await seedRooms(db, scale);

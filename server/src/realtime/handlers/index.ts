@@ -3,12 +3,12 @@ import { chatHandlers } from './chat.js';
 import { connectionHandlers } from './connection.js';
 import { engagementHandlers } from './engagement.js';
 import { locationHandlers } from './location.js';
-import { broadcastHandlers } from './podium.js';
+import { podiumHandlers } from './podium.js';
 import type { EventHandlers } from './types.js';
 import { liveHandlers } from './walkie.js';
 
 export const eventHandlers: EventHandlers = {
-  ...broadcastHandlers,
+  ...podiumHandlers,
   ...callHandlers,
   ...chatHandlers,
   ...connectionHandlers,

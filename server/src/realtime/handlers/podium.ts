@@ -3,18 +3,18 @@ import {
   closeDocument,
   openDocument,
   syncDocument,
-  turnPage,
+  setDocumentPage,
 } from '../../services/live/podium/documents.js';
 import { lowerHand, raiseHand } from '../../services/live/podium/hands.js';
-import { leaveStage, setBroadcastState, syncStage } from '../../services/live/podium/podiumState.js';
+import { leaveStage, setPodiumState, syncPodium } from '../../services/live/podium/podiumState.js';
 import { skipSplash } from '../../services/live/podium/splashes.js';
 import type { EventHandlers } from './types.js';
 
-export const broadcastHandlers: EventHandlers<'stage' | 'hand' | 'doc'> = {
-  'stage.sync': (context, userId, { roomId }) => syncStage(context, userId, roomId),
+export const podiumHandlers: EventHandlers<'stage' | 'hand' | 'doc'> = {
+  'stage.sync': (context, userId, { roomId }) => syncPodium(context, userId, roomId),
   'stage.start': (context, userId, { roomId }) =>
-    setBroadcastState(context, userId, roomId, 'live'),
-  'stage.end': (context, userId, { roomId }) => setBroadcastState(context, userId, roomId, 'ended'),
+    setPodiumState(context, userId, roomId, 'live'),
+  'stage.end': (context, userId, { roomId }) => setPodiumState(context, userId, roomId, 'ended'),
   'stage.skipSplash': (context, userId, { roomId }) => skipSplash(context, userId, roomId),
   'stage.leave': (context, userId, { roomId }) => leaveStage(context, userId, roomId),
 
@@ -24,7 +24,7 @@ export const broadcastHandlers: EventHandlers<'stage' | 'hand' | 'doc'> = {
   'doc.sync': syncDocument,
   'doc.open': openDocument,
   'doc.close': closeDocument,
-  'doc.page': turnPage,
+  'doc.page': setDocumentPage,
   'doc.ink': addInk,
   'doc.undo': undoInk,
   'doc.clear': clearInk,

@@ -1,15 +1,15 @@
 import { requirePermission } from '../../services/access/permissions.js';
-import { joinAudio, leaveAudio, suspendAudio } from '../../services/live/participants.js';
+import { joinMedia, leaveMedia, suspendMedia } from '../../services/live/participants.js';
 import { listReplayableTurns, startReplay } from '../../services/live/walkie/replay.js';
 import { releaseTurn, requestTurn } from '../../services/live/walkie/turns.js';
 import type { EventHandlers } from './types.js';
 
 export const liveHandlers: EventHandlers<'media' | 'turn' | 'replay'> = {
-  'media.join': joinAudio,
-  'media.suspend': (context, userId, { roomId }) => suspendAudio(context, userId, roomId),
+  'media.join': joinMedia,
+  'media.suspend': (context, userId, { roomId }) => suspendMedia(context, userId, roomId),
   async 'media.leave'(context, userId, { roomId }) {
     await requirePermission(context.db, userId, roomId, 'view');
-    await leaveAudio(context, userId, roomId);
+    await leaveMedia(context, userId, roomId);
   },
 
   'turn.request': (context, userId, { roomId }) => requestTurn(context, userId, roomId),

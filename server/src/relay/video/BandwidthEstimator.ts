@@ -84,7 +84,7 @@ export class BandwidthEstimator {
       this.#limitedAtMs = nowMs;
     }
     if (isCongested) {
-      this.#reduceTo(UTILIZATION * Math.min(this.availableBitrate, deliveredBitrate), nowMs);
+      this.#reduceEstimate(UTILIZATION * Math.min(this.availableBitrate, deliveredBitrate), nowMs);
     } else if (!isLimited) {
       this.probeBitrate = 0;
       if (nowMs - this.#limitedAtMs > LIMIT_EXPIRY_MS) {
@@ -104,12 +104,12 @@ export class BandwidthEstimator {
     if (queueDelayMs > CONGESTION_DELAY_MS) {
       const linkBitrate = measureBottleneck(this.#recentArrivals, queueDelayMs) ?? Infinity;
       if (linkBitrate < sentBitrate / 2) {
-        this.#reduceTo(COLLAPSE_UTILIZATION * linkBitrate, nowMs);
+        this.#reduceEstimate(COLLAPSE_UTILIZATION * linkBitrate, nowMs);
       }
     }
   }
 
-  #reduceTo(bitrate: number, nowMs: number): void {
+  #reduceEstimate(bitrate: number, nowMs: number): void {
     this.availableBitrate = bitrate;
     this.#reducedAtMs = nowMs;
     this.#limitedAtMs = nowMs;

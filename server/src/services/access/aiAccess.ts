@@ -3,10 +3,10 @@ import type { LanguageModel } from '../../integrations/ai/ai.js';
 import { findOwnedRoom, type OwnedRoom } from '../../repositories/rooms.js';
 import { TIER_LIMITS } from './tiers.js';
 
-type AiRefusal = 'plan_required' | 'turned_off';
+type AiDenial = 'plan_required' | 'turned_off';
 
 /** Returns why the room's content must not go to an AI endpoint, or `undefined` if it may. */
-export function getAiRefusal({ room, ownerTier }: OwnedRoom): AiRefusal | undefined {
+export function getAiDenial({ room, ownerTier }: OwnedRoom): AiDenial | undefined {
   if (!TIER_LIMITS[ownerTier].ai) {
     return 'plan_required';
   }
@@ -14,13 +14,13 @@ export function getAiRefusal({ room, ownerTier }: OwnedRoom): AiRefusal | undefi
 }
 
 /** For a job, which runs after the room may have changed or been deleted. */
-export async function findAiRefusal(db: Database, roomId: string): Promise<AiRefusal | undefined> {
+export async function findAiDenial(db: Database, roomId: string): Promise<AiDenial | undefined> {
   const ownedRoom = await findOwnedRoom(db, roomId);
-  return ownedRoom ? getAiRefusal(ownedRoom) : 'turned_off';
+  return ownedRoom ? getAiDenial(ownedRoom) : 'turned_off';
 }
 
 export async function requireAiAccess(db: Database, roomId: string): Promise<void> {
-  if (await findAiRefusal(db, roomId)) {
+  if (await findAiDenial(db, roomId)) {
     throw new Error(`Room ${roomId} no longer permits AI`);
   }
 }

@@ -3,16 +3,16 @@ import { ApiError } from '../../errors.js';
 import { findRoomAccess, type RoomAccess } from '../../repositories/rooms.js';
 import { type Permission, permissionSchema } from '../../schemas/permissions.js';
 
-type Rule = (access: RoomAccess) => boolean;
+type PermissionRule = (access: RoomAccess) => boolean;
 
-const isMember: Rule = () => true;
-const isOwner: Rule = ({ room, membership }) => room.ownerId === membership.userId;
-const isModerator: Rule = ({ membership }) =>
+const isMember: PermissionRule = () => true;
+const isOwner: PermissionRule = ({ room, membership }) => room.ownerId === membership.userId;
+const isModerator: PermissionRule = ({ membership }) =>
   membership.role === 'host' || membership.role === 'cohost';
-const isOnStage: Rule = access => isModerator(access) || access.membership.role === 'presenter';
-const isListener: Rule = ({ membership }) => membership.role === 'listener';
-const isPodium: Rule = ({ room }) => room.mode === 'podium';
-const hasSpeakingRole: Rule = access =>
+const isOnStage: PermissionRule = access => isModerator(access) || access.membership.role === 'presenter';
+const isListener: PermissionRule = ({ membership }) => membership.role === 'listener';
+const isPodium: PermissionRule = ({ room }) => room.mode === 'podium';
+const hasSpeakingRole: PermissionRule = access =>
   isPodium(access) ? isOnStage(access) : !isListener(access);
 
 export function hasMapAccess(
@@ -23,7 +23,7 @@ export function hasMapAccess(
 }
 
 /** Who may do what. Every rule also requires an active membership. */
-const RULES: Record<Permission, Rule> = {
+const RULES: Record<Permission, PermissionRule> = {
   view: isMember,
   editRoom: isModerator,
   deleteRoom: isOwner,

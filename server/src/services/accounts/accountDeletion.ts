@@ -11,7 +11,7 @@ import { removeMentions } from '../chat/mentionRemoval.js';
 import { removeMessageAuthor } from '../chat/removal.js';
 import { publishQuestionChange } from '../engagement/questions.js';
 import { deleteFiles } from '../files/files.js';
-import { publishPinRemovals, withdrawInvitesAndPins } from '../moderation/memberRemoval.js';
+import { publishMeetPinRemovals, revokeInvitesAndMeetPins } from '../moderation/memberRemoval.js';
 import { endMembership, publishMembershipChange } from '../rooms/members.js';
 import { publishReleasedRooms, releaseOwnedRooms } from '../rooms/ownership.js';
 import { publishSessionEnd } from './sessions.js';
@@ -22,7 +22,7 @@ async function endMemberships(transaction: Database, userId: string) {
   const memberships = [];
   const pins = [];
   for (const membership of await accountRepository.listMemberships(transaction, userId)) {
-    pins.push(...(await withdrawInvitesAndPins(transaction, membership)));
+    pins.push(...(await revokeInvitesAndMeetPins(transaction, membership)));
     memberships.push(await endMembership(transaction, membership, 'removed'));
   }
   return { memberships, pins };
@@ -60,7 +60,7 @@ export async function deleteAccount(
   changes.memberships.forEach(membership => publishMembershipChange(context, membership));
   publishReleasedRooms(context, changes.releasedRooms);
   changes.chatEvents.forEach(event => hub.sendToRoom(event.roomId, event));
-  publishPinRemovals(context, changes.pins);
+  publishMeetPinRemovals(context, changes.pins);
   changes.questions.forEach(question => publishQuestionChange(context, question));
 }
 

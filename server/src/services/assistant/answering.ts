@@ -7,7 +7,7 @@ import { findRoom } from '../../repositories/rooms.js';
 import { findProfiles } from '../../repositories/users.js';
 import type { AiState } from '../../schemas/ai.js';
 import { ASSISTANT_AUTHOR_ID } from '../../schemas/messages.js';
-import { findAiRefusal } from '../access/aiAccess.js';
+import { findAiDenial } from '../access/aiAccess.js';
 import { type ChatLogEvent, commitChatChange, recordUpdate } from '../chat/eventLog.js';
 import { getRemovalReason, loadMessages, type MessageTarget } from '../chat/messageViews.js';
 import { createMessage } from '../chat/sending.js';
@@ -56,7 +56,7 @@ async function createAnswer(
 }
 
 /** Stores the state and the answer in one transaction, so that a repeated job never answers twice. */
-async function settleQuestion(
+async function completeQuestion(
   context: ServerContext,
   target: MessageTarget,
   assistantState: AiState,
@@ -90,18 +90,18 @@ export async function answerQuestion(
   if (!question) {
     return;
   }
-  const refusal = await findAiRefusal(db, target.roomId);
-  if (refusal || !languageModel) {
-    await settleQuestion(context, target, refusal ?? 'not_configured');
+  const denial = await findAiDenial(db, target.roomId);
+  if (denial || !languageModel) {
+    await completeQuestion(context, target, denial ?? 'not_configured');
     return;
   }
   try {
     const sources = await listSources(db, question, clock.now());
     const text = await languageModel.completeText({ ...createPrompt(sources), signal });
-    await settleQuestion(context, target, 'ready', { text, sources });
+    await completeQuestion(context, target, 'ready', { text, sources });
   } catch (error) {
     signal?.throwIfAborted();
     logger.warn({ err: error, ...target }, 'Answering an assistant question failed');
-    await settleQuestion(context, target, 'failed');
+    await completeQuestion(context, target, 'failed');
   }
 }

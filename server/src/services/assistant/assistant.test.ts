@@ -191,7 +191,7 @@ describe('answers', () => {
   });
 });
 
-describe('refusals', () => {
+describe('denials', () => {
   it.each([
     ['turned_off', ({ host, roomId }) => host.patch(`/rooms/${roomId}`, { aiEnabled: false })],
     ['plan_required', ({ host }) => updateUser(server.db, host.id, { tier: 'pro' })],
@@ -199,9 +199,9 @@ describe('refusals', () => {
       'not_configured',
       () => vi.spyOn(server.context, 'languageModel', 'get').mockReturnValue(undefined),
     ],
-  ])('posts the question with the state %s', async (expectedState, prepareRefusal) => {
+  ])('posts the question with the state %s', async (expectedState, prepareDenial) => {
     const chat = await openChat();
-    await prepareRefusal(chat);
+    await prepareDenial(chat);
 
     expect((await chat.sendMessage(QUESTION)).assistantState).toBe(expectedState);
   });

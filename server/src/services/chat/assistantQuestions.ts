@@ -6,7 +6,7 @@ import { updateMessage } from '../../repositories/messages.js';
 import type { RoomAccess } from '../../repositories/rooms.js';
 import type { AiState } from '../../schemas/ai.js';
 import { messageParamsSchema } from '../../schemas/messages.js';
-import { getAiRefusal } from '../access/aiAccess.js';
+import { getAiDenial } from '../access/aiAccess.js';
 import { requirePermission } from '../access/permissions.js';
 import { commitChatChange, recordUpdate } from './eventLog.js';
 import { type MessageTarget, requireVisibleMessage } from './messageViews.js';
@@ -34,9 +34,9 @@ async function admitQuestion(
   { languageModel, rateLimiter }: ServerContext,
   access: RoomAccess,
 ): Promise<AiState> {
-  const refusal = getAiRefusal(access);
-  if (refusal || !languageModel) {
-    return refusal ?? 'not_configured';
+  const denial = getAiDenial(access);
+  if (denial || !languageModel) {
+    return denial ?? 'not_configured';
   }
   try {
     await rateLimiter.consume(QUESTION_RATE_LIMIT, access.membership.userId);

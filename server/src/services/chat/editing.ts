@@ -11,7 +11,7 @@ import { requireVisibleMessage } from './messageViews.js';
 import { CHAT_RATE_LIMIT } from './sending.js';
 
 /** Every snapshot carries all pins. */
-export const MAX_PIN_COUNT = 50;
+export const MAX_PINNED_MESSAGE_COUNT = 50;
 
 export async function editMessage(
   context: ServerContext,
@@ -48,9 +48,9 @@ export async function setMessagePinned(
     if (message.pinned === pinned) {
       return undefined;
     }
-    const pinCount = await messageRepository.countPinnedMessages(transaction, roomId, now);
-    if (pinned && pinCount >= MAX_PIN_COUNT) {
-      throw new ApiError('too_many_pins', `Room ${roomId} already has ${MAX_PIN_COUNT} pins`);
+    const pinnedMessageCount = await messageRepository.countPinnedMessages(transaction, roomId, now);
+    if (pinned && pinnedMessageCount >= MAX_PINNED_MESSAGE_COUNT) {
+      throw new ApiError('too_many_pins', `Room ${roomId} already has ${MAX_PINNED_MESSAGE_COUNT} pins`);
     }
     await messageRepository.updateMessage(transaction, messageId, { pinned });
     return recordUpdate(transaction, roomId, [messageId], now);

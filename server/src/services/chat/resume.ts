@@ -5,7 +5,7 @@ import { listFurthestReadPositions } from '../../repositories/chatMembers.js';
 import { listDetailsByIds, listHistory } from '../../repositories/messageDetails.js';
 import type { ChatSync } from '../../schemas/messages.js';
 import { requirePermission } from '../access/permissions.js';
-import { MAX_PIN_COUNT } from './editing.js';
+import { MAX_PINNED_MESSAGE_COUNT } from './editing.js';
 import { getRemovalReason, toViewerMessage } from './messageViews.js';
 
 /** Enough for the app to count unread messages up to "99+". */
@@ -28,7 +28,7 @@ async function loadSnapshot(
     ...filter,
     fromSequence: startSequence,
     pinned: true,
-    limit: MAX_PIN_COUNT,
+    limit: MAX_PINNED_MESSAGE_COUNT,
   });
   const olderMentionRows =
     startSequence > membership.lastReadSequence

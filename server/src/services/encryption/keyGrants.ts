@@ -1,21 +1,21 @@
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import { ApiError } from '../../errors.js';
-import * as grantRepository from '../../repositories/keyGrants.js';
+import * as keyGrantRepository from '../../repositories/keyGrants.js';
 import type { RoomAccess } from '../../repositories/rooms.js';
 import type { EncryptedContent, GrantableItem } from '../../schemas/encryption.js';
 import { hasPermission, requirePermission } from '../access/permissions.js';
 import { requireCurrentKey } from './currentKey.js';
 
-/** A broadcast's listeners have no map key, so they can neither read nor grant a pin. */
+/** A podium's listeners have no map key, so they can neither read nor grant a pin. */
 export async function listGrantableItems(
   db: Database,
   access: RoomAccess,
 ): Promise<GrantableItem[]> {
   const roomId = access.room.id;
-  const documents = await grantRepository.listItems(db, roomId, 'document');
+  const documents = await keyGrantRepository.listEncryptedItems(db, roomId, 'document');
   return hasPermission(access, 'useMap')
-    ? [...documents, ...(await grantRepository.listItems(db, roomId, 'pin'))]
+    ? [...documents, ...(await keyGrantRepository.listEncryptedItems(db, roomId, 'pin'))]
     : documents;
 }
 
@@ -30,8 +30,8 @@ export async function setKeyGrant(
     throw new ApiError('not_found', `Room ${roomId} has no pin or document ${itemId}`);
   }
   await requireCurrentKey(db, roomId, grant.keyEpoch);
-  if (await grantRepository.upsertGrant(db, { roomId, itemId, ...grant })) {
+  if (await keyGrantRepository.upsertKeyGrant(db, { roomId, itemId, ...grant })) {
     hub.sendToRoom(roomId, { type: 'keys.changed', roomId });
-    await grantRepository.deleteOrphanedGrants(db, roomId);
+    await keyGrantRepository.deleteOrphanedKeyGrants(db, roomId);
   }
 }

@@ -32,7 +32,7 @@ export function getRoomKeys(
   roomId: string,
   afterEpoch: number,
 ): Promise<RoomKeys> {
-  async function readKeys(snapshot: Database): Promise<RoomKeys> {
+  async function readRoomKeys(snapshot: Database): Promise<RoomKeys> {
     const access = await requireEncryptedRoom(snapshot, userId, roomId);
     const keyState = await getKeyState(snapshot, roomId);
     const identityKey = keyState.members.find(member => member.user.id === userId)?.identityKey;
@@ -48,7 +48,7 @@ export function getRoomKeys(
       grantableItems: await listGrantableItems(snapshot, access),
     };
   }
-  return db.transaction(readKeys, { isolationLevel: 'repeatable read' });
+  return db.transaction(readRoomKeys, { isolationLevel: 'repeatable read' });
 }
 
 /** Of two members who distribute the same epoch, the second gets `stale_room_key`. */

@@ -45,7 +45,7 @@ describe('rosters', () => {
 });
 
 describe('the map key', () => {
-  it("is refused for a broadcast's listener", async () => {
+  it("is refused for a podium's listener", async () => {
     const { host, roomId } = await createRoom({ mode: 'podium' });
     const distribution = await buildDistribution(host, roomId);
     const recipients = distribution.recipients.map(entry => ({ ...entry, hasMapKey: true }));

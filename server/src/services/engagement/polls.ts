@@ -92,7 +92,7 @@ export async function createPoll(
   return { ...toSharedPoll(poll, tallies), ownOptionIndex: null };
 }
 
-/** Reads the poll only after a refusal, which keeps that query out of every accepted vote. */
+/** Reads the poll only after a denial, which keeps that query out of every accepted vote. */
 async function throwVoteError(db: Database, vote: pollRepository.NewVote): Promise<never> {
   const poll = await requirePoll(db, vote);
   requireOptionIndex('optionIndex', vote.optionIndex, poll.options);

@@ -49,8 +49,8 @@ async function precedesRemoval(db: Database, invite: InviteRow, userId: string):
   return removedAt !== undefined && invite.createdAt <= removedAt;
 }
 
-/** Throws every refusal except a password's. `membership` is set for a user who has already joined. */
-async function checkJoin(
+/** Throws every denial except a password's. `membership` is set for a user who has already joined. */
+async function validateJoin(
   db: Database,
   userId: string,
   target: JoinTarget,
@@ -92,13 +92,13 @@ async function requirePassword(
   }
 }
 
-/** Describes the room of `target`, or throws the refusal that a join would get. */
+/** Describes the room of `target`, or throws the denial that a join would get. */
 export async function previewRoom(
   { db, clock }: ServerContext,
   userId: string,
   target: JoinTarget,
 ): Promise<RoomPreview> {
-  const { room, ownerTier, membership } = await checkJoin(db, userId, target, clock.now());
+  const { room, ownerTier, membership } = await validateJoin(db, userId, target, clock.now());
   const { totalCount } = await membershipRepository.getOccupancy(db, room.id);
   return toRoomPreview({ room, ownerTier }, totalCount, membership?.status ?? null);
 }
@@ -110,7 +110,7 @@ export async function joinRoom(
   password: string | undefined,
 ): Promise<Membership> {
   const { db, clock } = context;
-  const precheck = await checkJoin(db, userId, target, clock.now());
+  const precheck = await validateJoin(db, userId, target, clock.now());
   if (precheck.membership) {
     return toMembership(precheck.membership);
   }
@@ -120,7 +120,7 @@ export async function joinRoom(
   const roomId = precheck.room.id;
   const joined = await queueRoomTransaction(context, roomId, async transaction => {
     const now = clock.now();
-    const { room, invite, membership, formerRole } = await checkJoin(
+    const { room, invite, membership, formerRole } = await validateJoin(
       transaction,
       userId,
       target,

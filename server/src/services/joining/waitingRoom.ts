@@ -8,7 +8,7 @@ import type { AdmissionResult } from '../../schemas/moderation.js';
 import { requirePermission } from '../access/permissions.js';
 import { requireCapacity } from '../access/tiers.js';
 import { publishMembershipChange } from '../rooms/members.js';
-import { addJoiners } from '../rooms/occupancy.js';
+import { addJoiningMembers } from '../rooms/occupancy.js';
 import { runRoomTransaction } from '../rooms/roomTransactions.js';
 
 function hasCapacity(ownedRoom: OwnedRoom, occupancy: Occupancy): boolean {
@@ -24,7 +24,7 @@ function hasCapacity(ownedRoom: OwnedRoom, occupancy: Occupancy): boolean {
 }
 
 /** Admits the waiting people in order of arrival until the room is full. */
-export async function admitAll(
+export async function admitWaitingMembers(
   context: ServerContext,
   actorId: string,
   roomId: string,
@@ -38,7 +38,7 @@ export async function admitAll(
       const occupancy = await membershipRepository.getOccupancy(transaction, roomId);
       const waitingIds = await membershipRepository.listWaitingUserIds(transaction, roomId);
       const admittedIds = waitingIds.filter((_userId, index) =>
-        hasCapacity(access, addJoiners(occupancy, mode, index + 1)),
+        hasCapacity(access, addJoiningMembers(occupancy, mode, index + 1)),
       );
       if (admittedIds.length === 0) {
         return { admitted: [], waitingCount: waitingIds.length };

@@ -32,7 +32,7 @@ async function startRecordedRoom(mode) {
   };
 }
 
-const leaveAudio = ({ socket, roomId }) => socket.request({ type: 'media.leave', roomId });
+const leaveMedia = ({ socket, roomId }) => socket.request({ type: 'media.leave', roomId });
 
 async function advanceClock(durationMs) {
   server.clock.advance(durationMs);
@@ -43,7 +43,7 @@ async function advanceClock(durationMs) {
 it('keeps recording a call in which one person remains', async () => {
   const { isRecorded, participants } = await startRecordedRoom('conference');
 
-  await leaveAudio(participants[0]);
+  await leaveMedia(participants[0]);
   await advanceClock(31_000);
 
   expect(await isRecorded()).toBe(true);
@@ -52,7 +52,7 @@ it('keeps recording a call in which one person remains', async () => {
 it('stops recording when the last person leaves a call', async () => {
   const { isRecorded, participants } = await startRecordedRoom('conference');
 
-  await Promise.all(participants.map(leaveAudio));
+  await Promise.all(participants.map(leaveMedia));
 
   expect(await isRecorded()).toBe(false);
 });
@@ -73,7 +73,7 @@ it.each([
 it.each(['walkie', 'podium'])('stops recording a %s room that everyone has left', async mode => {
   const { isRecorded, participants } = await startRecordedRoom(mode);
 
-  await Promise.all(participants.map(leaveAudio));
+  await Promise.all(participants.map(leaveMedia));
   await advanceClock(31_000);
 
   expect(await isRecorded()).toBe(false);

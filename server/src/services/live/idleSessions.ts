@@ -5,7 +5,7 @@ import { finishRecording } from '../recordings/capture.js';
 import { expireSendGrants } from './call/sendGrants.js';
 
 /** Ends the call and the recording of a room that everyone has left. Call it in the room's queue. */
-export async function endVacantSession(context: ServerContext, roomId: string): Promise<void> {
+export async function endIdleSession(context: ServerContext, roomId: string): Promise<void> {
   const liveRoom = context.liveRooms.rooms.get(roomId);
   if (!liveRoom || liveRoom.peers.size > 0) {
     return;
@@ -13,9 +13,9 @@ export async function endVacantSession(context: ServerContext, roomId: string): 
   expireSendGrants(context, liveRoom);
 
   const room = await findRoom(context.db, roomId);
-  // A live broadcast has its own timeout, which also ends its recording.
-  const isBroadcasting = room?.mode === 'podium' && room.state === 'live';
-  if (!room?.recordingStartedAt || isBroadcasting) {
+  // A live podium has its own timeout, which also ends its recording.
+  const isPodiumOnAir = room?.mode === 'podium' && room.state === 'live';
+  if (!room?.recordingStartedAt || isPodiumOnAir) {
     return;
   }
   // A walkie listener who is suspended or has no signal has not left.

@@ -6,16 +6,16 @@ import type { ClientEventOf } from '../../schemas/events.js';
 import { createIceServers } from '../access/iceServers.js';
 import { hasPermission, requirePermission } from '../access/permissions.js';
 import { publishRoomState } from './base/presence.js';
-import { announceConnection } from './call/callEvents.js';
+import { publishCallJoin } from './call/callEvents.js';
 import { admitToConference, applyCallAccess, removeParticipant } from './call/callParticipants.js';
 import {
-  clearGrantTimeout,
+  clearSendGrantTimeout,
   decideResumption,
   expireSendGrants,
   revokeSendGrant,
-  startGrantTimeout,
+  startSendGrantTimeout,
 } from './call/sendGrants.js';
-import { endVacantSession } from './idleSessions.js';
+import { endIdleSession } from './idleSessions.js';
 import { shedScreenViewer } from './podium/screenViewers.js';
 import { openLiveRoom, restartIdleTimer } from './roomLifecycle.js';
 import { endTurnOfUser } from './walkie/endTurn.js';
@@ -31,7 +31,7 @@ export async function disconnectPeer(
     context.relay.disconnectPeer({ roomId, userId });
     liveRoom.screenViewerIds.delete(userId);
     removeParticipant(context, liveRoom, userId);
-    startGrantTimeout(context, liveRoom, userId);
+    startSendGrantTimeout(context, liveRoom, userId);
     restartIdleTimer(context, liveRoom);
     publishRoomState(context, roomId);
   }
@@ -52,11 +52,11 @@ async function removeListener(
   await listenerRepository.deleteListener(context.db, roomId, userId);
   publishRoomState(context, roomId);
   if (wasInConference) {
-    await endVacantSession(context, roomId);
+    await endIdleSession(context, roomId);
   }
 }
 
-export function suspendAudio(
+export function suspendMedia(
   context: ServerContext,
   userId: string,
   roomId: string,
@@ -64,7 +64,7 @@ export function suspendAudio(
   return context.liveRooms.queue.run(roomId, () => disconnectPeer(context, roomId, userId));
 }
 
-export function leaveAudio(context: ServerContext, userId: string, roomId: string): Promise<void> {
+export function leaveMedia(context: ServerContext, userId: string, roomId: string): Promise<void> {
   return context.liveRooms.queue.run(roomId, () => removeListener(context, roomId, userId));
 }
 
@@ -81,12 +81,12 @@ export async function switchAudibleRoom(
   context.liveRooms.roomIdByUser.set(userId, roomId);
   context.cluster.publishToPeers('audibleRoomChanged', userId, roomId);
   if (previousRoomId) {
-    await leaveAudio(context, userId, previousRoomId);
+    await leaveMedia(context, userId, previousRoomId);
   }
 }
 
 /** Leaves the walkie room that the user listened to on an earlier socket, unless it is `keptRoomId`. */
-export async function leaveStoredChannel(
+export async function leaveListenedRoom(
   context: ServerContext,
   userId: string,
   keptRoomId?: string,
@@ -97,7 +97,7 @@ export async function leaveStoredChannel(
   }
 }
 
-export async function joinAudio(
+export async function joinMedia(
   context: ServerContext,
   userId: string,
   event: ClientEventOf<'media.join'>,
@@ -105,7 +105,7 @@ export async function joinAudio(
   const { roomId, mode, offerId, offerSdp } = event;
   const { db, hub, liveRooms, relay } = context;
   await switchAudibleRoom(context, userId, roomId);
-  await leaveStoredChannel(context, userId, roomId);
+  await leaveListenedRoom(context, userId, roomId);
 
   await liveRooms.queue.run(roomId, async () => {
     const access = await requirePermission(db, userId, roomId, 'view');
@@ -152,10 +152,10 @@ export function markPeerConnected(context: ServerContext, roomId: string, userId
     return;
   }
   peer.isConnected = true;
-  clearGrantTimeout(liveRoom, userId);
+  clearSendGrantTimeout(liveRoom, userId);
   publishRoomState(context, roomId);
   if (liveRoom.mode !== 'walkie') {
-    announceConnection(context, liveRoom, userId);
+    publishCallJoin(context, liveRoom, userId);
   }
   if (liveRoom.mode === 'podium') {
     shedScreenViewer(context);

@@ -6,7 +6,7 @@ import type { LiveRoom } from './base/LiveRooms.js';
 import { publishRoomState } from './base/presence.js';
 import { syncRelayRecording } from './base/syncRelayRecording.js';
 import { RESUME_TIMEOUT_MS } from './call/sendGrants.js';
-import { endVacantSession } from './idleSessions.js';
+import { endIdleSession } from './idleSessions.js';
 import { endTurn } from './walkie/endTurn.js';
 
 /** An empty room stays open for as long as the relay keeps its turns for replay. */
@@ -48,7 +48,7 @@ export function restartIdleTimer(context: ServerContext, liveRoom: LiveRoom): vo
 
   liveRoom.cancelIdleTimer?.();
   const cancelFunctions = [
-    scheduleTask(RESUME_TIMEOUT_MS, () => endVacantSession(context, roomId)),
+    scheduleTask(RESUME_TIMEOUT_MS, () => endIdleSession(context, roomId)),
     scheduleTask(IDLE_TIMEOUT_MS, async () => {
       if (liveRoom.peers.size === 0 && !liveRoom.floor) {
         await closeLiveRoom(context, roomId);
@@ -84,7 +84,7 @@ export function openLiveRoom(
 }
 
 /** Starts the idle timer of an empty room, which a restart or a lack of joins leaves without one. */
-export function watchVacancy(context: ServerContext, roomId: string): Promise<void> {
+export function ensureIdleTimer(context: ServerContext, roomId: string): Promise<void> {
   return context.liveRooms.queue.run(roomId, async () => {
     const room = await findRoom(context.db, roomId);
     if (room && !context.liveRooms.rooms.get(roomId)?.peers.size) {

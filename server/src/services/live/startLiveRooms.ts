@@ -5,7 +5,7 @@ import { subscribeToCallEvents } from './call/subscribeToCallEvents.js';
 import {
   applyMembership,
   disconnectPeer,
-  leaveStoredChannel,
+  leaveListenedRoom,
   markPeerConnected,
 } from './participants.js';
 import { applyRoomSettings, closeLiveRoom, queueRoomTask } from './roomLifecycle.js';
@@ -29,7 +29,7 @@ function subscribeToDomainEvents(context: ServerContext): void {
     }
   });
   domainEvents.on('sessionEnded', userId => {
-    leaveStoredChannel(context, userId).catch((error: unknown) =>
+    leaveListenedRoom(context, userId).catch((error: unknown) =>
       logger.error({ err: error }, 'Leaving the channel of an ended session failed'),
     );
   });

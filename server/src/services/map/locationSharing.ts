@@ -11,20 +11,20 @@ import { hasPermission, requirePermission } from '../access/permissions.js';
 import { toMembership } from '../rooms/members.js';
 import { listPositionViewerIds } from './mapViewers.js';
 
-type Sharing = Pick<MembershipRow, 'locationMode' | 'locationExpiresAt'>;
+type LocationSharing = Pick<MembershipRow, 'locationMode' | 'locationExpiresAt'>;
 
 const MAX_SHARING_HOURS = 8;
-const NO_SHARING: Sharing = { locationMode: 'off', locationExpiresAt: null };
+const NO_SHARING: LocationSharing = { locationMode: 'off', locationExpiresAt: null };
 
 /** Returns `off` from the expiry on, also before `endExpiredSharing` has stored that. */
 export function getLocationMode(
-  { locationMode, locationExpiresAt }: Sharing,
+  { locationMode, locationExpiresAt }: LocationSharing,
   now: Date,
 ): LocationMode {
   return locationExpiresAt && locationExpiresAt <= now ? 'off' : locationMode;
 }
 
-function toSharing({ mode, expiresAt }: LocationModeUpdate, now: Date): Sharing {
+function toLocationSharing({ mode, expiresAt }: LocationModeUpdate, now: Date): LocationSharing {
   const maxExpiry = addHours(now, MAX_SHARING_HOURS);
   const locationExpiresAt = expiresAt === null ? null : min([expiresAt ?? maxExpiry, maxExpiry]);
   const sharing = { locationMode: mode, locationExpiresAt };
@@ -36,7 +36,7 @@ async function findOwnerAccess({ db }: ServerContext, roomId: string) {
   return room && findRoomAccess(db, room.ownerId, roomId);
 }
 
-async function publishRemoval(context: ServerContext, roomId: string, userId: string) {
+async function publishLocationRemoval(context: ServerContext, roomId: string, userId: string) {
   const ownerAccess = await findOwnerAccess(context, roomId);
   if (ownerAccess) {
     const viewerIds = await listPositionViewerIds(context.db, ownerAccess, userId);
@@ -52,7 +52,7 @@ export async function setLocationMode(
   update: LocationModeUpdate,
 ): Promise<Membership> {
   const now = context.clock.now();
-  const sharing = toSharing(update, now);
+  const sharing = toLocationSharing(update, now);
   const { membership, isRemoved } = await context.db.transaction(async transaction => {
     await locationRepository.lockLocationMode(transaction, roomId, userId);
     const access = await requirePermission(transaction, userId, roomId, 'useMap');
@@ -66,7 +66,7 @@ export async function setLocationMode(
     };
   });
   if (isRemoved) {
-    await publishRemoval(context, roomId, userId);
+    await publishLocationRemoval(context, roomId, userId);
   }
   return toMembership(membership);
 }
@@ -86,7 +86,7 @@ export async function endExpiredSharing(context: ServerContext): Promise<void> {
     });
     if (membership) {
       hub.sendToUser(userId, { type: 'membership.updated', roomId, membership });
-      await publishRemoval(context, roomId, userId);
+      await publishLocationRemoval(context, roomId, userId);
     }
   }
 }
@@ -103,7 +103,7 @@ async function revokeMemberSharing(context: ServerContext, roomId: string, userI
   }
   // Deleting a membership has already deleted its position.
   if (!access || (await locationRepository.deleteLocation(db, roomId, userId))) {
-    await publishRemoval(context, roomId, userId);
+    await publishLocationRemoval(context, roomId, userId);
   }
 }
 

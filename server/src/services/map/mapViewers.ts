@@ -4,7 +4,7 @@ import type { RoomAccess } from '../../repositories/rooms.js';
 import { type Role, roleSchema } from '../../schemas/members.js';
 import { hasPermission } from '../access/permissions.js';
 
-/** Filtering by these in SQL avoids loading a broadcast's thousands of listeners. */
+/** Filtering by these in SQL avoids loading a podium's thousands of listeners. */
 export function listMapRoles(access: RoomAccess): Role[] {
   return roleSchema.options.filter(role =>
     hasPermission(

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../context.js';
 import type { MeetPinRow } from '../../db/tables/map.js';
 import { ApiError } from '../../errors.js';
-import * as pinRepository from '../../repositories/meetPins.js';
+import * as meetPinRepository from '../../repositories/meetPins.js';
 import { enqueueNotification } from '../../repositories/notifications.js';
 import type { EncryptedContent } from '../../schemas/encryption.js';
 import type { MeetPin, NewMeetPin } from '../../schemas/map.js';
@@ -13,7 +13,7 @@ import { runRoomTransaction } from '../rooms/roomTransactions.js';
 import { listMapViewerIds } from './mapViewers.js';
 
 /** Each pin notifies the whole room. */
-const PIN_RATE_LIMIT = { name: 'meet pins', maxCount: 20, windowSec: 300 };
+const MEET_PIN_RATE_LIMIT = { name: 'meet pins', maxCount: 20, windowSec: 300 };
 
 function toMeetPin({ content, ...row }: MeetPinRow): MeetPin {
   return { ...row, ...content, createdAt: row.createdAt.toISOString() };
@@ -25,7 +25,7 @@ export async function listMeetPins(
   roomId: string,
 ): Promise<MeetPin[]> {
   await requirePermission(db, viewerId, roomId, 'useMap');
-  const rows = await pinRepository.listMeetPins(db, roomId);
+  const rows = await meetPinRepository.listMeetPins(db, roomId);
   return rows.map(toMeetPin);
 }
 
@@ -33,12 +33,12 @@ export async function createMeetPin(
   context: ServerContext,
   creatorId: string,
   roomId: string,
-  newPin: NewMeetPin | EncryptedContent,
+  newMeetPin: NewMeetPin | EncryptedContent,
 ): Promise<MeetPin> {
   const { db, hub, clock, rateLimiter } = context;
   const access = await requirePermission(db, creatorId, roomId, 'useMap');
-  await requireRoomEncryption(db, access.room, newPin);
-  await rateLimiter.consume(PIN_RATE_LIMIT, creatorId);
+  await requireRoomEncryption(db, access.room, newMeetPin);
+  await rateLimiter.consume(MEET_PIN_RATE_LIMIT, creatorId);
   const id = randomUUID();
   const createdAt = clock.now();
   const row = await runRoomTransaction(context, roomId, async transaction => {
@@ -51,8 +51,8 @@ export async function createMeetPin(
       authorId: creatorId,
       createdAt,
     });
-    return pinRepository.upsertMeetPin(transaction, {
-      content: 'envelope' in newPin ? { envelope: newPin.envelope } : newPin,
+    return meetPinRepository.upsertMeetPin(transaction, {
+      content: 'envelope' in newMeetPin ? { envelope: newMeetPin.envelope } : newMeetPin,
       id,
       roomId,
       creatorId,
@@ -71,13 +71,13 @@ export async function deleteMeetPin(
   pinId: string,
 ): Promise<void> {
   const access = await requirePermission(db, userId, roomId, 'useMap');
-  const pin = await pinRepository.findMeetPin(db, roomId, pinId);
+  const pin = await meetPinRepository.findMeetPin(db, roomId, pinId);
   if (!pin) {
     throw new ApiError('not_found', `Room ${roomId} has no pin ${pinId}`);
   }
   if (pin.creatorId !== userId && !hasPermission(access, 'moderate')) {
     throw new ApiError('forbidden', `Only its creator or a host can delete pin ${pinId}`);
   }
-  await pinRepository.deleteMeetPin(db, pinId);
+  await meetPinRepository.deleteMeetPin(db, pinId);
   hub.sendToUsers(await listMapViewerIds(db, access), { type: 'pin.removed', roomId, pinId });
 }

@@ -6,7 +6,7 @@ import { invites } from '../../db/tables/invites.js';
 import { meetPins } from '../../db/tables/map.js';
 import { listMeetPins } from '../../repositories/meetPins.js';
 
-const PIN = { lat: 48.8584, lng: 2.2945, label: 'Gate C' };
+const MEET_PIN = { lat: 48.8584, lng: 2.2945, label: 'Gate C' };
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -58,7 +58,7 @@ describe.each([
   it("removes the person's meet pin", async () => {
     const room = await createRoom();
     const { body: pin } = await room.member
-      .post(`/rooms/${room.roomId}/meet-pins`, PIN)
+      .post(`/rooms/${room.roomId}/meet-pins`, MEET_PIN)
       .expect(201);
     const socket = await room.host.connect();
 
@@ -146,7 +146,7 @@ describe('the upgrade from release 1.0', () => {
     const logFields = { room_id: roomId, at: '2020-01-02T10:00:00Z' };
     for (const userId of [removedId, leaverId]) {
       await database.insertMembership(roomId, userId, { status: 'removed' });
-      await database.insertRow('meet_pins', { ...rowFields, creator_id: userId, content: PIN });
+      await database.insertRow('meet_pins', { ...rowFields, creator_id: userId, content: MEET_PIN });
     }
     const creatorIds = { HOST: hostId, REMOVED: removedId, LEAVER: leaverId, DELETED: null };
     for (const [code, creatorId] of Object.entries(creatorIds)) {

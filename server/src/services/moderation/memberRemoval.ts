@@ -5,10 +5,10 @@ import { revokeInvitesOfCreator } from '../../repositories/invites.js';
 import { deleteMeetPinsOfCreator, type MeetPinKey } from '../../repositories/meetPins.js';
 
 /**
- * For a removal, a ban and an account deletion. Pass the result to `publishPinRemovals` after the
+ * For a removal, a ban and an account deletion. Pass the result to `publishMeetPinRemovals` after the
  * commit.
  */
-export async function withdrawInvitesAndPins(
+export async function revokeInvitesAndMeetPins(
   transaction: Database,
   { roomId, userId }: MembershipRow,
 ): Promise<MeetPinKey[]> {
@@ -16,6 +16,6 @@ export async function withdrawInvitesAndPins(
   return deleteMeetPinsOfCreator(transaction, roomId, userId);
 }
 
-export function publishPinRemovals({ hub }: ServerContext, pins: MeetPinKey[]): void {
+export function publishMeetPinRemovals({ hub }: ServerContext, pins: MeetPinKey[]): void {
   pins.forEach(pin => hub.sendToRoom(pin.roomId, { type: 'pin.removed', ...pin }));
 }

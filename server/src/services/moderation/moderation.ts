@@ -18,7 +18,7 @@ import { requirePermission } from '../access/permissions.js';
 import { endMembership, publishMembershipChange, toMembership } from '../rooms/members.js';
 import { getJoinRole, requireJoinCapacity, requireRoleCapacity } from '../rooms/occupancy.js';
 import { runRoomTransaction } from '../rooms/roomTransactions.js';
-import { publishPinRemovals, withdrawInvitesAndPins } from './memberRemoval.js';
+import { publishMeetPinRemovals, revokeInvitesAndMeetPins } from './memberRemoval.js';
 
 const TARGET_STATUSES: Record<ModerationAction, MembershipStatus[]> = {
   mute: ['active'],
@@ -122,11 +122,11 @@ export async function moderateMember(
     return {
       membership: target,
       // This also covers a target who left just before the removal.
-      pins: isRemoval ? await withdrawInvitesAndPins(transaction, target) : [],
+      pins: isRemoval ? await revokeInvitesAndMeetPins(transaction, target) : [],
     };
   });
   publishMembershipChange(context, membership);
-  publishPinRemovals(context, pins);
+  publishMeetPinRemovals(context, pins);
   return toMembership(membership);
 }
 

@@ -162,7 +162,7 @@ describe('the level of a room', () => {
     expect(await listAlertBodies(member)).toEqual(expectedBodies);
   });
 
-  test('is mentions by default for the audience of a broadcast', async () => {
+  test('is mentions by default for the audience of a podium', async () => {
     const { member, room } = await createChat({ mode: 'podium' });
 
     const { body } = await member.get('/notification-levels');
@@ -304,7 +304,7 @@ describe('room activity', () => {
     expect(await listAlertBodies(member)).toEqual([]);
   });
 
-  test('a broadcast that restarts within minutes is announced once', async () => {
+  test('a podium that restarts within minutes is announced once', async () => {
     const { host, member, room } = await createChat({ mode: 'podium' });
     await server.db.update(rooms).set({ state: 'live' }).where(eq(rooms.id, room.id));
     const row = { kind: 'broadcast_live', roomId: room.id, subjectId: room.id, authorId: host.id };

@@ -126,7 +126,7 @@ describe('capture', () => {
     expect(listTexts(await stopRecording(host, roomId, path))).toEqual(['500 Hz for 1 s']);
   });
 
-  it('records a broadcast until it ends', async () => {
+  it('records a podium until it ends', async () => {
     const { host, roomId } = await createPremiumRoom(server, { mode: 'podium' });
     const path = await startRecording(host, roomId);
     await (await host.connect()).request({ type: 'stage.start', roomId });
@@ -141,7 +141,7 @@ describe('capture', () => {
 
 describe('crash recovery', { timeout: 90_000 }, () => {
   /** Stands for the passing of the heartbeat timeout, which follows PostgreSQL's clock. */
-  async function ageJobLocks(db) {
+  async function expireJobLocks(db) {
     await db.execute(
       sql`update graphile_worker._private_jobs set locked_at = locked_at - interval '1 minute'`,
     );
@@ -176,7 +176,7 @@ describe('crash recovery', { timeout: 90_000 }, () => {
 
     await serverProcess.kill();
     aiServer.reset();
-    await ageJobLocks(serverProcess.db);
+    await expireJobLocks(serverProcess.db);
     await serverProcess.db.execute(
       sql`update worker_pools set heartbeat_at = heartbeat_at - interval '1 minute'`,
     );
@@ -200,7 +200,7 @@ describe('crash recovery', { timeout: 90_000 }, () => {
     });
     onTestFinished(() => finishRequest());
 
-    await ageJobLocks(server.db);
+    await expireJobLocks(server.db);
     await unlockOrphanedJobs(server.db, 30);
 
     const { rows } = await server.db.execute(

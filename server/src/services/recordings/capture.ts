@@ -24,7 +24,7 @@ const FIRST_JOIN_TIMEOUT_SEC = 300;
 const START_RATE_LIMIT = { name: 'new recordings', maxCount: 60, windowSec: 3600 };
 
 /** The live room reacts to `roomChanged` by starting or stopping the capture in the relay. */
-function publishToggle(
+function publishRecordingToggle(
   context: ServerContext,
   recording: RecordingRow,
   recordingStartedAt: string | null,
@@ -57,7 +57,7 @@ export async function startRecording(
     await mkdir(getPacketDirectory(context.storage, getRecordingKey(row)), { recursive: true });
     return row;
   });
-  publishToggle(context, recording, recording.createdAt.toISOString());
+  publishRecordingToggle(context, recording, recording.createdAt.toISOString());
   return toRecordingListItem(recording);
 }
 
@@ -77,7 +77,7 @@ export async function finishRecording(context: ServerContext, roomId: string): P
     return row;
   });
   if (recording) {
-    publishToggle(context, recording, null);
+    publishRecordingToggle(context, recording, null);
   }
 }
 

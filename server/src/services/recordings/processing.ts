@@ -7,7 +7,7 @@ import { enqueueJob } from '../../repositories/jobQueue.js';
 import { findRecording, updateRecording } from '../../repositories/recordings.js';
 import { listTranscript } from '../../repositories/transcripts.js';
 import { type RecordingKey, recordingKeySchema } from '../../schemas/recordings.js';
-import { addAccessCheck, findAiRefusal } from '../access/aiAccess.js';
+import { addAccessCheck, findAiDenial } from '../access/aiAccess.js';
 import { getAudioPath, getPacketDirectory } from '../files/recordingFiles.js';
 import { runRoomTransaction } from '../rooms/roomTransactions.js';
 import { getRecordingKey, publishRecordingChange, requireRecording } from './recordingViews.js';
@@ -46,9 +46,9 @@ async function generateTexts(
   signal?: AbortSignal,
 ): Promise<Partial<RecordingRow>> {
   const { db, languageModel, transcriber } = context;
-  const refusal = await findAiRefusal(db, recording.roomId);
-  if (refusal || !transcriber) {
-    return { aiState: refusal ?? 'not_configured' };
+  const denial = await findAiDenial(db, recording.roomId);
+  if (denial || !transcriber) {
+    return { aiState: denial ?? 'not_configured' };
   }
   await transcribeRecording(context, transcriber, recording, signal);
   const transcript = await listTranscript(db, recording.id);
@@ -84,7 +84,7 @@ export async function processRecording(
   } catch (error) {
     signal?.throwIfAborted();
     logger.warn({ err: error, ...key }, 'Processing a recording failed');
-    changes = { aiState: (await findAiRefusal(db, key.roomId)) ?? 'failed' };
+    changes = { aiState: (await findAiDenial(db, key.roomId)) ?? 'failed' };
   }
   await updateRecording(db, recording.id, { ...changes, state: hasAudio ? 'ready' : 'failed' });
   publishRecordingChange(context, key);

@@ -52,7 +52,7 @@ export async function loadRecordingTexts(
     segments,
     nameSource === 'current' ? speakers : await listRecordedSpeakers(db, recording.id),
   );
-  const insertNames = (text: string) => replaceSpeakerLabels(text, namesByNumber);
+  const insertSpeakerNames = (text: string) => replaceSpeakerLabels(text, namesByNumber);
 
   return {
     speakers,
@@ -63,17 +63,17 @@ export async function loadRecordingTexts(
       text,
     })),
     chapters: recording.chapters.map(({ title, startSec }) => ({
-      title: insertNames(title),
+      title: insertSpeakerNames(title),
       startSec,
     })),
-    summary: recording.summary && insertNames(recording.summary),
+    summary: recording.summary && insertSpeakerNames(recording.summary),
     translations: Object.fromEntries(
       translations.map(({ language, state, summary, chapterTitles, transcriptTexts }) => [
         language,
         {
           state,
-          summary: summary && insertNames(summary),
-          chapterTitles: chapterTitles.map(insertNames),
+          summary: summary && insertSpeakerNames(summary),
+          chapterTitles: chapterTitles.map(insertSpeakerNames),
           transcriptTexts,
         },
       ]),

@@ -18,7 +18,7 @@ import {
   translationKeySchema,
 } from '../../schemas/recordings.js';
 import { createTextSchema } from '../../schemas/text.js';
-import { addAccessCheck, findAiRefusal } from '../access/aiAccess.js';
+import { addAccessCheck, findAiDenial } from '../access/aiAccess.js';
 import { queueRoomTransaction } from '../rooms/roomTransactions.js';
 import { publishRecordingChange, requireRecording } from './recordingViews.js';
 import { LABEL_INSTRUCTIONS } from './speakerLabels.js';
@@ -67,19 +67,19 @@ async function generateTranslation(
   language: Language,
   signal?: AbortSignal,
 ): Promise<TranslationResult> {
-  const refusal = await findAiRefusal(db, recording.roomId);
-  if (refusal || !languageModel) {
-    return { state: refusal ?? 'not_configured' };
+  const denial = await findAiDenial(db, recording.roomId);
+  if (denial || !languageModel) {
+    return { state: denial ?? 'not_configured' };
   }
   const checkedModel = addAccessCheck(languageModel, db, recording.roomId);
-  const translateAll = (texts: string[]) => translateTexts(checkedModel, texts, language, signal);
+  const translateBatch = (texts: string[]) => translateTexts(checkedModel, texts, language, signal);
   const transcript = await listTranscript(db, recording.id);
-  const [summary] = await translateAll(recording.summary ? [recording.summary] : []);
+  const [summary] = await translateBatch(recording.summary ? [recording.summary] : []);
   return {
     state: 'ready',
     summary,
-    chapterTitles: await translateAll(recording.chapters.map(chapter => chapter.title)),
-    transcriptTexts: await translateAll(transcript.map(segment => segment.text)),
+    chapterTitles: await translateBatch(recording.chapters.map(chapter => chapter.title)),
+    transcriptTexts: await translateBatch(transcript.map(segment => segment.text)),
   };
 }
 

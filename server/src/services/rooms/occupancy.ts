@@ -10,7 +10,7 @@ export function getJoinRole(mode: RoomMode, formerRole?: Role): Role {
   return mode === 'podium' || formerRole === 'listener' ? 'listener' : 'member';
 }
 
-export function addJoiners(occupancy: Occupancy, mode: RoomMode, joinerCount: number): Occupancy {
+export function addJoiningMembers(occupancy: Occupancy, mode: RoomMode, joinerCount: number): Occupancy {
   return {
     totalCount: occupancy.totalCount + joinerCount,
     listenerCount: occupancy.listenerCount + (getJoinRole(mode) === 'listener' ? joinerCount : 0),
@@ -20,7 +20,7 @@ export function addJoiners(occupancy: Occupancy, mode: RoomMode, joinerCount: nu
 /** Throws `room_full` unless one more person fits. */
 export async function requireJoinCapacity(db: Database, ownedRoom: OwnedRoom): Promise<void> {
   const { id, mode } = ownedRoom.room;
-  requireCapacity(ownedRoom, addJoiners(await getOccupancy(db, id), mode, 1));
+  requireCapacity(ownedRoom, addJoiningMembers(await getOccupancy(db, id), mode, 1));
 }
 
 /**

@@ -5,7 +5,7 @@ import { creationKeySchema, getCreationKey } from '../../schemas/creationKey.js'
 import type { MembershipStatus, NameQuery } from '../../schemas/members.js';
 import { buildPage, decodeCursor, type Page } from '../../schemas/pagination.js';
 import type { RoomPreview } from '../../schemas/rooms.js';
-import { getAiRefusal } from '../access/aiAccess.js';
+import { getAiDenial } from '../access/aiAccess.js';
 
 export function toRoomPreview(
   { room, ownerTier }: OwnedRoom,
@@ -19,7 +19,7 @@ export function toRoomPreview(
     hasPassword: room.passwordHash !== null,
     encrypted: room.encrypted,
     waitingRoom: room.waitingRoom,
-    usesAi: !getAiRefusal({ room, ownerTier }),
+    usesAi: !getAiDenial({ room, ownerTier }),
     recordingStartedAt: room.recordingStartedAt?.toISOString() ?? null,
     state: room.state,
     listenerCount: room.listenerCount,

@@ -10,7 +10,7 @@ import { idSchema } from '../../schemas/common.js';
 import { INPUT_LIMITS } from '../../schemas/limits.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schemas/pagination.js';
 import type { NewRoom, Room, RoomMode, RoomUpdate } from '../../schemas/rooms.js';
-import { getAiRefusal } from '../access/aiAccess.js';
+import { getAiDenial } from '../access/aiAccess.js';
 import { listPermissions, requirePermission, requireRoomAccess } from '../access/permissions.js';
 import { requireCapacity, requireModeInTier, TIER_LIMITS } from '../access/tiers.js';
 import { publishMembershipChange, toMembership } from './members.js';
@@ -34,7 +34,7 @@ function toRoom(access: RoomAccess, memberCount: number): Room {
     turnLimitSec: room.turnLimitSec,
     replayEnabled: room.replayEnabled,
     aiEnabled: room.aiEnabled,
-    usesAi: !getAiRefusal(access),
+    usesAi: !getAiDenial(access),
     recordingStartedAt: room.recordingStartedAt?.toISOString() ?? null,
     maxMembers: TIER_LIMITS[ownerTier].maxMembers,
     memberCount,

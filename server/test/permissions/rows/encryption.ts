@@ -21,7 +21,7 @@ async function prepareLocation(fixture: RoomFixture) {
   return { mode: 'exact', ...(await prepareContent(fixture)) };
 }
 
-async function prepareGrant(fixture: RoomFixture) {
+async function prepareKeyGrant(fixture: RoomFixture) {
   const content = await prepareContent(fixture);
   const response = await fixture.host.post(`/rooms/${fixture.roomId}/encrypted-meet-pins`, content);
   return { itemId: (response.body as { id: string }).id, ...content };
@@ -33,5 +33,5 @@ export const rows: PermissionRow[] = [
   { name: 'distributeRoomKey', room, allowed: ALL_ROLES, prepare: prepareDistribution },
   { name: 'createEncryptedMeetPin', room, allowed: NON_LISTENERS, prepare: prepareContent },
   { name: 'loc.updateEncrypted', room, allowed: NON_LISTENERS, prepare: prepareLocation },
-  { name: 'setKeyGrant', room: { encrypted: true }, allowed: ALL_ROLES, prepare: prepareGrant },
+  { name: 'setKeyGrant', room: { encrypted: true }, allowed: ALL_ROLES, prepare: prepareKeyGrant },
 ];

@@ -15,6 +15,6 @@ async function postPhoto({ server, roomId, otherMember }: RoomFixture) {
 
 export const rows: PermissionRow[] = [
   { name: 'uploadFile', scope: 'account' },
-  { name: 'downloadFile', allowed: ALL_ROLES, refusalCode: 'not_found', prepare: postPhoto },
-  { name: 'downloadThumbnail', allowed: ALL_ROLES, refusalCode: 'not_found', prepare: postPhoto },
+  { name: 'downloadFile', allowed: ALL_ROLES, denialCode: 'not_found', prepare: postPhoto },
+  { name: 'downloadThumbnail', allowed: ALL_ROLES, denialCode: 'not_found', prepare: postPhoto },
 ];

@@ -8,12 +8,12 @@ import {
 
 const UNLESS_BANNED = {
   allowed: ALL_ACTORS.filter(name => name !== 'banned'),
-  refusalCode: 'banned',
+  denialCode: 'banned',
 } as const;
 const IN_HIDDEN_ROOM = {
   variant: 'in a hidden room',
   allowed: [],
-  refusalCode: 'room_not_found',
+  denialCode: 'room_not_found',
 } as const;
 
 async function createInvite({ host, roomId }: RoomFixture) {

@@ -17,7 +17,7 @@ function createOffer() {
 export const rows: PermissionRow[] = [
   { name: 'media.join', allowed: ALL_ROLES, prepare: createOffer },
   { name: 'media.leave', allowed: ALL_ROLES },
-  { name: 'turn.request', allowed: NON_LISTENERS, refusalEvent: 'turn.denied' },
+  { name: 'turn.request', allowed: NON_LISTENERS, denialEvent: 'turn.denied' },
   {
     name: 'turn.end',
     variant: 'of another speaker',

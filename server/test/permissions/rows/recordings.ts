@@ -21,8 +21,8 @@ async function askAssistant({ server, roomId }: RoomFixture, authorId: string) {
   return { messageId: message?.id };
 }
 
-const forMembers = { allowed: ALL_ROLES, prepare: createRecording };
-const forModerators = { allowed: MODERATORS, prepare: createRecording };
+const memberRule = { allowed: ALL_ROLES, prepare: createRecording };
+const moderatorRule = { allowed: MODERATORS, prepare: createRecording };
 
 export const rows: PermissionRow[] = [
   { name: 'listRecordings', allowed: ALL_ROLES },
@@ -34,20 +34,20 @@ export const rows: PermissionRow[] = [
     allowed: [],
   },
   { name: 'stopRecording', allowed: MODERATORS },
-  { name: 'getRecording', ...forMembers },
-  { name: 'downloadRecordingAudio', ...forMembers, allowedCode: 'recording_not_ready' },
-  { name: 'translateRecording', ...forMembers, input: { language: 'es' } },
-  { name: 'getRecordingExport', ...forMembers, allowedCode: 'export_not_configured' },
+  { name: 'getRecording', ...memberRule },
+  { name: 'downloadRecordingAudio', ...memberRule, allowedCode: 'recording_not_ready' },
+  { name: 'translateRecording', ...memberRule, input: { language: 'es' } },
+  { name: 'getRecordingExport', ...memberRule, allowedCode: 'export_not_configured' },
   {
     name: 'downloadRecordingExport',
-    ...forMembers,
+    ...memberRule,
     input: { verificationHash: '0'.repeat(64) },
     allowedCode: 'export_not_configured',
   },
-  { name: 'deleteRecording', ...forModerators },
-  { name: 'retryRecording', ...forModerators },
-  { name: 'issueShareLink', ...forModerators, allowedCode: 'recording_not_ready' },
-  { name: 'revokeShareLink', ...forModerators },
+  { name: 'deleteRecording', ...moderatorRule },
+  { name: 'retryRecording', ...moderatorRule },
+  { name: 'issueShareLink', ...moderatorRule, allowedCode: 'recording_not_ready' },
+  { name: 'revokeShareLink', ...moderatorRule },
   {
     name: 'retryAssistantQuestion',
     allowed: ALL_ROLES,

@@ -32,7 +32,7 @@ function createReceipt({ actor }: CaseFixture) {
   return { receipt: `fake:${actor.id}:premium:${addDays(Date.now(), 1).getTime()}` };
 }
 
-async function blockOthers({ server, actor, host, otherMember }: CaseFixture) {
+async function blockOtherUsers({ server, actor, host, otherMember }: CaseFixture) {
   await insertBlock(server.db, actor.id, host.id);
   await insertBlock(server.db, actor.id, otherMember.id);
   return { blockedId: otherMember.id };
@@ -62,9 +62,9 @@ export const accountCases: RequestCase[] = [
   { name: 'receiveAppStoreNotification', input: { signedPayload: 'e30.e30.e30' } },
   { name: 'receivePlayStoreNotification', input: { message: { data: 'e30=' } } },
 
-  { name: 'listBlockedUsers', actorName: 'member', prepare: blockOthers },
+  { name: 'listBlockedUsers', actorName: 'member', prepare: blockOtherUsers },
   { name: 'blockUser', prepare: ({ otherMember }) => ({ blockedId: otherMember.id }) },
-  { name: 'unblockUser', actorName: 'member', prepare: blockOthers },
+  { name: 'unblockUser', actorName: 'member', prepare: blockOtherUsers },
   { name: 'listNotifications' },
   { name: 'listNotificationLevels' },
 

@@ -38,7 +38,7 @@ function definePreparation(...events: object[]) {
   };
 }
 
-const joinAudio = definePreparation(JOIN_EVENT);
+const joinMedia = definePreparation(JOIN_EVENT);
 const publishCamera = definePreparation(JOIN_EVENT, { type: 'video.publish', ...CAMERA_OFFER });
 const releaseTurn = definePreparation({ type: 'turn.end' });
 const takeTurn = definePreparation({ type: 'turn.request' });
@@ -73,12 +73,12 @@ async function ensureStoredTurn({ server, actor, otherMember, roomId }: CaseFixt
 }
 
 async function buildSubscription(fixture: CaseFixture) {
-  await joinAudio(fixture);
+  await joinMedia(fixture);
   const senderId = fixture.otherMember.id;
   return { subscriptions: [{ senderId, kind: 'camera', slotIndex: 0, maxLayer: 0 }] };
 }
 
-async function startBroadcast({ server, roomId, actor }: CaseFixture) {
+async function startPodium({ server, roomId, actor }: CaseFixture) {
   await updateRoom(server.db, roomId, { state: 'live', stageOccupiedAt: server.clock.now() });
   await deleteHands(server.db, roomId, actor.id);
 }
@@ -103,8 +103,8 @@ async function beginRecording({ host, roomId }: CaseFixture) {
 export const liveCases: RequestCase[] = [
   { name: 'media.join', ...IN_WALKIE, input: AUDIO_OFFER },
   { name: 'media.join', variant: 'as a listener', actorName: 'listener', input: AUDIO_OFFER },
-  { name: 'media.suspend', ...IN_WALKIE, prepare: joinAudio },
-  { name: 'media.leave', ...IN_WALKIE, prepare: joinAudio },
+  { name: 'media.suspend', ...IN_WALKIE, prepare: joinMedia },
+  { name: 'media.leave', ...IN_WALKIE, prepare: joinMedia },
   { name: 'turn.request', ...IN_WALKIE, prepare: releaseTurn },
   { name: 'turn.end', ...IN_WALKIE, prepare: speakInTurn },
   {
@@ -117,13 +117,13 @@ export const liveCases: RequestCase[] = [
   { name: 'replay.start', ...IN_WALKIE, prepare: ensureStoredTurn },
   { name: 'replay.stop', ...IN_WALKIE },
 
-  { name: 'call.microphone', ...IN_CONFERENCE, input: { isOn: true }, prepare: joinAudio },
-  { name: 'video.publish', ...IN_CONFERENCE, input: CAMERA_OFFER, prepare: joinAudio },
+  { name: 'call.microphone', ...IN_CONFERENCE, input: { isOn: true }, prepare: joinMedia },
+  { name: 'video.publish', ...IN_CONFERENCE, input: CAMERA_OFFER, prepare: joinMedia },
   { name: 'video.unpublish', ...IN_CONFERENCE, input: { kind: 'camera' }, prepare: publishCamera },
   { name: 'video.subscribe', ...IN_CONFERENCE, prepare: buildSubscription },
 
-  { name: 'stage.end', prepare: startBroadcast },
-  { name: 'hand.raise', actorName: 'listener', prepare: startBroadcast },
+  { name: 'stage.end', prepare: startPodium },
+  { name: 'hand.raise', actorName: 'listener', prepare: startPodium },
   { name: 'hand.lower', actorName: 'listener', prepare: raiseHand },
   { name: 'startRecording', prepare: discardRecording },
   { name: 'stopRecording', prepare: beginRecording },

@@ -19,7 +19,7 @@ beforeAll(async () => {
 
 afterAll(() => server.stop());
 
-async function joinUntilFinished(user, roomId) {
+async function joinCallWithCleanup(user, roomId) {
   const participant = await joinCall(user, roomId, { videoSlotCount: 1 });
   onTestFinished(() => participant.close());
   return participant;
@@ -32,8 +32,8 @@ async function createCall({ tier = 'pro', participantCount = 2 } = {}) {
     Array.from({ length: participantCount }, () => server.createUser()),
   );
   const room = await owner.createRoom({ mode: 'conference', members: [absentMember, ...members] });
-  const host = await joinUntilFinished(owner, room.id);
-  const [member] = await Promise.all(members.map(user => joinUntilFinished(user, room.id)));
+  const host = await joinCallWithCleanup(owner, room.id);
+  const [member] = await Promise.all(members.map(user => joinCallWithCleanup(user, room.id)));
   return { roomId: room.id, host, member, absentMember };
 }
 
@@ -43,7 +43,7 @@ async function startVideo(participant, kind = 'camera') {
   await publishVideo(participant, kind, camera);
 }
 
-function pollEntry(observer, subject) {
+function pollParticipant(observer, subject) {
   return expect.poll(async () =>
     (await observer.socket.listEvents('call.participants'))
       .at(-1)
@@ -52,7 +52,7 @@ function pollEntry(observer, subject) {
 }
 
 /** The server checks the limits before it reads the offer. */
-async function getRefusalCode(user, roomId) {
+async function getDenialCode(user, roomId) {
   const socket = await user.connect();
   onTestFinished(() => socket.close());
   const reply = await socket.request({ type: 'media.join', roomId, offerId: '1', offerSdp: '' });
@@ -62,11 +62,11 @@ async function getRefusalCode(user, roomId) {
 describe('participants', () => {
   it('shows others whether a microphone is on', async () => {
     const { host, member } = await createCall();
-    await pollEntry(host, member).toMatchObject({ isMicrophoneOn: false });
+    await pollParticipant(host, member).toMatchObject({ isMicrophoneOn: false });
 
     await switchMicrophone(member, true);
 
-    await pollEntry(host, member).toMatchObject({ isMicrophoneOn: true });
+    await pollParticipant(host, member).toMatchObject({ isMicrophoneOn: true });
   });
 
   it('reports who is speaking', async () => {
@@ -113,7 +113,7 @@ describe('video', () => {
     await host.socket.request({ type: 'video.unpublish', roomId, kind: 'screen' });
     await startVideo(member, 'screen');
 
-    await pollEntry(host, member).toMatchObject({ isSharingScreen: true });
+    await pollParticipant(host, member).toMatchObject({ isSharingScreen: true });
   });
 });
 
@@ -121,7 +121,7 @@ describe('moderation', () => {
   it('drops the audio that a muted client keeps sending', async () => {
     const { roomId, host, member } = await createCall();
     await host.user.moderateMember(roomId, 'mute', member.user);
-    await pollEntry(host, member).toMatchObject({ isMutedByHost: true });
+    await pollParticipant(host, member).toMatchObject({ isMutedByHost: true });
     await member.media.playFrames(createNumberedFrames(20));
 
     await host.user.moderateMember(roomId, 'unmute', member.user);
@@ -134,11 +134,11 @@ describe('moderation', () => {
     const { roomId, host, member } = await createCall();
     await startVideo(member);
     await startVideo(member, 'screen');
-    await pollEntry(host, member).toMatchObject({ isCameraOn: true, isSharingScreen: true });
+    await pollParticipant(host, member).toMatchObject({ isCameraOn: true, isSharingScreen: true });
 
     await host.user.moderateMember(roomId, 'mute', member.user);
 
-    await pollEntry(host, member).toMatchObject({ isCameraOn: false, isSharingScreen: false });
+    await pollParticipant(host, member).toMatchObject({ isCameraOn: false, isSharingScreen: false });
   });
 
   it('tells a muted member that their video uplink has closed', async () => {
@@ -152,11 +152,11 @@ describe('moderation', () => {
 
   it('takes a removed member out of the call', async () => {
     const { roomId, host, member } = await createCall();
-    await pollEntry(host, member).toBeDefined();
+    await pollParticipant(host, member).toBeDefined();
 
     await host.user.moderateMember(roomId, 'remove', member.user);
 
-    await pollEntry(host, member).toBeUndefined();
+    await pollParticipant(host, member).toBeUndefined();
   });
 });
 
@@ -166,11 +166,11 @@ describe('limits', () => {
     ['premium', 50],
   ])('lets a %s owner have %d people in the call at a time', async (tier, participantCount) => {
     const { roomId, member, absentMember } = await createCall({ tier, participantCount });
-    expect(await getRefusalCode(absentMember, roomId)).toBe('call_full');
+    expect(await getDenialCode(absentMember, roomId)).toBe('call_full');
 
     await member.socket.request({ type: 'media.leave', roomId });
 
-    expect((await joinUntilFinished(absentMember, roomId)).media.isConnected).toBe(true);
+    expect((await joinCallWithCleanup(absentMember, roomId)).media.isConnected).toBe(true);
   });
 
   it('refuses a new participant after the plan has lapsed', async () => {
@@ -178,7 +178,7 @@ describe('limits', () => {
 
     await updateUser(server.db, host.user.id, { tier: 'free' });
 
-    expect(await getRefusalCode(absentMember, roomId)).toBe('plan_required');
+    expect(await getDenialCode(absentMember, roomId)).toBe('plan_required');
   });
 
   it('lets a participant reconnect after the plan has lapsed', async () => {
@@ -187,6 +187,6 @@ describe('limits', () => {
 
     member.close();
 
-    expect((await joinUntilFinished(member.user, roomId)).media.isConnected).toBe(true);
+    expect((await joinCallWithCleanup(member.user, roomId)).media.isConnected).toBe(true);
   });
 });

@@ -48,7 +48,7 @@ export function publishCallState(
 }
 
 /** Gives a user who has just connected the call's state, and announces them if they take part. */
-export function announceConnection(
+export function publishCallJoin(
   context: ServerContext,
   liveRoom: LiveRoom,
   userId: string,

@@ -28,8 +28,8 @@ async function joinRoom(user, roomId, fields = {}) {
   return { ...answer, socket };
 }
 
-/** Starts a call or broadcast with a host, and a speaking guest who then loses the network. */
-async function dropGuest(mode) {
+/** Starts a call or podium with a host, and a speaking guest who then loses the network. */
+async function disconnectGuest(mode) {
   const { host, member: guest, roomId } = await createPremiumRoom(server, { mode });
   const { socket: hostSocket } = await joinRoom(host, roomId);
   const sendAsHost = type => hostSocket.request({ type, roomId });
@@ -45,75 +45,75 @@ async function dropGuest(mode) {
   socket.close();
   await expect.poll(() => liveRooms.rooms.get(roomId).peers.has(guest.id)).toBe(false);
 
-  const rejoin = fields => joinRoom(guest, roomId, { sendGrantId, outageMs: 1000, ...fields });
-  return { roomId, host, sendAsHost, moderateGuest, rejoin };
+  const rejoinRoom = fields => joinRoom(guest, roomId, { sendGrantId, outageMs: 1000, ...fields });
+  return { roomId, host, sendAsHost, moderateGuest, rejoinRoom };
 }
 
 describe('after an outage', () => {
   it.each(['conference', 'podium'])('lets devices resume in the same %s', async mode => {
-    const { rejoin } = await dropGuest(mode);
+    const { rejoinRoom } = await disconnectGuest(mode);
 
-    expect((await rejoin()).canResume).toBe(true);
+    expect((await rejoinRoom()).canResume).toBe(true);
   });
 
-  it('keeps devices off in a new broadcast', async () => {
-    const { rejoin, sendAsHost } = await dropGuest('podium');
+  it('keeps devices off in a new podium', async () => {
+    const { rejoinRoom, sendAsHost } = await disconnectGuest('podium');
 
     await sendAsHost('stage.end');
     await sendAsHost('stage.start');
 
-    expect((await rejoin()).canResume).toBe(false);
+    expect((await rejoinRoom()).canResume).toBe(false);
   });
 
   it.each([
     ['a mute that was lifted', ['mute'], ['unmute']],
     ['a demotion and a new invitation', ['role', 'listener'], ['role', 'presenter']],
   ])('keeps devices off after %s', async (_name, withdrawal, restoration) => {
-    const { moderateGuest, rejoin } = await dropGuest('podium');
+    const { moderateGuest, rejoinRoom } = await disconnectGuest('podium');
 
     await moderateGuest(...withdrawal);
     await moderateGuest(...restoration);
 
-    expect((await rejoin()).canResume).toBe(false);
+    expect((await rejoinRoom()).canResume).toBe(false);
   });
 
   it("keeps devices off after 30 s on the client's clock", async () => {
-    const { rejoin } = await dropGuest('conference');
+    const { rejoinRoom } = await disconnectGuest('conference');
 
-    expect((await rejoin({ outageMs: 31_000 })).canResume).toBe(false);
+    expect((await rejoinRoom({ outageMs: 31_000 })).canResume).toBe(false);
   });
 
   it("keeps devices off after 30 s on the server's clock, also if the first answer is lost", async () => {
-    const { rejoin } = await dropGuest('conference');
+    const { rejoinRoom } = await disconnectGuest('conference');
 
     server.clock.advance(31_000);
 
-    expect([(await rejoin()).canResume, (await rejoin()).canResume]).toEqual([false, false]);
+    expect([(await rejoinRoom()).canResume, (await rejoinRoom()).canResume]).toEqual([false, false]);
   });
 
   it("admits to the call with devices off when the room's state was lost", async () => {
-    const { rejoin, roomId } = await dropGuest('conference');
+    const { rejoinRoom, roomId } = await disconnectGuest('conference');
 
     await closeLiveRoom(server.context, roomId);
 
-    expect((await rejoin()).canResume).toBe(false);
+    expect((await rejoinRoom()).canResume).toBe(false);
   });
 
   it('does not restart a call that everyone else has left', async () => {
-    const { rejoin, sendAsHost } = await dropGuest('conference');
+    const { rejoinRoom, sendAsHost } = await disconnectGuest('conference');
 
     await sendAsHost('media.leave');
 
-    await expect(rejoin()).rejects.toThrow('call_ended');
+    await expect(rejoinRoom()).rejects.toThrow('call_ended');
   });
 
   it('keeps devices off in a new call', async () => {
-    const { host, rejoin, roomId, sendAsHost } = await dropGuest('conference');
+    const { host, rejoinRoom, roomId, sendAsHost } = await disconnectGuest('conference');
 
     await sendAsHost('media.leave');
     await joinRoom(host, roomId);
 
-    expect((await rejoin()).canResume).toBe(false);
+    expect((await rejoinRoom()).canResume).toBe(false);
   });
 });
 

@@ -46,7 +46,7 @@ export function decideResumption(
 }
 
 /** Starts the grant's timeout. A reconnection that fails does not extend it. */
-export function startGrantTimeout(
+export function startSendGrantTimeout(
   { clock }: ServerContext,
   liveRoom: LiveRoom,
   userId: string,
@@ -57,7 +57,7 @@ export function startGrantTimeout(
   }
 }
 
-export function clearGrantTimeout(liveRoom: LiveRoom, userId: string): void {
+export function clearSendGrantTimeout(liveRoom: LiveRoom, userId: string): void {
   delete liveRoom.sendGrants.get(userId)?.expiresAtMs;
 }
 

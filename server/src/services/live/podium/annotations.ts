@@ -35,7 +35,7 @@ export async function addInk(
   });
 }
 
-function publishErasure({ hub }: ServerContext, roomId: string, strokes: { id: string }[]): void {
+function publishStrokeDeletion({ hub }: ServerContext, roomId: string, strokes: { id: string }[]): void {
   if (strokes.length > 0) {
     hub.sendToRoom(roomId, { type: 'doc.erased', roomId, strokeIds: strokes.map(({ id }) => id) });
   }
@@ -44,13 +44,13 @@ function publishErasure({ hub }: ServerContext, roomId: string, strokes: { id: s
 export function undoInk(context: ServerContext, userId: string, page: PageAddress): Promise<void> {
   return editDocument(context, userId, page, async () => {
     const strokes = await strokeRepository.deleteNewestStroke(context.db, page, userId);
-    publishErasure(context, page.roomId, strokes);
+    publishStrokeDeletion(context, page.roomId, strokes);
   });
 }
 
 export function clearInk(context: ServerContext, userId: string, page: PageAddress): Promise<void> {
   return editDocument(context, userId, page, async () => {
-    publishErasure(context, page.roomId, await strokeRepository.deleteStrokes(context.db, page));
+    publishStrokeDeletion(context, page.roomId, await strokeRepository.deleteStrokes(context.db, page));
   });
 }
 

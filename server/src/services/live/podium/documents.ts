@@ -105,7 +105,7 @@ export function closeDocument(
   });
 }
 
-export function turnPage(context: ServerContext, userId: string, page: PageAddress): Promise<void> {
+export function setDocumentPage(context: ServerContext, userId: string, page: PageAddress): Promise<void> {
   return editDocument(context, userId, page, async () => {
     await documentRepository.updatePageIndex(context.db, page.documentId, page.pageIndex);
     await publishDocumentState(context, page.roomId);

@@ -15,14 +15,14 @@ const PERMITTED_FRAME_NUMBER = 1000;
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-async function joinAudio(user, roomId, offer) {
+async function joinMedia(user, roomId, offer) {
   const participant = await TestParticipant.join(user, roomId, offer);
   onTestFinished(() => participant.close());
   await participant.socket.waitForEvent('call.participants');
   return participant;
 }
 
-async function createBroadcast() {
+async function createOnAirPodium() {
   const podium = await createPodiumRoom(server);
   const hostSocket = await podium.host.connect();
   await hostSocket.request({ type: 'stage.start', roomId: podium.roomId });
@@ -48,8 +48,8 @@ describe('audio', () => {
     ['after the end', ['stage.start', 'stage.end']],
   ])('does not forward what the host says %s', async (_title, eventTypes) => {
     const { host, listener, roomId } = await createPodiumRoom(server);
-    const speaker = await joinAudio(host, roomId, SPEAKER_OFFER);
-    const receiver = await joinAudio(listener, roomId, LISTENER_OFFER);
+    const speaker = await joinMedia(host, roomId, SPEAKER_OFFER);
+    const receiver = await joinMedia(listener, roomId, LISTENER_OFFER);
     for (const type of eventTypes) {
       await speaker.socket.request({ type, roomId });
     }
@@ -63,10 +63,10 @@ describe('audio', () => {
   });
 
   it("does not forward a listener who connects with a speaker's offer", async () => {
-    const { host, listener, otherListener, roomId } = await createBroadcast();
-    const speaker = await joinAudio(host, roomId, SPEAKER_OFFER);
-    const sendingListener = await joinAudio(listener, roomId, SPEAKER_OFFER);
-    const receiver = await joinAudio(otherListener, roomId, LISTENER_OFFER);
+    const { host, listener, otherListener, roomId } = await createOnAirPodium();
+    const speaker = await joinMedia(host, roomId, SPEAKER_OFFER);
+    const sendingListener = await joinMedia(listener, roomId, SPEAKER_OFFER);
+    const receiver = await joinMedia(otherListener, roomId, LISTENER_OFFER);
 
     await sendingListener.media.playFrames(createNumberedFrames(10));
 
@@ -89,7 +89,7 @@ describe('going live', () => {
   });
 
   it('gives a late joiner the rest of the opening splash', async () => {
-    const { listener, roomId } = await createBroadcast();
+    const { listener, roomId } = await createOnAirPodium();
     server.clock.advance(3000);
     const socket = await listener.connect();
 
@@ -101,7 +101,7 @@ describe('going live', () => {
   });
 
   it('has no splash after 10 seconds', async () => {
-    const { hostSocket, roomId } = await createBroadcast();
+    const { hostSocket, roomId } = await createOnAirPodium();
     server.clock.advance(10_000);
 
     hostSocket.send({ type: 'stage.sync', roomId });
@@ -110,7 +110,7 @@ describe('going live', () => {
   });
 
   it('ignores a repeated start', async () => {
-    const { hostSocket, roomId } = await createBroadcast();
+    const { hostSocket, roomId } = await createOnAirPodium();
 
     await hostSocket.request({ type: 'stage.start', roomId });
 
@@ -118,7 +118,7 @@ describe('going live', () => {
   });
 
   it('lets a host whose plan lapsed end, but not start again', async () => {
-    const { host, hostSocket, roomId } = await createBroadcast();
+    const { host, hostSocket, roomId } = await createOnAirPodium();
     await updateUser(server.db, host.id, { tier: 'free' });
 
     expect((await hostSocket.request({ type: 'stage.end', roomId })).type).toBe('ack');
@@ -127,13 +127,13 @@ describe('going live', () => {
     );
   });
 
-  it('ends only the broadcast whose stage has been empty for 10 minutes', async () => {
-    const [vacant, occupied] = await Promise.all([createBroadcast(), createBroadcast()]);
-    await joinAudio(occupied.host, occupied.roomId, SPEAKER_OFFER);
+  it('ends only the podium whose stage has been empty for 10 minutes', async () => {
+    const [idle, occupied] = await Promise.all([createOnAirPodium(), createOnAirPodium()]);
+    await joinMedia(occupied.host, occupied.roomId, SPEAKER_OFFER);
 
     server.clock.advance(11 * 60_000);
 
-    await vacant.hostSocket.waitForEvent('stage.changed', ({ state }) => state === 'ended');
+    await idle.hostSocket.waitForEvent('stage.changed', ({ state }) => state === 'ended');
     expect((await getRoom(occupied.host, occupied.roomId)).state).toBe('live');
   });
 
@@ -158,7 +158,7 @@ describe('raised hands', () => {
   }
 
   it('keeps their order when someone reconnects and raises again', async () => {
-    const { host, listener, otherListener, roomId } = await createBroadcast();
+    const { host, listener, otherListener, roomId } = await createOnAirPodium();
     for (const user of [otherListener, listener, otherListener]) {
       await raiseHand(user, roomId);
     }
@@ -171,7 +171,7 @@ describe('raised hands', () => {
   });
 
   it('sends the queue to no listener outside it', async () => {
-    const { hostSocket, listener, otherListener, roomId } = await createBroadcast();
+    const { hostSocket, listener, otherListener, roomId } = await createOnAirPodium();
     const otherSocket = await otherListener.connect();
 
     await raiseHand(listener, roomId);
@@ -191,11 +191,11 @@ describe('raised hands', () => {
       ({ hostSocket, roomId }) => hostSocket.request({ type: 'stage.end', roomId }),
     ],
   ])('lowers the hand of a listener who %s', async (_title, applyChange) => {
-    const broadcast = await createBroadcast();
-    const socket = await raiseHand(broadcast.listener, broadcast.roomId);
+    const podium = await createOnAirPodium();
+    const socket = await raiseHand(podium.listener, podium.roomId);
     await socket.waitForEvent('hand.state');
 
-    await applyChange(broadcast);
+    await applyChange(podium);
 
     expect((await socket.waitForEvent('hand.state')).isRaised).toBe(false);
   });

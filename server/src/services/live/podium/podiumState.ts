@@ -16,14 +16,14 @@ import { openLiveRoom } from '../roomLifecycle.js';
 import { publishHandQueue, removeHands } from './hands.js';
 import { getSplash, startSplash } from './splashes.js';
 
-type BroadcastState = 'live' | 'ended';
+type PodiumState = 'live' | 'ended';
 
 /** Returns `undefined` if there is nothing to start or end. */
-function storeBroadcastState(
+function storePodiumState(
   context: ServerContext,
   userId: string,
   roomId: string,
-  state: BroadcastState,
+  state: PodiumState,
 ): Promise<RoomRow | undefined> {
   const { clock } = context;
   return runRoomTransaction(context, roomId, async transaction => {
@@ -52,10 +52,10 @@ function storeBroadcastState(
 }
 
 /** Call it in the room's queue, after `state` has been committed. */
-export async function applyBroadcastState(
+export async function applyPodiumState(
   context: ServerContext,
   roomId: string,
-  state: BroadcastState,
+  state: PodiumState,
 ): Promise<void> {
   if (state === 'ended') {
     revokeSendGrants(context, roomId);
@@ -73,22 +73,22 @@ export async function applyBroadcastState(
   }
 }
 
-export function setBroadcastState(
+export function setPodiumState(
   context: ServerContext,
   userId: string,
   roomId: string,
-  state: BroadcastState,
+  state: PodiumState,
 ): Promise<void> {
   return context.liveRooms.queue.run(roomId, async () => {
-    const room = await storeBroadcastState(context, userId, roomId, state);
+    const room = await storePodiumState(context, userId, roomId, state);
     if (room) {
       startSplash(context, openLiveRoom(context, room), state === 'live' ? 'opening' : 'closing');
-      await applyBroadcastState(context, roomId, state);
+      await applyPodiumState(context, roomId, state);
     }
   });
 }
 
-export async function syncStage(
+export async function syncPodium(
   context: ServerContext,
   userId: string,
   roomId: string,

@@ -17,7 +17,7 @@ const SIMULATED_LISTENER_COUNT = 3477;
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-/** Returns a broadcast whose shared screen reaches `viewer`, and has no capacity for `listener`. */
+/** Returns a podium whose shared screen reaches `viewer`, and has no capacity for `listener`. */
 async function createFullScreenShare() {
   const { roomId, ...users } = await createPodiumRoom(server);
   const host = await TestParticipant.join(users.host, roomId, SPEAKER_OFFER);

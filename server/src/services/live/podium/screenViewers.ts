@@ -20,7 +20,7 @@ function getFreeCapacity(context: ServerContext): number {
   return context.config.RELAY_EDGE_WORKER_COUNT * EDGE_WORKER_CAPACITY - load;
 }
 
-function announceRefusal(
+function publishScreenDenial(
   { coalescer, hub }: ServerContext,
   liveRoom: LiveRoom,
   userId: string,
@@ -42,7 +42,7 @@ export function admitScreenViewer(
   userId: string,
 ): boolean {
   if (!liveRoom.screenViewerIds.has(userId) && getFreeCapacity(context) < VIEWER_LOAD) {
-    announceRefusal(context, liveRoom, userId);
+    publishScreenDenial(context, liveRoom, userId);
     return false;
   }
   liveRoom.screenViewerIds.add(userId);
@@ -61,6 +61,6 @@ export function shedScreenViewer(context: ServerContext): void {
   if (userId) {
     liveRoom.screenViewerIds.delete(userId);
     context.relay.setVideoSubscriptions({ roomId: liveRoom.roomId, userId, subscriptions: [] });
-    announceRefusal(context, liveRoom, userId);
+    publishScreenDenial(context, liveRoom, userId);
   }
 }

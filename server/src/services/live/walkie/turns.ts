@@ -22,7 +22,7 @@ import { openLiveRoom, queueRoomTask } from '../roomLifecycle.js';
 import { endTurnById, endTurnOfUser } from './endTurn.js';
 import { sendWakePushes } from './wakePushes.js';
 
-interface Grant {
+interface ApprovedTurnRequest {
   user: UserRow;
   limitMs: number;
   wakeableListeners: WakeableListener[];
@@ -45,7 +45,7 @@ function findDenialReason(
 async function grantTurn(
   context: ServerContext,
   liveRoom: LiveRoom,
-  { user, limitMs, wakeableListeners }: Grant,
+  { user, limitMs, wakeableListeners }: ApprovedTurnRequest,
 ): Promise<void> {
   const { clock, db, hub, relay } = context;
   const { roomId } = liveRoom;
