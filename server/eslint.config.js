@@ -4,6 +4,33 @@ import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescrip
 import { importX } from 'eslint-plugin-import-x';
 import tseslint from 'typescript-eslint';
 
+/** The directories of `src/services/`, lowest layer first. */
+const SERVICE_LAYERS = [
+  ['access', 'requests'],
+  ['files', 'notifications'],
+  ['rooms'],
+  ['encryption', 'engagement', 'joining', 'recordings'],
+  ['chat', 'map'],
+  ['assistant', 'moderation'],
+  ['accounts'],
+  ['billing', 'live'],
+];
+
+/** The directories of `src/services/live/`, lowest layer first. Its own files are above them. */
+const LIVE_LAYERS = [['base'], ['call', 'walkie'], ['conference', 'podium']];
+
+/** Within `root`, lets each directory import only from itself and from lower layers. */
+function createLayerZones(root, layers) {
+  return layers.flatMap((directories, index) =>
+    directories.map(directory => ({
+      target: `${root}/${directory}`,
+      from: root,
+      except: [directory, ...layers.slice(0, index).flat()],
+      message: 'Import only from a lower layer; eslint.config.js lists the layers.',
+    })),
+  );
+}
+
 export default defineConfig(
   { ignores: ['dist', '.cache', '.data'] },
   js.configs.recommended,
@@ -44,6 +71,12 @@ export default defineConfig(
             { target: './src/services', from: ['./src/routes', './src/realtime/handlers'] },
             { target: './src/repositories', from: ['./src/services', './src/routes'] },
             { target: './src/relay', from: ['./src/services', './src/repositories', './src/db'] },
+            {
+              target: ['./src/routes', './src/pages', './src/jobs'],
+              from: ['./src/services/live', './src/relay'],
+            },
+            ...createLayerZones('./src/services', SERVICE_LAYERS),
+            ...createLayerZones('./src/services/live', LIVE_LAYERS),
           ],
         },
       ],

@@ -48,7 +48,7 @@ export interface DomainEvents {
   roomDeleted: [roomId: string];
 }
 
-/** The dependencies of one running server. Every service function takes it first. */
+/** The dependencies of code that can run on any instance, such as a route or a job. */
 export interface ServerContext extends Integrations {
   config: Config;
   db: Database;
@@ -59,11 +59,17 @@ export interface ServerContext extends Integrations {
   cluster: ClusterBus;
   roomRouter: RoomRouter;
   hub: RealtimeHub;
-  relay: MediaRelay;
-  /** Holds this instance's rooms only. A route or a job reaches a room through `roomRouter`. */
-  liveRooms: LiveRooms;
   domainEvents: DomainEventBus;
   coalescer: Coalescer;
   rateLimiter: RateLimiter;
   metrics: Metrics;
+}
+
+/**
+ * The dependencies of code that runs on a room's instance. Both fields hold this instance's rooms
+ * only, so all other code reaches a room through `roomRouter`.
+ */
+export interface LiveContext extends ServerContext {
+  relay: MediaRelay;
+  liveRooms: LiveRooms;
 }

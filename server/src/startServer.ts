@@ -7,7 +7,7 @@ import { ClusterBus } from './cluster/ClusterBus.js';
 import { DomainEventBus } from './cluster/DomainEventBus.js';
 import { RoomRouter } from './cluster/RoomRouter.js';
 import type { Config } from './config.js';
-import type { Integrations, ServerContext } from './context.js';
+import type { Integrations, LiveContext } from './context.js';
 import { createDatabase, createPool } from './db/client.js';
 import { FileStorage } from './integrations/FileStorage.js';
 import { startJobRunner } from './jobs/startJobRunner.js';
@@ -30,7 +30,7 @@ import { StreetMap } from './streetMap/StreetMap.js';
 const SHUTDOWN_TIMEOUT_MS = 5000;
 
 export interface RunningServer {
-  context: ServerContext;
+  context: LiveContext;
   port: number;
   metricsPort: number | undefined;
   /** Finishes the requests, events and jobs in progress, then releases every resource. */
@@ -58,7 +58,7 @@ export async function startServer(
   const cluster = new ClusterBus(config.DATABASE_URL, logger);
   const roomRouter = new RoomRouter(cluster, db, logger);
   const domainEvents = new DomainEventBus(cluster, roomRouter, logger);
-  const context: ServerContext = {
+  const context: LiveContext = {
     ...integrations,
     config,
     db,

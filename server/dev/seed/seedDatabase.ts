@@ -1,4 +1,4 @@
-import type { ServerContext } from '../../src/context.js';
+import type { LiveContext } from '../../src/context.js';
 import { upsertMembership } from '../../src/repositories/memberships.js';
 import { findRoom, insertRoom } from '../../src/repositories/rooms.js';
 import { updateUser, upsertUser } from '../../src/repositories/users.js';
@@ -24,7 +24,7 @@ const SEED_ROOMS = [
 ] as const;
 
 /** Adds the test logins and their rooms where they are absent, and keeps all other data. */
-export async function seedDatabase(context: ServerContext): Promise<void> {
+export async function seedDatabase(context: LiveContext): Promise<void> {
   const { db, clock } = context;
   const now = clock.now();
   const users = await Promise.all(

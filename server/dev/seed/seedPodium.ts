@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 
-import type { ServerContext } from '../../src/context.js';
+import type { LiveContext } from '../../src/context.js';
 import { replaceRoles } from '../../src/repositories/memberships.js';
 import { storeUpload } from '../../src/services/files/uploads.js';
 import { openDocument } from '../../src/services/live/podium/documents.js';
@@ -9,7 +9,7 @@ import { createSlideDeck, SLIDE_COUNT } from '../samplePdf.js';
 
 /** Makes the members listeners and puts a slide deck on the stage, ready for the host to go live. */
 export async function seedPodium(
-  context: ServerContext,
+  context: LiveContext,
   roomId: string,
   hostId: string,
 ): Promise<void> {

@@ -1,11 +1,14 @@
 import type { DomainEvents } from '../context.js';
 import type { ErrorCode } from '../errors.js';
 import type { CloseReason } from '../schemas/connection.js';
-import type { ClientEvent, ServerEvent } from '../schemas/events.js';
+import type { RoomClientEvent, ServerEvent } from '../schemas/events.js';
 
-/** Work that needs a room's in-memory state, and so runs on the room's instance. */
+/**
+ * Work that needs a room's in-memory state, and so runs on the room's instance. The names travel
+ * between instances, which run different releases during a rolling upgrade.
+ */
 export interface RoomCommands {
-  handleClientEvent(roomId: string, userId: string, event: ClientEvent): Promise<void> | void;
+  handleClientEvent(roomId: string, userId: string, event: RoomClientEvent): Promise<void> | void;
   emitDomainEvent(roomId: string, name: keyof DomainEvents, args: unknown[]): void;
   applyBroadcastEnd(roomId: string): void;
   leaveAudio(roomId: string, userId: string): Promise<void>;

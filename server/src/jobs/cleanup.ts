@@ -1,5 +1,9 @@
 import { deleteStaleSignInData } from '../services/accounts/signInCodes.js';
-import { deleteStoredFiles, deleteStoredFilesJob, deleteUnusedFiles } from '../services/files/files.js';
+import {
+  deleteStoredFiles,
+  deleteStoredFilesJob,
+  deleteUnusedFiles,
+} from '../services/files/files.js';
 import { deleteOldIdempotentRequests } from '../services/requests/idempotency.js';
 import { eraseRoom, eraseRoomJob } from '../services/rooms/roomDeletion.js';
 import { defineJob, type Job } from './job.js';

@@ -1,7 +1,4 @@
-import {
-  deleteRecordingFiles,
-  deleteRecordingFilesJob,
-} from '../services/files/recordingFiles.js';
+import { deleteRecordingFiles, deleteRecordingFilesJob } from '../services/files/recordingFiles.js';
 import { finishOverlongRecordings, watchRecordedRooms } from '../services/recordings/capture.js';
 import { processRecording, processRecordingJob } from '../services/recordings/processing.js';
 import { translateRecording, translateRecordingJob } from '../services/recordings/translation.js';

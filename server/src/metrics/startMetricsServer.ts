@@ -5,7 +5,7 @@ import express from 'express';
 import type pg from 'pg';
 import { collectDefaultMetrics, Counter, Gauge } from 'prom-client';
 
-import type { ServerContext } from '../context.js';
+import type { LiveContext } from '../context.js';
 
 const RELAY_METRICS = [
   [Gauge, 'peerCount', 'peers', 'Connected media clients.'],
@@ -15,7 +15,7 @@ const RELAY_METRICS = [
   [Counter, 'failedPacketCount', 'failed_packets_total', 'Packets that could not be sent.'],
 ] as const;
 
-function registerServerMetrics(context: ServerContext, pool: pg.Pool): void {
+function registerServerMetrics(context: LiveContext, pool: pg.Pool): void {
   const { cluster, hub, liveRooms, metrics } = context;
 
   function addGauge(name: string, help: string, getValue: () => number): void {
@@ -36,7 +36,7 @@ function registerServerMetrics(context: ServerContext, pool: pg.Pool): void {
   addGauge('cluster_peers', 'Other running instances.', () => cluster.peerCount);
 }
 
-function registerRelayMetrics({ metrics, relay }: ServerContext): void {
+function registerRelayMetrics({ metrics, relay }: LiveContext): void {
   for (const [Metric, field, name, help] of RELAY_METRICS) {
     const metric = new Metric({
       name: `squelch_relay_${name}`,
@@ -53,7 +53,7 @@ function registerRelayMetrics({ metrics, relay }: ServerContext): void {
 }
 
 /** Serves `/metrics` for Prometheus. It has no authentication, so it has a port of its own. */
-export async function startMetricsServer(context: ServerContext, pool: pg.Pool): Promise<Server> {
+export async function startMetricsServer(context: LiveContext, pool: pg.Pool): Promise<Server> {
   const { registry } = context.metrics;
   collectDefaultMetrics({ register: registry });
   registerServerMetrics(context, pool);

@@ -5,8 +5,7 @@ import { parseInput } from '../lib/parseInput.js';
 import { reportError } from '../lib/reportError.js';
 import { frameHeaderSchema } from '../schemas/connection.js';
 import { type ClientEvent, clientEventSchema } from '../schemas/events.js';
-import { eventHandlers } from './handlers/index.js';
-import type { EventHandler } from './handlers/types.js';
+import { connectionHandlers } from './handlers/connection.js';
 import { JoinLimiter } from './JoinLimiter.js';
 
 const EVENT_RATE_LIMIT = { name: 'events', maxCount: 1500, windowSec: 10 };
@@ -17,14 +16,6 @@ function parseFrame(frame: string): unknown {
   } catch {
     throw new ApiError('invalid_request', 'The frame is not valid JSON');
   }
-}
-
-export function handleClientEvent(
-  context: ServerContext,
-  userId: string,
-  event: ClientEvent,
-): Promise<void> | void {
-  return (eventHandlers[event.type] as EventHandler<ClientEvent>)(context, userId, event);
 }
 
 /**
@@ -73,7 +64,7 @@ export class EventDispatcher {
     const routeEvent = async () =>
       'roomId' in event
         ? this.context.roomRouter.runCommand('handleClientEvent', event.roomId, userId, event)
-        : handleClientEvent(this.context, userId, event);
+        : connectionHandlers[event.type](this.context, userId, event);
     return this.#queue.run(`${userId}:${namespace}`, () =>
       event.type === 'media.join' ? this.#joinLimiter.run(event, routeEvent) : routeEvent(),
     );

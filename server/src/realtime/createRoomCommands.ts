@@ -1,20 +1,46 @@
 import type { RoomCommands } from '../cluster/ClusterMessages.js';
-import type { ServerContext } from '../context.js';
+import type { LiveContext } from '../context.js';
+import type { RoomClientEvent } from '../schemas/events.js';
+import { queueRoomTask } from '../services/live/base/openRooms.js';
 import { listListenerIds, publishRoomState } from '../services/live/base/presence.js';
-import { leaveAudio } from '../services/live/participants.js';
+import { leaveMedia } from '../services/live/participants.js';
 import { applyPodiumState } from '../services/live/podium/podiumState.js';
-import { queueRoomTask, watchVacancy } from '../services/live/roomLifecycle.js';
-import { handleClientEvent } from './EventDispatcher.js';
+import { ensureIdleTimer } from '../services/live/roomLifecycle.js';
+import { callHandlers } from './handlers/call.js';
+import { chatHandlers } from './handlers/chat.js';
+import { engagementHandlers } from './handlers/engagement.js';
+import { locationHandlers } from './handlers/location.js';
+import { mediaHandlers } from './handlers/media.js';
+import { podiumHandlers } from './handlers/podium.js';
+import type { EventHandler } from './handlers/types.js';
+import { walkieHandlers } from './handlers/walkie.js';
 
-export function createRoomCommands(context: ServerContext): RoomCommands {
+const roomEventHandlers = {
+  ...callHandlers,
+  ...chatHandlers,
+  ...engagementHandlers,
+  ...locationHandlers,
+  ...mediaHandlers,
+  ...podiumHandlers,
+  ...walkieHandlers,
+};
+
+/** The only way from a `ServerContext` to a `LiveContext`: `roomRouter` runs these commands. */
+export function createRoomCommands(context: LiveContext): RoomCommands {
   return {
-    handleClientEvent: (_roomId, userId, event) => handleClientEvent(context, userId, event),
+    handleClientEvent(_roomId, userId, event) {
+      const handleEvent = roomEventHandlers[event.type] as EventHandler<
+        RoomClientEvent,
+        LiveContext
+      >;
+      return handleEvent(context, userId, event);
+    },
     emitDomainEvent: (_roomId, name, args) => context.domainEvents.emitLocally(name, args),
     applyBroadcastEnd: roomId =>
       queueRoomTask(context, roomId, () => applyPodiumState(context, roomId, 'ended')),
-    leaveAudio: (roomId, userId) => leaveAudio(context, userId, roomId),
+    leaveAudio: (roomId, userId) => leaveMedia(context, userId, roomId),
     listListenerIds: roomId => listListenerIds(context, roomId),
     publishRoomState: roomId => publishRoomState(context, roomId),
-    watchVacancy: roomId => watchVacancy(context, roomId),
+    watchVacancy: roomId => ensureIdleTimer(context, roomId),
   };
 }

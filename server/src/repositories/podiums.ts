@@ -16,7 +16,7 @@ export async function markStagesOccupied(
     .where(and(isPodiumOnAir, inArray(rooms.id, roomIds)));
 }
 
-/** Returns the ids of the rooms whose podium it ended. */
+/** Returns the ids of the rooms that it changed. */
 export async function markIdlePodiumsEnded(db: Database, occupiedBefore: Date): Promise<string[]> {
   const rows = await db
     .update(rooms)

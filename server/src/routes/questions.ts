@@ -7,7 +7,12 @@ import {
   questionSchema,
   questionUpdateSchema,
 } from '../schemas/questions.js';
-import { askQuestion, deleteQuestion, listQuestions, setAnswered } from '../services/engagement/questions.js';
+import {
+  askQuestion,
+  deleteQuestion,
+  listQuestions,
+  setAnswered,
+} from '../services/engagement/questions.js';
 import { defineOperation } from './operation.js';
 
 export const questionOperations = [

@@ -1,8 +1,10 @@
+import type { LiveContext } from '../../context.js';
 import { setMicrophoneState } from '../../services/live/call/callParticipants.js';
-import { publishVideo, subscribeToVideo, unpublishVideo } from '../../services/live/call/video.js';
+import { publishVideo, unpublishVideo } from '../../services/live/call/video.js';
+import { subscribeToVideo } from '../../services/live/subscribeToVideo.js';
 import type { EventHandlers } from './types.js';
 
-export const callHandlers: EventHandlers<'call' | 'video'> = {
+export const callHandlers: EventHandlers<'call' | 'video', LiveContext> = {
   'call.microphone': setMicrophoneState,
   'video.publish': publishVideo,
   'video.unpublish': unpublishVideo,

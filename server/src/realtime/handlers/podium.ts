@@ -1,3 +1,4 @@
+import type { LiveContext } from '../../context.js';
 import { addInk, clearInk, movePointer, undoInk } from '../../services/live/podium/annotations.js';
 import {
   closeDocument,
@@ -10,10 +11,9 @@ import { leaveStage, setPodiumState, syncPodium } from '../../services/live/podi
 import { skipSplash } from '../../services/live/podium/splashes.js';
 import type { EventHandlers } from './types.js';
 
-export const podiumHandlers: EventHandlers<'stage' | 'hand' | 'doc'> = {
+export const podiumHandlers: EventHandlers<'stage' | 'hand' | 'doc', LiveContext> = {
   'stage.sync': (context, userId, { roomId }) => syncPodium(context, userId, roomId),
-  'stage.start': (context, userId, { roomId }) =>
-    setPodiumState(context, userId, roomId, 'live'),
+  'stage.start': (context, userId, { roomId }) => setPodiumState(context, userId, roomId, 'live'),
   'stage.end': (context, userId, { roomId }) => setPodiumState(context, userId, roomId, 'ended'),
   'stage.skipSplash': (context, userId, { roomId }) => skipSplash(context, userId, roomId),
   'stage.leave': (context, userId, { roomId }) => leaveStage(context, userId, roomId),

@@ -9,7 +9,8 @@ const isMember: PermissionRule = () => true;
 const isOwner: PermissionRule = ({ room, membership }) => room.ownerId === membership.userId;
 const isModerator: PermissionRule = ({ membership }) =>
   membership.role === 'host' || membership.role === 'cohost';
-const isOnStage: PermissionRule = access => isModerator(access) || access.membership.role === 'presenter';
+const isOnStage: PermissionRule = access =>
+  isModerator(access) || access.membership.role === 'presenter';
 const isListener: PermissionRule = ({ membership }) => membership.role === 'listener';
 const isPodium: PermissionRule = ({ room }) => room.mode === 'podium';
 const hasSpeakingRole: PermissionRule = access =>

@@ -48,9 +48,16 @@ export async function setMessagePinned(
     if (message.pinned === pinned) {
       return undefined;
     }
-    const pinnedMessageCount = await messageRepository.countPinnedMessages(transaction, roomId, now);
+    const pinnedMessageCount = await messageRepository.countPinnedMessages(
+      transaction,
+      roomId,
+      now,
+    );
     if (pinned && pinnedMessageCount >= MAX_PINNED_MESSAGE_COUNT) {
-      throw new ApiError('too_many_pins', `Room ${roomId} already has ${MAX_PINNED_MESSAGE_COUNT} pins`);
+      throw new ApiError(
+        'too_many_pins',
+        `Room ${roomId} already has ${MAX_PINNED_MESSAGE_COUNT} pins`,
+      );
     }
     await messageRepository.updateMessage(transaction, messageId, { pinned });
     return recordUpdate(transaction, roomId, [messageId], now);

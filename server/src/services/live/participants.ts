@@ -1,37 +1,42 @@
-import type { ServerContext } from '../../context.js';
+import type { LiveContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
 import * as listenerRepository from '../../repositories/channelListeners.js';
 import { findRoomAccess } from '../../repositories/rooms.js';
 import type { ClientEventOf } from '../../schemas/events.js';
 import { createIceServers } from '../access/iceServers.js';
 import { hasPermission, requirePermission } from '../access/permissions.js';
+import { openLiveRoom, restartIdleTimer } from './base/openRooms.js';
 import { publishRoomState } from './base/presence.js';
 import { publishCallJoin } from './call/callEvents.js';
-import { admitToConference, applyCallAccess, removeParticipant } from './call/callParticipants.js';
+import { applyCallAccess, removeParticipant } from './call/callParticipants.js';
 import {
   clearSendGrantTimeout,
   decideResumption,
-  expireSendGrants,
+  NO_SEND_GRANT,
   revokeSendGrant,
   startSendGrantTimeout,
 } from './call/sendGrants.js';
+import { admitToConference } from './conference/admission.js';
 import { endIdleSession } from './idleSessions.js';
 import { shedScreenViewer } from './podium/screenViewers.js';
-import { openLiveRoom, restartIdleTimer } from './roomLifecycle.js';
 import { endTurnOfUser } from './walkie/endTurn.js';
 
 /** Closes the user's media connection and ends their turn. Call it in the room's queue. */
 export async function disconnectPeer(
-  context: ServerContext,
+  context: LiveContext,
   roomId: string,
   userId: string,
 ): Promise<void> {
   const liveRoom = context.liveRooms.rooms.get(roomId);
   if (liveRoom?.peers.delete(userId)) {
     context.relay.disconnectPeer({ roomId, userId });
-    liveRoom.screenViewerIds.delete(userId);
-    removeParticipant(context, liveRoom, userId);
-    startSendGrantTimeout(context, liveRoom, userId);
+    if (liveRoom.mode === 'podium') {
+      liveRoom.screenViewerIds.delete(userId);
+    }
+    if (liveRoom.mode !== 'walkie') {
+      removeParticipant(context, liveRoom, userId);
+      startSendGrantTimeout(context, liveRoom, userId);
+    }
     restartIdleTimer(context, liveRoom);
     publishRoomState(context, roomId);
   }
@@ -39,16 +44,13 @@ export async function disconnectPeer(
 }
 
 /** Like `disconnectPeer`, and the user's phone is no longer woken for turns. */
-async function removeListener(
-  context: ServerContext,
-  roomId: string,
-  userId: string,
-): Promise<void> {
-  const liveRoom = context.liveRooms.rooms.get(roomId);
-  const wasInConference = liveRoom?.mode === 'conference' && liveRoom.peers.has(userId);
+async function removeListener(context: LiveContext, roomId: string, userId: string): Promise<void> {
+  const call = context.liveRooms.findCall(roomId);
+  const conference = call?.mode === 'conference' ? call : undefined;
+  const wasInConference = conference?.peers.has(userId);
   await disconnectPeer(context, roomId, userId);
-  liveRoom?.admissionLimits.delete(userId);
-  liveRoom?.sendGrants.delete(userId);
+  conference?.admissionLimits.delete(userId);
+  call?.sendGrants.delete(userId);
   await listenerRepository.deleteListener(context.db, roomId, userId);
   publishRoomState(context, roomId);
   if (wasInConference) {
@@ -56,21 +58,17 @@ async function removeListener(
   }
 }
 
-export function suspendMedia(
-  context: ServerContext,
-  userId: string,
-  roomId: string,
-): Promise<void> {
+export function suspendMedia(context: LiveContext, userId: string, roomId: string): Promise<void> {
   return context.liveRooms.queue.run(roomId, () => disconnectPeer(context, roomId, userId));
 }
 
-export function leaveMedia(context: ServerContext, userId: string, roomId: string): Promise<void> {
+export function leaveMedia(context: LiveContext, userId: string, roomId: string): Promise<void> {
   return context.liveRooms.queue.run(roomId, () => removeListener(context, roomId, userId));
 }
 
 /** Records `roomId` as the user's one audible room, and leaves the previous one. */
 export async function switchAudibleRoom(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   roomId: string,
 ): Promise<void> {
@@ -87,7 +85,7 @@ export async function switchAudibleRoom(
 
 /** Leaves the walkie room that the user listened to on an earlier socket, unless it is `keptRoomId`. */
 export async function leaveListenedRoom(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   keptRoomId?: string,
 ): Promise<void> {
@@ -98,7 +96,7 @@ export async function leaveListenedRoom(
 }
 
 export async function joinMedia(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   event: ClientEventOf<'media.join'>,
 ): Promise<void> {
@@ -120,14 +118,13 @@ export async function joinMedia(
     }
     await disconnectPeer(context, roomId, userId);
     const liveRoom = openLiveRoom(context, room);
-    if (room.mode === 'conference') {
-      admitToConference(liveRoom, access);
-      // This join starts a new call, in which the devices of the previous one must not resume.
-      if (!event.sendGrantId && liveRoom.peers.size === 0) {
-        expireSendGrants(context, liveRoom);
-      }
+    if (liveRoom.mode === 'conference') {
+      admitToConference(context, liveRoom, access, event);
     }
-    const resumeDecision = decideResumption(context, liveRoom, access, event);
+    const resumeDecision =
+      liveRoom.mode === 'walkie'
+        ? NO_SEND_GRANT
+        : decideResumption(context, liveRoom, access, event);
     const answerSdp = await relay.connectPeer({ roomId, userId, offerSdp });
     liveRoom.peers.set(userId, { offerId, isConnected: false });
     await applyCallAccess(context, access);
@@ -145,16 +142,16 @@ export async function joinMedia(
   });
 }
 
-export function markPeerConnected(context: ServerContext, roomId: string, userId: string): void {
+export function markPeerConnected(context: LiveContext, roomId: string, userId: string): void {
   const liveRoom = context.liveRooms.rooms.get(roomId);
   const peer = liveRoom?.peers.get(userId);
   if (!liveRoom || !peer) {
     return;
   }
   peer.isConnected = true;
-  clearSendGrantTimeout(liveRoom, userId);
   publishRoomState(context, roomId);
   if (liveRoom.mode !== 'walkie') {
+    clearSendGrantTimeout(liveRoom, userId);
     publishCallJoin(context, liveRoom, userId);
   }
   if (liveRoom.mode === 'podium') {
@@ -164,7 +161,7 @@ export function markPeerConnected(context: ServerContext, roomId: string, userId
 
 /** Makes a mute, role change, removal or ban act on the user's audio and video. */
 export async function applyMembership(
-  context: ServerContext,
+  context: LiveContext,
   roomId: string,
   userId: string,
 ): Promise<void> {

@@ -1,19 +1,21 @@
-import type { ServerContext } from '../../context.js';
+import type { LiveContext } from '../../context.js';
 import { finishRecording } from '../recordings/capture.js';
+import { queueRoomTask } from './base/openRooms.js';
 import { publishRoomState } from './base/presence.js';
 import { subscribeToCallEvents } from './call/subscribeToCallEvents.js';
+import { endIdleSession } from './idleSessions.js';
 import {
   applyMembership,
   disconnectPeer,
   leaveListenedRoom,
   markPeerConnected,
 } from './participants.js';
-import { applyRoomSettings, closeLiveRoom, queueRoomTask } from './roomLifecycle.js';
+import { applyRoomSettings, closeIdleRoom, closeLiveRoom } from './roomLifecycle.js';
 import { closeAllLiveRooms, recountListeners, subscribeToCluster } from './subscribeToCluster.js';
 import { endTurnById } from './walkie/endTurn.js';
 import { announcePlayback } from './walkie/replay.js';
 
-function subscribeToDomainEvents(context: ServerContext): void {
+function subscribeToDomainEvents(context: LiveContext): void {
   const { domainEvents, liveRooms, logger } = context;
 
   domainEvents.on('userConnected', (_userId, roomIds) => {
@@ -30,7 +32,7 @@ function subscribeToDomainEvents(context: ServerContext): void {
   });
   domainEvents.on('sessionEnded', userId => {
     leaveListenedRoom(context, userId).catch((error: unknown) =>
-      logger.error({ err: error }, 'Leaving the channel of an ended session failed'),
+      logger.error({ err: error }, 'Leaving the walkie room of an ended session failed'),
     );
   });
   domainEvents.on('membershipChanged', (roomId, userId) =>
@@ -44,7 +46,7 @@ function subscribeToDomainEvents(context: ServerContext): void {
   );
 }
 
-function subscribeToRelayEvents(context: ServerContext): void {
+function subscribeToRelayEvents(context: LiveContext): void {
   const { hub, liveRooms, relay } = context;
 
   relay.events.on('peerConnected', ({ roomId, userId }) =>
@@ -79,10 +81,22 @@ function subscribeToRelayEvents(context: ServerContext): void {
   );
 }
 
+function subscribeToIdleEvents(context: LiveContext): void {
+  const { events } = context.liveRooms;
+
+  events.on('resumeTimeoutElapsed', ({ roomId }) =>
+    queueRoomTask(context, roomId, () => endIdleSession(context, roomId)),
+  );
+  events.on('idleTimeoutElapsed', liveRoom =>
+    queueRoomTask(context, liveRoom.roomId, () => closeIdleRoom(context, liveRoom)),
+  );
+}
+
 /** Connects live rooms to the rest of the server. Returns a function that closes them all. */
-export function startLiveRooms(context: ServerContext): () => Promise<void> {
+export function startLiveRooms(context: LiveContext): () => Promise<void> {
   subscribeToDomainEvents(context);
   subscribeToRelayEvents(context);
+  subscribeToIdleEvents(context);
   subscribeToCallEvents(context);
   subscribeToCluster(context);
   recountListeners(context);

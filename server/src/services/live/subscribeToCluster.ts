@@ -1,15 +1,16 @@
-import type { ServerContext } from '../../context.js';
+import type { LiveContext } from '../../context.js';
 import { listOccupiedRoomIds } from '../../repositories/presence.js';
-import { closeLiveRoom, queueRoomTask } from './roomLifecycle.js';
+import { queueRoomTask } from './base/openRooms.js';
+import { closeLiveRoom } from './roomLifecycle.js';
 
-export function closeAllLiveRooms(context: ServerContext): void {
+export function closeAllLiveRooms(context: LiveContext): void {
   for (const roomId of context.liveRooms.rooms.keys()) {
     queueRoomTask(context, roomId, () => closeLiveRoom(context, roomId));
   }
 }
 
 /** The stored counts include the listeners of an instance that has died. */
-export function recountListeners({ coalescer, db, roomRouter }: ServerContext): void {
+export function recountListeners({ coalescer, db, roomRouter }: LiveContext): void {
   coalescer.schedule('listenerRecount', 0, async () => {
     for (const roomId of await listOccupiedRoomIds(db)) {
       await roomRouter.runCommand('publishRoomState', roomId);
@@ -18,7 +19,7 @@ export function recountListeners({ coalescer, db, roomRouter }: ServerContext): 
 }
 
 /** Keeps this instance's live rooms consistent with what happens on the others. */
-export function subscribeToCluster(context: ServerContext): void {
+export function subscribeToCluster(context: LiveContext): void {
   const { cluster, liveRooms, logger, roomRouter } = context;
 
   cluster.on('audibleRoomChanged', (userId, roomId) => {

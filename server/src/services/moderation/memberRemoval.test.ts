@@ -146,7 +146,11 @@ describe('the upgrade from release 1.0', () => {
     const logFields = { room_id: roomId, at: '2020-01-02T10:00:00Z' };
     for (const userId of [removedId, leaverId]) {
       await database.insertMembership(roomId, userId, { status: 'removed' });
-      await database.insertRow('meet_pins', { ...rowFields, creator_id: userId, content: MEET_PIN });
+      await database.insertRow('meet_pins', {
+        ...rowFields,
+        creator_id: userId,
+        content: MEET_PIN,
+      });
     }
     const creatorIds = { HOST: hostId, REMOVED: removedId, LEAVER: leaverId, DELETED: null };
     for (const [code, creatorId] of Object.entries(creatorIds)) {

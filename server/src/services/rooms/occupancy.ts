@@ -10,7 +10,11 @@ export function getJoinRole(mode: RoomMode, formerRole?: Role): Role {
   return mode === 'podium' || formerRole === 'listener' ? 'listener' : 'member';
 }
 
-export function addJoiningMembers(occupancy: Occupancy, mode: RoomMode, joinerCount: number): Occupancy {
+export function addJoiningMembers(
+  occupancy: Occupancy,
+  mode: RoomMode,
+  joinerCount: number,
+): Occupancy {
   return {
     totalCount: occupancy.totalCount + joinerCount,
     listenerCount: occupancy.listenerCount + (getJoinRole(mode) === 'listener' ? joinerCount : 0),

@@ -26,5 +26,10 @@ export const rows: PermissionRow[] = [
     { ...attempt, allowed: ALL_ROLES },
     { ...attempt, variant: 'in a podium', room: { mode: 'podium' }, allowed: NON_LISTENERS },
   ]),
-  { name: 'deleteMeetPin', variant: 'of another creator', allowed: MODERATORS, prepare: createMeetPin },
+  {
+    name: 'deleteMeetPin',
+    variant: 'of another creator',
+    allowed: MODERATORS,
+    prepare: createMeetPin,
+  },
 ];

@@ -55,7 +55,7 @@ async function speakInTurn(fixture: CaseFixture) {
 
 async function grantTurnToOtherMember({ server, otherMember, roomId }: CaseFixture) {
   await requestTurn(server.context, otherMember.id, roomId);
-  return { turnId: server.context.liveRooms.rooms.get(roomId)?.floor?.turnId };
+  return { turnId: server.context.liveRooms.findWalkie(roomId)?.floor?.turnId };
 }
 
 async function ensureStoredTurn({ server, actor, otherMember, roomId }: CaseFixture) {

@@ -1,9 +1,10 @@
+import { EventEmitter } from 'node:events';
+
 import type { CancelTimer } from '../../../lib/clock.js';
 import { KeyedQueue } from '../../../lib/KeyedQueue.js';
 import type { VideoKind } from '../../../relay/MediaRelay.js';
 import type { Role } from '../../../schemas/members.js';
 import type { Splash } from '../../../schemas/podium.js';
-import type { RoomMode } from '../../../schemas/rooms.js';
 import type { Profile } from '../../../schemas/users.js';
 
 export interface Floor {
@@ -38,29 +39,54 @@ export interface SendGrant {
   expiresAtMs?: number;
 }
 
-/** A room that is open in the relay. */
-export interface LiveRoom {
+interface BaseLiveRoom {
   roomId: string;
-  mode: RoomMode;
   /** Keyed by user id. */
   peers: Map<string, LivePeer>;
-  /** Keyed by user id. Each also has a peer. Empty in a walkie room. */
+  /** The recording that the relay is writing. */
+  recordingId?: string;
+  cancelIdleTimer?: CancelTimer;
+}
+
+interface BaseLiveCall extends BaseLiveRoom {
+  /** Keyed by user id. Each also has a peer. */
   participants: Map<string, LiveParticipant>;
   /** Keyed by user id. */
   sendGrants: Map<string, SendGrant>;
   speakerIds: string[];
-  /** The listeners of a podium who receive its shared screen. */
-  screenViewerIds: Set<string>;
+}
+
+export interface LiveWalkie extends BaseLiveRoom {
+  mode: 'walkie';
+  floor?: Floor;
+}
+
+export interface LiveConference extends BaseLiveCall {
+  mode: 'conference';
   /**
-   * The conference limit under which each user joined, until they leave. A user who reconnects
-   * keeps it, so a lapsed plan evicts nobody.
+   * The limit under which each user joined, until they leave. A user who reconnects keeps it, so a
+   * lapsed plan evicts nobody.
    */
   admissionLimits: Map<string, number>;
-  floor?: Floor;
-  /** The recording that the relay is writing. */
-  recordingId?: string;
+}
+
+export interface LivePodium extends BaseLiveCall {
+  mode: 'podium';
+  /** The listeners who receive the shared screen. */
+  screenViewerIds: Set<string>;
   splash?: { kind: Splash['kind']; endsAtMs: number };
-  cancelIdleTimer?: CancelTimer;
+}
+
+/** A room in which several participants send at once. */
+export type LiveCall = LiveConference | LivePodium;
+
+/** A room that is open in the relay. */
+export type LiveRoom = LiveWalkie | LiveCall;
+
+/** Each fires a fixed time after the room's last join, turn request or disconnection. */
+interface IdleEvents {
+  resumeTimeoutElapsed: [LiveRoom];
+  idleTimeoutElapsed: [LiveRoom];
 }
 
 /** The in-memory state of the rooms whose media this server relays. */
@@ -70,4 +96,24 @@ export class LiveRooms {
   readonly roomIdByUser = new Map<string, string>();
   /** Keyed by room id. A change of a `LiveRoom` that awaits runs in it, so that it is atomic. */
   readonly queue = new KeyedQueue();
+  readonly events = new EventEmitter<IdleEvents>();
+
+  findWalkie(roomId: string): LiveWalkie | undefined {
+    const liveRoom = this.rooms.get(roomId);
+    return liveRoom?.mode === 'walkie' ? liveRoom : undefined;
+  }
+
+  findCall(roomId: string): LiveCall | undefined {
+    const liveRoom = this.rooms.get(roomId);
+    return liveRoom?.mode === 'walkie' ? undefined : liveRoom;
+  }
+
+  findPodium(roomId: string): LivePodium | undefined {
+    const liveRoom = this.rooms.get(roomId);
+    return liveRoom?.mode === 'podium' ? liveRoom : undefined;
+  }
+
+  listPodiums(): LivePodium[] {
+    return [...this.rooms.values()].filter(liveRoom => liveRoom.mode === 'podium');
+  }
 }

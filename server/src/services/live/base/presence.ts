@@ -1,4 +1,4 @@
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import { listWakeableListeners } from '../../../repositories/channelListeners.js';
 import { updateListenerCount } from '../../../repositories/presence.js';
 import type { ServerEventOf } from '../../../schemas/events.js';
@@ -22,7 +22,7 @@ export function toOpenTurn({ turnId, speaker, startedAt, limitMs }: Floor, now: 
 
 /** Returns the users who hear the room: those connected, and those whom a push wakes. */
 export async function listListenerIds(
-  { db, liveRooms }: Pick<ServerContext, 'db' | 'liveRooms'>,
+  { db, liveRooms }: Pick<LiveContext, 'db' | 'liveRooms'>,
   roomId: string,
 ): Promise<string[]> {
   const wakeableListeners = await listWakeableListeners(db, roomId);
@@ -35,7 +35,7 @@ export async function listListenerIds(
   return [...listenerIds];
 }
 
-async function sendRoomState(context: ServerContext, roomId: string): Promise<void> {
+async function sendRoomState(context: LiveContext, roomId: string): Promise<void> {
   const listenerIds = await listListenerIds(context, roomId);
   const state = await updateListenerCount(context.db, roomId, listenerIds.length);
   if (!state) {
@@ -43,19 +43,20 @@ async function sendRoomState(context: ServerContext, roomId: string): Promise<vo
   }
   // Read after the last await, so that this event never contradicts an earlier turn event.
   const liveRoom = context.liveRooms.rooms.get(roomId);
+  const floor = liveRoom?.mode === 'walkie' ? liveRoom.floor : undefined;
   const event: ServerEventOf<'room.state'> = {
     type: 'room.state',
     roomId,
     state,
     listenerCount: listenerIds.length,
     listenerIds: liveRoom?.mode === 'podium' ? [] : listenerIds,
-    turn: liveRoom?.floor ? toOpenTurn(liveRoom.floor, context.clock.now()) : null,
+    turn: floor ? toOpenTurn(floor, context.clock.now()) : null,
   };
   context.hub.sendToRoom(roomId, event);
 }
 
 /** Stores the room's listener count and sends `room.state` to its members. Coalesced. */
-export function publishRoomState(context: ServerContext, roomId: string): void {
+export function publishRoomState(context: LiveContext, roomId: string): void {
   const isPodium = context.liveRooms.rooms.get(roomId)?.mode === 'podium';
   const intervalMs = isPodium ? PODIUM_STATE_EVENT_INTERVAL_MS : STATE_EVENT_INTERVAL_MS;
   context.coalescer.schedule(`roomState:${roomId}`, intervalMs, () =>

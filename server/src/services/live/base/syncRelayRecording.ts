@@ -1,10 +1,10 @@
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import { findActiveRecording } from '../../../repositories/recordings.js';
 import { getPacketDirectory } from '../../files/recordingFiles.js';
 import { getRecordingKey } from '../../recordings/recordingViews.js';
 
 /** Makes the relay capture a live room while it has an active recording. Call it in its queue. */
-export async function syncRelayRecording(context: ServerContext, roomId: string): Promise<void> {
+export async function syncRelayRecording(context: LiveContext, roomId: string): Promise<void> {
   const { clock, db, liveRooms, relay, storage } = context;
   const liveRoom = liveRooms.rooms.get(roomId);
   if (!liveRoom) {

@@ -138,7 +138,10 @@ describe('moderation', () => {
 
     await host.user.moderateMember(roomId, 'mute', member.user);
 
-    await pollParticipant(host, member).toMatchObject({ isCameraOn: false, isSharingScreen: false });
+    await pollParticipant(host, member).toMatchObject({
+      isCameraOn: false,
+      isSharingScreen: false,
+    });
   });
 
   it('tells a muted member that their video uplink has closed', async () => {

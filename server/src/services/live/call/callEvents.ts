@@ -1,7 +1,7 @@
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import type { CallParticipant } from '../../../schemas/call.js';
 import type { ServerEvent } from '../../../schemas/events.js';
-import type { LiveParticipant, LiveRoom } from '../base/LiveRooms.js';
+import type { LiveParticipant, LiveCall } from '../base/LiveRooms.js';
 
 const EVENT_INTERVAL_MS = 100;
 /** An event in a podium room can have 5,000 recipients. */
@@ -21,14 +21,14 @@ function toCallParticipant(participant: LiveParticipant): CallParticipant {
 }
 
 const EVENT_BUILDERS = {
-  participants: ({ roomId, participants, peers }: LiveRoom): ServerEvent => ({
+  participants: ({ roomId, participants, peers }: LiveCall): ServerEvent => ({
     type: 'call.participants',
     roomId,
     participants: [...participants.values()]
       .filter(({ profile }) => peers.get(profile.id)?.isConnected)
       .map(toCallParticipant),
   }),
-  speakers: ({ roomId, speakerIds }: LiveRoom): ServerEvent => ({
+  speakers: ({ roomId, speakerIds }: LiveCall): ServerEvent => ({
     type: 'call.speakers',
     roomId,
     userIds: speakerIds,
@@ -37,8 +37,8 @@ const EVENT_BUILDERS = {
 
 /** Sends the participants or the speakers to everyone in the room's audio. Coalesced. */
 export function publishCallState(
-  { coalescer, hub }: ServerContext,
-  liveRoom: LiveRoom,
+  { coalescer, hub }: LiveContext,
+  liveRoom: LiveCall,
   part: keyof typeof EVENT_BUILDERS,
 ): void {
   const intervalMs = liveRoom.mode === 'podium' ? PODIUM_EVENT_INTERVAL_MS : EVENT_INTERVAL_MS;
@@ -48,11 +48,7 @@ export function publishCallState(
 }
 
 /** Gives a user who has just connected the call's state, and announces them if they take part. */
-export function publishCallJoin(
-  context: ServerContext,
-  liveRoom: LiveRoom,
-  userId: string,
-): void {
+export function publishCallJoin(context: LiveContext, liveRoom: LiveCall, userId: string): void {
   for (const buildEvent of Object.values(EVENT_BUILDERS)) {
     context.hub.sendToUser(userId, buildEvent(liveRoom));
   }

@@ -28,7 +28,7 @@ async function joinRoom(user, roomId, fields = {}) {
   return { ...answer, socket };
 }
 
-/** Starts a call or podium with a host, and a speaking guest who then loses the network. */
+/** Starts a conference or podium with a host, and a speaking guest who then loses the network. */
 async function disconnectGuest(mode) {
   const { host, member: guest, roomId } = await createPremiumRoom(server, { mode });
   const { socket: hostSocket } = await joinRoom(host, roomId);
@@ -56,7 +56,7 @@ describe('after an outage', () => {
     expect((await rejoinRoom()).canResume).toBe(true);
   });
 
-  it('keeps devices off in a new podium', async () => {
+  it('keeps devices off when the podium goes on air again', async () => {
     const { rejoinRoom, sendAsHost } = await disconnectGuest('podium');
 
     await sendAsHost('stage.end');
@@ -88,7 +88,10 @@ describe('after an outage', () => {
 
     server.clock.advance(31_000);
 
-    expect([(await rejoinRoom()).canResume, (await rejoinRoom()).canResume]).toEqual([false, false]);
+    expect([(await rejoinRoom()).canResume, (await rejoinRoom()).canResume]).toEqual([
+      false,
+      false,
+    ]);
   });
 
   it("admits to the call with devices off when the room's state was lost", async () => {

@@ -1,34 +1,34 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import { ApiError } from '../../../errors.js';
 import type { RoomAccess } from '../../../repositories/rooms.js';
 import type { ClientEventOf } from '../../../schemas/events.js';
-import type { LiveRoom } from '../base/LiveRooms.js';
+import type { LiveCall } from '../base/LiveRooms.js';
+import { RESUME_TIMEOUT_MS } from '../base/openRooms.js';
 import { getSendPermissions, isCallParticipant } from './sendPermissions.js';
-
-/** The longest outage after which devices resume, and for which an empty call lasts. */
-export const RESUME_TIMEOUT_MS = 30_000;
 
 interface ResumeDecision {
   sendGrantId: string | null;
   canResume: boolean;
 }
 
+export const NO_SEND_GRANT: ResumeDecision = { sendGrantId: null, canResume: false };
+
 /**
  * Decides whether the devices that a joining user has switched on may be sent. Throws `call_ended`
  * if the join would restart a finished conference. The user must have no peer in `liveRoom`.
  */
 export function decideResumption(
-  { clock }: ServerContext,
-  liveRoom: LiveRoom,
+  { clock }: LiveContext,
+  liveRoom: LiveCall,
   access: RoomAccess,
   { sendGrantId, outageMs = 0 }: ClientEventOf<'media.join'>,
 ): ResumeDecision {
   const { userId } = access.membership;
   if (!isCallParticipant(access)) {
     liveRoom.sendGrants.delete(userId);
-    return { sendGrantId: null, canResume: false };
+    return NO_SEND_GRANT;
   }
 
   const storedGrant = sendGrantId ? liveRoom.sendGrants.get(userId) : undefined;
@@ -47,8 +47,8 @@ export function decideResumption(
 
 /** Starts the grant's timeout. A reconnection that fails does not extend it. */
 export function startSendGrantTimeout(
-  { clock }: ServerContext,
-  liveRoom: LiveRoom,
+  { clock }: LiveContext,
+  liveRoom: LiveCall,
   userId: string,
 ): void {
   const grant = liveRoom.sendGrants.get(userId);
@@ -57,11 +57,11 @@ export function startSendGrantTimeout(
   }
 }
 
-export function clearSendGrantTimeout(liveRoom: LiveRoom, userId: string): void {
+export function clearSendGrantTimeout(liveRoom: LiveCall, userId: string): void {
   delete liveRoom.sendGrants.get(userId)?.expiresAtMs;
 }
 
-export function expireSendGrants({ clock }: ServerContext, liveRoom: LiveRoom): void {
+export function expireSendGrants({ clock }: LiveContext, liveRoom: LiveCall): void {
   for (const grant of liveRoom.sendGrants.values()) {
     grant.expiresAtMs = clock.now().getTime();
   }
@@ -69,11 +69,11 @@ export function expireSendGrants({ clock }: ServerContext, liveRoom: LiveRoom): 
 
 /** Keeps the user's devices off until they switch them on again, whether or not they are connected. */
 export function revokeSendGrant(
-  { hub, liveRooms }: ServerContext,
+  { hub, liveRooms }: LiveContext,
   roomId: string,
   userId: string,
 ): void {
-  const liveRoom = liveRooms.rooms.get(roomId);
+  const liveRoom = liveRooms.findCall(roomId);
   const grant = liveRoom?.sendGrants.get(userId);
   if (grant) {
     grant.id = randomUUID();
@@ -85,8 +85,8 @@ export function revokeSendGrant(
   }
 }
 
-export function revokeSendGrants(context: ServerContext, roomId: string): void {
-  for (const userId of context.liveRooms.rooms.get(roomId)?.sendGrants.keys() ?? []) {
+export function revokeSendGrants(context: LiveContext, roomId: string): void {
+  for (const userId of context.liveRooms.findCall(roomId)?.sendGrants.keys() ?? []) {
     revokeSendGrant(context, roomId, userId);
   }
 }

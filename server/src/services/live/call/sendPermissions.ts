@@ -1,4 +1,4 @@
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import type { SendPermissions } from '../../../relay/MediaRelay.js';
 import { findRoomAccess, type RoomAccess } from '../../../repositories/rooms.js';
 import { hasPermission } from '../../access/permissions.js';
@@ -15,23 +15,17 @@ export function getSendPermissions(access: RoomAccess): SendPermissions {
   return { audio: canSend, screen: canSend, camera: canSend && access.room.mode === 'conference' };
 }
 
-export function applySendPermissions(
-  { liveRooms, relay }: ServerContext,
-  access: RoomAccess,
-): void {
+export function applySendPermissions({ liveRooms, relay }: LiveContext, access: RoomAccess): void {
   const { roomId, userId } = access.membership;
   const permissions = getSendPermissions(access);
-  const participant = liveRooms.rooms.get(roomId)?.participants.get(userId);
+  const participant = liveRooms.findCall(roomId)?.participants.get(userId);
   const audio = permissions.audio && participant?.microphoneState !== 'revoked';
   relay.setSendPermissions({ roomId, userId, ...permissions, audio });
 }
 
 /** Applies `getSendPermissions` again to every participant. Call it in the room's queue. */
-export async function refreshSendPermissions(
-  context: ServerContext,
-  roomId: string,
-): Promise<void> {
-  for (const userId of context.liveRooms.rooms.get(roomId)?.participants.keys() ?? []) {
+export async function refreshSendPermissions(context: LiveContext, roomId: string): Promise<void> {
+  for (const userId of context.liveRooms.findCall(roomId)?.participants.keys() ?? []) {
     const access = await findRoomAccess(context.db, userId, roomId);
     if (access) {
       applySendPermissions(context, access);

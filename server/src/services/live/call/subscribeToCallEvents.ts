@@ -1,4 +1,4 @@
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import { publishCallState } from './callEvents.js';
 import { updateParticipant } from './callParticipants.js';
 
@@ -6,11 +6,11 @@ import { updateParticipant } from './callParticipants.js';
  * Forwards the relay's conference and podium events. They bypass the room's queue, so that an event
  * about a replaced uplink is handled before `publishVideo` stores its successor.
  */
-export function subscribeToCallEvents(context: ServerContext): void {
+export function subscribeToCallEvents(context: LiveContext): void {
   const { hub, liveRooms, relay } = context;
 
   relay.events.on('activeSpeakersChanged', ({ roomId, userIds }) => {
-    const liveRoom = liveRooms.rooms.get(roomId);
+    const liveRoom = liveRooms.findCall(roomId);
     if (liveRoom) {
       liveRoom.speakerIds = userIds;
       publishCallState(context, liveRoom, 'speakers');
@@ -39,7 +39,7 @@ export function subscribeToCallEvents(context: ServerContext): void {
   );
 
   relay.events.on('videoDemandChanged', ({ roomId, userId, kind, layerCount }) => {
-    const uplink = liveRooms.rooms.get(roomId)?.participants.get(userId)?.uplinks.get(kind);
+    const uplink = liveRooms.findCall(roomId)?.participants.get(userId)?.uplinks.get(kind);
     if (uplink) {
       hub.sendToUser(userId, { type: 'video.demand', roomId, offerId: uplink.offerId, layerCount });
     }

@@ -1,13 +1,12 @@
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import { ApiError } from '../../../errors.js';
 import type { ClientEventOf } from '../../../schemas/events.js';
 import { requireRoomAccess } from '../../access/permissions.js';
-import type { LiveRoom } from '../base/LiveRooms.js';
-import { admitScreenViewer } from '../podium/screenViewers.js';
+import type { LiveCall } from '../base/LiveRooms.js';
 import { updateParticipant } from './callParticipants.js';
 import { getSendPermissions } from './sendPermissions.js';
 
-function requireFreeScreen({ participants }: LiveRoom, userId: string): void {
+function requireFreeScreen({ participants }: LiveCall, userId: string): void {
   for (const [otherId, { uplinks }] of participants) {
     if (otherId !== userId && uplinks.has('screen')) {
       throw new ApiError('screen_in_use', `User ${otherId} is sharing a screen`);
@@ -16,7 +15,7 @@ function requireFreeScreen({ participants }: LiveRoom, userId: string): void {
 }
 
 export function publishVideo(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   { roomId, kind, offerId, offerSdp }: ClientEventOf<'video.publish'>,
 ): Promise<void> {
@@ -25,7 +24,7 @@ export function publishVideo(
     if (!getSendPermissions(await requireRoomAccess(db, userId, roomId))[kind]) {
       throw new ApiError('forbidden', `User may not send ${kind} video in room ${roomId}`);
     }
-    const liveRoom = liveRooms.rooms.get(roomId);
+    const liveRoom = liveRooms.findCall(roomId);
     const participant = liveRoom?.participants.get(userId);
     if (!liveRoom || !participant) {
       throw new ApiError('not_in_call', 'video.publish requires a preceding media.join');
@@ -40,7 +39,7 @@ export function publishVideo(
 }
 
 export function unpublishVideo(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   { roomId, kind }: ClientEventOf<'video.unpublish'>,
 ): void {
@@ -48,22 +47,4 @@ export function unpublishVideo(
     uplinks.delete(kind);
     context.relay.disconnectVideoUplink({ roomId, userId, kind });
   });
-}
-
-/** Needs no permission check: only a member with `view` has a peer. */
-export function subscribeToVideo(
-  context: ServerContext,
-  userId: string,
-  { roomId, subscriptions }: ClientEventOf<'video.subscribe'>,
-): void {
-  const liveRoom = context.liveRooms.rooms.get(roomId);
-  if (!liveRoom?.peers.has(userId) || liveRoom.mode === 'walkie') {
-    return;
-  }
-  if (subscriptions.length === 0) {
-    liveRoom.screenViewerIds.delete(userId);
-  } else if (!liveRoom.participants.has(userId) && !admitScreenViewer(context, liveRoom, userId)) {
-    return;
-  }
-  context.relay.setVideoSubscriptions({ roomId, userId, subscriptions });
 }

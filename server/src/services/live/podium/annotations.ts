@@ -1,4 +1,4 @@
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import { ApiError } from '../../../errors.js';
 import * as strokeRepository from '../../../repositories/inkStrokes.js';
 import type { PageAddress } from '../../../schemas/documents.js';
@@ -13,7 +13,7 @@ const MIN_POINTER_INTERVAL_MS = 40;
 const MAX_POINTER_DELIVERIES_PER_MS = 10;
 
 export async function addInk(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   event: ClientEventOf<'doc.ink'>,
 ): Promise<void> {
@@ -35,28 +35,36 @@ export async function addInk(
   });
 }
 
-function publishStrokeDeletion({ hub }: ServerContext, roomId: string, strokes: { id: string }[]): void {
+function publishStrokeDeletion(
+  { hub }: LiveContext,
+  roomId: string,
+  strokes: { id: string }[],
+): void {
   if (strokes.length > 0) {
     hub.sendToRoom(roomId, { type: 'doc.erased', roomId, strokeIds: strokes.map(({ id }) => id) });
   }
 }
 
-export function undoInk(context: ServerContext, userId: string, page: PageAddress): Promise<void> {
+export function undoInk(context: LiveContext, userId: string, page: PageAddress): Promise<void> {
   return editDocument(context, userId, page, async () => {
     const strokes = await strokeRepository.deleteNewestStroke(context.db, page, userId);
     publishStrokeDeletion(context, page.roomId, strokes);
   });
 }
 
-export function clearInk(context: ServerContext, userId: string, page: PageAddress): Promise<void> {
+export function clearInk(context: LiveContext, userId: string, page: PageAddress): Promise<void> {
   return editDocument(context, userId, page, async () => {
-    publishStrokeDeletion(context, page.roomId, await strokeRepository.deleteStrokes(context.db, page));
+    publishStrokeDeletion(
+      context,
+      page.roomId,
+      await strokeRepository.deleteStrokes(context.db, page),
+    );
   });
 }
 
 /** Reaches only the people in the room's audio, and less often the more of them there are. */
 export async function movePointer(
-  { coalescer, db, hub, liveRooms }: ServerContext,
+  { coalescer, db, hub, liveRooms }: LiveContext,
   userId: string,
   event: ClientEventOf<'doc.pointer'>,
 ): Promise<void> {

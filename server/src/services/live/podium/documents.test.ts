@@ -2,7 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 
-import { createPodiumRoom, LISTENER_OFFER, openSlideDeck } from '../../../../test/createPodiumRoom.js';
+import {
+  createPodiumRoom,
+  LISTENER_OFFER,
+  openSlideDeck,
+} from '../../../../test/createPodiumRoom.js';
 import { startTestServer } from '../../../../test/startTestServer.js';
 import { TestParticipant } from '../../../../test/TestParticipant.js';
 

@@ -1,4 +1,4 @@
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import type { Database } from '../../../db/client.js';
 import { ApiError } from '../../../errors.js';
 import * as documentRepository from '../../../repositories/documents.js';
@@ -16,7 +16,7 @@ const SYNC_INTERVAL_MS = 100;
  * Keeps a room's document events in the order of their changes. The key differs from the room's
  * own, so that a page turn does not wait for listeners who are joining.
  */
-function queueDocumentTask(context: ServerContext, roomId: string, task: () => Promise<void>) {
+function queueDocumentTask(context: LiveContext, roomId: string, task: () => Promise<void>) {
   return context.liveRooms.queue.run(`document:${roomId}`, task);
 }
 
@@ -34,13 +34,13 @@ async function loadDocumentState(
   return { type: 'doc.state', roomId, document };
 }
 
-async function publishDocumentState({ db, hub }: ServerContext, roomId: string): Promise<void> {
+async function publishDocumentState({ db, hub }: LiveContext, roomId: string): Promise<void> {
   hub.sendToRoom(roomId, await loadDocumentState(db, roomId));
 }
 
 /** Runs `task` if `userId` may present and the address is a page of the open document. */
 export async function editDocument(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   { roomId, documentId, pageIndex }: PageAddress,
   task: () => Promise<void>,
@@ -57,7 +57,7 @@ export async function editDocument(
 
 /** Listeners who arrive together share one query. */
 export async function syncDocument(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   { roomId }: ClientEventOf<'doc.sync'>,
 ): Promise<void> {
@@ -72,7 +72,7 @@ export async function syncDocument(
 
 /** The presenter's phone counts the pages, because the server cannot read an encrypted file. */
 export async function openDocument(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   event: ClientEventOf<'doc.open'>,
 ): Promise<void> {
@@ -95,7 +95,7 @@ export async function openDocument(
 }
 
 export function closeDocument(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   { roomId, documentId }: ClientEventOf<'doc.close'>,
 ): Promise<void> {
@@ -105,7 +105,11 @@ export function closeDocument(
   });
 }
 
-export function setDocumentPage(context: ServerContext, userId: string, page: PageAddress): Promise<void> {
+export function setDocumentPage(
+  context: LiveContext,
+  userId: string,
+  page: PageAddress,
+): Promise<void> {
   return editDocument(context, userId, page, async () => {
     await documentRepository.updatePageIndex(context.db, page.documentId, page.pageIndex);
     await publishDocumentState(context, page.roomId);

@@ -1,4 +1,4 @@
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import { ApiError } from '../../../errors.js';
 import { listModeratorIds } from '../../../repositories/memberships.js';
 import * as handRepository from '../../../repositories/raisedHands.js';
@@ -8,7 +8,7 @@ import { hasPermission, requirePermission } from '../../access/permissions.js';
 const QUEUE_EVENT_INTERVAL_MS = 500;
 const LISTED_HAND_COUNT = 50;
 
-export function publishHandQueue({ coalescer, db, hub }: ServerContext, roomId: string): void {
+export function publishHandQueue({ coalescer, db, hub }: LiveContext, roomId: string): void {
   coalescer.schedule(`hands:${roomId}`, QUEUE_EVENT_INTERVAL_MS, async () => {
     const [users, totalCount, moderatorIds] = await Promise.all([
       handRepository.listHands(db, roomId, LISTED_HAND_COUNT),
@@ -22,7 +22,7 @@ export function publishHandQueue({ coalescer, db, hub }: ServerContext, roomId: 
 
 /** Without `userId`, lowers every hand in the room. */
 export async function removeHands(
-  context: ServerContext,
+  context: LiveContext,
   roomId: string,
   userId?: string,
 ): Promise<void> {
@@ -34,7 +34,7 @@ export async function removeHands(
 }
 
 export async function raiseHand(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   { roomId }: ClientEventOf<'hand.raise'>,
 ): Promise<void> {
@@ -51,7 +51,7 @@ export async function raiseHand(
 }
 
 export async function lowerHand(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   { roomId, targetId = userId }: ClientEventOf<'hand.lower'>,
 ): Promise<void> {

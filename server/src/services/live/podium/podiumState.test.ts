@@ -5,7 +5,11 @@ import sharp from 'sharp';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { createNumberedFrames } from '../../../../dev/opusFrames.js';
-import { createPodiumRoom, LISTENER_OFFER, SPEAKER_OFFER } from '../../../../test/createPodiumRoom.js';
+import {
+  createPodiumRoom,
+  LISTENER_OFFER,
+  SPEAKER_OFFER,
+} from '../../../../test/createPodiumRoom.js';
 import { startTestServer } from '../../../../test/startTestServer.js';
 import { TestParticipant } from '../../../../test/TestParticipant.js';
 import { updateUser } from '../../../repositories/users.js';

@@ -1,4 +1,4 @@
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import type { RoomRow } from '../../../db/tables/rooms.js';
 import { ApiError } from '../../../errors.js';
 import { updateMembership } from '../../../repositories/memberships.js';
@@ -10,9 +10,9 @@ import { requireModeInTier } from '../../access/tiers.js';
 import { finishRecording } from '../../recordings/capture.js';
 import { publishMembershipChange } from '../../rooms/members.js';
 import { runRoomTransaction } from '../../rooms/roomTransactions.js';
+import { openLiveRoom } from '../base/openRooms.js';
 import { revokeSendGrants } from '../call/sendGrants.js';
 import { refreshSendPermissions } from '../call/sendPermissions.js';
-import { openLiveRoom } from '../roomLifecycle.js';
 import { publishHandQueue, removeHands } from './hands.js';
 import { getSplash, startSplash } from './splashes.js';
 
@@ -20,7 +20,7 @@ type PodiumState = 'live' | 'ended';
 
 /** Returns `undefined` if there is nothing to start or end. */
 function storePodiumState(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   roomId: string,
   state: PodiumState,
@@ -53,7 +53,7 @@ function storePodiumState(
 
 /** Call it in the room's queue, after `state` has been committed. */
 export async function applyPodiumState(
-  context: ServerContext,
+  context: LiveContext,
   roomId: string,
   state: PodiumState,
 ): Promise<void> {
@@ -74,22 +74,26 @@ export async function applyPodiumState(
 }
 
 export function setPodiumState(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   roomId: string,
   state: PodiumState,
 ): Promise<void> {
   return context.liveRooms.queue.run(roomId, async () => {
     const room = await storePodiumState(context, userId, roomId, state);
-    if (room) {
-      startSplash(context, openLiveRoom(context, room), state === 'live' ? 'opening' : 'closing');
-      await applyPodiumState(context, roomId, state);
+    if (!room) {
+      return;
     }
+    const liveRoom = openLiveRoom(context, room);
+    if (liveRoom.mode === 'podium') {
+      startSplash(context, liveRoom, state === 'live' ? 'opening' : 'closing');
+    }
+    await applyPodiumState(context, roomId, state);
   });
 }
 
 export async function syncPodium(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   roomId: string,
 ): Promise<void> {
@@ -104,7 +108,7 @@ export async function syncPodium(
 }
 
 export async function leaveStage(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   roomId: string,
 ): Promise<void> {

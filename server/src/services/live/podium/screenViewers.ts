@@ -1,5 +1,5 @@
-import type { ServerContext } from '../../../context.js';
-import type { LiveRoom } from '../base/LiveRooms.js';
+import type { LiveContext } from '../../../context.js';
+import type { LivePodium } from '../base/LiveRooms.js';
 
 /** In listeners. An edge worker with a higher load delays and then drops audio. */
 const EDGE_WORKER_CAPACITY = 3500;
@@ -7,22 +7,19 @@ const EDGE_WORKER_CAPACITY = 3500;
 const VIEWER_LOAD = 20;
 const SHARER_NOTICE_INTERVAL_MS = 2000;
 
-function listPodiums({ liveRooms }: ServerContext): LiveRoom[] {
-  return [...liveRooms.rooms.values()].filter(({ mode }) => mode === 'podium');
-}
-
 /** All podiums of an instance share its edge workers. */
-function getFreeCapacity(context: ServerContext): number {
-  const load = listPodiums(context).reduce(
+function getFreeCapacity({ config, liveRooms }: LiveContext): number {
+  const podiums = liveRooms.listPodiums();
+  const load = podiums.reduce(
     (sum, { peers, screenViewerIds }) => sum + peers.size + VIEWER_LOAD * screenViewerIds.size,
     0,
   );
-  return context.config.RELAY_EDGE_WORKER_COUNT * EDGE_WORKER_CAPACITY - load;
+  return config.RELAY_EDGE_WORKER_COUNT * EDGE_WORKER_CAPACITY - load;
 }
 
 function publishScreenDenial(
-  { coalescer, hub }: ServerContext,
-  liveRoom: LiveRoom,
+  { coalescer, hub }: LiveContext,
+  liveRoom: LivePodium,
   userId: string,
 ): void {
   const event = { type: 'video.full', roomId: liveRoom.roomId } as const;
@@ -37,8 +34,8 @@ function publishScreenDenial(
 
 /** Returns `false`, and tells the listener and the sharer, if another viewer would overload audio. */
 export function admitScreenViewer(
-  context: ServerContext,
-  liveRoom: LiveRoom,
+  context: LiveContext,
+  liveRoom: LivePodium,
   userId: string,
 ): boolean {
   if (!liveRoom.screenViewerIds.has(userId) && getFreeCapacity(context) < VIEWER_LOAD) {
@@ -50,10 +47,10 @@ export function admitScreenViewer(
 }
 
 /** Call it after each join. Under overload, the most watched screen loses the viewer who joined last. */
-export function shedScreenViewer(context: ServerContext): void {
-  const [liveRoom] = listPodiums(context).sort(
-    (first, second) => second.screenViewerIds.size - first.screenViewerIds.size,
-  );
+export function shedScreenViewer(context: LiveContext): void {
+  const [liveRoom] = context.liveRooms
+    .listPodiums()
+    .sort((first, second) => second.screenViewerIds.size - first.screenViewerIds.size);
   if (!liveRoom || getFreeCapacity(context) >= 0) {
     return;
   }

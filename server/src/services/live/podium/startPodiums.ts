@@ -1,17 +1,18 @@
 import { subMinutes } from 'date-fns/subMinutes';
 
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import { markIdlePodiumsEnded, markStagesOccupied } from '../../../repositories/podiums.js';
-import { queueRoomTask } from '../roomLifecycle.js';
+import { queueRoomTask } from '../base/openRooms.js';
 import { removeHands } from './hands.js';
 
 const IDLE_CHECK_INTERVAL_MS = 60_000;
 const IDLE_TIMEOUT_MINUTES = 10;
 
 /** Ends each podium whose stage has been empty for too long. The time survives a restart. */
-async function endIdlePodiums(context: ServerContext): Promise<void> {
+async function endIdlePodiums(context: LiveContext): Promise<void> {
   const { clock, db, liveRooms } = context;
-  const occupiedRoomIds = [...liveRooms.rooms.values()]
+  const occupiedRoomIds = liveRooms
+    .listPodiums()
     .filter(({ participants }) => participants.size > 0)
     .map(({ roomId }) => roomId);
   await markStagesOccupied(db, occupiedRoomIds, clock.now());
@@ -22,7 +23,7 @@ async function endIdlePodiums(context: ServerContext): Promise<void> {
 }
 
 /** Returns a function that stops the periodic check. */
-export function startPodiums(context: ServerContext): () => void {
+export function startPodiums(context: LiveContext): () => void {
   const { clock, coalescer, domainEvents } = context;
   domainEvents.on('membershipChanged', (roomId, userId) =>
     queueRoomTask(context, roomId, () => removeHands(context, roomId, userId)),
@@ -30,7 +31,7 @@ export function startPodiums(context: ServerContext): () => void {
 
   let cancelTimer = clock.setTimer(runCheck, IDLE_CHECK_INTERVAL_MS);
   function runCheck(): void {
-    coalescer.schedule('stageVacancy', 0, () => endIdlePodiums(context));
+    coalescer.schedule('idlePodiums', 0, () => endIdlePodiums(context));
     cancelTimer = clock.setTimer(runCheck, IDLE_CHECK_INTERVAL_MS);
   }
   return () => cancelTimer();

@@ -1,6 +1,6 @@
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import * as turnRepository from '../../../repositories/turns.js';
 import * as userRepository from '../../../repositories/users.js';
 import type { TurnEndReason } from '../../../schemas/turns.js';
@@ -9,7 +9,7 @@ import { toUser } from '../../accounts/users.js';
 import type { Floor } from '../base/LiveRooms.js';
 
 async function storeTurn(
-  { db, clock, hub }: ServerContext,
+  { db, clock, hub }: LiveContext,
   floor: Floor,
   durationMs: number,
 ): Promise<void> {
@@ -37,11 +37,11 @@ async function storeTurn(
  * that its failure cannot keep the floor held.
  */
 export async function endTurn(
-  context: ServerContext,
+  context: LiveContext,
   roomId: string,
   reason: TurnEndReason,
 ): Promise<void> {
-  const liveRoom = context.liveRooms.rooms.get(roomId);
+  const liveRoom = context.liveRooms.findWalkie(roomId);
   const floor = liveRoom?.floor;
   if (!floor) {
     return;
@@ -67,23 +67,23 @@ export async function endTurn(
 }
 
 export async function endTurnOfUser(
-  context: ServerContext,
+  context: LiveContext,
   roomId: string,
   userId: string,
   reason: TurnEndReason,
 ): Promise<void> {
-  if (context.liveRooms.rooms.get(roomId)?.floor?.speaker.id === userId) {
+  if (context.liveRooms.findWalkie(roomId)?.floor?.speaker.id === userId) {
     await endTurn(context, roomId, reason);
   }
 }
 
 export async function endTurnById(
-  context: ServerContext,
+  context: LiveContext,
   roomId: string,
   turnId: string,
   reason: TurnEndReason,
 ): Promise<void> {
-  if (context.liveRooms.rooms.get(roomId)?.floor?.turnId === turnId) {
+  if (context.liveRooms.findWalkie(roomId)?.floor?.turnId === turnId) {
     await endTurn(context, roomId, reason);
   }
 }

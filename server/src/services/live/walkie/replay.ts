@@ -1,4 +1,4 @@
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import { ApiError } from '../../../errors.js';
 import type { Playback } from '../../../relay/MediaRelay.js';
 import { listTurns } from '../../../repositories/turns.js';
@@ -8,7 +8,7 @@ import { requirePermission } from '../../access/permissions.js';
 
 /** Returns the turns in the relay's memory that were spoken while the user was a member. */
 export async function listReplayableTurns(
-  { db, relay }: ServerContext,
+  { db, relay }: LiveContext,
   userId: string,
   roomId: string,
 ): Promise<StoredTurn[]> {
@@ -20,7 +20,7 @@ export async function listReplayableTurns(
 }
 
 export async function startReplay(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   event: ClientEventOf<'replay.start'>,
 ): Promise<void> {
@@ -32,14 +32,14 @@ export async function startReplay(
   if (turnIds.length === 0) {
     throw new ApiError('not_found', 'None of turnIds can be replayed');
   }
-  if (context.liveRooms.rooms.get(roomId)?.floor) {
+  if (context.liveRooms.findWalkie(roomId)?.floor) {
     throw new ApiError('channel_busy', `Room ${roomId} has an open turn`);
   }
   context.relay.replayTurns({ roomId, userId, turnIds });
 }
 
 export async function announcePlayback(
-  { db, hub }: ServerContext,
+  { db, hub }: LiveContext,
   { roomId, userId, turnId, kind }: Playback,
 ): Promise<void> {
   const [turn] = await listTurns(db, [turnId]);

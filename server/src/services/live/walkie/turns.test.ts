@@ -2,7 +2,11 @@ import { sql } from 'drizzle-orm';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { createNumberedFrames } from '../../../../dev/opusFrames.js';
-import { createRange, createWalkieRoom, joinWalkieRoom } from '../../../../test/createWalkieRoom.js';
+import {
+  createRange,
+  createWalkieRoom,
+  joinWalkieRoom,
+} from '../../../../test/createWalkieRoom.js';
 import { startTestServer } from '../../../../test/startTestServer.js';
 
 const server = await startTestServer();

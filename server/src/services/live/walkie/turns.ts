@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import type { UserRow } from '../../../db/tables/users.js';
 import { ApiError } from '../../../errors.js';
 import {
@@ -15,10 +15,9 @@ import type { TurnDenialReason } from '../../../schemas/turns.js';
 import { getRemainingAirtimeMs } from '../../access/airtime.js';
 import { hasPermission, requirePermission } from '../../access/permissions.js';
 import { requireUser } from '../../accounts/users.js';
-import type { LiveRoom } from '../base/LiveRooms.js';
+import type { LiveWalkie } from '../base/LiveRooms.js';
+import { openLiveRoom, queueRoomTask } from '../base/openRooms.js';
 import { toOpenTurn } from '../base/presence.js';
-import { switchAudibleRoom } from '../participants.js';
-import { openLiveRoom, queueRoomTask } from '../roomLifecycle.js';
 import { endTurnById, endTurnOfUser } from './endTurn.js';
 import { sendWakePushes } from './wakePushes.js';
 
@@ -30,7 +29,7 @@ interface ApprovedTurnRequest {
 
 function findDenialReason(
   access: RoomAccess,
-  liveRoom: LiveRoom,
+  liveRoom: LiveWalkie,
   limitMs: number,
 ): TurnDenialReason | undefined {
   if (!hasPermission(access, 'speak')) {
@@ -43,8 +42,8 @@ function findDenialReason(
 }
 
 async function grantTurn(
-  context: ServerContext,
-  liveRoom: LiveRoom,
+  context: LiveContext,
+  liveRoom: LiveWalkie,
   { user, limitMs, wakeableListeners }: ApprovedTurnRequest,
 ): Promise<void> {
   const { clock, db, hub, relay } = context;
@@ -79,13 +78,11 @@ async function grantTurn(
 }
 
 export async function requestTurn(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   roomId: string,
 ): Promise<void> {
   const { clock, db, hub, liveRooms } = context;
-  await switchAudibleRoom(context, userId, roomId);
-
   await liveRooms.queue.run(roomId, async () => {
     const [access, user, listeners] = await Promise.all([
       requirePermission(db, userId, roomId, 'view'),
@@ -93,13 +90,11 @@ export async function requestTurn(
       listWakeableListeners(db, roomId),
     ]);
     const { room } = access;
-    if (room.mode !== 'walkie') {
-      throw new ApiError(
-        'invalid_request',
-        `Room ${roomId} has mode "${room.mode}", expected "walkie"`,
-      );
+    const liveRoom = room.mode === 'walkie' ? openLiveRoom(context, room) : undefined;
+    if (liveRoom?.mode !== 'walkie') {
+      const { mode } = liveRoom ?? room;
+      throw new ApiError('invalid_request', `Room ${roomId} has mode "${mode}", expected "walkie"`);
     }
-    const liveRoom = openLiveRoom(context, room);
     const limitMs = Math.min(room.turnLimitSec * 1000, getRemainingAirtimeMs(user, clock.now()));
     const reason = findDenialReason(access, liveRoom, limitMs);
     if (reason) {
@@ -113,7 +108,7 @@ export async function requestTurn(
 
 /** Ends the user's own turn or, given `turnId`, lets a moderator end that turn. Idempotent. */
 export function releaseTurn(
-  context: ServerContext,
+  context: LiveContext,
   userId: string,
   { roomId, turnId }: ClientEventOf<'turn.end'>,
 ): Promise<void> {
@@ -121,7 +116,7 @@ export function releaseTurn(
     if (turnId === undefined) {
       return endTurnOfUser(context, roomId, userId, 'released');
     }
-    const isOwnTurn = context.liveRooms.rooms.get(roomId)?.floor?.speaker.id === userId;
+    const isOwnTurn = context.liveRooms.findWalkie(roomId)?.floor?.speaker.id === userId;
     await requirePermission(context.db, userId, roomId, isOwnTurn ? 'view' : 'moderate');
     await endTurnById(context, roomId, turnId, isOwnTurn ? 'released' : 'moderator');
   });

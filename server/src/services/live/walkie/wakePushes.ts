@@ -1,10 +1,10 @@
-import type { ServerContext } from '../../../context.js';
+import type { LiveContext } from '../../../context.js';
 import type { TurnPush } from '../../../integrations/pushSender.js';
 import type { WakeableListener } from '../../../repositories/channelListeners.js';
 import { clearDeviceToken } from '../../../repositories/deviceTokens.js';
 import { publishRoomState } from '../base/presence.js';
 
-async function sendWakePush(context: ServerContext, push: TurnPush): Promise<void> {
+async function sendWakePush(context: LiveContext, push: TurnPush): Promise<void> {
   if ((await context.pushSender.sendTurnPush(push)) === 'token_invalid') {
     await clearDeviceToken(context.db, 'pttToken', push.deviceToken);
     publishRoomState(context, push.roomId);
@@ -13,7 +13,7 @@ async function sendWakePush(context: ServerContext, push: TurnPush): Promise<voi
 
 /** A phone that looks connected gets a push too, because iOS can have suspended it unannounced. */
 export function sendWakePushes(
-  context: ServerContext,
+  context: LiveContext,
   roomId: string,
   speakerName: string,
   listeners: WakeableListener[],
