@@ -1,19 +1,18 @@
-// A mock server for an encrypted room. Keys, rosters and envelopes are real.
 import { api } from '../src/api/generated';
 import { sealEnvelope } from '../src/crypto/envelope';
 import { createDistribution } from '../src/crypto/keyDistribution';
 import { Keyring } from '../src/crypto/Keyring';
 import { hashUserId } from '../src/crypto/roster';
 import { selectMessages } from '../src/features/chat/chatSelectors';
-import {
-  selectReaderChanges,
-  selectReadingContext,
-} from '../src/features/encryption/encryptionSelectors';
+import { selectReaderChanges } from '../src/features/chat/readerSelectors';
+import { selectReadingContext } from '../src/features/encryption/encryptionSelectors';
 import { toReadableMap } from '../src/features/encryption/lib/encryptedMap';
 import { createChatResponses, createTestMessage } from './chatFixtures';
 import { createMemoryStorage, createTestRuntime } from './createTestRuntime';
 import { createMember, getShare } from './cryptoFixtures';
 import { testRoom, testUser } from './fixtures';
+
+// A mock server for an encrypted room. Keys, rosters and envelopes are real.
 
 export const encryptedRoom = { ...testRoom, encrypted: true };
 export const roomId = testRoom.id;

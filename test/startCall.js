@@ -1,4 +1,4 @@
-import { joinConference } from '../src/features/conference/conferenceThunks';
+import { joinConference } from '../src/features/call/callThunks';
 import { CuePlayer } from '../src/features/talk/lib/CuePlayer';
 import { createTestRuntime, mockService } from './createTestRuntime';
 import { FakePeerConnection } from './FakePeerConnection';

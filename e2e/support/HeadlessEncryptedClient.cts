@@ -1,4 +1,5 @@
 import { api } from '../../src/api/generated';
+import { envelopeSource } from '../../src/app/envelopeSource';
 import { deriveContentKey, openEnvelope } from '../../src/crypto/envelope';
 import { Keyring } from '../../src/crypto/Keyring';
 import { selectMessages } from '../../src/features/chat/chatSelectors';
@@ -27,9 +28,9 @@ export class HeadlessEncryptedClient extends HeadlessChatClient {
     };
     super(serverUrl, user, room, {
       slices: [api, documentSlice, mapSlice, sessionSlice],
-      dependencies: { keyring },
+      dependencies: { envelopeSource, keyring },
       services: { cryptography: nodeCryptography, secureStorage },
-      addListeners: addEncryptionListeners,
+      addListeners: startListening => addEncryptionListeners(startListening, envelopeSource),
     });
     this.keyring = keyring;
     this.user = user;

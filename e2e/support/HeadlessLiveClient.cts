@@ -9,15 +9,17 @@ import { cameraSwitched, microphoneSwitched } from '../../src/features/call/call
 import { startScreenShare } from '../../src/features/call/callThunks';
 import { addCallListeners } from '../../src/features/call/listeners';
 import { connectionLost } from '../../src/features/connection/connectionSlice';
-import { addLiveListeners } from '../../src/features/live/liveListeners';
 import { listeningStarted } from '../../src/features/live/liveSlice';
+import { addLiveListeners } from '../../src/features/live/mediaListeners';
 import { screenFocused } from '../../src/features/notifications/notificationsSlice';
 import { selectOnAirDevices, selectOnAirStatus } from '../../src/features/onAir/onAirSelectors';
 import { stopSending } from '../../src/features/onAir/onAirThunks';
 import { addRoomListeners } from '../../src/features/rooms/roomListeners';
 import { loadRoom } from '../../src/features/rooms/roomThunks';
-import { addFloorListeners } from '../../src/features/talk/listeners/floor';
-import { addTransmissionListeners } from '../../src/features/talk/listeners/transmission';
+import {
+  addFloorListeners,
+  addTransmissionListeners,
+} from '../../src/features/talk/listeners/transmission';
 import { talkInputReceived } from '../../src/features/talk/talkSlice';
 import { MediaSession } from '../../src/media/MediaSession';
 

@@ -12,6 +12,7 @@ import { storageFailed } from '../features/session/sessionSlice';
 import { MediaSession } from '../media/MediaSession';
 import type { PlatformServices } from '../platform/services';
 import type { Dependencies } from './dependencies';
+import { envelopeSource } from './envelopeSource';
 import { addAppListeners } from './listeners';
 import { createPersistenceEnhancer } from './persistence';
 import type { AppDispatch } from './redux';
@@ -28,6 +29,7 @@ export function createRuntime(config: AppConfig, services: PlatformServices): Ru
   const dependencies: Dependencies = {
     config,
     services,
+    envelopeSource,
     http: new HttpClient(config.serverUrl, services.fileSystem),
     keyring: new Keyring(),
     media: new MediaSession(services),

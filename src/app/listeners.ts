@@ -7,7 +7,7 @@ import { addConnectionListeners } from '../features/connection/connectionListene
 import { addEncryptionListeners } from '../features/encryption/listeners';
 import { addScheduleListeners } from '../features/events/scheduleListeners';
 import { addInviteListeners } from '../features/invites/inviteListeners';
-import { addLiveListeners } from '../features/live/liveListeners';
+import { addLiveListeners } from '../features/live/mediaListeners';
 import { addMapListeners } from '../features/map/mapListeners';
 import { addStreetListeners } from '../features/map/streets/streetListeners';
 import { addNotificationListeners } from '../features/notifications/notificationListeners';
@@ -20,6 +20,7 @@ import { addRoomListeners } from '../features/rooms/roomListeners';
 import { addSessionListeners } from '../features/session/sessionListeners';
 import { addStageListeners } from '../features/stage/stageListeners';
 import { addTalkListeners } from '../features/talk/listeners';
+import { envelopeSource } from './envelopeSource';
 import type { StartListening } from './redux';
 
 /** Side effects run here, outside React, so that they also run with no screen mounted. */
@@ -28,7 +29,7 @@ export function addAppListeners(startListening: StartListening): void {
   addBlockListeners(startListening);
   addChatListeners(startListening);
   addConnectionListeners(startListening);
-  addEncryptionListeners(startListening);
+  addEncryptionListeners(startListening, envelopeSource);
   addInviteListeners(startListening);
   addReportListeners(startListening);
   addNotificationListeners(startListening);

@@ -7,7 +7,7 @@ import type { ComponentType } from 'react';
 import type { RoomMode } from '../api/generated';
 import { useAppSelector } from '../app/redux';
 import { selectUnreadCount } from '../features/chat/chatSelectors';
-import { selectUserWithWarning } from '../features/encryption/encryptionSelectors';
+import { selectUserWithWarning } from '../features/chat/readerSelectors';
 import { ROOM_MODES } from '../features/rooms/lib/roomLabels';
 import { useRoom } from '../features/rooms/RoomContext';
 import { CallScreen } from '../screens/room/CallScreen';

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { CallParticipant, Room, VideoKind, VideoSource } from '../../api/generated';
 import type { RootState } from '../../app/redux';
 import { selectIsOnline } from '../connection/connectionSlice';
-import { selectAudibleRoom } from '../live/liveSelectors';
+import { selectAudibleRoom } from '../live/liveSlice';
 import { isSameSource } from './lib/videoSlots';
 
 export type Device = 'microphone' | VideoKind;

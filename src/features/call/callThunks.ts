@@ -1,7 +1,23 @@
 import type { AppThunk } from '../../app/redux';
+import { listeningStarted } from '../live/liveSlice';
 import { toastShown } from '../toast/toastSlice';
 import { selectCallRoom, selectCanSend, selectScreenSharer } from './callSelectors';
-import { screenShareStarted, screenShareStopped } from './callSlice';
+import {
+  cameraSwitched,
+  microphoneSwitched,
+  screenShareStarted,
+  screenShareStopped,
+} from './callSlice';
+
+/** Joins with the microphone and camera as the check before joining shows them. */
+export function joinConference(roomId: string): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(listeningStarted(roomId));
+    const { call, preferences } = getState();
+    dispatch(microphoneSwitched(preferences.joinsWithMicrophone));
+    dispatch(cameraSwitched(preferences.joinsWithCamera && !call.cameraFailure));
+  };
+}
 
 /** Shows the system's prompt. Never rejects: a failure is shown as a toast. */
 export function startScreenShare(): AppThunk<Promise<void>> {

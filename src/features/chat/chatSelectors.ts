@@ -15,9 +15,9 @@ import type { ChatEntry } from './lib/messageContent';
 
 const selectUserId = (state: RootState) => state.account.user?.id;
 
-export const selectActiveRoomIds = createSelector([selectRooms], rooms =>
-  rooms.filter(room => room.membership.status === 'active').map(room => room.id),
-);
+export function selectIsCacheLoaded(state: RootState): boolean {
+  return state.chat.isCacheLoaded;
+}
 
 const selectDecryptedMessages = createSelector(
   [

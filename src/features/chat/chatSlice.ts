@@ -5,7 +5,7 @@ import type { ChatSync, MessagePage } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import { userBlocked, userUnblocked } from '../blocks/blocksSlice';
 import { clockSynchronized } from '../connection/connectionSlice';
-import { roomsForgotten } from './chatActions';
+import { roomsForgotten } from '../rooms/roomsSlice';
 import { receiveAcknowledgement, receiveEvents, receiveSync } from './lib/eventLog';
 import {
   type AdjacentPage,

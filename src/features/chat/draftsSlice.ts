@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import type { Profile } from '../../api/generated';
 import type { StoredFile } from '../../platform/files';
-import { roomsForgotten } from './chatActions';
+import { roomsForgotten } from '../rooms/roomsSlice';
 import type { RoomAction } from './chatSlice';
 import { describeFileError } from './lib/draftValidation';
 import { fileRejected, messageQueued } from './outboxSlice';

@@ -4,8 +4,10 @@ import type { InputLimits, Message, Profile } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
 import type { LocalFile } from '../../platform/files';
 import { getServerTimeMs } from '../connection/serverTime';
-import type { DecryptedMessage } from '../encryption/lib/encryptedMessages';
-import { sendMessageBody } from '../encryption/sendingThunks';
+import { isEncryptedFile, toFileDescriptor } from '../encryption/lib/encryptedFiles';
+import type { DecryptedMessage, MessagePlaintext } from '../encryption/lib/encryptedMessages';
+import { sendEncrypted } from '../encryption/sendingThunks';
+import { selectIsRoomEncrypted } from '../rooms/roomsSlice';
 import { reactionSaved } from './chatSlice';
 import { draftChanged, selectDraft } from './draftsSlice';
 import { validateFile, validateFileCount } from './lib/draftValidation';
@@ -97,4 +99,31 @@ export function togglePin({ roomId, id: messageId, pinned }: Message): AppThunk<
 export function deleteMessage({ roomId, id: messageId }: Message): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { realtime }) =>
     realtime.request({ type: 'chat.delete', roomId, messageId });
+}
+
+/** Passes `sendRequest` the body in the form that the room requires. An edit has a `keyEpoch`. */
+export function sendMessageBody(
+  roomId: string,
+  {
+    clientMessageId,
+    replyToId,
+    body,
+    attachments,
+    quotedSignedId,
+    keyEpoch: originalEpoch,
+  }: Omit<MessagePlaintext, 'files'> & Pick<DecryptedMessage, 'attachments' | 'keyEpoch'>,
+  sendRequest: (fields: { body: string; keyEpoch?: number }) => Promise<void>,
+): AppThunk<Promise<void>> {
+  const files = attachments.filter(isEncryptedFile).map(toFileDescriptor);
+  const content: MessagePlaintext = { clientMessageId, replyToId, quotedSignedId, body, files };
+  return (dispatch, getState) =>
+    selectIsRoomEncrypted(getState(), roomId)
+      ? dispatch(
+          sendEncrypted(
+            roomId,
+            { kind: 'message', content, originalEpoch },
+            ({ envelope, keyEpoch }) => sendRequest({ body: envelope, keyEpoch }),
+          ),
+        )
+      : sendRequest({ body });
 }

@@ -4,7 +4,7 @@ import type { RequestErrorCode } from '../../api/errors';
 import type { MediaFile, Message, Profile } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import type { StoredFile } from '../../platform/files';
-import { roomsForgotten } from './chatActions';
+import { roomsForgotten } from '../rooms/roomsSlice';
 
 export interface OutgoingMessage extends Pick<
   Message,

@@ -9,8 +9,8 @@ import { selectRoomKeys } from '../encryption/encryptionSlice';
 import { downloadRoomFile } from '../encryption/fileTransfer';
 import type { DecryptedMessage } from '../encryption/lib/encryptedMessages';
 import { listUnreachedMembers } from '../encryption/lib/readers';
+import { toStoredFile } from '../encryption/toStoredFile';
 import { selectRoomChat } from './chatSlice';
-import { toStoredFile } from './lib/messageContent';
 import { messageQueued } from './outboxSlice';
 
 const ID_SEPARATOR = '+';

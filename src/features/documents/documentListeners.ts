@@ -1,6 +1,6 @@
 import { listenToEvent } from '../../app/listenToEvent';
 import { matchChange, type StartListening } from '../../app/redux';
-import { selectDocumentSource } from '../encryption/encryptionSelectors';
+import { selectDocumentSource } from './documentSelectors';
 import { downloadChanged, downloadRetried, selectDocument } from './documentSlice';
 import { loadDocument } from './documentTransfer';
 

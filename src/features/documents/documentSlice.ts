@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { InkColor, StageDocument } from '../../api/generated';
 import { getEventAction, type ServerEventOf } from '../../api/serverEvents';
 import type { LocalFile } from '../../platform/files';
-import { stageRoomChanged } from '../stage/stageActions';
+import { stageRoomChanged } from '../stage/stageSlice';
 
 type AnnotationTool = 'pointer' | 'pen';
 export type PageAddress = Pick<ServerEventOf<'doc.ink'>, 'roomId' | 'documentId' | 'pageIndex'>;

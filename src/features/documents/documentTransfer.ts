@@ -1,12 +1,13 @@
-// A document's bytes and name leave the phone only in `presentDocument`, and arrive only in `loadDocument`.
 import type { EncryptedContent, StageDocument } from '../../api/generated';
 import type { UploadOptions } from '../../api/HttpClient';
 import type { AppThunk } from '../../app/redux';
 import type { DownloadRequest, LocalFile } from '../../platform/files';
-import { toStoredFile } from '../chat/lib/messageContent';
 import { downloadRoomFile, uploadPickedFile } from '../encryption/fileTransfer';
 import { isEncryptedFile, toFileDescriptor } from '../encryption/lib/encryptedFiles';
 import { sendEncrypted } from '../encryption/sendingThunks';
+import { toStoredFile } from '../encryption/toStoredFile';
+
+// A document's bytes and name leave the phone only in `presentDocument`, and arrive only in `loadDocument`.
 
 export function presentDocument(
   { roomId, file, pageCount }: { roomId: string; file: LocalFile; pageCount: number },

@@ -11,7 +11,7 @@ import {
   toRecipient,
   viewer,
 } from '../../../test/encryptedRoom';
-import { selectUserWithWarning } from './encryptionSelectors';
+import { selectUserWithWarning } from '../chat/readerSelectors';
 import { selectContact } from './encryptionSlice';
 
 /** An account whose keys the server holds. */

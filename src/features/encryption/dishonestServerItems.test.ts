@@ -15,8 +15,8 @@ import {
 } from '../../../test/encryptedRoom';
 import { getEventAction } from '../../api/serverEvents';
 import { encodeBase64 } from '../../crypto/encoding';
-import { stageRoomChanged } from '../stage/stageActions';
-import { selectDocumentSource } from './encryptionSelectors';
+import { selectDocumentSource } from '../documents/documentSelectors';
+import { stageRoomChanged } from '../stage/stageSlice';
 
 const POSITION = { lat: 43.77, lng: 11.25, accuracyM: 5, measuredAt: SENT_AT };
 const PIN = { lat: 43.77, lng: 11.25, label: 'Gate B' };

@@ -3,7 +3,7 @@ import { createSlice, isAnyOf, original, type PayloadAction } from '@reduxjs/too
 import type { RequestErrorCode } from '../../api/errors';
 import { getEventAction } from '../../api/serverEvents';
 import type { MemberIdentity } from '../../crypto/roster';
-import { roomsForgotten } from '../chat/chatActions';
+import { roomsForgotten } from '../rooms/roomsSlice';
 import { type Contacts, recordIdentities } from './lib/contacts';
 import type { OpenedEnvelopes } from './lib/envelopeReading';
 import type { CheckedRoomKeys } from './lib/rosterVerification';

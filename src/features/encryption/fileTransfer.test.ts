@@ -4,8 +4,8 @@ import { mockService } from '../../../test/createTestRuntime';
 import { nodeCryptography } from '../../../test/nodeCryptography';
 import { encodeBase64 } from '../../crypto/encoding';
 import { Keyring } from '../../crypto/Keyring';
-import { toStoredFile } from '../chat/lib/messageContent';
 import { downloadRoomFile, uploadRoomFile } from './fileTransfer';
+import { toStoredFile } from './toStoredFile';
 
 const emptyFile = {
   url: '/media/1',

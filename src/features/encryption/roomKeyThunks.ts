@@ -4,6 +4,7 @@ import type { AppThunk, RootState } from '../../app/redux';
 import { createDistribution } from '../../crypto/keyDistribution';
 import { matchesRoster } from '../../crypto/roster';
 import {
+  type EnvelopeSource,
   selectNeedsApproval,
   selectNeedsOmittedShares,
   selectRoster,
@@ -20,25 +21,31 @@ import { publishIdentity, requireUserId } from './identityThunks';
 import { type CheckedShare, checkRoomKeys } from './lib/rosterVerification';
 import { findShare, hasUncheckedShares } from './lib/storedRoomKeys';
 
-function selectLastLoadedEpoch(state: RootState, roomId: string): number {
+function selectLastLoadedEpoch(
+  state: RootState,
+  roomId: string,
+  envelopeSource: EnvelopeSource,
+): number {
   const keys = selectRoomKeys(state, roomId);
-  return keys && !hasUncheckedShares(keys) && !selectNeedsOmittedShares(state, roomId)
+  return keys &&
+    !hasUncheckedShares(keys) &&
+    !selectNeedsOmittedShares(state, roomId, envelopeSource)
     ? keys.latestEpoch
     : 0;
 }
 
 /** Does nothing if the phone has the current keys, and every earlier one that it needs. */
 export function loadRoomKeys(roomId: string): AppThunk<Promise<void>> {
-  return (dispatch, getState, { http, keyring }) =>
+  return (dispatch, getState, { envelopeSource, http, keyring }) =>
     keyring.runExclusively(`load:${roomId}`, async () => {
-      if (!selectShouldLoadKeys(getState(), roomId)) {
+      if (!selectShouldLoadKeys(getState(), roomId, envelopeSource)) {
         return;
       }
       const viewerId = requireUserId(getState());
       try {
         await dispatch(publishIdentity());
         dispatch(roomKeysRequested({ roomId }));
-        const params = { afterEpoch: selectLastLoadedEpoch(getState(), roomId) };
+        const params = { afterEpoch: selectLastLoadedEpoch(getState(), roomId, envelopeSource) };
         const viewer = { userId: viewerId, identityKey: keyring.getIdentity().publicKey };
         const response = await http.request<RoomKeys>({ url: `/rooms/${roomId}/keys`, params });
         const keys = await checkRoomKeys(roomId, viewer, response);

@@ -3,11 +3,8 @@ import type { EncryptedContent } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
 import { type Payload, type RoomKey, sealEnvelope } from '../../crypto/envelope';
 import { getServerTimeMs } from '../connection/serverTime';
-import { selectIsRoomEncrypted } from '../rooms/roomsSlice';
 import { roomKeysInvalidated, selectRoomKeys } from './encryptionSlice';
 import { requireUserId } from './identityThunks';
-import { isEncryptedFile, toFileDescriptor } from './lib/encryptedFiles';
-import type { DecryptedMessage, MessagePlaintext } from './lib/encryptedMessages';
 import { findShare } from './lib/storedRoomKeys';
 import { getSendingShare } from './roomKeyThunks';
 
@@ -65,31 +62,4 @@ export function sendEncrypted(
       }
     }
   };
-}
-
-/** Passes `sendRequest` the body in the form that the room requires. An edit has a `keyEpoch`. */
-export function sendMessageBody(
-  roomId: string,
-  {
-    clientMessageId,
-    replyToId,
-    body,
-    attachments,
-    quotedSignedId,
-    keyEpoch: originalEpoch,
-  }: Omit<MessagePlaintext, 'files'> & Pick<DecryptedMessage, 'attachments' | 'keyEpoch'>,
-  sendRequest: (fields: { body: string; keyEpoch?: number }) => Promise<void>,
-): AppThunk<Promise<void>> {
-  const files = attachments.filter(isEncryptedFile).map(toFileDescriptor);
-  const content: MessagePlaintext = { clientMessageId, replyToId, quotedSignedId, body, files };
-  return (dispatch, getState) =>
-    selectIsRoomEncrypted(getState(), roomId)
-      ? dispatch(
-          sendEncrypted(
-            roomId,
-            { kind: 'message', content, originalEpoch },
-            ({ envelope, keyEpoch }) => sendRequest({ body: envelope, keyEpoch }),
-          ),
-        )
-      : sendRequest({ body });
 }

@@ -1,9 +1,11 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { RequestErrorCode } from '../../api/errors';
-import type { IceServer } from '../../api/generated';
+import type { IceServer, Room } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
+import type { RootState } from '../../app/redux';
 import type { AudioRoute, AudioSessionEvent } from '../../platform/audioSession';
+import { selectRoom } from '../rooms/roomsSlice';
 
 interface LiveState {
   /** The one room whose audio plays, on every screen. */
@@ -140,3 +142,11 @@ export const {
 } = liveSlice.actions;
 export const { selectAudibleRoomId, selectIsMediaConnected, selectListenerIds } =
   liveSlice.selectors;
+
+export function selectAudibleRoom(state: RootState): Room | undefined {
+  const { audibleRoomId } = state.live;
+  return audibleRoomId ? selectRoom(state, audibleRoomId) : undefined;
+}
+
+/** Plays the sound and vibration for going on air, or for being kept off it. */
+export const cueRequested = createAction<'granted' | 'refused'>('live/cueRequested');

@@ -4,9 +4,9 @@ import { shallowEqual } from 'react-redux';
 import { getErrorCode, type RequestErrorCode } from '../../api/errors';
 import { api, type RoomMap } from '../../api/generated';
 import type { DevicePosition, PositionFailure } from '../../platform/geolocation';
-import { roomsForgotten } from '../chat/chatActions';
 import { foregroundChanged } from '../connection/connectionSlice';
-import { getExpiryMs, NO_SHARING, type Sharing } from './lib/sharing';
+import { roomsForgotten } from '../rooms/roomsSlice';
+import { getExpiryMs, NO_SHARING, type Sharing, sharingExpired } from './lib/sharing';
 
 type StoredPin = RoomMap['pins'][number];
 
@@ -73,13 +73,6 @@ export const mapSlice = createSlice({
     positionFailed(state, action: PayloadAction<PositionFailure>) {
       state.failure = action.payload;
     },
-    sharingExpired(state, { payload: nowMs }: PayloadAction<number>) {
-      for (const [roomId, sharing] of Object.entries(state.queuedModes)) {
-        if (getExpiryMs(sharing) <= nowMs) {
-          state.queuedModes[roomId] = NO_SHARING;
-        }
-      }
-    },
     watchStopped(state) {
       state.position = undefined;
     },
@@ -90,6 +83,13 @@ export const mapSlice = createSlice({
         // The user may have come back from the phone's settings.
         if (isForeground) {
           state.failure = undefined;
+        }
+      })
+      .addCase(sharingExpired, (state, { payload: nowMs }) => {
+        for (const [roomId, sharing] of Object.entries(state.queuedModes)) {
+          if (getExpiryMs(sharing) <= nowMs) {
+            state.queuedModes[roomId] = NO_SHARING;
+          }
         }
       })
       .addCase(roomsForgotten, (state, { payload: roomIds }) => {
@@ -128,7 +128,6 @@ export const {
   pinRemoved,
   positionFailed,
   positionMeasured,
-  sharingExpired,
   watchStopped,
 } = mapSlice.actions;
 export const { selectMeetPins } = mapSlice.selectors;

@@ -7,9 +7,8 @@ import { selectIsForeground, selectIsOnline } from '../connection/connectionSlic
 import { getServerTimeMs } from '../connection/serverTime';
 import { selectRooms } from '../rooms/roomsSlice';
 import { toastShown } from '../toast/toastSlice';
-import { getExpiryMs, getSharing, type Sharing } from './lib/sharing';
+import { getExpiryMs, getSharing, type Sharing, sharingExpired } from './lib/sharing';
 import { selectRoomsAwaitingApproval } from './mapSelectors';
-import { sharingExpired } from './mapSlice';
 
 const RETRY_DELAY_MS = 3000;
 

@@ -5,6 +5,7 @@ import { getEventAction } from '../../api/serverEvents';
 import { listenToEvent } from '../../app/listenToEvent';
 import { appStarted, matchChange, type StartListening } from '../../app/redux';
 import { routeRequested } from '../../navigation/navigationSlice';
+import { userBlocked } from '../blocks/blocksSlice';
 import {
   clockSynchronized,
   foregroundChanged,
@@ -80,6 +81,12 @@ function addWithdrawalListeners(startListening: StartListening): void {
   listenToEvent(startListening, 'chat.invalidated', (_event, { dispatch }) =>
     dispatch(synchronizeNotifications()),
   );
+
+  // Withdraws the notifications that the blocked user has already caused.
+  startListening({
+    actionCreator: userBlocked,
+    effect: (_action, { dispatch }) => dispatch(synchronizeNotifications()),
+  });
 
   startListening({
     predicate: matchChange(state => state.rooms.ids),

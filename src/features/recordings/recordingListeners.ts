@@ -5,8 +5,7 @@ import { api } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
 import { selectCallRoom } from '../call/callSelectors';
-import { selectAudibleRoom } from '../live/liveSelectors';
-import { selectIsMediaConnected } from '../live/liveSlice';
+import { selectAudibleRoom, selectIsMediaConnected } from '../live/liveSlice';
 import { toastShown } from '../toast/toastSlice';
 
 const RECORDING_NOTICE = 'The room you’re in is being recorded';

@@ -2,10 +2,10 @@ import { getEventAction } from '../../api/serverEvents';
 import { type ListenerApi, listenToEvent } from '../../app/listenToEvent';
 import { matchChange, type StartListening } from '../../app/redux';
 import { getServerTimeMs } from '../connection/serverTime';
-import { selectAudibleRoom } from '../live/liveSelectors';
 import {
   mediaConnected,
   mediaDisconnected,
+  selectAudibleRoom,
   selectAudibleRoomId,
   selectIsMediaConnected,
 } from '../live/liveSlice';

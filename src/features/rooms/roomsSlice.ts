@@ -1,5 +1,7 @@
 import {
+  createAction,
   createEntityAdapter,
+  createSelector,
   createSlice,
   type EntityState,
   isAnyOf,
@@ -9,8 +11,7 @@ import {
 import { getErrorCode, type RequestErrorCode } from '../../api/errors';
 import { api, type Room } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
-import { getExpiryMs, getSharing } from '../map/lib/sharing';
-import { sharingExpired } from '../map/mapSlice';
+import { getExpiryMs, getSharing, sharingExpired } from '../map/lib/sharing';
 
 /** Why a room left the list, for a screen that still shows it. */
 interface RoomExit {
@@ -170,3 +171,10 @@ export const roomsSlice = createSlice({
 export const { encryptedRoomsRestored, roomsLoaded, roomsLoadFailed } = roomsSlice.actions;
 export const { selectIsRoomEncrypted, selectRoom, selectRoomExit, selectRooms } =
   roomsSlice.selectors;
+
+/** The user is no longer in these rooms, so every slice drops its data for them. */
+export const roomsForgotten = createAction<string[]>('rooms/roomsForgotten');
+
+export const selectActiveRoomIds = createSelector([selectRooms], rooms =>
+  rooms.filter(room => room.membership.status === 'active').map(room => room.id),
+);

@@ -4,7 +4,7 @@ import type { Sound } from '../../platform/soundPlayer';
 import { SerialQueue } from '../../utils/SerialQueue';
 import { selectIsMicrophoneOn } from '../call/callSelectors';
 import { selectRoom } from '../rooms/roomsSlice';
-import { selectStageRoom } from '../stage/stageSelectors';
+import { selectStageRoom } from '../stage/stageSlice';
 import { fetchImage, fetchMusic } from './splashDownloads';
 import { imageDownloaded, selectSplashPlayback, splashTimedOut } from './splashSlice';
 

@@ -2,7 +2,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Splash, SplashKind } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
-import { stageRoomChanged } from '../stage/stageActions';
+import { stageRoomChanged } from '../stage/stageSlice';
 
 const PREVIEW_DURATION_MS = 10_000;
 

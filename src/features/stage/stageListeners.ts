@@ -3,8 +3,7 @@ import { selectIsOnline } from '../connection/connectionSlice';
 import { addDocumentListeners } from '../documents/documentListeners';
 import { addSplashListeners } from '../splash/splashListeners';
 import { toastShown } from '../toast/toastSlice';
-import { stageRoomChanged } from './stageActions';
-import { selectStageRoom } from './stageSelectors';
+import { selectStageRoom, stageRoomChanged } from './stageSlice';
 
 /** Changes whenever the stage has to be fetched again. A new moderator needs the raised hands. */
 function selectSyncKey(state: RootState): string | undefined {

@@ -1,8 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Profile } from '../../api/generated';
+import type { Profile, Room } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
-import { stageRoomChanged } from './stageActions';
+import type { RootState } from '../../app/redux';
+import { selectAudibleRoom } from '../live/liveSlice';
 
 interface StageState {
   roomId: string | null;
@@ -24,6 +25,9 @@ const initialState: StageState = {
   handUsers: [],
   recordsOnStart: false,
 };
+
+/** The audible room became the podium with this id, or is no longer a podium. */
+export const stageRoomChanged = createAction<string | null>('stage/roomChanged');
 
 export const stageSlice = createSlice({
   name: 'stage',
@@ -60,3 +64,14 @@ export const stageSlice = createSlice({
 });
 
 export const { recordOnStartSwitched } = stageSlice.actions;
+
+/** The audible room, if it is a podium. The stage, document and splash slices describe this room. */
+export function selectStageRoom(state: RootState): Room | undefined {
+  const room = selectAudibleRoom(state);
+  return room?.mode === 'podium' ? room : undefined;
+}
+
+/** Counts from 1. It is 0 while the user is not among the listed hands. */
+export function selectHandPosition({ account, stage }: RootState): number {
+  return stage.handUsers.findIndex(({ id }) => id === account.user?.id) + 1;
+}

@@ -1,7 +1,7 @@
 import { api } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
 import { microphoneSwitched } from '../call/callSlice';
-import { selectStageRoom } from './stageSelectors';
+import { selectStageRoom } from './stageSlice';
 
 /** Goes live and unmutes, unless the user has moved to another room's audio meanwhile. */
 export function startBroadcast(roomId: string): AppThunk<Promise<void>> {

@@ -1,7 +1,7 @@
 import type { Profile } from '../../api/generated';
 import type { RootState } from '../../app/redux';
 import { selectIsOffline } from '../connection/connectionSlice';
-import { selectAudibleRoom } from '../live/liveSelectors';
+import { selectAudibleRoom } from '../live/liveSlice';
 import { selectTurn } from './talkSlice';
 
 /** Whether a press can take the floor, or else why not. */

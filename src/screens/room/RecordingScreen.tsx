@@ -9,7 +9,6 @@ import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { ListSkeleton, Skeleton } from '../../components/Skeleton';
-import { formatDay } from '../../features/chat/lib/chatLabels';
 import { OfflineBanner } from '../../features/connection/OfflineBanner';
 import { useServerTime } from '../../features/connection/useServerTime';
 import { DeleteRecordingButton } from '../../features/recordings/components/DeleteRecordingButton';
@@ -23,6 +22,7 @@ import { useRoom } from '../../features/rooms/RoomContext';
 import type { MainScreenProps } from '../../navigation/types';
 import { radius } from '../../theme/layout';
 import { makeStyles } from '../../theme/theme';
+import { formatDay } from '../../utils/format';
 
 export function RecordingScreen({ navigation, route }: MainScreenProps<'Recording'>) {
   const styles = useStyles();

@@ -8,8 +8,12 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { selectAudibleRoom } from '../../features/live/liveSelectors';
-import { listeningStarted, roomOpened, selectAudibleRoomId } from '../../features/live/liveSlice';
+import {
+  listeningStarted,
+  roomOpened,
+  selectAudibleRoom,
+  selectAudibleRoomId,
+} from '../../features/live/liveSlice';
 import { OpenPollCard } from '../../features/polls/components/OpenPollCard';
 import { useRoom } from '../../features/rooms/RoomContext';
 import { OffAirCard } from '../../features/stage/components/OffAirCard';

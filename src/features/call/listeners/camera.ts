@@ -1,10 +1,88 @@
-import type { ListenerApi } from '../../../app/listenToEvent';
+import { nanoid } from '@reduxjs/toolkit';
+
+import { getErrorMessage } from '../../../api/errorMessages';
+import type { VideoKind } from '../../../api/generated';
+import { type ListenerApi, listenToEvent } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
 import type { CameraFacing } from '../../../media/Camera';
+import type { VideoUplink } from '../../../media/VideoUplink';
 import { selectIsForeground } from '../../connection/connectionSlice';
+import { keepConnected, runConnection } from '../../live/connectionLoop';
+import { requestMicrophonePermission } from '../../live/microphoneThunks';
 import { toastShown } from '../../toast/toastSlice';
-import { selectIsCameraOn } from '../callSelectors';
-import { cameraClosed, cameraFailed, cameraOpened } from '../callSlice';
+import {
+  selectConnectedCallId,
+  selectIsCameraOn,
+  selectIsMicrophoneOn,
+  selectIsSharingScreen,
+} from '../callSelectors';
+import {
+  cameraClosed,
+  cameraFailed,
+  cameraOpened,
+  cameraSwitched,
+  microphoneSwitched,
+  screenShareStopped,
+} from '../callSlice';
+
+const VIDEO_SOURCES = {
+  camera: { selectIsOn: selectIsCameraOn, stopAction: cameraSwitched(false) },
+  screen: { selectIsOn: selectIsSharingScreen, stopAction: screenShareStopped() },
+};
+
+/** The id of the room that is to hear the microphone. A phone call is never passed on to it. */
+function selectMicrophoneRoomId(state: RootState): string | undefined {
+  return selectIsMicrophoneOn(state) && !state.live.isInterrupted
+    ? selectConnectedCallId(state)
+    : undefined;
+}
+
+async function startMicrophone(listenerApi: ListenerApi, roomId: string): Promise<void> {
+  const {
+    dispatch,
+    extra: { media, realtime },
+  } = listenerApi;
+  if (!(await listenerApi.pause(dispatch(requestMicrophonePermission())))) {
+    dispatch(microphoneSwitched(false));
+    return;
+  }
+  await listenerApi.pause(media.microphone.open());
+  await listenerApi.pause(media.startSending());
+  realtime.send({ type: 'call.microphone', roomId, isOn: true });
+}
+
+async function stopMicrophone(listenerApi: ListenerApi): Promise<void> {
+  const {
+    extra: { media, realtime },
+  } = listenerApi;
+  const roomId = selectConnectedCallId(listenerApi.getState());
+  if (roomId) {
+    realtime.send({ type: 'call.microphone', roomId, isOn: false });
+  }
+  media.microphone.close();
+  await media.stopSending();
+}
+
+function addMicrophoneListeners(startListening: StartListening): void {
+  startListening({
+    predicate: matchChange(selectMicrophoneRoomId),
+    async effect(_action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      const roomId = selectMicrophoneRoomId(listenerApi.getState());
+      if (!roomId) {
+        return stopMicrophone(listenerApi);
+      }
+      try {
+        await startMicrophone(listenerApi, roomId);
+      } catch (error) {
+        listenerApi.throwIfCancelled();
+        listenerApi.dispatch(microphoneSwitched(false));
+        listenerApi.dispatch(toastShown('Couldn’t start your microphone.'));
+        throw error;
+      }
+    },
+  });
+}
 
 /** The camera that has to be open. Neither phone lets an app capture video in the background. */
 function selectRequiredFacing(state: RootState): CameraFacing | null {
@@ -39,7 +117,7 @@ async function openCamera(listenerApi: ListenerApi, facing: CameraFacing): Promi
   }
 }
 
-export function addCameraListeners(startListening: StartListening): void {
+function addCameraListeners(startListening: StartListening): void {
   startListening({
     predicate: matchChange(selectRequiredFacing),
     async effect(_action, listenerApi) {
@@ -66,4 +144,57 @@ export function addCameraListeners(startListening: StartListening): void {
       }
     },
   });
+}
+
+/** Sends the camera or screen while it is switched on and the call is connected. */
+function addUplinkListeners(startListening: StartListening, kind: VideoKind): void {
+  const { selectIsOn, stopAction } = VIDEO_SOURCES[kind];
+  let newest: { offerId: string; uplink: VideoUplink } | undefined;
+
+  function selectSentStreamId(state: RootState): string | null {
+    return selectConnectedCallId(state) && selectIsOn(state) ? state.call.streamIds[kind] : null;
+  }
+
+  function runUplink(listenerApi: ListenerApi, roomId: string): Promise<void> {
+    const { extra } = listenerApi;
+    const offerId = nanoid();
+    const uplink = extra.media.createVideoUplink(listenerApi.getState().live.iceServers, kind);
+    newest = { offerId, uplink };
+    return runConnection(listenerApi, uplink, { type: 'video.publish', roomId, kind, offerId });
+  }
+
+  startListening({
+    predicate: matchChange(selectSentStreamId),
+    async effect(_action, listenerApi) {
+      const { cancelActiveListeners, dispatch, extra } = listenerApi;
+      cancelActiveListeners();
+      const roomId = selectConnectedCallId(listenerApi.getState());
+      if (!roomId) {
+        return;
+      }
+      if (!selectSentStreamId(listenerApi.getState())) {
+        extra.realtime.send({ type: 'video.unpublish', roomId, kind });
+        return;
+      }
+      const refusal = await keepConnected(listenerApi, () => runUplink(listenerApi, roomId));
+      dispatch(stopAction);
+      // `forbidden` follows a mute or the end of a broadcast, which have their own notices.
+      if (refusal.code !== 'forbidden') {
+        dispatch(toastShown(getErrorMessage(refusal)));
+      }
+    },
+  });
+
+  listenToEvent(startListening, 'video.demand', async ({ offerId, layerCount }) => {
+    if (newest?.offerId === offerId) {
+      await newest.uplink.setLayerCount(layerCount);
+    }
+  });
+}
+
+export function addDeviceListeners(startListening: StartListening): void {
+  addMicrophoneListeners(startListening);
+  addCameraListeners(startListening);
+  addUplinkListeners(startListening, 'camera');
+  addUplinkListeners(startListening, 'screen');
 }

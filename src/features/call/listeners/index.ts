@@ -3,7 +3,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import type { VideoSubscription } from '../../../api/generated';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
 import { selectIsForeground } from '../../connection/connectionSlice';
-import { addRecordingPrefix } from '../../recordings/lib/recordingLabels';
+import { addRecordingPrefix } from '../../rooms/addRecordingPrefix';
 import { toastShown } from '../../toast/toastSlice';
 import {
   selectCallRoom,
@@ -15,10 +15,8 @@ import {
   selectOwnParticipant,
 } from '../callSelectors';
 import { callRoomChanged, cameraSwitched, microphoneSwitched, sendingStopped } from '../callSlice';
-import { addCameraListeners } from './camera';
-import { addMicrophoneListeners } from './microphone';
+import { addDeviceListeners } from './camera';
 import { addResumptionListeners } from './resumption';
-import { addUplinkListeners } from './uplinks';
 
 const NO_SUBSCRIPTIONS: VideoSubscription[] = [];
 /** Opening full screen empties the subscriptions for a moment, which must not end the video. */
@@ -111,8 +109,5 @@ export function addCallListeners(startListening: StartListening): void {
   });
 
   addResumptionListeners(startListening);
-  addMicrophoneListeners(startListening);
-  addCameraListeners(startListening);
-  addUplinkListeners(startListening, 'camera');
-  addUplinkListeners(startListening, 'screen');
+  addDeviceListeners(startListening);
 }

@@ -1,8 +1,7 @@
 import { getErrorMessage } from '../../../api/errorMessages';
 import { listenToEvent } from '../../../app/listenToEvent';
 import type { RootState, StartListening } from '../../../app/redux';
-import { cueRequested } from '../../live/liveActions';
-import { joinRefused } from '../../live/liveSlice';
+import { cueRequested, joinRefused } from '../../live/liveSlice';
 import { toastShown } from '../../toast/toastSlice';
 import {
   selectCallRoom,

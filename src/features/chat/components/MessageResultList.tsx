@@ -7,10 +7,10 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useMainNavigation } from '../../../navigation/types';
 import { makeStyles } from '../../../theme/theme';
+import { formatTimeOrDay } from '../../../utils/format';
 import { useServerTime } from '../../connection/useServerTime';
 import { FormerKeyLabel } from '../../encryption/components/FormerKeyLabel';
 import type { DecryptedMessage } from '../../encryption/lib/encryptedMessages';
-import { formatTimeOrDay } from '../lib/chatLabels';
 import { getAuthor, summarizeContent } from '../lib/messageContent';
 import { buildExcerpt } from '../lib/searchExcerpt';
 

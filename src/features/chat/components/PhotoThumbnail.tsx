@@ -6,7 +6,7 @@ import { ServerImage } from '../../../components/ServerImage';
 import type { LocalFile, StoredFile } from '../../../platform/files';
 import { EncryptedImage } from '../../encryption/components/EncryptedImage';
 import { isEncryptedFile } from '../../encryption/lib/encryptedFiles';
-import type { Attachment } from '../lib/messageContent';
+import type { Attachment } from '../../encryption/toStoredFile';
 
 type Props = Omit<ImageProps, 'source'>;
 

@@ -7,9 +7,9 @@ import { CountBadge } from '../../../components/CountBadge';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
+import { formatTimeOrDay } from '../../../utils/format';
 import { useServerTime } from '../../connection/useServerTime';
 import { selectHasUnreadMention, selectUnreadCount } from '../chatSelectors';
-import { formatTimeOrDay } from '../lib/chatLabels';
 
 /** The end of a row in the Rooms list: the time, the unread count and a failed send. */
 export function RoomActivity({ roomId, timestamp }: { roomId: string; timestamp?: string }) {

@@ -5,7 +5,7 @@ import { useDependencies } from '../../../app/dependencies';
 import { useAppDispatch } from '../../../app/redux';
 import type { LocalFile } from '../../../platform/files';
 import { downloadRoomFile } from '../../encryption/fileTransfer';
-import { toStoredFile } from '../lib/messageContent';
+import { toStoredFile } from '../../encryption/toStoredFile';
 
 /** Opens or shares an attachment, after downloading it once. `onError` receives the user's words. */
 export function useAttachmentDownload(onError: (message: string) => void) {

@@ -1,15 +1,16 @@
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { RequestErrorCode } from '../../../api/errors';
-import type { InputLimits } from '../../../api/generated';
+import type { InputLimits, Room } from '../../../api/generated';
 import type { LocalFile } from '../../../platform/files';
 import { formatCount } from '../../../utils/format';
 import { countCharacters } from '../../../utils/text';
+import { findMentionRanges } from './mentions';
 
 export function describeFileError(fileName: string, code: RequestErrorCode): string {
   return `${fileName}: ${getErrorMessage({ code })}`;
 }
 
-// Each validator returns the user's words for the problem, or null.
+// Each validator returns the error message for the user, or null.
 
 export function validateFile({ name, sizeBytes }: LocalFile, limits: InputLimits): string | null {
   if (sizeBytes === 0) {
@@ -27,4 +28,10 @@ export function validateText(text: string, limits: InputLimits): string | null {
   const excessCount = countCharacters(text) - limits.messageMaxLength;
   const rule = getErrorMessage({ code: 'message_too_long' });
   return excessCount > 0 ? `${rule} Remove ${formatCount(excessCount, 'character')}.` : null;
+}
+
+export function validateAssistantUse(text: string, room: Room): string | null {
+  return room.encrypted && findMentionRanges(text.replace(/＠/g, '@'), ['assistant']).length > 0
+    ? 'The assistant can’t read this room, because it’s end-to-end encrypted. Remove @assistant to send.'
+    : null;
 }

@@ -1,8 +1,6 @@
-import type { MediaFile, Profile, Quote } from '../../../api/generated';
-import { hashFileSecret } from '../../../crypto/fileCipher';
-import type { StoredFile } from '../../../platform/files';
-import { isEncryptedFile } from '../../encryption/lib/encryptedFiles';
+import type { Profile, Quote } from '../../../api/generated';
 import type { DecryptedMessage } from '../../encryption/lib/encryptedMessages';
+import type { Attachment } from '../../encryption/toStoredFile';
 import type { OutgoingMessage } from '../outboxSlice';
 
 export const ASSISTANT_AUTHOR_ID = 'assistant';
@@ -11,9 +9,6 @@ const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
 
 /** A message in the list, sent or still queued. */
 export type ChatEntry = DecryptedMessage | OutgoingMessage;
-
-/** A file on the server, or one that waits on this phone to be uploaded. */
-export type Attachment = MediaFile | StoredFile;
 
 interface MessageContent {
   text: string;
@@ -54,15 +49,4 @@ export function summarizeContent(message: Quote | OutgoingMessage): string {
 export function getAuthor({ author, authorId }: Quote): Profile {
   const displayName = authorId === ASSISTANT_AUTHOR_ID ? 'Assistant' : 'Deleted user';
   return author ?? { id: authorId ?? '', displayName, avatarUrl: null };
-}
-
-/** Returns where this phone keeps its copy of `attachment`. */
-export function toStoredFile(attachment: Attachment): StoredFile {
-  if ('key' in attachment) {
-    return attachment;
-  }
-  const { url, name, mime, sizeBytes } = attachment;
-  // The server chooses `url`, so it alone must not select a copy that another signature covers.
-  const variant = isEncryptedFile(attachment) ? hashFileSecret(attachment.secret) : undefined;
-  return { key: url.slice(url.lastIndexOf('/') + 1), variant, name, mime, sizeBytes };
 }

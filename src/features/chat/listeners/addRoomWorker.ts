@@ -4,11 +4,13 @@ import type { ListenerApi } from '../../../app/listenToEvent';
 import type { RootState, StartListening } from '../../../app/redux';
 import { getBackoffDelayMs } from '../../../utils/backoff';
 import { selectIsOnline } from '../../connection/connectionSlice';
-import { selectActiveRoomIds } from '../chatSelectors';
+import { selectActiveRoomIds } from '../../rooms/roomsSlice';
 
 const MAX_RETRY_DELAY_MS = 10_000;
 
 interface RoomWorker<Task> {
+  /** No task runs until the stored data that `selectTask` reads has been loaded. */
+  selectIsLoaded: (state: RootState) => boolean;
   /** Derives the room's next task from the state, so that no trigger can be missed. */
   selectTask: (state: RootState, roomId: string) => Task | null | undefined;
   /** A rejection is retried with backoff. */
@@ -18,12 +20,12 @@ interface RoomWorker<Task> {
 /** Runs each room's tasks one at a time, while the app is online and the user is a member. */
 export function addRoomWorker<Task>(
   startListening: StartListening,
-  { selectTask, runTask }: RoomWorker<Task>,
+  { selectIsLoaded, selectTask, runTask }: RoomWorker<Task>,
 ): void {
   const busyRoomIds = new Set<string>();
 
   function listAvailableRoomIds(state: RootState): string[] {
-    return selectIsOnline(state) && state.chat.isCacheLoaded ? selectActiveRoomIds(state) : [];
+    return selectIsOnline(state) && selectIsLoaded(state) ? selectActiveRoomIds(state) : [];
   }
 
   function listWaitingRoomIds(state: RootState): string[] {

@@ -1,12 +1,11 @@
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { appStarted, matchChange, type RootState, type StartListening } from '../../../app/redux';
 import type { FileStore } from '../../../platform/files';
+import { toStoredFile } from '../../encryption/toStoredFile';
+import { roomsForgotten, selectActiveRoomIds } from '../../rooms/roomsSlice';
 import { signedOut } from '../../session/sessionSlice';
-import { roomsForgotten } from '../chatActions';
-import { selectActiveRoomIds } from '../chatSelectors';
 import { cacheLoaded } from '../chatSlice';
 import { ChatCache } from '../lib/ChatCache';
-import { toStoredFile } from '../lib/messageContent';
 
 const SAVE_INTERVAL_MS = 250;
 

@@ -4,8 +4,8 @@ import { matchChange, type StartListening } from '../../../app/redux';
 import type { StoredFile } from '../../../platform/files';
 import { selectNeedsApproval } from '../../encryption/encryptionSelectors';
 import { uploadRoomFile } from '../../encryption/fileTransfer';
-import { sendMessageBody } from '../../encryption/sendingThunks';
-import { selectMessage } from '../chatSelectors';
+import { selectIsCacheLoaded, selectMessage } from '../chatSelectors';
+import { sendMessageBody } from '../messageThunks';
 import {
   type Cancellation,
   cancellationConfirmed,
@@ -110,6 +110,7 @@ export function addOutboxListeners(startListening: StartListening): void {
 
   // One worker does both, so that a cancellation cannot overtake its message.
   addRoomWorker<OutgoingMessage | Cancellation>(startListening, {
+    selectIsLoaded: selectIsCacheLoaded,
     selectTask(state, roomId) {
       const cancellation = state.outbox.cancellations.find(entry => entry.roomId === roomId);
       if (cancellation) {

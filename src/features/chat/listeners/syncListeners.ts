@@ -1,6 +1,7 @@
 import { getErrorCode } from '../../../api/errors';
 import type { StartListening } from '../../../app/redux';
 import { waitForRequestSlot } from '../../rooms/audiencePacing';
+import { selectIsCacheLoaded } from '../chatSelectors';
 import { readReported, selectRoomChat } from '../chatSlice';
 import { syncRoom } from '../historyThunks';
 import { addRoomWorker } from './addRoomWorker';
@@ -10,6 +11,7 @@ const READ_REPORT_INTERVAL_MS = 2000;
 
 export function addSyncListeners(startListening: StartListening): void {
   addRoomWorker(startListening, {
+    selectIsLoaded: selectIsCacheLoaded,
     selectTask(state, roomId) {
       const { isStale, pendingEvents } = selectRoomChat(state, roomId);
       return isStale || pendingEvents.length > 0 ? roomId : null;
@@ -18,6 +20,7 @@ export function addSyncListeners(startListening: StartListening): void {
   });
 
   addRoomWorker(startListening, {
+    selectIsLoaded: selectIsCacheLoaded,
     selectTask(state, roomId) {
       const messageId = selectRoomChat(state, roomId).unreportedReadMessageId;
       return messageId ? { roomId, messageId } : null;

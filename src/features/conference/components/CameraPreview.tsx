@@ -10,7 +10,7 @@ import { makeStyles } from '../../../theme/theme';
 import { useCurrentUser } from '../../account/useCurrentUser';
 import { selectIsCameraOn } from '../../call/callSelectors';
 import { cameraPreviewClosed, cameraPreviewOpened } from '../../call/callSlice';
-import { requestCameraPermission } from '../../call/cameraThunks';
+import { requestCameraPermission } from '../../live/microphoneThunks';
 import { AvatarBackdrop } from './AvatarBackdrop';
 import { FlipCameraButton, OwnVideo } from './OwnVideo';
 import { TileLabel } from './TileLabel';

@@ -4,8 +4,8 @@ import { useDependencies } from '../../../app/dependencies';
 import { useAppDispatch } from '../../../app/redux';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
-import { requestCameraPermission } from '../../call/cameraThunks';
 import { CallToggle } from '../../call/components/CallToggle';
+import { requestCameraPermission } from '../../live/microphoneThunks';
 import { useRoom } from '../../rooms/RoomContext';
 
 interface Props {

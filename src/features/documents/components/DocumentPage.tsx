@@ -1,8 +1,8 @@
 import type { StageDocument } from '../../../api/generated';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { Button } from '../../../components/Button';
-import { selectDocumentSource } from '../../encryption/encryptionSelectors';
 import { useRoom } from '../../rooms/RoomContext';
+import { selectDocumentSource } from '../documentSelectors';
 import { downloadRetried } from '../documentSlice';
 import type { PdfViewer } from '../usePdfViewer';
 import { AnnotationLayer } from './AnnotationLayer';

@@ -2,9 +2,9 @@ import { Image, type ImageProps } from 'expo-image';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAppDispatch } from '../../../app/redux';
-import { toStoredFile } from '../../chat/lib/messageContent';
 import { downloadRoomFile } from '../fileTransfer';
 import type { EncryptedFile } from '../lib/encryptedFiles';
+import { toStoredFile } from '../toStoredFile';
 
 interface Props extends Omit<ImageProps, 'source'> {
   photo: EncryptedFile;

@@ -8,8 +8,8 @@ import { Touchable } from '../../../components/Touchable';
 import { useMainNavigation } from '../../../navigation/types';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles } from '../../../theme/theme';
+import { selectUserWithWarning } from '../../chat/readerSelectors';
 import { useRoom } from '../../rooms/RoomContext';
-import { selectUserWithWarning } from '../encryptionSelectors';
 import { identityReviewed, selectContact } from '../encryptionSlice';
 
 /** The banner does not scroll, so larger text would leave no room for the screen below it. */

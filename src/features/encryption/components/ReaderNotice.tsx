@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { useAppSelector } from '../../../app/redux';
 import { Touchable } from '../../../components/Touchable';
+import { selectReaderChanges } from '../../chat/readerSelectors';
 import { useRoom } from '../../rooms/RoomContext';
-import { selectReaderChanges } from '../encryptionSelectors';
 import { describeReaderChanges } from '../lib/readerLabels';
 import { NoticeRow } from './MessageNotices';
 

@@ -1,5 +1,5 @@
 import { describeEntry } from '../../chat/lib/chatLabels';
-import { validateAssistantUse } from './assistantRefusal';
+import { validateAssistantUse } from '../../chat/lib/draftValidation';
 import { recordIdentities } from './contacts';
 import { toReadableMap } from './encryptedMap';
 import { decryptMessages, limitOlderPage } from './encryptedMessages';

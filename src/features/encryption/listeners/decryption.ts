@@ -4,7 +4,11 @@ import type { RootState, StartListening } from '../../../app/redux';
 import { type OpenedEnvelope, openEnvelope } from '../../../crypto/envelope';
 import type { Keyring, KeySource } from '../../../crypto/Keyring';
 import { TimeSlice } from '../../../crypto/TimeSlice';
-import { selectEncryptedRoomIds, selectEnvelopes } from '../encryptionSelectors';
+import {
+  type EnvelopeSource,
+  selectEncryptedRoomIds,
+  selectEnvelopes,
+} from '../encryptionSelectors';
 import { openedEnvelopesChanged, selectRoomKeys } from '../encryptionSlice';
 import { findKeySource, type OpenedEnvelopes } from '../lib/envelopeReading';
 
@@ -46,14 +50,19 @@ const selectRoomTask = createSelector(
   },
 );
 
-/** Prefers the open chat, and then a room whose preview is still missing. */
-function selectNextTask(state: RootState): DecryptionTask | undefined {
+/** Prefers the priority room, and then a room that has no opened envelope yet. */
+function selectNextTask(
+  state: RootState,
+  envelopeSource: EnvelopeSource,
+): DecryptionTask | undefined {
   if (!state.encryption.isIdentityLoaded) {
     return undefined;
   }
-  const tasks = selectEncryptedRoomIds(state).flatMap(id => selectRoomTask(state, id) ?? []);
+  const tasks = selectEncryptedRoomIds(state).flatMap(
+    id => selectRoomTask(state, id, envelopeSource) ?? [],
+  );
   return (
-    tasks.find(({ roomId }) => roomId === state.chat.openRoomId) ??
+    tasks.find(({ roomId }) => roomId === envelopeSource.selectPriorityRoomId(state)) ??
     tasks.find(({ roomId }) => !state.encryption.openedEnvelopes[roomId]) ??
     tasks[0]
   );
@@ -88,12 +97,16 @@ function runTask(keyring: Keyring, task: DecryptionTask, timeSlice: TimeSlice): 
  * Opens each envelope that enters the store, and drops its plaintext when it leaves. The first one
  * opens within the dispatch, so a single new message never renders as a placeholder.
  */
-export function addDecryptionListener(startListening: StartListening): void {
+export function addDecryptionListener(
+  startListening: StartListening,
+  envelopeSource: EnvelopeSource,
+): void {
   let isRunning = false;
   startListening({
-    predicate: (_action, state) => !isRunning && selectNextTask(state) !== undefined,
+    predicate: (_action, state) =>
+      !isRunning && selectNextTask(state, envelopeSource) !== undefined,
     async effect(_action, listenerApi) {
-      const getTask = () => selectNextTask(listenerApi.getState());
+      const getTask = () => selectNextTask(listenerApi.getState(), envelopeSource);
       const timeSlice = new TimeSlice();
       isRunning = true;
       try {

@@ -7,6 +7,7 @@ import type { KeySource } from '../../../crypto/Keyring';
 import { addRoomWorker } from '../../chat/listeners/addRoomWorker';
 import { selectIsRoomEncrypted } from '../../rooms/roomsSlice';
 import {
+  type EnvelopeSource,
   selectNeedsApproval,
   selectReadingContext,
   selectRoster,
@@ -67,14 +68,23 @@ function sendGrant(roomId: string, { item, kind, source }: DueGrant, listenerApi
   );
 }
 
-export function addRoomKeyListeners(startListening: StartListening): void {
+export function addRoomKeyListeners(
+  startListening: StartListening,
+  envelopeSource: EnvelopeSource,
+): void {
+  const { selectIsLoaded } = envelopeSource;
+
   addRoomWorker(startListening, {
+    selectIsLoaded,
     selectTask: (state, roomId) =>
-      selectIsRoomEncrypted(state, roomId) && selectShouldLoadKeys(state, roomId) ? roomId : null,
+      selectIsRoomEncrypted(state, roomId) && selectShouldLoadKeys(state, roomId, envelopeSource)
+        ? roomId
+        : null,
     runTask: (roomId, { dispatch }) => dispatch(loadRoomKeys(roomId)),
   });
 
   addRoomWorker(startListening, {
+    selectIsLoaded,
     selectTask: (state, roomId) => (listDueGrants(state, roomId).length > 0 ? roomId : null),
     async runTask(roomId, listenerApi) {
       const memberCount = selectRoster(listenerApi.getState(), roomId).length;

@@ -1,3 +1,5 @@
+import { createAction } from '@reduxjs/toolkit';
+
 import type { LocationModeUpdate, Membership } from '../../../api/generated';
 import { formatTime } from '../../../utils/format';
 
@@ -8,6 +10,9 @@ export const NO_SHARING: Sharing = { mode: 'off', expiresAt: null };
 export const DEFAULT_SHARING_HOURS = 8;
 
 const HOUR_MS = 3_600_000;
+
+/** Ends all sharing that is due by the payload, a server time in milliseconds. */
+export const sharingExpired = createAction<number>('rooms/sharingExpired');
 
 export function getSharing({ locationMode, locationExpiresAt }: Membership): Sharing {
   return { mode: locationMode, expiresAt: locationExpiresAt };

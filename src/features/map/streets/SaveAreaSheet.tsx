@@ -10,7 +10,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useSheetSelection } from '../../../components/useSheetSelection';
-import { formatFileSize } from '../../chat/lib/chatLabels';
+import { formatFileSize } from '../../../utils/format';
 import { findNearestTown } from '../lib/baseMap';
 import { getBoundsCenter, unprojectPoint } from '../lib/projection';
 import {

@@ -6,7 +6,7 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListCard } from '../../../components/ListCard';
 import { Text } from '../../../components/Text';
-import { formatFileSize } from '../../chat/lib/chatLabels';
+import { formatFileSize } from '../../../utils/format';
 import type { SavedArea } from '../lib/savedAreas';
 import { SavedAreaRow } from './SavedAreaRow';
 import { areaRemoved, selectSavedAreas } from './streetsSlice';

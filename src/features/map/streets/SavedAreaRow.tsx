@@ -10,7 +10,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { makeStyles } from '../../../theme/theme';
-import { formatFileSize, formatPercent } from '../../chat/lib/chatLabels';
+import { formatFileSize, formatPercent } from '../../../utils/format';
 import { selectIsOnline } from '../../connection/connectionSlice';
 import { canUpdateArea, formatAreaDimensions, type SavedArea } from '../lib/savedAreas';
 import { areaAdded, areaUpdated, selectCoverage } from './streetsSlice';

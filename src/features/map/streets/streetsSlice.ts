@@ -2,7 +2,7 @@ import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
 import { api, type StreetCoverage } from '../../../api/generated';
 import { getEventAction } from '../../../api/serverEvents';
-import { roomsForgotten } from '../../chat/chatActions';
+import { roomsForgotten } from '../../rooms/roomsSlice';
 import type { SavedArea } from '../lib/savedAreas';
 
 type NewArea = Pick<SavedArea, 'name' | 'bounds' | 'coverage' | 'replacedAreaId'>;

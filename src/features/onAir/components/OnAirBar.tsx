@@ -15,7 +15,7 @@ import { makeStyles, useTheme } from '../../../theme/theme';
 import { type Device, selectCanSend, selectIsMicrophoneOn } from '../../call/callSelectors';
 import { microphoneSwitched } from '../../call/callSlice';
 import { listeningStopped } from '../../live/liveSlice';
-import { addRecordingPrefix } from '../../recordings/lib/recordingLabels';
+import { addRecordingPrefix } from '../../rooms/addRecordingPrefix';
 import { RemainingSeconds } from '../../talk/components/RemainingSeconds';
 import { selectTurn } from '../../talk/talkSlice';
 import { type OnAirStatus, selectOnAirDevices } from '../onAirSelectors';

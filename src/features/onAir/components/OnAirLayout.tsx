@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 
 import { useAppSelector } from '../../../app/redux';
 import { TopBarLayout } from '../../../components/TopBarLayout';
-import { selectAudibleRoom } from '../../live/liveSelectors';
+import { selectAudibleRoom } from '../../live/liveSlice';
 import { getActivePress } from '../../talk/lib/talkMachine';
 import { selectTalkState } from '../../talk/talkSlice';
 import { selectOnAirStatus } from '../onAirSelectors';

@@ -1,7 +1,6 @@
 import type { RecordingExport } from '../../../api/generated';
 import { Text } from '../../../components/Text';
-import { formatTime } from '../../../utils/format';
-import { formatDay } from '../../chat/lib/chatLabels';
+import { formatDay, formatTime } from '../../../utils/format';
 import { useServerTime } from '../../connection/useServerTime';
 import { ValueBox } from './ValueBox';
 

@@ -7,8 +7,7 @@ import type { RecordingListItem } from '../../../api/generated';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { useMainNavigation } from '../../../navigation/types';
-import { formatTime } from '../../../utils/format';
-import { formatDay } from '../../chat/lib/chatLabels';
+import { formatDay, formatTime } from '../../../utils/format';
 import { formatLength } from '../lib/recordingLabels';
 
 const STATE_APPEARANCES = {

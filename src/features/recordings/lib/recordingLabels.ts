@@ -1,4 +1,4 @@
-import type { Language, Room } from '../../../api/generated';
+import type { Language } from '../../../api/generated';
 
 export const LANGUAGE_NAMES: Record<Language, [english: string, native?: string]> = {
   en: ['English'],
@@ -20,9 +20,4 @@ export function formatLength(durationSec: number): string {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   return [hours > 0 && `${hours} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
-}
-
-/** The recording indicator of a surface that shows only text. */
-export function addRecordingPrefix(room: Room, label: string): string {
-  return room.recordingStartedAt ? `Recording · ${label}` : label;
 }

@@ -13,7 +13,7 @@ import { makeStyles } from '../../../theme/theme';
 import { foldText } from '../../../utils/text';
 import { selectRoomsByActivity } from '../../chat/chatSelectors';
 import { OfflineBanner } from '../../connection/OfflineBanner';
-import { selectAudibleRoom } from '../../live/liveSelectors';
+import { selectAudibleRoom } from '../../live/liveSlice';
 import { loadRooms } from '../roomThunks';
 import { AudibleRoomCard } from './AudibleRoomCard';
 import { RoomListPlaceholder } from './RoomListPlaceholder';

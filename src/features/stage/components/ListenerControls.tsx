@@ -14,7 +14,7 @@ import { CALL_BUTTON_SIZE } from '../../call/components/CallToggle';
 import { listeningStopped } from '../../live/liveSlice';
 import { AskQuestionSheet } from '../../questions/components/AskQuestionSheet';
 import { useRoom } from '../../rooms/RoomContext';
-import { selectHandPosition } from '../stageSelectors';
+import { selectHandPosition } from '../stageSlice';
 import { useRequest } from '../useRequest';
 
 function describePosition(position: number): string {

@@ -2,8 +2,7 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
-import { cueRequested } from '../../live/liveActions';
-import { mediaDisconnected, selectAudibleRoomId } from '../../live/liveSlice';
+import { cueRequested, mediaDisconnected, selectAudibleRoomId } from '../../live/liveSlice';
 import { type Cue, CuePlayer } from '../lib/CuePlayer';
 import { selectAudibleWalkieRoomId, selectIncomingSpeaker } from '../talkSelectors';
 import { selectTalkState, selectTalkStatus, selectTurn } from '../talkSlice';

@@ -1,12 +1,11 @@
 import type { StartListening } from '../../../app/redux';
 import { addAirtimeListeners } from './airtime';
 import { addCueListeners } from './cues';
-import { addFloorListeners } from './floor';
 import { addRestartBlockListeners } from './restartBlock';
 import { addResumeListeners } from './resume';
 import { addSuspensionListeners } from './suspension';
 import { addSystemControlListeners } from './systemControls';
-import { addTransmissionListeners } from './transmission';
+import { addFloorListeners, addTransmissionListeners } from './transmission';
 
 export function addTalkListeners(startListening: StartListening): void {
   addAirtimeListeners(startListening);

@@ -10,7 +10,7 @@ import {
 import type { BackgroundTalkEvent, TalkChannel } from '../../../platform/backgroundPushToTalk';
 import { selectIsOffline, selectIsOnline } from '../../connection/connectionSlice';
 import { listeningStarted, listeningStopped } from '../../live/liveSlice';
-import { addRecordingPrefix } from '../../recordings/lib/recordingLabels';
+import { addRecordingPrefix } from '../../rooms/addRecordingPrefix';
 import { selectRoom } from '../../rooms/roomsSlice';
 import { signedIn } from '../../session/sessionSlice';
 import {

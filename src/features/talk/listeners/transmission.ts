@@ -1,16 +1,39 @@
 import { RequestError } from '../../../api/errors';
+import { api, type TurnEndReason } from '../../../api/generated';
 import { getEventAction } from '../../../api/serverEvents';
-import type { ListenerApi } from '../../../app/listenToEvent';
+import { type ListenerApi, listenToEvent } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { selectIsForeground } from '../../connection/connectionSlice';
+import { listeningStarted } from '../../live/liveSlice';
+import { requestMicrophonePermission } from '../../live/microphoneThunks';
+import { toastShown } from '../../toast/toastSlice';
 import { getActivePress, type TalkState } from '../lib/talkMachine';
-import { selectAudibleWalkieRoomId, selectTalkAvailability } from '../talkSelectors';
-import { selectTalkState, selectTalkStatus, selectTurn, talkInputReceived } from '../talkSlice';
+import {
+  selectAudibleWalkieRoom,
+  selectAudibleWalkieRoomId,
+  selectTalkAvailability,
+} from '../talkSelectors';
+import {
+  selectTalkState,
+  selectTalkStatus,
+  selectTurn,
+  talkInputReceived,
+  turnReported,
+} from '../talkSlice';
+import { endTouch } from '../talkThunks';
 
 /** The longest time from a press to sending. After it, the press is refused. */
 const START_TIMEOUT_MS = 5000;
 const SEND_POLL_INTERVAL_MS = 20;
 /** Speech from just before the release is still in the capture buffer and the encoder. */
 const RELEASE_TAIL_MS = 120;
+
+const END_MESSAGES: Partial<Record<TurnEndReason, string>> = {
+  time_limit: 'Your turn reached its time limit.',
+  disconnected: 'Your turn ended because the connection dropped.',
+  no_audio: 'Your turn ended because no sound was getting through.',
+  moderator: 'A host ended your turn.',
+};
 
 const turnEnded = getEventAction('turn.end');
 
@@ -114,6 +137,7 @@ function selectIsStartPending(state: RootState): boolean {
   return ['preparing', 'requesting', 'starting'].includes(selectTalkStatus(state));
 }
 
+/** Runs each state of `talkMachine`, from the press to the release. */
 export function addTransmissionListeners(startListening: StartListening): void {
   startListening({
     predicate: matchChange(selectTalkStatus),
@@ -140,6 +164,75 @@ export function addTransmissionListeners(startListening: StartListening): void {
       if (selectIsStartPending(getState())) {
         await delay(START_TIMEOUT_MS);
         dispatch(talkInputReceived({ type: 'refused' }));
+      }
+    },
+  });
+}
+
+function selectMicrophoneRoomId(state: RootState): string | undefined {
+  const room = selectAudibleWalkieRoom(state);
+  return room?.permissions.includes('speak') ? room.id : undefined;
+}
+
+/** Converts server events and changes of the app's state to inputs of `talkMachine`. */
+export function addFloorListeners(startListening: StartListening): void {
+  listenToEvent(startListening, 'room.state', ({ roomId, turn }, { dispatch }) => {
+    dispatch(turnReported({ roomId, turn, receivedAtMs: Date.now() }));
+  });
+
+  listenToEvent(startListening, 'turn.granted', (event, { dispatch, getState }) => {
+    dispatch(turnReported({ roomId: event.roomId, turn: event, receivedAtMs: Date.now() }));
+    if (event.speakerId === getState().account.user?.id) {
+      dispatch(talkInputReceived({ type: 'granted', turnId: event.turnId }));
+    }
+  });
+
+  listenToEvent(startListening, 'turn.denied', (_event, { dispatch }) => {
+    dispatch(talkInputReceived({ type: 'refused' }));
+  });
+
+  listenToEvent(startListening, 'turn.end', ({ reason, speakerId }, { dispatch, getState }) => {
+    const message = END_MESSAGES[reason];
+    if (message && speakerId === getState().account.user?.id) {
+      dispatch(toastShown(message));
+    }
+  });
+
+  startListening({
+    predicate: matchChange(selectIsForeground),
+    effect: (_action, { dispatch }) => dispatch(endTouch()),
+  });
+
+  for (const selectCause of [
+    selectAudibleWalkieRoomId,
+    (state: RootState) => state.live.isInterrupted,
+  ]) {
+    startListening({
+      predicate: matchChange(selectCause),
+      effect(_action, { dispatch }) {
+        dispatch(talkInputReceived({ type: 'released' }));
+      },
+    });
+  }
+
+  startListening({
+    matcher: api.endpoints.createRoom.matchFulfilled,
+    effect({ payload: room }, { dispatch }) {
+      if (room.mode === 'walkie') {
+        dispatch(listeningStarted(room.id));
+      }
+    },
+  });
+
+  // The prompt and the first capture happen on entering, so that the first press waits for neither.
+  startListening({
+    predicate: matchChange(selectMicrophoneRoomId),
+    async effect(_action, { cancelActiveListeners, dispatch, extra, getState, pause }) {
+      cancelActiveListeners();
+      if (!selectMicrophoneRoomId(getState())) {
+        extra.media.microphone.close();
+      } else if (await pause(dispatch(requestMicrophonePermission()))) {
+        await extra.media.microphone.open();
       }
     },
   });

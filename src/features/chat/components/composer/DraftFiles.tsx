@@ -9,7 +9,7 @@ import { Touchable } from '../../../../components/Touchable';
 import type { StoredFile } from '../../../../platform/files';
 import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
 import { makeStyles } from '../../../../theme/theme';
-import { formatFileSize } from '../../lib/chatLabels';
+import { formatFileSize } from '../../../../utils/format';
 import { isPhoto } from '../../lib/messageContent';
 import { PhotoThumbnail } from '../PhotoThumbnail';
 

@@ -9,10 +9,10 @@ import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
 import { makeStyles } from '../../../../theme/theme';
+import { formatFileSize, formatPercent } from '../../../../utils/format';
+import type { Attachment } from '../../../encryption/toStoredFile';
 import { useToast } from '../../../toast/useToast';
 import { useAttachmentDownload } from '../../hooks/useAttachmentDownload';
-import { formatFileSize, formatPercent } from '../../lib/chatLabels';
-import type { Attachment } from '../../lib/messageContent';
 import { getBubbleColors } from './bubbleTheme';
 
 interface Props {

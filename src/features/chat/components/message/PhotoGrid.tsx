@@ -8,7 +8,7 @@ import { Icon } from '../../../../components/Icon';
 import { Touchable } from '../../../../components/Touchable';
 import { makeStyles } from '../../../../theme/theme';
 import { selectIsOnline } from '../../../connection/connectionSlice';
-import type { Attachment } from '../../lib/messageContent';
+import type { Attachment } from '../../../encryption/toStoredFile';
 import { PhotoThumbnail } from '../PhotoThumbnail';
 import { BUBBLE_PADDING, BUBBLE_RADIUS } from './bubbleTheme';
 

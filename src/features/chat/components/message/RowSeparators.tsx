@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { Text } from '../../../../components/Text';
 import { makeStyles } from '../../../../theme/theme';
+import { formatDay } from '../../../../utils/format';
 import { useServerTime } from '../../../connection/useServerTime';
-import { formatDay } from '../../lib/chatLabels';
 
 export function DaySeparator({ timestamp }: { timestamp: string }) {
   const styles = useStyles();

@@ -10,7 +10,7 @@ import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
 import { makeStyles } from '../../../../theme/theme';
-import { formatPercent } from '../../lib/chatLabels';
+import { formatPercent } from '../../../../utils/format';
 import { messageCancelled, messageRetried, type OutgoingMessage } from '../../outboxSlice';
 
 /** Below a queued message: its upload, or its failure. */

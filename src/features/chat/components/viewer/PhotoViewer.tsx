@@ -18,10 +18,9 @@ import { Touchable, type TouchableProps } from '../../../../components/Touchable
 import { type SwipeDirection, ZoomableView } from '../../../../components/ZoomableView';
 import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
 import { makeStyles } from '../../../../theme/theme';
-import { formatTime } from '../../../../utils/format';
+import { formatDay, formatTime } from '../../../../utils/format';
 import { useServerTime } from '../../../connection/useServerTime';
 import { useAttachmentDownload } from '../../hooks/useAttachmentDownload';
-import { formatDay } from '../../lib/chatLabels';
 import { getAuthor, getContent } from '../../lib/messageContent';
 import { PhotoThumbnail } from '../PhotoThumbnail';
 

@@ -1,0 +1,44 @@
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+
+import { api } from '../api/generated';
+import { readEpoch } from '../crypto/envelope';
+import { selectIsCacheLoaded } from '../features/chat/chatSelectors';
+import { selectRoomChat } from '../features/chat/chatSlice';
+import type { EnvelopeSource } from '../features/encryption/encryptionSelectors';
+import { selectRoomKeys } from '../features/encryption/encryptionSlice';
+import { selectMeetPins } from '../features/map/mapSlice';
+import { selectReportedMessages } from '../features/reports/reportsApi';
+import type { RootState } from './redux';
+
+const getMapSelector = weakMapMemoize((roomId: string) =>
+  api.endpoints.getRoomMap.select({ roomId }),
+);
+
+const selectEnvelopes = createSelector(
+  [
+    (state: RootState, roomId: string) => selectRoomChat(state, roomId).messages,
+    selectMeetPins,
+    (state: RootState, roomId: string) => getMapSelector(roomId)(state).data?.locations,
+    (state: RootState, roomId: string) => selectRoomKeys(state, roomId)?.grantableItems,
+    (state: RootState, roomId: string) =>
+      state.document.roomId === roomId ? state.document.current?.envelope : null,
+    selectReportedMessages,
+  ],
+  (messages, pins, locations = [], grantableItems = [], documentEnvelope, reportedMessages) => {
+    const items = [...pins, ...locations, ...grantableItems];
+    const texts = [
+      documentEnvelope ?? '',
+      ...items.map(item => ('envelope' in item ? item.envelope : '')),
+      ...reportedMessages.map(({ body }) => body),
+      ...messages.flatMap(({ body, quote }) => [quote?.body ?? '', body]).reverse(),
+    ];
+    return [...new Set(texts)].filter(text => readEpoch(text) !== null);
+  },
+);
+
+/** A feature with a new kind of encrypted content adds its envelopes to `selectEnvelopes`. */
+export const envelopeSource: EnvelopeSource = {
+  selectEnvelopes,
+  selectIsLoaded: selectIsCacheLoaded,
+  selectPriorityRoomId: state => state.chat.openRoomId,
+};
