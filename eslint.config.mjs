@@ -1,9 +1,57 @@
+import { readdirSync } from 'node:fs';
+
 import js from '@eslint/js';
 import { defineConfig } from 'eslint/config';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import tseslint from 'typescript-eslint';
+
+// Lowest layer first. A feature imports only from those before it.
+const BASE_FEATURE_ORDER = [
+  'toast',
+  'preferences',
+  'connection',
+  'session',
+  'rooms',
+  'blocks',
+  'mediaSession',
+  'encryption',
+  'files',
+];
+const FEATURE_ORDER = [
+  'base',
+  'account',
+  'billing',
+  'assistant',
+  'rooms',
+  'invites',
+  'notifications',
+  'walkie',
+  'call',
+  'onAir',
+  'recordings',
+  'members',
+  'map',
+  'chat',
+  'engage',
+  'conference',
+  'podium',
+];
+
+function createLayerZones(directory, order) {
+  const unlistedName = readdirSync(`${import.meta.dirname}/${directory}`).find(
+    name => !name.startsWith('.') && !order.includes(name),
+  );
+  if (unlistedName) {
+    throw new Error(`${directory}/${unlistedName} is missing from the order in eslint.config.mjs`);
+  }
+  return order.slice(0, -1).map((name, index) => ({
+    target: `${directory}/${name}`,
+    from: order.slice(index + 1).map(higherName => `${directory}/${higherName}`),
+    message: `"${name}" is a lower layer. See docs/architecture.md.`,
+  }));
+}
 
 export default defineConfig(
   {
@@ -95,6 +143,8 @@ export default defineConfig(
           zones: [
             { target: ['./src', './index.js'], from: ['./dev', './test', './server'] },
             { target: './src/features', from: './src/screens' },
+            ...createLayerZones('./src/features', FEATURE_ORDER),
+            ...createLayerZones('./src/features/base', BASE_FEATURE_ORDER),
             {
               target: [
                 './src/api',

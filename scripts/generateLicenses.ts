@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import type { PackageLicense } from '../src/features/about/licenses';
+import type { PackageLicense } from '../src/features/account/about/licenses';
 
 const OUTPUT_FILE = 'assets/licenses.json';
 const LICENSE_FILE_PATTERN = /^(licen[cs]e|copying|notice|ofl)([._-]|$)/i;

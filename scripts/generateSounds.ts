@@ -109,7 +109,7 @@ function encodeWav(samples: number[]): Buffer {
 
 const SOUNDS = {
   granted: [createClick(), createTone(1320, 30), createTone(1760, 45)],
-  refused: [createTone(330, 110), createSilence(50), createTone(330, 160)],
+  denied: [createTone(330, 110), createSilence(50), createTone(330, 160)],
   warning: [createTone(1040, 45), createSilence(70), createTone(1040, 45)],
   ended: [createHiss(110), createClick()],
   disconnected: [createTone(880, 100), createTone(660, 100), createTone(440, 180)],

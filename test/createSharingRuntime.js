@@ -1,4 +1,4 @@
-import { roomsLoaded } from '../src/features/rooms/roomsSlice';
+import { roomsLoaded } from '../src/features/base/rooms/roomsSlice';
 import { createTestRuntime, mockService } from './createTestRuntime';
 import { FakeWebSocket } from './FakeWebSocket';
 import { testRoom } from './fixtures';

@@ -1,5 +1,5 @@
-import { listeningStarted } from '../src/features/live/liveSlice';
-import { CuePlayer } from '../src/features/talk/lib/CuePlayer';
+import { listeningStarted } from '../src/features/base/mediaSession/mediaSessionSlice';
+import { CuePlayer } from '../src/features/walkie/lib/CuePlayer';
 import { createTestRuntime, mockService } from './createTestRuntime';
 import { FakePeerConnection } from './FakePeerConnection';
 import { FakeWebSocket } from './FakeWebSocket';

@@ -3,10 +3,10 @@ import { sealEnvelope } from '../src/crypto/envelope';
 import { createDistribution } from '../src/crypto/keyDistribution';
 import { Keyring } from '../src/crypto/Keyring';
 import { hashUserId } from '../src/crypto/roster';
+import { selectDecryptionContext } from '../src/features/base/encryption/encryptionSelectors';
 import { selectMessages } from '../src/features/chat/chatSelectors';
 import { selectReaderChanges } from '../src/features/chat/readerSelectors';
-import { selectReadingContext } from '../src/features/encryption/encryptionSelectors';
-import { toReadableMap } from '../src/features/encryption/lib/encryptedMap';
+import { toReadableMap } from '../src/features/map/lib/encryptedMap';
 import { createChatResponses, createTestMessage } from './chatFixtures';
 import { createMemoryStorage, createTestRuntime } from './createTestRuntime';
 import { createMember, getShare } from './cryptoFixtures';
@@ -113,6 +113,6 @@ export async function startEncryptedApp({ keys, messages, pins = [], locations =
     services,
     listMessages: () => selectMessages(getState(), roomId),
     listReaderChanges: () => selectReaderChanges(getState(), roomId),
-    getMap: () => toReadableMap({ pins, locations }, selectReadingContext(getState(), roomId)),
+    getMap: () => toReadableMap({ pins, locations }, selectDecryptionContext(getState(), roomId)),
   };
 }

@@ -1,5 +1,5 @@
 import { joinConference } from '../src/features/call/callThunks';
-import { CuePlayer } from '../src/features/talk/lib/CuePlayer';
+import { CuePlayer } from '../src/features/walkie/lib/CuePlayer';
 import { createTestRuntime, mockService } from './createTestRuntime';
 import { FakePeerConnection } from './FakePeerConnection';
 import { FakeWebSocket } from './FakeWebSocket';

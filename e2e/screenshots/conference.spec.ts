@@ -23,7 +23,7 @@ test('conference room', async ({ browser, conference, previewUrl, proxyNetwork }
   void participants[0].media.playFrames(Array(300).fill(tone).flat());
 
   const network = await proxyNetwork(conference.host);
-  const phone = await conference.open(conference.host, { serverUrl: network.serverUrl });
+  const phone = await conference.openDeviceCheck(conference.host, { serverUrl: network.serverUrl });
   await expectVideo(phone.page.getByTestId('camera-preview'), 'violet');
   await captureScreen(phone, 'conference-check');
   await captureLandscape(phone, 'conference-check');
@@ -34,7 +34,7 @@ test('conference room', async ({ browser, conference, previewUrl, proxyNetwork }
   await captureLandscape(phone, 'conference-grid');
 
   await phone.getButton('Speaker view').click();
-  await expectVideo(phone.page.getByTestId('stage'), 'rose');
+  await expectVideo(phone.page.getByTestId('main-tile'), 'rose');
   await captureScreen(phone, 'conference-speaker');
   await phone.getButton('Grid view').click();
 
@@ -46,7 +46,7 @@ test('conference room', async ({ browser, conference, previewUrl, proxyNetwork }
   await getTile(phone, 'Jonas').click();
   await captureScreen(phone, 'conference-tile-menu');
   await phone.getButton(/^Pin/).click();
-  await expectVideo(phone.page.getByTestId('stage'), 'blue');
+  await expectVideo(phone.page.getByTestId('main-tile'), 'blue');
   await captureScreen(phone, 'conference-pinned');
   await captureLandscape(phone, 'conference-pinned');
 
@@ -70,11 +70,11 @@ test('conference room', async ({ browser, conference, previewUrl, proxyNetwork }
 });
 
 test('conference of two with a shared screen', async ({ conference }) => {
-  const sharer = await conference.join(conference.host, { colorName: 'blue' });
+  const sharer = await conference.joinConference(conference.host, { colorName: 'blue' });
   await captureScreen(sharer, 'conference-alone');
 
   const member = await conference.addMember('Maya');
-  const viewer = await conference.open(member, { permissions: [] });
+  const viewer = await conference.openDeviceCheck(member, { permissions: [] });
   await viewer.getText('Camera access is off.').waitFor();
   await captureScreen(viewer, 'conference-camera-denied');
   await pressJoin(viewer);
@@ -108,13 +108,13 @@ test('conference of two with a shared screen', async ({ conference }) => {
 
 test('conference whose plan has lapsed', async ({ conference, server }) => {
   await updateUser(server.db, conference.host.id, { tier: 'free' });
-  const phone = await conference.open(conference.host, { toneHz: 400 });
+  const phone = await conference.openDeviceCheck(conference.host, { toneHz: 400 });
   await phone.getButton('Test microphone').click();
   await captureScreen(phone, 'conference-microphone-test');
 
   await phone.getButton('Start call').click();
   await phone.getButton('See plans').waitFor();
-  await captureScreen(phone, 'conference-refused');
+  await captureScreen(phone, 'conference-denied');
 
   await phone.page.context().setOffline(true);
   await phone.getButton('No connection').waitFor();

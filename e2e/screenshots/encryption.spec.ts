@@ -12,8 +12,8 @@ import {
   test,
 } from '../support/encryption.js';
 import { expect } from '../support/fixtures.js';
+import { presentPdf, startPodium } from '../support/podium.js';
 import { selectRoomMenuItem } from '../support/roomMenu.js';
-import { presentPdf, startBroadcast } from '../support/stage.js';
 
 const LONG_NAME = 'Alexandria Featherstonehaugh-Montgomery';
 
@@ -93,7 +93,7 @@ test('a new phone', async ({ encryptedRoom, openPhone, tcpProxy }) => {
   const { host, member, startClient } = encryptedRoom;
   const memberClient = await startClient(member);
   const oldPhone = await startClient(host);
-  await oldPhone.dropPin({ lat: -33.9536, lng: 115.0739, label: 'Bakery' });
+  await oldPhone.submitMeetPin({ lat: -33.9536, lng: 115.0739, label: 'Bakery' });
   await memberClient.sharePosition({ lat: -33.949, lng: 115.079, accuracyM: 5 });
   [memberClient, oldPhone].forEach(client => client.realtime.stop());
 
@@ -143,7 +143,7 @@ test('a document that no online member can unlock', async ({ openPhone, server }
   const host = await server.createUser({ displayName: 'Maya', tier: 'premium' });
   const listener = await server.createUser();
   const room = await host.createRoom({ name: 'Safety Briefing', mode: 'podium', encrypted: true });
-  await startBroadcast(await host.connect(), room.id);
+  await startPodium(await host.connect(), room.id);
   const hostPhone = await openPhone(host);
   await hostPhone.openRoom(room.name);
   await presentPdf(hostPhone);

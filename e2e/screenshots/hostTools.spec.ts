@@ -17,7 +17,7 @@ const NAMES = [
 ];
 
 async function createBusyRoom(server) {
-  const [host, maya, theo, maximiliana, priya, sam, ...joiners] = await Promise.all(
+  const [host, maya, theo, maximiliana, priya, sam, ...waitingUsers] = await Promise.all(
     NAMES.map(displayName => server.createUser({ displayName })),
   );
   const room = await host.createRoom({
@@ -29,8 +29,8 @@ async function createBusyRoom(server) {
   await maya.moderateMember(room.id, 'mute', theo);
   await maya.moderateMember(room.id, 'ban', sam);
   const { code } = await maya.createInvite(room.id, { maxUses: 2 });
-  for (const joiner of joiners) {
-    await joiner.post(`/invites/${code}/accept`);
+  for (const waitingUser of waitingUsers) {
+    await waitingUser.post(`/invites/${code}/accept`);
   }
   const socket = await theo.connect();
   socket.send({

@@ -1,7 +1,7 @@
 import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
 
-test('discover and refusals', async ({ openPhone, server }) => {
+test('discover and denials', async ({ openPhone, server }) => {
   const [host, guest, ...members] = await Promise.all(
     Array.from({ length: 16 }, () => server.createUser()),
   );

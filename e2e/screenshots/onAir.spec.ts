@@ -13,7 +13,7 @@ test('on-air bar during a turn', async ({ walkie: { enterRoom, host, room } }) =
 
 test('on-air bar during a call', async ({ conference, proxyNetwork, server }) => {
   const network = await proxyNetwork(conference.host);
-  const phone = await conference.join(conference.host, { serverUrl: network.serverUrl });
+  const phone = await conference.joinConference(conference.host, { serverUrl: network.serverUrl });
   await captureState(phone, 'You’re on air', 'on-air-call');
   await phone.getButton('Stop sending').click();
   await captureState(phone, 'You’re muted', 'on-air-muted');

@@ -79,13 +79,13 @@ async function createBriefing(server, aiServer, { host, member, roomId }) {
 }
 
 test('recordings', async ({ aiServer, openPhone, page, server }) => {
-  const crew = await createPremiumRoom(server, { name: 'Safety Briefing' });
-  const phone = await openPhone(crew.host);
+  const premiumRoom = await createPremiumRoom(server, { name: 'Safety Briefing' });
+  const phone = await openPhone(premiumRoom.host);
   const captureWithText = (text, name) => captureState(phone, text, `recording-${name}`);
-  await openRecordings(phone, crew.room);
+  await openRecordings(phone, premiumRoom.room);
   await captureWithText('No recordings yet', 'list-empty');
 
-  const key = await createBriefing(server, aiServer, crew);
+  const key = await createBriefing(server, aiServer, premiumRoom);
   await phone.getText(/^Today/).click();
   await captureWithText(/^Gates C and D/, 'summary');
   await phone.getButton('Delete recording').click();
@@ -143,7 +143,7 @@ test('recordings', async ({ aiServer, openPhone, page, server }) => {
     [20, 'ready', 3900],
   ]) {
     const createdAt = new Date(Date.now() - ageDays * 86_400_000);
-    await insertRecording(server.db, { roomId: crew.roomId, state, durationSec, createdAt });
+    await insertRecording(server.db, { roomId: premiumRoom.roomId, state, durationSec, createdAt });
   }
   await phone.getButton('Back').click();
   await phone.getButton('Start recording').click();
@@ -153,9 +153,9 @@ test('recordings', async ({ aiServer, openPhone, page, server }) => {
 });
 
 test('recordings that do not load', async ({ aiServer, openPhone, server }) => {
-  const crew = await createPremiumRoom(server, { name: 'Safety Briefing' });
-  const { host, member, room } = crew;
-  const path = toRecordingPath(await createBriefing(server, aiServer, crew));
+  const premiumRoom = await createPremiumRoom(server, { name: 'Safety Briefing' });
+  const { host, member, room } = premiumRoom;
+  const path = toRecordingPath(await createBriefing(server, aiServer, premiumRoom));
   const phone = await openPhone(member);
   await captureLoadingAndError(phone, '**/recordings', 'recording-list', () =>
     openRecordings(phone, room),

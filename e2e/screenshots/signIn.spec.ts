@@ -44,7 +44,7 @@ test('sign-in from an invite link', async ({ openPhone }) => {
 });
 
 test('an unreadable keychain', async ({ openPhone }) => {
-  const breakKeychain = () => {
+  const installFailingKeychain = () => {
     const { getItem } = Storage.prototype;
     Storage.prototype.getItem = function (key) {
       if (key.startsWith('keychain:')) {
@@ -54,7 +54,9 @@ test('an unreadable keychain', async ({ openPhone }) => {
     };
     window.reportError = () => {};
   };
-  const phone = await openPhone(undefined, { prepare: page => page.addInitScript(breakKeychain) });
+  const phone = await openPhone(undefined, {
+    prepare: page => page.addInitScript(installFailingKeychain),
+  });
   await captureState(phone, 'Can’t open your saved data', 'storage-error');
 
   await phone.getButton('Continue without it').click();

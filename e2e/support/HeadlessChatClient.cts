@@ -3,8 +3,14 @@ import { combineSlices, configureStore, createListenerMiddleware } from '@reduxj
 import { HttpClient } from '../../src/api/HttpClient';
 import { RealtimeClient } from '../../src/api/RealtimeClient';
 import { getEventAction } from '../../src/api/serverEvents';
-import { accountSlice } from '../../src/features/account/accountSlice';
-import { blocksSlice } from '../../src/features/blocks/blocksSlice';
+import { blocksSlice } from '../../src/features/base/blocks/blocksSlice';
+import {
+  connectionLost,
+  connectionSlice,
+} from '../../src/features/base/connection/connectionSlice';
+import { encryptionSlice } from '../../src/features/base/encryption/encryptionSlice';
+import { roomsLoaded, roomsSlice } from '../../src/features/base/rooms/roomsSlice';
+import { accountSlice } from '../../src/features/base/session/accountSlice';
 import { selectShownEntries } from '../../src/features/chat/chatSelectors';
 import { cacheLoaded, chatFocused, chatSlice } from '../../src/features/chat/chatSlice';
 import { draftChanged, draftsSlice } from '../../src/features/chat/draftsSlice';
@@ -12,9 +18,6 @@ import { addOutboxListeners } from '../../src/features/chat/listeners/outboxList
 import { addSyncListeners } from '../../src/features/chat/listeners/syncListeners';
 import { sendDraft } from '../../src/features/chat/messageThunks';
 import { outboxSlice, selectUnsentMessageCount } from '../../src/features/chat/outboxSlice';
-import { connectionLost, connectionSlice } from '../../src/features/connection/connectionSlice';
-import { encryptionSlice } from '../../src/features/encryption/encryptionSlice';
-import { roomsLoaded, roomsSlice } from '../../src/features/rooms/roomsSlice';
 
 const CHAT_SLICES = [
   accountSlice,
@@ -60,7 +63,7 @@ export class HeadlessChatClient {
     this.store.dispatch(cacheLoaded({}));
     this.store.dispatch(chatFocused({ roomId: room.id }));
     extra.http.setToken(user.token);
-    this.realtime.setPriority('live');
+    this.realtime.setPriority('media');
     this.realtime.start(user.token);
   }
 

@@ -2,18 +2,18 @@ import { api } from '../../src/api/generated';
 import { envelopeSource } from '../../src/app/envelopeSource';
 import { deriveContentKey, openEnvelope } from '../../src/crypto/envelope';
 import { Keyring } from '../../src/crypto/Keyring';
+import { selectIsOnline } from '../../src/features/base/connection/connectionSlice';
+import { selectDecryptionContext } from '../../src/features/base/encryption/encryptionSelectors';
+import { addEncryptionListeners } from '../../src/features/base/encryption/listeners';
+import { loadRoomKeys } from '../../src/features/base/encryption/roomKeyThunks';
+import { sendEncrypted } from '../../src/features/base/encryption/sendingThunks';
+import { sessionSlice } from '../../src/features/base/session/sessionSlice';
 import { selectMessages } from '../../src/features/chat/chatSelectors';
 import { editMessage } from '../../src/features/chat/messageThunks';
-import { selectIsOnline } from '../../src/features/connection/connectionSlice';
-import { documentSlice } from '../../src/features/documents/documentSlice';
-import { selectReadingContext } from '../../src/features/encryption/encryptionSelectors';
-import { toReadableMap } from '../../src/features/encryption/lib/encryptedMap';
-import { addEncryptionListeners } from '../../src/features/encryption/listeners';
-import { loadRoomKeys } from '../../src/features/encryption/roomKeyThunks';
-import { sendEncrypted } from '../../src/features/encryption/sendingThunks';
+import { toReadableMap } from '../../src/features/map/lib/encryptedMap';
 import { mapSlice } from '../../src/features/map/mapSlice';
 import { sendPosition } from '../../src/features/map/mapThunks';
-import { sessionSlice } from '../../src/features/session/sessionSlice';
+import { documentSlice } from '../../src/features/podium/documents/documentSlice';
 import { nodeCryptography } from '../../test/nodeCryptography';
 import { HeadlessChatClient } from './HeadlessChatClient.cts';
 
@@ -74,10 +74,10 @@ export class HeadlessEncryptedClient extends HeadlessChatClient {
     return this.store.dispatch(editMessage(message, body, []));
   }
 
-  dropPin(content) {
-    const postPin = body =>
+  submitMeetPin(content) {
+    const postMeetPin = body =>
       this.user.post(`/rooms/${this.roomId}/encrypted-meet-pins`, body).expect(201);
-    return this.store.dispatch(sendEncrypted(this.roomId, { kind: 'pin', content }, postPin));
+    return this.store.dispatch(sendEncrypted(this.roomId, { kind: 'pin', content }, postMeetPin));
   }
 
   async sharePosition(position) {
@@ -89,8 +89,8 @@ export class HeadlessEncryptedClient extends HeadlessChatClient {
   }
 
   /** Returns the pins that were in the room when its keys last loaded. */
-  async listPins() {
+  async listMeetPins() {
     const { body: roomMap } = await this.user.get(`/rooms/${this.roomId}/map`);
-    return toReadableMap(roomMap, selectReadingContext(this.store.getState(), this.roomId)).pins;
+    return toReadableMap(roomMap, selectDecryptionContext(this.store.getState(), this.roomId)).pins;
   }
 }

@@ -47,7 +47,10 @@ export async function createConference({ server, openPhone }) {
   }
 
   /** Opens a phone at the device check. */
-  async function open(user, { colorName = 'violet', toneHz = 0, camera, ...options } = {}) {
+  async function openDeviceCheck(
+    user,
+    { colorName = 'violet', toneHz = 0, camera, ...options } = {},
+  ) {
     const phone = await openPhone(user, {
       async prepare(page) {
         await withAudioProbe(toneHz).prepare(page);
@@ -59,8 +62,8 @@ export async function createConference({ server, openPhone }) {
     return phone;
   }
 
-  async function join(user, options) {
-    const phone = await open(user, options);
+  async function joinConference(user, options) {
+    const phone = await openDeviceCheck(user, options);
     await pressJoin(phone);
     return phone;
   }
@@ -82,7 +85,15 @@ export async function createConference({ server, openPhone }) {
     connections.forEach(connection => connection.close());
   }
 
-  return { host, room, addMember, addParticipant, open, join, closeConnections };
+  return {
+    host,
+    room,
+    addMember,
+    addParticipant,
+    openDeviceCheck,
+    joinConference,
+    closeConnections,
+  };
 }
 
 export const test = baseTest.extend({

@@ -33,7 +33,7 @@ export async function createEncryptedRoom(server) {
   }
 
   /** Brings the room to its limit of 100 members, each with an identity key. */
-  async function fillRoom() {
+  async function populateRoom() {
     for (let memberCount = 2; memberCount < 100; memberCount += 1) {
       await publishIdentityKey(await addMember(`Member ${memberCount}`));
     }
@@ -43,7 +43,7 @@ export async function createEncryptedRoom(server) {
     clients.forEach(client => client.realtime.stop());
   }
 
-  return { host, member, room, startClient, stopClients, addMember, fillRoom };
+  return { host, member, room, startClient, stopClients, addMember, populateRoom };
 }
 
 export const test = chatTest.extend({

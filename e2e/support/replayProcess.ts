@@ -11,7 +11,7 @@ import { joinCall, publishVideo, watchCameras } from '../../server/test/callActi
 import { TestUser } from '../../server/test/TestUser.js';
 import { ReplayCamera } from './ReplayCamera.js';
 
-const WATCHED_COUNT = 5;
+const SUBSCRIPTION_COUNT = 5;
 const GRID_LAYER = 1;
 const SPEECH_DBOV = -20;
 const ROOM_NOISE_DBOV = -70;
@@ -38,8 +38,11 @@ await once(process, 'message');
 
 const audioFrames = Array(AUDIO_DURATION_SEC).fill(encodeTone(400, 1000)).flat();
 for (const [index, participant] of participants.entries()) {
-  const watched = [...participants, ...participants].slice(index + 1, index + 1 + WATCHED_COUNT);
-  await watchCameras(participant, watched, GRID_LAYER);
+  const subscribedParticipants = [...participants, ...participants].slice(
+    index + 1,
+    index + 1 + SUBSCRIPTION_COUNT,
+  );
+  await watchCameras(participant, subscribedParticipants, GRID_LAYER);
   const levelDbov = index < speakerCount ? SPEECH_DBOV : ROOM_NOISE_DBOV;
   void participant.media.playFrames(audioFrames, { levelDbov });
 }

@@ -15,8 +15,8 @@ const MAYA_TONE_HZ = 800;
 
 test('no media is sent behind the reconnecting screen', async ({ conference, server }) => {
   const socketProxy = await startTcpProxy(server.url);
-  const alex = await conference.join(conference.host, { permissions: ['microphone'] });
-  const maya = await conference.join(await conference.addMember('Maya'), {
+  const alex = await conference.joinConference(conference.host, { permissions: ['microphone'] });
+  const maya = await conference.joinConference(await conference.addMember('Maya'), {
     colorName: 'rose',
     toneHz: MAYA_TONE_HZ,
     serverUrl: socketProxy.url,
@@ -39,7 +39,7 @@ test.describe('the device check', () => {
 
   setUpSuite(async suite => {
     const conference = await createConference(suite);
-    phone = await conference.open(conference.host, { colorName: 'green', toneHz: 400 });
+    phone = await conference.openDeviceCheck(conference.host, { colorName: 'green', toneHz: 400 });
   });
 
   test('shows the camera', async () => {
@@ -59,7 +59,7 @@ test('a speaker on a later page moves to the first page', async ({ conference })
     await conference.addParticipant(name);
   }
   const omar = await conference.addParticipant('Omar');
-  const phone = await conference.join(conference.host, { permissions: [] });
+  const phone = await conference.joinConference(conference.host, { permissions: [] });
   await expect(phone.getButton('You, muted, camera off')).toBeInViewport();
   await expect(getTile(phone, 'Omar')).not.toBeInViewport();
 
@@ -69,7 +69,7 @@ test('a speaker on a later page moves to the first page', async ({ conference })
 });
 
 test('other screens show an open microphone and lead back to the call', async ({ conference }) => {
-  const phone = await conference.join(conference.host);
+  const phone = await conference.joinConference(conference.host);
   await phone.getButton('Back').click();
   await expect(phone.getText('Mic + Camera · Production Sync')).toBeVisible();
 
@@ -86,7 +86,7 @@ test('a shared screen that a double tap has zoomed can be panned', async ({
 }) => {
   const clip = await recordClip(browser, previewUrl, { colorName: 'olive', durationSec: 1 });
   await conference.addParticipant('Maya', clip, 'screen');
-  const phone = await conference.join(conference.host, { permissions: [] });
+  const phone = await conference.joinConference(conference.host, { permissions: [] });
   const screen = phone.getByRole('img', 'Maya’s screen');
   const getVideoBox = () => screen.locator('video').boundingBox();
   await phone.getButton('Enlarge screen').click();

@@ -19,9 +19,11 @@ let conference, alex, maya, jonas;
 
 setUpSuite(async suite => {
   conference = await createConference(suite);
-  alex = await conference.join(conference.host, { colorName: 'green' });
-  maya = await conference.join(await conference.addMember('Maya'), { colorName: 'rose' });
-  jonas = await conference.join(await conference.addMember('Jonas'), { colorName: 'blue' });
+  alex = await conference.joinConference(conference.host, { colorName: 'green' });
+  maya = await conference.joinConference(await conference.addMember('Maya'), { colorName: 'rose' });
+  jonas = await conference.joinConference(await conference.addMember('Jonas'), {
+    colorName: 'blue',
+  });
   return conference.closeConnections;
 });
 
@@ -80,7 +82,7 @@ test.describe('while two people talk', () => {
 });
 
 test.describe('the speaker view', () => {
-  const getStage = () => alex.page.getByTestId('stage');
+  const getMainTile = () => alex.page.getByTestId('main-tile');
 
   test.beforeAll(async () => {
     await setMicrophoneTone(maya, MAYA_TONE_HZ);
@@ -90,25 +92,25 @@ test.describe('the speaker view', () => {
   test.afterAll(() => alex.getButton('Grid view').click());
 
   test('shows the active speaker', async () => {
-    await expectVideo(getStage(), 'rose');
+    await expectVideo(getMainTile(), 'rose');
   });
 
   test('shows a pinned person in place of the active speaker', async () => {
     await getTile(alex, 'Jonas').click();
     await alex.getButton(/^Pin/).click();
 
-    await expectVideo(getStage(), 'blue');
+    await expectVideo(getMainTile(), 'blue');
     await expectVideo(getTile(alex, 'Maya'), 'rose');
   });
 
   test('shows a shared screen until it stops', async () => {
     await maya.getButton('Share your screen').click();
-    await expectVideo(getStage(), 'white');
+    await expectVideo(getMainTile(), 'white');
     await expectVideo(jonas.getByRole('img', 'Maya’s screen'), 'white');
 
     await maya.getButton('Stop sharing').click();
 
-    await expectVideo(getStage(), 'rose');
+    await expectVideo(getMainTile(), 'rose');
   });
 });
 

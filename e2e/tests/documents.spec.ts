@@ -12,9 +12,9 @@ import {
   getDocumentPage,
   pickFile,
   presentPdf,
-  startBroadcast,
+  startPodium,
   test,
-} from '../support/stage.js';
+} from '../support/podium.js';
 
 const RED_CHANNEL = 0;
 const BLUE_CHANNEL = 2;
@@ -59,7 +59,7 @@ test.describe('a listener who joins during a presentation', () => {
 
   setUpSuite(async suite => {
     const podium = await createPodium(suite);
-    await startBroadcast(await podium.host.connect(), podium.roomId);
+    await startPodium(await podium.host.connect(), podium.roomId);
     host = await podium.enterRoom(podium.host);
     await presentPdf(host);
     for (let pageNumber = 2; pageNumber <= 7; pageNumber++) {
@@ -166,7 +166,7 @@ test('ink around a word of a portrait page circles the same word on a wide scree
   const content =
     drawText('Meet at the', { x: 60, y: 600, size: 44 }) +
     drawText('north', { x: 380, y: 600, size: 44, font: 'Bold', color: '1 0 0' });
-  await startBroadcast(await podium.host.connect(), podium.roomId);
+  await startPodium(await podium.host.connect(), podium.roomId);
   const host = await podium.enterRoom(podium.host);
   const listener = await podium.enterRoom(podium.listener, {
     viewport: { width: 1280, height: 720 },
@@ -196,7 +196,7 @@ test.describe('a PDF is explained and cannot be presented', () => {
 
   setUpSuite(async suite => {
     const podium = await createPodium(suite);
-    await startBroadcast(await podium.host.connect(), podium.roomId);
+    await startPodium(await podium.host.connect(), podium.roomId);
     host = await podium.enterRoom(podium.host);
   });
 

@@ -89,7 +89,7 @@ async function sendAttachments(sender, receiver) {
   await receiver.getButton('Photo').waitFor();
 }
 
-async function shareLocationAndPin(sender, receiver) {
+async function shareLocationAndMeetPin(sender, receiver) {
   await Promise.all([sender, receiver].map(phone => phone.openTab('Map')));
   await sender.getByRole('radio', 'Exact').click();
   await receiver.getButton(/^Maya, /).waitFor();
@@ -124,7 +124,7 @@ test.describe('an encrypted conversation', () => {
 
     await exchangeMessages(sender, receiver);
     await sendAttachments(sender, receiver);
-    await shareLocationAndPin(sender, receiver);
+    await shareLocationAndMeetPin(sender, receiver);
     await reportNewestMessage(server, member, room.id);
     return tcpProxy.stop;
   }, getServerOptions);

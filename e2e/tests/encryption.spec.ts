@@ -15,7 +15,7 @@ import {
   test,
 } from '../support/encryption.js';
 import { expect, setUpSuite } from '../support/fixtures.js';
-import { getDocumentPage, presentPdf, startBroadcast } from '../support/stage.js';
+import { getDocumentPage, presentPdf, startPodium } from '../support/podium.js';
 import { releaseTalkButton, startTalking } from '../support/walkie.js';
 
 test.describe('on two phones of an encrypted room', () => {
@@ -30,7 +30,7 @@ test.describe('on two phones of an encrypted room', () => {
   });
 
   test('"@assistant" is rejected, and safety numbers match @acceptance-10', async () => {
-    await test.step('the app explains the refusal, keeps the text and sends nothing', async () => {
+    await test.step('the app explains the denial, keeps the text and sends nothing', async () => {
       await hostPhone.getField('Message').fill('@assistant what did I miss?');
       await expect(hostPhone.getText(/^The assistant can’t read this room/)).toBeVisible();
       await expect(hostPhone.getButton('Send')).toBeDisabled();
@@ -147,13 +147,13 @@ test('the talk button works while 25 MB go to 100 members', async ({
   encryptedRoom,
   openPhone,
 }) => {
-  const { host, member, fillRoom } = encryptedRoom;
+  const { host, member, populateRoom } = encryptedRoom;
   const buffer = randomBytes(25 * 1024 * 1024);
   // Playwright takes many seconds to pass a large buffer to the browser.
   const filePath = test.info().outputPath('Survey.bin');
   await writeFile(filePath, buffer);
   await publishIdentityKey(member);
-  await fillRoom();
+  await populateRoom();
   const phone = await openChat(await openPhone(host));
   const heldDistribution = new Promise(resolve =>
     phone.page.route('**/keys', resolve, { times: 1 }),
@@ -185,7 +185,7 @@ test.describe('a document in an encrypted broadcast', () => {
     host = await server.createUser({ tier: 'premium' });
     const listener = await server.createUser();
     const room = await host.createRoom({ mode: 'podium', encrypted: true });
-    await startBroadcast(await host.connect(), room.id);
+    await startPodium(await host.connect(), room.id);
     const hostPhone = await openPhone(host);
     await hostPhone.openRoom(room.name);
     const upload = hostPhone.page.waitForResponse('**/media');

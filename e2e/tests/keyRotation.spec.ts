@@ -72,9 +72,9 @@ test('a member who was offline through several rotations reads everything', asyn
   tcpProxy.setMode('offline');
 
   await sendAndWait(sender, 'First');
-  const visitor = await addMember();
-  await sendAndWait(await startClient(visitor), 'From a visitor');
-  await host.moderateMember(room.id, 'remove', visitor);
+  const temporaryMember = await addMember();
+  await sendAndWait(await startClient(temporaryMember), 'From a visitor');
+  await host.moderateMember(room.id, 'remove', temporaryMember);
   await sendAndWait(sender, 'After the removal');
   sender.realtime.stop();
   await sendAndWait(await startClient(host), 'From a new phone');
@@ -115,13 +115,13 @@ test('a new member sees the meet pin while its creator is offline', async ({ enc
   const { host, member, addMember, startClient } = encryptedRoom;
   await startClient(member);
   const creator = await startClient(host);
-  await creator.dropPin({ lat: 43.77, lng: 11.25, label: 'Gate B' });
+  await creator.submitMeetPin({ lat: 43.77, lng: 11.25, label: 'Gate B' });
   creator.realtime.stop();
 
   const newClient = await startClient(await addMember());
 
   await expect
-    .poll(() => newClient.listPins())
+    .poll(() => newClient.listMeetPins())
     .toMatchObject([{ label: 'Gate B', creatorId: host.id }]);
 });
 
@@ -129,12 +129,12 @@ test('an edit opens neither for someone who joined since nor for someone who lef
   encryptedRoom,
 }) => {
   const { host, member, room, addMember, startClient } = encryptedRoom;
-  const visitor = await addMember('Visitor');
+  const temporaryMember = await addMember('Visitor');
   const [sender, reader] = [await startClient(host), await startClient(member)];
-  const removedClient = await startClient(visitor);
+  const removedClient = await startClient(temporaryMember);
   await sendAndWait(sender, 'Code 1234');
   await expect.poll(() => removedClient.listShownBodies()).toEqual(['Code 1234']);
-  await host.moderateMember(room.id, 'remove', visitor);
+  await host.moderateMember(room.id, 'remove', temporaryMember);
   const newClient = await startClient(await addMember());
 
   await sender.editMessage(sender.listMessages()[0], 'Code 5678');
@@ -152,9 +152,9 @@ test('a message opens although its author joined and deleted the account in the 
   const { member, addMember, startClient } = encryptedRoom;
   const reader = await startClient(member);
   reader.realtime.stop();
-  const visitor = await addMember();
-  await sendAndWait(await startClient(visitor), 'From a visitor');
-  await visitor.delete('/me').expect(204);
+  const temporaryMember = await addMember();
+  await sendAndWait(await startClient(temporaryMember), 'From a visitor');
+  await temporaryMember.delete('/me').expect(204);
 
   reader.realtime.start(member.token);
 
@@ -169,7 +169,7 @@ test("a broadcast's listener holds no key to a position, a pin or its grant", as
   const { host, room, addMember, startClient } = encryptedRoom;
   await host.patch(`/rooms/${room.id}`, { mode: 'podium' }).expect(200);
   const sender = await startClient(host);
-  await sender.dropPin({ lat: 43.77, lng: 11.25, label: 'Gate B' });
+  await sender.submitMeetPin({ lat: 43.77, lng: 11.25, label: 'Gate B' });
   const listener = await startClient(await addMember());
   await sendAndWait(sender, 'Welcome');
   await sender.sharePosition({ lat: 43.77, lng: 11.25, accuracyM: 5 });

@@ -10,7 +10,9 @@ import { startTestServer } from '../../server/test/startTestServer.js';
 import { createNodeDevices } from '../support/createNodeDevices.js';
 
 // Playwright compiles the app's code to CommonJS, whose named exports `import` cannot see.
-const { HeadlessLiveClient } = createRequire(import.meta.url)('../support/HeadlessLiveClient.cts');
+const { HeadlessMediaClient } = createRequire(import.meta.url)(
+  '../support/HeadlessMediaClient.cts',
+);
 
 const SEED = Number(process.env.FAULT_SEED ?? 4821);
 const ROUND_COUNT = 30;
@@ -37,26 +39,26 @@ test.afterAll(() => server.stop());
 
 /** Returns each way in which the host can take the guest off air, with its undoing. */
 async function createHostActions(host, guest, { id: roomId, mode }) {
-  const moderate = (action, role) => () =>
+  const createModerationAction = (action, role) => () =>
     host.moderateMember(roomId, action, guest, role).ok(response => response.ok);
   let participant;
   let socket = await host.connect();
-  const request = type => () => socket.request({ type, roomId });
+  const createRequestAction = type => () => socket.request({ type, roomId });
   async function startCall() {
     participant?.close();
     participant = await joinCall(host, roomId);
     socket = participant.socket;
   }
   const endsByMode = {
-    walkie: { apply: moderate('mute'), undo: moderate('unmute') },
-    podium: { apply: request('stage.end'), undo: request('stage.start') },
-    conference: { apply: request('media.leave'), undo: startCall },
+    walkie: { apply: createModerationAction('mute'), undo: createModerationAction('unmute') },
+    podium: { apply: createRequestAction('stage.end'), undo: createRequestAction('stage.start') },
+    conference: { apply: createRequestAction('media.leave'), undo: startCall },
   };
   return {
-    mute: { apply: moderate('mute'), undo: moderate('unmute') },
+    mute: { apply: createModerationAction('mute'), undo: createModerationAction('unmute') },
     demotion: {
-      apply: moderate('role', 'listener'),
-      undo: moderate('role', mode === 'podium' ? 'presenter' : 'member'),
+      apply: createModerationAction('role', 'listener'),
+      undo: createModerationAction('role', mode === 'podium' ? 'presenter' : 'member'),
     },
     end: endsByMode[mode],
     close: () => participant?.close(),
@@ -83,7 +85,7 @@ for (const mode of ['walkie', 'podium', 'conference']) {
       }
     });
     const proxy = await startTcpProxy(server.url);
-    const client = new HeadlessLiveClient(proxy.url, guest, room, services);
+    const client = new HeadlessMediaClient(proxy.url, guest, room, services);
 
     async function waitUntilSettled() {
       await liveRooms.queue.waitUntilIdle();
@@ -117,7 +119,7 @@ for (const mode of ['walkie', 'podium', 'conference']) {
         name => name !== 'end' || mode !== 'conference' || outageSec > 0,
       );
 
-      client.enterAudio();
+      client.joinMedia();
       await waitUntilSettled();
       isPermitted = true;
       await client.startSending();

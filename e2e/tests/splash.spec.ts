@@ -4,7 +4,7 @@ import sharp from 'sharp';
 
 import { listSounds, withAudioProbe } from '../support/audioProbe.js';
 import { expect, setUpSuite } from '../support/fixtures.js';
-import { createPodium, pickFile, startBroadcast, test } from '../support/stage.js';
+import { createPodium, pickFile, startPodium, test } from '../support/podium.js';
 
 const HOST_TONE_HZ = 400;
 
@@ -117,7 +117,7 @@ test('a listener has the closing image before the broadcast ends', async ({ podi
   const { url } = (await host.uploadFile(await createPoster(), 'Poster.png')).body;
   await host.patch(`/rooms/${roomId}`, { splashEndUrl: url }).expect(200);
   const socket = await host.connect();
-  await startBroadcast(socket, roomId);
+  await startPodium(socket, roomId);
   let download;
   const listener = await podium.enterRoom(podium.listener, {
     prepare: page => void (download = page.waitForResponse(`**${url}`)),

@@ -3,7 +3,10 @@ import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
 import { getDocument, type PDFDocumentProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import type { ViewerCommand, ViewerEvent } from '../../src/features/documents/lib/viewerProtocol';
+import type {
+  ViewerCommand,
+  ViewerEvent,
+} from '../../src/features/podium/documents/lib/viewerProtocol';
 
 /** Base64 contents by file name. */
 declare const DATA_FILES: Record<string, string>;

@@ -1,6 +1,6 @@
 import { createTestRuntime } from '../../test/createTestRuntime';
 import { testRoom } from '../../test/fixtures';
-import { createPoll } from '../features/polls/pollsApi';
+import { createPoll } from '../features/engage/polls/pollsApi';
 import { RequestError } from './errors';
 import { api } from './generated';
 

@@ -7,19 +7,19 @@ import { PendingRequests } from './PendingRequests';
 
 const CONNECT_TIMEOUT_MS = 8000;
 
-/** A dead connection matters sooner while audio is live, and pings cost battery when it is not. */
+/** A dead connection matters sooner while a room is audible, and pings cost battery otherwise. */
 const TIMINGS = {
   idle: {
     pingIntervalMs: 25_000,
     pongTimeoutMs: 10_000,
     getRetryDelayMs: (retryCount: number) => getBackoffDelayMs(retryCount),
   },
-  live: {
+  media: {
     pingIntervalMs: 2000,
     pongTimeoutMs: 4000,
     getRetryDelayMs: (retryCount: number) => getBackoffDelayMs(Math.floor(retryCount / 60), 5000),
   },
-  /** Thousands of listeners with the `live` timings would overload the server. */
+  /** Thousands of listeners with the `media` timings would overload the server. */
   audience: { pingIntervalMs: 25_000, pongTimeoutMs: 10_000, getRetryDelayMs: getOverloadDelayMs },
 };
 

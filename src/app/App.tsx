@@ -1,6 +1,6 @@
+import { Toast } from '../features/base/toast/Toast';
 import { OnAirLayout } from '../features/onAir/components/OnAirLayout';
 import { RoomAudioGuard } from '../features/recordings/components/RoomAudioGuard';
-import { Toast } from '../features/toast/Toast';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { AppProviders } from './AppProviders';
 import type { Runtime } from './createRuntime';

@@ -4,7 +4,7 @@ import type { HttpClient } from '../api/HttpClient';
 import type { RealtimeClient } from '../api/RealtimeClient';
 import type { AppConfig } from '../config/appConfig';
 import type { Keyring } from '../crypto/Keyring';
-import type { EnvelopeSource } from '../features/encryption/encryptionSelectors';
+import type { EnvelopeSource } from '../features/base/encryption/encryptionSelectors';
 import type { MediaSession } from '../media/MediaSession';
 import type { PlatformServices } from '../platform/services';
 import type { StorageReader } from './StorageReader';

@@ -2,12 +2,12 @@ import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { api } from '../api/generated';
 import { readEpoch } from '../crypto/envelope';
+import type { EnvelopeSource } from '../features/base/encryption/encryptionSelectors';
+import { selectRoomKeys } from '../features/base/encryption/encryptionSlice';
 import { selectIsCacheLoaded } from '../features/chat/chatSelectors';
 import { selectRoomChat } from '../features/chat/chatSlice';
-import type { EnvelopeSource } from '../features/encryption/encryptionSelectors';
-import { selectRoomKeys } from '../features/encryption/encryptionSlice';
 import { selectMeetPins } from '../features/map/mapSlice';
-import { selectReportedMessages } from '../features/reports/reportsApi';
+import { selectReportedMessages } from '../features/members/reportsApi';
 import type { RootState } from './redux';
 
 const getMapSelector = weakMapMemoize((roomId: string) =>

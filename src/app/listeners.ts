@@ -1,25 +1,25 @@
+import { addBlockListeners } from '../features/base/blocks/blockListeners';
+import { addConnectionListeners } from '../features/base/connection/connectionListeners';
+import { addEncryptionListeners } from '../features/base/encryption/listeners';
+import { addMediaSessionListeners } from '../features/base/mediaSession/mediaSessionListeners';
+import { addRoomListeners } from '../features/base/rooms/roomListeners';
+import { addSessionListeners } from '../features/base/session/sessionListeners';
 import { addBillingListeners } from '../features/billing/billingListeners';
-import { addBlockListeners } from '../features/blocks/blockListeners';
-import { addCallListeners } from '../features/call/listeners';
+import { addCallListeners } from '../features/call/callListeners';
 import { addChatListeners } from '../features/chat/chatListeners';
 import { addConferenceListeners } from '../features/conference/conferenceListeners';
-import { addConnectionListeners } from '../features/connection/connectionListeners';
-import { addEncryptionListeners } from '../features/encryption/listeners';
-import { addScheduleListeners } from '../features/events/scheduleListeners';
+import { addScheduleListeners } from '../features/engage/events/scheduleListeners';
+import { addPollListeners } from '../features/engage/polls/pollListeners';
+import { addQuestionListeners } from '../features/engage/questions/questionListeners';
 import { addInviteListeners } from '../features/invites/inviteListeners';
-import { addLiveListeners } from '../features/live/mediaListeners';
 import { addMapListeners } from '../features/map/mapListeners';
 import { addStreetListeners } from '../features/map/streets/streetListeners';
+import { addReportListeners } from '../features/members/reportListeners';
 import { addNotificationListeners } from '../features/notifications/notificationListeners';
-import { addPollListeners } from '../features/polls/pollListeners';
-import { addQuestionListeners } from '../features/questions/questionListeners';
+import { addPodiumListeners } from '../features/podium/podiumListeners';
 import { addRecordingListeners } from '../features/recordings/recordingListeners';
-import { addReplayListeners } from '../features/replay/replayListeners';
-import { addReportListeners } from '../features/reports/reportListeners';
-import { addRoomListeners } from '../features/rooms/roomListeners';
-import { addSessionListeners } from '../features/session/sessionListeners';
-import { addStageListeners } from '../features/stage/stageListeners';
-import { addTalkListeners } from '../features/talk/listeners';
+import { addWalkieListeners } from '../features/walkie/listeners';
+import { addReplayListeners } from '../features/walkie/listeners/replay';
 import { envelopeSource } from './envelopeSource';
 import type { StartListening } from './redux';
 
@@ -35,7 +35,7 @@ export function addAppListeners(startListening: StartListening): void {
   addNotificationListeners(startListening);
   addPollListeners(startListening);
   addQuestionListeners(startListening);
-  addLiveListeners(startListening);
+  addMediaSessionListeners(startListening);
   addCallListeners(startListening);
   addConferenceListeners(startListening);
   addRecordingListeners(startListening);
@@ -44,7 +44,7 @@ export function addAppListeners(startListening: StartListening): void {
   addRoomListeners(startListening);
   addScheduleListeners(startListening);
   addSessionListeners(startListening);
-  addStageListeners(startListening);
+  addPodiumListeners(startListening);
   addStreetListeners(startListening);
-  addTalkListeners(startListening);
+  addWalkieListeners(startListening);
 }

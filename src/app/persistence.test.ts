@@ -2,10 +2,10 @@ import { createMemoryStorage, createTestRuntime } from '../../test/createTestRun
 import { FakeWebSocket } from '../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../test/fixtures';
 import firstRelease from '../../test/storedData/1.0.json';
+import { selectContact } from '../features/base/encryption/encryptionSlice';
+import { selectRoom } from '../features/base/rooms/roomsSlice';
 import { selectMessages } from '../features/chat/chatSelectors';
 import { selectDraft } from '../features/chat/draftsSlice';
-import { selectContact } from '../features/encryption/encryptionSlice';
-import { selectRoom } from '../features/rooms/roomsSlice';
 import { MIGRATIONS } from './storedFormats';
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,7 +1,7 @@
 import { rememberEnhancer } from 'redux-remember';
 
 import { createEncryptedStorage } from '../crypto/createEncryptedStorage';
-import { trimForPersistence } from '../features/encryption/encryptionSlice';
+import { trimForPersistence } from '../features/base/encryption/encryptionSlice';
 import type { KeyValueStorage } from '../platform/storage';
 import type { Dependencies } from './dependencies';
 import { rootReducer, type RootState } from './rootReducer';

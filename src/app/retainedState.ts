@@ -1,8 +1,8 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 
 import { api } from '../api/generated';
-import { roomsSlice } from '../features/rooms/roomsSlice';
-import { signedOut } from '../features/session/sessionSlice';
+import { roomsSlice } from '../features/base/rooms/roomsSlice';
+import { signedOut } from '../features/base/session/sessionSlice';
 import type { RootState } from './rootReducer';
 
 type State = Partial<RootState>;

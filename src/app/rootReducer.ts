@@ -1,29 +1,29 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { api } from '../api/generated';
-import { accountSlice } from '../features/account/accountSlice';
-import { blocksSlice } from '../features/blocks/blocksSlice';
+import { blocksSlice } from '../features/base/blocks/blocksSlice';
+import { connectionSlice } from '../features/base/connection/connectionSlice';
+import { encryptionSlice } from '../features/base/encryption/encryptionSlice';
+import { mediaSessionSlice } from '../features/base/mediaSession/mediaSessionSlice';
+import { preferencesSlice } from '../features/base/preferences/preferencesSlice';
+import { roomsSlice } from '../features/base/rooms/roomsSlice';
+import { accountSlice } from '../features/base/session/accountSlice';
+import { sessionSlice } from '../features/base/session/sessionSlice';
+import { toastSlice } from '../features/base/toast/toastSlice';
 import { callSlice } from '../features/call/callSlice';
 import { chatSlice } from '../features/chat/chatSlice';
 import { draftsSlice } from '../features/chat/draftsSlice';
 import { outboxSlice } from '../features/chat/outboxSlice';
 import { typingSlice } from '../features/chat/typingSlice';
 import { conferenceSlice } from '../features/conference/conferenceSlice';
-import { connectionSlice } from '../features/connection/connectionSlice';
-import { documentSlice } from '../features/documents/documentSlice';
-import { encryptionSlice } from '../features/encryption/encryptionSlice';
-import { liveSlice } from '../features/live/liveSlice';
 import { mapSlice } from '../features/map/mapSlice';
 import { streetsSlice } from '../features/map/streets/streetsSlice';
 import { notificationsSlice } from '../features/notifications/notificationsSlice';
-import { preferencesSlice } from '../features/preferences/preferencesSlice';
-import { replaySlice } from '../features/replay/replaySlice';
-import { roomsSlice } from '../features/rooms/roomsSlice';
-import { sessionSlice } from '../features/session/sessionSlice';
-import { splashSlice } from '../features/splash/splashSlice';
-import { stageSlice } from '../features/stage/stageSlice';
-import { talkSlice } from '../features/talk/talkSlice';
-import { toastSlice } from '../features/toast/toastSlice';
+import { documentSlice } from '../features/podium/documents/documentSlice';
+import { podiumSlice } from '../features/podium/podiumSlice';
+import { splashSlice } from '../features/podium/splash/splashSlice';
+import { replaySlice } from '../features/walkie/replaySlice';
+import { talkSlice } from '../features/walkie/talkSlice';
 import { navigationSlice } from '../navigation/navigationSlice';
 import { getRetainedState } from './retainedState';
 
@@ -38,7 +38,7 @@ const combinedReducer = combineSlices(
   documentSlice,
   draftsSlice,
   encryptionSlice,
-  liveSlice,
+  mediaSessionSlice,
   mapSlice,
   navigationSlice,
   notificationsSlice,
@@ -48,7 +48,7 @@ const combinedReducer = combineSlices(
   roomsSlice,
   sessionSlice,
   splashSlice,
-  stageSlice,
+  podiumSlice,
   streetsSlice,
   talkSlice,
   toastSlice,

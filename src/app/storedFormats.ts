@@ -1,4 +1,4 @@
-import { markSharesUnchecked } from '../features/encryption/lib/storedFormat';
+import { markSharesUnchecked } from '../features/base/encryption/lib/storedFormat';
 import { addQueuedExpiry } from '../features/map/lib/addQueuedExpiry';
 import type { RootState } from './rootReducer';
 

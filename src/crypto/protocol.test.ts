@@ -12,11 +12,12 @@ const roster = [author, reader];
 afterEach(() => jest.restoreAllMocks());
 
 describe('key distribution', () => {
-  const distribute = (members = roster) => createDistribution(author.identity, ROOM_ID, 1, members);
-  const createShare = async () => getShare(await distribute(), reader.userId);
+  const distributeKey = (members = roster) =>
+    createDistribution(author.identity, ROOM_ID, 1, members);
+  const createShare = async () => getShare(await distributeKey(), reader.userId);
 
   test('gives every member the same key', async () => {
-    const distribution = await distribute();
+    const distribution = await distributeKey();
 
     const [firstKey, secondKey] = roster.map(({ identity, userId }) =>
       unwrapSecrets(identity, ROOM_ID, getShare(distribution, userId)),
@@ -27,7 +28,7 @@ describe('key distribution', () => {
   });
 
   test('gives a listener the room key and no map key', async () => {
-    const distribution = await distribute([author, { ...reader, hasMapKey: false }]);
+    const distribution = await distributeKey([author, { ...reader, hasMapKey: false }]);
 
     const [memberSecrets, listenerSecrets] = roster.map(({ identity, userId }) =>
       unwrapSecrets(identity, ROOM_ID, getShare(distribution, userId)),
@@ -96,7 +97,7 @@ describe('key distribution', () => {
       return secret;
     });
 
-    await distribute(members);
+    await distributeKey(members);
 
     expect(steps).toEqual(members.flatMap(() => ['agreement', 'event']));
   });
@@ -105,8 +106,8 @@ describe('key distribution', () => {
 describe('envelope', () => {
   const roomKey = { roomId: ROOM_ID, epoch: 3, secret: nodeCryptography.getRandomBytes(32) };
   const payload = { kind: 'message', authorId: 'author', sealedAtMs: 1, content: 'Gate B 🚪 باب' };
-  const seal = changes => sealEnvelope(author.identity, roomKey, { ...payload, ...changes });
-  const envelope = seal();
+  const sealPayload = changes => sealEnvelope(author.identity, roomKey, { ...payload, ...changes });
+  const envelope = sealPayload();
   const contentKey = deriveContentKey(roomKey, envelope);
 
   test("opens with the payload and the author's key", () => {
@@ -135,11 +136,11 @@ describe('envelope', () => {
   });
 
   test('has a content key that opens no other envelope', () => {
-    expect(() => openEnvelope(ROOM_ID, contentKey, seal())).toThrow('tag');
+    expect(() => openEnvelope(ROOM_ID, contentKey, sealPayload())).toThrow('tag');
   });
 
   test('has one length for short texts of different lengths', () => {
-    expect(seal({ content: 'Yes' })).toHaveLength(seal({ content: 'No' }).length);
+    expect(sealPayload({ content: 'Yes' })).toHaveLength(sealPayload({ content: 'No' }).length);
   });
 });
 

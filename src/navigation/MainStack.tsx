@@ -15,6 +15,7 @@ import { EventEditorScreen } from '../screens/room/EventEditorScreen';
 import { HostToolsScreen } from '../screens/room/HostToolsScreen';
 import { MembersScreen } from '../screens/room/MembersScreen';
 import { PinnedMessagesScreen } from '../screens/room/PinnedMessagesScreen';
+import { PodiumFullScreen } from '../screens/room/PodiumFullScreen';
 import { RecordingScreen } from '../screens/room/RecordingScreen';
 import { RecordingsScreen } from '../screens/room/RecordingsScreen';
 import { RoomInfoScreen } from '../screens/room/RoomInfoScreen';
@@ -23,7 +24,6 @@ import { SafetyNumbersScreen } from '../screens/room/SafetyNumbersScreen';
 import { ScanSafetyNumberScreen } from '../screens/room/ScanSafetyNumberScreen';
 import { SearchMessagesScreen } from '../screens/room/SearchMessagesScreen';
 import { SplashEditorScreen } from '../screens/room/SplashEditorScreen';
-import { StageFullScreen } from '../screens/room/StageFullScreen';
 import { TransferRoomScreen } from '../screens/room/TransferRoomScreen';
 import { AboutScreen } from '../screens/settings/AboutScreen';
 import { AppearanceScreen } from '../screens/settings/AppearanceScreen';
@@ -109,8 +109,8 @@ export function MainStack() {
           <Stack.Screen name="BannedPeople" component={BannedPeopleScreen} />
           <Stack.Screen name="SplashEditor" component={SplashEditorScreen} />
           <Stack.Screen
-            name="StageFullScreen"
-            component={StageFullScreen}
+            name="PodiumFullScreen"
+            component={PodiumFullScreen}
             options={{ animation: 'fade', gestureEnabled: false }}
           />
           <Stack.Screen name="EventEditor" component={EventEditorScreen} />

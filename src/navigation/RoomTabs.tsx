@@ -6,25 +6,25 @@ import type { ComponentType } from 'react';
 
 import type { RoomMode } from '../api/generated';
 import { useAppSelector } from '../app/redux';
+import { useRoom } from '../features/base/rooms/RoomContext';
+import { ROOM_MODES } from '../features/base/rooms/roomLabels';
 import { selectUnreadCount } from '../features/chat/chatSelectors';
 import { selectUserWithWarning } from '../features/chat/readerSelectors';
-import { ROOM_MODES } from '../features/rooms/lib/roomLabels';
-import { useRoom } from '../features/rooms/RoomContext';
-import { CallScreen } from '../screens/room/CallScreen';
 import { ChatScreen } from '../screens/room/ChatScreen';
+import { ConferenceScreen } from '../screens/room/ConferenceScreen';
 import { EngageScreen } from '../screens/room/EngageScreen';
 import { MapScreen } from '../screens/room/MapScreen';
-import { StageScreen } from '../screens/room/StageScreen';
-import { TalkScreen } from '../screens/room/TalkScreen';
+import { PodiumScreen } from '../screens/room/PodiumScreen';
+import { WalkieScreen } from '../screens/room/WalkieScreen';
 import { createTabOptions, OVERLAY_TAB_BAR_STYLE, renderTabBar } from './TabBar';
 import type { RoomTabParams } from './types';
 
 const Tabs = createBottomTabNavigator<RoomTabParams>();
 
-const LIVE_SCREENS: Record<RoomMode, ComponentType> = {
-  walkie: TalkScreen,
-  podium: StageScreen,
-  conference: CallScreen,
+const MODE_SCREENS: Record<RoomMode, ComponentType> = {
+  walkie: WalkieScreen,
+  podium: PodiumScreen,
+  conference: ConferenceScreen,
 };
 
 export function RoomTabs() {
@@ -37,7 +37,7 @@ export function RoomTabs() {
     <Tabs.Navigator tabBar={renderTabBar} backBehavior="none">
       <Tabs.Screen
         name="Live"
-        component={LIVE_SCREENS[room.mode]}
+        component={MODE_SCREENS[room.mode]}
         options={createTabOptions(tabLabel, icon)}
       />
       <Tabs.Screen

@@ -5,8 +5,8 @@ import type {
 } from '@react-navigation/native-stack';
 
 import type { Profile, ScheduledEvent } from '../api/generated';
+import type { SafetyNumber } from '../features/base/encryption/useSafetyNumber';
 import type { UpgradeReason } from '../features/billing/lib/upgradeReasons';
-import type { SafetyNumber } from '../features/encryption/useSafetyNumber';
 
 export type AuthStackParams = {
   SignIn: undefined;
@@ -60,7 +60,7 @@ export type MainStackParams = {
   Recording: { roomId: string; recordingId: string };
   BannedPeople: { roomId: string };
   SplashEditor: { roomId: string };
-  StageFullScreen: { roomId: string };
+  PodiumFullScreen: { roomId: string };
   EventEditor: { roomId: string; event?: ScheduledEvent };
 };
 

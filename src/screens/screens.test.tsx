@@ -6,8 +6,8 @@ import { FakePeerConnection } from '../../test/FakePeerConnection';
 import { FakeWebSocket } from '../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../test/fixtures';
 import { App } from '../app/App';
-import { storedTurnsReceived } from '../features/replay/replaySlice';
-import { roomsLoaded } from '../features/rooms/roomsSlice';
+import { roomsLoaded } from '../features/base/rooms/roomsSlice';
+import { storedTurnsReceived } from '../features/walkie/replaySlice';
 import { routeRequested } from '../navigation/navigationSlice';
 
 const roomId = testRoom.id;
@@ -121,13 +121,13 @@ it.each([
 it('selects the mode that led to Plans once the plan includes it', async () => {
   const user = { ...testUser, tier: 'pro', limits: { ...testUser.limits, maxListeners: 500 } };
   await renderRoute({ name: 'CreateRoom' });
-  const broadcastCard = screen.getByLabelText(/^Broadcast/);
-  fireEvent.press(broadcastCard);
+  const podiumCard = screen.getByLabelText(/^Broadcast/);
+  fireEvent.press(podiumCard);
 
   act(() => FakeWebSocket.getLatest().receive({ type: 'user.updated', user }));
   await advanceTime();
 
-  expect(broadcastCard).toBeChecked();
+  expect(podiumCard).toBeChecked();
 });
 
 it('keeps Send in the composer of an audible room after sending', async () => {

@@ -10,7 +10,7 @@ export function getBackoffDelayMs(attemptIndex: number, maxDelayMs = MAX_DELAY_M
   return delayMs * (1 + JITTER_RATIO * (2 * Math.random() - 1));
 }
 
-/** For a refusal that thousands of phones can get at once: slower, and jittered over its whole range. */
+/** For a denial that thousands of phones can get at once: slower, and jittered over its whole range. */
 export function getOverloadDelayMs(attemptIndex: number): number {
   return (
     Math.random() * Math.min(INITIAL_OVERLOAD_DELAY_MS * 2 ** attemptIndex, MAX_OVERLOAD_DELAY_MS)

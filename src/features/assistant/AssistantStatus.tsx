@@ -3,8 +3,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type AiState, type Message, useRetryAssistantQuestionMutation } from '../../api/generated';
 import { Banner } from '../../components/Banner';
 import { makeStyles } from '../../theme/theme';
-import { useToast } from '../toast/useToast';
-import { useAiProblem } from './useAiProblem';
+import { useToast } from '../base/toast/useToast';
+import { useAiNotice } from './useAiNotice';
 
 interface Props {
   question: Message;
@@ -18,7 +18,7 @@ export function AssistantStatus({ question: { id: messageId, roomId }, state, is
   const { showError } = useToast();
   const [requestRetry] = useRetryAssistantQuestionMutation();
   const retryQuestion = () => void requestRetry({ roomId, messageId }).unwrap().catch(showError);
-  const problem = useAiProblem(
+  const notice = useAiNotice(
     state,
     'The assistant couldn’t answer.',
     isOwn ? retryQuestion : undefined,
@@ -27,7 +27,7 @@ export function AssistantStatus({ question: { id: messageId, roomId }, state, is
   if (state === 'pending') {
     return <Banner icon={Sparkles} message="The assistant is answering…" style={styles.banner} />;
   }
-  return problem && <Banner icon={Sparkles} tone="warning" {...problem} style={styles.banner} />;
+  return notice && <Banner icon={Sparkles} tone="warning" {...notice} style={styles.banner} />;
 }
 
 const useStyles = makeStyles(({ spacing }) => ({

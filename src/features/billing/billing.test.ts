@@ -2,7 +2,7 @@ import { FakeBilling } from '../../../dev/FakeBilling';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { testUser } from '../../../test/fixtures';
 import { RequestError } from '../../api/errors';
-import { foregroundChanged } from '../connection/connectionSlice';
+import { foregroundChanged } from '../base/connection/connectionSlice';
 import { purchasePlan, restorePurchases } from './billingThunks';
 import { listAddedFeatures } from './lib/planLabels';
 import { getSuggestedTier } from './lib/upgradeReasons';

@@ -7,8 +7,8 @@ import {
   foregroundChanged,
   selectIsForeground,
   selectIsOnline,
-} from '../connection/connectionSlice';
-import { isReceiptRefusal, verifyEntitlement } from './billingThunks';
+} from '../base/connection/connectionSlice';
+import { isReceiptDenial, verifyEntitlement } from './billingThunks';
 
 const entitlementChanged = createAction('billing/entitlementChanged');
 
@@ -38,7 +38,7 @@ export function addBillingListeners(startListening: StartListening): void {
       // After a temporary failure, the next matching action sends the receipt again.
       const isSettled = await dispatch(verifyEntitlement(entitlement)).then(
         tier => tier === entitlement.planId,
-        isReceiptRefusal,
+        isReceiptDenial,
       );
       if (isSettled) {
         settledReceiptKeys.add(receiptKey);

@@ -16,7 +16,7 @@ function throwStoreError(error: unknown): never {
 }
 
 /** True if sending the same receipt again cannot succeed. */
-export function isReceiptRefusal(error: unknown): boolean {
+export function isReceiptDenial(error: unknown): boolean {
   const code = getErrorCode(error);
   return code === 'invalid_receipt' || code === 'purchase_in_use';
 }
@@ -56,7 +56,7 @@ export function purchasePlan(planId: PlanId, userId: string): AppThunk<Promise<B
       }
       return tier === planId ? { status: 'active', tier } : { status: 'unverified' };
     } catch (error) {
-      if (isReceiptRefusal(error) || getErrorCode(error) === 'billing_not_configured') {
+      if (isReceiptDenial(error) || getErrorCode(error) === 'billing_not_configured') {
         throw error;
       }
       return { status: 'unverified' };

@@ -1,7 +1,7 @@
 import { getErrorCode } from '../../api/errors';
 import { useMainNavigation } from '../../navigation/types';
-import { useRoom } from '../rooms/RoomContext';
-import { useToast } from '../toast/useToast';
+import { useRoom } from '../base/rooms/RoomContext';
+import { useToast } from '../base/toast/useToast';
 import type { UpgradeReason } from './lib/upgradeReasons';
 
 /** Only the owner's plan counts, so `plan_required` opens Plans for them and shows others `message`. */
@@ -10,7 +10,7 @@ export function usePlanErrorHandler(reason: UpgradeReason, message: string) {
   const navigation = useMainNavigation();
   const { showError, showMessage } = useToast();
 
-  return function explainError(error: unknown): void {
+  return function handlePlanError(error: unknown): void {
     if (getErrorCode(error) !== 'plan_required') {
       showError(error);
     } else if (ownerId === membership.userId) {

@@ -4,7 +4,7 @@ import { getErrorMessage } from '../../api/errorMessages';
 import type { Tier } from '../../api/generated';
 import { type AppThunk, useAppDispatch } from '../../app/redux';
 import type { PlanId } from '../../platform/billing';
-import { useCurrentUser } from '../account/useCurrentUser';
+import { useCurrentUser } from '../base/session/useCurrentUser';
 import { type BillingOutcome, purchasePlan, restorePurchases } from './billingThunks';
 import { TIER_NAMES } from './lib/planLabels';
 

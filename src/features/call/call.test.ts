@@ -1,10 +1,10 @@
 import { CAPTURE_DELAY_MS, receiveEvent, room, startCall } from '../../../test/startCall';
+import { foregroundChanged } from '../base/connection/connectionSlice';
+import { audioSessionChanged, listeningStopped } from '../base/mediaSession/mediaSessionSlice';
+import { preferencesChanged } from '../base/preferences/preferencesSlice';
 import { selectActiveSpeakerId } from '../conference/conferenceSelectors';
 import { microphoneTestSwitched } from '../conference/conferenceSlice';
-import { foregroundChanged } from '../connection/connectionSlice';
-import { audioSessionChanged, listeningStopped } from '../live/liveSlice';
-import { preferencesChanged } from '../preferences/preferencesSlice';
-import { startBroadcast } from '../stage/stageThunks';
+import { startPodium } from '../podium/podiumThunks';
 import {
   cameraFlipped,
   cameraPreviewOpened,
@@ -87,7 +87,7 @@ describe('devices', () => {
   it('does not unmute when a broadcast starts in another room', async () => {
     const call = await startCall();
 
-    await call.runActions(microphoneSwitched(false), startBroadcast('other-room'));
+    await call.runActions(microphoneSwitched(false), startPodium('other-room'));
 
     expect(call.listSentDevices()).toEqual(['camera']);
   });

@@ -2,8 +2,8 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { CallParticipant, Room, VideoKind, VideoSource } from '../../api/generated';
 import type { RootState } from '../../app/redux';
-import { selectIsOnline } from '../connection/connectionSlice';
-import { selectAudibleRoom } from '../live/liveSlice';
+import { selectIsOnline } from '../base/connection/connectionSlice';
+import { selectAudibleRoom } from '../base/mediaSession/mediaSessionSlice';
 import { isSameSource } from './lib/videoSlots';
 
 export type Device = 'microphone' | VideoKind;
@@ -21,7 +21,7 @@ export function selectIsCallOnScreen(state: RootState): boolean {
 
 /** The id of the call's room while media can flow. */
 export function selectConnectedCallId(state: RootState): string | undefined {
-  return state.live.isMediaConnected ? selectCallRoom(state)?.id : undefined;
+  return state.mediaSession.isMediaConnected ? selectCallRoom(state)?.id : undefined;
 }
 
 /** When this turns false, the microphone, camera and screen are switched off, and they stay off. */
@@ -29,7 +29,7 @@ export function selectCanSend(state: RootState): boolean {
   const room = selectCallRoom(state);
   const isOffAir = room?.mode === 'podium' && room.state !== 'live';
   // Offline and without a grant, nothing would record a withdrawal of the permission.
-  const isRevocable = selectIsOnline(state) || state.live.sendGrantId !== null;
+  const isRevocable = selectIsOnline(state) || state.mediaSession.sendGrantId !== null;
   return room !== undefined && room.permissions.includes('speak') && !isOffAir && isRevocable;
 }
 
@@ -46,7 +46,7 @@ export function selectScreenSharer(state: RootState): CallParticipant | undefine
 }
 
 export function selectIsSpeaking(state: RootState, userId: string): boolean {
-  return state.live.isMediaConnected && state.call.speakerIds.includes(userId);
+  return state.mediaSession.isMediaConnected && state.call.speakerIds.includes(userId);
 }
 
 export function selectIsMicrophoneOn(state: RootState): boolean {
@@ -73,7 +73,7 @@ export function selectHasEnabledDevice(state: RootState): boolean {
 }
 
 export function selectSlotIndex(state: RootState, source: VideoSource): number | undefined {
-  return state.live.isMediaConnected
+  return state.mediaSession.isMediaConnected
     ? state.call.subscriptions.find(subscription => isSameSource(subscription, source))?.slotIndex
     : undefined;
 }

@@ -8,7 +8,7 @@ import type {
 } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import type { CameraFacing } from '../../media/Camera';
-import { foregroundChanged } from '../connection/connectionSlice';
+import { foregroundChanged } from '../base/connection/connectionSlice';
 import { assignSlots, type VideoRequest } from './lib/videoSlots';
 
 /** What lasts from joining a conference or podium room until leaving it. */

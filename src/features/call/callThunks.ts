@@ -1,6 +1,6 @@
 import type { AppThunk } from '../../app/redux';
-import { listeningStarted } from '../live/liveSlice';
-import { toastShown } from '../toast/toastSlice';
+import { listeningStarted } from '../base/mediaSession/mediaSessionSlice';
+import { toastShown } from '../base/toast/toastSlice';
 import { selectCallRoom, selectCanSend, selectScreenSharer } from './callSelectors';
 import {
   cameraSwitched,
@@ -28,11 +28,11 @@ export function startScreenShare(): AppThunk<Promise<void>> {
       return;
     }
     const roomId = selectCallRoom(getState())?.id;
-    const { sendGrantId } = getState().live;
+    const { sendGrantId } = getState().mediaSession;
     try {
       const stream = await media.screen.open(() => dispatch(screenShareStopped()));
       // While the prompt was open, the call can have ended or the permission been withdrawn.
-      const isRevoked = sendGrantId !== null && sendGrantId !== getState().live.sendGrantId;
+      const isRevoked = sendGrantId !== null && sendGrantId !== getState().mediaSession.sendGrantId;
       if (isRevoked || selectCallRoom(getState())?.id !== roomId || !selectCanSend(getState())) {
         media.screen.close();
       } else if (stream) {

@@ -6,8 +6,8 @@ import {
 import { createTestRuntime, mockService } from '../../../test/createTestRuntime';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
-import { userBlocked } from '../blocks/blocksSlice';
-import { endSession } from '../session/sessionThunks';
+import { userBlocked } from '../base/blocks/blocksSlice';
+import { endSession } from '../base/session/sessionThunks';
 import { selectLatestEntry, selectShownEntries, selectUnreadCount } from './chatSelectors';
 import { roomRead } from './chatSlice';
 import { draftChanged } from './draftsSlice';

@@ -2,16 +2,16 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { Message, Room } from '../../api/generated';
 import type { RootState } from '../../app/redux';
-import { selectBlockedUserIds } from '../blocks/blocksSlice';
-import { isBlockedMessage } from '../blocks/isBlockedMessage';
-import { selectReadingContext } from '../encryption/encryptionSelectors';
-import { selectRoomKeys } from '../encryption/encryptionSlice';
-import { type DecryptedMessage, decryptMessages } from '../encryption/lib/encryptedMessages';
-import { couldOpenMessage } from '../encryption/lib/readers';
-import { selectRoom, selectRooms } from '../rooms/roomsSlice';
+import { selectBlockedUserIds } from '../base/blocks/blocksSlice';
+import { selectDecryptionContext } from '../base/encryption/encryptionSelectors';
+import { selectRoomKeys } from '../base/encryption/encryptionSlice';
+import { selectRoom, selectRooms } from '../base/rooms/roomsSlice';
 import { selectRoomChat } from './chatSlice';
+import { type DecryptedMessage, decryptMessages } from './lib/encryptedMessages';
 import { getShownRange } from './lib/historyPages';
+import { isBlockedMessage } from './lib/isBlockedMessage';
 import type { ChatEntry } from './lib/messageContent';
+import { couldOpenMessage } from './lib/readers';
 
 const selectUserId = (state: RootState) => state.account.user?.id;
 
@@ -22,7 +22,7 @@ export function selectIsCacheLoaded(state: RootState): boolean {
 const selectDecryptedMessages = createSelector(
   [
     (state: RootState, roomId: string) => selectRoomChat(state, roomId).messages,
-    selectReadingContext,
+    selectDecryptionContext,
   ],
   (messages, context): DecryptedMessage[] =>
     context ? decryptMessages(messages, context) : messages,

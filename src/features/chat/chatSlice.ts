@@ -3,9 +3,9 @@ import { createSlice, current, isAnyOf, type PayloadAction } from '@reduxjs/tool
 import type { RequestErrorCode } from '../../api/errors';
 import type { ChatSync, MessagePage } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
-import { userBlocked, userUnblocked } from '../blocks/blocksSlice';
-import { clockSynchronized } from '../connection/connectionSlice';
-import { roomsForgotten } from '../rooms/roomsSlice';
+import { userBlocked, userUnblocked } from '../base/blocks/blocksSlice';
+import { clockSynchronized } from '../base/connection/connectionSlice';
+import { roomsRemoved } from '../base/rooms/roomsSlice';
 import { receiveAcknowledgement, receiveEvents, receiveSync } from './lib/eventLog';
 import {
   type AdjacentPage,
@@ -123,7 +123,7 @@ export const chatSlice = createSlice({
   },
   extraReducers: builder => {
     builder
-      .addCase(roomsForgotten, (state, { payload: roomIds }) => {
+      .addCase(roomsRemoved, (state, { payload: roomIds }) => {
         roomIds.forEach(roomId => delete state.rooms[roomId]);
       })
       .addCase(getEventAction('connection.ready'), state => {

@@ -2,7 +2,7 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import type { Profile } from '../../api/generated';
 import type { StoredFile } from '../../platform/files';
-import { roomsForgotten } from '../rooms/roomsSlice';
+import { roomsRemoved } from '../base/rooms/roomsSlice';
 import type { RoomAction } from './chatSlice';
 import { describeFileError } from './lib/draftValidation';
 import { fileRejected, messageQueued } from './outboxSlice';
@@ -57,7 +57,7 @@ export const draftsSlice = createSlice({
           errorMessage: describeFileError(file.name, errorCode),
         };
       })
-      .addCase(roomsForgotten, (state, { payload: roomIds }) => {
+      .addCase(roomsRemoved, (state, { payload: roomIds }) => {
         roomIds.forEach(roomId => delete state.byRoomId[roomId]);
       });
   },

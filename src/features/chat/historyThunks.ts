@@ -2,10 +2,8 @@ import { toRequestError } from '../../api/errors';
 import type { ChatSync, ListMessagesApiArg, Message, MessagePage } from '../../api/generated';
 import type { HttpClient } from '../../api/HttpClient';
 import type { AppThunk } from '../../app/redux';
-import { selectBlockedUserIds } from '../blocks/blocksSlice';
-import { isBlockedMessage } from '../blocks/isBlockedMessage';
-import { selectReadingContext } from '../encryption/encryptionSelectors';
-import { limitOlderPage } from '../encryption/lib/encryptedMessages';
+import { selectBlockedUserIds } from '../base/blocks/blocksSlice';
+import { selectDecryptionContext } from '../base/encryption/encryptionSelectors';
 import {
   adjacentPageLoaded,
   selectRoomChat,
@@ -14,7 +12,9 @@ import {
   syncFinished,
   syncStarted,
 } from './chatSlice';
+import { limitOlderPage } from './lib/encryptedMessages';
 import { getPageBoundary, type PageDirection } from './lib/historyPages';
+import { isBlockedMessage } from './lib/isBlockedMessage';
 
 // These requests bypass the query cache, which would keep a second copy of expired messages.
 
@@ -46,8 +46,8 @@ export function loadVisiblePage(roomId: string, direction: PageDirection): AppTh
       return;
     }
     const response = await fetchPage(http, { roomId, direction, fromSequence });
-    const readingContext = selectReadingContext(getState(), roomId);
-    const page = direction === 'older' ? limitOlderPage(response, readingContext) : response;
+    const decryptionContext = selectDecryptionContext(getState(), roomId);
+    const page = direction === 'older' ? limitOlderPage(response, decryptionContext) : response;
     dispatch(adjacentPageLoaded({ roomId, direction, fromSequence, page }));
     if (page.items.every(message => isBlockedMessage(message, selectBlockedUserIds(getState())))) {
       await dispatch(loadVisiblePage(roomId, direction));

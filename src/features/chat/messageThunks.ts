@@ -3,14 +3,14 @@ import { nanoid } from '@reduxjs/toolkit';
 import type { InputLimits, Message, Profile } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
 import type { LocalFile } from '../../platform/files';
-import { getServerTimeMs } from '../connection/serverTime';
-import { isEncryptedFile, toFileDescriptor } from '../encryption/lib/encryptedFiles';
-import type { DecryptedMessage, MessagePlaintext } from '../encryption/lib/encryptedMessages';
-import { sendEncrypted } from '../encryption/sendingThunks';
-import { selectIsRoomEncrypted } from '../rooms/roomsSlice';
+import { getServerTimeMs } from '../base/connection/serverTime';
+import { sendEncrypted } from '../base/encryption/sendingThunks';
+import { isEncryptedFile, toFileDescriptor } from '../base/files/encryptedFiles';
+import { selectIsRoomEncrypted } from '../base/rooms/roomsSlice';
 import { reactionSaved } from './chatSlice';
 import { draftChanged, selectDraft } from './draftsSlice';
 import { validateFile, validateFileCount } from './lib/draftValidation';
+import type { DecryptedMessage, MessagePlaintext } from './lib/encryptedMessages';
 import { resolveMentions } from './lib/mentions';
 import { messageQueued } from './outboxSlice';
 
@@ -91,7 +91,11 @@ export function toggleReaction(message: Message, chosenEmoji: string): AppThunk<
   };
 }
 
-export function togglePin({ roomId, id: messageId, pinned }: Message): AppThunk<Promise<void>> {
+export function toggleMessagePin({
+  roomId,
+  id: messageId,
+  pinned,
+}: Message): AppThunk<Promise<void>> {
   return (_dispatch, _getState, { realtime }) =>
     realtime.request({ type: 'chat.pin', roomId, messageId, pinned: !pinned });
 }

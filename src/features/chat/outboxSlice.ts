@@ -4,7 +4,7 @@ import type { RequestErrorCode } from '../../api/errors';
 import type { MediaFile, Message, Profile } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import type { StoredFile } from '../../platform/files';
-import { roomsForgotten } from '../rooms/roomsSlice';
+import { roomsRemoved } from '../base/rooms/roomsSlice';
 
 export interface OutgoingMessage extends Pick<
   Message,
@@ -110,7 +110,7 @@ export const outboxSlice = createSlice({
           message.errorCode = null;
         }
       })
-      .addCase(roomsForgotten, (state, { payload: roomIds }) => {
+      .addCase(roomsRemoved, (state, { payload: roomIds }) => {
         state.messages = state.messages.filter(message => !roomIds.includes(message.roomId));
         state.cancellations = state.cancellations.filter(({ roomId }) => !roomIds.includes(roomId));
       });

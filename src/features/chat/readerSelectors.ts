@@ -2,11 +2,11 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { Profile } from '../../api/generated';
 import type { RootState } from '../../app/redux';
-import { selectContacts, selectRoomKeys } from '../encryption/encryptionSlice';
-import { hasWarning } from '../encryption/lib/contacts';
-import { findProfile, listProfiles } from '../encryption/lib/profiles';
-import { listReaderChanges } from '../encryption/lib/readers';
+import { selectContacts, selectRoomKeys } from '../base/encryption/encryptionSlice';
+import { hasWarning } from '../base/encryption/lib/contacts';
+import { findProfile, listProfiles } from '../base/encryption/lib/profiles';
 import { selectRoomChat } from './chatSlice';
+import { listReaderChanges } from './lib/readers';
 
 /** Includes the rosters and authors, so that hiding a member does not hide the warning. */
 export const selectUserWithWarning = createSelector(

@@ -2,11 +2,11 @@ import { AccessibilityInfo } from 'react-native';
 
 import type { ListenerApi } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
+import { selectIsForeground } from '../base/connection/connectionSlice';
+import { requestMicrophonePermission } from '../base/mediaSession/devicePermissions';
+import { selectAudibleRoomId } from '../base/mediaSession/mediaSessionSlice';
+import { toastShown } from '../base/toast/toastSlice';
 import { selectCallRoom, selectScreenSharer } from '../call/callSelectors';
-import { selectIsForeground } from '../connection/connectionSlice';
-import { selectAudibleRoomId } from '../live/liveSlice';
-import { requestMicrophonePermission } from '../live/microphoneThunks';
-import { toastShown } from '../toast/toastSlice';
 import { selectOtherTiles } from './conferenceSelectors';
 import {
   activeSpeakerChanged,

@@ -19,8 +19,8 @@ export const selectOtherTiles = createSelector(
 );
 
 /** A pin has no effect while that person is out of the call, and applies again when they return. */
-export function selectPinnedId(state: RootState): string | undefined {
-  return selectParticipants(state).find(({ id }) => id === state.conference.pinnedId)?.id;
+export function selectPinnedTileId(state: RootState): string | undefined {
+  return selectParticipants(state).find(({ id }) => id === state.conference.pinnedTileId)?.id;
 }
 
 /** The other user who last spoke for a while, or else the first one. */
@@ -29,7 +29,7 @@ export function selectActiveSpeakerId(state: RootState): string | undefined {
 }
 
 export function selectView(state: RootState): ConferenceView {
-  if (selectPinnedId(state)) {
+  if (selectPinnedTileId(state)) {
     return 'speaker';
   }
   const hasOneSubject = selectScreenSharer(state) || selectOtherTiles(state).length <= 1;

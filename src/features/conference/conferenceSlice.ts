@@ -8,7 +8,7 @@ export type ConferenceView = 'grid' | 'speaker';
 interface ConferenceState {
   /** `null` until the user chooses; `selectView` then decides. */
   chosenView: ConferenceView | null;
-  pinnedId: string | null;
+  pinnedTileId: string | null;
   /** Other users who have been the active speaker, newest first. */
   recentSpeakerIds: string[];
   /** The order of the other users' tiles. */
@@ -18,7 +18,7 @@ interface ConferenceState {
 
 const initialState: ConferenceState = {
   chosenView: null,
-  pinnedId: null,
+  pinnedTileId: null,
   recentSpeakerIds: [],
   orderedIds: [],
   isTestingMicrophone: false,
@@ -30,13 +30,13 @@ export const conferenceSlice = createSlice({
   reducers: {
     viewChosen(state, action: PayloadAction<ConferenceView>) {
       state.chosenView = action.payload;
-      state.pinnedId = null;
+      state.pinnedTileId = null;
     },
-    pinToggled(state, action: PayloadAction<string>) {
-      state.pinnedId = state.pinnedId === action.payload ? null : action.payload;
+    tilePinToggled(state, action: PayloadAction<string>) {
+      state.pinnedTileId = state.pinnedTileId === action.payload ? null : action.payload;
     },
     sharedScreenOpened(state) {
-      state.pinnedId = null;
+      state.pinnedTileId = null;
       if (state.chosenView === 'grid') {
         state.chosenView = null;
       }
@@ -58,7 +58,7 @@ export const conferenceSlice = createSlice({
 export const {
   activeSpeakerChanged,
   microphoneTestSwitched,
-  pinToggled,
+  tilePinToggled,
   sharedScreenOpened,
   viewChosen,
 } = conferenceSlice.actions;

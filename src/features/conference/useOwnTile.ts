@@ -1,5 +1,5 @@
 import { useAppSelector } from '../../app/redux';
-import { useCurrentUser } from '../account/useCurrentUser';
+import { useCurrentUser } from '../base/session/useCurrentUser';
 import {
   selectIsCameraOn,
   selectIsMicrophoneOn,

@@ -1,4 +1,4 @@
-import { useRoom } from '../rooms/RoomContext';
+import { useRoom } from '../base/rooms/RoomContext';
 
 /** Returns whether the viewer may change or delete what `creatorId` created in this room. */
 export function useCanManage(creatorId: string | null): boolean {

@@ -9,8 +9,8 @@ import { Skeleton } from '../../components/Skeleton';
 import { useSheetSelection } from '../../components/useSheetSelection';
 import { useMainNavigation } from '../../navigation/types';
 import { radius } from '../../theme/layout';
-import { useCurrentUser } from '../account/useCurrentUser';
-import { useRoom } from '../rooms/RoomContext';
+import { useRoom } from '../base/rooms/RoomContext';
+import { useCurrentUser } from '../base/session/useCurrentUser';
 import { InviteDetails } from './components/InviteDetails';
 import { getCapacityWarning } from './lib/getCapacityWarning';
 

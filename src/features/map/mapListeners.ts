@@ -1,7 +1,7 @@
 import { api, type RoomMap } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
 import type { AppThunk, StartListening } from '../../app/redux';
-import { pinCreated, pinRemoved } from './mapSlice';
+import { meetPinCreated, meetPinRemoved } from './mapSlice';
 import { addModeListeners } from './modeListeners';
 import { addSharingListeners } from './sharingListeners';
 
@@ -41,11 +41,11 @@ export function addMapListeners(startListening: StartListening): void {
 
   listenToEvent(startListening, 'pin.created', async ({ roomId, pin }, { dispatch }) => {
     await dispatch(waitForMapQuery(roomId));
-    dispatch(pinCreated(pin));
+    dispatch(meetPinCreated(pin));
   });
 
   listenToEvent(startListening, 'pin.removed', async ({ roomId, pinId }, { dispatch }) => {
     await dispatch(waitForMapQuery(roomId));
-    dispatch(pinRemoved({ roomId, pinId }));
+    dispatch(meetPinRemoved({ roomId, pinId }));
   });
 }

@@ -2,16 +2,16 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { Room } from '../../api/generated';
 import type { RootState } from '../../app/redux';
-import { selectBlockedUserIds } from '../blocks/blocksSlice';
-import { selectIsForeground, selectIsOffline } from '../connection/connectionSlice';
-import { selectNeedsApproval } from '../encryption/encryptionSelectors';
-import { selectAudibleRoomId } from '../live/liveSlice';
-import { selectRoom, selectRooms } from '../rooms/roomsSlice';
-import { getSharing, NO_SHARING } from './lib/sharing';
+import { selectBlockedUserIds } from '../base/blocks/blocksSlice';
+import { selectIsForeground, selectIsOffline } from '../base/connection/connectionSlice';
+import { selectNeedsApproval } from '../base/encryption/encryptionSelectors';
+import { selectAudibleRoomId } from '../base/mediaSession/mediaSessionSlice';
+import { getSharing, NO_SHARING } from '../base/rooms/locationSharing';
+import { selectRoom, selectRooms } from '../base/rooms/roomsSlice';
 import { selectMeetPins } from './mapSlice';
 
 /** The room's pins, except those of blocked users. */
-export const selectVisiblePins = createSelector(
+export const selectVisibleMeetPins = createSelector(
   [selectMeetPins, selectBlockedUserIds],
   (pins, blockedUserIds) => pins.filter(pin => !blockedUserIds.has(pin.creatorId)),
 );
@@ -50,7 +50,7 @@ export function selectRoomsAwaitingApproval(state: RootState): Room[] {
 }
 
 /** Returns why the room does not see what the user has chosen. */
-export function selectSharingProblem(state: RootState, roomId: string) {
+export function selectSharingWarning(state: RootState, roomId: string) {
   const { queuedModes, failedRoomIds, position, failure } = state.map;
   const isOff = selectSharing(state, roomId).mode === 'off';
   if (queuedModes[roomId] && (selectIsOffline(state) || failedRoomIds.includes(roomId))) {

@@ -4,11 +4,16 @@ import { shallowEqual } from 'react-redux';
 import { getErrorCode, type RequestErrorCode } from '../../api/errors';
 import { api, type RoomMap } from '../../api/generated';
 import type { DevicePosition, PositionFailure } from '../../platform/geolocation';
-import { foregroundChanged } from '../connection/connectionSlice';
-import { roomsForgotten } from '../rooms/roomsSlice';
-import { getExpiryMs, NO_SHARING, type Sharing, sharingExpired } from './lib/sharing';
+import { foregroundChanged } from '../base/connection/connectionSlice';
+import {
+  getExpiryMs,
+  NO_SHARING,
+  type Sharing,
+  sharingExpired,
+} from '../base/rooms/locationSharing';
+import { roomsRemoved } from '../base/rooms/roomsSlice';
 
-type StoredPin = RoomMap['pins'][number];
+type StoredMeetPin = RoomMap['pins'][number];
 
 interface MapState {
   isMapOpen: boolean;
@@ -23,12 +28,12 @@ interface MapState {
   /** The rooms whose last mode request failed and will be repeated. */
   failedRoomIds: string[];
   /** Persisted in the server's form, so that a meeting point can be found without a connection. */
-  pinsByRoomId: Partial<Record<string, StoredPin[]>>;
+  pinsByRoomId: Partial<Record<string, StoredMeetPin[]>>;
 }
 
-const NO_PINS: StoredPin[] = [];
+const NO_MEET_PINS: StoredMeetPin[] = [];
 /** The user has no map in the room, so the server takes no position either. */
-const REFUSAL_CODES: (RequestErrorCode | undefined)[] = ['forbidden', 'room_not_found'];
+const DENIAL_CODES: (RequestErrorCode | undefined)[] = ['forbidden', 'room_not_found'];
 
 const { getRoomMap, setLocationMode } = api.endpoints;
 
@@ -57,12 +62,12 @@ export const mapSlice = createSlice({
       state.isRequestingPermission = false;
       state.failure = undefined;
     },
-    pinCreated(state, { payload: pin }: PayloadAction<StoredPin>) {
+    meetPinCreated(state, { payload: pin }: PayloadAction<StoredMeetPin>) {
       const pins = state.pinsByRoomId[pin.roomId] ?? [];
       const otherPins = pins.filter(({ creatorId }) => creatorId !== pin.creatorId);
       state.pinsByRoomId[pin.roomId] = [pin, ...otherPins];
     },
-    pinRemoved(state, { payload }: PayloadAction<{ roomId: string; pinId: string }>) {
+    meetPinRemoved(state, { payload }: PayloadAction<{ roomId: string; pinId: string }>) {
       const { roomId, pinId } = payload;
       state.pinsByRoomId[roomId] = state.pinsByRoomId[roomId]?.filter(({ id }) => id !== pinId);
     },
@@ -92,7 +97,7 @@ export const mapSlice = createSlice({
           }
         }
       })
-      .addCase(roomsForgotten, (state, { payload: roomIds }) => {
+      .addCase(roomsRemoved, (state, { payload: roomIds }) => {
         roomIds.forEach(roomId => delete state.pinsByRoomId[roomId]);
       })
       .addMatcher(getRoomMap.matchFulfilled, (state, { meta, payload }) => {
@@ -103,7 +108,7 @@ export const mapSlice = createSlice({
         (state, { meta, payload }) => {
           const { roomId, locationModeUpdate } = meta.arg.originalArgs;
           const isSettled =
-            meta.requestStatus === 'fulfilled' || REFUSAL_CODES.includes(getErrorCode(payload));
+            meta.requestStatus === 'fulfilled' || DENIAL_CODES.includes(getErrorCode(payload));
           state.failedRoomIds = state.failedRoomIds
             .filter(id => id !== roomId)
             .concat(isSettled ? [] : roomId);
@@ -115,7 +120,7 @@ export const mapSlice = createSlice({
       );
   },
   selectors: {
-    selectMeetPins: (state, roomId: string) => state.pinsByRoomId[roomId] ?? NO_PINS,
+    selectMeetPins: (state, roomId: string) => state.pinsByRoomId[roomId] ?? NO_MEET_PINS,
   },
 });
 
@@ -124,8 +129,8 @@ export const {
   modeQueued,
   permissionRequestEnded,
   permissionRequestStarted,
-  pinCreated,
-  pinRemoved,
+  meetPinCreated,
+  meetPinRemoved,
   positionFailed,
   positionMeasured,
   watchStopped,

@@ -1,10 +1,10 @@
 import { api, type LocationMode, type NewMeetPin, type Room } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
 import type { DevicePosition } from '../../platform/geolocation';
-import { selectClockOffsetMs } from '../connection/connectionSlice';
-import { getServerTimeMs } from '../connection/serverTime';
-import { sendEncrypted } from '../encryption/sendingThunks';
-import { DEFAULT_SHARING_HOURS, getExpiry, NO_SHARING } from './lib/sharing';
+import { selectClockOffsetMs } from '../base/connection/connectionSlice';
+import { getServerTimeMs } from '../base/connection/serverTime';
+import { sendEncrypted } from '../base/encryption/sendingThunks';
+import { DEFAULT_SHARING_HOURS, getExpiry, NO_SHARING } from '../base/rooms/locationSharing';
 import { snapToCell } from './lib/snapToCell';
 import { selectSharing, selectViewingRooms } from './mapSelectors';
 import { modeQueued, permissionRequestEnded, permissionRequestStarted } from './mapSlice';

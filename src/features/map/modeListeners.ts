@@ -3,11 +3,16 @@ import { createAction } from '@reduxjs/toolkit';
 import { api } from '../../api/generated';
 import type { ListenerApi } from '../../app/listenToEvent';
 import type { RootState, StartListening } from '../../app/redux';
-import { selectIsForeground, selectIsOnline } from '../connection/connectionSlice';
-import { getServerTimeMs } from '../connection/serverTime';
-import { selectRooms } from '../rooms/roomsSlice';
-import { toastShown } from '../toast/toastSlice';
-import { getExpiryMs, getSharing, type Sharing, sharingExpired } from './lib/sharing';
+import { selectIsForeground, selectIsOnline } from '../base/connection/connectionSlice';
+import { getServerTimeMs } from '../base/connection/serverTime';
+import {
+  getExpiryMs,
+  getSharing,
+  type Sharing,
+  sharingExpired,
+} from '../base/rooms/locationSharing';
+import { selectRooms } from '../base/rooms/roomsSlice';
+import { toastShown } from '../base/toast/toastSlice';
 import { selectRoomsAwaitingApproval } from './mapSelectors';
 
 const RETRY_DELAY_MS = 3000;

@@ -1,9 +1,9 @@
 import { createSharingRuntime, POSITION } from '../../../test/createSharingRuntime';
 import { testRoom } from '../../../test/fixtures';
 import { RequestError } from '../../api/errors';
-import { foregroundChanged } from '../connection/connectionSlice';
-import { listeningStarted } from '../live/liveSlice';
-import { signedOut } from '../session/sessionSlice';
+import { foregroundChanged } from '../base/connection/connectionSlice';
+import { listeningStarted } from '../base/mediaSession/mediaSessionSlice';
+import { signedOut } from '../base/session/sessionSlice';
 import { snapToCell } from './lib/snapToCell';
 import { mapVisibilityChanged } from './mapSlice';
 import { changeLocationMode, requestPosition } from './mapThunks';
@@ -92,7 +92,7 @@ it('sends the position in the new mode as soon as the switch is confirmed', asyn
 });
 
 describe('after sharing was turned off without a connection', () => {
-  async function turnSharingOff() {
+  async function disableSharing() {
     const app = await createSharingRuntime('exact');
     app.http.request.mockRejectedValue(new RequestError('no_connection', 'Network Error'));
     await app.dispatch(changeLocationMode(testRoom.id, 'off'));
@@ -101,7 +101,7 @@ describe('after sharing was turned off without a connection', () => {
   }
 
   it('sends no position', async () => {
-    const app = await turnSharingOff();
+    const app = await disableSharing();
 
     app.reportPosition();
 
@@ -109,11 +109,11 @@ describe('after sharing was turned off without a connection', () => {
   });
 
   it('stops measuring', async () => {
-    expect((await turnSharingOff()).isWatching()).toBe(false);
+    expect((await disableSharing()).isWatching()).toBe(false);
   });
 
   it('stays off when the server fails on the next attempt', async () => {
-    const app = await turnSharingOff();
+    const app = await disableSharing();
     app.http.request.mockRejectedValue(new RequestError('service_unavailable', 'No database'));
 
     await jest.advanceTimersByTimeAsync(4000);
@@ -122,7 +122,7 @@ describe('after sharing was turned off without a connection', () => {
   });
 
   it('sends the mode until the server confirms it', async () => {
-    const app = await turnSharingOff();
+    const app = await disableSharing();
     app.http.request.mockClear().mockResolvedValue({ ...testRoom.membership, locationMode: 'off' });
 
     await jest.advanceTimersByTimeAsync(10_000);

@@ -5,10 +5,10 @@ import { api, type Room } from '../../api/generated';
 import type { ListenerApi } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
 import type { DevicePosition } from '../../platform/geolocation';
-import { selectIsForeground, selectIsOnline } from '../connection/connectionSlice';
-import { selectNeedsApproval } from '../encryption/encryptionSelectors';
-import { roomKeysLoaded } from '../encryption/encryptionSlice';
-import { selectRoom } from '../rooms/roomsSlice';
+import { selectIsForeground, selectIsOnline } from '../base/connection/connectionSlice';
+import { selectNeedsApproval } from '../base/encryption/encryptionSelectors';
+import { roomKeysLoaded } from '../base/encryption/encryptionSlice';
+import { selectRoom } from '../base/rooms/roomsSlice';
 import {
   selectBackgroundSharingRoom,
   selectSharingRooms,

@@ -8,8 +8,8 @@ import { testRoom } from '../../../test/fixtures';
 import { RequestError } from '../../api/errors';
 import { App } from '../../app/App';
 import { routeRequested } from '../../navigation/navigationSlice';
-import { identityReviewed } from '../encryption/encryptionSlice';
-import { listeningStarted } from '../live/liveSlice';
+import { identityReviewed } from '../base/encryption/encryptionSlice';
+import { listeningStarted } from '../base/mediaSession/mediaSessionSlice';
 import { positionFailed, positionMeasured } from './mapSlice';
 
 const OTHER_USER = { id: 'user-2', displayName: 'Sam', avatarUrl: null };

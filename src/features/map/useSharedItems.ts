@@ -2,13 +2,13 @@ import { useMemo } from 'react';
 
 import { useGetRoomMapQuery } from '../../api/generated';
 import { useAppSelector } from '../../app/redux';
-import { useCurrentUser } from '../account/useCurrentUser';
-import { useServerTime } from '../connection/useServerTime';
-import { selectReadingContext } from '../encryption/encryptionSelectors';
-import { isLockedItem, toReadableMap } from '../encryption/lib/encryptedMap';
-import { useMembers } from '../rooms/useMembers';
+import { useServerTime } from '../base/connection/useServerTime';
+import { selectDecryptionContext } from '../base/encryption/encryptionSelectors';
+import { useMembers } from '../base/rooms/useMembers';
+import { useCurrentUser } from '../base/session/useCurrentUser';
+import { isLockedItem, toReadableMap } from './lib/encryptedMap';
 import { listSharedItems } from './lib/mapItems';
-import { selectVisiblePins } from './mapSelectors';
+import { selectVisibleMeetPins } from './mapSelectors';
 
 const AGE_REFRESH_INTERVAL_MS = 15_000;
 
@@ -18,23 +18,23 @@ export function useSharedItems(roomId: string) {
   const nowMs = useServerTime(AGE_REFRESH_INTERVAL_MS);
   const mapQuery = useGetRoomMapQuery({ roomId }, { refetchOnMountOrArgChange: true });
   const { members, ...memberQuery } = useMembers(roomId);
-  const readingContext = useAppSelector(state => selectReadingContext(state, roomId));
-  const pins = useAppSelector(state => selectVisiblePins(state, roomId));
+  const decryptionContext = useAppSelector(state => selectDecryptionContext(state, roomId));
+  const pins = useAppSelector(state => selectVisibleMeetPins(state, roomId));
   const locations = mapQuery.currentData?.locations;
 
   const items = useMemo(() => {
-    const readableMap = toReadableMap({ pins, locations: locations ?? [] }, readingContext);
+    const readableMap = toReadableMap({ pins, locations: locations ?? [] }, decryptionContext);
     return listSharedItems(readableMap, members, viewerId, nowMs);
-  }, [pins, locations, readingContext, members, viewerId, nowMs]);
+  }, [pins, locations, decryptionContext, members, viewerId, nowMs]);
   const lockedUserIds = (locations ?? [])
-    .filter(location => location.userId !== viewerId && isLockedItem(readingContext, location))
+    .filter(location => location.userId !== viewerId && isLockedItem(decryptionContext, location))
     .map(location => location.userId);
 
   return {
     items,
     /** The members whose position this phone can read only after their next update. */
     lockedUsers: members.map(({ user }) => user).filter(({ id }) => lockedUserIds.includes(id)),
-    hasLockedPin: pins.some(pin => isLockedItem(readingContext, pin)),
+    hasLockedPin: pins.some(pin => isLockedItem(decryptionContext, pin)),
     isLoaded: locations !== undefined && members.length > 0,
     error: mapQuery.error ?? memberQuery.error,
     refetch: () => void Promise.all([mapQuery.refetch(), memberQuery.refetch()]),

@@ -1,8 +1,8 @@
 import { useAppSelector } from '../../app/redux';
-import { describeExpiry } from './lib/sharing';
-import { selectSharing, selectSharingProblem, selectViewingRooms } from './mapSelectors';
+import { describeExpiry } from '../base/rooms/locationSharing';
+import { selectSharing, selectSharingWarning, selectViewingRooms } from './mapSelectors';
 
-const PROBLEM_TEXTS = {
+const WARNING_TEXTS = {
   stopQueued: 'Sees your last location until you reconnect',
   changeQueued: 'Location change not sent yet',
   needsApproval: 'Location paused: a safety number changed',
@@ -17,13 +17,13 @@ export function useSharingNotice(roomId: string) {
     selectViewingRooms(state).some(({ id }) => id === roomId),
   );
   const sharing = useAppSelector(state => selectSharing(state, roomId));
-  const problem = useAppSelector(state => selectSharingProblem(state, roomId));
+  const warning = useAppSelector(state => selectSharingWarning(state, roomId));
 
   if (!isViewing) {
     return undefined;
   }
-  if (problem) {
-    return { text: PROBLEM_TEXTS[problem], isWarning: true };
+  if (warning) {
+    return { text: WARNING_TEXTS[warning], isWarning: true };
   }
   const subject = sharing.mode === 'exact' ? 'location' : 'area';
   const text =

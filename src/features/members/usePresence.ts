@@ -1,8 +1,8 @@
 import { useAppSelector } from '../../app/redux';
-import { selectIsOnline } from '../connection/connectionSlice';
-import { selectListenerIds } from '../live/liveSlice';
-import { useRoom } from '../rooms/RoomContext';
-import { selectTurn } from '../talk/talkSlice';
+import { selectIsOnline } from '../base/connection/connectionSlice';
+import { selectListenerIds } from '../base/mediaSession/mediaSessionSlice';
+import { useRoom } from '../base/rooms/RoomContext';
+import { selectTurn } from '../walkie/talkSlice';
 
 /** Returns `undefined` where presence is unknown: offline, and in a broadcast, which lists no listeners. */
 export function usePresence(userId: string) {

@@ -5,14 +5,14 @@ import { getEventAction } from '../../api/serverEvents';
 import { listenToEvent } from '../../app/listenToEvent';
 import { appStarted, matchChange, type StartListening } from '../../app/redux';
 import { routeRequested } from '../../navigation/navigationSlice';
-import { userBlocked } from '../blocks/blocksSlice';
+import { userBlocked } from '../base/blocks/blocksSlice';
 import {
   clockSynchronized,
   foregroundChanged,
   selectIsForeground,
-} from '../connection/connectionSlice';
-import { selectRoom } from '../rooms/roomsSlice';
-import { sessionNotFound, signedOut } from '../session/sessionSlice';
+} from '../base/connection/connectionSlice';
+import { selectRoom } from '../base/rooms/roomsSlice';
+import { sessionNotFound, signedOut } from '../base/session/sessionSlice';
 import { getNotificationRoute } from './lib/notificationRoutes';
 import { selectIsTargetVisible, selectRemainingMs } from './notificationSelectors';
 import { screenFocused } from './notificationsSlice';

@@ -1,8 +1,8 @@
 import type { RoomNotification } from '../../api/generated';
 import type { RootState } from '../../app/redux';
-import { selectIsForeground } from '../connection/connectionSlice';
-import { getServerTimeMs } from '../connection/serverTime';
-import { selectIsSignedIn } from '../session/sessionSlice';
+import { selectIsForeground } from '../base/connection/connectionSlice';
+import { getServerTimeMs } from '../base/connection/serverTime';
+import { selectIsSignedIn } from '../base/session/sessionSlice';
 import { getScreenName } from './lib/notificationRoutes';
 
 /** Whether the user has notifications on, both in the app and in the phone's settings. */

@@ -4,7 +4,7 @@ import { api, type NotificationKind, type RoomNotification } from '../../api/gen
 import { FETCH_ONCE } from '../../api/queryOptions';
 import type { AppThunk, RootState } from '../../app/redux';
 import type { Push } from '../../platform/push';
-import { selectIsSignedIn } from '../session/sessionSlice';
+import { selectIsSignedIn } from '../base/session/sessionSlice';
 import {
   selectAreNotificationsOn,
   selectIsHandled,

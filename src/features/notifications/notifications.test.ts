@@ -6,10 +6,10 @@ import {
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
 import { TestNotificationDisplay } from '../../../test/TestNotificationDisplay';
-import { foregroundChanged } from '../connection/connectionSlice';
-import { microphonePermissionChecked } from '../live/liveSlice';
-import { preferencesChanged } from '../preferences/preferencesSlice';
-import { endSession } from '../session/sessionThunks';
+import { foregroundChanged } from '../base/connection/connectionSlice';
+import { microphonePermissionChecked } from '../base/mediaSession/mediaSessionSlice';
+import { preferencesChanged } from '../base/preferences/preferencesSlice';
+import { endSession } from '../base/session/sessionThunks';
 import { screenFocused } from './notificationsSlice';
 
 const roomId = testRoom.id;

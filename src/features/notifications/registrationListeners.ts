@@ -2,9 +2,14 @@ import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
 import { api } from '../../api/generated';
 import type { RootState, StartListening } from '../../app/redux';
-import { foregroundChanged, selectIsForeground } from '../connection/connectionSlice';
-import { microphonePermissionChecked } from '../live/liveSlice';
-import { selectIsSignedIn, sessionNotFound, signedIn, signedOut } from '../session/sessionSlice';
+import { foregroundChanged, selectIsForeground } from '../base/connection/connectionSlice';
+import { microphonePermissionChecked } from '../base/mediaSession/mediaSessionSlice';
+import {
+  selectIsSignedIn,
+  sessionNotFound,
+  signedIn,
+  signedOut,
+} from '../base/session/sessionSlice';
 import { selectShouldStayConnected } from './notificationSelectors';
 import { checkPermission, requestPermission, synchronizePushToken } from './registrationThunks';
 

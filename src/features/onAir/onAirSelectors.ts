@@ -5,7 +5,7 @@ import {
   selectCanSend,
   selectEnabledDevices,
 } from '../call/callSelectors';
-import { selectTalkStatus } from '../talk/talkSlice';
+import { selectTalkStatus } from '../walkie/talkSlice';
 
 /**
  * - `sending`: a device is being sent.
@@ -32,12 +32,12 @@ export function selectOnAirStatus(state: RootState): OnAirStatus | undefined {
   if (devices.length === 0 && !isParticipant) {
     return undefined;
   }
-  if (!state.live.isMediaConnected) {
+  if (!state.mediaSession.isMediaConnected) {
     return 'connecting';
   }
   if (devices.length === 0) {
     return 'muted';
   }
   const hasVideo = devices.some(device => device !== 'microphone');
-  return state.live.isInterrupted && !hasVideo ? 'interrupted' : 'sending';
+  return state.mediaSession.isInterrupted && !hasVideo ? 'interrupted' : 'sending';
 }

@@ -1,6 +1,6 @@
 import type { AppThunk } from '../../app/redux';
 import { sendingStopped } from '../call/callSlice';
-import { talkInputReceived } from '../talk/talkSlice';
+import { talkInputReceived } from '../walkie/talkSlice';
 
 /** Ends the turn, or switches off every device. The user stays in the room's audio. */
 export function stopSending(): AppThunk {

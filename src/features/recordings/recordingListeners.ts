@@ -4,9 +4,9 @@ import announcementSound from '../../../assets/sounds/recording.wav';
 import { api } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
+import { selectAudibleRoom, selectIsMediaConnected } from '../base/mediaSession/mediaSessionSlice';
+import { toastShown } from '../base/toast/toastSlice';
 import { selectCallRoom } from '../call/callSelectors';
-import { selectAudibleRoom, selectIsMediaConnected } from '../live/liveSlice';
-import { toastShown } from '../toast/toastSlice';
 
 const RECORDING_NOTICE = 'The room you’re in is being recorded';
 const ANNOUNCEMENT_DURATION_MS = 3000;

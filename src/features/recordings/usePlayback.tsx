@@ -4,7 +4,7 @@ import { clamp } from 'react-native-reanimated';
 import { useDependencies } from '../../app/dependencies';
 import { useAppSelector } from '../../app/redux';
 import type { AudioPlayerHandle } from '../../platform/audioPlayer';
-import { selectAudibleRoomId } from '../live/liveSlice';
+import { selectAudibleRoomId } from '../base/mediaSession/mediaSessionSlice';
 
 const RATES = [1, 1.25, 1.5, 2, 0.75];
 

@@ -1,14 +1,14 @@
 import { useStartRecordingMutation, useStopRecordingMutation } from '../../api/generated';
+import { useRoom } from '../base/rooms/RoomContext';
+import { useToast } from '../base/toast/useToast';
 import { usePlanErrorHandler } from '../billing/usePlanErrorHandler';
-import { useRoom } from '../rooms/RoomContext';
-import { useToast } from '../toast/useToast';
 
 export function useRecordingControls() {
   const { id: roomId, permissions, recordingStartedAt } = useRoom();
   const { showError, showMessage } = useToast();
   const [requestStart, { isLoading: isStarting }] = useStartRecordingMutation();
   const [requestStop, { isLoading: isStopping }] = useStopRecordingMutation();
-  const explainStartError = usePlanErrorHandler(
+  const handleStartError = usePlanErrorHandler(
     'recordings',
     'The room’s owner needs Premium for recordings.',
   );
@@ -17,7 +17,7 @@ export function useRecordingControls() {
     canRecord: permissions.includes('record'),
     isRecording: Boolean(recordingStartedAt),
     isBusy: isStarting || isStopping,
-    startRecording: () => requestStart({ roomId }).unwrap().catch(explainStartError),
+    startRecording: () => requestStart({ roomId }).unwrap().catch(handleStartError),
     stopRecording: () =>
       requestStop({ roomId })
         .unwrap()

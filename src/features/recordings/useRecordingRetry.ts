@@ -1,6 +1,6 @@
 import { type Recording, useRetryRecordingMutation } from '../../api/generated';
-import { useRoom } from '../rooms/RoomContext';
-import { useToast } from '../toast/useToast';
+import { useRoom } from '../base/rooms/RoomContext';
+import { useToast } from '../base/toast/useToast';
 
 /** Returns a function that processes `recording` again, if the user may do that. */
 export function useRecordingRetry({

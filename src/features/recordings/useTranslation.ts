@@ -6,7 +6,7 @@ import {
   type Recording,
   useTranslateRecordingMutation,
 } from '../../api/generated';
-import { useToast } from '../toast/useToast';
+import { useToast } from '../base/toast/useToast';
 import { applyTranslation } from './lib/applyTranslation';
 
 /** `language` is null for the original. Selecting one requests its translation if none is stored. */

@@ -15,10 +15,10 @@ import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
-import { LegalLinks } from '../../features/about/LegalLinks';
-import { SignOutBanner } from '../../features/session/components/SignOutBanner';
+import { LegalLinks } from '../../features/account/about/LegalLinks';
 import type { AuthScreenProps } from '../../navigation/types';
 import { makeStyles } from '../../theme/theme';
+import { SignOutBanner } from './components/SignOutBanner';
 
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 

@@ -9,9 +9,9 @@ import { InlineError } from '../../components/InlineError';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
-import { CodeInput } from '../../features/session/components/CodeInput';
-import { ResendCodeButton } from '../../features/session/components/ResendCodeButton';
-import { CODE_LENGTH } from '../../features/session/lib/signInCode';
+import { CodeInput } from '../../features/account/components/CodeInput';
+import { ResendCodeButton } from '../../features/account/components/ResendCodeButton';
+import { CODE_LENGTH } from '../../features/account/lib/signInCode';
 import type { AuthScreenProps } from '../../navigation/types';
 import { makeStyles } from '../../theme/theme';
 

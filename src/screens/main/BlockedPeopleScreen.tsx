@@ -1,7 +1,7 @@
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { BlockedUserList } from '../../features/blocks/components/BlockedUserList';
+import { BlockedUserList } from '../../features/members/components/BlockedUserList';
 
 export function BlockedPeopleScreen() {
   return (

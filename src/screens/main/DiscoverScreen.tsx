@@ -1,6 +1,6 @@
 import { LargeHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { PublicRoomList } from '../../features/discover/components/PublicRoomList';
+import { PublicRoomList } from '../../features/rooms/discover/components/PublicRoomList';
 
 export function DiscoverScreen() {
   return (

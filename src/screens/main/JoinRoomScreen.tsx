@@ -15,7 +15,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
 import { parseInviteCode } from '../../features/invites/lib/inviteCode';
-import { getJoinRefusal } from '../../features/invites/lib/joinRefusals';
+import { getJoinDenial } from '../../features/invites/lib/joinDenials';
 import type { MainScreenProps } from '../../navigation/types';
 
 /** Only finds the invite. The preview, which discloses recording and AI, does the joining. */
@@ -32,8 +32,8 @@ export function JoinRoomScreen({ navigation }: MainScreenProps<'JoinRoom'>) {
       return;
     }
     const { error } = await previewInvite({ code });
-    // The preview explains a refusal, but an unknown code is corrected here.
-    if (!error || (getJoinRefusal(error) && getErrorCode(error) !== 'invite_not_found')) {
+    // The preview explains a denial, but an unknown code is corrected here.
+    if (!error || (getJoinDenial(error) && getErrorCode(error) !== 'invite_not_found')) {
       Keyboard.dismiss();
       navigation.navigate('RoomPreview', { code });
     } else {

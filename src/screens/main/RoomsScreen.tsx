@@ -5,8 +5,8 @@ import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { LargeHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { RoomList } from '../../features/rooms/components/RoomList';
 import { useMainNavigation } from '../../navigation/types';
+import { RoomList } from './components/RoomList';
 
 const MIN_WIDTH_FOR_ICONS = 360;
 

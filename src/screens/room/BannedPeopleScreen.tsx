@@ -1,7 +1,7 @@
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { BannedList } from '../../features/moderation/components/BannedList';
-import { useRoom } from '../../features/rooms/RoomContext';
+import { useRoom } from '../../features/base/rooms/RoomContext';
+import { BannedList } from '../../features/members/components/BannedList';
 
 export function BannedPeopleScreen() {
   const room = useRoom();

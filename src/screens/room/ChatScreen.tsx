@@ -4,13 +4,13 @@ import Search from 'lucide-react-native/icons/search';
 import { useAppSelector } from '../../app/redux';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
+import { selectIsOffline } from '../../features/base/connection/connectionSlice';
+import { useRoom } from '../../features/base/rooms/RoomContext';
 import { ChatView } from '../../features/chat/components/ChatView';
 import { useTypingLabel } from '../../features/chat/hooks/useTypingLabel';
-import { selectIsOffline } from '../../features/connection/connectionSlice';
-import { RoomHeader } from '../../features/rooms/components/RoomHeader';
-import { useRoom } from '../../features/rooms/RoomContext';
-import { TalkBar } from '../../features/talk/components/TalkBar';
+import { TalkBar } from '../../features/walkie/components/TalkBar';
 import { type RoomTabParams, useMainNavigation } from '../../navigation/types';
+import { RoomHeader } from './components/RoomHeader';
 
 function ChatHeader() {
   const navigation = useMainNavigation();

@@ -8,8 +8,8 @@ import {
 } from '../../api/generated';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { useRoom } from '../../features/base/rooms/RoomContext';
 import { RoomForm } from '../../features/rooms/components/RoomForm';
-import { useRoom } from '../../features/rooms/RoomContext';
 import type { MainScreenProps } from '../../navigation/types';
 
 /** Sending only these keeps what another host saved while the form was open. */

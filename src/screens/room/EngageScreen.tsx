@@ -6,17 +6,17 @@ import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { OfflineBanner } from '../../features/connection/OfflineBanner';
-import { EventList } from '../../features/events/components/EventList';
-import { CreatePollSheet } from '../../features/polls/components/CreatePollSheet';
-import { PollList } from '../../features/polls/components/PollList';
-import { AskQuestionSheet } from '../../features/questions/components/AskQuestionSheet';
-import { QuestionList } from '../../features/questions/components/QuestionList';
-import { RoomHeader } from '../../features/rooms/components/RoomHeader';
-import { useRoom } from '../../features/rooms/RoomContext';
-import { TalkBar } from '../../features/talk/components/TalkBar';
+import { OfflineBanner } from '../../features/base/connection/OfflineBanner';
+import { useRoom } from '../../features/base/rooms/RoomContext';
+import { EventList } from '../../features/engage/events/components/EventList';
+import { CreatePollSheet } from '../../features/engage/polls/components/CreatePollSheet';
+import { PollList } from '../../features/engage/polls/components/PollList';
+import { AskQuestionSheet } from '../../features/engage/questions/components/AskQuestionSheet';
+import { QuestionList } from '../../features/engage/questions/components/QuestionList';
+import { TalkBar } from '../../features/walkie/components/TalkBar';
 import { type RoomTabParams, useMainNavigation } from '../../navigation/types';
 import { makeStyles } from '../../theme/theme';
+import { RoomHeader } from './components/RoomHeader';
 
 const SECTIONS = [
   {

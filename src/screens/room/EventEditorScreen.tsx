@@ -5,8 +5,8 @@ import {
 } from '../../api/generated';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { EventForm } from '../../features/events/components/EventForm';
-import { useRoom } from '../../features/rooms/RoomContext';
+import { useRoom } from '../../features/base/rooms/RoomContext';
+import { EventForm } from '../../features/engage/events/components/EventForm';
 import type { MainScreenProps } from '../../navigation/types';
 
 export function EventEditorScreen({ navigation, route }: MainScreenProps<'EventEditor'>) {

@@ -6,15 +6,15 @@ import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { OfflineBanner } from '../../features/connection/OfflineBanner';
+import { OfflineBanner } from '../../features/base/connection/OfflineBanner';
+import { useRoom } from '../../features/base/rooms/RoomContext';
 import { InviteList } from '../../features/invites/components/InviteList';
-import { ModerationLog } from '../../features/moderation/components/ModerationLog';
-import { PeoplePanel } from '../../features/moderation/components/PeoplePanel';
-import { useHostTasks } from '../../features/moderation/useHostTasks';
-import { ReportList } from '../../features/reports/components/ReportList';
-import { useRoom } from '../../features/rooms/RoomContext';
+import { ModerationLog } from '../../features/members/components/ModerationLog';
+import { PeoplePanel } from '../../features/members/components/PeoplePanel';
+import { useHostTasks } from '../../features/members/useHostTasks';
 import type { MainScreenProps } from '../../navigation/types';
 import { makeStyles } from '../../theme/theme';
+import { ReportList } from './components/ReportList';
 
 const PANELS = {
   people: PeoplePanel,

@@ -8,13 +8,13 @@ import { useAppDispatch } from '../../app/redux';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import type { Size } from '../../components/useMeasuredSize';
-import { KeyChangeBanner } from '../../features/encryption/components/KeyChangeBanner';
+import { useRoom } from '../../features/base/rooms/RoomContext';
+import { KeyChangeBanner } from '../../features/chat/components/KeyChangeBanner';
 import { RoomMap } from '../../features/map/components/RoomMap';
 import { mapVisibilityChanged } from '../../features/map/mapSlice';
 import { useSharedItems } from '../../features/map/useSharedItems';
-import { RoomHeader } from '../../features/rooms/components/RoomHeader';
-import { useRoom } from '../../features/rooms/RoomContext';
-import { TalkBar } from '../../features/talk/components/TalkBar';
+import { TalkBar } from '../../features/walkie/components/TalkBar';
+import { RoomHeader } from './components/RoomHeader';
 
 export function MapScreen() {
   const dispatch = useAppDispatch();

@@ -1,12 +1,12 @@
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { OfflineBanner } from '../../features/connection/OfflineBanner';
+import { OfflineBanner } from '../../features/base/connection/OfflineBanner';
+import { useRoom } from '../../features/base/rooms/RoomContext';
 import { InviteButton } from '../../features/invites/components/InviteButton';
 import { MemberList } from '../../features/members/components/MemberList';
 import { MemberRow } from '../../features/members/components/MemberRow';
 import { describeOccupancy } from '../../features/members/lib/describeOccupancy';
 import { useMemberMenu } from '../../features/members/useMemberMenu';
-import { useRoom } from '../../features/rooms/RoomContext';
 
 export function MembersScreen() {
   const room = useRoom();

@@ -1,7 +1,7 @@
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { useRoom } from '../../features/base/rooms/RoomContext';
 import { PinnedMessageList } from '../../features/chat/components/PinnedMessageList';
-import { useRoom } from '../../features/rooms/RoomContext';
 
 export function PinnedMessagesScreen() {
   const room = useRoom();

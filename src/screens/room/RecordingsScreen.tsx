@@ -1,8 +1,8 @@
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { useRoom } from '../../features/base/rooms/RoomContext';
 import { RecordingList } from '../../features/recordings/components/RecordingList';
 import { RoomRecordingBar } from '../../features/recordings/components/RoomRecordingBar';
-import { useRoom } from '../../features/rooms/RoomContext';
 
 export function RecordingsScreen() {
   const room = useRoom();

@@ -5,16 +5,16 @@ import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/ListCard';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { OfflineBanner } from '../../features/connection/OfflineBanner';
-import { EncryptionCard } from '../../features/encryption/components/EncryptionCard';
-import { KeyChangeBanner } from '../../features/encryption/components/KeyChangeBanner';
+import { OfflineBanner } from '../../features/base/connection/OfflineBanner';
+import { EncryptionCard } from '../../features/base/encryption/components/EncryptionCard';
+import { useRoom } from '../../features/base/rooms/RoomContext';
+import { KeyChangeBanner } from '../../features/chat/components/KeyChangeBanner';
 import { InviteButton } from '../../features/invites/components/InviteButton';
 import { MemberPreview } from '../../features/members/components/MemberPreview';
 import { NotificationLevelRow } from '../../features/notifications/components/NotificationLevelRow';
 import { RoomDetails } from '../../features/rooms/components/RoomDetails';
 import { RoomExitActions } from '../../features/rooms/components/RoomExitActions';
 import { RoomSummary } from '../../features/rooms/components/RoomSummary';
-import { useRoom } from '../../features/rooms/RoomContext';
 import type { MainScreenProps } from '../../navigation/types';
 
 export function RoomInfoScreen({ navigation }: MainScreenProps<'RoomInfo'>) {

@@ -1,6 +1,6 @@
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
-import { SafetyNumberView } from '../../features/encryption/components/SafetyNumberView';
+import { SafetyNumberView } from '../../features/base/encryption/components/SafetyNumberView';
 import type { MainScreenProps } from '../../navigation/types';
 
 export function SafetyNumberScreen({ route }: MainScreenProps<'SafetyNumber'>) {

@@ -1,10 +1,10 @@
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { ResetKeysCard } from '../../features/encryption/components/ResetKeysCard';
-import { SafetyNumberList } from '../../features/encryption/components/SafetyNumberList';
+import { ResetKeysCard } from '../../features/base/encryption/components/ResetKeysCard';
+import { SafetyNumberList } from '../../features/base/encryption/components/SafetyNumberList';
+import { useRoom } from '../../features/base/rooms/RoomContext';
 import { InviteButton } from '../../features/invites/components/InviteButton';
-import { useRoom } from '../../features/rooms/RoomContext';
 
 export function SafetyNumbersScreen() {
   return (

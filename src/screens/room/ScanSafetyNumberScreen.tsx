@@ -9,8 +9,8 @@ import { QrScanner } from '../../components/QrScanner';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { compareQrText } from '../../crypto/safetyNumber';
-import { identityReviewed } from '../../features/encryption/encryptionSlice';
-import { useToast } from '../../features/toast/useToast';
+import { identityReviewed } from '../../features/base/encryption/encryptionSlice';
+import { useToast } from '../../features/base/toast/useToast';
 import type { MainScreenProps } from '../../navigation/types';
 
 const ERROR_MESSAGES = {

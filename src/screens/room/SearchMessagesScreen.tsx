@@ -1,7 +1,7 @@
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { useRoom } from '../../features/base/rooms/RoomContext';
 import { MessageSearch } from '../../features/chat/components/MessageSearch';
-import { useRoom } from '../../features/rooms/RoomContext';
 
 export function SearchMessagesScreen() {
   const room = useRoom();

@@ -8,10 +8,10 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
-import { useRoom } from '../../features/rooms/RoomContext';
-import { SplashImageEditor } from '../../features/splash/components/SplashImageEditor';
-import { SplashMusicEditor } from '../../features/splash/components/SplashMusicEditor';
-import { previewStopped } from '../../features/splash/splashSlice';
+import { useRoom } from '../../features/base/rooms/RoomContext';
+import { SplashImageEditor } from '../../features/podium/splash/components/SplashImageEditor';
+import { SplashMusicEditor } from '../../features/podium/splash/components/SplashMusicEditor';
+import { previewStopped } from '../../features/podium/splash/splashSlice';
 
 const KINDS = [
   { value: 'opening', label: 'Opening' },

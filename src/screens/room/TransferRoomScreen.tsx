@@ -5,10 +5,10 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useRoom } from '../../features/base/rooms/RoomContext';
+import { useToast } from '../../features/base/toast/useToast';
 import { MemberList } from '../../features/members/components/MemberList';
 import { MemberRow } from '../../features/members/components/MemberRow';
-import { useRoom } from '../../features/rooms/RoomContext';
-import { useToast } from '../../features/toast/useToast';
 import type { MainScreenProps } from '../../navigation/types';
 
 export function TransferRoomScreen({ navigation }: MainScreenProps<'TransferRoom'>) {

@@ -12,7 +12,7 @@ import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
-import { PublicPageRow } from '../../features/about/PublicPageRow';
+import { PublicPageRow } from '../../features/account/about/PublicPageRow';
 import type { MainScreenProps } from '../../navigation/types';
 import { makeStyles } from '../../theme/theme';
 

@@ -9,8 +9,8 @@ import { ListCard } from '../../components/ListCard';
 import { RadioRow } from '../../components/RadioRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { APPEARANCE_NAMES } from '../../features/preferences/appearanceNames';
-import { preferencesChanged } from '../../features/preferences/preferencesSlice';
+import { APPEARANCE_NAMES } from '../../features/base/preferences/appearanceNames';
+import { preferencesChanged } from '../../features/base/preferences/preferencesSlice';
 
 const OPTIONS = [
   { appearance: 'system', icon: Smartphone, subtitle: 'Follows your phone’s setting.' },

@@ -16,7 +16,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SwitchRow } from '../../components/SwitchRow';
-import { useCurrentUser } from '../../features/account/useCurrentUser';
+import { useCurrentUser } from '../../features/base/session/useCurrentUser';
 import { ManageSubscriptionButton } from '../../features/billing/components/ManageSubscriptionButton';
 
 export function DeleteAccountScreen() {

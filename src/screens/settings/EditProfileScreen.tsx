@@ -1,7 +1,7 @@
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { ProfileForm } from '../../features/account/components/ProfileForm';
-import { useCurrentUser } from '../../features/account/useCurrentUser';
+import { useCurrentUser } from '../../features/base/session/useCurrentUser';
 import type { MainScreenProps } from '../../navigation/types';
 
 export function EditProfileScreen({ navigation }: MainScreenProps<'EditProfile'>) {

@@ -11,7 +11,7 @@ import {
   getLicenseText,
   PACKAGE_LICENSES,
   type PackageLicense,
-} from '../../features/about/licenses';
+} from '../../features/account/about/licenses';
 import { makeStyles } from '../../theme/theme';
 import { formatCount } from '../../utils/format';
 

@@ -9,10 +9,10 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
-import { OfflineBanner } from '../../features/connection/OfflineBanner';
+import { OfflineBanner } from '../../features/base/connection/OfflineBanner';
+import { preferencesChanged } from '../../features/base/preferences/preferencesSlice';
 import { NotificationStatusBanner } from '../../features/notifications/components/NotificationStatusBanner';
 import { RoomLevelList } from '../../features/notifications/components/RoomLevelList';
-import { preferencesChanged } from '../../features/preferences/preferencesSlice';
 
 export function NotificationSettingsScreen() {
   const dispatch = useAppDispatch();

@@ -10,8 +10,8 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
-import { PublicPageRow } from '../../features/about/PublicPageRow';
-import { selectBlockedUsers } from '../../features/blocks/blocksSlice';
+import { PublicPageRow } from '../../features/account/about/PublicPageRow';
+import { selectBlockedUsers } from '../../features/base/blocks/blocksSlice';
 import { ViewingRoomList } from '../../features/map/components/ViewingRoomList';
 import type { MainScreenProps } from '../../navigation/types';
 

@@ -13,15 +13,15 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { AccountActions } from '../../features/account/components/AccountActions';
 import { AirtimeCard } from '../../features/account/components/AirtimeCard';
-import { useCurrentUser } from '../../features/account/useCurrentUser';
+import { OfflineBanner } from '../../features/base/connection/OfflineBanner';
+import { APPEARANCE_NAMES } from '../../features/base/preferences/appearanceNames';
+import { useCurrentUser } from '../../features/base/session/useCurrentUser';
 import { TIER_NAMES } from '../../features/billing/lib/planLabels';
-import { OfflineBanner } from '../../features/connection/OfflineBanner';
 import { selectHasOfflineMaps } from '../../features/map/streets/streetsSlice';
 import { selectAreNotificationsOn } from '../../features/notifications/notificationSelectors';
-import { APPEARANCE_NAMES } from '../../features/preferences/appearanceNames';
 import { useMainNavigation } from '../../navigation/types';
+import { AccountActions } from './components/AccountActions';
 
 export function SettingsScreen() {
   const navigation = useMainNavigation();

@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
-import { preferencesChanged } from '../../features/preferences/preferencesSlice';
+import { preferencesChanged } from '../../features/base/preferences/preferencesSlice';
 
 export function TalkSettingsScreen() {
   const dispatch = useAppDispatch();

@@ -7,8 +7,8 @@ import { Text } from '../../../components/Text';
 import { useMainNavigation } from '../../../navigation/types';
 import { makeStyles } from '../../../theme/theme';
 import { formatTime } from '../../../utils/format';
-import { useServerTime } from '../../connection/useServerTime';
-import { useCurrentUser } from '../useCurrentUser';
+import { useServerTime } from '../../base/connection/useServerTime';
+import { useCurrentUser } from '../../base/session/useCurrentUser';
 
 const CLOCK_INTERVAL_MS = 30_000;
 

@@ -17,7 +17,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { PermissionDeniedError } from '../../../platform/permissions';
 import { makeStyles, useTheme } from '../../../theme/theme';
-import { uploadPickedFile } from '../../encryption/fileTransfer';
+import { uploadPickedFile } from '../../base/files/fileTransfer';
 
 const AVATAR_SIZE_PX = 1024;
 

@@ -11,7 +11,7 @@ import { FormTextField } from '../../../components/FormTextField';
 import { InlineError } from '../../../components/InlineError';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { createTextValidator } from '../../../utils/text';
-import { useCurrentUser } from '../useCurrentUser';
+import { useCurrentUser } from '../../base/session/useCurrentUser';
 import { AvatarPicker } from './AvatarPicker';
 
 interface Props {

@@ -1,6 +1,6 @@
 import { useDependencies } from '../../../app/dependencies';
 import { Button } from '../../../components/Button';
-import { useToast } from '../../toast/useToast';
+import { useToast } from '../../base/toast/useToast';
 
 export function ManageSubscriptionButton() {
   const { billing } = useDependencies().services;

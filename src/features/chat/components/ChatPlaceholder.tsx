@@ -8,13 +8,13 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { Skeleton } from '../../../components/Skeleton';
 import { makeStyles } from '../../../theme/theme';
-import { selectIsOffline } from '../../connection/connectionSlice';
-import { ReaderNotice } from '../../encryption/components/ReaderNotice';
-import { useRoom } from '../../rooms/RoomContext';
-import { useToast } from '../../toast/useToast';
+import { selectIsOffline } from '../../base/connection/connectionSlice';
+import { useRoom } from '../../base/rooms/RoomContext';
+import { useToast } from '../../base/toast/useToast';
 import { selectRoomChat } from '../chatSlice';
 import { syncRoom } from '../historyThunks';
 import { BUBBLE_RADIUS } from './message/bubbleTheme';
+import { ReaderNotice } from './ReaderNotice';
 
 const SKELETON_BUBBLES = [
   { width: '58%', height: 56, alignItems: 'flex-start' },

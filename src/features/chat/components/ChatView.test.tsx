@@ -10,7 +10,7 @@ import { createTestRuntime } from '../../../../test/createTestRuntime';
 import { FakeWebSocket } from '../../../../test/FakeWebSocket';
 import { testRoom } from '../../../../test/fixtures';
 import { AppProviders } from '../../../app/AppProviders';
-import { RoomContext } from '../../rooms/RoomContext';
+import { RoomContext } from '../../base/rooms/RoomContext';
 import { roomRead } from '../chatSlice';
 import { ChatView } from './ChatView';
 import { MessageBubble } from './message/MessageBubble';

@@ -4,15 +4,15 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { makeStyles } from '../../../theme/theme';
-import { OfflineBanner } from '../../connection/OfflineBanner';
-import { KeyChangeBanner } from '../../encryption/components/KeyChangeBanner';
-import { useRoom } from '../../rooms/RoomContext';
+import { OfflineBanner } from '../../base/connection/OfflineBanner';
+import { useRoom } from '../../base/rooms/RoomContext';
 import { selectMessage } from '../chatSelectors';
 import { draftChanged } from '../draftsSlice';
 import { useTimeline } from '../hooks/useTimeline';
 import { type MessageCommands, MessageCommandsContext } from '../MessageCommandsContext';
 import { Composer } from './composer/Composer';
 import { MessageEditor } from './composer/MessageEditor';
+import { KeyChangeBanner } from './KeyChangeBanner';
 import { MessageArea } from './MessageArea';
 import { PinnedBar } from './PinnedBar';
 import { MessageOverlay, type Overlay } from './sheets/MessageOverlay';

@@ -5,7 +5,7 @@ import { useAppSelector } from '../../../app/redux';
 import { CountBadge } from '../../../components/CountBadge';
 import { IconButton } from '../../../components/IconButton';
 import { makeStyles } from '../../../theme/theme';
-import { useRoom } from '../../rooms/RoomContext';
+import { useRoom } from '../../base/rooms/RoomContext';
 import { selectUnreadCount } from '../chatSelectors';
 
 export function JumpToLatestButton({ onPress }: { onPress: () => void }) {

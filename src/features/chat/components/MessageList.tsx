@@ -2,8 +2,7 @@ import { LegendList, type OnViewableItemsChangedInfo } from '@legendapp/list/rea
 import { useCallback, useState } from 'react';
 
 import { makeStyles } from '../../../theme/theme';
-import { ReaderNotice } from '../../encryption/components/ReaderNotice';
-import { useRoom } from '../../rooms/RoomContext';
+import { useRoom } from '../../base/rooms/RoomContext';
 import { useHistoryPaging } from '../hooks/useHistoryPaging';
 import { useReadTracking } from '../hooks/useReadTracking';
 import type { Timeline } from '../hooks/useTimeline';
@@ -11,6 +10,7 @@ import type { ChatRow } from '../lib/chatRows';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { MessageRow } from './message/MessageRow';
 import { PagingIndicator } from './PagingIndicator';
+import { ReaderNotice } from './ReaderNotice';
 
 const ESTIMATED_ROW_HEIGHT = 64;
 /** The next page loads while one of this many rows at either end is on screen. */

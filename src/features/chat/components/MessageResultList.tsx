@@ -8,9 +8,9 @@ import { Touchable } from '../../../components/Touchable';
 import { useMainNavigation } from '../../../navigation/types';
 import { makeStyles } from '../../../theme/theme';
 import { formatTimeOrDay } from '../../../utils/format';
-import { useServerTime } from '../../connection/useServerTime';
-import { FormerKeyLabel } from '../../encryption/components/FormerKeyLabel';
-import type { DecryptedMessage } from '../../encryption/lib/encryptedMessages';
+import { useServerTime } from '../../base/connection/useServerTime';
+import { FormerKeyLabel } from '../../base/encryption/components/FormerKeyLabel';
+import type { DecryptedMessage } from '../lib/encryptedMessages';
 import { getAuthor, summarizeContent } from '../lib/messageContent';
 import { buildExcerpt } from '../lib/searchExcerpt';
 

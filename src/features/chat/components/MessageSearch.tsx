@@ -10,9 +10,9 @@ import { SearchField } from '../../../components/SearchField';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
-import { EarlierHistoryButton } from '../../encryption/components/EarlierHistoryButton';
-import { useRoom } from '../../rooms/RoomContext';
+import { useRoom } from '../../base/rooms/RoomContext';
 import { useMessageSearch } from '../hooks/useMessageSearch';
+import { EarlierHistoryButton } from './EarlierHistoryButton';
 import { MessageResultList } from './MessageResultList';
 
 export function MessageSearch() {

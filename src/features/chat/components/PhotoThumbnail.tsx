@@ -4,9 +4,9 @@ import { useEffect, useState } from 'react';
 import { useDependencies } from '../../../app/dependencies';
 import { ServerImage } from '../../../components/ServerImage';
 import type { LocalFile, StoredFile } from '../../../platform/files';
-import { EncryptedImage } from '../../encryption/components/EncryptedImage';
-import { isEncryptedFile } from '../../encryption/lib/encryptedFiles';
-import type { Attachment } from '../../encryption/toStoredFile';
+import { isEncryptedFile } from '../../base/files/encryptedFiles';
+import { EncryptedImage } from '../../base/files/EncryptedImage';
+import type { Attachment } from '../../base/files/toStoredFile';
 
 type Props = Omit<ImageProps, 'source'>;
 

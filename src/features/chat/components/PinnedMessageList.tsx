@@ -4,10 +4,10 @@ import PinOff from 'lucide-react-native/icons/pin-off';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
-import { useRoom } from '../../rooms/RoomContext';
-import { useToast } from '../../toast/useToast';
+import { useRoom } from '../../base/rooms/RoomContext';
+import { useToast } from '../../base/toast/useToast';
 import { selectPinnedMessages } from '../chatSelectors';
-import { togglePin } from '../messageThunks';
+import { toggleMessagePin } from '../messageThunks';
 import { MessageResultList } from './MessageResultList';
 
 export function PinnedMessageList() {
@@ -15,7 +15,7 @@ export function PinnedMessageList() {
   const { showError } = useToast();
   const room = useRoom();
   const pins = useAppSelector(state => selectPinnedMessages(state, room.id));
-  const canPin = room.permissions.includes('pinMessage');
+  const canPinMessage = room.permissions.includes('pinMessage');
 
   return (
     <MessageResultList
@@ -24,16 +24,18 @@ export function PinnedMessageList() {
         <EmptyState
           icon={Pin}
           title="Nothing is pinned"
-          message={canPin ? 'Touch and hold a message to pin it.' : 'Hosts pin messages here.'}
+          message={
+            canPinMessage ? 'Touch and hold a message to pin it.' : 'Hosts pin messages here.'
+          }
         />
       }
       renderAction={message =>
-        canPin && (
+        canPinMessage && (
           <IconButton
             icon={PinOff}
             label="Unpin"
             variant="secondary"
-            onPress={() => dispatch(togglePin(message)).catch(showError)}
+            onPress={() => dispatch(toggleMessagePin(message)).catch(showError)}
           />
         )
       }

@@ -8,7 +8,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { formatTimeOrDay } from '../../../utils/format';
-import { useServerTime } from '../../connection/useServerTime';
+import { useServerTime } from '../../base/connection/useServerTime';
 import { selectHasUnreadMention, selectUnreadCount } from '../chatSelectors';
 
 /** The end of a row in the Rooms list: the time, the unread count and a failed send. */

@@ -16,7 +16,7 @@ import {
 } from '../../../../test/encryptedRoom';
 import { FakeWebSocket } from '../../../../test/FakeWebSocket';
 import { AppProviders } from '../../../app/AppProviders';
-import { RoomContext } from '../../rooms/RoomContext';
+import { RoomContext } from '../../base/rooms/RoomContext';
 import { ChatView } from './ChatView';
 
 // Jest has no layout, so this list renders every row.

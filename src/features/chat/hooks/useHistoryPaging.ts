@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
-import { selectIsOnline } from '../../connection/connectionSlice';
+import { selectIsOnline } from '../../base/connection/connectionSlice';
 import { selectRoomChat } from '../chatSlice';
 import { loadVisiblePage } from '../historyThunks';
 import { getPageBoundary, type PageDirection } from '../lib/historyPages';

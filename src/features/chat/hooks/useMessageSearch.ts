@@ -3,11 +3,11 @@ import { useMemo } from 'react';
 import { type Room, useListMessagesQuery } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
 import { useDebouncedValue } from '../../../utils/useDebouncedValue';
-import { selectBlockedUserIds } from '../../blocks/blocksSlice';
-import { isBlockedMessage } from '../../blocks/isBlockedMessage';
-import { selectIsOffline } from '../../connection/connectionSlice';
-import { useServerTime } from '../../connection/useServerTime';
+import { selectBlockedUserIds } from '../../base/blocks/blocksSlice';
+import { selectIsOffline } from '../../base/connection/connectionSlice';
+import { useServerTime } from '../../base/connection/useServerTime';
 import { selectMessages } from '../chatSelectors';
+import { isBlockedMessage } from '../lib/isBlockedMessage';
 import { summarizeContent } from '../lib/messageContent';
 import { matchesQuery } from '../lib/searchExcerpt';
 

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import type { Profile, Room } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
 import { deduplicateById } from '../../../utils/deduplicateById';
-import { useCurrentUser } from '../../account/useCurrentUser';
-import { selectBlockedUserIds } from '../../blocks/blocksSlice';
-import { useMembers } from '../../rooms/useMembers';
+import { selectBlockedUserIds } from '../../base/blocks/blocksSlice';
+import { useMembers } from '../../base/rooms/useMembers';
+import { useCurrentUser } from '../../base/session/useCurrentUser';
 import { selectMessages } from '../chatSelectors';
 
 const RECENT_AUTHOR_MESSAGE_COUNT = 100;

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
-import { selectIsForeground } from '../../connection/connectionSlice';
+import { selectIsForeground } from '../../base/connection/connectionSlice';
 import { roomRead, selectOpenChatRoomId } from '../chatSlice';
 import type { ChatRow } from '../lib/chatRows';
 import { isSent } from '../lib/messageContent';

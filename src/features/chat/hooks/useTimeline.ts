@@ -4,10 +4,10 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { type RootState, useAppDispatch, useAppSelector } from '../../../app/redux';
-import { useCurrentUser } from '../../account/useCurrentUser';
-import { selectIsForeground } from '../../connection/connectionSlice';
-import { getServerTimeMs } from '../../connection/serverTime';
-import { useToast } from '../../toast/useToast';
+import { selectIsForeground } from '../../base/connection/connectionSlice';
+import { getServerTimeMs } from '../../base/connection/serverTime';
+import { useCurrentUser } from '../../base/session/useCurrentUser';
+import { useToast } from '../../base/toast/useToast';
 import {
   selectHasGapAfter,
   selectMessagesAfter,

@@ -1,7 +1,7 @@
 import type { Profile, Quote } from '../../../api/generated';
-import type { DecryptedMessage } from '../../encryption/lib/encryptedMessages';
-import type { Attachment } from '../../encryption/toStoredFile';
+import type { Attachment } from '../../base/files/toStoredFile';
 import type { OutgoingMessage } from '../outboxSlice';
+import type { DecryptedMessage } from './encryptedMessages';
 
 export const ASSISTANT_AUTHOR_ID = 'assistant';
 

@@ -1,9 +1,9 @@
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { appStarted, matchChange, type RootState, type StartListening } from '../../../app/redux';
 import type { FileStore } from '../../../platform/files';
-import { toStoredFile } from '../../encryption/toStoredFile';
-import { roomsForgotten, selectActiveRoomIds } from '../../rooms/roomsSlice';
-import { signedOut } from '../../session/sessionSlice';
+import { toStoredFile } from '../../base/files/toStoredFile';
+import { roomsRemoved, selectActiveRoomIds } from '../../base/rooms/roomsSlice';
+import { signedOut } from '../../base/session/sessionSlice';
 import { cacheLoaded } from '../chatSlice';
 import { ChatCache } from '../lib/ChatCache';
 
@@ -114,7 +114,7 @@ export function addCacheListeners(startListening: StartListening): void {
     effect(_action, listenerApi) {
       const roomIds = listFormerRoomIds(listenerApi.getState());
       if (roomIds.length > 0) {
-        listenerApi.dispatch(roomsForgotten(roomIds));
+        listenerApi.dispatch(roomsRemoved(roomIds));
       }
     },
   });

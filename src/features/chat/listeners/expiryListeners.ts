@@ -1,5 +1,5 @@
 import type { RootState, StartListening } from '../../../app/redux';
-import { getServerTimeMs } from '../../connection/serverTime';
+import { getServerTimeMs } from '../../base/connection/serverTime';
 import { expiryReached } from '../chatSlice';
 import { listExpiries } from '../lib/roomChat';
 

@@ -2,8 +2,9 @@ import { RequestError, type RequestErrorCode, toRequestError } from '../../../ap
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { matchChange, type StartListening } from '../../../app/redux';
 import type { StoredFile } from '../../../platform/files';
-import { selectNeedsApproval } from '../../encryption/encryptionSelectors';
-import { uploadRoomFile } from '../../encryption/fileTransfer';
+import { selectNeedsApproval } from '../../base/encryption/encryptionSelectors';
+import { uploadRoomFile } from '../../base/files/fileTransfer';
+import { addRoomWorker } from '../../base/rooms/addRoomWorker';
 import { selectIsCacheLoaded, selectMessage } from '../chatSelectors';
 import { sendMessageBody } from '../messageThunks';
 import {
@@ -17,7 +18,6 @@ import {
   uploadFinished,
   uploadProgressed,
 } from '../outboxSlice';
-import { addRoomWorker } from './addRoomWorker';
 
 const TRANSIENT_ERROR_CODES: RequestErrorCode[] = [
   'approval_required',

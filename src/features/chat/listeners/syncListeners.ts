@@ -1,10 +1,10 @@
 import { getErrorCode } from '../../../api/errors';
 import type { StartListening } from '../../../app/redux';
-import { waitForRequestSlot } from '../../rooms/audiencePacing';
+import { addRoomWorker } from '../../base/rooms/addRoomWorker';
+import { waitForRequestSlot } from '../../base/rooms/audiencePacing';
 import { selectIsCacheLoaded } from '../chatSelectors';
 import { readReported, selectRoomChat } from '../chatSlice';
 import { syncRoom } from '../historyThunks';
-import { addRoomWorker } from './addRoomWorker';
 
 /** Otherwise every open chat would answer every message. */
 const READ_REPORT_INTERVAL_MS = 2000;

@@ -4,11 +4,11 @@ import { useAppSelector } from '../../../app/redux';
 import { Avatar } from '../../../components/Avatar';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
-import { useCurrentUser } from '../../account/useCurrentUser';
-import { selectListenerIds } from '../../live/liveSlice';
-import { describeAttendance } from '../../rooms/lib/roomLabels';
-import { useRoom } from '../../rooms/RoomContext';
-import { useMembers } from '../../rooms/useMembers';
+import { selectListenerIds } from '../../base/mediaSession/mediaSessionSlice';
+import { useRoom } from '../../base/rooms/RoomContext';
+import { describeAttendance } from '../../base/rooms/roomLabels';
+import { useMembers } from '../../base/rooms/useMembers';
+import { useCurrentUser } from '../../base/session/useCurrentUser';
 import { describeAttendees } from '../lib/tiles';
 
 const MAX_AVATAR_COUNT = 3;

@@ -15,8 +15,8 @@ import { Touchable } from '../../../components/Touchable';
 import { getSceneImage, type VideoBackground } from '../../../platform/videoEffects';
 import { SCENE_IDS, VIDEO_SCENES } from '../../../platform/videoScenes';
 import { makeStyles } from '../../../theme/theme';
+import { preferencesChanged } from '../../base/preferences/preferencesSlice';
 import { CALL_BUTTON_SIZE } from '../../call/components/CallToggle';
-import { preferencesChanged } from '../../preferences/preferencesSlice';
 import { CameraPreview } from './CameraPreview';
 
 /** The height of the sheet without its preview, and of a margin above the sheet. */

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { IconButton } from '../../../components/IconButton';
 import { makeStyles } from '../../../theme/theme';
+import { listeningStopped } from '../../base/mediaSession/mediaSessionSlice';
 import { selectIsCameraOn } from '../../call/callSelectors';
 import { cameraSwitched } from '../../call/callSlice';
 import {
@@ -11,7 +12,6 @@ import {
   MicrophoneToggle,
   ScreenShareToggle,
 } from '../../call/components/CallToggle';
-import { listeningStopped } from '../../live/liveSlice';
 import { BackgroundButton } from './BackgroundButton';
 import { CameraToggle } from './CameraToggle';
 

@@ -8,10 +8,10 @@ import { selectOwnParticipant } from '../../call/callSelectors';
 
 function selectStatusMessage(state: RootState): string | undefined {
   const participant = selectOwnParticipant(state);
-  if (!state.live.isMediaConnected) {
+  if (!state.mediaSession.isMediaConnected) {
     return participant ? 'Reconnecting. Nobody can see or hear you.' : 'Joining…';
   }
-  if (state.live.isInterrupted) {
+  if (state.mediaSession.isInterrupted) {
     return 'Your microphone is paused during your phone call.';
   }
   return participant?.hasWeakConnection ? 'Weak connection. Video is reduced.' : undefined;

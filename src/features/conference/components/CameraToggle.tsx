@@ -4,9 +4,9 @@ import { useDependencies } from '../../../app/dependencies';
 import { useAppDispatch } from '../../../app/redux';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
+import { requestCameraPermission } from '../../base/mediaSession/devicePermissions';
+import { useRoom } from '../../base/rooms/RoomContext';
 import { CallToggle } from '../../call/components/CallToggle';
-import { requestCameraPermission } from '../../live/microphoneThunks';
-import { useRoom } from '../../rooms/RoomContext';
 
 interface Props {
   isOn: boolean;

@@ -7,23 +7,23 @@ import { Button } from '../../../components/Button';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
+import { selectIsOffline } from '../../base/connection/connectionSlice';
+import { selectAudibleRoom } from '../../base/mediaSession/mediaSessionSlice';
+import { preferencesChanged } from '../../base/preferences/preferencesSlice';
+import { useRoom } from '../../base/rooms/RoomContext';
 import { joinConference } from '../../call/callThunks';
 import { CallToggle } from '../../call/components/CallToggle';
-import { selectIsOffline } from '../../connection/connectionSlice';
-import { selectAudibleRoom } from '../../live/liveSlice';
-import { OpenPollCard } from '../../polls/components/OpenPollCard';
-import { preferencesChanged } from '../../preferences/preferencesSlice';
-import { useRoom } from '../../rooms/RoomContext';
+import { OpenPollCard } from '../../engage/polls/components/OpenPollCard';
 import { Attendees } from './Attendees';
 import { BackgroundButton } from './BackgroundButton';
 import { CameraPreview } from './CameraPreview';
 import { CameraToggle } from './CameraToggle';
+import { DenialBanner } from './DenialBanner';
 import { MicrophoneTestButton } from './MicrophoneTestButton';
-import { RefusalBanner } from './RefusalBanner';
 import { SendingNotice } from './SendingNotice';
 
 /** The camera and microphone check before joining. Nothing is sent from here. */
-export function DeviceCheck({ refusalCode }: { refusalCode: RequestErrorCode | undefined }) {
+export function DeviceCheck({ denialCode }: { denialCode: RequestErrorCode | undefined }) {
   const styles = useStyles();
   const room = useRoom();
   const dispatch = useAppDispatch();
@@ -60,7 +60,7 @@ export function DeviceCheck({ refusalCode }: { refusalCode: RequestErrorCode | u
           />
           <BackgroundButton />
         </View>
-        {refusalCode ? <RefusalBanner code={refusalCode} /> : <Attendees />}
+        {denialCode ? <DenialBanner code={denialCode} /> : <Attendees />}
         <SendingNotice />
         <Button
           label={isOffline ? 'No connection' : joinLabel}

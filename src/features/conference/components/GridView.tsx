@@ -14,7 +14,7 @@ import { ParticipantTile } from './ParticipantTile';
 /** Inside each page, so that pages slide to the edge of the screen. */
 const PAGE_MARGIN = 12;
 
-function placeTiles(tiles: Tile[], area: Size) {
+function positionTiles(tiles: Tile[], area: Size) {
   return getTileFrames(tiles.length, area).flatMap((frame, index) => {
     const tile = tiles[index];
     return tile ? { tile, frame } : [];
@@ -32,7 +32,7 @@ export function GridView({ onSelect }: { onSelect: (tile: Tile) => void }) {
   const area = { width: size.width - 2 * PAGE_MARGIN, height: size.height };
   const isMeasured = area.width > 0 && area.height > 0;
 
-  const requests = (isMeasured ? placeTiles(pages[pageIndex] ?? [], area) : []).flatMap(
+  const requests = (isMeasured ? positionTiles(pages[pageIndex] ?? [], area) : []).flatMap(
     ({ tile, frame }) => getVideoRequests(tile, frame),
   );
   useVideoSubscriptions([
@@ -43,7 +43,7 @@ export function GridView({ onSelect }: { onSelect: (tile: Tile) => void }) {
   function renderPage({ item: tiles }: { item: Tile[] }) {
     return (
       <View style={[styles.page, area]}>
-        {placeTiles(tiles, area).map(({ tile, frame }) => (
+        {positionTiles(tiles, area).map(({ tile, frame }) => (
           <ParticipantTile
             key={tile.id}
             tile={tile}

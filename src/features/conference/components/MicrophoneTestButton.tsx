@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { darkTheme, makeStyles, ThemeContext } from '../../../theme/theme';
-import { LevelMeter } from '../../live/components/LevelMeter';
+import { LevelMeter } from '../../base/mediaSession/LevelMeter';
 import { microphoneTestSwitched } from '../conferenceSlice';
 
 /** Shows the microphone's level on request, because opening it interrupts other apps' audio. */

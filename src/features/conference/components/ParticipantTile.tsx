@@ -13,8 +13,8 @@ import type { Size } from '../../../components/useMeasuredSize';
 import { makeStyles } from '../../../theme/theme';
 import { selectIsSpeaking } from '../../call/callSelectors';
 import { RemoteVideo } from '../../call/components/RemoteVideo';
-import { selectPinnedId } from '../conferenceSelectors';
-import { pinToggled } from '../conferenceSlice';
+import { selectPinnedTileId } from '../conferenceSelectors';
+import { tilePinToggled } from '../conferenceSlice';
 import { describeTile, getTileName, type Tile } from '../lib/tiles';
 import { AvatarBackdrop } from './AvatarBackdrop';
 import { FlipCameraButton, OwnVideo } from './OwnVideo';
@@ -37,7 +37,7 @@ export function ParticipantTile({ tile, size, onSelect, isOverlay, style }: Prop
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const isSpeaking = useAppSelector(state => selectIsSpeaking(state, tile.id));
-  const isPinned = useAppSelector(state => selectPinnedId(state) === tile.id);
+  const isPinned = useAppSelector(state => selectPinnedTileId(state) === tile.id);
   const ringStyle = useAnimatedStyle(() => ({ opacity: withTiming(isSpeaking ? 1 : 0) }));
 
   const { width, height } = size;
@@ -53,7 +53,7 @@ export function ParticipantTile({ tile, size, onSelect, isOverlay, style }: Prop
         aria-label={describeTile(tile, { isSpeaking, isPinned })}
         accessibilityHint="Shows options, such as pinning"
         onPress={() => onSelect(tile)}
-        onLongPress={() => dispatch(pinToggled(tile.id))}
+        onLongPress={() => dispatch(tilePinToggled(tile.id))}
         style={[styles.surface, { borderRadius }]}
       >
         {backdrop}
@@ -80,7 +80,7 @@ export function ParticipantTile({ tile, size, onSelect, isOverlay, style }: Prop
           icon={Pin}
           label="Unpin"
           variant="overlay"
-          onPress={() => dispatch(pinToggled(tile.id))}
+          onPress={() => dispatch(tilePinToggled(tile.id))}
           style={styles.pinButton}
         />
       )}

@@ -9,12 +9,16 @@ import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { useMeasuredSize } from '../../../components/useMeasuredSize';
 import { makeStyles } from '../../../theme/theme';
+import { CONFERENCE_SLOT_COUNT } from '../../base/mediaSession/trackLayout';
 import { selectScreenSharer } from '../../call/callSelectors';
 import { SharedScreen } from '../../call/components/SharedScreen';
 import type { VideoRequest } from '../../call/lib/videoSlots';
 import { useVideoSubscriptions } from '../../call/useVideoSubscriptions';
-import { CONFERENCE_SLOT_COUNT } from '../../live/lib/trackLayout';
-import { selectActiveSpeakerId, selectOtherTiles, selectPinnedId } from '../conferenceSelectors';
+import {
+  selectActiveSpeakerId,
+  selectOtherTiles,
+  selectPinnedTileId,
+} from '../conferenceSelectors';
 import { TILE_GAP } from '../lib/tileLayout';
 import { getVideoRequests, type Tile } from '../lib/tiles';
 import { useOwnTile } from '../useOwnTile';
@@ -24,7 +28,7 @@ import { TileLabel } from './TileLabel';
 const THUMBNAIL_SIZE = { width: 98, height: 104 };
 const INSET_SIZE = { width: 104, height: 148 };
 const COMPACT_INSET_SIZE = { width: 72, height: 96 };
-const MIN_REGULAR_STAGE_SIDE = 420;
+const MIN_REGULAR_MAIN_TILE_SIDE = 420;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 10 };
 
 interface Props {
@@ -35,12 +39,12 @@ interface Props {
 /** One large subject and a filmstrip. A pin comes before a shared screen, and that before a speaker. */
 export function SpeakerView({ isLandscape, onSelect }: Props) {
   const styles = useStyles();
-  const { size: stageSize, onLayout } = useMeasuredSize();
+  const { size: mainTileSize, onLayout } = useMeasuredSize();
   const ownTile = useOwnTile();
   const tiles = [ownTile, ...useAppSelector(selectOtherTiles)];
-  const pinnedId = useAppSelector(selectPinnedId);
+  const pinnedTileId = useAppSelector(selectPinnedTileId);
   const activeSpeakerId = useAppSelector(selectActiveSpeakerId);
-  const sharer = useAppSelector(state => (pinnedId ? undefined : selectScreenSharer(state)));
+  const sharer = useAppSelector(state => (pinnedTileId ? undefined : selectScreenSharer(state)));
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
   const [isScreenEnlarged, setIsScreenEnlarged] = useState(false);
   // FlatList requires the same function on every render.
@@ -51,19 +55,20 @@ export function SpeakerView({ isLandscape, onSelect }: Props) {
   );
 
   const remoteSharer = sharer?.id === ownTile.id ? undefined : sharer;
-  const stageId = sharer ? undefined : (pinnedId ?? activeSpeakerId ?? ownTile.id);
-  const stageTile = tiles.find(({ id }) => id === stageId);
+  const mainTileId = sharer ? undefined : (pinnedTileId ?? activeSpeakerId ?? ownTile.id);
+  const mainTile = tiles.find(({ id }) => id === mainTileId);
   const thumbnails =
-    remoteSharer && isScreenEnlarged ? [] : tiles.filter(tile => tile !== stageTile);
-  const hasOwnInset = stageTile?.isOwn === false && thumbnails.length === 1;
-  const isStageCompact = Math.max(stageSize.width, stageSize.height) < MIN_REGULAR_STAGE_SIDE;
+    remoteSharer && isScreenEnlarged ? [] : tiles.filter(tile => tile !== mainTile);
+  const hasOwnInset = mainTile?.isOwn === false && thumbnails.length === 1;
+  const isMainTileCompact =
+    Math.max(mainTileSize.width, mainTileSize.height) < MIN_REGULAR_MAIN_TILE_SIDE;
 
   const screenRequests: VideoRequest[] = remoteSharer
     ? [{ senderId: remoteSharer.id, kind: 'screen', maxLayer: 0 }]
     : [];
   useVideoSubscriptions(
     [
-      ...(stageTile ? getVideoRequests(stageTile, stageSize) : screenRequests),
+      ...(mainTile ? getVideoRequests(mainTile, mainTileSize) : screenRequests),
       ...thumbnails
         .filter((_, index) => visibleIndexes.includes(index))
         .flatMap(tile => getVideoRequests(tile, THUMBNAIL_SIZE)),
@@ -72,7 +77,7 @@ export function SpeakerView({ isLandscape, onSelect }: Props) {
 
   return (
     <View style={[styles.view, isLandscape && styles.landscapeView]}>
-      <View testID="stage" style={styles.fill} onLayout={onLayout}>
+      <View testID="main-tile" style={styles.fill} onLayout={onLayout}>
         {sharer && <SharedScreen sharer={sharer} style={styles.fill} />}
         {remoteSharer && (
           <>
@@ -88,19 +93,19 @@ export function SpeakerView({ isLandscape, onSelect }: Props) {
             />
           </>
         )}
-        {stageTile && (
+        {mainTile && (
           <ParticipantTile
-            key={stageTile.id}
-            tile={stageTile}
-            size={stageSize}
+            key={mainTile.id}
+            tile={mainTile}
+            size={mainTileSize}
             onSelect={onSelect}
-            style={styles.stageTile}
+            style={styles.mainTile}
           />
         )}
         {hasOwnInset && (
           <ParticipantTile
             tile={ownTile}
-            size={isStageCompact ? COMPACT_INSET_SIZE : INSET_SIZE}
+            size={isMainTileCompact ? COMPACT_INSET_SIZE : INSET_SIZE}
             onSelect={onSelect}
             isOverlay
             style={styles.inset}
@@ -132,7 +137,7 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   view: { flex: 1, gap: TILE_GAP, paddingHorizontal: spacing.md },
   landscapeView: { flexDirection: 'row' },
   fill: { flex: 1 },
-  stageTile: { position: 'absolute' },
+  mainTile: { position: 'absolute' },
   enlargeButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
   inset: {
     position: 'absolute',

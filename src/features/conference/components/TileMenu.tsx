@@ -7,20 +7,20 @@ import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { type MenuItem, MenuSheet } from '../../../components/MenuSheet';
+import { useRoom } from '../../base/rooms/RoomContext';
+import { useMembers } from '../../base/rooms/useMembers';
 import { cameraFlipped } from '../../call/callSlice';
 import { useMemberMenu } from '../../members/useMemberMenu';
-import { useModeration } from '../../moderation/useModeration';
-import { useRoom } from '../../rooms/RoomContext';
-import { useMembers } from '../../rooms/useMembers';
-import { selectPinnedId } from '../conferenceSelectors';
-import { pinToggled } from '../conferenceSlice';
+import { useModeration } from '../../members/useModeration';
+import { selectPinnedTileId } from '../conferenceSelectors';
+import { tilePinToggled } from '../conferenceSlice';
 import { getTileName, type Tile } from '../lib/tiles';
 
 /** Open while `tile` is set. */
 export function TileMenu({ tile, onClose }: { tile: Tile | undefined; onClose: () => void }) {
   const room = useRoom();
   const dispatch = useAppDispatch();
-  const pinnedId = useAppSelector(selectPinnedId);
+  const pinnedTileId = useAppSelector(selectPinnedTileId);
   const { members } = useMembers(room.id);
   const { moderateMember } = useModeration();
   const { openMemberMenu, memberMenu } = useMemberMenu();
@@ -31,10 +31,10 @@ export function TileMenu({ tile, onClose }: { tile: Tile | undefined; onClose: (
       room.permissions.includes('moderate') && !subject.isOwn && subject.id !== room.ownerId;
     return [
       {
-        ...(pinnedId === subject.id
+        ...(pinnedTileId === subject.id
           ? { title: 'Unpin', icon: PinOff }
           : { title: 'Pin', subtitle: 'Stays large, on your screen only', icon: Pin }),
-        onPress: () => dispatch(pinToggled(subject.id)),
+        onPress: () => dispatch(tilePinToggled(subject.id)),
       },
       subject.isOwn &&
         subject.isCameraOn && {

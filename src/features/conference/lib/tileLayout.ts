@@ -27,8 +27,8 @@ function chooseRowCount(tileCount: number, { width, height }: Size): number {
   const distortions = Array.from({ length: tileCount }, (_, index) => {
     const rowCount = index + 1;
     const columnCount = Math.ceil(tileCount / rowCount);
-    const hasSpareRow = columnCount * (rowCount - 1) >= tileCount;
-    return hasSpareRow ? Infinity : Math.abs(Math.log(width / columnCount / (height / rowCount)));
+    const hasEmptyRow = columnCount * (rowCount - 1) >= tileCount;
+    return hasEmptyRow ? Infinity : Math.abs(Math.log(width / columnCount / (height / rowCount)));
   });
   return distortions.indexOf(Math.min(...distortions)) + 1;
 }

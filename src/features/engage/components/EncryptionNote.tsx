@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
-import { useRoom } from '../../rooms/RoomContext';
+import { useRoom } from '../../base/rooms/RoomContext';
 
 /** Renders only in an encrypted room. */
 export function EncryptionNote({

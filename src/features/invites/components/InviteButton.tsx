@@ -1,7 +1,7 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import { IconButton } from '../../../components/IconButton';
-import { useRoom } from '../../rooms/RoomContext';
+import { useRoom } from '../../base/rooms/RoomContext';
 import { useInviteSheet } from '../useInviteSheet';
 
 export function InviteButton() {

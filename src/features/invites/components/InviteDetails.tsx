@@ -5,7 +5,7 @@ import { LinkActions } from '../../../components/LinkActions';
 import { QrCode } from '../../../components/QrCode';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
-import { useRoom } from '../../rooms/RoomContext';
+import { useRoom } from '../../base/rooms/RoomContext';
 import { formatInviteCode } from '../lib/inviteCode';
 
 export function InviteDetails({ invite }: { invite: Invite }) {

@@ -22,7 +22,7 @@ import { AI_DISCLOSURE } from '../../assistant/aiDisclosure';
 import { AccessNotice, type AccessReason } from '../../rooms/components/AccessNotice';
 import { PasswordField } from '../../rooms/components/PasswordField';
 import { RoomSummary } from '../../rooms/components/RoomSummary';
-import { getJoinRefusal } from '../lib/joinRefusals';
+import { getJoinDenial } from '../lib/joinDenials';
 import { type JoinTarget, useJoinTarget } from '../useJoinTarget';
 
 interface Props {
@@ -30,25 +30,25 @@ interface Props {
   onJoined: (roomId: string) => void;
 }
 
-/** Shows a room before the user joins it, asks for its password and explains a refusal. */
+/** Shows a room before the user joins it, asks for its password and explains a denial. */
 export function JoinForm({ target, onJoined }: Props) {
   const styles = useStyles();
   const { preview, joinRoom } = useJoinTarget(target);
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: { password: '' },
   });
-  const [joinRefusal, setJoinRefusal] = useState<AccessReason>();
+  const [joinDenial, setJoinDenial] = useState<AccessReason>();
   // On a small phone, the card would push the password field behind the keyboard.
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const room = preview.currentData;
-  const refusal = joinRefusal ?? getJoinRefusal(preview.error);
+  const denial = joinDenial ?? getJoinDenial(preview.error);
 
   const submitForm = handleSubmit(async joinRequest => {
     const { data: membership, error } = await joinRoom(joinRequest);
     if (membership) {
       onJoined(membership.roomId);
-    } else if (getJoinRefusal(error)) {
-      setJoinRefusal(getJoinRefusal(error));
+    } else if (getJoinDenial(error)) {
+      setJoinDenial(getJoinDenial(error));
     } else if (getErrorCode(error) === 'wrong_password') {
       setError('password', { message: getErrorMessage(error) });
     } else {
@@ -59,7 +59,7 @@ export function JoinForm({ target, onJoined }: Props) {
   });
 
   function reloadPreview() {
-    setJoinRefusal(undefined);
+    setJoinDenial(undefined);
     void preview.refetch();
   }
 
@@ -73,14 +73,14 @@ export function JoinForm({ target, onJoined }: Props) {
         </Card>
       );
     }
-    if (!refusal) {
+    if (!denial) {
       return <ErrorState error={preview.error} onRetry={reloadPreview} />;
     }
-    const isTemporary = refusal === 'full' || refusal === 'locked';
-    return <AccessNotice reason={refusal} onRetry={isTemporary ? reloadPreview : undefined} />;
+    const isTemporary = denial === 'full' || denial === 'locked';
+    return <AccessNotice reason={denial} onRetry={isTemporary ? reloadPreview : undefined} />;
   }
 
-  if (refusal || !room) {
+  if (denial || !room) {
     return <ScrollBody>{renderPlaceholder()}</ScrollBody>;
   }
 

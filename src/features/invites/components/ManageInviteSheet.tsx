@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
 import { useSheetSelection } from '../../../components/useSheetSelection';
-import { useToast } from '../../toast/useToast';
+import { useToast } from '../../base/toast/useToast';
 import { describeInviteEnd, describeInviteLimits } from '../lib/describeInvite';
 import { formatInviteCode } from '../lib/inviteCode';
 import { InviteDetails } from './InviteDetails';

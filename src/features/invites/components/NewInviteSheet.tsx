@@ -9,7 +9,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
 import { useSheetSelection } from '../../../components/useSheetSelection';
-import { useRoom } from '../../rooms/RoomContext';
+import { useRoom } from '../../base/rooms/RoomContext';
 
 const LIFETIME_HOUR_OPTIONS = [
   { value: 1, label: '1 hour' },

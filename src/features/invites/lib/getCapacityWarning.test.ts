@@ -1,9 +1,9 @@
 import { getCapacityWarning } from './getCapacityWarning';
 
-const broadcast = { mode: 'podium', maxMembers: 100, limits: { maxListeners: 500 } };
+const podium = { mode: 'podium', maxMembers: 100, limits: { maxListeners: 500 } };
 
 it('does not warn while a broadcast has capacity for a listener', () => {
-  expect(getCapacityWarning({ ...broadcast, memberCount: 500 })).toBeNull();
+  expect(getCapacityWarning({ ...podium, memberCount: 500 })).toBeNull();
 });
 
 it.each([
@@ -12,5 +12,5 @@ it.each([
   ['a full walkie room', { mode: 'walkie', memberCount: 100 }, 'full at 100'],
   ['a broadcast whose plan has lapsed', { limits: { maxListeners: 0 } }, 'Free plan'],
 ])('warns of %s', (_title, fields, expectedText) => {
-  expect(getCapacityWarning({ ...broadcast, ...fields })).toContain(expectedText);
+  expect(getCapacityWarning({ ...podium, ...fields })).toContain(expectedText);
 });

@@ -3,10 +3,10 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import { useDependencies } from '../../../app/dependencies';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import type { PinItem } from '../lib/mapItems';
+import type { MeetPinItem } from '../lib/mapItems';
 
 interface Props {
-  pin: PinItem;
+  pin: MeetPinItem;
   size: 'regular' | 'compact' | 'icon';
   onError: (message: string) => void;
 }

@@ -11,7 +11,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles } from '../../../theme/theme';
-import { describeExpiry, type Sharing } from '../lib/sharing';
+import { describeExpiry, type Sharing } from '../../base/rooms/locationSharing';
 import { changeSharingDuration } from '../mapThunks';
 
 const DURATIONS = [

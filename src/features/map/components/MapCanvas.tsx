@@ -6,7 +6,7 @@ import Svg from 'react-native-svg';
 import { IconTile } from '../../../components/IconTile';
 import { getVisibleBounds } from '../lib/camera';
 import { type Cluster, clusterPoints } from '../lib/clusterPoints';
-import type { MapItem, MemberItem, PinItem } from '../lib/mapItems';
+import type { MapItem, MemberItem, MeetPinItem } from '../lib/mapItems';
 import {
   containsPoint,
   type Coordinates,
@@ -32,7 +32,7 @@ interface Props extends LayerProps, GestureCallbacks {
   items: MapItem[];
   areas: MemberItem[];
   ownItem?: MemberItem;
-  pin?: PinItem;
+  pin?: MeetPinItem;
   /** Where the user is about to drop a pin. */
   newPinCoordinates?: Coordinates;
   onSelect: (cluster: Cluster<MapItem>) => void;

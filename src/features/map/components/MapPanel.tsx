@@ -6,9 +6,9 @@ import { useAppSelector } from '../../../app/redux';
 import { Banner } from '../../../components/Banner';
 import { Card } from '../../../components/Card';
 import { makeStyles } from '../../../theme/theme';
-import { selectIsOffline } from '../../connection/connectionSlice';
+import { selectIsOffline } from '../../base/connection/connectionSlice';
 import type { SharedItems } from '../useSharedItems';
-import { PinSummarySkeleton } from './PinSummary';
+import { MeetPinSummarySkeleton } from './MeetPinSummary';
 import { SharingControl } from './SharingControl';
 
 /** The card over the foot of the map. `children` show once the phone knows the room's pins. */
@@ -23,7 +23,7 @@ export function MapPanel({
 
   return (
     <Card style={styles.card}>
-      {isLoaded || hasStoredPin ? children : !error && <PinSummarySkeleton />}
+      {isLoaded || hasStoredPin ? children : !error && <MeetPinSummarySkeleton />}
       {!isLoaded && error && !(isOffline && hasStoredPin) && (
         <Banner
           tone="warning"

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import type { Size } from '../../../components/useMeasuredSize';
 import { makeStyles } from '../../../theme/theme';
-import { useCurrentUser } from '../../account/useCurrentUser';
-import { useRoom } from '../../rooms/RoomContext';
+import { useRoom } from '../../base/rooms/RoomContext';
+import { useCurrentUser } from '../../base/session/useCurrentUser';
 import { getInsetCenter, getPointAtOffset } from '../lib/camera';
 import type { Cluster } from '../lib/clusterPoints';
 import { createOwnItem, isApproximateItem, type MapItem } from '../lib/mapItems';
@@ -25,9 +25,9 @@ import { MapCanvas } from './MapCanvas';
 import { MapControls } from './MapControls';
 import { MapLegend } from './MapLegend';
 import { MapPanel } from './MapPanel';
-import { NewPinSheet } from './NewPinSheet';
-import { PinSheet } from './PinSheet';
-import { PinSummary } from './PinSummary';
+import { MeetPinSheet } from './MeetPinSheet';
+import { MeetPinSummary } from './MeetPinSummary';
+import { NewMeetPinSheet } from './NewMeetPinSheet';
 import { SurroundingsChip } from './SurroundingsChip';
 
 /** In screen points. Keeps fitted markers and their names clear of the controls. */
@@ -134,7 +134,7 @@ export function RoomMap({ shared, size, bottomInset, isListOpen, onListClose }: 
       >
         <MapLegend camera={camera} view={view} streets={streets} />
         <MapPanel shared={shared}>
-          <PinSummary
+          <MeetPinSummary
             pin={newestPin}
             hasLockedPin={shared.hasLockedPin}
             origin={position}
@@ -153,12 +153,12 @@ export function RoomMap({ shared, size, bottomInset, isListOpen, onListClose }: 
           onListClose();
         }}
       />
-      <PinSheet
+      <MeetPinSheet
         pin={pins.find(({ id }) => id === openPinId)}
         origin={position}
         onClose={() => setOpenPinId(undefined)}
       />
-      <NewPinSheet
+      <NewMeetPinSheet
         coordinates={newPinCoordinates}
         isReplacement={pins.some(({ creatorId }) => creatorId === user.id)}
         onClose={() => setNewPinCoordinates(undefined)}

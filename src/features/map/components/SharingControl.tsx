@@ -8,9 +8,9 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { StatusDot } from '../../../components/StatusDot';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
-import { useRoom } from '../../rooms/RoomContext';
-import { useToast } from '../../toast/useToast';
-import { selectSharing, selectSharingProblem, selectShouldWatchPosition } from '../mapSelectors';
+import { useRoom } from '../../base/rooms/RoomContext';
+import { useToast } from '../../base/toast/useToast';
+import { selectSharing, selectSharingWarning, selectShouldWatchPosition } from '../mapSelectors';
 import { changeLocationMode } from '../mapThunks';
 import { DurationButton } from './DurationButton';
 
@@ -43,9 +43,9 @@ export function SharingControl() {
   const sharing = useAppSelector(state => selectSharing(state, room.id));
   const { mode } = sharing;
   const status = useAppSelector(state => {
-    const problem = selectSharingProblem(state, room.id);
-    if (problem) {
-      return STATUSES[problem === 'stopQueued' || problem === 'changeQueued' ? 'queued' : 'paused'];
+    const warning = selectSharingWarning(state, room.id);
+    if (warning) {
+      return STATUSES[warning === 'stopQueued' || warning === 'changeQueued' ? 'queued' : 'paused'];
     }
     const isLocating = !state.map.position && (mode !== 'off' || selectShouldWatchPosition(state));
     return STATUSES[isLocating ? 'locating' : mode];

@@ -6,7 +6,7 @@ import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useMainNavigation } from '../../../navigation/types';
-import { RoomIcon } from '../../rooms/components/RoomIcon';
+import { RoomIcon } from '../../base/rooms/RoomIcon';
 import { selectViewingRooms } from '../mapSelectors';
 import { stopAllSharing } from '../mapThunks';
 import { useSharingNotice } from '../useSharingNotice';

@@ -1,5 +1,5 @@
 import type { LocationMode } from '../../../api/generated';
-import { DEFAULT_SHARING_HOURS, getExpiry } from './sharing';
+import { DEFAULT_SHARING_HOURS, getExpiry } from '../../base/rooms/locationSharing';
 
 /** Migrates the stored map slice of release 1.0, in which a queued mode had no end. */
 export function addQueuedExpiry(fields: Record<string, unknown>) {

@@ -1,13 +1,13 @@
 import type { Member, Profile } from '../../../api/generated';
 import type { DevicePosition } from '../../../platform/geolocation';
-import type { ReadableMap } from '../../encryption/lib/encryptedMap';
 import type { Circle } from './camera';
 import { formatDisplacement, formatDistance, getCompassPoint, getDistanceM } from './distance';
+import type { ReadableMap } from './encryptedMap';
 import { type Coordinates, getMetersPerUnit, projectCoordinates } from './projection';
 import { CELL_RADIUS_M } from './snapToCell';
 
 const STALE_AGE_MS = 10 * 60_000;
-const SAME_SPOT_DISTANCE_M = 10;
+const SAME_POSITION_DISTANCE_M = 10;
 
 interface BaseItem extends Coordinates, Circle {
   id: string;
@@ -23,7 +23,7 @@ export interface MemberItem extends BaseItem {
   ageMs: number;
 }
 
-export interface PinItem extends BaseItem {
+export interface MeetPinItem extends BaseItem {
   type: 'pin';
   creatorId: string;
   creatorName: string;
@@ -31,7 +31,7 @@ export interface PinItem extends BaseItem {
 }
 
 /** Something that has a marker. */
-export type MapItem = MemberItem | PinItem;
+export type MapItem = MemberItem | MeetPinItem;
 
 export function projectCircle({ lat, lng }: Coordinates, radiusM = 0): Coordinates & Circle {
   const point = projectCoordinates({ lat, lng });
@@ -50,7 +50,7 @@ export function listSharedItems(
   nowMs: number,
 ): MapItem[] {
   const profiles = new Map(members.map(({ user }) => [user.id, user]));
-  const pinItems = pins.map((pin): PinItem => {
+  const pinItems = pins.map((pin): MeetPinItem => {
     const creator = profiles.get(pin.creatorId);
     return {
       type: 'pin',
@@ -110,7 +110,7 @@ export function isApproximateItem(item: MapItem): item is MemberItem & { isAppro
 export function describeDistance(origin: Coordinates, item: MapItem): string {
   const distanceM = getDistanceM(origin, item);
   if (!isApproximateItem(item)) {
-    return distanceM < SAME_SPOT_DISTANCE_M ? 'Right here' : formatDisplacement(origin, item);
+    return distanceM < SAME_POSITION_DISTANCE_M ? 'Right here' : formatDisplacement(origin, item);
   }
   return distanceM <= CELL_RADIUS_M
     ? 'In your area'

@@ -11,7 +11,7 @@ import { ListRow } from '../../../components/ListRow';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { makeStyles } from '../../../theme/theme';
 import { formatFileSize, formatPercent } from '../../../utils/format';
-import { selectIsOnline } from '../../connection/connectionSlice';
+import { selectIsOnline } from '../../base/connection/connectionSlice';
 import { canUpdateArea, formatAreaDimensions, type SavedArea } from '../lib/savedAreas';
 import { areaAdded, areaUpdated, selectCoverage } from './streetsSlice';
 

@@ -4,7 +4,7 @@ import { useAppDispatch } from '../../../app/redux';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
-import { useRoom } from '../../rooms/RoomContext';
+import { useRoom } from '../../base/rooms/RoomContext';
 import { consentChanged } from './streetsSlice';
 
 /** An encrypted room's question before its map requests the first tile. */

@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { IconButton } from '../../../components/IconButton';
-import { useRoom } from '../../rooms/RoomContext';
+import { useRoom } from '../../base/rooms/RoomContext';
 import { getVisibleBounds } from '../lib/camera';
 import type { AreaExtent } from '../lib/savedAreas';
 import type { LayerProps } from '../viewport/BaseMap';

@@ -1,8 +1,8 @@
 import { RequestError } from '../../../api/errors';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
 import type { TileStore } from '../../../platform/tileStore';
-import { selectIsOnline } from '../../connection/connectionSlice';
-import { signedOut } from '../../session/sessionSlice';
+import { selectIsOnline } from '../../base/connection/connectionSlice';
+import { signedOut } from '../../base/session/sessionSlice';
 import { areaUpdated, selectSavedAreas, tileCacheTrimmed } from './streetsSlice';
 import { downloadArea } from './tileThunks';
 

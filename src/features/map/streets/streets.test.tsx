@@ -7,8 +7,8 @@ import { testRoom } from '../../../../test/fixtures';
 import { RequestError } from '../../../api/errors';
 import { App } from '../../../app/App';
 import { routeRequested } from '../../../navigation/navigationSlice';
-import { connectionLost } from '../../connection/connectionSlice';
-import { signedOut } from '../../session/sessionSlice';
+import { connectionLost } from '../../base/connection/connectionSlice';
+import { signedOut } from '../../base/session/sessionSlice';
 import { getBoundsAround, projectCoordinates } from '../lib/projection';
 import { listAreaTiles } from '../lib/savedAreas';
 import { positionMeasured } from '../mapSlice';
@@ -154,7 +154,7 @@ describe('an encrypted room', () => {
     return phone;
   }
 
-  it('requests no tile before the answer, or after a refusal', async () => {
+  it('requests no tile before the answer, or after a denial', async () => {
     expect((await answerQuestion('No thanks')).requestTile).not.toHaveBeenCalled();
   });
 

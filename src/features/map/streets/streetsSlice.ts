@@ -2,7 +2,7 @@ import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
 
 import { api, type StreetCoverage } from '../../../api/generated';
 import { getEventAction } from '../../../api/serverEvents';
-import { roomsForgotten } from '../../rooms/roomsSlice';
+import { roomsRemoved } from '../../base/rooms/roomsSlice';
 import type { SavedArea } from '../lib/savedAreas';
 
 type NewArea = Pick<SavedArea, 'name' | 'bounds' | 'coverage' | 'replacedAreaId'>;
@@ -64,7 +64,7 @@ export const streetsSlice = createSlice({
           area.status = 'downloading';
         }
       })
-      .addCase(roomsForgotten, (state, { payload: roomIds }) => {
+      .addCase(roomsRemoved, (state, { payload: roomIds }) => {
         roomIds.forEach(roomId => delete state.consentByRoomId[roomId]);
       })
       .addMatcher(api.endpoints.getStreetMap.matchFulfilled, (state, { payload }) => {

@@ -6,7 +6,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { SearchField } from '../../../components/SearchField';
 import { useDebouncedValue } from '../../../utils/useDebouncedValue';
-import { useRoom } from '../../rooms/RoomContext';
+import { useRoom } from '../../base/rooms/RoomContext';
 import { useMembersInfiniteQuery } from '../membersApi';
 
 const MIN_MEMBER_COUNT_FOR_SEARCH = 10;

@@ -14,14 +14,14 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { MenuSheet } from '../../../components/MenuSheet';
 import type { SheetProps } from '../../../components/Sheet';
 import { useMainNavigation } from '../../../navigation/types';
-import { selectIsBlocked } from '../../blocks/blocksSlice';
-import { unblockUser } from '../../blocks/blockThunks';
-import { BlockSheet } from '../../blocks/components/BlockSheet';
-import { RoleSheet } from '../../moderation/components/RoleSheet';
-import { useModeration } from '../../moderation/useModeration';
-import { ReportSheet } from '../../reports/components/ReportSheet';
-import { ROLE_LABELS } from '../../rooms/lib/roomLabels';
-import { useRoom } from '../../rooms/RoomContext';
+import { selectIsBlocked } from '../../base/blocks/blocksSlice';
+import { unblockUser } from '../../base/blocks/blockThunks';
+import { useRoom } from '../../base/rooms/RoomContext';
+import { ROLE_LABELS } from '../../base/rooms/roomLabels';
+import { useModeration } from '../useModeration';
+import { BlockSheet } from './BlockSheet';
+import { ReportSheet } from './ReportSheet';
+import { RoleSheet } from './RoleSheet';
 
 type SheetName = 'role' | 'remove' | 'ban' | 'report' | 'block';
 

@@ -10,9 +10,9 @@ import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { makeStyles } from '../../../theme/theme';
-import { selectIsBlocked } from '../../blocks/blocksSlice';
-import { ROLE_LABELS } from '../../rooms/lib/roomLabels';
-import { useRoom } from '../../rooms/RoomContext';
+import { selectIsBlocked } from '../../base/blocks/blocksSlice';
+import { useRoom } from '../../base/rooms/RoomContext';
+import { ROLE_LABELS } from '../../base/rooms/roomLabels';
 import { usePresence } from '../usePresence';
 
 interface Props {

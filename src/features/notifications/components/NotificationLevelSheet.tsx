@@ -7,7 +7,7 @@ import { InlineError } from '../../../components/InlineError';
 import { RadioRow } from '../../../components/RadioRow';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
 import { useSheetSelection } from '../../../components/useSheetSelection';
-import { selectRoom } from '../../rooms/roomsSlice';
+import { selectRoom } from '../../base/rooms/roomsSlice';
 import { LEVEL_LABELS, NOTIFICATION_LEVELS } from '../lib/notificationLevels';
 import { useNotificationLevel } from '../useNotificationLevel';
 

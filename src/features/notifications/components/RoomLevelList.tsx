@@ -10,7 +10,7 @@ import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { useMainNavigation } from '../../../navigation/types';
-import { RoomIcon } from '../../rooms/components/RoomIcon';
+import { RoomIcon } from '../../base/rooms/RoomIcon';
 import { LEVEL_LABELS } from '../lib/notificationLevels';
 import { NotificationLevelSheet } from './NotificationLevelSheet';
 

@@ -12,12 +12,12 @@ import { routeRequested } from '../../../navigation/navigationSlice';
 import { type ColorName, TONES } from '../../../theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/layout';
 import { makeStyles, useTheme } from '../../../theme/theme';
+import { listeningStopped } from '../../base/mediaSession/mediaSessionSlice';
+import { addRecordingPrefix } from '../../base/rooms/addRecordingPrefix';
 import { type Device, selectCanSend, selectIsMicrophoneOn } from '../../call/callSelectors';
 import { microphoneSwitched } from '../../call/callSlice';
-import { listeningStopped } from '../../live/liveSlice';
-import { addRecordingPrefix } from '../../rooms/addRecordingPrefix';
-import { RemainingSeconds } from '../../talk/components/RemainingSeconds';
-import { selectTurn } from '../../talk/talkSlice';
+import { RemainingSeconds } from '../../walkie/components/RemainingSeconds';
+import { selectTurn } from '../../walkie/talkSlice';
 import { type OnAirStatus, selectOnAirDevices } from '../onAirSelectors';
 import { stopSending } from '../onAirThunks';
 

@@ -11,7 +11,7 @@ import { Sheet } from '../../../components/Sheet';
 import { routeRequested } from '../../../navigation/navigationSlice';
 import { microphoneSwitched } from '../../call/callSlice';
 import { startScreenShare } from '../../call/callThunks';
-import { toggleTalk } from '../../talk/talkThunks';
+import { toggleTalk } from '../../walkie/talkThunks';
 import { OnAirLayout } from './OnAirLayout';
 
 const roomId = testRoom.id;

@@ -2,9 +2,9 @@ import type { PropsWithChildren } from 'react';
 
 import { useAppSelector } from '../../../app/redux';
 import { TopBarLayout } from '../../../components/TopBarLayout';
-import { selectAudibleRoom } from '../../live/liveSlice';
-import { getActivePress } from '../../talk/lib/talkMachine';
-import { selectTalkState } from '../../talk/talkSlice';
+import { selectAudibleRoom } from '../../base/mediaSession/mediaSessionSlice';
+import { getActivePress } from '../../walkie/lib/talkMachine';
+import { selectTalkState } from '../../walkie/talkSlice';
 import { selectOnAirStatus } from '../onAirSelectors';
 import { ON_AIR_BAR_HEIGHT, OnAirBar } from './OnAirBar';
 

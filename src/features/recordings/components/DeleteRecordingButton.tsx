@@ -6,8 +6,8 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { useMainNavigation } from '../../../navigation/types';
-import { useRoom } from '../../rooms/RoomContext';
-import { useToast } from '../../toast/useToast';
+import { useRoom } from '../../base/rooms/RoomContext';
+import { useToast } from '../../base/toast/useToast';
 
 /** Renders nothing for a user who cannot delete `recording`. */
 export function DeleteRecordingButton({ recording }: { recording: Recording }) {

@@ -1,7 +1,7 @@
 import type { RecordingExport } from '../../../api/generated';
 import { Text } from '../../../components/Text';
 import { formatDay, formatTime } from '../../../utils/format';
-import { useServerTime } from '../../connection/useServerTime';
+import { useServerTime } from '../../base/connection/useServerTime';
 import { ValueBox } from './ValueBox';
 
 export function EarlierExports({ earlierExports }: Pick<RecordingExport, 'earlierExports'>) {

@@ -13,7 +13,7 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { Skeleton } from '../../../components/Skeleton';
 import { formatFileSize, formatPercent } from '../../../utils/format';
-import { useAttachmentDownload } from '../../chat/hooks/useAttachmentDownload';
+import { useAttachmentDownload } from '../../base/files/useAttachmentDownload';
 import { toExportFile } from '../lib/toExportFile';
 import { EarlierExports } from './EarlierExports';
 import { ValueBox } from './ValueBox';

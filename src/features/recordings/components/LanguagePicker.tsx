@@ -11,7 +11,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles, useTheme } from '../../../theme/theme';
-import { useAiProblem } from '../../assistant/useAiProblem';
+import { useAiNotice } from '../../assistant/useAiNotice';
 import { LANGUAGE_NAMES } from '../lib/recordingLabels';
 
 const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
@@ -26,7 +26,7 @@ export function LanguagePicker({ language, state, onSelect }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
-  const problem = useAiProblem(state, 'The translation failed.', () => onSelect(language));
+  const notice = useAiNotice(state, 'The translation failed.', () => onSelect(language));
   const label = language ? LANGUAGE_NAMES[language][0] : 'Translate';
 
   return (
@@ -54,7 +54,7 @@ export function LanguagePicker({ language, state, onSelect }: Props) {
           </View>
         )}
       </View>
-      {problem && <Banner icon={Languages} tone="warning" {...problem} />}
+      {notice && <Banner icon={Languages} tone="warning" {...notice} />}
       <MenuSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}

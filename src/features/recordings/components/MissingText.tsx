@@ -6,14 +6,14 @@ import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListSkeleton } from '../../../components/Skeleton';
-import { useAiProblem } from '../../assistant/useAiProblem';
+import { useAiNotice } from '../../assistant/useAiNotice';
 import { useRecordingRetry } from '../useRecordingRetry';
 
 /** Explains why a recording has no summary, chapters or transcript. */
 export function MissingText({ recording, textName }: { recording: Recording; textName: string }) {
   const retryRecording = useRecordingRetry(recording);
   const failureMessage = `The AI service failed, but the audio is safe.${retryRecording ? '' : ' A host can try again.'}`;
-  const problem = useAiProblem(recording.aiState, failureMessage, retryRecording);
+  const notice = useAiNotice(recording.aiState, failureMessage, retryRecording);
 
   if (recording.aiState === 'pending') {
     return (
@@ -23,7 +23,7 @@ export function MissingText({ recording, textName }: { recording: Recording; tex
       </>
     );
   }
-  if (!problem) {
+  if (!notice) {
     return (
       <EmptyState
         icon={MicOff}
@@ -33,8 +33,8 @@ export function MissingText({ recording, textName }: { recording: Recording; tex
     );
   }
   return (
-    <EmptyState icon={Sparkles} tone="warning" title={`No ${textName}`} message={problem.message}>
-      {problem.action && <Button {...problem.action} variant="tonal" />}
+    <EmptyState icon={Sparkles} tone="warning" title={`No ${textName}`} message={notice.message}>
+      {notice.action && <Button {...notice.action} variant="tonal" />}
     </EmptyState>
   );
 }

@@ -5,7 +5,7 @@ import { StatusDot } from '../../../components/StatusDot';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { formatDuration } from '../../../utils/format';
-import { useServerTime } from '../../connection/useServerTime';
+import { useServerTime } from '../../base/connection/useServerTime';
 
 interface Props {
   startedAt: string;

@@ -6,8 +6,8 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles } from '../../../theme/theme';
-import { selectAudibleRoom } from '../../live/liveSlice';
-import { useRoom } from '../../rooms/RoomContext';
+import { selectAudibleRoom } from '../../base/mediaSession/mediaSessionSlice';
+import { useRoom } from '../../base/rooms/RoomContext';
 import { useRecordingControls } from '../useRecordingControls';
 import { RecordingIndicator } from './RecordingIndicator';
 

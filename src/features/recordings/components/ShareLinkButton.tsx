@@ -17,8 +17,8 @@ import { InlineError } from '../../../components/InlineError';
 import { LinkActions } from '../../../components/LinkActions';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
-import { useServerTime } from '../../connection/useServerTime';
-import { useRoom } from '../../rooms/RoomContext';
+import { useServerTime } from '../../base/connection/useServerTime';
+import { useRoom } from '../../base/rooms/RoomContext';
 import { ValueBox } from './ValueBox';
 
 function ShareLinkForm({

@@ -8,9 +8,9 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useMainNavigation } from '../../../navigation/types';
 import { makeStyles } from '../../../theme/theme';
-import { useCurrentUser } from '../../account/useCurrentUser';
-import { useToast } from '../../toast/useToast';
-import { ROOM_MODES } from '../lib/roomLabels';
+import { ROOM_MODES } from '../../base/rooms/roomLabels';
+import { useCurrentUser } from '../../base/session/useCurrentUser';
+import { useToast } from '../../base/toast/useToast';
 
 const MODES: RoomMode[] = ['walkie', 'podium', 'conference'];
 

@@ -7,7 +7,7 @@ import type { Control } from 'react-hook-form';
 import { FormTextField } from '../../../components/FormTextField';
 import { IconButton } from '../../../components/IconButton';
 import { countCharacters } from '../../../utils/text';
-import { useCurrentUser } from '../../account/useCurrentUser';
+import { useCurrentUser } from '../../base/session/useCurrentUser';
 
 interface Props {
   control: Control<{ password: string }>;

@@ -8,8 +8,8 @@ import type { Room } from '../../../api/generated';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { AI_DISCLOSURE } from '../../assistant/aiDisclosure';
+import { useRoom } from '../../base/rooms/RoomContext';
 import { getMessageExpiryOption } from '../lib/messageExpiry';
-import { useRoom } from '../RoomContext';
 
 function describeJoinRules({ hidden, hasPassword, waitingRoom }: Room): string {
   return [

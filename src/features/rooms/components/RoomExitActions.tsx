@@ -8,8 +8,8 @@ import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { useMainNavigation } from '../../../navigation/types';
-import { useToast } from '../../toast/useToast';
-import { useRoom } from '../RoomContext';
+import { useRoom } from '../../base/rooms/RoomContext';
+import { useToast } from '../../base/toast/useToast';
 
 /** The owner transfers or deletes the room; everyone else leaves it. */
 export function RoomExitActions() {

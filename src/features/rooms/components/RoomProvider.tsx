@@ -8,8 +8,8 @@ import { Header } from '../../../components/Header';
 import { Screen } from '../../../components/Screen';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { ListSkeleton } from '../../../components/Skeleton';
-import { RoomContext } from '../RoomContext';
-import { selectRoom, selectRoomExit } from '../roomsSlice';
+import { RoomContext } from '../../base/rooms/RoomContext';
+import { selectRoom, selectRoomExit } from '../../base/rooms/roomsSlice';
 import { AccessNotice } from './AccessNotice';
 import { WaitingRoom } from './WaitingRoom';
 

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import type { Room, RoomPreview } from '../../../api/generated';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
-import { describeAttendance, ROOM_MODES } from '../lib/roomLabels';
-import { RoomIcon } from './RoomIcon';
+import { RoomIcon } from '../../base/rooms/RoomIcon';
+import { describeAttendance, ROOM_MODES } from '../../base/rooms/roomLabels';
 
 export function RoomSummary({ room }: { room: Room | RoomPreview }) {
   const styles = useStyles();

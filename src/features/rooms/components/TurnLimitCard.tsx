@@ -5,7 +5,7 @@ import { Card } from '../../../components/Card';
 import { Slider } from '../../../components/Slider';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
-import { useCurrentUser } from '../../account/useCurrentUser';
+import { useCurrentUser } from '../../base/session/useCurrentUser';
 
 const STEP_SEC = 5;
 

@@ -4,8 +4,8 @@ import { type Room, useLeaveRoomMutation } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { useMainNavigation } from '../../../navigation/types';
-import { OfflineBanner } from '../../connection/OfflineBanner';
-import { useToast } from '../../toast/useToast';
+import { OfflineBanner } from '../../base/connection/OfflineBanner';
+import { useToast } from '../../base/toast/useToast';
 
 export function WaitingRoom({ room }: { room: Room }) {
   const navigation = useMainNavigation();

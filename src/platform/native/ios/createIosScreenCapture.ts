@@ -10,7 +10,7 @@ export const PICKER_TIMEOUT_MS = 60_000;
 export const COUNTDOWN_TIMEOUT_MS = 5000;
 
 /** Resolves with whether the user started the broadcast. */
-function requestBroadcast(nativeModule: Spec): Promise<boolean> {
+function requestScreenBroadcast(nativeModule: Spec): Promise<boolean> {
   const subscriptions: { remove(): void }[] = [];
   const timers: ReturnType<typeof setTimeout>[] = [];
 
@@ -34,7 +34,7 @@ export function createIosScreenCapture(nativeModule: Spec): ScreenCapture {
     async start() {
       // The broadcast comes first. When react-native-webrtc closes a socket that the extension
       // never connected to, it waits for a thread that it has not started.
-      if (!(await requestBroadcast(nativeModule))) {
+      if (!(await requestScreenBroadcast(nativeModule))) {
         return null;
       }
       return (await mediaDevices.getDisplayMedia({})) as unknown as MediaStream;

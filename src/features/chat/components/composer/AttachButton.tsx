@@ -11,8 +11,8 @@ import { IconButton } from '../../../../components/IconButton';
 import { MenuSheet } from '../../../../components/MenuSheet';
 import { PermissionBanner } from '../../../../components/PermissionBanner';
 import { PermissionDeniedError } from '../../../../platform/permissions';
-import { useCurrentUser } from '../../../account/useCurrentUser';
-import { useRoom } from '../../../rooms/RoomContext';
+import { useRoom } from '../../../base/rooms/RoomContext';
+import { useCurrentUser } from '../../../base/session/useCurrentUser';
 import { draftChanged } from '../../draftsSlice';
 import { addDraftFiles } from '../../messageThunks';
 

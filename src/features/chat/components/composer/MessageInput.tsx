@@ -7,7 +7,7 @@ import { IconButton } from '../../../../components/IconButton';
 import { InlineError } from '../../../../components/InlineError';
 import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
 import { makeStyles, useTheme } from '../../../../theme/theme';
-import { useRoom } from '../../../rooms/RoomContext';
+import { useRoom } from '../../../base/rooms/RoomContext';
 import type { Draft } from '../../draftsSlice';
 import {
   ASSISTANT_PROFILE,

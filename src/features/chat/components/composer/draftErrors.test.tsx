@@ -5,7 +5,7 @@ import { createChatResponses } from '../../../../../test/chatFixtures';
 import { createTestRuntime } from '../../../../../test/createTestRuntime';
 import { testRoom, testUser } from '../../../../../test/fixtures';
 import { AppProviders } from '../../../../app/AppProviders';
-import { RoomContext } from '../../../rooms/RoomContext';
+import { RoomContext } from '../../../base/rooms/RoomContext';
 import { addDraftFiles } from '../../messageThunks';
 import { ChatView } from '../ChatView';
 

@@ -10,9 +10,9 @@ import { Touchable } from '../../../../components/Touchable';
 import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
 import { makeStyles } from '../../../../theme/theme';
 import { formatFileSize, formatPercent } from '../../../../utils/format';
-import type { Attachment } from '../../../encryption/toStoredFile';
-import { useToast } from '../../../toast/useToast';
-import { useAttachmentDownload } from '../../hooks/useAttachmentDownload';
+import type { Attachment } from '../../../base/files/toStoredFile';
+import { useAttachmentDownload } from '../../../base/files/useAttachmentDownload';
+import { useToast } from '../../../base/toast/useToast';
 import { getBubbleColors } from './bubbleTheme';
 
 interface Props {

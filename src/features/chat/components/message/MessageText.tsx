@@ -1,7 +1,7 @@
 import { I18nManager, Linking, StyleSheet } from 'react-native';
 
 import { Text } from '../../../../components/Text';
-import { useToast } from '../../../toast/useToast';
+import { useToast } from '../../../base/toast/useToast';
 import { ASSISTANT_PROFILE } from '../../lib/mentions';
 import { isRightToLeft, splitIntoSegments, type TextSegment } from '../../lib/textSegments';
 import { getBubbleColors } from './bubbleTheme';

@@ -7,8 +7,8 @@ import { useAppSelector } from '../../../../app/redux';
 import { Icon } from '../../../../components/Icon';
 import { Touchable } from '../../../../components/Touchable';
 import { makeStyles } from '../../../../theme/theme';
-import { selectIsOnline } from '../../../connection/connectionSlice';
-import type { Attachment } from '../../../encryption/toStoredFile';
+import { selectIsOnline } from '../../../base/connection/connectionSlice';
+import type { Attachment } from '../../../base/files/toStoredFile';
 import { PhotoThumbnail } from '../PhotoThumbnail';
 import { BUBBLE_PADDING, BUBBLE_RADIUS } from './bubbleTheme';
 

@@ -6,7 +6,7 @@ import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
 import { makeStyles } from '../../../../theme/theme';
 import { formatCount } from '../../../../utils/format';
-import { useToast } from '../../../toast/useToast';
+import { useToast } from '../../../base/toast/useToast';
 import { useMessageCommands } from '../../MessageCommandsContext';
 import { toggleReaction } from '../../messageThunks';
 

@@ -6,9 +6,9 @@ import { useAppDispatch, useAppSelector } from '../../../../app/redux';
 import { Button } from '../../../../components/Button';
 import { Text } from '../../../../components/Text';
 import { makeStyles } from '../../../../theme/theme';
-import type { DecryptedMessage } from '../../../encryption/lib/encryptedMessages';
-import { formatNames } from '../../../encryption/lib/readerLabels';
-import { useToast } from '../../../toast/useToast';
+import { useToast } from '../../../base/toast/useToast';
+import type { DecryptedMessage } from '../../lib/encryptedMessages';
+import { formatNames } from '../../lib/readerLabels';
 import { resendMessage, selectUnreachedMembers } from '../../resending';
 
 /** Below an own message that was sealed for a phone which its reader no longer uses. */
@@ -19,7 +19,7 @@ export function ResendOffer({ message }: { message: DecryptedMessage }) {
   const [isCopying, setIsCopying] = useState(false);
   const members = useAppSelector(state => selectUnreachedMembers(state, message), shallowEqual);
 
-  async function sendAgain() {
+  async function handleResend() {
     setIsCopying(true);
     await dispatch(resendMessage(message)).catch(showError);
     setIsCopying(false);
@@ -39,7 +39,7 @@ export function ResendOffer({ message }: { message: DecryptedMessage }) {
         variant="secondary"
         size="compact"
         isLoading={isCopying}
-        onPress={sendAgain}
+        onPress={handleResend}
       />
     </View>
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../../../components/Text';
 import { makeStyles } from '../../../../theme/theme';
 import { formatDay } from '../../../../utils/format';
-import { useServerTime } from '../../../connection/useServerTime';
+import { useServerTime } from '../../../base/connection/useServerTime';
 
 export function DaySeparator({ timestamp }: { timestamp: string }) {
   const styles = useStyles();

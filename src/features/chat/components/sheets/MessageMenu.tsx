@@ -11,12 +11,12 @@ import { useState } from 'react';
 import { useAppDispatch } from '../../../../app/redux';
 import { MenuSheet } from '../../../../components/MenuSheet';
 import type { SheetProps } from '../../../../components/Sheet';
-import { useCurrentUser } from '../../../account/useCurrentUser';
-import type { DecryptedMessage } from '../../../encryption/lib/encryptedMessages';
-import { useRoom } from '../../../rooms/RoomContext';
-import { useToast } from '../../../toast/useToast';
+import { useRoom } from '../../../base/rooms/RoomContext';
+import { useCurrentUser } from '../../../base/session/useCurrentUser';
+import { useToast } from '../../../base/toast/useToast';
+import type { DecryptedMessage } from '../../lib/encryptedMessages';
 import { useMessageCommands } from '../../MessageCommandsContext';
-import { togglePin, toggleReaction } from '../../messageThunks';
+import { toggleMessagePin, toggleReaction } from '../../messageThunks';
 import { EmojiPicker } from './EmojiPicker';
 import { MessageSummary } from './MessageSummary';
 import { useCopyMenuItem } from './useCopyMenuItem';
@@ -56,7 +56,7 @@ export function MessageMenu({ message, isOpen, onClose, onEdit, onOpenSheet }: P
         permissions.includes('pinMessage') && {
           title: message.pinned ? 'Unpin' : 'Pin',
           icon: message.pinned ? PinOff : Pin,
-          onPress: () => void dispatch(togglePin(message)).catch(showError),
+          onPress: () => void dispatch(toggleMessagePin(message)).catch(showError),
         },
         { title: 'Read by', icon: CheckCheck, onPress: () => onOpenSheet('readers') },
         hadReactions && {

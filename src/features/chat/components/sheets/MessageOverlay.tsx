@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../../../app/redux';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
-import { ReportSheet } from '../../../reports/components/ReportSheet';
-import { useToast } from '../../../toast/useToast';
+import { useToast } from '../../../base/toast/useToast';
+import { ReportSheet } from '../../../members/components/ReportSheet';
 import { selectMessage } from '../../chatSelectors';
 import { type ChatEntry, isSent } from '../../lib/messageContent';
 import { deleteMessage } from '../../messageThunks';

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Text } from '../../../../components/Text';
 import { makeStyles } from '../../../../theme/theme';
-import { useCurrentUser } from '../../../account/useCurrentUser';
+import { useCurrentUser } from '../../../base/session/useCurrentUser';
 import { describeEntry } from '../../lib/chatLabels';
 import type { ChatEntry } from '../../lib/messageContent';
 

@@ -14,9 +14,9 @@ import { ListRow } from '../../../../components/ListRow';
 import { Sheet, type SheetProps } from '../../../../components/Sheet';
 import { ListSkeleton } from '../../../../components/Skeleton';
 import { Text } from '../../../../components/Text';
-import { selectRoomKeys } from '../../../encryption/encryptionSlice';
-import type { DecryptedMessage } from '../../../encryption/lib/encryptedMessages';
-import { couldOpenMessage } from '../../../encryption/lib/readers';
+import { selectRoomKeys } from '../../../base/encryption/encryptionSlice';
+import type { DecryptedMessage } from '../../lib/encryptedMessages';
+import { couldOpenMessage } from '../../lib/readers';
 import { MessageSummary } from './MessageSummary';
 
 const MAX_ROW_COUNT = 100;

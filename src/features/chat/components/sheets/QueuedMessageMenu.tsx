@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useAppDispatch } from '../../../../app/redux';
 import { MenuSheet } from '../../../../components/MenuSheet';
 import type { SheetProps } from '../../../../components/Sheet';
-import { toastShown } from '../../../toast/toastSlice';
+import { toastShown } from '../../../base/toast/toastSlice';
 import { messageCancelled, messageRetried, type OutgoingMessage } from '../../outboxSlice';
 import { MessageSummary } from './MessageSummary';
 import { useCopyMenuItem } from './useCopyMenuItem';

@@ -2,7 +2,7 @@ import Clipboard from '@react-native-clipboard/clipboard';
 import Copy from 'lucide-react-native/icons/copy';
 
 import type { MenuItem } from '../../../../components/MenuSheet';
-import { useToast } from '../../../toast/useToast';
+import { useToast } from '../../../base/toast/useToast';
 import { type ChatEntry, getContent } from '../../lib/messageContent';
 
 export function useCopyMenuItem(entry: ChatEntry): MenuItem | false {

@@ -19,8 +19,8 @@ import { type SwipeDirection, ZoomableView } from '../../../../components/Zoomab
 import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
 import { makeStyles } from '../../../../theme/theme';
 import { formatDay, formatTime } from '../../../../utils/format';
-import { useServerTime } from '../../../connection/useServerTime';
-import { useAttachmentDownload } from '../../hooks/useAttachmentDownload';
+import { useServerTime } from '../../../base/connection/useServerTime';
+import { useAttachmentDownload } from '../../../base/files/useAttachmentDownload';
 import { getAuthor, getContent } from '../../lib/messageContent';
 import { PhotoThumbnail } from '../PhotoThumbnail';
 

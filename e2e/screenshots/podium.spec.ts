@@ -1,0 +1,238 @@
+import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+
+import { addHours } from 'date-fns/addHours';
+import { startOfHour } from 'date-fns/startOfHour';
+
+import { encodeTone } from '../../server/dev/opusFrames.js';
+import { createSlideDeck } from '../../server/dev/samplePdf.js';
+import { drawSamplePhoto } from '../../server/dev/seed/drawSamplePhoto.js';
+import { updateUser } from '../../server/src/repositories/users.js';
+import {
+  LISTENER_OFFER,
+  openSlideDeck,
+  simulateListeners,
+  SPEAKER_OFFER,
+} from '../../server/test/createPodiumRoom.js';
+import { startTcpProxy } from '../../server/test/startTcpProxy.js';
+import { TestParticipant } from '../../server/test/TestParticipant.js';
+import { captureLandscape } from '../support/captureLandscape.js';
+import { captureScreen, captureState } from '../support/captureScreen.js';
+import { dismissSheet } from '../support/dismissSheet.js';
+import {
+  createEllipse,
+  drawOnPage,
+  getDocumentPage,
+  pickFile,
+  pickPdf,
+  startPodium,
+  test,
+} from '../support/podium.js';
+import { addVideoProbe } from '../support/videoProbe.js';
+
+const PEAK_CIRCLE = createEllipse({ x: 0.575, y: 0.42 }, 0.105, 0.1);
+
+test('broadcast as a listener', async ({ podium, server }) => {
+  const { roomId } = podium;
+  const startsAt = addHours(startOfHour(new Date()), 2);
+  await podium.host.post(`/rooms/${roomId}/events`, {
+    title: 'Stewards’ briefing',
+    startsAt,
+    endsAt: addHours(startsAt, 1),
+  });
+  const proxy = await startTcpProxy(server.url);
+  const phone = await podium.enterRoom(podium.otherListener, { serverUrl: proxy.url });
+  await phone.getText('Stewards’ briefing').waitFor();
+  await captureScreen(phone, 'podium-not-started');
+
+  await podium.host.moderateMember(roomId, 'role', podium.listener, 'presenter');
+  const [host, presenter] = await Promise.all(
+    [podium.host, podium.listener].map(user => TestParticipant.join(user, roomId, SPEAKER_OFFER)),
+  );
+  await host.socket.request({ type: 'stage.start', roomId });
+  host.socket.send({ type: 'call.microphone', roomId, isOn: true });
+  void host.media.playFrames(new Array(120).fill(encodeTone(400, 1000)).flat());
+  await captureScreen(phone, 'podium-opening');
+  await host.socket.request({ type: 'stage.skipSplash', roomId });
+  await phone.getButton('Raise hand').click();
+  await captureScreen(phone, 'podium-hand-raised');
+  await phone.getButton('Lower hand').click();
+
+  const downloadRoute = new Promise(resolve => phone.page.route('**/media/*', resolve));
+  const page = await openSlideDeck(podium.host, host.socket, roomId);
+  await phone.getText(/^Loading the document/).waitFor();
+  await captureScreen(phone, 'podium-document-loading');
+  await (await downloadRoute).abort();
+  await phone.page.unroute('**/media/*');
+  await phone.getButton('Try again').waitFor();
+  await captureScreen(phone, 'podium-document-error');
+  await phone.getButton('Try again').click();
+  const segment = { strokeId: randomUUID(), color: 'orange', offset: 0, points: PEAK_CIRCLE };
+  await podium.host.post(`/rooms/${roomId}/polls`, {
+    question: 'Which gate opens first?',
+    options: ['Gate A', 'Gate C'],
+    isQuiz: true,
+    correctIndex: 1,
+  });
+  await getDocumentPage(phone, 1).waitFor();
+  host.socket.send({ type: 'doc.ink', ...page, segment });
+  host.socket.send({ type: 'doc.pointer', ...page, point: { x: 0.75, y: 0.44 } });
+  await captureScreen(phone, 'podium-document');
+  await captureLandscape(phone, 'podium-document');
+  await phone.getButton('Full screen').click();
+  await getDocumentPage(phone, 1).waitFor();
+  await captureLandscape(phone, 'podium-full-screen');
+  await phone.getButton('Exit full screen').click();
+
+  host.close();
+  await phone.getText(/^The host is reconnecting/).waitFor();
+  await captureScreen(phone, 'podium-host-reconnecting');
+  proxy.setMode('offline');
+  await phone.getText(/^You’re offline/).waitFor();
+  await captureScreen(phone, 'podium-offline');
+  proxy.setMode('online');
+  await (await podium.host.connect()).request({ type: 'stage.end', roomId });
+  await phone.getText('The broadcast has ended').waitFor();
+  await captureScreen(phone, 'podium-ended');
+  presenter.close();
+  proxy.stop();
+});
+
+test('broadcast as the host', async ({ podium, server }) => {
+  const { roomId } = podium;
+  await updateUser(server.db, podium.host.id, { tier: 'premium' });
+  const phone = await podium.enterRoom(podium.host);
+  await phone.getByRole('switch', 'Record when live').click();
+  await captureScreen(phone, 'podium-host-ready');
+  await phone.getButton('Splash screens').click();
+  await captureScreen(phone, 'podium-splash-editor');
+  await phone.openTab('Closing');
+  await pickFile(phone, 'Choose image', {
+    name: 'Poster.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await drawSamplePhoto(),
+  });
+  await phone.getButton('Use default image').waitFor();
+  await pickFile(phone, 'Change music', {
+    name: 'Festival fanfare.wav',
+    mimeType: 'audio/wav',
+    buffer: await readFile('assets/sounds/splash.wav'),
+  });
+  await phone.getText('Festival fanfare.wav').waitFor();
+  await captureScreen(phone, 'podium-splash-editor-custom');
+  await phone.getButton('Back').click();
+
+  await pickPdf(phone, Buffer.from('not a PDF'));
+  await phone.getButton('Close').waitFor();
+  await captureScreen(phone, 'podium-document-damaged');
+  await phone.getButton('Close').click();
+  await pickPdf(phone, createSlideDeck());
+  await getDocumentPage(phone, 1).waitFor();
+  await captureScreen(phone, 'podium-document-preview');
+  await phone.getButton('Present').click();
+  await phone.getButton('Close sheet').waitFor({ state: 'hidden' });
+  await getDocumentPage(phone, 1).waitFor();
+  await captureScreen(phone, 'podium-host-document-ready');
+  await phone.getButton('Document options').click();
+  await captureScreen(phone, 'podium-document-menu');
+  await dismissSheet(phone);
+
+  await phone.getButton('Go live').click();
+  await phone.getButton('Skip for everyone').click();
+  const { code } = await podium.host.createInvite(roomId);
+  const listeners = [];
+  for (const displayName of ['Priya', 'Maximiliane von Hohenzollern-Sigmaringen', 'Theo', 'Omar']) {
+    const user = await server.createUser({ displayName });
+    await user.post(`/invites/${code}/accept`, {});
+    listeners.push(await TestParticipant.join(user, roomId, LISTENER_OFFER));
+  }
+  await podium.listener.post(`/rooms/${roomId}/questions`, { text: 'Who covers gate D at eight?' });
+  await phone.getText('1 question').waitFor();
+  await captureScreen(phone, 'podium-host-question');
+  for (const { socket } of listeners) {
+    await socket.request({ type: 'hand.raise', roomId });
+  }
+  await phone.getText('4 raised hands').waitFor();
+  await phone.getText('Priya raised a hand').waitFor({ state: 'hidden' });
+  await phone.getByRole('switch', 'Pen').click();
+  await drawOnPage(phone, 1, PEAK_CIRCLE);
+  await captureScreen(phone, 'podium-host-live');
+  await phone.getButton('Full screen').click();
+  await getDocumentPage(phone, 1).waitFor();
+  await captureLandscape(phone, 'podium-host-full-screen');
+  await phone.getButton('Exit full screen').click();
+  await captureLandscape(phone, 'podium-host-live');
+
+  await phone.getButton('End').click();
+  await captureScreen(phone, 'podium-end-confirmation');
+  await phone.getButton('End broadcast').click();
+  await phone.getText('Latest recording').waitFor();
+  await captureScreen(phone, 'podium-host-ended');
+  listeners.forEach(listener => listener.close());
+});
+
+test('broadcast restrictions', async ({ podium }) => {
+  const { name } = await podium.host.createRoom({
+    name: 'Volunteer Induction for the West Field Campsite and Car Park',
+    mode: 'podium',
+  });
+  const phone = await podium.enterRoom(podium.host, { permissions: [] });
+  await phone.getButton('Go live').click();
+  await phone.getButton('Skip for everyone').click();
+  await captureScreen(phone, 'podium-no-microphone');
+  await phone.getButton('Back').click();
+  await phone.openRoom(name);
+  await captureScreen(phone, 'podium-not-listening');
+});
+
+test('broadcast with a shared screen', async ({ podium }) => {
+  await startPodium(await podium.host.connect(), podium.roomId);
+  await podium.host.moderateMember(podium.roomId, 'role', podium.listener, 'presenter');
+  const host = await podium.enterRoom(podium.host, {
+    prepare: page => addVideoProbe(page, 'white'),
+  });
+  const presenter = await podium.enterRoom(podium.listener);
+  await host.getButton('Share your screen').click();
+  await presenter.getButton('Full screen').waitFor();
+  await captureScreen(host, 'podium-sharing-screen');
+  await captureScreen(presenter, 'podium-shared-screen');
+  await presenter.getButton('Full screen').click();
+  await captureScreen(presenter, 'podium-shared-full-screen');
+  await host.getButton(/^Jonas, Presenter/).click();
+  await captureScreen(host, 'podium-presenter-menu');
+});
+
+test('broadcast with a large audience', async ({ podium, server }) => {
+  const { roomId } = podium;
+  const host = await podium.enterRoom(podium.host, {
+    prepare: page => addVideoProbe(page, 'white'),
+  });
+  await host.getButton('Invite people').click();
+  await host.getText('Share link').waitFor();
+  server.context.hub.sendToRoom(roomId, { type: 'members.changed', roomId, memberCount: 501 });
+  await captureState(host, /limit of 500 listeners/, 'podium-invite-full');
+  await dismissSheet(host);
+
+  await host.getButton('Go live').click();
+  await host.getButton('Skip for everyone').click();
+  await host.getButton('Share your screen').click();
+  await host.getButton('Stop sharing').waitFor();
+  simulateListeners(server, roomId, 4810);
+
+  let unblockJoins;
+  void server.context.liveRooms.queue.run(
+    roomId,
+    () => new Promise(resolve => (unblockJoins = resolve)),
+  );
+  const socket = await podium.otherListener.connect();
+  socket.send({ type: 'media.join', roomId, offerId: 'offer-1', offerSdp: '' });
+  await socket.request({ type: 'connection.ping' });
+  server.clock.advance(3000);
+  const listener = await podium.enterRoom(podium.listener);
+  await captureState(listener, /^Lots of people are joining/, 'podium-join-deferred');
+  unblockJoins();
+
+  await listener.getText('Too many people are watching').waitFor({ timeout: 30_000 });
+  await captureScreen(listener, 'podium-screen-full');
+  await captureState(host, /^The audience is too large/, 'podium-sharing-screen-full');
+});

@@ -1,0 +1,145 @@
+import { simulateListeners, SPEAKER_OFFER } from '../../server/test/createPodiumRoom.js';
+import { TestParticipant } from '../../server/test/TestParticipant.js';
+import { getToneDurationMs, withAudioProbe } from '../support/audioProbe.js';
+import { expect, setUpSuite } from '../support/fixtures.js';
+import { createPodium, startPodium, test } from '../support/podium.js';
+import { addVideoProbe, readVideoColor } from '../support/videoProbe.js';
+
+const HOST_TONE_HZ = 400;
+const PRESENTER_TONE_HZ = 1200;
+
+async function expectTone(phone, toneHz) {
+  const earlierDurationMs = await getToneDurationMs(phone, toneHz);
+  await expect
+    .poll(() => getToneDurationMs(phone, toneHz))
+    .toBeGreaterThan(earlierDurationMs + 500);
+}
+
+function setVisibility({ page }, visibilityState) {
+  return page.evaluate(value => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
+}
+
+test.describe('in a live broadcast', () => {
+  let host, presenter, listener;
+
+  setUpSuite(async suite => {
+    const podium = await createPodium(suite);
+    host = await podium.enterRoom(podium.host, withAudioProbe(HOST_TONE_HZ));
+    presenter = await podium.enterRoom(podium.listener, withAudioProbe(PRESENTER_TONE_HZ));
+    listener = await podium.enterRoom(podium.otherListener, {
+      ...withAudioProbe(2000),
+      permissions: [],
+    });
+    await host.getButton('Go live').click();
+    await host.getButton('Skip for everyone').click();
+  });
+
+  test('a listener hears the host without the microphone permission', async () => {
+    await expectTone(listener, HOST_TONE_HZ);
+  });
+
+  test('a listener sees who is speaking', async () => {
+    await expect(listener.getByRole('img', 'Maya, Host, speaking')).toBeVisible();
+  });
+
+  test('a listener sees the size of the audience', async () => {
+    await expect(listener.getText('3 listening')).toBeVisible();
+  });
+
+  test('a listener keeps hearing in the background', async () => {
+    await setVisibility(listener, 'hidden');
+
+    await expectTone(listener, HOST_TONE_HZ);
+    await setVisibility(listener, 'visible');
+  });
+
+  test.describe('with two raised hands', () => {
+    test.beforeAll(async () => {
+      await presenter.getButton('Raise hand').click();
+      await expect(presenter.getText('You’re first in line')).toBeVisible();
+      await listener.getButton('Raise hand').click();
+    });
+
+    test('the second waits behind the first', async () => {
+      await expect(listener.getText('1 person ahead of you')).toBeVisible();
+    });
+
+    test.describe('after the first is invited to the stage', () => {
+      test.beforeAll(async () => {
+        await host.getButton('Invite Jonas to the stage').click();
+        await presenter.getButton('Unmute').click();
+      });
+
+      test('a listener hears the presenter', async () => {
+        await expectTone(listener, PRESENTER_TONE_HZ);
+      });
+
+      test('the second is first in line', async () => {
+        await expect(listener.getText('You’re first in line')).toBeVisible();
+      });
+
+      test('a presenter who is returned to the audience is a listener again', async () => {
+        await host.getButton(/^Jonas, Presenter/).click();
+        await host.getButton('Return to audience').click();
+
+        await expect(presenter.getButton('Raise hand')).toBeVisible();
+        await expect(listener.getByRole('img', /^Jonas/)).toBeHidden();
+        await expectTone(presenter, HOST_TONE_HZ);
+      });
+    });
+  });
+});
+
+test('a listener of a crowded broadcast gets the screen once it has capacity', async ({
+  podium,
+  server,
+}) => {
+  await startPodium(await podium.host.connect(), podium.roomId);
+  const host = await podium.enterRoom(podium.host, {
+    prepare: page => addVideoProbe(page, 'white'),
+  });
+  const listener = await podium.enterRoom(podium.listener);
+  const removeListeners = simulateListeners(server, podium.roomId, 3500);
+
+  await host.getButton('Share your screen').click();
+  await expect(listener.getText('Too many people are watching')).toBeVisible();
+  await expect(host.getText(/^The audience is too large/)).toBeVisible();
+
+  removeListeners();
+  await listener.getButton('Try again').click();
+  await expect.poll(() => readVideoColor(listener.getByRole('img', 'Maya’s screen'))).toBe('white');
+});
+
+test("a listener sees the host's shared screen until it stops", async ({ podium }) => {
+  await startPodium(await podium.host.connect(), podium.roomId);
+  const host = await podium.enterRoom(podium.host, {
+    prepare: page => addVideoProbe(page, 'white'),
+  });
+  const listener = await podium.enterRoom(podium.listener);
+  const screen = listener.getByRole('img', 'Maya’s screen');
+
+  await host.getButton('Share your screen').click();
+  await expect.poll(() => readVideoColor(screen)).toBe('white');
+
+  await host.getButton('Stop sharing').click();
+  await expect(screen).toBeHidden();
+});
+
+test('a listener is told while the host is reconnecting', async ({ podium }) => {
+  const joinPodium = () => TestParticipant.join(podium.host, podium.roomId, SPEAKER_OFFER);
+  const host = await joinPodium();
+  await startPodium(host.socket, podium.roomId);
+  const listener = await podium.enterRoom(podium.listener);
+  const notice = listener.getText(/^The host is reconnecting/);
+  await expect(listener.getByRole('img', /^Maya, Host/)).toBeVisible();
+
+  host.close();
+  await expect(notice).toBeVisible();
+
+  const reconnectedHost = await joinPodium();
+  await expect(notice).toBeHidden();
+  reconnectedHost.close();
+});

@@ -1,0 +1,67 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import Eye from 'lucide-react-native/icons/eye';
+import Mic from 'lucide-react-native/icons/mic';
+import { View } from 'react-native';
+
+import { Icon } from '../../../../components/Icon';
+import { Text } from '../../../../components/Text';
+import type { ColorName } from '../../../../theme/colors';
+import { makeStyles } from '../../../../theme/theme';
+
+const STATEMENTS: { icon: LucideIcon; color: ColorName; title: string; detail: string }[] = [
+  {
+    icon: Check,
+    color: 'receive',
+    title: 'Only members can read',
+    detail: 'Messages, photos, files and their names, documents, locations and meet pins.',
+  },
+  {
+    icon: Mic,
+    color: 'warning',
+    title: 'Voice and video reach the server',
+    detail: 'They’re encrypted on the way there and back. The server relays them and stores none.',
+  },
+  {
+    icon: Eye,
+    color: 'warning',
+    title: 'The server still sees',
+    detail:
+      'The room’s name and splash screens, members’ names and photos, who sends when and how much, mentions, reactions, polls, Q&A, events, and drawings on documents.',
+  },
+  {
+    icon: Ban,
+    color: 'onSurfaceVariant',
+    title: 'Not available',
+    detail:
+      'Recording, replay and the assistant. A new member or phone can’t read earlier messages.',
+  },
+];
+
+/** What end-to-end encryption covers. It follows the row that names it in a `ListCard`. */
+export function CoverageRows() {
+  const styles = useStyles();
+  return (
+    <View style={styles.list}>
+      {STATEMENTS.map(({ icon, color, title, detail }) => (
+        <View key={title} accessible style={styles.row}>
+          <Icon icon={icon} size={18} color={color} />
+          <View style={styles.texts}>
+            <Text variant="label">{title}</Text>
+            <Text variant="caption" color="onSurfaceVariant">
+              {detail}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  list: { gap: spacing.md, paddingVertical: spacing.lg, paddingLeft: spacing.sm },
+  // Aligns the text with the titles of the card's rows.
+  row: { flexDirection: 'row', gap: spacing.md + spacing.sm },
+  texts: { flex: 1, gap: 2 },
+}));

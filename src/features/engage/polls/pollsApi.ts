@@ -1,0 +1,55 @@
+import { api, type Poll, type PollPage } from '../../../api/generated';
+import { CURSOR_PAGINATION, listItems } from '../../../api/pagination';
+import type { AppThunk, RootState } from '../../../app/redux';
+import { type Pages, updateItem } from '../lib/pages';
+import { type PollFormValues, toNewPoll } from './lib/pollForm';
+
+const pollsApi = api.injectEndpoints({
+  endpoints: build => ({
+    polls: build.infiniteQuery<PollPage, string, string | null>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg: roomId, pageParam: cursor }) => ({
+        url: `/rooms/${roomId}/polls`,
+        params: { cursor },
+      }),
+      providesTags: ['Polls'],
+    }),
+  }),
+});
+
+export const { usePollsInfiniteQuery } = pollsApi;
+
+/** `undefined` unless a screen has loaded the room's polls. */
+export function selectCachedPolls(state: RootState, roomId: string): Poll[] | undefined {
+  const { data } = pollsApi.endpoints.polls.select(roomId)(state);
+  return data && listItems(data);
+}
+
+/** Waits for a running request first, because its older response would undo `update`. */
+export function updateCachedPolls(
+  roomId: string,
+  update: (data: Pages<Poll>) => void,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(pollsApi.util.getRunningQueryThunk('polls', roomId));
+    dispatch(pollsApi.util.updateQueryData('polls', roomId, data => void update(data)));
+  };
+}
+
+export function submitVote({ id, roomId }: Poll, optionIndex: number): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { realtime }) => {
+    await realtime.request({ type: 'poll.vote', roomId, pollId: id, optionIndex });
+    await dispatch(
+      updateCachedPolls(roomId, data => updateItem(data, id, { ownOptionIndex: optionIndex })),
+    );
+  };
+}
+
+export function createPoll(roomId: string, values: PollFormValues): AppThunk<Promise<Poll>> {
+  return dispatch => {
+    const newPoll = toNewPoll(values);
+    return dispatch(
+      api.endpoints.createPoll.initiate({ roomId, newPoll }, { track: false }),
+    ).unwrap();
+  };
+}

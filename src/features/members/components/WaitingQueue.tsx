@@ -1,0 +1,77 @@
+import X from 'lucide-react-native/icons/x';
+import { useWindowDimensions, View } from 'react-native';
+
+import type { Member } from '../../../api/generated';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { ListCard } from '../../../components/ListCard';
+import { ListRow } from '../../../components/ListRow';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { makeStyles } from '../../../theme/theme';
+import { formatAge } from '../../../utils/format';
+import { useServerTime } from '../../base/connection/useServerTime';
+import { useHostTasks } from '../useHostTasks';
+import { useModeration } from '../useModeration';
+
+/** Below this width at normal text size, the two buttons leave the name too little space. */
+const MIN_WIDTH_FOR_AVATAR = 350;
+
+function WaitingRow({ member: { user, joinedAt }, nowMs }: { member: Member; nowMs: number }) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const { moderateMember, isLoading } = useModeration();
+
+  return (
+    <ListRow
+      leading={width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar profile={user} />}
+      title={user.displayName}
+      subtitle={formatAge(nowMs - Date.parse(joinedAt))}
+      trailing={
+        <View style={styles.actions}>
+          <IconButton
+            icon={X}
+            label={`Deny ${user.displayName}`}
+            disabled={isLoading}
+            onPress={() => moderateMember('deny', user)}
+          />
+          <Button
+            label="Admit"
+            aria-label={`Admit ${user.displayName}`}
+            size="compact"
+            disabled={isLoading}
+            onPress={() => moderateMember('admit', user)}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+/** Renders nothing while nobody waits. */
+export function WaitingQueue() {
+  const { waitingMembers, hasMoreWaiting } = useHostTasks();
+  const { admitAll } = useModeration();
+  const nowMs = useServerTime(30_000);
+
+  if (waitingMembers.length === 0) {
+    return null;
+  }
+  return (
+    <>
+      <SectionHeader
+        title={`Waiting · ${waitingMembers.length}${hasMoreWaiting ? '+' : ''}`}
+        action={{ label: 'Admit all', onPress: admitAll }}
+      />
+      <ListCard>
+        {waitingMembers.map(member => (
+          <WaitingRow key={member.userId} member={member} nowMs={nowMs} />
+        ))}
+      </ListCard>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+}));

@@ -1,0 +1,57 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import SkipForward from 'lucide-react-native/icons/skip-forward';
+import Volume from 'lucide-react-native/icons/volume-2';
+import VolumeOff from 'lucide-react-native/icons/volume-x';
+import { StyleSheet } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
+import { IconButton } from '../../../components/IconButton';
+import { useMainNavigation } from '../../../navigation/types';
+import { useRealtimeRequest } from '../../base/connection/useRealtimeRequest';
+import { useRoom } from '../../base/rooms/RoomContext';
+import { selectIsMicrophoneOn } from '../../call/callSelectors';
+import { SplashView } from '../splash/components/SplashView';
+import { musicMuteToggled } from '../splash/splashSlice';
+
+/** Stays on the stage, without music, while the room is not live. */
+export function PodiumSplash() {
+  const dispatch = useAppDispatch();
+  const navigation = useMainNavigation();
+  const sendRequest = useRealtimeRequest();
+  const { id: roomId, state: roomState, permissions } = useRoom();
+  const isPlaying = useAppSelector(state => state.splash.podium?.roomId === roomId);
+  const isMuted = useAppSelector(state => state.splash.isMuted);
+  const isMicrophoneOn = useAppSelector(selectIsMicrophoneOn);
+  const isHost = permissions.includes('controlBroadcast');
+
+  return (
+    <SplashView kind={roomState === 'ended' ? 'closing' : 'opening'} style={styles.splash}>
+      {isPlaying && !isMicrophoneOn && (
+        <IconButton
+          icon={isMuted ? VolumeOff : Volume}
+          label={isMuted ? 'Unmute music' : 'Mute music'}
+          variant="overlay"
+          onPress={() => dispatch(musicMuteToggled())}
+        />
+      )}
+      {isPlaying && isHost && (
+        <IconButton
+          icon={SkipForward}
+          label="Skip for everyone"
+          variant="overlay"
+          onPress={() => sendRequest({ type: 'stage.skipSplash', roomId })}
+        />
+      )}
+      {!isPlaying && isHost && (
+        <IconButton
+          icon={Pencil}
+          label="Splash screens"
+          variant="overlay"
+          onPress={() => navigation.navigate('SplashEditor', { roomId })}
+        />
+      )}
+    </SplashView>
+  );
+}
+
+const styles = StyleSheet.create({ splash: { flexGrow: 1 } });

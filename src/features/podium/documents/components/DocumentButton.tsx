@@ -1,0 +1,80 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import FileUp from 'lucide-react-native/icons/file-up';
+import FileX from 'lucide-react-native/icons/file-x';
+import { useState } from 'react';
+
+import { useDependencies } from '../../../../app/dependencies';
+import { useAppSelector } from '../../../../app/redux';
+import { Button } from '../../../../components/Button';
+import { IconButton } from '../../../../components/IconButton';
+import { MenuSheet } from '../../../../components/MenuSheet';
+import type { LocalFile } from '../../../../platform/files';
+import { makeStyles } from '../../../../theme/theme';
+import { useRealtimeRequest } from '../../../base/connection/useRealtimeRequest';
+import { useRoom } from '../../../base/rooms/RoomContext';
+import { useToast } from '../../../base/toast/useToast';
+import { selectDocument, selectDocumentFile } from '../documentSlice';
+import { PresentDocumentSheet } from './PresentDocumentSheet';
+
+/** Picks a PDF to present. While one is on the stage, it offers to replace or remove it. */
+export function DocumentButton({ size }: { size: number }) {
+  const styles = useStyles();
+  const { id: roomId, state: roomState } = useRoom();
+  const { fileUi } = useDependencies().services;
+  const { showError } = useToast();
+  const sendRequest = useRealtimeRequest();
+  const documentId = useAppSelector(state => selectDocument(state)?.id);
+  const documentName = useAppSelector(state => selectDocumentFile(state)?.name);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [pickedFile, setPickedFile] = useState<LocalFile>();
+
+  function pickDocument() {
+    fileUi
+      .pickFiles({ type: 'pdf', allowsMultiple: false })
+      .then(([file]) => setPickedFile(file), showError);
+  }
+
+  return (
+    <>
+      {roomState !== 'live' && !documentId ? (
+        <Button
+          label="Add a PDF"
+          icon={FileUp}
+          variant="secondary"
+          style={styles.labelledButton}
+          onPress={pickDocument}
+        />
+      ) : (
+        <IconButton
+          icon={documentId ? FileText : FileUp}
+          label={documentId ? 'Document options' : 'Add a PDF'}
+          variant={documentId ? 'inverse' : 'secondary'}
+          size={size}
+          onPress={documentId ? () => setIsMenuOpen(true) : pickDocument}
+        />
+      )}
+      <MenuSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        title={documentName ?? 'Document'}
+        items={[
+          { title: 'Present another PDF', icon: FileUp, onPress: pickDocument },
+          documentId !== undefined && {
+            title: 'Stop presenting',
+            subtitle: 'Deletes the document and its ink',
+            icon: FileX,
+            isDestructive: true,
+            onPress: () => sendRequest({ type: 'doc.close', roomId, documentId }),
+          },
+        ]}
+      />
+      {pickedFile && (
+        <PresentDocumentSheet file={pickedFile} onClose={() => setPickedFile(undefined)} />
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  labelledButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
+}));

@@ -1,0 +1,105 @@
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '../../../../api/errorMessages';
+import { useAppDispatch } from '../../../../app/redux';
+import { Button } from '../../../../components/Button';
+import { InlineError } from '../../../../components/InlineError';
+import { Sheet } from '../../../../components/Sheet';
+import { Text } from '../../../../components/Text';
+import type { LocalFile } from '../../../../platform/files';
+import { makeStyles } from '../../../../theme/theme';
+import { formatCount } from '../../../../utils/format';
+import { useRoom } from '../../../base/rooms/RoomContext';
+import { useCurrentUser } from '../../../base/session/useCurrentUser';
+import { presentDocument } from '../documentTransfer';
+import { usePdfViewer } from '../usePdfViewer';
+import { PageNotice } from './PageNotice';
+import { PdfPage } from './PdfPage';
+
+const FAILURE_MESSAGES = {
+  locked: 'This PDF is locked with a password. Save a copy without one, and present that.',
+  corrupt: 'This file is damaged or isn’t a PDF. Export it again, and present the new copy.',
+  oversized: 'This PDF is larger than 25 MB. Compress it or split it into parts.',
+  tooManyPages: 'This PDF has more than 500 pages. Split it into parts.',
+};
+
+function DocumentPreview({ file, onDone }: { file: LocalFile; onDone: () => void }) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const { id: roomId } = useRoom();
+  const { documentMaxPageCount, uploadMaxBytes } = useCurrentUser().inputLimits;
+  const isOversized = file.sizeBytes > uploadMaxBytes;
+  const viewer = usePdfViewer(isOversized ? undefined : file, 0);
+  const [uploadController] = useState(() => new AbortController());
+  const [progress, setProgress] = useState<number>();
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const pageCount = viewer.shownPageIndex === undefined ? 0 : (viewer.pageCount ?? 0);
+  const contentFailure = pageCount > documentMaxPageCount ? 'tooManyPages' : viewer.failure;
+  const failure = isOversized ? 'oversized' : contentFailure;
+
+  useEffect(() => () => uploadController.abort(), [uploadController]);
+
+  async function uploadDocument() {
+    setErrorMessage(undefined);
+    setProgress(0);
+    try {
+      const options = { signal: uploadController.signal, onProgress: setProgress };
+      await dispatch(presentDocument({ roomId, file, pageCount }, options));
+      onDone();
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+      setProgress(undefined);
+    }
+  }
+
+  return (
+    <>
+      <View style={styles.preview}>
+        <PdfPage viewer={viewer} />
+        {failure && <PageNotice isError message={FAILURE_MESSAGES[failure]} />}
+        {!failure && pageCount === 0 && <PageNotice message="Checking the document…" />}
+      </View>
+      <Text variant="label" align="center" numberOfLines={2} ellipsizeMode="middle">
+        {pageCount > 0 ? `${file.name} · ${formatCount(pageCount, 'page')}` : file.name}
+      </Text>
+      <InlineError message={errorMessage} />
+      {!failure && (
+        <Button
+          label={progress === undefined ? 'Present' : `Uploading… ${Math.round(progress * 100)}%`}
+          disabled={pageCount === 0}
+          isLoading={progress !== undefined}
+          onPress={uploadDocument}
+        />
+      )}
+      <Button label={failure ? 'Close' : 'Cancel'} variant="secondary" onPress={onDone} />
+    </>
+  );
+}
+
+/** Opens a picked file on this phone first, so that the audience never gets one that cannot be shown. */
+export function PresentDocumentSheet({ file, onClose }: { file: LocalFile; onClose: () => void }) {
+  const isLive = useRoom().state === 'live';
+  const [isOpen, setIsOpen] = useState(true);
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="Present a document"
+      message={isLive ? undefined : 'Listeners see it once the broadcast is live.'}
+    >
+      <DocumentPreview file={file} onDone={() => setIsOpen(false)} />
+    </Sheet>
+  );
+}
+
+const useStyles = makeStyles(({ colors, radius }) => ({
+  preview: {
+    height: 210,
+    overflow: 'hidden',
+    borderRadius: radius.lg,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surfaceVariant,
+  },
+}));

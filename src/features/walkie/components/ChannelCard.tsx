@@ -1,0 +1,130 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { type RootState, useAppSelector } from '../../../app/redux';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { IconTile } from '../../../components/IconTile';
+import { Text } from '../../../components/Text';
+import { makeStyles } from '../../../theme/theme';
+import { formatAge, formatCount } from '../../../utils/format';
+import { selectClockOffsetMs } from '../../base/connection/connectionSlice';
+import { useServerTime } from '../../base/connection/useServerTime';
+import { LevelMeter } from '../../base/mediaSession/LevelMeter';
+import { selectAudibleRoom, selectListenerIds } from '../../base/mediaSession/mediaSessionSlice';
+import { useCurrentUser } from '../../base/session/useCurrentUser';
+import { AIRTIME_WARNINGS_SEC, describeRemainingAirtime } from '../lib/airtime';
+import { CHANNEL_NOTICES } from '../lib/channelNotices';
+import { selectRemainingAirtimeSec, selectTalkAvailability } from '../talkSelectors';
+import { type CurrentSpeaker, useCurrentSpeaker } from '../useCurrentSpeaker';
+import { RemainingSeconds } from './RemainingSeconds';
+
+function selectOtherListenerCount(state: RootState, roomId: string): number {
+  return selectListenerIds(state, roomId).filter(id => id !== state.account.user?.id).length;
+}
+
+function FreeChannelDetail({ roomId }: { roomId: string }): ReactNode {
+  const user = useCurrentUser();
+  const lastTurn = useAppSelector(state => state.talk.lastTurnByRoom[roomId]);
+  const remainingAirtimeSec = useAppSelector(selectRemainingAirtimeSec);
+  const isOnlyParticipant = useAppSelector(state => selectOtherListenerCount(state, roomId) === 0);
+  const nowMs = useServerTime(20_000) - useAppSelector(selectClockOffsetMs);
+
+  if (remainingAirtimeSec <= AIRTIME_WARNINGS_SEC[0]) {
+    return (
+      <Text variant="label" color="warning" maxFontSizeMultiplier={1.4}>
+        {describeRemainingAirtime(remainingAirtimeSec)}
+      </Text>
+    );
+  }
+  if (!lastTurn) {
+    return isOnlyParticipant ? 'Nobody else is listening yet' : CHANNEL_NOTICES.ready.message;
+  }
+  const name = lastTurn.speaker.id === user.id ? 'You' : lastTurn.speaker.displayName;
+  return `${name} spoke ${formatAge(nowMs - lastTurn.endedAtMs)}`;
+}
+
+function SpeakerDetail({
+  roomId,
+  speaker,
+}: {
+  roomId: string;
+  speaker: CurrentSpeaker;
+}): ReactNode {
+  const otherListenerCount = useAppSelector(state => selectOtherListenerCount(state, roomId));
+
+  if (speaker.direction === 'outgoing') {
+    return otherListenerCount > 0
+      ? `${formatCount(otherListenerCount, 'person', 'people')} can hear you`
+      : 'Nobody else is listening';
+  }
+  if (!speaker.openTurn) {
+    return 'An earlier turn';
+  }
+  return (
+    <>
+      <RemainingSeconds endsAtMs={speaker.openTurn.endsAtMs} /> s left
+    </>
+  );
+}
+
+/** Who is talking, or why the user cannot. */
+export function ChannelCard({ roomId, isCompact }: { roomId: string; isCompact: boolean }) {
+  const styles = useStyles();
+  const availability = useAppSelector(state => selectTalkAvailability(state, roomId));
+  const speaker = useCurrentSpeaker(roomId);
+  const notice = CHANNEL_NOTICES[availability];
+  const audibleRoomName = useAppSelector(state => selectAudibleRoom(state)?.name);
+  const iconSize = isCompact ? 40 : 56;
+
+  function renderDetail() {
+    if (availability === 'notListening' && audibleRoomName) {
+      return `One room plays at a time. You’re in ${audibleRoomName}.`;
+    }
+    if (speaker) {
+      return <SpeakerDetail roomId={roomId} speaker={speaker} />;
+    }
+    return availability === 'ready' ? <FreeChannelDetail roomId={roomId} /> : notice.message;
+  }
+
+  return (
+    <Card style={[styles.card, isCompact && styles.compactCard]}>
+      {speaker ? (
+        <Avatar profile={speaker.profile} size={iconSize} ringColor={speaker.tone} />
+      ) : (
+        <IconTile icon={notice.icon} tone={notice.tone} size={iconSize} shape="circle" />
+      )}
+      <View style={styles.texts}>
+        <Text
+          variant={isCompact ? 'heading' : 'title'}
+          numberOfLines={isCompact ? 1 : 2}
+          maxFontSizeMultiplier={1.2}
+        >
+          {speaker?.title ?? notice.title}
+        </Text>
+        <Text
+          variant="caption"
+          color="onSurfaceVariant"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          isTabular
+        >
+          {renderDetail()}
+        </Text>
+      </View>
+      {speaker && availability !== 'notListening' && <LevelMeter direction={speaker.direction} />}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    minHeight: 98,
+    paddingVertical: spacing.xs,
+  },
+  compactCard: { gap: spacing.md, minHeight: 68 },
+  texts: { flex: 1 },
+}));

@@ -1,0 +1,93 @@
+import { useContext } from 'react';
+import { View } from 'react-native';
+
+import type { Room } from '../../../api/generated';
+import { useAppSelector } from '../../../app/redux';
+import { Avatar } from '../../../components/Avatar';
+import { IconTile } from '../../../components/IconTile';
+import { Text } from '../../../components/Text';
+import { TONES } from '../../../theme/colors';
+import { MIN_TOUCH_SIZE } from '../../../theme/layout';
+import { makeStyles, useTheme } from '../../../theme/theme';
+import { LevelMeter } from '../../base/mediaSession/LevelMeter';
+import { RoomContext } from '../../base/rooms/RoomContext';
+import { CHANNEL_NOTICES } from '../lib/channelNotices';
+import { selectAudibleWalkieRoom, selectTalkAvailability } from '../talkSelectors';
+import { useCurrentSpeaker } from '../useCurrentSpeaker';
+import { CompactTalkButton } from './CompactTalkButton';
+import { MissedTurnsButton } from './MissedTurnsButton';
+import { RemainingSeconds } from './RemainingSeconds';
+
+function AudibleTalkBar({ room }: { room: Room }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const isOtherRoom = useContext(RoomContext)?.id !== room.id;
+  const speaker = useCurrentSpeaker(room.id);
+  const ownTurn = speaker?.direction === 'outgoing' ? speaker.openTurn : undefined;
+  const notice = CHANNEL_NOTICES[useAppSelector(state => selectTalkAvailability(state, room.id))];
+
+  return (
+    <View
+      style={[styles.bar, speaker && { backgroundColor: colors[TONES[speaker.tone].background] }]}
+    >
+      <View style={styles.status}>
+        {speaker ? (
+          <Avatar profile={speaker.profile} size={32} />
+        ) : (
+          <IconTile icon={notice.icon} tone={notice.tone} size={32} shape="circle" />
+        )}
+        <Text
+          variant="label"
+          color={speaker?.tone ?? 'onSurfaceVariant'}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}
+          isTabular
+          style={styles.title}
+        >
+          {speaker?.title ?? notice.title}
+          {ownTurn && (
+            <>
+              {' · '}
+              <RemainingSeconds endsAtMs={ownTurn.endsAtMs} /> s
+            </>
+          )}
+          {isOtherRoom && ` · ${room.name}`}
+        </Text>
+        {speaker && <LevelMeter direction={speaker.direction} height={18} />}
+      </View>
+      {!speaker && <MissedTurnsButton roomId={room.id} />}
+      <CompactTalkButton roomId={room.id} />
+    </View>
+  );
+}
+
+/** The audible walkie room's speaker and talk button, for screens other than Talk. */
+export function TalkBar() {
+  const room = useAppSelector(selectAudibleWalkieRoom);
+  return room ? <AudibleTalkBar room={room} /> : null;
+}
+
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginHorizontal: spacing.lg,
+    marginBottom: spacing.sm,
+    padding: 2,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 3,
+    paddingRight: spacing.md,
+  },
+  title: { flex: 1 },
+}));

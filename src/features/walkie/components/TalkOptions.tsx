@@ -1,0 +1,46 @@
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import Power from 'lucide-react-native/icons/power';
+import { StyleSheet, View } from 'react-native';
+
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
+import { CaptionedButton } from '../../../components/CaptionedButton';
+import { AudioRouteButton } from '../../base/mediaSession/AudioRouteButton';
+import { listeningStopped, selectAudibleRoomId } from '../../base/mediaSession/mediaSessionSlice';
+import { preferencesChanged } from '../../base/preferences/preferencesSlice';
+import { useRoom } from '../../base/rooms/RoomContext';
+import { ReplayButton } from './ReplayButton';
+
+export function TalkOptions() {
+  const room = useRoom();
+  const dispatch = useAppDispatch();
+  const isHandsFree = useAppSelector(state => state.preferences.isHandsFree);
+  const isAudible = useAppSelector(selectAudibleRoomId) === room.id;
+
+  return (
+    <View style={styles.row}>
+      <AudioRouteButton hasCaption disabled={!isAudible} />
+      <CaptionedButton
+        role="switch"
+        aria-checked={isHandsFree}
+        icon={isHandsFree ? Lock : LockOpen}
+        caption="Hands-free"
+        isHighlighted={isHandsFree}
+        onPress={() => dispatch(preferencesChanged({ isHandsFree: !isHandsFree }))}
+      />
+      {room.permissions.includes('replay') && (
+        <ReplayButton roomId={room.id} disabled={!isAudible} />
+      )}
+      <CaptionedButton
+        icon={Power}
+        caption="Stop listening"
+        disabled={!isAudible}
+        onPress={() => dispatch(listeningStopped())}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', marginHorizontal: -8 },
+});

@@ -1,0 +1,19 @@
+import type { StartListening } from '../../../app/redux';
+import { addAirtimeListeners } from './airtime';
+import { addCueListeners } from './cues';
+import { addRestartBlockListeners } from './restartBlock';
+import { addResumeListeners } from './resume';
+import { addSuspensionListeners } from './suspension';
+import { addSystemControlListeners } from './systemControls';
+import { addFloorListeners, addTransmissionListeners } from './turn';
+
+export function addWalkieListeners(startListening: StartListening): void {
+  addAirtimeListeners(startListening);
+  addCueListeners(startListening);
+  addFloorListeners(startListening);
+  addRestartBlockListeners(startListening);
+  addResumeListeners(startListening);
+  addSuspensionListeners(startListening);
+  addSystemControlListeners(startListening);
+  addTransmissionListeners(startListening);
+}

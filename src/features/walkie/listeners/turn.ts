@@ -1,0 +1,239 @@
+import { RequestError } from '../../../api/errors';
+import { api, type TurnEndReason } from '../../../api/generated';
+import { getEventAction } from '../../../api/serverEvents';
+import { type ListenerApi, listenToEvent } from '../../../app/listenToEvent';
+import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { selectIsForeground } from '../../base/connection/connectionSlice';
+import { requestMicrophonePermission } from '../../base/mediaSession/devicePermissions';
+import { listeningStarted } from '../../base/mediaSession/mediaSessionSlice';
+import { toastShown } from '../../base/toast/toastSlice';
+import { getActivePress, type TalkState } from '../lib/talkMachine';
+import {
+  selectAudibleWalkieRoom,
+  selectAudibleWalkieRoomId,
+  selectTalkAvailability,
+} from '../talkSelectors';
+import {
+  selectTalkState,
+  selectTalkStatus,
+  selectTurn,
+  talkInputReceived,
+  turnReported,
+} from '../talkSlice';
+import { endTouch } from '../talkThunks';
+
+/** The longest time from a press to sending. After it, the press is denied. */
+const START_TIMEOUT_MS = 5000;
+const SEND_POLL_INTERVAL_MS = 20;
+/** Speech from just before the release is still in the capture buffer and the encoder. */
+const RELEASE_TAIL_MS = 120;
+
+const END_MESSAGES: Partial<Record<TurnEndReason, string>> = {
+  time_limit: 'Your turn reached its time limit.',
+  disconnected: 'Your turn ended because the connection dropped.',
+  no_audio: 'Your turn ended because no sound was getting through.',
+  moderator: 'A host ended your turn.',
+};
+
+const turnEnded = getEventAction('turn.end');
+
+function selectAvailability(state: RootState) {
+  return selectTalkAvailability(state, selectAudibleWalkieRoomId(state));
+}
+
+/** A system press can have woken a suspended app, which then has no socket yet. */
+function selectIsConnecting(state: RootState): boolean {
+  const availability = selectAvailability(state);
+  return (
+    availability === 'connecting' ||
+    (availability === 'offline' && getActivePress(selectTalkState(state)) === 'system')
+  );
+}
+
+async function prepareTurn({
+  condition,
+  dispatch,
+  extra,
+  getState,
+  pause,
+}: ListenerApi): Promise<void> {
+  const { isRestartBlocked, machine } = getState().talk;
+  if (isRestartBlocked && getActivePress(machine) !== 'hold') {
+    dispatch(talkInputReceived({ type: 'denied' }));
+    return;
+  }
+  if (selectIsConnecting(getState())) {
+    await condition((_action, state) => !selectIsConnecting(state));
+  }
+  if (selectAvailability(getState()) === 'ready') {
+    await pause(
+      Promise.all([
+        extra.media.microphone.open(),
+        extra.services.backgroundPushToTalk.beginTransmission(),
+      ]),
+    );
+  }
+  const roomId = selectAudibleWalkieRoomId(getState());
+  const isReady = roomId && selectAvailability(getState()) === 'ready';
+  dispatch(talkInputReceived(isReady ? { type: 'prepared', roomId } : { type: 'denied' }));
+}
+
+async function startSending({
+  delay,
+  dispatch,
+  extra: { media },
+  pause,
+}: ListenerApi): Promise<void> {
+  const [initialPacketCount] = await pause(
+    Promise.all([media.getSentPacketCount(), media.startSending()]),
+  );
+  do {
+    await delay(SEND_POLL_INTERVAL_MS);
+  } while ((await pause(media.getSentPacketCount())) <= initialPacketCount);
+  dispatch(talkInputReceived({ type: 'sendingStarted' }));
+}
+
+/** The server ends the turn too, but its event may never arrive. */
+async function stopAtLimit(
+  { delay, dispatch, getState }: ListenerApi,
+  roomId: string,
+): Promise<void> {
+  await delay((selectTurn(getState(), roomId)?.endsAtMs ?? 0) - Date.now());
+  dispatch(talkInputReceived({ type: 'limitReached' }));
+}
+
+async function releaseFloor(
+  { dispatch, extra, pause }: ListenerApi,
+  roomId: string,
+): Promise<void> {
+  // A request fails when the socket has closed, and the server then frees the floor by itself.
+  await pause(Promise.allSettled([extra.realtime.request({ type: 'turn.end', roomId })]));
+  dispatch(talkInputReceived({ type: 'releaseConfirmed' }));
+}
+
+/** Does the work that leads out of `state`. The next change of status cancels it. */
+async function runTalkState(state: TalkState, listenerApi: ListenerApi): Promise<void> {
+  const { media, realtime, services } = listenerApi.extra;
+  switch (state.status) {
+    case 'preparing':
+      return prepareTurn(listenerApi);
+    case 'requesting':
+      return listenerApi.pause(realtime.request({ type: 'turn.request', roomId: state.roomId }));
+    case 'starting':
+      return startSending(listenerApi);
+    case 'transmitting':
+      return stopAtLimit(listenerApi, state.roomId);
+    case 'releasing':
+      if (state.outcome === 'ended') {
+        await listenerApi.take(turnEnded.match, RELEASE_TAIL_MS);
+      }
+      return media.stopSending().finally(() => releaseFloor(listenerApi, state.roomId));
+    case 'idle':
+      await Promise.all([media.stopSending(), services.backgroundPushToTalk.endTransmission()]);
+  }
+}
+
+function selectIsStartPending(state: RootState): boolean {
+  return ['preparing', 'requesting', 'starting'].includes(selectTalkStatus(state));
+}
+
+/** Runs each state of `talkMachine`, from the press to the release. */
+export function addTransmissionListeners(startListening: StartListening): void {
+  startListening({
+    predicate: matchChange(selectTalkStatus),
+    async effect(_action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      try {
+        // Lets the other listeners see this state before it changes again.
+        await listenerApi.pause(Promise.resolve());
+        await runTalkState(selectTalkState(listenerApi.getState()), listenerApi);
+      } catch (error) {
+        listenerApi.throwIfCancelled();
+        listenerApi.dispatch(talkInputReceived({ type: 'denied' }));
+        if (!(error instanceof RequestError)) {
+          throw error;
+        }
+      }
+    },
+  });
+
+  startListening({
+    predicate: matchChange(selectIsStartPending),
+    async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
+      cancelActiveListeners();
+      if (selectIsStartPending(getState())) {
+        await delay(START_TIMEOUT_MS);
+        dispatch(talkInputReceived({ type: 'denied' }));
+      }
+    },
+  });
+}
+
+function selectMicrophoneRoomId(state: RootState): string | undefined {
+  const room = selectAudibleWalkieRoom(state);
+  return room?.permissions.includes('speak') ? room.id : undefined;
+}
+
+/** Converts server events and changes of the app's state to inputs of `talkMachine`. */
+export function addFloorListeners(startListening: StartListening): void {
+  listenToEvent(startListening, 'room.state', ({ roomId, turn }, { dispatch }) => {
+    dispatch(turnReported({ roomId, turn, receivedAtMs: Date.now() }));
+  });
+
+  listenToEvent(startListening, 'turn.granted', (event, { dispatch, getState }) => {
+    dispatch(turnReported({ roomId: event.roomId, turn: event, receivedAtMs: Date.now() }));
+    if (event.speakerId === getState().account.user?.id) {
+      dispatch(talkInputReceived({ type: 'granted', turnId: event.turnId }));
+    }
+  });
+
+  listenToEvent(startListening, 'turn.denied', (_event, { dispatch }) => {
+    dispatch(talkInputReceived({ type: 'denied' }));
+  });
+
+  listenToEvent(startListening, 'turn.end', ({ reason, speakerId }, { dispatch, getState }) => {
+    const message = END_MESSAGES[reason];
+    if (message && speakerId === getState().account.user?.id) {
+      dispatch(toastShown(message));
+    }
+  });
+
+  startListening({
+    predicate: matchChange(selectIsForeground),
+    effect: (_action, { dispatch }) => dispatch(endTouch()),
+  });
+
+  for (const selectCause of [
+    selectAudibleWalkieRoomId,
+    (state: RootState) => state.mediaSession.isInterrupted,
+  ]) {
+    startListening({
+      predicate: matchChange(selectCause),
+      effect(_action, { dispatch }) {
+        dispatch(talkInputReceived({ type: 'released' }));
+      },
+    });
+  }
+
+  startListening({
+    matcher: api.endpoints.createRoom.matchFulfilled,
+    effect({ payload: room }, { dispatch }) {
+      if (room.mode === 'walkie') {
+        dispatch(listeningStarted(room.id));
+      }
+    },
+  });
+
+  // The prompt and the first capture happen on entering, so that the first press waits for neither.
+  startListening({
+    predicate: matchChange(selectMicrophoneRoomId),
+    async effect(_action, { cancelActiveListeners, dispatch, extra, getState, pause }) {
+      cancelActiveListeners();
+      if (!selectMicrophoneRoomId(getState())) {
+        extra.media.microphone.close();
+      } else if (await pause(dispatch(requestMicrophonePermission()))) {
+        await extra.media.microphone.open();
+      }
+    },
+  });
+}

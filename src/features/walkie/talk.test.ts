@@ -1,0 +1,333 @@
+import fc from 'fast-check';
+
+import { createTestRuntime } from '../../../test/createTestRuntime';
+import { createWalkieRuntime, TURN_LIMIT_MS } from '../../../test/createWalkieRuntime';
+import { FakeWebSocket } from '../../../test/FakeWebSocket';
+import { testRoom, testUser } from '../../../test/fixtures';
+import { foregroundChanged } from '../base/connection/connectionSlice';
+import { listeningStopped } from '../base/mediaSession/mediaSessionSlice';
+import { preferencesChanged } from '../base/preferences/preferencesSlice';
+import { roomsLoaded } from '../base/rooms/roomsSlice';
+import { selectMissedTurnIds } from './replaySlice';
+import { beginTouch, endTouch } from './talkThunks';
+
+const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs);
+const listSentEventTypes = () => FakeWebSocket.getLatest().sentEvents.map(event => event.type);
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+async function startTurn(options) {
+  const walkie = await createWalkieRuntime(options);
+  walkie.store.dispatch(beginTouch());
+  await advanceTime(300);
+  return walkie;
+}
+
+function expectNoTurn({ floor, isSending }) {
+  expect({ openTurnId: floor.openTurnId, isSending: isSending() }).toEqual({ isSending: false });
+}
+
+describe('a held turn', () => {
+  it('ends within 500 ms when the app goes to the background', async () => {
+    const walkie = await startTurn();
+    expect(walkie.isSending()).toBe(true);
+
+    walkie.store.dispatch(foregroundChanged(false));
+    await advanceTime(500);
+
+    expectNoTurn(walkie);
+  });
+
+  it('ends when a phone call takes the audio', async () => {
+    const walkie = await startTurn();
+
+    walkie.emitAudioSessionEvent({ type: 'interruptionStarted' });
+    await advanceTime(500);
+
+    expectNoTurn(walkie);
+  });
+
+  it('clicks only after a slow microphone has opened', async () => {
+    const { sounds } = await startTurn({ captureDelayMs: 2000 });
+    expect(sounds).toEqual([]);
+
+    await advanceTime(2000);
+
+    expect(sounds).toEqual(['granted']);
+  });
+
+  it('is never requested when released before a slow microphone has opened', async () => {
+    const { floor, store } = await startTurn({ captureDelayMs: 2000 });
+
+    store.dispatch(endTouch());
+    await advanceTime(3000);
+
+    expect(floor.requestCount).toBe(0);
+  });
+
+  it('sounds the disconnection when the socket closes', async () => {
+    const { closeSocket, sounds } = await startTurn();
+
+    closeSocket();
+    await advanceTime(3000);
+
+    expect(sounds).toEqual(['granted', 'disconnected']);
+  });
+});
+
+it.each([
+  ['the user may no longer speak', { permissions: ['view'] }],
+  ['the audible room is no longer a walkie room', { mode: 'podium' }],
+])('closes the microphone when %s', async (_name, roomChanges) => {
+  const { dependencies, store } = await createWalkieRuntime();
+
+  store.dispatch(roomsLoaded([{ ...testRoom, ...roomChanges }]));
+
+  expect(dependencies.services.webRtc.releaseStream).toHaveBeenCalledTimes(1);
+});
+
+it('denies an offline press and does not send it after reconnecting', async () => {
+  const { acceptSocket, closeSocket, floor, sounds, store } = await createWalkieRuntime();
+  closeSocket();
+
+  store.dispatch(beginTouch());
+  await advanceTime(400);
+  acceptSocket();
+  await advanceTime(1000);
+
+  expect(sounds).toEqual(['denied']);
+  expect(floor.requestCount).toBe(0);
+});
+
+it('starts and ends a 3 s turn on time after twenty 100 ms presses', async () => {
+  const walkie = await createWalkieRuntime();
+  for (let pressCount = 0; pressCount < 20; pressCount += 1) {
+    walkie.store.dispatch(beginTouch());
+    await advanceTime(100);
+    walkie.store.dispatch(endTouch());
+    await advanceTime(100);
+  }
+
+  walkie.store.dispatch(beginTouch());
+  await advanceTime(150);
+  expect(walkie.isSending()).toBe(true);
+
+  await advanceTime(2850);
+  walkie.store.dispatch(endTouch());
+  await advanceTime(500);
+  expectNoTurn(walkie);
+});
+
+it('keeps a hands-free turn from one tap to the next', async () => {
+  const walkie = await createWalkieRuntime();
+  walkie.store.dispatch(preferencesChanged({ isHandsFree: true }));
+  const sendingStates = [];
+
+  for (let tapCount = 0; tapCount < 2; tapCount += 1) {
+    walkie.store.dispatch(beginTouch());
+    walkie.store.dispatch(endTouch());
+    await advanceTime(1000);
+    sendingStates.push(walkie.isSending());
+  }
+
+  expect(sendingStates).toEqual([true, false]);
+});
+
+it('warns when a turn leaves 5 minutes of airtime', async () => {
+  const { receiveEvent, store } = await createWalkieRuntime();
+
+  receiveEvent({ type: 'user.updated', user: { ...testUser, airtimeTodaySec: 1505 } });
+
+  expect(store.getState().toast.message).toBe('5 min of airtime left today');
+});
+
+it('tells a user who lets go before the click to keep holding', async () => {
+  const { store } = await startTurn({ captureDelayMs: 2000 });
+
+  store.dispatch(endTouch());
+
+  expect(store.getState().toast.message).toMatch(/^Keep holding/);
+});
+
+it('tells the speaker that the time limit ended the turn', async () => {
+  const { floor, receiveEvent, store } = await startTurn();
+
+  receiveEvent({
+    type: 'turn.end',
+    turnId: floor.openTurnId,
+    speakerId: testUser.id,
+    reason: 'time_limit',
+  });
+
+  expect(store.getState().toast.message).toBe('Your turn reached its time limit.');
+});
+
+it.each([
+  ['resumes listening', [], testRoom.id],
+  ['stays silent if the user had stopped listening', [listeningStopped()], null],
+])('after a restart, %s', async (_name, actions, expectedRoomId) => {
+  const { dependencies, store } = await createWalkieRuntime();
+  actions.forEach(action => store.dispatch(action));
+  await advanceTime(500);
+
+  const { storage, webRtc } = dependencies.services;
+  const restarted = await createTestRuntime({ storage, webRtc });
+
+  expect(restarted.store.getState().mediaSession.audibleRoomId).toBe(expectedRoomId);
+});
+
+it('counts a turn during a phone call as missed', async () => {
+  const { emitAudioSessionEvent, receiveEvent, store } = await createWalkieRuntime();
+  const turn = { turnId: 'turn-1', speaker: { id: 'user-2' }, startedAt: new Date().toISOString() };
+
+  emitAudioSessionEvent({ type: 'interruptionStarted' });
+  receiveEvent({ type: 'turn.granted', ...turn });
+  receiveEvent({ type: 'turn.end', ...turn, durationMs: 500 });
+  await advanceTime(600);
+  receiveEvent({ type: 'replay.list', turns: [turn] });
+
+  expect(selectMissedTurnIds(store.getState())).toEqual(['turn-1']);
+});
+
+describe('system controls, with no screen mounted', () => {
+  async function createSuspendedRuntime() {
+    const walkie = await createWalkieRuntime({ suspendsBetweenTurns: true });
+    walkie.store.dispatch(foregroundChanged(false));
+    await advanceTime(2000);
+    return walkie;
+  }
+
+  it('take and release a turn', async () => {
+    const walkie = await createWalkieRuntime();
+
+    walkie.emitSystemEvent({ type: 'transmissionStarted' });
+    await advanceTime(300);
+    expect(walkie.isSending()).toBe(true);
+
+    walkie.emitSystemEvent({ type: 'transmissionEnded' });
+    await advanceTime(500);
+    expectNoTurn(walkie);
+  });
+
+  it("show the speaker's name", async () => {
+    const { dependencies, receiveEvent } = await createWalkieRuntime();
+
+    receiveEvent({
+      type: 'turn.granted',
+      turnId: 'turn-1',
+      speaker: { id: 'user-2', displayName: 'Maya' },
+    });
+
+    expect(dependencies.services.backgroundPushToTalk.setSpeakerName).toHaveBeenLastCalledWith(
+      'Maya',
+    );
+  });
+
+  it('have their push token saved on the server', async () => {
+    const { dependencies, emitSystemEvent } = await createWalkieRuntime();
+
+    emitSystemEvent({ type: 'tokenReceived', token: 'a1b2' });
+    await advanceTime(10);
+
+    expect(dependencies.http.request).toHaveBeenCalledWith(
+      expect.objectContaining({ url: '/me', data: { pttToken: 'a1b2' } }),
+    );
+  });
+
+  it('tell the server to queue turns before iOS suspends the app', async () => {
+    await createSuspendedRuntime();
+
+    expect(listSentEventTypes()).toContain('media.suspend');
+  });
+
+  it('rejoin the audio when a push wakes the app', async () => {
+    const { acceptSocket, emitSystemEvent } = await createSuspendedRuntime();
+
+    emitSystemEvent({ type: 'turnPushReceived', roomId: testRoom.id });
+    await advanceTime(2000);
+    acceptSocket();
+    await advanceTime(100);
+
+    expect(listSentEventTypes()).toContain('media.join');
+  });
+
+  it('take the turn of a Lock Screen press once the woken app has connected', async () => {
+    const { acceptSocket, emitSystemEvent, isSending } = await createSuspendedRuntime();
+
+    emitSystemEvent({ type: 'transmissionStarted' });
+    await advanceTime(3000);
+    acceptSocket();
+    await advanceTime(500);
+
+    expect(isSending()).toBe(true);
+  });
+
+  it('deny a Lock Screen press that has not connected after 5 s', async () => {
+    const { dependencies, emitSystemEvent, sounds } = await createSuspendedRuntime();
+
+    emitSystemEvent({ type: 'transmissionStarted' });
+    await advanceTime(5100);
+
+    expect(sounds).toEqual(['denied']);
+    expect(dependencies.services.backgroundPushToTalk.endTransmission).toHaveBeenCalled();
+  });
+});
+
+it('sends only during a press and within the limit, over random sequences', async () => {
+  const stepMs = 40;
+  const maxTailMs = 160;
+  const commandsArbitrary = fc.array(
+    fc.record({
+      type: fc.constantFrom('press', 'press', 'press', 'release', 'release', 'reconnect', 'mute'),
+      stepCount: fc.constantFrom(0, 1, 1, 2, 3, 5, 10, 20, (1.1 * TURN_LIMIT_MS) / stepMs),
+    }),
+    { minLength: 10, maxLength: 20 },
+  );
+
+  const property = fc.asyncProperty(commandsArbitrary, async commands => {
+    jest.clearAllTimers();
+    const walkie = await createWalkieRuntime();
+    let releasedAtMs = 0;
+    let pressCount = 0;
+    const sentMsByTurn = new Map();
+
+    for (const { type, stepCount } of [...commands, { type: 'release', stepCount: 20 }]) {
+      if (type === 'press' && releasedAtMs !== Infinity) {
+        pressCount += 1;
+        releasedAtMs = Infinity;
+        walkie.store.dispatch(beginTouch());
+      } else if (type === 'release') {
+        releasedAtMs = Math.min(releasedAtMs, Date.now());
+        walkie.store.dispatch(endTouch());
+      } else if (type === 'reconnect') {
+        walkie.dependencies.realtime.reconnect();
+        walkie.acceptSocket();
+      } else if (type === 'mute' && walkie.isSending()) {
+        walkie.receiveEvent({
+          type: 'turn.end',
+          turnId: walkie.floor.openTurnId,
+          reason: 'moderator',
+          durationMs: 0,
+        });
+        walkie.floor.openTurnId = undefined;
+      }
+
+      for (let stepIndex = 0; stepIndex < stepCount; stepIndex += 1) {
+        await advanceTime(stepMs);
+        if (walkie.isSending()) {
+          const turnId = walkie.floor.openTurnId;
+          sentMsByTurn.set(turnId, (sentMsByTurn.get(turnId) ?? 0) + stepMs);
+          expect(turnId).toBeDefined();
+          expect(Date.now() - releasedAtMs).toBeLessThanOrEqual(maxTailMs);
+        }
+      }
+    }
+
+    expectNoTurn(walkie);
+    expect(walkie.floor.requestCount).toBeLessThanOrEqual(pressCount);
+    expect(Math.max(...sentMsByTurn.values())).toBeLessThanOrEqual(TURN_LIMIT_MS + maxTailMs);
+  });
+
+  await fc.assert(property, { seed: 20270109, numRuns: 30 });
+});

@@ -1,0 +1,42 @@
+import type { AppThunk } from '../../app/redux';
+import { toastShown } from '../base/toast/toastSlice';
+import { getActivePress } from './lib/talkMachine';
+import { holdChanged, selectTalkState, talkInputReceived } from './talkSlice';
+
+/** Starts a hands-free turn, or ends the press that is in progress. */
+export function toggleTalk(): AppThunk {
+  return (dispatch, getState) => {
+    const isPressed = getActivePress(selectTalkState(getState())) !== undefined;
+    dispatch(
+      talkInputReceived(isPressed ? { type: 'released' } : { type: 'pressed', press: 'toggle' }),
+    );
+  };
+}
+
+/** A finger touched a talk control. It also ends a turn that a headset or the Lock Screen began. */
+export function beginTouch(): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    if (state.preferences.isHandsFree || getActivePress(selectTalkState(state))) {
+      dispatch(toggleTalk());
+    } else {
+      dispatch(talkInputReceived({ type: 'pressed', press: 'hold' }));
+      dispatch(holdChanged(true));
+    }
+  };
+}
+
+/** The finger lifted, or the app can no longer tell whether it is down. */
+export function endTouch(): AppThunk {
+  return (dispatch, getState) => {
+    const talkState = selectTalkState(getState());
+    dispatch(holdChanged(false));
+    if (getActivePress(talkState) !== 'hold') {
+      return;
+    }
+    dispatch(talkInputReceived({ type: 'released' }));
+    if (talkState.status !== 'transmitting') {
+      dispatch(toastShown('Keep holding, and speak after the click.'));
+    }
+  };
+}

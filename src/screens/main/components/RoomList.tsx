@@ -1,0 +1,72 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+import { FlatList, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
+import { EmptyState } from '../../../components/EmptyState';
+import { ListCardItem } from '../../../components/ListCard';
+import { SearchField } from '../../../components/SearchField';
+import { SectionHeader } from '../../../components/SectionHeader';
+import { useRefreshControl } from '../../../components/useRefreshControl';
+import { OfflineBanner } from '../../../features/base/connection/OfflineBanner';
+import { selectAudibleRoom } from '../../../features/base/mediaSession/mediaSessionSlice';
+import { loadRooms } from '../../../features/base/rooms/roomThunks';
+import { selectRoomsByActivity } from '../../../features/chat/chatSelectors';
+import { makeStyles } from '../../../theme/theme';
+import { foldText } from '../../../utils/text';
+import { AudibleRoomCard } from './AudibleRoomCard';
+import { RoomListPlaceholder } from './RoomListPlaceholder';
+import { RoomRow } from './RoomRow';
+
+export function RoomList() {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const rooms = useAppSelector(selectRoomsByActivity, shallowEqual);
+  const audibleRoom = useAppSelector(selectAudibleRoom);
+  const refreshControl = useRefreshControl(() => dispatch(loadRooms()));
+  const [query, setQuery] = useState('');
+
+  const listedRooms = rooms.filter(room =>
+    query ? foldText(room.name).includes(foldText(query)) : room !== audibleRoom,
+  );
+
+  const header = (
+    <View style={styles.header}>
+      <SearchField label="Search your rooms" value={query} onChangeText={setQuery} />
+      <OfflineBanner />
+      {audibleRoom && !query && <AudibleRoomCard room={audibleRoom} />}
+      {listedRooms.length > 0 && <SectionHeader title="All rooms" />}
+    </View>
+  );
+  const noMatches = query ? (
+    <EmptyState
+      icon={SearchX}
+      tone="neutral"
+      title="No matches"
+      message="None of your rooms has that name."
+    />
+  ) : null;
+
+  return (
+    <FlatList
+      data={listedRooms}
+      renderItem={({ item, index }) => (
+        <ListCardItem index={index} count={listedRooms.length}>
+          <RoomRow room={item} />
+        </ListCardItem>
+      )}
+      ListHeaderComponent={rooms.length > 0 ? header : null}
+      ListEmptyComponent={rooms.length > 0 ? noMatches : <RoomListPlaceholder />}
+      refreshControl={refreshControl}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.xs },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+}));

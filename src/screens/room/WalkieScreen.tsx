@@ -1,0 +1,101 @@
+import { useEffect } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useAppDispatch } from '../../app/redux';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { ScrollBody } from '../../components/ScrollBody';
+import { roomOpened } from '../../features/base/mediaSession/mediaSessionSlice';
+import { useRoom } from '../../features/base/rooms/RoomContext';
+import { describeAttendance } from '../../features/base/rooms/roomLabels';
+import { OpenPollCard } from '../../features/engage/polls/components/OpenPollCard';
+import { InviteButton } from '../../features/invites/components/InviteButton';
+import { useInviteSheet } from '../../features/invites/useInviteSheet';
+import { useMemberMenu } from '../../features/members/useMemberMenu';
+import { ChannelCard } from '../../features/walkie/components/ChannelCard';
+import { MemberStrip } from '../../features/walkie/components/MemberStrip';
+import { TalkButton } from '../../features/walkie/components/TalkButton';
+import { TalkOptions } from '../../features/walkie/components/TalkOptions';
+import { useChannelAction } from '../../features/walkie/useChannelAction';
+import { MIN_TOUCH_SIZE } from '../../theme/layout';
+import { makeStyles } from '../../theme/theme';
+import { RoomHeader } from './components/RoomHeader';
+
+const MIN_REGULAR_HEIGHT = 740;
+
+export function WalkieScreen() {
+  const styles = useStyles();
+  const room = useRoom();
+  const dispatch = useAppDispatch();
+  const { width, height } = useWindowDimensions();
+  const action = useChannelAction();
+  const { openMemberMenu, memberMenu } = useMemberMenu();
+  const { openInviteSheet, inviteSheet } = useInviteSheet();
+  const isLandscape = width > height;
+  const isCompact = height < MIN_REGULAR_HEIGHT;
+  const isTopRowShared = isCompact && !action;
+  const topRow = (
+    <View style={styles.topRow}>
+      {isCompact && action ? (
+        <Button {...action} variant="tonal" size="compact" />
+      ) : (
+        <MemberStrip
+          roomId={room.id}
+          isCompact={isCompact}
+          onSelect={openMemberMenu}
+          onInvite={openInviteSheet}
+        />
+      )}
+    </View>
+  );
+
+  useEffect(() => {
+    dispatch(roomOpened(room.id));
+  }, [dispatch, room.id]);
+
+  // The talk button keeps its position in the tree, so that a rotation does not end a turn.
+  return (
+    <Screen>
+      <RoomHeader subtitle={`${describeAttendance(room)} · ${room.turnLimitSec} s turns`}>
+        <InviteButton />
+      </RoomHeader>
+      <ScrollBody
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.body, isLandscape && styles.landscapeBody]}
+      >
+        <View style={isLandscape && styles.landscapeStatus}>
+          <View style={styles.status}>
+            {!isTopRowShared && topRow}
+            <OpenPollCard fallback={isTopRowShared && topRow} style={styles.topRow} />
+            <ChannelCard roomId={room.id} isCompact={isCompact} />
+          </View>
+          {!isCompact && (
+            <View style={styles.action}>
+              {action && <Button {...action} variant="text" size="compact" />}
+            </View>
+          )}
+          {isLandscape && <TalkOptions />}
+        </View>
+        <TalkButton roomId={room.id} />
+        {!isLandscape && (
+          <View style={!isCompact && styles.spacedOptions}>
+            <TalkOptions />
+          </View>
+        )}
+      </ScrollBody>
+      {memberMenu}
+      {inviteSheet}
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ spacing }) => ({
+  body: { gap: spacing.sm, paddingTop: 0, paddingBottom: spacing.sm },
+  landscapeBody: { flexDirection: 'row', gap: spacing.xl },
+  landscapeStatus: { flex: 1, justifyContent: 'space-between' },
+  status: { gap: spacing.md },
+  // Both keep their height when an action comes or goes, so that the talk button does not move.
+  topRow: { minHeight: 63, justifyContent: 'center' },
+  action: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.sm },
+  spacedOptions: { paddingTop: spacing.xl, paddingBottom: spacing.xs },
+}));

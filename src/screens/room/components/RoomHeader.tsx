@@ -1,0 +1,37 @@
+import type { PropsWithChildren } from 'react';
+
+import { useAppSelector } from '../../../app/redux';
+import { Header, type HeaderProps } from '../../../components/Header';
+import { selectIsOffline } from '../../../features/base/connection/connectionSlice';
+import { useRoom } from '../../../features/base/rooms/RoomContext';
+import { describeAttendance } from '../../../features/base/rooms/roomLabels';
+import { RoomRecordingBar } from '../../../features/recordings/components/RoomRecordingBar';
+import { EncryptedMark } from '../../../features/rooms/components/EncryptedMark';
+import { RoomMenu } from './RoomMenu';
+
+/** The header of every room tab. `children` are the tab's own actions. */
+export function RoomHeader({
+  subtitle,
+  badge,
+  children,
+}: PropsWithChildren<Pick<HeaderProps, 'subtitle' | 'badge'>>) {
+  const room = useRoom();
+  const isOffline = useAppSelector(selectIsOffline);
+  const liveColor = room.state === 'live' ? 'receive' : undefined;
+
+  return (
+    <>
+      <Header
+        title={room.name}
+        titleAccessory={room.encrypted && <EncryptedMark />}
+        subtitle={isOffline ? 'Reconnecting…' : (subtitle ?? describeAttendance(room))}
+        badge={isOffline ? undefined : badge}
+        statusColor={isOffline ? 'warning' : liveColor}
+      >
+        {children}
+        <RoomMenu />
+      </Header>
+      <RoomRecordingBar />
+    </>
+  );
+}
