@@ -1599,11 +1599,28 @@ export type InvitePage = {
   nextCursor: string | null;
 };
 export type RoomMode = "walkie" | "podium" | "conference";
+export type RoomColor =
+  "teal" | "blue" | "indigo" | "violet" | "plum" | "pink" | "olive" | "slate";
+export type RoomIconName =
+  | "megaphone"
+  | "music"
+  | "shield"
+  | "medical"
+  | "wrench"
+  | "truck"
+  | "food"
+  | "tent"
+  | "bike"
+  | "mountain"
+  | "house";
 export type RoomState = "idle" | "live" | "ended";
 export type RoomPreview = {
   id: string;
   name: string;
   mode: RoomMode;
+  color: RoomColor;
+  /** null selects the icon of `mode`. */
+  icon: RoomIconName | null;
   hasPassword: boolean;
   encrypted: boolean;
   waitingRoom: boolean;
@@ -1726,6 +1743,9 @@ export type Room = {
   id: string;
   name: string;
   mode: RoomMode;
+  color: RoomColor;
+  /** null selects the icon of `mode`. */
+  icon: RoomIconName | null;
   ownerId: string;
   hidden: boolean;
   hasPassword: boolean;
@@ -2101,6 +2121,8 @@ export type NewRoom = {
   /** 1 to 60 characters (grapheme clusters). */
   name: string;
   mode: RoomMode;
+  color?: RoomColor;
+  icon?: RoomIconName | null;
   hidden?: boolean;
   password?: string | null;
   waitingRoom?: boolean;
@@ -2118,6 +2140,8 @@ export type RoomUpdate = {
   /** 1 to 60 characters (grapheme clusters). */
   name?: string;
   mode?: RoomMode;
+  color?: RoomColor;
+  icon?: RoomIconName | null;
   hidden?: boolean;
   password?: string | null;
   waitingRoom?: boolean;

@@ -157,3 +157,13 @@ export async function updateRoom(
 export async function deleteRoom(db: Database, roomId: string): Promise<void> {
   await db.delete(rooms).where(eq(rooms.id, roomId));
 }
+
+/** Returns one entry for each room in which the user is active. */
+export async function listRoomColors(db: Database, userId: string): Promise<RoomRow['color'][]> {
+  const rows = await db
+    .select({ color: rooms.color })
+    .from(memberships)
+    .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), isRoomNotDeleted))
+    .where(and(eq(memberships.userId, userId), eq(memberships.status, 'active')));
+  return rows.map(row => row.color);
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { roomMode, roomState } from '../db/tables/rooms.js';
+import { roomColor, roomIcon, roomMode, roomState } from '../db/tables/rooms.js';
 import { idSchema, timestampSchema } from './common.js';
 import { fileUrlSchema } from './files.js';
 import { INPUT_LIMITS } from './limits.js';
@@ -12,12 +12,16 @@ import { tierLimitsSchema } from './users.js';
 
 export const roomModeSchema = z.enum(roomMode.enumValues).meta({ id: 'RoomMode' });
 export const roomStateSchema = z.enum(roomState.enumValues).meta({ id: 'RoomState' });
+export const roomColorSchema = z.enum(roomColor.enumValues).meta({ id: 'RoomColor' });
+const roomIconSchema = z.enum(roomIcon.enumValues).meta({ id: 'RoomIconName' });
 
 export const roomSchema = z
   .object({
     id: idSchema,
     name: z.string(),
     mode: roomModeSchema,
+    color: roomColorSchema,
+    icon: roomIconSchema.nullable().describe('null selects the icon of `mode`.'),
     ownerId: idSchema,
     hidden: z.boolean(),
     hasPassword: z.boolean(),
@@ -52,6 +56,8 @@ export const roomPreviewSchema = roomSchema
     id: true,
     name: true,
     mode: true,
+    color: true,
+    icon: true,
     hasPassword: true,
     encrypted: true,
     waitingRoom: true,
@@ -70,6 +76,8 @@ export const roomPreviewPageSchema = createPageSchema('RoomPreviewPage', roomPre
 const roomSettingsSchema = z.object({
   name: createLineSchema(1, INPUT_LIMITS.roomNameMaxLength),
   mode: roomModeSchema,
+  color: roomColorSchema.optional(),
+  icon: roomIconSchema.nullish(),
   hidden: z.boolean().optional(),
   password: createLineSchema(
     INPUT_LIMITS.passwordMinLength,
@@ -111,6 +119,7 @@ export const roomServerEvents = [
 ] as const;
 
 export type RoomMode = z.infer<typeof roomModeSchema>;
+export type RoomColor = z.infer<typeof roomColorSchema>;
 export type Room = z.infer<typeof roomSchema>;
 export type RoomPreview = z.infer<typeof roomPreviewSchema>;
 export type NewRoom = z.infer<typeof newRoomSchema>;

@@ -16,6 +16,8 @@ export function toRoomPreview(
     id: room.id,
     name: room.name,
     mode: room.mode,
+    color: room.color,
+    icon: room.icon,
     hasPassword: room.passwordHash !== null,
     encrypted: room.encrypted,
     waitingRoom: room.waitingRoom,

@@ -16,6 +16,7 @@ import { requireCapacity, requireModeInTier, TIER_LIMITS } from '../access/tiers
 import { publishMembershipChange, toMembership } from './members.js';
 import { runRoomTransaction } from './roomTransactions.js';
 import { replaceSplashFiles } from './splashFiles.js';
+import { selectDefaultColor } from './selectDefaultColor.js';
 
 const ROOM_CREATION_RATE_LIMIT = { name: 'new rooms', maxCount: 100, windowSec: 3600 };
 
@@ -25,6 +26,8 @@ function toRoom(access: RoomAccess, memberCount: number): Room {
     id: room.id,
     name: room.name,
     mode: room.mode,
+    color: room.color,
+    icon: room.icon,
     ownerId: room.ownerId,
     hidden: room.hidden,
     hasPassword: room.passwordHash !== null,
@@ -91,11 +94,15 @@ export async function createRoom(
 ): Promise<Room> {
   await context.rateLimiter.consume(ROOM_CREATION_RATE_LIMIT, userId);
   const passwordHash = password && (await hash(password));
+  const color =
+    settings.color ??
+    selectDefaultColor(settings.name, await roomRepository.listRoomColors(context.db, userId));
   const now = context.clock.now();
   const access = await context.db.transaction(async transaction => {
     const { id: roomId } = await roomRepository.insertRoom(transaction, {
       turnLimitSec: INPUT_LIMITS.turnLimitDefaultSec,
       ...settings,
+      color,
       replayEnabled: settings.encrypted ? false : settings.replayEnabled,
       passwordHash,
       ownerId: userId,

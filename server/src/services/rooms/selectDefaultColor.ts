@@ -1,0 +1,22 @@
+import { type RoomColor, roomColorSchema } from '../../schemas/rooms.js';
+
+const COLORS = roomColorSchema.options;
+/** Coprime with the number of colors, so that successive rooms skip the neighboring hues. */
+const HUE_STRIDE = 3;
+
+/**
+ * Returns the color that occurs least in `usedColors`. `roomName` breaks a tie, so that the first
+ * rooms of different hosts differ too.
+ */
+export function selectDefaultColor(roomName: string, usedColors: RoomColor[]): RoomColor {
+  const checksum = Buffer.from(roomName).reduce((sum, byte) => sum + byte, 0);
+  const startIndex = checksum % COLORS.length;
+
+  function getRank(color: RoomColor): number {
+    const useCount = usedColors.filter(usedColor => usedColor === color).length;
+    const distance = COLORS.indexOf(color) - startIndex + COLORS.length;
+    return useCount * COLORS.length + ((distance * HUE_STRIDE) % COLORS.length);
+  }
+
+  return COLORS.reduce((best, color) => (getRank(color) < getRank(best) ? color : best));
+}
