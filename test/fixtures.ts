@@ -31,6 +31,8 @@ export const testRoom = {
   id: 'room-1',
   name: 'Main Stage Crew',
   mode: 'walkie',
+  color: 'indigo',
+  icon: null,
   ownerId: 'user-2',
   encrypted: false,
   turnLimitSec: 30,

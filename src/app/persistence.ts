@@ -32,7 +32,7 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
     'joinsWithCamera',
     'videoBackground',
   ],
-  rooms: ['ids', 'entities', 'encryptedIds', 'isLoaded'],
+  rooms: ['ids', 'entities', 'encryptedIds', 'pinnedIds', 'isLoaded'],
   session: ['signOutReason', 'formerUserId'],
   streets: ['coverage', 'cacheSizeBytes', 'consentByRoomId', 'savedAreas'],
   talk: ['resumeRoomId'],

@@ -11,6 +11,8 @@ import { Text } from './Text';
 
 export interface HeaderProps {
   title: string;
+  /** Precedes the title and the subtitle. */
+  leading?: ReactNode;
   /** Follows the title. */
   titleAccessory?: ReactNode;
   subtitle?: string;
@@ -23,6 +25,7 @@ export interface HeaderProps {
 /** The header of a pushed screen. `children` are its actions. */
 export function Header({
   title,
+  leading,
   titleAccessory,
   subtitle,
   statusColor,
@@ -40,6 +43,7 @@ export function Header({
         variant="plain"
         onPress={() => navigation.goBack()}
       />
+      {leading && <View style={styles.leading}>{leading}</View>}
       <View style={styles.titles}>
         <View style={styles.line}>
           <Text
@@ -101,6 +105,7 @@ const useStyles = makeStyles(({ spacing }) => ({
     justifyContent: 'space-between',
     rowGap: spacing.sm,
   },
+  leading: { marginLeft: -spacing.xs, marginRight: spacing.xs, pointerEvents: 'none' },
   titles: { flex: 1, paddingLeft: spacing.xs, paddingRight: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },

@@ -5,11 +5,15 @@ import { type Tone, TONES } from '../theme/colors';
 import { useTheme } from '../theme/theme';
 import { Icon } from './Icon';
 
+const FILLED_COLORS = { foreground: 'onPrimary', background: 'primary' } as const;
+
 interface Props {
   icon: LucideIcon;
   size?: number;
   tone?: Tone;
-  /** A colour from `getAccentColor`, which replaces `tone`. */
+  /** Fills the tile with `primary`, which replaces `tone`. */
+  isFilled?: boolean;
+  /** A fill that is the same in both themes, which replaces `tone`. */
   accentColor?: string;
   shape?: 'square' | 'circle';
 }
@@ -19,10 +23,12 @@ export function IconTile({
   icon,
   size = 36,
   tone = 'primary',
+  isFilled,
   accentColor,
   shape = 'square',
 }: Props) {
   const { colors } = useTheme();
+  const { foreground, background } = isFilled ? FILLED_COLORS : TONES[tone];
   return (
     <View
       style={{
@@ -31,13 +37,13 @@ export function IconTile({
         borderRadius: shape === 'circle' ? size / 2 : size / 3,
         alignItems: 'center',
         justifyContent: 'center',
-        backgroundColor: accentColor ?? colors[TONES[tone].background],
+        backgroundColor: accentColor ?? colors[background],
       }}
     >
       <Icon
         icon={icon}
         size={Math.round(size * 0.48)}
-        color={accentColor ? 'onAccent' : TONES[tone].foreground}
+        color={accentColor ? 'onAccent' : foreground}
       />
     </View>
   );

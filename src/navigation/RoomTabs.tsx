@@ -7,6 +7,7 @@ import type { ComponentType } from 'react';
 import type { RoomMode } from '../api/generated';
 import { useAppSelector } from '../app/redux';
 import { useRoom } from '../features/base/rooms/RoomContext';
+import { getRoomIcon } from '../features/base/rooms/roomIcons';
 import { ROOM_MODES } from '../features/base/rooms/roomLabels';
 import { selectUnreadCount } from '../features/chat/chatSelectors';
 import { selectUserWithWarning } from '../features/chat/readerSelectors';
@@ -31,14 +32,13 @@ export function RoomTabs() {
   const room = useRoom();
   const unreadCount = useAppSelector(state => selectUnreadCount(state, room.id));
   const hasKeyChange = useAppSelector(state => selectUserWithWarning(state, room.id) !== undefined);
-  const { tabLabel, icon } = ROOM_MODES[room.mode];
 
   return (
     <Tabs.Navigator tabBar={renderTabBar} backBehavior="none">
       <Tabs.Screen
         name="Live"
         component={MODE_SCREENS[room.mode]}
-        options={createTabOptions(tabLabel, icon)}
+        options={createTabOptions(ROOM_MODES[room.mode].tabLabel, getRoomIcon(room))}
       />
       <Tabs.Screen
         name="Chat"

@@ -1,4 +1,5 @@
 import { ACCENT_COLORS, darkColors, LIGHT_ACCENT_COLORS, lightColors, TONES } from './colors';
+import { ROOM_COLORS } from './roomColors';
 
 const MIN_CONTRAST_RATIO = 4.5;
 
@@ -15,6 +16,20 @@ function getContrastRatio(...hexColors) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
+/** Returns the angle between two hues, in degrees. */
+function getHueDistance(...hexColors) {
+  const [first, second] = hexColors.map(hexColor => {
+    const [red, green, blue] = hexColor.match(/\w\w/g).map(hex => parseInt(hex, 16));
+    return Math.atan2(Math.sqrt(3) * (green - blue), 2 * red - green - blue);
+  });
+  return (Math.acos(Math.cos(first - second)) * 180) / Math.PI;
+}
+
+const THEMES = Object.entries(ROOM_COLORS).flatMap(([name, { light, dark }]) => [
+  [`light ${name}`, { ...lightColors, ...light }],
+  [`dark ${name}`, { ...darkColors, ...dark }],
+]);
+
 const COLOR_PAIRS = [
   ...Object.values(TONES).flatMap(({ foreground, background }) => [
     [foreground, background],
@@ -26,16 +41,18 @@ const COLOR_PAIRS = [
   ['onError', 'error'],
 ];
 
-it.each([
-  ['light', lightColors],
-  ['dark', darkColors],
-])('keeps a text contrast of 4.5:1 in the %s theme', (_name, colors) => {
+it.each(THEMES)('keeps a text contrast of 4.5:1 in the %s theme', (_name, colors) => {
   const weakPairs = COLOR_PAIRS.filter(
     ([foreground, background]) =>
       getContrastRatio(colors[foreground], colors[background]) < MIN_CONTRAST_RATIO,
   );
 
   expect(weakPairs).toEqual([]);
+});
+
+it.each(THEMES)('keeps the %s accent apart from the on-air colours', (_name, colors) => {
+  expect(getHueDistance(colors.primary, colors.transmit)).toBeGreaterThan(30);
+  expect(getHueDistance(colors.primary, colors.receive)).toBeGreaterThan(30);
 });
 
 it.each(ACCENT_COLORS)('keeps initials readable on accent %s', accent => {

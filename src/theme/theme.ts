@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { type Colors, darkColors, lightColors } from './colors';
 import { radius, spacing } from './layout';
+import { ROOM_COLORS, type RoomColorName } from './roomColors';
 import { typography } from './typography';
 
 function createTheme(colors: Colors, isDark: boolean) {
@@ -21,6 +22,18 @@ export const darkTheme = createTheme(darkColors, true);
 
 export type Theme = typeof lightTheme;
 
+const roomThemes = new Map<object, Theme>();
+
+/** Returns the theme with a room's colour as its accent. Equal arguments give the same object. */
+export function getRoomTheme(color: RoomColorName, isDark: boolean): Theme {
+  const accent = ROOM_COLORS[color][isDark ? 'dark' : 'light'];
+  const theme =
+    roomThemes.get(accent) ??
+    createTheme({ ...(isDark ? darkColors : lightColors), ...accent }, isDark);
+  roomThemes.set(accent, theme);
+  return theme;
+}
+
 export const ThemeContext = createContext(lightTheme);
 
 export function useTheme(): Theme {
@@ -31,9 +44,11 @@ export function useTheme(): Theme {
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
-  const lightStyles = StyleSheet.create(buildStyles(lightTheme));
-  const darkStyles = StyleSheet.create(buildStyles(darkTheme));
+  const stylesByTheme = new Map<Theme, Styles>();
   return function useStyles() {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    const theme = useTheme();
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create<Styles>(buildStyles(theme));
+    stylesByTheme.set(theme, styles);
+    return styles;
   };
 }

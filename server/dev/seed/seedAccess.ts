@@ -15,5 +15,11 @@ export async function seedAccess(context: ServerContext, roomId: string): Promis
     status: 'waiting',
     joinedAt: clock.now(),
   });
-  await createRoom(context, userId, { name: 'Sunday Riders', color: 'pink', icon: 'bike', mode: 'walkie', hidden: false });
+  await createRoom(context, userId, {
+    name: 'Sunday Riders',
+    color: 'pink',
+    icon: 'bike',
+    mode: 'walkie',
+    hidden: false,
+  });
 }

@@ -17,10 +17,31 @@ const PODIUM_ROOM_ID = '5c0e1c40-0000-4000-8000-00000000000b';
 const ENCRYPTED_ROOM_ID = '5c0e1c40-0000-4000-8000-00000000000e';
 
 const SEED_ROOMS = [
-  { id: WALKIE_ROOM_ID, name: 'Main Stage Crew', color: 'indigo', icon: 'music', mode: 'walkie', ownerTier: 'premium' },
-  { id: CONFERENCE_ROOM_ID, name: 'Production Sync', color: 'teal', mode: 'conference', ownerTier: 'premium' },
+  {
+    id: WALKIE_ROOM_ID,
+    name: 'Main Stage Crew',
+    color: 'indigo',
+    icon: 'music',
+    mode: 'walkie',
+    ownerTier: 'premium',
+  },
+  {
+    id: CONFERENCE_ROOM_ID,
+    name: 'Production Sync',
+    color: 'teal',
+    mode: 'conference',
+    ownerTier: 'premium',
+  },
   { id: PODIUM_ROOM_ID, name: 'Safety Briefing', color: 'plum', mode: 'podium', ownerTier: 'pro' },
-  { id: ENCRYPTED_ROOM_ID, name: 'Road Trip', color: 'olive', icon: 'mountain', mode: 'walkie', ownerTier: 'free', encrypted: true },
+  {
+    id: ENCRYPTED_ROOM_ID,
+    name: 'Road Trip',
+    color: 'olive',
+    icon: 'mountain',
+    mode: 'walkie',
+    ownerTier: 'free',
+    encrypted: true,
+  },
 ] as const;
 
 /** Adds the test logins and their rooms where they are absent, and keeps all other data. */

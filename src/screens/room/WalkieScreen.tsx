@@ -8,6 +8,7 @@ import { ScrollBody } from '../../components/ScrollBody';
 import { roomOpened } from '../../features/base/mediaSession/mediaSessionSlice';
 import { useRoom } from '../../features/base/rooms/RoomContext';
 import { describeAttendance } from '../../features/base/rooms/roomLabels';
+import { RoomTheme } from '../../features/base/rooms/RoomTheme';
 import { OpenPollCard } from '../../features/engage/polls/components/OpenPollCard';
 import { InviteButton } from '../../features/invites/components/InviteButton';
 import { useInviteSheet } from '../../features/invites/useInviteSheet';
@@ -67,7 +68,9 @@ export function WalkieScreen() {
           <View style={styles.status}>
             {!isTopRowShared && topRow}
             <OpenPollCard fallback={isTopRowShared && topRow} style={styles.topRow} />
-            <ChannelCard roomId={room.id} isCompact={isCompact} />
+            <RoomTheme color={room.color}>
+              <ChannelCard roomId={room.id} isCompact={isCompact} />
+            </RoomTheme>
           </View>
           {!isCompact && (
             <View style={styles.action}>
@@ -76,7 +79,9 @@ export function WalkieScreen() {
           )}
           {isLandscape && <TalkOptions />}
         </View>
-        <TalkButton roomId={room.id} />
+        <RoomTheme color={room.color}>
+          <TalkButton roomId={room.id} />
+        </RoomTheme>
         {!isLandscape && (
           <View style={!isCompact && styles.spacedOptions}>
             <TalkOptions />

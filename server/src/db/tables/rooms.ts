@@ -16,8 +16,29 @@ import { users } from './users.js';
 export const roomMode = pgEnum('room_mode', ['walkie', 'podium', 'conference']);
 export const roomState = pgEnum('room_state', ['idle', 'live', 'ended']);
 /** In the order of their hues. */
-export const roomColor = pgEnum('room_color', ['teal', 'blue', 'indigo', 'violet', 'plum', 'pink', 'olive', 'slate']);
-export const roomIcon = pgEnum('room_icon', ['megaphone', 'music', 'shield', 'medical', 'wrench', 'truck', 'food', 'tent', 'bike', 'mountain', 'house']);
+export const roomColor = pgEnum('room_color', [
+  'teal',
+  'blue',
+  'indigo',
+  'violet',
+  'plum',
+  'pink',
+  'olive',
+  'slate',
+]);
+export const roomIcon = pgEnum('room_icon', [
+  'megaphone',
+  'music',
+  'shield',
+  'medical',
+  'wrench',
+  'truck',
+  'food',
+  'tent',
+  'bike',
+  'mountain',
+  'house',
+]);
 export const role = pgEnum('member_role', ['host', 'cohost', 'presenter', 'member', 'listener']);
 export const membershipStatus = pgEnum('membership_status', [
   'waiting',

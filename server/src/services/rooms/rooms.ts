@@ -15,8 +15,8 @@ import { listPermissions, requirePermission, requireRoomAccess } from '../access
 import { requireCapacity, requireModeInTier, TIER_LIMITS } from '../access/tiers.js';
 import { publishMembershipChange, toMembership } from './members.js';
 import { runRoomTransaction } from './roomTransactions.js';
-import { replaceSplashFiles } from './splashFiles.js';
 import { selectDefaultColor } from './selectDefaultColor.js';
+import { replaceSplashFiles } from './splashFiles.js';
 
 const ROOM_CREATION_RATE_LIMIT = { name: 'new rooms', maxCount: 100, windowSec: 3600 };
 

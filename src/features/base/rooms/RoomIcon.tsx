@@ -1,10 +1,17 @@
 import type { Room } from '../../../api/generated';
 import { IconTile } from '../../../components/IconTile';
-import { getAccentColor } from '../../../theme/colors';
-import { ROOM_MODES } from './roomLabels';
+import { getRoomIcon } from './roomIcons';
+import { RoomTheme } from './RoomTheme';
 
-export function RoomIcon({ room, size = 46 }: { room: Pick<Room, 'id' | 'mode'>; size?: number }) {
+interface Props {
+  room: Pick<Room, 'color' | 'icon' | 'mode'>;
+  size?: number;
+}
+
+export function RoomIcon({ room, size = 46 }: Props) {
   return (
-    <IconTile icon={ROOM_MODES[room.mode].icon} size={size} accentColor={getAccentColor(room.id)} />
+    <RoomTheme color={room.color}>
+      <IconTile icon={getRoomIcon(room)} size={size} isFilled />
+    </RoomTheme>
   );
 }

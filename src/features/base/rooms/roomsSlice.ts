@@ -22,6 +22,8 @@ interface RoomExit {
 interface RoomsState extends EntityState<Room, string> {
   /** Every room that was ever seen as encrypted. The server cannot turn that off again. */
   encryptedIds: string[];
+  /** In the order of pinning. */
+  pinnedIds: string[];
   exits: Partial<Record<string, RoomExit>>;
   /** The server reports leaving and being removed with the same event. */
   leavingRoomId?: string;
@@ -66,7 +68,7 @@ function enforceEncryption(state: RoomsState, additionalIds: string[] = []): voi
 export const roomsSlice = createSlice({
   name: 'rooms',
   initialState: (): RoomsState =>
-    adapter.getInitialState({ isLoaded: false, encryptedIds: [], exits: {} }),
+    adapter.getInitialState({ isLoaded: false, encryptedIds: [], pinnedIds: [], exits: {} }),
   reducers: {
     roomsLoaded(state, action: PayloadAction<Room[]>) {
       adapter.setAll(state, action.payload);
@@ -76,6 +78,11 @@ export const roomsSlice = createSlice({
     },
     encryptedRoomsRestored(state, action: PayloadAction<string[]>) {
       enforceEncryption(state, action.payload);
+    },
+    roomPinToggled(state, { payload: roomId }: PayloadAction<string>) {
+      state.pinnedIds = state.pinnedIds.includes(roomId)
+        ? state.pinnedIds.filter(id => id !== roomId)
+        : [...state.pinnedIds, roomId];
     },
     roomsLoadFailed(state, action: PayloadAction<RequestErrorCode>) {
       state.loadErrorCode = action.payload;
@@ -164,13 +171,20 @@ export const roomsSlice = createSlice({
     selectRooms: state => selectAll(state),
     selectRoom: (state, roomId: string): Room | undefined => state.entities[roomId],
     selectIsRoomEncrypted: (state, roomId: string) => state.encryptedIds.includes(roomId),
+    selectIsRoomPinned: (state, roomId: string) => state.pinnedIds.includes(roomId),
     selectRoomExit: (state, roomId: string) => state.exits[roomId],
   },
 });
 
-export const { encryptedRoomsRestored, roomsLoaded, roomsLoadFailed } = roomsSlice.actions;
-export const { selectIsRoomEncrypted, selectRoom, selectRoomExit, selectRooms } =
-  roomsSlice.selectors;
+export const { encryptedRoomsRestored, roomPinToggled, roomsLoaded, roomsLoadFailed } =
+  roomsSlice.actions;
+export const {
+  selectIsRoomEncrypted,
+  selectIsRoomPinned,
+  selectRoom,
+  selectRoomExit,
+  selectRooms,
+} = roomsSlice.selectors;
 
 /** The user is no longer in these rooms, so every slice drops its data for them. */
 export const roomsRemoved = createAction<string[]>('rooms/roomsRemoved');

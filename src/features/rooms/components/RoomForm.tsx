@@ -21,6 +21,7 @@ import { createTextValidator } from '../../../utils/text';
 import { CoverageRows } from '../../base/encryption/components/CoverageRows';
 import { useCurrentUser } from '../../base/session/useCurrentUser';
 import { getMessageExpiryOption } from '../lib/messageExpiry';
+import { AppearanceRow } from './AppearanceRow';
 import { MessageExpiryRow } from './MessageExpiryRow';
 import { ModeCards } from './ModeCards';
 import { PasswordRow } from './PasswordRow';
@@ -63,6 +64,8 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
     defaultValues: {
       name: room?.name ?? '',
       mode: room?.mode ?? 'walkie',
+      color: room?.color,
+      icon: room?.icon ?? null,
       turnLimitSec: room?.turnLimitSec ?? turnLimitDefaultSec,
       encrypted: room?.encrypted ?? false,
       hidden: room?.hidden ?? true,
@@ -124,6 +127,7 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
         />
       )}
       <ListCard>
+        <AppearanceRow control={control} />
         {!room && (
           <SettingSwitch
             control={control}

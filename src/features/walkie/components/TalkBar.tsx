@@ -3,14 +3,14 @@ import { View } from 'react-native';
 
 import type { Room } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
-import { Avatar } from '../../../components/Avatar';
-import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
 import { TONES } from '../../../theme/colors';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles, useTheme } from '../../../theme/theme';
 import { LevelMeter } from '../../base/mediaSession/LevelMeter';
 import { RoomContext } from '../../base/rooms/RoomContext';
+import { RoomIcon } from '../../base/rooms/RoomIcon';
+import { RoomTheme } from '../../base/rooms/RoomTheme';
 import { CHANNEL_NOTICES } from '../lib/channelNotices';
 import { selectAudibleWalkieRoom, selectTalkAvailability } from '../talkSelectors';
 import { useCurrentSpeaker } from '../useCurrentSpeaker';
@@ -31,28 +31,29 @@ function AudibleTalkBar({ room }: { room: Room }) {
       style={[styles.bar, speaker && { backgroundColor: colors[TONES[speaker.tone].background] }]}
     >
       <View style={styles.status}>
-        {speaker ? (
-          <Avatar profile={speaker.profile} size={32} />
-        ) : (
-          <IconTile icon={notice.icon} tone={notice.tone} size={32} shape="circle" />
-        )}
-        <Text
-          variant="label"
-          color={speaker?.tone ?? 'onSurfaceVariant'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          isTabular
-          style={styles.title}
-        >
-          {speaker?.title ?? notice.title}
-          {ownTurn && (
-            <>
-              {' · '}
-              <RemainingSeconds endsAtMs={ownTurn.endsAtMs} /> s
-            </>
+        <RoomIcon room={room} size={32} />
+        <View style={styles.texts}>
+          <Text
+            variant="label"
+            color={speaker?.tone ?? (notice.tone === 'warning' ? 'warning' : 'onSurfaceVariant')}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            isTabular
+          >
+            {speaker?.title ?? notice.title}
+            {ownTurn && (
+              <>
+                {' · '}
+                <RemainingSeconds endsAtMs={ownTurn.endsAtMs} /> s
+              </>
+            )}
+          </Text>
+          {isOtherRoom && (
+            <Text variant="micro" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {room.name}
+            </Text>
           )}
-          {isOtherRoom && ` · ${room.name}`}
-        </Text>
+        </View>
         {speaker && <LevelMeter direction={speaker.direction} height={18} />}
       </View>
       {!speaker && <MissedTurnsButton roomId={room.id} />}
@@ -64,7 +65,11 @@ function AudibleTalkBar({ room }: { room: Room }) {
 /** The audible walkie room's speaker and talk button, for screens other than Talk. */
 export function TalkBar() {
   const room = useAppSelector(selectAudibleWalkieRoom);
-  return room ? <AudibleTalkBar room={room} /> : null;
+  return room ? (
+    <RoomTheme color={room.color}>
+      <AudibleTalkBar room={room} />
+    </RoomTheme>
+  ) : null;
 }
 
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({
@@ -86,8 +91,8 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: MIN_TOUCH_SIZE,
-    padding: 3,
+    paddingLeft: spacing.sm,
     paddingRight: spacing.md,
   },
-  title: { flex: 1 },
+  texts: { flex: 1 },
 }));

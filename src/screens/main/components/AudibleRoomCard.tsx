@@ -8,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { listeningStopped } from '../../../features/base/mediaSession/mediaSessionSlice';
+import { RoomTheme } from '../../../features/base/rooms/RoomTheme';
 import { RecordingIndicator } from '../../../features/recordings/components/RecordingIndicator';
 import { CompactTalkButton } from '../../../features/walkie/components/CompactTalkButton';
 import { MissedTurnsButton } from '../../../features/walkie/components/MissedTurnsButton';
@@ -42,7 +43,9 @@ export function AudibleRoomCard({ room }: { room: Room }) {
         {room.mode === 'walkie' ? (
           <View style={styles.controls}>
             <View style={styles.talkButton}>
-              <CompactTalkButton roomId={room.id} shape="wide" isInList />
+              <RoomTheme color={room.color}>
+                <CompactTalkButton roomId={room.id} shape="wide" isInList />
+              </RoomTheme>
             </View>
             <IconButton {...stopProps} size={52} />
           </View>

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
@@ -9,10 +10,12 @@ import { ListCardItem } from '../../../components/ListCard';
 import { SearchField } from '../../../components/SearchField';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { useRefreshControl } from '../../../components/useRefreshControl';
+import { selectIsForeground } from '../../../features/base/connection/connectionSlice';
 import { OfflineBanner } from '../../../features/base/connection/OfflineBanner';
 import { selectAudibleRoom } from '../../../features/base/mediaSession/mediaSessionSlice';
 import { loadRooms } from '../../../features/base/rooms/roomThunks';
 import { selectRoomsByActivity } from '../../../features/chat/chatSelectors';
+import { useRoomOrder } from '../../../features/rooms/useRoomOrder';
 import { makeStyles } from '../../../theme/theme';
 import { foldText } from '../../../utils/text';
 import { AudibleRoomCard } from './AudibleRoomCard';
@@ -22,9 +25,16 @@ import { RoomRow } from './RoomRow';
 export function RoomList() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const rooms = useAppSelector(selectRoomsByActivity, shallowEqual);
+  const roomsByActivity = useAppSelector(selectRoomsByActivity, shallowEqual);
+  const pinnedIds = useAppSelector(state => state.rooms.pinnedIds);
+  const isForeground = useAppSelector(selectIsForeground);
+  const isVisible = useIsFocused() && isForeground && roomsByActivity.length > 0;
+  const { rooms, freezeOrder, refreshOrder } = useRoomOrder(roomsByActivity, pinnedIds, isVisible);
   const audibleRoom = useAppSelector(selectAudibleRoom);
-  const refreshControl = useRefreshControl(() => dispatch(loadRooms()));
+  const refreshControl = useRefreshControl(() => {
+    refreshOrder();
+    return dispatch(loadRooms());
+  });
   const [query, setQuery] = useState('');
 
   const listedRooms = rooms.filter(room =>
@@ -59,6 +69,7 @@ export function RoomList() {
       ListHeaderComponent={rooms.length > 0 ? header : null}
       ListEmptyComponent={rooms.length > 0 ? noMatches : <RoomListPlaceholder />}
       refreshControl={refreshControl}
+      onTouchStart={freezeOrder}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

@@ -15,6 +15,7 @@ import { MenuSheet } from '../../../components/MenuSheet';
 import { useRoom } from '../../../features/base/rooms/RoomContext';
 import { useHostTasks } from '../../../features/members/useHostTasks';
 import { useRecordingControls } from '../../../features/recordings/useRecordingControls';
+import { usePinMenuItem } from '../../../features/rooms/usePinMenuItem';
 import { useMainNavigation } from '../../../navigation/types';
 import { formatCount } from '../../../utils/format';
 
@@ -24,6 +25,7 @@ export function RoomMenu() {
   const [isOpen, setIsOpen] = useState(false);
   const { waitingMembers, reportCount } = useHostTasks();
   const { canRecord, isRecording, startRecording } = useRecordingControls();
+  const pinMenuItem = usePinMenuItem(roomId);
   const hostTasks = [
     waitingMembers.length > 0 && `${waitingMembers.length} waiting`,
     reportCount > 0 && formatCount(reportCount, 'report'),
@@ -80,6 +82,7 @@ export function RoomMenu() {
             icon: Images,
             onPress: () => navigation.navigate('SplashEditor', { roomId }),
           },
+          pinMenuItem,
           permissions.includes('editRoom') && {
             title: 'Edit room',
             icon: Pencil,

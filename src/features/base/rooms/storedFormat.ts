@@ -1,0 +1,13 @@
+type StoredRooms = { entities?: Record<string, object> };
+
+function addRoomFields({ entities = {}, ...slice }: StoredRooms, fields: object) {
+  const entries = Object.entries(entities).map(
+    ([id, room]) => [id, { ...fields, ...room }] as const,
+  );
+  return { ...slice, entities: Object.fromEntries(entries) };
+}
+
+/** The next load of the rooms replaces these values. */
+export function addRoomAppearance(slice: StoredRooms) {
+  return addRoomFields(slice, { color: 'indigo', icon: null });
+}
