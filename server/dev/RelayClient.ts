@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { Audio, type Track, Video } from 'node-datachannel';
+import { Audio, RtcpNackResponder, type Track, Video } from 'node-datachannel';
 
 import { getOpusSampleCount, OPUS_SAMPLES_PER_MS } from '../src/relay/rtp/opus.js';
 import {
@@ -17,6 +17,8 @@ const OPUS_PAYLOAD_TYPE = 111;
 const VP8_PAYLOAD_TYPE = 96;
 const AUDIO_LEVEL_EXTENSION_ID = 1;
 const SPEECH_LEVEL_DBOV = -20;
+/** 3 s, as on a phone. */
+const HISTORY_PACKET_COUNT = 150;
 
 /** The defaults make a walkie offer. */
 export interface RelayClientOptions {
@@ -57,6 +59,9 @@ export class RelayClient extends ClientConnection<RelayClientEvents> {
     super(options.bindAddress);
     const { audioTrackCount = 1, videoSlotCount = 0, transportSequenceExtensionId } = options;
     this.#microphoneTrack = this.#addAudioTrack(0, !options.receiveOnly);
+    if (!options.receiveOnly) {
+      this.#microphoneTrack.setMediaHandler(new RtcpNackResponder(HISTORY_PACKET_COUNT));
+    }
     for (let index = 1; index < audioTrackCount; index++) {
       this.#addAudioTrack(index, false);
     }
@@ -77,6 +82,11 @@ export class RelayClient extends ClientConnection<RelayClientEvents> {
     return this.audioPackets.map(packet => packet.payload);
   }
 
+  /** Without retransmissions, as a release states it. */
+  get sentPacketCount(): number {
+    return this.#sequenceNumber;
+  }
+
   /** Sends all frames at once. */
   sendFrames(frames: Buffer[], levelDbov = SPEECH_LEVEL_DBOV): void {
     for (const payload of frames) {
@@ -85,7 +95,7 @@ export class RelayClient extends ClientConnection<RelayClientEvents> {
           ssrc: this.#ssrc,
           sequenceNumber: this.#sequenceNumber,
           timestamp: this.#timestamp,
-          marker: false,
+          marker: this.#sequenceNumber === 0,
           payload,
         },
         Buffer.from([AUDIO_LEVEL_EXTENSION_ID << 4, -levelDbov, 0, 0]),

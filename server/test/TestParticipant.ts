@@ -58,7 +58,8 @@ export class TestParticipant {
   }
 
   async releaseTurn(): Promise<void> {
-    await this.socket.request({ type: 'turn.end', roomId: this.roomId });
+    const { sentPacketCount } = this.media;
+    await this.socket.request({ type: 'turn.end', roomId: this.roomId, sentPacketCount });
   }
 
   /** Takes a turn, sends `frames` at once and releases. Returns the turn's id. */

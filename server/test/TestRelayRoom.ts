@@ -124,7 +124,7 @@ export class TestRelayRoom {
   ): Promise<string> {
     const turn = await this.startTurn(speakerId, grant);
     speaker.sendFrames(frames);
-    await this.relay.endTurn({ ...turn, drain: true });
+    await this.relay.endTurn({ ...turn, drain: true, sentPacketCount: speaker.sentPacketCount });
     return turn.turnId;
   }
 }

@@ -13,6 +13,8 @@ interface LinkConditions {
   delayMs?: number;
   /** From 0 to 1. */
   lossRatio?: number;
+  /** Makes the loss come in bursts of this length, instead of packet by packet. */
+  lossBurstMs?: number;
   bitsPerSecond?: number;
   /** Drops every packet, without closing anything. */
   blackHole?: boolean;
@@ -21,15 +23,19 @@ interface LinkConditions {
 /** One direction of the simulated network. Packets leave in the order in which they entered. */
 class Link {
   conditions: LinkConditions = {};
+  /** All that was sent into the link, with IP and UDP headers, whether or not it arrived. */
+  offeredBytes = 0;
 
   readonly #queue: { dueAtMs: number; deliver: () => void }[] = [];
   #busyUntilMs = 0;
+  #lossPeriod = { endsAtMs: 0, isLost: false };
   #timer: NodeJS.Timeout | undefined;
 
   transmit(sizeBytes: number, deliver: () => void): void {
-    const { delayMs = 0, lossRatio = 0, bitsPerSecond = Infinity, blackHole } = this.conditions;
+    const { delayMs = 0, bitsPerSecond = Infinity, blackHole } = this.conditions;
     const nowMs = performance.now();
-    if (blackHole || Math.random() < lossRatio || this.#busyUntilMs - nowMs > MAX_QUEUE_DELAY_MS) {
+    this.offeredBytes += sizeBytes + IP_AND_UDP_HEADER_BYTES;
+    if (blackHole || this.#isLost(nowMs) || this.#busyUntilMs - nowMs > MAX_QUEUE_DELAY_MS) {
       return;
     }
     const transmissionMs = ((sizeBytes + IP_AND_UDP_HEADER_BYTES) * 8000) / bitsPerSecond;
@@ -40,6 +46,14 @@ class Link {
 
   close(): void {
     clearTimeout(this.#timer);
+  }
+
+  #isLost(nowMs: number): boolean {
+    const { lossRatio = 0, lossBurstMs = 0 } = this.conditions;
+    if (nowMs >= this.#lossPeriod.endsAtMs) {
+      this.#lossPeriod = { endsAtMs: nowMs + lossBurstMs, isLost: Math.random() < lossRatio };
+    }
+    return this.#lossPeriod.isLost;
   }
 
   #deliverDuePackets(): void {

@@ -2909,6 +2909,8 @@ export type ClientEvent =
       roomId: string;
       /** A moderator passes it to end another member's turn. */
       turnId?: string;
+      /** The audio packets that the media connection has sent so far, without retransmissions. It lets the relay repair lost final packets. */
+      sentPacketCount?: number;
     }
   | {
       type: "loc.update";

@@ -86,8 +86,16 @@ export class MediaSession {
     await this.getOpenSender()?.replaceTrack(null);
   }
 
-  getSentPacketCount(): Promise<number> {
-    return this.getAudioStatistic('outbound-rtp', 'packetsSent');
+  /** Counts over the whole connection, without retransmissions. */
+  async getSentPacketCount(): Promise<number> {
+    if (!this.connection?.isOpen) {
+      return 0;
+    }
+    const report = await this.connection.peer.getStats();
+    return (
+      readAudioStatistic(report, 'outbound-rtp', 'packetsSent') -
+      readAudioStatistic(report, 'outbound-rtp', 'retransmittedPacketsSent')
+    );
   }
 
   getReceivedPacketCount(): Promise<number> {

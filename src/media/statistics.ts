@@ -1,4 +1,4 @@
-export type StatisticField = 'audioLevel' | 'packetsSent' | 'packetsReceived';
+export type StatisticField = 'audioLevel' | 'packetsSent' | 'retransmittedPacketsSent' | 'packetsReceived';
 
 type StatisticsEntry = { type: RTCStatsType; kind?: string } & Partial<
   Record<StatisticField, number>

@@ -27,10 +27,29 @@ export interface TurnGrant extends TurnAddress {
   wakingListenerIds: string[];
 }
 
-/** A turn that one listener receives from memory instead of live. */
+export interface TurnEnd extends TurnAddress {
+  /** Whether the packets that are still in flight belong to the turn. */
+  drain: boolean;
+  /** With `drain`: how many audio packets the speaker's connection has sent, without repeats. */
+  sentPacketCount?: number;
+}
+
+/** One turn on its way to one listener. */
 export interface Playback extends PeerAddress {
   turnId: string;
-  kind: 'queued' | 'replay';
+  /** `queued` is a turn that waited for the listener to connect, or behind one that did. */
+  kind: 'live' | 'queued' | 'replay';
+}
+
+export interface PlaybackResult extends Playback {
+  /** `false` after an interruption. The playback starts again unless it is cleared or expires. */
+  isFinished: boolean;
+  /** The length of the audio that the relay has. It leaves out what the speaker's link lost. */
+  durationMs: number;
+  /** How much of `durationMs` has reached the listener, over all starts of this playback. */
+  deliveredMs: number;
+  /** Another playback of the same `kind` follows at once. */
+  hasNext: boolean;
 }
 
 export type VideoKind = 'camera' | 'screen';
@@ -81,11 +100,22 @@ export interface RelayEvents {
   peerConnected: [PeerAddress];
   /** The transport failed or the client closed it. Not emitted after `disconnectPeer` or a replacement. */
   peerDisconnected: [PeerAddress];
-  /** The floor holder has sent no audio for 2 s. */
+  /** The floor holder has sent no audio for 4 s. */
   turnMediaTimedOut: [TurnAddress];
+  /**
+   * The turn has ended and its repair is over, which can take 3 s more. `durationMs` of audio
+   * arrived, and `missingMs` never did. Both are 0 if nothing arrived on a new connection.
+   */
+  turnAudioCompleted: [TurnAddress & { speakerId: string; durationMs: number; missingMs: number }];
+  /** The listener's queue has reached the turn, and the turn has audio or has ended. */
   playbackStarted: [Playback];
-  /** Follows the last packet, or an interruption. `hasNext` is true when another playback follows. */
-  playbackEnded: [Playback & { hasNext: boolean }];
+  /** Follows each `playbackStarted`: on an interruption, the listener's confirmation, or 10 s without it. */
+  playbackEnded: [PlaybackResult];
+  /**
+   * A walkie peer is weak until 15 s after an outage, or after losing 10% of its audio in either
+   * direction. A new connection is not weak.
+   */
+  linkQualityChanged: [PeerAddress & { isWeak: boolean }];
   /** A worker died. The room is closed, with its peers and stored audio, until `configureRoom`. */
   roomLost: [{ roomId: string }];
 
@@ -127,11 +157,13 @@ export interface MediaRelay {
 
   /** Resolves when the relay forwards the speaker. */
   startTurn(grant: TurnGrant): Promise<void>;
-  /** With `drain`, resolves after the packets in flight have been forwarded. Never rejects. */
-  endTurn(turn: TurnAddress & { drain: boolean }): Promise<void>;
+  /** Resolves when the floor is free. Repair and playback can continue after it. Never rejects. */
+  endTurn(turn: TurnEnd): Promise<void>;
+  /** Discards the turns that the user has yet to hear. They otherwise outlast a connection by 30 s. */
+  clearPlaybackQueue(peer: PeerAddress): void;
 
   listReplayableTurnIds(roomId: string): Promise<string[]>;
-  /** Plays stored turns to one listener, in order. A live turn or `stopReplay` interrupts it. */
+  /** Plays stored turns to one listener, in order. Another user's turn pauses it; their own stops it. */
   replayTurns(request: PeerAddress & { turnIds: string[] }): void;
   stopReplay(peer: PeerAddress): void;
 

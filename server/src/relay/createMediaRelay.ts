@@ -90,6 +90,7 @@ export function createMediaRelay(
 
     startTurn: async grant => requireRoom(grant.roomId).origin.request('startTurn', grant),
     endTurn: async turn => findOrigin(turn.roomId)?.sendAndWait('endTurn', turn),
+    clearPlaybackQueue: peer => findOrigin(peer.roomId)?.send('clearPlaybackQueue', peer),
     listReplayableTurnIds: async roomId =>
       findOrigin(roomId)?.request('listReplayableTurnIds', { roomId }) ?? [],
     replayTurns: request => findOrigin(request.roomId)?.send('replayTurns', request),

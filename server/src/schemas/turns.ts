@@ -32,6 +32,13 @@ export const turnClientEvents = [
     type: z.literal('turn.end'),
     roomId: idSchema,
     turnId: idSchema.optional().describe("A moderator passes it to end another member's turn."),
+    sentPacketCount: z
+      .int32()
+      .min(0)
+      .optional()
+      .describe(
+        'The audio packets that the media connection has sent so far, without retransmissions. It lets the relay repair lost final packets.',
+      ),
   }),
 ] as const;
 
@@ -47,7 +54,7 @@ export const turnServerEvents = [
       durationMs: z.int(),
       reason: endReasonSchema,
     })
-    .describe("Sent after the relay has forwarded the turn's last packet."),
+    .describe('The floor is free. On a bad link, a listener can still be hearing the turn.'),
 ] as const;
 
 export type OpenTurn = z.infer<typeof openTurnSchema>;

@@ -27,12 +27,13 @@ export class RoomRecorder {
     this.#startedAtMs = performance.now() - offsetMs;
   }
 
-  write(speakerId: string, packet: RtpPacket): void {
+  /** `spokenAtMs` is on the clock of `performance.now()`. It is in the past for a repaired packet. */
+  write(speakerId: string, packet: RtpPacket, spokenAtMs = performance.now()): void {
     if (this.#hasFailed) {
       return;
     }
     const file = this.#files.get(speakerId) ?? this.#openFile(speakerId);
-    const output = file.rewriter.rewrite(packet, performance.now() - this.#startedAtMs);
+    const output = file.rewriter.rewrite(packet, spokenAtMs - this.#startedAtMs);
     if (output && output.timestamp > file.lastOffsetSamples) {
       file.lastOffsetSamples = output.timestamp;
       file.stream.write(encodeRecord(output.timestamp, output.payload));

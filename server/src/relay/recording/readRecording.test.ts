@@ -7,6 +7,7 @@ import { afterAll, expect, it, onTestFinished } from 'vitest';
 
 import { createNumberedFrames } from '../../../dev/opusFrames.js';
 import { createTestRelay, TestRelayRoom } from '../../../test/TestRelayRoom.js';
+import { UdpProxy } from '../../../test/UdpProxy.js';
 import { encodeRecord } from './packetFile.js';
 import { readRecording } from './readRecording.js';
 
@@ -56,6 +57,24 @@ it('spaces packets by RTP time within a turn, and by the clock between turns', a
   const offsetsMs = packets.map(packet => (packet.offsetSamples - packets[0].offsetSamples) / 48);
   expect(offsetsMs.slice(0, 3)).toEqual([0, 20, 40]);
   expect(offsetsMs[3]).toBeGreaterThan(200);
+});
+
+it('holds the repaired packets of an outage, at the time at which they were spoken', async () => {
+  const { room, directory } = await startRecording();
+  const proxy = new UdpProxy();
+  const speaker = await room.connect('c', { proxy });
+  const turnFrames = createNumberedFrames(70);
+  await room.startTurn('c');
+
+  await speaker.playFrames(turnFrames.slice(0, 5));
+  proxy.setConditions({ blackHole: true });
+  await speaker.playFrames(turnFrames.slice(5, 65));
+  proxy.setConditions({});
+  await speaker.playFrames(turnFrames.slice(65));
+
+  await expect.poll(() => readPackets(directory)).toMatchObject(turnFrames.map(payload => ({ payload })));
+  const packets = await readPackets(directory);
+  expect((packets[69].offsetSamples - packets[0].offsetSamples) / 48).toBeCloseTo(69 * 20, 0);
 });
 
 it('leaves out a muted conference member', async () => {

@@ -17,14 +17,12 @@ export class ReceptionStatistics {
   #totalLostCount = 0;
   #highestSequenceNumber: number | undefined;
 
-  /** A packet is reordered if one with a higher sequence number has already arrived. */
-  addPacket(sequenceNumber: number): { isReordered: boolean } {
+  addPacket(sequenceNumber: number): void {
     const previous = this.#highestSequenceNumber ?? sequenceNumber - 1;
     const step = Math.max(subtractSequenceNumbers(sequenceNumber, previous), 0);
     this.#highestSequenceNumber = previous + step;
     this.expectedCount += step;
     this.#receivedCount += 1;
-    return { isReordered: step === 0 };
   }
 
   /** RFC 3550, section 6.4.2, with one report block. */

@@ -1,4 +1,6 @@
 export const OPUS_SAMPLES_PER_MS = 48;
+/** 20 ms of CELT with its silence flag set. */
+export const OPUS_SILENCE_FRAME = Buffer.from([0xf8, 0xff, 0xfe]);
 
 const MAX_PACKET_DURATION_MS = 120;
 const SILK_DURATIONS_MS = [10, 20, 40, 60];

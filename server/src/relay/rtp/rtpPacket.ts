@@ -114,6 +114,16 @@ export function serializeRtpPacket(packet: RtpPacket, extensions?: Buffer): Buff
   return data;
 }
 
+/** Returns the `extensions` that hold a transport-wide sequence number, if the client offered `id`. */
+export function serializeTransportSequence(
+  id: number | undefined,
+  sequenceNumber: number,
+): Buffer | undefined {
+  return id === undefined
+    ? undefined
+    : Buffer.from([(id << 4) | 1, sequenceNumber >> 8, sequenceNumber & 0xff, 0]);
+}
+
 /** Declares that the payload ends in padding, whose last byte is the padding's length. */
 export function writePaddingFlag(data: Buffer): void {
   data.writeUInt8(data.readUInt8(0) | PADDING_BIT, 0);

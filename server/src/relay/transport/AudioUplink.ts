@@ -1,10 +1,12 @@
 import { ReceptionStatistics } from '../rtp/ReceptionStatistics.js';
+import { serializeNack } from '../rtp/rtcpFeedback.js';
 import { createSsrc, findExtension, parseRtpPacket, type RtpPacket } from '../rtp/rtpPacket.js';
 import type { DownlinkTrack } from './DownlinkTrack.js';
 import { EXTENSION_URIS } from './extensionUris.js';
 import type { OfferedMedia } from './sdp.js';
 
 const SILENCE_DBOV = -127;
+const MAX_PAUSE_LEVEL_DBOV = -55;
 const PACKETS_PER_REPORT = 25;
 
 // Every packet is multiplied by the audience and may go to disk, so a sender is limited to
@@ -22,8 +24,8 @@ const MIN_REPORTED_LOSS_RATIO = 0.08;
 export interface UplinkPacket extends RtpPacket {
   /** From `SILENCE_DBOV` to 0. */
   levelDbov: number;
-  /** A packet with a higher sequence number has already arrived. */
-  isReordered: boolean;
+  /** The packet states a level, and that level is too low for speech. */
+  isSilent: boolean;
 }
 
 /** RFC 6464, section 3. */
@@ -36,6 +38,7 @@ export class AudioUplink {
   /** Replaces the client's SSRC, which another connection could also choose. */
   readonly #ssrc = createSsrc();
   readonly #statistics = new ReceptionStatistics();
+  #clientSsrc = 0;
   #allowanceUsedUntilMs = 0;
 
   constructor(
@@ -50,7 +53,8 @@ export class AudioUplink {
       return undefined;
     }
     const { sequenceNumber, timestamp, marker, payload } = packet;
-    const { isReordered } = this.#statistics.addPacket(sequenceNumber);
+    this.#clientSsrc = packet.ssrc;
+    this.#statistics.addPacket(sequenceNumber);
     if (this.#statistics.expectedCount >= PACKETS_PER_REPORT) {
       const report = this.#statistics.createReport({
         senderSsrc: this.feedbackTrack.ssrc,
@@ -60,8 +64,16 @@ export class AudioUplink {
       this.feedbackTrack.send(report);
     }
     const levelExtensionId = this.media.extensionIdsByUri.get(EXTENSION_URIS.audioLevel);
-    const levelDbov = readLevelDbov(findExtension(packet, levelExtensionId));
-    return { ssrc: this.#ssrc, sequenceNumber, timestamp, marker, payload, levelDbov, isReordered };
+    const levelExtension = findExtension(packet, levelExtensionId);
+    const levelDbov = readLevelDbov(levelExtension);
+    const isSilent = levelExtension !== undefined && levelDbov <= MAX_PAUSE_LEVEL_DBOV;
+    return { ssrc: this.#ssrc, sequenceNumber, timestamp, marker, payload, levelDbov, isSilent };
+  }
+
+  requestRetransmission(sequenceNumbers: number[]): void {
+    this.feedbackTrack.send(
+      serializeNack(this.feedbackTrack.ssrc, this.#clientSsrc, sequenceNumbers),
+    );
   }
 
   #consumeAllowance(sizeBytes: number): boolean {

@@ -1,5 +1,4 @@
-import { RtcpNackResponder } from 'node-datachannel';
-
+import { isRtcp } from '../rtp/rtpPacket.js';
 import type { WorkerContext } from '../worker/WorkerContext.js';
 import { AudioUplink, type UplinkPacket } from './AudioUplink.js';
 import { Connection, type ConnectionEvents } from './Connection.js';
@@ -10,10 +9,10 @@ import type { Offer, OfferedMedia } from './sdp.js';
 export const FIRST_AUDIO_SSRC = 1000;
 
 const FIRST_VIDEO_SSRC = 2000;
-const AUDIO_HISTORY_PACKET_COUNT = 50;
 
 interface PeerEvents extends ConnectionEvents {
   audio: [UplinkPacket];
+  audioFeedback: [data: Buffer];
   videoFeedback: [slotIndex: number, data: Buffer];
 }
 
@@ -33,23 +32,29 @@ export class Peer extends Connection<PeerEvents> {
     });
   }
 
+  /** Asks the client for microphone packets again. */
+  requestRetransmission(sequenceNumbers: number[]): void {
+    this.#microphone?.requestRetransmission(sequenceNumbers);
+  }
+
   #addAudioTrack(media: OfferedMedia, profile: AudioProfile): void {
     const ssrc = FIRST_AUDIO_SSRC + this.audioTracks.length;
     const track = this.addTrack(
       describeAudio(media, ssrc, profile),
-      media.sends ? data => this.#receiveAudio(data) : undefined,
+      media.sends || profile.retransmits ? data => this.#receiveAudio(data) : undefined,
     );
     const downlink = new DownlinkTrack(ssrc, media, track, this.context.counters);
     this.audioTracks.push(downlink);
-    if (profile.retransmits) {
-      track.setMediaHandler(new RtcpNackResponder(AUDIO_HISTORY_PACKET_COUNT));
-    }
     if (media.sends) {
       this.#microphone = new AudioUplink(media, downlink);
     }
   }
 
   #receiveAudio(data: Buffer): void {
+    if (isRtcp(data)) {
+      this.emit('audioFeedback', data);
+      return;
+    }
     const packet = this.#microphone?.receive(data);
     if (packet) {
       this.emit('audio', packet);

@@ -8,7 +8,7 @@ const VIDEO_CLOCK_RATE = 90_000;
 
 export interface AudioProfile {
   packetDurationMs: 20 | 60;
-  /** Whether listeners may request lost packets again. */
+  /** Whether lost packets are repaired, by retransmission in both directions and by redundancy. */
   retransmits: boolean;
 }
 
@@ -35,6 +35,11 @@ export function describeAudio(media: OfferedMedia, ssrc: number, profile: AudioP
   description.parseSdpLine(`a=ptime:${profile.packetDurationMs}`);
   if (profile.retransmits) {
     description.parseSdpLine(`a=rtcp-fb:${media.payloadType} nack`);
+  }
+  if (profile.retransmits && media.redundancyPayloadType) {
+    // It follows Opus, so the client accepts it but does not send it.
+    const parameters = `${media.payloadType}/${media.payloadType}`;
+    description.addAudioCodec(media.redundancyPayloadType, 'red/48000/2', parameters);
   }
   acceptExtensions(description, media, [EXTENSION_URIS.audioLevel]);
   return description;

@@ -16,6 +16,8 @@ export interface OfferedMedia {
   payloadType: number;
   /** The RTX payload type that repairs `payloadType` (RFC 4588). */
   retransmissionPayloadType?: number;
+  /** The RED payload type that wraps `payloadType` (RFC 2198). */
+  redundancyPayloadType?: number;
   sends: boolean;
   receives: boolean;
   extensionIdsByUri: Map<string, number>;
@@ -53,9 +55,9 @@ function parseMedia(media: MediaDescription): OfferedMedia {
   if (!rids.every(rid => ID_PATTERN.test(rid))) {
     throw createOfferError(`every rid must match ${ID_PATTERN}`);
   }
-  const retransmission = media.fmtp.find(
-    ({ config, payload }) => config === `apt=${codec.payload}` && isPayloadType(payload),
-  );
+  const findPayloadType = (parameters: string) =>
+    media.fmtp.find(({ config, payload }) => config === parameters && isPayloadType(payload))
+      ?.payload;
   const extensions = (media.ext ?? []).filter(
     ({ value }) => value > 0 && value <= MAX_ONE_BYTE_EXTENSION_ID,
   );
@@ -63,7 +65,8 @@ function parseMedia(media: MediaDescription): OfferedMedia {
     kind,
     mid,
     payloadType: codec.payload,
-    retransmissionPayloadType: retransmission?.payload,
+    retransmissionPayloadType: findPayloadType(`apt=${codec.payload}`),
+    redundancyPayloadType: findPayloadType(`${codec.payload}/${codec.payload}`),
     sends: direction === 'sendrecv' || direction === 'sendonly',
     receives: direction === 'sendrecv' || direction === 'recvonly',
     extensionIdsByUri: new Map(extensions.map(({ uri, value }) => [uri, value])),

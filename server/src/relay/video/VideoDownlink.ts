@@ -1,6 +1,6 @@
 import { createVp8PayloadDescriptor } from 'werift';
 
-import { serializeRtpPacket, subtractTimestamps, writePaddingFlag } from '../rtp/rtpPacket.js';
+import { serializeRtpPacket, serializeTransportSequence, subtractTimestamps, writePaddingFlag } from '../rtp/rtpPacket.js';
 import type { DownlinkTrack } from '../transport/DownlinkTrack.js';
 import { EXTENSION_URIS } from '../transport/extensionUris.js';
 import type { DeliveryTracker, SentPacket } from './DeliveryTracker.js';
@@ -93,7 +93,7 @@ export class VideoDownlink {
     const sequenceNumber = ++this.#sequenceNumber & 0xffff;
     const data = serializeRtpPacket(
       { ssrc: this.ssrc, sequenceNumber, timestamp: this.#timestamp, marker, payload },
-      this.#createExtensions(sentPacket),
+      serializeTransportSequence(this.#extensionId, sentPacket.sequenceNumber),
     );
     if (payload === PADDING) {
       writePaddingFlag(data);
@@ -106,12 +106,6 @@ export class VideoDownlink {
     });
     this.#pruneHistory();
     return sentPacket;
-  }
-
-  #createExtensions({ sequenceNumber }: SentPacket): Buffer | undefined {
-    return this.#extensionId === undefined
-      ? undefined
-      : Buffer.from([(this.#extensionId << 4) | 1, sequenceNumber >> 8, sequenceNumber & 0xff, 0]);
   }
 
   #pruneHistory(): void {

@@ -1,54 +1,55 @@
 import { EventEmitter, once } from 'node:events';
 
 import type { TurnGrant } from '../MediaRelay.js';
-import { AudioRewriter } from '../rtp/AudioRewriter.js';
-import { OPUS_SAMPLES_PER_MS } from '../rtp/opus.js';
-import type { RtpPacket } from '../rtp/rtpPacket.js';
-import type { UplinkPacket } from '../transport/AudioUplink.js';
 import { ArrivalPattern } from './ArrivalPattern.js';
 import { TurnAudio } from './TurnAudio.js';
 
-const MEDIA_TIMEOUT_MS = 2000;
+/** A turn survives an outage of 4 s, and the loss of a few packets on either side of it. */
+const MEDIA_TIMEOUT_MS = 4200;
 /** Bounds the drain of a client that keeps sending after its release. */
 const DRAIN_TIMEOUT_MS = 500;
-/** RTP time sets the length of a playback, so it may not run far past the turn's limit. */
-const TIMESTAMP_TOLERANCE_MS = 1000;
+/** The frames set the length of a playback, so they may not run far past the turn's limit. */
+const DURATION_TOLERANCE_MS = 1000;
 
-/** The floor holder's uplink, from the grant until the deadline or the end of the drain. */
+/** Where a turn's frames come from. */
+export interface TurnSource {
+  startTurn(audio: TurnAudio): void;
+  /** Completes the audio, now or within a few seconds. */
+  endTurn(sentPacketCount: number | undefined): void;
+}
+
+/** The time in which the floor holder may send: from the grant to the deadline or the drain's end. */
 export class LiveTurn extends EventEmitter<{ mediaTimedOut: []; ended: [] }> {
   readonly audio: TurnAudio;
 
-  readonly #startedAtMs = performance.now();
-  readonly #rewriter = new AudioRewriter();
   readonly #arrivals = new ArrivalPattern();
   readonly #deadlineTimers: NodeJS.Timeout[];
   /** Restarted by every packet. */
   #idleTimer = setTimeout(() => this.emit('mediaTimedOut'), MEDIA_TIMEOUT_MS);
+  #source: TurnSource | undefined;
+  #sentPacketCount: number | undefined;
 
   constructor(readonly grant: TurnGrant) {
     super();
-    this.audio = new TurnAudio(grant.turnId);
+    this.audio = new TurnAudio(grant, grant.maxDurationMs + DURATION_TOLERANCE_MS);
     this.#deadlineTimers = [setTimeout(() => this.end(), grant.maxDurationMs)];
   }
 
-  /** Stores the packet and returns it in the turn's numbering, unless it is outside the turn. */
-  accept(packet: UplinkPacket): RtpPacket | undefined {
-    if (packet.isReordered && this.audio.sizeBytes === 0) {
-      return undefined;
-    }
-    const output = this.#rewriter.rewrite(packet, performance.now() - this.#startedAtMs);
-    const maxOffsetMs = this.grant.maxDurationMs + TIMESTAMP_TOLERANCE_MS;
-    if (!output || output.timestamp > maxOffsetMs * OPUS_SAMPLES_PER_MS) {
-      return undefined;
-    }
-    this.#idleTimer.refresh();
-    this.#arrivals.addArrival(performance.now());
-    this.audio.append(output);
-    return output;
+  /** The previous source, if any, must have stopped appending. */
+  setSource(source: TurnSource): void {
+    this.#source = source;
+    source.startTurn(this.audio);
   }
 
-  /** The release travels over TCP and can overtake the last packets. */
-  async drain(): Promise<void> {
+  /** Call it for each packet from the speaker. */
+  addArrival(): void {
+    this.#idleTimer.refresh();
+    this.#arrivals.addArrival(performance.now());
+  }
+
+  /** The release can overtake the last packets. */
+  async drain(sentPacketCount: number | undefined): Promise<void> {
+    this.#sentPacketCount = sentPacketCount;
     clearTimeout(this.#idleTimer);
     this.#idleTimer = setTimeout(
       () => this.end(),
@@ -60,7 +61,11 @@ export class LiveTurn extends EventEmitter<{ mediaTimedOut: []; ended: [] }> {
 
   end(): void {
     [this.#idleTimer, ...this.#deadlineTimers].forEach(timer => clearTimeout(timer));
-    this.audio.complete();
+    if (this.#source) {
+      this.#source.endTurn(this.#sentPacketCount);
+    } else {
+      this.audio.complete();
+    }
     this.emit('ended');
   }
 }

@@ -1,43 +1,178 @@
-import { OPUS_SAMPLES_PER_MS } from '../rtp/opus.js';
-import type { AudioDownlink } from '../transport/AudioDownlink.js';
-import type { TurnAudio } from './TurnAudio.js';
+import { EventEmitter } from 'node:events';
 
-const PACKET_INTERVAL_MS = 20;
+import type { AudioDownlink, FrameOutcome } from '../transport/AudioDownlink.js';
+import {
+  FRAME_DURATION_MS,
+  getFrameDurationMs,
+  type TurnAudio,
+  type TurnFrame,
+} from './TurnAudio.js';
 
-/** Sends one stored turn at the pace at which it was spoken. The turn may still be growing. */
-export class TurnPlayer {
-  #offset = 0;
-  /** How long after its original time each packet is due. */
-  #lagMs: number | undefined;
+/** The listener's jitter buffer absorbs a frame that is this late. A later one raises the offset. */
+const MAX_JITTER_MS = 80;
+/** A frame that is due this soon is sent at once, so a clean link needs no timer. */
+const MIN_WAIT_MS = 5;
+/** Catching up keeps this many silent frames after speech, and before it. */
+const TRAILING_SILENCE_FRAME_COUNT = 6;
+const LEADING_SILENCE_FRAME_COUNT = 2;
+const PROBE_INTERVAL_MS = 100;
+const MAX_PROBE_COUNT = 100;
+/** 30 s per turn. A listener that keeps reporting outages cannot prolong a turn further. */
+const MAX_REPEATED_FRAME_COUNT = 1500;
+
+interface PlayerOptions {
+  startIndex: number;
+  /** Whether pauses are shortened while the playback is behind the speaker. */
+  catchesUp: boolean;
+}
+
+/**
+ * Sends one turn to one listener. Each frame is due at its `spokenAtMs` plus an offset, which is 0
+ * on clean links. The offset grows when a frame is late or must be sent again, and shrinks in
+ * pauses. The turn may still be growing.
+ */
+export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
+  /** The length of the frames that reached the listener or were skipped as silence. */
+  deliveredMs = 0;
+  /** Whether `started` has been emitted since `play`. */
+  hasStarted = false;
+
+  /** The frame index of each unsettled sequence number, oldest first. */
+  readonly #unsettledIndexes = new Map<number, number>();
+  #nextIndex: number;
+  #downlink: AudioDownlink | undefined;
+  /** Any frame is late for the initial value, so the first one sets the offset. */
+  #offsetMs = -Infinity;
+  /** When the newest sent frame ends. */
+  #sentUntilMs = 0;
+  #probeCount = 0;
+  #repeatedFrameCount = 0;
   #timer: NodeJS.Timeout | undefined;
 
   constructor(
-    private readonly audio: TurnAudio,
-    private readonly downlink: AudioDownlink,
-    private readonly onFinished: () => void,
+    readonly audio: TurnAudio,
+    private readonly options: PlayerOptions,
   ) {
-    downlink.endSpurt();
-    this.#sendDuePackets();
+    super();
+    this.#nextIndex = options.startIndex;
   }
 
-  stop(): void {
+  play(downlink: AudioDownlink): void {
+    this.#downlink = downlink;
+    this.#probeCount = 0;
+    downlink.on('settled', this.#settleFrame);
+    this.audio.on('appended', this.#advance).on('completed', this.#advance);
+    this.#advance();
+  }
+
+  /** The next `play` continues from the first frame that is not known to have arrived. */
+  pause(): void {
     clearTimeout(this.#timer);
+    this.audio.off('appended', this.#advance).off('completed', this.#advance);
+    this.#downlink?.off('settled', this.#settleFrame);
+    this.#downlink = undefined;
+    this.#offsetMs = -Infinity;
+    this.hasStarted = false;
+    const [firstUnsettledIndex = this.#nextIndex] = this.#unsettledIndexes.values();
+    this.#rewindTo(firstUnsettledIndex);
   }
 
-  #sendDuePackets(): void {
+  readonly #advance = (): void => {
+    clearTimeout(this.#timer);
+    const downlink = this.#downlink;
+    if (!downlink) {
+      return;
+    }
     const nowMs = performance.now();
-    for (let next = this.audio.read(this.#offset); next; next = this.audio.read(this.#offset)) {
-      const spokenAtMs = next.packet.timestamp / OPUS_SAMPLES_PER_MS;
-      this.#lagMs ??= nowMs - spokenAtMs;
-      const waitMs = spokenAtMs + this.#lagMs - nowMs;
-      if (waitMs >= 1) {
-        this.#timer = setTimeout(() => this.#sendDuePackets(), waitMs);
+    let frame = this.audio.getFrame(this.#nextIndex);
+    if (!this.hasStarted && (frame || this.audio.isComplete)) {
+      this.hasStarted = true;
+      this.emit('started');
+    }
+    for (; frame; frame = this.audio.getFrame(this.#nextIndex)) {
+      this.#raiseOffset(downlink, frame, nowMs);
+      const waitMs = frame.spokenAtMs + this.#offsetMs - nowMs;
+      if (waitMs >= MIN_WAIT_MS) {
+        this.#timer = setTimeout(this.#advance, waitMs);
         return;
       }
-      this.downlink.send(next.packet);
-      this.#offset = next.nextOffset;
+      this.#playFrame(downlink, frame, this.#nextIndex++);
     }
-    const nextStep = this.audio.isComplete ? this.onFinished : () => this.#sendDuePackets();
-    this.#timer = setTimeout(nextStep, PACKET_INTERVAL_MS);
+    if (this.audio.isComplete) {
+      this.#confirmDelivery(downlink);
+    }
+  };
+
+  #raiseOffset(downlink: AudioDownlink, { spokenAtMs }: TurnFrame, nowMs: number): void {
+    if (nowMs - spokenAtMs > this.#offsetMs + MAX_JITTER_MS) {
+      this.#offsetMs = Math.max(nowMs - spokenAtMs, this.audio.repairDelayMs);
+      downlink.endSpurt();
+    }
+    // Frames that arrived in a burst leave in one only while the playback is live.
+    if (this.#offsetMs > MAX_JITTER_MS) {
+      this.#offsetMs = Math.max(this.#offsetMs, this.#sentUntilMs - spokenAtMs);
+    }
+  }
+
+  #playFrame(downlink: AudioDownlink, frame: TurnFrame, index: number): void {
+    const excessMs = this.#offsetMs - this.audio.repairDelayMs;
+    if (this.options.catchesUp && excessMs > FRAME_DURATION_MS / 2 && this.#isInPause(index)) {
+      this.#offsetMs -= Math.min(getFrameDurationMs(frame), excessMs);
+      this.#countDelivery(index);
+    } else if (frame.payload.length > 0) {
+      this.#unsettledIndexes.set(downlink.send(frame.payload), index);
+      this.#sentUntilMs = frame.spokenAtMs + this.#offsetMs + getFrameDurationMs(frame);
+    } else {
+      downlink.endSpurt();
+    }
+  }
+
+  #isInPause(index: number): boolean {
+    const lastIndex = index + LEADING_SILENCE_FRAME_COUNT;
+    for (let next = index - TRAILING_SILENCE_FRAME_COUNT; next <= lastIndex; next++) {
+      if (this.audio.getFrame(next)?.isSilent === false) {
+        return false;
+      }
+    }
+    return true;
+  }
+
+  /** Keeps the next turn waiting, because an outage may have taken the end of this one. */
+  #confirmDelivery(downlink: AudioDownlink): void {
+    if (this.#unsettledIndexes.size === 0 || this.#probeCount >= MAX_PROBE_COUNT) {
+      this.emit('finished');
+      return;
+    }
+    this.#probeCount += 1;
+    this.#timer = setTimeout(this.#advance, PROBE_INTERVAL_MS);
+    downlink.sendProbe();
+  }
+
+  readonly #settleFrame = (sequenceNumber: number, outcome: FrameOutcome): void => {
+    const index = this.#unsettledIndexes.get(sequenceNumber);
+    if (index === undefined) {
+      return;
+    }
+    this.#unsettledIndexes.delete(sequenceNumber);
+    if (outcome === 'delivered') {
+      this.#countDelivery(index);
+    } else if (outcome === 'outage' && this.#repeatedFrameCount < MAX_REPEATED_FRAME_COUNT) {
+      this.#repeatedFrameCount += this.#nextIndex - index;
+      this.#rewindTo(index);
+    }
+    if (this.#unsettledIndexes.size === 0) {
+      clearTimeout(this.#timer);
+      this.#timer = setTimeout(this.#advance);
+    }
+  };
+
+  #countDelivery(index: number): void {
+    const frame = this.audio.getFrame(index);
+    this.deliveredMs += frame?.payload.length ? getFrameDurationMs(frame) : 0;
+  }
+
+  #rewindTo(index: number): void {
+    this.#nextIndex = index;
+    this.#unsettledIndexes.clear();
   }
 }

@@ -1,17 +1,23 @@
-import type { TurnGrant } from '../MediaRelay.js';
+import type { TurnEnd, TurnGrant } from '../MediaRelay.js';
+import { OPUS_SAMPLES_PER_MS } from '../rtp/opus.js';
+import { createSsrc } from '../rtp/rtpPacket.js';
 import { AudioDownlink } from '../transport/AudioDownlink.js';
 import type { UplinkPacket } from '../transport/AudioUplink.js';
+import { LinkQuality } from '../transport/LinkQuality.js';
 import type { Peer } from '../transport/Peer.js';
 import { createOfferError, type Offer } from '../transport/sdp.js';
 import { Room } from '../worker/Room.js';
 import type { WorkerContext } from '../worker/WorkerContext.js';
 import { LiveTurn } from './LiveTurn.js';
+import { PlaybackQueue } from './PlaybackQueue.js';
 import type { ReplayStore } from './ReplayStore.js';
-import { WalkieListener } from './WalkieListener.js';
+import { SpeakerUplink } from './SpeakerUplink.js';
+import { FRAME_DURATION_MS } from './TurnAudio.js';
 
-/** Forwards the floor holder, and nobody else, to every other peer. */
+/** Collects the floor holder's audio, and nobody else's, and queues it for every other user. */
 export class WalkieRoom extends Room {
-  readonly #listeners = new Map<string, WalkieListener>();
+  readonly #queues = new Map<string, PlaybackQueue>();
+  readonly #links = new Map<string, { uplink: SpeakerUplink; quality: LinkQuality }>();
   #turn: LiveTurn | undefined;
   #replayEnabled = false;
 
@@ -20,52 +26,57 @@ export class WalkieRoom extends Room {
     roomId: string,
     private readonly replayStore: ReplayStore,
   ) {
-    super(context, roomId, { packetDurationMs: 20, retransmits: true });
+    super(context, roomId, { packetDurationMs: FRAME_DURATION_MS, retransmits: true });
   }
 
   setReplayEnabled(replayEnabled: boolean): void {
     this.#replayEnabled = replayEnabled;
     if (!replayEnabled) {
       this.replayStore.clear(this.roomId);
-      this.#listeners.forEach(listener => listener.stopReplay());
+      this.#queues.forEach(queue => queue.stopReplay());
     }
   }
 
   startTurn(grant: TurnGrant): void {
+    const { turnId, speakerId, wakingListenerIds } = grant;
     this.#turn?.end();
     const turn = new LiveTurn(grant);
     this.#turn = turn;
     turn.once('mediaTimedOut', () => {
-      this.context.emit('turnMediaTimedOut', { roomId: this.roomId, turnId: grant.turnId });
+      this.context.emit('turnMediaTimedOut', { roomId: this.roomId, turnId });
     });
-    turn.once('ended', () => {
-      this.#turn = undefined;
-      if (this.#replayEnabled && turn.audio.sizeBytes > 0) {
-        this.replayStore.add(this.roomId, turn.audio);
-      }
-    });
+    turn.once('ended', () => (this.#turn = undefined));
+    turn.audio.once('completed', () => this.#handleCompletion(turn));
+    this.#recordTurn(turn);
+    const uplink = this.#links.get(speakerId)?.uplink;
+    if (uplink) {
+      turn.setSource(uplink);
+    }
 
-    const wakingListeners = new Set(grant.wakingListenerIds.map(id => this.#getListener(id)));
-    for (const [userId, listener] of this.#listeners) {
-      listener.stopReplay();
-      if (userId !== grant.speakerId) {
-        listener.handleTurnStart(turn.audio, wakingListeners.has(listener));
-      }
-      if (listener.isUnused) {
-        this.#listeners.delete(userId);
+    for (const [userId, queue] of this.#queues) {
+      if (queue.isUnused()) {
+        this.#queues.delete(userId);
       }
     }
+    const listenerIds = new Set([...this.#queues.keys(), ...wakingListenerIds]);
+    listenerIds.delete(speakerId);
+    listenerIds.forEach(userId => this.#getQueue(userId).addTurn(turn.audio));
+    this.stopReplay(speakerId);
   }
 
-  async endTurn(turnId: string, drain: boolean): Promise<void> {
+  async endTurn({ turnId, drain, sentPacketCount }: TurnEnd): Promise<void> {
     if (this.#turn?.grant.turnId !== turnId) {
       return;
     }
     if (drain) {
-      await this.#turn.drain();
+      await this.#turn.drain(sentPacketCount);
     } else {
       this.#turn.end();
     }
+  }
+
+  clearPlaybackQueue(userId: string): void {
+    this.#queues.get(userId)?.removeTurnsOfRoom(this.roomId);
   }
 
   listReplayableTurnIds(): string[] {
@@ -73,22 +84,22 @@ export class WalkieRoom extends Room {
   }
 
   replayTurns(userId: string, turnIds: string[]): void {
-    if (this.#turn) {
+    if (this.#turn || !this.#links.has(userId)) {
       return;
     }
     const storedTurns = new Map(
       this.replayStore.list(this.roomId).map(turn => [turn.turnId, turn]),
     );
-    this.#getListener(userId).startReplay(turnIds.flatMap(turnId => storedTurns.get(turnId) ?? []));
+    this.#getQueue(userId).startReplay(turnIds.flatMap(turnId => storedTurns.get(turnId) ?? []));
   }
 
   stopReplay(userId: string): void {
-    this.#listeners.get(userId)?.stopReplay();
+    this.#queues.get(userId)?.stopReplay();
   }
 
   override async close(): Promise<void> {
+    this.setReplayEnabled(false);
     this.#turn?.end();
-    this.replayStore.clear(this.roomId);
     await super.close();
   }
 
@@ -99,31 +110,63 @@ export class WalkieRoom extends Room {
   }
 
   protected attachPeer(userId: string, peer: Peer): void {
-    peer.audioTracks.forEach(track => this.#getListener(userId).attach(new AudioDownlink(track)));
+    const quality = new LinkQuality(isWeak => {
+      this.context.emit('linkQualityChanged', { roomId: this.roomId, userId, isWeak });
+    });
+    const uplink = new SpeakerUplink(quality, numbers => peer.requestRetransmission(numbers));
+    this.#links.set(userId, { uplink, quality });
+
+    const queue = this.#getQueue(userId);
+    for (const track of peer.audioTracks) {
+      const downlink = new AudioDownlink(track, quality);
+      peer.on('audioFeedback', data => downlink.handleFeedback(data));
+      queue.attach(downlink);
+    }
+    if (this.#turn?.grant.speakerId === userId) {
+      this.#turn.setSource(uplink);
+    } else if (this.#turn && !queue.includes(this.#turn.audio)) {
+      queue.addTurn(this.#turn.audio, this.#turn.audio.frameCount);
+    }
   }
 
   protected detachPeer(userId: string): void {
-    this.#listeners.get(userId)?.detach();
+    const link = this.#links.get(userId);
+    this.#links.delete(userId);
+    this.#queues.get(userId)?.detach();
+    link?.uplink.close();
+    link?.quality.close();
   }
 
-  protected handleAudio(speakerId: string, uplinkPacket: UplinkPacket): void {
-    const packet = this.#turn?.grant.speakerId === speakerId && this.#turn.accept(uplinkPacket);
-    if (!packet) {
-      return;
+  protected handleAudio(userId: string, packet: UplinkPacket): void {
+    if (this.#turn?.grant.speakerId === userId) {
+      this.#turn.addArrival();
     }
-    this.recorder?.write(speakerId, packet);
-    for (const [userId, listener] of this.#listeners) {
-      if (userId !== speakerId) {
-        listener.sendLive(packet);
+    this.#links.get(userId)?.uplink.receive(packet);
+  }
+
+  #recordTurn({ audio, grant }: LiveTurn): void {
+    const ssrc = createSsrc();
+    audio.on('appended', ({ payload, spokenAtMs }) => {
+      if (this.recorder && payload.length > 0) {
+        const timestamp = Math.round(spokenAtMs * OPUS_SAMPLES_PER_MS);
+        const header = { ssrc, sequenceNumber: audio.frameCount, timestamp, marker: false };
+        this.recorder.write(grant.speakerId, { ...header, payload }, spokenAtMs);
       }
-    }
+    });
   }
 
-  #getListener(userId: string): WalkieListener {
-    const listener =
-      this.#listeners.get(userId) ??
-      new WalkieListener(this.context, { roomId: this.roomId, userId });
-    this.#listeners.set(userId, listener);
-    return listener;
+  #handleCompletion({ audio, grant }: LiveTurn): void {
+    const { roomId, turnId, speakerId } = grant;
+    const { durationMs, missingMs } = audio;
+    if (this.#replayEnabled && durationMs > 0) {
+      this.replayStore.add(roomId, audio);
+    }
+    this.context.emit('turnAudioCompleted', { roomId, turnId, speakerId, durationMs, missingMs });
+  }
+
+  #getQueue(userId: string): PlaybackQueue {
+    const queue = this.#queues.get(userId) ?? new PlaybackQueue(this.context, userId);
+    this.#queues.set(userId, queue);
+    return queue;
   }
 }

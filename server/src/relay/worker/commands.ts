@@ -31,8 +31,9 @@ export function createCommands(context: WorkerContext) {
 
     startTurn: (grant: Input<'startTurn'>) =>
       requireRoom(rooms.walkie, grant.roomId).startTurn(grant),
-    endTurn: ({ roomId, turnId, drain }: Input<'endTurn'>) =>
-      rooms.walkie.get(roomId)?.endTurn(turnId, drain),
+    endTurn: (turnEnd: Input<'endTurn'>) => rooms.walkie.get(turnEnd.roomId)?.endTurn(turnEnd),
+    clearPlaybackQueue: ({ roomId, userId }: Input<'clearPlaybackQueue'>) =>
+      rooms.walkie.get(roomId)?.clearPlaybackQueue(userId),
     listReplayableTurnIds: ({ roomId }: RoomAddress) =>
       rooms.walkie.get(roomId)?.listReplayableTurnIds() ?? [],
     replayTurns: ({ roomId, userId, turnIds }: Input<'replayTurns'>) =>

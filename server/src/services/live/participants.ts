@@ -49,6 +49,7 @@ async function removeListener(context: LiveContext, roomId: string, userId: stri
   const conference = call?.mode === 'conference' ? call : undefined;
   const wasInConference = conference?.peers.has(userId);
   await disconnectPeer(context, roomId, userId);
+  context.relay.clearPlaybackQueue({ roomId, userId });
   conference?.admissionLimits.delete(userId);
   call?.sendGrants.delete(userId);
   await listenerRepository.deleteListener(context.db, roomId, userId);

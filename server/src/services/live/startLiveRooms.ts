@@ -65,14 +65,18 @@ function subscribeToRelayEvents(context: LiveContext): void {
   relay.events.on('turnMediaTimedOut', ({ roomId, turnId }) =>
     queueRoomTask(context, roomId, () => endTurnById(context, roomId, turnId, 'no_audio')),
   );
-  relay.events.on('playbackStarted', playback =>
-    queueRoomTask(context, playback.roomId, () => announcePlayback(context, playback)),
-  );
-  relay.events.on('playbackEnded', ({ roomId, userId, turnId, hasNext }) =>
-    queueRoomTask(context, roomId, () =>
-      hub.sendToUser(userId, { type: 'replay.ended', roomId, turnId, hasNext }),
-    ),
-  );
+  relay.events.on('playbackStarted', ({ kind, ...playback }) => {
+    if (kind !== 'live') {
+      queueRoomTask(context, playback.roomId, () => announcePlayback(context, { ...playback, kind }));
+    }
+  });
+  relay.events.on('playbackEnded', ({ roomId, userId, turnId, kind, hasNext }) => {
+    if (kind !== 'live') {
+      queueRoomTask(context, roomId, () =>
+        hub.sendToUser(userId, { type: 'replay.ended', roomId, turnId, hasNext }),
+      );
+    }
+  });
   relay.events.on('recordingFailed', ({ roomId }) =>
     queueRoomTask(context, roomId, () => finishRecording(context, roomId)),
   );

@@ -106,8 +106,11 @@ async function releaseFloor(
   { dispatch, extra, pause }: ListenerApi,
   roomId: string,
 ): Promise<void> {
+  // Statistics fail on a connection that is closing, and the floor must still be released.
+  const sentPacketCount = await extra.media.getSentPacketCount().catch(() => undefined);
+  const request = extra.realtime.request({ type: 'turn.end', roomId, sentPacketCount });
   // A request fails when the socket has closed, and the server then frees the floor by itself.
-  await pause(Promise.allSettled([extra.realtime.request({ type: 'turn.end', roomId })]));
+  await pause(Promise.allSettled([request]));
   dispatch(talkInputReceived({ type: 'releaseConfirmed' }));
 }
 

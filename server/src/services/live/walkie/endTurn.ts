@@ -40,6 +40,7 @@ export async function endTurn(
   context: LiveContext,
   roomId: string,
   reason: TurnEndReason,
+  sentPacketCount?: number,
 ): Promise<void> {
   const liveRoom = context.liveRooms.findWalkie(roomId);
   const floor = liveRoom?.floor;
@@ -51,7 +52,7 @@ export async function endTurn(
   const durationMs = reason === 'time_limit' ? limitMs : Math.max(0, Math.min(elapsedMs, limitMs));
 
   floor.cancelTimer();
-  await context.relay.endTurn({ roomId, turnId, drain: reason === 'released' });
+  await context.relay.endTurn({ roomId, turnId, drain: reason === 'released', sentPacketCount });
   liveRoom.floor = undefined;
   context.hub.sendToRoom(roomId, {
     type: 'turn.end',
@@ -71,9 +72,10 @@ export async function endTurnOfUser(
   roomId: string,
   userId: string,
   reason: TurnEndReason,
+  sentPacketCount?: number,
 ): Promise<void> {
   if (context.liveRooms.findWalkie(roomId)?.floor?.speaker.id === userId) {
-    await endTurn(context, roomId, reason);
+    await endTurn(context, roomId, reason, sentPacketCount);
   }
 }
 

@@ -40,7 +40,7 @@ export async function startReplay(
 
 export async function announcePlayback(
   { db, hub }: LiveContext,
-  { roomId, userId, turnId, kind }: Playback,
+  { roomId, userId, turnId, kind }: Playback & { kind: 'queued' | 'replay' },
 ): Promise<void> {
   const [turn] = await listTurns(db, [turnId]);
   if (turn) {

@@ -110,11 +110,11 @@ export async function requestTurn(
 export function releaseTurn(
   context: LiveContext,
   userId: string,
-  { roomId, turnId }: ClientEventOf<'turn.end'>,
+  { roomId, turnId, sentPacketCount }: ClientEventOf<'turn.end'>,
 ): Promise<void> {
   return context.liveRooms.queue.run(roomId, async () => {
     if (turnId === undefined) {
-      return endTurnOfUser(context, roomId, userId, 'released');
+      return endTurnOfUser(context, roomId, userId, 'released', sentPacketCount);
     }
     const isOwnTurn = context.liveRooms.findWalkie(roomId)?.floor?.speaker.id === userId;
     await requirePermission(context.db, userId, roomId, isOwnTurn ? 'view' : 'moderate');

@@ -1,0 +1,41 @@
+/** Each loss ratio that a link reaches adds one earlier frame to every packet. */
+const LOSS_RATIO_STEPS = [0.02, 0.05, 0.09];
+export const MAX_REDUNDANT_FRAME_COUNT = LOSS_RATIO_STEPS.length;
+
+const ROUND_TRIP_SAMPLE_COUNT = 200;
+/** A link is congested when its round trip stays this far above its minimum for this long. */
+const MAX_QUEUE_DELAY_MS = 120;
+const MIN_QUEUE_DURATION_MS = 300;
+const SUSPENSION_MS = 30_000;
+
+/** Chooses a downlink's redundancy from its loss, and suspends it on a link that it would fill. */
+export class RedundancyControl {
+  readonly #roundTripsMs: number[] = [];
+  #queuedSinceMs: number | undefined;
+  #suspendedUntilMs = 0;
+
+  get hasQueue(): boolean {
+    return this.#queuedSinceMs !== undefined;
+  }
+
+  addRoundTrip(roundTripMs: number): void {
+    const nowMs = performance.now();
+    if (this.#roundTripsMs.push(roundTripMs) > ROUND_TRIP_SAMPLE_COUNT) {
+      this.#roundTripsMs.shift();
+    }
+    if (roundTripMs - Math.min(...this.#roundTripsMs) <= MAX_QUEUE_DELAY_MS) {
+      this.#queuedSinceMs = undefined;
+      return;
+    }
+    this.#queuedSinceMs ??= nowMs;
+    if (nowMs - this.#queuedSinceMs >= MIN_QUEUE_DURATION_MS) {
+      this.#suspendedUntilMs = nowMs + SUSPENSION_MS;
+    }
+  }
+
+  getRedundantFrameCount(lossRatio: number): number {
+    return performance.now() < this.#suspendedUntilMs
+      ? 0
+      : LOSS_RATIO_STEPS.filter(step => lossRatio >= step).length;
+  }
+}

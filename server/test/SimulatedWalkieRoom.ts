@@ -1,0 +1,115 @@
+import { EventEmitter } from 'node:events';
+
+import { vi } from 'vitest';
+
+import { createNumberedFrames } from '../dev/opusFrames.js';
+import { isRtcp } from '../src/relay/rtp/rtpPacket.js';
+import { AudioUplink } from '../src/relay/transport/AudioUplink.js';
+import { FIRST_AUDIO_SSRC } from '../src/relay/transport/Peer.js';
+import { ReplayStore } from '../src/relay/walkie/ReplayStore.js';
+import { WalkieRoom } from '../src/relay/walkie/WalkieRoom.js';
+import { OFFERED_MEDIA, SimulatedPhone } from './SimulatedPhone.js';
+
+/** The frames of the turn with index `n` are numbered from `n * FRAME_NUMBERS_PER_TURN`. */
+export const FRAME_NUMBERS_PER_TURN = 1000;
+
+/** Both directions. `outages` are `[startMs, endMs]` since the room was created. */
+interface NetworkConditions {
+  delayMs?: number;
+  /** A random extra delay up to this, which reorders packets. */
+  jitterMs?: number;
+  lossRatio?: number;
+  duplicationRatio?: number;
+  outages?: [number, number][];
+}
+
+/** The real walkie room with simulated phones and networks. Requires `vi.useFakeTimers()`. */
+export class SimulatedWalkieRoom extends WalkieRoom {
+  readonly #createdAtMs = performance.now();
+  #turnCount = 0;
+
+  constructor(private randomState = 1) {
+    super({ emit: vi.fn() }, 'room', new ReplayStore());
+    this.setReplayEnabled(true);
+  }
+
+  listEvents(name: string) {
+    return this.context.emit.mock.calls.filter(call => call[0] === name).map(call => call[1]);
+  }
+
+  /** `relayPackets` collects the RTP packets that the relay sends to the phone. */
+  connect(userId: string, conditions: NetworkConditions = {}) {
+    const relayPackets = [];
+    const send = data => {
+      if (!isRtcp(data)) {
+        relayPackets.push({ data, sentAtMs: this.getElapsedMs() });
+      }
+      this.#transmit(conditions, () => phone.receivePacket(data));
+    };
+    const track = { ssrc: FIRST_AUDIO_SSRC, media: OFFERED_MEDIA, send };
+    const microphone = new AudioUplink(OFFERED_MEDIA, track);
+    const peer = Object.assign(new EventEmitter(), {
+      audioTracks: [track],
+      requestRetransmission: numbers => microphone.requestRetransmission(numbers),
+      close: () => peer.removeAllListeners(),
+    });
+    const phone = new SimulatedPhone(data =>
+      this.#transmit(conditions, () => {
+        const packet = microphone.receive(data);
+        peer.emit(packet ? 'audio' : 'audioFeedback', packet ?? data);
+      }),
+    );
+    peer.on('audio', packet => this.handleAudio(userId, packet));
+    this.disconnectPeer(userId);
+    this.peers.set(userId, peer);
+    this.attachPeer(userId, peer);
+    return Object.assign(phone, { userId, conditions, relayPackets });
+  }
+
+  /** Sends a turn in real time and releases the floor. Returns its frames' numbers. */
+  sendTurn(speaker, frameCount: number, { isSilent = _index => false, drain = true, ...grant } = {}) {
+    const turnIndex = this.#turnCount++;
+    const firstNumber = turnIndex * FRAME_NUMBERS_PER_TURN;
+    const turn = { roomId: this.roomId, turnId: `turn-${turnIndex}`, speakerId: speaker.userId };
+    this.startTurn({ ...turn, maxDurationMs: 120_000, wakingListenerIds: [], ...grant });
+    this.#waitForSocket(speaker.conditions);
+    createNumberedFrames(frameCount, firstNumber).forEach((frame, index) => {
+      speaker.sendFrame(frame, isSilent(index) ? -127 : undefined);
+      vi.advanceTimersByTime(20);
+    });
+    this.#waitForSocket(speaker.conditions);
+    void this.endTurn({ ...turn, drain, sentPacketCount: speaker.sentPacketCount });
+    vi.advanceTimersByTime(120);
+    return Array.from({ length: frameCount }, (_, index) => firstNumber + index);
+  }
+
+  getElapsedMs(): number {
+    return performance.now() - this.#createdAtMs;
+  }
+
+  #getRemainingOutageMs({ outages = [] }: NetworkConditions): number {
+    const nowMs = this.getElapsedMs();
+    return Math.max(0, ...outages.map(([startMs, endMs]) => (nowMs < startMs ? 0 : endMs - nowMs)));
+  }
+
+  /** A grant or a release takes the link's delay, and waits for the end of an outage. */
+  #waitForSocket(conditions: NetworkConditions): void {
+    vi.advanceTimersByTime(this.#getRemainingOutageMs(conditions) + (conditions.delayMs ?? 0));
+  }
+
+  /** The Park-Miller generator. */
+  #getRandomRatio(): number {
+    this.randomState = (this.randomState * 48_271) % 0x7fffffff;
+    return this.randomState / 0x7fffffff;
+  }
+
+  #transmit(conditions: NetworkConditions, deliver: () => void): void {
+    const { delayMs = 0, jitterMs = 0, lossRatio = 0, duplicationRatio = 0 } = conditions;
+    if (this.#getRemainingOutageMs(conditions) > 0 || this.#getRandomRatio() < lossRatio) {
+      return;
+    }
+    do {
+      setTimeout(deliver, delayMs + jitterMs * this.#getRandomRatio());
+    } while (this.#getRandomRatio() < duplicationRatio);
+  }
+}
