@@ -17,6 +17,7 @@ function installAudioProbe({ toneHz, captureDelayMs }) {
     sounds: [],
     connections: [],
     onSound: undefined,
+    onSamples: undefined,
   };
   window.audioProbe = probe;
 
@@ -39,6 +40,7 @@ function installAudioProbe({ toneHz, captureDelayMs }) {
       .readable) {
       const samples = new Float32Array(frame.numberOfFrames);
       frame.copyTo(samples, { planeIndex: 0, format: 'f32-planar' });
+      probe.onSamples?.(samples, frame.timestamp / 1000);
       if (samples.some(sample => Math.abs(sample) > 0.05)) {
         const crossingCount = samples.filter(
           (sample, index) => sample * samples[index - 1] < 0,

@@ -47,26 +47,21 @@ export const test = baseTest.extend({
     const closeFunctions = [];
     await use(async (user, { conditions = {}, getTcpDelayMs } = {}) => {
       const tcpProxy = await startTcpProxy(server.url, getTcpDelayMs);
-      const udpProxies = [];
+      const udpProxy = new UdpProxy(conditions);
       const { relay } = server.context;
       const connectPeer = relay.connectPeer;
       relay.connectPeer = async peer => {
         const answerSdp = await connectPeer.call(relay, peer);
-        if (peer.userId !== user.id) {
-          return answerSdp;
-        }
-        udpProxies.push(new UdpProxy(conditions));
-        return udpProxies.at(-1).routeAnswer(answerSdp);
+        return peer.userId === user.id ? udpProxy.routeAnswer(answerSdp) : answerSdp;
       };
-      closeFunctions.push(tcpProxy.stop, () => udpProxies.forEach(proxy => proxy.close()));
+      closeFunctions.push(tcpProxy.stop, () => udpProxy.close());
 
       return {
         serverUrl: tcpProxy.url,
+        udpProxy,
         setMode(mode) {
           tcpProxy.setMode(mode);
-          udpProxies.forEach(proxy =>
-            proxy.setConditions({ ...conditions, blackHole: mode !== 'online' }),
-          );
+          udpProxy.setConditions({ ...conditions, blackHole: mode !== 'online' });
         },
       };
     });
