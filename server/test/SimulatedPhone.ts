@@ -82,7 +82,10 @@ export class SimulatedPhone {
       ...{ fractionLost: 0, jitter: 0, lsr: 0, dlsr: 0 },
     });
     const nack = new GenericNack({ senderSsrc: SSRC, mediaSourceSsrc: FIRST_AUDIO_SSRC, lost });
-    const packets = [new RtcpRrPacket({ ssrc: SSRC, reports: [report] }), ...(lost.length ? [nack] : [])];
+    const packets = [
+      new RtcpRrPacket({ ssrc: SSRC, reports: [report] }),
+      ...(lost.length ? [nack] : []),
+    ];
     this.sendPacket(Buffer.concat(packets.map(packet => packet.serialize())));
   }
 
@@ -106,7 +109,10 @@ export class SimulatedPhone {
     this.#receivedNumbers.add(sequenceNumber);
     this.#lowestNumber = Math.min(this.#lowestNumber, sequenceNumber);
     this.#highestNumber = Math.max(this.#highestNumber, sequenceNumber);
-    const lost = Array.from({ length: MAX_NACK_AGE_PACKET_COUNT }, (_, age) => this.#highestNumber - age)
+    const lost = Array.from(
+      { length: MAX_NACK_AGE_PACKET_COUNT },
+      (_, age) => this.#highestNumber - age,
+    )
       .filter(number => number > this.#lowestNumber && !this.#receivedNumbers.has(number))
       .reverse();
     if (lost.length > 0) {

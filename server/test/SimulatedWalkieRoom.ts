@@ -67,7 +67,11 @@ export class SimulatedWalkieRoom extends WalkieRoom {
   }
 
   /** Sends a turn in real time and releases the floor. Returns its frames' numbers. */
-  sendTurn(speaker, frameCount: number, { isSilent = _index => false, drain = true, ...grant } = {}) {
+  sendTurn(
+    speaker,
+    frameCount: number,
+    { isSilent = _index => false, drain = true, ...grant } = {},
+  ) {
     const turnIndex = this.#turnCount++;
     const firstNumber = turnIndex * FRAME_NUMBERS_PER_TURN;
     const turn = { roomId: this.roomId, turnId: `turn-${turnIndex}`, speakerId: speaker.userId };

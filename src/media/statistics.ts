@@ -1,4 +1,5 @@
-export type StatisticField = 'audioLevel' | 'packetsSent' | 'retransmittedPacketsSent' | 'packetsReceived';
+export type StatisticField =
+  'audioLevel' | 'packetsSent' | 'retransmittedPacketsSent' | 'packetsReceived';
 
 type StatisticsEntry = { type: RTCStatsType; kind?: string } & Partial<
   Record<StatisticField, number>

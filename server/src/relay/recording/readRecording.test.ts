@@ -72,7 +72,9 @@ it('holds the repaired packets of an outage, at the time at which they were spok
   proxy.setConditions({});
   await speaker.playFrames(turnFrames.slice(65));
 
-  await expect.poll(() => readPackets(directory)).toMatchObject(turnFrames.map(payload => ({ payload })));
+  await expect
+    .poll(() => readPackets(directory))
+    .toMatchObject(turnFrames.map(payload => ({ payload })));
   const packets = await readPackets(directory);
   expect((packets[69].offsetSamples - packets[0].offsetSamples) / 48).toBeCloseTo(69 * 20, 0);
 });

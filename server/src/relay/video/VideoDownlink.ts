@@ -1,6 +1,11 @@
 import { createVp8PayloadDescriptor } from 'werift';
 
-import { serializeRtpPacket, serializeTransportSequence, subtractTimestamps, writePaddingFlag } from '../rtp/rtpPacket.js';
+import {
+  serializeRtpPacket,
+  serializeTransportSequence,
+  subtractTimestamps,
+  writePaddingFlag,
+} from '../rtp/rtpPacket.js';
 import type { DownlinkTrack } from '../transport/DownlinkTrack.js';
 import { EXTENSION_URIS } from '../transport/extensionUris.js';
 import type { DeliveryTracker, SentPacket } from './DeliveryTracker.js';

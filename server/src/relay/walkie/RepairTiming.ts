@@ -49,7 +49,8 @@ export class RepairTiming {
 
   addRepair(durationMs: number): void {
     if (!this.#isCongested) {
-      this.repairMs += (Math.min(durationMs, MAX_REPAIR_MS) - this.repairMs) / AVERAGED_REPAIR_COUNT;
+      this.repairMs +=
+        (Math.min(durationMs, MAX_REPAIR_MS) - this.repairMs) / AVERAGED_REPAIR_COUNT;
     }
   }
 }

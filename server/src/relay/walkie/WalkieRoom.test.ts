@@ -161,7 +161,10 @@ describe('replay', () => {
 
     await room.sendTurn('a', a, secondFrames);
 
-    expect(endings.find(({ kind }) => kind === 'replay')).toMatchObject({ turnId, isFinished: false });
+    expect(endings.find(({ kind }) => kind === 'replay')).toMatchObject({
+      turnId,
+      isFinished: false,
+    });
     await expect.poll(() => b.audioFrames).toContainEqual(secondFrames.at(-1));
   });
 

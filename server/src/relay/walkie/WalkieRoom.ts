@@ -8,7 +8,7 @@ import type { Peer } from '../transport/Peer.js';
 import { createOfferError, type Offer } from '../transport/sdp.js';
 import { Room } from '../worker/Room.js';
 import type { WorkerContext } from '../worker/WorkerContext.js';
-import { LiveTurn } from './LiveTurn.js';
+import { ActiveTurn } from './ActiveTurn.js';
 import { PlaybackQueue } from './PlaybackQueue.js';
 import type { ReplayStore } from './ReplayStore.js';
 import { SpeakerUplink } from './SpeakerUplink.js';
@@ -18,7 +18,7 @@ import { FRAME_DURATION_MS } from './TurnAudio.js';
 export class WalkieRoom extends Room {
   readonly #queues = new Map<string, PlaybackQueue>();
   readonly #links = new Map<string, { uplink: SpeakerUplink; quality: LinkQuality }>();
-  #turn: LiveTurn | undefined;
+  #turn: ActiveTurn | undefined;
   #replayEnabled = false;
 
   constructor(
@@ -40,7 +40,7 @@ export class WalkieRoom extends Room {
   startTurn(grant: TurnGrant): void {
     const { turnId, speakerId, wakingListenerIds } = grant;
     this.#turn?.end();
-    const turn = new LiveTurn(grant);
+    const turn = new ActiveTurn(grant);
     this.#turn = turn;
     turn.once('mediaTimedOut', () => {
       this.context.emit('turnMediaTimedOut', { roomId: this.roomId, turnId });
@@ -144,7 +144,7 @@ export class WalkieRoom extends Room {
     this.#links.get(userId)?.uplink.receive(packet);
   }
 
-  #recordTurn({ audio, grant }: LiveTurn): void {
+  #recordTurn({ audio, grant }: ActiveTurn): void {
     const ssrc = createSsrc();
     audio.on('appended', ({ payload, spokenAtMs }) => {
       if (this.recorder && payload.length > 0) {
@@ -155,7 +155,7 @@ export class WalkieRoom extends Room {
     });
   }
 
-  #handleCompletion({ audio, grant }: LiveTurn): void {
+  #handleCompletion({ audio, grant }: ActiveTurn): void {
     const { roomId, turnId, speakerId } = grant;
     const { durationMs, missingMs } = audio;
     if (this.#replayEnabled && durationMs > 0) {

@@ -81,7 +81,9 @@ describe("the speaker's link", () => {
     expect(room.listEvents('turnAudioCompleted')).toMatchObject([
       { durationMs, missingMs: 8000 - durationMs },
     ]);
-    expect(room.listEvents('playbackEnded')).toMatchObject([{ durationMs, deliveredMs: durationMs }]);
+    expect(room.listEvents('playbackEnded')).toMatchObject([
+      { durationMs, deliveredMs: durationMs },
+    ]);
   });
 
   it('does not repair what was said after a host ended the turn', () => {
@@ -154,7 +156,8 @@ describe("the listener's link", () => {
 
     room.sendTurn(speaker, 250);
 
-    const getPayloadType = timeMs => listener.relayPackets.find(packet => packet.sentAtMs > timeMs).data[1];
+    const getPayloadType = timeMs =>
+      listener.relayPackets.find(packet => packet.sentAtMs > timeMs).data[1];
     expect([1500, 4000].map(getPayloadType)).toEqual([63, 111]);
   });
 
@@ -203,14 +206,17 @@ describe('the delay of an outage', () => {
   });
 });
 
-it.each(['speaker', 'listener'])('reports a lossy %s as weak, until 15 s after the loss', userId => {
-  const { room, speaker } = openRoom({ [`${userId}Link`]: { lossRatio: 0.2 } });
+it.each(['speaker', 'listener'])(
+  'reports a lossy %s as weak, until 15 s after the loss',
+  userId => {
+    const { room, speaker } = openRoom({ [`${userId}Link`]: { lossRatio: 0.2 } });
 
-  room.sendTurn(speaker, 200);
-  vi.advanceTimersByTime(20_000);
+    room.sendTurn(speaker, 200);
+    vi.advanceTimersByTime(20_000);
 
-  expect(room.listEvents('linkQualityChanged')).toMatchObject([
-    { userId, isWeak: true },
-    { userId, isWeak: false },
-  ]);
-});
+    expect(room.listEvents('linkQualityChanged')).toMatchObject([
+      { userId, isWeak: true },
+      { userId, isWeak: false },
+    ]);
+  },
+);

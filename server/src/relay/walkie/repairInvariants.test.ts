@@ -73,7 +73,9 @@ it("repeats at most a second of frames for each of the listener's outages", () =
 
 it('plays each frame in its own turn', () => {
   checkConversations(linkWithOutages, ({ listener }) => {
-    const turnIndexes = listener.playedNumbers.map(number => Math.floor(number / FRAME_NUMBERS_PER_TURN));
+    const turnIndexes = listener.playedNumbers.map(number =>
+      Math.floor(number / FRAME_NUMBERS_PER_TURN),
+    );
     expect(turnIndexes).toEqual(sortNumbers(turnIndexes));
   });
 });

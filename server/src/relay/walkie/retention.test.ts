@@ -1,6 +1,6 @@
 import { afterAll, describe, expect, it, vi } from 'vitest';
 
-import { LiveTurn } from './LiveTurn.js';
+import { ActiveTurn } from './ActiveTurn.js';
 import { ReplayStore } from './ReplayStore.js';
 
 vi.useFakeTimers();
@@ -36,9 +36,9 @@ describe('ReplayStore', () => {
   });
 });
 
-describe('LiveTurn', () => {
+describe('ActiveTurn', () => {
   it('keeps at most a second of audio past the limit', () => {
-    const { audio } = new LiveTurn({ turnId: 'turn', maxDurationMs: 1000 });
+    const { audio } = new ActiveTurn({ turnId: 'turn', maxDurationMs: 1000 });
 
     for (let index = 0; index < 500; index++) {
       audio.append({ payload: Buffer.from([0xf8]), isSilent: false, spokenAtMs: 0 });

@@ -67,7 +67,9 @@ function subscribeToRelayEvents(context: LiveContext): void {
   );
   relay.events.on('playbackStarted', ({ kind, ...playback }) => {
     if (kind !== 'live') {
-      queueRoomTask(context, playback.roomId, () => announcePlayback(context, { ...playback, kind }));
+      queueRoomTask(context, playback.roomId, () =>
+        announcePlayback(context, { ...playback, kind }),
+      );
     }
   });
   relay.events.on('playbackEnded', ({ roomId, userId, turnId, kind, hasNext }) => {

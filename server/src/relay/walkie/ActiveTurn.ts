@@ -19,7 +19,7 @@ export interface TurnSource {
 }
 
 /** The time in which the floor holder may send: from the grant to the deadline or the drain's end. */
-export class LiveTurn extends EventEmitter<{ mediaTimedOut: []; ended: [] }> {
+export class ActiveTurn extends EventEmitter<{ mediaTimedOut: []; ended: [] }> {
   readonly audio: TurnAudio;
 
   readonly #arrivals = new ArrivalPattern();
