@@ -4,12 +4,14 @@ import { readFrameNumber } from '../dev/opusFrames.js';
 import { OPUS_SILENCE_FRAME } from '../src/relay/rtp/opus.js';
 import {
   isRtcp,
+  type ParsedRtpPacket,
   parseRtpPacket,
   serializeRtpPacket,
   writePayloadType,
 } from '../src/relay/rtp/rtpPacket.js';
 import { EXTENSION_URIS } from '../src/relay/transport/extensionUris.js';
 import { FIRST_AUDIO_SSRC } from '../src/relay/transport/Peer.js';
+import type { OfferedMedia } from '../src/relay/transport/sdp.js';
 import { parseRtcpPackets } from '../src/relay/video/parseRtcpPackets.js';
 import { FEEDBACK_INTERVAL_MS, TransportFeedback } from '../src/relay/video/TransportFeedback.js';
 
@@ -23,7 +25,12 @@ const MAX_NACK_AGE_PACKET_COUNT = 45;
 const REPORT_INTERVAL_MS = 5000;
 const JITTER_BUFFER_MS = 150;
 
-export const OFFERED_MEDIA = {
+export const OFFERED_MEDIA: OfferedMedia = {
+  kind: 'audio',
+  mid: '0',
+  sends: true,
+  receives: true,
+  rids: [],
   payloadType: 111,
   redundancyPayloadType: 63,
   extensionIdsByUri: new Map([
@@ -91,14 +98,16 @@ export class SimulatedPhone {
 
   receivePacket(data: Buffer): void {
     if (isRtcp(data)) {
-      const lost = parseRtcpPackets(data).flatMap(packet => packet.feedback?.lost ?? []);
+      const lost = parseRtcpPackets(data).flatMap(packet =>
+        'feedback' in packet && packet.feedback instanceof GenericNack ? packet.feedback.lost : [],
+      );
       this.#history
         .filter(entry => lost.includes(entry.data.readUInt16BE(2)))
         .forEach(entry => this.sendPacket(entry.data));
       return;
     }
     const packet = parseRtpPacket(data);
-    if (!this.#receivedNumbers.has(packet.sequenceNumber)) {
+    if (packet && !this.#receivedNumbers.has(packet.sequenceNumber)) {
       this.#transportFeedback.addPacket(packet, performance.now());
       this.#countPacket(packet.sequenceNumber);
       this.#bufferFrames(packet);
@@ -120,9 +129,11 @@ export class SimulatedPhone {
     }
   }
 
-  #bufferFrames({ payloadType, payload, timestamp }): void {
+  #bufferFrames({ payloadType, payload, timestamp }: ParsedRtpPacket): void {
     const isRedundant = payloadType === OFFERED_MEDIA.redundancyPayloadType;
-    const blocks = isRedundant ? Red.deSerialize(payload).blocks : [{ block: payload }];
+    const blocks = isRedundant
+      ? Red.deSerialize(payload).blocks
+      : [{ block: payload, timestampOffset: 0 }];
     for (const { block, timestampOffset = 0 } of blocks) {
       this.#bufferedFrames.push({ timestamp: timestamp - timestampOffset, payload: block });
     }

@@ -3,11 +3,14 @@ import { EventEmitter } from 'node:events';
 import { vi } from 'vitest';
 
 import { createNumberedFrames } from '../dev/opusFrames.js';
+import type { RelayEvents } from '../src/relay/MediaRelay.js';
 import { isRtcp } from '../src/relay/rtp/rtpPacket.js';
 import { AudioUplink } from '../src/relay/transport/AudioUplink.js';
-import { FIRST_AUDIO_SSRC } from '../src/relay/transport/Peer.js';
+import type { DownlinkTrack } from '../src/relay/transport/DownlinkTrack.js';
+import { FIRST_AUDIO_SSRC, type Peer } from '../src/relay/transport/Peer.js';
 import { ReplayStore } from '../src/relay/walkie/ReplayStore.js';
 import { WalkieRoom } from '../src/relay/walkie/WalkieRoom.js';
+import type { WorkerContext } from '../src/relay/worker/WorkerContext.js';
 import { OFFERED_MEDIA, SimulatedPhone } from './SimulatedPhone.js';
 
 /** The frames of the turn with index `n` are numbered from `n * FRAME_NUMBERS_PER_TURN`. */
@@ -29,34 +32,39 @@ export class SimulatedWalkieRoom extends WalkieRoom {
   #turnCount = 0;
 
   constructor(private randomState = 1) {
-    super({ emit: vi.fn() }, 'room', new ReplayStore());
+    super({ emit: vi.fn() } as unknown as WorkerContext, 'room', new ReplayStore());
     this.setReplayEnabled(true);
   }
 
-  listEvents(name: string) {
-    return this.context.emit.mock.calls.filter(call => call[0] === name).map(call => call[1]);
+  listEvents<Name extends keyof RelayEvents>(name: Name): RelayEvents[Name][0][] {
+    const { calls } = vi.mocked(this.context).emit.mock;
+    return calls.filter(call => call[0] === name).map(call => call[1]);
   }
 
   /** `relayPackets` collects the RTP packets that the relay sends to the phone. */
   connect(userId: string, conditions: NetworkConditions = {}) {
-    const relayPackets = [];
-    const send = data => {
+    const relayPackets: { data: Buffer; sentAtMs: number }[] = [];
+    const send = (data: Buffer): void => {
       if (!isRtcp(data)) {
         relayPackets.push({ data, sentAtMs: this.getElapsedMs() });
       }
       this.#transmit(conditions, () => phone.receivePacket(data));
     };
-    const track = { ssrc: FIRST_AUDIO_SSRC, media: OFFERED_MEDIA, send };
+    const track = { ssrc: FIRST_AUDIO_SSRC, media: OFFERED_MEDIA, send } as DownlinkTrack;
     const microphone = new AudioUplink(OFFERED_MEDIA, track);
     const peer = Object.assign(new EventEmitter(), {
       audioTracks: [track],
-      requestRetransmission: numbers => microphone.requestRetransmission(numbers),
-      close: () => peer.removeAllListeners(),
-    });
+      requestRetransmission: (numbers: number[]) => microphone.requestRetransmission(numbers),
+      close: (): void => void peer.removeAllListeners(),
+    }) as unknown as Peer;
     const phone = new SimulatedPhone(data =>
       this.#transmit(conditions, () => {
         const packet = microphone.receive(data);
-        peer.emit(packet ? 'audio' : 'audioFeedback', packet ?? data);
+        if (packet) {
+          peer.emit('audio', packet);
+        } else {
+          peer.emit('audioFeedback', data);
+        }
       }),
     );
     peer.on('audio', packet => this.handleAudio(userId, packet));
@@ -68,9 +76,9 @@ export class SimulatedWalkieRoom extends WalkieRoom {
 
   /** Sends a turn in real time and releases the floor. Returns its frames' numbers. */
   sendTurn(
-    speaker,
+    speaker: ReturnType<SimulatedWalkieRoom['connect']>,
     frameCount: number,
-    { isSilent = _index => false, drain = true, ...grant } = {},
+    { isSilent = (_index: number): boolean => false, drain = true, ...grant } = {},
   ) {
     const turnIndex = this.#turnCount++;
     const firstNumber = turnIndex * FRAME_NUMBERS_PER_TURN;
