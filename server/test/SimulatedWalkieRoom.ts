@@ -26,6 +26,12 @@ interface NetworkConditions {
   outages?: [number, number][];
 }
 
+interface TurnOptions {
+  isSilent?: (frameIndex: number) => boolean;
+  drain?: boolean;
+  wakingListenerIds?: string[];
+}
+
 /** The real walkie room with simulated phones and networks. Requires `vi.useFakeTimers()`. */
 export class SimulatedWalkieRoom extends WalkieRoom {
   readonly #createdAtMs = performance.now();
@@ -78,7 +84,7 @@ export class SimulatedWalkieRoom extends WalkieRoom {
   sendTurn(
     speaker: ReturnType<SimulatedWalkieRoom['connect']>,
     frameCount: number,
-    { isSilent = (_index: number): boolean => false, drain = true, ...grant } = {},
+    { isSilent, drain = true, ...grant }: TurnOptions = {},
   ) {
     const turnIndex = this.#turnCount++;
     const firstNumber = turnIndex * FRAME_NUMBERS_PER_TURN;
@@ -86,7 +92,7 @@ export class SimulatedWalkieRoom extends WalkieRoom {
     this.startTurn({ ...turn, maxDurationMs: 120_000, wakingListenerIds: [], ...grant });
     this.#waitForSocket(speaker.conditions);
     createNumberedFrames(frameCount, firstNumber).forEach((frame, index) => {
-      speaker.sendFrame(frame, isSilent(index) ? -127 : undefined);
+      speaker.sendFrame(frame, isSilent?.(index) ? -127 : undefined);
       vi.advanceTimersByTime(20);
     });
     this.#waitForSocket(speaker.conditions);
