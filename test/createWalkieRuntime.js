@@ -11,7 +11,11 @@ const roomId = testRoom.id;
 
 /** Answers the app's events after `LATENCY_MS`, as the server does in a room with one member. */
 function installFloorServer() {
-  const floor = { openTurnId: undefined, requestCount: 0 };
+  const floor = {
+    openTurnId: undefined,
+    requestCount: 0,
+    completion: { receivedMs: TURN_LIMIT_MS, hasGap: false },
+  };
 
   function createReply(event) {
     if (event.type === 'media.join') {
@@ -51,6 +55,9 @@ function installFloorServer() {
     const reply = createReply(event);
     this.sentEvents.push(event);
     setTimeout(() => {
+      if (reply.type === 'turn.end' && floor.completion) {
+        this.receive({ type: 'turn.completed', roomId, turnId: reply.turnId, ...floor.completion });
+      }
       this.receive({ roomId, ...reply });
       this.receive({ type: 'ack', requestId: event.requestId });
     }, LATENCY_MS);

@@ -57,7 +57,7 @@ test('walkie room', async ({ openPhone, proxyNetwork, server }) => {
   await phone.page.waitForTimeout(3000);
   await captureScreen(phone, 'walkie-on-air');
   await releaseTalkButton(phone);
-  await phone.getText('You spoke just now').waitFor();
+  await phone.getText(/^Heard by/).waitFor();
 
   network.setMode('offline');
   await captureDuringTurn(participants[1], 'walkie-offline');
@@ -79,6 +79,59 @@ test('walkie room', async ({ openPhone, proxyNetwork, server }) => {
   await phone.openRoom('Sunday Riders');
   await captureScreen(phone, 'walkie-not-listening');
   participants.forEach(participant => participant.close());
+});
+
+test('walkie delivery', async ({ openPhone, proxyNetwork, server }) => {
+  const names = ['Alex', 'Maya', 'Christopher Oyelaran', 'Priya Raman'];
+  const [user, ...members] = await Promise.all(
+    names.map(displayName => server.createUser({ displayName })),
+  );
+  const { id: roomId, name } = await user.createRoom({ members });
+  const listeners = await Promise.all(members.map(member => TestParticipant.join(member, roomId)));
+  const { serverUrl, udpProxy } = await proxyNetwork(user);
+  const phone = await openPhone(user, { serverUrl });
+  await phone.openRoom(name);
+
+  await startTalking(phone);
+  await releaseTalkButton(phone);
+  for (const { socket } of listeners.slice(0, 2)) {
+    const { turnId } = await socket.waitForEvent('playback.ended');
+    socket.send({ type: 'receipt.confirm', roomId, turnId });
+  }
+  await captureState(phone, 'Heard by 2 of 3', 'walkie-delivery');
+  await phone.getButton(/^Your last turn/).click();
+  await captureState(phone, 'Hasn’t heard it yet', 'walkie-delivery-names');
+  await dismissSheet(phone);
+
+  await startTalking(phone);
+  udpProxy.setConditions({ blackHole: true });
+  await phone.page.waitForTimeout(500);
+  await releaseTalkButton(phone);
+  await phone.getText('Part of that didn’t get through').waitFor();
+  udpProxy.setConditions({});
+  await captureScreen(phone, 'walkie-delivery-gap');
+  listeners.forEach(listener => listener.close());
+});
+
+test('walkie on a bad network', async ({ proxyNetwork, walkie }) => {
+  const { host, member, room } = walkie;
+  await host.patch(`/rooms/${room.id}`, { replayEnabled: false });
+  const speaker = await TestParticipant.join(host, room.id);
+  const { serverUrl, udpProxy } = await proxyNetwork(member);
+  const phone = await walkie.enterRoom(member, { serverUrl });
+
+  udpProxy.setConditions({ delayMs: 450 });
+  await captureState(phone, 'Weak signal', 'walkie-weak-signal');
+  udpProxy.setConditions({ blackHole: true });
+  await captureState(phone, 'No audio', 'walkie-audio-blocked');
+
+  await speaker.sendTurn(encodeSyllables(1));
+  udpProxy.setConditions({});
+  await phone.getButton('Hold to talk').waitFor();
+  await captureState(phone, '1 missed', 'walkie-missed-without-replay');
+  await phone.getButton('1 missed').click();
+  await captureState(phone, 'Missed turns', 'walkie-missed-turns');
+  speaker.close();
 });
 
 test('walkie options', async ({ server, walkie }) => {

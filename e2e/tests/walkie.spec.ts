@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { listTurns } from '../../server/src/repositories/turns.js';
 import { updateUser } from '../../server/src/repositories/users.js';
 import {
@@ -188,7 +190,10 @@ test('audio works both ways after the network dropped all traffic during a turn'
   await expect(memberPhone.getText(/^2 listening/)).toBeVisible();
 });
 
-test('a turn that was missed in a dead spot can be replayed', async ({ proxyNetwork, walkie }) => {
+test('a turn that was missed in a dead spot counts as heard once it is replayed', async ({
+  proxyNetwork,
+  walkie,
+}) => {
   const network = await proxyNetwork(walkie.member);
   const [speaker, listener] = await Promise.all([
     walkie.enterRoom(walkie.host),
@@ -198,7 +203,7 @@ test('a turn that was missed in a dead spot can be replayed', async ({ proxyNetw
   await startTalking(speaker);
   await speaker.page.waitForTimeout(600);
   await releaseTalkButton(speaker);
-  await expect(speaker.getText('You spoke just now')).toBeVisible();
+  await expect(speaker.getText('Heard by 0 of 1')).toBeVisible();
   network.setMode('online');
 
   await listener.getButton('Replay, 1 missed').click();
@@ -206,6 +211,27 @@ test('a turn that was missed in a dead spot can be replayed', async ({ proxyNetw
 
   await expect.poll(() => getToneDurationMs(listener, HOST_TONE_HZ)).toBeGreaterThan(400);
   await expect(listener.getButton('Replay')).toBeVisible();
+  await expect(speaker.getText('Heard by 1 of 1')).toBeVisible();
+});
+
+test("a turn continues after almost 4 s without the speaker's media", async ({
+  proxyNetwork,
+  walkie,
+}) => {
+  const { serverUrl, udpProxy } = await proxyNetwork(walkie.host);
+  const [speaker, listener] = await Promise.all([
+    walkie.enterRoom(walkie.host, { serverUrl }),
+    walkie.enterRoom(walkie.member),
+  ]);
+  await startTalking(speaker);
+
+  udpProxy.setConditions({ blackHole: true });
+  await sleep(3700);
+  udpProxy.setConditions({});
+  await setMicrophoneTone(speaker, OFF_AIR_TONE_HZ);
+
+  await expect.poll(() => getToneDurationMs(listener, OFF_AIR_TONE_HZ)).toBeGreaterThan(200);
+  await expect(speaker.getButton('Release to end')).toBeVisible();
 });
 
 test('the room stays audible on the Rooms list, which has a talk control', async ({ walkie }) => {

@@ -38,6 +38,7 @@ export class RealtimeClient {
   private isReady = false;
   private retryCount = 0;
   private timings = TIMINGS.idle;
+  private minPongTimeoutMs = 0;
   /** The next step: a connect timeout, ping, pong timeout or retry. Only one is pending. */
   private timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -75,6 +76,11 @@ export class RealtimeClient {
   setPriority(priority: RealtimePriority): void {
     this.timings = TIMINGS[priority];
     this.checkConnection();
+  }
+
+  /** Applies from the next ping on, whatever the priority. */
+  setMinPongTimeout(timeoutMs: number): void {
+    this.minPongTimeoutMs = timeoutMs;
   }
 
   /** Drops `event` while disconnected: nothing is queued. Returns whether it was sent. */
@@ -129,7 +135,8 @@ export class RealtimeClient {
 
   private sendPing(): void {
     this.send({ type: 'connection.ping' });
-    this.setTimer(() => this.scheduleRetry(), this.timings.pongTimeoutMs);
+    const timeoutMs = Math.max(this.timings.pongTimeoutMs, this.minPongTimeoutMs);
+    this.setTimer(() => this.scheduleRetry(), timeoutMs);
   }
 
   private setTimer(callback: () => void, delayMs: number): void {

@@ -2327,6 +2327,12 @@ export type OpenTurn = {
   /** At the time of sending, so that a countdown needs no shared clock. */
   remainingMs: number;
 };
+export type MissedTurn = {
+  turnId: string;
+  speaker: Profile;
+  startedAt: string;
+  isReplayable: boolean;
+};
 export type StoredTurn = {
   turnId: string;
   speaker: Profile;
@@ -2366,7 +2372,12 @@ export type Splash = {
 };
 export type TurnDenialReason = "busy" | "muted" | "listener" | "airtime";
 export type TurnEndReason =
-  "released" | "time_limit" | "disconnected" | "no_audio" | "moderator";
+  | "released"
+  | "time_limit"
+  | "airtime"
+  | "disconnected"
+  | "no_audio"
+  | "moderator";
 export type ServerEvent =
   | {
       type: "call.participants";
@@ -2547,6 +2558,11 @@ export type ServerEvent =
       offerId: string;
     }
   | {
+      type: "media.quality";
+      roomId: string;
+      isWeak: boolean;
+    }
+  | {
       type: "room.state";
       roomId: string;
       state: RoomState;
@@ -2571,6 +2587,18 @@ export type ServerEvent =
       notification: RoomNotification;
     }
   | {
+      type: "receipt.missed";
+      roomId: string;
+      turns: MissedTurn[];
+    }
+  | {
+      type: "receipt.delivery";
+      roomId: string;
+      turnId: string;
+      heardUserIds: string[];
+      unheardUserIds: string[];
+    }
+  | {
       type: "recording.toggled";
       roomId: string;
       recordingStartedAt: string | null;
@@ -2586,17 +2614,20 @@ export type ServerEvent =
       turns: StoredTurn[];
     }
   | {
-      type: "replay.started";
+      type: "playback.started";
       roomId: string;
       turnId: string;
       speaker: Profile;
-      /** `queued` is a turn that waited for a waking phone. */
-      kind: "queued" | "replay";
+      /** `queued` is a turn that waited for the phone to connect. */
+      kind: "live" | "queued" | "replay";
     }
   | {
-      type: "replay.ended";
+      type: "playback.ended";
       roomId: string;
       turnId: string;
+      /** `partial`: the receiver's link lost an audible part. `interrupted` can resume. */
+      outcome: "delivered" | "partial" | "interrupted";
+      /** Another playback follows at once. */
       hasNext: boolean;
     }
   | {
@@ -2678,6 +2709,15 @@ export type ServerEvent =
       speakerId: string;
       durationMs: number;
       reason: TurnEndReason;
+    }
+  | {
+      type: "turn.completed";
+      roomId: string;
+      turnId: string;
+      /** The length of the audio that reached the relay. */
+      receivedMs: number;
+      /** An audible part was sent, and never arrived. */
+      hasGap: boolean;
     }
   | {
       type: "user.updated";
@@ -2886,6 +2926,21 @@ export type ClientEvent =
   | {
       type: "media.leave";
       roomId: string;
+    }
+  | {
+      type: "receipt.confirm";
+      roomId: string;
+      turnId: string;
+    }
+  | {
+      type: "receipt.dismiss";
+      roomId: string;
+      turnIds: string[];
+    }
+  | {
+      type: "receipt.sync";
+      roomId: string;
+      ownTurnId?: string;
     }
   | {
       type: "replay.list";

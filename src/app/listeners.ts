@@ -19,7 +19,6 @@ import { addNotificationListeners } from '../features/notifications/notification
 import { addPodiumListeners } from '../features/podium/podiumListeners';
 import { addRecordingListeners } from '../features/recordings/recordingListeners';
 import { addWalkieListeners } from '../features/walkie/listeners';
-import { addReplayListeners } from '../features/walkie/listeners/replay';
 import { envelopeSource } from './envelopeSource';
 import type { StartListening } from './redux';
 
@@ -39,7 +38,6 @@ export function addAppListeners(startListening: StartListening): void {
   addCallListeners(startListening);
   addConferenceListeners(startListening);
   addRecordingListeners(startListening);
-  addReplayListeners(startListening);
   addMapListeners(startListening);
   addRoomListeners(startListening);
   addScheduleListeners(startListening);

@@ -22,7 +22,9 @@ import { notificationsSlice } from '../features/notifications/notificationsSlice
 import { documentSlice } from '../features/podium/documents/documentSlice';
 import { podiumSlice } from '../features/podium/podiumSlice';
 import { splashSlice } from '../features/podium/splash/splashSlice';
-import { replaySlice } from '../features/walkie/replaySlice';
+import { linkSlice } from '../features/walkie/linkSlice';
+import { playbackSlice } from '../features/walkie/playbackSlice';
+import { receiptsSlice } from '../features/walkie/receiptsSlice';
 import { talkSlice } from '../features/walkie/talkSlice';
 import { navigationSlice } from '../navigation/navigationSlice';
 import { getRetainedState } from './retainedState';
@@ -39,12 +41,14 @@ const combinedReducer = combineSlices(
   draftsSlice,
   encryptionSlice,
   mediaSessionSlice,
+  linkSlice,
   mapSlice,
   navigationSlice,
   notificationsSlice,
   outboxSlice,
+  playbackSlice,
   preferencesSlice,
-  replaySlice,
+  receiptsSlice,
   roomsSlice,
   sessionSlice,
   splashSlice,

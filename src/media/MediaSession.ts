@@ -6,7 +6,12 @@ import { Microphone } from './Microphone';
 import { MicrophoneLoopback } from './MicrophoneLoopback';
 import { RelayConnection } from './RelayConnection';
 import { ScreenShare } from './ScreenShare';
-import { readAudioStatistic, type StatisticField } from './statistics';
+import {
+  type CheckStatistics,
+  readAudioStatistic,
+  readCheckStatistics,
+  type StatisticField,
+} from './statistics';
 import { VideoUplink } from './VideoUplink';
 
 /** The relay uses no others, and each codec lengthens every video m-line of an offer. */
@@ -98,8 +103,10 @@ export class MediaSession {
     );
   }
 
-  getReceivedPacketCount(): Promise<number> {
-    return this.getAudioStatistic('inbound-rtp', 'packetsReceived');
+  async getCheckStatistics(): Promise<CheckStatistics> {
+    return readCheckStatistics(
+      this.connection?.isOpen ? await this.connection.peer.getStats() : new Map(),
+    );
   }
 
   /** Returns the linear level, from 0 to 1, of what is being sent or of the loudest incoming track. */

@@ -1,5 +1,4 @@
-export type StatisticField =
-  'audioLevel' | 'packetsSent' | 'retransmittedPacketsSent' | 'packetsReceived';
+export type StatisticField = 'audioLevel' | 'packetsSent' | 'retransmittedPacketsSent';
 
 type StatisticsEntry = { type: RTCStatsType; kind?: string } & Partial<
   Record<StatisticField, number>
@@ -18,4 +17,23 @@ export function readAudioStatistic(
     }
   });
   return maximum;
+}
+
+/** The ICE connectivity checks of the path in use. They continue while no media flows. */
+export interface CheckStatistics {
+  /** Since the path was first tried. It includes a check that is in flight. */
+  unansweredCount: number;
+  roundTripMs: number;
+}
+
+export function readCheckStatistics(report: RTCStatsReport): CheckStatistics {
+  const entries: Partial<RTCTransportStats & RTCIceCandidatePairStats>[] = [];
+  report.forEach((entry: RTCStats) => entries.push(entry));
+  const pairId = entries.find(entry => entry.type === 'transport')?.selectedCandidatePairId;
+  const pair = entries.find(entry => entry.type === 'candidate-pair' && entry.id === pairId);
+  const { requestsSent = 0, responsesReceived = 0, currentRoundTripTime = 0 } = pair ?? {};
+  return {
+    unansweredCount: requestsSent - responsesReceived,
+    roundTripMs: currentRoundTripTime * 1000,
+  };
 }

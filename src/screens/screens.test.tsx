@@ -5,9 +5,9 @@ import { createWalkieRuntime } from '../../test/createWalkieRuntime';
 import { FakePeerConnection } from '../../test/FakePeerConnection';
 import { FakeWebSocket } from '../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../test/fixtures';
+import { getEventAction } from '../api/serverEvents';
 import { App } from '../app/App';
 import { roomsLoaded } from '../features/base/rooms/roomsSlice';
-import { storedTurnsReceived } from '../features/walkie/replaySlice';
 import { routeRequested } from '../navigation/navigationSlice';
 
 const roomId = testRoom.id;
@@ -182,10 +182,15 @@ describe('with an audible walkie room', () => {
     await advanceTime();
   }
 
-  it('offers missed turns on the Rooms list', async () => {
-    await renderAfterActions(storedTurnsReceived([{ turnId: 'turn-1', startedAt: '2100-01-01' }]));
+  it.each([
+    [true, 'Play 1 missed'],
+    [false, 'Show 1 missed'],
+  ])('offers a missed turn with isReplayable %s on the Rooms list', async (isReplayable, label) => {
+    const turns = [{ turnId: 'turn-1', speaker: otherUser, startedAt: createdAt, isReplayable }];
 
-    expect(screen.getByText('1 missed')).toBeVisible();
+    await renderAfterActions(getEventAction('receipt.missed')({ roomId, turns }));
+
+    expect(screen.getByLabelText(label)).toBeVisible();
   });
 
   it('warns in the invite sheet that the room is full', async () => {

@@ -77,7 +77,10 @@ export async function startEchoBot(
       void media.playFrames(outgoingFrames).then(() => sendEvent({ type: 'turn.end', roomId }));
     }
   });
-  events.on('turn.end', () => {
+  events.on('playback.ended', ({ turnId, outcome }) => {
+    if (outcome === 'delivered') {
+      sendEvent({ type: 'receipt.confirm', roomId, turnId });
+    }
     if (listenerCount === 2 && incomingFrames.length > 0) {
       void requestTurn(incomingFrames);
     }

@@ -5,6 +5,7 @@ import {
   deleteUnusedFiles,
 } from '../services/files/files.js';
 import { deleteOldIdempotentRequests } from '../services/requests/idempotency.js';
+import { deleteExpiredReceipts } from '../services/rooms/receiptRetention.js';
 import { eraseRoom, eraseRoomJob } from '../services/rooms/roomDeletion.js';
 import { defineJob, type Job } from './job.js';
 
@@ -16,4 +17,5 @@ export const cleanupJobs: Job[] = [
   { name: 'deleteUnusedFiles', schedule: '10 * * * *', run: deleteUnusedFiles },
   { name: 'deleteStaleSignInData', schedule: '20 * * * *', run: deleteStaleSignInData },
   { name: 'deleteOldIdempotentRequests', schedule: '25 * * * *', run: deleteOldIdempotentRequests },
+  { name: 'deleteExpiredReceipts', schedule: '35 * * * *', run: deleteExpiredReceipts },
 ];

@@ -12,6 +12,7 @@ import { notificationServerEvents } from './notifications.js';
 import { podiumClientEvents, podiumServerEvents } from './podium.js';
 import { pollClientEvents, pollServerEvents } from './polls.js';
 import { questionClientEvents, questionServerEvents } from './questions.js';
+import { receiptClientEvents, receiptServerEvents } from './receipts.js';
 import { recordingServerEvents } from './recordings.js';
 import { replayClientEvents, replayServerEvents } from './replay.js';
 import { reportServerEvents } from './reports.js';
@@ -28,6 +29,7 @@ export const clientEventSchema = z
     ...documentClientEvents,
     ...podiumClientEvents,
     ...mediaClientEvents,
+    ...receiptClientEvents,
     ...replayClientEvents,
     ...turnClientEvents,
     ...mapClientEvents,
@@ -47,6 +49,7 @@ export const serverEventSchema = z
     ...mediaServerEvents,
     ...memberServerEvents,
     ...notificationServerEvents,
+    ...receiptServerEvents,
     ...recordingServerEvents,
     ...replayServerEvents,
     ...reportServerEvents,

@@ -54,6 +54,9 @@ export const mediaServerEvents = [
   z
     .object({ type: z.literal('media.closed'), roomId: idSchema, offerId: offerIdSchema })
     .describe('The relay lost the connection. The client joins again.'),
+  z
+    .object({ type: z.literal('media.quality'), roomId: idSchema, isWeak: z.boolean() })
+    .describe("Whether the receiver's walkie connection has recently lost audio."),
   z.object({
     type: z.literal('room.state'),
     roomId: idSchema,

@@ -26,20 +26,25 @@ export const replayServerEvents = [
   z
     .object({ type: z.literal('replay.list'), roomId: idSchema, turns: z.array(storedTurnSchema) })
     .describe('The turns that the receiver can replay, oldest first.'),
+  z
+    .object({
+      type: z.literal('playback.started'),
+      roomId: idSchema,
+      turnId: idSchema,
+      speaker: profileSchema,
+      kind: z
+        .enum(['live', 'queued', 'replay'])
+        .describe('`queued` is a turn that waited for the phone to connect.'),
+    })
+    .describe("The relay is sending this turn's audio to the receiver."),
   z.object({
-    type: z.literal('replay.started'),
+    type: z.literal('playback.ended'),
     roomId: idSchema,
     turnId: idSchema,
-    speaker: profileSchema,
-    kind: z
-      .enum(['queued', 'replay'])
-      .describe('`queued` is a turn that waited for a waking phone.'),
-  }),
-  z.object({
-    type: z.literal('replay.ended'),
-    roomId: idSchema,
-    turnId: idSchema,
-    hasNext: z.boolean(),
+    outcome: z
+      .enum(['delivered', 'partial', 'interrupted'])
+      .describe("`partial`: the receiver's link lost an audible part. `interrupted` can resume."),
+    hasNext: z.boolean().describe('Another playback follows at once.'),
   }),
 ] as const;
 

@@ -23,7 +23,7 @@ const denialReasonSchema = z
   .meta({ id: 'TurnDenialReason' });
 
 const endReasonSchema = z
-  .enum(['released', 'time_limit', 'disconnected', 'no_audio', 'moderator'])
+  .enum(['released', 'time_limit', 'airtime', 'disconnected', 'no_audio', 'moderator'])
   .meta({ id: 'TurnEndReason' });
 
 export const turnClientEvents = [
@@ -55,6 +55,15 @@ export const turnServerEvents = [
       reason: endReasonSchema,
     })
     .describe('The floor is free. On a bad link, a listener can still be hearing the turn.'),
+  z
+    .object({
+      type: z.literal('turn.completed'),
+      roomId: idSchema,
+      turnId: idSchema,
+      receivedMs: z.int().describe('The length of the audio that reached the relay.'),
+      hasGap: z.boolean().describe('An audible part was sent, and never arrived.'),
+    })
+    .describe("Sent to the speaker when the relay has stopped repairing the turn's audio."),
 ] as const;
 
 export type OpenTurn = z.infer<typeof openTurnSchema>;

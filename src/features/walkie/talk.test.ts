@@ -8,7 +8,7 @@ import { foregroundChanged } from '../base/connection/connectionSlice';
 import { listeningStopped } from '../base/mediaSession/mediaSessionSlice';
 import { preferencesChanged } from '../base/preferences/preferencesSlice';
 import { roomsLoaded } from '../base/rooms/roomsSlice';
-import { selectMissedTurnIds } from './replaySlice';
+import { toastShown } from '../base/toast/toastSlice';
 import { beginTouch, endTouch } from './talkThunks';
 
 const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs);
@@ -64,6 +64,24 @@ describe('a held turn', () => {
     await advanceTime(3000);
 
     expect(floor.requestCount).toBe(0);
+  });
+
+  it('survives a socket that is silent for 8 s', async () => {
+    const { isSending } = await startTurn();
+
+    FakeWebSocket.prototype.send.mockImplementation(() => {});
+    await advanceTime(8000);
+
+    expect(isSending()).toBe(true);
+  });
+
+  it('ends like a release when the user stops listening', async () => {
+    const { sounds, store } = await startTurn();
+
+    store.dispatch(listeningStopped());
+    await advanceTime(3000);
+
+    expect(sounds).toEqual(['granted', 'ended']);
   });
 
   it('sounds the disconnection when the socket closes', async () => {
@@ -142,6 +160,17 @@ it('warns when a turn leaves 5 minutes of airtime', async () => {
   expect(store.getState().toast.message).toBe('5 min of airtime left today');
 });
 
+it('warns during a turn when 1 minute of airtime is left', async () => {
+  const { receiveEvent, store } = await createWalkieRuntime();
+  receiveEvent({ type: 'user.updated', user: { ...testUser, airtimeTodaySec: 1737 } });
+  store.dispatch(toastShown(''));
+
+  store.dispatch(beginTouch());
+  await advanceTime(3500);
+
+  expect(store.getState().toast.message).toBe('1 min of airtime left today');
+});
+
 it('tells a user who lets go before the click to keep holding', async () => {
   const { store } = await startTurn({ captureDelayMs: 2000 });
 
@@ -150,17 +179,20 @@ it('tells a user who lets go before the click to keep holding', async () => {
   expect(store.getState().toast.message).toMatch(/^Keep holding/);
 });
 
-it('tells the speaker that the time limit ended the turn', async () => {
+it.each([
+  ['time_limit', 'Your turn reached its time limit.'],
+  ['airtime', 'Your turn ended because today’s airtime ran out.'],
+])('tells the speaker that the turn ended with reason "%s"', async (reason, expectedMessage) => {
   const { floor, receiveEvent, store } = await startTurn();
 
   receiveEvent({
     type: 'turn.end',
     turnId: floor.openTurnId,
     speakerId: testUser.id,
-    reason: 'time_limit',
+    reason,
   });
 
-  expect(store.getState().toast.message).toBe('Your turn reached its time limit.');
+  expect(store.getState().toast.message).toBe(expectedMessage);
 });
 
 it.each([
@@ -177,17 +209,25 @@ it.each([
   expect(restarted.store.getState().mediaSession.audibleRoomId).toBe(expectedRoomId);
 });
 
-it('counts a turn during a phone call as missed', async () => {
-  const { emitAudioSessionEvent, receiveEvent, store } = await createWalkieRuntime();
-  const turn = { turnId: 'turn-1', speaker: { id: 'user-2' }, startedAt: new Date().toISOString() };
+describe('after a 3 s turn', () => {
+  const lossMessage = 'Part of that didn’t get through. Say it again.';
 
-  emitAudioSessionEvent({ type: 'interruptionStarted' });
-  receiveEvent({ type: 'turn.granted', ...turn });
-  receiveEvent({ type: 'turn.end', ...turn, durationMs: 500 });
-  await advanceTime(600);
-  receiveEvent({ type: 'replay.list', turns: [turn] });
+  it.each([
+    ['all of it arrived', { receivedMs: 3000, hasGap: false }, ''],
+    ['the relay found a gap', { receivedMs: 2500, hasGap: true }, lossMessage],
+    ['its end never arrived', { receivedMs: 1500, hasGap: false }, lossMessage],
+    ['no report arrives', undefined, 'That may not have got through. Say it again.'],
+  ])('the cue and message say that %s', async (_name, completion, expectedMessage) => {
+    const { floor, sounds, store } = await startTurn();
+    floor.completion = completion;
+    await advanceTime(2800);
 
-  expect(selectMissedTurnIds(store.getState())).toEqual(['turn-1']);
+    store.dispatch(endTouch());
+    await advanceTime(10_500);
+
+    expect(store.getState().toast.message).toBe(expectedMessage);
+    expect(sounds.at(-1)).toBe(expectedMessage ? 'disconnected' : 'ended');
+  });
 });
 
 describe('system controls, with no screen mounted', () => {

@@ -3,7 +3,11 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { OpenTurn, Profile } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import { connectionLost } from '../base/connection/connectionSlice';
-import { mediaDisconnected } from '../base/mediaSession/mediaSessionSlice';
+import {
+  listeningStarted,
+  listeningStopped,
+  mediaDisconnected,
+} from '../base/mediaSession/mediaSessionSlice';
 import {
   getNextTalkState,
   INITIAL_TALK_STATE,
@@ -94,6 +98,12 @@ export const talkSlice = createSlice({
       .addCase(connectionLost, state => {
         state.turnByRoom = {};
         state.lastTurnByRoom = {};
+      })
+      // Leaving the room closes the media connection, which must not count as a disconnection.
+      .addMatcher(isAnyOf(listeningStarted, listeningStopped), (state, { payload: roomId }) => {
+        if ('roomId' in state.machine && state.machine.roomId !== roomId) {
+          state.machine = getNextTalkState(state.machine, { type: 'released' });
+        }
       })
       .addMatcher(isAnyOf(connectionLost, mediaDisconnected), state => {
         state.machine = getNextTalkState(state.machine, { type: 'disconnected' });

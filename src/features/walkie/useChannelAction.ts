@@ -3,7 +3,7 @@ import { useAppSelector } from '../../app/redux';
 import { useMainNavigation } from '../../navigation/types';
 import { useRoom } from '../base/rooms/RoomContext';
 import { useToast } from '../base/toast/useToast';
-import { selectPlayback } from './replaySlice';
+import { selectPlayback } from './playbackSlice';
 import { selectTalkAvailability } from './talkSelectors';
 import { useCurrentSpeaker } from './useCurrentSpeaker';
 

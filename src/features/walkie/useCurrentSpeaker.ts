@@ -1,7 +1,9 @@
 import type { Profile } from '../../api/generated';
 import { useAppSelector } from '../../app/redux';
+import { selectAudibleRoomId } from '../base/mediaSession/mediaSessionSlice';
 import { useCurrentUser } from '../base/session/useCurrentUser';
-import { selectPlayback } from './replaySlice';
+import { selectPlayback } from './playbackSlice';
+import { selectAudibleTurn, selectOtherMemberTurn } from './talkSelectors';
 import { selectTalkStatus, selectTurn, type Turn } from './talkSlice';
 
 export interface CurrentSpeaker {
@@ -9,33 +11,23 @@ export interface CurrentSpeaker {
   title: string;
   tone: 'transmit' | 'receive';
   direction: 'outgoing' | 'incoming';
-  /** Absent while a turn plays from the relay's memory. */
+  /** Absent once the speaker has released the floor. */
   openTurn?: Turn;
 }
 
-/** Returns whose voice is on the room's channel for this user, or `undefined` while it is quiet. */
+/** Returns whom the user hears in the audible room, or who has the floor in any other. */
 export function useCurrentSpeaker(roomId: string): CurrentSpeaker | undefined {
   const user = useCurrentUser();
   const openTurn = useAppSelector(state => selectTurn(state, roomId));
+  const incomingTurn = useAppSelector(state =>
+    roomId === selectAudibleRoomId(state)
+      ? selectAudibleTurn(state)
+      : selectOtherMemberTurn(state, roomId),
+  );
   const playback = useAppSelector(selectPlayback);
-  const isTransmitting = useAppSelector(selectTalkStatus) === 'transmitting';
-  const incoming = { tone: 'receive', direction: 'incoming' } as const;
+  const isTransmitting = useAppSelector(state => selectTalkStatus(state) === 'transmitting');
 
-  if (playback?.roomId === roomId) {
-    const { speaker, kind } = playback;
-    const title =
-      kind === 'replay' ? `Replaying ${speaker.displayName}` : `${speaker.displayName} is talking`;
-    return { profile: speaker, title, ...incoming };
-  }
-  if (openTurn && openTurn.speaker.id !== user.id) {
-    return {
-      profile: openTurn.speaker,
-      title: `${openTurn.speaker.displayName} is talking`,
-      openTurn,
-      ...incoming,
-    };
-  }
-  if (openTurn && isTransmitting) {
+  if (isTransmitting && openTurn?.speaker.id === user.id) {
     return {
       profile: user,
       title: 'You’re on air',
@@ -44,5 +36,16 @@ export function useCurrentSpeaker(roomId: string): CurrentSpeaker | undefined {
       direction: 'outgoing',
     };
   }
-  return undefined;
+  if (!incomingTurn) {
+    return undefined;
+  }
+  const { speaker, turnId } = incomingTurn;
+  const isReplay = playback?.turnId === turnId && playback.kind === 'replay';
+  return {
+    profile: speaker,
+    title: isReplay ? `Replaying ${speaker.displayName}` : `${speaker.displayName} is talking`,
+    openTurn: openTurn?.turnId === turnId ? openTurn : undefined,
+    tone: 'receive',
+    direction: 'incoming',
+  };
 }

@@ -33,6 +33,7 @@ const UNAVAILABLE_COLORS = {
 
 const UNAVAILABLE_CONTENT = {
   connecting: { label: 'Connecting…', icon: RadioTower },
+  audioBlocked: { label: 'Still trying…', icon: RadioTower },
   offline: { label: 'No connection', icon: WifiOff },
   interrupted: { label: 'On a call', icon: PhoneCall },
   muted: { label: 'Muted by host', icon: MicOff },

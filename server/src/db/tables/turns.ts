@@ -1,5 +1,13 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import { timestamptz } from '../columns.js';
 import { rooms } from './rooms.js';
@@ -43,4 +51,27 @@ export const channelListeners = pgTable(
       .references(() => rooms.id, { onDelete: 'cascade' }),
   },
   table => [index('channel_listeners_room_index').on(table.roomId)],
+);
+
+/** `dismissed`: unheard, and cleared from the listener's missed turns. */
+export const receiptStatus = pgEnum('receipt_status', ['unheard', 'heard', 'dismissed']);
+
+/** One row for each user who was listening to the room when the turn was granted. */
+export const turnReceipts = pgTable(
+  'turn_receipts',
+  {
+    turnId: uuid()
+      .notNull()
+      .references(() => turns.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    status: receiptStatus().notNull(),
+    /** The turn's `startedAt`. */
+    createdAt: timestamptz().notNull(),
+  },
+  table => [
+    primaryKey({ name: 'turn_receipts_pkey', columns: [table.turnId, table.userId] }),
+    index('turn_receipts_user_index').on(table.userId, table.createdAt),
+  ],
 );

@@ -64,7 +64,10 @@ export function suspendMedia(context: LiveContext, userId: string, roomId: strin
 }
 
 export function leaveMedia(context: LiveContext, userId: string, roomId: string): Promise<void> {
-  return context.liveRooms.queue.run(roomId, () => removeListener(context, roomId, userId));
+  return context.liveRooms.queue.run(roomId, async () => {
+    await endTurnOfUser(context, roomId, userId, 'released');
+    await removeListener(context, roomId, userId);
+  });
 }
 
 /** Records `roomId` as the user's one audible room, and leaves the previous one. */

@@ -13,7 +13,7 @@ import {
 import { applyRoomSettings, closeIdleRoom, closeLiveRoom } from './roomLifecycle.js';
 import { closeAllLiveRooms, recountListeners, subscribeToCluster } from './subscribeToCluster.js';
 import { endTurnById } from './walkie/endTurn.js';
-import { announcePlayback } from './walkie/replay.js';
+import { subscribeToPlaybackEvents } from './walkie/subscribeToPlaybackEvents.js';
 
 function subscribeToDomainEvents(context: LiveContext): void {
   const { domainEvents, liveRooms, logger } = context;
@@ -65,20 +65,6 @@ function subscribeToRelayEvents(context: LiveContext): void {
   relay.events.on('turnMediaTimedOut', ({ roomId, turnId }) =>
     queueRoomTask(context, roomId, () => endTurnById(context, roomId, turnId, 'no_audio')),
   );
-  relay.events.on('playbackStarted', ({ kind, ...playback }) => {
-    if (kind !== 'live') {
-      queueRoomTask(context, playback.roomId, () =>
-        announcePlayback(context, { ...playback, kind }),
-      );
-    }
-  });
-  relay.events.on('playbackEnded', ({ roomId, userId, turnId, kind, hasNext }) => {
-    if (kind !== 'live') {
-      queueRoomTask(context, roomId, () =>
-        hub.sendToUser(userId, { type: 'replay.ended', roomId, turnId, hasNext }),
-      );
-    }
-  });
   relay.events.on('recordingFailed', ({ roomId }) =>
     queueRoomTask(context, roomId, () => finishRecording(context, roomId)),
   );
@@ -104,11 +90,13 @@ export function startLiveRooms(context: LiveContext): () => Promise<void> {
   subscribeToRelayEvents(context);
   subscribeToIdleEvents(context);
   subscribeToCallEvents(context);
+  subscribeToPlaybackEvents(context);
   subscribeToCluster(context);
   recountListeners(context);
 
-  return () => {
+  return async () => {
     closeAllLiveRooms(context);
-    return context.liveRooms.queue.waitUntilIdle();
+    await context.liveRooms.queue.waitUntilIdle();
+    await context.liveRooms.deliveryQueue.waitUntilIdle();
   };
 }

@@ -24,6 +24,8 @@ export const rows: PermissionRow[] = [
     allowed: MODERATORS,
     input: { turnId: randomUUID() },
   },
+  { name: 'receipt.sync', allowed: ALL_ROLES },
+  { name: 'receipt.dismiss', allowed: ALL_ROLES, input: { turnIds: [randomUUID()] } },
   { name: 'replay.list', allowed: ALL_ROLES },
   { name: 'replay.list', variant: 'with Replay off', room: { replayEnabled: false }, allowed: [] },
   {
@@ -33,8 +35,9 @@ export const rows: PermissionRow[] = [
     input: { turnIds: [randomUUID()] },
   },
 
-  // These only stop something of the sender's own, and reveal nothing.
+  // These only change something of the sender's own, and reveal nothing.
   { name: 'turn.end', allowed: ALL_ACTORS },
   { name: 'media.suspend', allowed: ALL_ACTORS },
   { name: 'replay.stop', allowed: ALL_ACTORS },
+  { name: 'receipt.confirm', allowed: ALL_ACTORS, input: { turnId: randomUUID() } },
 ];

@@ -148,5 +148,7 @@ export function selectAudibleRoom(state: RootState): Room | undefined {
   return audibleRoomId ? selectRoom(state, audibleRoomId) : undefined;
 }
 
-/** Plays the sound and vibration for going on air, or for being kept off it. */
-export const cueRequested = createAction<'granted' | 'denied'>('mediaSession/cueRequested');
+/** Plays the sound and vibration for going on air, being kept off it, or losing speech. */
+export const cueRequested = createAction<'granted' | 'denied' | 'disconnected'>(
+  'mediaSession/cueRequested',
+);

@@ -14,31 +14,52 @@ import { LevelMeter } from '../../base/mediaSession/LevelMeter';
 import { selectAudibleRoom, selectListenerIds } from '../../base/mediaSession/mediaSessionSlice';
 import { useCurrentUser } from '../../base/session/useCurrentUser';
 import { AIRTIME_WARNINGS_SEC, describeRemainingAirtime } from '../lib/airtime';
-import { CHANNEL_NOTICES } from '../lib/channelNotices';
+import { selectChannelNotice } from '../lib/channelNotices';
+import { describeDelivery, LOSS_MESSAGES } from '../lib/deliveryLabels';
+import { selectIsSignalWeak } from '../linkSlice';
+import { selectPlayback } from '../playbackSlice';
+import { selectOwnTurn } from '../receiptsSlice';
 import { selectRemainingAirtimeSec, selectTalkAvailability } from '../talkSelectors';
 import { type CurrentSpeaker, useCurrentSpeaker } from '../useCurrentSpeaker';
+import { DeliveryButton } from './DeliveryButton';
 import { RemainingSeconds } from './RemainingSeconds';
 
 function selectOtherListenerCount(state: RootState, roomId: string): number {
   return selectListenerIds(state, roomId).filter(id => id !== state.account.user?.id).length;
 }
 
-function FreeChannelDetail({ roomId }: { roomId: string }): ReactNode {
+function Warning({ message }: { message: string }) {
+  return (
+    <Text variant="label" color="warning" maxFontSizeMultiplier={1.4}>
+      {message}
+    </Text>
+  );
+}
+
+function FreeChannelDetail({ roomId, message }: { roomId: string; message: string }): ReactNode {
   const user = useCurrentUser();
   const lastTurn = useAppSelector(state => state.talk.lastTurnByRoom[roomId]);
+  const ownTurn = useAppSelector(state => selectOwnTurn(state, roomId));
+  const isSignalWeak = useAppSelector(selectIsSignalWeak);
   const remainingAirtimeSec = useAppSelector(selectRemainingAirtimeSec);
   const isOnlyParticipant = useAppSelector(state => selectOtherListenerCount(state, roomId) === 0);
   const nowMs = useServerTime(20_000) - useAppSelector(selectClockOffsetMs);
+  const lastOwnTurn = ownTurn?.isLastInRoom ? ownTurn : undefined;
 
+  if (lastOwnTurn?.loss) {
+    return <Warning message={LOSS_MESSAGES[lastOwnTurn.loss]} />;
+  }
   if (remainingAirtimeSec <= AIRTIME_WARNINGS_SEC[0]) {
-    return (
-      <Text variant="label" color="warning" maxFontSizeMultiplier={1.4}>
-        {describeRemainingAirtime(remainingAirtimeSec)}
-      </Text>
-    );
+    return <Warning message={describeRemainingAirtime(remainingAirtimeSec)} />;
+  }
+  if (lastOwnTurn?.delivery) {
+    return describeDelivery(lastOwnTurn.delivery);
+  }
+  if (isSignalWeak) {
+    return message;
   }
   if (!lastTurn) {
-    return isOnlyParticipant ? 'Nobody else is listening yet' : CHANNEL_NOTICES.ready.message;
+    return isOnlyParticipant ? 'Nobody else is listening yet' : message;
   }
   const name = lastTurn.speaker.id === user.id ? 'You' : lastTurn.speaker.displayName;
   return `${name} spoke ${formatAge(nowMs - lastTurn.endedAtMs)}`;
@@ -52,6 +73,7 @@ function SpeakerDetail({
   speaker: CurrentSpeaker;
 }): ReactNode {
   const otherListenerCount = useAppSelector(state => selectOtherListenerCount(state, roomId));
+  const playbackKind = useAppSelector(state => selectPlayback(state)?.kind);
 
   if (speaker.direction === 'outgoing') {
     return otherListenerCount > 0
@@ -59,7 +81,7 @@ function SpeakerDetail({
       : 'Nobody else is listening';
   }
   if (!speaker.openTurn) {
-    return 'An earlier turn';
+    return playbackKind === 'live' ? 'Finishing' : 'An earlier turn';
   }
   return (
     <>
@@ -73,7 +95,7 @@ export function ChannelCard({ roomId, isCompact }: { roomId: string; isCompact: 
   const styles = useStyles();
   const availability = useAppSelector(state => selectTalkAvailability(state, roomId));
   const speaker = useCurrentSpeaker(roomId);
-  const notice = CHANNEL_NOTICES[availability];
+  const notice = useAppSelector(state => selectChannelNotice(state, roomId));
   const audibleRoomName = useAppSelector(state => selectAudibleRoom(state)?.name);
   const iconSize = isCompact ? 40 : 56;
 
@@ -84,7 +106,11 @@ export function ChannelCard({ roomId, isCompact }: { roomId: string; isCompact: 
     if (speaker) {
       return <SpeakerDetail roomId={roomId} speaker={speaker} />;
     }
-    return availability === 'ready' ? <FreeChannelDetail roomId={roomId} /> : notice.message;
+    return availability === 'ready' ? (
+      <FreeChannelDetail roomId={roomId} message={notice.message} />
+    ) : (
+      notice.message
+    );
   }
 
   return (
@@ -113,6 +139,10 @@ export function ChannelCard({ roomId, isCompact }: { roomId: string; isCompact: 
         </Text>
       </View>
       {speaker && availability !== 'notListening' && <LevelMeter direction={speaker.direction} />}
+      <DeliveryButton
+        roomId={roomId}
+        isHidden={speaker !== undefined || availability !== 'ready'}
+      />
     </Card>
   );
 }

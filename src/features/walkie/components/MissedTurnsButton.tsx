@@ -1,35 +1,38 @@
 import Play from 'lucide-react-native/icons/play';
+import VolumeX from 'lucide-react-native/icons/volume-x';
+import { useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { useAppSelector } from '../../../app/redux';
+import type { Room } from '../../../api/generated';
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { Button } from '../../../components/Button';
-import { selectMissedTurnIds, selectPlayback } from '../replaySlice';
-import { useTurnPlayer } from '../useTurnPlayer';
+import { selectMissedTurns } from '../receiptsSlice';
+import { replayTurns } from '../receiptThunks';
+import { useCurrentSpeaker } from '../useCurrentSpeaker';
+import { ReplaySheet } from './ReplaySheet';
 
-/** Plays the audible room's missed turns. Renders nothing without any, or during a playback. */
-export function MissedTurnsButton({
-  roomId,
-  style,
-}: {
-  roomId: string;
-  style?: StyleProp<ViewStyle>;
-}) {
-  const playTurns = useTurnPlayer(roomId);
-  const turnIds = useAppSelector(selectMissedTurnIds);
-  const playback = useAppSelector(selectPlayback);
+/** Plays the room's missed turns, or lists them if any has no audio. Hidden while someone talks. */
+export function MissedTurnsButton({ room, style }: { room: Room; style?: StyleProp<ViewStyle> }) {
+  const dispatch = useAppDispatch();
+  const turns = useAppSelector(state => selectMissedTurns(state, room.id));
+  const speaker = useCurrentSpeaker(room.id);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const turnIds = turns.map(turn => turn.turnId);
+  const label = `${turns.length} missed`;
+  const action = turns.every(turn => turn.isReplayable)
+    ? {
+        'aria-label': `Play ${label}`,
+        icon: Play,
+        onPress: () => dispatch(replayTurns(room.id, turnIds)),
+      }
+    : { 'aria-label': `Show ${label}`, icon: VolumeX, onPress: () => setIsSheetOpen(true) };
 
-  if (turnIds.length === 0 || playback) {
-    return null;
-  }
   return (
-    <Button
-      label={`${turnIds.length} missed`}
-      aria-label={`Play ${turnIds.length} missed`}
-      icon={Play}
-      variant="tonal"
-      size="compact"
-      style={style}
-      onPress={() => playTurns(turnIds)}
-    />
+    <>
+      {turns.length > 0 && !speaker && (
+        <Button label={label} variant="tonal" size="compact" style={style} {...action} />
+      )}
+      <ReplaySheet room={room} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
   );
 }

@@ -1,41 +1,35 @@
 import History from 'lucide-react-native/icons/history';
+import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
 
+import type { Room } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
 import { CaptionedButton } from '../../../components/CaptionedButton';
-import { Sheet } from '../../../components/Sheet';
-import { selectMissedTurnIds } from '../replaySlice';
-import { useTurnPlayer } from '../useTurnPlayer';
-import { ReplayList } from './ReplayList';
+import { selectMissedTurns } from '../receiptsSlice';
+import { ReplaySheet } from './ReplaySheet';
 
-export function ReplayButton({ roomId, disabled }: { roomId: string; disabled: boolean }) {
-  const playTurns = useTurnPlayer(roomId);
-  const missedCount = useAppSelector(state => (disabled ? 0 : selectMissedTurnIds(state).length));
+/** With Replay off, it appears only while there are missed turns. */
+export function ReplayButton({ room, disabled }: { room: Room; disabled: boolean }) {
+  const missedCount = useAppSelector(state =>
+    disabled ? 0 : selectMissedTurns(state, room.id).length,
+  );
   const [isOpen, setIsOpen] = useState(false);
-
-  function handlePlay(turnIds: string[]) {
-    setIsOpen(false);
-    playTurns(turnIds);
-  }
+  const canReplay = room.permissions.includes('replay');
+  const caption = missedCount > 0 ? `${missedCount} missed` : 'Replay';
 
   return (
     <>
-      <CaptionedButton
-        icon={History}
-        caption={missedCount > 0 ? `${missedCount} missed` : 'Replay'}
-        aria-label={missedCount > 0 ? `Replay, ${missedCount} missed` : 'Replay'}
-        isHighlighted={missedCount > 0}
-        disabled={disabled}
-        onPress={() => setIsOpen(true)}
-      />
-      <Sheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title="Replay"
-        message="Turns from the last 15 minutes."
-      >
-        <ReplayList roomId={roomId} onPlay={handlePlay} />
-      </Sheet>
+      {(canReplay || missedCount > 0) && (
+        <CaptionedButton
+          icon={canReplay ? History : VolumeX}
+          caption={caption}
+          aria-label={canReplay && missedCount > 0 ? `Replay, ${caption}` : caption}
+          isHighlighted={missedCount > 0}
+          disabled={disabled}
+          onPress={() => setIsOpen(true)}
+        />
+      )}
+      <ReplaySheet room={room} isOpen={isOpen} onClose={() => setIsOpen(false)} />
     </>
   );
 }

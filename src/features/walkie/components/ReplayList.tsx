@@ -1,46 +1,49 @@
 import History from 'lucide-react-native/icons/history';
 import Play from 'lucide-react-native/icons/play';
 import { useCallback, useEffect, useState } from 'react';
-import { View } from 'react-native';
 
 import type { StoredTurn } from '../../../api/generated';
 import { useDependencies } from '../../../app/dependencies';
-import { useAppSelector } from '../../../app/redux';
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
 import { ListSkeleton } from '../../../components/Skeleton';
-import { formatAge, formatCount } from '../../../utils/format';
+import { formatAge } from '../../../utils/format';
 import { useServerTime } from '../../base/connection/useServerTime';
 import { useCurrentUser } from '../../base/session/useCurrentUser';
-import { selectMissedTurnIds, selectStoredTurns } from '../replaySlice';
+import { selectStoredTurns } from '../playbackSlice';
+import { selectMissedTurns } from '../receiptsSlice';
+import { syncReceipts } from '../receiptThunks';
 
 interface Props {
   roomId: string;
+  hasEmptyState: boolean;
   onPlay: (turnIds: string[]) => void;
 }
 
-export function ReplayList({ roomId, onPlay }: Props) {
+export function ReplayList({ roomId, hasEmptyState, onPlay }: Props) {
+  const dispatch = useAppDispatch();
   const { realtime } = useDependencies();
   const user = useCurrentUser();
-  const turns = useAppSelector(selectStoredTurns);
-  const missedTurnIds = useAppSelector(selectMissedTurnIds);
+  const turns = useAppSelector(state => selectStoredTurns(state, roomId));
+  const missedTurns = useAppSelector(state => selectMissedTurns(state, roomId));
   const nowMs = useServerTime(10_000);
   const [result, setResult] = useState<{ error?: unknown }>();
 
   const loadTurns = useCallback(() => {
+    dispatch(syncReceipts(roomId));
     realtime.request({ type: 'replay.list', roomId }).then(
       () => setResult({}),
       (error: unknown) => setResult({ error }),
     );
-  }, [realtime, roomId]);
+  }, [dispatch, realtime, roomId]);
   useEffect(loadTurns, [loadTurns]);
 
   function renderTurn({ turnId, speaker, startedAt, durationSec }: StoredTurn) {
-    const isMissed = missedTurnIds.includes(turnId);
+    const isMissed = missedTurns.some(turn => turn.turnId === turnId);
     const timing = `${Math.max(1, durationSec)} s · ${formatAge(nowMs - Date.parse(startedAt))}`;
     return (
       <ListRow
@@ -61,7 +64,7 @@ export function ReplayList({ roomId, onPlay }: Props) {
   if (result.error) {
     return <ErrorState error={result.error} onRetry={loadTurns} />;
   }
-  if (turns.length === 0) {
+  if (turns.length === 0 && hasEmptyState) {
     return (
       <EmptyState
         icon={History}
@@ -70,16 +73,5 @@ export function ReplayList({ roomId, onPlay }: Props) {
       />
     );
   }
-  return (
-    <>
-      {missedTurnIds.length > 0 && (
-        <Button
-          label={`Play ${formatCount(missedTurnIds.length, 'missed turn')}`}
-          icon={Play}
-          onPress={() => onPlay(missedTurnIds)}
-        />
-      )}
-      <View>{[...turns].reverse().map(renderTurn)}</View>
-    </>
-  );
+  return [...turns].reverse().map(renderTurn);
 }

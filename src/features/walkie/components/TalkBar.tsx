@@ -11,8 +11,8 @@ import { LevelMeter } from '../../base/mediaSession/LevelMeter';
 import { RoomContext } from '../../base/rooms/RoomContext';
 import { RoomIcon } from '../../base/rooms/RoomIcon';
 import { RoomTheme } from '../../base/rooms/RoomTheme';
-import { CHANNEL_NOTICES } from '../lib/channelNotices';
-import { selectAudibleWalkieRoom, selectTalkAvailability } from '../talkSelectors';
+import { selectChannelNotice } from '../lib/channelNotices';
+import { selectAudibleWalkieRoom } from '../talkSelectors';
 import { useCurrentSpeaker } from '../useCurrentSpeaker';
 import { CompactTalkButton } from './CompactTalkButton';
 import { MissedTurnsButton } from './MissedTurnsButton';
@@ -24,7 +24,7 @@ function AudibleTalkBar({ room }: { room: Room }) {
   const isOtherRoom = useContext(RoomContext)?.id !== room.id;
   const speaker = useCurrentSpeaker(room.id);
   const ownTurn = speaker?.direction === 'outgoing' ? speaker.openTurn : undefined;
-  const notice = CHANNEL_NOTICES[useAppSelector(state => selectTalkAvailability(state, room.id))];
+  const notice = useAppSelector(state => selectChannelNotice(state, room.id));
 
   return (
     <View
@@ -56,7 +56,7 @@ function AudibleTalkBar({ room }: { room: Room }) {
         </View>
         {speaker && <LevelMeter direction={speaker.direction} height={18} />}
       </View>
-      {!speaker && <MissedTurnsButton roomId={room.id} />}
+      <MissedTurnsButton room={room} />
       <CompactTalkButton roomId={room.id} />
     </View>
   );

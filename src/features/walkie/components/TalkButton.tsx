@@ -2,11 +2,10 @@ import { useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
-import { useAppSelector } from '../../../app/redux';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { makeStyles, useTheme } from '../../../theme/theme';
-import { selectTurn } from '../talkSlice';
+import { useCurrentSpeaker } from '../useCurrentSpeaker';
 import { useTalkDisplay } from '../useTalkDisplay';
 import { CountdownRing } from './CountdownRing';
 import { RemainingSeconds } from './RemainingSeconds';
@@ -38,8 +37,8 @@ export function TalkButton({ roomId }: { roomId: string }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const display = useTalkDisplay(roomId);
-  const turn = useAppSelector(state => selectTurn(state, roomId));
-  const isOwnTurn = useAppSelector(state => turn?.speaker.id === state.account.user?.id);
+  const speaker = useCurrentSpeaker(roomId);
+  const turn = speaker?.openTurn;
   const [ringSize, setRingSize] = useState(0);
 
   const size = Math.round(ringSize * BUTTON_TO_RING_RATIO);
@@ -57,7 +56,7 @@ export function TalkButton({ roomId }: { roomId: string }) {
     >
       {ringSize > 0 && (
         <View style={[styles.ring, { width: ringSize, height: ringSize }]}>
-          <CountdownRing size={ringSize} turn={turn} color={isOwnTurn ? 'transmit' : 'receive'} />
+          <CountdownRing size={ringSize} turn={turn} color={speaker?.tone ?? 'receive'} />
           <TalkTouchArea
             roomId={roomId}
             display={display}

@@ -28,9 +28,7 @@ export function TalkOptions() {
         isHighlighted={isHandsFree}
         onPress={() => dispatch(preferencesChanged({ isHandsFree: !isHandsFree }))}
       />
-      {room.permissions.includes('replay') && (
-        <ReplayButton roomId={room.id} disabled={!isAudible} />
-      )}
+      <ReplayButton room={room} disabled={!isAudible} />
       <CaptionedButton
         icon={Power}
         caption="Stop listening"

@@ -6,10 +6,14 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Radio from 'lucide-react-native/icons/radio';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
+import SignalMedium from 'lucide-react-native/icons/signal-medium';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
+import VolumeX from 'lucide-react-native/icons/volume-x';
 
+import type { RootState } from '../../../app/redux';
 import type { Tone } from '../../../theme/colors';
-import type { TalkAvailability } from '../talkSelectors';
+import { selectIsSignalWeak } from '../linkSlice';
+import { selectTalkAvailability, type TalkAvailability } from '../talkSelectors';
 
 interface ChannelNotice {
   icon: LucideIcon;
@@ -25,8 +29,14 @@ const FREE_CHANNEL: ChannelNotice = {
   message: 'Speak after the click',
 };
 
-/** What is shown in place of the speaker while nobody talks. */
-export const CHANNEL_NOTICES: Record<TalkAvailability, ChannelNotice> = {
+const WEAK_SIGNAL: ChannelNotice = {
+  icon: SignalMedium,
+  tone: 'warning',
+  title: 'Weak signal',
+  message: 'You can talk, but it may arrive late.',
+};
+
+const CHANNEL_NOTICES: Record<TalkAvailability, ChannelNotice> = {
   ready: FREE_CHANNEL,
   busy: FREE_CHANNEL,
   connecting: {
@@ -34,6 +44,12 @@ export const CHANNEL_NOTICES: Record<TalkAvailability, ChannelNotice> = {
     tone: 'neutral',
     title: 'Joining the channel',
     message: 'This takes a moment.',
+  },
+  audioBlocked: {
+    icon: VolumeX,
+    tone: 'warning',
+    title: 'No audio',
+    message: 'Audio isn’t getting through. Try another network.',
   },
   notListening: {
     icon: VolumeOff,
@@ -78,3 +94,11 @@ export const CHANNEL_NOTICES: Record<TalkAvailability, ChannelNotice> = {
     message: 'Allow it to talk. You can still listen.',
   },
 };
+
+/** Returns what is shown in place of the speaker while nobody talks. */
+export function selectChannelNotice(state: RootState, roomId: string): ChannelNotice {
+  const availability = selectTalkAvailability(state, roomId);
+  return availability === 'ready' && selectIsSignalWeak(state)
+    ? WEAK_SIGNAL
+    : CHANNEL_NOTICES[availability];
+}

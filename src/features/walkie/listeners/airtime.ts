@@ -6,6 +6,7 @@ import { selectClockOffsetMs, selectIsOnline } from '../../base/connection/conne
 import { toastShown } from '../../base/toast/toastSlice';
 import { AIRTIME_WARNINGS_SEC, describeRemainingAirtime } from '../lib/airtime';
 import { selectRemainingAirtimeSec } from '../talkSelectors';
+import { selectTalkStatus } from '../talkSlice';
 
 /** Covers the error of the clock offset. */
 const RESET_MARGIN_MS = 1000;
@@ -19,18 +20,37 @@ function selectResetTimeMs(state: RootState): number | undefined {
 }
 
 export function addAirtimeListeners(startListening: StartListening): void {
+  let lastWarningSec: number | undefined;
+
+  startListening({
+    predicate: matchChange(selectTalkStatus),
+    async effect(_action, { cancelActiveListeners, delay, dispatch, getState }) {
+      cancelActiveListeners();
+      const remainingSec = selectRemainingAirtimeSec(getState());
+      const warningSec = AIRTIME_WARNINGS_SEC.find(candidate => candidate < remainingSec);
+      const isCounting = selectTalkStatus(getState()) === 'transmitting' && remainingSec < Infinity;
+      if (isCounting && warningSec) {
+        await delay((remainingSec - warningSec) * 1000);
+        lastWarningSec = warningSec;
+        dispatch(toastShown(describeRemainingAirtime(warningSec)));
+      }
+    },
+  });
+
+  // The server counts from the grant to the release, which is longer than the transmission.
   listenToEvent(
     startListening,
     'user.updated',
     (_event, { dispatch, getOriginalState, getState }) => {
       const previousSec = selectRemainingAirtimeSec(getOriginalState());
       const remainingSec = selectRemainingAirtimeSec(getState());
-      const hasCrossedWarning = AIRTIME_WARNINGS_SEC.some(
-        warningSec => previousSec > warningSec && remainingSec <= warningSec,
+      const warningSec = AIRTIME_WARNINGS_SEC.find(
+        candidate => previousSec > candidate && remainingSec <= candidate,
       );
-      if (hasCrossedWarning && remainingSec > 0) {
+      if (warningSec && warningSec !== lastWarningSec && remainingSec > 0) {
         dispatch(toastShown(describeRemainingAirtime(remainingSec)));
       }
+      lastWarningSec = undefined;
     },
   );
 

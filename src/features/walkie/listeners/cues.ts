@@ -1,14 +1,14 @@
 import { AccessibilityInfo } from 'react-native';
 
 import type { ListenerApi } from '../../../app/listenToEvent';
-import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { matchChange, type StartListening } from '../../../app/redux';
 import {
   cueRequested,
   mediaDisconnected,
   selectAudibleRoomId,
 } from '../../base/mediaSession/mediaSessionSlice';
 import { type Cue, CuePlayer } from '../lib/CuePlayer';
-import { selectAudibleWalkieRoomId, selectIncomingSpeaker } from '../talkSelectors';
+import { selectAudibleTurn, selectHasOutage } from '../talkSelectors';
 import { selectTalkState, selectTalkStatus, selectTurn } from '../talkSlice';
 
 const WARNING_LEAD_TIME_MS = 5000;
@@ -16,20 +16,6 @@ const WARNING_LEAD_TIME_MS = 5000;
 const END_CLICK_DELAY_MS = 80;
 /** A listener is told only about an outage that lasts this long. */
 const OUTAGE_NOTICE_DELAY_MS = 2000;
-
-/** Identifies the incoming turn that is playing. */
-function selectIncomingTurnId(state: RootState): string | undefined {
-  const roomId = selectAudibleWalkieRoomId(state);
-  if (!roomId || !state.mediaSession.isMediaConnected || !selectIncomingSpeaker(state)) {
-    return undefined;
-  }
-  return (state.replay.playback ?? selectTurn(state, roomId))?.turnId;
-}
-
-function selectHasOutage(state: RootState): boolean {
-  const { isMediaConnected, isSuspended } = state.mediaSession;
-  return selectAudibleWalkieRoomId(state) !== undefined && !isMediaConnected && !isSuspended;
-}
 
 export function addCueListeners(startListening: StartListening): void {
   const cuePlayer = new CuePlayer();
@@ -40,7 +26,7 @@ export function addCueListeners(startListening: StartListening): void {
     const isSoundAllowed =
       !extra.services.backgroundPushToTalk.hasSystemTones() ||
       cue === 'warning' ||
-      selectIncomingTurnId(getState());
+      selectAudibleTurn(getState());
     if (areSoundsEnabled && isSoundAllowed) {
       cuePlayer.playSound(cue);
     }
@@ -80,10 +66,10 @@ export function addCueListeners(startListening: StartListening): void {
   });
 
   startListening({
-    predicate: matchChange(selectIncomingTurnId),
-    async effect(_action, { delay, extra, getState }) {
-      const state = getState();
-      const speaker = selectIncomingTurnId(state) && selectIncomingSpeaker(state);
+    predicate: matchChange(state => selectAudibleTurn(state)?.turnId),
+    async effect(_action, { cancelActiveListeners, delay, extra, getState }) {
+      cancelActiveListeners();
+      const speaker = selectAudibleTurn(getState())?.speaker;
       if (speaker) {
         AccessibilityInfo.announceForAccessibility(`${speaker.displayName} is talking`);
         // Resolves when the system has activated audio output.

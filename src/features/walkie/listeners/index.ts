@@ -1,6 +1,9 @@
 import type { StartListening } from '../../../app/redux';
 import { addAirtimeListeners } from './airtime';
 import { addCueListeners } from './cues';
+import { addDeliveryListeners } from './delivery';
+import { addLinkListeners } from './link';
+import { addReceiptListeners } from './receipts';
 import { addRestartBlockListeners } from './restartBlock';
 import { addResumeListeners } from './resume';
 import { addSuspensionListeners } from './suspension';
@@ -10,7 +13,10 @@ import { addFloorListeners, addTransmissionListeners } from './turn';
 export function addWalkieListeners(startListening: StartListening): void {
   addAirtimeListeners(startListening);
   addCueListeners(startListening);
+  addDeliveryListeners(startListening);
   addFloorListeners(startListening);
+  addLinkListeners(startListening);
+  addReceiptListeners(startListening);
   addRestartBlockListeners(startListening);
   addResumeListeners(startListening);
   addSuspensionListeners(startListening);

@@ -30,6 +30,7 @@ const RELEASE_TAIL_MS = 120;
 
 const END_MESSAGES: Partial<Record<TurnEndReason, string>> = {
   time_limit: 'Your turn reached its time limit.',
+  airtime: 'Your turn ended because today’s airtime ran out.',
   disconnected: 'Your turn ended because the connection dropped.',
   no_audio: 'Your turn ended because no sound was getting through.',
   moderator: 'A host ended your turn.',
@@ -194,9 +195,13 @@ export function addFloorListeners(startListening: StartListening): void {
     dispatch(talkInputReceived({ type: 'denied' }));
   });
 
-  listenToEvent(startListening, 'turn.end', ({ reason, speakerId }, { dispatch, getState }) => {
-    const message = END_MESSAGES[reason];
-    if (message && speakerId === getState().account.user?.id) {
+  listenToEvent(startListening, 'turn.end', (event, { dispatch, getState }) => {
+    const message = END_MESSAGES[event.reason];
+    const isOwnTurn = event.speakerId === getState().account.user?.id;
+    // The server can notice the closed media connection before it reads `media.leave`.
+    const hasLeftRoom =
+      event.reason === 'disconnected' && event.roomId !== selectAudibleWalkieRoomId(getState());
+    if (message && isOwnTurn && !hasLeftRoom) {
       dispatch(toastShown(message));
     }
   });

@@ -52,7 +52,7 @@ export function AudibleRoomCard({ room }: { room: Room }) {
         ) : (
           <Button {...stopProps} />
         )}
-        <MissedTurnsButton roomId={room.id} style={styles.missedTurns} />
+        <MissedTurnsButton room={room} style={styles.missedTurns} />
       </Card>
     </>
   );

@@ -96,6 +96,11 @@ export class LiveRooms {
   readonly roomIdByUser = new Map<string, string>();
   /** Keyed by room id. A change of a `LiveRoom` that awaits runs in it, so that it is atomic. */
   readonly queue = new KeyedQueue();
+  /**
+   * Orders the receipts of a turn, keyed by turn id, and the playback events of a listener, keyed
+   * by user id. It is separate from `queue`, so that neither delays a grant.
+   */
+  readonly deliveryQueue = new KeyedQueue();
   readonly events = new EventEmitter<IdleEvents>();
 
   findWalkie(roomId: string): LiveWalkie | undefined {

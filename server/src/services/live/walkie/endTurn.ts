@@ -49,7 +49,8 @@ export async function endTurn(
   }
   const { turnId, speaker, startedAt, limitMs } = floor;
   const elapsedMs = context.clock.now().getTime() - startedAt.getTime();
-  const durationMs = reason === 'time_limit' ? limitMs : Math.max(0, Math.min(elapsedMs, limitMs));
+  const hasReachedLimit = reason === 'time_limit' || reason === 'airtime';
+  const durationMs = hasReachedLimit ? limitMs : Math.max(0, Math.min(elapsedMs, limitMs));
 
   floor.cancelTimer();
   await context.relay.endTurn({ roomId, turnId, drain: reason === 'released', sentPacketCount });

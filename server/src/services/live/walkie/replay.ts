@@ -1,6 +1,5 @@
 import type { LiveContext } from '../../../context.js';
 import { ApiError } from '../../../errors.js';
-import type { Playback } from '../../../relay/MediaRelay.js';
 import { listTurns } from '../../../repositories/turns.js';
 import type { ClientEventOf } from '../../../schemas/events.js';
 import type { StoredTurn } from '../../../schemas/replay.js';
@@ -36,14 +35,4 @@ export async function startReplay(
     throw new ApiError('channel_busy', `Room ${roomId} has an open turn`);
   }
   context.relay.replayTurns({ roomId, userId, turnIds });
-}
-
-export async function announcePlayback(
-  { db, hub }: LiveContext,
-  { roomId, userId, turnId, kind }: Playback & { kind: 'queued' | 'replay' },
-): Promise<void> {
-  const [turn] = await listTurns(db, [turnId]);
-  if (turn) {
-    hub.sendToUser(userId, { type: 'replay.started', roomId, turnId, kind, speaker: turn.speaker });
-  }
 }

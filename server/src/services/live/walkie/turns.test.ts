@@ -99,6 +99,11 @@ describe('the floor', () => {
 describe('the end of a turn', () => {
   it.each([
     ['time_limit', 'the limit passes', () => server.clock.advance(30_000)],
+    [
+      'released',
+      'the speaker stops listening',
+      ({ member, roomId }) => member.socket.send({ type: 'media.leave', roomId }),
+    ],
     ['disconnected', "the speaker's socket closes", ({ member }) => member.socket.close()],
     [
       'moderator',
@@ -153,6 +158,17 @@ describe('airtime', () => {
     expect(await member.takeTurn()).toMatchObject({ limitMs: 12_000 });
   });
 
+  it('is the reason of a turn that it ends', async () => {
+    const { member } = await createWalkieRoom(server, {
+      memberFields: createAirtimeFields(1_788_000),
+    });
+    await member.startTalking();
+
+    server.clock.advance(12_000);
+
+    expect(await member.socket.waitForEvent('turn.end')).toMatchObject({ reason: 'airtime' });
+  });
+
   it('denies turns from the daily limit until the reset', async () => {
     const { member } = await createWalkieRoom(server, {
       memberFields: createAirtimeFields(1_800_000),
@@ -170,7 +186,7 @@ describe('replay', () => {
     const turnId = await member.sendTurn(createNumberedFrames(10));
 
     await member.socket.request({ type: 'replay.start', roomId, turnIds: [turnId] });
-    await member.socket.waitForEvent('replay.ended');
+    await member.socket.waitForEvent('playback.ended');
 
     await expect.poll(() => member.frameNumbers).toEqual(createRange(10));
     expect(host.frameNumbers).toEqual(createRange(10));

@@ -19,11 +19,13 @@ import type { LiveWalkie } from '../base/LiveRooms.js';
 import { openLiveRoom, queueRoomTask } from '../base/openRooms.js';
 import { toOpenTurn } from '../base/presence.js';
 import { endTurnById, endTurnOfUser } from './endTurn.js';
+import { createReceipts } from './receipts.js';
 import { sendWakePushes } from './wakePushes.js';
 
 interface ApprovedTurnRequest {
   user: UserRow;
   limitMs: number;
+  limitReason: 'time_limit' | 'airtime';
   wakeableListeners: WakeableListener[];
 }
 
@@ -44,7 +46,7 @@ function findDenialReason(
 async function grantTurn(
   context: LiveContext,
   liveRoom: LiveWalkie,
-  { user, limitMs, wakeableListeners }: ApprovedTurnRequest,
+  { user, limitMs, limitReason, wakeableListeners }: ApprovedTurnRequest,
 ): Promise<void> {
   const { clock, db, hub, relay } = context;
   const { roomId } = liveRoom;
@@ -65,7 +67,7 @@ async function grantTurn(
   }
 
   const cancelTimer = clock.setTimer(() => {
-    queueRoomTask(context, roomId, () => endTurnById(context, roomId, turnId, 'time_limit'));
+    queueRoomTask(context, roomId, () => endTurnById(context, roomId, turnId, limitReason));
   }, limitMs);
   const startedAt = clock.now();
   liveRoom.floor = { turnId, speaker, startedAt, limitMs, cancelTimer };
@@ -75,6 +77,7 @@ async function grantTurn(
     ...toOpenTurn(liveRoom.floor, startedAt),
   });
   sendWakePushes(context, roomId, speaker.displayName, wakeableListeners);
+  createReceipts(context, turnId);
 }
 
 export async function requestTurn(
@@ -102,7 +105,8 @@ export async function requestTurn(
       return;
     }
     const wakeableListeners = listeners.filter(listener => listener.userId !== userId);
-    await grantTurn(context, liveRoom, { user, limitMs, wakeableListeners });
+    const limitReason = limitMs < room.turnLimitSec * 1000 ? 'airtime' : 'time_limit';
+    await grantTurn(context, liveRoom, { user, limitMs, limitReason, wakeableListeners });
   });
 }
 

@@ -1,0 +1,68 @@
+import type { LiveContext } from '../../../context.js';
+import type { Playback, PlaybackResult } from '../../../relay/MediaRelay.js';
+import { listTurns } from '../../../repositories/turns.js';
+import type { ServerEventOf } from '../../../schemas/events.js';
+import { discardReceipts, queueDeliveryTask } from './receipts.js';
+
+/** About a syllable, plus the share of scattered losses that the decoder conceals. */
+const LOSS_TOLERANCE_MS = 200;
+const LOSS_TOLERANCE_RATIO = 0.02;
+
+function hasGap(lostMs: number, totalMs: number): boolean {
+  return lostMs > Math.min(LOSS_TOLERANCE_MS + LOSS_TOLERANCE_RATIO * totalMs, totalMs / 2);
+}
+
+/** `durationMs` leaves out the speaker's own gaps, so those never count against a listener. */
+function getOutcome({
+  isFinished,
+  durationMs,
+  deliveredMs,
+}: PlaybackResult): ServerEventOf<'playback.ended'>['outcome'] {
+  if (!isFinished) {
+    return 'interrupted';
+  }
+  return hasGap(durationMs - deliveredMs, durationMs) ? 'partial' : 'delivered';
+}
+
+async function announcePlayback(
+  { db, hub, liveRooms }: LiveContext,
+  { roomId, userId, turnId, kind }: Playback,
+): Promise<void> {
+  const floor = liveRooms.findWalkie(roomId)?.floor;
+  const [turn] = floor?.turnId === turnId ? [floor] : await listTurns(db, [turnId]);
+  if (turn) {
+    const { speaker } = turn;
+    hub.sendToUser(userId, { type: 'playback.started', roomId, turnId, kind, speaker });
+  }
+}
+
+/** Tells each listener what the relay plays to them, and each speaker what it received. */
+export function subscribeToPlaybackEvents(context: LiveContext): void {
+  const { hub, relay } = context;
+
+  relay.events.on('playbackStarted', playback =>
+    queueDeliveryTask(context, playback.userId, () => announcePlayback(context, playback)),
+  );
+  relay.events.on('playbackEnded', result => {
+    const { roomId, userId, turnId, hasNext } = result;
+    const outcome = getOutcome(result);
+    queueDeliveryTask(context, userId, () =>
+      hub.sendToUser(userId, { type: 'playback.ended', roomId, turnId, outcome, hasNext }),
+    );
+  });
+  relay.events.on('turnAudioCompleted', ({ roomId, turnId, speakerId, durationMs, missingMs }) => {
+    if (durationMs === 0) {
+      discardReceipts(context, turnId);
+    }
+    hub.sendToUser(speakerId, {
+      type: 'turn.completed',
+      roomId,
+      turnId,
+      receivedMs: Math.round(durationMs),
+      hasGap: hasGap(missingMs, durationMs + missingMs),
+    });
+  });
+  relay.events.on('linkQualityChanged', ({ roomId, userId, isWeak }) =>
+    hub.sendToUser(userId, { type: 'media.quality', roomId, isWeak }),
+  );
+}
