@@ -23,6 +23,14 @@ async function createRoom(settings = {}) {
   return { host, member, roomId, identityKey, content: await rotateRoomKey(host, roomId) };
 }
 
+it("accepts a distribution from a podium's listener", async () => {
+  const { host, member: listener, roomId } = await createRoom({ mode: 'podium' });
+
+  const { keyEpoch } = await rotateRoomKey(listener, roomId);
+
+  expect((await getRoomKeys(host, roomId)).latestEpoch).toBe(keyEpoch);
+});
+
 describe('rosters', () => {
   it('lists a recipient once, with each epoch', async () => {
     const { host, roomId } = await createRoom();

@@ -30,7 +30,7 @@ async function prepareKeyGrant(fixture: RoomFixture) {
 export const rows: PermissionRow[] = [
   { name: 'setIdentityKey', scope: 'account' },
   { name: 'getRoomKeys', room, allowed: ALL_ROLES },
-  { name: 'distributeRoomKey', room, allowed: ALL_ROLES, prepare: prepareDistribution },
+  { name: 'distributeRoomKey', room: { encrypted: true }, allowed: ALL_ROLES, prepare: prepareDistribution },
   { name: 'createEncryptedMeetPin', room, allowed: NON_LISTENERS, prepare: prepareContent },
   { name: 'loc.updateEncrypted', room, allowed: NON_LISTENERS, prepare: prepareLocation },
   { name: 'setKeyGrant', room: { encrypted: true }, allowed: ALL_ROLES, prepare: prepareKeyGrant },
