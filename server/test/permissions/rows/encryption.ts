@@ -30,7 +30,12 @@ async function prepareKeyGrant(fixture: RoomFixture) {
 export const rows: PermissionRow[] = [
   { name: 'setIdentityKey', scope: 'account' },
   { name: 'getRoomKeys', room, allowed: ALL_ROLES },
-  { name: 'distributeRoomKey', room: { encrypted: true }, allowed: ALL_ROLES, prepare: prepareDistribution },
+  {
+    name: 'distributeRoomKey',
+    room: { encrypted: true },
+    allowed: ALL_ROLES,
+    prepare: prepareDistribution,
+  },
   { name: 'createEncryptedMeetPin', room, allowed: NON_LISTENERS, prepare: prepareContent },
   { name: 'loc.updateEncrypted', room, allowed: NON_LISTENERS, prepare: prepareLocation },
   { name: 'setKeyGrant', room: { encrypted: true }, allowed: ALL_ROLES, prepare: prepareKeyGrant },
