@@ -24,7 +24,7 @@ const getLastResumeRequest = () =>
   dependencies.http.request.mock.calls.flat().findLast(({ url }) => url.endsWith('/chat'));
 
 async function reconnectSocket(time = serverTime) {
-  dependencies.realtime.reconnectSocket();
+  dependencies.realtime.reconnect();
   receiveEvent({ type: 'connection.ready', serverTime: time });
   await flushListeners();
 }
