@@ -1,6 +1,6 @@
 import supertest from 'supertest';
 
-import type { Invite } from '../src/schemas/invites.js';
+import type { Invite, ReceivedInvite } from '../src/schemas/invites.js';
 import type { ModerationAction, ModerationRequest } from '../src/schemas/moderation.js';
 import type { NewRoom, Room } from '../src/schemas/rooms.js';
 import { TestSocket } from './TestSocket.js';
@@ -56,6 +56,20 @@ export class TestUser {
   async createInvite(roomId: string, limits: object = {}): Promise<Invite> {
     const response = await this.post(`/rooms/${roomId}/invites`, limits).expect(201);
     return response.body as Invite;
+  }
+
+  inviteContacts(roomId: string, contacts: TestUser[]) {
+    return this.post(`/rooms/${roomId}/invites/addressed`, { userIds: contacts.map(({ id }) => id) });
+  }
+
+  async listReceivedInvites(): Promise<ReceivedInvite[]> {
+    const response = await this.get('/me/invites').expect(200);
+    return (response.body as { items: ReceivedInvite[] }).items;
+  }
+
+  async openDirectRoom(peer: TestUser): Promise<Room> {
+    const response = await this.put(`/me/direct-rooms/${peer.id}`).expect(200);
+    return response.body as Room;
   }
 
   moderateMember(

@@ -4,13 +4,14 @@ export const addTagTypes = [
   "Auth",
   "Billing",
   "Blocks",
+  "Rooms",
+  "Invites",
+  "Alerts",
   "Encryption",
   "Files",
   "Health",
-  "Invites",
   "Members",
   "Previews",
-  "Rooms",
   "Map",
   "Messages",
   "Reactions",
@@ -133,6 +134,33 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Blocks"],
       }),
+      openDirectRoom: build.mutation<
+        OpenDirectRoomApiResponse,
+        OpenDirectRoomApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/direct-rooms/${queryArg.peerId}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Rooms", "Invites"],
+      }),
+      sendAlert: build.mutation<SendAlertApiResponse, SendAlertApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/alert`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Alerts"],
+      }),
+      markAlertSeen: build.mutation<
+        MarkAlertSeenApiResponse,
+        MarkAlertSeenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/alerts/${queryArg.alertId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Alerts"],
+      }),
       setIdentityKey: build.mutation<
         SetIdentityKeyApiResponse,
         SetIdentityKeyApiArg
@@ -234,6 +262,46 @@ const injectedRtkApi = api
           invalidatesTags: ["Invites"],
         },
       ),
+      listContacts: build.query<ListContactsApiResponse, ListContactsApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/contacts`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+            sourceRoomId: queryArg.sourceRoomId,
+          },
+        }),
+        providesTags: ["Invites"],
+      }),
+      inviteContacts: build.mutation<
+        InviteContactsApiResponse,
+        InviteContactsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/invites/addressed`,
+          method: "POST",
+          body: queryArg.invitees,
+        }),
+        invalidatesTags: ["Invites"],
+      }),
+      listReceivedInvites: build.query<
+        ListReceivedInvitesApiResponse,
+        ListReceivedInvitesApiArg
+      >({
+        query: () => ({ url: `/me/invites` }),
+        providesTags: ["Invites"],
+      }),
+      declineInvite: build.mutation<
+        DeclineInviteApiResponse,
+        DeclineInviteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/invites/${queryArg.code}/decline`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Invites"],
+      }),
       previewInvite: build.query<PreviewInviteApiResponse, PreviewInviteApiArg>(
         {
           query: (queryArg) => ({ url: `/invites/${queryArg.code}` }),
@@ -897,6 +965,19 @@ export type UnblockUserApiResponse = unknown;
 export type UnblockUserApiArg = {
   blockedId: string;
 };
+export type OpenDirectRoomApiResponse = /** status 200 Success */ Room;
+export type OpenDirectRoomApiArg = {
+  peerId: string;
+};
+export type SendAlertApiResponse = unknown;
+export type SendAlertApiArg = {
+  roomId: string;
+};
+export type MarkAlertSeenApiResponse = unknown;
+export type MarkAlertSeenApiArg = {
+  /** The notification's id. */
+  alertId: string;
+};
 export type SetIdentityKeyApiResponse = unknown;
 export type SetIdentityKeyApiArg = {
   identityKeyUpdate: IdentityKeyUpdate;
@@ -954,6 +1035,29 @@ export type RevokeInviteApiResponse = unknown;
 export type RevokeInviteApiArg = {
   roomId: string;
   inviteId: string;
+};
+export type ListContactsApiResponse = /** status 200 Success */ ContactPage;
+export type ListContactsApiArg = {
+  roomId: string;
+  cursor?: string;
+  limit?: number;
+  /** Words of the name, in any case and order. */
+  query?: string;
+  /** Restricts the list to one of the user's rooms. */
+  sourceRoomId?: string;
+};
+export type InviteContactsApiResponse = unknown;
+export type InviteContactsApiArg = {
+  roomId: string;
+  invitees: Invitees;
+};
+export type ListReceivedInvitesApiResponse =
+  /** status 200 Success */ ReceivedInvitePage;
+export type ListReceivedInvitesApiArg = void;
+export type DeclineInviteApiResponse = unknown;
+export type DeclineInviteApiArg = {
+  /** Case, spaces and hyphens are ignored. */
+  code: string;
 };
 export type PreviewInviteApiResponse = /** status 200 Success */ RoomPreview;
 export type PreviewInviteApiArg = {
@@ -1330,6 +1434,7 @@ export type ErrorCode =
   | "plan_required"
   | "forbidden"
   | "banned"
+  | "no_shared_room"
   | "assistant_unavailable"
   | "password_required"
   | "wrong_password"
@@ -1343,6 +1448,7 @@ export type ErrorCode =
   | "call_full"
   | "call_ended"
   | "mode_changed"
+  | "not_accepted"
   | "not_in_call"
   | "screen_in_use"
   | "room_in_use"
@@ -1395,6 +1501,7 @@ export type InputLimits = {
   roomNameMaxLength: number;
   passwordMinLength: number;
   passwordMaxLength: number;
+  inviteeMaxCount: number;
   turnLimitMinSec: number;
   turnLimitMaxSec: number;
   turnLimitDefaultSec: number;
@@ -1474,6 +1581,93 @@ export type Profile = {
 export type BlockedUserPage = {
   items: Profile[];
   nextCursor: string | null;
+};
+export type RoomMode = "walkie" | "podium" | "conference";
+export type RoomColor =
+  "teal" | "blue" | "indigo" | "violet" | "plum" | "pink" | "olive" | "slate";
+export type RoomIconName =
+  | "megaphone"
+  | "music"
+  | "shield"
+  | "medical"
+  | "wrench"
+  | "truck"
+  | "food"
+  | "tent"
+  | "bike"
+  | "mountain"
+  | "house";
+export type RoomState = "idle" | "live" | "ended";
+export type Role = "host" | "cohost" | "presenter" | "member" | "listener";
+export type MembershipStatus = "waiting" | "active" | "banned" | "removed";
+export type LocationMode = "off" | "approx" | "exact";
+export type Membership = {
+  roomId: string;
+  userId: string;
+  role: Role;
+  status: MembershipStatus;
+  mutedByHost: boolean;
+  locationMode: LocationMode;
+  /** When `locationMode` returns to off, if it has an end. */
+  locationExpiresAt: string | null;
+  lastReadMessageId: string | null;
+  joinedAt: string;
+};
+export type Permission =
+  | "view"
+  | "editRoom"
+  | "deleteRoom"
+  | "transferOwnership"
+  | "invite"
+  | "manageInvites"
+  | "moderate"
+  | "speak"
+  | "replay"
+  | "chat"
+  | "pinMessage"
+  | "present"
+  | "controlBroadcast"
+  | "createEngagement"
+  | "useMap"
+  | "record"
+  | "alert";
+export type Room = {
+  id: string;
+  name: string;
+  mode: RoomMode;
+  color: RoomColor;
+  /** null selects the icon of `mode`. */
+  icon: RoomIconName | null;
+  ownerId: string;
+  /** The other person of a direct room, who gives it its name. */
+  peer: Profile | null;
+  hidden: boolean;
+  hasPassword: boolean;
+  encrypted: boolean;
+  waitingRoom: boolean;
+  messageTtlSec: number | null;
+  turnLimitSec: number;
+  replayEnabled: boolean;
+  /** The hosts' setting. */
+  aiEnabled: boolean;
+  /** `aiEnabled`, in an unencrypted room whose plan includes AI. */
+  usesAi: boolean;
+  /** Set while the room is recorded. */
+  recordingStartedAt: string | null;
+  maxMembers: number;
+  /** Active memberships, podium listeners included. */
+  memberCount: number;
+  state: RoomState;
+  /** People in the room's audio. */
+  listenerCount: number;
+  splashStartUrl: string | null;
+  splashEndUrl: string | null;
+  splashMusicUrl: string | null;
+  splashMusicName: string | null;
+  createdAt: string;
+  limits: TierLimits;
+  membership: Membership;
+  permissions: Permission[];
 };
 export type IdentityKeyUpdate = {
   /** The Ed25519 key, then the X25519 key. */
@@ -1593,27 +1787,26 @@ export type ListedInvite = {
   revoked: boolean;
   createdAt: string;
   creator: Profile | null;
+  invitee: Profile | null;
 };
 export type InvitePage = {
   items: ListedInvite[];
   nextCursor: string | null;
 };
-export type RoomMode = "walkie" | "podium" | "conference";
-export type RoomColor =
-  "teal" | "blue" | "indigo" | "violet" | "plum" | "pink" | "olive" | "slate";
-export type RoomIconName =
-  | "megaphone"
-  | "music"
-  | "shield"
-  | "medical"
-  | "wrench"
-  | "truck"
-  | "food"
-  | "tent"
-  | "bike"
-  | "mountain"
-  | "house";
-export type RoomState = "idle" | "live" | "ended";
+export type Contact = {
+  id: string;
+  displayName: string;
+  avatarUrl: string | null;
+  /** An invite from the user awaits their answer. */
+  isInvited: boolean;
+};
+export type ContactPage = {
+  items: Contact[];
+  nextCursor: string | null;
+};
+export type Invitees = {
+  userIds: string[];
+};
 export type RoomPreview = {
   id: string;
   name: string;
@@ -1637,20 +1830,17 @@ export type RoomPreview = {
   /** The viewer is an active or waiting member. */
   hasJoined: boolean;
 };
-export type Role = "host" | "cohost" | "presenter" | "member" | "listener";
-export type MembershipStatus = "waiting" | "active" | "banned" | "removed";
-export type LocationMode = "off" | "approx" | "exact";
-export type Membership = {
-  roomId: string;
-  userId: string;
-  role: Role;
-  status: MembershipStatus;
-  mutedByHost: boolean;
-  locationMode: LocationMode;
-  /** When `locationMode` returns to off, if it has an end. */
-  locationExpiresAt: string | null;
-  lastReadMessageId: string | null;
-  joinedAt: string;
+export type ReceivedInvite = {
+  id: string;
+  code: string;
+  inviter: Profile;
+  room: RoomPreview;
+  /** The inviter asks for direct talk. */
+  isDirect: boolean;
+};
+export type ReceivedInvitePage = {
+  items: ReceivedInvite[];
+  nextCursor: string | null;
 };
 export type JoinRequest = {
   /** 0 to 64 characters (grapheme clusters). */
@@ -1721,59 +1911,6 @@ export type Member = {
 export type MemberPage = {
   items: Member[];
   nextCursor: string | null;
-};
-export type Permission =
-  | "view"
-  | "editRoom"
-  | "deleteRoom"
-  | "transferOwnership"
-  | "invite"
-  | "manageInvites"
-  | "moderate"
-  | "speak"
-  | "replay"
-  | "chat"
-  | "pinMessage"
-  | "present"
-  | "controlBroadcast"
-  | "createEngagement"
-  | "useMap"
-  | "record";
-export type Room = {
-  id: string;
-  name: string;
-  mode: RoomMode;
-  color: RoomColor;
-  /** null selects the icon of `mode`. */
-  icon: RoomIconName | null;
-  ownerId: string;
-  hidden: boolean;
-  hasPassword: boolean;
-  encrypted: boolean;
-  waitingRoom: boolean;
-  messageTtlSec: number | null;
-  turnLimitSec: number;
-  replayEnabled: boolean;
-  /** The hosts' setting. */
-  aiEnabled: boolean;
-  /** `aiEnabled`, in an unencrypted room whose plan includes AI. */
-  usesAi: boolean;
-  /** Set while the room is recorded. */
-  recordingStartedAt: string | null;
-  maxMembers: number;
-  /** Active memberships, podium listeners included. */
-  memberCount: number;
-  state: RoomState;
-  /** People in the room's audio. */
-  listenerCount: number;
-  splashStartUrl: string | null;
-  splashEndUrl: string | null;
-  splashMusicUrl: string | null;
-  splashMusicName: string | null;
-  createdAt: string;
-  limits: TierLimits;
-  membership: Membership;
-  permissions: Permission[];
 };
 export type OwnershipTransfer = {
   targetId: string;
@@ -1910,12 +2047,14 @@ export type NotificationKind =
   | "event_cancelled"
   | "member_waiting"
   | "report"
-  | "broadcast_live";
+  | "broadcast_live"
+  | "invite"
+  | "alert";
 export type RoomNotification = {
   id: string;
   kind: NotificationKind;
   roomId: string;
-  /** The message, pin, event, waiting user, report or room. */
+  /** The message, pin, event, waiting user, report, room, invite or alerted user. */
   subjectId: string;
   title: string;
   body: string;
@@ -2519,6 +2658,9 @@ export type ServerEvent =
       roomId: string;
     }
   | {
+      type: "invites.changed";
+    }
+  | {
       type: "loc.updated";
       roomId: string;
       location: MemberLocation | EncryptedLocation;
@@ -3012,6 +3154,9 @@ export const {
   useListBlockedUsersQuery,
   useBlockUserMutation,
   useUnblockUserMutation,
+  useOpenDirectRoomMutation,
+  useSendAlertMutation,
+  useMarkAlertSeenMutation,
   useSetIdentityKeyMutation,
   useGetRoomKeysQuery,
   useDistributeRoomKeyMutation,
@@ -3024,6 +3169,10 @@ export const {
   useListInvitesQuery,
   useEnsurePersonalInviteMutation,
   useRevokeInviteMutation,
+  useListContactsQuery,
+  useInviteContactsMutation,
+  useListReceivedInvitesQuery,
+  useDeclineInviteMutation,
   usePreviewInviteQuery,
   useAcceptInviteMutation,
   useGetRoomMapQuery,

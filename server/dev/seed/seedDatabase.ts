@@ -10,6 +10,7 @@ import { seedMessages } from './seedMessages.js';
 import { seedPodium } from './seedPodium.js';
 import { seedRecording } from './seedRecording.js';
 import { TEST_LOGINS } from './testLogins.js';
+import { seedContacts } from './seedContacts.js';
 
 export const WALKIE_ROOM_ID = '5c0e1c40-0000-4000-8000-000000000001';
 const CONFERENCE_ROOM_ID = '5c0e1c40-0000-4000-8000-00000000000c';
@@ -83,6 +84,7 @@ export async function seedDatabase(context: LiveContext): Promise<void> {
     }
     if (room.id === WALKIE_ROOM_ID) {
       await seedAccess(context, room.id);
+      await seedContacts(context, users);
       await seedMap(context, room.id, users);
       await seedMessages(context, room.id, users);
       await seedRecording(context, room.id, users);

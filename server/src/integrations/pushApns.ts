@@ -7,6 +7,8 @@ import { APPLICATION_ID } from './stores/store.js';
 
 const IMMEDIATE_PRIORITY = 10;
 const INVALID_TOKEN_REASONS = ['BadDeviceToken', 'ExpiredToken', 'Unregistered'];
+/** The sound is a resource of the iOS app. */
+const RINGING_FIELDS = { sound: 'alert.wav', interruptionLevel: 'time-sensitive' };
 
 export function createApnsSender(
   bundleId: string,
@@ -35,7 +37,7 @@ export function createApnsSender(
 
   return {
     isConfigured: true,
-    sendAlert: ({ deviceToken, id, threadId, title, body, expiresAt, data }) =>
+    sendAlert: ({ deviceToken, id, threadId, title, body, isRinging, expiresAt, data }) =>
       sendPush(deviceToken, {
         pushType: 'alert',
         topic: bundleId,
@@ -43,7 +45,7 @@ export function createApnsSender(
         expiry: Math.floor(expiresAt.getTime() / 1000),
         threadId,
         alert: { title, body },
-        sound: 'default',
+        ...(isRinging ? RINGING_FIELDS : { sound: 'default' }),
         payload: data,
       }),
     sendTurnPush: ({ deviceToken, roomId, speakerName }) =>

@@ -9,6 +9,8 @@ export interface AlertPush {
   threadId: string;
   title: string;
   body: string;
+  /** Plays the app's ring instead of the default sound, also during a Focus. */
+  isRinging?: boolean;
   /** An alert that has not reached the phone by then is discarded. */
   expiresAt: Date;
   data: Record<string, unknown>;

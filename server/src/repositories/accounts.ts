@@ -1,4 +1,4 @@
-import { and, arrayContains, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, arrayContains, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { signInCodes } from '../db/tables/auth.js';
@@ -13,8 +13,9 @@ export async function findUserIdByEmail(db: Database, email: string): Promise<st
   return user?.id;
 }
 
+/** A direct room belongs to both of its people. */
 export async function listOwnedRoomIds(db: Database, userId: string): Promise<string[]> {
-  const rows = await db.select({ id: rooms.id }).from(rooms).where(eq(rooms.ownerId, userId));
+  const rows = await db.select({ id: rooms.id }).from(rooms).where(or(eq(rooms.ownerId, userId), eq(rooms.peerId, userId)));
   return rows.map(row => row.id);
 }
 

@@ -1,4 +1,5 @@
 import { and, eq, gt, isNull, or, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
@@ -7,6 +8,8 @@ import { type InviteRow, invites } from '../db/tables/invites.js';
 import { users } from '../db/tables/users.js';
 import type { CreationKey } from '../schemas/creationKey.js';
 import { profileColumns } from './users.js';
+
+const invitees = alias(users, 'invitees');
 
 export function insertInvite(
   db: Database,
@@ -61,9 +64,10 @@ interface InviteFilter {
 /** Includes exhausted invites, which become usable again when a waiting person is denied. */
 export function listCurrentInvites(db: Database, { roomId, now, before, limit }: InviteFilter) {
   return db
-    .select({ invite: invites, creator: profileColumns })
+    .select({ invite: invites, creator: profileColumns, invitee: { id: invitees.id, displayName: invitees.displayName, avatarUrl: invitees.avatarUrl } })
     .from(invites)
     .leftJoin(users, eq(users.id, invites.creatorId))
+    .leftJoin(invitees, eq(invitees.id, invites.inviteeId))
     .where(
       and(
         eq(invites.roomId, roomId),
@@ -76,17 +80,17 @@ export function listCurrentInvites(db: Database, { roomId, now, before, limit }:
     .limit(limit);
 }
 
-/** Returns whether the room has the invite. */
+/** Returns `undefined` unless the room has the invite. */
 export async function revokeInvite(
   db: Database,
   roomId: string,
   inviteId: string,
-): Promise<boolean> {
-  const { rowCount } = await db
+): Promise<InviteRow | undefined> {
+  const [invite] = await db
     .update(invites)
     .set({ revoked: true })
-    .where(and(eq(invites.roomId, roomId), eq(invites.id, inviteId)));
-  return rowCount === 1;
+    .where(and(eq(invites.roomId, roomId), eq(invites.id, inviteId))).returning();
+  return invite;
 }
 
 export async function addInviteUses(db: Database, inviteId: string, delta: 1 | -1): Promise<void> {

@@ -1,11 +1,12 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, desc, eq, gt, inArray, isNull, lt, lte, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNull, lt, lte, ne, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';
 import { messages } from '../db/tables/messages.js';
 import { type NotificationRow, notifications } from '../db/tables/notifications.js';
 import { memberships } from '../db/tables/rooms.js';
+import { invites } from '../db/tables/invites.js';
 
 const DEDUPLICATION_WINDOW_MINUTES = 5;
 
@@ -86,7 +87,7 @@ export function listRecentNotifications(
   const recent = db
     .select()
     .from(notifications)
-    .where(eq(notifications.roomId, memberships.roomId))
+    .where(and(eq(notifications.roomId, memberships.roomId), ne(notifications.kind, 'invite')))
     .orderBy(desc(notifications.createdAt))
     .limit(limitPerRoom)
     .as('recent');
@@ -107,4 +108,31 @@ export function listRecentNotifications(
 
 export async function deleteNotificationsBefore(db: Database, time: Date): Promise<void> {
   await db.delete(notifications).where(lt(notifications.createdAt, time));
+}
+
+/** These come from rooms that the user has not joined. */
+export async function listInviteNotifications(db: Database, inviteeId: string): Promise<NotificationRow[]> {
+  const rows = await db
+    .select({ notification: notifications })
+    .from(invites)
+    .innerJoin(
+      notifications,
+      and(eq(notifications.roomId, invites.roomId), eq(notifications.kind, 'invite'), eq(notifications.subjectId, invites.id)),
+    )
+    .where(and(eq(invites.inviteeId, inviteeId), eq(invites.revoked, false)));
+  return rows.map(row => row.notification);
+}
+
+export async function deleteAlerts(
+  db: Database,
+  alertedUserIds: string[],
+  filter: { roomId: string } | { alertId: string },
+): Promise<void> {
+  await db.delete(notifications).where(
+    and(
+      'roomId' in filter ? eq(notifications.roomId, filter.roomId) : eq(notifications.id, filter.alertId),
+      eq(notifications.kind, 'alert'),
+      inArray(notifications.subjectId, alertedUserIds),
+    ),
+  );
 }

@@ -146,6 +146,20 @@ export function insertRoom(db: Database, room: typeof rooms.$inferInsert): Promi
   return db.insert(rooms).values(addFoldedName(room, room.name)).returning().then(getOnlyRow);
 }
 
+export async function findDirectRoomId(db: Database, userId: string, peerId: string): Promise<string | undefined> {
+  const pair = [userId, peerId];
+  const [room] = await db
+    .select({ id: rooms.id })
+    .from(rooms)
+    .where(and(inArray(rooms.ownerId, pair), inArray(rooms.peerId, pair)));
+  return room?.id;
+}
+
+/** Does nothing if the two people have a direct room. */
+export async function insertDirectRoom(db: Database, room: typeof rooms.$inferInsert): Promise<void> {
+  await db.insert(rooms).values(room).onConflictDoNothing();
+}
+
 export async function updateRoom(
   db: Database,
   roomId: string,

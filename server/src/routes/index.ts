@@ -20,6 +20,7 @@ import { roomOperations } from './rooms.js';
 import { scheduledEventOperations } from './scheduledEvents.js';
 import { streetMapOperations } from './streetMap.js';
 import { userOperations } from './users.js';
+import { directRoomOperations } from './directRooms.js';
 
 /** Routes match in this order. */
 export const operations: Operation[] = [
@@ -27,6 +28,7 @@ export const operations: Operation[] = [
   ...authOperations,
   ...billingOperations,
   ...blockOperations,
+  ...directRoomOperations,
   ...encryptionOperations,
   ...fileOperations,
   ...healthOperations,

@@ -1,11 +1,5 @@
 import { roomParamsSchema } from '../schemas/common.js';
-import {
-  inviteIdParamsSchema,
-  invitePageSchema,
-  inviteParamsSchema,
-  inviteSchema,
-  newInviteSchema,
-} from '../schemas/invites.js';
+import { contactPageSchema, contactQuerySchema, inviteesSchema, inviteIdParamsSchema, invitePageSchema, inviteParamsSchema, inviteSchema, newInviteSchema, receivedInvitePageSchema } from '../schemas/invites.js';
 import { joinRequestSchema, membershipSchema } from '../schemas/members.js';
 import { pageQuerySchema } from '../schemas/pagination.js';
 import { roomPreviewSchema } from '../schemas/rooms.js';
@@ -17,6 +11,7 @@ import {
 } from '../services/joining/invites.js';
 import { joinRoom, previewRoom } from '../services/joining/joining.js';
 import { defineOperation } from './operation.js';
+import { declineInvite, inviteContacts, listContacts, listReceivedInvites } from '../services/joining/addressedInvites.js';
 
 export const inviteOperations = [
   defineOperation({
@@ -64,6 +59,45 @@ export const inviteOperations = [
     params: inviteIdParamsSchema,
     handle: (context, { userId, params }) =>
       revokeInvite(context, userId, params.roomId, params.inviteId),
+  }),
+  defineOperation({
+    operationId: 'listContacts',
+    method: 'get',
+    path: '/rooms/{roomId}/contacts',
+    summary: "List the people of the user's other rooms who can be invited to this one, by name",
+    tags: ['Invites'],
+    params: roomParamsSchema,
+    query: contactQuerySchema,
+    response: contactPageSchema,
+    handle: (context, { userId, params, query }) => listContacts(context, userId, params.roomId, query),
+  }),
+  defineOperation({
+    operationId: 'inviteContacts',
+    method: 'post',
+    path: '/rooms/{roomId}/invites/addressed',
+    summary: "Send an invite to each of several people from the user's other rooms, or renew it",
+    tags: ['Invites'],
+    params: roomParamsSchema,
+    body: inviteesSchema,
+    handle: (context, { userId, params, body }) => inviteContacts(context, userId, params.roomId, body.userIds),
+  }),
+  defineOperation({
+    operationId: 'listReceivedInvites',
+    method: 'get',
+    path: '/me/invites',
+    summary: "List the invites that await the user's answer, newest first",
+    tags: ['Invites'],
+    response: receivedInvitePageSchema,
+    handle: (context, { userId }) => listReceivedInvites(context, userId),
+  }),
+  defineOperation({
+    operationId: 'declineInvite',
+    method: 'post',
+    path: '/invites/{code}/decline',
+    summary: 'Decline an invite that is addressed to the user',
+    tags: ['Invites'],
+    params: inviteParamsSchema,
+    handle: (context, { userId, params }) => declineInvite(context, userId, params.code),
   }),
   defineOperation({
     operationId: 'previewInvite',

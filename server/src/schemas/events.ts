@@ -20,6 +20,7 @@ import { roomServerEvents } from './rooms.js';
 import { scheduledEventServerEvents } from './scheduledEvents.js';
 import { turnClientEvents, turnServerEvents } from './turns.js';
 import { userServerEvents } from './users.js';
+import { inviteServerEvents } from './invites.js';
 
 export const clientEventSchema = z
   .discriminatedUnion('type', [
@@ -45,6 +46,7 @@ export const serverEventSchema = z
     ...connectionServerEvents,
     ...documentServerEvents,
     ...encryptionServerEvents,
+    ...inviteServerEvents,
     ...mapServerEvents,
     ...mediaServerEvents,
     ...memberServerEvents,

@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { durationSecSchema, idSchema, roomParamsSchema, timestampSchema } from './common.js';
 import { createPageSchema } from './pagination.js';
 import { profileSchema } from './users.js';
+import { nameQuerySchema } from './members.js';
+import { roomPreviewSchema } from './rooms.js';
+import { INPUT_LIMITS } from './limits.js';
 
 const MAX_INVITE_USES = 100_000;
 
@@ -44,11 +47,47 @@ export const inviteSchema = z
   .meta({ id: 'Invite' });
 
 const listedInviteSchema = z
-  .object({ ...inviteSchema.shape, creator: profileSchema.nullable() })
+  .object({ ...inviteSchema.shape, creator: profileSchema.nullable(), invitee: profileSchema.nullable() })
   .meta({ id: 'ListedInvite' });
 
 export const invitePageSchema = createPageSchema('InvitePage', listedInviteSchema);
 
+export const contactQuerySchema = nameQuerySchema.extend({
+  sourceRoomId: idSchema.optional().describe("Restricts the list to one of the user's rooms."),
+});
+
+const contactSchema = z
+  .object({
+    ...profileSchema.shape,
+    isInvited: z.boolean().describe('An invite from the user awaits their answer.'),
+  })
+  .meta({ id: 'Contact' });
+
+export const contactPageSchema = createPageSchema('ContactPage', contactSchema);
+
+export const inviteesSchema = z
+  .object({ userIds: z.array(idSchema).min(1).max(INPUT_LIMITS.inviteeMaxCount) })
+  .meta({ id: 'Invitees' });
+
+const receivedInviteSchema = z
+  .object({
+    id: idSchema,
+    code: z.string(),
+    inviter: profileSchema,
+    room: roomPreviewSchema,
+    isDirect: z.boolean().describe('The inviter asks for direct talk.'),
+  })
+  .meta({ id: 'ReceivedInvite' });
+
+export const receivedInvitePageSchema = createPageSchema('ReceivedInvitePage', receivedInviteSchema);
+
+export const inviteServerEvents = [
+  z.object({ type: z.literal('invites.changed') }).describe("The receiver's invites changed."),
+] as const;
+
+export type Contact = z.infer<typeof contactSchema>;
+export type ContactQuery = z.infer<typeof contactQuerySchema>;
+export type ReceivedInvite = z.infer<typeof receivedInviteSchema>;
 export type Invite = z.infer<typeof inviteSchema>;
 export type NewInvite = z.infer<typeof newInviteSchema>;
 export type ListedInvite = z.infer<typeof listedInviteSchema>;

@@ -11,7 +11,7 @@ const notificationSchema = z
     id: idSchema,
     kind: notificationKindSchema,
     roomId: idSchema,
-    subjectId: idSchema.describe('The message, pin, event, waiting user, report or room.'),
+    subjectId: idSchema.describe('The message, pin, event, waiting user, report, room, invite or alerted user.'),
     title: z.string(),
     body: z.string(),
     redactedBody: z
@@ -23,6 +23,8 @@ const notificationSchema = z
     expiresAt: timestampSchema,
   })
   .meta({ id: 'RoomNotification' });
+
+export const alertParamsSchema = z.object({ alertId: idSchema.describe("The notification's id.") });
 
 export const notificationPageSchema = createPageSchema('NotificationPage', notificationSchema);
 

@@ -18,6 +18,7 @@ export const permissionSchema = z
     'createEngagement',
     'useMap',
     'record',
+    'alert',
   ])
   .meta({ id: 'Permission' });
 

@@ -8,7 +8,7 @@ import { membershipSchema } from './members.js';
 import { createPageSchema } from './pagination.js';
 import { permissionSchema } from './permissions.js';
 import { createLineSchema } from './text.js';
-import { tierLimitsSchema } from './users.js';
+import { profileSchema, tierLimitsSchema } from './users.js';
 
 export const roomModeSchema = z.enum(roomMode.enumValues).meta({ id: 'RoomMode' });
 export const roomStateSchema = z.enum(roomState.enumValues).meta({ id: 'RoomState' });
@@ -23,6 +23,7 @@ export const roomSchema = z
     color: roomColorSchema,
     icon: roomIconSchema.nullable().describe('null selects the icon of `mode`.'),
     ownerId: idSchema,
+    peer: profileSchema.nullable().describe('The other person of a direct room, who gives it its name.'),
     hidden: z.boolean(),
     hasPassword: z.boolean(),
     encrypted: z.boolean(),
@@ -47,6 +48,8 @@ export const roomSchema = z
     permissions: z.array(permissionSchema),
   })
   .meta({ id: 'Room' });
+
+export const directRoomParamsSchema = z.object({ peerId: idSchema });
 
 export const roomPageSchema = createPageSchema('RoomPage', roomSchema);
 

@@ -1,4 +1,5 @@
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
 
 import { timestamptz } from '../columns.js';
 import { rooms } from './rooms.js';
@@ -12,6 +13,8 @@ export const invites = pgTable(
       .notNull()
       .references(() => rooms.id, { onDelete: 'cascade' }),
     creatorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** Set in an addressed invite, which only this user can accept. */
+    inviteeId: uuid().references(() => users.id, { onDelete: 'cascade' }),
     code: text().notNull().unique(),
     expiresAt: timestamptz(),
     maxUses: integer(),
@@ -22,6 +25,10 @@ export const invites = pgTable(
   table => [
     index('invites_room_index').on(table.roomId, table.createdAt, table.id),
     index('invites_creator_index').on(table.creatorId, table.roomId),
+    index('invites_invitee_index').on(table.inviteeId),
+    uniqueIndex('invites_addressed_unique')
+      .on(table.roomId, table.inviteeId, table.creatorId)
+      .where(sql`not ${table.revoked}`),
   ],
 );
 

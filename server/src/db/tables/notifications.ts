@@ -14,6 +14,8 @@ export const notificationKind = pgEnum('notification_kind', [
   'member_waiting',
   'report',
   'broadcast_live',
+  'invite',
+  'alert',
 ]);
 export const notificationLevel = pgEnum('notification_level', ['all', 'mentions', 'off']);
 

@@ -7,6 +7,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 
@@ -62,6 +63,8 @@ export const rooms = pgTable(
     ownerId: uuid()
       .notNull()
       .references(() => users.id),
+    /** Set in a direct room: the person whom the owner addressed. Neither of the two is a host. */
+    peerId: uuid().references(() => users.id),
     hidden: boolean().notNull().default(true),
     passwordHash: text(),
     encrypted: boolean().notNull().default(false),
@@ -89,6 +92,10 @@ export const rooms = pgTable(
   },
   table => [
     index('rooms_owner_index').on(table.ownerId),
+    index('rooms_peer_index').on(table.peerId),
+    uniqueIndex('rooms_pair_unique')
+      .on(sql`least(${table.ownerId}, ${table.peerId})`, sql`greatest(${table.ownerId}, ${table.peerId})`)
+      .where(sql`${table.peerId} is not null`),
     index('rooms_search_index').on(table.hidden, table.createdAt, table.id),
     index('rooms_name_index')
       .using('gin', table.foldedName.op('gin_trgm_ops'))

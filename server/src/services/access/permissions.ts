@@ -6,7 +6,8 @@ import { type Permission, permissionSchema } from '../../schemas/permissions.js'
 type PermissionRule = (access: RoomAccess) => boolean;
 
 const isMember: PermissionRule = () => true;
-const isOwner: PermissionRule = ({ room, membership }) => room.ownerId === membership.userId;
+const isDirect: PermissionRule = ({ room }) => room.peerId !== null;
+const isOwner: PermissionRule = access => !isDirect(access) && access.room.ownerId === access.membership.userId;
 const isModerator: PermissionRule = ({ membership }) =>
   membership.role === 'host' || membership.role === 'cohost';
 const isOnStage: PermissionRule = access =>
@@ -29,7 +30,7 @@ const RULES: Record<Permission, PermissionRule> = {
   editRoom: isModerator,
   deleteRoom: isOwner,
   transferOwnership: isOwner,
-  invite: access => !isListener(access),
+  invite: access => !isListener(access) && !isDirect(access),
   manageInvites: isModerator,
   moderate: isModerator,
   speak: access => hasSpeakingRole(access) && !access.membership.mutedByHost,
@@ -38,9 +39,10 @@ const RULES: Record<Permission, PermissionRule> = {
   pinMessage: access => !isPodium(access) || isModerator(access),
   present: access => isPodium(access) && isOnStage(access),
   controlBroadcast: access => isPodium(access) && isModerator(access),
-  createEngagement: access => !isPodium(access) || isOnStage(access),
+  createEngagement: access => (isPodium(access) ? isOnStage(access) : !isDirect(access)),
   useMap: ({ room, membership }) => hasMapAccess(room.mode, membership.role),
   record: access => isModerator(access) && !access.room.encrypted,
+  alert: isDirect,
 };
 
 export function hasPermission(access: RoomAccess, permission: Permission): boolean {

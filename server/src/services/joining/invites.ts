@@ -17,7 +17,7 @@ import { queueRoomTransaction } from '../rooms/roomTransactions.js';
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTWXYZ';
 const CODE_LENGTH = 10;
 
-function generateCode(): string {
+export function generateCode(): string {
   return Array.from(
     { length: CODE_LENGTH },
     () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
@@ -96,32 +96,37 @@ export async function listInvites(
     before: decodeCursor(creationKeySchema, cursor),
     limit: limit + 1,
   });
-  const invites = rows.map(({ invite, creator }) => ({
+  const invites = rows.map(({ invite, creator, invitee }) => ({
     ...toInvite(invite, config.PUBLIC_URL),
     creator,
+    invitee,
   }));
   return buildPage(invites, limit, getCreationKey);
 }
 
 export async function revokeInvite(
-  { db }: ServerContext,
+  { db, hub }: ServerContext,
   userId: string,
   roomId: string,
   inviteId: string,
 ): Promise<void> {
   await requirePermission(db, userId, roomId, 'manageInvites');
-  if (!(await inviteRepository.revokeInvite(db, roomId, inviteId))) {
+  const invite = await inviteRepository.revokeInvite(db, roomId, inviteId);
+  if (!invite) {
     throw new ApiError('invite_not_found', `Room ${roomId} has no invite ${inviteId}`);
   }
+  if (invite.inviteeId) {
+ hub.sendToUser(invite.inviteeId, { type: 'invites.changed' });
+}
 }
 
-/** Returns `undefined` unless `code` belongs to a usable invite. */
+/** Returns `undefined` unless `code` belongs to an invite that anyone can use. */
 export async function findInvitedRoomName(
   { db, clock }: ServerContext,
   code: string,
 ): Promise<string | undefined> {
   const invite = await inviteRepository.findInvite(db, code);
-  if (!invite || !isInviteUsable(invite, clock.now())) {
+  if (!invite || invite.inviteeId || !isInviteUsable(invite, clock.now())) {
     return undefined;
   }
   return (await findRoom(db, invite.roomId))?.name;

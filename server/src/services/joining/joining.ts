@@ -19,6 +19,7 @@ import { getJoinRole, requireJoinCapacity } from '../rooms/occupancy.js';
 import { toRoomPreview } from '../rooms/roomSearch.js';
 import { queueRoomTransaction } from '../rooms/roomTransactions.js';
 import { isInviteUsable } from './invites.js';
+import { findPendingInvites, revokeInvitesOfInvitee } from '../../repositories/addressedInvites.js';
 
 /** An invite's code, or the id of a room that is not hidden. */
 type JoinTarget = { code: string } | { roomId: string };
@@ -27,7 +28,7 @@ interface ResolvedTarget extends OwnedRoom {
   invite?: InviteRow;
 }
 
-async function resolveTarget(db: Database, target: JoinTarget): Promise<ResolvedTarget> {
+async function resolveTarget(db: Database, userId: string, target: JoinTarget): Promise<ResolvedTarget> {
   if ('roomId' in target) {
     const ownedRoom = await roomRepository.findOwnedRoom(db, target.roomId);
     if (!ownedRoom || ownedRoom.room.hidden) {
@@ -37,10 +38,16 @@ async function resolveTarget(db: Database, target: JoinTarget): Promise<Resolved
   }
   const invite = await inviteRepository.findInvite(db, target.code);
   const ownedRoom = invite && (await roomRepository.findOwnedRoom(db, invite.roomId));
-  if (!ownedRoom) {
+  if (!ownedRoom || (invite.inviteeId && invite.inviteeId !== userId)) {
     throw new ApiError('invite_not_found', 'No invite has this code');
   }
   return { ...ownedRoom, invite };
+}
+
+async function canAcceptInvite(db: Database, invite: InviteRow, now: Date): Promise<boolean> {
+  return invite.inviteeId
+    ? (await findPendingInvites(db, [invite.id], now)).length > 0
+    : isInviteUsable(invite, now);
 }
 
 /** A removed person needs an invite that was made after the removal. */
@@ -56,7 +63,7 @@ async function validateJoin(
   target: JoinTarget,
   now: Date,
 ): Promise<ResolvedTarget & { membership?: MembershipRow; formerRole?: Role }> {
-  const resolved = await resolveTarget(db, target);
+  const resolved = await resolveTarget(db, userId, target);
   const membership = await membershipRepository.findMembership(db, resolved.room.id, userId);
   if (membership?.status === 'banned') {
     throw new ApiError('banned', `User is banned from room ${resolved.room.id}`);
@@ -64,7 +71,7 @@ async function validateJoin(
   if (membership && membership.status !== 'removed') {
     return { ...resolved, membership };
   }
-  if (resolved.invite && !isInviteUsable(resolved.invite, now)) {
+  if (resolved.invite && !(await canAcceptInvite(db, resolved.invite, now))) {
     throw new ApiError('invite_expired', 'The invite is revoked, expired or out of uses');
   }
   if (resolved.invite && membership && (await precedesRemoval(db, resolved.invite, userId))) {
@@ -135,6 +142,7 @@ export async function joinRoom(
     if (invite) {
       await inviteRepository.addInviteUses(transaction, invite.id, 1);
     }
+    await revokeInvitesOfInvitee(transaction, roomId, userId);
     if (room.waitingRoom) {
       await enqueueNotification(transaction, {
         kind: 'member_waiting',

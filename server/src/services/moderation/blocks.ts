@@ -6,6 +6,7 @@ import { idSchema } from '../../schemas/common.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schemas/pagination.js';
 import type { Profile } from '../../schemas/users.js';
 import { republishLocations } from '../map/locations.js';
+import { endDirectTalk } from '../joining/directRooms.js';
 
 async function republishMutualLocations(context: ServerContext, userId: string, otherId: string) {
   await republishLocations(context, userId, otherId);
@@ -24,6 +25,7 @@ export async function blockUser(
     throw new ApiError('not_found', `No user has id ${blockedId}`);
   }
   await blockRepository.insertBlock(context.db, blockerId, blockedId);
+  await endDirectTalk(context, blockerId, blockedId);
   await republishMutualLocations(context, blockerId, blockedId);
 }
 

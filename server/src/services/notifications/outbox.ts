@@ -20,12 +20,25 @@ const LEASE_SEC = 120;
 const MAX_ATTEMPT_COUNT = 10;
 const FIRST_RETRY_DELAY_SEC = 10;
 const MAX_CONCURRENT_PUSH_COUNT = 250;
+/** iOS plays a push's sound once, so an alert is pushed again until it is seen, for 5 minutes. */
+const ALERT_INTERVAL_SEC = 10;
+const MAX_ALERT_PUSH_COUNT = 30;
 
-async function sendAlert(
+/** Returns `undefined` after the last attempt. */
+function getRetryDelaySec({ kind, attemptCount }: NotificationRow): number | undefined {
+  if (kind === 'alert') {
+    return attemptCount < MAX_ALERT_PUSH_COUNT ? ALERT_INTERVAL_SEC : undefined;
+  }
+  return attemptCount < MAX_ATTEMPT_COUNT ? FIRST_RETRY_DELAY_SEC * 2 ** (attemptCount - 1) : undefined;
+}
+
+/** Returns whether the push must be sent again. */
+async function sendPush(
   context: ServerContext,
   deviceToken: string,
   notification: RoomNotification,
-) {
+): Promise<boolean> {
+  const isRinging = notification.kind === 'alert';
   // iOS cannot withdraw an alert while the app is not running.
   const body = notification.redactedBody ?? notification.body;
   const result = await context.pushSender.sendAlert({
@@ -34,20 +47,20 @@ async function sendAlert(
     threadId: notification.roomId,
     title: notification.title,
     body,
+    isRinging,
     expiresAt: new Date(notification.expiresAt),
     data: { notification: JSON.stringify({ ...notification, body, redactedBody: null }) },
   });
   if (result === 'token_invalid') {
     await clearDeviceToken(context.db, 'pushToken', deviceToken);
   }
-  return result;
+  return result === 'failed' || (result === 'sent' && isRinging);
 }
 
-/** Returns the ids of the users whose push failed. A retry sends only to those. */
+/** Returns the ids of the users whose push must be repeated. A retry sends only to those. */
 async function sendDelivery(context: ServerContext, delivery: Delivery): Promise<string[]> {
   const { row, notification } = delivery;
   const targets = delivery.recipients
-    .map(({ membership, pushToken }) => ({ userId: membership.userId, pushToken }))
     .filter(({ userId }) => row.retryUserIds?.includes(userId) ?? true);
   if (!row.retryUserIds) {
     context.hub.sendToUsers(
@@ -59,17 +72,17 @@ async function sendDelivery(context: ServerContext, delivery: Delivery): Promise
     return [];
   }
 
-  const failedUserIds: string[] = [];
+  const retryUserIds: string[] = [];
   for (let index = 0; index < targets.length; index += MAX_CONCURRENT_PUSH_COUNT) {
     await Promise.all(
       targets.slice(index, index + MAX_CONCURRENT_PUSH_COUNT).map(async ({ userId, pushToken }) => {
-        if (pushToken && (await sendAlert(context, pushToken, notification)) === 'failed') {
-          failedUserIds.push(userId);
+        if (pushToken && (await sendPush(context, pushToken, notification))) {
+          retryUserIds.push(userId);
         }
       }),
     );
   }
-  return failedUserIds;
+  return retryUserIds;
 }
 
 /** Sends one room's deliveries in order, then completes each row or schedules its retry. */
@@ -78,23 +91,23 @@ async function sendRoomDeliveries(
   rows: NotificationRow[],
   deliveries: Delivery[],
 ): Promise<void> {
-  const failuresByRow = new Map(rows.map(row => [row, new Array<string>()]));
+  const retryUserIdsByRow = new Map(rows.map(row => [row, new Array<string>()]));
   for (const delivery of deliveries) {
-    const failedUserIds = await sendDelivery(context, delivery);
-    failuresByRow.get(delivery.row)?.push(...failedUserIds);
+    const retryUserIds = await sendDelivery(context, delivery);
+    retryUserIdsByRow.get(delivery.row)?.push(...retryUserIds);
   }
 
   const completedIds: string[] = [];
-  for (const [{ id, attemptCount }, retryUserIds] of failuresByRow) {
-    if (retryUserIds.length > 0 && attemptCount < MAX_ATTEMPT_COUNT) {
-      const delaySec = FIRST_RETRY_DELAY_SEC * 2 ** (attemptCount - 1);
+  for (const [row, retryUserIds] of retryUserIdsByRow) {
+    const delaySec = getRetryDelaySec(row);
+    if (retryUserIds.length > 0 && delaySec !== undefined) {
       const nextAttemptAt = addSeconds(context.clock.now(), delaySec);
-      await notificationRepository.updateNotifications(context.db, [id], {
+      await notificationRepository.updateNotifications(context.db, [row.id], {
         nextAttemptAt,
         retryUserIds,
       });
     } else {
-      completedIds.push(id);
+      completedIds.push(row.id);
     }
   }
   await notificationRepository.updateNotifications(context.db, completedIds, {

@@ -9,7 +9,7 @@ import { findOwnedRoom, type OwnedRoom } from '../../repositories/rooms.js';
 import { findProfiles } from '../../repositories/users.js';
 import type { RoomNotification } from '../../schemas/notifications.js';
 import { hasPermission } from '../access/permissions.js';
-import { type Subject, SUBJECT_TYPES } from './subjects.js';
+import { type Addressee, type Subject, SUBJECT_TYPES } from './subjects.js';
 import { truncateText } from './truncateText.js';
 
 export const NOTIFICATION_LIFETIME_HOURS = 24;
@@ -23,7 +23,7 @@ const MAX_BODY_BYTE_COUNT = 400;
 export interface Delivery {
   row: NotificationRow;
   notification: RoomNotification;
-  recipients: Recipient[];
+  recipients: Addressee[];
 }
 
 interface Candidate {
@@ -92,12 +92,13 @@ function selectCandidates(candidates: Candidate[], recipient: Recipient, ownedRo
 function toNotification(candidate: Candidate, room: RoomRow, isMention: boolean): RoomNotification {
   const { row, subject, authorName, expiresAt } = candidate;
   const redactedBody = subject.formatRedactedBody?.(authorName);
+  const roomTitle = isMention ? `Mentioned in ${room.name}` : room.name;
   return {
     id: row.id,
     kind: row.kind,
     roomId: room.id,
     subjectId: row.subjectId,
-    title: truncateText(isMention ? `Mentioned in ${room.name}` : room.name, MAX_TITLE_BYTE_COUNT),
+    title: truncateText(room.peerId ? authorName : roomTitle, MAX_TITLE_BYTE_COUNT),
     body: truncateText(subject.formatBody(authorName), MAX_BODY_BYTE_COUNT),
     redactedBody: redactedBody ? truncateText(redactedBody, MAX_BODY_BYTE_COUNT) : null,
     isMention,
@@ -134,12 +135,19 @@ export async function resolveDeliveries(
     members.map(member => [member, selectCandidates(candidates, member, ownedRoom)]),
   );
 
+  function listAddressees(candidate: Candidate, isMention: boolean): Addressee[] {
+    const { addressee } = candidate.subject;
+    if (addressee) {
+      return !isMention && (!userId || userId === addressee.userId) ? [addressee] : [];
+    }
+    return members
+      .filter(member => selections.get(member)?.has(candidate) && isMentioned(candidate, member) === isMention)
+      .map(({ membership, pushToken }) => ({ userId: membership.userId, pushToken }));
+  }
+
   return candidates.flatMap(candidate =>
     [true, false].flatMap(isMention => {
-      const recipients = members.filter(
-        member =>
-          selections.get(member)?.has(candidate) && isMentioned(candidate, member) === isMention,
-      );
+      const recipients = listAddressees(candidate, isMention);
       return recipients.length > 0
         ? {
             row: candidate.row,

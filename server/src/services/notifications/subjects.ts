@@ -5,6 +5,14 @@ import type { ScheduledEventRow } from '../../db/tables/scheduledEvents.js';
 import * as subjectRepository from '../../repositories/notificationSubjects.js';
 import type { NotificationKind } from '../../schemas/notifications.js';
 import type { Permission } from '../../schemas/permissions.js';
+import { findPendingInvites } from '../../repositories/addressedInvites.js';
+import type { OwnedRoom } from '../../repositories/rooms.js';
+import { getAiDenial } from '../access/aiAccess.js';
+
+export interface Addressee {
+  userId: string;
+  pushToken: string | null;
+}
 
 /** The current state of what a notification refers to. */
 export interface Subject {
@@ -17,6 +25,8 @@ export interface Subject {
   /** The user whom the assistant answers. A block treats that user as the author. */
   askerId?: string | null;
   isRelevantTo?: (membership: MembershipRow) => boolean;
+  /** Someone outside the room, who is notified instead of its members. */
+  addressee?: Addressee;
 }
 
 interface SubjectType {
@@ -36,7 +46,7 @@ function describeMessage({ body, attachments }: MessageRow): string {
 
 function toMessageSubject(message: MessageRow, room: RoomRow): Subject {
   const createFormatter = (text: string) => (authorName: string) =>
-    `${message.isFromAssistant ? 'Assistant' : authorName}: ${text}`;
+    room.peerId ? text : `${message.isFromAssistant ? 'Assistant' : authorName}: ${text}`;
   return {
     id: message.id,
     formatBody: createFormatter(room.encrypted ? 'New message' : describeMessage(message)),
@@ -74,6 +84,19 @@ function createEventSubjectType(options: {
         });
     },
   };
+}
+
+/** A tap joins without the preview, so the text has the preview's disclosures. */
+function describeInvite(inviterName: string, ownedRoom: OwnedRoom): string {
+  if (ownedRoom.room.peerId) {
+    return 'Wants to talk with you directly. Tap to accept.';
+  }
+  return [
+    `${inviterName} invited you.`,
+    ownedRoom.room.recordingStartedAt && 'The room is being recorded.',
+    !getAiDenial(ownedRoom) && 'AI features are on.',
+    'Tap to join.',
+  ].filter(Boolean).join(' ');
 }
 
 export const SUBJECT_TYPES: Record<NotificationKind, SubjectType> = {
@@ -115,6 +138,30 @@ export const SUBJECT_TYPES: Record<NotificationKind, SubjectType> = {
     titlePrefix: 'Cancelled',
     encryptedRoomBody: 'An event was cancelled',
   }),
+
+  invite: {
+    permission: 'view',
+    async findSubjects(db, _room, ids, now) {
+      const rows = await findPendingInvites(db, ids, now);
+      return rows.map(row => ({
+        id: row.invite.id,
+        formatBody: name => describeInvite(name, row),
+        addressee: row.invitee,
+      }));
+    },
+  },
+
+  alert: {
+    permission: 'alert',
+    findSubjects: (_db, _room, ids) =>
+      Promise.resolve(
+        ids.map(id => ({
+          id,
+          formatBody: () => 'Is trying to reach you',
+          isRelevantTo: ({ userId }) => userId === id,
+        })),
+      ),
+  },
 
   member_waiting: {
     permission: 'moderate',

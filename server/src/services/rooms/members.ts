@@ -11,7 +11,7 @@ import {
   memberSortKeySchema,
 } from '../../schemas/members.js';
 import { buildPage, decodeCursor, type Page } from '../../schemas/pagination.js';
-import { requirePermission, requireRoomAccess } from '../access/permissions.js';
+import { hasPermission, requirePermission, requireRoomAccess } from '../access/permissions.js';
 import { queueRoomTransaction } from './roomTransactions.js';
 
 const MEMBER_LIST_EVENT_INTERVAL_MS = 1000;
@@ -78,7 +78,7 @@ export async function leaveRoom(
 ): Promise<void> {
   const membership = await queueRoomTransaction(context, roomId, async transaction => {
     const access = await requireRoomAccess(transaction, userId, roomId);
-    if (access.room.ownerId === userId) {
+    if (hasPermission(access, 'transferOwnership')) {
       throw new ApiError('forbidden', 'The owner must transfer or delete the room instead');
     }
     return endMembership(transaction, access.membership, 'removed');

@@ -62,8 +62,8 @@ export async function transferOwnership(
 
 /**
  * Passes each room of `ownerId` to its longest-standing co-host, else member, and deletes a room
- * that has neither. The caller holds the rooms' locks, and passes the result to
- * `publishReleasedRooms` after the commit.
+ * that has neither or is a direct room. The caller holds the rooms' locks, and passes the result
+ * to `publishReleasedRooms` after the commit.
  */
 export async function releaseOwnedRooms(
   transaction: Database,
@@ -75,7 +75,7 @@ export async function releaseOwnedRooms(
     // A deleted room that waits for its job is not found, and must not pass on.
     const room = await roomRepository.findRoom(transaction, roomId);
     const successorId =
-      room && (await membershipRepository.lockSuccessorId(transaction, roomId, ownerId));
+      room && !room.peerId && (await membershipRepository.lockSuccessorId(transaction, roomId, ownerId));
     if (successorId) {
       successors.push(await assignOwner(transaction, roomId, successorId));
     } else {

@@ -17,18 +17,32 @@ import { publishMembershipChange, toMembership } from './members.js';
 import { runRoomTransaction } from './roomTransactions.js';
 import { selectDefaultColor } from './selectDefaultColor.js';
 import { replaceSplashFiles } from './splashFiles.js';
+import { findProfiles } from '../../repositories/users.js';
+import type { Profile } from '../../schemas/users.js';
 
 const ROOM_CREATION_RATE_LIMIT = { name: 'new rooms', maxCount: 100, windowSec: 3600 };
 
-function toRoom(access: RoomAccess, memberCount: number): Room {
+/** Returns the other person of a direct room. */
+export function getPeerId({ room, membership }: RoomAccess): string | null {
+  return room.peerId === membership.userId ? room.ownerId : room.peerId;
+}
+
+async function findPeers(db: Database, accesses: RoomAccess[]): Promise<Profile[]> {
+  const peerIds = accesses.flatMap(access => getPeerId(access) ?? []);
+  return peerIds.length > 0 ? findProfiles(db, peerIds) : [];
+}
+
+function toRoom(access: RoomAccess, memberCount: number, peers: Profile[] = []): Room {
   const { room, membership, ownerTier } = access;
+  const peer = peers.find(({ id }) => id === getPeerId(access)) ?? null;
   return {
     id: room.id,
-    name: room.name,
+    name: peer?.displayName ?? room.name,
     mode: room.mode,
     color: room.color,
     icon: room.icon,
     ownerId: room.ownerId,
+    peer,
     hidden: room.hidden,
     hasPassword: room.passwordHash !== null,
     encrypted: room.encrypted,
@@ -67,7 +81,7 @@ export async function getRoom(
 ): Promise<Room> {
   const access = await requireRoomAccess(db, userId, roomId);
   const { totalCount } = await membershipRepository.getOccupancy(db, roomId);
-  return toRoom(access, totalCount);
+  return toRoom(access, totalCount, await findPeers(db, [access]));
 }
 
 export async function listRooms(
@@ -83,7 +97,8 @@ export async function listRooms(
   );
   const roomIds = rows.map(access => access.room.id);
   const memberCounts = await membershipRepository.countActiveMembers(db, roomIds);
-  const rooms = rows.map(access => toRoom(access, memberCounts.get(access.room.id) ?? 0));
+  const peers = await findPeers(db, rows);
+  const rooms = rows.map(access => toRoom(access, memberCounts.get(access.room.id) ?? 0, peers));
   return buildPage(rooms, limit, room => room.id);
 }
 

@@ -5,11 +5,11 @@ const COLORS = roomColorSchema.options;
 const HUE_STRIDE = 3;
 
 /**
- * Returns the color that occurs least in `usedColors`. `roomName` breaks a tie, so that the first
+ * Returns the color that occurs least in `usedColors`. `seed` breaks a tie, so that the first
  * rooms of different hosts differ too.
  */
-export function selectDefaultColor(roomName: string, usedColors: RoomColor[]): RoomColor {
-  const checksum = Buffer.from(roomName).reduce((sum, byte) => sum + byte, 0);
+export function selectDefaultColor(seed: string, usedColors: RoomColor[]): RoomColor {
+  const checksum = Buffer.from(seed).reduce((sum, byte) => sum + byte, 0);
   const startIndex = checksum % COLORS.length;
 
   function getRank(color: RoomColor): number {

@@ -46,6 +46,26 @@ async function createInvite({ host, roomId }: CaseFixture) {
   return { code: (await host.createInvite(roomId)).code };
 }
 
+/** The contact is new, which keeps each request under the rate limits. */
+async function createContact({ server, actor }: CaseFixture) {
+  const contact = await server.createUser();
+  await contact.createRoom({ members: [actor] });
+  return contact;
+}
+
+async function receiveDirectInvite(fixture: CaseFixture) {
+  const contact = await createContact(fixture);
+  await contact.openDirectRoom(fixture.actor);
+  const [invite] = await fixture.actor.listReceivedInvites();
+  return { code: invite?.code };
+}
+
+async function createDirectRoom(fixture: CaseFixture) {
+  const contact = await createContact(fixture);
+  await contact.openDirectRoom(fixture.actor);
+  return { roomId: (await fixture.actor.openDirectRoom(contact)).id };
+}
+
 export const accountCases: RequestCase[] = [
   { name: 'getHealth' },
   { name: 'connection.ping' },
@@ -75,5 +95,11 @@ export const accountCases: RequestCase[] = [
   { name: 'searchRooms', input: { query: 'crew' } },
   { name: 'searchRooms', variant: 'without a match', input: { query: 'orchestra' } },
   { name: 'acceptInvite', ...AS_NEW_NON_MEMBER, prepare: createInvite },
+  { name: 'inviteContacts', ...AS_NEW_MEMBER, prepare: async fixture => ({ userIds: [(await createContact(fixture)).id] }) },
+  { name: 'listReceivedInvites', ...AS_NEW_MEMBER, prepare: receiveDirectInvite },
+  { name: 'declineInvite', ...AS_NEW_MEMBER, prepare: receiveDirectInvite },
+  { name: 'openDirectRoom', ...AS_NEW_MEMBER, prepare: ({ otherMember }) => ({ peerId: otherMember.id }) },
+  { name: 'sendAlert', ...AS_NEW_MEMBER, prepare: createDirectRoom },
+  { name: 'markAlertSeen', input: { alertId: randomUUID() } },
   { name: 'joinPublicRoom', ...AS_NEW_NON_MEMBER, room: { hidden: false } },
 ];

@@ -1,0 +1,80 @@
+import { and, desc, eq, gt, inArray, not, notExists, type SQL, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+
+import type { Database } from '../db/client.js';
+import { type InviteRow, invites } from '../db/tables/invites.js';
+import { memberships, rooms } from '../db/tables/rooms.js';
+import { users } from '../db/tables/users.js';
+import { hasBlocked } from './blocks.js';
+import { isRoomNotDeleted } from './rooms.js';
+import { profileColumns } from './users.js';
+
+const owners = alias(users, 'owners');
+const invitees = alias(users, 'invitees');
+const bans = alias(memberships, 'bans');
+
+/** An invite is pending until it is answered, revoked or expired, its creator leaves, or a ban or block applies. */
+function selectPendingInvites(db: Database, condition: SQL, now: Date) {
+  const inviteeBans = db
+    .select({ userId: bans.userId })
+    .from(bans)
+    .where(and(eq(bans.roomId, rooms.id), eq(bans.userId, invitees.id), eq(bans.status, 'banned')));
+  return db
+    .select({
+      invite: invites,
+      inviter: profileColumns,
+      invitee: { userId: invitees.id, pushToken: invitees.pushToken },
+      room: rooms,
+      ownerTier: owners.tier,
+    })
+    .from(invites)
+    .innerJoin(rooms, and(eq(rooms.id, invites.roomId), isRoomNotDeleted))
+    .innerJoin(owners, eq(owners.id, rooms.ownerId))
+    .innerJoin(invitees, eq(invitees.id, invites.inviteeId))
+    .innerJoin(users, eq(users.id, invites.creatorId))
+    .innerJoin(memberships, and(eq(memberships.roomId, rooms.id), eq(memberships.userId, users.id)))
+    .where(
+      and(
+        condition,
+        not(invites.revoked),
+        gt(invites.expiresAt, now),
+        eq(memberships.status, 'active'),
+        notExists(inviteeBans),
+        not(hasBlocked(invitees.id, users.id)),
+        not(hasBlocked(users.id, invitees.id)),
+      ),
+    )
+    .orderBy(desc(invites.createdAt), invites.id);
+}
+
+export function findPendingInvites(db: Database, inviteIds: string[], now: Date) {
+  return selectPendingInvites(db, inArray(invites.id, inviteIds), now);
+}
+
+/** Newest first. */
+export function listPendingInvites(db: Database, inviteeId: string, now: Date, limit: number) {
+  return selectPendingInvites(db, eq(invites.inviteeId, inviteeId), now).limit(limit);
+}
+
+/** An unanswered invite from the same creator is renewed, and keeps its id and code. */
+export function upsertAddressedInvites(
+  db: Database,
+  rows: (typeof invites.$inferInsert)[],
+): Promise<InviteRow[]> {
+  return db
+    .insert(invites)
+    .values(rows)
+    .onConflictDoUpdate({
+      target: [invites.roomId, invites.inviteeId, invites.creatorId],
+      targetWhere: not(invites.revoked),
+      set: { createdAt: sql`excluded.created_at`, expiresAt: sql`excluded.expires_at` },
+    })
+    .returning();
+}
+
+export async function revokeInvitesOfInvitee(db: Database, roomId: string, inviteeId: string): Promise<void> {
+  await db
+    .update(invites)
+    .set({ revoked: true })
+    .where(and(eq(invites.roomId, roomId), eq(invites.inviteeId, inviteeId), not(invites.revoked)));
+}
