@@ -29,7 +29,7 @@ const FEATURE_ORDER = [
   'notifications',
   'walkie',
   'call',
-  'onAir',
+  'onAir', 'direct',
   'recordings',
   'members',
   'map',

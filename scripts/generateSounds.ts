@@ -48,6 +48,12 @@ function createHiss(durationMs: number): number[] {
   });
 }
 
+/** Two bursts of a two-tone warble and a pause, 2 s in all. */
+function createRing(): number[] {
+  const burst = Array.from({ length: 8 }, (_, index) => createTone(index % 2 ? 1480 : 1175, 50)).flat();
+  return [...burst, ...createSilence(200), ...burst, ...createSilence(1000)];
+}
+
 /** A struck bar with a soft octave. `noteNumber` is a MIDI note. */
 function getChimeSample(noteNumber: number, timeSec: number, decayRate: number): number {
   const phase = 2 * Math.PI * 440 * 2 ** ((noteNumber - 69) / 12) * timeSec;
@@ -113,6 +119,7 @@ const SOUNDS = {
   warning: [createTone(1040, 45), createSilence(70), createTone(1040, 45)],
   ended: [createHiss(110), createClick()],
   disconnected: [createTone(880, 100), createTone(660, 100), createTone(440, 180)],
+  alert: [createRing(), createRing(), createRing()],
   splash: [createSplashTune()],
 };
 

@@ -20,6 +20,7 @@ export const testUser = {
   inputLimits: {
     displayNameMaxLength: 40,
     roomNameMaxLength: 60,
+    inviteeMaxCount: 100,
     messageMaxLength: 4000,
     messageMaxAttachmentCount: 10,
     uploadMaxBytes: 25 * 1024 * 1024,
@@ -34,6 +35,7 @@ export const testRoom = {
   color: 'indigo',
   icon: null,
   ownerId: 'user-2',
+  peer: null,
   encrypted: false,
   turnLimitSec: 30,
   memberCount: 2,

@@ -37,6 +37,8 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   message_too_long: 'A message can have up to 4,000 characters.',
   mode_changed: 'A host changed this room’s mode.',
   no_connection: 'No connection',
+  no_shared_room: 'You no longer share a room with this person.',
+  not_accepted: 'They need to accept direct talk first.',
   not_found: 'That’s no longer available.',
   not_in_call: 'Join the call first.',
   not_live: 'The broadcast isn’t live right now.',

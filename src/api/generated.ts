@@ -272,7 +272,7 @@ const injectedRtkApi = api
             sourceRoomId: queryArg.sourceRoomId,
           },
         }),
-        providesTags: ["Invites"],
+        providesTags: ["Invites", "Blocks"],
       }),
       inviteContacts: build.mutation<
         InviteContactsApiResponse,
@@ -290,7 +290,7 @@ const injectedRtkApi = api
         ListReceivedInvitesApiArg
       >({
         query: () => ({ url: `/me/invites` }),
-        providesTags: ["Invites"],
+        providesTags: ["Invites", "Blocks"],
       }),
       declineInvite: build.mutation<
         DeclineInviteApiResponse,

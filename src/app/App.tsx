@@ -5,6 +5,7 @@ import { RootNavigator } from '../navigation/RootNavigator';
 import { AppProviders } from './AppProviders';
 import type { Runtime } from './createRuntime';
 import { ErrorBoundary } from './ErrorBoundary';
+import { IncomingAlert } from '../features/direct/components/IncomingAlert';
 
 export function App({ store, dependencies }: Runtime) {
   return (
@@ -14,6 +15,7 @@ export function App({ store, dependencies }: Runtime) {
         <ErrorBoundary onError={dependencies.services.crashReporter.reportError}>
           <RootNavigator />
           <Toast />
+          <IncomingAlert />
           <RoomAudioGuard />
         </ErrorBoundary>
       </OnAirLayout>

@@ -21,9 +21,11 @@ import { addRecordingListeners } from '../features/recordings/recordingListeners
 import { addWalkieListeners } from '../features/walkie/listeners';
 import { envelopeSource } from './envelopeSource';
 import type { StartListening } from './redux';
+import { addAlertListeners } from '../features/direct/alertListeners';
 
 /** Side effects run here, outside React, so that they also run with no screen mounted. */
 export function addAppListeners(startListening: StartListening): void {
+  addAlertListeners(startListening);
   addBillingListeners(startListening);
   addBlockListeners(startListening);
   addChatListeners(startListening);

@@ -28,9 +28,11 @@ import { receiptsSlice } from '../features/walkie/receiptsSlice';
 import { talkSlice } from '../features/walkie/talkSlice';
 import { navigationSlice } from '../navigation/navigationSlice';
 import { getRetainedState } from './retainedState';
+import { alertsSlice } from '../features/direct/alertsSlice';
 
 const combinedReducer = combineSlices(
   accountSlice,
+  alertsSlice,
   api,
   blocksSlice,
   callSlice,

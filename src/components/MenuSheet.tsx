@@ -1,4 +1,4 @@
-import type { PropsWithChildren } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ListRow, type ListRowProps } from './ListRow';
@@ -19,17 +19,19 @@ export interface MenuItem extends Pick<
 interface Props extends SheetProps {
   /** `false` entries are skipped, so that an item can be conditional. */
   items: (MenuItem | false)[];
+  /** Controls above the items. `selectAction` closes the sheet, then runs its argument. */
+  renderHeader?: (selectAction: (run: () => void) => void) => ReactNode;
 }
 
-export function MenuSheet({ items, children, ...props }: PropsWithChildren<Props>) {
+export function MenuSheet({ items, renderHeader, children, ...props }: PropsWithChildren<Props>) {
   const { selectAction, sheetProps } = useSheetSelection(props);
 
-  function renderItem({ isSelected, onPress, ...item }: MenuItem) {
+  function renderItem({ isSelected, onPress, ...item }: MenuItem, index: number) {
     return isSelected === undefined ? (
-      <ListRow key={item.title} {...item} trailing={null} onPress={() => selectAction(onPress)} />
+      <ListRow key={index} {...item} trailing={null} onPress={() => selectAction(onPress)} />
     ) : (
       <RadioRow
-        key={item.title}
+        key={index}
         {...item}
         isSelected={isSelected}
         onPress={() => selectAction(onPress)}
@@ -39,6 +41,7 @@ export function MenuSheet({ items, children, ...props }: PropsWithChildren<Props
 
   return (
     <Sheet {...props} {...sheetProps}>
+      {renderHeader?.(selectAction)}
       {children}
       <View>{items.filter(item => item !== false).map(renderItem)}</View>
     </Sheet>

@@ -39,6 +39,7 @@ import { RoomTabs } from './RoomTabs';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import type { MainStackParams } from './types';
 import { useRequestedRoute } from './useRequestedRoute';
+import { AddPeopleScreen } from '../screens/room/AddPeopleScreen';
 
 const Stack = createNativeStackNavigator<MainStackParams>();
 
@@ -95,6 +96,7 @@ export function MainStack() {
           <Stack.Screen name="SearchMessages" component={SearchMessagesScreen} />
           <Stack.Screen name="RoomInfo" component={RoomInfoScreen} />
           <Stack.Screen name="Members" component={MembersScreen} />
+<Stack.Screen name="AddPeople" component={AddPeopleScreen} />
           <Stack.Screen name="SafetyNumbers" component={SafetyNumbersScreen} />
           <Stack.Screen name="SafetyNumber" component={SafetyNumberScreen} />
           <Stack.Screen name="ScanSafetyNumber" component={ScanSafetyNumberScreen} />

@@ -8,7 +8,7 @@ import type { RoomMode } from '../api/generated';
 import { useAppSelector } from '../app/redux';
 import { useRoom } from '../features/base/rooms/RoomContext';
 import { getRoomIcon } from '../features/base/rooms/roomIcons';
-import { ROOM_MODES } from '../features/base/rooms/roomLabels';
+import { isAwaitingPeer, ROOM_MODES } from '../features/base/rooms/roomLabels';
 import { selectUnreadCount } from '../features/chat/chatSelectors';
 import { selectUserWithWarning } from '../features/chat/readerSelectors';
 import { ChatScreen } from '../screens/room/ChatScreen';
@@ -19,6 +19,7 @@ import { PodiumScreen } from '../screens/room/PodiumScreen';
 import { WalkieScreen } from '../screens/room/WalkieScreen';
 import { createTabOptions, OVERLAY_TAB_BAR_STYLE, renderTabBar } from './TabBar';
 import type { RoomTabParams } from './types';
+import { AwaitingPeerScreen } from '../screens/room/AwaitingPeerScreen';
 
 const Tabs = createBottomTabNavigator<RoomTabParams>();
 
@@ -37,7 +38,7 @@ export function RoomTabs() {
     <Tabs.Navigator tabBar={renderTabBar} backBehavior="none">
       <Tabs.Screen
         name="Live"
-        component={MODE_SCREENS[room.mode]}
+        component={isAwaitingPeer(room) ? AwaitingPeerScreen : MODE_SCREENS[room.mode]}
         options={createTabOptions(ROOM_MODES[room.mode].tabLabel, getRoomIcon(room))}
       />
       <Tabs.Screen
@@ -52,11 +53,12 @@ export function RoomTabs() {
           options={{ ...createTabOptions('Map', MapIcon), tabBarStyle: OVERLAY_TAB_BAR_STYLE }}
         />
       )}
+{!room.peer && (
       <Tabs.Screen
         name="Engage"
         component={EngageScreen}
         options={createTabOptions('Engage', ChartColumn)}
-      />
+      />)}
     </Tabs.Navigator>
   );
 }

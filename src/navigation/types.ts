@@ -22,7 +22,7 @@ export type HomeTabParams = {
 export type RoomTabParams = {
   Live: undefined;
   Chat: { messageId?: string } | undefined;
-  Map: undefined;
+  Map: { user: Profile } | undefined;
   Engage: { section: 'polls' | 'questions' | 'events' } | undefined;
 };
 
@@ -51,6 +51,7 @@ export type MainStackParams = {
   SearchMessages: { roomId: string };
   RoomInfo: { roomId: string };
   Members: { roomId: string };
+  AddPeople: { roomId: string };
   SafetyNumbers: { roomId: string };
   SafetyNumber: { roomId: string; user: Profile };
   ScanSafetyNumber: { roomId: string; user: Profile; safetyNumber: SafetyNumber };

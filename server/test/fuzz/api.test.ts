@@ -23,6 +23,7 @@ const UNCHECKED_ID_FIELDS = {
   'chat.send': 'mentions',
   'doc.pointer': 'documentId',
   'hand.lower': 'targetId',
+  inviteContacts: 'userIds',
   'turn.end': 'turnId',
   'video.subscribe': 'subscriptions',
 };

@@ -6,6 +6,7 @@ import type { ChatEntry } from './lib/messageContent';
 /** What a row can ask of the screen. The value never changes, so it re-renders no row. */
 export interface MessageCommands {
   openMenu: (entry: ChatEntry) => void;
+  openAuthor: (message: Message) => void;
   openReactions: (message: Message) => void;
   openPhoto: (message: Message, photoIndex: number) => void;
   startReply: (message: Message) => void;

@@ -1,5 +1,6 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import { useEnsurePersonalInviteMutation } from '../../api/generated';
 import { Banner } from '../../components/Banner';
@@ -13,6 +14,8 @@ import { useRoom } from '../base/rooms/RoomContext';
 import { useCurrentUser } from '../base/session/useCurrentUser';
 import { InviteDetails } from './components/InviteDetails';
 import { getCapacityWarning } from './lib/getCapacityWarning';
+import { Button } from '../../components/Button';
+import { useAppSelector } from '../../app/redux';
 
 /** The user's own invite to the current room. Render `inviteSheet` once beside the control that opens it. */
 export function useInviteSheet() {
@@ -26,6 +29,7 @@ export function useInviteSheet() {
   });
   const [ensureInvite, { data: invite, error, isLoading }] = useEnsurePersonalInviteMutation();
   const capacityWarning = getCapacityWarning(room);
+  const hasOtherRooms = useAppSelector(state => state.rooms.ids.length > 1);
   const canUpgrade = room.ownerId === user.id && user.tier === 'free';
 
   // Asks on every opening, because a host can have revoked the invite since the last.
@@ -55,6 +59,9 @@ export function useInviteSheet() {
           message={capacityWarning}
           action={canUpgrade ? { label: 'See plans', onPress: openPlans } : undefined}
         />
+      )}
+      {hasOtherRooms && (
+        <Button label="Add from my other rooms" icon={UserPlus} variant="tonal" onPress={() => selectAction(() => navigation.navigate('AddPeople', { roomId: room.id }))} />
       )}
       {isLoading && (
         <>

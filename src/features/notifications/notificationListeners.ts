@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { api, type RoomNotification } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
-import { listenToEvent } from '../../app/listenToEvent';
+import { type ListenerApi, listenToEvent } from '../../app/listenToEvent';
 import { appStarted, matchChange, type StartListening } from '../../app/redux';
 import { routeRequested } from '../../navigation/navigationSlice';
 import { userBlocked } from '../base/blocks/blocksSlice';
@@ -12,21 +12,24 @@ import {
   selectIsForeground,
 } from '../base/connection/connectionSlice';
 import { selectRoom } from '../base/rooms/roomsSlice';
-import { sessionNotFound, signedOut } from '../base/session/sessionSlice';
+import { selectIsSignedIn, sessionNotFound, signedOut } from '../base/session/sessionSlice';
 import { getNotificationRoute } from './lib/notificationRoutes';
 import { selectIsTargetVisible, selectRemainingMs } from './notificationSelectors';
 import { screenFocused } from './notificationsSlice';
-import {
-  isSystemDeliveryActive,
-  notificationShown,
-  showNotification,
-  synchronizeNotifications,
-  withdrawNotifications,
-} from './notificationThunks';
+import { isSystemDeliveryActive, notificationPressed, notificationShown, showNotification, synchronizeNotifications, withdrawNotifications } from './notificationThunks';
 import { addRegistrationListeners } from './registrationListeners';
+import { acceptInviteToRoom } from '../invites/inviteThunks';
 
 /** Android drops an app's new notifications once it has a few dozen. */
 const MAX_SHOWN_COUNT = 20;
+
+/** The tap that launched the app can precede the stored session. Returns whether there is one. */
+async function waitForSession({ condition, getState }: ListenerApi): Promise<boolean> {
+  if (getState().session.status === 'restoring') {
+    await condition((_action, state) => state.session.status !== 'restoring');
+  }
+  return selectIsSignedIn(getState());
+}
 
 function addDisplayListeners(startListening: StartListening): void {
   startListening({
@@ -34,12 +37,22 @@ function addDisplayListeners(startListening: StartListening): void {
     effect(_action, { dispatch, extra: { services } }) {
       const openTarget = (notification: RoomNotification) => {
         dispatch(routeRequested(getNotificationRoute(notification)));
+        dispatch(notificationPressed(notification));
       };
       services.notificationDisplay.onPress(openTarget);
       services.push.onPress(openTarget);
       services.push.onMessage(notification => {
         dispatch(showNotification(notification)).catch(services.crashReporter.reportError);
       });
+    },
+  });
+
+  startListening({
+    actionCreator: notificationPressed,
+    async effect({ payload: { kind, roomId } }, listenerApi) {
+      if (kind === 'invite' && (await waitForSession(listenerApi))) {
+        await listenerApi.dispatch(acceptInviteToRoom(roomId));
+      }
     },
   });
 
@@ -93,7 +106,10 @@ function addWithdrawalListeners(startListening: StartListening): void {
     effect(_action, listenerApi) {
       const state = listenerApi.getState();
       return listenerApi.dispatch(
-        withdrawNotifications(({ roomId }) => state.rooms.isLoaded && !selectRoom(state, roomId)),
+        withdrawNotifications(({ kind, roomId }) => {
+ const hasJoined = selectRoom(state, roomId) !== undefined;
+ return kind === 'invite' ? hasJoined : state.rooms.isLoaded && !hasJoined;
+}),
       );
     },
   });

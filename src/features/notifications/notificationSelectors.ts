@@ -27,11 +27,18 @@ export function selectIsHandled(state: RootState, notification: RoomNotification
 /** Whether the user is looking at the screen that `notification` would open. */
 export function selectIsTargetVisible(state: RootState, notification: RoomNotification): boolean {
   const { focusedScreen } = state.notifications;
-  return (
-    selectIsForeground(state) &&
-    focusedScreen?.roomId === notification.roomId &&
-    focusedScreen.name === getScreenName(notification)
-  );
+  if (!selectIsForeground(state)) {
+    return false;
+  }
+  switch (notification.kind) {
+    case 'alert':
+      // Its card lies above every screen.
+      return true;
+    case 'invite':
+      return focusedScreen?.name === 'Rooms';
+    default:
+      return focusedScreen?.roomId === notification.roomId && focusedScreen.name === getScreenName(notification);
+  }
 }
 
 export function selectRemainingMs(state: RootState, notification: RoomNotification): number {

@@ -5,6 +5,7 @@ import { selectAudibleRoom } from '../base/mediaSession/mediaSessionSlice';
 import { selectIsAudioBlocked } from './linkSlice';
 import { selectPlayback } from './playbackSlice';
 import { selectTurn, type Turn } from './talkSlice';
+import { isAwaitingPeer } from '../base/rooms/roomLabels';
 
 /** Whether a press can take the floor, or else why not. */
 export type TalkAvailability =
@@ -16,6 +17,7 @@ export type TalkAvailability =
   | 'interrupted'
   | 'muted'
   | 'listener'
+  | 'notAccepted'
   | 'airtime'
   | 'microphoneDenied'
   | 'busy';
@@ -71,6 +73,9 @@ export function selectTalkRestriction(state: RootState): TalkAvailability | unde
   if (!room?.permissions.includes('speak')) {
     return room?.membership.mutedByHost ? 'muted' : 'listener';
   }
+  if (isAwaitingPeer(room)) {
+ return 'notAccepted';
+}
   if (selectRemainingAirtimeSec(state) === 0) {
     return 'airtime';
   }

@@ -39,6 +39,7 @@ const UNAVAILABLE_CONTENT = {
   muted: { label: 'Muted by host', icon: MicOff },
   listener: { label: 'Listen only', icon: Headphones },
   microphoneDenied: { label: 'Listen only', icon: MicOff },
+  notAccepted: { label: 'Waiting for them', icon: Hourglass },
   airtime: { label: 'No airtime left', icon: Hourglass },
   busy: { label: 'Channel busy', icon: MicOff },
 };

@@ -16,6 +16,13 @@ import { BufferedEmitter } from './BufferedEmitter';
 
 function getChannel({ kind, isMention }: RoomNotification): AndroidChannel {
   const importance = AndroidImportance.HIGH;
+  if (kind === 'alert') {
+    const vibrationPattern = [300, 600, 300, 600];
+    return { id: 'alerts', name: 'Alerts from people', importance, sound: 'default', vibrationPattern };
+  }
+  if (kind === 'invite') {
+    return { id: 'invites', name: 'Invites', importance, sound: 'default' };
+  }
   if (kind === 'message') {
     return isMention
       ? { id: 'mentions', name: 'Mentions', importance }
@@ -46,6 +53,7 @@ async function showOnAndroid(notification: RoomNotification, timeoutMs: number):
       timestamp: Date.parse(notification.createdAt),
       showTimestamp: true,
       timeoutAfter: timeoutMs,
+      ...(notification.kind === 'alert' && { loopSound: true, lightUpScreen: true }),
     },
   });
 }
@@ -58,7 +66,8 @@ async function showOnIos(notification: RoomNotification): Promise<void> {
     title: notification.title,
     body,
     data: { notification: JSON.stringify({ ...notification, body }) },
-    ios: { threadId: notification.roomId, sound: 'default' },
+    ios: {
+ threadId: notification.roomId, sound: 'default', ...(notification.kind === 'alert' && { sound: 'alert.wav', interruptionLevel: 'timeSensitive' }) },
   });
 }
 

@@ -7,6 +7,7 @@ import { LargeHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { useMainNavigation } from '../../navigation/types';
 import { RoomList } from './components/RoomList';
+import { ReceivedInviteList } from '../../features/invites/components/ReceivedInviteList';
 
 const MIN_WIDTH_FOR_ICONS = 360;
 
@@ -32,6 +33,7 @@ export function RoomsScreen() {
         />
       </LargeHeader>
       <RoomList />
+      <ReceivedInviteList />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
+import { type BottomTabScreenProps, useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
 import Users from 'lucide-react-native/icons/users';
 import { useCallback, useState } from 'react';
@@ -15,8 +15,9 @@ import { mapVisibilityChanged } from '../../features/map/mapSlice';
 import { useSharedItems } from '../../features/map/useSharedItems';
 import { TalkBar } from '../../features/walkie/components/TalkBar';
 import { RoomHeader } from './components/RoomHeader';
+import type { RoomTabParams } from '../../navigation/types';
 
-export function MapScreen() {
+export function MapScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Map'>) {
   const dispatch = useAppDispatch();
   const tabBarHeight = useBottomTabBarHeight();
   const shared = useSharedItems(useRoom().id);
@@ -58,6 +59,7 @@ export function MapScreen() {
             shared={shared}
             size={size}
             bottomInset={tabBarHeight}
+            focusTarget={route.params}
             isListOpen={isListOpen}
             onListClose={() => setIsListOpen(false)}
           />

@@ -16,6 +16,7 @@ import { RoomDetails } from '../../features/rooms/components/RoomDetails';
 import { RoomExitActions } from '../../features/rooms/components/RoomExitActions';
 import { RoomSummary } from '../../features/rooms/components/RoomSummary';
 import type { MainScreenProps } from '../../navigation/types';
+import { PeerSafetyCard } from '../../features/members/components/PeerSafetyCard';
 
 export function RoomInfoScreen({ navigation }: MainScreenProps<'RoomInfo'>) {
   const room = useRoom();
@@ -41,7 +42,7 @@ export function RoomInfoScreen({ navigation }: MainScreenProps<'RoomInfo'>) {
         </ListCard>
         <RoomDetails />
         {room.encrypted && <EncryptionCard />}
-        <MemberPreview />
+        {room.peer ? <PeerSafetyCard peer={room.peer} /> : <MemberPreview />}
         <RoomExitActions />
       </ScrollBody>
     </Screen>

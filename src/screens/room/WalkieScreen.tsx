@@ -21,6 +21,7 @@ import { useChannelAction } from '../../features/walkie/useChannelAction';
 import { MIN_TOUCH_SIZE } from '../../theme/layout';
 import { makeStyles } from '../../theme/theme';
 import { RoomHeader } from './components/RoomHeader';
+import { AlertButton } from '../../features/direct/components/AlertButton';
 
 const MIN_REGULAR_HEIGHT = 740;
 
@@ -44,7 +45,7 @@ export function WalkieScreen() {
           roomId={room.id}
           isCompact={isCompact}
           onSelect={openMemberMenu}
-          onInvite={openInviteSheet}
+          onInvite={room.permissions.includes('invite') ? openInviteSheet : undefined}
         />
       )}
     </View>
@@ -59,6 +60,7 @@ export function WalkieScreen() {
     <Screen>
       <RoomHeader subtitle={`${describeAttendance(room)} · ${room.turnLimitSec} s turns`}>
         <InviteButton />
+        <AlertButton />
       </RoomHeader>
       <ScrollBody
         alwaysBounceVertical={false}

@@ -54,7 +54,7 @@ export function DeleteAccountScreen() {
           />
           <ListRow
             title="Your rooms get a new host"
-            subtitle="Each passes to its longest-standing co-host or member. Empty rooms are deleted."
+            subtitle="Each passes to its longest-standing co-host or member. Empty rooms and direct talks are deleted."
             icon={Crown}
           />
           <ListRow

@@ -9,7 +9,7 @@ afterAll(() => server.stop());
 
 /** Maya shares the room `crew` with Ben and Zoë, and is alone in `room`. */
 async function createCrew(settings) {
-  const [host, ben, zoe] = await Promise.all(['Maya', 'Ben', 'Zoë'].map(displayName => server.createUser({ displayName })));
+  const [host, ben, zoe] = await Promise.all(['Maya', 'Ben', 'Zoë'].map(displayName => server.createUser({ displayName, foldedName: displayName.toLowerCase() })));
   const crew = await host.createRoom({ members: [ben, zoe] });
   const room = await host.createRoom({ name: 'Medics', ...settings });
   const listContacts = async query => (await host.get(`/rooms/${room.id}/contacts`).query(query).expect(200)).body;

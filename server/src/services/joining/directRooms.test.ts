@@ -6,6 +6,7 @@ import { createOfferSdp } from '../../../test/createOfferSdp.js';
 import { startTestServer } from '../../../test/startTestServer.js';
 import { TestChatMember } from '../../../test/TestChatMember.js';
 import { deliverDueNotifications } from '../notifications/outbox.js';
+import { RelayClient } from '../../../dev/RelayClient.js';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -120,7 +121,7 @@ describe('a person who has not accepted', () => {
   test("cannot be connected to the room's audio", async () => {
     const { ben, roomId } = await requestDirectTalk();
 
-    const reply = await (await ben.connect()).request({ type: 'media.join', roomId, offerId: 'offer-1', sdp: createOfferSdp() });
+    const reply = await (await ben.connect()).request({ type: 'media.join', roomId, offerId: randomUUID(), offerSdp: createOfferSdp(new RelayClient()) });
 
     expect(reply.error.code).toBe('room_not_found');
   });

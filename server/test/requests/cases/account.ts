@@ -95,6 +95,7 @@ export const accountCases: RequestCase[] = [
   { name: 'searchRooms', input: { query: 'crew' } },
   { name: 'searchRooms', variant: 'without a match', input: { query: 'orchestra' } },
   { name: 'acceptInvite', ...AS_NEW_NON_MEMBER, prepare: createInvite },
+  { name: 'listContacts', actorName: 'member', prepare: createRoom },
   { name: 'inviteContacts', ...AS_NEW_MEMBER, prepare: async fixture => ({ userIds: [(await createContact(fixture)).id] }) },
   { name: 'listReceivedInvites', ...AS_NEW_MEMBER, prepare: receiveDirectInvite },
   { name: 'declineInvite', ...AS_NEW_MEMBER, prepare: receiveDirectInvite },

@@ -2,13 +2,17 @@ import type { Room } from '../../../api/generated';
 import { IconTile } from '../../../components/IconTile';
 import { getRoomIcon } from './roomIcons';
 import { RoomTheme } from './RoomTheme';
+import { Avatar } from '../../../components/Avatar';
 
 interface Props {
-  room: Pick<Room, 'color' | 'icon' | 'mode'>;
+  room: Pick<Room, 'color' | 'icon' | 'mode'> & Partial<Pick<Room, 'peer'>>;
   size?: number;
 }
 
 export function RoomIcon({ room, size = 46 }: Props) {
+  if (room.peer) {
+ return <Avatar profile={room.peer} size={size} />;
+}
   return (
     <RoomTheme color={room.color}>
       <IconTile icon={getRoomIcon(room)} size={size} isFilled />

@@ -20,12 +20,27 @@ export const ROLE_LABELS: Record<Role, string> = {
   listener: 'Listener',
 };
 
+/** A `RoomPreview` has no `peer`. */
+type LabelFields = Pick<Room, 'mode' | 'state' | 'listenerCount' | 'memberCount'> & Partial<Pick<Room, 'peer'>>;
+
+/** Whether the other person of a direct room has yet to accept, or has left. */
+export function isAwaitingPeer(room: LabelFields): boolean {
+  return Boolean(room.peer) && room.memberCount < 2;
+}
+
+export function describeRoomType(room: LabelFields): string {
+  return room.peer ? 'Direct' : ROOM_MODES[room.mode].label;
+}
+
 /** Returns "6 listening" or "6 in the call" for a live room, and "6 members" otherwise. */
 export function describeAttendance(
-  room: Pick<Room, 'mode' | 'state' | 'listenerCount' | 'memberCount'>,
+  room: LabelFields,
 ): string {
+  if (isAwaitingPeer(room)) {
+ return 'Not accepted yet';
+}
   if (room.state !== 'live') {
-    return formatCount(room.memberCount, 'member');
+    return room.peer ? 'Just you two' : formatCount(room.memberCount, 'member');
   }
   const activity = room.mode === 'conference' ? 'in the call' : 'listening';
   return formatCount(room.listenerCount, activity, activity);

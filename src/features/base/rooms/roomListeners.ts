@@ -3,6 +3,7 @@ import { listenToEvent } from '../../../app/listenToEvent';
 import type { StartListening } from '../../../app/redux';
 import { refetchOnEvent, selectLargeAudienceSize } from './audiencePacing';
 import { loadRoom, loadRooms } from './roomThunks';
+import { selectRoom } from './roomsSlice';
 
 export function addRoomListeners(startListening: StartListening): void {
   listenToEvent(startListening, 'connection.ready', (_event, { dispatch }) =>
@@ -17,6 +18,13 @@ export function addRoomListeners(startListening: StartListening): void {
   listenToEvent(startListening, 'membership.updated', (event, { dispatch }) =>
     dispatch(loadRoom(event.roomId)),
   );
+
+  // A direct room has the name and photo of its other member.
+  listenToEvent(startListening, 'members.changed', async ({ roomId }, { dispatch, getState }) => {
+    if (selectRoom(getState(), roomId)?.peer) {
+      await dispatch(loadRoom(roomId));
+    }
+  });
 
   // A large audience changes every second, so its listeners follow only the count.
   listenToEvent(startListening, 'members.changed', ({ roomId }, listenerApi) => {

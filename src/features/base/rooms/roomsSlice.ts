@@ -16,7 +16,7 @@ import { getExpiryMs, getSharing, sharingExpired } from './locationSharing';
 /** Why a room left the list, for a screen that still shows it. */
 interface RoomExit {
   roomName: string;
-  reason: 'banned' | 'removed' | 'denied' | 'left' | 'deleted';
+  reason: 'banned' | 'removed' | 'denied' | 'left' | 'deleted' | 'directEnded';
 }
 
 interface RoomsState extends EntityState<Room, string> {
@@ -38,6 +38,7 @@ const {
   getRoom,
   joinPublicRoom,
   leaveRoom,
+  openDirectRoom,
   transferOwnership,
   updateRoom,
 } = api.endpoints;
@@ -48,7 +49,10 @@ function removeRoom(state: RoomsState, roomId: string, reason: RoomExit['reason'
   const room = state.entities[roomId];
   if (room) {
     const isDenial = reason === 'removed' && room.membership.status === 'waiting';
-    state.exits[roomId] = { roomName: room.name, reason: isDenial ? 'denied' : reason };
+    // A direct room has no host, so a removal is the user's own leaving or block.
+    const isDirectEnd = room.peer && reason !== 'deleted';
+    const groupReason = isDenial ? 'denied' : reason;
+    state.exits[roomId] = { roomName: room.name, reason: isDirectEnd ? 'directEnded' : groupReason };
     adapter.removeOne(state, roomId);
   }
 }
@@ -144,6 +148,7 @@ export const roomsSlice = createSlice({
         isAnyOf(
           createRoom.matchFulfilled,
           getRoom.matchFulfilled,
+          openDirectRoom.matchFulfilled,
           updateRoom.matchFulfilled,
           transferOwnership.matchFulfilled,
         ),

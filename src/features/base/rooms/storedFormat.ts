@@ -11,3 +11,7 @@ function addRoomFields({ entities = {}, ...slice }: StoredRooms, fields: object)
 export function addRoomAppearance(slice: StoredRooms) {
   return addRoomFields(slice, { color: 'indigo', icon: null });
 }
+
+export function addRoomPeer(slice: StoredRooms) {
+  return addRoomFields(slice, { peer: null });
+}

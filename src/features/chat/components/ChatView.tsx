@@ -16,6 +16,8 @@ import { KeyChangeBanner } from './KeyChangeBanner';
 import { MessageArea } from './MessageArea';
 import { PinnedBar } from './PinnedBar';
 import { MessageOverlay, type Overlay } from './sheets/MessageOverlay';
+import type { Profile } from '../../../api/generated';
+import { PersonMenu } from '../../members/components/PersonMenu';
 
 interface Props {
   /** Each new object jumps to its message. */
@@ -31,6 +33,8 @@ export function ChatView({ jumpTarget }: Props) {
   const { jumpToMessage, scrollToLatest, scrollToMessage } = timeline;
   const inputRef = useRef<TextInput>(null);
   const [overlay, setOverlay] = useState<Overlay>();
+  const [selectedAuthor, setSelectedAuthor] = useState<Profile>();
+  const [isAuthorMenuOpen, setIsAuthorMenuOpen] = useState(false);
   const [editedMessageId, setEditedMessageId] = useState<string>();
   const editedMessage = useAppSelector(state => selectMessage(state, roomId, editedMessageId));
 
@@ -47,6 +51,11 @@ export function ChatView({ jumpTarget }: Props) {
     }
     return {
       openMenu: entry => openOverlay({ type: 'menu', entry }),
+      openAuthor({ author }) {
+ Keyboard.dismiss();
+ setSelectedAuthor(author ?? undefined);
+ setIsAuthorMenuOpen(true);
+},
       openReactions: entry => openOverlay({ type: 'reactions', entry }),
       openPhoto: (entry, photoIndex) => openOverlay({ type: 'photo', entry, photoIndex }),
       startReply(message) {
@@ -78,6 +87,7 @@ export function ChatView({ jumpTarget }: Props) {
       {overlay && (
         <MessageOverlay overlay={overlay} onChange={setOverlay} onEdit={setEditedMessageId} />
       )}
+{selectedAuthor && <PersonMenu key={selectedAuthor.id} user={selectedAuthor} isOpen={isAuthorMenuOpen} onClose={() => setIsAuthorMenuOpen(false)} />}
     </MessageCommandsContext>
   );
 }

@@ -15,6 +15,7 @@ import { useModeration } from '../../members/useModeration';
 import { selectPinnedTileId } from '../conferenceSelectors';
 import { tilePinToggled } from '../conferenceSlice';
 import { getTileName, type Tile } from '../lib/tiles';
+import { PersonActions } from '../../direct/components/PersonActions';
 
 /** Open while `tile` is set. */
 export function TileMenu({ tile, onClose }: { tile: Tile | undefined; onClose: () => void }) {
@@ -24,9 +25,9 @@ export function TileMenu({ tile, onClose }: { tile: Tile | undefined; onClose: (
   const { members } = useMembers(room.id);
   const { moderateMember } = useModeration();
   const { openMemberMenu, memberMenu } = useMemberMenu();
+  const member = members.find(({ userId }) => userId === tile?.id);
 
   function listItems(subject: Tile): (MenuItem | false)[] {
-    const member = members.find(({ userId }) => userId === subject.id);
     const canMute =
       room.permissions.includes('moderate') && !subject.isOwn && subject.id !== room.ownerId;
     return [
@@ -63,6 +64,7 @@ export function TileMenu({ tile, onClose }: { tile: Tile | undefined; onClose: (
         isOpen={tile !== undefined}
         onClose={onClose}
         title={tile && getTileName(tile)}
+        renderHeader={selectAction => member && <PersonActions user={member.user} selectAction={selectAction} />}
         items={tile ? listItems(tile) : []}
       />
       {memberMenu}

@@ -1,6 +1,7 @@
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import type { Invite, ListedInvite } from '../../../api/generated';
 import { Badge } from '../../../components/Badge';
@@ -22,10 +23,10 @@ export function InviteList() {
   const query = useInvitesInfiniteQuery(useRoom().id, { refetchOnMountOrArgChange: true });
   const nowMs = useServerTime(10_000);
   const [openSheet, setOpenSheet] = useState<'new' | 'manage'>();
-  const [selectedInvite, setSelectedInvite] = useState<Invite>();
+  const [selectedInvite, setSelectedInvite] = useState<Invite | ListedInvite>();
   const closeSheet = () => setOpenSheet(undefined);
 
-  function showInvite(invite: Invite) {
+  function showInvite(invite: Invite | ListedInvite) {
     setSelectedInvite(invite);
     setOpenSheet('manage');
   }
@@ -34,8 +35,8 @@ export function InviteList() {
     const endLabel = describeInviteEnd(invite, nowMs);
     return (
       <ListRow
-        icon={Link}
-        title={formatInviteCode(invite.code)}
+        icon={invite.invitee ? UserPlus : Link}
+        title={invite.invitee ? `For ${invite.invitee.displayName}` : formatInviteCode(invite.code)}
         subtitle={`${describeInviteLimits(invite, nowMs)}\nBy ${invite.creator?.displayName ?? 'Deleted user'}`}
         trailing={endLabel && <Badge label={endLabel} tone="neutral" />}
         onPress={() => showInvite(invite)}

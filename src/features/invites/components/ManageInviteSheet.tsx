@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { type Invite, useRevokeInviteMutation } from '../../../api/generated';
+import { type Invite, type ListedInvite, useRevokeInviteMutation } from '../../../api/generated';
 import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { Sheet, type SheetProps } from '../../../components/Sheet';
@@ -11,7 +11,7 @@ import { formatInviteCode } from '../lib/inviteCode';
 import { InviteDetails } from './InviteDetails';
 
 interface Props extends SheetProps {
-  invite: Invite;
+  invite: Invite | ListedInvite;
   nowMs: number;
 }
 
@@ -21,6 +21,7 @@ export function ManageInviteSheet({ invite, nowMs, ...props }: Props) {
   const [revokeInvite] = useRevokeInviteMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const endLabel = describeInviteEnd(invite, nowMs);
+  const inviteeName = 'invitee' in invite ? invite.invitee?.displayName : undefined;
 
   function confirmRevocation() {
     revokeInvite({ roomId: invite.roomId, inviteId: invite.id })
@@ -32,10 +33,10 @@ export function ManageInviteSheet({ invite, nowMs, ...props }: Props) {
     <>
       <Sheet
         {...sheetProps}
-        title={endLabel ?? 'Invite'}
+        title={endLabel ?? (inviteeName ? `Invite for ${inviteeName}` : 'Invite')}
         message={describeInviteLimits(invite, nowMs)}
       >
-        {!endLabel && <InviteDetails invite={invite} />}
+        {!endLabel && !inviteeName && <InviteDetails invite={invite} />}
         <Button
           label="Revoke invite"
           variant="text"
@@ -45,8 +46,8 @@ export function ManageInviteSheet({ invite, nowMs, ...props }: Props) {
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={`Revoke ${formatInviteCode(invite.code)}?`}
-        message="Its link and QR code stop working. People who already joined stay."
+        title={`Revoke ${inviteeName ? 'this invite' : formatInviteCode(invite.code)}?`}
+        message={inviteeName ? `${inviteeName} can no longer accept it.` : 'Its link and QR code stop working. People who already joined stay.'}
         confirmLabel="Revoke"
         onConfirm={confirmRevocation}
       />

@@ -14,3 +14,7 @@ it.each([
 ])('warns of %s', (_title, fields, expectedText) => {
   expect(getCapacityWarning({ ...podium, ...fields })).toContain(expectedText);
 });
+
+it('warns when more people are invited than fit', () => {
+  expect(getCapacityWarning({ ...podium, mode: 'walkie', memberCount: 98 }, 3)).toContain('only 2 more');
+});

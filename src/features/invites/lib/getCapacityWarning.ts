@@ -8,12 +8,16 @@ export function getCapacityWarning({
   memberCount,
   maxMembers,
   limits,
-}: Room): string | null {
+}: Room, inviteeCount = 1): string | null {
   if (mode === 'podium' && limits.maxListeners === 0) {
     return 'Nobody can join this broadcast while its owner is on the Free plan.';
   }
   if (mode !== 'podium' || encrypted) {
-    return memberCount >= maxMembers ? `This room is full at ${maxMembers} members.` : null;
+    const vacancyCount = maxMembers - memberCount;
+    if (vacancyCount <= 0) {
+      return `This room is full at ${maxMembers} members.`;
+    }
+    return inviteeCount > vacancyCount ? `This room has space for only ${vacancyCount} more.` : null;
   }
   // `memberCount` includes the stage, so the last few listeners can still fit.
   return memberCount > limits.maxListeners

@@ -15,6 +15,7 @@ import { describeSurroundings } from '../lib/baseMap';
 import { getDistanceM } from '../lib/distance';
 import { describeDistance, isApproximateItem, type MapItem } from '../lib/mapItems';
 import type { Coordinates } from '../lib/projection';
+import { PersonActions } from '../../direct/components/PersonActions';
 
 const LEADING_SIZE = 40;
 
@@ -72,9 +73,11 @@ export function ItemListSheet({ items, lockedUsers, origin, onSelect, onClose }:
       ? getDistanceM(origin, first) - getDistanceM(origin, second)
       : first.name.localeCompare(second.name),
   );
+  const [firstItem] = sortedItems;
 
   return (
     <Sheet {...sheetProps} title="On the map">
+{sortedItems.length === 1 && firstItem?.type === 'member' && <PersonActions user={firstItem.profile} selectAction={selectAction} />}
       {sortedItems.length + lockedUsers.length === 0 ? (
         <EmptyState
           icon={MapPinned}

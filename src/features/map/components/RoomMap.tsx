@@ -1,5 +1,5 @@
 import { impactAsync } from 'expo-haptics';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
@@ -29,6 +29,8 @@ import { MeetPinSheet } from './MeetPinSheet';
 import { MeetPinSummary } from './MeetPinSummary';
 import { NewMeetPinSheet } from './NewMeetPinSheet';
 import { SurroundingsChip } from './SurroundingsChip';
+import type { Profile } from '../../../api/generated';
+import { toastShown } from '../../base/toast/toastSlice';
 
 /** In screen points. Keeps fitted markers and their names clear of the controls. */
 const FIT_PADDING = { top: 72, right: 76, bottom: 32, left: 56 };
@@ -40,11 +42,13 @@ interface Props {
   size: Size;
   /** The height of the tab bar, which lies over the map. */
   bottomInset: number;
+  /** Each new object moves the camera to its user. */
+  focusTarget?: { user: Profile };
   isListOpen: boolean;
   onListClose: () => void;
 }
 
-export function RoomMap({ shared, size, bottomInset, isListOpen, onListClose }: Props) {
+export function RoomMap({ shared, size, bottomInset, focusTarget, isListOpen, onListClose }: Props) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();
@@ -73,6 +77,20 @@ export function RoomMap({ shared, size, bottomInset, isListOpen, onListClose }: 
     void impactAsync();
     setNewPinCoordinates(unprojectPoint(point));
   }, []);
+
+  const focusUser = useEffectEvent(({ id, displayName }: Profile) => {
+    if (items.some(item => item.id === id)) {
+      tracking.trackItem(id);
+    } else {
+      dispatch(toastShown(`${displayName} isn’t on this room’s map right now.`));
+    }
+  });
+
+  useEffect(() => {
+    if (focusTarget && shared.isLoaded) {
+      focusUser(focusTarget.user);
+    }
+  }, [focusTarget, shared.isLoaded]);
 
   function selectCluster(cluster: Cluster<MapItem>) {
     if (cluster.length === 1 && cluster[0].type === 'pin') {

@@ -22,6 +22,7 @@ import { useModeration } from '../useModeration';
 import { BlockSheet } from './BlockSheet';
 import { ReportSheet } from './ReportSheet';
 import { RoleSheet } from './RoleSheet';
+import { PersonActions } from '../../direct/components/PersonActions';
 
 type SheetName = 'role' | 'remove' | 'ban' | 'report' | 'block';
 
@@ -38,6 +39,7 @@ export function MemberMenu({ member, ...props }: SheetProps & { member: Member }
   const canBan =
     room.permissions.includes('moderate') && user.id !== room.ownerId && status !== 'banned';
   const canModerate = canBan && status === 'active';
+  const roleLabel = room.peer ? undefined : ROLE_LABELS[member.role];
   const getSheetProps = (name: SheetName) => ({
     isOpen: openSheet === name,
     onClose: () => setOpenSheet(undefined),
@@ -48,7 +50,8 @@ export function MemberMenu({ member, ...props }: SheetProps & { member: Member }
       <MenuSheet
         {...props}
         title={user.displayName}
-        message={status === 'active' ? ROLE_LABELS[member.role] : 'Not in this room'}
+        message={status === 'active' ? roleLabel : 'Not in this room'}
+        renderHeader={selectAction => status === 'active' && <PersonActions user={user} selectAction={selectAction} />}
         items={[
           canModerate && {
             title: mutedByHost ? 'Unmute' : 'Mute',

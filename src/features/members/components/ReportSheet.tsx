@@ -58,11 +58,13 @@ export function ReportSheet({ subject, ...props }: Props) {
     });
   });
 
+  const recipients = room.peer ? 'the Squelch team' : 'the room’s hosts and the Squelch team';
+
   return (
     <Sheet
       {...sheetProps}
       title={`Report ${describeSubject(subject)}`}
-      message="It goes to the room’s hosts and the Squelch team. The person you report won’t see it."
+      message={`It goes to ${recipients}. The person you report won’t see it.`}
     >
       <Controller
         control={control}

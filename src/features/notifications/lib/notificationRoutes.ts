@@ -14,6 +14,9 @@ export function getNotificationRoute({ kind, roomId, subjectId }: RoomNotificati
     case 'event_rescheduled':
     case 'event_cancelled':
       return { name: 'Room', params: { roomId, screen: 'Engage', params: { section: 'events' } } };
+    case 'invite':
+      return { name: 'Home', params: { screen: 'Rooms' } };
+    case 'alert':
     case 'broadcast_live':
       return { name: 'Room', params: { roomId, screen: 'Live' } };
     case 'member_waiting':

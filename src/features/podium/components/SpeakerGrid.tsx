@@ -16,6 +16,7 @@ import { useRoom } from '../../base/rooms/RoomContext';
 import { ROLE_LABELS } from '../../base/rooms/roomLabels';
 import { selectIsSpeaking, selectParticipants } from '../../call/callSelectors';
 import { useModeration } from '../../members/useModeration';
+import { PersonActions } from '../../direct/components/PersonActions';
 
 const ROLE_ORDER: Role[] = ['host', 'cohost', 'presenter'];
 
@@ -95,7 +96,7 @@ function EmptySpeakerGrid({ avatarSize }: { avatarSize: number }) {
 /** The people on stage, hosts first. */
 export function SpeakerGrid({ isLarge }: { isLarge?: boolean }) {
   const styles = useStyles();
-  const canModerate = useRoom().permissions.includes('moderate');
+  const { membership, permissions } = useRoom();
   const { moderateMember } = useModeration();
   const [selectedSpeaker, setSelectedSpeaker] = useState<CallParticipant>();
   const speakers = [...useAppSelector(selectParticipants)].sort(
@@ -113,8 +114,7 @@ export function SpeakerGrid({ isLarge }: { isLarge?: boolean }) {
             speaker={speaker}
             avatarSize={avatarSize}
             onPress={
-              canModerate && speaker.role === 'presenter'
-                ? () => setSelectedSpeaker(speaker)
+              speaker.id !== membership.userId ? () => setSelectedSpeaker(speaker)
                 : undefined
             }
           />
@@ -125,8 +125,9 @@ export function SpeakerGrid({ isLarge }: { isLarge?: boolean }) {
           isOpen
           onClose={() => setSelectedSpeaker(undefined)}
           title={selectedSpeaker.displayName}
+          renderHeader={selectAction => <PersonActions user={selectedSpeaker} selectAction={selectAction} />}
           items={[
-            {
+permissions.includes('moderate') && selectedSpeaker.role === 'presenter' &&             {
               title: 'Return to audience',
               icon: Users,
               onPress: () => moderateMember('role', selectedSpeaker, 'listener'),

@@ -3,7 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { useDeleteRoomMutation, useLeaveRoomMutation } from '../../../api/generated';
+import { type Room, useDeleteRoomMutation, useLeaveRoomMutation } from '../../../api/generated';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
@@ -11,9 +11,17 @@ import { useMainNavigation } from '../../../navigation/types';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { useToast } from '../../base/toast/useToast';
 
+function describeLeaving({ hidden, peer }: Room): string {
+  if (peer) {
+    return `${peer.displayName} can’t reach you directly until you accept again.`;
+  }
+  return hidden ? 'You’ll need an invite to come back.' : 'You can find it again in Discover.';
+}
+
 /** The owner transfers or deletes the room; everyone else leaves it. */
 export function RoomExitActions() {
-  const { id: roomId, name, hidden, memberCount, permissions } = useRoom();
+  const room = useRoom();
+  const { id: roomId, name, memberCount, peer, permissions } = room;
   const navigation = useMainNavigation();
   const { showError } = useToast();
   const [leaveRoom] = useLeaveRoomMutation();
@@ -31,9 +39,7 @@ export function RoomExitActions() {
     : {
         icon: LogOut,
         verb: 'Leave',
-        message: hidden
-          ? 'You’ll need an invite to come back.'
-          : 'You can find it again in Discover.',
+        message: describeLeaving(room),
         sendRequest: leaveRoom,
       };
 
@@ -57,7 +63,7 @@ export function RoomExitActions() {
         )}
         <ListRow
           icon={exit.icon}
-          title={`${exit.verb} room`}
+          title={peer ? 'Leave direct talk' : `${exit.verb} room`}
           isDestructive
           onPress={() => setIsConfirming(true)}
         />
@@ -65,7 +71,7 @@ export function RoomExitActions() {
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={`${exit.verb} “${name}”?`}
+        title={peer ? 'Leave direct talk?' : `${exit.verb} “${name}”?`}
         message={exit.message}
         confirmLabel={exit.verb}
         onConfirm={exitRoom}

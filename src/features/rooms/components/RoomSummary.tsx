@@ -4,7 +4,7 @@ import type { Room, RoomPreview } from '../../../api/generated';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { RoomIcon } from '../../base/rooms/RoomIcon';
-import { describeAttendance, ROOM_MODES } from '../../base/rooms/roomLabels';
+import { describeAttendance, describeRoomType } from '../../base/rooms/roomLabels';
 
 export function RoomSummary({ room }: { room: Room | RoomPreview }) {
   const styles = useStyles();
@@ -16,7 +16,7 @@ export function RoomSummary({ room }: { room: Room | RoomPreview }) {
         {room.name}
       </Text>
       <Text color="onSurfaceVariant" align="center">
-        {ROOM_MODES[room.mode].label} · {describeAttendance(room)}
+        {describeRoomType(room)} · {describeAttendance(room)}
       </Text>
     </View>
   );

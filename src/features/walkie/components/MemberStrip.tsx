@@ -18,7 +18,7 @@ interface Props {
   isCompact: boolean;
   onSelect: (member: Member) => void;
   /** Offered while the user is the only member. */
-  onInvite: () => void;
+  onInvite?: () => void;
 }
 
 /** Every member: the user first, then those who listen, then those who are away. */
@@ -59,7 +59,7 @@ export function MemberStrip({ roomId, isCompact, onSelect, onInvite }: Props) {
       renderItem={renderMember}
       ListEmptyComponent={<MemberTileSkeleton avatarSize={avatarSize} />}
       ListFooterComponent={
-        members.length === 1 ? (
+        onInvite && members.length === 1 ? (
           <Button
             label="Invite your group"
             icon={UserPlus}

@@ -81,6 +81,8 @@ const CHANNEL_NOTICES: Record<TalkAvailability, ChannelNotice> = {
     title: 'You’re a listener',
     message: 'A host can let you talk.',
   },
+  notAccepted: {
+ icon: Hourglass, tone: 'primary', title: 'They need to accept', message: 'Nothing plays on their phone until then.' },
   airtime: {
     icon: Hourglass,
     tone: 'warning',

@@ -10,7 +10,7 @@ import { MenuSheet } from '../../../components/MenuSheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { RoomIcon } from '../../../features/base/rooms/RoomIcon';
-import { describeAttendance, ROOM_MODES } from '../../../features/base/rooms/roomLabels';
+import { describeAttendance, describeRoomType } from '../../../features/base/rooms/roomLabels';
 import { selectIsRoomPinned } from '../../../features/base/rooms/roomsSlice';
 import { useCurrentUser } from '../../../features/base/session/useCurrentUser';
 import { selectLatestEntry } from '../../../features/chat/chatSelectors';
@@ -69,7 +69,7 @@ export function RoomRow({ room, speaker }: { room: Room; speaker?: CurrentSpeake
             color={speaker?.tone ?? 'onSurfaceVariant'}
             numberOfLines={1}
           >
-            {speaker?.title ?? `${ROOM_MODES[room.mode].label} · ${summary}`}
+            {speaker?.title ?? `${describeRoomType(room)} · ${summary}`}
           </Text>
           <RoomRowNotice roomId={room.id} />
         </View>

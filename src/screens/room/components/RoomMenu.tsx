@@ -20,7 +20,7 @@ import { useMainNavigation } from '../../../navigation/types';
 import { formatCount } from '../../../utils/format';
 
 export function RoomMenu() {
-  const { id: roomId, name, encrypted, permissions } = useRoom();
+  const { id: roomId, name, encrypted, peer, permissions } = useRoom();
   const navigation = useMainNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const { waitingMembers, reportCount } = useHostTasks();
@@ -72,7 +72,7 @@ export function RoomMenu() {
             icon: ShieldCheck,
             onPress: () => navigation.navigate('SafetyNumbers', { roomId }),
           },
-          !encrypted && {
+          !encrypted && !peer && {
             title: 'Recordings',
             icon: AudioLines,
             onPress: () => navigation.navigate('Recordings', { roomId }),

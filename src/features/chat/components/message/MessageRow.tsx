@@ -17,14 +17,19 @@ import { ResendOffer } from './ResendOffer';
 import { DaySeparator, UnreadDivider } from './RowSeparators';
 import { SendProgress } from './SendProgress';
 import { SwipeToReply } from './SwipeToReply';
+import { Touchable } from '../../../../components/Touchable';
+import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
+import { useMessageCommands } from '../../MessageCommandsContext';
 
 const AVATAR_SIZE = 30;
 
 function AuthorAvatar({ message }: { message: Message }) {
+  const { openAuthor } = useMessageCommands();
+  const author = getAuthor(message);
   return message.authorId === ASSISTANT_AUTHOR_ID ? (
     <IconTile icon={Sparkles} size={AVATAR_SIZE} shape="circle" />
   ) : (
-    <Avatar profile={getAuthor(message)} size={AVATAR_SIZE} />
+    <Touchable aria-label={`Contact ${author.displayName}`} hitSlop={(MIN_TOUCH_SIZE - AVATAR_SIZE) / 2} isReadOnly={!message.author} onPress={() => openAuthor(message)}><Avatar profile={author} size={AVATAR_SIZE} /></Touchable>
   );
 }
 

@@ -1,0 +1,79 @@
+import { captureState } from '../support/captureScreen.js';
+import { test } from '../support/fixtures.js';
+import { selectRoomMenuItem } from '../support/roomMenu.js';
+
+async function createCrew(server) {
+  const [user, ...crew] = await Promise.all(
+    ['Alex', 'Maya', 'Jonas', 'Priya', 'Theodora Featherstonehaugh'].map(displayName =>
+      server.createUser({ displayName, foldedName: displayName.toLowerCase() }),
+    ),
+  );
+  await user.createRoom({ icon: 'music', members: crew });
+  return { user, crew };
+}
+
+test('room colours, pins and received invites', async ({ openPhone, server }) => {
+  const { user, crew: [maya, jonas, priya] } = await createCrew(server);
+  await user.createRoom({ name: 'Medics', color: 'pink', icon: 'medical', members: [maya] });
+  await user.createRoom({ name: 'Security', color: 'teal', icon: 'shield' });
+  await Promise.all([user.openDirectRoom(maya), maya.openDirectRoom(user)]);
+  const phone = await openPhone(user);
+  await phone.getButton(/^Main Stage Crew/).click({ delay: 700 });
+  await captureState(phone, 'Pin room', 'rooms-row-menu');
+  await phone.getButton('Pin room').click();
+
+  await jonas.openDirectRoom(user);
+  const catering = await priya.createRoom({ name: 'Catering', color: 'olive', icon: 'food' });
+  await priya.inviteContacts(catering.id, [user]);
+  await captureState(phone, '2 invites', 'rooms-invites');
+
+  await phone.openRoom('Medics');
+  await captureState(phone, 'Channel is free', 'walkie-room-colour');
+  await selectRoomMenuItem(phone, 'Edit room');
+  await phone.getButton(/^Colour and icon/).click();
+  await captureState(phone, 'Done', 'room-form-appearance');
+  await phone.getButton('Done').click();
+  await phone.getButton('Back').click();
+  await phone.getButton('Back').click();
+  await phone.getButton('Accept Catering').click();
+  await phone.openTab('Chat');
+  await captureState(phone, 'Channel is free', 'talk-bar-other-room');
+});
+
+test('adding people from other rooms', async ({ openPhone, server }) => {
+  const { user, crew } = await createCrew(server);
+  const room = await user.createRoom({ name: 'Medics' });
+  await user.inviteContacts(room.id, [crew[1]]);
+  const phone = await openPhone(user);
+  await phone.openRoom('Medics');
+  await phone.getButton('Invite people').click();
+  await captureState(phone, 'Add from my other rooms', 'invite-sheet-other-rooms');
+  await phone.getButton('Add from my other rooms').click();
+  await phone.getButton('Select all').click();
+  await phone.getByRole('checkbox', 'Priya').click();
+  await captureState(phone, 'Invite 2 people', 'add-people');
+  await phone.getField('Search people').fill('Omar');
+  await captureState(phone, 'No matches', 'add-people-no-matches');
+  await phone.getButton('Invite 2 people').click();
+  await selectRoomMenuItem(phone, 'Host tools');
+  await phone.getText('Invites').click();
+  await captureState(phone, 'For Maya', 'host-tools-addressed-invites');
+});
+
+test('direct talk and alerts', async ({ openPhone, server }) => {
+  const { user, crew: [maya] } = await createCrew(server);
+  const phone = await openPhone(user);
+  await phone.openRoom('Main Stage Crew');
+  await phone.getButton(/^Maya/).click();
+  await captureState(phone, 'Show on map', 'person-sheet');
+  await phone.getButton('Talk').click();
+  await captureState(phone, 'Waiting for Maya', 'direct-not-accepted');
+
+  const room = await maya.openDirectRoom(user);
+  await maya.put(`/rooms/${room.id}/alert`);
+  await captureState(phone, /^Alerted you/, 'direct-alert');
+  await phone.getButton('Answer').click();
+  await captureState(phone, 'Channel is free', 'direct-talk');
+  await selectRoomMenuItem(phone, 'Room info');
+  await captureState(phone, 'Leave direct talk', 'direct-info');
+});

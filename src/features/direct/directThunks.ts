@@ -1,0 +1,60 @@
+import { getErrorMessage } from '../../api/errorMessages';
+import { api, type Profile, type Room } from '../../api/generated';
+import type { AppThunk } from '../../app/redux';
+import { routeRequested } from '../../navigation/navigationSlice';
+import { listeningStarted, selectAudibleRoom } from '../base/mediaSession/mediaSessionSlice';
+import { isAwaitingPeer } from '../base/rooms/roomLabels';
+import { selectRooms } from '../base/rooms/roomsSlice';
+import { toastShown } from '../base/toast/toastSlice';
+
+/** An accepted room opens offline too. Otherwise this asks `peer`, and a failure is a toast. */
+function ensureDirectRoom(peer: Profile): AppThunk<Promise<Room | undefined>> {
+  return async (dispatch, getState) => {
+    const room = selectRooms(getState()).find(candidate => candidate.peer?.id === peer.id);
+    if (room && !isAwaitingPeer(room)) {
+      return room;
+    }
+    const { data, error } = await dispatch(api.endpoints.openDirectRoom.initiate({ peerId: peer.id }));
+    if (error) {
+      dispatch(toastShown(getErrorMessage(error)));
+    }
+    return data;
+  };
+}
+
+/** Makes the direct room the talk room, unless that would end a call or reach nobody. */
+export function startDirectTalk(peer: Profile): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const room = await dispatch(ensureDirectRoom(peer));
+    if (!room) {
+      return;
+    }
+    const audibleMode = selectAudibleRoom(getState())?.mode ?? 'walkie';
+    if (audibleMode === 'walkie' && !isAwaitingPeer(room)) {
+      dispatch(listeningStarted(room.id));
+    }
+    dispatch(routeRequested({ name: 'Room', params: { roomId: room.id, screen: 'Live' } }));
+  };
+}
+
+export function openDirectChat(peer: Profile): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const room = await dispatch(ensureDirectRoom(peer));
+    if (room) {
+      dispatch(routeRequested({ name: 'Room', params: { roomId: room.id, screen: 'Chat' } }));
+    }
+  };
+}
+
+/** Shows the outcome in a toast. */
+export function sendAlert(peer: Profile): AppThunk<Promise<void>> {
+  return async dispatch => {
+    const room = await dispatch(ensureDirectRoom(peer));
+    if (room && isAwaitingPeer(room)) {
+      dispatch(toastShown(`Request sent. You can alert ${peer.displayName} once they accept.`));
+    } else if (room) {
+      const { error } = await dispatch(api.endpoints.sendAlert.initiate({ roomId: room.id }));
+      dispatch(toastShown(error ? getErrorMessage(error) : `Alert sent to ${peer.displayName}`));
+    }
+  };
+}
