@@ -50,7 +50,9 @@ function createHiss(durationMs: number): number[] {
 
 /** Two bursts of a two-tone warble and a pause, 2 s in all. */
 function createRing(): number[] {
-  const burst = Array.from({ length: 8 }, (_, index) => createTone(index % 2 ? 1480 : 1175, 50)).flat();
+  const burst = Array.from({ length: 8 }, (_, index) =>
+    createTone(index % 2 ? 1480 : 1175, 50),
+  ).flat();
   return [...burst, ...createSilence(200), ...burst, ...createSilence(1000)];
 }
 

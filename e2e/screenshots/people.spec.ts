@@ -13,7 +13,10 @@ async function createCrew(server) {
 }
 
 test('room colours, pins and received invites', async ({ openPhone, server }) => {
-  const { user, crew: [maya, jonas, priya] } = await createCrew(server);
+  const {
+    user,
+    crew: [maya, jonas, priya],
+  } = await createCrew(server);
   await user.createRoom({ name: 'Medics', color: 'pink', icon: 'medical', members: [maya] });
   await user.createRoom({ name: 'Security', color: 'teal', icon: 'shield' });
   await Promise.all([user.openDirectRoom(maya), maya.openDirectRoom(user)]);
@@ -61,7 +64,10 @@ test('adding people from other rooms', async ({ openPhone, server }) => {
 });
 
 test('direct talk and alerts', async ({ openPhone, server }) => {
-  const { user, crew: [maya] } = await createCrew(server);
+  const {
+    user,
+    crew: [maya],
+  } = await createCrew(server);
   const phone = await openPhone(user);
   await phone.openRoom('Main Stage Crew');
   await phone.getButton(/^Maya/).click();

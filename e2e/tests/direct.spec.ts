@@ -3,7 +3,10 @@ import { expect } from '../support/fixtures.js';
 import { HOST_TONE_HZ, startTalking, test } from '../support/walkie.js';
 
 test('a person hears direct talk after accepting it', async ({ walkie }) => {
-  const [caller, peer] = await Promise.all([walkie.enterRoom(walkie.host), walkie.enterRoom(walkie.member)]);
+  const [caller, peer] = await Promise.all([
+    walkie.enterRoom(walkie.host),
+    walkie.enterRoom(walkie.member),
+  ]);
   await caller.getButton(/, listening$/).click();
   await caller.getButton('Talk').click();
   await expect(caller.getText(/^Waiting for /)).toBeVisible();

@@ -59,7 +59,9 @@ export class TestUser {
   }
 
   inviteContacts(roomId: string, contacts: TestUser[]) {
-    return this.post(`/rooms/${roomId}/invites/addressed`, { userIds: contacts.map(({ id }) => id) });
+    return this.post(`/rooms/${roomId}/invites/addressed`, {
+      userIds: contacts.map(({ id }) => id),
+    });
   }
 
   async listReceivedInvites(): Promise<ReceivedInvite[]> {

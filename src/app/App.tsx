@@ -1,11 +1,11 @@
 import { Toast } from '../features/base/toast/Toast';
+import { IncomingAlert } from '../features/direct/components/IncomingAlert';
 import { OnAirLayout } from '../features/onAir/components/OnAirLayout';
 import { RoomAudioGuard } from '../features/recordings/components/RoomAudioGuard';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { AppProviders } from './AppProviders';
 import type { Runtime } from './createRuntime';
 import { ErrorBoundary } from './ErrorBoundary';
-import { IncomingAlert } from '../features/direct/components/IncomingAlert';
 
 export function App({ store, dependencies }: Runtime) {
   return (

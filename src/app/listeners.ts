@@ -8,6 +8,7 @@ import { addBillingListeners } from '../features/billing/billingListeners';
 import { addCallListeners } from '../features/call/callListeners';
 import { addChatListeners } from '../features/chat/chatListeners';
 import { addConferenceListeners } from '../features/conference/conferenceListeners';
+import { addAlertListeners } from '../features/direct/alertListeners';
 import { addScheduleListeners } from '../features/engage/events/scheduleListeners';
 import { addPollListeners } from '../features/engage/polls/pollListeners';
 import { addQuestionListeners } from '../features/engage/questions/questionListeners';
@@ -21,7 +22,6 @@ import { addRecordingListeners } from '../features/recordings/recordingListeners
 import { addWalkieListeners } from '../features/walkie/listeners';
 import { envelopeSource } from './envelopeSource';
 import type { StartListening } from './redux';
-import { addAlertListeners } from '../features/direct/alertListeners';
 
 /** Side effects run here, outside React, so that they also run with no screen mounted. */
 export function addAppListeners(startListening: StartListening): void {

@@ -16,6 +16,7 @@ import { draftsSlice } from '../features/chat/draftsSlice';
 import { outboxSlice } from '../features/chat/outboxSlice';
 import { typingSlice } from '../features/chat/typingSlice';
 import { conferenceSlice } from '../features/conference/conferenceSlice';
+import { alertsSlice } from '../features/direct/alertsSlice';
 import { mapSlice } from '../features/map/mapSlice';
 import { streetsSlice } from '../features/map/streets/streetsSlice';
 import { notificationsSlice } from '../features/notifications/notificationsSlice';
@@ -28,7 +29,6 @@ import { receiptsSlice } from '../features/walkie/receiptsSlice';
 import { talkSlice } from '../features/walkie/talkSlice';
 import { navigationSlice } from '../navigation/navigationSlice';
 import { getRetainedState } from './retainedState';
-import { alertsSlice } from '../features/direct/alertsSlice';
 
 const combinedReducer = combineSlices(
   accountSlice,

@@ -9,6 +9,7 @@ import { JoinRoomScreen } from '../screens/main/JoinRoomScreen';
 import { PlansScreen } from '../screens/main/PlansScreen';
 import { RoomPreviewScreen } from '../screens/main/RoomPreviewScreen';
 import { ScanInviteScreen } from '../screens/main/ScanInviteScreen';
+import { AddPeopleScreen } from '../screens/room/AddPeopleScreen';
 import { BannedPeopleScreen } from '../screens/room/BannedPeopleScreen';
 import { EditRoomScreen } from '../screens/room/EditRoomScreen';
 import { EventEditorScreen } from '../screens/room/EventEditorScreen';
@@ -39,7 +40,6 @@ import { RoomTabs } from './RoomTabs';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import type { MainStackParams } from './types';
 import { useRequestedRoute } from './useRequestedRoute';
-import { AddPeopleScreen } from '../screens/room/AddPeopleScreen';
 
 const Stack = createNativeStackNavigator<MainStackParams>();
 
@@ -96,7 +96,7 @@ export function MainStack() {
           <Stack.Screen name="SearchMessages" component={SearchMessagesScreen} />
           <Stack.Screen name="RoomInfo" component={RoomInfoScreen} />
           <Stack.Screen name="Members" component={MembersScreen} />
-<Stack.Screen name="AddPeople" component={AddPeopleScreen} />
+          <Stack.Screen name="AddPeople" component={AddPeopleScreen} />
           <Stack.Screen name="SafetyNumbers" component={SafetyNumbersScreen} />
           <Stack.Screen name="SafetyNumber" component={SafetyNumberScreen} />
           <Stack.Screen name="ScanSafetyNumber" component={ScanSafetyNumberScreen} />

@@ -11,6 +11,7 @@ import { getRoomIcon } from '../features/base/rooms/roomIcons';
 import { isAwaitingPeer, ROOM_MODES } from '../features/base/rooms/roomLabels';
 import { selectUnreadCount } from '../features/chat/chatSelectors';
 import { selectUserWithWarning } from '../features/chat/readerSelectors';
+import { AwaitingPeerScreen } from '../screens/room/AwaitingPeerScreen';
 import { ChatScreen } from '../screens/room/ChatScreen';
 import { ConferenceScreen } from '../screens/room/ConferenceScreen';
 import { EngageScreen } from '../screens/room/EngageScreen';
@@ -19,7 +20,6 @@ import { PodiumScreen } from '../screens/room/PodiumScreen';
 import { WalkieScreen } from '../screens/room/WalkieScreen';
 import { createTabOptions, OVERLAY_TAB_BAR_STYLE, renderTabBar } from './TabBar';
 import type { RoomTabParams } from './types';
-import { AwaitingPeerScreen } from '../screens/room/AwaitingPeerScreen';
 
 const Tabs = createBottomTabNavigator<RoomTabParams>();
 
@@ -53,12 +53,13 @@ export function RoomTabs() {
           options={{ ...createTabOptions('Map', MapIcon), tabBarStyle: OVERLAY_TAB_BAR_STYLE }}
         />
       )}
-{!room.peer && (
-      <Tabs.Screen
-        name="Engage"
-        component={EngageScreen}
-        options={createTabOptions('Engage', ChartColumn)}
-      />)}
+      {!room.peer && (
+        <Tabs.Screen
+          name="Engage"
+          component={EngageScreen}
+          options={createTabOptions('Engage', ChartColumn)}
+        />
+      )}
     </Tabs.Navigator>
   );
 }

@@ -4,13 +4,13 @@ import { findRoom, insertRoom } from '../../src/repositories/rooms.js';
 import { updateUser, upsertUser } from '../../src/repositories/users.js';
 import { INPUT_LIMITS } from '../../src/schemas/limits.js';
 import { seedAccess } from './seedAccess.js';
+import { seedContacts } from './seedContacts.js';
 import { seedEngagement } from './seedEngagement.js';
 import { seedMap } from './seedMap.js';
 import { seedMessages } from './seedMessages.js';
 import { seedPodium } from './seedPodium.js';
 import { seedRecording } from './seedRecording.js';
 import { TEST_LOGINS } from './testLogins.js';
-import { seedContacts } from './seedContacts.js';
 
 export const WALKIE_ROOM_ID = '5c0e1c40-0000-4000-8000-000000000001';
 const CONFERENCE_ROOM_ID = '5c0e1c40-0000-4000-8000-00000000000c';

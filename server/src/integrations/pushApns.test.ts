@@ -56,9 +56,17 @@ test('an alert carries its text, thread, collapse id and expiry', async () => {
 });
 
 test("a ringing alert is time-sensitive and names the app's sound", async () => {
-  await apns.pushSender.sendAlert({ deviceToken: 'a1b2', expiresAt: new Date(), isRinging: true, data: {} });
+  await apns.pushSender.sendAlert({
+    deviceToken: 'a1b2',
+    expiresAt: new Date(),
+    isRinging: true,
+    data: {},
+  });
 
-  expect(apns.requests[0].payload.aps).toMatchObject({ sound: 'alert.wav', 'interruption-level': 'time-sensitive' });
+  expect(apns.requests[0].payload.aps).toMatchObject({
+    sound: 'alert.wav',
+    'interruption-level': 'time-sensitive',
+  });
 });
 
 test('a request has a provider token signed with the key', async () => {

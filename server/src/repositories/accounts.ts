@@ -15,7 +15,10 @@ export async function findUserIdByEmail(db: Database, email: string): Promise<st
 
 /** A direct room belongs to both of its people. */
 export async function listOwnedRoomIds(db: Database, userId: string): Promise<string[]> {
-  const rows = await db.select({ id: rooms.id }).from(rooms).where(or(eq(rooms.ownerId, userId), eq(rooms.peerId, userId)));
+  const rows = await db
+    .select({ id: rooms.id })
+    .from(rooms)
+    .where(or(eq(rooms.ownerId, userId), eq(rooms.peerId, userId)));
   return rows.map(row => row.id);
 }
 

@@ -72,7 +72,11 @@ export function upsertAddressedInvites(
     .returning();
 }
 
-export async function revokeInvitesOfInvitee(db: Database, roomId: string, inviteeId: string): Promise<void> {
+export async function revokeInvitesOfInvitee(
+  db: Database,
+  roomId: string,
+  inviteeId: string,
+): Promise<void> {
   await db
     .update(invites)
     .set({ revoked: true })

@@ -31,11 +31,19 @@ function isContactOf(db: Database, viewerId: string, sourceRoomId?: string) {
         sourceRoomId ? eq(rooms.id, sourceRoomId) : undefined,
       ),
     );
-  return and(inArray(users.id, memberIds), ne(users.id, viewerId), not(hasBlocked(viewerId, users.id)));
+  return and(
+    inArray(users.id, memberIds),
+    ne(users.id, viewerId),
+    not(hasBlocked(viewerId, users.id)),
+  );
 }
 
 /** Returns those of `userIds` who are the viewer's contacts. */
-export async function filterContactIds(db: Database, viewerId: string, userIds: string[]): Promise<string[]> {
+export async function filterContactIds(
+  db: Database,
+  viewerId: string,
+  userIds: string[],
+): Promise<string[]> {
   const rows = await db
     .select({ id: users.id })
     .from(users)
@@ -87,7 +95,9 @@ export function listInvitableContacts(
         isContactOf(db, viewerId, sourceRoomId),
         notInArray(users.id, excludedIds),
         matchName(users.foldedName, query),
-        afterUserId ? sql`(${users.foldedName}, ${users.id}) > ${selectSortKey(afterUserId)}` : undefined,
+        afterUserId
+          ? sql`(${users.foldedName}, ${users.id}) > ${selectSortKey(afterUserId)}`
+          : undefined,
       ),
     )
     .orderBy(users.foldedName, users.id)

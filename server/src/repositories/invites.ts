@@ -64,7 +64,15 @@ interface InviteFilter {
 /** Includes exhausted invites, which become usable again when a waiting person is denied. */
 export function listCurrentInvites(db: Database, { roomId, now, before, limit }: InviteFilter) {
   return db
-    .select({ invite: invites, creator: profileColumns, invitee: { id: invitees.id, displayName: invitees.displayName, avatarUrl: invitees.avatarUrl } })
+    .select({
+      invite: invites,
+      creator: profileColumns,
+      invitee: {
+        id: invitees.id,
+        displayName: invitees.displayName,
+        avatarUrl: invitees.avatarUrl,
+      },
+    })
     .from(invites)
     .leftJoin(users, eq(users.id, invites.creatorId))
     .leftJoin(invitees, eq(invitees.id, invites.inviteeId))
@@ -89,7 +97,8 @@ export async function revokeInvite(
   const [invite] = await db
     .update(invites)
     .set({ revoked: true })
-    .where(and(eq(invites.roomId, roomId), eq(invites.id, inviteId))).returning();
+    .where(and(eq(invites.roomId, roomId), eq(invites.id, inviteId)))
+    .returning();
   return invite;
 }
 

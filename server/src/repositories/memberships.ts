@@ -120,11 +120,21 @@ export async function listWaitingUserIds(db: Database, roomId: string): Promise<
 }
 
 /** Returns those of `userIds` who are active or waiting. */
-export async function filterJoinedUserIds(db: Database, roomId: string, userIds: string[]): Promise<string[]> {
+export async function filterJoinedUserIds(
+  db: Database,
+  roomId: string,
+  userIds: string[],
+): Promise<string[]> {
   const rows = await db
     .select({ userId: memberships.userId })
     .from(memberships)
-    .where(and(eq(memberships.roomId, roomId), inArray(memberships.userId, userIds), inArray(memberships.status, ['active', 'waiting'])));
+    .where(
+      and(
+        eq(memberships.roomId, roomId),
+        inArray(memberships.userId, userIds),
+        inArray(memberships.status, ['active', 'waiting']),
+      ),
+    );
   return rows.map(row => row.userId);
 }
 

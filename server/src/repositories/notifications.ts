@@ -3,10 +3,10 @@ import { and, desc, eq, gt, inArray, isNull, lt, lte, ne, or, sql } from 'drizzl
 
 import type { Database } from '../db/client.js';
 import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';
+import { invites } from '../db/tables/invites.js';
 import { messages } from '../db/tables/messages.js';
 import { type NotificationRow, notifications } from '../db/tables/notifications.js';
 import { memberships } from '../db/tables/rooms.js';
-import { invites } from '../db/tables/invites.js';
 
 const DEDUPLICATION_WINDOW_MINUTES = 5;
 
@@ -111,13 +111,20 @@ export async function deleteNotificationsBefore(db: Database, time: Date): Promi
 }
 
 /** These come from rooms that the user has not joined. */
-export async function listInviteNotifications(db: Database, inviteeId: string): Promise<NotificationRow[]> {
+export async function listInviteNotifications(
+  db: Database,
+  inviteeId: string,
+): Promise<NotificationRow[]> {
   const rows = await db
     .select({ notification: notifications })
     .from(invites)
     .innerJoin(
       notifications,
-      and(eq(notifications.roomId, invites.roomId), eq(notifications.kind, 'invite'), eq(notifications.subjectId, invites.id)),
+      and(
+        eq(notifications.roomId, invites.roomId),
+        eq(notifications.kind, 'invite'),
+        eq(notifications.subjectId, invites.id),
+      ),
     )
     .where(and(eq(invites.inviteeId, inviteeId), eq(invites.revoked, false)));
   return rows.map(row => row.notification);
@@ -128,11 +135,15 @@ export async function deleteAlerts(
   alertedUserIds: string[],
   filter: { roomId: string } | { alertId: string },
 ): Promise<void> {
-  await db.delete(notifications).where(
-    and(
-      'roomId' in filter ? eq(notifications.roomId, filter.roomId) : eq(notifications.id, filter.alertId),
-      eq(notifications.kind, 'alert'),
-      inArray(notifications.subjectId, alertedUserIds),
-    ),
-  );
+  await db
+    .delete(notifications)
+    .where(
+      and(
+        'roomId' in filter
+          ? eq(notifications.roomId, filter.roomId)
+          : eq(notifications.id, filter.alertId),
+        eq(notifications.kind, 'alert'),
+        inArray(notifications.subjectId, alertedUserIds),
+      ),
+    );
 }

@@ -146,7 +146,11 @@ export function insertRoom(db: Database, room: typeof rooms.$inferInsert): Promi
   return db.insert(rooms).values(addFoldedName(room, room.name)).returning().then(getOnlyRow);
 }
 
-export async function findDirectRoomId(db: Database, userId: string, peerId: string): Promise<string | undefined> {
+export async function findDirectRoomId(
+  db: Database,
+  userId: string,
+  peerId: string,
+): Promise<string | undefined> {
   const pair = [userId, peerId];
   const [room] = await db
     .select({ id: rooms.id })
@@ -156,7 +160,10 @@ export async function findDirectRoomId(db: Database, userId: string, peerId: str
 }
 
 /** Does nothing if the two people have a direct room. */
-export async function insertDirectRoom(db: Database, room: typeof rooms.$inferInsert): Promise<void> {
+export async function insertDirectRoom(
+  db: Database,
+  room: typeof rooms.$inferInsert,
+): Promise<void> {
   await db.insert(rooms).values(room).onConflictDoNothing();
 }
 

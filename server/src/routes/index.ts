@@ -2,6 +2,7 @@ import { assistantOperations } from './assistant.js';
 import { authOperations } from './auth.js';
 import { billingOperations } from './billing.js';
 import { blockOperations } from './blocks.js';
+import { directRoomOperations } from './directRooms.js';
 import { encryptionOperations } from './encryption.js';
 import { fileOperations } from './files.js';
 import { healthOperations } from './health.js';
@@ -20,7 +21,6 @@ import { roomOperations } from './rooms.js';
 import { scheduledEventOperations } from './scheduledEvents.js';
 import { streetMapOperations } from './streetMap.js';
 import { userOperations } from './users.js';
-import { directRoomOperations } from './directRooms.js';
 
 /** Routes match in this order. */
 export const operations: Operation[] = [

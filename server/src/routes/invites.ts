@@ -1,8 +1,24 @@
 import { roomParamsSchema } from '../schemas/common.js';
-import { contactPageSchema, contactQuerySchema, inviteesSchema, inviteIdParamsSchema, invitePageSchema, inviteParamsSchema, inviteSchema, newInviteSchema, receivedInvitePageSchema } from '../schemas/invites.js';
+import {
+  contactPageSchema,
+  contactQuerySchema,
+  inviteesSchema,
+  inviteIdParamsSchema,
+  invitePageSchema,
+  inviteParamsSchema,
+  inviteSchema,
+  newInviteSchema,
+  receivedInvitePageSchema,
+} from '../schemas/invites.js';
 import { joinRequestSchema, membershipSchema } from '../schemas/members.js';
 import { pageQuerySchema } from '../schemas/pagination.js';
 import { roomPreviewSchema } from '../schemas/rooms.js';
+import {
+  declineInvite,
+  inviteContacts,
+  listContacts,
+  listReceivedInvites,
+} from '../services/joining/addressedInvites.js';
 import {
   createInvite,
   ensurePersonalInvite,
@@ -11,7 +27,6 @@ import {
 } from '../services/joining/invites.js';
 import { joinRoom, previewRoom } from '../services/joining/joining.js';
 import { defineOperation } from './operation.js';
-import { declineInvite, inviteContacts, listContacts, listReceivedInvites } from '../services/joining/addressedInvites.js';
 
 export const inviteOperations = [
   defineOperation({
@@ -69,7 +84,8 @@ export const inviteOperations = [
     params: roomParamsSchema,
     query: contactQuerySchema,
     response: contactPageSchema,
-    handle: (context, { userId, params, query }) => listContacts(context, userId, params.roomId, query),
+    handle: (context, { userId, params, query }) =>
+      listContacts(context, userId, params.roomId, query),
   }),
   defineOperation({
     operationId: 'inviteContacts',
@@ -79,7 +95,8 @@ export const inviteOperations = [
     tags: ['Invites'],
     params: roomParamsSchema,
     body: inviteesSchema,
-    handle: (context, { userId, params, body }) => inviteContacts(context, userId, params.roomId, body.userIds),
+    handle: (context, { userId, params, body }) =>
+      inviteContacts(context, userId, params.roomId, body.userIds),
   }),
   defineOperation({
     operationId: 'listReceivedInvites',

@@ -5,6 +5,7 @@ import { chatClientEvents, chatServerEvents } from './chatEvents.js';
 import { connectionClientEvents, connectionServerEvents } from './connection.js';
 import { documentClientEvents, documentServerEvents } from './documents.js';
 import { encryptionServerEvents } from './encryption.js';
+import { inviteServerEvents } from './invites.js';
 import { mapClientEvents, mapServerEvents } from './map.js';
 import { mediaClientEvents, mediaServerEvents } from './media.js';
 import { memberServerEvents } from './members.js';
@@ -20,7 +21,6 @@ import { roomServerEvents } from './rooms.js';
 import { scheduledEventServerEvents } from './scheduledEvents.js';
 import { turnClientEvents, turnServerEvents } from './turns.js';
 import { userServerEvents } from './users.js';
-import { inviteServerEvents } from './invites.js';
 
 export const clientEventSchema = z
   .discriminatedUnion('type', [

@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
 import { durationSecSchema, idSchema, roomParamsSchema, timestampSchema } from './common.js';
-import { createPageSchema } from './pagination.js';
-import { profileSchema } from './users.js';
-import { nameQuerySchema } from './members.js';
-import { roomPreviewSchema } from './rooms.js';
 import { INPUT_LIMITS } from './limits.js';
+import { nameQuerySchema } from './members.js';
+import { createPageSchema } from './pagination.js';
+import { roomPreviewSchema } from './rooms.js';
+import { profileSchema } from './users.js';
 
 const MAX_INVITE_USES = 100_000;
 
@@ -47,7 +47,11 @@ export const inviteSchema = z
   .meta({ id: 'Invite' });
 
 const listedInviteSchema = z
-  .object({ ...inviteSchema.shape, creator: profileSchema.nullable(), invitee: profileSchema.nullable() })
+  .object({
+    ...inviteSchema.shape,
+    creator: profileSchema.nullable(),
+    invitee: profileSchema.nullable(),
+  })
   .meta({ id: 'ListedInvite' });
 
 export const invitePageSchema = createPageSchema('InvitePage', listedInviteSchema);
@@ -79,7 +83,10 @@ const receivedInviteSchema = z
   })
   .meta({ id: 'ReceivedInvite' });
 
-export const receivedInvitePageSchema = createPageSchema('ReceivedInvitePage', receivedInviteSchema);
+export const receivedInvitePageSchema = createPageSchema(
+  'ReceivedInvitePage',
+  receivedInviteSchema,
+);
 
 export const inviteServerEvents = [
   z.object({ type: z.literal('invites.changed') }).describe("The receiver's invites changed."),

@@ -11,7 +11,9 @@ const notificationSchema = z
     id: idSchema,
     kind: notificationKindSchema,
     roomId: idSchema,
-    subjectId: idSchema.describe('The message, pin, event, waiting user, report, room, invite or alerted user.'),
+    subjectId: idSchema.describe(
+      'The message, pin, event, waiting user, report, room, invite or alerted user.',
+    ),
     title: z.string(),
     body: z.string(),
     redactedBody: z

@@ -23,7 +23,9 @@ export const roomSchema = z
     color: roomColorSchema,
     icon: roomIconSchema.nullable().describe('null selects the icon of `mode`.'),
     ownerId: idSchema,
-    peer: profileSchema.nullable().describe('The other person of a direct room, who gives it its name.'),
+    peer: profileSchema
+      .nullable()
+      .describe('The other person of a direct room, who gives it its name.'),
     hidden: z.boolean(),
     hasPassword: z.boolean(),
     encrypted: z.boolean(),

@@ -5,11 +5,14 @@ import { api, type RoomNotification } from '../../api/generated';
 import type { ListenerApi } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
 import { foregroundChanged, selectIsForeground } from '../base/connection/connectionSlice';
-import { selectAreNotificationsOn, selectRemainingMs } from '../notifications/notificationSelectors';
+import { selectIsSignedIn } from '../base/session/sessionSlice';
+import {
+  selectAreNotificationsOn,
+  selectRemainingMs,
+} from '../notifications/notificationSelectors';
 import { notificationPressed, withdrawNotifications } from '../notifications/notificationThunks';
 import { selectOnAirStatus } from '../onAir/onAirSelectors';
 import { alertSeen, selectIncomingAlert } from './alertsSlice';
-import { selectIsSignedIn } from '../base/session/sessionSlice';
 
 /** The length of `alert.wav`. */
 const RING_INTERVAL_MS = 6030;
@@ -37,7 +40,9 @@ async function showAlertNotification(alert: RoomNotification, { extra, getState 
 async function repeatRing(alert: RoomNotification, listenerApi: ListenerApi): Promise<void> {
   const { backgroundPushToTalk, soundPlayer } = listenerApi.extra.services;
   // In a PushToTalk channel only iOS may activate the audio session, so a notification plays the ring.
-  const sound = backgroundPushToTalk.hasSystemTones() ? undefined : await soundPlayer.loadSound(alertSound);
+  const sound = backgroundPushToTalk.hasSystemTones()
+    ? undefined
+    : await soundPlayer.loadSound(alertSound);
   try {
     while (!listenerApi.signal.aborted) {
       if (sound) {
@@ -101,10 +106,12 @@ export function addAlertListeners(startListening: StartListening): void {
   startListening({
     actionCreator: alertSeen,
     async effect({ payload: alert }, { dispatch, getState }) {
-      await dispatch(withdrawNotifications(({ kind, roomId }) => kind === 'alert' && roomId === alert.roomId));
-if (selectIsSignedIn(getState())) {
-      await dispatch(api.endpoints.markAlertSeen.initiate({ alertId: alert.id }));
-}
+      await dispatch(
+        withdrawNotifications(({ kind, roomId }) => kind === 'alert' && roomId === alert.roomId),
+      );
+      if (selectIsSignedIn(getState())) {
+        await dispatch(api.endpoints.markAlertSeen.initiate({ alertId: alert.id }));
+      }
     },
   });
 

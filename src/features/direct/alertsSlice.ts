@@ -34,13 +34,20 @@ export const alertsSlice = createSlice({
   },
   extraReducers: builder => {
     builder
-      .addCase(getEventAction('notification.created'), (state, { payload }) => addAlerts(state, [payload.notification]))
-      .addCase(getEventAction('membership.updated'), (state, { payload: { roomId, membership } }) => {
-        if (membership.status !== 'active') {
-          delete state.byRoomId[roomId];
-        }
-      })
-      .addMatcher(api.endpoints.listNotifications.matchFulfilled, (state, { payload }) => addAlerts(state, payload.items));
+      .addCase(getEventAction('notification.created'), (state, { payload }) =>
+        addAlerts(state, [payload.notification]),
+      )
+      .addCase(
+        getEventAction('membership.updated'),
+        (state, { payload: { roomId, membership } }) => {
+          if (membership.status !== 'active') {
+            delete state.byRoomId[roomId];
+          }
+        },
+      )
+      .addMatcher(api.endpoints.listNotifications.matchFulfilled, (state, { payload }) =>
+        addAlerts(state, payload.items),
+      );
   },
 });
 

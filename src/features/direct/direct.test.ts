@@ -62,7 +62,8 @@ async function startApp({ room = directRoom, notifications = [] } = {}) {
       display.onPress.mock.lastCall[0](notification);
       await flushEffects();
     },
-    countRequests: url => dependencies.http.request.mock.calls.filter(([request]) => request.url === url).length,
+    countRequests: url =>
+      dependencies.http.request.mock.calls.filter(([request]) => request.url === url).length,
   };
 }
 
@@ -88,7 +89,10 @@ describe('the person sheet', () => {
 
     await app.dispatchAction(openDirectChat(peer));
 
-    expect(app.store.getState().navigation.requestedRoute.params).toEqual({ roomId, screen: 'Chat' });
+    expect(app.store.getState().navigation.requestedRoute.params).toEqual({
+      roomId,
+      screen: 'Chat',
+    });
     expect(app.countRequests(`/me/direct-rooms/${peer.id}`)).toBe(0);
   });
 
@@ -162,5 +166,8 @@ test("a tap on an invite's notification accepts it and opens the room", async ()
 
   await app.pressNotification({ kind: 'invite', roomId: 'room-2' });
 
-  expect(app.store.getState().navigation.requestedRoute).toEqual({ name: 'Room', params: { roomId: 'room-2' } });
+  expect(app.store.getState().navigation.requestedRoute).toEqual({
+    name: 'Room',
+    params: { roomId: 'room-2' },
+  });
 });

@@ -14,7 +14,9 @@ function ensureDirectRoom(peer: Profile): AppThunk<Promise<Room | undefined>> {
     if (room && !isAwaitingPeer(room)) {
       return room;
     }
-    const { data, error } = await dispatch(api.endpoints.openDirectRoom.initiate({ peerId: peer.id }));
+    const { data, error } = await dispatch(
+      api.endpoints.openDirectRoom.initiate({ peerId: peer.id }),
+    );
     if (error) {
       dispatch(toastShown(getErrorMessage(error)));
     }

@@ -1,10 +1,10 @@
 import { Linking } from 'react-native';
 
+import { api } from '../../api/generated';
+import { listenToEvent } from '../../app/listenToEvent';
 import { appStarted, type StartListening } from '../../app/redux';
 import { routeRequested } from '../../navigation/navigationSlice';
 import { parseInviteLink } from './lib/inviteCode';
-import { api } from '../../api/generated';
-import { listenToEvent } from '../../app/listenToEvent';
 
 export function addInviteListeners(startListening: StartListening): void {
   listenToEvent(startListening, 'invites.changed', (_event, { dispatch }) => {

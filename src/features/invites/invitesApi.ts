@@ -1,4 +1,9 @@
-import { api, type ContactPage, type InvitePage, type ListContactsApiArg } from '../../api/generated';
+import {
+  api,
+  type ContactPage,
+  type InvitePage,
+  type ListContactsApiArg,
+} from '../../api/generated';
 import { CURSOR_PAGINATION } from '../../api/pagination';
 
 export const { useContactsInfiniteQuery, useInvitesInfiniteQuery } = api.injectEndpoints({

@@ -1,9 +1,11 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
-import UserPlus from 'lucide-react-native/icons/user-plus';
 
 import { useEnsurePersonalInviteMutation } from '../../api/generated';
+import { useAppSelector } from '../../app/redux';
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { ErrorState } from '../../components/ErrorState';
 import { Sheet } from '../../components/Sheet';
 import { Skeleton } from '../../components/Skeleton';
@@ -14,8 +16,6 @@ import { useRoom } from '../base/rooms/RoomContext';
 import { useCurrentUser } from '../base/session/useCurrentUser';
 import { InviteDetails } from './components/InviteDetails';
 import { getCapacityWarning } from './lib/getCapacityWarning';
-import { Button } from '../../components/Button';
-import { useAppSelector } from '../../app/redux';
 
 /** The user's own invite to the current room. Render `inviteSheet` once beside the control that opens it. */
 export function useInviteSheet() {
@@ -61,7 +61,12 @@ export function useInviteSheet() {
         />
       )}
       {hasOtherRooms && (
-        <Button label="Add from my other rooms" icon={UserPlus} variant="tonal" onPress={() => selectAction(() => navigation.navigate('AddPeople', { roomId: room.id }))} />
+        <Button
+          label="Add from my other rooms"
+          icon={UserPlus}
+          variant="tonal"
+          onPress={() => selectAction(() => navigation.navigate('AddPeople', { roomId: room.id }))}
+        />
       )}
       {isLoading && (
         <>

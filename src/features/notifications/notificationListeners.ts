@@ -13,12 +13,19 @@ import {
 } from '../base/connection/connectionSlice';
 import { selectRoom } from '../base/rooms/roomsSlice';
 import { selectIsSignedIn, sessionNotFound, signedOut } from '../base/session/sessionSlice';
+import { acceptInviteToRoom } from '../invites/inviteThunks';
 import { getNotificationRoute } from './lib/notificationRoutes';
 import { selectIsTargetVisible, selectRemainingMs } from './notificationSelectors';
 import { screenFocused } from './notificationsSlice';
-import { isSystemDeliveryActive, notificationPressed, notificationShown, showNotification, synchronizeNotifications, withdrawNotifications } from './notificationThunks';
+import {
+  isSystemDeliveryActive,
+  notificationPressed,
+  notificationShown,
+  showNotification,
+  synchronizeNotifications,
+  withdrawNotifications,
+} from './notificationThunks';
 import { addRegistrationListeners } from './registrationListeners';
-import { acceptInviteToRoom } from '../invites/inviteThunks';
 
 /** Android drops an app's new notifications once it has a few dozen. */
 const MAX_SHOWN_COUNT = 20;
@@ -107,9 +114,9 @@ function addWithdrawalListeners(startListening: StartListening): void {
       const state = listenerApi.getState();
       return listenerApi.dispatch(
         withdrawNotifications(({ kind, roomId }) => {
- const hasJoined = selectRoom(state, roomId) !== undefined;
- return kind === 'invite' ? hasJoined : state.rooms.isLoaded && !hasJoined;
-}),
+          const hasJoined = selectRoom(state, roomId) !== undefined;
+          return kind === 'invite' ? hasJoined : state.rooms.isLoaded && !hasJoined;
+        }),
       );
     },
   });

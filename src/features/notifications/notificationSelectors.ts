@@ -37,7 +37,10 @@ export function selectIsTargetVisible(state: RootState, notification: RoomNotifi
     case 'invite':
       return focusedScreen?.name === 'Rooms';
     default:
-      return focusedScreen?.roomId === notification.roomId && focusedScreen.name === getScreenName(notification);
+      return (
+        focusedScreen?.roomId === notification.roomId &&
+        focusedScreen.name === getScreenName(notification)
+      );
   }
 }
 

@@ -16,7 +16,9 @@ import { idHandled } from './notificationsSlice';
 /** Shown on the Engage tab too, where nothing else draws attention to them. */
 const EVENT_KINDS: NotificationKind[] = ['event_reminder', 'event_rescheduled', 'event_cancelled'];
 
-export const notificationPressed = createAction<RoomNotification>('notifications/notificationPressed');
+export const notificationPressed = createAction<RoomNotification>(
+  'notifications/notificationPressed',
+);
 export const notificationShown = createAction('notifications/notificationShown');
 
 /** Whether the operating system shows what arrives while the app is not in the foreground. */

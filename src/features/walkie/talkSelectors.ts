@@ -2,10 +2,10 @@ import type { Profile } from '../../api/generated';
 import type { RootState } from '../../app/redux';
 import { selectIsOffline } from '../base/connection/connectionSlice';
 import { selectAudibleRoom } from '../base/mediaSession/mediaSessionSlice';
+import { isAwaitingPeer } from '../base/rooms/roomLabels';
 import { selectIsAudioBlocked } from './linkSlice';
 import { selectPlayback } from './playbackSlice';
 import { selectTurn, type Turn } from './talkSlice';
-import { isAwaitingPeer } from '../base/rooms/roomLabels';
 
 /** Whether a press can take the floor, or else why not. */
 export type TalkAvailability =
@@ -74,8 +74,8 @@ export function selectTalkRestriction(state: RootState): TalkAvailability | unde
     return room?.membership.mutedByHost ? 'muted' : 'listener';
   }
   if (isAwaitingPeer(room)) {
- return 'notAccepted';
-}
+    return 'notAccepted';
+  }
   if (selectRemainingAirtimeSec(state) === 0) {
     return 'airtime';
   }

@@ -18,7 +18,13 @@ function getChannel({ kind, isMention }: RoomNotification): AndroidChannel {
   const importance = AndroidImportance.HIGH;
   if (kind === 'alert') {
     const vibrationPattern = [300, 600, 300, 600];
-    return { id: 'alerts', name: 'Alerts from people', importance, sound: 'default', vibrationPattern };
+    return {
+      id: 'alerts',
+      name: 'Alerts from people',
+      importance,
+      sound: 'default',
+      vibrationPattern,
+    };
   }
   if (kind === 'invite') {
     return { id: 'invites', name: 'Invites', importance, sound: 'default' };
@@ -67,7 +73,13 @@ async function showOnIos(notification: RoomNotification): Promise<void> {
     body,
     data: { notification: JSON.stringify({ ...notification, body }) },
     ios: {
- threadId: notification.roomId, sound: 'default', ...(notification.kind === 'alert' && { sound: 'alert.wav', interruptionLevel: 'timeSensitive' }) },
+      threadId: notification.roomId,
+      sound: 'default',
+      ...(notification.kind === 'alert' && {
+        sound: 'alert.wav',
+        interruptionLevel: 'timeSensitive',
+      }),
+    },
   });
 }
 

@@ -5,9 +5,9 @@ import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/Button';
 import { LargeHeader } from '../../components/Header';
 import { Screen } from '../../components/Screen';
+import { ReceivedInviteList } from '../../features/invites/components/ReceivedInviteList';
 import { useMainNavigation } from '../../navigation/types';
 import { RoomList } from './components/RoomList';
-import { ReceivedInviteList } from '../../features/invites/components/ReceivedInviteList';
 
 const MIN_WIDTH_FOR_ICONS = 360;
 

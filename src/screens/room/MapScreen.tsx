@@ -14,8 +14,8 @@ import { RoomMap } from '../../features/map/components/RoomMap';
 import { mapVisibilityChanged } from '../../features/map/mapSlice';
 import { useSharedItems } from '../../features/map/useSharedItems';
 import { TalkBar } from '../../features/walkie/components/TalkBar';
-import { RoomHeader } from './components/RoomHeader';
 import type { RoomTabParams } from '../../navigation/types';
+import { RoomHeader } from './components/RoomHeader';
 
 export function MapScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Map'>) {
   const dispatch = useAppDispatch();

@@ -11,12 +11,12 @@ import { useRoom } from '../../features/base/rooms/RoomContext';
 import { KeyChangeBanner } from '../../features/chat/components/KeyChangeBanner';
 import { InviteButton } from '../../features/invites/components/InviteButton';
 import { MemberPreview } from '../../features/members/components/MemberPreview';
+import { PeerSafetyCard } from '../../features/members/components/PeerSafetyCard';
 import { NotificationLevelRow } from '../../features/notifications/components/NotificationLevelRow';
 import { RoomDetails } from '../../features/rooms/components/RoomDetails';
 import { RoomExitActions } from '../../features/rooms/components/RoomExitActions';
 import { RoomSummary } from '../../features/rooms/components/RoomSummary';
 import type { MainScreenProps } from '../../navigation/types';
-import { PeerSafetyCard } from '../../features/members/components/PeerSafetyCard';
 
 export function RoomInfoScreen({ navigation }: MainScreenProps<'RoomInfo'>) {
   const room = useRoom();

@@ -9,6 +9,7 @@ import { roomOpened } from '../../features/base/mediaSession/mediaSessionSlice';
 import { useRoom } from '../../features/base/rooms/RoomContext';
 import { describeAttendance } from '../../features/base/rooms/roomLabels';
 import { RoomTheme } from '../../features/base/rooms/RoomTheme';
+import { AlertButton } from '../../features/direct/components/AlertButton';
 import { OpenPollCard } from '../../features/engage/polls/components/OpenPollCard';
 import { InviteButton } from '../../features/invites/components/InviteButton';
 import { useInviteSheet } from '../../features/invites/useInviteSheet';
@@ -21,7 +22,6 @@ import { useChannelAction } from '../../features/walkie/useChannelAction';
 import { MIN_TOUCH_SIZE } from '../../theme/layout';
 import { makeStyles } from '../../theme/theme';
 import { RoomHeader } from './components/RoomHeader';
-import { AlertButton } from '../../features/direct/components/AlertButton';
 
 const MIN_REGULAR_HEIGHT = 740;
 

@@ -94,7 +94,10 @@ export const rooms = pgTable(
     index('rooms_owner_index').on(table.ownerId),
     index('rooms_peer_index').on(table.peerId),
     uniqueIndex('rooms_pair_unique')
-      .on(sql`least(${table.ownerId}, ${table.peerId})`, sql`greatest(${table.ownerId}, ${table.peerId})`)
+      .on(
+        sql`least(${table.ownerId}, ${table.peerId})`,
+        sql`greatest(${table.ownerId}, ${table.peerId})`,
+      )
       .where(sql`${table.peerId} is not null`),
     index('rooms_search_index').on(table.hidden, table.createdAt, table.id),
     index('rooms_name_index')

@@ -7,7 +7,8 @@ type PermissionRule = (access: RoomAccess) => boolean;
 
 const isMember: PermissionRule = () => true;
 const isDirect: PermissionRule = ({ room }) => room.peerId !== null;
-const isOwner: PermissionRule = access => !isDirect(access) && access.room.ownerId === access.membership.userId;
+const isOwner: PermissionRule = access =>
+  !isDirect(access) && access.room.ownerId === access.membership.userId;
 const isModerator: PermissionRule = ({ membership }) =>
   membership.role === 'host' || membership.role === 'cohost';
 const isOnStage: PermissionRule = access =>

@@ -9,11 +9,17 @@ afterAll(() => server.stop());
 
 /** Maya shares the room `crew` with Ben and Zoë, and is alone in `room`. */
 async function createCrew(settings) {
-  const [host, ben, zoe] = await Promise.all(['Maya', 'Ben', 'Zoë'].map(displayName => server.createUser({ displayName, foldedName: displayName.toLowerCase() })));
+  const [host, ben, zoe] = await Promise.all(
+    ['Maya', 'Ben', 'Zoë'].map(displayName =>
+      server.createUser({ displayName, foldedName: displayName.toLowerCase() }),
+    ),
+  );
   const crew = await host.createRoom({ members: [ben, zoe] });
   const room = await host.createRoom({ name: 'Medics', ...settings });
-  const listContacts = async query => (await host.get(`/rooms/${room.id}/contacts`).query(query).expect(200)).body;
-  const listNames = async query => (await listContacts(query)).items.map(contact => contact.displayName);
+  const listContacts = async query =>
+    (await host.get(`/rooms/${room.id}/contacts`).query(query).expect(200)).body;
+  const listNames = async query =>
+    (await listContacts(query)).items.map(contact => contact.displayName);
   return { host, ben, zoe, crew, room, listContacts, listNames };
 }
 
@@ -21,7 +27,8 @@ async function inviteBen(settings) {
   const fixture = await createCrew(settings);
   await fixture.host.inviteContacts(fixture.room.id, [fixture.ben]).expect(204);
   const [invite] = await fixture.ben.listReceivedInvites();
-  const acceptInvite = async (user = fixture.ben) => (await user.post(`/invites/${invite.code}/accept`, {})).body;
+  const acceptInvite = async (user = fixture.ben) =>
+    (await user.post(`/invites/${invite.code}/accept`, {})).body;
   return { ...fixture, invite, acceptInvite };
 }
 
@@ -35,7 +42,10 @@ describe('the contact list', () => {
 
     const { items, nextCursor } = await listContacts({ limit: 1 });
 
-    expect([items[0].displayName, ...(await listNames({ cursor: nextCursor }))]).toEqual(['Ben', 'Zoë']);
+    expect([items[0].displayName, ...(await listNames({ cursor: nextCursor }))]).toEqual([
+      'Ben',
+      'Zoë',
+    ]);
   });
 
   test('marks the invited', async () => {
@@ -74,7 +84,9 @@ describe('an addressed invite', () => {
 
     await host.inviteContacts(room.id, [ben, zoe]).expect(204);
 
-    const expected = [{ inviter: { displayName: 'Maya' }, room: { name: 'Medics' }, isDirect: false }];
+    const expected = [
+      { inviter: { displayName: 'Maya' }, room: { name: 'Medics' }, isDirect: false },
+    ];
     expect(await ben.listReceivedInvites()).toMatchObject(expected);
     expect(await zoe.listReceivedInvites()).toMatchObject(expected);
   });
@@ -94,7 +106,11 @@ describe('an addressed invite', () => {
 
     await host.inviteContacts(room.id, [ben]);
 
-    await expect.poll(() => server.pushSender.alerts, { timeout: 10_000 }).toMatchObject([{ deviceToken: 'a1b2', title: 'Medics', body: 'Maya invited you. Tap to join.' }]);
+    await expect
+      .poll(() => server.pushSender.alerts, { timeout: 10_000 })
+      .toMatchObject([
+        { deviceToken: 'a1b2', title: 'Medics', body: 'Maya invited you. Tap to join.' },
+      ]);
   });
 
   test('is listed as a notification for the invitee alone', async () => {
@@ -103,7 +119,9 @@ describe('an addressed invite', () => {
 
     await fixture.host.inviteContacts(fixture.room.id, [fixture.ben]);
 
-    expect((await fixture.ben.get('/notifications')).body.items).toMatchObject([{ kind: 'invite' }]);
+    expect((await fixture.ben.get('/notifications')).body.items).toMatchObject([
+      { kind: 'invite' },
+    ]);
     expect((await fixture.zoe.get('/notifications')).body.items).toEqual([]);
   });
 
@@ -172,7 +190,10 @@ describe('an addressed invite', () => {
     ['the invitee declines', ({ ben, invite }) => ben.post(`/invites/${invite.code}/decline`)],
     ['the invitee blocks the inviter', ({ host, ben }) => ben.put(`/me/blocks/${host.id}`)],
     ['the inviter blocks the invitee', ({ host, ben }) => host.put(`/me/blocks/${ben.id}`)],
-    ['a host revokes it', ({ host, room, invite }) => host.delete(`/rooms/${room.id}/invites/${invite.id}`)],
+    [
+      'a host revokes it',
+      ({ host, room, invite }) => host.delete(`/rooms/${room.id}/invites/${invite.id}`),
+    ],
     ['8 days have passed', () => server.clock.advance(8 * DAY_MS)],
   ])('ends when %s', async (_name, endInvite) => {
     const fixture = await inviteBen();

@@ -19,7 +19,12 @@ import { generateCode } from './invites.js';
 const LIFETIME_DAYS = 7;
 const MAX_LISTED_COUNT = 50;
 
-export const INVITE_RATE_LIMIT = { name: 'invite requests', maxCount: 30, windowSec: 600, isShared: true };
+export const INVITE_RATE_LIMIT = {
+  name: 'invite requests',
+  maxCount: 30,
+  windowSec: 600,
+  isShared: true,
+};
 
 /** The caller holds the room's lock, and calls `publishInviteChange` after the commit. */
 export async function addAddressedInvites(
@@ -30,13 +35,25 @@ export async function addAddressedInvites(
   if (inviteeIds.length === 0) {
     return;
   }
-  const fields = { roomId, creatorId, createdAt, expiresAt: addDays(createdAt, LIFETIME_DAYS), maxUses: 1 };
+  const fields = {
+    roomId,
+    creatorId,
+    createdAt,
+    expiresAt: addDays(createdAt, LIFETIME_DAYS),
+    maxUses: 1,
+  };
   const invites = await addressedInviteRepository.upsertAddressedInvites(
     transaction,
     inviteeIds.map(inviteeId => ({ ...fields, inviteeId, code: generateCode() })),
   );
   for (const { id: subjectId } of invites) {
-    await enqueueNotification(transaction, { kind: 'invite', roomId, subjectId, authorId: creatorId, createdAt });
+    await enqueueNotification(transaction, {
+      kind: 'invite',
+      roomId,
+      subjectId,
+      authorId: creatorId,
+      createdAt,
+    });
   }
 }
 
@@ -83,7 +100,12 @@ export async function listReceivedInvites(
   { db, clock }: ServerContext,
   userId: string,
 ): Promise<Page<ReceivedInvite>> {
-  const rows = await addressedInviteRepository.listPendingInvites(db, userId, clock.now(), MAX_LISTED_COUNT);
+  const rows = await addressedInviteRepository.listPendingInvites(
+    db,
+    userId,
+    clock.now(),
+    MAX_LISTED_COUNT,
+  );
   const roomIds = rows.map(({ room }) => room.id);
   const memberCounts = await countActiveMembers(db, roomIds);
   const items = rows
@@ -99,7 +121,11 @@ export async function listReceivedInvites(
 }
 
 /** Also declines the user's other invites to the same room. The inviter is not told. */
-export async function declineInvite({ db }: ServerContext, userId: string, code: string): Promise<void> {
+export async function declineInvite(
+  { db }: ServerContext,
+  userId: string,
+  code: string,
+): Promise<void> {
   const invite = await findInvite(db, code);
   if (invite?.inviteeId !== userId) {
     throw new ApiError('invite_not_found', 'No invite to the user has this code');

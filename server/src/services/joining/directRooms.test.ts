@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { afterAll, describe, expect, test } from 'vitest';
 
+import { RelayClient } from '../../../dev/RelayClient.js';
 import { createOfferSdp } from '../../../test/createOfferSdp.js';
 import { startTestServer } from '../../../test/startTestServer.js';
 import { TestChatMember } from '../../../test/TestChatMember.js';
 import { deliverDueNotifications } from '../notifications/outbox.js';
-import { RelayClient } from '../../../dev/RelayClient.js';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -46,8 +46,14 @@ describe('a direct room', () => {
   test("has the other person's name for each of the two", async () => {
     const { maya, ben, roomId } = await startDirectTalk();
 
-    expect((await maya.get(`/rooms/${roomId}`)).body).toMatchObject({ name: 'Ben', peer: { id: ben.id } });
-    expect((await ben.get(`/rooms/${roomId}`)).body).toMatchObject({ name: 'Maya', peer: { id: maya.id } });
+    expect((await maya.get(`/rooms/${roomId}`)).body).toMatchObject({
+      name: 'Ben',
+      peer: { id: ben.id },
+    });
+    expect((await ben.get(`/rooms/${roomId}`)).body).toMatchObject({
+      name: 'Maya',
+      peer: { id: maya.id },
+    });
   });
 
   test('gives neither person a host tool or an invite', async () => {
@@ -55,7 +61,15 @@ describe('a direct room', () => {
 
     for (const user of [maya, ben]) {
       const { permissions } = (await user.get(`/rooms/${roomId}`)).body;
-      expect(permissions).toEqual(['view', 'speak', 'replay', 'chat', 'pinMessage', 'useMap', 'alert']);
+      expect(permissions).toEqual([
+        'view',
+        'speak',
+        'replay',
+        'chat',
+        'pinMessage',
+        'useMap',
+        'alert',
+      ]);
     }
   });
 
@@ -71,7 +85,9 @@ describe('a direct room', () => {
     const rooms = await Promise.all([maya.openDirectRoom(ben), ben.openDirectRoom(maya)]);
 
     expect(rooms[0].id).toBe(rooms[1].id);
-    expect([...(await maya.listReceivedInvites()), ...(await ben.listReceivedInvites())]).toEqual([]);
+    expect([...(await maya.listReceivedInvites()), ...(await ben.listReceivedInvites())]).toEqual(
+      [],
+    );
   });
 
   test('delivers a turn', async () => {
@@ -99,7 +115,10 @@ describe('a direct room', () => {
     expect(await maya.listReceivedInvites()).toMatchObject([{ isDirect: true }]);
   });
 
-  test.each([['maya', 'ben'], ['ben', 'maya']])("is deleted with %s's account", async (deletedName, otherName) => {
+  test.each([
+    ['maya', 'ben'],
+    ['ben', 'maya'],
+  ])("is deleted with %s's account", async (deletedName, otherName) => {
     const fixture = await startDirectTalk();
 
     await fixture[deletedName].delete('/me').query({ deleteMessages: false }).expect(204);
@@ -121,7 +140,14 @@ describe('a person who has not accepted', () => {
   test("cannot be connected to the room's audio", async () => {
     const { ben, roomId } = await requestDirectTalk();
 
-    const reply = await (await ben.connect()).request({ type: 'media.join', roomId, offerId: randomUUID(), offerSdp: createOfferSdp(new RelayClient()) });
+    const reply = await (
+      await ben.connect()
+    ).request({
+      type: 'media.join',
+      roomId,
+      offerId: randomUUID(),
+      offerSdp: createOfferSdp(new RelayClient()),
+    });
 
     expect(reply.error.code).toBe('room_not_found');
   });
@@ -139,7 +165,9 @@ describe('a person who has not accepted', () => {
 
     await acceptRequest(ben);
 
-    expect((await ben.get(`/rooms/${roomId}/messages`)).body.items).toMatchObject([{ body: 'Gate B' }]);
+    expect((await ben.get(`/rooms/${roomId}/messages`)).body.items).toMatchObject([
+      { body: 'Gate B' },
+    ]);
   });
 });
 

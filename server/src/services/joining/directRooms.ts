@@ -14,7 +14,12 @@ import { runRoomTransaction } from '../rooms/roomTransactions.js';
 import { selectDefaultColor } from '../rooms/selectDefaultColor.js';
 import { addAddressedInvites, INVITE_RATE_LIMIT, publishInviteChange } from './addressedInvites.js';
 
-async function ensureDirectRoomId(db: Database, ownerId: string, peerId: string, createdAt: Date): Promise<string> {
+async function ensureDirectRoomId(
+  db: Database,
+  ownerId: string,
+  peerId: string,
+  createdAt: Date,
+): Promise<string> {
   await roomRepository.insertDirectRoom(db, {
     name: 'Direct talk',
     mode: 'walkie',
@@ -36,10 +41,17 @@ async function ensureDirectRoomId(db: Database, ownerId: string, peerId: string,
  * Makes the user a member of their direct room with `peerId`, which counts as accepting it. A peer
  * who is no member gets an invite, and nothing else from the room until they accept.
  */
-export async function openDirectRoom(context: ServerContext, userId: string, peerId: string): Promise<Room> {
+export async function openDirectRoom(
+  context: ServerContext,
+  userId: string,
+  peerId: string,
+): Promise<Room> {
   const { db, clock, rateLimiter } = context;
   if ((await filterContactIds(db, userId, [peerId])).length === 0) {
-    throw new ApiError('no_shared_room', 'peerId must share a room with the user, and not be blocked');
+    throw new ApiError(
+      'no_shared_room',
+      'peerId must share a room with the user, and not be blocked',
+    );
   }
   const now = clock.now();
   const roomId = await ensureDirectRoomId(db, userId, peerId, now);
@@ -52,13 +64,23 @@ export async function openDirectRoom(context: ServerContext, userId: string, pee
   const newMembership = await runRoomTransaction(context, roomId, async transaction => {
     const memberIds = await listMemberIds(transaction);
     if (!memberIds.includes(peerId)) {
-      await addAddressedInvites(transaction, { roomId, creatorId: userId, inviteeIds: [peerId] }, now);
+      await addAddressedInvites(
+        transaction,
+        { roomId, creatorId: userId, inviteeIds: [peerId] },
+        now,
+      );
     }
     if (memberIds.includes(userId)) {
       return undefined;
     }
     await revokeInvitesOfInvitee(transaction, roomId, userId);
-    return membershipRepository.upsertMembership(transaction, { roomId, userId, role: 'member', status: 'active', joinedAt: now });
+    return membershipRepository.upsertMembership(transaction, {
+      roomId,
+      userId,
+      role: 'member',
+      status: 'active',
+      joinedAt: now,
+    });
   });
   if (newMembership) {
     publishMembershipChange(context, newMembership);
@@ -68,7 +90,11 @@ export async function openDirectRoom(context: ServerContext, userId: string, pee
 }
 
 /** To the blocked person, this looks as if the blocker had left. */
-export async function endDirectTalk(context: ServerContext, blockerId: string, blockedId: string): Promise<void> {
+export async function endDirectTalk(
+  context: ServerContext,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
   const roomId = await roomRepository.findDirectRoomId(context.db, blockerId, blockedId);
   if (!roomId) {
     return;
@@ -76,7 +102,9 @@ export async function endDirectTalk(context: ServerContext, blockerId: string, b
   const endedMembership = await runRoomTransaction(context, roomId, async transaction => {
     await deleteAlerts(transaction, [blockerId, blockedId], { roomId });
     const membership = await membershipRepository.findMembership(transaction, roomId, blockerId);
-    return membership?.status === 'active' ? endMembership(transaction, membership, 'removed') : undefined;
+    return membership?.status === 'active'
+      ? endMembership(transaction, membership, 'removed')
+      : undefined;
   });
   if (endedMembership) {
     publishMembershipChange(context, endedMembership);

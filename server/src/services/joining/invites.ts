@@ -116,8 +116,8 @@ export async function revokeInvite(
     throw new ApiError('invite_not_found', `Room ${roomId} has no invite ${inviteId}`);
   }
   if (invite.inviteeId) {
- hub.sendToUser(invite.inviteeId, { type: 'invites.changed' });
-}
+    hub.sendToUser(invite.inviteeId, { type: 'invites.changed' });
+  }
 }
 
 /** Returns `undefined` unless `code` belongs to an invite that anyone can use. */

@@ -5,6 +5,7 @@ import type { Database } from '../../db/client.js';
 import type { InviteRow } from '../../db/tables/invites.js';
 import type { MembershipRow, RoomRow } from '../../db/tables/rooms.js';
 import { ApiError } from '../../errors.js';
+import { findPendingInvites, revokeInvitesOfInvitee } from '../../repositories/addressedInvites.js';
 import * as inviteRepository from '../../repositories/invites.js';
 import * as membershipRepository from '../../repositories/memberships.js';
 import { findLastRemovalTime } from '../../repositories/moderationLog.js';
@@ -19,7 +20,6 @@ import { getJoinRole, requireJoinCapacity } from '../rooms/occupancy.js';
 import { toRoomPreview } from '../rooms/roomSearch.js';
 import { queueRoomTransaction } from '../rooms/roomTransactions.js';
 import { isInviteUsable } from './invites.js';
-import { findPendingInvites, revokeInvitesOfInvitee } from '../../repositories/addressedInvites.js';
 
 /** An invite's code, or the id of a room that is not hidden. */
 type JoinTarget = { code: string } | { roomId: string };
@@ -28,7 +28,11 @@ interface ResolvedTarget extends OwnedRoom {
   invite?: InviteRow;
 }
 
-async function resolveTarget(db: Database, userId: string, target: JoinTarget): Promise<ResolvedTarget> {
+async function resolveTarget(
+  db: Database,
+  userId: string,
+  target: JoinTarget,
+): Promise<ResolvedTarget> {
   if ('roomId' in target) {
     const ownedRoom = await roomRepository.findOwnedRoom(db, target.roomId);
     if (!ownedRoom || ownedRoom.room.hidden) {

@@ -5,8 +5,8 @@ import { findUser } from '../../repositories/users.js';
 import { idSchema } from '../../schemas/common.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schemas/pagination.js';
 import type { Profile } from '../../schemas/users.js';
-import { republishLocations } from '../map/locations.js';
 import { endDirectTalk } from '../joining/directRooms.js';
+import { republishLocations } from '../map/locations.js';
 
 async function republishMutualLocations(context: ServerContext, userId: string, otherId: string) {
   await republishLocations(context, userId, otherId);

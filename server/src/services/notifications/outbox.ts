@@ -29,7 +29,9 @@ function getRetryDelaySec({ kind, attemptCount }: NotificationRow): number | und
   if (kind === 'alert') {
     return attemptCount < MAX_ALERT_PUSH_COUNT ? ALERT_INTERVAL_SEC : undefined;
   }
-  return attemptCount < MAX_ATTEMPT_COUNT ? FIRST_RETRY_DELAY_SEC * 2 ** (attemptCount - 1) : undefined;
+  return attemptCount < MAX_ATTEMPT_COUNT
+    ? FIRST_RETRY_DELAY_SEC * 2 ** (attemptCount - 1)
+    : undefined;
 }
 
 /** Returns whether the push must be sent again. */
@@ -60,8 +62,9 @@ async function sendPush(
 /** Returns the ids of the users whose push must be repeated. A retry sends only to those. */
 async function sendDelivery(context: ServerContext, delivery: Delivery): Promise<string[]> {
   const { row, notification } = delivery;
-  const targets = delivery.recipients
-    .filter(({ userId }) => row.retryUserIds?.includes(userId) ?? true);
+  const targets = delivery.recipients.filter(
+    ({ userId }) => row.retryUserIds?.includes(userId) ?? true,
+  );
   if (!row.retryUserIds) {
     context.hub.sendToUsers(
       targets.map(target => target.userId),

@@ -141,7 +141,10 @@ export async function resolveDeliveries(
       return !isMention && (!userId || userId === addressee.userId) ? [addressee] : [];
     }
     return members
-      .filter(member => selections.get(member)?.has(candidate) && isMentioned(candidate, member) === isMention)
+      .filter(
+        member =>
+          selections.get(member)?.has(candidate) && isMentioned(candidate, member) === isMention,
+      )
       .map(({ membership, pushToken }) => ({ userId: membership.userId, pushToken }));
   }
 

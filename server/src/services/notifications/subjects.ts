@@ -2,11 +2,11 @@ import type { Database } from '../../db/client.js';
 import type { MessageRow } from '../../db/tables/messages.js';
 import type { MembershipRow, RoomRow } from '../../db/tables/rooms.js';
 import type { ScheduledEventRow } from '../../db/tables/scheduledEvents.js';
+import { findPendingInvites } from '../../repositories/addressedInvites.js';
 import * as subjectRepository from '../../repositories/notificationSubjects.js';
+import type { OwnedRoom } from '../../repositories/rooms.js';
 import type { NotificationKind } from '../../schemas/notifications.js';
 import type { Permission } from '../../schemas/permissions.js';
-import { findPendingInvites } from '../../repositories/addressedInvites.js';
-import type { OwnedRoom } from '../../repositories/rooms.js';
 import { getAiDenial } from '../access/aiAccess.js';
 
 export interface Addressee {
@@ -96,7 +96,9 @@ function describeInvite(inviterName: string, ownedRoom: OwnedRoom): string {
     ownedRoom.room.recordingStartedAt && 'The room is being recorded.',
     !getAiDenial(ownedRoom) && 'AI features are on.',
     'Tap to join.',
-  ].filter(Boolean).join(' ');
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export const SUBJECT_TYPES: Record<NotificationKind, SubjectType> = {

@@ -1,6 +1,9 @@
 import type { ServerContext } from '../../context.js';
 import { listLevels, upsertLevel } from '../../repositories/notificationRecipients.js';
-import { listInviteNotifications, listRecentNotifications } from '../../repositories/notifications.js';
+import {
+  listInviteNotifications,
+  listRecentNotifications,
+} from '../../repositories/notifications.js';
 import type { RoomNotification, RoomNotificationLevel } from '../../schemas/notifications.js';
 import type { Page } from '../../schemas/pagination.js';
 import { requirePermission } from '../access/permissions.js';
@@ -12,7 +15,10 @@ export async function listNotifications(
   { db, clock }: ServerContext,
   userId: string,
 ): Promise<Page<RoomNotification>> {
-  const recentRows = [...(await listRecentNotifications(db, userId, MAX_ROW_COUNT_PER_ROOM)), ...(await listInviteNotifications(db, userId))];
+  const recentRows = [
+    ...(await listRecentNotifications(db, userId, MAX_ROW_COUNT_PER_ROOM)),
+    ...(await listInviteNotifications(db, userId)),
+  ];
   const items: RoomNotification[] = [];
   for (const [roomId, rows] of groupByRoom(recentRows)) {
     const deliveries = await resolveDeliveries(db, { roomId, rows, now: clock.now(), userId });

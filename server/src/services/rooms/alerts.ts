@@ -9,7 +9,11 @@ import { runRoomTransaction } from './roomTransactions.js';
 const ALERT_RATE_LIMIT = { name: 'alerts', maxCount: 3, windowSec: 300, isShared: true };
 
 /** An alert is a notification whose row exists until it is seen. A new one replaces the last. */
-export async function sendAlert(context: ServerContext, userId: string, roomId: string): Promise<void> {
+export async function sendAlert(
+  context: ServerContext,
+  userId: string,
+  roomId: string,
+): Promise<void> {
   const { db, clock, rateLimiter } = context;
   const peerId = getPeerId(await requirePermission(db, userId, roomId, 'alert'));
   if (!peerId || (await findMembership(db, roomId, peerId))?.status !== 'active') {
@@ -18,10 +22,20 @@ export async function sendAlert(context: ServerContext, userId: string, roomId: 
   await rateLimiter.consume(ALERT_RATE_LIMIT, `${roomId}:${userId}`);
   await runRoomTransaction(context, roomId, async transaction => {
     await deleteAlerts(transaction, [peerId], { roomId });
-    await enqueueNotification(transaction, { kind: 'alert', roomId, subjectId: peerId, authorId: userId, createdAt: clock.now() });
+    await enqueueNotification(transaction, {
+      kind: 'alert',
+      roomId,
+      subjectId: peerId,
+      authorId: userId,
+      createdAt: clock.now(),
+    });
   });
 }
 
-export function markAlertSeen({ db }: ServerContext, userId: string, alertId: string): Promise<void> {
+export function markAlertSeen(
+  { db }: ServerContext,
+  userId: string,
+  alertId: string,
+): Promise<void> {
   return deleteAlerts(db, [userId], { alertId });
 }

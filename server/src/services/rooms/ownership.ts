@@ -75,7 +75,9 @@ export async function releaseOwnedRooms(
     // A deleted room that waits for its job is not found, and must not pass on.
     const room = await roomRepository.findRoom(transaction, roomId);
     const successorId =
-      room && !room.peerId && (await membershipRepository.lockSuccessorId(transaction, roomId, ownerId));
+      room &&
+      !room.peerId &&
+      (await membershipRepository.lockSuccessorId(transaction, roomId, ownerId));
     if (successorId) {
       successors.push(await assignOwner(transaction, roomId, successorId));
     } else {

@@ -6,10 +6,12 @@ import { ApiError } from '../../errors.js';
 import * as membershipRepository from '../../repositories/memberships.js';
 import * as roomRepository from '../../repositories/rooms.js';
 import type { RoomAccess } from '../../repositories/rooms.js';
+import { findProfiles } from '../../repositories/users.js';
 import { idSchema } from '../../schemas/common.js';
 import { INPUT_LIMITS } from '../../schemas/limits.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schemas/pagination.js';
 import type { NewRoom, Room, RoomMode, RoomUpdate } from '../../schemas/rooms.js';
+import type { Profile } from '../../schemas/users.js';
 import { getAiDenial } from '../access/aiAccess.js';
 import { listPermissions, requirePermission, requireRoomAccess } from '../access/permissions.js';
 import { requireCapacity, requireModeInTier, TIER_LIMITS } from '../access/tiers.js';
@@ -17,8 +19,6 @@ import { publishMembershipChange, toMembership } from './members.js';
 import { runRoomTransaction } from './roomTransactions.js';
 import { selectDefaultColor } from './selectDefaultColor.js';
 import { replaceSplashFiles } from './splashFiles.js';
-import { findProfiles } from '../../repositories/users.js';
-import type { Profile } from '../../schemas/users.js';
 
 const ROOM_CREATION_RATE_LIMIT = { name: 'new rooms', maxCount: 100, windowSec: 3600 };
 

@@ -1,11 +1,17 @@
-import { updateRoom } from '../../../src/repositories/rooms.js';
 import { upsertMembership } from '../../../src/repositories/memberships.js';
+import { updateRoom } from '../../../src/repositories/rooms.js';
 import { ALL_ROLES, type PermissionRow, type RoomFixture } from '../permissionRow.js';
 
 /** The peer is new, because two people have only one direct room. */
 async function addPeer({ server, roomId }: RoomFixture) {
   const { id: userId } = await server.createUser();
-  await upsertMembership(server.db, { roomId, userId, role: 'member', status: 'active', joinedAt: server.clock.now() });
+  await upsertMembership(server.db, {
+    roomId,
+    userId,
+    role: 'member',
+    status: 'active',
+    joinedAt: server.clock.now(),
+  });
   await updateRoom(server.db, roomId, { peerId: userId });
   return {};
 }

@@ -25,7 +25,11 @@ export const rows: PermissionRow[] = [
   { name: 'createInvite', allowed: NON_LISTENERS },
   { name: 'ensurePersonalInvite', allowed: NON_LISTENERS },
   { name: 'listContacts', allowed: NON_LISTENERS },
-  { name: 'inviteContacts', allowed: NON_LISTENERS, prepare: ({ otherMember }) => ({ userIds: [otherMember.id] }) },
+  {
+    name: 'inviteContacts',
+    allowed: NON_LISTENERS,
+    prepare: ({ otherMember }) => ({ userIds: [otherMember.id] }),
+  },
   { name: 'listReceivedInvites', scope: 'account' },
   { name: 'declineInvite', scope: 'account' },
   { name: 'listInvites', allowed: MODERATORS },

@@ -1,8 +1,8 @@
 import type { Room } from '../../../api/generated';
+import { Avatar } from '../../../components/Avatar';
 import { IconTile } from '../../../components/IconTile';
 import { getRoomIcon } from './roomIcons';
 import { RoomTheme } from './RoomTheme';
-import { Avatar } from '../../../components/Avatar';
 
 interface Props {
   room: Pick<Room, 'color' | 'icon' | 'mode'> & Partial<Pick<Room, 'peer'>>;
@@ -11,8 +11,8 @@ interface Props {
 
 export function RoomIcon({ room, size = 46 }: Props) {
   if (room.peer) {
- return <Avatar profile={room.peer} size={size} />;
-}
+    return <Avatar profile={room.peer} size={size} />;
+  }
   return (
     <RoomTheme color={room.color}>
       <IconTile icon={getRoomIcon(room)} size={size} isFilled />

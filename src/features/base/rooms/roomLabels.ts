@@ -21,7 +21,8 @@ export const ROLE_LABELS: Record<Role, string> = {
 };
 
 /** A `RoomPreview` has no `peer`. */
-type LabelFields = Pick<Room, 'mode' | 'state' | 'listenerCount' | 'memberCount'> & Partial<Pick<Room, 'peer'>>;
+type LabelFields = Pick<Room, 'mode' | 'state' | 'listenerCount' | 'memberCount'> &
+  Partial<Pick<Room, 'peer'>>;
 
 /** Whether the other person of a direct room has yet to accept, or has left. */
 export function isAwaitingPeer(room: LabelFields): boolean {
@@ -33,12 +34,10 @@ export function describeRoomType(room: LabelFields): string {
 }
 
 /** Returns "6 listening" or "6 in the call" for a live room, and "6 members" otherwise. */
-export function describeAttendance(
-  room: LabelFields,
-): string {
+export function describeAttendance(room: LabelFields): string {
   if (isAwaitingPeer(room)) {
- return 'Not accepted yet';
-}
+    return 'Not accepted yet';
+  }
   if (room.state !== 'live') {
     return room.peer ? 'Just you two' : formatCount(room.memberCount, 'member');
   }

@@ -2,8 +2,8 @@ import { api } from '../../../api/generated';
 import { listenToEvent } from '../../../app/listenToEvent';
 import type { StartListening } from '../../../app/redux';
 import { refetchOnEvent, selectLargeAudienceSize } from './audiencePacing';
-import { loadRoom, loadRooms } from './roomThunks';
 import { selectRoom } from './roomsSlice';
+import { loadRoom, loadRooms } from './roomThunks';
 
 export function addRoomListeners(startListening: StartListening): void {
   listenToEvent(startListening, 'connection.ready', (_event, { dispatch }) =>

@@ -52,7 +52,10 @@ function removeRoom(state: RoomsState, roomId: string, reason: RoomExit['reason'
     // A direct room has no host, so a removal is the user's own leaving or block.
     const isDirectEnd = room.peer && reason !== 'deleted';
     const groupReason = isDenial ? 'denied' : reason;
-    state.exits[roomId] = { roomName: room.name, reason: isDirectEnd ? 'directEnded' : groupReason };
+    state.exits[roomId] = {
+      roomName: room.name,
+      reason: isDirectEnd ? 'directEnded' : groupReason,
+    };
     adapter.removeOne(state, roomId);
   }
 }

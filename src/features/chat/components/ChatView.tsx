@@ -2,10 +2,12 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
+import type { Profile } from '../../../api/generated';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { makeStyles } from '../../../theme/theme';
 import { OfflineBanner } from '../../base/connection/OfflineBanner';
 import { useRoom } from '../../base/rooms/RoomContext';
+import { PersonMenu } from '../../members/components/PersonMenu';
 import { selectMessage } from '../chatSelectors';
 import { draftChanged } from '../draftsSlice';
 import { useTimeline } from '../hooks/useTimeline';
@@ -16,8 +18,6 @@ import { KeyChangeBanner } from './KeyChangeBanner';
 import { MessageArea } from './MessageArea';
 import { PinnedBar } from './PinnedBar';
 import { MessageOverlay, type Overlay } from './sheets/MessageOverlay';
-import type { Profile } from '../../../api/generated';
-import { PersonMenu } from '../../members/components/PersonMenu';
 
 interface Props {
   /** Each new object jumps to its message. */
@@ -52,10 +52,10 @@ export function ChatView({ jumpTarget }: Props) {
     return {
       openMenu: entry => openOverlay({ type: 'menu', entry }),
       openAuthor({ author }) {
- Keyboard.dismiss();
- setSelectedAuthor(author ?? undefined);
- setIsAuthorMenuOpen(true);
-},
+        Keyboard.dismiss();
+        setSelectedAuthor(author ?? undefined);
+        setIsAuthorMenuOpen(true);
+      },
       openReactions: entry => openOverlay({ type: 'reactions', entry }),
       openPhoto: (entry, photoIndex) => openOverlay({ type: 'photo', entry, photoIndex }),
       startReply(message) {
@@ -87,7 +87,14 @@ export function ChatView({ jumpTarget }: Props) {
       {overlay && (
         <MessageOverlay overlay={overlay} onChange={setOverlay} onEdit={setEditedMessageId} />
       )}
-{selectedAuthor && <PersonMenu key={selectedAuthor.id} user={selectedAuthor} isOpen={isAuthorMenuOpen} onClose={() => setIsAuthorMenuOpen(false)} />}
+      {selectedAuthor && (
+        <PersonMenu
+          key={selectedAuthor.id}
+          user={selectedAuthor}
+          isOpen={isAuthorMenuOpen}
+          onClose={() => setIsAuthorMenuOpen(false)}
+        />
+      )}
     </MessageCommandsContext>
   );
 }

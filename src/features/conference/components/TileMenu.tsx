@@ -10,12 +10,12 @@ import { type MenuItem, MenuSheet } from '../../../components/MenuSheet';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { useMembers } from '../../base/rooms/useMembers';
 import { cameraFlipped } from '../../call/callSlice';
+import { PersonActions } from '../../direct/components/PersonActions';
 import { useMemberMenu } from '../../members/useMemberMenu';
 import { useModeration } from '../../members/useModeration';
 import { selectPinnedTileId } from '../conferenceSelectors';
 import { tilePinToggled } from '../conferenceSlice';
 import { getTileName, type Tile } from '../lib/tiles';
-import { PersonActions } from '../../direct/components/PersonActions';
 
 /** Open while `tile` is set. */
 export function TileMenu({ tile, onClose }: { tile: Tile | undefined; onClose: () => void }) {
@@ -64,7 +64,9 @@ export function TileMenu({ tile, onClose }: { tile: Tile | undefined; onClose: (
         isOpen={tile !== undefined}
         onClose={onClose}
         title={tile && getTileName(tile)}
-        renderHeader={selectAction => member && <PersonActions user={member.user} selectAction={selectAction} />}
+        renderHeader={selectAction =>
+          member && <PersonActions user={member.user} selectAction={selectAction} />
+        }
         items={tile ? listItems(tile) : []}
       />
       {memberMenu}

@@ -9,5 +9,13 @@ import { sendAlert } from '../directThunks';
 export function AlertButton() {
   const dispatch = useAppDispatch();
   const { peer } = useRoom();
-  return peer && <IconButton icon={BellRing} label={`Alert ${peer.displayName}`} onPress={() => dispatch(sendAlert(peer))} />;
+  return (
+    peer && (
+      <IconButton
+        icon={BellRing}
+        label={`Alert ${peer.displayName}`}
+        onPress={() => dispatch(sendAlert(peer))}
+      />
+    )
+  );
 }

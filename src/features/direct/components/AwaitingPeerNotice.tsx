@@ -14,7 +14,9 @@ export function AwaitingPeerNotice({ peer }: { peer: Profile }) {
   const [openDirectRoom, { isLoading }] = useOpenDirectRoomMutation();
 
   function repeatRequest() {
-    openDirectRoom({ peerId: peer.id }).unwrap().then(() => showMessage('Request sent'), showError);
+    openDirectRoom({ peerId: peer.id })
+      .unwrap()
+      .then(() => showMessage('Request sent'), showError);
   }
 
   return (
@@ -23,7 +25,10 @@ export function AwaitingPeerNotice({ peer }: { peer: Profile }) {
       title={`Waiting for ${peer.displayName}`}
       message="Nothing plays on their phone until they accept. They only need to do it once."
     >
-      <Button label="Leave a message" onPress={() => navigation.navigate('Room', { roomId, screen: 'Chat' })} />
+      <Button
+        label="Leave a message"
+        onPress={() => navigation.navigate('Room', { roomId, screen: 'Chat' })}
+      />
       <Button label="Ask again" variant="text" isLoading={isLoading} onPress={repeatRequest} />
     </EmptyState>
   );

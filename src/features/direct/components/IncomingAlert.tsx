@@ -38,7 +38,9 @@ function AlertCard({ alert, sender }: { alert: RoomNotification; sender: Profile
       <View style={styles.summary}>
         <Avatar profile={sender} size={48} />
         <View style={styles.texts}>
-          <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>{sender.displayName}</Text>
+          <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {sender.displayName}
+          </Text>
           <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>
             Alerted you {formatAge(ageMs)}
           </Text>
@@ -46,7 +48,12 @@ function AlertCard({ alert, sender }: { alert: RoomNotification; sender: Profile
         <IconTile icon={BellRing} size={44} shape="circle" />
       </View>
       <View style={styles.actions}>
-        <Button label="Dismiss" variant="secondary" style={styles.action} onPress={() => dispatch(alertSeen(alert))} />
+        <Button
+          label="Dismiss"
+          variant="secondary"
+          style={styles.action}
+          onPress={() => dispatch(alertSeen(alert))}
+        />
         <Button label="Answer" icon={Mic} style={styles.action} onPress={answerAlert} />
       </View>
     </Card>

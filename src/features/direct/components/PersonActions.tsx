@@ -34,7 +34,12 @@ export function PersonActions({ user, selectAction }: Props) {
   const isBlocked = useAppSelector(state => selectIsBlocked(state, user.id));
 
   function showOnMap() {
-    dispatch(routeRequested({ name: 'Room', params: { roomId: room.id, screen: 'Map', params: { user } } }));
+    dispatch(
+      routeRequested({
+        name: 'Room',
+        params: { roomId: room.id, screen: 'Map', params: { user } },
+      }),
+    );
   }
 
   if (isBlocked || user.id === room.membership.userId) {
@@ -52,7 +57,11 @@ export function PersonActions({ user, selectAction }: Props) {
           />
         ))}
         {room.permissions.includes('useMap') && (
-          <CaptionedButton caption="Show on map" icon={MapPin} onPress={() => selectAction(showOnMap)} />
+          <CaptionedButton
+            caption="Show on map"
+            icon={MapPin}
+            onPress={() => selectAction(showOnMap)}
+          />
         )}
       </View>
       {room.encrypted && (

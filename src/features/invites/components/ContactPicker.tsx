@@ -25,7 +25,11 @@ import { getCapacityWarning } from '../lib/getCapacityWarning';
 import { ContactRow } from './ContactRow';
 import { SourceRoomButton } from './SourceRoomButton';
 
-const NO_MATCHES = { icon: SearchX, title: 'No matches', message: 'Nobody in those rooms has that name.' };
+const NO_MATCHES = {
+  icon: SearchX,
+  title: 'No matches',
+  message: 'Nobody in those rooms has that name.',
+};
 const NO_CONTACTS = {
   icon: Users,
   title: 'Nobody left to add',
@@ -48,7 +52,9 @@ export function ContactPicker({ onInvited }: { onInvited: () => void }) {
     { refetchOnMountOrArgChange: true },
   );
 
-  const selectableIds = listItems(query.currentData).flatMap(contact => (contact.isInvited ? [] : contact.id));
+  const selectableIds = listItems(query.currentData).flatMap(contact =>
+    contact.isInvited ? [] : contact.id,
+  );
   const areAllSelected = selectableIds.every(id => selectedIds.includes(id));
   const selectionLabel = formatCount(selectedIds.length, 'person', 'people');
   const isOverLimit = selectedIds.length > inviteeMaxCount;
@@ -93,13 +99,25 @@ export function ContactPicker({ onInvited }: { onInvited: () => void }) {
         header={header}
         renderItem={contact => {
           const isSelected = selectedIds.includes(contact.id);
-          return <ContactRow contact={contact} isSelected={isSelected} onToggle={() => changeSelection([contact.id], !isSelected)} />;
+          return (
+            <ContactRow
+              contact={contact}
+              isSelected={isSelected}
+              onToggle={() => changeSelection([contact.id], !isSelected)}
+            />
+          );
         }}
         emptyState={<EmptyState {...(nameQuery ? NO_MATCHES : NO_CONTACTS)} tone="neutral" />}
       />
       <View style={styles.footer}>
         {capacityWarning && <Banner tone="warning" icon={Users} message={capacityWarning} />}
-        <InlineError message={isOverLimit ? `Invite up to ${inviteeMaxCount} people at a time.` : error && getErrorMessage(error)} />
+        <InlineError
+          message={
+            isOverLimit
+              ? `Invite up to ${inviteeMaxCount} people at a time.`
+              : error && getErrorMessage(error)
+          }
+        />
         <Button
           label={selectedIds.length > 0 ? `Invite ${selectionLabel}` : 'Choose people'}
           disabled={selectedIds.length === 0 || isOverLimit}

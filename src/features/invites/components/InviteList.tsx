@@ -1,7 +1,7 @@
 import Link from 'lucide-react-native/icons/link';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState } from 'react';
 
 import type { Invite, ListedInvite } from '../../../api/generated';
 import { Badge } from '../../../components/Badge';

@@ -47,7 +47,11 @@ export function ManageInviteSheet({ invite, nowMs, ...props }: Props) {
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={`Revoke ${inviteeName ? 'this invite' : formatInviteCode(invite.code)}?`}
-        message={inviteeName ? `${inviteeName} can no longer accept it.` : 'Its link and QR code stop working. People who already joined stay.'}
+        message={
+          inviteeName
+            ? `${inviteeName} can no longer accept it.`
+            : 'Its link and QR code stop working. People who already joined stay.'
+        }
         confirmLabel="Revoke"
         onConfirm={confirmRevocation}
       />

@@ -16,7 +16,14 @@ export function ReceivedInviteList() {
   }
   return (
     <View style={styles.panel}>
-      <Text role="heading" aria-live="polite" variant="label" color="primary" maxFontSizeMultiplier={1.5} style={styles.title}>
+      <Text
+        role="heading"
+        aria-live="polite"
+        variant="label"
+        color="primary"
+        maxFontSizeMultiplier={1.5}
+        style={styles.title}
+      >
         {formatCount(invites.length, 'invite')}
       </Text>
       <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>

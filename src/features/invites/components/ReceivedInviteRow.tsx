@@ -45,7 +45,9 @@ export function ReceivedInviteRow({ invite }: { invite: ReceivedInvite }) {
       <View style={styles.summary}>
         <RoomIcon room={{ ...invite.room, peer }} size={40} />
         <View style={styles.texts}>
-          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>{name}</Text>
+          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+            {name}
+          </Text>
           <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
             {describeReceivedInvite(invite)}
           </Text>
@@ -73,8 +75,21 @@ export function ReceivedInviteRow({ invite }: { invite: ReceivedInvite }) {
 
 const useStyles = makeStyles(({ spacing }) => ({
   // The actions wrap to their own line when they would leave the summary less than its flex basis.
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center', paddingVertical: spacing.sm },
-  summary: { flexGrow: 1, flexShrink: 1, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+  },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 170,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   texts: { flex: 1 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

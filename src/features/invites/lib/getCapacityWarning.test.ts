@@ -16,5 +16,7 @@ it.each([
 });
 
 it('warns when more people are invited than fit', () => {
-  expect(getCapacityWarning({ ...podium, mode: 'walkie', memberCount: 98 }, 3)).toContain('only 2 more');
+  expect(getCapacityWarning({ ...podium, mode: 'walkie', memberCount: 98 }, 3)).toContain(
+    'only 2 more',
+  );
 });

@@ -2,13 +2,10 @@ import type { Room } from '../../../api/generated';
 import { formatCount } from '../../../utils/format';
 
 /** Returns why an invited person may be unable to join, or `null`. */
-export function getCapacityWarning({
-  mode,
-  encrypted,
-  memberCount,
-  maxMembers,
-  limits,
-}: Room, inviteeCount = 1): string | null {
+export function getCapacityWarning(
+  { mode, encrypted, memberCount, maxMembers, limits }: Room,
+  inviteeCount = 1,
+): string | null {
   if (mode === 'podium' && limits.maxListeners === 0) {
     return 'Nobody can join this broadcast while its owner is on the Free plan.';
   }
@@ -17,7 +14,9 @@ export function getCapacityWarning({
     if (vacancyCount <= 0) {
       return `This room is full at ${maxMembers} members.`;
     }
-    return inviteeCount > vacancyCount ? `This room has space for only ${vacancyCount} more.` : null;
+    return inviteeCount > vacancyCount
+      ? `This room has space for only ${vacancyCount} more.`
+      : null;
   }
   // `memberCount` includes the stage, so the last few listeners can still fit.
   return memberCount > limits.maxListeners

@@ -11,11 +11,11 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { useSheetSelection } from '../../../components/useSheetSelection';
 import { formatAge } from '../../../utils/format';
+import { PersonActions } from '../../direct/components/PersonActions';
 import { describeSurroundings } from '../lib/baseMap';
 import { getDistanceM } from '../lib/distance';
 import { describeDistance, isApproximateItem, type MapItem } from '../lib/mapItems';
 import type { Coordinates } from '../lib/projection';
-import { PersonActions } from '../../direct/components/PersonActions';
 
 const LEADING_SIZE = 40;
 
@@ -77,7 +77,9 @@ export function ItemListSheet({ items, lockedUsers, origin, onSelect, onClose }:
 
   return (
     <Sheet {...sheetProps} title="On the map">
-{sortedItems.length === 1 && firstItem?.type === 'member' && <PersonActions user={firstItem.profile} selectAction={selectAction} />}
+      {sortedItems.length === 1 && firstItem?.type === 'member' && (
+        <PersonActions user={firstItem.profile} selectAction={selectAction} />
+      )}
       {sortedItems.length + lockedUsers.length === 0 ? (
         <EmptyState
           icon={MapPinned}

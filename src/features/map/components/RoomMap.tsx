@@ -2,11 +2,13 @@ import { impactAsync } from 'expo-haptics';
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
+import type { Profile } from '../../../api/generated';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import type { Size } from '../../../components/useMeasuredSize';
 import { makeStyles } from '../../../theme/theme';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { useCurrentUser } from '../../base/session/useCurrentUser';
+import { toastShown } from '../../base/toast/toastSlice';
 import { getInsetCenter, getPointAtOffset } from '../lib/camera';
 import type { Cluster } from '../lib/clusterPoints';
 import { createOwnItem, isApproximateItem, type MapItem } from '../lib/mapItems';
@@ -29,8 +31,6 @@ import { MeetPinSheet } from './MeetPinSheet';
 import { MeetPinSummary } from './MeetPinSummary';
 import { NewMeetPinSheet } from './NewMeetPinSheet';
 import { SurroundingsChip } from './SurroundingsChip';
-import type { Profile } from '../../../api/generated';
-import { toastShown } from '../../base/toast/toastSlice';
 
 /** In screen points. Keeps fitted markers and their names clear of the controls. */
 const FIT_PADDING = { top: 72, right: 76, bottom: 32, left: 56 };
@@ -48,7 +48,14 @@ interface Props {
   onListClose: () => void;
 }
 
-export function RoomMap({ shared, size, bottomInset, focusTarget, isListOpen, onListClose }: Props) {
+export function RoomMap({
+  shared,
+  size,
+  bottomInset,
+  focusTarget,
+  isListOpen,
+  onListClose,
+}: Props) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const user = useCurrentUser();

@@ -18,11 +18,11 @@ import { selectIsBlocked } from '../../base/blocks/blocksSlice';
 import { unblockUser } from '../../base/blocks/blockThunks';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { ROLE_LABELS } from '../../base/rooms/roomLabels';
+import { PersonActions } from '../../direct/components/PersonActions';
 import { useModeration } from '../useModeration';
 import { BlockSheet } from './BlockSheet';
 import { ReportSheet } from './ReportSheet';
 import { RoleSheet } from './RoleSheet';
-import { PersonActions } from '../../direct/components/PersonActions';
 
 type SheetName = 'role' | 'remove' | 'ban' | 'report' | 'block';
 
@@ -51,7 +51,9 @@ export function MemberMenu({ member, ...props }: SheetProps & { member: Member }
         {...props}
         title={user.displayName}
         message={status === 'active' ? roleLabel : 'Not in this room'}
-        renderHeader={selectAction => status === 'active' && <PersonActions user={user} selectAction={selectAction} />}
+        renderHeader={selectAction =>
+          status === 'active' && <PersonActions user={user} selectAction={selectAction} />
+        }
         items={[
           canModerate && {
             title: mutedByHost ? 'Unmute' : 'Mute',

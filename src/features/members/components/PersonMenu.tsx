@@ -17,6 +17,11 @@ export function PersonMenu({ user, ...props }: SheetProps & { user: Profile }) {
   return member ? (
     <MemberMenu {...props} member={member} />
   ) : (
-    <MenuSheet {...props} title={user.displayName} renderHeader={selectAction => <PersonActions user={user} selectAction={selectAction} />} items={[]} />
+    <MenuSheet
+      {...props}
+      title={user.displayName}
+      renderHeader={selectAction => <PersonActions user={user} selectAction={selectAction} />}
+      items={[]}
+    />
   );
 }

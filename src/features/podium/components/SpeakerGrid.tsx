@@ -15,8 +15,8 @@ import { makeStyles, useTheme } from '../../../theme/theme';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { ROLE_LABELS } from '../../base/rooms/roomLabels';
 import { selectIsSpeaking, selectParticipants } from '../../call/callSelectors';
-import { useModeration } from '../../members/useModeration';
 import { PersonActions } from '../../direct/components/PersonActions';
+import { useModeration } from '../../members/useModeration';
 
 const ROLE_ORDER: Role[] = ['host', 'cohost', 'presenter'];
 
@@ -114,8 +114,7 @@ export function SpeakerGrid({ isLarge }: { isLarge?: boolean }) {
             speaker={speaker}
             avatarSize={avatarSize}
             onPress={
-              speaker.id !== membership.userId ? () => setSelectedSpeaker(speaker)
-                : undefined
+              speaker.id !== membership.userId ? () => setSelectedSpeaker(speaker) : undefined
             }
           />
         ))}
@@ -125,13 +124,16 @@ export function SpeakerGrid({ isLarge }: { isLarge?: boolean }) {
           isOpen
           onClose={() => setSelectedSpeaker(undefined)}
           title={selectedSpeaker.displayName}
-          renderHeader={selectAction => <PersonActions user={selectedSpeaker} selectAction={selectAction} />}
+          renderHeader={selectAction => (
+            <PersonActions user={selectedSpeaker} selectAction={selectAction} />
+          )}
           items={[
-permissions.includes('moderate') && selectedSpeaker.role === 'presenter' &&             {
-              title: 'Return to audience',
-              icon: Users,
-              onPress: () => moderateMember('role', selectedSpeaker, 'listener'),
-            },
+            permissions.includes('moderate') &&
+              selectedSpeaker.role === 'presenter' && {
+                title: 'Return to audience',
+                icon: Users,
+                onPress: () => moderateMember('role', selectedSpeaker, 'listener'),
+              },
           ]}
         />
       )}

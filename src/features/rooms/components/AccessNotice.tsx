@@ -38,7 +38,11 @@ const NOTICES = {
     message: 'You can come back with an invite.',
   },
   directEnded: {
- icon: DoorClosed, tone: 'neutral', title: 'You ended this direct talk', message: 'They can’t reach you here unless you accept again.' },
+    icon: DoorClosed,
+    tone: 'neutral',
+    title: 'You ended this direct talk',
+    message: 'They can’t reach you here unless you accept again.',
+  },
   deleted: {
     icon: Trash,
     tone: 'neutral',

@@ -27,12 +27,19 @@ export function RoomDetails() {
 
   return (
     <ListCard>
-{room.peer ? <ListRow icon={EyeOff} title="Direct talk" subtitle="Nobody else can join. It isn’t end-to-end encrypted." /> : (
-      <ListRow
-        icon={room.hidden ? EyeOff : Compass}
-        title={room.hidden ? 'Hidden room' : 'Public room'}
-        subtitle={describeJoinRules(room)}
-      />)}
+      {room.peer ? (
+        <ListRow
+          icon={EyeOff}
+          title="Direct talk"
+          subtitle="Nobody else can join. It isn’t end-to-end encrypted."
+        />
+      ) : (
+        <ListRow
+          icon={room.hidden ? EyeOff : Compass}
+          title={room.hidden ? 'Hidden room' : 'Public room'}
+          subtitle={describeJoinRules(room)}
+        />
+      )}
       {room.mode === 'walkie' && (
         <ListRow
           icon={History}

@@ -82,7 +82,11 @@ const CHANNEL_NOTICES: Record<TalkAvailability, ChannelNotice> = {
     message: 'A host can let you talk.',
   },
   notAccepted: {
- icon: Hourglass, tone: 'primary', title: 'They need to accept', message: 'Nothing plays on their phone until then.' },
+    icon: Hourglass,
+    tone: 'primary',
+    title: 'They need to accept',
+    message: 'Nothing plays on their phone until then.',
+  },
   airtime: {
     icon: Hourglass,
     tone: 'warning',

@@ -40,7 +40,6 @@ export function RoomRow({ room, speaker }: { room: Room; speaker?: CurrentSpeake
 
   return (
     <>
-      {' '}
       <Touchable
         onPress={() => navigation.navigate('Room', { roomId: room.id })}
         onLongPress={() => setIsMenuOpen(true)}

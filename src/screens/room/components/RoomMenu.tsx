@@ -72,11 +72,12 @@ export function RoomMenu() {
             icon: ShieldCheck,
             onPress: () => navigation.navigate('SafetyNumbers', { roomId }),
           },
-          !encrypted && !peer && {
-            title: 'Recordings',
-            icon: AudioLines,
-            onPress: () => navigation.navigate('Recordings', { roomId }),
-          },
+          !encrypted &&
+            !peer && {
+              title: 'Recordings',
+              icon: AudioLines,
+              onPress: () => navigation.navigate('Recordings', { roomId }),
+            },
           permissions.includes('controlBroadcast') && {
             title: 'Splash screens',
             icon: Images,

@@ -6,10 +6,13 @@ import type { Message } from '../../../../api/generated';
 import { useAppSelector } from '../../../../app/redux';
 import { Avatar } from '../../../../components/Avatar';
 import { IconTile } from '../../../../components/IconTile';
+import { Touchable } from '../../../../components/Touchable';
+import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
 import { makeStyles } from '../../../../theme/theme';
 import { AssistantStatus } from '../../../assistant/AssistantStatus';
 import type { ChatRow } from '../../lib/chatRows';
 import { ASSISTANT_AUTHOR_ID, getAuthor, isSent } from '../../lib/messageContent';
+import { useMessageCommands } from '../../MessageCommandsContext';
 import { ReaderNotice } from '../ReaderNotice';
 import { MessageBubble } from './MessageBubble';
 import { UnavailableHistoryNotice } from './MessageNotices';
@@ -17,9 +20,6 @@ import { ResendOffer } from './ResendOffer';
 import { DaySeparator, UnreadDivider } from './RowSeparators';
 import { SendProgress } from './SendProgress';
 import { SwipeToReply } from './SwipeToReply';
-import { Touchable } from '../../../../components/Touchable';
-import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
-import { useMessageCommands } from '../../MessageCommandsContext';
 
 const AVATAR_SIZE = 30;
 
@@ -29,7 +29,14 @@ function AuthorAvatar({ message }: { message: Message }) {
   return message.authorId === ASSISTANT_AUTHOR_ID ? (
     <IconTile icon={Sparkles} size={AVATAR_SIZE} shape="circle" />
   ) : (
-    <Touchable aria-label={`Contact ${author.displayName}`} hitSlop={(MIN_TOUCH_SIZE - AVATAR_SIZE) / 2} isReadOnly={!message.author} onPress={() => openAuthor(message)}><Avatar profile={author} size={AVATAR_SIZE} /></Touchable>
+    <Touchable
+      aria-label={`Contact ${author.displayName}`}
+      hitSlop={(MIN_TOUCH_SIZE - AVATAR_SIZE) / 2}
+      isReadOnly={!message.author}
+      onPress={() => openAuthor(message)}
+    >
+      <Avatar profile={author} size={AVATAR_SIZE} />
+    </Touchable>
   );
 }
 
