@@ -1,11 +1,12 @@
 import { VideoUplinkClient } from '../../server/dev/VideoUplinkClient.js';
+import videoBitrates from '../../src/media/videoBitrates.json' with { type: 'json' };
 import { addVideoProbe } from './videoProbe.js';
 
 const FRAME_RATE = 15;
 const LAYERS = [
-  { width: 240, height: 136, bitrate: 80_000 },
-  { width: 480, height: 270, bitrate: 250_000 },
-  { width: 960, height: 540, bitrate: 800_000 },
+  { width: 240, height: 136, bitrate: videoBitrates.camera[0] },
+  { width: 480, height: 270, bitrate: videoBitrates.camera[1] },
+  { width: 960, height: 540, bitrate: videoBitrates.camera[2] },
 ];
 
 /** Runs in the page. Returns the frames of each layer in base64. Only the first is a key frame. */

@@ -1,5 +1,6 @@
 import { Vp8RtpPayload } from 'werift';
 
+import videoBitrates from '../../src/media/videoBitrates.json' with { type: 'json' };
 import { VideoUplinkClient } from '../dev/VideoUplinkClient.js';
 
 const FRAMES_PER_SECOND = 15;
@@ -16,7 +17,7 @@ export class SyntheticCamera extends VideoUplinkClient {
 
   constructor(
     private readonly label: string,
-    private readonly bitrates = [80_000, 250_000, 800_000],
+    private readonly bitrates = videoBitrates.camera,
   ) {
     super({ layerCount: bitrates.length });
     this.#keyFrameLayers = new Set(bitrates.keys());

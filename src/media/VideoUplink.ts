@@ -2,15 +2,16 @@ import type { IceServer, VideoKind } from '../api/generated';
 import type { WebRtc } from '../platform/webRtc';
 import { SerialQueue } from '../utils/SerialQueue';
 import { RelayConnection } from './RelayConnection';
+import videoBitrates from './videoBitrates.json';
 
 /** Smallest layer first. The camera's first layer fits beside one speaker in 200 kbit/s. */
 const ENCODINGS: Record<VideoKind, RTCRtpEncodingParameters[]> = {
   camera: [
-    { rid: 'l', active: true, scaleResolutionDownBy: 4, maxBitrate: 80_000 },
-    { rid: 'm', active: true, scaleResolutionDownBy: 2, maxBitrate: 250_000 },
-    { rid: 'h', active: true, scaleResolutionDownBy: 1, maxBitrate: 800_000 },
+    { rid: 'l', active: true, scaleResolutionDownBy: 4, maxBitrate: videoBitrates.camera[0] },
+    { rid: 'm', active: true, scaleResolutionDownBy: 2, maxBitrate: videoBitrates.camera[1] },
+    { rid: 'h', active: true, scaleResolutionDownBy: 1, maxBitrate: videoBitrates.camera[2] },
   ],
-  screen: [{ active: true, maxBitrate: 800_000, maxFramerate: 15 }],
+  screen: [{ active: true, maxBitrate: videoBitrates.screen[0], maxFramerate: 15 }],
 };
 
 /** The connection that sends one camera or screen to the relay. */
