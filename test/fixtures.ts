@@ -51,6 +51,7 @@ export const testRoom = {
     locationExpiresAt: null,
     joinedAt: '2027-01-01T00:00:00.000Z',
   },
+  sendStates: ['idle', 'live', 'ended'],
   permissions: [
     'view',
     'invite',

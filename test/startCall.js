@@ -94,8 +94,8 @@ export async function startCall() {
       receiveEvent({ type: 'connection.ready', serverTime: new Date().toISOString() });
       await runActions();
     },
-    changePermissions(permissions) {
-      responses[`GET /rooms/${room.id}`] = { ...room, permissions };
+    changeSendStates(sendStates) {
+      responses[`GET /rooms/${room.id}`] = { ...room, sendStates };
       receiveEvent({ type: 'membership.updated', membership: room.membership });
       return runActions();
     },

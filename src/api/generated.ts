@@ -1668,6 +1668,8 @@ export type Room = {
   limits: TierLimits;
   membership: Membership;
   permissions: Permission[];
+  /** The values of `state` in which the user may send audio or video */
+  sendStates: RoomState[];
 };
 export type IdentityKeyUpdate = {
   /** The Ed25519 key, then the X25519 key. */

@@ -25,6 +25,12 @@ describe('the data of release 1.0', () => {
     expect(state.account.user.displayName).toBe('Alex');
   });
 
+  test('allows no sending in a room that has not been loaded again', async () => {
+    const { state } = await startApp();
+
+    expect(selectRoom(state, testRoom.id).sendStates).toEqual([]);
+  });
+
   test('restores the preferences', async () => {
     const { state } = await startApp();
 

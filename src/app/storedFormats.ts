@@ -1,5 +1,5 @@
 import { markSharesUnchecked } from '../features/base/encryption/lib/storedFormat';
-import { addRoomAppearance, addRoomPeer } from '../features/base/rooms/storedFormat';
+import { addRoomAppearance, addRoomPeer, addSendStates } from '../features/base/rooms/storedFormat';
 import { addQueuedExpiry } from '../features/map/lib/addQueuedExpiry';
 import type { RootState } from './rootReducer';
 
@@ -16,7 +16,7 @@ type Migration = (fields: StoredFields) => StoredFields;
 export const MIGRATIONS: Partial<Record<FormatName, Migration[]>> = {
   encryption: [markSharesUnchecked],
   map: [addQueuedExpiry],
-  rooms: [addRoomAppearance, addRoomPeer],
+  rooms: [addRoomAppearance, addRoomPeer, addSendStates],
 };
 
 export function serializeStoredValue(formatName: FormatName, value: object): string {

@@ -48,6 +48,9 @@ export const roomSchema = z
     limits: tierLimitsSchema,
     membership: membershipSchema,
     permissions: z.array(permissionSchema),
+    sendStates: z
+      .array(roomStateSchema)
+      .describe('The values of `state` in which the user may send audio or video'),
   })
   .meta({ id: 'Room' });
 

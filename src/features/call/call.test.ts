@@ -68,18 +68,28 @@ describe('devices', () => {
   it('leaves every device off when a host lifts a mute', async () => {
     const call = await startCall();
 
-    await call.changePermissions(['view']);
-    await call.changePermissions(room.permissions);
+    await call.changeSendStates([]);
+    await call.changeSendStates(room.sendStates);
+
+    expect(call.listOpenDevices()).toEqual([]);
+  });
+
+  it('closes every device when the room enters a state that allows no sending', async () => {
+    const call = await startCall();
+    await call.changeSendStates([room.state]);
+
+    receiveEvent({ type: 'room.state', state: 'ended', listenerIds: [] });
+    await call.runActions();
 
     expect(call.listOpenDevices()).toEqual([]);
   });
 
   it('leaves off a device that was switched on during a mute', async () => {
     const call = await startCall();
-    await call.changePermissions(['view']);
+    await call.changeSendStates([]);
 
     await call.runActions(microphoneSwitched(true), cameraSwitched(true));
-    await call.changePermissions(room.permissions);
+    await call.changeSendStates(room.sendStates);
 
     expect(call.listOpenDevices()).toEqual([]);
   });

@@ -27,10 +27,9 @@ export function selectConnectedCallId(state: RootState): string | undefined {
 /** When this turns false, the microphone, camera and screen are switched off, and they stay off. */
 export function selectCanSend(state: RootState): boolean {
   const room = selectCallRoom(state);
-  const isOffAir = room?.mode === 'podium' && room.state !== 'live';
   // Offline and without a grant, nothing would record a withdrawal of the permission.
   const isRevocable = selectIsOnline(state) || state.mediaSession.sendGrantId !== null;
-  return room !== undefined && room.permissions.includes('speak') && !isOffAir && isRevocable;
+  return room !== undefined && room.sendStates.includes(room.state) && isRevocable;
 }
 
 export function selectParticipants(state: RootState): CallParticipant[] {

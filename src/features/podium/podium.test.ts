@@ -62,6 +62,7 @@ async function enterPodium(roomFields = {}) {
         state: 'live',
         membership,
         permissions: ['view'],
+        sendStates: [],
         ...roomFields,
       },
     ]),

@@ -2,6 +2,7 @@ import type { Database } from '../../db/client.js';
 import { ApiError } from '../../errors.js';
 import { findRoomAccess, type RoomAccess } from '../../repositories/rooms.js';
 import { type Permission, permissionSchema } from '../../schemas/permissions.js';
+import { roomStateSchema } from '../../schemas/rooms.js';
 
 type PermissionRule = (access: RoomAccess) => boolean;
 
@@ -52,6 +53,17 @@ export function hasPermission(access: RoomAccess, permission: Permission): boole
 
 export function listPermissions(access: RoomAccess): Permission[] {
   return permissionSchema.options.filter(permission => hasPermission(access, permission));
+}
+
+/**
+ * Returns the room states in which the member may send audio or video. It does not depend on the
+ * current state, so a client applies it to a state change without another request.
+ */
+export function listSendStates(access: RoomAccess): RoomAccess['room']['state'][] {
+  if (!hasPermission(access, 'speak')) {
+    return [];
+  }
+  return isPodium(access) ? ['live'] : roomStateSchema.options;
 }
 
 /**

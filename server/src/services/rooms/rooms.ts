@@ -13,7 +13,12 @@ import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schema
 import type { NewRoom, Room, RoomMode, RoomUpdate } from '../../schemas/rooms.js';
 import type { Profile } from '../../schemas/users.js';
 import { getAiDenial } from '../access/aiAccess.js';
-import { listPermissions, requirePermission, requireRoomAccess } from '../access/permissions.js';
+import {
+  listPermissions,
+  listSendStates,
+  requirePermission,
+  requireRoomAccess,
+} from '../access/permissions.js';
 import { requireCapacity, requireModeInTier, TIER_LIMITS } from '../access/tiers.js';
 import { publishMembershipChange, toMembership } from './members.js';
 import { runRoomTransaction } from './roomTransactions.js';
@@ -65,6 +70,7 @@ function toRoom(access: RoomAccess, memberCount: number, peers: Profile[] = []):
     limits: TIER_LIMITS[ownerTier],
     membership: toMembership(membership),
     permissions: listPermissions(access),
+    sendStates: listSendStates(access),
   };
 }
 

@@ -15,3 +15,8 @@ export function addRoomAppearance(slice: StoredRooms) {
 export function addRoomPeer(slice: StoredRooms) {
   return addRoomFields(slice, { peer: null });
 }
+
+/** A stored room allows no sending until it has been loaded again. */
+export function addSendStates(slice: StoredRooms) {
+  return addRoomFields(slice, { sendStates: [] });
+}

@@ -1,17 +1,16 @@
 import type { LiveContext } from '../../../context.js';
 import type { SendPermissions } from '../../../relay/MediaRelay.js';
 import { findRoomAccess, type RoomAccess } from '../../../repositories/rooms.js';
-import { hasPermission } from '../../access/permissions.js';
+import { hasPermission, listSendStates } from '../../access/permissions.js';
 
 /** Everyone in a conference, and those on the stage of a podium. */
 export function isCallParticipant(access: RoomAccess): boolean {
   return access.room.mode === 'conference' || hasPermission(access, 'present');
 }
 
-/** The only rule for what a member may send in a conference or podium room. */
+/** What a member may send in a conference or podium room. */
 export function getSendPermissions(access: RoomAccess): SendPermissions {
-  const isOffAir = access.room.mode === 'podium' && access.room.state !== 'live';
-  const canSend = hasPermission(access, 'speak') && !isOffAir;
+  const canSend = listSendStates(access).includes(access.room.state);
   return { audio: canSend, screen: canSend, camera: canSend && access.room.mode === 'conference' };
 }
 

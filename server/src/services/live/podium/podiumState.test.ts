@@ -37,6 +37,17 @@ async function getRoom(user, roomId) {
   return (await user.get(`/rooms/${roomId}`)).body;
 }
 
+it.each([
+  ['host', ['live']],
+  ['listener', []],
+])('gives a %s the sendStates %j', async (role, expectedStates) => {
+  const podium = await createPodiumRoom(server);
+
+  const room = await getRoom(podium[role], podium.roomId);
+
+  expect(room.sendStates).toEqual(expectedStates);
+});
+
 describe('audio', () => {
   /** Returns the frames that arrived before those of a permitted speaker, who speaks last. */
   async function listEarlierFrames(receiver, permittedSpeaker) {
