@@ -1,31 +1,22 @@
-import { startPeerInstance } from '../../server/test/startPeerInstance.js';
 import { TestParticipant } from '../../server/test/TestParticipant.js';
 import { expect } from '../support/fixtures.js';
-import { releaseTalkButton, startTalking, test as walkieTest } from '../support/walkie.js';
+import { releaseTalkButton, startTalking, test } from '../support/walkie.js';
 
-const test = walkieTest.extend({
-  async peerInstance({ server }, use) {
-    const peerInstance = await startPeerInstance(server);
-    await use(peerInstance);
-    await peerInstance.stop();
-  },
-});
+test.use({ serverOptions: { hasDatabaseProxy: true, variables: { LOG_LEVEL: 'silent' } } });
 
-test('the app is heard again after its instance lost the database during a turn', async ({
-  peerInstance,
-  walkie,
-}) => {
-  const phone = await walkie.enterRoom(walkie.host, { serverUrl: peerInstance.url });
-  await startTalking(phone);
-
-  peerInstance.databaseProxy.setMode('offline');
-  await expect(phone.getButton('No connection')).toBeDisabled();
-  await releaseTalkButton(phone);
-  peerInstance.databaseProxy.setMode('online');
-
-  await expect(phone.getByRole('listitem', 'You, listening')).toBeVisible();
+test('a turn continues through a database outage and its end', async ({ server, walkie }) => {
+  const phone = await walkie.enterRoom(walkie.host);
   const listener = await TestParticipant.join(walkie.member, walkie.room.id);
   await startTalking(phone);
-  await expect.poll(() => listener.media.audioPackets.length).toBeGreaterThan(10);
+
+  for (const mode of ['offline', 'online']) {
+    server.databaseProxy.setMode(mode);
+    await expect.poll(() => server.context.lease.hasDatabase).toBe(mode === 'online');
+    const packetCount = listener.media.audioPackets.length;
+    await expect.poll(() => listener.media.audioPackets.length).toBeGreaterThan(packetCount + 30);
+  }
+  await releaseTalkButton(phone);
+
+  expect(await listener.socket.waitForEvent('turn.end')).toMatchObject({ reason: 'released' });
   listener.close();
 });

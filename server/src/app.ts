@@ -52,7 +52,7 @@ export function createApp(context: ServerContext): Express {
     next();
   });
   app.use((_request, _response, next) => {
-    context.cluster.requireConnection();
+    context.lease.requireDatabase();
     next();
   });
   app.use(express.json({ limit: MAX_PAYLOAD_BYTES }));

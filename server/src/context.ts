@@ -4,6 +4,8 @@ import type { Logger } from 'pino';
 
 import type { ClusterBus } from './cluster/ClusterBus.js';
 import type { DomainEventBus } from './cluster/DomainEventBus.js';
+import type { InstanceLease } from './cluster/InstanceLease.js';
+import type { PeerMonitor } from './cluster/PeerMonitor.js';
 import type { RoomRouter } from './cluster/RoomRouter.js';
 import type { Config } from './config.js';
 import type { Database } from './db/client.js';
@@ -57,6 +59,8 @@ export interface ServerContext extends Integrations {
   /** Absent without `STREET_MAP_FILE`. */
   streetMap?: StreetMap;
   cluster: ClusterBus;
+  lease: InstanceLease;
+  peers: PeerMonitor;
   roomRouter: RoomRouter;
   hub: RealtimeHub;
   domainEvents: DomainEventBus;

@@ -22,5 +22,8 @@ const server = await startServer(config, {
   stores: createStores(config),
 });
 server.context.relay.startWorkers();
-stopOnSignal(() => server.stop());
+stopOnSignal(async () => {
+  await server.drainTurns();
+  await server.stop();
+});
 logger.info({ host: config.HOST, port: server.port }, 'Server is listening');

@@ -5,6 +5,9 @@ import type { AddressInfo } from 'node:net';
 import { createApp } from './app.js';
 import { ClusterBus } from './cluster/ClusterBus.js';
 import { DomainEventBus } from './cluster/DomainEventBus.js';
+import { InstanceLease } from './cluster/InstanceLease.js';
+import { NatsClient } from './cluster/NatsClient.js';
+import { PeerMonitor } from './cluster/PeerMonitor.js';
 import { RoomRouter } from './cluster/RoomRouter.js';
 import type { Config } from './config.js';
 import type { Integrations, LiveContext } from './context.js';
@@ -17,12 +20,14 @@ import { RateLimiter } from './lib/RateLimiter.js';
 import { createMetrics } from './metrics/createMetrics.js';
 import { startMetricsServer } from './metrics/startMetricsServer.js';
 import { createRoomCommands } from './realtime/createRoomCommands.js';
+import { drainTurns } from './realtime/drainTurns.js';
 import { RealtimeHub } from './realtime/RealtimeHub.js';
 import { startRealtime } from './realtime/startRealtime.js';
 import { createMediaRelay } from './relay/createMediaRelay.js';
 import { LiveRooms } from './services/live/base/LiveRooms.js';
 import { startPodiums } from './services/live/podium/startPodiums.js';
 import { startLiveRooms } from './services/live/startLiveRooms.js';
+import { closeAllLiveRooms } from './services/live/subscribeToCluster.js';
 import { startLocationRevocation } from './services/map/locationSharing.js';
 import { startNotificationDelivery } from './services/notifications/outbox.js';
 import { StreetMap } from './streetMap/StreetMap.js';
@@ -33,6 +38,8 @@ export interface RunningServer {
   context: LiveContext;
   port: number;
   metricsPort: number | undefined;
+  /** Refuses new sockets and turns, and waits up to 10 s for the open turns. */
+  drainTurns(): Promise<void>;
   /** Finishes the requests, events and jobs in progress, then releases every resource. */
   stop(): Promise<void>;
 }
@@ -51,12 +58,22 @@ export async function startServer(
   config: Config,
   integrations: Integrations,
 ): Promise<RunningServer> {
-  const { logger } = integrations;
+  const { clock, logger } = integrations;
   const streetMap = await StreetMap.open(config, integrations.relayWorkerExecArgv);
   const pool = createPool(config.DATABASE_URL, logger);
   const db = createDatabase(pool);
-  const cluster = new ClusterBus(config.DATABASE_URL, logger);
-  const roomRouter = new RoomRouter(cluster, db, logger);
+  const nats = config.NATS_URL ? await NatsClient.connect(config.NATS_URL, logger) : undefined;
+  const peers = new PeerMonitor(nats);
+  const lease = new InstanceLease({
+    databaseUrl: config.DATABASE_URL,
+    nats,
+    peers,
+    clock,
+    logger,
+    closeRooms: () => closeAllLiveRooms(context),
+  });
+  const cluster = new ClusterBus(nats, lease, peers);
+  const roomRouter = new RoomRouter({ cluster, nats, lease, peers, db, logger });
   const domainEvents = new DomainEventBus(cluster, roomRouter, logger);
   const context: LiveContext = {
     ...integrations,
@@ -65,6 +82,8 @@ export async function startServer(
     storage: await FileStorage.open(config.MEDIA_DIRECTORY),
     streetMap,
     cluster,
+    lease,
+    peers,
     roomRouter,
     hub: new RealtimeHub(cluster, domainEvents),
     relay: createMediaRelay(config, { logger, execArgv: integrations.relayWorkerExecArgv }),
@@ -77,10 +96,13 @@ export async function startServer(
   };
 
   roomRouter.setCommands(createRoomCommands(context));
-  cluster.on('connectionLost', () => pool.destroySockets());
+  lease.on('databaseChanged', hasDatabase => pool.setAvailability(hasDatabase));
   startLocationRevocation(context);
-  await cluster.start();
-  const stopLiveRooms = startLiveRooms(context);
+  await lease.start().catch(async (error: unknown) => {
+    await nats?.close();
+    throw error;
+  });
+  startLiveRooms(context);
   const jobRunner = await startJobRunner(context, pool);
   const httpServer = createServer(createApp(context));
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
@@ -94,6 +116,7 @@ export async function startServer(
     context,
     port: getPort(httpServer),
     metricsPort: metricsServer && getPort(metricsServer),
+    drainTurns: () => drainTurns(context),
     async stop() {
       await Promise.all([
         closeHttpServer(httpServer),
@@ -105,9 +128,10 @@ export async function startServer(
       stopPodiums();
       await roomRouter.drain();
       await context.roomTransactionQueue.waitUntilIdle();
-      await stopLiveRooms();
+      await closeAllLiveRooms(context);
       await context.coalescer.stop();
-      await cluster.stop();
+      await lease.stop();
+      await nats?.close();
       await context.relay.stop();
       await streetMap?.stop();
       await context.pushSender.close();

@@ -10,6 +10,7 @@ import { createLogger } from '../src/lib/logger.js';
 import { startServer } from '../src/startServer.js';
 import { createTestEnvironment } from './createTestEnvironment.js';
 import { relayWorkerExecArgv } from './relayWorkerExecArgv.js';
+import { startServiceProxy } from './startServiceProxy.js';
 import { startSmtpServer } from './startSmtpServer.js';
 import { TestClock } from './TestClock.js';
 import { TestPushSender } from './TestPushSender.js';
@@ -18,6 +19,8 @@ interface TestServerOptions {
   variables?: Record<string, string>;
   integrations?: Partial<Integrations>;
   beforeMigration?: (pool: pg.Pool) => Promise<void>;
+  /** Connects the server, but not `db`, through `databaseProxy`. */
+  hasDatabaseProxy?: boolean;
 }
 
 /** Starts the real server in this process, with its own database, SMTP server and clock. */
@@ -25,10 +28,18 @@ export async function startTestServer({
   variables,
   integrations,
   beforeMigration,
+  hasDatabaseProxy,
 }: TestServerOptions = {}) {
   const environment = await createTestEnvironment(beforeMigration);
   const smtpServer = await startSmtpServer();
-  const config = parseConfig({ ...environment.variables, SMTP_URL: smtpServer.url, ...variables });
+  const { DATABASE_URL } = environment.variables;
+  const databaseProxy = hasDatabaseProxy ? await startServiceProxy(DATABASE_URL) : undefined;
+  const config = parseConfig({
+    ...environment.variables,
+    DATABASE_URL: databaseProxy?.url ?? DATABASE_URL,
+    SMTP_URL: smtpServer.url,
+    ...variables,
+  });
   const clock = new TestClock();
   const pushSender = new TestPushSender();
   const server = await startServer(config, {
@@ -44,12 +55,14 @@ export async function startTestServer({
 
   return {
     url,
+    metricsPort: server.metricsPort,
     variables: environment.variables,
     clock,
     smtpServer,
     pushSender,
     context: server.context,
     db: environment.db,
+    databaseProxy,
 
     createUser: (fields?: Partial<UserRow>) => environment.createUser(url, fields),
     signInUser: (userId: string) => environment.signInUser(url, userId),
@@ -65,6 +78,7 @@ export async function startTestServer({
 
     async stop(): Promise<void> {
       await server.stop();
+      databaseProxy?.stop();
       await smtpServer.stop();
       await environment.destroy();
     },

@@ -1,69 +1,50 @@
 import { EventEmitter } from 'node:events';
 
-import type { Logger } from 'pino';
-
-import { ApiError } from '../errors.js';
 import type { ClusterMessages } from './ClusterMessages.js';
-import { ClusterSession } from './ClusterSession.js';
+import type { InstanceLease } from './InstanceLease.js';
+import type { NatsClient } from './NatsClient.js';
+import type { PeerMonitor } from './PeerMonitor.js';
 
-const RECONNECT_DELAY_MS = 500;
+export type Subject = 'all' | `room.${string}` | `user.${string}`;
 
-interface ClusterEvents extends ClusterMessages {
-  /** Another instance stopped, or this one lost its connection. */
-  instancesChanged: [];
-  connectionLost: [];
-}
+type Envelope = [senderId: number, name: string, args: unknown[]];
 
-/** Carries messages between the server instances that share a database. See docs/cluster.md. */
-export class ClusterBus extends EventEmitter<ClusterEvents> {
-  #session: ClusterSession;
-  #reconnectTimer: NodeJS.Timeout | undefined;
-  #reconnection: Promise<void> | undefined;
-  #isRunning = false;
+/** Carries messages between instances. Without NATS, it reaches this instance only. */
+export class ClusterBus extends EventEmitter<ClusterMessages> {
+  readonly #unsubscribeFunctions = new Map<Subject, () => void>();
 
   constructor(
-    private readonly databaseUrl: string,
-    private readonly logger: Logger,
+    private readonly nats: NatsClient | undefined,
+    private readonly lease: InstanceLease,
+    private readonly peers: PeerMonitor,
   ) {
     super();
-    this.#session = this.#createSession();
+    this.subscribe('all');
   }
 
-  /** Changes with each reconnection. */
-  get instanceId(): number {
-    return this.#session.instanceId;
+  get usesNats(): boolean {
+    return this.nats !== undefined;
   }
 
-  get peerCount(): number {
-    return this.#session.peerIds.size;
-  }
-
-  get isConnected(): boolean {
-    return this.#session.isOpen;
-  }
-
-  hasInstance(instanceId: number): boolean {
-    return instanceId === this.instanceId
-      ? this.isConnected
-      : this.#session.peerIds.has(instanceId);
-  }
-
-  requireConnection(): void {
-    if (!this.isConnected) {
-      throw new ApiError('service_unavailable', 'The server is not connected to the database');
+  /** Emits the messages that peers publish to `subject`, except those of a removed instance. */
+  subscribe(subject: Subject): void {
+    if (this.nats && !this.#unsubscribeFunctions.has(subject)) {
+      const unsubscribe = this.nats.subscribe<Envelope>(subject, ([senderId, name, args]) => {
+        if (!this.peers.isRemoved(senderId)) {
+          this.#emitMessage(name, args);
+        }
+      });
+      this.#unsubscribeFunctions.set(subject, unsubscribe);
     }
   }
 
-  async start(): Promise<void> {
-    await this.#session.open();
-    this.#isRunning = true;
+  unsubscribe(subject: Subject): void {
+    this.#unsubscribeFunctions.get(subject)?.();
+    this.#unsubscribeFunctions.delete(subject);
   }
 
-  async stop(): Promise<void> {
-    this.#isRunning = false;
-    clearTimeout(this.#reconnectTimer);
-    await this.#reconnection;
-    await this.#session.close();
+  async waitForSubscriptions(): Promise<void> {
+    await this.nats?.flush();
   }
 
   /** Emits the message on every instance, and synchronously on this one. */
@@ -76,49 +57,19 @@ export class ClusterBus extends EventEmitter<ClusterEvents> {
     name: Name,
     ...args: ClusterMessages[Name]
   ): void {
-    if (this.peerCount > 0) {
-      this.#session.sendMessage(JSON.stringify([name, args]));
-    }
+    this.publishToSubject('all', name, ...args);
+  }
+
+  /** Emits the message on the other instances that subscribe to `subject`. */
+  publishToSubject<Name extends keyof ClusterMessages>(
+    subject: Subject,
+    name: Name,
+    ...args: ClusterMessages[Name]
+  ): void {
+    this.nats?.publish(subject, [this.lease.instanceId, name, args] satisfies Envelope);
   }
 
   #emitMessage(name: string, args: unknown[]): void {
     (this as EventEmitter).emit(name, ...args);
-  }
-
-  #createSession(): ClusterSession {
-    const session = new ClusterSession(this.databaseUrl);
-    session.on('message', message =>
-      this.#emitMessage(...(JSON.parse(message) as [string, unknown[]])),
-    );
-    session.on('peerLeft', (instanceId, isGraceful) => {
-      this.emit('instancesChanged');
-      if (!isGraceful) {
-        this.logger.warn({ instanceId }, 'Another instance was lost');
-        this.emit('messagesLost');
-      }
-    });
-    session.on('failed', error => {
-      this.logger.warn({ err: error }, 'The cluster connection failed');
-      this.emit('connectionLost');
-      this.emit('instancesChanged');
-      this.emit('messagesLost');
-      if (this.#isRunning) {
-        this.#reconnectTimer = setTimeout(() => this.#reconnect(), RECONNECT_DELAY_MS);
-      }
-    });
-    return session;
-  }
-
-  #reconnect(): void {
-    this.#session = this.#createSession();
-    this.#reconnection = this.#session.open().then(
-      () => {
-        this.logger.info('The cluster connection is restored');
-        // A job or a request in progress can have committed a change during the outage.
-        this.publish('messagesLost');
-      },
-      // The `failed` listener has logged the error and scheduled the next attempt.
-      () => undefined,
-    );
   }
 }

@@ -12,20 +12,19 @@ export interface RoomCommands {
   emitDomainEvent(roomId: string, name: keyof DomainEvents, args: unknown[]): void;
   applyBroadcastEnd(roomId: string): void;
   leaveAudio(roomId: string, userId: string): Promise<void>;
+  findOpenTurnId(roomId: string): Promise<string | undefined>;
   listListenerIds(roomId: string): Promise<string[]>;
   publishRoomState(roomId: string): void;
   watchVacancy(roomId: string): Promise<void>;
 }
 
 export interface CommandRequest {
-  requestId: string;
-  instanceId: number;
+  senderId: number;
   name: keyof RoomCommands;
   args: unknown[];
 }
 
 export interface CommandResponse {
-  requestId: string;
   result?: unknown;
   error?: { code: ErrorCode; message: string };
 }
@@ -43,9 +42,4 @@ export interface ClusterMessages {
   audibleRoomChanged: [userId: string, roomId: string];
 
   domainEvent: [name: keyof DomainEvents, args: unknown[]];
-  commandRequest: [CommandRequest];
-  commandResponse: [CommandResponse];
-
-  /** An instance crashed or lost its database connection, so any event can have been lost. */
-  messagesLost: [];
 }

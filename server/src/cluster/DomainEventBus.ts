@@ -38,7 +38,7 @@ export class DomainEventBus {
   }
 
   emit<Name extends keyof DomainEvents>(name: Name, ...args: DomainEvents[Name]): void {
-    const target = this.cluster.peerCount > 0 ? TARGET_INSTANCES[name] : 'local';
+    const target = this.cluster.usesNats ? TARGET_INSTANCES[name] : 'local';
     if (target === 'local') {
       this.emitLocally(name, args);
     } else if (target === 'all') {
@@ -47,7 +47,7 @@ export class DomainEventBus {
       this.roomRouter
         .runCommand('emitDomainEvent', args[0], name, args)
         .catch((error: unknown) =>
-          this.logger.error({ err: error, event: name }, 'A domain event was not delivered'),
+          this.logger.warn({ err: error, event: name }, 'A domain event was not delivered'),
         );
     }
   }

@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Logger } from 'pino';
 
 import type { Database } from '../db/client.js';
@@ -9,83 +7,82 @@ import { reportError } from '../lib/reportError.js';
 import { claimRoom } from '../repositories/instances.js';
 import type { ClusterBus } from './ClusterBus.js';
 import type { CommandRequest, CommandResponse, RoomCommands } from './ClusterMessages.js';
+import type { InstanceLease } from './InstanceLease.js';
+import type { NatsClient } from './NatsClient.js';
+import type { PeerMonitor } from './PeerMonitor.js';
 
 type CommandResult<Name extends keyof RoomCommands> = Awaited<ReturnType<RoomCommands[Name]>>;
 
-interface PendingRequest {
-  instanceId: number;
-  resolve(result: unknown): void;
-  reject(error: ApiError): void;
+interface RouterOptions {
+  cluster: ClusterBus;
+  nats: NatsClient | undefined;
+  lease: InstanceLease;
+  peers: PeerMonitor;
+  db: Database;
+  logger: Logger;
 }
 
 function createUnavailableError(instanceId: number): ApiError {
-  return new ApiError('service_unavailable', `The room's instance ${instanceId} has stopped`);
+  return new ApiError('service_unavailable', `Instance ${instanceId} is unavailable`);
 }
 
-/** Runs commands on a room's instance: the first that needed the room, for as long as it lives. */
+/** Runs commands on a room's instance: the first that needed the room, for as long as its lease lasts. */
 export class RoomRouter {
   readonly #instanceIdsByRoom = new Map<string, number>();
   readonly #lookups = new KeyedQueue();
-  readonly #pendingRequests = new Map<string, PendingRequest>();
-  readonly #servedRequests = new KeyedQueue();
+  readonly #servedRequests = new Set<Promise<void>>();
   #commands: RoomCommands | undefined;
-  #isDraining = false;
+  #unsubscribe: (() => void) | undefined;
 
-  constructor(
-    private readonly cluster: ClusterBus,
-    private readonly db: Database,
-    private readonly logger: Logger,
-  ) {
-    cluster.on('commandRequest', request => {
-      if (request.instanceId === cluster.instanceId) {
-        void this.#servedRequests.run(request.requestId, () => this.#serveRequest(request));
-      }
-    });
-    cluster.on('commandResponse', response => this.#settleRequest(response));
-    cluster.on('roomRemoved', roomId => this.#instanceIdsByRoom.delete(roomId));
-    cluster.on('instancesChanged', () => {
-      for (const [requestId, { instanceId }] of this.#pendingRequests) {
-        if (!cluster.hasInstance(instanceId)) {
-          this.#settleRequest({ requestId, error: createUnavailableError(instanceId) });
-        }
-      }
-    });
+  constructor(private readonly options: RouterOptions) {
+    options.cluster.on('roomRemoved', roomId => this.#instanceIdsByRoom.delete(roomId));
+    options.lease.on('acquired', () => this.#subscribeToRequests());
   }
 
   setCommands(commands: RoomCommands): void {
     this.#commands = commands;
   }
 
-  /** The first of `args` is the room id. Commands for one room start in call order. */
+  /** Returns the instance to which the room's last command went. */
+  getInstanceId(roomId: string): number | undefined {
+    return this.#instanceIdsByRoom.get(roomId);
+  }
+
+  /**
+   * The first of `args` is the room id. Commands for one room start in call order. A command that
+   * fails with `service_unavailable` can still have run.
+   */
   async runCommand<Name extends keyof RoomCommands>(
     name: Name,
     ...args: Parameters<RoomCommands[Name]>
   ): Promise<CommandResult<Name>> {
     const [roomId] = args;
     const instanceId = await this.#lookups.run(roomId, () => this.#locateRoom(roomId));
+    const senderId = this.options.lease.instanceId;
     const result =
-      instanceId === this.cluster.instanceId
+      instanceId === senderId
         ? this.#runLocally(name, args)
-        : this.#sendRequest({ requestId: randomUUID(), instanceId, name, args });
+        : this.#sendRequest(instanceId, { senderId, name, args });
     return (await result) as CommandResult<Name>;
   }
 
   /** Refuses further commands from other instances, and waits for those in progress. */
-  drain(): Promise<void> {
-    this.#isDraining = true;
-    return this.#servedRequests.waitUntilIdle();
+  async drain(): Promise<void> {
+    this.#unsubscribe?.();
+    await Promise.all(this.#servedRequests);
   }
 
   async #locateRoom(roomId: string): Promise<number> {
-    this.cluster.requireConnection();
+    const { db, lease, peers } = this.options;
+    lease.requireValidity();
     const cachedId = this.#instanceIdsByRoom.get(roomId);
-    if (cachedId !== undefined && this.cluster.hasInstance(cachedId)) {
+    if (cachedId !== undefined && (cachedId === lease.instanceId || peers.isRunning(cachedId))) {
       return cachedId;
     }
-    const instanceId = await claimRoom(this.db, roomId, this.cluster.instanceId);
+    const instanceId = await claimRoom(db, roomId, lease.instanceId);
     if (instanceId === undefined) {
       // The room does not exist, which the command reports in its own way.
-      return this.cluster.instanceId;
+      return lease.instanceId;
     }
     this.#instanceIdsByRoom.set(roomId, instanceId);
     return instanceId;
@@ -95,40 +92,49 @@ export class RoomRouter {
     if (!this.#commands) {
       throw new Error(`Command ${name} was run before setCommands`);
     }
+    this.options.lease.requireValidity();
     return (this.#commands[name] as (...args: unknown[]) => unknown)(...args);
   }
 
-  #sendRequest(request: CommandRequest): Promise<unknown> {
-    const { requestId, instanceId } = request;
-    if (!this.cluster.hasInstance(instanceId)) {
+  async #sendRequest(instanceId: number, request: CommandRequest): Promise<unknown> {
+    const { nats, logger } = this.options;
+    const response = await nats
+      ?.request<CommandResponse>(`instance.${instanceId}`, request)
+      .catch((error: unknown) => {
+        logger.warn({ err: error, instanceId, command: request.name }, 'A command got no reply');
+      });
+    if (!response) {
       throw createUnavailableError(instanceId);
     }
-    return new Promise((resolve, reject) => {
-      this.#pendingRequests.set(requestId, { instanceId, resolve, reject });
-      this.cluster.publishToPeers('commandRequest', request);
-    });
-  }
-
-  async #serveRequest({ requestId, instanceId, name, args }: CommandRequest): Promise<void> {
-    const response: CommandResponse = { requestId };
-    try {
-      if (this.#isDraining) {
-        throw createUnavailableError(instanceId);
-      }
-      response.result = await this.#runLocally(name, args);
-    } catch (error) {
-      response.error = reportError(this.logger, error).toJSON();
+    if (response.error) {
+      throw new ApiError(response.error.code, response.error.message);
     }
-    this.cluster.publishToPeers('commandResponse', response);
+    return response.result;
   }
 
-  #settleRequest({ requestId, result, error }: CommandResponse): void {
-    const request = this.#pendingRequests.get(requestId);
-    this.#pendingRequests.delete(requestId);
-    if (error) {
-      request?.reject(new ApiError(error.code, error.message));
-    } else {
-      request?.resolve(result);
+  #subscribeToRequests(): void {
+    const { nats, lease } = this.options;
+    this.#unsubscribe?.();
+    this.#unsubscribe = nats?.subscribe<CommandRequest>(
+      `instance.${lease.instanceId}`,
+      (request, sendReply) => {
+        const servedRequest = this.#serveRequest(request).then(response => {
+          sendReply(response);
+          this.#servedRequests.delete(servedRequest);
+        });
+        this.#servedRequests.add(servedRequest);
+      },
+    );
+  }
+
+  async #serveRequest({ senderId, name, args }: CommandRequest): Promise<CommandResponse> {
+    try {
+      if (this.options.peers.isRemoved(senderId)) {
+        throw createUnavailableError(senderId);
+      }
+      return { result: await this.#runLocally(name, args) };
+    } catch (error) {
+      return { error: reportError(this.options.logger, error).toJSON() };
     }
   }
 }

@@ -15,11 +15,16 @@ const CASING = 'snake_case';
 const MIN_CONNECTION_COUNT = 4;
 const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
-/** The default page cost assumes a spinning disk, and scans 20,000 users to join 100 members. */
-const SESSION_OPTIONS = '-c random_page_cost=1.1';
+const SESSION_OPTIONS = [
+  // The default page cost assumes a spinning disk, and scans 20,000 users to join 100 members.
+  '-c random_page_cost=1.1',
+  // Releases the row locks of a frozen or unreachable instance before its rooms move.
+  '-c idle_in_transaction_session_timeout=12s',
+].join(' ');
 
 export function createPool(databaseUrl: string, logger: Logger) {
   const sockets = new Set<Socket>();
+  let isAvailable = true;
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     min: MIN_CONNECTION_COUNT,
@@ -29,6 +34,10 @@ export function createPool(databaseUrl: string, logger: Logger) {
     stream() {
       const socket = new Socket();
       sockets.add(socket);
+      if (!isAvailable) {
+        // `pg` connects the socket after this function has returned.
+        process.nextTick(() => socket.destroy(new Error('The database is unavailable')));
+      }
       return socket.once('close', () => sockets.delete(socket));
     },
   });
@@ -39,9 +48,18 @@ export function createPool(databaseUrl: string, logger: Logger) {
   pool.on('connect', client => client.on('error', logConnectionError));
 
   return Object.assign(pool, {
-    /** Fails the queries in progress, which would wait for minutes on an unreachable host. */
-    destroySockets: () => sockets.forEach(socket => socket.destroy()),
+    /** While `false`, every query fails at once. It would wait for minutes on an unreachable host. */
+    setAvailability(isDatabaseAvailable: boolean): void {
+      isAvailable = isDatabaseAvailable;
+      if (!isAvailable) {
+        sockets.forEach(socket => socket.destroy());
+      }
+    },
   });
+}
+
+export function createClientDatabase(client: pg.Client | pg.PoolClient): Database {
+  return drizzle({ client, casing: CASING });
 }
 
 export function createDatabase(pool: pg.Pool) {
@@ -53,7 +71,7 @@ export function createDatabase(pool: pg.Pool) {
     const client = await pool.connect().catch((error: unknown) => {
       throw new DatabaseConnectionError(error);
     });
-    const clientDatabase = databasesByClient.get(client) ?? drizzle({ client, casing: CASING });
+    const clientDatabase = databasesByClient.get(client) ?? createClientDatabase(client);
     databasesByClient.set(client, clientDatabase);
     return clientDatabase.transaction(runTransaction, config).finally(() => client.release());
   };

@@ -16,7 +16,7 @@ const RELAY_METRICS = [
 ] as const;
 
 function registerServerMetrics(context: LiveContext, pool: pg.Pool): void {
-  const { cluster, hub, liveRooms, metrics } = context;
+  const { hub, lease, liveRooms, metrics, peers } = context;
 
   function addGauge(name: string, help: string, getValue: () => number): void {
     new Gauge({
@@ -31,9 +31,9 @@ function registerServerMetrics(context: LiveContext, pool: pg.Pool): void {
 
   addGauge('connections', 'Open WebSockets.', () => hub.connectionCount);
   addGauge('live_rooms', 'Rooms that are open in the relay.', () => liveRooms.rooms.size);
-  addGauge('database_up', '1 while the database answers.', () => Number(cluster.isConnected));
+  addGauge('database_up', '1 while the database answers.', () => Number(lease.hasDatabase));
   addGauge('database_queue', 'Queries waiting for a connection.', () => pool.waitingCount);
-  addGauge('cluster_peers', 'Other running instances.', () => cluster.peerCount);
+  addGauge('cluster_peers', 'Other running instances.', () => peers.peerCount);
 }
 
 function registerRelayMetrics({ metrics, relay }: LiveContext): void {

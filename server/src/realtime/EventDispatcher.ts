@@ -5,8 +5,10 @@ import { parseInput } from '../lib/parseInput.js';
 import { reportError } from '../lib/reportError.js';
 import { frameHeaderSchema } from '../schemas/connection.js';
 import { type ClientEvent, clientEventSchema } from '../schemas/events.js';
+import { refuseTurnWhileDraining } from './drainTurns.js';
 import { connectionHandlers } from './handlers/connection.js';
 import { JoinLimiter } from './JoinLimiter.js';
+import { MediaJoins } from './MediaJoins.js';
 
 const EVENT_RATE_LIMIT = { name: 'events', maxCount: 1500, windowSec: 10 };
 
@@ -26,9 +28,11 @@ function parseFrame(frame: string): unknown {
 export class EventDispatcher {
   readonly #queue = new KeyedQueue();
   readonly #joinLimiter: JoinLimiter;
+  readonly #mediaJoins: MediaJoins;
 
   constructor(private readonly context: ServerContext) {
     this.#joinLimiter = new JoinLimiter(context.clock);
+    this.#mediaJoins = new MediaJoins(context);
   }
 
   /** Never rejects: a failure is sent to the user as an `error` event. */
@@ -43,6 +47,7 @@ export class EventDispatcher {
       await rateLimiter.consume(EVENT_RATE_LIMIT, userId);
       const event = parseInput(clientEventSchema, payload);
       type = event.type;
+      refuseTurnWhileDraining(this.context, event);
       await this.#runHandler(userId, event);
       stopTimer({ type, outcome: 'ok' });
       if (requestId !== undefined) {
@@ -65,8 +70,13 @@ export class EventDispatcher {
       'roomId' in event
         ? this.context.roomRouter.runCommand('handleClientEvent', event.roomId, userId, event)
         : connectionHandlers[event.type](this.context, userId, event);
-    return this.#queue.run(`${userId}:${namespace}`, () =>
-      event.type === 'media.join' ? this.#joinLimiter.run(event, routeEvent) : routeEvent(),
-    );
+    return this.#queue.run(`${userId}:${namespace}`, async () => {
+      if (event.type === 'media.join') {
+        await this.#joinLimiter.run(event, routeEvent);
+        this.#mediaJoins.addJoin(userId, event);
+      } else {
+        await routeEvent();
+      }
+    });
   }
 }

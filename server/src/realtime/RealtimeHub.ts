@@ -7,11 +7,14 @@ import type { ServerEvent } from '../schemas/events.js';
 import { FrameWriter, type Recipient } from './FrameWriter.js';
 
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
+/** An event for more users is published once, to every instance, since most have one of them. */
+const MAX_USER_SUBJECT_COUNT = 20;
 
 interface Connection extends Recipient {
   openedAtMs: number;
-  /** `false` marks a room that the user left, which an older query result must not restore. */
-  subscriptions: Map<string, boolean>;
+  roomIds: Set<string>;
+  /** Counts membership changes, so that a query result that is older than one is not applied. */
+  changeCount: number;
 }
 
 function serializeEvent(event: ServerEvent): Buffer {
@@ -23,7 +26,10 @@ export function closeSocket(socket: WebSocket, reason: CloseReason): void {
   socket.close(POLICY_VIOLATION_CLOSE_CODE, reason);
 }
 
-/** Keeps one connection per user across all instances, and fans events out to users and rooms. */
+/**
+ * Keeps one connection per user across all instances, and fans events out to users and rooms. It
+ * subscribes to the subjects of its own connections' users and rooms only.
+ */
 export class RealtimeHub {
   readonly #connections = new Map<string, Connection>();
   readonly #userIdsByRoom = new Map<string, Set<string>>();
@@ -36,15 +42,13 @@ export class RealtimeHub {
     domainEvents: DomainEventBus,
   ) {
     cluster.on('usersEvent', (userIds, event) => this.#sendLocally(userIds, event));
-    cluster.on('roomEvent', (roomId, event, excludedUserIds = []) => {
-      const userIds = [...(this.#userIdsByRoom.get(roomId) ?? [])];
-      this.#sendLocally(
-        userIds.filter(userId => !excludedUserIds.includes(userId)),
-        event,
-      );
-    });
+    cluster.on('roomEvent', (...delivery) => this.#sendToRoomLocally(...delivery));
     cluster.on('subscriptionChanged', (...change) => this.#applySubscription(...change));
-    cluster.on('roomRemoved', roomId => this.#userIdsByRoom.delete(roomId));
+    cluster.on('roomRemoved', roomId => {
+      this.#userIdsByRoom
+        .get(roomId)
+        ?.forEach(userId => this.#applySubscription(userId, roomId, false));
+    });
     cluster.on('connectionRevoked', (...revocation) => this.#closeOlderConnection(...revocation));
     cluster.on('connectionOpened', (userId, openedAtMs) => {
       if (openedAtMs >= this.#getOpenedAtMs(userId)) {
@@ -69,7 +73,8 @@ export class RealtimeHub {
   addConnection(userId: string, recipient: Recipient): void {
     const openedAtMs = this.#getNextTimeMs(userId);
     this.cluster.publish('connectionOpened', userId, openedAtMs);
-    this.#connections.set(userId, { ...recipient, openedAtMs, subscriptions: new Map() });
+    this.#connections.set(userId, { ...recipient, openedAtMs, roomIds: new Set(), changeCount: 0 });
+    this.cluster.subscribe(`user.${userId}`);
   }
 
   /** Does nothing if `socket` has been replaced. */
@@ -78,10 +83,11 @@ export class RealtimeHub {
     if (connection?.socket !== socket) {
       return;
     }
-    for (const roomId of connection.subscriptions.keys()) {
+    for (const roomId of connection.roomIds) {
       this.#applySubscription(userId, roomId, false);
     }
     this.#connections.delete(userId);
+    this.cluster.unsubscribe(`user.${userId}`);
     this.cluster.publish('connectionClosed', userId, connection.openedAtMs);
   }
 
@@ -94,16 +100,39 @@ export class RealtimeHub {
     return this.#connections.get(userId)?.socket;
   }
 
-  /** Skips the rooms whose membership changed after `roomIds` was queried. */
-  addInitialSubscriptions(userId: string, roomIds: string[]): void {
-    const subscriptions = this.#connections.get(userId)?.subscriptions;
-    for (const roomId of roomIds.filter(id => !subscriptions?.has(id))) {
-      this.#applySubscription(userId, roomId, true);
+  /** Returns the users whose socket is on this instance. */
+  listUserIds(): string[] {
+    return [...this.#connections.keys()];
+  }
+
+  /** Replaces the subscriptions of `socket`. Returns its rooms, or `undefined` if it has closed. */
+  async loadSubscriptions(
+    userId: string,
+    socket: WebSocket,
+    queryRoomIds: () => Promise<string[]>,
+  ): Promise<string[] | undefined> {
+    const connection = this.#connections.get(userId);
+    if (connection?.socket !== socket) {
+      return undefined;
     }
+    // A change that the query misses must arrive on the user's subject.
+    await this.cluster.waitForSubscriptions();
+    const { changeCount } = connection;
+    const roomIds = new Set(await queryRoomIds());
+    if (this.getSocket(userId) !== socket || connection.changeCount !== changeCount) {
+      return this.loadSubscriptions(userId, socket, queryRoomIds);
+    }
+    for (const roomId of [...connection.roomIds, ...roomIds]) {
+      this.#applySubscription(userId, roomId, roomIds.has(roomId));
+    }
+    await this.cluster.waitForSubscriptions();
+    return this.getSocket(userId) === socket ? [...roomIds] : undefined;
   }
 
   setSubscription(userId: string, roomId: string, isSubscribed: boolean): void {
-    this.cluster.publish('subscriptionChanged', userId, roomId, isSubscribed);
+    const change = [userId, roomId, isSubscribed] as const;
+    this.cluster.publishToSubject(`user.${userId}`, 'subscriptionChanged', ...change);
+    this.#applySubscription(...change);
   }
 
   removeRoom(roomId: string): void {
@@ -116,14 +145,27 @@ export class RealtimeHub {
 
   sendToUsers(userIds: Iterable<string>, event: ServerEvent): void {
     const absentUserIds = this.#sendLocally(userIds, event);
-    if (absentUserIds.length > 0) {
+    if (absentUserIds.length > MAX_USER_SUBJECT_COUNT) {
       this.cluster.publishToPeers('usersEvent', absentUserIds, event);
+    } else {
+      for (const userId of absentUserIds) {
+        this.cluster.publishToSubject(`user.${userId}`, 'usersEvent', [userId], event);
+      }
     }
   }
 
   /** Sends to the room's connected active members. */
   sendToRoom(roomId: string, event: ServerEvent, excludedUserIds: string[] = []): void {
-    this.cluster.publish('roomEvent', roomId, event, excludedUserIds);
+    this.cluster.publishToSubject(`room.${roomId}`, 'roomEvent', roomId, event, excludedUserIds);
+    this.#sendToRoomLocally(roomId, event, excludedUserIds);
+  }
+
+  #sendToRoomLocally(roomId: string, event: ServerEvent, excludedUserIds: string[] = []): void {
+    const userIds = [...(this.#userIdsByRoom.get(roomId) ?? [])];
+    this.#sendLocally(
+      userIds.filter(userId => !excludedUserIds.includes(userId)),
+      event,
+    );
   }
 
   /** Returns the users who have no connection on this instance. */
@@ -147,12 +189,18 @@ export class RealtimeHub {
     if (!connection) {
       return;
     }
-    connection.subscriptions.set(roomId, isSubscribed);
+    connection.changeCount += 1;
     const userIds = this.#userIdsByRoom.get(roomId) ?? new Set();
     if (isSubscribed) {
+      connection.roomIds.add(roomId);
       this.#userIdsByRoom.set(roomId, userIds.add(userId));
-    } else if (userIds.delete(userId) && userIds.size === 0) {
+      this.cluster.subscribe(`room.${roomId}`);
+      return;
+    }
+    connection.roomIds.delete(roomId);
+    if (userIds.delete(userId) && userIds.size === 0) {
       this.#userIdsByRoom.delete(roomId);
+      this.cluster.unsubscribe(`room.${roomId}`);
     }
   }
 

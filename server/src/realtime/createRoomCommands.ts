@@ -6,6 +6,7 @@ import { listListenerIds, publishRoomState } from '../services/live/base/presenc
 import { leaveMedia } from '../services/live/participants.js';
 import { applyPodiumState } from '../services/live/podium/podiumState.js';
 import { ensureIdleTimer } from '../services/live/roomLifecycle.js';
+import { refuseTurnWhileDraining } from './drainTurns.js';
 import { callHandlers } from './handlers/call.js';
 import { chatHandlers } from './handlers/chat.js';
 import { engagementHandlers } from './handlers/engagement.js';
@@ -29,6 +30,7 @@ const roomEventHandlers = {
 export function createRoomCommands(context: LiveContext): RoomCommands {
   return {
     handleClientEvent(_roomId, userId, event) {
+      refuseTurnWhileDraining(context, event);
       const handleEvent = roomEventHandlers[event.type] as EventHandler<
         RoomClientEvent,
         LiveContext
@@ -39,6 +41,11 @@ export function createRoomCommands(context: LiveContext): RoomCommands {
     applyBroadcastEnd: roomId =>
       queueRoomTask(context, roomId, () => applyPodiumState(context, roomId, 'ended')),
     leaveAudio: (roomId, userId) => leaveMedia(context, userId, roomId),
+    findOpenTurnId: roomId =>
+      context.liveRooms.queue.run(
+        roomId,
+        () => context.liveRooms.findWalkie(roomId)?.floor?.turnId,
+      ),
     listListenerIds: roomId => listListenerIds(context, roomId),
     publishRoomState: roomId => publishRoomState(context, roomId),
     watchVacancy: roomId => ensureIdleTimer(context, roomId),

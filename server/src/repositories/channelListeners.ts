@@ -43,6 +43,14 @@ export async function findListenedRoomId(
   return listener?.roomId;
 }
 
+export async function listListenedRoomIds(db: Database, userIds: string[]): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ roomId: channelListeners.roomId })
+    .from(channelListeners)
+    .where(sql`${channelListeners.userId} = any(${sql.param(userIds)}::uuid[])`);
+  return rows.map(row => row.roomId);
+}
+
 const queryWakeableListeners = definePreparedQuery('list_wakeable_listeners', db =>
   db
     .select({ userId: users.id, pttToken: sql<string>`${users.pttToken}` })

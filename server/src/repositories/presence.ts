@@ -1,13 +1,18 @@
-import { eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { type RoomRow, rooms } from '../db/tables/rooms.js';
+import { hasNoOtherInstance } from './instances.js';
 
-/** Stores the count and returns the room's state. Only its host changes the state of a podium. */
+/**
+ * Stores the count and returns the room's state, unless the room has moved away from `instanceId`.
+ * Only its host changes the state of a podium.
+ */
 export async function updateListenerCount(
   db: Database,
   roomId: string,
   listenerCount: number,
+  instanceId: number,
 ): Promise<RoomRow['state'] | undefined> {
   const state = listenerCount > 0 ? 'live' : 'idle';
   const [room] = await db
@@ -16,7 +21,7 @@ export async function updateListenerCount(
       listenerCount,
       state: sql`case when ${rooms.mode} = 'podium' then ${rooms.state} else ${state} end`,
     })
-    .where(eq(rooms.id, roomId))
+    .where(and(eq(rooms.id, roomId), hasNoOtherInstance(db, roomId, instanceId)))
     .returning({ state: rooms.state });
   return room?.state;
 }

@@ -11,7 +11,7 @@ import {
   markPeerConnected,
 } from './participants.js';
 import { applyRoomSettings, closeIdleRoom, closeLiveRoom } from './roomLifecycle.js';
-import { closeAllLiveRooms, recountListeners, subscribeToCluster } from './subscribeToCluster.js';
+import { recountListeners, subscribeToCluster } from './subscribeToCluster.js';
 import { endTurnById } from './walkie/endTurn.js';
 import { subscribeToPlaybackEvents } from './walkie/subscribeToPlaybackEvents.js';
 
@@ -84,8 +84,8 @@ function subscribeToIdleEvents(context: LiveContext): void {
   );
 }
 
-/** Connects live rooms to the rest of the server. Returns a function that closes them all. */
-export function startLiveRooms(context: LiveContext): () => Promise<void> {
+/** Connects live rooms to the rest of the server. */
+export function startLiveRooms(context: LiveContext): void {
   subscribeToDomainEvents(context);
   subscribeToRelayEvents(context);
   subscribeToIdleEvents(context);
@@ -93,10 +93,4 @@ export function startLiveRooms(context: LiveContext): () => Promise<void> {
   subscribeToPlaybackEvents(context);
   subscribeToCluster(context);
   recountListeners(context);
-
-  return async () => {
-    closeAllLiveRooms(context);
-    await context.liveRooms.queue.waitUntilIdle();
-    await context.liveRooms.deliveryQueue.waitUntilIdle();
-  };
 }

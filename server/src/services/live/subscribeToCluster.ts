@@ -1,26 +1,69 @@
+import { ACCESS_CHECK_INTERVAL_MS, RECOVERY_INTERVAL_MS } from '../../cluster/timeouts.js';
 import type { LiveContext } from '../../context.js';
 import { listOccupiedRoomIds } from '../../repositories/presence.js';
+import type { LiveRoom } from './base/LiveRooms.js';
 import { queueRoomTask } from './base/openRooms.js';
+import { applyMembership } from './participants.js';
 import { closeLiveRoom } from './roomLifecycle.js';
 
-export function closeAllLiveRooms(context: LiveContext): void {
-  for (const roomId of context.liveRooms.rooms.keys()) {
-    queueRoomTask(context, roomId, () => closeLiveRoom(context, roomId));
-  }
+export async function closeAllLiveRooms(context: LiveContext): Promise<void> {
+  const { rooms, queue, deliveryQueue } = context.liveRooms;
+  // A task that is already queued can open another room.
+  do {
+    for (const roomId of rooms.keys()) {
+      queueRoomTask(context, roomId, () => closeLiveRoom(context, roomId));
+    }
+    await queue.waitUntilIdle();
+  } while (rooms.size > 0);
+  await deliveryQueue.waitUntilIdle();
 }
 
 /** The stored counts include the listeners of an instance that has died. */
-export function recountListeners({ coalescer, db, roomRouter }: LiveContext): void {
+export function recountListeners({ coalescer, db, logger, roomRouter }: LiveContext): void {
   coalescer.schedule('listenerRecount', 0, async () => {
     for (const roomId of await listOccupiedRoomIds(db)) {
-      await roomRouter.runCommand('publishRoomState', roomId);
+      await roomRouter
+        .runCommand('publishRoomState', roomId)
+        .catch((error: unknown) => logger.warn({ err: error, roomId }, 'A recount failed'));
     }
   });
 }
 
+/** Returns the users who can send or receive the room's media, senders first. */
+function listMediaUserIds(liveRoom: LiveRoom): Set<string> {
+  const senderIds =
+    liveRoom.mode === 'walkie' ? [liveRoom.floor?.speaker.id] : liveRoom.sendGrants.keys();
+  return new Set([...senderIds, ...liveRoom.peers.keys()].filter(id => id !== undefined));
+}
+
+/** Applies the stored settings and memberships, since a change can have gone unannounced. */
+async function reloadLiveRooms(context: LiveContext): Promise<void> {
+  const { domainEvents, lease, liveRooms } = context;
+  if (!lease.hasDatabase) {
+    return;
+  }
+  const reloads = [...liveRooms.rooms].map(async ([roomId, liveRoom]) => {
+    domainEvents.emitLocally('roomChanged', [roomId]);
+    // One task for each user, so that a turn request does not wait for the whole room.
+    for (const userId of listMediaUserIds(liveRoom)) {
+      await liveRooms.queue.run(roomId, () => applyMembership(context, roomId, userId));
+    }
+  });
+  await Promise.all(reloads);
+}
+
+function scheduleRecovery(context: LiveContext): void {
+  context.coalescer.schedule('liveRoomRecovery', RECOVERY_INTERVAL_MS, () =>
+    reloadLiveRooms(context).catch((error: unknown) => {
+      scheduleRecovery(context);
+      throw error;
+    }),
+  );
+}
+
 /** Keeps this instance's live rooms consistent with what happens on the others. */
 export function subscribeToCluster(context: LiveContext): void {
-  const { cluster, liveRooms, logger, roomRouter } = context;
+  const { cluster, coalescer, lease, liveRooms, logger, peers, roomRouter } = context;
 
   cluster.on('audibleRoomChanged', (userId, roomId) => {
     const previousRoomId = liveRooms.roomIdByUser.get(userId);
@@ -34,11 +77,13 @@ export function subscribeToCluster(context: LiveContext): void {
     }
   });
 
-  // A lost message can be a ban or a disconnection. Joining again checks every permission anew.
-  cluster.on('messagesLost', () => {
-    closeAllLiveRooms(context);
-    if (cluster.isConnected) {
+  peers.on('messagesLost', () => {
+    scheduleRecovery(context);
+    if (lease.hasDatabase) {
       recountListeners(context);
     }
   });
+  peers.on('peerUnreachable', () =>
+    coalescer.schedule('liveRoomAccess', ACCESS_CHECK_INTERVAL_MS, () => reloadLiveRooms(context)),
+  );
 }

@@ -37,7 +37,8 @@ export async function listListenerIds(
 
 async function sendRoomState(context: LiveContext, roomId: string): Promise<void> {
   const listenerIds = await listListenerIds(context, roomId);
-  const state = await updateListenerCount(context.db, roomId, listenerIds.length);
+  const { instanceId } = context.lease;
+  const state = await updateListenerCount(context.db, roomId, listenerIds.length, instanceId);
   if (!state) {
     return;
   }

@@ -1,0 +1,93 @@
+import type { WebSocket } from 'ws';
+
+import { ACCESS_CHECK_INTERVAL_MS, RECOVERY_INTERVAL_MS } from '../cluster/timeouts.js';
+import type { ServerContext } from '../context.js';
+import { reportError } from '../lib/reportError.js';
+import { listActiveRoomIds } from '../repositories/memberships.js';
+import { createIceServers } from '../services/access/iceServers.js';
+import { authenticateToken } from '../services/accounts/sessions.js';
+import { closeSocket } from './RealtimeHub.js';
+
+/** Leaves half of the pool to other work. */
+const CONCURRENT_CHECK_COUNT = 10;
+
+/** Subscribes the socket to its user's rooms. Returns them, unless the socket has closed. */
+function subscribeToRooms({ db, hub }: ServerContext, userId: string, socket: WebSocket) {
+  return hub.loadSubscriptions(userId, socket, () => listActiveRoomIds(db, userId));
+}
+
+/** Subscribes the socket and sends `connection.ready`, on which the app fetches what it has missed. */
+export async function synchronizeConnection(
+  context: ServerContext,
+  userId: string,
+  socket: WebSocket,
+): Promise<void> {
+  const roomIds = await subscribeToRooms(context, userId, socket);
+  if (roomIds) {
+    context.hub.sendToUser(userId, {
+      type: 'connection.ready',
+      serverTime: context.clock.now().toISOString(),
+      iceServers: createIceServers(context, userId),
+    });
+    context.domainEvents.emit('userConnected', userId, roomIds);
+  }
+}
+
+/** Closes `socket` if `error` says that its session has ended. Returns whether it did. */
+export function closeIfSignedOut(
+  { logger }: ServerContext,
+  socket: WebSocket,
+  error: unknown,
+): boolean {
+  const { code } = reportError(logger, error);
+  const isSignedOut = code === 'unauthenticated' || code === 'session_replaced';
+  if (isSignedOut) {
+    closeSocket(socket, code);
+  }
+  return isSignedOut;
+}
+
+/** A lost message can be a ban or a sign-out, so each open socket is checked as a new one is. */
+export function startConnectionRecovery(
+  context: ServerContext,
+  tokensBySocket: ReadonlyMap<WebSocket, string | undefined>,
+): void {
+  const { coalescer, lease, peers } = context;
+  const staleSockets = new Set<WebSocket>();
+  type UpdateConnection = (...args: Parameters<typeof subscribeToRooms>) => Promise<unknown>;
+
+  async function checkSocket(socket: WebSocket, updateConnection: UpdateConnection) {
+    try {
+      const userId = await authenticateToken(context, tokensBySocket.get(socket));
+      await updateConnection(context, userId, socket);
+    } catch (error) {
+      if (tokensBySocket.has(socket) && !closeIfSignedOut(context, socket, error)) {
+        scheduleRecovery([socket]);
+      }
+    }
+  }
+
+  async function checkSockets(sockets: WebSocket[], updateConnection: UpdateConnection) {
+    // The end of a database outage emits `messagesLost`, which repeats the check.
+    while (sockets.length > 0 && lease.hasDatabase) {
+      const batch = sockets.splice(0, CONCURRENT_CHECK_COUNT);
+      await Promise.all(batch.map(socket => checkSocket(socket, updateConnection)));
+    }
+  }
+
+  function scheduleRecovery(sockets: WebSocket[]): void {
+    sockets.forEach(socket => staleSockets.add(socket));
+    coalescer.schedule('connectionRecovery', RECOVERY_INTERVAL_MS, () => {
+      const dueSockets = [...staleSockets];
+      staleSockets.clear();
+      return checkSockets(dueSockets, synchronizeConnection);
+    });
+  }
+
+  peers.on('messagesLost', () => scheduleRecovery([...tokensBySocket.keys()]));
+  peers.on('peerUnreachable', () =>
+    coalescer.schedule('connectionAccess', ACCESS_CHECK_INTERVAL_MS, () =>
+      checkSockets([...tokensBySocket.keys()], subscribeToRooms),
+    ),
+  );
+}
