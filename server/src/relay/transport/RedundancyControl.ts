@@ -6,16 +6,18 @@ const ROUND_TRIP_SAMPLE_COUNT = 200;
 /** A link is congested when its round trip stays this far above its minimum for this long. */
 const MAX_QUEUE_DELAY_MS = 120;
 const MIN_QUEUE_DURATION_MS = 300;
+/** Feedback that follows a pause in the audio is late without any queue. */
+const MIN_QUEUE_SAMPLE_COUNT = 5;
 const SUSPENSION_MS = 30_000;
 
 /** Chooses a downlink's redundancy from its loss, and suspends it on a link that it would fill. */
 export class RedundancyControl {
   readonly #roundTripsMs: number[] = [];
-  #queuedSinceMs: number | undefined;
+  #queue: { sinceMs: number; sampleCount: number } | undefined;
   #suspendedUntilMs = 0;
 
   get hasQueue(): boolean {
-    return this.#queuedSinceMs !== undefined;
+    return this.#queue !== undefined;
   }
 
   addRoundTrip(roundTripMs: number): void {
@@ -24,11 +26,15 @@ export class RedundancyControl {
       this.#roundTripsMs.shift();
     }
     if (roundTripMs - Math.min(...this.#roundTripsMs) <= MAX_QUEUE_DELAY_MS) {
-      this.#queuedSinceMs = undefined;
+      this.#queue = undefined;
       return;
     }
-    this.#queuedSinceMs ??= nowMs;
-    if (nowMs - this.#queuedSinceMs >= MIN_QUEUE_DURATION_MS) {
+    const queue = (this.#queue ??= { sinceMs: nowMs, sampleCount: 0 });
+    queue.sampleCount += 1;
+    if (
+      queue.sampleCount >= MIN_QUEUE_SAMPLE_COUNT &&
+      nowMs - queue.sinceMs >= MIN_QUEUE_DURATION_MS
+    ) {
       this.#suspendedUntilMs = nowMs + SUSPENSION_MS;
     }
   }

@@ -39,6 +39,8 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
 
   /** The frame index of each unsettled sequence number, oldest first. */
   readonly #unsettledIndexes = new Map<number, number>();
+  /** The silent frames that count as delivered, unless playback returns to before them. */
+  #skippedIndexes: number[] = [];
   #nextIndex: number;
   #downlink: AudioDownlink | undefined;
   /** Any frame is late for the initial value, so the first one sets the offset. */
@@ -118,7 +120,8 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
     const excessMs = this.#offsetMs - this.audio.repairDelayMs;
     if (this.options.catchesUp && excessMs > FRAME_DURATION_MS / 2 && this.#isInPause(index)) {
       this.#offsetMs -= Math.min(getFrameDurationMs(frame), excessMs);
-      this.#countDelivery(index);
+      this.#skippedIndexes.push(index);
+      this.deliveredMs += this.#getDurationMs(index);
     } else if (frame.payload.length > 0) {
       this.#unsettledIndexes.set(downlink.send(frame.payload), index);
       this.#sentUntilMs = frame.spokenAtMs + this.#offsetMs + getFrameDurationMs(frame);
@@ -155,7 +158,7 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
     }
     this.#unsettledIndexes.delete(sequenceNumber);
     if (outcome === 'delivered') {
-      this.#countDelivery(index);
+      this.deliveredMs += this.#getDurationMs(index);
     } else if (outcome === 'outage' && this.#repeatedFrameCount < MAX_REPEATED_FRAME_COUNT) {
       this.#repeatedFrameCount += this.#nextIndex - index;
       this.#rewindTo(index);
@@ -166,12 +169,17 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
     }
   };
 
-  #countDelivery(index: number): void {
+  /** A frame that never reached the relay has no length. */
+  #getDurationMs(index: number): number {
     const frame = this.audio.getFrame(index);
-    this.deliveredMs += frame?.payload.length ? getFrameDurationMs(frame) : 0;
+    return frame?.payload.length ? getFrameDurationMs(frame) : 0;
   }
 
   #rewindTo(index: number): void {
+    for (const skippedIndex of this.#skippedIndexes.filter(skipped => skipped >= index)) {
+      this.deliveredMs -= this.#getDurationMs(skippedIndex);
+    }
+    this.#skippedIndexes = this.#skippedIndexes.filter(skipped => skipped < index);
     this.#nextIndex = index;
     this.#unsettledIndexes.clear();
   }

@@ -161,6 +161,22 @@ describe("the listener's link", () => {
     expect([1500, 4000].map(getPayloadType)).toEqual([63, 111]);
   });
 
+  it('counts a pause once that was skipped both during an outage and after it', () => {
+    const { room, speaker } = openRoom({
+      listenerLink: {
+        outages: [
+          [500, 1500],
+          [2000, 3500],
+        ],
+      },
+    });
+
+    room.sendTurn(speaker, 200, { isSilent: index => index % 100 >= 60 });
+    waitForPlayback();
+
+    expect(room.listEvents('playbackEnded')).toMatchObject([{ deliveredMs: 4000 }]);
+  });
+
   it('reports no delivery of a turn that was never acknowledged', () => {
     const { room, speaker } = openRoom({ listenerLink: { outages: [[0, Infinity]] } });
 
