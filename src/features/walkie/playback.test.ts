@@ -151,6 +151,15 @@ describe('a media connection that does not come up', () => {
     expect(selectTalkAvailability(store.getState(), roomId)).toBe('ready');
   });
 
+  it('requests the missed turns when a turn ends', async () => {
+    const { receiveEvent } = await createBlockedRuntime();
+    FakeWebSocket.getLatest().sentEvents.length = 0;
+
+    receiveEvent({ type: 'turn.end', ...turn });
+
+    expect(listSentEvents('receipt.sync')).toHaveLength(1);
+  });
+
   it('shows no speaker', async () => {
     const { receiveEvent, store } = await createBlockedRuntime();
 

@@ -6,7 +6,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import PhoneCall from 'lucide-react-native/icons/phone-call';
 import Radio from 'lucide-react-native/icons/radio';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
-import SignalMedium from 'lucide-react-native/icons/signal-medium';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 
@@ -30,7 +30,7 @@ const FREE_CHANNEL: ChannelNotice = {
 };
 
 const WEAK_SIGNAL: ChannelNotice = {
-  icon: SignalMedium,
+  icon: TriangleAlert,
   tone: 'warning',
   title: 'Weak signal',
   message: 'You can talk, but it may arrive late.',

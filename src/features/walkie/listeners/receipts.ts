@@ -2,12 +2,14 @@ import { getEventAction } from '../../../api/serverEvents';
 import { listenToEvent } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
 import { selectIsForeground } from '../../base/connection/connectionSlice';
+import { selectIsMediaConnected } from '../../base/mediaSession/mediaSessionSlice';
+import { selectIsAudioBlocked } from '../linkSlice';
 import { selectPlayback } from '../playbackSlice';
 import { turnHeard } from '../receiptsSlice';
 import { syncReceipts } from '../receiptThunks';
 import { selectAudibleWalkieRoom, selectAudibleWalkieRoomId } from '../talkSelectors';
 
-const joinAnswered = getEventAction('media.answer');
+const turnEnded = getEventAction('turn.end');
 
 /** A playback keeps its key when it resumes. A replay of its turn starts over, under another. */
 function selectPlaybackKey(state: RootState): string | undefined {
@@ -22,9 +24,11 @@ function selectSilencedKey(state: RootState): string | undefined {
 
 function needsSync(action: unknown, state: RootState, previousState: RootState): boolean {
   const [room, previousRoom] = [state, previousState].map(selectAudibleWalkieRoom);
+  const hasBecomeTrue = (select: (state: RootState) => boolean) =>
+    select(state) && !select(previousState);
   return (
-    joinAnswered.match(action) ||
-    (selectIsForeground(state) && !selectIsForeground(previousState)) ||
+    [selectIsMediaConnected, selectIsAudioBlocked, selectIsForeground].some(hasBecomeTrue) ||
+    (turnEnded.match(action) && action.payload.roomId === room?.id && selectIsAudioBlocked(state)) ||
     (room?.id === previousRoom?.id && room?.replayEnabled !== previousRoom?.replayEnabled)
   );
 }
