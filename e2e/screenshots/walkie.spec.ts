@@ -60,6 +60,8 @@ test('walkie room', async ({ openPhone, proxyNetwork, server }) => {
   await phone.getText(/^Heard by/).waitFor();
 
   network.setMode('offline');
+  // A turn that starts before the server notices the outage is played on reconnecting.
+  await phone.getText('You’re offline').waitFor();
   await captureDuringTurn(participants[1], 'walkie-offline');
   network.setMode('online');
   await phone.openTab('Engage');

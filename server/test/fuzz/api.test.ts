@@ -24,6 +24,9 @@ const UNCHECKED_ID_FIELDS = {
   'doc.pointer': 'documentId',
   'hand.lower': 'targetId',
   inviteContacts: 'userIds',
+  'receipt.confirm': 'turnId',
+  'receipt.dismiss': 'turnIds',
+  'receipt.sync': 'ownTurnId',
   'turn.end': 'turnId',
   'video.subscribe': 'subscriptions',
 };

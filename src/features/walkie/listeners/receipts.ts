@@ -28,7 +28,9 @@ function needsSync(action: unknown, state: RootState, previousState: RootState):
     select(state) && !select(previousState);
   return (
     [selectIsMediaConnected, selectIsAudioBlocked, selectIsForeground].some(hasBecomeTrue) ||
-    (turnEnded.match(action) && action.payload.roomId === room?.id && selectIsAudioBlocked(state)) ||
+    (turnEnded.match(action) &&
+      action.payload.roomId === room?.id &&
+      selectIsAudioBlocked(state)) ||
     (room?.id === previousRoom?.id && room?.replayEnabled !== previousRoom?.replayEnabled)
   );
 }
