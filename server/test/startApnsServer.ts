@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { generateKeyPairSync } from 'node:crypto';
 import { once } from 'node:events';
-import { createSecureServer, type IncomingHttpHeaders } from 'node:http2';
+import { createSecureServer, type Http2Session, type IncomingHttpHeaders } from 'node:http2';
 import type { AddressInfo } from 'node:net';
 import { json } from 'node:stream/consumers';
 
@@ -28,10 +28,15 @@ function createCertificate(): string {
 
 /** Starts a local HTTP/2 server that answers like APNs, and connects the real sender to it. */
 export async function startApnsServer() {
+  const sessions = new Set<Http2Session>();
+  const stalledSessions = new Set<Http2Session | undefined>();
   const requests: ApnsRequest[] = [];
   const errorsByToken = new Map<string, { status: number; reason: string }>();
   const pem = createCertificate();
   const server = createSecureServer({ key: pem, cert: pem }, (request, response) => {
+    if (stalledSessions.has(request.stream.session)) {
+      return;
+    }
     void json(request).then(payload => {
       const deviceToken = request.url.replace('/3/device/', '');
       requests.push({ deviceToken, headers: request.headers, payload });
@@ -40,30 +45,32 @@ export async function startApnsServer() {
       response.end(error ? JSON.stringify({ reason: error.reason }) : '');
     });
   });
+  server.on('session', session => sessions.add(session));
   await once(server.listen(0, HOST), 'listening');
 
   const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const key = privateKey.export({ type: 'pkcs8', format: 'pem' });
-  const pushSender = createApnsSender(
-    'app.squelch',
-    {
+  const providerOptions = {
       token: { key, keyId: 'KEY1234567', teamId: 'TEAM123456' },
       address: HOST,
       port: (server.address() as AddressInfo).port,
       ca: [pem],
-    },
-    createLogger('silent'),
-  );
+  };
+  const pushSender = createApnsSender('app.squelch', [providerOptions], createLogger('silent'));
 
   return {
     /** Pass it to `startTestServer` in `integrations`. */
     pushSender,
+    providerOptions,
     requests,
     errorsByToken,
+    /** Stops answering on the open connections. */
+    stallConnections: () => sessions.forEach(session => stalledSessions.add(session)),
     /** Verifies the provider token in a request's `authorization` header. */
     publicKey,
     async stop(): Promise<void> {
       await pushSender.close();
+      sessions.forEach(session => session.destroy());
       await new Promise(resolve => server.close(resolve));
     },
   };

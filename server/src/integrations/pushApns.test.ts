@@ -1,9 +1,9 @@
 import { verify } from 'node:crypto';
 
-import { afterAll, beforeEach, expect, test, vi } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
 import { startApnsServer } from '../../test/startApnsServer.js';
-import { createPushSender } from './pushApns.js';
+import { createApnsSender, createPushSender } from './pushApns.js';
 
 const apns = await startApnsServer();
 const turnPush = { deviceToken: 'a1b2', roomId: 'room-1', speakerName: 'Zoë' };
@@ -96,6 +96,42 @@ test.each([
 
   expect(await apns.pushSender.sendTurnPush(turnPush)).toBe(expectedResult);
   expect(apns.requests).toHaveLength(1);
+});
+
+function createSender(environments, logger = { warn: vi.fn() }) {
+  const sender = createApnsSender('app.squelch', environments, logger);
+  onTestFinished(() => sender.close());
+  return sender;
+}
+
+test('a token of the second environment is delivered there', async () => {
+  const sandbox = await startApnsServer();
+  onTestFinished(() => sandbox.stop());
+  const sender = createSender([apns.providerOptions, sandbox.providerOptions]);
+  apns.errorsByToken.set('a1b2', { status: 400, reason: 'BadDeviceToken' });
+
+  expect(await sender.sendTurnPush(turnPush)).toBe('sent');
+  expect(sandbox.requests).toHaveLength(1);
+});
+
+test('the log has the reason for an invalid token', async () => {
+  const logger = { warn: vi.fn() };
+  apns.errorsByToken.set('a1b2', { status: 400, reason: 'BadDeviceToken' });
+
+  await createSender([apns.providerOptions], logger).sendTurnPush(turnPush);
+
+  expect(logger.warn.mock.lastCall[0]).toMatchObject({ reason: 'BadDeviceToken' });
+});
+
+test('the push after a timeout uses a new connection', async () => {
+  const server = await startApnsServer();
+  onTestFinished(() => server.stop());
+  const sender = createSender([{ ...server.providerOptions, requestTimeout: 1000 }]);
+  await sender.sendTurnPush(turnPush);
+  server.stallConnections();
+
+  expect(await sender.sendTurnPush(turnPush)).toBe('failed');
+  expect(await sender.sendTurnPush(turnPush)).toBe('sent');
 });
 
 test('without a key the sender is unconfigured and the log names the variables', () => {

@@ -2,37 +2,42 @@ import apn from '@parse/node-apn';
 import type { Logger } from 'pino';
 
 import type { Config } from '../config.js';
+import { ApnsConnection } from './ApnsConnection.js';
 import { type PushResult, type PushSender, unconfiguredPushSender } from './pushSender.js';
 import { APPLICATION_ID } from './stores/store.js';
 
 const IMMEDIATE_PRIORITY = 10;
-const INVALID_TOKEN_REASONS = ['BadDeviceToken', 'ExpiredToken', 'Unregistered'];
 /** The sound is a resource of the iOS app. */
 const RINGING_FIELDS = { sound: 'alert.wav', interruptionLevel: 'time-sensitive' };
+const EXPIRED_TOKEN_REASONS = ['ExpiredToken', 'Unregistered'];
 
+/** `environments` has the options of each APNs environment, in the order in which they are tried. */
 export function createApnsSender(
   bundleId: string,
-  providerOptions: apn.ProviderOptions,
+  environments: apn.ProviderOptions[],
   logger: Logger,
 ): PushSender {
-  // The library would otherwise retry by itself, turn pushes included.
-  const provider = new apn.Provider({ ...providerOptions, connectionRetryLimit: 0 });
+  const connections = environments.map(options => new ApnsConnection(options));
 
   async function sendPush(
     deviceToken: string,
     fields: Partial<apn.Notification>,
   ): Promise<PushResult> {
     const notification = new apn.Notification({ ...fields, priority: IMMEDIATE_PRIORITY });
-    const [failure] = (await provider.send(notification, deviceToken)).failed;
-    if (!failure) {
-      return 'sent';
+    for (const connection of connections) {
+      const failure = await connection.sendNotification(notification, deviceToken);
+      if (!failure) {
+        return 'sent';
+      }
+      const reason = failure.response?.reason ?? '';
+      const { environment } = connection;
+      logger.warn({ err: failure.error, status: failure.status, reason, environment }, 'APNs request failed');
+      // APNs also gives this reason for a token of the other environment.
+      if (reason !== 'BadDeviceToken') {
+        return EXPIRED_TOKEN_REASONS.includes(reason) ? 'token_invalid' : 'failed';
+      }
     }
-    const reason = failure.response?.reason;
-    if (reason && INVALID_TOKEN_REASONS.includes(reason)) {
-      return 'token_invalid';
-    }
-    logger.warn({ err: failure.error, status: failure.status, reason }, 'APNs request failed');
-    return 'failed';
+    return 'token_invalid';
   }
 
   return {
@@ -55,7 +60,9 @@ export function createApnsSender(
         expiry: 0,
         payload: { roomId, speakerName },
       }),
-    close: () => provider.shutdown(),
+    async close() {
+      await Promise.all(connections.map(connection => connection.close()));
+    },
   };
 }
 
@@ -65,9 +72,11 @@ export function createPushSender(config: Config, logger: Logger): PushSender {
     logger.warn('iOS push is off: it needs APNS_KEY_FILE, APNS_KEY_ID and APPLE_TEAM_ID');
     return unconfiguredPushSender;
   }
+  // A build that Xcode installs has sandbox tokens, even in the release configuration.
+  const isProduction = config.APNS_ENVIRONMENT === 'production';
   return createApnsSender(
     APPLICATION_ID,
-    { token: { key, keyId, teamId }, production: config.APNS_ENVIRONMENT === 'production' },
+    [isProduction, !isProduction].map(production => ({ token: { key, keyId, teamId }, production })),
     logger,
   );
 }
