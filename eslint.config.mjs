@@ -28,6 +28,7 @@ const FEATURE_ORDER = [
   'invites',
   'notifications',
   'walkie',
+  'hardwareButton',
   'call',
   'onAir',
   'direct',

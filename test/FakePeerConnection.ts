@@ -2,6 +2,7 @@
 export class FakePeerConnection {
   connectionState = 'new';
   sentTrack: unknown = null;
+  readonly incomingTrack = { kind: 'audio', enabled: true };
   private sentPacketCount = 0;
   private onStateChange = () => {};
 
@@ -9,9 +10,11 @@ export class FakePeerConnection {
     return this.sentTrack !== null && this.connectionState === 'connected';
   }
 
-  addEventListener(type: string, listener: () => void): void {
+  addEventListener(type: string, listener: (event?: object) => void): void {
     if (type === 'connectionstatechange') {
       this.onStateChange = listener;
+    } else if (type === 'track') {
+      listener({ track: this.incomingTrack });
     }
   }
 

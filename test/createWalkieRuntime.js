@@ -69,6 +69,7 @@ function installFloorServer() {
 export async function createWalkieRuntime({
   captureDelayMs = 0,
   suspendsBetweenTurns = false,
+  services = {},
 } = {}) {
   const floor = installFloorServer();
   const connections = [];
@@ -87,6 +88,7 @@ export async function createWalkieRuntime({
         getUserMedia: () => new Promise(resolve => setTimeout(resolve, captureDelayMs, stream)),
         hasPermission: async () => true,
       }),
+      ...services,
     },
     { 'GET /rooms': { items: [testRoom], nextCursor: null } },
   );
@@ -98,6 +100,7 @@ export async function createWalkieRuntime({
   const receiveEvent = event => FakeWebSocket.getLatest().receive({ roomId, ...event });
   return {
     ...runtime,
+    connections,
     floor,
     sounds,
     receiveEvent,

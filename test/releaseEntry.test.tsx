@@ -18,10 +18,9 @@ jest.mock('react-native-vision-camera-barcode-scanner', () => ({}));
 jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }));
 
 const NATIVE_MODULE_NAMES = [
-  'AudioSession',
   'Billing',
+  'BleManager',
   'RNCDatePicker',
-  'RNCGeolocation',
   'RNCMaterialDatePicker',
   'RNCMaterialTimePicker',
   'RNCTimePicker',
@@ -29,12 +28,25 @@ const NATIVE_MODULE_NAMES = [
   'RNDocumentPicker',
   'RNDocumentViewer',
   'RNKeychainManager',
-  'RNSound',
   'VideoEffects',
+  'WakeLock',
   'WebRTCModule',
   ...Platform.select({
-    android: ['ForegroundServiceAndroid'],
-    ios: ['LocationIOS', 'PushIOS', 'PushToTalkIOS', 'ScreenBroadcastIOS'],
+    android: [
+      'AudioManagerAndroid',
+      'ForegroundServiceAndroid',
+      'RNCGeolocation',
+      'RNSound',
+      'TalkKeysAndroid',
+    ],
+    ios: [
+      'AudioSessionIOS',
+      'LocationIOS',
+      'PushIOS',
+      'PushToTalkIOS',
+      'ScreenBroadcastIOS',
+      'SoundPlayerIOS',
+    ],
   }),
 ];
 

@@ -80,6 +80,7 @@ export async function startCall() {
   await runActions(joinConference(room.id));
   return {
     ...dependencies,
+    connections,
     store,
     runActions,
     sentEvents,

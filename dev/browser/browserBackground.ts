@@ -12,10 +12,14 @@ declare global {
 
 const resolveImmediately = () => Promise.resolve();
 
-/** A hidden tab keeps running without being asked. */
+/** A hidden tab keeps running without being asked. `sessionStorage.isBatteryRestricted = true` imitates Android. */
 export const browserBackgroundActivity: BackgroundActivity = {
   start: resolveImmediately,
   stop: resolveImmediately,
+  addKeepAliveListener: () => {},
+  isBatteryRestricted: () =>
+    Promise.resolve(sessionStorage.getItem('isBatteryRestricted') === 'true'),
+  openBatterySettings: () => Promise.resolve(alert('A phone opens its battery settings.')),
 };
 
 /** To act as the Lock Screen: `dispatchEvent(new CustomEvent('backgroundTalk', { detail: event }))`. */
@@ -26,6 +30,9 @@ export const browserBackgroundPushToTalk: BackgroundPushToTalk = {
   beginTransmission: resolveImmediately,
   endTransmission: resolveImmediately,
   hasSystemTones: () => false,
+  isAudioActive: () => true,
+  setCaptureEnabled: () => {},
+  addAudioListener: () => {},
   addListener: listener =>
     window.addEventListener('backgroundTalk', event => listener(event.detail)),
 };

@@ -25,6 +25,10 @@ export const browserWebRtc: WebRtc = {
 
   listVideoDecoders: () => RTCRtpReceiver.getCapabilities('video')?.codecs ?? [],
 
+  // `sessionStorage.willPromptOnPlayback = true` imitates an iPhone.
+  willPromptOnPlayback: () =>
+    Promise.resolve(sessionStorage.getItem('willPromptOnPlayback') === 'true'),
+
   hasPermission: async name => (await navigator.permissions.query({ name })).state === 'granted',
 
   // A browser prompts only when a capture starts.

@@ -21,12 +21,14 @@ import { browserWebView } from './browserWebView';
 import { CanvasVideoEffects } from './CanvasVideoEffects';
 import { createBrowserNotificationDisplay } from './createBrowserNotificationDisplay';
 import { createTabStorage } from './createTabStorage';
+import { FakeTalkButtons } from './FakeTalkButtons';
 
 export function createBrowserServices(): PlatformServices {
   // In the browser's console, `fakeBilling.outcome = 'fail'` makes the store fail.
   const fakeBilling = new FakeBilling();
   const fakePush = new FakePush();
-  Object.assign(globalThis, { fakeBilling, fakePush });
+  const fakeTalkButtons = new FakeTalkButtons();
+  Object.assign(globalThis, { fakeBilling, fakePush, fakeTalkButtons });
 
   return {
     appVersion: version,
@@ -57,8 +59,10 @@ export function createBrowserServices(): PlatformServices {
       openSettings: () =>
         Promise.resolve(alert("Change the permission in this browser's site settings.")),
     },
+    talkButtons: fakeTalkButtons,
     tileStore: browserTileStore,
     videoEffects: new CanvasVideoEffects(),
+    wakeLock: { acquireLock: () => {}, releaseLock: () => {} },
     webRtc: browserWebRtc,
     webView: browserWebView,
   };

@@ -236,3 +236,10 @@ test('broadcast with a large audience', async ({ podium, server }) => {
   await captureScreen(listener, 'podium-screen-full');
   await captureState(host, /^The audience is too large/, 'podium-sharing-screen-full');
 });
+
+test('microphone explanation on an iPhone', async ({ openPhone, podium }) => {
+  const phone = await openPhone(podium.listener);
+  await phone.page.evaluate(() => sessionStorage.setItem('willPromptOnPlayback', 'true'));
+  await phone.getText(podium.roomName).click();
+  await captureState(phone, 'You’re only listening', 'podium-microphone-explanation');
+});

@@ -113,3 +113,39 @@ test('web pages', async ({ page, server }) => {
   await expect(page.getByLabel('6-digit code')).toBeVisible();
   await captureScreen({ page }, 'web-delete-account-code');
 });
+
+test('talk button', async ({ openPhone, server }) => {
+  const phone = await openPhone(await createUser(server));
+  const { keyboard } = phone.page;
+  const setBluetoothStatus = status =>
+    phone.page.evaluate(value => globalThis.fakeTalkButtons.setBluetoothStatus(value), status);
+  await openSetting(phone, 'Talk button');
+  await captureState(phone, 'Talk from your pocket', 'talk-button');
+
+  await phone.getButton(/^Key on this phone/).click();
+  await captureState(phone, 'Press your button now', 'talk-button-press-key');
+  await phone.getButton('Cancel').click();
+
+  await setBluetoothStatus('denied');
+  await phone.getButton(/^Bluetooth button/).click();
+  await captureState(phone, /needs your permission/, 'talk-button-denied');
+  await setBluetoothStatus('ready');
+  await captureState(phone, 'PTT-Z01', 'talk-button-search');
+  await setBluetoothStatus('searching');
+  await phone.getButton('PTT-Z01').click();
+  await captureState(phone, 'Connecting to PTT-Z01…', 'talk-button-connecting');
+
+  await setBluetoothStatus('ready');
+  await phone.getText('Press your button now').waitFor();
+  await keyboard.press('F8');
+  await captureState(phone, 'PTT-Z01 is ready', 'talk-button-ready');
+  await keyboard.down('F8');
+  await captureState(phone, 'PTT-Z01 works', 'talk-button-pressed');
+  await setBluetoothStatus('bluetoothOff');
+  await captureState(phone, /^Bluetooth is off/, 'talk-button-bluetooth-off');
+
+  await phone.getButton('Back').click();
+  await phone.page.evaluate(() => sessionStorage.setItem('isBatteryRestricted', 'true'));
+  await openSetting(phone, 'Talk and sound');
+  await captureState(phone, 'Battery settings', 'settings-talk-battery');
+});

@@ -7,7 +7,10 @@ import { getEventAction } from '../../src/api/serverEvents';
 import { rootReducer } from '../../src/app/rootReducer';
 import { connectionLost } from '../../src/features/base/connection/connectionSlice';
 import { addMediaSessionListeners } from '../../src/features/base/mediaSession/mediaSessionListeners';
-import { listeningStarted } from '../../src/features/base/mediaSession/mediaSessionSlice';
+import {
+  listeningStarted,
+  listeningStopped,
+} from '../../src/features/base/mediaSession/mediaSessionSlice';
 import { addRoomListeners } from '../../src/features/base/rooms/roomListeners';
 import { loadRoom } from '../../src/features/base/rooms/roomThunks';
 import { addCallListeners } from '../../src/features/call/callListeners';
@@ -101,6 +104,7 @@ export class HeadlessMediaClient {
 
   close() {
     this.realtime.stop();
+    this.store.dispatch(listeningStopped());
     this.store.dispatch(baseApi.util.resetApiState());
   }
 }

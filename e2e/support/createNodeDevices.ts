@@ -95,6 +95,7 @@ export function createNodeDevices(onSendStart) {
         hasPermission: async () => true,
         listVideoDecoders: () => [],
         releaseStream() {},
+        willPromptOnPlayback: async () => false,
       },
     },
   };

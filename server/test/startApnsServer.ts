@@ -51,10 +51,10 @@ export async function startApnsServer() {
   const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const key = privateKey.export({ type: 'pkcs8', format: 'pem' });
   const providerOptions = {
-      token: { key, keyId: 'KEY1234567', teamId: 'TEAM123456' },
-      address: HOST,
-      port: (server.address() as AddressInfo).port,
-      ca: [pem],
+    token: { key, keyId: 'KEY1234567', teamId: 'TEAM123456' },
+    address: HOST,
+    port: (server.address() as AddressInfo).port,
+    ca: [pem],
   };
   const pushSender = createApnsSender('app.squelch', [providerOptions], createLogger('silent'));
 

@@ -1,3 +1,6 @@
+import { useEffect } from 'react';
+
+import { MicrophonePromptSheet } from '../features/base/mediaSession/MicrophonePromptSheet';
 import { Toast } from '../features/base/toast/Toast';
 import { IncomingAlert } from '../features/direct/components/IncomingAlert';
 import { OnAirLayout } from '../features/onAir/components/OnAirLayout';
@@ -6,14 +9,18 @@ import { RootNavigator } from '../navigation/RootNavigator';
 import { AppProviders } from './AppProviders';
 import type { Runtime } from './createRuntime';
 import { ErrorBoundary } from './ErrorBoundary';
+import { appMounted } from './redux';
 
 export function App({ store, dependencies }: Runtime) {
+  useEffect(() => void store.dispatch(appMounted()), [store]);
+
   return (
     <AppProviders store={store} dependencies={dependencies}>
       {/* Outside the boundary, because a failed screen does not stop the microphone. */}
       <OnAirLayout>
         <ErrorBoundary onError={dependencies.services.crashReporter.reportError}>
           <RootNavigator />
+          <MicrophonePromptSheet />
           <Toast />
           <IncomingAlert />
           <RoomAudioGuard />

@@ -1,5 +1,6 @@
 import { addBlockListeners } from '../features/base/blocks/blockListeners';
 import { addConnectionListeners } from '../features/base/connection/connectionListeners';
+import { addKeepAliveListeners } from '../features/base/connection/keepAliveListeners';
 import { addEncryptionListeners } from '../features/base/encryption/listeners';
 import { addMediaSessionListeners } from '../features/base/mediaSession/mediaSessionListeners';
 import { addRoomListeners } from '../features/base/rooms/roomListeners';
@@ -12,6 +13,7 @@ import { addAlertListeners } from '../features/direct/alertListeners';
 import { addScheduleListeners } from '../features/engage/events/scheduleListeners';
 import { addPollListeners } from '../features/engage/polls/pollListeners';
 import { addQuestionListeners } from '../features/engage/questions/questionListeners';
+import { addHardwareButtonListeners } from '../features/hardwareButton/hardwareButtonListeners';
 import { addInviteListeners } from '../features/invites/inviteListeners';
 import { addMapListeners } from '../features/map/mapListeners';
 import { addStreetListeners } from '../features/map/streets/streetListeners';
@@ -31,7 +33,9 @@ export function addAppListeners(startListening: StartListening): void {
   addChatListeners(startListening);
   addConnectionListeners(startListening);
   addEncryptionListeners(startListening, envelopeSource);
+  addHardwareButtonListeners(startListening);
   addInviteListeners(startListening);
+  addKeepAliveListeners(startListening);
   addReportListeners(startListening);
   addNotificationListeners(startListening);
   addPollListeners(startListening);

@@ -24,6 +24,8 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
   preferences: [
     'appearance',
     'isHandsFree',
+    'talkButton',
+    'areHeadsetButtonsEnabled',
     'areSoundsEnabled',
     'isVibrationEnabled',
     'areNotificationsEnabled',

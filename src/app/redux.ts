@@ -28,6 +28,9 @@ export const createAppThunk = createAsyncThunk.withTypes<{
 /** The first action: the persisted slices have been loaded. */
 export const appStarted = createAction(REMEMBER_REHYDRATED);
 
+/** The screens were mounted. It can precede `appStarted`, and repeats for each new Android activity. */
+export const appMounted = createAction('app/mounted');
+
 /** Returns a listener predicate that matches when the selected value has changed. */
 export function matchChange(select: (state: RootState) => unknown) {
   return (_action: unknown, state: RootState, previousState: RootState) =>

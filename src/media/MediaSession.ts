@@ -2,9 +2,11 @@ import type { IceServer, VideoKind } from '../api/generated';
 import type { PlatformServices } from '../platform/services';
 import type { PeerConnection, WebRtc } from '../platform/webRtc';
 import { Camera } from './Camera';
+import { IncomingAudio } from './IncomingAudio';
 import { Microphone } from './Microphone';
 import { MicrophoneLoopback } from './MicrophoneLoopback';
 import { RelayConnection } from './RelayConnection';
+import { RetainedPeer } from './RetainedPeer';
 import { ScreenShare } from './ScreenShare';
 import {
   type CheckStatistics,
@@ -32,11 +34,13 @@ export class MediaSession {
   readonly loopback: MicrophoneLoopback;
   readonly camera: Camera;
   readonly screen: ScreenShare;
+  readonly incomingAudio = new IncomingAudio();
   /** The incoming video of the main connection, by slot index. */
   slotStreams: (MediaStream | undefined)[] = [];
   private readonly webRtc: WebRtc;
   private connection: RelayConnection | null = null;
   private audioSender: RTCRtpSender | null = null;
+  private retainedPeer: RetainedPeer | null = null;
 
   constructor({ screenCapture, videoEffects, webRtc }: PlatformServices) {
     this.webRtc = webRtc;
@@ -49,8 +53,11 @@ export class MediaSession {
   /** Replaces the main connection. The new one sends nothing until `startSending`. */
   createConnection(iceServers: IceServer[], layout: TrackLayout): RelayConnection {
     this.closeConnection();
-    this.connection = new RelayConnection(this.webRtc, iceServers);
+    this.connection = new RelayConnection(this.webRtc, iceServers, closingPeer =>
+      this.closePeer(closingPeer),
+    );
     const { peer } = this.connection;
+    this.incomingAudio.setPeer(peer);
     this.audioSender = peer.addTransceiver('audio', {
       direction: layout.canSend ? 'sendrecv' : 'recvonly',
     }).sender;
@@ -75,6 +82,20 @@ export class MediaSession {
 
   closeConnection(): void {
     this.connection?.close();
+  }
+
+  /** Makes the open connection keep the phone's audio active after it closes, in place of an earlier one. */
+  retainAudio(): void {
+    if (this.connection?.isOpen && this.audioSender) {
+      this.releaseAudio();
+      this.retainedPeer = new RetainedPeer(this.connection.peer, this.audioSender);
+    }
+  }
+
+  /** Undoes `retainAudio`. */
+  releaseAudio(): void {
+    this.retainedPeer?.release();
+    this.retainedPeer = null;
   }
 
   /** Requires an open connection and an open microphone. */
@@ -118,6 +139,14 @@ export class MediaSession {
       direction === 'outgoing' ? 'media-source' : 'inbound-rtp',
       'audioLevel',
     );
+  }
+
+  private closePeer(peer: PeerConnection): void {
+    if (peer === this.retainedPeer?.peer) {
+      void this.retainedPeer.detach();
+    } else {
+      peer.close();
+    }
   }
 
   private addVideoSlot(peer: PeerConnection, slotIndex: number): void {

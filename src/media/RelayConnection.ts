@@ -12,8 +12,12 @@ export class RelayConnection {
   private resolveClosed = () => {};
   private isClosed = false;
 
-  /** Add transceivers to `peer` before calling `connect`. */
-  constructor(webRtc: WebRtc, iceServers: IceServer[]) {
+  /** Add transceivers to `peer` before calling `connect`. `close` calls `closePeer` once. */
+  constructor(
+    webRtc: WebRtc,
+    iceServers: IceServer[],
+    private readonly closePeer = (peer: PeerConnection) => peer.close(),
+  ) {
     this.peer = webRtc.createPeerConnection({ iceServers, bundlePolicy: 'max-bundle' });
     this.closed = new Promise(resolve => {
       this.resolveClosed = resolve;
@@ -59,7 +63,7 @@ export class RelayConnection {
   close(): void {
     if (!this.isClosed) {
       this.isClosed = true;
-      this.peer.close();
+      this.closePeer(this.peer);
       this.resolveClosed();
     }
   }

@@ -34,6 +34,7 @@ import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SavedAreasScreen } from '../screens/settings/SavedAreasScreen';
+import { TalkButtonScreen } from '../screens/settings/TalkButtonScreen';
 import { TalkSettingsScreen } from '../screens/settings/TalkSettingsScreen';
 import { HomeTabs } from './HomeTabs';
 import { RoomTabs } from './RoomTabs';
@@ -76,6 +77,7 @@ export function MainStack() {
 
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+        <Stack.Screen name="TalkButton" component={TalkButtonScreen} />
         <Stack.Screen name="TalkSettings" component={TalkSettingsScreen} />
         <Stack.Screen name="Appearance" component={AppearanceScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

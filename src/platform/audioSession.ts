@@ -1,5 +1,8 @@
 export type AudioRoute = 'speaker' | 'earpiece' | 'bluetooth' | 'wired';
 
+/** Other apps' audio is untouched in a quiet walkie room (`idle`), ducks for `walkie` and pauses for `call`. */
+export type AudioUsage = 'idle' | 'walkie' | 'call';
+
 export type AudioSessionEvent =
   | { type: 'routesChanged'; availableRoutes: AudioRoute[]; currentRoute: AudioRoute }
   /** A phone call or another app took the audio. */
@@ -8,8 +11,11 @@ export type AudioSessionEvent =
 
 /** The phone's audio mode, focus and output while the user is in a room's audio. */
 export interface AudioSession {
-  /** Uses a connected headset, or else the loudspeaker. Calling it again changes `usage`. */
-  start(usage: 'walkie' | 'call'): Promise<void>;
+  /**
+   * Uses a connected headset, or else the loudspeaker. Calling it again changes `usage`. For
+   * `walkie`, it resolves when the route carries audio.
+   */
+  start(usage: AudioUsage): Promise<void>;
   stop(): Promise<void>;
   setRoute(route: AudioRoute): Promise<void>;
   addListener(listener: (event: AudioSessionEvent) => void): void;

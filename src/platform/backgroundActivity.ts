@@ -10,4 +10,9 @@ export interface BackgroundActivity {
   /** The notification shows `description`, and a Stop button if `onStop` is given. Starting requires the foreground. */
   start(kind: ActivityKind, description: string, onStop?: () => void): Promise<void>;
   stop(kind: ActivityKind): Promise<void>;
+  /** Calls `listener` from an alarm while Android's service runs, because timers stop when the phone sleeps. */
+  addKeepAliveListener(listener: () => void): void;
+  /** Whether Android's battery optimization applies to the app. */
+  isBatteryRestricted(): Promise<boolean>;
+  openBatterySettings(): Promise<void>;
 }

@@ -18,8 +18,10 @@ import type { ScreenCapture } from './screenCapture';
 import type { SoundPlayer } from './soundPlayer';
 import type { KeyValueStorage, SecureStorage } from './storage';
 import type { SystemUi } from './system';
+import type { TalkButtons } from './talkButtons';
 import type { TileStore } from './tileStore';
 import type { VideoEffects } from './videoEffects';
+import type { WakeLock } from './wakeLock';
 import type { WebRtc } from './webRtc';
 import type { WebView } from './webView';
 
@@ -49,8 +51,10 @@ export interface PlatformServices {
   soundPlayer: SoundPlayer;
   storage: KeyValueStorage;
   systemUi: SystemUi;
+  talkButtons: TalkButtons;
   tileStore: TileStore;
   videoEffects: VideoEffects;
+  wakeLock: WakeLock;
   webRtc: WebRtc;
   webView: WebView;
 }

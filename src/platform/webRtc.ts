@@ -36,6 +36,8 @@ export interface WebRtc {
   /** Stops and frees the tracks of a stream from `getUserMedia`. */
   releaseStream(stream: MediaStream): void;
   listVideoDecoders(): RTCRtpCodec[];
+  /** Whether playing a connection's audio will prompt for the microphone, as it does once on iOS. */
+  willPromptOnPlayback(): Promise<boolean>;
   /** Never prompts. */
   hasPermission(device: CaptureDevice): Promise<boolean>;
   /** Prompts if the system allows it, and resolves with whether the permission is granted. */

@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { createTestRuntime, mockService } from '../../test/createTestRuntime';
 import { createWalkieRuntime } from '../../test/createWalkieRuntime';
@@ -110,6 +111,7 @@ it.each([
 it.each([
   ['Home', { screen: 'Settings' }, 'Airtime today'],
   ['CreateRoom', undefined, 'Create room'],
+  ['TalkButton', undefined, 'Bluetooth button'],
   ['RoomInfo', { roomId }, otherUser.displayName],
 ])('renders the %s screen', async (name, params, expectedText) => {
   await renderRoute({ name, params });
@@ -152,6 +154,20 @@ it('discloses a recording and AI before a typed code joins the room', async () =
 
   expect(screen.getByText('Being recorded')).toBeOnTheScreen();
   expect(screen.getByText(/^AI features are on/)).toBeOnTheScreen();
+});
+
+it('opens the invite link that starts a second Android activity', async () => {
+  const runtime = await createTestRuntime({}, createResponses('walkie'));
+  const { unmount } = render(<App {...runtime} />);
+  await advanceTime();
+  unmount();
+  Linking.getInitialURL.mockResolvedValueOnce('https://squelch.app/join/ABCDE23456');
+
+  render(<App {...runtime} />);
+  await advanceTime();
+  await advanceTime();
+
+  expect(screen.getByText('Being recorded')).toBeOnTheScreen();
 });
 
 it('keeps a talk button on the Chat tab while the user types', async () => {

@@ -11,7 +11,7 @@ const parser = new XMLParser({
   ignoreAttributes: false,
   attributeNamePrefix: '',
   removeNSPrefix: true,
-  isArray: name => ['activity', 'service'].includes(name),
+  isArray: name => ['activity', 'receiver', 'service'].includes(name),
 });
 const { manifest } = parser.parse(readText(`${MAIN_DIRECTORY}/AndroidManifest.xml`));
 const { application } = manifest;
@@ -38,11 +38,15 @@ test.each(findFiles('android/app/src', /\.xml$/))('%s is well-formed', filePath 
   expect(XMLValidator.validate(readText(filePath))).toBe(true);
 });
 
-test('the manifest declares exactly the activities and services in the source', () => {
+test('the manifest declares exactly the activities, receivers and services in the source', () => {
   const classNames = kotlinPaths
-    .filter(filePath => /^class \w+ : \w*(Activity|Service)\(\)/m.test(readText(filePath)))
+    .filter(filePath => /^class \w+ : \w*(Activity|Receiver|Service)\(\)/m.test(readText(filePath)))
     .map(filePath => filePath.slice(PACKAGE_DIRECTORY.length, -'.kt'.length).replaceAll('/', '.'));
-  const declaredNames = [...application.activity, ...application.service].map(({ name }) => name);
+  const declaredNames = [
+    ...application.activity,
+    ...application.receiver,
+    ...application.service,
+  ].map(({ name }) => name);
 
   expect(declaredNames.sort()).toEqual(classNames.sort());
 });

@@ -88,12 +88,16 @@ test.each(Object.values(fonts))('the app bundles and registers %s', font => {
   expect(info.UIAppFonts).toContain(`${font}.ttf`);
 });
 
-test.each(['Camera', 'Microphone', 'LocationWhenInUse', 'PhotoLibrary', 'PhotoLibraryAdd'])(
-  'Info.plist explains the %s permission',
-  permission => {
-    expect(info[`NS${permission}UsageDescription`]).toMatch(/^Squelch .+\.$/);
-  },
-);
+test.each([
+  'BluetoothAlways',
+  'Camera',
+  'Microphone',
+  'LocationWhenInUse',
+  'PhotoLibrary',
+  'PhotoLibraryAdd',
+])('Info.plist explains the %s permission', permission => {
+  expect(info[`NS${permission}UsageDescription`]).toMatch(/^Squelch .+\.$/);
+});
 
 test('the app has every capability that PushToTalk requires', () => {
   expect(info.UIBackgroundModes).toEqual(expect.arrayContaining(['audio', 'push-to-talk']));

@@ -14,7 +14,10 @@ export class ApnsConnection {
   }
 
   /** Resolves with `undefined` if APNs accepted the notification. */
-  async sendNotification(notification: apn.Notification, deviceToken: string): Promise<apn.ResponseFailure | undefined> {
+  async sendNotification(
+    notification: apn.Notification,
+    deviceToken: string,
+  ): Promise<apn.ResponseFailure | undefined> {
     const provider = this.#provider;
     const [failure] = (await provider.send(notification, deviceToken)).failed;
     // After a request without a response, the library would reuse the connection until TCP times out.

@@ -31,7 +31,10 @@ export function createApnsSender(
       }
       const reason = failure.response?.reason ?? '';
       const { environment } = connection;
-      logger.warn({ err: failure.error, status: failure.status, reason, environment }, 'APNs request failed');
+      logger.warn(
+        { err: failure.error, status: failure.status, reason, environment },
+        'APNs request failed',
+      );
       // APNs also gives this reason for a token of the other environment.
       if (reason !== 'BadDeviceToken') {
         return EXPIRED_TOKEN_REASONS.includes(reason) ? 'token_invalid' : 'failed';
@@ -76,7 +79,10 @@ export function createPushSender(config: Config, logger: Logger): PushSender {
   const isProduction = config.APNS_ENVIRONMENT === 'production';
   return createApnsSender(
     APPLICATION_ID,
-    [isProduction, !isProduction].map(production => ({ token: { key, keyId, teamId }, production })),
+    [isProduction, !isProduction].map(production => ({
+      token: { key, keyId, teamId },
+      production,
+    })),
     logger,
   );
 }

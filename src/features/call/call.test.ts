@@ -1,4 +1,5 @@
 import { CAPTURE_DELAY_MS, receiveEvent, room, startCall } from '../../../test/startCall';
+import { RETENTION_TIMEOUT_MS } from '../../media/RetainedPeer';
 import { foregroundChanged } from '../base/connection/connectionSlice';
 import { audioSessionChanged, listeningStopped } from '../base/mediaSession/mediaSessionSlice';
 import { preferencesChanged } from '../base/preferences/preferencesSlice';
@@ -170,5 +171,50 @@ describe('the active speaker', () => {
     await advanceTime(1500);
 
     expect(selectActiveSpeakerId(store.getState())).toBe(expectedId);
+  });
+});
+
+describe('the connection that keeps the audio session active during an outage', () => {
+  async function startOutage() {
+    const call = await startCall();
+    await call.runActions(foregroundChanged(false));
+    call.realtime.reconnect();
+    await advanceTime(0);
+    return { ...call, peer: call.connections[0] };
+  }
+
+  it('stays open and sends nothing', async () => {
+    const { peer } = await startOutage();
+
+    expect(peer).toMatchObject({ connectionState: 'connected', sentTrack: null });
+  });
+
+  it('closes only after its replacement has connected', async () => {
+    const { connections, peer, runActions } = await startOutage();
+    const replacementIndex = connections.length;
+    const close = jest
+      .spyOn(peer, 'close')
+      .mockImplementation(() => connections[replacementIndex]?.connectionState);
+
+    receiveEvent({ type: 'connection.ready', serverTime: new Date().toISOString() });
+    await runActions();
+
+    expect(close.mock.results.map(({ value }) => value)).toEqual(['connected']);
+  });
+
+  it('closes on leaving', async () => {
+    const { peer, runActions } = await startOutage();
+
+    await runActions(listeningStopped());
+
+    expect(peer.connectionState).toBe('closed');
+  });
+
+  it('closes after its timeout', async () => {
+    const { peer } = await startOutage();
+
+    await advanceTime(RETENTION_TIMEOUT_MS);
+
+    expect(peer.connectionState).toBe('closed');
   });
 });

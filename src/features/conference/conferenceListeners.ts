@@ -7,6 +7,7 @@ import { requestMicrophonePermission } from '../base/mediaSession/devicePermissi
 import { selectAudibleRoomId } from '../base/mediaSession/mediaSessionSlice';
 import { toastShown } from '../base/toast/toastSlice';
 import { selectCallRoom, selectScreenSharer } from '../call/callSelectors';
+import { selectAudibleWalkieRoomId } from '../walkie/talkSelectors';
 import { selectOtherTiles } from './conferenceSelectors';
 import {
   activeSpeakerChanged,
@@ -53,6 +54,8 @@ async function stopMicrophoneTest(listenerApi: ListenerApi): Promise<void> {
   // Joining ends the test too, and the call then owns the audio session.
   if (!selectAudibleRoomId(listenerApi.getState())) {
     await extra.services.audioSession.stop();
+  } else if (selectAudibleWalkieRoomId(listenerApi.getState())) {
+    await extra.services.audioSession.start('idle');
   }
 }
 

@@ -2,9 +2,26 @@ import { Linking } from 'react-native';
 
 import { api } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
-import { appStarted, type StartListening } from '../../app/redux';
+import {
+  type AppDispatch,
+  appMounted,
+  appStarted,
+  type RootState,
+  type StartListening,
+} from '../../app/redux';
 import { routeRequested } from '../../navigation/navigationSlice';
 import { parseInviteLink } from './lib/inviteCode';
+
+function selectIsRestored({ session }: RootState): boolean {
+  return session.status === 'signedIn' || session.status === 'signedOut';
+}
+
+function openLink(dispatch: AppDispatch, url: string | null): void {
+  const code = url && parseInviteLink(url);
+  if (code) {
+    dispatch(routeRequested({ name: 'RoomPreview', params: { code } }));
+  }
+}
 
 export function addInviteListeners(startListening: StartListening): void {
   listenToEvent(startListening, 'invites.changed', (_event, { dispatch }) => {
@@ -13,15 +30,20 @@ export function addInviteListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: appStarted,
-    async effect(_action, { dispatch }) {
-      function openLink(url: string | null) {
-        const code = url && parseInviteLink(url);
-        if (code) {
-          dispatch(routeRequested({ name: 'RoomPreview', params: { code } }));
-        }
+    effect(_action, { dispatch }) {
+      Linking.addEventListener('url', ({ url }) => openLink(dispatch, url));
+    },
+  });
+
+  // Android's service can outlive the activity. The link that starts the next one emits no event.
+  startListening({
+    actionCreator: appMounted,
+    async effect(_action, { condition, dispatch, getState }) {
+      // Loading the stored state would overwrite the requested route.
+      if (!selectIsRestored(getState())) {
+        await condition((_nextAction, state) => selectIsRestored(state));
       }
-      Linking.addEventListener('url', ({ url }) => openLink(url));
-      openLink(await Linking.getInitialURL());
+      openLink(dispatch, await Linking.getInitialURL());
     },
   });
 }

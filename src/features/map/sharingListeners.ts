@@ -17,6 +17,8 @@ import {
 import { positionFailed, positionMeasured, watchStopped } from './mapSlice';
 import { requestPosition, sendPosition } from './mapThunks';
 
+/** Keeps a sleeping phone awake until a position has been sent. */
+const POSITION_LOCK_TIMEOUT_MS = 500;
 const UPDATE_INTERVAL_MS = 15_000;
 
 /** Makes the listeners look for a position that became due while they waited. */
@@ -66,7 +68,10 @@ function addWatchListener(startListening: StartListening): void {
       watch = new AbortController();
       await extra.services.geolocation.watchPosition(
         {
-          onPosition: position => dispatch(positionMeasured(position)),
+          onPosition(position) {
+            extra.services.wakeLock.acquireLock('position', POSITION_LOCK_TIMEOUT_MS);
+            dispatch(positionMeasured(position));
+          },
           onFailure: failure => dispatch(positionFailed(failure)),
         },
         watch.signal,

@@ -27,6 +27,8 @@ import {
 } from './notificationThunks';
 import { addRegistrationListeners } from './registrationListeners';
 
+const DISPLAY_LOCK_TIMEOUT_MS = 3000;
+
 /** Android drops an app's new notifications once it has a few dozen. */
 const MAX_SHOWN_COUNT = 20;
 
@@ -62,6 +64,13 @@ function addDisplayListeners(startListening: StartListening): void {
       }
     },
   });
+
+  // An Android phone that a packet has woken would sleep again before the notification is shown.
+  for (const eventType of ['notification.created', 'connection.ready'] as const) {
+    listenToEvent(startListening, eventType, (_event, { extra }) =>
+      extra.services.wakeLock.acquireLock('notification', DISPLAY_LOCK_TIMEOUT_MS),
+    );
+  }
 
   listenToEvent(startListening, 'notification.created', async ({ notification }, listenerApi) => {
     const state = listenerApi.getState();

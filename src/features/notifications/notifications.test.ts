@@ -224,8 +224,15 @@ describe('registration', () => {
     expect(display.requestPermission).toHaveBeenCalledTimes(1);
   });
 
+  test('a launch without Stay connected stops a service that Android restarted', async () => {
+    const { services } = await startApp();
+
+    expect(services.backgroundActivity.stop).toHaveBeenCalledWith('messages');
+  });
+
   test('Stay connected runs the background activity until sign-out', async () => {
     const { dispatchAction, services } = await startApp();
+    services.backgroundActivity.stop.mockClear();
 
     await dispatchAction(preferencesChanged({ isStayConnectedEnabled: true }));
     expect(services.backgroundActivity.start).toHaveBeenCalledWith('messages', expect.any(String));

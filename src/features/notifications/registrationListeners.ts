@@ -73,9 +73,15 @@ export function addRegistrationListeners(startListening: StartListening): void {
       services.backgroundActivity.start('messages', 'Connected for new messages'),
   });
 
+  // Also at launch, because Android restarts the service after a revoked permission has killed the app.
+  const mustStopService = (state: RootState) =>
+    state.session.status === 'signedOut' ||
+    (selectIsSignedIn(state) &&
+      state.notifications.isPermitted !== null &&
+      !selectShouldStayConnected(state));
   startListening({
     predicate: (_action, state, previousState) =>
-      !selectShouldStayConnected(state) && selectShouldStayConnected(previousState),
+      mustStopService(state) && !mustStopService(previousState),
     effect: (_action, { extra: { services } }) => services.backgroundActivity.stop('messages'),
   });
 }

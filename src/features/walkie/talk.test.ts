@@ -29,6 +29,17 @@ function expectNoTurn({ floor, isSending }) {
 }
 
 describe('a held turn', () => {
+  it('takes the phone’s audio only until the room is quiet again', async () => {
+    const walkie = await startTurn();
+    const { start } = walkie.dependencies.services.audioSession;
+    expect([start.mock.calls[0], start.mock.lastCall]).toEqual([['idle'], ['walkie']]);
+
+    walkie.store.dispatch(endTouch());
+    await advanceTime(5000);
+
+    expect(start).toHaveBeenLastCalledWith('idle');
+  });
+
   it('ends within 500 ms when the app goes to the background', async () => {
     const walkie = await startTurn();
     expect(walkie.isSending()).toBe(true);

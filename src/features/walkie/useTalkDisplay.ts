@@ -10,6 +10,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { useAppSelector } from '../../app/redux';
 import type { ColorName } from '../../theme/colors';
+import { isHeldPress } from './lib/talkMachine';
 import { getActivePress } from './lib/talkMachine';
 import { selectTalkAvailability, type TalkAvailability } from './talkSelectors';
 import { selectTalkState } from './talkSlice';
@@ -62,10 +63,9 @@ export function useTalkDisplay(roomId: string): TalkDisplay {
     };
   }
   if (talkState.status === 'transmitting') {
-    const content =
-      talkState.press === 'hold'
-        ? { label: 'Release to end', icon: Mic }
-        : { label: 'Tap to end', icon: Square };
+    const content = isHeldPress(talkState.press)
+      ? { label: 'Release to end', icon: Mic }
+      : { label: 'Tap to end', icon: Square };
     return {
       phase: 'onAir',
       availability,

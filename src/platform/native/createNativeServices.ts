@@ -3,12 +3,11 @@ import { getBuildNumber, getVersion } from 'react-native-device-info';
 
 import type { AppConfig } from '../../config/appConfig';
 import type { PlatformServices } from '../services';
-import NativeAudioSession from '../specs/NativeAudioSession';
 import NativeVideoEffects from '../specs/NativeVideoEffects';
-import { createBackgroundServices } from './createBackgroundServices';
 import { createNativePush } from './createNativePush';
 import { createNotifeeDisplay } from './createNotifeeDisplay';
 import { createSentryReporter } from './createSentryReporter';
+import { createSystemServices } from './createSystemServices';
 import { expoCryptography } from './expoCryptography';
 import { expoPhotoEncoder } from './expoPhotoEncoder';
 import { FrameProcessorEffects } from './FrameProcessorEffects';
@@ -20,24 +19,20 @@ import { nativeDateTimePicker } from './nativeDateTimePicker';
 import { nativeFileStore } from './nativeFileStore';
 import { nativeFileSystem } from './nativeFileSystem';
 import { nativeFileUi } from './nativeFileUi';
-import { nativeGeolocation } from './nativeGeolocation';
 import { nativePhotoPicker } from './nativePhotoPicker';
 import { nativeQrCamera } from './nativeQrCamera';
 import { nativeScreenCapture } from './nativeScreenCapture';
-import { nativeSoundPlayer } from './nativeSoundPlayer';
 import { nativeSystemUi } from './nativeSystemUi';
 import { nativeTileStore } from './nativeTileStore';
 import { nativeWebRtc } from './nativeWebRtc';
 import { nativeWebView } from './nativeWebView';
-import { RoutedAudioSession } from './RoutedAudioSession';
 
 export function createNativeServices(config: AppConfig): PlatformServices {
   const crashReporter = createSentryReporter(config.sentryDsn);
   return {
     appVersion: `${getVersion()} (${getBuildNumber()})`,
-    ...createBackgroundServices(crashReporter),
+    ...createSystemServices(crashReporter),
     audioPlayer: nativeAudioPlayer,
-    audioSession: new RoutedAudioSession(NativeAudioSession, crashReporter),
     billing: nativeBilling,
     crashReporter,
     binaryFiles: nativeBinaryFiles,
@@ -45,7 +40,6 @@ export function createNativeServices(config: AppConfig): PlatformServices {
     dateTimePicker: nativeDateTimePicker,
     fileStore: nativeFileStore,
     fileSystem: nativeFileSystem,
-    geolocation: nativeGeolocation,
     fileUi: nativeFileUi,
     notificationDisplay: createNotifeeDisplay(),
     photoEncoder: expoPhotoEncoder,
@@ -54,7 +48,6 @@ export function createNativeServices(config: AppConfig): PlatformServices {
     qrCamera: nativeQrCamera,
     screenCapture: nativeScreenCapture,
     secureStorage: keychainStorage,
-    soundPlayer: nativeSoundPlayer,
     storage: AsyncStorage,
     systemUi: nativeSystemUi,
     tileStore: nativeTileStore,

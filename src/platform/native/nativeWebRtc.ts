@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   mediaDevices,
   type MediaStream as NativeStream,
@@ -25,6 +26,9 @@ export const nativeWebRtc: WebRtc = {
   releaseStream: stream => (stream as unknown as NativeStream).release(),
   listVideoDecoders: () =>
     RTCRtpReceiver.getCapabilities('video').codecs as unknown as RTCRtpCodec[],
+  willPromptOnPlayback: async () =>
+    Platform.OS === 'ios' &&
+    (await permissions.query({ name: 'microphone' })) === permissions.RESULT.PROMPT,
   hasPermission: async name => (await permissions.query({ name })) === permissions.RESULT.GRANTED,
   requestPermission: async name => Boolean(await permissions.request({ name })),
 };

@@ -21,4 +21,4 @@ export interface Spec extends TurboModule {
   readonly onFailure: CodegenTypes.EventEmitter<FailureEvent>;
 }
 
-export default TurboModuleRegistry.get<Spec>('LocationIOS');
+export default TurboModuleRegistry.getEnforcing<Spec>('LocationIOS');

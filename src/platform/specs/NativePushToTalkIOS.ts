@@ -1,6 +1,6 @@
 import { type CodegenTypes, type TurboModule, TurboModuleRegistry } from 'react-native';
 
-/** One callback of `PTChannelManagerDelegate`. */
+/** One callback of `PTChannelManagerDelegate`, or an event of TurnCapture.swift. */
 export type ChannelEvent = {
   type:
     | 'joined'
@@ -10,13 +10,18 @@ export type ChannelEvent = {
     | 'leaveFailed'
     | 'appTransmissionBegan'
     | 'systemTransmissionBegan'
+    | 'headsetTransmissionBegan'
     | 'beginFailed'
     | 'transmissionEnded'
     | 'audioActivated'
     | 'audioDeactivated'
+    | 'captureStarted'
+    | 'audioCaptured'
+    | 'captureFailed'
+    | 'captureEnded'
     | 'pushReceived'
     | 'tokenReceived';
-  /** The room id for `restored` and `pushReceived`, the hex token, a failure's cause, or empty. */
+  /** The room id for `restored` and `pushReceived`, the hex token, base64 PCM, a failure's cause, or empty. */
   detail: string;
 };
 
@@ -35,9 +40,12 @@ export interface Spec extends TurboModule {
     canTalk: boolean,
     isConnected: boolean,
   ): Promise<void>;
+  /** Does nothing on iOS 16, where the buttons are always enabled. */
+  setHeadsetButtonsEnabled(isEnabled: boolean): Promise<void>;
+  setCaptureEnabled(isEnabled: boolean): void;
   setSpeakerName(name: string | null): Promise<void>;
 
   readonly onChannelEvent: CodegenTypes.EventEmitter<ChannelEvent>;
 }
 
-export default TurboModuleRegistry.get<Spec>('PushToTalkIOS');
+export default TurboModuleRegistry.getEnforcing<Spec>('PushToTalkIOS');

@@ -1,4 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Gem from 'lucide-react-native/icons/gem';
 import Info from 'lucide-react-native/icons/info';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -27,6 +28,7 @@ export function SettingsScreen() {
   const navigation = useMainNavigation();
   const user = useCurrentUser();
   const appearance = useAppSelector(state => state.preferences.appearance);
+  const talkButton = useAppSelector(state => state.preferences.talkButton);
   const areNotificationsOn = useAppSelector(selectAreNotificationsOn);
   const hasOfflineMaps = useAppSelector(selectHasOfflineMaps);
 
@@ -62,6 +64,12 @@ export function SettingsScreen() {
             title="Talk and sound"
             icon={Volume2}
             onPress={() => navigation.navigate('TalkSettings')}
+          />
+          <ListRow
+            title="Talk button"
+            icon={CircleDot}
+            value={talkButton?.name}
+            onPress={() => navigation.navigate('TalkButton')}
           />
           <ListRow
             title="Appearance"

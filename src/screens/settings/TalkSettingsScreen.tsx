@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SwitchRow } from '../../components/SwitchRow';
+import { BatteryRestrictionBanner } from '../../features/base/connection/BatteryRestrictionBanner';
 import { preferencesChanged } from '../../features/base/preferences/preferencesSlice';
 
 export function TalkSettingsScreen() {
@@ -21,7 +22,8 @@ export function TalkSettingsScreen() {
     <Screen>
       <Header title="Talk and sound" />
       <ScrollBody>
-        <SectionHeader title="Talk button" />
+        <BatteryRestrictionBanner />
+        <SectionHeader title="On-screen button" />
         <ListCard>
           <SwitchRow
             title="Hands-free"

@@ -2,6 +2,7 @@ import { createWalkieRuntime } from '../../../../test/createWalkieRuntime';
 import { FakeWebSocket } from '../../../../test/FakeWebSocket';
 import { testRoom } from '../../../../test/fixtures';
 import { roomsLoaded } from '../rooms/roomsSlice';
+import { listeningStarted, promptExplanationChanged } from './mediaSessionSlice';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -18,4 +19,40 @@ it('leaves the audio instead of joining a call when a walkie room becomes a conf
     .map(({ type }) => type)
     .filter(type => type.startsWith('media.'));
   expect(mediaEventTypes).toEqual(['media.leave']);
+});
+
+it('mutes the room for the duration of a phone call', async () => {
+  const { connections, emitAudioSessionEvent } = await createWalkieRuntime();
+
+  emitAudioSessionEvent({ type: 'interruptionStarted' });
+  expect(connections[0].incomingTrack.enabled).toBe(false);
+
+  emitAudioSessionEvent({ type: 'interruptionEnded' });
+  expect(connections[0].incomingTrack.enabled).toBe(true);
+});
+
+it('connects a listener on iOS only after explaining the microphone prompt', async () => {
+  const { connections, dependencies, store } = await createWalkieRuntime();
+  dependencies.services.webRtc.willPromptOnPlayback.mockResolvedValue(true);
+  store.dispatch(roomsLoaded([testRoom, { ...testRoom, id: 'room-2', permissions: [] }]));
+
+  store.dispatch(listeningStarted('room-2'));
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(connections).toHaveLength(1);
+
+  store.dispatch(promptExplanationChanged(false));
+  await jest.advanceTimersByTimeAsync(0);
+  expect(connections).toHaveLength(2);
+});
+
+it('checks the socket under a wake lock when Android’s alarm fires', async () => {
+  const { backgroundActivity, wakeLock } = (await createWalkieRuntime()).dependencies.services;
+  wakeLock.releaseLock.mockClear();
+
+  backgroundActivity.addKeepAliveListener.mock.lastCall[0]();
+  expect(wakeLock.acquireLock).toHaveBeenLastCalledWith('keepAlive', expect.any(Number));
+  expect(FakeWebSocket.getLatest().sentEvents.at(-1).type).toBe('connection.ping');
+
+  await jest.advanceTimersByTimeAsync(100);
+  expect(wakeLock.releaseLock).toHaveBeenCalledWith('keepAlive');
 });

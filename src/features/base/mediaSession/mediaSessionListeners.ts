@@ -6,6 +6,7 @@ import { appStarted, matchChange, type RootState, type StartListening } from '..
 import { foregroundChanged, selectIsOnline } from '../connection/connectionSlice';
 import { selectLargeAudienceSize } from '../rooms/audiencePacing';
 import { maintainConnection, runConnection } from './connectionLoop';
+import { requestMicrophonePermission } from './devicePermissions';
 import {
   audioSessionChanged,
   joinDeferred,
@@ -14,6 +15,7 @@ import {
   mediaConnected,
   mediaDisconnected,
   microphonePermissionChecked,
+  promptExplanationChanged,
   selectAudibleRoom,
   selectAudibleRoomId,
   selectIsMediaConnected,
@@ -27,6 +29,24 @@ function selectConnectionKey(state: RootState): string | null {
     return null;
   }
   return `${room.id}:${room.mode}:${getTrackLayout(room).canSend}`;
+}
+
+function isListenerOnly({ mode, permissions }: Room): boolean {
+  return !permissions.includes(mode === 'podium' ? 'present' : 'speak');
+}
+
+/** On iOS, WebRTC's audio unit enables its input even if the connection only receives. */
+async function explainMicrophonePrompt({
+  condition,
+  dispatch,
+  extra,
+  pause,
+}: ListenerApi): Promise<void> {
+  if (await pause(extra.services.webRtc.willPromptOnPlayback())) {
+    dispatch(promptExplanationChanged(true));
+    await condition((_action, state) => !state.mediaSession.isExplainingPrompt);
+    await pause(dispatch(requestMicrophonePermission()));
+  }
 }
 
 async function runMainConnection(
@@ -47,7 +67,12 @@ async function runMainConnection(
       sendGrantId,
       outageMs,
     },
-    () => dispatch(mediaConnected()),
+    () => {
+      if (room.mode !== 'walkie') {
+        extra.media.retainAudio();
+      }
+      dispatch(mediaConnected());
+    },
   );
   dispatch(mediaDisconnected());
   // The same network failure can have left the socket dead without closing it.
@@ -78,6 +103,9 @@ function addMainConnectionListeners(startListening: StartListening): void {
       }
       const room = selectAudibleRoom(state);
       if (room && selectConnectionKey(state)) {
+        if (isListenerOnly(room)) {
+          await explainMicrophonePrompt(listenerApi);
+        }
         const { code } = await maintainConnection(
           listenerApi,
           () => runMainConnection(listenerApi, room, Math.max(0, Date.now() - outageStartedAtMs)),
@@ -115,6 +143,13 @@ export function addMediaSessionListeners(startListening: StartListening): void {
       extra.services.audioSession.addListener(event => dispatch(audioSessionChanged(event))),
   });
 
+  // Android would play the room over a phone call.
+  startListening({
+    predicate: matchChange(state => state.mediaSession.isInterrupted),
+    effect: (_action, { extra, getState }) =>
+      extra.media.incomingAudio.setMuted(getState().mediaSession.isInterrupted),
+  });
+
   // Listening in one mode is no consent to taking part in another.
   startListening({
     predicate: hasModeChanged,
@@ -123,7 +158,8 @@ export function addMediaSessionListeners(startListening: StartListening): void {
 
   startListening({
     predicate: matchChange(selectAudibleRoomId),
-    effect(_action, { extra: { realtime }, getOriginalState }) {
+    effect(_action, { extra: { media, realtime }, getOriginalState }) {
+      media.releaseAudio();
       const previousRoomId = selectAudibleRoomId(getOriginalState());
       if (previousRoomId) {
         realtime.send({ type: 'media.leave', roomId: previousRoomId });
@@ -142,7 +178,7 @@ export function addMediaSessionListeners(startListening: StartListening): void {
     async effect(_action, { dispatch, extra: { media, services }, getState }) {
       const mode = selectAudibleMode(getState());
       if (mode) {
-        await services.audioSession.start(mode === 'walkie' ? 'walkie' : 'call');
+        await services.audioSession.start(mode === 'walkie' ? 'idle' : 'call');
         return;
       }
       // The room can also have been deleted, or the user removed from it.

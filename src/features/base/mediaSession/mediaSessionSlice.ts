@@ -22,6 +22,8 @@ interface MediaSessionState {
   /** Shown to the server on reconnecting, which then decides whether devices may resume. */
   sendGrantId: string | null;
   isMicrophoneDenied: boolean;
+  /** A sheet tells a listener why the system is about to ask for the microphone. */
+  isExplainingPrompt: boolean;
   audioRoute: AudioRoute;
   availableAudioRoutes: AudioRoute[];
   iceServers: IceServer[];
@@ -39,6 +41,7 @@ const initialState: MediaSessionState = {
   denial: null,
   sendGrantId: null,
   isMicrophoneDenied: false,
+  isExplainingPrompt: false,
   audioRoute: 'speaker',
   availableAudioRoutes: ['speaker'],
   iceServers: [],
@@ -90,6 +93,9 @@ export const mediaSessionSlice = createSlice({
     microphonePermissionChecked(state, action: PayloadAction<{ isGranted: boolean }>) {
       state.isMicrophoneDenied = !action.payload.isGranted;
     },
+    promptExplanationChanged(state, action: PayloadAction<boolean>) {
+      state.isExplainingPrompt = action.payload;
+    },
     audioSessionChanged(state, { payload: event }: PayloadAction<AudioSessionEvent>) {
       if (event.type === 'routesChanged') {
         state.audioRoute = event.currentRoute;
@@ -137,6 +143,7 @@ export const {
   mediaConnected,
   mediaDisconnected,
   microphonePermissionChecked,
+  promptExplanationChanged,
   roomOpened,
   suspensionChanged,
 } = mediaSessionSlice.actions;

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { HardwareButton } from '../../../platform/talkButtons';
 import type { VideoBackground } from '../../../platform/videoEffects';
 import type { Appearance } from '../../../theme/ThemeProvider';
 
@@ -7,6 +8,8 @@ import type { Appearance } from '../../../theme/ThemeProvider';
 interface Preferences {
   appearance: Appearance;
   isHandsFree: boolean;
+  talkButton: HardwareButton | null;
+  areHeadsetButtonsEnabled: boolean;
   areSoundsEnabled: boolean;
   isVibrationEnabled: boolean;
   areNotificationsEnabled: boolean;
@@ -19,6 +22,8 @@ interface Preferences {
 const initialState: Preferences = {
   appearance: 'system',
   isHandsFree: false,
+  talkButton: null,
+  areHeadsetButtonsEnabled: false,
   areSoundsEnabled: true,
   isVibrationEnabled: true,
   areNotificationsEnabled: true,

@@ -1,9 +1,15 @@
 /**
  * - `hold`: a finger is on the button.
+ * - `button`: a hardware talk button is held.
  * - `toggle`: hands-free or a screen reader; the next tap ends the turn.
  * - `system`: the Lock Screen, the notification or a headset.
  */
-export type PressKind = 'hold' | 'toggle' | 'system';
+export type PressKind = 'hold' | 'button' | 'toggle' | 'system';
+
+/** Whether the turn ends when the user lets go. */
+export function isHeldPress(press: PressKind | undefined): boolean {
+  return press === 'hold' || press === 'button';
+}
 
 /** How the last press ended. Each outcome has its own sound. */
 export type TalkOutcome = 'cancelled' | 'denied' | 'ended' | 'disconnected';

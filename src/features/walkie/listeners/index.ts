@@ -1,5 +1,6 @@
 import type { StartListening } from '../../../app/redux';
 import { addAirtimeListeners } from './airtime';
+import { addAudioFocusListeners } from './audioFocus';
 import { addCueListeners } from './cues';
 import { addDeliveryListeners } from './delivery';
 import { addLinkListeners } from './link';
@@ -12,6 +13,7 @@ import { addFloorListeners, addTransmissionListeners } from './turn';
 
 export function addWalkieListeners(startListening: StartListening): void {
   addAirtimeListeners(startListening);
+  addAudioFocusListeners(startListening);
   addCueListeners(startListening);
   addDeliveryListeners(startListening);
   addFloorListeners(startListening);

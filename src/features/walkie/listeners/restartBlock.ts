@@ -1,4 +1,5 @@
 import type { RootState, StartListening } from '../../../app/redux';
+import { isHeldPress } from '../lib/talkMachine';
 import { restartBlockChanged, selectTalkState, talkInputReceived } from '../talkSlice';
 
 /** Covers the reaction time of a user whose turn the limit, a host or an outage has ended. */
@@ -7,7 +8,7 @@ const DOUBLE_TAP_WINDOW_MS = 400;
 
 function selectIsHandsFreeTurn(state: RootState): boolean {
   const talkState = selectTalkState(state);
-  return talkState.status === 'transmitting' && talkState.press !== 'hold';
+  return talkState.status === 'transmitting' && !isHeldPress(talkState.press);
 }
 
 /** Keeps a tap that was meant to end a turn from starting the next one. */

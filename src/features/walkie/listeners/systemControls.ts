@@ -35,6 +35,7 @@ function selectChannel(state: RootState): TalkChannel | null {
     roomName: addRecordingPrefix(room, room.name),
     canTalk: !selectTalkRestriction(state),
     isConnected: state.mediaSession.isSuspended || !selectIsOffline(state),
+    hasHeadsetButtons: state.preferences.areHeadsetButtonsEnabled,
   };
 }
 
@@ -56,6 +57,10 @@ function handleSystemEvent(event: BackgroundTalkEvent): AppThunk<unknown> {
       case 'transmissionStarted':
         dispatch(resumeConnection());
         return dispatch(talkInputReceived({ type: 'pressed', press: 'system' }));
+      case 'headsetTransmissionStarted':
+        return getState().preferences.areHeadsetButtonsEnabled
+          ? dispatch(handleSystemEvent({ type: 'transmissionStarted' }))
+          : services.backgroundPushToTalk.endTransmission();
       case 'transmissionEnded':
         return dispatch(talkInputReceived({ type: 'released' }));
       case 'channelLeft':
@@ -78,6 +83,8 @@ export function addSystemControlListeners(startListening: StartListening): void 
     actionCreator: signedIn,
     effect(_action, { dispatch, extra, unsubscribe }) {
       unsubscribe();
+      // Every turn is sent through WebRTC, which a capture would keep from the microphone.
+      extra.services.backgroundPushToTalk.setCaptureEnabled(false);
       extra.services.backgroundPushToTalk.addListener(event => dispatch(handleSystemEvent(event)));
     },
   });

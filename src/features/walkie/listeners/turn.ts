@@ -7,7 +7,7 @@ import { selectIsForeground } from '../../base/connection/connectionSlice';
 import { requestMicrophonePermission } from '../../base/mediaSession/devicePermissions';
 import { listeningStarted } from '../../base/mediaSession/mediaSessionSlice';
 import { toastShown } from '../../base/toast/toastSlice';
-import { getActivePress, type TalkState } from '../lib/talkMachine';
+import { getActivePress, isHeldPress, type TalkState } from '../lib/talkMachine';
 import {
   selectAudibleWalkieRoom,
   selectAudibleWalkieRoomId,
@@ -42,12 +42,13 @@ function selectAvailability(state: RootState) {
   return selectTalkAvailability(state, selectAudibleWalkieRoomId(state));
 }
 
-/** A system press can have woken a suspended app, which then has no socket yet. */
+/** A system or button press can have woken a suspended app, which then has no socket yet. */
 function selectIsConnecting(state: RootState): boolean {
   const availability = selectAvailability(state);
+  const press = getActivePress(selectTalkState(state));
   return (
     availability === 'connecting' ||
-    (availability === 'offline' && getActivePress(selectTalkState(state)) === 'system')
+    (availability === 'offline' && (press === 'system' || press === 'button'))
   );
 }
 
@@ -59,7 +60,7 @@ async function prepareTurn({
   pause,
 }: ListenerApi): Promise<void> {
   const { isRestartBlocked, machine } = getState().talk;
-  if (isRestartBlocked && getActivePress(machine) !== 'hold') {
+  if (isRestartBlocked && !isHeldPress(getActivePress(machine))) {
     dispatch(talkInputReceived({ type: 'denied' }));
     return;
   }
@@ -70,6 +71,7 @@ async function prepareTurn({
     await pause(
       Promise.all([
         extra.media.microphone.open(),
+        extra.services.audioSession.start('walkie'),
         extra.services.backgroundPushToTalk.beginTransmission(),
       ]),
     );

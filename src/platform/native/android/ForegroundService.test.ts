@@ -1,15 +1,16 @@
 import { AppRegistry, AppState, PermissionsAndroid } from 'react-native';
 
 import { createNativeEvent } from '../../../../test/createNativeEvent';
-import { createAndroidPushToTalk } from './createAndroidPushToTalk';
+import { AUTOPLAY_WINDOW_MS, createAndroidPushToTalk } from './createAndroidPushToTalk';
 import { ForegroundService } from './ForegroundService';
 
-const CHANNEL = { roomId: 'room-1', roomName: 'Ridge crew', canTalk: true, isConnected: true };
+const CHANNEL = { roomId: 'room-1', roomName: 'Ridge crew', canTalk: true, isConnected: true, hasHeadsetButtons: true };
 
 let nativeModule;
 let service;
 let pushToTalk;
 let events;
+let wakeLock;
 
 jest.useFakeTimers();
 
@@ -32,10 +33,11 @@ beforeEach(() => {
   AppState.currentState = 'active';
   jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation(() => {});
   jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(true);
-  nativeModule = { start: jest.fn(), stop: jest.fn(), onControl: createNativeEvent(), onStop: createNativeEvent() };
+  nativeModule = { start: jest.fn(), stop: jest.fn(), startEvents: jest.fn(), saveRestartPlan: jest.fn(), scheduleAlarm: jest.fn(), onAlarm: createNativeEvent(), onAudioDeviceAdded: createNativeEvent(), onControl: createNativeEvent(), onStop: createNativeEvent() };
   const crashReporter = { reportError: jest.fn() };
   service = new ForegroundService(nativeModule, crashReporter);
-  pushToTalk = createAndroidPushToTalk(service, crashReporter);
+  wakeLock = { acquireLock: jest.fn(), releaseLock: jest.fn() };
+  pushToTalk = createAndroidPushToTalk(service, wakeLock, crashReporter);
   events = [];
   pushToTalk.addListener(({ type }) => events.push(type));
 });
@@ -55,7 +57,7 @@ describe('lifetime', () => {
   test('keeps its headless task pending until the service stops', async () => {
     const [, createTask] = AppRegistry.registerHeadlessTask.mock.lastCall;
     const onFinish = jest.fn();
-    createTask()().then(onFinish);
+    createTask()({}).then(onFinish);
 
     await flushPromises();
     expect(onFinish).not.toHaveBeenCalled();
@@ -122,7 +124,7 @@ describe('notification', () => {
   ])('of a channel with %j says "%s"', async (changes, text, controls) => {
     await pushToTalk.setChannel({ ...CHANNEL, ...changes });
 
-    expect(getNotification()).toEqual({ title: 'Ridge crew', text, subText: '', controls });
+    expect(getNotification()).toEqual({ title: 'Ridge crew', text, subText: '', controls, hasHeadsetButtons: true });
   });
 
   test('names the speaker', async () => {
@@ -178,6 +180,27 @@ describe('controls', () => {
     expect(events).toEqual(['transmissionStarted', 'transmissionStarted']);
   });
 
+  test.each([
+    [2000, []],
+    [AUTOPLAY_WINDOW_MS, ['transmissionStarted']],
+  ])('Play %i ms after a car connects emits %j', async (delayMs, expected) => {
+    nativeModule.onAudioDeviceAdded.emit();
+    await jest.advanceTimersByTimeAsync(delayMs);
+
+    await pressControl('play');
+
+    expect(events).toEqual(expected);
+  });
+
+  test('a turn from Play ends when the car’s audio device appears just after it', async () => {
+    await pressControl('play');
+    await jest.advanceTimersByTimeAsync(500);
+
+    nativeModule.onAudioDeviceAdded.emit();
+
+    expect(events).toEqual(['transmissionStarted', 'transmissionEnded']);
+  });
+
   test('a listener cannot start a turn', async () => {
     await pushToTalk.setChannel({ ...CHANNEL, canTalk: false });
 
@@ -195,4 +218,58 @@ test('offers Stop for a call that is on air', async () => {
 
   expect(getNotification().controls).toEqual(['stop']);
   expect(onStop).toHaveBeenCalledTimes(1);
+});
+
+describe('power', () => {
+  test('a quiet channel acquires no wake lock', async () => {
+    await pushToTalk.setChannel(CHANNEL);
+
+    expect(wakeLock.acquireLock).not.toHaveBeenCalled();
+  });
+
+  test('a turn holds a timed wake lock until it ends', async () => {
+    await pushToTalk.setChannel(CHANNEL);
+
+    await pushToTalk.setSpeakerName('Maya');
+    expect(wakeLock.acquireLock).toHaveBeenCalledWith('turn', expect.any(Number));
+
+    await pushToTalk.setSpeakerName(null);
+    expect(wakeLock.releaseLock).toHaveBeenCalledWith('turn');
+  });
+
+  test('the alarm repeats only while the service runs', async () => {
+    await service.start('messages', 'Connected');
+    nativeModule.onAlarm.emit();
+    expect(nativeModule.scheduleAlarm).toHaveBeenCalledTimes(2);
+
+    await service.stop('messages');
+    nativeModule.onAlarm.emit();
+    expect(nativeModule.scheduleAlarm).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('restart', () => {
+  test('is planned for Stay connected and the channel', async () => {
+    await service.start('messages', 'Connected');
+    await pushToTalk.setChannel(CHANNEL);
+
+    expect(nativeModule.saveRestartPlan).toHaveBeenLastCalledWith('Connected', 'You’re not hearing Ridge crew');
+  });
+
+  test('is not planned after the user left', async () => {
+    await pushToTalk.setChannel(CHANNEL);
+
+    await pushToTalk.setChannel(null);
+
+    expect(nativeModule.saveRestartPlan).toHaveBeenLastCalledWith(null, null);
+  });
+
+  test('leaves a service that the app can stop', async () => {
+    const [, createTask] = AppRegistry.registerHeadlessTask.mock.lastCall;
+    createTask()({ restartedTitle: 'Connected' });
+
+    await service.stop('messages');
+
+    expect(nativeModule.stop).toHaveBeenCalledTimes(1);
+  });
 });

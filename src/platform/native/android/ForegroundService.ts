@@ -1,4 +1,4 @@
-import { AppRegistry, AppState } from 'react-native';
+import { AppRegistry, AppState, Linking } from 'react-native';
 
 import { SerialQueue } from '../../../utils/SerialQueue';
 import type { ActivityKind, BackgroundActivity } from '../../backgroundActivity';
@@ -8,6 +8,13 @@ import { buildNotification, getServiceTypes, type ServiceState } from './service
 
 /** Must equal `TASK_KEY` in ForegroundService.kt. */
 const TASK_KEY = 'ForegroundService';
+/** The server's own pings keep the socket open. The alarm only finds one that has died silently. */
+export const KEEP_ALIVE_INTERVAL_MS = 60_000;
+
+interface TaskData {
+  /** Set when Android restarted the service by its restart plan. */
+  restartedTitle?: string;
+}
 
 /** Keeps Android's foreground service in step with the walkie channel and the running activities. */
 export class ForegroundService implements BackgroundActivity {
@@ -27,7 +34,14 @@ export class ForegroundService implements BackgroundActivity {
     crashReporter: CrashReporter,
   ) {
     // React Native pauses timers in the background unless a headless task is pending.
-    AppRegistry.registerHeadlessTask(TASK_KEY, () => () => this.waitUntilStopped());
+    AppRegistry.registerHeadlessTask(TASK_KEY, () => ({ restartedTitle }: TaskData) => {
+      if (restartedTitle !== undefined && this.runningTypes.length === 0) {
+        this.adoptRestartedService(restartedTitle);
+      }
+      return this.waitUntilStopped();
+    });
+
+    this.addKeepAliveListener(() => nativeModule.scheduleAlarm(KEEP_ALIVE_INTERVAL_MS));
 
     // The app also becomes active when a permission dialog closes, so this adds a newly granted type.
     AppState.addEventListener('change', status => {
@@ -41,6 +55,7 @@ export class ForegroundService implements BackgroundActivity {
         this.state.activities.forEach(({ onStop }) => onStop?.());
       }
     });
+    nativeModule.startEvents();
   }
 
   start(kind: ActivityKind, description: string, onStop?: () => void): Promise<void> {
@@ -62,7 +77,37 @@ export class ForegroundService implements BackgroundActivity {
     this.nativeModule.onControl(({ control }) => listener(control));
   }
 
+  addAudioDeviceListener(listener: () => void): void {
+    this.nativeModule.onAudioDeviceAdded(listener);
+  }
+
+  addKeepAliveListener(listener: () => void): void {
+    this.nativeModule.onAlarm(() => {
+      if (this.runningTypes.length > 0) {
+        listener();
+      }
+    });
+  }
+
+  isBatteryRestricted(): Promise<boolean> {
+    return this.nativeModule.isBatteryRestricted();
+  }
+
+  openBatterySettings(): Promise<void> {
+    return Linking.sendIntent('android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS');
+  }
+
+  private adoptRestartedService(description: string): void {
+    this.state = { ...this.state, activities: new Map(this.state.activities).set('messages', { description }) };
+    this.runningTypes = ['specialUse'];
+    this.nativeModule.scheduleAlarm(KEEP_ALIVE_INTERVAL_MS);
+  }
+
   private async applyState(state: ServiceState): Promise<void> {
+    this.nativeModule.saveRestartPlan(
+      state.activities.get('messages')?.description ?? null,
+      state.channel && `You’re not hearing ${state.channel.roomName}`,
+    );
     const requiredTypes = await getServiceTypes(state);
     const isRunning = this.runningTypes.length > 0;
     if (requiredTypes.length > 0) {
@@ -71,6 +116,9 @@ export class ForegroundService implements BackgroundActivity {
       const types = canChangeTypes ? requiredTypes : this.runningTypes;
       await this.nativeModule.start(types, buildNotification(state));
       this.runningTypes = types;
+      if (!isRunning) {
+        this.nativeModule.scheduleAlarm(KEEP_ALIVE_INTERVAL_MS);
+      }
     } else if (isRunning) {
       this.runningTypes = [];
       await this.nativeModule.stop();

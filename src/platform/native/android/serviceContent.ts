@@ -56,12 +56,13 @@ export function buildNotification(state: ServiceState): ServiceNotification {
   if (!channel) {
     const [title = '', ...otherDescriptions] = descriptions;
     const controls: Control[] = activities.some(({ onStop }) => onStop) ? ['stop'] : [];
-    return { title, text: otherDescriptions.join(' · '), subText: '', controls };
+    return { title, text: otherDescriptions.join(' · '), subText: '', controls, hasHeadsetButtons: false };
   }
   return {
     title: channel.roomName,
     text: getChannelStatus(channel, state),
     subText: descriptions.join(' · '),
     controls: getControls(channel, state),
+    hasHeadsetButtons: channel.hasHeadsetButtons,
   };
 }

@@ -1,15 +1,18 @@
 import fc from 'fast-check';
 
 import { createNativeEvent } from '../../../../test/createNativeEvent';
-import { SYSTEM_TIMEOUT_MS } from './ConditionWaiter';
-import { IosPushToTalk, PUSHED_TURN_TIMEOUT_MS } from './IosPushToTalk';
+import { SYSTEM_TIMEOUT_MS } from '../ConditionWaiter';
+import { IosPushToTalk, OUTAGE_DELAY_MS, PUSHED_TURN_TIMEOUT_MS } from './IosPushToTalk';
+import { DEACTIVATION_TIMEOUT_MS } from './SystemAudio';
 import { MAX_STOP_ATTEMPTS, STOP_RETRY_DELAY_MS } from './Transmitter';
 
-const CHANNEL = { roomId: 'room-1', roomName: 'Ridge crew', canTalk: true, isConnected: true };
+const CHANNEL = { roomId: 'room-1', roomName: 'Ridge crew', canTalk: true, isConnected: true, hasHeadsetButtons: false };
+const ACTIVATION_DELAY_MS = 1000;
 
 let nativeModule;
 let pushToTalk;
 let events;
+let awakeUntilMs;
 
 jest.useFakeTimers();
 
@@ -36,10 +39,13 @@ function createPushToTalk() {
     requestBeginTransmitting: jest.fn(),
     requestStopTransmitting: jest.fn(),
     updateChannel: jest.fn(),
+    setHeadsetButtonsEnabled: jest.fn(),
     setSpeakerName: jest.fn(),
     onChannelEvent: createNativeEvent(),
   };
-  pushToTalk = new IosPushToTalk(nativeModule, { reportError: jest.fn() });
+  awakeUntilMs = 0;
+  const wakeLock = { acquireLock: (_name, timeoutMs) => (awakeUntilMs = Date.now() + timeoutMs) };
+  pushToTalk = new IosPushToTalk(nativeModule, wakeLock, { reportError: jest.fn() });
   events = [];
 }
 
@@ -65,6 +71,35 @@ describe('channel', () => {
 
     expect(nativeModule.requestJoin).toHaveBeenCalledTimes(1);
     expect(nativeModule.updateChannel).toHaveBeenLastCalledWith('room-2', 'Base', true, true);
+  });
+
+  test('disables headset buttons after each join', async () => {
+    await joinChannel();
+    await pushToTalk.setChannel(null);
+
+    await pushToTalk.setChannel(CHANNEL);
+
+    expect(nativeModule.setHeadsetButtonsEnabled.mock.calls).toEqual([[false], [false]]);
+  });
+
+  test('stays ready through the reconnection of a wake-up', async () => {
+    await joinChannel();
+
+    await pushToTalk.setChannel({ ...CHANNEL, isConnected: false });
+    await jest.advanceTimersByTimeAsync(3000);
+    await pushToTalk.setChannel(CHANNEL);
+    await jest.advanceTimersByTimeAsync(OUTAGE_DELAY_MS);
+
+    expect(nativeModule.updateChannel).not.toHaveBeenCalledWith('room-1', 'Ridge crew', true, false);
+  });
+
+  test('shows a lasting outage', async () => {
+    await joinChannel();
+
+    await pushToTalk.setChannel({ ...CHANNEL, isConnected: false });
+    await jest.advanceTimersByTimeAsync(OUTAGE_DELAY_MS);
+
+    expect(nativeModule.updateChannel).toHaveBeenLastCalledWith('room-1', 'Ridge crew', true, false);
   });
 
   test('reports a leave from the system’s interface', async () => {
@@ -120,6 +155,7 @@ describe('transmission', () => {
     const transmission = trackPromise(pushToTalk.beginTransmission());
 
     await emitEvent('appTransmissionBegan');
+    await jest.advanceTimersByTimeAsync(ACTIVATION_DELAY_MS);
     expect(transmission.status).toBe('pending');
 
     await emitEvent('audioActivated');
@@ -181,6 +217,28 @@ describe('transmission', () => {
 
     expect(events).toEqual([{ type: 'transmissionStarted' }, { type: 'transmissionEnded' }]);
     expect(nativeModule.requestBeginTransmitting).not.toHaveBeenCalled();
+  });
+
+  test('from the Lock Screen is not restarted by an activation after its release', async () => {
+    await emitEvent('systemTransmissionBegan');
+    const transmission = trackPromise(pushToTalk.beginTransmission());
+
+    await emitEvent('transmissionEnded');
+    expect(transmission.status).toBe('resolved');
+    await jest.advanceTimersByTimeAsync(ACTIVATION_DELAY_MS);
+    await emitEvent('audioActivated');
+
+    expect(events).toEqual([{ type: 'transmissionStarted' }, { type: 'transmissionEnded' }]);
+    expect(nativeModule.requestBeginTransmitting).not.toHaveBeenCalled();
+  });
+
+  test('from a headset can be stopped by the app', async () => {
+    await emitEvent('headsetTransmissionBegan');
+
+    await pushToTalk.endTransmission();
+
+    expect(events).toEqual([{ type: 'headsetTransmissionStarted' }]);
+    expect(nativeModule.requestStopTransmitting).toHaveBeenCalledTimes(1);
   });
 
   test('follows the last press or release, whenever the callbacks arrive', async () => {
@@ -256,5 +314,63 @@ describe('incoming turn', () => {
     await jest.advanceTimersByTimeAsync(PUSHED_TURN_TIMEOUT_MS);
 
     expect(nativeModule.setSpeakerName.mock.calls).toEqual([['Maya']]);
+  });
+});
+
+describe('audio session', () => {
+  beforeEach(joinChannel);
+
+  test('is reported as active from its activation', async () => {
+    await emitEvent('pushReceived', 'room-1');
+    await jest.advanceTimersByTimeAsync(ACTIVATION_DELAY_MS);
+    expect(pushToTalk.isAudioActive()).toBe(false);
+
+    await emitEvent('audioActivated');
+    expect(pushToTalk.isAudioActive()).toBe(true);
+  });
+
+  test('already holds a background task when iOS deactivates it and would suspend the app', async () => {
+    await emitEvent('audioActivated');
+
+    await jest.advanceTimersByTimeAsync(120_000);
+
+    expect(awakeUntilMs).toBeGreaterThan(Date.now());
+  });
+
+  test('lets iOS suspend the app shortly after its deactivation', async () => {
+    await emitEvent('audioActivated');
+
+    await emitEvent('audioDeactivated');
+
+    expect(awakeUntilMs - Date.now()).toBe(DEACTIVATION_TIMEOUT_MS);
+  });
+});
+
+describe('capture', () => {
+  function listAudioEvents() {
+    const audioEvents = [];
+    pushToTalk.addAudioListener(event => audioEvents.push(event.pcmBase64 ?? event.type));
+    return audioEvents;
+  }
+
+  test('of a press that ended before the app listened is delivered in order', async () => {
+    await emitEvent('systemTransmissionBegan');
+    await emitEvent('captureStarted');
+    await emitEvent('audioActivated');
+    await emitEvent('audioCaptured', 'AQA=');
+    await emitEvent('transmissionEnded');
+    await emitEvent('audioCaptured', 'AgA=');
+    await emitEvent('captureEnded');
+
+    expect(listAudioEvents()).toEqual(['captureStarted', 'activated', 'AQA=', 'AgA=', 'captureEnded']);
+  });
+
+  test('drops a chunk that arrives after its end', async () => {
+    await emitEvent('captureStarted');
+    await emitEvent('captureEnded');
+
+    await emitEvent('audioCaptured', 'AQA=');
+
+    expect(listAudioEvents()).toEqual(['captureStarted', 'captureEnded']);
   });
 });

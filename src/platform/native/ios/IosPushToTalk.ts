@@ -1,13 +1,17 @@
 import { SerialQueue } from '../../../utils/SerialQueue';
-import type { BackgroundPushToTalk, BackgroundTalkEvent, TalkChannel } from '../../backgroundPushToTalk';
+import type { BackgroundPushToTalk, BackgroundTalkEvent, TalkAudioEvent, TalkChannel } from '../../backgroundPushToTalk';
 import type { CrashReporter } from '../../crashReporter';
 import type { ChannelEvent, Spec } from '../../specs/NativePushToTalkIOS';
+import type { WakeLock } from '../../wakeLock';
 import { BufferedEmitter } from '../BufferedEmitter';
-import { ConditionWaiter } from './ConditionWaiter';
+import { ConditionWaiter } from '../ConditionWaiter';
+import { SystemAudio } from './SystemAudio';
 import { Transmitter } from './Transmitter';
 
 /** Longer than the 30 s for which the relay keeps a turn for a waking phone. */
 export const PUSHED_TURN_TIMEOUT_MS = 35_000;
+/** Every wake-up reconnects. iOS is told only of an outage that lasts longer than this. */
+export const OUTAGE_DELAY_MS = 15_000;
 
 /**
  * Drives Apple's PushToTalk framework. While no channel is joined, WebRTC activates audio itself,
@@ -24,19 +28,22 @@ export class IosPushToTalk implements BackgroundPushToTalk {
     transmission: new ConditionWaiter(),
   };
   private readonly transmitter: Transmitter;
+  private readonly audio: SystemAudio;
   private isJoined = false;
   private isLeaveRequested = false;
-  private isAudioActive = false;
   /** Between `beginTransmission` and `endTransmission`, with or without a channel. */
   private isAppTransmitting = false;
   private speakerName: string | null = null;
   /** Set while iOS shows the speaker of a push instead of `speakerName`. */
   private pushedTurnTimer?: ReturnType<typeof setTimeout>;
+  private outageTimer?: ReturnType<typeof setTimeout>;
 
   constructor(
     private readonly nativeModule: Spec,
+    wakeLock: WakeLock,
     private readonly crashReporter: CrashReporter,
   ) {
+    this.audio = new SystemAudio(wakeLock);
     this.transmitter = new Transmitter(nativeModule);
     nativeModule.onChannelEvent(event => {
       this.handleEvent(event);
@@ -46,6 +53,12 @@ export class IosPushToTalk implements BackgroundPushToTalk {
   }
 
   setChannel(channel: TalkChannel | null): Promise<void> {
+    clearTimeout(this.outageTimer);
+    if (channel && !channel.isConnected) {
+      this.outageTimer = setTimeout(() => {
+        this.channelQueue.run(() => this.showOutage(channel)).catch(this.crashReporter.reportError);
+      }, OUTAGE_DELAY_MS);
+    }
     return this.channelQueue.run(() => (channel ? this.applyChannel(channel) : this.leaveChannel()));
   }
 
@@ -56,7 +69,7 @@ export class IosPushToTalk implements BackgroundPushToTalk {
     }
     await this.waiters.playback.waitUntil(
       'PushToTalk audio activation',
-      () => this.isAudioActive || !this.isJoined || this.speakerName === null,
+      () => this.isAudioActive() || this.speakerName === null,
     );
   }
 
@@ -75,7 +88,7 @@ export class IosPushToTalk implements BackgroundPushToTalk {
     try {
       await this.waiters.transmission.waitUntil(
         'PushToTalk transmission',
-        () => !transmitter.isRequested || (transmitter.status === 'transmitting' && this.isAudioActive),
+        () => !transmitter.isRequested || (transmitter.status === 'transmitting' && this.audio.isActive),
       );
     } catch (error) {
       this.isAppTransmitting = false;
@@ -95,18 +108,30 @@ export class IosPushToTalk implements BackgroundPushToTalk {
     return this.isJoined;
   }
 
+  isAudioActive(): boolean {
+    return this.audio.isActive || !this.isJoined;
+  }
+
+  setCaptureEnabled(isEnabled: boolean): void {
+    this.nativeModule.setCaptureEnabled(isEnabled);
+  }
+
+  addAudioListener(listener: (event: TalkAudioEvent) => void): void {
+    this.audio.events.addListener(listener);
+  }
+
   addListener(listener: (event: BackgroundTalkEvent) => void): void {
     this.events.addListener(listener);
   }
 
-  private async applyChannel({ roomId, roomName, canTalk, isConnected }: TalkChannel): Promise<void> {
+  private async applyChannel({ roomId, roomName, canTalk, hasHeadsetButtons }: TalkChannel): Promise<void> {
     const wasJoined = this.isJoined;
     this.isLeaveRequested = false;
     if (!wasJoined) {
       const join = this.waiters.channel.waitUntil('PushToTalk join', () => this.isJoined);
       await Promise.all([join, this.nativeModule.requestJoin(roomId, roomName)]);
     }
-    await this.nativeModule.updateChannel(roomId, roomName, canTalk, isConnected);
+    await this.nativeModule.updateChannel(roomId, roomName, canTalk, true);
 
     // A turn that began before the join is silent until iOS knows of it.
     if (!wasJoined && this.isAppTransmitting) {
@@ -114,6 +139,13 @@ export class IosPushToTalk implements BackgroundPushToTalk {
     }
     if (!wasJoined && this.speakerName !== null) {
       await this.applySpeakerName();
+    }
+    await this.nativeModule.setHeadsetButtonsEnabled(hasHeadsetButtons);
+  }
+
+  private async showOutage({ roomId, roomName, canTalk }: TalkChannel): Promise<void> {
+    if (this.isJoined) {
+      await this.nativeModule.updateChannel(roomId, roomName, canTalk, false);
     }
   }
 
@@ -140,7 +172,7 @@ export class IosPushToTalk implements BackgroundPushToTalk {
       this.applySpeakerName().catch(this.crashReporter.reportError);
     }, PUSHED_TURN_TIMEOUT_MS);
 
-    await this.waiters.playback.waitUntil('Audio activation after a push', () => this.isAudioActive);
+    await this.waiters.playback.waitUntil('Audio activation after a push', () => this.audio.isActive);
     this.events.emit({ type: 'turnPushReceived', roomId });
   }
 
@@ -173,6 +205,10 @@ export class IosPushToTalk implements BackgroundPushToTalk {
         this.transmitter.handleBegin('system');
         this.events.emit({ type: 'transmissionStarted' });
         break;
+      case 'headsetTransmissionBegan':
+        this.transmitter.handleBegin('system');
+        this.events.emit({ type: 'headsetTransmissionStarted' });
+        break;
       case 'beginFailed':
         this.transmitter.handleBeginFailure();
         this.waiters.transmission.rejectAll(new Error(`PushToTalk ${type}: ${detail}`));
@@ -185,7 +221,17 @@ export class IosPushToTalk implements BackgroundPushToTalk {
         break;
       case 'audioActivated':
       case 'audioDeactivated':
-        this.isAudioActive = type === 'audioActivated';
+        this.audio.setActive(type === 'audioActivated');
+        break;
+      case 'captureStarted':
+      case 'captureEnded':
+        this.audio.setCapturing(type === 'captureStarted');
+        break;
+      case 'audioCaptured':
+        this.audio.handleChunk(detail);
+        break;
+      case 'captureFailed':
+        this.crashReporter.reportError(new Error(`PushToTalk ${type}: ${detail}`));
         break;
       case 'pushReceived':
         this.handlePush(detail).catch(this.crashReporter.reportError);

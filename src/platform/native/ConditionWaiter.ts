@@ -5,15 +5,19 @@ interface Waiter {
   settle: (error?: Error) => void;
 }
 
-/** Turns state that delegate callbacks change into promises. */
+/** Turns state that native callbacks change into promises. */
 export class ConditionWaiter {
   private readonly waiters = new Set<Waiter>();
 
-  waitUntil(description: string, isSatisfied: () => boolean): Promise<void> {
+  waitUntil(
+    description: string,
+    isSatisfied: () => boolean,
+    timeoutMs = SYSTEM_TIMEOUT_MS,
+  ): Promise<void> {
     return new Promise((resolve, reject) => {
       const timer = setTimeout(
-        () => waiter.settle(new Error(`${description} timed out after ${SYSTEM_TIMEOUT_MS} ms`)),
-        SYSTEM_TIMEOUT_MS,
+        () => waiter.settle(new Error(`${description} timed out after ${timeoutMs} ms`)),
+        timeoutMs,
       );
       const waiter: Waiter = {
         isSatisfied,

@@ -1,0 +1,29 @@
+import type { CrashReporter } from '../crashReporter';
+import NativeAudioManagerAndroid from '../specs/NativeAudioManagerAndroid';
+import NativeForegroundServiceAndroid from '../specs/NativeForegroundServiceAndroid';
+import NativeTalkKeysAndroid from '../specs/NativeTalkKeysAndroid';
+import NativeWakeLock from '../specs/NativeWakeLock';
+import { AndroidAudioDriver } from './android/AndroidAudioDriver';
+import { androidGeolocation } from './android/androidGeolocation';
+import { androidSoundPlayer } from './android/androidSoundPlayer';
+import { createAndroidPushToTalk } from './android/createAndroidPushToTalk';
+import { ForegroundService } from './android/ForegroundService';
+import { RoutedAudioSession } from './RoutedAudioSession';
+import type { SystemServices } from './systemServices';
+import { createTalkButtons } from './talkButtons/createTalkButtons';
+import { TalkKeys } from './talkButtons/TalkKeys';
+
+/** Android's adapters. An iOS bundle contains createSystemServices.ios.ts instead. */
+export function createSystemServices(crashReporter: CrashReporter): SystemServices {
+  const audioDriver = new AndroidAudioDriver(NativeAudioManagerAndroid, crashReporter);
+  const service = new ForegroundService(NativeForegroundServiceAndroid, crashReporter);
+  return {
+    audioSession: new RoutedAudioSession(audioDriver, crashReporter),
+    backgroundActivity: service,
+    backgroundPushToTalk: createAndroidPushToTalk(service, NativeWakeLock, crashReporter),
+    geolocation: androidGeolocation,
+    soundPlayer: androidSoundPlayer,
+    talkButtons: createTalkButtons(new TalkKeys(NativeTalkKeysAndroid)),
+    wakeLock: NativeWakeLock,
+  };
+}

@@ -1,0 +1,18 @@
+import type { TalkButtons } from '../../talkButtons';
+import { findBluetoothButtons, watchBluetoothButton } from './bluetoothButtons';
+import type { TalkKeys } from './TalkKeys';
+
+/** `keys` is absent on iOS, which reports no hardware key to an app. */
+export function createTalkButtons(keys?: TalkKeys): TalkButtons {
+  return {
+    supportsKeys: keys !== undefined,
+    findButtons: (kind, observer, signal) =>
+      kind === 'key'
+        ? Promise.resolve(keys?.findKey(observer, signal))
+        : findBluetoothButtons(observer, signal),
+    watchButton: ({ kind, id }, observer, signal) =>
+      kind === 'key'
+        ? Promise.resolve(keys?.watchKey(id, observer, signal))
+        : watchBluetoothButton(id, observer, signal),
+  };
+}
