@@ -1,6 +1,6 @@
 /** `land` and `water` equal those of the server's `streetColors.ts`, whose tiles lie over the world. */
 const lightMapColors = {
-  land: '#EFF1F4',
+  land: '#EAEDF2',
   water: '#A8D5F2',
   shallowWater: '#BDE0F6',
   coastline: '#9CC3E0',
@@ -12,7 +12,7 @@ const lightMapColors = {
   label: '#27334B',
   minorLabel: '#4C5972',
   waterLabel: '#2A5B85',
-  streetLabel: '#4C5972',
+  streetLabel: '#3F4B63',
   parkLabel: '#25692F',
   transitLabel: '#1D5FBF',
   medicalLabel: '#B92D45',

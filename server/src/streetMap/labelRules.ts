@@ -6,6 +6,8 @@ export interface LabelRule {
   kinds: string;
   /** The lowest tile zoom. The archive can ask for a higher one, as it does for a small park. */
   minZoom: number;
+  /** For places that people navigate by, which the archive shows late if they are small. */
+  ignoresArchiveZoom?: boolean;
   rank: number;
 }
 
@@ -22,6 +24,7 @@ export const LABEL_RULES: Record<string, LabelRule[]> = {
   roads: [
     { label: 'street', kinds: 'highway trunk primary', minZoom: 12, rank: 5 },
     { label: 'street', kinds: 'major_road medium_road', minZoom: 13, rank: 6 },
+    { label: 'street', kinds: 'service alley', minZoom: 15, rank: 10 },
     { label: 'street', kinds: 'minor_road pedestrian living_street', minZoom: 14, rank: 8 },
     { label: 'street', kinds: 'aerialway', minZoom: 13, rank: 8 },
     { label: 'street', kinds: 'path', minZoom: 15, rank: 10 },
@@ -34,7 +37,7 @@ export const LABEL_RULES: Record<string, LabelRule[]> = {
   ],
   pois: [
     { label: 'airport', kinds: 'aerodrome', minZoom: 10, rank: 3 },
-    { label: 'station', kinds: 'station', minZoom: 13, rank: 3 },
+    { label: 'station', kinds: 'station', minZoom: 13, rank: 3, ignoresArchiveZoom: true },
     { label: 'peak', kinds: 'peak volcano', minZoom: 12, rank: 4 },
     { label: 'park', kinds: 'park national_park nature_reserve zoo', minZoom: 10, rank: 7 },
     { label: 'park', kinds: 'garden cemetery', minZoom: 13, rank: 7 },
@@ -59,12 +62,11 @@ export const LABEL_RULES: Record<string, LabelRule[]> = {
   ],
 };
 
-export const ROUTE_RULE: LabelRule = {
-  label: 'route',
-  kinds: 'motorway trunk',
-  minZoom: 10,
-  rank: 4,
-};
+/** These show a road's number. */
+export const ROUTE_RULES: LabelRule[] = [
+  { label: 'route', kinds: 'motorway', minZoom: 10, rank: 2 },
+  { label: 'route', kinds: 'trunk', minZoom: 12, rank: 7 },
+];
 
 /** Above these tile zooms, the view is smaller than the thing that the label names. */
 export const MAX_ZOOM_BY_LABEL_KIND: Partial<Record<StreetLabel['kind'], number>> = {

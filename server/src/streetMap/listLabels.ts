@@ -2,15 +2,17 @@ import simplify from 'simplify-js';
 
 import { MAX_TILE_ZOOM, type StreetLabel, type Tile } from '../schemas/streetMap.js';
 import type { StreetFeature } from './decodeFeatures.js';
-import { LABEL_RULES, type LabelRule, MAX_ZOOM_BY_LABEL_KIND, ROUTE_RULE } from './labelRules.js';
+import { LABEL_RULES, type LabelRule, MAX_ZOOM_BY_LABEL_KIND, ROUTE_RULES } from './labelRules.js';
 import type { StreetArchive } from './StreetArchive.js';
 import { type Point, TILE_SIZE } from './tiles.js';
 
 const MAX_NAME_LENGTH = 40;
 const MAX_ROUTE_NUMBER_LENGTH = 6;
+/** In degrees. */
+const MAX_DOWNWARD_ANGLE = 82;
 /** Each tile's budget. Landmarks have their own, so that they leave room for street names. */
 const MAX_LABEL_COUNT = 100;
-const MAX_LANDMARK_COUNT = 12;
+const MAX_LANDMARK_COUNT = 20;
 
 // These lengths are in screen points.
 /** A line that bends less counts as straight. */
@@ -28,8 +30,15 @@ function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-function matchesRule({ kind, detail }: StreetFeature, rule: LabelRule): boolean {
-  return rule.kinds.split(' ').some(ruleKind => ruleKind === kind || ruleKind === detail);
+function findRule(rules: LabelRule[], { kind, detail }: StreetFeature, zoom: number) {
+  const rule = rules.find(({ kinds }) => kinds.split(' ').some(ruleKind => ruleKind === kind || ruleKind === detail));
+  return rule && zoom >= rule.minZoom ? rule : undefined;
+}
+
+/** Keeps text upright. The names of nearly vertical lines all read upwards. */
+function getTextAngle(start: Point, end: Point): number {
+  const angle = Math.round((Math.atan((end.y - start.y) / (end.x - start.x)) * 180) / Math.PI);
+  return angle > MAX_DOWNWARD_ANGLE ? angle - 180 : angle;
 }
 
 /** Returns evenly spaced positions on each straight part of `line`. */
@@ -44,21 +53,22 @@ function listLinePositions(line: Point[]) {
       return {
         x: start.x + (end.x - start.x) * fraction,
         y: start.y + (end.y - start.y) * fraction,
-        angle: Math.round((Math.atan((end.y - start.y) / (end.x - start.x)) * 180) / Math.PI),
+        angle: getTextAngle(start, end),
         span: 2 * Math.min(fraction, 1 - fraction) * length,
       };
     });
   });
 }
 
-function listRouteCandidates(feature: StreetFeature): Candidate[] {
+function listRouteCandidates(feature: StreetFeature, zoom: number): Candidate[] {
   const [text = ''] = feature.routeNumber.split(';');
-  if (!text || text.length > MAX_ROUTE_NUMBER_LENGTH || !matchesRule(feature, ROUTE_RULE)) {
+  const rule = text && findRule(ROUTE_RULES, feature, zoom);
+  if (!rule || text.length > MAX_ROUTE_NUMBER_LENGTH) {
     return [];
   }
   return feature.lines
     .flatMap(listLinePositions)
-    .map(({ x, y }) => ({ text, kind: ROUTE_RULE.label, x, y, angle: 0, rank: ROUTE_RULE.rank }));
+    .map(({ x, y }) => ({ text, kind: rule.label, x, y, angle: 0, rank: rule.rank }));
 }
 
 /** Within one rule, longer streets and the places that the archive shows sooner rank first. */
@@ -67,8 +77,8 @@ function listNameCandidates(feature: StreetFeature, zoom: number): Candidate[] {
   // Toilets rarely have a name, and their icon is enough.
   const text = feature.kind === 'toilets' ? '' : feature.name;
   const hasText = feature.kind === 'toilets' || (text !== '' && text.length <= MAX_NAME_LENGTH);
-  const rule = hasText && LABEL_RULES[layer]?.find(candidate => matchesRule(feature, candidate));
-  if (!rule || zoom < rule.minZoom || feature.level === 'tunnel') {
+  const rule = hasText && findRule(LABEL_RULES[layer] ?? [], feature, zoom);
+  if (!rule || feature.level === 'tunnel') {
     return [];
   }
   const label = { text, kind: rule.label };
@@ -83,7 +93,7 @@ function listNameCandidates(feature: StreetFeature, zoom: number): Candidate[] {
       }));
   }
   const point = type === 'point' && lines[0]?.[0];
-  const isProminent = layer === 'places' || zoom >= Math.min(minZoom, MAX_TILE_ZOOM);
+  const isProminent = layer === 'places' || rule.ignoresArchiveZoom || zoom >= Math.min(minZoom, MAX_TILE_ZOOM);
   return point && isProminent
     ? [{ ...label, ...point, angle: 0, rank: rule.rank + minZoom / 20 }]
     : [];
@@ -126,7 +136,7 @@ function projectCandidate({ x, y, span, rank, ...label }: Candidate, tile: Tile)
 export async function listLabels(archive: StreetArchive, tile: Tile): Promise<StreetLabel[]> {
   const features = (await archive.readFeatures(tile, Object.keys(LABEL_RULES))) ?? [];
   const listCandidates = (feature: StreetFeature) =>
-    [...listNameCandidates(feature, tile.zoom), ...listRouteCandidates(feature)].filter(
+    [...listNameCandidates(feature, tile.zoom), ...listRouteCandidates(feature, tile.zoom)].filter(
       ({ kind }) => tile.zoom <= (MAX_ZOOM_BY_LABEL_KIND[kind] ?? MAX_TILE_ZOOM),
     );
 

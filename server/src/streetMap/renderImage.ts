@@ -17,7 +17,7 @@ import { TILE_SIZE } from './tiles.js';
 
 const LAYER_NAMES = ['landuse', 'water', 'buildings', 'roads'];
 const PIXEL_RATIO = 2;
-/** The canvas has an encoder too, which takes twice as long for the same size. */
+/** The canvas has an encoder too, which takes 60% longer for the same size. */
 const WEBP_OPTIONS = { quality: 85, effort: 2 };
 const MIN_BUILDING_ZOOM = 14;
 const MIN_BUILDING_OUTLINE_ZOOM = 15;
@@ -26,7 +26,7 @@ const MIN_BRIDGE_ZOOM = 14;
 const TUNNEL_OPACITY = 0.35;
 
 function createPath(features: StreetFeature[]): Path2D {
-  // One call with SVG path data is several times faster than a native call for each vertex.
+  // SVG path data takes one native call, instead of one for each vertex.
   const subpaths = features
     .flatMap(feature => feature.lines)
     .map(line => `M${line.map(({ x, y }) => `${x} ${y}`).join('L')}`);
@@ -77,12 +77,17 @@ class TilePainter {
   }
 
   #paintBuildings(): void {
-    const buildings = this.#selectFeatures('buildings', 'area');
-    if (this.zoom >= MIN_BUILDING_ZOOM) {
-      this.#fillAreas(buildings, 'building');
-    }
-    if (this.zoom >= MIN_BUILDING_OUTLINE_ZOOM) {
-      this.#strokePath(createPath(buildings), 'buildingOutline', 1 / PIXEL_RATIO, 'butt');
+    const buildings = this.zoom >= MIN_BUILDING_ZOOM ? this.#selectFeatures('buildings', 'area') : [];
+    const { context } = this;
+    context.fillStyle = this.colors.building;
+    context.strokeStyle = this.colors.buildingOutline;
+    context.lineWidth = 1 / PIXEL_RATIO;
+    for (const building of buildings) {
+      const path = createPath([building]);
+      context.fill(path);
+      if (this.zoom >= MIN_BUILDING_OUTLINE_ZOOM) {
+        context.stroke(path);
+      }
     }
   }
 

@@ -12,7 +12,7 @@ import Star from 'lucide-react-native/icons/star';
 import Tent from 'lucide-react-native/icons/tent';
 import Toilet from 'lucide-react-native/icons/toilet';
 import TramFront from 'lucide-react-native/icons/tram-front';
-import TreeDeciduous from 'lucide-react-native/icons/tree-deciduous';
+import TreePine from 'lucide-react-native/icons/tree-pine';
 import Trophy from 'lucide-react-native/icons/trophy';
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import Utensils from 'lucide-react-native/icons/utensils';
@@ -39,7 +39,7 @@ export const LABEL_APPEARANCES: Record<LabelKind, LabelAppearance> = {
   airport: { color: 'transitLabel', icon: Plane, isIconFilled: true },
   station: { color: 'transitLabel', icon: TramFront },
   parking: { color: 'transitLabel', icon: SquareParking },
-  park: { color: 'parkLabel', icon: TreeDeciduous, isIconFilled: true },
+  park: { color: 'parkLabel', icon: TreePine, isIconFilled: true },
   peak: { color: 'parkLabel', icon: Mountain, isIconFilled: true },
   camp: { color: 'parkLabel', icon: Tent },
   sport: { color: 'parkLabel', icon: Trophy },

@@ -1,0 +1,60 @@
+import { createCityArchive } from '../../server/bench/map/createCityArchive.js';
+import { writeStreetArchive } from '../../server/test/streetArchives.js';
+import { captureState } from '../support/captureScreen.js';
+import { test } from '../support/chat.js';
+import { getLocationOptions, openMap } from '../support/map.js';
+import { openSetting } from '../support/settings.js';
+
+const POSITION = { lat: 43.7712, lng: 11.2535 };
+const ATTRIBUTION = '© OpenStreetMap contributors';
+
+test.use({
+  serverOptions: { variables: { STREET_MAP_FILE: writeStreetArchive(createCityArchive()) } },
+});
+
+async function openCityMap(server, openPhone, { serverUrl = server.url, encrypted = false }) {
+  const user = await server.createUser({ tier: 'premium' });
+  const room = await user.createRoom({ encrypted });
+  const phone = await openPhone(user, { ...getLocationOptions(POSITION), serverUrl });
+  await openMap(phone, room);
+  await phone.getButton('Centre on me').click();
+  return { phone, room };
+}
+
+test('streets saved for an offline restart', async ({ server, openPhone, tcpProxy }) => {
+  const { phone, room } = await openCityMap(server, openPhone, { serverUrl: tcpProxy.url });
+  await phone.getText(ATTRIBUTION).waitFor();
+  await phone.getButton('Save this area').click();
+  await captureState(phone, /· about /, 'streets-save');
+
+  let resumeDownload;
+  const resumption = new Promise(resolve => (resumeDownload = resolve));
+  await phone.page.route('**/labels/16/**', route => resumption.then(() => route.continue()));
+  await phone.getButton('Save').click();
+  await captureState(phone, /^Saving · [1-9]\d%/, 'streets-saving');
+  resumeDownload();
+  await phone.getText(/^Saved · /).waitFor();
+  await phone.getButton('Done').click();
+  await phone.getButton('Done').waitFor({ state: 'hidden' });
+
+  tcpProxy.setMode('offline');
+  await phone.page.reload();
+  await phone.openRoom(room.name);
+  await phone.openTab('Map');
+  await phone.getText(ATTRIBUTION).waitFor();
+  // Only the saved area has the tiles of this zoom.
+  await phone.getButton('Zoom in').click();
+  await captureState(phone, ATTRIBUTION, 'streets-offline');
+
+  await phone.page.reload();
+  await openSetting(phone, 'Saved areas');
+  await captureState(phone, /^Saved areas use/, 'saved-areas');
+  await phone.getButton(/^Remove /).click();
+  await phone.getButton('Remove').click();
+  await captureState(phone, 'No saved areas', 'saved-areas-empty');
+});
+
+test('streets in an encrypted room', async ({ server, openPhone }) => {
+  const { phone } = await openCityMap(server, openPhone, { encrypted: true });
+  await captureState(phone, 'Show streets?', 'streets-consent');
+});
