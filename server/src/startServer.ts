@@ -59,7 +59,7 @@ export async function startServer(
   integrations: Integrations,
 ): Promise<RunningServer> {
   const { clock, logger } = integrations;
-  const streetMap = await StreetMap.open(config, integrations.relayWorkerExecArgv);
+  const streetMap = await StreetMap.open(config, logger, integrations.relayWorkerExecArgv);
   const pool = createPool(config.DATABASE_URL, logger);
   const db = createDatabase(pool);
   const nats = config.NATS_URL ? await NatsClient.connect(config.NATS_URL, logger) : undefined;

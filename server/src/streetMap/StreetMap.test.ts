@@ -3,6 +3,7 @@ import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 
 import { relayWorkerExecArgv } from '../../test/relayWorkerExecArgv.js';
 import { TEST_TILE, writeStreetArchive } from '../../test/streetArchives.js';
+import { createLogger } from '../lib/logger.js';
 import { StreetMap } from './StreetMap.js';
 
 /** More empty tiles than a cache of 1 MB holds. */
@@ -16,7 +17,7 @@ async function openStreetMap() {
     STREET_MAP_WORKER_COUNT: 1,
     STREET_MAP_CACHE_MB: 1,
   };
-  const streetMap = await StreetMap.open(config, relayWorkerExecArgv);
+  const streetMap = await StreetMap.open(config, createLogger('silent'), relayWorkerExecArgv);
   onTestFinished(() => streetMap.stop());
   return streetMap;
 }
@@ -52,4 +53,16 @@ it('refuses a tile while its queue is full', async () => {
 
   expect(results[0].status).toBe('fulfilled');
   expect(results.at(-1).reason).toMatchObject({ code: 'service_unavailable' });
+});
+
+it('replaces a worker that exits while it is idle', async () => {
+  const streetMap = await openStreetMap();
+  await streetMap.getImage(TEST_TILE, 'dark');
+  const getWorkerPid = () => streetMap.pool.threads[0].threadId;
+  const firstPid = getWorkerPid();
+
+  process.kill(firstPid, 'SIGKILL');
+  await expect.poll(getWorkerPid).not.toBe(firstPid);
+
+  expect(await streetMap.getLabels(TEST_TILE)).toEqual({ labels: [] });
 });

@@ -2,6 +2,7 @@ import { constants, getPriority, setPriority } from 'node:os';
 import path from 'node:path';
 
 import { LRUCache } from 'lru-cache';
+import type { Logger } from 'pino';
 import { Tinypool } from 'tinypool';
 
 import type { Config } from '../config.js';
@@ -24,6 +25,8 @@ import type { RenderTask } from './worker.js';
 const WORKER_URL = new URL(`worker${path.extname(import.meta.url)}`, import.meta.url);
 /** For each worker. A task behind more would outlast the app's request timeout. */
 const MAX_QUEUED_TASK_COUNT = 100;
+/** Requests and live audio get the CPU first, but a busy host still renders. */
+const NICENESS_INCREMENT = 5;
 
 type StreetMapConfig = Pick<
   Config,
@@ -44,10 +47,9 @@ async function readCoverage(filePath: string): Promise<StreetCoverage> {
   };
 }
 
-/** Gives requests and live audio the CPU first. */
 function lowerPriority(processId: number): void {
-  const { PRIORITY_BELOW_NORMAL, PRIORITY_LOW } = constants.priority;
-  setPriority(processId, Math.min(getPriority() + PRIORITY_BELOW_NORMAL, PRIORITY_LOW));
+  const niceness = Math.min(getPriority() + NICENESS_INCREMENT, constants.priority.PRIORITY_LOW);
+  setPriority(processId, niceness);
 }
 
 /** Renders the tiles of `STREET_MAP_FILE` on demand, in child processes, and caches them in memory. */
@@ -70,7 +72,11 @@ export class StreetMap {
   }
 
   /** Resolves with undefined if no file is set, and rejects if the file cannot be used. */
-  static async open(config: StreetMapConfig, execArgv?: string[]): Promise<StreetMap | undefined> {
+  static async open(
+    config: StreetMapConfig,
+    logger: Logger,
+    execArgv?: string[],
+  ): Promise<StreetMap | undefined> {
     if (!config.STREET_MAP_FILE) {
       return undefined;
     }
@@ -86,6 +92,8 @@ export class StreetMap {
       minThreads: config.STREET_MAP_WORKER_COUNT,
       maxThreads: config.STREET_MAP_WORKER_COUNT,
     });
+    // The pool replaces a worker that has exited.
+    pool.on('error', error => logger.warn({ err: error }, 'A tile worker exited'));
     // In this runtime, `threadId` is the process id.
     pool.threads.forEach(({ threadId }) => lowerPriority(threadId));
     return new StreetMap(coverage, pool, config.STREET_MAP_CACHE_MB * 2 ** 20);

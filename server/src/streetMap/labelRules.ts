@@ -11,7 +11,7 @@ export interface LabelRule {
   rank: number;
 }
 
-/** By layer. A feature takes the first rule that matches. */
+/** By layer. The rule of a feature's `kind_detail` takes precedence over that of its `kind`. */
 export const LABEL_RULES: Record<string, LabelRule[]> = {
   places: [
     { label: 'city', kinds: 'city', minZoom: 10, rank: 0 },

@@ -30,8 +30,17 @@ function getDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
 }
 
-function findRule(rules: LabelRule[], { kind, detail }: StreetFeature, zoom: number) {
-  const rule = rules.find(({ kinds }) => kinds.split(' ').some(ruleKind => ruleKind === kind || ruleKind === detail));
+function indexRules(rules: LabelRule[]): Map<string, LabelRule> {
+  return new Map(rules.flatMap(rule => rule.kinds.split(' ').map(kind => [kind, rule] as const)));
+}
+
+const routeRules = indexRules(ROUTE_RULES);
+const nameRulesByLayer = new Map(
+  Object.entries(LABEL_RULES).map(([layer, rules]) => [layer, indexRules(rules)]),
+);
+
+function findRule(feature: StreetFeature, zoom: number, rulesByKind?: Map<string, LabelRule>) {
+  const rule = rulesByKind?.get(feature.detail) ?? rulesByKind?.get(feature.kind);
   return rule && zoom >= rule.minZoom ? rule : undefined;
 }
 
@@ -62,7 +71,7 @@ function listLinePositions(line: Point[]) {
 
 function listRouteCandidates(feature: StreetFeature, zoom: number): Candidate[] {
   const [text = ''] = feature.routeNumber.split(';');
-  const rule = text && findRule(ROUTE_RULES, feature, zoom);
+  const rule = text && findRule(feature, zoom, routeRules);
   if (!rule || text.length > MAX_ROUTE_NUMBER_LENGTH) {
     return [];
   }
@@ -77,7 +86,7 @@ function listNameCandidates(feature: StreetFeature, zoom: number): Candidate[] {
   // Toilets rarely have a name, and their icon is enough.
   const text = feature.kind === 'toilets' ? '' : feature.name;
   const hasText = feature.kind === 'toilets' || (text !== '' && text.length <= MAX_NAME_LENGTH);
-  const rule = hasText && findRule(LABEL_RULES[layer] ?? [], feature, zoom);
+  const rule = hasText && findRule(feature, zoom, nameRulesByLayer.get(layer));
   if (!rule || feature.level === 'tunnel') {
     return [];
   }
@@ -93,7 +102,8 @@ function listNameCandidates(feature: StreetFeature, zoom: number): Candidate[] {
       }));
   }
   const point = type === 'point' && lines[0]?.[0];
-  const isProminent = layer === 'places' || rule.ignoresArchiveZoom || zoom >= Math.min(minZoom, MAX_TILE_ZOOM);
+  const isProminent =
+    layer === 'places' || rule.ignoresArchiveZoom || zoom >= Math.min(minZoom, MAX_TILE_ZOOM);
   return point && isProminent
     ? [{ ...label, ...point, angle: 0, rank: rule.rank + minZoom / 20 }]
     : [];

@@ -77,7 +77,8 @@ class TilePainter {
   }
 
   #paintBuildings(): void {
-    const buildings = this.zoom >= MIN_BUILDING_ZOOM ? this.#selectFeatures('buildings', 'area') : [];
+    const buildings =
+      this.zoom >= MIN_BUILDING_ZOOM ? this.#selectFeatures('buildings', 'area') : [];
     const { context } = this;
     context.fillStyle = this.colors.building;
     context.strokeStyle = this.colors.buildingOutline;
