@@ -7,8 +7,8 @@ export const consolePushSender: PushSender = {
     console.log(`Push to ${deviceToken}: ${JSON.stringify({ title, body })}`);
     return Promise.resolve('sent');
   },
-  sendTurnPush({ deviceToken, speakerName }) {
-    console.log(`Turn push to ${deviceToken}: ${JSON.stringify({ speakerName })}`);
+  sendTurnPush({ deviceToken, roomName, speakerName }) {
+    console.log(`Turn push to ${deviceToken}: ${JSON.stringify({ roomName, speakerName })}`);
     return Promise.resolve('sent');
   },
   close: () => Promise.resolve(),

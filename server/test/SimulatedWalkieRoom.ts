@@ -30,6 +30,7 @@ interface TurnOptions {
   isSilent?: (frameIndex: number) => boolean;
   drain?: boolean;
   wakingListenerIds?: string[];
+  isEmergency?: boolean;
 }
 
 /** The real walkie room with simulated phones and networks. Requires `vi.useFakeTimers()`. */

@@ -2,13 +2,19 @@ import { randomUUID } from 'node:crypto';
 
 import { createNumberedFrames, readFrameNumber } from '../dev/opusFrames.js';
 import { RelayClient, type RelayClientOptions } from '../dev/RelayClient.js';
+import type { ClientEventOf } from '../src/schemas/events.js';
 import type { TestSocket } from './TestSocket.js';
 import type { TestUser } from './TestUser.js';
 
-export function connectMedia(socket: TestSocket, roomId: string, media: RelayClient) {
+export function connectMedia(
+  socket: TestSocket,
+  roomId: string,
+  media: RelayClient,
+  fields: Pick<ClientEventOf<'media.join'>, 'mode' | 'keptRoomIds'> = {},
+) {
   const offerId = randomUUID();
   return media.connect(async offerSdp => {
-    socket.send({ type: 'media.join', roomId, offerId, offerSdp });
+    socket.send({ type: 'media.join', roomId, offerId, offerSdp, ...fields });
     return (await socket.waitForEvent('media.answer', event => event.offerId === offerId))
       .answerSdp;
   });

@@ -2480,6 +2480,12 @@ export type StoredTurn = {
   startedAt: string;
   durationSec: number;
 };
+export type PendingTurn = {
+  turnId: string;
+  priority: "emergency" | "normal" | "replay";
+  /** How long the turn has waited, at the time of sending. */
+  ageMs: number;
+};
 export type SharedPoll = {
   id: string;
   roomId: string;
@@ -2764,6 +2770,11 @@ export type ServerEvent =
       speaker: Profile;
       /** `queued` is a turn that waited for the phone to connect. */
       kind: "live" | "queued" | "replay";
+    }
+  | {
+      type: "playback.pending";
+      roomId: string;
+      turn: PendingTurn | null;
     }
   | {
       type: "playback.ended";
@@ -3058,6 +3069,8 @@ export type ClientEvent =
       offerSdp: string;
       /** The join fails if the room has another mode. */
       mode?: RoomMode;
+      /** The other walkie rooms that the user listens to. With `mode: "walkie"`, this connection then starts with a closed playback.gate. Otherwise they are paused, and their turns count as missed. */
+      keptRoomIds?: string[];
       /** When reconnecting, the newest one from media.answer or call.revoked. */
       sendGrantId?: string | null;
       /** How long the client has been waiting for a media connection to this room. */
@@ -3098,6 +3111,14 @@ export type ClientEvent =
   | {
       type: "replay.stop";
       roomId: string;
+    }
+  | {
+      type: "playback.gate";
+      roomId: string;
+      /** While it is false, the room's turns wait in the relay. */
+      isOpen: boolean;
+      /** The one turn that passes a closed gate. */
+      turnId?: string;
     }
   | {
       type: "turn.request";

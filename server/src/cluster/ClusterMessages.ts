@@ -14,6 +14,7 @@ export interface RoomCommands {
   leaveAudio(roomId: string, userId: string): Promise<void>;
   findOpenTurnId(roomId: string): Promise<string | undefined>;
   listListenerIds(roomId: string): Promise<string[]>;
+  pauseAudio(roomId: string, userId: string): Promise<void>;
   publishRoomState(roomId: string): void;
   watchVacancy(roomId: string): Promise<void>;
 }
@@ -39,7 +40,8 @@ export interface ClusterMessages {
   connectionOpened: [userId: string, openedAtMs: number];
   connectionClosed: [userId: string, openedAtMs: number];
   connectionRevoked: [userId: string, revokedAtMs: number, reason: CloseReason];
-  audibleRoomChanged: [userId: string, roomId: string];
+  audibleRoomChanged: [userId: string, roomId: string, keptRoomIds: string[]];
+  floorRoomChanged: [userId: string, roomId: string];
 
   domainEvent: [name: keyof DomainEvents, args: unknown[]];
 }

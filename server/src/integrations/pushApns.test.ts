@@ -6,7 +6,7 @@ import { startApnsServer } from '../../test/startApnsServer.js';
 import { createApnsSender, createPushSender } from './pushApns.js';
 
 const apns = await startApnsServer();
-const turnPush = { deviceToken: 'a1b2', roomId: 'room-1', speakerName: 'Zoë' };
+const turnPush = { deviceToken: 'a1b2', roomId: 'room-1', roomName: 'Stage', speakerName: 'Zoë' };
 
 afterAll(() => apns.stop());
 beforeEach(() => {
@@ -25,7 +25,11 @@ test('a turn push has the PushToTalk headers and payload', async () => {
     'apns-priority': '10',
     'apns-expiration': '0',
   });
-  expect(apns.requests[0].payload).toEqual({ roomId: 'room-1', speakerName: 'Zoë' });
+  expect(apns.requests[0].payload).toEqual({
+    roomId: 'room-1',
+    roomName: 'Stage',
+    speakerName: 'Zoë',
+  });
 });
 
 test('an alert carries its text, thread, collapse id and expiry', async () => {

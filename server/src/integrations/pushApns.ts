@@ -56,12 +56,12 @@ export function createApnsSender(
         ...(isRinging ? RINGING_FIELDS : { sound: 'default' }),
         payload: data,
       }),
-    sendTurnPush: ({ deviceToken, roomId, speakerName }) =>
+    sendTurnPush: ({ deviceToken, roomId, roomName, speakerName }) =>
       sendPush(deviceToken, {
         pushType: 'pushtotalk',
         topic: `${bundleId}.voip-ptt`,
         expiry: 0,
-        payload: { roomId, speakerName },
+        payload: { roomId, roomName, speakerName },
       }),
     async close() {
       await Promise.all(connections.map(connection => connection.close()));

@@ -20,6 +20,7 @@ export interface TurnPush {
   /** The user's `pttToken`. */
   deviceToken: string;
   roomId: string;
+  roomName: string;
   speakerName: string;
 }
 

@@ -3,7 +3,7 @@ import type { LiveContext } from '../context.js';
 import type { RoomClientEvent } from '../schemas/events.js';
 import { queueRoomTask } from '../services/live/base/openRooms.js';
 import { listListenerIds, publishRoomState } from '../services/live/base/presence.js';
-import { leaveMedia } from '../services/live/participants.js';
+import { leaveMedia, pauseMedia } from '../services/live/participants.js';
 import { applyPodiumState } from '../services/live/podium/podiumState.js';
 import { ensureIdleTimer } from '../services/live/roomLifecycle.js';
 import { refuseTurnWhileDraining } from './drainTurns.js';
@@ -47,6 +47,7 @@ export function createRoomCommands(context: LiveContext): RoomCommands {
         () => context.liveRooms.findWalkie(roomId)?.floor?.turnId,
       ),
     listListenerIds: roomId => listListenerIds(context, roomId),
+    pauseAudio: (roomId, userId) => pauseMedia(context, userId, roomId),
     publishRoomState: roomId => publishRoomState(context, roomId),
     watchVacancy: roomId => ensureIdleTimer(context, roomId),
   };

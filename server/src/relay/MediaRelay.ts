@@ -25,6 +25,8 @@ export interface TurnGrant extends TurnAddress {
   maxDurationMs: number;
   /** Listeners without a connected peer. Each gets the whole turn if it connects within 30 s. */
   wakingListenerIds: string[];
+  /** The turn interrupts every other playback, which resumes after it. */
+  isEmergency?: boolean;
 }
 
 export interface TurnEnd extends TurnAddress {
@@ -50,6 +52,20 @@ export interface PlaybackResult extends Playback {
   deliveredMs: number;
   /** Another playback of the same `kind` follows at once. */
   hasNext: boolean;
+}
+
+/** Which of a room's turns a listener of several rooms lets the relay play. */
+export interface PlaybackGate {
+  isOpen: boolean;
+  /** The one turn that passes a closed gate. */
+  turnId?: string;
+}
+
+/** The turn that a listener's queue is playing, or would play if its gate let it. */
+export interface PendingTurn extends Pick<Playback, 'turnId'> {
+  priority: 'emergency' | 'normal' | 'replay';
+  /** The time since the turn entered the queue. */
+  ageMs: number;
 }
 
 export type VideoKind = 'camera' | 'screen';
@@ -111,6 +127,10 @@ export interface RelayEvents {
   playbackStarted: [Playback];
   /** Follows each `playbackStarted`: on an interruption, the listener's confirmation, or 10 s without it. */
   playbackEnded: [PlaybackResult];
+  /** Emitted only for a connection that has a gate. `null` means that its queue is empty. */
+  pendingTurnChanged: [PeerAddress & { turn: PendingTurn | null }];
+  /** Turns that a connected listener had yet to hear were dropped after waiting for 60 s. */
+  backlogExpired: [PeerAddress];
   /**
    * A walkie peer is weak until 15 s after an outage, or after losing 10% of its audio in either
    * direction. A new connection is not weak.
@@ -161,6 +181,13 @@ export interface MediaRelay {
   endTurn(turn: TurnEnd): Promise<void>;
   /** Discards the turns that the user has yet to hear. They otherwise outlast a connection by 30 s. */
   clearPlaybackQueue(peer: PeerAddress): void;
+  /**
+   * Resolves when a playback that `gate` excludes has been interrupted. The gate lasts as long as
+   * the user's present connection; without one, every turn plays. Never rejects.
+   */
+  setPlaybackGate(request: PeerAddress & { gate: PlaybackGate }): Promise<void>;
+  /** The turns that a connected user has yet to hear, without replays. */
+  listQueuedTurnIds(peer: PeerAddress): Promise<string[]>;
 
   listReplayableTurnIds(roomId: string): Promise<string[]>;
   /** Plays stored turns to one listener, in order. Another user's turn pauses it; their own stops it. */

@@ -91,6 +91,10 @@ export function createMediaRelay(
     startTurn: async grant => requireRoom(grant.roomId).origin.request('startTurn', grant),
     endTurn: async turn => findOrigin(turn.roomId)?.sendAndWait('endTurn', turn),
     clearPlaybackQueue: peer => findOrigin(peer.roomId)?.send('clearPlaybackQueue', peer),
+    setPlaybackGate: async request =>
+      findOrigin(request.roomId)?.sendAndWait('setPlaybackGate', request),
+    listQueuedTurnIds: async peer =>
+      findOrigin(peer.roomId)?.request('listQueuedTurnIds', peer) ?? [],
     listReplayableTurnIds: async roomId =>
       findOrigin(roomId)?.request('listReplayableTurnIds', { roomId }) ?? [],
     replayTurns: request => findOrigin(request.roomId)?.send('replayTurns', request),

@@ -15,7 +15,17 @@ export async function upsertListener(db: Database, roomId: string, userId: strin
   await db
     .insert(channelListeners)
     .values({ roomId, userId })
-    .onConflictDoUpdate({ target: channelListeners.userId, set: { roomId } });
+    .onConflictDoUpdate({
+      target: [channelListeners.userId, channelListeners.roomId],
+      set: { isPaused: false },
+    });
+}
+
+export async function pauseListener(db: Database, roomId: string, userId: string): Promise<void> {
+  await db
+    .update(channelListeners)
+    .set({ isPaused: true })
+    .where(and(eq(channelListeners.roomId, roomId), eq(channelListeners.userId, userId)));
 }
 
 export async function deleteListener(db: Database, roomId: string, userId: string): Promise<void> {
@@ -32,15 +42,8 @@ export async function countListeners(db: Database, roomId: string): Promise<numb
   return db.$count(channelListeners, eq(channelListeners.roomId, roomId));
 }
 
-export async function findListenedRoomId(
-  db: Database,
-  userId: string,
-): Promise<string | undefined> {
-  const [listener] = await db
-    .select()
-    .from(channelListeners)
-    .where(eq(channelListeners.userId, userId));
-  return listener?.roomId;
+export function listUserListeners(db: Database, userId: string) {
+  return db.select().from(channelListeners).where(eq(channelListeners.userId, userId));
 }
 
 export async function listListenedRoomIds(db: Database, userIds: string[]): Promise<string[]> {
@@ -64,6 +67,7 @@ const queryWakeableListeners = definePreparedQuery('list_wakeable_listeners', db
       and(
         eq(channelListeners.roomId, sql.placeholder('roomId')),
         eq(memberships.status, 'active'),
+        eq(channelListeners.isPaused, false),
         isNotNull(users.pttToken),
       ),
     ),

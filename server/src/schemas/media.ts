@@ -13,6 +13,8 @@ export const offerIdSchema = z
   .max(64)
   .describe('Chosen by the client, and repeated in the answer.');
 
+const MAX_LISTENED_ROOM_COUNT = 8;
+
 export const mediaClientEvents = [
   z
     .object({
@@ -21,6 +23,13 @@ export const mediaClientEvents = [
       offerId: offerIdSchema,
       offerSdp: z.string(),
       mode: roomModeSchema.optional().describe('The join fails if the room has another mode.'),
+      keptRoomIds: z
+        .array(idSchema)
+        .max(MAX_LISTENED_ROOM_COUNT)
+        .optional()
+        .describe(
+          'The other walkie rooms that the user listens to. With `mode: "walkie"`, this connection then starts with a closed playback.gate. Otherwise they are paused, and their turns count as missed.',
+        ),
       sendGrantId: idSchema
         .nullish()
         .describe('When reconnecting, the newest one from media.answer or call.revoked.'),
@@ -30,7 +39,15 @@ export const mediaClientEvents = [
         .optional()
         .describe('How long the client has been waiting for a media connection to this room.'),
     })
-    .describe("Enters the room's audio, and leaves that of any other room."),
+    .refine(
+      ({ mode, keptRoomIds = [] }) =>
+        mode !== 'walkie' || keptRoomIds.length < MAX_LISTENED_ROOM_COUNT,
+      {
+        path: ['keptRoomIds'],
+        error: `A user listens to at most ${MAX_LISTENED_ROOM_COUNT} walkie rooms`,
+      },
+    )
+    .describe("Enters the room's audio, and leaves that of any room outside `keptRoomIds`."),
   z
     .object({ type: z.literal('media.suspend'), roomId: idSchema })
     .describe(

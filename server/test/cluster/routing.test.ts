@@ -5,10 +5,12 @@ import supertest from 'supertest';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createNumberedFrames } from '../../dev/opusFrames.js';
+import { RelayClient } from '../../dev/RelayClient.js';
 import { jobs } from '../../src/jobs/index.js';
 import { enqueueJob } from '../../src/repositories/jobQueue.js';
 import { deleteStoredFilesJob } from '../../src/services/files/files.js';
 import { createRange } from '../createWalkieRoom.js';
+import { connectMedia } from '../TestParticipant.js';
 import { startCluster } from './startCluster.js';
 
 const cluster = await startCluster();
@@ -66,15 +68,49 @@ describe('audio', () => {
     expect(await host.socket.waitForEvent('turn.end')).toMatchObject({ reason: 'moderator' });
   });
 
-  it('removes a listener who starts talking in a room on another instance', async () => {
+  it('removes a listener who switches to a room on another instance', async () => {
     const { host, member } = await createSplitRoom();
     const otherRoom = await member.user.createRoom();
 
-    await member.socket.request({ type: 'turn.request', roomId: otherRoom.id });
+    const media = new RelayClient();
+    onTestFinished(() => media.close());
+    await connectMedia(member.socket, otherRoom.id, media);
 
     await expect
       .poll(() => host.socket.events.findLast(event => event.type === 'room.state').listenerIds)
       .toEqual([host.user.id]);
+  });
+
+  it('ends the turn of a speaker who takes a floor on another instance', async () => {
+    const { host, member } = await createSplitRoom();
+    const otherRoom = await member.user.createRoom();
+    const { turnId } = await member.takeTurn();
+
+    await member.socket.request({ type: 'turn.request', roomId: otherRoom.id });
+
+    expect(await host.socket.waitForEvent('turn.end')).toMatchObject({
+      turnId,
+      reason: 'released',
+    });
+  });
+
+  it('holds and releases a turn for a listener whose rooms are on two instances', async () => {
+    const { roomId, host, member } = await createSplitRoom();
+    const otherRoom = await member.user.createRoom();
+    const media = new RelayClient();
+    onTestFinished(() => media.close());
+    await connectMedia(member.socket, otherRoom.id, media, {
+      mode: 'walkie',
+      keptRoomIds: [roomId],
+    });
+    await member.socket.request({ type: 'playback.gate', roomId, isOpen: false });
+
+    const turnId = await host.sendTurn(createNumberedFrames(10));
+    await member.socket.waitForEvent('playback.pending');
+    expect(member.frameNumbers).toEqual([]);
+
+    await member.socket.request({ type: 'playback.gate', roomId, isOpen: false, turnId });
+    await expect.poll(() => member.frameNumbers).toHaveLength(10);
   });
 
   it('refuses a mode change while someone listens on another instance', async () => {

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   index,
   integer,
   pgEnum,
@@ -37,20 +38,25 @@ export const turns = pgTable(
 );
 
 /**
- * The walkie room that a user listens to. A row outlives the socket and the server process, so
+ * The walkie rooms that a user listens to. A row outlives the socket and the server process, so
  * that a suspended iPhone is still woken for each turn.
  */
 export const channelListeners = pgTable(
   'channel_listeners',
   {
     userId: uuid()
-      .primaryKey()
+      .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     roomId: uuid()
       .notNull()
       .references(() => rooms.id, { onDelete: 'cascade' }),
+    /** The user is in a call or broadcast. They get receipts, and no pushes. */
+    isPaused: boolean().notNull().default(false),
   },
-  table => [index('channel_listeners_room_index').on(table.roomId)],
+  table => [
+    primaryKey({ name: 'channel_listeners_pkey', columns: [table.userId, table.roomId] }),
+    index('channel_listeners_room_index').on(table.roomId),
+  ],
 );
 
 /** `dismissed`: unheard, and cleared from the listener's missed turns. */

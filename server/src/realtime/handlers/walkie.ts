@@ -1,16 +1,22 @@
 import type { LiveContext } from '../../context.js';
-import { switchAudibleRoom } from '../../services/live/participants.js';
+import { claimFloorRoom } from '../../services/live/userRooms.js';
 import { confirmTurn, dismissTurns, syncReceipts } from '../../services/live/walkie/receipts.js';
 import { listReplayableTurns, startReplay } from '../../services/live/walkie/replay.js';
 import { releaseTurn, requestTurn } from '../../services/live/walkie/turns.js';
 import type { EventHandlers } from './types.js';
 
-export const walkieHandlers: EventHandlers<'turn' | 'receipt' | 'replay', LiveContext> = {
+export const walkieHandlers: EventHandlers<
+  'turn' | 'playback' | 'receipt' | 'replay',
+  LiveContext
+> = {
   async 'turn.request'(context, userId, { roomId }) {
-    await switchAudibleRoom(context, userId, roomId);
+    await claimFloorRoom(context, userId, roomId);
     await requestTurn(context, userId, roomId);
   },
   'turn.end': releaseTurn,
+
+  'playback.gate': ({ relay }, userId, { roomId, isOpen, turnId }) =>
+    relay.setPlaybackGate({ roomId, userId, gate: { isOpen, turnId } }),
 
   'receipt.confirm': confirmTurn,
   'receipt.dismiss': dismissTurns,

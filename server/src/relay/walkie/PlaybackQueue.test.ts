@@ -1,4 +1,4 @@
-import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { SimulatedWalkieRoom } from '../../../test/SimulatedWalkieRoom.js';
 
@@ -74,4 +74,86 @@ it('ends the replay of a user who takes the floor', () => {
   vi.advanceTimersByTime(2000);
 
   expect(speaker.playedNumbers).toEqual(numbers.slice(0, 10));
+});
+
+it('resumes a turn after the emergency that interrupted it', () => {
+  const { room, speaker, numbers } = queueTurn();
+  const listener = room.connect('listener');
+  vi.advanceTimersByTime(190);
+
+  const emergencyNumbers = room.sendTurn(speaker, 20, { isEmergency: true });
+  vi.advanceTimersByTime(2000);
+
+  expect(listener.playedNumbers).toEqual(numbers.toSpliced(10, 0, ...emergencyNumbers));
+});
+
+describe('behind a closed gate', () => {
+  function holdTurns(...turnOptions) {
+    const room = new SimulatedWalkieRoom();
+    const speaker = room.connect('speaker');
+    const listener = room.connect('listener');
+    function setGate(gate, durationMs) {
+      room.setPlaybackGate('listener', gate);
+      vi.advanceTimersByTime(durationMs);
+    }
+    setGate({ isOpen: false }, 0);
+    const turns = turnOptions.map(options => room.sendTurn(speaker, 50, options));
+    return { room, listener, turns, setGate };
+  }
+
+  it('reports the first turn and sends nothing', () => {
+    const { room, listener } = holdTurns({}, {});
+
+    expect(room.listEvents('pendingTurnChanged')).toMatchObject([
+      { userId: 'listener', turn: { turnId: 'turn-0', priority: 'normal' } },
+    ]);
+    expect(listener.relayPackets).toEqual([]);
+  });
+
+  it('plays only the turn that the gate names, from its first frame', () => {
+    const { listener, turns, setGate } = holdTurns({}, {});
+
+    setGate({ isOpen: false, turnId: 'turn-0' }, 5000);
+
+    expect(listener.playedNumbers).toEqual(turns[0]);
+  });
+
+  it('continues a turn from where the gate closed on it', () => {
+    const { listener, turns, setGate } = holdTurns({});
+    setGate({ isOpen: true }, 190);
+
+    setGate({ isOpen: false }, 2000);
+    expect(listener.playedNumbers).toEqual(turns[0].slice(0, 10));
+
+    setGate({ isOpen: true }, 2000);
+    expect(listener.playedNumbers).toEqual(turns[0]);
+  });
+
+  it('reports a turn that has waited for a minute instead of playing it', () => {
+    const { room, listener, setGate } = holdTurns({});
+    vi.advanceTimersByTime(60_000);
+
+    setGate({ isOpen: true }, 2000);
+
+    expect(listener.playedNumbers).toEqual([]);
+    expect(room.listEvents('backlogExpired')).toEqual([{ roomId: 'room', userId: 'listener' }]);
+  });
+
+  it('keeps an emergency for longer than a minute', () => {
+    const { listener, turns, setGate } = holdTurns({ isEmergency: true });
+    vi.advanceTimersByTime(60_000);
+
+    setGate({ isOpen: true }, 2000);
+
+    expect(listener.playedNumbers).toEqual(turns[0]);
+  });
+
+  it('plays the turns on a new connection without a gate', () => {
+    const { room, turns } = holdTurns({});
+
+    const listener = room.connect('listener');
+    vi.advanceTimersByTime(2000);
+
+    expect(listener.playedNumbers).toEqual(turns[0]);
+  });
 });

@@ -1,4 +1,4 @@
-import type { Playback } from '../MediaRelay.js';
+import type { PeerAddress, PendingTurn, Playback, PlaybackGate } from '../MediaRelay.js';
 import type { AudioDownlink } from '../transport/AudioDownlink.js';
 import type { WorkerContext } from '../worker/WorkerContext.js';
 import type { TurnAudio } from './TurnAudio.js';
@@ -8,39 +8,62 @@ import { TurnPlayer } from './TurnPlayer.js';
 const CONNECT_TIMEOUT_MS = 30_000;
 const BACKLOG_TIMEOUT_MS = 60_000;
 
+/** A higher rank plays first, and interrupts a lower one. Equal ones keep their order. */
+const PRIORITY_RANKS = { replay: 0, normal: 1, emergency: 2 };
+
 interface Entry {
   player: TurnPlayer;
   kind: Playback['kind'];
+  priority: PendingTurn['priority'];
   waitingSinceMs: number;
 }
 
-/** A higher priority plays first, and interrupts a lower one. Equal ones keep their order. */
-function getPriority({ kind }: Entry): number {
-  return kind === 'replay' ? 0 : 1;
+function getRank({ priority }: Entry): number {
+  return PRIORITY_RANKS[priority];
 }
 
 /**
- * The turns that one user has yet to hear, played one at a time. It belongs to no room, and
- * outlives the user's connections.
+ * The turns of one room that one user has yet to hear, played one at a time. It outlives the
+ * user's connections. A phone in several rooms orders their queues by opening one gate at a time.
  */
 export class PlaybackQueue {
   #downlink: AudioDownlink | undefined;
+  #gate: PlaybackGate | undefined;
   #current: Entry | undefined;
   #waiting: Entry[] = [];
+  /** The entry that `pendingTurnChanged` last named to this connection. */
+  #reportedEntry: Entry | undefined;
 
   constructor(
     private readonly context: Pick<WorkerContext, 'emit'>,
-    private readonly userId: string,
+    private readonly address: PeerAddress,
   ) {}
 
   /** Whether the user has no connection, and no turn is waiting for one. */
   isUnused(): boolean {
     this.#discardExpiredEntries();
-    return !this.#downlink && this.#waiting.length === 0;
+    return !this.#downlink && !this.#gate && this.#waiting.length === 0;
   }
 
   includes(audio: TurnAudio): boolean {
     return [this.#current, ...this.#waiting].some(entry => entry?.player.audio === audio);
+  }
+
+  /** Leaves replays out. */
+  listTurnIds(): string[] {
+    return [this.#current, ...this.#waiting].flatMap(entry =>
+      entry && entry.kind !== 'replay' ? entry.player.audio.turnId : [],
+    );
+  }
+
+  setGate(gate: PlaybackGate): void {
+    this.#gate = gate;
+    if (this.#current && !this.#passesGate(this.#current)) {
+      this.#downlink?.assumeDelivery();
+      this.#interruptCurrent();
+    }
+    this.#discardExpiredEntries();
+    this.#playNext();
   }
 
   attach(downlink: AudioDownlink): void {
@@ -51,22 +74,25 @@ export class PlaybackQueue {
 
   detach(): void {
     this.#downlink = undefined;
+    this.#gate = undefined;
+    this.#reportedEntry = undefined;
     this.#interruptCurrent();
     this.stopReplay();
     this.#waiting.forEach(entry => (entry.kind = 'queued'));
   }
 
-  addTurn(audio: TurnAudio, startIndex = 0): void {
+  addTurn(audio: TurnAudio, { startIndex = 0, isEmergency = false } = {}): void {
     const isQueued = !this.#downlink || this.#current?.kind === 'queued';
     const player = new TurnPlayer(audio, { startIndex, catchesUp: true });
-    this.#addEntry(player, isQueued ? 'queued' : 'live');
+    this.#addEntry(player, isQueued ? 'queued' : 'live', isEmergency ? 'emergency' : 'normal');
   }
 
   /** Replaces a replay in progress. */
   startReplay(turns: TurnAudio[]): void {
     this.stopReplay();
     for (const audio of turns) {
-      this.#addEntry(new TurnPlayer(audio, { startIndex: 0, catchesUp: false }), 'replay');
+      const player = new TurnPlayer(audio, { startIndex: 0, catchesUp: false });
+      this.#addEntry(player, 'replay', 'replay');
     }
   }
 
@@ -74,24 +100,24 @@ export class PlaybackQueue {
     this.#removeEntries(entry => entry.kind === 'replay');
   }
 
-  removeTurnsOfRoom(roomId: string): void {
-    this.#removeEntries(entry => entry.player.audio.roomId === roomId);
+  clear(): void {
+    this.#removeEntries(() => true);
   }
 
-  #addEntry(player: TurnPlayer, kind: Playback['kind']): void {
-    const entry = { player, kind, waitingSinceMs: performance.now() };
+  #addEntry(player: TurnPlayer, kind: Entry['kind'], priority: Entry['priority']): void {
+    const entry = { player, kind, priority, waitingSinceMs: performance.now() };
     player.on('started', () => this.context.emit('playbackStarted', this.#describeEntry(entry)));
     player.on('finished', () => {
       this.#discardExpiredEntries();
       this.#stopEntry(entry, { isFinished: true });
       this.#playNext();
     });
-    if (this.#current && getPriority(entry) > getPriority(this.#current)) {
+    if (this.#current && getRank(entry) > getRank(this.#current)) {
       this.#downlink?.assumeDelivery();
       this.#interruptCurrent();
     }
     this.#discardExpiredEntries();
-    const index = this.#waiting.findLastIndex(other => getPriority(other) >= getPriority(entry));
+    const index = this.#waiting.findLastIndex(other => getRank(other) >= getRank(entry));
     this.#waiting.splice(index + 1, 0, entry);
     this.#playNext();
   }
@@ -101,23 +127,55 @@ export class PlaybackQueue {
     if (this.#current && isRemoved(this.#current)) {
       this.#downlink?.assumeDelivery();
       this.#stopEntry(this.#current, { isFinished: false });
-      this.#playNext();
     }
+    this.#playNext();
+  }
+
+  #hasExpired({ player, priority, waitingSinceMs }: Entry): boolean {
+    const waitedMs = performance.now() - waitingSinceMs;
+    return this.#downlink
+      ? waitedMs >= BACKLOG_TIMEOUT_MS && priority === 'normal' && player.audio.isComplete
+      : waitedMs >= CONNECT_TIMEOUT_MS;
   }
 
   #discardExpiredEntries(): void {
-    const timeoutMs = this.#downlink ? BACKLOG_TIMEOUT_MS : CONNECT_TIMEOUT_MS;
-    const oldestMs = performance.now() - timeoutMs;
-    this.#waiting = this.#waiting.filter(
-      entry => entry.kind === 'replay' || entry.waitingSinceMs > oldestMs,
-    );
+    const previousCount = this.#waiting.length;
+    this.#waiting = this.#waiting.filter(entry => !this.#hasExpired(entry));
+    if (this.#downlink && this.#waiting.length < previousCount) {
+      this.context.emit('backlogExpired', this.address);
+    }
+  }
+
+  #passesGate({ player }: Entry): boolean {
+    return !this.#gate || this.#gate.isOpen || this.#gate.turnId === player.audio.turnId;
   }
 
   #playNext(): void {
-    if (this.#downlink && !this.#current) {
-      this.#current = this.#waiting.shift();
-      this.#current?.player.play(this.#downlink);
+    if (!this.#downlink) {
+      return;
     }
+    const entry = this.#current ?? this.#waiting[0];
+    this.#reportPendingTurn(entry);
+    if (entry && !this.#current && this.#passesGate(entry)) {
+      if (this.#gate && entry.kind === 'live' && entry.player.audio.isComplete) {
+        entry.kind = 'queued';
+      }
+      this.#current = this.#waiting.shift();
+      entry.player.play(this.#downlink);
+    }
+  }
+
+  #reportPendingTurn(entry: Entry | undefined): void {
+    if (!this.#gate || entry === this.#reportedEntry) {
+      return;
+    }
+    this.#reportedEntry = entry;
+    const turn = entry && {
+      turnId: entry.player.audio.turnId,
+      priority: entry.priority,
+      ageMs: Math.round(performance.now() - entry.waitingSinceMs),
+    };
+    this.context.emit('pendingTurnChanged', { ...this.address, turn: turn ?? null });
   }
 
   #interruptCurrent(): void {
@@ -137,7 +195,8 @@ export class PlaybackQueue {
         isFinished,
         durationMs: player.audio.durationMs,
         deliveredMs: player.deliveredMs,
-        hasNext: isFinished && this.#waiting[0]?.kind === kind,
+        hasNext:
+          isFinished && this.#waiting[0]?.kind === kind && this.#passesGate(this.#waiting[0]),
       });
     }
     player.pause();
@@ -145,7 +204,6 @@ export class PlaybackQueue {
   }
 
   #describeEntry({ player, kind }: Entry): Playback {
-    const { roomId, turnId } = player.audio;
-    return { roomId, userId: this.userId, turnId, kind };
+    return { ...this.address, turnId: player.audio.turnId, kind };
   }
 }

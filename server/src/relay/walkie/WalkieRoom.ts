@@ -1,4 +1,4 @@
-import type { TurnEnd, TurnGrant } from '../MediaRelay.js';
+import type { PlaybackGate, TurnEnd, TurnGrant } from '../MediaRelay.js';
 import { OPUS_SAMPLES_PER_MS } from '../rtp/opus.js';
 import { createSsrc } from '../rtp/rtpPacket.js';
 import { AudioDownlink } from '../transport/AudioDownlink.js';
@@ -38,7 +38,7 @@ export class WalkieRoom extends Room {
   }
 
   startTurn(grant: TurnGrant): void {
-    const { turnId, speakerId, wakingListenerIds } = grant;
+    const { turnId, speakerId, wakingListenerIds, isEmergency } = grant;
     this.#turn?.end();
     const turn = new ActiveTurn(grant);
     this.#turn = turn;
@@ -60,7 +60,7 @@ export class WalkieRoom extends Room {
     }
     const listenerIds = new Set([...this.#queues.keys(), ...wakingListenerIds]);
     listenerIds.delete(speakerId);
-    listenerIds.forEach(userId => this.#getQueue(userId).addTurn(turn.audio));
+    listenerIds.forEach(userId => this.#getQueue(userId).addTurn(turn.audio, { isEmergency }));
     this.stopReplay(speakerId);
   }
 
@@ -76,7 +76,17 @@ export class WalkieRoom extends Room {
   }
 
   clearPlaybackQueue(userId: string): void {
-    this.#queues.get(userId)?.removeTurnsOfRoom(this.roomId);
+    this.#queues.get(userId)?.clear();
+  }
+
+  setPlaybackGate(userId: string, gate: PlaybackGate): void {
+    if (this.peers.has(userId)) {
+      this.#getQueue(userId).setGate(gate);
+    }
+  }
+
+  listQueuedTurnIds(userId: string): string[] {
+    return this.#links.has(userId) ? this.#getQueue(userId).listTurnIds() : [];
   }
 
   listReplayableTurnIds(): string[] {
@@ -125,7 +135,8 @@ export class WalkieRoom extends Room {
     if (this.#turn?.grant.speakerId === userId) {
       this.#turn.setSource(uplink);
     } else if (this.#turn && !queue.includes(this.#turn.audio)) {
-      queue.addTurn(this.#turn.audio, this.#turn.audio.frameCount);
+      const { audio, grant } = this.#turn;
+      queue.addTurn(audio, { startIndex: audio.frameCount, isEmergency: grant.isEmergency });
     }
   }
 
@@ -165,7 +176,8 @@ export class WalkieRoom extends Room {
   }
 
   #getQueue(userId: string): PlaybackQueue {
-    const queue = this.#queues.get(userId) ?? new PlaybackQueue(this.context, userId);
+    const queue =
+      this.#queues.get(userId) ?? new PlaybackQueue(this.context, { roomId: this.roomId, userId });
     this.#queues.set(userId, queue);
     return queue;
   }

@@ -34,6 +34,10 @@ export function createCommands(context: WorkerContext) {
     endTurn: (turnEnd: Input<'endTurn'>) => rooms.walkie.get(turnEnd.roomId)?.endTurn(turnEnd),
     clearPlaybackQueue: ({ roomId, userId }: Input<'clearPlaybackQueue'>) =>
       rooms.walkie.get(roomId)?.clearPlaybackQueue(userId),
+    setPlaybackGate: ({ roomId, userId, gate }: Input<'setPlaybackGate'>) =>
+      rooms.walkie.get(roomId)?.setPlaybackGate(userId, gate),
+    listQueuedTurnIds: ({ roomId, userId }: Input<'listQueuedTurnIds'>) =>
+      rooms.walkie.get(roomId)?.listQueuedTurnIds(userId) ?? [],
     listReplayableTurnIds: ({ roomId }: RoomAddress) =>
       rooms.walkie.get(roomId)?.listReplayableTurnIds() ?? [],
     replayTurns: ({ roomId, userId, turnIds }: Input<'replayTurns'>) =>

@@ -2,7 +2,7 @@ import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import type { UserRow } from '../../db/tables/users.js';
 import { ApiError } from '../../errors.js';
-import { findListenedRoomId } from '../../repositories/channelListeners.js';
+import { listUserListeners } from '../../repositories/channelListeners.js';
 import { clearDeviceToken } from '../../repositories/deviceTokens.js';
 import * as membershipRepository from '../../repositories/memberships.js';
 import * as userRepository from '../../repositories/users.js';
@@ -61,9 +61,8 @@ async function replaceAvatar(db: Database, user: UserRow, avatarUrl: string | nu
 }
 
 /** A phone without a media connection counts as a listener only while it has a `pttToken`. */
-async function recountListenedRoom({ db, roomRouter }: ServerContext, userId: string) {
-  const roomId = await findListenedRoomId(db, userId);
-  if (roomId) {
+async function recountListenedRooms({ db, roomRouter }: ServerContext, userId: string) {
+  for (const { roomId } of await listUserListeners(db, userId)) {
     await roomRouter.runCommand('publishRoomState', roomId);
   }
 }
@@ -98,7 +97,7 @@ export async function updateUser(
     }
   }
   if (update.pttToken !== undefined) {
-    await recountListenedRoom(context, userId);
+    await recountListenedRooms(context, userId);
   }
   return toUser(updatedUser, context.clock.now());
 }

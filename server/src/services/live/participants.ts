@@ -19,6 +19,7 @@ import {
 import { admitToConference } from './conference/admission.js';
 import { endIdleSession } from './idleSessions.js';
 import { shedScreenViewer } from './podium/screenViewers.js';
+import { claimMediaRoom } from './userRooms.js';
 import { endTurnOfUser } from './walkie/endTurn.js';
 
 /** Closes the user's media connection and ends their turn. Call it in the room's queue. */
@@ -70,33 +71,15 @@ export function leaveMedia(context: LiveContext, userId: string, roomId: string)
   });
 }
 
-/** Records `roomId` as the user's one audible room, and leaves the previous one. */
-export async function switchAudibleRoom(
-  context: LiveContext,
-  userId: string,
-  roomId: string,
-): Promise<void> {
-  const previousRoomId = context.liveRooms.roomIdByUser.get(userId);
-  if (previousRoomId === roomId) {
-    return;
-  }
-  context.liveRooms.roomIdByUser.set(userId, roomId);
-  context.cluster.publishToPeers('audibleRoomChanged', userId, roomId);
-  if (previousRoomId) {
-    await leaveMedia(context, userId, previousRoomId);
-  }
-}
-
-/** Leaves the walkie room that the user listened to on an earlier socket, unless it is `keptRoomId`. */
-export async function leaveListenedRoom(
-  context: LiveContext,
-  userId: string,
-  keptRoomId?: string,
-): Promise<void> {
-  const roomId = await listenerRepository.findListenedRoomId(context.db, userId);
-  if (roomId && roomId !== keptRoomId) {
-    await context.roomRouter.runCommand('leaveAudio', roomId, userId);
-  }
+/** The user hears nothing and is not woken, but the room's turns still count as missed. */
+export function pauseMedia(context: LiveContext, userId: string, roomId: string): Promise<void> {
+  return context.liveRooms.queue.run(roomId, async () => {
+    await endTurnOfUser(context, roomId, userId, 'released');
+    await disconnectPeer(context, roomId, userId);
+    context.relay.clearPlaybackQueue({ roomId, userId });
+    await listenerRepository.pauseListener(context.db, roomId, userId);
+    publishRoomState(context, roomId);
+  });
 }
 
 export async function joinMedia(
@@ -106,8 +89,7 @@ export async function joinMedia(
 ): Promise<void> {
   const { roomId, mode, offerId, offerSdp } = event;
   const { db, hub, liveRooms, relay } = context;
-  await switchAudibleRoom(context, userId, roomId);
-  await leaveListenedRoom(context, userId, roomId);
+  await claimMediaRoom(context, userId, event);
 
   await liveRooms.queue.run(roomId, async () => {
     const access = await requirePermission(db, userId, roomId, 'view');
@@ -131,6 +113,9 @@ export async function joinMedia(
         : decideResumption(context, liveRoom, access, event);
     const answerSdp = await relay.connectPeer({ roomId, userId, offerSdp });
     liveRoom.peers.set(userId, { offerId, isConnected: false });
+    if (liveRoom.mode === 'walkie' && event.keptRoomIds?.length) {
+      await relay.setPlaybackGate({ roomId, userId, gate: { isOpen: false } });
+    }
     await applyCallAccess(context, access);
     hub.sendToUser(userId, {
       type: 'media.answer',

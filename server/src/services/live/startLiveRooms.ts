@@ -4,14 +4,10 @@ import { queueRoomTask } from './base/openRooms.js';
 import { publishRoomState } from './base/presence.js';
 import { subscribeToCallEvents } from './call/subscribeToCallEvents.js';
 import { endIdleSession } from './idleSessions.js';
-import {
-  applyMembership,
-  disconnectPeer,
-  leaveListenedRoom,
-  markPeerConnected,
-} from './participants.js';
+import { applyMembership, disconnectPeer, markPeerConnected } from './participants.js';
 import { applyRoomSettings, closeIdleRoom, closeLiveRoom } from './roomLifecycle.js';
 import { recountListeners, subscribeToCluster } from './subscribeToCluster.js';
+import { leaveListenedRooms } from './userRooms.js';
 import { endTurnById } from './walkie/endTurn.js';
 import { subscribeToPlaybackEvents } from './walkie/subscribeToPlaybackEvents.js';
 
@@ -24,15 +20,17 @@ function subscribeToDomainEvents(context: LiveContext): void {
       .forEach(roomId => publishRoomState(context, roomId));
   });
   domainEvents.on('userDisconnected', userId => {
-    const roomId = liveRooms.roomIdByUser.get(userId);
-    if (roomId) {
-      liveRooms.roomIdByUser.delete(userId);
+    const { floorRoomIdByUser, roomIdsByUser } = liveRooms;
+    const roomIds = new Set([...(roomIdsByUser.get(userId) ?? []), floorRoomIdByUser.get(userId)]);
+    roomIdsByUser.delete(userId);
+    floorRoomIdByUser.delete(userId);
+    for (const roomId of [...roomIds].filter(id => id !== undefined)) {
       queueRoomTask(context, roomId, () => disconnectPeer(context, roomId, userId));
     }
   });
   domainEvents.on('sessionEnded', userId => {
-    leaveListenedRoom(context, userId).catch((error: unknown) =>
-      logger.error({ err: error }, 'Leaving the walkie room of an ended session failed'),
+    leaveListenedRooms(context, userId).catch((error: unknown) =>
+      logger.error({ err: error }, 'Leaving the walkie rooms of an ended session failed'),
     );
   });
   domainEvents.on('membershipChanged', (roomId, userId) =>

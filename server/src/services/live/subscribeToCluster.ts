@@ -5,6 +5,7 @@ import type { LiveRoom } from './base/LiveRooms.js';
 import { queueRoomTask } from './base/openRooms.js';
 import { applyMembership } from './participants.js';
 import { closeLiveRoom } from './roomLifecycle.js';
+import { leaveReplacedRooms, releaseFloorRoom } from './userRooms.js';
 
 export async function closeAllLiveRooms(context: LiveContext): Promise<void> {
   const { rooms, queue, deliveryQueue } = context.liveRooms;
@@ -63,18 +64,17 @@ function scheduleRecovery(context: LiveContext): void {
 
 /** Keeps this instance's live rooms consistent with what happens on the others. */
 export function subscribeToCluster(context: LiveContext): void {
-  const { cluster, coalescer, lease, liveRooms, logger, peers, roomRouter } = context;
+  const { cluster, coalescer, lease, logger, peers } = context;
 
-  cluster.on('audibleRoomChanged', (userId, roomId) => {
-    const previousRoomId = liveRooms.roomIdByUser.get(userId);
-    if (previousRoomId && previousRoomId !== roomId) {
-      liveRooms.roomIdByUser.delete(userId);
-      roomRouter
-        .runCommand('leaveAudio', previousRoomId, userId)
-        .catch((error: unknown) =>
-          logger.error({ err: error }, 'Leaving the previous room failed'),
-        );
-    }
+  cluster.on('audibleRoomChanged', (userId, roomId, keptRoomIds) => {
+    leaveReplacedRooms(context, userId, roomId, keptRoomIds).catch((error: unknown) =>
+      logger.error({ err: error }, 'Leaving the replaced rooms failed'),
+    );
+  });
+  cluster.on('floorRoomChanged', (userId, roomId) => {
+    releaseFloorRoom(context, userId, roomId).catch((error: unknown) =>
+      logger.error({ err: error }, 'Ending the turn in the previous room failed'),
+    );
   });
 
   peers.on('messagesLost', () => {

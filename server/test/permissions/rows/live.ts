@@ -16,6 +16,13 @@ function createOffer() {
 
 export const rows: PermissionRow[] = [
   { name: 'media.join', allowed: ALL_ROLES, prepare: createOffer },
+  {
+    name: 'media.join',
+    variant: 'beside another room',
+    allowed: ALL_ROLES,
+    input: { mode: 'walkie', keptRoomIds: [randomUUID()] },
+    prepare: createOffer,
+  },
   { name: 'media.leave', allowed: ALL_ROLES },
   { name: 'turn.request', allowed: NON_LISTENERS, denialEvent: 'turn.denied' },
   {
@@ -38,6 +45,7 @@ export const rows: PermissionRow[] = [
   // These only change something of the sender's own, and reveal nothing.
   { name: 'turn.end', allowed: ALL_ACTORS },
   { name: 'media.suspend', allowed: ALL_ACTORS },
+  { name: 'playback.gate', allowed: ALL_ACTORS, input: { isOpen: true } },
   { name: 'replay.stop', allowed: ALL_ACTORS },
   { name: 'receipt.confirm', allowed: ALL_ACTORS, input: { turnId: randomUUID() } },
 ];

@@ -119,6 +119,7 @@ export const liveCases: RequestCase[] = [
   { name: 'replay.list', ...IN_WALKIE, prepare: ensureStoredTurn },
   { name: 'replay.start', ...IN_WALKIE, prepare: ensureStoredTurn },
   { name: 'replay.stop', ...IN_WALKIE },
+  { name: 'playback.gate', ...IN_WALKIE, input: { isOpen: true } },
 
   { name: 'call.microphone', ...IN_CONFERENCE, input: { isOn: true }, prepare: joinMedia },
   { name: 'video.publish', ...IN_CONFERENCE, input: CAMERA_OFFER, prepare: joinMedia },

@@ -92,8 +92,10 @@ interface IdleEvents {
 /** The in-memory state of the rooms whose media this server relays. */
 export class LiveRooms {
   readonly rooms = new Map<string, LiveRoom>();
-  /** A user is in the audio of at most one room. */
-  readonly roomIdByUser = new Map<string, string>();
+  /** The rooms that each user has joined on their present socket: walkie rooms, or one call. */
+  readonly roomIdsByUser = new Map<string, Set<string>>();
+  /** The room of each user's newest turn request. A user holds at most one floor. */
+  readonly floorRoomIdByUser = new Map<string, string>();
   /** Keyed by room id. A change of a `LiveRoom` that awaits runs in it, so that it is atomic. */
   readonly queue = new KeyedQueue();
   /**

@@ -61,20 +61,21 @@ export function confirmTurn(
   );
 }
 
-async function sendMissedTurns(
+export async function sendMissedTurns(
   { clock, db, hub, liveRooms, relay }: LiveContext,
   userId: string,
   roomId: string,
 ): Promise<void> {
   const { membership } = await requirePermission(db, userId, roomId, 'view');
   const since = max([membership.joinedAt, getReceiptCutoff(clock.now())]);
-  const [unheardTurns, replayableTurnIds] = await Promise.all([
+  const [unheardTurns, replayableTurnIds, queuedTurnIds] = await Promise.all([
     receiptRepository.listUnheardTurns(db, { userId, roomId, since, limit: MAX_MISSED_TURN_COUNT }),
     relay.listReplayableTurnIds(roomId),
+    relay.listQueuedTurnIds({ roomId, userId }),
   ]);
   const openTurnId = liveRooms.findWalkie(roomId)?.floor?.turnId;
   const turns = unheardTurns
-    .filter(turn => turn.turnId !== openTurnId)
+    .filter(turn => turn.turnId !== openTurnId && !queuedTurnIds.includes(turn.turnId))
     .map(turn => ({
       ...turn,
       startedAt: turn.startedAt.toISOString(),

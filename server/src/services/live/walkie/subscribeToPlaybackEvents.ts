@@ -2,7 +2,7 @@ import type { LiveContext } from '../../../context.js';
 import type { Playback, PlaybackResult } from '../../../relay/MediaRelay.js';
 import { listTurns } from '../../../repositories/turns.js';
 import type { ServerEventOf } from '../../../schemas/events.js';
-import { discardReceipts, queueDeliveryTask } from './receipts.js';
+import { discardReceipts, queueDeliveryTask, sendMissedTurns } from './receipts.js';
 
 /** About a syllable, plus the share of scattered losses that the decoder conceals. */
 const LOSS_TOLERANCE_MS = 200;
@@ -50,6 +50,13 @@ export function subscribeToPlaybackEvents(context: LiveContext): void {
       hub.sendToUser(userId, { type: 'playback.ended', roomId, turnId, outcome, hasNext }),
     );
   });
+  // Not queued, so that an emergency never waits for the query of `announcePlayback`.
+  relay.events.on('pendingTurnChanged', ({ roomId, userId, turn }) =>
+    hub.sendToUser(userId, { type: 'playback.pending', roomId, turn }),
+  );
+  relay.events.on('backlogExpired', ({ roomId, userId }) =>
+    queueDeliveryTask(context, userId, () => sendMissedTurns(context, userId, roomId)),
+  );
   relay.events.on('turnAudioCompleted', ({ roomId, turnId, speakerId, durationMs, missingMs }) => {
     if (durationMs === 0) {
       discardReceipts(context, turnId);

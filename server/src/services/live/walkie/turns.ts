@@ -24,6 +24,7 @@ import { sendWakePushes } from './wakePushes.js';
 
 interface ApprovedTurnRequest {
   user: UserRow;
+  roomName: string;
   limitMs: number;
   limitReason: 'time_limit' | 'airtime';
   wakeableListeners: WakeableListener[];
@@ -46,7 +47,7 @@ function findDenialReason(
 async function grantTurn(
   context: LiveContext,
   liveRoom: LiveWalkie,
-  { user, limitMs, limitReason, wakeableListeners }: ApprovedTurnRequest,
+  { user, roomName, limitMs, limitReason, wakeableListeners }: ApprovedTurnRequest,
 ): Promise<void> {
   const { clock, db, hub, relay } = context;
   const { roomId } = liveRoom;
@@ -76,7 +77,11 @@ async function grantTurn(
     roomId,
     ...toOpenTurn(liveRoom.floor, startedAt),
   });
-  sendWakePushes(context, roomId, speaker.displayName, wakeableListeners);
+  sendWakePushes(
+    context,
+    { roomId, roomName, speakerName: speaker.displayName },
+    wakeableListeners,
+  );
   createReceipts(context, turnId);
 }
 
@@ -106,7 +111,13 @@ export async function requestTurn(
     }
     const wakeableListeners = listeners.filter(listener => listener.userId !== userId);
     const limitReason = limitMs < room.turnLimitSec * 1000 ? 'airtime' : 'time_limit';
-    await grantTurn(context, liveRoom, { user, limitMs, limitReason, wakeableListeners });
+    await grantTurn(context, liveRoom, {
+      user,
+      roomName: room.name,
+      limitMs,
+      limitReason,
+      wakeableListeners,
+    });
   });
 }
 

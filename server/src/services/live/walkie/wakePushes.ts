@@ -14,13 +14,12 @@ async function sendWakePush(context: LiveContext, push: TurnPush): Promise<void>
 /** A phone that looks connected gets a push too, because iOS can have suspended it unannounced. */
 export function sendWakePushes(
   context: LiveContext,
-  roomId: string,
-  speakerName: string,
+  turn: Omit<TurnPush, 'deviceToken'>,
   listeners: WakeableListener[],
 ): void {
   for (const { pttToken } of listeners) {
-    sendWakePush(context, { deviceToken: pttToken, roomId, speakerName }).catch((error: unknown) =>
-      context.logger.error({ err: error, roomId }, 'Wake push failed'),
+    sendWakePush(context, { ...turn, deviceToken: pttToken }).catch((error: unknown) =>
+      context.logger.error({ err: error, roomId: turn.roomId }, 'Wake push failed'),
     );
   }
 }
