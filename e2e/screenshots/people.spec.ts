@@ -1,5 +1,7 @@
+import { TestChatMember } from '../../server/test/TestChatMember.js';
 import { captureState } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
+import { sharePosition } from '../support/map.js';
 import { selectRoomMenuItem } from '../support/roomMenu.js';
 
 async function createCrew(server) {
@@ -8,8 +10,8 @@ async function createCrew(server) {
       server.createUser({ displayName, foldedName: displayName.toLowerCase() }),
     ),
   );
-  await user.createRoom({ icon: 'music', members: crew });
-  return { user, crew };
+  const { id: roomId } = await user.createRoom({ icon: 'music', members: crew });
+  return { user, crew, roomId };
 }
 
 test('room colours, pins and received invites', async ({ openPhone, server }) => {
@@ -82,4 +84,31 @@ test('direct talk and alerts', async ({ openPhone, server }) => {
   await captureState(phone, 'Channel is free', 'direct-talk');
   await selectRoomMenuItem(phone, 'Room info');
   await captureState(phone, 'Leave direct talk', 'direct-info');
+});
+
+test('a person in the chat and on the map', async ({ openPhone, server }) => {
+  const {
+    user,
+    crew: [maya],
+    roomId,
+  } = await createCrew(server);
+  await sharePosition(maya, roomId, { lat: 43.7696, lng: 11.2558 });
+  await (await TestChatMember.connect(maya, roomId)).sendMessage('I’m at the north gate');
+  await Promise.all([user.openDirectRoom(maya), maya.openDirectRoom(user)]);
+  const phone = await openPhone(user);
+  await phone.openRoom('Main Stage Crew');
+  await phone.openTab('Chat');
+  await phone.getButton('Contact Maya').click();
+  await phone.getButton('Show on map').click();
+  await captureState(phone, '1 sharing location', 'person-on-map');
+  await phone.getButton('People on the map').click();
+  await captureState(phone, 'On the map', 'person-map-sheet');
+
+  await phone.getButton('Message').click();
+  await captureState(phone, 'Just you two', 'direct-chat');
+  await selectRoomMenuItem(phone, 'Room info');
+  await phone.getButton('Block').click();
+  await phone.getText('Block Maya?').waitFor();
+  await phone.getButton('Block').last().click();
+  await captureState(phone, 'You ended this direct talk', 'direct-ended');
 });

@@ -127,12 +127,12 @@ describe('stored data', () => {
     await expect.poll(listFiles).not.toContainEqual(expect.stringContaining(personalData.avatarId));
   });
 
-  it('has an ON DELETE rule on every reference to a user except the room owner', async () => {
+  it('has an ON DELETE rule on every reference to a user except a room’s owner and peer', async () => {
     const { rows } = await server.db.execute(sql`
       select conrelid::regclass::text as table_name from pg_constraint
       where confrelid = 'users'::regclass and confdeltype not in ('c', 'n')`);
 
-    expect(rows).toEqual([{ table_name: 'rooms' }]);
+    expect(rows).toEqual([{ table_name: 'rooms' }, { table_name: 'rooms' }]);
   });
 });
 

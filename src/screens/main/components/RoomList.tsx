@@ -44,7 +44,6 @@ export function RoomList() {
   const header = (
     <View style={styles.header}>
       <SearchField label="Search your rooms" value={query} onChangeText={setQuery} />
-      <OfflineBanner />
       {audibleRoom && !query && <AudibleRoomCard room={audibleRoom} />}
       {listedRooms.length > 0 && <SectionHeader title="All rooms" />}
     </View>
@@ -59,25 +58,30 @@ export function RoomList() {
   ) : null;
 
   return (
-    <FlatList
-      data={listedRooms}
-      renderItem={({ item, index }) => (
-        <ListCardItem index={index} count={listedRooms.length}>
-          <RoomRow room={item} />
-        </ListCardItem>
-      )}
-      ListHeaderComponent={rooms.length > 0 ? header : null}
-      ListEmptyComponent={rooms.length > 0 ? noMatches : <RoomListPlaceholder />}
-      refreshControl={refreshControl}
-      onTouchStart={freezeOrder}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-    />
+    <>
+      <FlatList
+        data={listedRooms}
+        renderItem={({ item, index }) => (
+          <ListCardItem index={index} count={listedRooms.length}>
+            <RoomRow room={item} />
+          </ListCardItem>
+        )}
+        ListHeaderComponent={rooms.length > 0 ? header : null}
+        ListEmptyComponent={rooms.length > 0 ? noMatches : <RoomListPlaceholder />}
+        refreshControl={refreshControl}
+        onTouchStart={freezeOrder}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+      {/* Below the list, so that a weak signal moves no row. */}
+      {rooms.length > 0 && <OfflineBanner style={styles.offlineBanner} />}
+    </>
   );
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
   content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.xs },
+  offlineBanner: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
   header: { gap: spacing.md, paddingBottom: spacing.md },
 }));
