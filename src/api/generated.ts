@@ -2672,11 +2672,15 @@ export type ServerEvent =
       type: "loc.updated";
       roomId: string;
       location: MemberLocation | EncryptedLocation;
+      /** The version of every item in the event. Ignore an item that had a higher one. */
+      version: number;
     }
   | {
       type: "loc.removed";
       roomId: string;
       userId: string;
+      /** The version of every item in the event. Ignore an item that had a higher one. */
+      version: number;
     }
   | {
       type: "pin.created";
@@ -2794,6 +2798,8 @@ export type ServerEvent =
       roomId: string;
       polls: SharedPoll[];
       deletedIds: string[];
+      /** The version of every item in the event. Ignore an item that had a higher one. */
+      version: number;
     }
   | {
       type: "leaderboard.changed";
@@ -2804,6 +2810,8 @@ export type ServerEvent =
       roomId: string;
       questions: SharedQuestion[];
       deletedIds: string[];
+      /** The version of every item in the event. Ignore an item that had a higher one. */
+      version: number;
     }
   | {
       type: "room.updated";

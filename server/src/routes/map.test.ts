@@ -89,6 +89,16 @@ describe('positions', () => {
     expect(JSON.stringify(outputs)).not.toMatch(/31\.94876|115\.82623/);
   });
 
+  it('gives a removal a higher version than the position', async () => {
+    const room = await createSharingRoom();
+    const update = await room.hostSocket.waitForEvent('loc.updated');
+
+    await room.setMode('off').expect(200);
+
+    const removal = await room.hostSocket.waitForEvent('loc.removed');
+    expect(removal.version).toBeGreaterThan(update.version);
+  });
+
   it.each(['approx', 'off'])('deletes the exact position on a switch to %s', async mode => {
     const room = await createSharingRoom();
 

@@ -17,6 +17,10 @@ export const durationSecSchema = z
   .max(365 * 24 * 3600)
   .describe('Sets the deadline from the time of creation, and overrides its timestamp.');
 
+export const itemVersionSchema = z
+  .int()
+  .describe('The version of every item in the event. Ignore an item that had a higher one.');
+
 export const roomParamsSchema = z.object({ roomId: idSchema });
 
 const errorCodeSchema = z

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, roomParamsSchema, timestampSchema } from './common.js';
+import { idSchema, itemVersionSchema, roomParamsSchema, timestampSchema } from './common.js';
 import { encryptedContentSchema } from './encryption.js';
 import { INPUT_LIMITS } from './limits.js';
 import { locationModeSchema } from './members.js';
@@ -95,8 +95,9 @@ export const mapServerEvents = [
     type: z.literal('loc.updated'),
     roomId: idSchema,
     location: storedLocationSchema,
+    version: itemVersionSchema,
   }),
-  z.object({ type: z.literal('loc.removed'), roomId: idSchema, userId: idSchema }),
+  z.object({ type: z.literal('loc.removed'), roomId: idSchema, userId: idSchema, version: itemVersionSchema }),
   z
     .object({ type: z.literal('pin.created'), roomId: idSchema, pin: storedMeetPinSchema })
     .describe("Replaces the creator's earlier pin."),

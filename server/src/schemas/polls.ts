@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { durationSecSchema, idSchema, roomParamsSchema, timestampSchema } from './common.js';
+import { durationSecSchema, idSchema, itemVersionSchema, roomParamsSchema, timestampSchema } from './common.js';
 import { scheduledTimeSchema } from './engagement.js';
 import { INPUT_LIMITS } from './limits.js';
 import { createPageSchema } from './pagination.js';
@@ -74,6 +74,7 @@ export const pollServerEvents = [
       roomId: idSchema,
       polls: z.array(sharedPollSchema),
       deletedIds: z.array(idSchema),
+      version: itemVersionSchema,
     })
     .describe('Polls were created, voted on, closed or deleted. Coalesced per room.'),
   z.object({ type: z.literal('leaderboard.changed'), roomId: idSchema }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, roomParamsSchema, timestampSchema } from './common.js';
+import { idSchema, itemVersionSchema, roomParamsSchema, timestampSchema } from './common.js';
 import { creationKeySchema } from './creationKey.js';
 import { INPUT_LIMITS } from './limits.js';
 import { createPageSchema, pageQuerySchema } from './pagination.js';
@@ -63,6 +63,7 @@ export const questionServerEvents = [
       roomId: idSchema,
       questions: z.array(sharedQuestionSchema),
       deletedIds: z.array(idSchema),
+      version: itemVersionSchema,
     })
     .describe('Questions were asked, upvoted, answered or deleted. Coalesced per room.'),
 ] as const;

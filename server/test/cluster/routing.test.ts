@@ -166,6 +166,21 @@ describe('events', () => {
     expect(handleRoomId).not.toHaveBeenCalledWith(host.roomId);
   });
 
+  it.each([
+    ['polls', 'poll.updated', { question: 'Dinner?', options: ['Pizza', 'Tacos'] }],
+    ['questions', 'qa.updated', { text: 'Is there parking?' }],
+  ])('orders the versions of %s across instances', async (collection, eventType, newItem) => {
+    const { roomId, host } = await createSplitRoom();
+    const path = `/rooms/${roomId}/${collection}`;
+    const { body: item } = await host.user.post(path, newItem).expect(201);
+    const creation = await host.socket.waitForEvent(eventType);
+
+    await host.user.withServer(second).delete(`${path}/${item.id}`).expect(204);
+
+    const deletion = await host.socket.waitForEvent(eventType);
+    expect(deletion.version).toBeGreaterThan(creation.version);
+  });
+
   it('returns the error of a forwarded event', async () => {
     const { roomId, member } = await createSplitRoom();
 

@@ -1,6 +1,7 @@
 import { api, type RoomMap } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
 import type { AppThunk, StartListening } from '../../app/redux';
+import { trackItemVersions } from '../base/connection/itemVersions';
 import { meetPinCreated, meetPinRemoved } from './mapSlice';
 import { addModeListeners } from './modeListeners';
 import { addSharingListeners } from './sharingListeners';
@@ -31,13 +32,19 @@ export function addMapListeners(startListening: StartListening): void {
   addModeListeners(startListening);
   addSharingListeners(startListening);
 
-  listenToEvent(startListening, 'loc.updated', ({ roomId, location }, { dispatch }) =>
-    dispatch(replaceLocations(roomId, location.userId, [location])),
-  );
+  const acceptVersion = trackItemVersions(startListening);
 
-  listenToEvent(startListening, 'loc.removed', ({ roomId, userId }, { dispatch }) =>
-    dispatch(replaceLocations(roomId, userId, [])),
-  );
+  listenToEvent(startListening, 'loc.updated', async ({ roomId, location, version }, { dispatch }) => {
+    if (acceptVersion(`${roomId}:${location.userId}`, version)) {
+      await dispatch(replaceLocations(roomId, location.userId, [location]));
+    }
+  });
+
+  listenToEvent(startListening, 'loc.removed', async ({ roomId, userId, version }, { dispatch }) => {
+    if (acceptVersion(`${roomId}:${userId}`, version)) {
+      await dispatch(replaceLocations(roomId, userId, []));
+    }
+  });
 
   listenToEvent(startListening, 'pin.created', async ({ roomId, pin }, { dispatch }) => {
     await dispatch(waitForMapQuery(roomId));

@@ -1,3 +1,4 @@
+import { getEventAction } from '../../api/serverEvents';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
 import { selectIsOnline } from '../base/connection/connectionSlice';
 import { toastShown } from '../base/toast/toastSlice';
@@ -34,7 +35,10 @@ export function addPodiumListeners(startListening: StartListening): void {
   });
 
   startListening({
-    predicate: matchChange(selectSyncKey),
+    // The server repeats `connection.ready` on an open socket that can have missed events.
+    predicate: (action, ...states) =>
+      getEventAction('connection.ready').match(action) ||
+      matchChange(selectSyncKey)(action, ...states),
     effect(_action, listenerApi) {
       const {
         extra: { realtime },

@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import type { PollRow } from '../../db/tables/polls.js';
+import { createItemVersion } from '../../repositories/itemVersions.js';
 import { countVotesByOption, findPolls, setFinalTallies } from '../../repositories/polls.js';
 import type { SharedPoll } from '../../schemas/polls.js';
 import { listMissingIds, UPDATE_INTERVAL_MS } from './engagement.js';
@@ -51,8 +52,9 @@ export function publishPollChange(
   pollId: string,
 ): void {
   coalescer.scheduleBatch(`polls:${roomId}`, UPDATE_INTERVAL_MS, pollId, async pollIds => {
+    const version = await createItemVersion(db);
     const polls = await loadSharedPolls(db, await findPolls(db, roomId, pollIds));
     const deletedIds = listMissingIds(pollIds, polls);
-    hub.sendToRoom(roomId, { type: 'poll.updated', roomId, polls, deletedIds });
+    hub.sendToRoom(roomId, { type: 'poll.updated', roomId, polls, deletedIds, version });
   });
 }

@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import { ApiError } from '../../errors.js';
+import { createItemVersion } from '../../repositories/itemVersions.js';
 import * as questionRepository from '../../repositories/questions.js';
 import { buildPage, decodeCursor, type Page } from '../../schemas/pagination.js';
 import {
@@ -34,9 +35,10 @@ export function publishQuestionChange(
   { roomId, questionId }: QuestionParams,
 ): void {
   coalescer.scheduleBatch(`questions:${roomId}`, UPDATE_INTERVAL_MS, questionId, async ids => {
+    const version = await createItemVersion(db);
     const questions = await questionRepository.findQuestions(db, roomId, ids);
     const deletedIds = listMissingIds(ids, questions);
-    hub.sendToRoom(roomId, { type: 'qa.updated', roomId, questions, deletedIds });
+    hub.sendToRoom(roomId, { type: 'qa.updated', roomId, questions, deletedIds, version });
   });
 }
 

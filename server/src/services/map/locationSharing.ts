@@ -2,6 +2,7 @@ import { addHours, min } from 'date-fns';
 
 import type { ServerContext } from '../../context.js';
 import type { MembershipRow } from '../../db/tables/rooms.js';
+import { createItemVersion } from '../../repositories/itemVersions.js';
 import * as locationRepository from '../../repositories/locations.js';
 import { updateMembership } from '../../repositories/memberships.js';
 import { findRoom, findRoomAccess } from '../../repositories/rooms.js';
@@ -36,11 +37,11 @@ async function findOwnerAccess({ db }: ServerContext, roomId: string) {
   return room && findRoomAccess(db, room.ownerId, roomId);
 }
 
-async function publishLocationRemoval(context: ServerContext, roomId: string, userId: string) {
+async function publishLocationRemoval(context: ServerContext, roomId: string, userId: string, version: number) {
   const ownerAccess = await findOwnerAccess(context, roomId);
   if (ownerAccess) {
     const viewerIds = await listPositionViewerIds(context.db, ownerAccess, userId);
-    context.hub.sendToUsers(viewerIds, { type: 'loc.removed', roomId, userId });
+    context.hub.sendToUsers(viewerIds, { type: 'loc.removed', roomId, userId, version });
   }
 }
 
@@ -53,7 +54,7 @@ export async function setLocationMode(
 ): Promise<Membership> {
   const now = context.clock.now();
   const sharing = toLocationSharing(update, now);
-  const { membership, isRemoved } = await context.db.transaction(async transaction => {
+  const { membership, isRemoved, version } = await context.db.transaction(async transaction => {
     await locationRepository.lockLocationMode(transaction, roomId, userId);
     const access = await requirePermission(transaction, userId, roomId, 'useMap');
     const keepsPosition =
@@ -63,10 +64,11 @@ export async function setLocationMode(
       membership: await updateMembership(transaction, roomId, userId, sharing),
       isRemoved:
         !keepsPosition && (await locationRepository.deleteLocation(transaction, roomId, userId)),
+      version: await createItemVersion(transaction),
     };
   });
   if (isRemoved) {
-    await publishLocationRemoval(context, roomId, userId);
+    await publishLocationRemoval(context, roomId, userId, version);
   }
   return toMembership(membership);
 }
@@ -75,18 +77,20 @@ export async function endExpiredSharing(context: ServerContext): Promise<void> {
   const { db, hub, clock } = context;
   const now = clock.now();
   for (const { roomId, userId } of await locationRepository.listExpiredShares(db, now)) {
-    const membership = await db.transaction(async transaction => {
+    const result = await db.transaction(async transaction => {
       // The member may have renewed the sharing since it was listed.
       const sharing = await locationRepository.lockLocationMode(transaction, roomId, userId);
       if (!sharing || getLocationMode(sharing, now) !== 'off') {
         return undefined;
       }
       await locationRepository.deleteLocation(transaction, roomId, userId);
-      return toMembership(await updateMembership(transaction, roomId, userId, NO_SHARING));
+      const row = await updateMembership(transaction, roomId, userId, NO_SHARING);
+      return { membership: toMembership(row), version: await createItemVersion(transaction) };
     });
-    if (membership) {
+    if (result) {
+      const { membership, version } = result;
       hub.sendToUser(userId, { type: 'membership.updated', roomId, membership });
-      await publishLocationRemoval(context, roomId, userId);
+      await publishLocationRemoval(context, roomId, userId, version);
     }
   }
 }
@@ -103,7 +107,7 @@ async function revokeMemberSharing(context: ServerContext, roomId: string, userI
   }
   // Deleting a membership has already deleted its position.
   if (!access || (await locationRepository.deleteLocation(db, roomId, userId))) {
-    await publishLocationRemoval(context, roomId, userId);
+    await publishLocationRemoval(context, roomId, userId, await createItemVersion(db));
   }
 }
 

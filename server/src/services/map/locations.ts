@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import type { LocationContent, LocationRow } from '../../db/tables/map.js';
 import { snapToCell } from '../../lib/snapToCell.js';
+import { createItemVersion } from '../../repositories/itemVersions.js';
 import * as locationRepository from '../../repositories/locations.js';
 import { findRoomAccess, type RoomAccess } from '../../repositories/rooms.js';
 import type { LocationMode, LocationUpdate, MemberLocation } from '../../schemas/map.js';
@@ -68,13 +69,16 @@ export async function updateLocation(
       { roomId, userId, content, mode, updatedAt, receivedAt: now },
       subSeconds(now, UPDATE_INTERVAL_SEC),
     );
-    return row && { row, viewerIds: await listPositionViewerIds(transaction, access, userId) };
+    if (!row) {
+      return undefined;
+    }
+    const viewerIds = await listPositionViewerIds(transaction, access, userId);
+    return { location: toMemberLocation(row), viewerIds, version: await createItemVersion(transaction) };
   });
 
-  // No query runs between the commit and the event, so a later removal cannot overtake it.
   if (result) {
-    const location = toMemberLocation(result.row);
-    hub.sendToUsers(result.viewerIds, { type: 'loc.updated', roomId, location });
+    const { location, viewerIds, version } = result;
+    hub.sendToUsers(viewerIds, { type: 'loc.updated', roomId, location, version });
   }
 }
 
@@ -85,19 +89,22 @@ export async function republishLocations(
   viewerId: string,
 ): Promise<void> {
   for (const { roomId } of await locationRepository.listSharesInCommonRooms(db, userId, viewerId)) {
-    const visibleLocations = await db.transaction(async transaction => {
+    const { visibleLocations, version } = await db.transaction(async transaction => {
       // Waits for an update that listed its viewers before the change.
       await locationRepository.lockLocationMode(transaction, roomId, userId);
       const access = await findRoomAccess(transaction, viewerId, roomId);
-      return access && hasPermission(access, 'useMap')
-        ? listVisibleLocations(transaction, access, clock.now())
-        : undefined;
+      return {
+        version: await createItemVersion(transaction),
+        visibleLocations: access && hasPermission(access, 'useMap')
+          ? await listVisibleLocations(transaction, access, clock.now())
+          : undefined,
+      };
     });
     const location = visibleLocations?.find(candidate => candidate.userId === userId);
     if (location) {
-      hub.sendToUser(viewerId, { type: 'loc.updated', roomId, location });
+      hub.sendToUser(viewerId, { type: 'loc.updated', roomId, location, version });
     } else if (visibleLocations) {
-      hub.sendToUser(viewerId, { type: 'loc.removed', roomId, userId });
+      hub.sendToUser(viewerId, { type: 'loc.removed', roomId, userId, version });
     }
   }
 }

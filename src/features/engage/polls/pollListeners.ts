@@ -1,6 +1,7 @@
 import { api, type Poll, type SharedPoll } from '../../../api/generated';
 import { listenToEvent } from '../../../app/listenToEvent';
 import type { RootState, StartListening } from '../../../app/redux';
+import { trackItemVersions } from '../../base/connection/itemVersions';
 import { refetchOnEvent } from '../../base/rooms/audiencePacing';
 import { toastShown } from '../../base/toast/toastSlice';
 import { mergeItems } from '../lib/pages';
@@ -29,10 +30,14 @@ function selectAnnouncement(state: RootState, poll: SharedPoll): string | undefi
 }
 
 export function addPollListeners(startListening: StartListening): void {
+  const acceptVersion = trackItemVersions(startListening);
   listenToEvent(
     startListening,
     'poll.updated',
-    ({ roomId, polls, deletedIds }, { dispatch, getState }) => {
+    (event, { dispatch, getState }) => {
+      const { roomId, version } = event;
+      const polls = event.polls.filter(({ id }) => acceptVersion(id, version));
+      const deletedIds = event.deletedIds.filter(id => acceptVersion(id, version));
       const announcement = polls.map(poll => selectAnnouncement(getState(), poll)).find(Boolean);
       if (announcement) {
         dispatch(toastShown(announcement));
