@@ -5,11 +5,13 @@ import { createNumberedFrames } from '../../dev/opusFrames.js';
 import { RelayClient } from '../../dev/RelayClient.js';
 import { messages } from '../../src/db/tables/messages.js';
 import { turns } from '../../src/db/tables/turns.js';
+import { KeyedQueue } from '../../src/lib/KeyedQueue.js';
 import { ChatLoad } from '../ChatLoad.js';
 import { connectMedia } from '../TestParticipant.js';
 import { startCluster } from './startCluster.js';
 
 const it = test.sequential;
+const setUpQueue = new KeyedQueue();
 const waitUntil = condition => vi.waitUntil(condition, { timeout: 40_000, interval: 100 });
 const dropNatsTraffic = ({ natsProxy }) => natsProxy.setMode('blackhole');
 
@@ -18,17 +20,11 @@ function restoreNetwork({ databaseProxy, natsProxy }) {
   natsProxy.setMode('online');
 }
 
-/** `beforeBan` keeps the instance from announcing the ban that it commits just before `fail`. */
+/**
+ * The slowest come first. `beforeBan` keeps the instance from announcing the ban that it commits
+ * just before `fail`.
+ */
 const FAULTS = [
-  {
-    name: 'is killed',
-    isChildProcess: true,
-    beforeBan: dropNatsTraffic,
-    fail({ child, natsProxy }) {
-      child.kill('SIGKILL');
-      natsProxy.setMode('offline');
-    },
-  },
   {
     name: 'is frozen',
     isChildProcess: true,
@@ -41,6 +37,21 @@ const FAULTS = [
     },
   },
   {
+    name: 'is partitioned from the database and NATS',
+    beforeBan: dropNatsTraffic,
+    fail: ({ databaseProxy }) => databaseProxy.setMode('blackhole'),
+    recover: restoreNetwork,
+  },
+  {
+    name: 'is killed',
+    isChildProcess: true,
+    beforeBan: dropNatsTraffic,
+    fail({ child, natsProxy }) {
+      child.kill('SIGKILL');
+      natsProxy.setMode('offline');
+    },
+  },
+  {
     name: 'loses the database',
     fail: ({ databaseProxy }) => databaseProxy.setMode('offline'),
     recover: restoreNetwork,
@@ -49,12 +60,6 @@ const FAULTS = [
     name: 'loses NATS',
     beforeBan: dropNatsTraffic,
     fail: ({ natsProxy }) => natsProxy.setMode('offline'),
-    recover: restoreNetwork,
-  },
-  {
-    name: 'is partitioned from both',
-    beforeBan: dropNatsTraffic,
-    fail: ({ databaseProxy }) => databaseProxy.setMode('blackhole'),
     recover: restoreNetwork,
   },
 ];
@@ -92,7 +97,7 @@ describe.concurrent.each(FAULTS)('when one of three instances $name', fault => {
     void newMedia.playFrames(createNumberedFrames(3000));
   }
 
-  beforeAll(async () => {
+  async function startBusyCluster() {
     cluster = await startCluster();
     first = await cluster.startInstance();
     second = await cluster.startInstance();
@@ -104,6 +109,11 @@ describe.concurrent.each(FAULTS)('when one of three instances $name', fault => {
     for (const speaker of [movedRoom.host, stableRoom.member, moderatedRoom.member]) {
       await speaker.startTalking();
     }
+  }
+
+  beforeAll(async () => {
+    // One at a time, because starting every server and relay at once would starve them of CPU.
+    await setUpQueue.run('cluster', startBusyCluster);
 
     fault.beforeBan?.(victim);
     await moderatedRoom.host.user
