@@ -19,14 +19,22 @@ describe.each([
   {
     name: 'poll',
     query: ['polls', roomId],
-    createUpdate: voteCount => ({ type: 'poll.updated', polls: [{ id, roomId, voteCount }], deletedIds: [] }),
+    createUpdate: voteCount => ({
+      type: 'poll.updated',
+      polls: [{ id, roomId, voteCount }],
+      deletedIds: [],
+    }),
     deletion: { type: 'poll.updated', polls: [], deletedIds: [id] },
     listValues: data => data.pages[0].items.map(poll => poll.voteCount),
   },
   {
     name: 'question',
     query: ['questions', { roomId, sort: 'votes' }],
-    createUpdate: upvoteCount => ({ type: 'qa.updated', questions: [{ id, upvoteCount }], deletedIds: [] }),
+    createUpdate: upvoteCount => ({
+      type: 'qa.updated',
+      questions: [{ id, upvoteCount }],
+      deletedIds: [],
+    }),
     deletion: { type: 'qa.updated', questions: [], deletedIds: [id] },
     listValues: data => data.pages[0].items.map(question => question.upvoteCount),
   },

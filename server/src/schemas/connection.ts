@@ -19,7 +19,9 @@ export const connectionServerEvents = [
       serverTime: timestampSchema,
       iceServers: z.array(iceServerSchema),
     })
-    .describe("The connection now receives the events of all its user's active rooms. It is sent again whenever events can have been lost."),
+    .describe(
+      "The connection now receives the events of all its user's active rooms. It is sent again whenever events can have been lost.",
+    ),
   z.object({ type: z.literal('connection.pong'), serverTime: timestampSchema }),
   z
     .object({ type: z.literal('connection.closing'), reason: closeReasonSchema })

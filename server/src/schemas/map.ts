@@ -97,7 +97,12 @@ export const mapServerEvents = [
     location: storedLocationSchema,
     version: itemVersionSchema,
   }),
-  z.object({ type: z.literal('loc.removed'), roomId: idSchema, userId: idSchema, version: itemVersionSchema }),
+  z.object({
+    type: z.literal('loc.removed'),
+    roomId: idSchema,
+    userId: idSchema,
+    version: itemVersionSchema,
+  }),
   z
     .object({ type: z.literal('pin.created'), roomId: idSchema, pin: storedMeetPinSchema })
     .describe("Replaces the creator's earlier pin."),

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { durationSecSchema, idSchema, itemVersionSchema, roomParamsSchema, timestampSchema } from './common.js';
+import {
+  durationSecSchema,
+  idSchema,
+  itemVersionSchema,
+  roomParamsSchema,
+  timestampSchema,
+} from './common.js';
 import { scheduledTimeSchema } from './engagement.js';
 import { INPUT_LIMITS } from './limits.js';
 import { createPageSchema } from './pagination.js';

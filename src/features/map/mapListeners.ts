@@ -34,17 +34,25 @@ export function addMapListeners(startListening: StartListening): void {
 
   const acceptVersion = trackItemVersions(startListening);
 
-  listenToEvent(startListening, 'loc.updated', async ({ roomId, location, version }, { dispatch }) => {
-    if (acceptVersion(`${roomId}:${location.userId}`, version)) {
-      await dispatch(replaceLocations(roomId, location.userId, [location]));
-    }
-  });
+  listenToEvent(
+    startListening,
+    'loc.updated',
+    async ({ roomId, location, version }, { dispatch }) => {
+      if (acceptVersion(`${roomId}:${location.userId}`, version)) {
+        await dispatch(replaceLocations(roomId, location.userId, [location]));
+      }
+    },
+  );
 
-  listenToEvent(startListening, 'loc.removed', async ({ roomId, userId, version }, { dispatch }) => {
-    if (acceptVersion(`${roomId}:${userId}`, version)) {
-      await dispatch(replaceLocations(roomId, userId, []));
-    }
-  });
+  listenToEvent(
+    startListening,
+    'loc.removed',
+    async ({ roomId, userId, version }, { dispatch }) => {
+      if (acceptVersion(`${roomId}:${userId}`, version)) {
+        await dispatch(replaceLocations(roomId, userId, []));
+      }
+    },
+  );
 
   listenToEvent(startListening, 'pin.created', async ({ roomId, pin }, { dispatch }) => {
     await dispatch(waitForMapQuery(roomId));

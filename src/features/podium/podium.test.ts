@@ -297,3 +297,12 @@ describe('a listener', () => {
     expect(countRequests(`/rooms/${roomId}`)).toBe(1);
   });
 });
+
+it('fetches the stage again when connection.ready repeats on an open socket', async () => {
+  await enterPodium();
+  const previousCount = listSentEvents('stage.sync').length;
+
+  FakeWebSocket.getLatest().receive(readyEvent);
+
+  expect(listSentEvents('stage.sync')).toHaveLength(previousCount + 1);
+});

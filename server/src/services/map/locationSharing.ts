@@ -37,7 +37,12 @@ async function findOwnerAccess({ db }: ServerContext, roomId: string) {
   return room && findRoomAccess(db, room.ownerId, roomId);
 }
 
-async function publishLocationRemoval(context: ServerContext, roomId: string, userId: string, version: number) {
+async function publishLocationRemoval(
+  context: ServerContext,
+  roomId: string,
+  userId: string,
+  version: number,
+) {
   const ownerAccess = await findOwnerAccess(context, roomId);
   if (ownerAccess) {
     const viewerIds = await listPositionViewerIds(context.db, ownerAccess, userId);

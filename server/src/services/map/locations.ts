@@ -73,7 +73,11 @@ export async function updateLocation(
       return undefined;
     }
     const viewerIds = await listPositionViewerIds(transaction, access, userId);
-    return { location: toMemberLocation(row), viewerIds, version: await createItemVersion(transaction) };
+    return {
+      location: toMemberLocation(row),
+      viewerIds,
+      version: await createItemVersion(transaction),
+    };
   });
 
   if (result) {
@@ -95,9 +99,10 @@ export async function republishLocations(
       const access = await findRoomAccess(transaction, viewerId, roomId);
       return {
         version: await createItemVersion(transaction),
-        visibleLocations: access && hasPermission(access, 'useMap')
-          ? await listVisibleLocations(transaction, access, clock.now())
-          : undefined,
+        visibleLocations:
+          access && hasPermission(access, 'useMap')
+            ? await listVisibleLocations(transaction, access, clock.now())
+            : undefined,
       };
     });
     const location = visibleLocations?.find(candidate => candidate.userId === userId);

@@ -31,22 +31,18 @@ function selectAnnouncement(state: RootState, poll: SharedPoll): string | undefi
 
 export function addPollListeners(startListening: StartListening): void {
   const acceptVersion = trackItemVersions(startListening);
-  listenToEvent(
-    startListening,
-    'poll.updated',
-    (event, { dispatch, getState }) => {
-      const { roomId, version } = event;
-      const polls = event.polls.filter(({ id }) => acceptVersion(id, version));
-      const deletedIds = event.deletedIds.filter(id => acceptVersion(id, version));
-      const announcement = polls.map(poll => selectAnnouncement(getState(), poll)).find(Boolean);
-      if (announcement) {
-        dispatch(toastShown(announcement));
-      }
-      return dispatch(
-        updateCachedPolls(roomId, data => mergeItems(data, polls, deletedIds, NOT_VOTED)),
-      );
-    },
-  );
+  listenToEvent(startListening, 'poll.updated', (event, { dispatch, getState }) => {
+    const { roomId, version } = event;
+    const polls = event.polls.filter(({ id }) => acceptVersion(id, version));
+    const deletedIds = event.deletedIds.filter(id => acceptVersion(id, version));
+    const announcement = polls.map(poll => selectAnnouncement(getState(), poll)).find(Boolean);
+    if (announcement) {
+      dispatch(toastShown(announcement));
+    }
+    return dispatch(
+      updateCachedPolls(roomId, data => mergeItems(data, polls, deletedIds, NOT_VOTED)),
+    );
+  });
 
   // A user who was waiting or had left the room received none of its `poll.updated` events.
   listenToEvent(startListening, 'membership.updated', ({ membership }, { dispatch }) => {

@@ -8,16 +8,12 @@ const NOT_UPVOTED = { upvoted: false };
 
 export function addQuestionListeners(startListening: StartListening): void {
   const acceptVersion = trackItemVersions(startListening);
-  listenToEvent(
-    startListening,
-    'qa.updated',
-    async (event, { dispatch }) => {
-      const { roomId, version } = event;
-      const questions = event.questions.filter(({ id }) => acceptVersion(id, version));
-      const deletedIds = event.deletedIds.filter(id => acceptVersion(id, version));
-      await dispatch(
-        updateCachedQuestions(roomId, data => mergeItems(data, questions, deletedIds, NOT_UPVOTED)),
-      );
-    },
-  );
+  listenToEvent(startListening, 'qa.updated', async (event, { dispatch }) => {
+    const { roomId, version } = event;
+    const questions = event.questions.filter(({ id }) => acceptVersion(id, version));
+    const deletedIds = event.deletedIds.filter(id => acceptVersion(id, version));
+    await dispatch(
+      updateCachedQuestions(roomId, data => mergeItems(data, questions, deletedIds, NOT_UPVOTED)),
+    );
+  });
 }
