@@ -52,6 +52,14 @@ describe('a turn that is still playing after its release', () => {
     expect(selectIncomingSpeaker(store.getState())).toEqual(turn.speaker);
   });
 
+  it('is not missed', async () => {
+    const { receiveEvent, store } = await startLatePlayback();
+
+    receiveEvent({ type: 'receipt.missed', turns: [turn] });
+
+    expect(selectMissedTurns(store.getState(), roomId)).toEqual([]);
+  });
+
   it('has its end click after the audio', async () => {
     const { endPlayback, sounds } = await startLatePlayback();
     expect(sounds).toEqual(['granted']);

@@ -1,7 +1,9 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { MissedTurn } from '../../api/generated';
 import { getEventAction, type ServerEventOf } from '../../api/serverEvents';
+import type { RootState } from '../../app/redux';
+import { selectPlayback } from './playbackSlice';
 
 const MAX_HEARD_TURN_COUNT = 200;
 const NO_TURNS: MissedTurn[] = [];
@@ -84,10 +86,22 @@ export const receiptsSlice = createSlice({
   },
   selectors: {
     selectOwnTurn: (state, roomId: string) => state.ownTurnByRoom[roomId],
-    /** Oldest first. */
-    selectMissedTurns: (state, roomId: string) => state.missedTurnsByRoom[roomId] ?? NO_TURNS,
   },
 });
 
 export const { lossDetected, ownTurnStarted, turnHeard } = receiptsSlice.actions;
-export const { selectMissedTurns, selectOwnTurn } = receiptsSlice.selectors;
+export const { selectOwnTurn } = receiptsSlice.selectors;
+
+function selectFirstPlaybackTurnId(state: RootState): string | undefined {
+  const playback = selectPlayback(state);
+  return playback?.kind === 'replay' ? undefined : playback?.turnId;
+}
+
+/** Oldest first. A turn that is still playing late is unconfirmed, but not missed. */
+export const selectMissedTurns = createSelector(
+  [
+    (state: RootState, roomId: string) => state.receipts.missedTurnsByRoom[roomId] ?? NO_TURNS,
+    selectFirstPlaybackTurnId,
+  ],
+  (turns, playingTurnId) => turns.filter(turn => turn.turnId !== playingTurnId),
+);

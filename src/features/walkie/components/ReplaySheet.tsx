@@ -68,8 +68,8 @@ export function ReplaySheet({ room, isOpen, onClose }: SheetProps & { room: Room
       )}
       {missedTurns.length > 0 && (
         <SectionHeader
-          title={formatCount(missedTurns.length, 'missed turn')}
-          action={{ label: 'Clear', onPress: dismissMissedTurns }}
+          title={canReplay ? 'Recent turns' : formatCount(missedTurns.length, 'turn')}
+          action={{ label: 'Clear missed', onPress: dismissMissedTurns }}
         />
       )}
       <View>
