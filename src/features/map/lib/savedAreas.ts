@@ -7,7 +7,7 @@ import { getTileBounds, listTiles, MAX_STREET_TILE_ZOOM, type Tile } from './til
 /** About 12 km square at mid latitudes. */
 export const MAX_AREA_TILE_COUNT = 1000;
 /** Both images and the labels of a tile in a town. */
-export const TYPICAL_TILE_BYTES = 100_000;
+export const TYPICAL_TILE_BYTES = 130_000;
 
 /** The part of `bounds` for which the server had tiles. */
 export interface AreaExtent {
