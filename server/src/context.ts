@@ -9,6 +9,7 @@ import type { PeerMonitor } from './cluster/PeerMonitor.js';
 import type { RoomRouter } from './cluster/RoomRouter.js';
 import type { Config } from './config.js';
 import type { Database } from './db/client.js';
+import type { MembershipRow } from './db/tables/rooms.js';
 import type { AiClients } from './integrations/ai/ai.js';
 import type { FileStorage } from './integrations/FileStorage.js';
 import type { Mailer } from './integrations/mailer.js';
@@ -37,6 +38,8 @@ export interface Integrations extends AiClients {
   relayWorkerExecArgv?: string[];
 }
 
+export type MembershipState = Pick<MembershipRow, 'role' | 'status' | 'mutedByHost'>;
+
 /** Committed changes that the in-memory state of other features depends on. */
 export interface DomainEvents {
   userConnected: [userId: string, activeRoomIds: string[]];
@@ -44,8 +47,10 @@ export interface DomainEvents {
   userDisconnected: [userId: string];
   /** The user signed out, signed in on another phone or deleted the account. */
   sessionEnded: [userId: string];
+  /** The profile, time zone or plan changed. */
+  userChanged: [userId: string];
   /** Role, status or mute changed, or the membership was deleted. */
-  membershipChanged: [roomId: string, userId: string];
+  membershipChanged: [roomId: string, userId: string, state: MembershipState];
   roomChanged: [roomId: string];
   roomDeleted: [roomId: string];
 }

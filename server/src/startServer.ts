@@ -118,6 +118,7 @@ export async function startServer(
     metricsPort: metricsServer && getPort(metricsServer),
     drainTurns: () => drainTurns(context),
     async stop() {
+      context.liveRooms.writeQueue.disableRetries();
       await Promise.all([
         closeHttpServer(httpServer),
         metricsServer && closeHttpServer(metricsServer),
@@ -129,6 +130,8 @@ export async function startServer(
       await roomRouter.drain();
       await context.roomTransactionQueue.waitUntilIdle();
       await closeAllLiveRooms(context);
+      await context.liveRooms.writeQueue.waitUntilIdle();
+      await context.liveRooms.deliveryQueue.waitUntilIdle();
       await context.coalescer.stop();
       await lease.stop();
       await nats?.close();

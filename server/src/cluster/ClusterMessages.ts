@@ -37,6 +37,7 @@ export interface ClusterMessages {
   subscriptionChanged: [userId: string, roomId: string, isSubscribed: boolean];
   roomRemoved: [roomId: string];
 
+  airtimeChanged: [userId: string, todayMs: number, date: string, resetsAtMs: number];
   connectionOpened: [userId: string, openedAtMs: number];
   connectionClosed: [userId: string, openedAtMs: number];
   connectionRevoked: [userId: string, revokedAtMs: number, reason: CloseReason];

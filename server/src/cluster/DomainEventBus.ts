@@ -12,6 +12,7 @@ const TARGET_INSTANCES: Record<keyof DomainEvents, 'local' | 'room' | 'all'> = {
   // The hub of each instance emits it, wherever the socket was.
   userDisconnected: 'local',
   sessionEnded: 'local',
+  userChanged: 'all',
   membershipChanged: 'room',
   roomChanged: 'room',
   // The room's placement is deleted with it.

@@ -11,7 +11,7 @@ import { DatabaseConnectionError } from './connectionErrors.js';
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 
 const CASING = 'snake_case';
-/** Kept open while idle, so that a press after a quiet period does not wait for a new connection. */
+/** Kept open while idle, so that a join after a quiet period does not wait for a new connection. */
 const MIN_CONNECTION_COUNT = 4;
 const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;

@@ -8,18 +8,21 @@ import { profileColumns } from './users.js';
 
 /** Adds an unheard receipt for everyone who listens to the turn's room, connected or not. */
 export async function insertReceipts(db: Database, turnId: string): Promise<void> {
-  await db.insert(turnReceipts).select(
-    db
-      .select({
-        turnId: turns.id,
-        userId: channelListeners.userId,
-        status: sql`'unheard'`.as('status'),
-        createdAt: turns.startedAt,
-      })
-      .from(turns)
-      .innerJoin(channelListeners, eq(channelListeners.roomId, turns.roomId))
-      .where(and(eq(turns.id, turnId), ne(channelListeners.userId, turns.speakerId))),
-  );
+  await db
+    .insert(turnReceipts)
+    .select(
+      db
+        .select({
+          turnId: turns.id,
+          userId: channelListeners.userId,
+          status: sql`'unheard'`.as('status'),
+          createdAt: turns.startedAt,
+        })
+        .from(turns)
+        .innerJoin(channelListeners, eq(channelListeners.roomId, turns.roomId))
+        .where(and(eq(turns.id, turnId), ne(channelListeners.userId, turns.speakerId))),
+    )
+    .onConflictDoNothing();
 }
 
 /** Returns whether any receipt changed. */

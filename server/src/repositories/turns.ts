@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';
@@ -6,9 +6,9 @@ import { turns } from '../db/tables/turns.js';
 import { users } from '../db/tables/users.js';
 import { profileColumns } from './users.js';
 
-type NewTurn = Pick<typeof turns.$inferInsert, 'id' | 'roomId' | 'speakerId' | 'startedAt'>;
+type NewTurn = Pick<typeof turns.$inferSelect, 'id' | 'roomId' | 'speakerId' | 'startedAt'>;
 
-/** The grant does not wait for the disk. The row is durable once the turn's end is committed. */
+/** Does not wait for the disk. The row is durable once the turn's end is committed. */
 const insertTurnIfNoneOpen = definePreparedQuery('insert_turn', db =>
   db
     .insert(turns)
@@ -19,7 +19,7 @@ const insertTurnIfNoneOpen = definePreparedQuery('insert_turn', db =>
 
 /**
  * The caller has checked that the floor is free, so an open row is left from a crash. It is closed
- * with no duration.
+ * with no duration. Idempotent.
  */
 export async function openTurn(db: Database, turn: NewTurn): Promise<void> {
   const [inserted] = await insertTurnIfNoneOpen(db, turn);
@@ -29,8 +29,12 @@ export async function openTurn(db: Database, turn: NewTurn): Promise<void> {
   await db
     .update(turns)
     .set({ endedAt: turns.startedAt })
-    .where(and(eq(turns.roomId, turn.roomId), isNull(turns.endedAt)));
-  await db.insert(turns).values(turn);
+    .where(and(eq(turns.roomId, turn.roomId), isNull(turns.endedAt), ne(turns.id, turn.id)));
+  await insertTurnIfNoneOpen(db, turn);
+}
+
+export async function hasTurnEnded(db: Database, turnId: string, endedAt: Date): Promise<boolean> {
+  return (await db.$count(turns, and(eq(turns.id, turnId), eq(turns.endedAt, endedAt)))) > 0;
 }
 
 export async function closeTurn(

@@ -8,7 +8,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import type { UserRow } from '../../db/tables/users.js';
 import { TIER_LIMITS } from './tiers.js';
 
-interface Airtime {
+export interface Airtime {
   airtimeTodayMs: number;
   airtimeDate: string;
   airtimeResetsAt: Date;
@@ -51,4 +51,12 @@ export function addAirtime(user: AirtimeAccount, startedAt: Date, endedAt: Date)
     ...endPeriod,
     airtimeTodayMs: endPeriod.airtimeTodayMs + endedAt.getTime() - countedFrom.getTime(),
   };
+}
+
+/** Use only grows within a period, so the greater of two counts is the newer one. */
+export function mergeAirtime(user: UserRow, airtime: Airtime, now: Date): UserRow {
+  const updatedUser = { ...user, ...airtime };
+  return getAirtime(updatedUser, now).airtimeTodayMs > getAirtime(user, now).airtimeTodayMs
+    ? updatedUser
+    : user;
 }

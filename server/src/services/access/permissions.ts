@@ -51,6 +51,13 @@ export function hasPermission(access: RoomAccess, permission: Permission): boole
   return access.membership.status === 'active' && RULES[permission](access);
 }
 
+export function assertPermission(access: RoomAccess, permission: Permission): void {
+  if (!hasPermission(access, permission)) {
+    const roomId = access.room.id;
+    throw new ApiError('forbidden', `User lacks permission "${permission}" in room ${roomId}`);
+  }
+}
+
 export function listPermissions(access: RoomAccess): Permission[] {
   return permissionSchema.options.filter(permission => hasPermission(access, permission));
 }
@@ -89,8 +96,6 @@ export async function requirePermission(
   permission: Permission,
 ): Promise<RoomAccess> {
   const access = await requireRoomAccess(db, userId, roomId);
-  if (!hasPermission(access, permission)) {
-    throw new ApiError('forbidden', `User lacks permission "${permission}" in room ${roomId}`);
-  }
+  assertPermission(access, permission);
   return access;
 }

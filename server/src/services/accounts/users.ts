@@ -91,6 +91,7 @@ export async function updateUser(
     return userRepository.updateUser(transaction, userId, { ...update, formerNames });
   });
 
+  context.domainEvents.emit('userChanged', userId);
   if (update.displayName !== undefined || update.avatarUrl !== undefined) {
     for (const roomId of await membershipRepository.listActiveRoomIds(context.db, userId)) {
       publishMemberListChange(context, roomId);

@@ -67,6 +67,7 @@ async function updateTiers(
 async function publishTierChanges(context: ServerContext, users: UserRow[]): Promise<void> {
   const { clock, db, hub } = context;
   for (const user of users) {
+    context.domainEvents.emit('userChanged', user.id);
     hub.sendToUser(user.id, { type: 'user.updated', user: toUser(user, clock.now()) });
     for (const roomId of await listOwnedRoomIds(db, user.id)) {
       publishRoomChange(context, roomId);

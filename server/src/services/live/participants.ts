@@ -1,7 +1,6 @@
 import type { LiveContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
 import * as listenerRepository from '../../repositories/channelListeners.js';
-import { findRoomAccess } from '../../repositories/rooms.js';
 import type { ClientEventOf } from '../../schemas/events.js';
 import { createIceServers } from '../access/iceServers.js';
 import { hasPermission, requirePermission } from '../access/permissions.js';
@@ -21,6 +20,7 @@ import { endIdleSession } from './idleSessions.js';
 import { shedScreenViewer } from './podium/screenViewers.js';
 import { claimMediaRoom } from './userRooms.js';
 import { endTurnOfUser } from './walkie/endTurn.js';
+import { addFloorMember, reloadAccess } from './walkie/floorMembers.js';
 
 /** Closes the user's media connection and ends their turn. Call it in the room's queue. */
 export async function disconnectPeer(
@@ -125,8 +125,11 @@ export async function joinMedia(
       iceServers: createIceServers(context, userId),
       ...resumeDecision,
     });
-    if (room.mode === 'walkie') {
-      await listenerRepository.upsertListener(db, roomId, userId);
+    if (liveRoom.mode === 'walkie') {
+      await Promise.all([
+        listenerRepository.upsertListener(db, roomId, userId),
+        addFloorMember(context, liveRoom, access),
+      ]);
     }
   });
 }
@@ -154,7 +157,7 @@ export async function applyMembership(
   roomId: string,
   userId: string,
 ): Promise<void> {
-  const access = await findRoomAccess(context.db, userId, roomId);
+  const access = await reloadAccess(context, roomId, userId);
   if (!access || !hasPermission(access, 'speak')) {
     revokeSendGrant(context, roomId, userId);
     await endTurnOfUser(context, roomId, userId, 'moderator');

@@ -8,19 +8,21 @@ import { syncRelayRecording } from './base/syncRelayRecording.js';
 import { endTurn } from './walkie/endTurn.js';
 
 /** Ends the turn and every media connection. Clients that are still members join again. */
-export async function closeLiveRoom(context: LiveContext, roomId: string): Promise<void> {
-  const liveRoom = context.liveRooms.rooms.get(roomId);
-  if (!liveRoom) {
-    return;
-  }
-  await endTurn(context, roomId, 'disconnected');
-  liveRoom.cancelIdleTimer?.();
-  context.liveRooms.rooms.delete(roomId);
-  context.relay.closeRoom(roomId);
-  for (const [userId, { offerId }] of liveRoom.peers) {
-    context.hub.sendToUser(userId, { type: 'media.closed', roomId, offerId });
-  }
-  publishRoomState(context, roomId);
+export function closeLiveRoom(context: LiveContext, roomId: string): Promise<void> {
+  return context.liveRooms.floorQueue.run(roomId, async () => {
+    const liveRoom = context.liveRooms.rooms.get(roomId);
+    if (!liveRoom) {
+      return;
+    }
+    await endTurn(context, roomId, 'disconnected');
+    liveRoom.cancelIdleTimer?.();
+    context.liveRooms.rooms.delete(roomId);
+    context.relay.closeRoom(roomId);
+    for (const [userId, { offerId }] of liveRoom.peers) {
+      context.hub.sendToUser(userId, { type: 'media.closed', roomId, offerId });
+    }
+    publishRoomState(context, roomId);
+  });
 }
 
 export async function closeIdleRoom(context: LiveContext, liveRoom: LiveRoom): Promise<void> {
@@ -43,6 +45,9 @@ export function ensureIdleTimer(context: LiveContext, roomId: string): Promise<v
 export async function applyRoomSettings(context: LiveContext, roomId: string): Promise<void> {
   const room = await findRoom(context.db, roomId);
   if (room && room.mode === context.liveRooms.rooms.get(roomId)?.mode) {
+    for (const access of context.liveRooms.findWalkie(roomId)?.accessByUser.values() ?? []) {
+      access.room = room;
+    }
     context.relay.configureRoom({ roomId, mode: room.mode, replayEnabled: room.replayEnabled });
     await syncRelayRecording(context, roomId);
     return;

@@ -8,7 +8,7 @@ import { applyMembership, disconnectPeer, markPeerConnected } from './participan
 import { applyRoomSettings, closeIdleRoom, closeLiveRoom } from './roomLifecycle.js';
 import { recountListeners, subscribeToCluster } from './subscribeToCluster.js';
 import { leaveListenedRooms } from './userRooms.js';
-import { endTurnById } from './walkie/endTurn.js';
+import { subscribeToFloorEvents } from './walkie/subscribeToFloorEvents.js';
 import { subscribeToPlaybackEvents } from './walkie/subscribeToPlaybackEvents.js';
 
 function subscribeToDomainEvents(context: LiveContext): void {
@@ -60,9 +60,6 @@ function subscribeToRelayEvents(context: LiveContext): void {
       }
     });
   });
-  relay.events.on('turnMediaTimedOut', ({ roomId, turnId }) =>
-    queueRoomTask(context, roomId, () => endTurnById(context, roomId, turnId, 'no_audio')),
-  );
   relay.events.on('recordingFailed', ({ roomId }) =>
     queueRoomTask(context, roomId, () => finishRecording(context, roomId)),
   );
@@ -88,6 +85,7 @@ export function startLiveRooms(context: LiveContext): void {
   subscribeToRelayEvents(context);
   subscribeToIdleEvents(context);
   subscribeToCallEvents(context);
+  subscribeToFloorEvents(context);
   subscribeToPlaybackEvents(context);
   subscribeToCluster(context);
   recountListeners(context);

@@ -8,7 +8,7 @@ import { closeLiveRoom } from './roomLifecycle.js';
 import { leaveReplacedRooms, releaseFloorRoom } from './userRooms.js';
 
 export async function closeAllLiveRooms(context: LiveContext): Promise<void> {
-  const { rooms, queue, deliveryQueue } = context.liveRooms;
+  const { rooms, queue } = context.liveRooms;
   // A task that is already queued can open another room.
   do {
     for (const roomId of rooms.keys()) {
@@ -16,7 +16,6 @@ export async function closeAllLiveRooms(context: LiveContext): Promise<void> {
     }
     await queue.waitUntilIdle();
   } while (rooms.size > 0);
-  await deliveryQueue.waitUntilIdle();
 }
 
 /** The stored counts include the listeners of an instance that has died. */
@@ -33,7 +32,9 @@ export function recountListeners({ coalescer, db, logger, roomRouter }: LiveCont
 /** Returns the users who can send or receive the room's media, senders first. */
 function listMediaUserIds(liveRoom: LiveRoom): Set<string> {
   const senderIds =
-    liveRoom.mode === 'walkie' ? [liveRoom.floor?.speaker.id] : liveRoom.sendGrants.keys();
+    liveRoom.mode === 'walkie'
+      ? [liveRoom.floor?.speaker.id, ...liveRoom.accessByUser.keys()]
+      : liveRoom.sendGrants.keys();
   return new Set([...senderIds, ...liveRoom.peers.keys()].filter(id => id !== undefined));
 }
 
@@ -45,7 +46,7 @@ async function reloadLiveRooms(context: LiveContext): Promise<void> {
   }
   const reloads = [...liveRooms.rooms].map(async ([roomId, liveRoom]) => {
     domainEvents.emitLocally('roomChanged', [roomId]);
-    // One task for each user, so that a turn request does not wait for the whole room.
+    // One task for each user, so that a join does not wait for the whole room.
     for (const userId of listMediaUserIds(liveRoom)) {
       await liveRooms.queue.run(roomId, () => applyMembership(context, roomId, userId));
     }

@@ -63,11 +63,11 @@ export async function releaseFloorRoom(
   userId: string,
   keptRoomId: string,
 ): Promise<void> {
-  const { floorRoomIdByUser, queue } = context.liveRooms;
+  const { floorRoomIdByUser } = context.liveRooms;
   const roomId = floorRoomIdByUser.get(userId);
   if (roomId && roomId !== keptRoomId) {
     floorRoomIdByUser.delete(userId);
-    await queue.run(roomId, () => endTurnOfUser(context, roomId, userId, 'released'));
+    await endTurnOfUser(context, roomId, userId, 'released');
   }
 }
 

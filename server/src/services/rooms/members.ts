@@ -42,14 +42,14 @@ export function publishMemberListChange(
 
 /** Call after every commit that changes the role, status or mute of a membership. */
 export function publishMembershipChange(context: ServerContext, membership: MembershipRow): void {
-  const { roomId, userId } = membership;
-  context.hub.setSubscription(userId, roomId, membership.status === 'active');
+  const { roomId, userId, role, status, mutedByHost } = membership;
+  context.hub.setSubscription(userId, roomId, status === 'active');
   context.hub.sendToUser(userId, {
     type: 'membership.updated',
     roomId,
     membership: toMembership(membership),
   });
-  context.domainEvents.emit('membershipChanged', roomId, userId);
+  context.domainEvents.emit('membershipChanged', roomId, userId, { role, status, mutedByHost });
   publishMemberListChange(context, roomId);
 }
 

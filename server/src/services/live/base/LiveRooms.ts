@@ -1,8 +1,14 @@
 import { EventEmitter } from 'node:events';
 
+import type { LRUCache } from 'lru-cache';
+
+import type { UserRow } from '../../../db/tables/users.js';
+import { WriteQueue } from '../../../db/WriteQueue.js';
 import type { CancelTimer } from '../../../lib/clock.js';
 import { KeyedQueue } from '../../../lib/KeyedQueue.js';
 import type { VideoKind } from '../../../relay/MediaRelay.js';
+import type { WakeableListener } from '../../../repositories/channelListeners.js';
+import type { RoomAccess } from '../../../repositories/rooms.js';
 import type { Role } from '../../../schemas/members.js';
 import type { Splash } from '../../../schemas/podium.js';
 import type { Profile } from '../../../schemas/users.js';
@@ -59,6 +65,12 @@ interface BaseLiveCall extends BaseLiveRoom {
 export interface LiveWalkie extends BaseLiveRoom {
   mode: 'walkie';
   floor?: Floor;
+  /** The floor's copy, for each user who has joined or pressed on their present socket. */
+  accessByUser: Map<string, RoomAccess>;
+  /** As last read from the database. */
+  wakeableListeners?: WakeableListener[];
+  /** Names the speaker to a listener who hears a turn after its end. */
+  speakersByTurn: LRUCache<string, Profile>;
 }
 
 export interface LiveConference extends BaseLiveCall {
@@ -98,9 +110,15 @@ export class LiveRooms {
   readonly floorRoomIdByUser = new Map<string, string>();
   /** Keyed by room id. A change of a `LiveRoom` that awaits runs in it, so that it is atomic. */
   readonly queue = new KeyedQueue();
+  /** Keyed by room id. Every change of a floor runs in it, and none awaits the database or `queue`. */
+  readonly floorQueue = new KeyedQueue();
+  /** Keyed by room id. Stores turns and airtime after the floor has decided. */
+  readonly writeQueue = new WriteQueue();
+  /** The users of every `accessByUser`, by id. Their airtime includes turns that are not stored yet. */
+  readonly accounts = new Map<string, UserRow>();
   /**
    * Orders the receipts of a turn, keyed by turn id, and the playback events of a listener, keyed
-   * by user id. It is separate from `queue`, so that neither delays a grant.
+   * by user id. It is separate from `floorQueue`, so that neither delays a grant.
    */
   readonly deliveryQueue = new KeyedQueue();
   readonly events = new EventEmitter<IdleEvents>();

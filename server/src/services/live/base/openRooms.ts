@@ -1,3 +1,5 @@
+import { LRUCache } from 'lru-cache';
+
 import type { LiveContext } from '../../../context.js';
 import type { RoomRow } from '../../../db/tables/rooms.js';
 import type { LiveRoom } from './LiveRooms.js';
@@ -7,6 +9,7 @@ import { syncRelayRecording } from './syncRelayRecording.js';
 export const RESUME_TIMEOUT_MS = 30_000;
 /** An empty room stays open for as long as the relay keeps its turns for replay. */
 const IDLE_TIMEOUT_MS = 15 * 60_000;
+const RECENT_TURN_COUNT = 100;
 
 /** Queues a task that no client waits for, such as the reaction to a timer or a relay event. */
 export function queueRoomTask(
@@ -34,7 +37,12 @@ export function restartIdleTimer({ clock, liveRooms }: LiveContext, liveRoom: Li
 function createLiveRoom({ id: roomId, mode }: RoomRow): LiveRoom {
   const room = { roomId, peers: new Map() };
   if (mode === 'walkie') {
-    return { ...room, mode };
+    return {
+      ...room,
+      mode,
+      accessByUser: new Map(),
+      speakersByTurn: new LRUCache({ max: RECENT_TURN_COUNT }),
+    };
   }
   const call = { ...room, participants: new Map(), sendGrants: new Map(), speakerIds: [] };
   return mode === 'conference'

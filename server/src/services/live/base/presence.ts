@@ -1,5 +1,8 @@
 import type { LiveContext } from '../../../context.js';
-import { listWakeableListeners } from '../../../repositories/channelListeners.js';
+import {
+  listWakeableListeners,
+  type WakeableListener,
+} from '../../../repositories/channelListeners.js';
 import { updateListenerCount } from '../../../repositories/presence.js';
 import type { ServerEventOf } from '../../../schemas/events.js';
 import type { OpenTurn } from '../../../schemas/turns.js';
@@ -20,12 +23,25 @@ export function toOpenTurn({ turnId, speaker, startedAt, limitMs }: Floor, now: 
   };
 }
 
+/** Also keeps the result in the live room, for the next grant. */
+export async function loadWakeableListeners(
+  { db, liveRooms }: Pick<LiveContext, 'db' | 'liveRooms'>,
+  roomId: string,
+): Promise<WakeableListener[]> {
+  const listeners = await listWakeableListeners(db, roomId);
+  const liveRoom = liveRooms.findWalkie(roomId);
+  if (liveRoom) {
+    liveRoom.wakeableListeners = listeners;
+  }
+  return listeners;
+}
+
 /** Returns the users who hear the room: those connected, and those whom a push wakes. */
 export async function listListenerIds(
   { db, liveRooms }: Pick<LiveContext, 'db' | 'liveRooms'>,
   roomId: string,
 ): Promise<string[]> {
-  const wakeableListeners = await listWakeableListeners(db, roomId);
+  const wakeableListeners = await loadWakeableListeners({ db, liveRooms }, roomId);
   const listenerIds = new Set(wakeableListeners.map(listener => listener.userId));
   for (const [userId, peer] of liveRooms.rooms.get(roomId)?.peers ?? []) {
     if (peer.isConnected) {

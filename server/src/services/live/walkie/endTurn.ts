@@ -1,41 +1,8 @@
-import { addMilliseconds } from 'date-fns/addMilliseconds';
-
 import type { LiveContext } from '../../../context.js';
-import * as turnRepository from '../../../repositories/turns.js';
-import * as userRepository from '../../../repositories/users.js';
 import type { TurnEndReason } from '../../../schemas/turns.js';
-import { addAirtime } from '../../access/airtime.js';
-import { toUser } from '../../accounts/users.js';
-import type { Floor } from '../base/LiveRooms.js';
+import { storeTurnEnd } from './turnStorage.js';
 
-async function storeTurn(
-  { db, clock, hub }: LiveContext,
-  floor: Floor,
-  durationMs: number,
-): Promise<void> {
-  const endedAt = addMilliseconds(floor.startedAt, durationMs);
-  const speaker = await db.transaction(async transaction => {
-    const user = await userRepository.lockUser(transaction, floor.speaker.id);
-    await turnRepository.closeTurn(
-      transaction,
-      floor.turnId,
-      endedAt,
-      Math.round(durationMs / 1000),
-    );
-    return (
-      user &&
-      userRepository.updateUser(transaction, user.id, addAirtime(user, floor.startedAt, endedAt))
-    );
-  });
-  if (speaker) {
-    hub.sendToUser(speaker.id, { type: 'user.updated', user: toUser(speaker, clock.now()) });
-  }
-}
-
-/**
- * Frees the floor, if it is held. Call it in the room's queue. The database is written last, so
- * that its failure cannot keep the floor held.
- */
+/** Frees the floor, if it is held. Call it in `floorQueue`. */
 export async function endTurn(
   context: LiveContext,
   roomId: string,
@@ -63,30 +30,37 @@ export async function endTurn(
     durationMs,
     reason,
   });
-  await storeTurn(context, floor, durationMs).catch((error: unknown) =>
-    context.logger.error({ err: error, turnId }, 'The end of a turn was not stored'),
-  );
+  storeTurnEnd(context, roomId, floor, durationMs);
 }
 
-export async function endTurnOfUser(
+/** Enters `floorQueue`, so a task of that queue must not await it. */
+export function endTurnOfUser(
   context: LiveContext,
   roomId: string,
   userId: string,
   reason: TurnEndReason,
   sentPacketCount?: number,
 ): Promise<void> {
-  if (context.liveRooms.findWalkie(roomId)?.floor?.speaker.id === userId) {
-    await endTurn(context, roomId, reason, sentPacketCount);
-  }
+  return context.liveRooms.floorQueue.run(roomId, async () => {
+    if (context.liveRooms.findWalkie(roomId)?.floor?.speaker.id === userId) {
+      await endTurn(context, roomId, reason, sentPacketCount);
+    }
+  });
 }
 
-export async function endTurnById(
+/** Ends the turn, if it is still open, for a caller that does not wait: a timer or an event. */
+export function queueTurnEnd(
   context: LiveContext,
   roomId: string,
   turnId: string,
   reason: TurnEndReason,
-): Promise<void> {
-  if (context.liveRooms.findWalkie(roomId)?.floor?.turnId === turnId) {
-    await endTurn(context, roomId, reason);
-  }
+): void {
+  const { liveRooms, logger } = context;
+  liveRooms.floorQueue
+    .run(roomId, async () => {
+      if (liveRooms.findWalkie(roomId)?.floor?.turnId === turnId) {
+        await endTurn(context, roomId, reason);
+      }
+    })
+    .catch((error: unknown) => logger.error({ err: error, turnId }, 'Ending a turn failed'));
 }

@@ -88,6 +88,8 @@ async function runCommands(commands) {
     } else if (type === 'disconnect') {
       sockets[userIndex].close();
       sockets[userIndex] = await members[userIndex].connect();
+      await liveRooms.floorQueue.waitUntilIdle();
+      await liveRooms.writeQueue.waitUntilIdle();
     } else if (type === 'wait') {
       clock.advance(durationMs);
     } else {
@@ -97,8 +99,10 @@ async function runCommands(commands) {
       });
     }
     await liveRooms.queue.waitUntilIdle();
+    await liveRooms.floorQueue.waitUntilIdle();
   }
 
+  await liveRooms.writeQueue.waitUntilIdle();
   await observer.request({ type: 'connection.ping' });
   const users = await Promise.all(members.map(member => findUser(server.db, member.id)));
   return { users, turnEvents: observer.events.filter(event => event.type.startsWith('turn.')) };

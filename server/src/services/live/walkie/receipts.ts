@@ -21,10 +21,6 @@ export function queueDeliveryTask(
     .catch((error: unknown) => logger.error({ err: error, key }, 'Delivery task failed'));
 }
 
-export function createReceipts(context: LiveContext, turnId: string): void {
-  queueDeliveryTask(context, turnId, () => receiptRepository.insertReceipts(context.db, turnId));
-}
-
 export function discardReceipts(context: LiveContext, turnId: string): void {
   queueDeliveryTask(context, turnId, () => receiptRepository.deleteReceipts(context.db, turnId));
 }

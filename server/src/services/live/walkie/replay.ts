@@ -7,11 +7,12 @@ import { requirePermission } from '../../access/permissions.js';
 
 /** Returns the turns in the relay's memory that were spoken while the user was a member. */
 export async function listReplayableTurns(
-  { db, relay }: LiveContext,
+  { db, liveRooms, relay }: LiveContext,
   userId: string,
   roomId: string,
 ): Promise<StoredTurn[]> {
   const { membership } = await requirePermission(db, userId, roomId, 'replay');
+  await liveRooms.writeQueue.waitForWrites(roomId);
   const turns = await listTurns(db, await relay.listReplayableTurnIds(roomId));
   return turns
     .filter(turn => turn.startedAt >= membership.joinedAt)

@@ -28,10 +28,9 @@ async function announcePlayback(
   { db, hub, liveRooms }: LiveContext,
   { roomId, userId, turnId, kind }: Playback,
 ): Promise<void> {
-  const floor = liveRooms.findWalkie(roomId)?.floor;
-  const [turn] = floor?.turnId === turnId ? [floor] : await listTurns(db, [turnId]);
-  if (turn) {
-    const { speaker } = turn;
+  const recentSpeaker = liveRooms.findWalkie(roomId)?.speakersByTurn.get(turnId);
+  const speaker = recentSpeaker ?? (await listTurns(db, [turnId]))[0]?.speaker;
+  if (speaker) {
     hub.sendToUser(userId, { type: 'playback.started', roomId, turnId, kind, speaker });
   }
 }

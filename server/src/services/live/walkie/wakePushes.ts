@@ -1,8 +1,7 @@
 import type { LiveContext } from '../../../context.js';
 import type { TurnPush } from '../../../integrations/pushSender.js';
-import type { WakeableListener } from '../../../repositories/channelListeners.js';
 import { clearDeviceToken } from '../../../repositories/deviceTokens.js';
-import { publishRoomState } from '../base/presence.js';
+import { loadWakeableListeners, publishRoomState } from '../base/presence.js';
 
 async function sendWakePush(context: LiveContext, push: TurnPush): Promise<void> {
   if ((await context.pushSender.sendTurnPush(push)) === 'token_invalid') {
@@ -11,15 +10,24 @@ async function sendWakePush(context: LiveContext, push: TurnPush): Promise<void>
   }
 }
 
-/** A phone that looks connected gets a push too, because iOS can have suspended it unannounced. */
+/**
+ * A phone that looks connected gets a push too, because iOS can have suspended it unannounced. The
+ * tokens are read again, since one can have moved to another account.
+ */
 export function sendWakePushes(
   context: LiveContext,
+  speakerId: string,
   turn: Omit<TurnPush, 'deviceToken'>,
-  listeners: WakeableListener[],
 ): void {
-  for (const { pttToken } of listeners) {
-    sendWakePush(context, { ...turn, deviceToken: pttToken }).catch((error: unknown) =>
-      context.logger.error({ err: error, roomId: turn.roomId }, 'Wake push failed'),
-    );
-  }
+  const { roomId } = turn;
+  loadWakeableListeners(context, roomId)
+    .catch(() => context.liveRooms.findWalkie(roomId)?.wakeableListeners ?? [])
+    .then(listeners =>
+      Promise.all(
+        listeners
+          .filter(listener => listener.userId !== speakerId)
+          .map(({ pttToken }) => sendWakePush(context, { ...turn, deviceToken: pttToken })),
+      ),
+    )
+    .catch((error: unknown) => context.logger.error({ err: error, roomId }, 'Wake push failed'));
 }
