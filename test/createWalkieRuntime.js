@@ -56,9 +56,9 @@ function installFloorServer() {
     this.sentEvents.push(event);
     setTimeout(() => {
       if (reply.type === 'turn.end' && floor.completion) {
-        this.receive({ type: 'turn.completed', roomId, turnId: reply.turnId, ...floor.completion });
+        this.receive({ type: 'turn.completed', roomId: event.roomId, turnId: reply.turnId, ...floor.completion });
       }
-      this.receive({ roomId, ...reply });
+      this.receive({ roomId: event.roomId, ...reply });
       this.receive({ type: 'ack', requestId: event.requestId });
     }, LATENCY_MS);
   });
@@ -70,6 +70,7 @@ export async function createWalkieRuntime({
   captureDelayMs = 0,
   suspendsBetweenTurns = false,
   services = {},
+  otherRooms = [],
 } = {}) {
   const floor = installFloorServer();
   const connections = [];
@@ -90,7 +91,7 @@ export async function createWalkieRuntime({
       }),
       ...services,
     },
-    { 'GET /rooms': { items: [testRoom], nextCursor: null } },
+    { 'GET /rooms': { items: [testRoom, ...otherRooms], nextCursor: null } },
   );
   const { audioSession, backgroundPushToTalk } = runtime.dependencies.services;
   await jest.advanceTimersByTimeAsync(LATENCY_MS);

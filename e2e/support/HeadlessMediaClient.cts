@@ -63,7 +63,7 @@ export class HeadlessMediaClient {
     const { connection, mediaSession, talk } = this.store.getState();
     return (
       connection.status === 'online' &&
-      (mediaSession.isMediaConnected || !mediaSession.audibleRoomId) &&
+      (mediaSession.connectedRoomIds.length > 0 || !mediaSession.audibleRoomId) &&
       ['idle', 'transmitting'].includes(talk.machine.status)
     );
   }

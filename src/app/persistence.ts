@@ -37,7 +37,7 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
   rooms: ['ids', 'entities', 'encryptedIds', 'pinnedIds', 'isLoaded'],
   session: ['signOutReason', 'formerUserId'],
   streets: ['coverage', 'cacheSizeBytes', 'consentByRoomId', 'savedAreas'],
-  talk: ['resumeRoomId'],
+  talk: ['resumeRoomIds'],
 };
 
 /** These hold the unsent text of every room, encrypted rooms included. */

@@ -1,6 +1,7 @@
 import { markSharesUnchecked } from '../features/base/encryption/lib/storedFormat';
 import { addRoomAppearance, addRoomPeer, addSendStates } from '../features/base/rooms/storedFormat';
 import { addQueuedExpiry } from '../features/map/lib/addQueuedExpiry';
+import { listResumeRooms } from '../features/walkie/lib/storedFormat';
 import type { RootState } from './rootReducer';
 
 /** A persisted slice, one room's entry in the chat cache, or a keychain record. */
@@ -17,6 +18,7 @@ export const MIGRATIONS: Partial<Record<FormatName, Migration[]>> = {
   encryption: [markSharesUnchecked],
   map: [addQueuedExpiry],
   rooms: [addRoomAppearance, addRoomPeer, addSendStates],
+  talk: [listResumeRooms],
 };
 
 export function serializeStoredValue(formatName: FormatName, value: object): string {

@@ -1,18 +1,20 @@
-import type { PeerConnection } from '../platform/webRtc';
+import type { RelayConnection } from './RelayConnection';
 
-/** The audio tracks that the main connection plays. */
+/** The audio tracks that the main connections play. */
 export class IncomingAudio {
-  private tracks: MediaStreamTrack[] = [];
+  private readonly tracks = new Set<MediaStreamTrack>();
   private isMuted = false;
 
-  /** Replaces the previous connection, whose tracks are muted. */
-  setPeer(peer: PeerConnection): void {
-    this.tracks.forEach(track => (track.enabled = false));
-    this.tracks = [];
+  /** Its tracks are muted when it closes, because a retained peer would still play them. */
+  addConnection({ peer, closed }: RelayConnection): void {
     peer.addEventListener('track', ({ track }) => {
       if (track.kind === 'audio') {
         track.enabled = !this.isMuted;
-        this.tracks.push(track);
+        this.tracks.add(track);
+        void closed.then(() => {
+          track.enabled = false;
+          this.tracks.delete(track);
+        });
       }
     });
   }

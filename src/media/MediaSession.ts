@@ -12,7 +12,6 @@ import {
   type CheckStatistics,
   readAudioStatistic,
   readCheckStatistics,
-  type StatisticField,
 } from './statistics';
 import { VideoUplink } from './VideoUplink';
 
@@ -28,18 +27,23 @@ export interface TrackLayout {
   videoSlotCount: number;
 }
 
-/** The main connection to the audible room, and the devices that feed that room. */
+interface MainConnection {
+  connection: RelayConnection;
+  audioSender: RTCRtpSender;
+}
+
+/** The main connection to each room that the user hears, and the devices that feed those rooms. */
 export class MediaSession {
   readonly microphone: Microphone;
   readonly loopback: MicrophoneLoopback;
   readonly camera: Camera;
   readonly screen: ScreenShare;
   readonly incomingAudio = new IncomingAudio();
-  /** The incoming video of the main connection, by slot index. */
+  /** The incoming video of the newest main connection, by slot index. */
   slotStreams: (MediaStream | undefined)[] = [];
   private readonly webRtc: WebRtc;
-  private connection: RelayConnection | null = null;
-  private audioSender: RTCRtpSender | null = null;
+  /** Keyed by room id. */
+  private readonly connections = new Map<string, MainConnection>();
   private retainedPeer: RetainedPeer | null = null;
 
   constructor({ screenCapture, videoEffects, webRtc }: PlatformServices) {
@@ -50,17 +54,16 @@ export class MediaSession {
     this.screen = new ScreenShare(screenCapture);
   }
 
-  /** Replaces the main connection. The new one sends nothing until `startSending`. */
-  createConnection(iceServers: IceServer[], layout: TrackLayout): RelayConnection {
-    this.closeConnection();
-    this.connection = new RelayConnection(this.webRtc, iceServers, closingPeer =>
-      this.closePeer(closingPeer),
-    );
-    const { peer } = this.connection;
-    this.incomingAudio.setPeer(peer);
-    this.audioSender = peer.addTransceiver('audio', {
+  /** Replaces the room's main connection. The new one sends nothing until `startSending`. */
+  createConnection(roomId: string, iceServers: IceServer[], layout: TrackLayout): RelayConnection {
+    this.closeConnection(roomId);
+    const connection = new RelayConnection(this.webRtc, iceServers, closingPeer => this.closePeer(closingPeer));
+    const { peer } = connection;
+    this.incomingAudio.addConnection(connection);
+    const { sender: audioSender } = peer.addTransceiver('audio', {
       direction: layout.canSend ? 'sendrecv' : 'recvonly',
-    }).sender;
+    });
+    this.connections.set(roomId, { connection, audioSender });
     for (let index = 1; index < layout.audioTrackCount; index += 1) {
       peer.addTransceiver('audio', { direction: 'recvonly' });
     }
@@ -68,7 +71,7 @@ export class MediaSession {
     for (let index = 0; index < layout.videoSlotCount; index += 1) {
       this.addVideoSlot(peer, index);
     }
-    return this.connection;
+    return connection;
   }
 
   /** Requires an open camera or screen. The caller closes the uplink. */
@@ -80,15 +83,17 @@ export class MediaSession {
     return new VideoUplink(this.webRtc, iceServers, kind, track);
   }
 
-  closeConnection(): void {
-    this.connection?.close();
+  closeConnection(roomId: string): void {
+    this.connections.get(roomId)?.connection.close();
+    this.connections.delete(roomId);
   }
 
-  /** Makes the open connection keep the phone's audio active after it closes, in place of an earlier one. */
-  retainAudio(): void {
-    if (this.connection?.isOpen && this.audioSender) {
+  /** Makes the room's open connection keep the phone's audio active after it closes, in place of an earlier one. */
+  retainAudio(roomId: string): void {
+    const main = this.findOpenConnection(roomId);
+    if (main) {
       this.releaseAudio();
-      this.retainedPeer = new RetainedPeer(this.connection.peer, this.audioSender);
+      this.retainedPeer = new RetainedPeer(main.connection.peer, main.audioSender);
     }
   }
 
@@ -98,47 +103,44 @@ export class MediaSession {
     this.retainedPeer = null;
   }
 
-  /** Requires an open connection and an open microphone. */
-  async startSending(): Promise<void> {
-    const sender = this.getOpenSender();
+  /** Requires an open connection to the room, and an open microphone. */
+  async startSending(roomId: string): Promise<void> {
+    const sender = this.findOpenConnection(roomId)?.audioSender;
     if (!sender || !this.microphone.track) {
-      throw new Error('startSending requires an open connection and an open microphone');
+      throw new Error(`startSending requires an open connection to room ${roomId} and an open microphone`);
     }
     await sender.replaceTrack(this.microphone.track);
   }
 
-  /** Detaches the track. A track that is only disabled would still send packets of silence. */
+  /** Detaches the track from every room. A track that is only disabled would still send silence. */
   async stopSending(): Promise<void> {
-    await this.getOpenSender()?.replaceTrack(null);
+    const openConnections = [...this.connections.values()].filter(main => main.connection.isOpen);
+    await Promise.all(openConnections.map(({ audioSender }) => audioSender.replaceTrack(null)));
   }
 
   /** Counts over the whole connection, without retransmissions. */
-  async getSentPacketCount(): Promise<number> {
-    if (!this.connection?.isOpen) {
-      return 0;
-    }
-    const report = await this.connection.peer.getStats();
+  async getSentPacketCount(roomId: string): Promise<number> {
+    const report = await this.getStatistics(roomId);
     return (
       readAudioStatistic(report, 'outbound-rtp', 'packetsSent') -
       readAudioStatistic(report, 'outbound-rtp', 'retransmittedPacketsSent')
     );
   }
 
-  async getCheckStatistics(): Promise<CheckStatistics> {
-    return readCheckStatistics(
-      this.connection?.isOpen ? await this.connection.peer.getStats() : new Map(),
-    );
+  async getCheckStatistics(roomId: string): Promise<CheckStatistics> {
+    return readCheckStatistics(await this.getStatistics(roomId));
   }
 
-  /** Returns the linear level, from 0 to 1, of what is being sent or of the loudest incoming track. */
-  getAudioLevel(direction: AudioDirection): Promise<number> {
+  /**
+   * Returns the linear level, from 0 to 1, of what is being sent to the room or of its loudest
+   * incoming track. `loopback` ignores `roomId`.
+   */
+  async getAudioLevel(direction: AudioDirection, roomId: string | null): Promise<number> {
     if (direction === 'loopback') {
       return this.loopback.getAudioLevel();
     }
-    return this.getAudioStatistic(
-      direction === 'outgoing' ? 'media-source' : 'inbound-rtp',
-      'audioLevel',
-    );
+    const type = direction === 'outgoing' ? 'media-source' : 'inbound-rtp';
+    return roomId ? readAudioStatistic(await this.getStatistics(roomId), type, 'audioLevel') : 0;
   }
 
   private closePeer(peer: PeerConnection): void {
@@ -161,13 +163,12 @@ export class MediaSession {
     });
   }
 
-  private async getAudioStatistic(type: RTCStatsType, field: StatisticField): Promise<number> {
-    return this.connection?.isOpen
-      ? readAudioStatistic(await this.connection.peer.getStats(), type, field)
-      : 0;
+  private async getStatistics(roomId: string): Promise<RTCStatsReport> {
+    return (await this.findOpenConnection(roomId)?.connection.peer.getStats()) ?? new Map();
   }
 
-  private getOpenSender(): RTCRtpSender | null {
-    return this.connection?.isOpen ? this.audioSender : null;
+  private findOpenConnection(roomId: string): MainConnection | undefined {
+    const main = this.connections.get(roomId);
+    return main?.connection.isOpen ? main : undefined;
   }
 }

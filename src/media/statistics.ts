@@ -1,4 +1,4 @@
-export type StatisticField = 'audioLevel' | 'packetsSent' | 'retransmittedPacketsSent';
+type StatisticField = 'audioLevel' | 'packetsSent' | 'retransmittedPacketsSent';
 
 type StatisticsEntry = { type: RTCStatsType; kind?: string } & Partial<
   Record<StatisticField, number>

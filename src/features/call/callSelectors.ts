@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { CallParticipant, Room, VideoKind, VideoSource } from '../../api/generated';
 import type { RootState } from '../../app/redux';
 import { selectIsOnline } from '../base/connection/connectionSlice';
-import { selectAudibleRoom } from '../base/mediaSession/mediaSessionSlice';
+import { selectIsMediaConnected, selectAudibleRoom } from '../base/mediaSession/mediaSessionSlice';
 import { isSameSource } from './lib/videoSlots';
 
 export type Device = 'microphone' | VideoKind;
@@ -21,7 +21,7 @@ export function selectIsCallOnScreen(state: RootState): boolean {
 
 /** The id of the call's room while media can flow. */
 export function selectConnectedCallId(state: RootState): string | undefined {
-  return state.mediaSession.isMediaConnected ? selectCallRoom(state)?.id : undefined;
+  return selectIsMediaConnected(state) ? selectCallRoom(state)?.id : undefined;
 }
 
 /** When this turns false, the microphone, camera and screen are switched off, and they stay off. */
@@ -45,7 +45,7 @@ export function selectScreenSharer(state: RootState): CallParticipant | undefine
 }
 
 export function selectIsSpeaking(state: RootState, userId: string): boolean {
-  return state.mediaSession.isMediaConnected && state.call.speakerIds.includes(userId);
+  return selectIsMediaConnected(state) && state.call.speakerIds.includes(userId);
 }
 
 export function selectIsMicrophoneOn(state: RootState): boolean {
@@ -72,7 +72,7 @@ export function selectHasEnabledDevice(state: RootState): boolean {
 }
 
 export function selectSlotIndex(state: RootState, source: VideoSource): number | undefined {
-  return state.mediaSession.isMediaConnected
+  return selectIsMediaConnected(state)
     ? state.call.subscriptions.find(subscription => isSameSource(subscription, source))?.slotIndex
     : undefined;
 }

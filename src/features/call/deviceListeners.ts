@@ -47,7 +47,7 @@ async function startMicrophone(listenerApi: ListenerApi, roomId: string): Promis
     return;
   }
   await listenerApi.pause(media.microphone.open());
-  await listenerApi.pause(media.startSending());
+  await listenerApi.pause(media.startSending(roomId));
   realtime.send({ type: 'call.microphone', roomId, isOn: true });
 }
 

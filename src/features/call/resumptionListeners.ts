@@ -42,7 +42,7 @@ export function addResumptionListeners(startListening: StartListening): void {
   startListening({
     actionCreator: joinDenied,
     effect({ payload: denial }, { dispatch, getOriginalState }) {
-      if (denial?.code === 'call_ended' && !selectIsCallOnScreen(getOriginalState())) {
+      if (denial.code === 'call_ended' && !selectIsCallOnScreen(getOriginalState())) {
         dispatch(toastShown(getErrorMessage(denial)));
       }
     },

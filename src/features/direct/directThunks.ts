@@ -2,10 +2,10 @@ import { getErrorMessage } from '../../api/errorMessages';
 import { api, type Profile, type Room } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
 import { routeRequested } from '../../navigation/navigationSlice';
-import { listeningStarted, selectAudibleRoom } from '../base/mediaSession/mediaSessionSlice';
 import { isAwaitingPeer } from '../base/rooms/roomLabels';
 import { selectRooms } from '../base/rooms/roomsSlice';
 import { toastShown } from '../base/toast/toastSlice';
+import { switchRoomOn } from '../walkie/listeningThunks';
 
 /** An accepted room opens offline too. Otherwise this asks `peer`, and a failure is a toast. */
 function ensureDirectRoom(peer: Profile): AppThunk<Promise<Room | undefined>> {
@@ -31,9 +31,8 @@ export function startDirectTalk(peer: Profile): AppThunk<Promise<void>> {
     if (!room) {
       return;
     }
-    const audibleMode = selectAudibleRoom(getState())?.mode ?? 'walkie';
-    if (audibleMode === 'walkie' && !isAwaitingPeer(room)) {
-      dispatch(listeningStarted(room.id));
+    if (!isAwaitingPeer(room)) {
+      dispatch(switchRoomOn(room.id));
     }
     dispatch(routeRequested({ name: 'Room', params: { roomId: room.id, screen: 'Live' } }));
   };

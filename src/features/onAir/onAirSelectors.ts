@@ -1,11 +1,14 @@
+import type { Room } from '../../api/generated';
 import type { RootState } from '../../app/redux';
+import { selectAudibleRoom, selectIsRoomConnected } from '../base/mediaSession/mediaSessionSlice';
+import { selectRoom } from '../base/rooms/roomsSlice';
 import {
   type Device,
   selectCallRoom,
   selectCanSend,
   selectEnabledDevices,
 } from '../call/callSelectors';
-import { selectTalkStatus } from '../walkie/talkSlice';
+import { selectTalkState, selectTalkStatus } from '../walkie/talkSlice';
 
 /**
  * - `sending`: a device is being sent.
@@ -16,7 +19,13 @@ export type OnAirStatus = 'sending' | 'connecting' | 'interrupted' | 'muted';
 
 const TURN_DEVICES: Device[] = ['microphone'];
 
-/** The devices that are sent to the audible room, or will be without another action by the user. */
+/** Returns the room of the user's turn, or else their call or broadcast. */
+export function selectOnAirRoom(state: RootState): Room | undefined {
+  const talkState = selectTalkState(state);
+  return 'turnId' in talkState ? selectRoom(state, talkState.roomId) : selectAudibleRoom(state);
+}
+
+/** The devices that are sent to that room, or will be without another action by the user. */
 export function selectOnAirDevices(state: RootState): Device[] {
   const status = selectTalkStatus(state);
   return status === 'starting' || status === 'transmitting'
@@ -32,7 +41,8 @@ export function selectOnAirStatus(state: RootState): OnAirStatus | undefined {
   if (devices.length === 0 && !isParticipant) {
     return undefined;
   }
-  if (!state.mediaSession.isMediaConnected) {
+  const room = selectOnAirRoom(state);
+  if (!room || !selectIsRoomConnected(state, room.id)) {
     return 'connecting';
   }
   if (devices.length === 0) {

@@ -164,7 +164,7 @@ describe('the recording announcement', () => {
 
   it('plays when a recording starts', async () => {
     const { receiveEvent, sound, store } = await enterPodium();
-    store.dispatch(mediaConnected());
+    store.dispatch(mediaConnected({ roomId }));
 
     await receiveEvent({ type: 'recording.toggled', recordingStartedAt });
 
@@ -175,7 +175,7 @@ describe('the recording announcement', () => {
     const { sound, store } = await enterPodium({ recordingStartedAt });
     expect(sound.play).not.toHaveBeenCalled();
 
-    store.dispatch(mediaConnected());
+    store.dispatch(mediaConnected({ roomId }));
     await jest.advanceTimersByTimeAsync(0);
 
     expect(sound.play).toHaveBeenCalledTimes(1);

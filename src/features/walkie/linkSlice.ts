@@ -4,10 +4,10 @@ import { getEventAction } from '../../api/serverEvents';
 import { mediaDisconnected } from '../base/mediaSession/mediaSessionSlice';
 
 const initialState = {
-  /** The socket works, but the media connection does not come up. */
+  /** The socket works, but a media connection does not come up. */
   isAudioBlocked: false,
   /** Measured by the relay, while audio flows. */
-  hasAudioLoss: false,
+  lossyRoomIds: [] as string[],
   /** Measured by the phone, also on a quiet channel. */
   hasWeakChecks: false,
 };
@@ -27,13 +27,17 @@ export const linkSlice = createSlice({
   extraReducers: builder => {
     builder
       .addCase(getEventAction('media.quality'), (state, { payload }) => {
-        state.hasAudioLoss = payload.isWeak;
+        const otherRoomIds = state.lossyRoomIds.filter(id => id !== payload.roomId);
+        state.lossyRoomIds = payload.isWeak ? [...otherRoomIds, payload.roomId] : otherRoomIds;
       })
-      .addCase(mediaDisconnected, () => initialState);
+      .addCase(mediaDisconnected, (state, { payload: roomId }) => {
+ state.lossyRoomIds = state.lossyRoomIds.filter(id => id !== roomId);
+ state.hasWeakChecks = false;
+ });
   },
   selectors: {
     selectIsAudioBlocked: state => state.isAudioBlocked,
-    selectIsSignalWeak: state => state.hasAudioLoss || state.hasWeakChecks,
+    selectIsSignalWeak: state => state.lossyRoomIds.length > 0 || state.hasWeakChecks,
   },
 });
 

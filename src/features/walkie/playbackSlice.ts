@@ -1,44 +1,74 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { StoredTurn } from '../../api/generated';
+import type { PendingTurn, StoredTurn } from '../../api/generated';
 import { getEventAction, type ServerEventOf } from '../../api/serverEvents';
 import { mediaDisconnected } from '../base/mediaSession/mediaSessionSlice';
 
+export interface QueuedTurn extends Omit<PendingTurn, 'ageMs'> {
+  roomId: string;
+  /** On the clock of `performance.now()`. */
+  queuedAtMs: number;
+}
+
 interface PlaybackState {
-  /** The turn that the relay is playing to this phone. It can outlast the floor. */
-  current: ServerEventOf<'playback.started'> | null;
+  /**
+   * What the relay is playing to this phone, newest last. It can outlast the floor. There are two
+   * only while the events of two rooms cross.
+   */
+  playbacks: ServerEventOf<'playback.started'>[];
+  /** The first turn of each room's queue. Reported only to a listener of several rooms. */
+  firstTurnByRoom: Record<string, QueuedTurn | undefined>;
+  /** The newest ordinary turn that was let through. It ends before another one starts. */
+  selectedTurnId: string | null;
   storedTurnsByRoom: Record<string, StoredTurn[] | undefined>;
 }
 
 const NO_TURNS: StoredTurn[] = [];
 
-const initialState: PlaybackState = { current: null, storedTurnsByRoom: {} };
+const initialState: PlaybackState = { playbacks: [], firstTurnByRoom: {}, selectedTurnId: null, storedTurnsByRoom: {} };
+
+function removePlayback(state: PlaybackState, roomId: string): void {
+  state.playbacks = state.playbacks.filter(playback => playback.roomId !== roomId);
+}
 
 export const playbackSlice = createSlice({
   name: 'playback',
   initialState,
-  reducers: {},
+  reducers: {
+    firstTurnReported(state, { payload }: PayloadAction<{ roomId: string; turn: PendingTurn | null; receivedAtMs: number }>) {
+      const { roomId, turn, receivedAtMs } = payload;
+      state.firstTurnByRoom[roomId] = turn
+        ? { roomId, turnId: turn.turnId, priority: turn.priority, queuedAtMs: receivedAtMs - turn.ageMs }
+        : undefined;
+    },
+    turnSelected(state, action: PayloadAction<string>) {
+      state.selectedTurnId = action.payload;
+    },
+  },
   extraReducers: builder => {
     builder
       .addCase(getEventAction('playback.started'), (state, { payload }) => {
-        state.current = payload;
+        removePlayback(state, payload.roomId);
+        state.playbacks.push(payload);
       })
       .addCase(getEventAction('playback.ended'), (state, { payload }) => {
         if (!payload.hasNext) {
-          state.current = null;
+          removePlayback(state, payload.roomId);
         }
       })
-      .addCase(mediaDisconnected, state => {
-        state.current = null;
+      .addCase(mediaDisconnected, (state, { payload: roomId }) => removePlayback(state, roomId))
+      .addCase(getEventAction('media.answer'), (state, { payload }) => {
+        delete state.firstTurnByRoom[payload.roomId];
       })
       .addCase(getEventAction('replay.list'), (state, { payload }) => {
         state.storedTurnsByRoom[payload.roomId] = payload.turns;
       });
   },
   selectors: {
-    selectPlayback: state => state.current,
+    selectPlayback: state => state.playbacks.at(-1),
     selectStoredTurns: (state, roomId: string) => state.storedTurnsByRoom[roomId] ?? NO_TURNS,
   },
 });
 
+export const { firstTurnReported, turnSelected } = playbackSlice.actions;
 export const { selectPlayback, selectStoredTurns } = playbackSlice.selectors;

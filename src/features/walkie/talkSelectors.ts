@@ -1,7 +1,7 @@
-import type { Profile } from '../../api/generated';
+import type { Room } from '../../api/generated';
 import type { RootState } from '../../app/redux';
 import { selectIsOffline } from '../base/connection/connectionSlice';
-import { selectAudibleRoom } from '../base/mediaSession/mediaSessionSlice';
+import { selectAudibleRoom, selectIsRoomConnected, selectSessionRooms } from '../base/mediaSession/mediaSessionSlice';
 import { isAwaitingPeer } from '../base/rooms/roomLabels';
 import { selectIsAudioBlocked } from './linkSlice';
 import { selectPlayback } from './playbackSlice';
@@ -22,6 +22,9 @@ export type TalkAvailability =
   | 'microphoneDenied'
   | 'busy';
 
+const NO_ROOMS: Room[] = [];
+
+/** Returns the first of the walkie rooms that the user hears. */
 export function selectAudibleWalkieRoom(state: RootState) {
   const room = selectAudibleRoom(state);
   return room?.mode === 'walkie' ? room : undefined;
@@ -31,14 +34,39 @@ export function selectAudibleWalkieRoomId(state: RootState): string | undefined 
   return selectAudibleWalkieRoom(state)?.id;
 }
 
+/** Returns the walkie rooms that the user hears: none during a call or broadcast. */
+export function selectListenedRooms(state: RootState): Room[] {
+  return selectAudibleWalkieRoom(state) ? selectSessionRooms(state) : NO_ROOMS;
+}
+
+export function selectListenedRoom(state: RootState, roomId: string | null | undefined) {
+  return selectListenedRooms(state).find(room => room.id === roomId);
+}
+
+/** Returns the room of the main talk button, the Lock Screen and hardware buttons. */
+export function selectTalkRoomId(state: RootState): string | undefined {
+  return state.mediaSession.isTalkRoomLost ? undefined : selectAudibleWalkieRoomId(state);
+}
+
+/** Returns the room that the newest press is for. */
+export function selectPressRoomId(state: RootState): string | undefined {
+  return state.talk.pressRoomId ?? selectTalkRoomId(state);
+}
+
 /** Returns `Infinity` on a tier without a daily limit. */
 export function selectRemainingAirtimeSec({ account: { user } }: RootState): number {
   return Math.max(0, (user?.limits.dailyAirtimeSec ?? Infinity) - (user?.airtimeTodaySec ?? 0));
 }
 
+/** Whether any listened room lacks its media connection. */
 export function selectHasOutage(state: RootState): boolean {
-  const { isMediaConnected, isSuspended } = state.mediaSession;
-  return selectAudibleWalkieRoomId(state) !== undefined && !isMediaConnected && !isSuspended;
+  return (
+    !state.mediaSession.isSuspended && selectListenedRooms(state).some(room => !selectIsRoomConnected(state, room.id))
+  );
+}
+
+export function selectIsRoomBlocked(state: RootState, roomId: string): boolean {
+  return selectIsAudioBlocked(state) && !selectIsRoomConnected(state, roomId);
 }
 
 /** Returns the room's open turn, unless it is the user's own. */
@@ -47,34 +75,10 @@ export function selectOtherMemberTurn(state: RootState, roomId: string): Turn | 
   return turn?.speaker.id === state.account.user?.id ? undefined : turn;
 }
 
-type IncomingTurn = Pick<Turn, 'turnId' | 'speaker'>;
-
-/** Returns the turn that is playing, or else the open turn, whose audio is about to arrive. */
-function selectIncomingTurn(state: RootState): IncomingTurn | undefined {
-  const roomId = selectAudibleWalkieRoomId(state);
-  return roomId && !selectIsAudioBlocked(state)
-    ? (selectPlayback(state) ?? selectOtherMemberTurn(state, roomId))
-    : undefined;
-}
-
-/** Also returns the speaker for whom a waking phone is still connecting. */
-export function selectIncomingSpeaker(state: RootState): Profile | undefined {
-  return selectIncomingTurn(state)?.speaker;
-}
-
-/** Returns the turn that the user hears now: live, late or replayed. */
-export function selectAudibleTurn(state: RootState): IncomingTurn | undefined {
-  return state.mediaSession.isMediaConnected ? selectIncomingTurn(state) : undefined;
-}
-
-/** Returns what keeps the user from talking in the audible room whatever the channel does. */
-export function selectTalkRestriction(state: RootState): TalkAvailability | undefined {
-  const room = selectAudibleWalkieRoom(state);
-  if (!room?.permissions.includes('speak')) {
-    return room?.membership.mutedByHost ? 'muted' : 'listener';
-  }
-  if (isAwaitingPeer(room)) {
-    return 'notAccepted';
+/** Returns what keeps the user from talking in `room` whatever the channel does. */
+export function selectTalkRestriction(state: RootState, room: Room): TalkAvailability | undefined {
+  if (!room.permissions.includes('speak')) {
+    return room.membership.mutedByHost ? 'muted' : 'listener';
   }
   if (selectRemainingAirtimeSec(state) === 0) {
     return 'airtime';
@@ -86,7 +90,8 @@ export function selectTalkAvailability(
   state: RootState,
   roomId: string | undefined,
 ): TalkAvailability {
-  if (!roomId || roomId !== selectAudibleWalkieRoomId(state)) {
+  const room = selectListenedRoom(state, roomId);
+  if (!room) {
     return 'notListening';
   }
   if (selectIsOffline(state)) {
@@ -95,16 +100,18 @@ export function selectTalkAvailability(
   if (state.mediaSession.isInterrupted) {
     return 'interrupted';
   }
-  if (selectIsAudioBlocked(state)) {
+  if (selectIsRoomBlocked(state, room.id)) {
     return 'audioBlocked';
   }
-  const restriction = selectTalkRestriction(state);
+  const restriction = selectTalkRestriction(state, room);
   if (restriction) {
     return restriction;
   }
-  // A press interrupts a replay, but not a turn that the user has yet to hear.
-  if (selectAudibleTurn(state) && selectPlayback(state)?.kind !== 'replay') {
-    return 'busy';
+  if (!selectIsRoomConnected(state, room.id)) {
+    return 'connecting';
   }
-  return state.mediaSession.isMediaConnected ? 'ready' : 'connecting';
+  // A press interrupts a replay and any other room, but not a turn that this room is playing.
+  const playback = selectPlayback(state);
+  const isBusy = playback?.roomId === room.id ? playback.kind !== 'replay' : selectOtherMemberTurn(state, room.id);
+  return isBusy ? 'busy' : 'ready';
 }

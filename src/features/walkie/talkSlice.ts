@@ -7,8 +7,10 @@ import {
   listeningStarted,
   listeningStopped,
   mediaDisconnected,
+  roomSwitchedOff,
 } from '../base/mediaSession/mediaSessionSlice';
 import {
+  getActivePress,
   getNextTalkState,
   INITIAL_TALK_STATE,
   type TalkInput,
@@ -29,8 +31,10 @@ interface TalkSliceState {
   isHeld: boolean;
   /** A hands-free turn has just ended, so a tap is probably meant to end it and starts no other. */
   isRestartBlocked: boolean;
-  /** The audible walkie room, stored so that listening resumes after a restart. */
-  resumeRoomId: string | null;
+  /** The room that the newest press named. Without one, a press is for the talk room. */
+  pressRoomId: string | null;
+  /** The walkie rooms that are switched on, stored so that listening resumes after a restart. */
+  resumeRoomIds: string[];
   turnByRoom: Record<string, Turn | undefined>;
   lastTurnByRoom: Record<string, { speaker: Profile; endedAtMs: number } | undefined>;
   /** The PushToTalk token of the joined iOS channel. */
@@ -41,7 +45,8 @@ const initialState: TalkSliceState = {
   machine: INITIAL_TALK_STATE,
   isHeld: false,
   isRestartBlocked: false,
-  resumeRoomId: null,
+  pressRoomId: null,
+  resumeRoomIds: [],
   turnByRoom: {},
   lastTurnByRoom: {},
   pttToken: null,
@@ -52,6 +57,9 @@ export const talkSlice = createSlice({
   initialState,
   reducers: {
     talkInputReceived(state, action: PayloadAction<TalkInput>) {
+      if (action.payload.type === 'pressed' && !getActivePress(state.machine)) {
+        state.pressRoomId = action.payload.roomId ?? null;
+      }
       state.machine = getNextTalkState(state.machine, action.payload);
     },
     holdChanged(state, action: PayloadAction<boolean>) {
@@ -60,8 +68,8 @@ export const talkSlice = createSlice({
     restartBlockChanged(state, action: PayloadAction<boolean>) {
       state.isRestartBlocked = action.payload;
     },
-    resumeRoomChanged(state, action: PayloadAction<string | null>) {
-      state.resumeRoomId = action.payload;
+    resumeRoomsChanged(state, action: PayloadAction<string[]>) {
+      state.resumeRoomIds = action.payload;
     },
     turnReported(
       state,
@@ -98,6 +106,7 @@ export const talkSlice = createSlice({
       .addCase(connectionLost, state => {
         state.turnByRoom = {};
         state.lastTurnByRoom = {};
+        state.machine = getNextTalkState(state.machine, { type: 'disconnected' });
       })
       // Leaving the room closes the media connection, which must not count as a disconnection.
       .addMatcher(isAnyOf(listeningStarted, listeningStopped), (state, { payload: roomId }) => {
@@ -105,8 +114,11 @@ export const talkSlice = createSlice({
           state.machine = getNextTalkState(state.machine, { type: 'released' });
         }
       })
-      .addMatcher(isAnyOf(connectionLost, mediaDisconnected), state => {
-        state.machine = getNextTalkState(state.machine, { type: 'disconnected' });
+      .addMatcher(isAnyOf(roomSwitchedOff, mediaDisconnected), (state, action) => {
+        if ('roomId' in state.machine && state.machine.roomId === action.payload) {
+          const type = roomSwitchedOff.match(action) ? 'released' : 'disconnected';
+          state.machine = getNextTalkState(state.machine, { type });
+        }
       });
   },
   selectors: {
@@ -120,7 +132,7 @@ export const {
   holdChanged,
   pttTokenReceived,
   restartBlockChanged,
-  resumeRoomChanged,
+  resumeRoomsChanged,
   talkInputReceived,
   turnReported,
 } = talkSlice.actions;

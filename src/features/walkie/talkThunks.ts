@@ -4,23 +4,23 @@ import { getActivePress } from './lib/talkMachine';
 import { holdChanged, selectTalkState, talkInputReceived } from './talkSlice';
 
 /** Starts a hands-free turn, or ends the press that is in progress. */
-export function toggleTalk(): AppThunk {
+export function toggleTalk(roomId?: string): AppThunk {
   return (dispatch, getState) => {
     const isPressed = getActivePress(selectTalkState(getState())) !== undefined;
     dispatch(
-      talkInputReceived(isPressed ? { type: 'released' } : { type: 'pressed', press: 'toggle' }),
+      talkInputReceived(isPressed ? { type: 'released' } : { type: 'pressed', press: 'toggle', roomId }),
     );
   };
 }
 
 /** A finger touched a talk control. It also ends a turn that a headset or the Lock Screen began. */
-export function beginTouch(): AppThunk {
+export function beginTouch(roomId?: string): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     if (state.preferences.isHandsFree || getActivePress(selectTalkState(state))) {
-      dispatch(toggleTalk());
+      dispatch(toggleTalk(roomId));
     } else {
-      dispatch(talkInputReceived({ type: 'pressed', press: 'hold' }));
+      dispatch(talkInputReceived({ type: 'pressed', press: 'hold', roomId }));
       dispatch(holdChanged(true));
     }
   };

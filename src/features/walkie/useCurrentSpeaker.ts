@@ -1,9 +1,10 @@
 import type { Profile } from '../../api/generated';
-import { useAppSelector } from '../../app/redux';
-import { selectAudibleRoomId } from '../base/mediaSession/mediaSessionSlice';
+import { type RootState, useAppSelector } from '../../app/redux';
+import { selectIsRoomConnected } from '../base/mediaSession/mediaSessionSlice';
 import { useCurrentUser } from '../base/session/useCurrentUser';
+import { selectAudibleTurn, selectIncomingRoom } from './playbackSelectors';
 import { selectPlayback } from './playbackSlice';
-import { selectAudibleTurn, selectOtherMemberTurn } from './talkSelectors';
+import { selectListenedRoom, selectOtherMemberTurn } from './talkSelectors';
 import { selectTalkStatus, selectTurn, type Turn } from './talkSlice';
 
 export interface CurrentSpeaker {
@@ -11,19 +12,25 @@ export interface CurrentSpeaker {
   title: string;
   tone: 'transmit' | 'receive';
   direction: 'outgoing' | 'incoming';
+  /** `false` for a turn that waits for another room, or whose room is switched off. */
+  isAudible: boolean;
   /** Absent once the speaker has released the floor. */
   openTurn?: Turn;
 }
 
-/** Returns whom the user hears in the audible room, or who has the floor in any other. */
+function selectShownTurn(state: RootState, roomId: string) {
+  if (selectListenedRoom(state, roomId) && !selectIsRoomConnected(state, roomId)) {
+    return undefined;
+  }
+  return selectIncomingRoom(state)?.id === roomId ? selectAudibleTurn(state) : selectOtherMemberTurn(state, roomId);
+}
+
+/** Returns whom the user hears from the room, or else who has its floor. */
 export function useCurrentSpeaker(roomId: string): CurrentSpeaker | undefined {
   const user = useCurrentUser();
   const openTurn = useAppSelector(state => selectTurn(state, roomId));
-  const incomingTurn = useAppSelector(state =>
-    roomId === selectAudibleRoomId(state)
-      ? selectAudibleTurn(state)
-      : selectOtherMemberTurn(state, roomId),
-  );
+  const incomingTurn = useAppSelector(state => selectShownTurn(state, roomId));
+  const isAudible = useAppSelector(state => selectIncomingRoom(state)?.id === roomId);
   const playback = useAppSelector(selectPlayback);
   const isTransmitting = useAppSelector(state => selectTalkStatus(state) === 'transmitting');
 
@@ -34,6 +41,7 @@ export function useCurrentSpeaker(roomId: string): CurrentSpeaker | undefined {
       openTurn,
       tone: 'transmit',
       direction: 'outgoing',
+      isAudible: true,
     };
   }
   if (!incomingTurn) {
@@ -47,5 +55,6 @@ export function useCurrentSpeaker(roomId: string): CurrentSpeaker | undefined {
     openTurn: openTurn?.turnId === turnId ? openTurn : undefined,
     tone: 'receive',
     direction: 'incoming',
+    isAudible,
   };
 }

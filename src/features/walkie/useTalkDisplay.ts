@@ -10,9 +10,9 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { useAppSelector } from '../../app/redux';
 import type { ColorName } from '../../theme/colors';
-import { isHeldPress } from './lib/talkMachine';
+import { INITIAL_TALK_STATE, isHeldPress } from './lib/talkMachine';
 import { getActivePress } from './lib/talkMachine';
-import { selectTalkAvailability, type TalkAvailability } from './talkSelectors';
+import { selectPressRoomId, selectTalkAvailability, type TalkAvailability } from './talkSelectors';
 import { selectTalkState } from './talkSlice';
 
 /** What every talk control shows. */
@@ -47,7 +47,8 @@ const UNAVAILABLE_CONTENT = {
 
 export function useTalkDisplay(roomId: string): TalkDisplay {
   const availability = useAppSelector(state => selectTalkAvailability(state, roomId));
-  const talkState = useAppSelector(selectTalkState);
+  const isPressRoom = useAppSelector(selectPressRoomId) === roomId;
+  const talkState = useAppSelector(state => (isPressRoom ? selectTalkState(state) : INITIAL_TALK_STATE));
   const isHandsFree = useAppSelector(state => state.preferences.isHandsFree);
   const isHeld = useAppSelector(state => state.talk.isHeld);
   const isRestartBlocked = useAppSelector(state => state.talk.isRestartBlocked);

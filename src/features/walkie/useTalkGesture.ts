@@ -2,7 +2,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
 import { useAppDispatch, useAppSelector } from '../../app/redux';
-import { listeningStarted } from '../base/mediaSession/mediaSessionSlice';
+import { chooseTalkRoom } from './listeningThunks';
 import { beginTouch, endTouch } from './talkThunks';
 
 /** A thumb that drifts, or slides off the control, keeps the turn. */
@@ -76,9 +76,9 @@ export function useTalkGesture({
       onPress() {
         isTouched.current = true;
         if (isListening) {
-          dispatch(beginTouch());
+          dispatch(beginTouch(roomId));
         } else {
-          dispatch(listeningStarted(roomId));
+          dispatch(chooseTalkRoom(roomId));
         }
       },
       onRelease() {

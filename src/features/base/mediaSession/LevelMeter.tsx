@@ -13,6 +13,7 @@ import { useAppSelector } from '../../../app/redux';
 import type { AudioDirection } from '../../../media/MediaSession';
 import { useTheme } from '../../../theme/theme';
 import { selectIsForeground } from '../connection/connectionSlice';
+import { selectAudibleRoomId } from './mediaSessionSlice';
 
 const BAR_COUNT = 8;
 const BAR_WIDTH = 3;
@@ -43,14 +44,18 @@ function Bar({ ratios, index, maxHeight, color }: BarProps) {
 /** The measured audio level of the last second, newest on the right. */
 export function LevelMeter({
   direction,
+  roomId,
   height = 32,
 }: {
   direction: AudioDirection;
+  /** The audible room by default. */
+  roomId?: string;
   height?: number;
 }) {
   const { media, services } = useDependencies();
   const { colors } = useTheme();
   const isForeground = useAppSelector(selectIsForeground);
+  const measuredRoomId = useAppSelector(state => roomId ?? selectAudibleRoomId(state));
   const ratios = useSharedValue(new Array<number>(BAR_COUNT).fill(0));
 
   useEffect(() => {
@@ -58,7 +63,7 @@ export function LevelMeter({
       return;
     }
     async function addSample() {
-      const ratio = toBarRatio(await media.getAudioLevel(direction));
+      const ratio = toBarRatio(await media.getAudioLevel(direction, measuredRoomId));
       ratios.set([...ratios.get().slice(1), ratio]);
     }
     const timer = setInterval(
@@ -66,7 +71,7 @@ export function LevelMeter({
       SAMPLE_INTERVAL_MS,
     );
     return () => clearInterval(timer);
-  }, [direction, isForeground, media, ratios, services]);
+  }, [direction, isForeground, measuredRoomId, media, ratios, services]);
 
   return (
     <View aria-hidden testID="level-meter" style={[styles.meter, { height }]}>

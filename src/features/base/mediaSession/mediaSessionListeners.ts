@@ -1,131 +1,40 @@
-import { nanoid } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 
-import type { Room } from '../../../api/generated';
-import type { ListenerApi } from '../../../app/listenToEvent';
 import { appStarted, matchChange, type RootState, type StartListening } from '../../../app/redux';
-import { foregroundChanged, selectIsOnline } from '../connection/connectionSlice';
+import { foregroundChanged } from '../connection/connectionSlice';
 import { selectLargeAudienceSize } from '../rooms/audiencePacing';
-import { maintainConnection, runConnection } from './connectionLoop';
-import { requestMicrophonePermission } from './devicePermissions';
+import { selectRoom } from '../rooms/roomsSlice';
+import { addConnectionListeners } from './connectionListeners';
 import {
   audioSessionChanged,
-  joinDeferred,
-  joinDenied,
-  listeningStopped,
-  mediaConnected,
-  mediaDisconnected,
   microphonePermissionChecked,
-  promptExplanationChanged,
+  roomLost,
   selectAudibleRoom,
   selectAudibleRoomId,
-  selectIsMediaConnected,
+  selectWalkieRoomIds,
+  talkRoomChanged,
 } from './mediaSessionSlice';
-import { getTrackLayout } from './trackLayout';
 
-/** Changes whenever the media connection has to be opened, replaced or closed. */
-function selectConnectionKey(state: RootState): string | null {
-  const room = selectAudibleRoom(state);
-  if (!room || !selectIsOnline(state) || state.mediaSession.isSuspended) {
-    return null;
-  }
-  return `${room.id}:${room.mode}:${getTrackLayout(room).canSend}`;
-}
-
-function isListenerOnly({ mode, permissions }: Room): boolean {
-  return !permissions.includes(mode === 'podium' ? 'present' : 'speak');
-}
-
-/** On iOS, WebRTC's audio unit enables its input even if the connection only receives. */
-async function explainMicrophonePrompt({
-  condition,
-  dispatch,
-  extra,
-  pause,
-}: ListenerApi): Promise<void> {
-  if (await pause(extra.services.webRtc.willPromptOnPlayback())) {
-    dispatch(promptExplanationChanged(true));
-    await condition((_action, state) => !state.mediaSession.isExplainingPrompt);
-    await pause(dispatch(requestMicrophonePermission()));
-  }
-}
-
-async function runMainConnection(
-  listenerApi: ListenerApi,
-  room: Room,
-  outageMs: number,
-): Promise<void> {
-  const { dispatch, extra, getState } = listenerApi;
-  const { iceServers, sendGrantId } = getState().mediaSession;
-  await runConnection(
-    listenerApi,
-    extra.media.createConnection(iceServers, getTrackLayout(room)),
-    {
-      type: 'media.join',
-      roomId: room.id,
-      mode: room.mode,
-      offerId: nanoid(),
-      sendGrantId,
-      outageMs,
-    },
-    () => {
-      if (room.mode !== 'walkie') {
-        extra.media.retainAudio();
-      }
-      dispatch(mediaConnected());
-    },
-  );
-  dispatch(mediaDisconnected());
-  // The same network failure can have left the socket dead without closing it.
-  extra.realtime.checkConnection();
-}
-
-/** Keeps one media connection open to the audible room, in every mode. */
-function addMainConnectionListeners(startListening: StartListening): void {
-  // The time of entering the room counts too, so that a join is not carried out minutes later.
-  let outageStartedAtMs = 0;
-  for (const selectCause of [selectAudibleRoomId, selectIsMediaConnected]) {
-    startListening({
-      predicate: matchChange(selectCause),
-      effect() {
-        outageStartedAtMs = Date.now();
-      },
-    });
-  }
-
-  startListening({
-    predicate: matchChange(selectConnectionKey),
-    async effect(_action, listenerApi) {
-      const state = listenerApi.getState();
-      listenerApi.cancelActiveListeners();
-      listenerApi.extra.media.closeConnection();
-      if (state.mediaSession.isMediaConnected) {
-        listenerApi.dispatch(mediaDisconnected());
-      }
-      const room = selectAudibleRoom(state);
-      if (room && selectConnectionKey(state)) {
-        if (isListenerOnly(room)) {
-          await explainMicrophonePrompt(listenerApi);
-        }
-        const { code } = await maintainConnection(
-          listenerApi,
-          () => runMainConnection(listenerApi, room, Math.max(0, Date.now() - outageStartedAtMs)),
-          () => listenerApi.dispatch(joinDeferred()),
-        );
-        listenerApi.dispatch(
-          code === 'mode_changed' ? listeningStopped() : joinDenied({ roomId: room.id, code }),
-        );
-      }
-    },
-  });
-}
+/** Includes the walkie rooms that a call has paused. */
+const selectEnteredRoomIds = createSelector([selectAudibleRoomId, selectWalkieRoomIds], (audibleRoomId, walkieRoomIds) =>
+  [...new Set([audibleRoomId, ...walkieRoomIds])].filter(roomId => roomId !== null),
+);
 
 function selectAudibleMode(state: RootState) {
   return selectAudibleRoom(state)?.mode;
 }
 
-function hasModeChanged(_action: unknown, state: RootState, previousState: RootState): boolean {
-  const [room, previousRoom] = [state, previousState].map(selectAudibleRoom);
-  return room?.id === previousRoom?.id && room?.mode !== previousRoom?.mode;
+/** A change of mode counts, because listening in one mode is no consent to taking part in another. */
+function listLostRoomIds(state: RootState, previousState: RootState): string[] {
+  return selectEnteredRoomIds(state).filter(roomId => {
+    const previousMode = selectRoom(previousState, roomId)?.mode;
+    return previousMode && previousMode !== selectRoom(state, roomId)?.mode;
+  });
+}
+
+function selectNewTalkRoomId(state: RootState): string | undefined {
+  const room = selectAudibleRoom(state);
+  return room?.mode === 'walkie' && room.id !== selectWalkieRoomIds(state)[0] ? room.id : undefined;
 }
 
 function selectRealtimePriority(state: RootState) {
@@ -150,20 +59,37 @@ export function addMediaSessionListeners(startListening: StartListening): void {
       extra.media.incomingAudio.setMuted(getState().mediaSession.isInterrupted),
   });
 
-  // Listening in one mode is no consent to taking part in another.
   startListening({
-    predicate: hasModeChanged,
-    effect: (_action, { dispatch }) => void dispatch(listeningStopped()),
+    predicate: (_action, state, previousState) =>
+      state.rooms !== previousState.rooms && listLostRoomIds(state, previousState).length > 0,
+    effect: (_action, { dispatch, getOriginalState, getState }) =>
+      listLostRoomIds(getState(), getOriginalState()).forEach(roomId => dispatch(roomLost(roomId))),
+  });
+
+  startListening({
+    predicate: matchChange(selectNewTalkRoomId),
+    effect(_action, { dispatch, getState }) {
+      const roomId = selectNewTalkRoomId(getState());
+      if (roomId) {
+        dispatch(talkRoomChanged(roomId));
+      }
+    },
   });
 
   startListening({
     predicate: matchChange(selectAudibleRoomId),
-    effect(_action, { extra: { media, realtime }, getOriginalState }) {
-      media.releaseAudio();
-      const previousRoomId = selectAudibleRoomId(getOriginalState());
-      if (previousRoomId) {
-        realtime.send({ type: 'media.leave', roomId: previousRoomId });
-      }
+    effect: (_action, { extra }) => extra.media.releaseAudio(),
+  });
+
+  let enteredRoomIds: string[] = [];
+  startListening({
+    predicate: matchChange(selectEnteredRoomIds),
+    effect(_action, { extra, getState }) {
+      const previousRoomIds = enteredRoomIds;
+      enteredRoomIds = selectEnteredRoomIds(getState());
+      previousRoomIds
+        .filter(roomId => !enteredRoomIds.includes(roomId))
+        .forEach(roomId => extra.realtime.send({ type: 'media.leave', roomId }));
     },
   });
 
@@ -181,8 +107,6 @@ export function addMediaSessionListeners(startListening: StartListening): void {
         await services.audioSession.start(mode === 'walkie' ? 'idle' : 'call');
         return;
       }
-      // The room can also have been deleted, or the user removed from it.
-      dispatch(listeningStopped());
       media.microphone.close();
       await services.audioSession.stop();
     },
@@ -202,5 +126,5 @@ export function addMediaSessionListeners(startListening: StartListening): void {
     },
   });
 
-  addMainConnectionListeners(startListening);
+  addConnectionListeners(startListening);
 }

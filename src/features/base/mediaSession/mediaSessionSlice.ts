@@ -1,4 +1,4 @@
-import { createAction, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSelector, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { RequestErrorCode } from '../../../api/errors';
 import type { IceServer, Room } from '../../../api/generated';
@@ -7,10 +7,16 @@ import type { RootState } from '../../../app/redux';
 import type { AudioRoute, AudioSessionEvent } from '../../../platform/audioSession';
 import { selectRoom } from '../rooms/roomsSlice';
 
+export const MAX_WALKIE_ROOM_COUNT = 8;
+
 interface MediaSessionState {
-  /** The one room whose audio plays, on every screen. */
+  /** The call or broadcast that the user is in, or else the first of `walkieRoomIds`. */
   audibleRoomId: string | null;
-  isMediaConnected: boolean;
+  /** The walkie rooms that are switched on, the talk room first. A call or broadcast pauses them. */
+  walkieRoomIds: string[];
+  /** The talk room was taken from the user, who has yet to choose another. */
+  isTalkRoomLost: boolean;
+  connectedRoomIds: string[];
   /** The server denied the last join because many people are joining. The app retries. */
   isJoinDeferred: boolean;
   /** The media connection is closed on purpose until a push or the user wakes the app. */
@@ -34,7 +40,9 @@ const NO_LISTENERS: string[] = [];
 
 const initialState: MediaSessionState = {
   audibleRoomId: null,
-  isMediaConnected: false,
+  walkieRoomIds: [],
+  isTalkRoomLost: false,
+  connectedRoomIds: [],
   isJoinDeferred: false,
   isSuspended: false,
   isInterrupted: false,
@@ -58,34 +66,77 @@ function setAudibleRoom(state: MediaSessionState, roomId: string): void {
   state.denial = null;
 }
 
+function setWalkieRooms(state: MediaSessionState, roomIds: string[]): void {
+  state.walkieRoomIds = [...new Set(roomIds)].slice(0, MAX_WALKIE_ROOM_COUNT);
+}
+
+function removeRoom(state: MediaSessionState, roomId: string | null): void {
+  state.walkieRoomIds = state.walkieRoomIds.filter(id => id !== roomId);
+  if (roomId === state.audibleRoomId) {
+    state.audibleRoomId = state.walkieRoomIds[0] ?? null;
+    state.sendGrantId = null;
+  }
+  if (!state.audibleRoomId) {
+    state.isInterrupted = false;
+    state.isTalkRoomLost = false;
+  }
+}
+
+function removeLostRoom(state: MediaSessionState, roomId: string): void {
+  state.isTalkRoomLost ||= roomId === state.walkieRoomIds[0] && state.walkieRoomIds.length > 1;
+  removeRoom(state, roomId);
+}
+
 export const mediaSessionSlice = createSlice({
   name: 'mediaSession',
   initialState,
   reducers: {
-    listeningStarted: (state, action: PayloadAction<string>) =>
-      setAudibleRoom(state, action.payload),
+    /** Enters a call or broadcast, or makes a walkie room the talk room. */
+    listeningStarted(state, { payload: roomId }: PayloadAction<string>) {
+      state.isTalkRoomLost &&= !state.walkieRoomIds.includes(roomId);
+      setAudibleRoom(state, roomId);
+    },
+    /** Follows `listeningStarted` and `roomOpened` for a walkie room. */
+    talkRoomChanged(state, action: PayloadAction<string>) {
+      state.isTalkRoomLost = false;
+      setWalkieRooms(state, [action.payload, ...state.walkieRoomIds]);
+    },
+    /** Takes walkie rooms, and keeps the talk room if there is one. */
+    roomsSwitchedOn(state, action: PayloadAction<string[]>) {
+      setWalkieRooms(state, [...state.walkieRoomIds, ...action.payload]);
+      if (!state.audibleRoomId && state.walkieRoomIds[0]) {
+        setAudibleRoom(state, state.walkieRoomIds[0]);
+      }
+    },
+    roomSwitchedOff: (state, action: PayloadAction<string>) => removeRoom(state, action.payload),
+    /** The room was deleted, changed its mode, or removed the user. */
+    roomLost: (state, action: PayloadAction<string>) => removeLostRoom(state, action.payload),
     /** Opening a room makes it audible, unless the user is listening to another. */
     roomOpened(state, action: PayloadAction<string>) {
       if (!state.audibleRoomId) {
         setAudibleRoom(state, action.payload);
       }
     },
+    /** Returns from a call or broadcast to the walkie rooms, or else switches them all off. */
     listeningStopped(state) {
-      state.audibleRoomId = null;
-      state.isInterrupted = false;
+      if (state.audibleRoomId === state.walkieRoomIds[0]) {
+        state.walkieRoomIds = [];
+      }
+      removeRoom(state, state.audibleRoomId);
     },
-    joinDenied(state, action: PayloadAction<MediaSessionState['denial']>) {
-      state.audibleRoomId = null;
+    joinDenied(state, action: PayloadAction<{ roomId: string; code: RequestErrorCode }>) {
+      removeLostRoom(state, action.payload.roomId);
       state.denial = action.payload;
     },
     joinDeferred(state) {
       state.isJoinDeferred = true;
     },
-    mediaConnected(state) {
-      state.isMediaConnected = true;
+    /** `isGated`: the relay holds the room's turns until a `playback.gate` lets them pass. */
+    mediaConnected(state, action: PayloadAction<{ roomId: string; isGated?: boolean }>) {
+      state.connectedRoomIds.push(action.payload.roomId);
     },
-    mediaDisconnected(state) {
-      state.isMediaConnected = false;
+    mediaDisconnected(state, { payload: roomId }: PayloadAction<string>) {
+      state.connectedRoomIds = state.connectedRoomIds.filter(id => id !== roomId);
     },
     suspensionChanged(state, action: PayloadAction<boolean>) {
       state.isSuspended = action.payload;
@@ -129,7 +180,10 @@ export const mediaSessionSlice = createSlice({
   },
   selectors: {
     selectAudibleRoomId: state => state.audibleRoomId,
-    selectIsMediaConnected: state => state.isMediaConnected,
+    selectWalkieRoomIds: state => state.walkieRoomIds,
+    /** Whether the audible room is connected. */
+    selectIsMediaConnected: state => state.connectedRoomIds.some(id => id === state.audibleRoomId),
+    selectIsRoomConnected: (state, roomId: string) => state.connectedRoomIds.includes(roomId),
     selectListenerIds: (state, roomId: string) => state.listenerIdsByRoom[roomId] ?? NO_LISTENERS,
   },
 });
@@ -144,16 +198,33 @@ export const {
   mediaDisconnected,
   microphonePermissionChecked,
   promptExplanationChanged,
+  roomLost,
   roomOpened,
+  roomSwitchedOff,
+  roomsSwitchedOn,
   suspensionChanged,
+  talkRoomChanged,
 } = mediaSessionSlice.actions;
-export const { selectAudibleRoomId, selectIsMediaConnected, selectListenerIds } =
+export const { selectAudibleRoomId, selectIsMediaConnected, selectIsRoomConnected, selectListenerIds, selectWalkieRoomIds } =
   mediaSessionSlice.selectors;
 
 export function selectAudibleRoom(state: RootState): Room | undefined {
   const { audibleRoomId } = state.mediaSession;
   return audibleRoomId ? selectRoom(state, audibleRoomId) : undefined;
 }
+
+/** Returns the rooms that need a media connection, the audible room first. */
+export const selectSessionRooms = createSelector(
+  [selectAudibleRoom, selectWalkieRoomIds, (state: RootState) => state.rooms.entities],
+  (audibleRoom, walkieRoomIds, roomsById): Room[] => {
+    if (audibleRoom?.mode !== 'walkie') {
+      return audibleRoom ? [audibleRoom] : [];
+    }
+    return [...new Set([audibleRoom.id, ...walkieRoomIds])]
+      .flatMap(roomId => roomsById[roomId] ?? [])
+      .filter(room => room.mode === 'walkie');
+  },
+);
 
 /** Plays the sound and vibration for going on air, being kept off it, or losing speech. */
 export const cueRequested = createAction<'granted' | 'denied' | 'disconnected'>(

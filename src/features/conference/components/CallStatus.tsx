@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { type RootState, useAppSelector } from '../../../app/redux';
+import { selectIsMediaConnected } from '../../base/mediaSession/mediaSessionSlice';
 import { Text } from '../../../components/Text';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles } from '../../../theme/theme';
@@ -8,7 +9,7 @@ import { selectOwnParticipant } from '../../call/callSelectors';
 
 function selectStatusMessage(state: RootState): string | undefined {
   const participant = selectOwnParticipant(state);
-  if (!state.mediaSession.isMediaConnected) {
+  if (!selectIsMediaConnected(state)) {
     return participant ? 'Reconnecting. Nobody can see or hear you.' : 'Joining…';
   }
   if (state.mediaSession.isInterrupted) {

@@ -1,5 +1,6 @@
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { selectIsMediaConnected } from '../../base/mediaSession/mediaSessionSlice';
 import type { Sound } from '../../../platform/soundPlayer';
 import { SerialQueue } from '../../../utils/SerialQueue';
 import { selectRoom } from '../../base/rooms/roomsSlice';
@@ -19,7 +20,7 @@ function selectVolume(state: RootState): number {
 }
 
 function selectClosingImageUrl(state: RootState) {
-  return state.mediaSession.isMediaConnected ? selectPodiumRoom(state)?.splashEndUrl : null;
+  return selectIsMediaConnected(state) ? selectPodiumRoom(state)?.splashEndUrl : null;
 }
 
 async function playUntil(listenerApi: ListenerApi, sound: Sound | void, endsAtMs: number) {
@@ -39,11 +40,11 @@ export function addSplashListeners(startListening: StartListening): void {
   // Listeners download the music as they arrive, instead of all at once when the broadcast starts.
   startListening({
     predicate: matchChange(
-      state => state.mediaSession.isMediaConnected && selectPodiumRoom(state)?.splashMusicUrl,
+      state => selectIsMediaConnected(state) && selectPodiumRoom(state)?.splashMusicUrl,
     ),
     async effect(_action, listenerApi) {
       const state = listenerApi.getState();
-      if (state.mediaSession.isMediaConnected) {
+      if (selectIsMediaConnected(state)) {
         await musicQueue.run(() => fetchMusic(listenerApi.extra, selectPodiumRoom(state)));
       }
     },

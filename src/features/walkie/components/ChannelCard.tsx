@@ -80,6 +80,9 @@ function SpeakerDetail({
       ? `${formatCount(otherListenerCount, 'person', 'people')} can hear you`
       : 'Nobody else is listening';
   }
+  if (!speaker.isAudible) {
+    return 'You’ll hear it from the start';
+  }
   if (!speaker.openTurn) {
     return playbackKind === 'live' ? 'Finishing' : 'An earlier turn';
   }
@@ -96,12 +99,12 @@ export function ChannelCard({ roomId, isCompact }: { roomId: string; isCompact: 
   const availability = useAppSelector(state => selectTalkAvailability(state, roomId));
   const speaker = useCurrentSpeaker(roomId);
   const notice = useAppSelector(state => selectChannelNotice(state, roomId));
-  const audibleRoomName = useAppSelector(state => selectAudibleRoom(state)?.name);
+  const audibleRoom = useAppSelector(selectAudibleRoom);
   const iconSize = isCompact ? 40 : 56;
 
   function renderDetail() {
-    if (availability === 'notListening' && audibleRoomName) {
-      return `One room plays at a time. You’re in ${audibleRoomName}.`;
+    if (availability === 'notListening') {
+      return audibleRoom && audibleRoom.mode !== 'walkie' ? `Listening here leaves ${audibleRoom.name}.` : notice.message;
     }
     if (speaker) {
       return <SpeakerDetail roomId={roomId} speaker={speaker} />;
@@ -138,7 +141,7 @@ export function ChannelCard({ roomId, isCompact }: { roomId: string; isCompact: 
           {renderDetail()}
         </Text>
       </View>
-      {speaker && availability !== 'notListening' && <LevelMeter direction={speaker.direction} />}
+      {speaker?.isAudible && <LevelMeter direction={speaker.direction} roomId={roomId} />}
       <DeliveryButton
         roomId={roomId}
         isHidden={speaker !== undefined || availability !== 'ready'}

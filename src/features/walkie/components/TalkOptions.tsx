@@ -6,16 +6,17 @@ import { StyleSheet, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { CaptionedButton } from '../../../components/CaptionedButton';
 import { AudioRouteButton } from '../../base/mediaSession/AudioRouteButton';
-import { listeningStopped, selectAudibleRoomId } from '../../base/mediaSession/mediaSessionSlice';
+import { roomSwitchedOff } from '../../base/mediaSession/mediaSessionSlice';
 import { preferencesChanged } from '../../base/preferences/preferencesSlice';
 import { useRoom } from '../../base/rooms/RoomContext';
+import { selectListenedRoom } from '../talkSelectors';
 import { ReplayButton } from './ReplayButton';
 
 export function TalkOptions() {
   const room = useRoom();
   const dispatch = useAppDispatch();
   const isHandsFree = useAppSelector(state => state.preferences.isHandsFree);
-  const isAudible = useAppSelector(selectAudibleRoomId) === room.id;
+  const isAudible = useAppSelector(state => selectListenedRoom(state, room.id) !== undefined);
 
   return (
     <View style={styles.row}>
@@ -33,7 +34,7 @@ export function TalkOptions() {
         icon={Power}
         caption="Stop listening"
         disabled={!isAudible}
-        onPress={() => dispatch(listeningStopped())}
+        onPress={() => dispatch(roomSwitchedOff(room.id))}
       />
     </View>
   );

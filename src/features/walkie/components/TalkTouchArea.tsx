@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { useAppDispatch } from '../../../app/redux';
 import { useTheme } from '../../../theme/theme';
-import { listeningStarted } from '../../base/mediaSession/mediaSessionSlice';
+import { chooseTalkRoom } from '../listeningThunks';
 import { toggleTalk } from '../talkThunks';
 import type { TalkDisplay } from '../useTalkDisplay';
 import { useTalkGesture } from '../useTalkGesture';
@@ -39,9 +39,9 @@ export function TalkTouchArea({
 
   function handleScreenReaderTap() {
     if (isListening) {
-      dispatch(toggleTalk());
+      dispatch(toggleTalk(roomId));
     } else {
-      dispatch(listeningStarted(roomId));
+      dispatch(chooseTalkRoom(roomId));
     }
   }
 

@@ -27,7 +27,8 @@ export type TalkState =
   | { status: 'releasing'; roomId: string; outcome: TalkOutcome; nextPress?: PressKind };
 
 export type TalkInput =
-  | { type: 'pressed'; press: PressKind }
+  /** Without `roomId`, the press is for the talk room. */
+  | { type: 'pressed'; press: PressKind; roomId?: string }
   | { type: 'released' }
   | { type: 'limitReached' }
   | { type: 'prepared'; roomId: string }

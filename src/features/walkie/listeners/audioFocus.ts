@@ -1,5 +1,6 @@
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
-import { selectAudibleWalkieRoomId, selectIncomingSpeaker } from '../talkSelectors';
+import { selectIncomingSpeaker } from '../playbackSelectors';
+import { selectAudibleWalkieRoomId } from '../talkSelectors';
 import { selectTalkStatus } from '../talkSlice';
 
 /** A reply within this time need not wait for a Bluetooth headset's link to open again. */

@@ -8,7 +8,8 @@ import {
   selectAudibleRoomId,
 } from '../../base/mediaSession/mediaSessionSlice';
 import { type Cue, CuePlayer } from '../lib/CuePlayer';
-import { selectAudibleTurn, selectHasOutage } from '../talkSelectors';
+import { selectAudibleTurn, selectSpeakerLabel } from '../playbackSelectors';
+import { selectHasOutage } from '../talkSelectors';
 import { selectTalkState, selectTalkStatus, selectTurn } from '../talkSlice';
 
 const WARNING_LEAD_TIME_MS = 5000;
@@ -69,21 +70,21 @@ export function addCueListeners(startListening: StartListening): void {
     predicate: matchChange(state => selectAudibleTurn(state)?.turnId),
     async effect(_action, { cancelActiveListeners, delay, extra, getState }) {
       cancelActiveListeners();
-      const speaker = selectAudibleTurn(getState())?.speaker;
-      if (speaker) {
-        AccessibilityInfo.announceForAccessibility(`${speaker.displayName} is talking`);
+      const speakerLabel = selectAudibleTurn(getState()) && selectSpeakerLabel(getState());
+      if (speakerLabel) {
+        AccessibilityInfo.announceForAccessibility(`${speakerLabel} is talking`);
         // Resolves when the system has activated audio output.
-        await extra.services.backgroundPushToTalk.setSpeakerName(speaker.displayName);
+        await extra.services.backgroundPushToTalk.setSpeakerName(speakerLabel);
       } else {
         await delay(END_CLICK_DELAY_MS);
       }
       const { mediaSession, preferences } = getState();
       if (
         preferences.areSoundsEnabled &&
-        mediaSession.isMediaConnected &&
+        mediaSession.connectedRoomIds.length > 0 &&
         !mediaSession.isInterrupted
       ) {
-        cuePlayer.playSound(speaker ? 'granted' : 'ended');
+        cuePlayer.playSound(speakerLabel ? 'granted' : 'ended');
       }
     },
   });

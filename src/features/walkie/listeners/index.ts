@@ -4,6 +4,7 @@ import { addAudioFocusListeners } from './audioFocus';
 import { addCueListeners } from './cues';
 import { addDeliveryListeners } from './delivery';
 import { addLinkListeners } from './link';
+import { addPlaybackOrderListeners } from './playbackOrder';
 import { addReceiptListeners } from './receipts';
 import { addRestartBlockListeners } from './restartBlock';
 import { addResumeListeners } from './resume';
@@ -18,6 +19,7 @@ export function addWalkieListeners(startListening: StartListening): void {
   addDeliveryListeners(startListening);
   addFloorListeners(startListening);
   addLinkListeners(startListening);
+  addPlaybackOrderListeners(startListening);
   addReceiptListeners(startListening);
   addRestartBlockListeners(startListening);
   addResumeListeners(startListening);

@@ -19,23 +19,20 @@ function selectIsAwaitingMedia(state: RootState): boolean {
   return selectHasOutage(state) && selectIsOnline(state) && !state.mediaSession.isJoinDeferred;
 }
 
-function selectIsSignalVisible(state: RootState): boolean {
-  return (
-    selectAudibleWalkieRoomId(state) !== undefined &&
-    selectIsMediaConnected(state) &&
-    selectIsForeground(state)
-  );
+/** Every room shares the phone's link, so one connection is sampled. */
+function selectSampledRoomId(state: RootState): string | undefined {
+  return selectIsMediaConnected(state) && selectIsForeground(state) ? selectAudibleWalkieRoomId(state) : undefined;
 }
 
 function selectHasFloor(state: RootState): boolean {
   return ['starting', 'transmitting', 'releasing'].includes(selectTalkStatus(state));
 }
 
-async function sampleChecks({ delay, dispatch, extra, getState, pause }: ListenerApi) {
+async function sampleChecks({ delay, dispatch, extra, getState, pause }: ListenerApi, roomId: string) {
   let unansweredCounts: number[] = [];
   for (;;) {
     await delay(SAMPLE_INTERVAL_MS);
-    const { unansweredCount, roundTripMs } = await pause(extra.media.getCheckStatistics());
+    const { unansweredCount, roundTripMs } = await pause(extra.media.getCheckStatistics(roomId));
     unansweredCounts = [...unansweredCounts, unansweredCount].slice(-SAMPLE_COUNT);
     // A check that is unanswered in one sample only was still in flight.
     const lostCount = Math.min(...unansweredCounts.slice(-2)) - Math.min(...unansweredCounts);
@@ -60,11 +57,12 @@ export function addLinkListeners(startListening: StartListening): void {
   });
 
   startListening({
-    predicate: matchChange(selectIsSignalVisible),
+    predicate: matchChange(selectSampledRoomId),
     async effect(_action, listenerApi) {
       listenerApi.cancelActiveListeners();
-      if (selectIsSignalVisible(listenerApi.getState())) {
-        await sampleChecks(listenerApi);
+      const roomId = selectSampledRoomId(listenerApi.getState());
+      if (roomId) {
+        await sampleChecks(listenerApi, roomId);
       }
     },
   });

@@ -1,13 +1,13 @@
+import type { Room } from '../../../api/generated';
 import { getEventAction } from '../../../api/serverEvents';
 import { listenToEvent } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
 import { selectIsForeground } from '../../base/connection/connectionSlice';
-import { selectIsMediaConnected } from '../../base/mediaSession/mediaSessionSlice';
-import { selectIsAudioBlocked } from '../linkSlice';
+import { selectIsRoomConnected } from '../../base/mediaSession/mediaSessionSlice';
 import { selectPlayback } from '../playbackSlice';
 import { turnHeard } from '../receiptsSlice';
 import { syncReceipts } from '../receiptThunks';
-import { selectAudibleWalkieRoom, selectAudibleWalkieRoomId } from '../talkSelectors';
+import { selectIsRoomBlocked, selectListenedRoom, selectListenedRooms } from '../talkSelectors';
 
 const turnEnded = getEventAction('turn.end');
 
@@ -22,17 +22,16 @@ function selectSilencedKey(state: RootState): string | undefined {
   return state.mediaSession.isInterrupted ? selectPlaybackKey(state) : undefined;
 }
 
-function needsSync(action: unknown, state: RootState, previousState: RootState): boolean {
-  const [room, previousRoom] = [state, previousState].map(selectAudibleWalkieRoom);
-  const hasBecomeTrue = (select: (state: RootState) => boolean) =>
-    select(state) && !select(previousState);
-  return (
-    [selectIsMediaConnected, selectIsAudioBlocked, selectIsForeground].some(hasBecomeTrue) ||
-    (turnEnded.match(action) &&
-      action.payload.roomId === room?.id &&
-      selectIsAudioBlocked(state)) ||
-    (room?.id === previousRoom?.id && room?.replayEnabled !== previousRoom?.replayEnabled)
-  );
+function listOutdatedRooms(action: unknown, state: RootState, previousState: RootState): Room[] {
+  return selectListenedRooms(state).filter(({ id: roomId, replayEnabled }) => {
+    const hasBecomeTrue = (select: (state: RootState, roomId: string) => boolean) =>
+      select(state, roomId) && !select(previousState, roomId);
+    return (
+      [selectIsRoomConnected, selectIsRoomBlocked, selectIsForeground].some(hasBecomeTrue) ||
+      (turnEnded.match(action) && action.payload.roomId === roomId && selectIsRoomBlocked(state, roomId)) ||
+      selectListenedRoom(previousState, roomId)?.replayEnabled === !replayEnabled
+    );
+  });
 }
 
 /** Confirms each turn that this phone has played whole, and keeps the missed ones current. */
@@ -75,12 +74,8 @@ export function addReceiptListeners(startListening: StartListening): void {
   });
 
   startListening({
-    predicate: needsSync,
-    effect(_action, { dispatch, getState }) {
-      const roomId = selectAudibleWalkieRoomId(getState());
-      if (roomId) {
-        dispatch(syncReceipts(roomId));
-      }
-    },
+    predicate: (action, state, previousState) => listOutdatedRooms(action, state, previousState).length > 0,
+    effect: (action, { dispatch, getOriginalState, getState }) =>
+      listOutdatedRooms(action, getState(), getOriginalState()).forEach(room => dispatch(syncReceipts(room.id))),
   });
 }

@@ -1,17 +1,47 @@
-import { matchChange, type StartListening } from '../../../app/redux';
-import { selectIsForeground } from '../../base/connection/connectionSlice';
-import { roomOpened } from '../../base/mediaSession/mediaSessionSlice';
-import { selectRoom } from '../../base/rooms/roomsSlice';
-import { signedIn } from '../../base/session/sessionSlice';
-import { selectAudibleWalkieRoomId } from '../talkSelectors';
-import { resumeRoomChanged } from '../talkSlice';
+import { shallowEqual } from 'react-redux';
 
-/** Makes the walkie room that was audible when the app last ran audible again. */
+import type { ListenerApi } from '../../../app/listenToEvent';
+import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { selectIsForeground } from '../../base/connection/connectionSlice';
+import {
+  cueRequested,
+  roomSwitchedOff,
+  selectAudibleRoom,
+  selectWalkieRoomIds,
+} from '../../base/mediaSession/mediaSessionSlice';
+import { signedIn } from '../../base/session/sessionSlice';
+import { toastShown } from '../../base/toast/toastSlice';
+import { resumeListening } from '../listeningThunks';
+import { selectMissedTurns } from '../receiptsSlice';
+import { selectAudibleWalkieRoom, selectHasOutage, selectListenedRooms, selectTalkRoomId } from '../talkSelectors';
+import { resumeRoomsChanged } from '../talkSlice';
+
+function selectIsPaused(state: RootState): boolean {
+  const mode = selectAudibleRoom(state)?.mode ?? 'walkie';
+  return mode !== 'walkie' && selectWalkieRoomIds(state).some(id => id !== state.mediaSession.audibleRoomId);
+}
+
+async function announceReturn({ condition, dispatch, extra, getState, pause }: ListenerApi) {
+  if (selectHasOutage(getState())) {
+    await condition((_action, state) => !selectHasOutage(state));
+  }
+  const rooms = selectListenedRooms(getState());
+  const results = await pause(
+    Promise.allSettled(rooms.map(({ id }) => extra.realtime.request({ type: 'receipt.sync', roomId: id }))),
+  );
+  if (results.some(({ status }) => status === 'fulfilled')) {
+    const missedCount = rooms.flatMap(({ id }) => selectMissedTurns(getState(), id)).length;
+    dispatch(toastShown(`You’re back on the radio. ${missedCount || 'Nothing'} missed.`));
+  }
+}
+
+/** Resumes the walkie rooms after a restart, and says when they resume or the talk room is gone. */
 export function addResumeListeners(startListening: StartListening): void {
   startListening({
-    predicate: matchChange(selectAudibleWalkieRoomId),
+    predicate: (_action, state, previousState) =>
+      !shallowEqual(selectWalkieRoomIds(state), selectWalkieRoomIds(previousState)),
     effect(_action, { dispatch, getState }) {
-      dispatch(resumeRoomChanged(selectAudibleWalkieRoomId(getState()) ?? null));
+      dispatch(resumeRoomsChanged(selectWalkieRoomIds(getState())));
     },
   });
 
@@ -22,10 +52,36 @@ export function addResumeListeners(startListening: StartListening): void {
       if (!selectIsForeground(getState())) {
         await condition((_action, state) => selectIsForeground(state));
       }
-      const { resumeRoomId } = getState().talk;
-      if (resumeRoomId && selectRoom(getState(), resumeRoomId)?.mode === 'walkie') {
-        dispatch(roomOpened(resumeRoomId));
+      dispatch(resumeListening());
+    },
+  });
+
+  startListening({
+    predicate: matchChange(selectIsPaused),
+    async effect(_action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      if (selectTalkRoomId(listenerApi.getState())) {
+        await announceReturn(listenerApi);
       }
+    },
+  });
+
+  startListening({
+    actionCreator: roomSwitchedOff,
+    effect({ payload: roomId }, { dispatch, getOriginalState, getState }) {
+      const talkRoom = selectAudibleWalkieRoom(getState());
+      if (talkRoom && roomId === selectTalkRoomId(getOriginalState())) {
+        dispatch(toastShown(`${talkRoom.name} is now your talk room.`));
+      }
+    },
+  });
+
+  startListening({
+    predicate: (_action, state, previousState) =>
+      state.mediaSession.isTalkRoomLost && !previousState.mediaSession.isTalkRoomLost,
+    effect(_action, { dispatch }) {
+      dispatch(cueRequested('disconnected'));
+      dispatch(toastShown('Your talk room is no longer available. Choose another.'));
     },
   });
 }

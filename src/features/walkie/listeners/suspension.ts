@@ -8,10 +8,10 @@ import {
 } from '../../../app/redux';
 import { selectIsForeground } from '../../base/connection/connectionSlice';
 import {
-  selectIsMediaConnected,
   suspensionChanged,
 } from '../../base/mediaSession/mediaSessionSlice';
-import { selectAudibleWalkieRoomId, selectIncomingSpeaker } from '../talkSelectors';
+import { selectIncomingSpeaker, selectNextTurn, selectSpeakerLabel } from '../playbackSelectors';
+import { selectAudibleWalkieRoomId, selectHasOutage, selectListenedRooms } from '../talkSelectors';
 import { selectTalkStatus } from '../talkSlice';
 
 /** Shorter than the time that iOS lets an idle background app run. */
@@ -26,23 +26,22 @@ function selectIsIdleInBackground(state: RootState): boolean {
     selectAudibleWalkieRoomId(state) !== undefined &&
     !selectIsForeground(state) &&
     !selectIncomingSpeaker(state) &&
+    !selectNextTurn(state) &&
     selectTalkStatus(state) === 'idle'
   );
 }
 
 /**
- * Closes the media connection before iOS suspends the app. The relay then queues turns for this
+ * Closes the media connections before iOS suspends the app. The relay then queues turns for this
  * phone instead of sending them to a connection that nothing reads.
  */
 function suspendConnection(): AppThunk {
   return (dispatch, getState, { realtime, services }) => {
-    const roomId = selectAudibleWalkieRoomId(getState());
     if (
-      roomId &&
       services.backgroundPushToTalk.suspendsBetweenTurns &&
       selectIsIdleInBackground(getState())
     ) {
-      realtime.send({ type: 'media.suspend', roomId });
+      selectListenedRooms(getState()).forEach(room => realtime.send({ type: 'media.suspend', roomId: room.id }));
       dispatch(suspensionChanged(true));
     }
   };
@@ -74,14 +73,14 @@ export function addSuspensionListeners(startListening: StartListening): void {
         dispatch(suspensionChanged(false));
       }
 
-      if (isPush && !selectIsMediaConnected(getState())) {
-        await condition((_action, state) => selectIsMediaConnected(state), WAKE_TIMEOUT_MS);
+      if (isPush && selectHasOutage(getState())) {
+        await condition((_action, state) => !selectHasOutage(state), WAKE_TIMEOUT_MS);
       }
       await delay(SUSPEND_DELAY_MS);
       dispatch(suspendConnection());
-      // A push makes iOS show its speaker, which blocks talking even if that turn never arrives.
-      if (!selectIncomingSpeaker(getState())) {
-        await extra.services.backgroundPushToTalk.setSpeakerName(null);
+      // A push makes iOS show its speaker, even if that turn waits for another or never arrives.
+      if (isPush || !selectIncomingSpeaker(getState())) {
+        await extra.services.backgroundPushToTalk.setSpeakerName(selectSpeakerLabel(getState()));
       }
     },
   });

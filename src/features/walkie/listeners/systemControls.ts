@@ -8,14 +8,15 @@ import {
   type StartListening,
 } from '../../../app/redux';
 import type { BackgroundTalkEvent, TalkChannel } from '../../../platform/backgroundPushToTalk';
-import { selectIsOffline, selectIsOnline } from '../../base/connection/connectionSlice';
+import { selectIsForeground, selectIsOffline, selectIsOnline } from '../../base/connection/connectionSlice';
 import { listeningStarted, listeningStopped } from '../../base/mediaSession/mediaSessionSlice';
 import { addRecordingPrefix } from '../../base/rooms/addRecordingPrefix';
 import { selectRoom } from '../../base/rooms/roomsSlice';
 import { signedIn } from '../../base/session/sessionSlice';
+import { resumeListening } from '../listeningThunks';
+import { selectNextTurn, selectSpeakerLabel } from '../playbackSelectors';
 import {
   selectAudibleWalkieRoom,
-  selectIncomingSpeaker,
   selectTalkRestriction,
 } from '../talkSelectors';
 import { pttTokenReceived, talkInputReceived } from '../talkSlice';
@@ -33,14 +34,10 @@ function selectChannel(state: RootState): TalkChannel | null {
     roomId: room.id,
     // The Lock Screen and the notification can start a turn, and show only this text.
     roomName: addRecordingPrefix(room, room.name),
-    canTalk: !selectTalkRestriction(state),
+    canTalk: !state.mediaSession.isTalkRoomLost && !selectTalkRestriction(state, room),
     isConnected: state.mediaSession.isSuspended || !selectIsOffline(state),
     hasHeadsetButtons: state.preferences.areHeadsetButtonsEnabled,
   };
-}
-
-function selectSpeakerName(state: RootState): string | null {
-  return selectIncomingSpeaker(state)?.displayName ?? null;
 }
 
 /** Returns the token that the server should have, or `undefined` if it has it or cannot be reached. */
@@ -66,9 +63,10 @@ function handleSystemEvent(event: BackgroundTalkEvent): AppThunk<unknown> {
       case 'channelLeft':
         return dispatch(listeningStopped());
       case 'channelRestored':
+        dispatch(resumeListening());
         return selectRoom(getState(), event.roomId)?.mode === 'walkie'
           ? dispatch(listeningStarted(event.roomId))
-          : services.backgroundPushToTalk.setChannel(null);
+          : services.backgroundPushToTalk.setChannel(selectChannel(getState()));
       case 'turnPushReceived':
         return dispatch(turnPushReceived());
       case 'tokenReceived':
@@ -96,12 +94,22 @@ export function addSystemControlListeners(startListening: StartListening): void 
       extra.services.backgroundPushToTalk.setChannel(selectChannel(getState())),
   });
 
+  // iOS refuses the join when a call ends in the background.
   startListening({
-    predicate: matchChange(selectSpeakerName),
-    async effect(_action, { cancelActiveListeners, delay, extra, getState }) {
+    predicate: (_action, state, previousState) => selectIsForeground(state) && !selectIsForeground(previousState) && selectChannel(state) !== null,
+    effect: (_action, { extra, getState }) =>
+      extra.services.backgroundPushToTalk.setChannel(selectChannel(getState())),
+  });
+
+  startListening({
+    predicate: matchChange(selectSpeakerLabel),
+    async effect(_action, { cancelActiveListeners, condition, delay, extra, getState }) {
       cancelActiveListeners();
-      const speakerName = selectSpeakerName(getState());
+      const speakerName = selectSpeakerLabel(getState());
       if (speakerName === null) {
+        if (selectNextTurn(getState())) {
+          await condition((_nextAction, state) => !selectNextTurn(state));
+        }
         await delay(SPEAKER_CLEAR_DELAY_MS);
       }
       await extra.services.backgroundPushToTalk.setSpeakerName(speakerName);

@@ -5,12 +5,14 @@ import { type ListenerApi, listenToEvent } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
 import { selectIsForeground } from '../../base/connection/connectionSlice';
 import { requestMicrophonePermission } from '../../base/mediaSession/devicePermissions';
-import { listeningStarted } from '../../base/mediaSession/mediaSessionSlice';
 import { toastShown } from '../../base/toast/toastSlice';
 import { getActivePress, isHeldPress, type TalkState } from '../lib/talkMachine';
+import { chooseTalkRoom } from '../listeningThunks';
 import {
-  selectAudibleWalkieRoom,
   selectAudibleWalkieRoomId,
+  selectListenedRoom,
+  selectListenedRooms,
+  selectPressRoomId,
   selectTalkAvailability,
 } from '../talkSelectors';
 import {
@@ -39,7 +41,7 @@ const END_MESSAGES: Partial<Record<TurnEndReason, string>> = {
 const turnEnded = getEventAction('turn.end');
 
 function selectAvailability(state: RootState) {
-  return selectTalkAvailability(state, selectAudibleWalkieRoomId(state));
+  return selectTalkAvailability(state, selectPressRoomId(state));
 }
 
 /** A system or button press can have woken a suspended app, which then has no socket yet. */
@@ -68,6 +70,8 @@ async function prepareTurn({
     await condition((_action, state) => !selectIsConnecting(state));
   }
   if (selectAvailability(getState()) === 'ready') {
+    // iOS refuses a transmission while it shows the speaker of another room, or of a replay.
+    await pause(extra.services.backgroundPushToTalk.setSpeakerName(null));
     await pause(
       Promise.all([
         extra.media.microphone.open(),
@@ -76,7 +80,7 @@ async function prepareTurn({
       ]),
     );
   }
-  const roomId = selectAudibleWalkieRoomId(getState());
+  const roomId = selectPressRoomId(getState());
   const isReady = roomId && selectAvailability(getState()) === 'ready';
   dispatch(talkInputReceived(isReady ? { type: 'prepared', roomId } : { type: 'denied' }));
 }
@@ -86,13 +90,13 @@ async function startSending({
   dispatch,
   extra: { media },
   pause,
-}: ListenerApi): Promise<void> {
+}: ListenerApi, roomId: string): Promise<void> {
   const [initialPacketCount] = await pause(
-    Promise.all([media.getSentPacketCount(), media.startSending()]),
+    Promise.all([media.getSentPacketCount(roomId), media.startSending(roomId)]),
   );
   do {
     await delay(SEND_POLL_INTERVAL_MS);
-  } while ((await pause(media.getSentPacketCount())) <= initialPacketCount);
+  } while ((await pause(media.getSentPacketCount(roomId))) <= initialPacketCount);
   dispatch(talkInputReceived({ type: 'sendingStarted' }));
 }
 
@@ -110,7 +114,7 @@ async function releaseFloor(
   roomId: string,
 ): Promise<void> {
   // Statistics fail on a connection that is closing, and the floor must still be released.
-  const sentPacketCount = await extra.media.getSentPacketCount().catch(() => undefined);
+  const sentPacketCount = await extra.media.getSentPacketCount(roomId).catch(() => undefined);
   const request = extra.realtime.request({ type: 'turn.end', roomId, sentPacketCount });
   // A request fails when the socket has closed, and the server then frees the floor by itself.
   await pause(Promise.allSettled([request]));
@@ -126,7 +130,7 @@ async function runTalkState(state: TalkState, listenerApi: ListenerApi): Promise
     case 'requesting':
       return listenerApi.pause(realtime.request({ type: 'turn.request', roomId: state.roomId }));
     case 'starting':
-      return startSending(listenerApi);
+      return startSending(listenerApi, state.roomId);
     case 'transmitting':
       return stopAtLimit(listenerApi, state.roomId);
     case 'releasing':
@@ -176,8 +180,7 @@ export function addTransmissionListeners(startListening: StartListening): void {
 }
 
 function selectMicrophoneRoomId(state: RootState): string | undefined {
-  const room = selectAudibleWalkieRoom(state);
-  return room?.permissions.includes('speak') ? room.id : undefined;
+  return selectListenedRooms(state).find(room => room.permissions.includes('speak'))?.id;
 }
 
 /** Converts server events and changes of the app's state to inputs of `talkMachine`. */
@@ -202,7 +205,7 @@ export function addFloorListeners(startListening: StartListening): void {
     const isOwnTurn = event.speakerId === getState().account.user?.id;
     // The server can notice the closed media connection before it reads `media.leave`.
     const hasLeftRoom =
-      event.reason === 'disconnected' && event.roomId !== selectAudibleWalkieRoomId(getState());
+      event.reason === 'disconnected' && !selectListenedRoom(getState(), event.roomId);
     if (message && isOwnTurn && !hasLeftRoom) {
       dispatch(toastShown(message));
     }
@@ -229,7 +232,7 @@ export function addFloorListeners(startListening: StartListening): void {
     matcher: api.endpoints.createRoom.matchFulfilled,
     effect({ payload: room }, { dispatch }) {
       if (room.mode === 'walkie') {
-        dispatch(listeningStarted(room.id));
+        dispatch(chooseTalkRoom(room.id));
       }
     },
   });

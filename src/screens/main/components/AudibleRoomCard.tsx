@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { listeningStopped } from '../../../features/base/mediaSession/mediaSessionSlice';
+import { roomSwitchedOff } from '../../../features/base/mediaSession/mediaSessionSlice';
 import { RoomTheme } from '../../../features/base/rooms/RoomTheme';
 import { RecordingIndicator } from '../../../features/recordings/components/RecordingIndicator';
 import { CompactTalkButton } from '../../../features/walkie/components/CompactTalkButton';
@@ -25,7 +25,7 @@ export function AudibleRoomCard({ room }: { room: Room }) {
     icon: Power,
     label: room.mode === 'conference' ? 'Leave call' : 'Stop listening',
     variant: 'secondary',
-    onPress: () => dispatch(listeningStopped()),
+    onPress: () => dispatch(roomSwitchedOff(room.id)),
   } as const;
 
   return (

@@ -1,0 +1,125 @@
+import { createAction, nanoid } from '@reduxjs/toolkit';
+
+import type { Room } from '../../../api/generated';
+import type { ListenerApi } from '../../../app/listenToEvent';
+import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { selectIsOnline } from '../connection/connectionSlice';
+import { maintainConnection, runConnection } from './connectionLoop';
+import { requestMicrophonePermission } from './devicePermissions';
+import {
+  joinDeferred,
+  joinDenied,
+  mediaConnected,
+  mediaDisconnected,
+  promptExplanationChanged,
+  roomLost,
+  selectAudibleRoomId,
+  selectIsMediaConnected,
+  selectIsRoomConnected,
+  selectSessionRooms,
+} from './mediaSessionSlice';
+import { getTrackLayout } from './trackLayout';
+
+const NO_ROOMS: Room[] = [];
+
+const connectionRequired = createAction<Room>('mediaSession/connectionRequired');
+
+function selectRequiredRooms(state: RootState): Room[] {
+  return selectIsOnline(state) && !state.mediaSession.isSuspended ? selectSessionRooms(state) : NO_ROOMS;
+}
+
+/** Changes whenever the room's media connection has to be replaced. */
+function getConnectionKey(room: Room): string {
+  return `${room.id}:${room.mode}:${getTrackLayout(room).canSend}`;
+}
+
+function isListenerOnly({ mode, permissions }: Room): boolean {
+  return !permissions.includes(mode === 'podium' ? 'present' : 'speak');
+}
+
+/** On iOS, WebRTC's audio unit enables its input even if the connection only receives. */
+async function explainMicrophonePrompt({
+  condition,
+  dispatch,
+  extra,
+  pause,
+}: ListenerApi): Promise<void> {
+  if (await pause(extra.services.webRtc.willPromptOnPlayback())) {
+    dispatch(promptExplanationChanged(true));
+    await condition((_action, state) => !state.mediaSession.isExplainingPrompt);
+    await pause(dispatch(requestMicrophonePermission()));
+  }
+}
+
+async function runMainConnection(listenerApi: ListenerApi, room: Room, outageMs: number): Promise<void> {
+  const { dispatch, extra, getState } = listenerApi;
+  const { id: roomId, mode } = room;
+  const { iceServers, sendGrantId, walkieRoomIds } = getState().mediaSession;
+  const keptRoomIds = walkieRoomIds.filter(id => id !== roomId);
+  await runConnection(
+    listenerApi,
+    extra.media.createConnection(roomId, iceServers, getTrackLayout(room)),
+    { type: 'media.join', roomId, mode, keptRoomIds, offerId: nanoid(), sendGrantId, outageMs },
+    () => {
+      if (mode !== 'walkie') {
+        extra.media.retainAudio(roomId);
+      }
+      dispatch(mediaConnected({ roomId, isGated: mode === 'walkie' && keptRoomIds.length > 0 }));
+    },
+  );
+  dispatch(mediaDisconnected(roomId));
+  // The same network failure can have left the socket dead without closing it.
+  extra.realtime.checkConnection();
+}
+
+/** Keeps one media connection open to each room of the session, in every mode. */
+export function addConnectionListeners(startListening: StartListening): void {
+  /** Keyed by `getConnectionKey`. */
+  const loops = new Map<string, { roomId: string; cancel: () => void }>();
+
+  // The time of entering the room counts too, so that a join is not carried out minutes later.
+  let outageStartedAtMs = 0;
+  for (const selectCause of [selectAudibleRoomId, selectIsMediaConnected]) {
+    startListening({
+      predicate: matchChange(selectCause),
+      effect() {
+        outageStartedAtMs = Date.now();
+      },
+    });
+  }
+
+  startListening({
+    actionCreator: connectionRequired,
+    async effect({ payload: room }, listenerApi) {
+      loops.set(getConnectionKey(room), { roomId: room.id, cancel: listenerApi.cancel });
+      if (isListenerOnly(room)) {
+        await explainMicrophonePrompt(listenerApi);
+      }
+      const { code } = await maintainConnection(
+        listenerApi,
+        () => runMainConnection(listenerApi, room, Math.max(0, Date.now() - outageStartedAtMs)),
+        () => listenerApi.dispatch(joinDeferred()),
+      );
+      listenerApi.dispatch(code === 'mode_changed' ? roomLost(room.id) : joinDenied({ roomId: room.id, code }));
+    },
+  });
+
+  startListening({
+    predicate: matchChange(selectRequiredRooms),
+    effect(_action, { dispatch, extra, getState }) {
+      for (const [key, { roomId, cancel }] of loops) {
+        if (!selectRequiredRooms(getState()).map(getConnectionKey).includes(key)) {
+          loops.delete(key);
+          cancel();
+          extra.media.closeConnection(roomId);
+          if (selectIsRoomConnected(getState(), roomId)) {
+            dispatch(mediaDisconnected(roomId));
+          }
+        }
+      }
+      selectRequiredRooms(getState())
+        .filter(room => !loops.has(getConnectionKey(room)))
+        .forEach(room => dispatch(connectionRequired(room)));
+    },
+  });
+}
