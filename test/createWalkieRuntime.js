@@ -56,7 +56,12 @@ function installFloorServer() {
     this.sentEvents.push(event);
     setTimeout(() => {
       if (reply.type === 'turn.end' && floor.completion) {
-        this.receive({ type: 'turn.completed', roomId: event.roomId, turnId: reply.turnId, ...floor.completion });
+        this.receive({
+          type: 'turn.completed',
+          roomId: event.roomId,
+          turnId: reply.turnId,
+          ...floor.completion,
+        });
       }
       this.receive({ roomId: event.roomId, ...reply });
       this.receive({ type: 'ack', requestId: event.requestId });

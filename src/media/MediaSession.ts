@@ -8,11 +8,7 @@ import { MicrophoneLoopback } from './MicrophoneLoopback';
 import { RelayConnection } from './RelayConnection';
 import { RetainedPeer } from './RetainedPeer';
 import { ScreenShare } from './ScreenShare';
-import {
-  type CheckStatistics,
-  readAudioStatistic,
-  readCheckStatistics,
-} from './statistics';
+import { type CheckStatistics, readAudioStatistic, readCheckStatistics } from './statistics';
 import { VideoUplink } from './VideoUplink';
 
 /** The relay uses no others, and each codec lengthens every video m-line of an offer. */
@@ -57,7 +53,9 @@ export class MediaSession {
   /** Replaces the room's main connection. The new one sends nothing until `startSending`. */
   createConnection(roomId: string, iceServers: IceServer[], layout: TrackLayout): RelayConnection {
     this.closeConnection(roomId);
-    const connection = new RelayConnection(this.webRtc, iceServers, closingPeer => this.closePeer(closingPeer));
+    const connection = new RelayConnection(this.webRtc, iceServers, closingPeer =>
+      this.closePeer(closingPeer),
+    );
     const { peer } = connection;
     this.incomingAudio.addConnection(connection);
     const { sender: audioSender } = peer.addTransceiver('audio', {
@@ -107,7 +105,9 @@ export class MediaSession {
   async startSending(roomId: string): Promise<void> {
     const sender = this.findOpenConnection(roomId)?.audioSender;
     if (!sender || !this.microphone.track) {
-      throw new Error(`startSending requires an open connection to room ${roomId} and an open microphone`);
+      throw new Error(
+        `startSending requires an open connection to room ${roomId} and an open microphone`,
+      );
     }
     await sender.replaceTrack(this.microphone.track);
   }

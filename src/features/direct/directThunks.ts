@@ -24,9 +24,9 @@ function ensureDirectRoom(peer: Profile): AppThunk<Promise<Room | undefined>> {
   };
 }
 
-/** Makes the direct room the talk room, unless that would end a call or reach nobody. */
+/** Opens the direct room's Talk tab, and switches the room on if it is accepted. */
 export function startDirectTalk(peer: Profile): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return async dispatch => {
     const room = await dispatch(ensureDirectRoom(peer));
     if (!room) {
       return;

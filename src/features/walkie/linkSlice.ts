@@ -31,9 +31,9 @@ export const linkSlice = createSlice({
         state.lossyRoomIds = payload.isWeak ? [...otherRoomIds, payload.roomId] : otherRoomIds;
       })
       .addCase(mediaDisconnected, (state, { payload: roomId }) => {
- state.lossyRoomIds = state.lossyRoomIds.filter(id => id !== roomId);
- state.hasWeakChecks = false;
- });
+        state.lossyRoomIds = state.lossyRoomIds.filter(id => id !== roomId);
+        state.hasWeakChecks = false;
+      });
   },
   selectors: {
     selectIsAudioBlocked: state => state.isAudioBlocked,

@@ -16,7 +16,11 @@ export function switchRoomOn(roomId: string): AppThunk<boolean> {
     dispatch(roomsSwitchedOn([roomId]));
     const isOn = selectWalkieRoomIds(getState()).includes(roomId);
     if (!isOn) {
-      dispatch(toastShown(`You can listen to ${MAX_WALKIE_ROOM_COUNT} rooms at once. Switch one off first.`));
+      dispatch(
+        toastShown(
+          `You can listen to ${MAX_WALKIE_ROOM_COUNT} rooms at once. Switch one off first.`,
+        ),
+      );
     }
     return isOn;
   };
@@ -35,6 +39,10 @@ export function chooseTalkRoom(roomId: string): AppThunk {
 export function resumeListening(): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
-    dispatch(roomsSwitchedOn(state.talk.resumeRoomIds.filter(id => selectRoom(state, id)?.mode === 'walkie')));
+    dispatch(
+      roomsSwitchedOn(
+        state.talk.resumeRoomIds.filter(id => selectRoom(state, id)?.mode === 'walkie'),
+      ),
+    );
   };
 }

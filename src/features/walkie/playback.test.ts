@@ -4,8 +4,9 @@ import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom } from '../../../test/fixtures';
 import { roomsLoaded } from '../base/rooms/roomsSlice';
 import { selectChannelNotice } from './lib/channelNotices';
+import { selectIncomingSpeaker } from './playbackSelectors';
 import { selectMissedTurns } from './receiptsSlice';
-import { selectIncomingSpeaker, selectTalkAvailability } from './talkSelectors';
+import { selectTalkAvailability } from './talkSelectors';
 
 const roomId = testRoom.id;
 const turn = { turnId: 'turn-1', speaker: { id: 'user-2', displayName: 'Maya' } };

@@ -43,7 +43,10 @@ export function selectNextTurn(state: RootState): QueuedTurn | undefined {
   }
   return state.mediaSession.connectedRoomIds
     .flatMap(roomId => state.playback.firstTurnByRoom[roomId] ?? [])
-    .sort((first, second) => getRank(state, first) - getRank(state, second) || first.queuedAtMs - second.queuedAtMs)[0];
+    .sort(
+      (first, second) =>
+        getRank(state, first) - getRank(state, second) || first.queuedAtMs - second.queuedAtMs,
+    )[0];
 }
 
 /** Returns the room that is playing, or else the one whose open turn is about to. */
@@ -80,7 +83,9 @@ export function selectSpeakerLabel(state: RootState): string | null {
   if (!room || name === undefined) {
     return null;
   }
-  return room.id === selectAudibleWalkieRoomId(state) ? name : `${room.peer ? 'Direct talk' : room.name}: ${name}`;
+  return room.id === selectAudibleWalkieRoomId(state)
+    ? name
+    : `${room.peer ? 'Direct talk' : room.name}: ${name}`;
 }
 
 /** Returns the turn that the user hears now: live, late or replayed. */

@@ -25,7 +25,12 @@ interface PlaybackState {
 
 const NO_TURNS: StoredTurn[] = [];
 
-const initialState: PlaybackState = { playbacks: [], firstTurnByRoom: {}, selectedTurnId: null, storedTurnsByRoom: {} };
+const initialState: PlaybackState = {
+  playbacks: [],
+  firstTurnByRoom: {},
+  selectedTurnId: null,
+  storedTurnsByRoom: {},
+};
 
 function removePlayback(state: PlaybackState, roomId: string): void {
   state.playbacks = state.playbacks.filter(playback => playback.roomId !== roomId);
@@ -35,10 +40,20 @@ export const playbackSlice = createSlice({
   name: 'playback',
   initialState,
   reducers: {
-    firstTurnReported(state, { payload }: PayloadAction<{ roomId: string; turn: PendingTurn | null; receivedAtMs: number }>) {
+    firstTurnReported(
+      state,
+      {
+        payload,
+      }: PayloadAction<{ roomId: string; turn: PendingTurn | null; receivedAtMs: number }>,
+    ) {
       const { roomId, turn, receivedAtMs } = payload;
       state.firstTurnByRoom[roomId] = turn
-        ? { roomId, turnId: turn.turnId, priority: turn.priority, queuedAtMs: receivedAtMs - turn.ageMs }
+        ? {
+            roomId,
+            turnId: turn.turnId,
+            priority: turn.priority,
+            queuedAtMs: receivedAtMs - turn.ageMs,
+          }
         : undefined;
     },
     turnSelected(state, action: PayloadAction<string>) {

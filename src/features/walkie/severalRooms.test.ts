@@ -25,7 +25,9 @@ describe('the order of turns', () => {
   it('needs no gate for a single room', async () => {
     await createWalkieRuntime();
 
-    expect(FakeWebSocket.getLatest().sentEvents.map(({ type }) => type)).not.toContain('playback.gate');
+    expect(FakeWebSocket.getLatest().sentEvents.map(({ type }) => type)).not.toContain(
+      'playback.gate',
+    );
   });
 
   it('keeps only the talk room open while all rooms are quiet', async () => {
@@ -195,7 +197,9 @@ describe('in the background', () => {
 
     radio.startPlayback('medics');
 
-    expect(radio.dependencies.services.backgroundPushToTalk.setSpeakerName).toHaveBeenLastCalledWith('Medics: Maya');
+    expect(
+      radio.dependencies.services.backgroundPushToTalk.setSpeakerName,
+    ).toHaveBeenLastCalledWith('Medics: Maya');
   });
 
   it('rejoins every room after a push for one of them', async () => {
@@ -215,7 +219,10 @@ describe('in the background', () => {
 
 describe('a call', () => {
   async function joinCall() {
-    const radio = await createRadioRuntime({ otherRooms: [{ ...testRoom, id: 'call', mode: 'conference' }] });
+    const radio = await createRadioRuntime({
+      otherRooms: [{ ...testRoom, id: 'call', mode: 'conference' }],
+    });
+    radio.dependencies.services.webRtc.listVideoDecoders.mockReturnValue([]);
     radio.store.dispatch(listeningStarted('call'));
     await advanceTime(200);
     return radio;
@@ -233,7 +240,11 @@ describe('a call', () => {
     const { receiveEvent, store } = await joinCall();
 
     store.dispatch(listeningStopped());
-    receiveEvent({ type: 'receipt.missed', roomId: 'medics', turns: [{ turnId: 'a' }, { turnId: 'b' }] });
+    receiveEvent({
+      type: 'receipt.missed',
+      roomId: 'medics',
+      turns: [{ turnId: 'a' }, { turnId: 'b' }],
+    });
     await advanceTime(300);
 
     expect(store.getState().mediaSession.connectedRoomIds).toEqual(allRoomIds);

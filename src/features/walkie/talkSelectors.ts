@@ -1,7 +1,11 @@
 import type { Room } from '../../api/generated';
 import type { RootState } from '../../app/redux';
 import { selectIsOffline } from '../base/connection/connectionSlice';
-import { selectAudibleRoom, selectIsRoomConnected, selectSessionRooms } from '../base/mediaSession/mediaSessionSlice';
+import {
+  selectAudibleRoom,
+  selectIsRoomConnected,
+  selectSessionRooms,
+} from '../base/mediaSession/mediaSessionSlice';
 import { isAwaitingPeer } from '../base/rooms/roomLabels';
 import { selectIsAudioBlocked } from './linkSlice';
 import { selectPlayback } from './playbackSlice';
@@ -61,7 +65,8 @@ export function selectRemainingAirtimeSec({ account: { user } }: RootState): num
 /** Whether any listened room lacks its media connection. */
 export function selectHasOutage(state: RootState): boolean {
   return (
-    !state.mediaSession.isSuspended && selectListenedRooms(state).some(room => !selectIsRoomConnected(state, room.id))
+    !state.mediaSession.isSuspended &&
+    selectListenedRooms(state).some(room => !selectIsRoomConnected(state, room.id))
   );
 }
 
@@ -79,6 +84,9 @@ export function selectOtherMemberTurn(state: RootState, roomId: string): Turn | 
 export function selectTalkRestriction(state: RootState, room: Room): TalkAvailability | undefined {
   if (!room.permissions.includes('speak')) {
     return room.membership.mutedByHost ? 'muted' : 'listener';
+  }
+  if (isAwaitingPeer(room)) {
+    return 'notAccepted';
   }
   if (selectRemainingAirtimeSec(state) === 0) {
     return 'airtime';
@@ -112,6 +120,9 @@ export function selectTalkAvailability(
   }
   // A press interrupts a replay and any other room, but not a turn that this room is playing.
   const playback = selectPlayback(state);
-  const isBusy = playback?.roomId === room.id ? playback.kind !== 'replay' : selectOtherMemberTurn(state, room.id);
+  const isBusy =
+    playback?.roomId === room.id
+      ? playback.kind !== 'replay'
+      : selectOtherMemberTurn(state, room.id);
   return isBusy ? 'busy' : 'ready';
 }

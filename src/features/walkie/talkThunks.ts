@@ -8,7 +8,9 @@ export function toggleTalk(roomId?: string): AppThunk {
   return (dispatch, getState) => {
     const isPressed = getActivePress(selectTalkState(getState())) !== undefined;
     dispatch(
-      talkInputReceived(isPressed ? { type: 'released' } : { type: 'pressed', press: 'toggle', roomId }),
+      talkInputReceived(
+        isPressed ? { type: 'released' } : { type: 'pressed', press: 'toggle', roomId },
+      ),
     );
   };
 }

@@ -22,7 +22,9 @@ function selectShownTurn(state: RootState, roomId: string) {
   if (selectListenedRoom(state, roomId) && !selectIsRoomConnected(state, roomId)) {
     return undefined;
   }
-  return selectIncomingRoom(state)?.id === roomId ? selectAudibleTurn(state) : selectOtherMemberTurn(state, roomId);
+  return selectIncomingRoom(state)?.id === roomId
+    ? selectAudibleTurn(state)
+    : selectOtherMemberTurn(state, roomId);
 }
 
 /** Returns whom the user hears from the room, or else who has its floor. */

@@ -48,7 +48,9 @@ const UNAVAILABLE_CONTENT = {
 export function useTalkDisplay(roomId: string): TalkDisplay {
   const availability = useAppSelector(state => selectTalkAvailability(state, roomId));
   const isPressRoom = useAppSelector(selectPressRoomId) === roomId;
-  const talkState = useAppSelector(state => (isPressRoom ? selectTalkState(state) : INITIAL_TALK_STATE));
+  const talkState = useAppSelector(state =>
+    isPressRoom ? selectTalkState(state) : INITIAL_TALK_STATE,
+  );
   const isHandsFree = useAppSelector(state => state.preferences.isHandsFree);
   const isHeld = useAppSelector(state => state.talk.isHeld);
   const isRestartBlocked = useAppSelector(state => state.talk.isRestartBlocked);

@@ -25,7 +25,9 @@ const NO_ROOMS: Room[] = [];
 const connectionRequired = createAction<Room>('mediaSession/connectionRequired');
 
 function selectRequiredRooms(state: RootState): Room[] {
-  return selectIsOnline(state) && !state.mediaSession.isSuspended ? selectSessionRooms(state) : NO_ROOMS;
+  return selectIsOnline(state) && !state.mediaSession.isSuspended
+    ? selectSessionRooms(state)
+    : NO_ROOMS;
 }
 
 /** Changes whenever the room's media connection has to be replaced. */
@@ -51,7 +53,11 @@ async function explainMicrophonePrompt({
   }
 }
 
-async function runMainConnection(listenerApi: ListenerApi, room: Room, outageMs: number): Promise<void> {
+async function runMainConnection(
+  listenerApi: ListenerApi,
+  room: Room,
+  outageMs: number,
+): Promise<void> {
   const { dispatch, extra, getState } = listenerApi;
   const { id: roomId, mode } = room;
   const { iceServers, sendGrantId, walkieRoomIds } = getState().mediaSession;
@@ -100,7 +106,9 @@ export function addConnectionListeners(startListening: StartListening): void {
         () => runMainConnection(listenerApi, room, Math.max(0, Date.now() - outageStartedAtMs)),
         () => listenerApi.dispatch(joinDeferred()),
       );
-      listenerApi.dispatch(code === 'mode_changed' ? roomLost(room.id) : joinDenied({ roomId: room.id, code }));
+      listenerApi.dispatch(
+        code === 'mode_changed' ? roomLost(room.id) : joinDenied({ roomId: room.id, code }),
+      );
     },
   });
 

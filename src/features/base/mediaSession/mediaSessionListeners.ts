@@ -16,8 +16,10 @@ import {
 } from './mediaSessionSlice';
 
 /** Includes the walkie rooms that a call has paused. */
-const selectEnteredRoomIds = createSelector([selectAudibleRoomId, selectWalkieRoomIds], (audibleRoomId, walkieRoomIds) =>
-  [...new Set([audibleRoomId, ...walkieRoomIds])].filter(roomId => roomId !== null),
+const selectEnteredRoomIds = createSelector(
+  [selectAudibleRoomId, selectWalkieRoomIds],
+  (audibleRoomId, walkieRoomIds) =>
+    [...new Set([audibleRoomId, ...walkieRoomIds])].filter(roomId => roomId !== null),
 );
 
 function selectAudibleMode(state: RootState) {
@@ -101,7 +103,7 @@ export function addMediaSessionListeners(startListening: StartListening): void {
 
   startListening({
     predicate: matchChange(selectAudibleMode),
-    async effect(_action, { dispatch, extra: { media, services }, getState }) {
+    async effect(_action, { extra: { media, services }, getState }) {
       const mode = selectAudibleMode(getState());
       if (mode) {
         await services.audioSession.start(mode === 'walkie' ? 'idle' : 'call');

@@ -1,4 +1,10 @@
-import { createAction, createSelector, createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSelector,
+  createSlice,
+  isAnyOf,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 import type { RequestErrorCode } from '../../../api/errors';
 import type { IceServer, Room } from '../../../api/generated';
@@ -205,8 +211,13 @@ export const {
   suspensionChanged,
   talkRoomChanged,
 } = mediaSessionSlice.actions;
-export const { selectAudibleRoomId, selectIsMediaConnected, selectIsRoomConnected, selectListenerIds, selectWalkieRoomIds } =
-  mediaSessionSlice.selectors;
+export const {
+  selectAudibleRoomId,
+  selectIsMediaConnected,
+  selectIsRoomConnected,
+  selectListenerIds,
+  selectWalkieRoomIds,
+} = mediaSessionSlice.selectors;
 
 export function selectAudibleRoom(state: RootState): Room | undefined {
   const { audibleRoomId } = state.mediaSession;

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
 import { type RootState, useAppSelector } from '../../../app/redux';
-import { selectIsMediaConnected } from '../../base/mediaSession/mediaSessionSlice';
 import { Text } from '../../../components/Text';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles } from '../../../theme/theme';
+import { selectIsMediaConnected } from '../../base/mediaSession/mediaSessionSlice';
 import { selectOwnParticipant } from '../../call/callSelectors';
 
 function selectStatusMessage(state: RootState): string | undefined {

@@ -1,8 +1,8 @@
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
-import { selectIsMediaConnected } from '../../base/mediaSession/mediaSessionSlice';
 import type { Sound } from '../../../platform/soundPlayer';
 import { SerialQueue } from '../../../utils/SerialQueue';
+import { selectIsMediaConnected } from '../../base/mediaSession/mediaSessionSlice';
 import { selectRoom } from '../../base/rooms/roomsSlice';
 import { selectIsMicrophoneOn } from '../../call/callSelectors';
 import { selectPodiumRoom } from '../podiumSlice';

@@ -104,7 +104,9 @@ export function ChannelCard({ roomId, isCompact }: { roomId: string; isCompact: 
 
   function renderDetail() {
     if (availability === 'notListening') {
-      return audibleRoom && audibleRoom.mode !== 'walkie' ? `Listening here leaves ${audibleRoom.name}.` : notice.message;
+      return audibleRoom && audibleRoom.mode !== 'walkie'
+        ? `Listening here leaves ${audibleRoom.name}.`
+        : notice.message;
     }
     if (speaker) {
       return <SpeakerDetail roomId={roomId} speaker={speaker} />;

@@ -4,6 +4,7 @@ import { addAudioFocusListeners } from './audioFocus';
 import { addCueListeners } from './cues';
 import { addDeliveryListeners } from './delivery';
 import { addLinkListeners } from './link';
+import { addNewRoomListeners } from './newRooms';
 import { addPlaybackOrderListeners } from './playbackOrder';
 import { addReceiptListeners } from './receipts';
 import { addRestartBlockListeners } from './restartBlock';
@@ -19,6 +20,7 @@ export function addWalkieListeners(startListening: StartListening): void {
   addDeliveryListeners(startListening);
   addFloorListeners(startListening);
   addLinkListeners(startListening);
+  addNewRoomListeners(startListening);
   addPlaybackOrderListeners(startListening);
   addReceiptListeners(startListening);
   addRestartBlockListeners(startListening);

@@ -21,14 +21,19 @@ function selectIsAwaitingMedia(state: RootState): boolean {
 
 /** Every room shares the phone's link, so one connection is sampled. */
 function selectSampledRoomId(state: RootState): string | undefined {
-  return selectIsMediaConnected(state) && selectIsForeground(state) ? selectAudibleWalkieRoomId(state) : undefined;
+  return selectIsMediaConnected(state) && selectIsForeground(state)
+    ? selectAudibleWalkieRoomId(state)
+    : undefined;
 }
 
 function selectHasFloor(state: RootState): boolean {
   return ['starting', 'transmitting', 'releasing'].includes(selectTalkStatus(state));
 }
 
-async function sampleChecks({ delay, dispatch, extra, getState, pause }: ListenerApi, roomId: string) {
+async function sampleChecks(
+  { delay, dispatch, extra, getState, pause }: ListenerApi,
+  roomId: string,
+) {
   let unansweredCounts: number[] = [];
   for (;;) {
     await delay(SAMPLE_INTERVAL_MS);

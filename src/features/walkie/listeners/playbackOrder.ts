@@ -2,7 +2,11 @@ import { shallowEqual } from 'react-redux';
 
 import { type ListenerApi, listenToEvent } from '../../../app/listenToEvent';
 import type { RootState, StartListening } from '../../../app/redux';
-import { mediaConnected, selectIsRoomConnected, selectWalkieRoomIds } from '../../base/mediaSession/mediaSessionSlice';
+import {
+  mediaConnected,
+  selectIsRoomConnected,
+  selectWalkieRoomIds,
+} from '../../base/mediaSession/mediaSessionSlice';
 import { selectNextTurn, selectOwnTurnRoomId } from '../playbackSelectors';
 import { firstTurnReported, turnSelected } from '../playbackSlice';
 import { selectAudibleWalkieRoomId, selectListenedRooms } from '../talkSelectors';
@@ -26,7 +30,10 @@ function selectRequiredGate(state: RootState, roomId: string): Gate {
       : { roomId, isOpen: false, turnId: nextTurn.turnId };
   }
   const isQuiet = !nextTurn && !state.playback.firstTurnByRoom[roomId];
-  return { roomId, isOpen: isTalkRoom && isQuiet && (selectOwnTurnRoomId(state) ?? roomId) === roomId };
+  return {
+    roomId,
+    isOpen: isTalkRoom && isQuiet && (selectOwnTurnRoomId(state) ?? roomId) === roomId,
+  };
 }
 
 function passesAudio({ isOpen, turnId }: Gate): boolean {
@@ -53,7 +60,9 @@ export function addPlaybackOrderListeners(startListening: StartListening): void 
     const state = listenerApi.getState();
     const rooms = selectListenedRooms(state);
     const changedGates = rooms
-      .filter(({ id }) => selectIsRoomConnected(state, id) && (rooms.length > 1 || sentGates.has(id)))
+      .filter(
+        ({ id }) => selectIsRoomConnected(state, id) && (rooms.length > 1 || sentGates.has(id)),
+      )
       .map(({ id }) => selectRequiredGate(state, id))
       .filter(gate => !shallowEqual(gate, sentGates.get(gate.roomId)))
       // The server applies them in order, so one room stops before the next one starts.
@@ -83,7 +92,8 @@ export function addPlaybackOrderListeners(startListening: StartListening): void 
     (state: RootState) => state.playback.firstTurnByRoom,
   ];
   startListening({
-    predicate: (_action, state, previousState) => inputSelectors.some(select => select(state) !== select(previousState)),
+    predicate: (_action, state, previousState) =>
+      inputSelectors.some(select => select(state) !== select(previousState)),
     effect(_action, listenerApi) {
       const nextTurn = selectNextTurn(listenerApi.getState());
       if (nextTurn?.priority === 'normal') {

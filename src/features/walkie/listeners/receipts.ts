@@ -24,12 +24,15 @@ function selectSilencedKey(state: RootState): string | undefined {
 
 function listOutdatedRooms(action: unknown, state: RootState, previousState: RootState): Room[] {
   return selectListenedRooms(state).filter(({ id: roomId, replayEnabled }) => {
+    const previousRoom = selectListenedRoom(previousState, roomId);
     const hasBecomeTrue = (select: (state: RootState, roomId: string) => boolean) =>
       select(state, roomId) && !select(previousState, roomId);
     return (
       [selectIsRoomConnected, selectIsRoomBlocked, selectIsForeground].some(hasBecomeTrue) ||
-      (turnEnded.match(action) && action.payload.roomId === roomId && selectIsRoomBlocked(state, roomId)) ||
-      selectListenedRoom(previousState, roomId)?.replayEnabled === !replayEnabled
+      (turnEnded.match(action) &&
+        action.payload.roomId === roomId &&
+        selectIsRoomBlocked(state, roomId)) ||
+      (previousRoom !== undefined && previousRoom.replayEnabled !== replayEnabled)
     );
   });
 }
@@ -74,8 +77,11 @@ export function addReceiptListeners(startListening: StartListening): void {
   });
 
   startListening({
-    predicate: (action, state, previousState) => listOutdatedRooms(action, state, previousState).length > 0,
+    predicate: (action, state, previousState) =>
+      listOutdatedRooms(action, state, previousState).length > 0,
     effect: (action, { dispatch, getOriginalState, getState }) =>
-      listOutdatedRooms(action, getState(), getOriginalState()).forEach(room => dispatch(syncReceipts(room.id))),
+      listOutdatedRooms(action, getState(), getOriginalState()).forEach(room =>
+        dispatch(syncReceipts(room.id)),
+      ),
   });
 }

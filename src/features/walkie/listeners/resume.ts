@@ -13,12 +13,20 @@ import { signedIn } from '../../base/session/sessionSlice';
 import { toastShown } from '../../base/toast/toastSlice';
 import { resumeListening } from '../listeningThunks';
 import { selectMissedTurns } from '../receiptsSlice';
-import { selectAudibleWalkieRoom, selectHasOutage, selectListenedRooms, selectTalkRoomId } from '../talkSelectors';
+import {
+  selectAudibleWalkieRoom,
+  selectHasOutage,
+  selectListenedRooms,
+  selectTalkRoomId,
+} from '../talkSelectors';
 import { resumeRoomsChanged } from '../talkSlice';
 
 function selectIsPaused(state: RootState): boolean {
   const mode = selectAudibleRoom(state)?.mode ?? 'walkie';
-  return mode !== 'walkie' && selectWalkieRoomIds(state).some(id => id !== state.mediaSession.audibleRoomId);
+  return (
+    mode !== 'walkie' &&
+    selectWalkieRoomIds(state).some(id => id !== state.mediaSession.audibleRoomId)
+  );
 }
 
 async function announceReturn({ condition, dispatch, extra, getState, pause }: ListenerApi) {
@@ -27,7 +35,9 @@ async function announceReturn({ condition, dispatch, extra, getState, pause }: L
   }
   const rooms = selectListenedRooms(getState());
   const results = await pause(
-    Promise.allSettled(rooms.map(({ id }) => extra.realtime.request({ type: 'receipt.sync', roomId: id }))),
+    Promise.allSettled(
+      rooms.map(({ id }) => extra.realtime.request({ type: 'receipt.sync', roomId: id })),
+    ),
   );
   if (results.some(({ status }) => status === 'fulfilled')) {
     const missedCount = rooms.flatMap(({ id }) => selectMissedTurns(getState(), id)).length;

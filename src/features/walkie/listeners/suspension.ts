@@ -7,9 +7,7 @@ import {
   type StartListening,
 } from '../../../app/redux';
 import { selectIsForeground } from '../../base/connection/connectionSlice';
-import {
-  suspensionChanged,
-} from '../../base/mediaSession/mediaSessionSlice';
+import { suspensionChanged } from '../../base/mediaSession/mediaSessionSlice';
 import { selectIncomingSpeaker, selectNextTurn, selectSpeakerLabel } from '../playbackSelectors';
 import { selectAudibleWalkieRoomId, selectHasOutage, selectListenedRooms } from '../talkSelectors';
 import { selectTalkStatus } from '../talkSlice';
@@ -41,7 +39,9 @@ function suspendConnection(): AppThunk {
       services.backgroundPushToTalk.suspendsBetweenTurns &&
       selectIsIdleInBackground(getState())
     ) {
-      selectListenedRooms(getState()).forEach(room => realtime.send({ type: 'media.suspend', roomId: room.id }));
+      selectListenedRooms(getState()).forEach(room =>
+        realtime.send({ type: 'media.suspend', roomId: room.id }),
+      );
       dispatch(suspensionChanged(true));
     }
   };

@@ -8,17 +8,18 @@ import {
   type StartListening,
 } from '../../../app/redux';
 import type { BackgroundTalkEvent, TalkChannel } from '../../../platform/backgroundPushToTalk';
-import { selectIsForeground, selectIsOffline, selectIsOnline } from '../../base/connection/connectionSlice';
+import {
+  selectIsForeground,
+  selectIsOffline,
+  selectIsOnline,
+} from '../../base/connection/connectionSlice';
 import { listeningStarted, listeningStopped } from '../../base/mediaSession/mediaSessionSlice';
 import { addRecordingPrefix } from '../../base/rooms/addRecordingPrefix';
 import { selectRoom } from '../../base/rooms/roomsSlice';
 import { signedIn } from '../../base/session/sessionSlice';
 import { resumeListening } from '../listeningThunks';
 import { selectNextTurn, selectSpeakerLabel } from '../playbackSelectors';
-import {
-  selectAudibleWalkieRoom,
-  selectTalkRestriction,
-} from '../talkSelectors';
+import { selectAudibleWalkieRoom, selectTalkRestriction } from '../talkSelectors';
 import { pttTokenReceived, talkInputReceived } from '../talkSlice';
 import { resumeConnection, turnPushReceived } from './suspension';
 
@@ -96,7 +97,10 @@ export function addSystemControlListeners(startListening: StartListening): void 
 
   // iOS refuses the join when a call ends in the background.
   startListening({
-    predicate: (_action, state, previousState) => selectIsForeground(state) && !selectIsForeground(previousState) && selectChannel(state) !== null,
+    predicate: (_action, state, previousState) =>
+      selectIsForeground(state) &&
+      !selectIsForeground(previousState) &&
+      selectChannel(state) !== null,
     effect: (_action, { extra, getState }) =>
       extra.services.backgroundPushToTalk.setChannel(selectChannel(getState())),
   });

@@ -1,5 +1,5 @@
 import { RequestError } from '../../../api/errors';
-import { api, type TurnEndReason } from '../../../api/generated';
+import type { TurnEndReason } from '../../../api/generated';
 import { getEventAction } from '../../../api/serverEvents';
 import { type ListenerApi, listenToEvent } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
@@ -7,7 +7,6 @@ import { selectIsForeground } from '../../base/connection/connectionSlice';
 import { requestMicrophonePermission } from '../../base/mediaSession/devicePermissions';
 import { toastShown } from '../../base/toast/toastSlice';
 import { getActivePress, isHeldPress, type TalkState } from '../lib/talkMachine';
-import { chooseTalkRoom } from '../listeningThunks';
 import {
   selectAudibleWalkieRoomId,
   selectListenedRoom,
@@ -85,12 +84,10 @@ async function prepareTurn({
   dispatch(talkInputReceived(isReady ? { type: 'prepared', roomId } : { type: 'denied' }));
 }
 
-async function startSending({
-  delay,
-  dispatch,
-  extra: { media },
-  pause,
-}: ListenerApi, roomId: string): Promise<void> {
+async function startSending(
+  { delay, dispatch, extra: { media }, pause }: ListenerApi,
+  roomId: string,
+): Promise<void> {
   const [initialPacketCount] = await pause(
     Promise.all([media.getSentPacketCount(roomId), media.startSending(roomId)]),
   );
@@ -227,15 +224,6 @@ export function addFloorListeners(startListening: StartListening): void {
       },
     });
   }
-
-  startListening({
-    matcher: api.endpoints.createRoom.matchFulfilled,
-    effect({ payload: room }, { dispatch }) {
-      if (room.mode === 'walkie') {
-        dispatch(chooseTalkRoom(room.id));
-      }
-    },
-  });
 
   // The prompt and the first capture happen on entering, so that the first press waits for neither.
   startListening({
