@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { api, type RoomNotification } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import type { RootState } from '../../app/redux';
-import { isAwaitingPeer } from '../base/rooms/roomLabels';
+import { isAwaitingPeer } from '../base/rooms/isAwaitingPeer';
 import { selectRoom } from '../base/rooms/roomsSlice';
 
 interface AlertsState {

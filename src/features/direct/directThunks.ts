@@ -2,7 +2,7 @@ import { getErrorMessage } from '../../api/errorMessages';
 import { api, type Profile, type Room } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
 import { routeRequested } from '../../navigation/navigationSlice';
-import { isAwaitingPeer } from '../base/rooms/roomLabels';
+import { isAwaitingPeer } from '../base/rooms/isAwaitingPeer';
 import { selectRooms } from '../base/rooms/roomsSlice';
 import { toastShown } from '../base/toast/toastSlice';
 import { switchRoomOn } from '../walkie/listeningThunks';

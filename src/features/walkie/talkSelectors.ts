@@ -6,7 +6,7 @@ import {
   selectIsRoomConnected,
   selectSessionRooms,
 } from '../base/mediaSession/mediaSessionSlice';
-import { isAwaitingPeer } from '../base/rooms/roomLabels';
+import { isAwaitingPeer } from '../base/rooms/isAwaitingPeer';
 import { selectIsAudioBlocked } from './linkSlice';
 import { selectPlayback } from './playbackSlice';
 import { selectTurn, type Turn } from './talkSlice';

@@ -5,6 +5,7 @@ import Video from 'lucide-react-native/icons/video';
 
 import type { Role, Room, RoomMode } from '../../../api/generated';
 import { formatCount } from '../../../utils/format';
+import { isAwaitingPeer } from './isAwaitingPeer';
 
 export const ROOM_MODES: Record<RoomMode, { label: string; tabLabel: string; icon: LucideIcon }> = {
   walkie: { label: 'Walkie', tabLabel: 'Talk', icon: Radio },
@@ -23,11 +24,6 @@ export const ROLE_LABELS: Record<Role, string> = {
 /** A `RoomPreview` has no `peer`. */
 type LabelFields = Pick<Room, 'mode' | 'state' | 'listenerCount' | 'memberCount'> &
   Partial<Pick<Room, 'peer'>>;
-
-/** Whether the other person of a direct room has yet to accept, or has left. */
-export function isAwaitingPeer(room: LabelFields): boolean {
-  return Boolean(room.peer) && room.memberCount < 2;
-}
 
 export function describeRoomType(room: LabelFields): string {
   return room.peer ? 'Direct' : ROOM_MODES[room.mode].label;

@@ -3,7 +3,7 @@ import type { ListenerApi } from '../../../app/listenToEvent';
 import type { RootState, StartListening } from '../../../app/redux';
 import { selectIsForeground } from '../../base/connection/connectionSlice';
 import { selectAudibleRoomId } from '../../base/mediaSession/mediaSessionSlice';
-import { isAwaitingPeer } from '../../base/rooms/roomLabels';
+import { isAwaitingPeer } from '../../base/rooms/isAwaitingPeer';
 import { selectRoom, selectRooms } from '../../base/rooms/roomsSlice';
 import { chooseTalkRoom, switchRoomOn } from '../listeningThunks';
 
