@@ -8,6 +8,9 @@ export interface Sound {
 }
 
 export interface SoundPlayer {
-  /** `source` is an imported asset or the URI of a file on this device. */
-  loadSound(source: number | string): Promise<Sound>;
+  /**
+   * `source` is an imported asset or the URI of a file on this device. A `room` sound, the default,
+   * has the volume and route of speech. Outside a room's audio, that route is Android's earpiece.
+   */
+  loadSound(source: number | string, usage?: 'room' | 'ring'): Promise<Sound>;
 }

@@ -42,7 +42,7 @@ async function repeatRing(alert: RoomNotification, listenerApi: ListenerApi): Pr
   // In a PushToTalk channel only iOS may activate the audio session, so a notification plays the ring.
   const sound = backgroundPushToTalk.hasSystemTones()
     ? undefined
-    : await soundPlayer.loadSound(alertSound);
+    : await soundPlayer.loadSound(alertSound, 'ring');
   try {
     while (!listenerApi.signal.aborted) {
       if (sound) {

@@ -4,11 +4,11 @@ import type { SoundPlayer } from '../../soundPlayer';
 import { resolveSoundUri } from '../resolveSoundUri';
 
 export const androidSoundPlayer: SoundPlayer = {
-  async loadSound(source) {
+  async loadSound(source, usage) {
     const fileUri = await resolveSoundUri(source);
-    // Gives the sound the volume and route of speech. `true` makes it request no audio focus.
+    // `true` makes the sound request no audio focus.
     // @ts-expect-error The library's types list only the categories of iOS.
-    NativeSound.setCategory('Voice', true);
+    NativeSound.setCategory(usage === 'ring' ? 'Playback' : 'Voice', true);
     const sound = await new Promise<NativeSound>((resolve, reject) => {
       const loadingSound: NativeSound = new NativeSound(fileUri, '', (error: unknown) =>
         error
