@@ -57,7 +57,7 @@ class NodePeerConnection extends EventTarget {
   }
 
   async getStats() {
-    return [{ type: 'outbound-rtp', kind: 'audio', packetsSent: performance.now() }];
+    return [{ type: 'outbound-rtp', kind: 'audio', packetsSent: Math.floor(performance.now()) }];
   }
 
   close() {

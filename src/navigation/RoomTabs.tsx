@@ -6,9 +6,9 @@ import type { ComponentType } from 'react';
 
 import type { RoomMode } from '../api/generated';
 import { useAppSelector } from '../app/redux';
+import { isAwaitingPeer } from '../features/base/rooms/isAwaitingPeer';
 import { useRoom } from '../features/base/rooms/RoomContext';
 import { getRoomIcon } from '../features/base/rooms/roomIcons';
-import { isAwaitingPeer } from '../features/base/rooms/isAwaitingPeer';
 import { ROOM_MODES } from '../features/base/rooms/roomLabels';
 import { selectUnreadCount } from '../features/chat/chatSelectors';
 import { selectUserWithWarning } from '../features/chat/readerSelectors';
