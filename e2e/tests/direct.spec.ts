@@ -18,3 +18,13 @@ test('a person hears direct talk after accepting it', async ({ walkie }) => {
 
   await expect.poll(() => getToneDurationMs(peer, HOST_TONE_HZ)).toBeGreaterThan(300);
 });
+
+test('Message leads from a room to the direct chat', async ({ walkie }) => {
+  const caller = await walkie.enterRoom(walkie.host);
+  await caller.getButton(/^Jonas/).click();
+
+  await caller.getButton('Message').click();
+
+  await expect(caller.getText('Not accepted yet')).toBeVisible();
+  await expect(caller.getField('Message')).toBeVisible();
+});

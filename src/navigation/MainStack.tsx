@@ -91,6 +91,8 @@ export function MainStack() {
           <Stack.Screen
             name="Room"
             component={RoomTabs}
+            // A route that is reused for another room would ignore the requested tab.
+            getId={({ params }) => params.roomId}
             options={{ fullScreenGestureEnabled: false }}
           />
           <Stack.Screen name="EditRoom" component={EditRoomScreen} />
