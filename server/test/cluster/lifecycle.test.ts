@@ -30,6 +30,17 @@ describe.concurrent('a second instance', () => {
       await expect(otherCluster.startInstance(secondVariables)).rejects.toThrow(expectedMessage);
     },
   );
+
+  it('starts without NATS_URL after a crash that left the lock of the first', async test => {
+    const otherCluster = await startCluster();
+    test.onTestFinished(() => otherCluster.stop());
+    const { databaseProxy } = await otherCluster.startInstance(NO_NATS);
+    databaseProxy.setMode('blackhole');
+
+    const { url } = await otherCluster.startInstance(NO_NATS);
+
+    expect((await fetch(`${url}/health`)).status).toBe(200);
+  });
 });
 
 describe('a shutdown', () => {
