@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, lte, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';
@@ -18,19 +18,27 @@ const insertTurnIfNoneOpen = definePreparedQuery('insert_turn', db =>
 );
 
 /**
- * The caller has checked that the floor is free, so an open row is left from a crash. It is closed
- * with no duration. Idempotent.
+ * The caller has checked that the floor is free, so an earlier open row is left from a crash, and
+ * is closed with no duration. A later one means that the room has moved to another instance since
+ * the grant. It stays open, and `turn` is stored as closed. Idempotent.
  */
 export async function openTurn(db: Database, turn: NewTurn): Promise<void> {
   const [inserted] = await insertTurnIfNoneOpen(db, turn);
   if (inserted) {
     return;
   }
+  const isEarlier = and(lte(turns.startedAt, turn.startedAt), ne(turns.id, turn.id));
   await db
     .update(turns)
     .set({ endedAt: turns.startedAt })
-    .where(and(eq(turns.roomId, turn.roomId), isNull(turns.endedAt), ne(turns.id, turn.id)));
-  await insertTurnIfNoneOpen(db, turn);
+    .where(and(eq(turns.roomId, turn.roomId), isNull(turns.endedAt), isEarlier));
+  const [insertedAfterClosing] = await insertTurnIfNoneOpen(db, turn);
+  if (!insertedAfterClosing) {
+    await db
+      .insert(turns)
+      .values({ ...turn, endedAt: turn.startedAt })
+      .onConflictDoNothing();
+  }
 }
 
 export async function hasTurnEnded(db: Database, turnId: string, endedAt: Date): Promise<boolean> {

@@ -1,11 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 
+import { eq } from 'drizzle-orm';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { createNumberedFrames } from '../../dev/opusFrames.js';
 import { NatsClient } from '../../src/cluster/NatsClient.js';
+import { turns } from '../../src/db/tables/turns.js';
 import { claimRoom } from '../../src/repositories/instances.js';
 import { updateListenerCount } from '../../src/repositories/presence.js';
+import { openTurn } from '../../src/repositories/turns.js';
 import { createRange } from '../createWalkieRoom.js';
 import { startCluster } from './startCluster.js';
 
@@ -115,4 +119,22 @@ describe('the id of a removed instance', () => {
 
     expect((await host.user.get(`/rooms/${roomId}`)).body.listenerCount).toBe(2);
   });
+});
+
+it("stores a turn of a room's previous instance without ending the current one", async () => {
+  const user = await cluster.createUser(first);
+  const { id: roomId } = await user.createRoom();
+  const [previousTurn, currentTurn] = [10_000, 0].map(ageMs => ({
+    id: randomUUID(),
+    roomId,
+    speakerId: user.id,
+    startedAt: new Date(Date.now() - ageMs),
+  }));
+  await openTurn(cluster.db, currentTurn);
+
+  await openTurn(cluster.db, previousTurn);
+
+  expect(
+    await cluster.db.select().from(turns).where(eq(turns.roomId, roomId)).orderBy(turns.startedAt),
+  ).toMatchObject([{ endedAt: previousTurn.startedAt }, { endedAt: null }]);
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { inArray } from 'drizzle-orm';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { PEER_TIMEOUT_MS } from '../../src/cluster/timeouts.js';
 import { messages } from '../../src/db/tables/messages.js';
@@ -77,6 +77,21 @@ describe.each([
 
     expect(storedCount).toBe(acknowledgedIds.length);
   });
+});
+
+it("grants a turn in another instance's room while no instance has the database", async () => {
+  const { host, member } = await cluster.createSplitRoom(first, second);
+  const listDatabaseStates = () => [first, second].map(({ context }) => context.lease.hasDatabase);
+  setDatabaseMode('offline');
+  onTestFinished(() => {
+    setDatabaseMode('online');
+    return vi.waitUntil(() => listDatabaseStates().every(Boolean), { timeout: 10_000 });
+  });
+  await expect.poll(listDatabaseStates).toEqual([false, false]);
+
+  await member.startTalking();
+
+  await expect.poll(() => host.frameNumbers.length).toBeGreaterThan(0);
 });
 
 describe('while NATS is down', () => {
