@@ -35,6 +35,7 @@ const FEATURE_ORDER = [
   'recordings',
   'members',
   'map',
+  'emergency',
   'chat',
   'engage',
   'conference',

@@ -56,6 +56,16 @@ function createRing(): number[] {
   return [...burst, ...createSilence(200), ...burst, ...createSilence(1000)];
 }
 
+/** A rising sweep. It stays above the first formant of speech, and so masks little of a voice. */
+function createSweep(durationMs: number): number[] {
+  const [startHz, endHz, durationSec] = [1500, 3200, durationMs / 1000];
+  return renderSamples(durationMs, timeSec => {
+    const meanHz = startHz + ((endHz - startHz) * timeSec) / durationSec / 2;
+    const envelope = Math.min(1, timeSec / FADE_SEC, (durationSec - timeSec) / FADE_SEC);
+    return 0.7 * envelope * Math.sin(2 * Math.PI * meanHz * timeSec);
+  });
+}
+
 /** A struck bar with a soft octave. `noteNumber` is a MIDI note. */
 function getChimeSample(noteNumber: number, timeSec: number, decayRate: number): number {
   const phase = 2 * Math.PI * 440 * 2 ** ((noteNumber - 69) / 12) * timeSec;
@@ -121,6 +131,14 @@ const SOUNDS = {
   warning: [createTone(1040, 45), createSilence(70), createTone(1040, 45)],
   ended: [createHiss(110), createClick()],
   disconnected: [createTone(880, 100), createTone(660, 100), createTone(440, 180)],
+  interrupted: [
+    createTone(1320, 60),
+    createTone(520, 60),
+    createTone(1320, 60),
+    createTone(520, 90),
+  ],
+  emergency: [createSweep(90), createSweep(90), createSweep(90)],
+  alarm: Array.from({ length: 10 }, () => createSweep(300)),
   alert: [createRing(), createRing(), createRing()],
   splash: [createSplashTune()],
 };

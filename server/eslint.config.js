@@ -11,7 +11,7 @@ const SERVICE_LAYERS = [
   ['rooms'],
   ['encryption', 'engagement', 'joining', 'recordings'],
   ['chat', 'map'],
-  ['assistant', 'moderation'],
+  ['assistant', 'emergency', 'moderation'],
   ['accounts'],
   ['billing', 'live'],
 ];

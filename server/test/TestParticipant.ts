@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createNumberedFrames, readFrameNumber } from '../dev/opusFrames.js';
 import { RelayClient, type RelayClientOptions } from '../dev/RelayClient.js';
 import type { ClientEventOf } from '../src/schemas/events.js';
+import type { TurnPriority } from '../src/schemas/turns.js';
 import type { TestSocket } from './TestSocket.js';
 import type { TestUser } from './TestUser.js';
 
@@ -51,14 +52,14 @@ export class TestParticipant {
     return this;
   }
 
-  takeTurn() {
-    this.socket.send({ type: 'turn.request', roomId: this.roomId });
+  takeTurn(priority?: TurnPriority) {
+    this.socket.send({ type: 'turn.request', roomId: this.roomId, priority });
     return this.socket.waitForEvent('turn.granted', event => event.speakerId === this.user.id);
   }
 
   /** Takes a turn and sends audio until the connection closes. */
-  async startTalking() {
-    const turn = await this.takeTurn();
+  async startTalking(priority?: TurnPriority) {
+    const turn = await this.takeTurn(priority);
     void this.media.playFrames(createNumberedFrames(3000));
     return turn;
   }

@@ -7,6 +7,7 @@ export const addTagTypes = [
   "Rooms",
   "Invites",
   "Alerts",
+  "Emergencies",
   "Encryption",
   "Files",
   "Health",
@@ -160,6 +161,55 @@ const injectedRtkApi = api
           method: "DELETE",
         }),
         invalidatesTags: ["Alerts"],
+      }),
+      listEmergencies: build.query<
+        ListEmergenciesApiResponse,
+        ListEmergenciesApiArg
+      >({
+        query: () => ({ url: `/emergencies` }),
+        providesTags: ["Emergencies"],
+      }),
+      raiseEmergency: build.mutation<
+        RaiseEmergencyApiResponse,
+        RaiseEmergencyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/emergencies`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Emergencies"],
+      }),
+      setEmergencyPosition: build.mutation<
+        SetEmergencyPositionApiResponse,
+        SetEmergencyPositionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/emergencies/${queryArg.emergencyId}/position`,
+          method: "PUT",
+          body: queryArg.emergencyPosition,
+        }),
+        invalidatesTags: ["Emergencies"],
+      }),
+      setEncryptedEmergencyPosition: build.mutation<
+        SetEncryptedEmergencyPositionApiResponse,
+        SetEncryptedEmergencyPositionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/emergencies/${queryArg.emergencyId}/encrypted-position`,
+          method: "PUT",
+          body: queryArg.encryptedContent,
+        }),
+        invalidatesTags: ["Emergencies"],
+      }),
+      clearEmergency: build.mutation<
+        ClearEmergencyApiResponse,
+        ClearEmergencyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/emergencies/${queryArg.emergencyId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Emergencies"],
       }),
       setIdentityKey: build.mutation<
         SetIdentityKeyApiResponse,
@@ -978,6 +1028,30 @@ export type MarkAlertSeenApiArg = {
   /** The notification's id. */
   alertId: string;
 };
+export type ListEmergenciesApiResponse =
+  /** status 200 Success */ EmergencyPage;
+export type ListEmergenciesApiArg = void;
+export type RaiseEmergencyApiResponse = /** status 201 Success */ Emergency;
+export type RaiseEmergencyApiArg = {
+  roomId: string;
+};
+export type SetEmergencyPositionApiResponse = unknown;
+export type SetEmergencyPositionApiArg = {
+  roomId: string;
+  emergencyId: string;
+  emergencyPosition: EmergencyPosition;
+};
+export type SetEncryptedEmergencyPositionApiResponse = unknown;
+export type SetEncryptedEmergencyPositionApiArg = {
+  roomId: string;
+  emergencyId: string;
+  encryptedContent: EncryptedContent;
+};
+export type ClearEmergencyApiResponse = unknown;
+export type ClearEmergencyApiArg = {
+  roomId: string;
+  emergencyId: string;
+};
 export type SetIdentityKeyApiResponse = unknown;
 export type SetIdentityKeyApiArg = {
   identityKeyUpdate: IdentityKeyUpdate;
@@ -1630,7 +1704,9 @@ export type Permission =
   | "createEngagement"
   | "useMap"
   | "record"
-  | "alert";
+  | "alert"
+  | "takeOver"
+  | "raiseEmergency";
 export type Room = {
   id: string;
   name: string;
@@ -1648,6 +1724,10 @@ export type Room = {
   messageTtlSec: number | null;
   turnLimitSec: number;
   replayEnabled: boolean;
+  /** The hosts' setting. */
+  emergencyEnabled: boolean;
+  /** `emergencyEnabled`, in a hidden walkie room that is not a direct room. */
+  allowsEmergencies: boolean;
   /** The hosts' setting. */
   aiEnabled: boolean;
   /** `aiEnabled`, in an unencrypted room whose plan includes AI. */
@@ -1670,6 +1750,40 @@ export type Room = {
   permissions: Permission[];
   /** The values of `state` in which the user may send audio or video */
   sendStates: RoomState[];
+};
+export type EmergencyPositionOutput = {
+  lat: number;
+  lng: number;
+  accuracyM: number;
+};
+export type Emergency = {
+  id: string;
+  roomId: string;
+  sender: Profile;
+  /** null until the sender's phone has measured it. An envelope in an encrypted room. */
+  position:
+    | (
+        | EmergencyPositionOutput
+        | {
+            envelope: string;
+          }
+      )
+    | null;
+  createdAt: string;
+};
+export type EmergencyPage = {
+  items: Emergency[];
+  nextCursor: string | null;
+};
+export type EmergencyPosition = {
+  lat: number;
+  lng: number;
+  accuracyM: number;
+};
+export type EncryptedContent = {
+  envelope: string;
+  /** The epoch of the envelope. Refused with `stale_room_key` unless its key is the current one. */
+  keyEpoch: number;
 };
 export type IdentityKeyUpdate = {
   /** The Ed25519 key, then the X25519 key. */
@@ -1745,11 +1859,6 @@ export type KeyDistribution = {
     hasMapKey: boolean;
     wrappedKey: string;
   }[];
-};
-export type EncryptedContent = {
-  envelope: string;
-  /** The epoch of the envelope. Refused with `stale_room_key` unless its key is the current one. */
-  keyEpoch: number;
 };
 export type MediaFile = {
   /** Relative to the server address. */
@@ -2019,12 +2128,23 @@ export type ModerationRequest = {
   targetId: string;
   role?: AssignableRole;
 };
+export type LoggedAction =
+  | "mute"
+  | "unmute"
+  | "remove"
+  | "ban"
+  | "unban"
+  | "admit"
+  | "deny"
+  | "role"
+  | "raise_emergency"
+  | "clear_emergency";
 export type ModerationLogEntry = {
   id: string;
   roomId: string;
   /** null after the account was deleted. */
   actorId: string | null;
-  action: ModerationAction;
+  action: LoggedAction;
   /** null after the account was deleted. */
   targetId: string | null;
   role: Role | null;
@@ -2051,12 +2171,13 @@ export type NotificationKind =
   | "report"
   | "broadcast_live"
   | "invite"
-  | "alert";
+  | "alert"
+  | "emergency";
 export type RoomNotification = {
   id: string;
   kind: NotificationKind;
   roomId: string;
-  /** The message, pin, event, waiting user, report, room, invite or alerted user. */
+  /** The message, pin, event, waiting user, report, room, invite, alerted user or emergency. */
   subjectId: string;
   title: string;
   body: string;
@@ -2270,6 +2391,7 @@ export type NewRoom = {
   messageTtlSec?: (3600 | 86400 | 604800) | null;
   turnLimitSec?: number;
   replayEnabled?: boolean;
+  emergencyEnabled?: boolean;
   aiEnabled?: boolean;
   encrypted?: boolean;
 };
@@ -2289,6 +2411,7 @@ export type RoomUpdate = {
   messageTtlSec?: (3600 | 86400 | 604800) | null;
   turnLimitSec?: number;
   replayEnabled?: boolean;
+  emergencyEnabled?: boolean;
   aiEnabled?: boolean;
   /** null restores the default. */
   splashStartUrl?: string | null;
@@ -2467,6 +2590,7 @@ export type OpenTurn = {
   limitMs: number;
   /** At the time of sending, so that a countdown needs no shared clock. */
   remainingMs: number;
+  isEmergency: boolean;
 };
 export type MissedTurn = {
   turnId: string;
@@ -2517,14 +2641,17 @@ export type Splash = {
   kind: SplashKind;
   remainingMs: number;
 };
-export type TurnDenialReason = "busy" | "muted" | "listener" | "airtime";
+export type TurnDenialReason =
+  "busy" | "muted" | "listener" | "airtime" | "taken_over";
 export type TurnEndReason =
   | "released"
   | "time_limit"
   | "airtime"
   | "disconnected"
   | "no_audio"
-  | "moderator";
+  | "moderator"
+  | "takeover"
+  | "emergency";
 export type ServerEvent =
   | {
       type: "call.participants";
@@ -2660,6 +2787,17 @@ export type ServerEvent =
       /** null when the presenter lifts the finger. */
       point: PagePointOutput | null;
       authorId: string;
+    }
+  | {
+      type: "emergency.updated";
+      roomId: string;
+      emergency: Emergency;
+    }
+  | {
+      type: "emergency.cleared";
+      roomId: string;
+      emergencyId: string;
+      actorId: string;
     }
   | {
       type: "keys.changed";
@@ -2859,6 +2997,7 @@ export type ServerEvent =
       limitMs: number;
       /** At the time of sending, so that a countdown needs no shared clock. */
       remainingMs: number;
+      isEmergency: boolean;
     }
   | {
       type: "turn.denied";
@@ -2906,6 +3045,7 @@ export type InkSegment = {
   offset: number;
   points: PagePoint[];
 };
+export type TurnPriority = "takeover" | "emergency";
 export type ClientEvent =
   | {
       type: "call.microphone";
@@ -3131,6 +3271,7 @@ export type ClientEvent =
   | {
       type: "turn.request";
       roomId: string;
+      priority?: TurnPriority;
     }
   | {
       type: "turn.end";
@@ -3188,6 +3329,11 @@ export const {
   useOpenDirectRoomMutation,
   useSendAlertMutation,
   useMarkAlertSeenMutation,
+  useListEmergenciesQuery,
+  useRaiseEmergencyMutation,
+  useSetEmergencyPositionMutation,
+  useSetEncryptedEmergencyPositionMutation,
+  useClearEmergencyMutation,
   useSetIdentityKeyMutation,
   useGetRoomKeysQuery,
   useDistributeRoomKeyMutation,

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { MicrophonePromptSheet } from '../features/base/mediaSession/MicrophonePromptSheet';
 import { Toast } from '../features/base/toast/Toast';
 import { IncomingAlert } from '../features/direct/components/IncomingAlert';
+import { EmergencyLayout } from '../features/emergency/components/EmergencyLayout';
 import { OnAirLayout } from '../features/onAir/components/OnAirLayout';
 import { RoomAudioGuard } from '../features/recordings/components/RoomAudioGuard';
 import { RootNavigator } from '../navigation/RootNavigator';
@@ -17,15 +18,17 @@ export function App({ store, dependencies }: Runtime) {
   return (
     <AppProviders store={store} dependencies={dependencies}>
       {/* Outside the boundary, because a failed screen does not stop the microphone. */}
-      <OnAirLayout>
-        <ErrorBoundary onError={dependencies.services.crashReporter.reportError}>
-          <RootNavigator />
-          <MicrophonePromptSheet />
-          <Toast />
-          <IncomingAlert />
-          <RoomAudioGuard />
-        </ErrorBoundary>
-      </OnAirLayout>
+      <EmergencyLayout>
+        <OnAirLayout>
+          <ErrorBoundary onError={dependencies.services.crashReporter.reportError}>
+            <RootNavigator />
+            <MicrophonePromptSheet />
+            <Toast />
+            <IncomingAlert />
+            <RoomAudioGuard />
+          </ErrorBoundary>
+        </OnAirLayout>
+      </EmergencyLayout>
     </AppProviders>
   );
 }

@@ -14,6 +14,12 @@ const getMapSelector = weakMapMemoize((roomId: string) =>
   api.endpoints.getRoomMap.select({ roomId }),
 );
 
+const selectEmergencyPositions = createSelector(
+  [(state: RootState) => state.emergency.items, (_state: RootState, roomId: string) => roomId],
+  (items, roomId) =>
+    items.filter(item => item.roomId === roomId).flatMap(item => item.position ?? []),
+);
+
 const selectEnvelopes = createSelector(
   [
     (state: RootState, roomId: string) => selectRoomChat(state, roomId).messages,
@@ -23,9 +29,18 @@ const selectEnvelopes = createSelector(
     (state: RootState, roomId: string) =>
       state.document.roomId === roomId ? state.document.current?.envelope : null,
     selectReportedMessages,
+    selectEmergencyPositions,
   ],
-  (messages, pins, locations = [], grantableItems = [], documentEnvelope, reportedMessages) => {
-    const items = [...pins, ...locations, ...grantableItems];
+  (
+    messages,
+    pins,
+    locations = [],
+    grantableItems = [],
+    documentEnvelope,
+    reportedMessages,
+    emergencyPositions,
+  ) => {
+    const items = [...emergencyPositions, ...pins, ...locations, ...grantableItems];
     const texts = [
       documentEnvelope ?? '',
       ...items.map(item => ('envelope' in item ? item.envelope : '')),

@@ -10,6 +10,7 @@ import { addCallListeners } from '../features/call/callListeners';
 import { addChatListeners } from '../features/chat/chatListeners';
 import { addConferenceListeners } from '../features/conference/conferenceListeners';
 import { addAlertListeners } from '../features/direct/alertListeners';
+import { addEmergencyListeners } from '../features/emergency/listeners';
 import { addScheduleListeners } from '../features/engage/events/scheduleListeners';
 import { addPollListeners } from '../features/engage/polls/pollListeners';
 import { addQuestionListeners } from '../features/engage/questions/questionListeners';
@@ -32,6 +33,7 @@ export function addAppListeners(startListening: StartListening): void {
   addBlockListeners(startListening);
   addChatListeners(startListening);
   addConnectionListeners(startListening);
+  addEmergencyListeners(startListening);
   addEncryptionListeners(startListening, envelopeSource);
   addHardwareButtonListeners(startListening);
   addInviteListeners(startListening);

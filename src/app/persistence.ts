@@ -16,6 +16,7 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
   blocks: ['ids', 'entities', 'isLoaded'],
   connection: ['clockOffsetMs'],
   drafts: ['byRoomId'],
+  emergency: ['items'],
   encryption: ['identityKey', 'rooms'],
   map: ['hasRequestedPermission', 'pinsByRoomId', 'queuedModes'],
   navigation: ['requestedRoute'],

@@ -17,6 +17,7 @@ import { outboxSlice } from '../features/chat/outboxSlice';
 import { typingSlice } from '../features/chat/typingSlice';
 import { conferenceSlice } from '../features/conference/conferenceSlice';
 import { alertsSlice } from '../features/direct/alertsSlice';
+import { emergencySlice } from '../features/emergency/emergencySlice';
 import { hardwareButtonSlice } from '../features/hardwareButton/hardwareButtonSlice';
 import { mapSlice } from '../features/map/mapSlice';
 import { streetsSlice } from '../features/map/streets/streetsSlice';
@@ -42,6 +43,7 @@ const combinedReducer = combineSlices(
   connectionSlice,
   documentSlice,
   draftsSlice,
+  emergencySlice,
   encryptionSlice,
   hardwareButtonSlice,
   mediaSessionSlice,

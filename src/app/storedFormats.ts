@@ -1,5 +1,10 @@
 import { markSharesUnchecked } from '../features/base/encryption/lib/storedFormat';
-import { addRoomAppearance, addRoomPeer, addSendStates } from '../features/base/rooms/storedFormat';
+import {
+  addEmergencySettings,
+  addRoomAppearance,
+  addRoomPeer,
+  addSendStates,
+} from '../features/base/rooms/storedFormat';
 import { addQueuedExpiry } from '../features/map/lib/addQueuedExpiry';
 import { listResumeRooms } from '../features/walkie/lib/storedFormat';
 import type { RootState } from './rootReducer';
@@ -17,7 +22,7 @@ type Migration = (fields: StoredFields) => StoredFields;
 export const MIGRATIONS: Partial<Record<FormatName, Migration[]>> = {
   encryption: [markSharesUnchecked],
   map: [addQueuedExpiry],
-  rooms: [addRoomAppearance, addRoomPeer, addSendStates],
+  rooms: [addRoomAppearance, addRoomPeer, addSendStates, addEmergencySettings],
   talk: [listResumeRooms],
 };
 

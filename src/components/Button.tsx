@@ -14,6 +14,8 @@ interface Props extends TouchableProps {
   variant?: ControlVariant;
   size?: 'regular' | 'compact';
   isLoading?: boolean;
+  /** For a row whose height is fixed. */
+  maxFontSizeMultiplier?: number;
 }
 
 export function Button({
@@ -22,6 +24,7 @@ export function Button({
   variant = 'primary',
   size = 'regular',
   isLoading,
+  maxFontSizeMultiplier,
   disabled,
   style,
   ...props
@@ -49,6 +52,7 @@ export function Button({
         variant={size === 'compact' ? 'label' : 'bodyStrong'}
         color={foreground}
         align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}
       >
         {label}

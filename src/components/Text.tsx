@@ -18,12 +18,13 @@ export function Text({
   align,
   isTabular,
   style,
+  maxFontSizeMultiplier = REDUCED_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE,
   ...props
 }: Props) {
   const { colors, typography } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={REDUCED_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

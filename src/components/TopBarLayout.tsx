@@ -1,11 +1,11 @@
 import { createContext, type PropsWithChildren, type ReactNode, useContext, useMemo } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 const TopBarContext = createContext<ReactNode>(null);
 
-/** Repeats the bar inside a native modal, which lies above the root view. */
+/** Repeats the bars inside a native modal, which lies above the root view. */
 export function TopBarOutlet() {
   return useContext(TopBarContext);
 }
@@ -16,18 +16,27 @@ interface Props {
   reservedHeight: number;
 }
 
-/** Shows `bar`, if any, above the screens in `children`, which leave space as for the status bar. */
+/**
+ * Shows `bar`, if any, above the screens in `children`, which leave space as for the status bar.
+ * The bar of a nested layout lies below it.
+ */
 export function TopBarLayout({ bar, reservedHeight, children }: PropsWithChildren<Props>) {
+  const outerBars = useContext(TopBarContext);
   const insets = useSafeAreaInsets();
   const { top, left, right } = insets;
   const screenTop = bar ? top + reservedHeight : top;
   const screenInsets = useMemo(() => ({ ...insets, top: screenTop }), [insets, screenTop]);
-  const positionedBar = bar ? (
-    <View style={{ position: 'absolute', top, left, right }}>{bar}</View>
-  ) : null;
+  const positionedBar = bar ? <View style={[styles.bar, { top, left, right }]}>{bar}</View> : null;
 
   return (
-    <TopBarContext value={positionedBar}>
+    <TopBarContext
+      value={
+        <>
+          {outerBars}
+          {positionedBar}
+        </>
+      }
+    >
       <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
       {positionedBar && Platform.OS === 'ios' ? (
         // Also above the system's pickers and share sheet, which can hold no outlet.
@@ -40,3 +49,7 @@ export function TopBarLayout({ bar, reservedHeight, children }: PropsWithChildre
     </TopBarContext>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { position: 'absolute', pointerEvents: 'box-none' },
+});

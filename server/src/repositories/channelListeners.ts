@@ -1,9 +1,9 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { definePreparedQuery } from '../db/preparedQuery.js';
 import { memberships } from '../db/tables/rooms.js';
-import { channelListeners } from '../db/tables/turns.js';
+import { channelListeners, turns } from '../db/tables/turns.js';
 import { users } from '../db/tables/users.js';
 
 export interface WakeableListener {
@@ -52,6 +52,16 @@ export async function listListenedRoomIds(db: Database, userIds: string[]): Prom
     .from(channelListeners)
     .where(sql`${channelListeners.userId} = any(${sql.param(userIds)}::uuid[])`);
   return rows.map(row => row.roomId);
+}
+
+/** Returns nobody while the floor is free. */
+export async function listOpenTurnListenerIds(db: Database, roomId: string): Promise<string[]> {
+  const rows = await db
+    .select({ userId: channelListeners.userId })
+    .from(channelListeners)
+    .innerJoin(turns, and(eq(turns.roomId, roomId), isNull(turns.endedAt)))
+    .where(and(eq(channelListeners.roomId, roomId), eq(channelListeners.isPaused, false)));
+  return rows.map(row => row.userId);
 }
 
 const queryWakeableListeners = definePreparedQuery('list_wakeable_listeners', db =>

@@ -2,12 +2,17 @@ import { and, eq, lt, notInArray, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { stageDocuments } from '../db/tables/documents.js';
+import { emergencies } from '../db/tables/emergencies.js';
 import { keyGrants } from '../db/tables/encryption.js';
 import { meetPins } from '../db/tables/map.js';
 import type { GrantableItem } from '../schemas/encryption.js';
 
 const ITEM_SOURCES = {
   document: { table: stageDocuments, envelope: sql<string | null>`${stageDocuments.envelope}` },
+  emergency: {
+    table: emergencies,
+    envelope: sql<string | null>`${emergencies.position} ->> 'envelope'`,
+  },
   pin: { table: meetPins, envelope: sql<string | null>`${meetPins.content} ->> 'envelope'` },
 };
 

@@ -19,6 +19,8 @@ interface RecipientFilter {
   userId?: string;
   /** If set, a member whose level is `mentions` is returned only if listed here. */
   mentionedUserIds?: string[];
+  /** Also returns the members whose level is `off`. */
+  includesLevelOff?: boolean;
 }
 
 const isActive = eq(memberships.status, 'active');
@@ -36,7 +38,7 @@ const effectiveLevel = sql<NotificationLevel>`coalesce(
 export function listRecipients(
   db: Database,
   roomId: string,
-  { userId, mentionedUserIds }: RecipientFilter,
+  { userId, mentionedUserIds, includesLevelOff }: RecipientFilter,
 ): Promise<Recipient[]> {
   const blockedIds = db
     .select({ id: blocks.blockedId })
@@ -57,7 +59,7 @@ export function listRecipients(
       and(
         eq(memberships.roomId, roomId),
         isActive,
-        ne(effectiveLevel, 'off'),
+        includesLevelOff ? undefined : ne(effectiveLevel, 'off'),
         userId ? eq(memberships.userId, userId) : undefined,
         mentionedUserIds &&
           or(eq(effectiveLevel, 'all'), inArray(memberships.userId, mentionedUserIds)),

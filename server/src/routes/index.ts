@@ -3,6 +3,7 @@ import { authOperations } from './auth.js';
 import { billingOperations } from './billing.js';
 import { blockOperations } from './blocks.js';
 import { directRoomOperations } from './directRooms.js';
+import { emergencyOperations } from './emergencies.js';
 import { encryptionOperations } from './encryption.js';
 import { fileOperations } from './files.js';
 import { healthOperations } from './health.js';
@@ -29,6 +30,7 @@ export const operations: Operation[] = [
   ...billingOperations,
   ...blockOperations,
   ...directRoomOperations,
+  ...emergencyOperations,
   ...encryptionOperations,
   ...fileOperations,
   ...healthOperations,

@@ -79,7 +79,9 @@ const keyShareSchema = z
 
 const grantableItemSchema = z
   .object({ id: idSchema, envelope: z.string(), grant: z.string().nullable() })
-  .describe('A meet pin or the open document, which members who join later may also read.')
+  .describe(
+    "A meet pin, an emergency's position or the open document, which later members may also read.",
+  )
   .meta({ id: 'GrantableItem' });
 
 export const roomKeysSchema = z

@@ -4,6 +4,7 @@ import { callClientEvents, callServerEvents } from './call.js';
 import { chatClientEvents, chatServerEvents } from './chatEvents.js';
 import { connectionClientEvents, connectionServerEvents } from './connection.js';
 import { documentClientEvents, documentServerEvents } from './documents.js';
+import { emergencyServerEvents } from './emergencies.js';
 import { encryptionServerEvents } from './encryption.js';
 import { inviteServerEvents } from './invites.js';
 import { mapClientEvents, mapServerEvents } from './map.js';
@@ -45,6 +46,7 @@ export const serverEventSchema = z
     ...chatServerEvents,
     ...connectionServerEvents,
     ...documentServerEvents,
+    ...emergencyServerEvents,
     ...encryptionServerEvents,
     ...inviteServerEvents,
     ...mapServerEvents,

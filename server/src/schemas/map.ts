@@ -11,7 +11,7 @@ const coordinatesShape = {
   lng: z.number().min(-180).max(180),
 };
 
-const positionShape = { ...coordinatesShape, accuracyM: z.number().min(0).max(1_000_000) };
+export const positionShape = { ...coordinatesShape, accuracyM: z.number().min(0).max(1_000_000) };
 
 const locationSchema = z
   .object({

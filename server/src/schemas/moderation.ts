@@ -6,7 +6,11 @@ import { roleSchema } from './members.js';
 import { createPageSchema } from './pagination.js';
 import { profileSchema } from './users.js';
 
-const moderationActionSchema = z.enum(moderationAction.enumValues).meta({ id: 'ModerationAction' });
+const loggedActionSchema = z.enum(moderationAction.enumValues).meta({ id: 'LoggedAction' });
+
+const moderationActionSchema = loggedActionSchema
+  .exclude(['raise_emergency', 'clear_emergency'])
+  .meta({ id: 'ModerationAction' });
 
 /** The host role moves only with ownership. */
 const assignableRoleSchema = roleSchema.exclude(['host']).meta({ id: 'AssignableRole' });
@@ -28,7 +32,7 @@ const moderationLogEntrySchema = z
     id: idSchema,
     roomId: idSchema,
     actorId: idSchema.nullable().describe('null after the account was deleted.'),
-    action: moderationActionSchema,
+    action: loggedActionSchema,
     targetId: idSchema.nullable().describe('null after the account was deleted.'),
     role: roleSchema.nullable(),
     at: timestampSchema,

@@ -12,7 +12,7 @@ const notificationSchema = z
     kind: notificationKindSchema,
     roomId: idSchema,
     subjectId: idSchema.describe(
-      'The message, pin, event, waiting user, report, room, invite or alerted user.',
+      'The message, pin, event, waiting user, report, room, invite, alerted user or emergency.',
     ),
     title: z.string(),
     body: z.string(),

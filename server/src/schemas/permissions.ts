@@ -19,6 +19,8 @@ export const permissionSchema = z
     'useMap',
     'record',
     'alert',
+    'takeOver',
+    'raiseEmergency',
   ])
   .meta({ id: 'Permission' });
 

@@ -33,6 +33,10 @@ export const roomSchema = z
     messageTtlSec: z.int().nullable(),
     turnLimitSec: z.int(),
     replayEnabled: z.boolean(),
+    emergencyEnabled: z.boolean().describe("The hosts' setting."),
+    allowsEmergencies: z
+      .boolean()
+      .describe('`emergencyEnabled`, in a hidden walkie room that is not a direct room.'),
     aiEnabled: z.boolean().describe("The hosts' setting."),
     usesAi: z.boolean().describe('`aiEnabled`, in an unencrypted room whose plan includes AI.'),
     recordingStartedAt: timestampSchema.nullable().describe('Set while the room is recorded.'),
@@ -99,6 +103,7 @@ const roomSettingsSchema = z.object({
     .max(INPUT_LIMITS.turnLimitMaxSec)
     .optional(),
   replayEnabled: z.boolean().optional(),
+  emergencyEnabled: z.boolean().optional(),
   aiEnabled: z.boolean().optional(),
 });
 

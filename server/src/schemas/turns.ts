@@ -15,19 +15,38 @@ export const openTurnSchema = z
     remainingMs: z
       .int()
       .describe('At the time of sending, so that a countdown needs no shared clock.'),
+    isEmergency: z.boolean(),
   })
   .meta({ id: 'OpenTurn' });
 
 const denialReasonSchema = z
-  .enum(['busy', 'muted', 'listener', 'airtime'])
+  .enum(['busy', 'muted', 'listener', 'airtime', 'taken_over'])
   .meta({ id: 'TurnDenialReason' });
 
 const endReasonSchema = z
-  .enum(['released', 'time_limit', 'airtime', 'disconnected', 'no_audio', 'moderator'])
+  .enum([
+    'released',
+    'time_limit',
+    'airtime',
+    'disconnected',
+    'no_audio',
+    'moderator',
+    'takeover',
+    'emergency',
+  ])
   .meta({ id: 'TurnEndReason' });
 
+const prioritySchema = z
+  .enum(['takeover', 'emergency'])
+  .describe('Ends the open turn first, with this reason. `emergency` also raises an emergency.')
+  .meta({ id: 'TurnPriority' });
+
 export const turnClientEvents = [
-  z.object({ type: z.literal('turn.request'), roomId: idSchema }),
+  z.object({
+    type: z.literal('turn.request'),
+    roomId: idSchema,
+    priority: prioritySchema.optional(),
+  }),
   z.object({
     type: z.literal('turn.end'),
     roomId: idSchema,
@@ -69,3 +88,4 @@ export const turnServerEvents = [
 export type OpenTurn = z.infer<typeof openTurnSchema>;
 export type TurnDenialReason = z.infer<typeof denialReasonSchema>;
 export type TurnEndReason = z.infer<typeof endReasonSchema>;
+export type TurnPriority = z.infer<typeof prioritySchema>;

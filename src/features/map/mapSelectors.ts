@@ -85,5 +85,5 @@ export function selectShouldWatchPosition(state: RootState): boolean {
     return false;
   }
   const isShownOnMap = isMapOpen && hasRequestedPermission && selectIsForeground(state);
-  return isShownOnMap || selectSharingRooms(state).length > 0;
+  return isShownOnMap || state.map.watchRetainCount > 0 || selectSharingRooms(state).length > 0;
 }

@@ -20,6 +20,8 @@ interface MapState {
   /** Opening the map shows the user's position only after the user has once asked for it. */
   hasRequestedPermission: boolean;
   isRequestingPermission: boolean;
+  /** The number of tasks outside the map that are waiting for a position. */
+  watchRetainCount: number;
   /** The phone's exact position. It is never persisted. */
   position?: DevicePosition;
   failure?: PositionFailure;
@@ -43,6 +45,7 @@ export const mapSlice = createSlice({
     isMapOpen: false,
     hasRequestedPermission: false,
     isRequestingPermission: false,
+    watchRetainCount: 0,
     queuedModes: {},
     failedRoomIds: [],
     pinsByRoomId: {},
@@ -77,6 +80,13 @@ export const mapSlice = createSlice({
     },
     positionFailed(state, action: PayloadAction<PositionFailure>) {
       state.failure = action.payload;
+    },
+    watchRetained(state) {
+      state.watchRetainCount += 1;
+    },
+    watchReleased(state) {
+      // A sign-out can have reset the count.
+      state.watchRetainCount = Math.max(0, state.watchRetainCount - 1);
     },
     watchStopped(state) {
       state.position = undefined;
@@ -133,6 +143,8 @@ export const {
   meetPinRemoved,
   positionFailed,
   positionMeasured,
+  watchReleased,
+  watchRetained,
   watchStopped,
 } = mapSlice.actions;
 export const { selectMeetPins } = mapSlice.selectors;

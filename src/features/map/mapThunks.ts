@@ -62,7 +62,7 @@ export function stopAllSharing(): AppThunk {
   };
 }
 
-/** The only way by which a position leaves the phone. */
+/** The only way by which a position leaves the phone, apart from an emergency. */
 export function sendPosition(room: Room, position: DevicePosition): AppThunk<Promise<void>> {
   return (dispatch, getState, { realtime }) => {
     const { lat, lng, accuracyM } =

@@ -32,7 +32,8 @@ export function selectIsTargetVisible(state: RootState, notification: RoomNotifi
   }
   switch (notification.kind) {
     case 'alert':
-      // Its card lies above every screen.
+    case 'emergency':
+      // Its card or banner lies above every screen.
       return true;
     case 'invite':
       return focusedScreen?.name === 'Rooms';

@@ -93,3 +93,10 @@ export function selectAudibleTurn(state: RootState): IncomingTurn | undefined {
   const room = selectIncomingRoom(state);
   return room && selectIsRoomConnected(state, room.id) ? selectIncomingTurn(state) : undefined;
 }
+
+export function selectIsEmergencyAudible(state: RootState): boolean {
+  const turn = selectAudibleTurn(state);
+  return (
+    turn !== undefined && Object.values(state.talk.emergencyTurnIdByRoom).includes(turn.turnId)
+  );
+}

@@ -382,3 +382,38 @@ it('sends only during a press and within the limit, over random sequences', asyn
 
   await fc.assert(property, { seed: 20270109, numRuns: 30 });
 });
+
+describe('a turn that a host takes over', () => {
+  async function interruptTurn() {
+    const walkie = await startTurn();
+    walkie.receiveEvent({
+      type: 'turn.end',
+      turnId: 'turn-1',
+      speakerId: testUser.id,
+      reason: 'takeover',
+      durationMs: 300,
+    });
+    walkie.store.dispatch(endTouch());
+    await advanceTime(100);
+    return walkie;
+  }
+
+  it('stops sending, with a sound of its own', async () => {
+    const { isSending, sounds } = await interruptTurn();
+
+    expect([isSending(), sounds.at(-1)]).toEqual([false, 'interrupted']);
+  });
+
+  it.each([
+    [4500, false],
+    [5000, true],
+  ])('lets a press after %i ms send: %s', async (delayMs, isSendingExpected) => {
+    const { isSending, store } = await interruptTurn();
+    await advanceTime(delayMs);
+
+    store.dispatch(beginTouch());
+    await advanceTime(300);
+
+    expect(isSending()).toBe(isSendingExpected);
+  });
+});

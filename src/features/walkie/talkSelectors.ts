@@ -7,9 +7,10 @@ import {
   selectSessionRooms,
 } from '../base/mediaSession/mediaSessionSlice';
 import { isAwaitingPeer } from '../base/rooms/isAwaitingPeer';
+import { getPressPriority } from './lib/talkMachine';
 import { selectIsAudioBlocked } from './linkSlice';
 import { selectPlayback } from './playbackSlice';
-import { selectTurn, type Turn } from './talkSlice';
+import { selectTalkState, selectTurn, type Turn } from './talkSlice';
 
 /** Whether a press can take the floor, or else why not. */
 export type TalkAvailability =
@@ -24,6 +25,7 @@ export type TalkAvailability =
   | 'notAccepted'
   | 'airtime'
   | 'microphoneDenied'
+  | 'takenOver'
   | 'busy';
 
 const NO_ROOMS: Room[] = [];
@@ -57,6 +59,10 @@ export function selectPressRoomId(state: RootState): string | undefined {
   return state.talk.pressRoomId ?? selectTalkRoomId(state);
 }
 
+function selectPressPriority(state: RootState, roomId: string) {
+  return roomId === selectPressRoomId(state) ? getPressPriority(selectTalkState(state)) : undefined;
+}
+
 /** Returns `Infinity` on a tier without a daily limit. */
 export function selectRemainingAirtimeSec({ account: { user } }: RootState): number {
   return Math.max(0, (user?.limits.dailyAirtimeSec ?? Infinity) - (user?.airtimeTodaySec ?? 0));
@@ -88,7 +94,10 @@ export function selectTalkRestriction(state: RootState, room: Room): TalkAvailab
   if (isAwaitingPeer(room)) {
     return 'notAccepted';
   }
-  if (selectRemainingAirtimeSec(state) === 0) {
+  if (
+    selectRemainingAirtimeSec(state) === 0 &&
+    selectPressPriority(state, room.id) !== 'emergency'
+  ) {
     return 'airtime';
   }
   return state.mediaSession.isMicrophoneDenied ? 'microphoneDenied' : undefined;
@@ -118,11 +127,17 @@ export function selectTalkAvailability(
   if (!selectIsRoomConnected(state, room.id)) {
     return 'connecting';
   }
+  if (selectPressPriority(state, room.id)) {
+    return 'ready';
+  }
   // A press interrupts a replay and any other room, but not a turn that this room is playing.
   const playback = selectPlayback(state);
   const isBusy =
     playback?.roomId === room.id
       ? playback.kind !== 'replay'
       : selectOtherMemberTurn(state, room.id);
-  return isBusy ? 'busy' : 'ready';
+  if (isBusy) {
+    return 'busy';
+  }
+  return state.talk.cooldownRoomId === room.id ? 'takenOver' : 'ready';
 }

@@ -36,6 +36,10 @@ interface TalkSliceState {
   /** The walkie rooms that are switched on, stored so that listening resumes after a restart. */
   resumeRoomIds: string[];
   turnByRoom: Record<string, Turn | undefined>;
+  /** The newest emergency turn. It outlasts the floor, because its playback can. */
+  emergencyTurnIdByRoom: Record<string, string | undefined>;
+  /** A host has just taken over the user's turn in this room, so the server denies a press. */
+  cooldownRoomId: string | null;
   lastTurnByRoom: Record<string, { speaker: Profile; endedAtMs: number } | undefined>;
   /** The PushToTalk token of the joined iOS channel. */
   pttToken: string | null;
@@ -48,6 +52,8 @@ const initialState: TalkSliceState = {
   pressRoomId: null,
   resumeRoomIds: [],
   turnByRoom: {},
+  emergencyTurnIdByRoom: {},
+  cooldownRoomId: null,
   lastTurnByRoom: {},
   pttToken: null,
 };
@@ -68,6 +74,9 @@ export const talkSlice = createSlice({
     restartBlockChanged(state, action: PayloadAction<boolean>) {
       state.isRestartBlocked = action.payload;
     },
+    cooldownChanged(state, action: PayloadAction<string | null>) {
+      state.cooldownRoomId = action.payload;
+    },
     resumeRoomsChanged(state, action: PayloadAction<string[]>) {
       state.resumeRoomIds = action.payload;
     },
@@ -76,6 +85,9 @@ export const talkSlice = createSlice({
       action: PayloadAction<{ roomId: string; turn: OpenTurn | null; receivedAtMs: number }>,
     ) {
       const { roomId, turn, receivedAtMs } = action.payload;
+      if (turn?.isEmergency) {
+        state.emergencyTurnIdByRoom[roomId] = turn.turnId;
+      }
       if (!turn) {
         delete state.turnByRoom[roomId];
       } else if (turn.turnId !== state.turnByRoom[roomId]?.turnId) {
@@ -94,14 +106,15 @@ export const talkSlice = createSlice({
   },
   extraReducers: builder => {
     builder
-      .addCase(getEventAction('turn.end'), (state, { payload: { roomId, turnId, durationMs } }) => {
+      .addCase(getEventAction('turn.end'), (state, { payload }) => {
+        const { roomId, turnId, durationMs, reason } = payload;
         const turn = state.turnByRoom[roomId];
         if (turn?.turnId === turnId) {
           const endedAtMs = turn.endsAtMs - turn.limitMs + durationMs;
           state.lastTurnByRoom[roomId] = { speaker: turn.speaker, endedAtMs };
           delete state.turnByRoom[roomId];
         }
-        state.machine = getNextTalkState(state.machine, { type: 'turnEnded', turnId });
+        state.machine = getNextTalkState(state.machine, { type: 'turnEnded', turnId, reason });
       })
       .addCase(connectionLost, state => {
         state.turnByRoom = {};
@@ -129,6 +142,7 @@ export const talkSlice = createSlice({
 });
 
 export const {
+  cooldownChanged,
   holdChanged,
   pttTokenReceived,
   restartBlockChanged,

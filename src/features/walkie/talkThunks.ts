@@ -1,6 +1,8 @@
+import type { TurnPriority } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
 import { toastShown } from '../base/toast/toastSlice';
 import { getActivePress } from './lib/talkMachine';
+import { switchRoomOn } from './listeningThunks';
 import { holdChanged, selectTalkState, talkInputReceived } from './talkSlice';
 
 /** Starts a hands-free turn, or ends the press that is in progress. */
@@ -12,6 +14,15 @@ export function toggleTalk(roomId?: string): AppThunk {
         isPressed ? { type: 'released' } : { type: 'pressed', press: 'toggle', roomId },
       ),
     );
+  };
+}
+
+/** Starts a hands-free turn that takes the floor. It replaces a press that is in progress. */
+export function startPriorityTurn(roomId: string, priority: TurnPriority): AppThunk {
+  return dispatch => {
+    dispatch(talkInputReceived({ type: 'released' }));
+    dispatch(switchRoomOn(roomId));
+    dispatch(talkInputReceived({ type: 'pressed', press: priority, roomId }));
   };
 }
 

@@ -42,6 +42,7 @@ const UNAVAILABLE_CONTENT = {
   microphoneDenied: { label: 'Listen only', icon: MicOff },
   notAccepted: { label: 'Waiting for them', icon: Hourglass },
   airtime: { label: 'No airtime left', icon: Hourglass },
+  takenOver: { label: 'Channel busy', icon: MicOff },
   busy: { label: 'Channel busy', icon: MicOff },
 };
 

@@ -26,6 +26,16 @@ function getChannel({ kind, isMention }: RoomNotification): AndroidChannel {
       vibrationPattern,
     };
   }
+  if (kind === 'emergency') {
+    const vibrationPattern = [300, 700, 300, 700, 300, 700];
+    return {
+      id: 'emergencies',
+      name: 'Emergencies',
+      importance,
+      sound: 'default',
+      vibrationPattern,
+    };
+  }
   if (kind === 'invite') {
     return { id: 'invites', name: 'Invites', importance, sound: 'default' };
   }
@@ -60,6 +70,7 @@ async function showOnAndroid(notification: RoomNotification, timeoutMs: number):
       showTimestamp: true,
       timeoutAfter: timeoutMs,
       ...(notification.kind === 'alert' && { loopSound: true, lightUpScreen: true }),
+      ...(notification.kind === 'emergency' && { lightUpScreen: true }),
     },
   });
 }
@@ -75,7 +86,7 @@ async function showOnIos(notification: RoomNotification): Promise<void> {
     ios: {
       threadId: notification.roomId,
       sound: 'default',
-      ...(notification.kind === 'alert' && {
+      ...((notification.kind === 'alert' || notification.kind === 'emergency') && {
         sound: 'alert.wav',
         interruptionLevel: 'timeSensitive',
       }),

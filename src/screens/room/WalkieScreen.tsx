@@ -2,7 +2,6 @@ import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useAppDispatch } from '../../app/redux';
-import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { roomOpened } from '../../features/base/mediaSession/mediaSessionSlice';
@@ -10,10 +9,12 @@ import { useRoom } from '../../features/base/rooms/RoomContext';
 import { describeAttendance } from '../../features/base/rooms/roomLabels';
 import { RoomTheme } from '../../features/base/rooms/RoomTheme';
 import { AlertButton } from '../../features/direct/components/AlertButton';
+import { EmergencyControl } from '../../features/emergency/components/EmergencyControl';
 import { OpenPollCard } from '../../features/engage/polls/components/OpenPollCard';
 import { InviteButton } from '../../features/invites/components/InviteButton';
 import { useInviteSheet } from '../../features/invites/useInviteSheet';
 import { useMemberMenu } from '../../features/members/useMemberMenu';
+import { ChannelActions } from '../../features/walkie/components/ChannelActions';
 import { ChannelCard } from '../../features/walkie/components/ChannelCard';
 import { MemberStrip } from '../../features/walkie/components/MemberStrip';
 import { TalkButton } from '../../features/walkie/components/TalkButton';
@@ -39,7 +40,7 @@ export function WalkieScreen() {
   const topRow = (
     <View style={styles.topRow}>
       {isCompact && action ? (
-        <Button {...action} variant="tonal" size="compact" />
+        <ChannelActions action={action} isCompact />
       ) : (
         <MemberStrip
           roomId={room.id}
@@ -75,14 +76,12 @@ export function WalkieScreen() {
             </RoomTheme>
           </View>
           {!isCompact && (
-            <View style={styles.action}>
-              {action && <Button {...action} variant="text" size="compact" />}
-            </View>
+            <View style={styles.action}>{action && <ChannelActions action={action} />}</View>
           )}
           {isLandscape && <TalkOptions />}
         </View>
         <RoomTheme color={room.color}>
-          <TalkButton roomId={room.id} />
+          <TalkButton roomId={room.id}>{room.allowsEmergencies && <EmergencyControl />}</TalkButton>
         </RoomTheme>
         {!isLandscape && (
           <View style={!isCompact && styles.spacedOptions}>

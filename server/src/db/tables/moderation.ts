@@ -14,6 +14,8 @@ export const moderationAction = pgEnum('moderation_action', [
   'admit',
   'deny',
   'role',
+  'raise_emergency',
+  'clear_emergency',
 ]);
 
 export const moderationLog = pgTable(

@@ -16,6 +16,7 @@ export const notificationKind = pgEnum('notification_kind', [
   'broadcast_live',
   'invite',
   'alert',
+  'emergency',
 ]);
 export const notificationLevel = pgEnum('notification_level', ['all', 'mentions', 'off']);
 

@@ -72,6 +72,7 @@ export const rooms = pgTable(
     messageTtlSec: integer(),
     turnLimitSec: integer().notNull(),
     replayEnabled: boolean().notNull().default(true),
+    emergencyEnabled: boolean().notNull().default(true),
     aiEnabled: boolean().notNull().default(true),
     /** The `createdAt` of the room's active recording. */
     recordingStartedAt: timestamptz(),

@@ -9,9 +9,9 @@ export const walkieHandlers: EventHandlers<
   'turn' | 'playback' | 'receipt' | 'replay',
   LiveContext
 > = {
-  async 'turn.request'(context, userId, { roomId }) {
+  async 'turn.request'(context, userId, { roomId, priority }) {
     await claimFloorRoom(context, userId, roomId);
-    await requestTurn(context, userId, roomId);
+    await requestTurn(context, userId, roomId, priority);
   },
   'turn.end': releaseTurn,
 

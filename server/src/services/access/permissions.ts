@@ -18,6 +18,13 @@ const isListener: PermissionRule = ({ membership }) => membership.role === 'list
 const isPodium: PermissionRule = ({ room }) => room.mode === 'podium';
 const hasSpeakingRole: PermissionRule = access =>
   isPodium(access) ? isOnStage(access) : !isListener(access);
+const canSpeak: PermissionRule = access =>
+  hasSpeakingRole(access) && !access.membership.mutedByHost;
+
+/** In a public room any stranger could sound the alarm, and a direct room has no host to stop it. */
+export function allowsEmergencies(room: RoomAccess['room']): boolean {
+  return room.emergencyEnabled && room.mode === 'walkie' && room.hidden && room.peerId === null;
+}
 
 export function hasMapAccess(
   mode: RoomAccess['room']['mode'],
@@ -35,7 +42,7 @@ const RULES: Record<Permission, PermissionRule> = {
   invite: access => !isListener(access) && !isDirect(access),
   manageInvites: isModerator,
   moderate: isModerator,
-  speak: access => hasSpeakingRole(access) && !access.membership.mutedByHost,
+  speak: canSpeak,
   replay: ({ room }) => room.mode === 'walkie' && room.replayEnabled,
   chat: isMember,
   pinMessage: access => !isPodium(access) || isModerator(access),
@@ -45,6 +52,8 @@ const RULES: Record<Permission, PermissionRule> = {
   useMap: ({ room, membership }) => hasMapAccess(room.mode, membership.role),
   record: access => isModerator(access) && !access.room.encrypted,
   alert: isDirect,
+  takeOver: access => access.room.mode === 'walkie' && isModerator(access) && canSpeak(access),
+  raiseEmergency: access => allowsEmergencies(access.room) && canSpeak(access),
 };
 
 export function hasPermission(access: RoomAccess, permission: Permission): boolean {

@@ -15,7 +15,11 @@ export async function listGrantableItems(
   const roomId = access.room.id;
   const documents = await keyGrantRepository.listEncryptedItems(db, roomId, 'document');
   return hasPermission(access, 'useMap')
-    ? [...documents, ...(await keyGrantRepository.listEncryptedItems(db, roomId, 'pin'))]
+    ? [
+        ...documents,
+        ...(await keyGrantRepository.listEncryptedItems(db, roomId, 'pin')),
+        ...(await keyGrantRepository.listEncryptedItems(db, roomId, 'emergency')),
+      ]
     : documents;
 }
 
@@ -27,7 +31,7 @@ export async function setKeyGrant(
 ): Promise<void> {
   const items = await listGrantableItems(db, await requirePermission(db, userId, roomId, 'view'));
   if (!items.some(item => item.id === itemId)) {
-    throw new ApiError('not_found', `Room ${roomId} has no pin or document ${itemId}`);
+    throw new ApiError('not_found', `Room ${roomId} has no grantable item ${itemId}`);
   }
   await requireCurrentKey(db, roomId, grant.keyEpoch);
   if (await keyGrantRepository.upsertKeyGrant(db, { roomId, itemId, ...grant })) {

@@ -3,6 +3,7 @@ import { subHours } from 'date-fns/subHours';
 
 import type { ServerContext } from '../../context.js';
 import type { NotificationRow } from '../../db/tables/notifications.js';
+import { listOpenTurnListenerIds } from '../../repositories/channelListeners.js';
 import { clearDeviceToken } from '../../repositories/deviceTokens.js';
 import * as notificationRepository from '../../repositories/notifications.js';
 import type { RoomNotification } from '../../schemas/notifications.js';
@@ -39,8 +40,8 @@ async function sendPush(
   context: ServerContext,
   deviceToken: string,
   notification: RoomNotification,
+  isRinging: boolean,
 ): Promise<boolean> {
-  const isRinging = notification.kind === 'alert';
   // iOS cannot withdraw an alert while the app is not running.
   const body = notification.redactedBody ?? notification.body;
   const result = await context.pushSender.sendAlert({
@@ -56,7 +57,19 @@ async function sendPush(
   if (result === 'token_invalid') {
     await clearDeviceToken(context.db, 'pushToken', deviceToken);
   }
-  return result === 'failed' || (result === 'sent' && isRinging);
+  return result === 'failed' || (result === 'sent' && notification.kind === 'alert');
+}
+
+/** An emergency does not ring for the listeners of an open turn, because that would mask it. */
+async function listRingingUserIds(
+  { db }: ServerContext,
+  { row, recipients }: Delivery,
+): Promise<string[]> {
+  if (row.kind !== 'alert' && row.kind !== 'emergency') {
+    return [];
+  }
+  const listenerIds = row.kind === 'emergency' ? await listOpenTurnListenerIds(db, row.roomId) : [];
+  return recipients.map(({ userId }) => userId).filter(userId => !listenerIds.includes(userId));
 }
 
 /** Returns the ids of the users whose push must be repeated. A retry sends only to those. */
@@ -75,11 +88,13 @@ async function sendDelivery(context: ServerContext, delivery: Delivery): Promise
     return [];
   }
 
+  const ringingUserIds = await listRingingUserIds(context, delivery);
   const retryUserIds: string[] = [];
   for (let index = 0; index < targets.length; index += MAX_CONCURRENT_PUSH_COUNT) {
     await Promise.all(
       targets.slice(index, index + MAX_CONCURRENT_PUSH_COUNT).map(async ({ userId, pushToken }) => {
-        if (pushToken && (await sendPush(context, pushToken, notification))) {
+        const isRinging = ringingUserIds.includes(userId);
+        if (pushToken && (await sendPush(context, pushToken, notification, isRinging))) {
           retryUserIds.push(userId);
         }
       }),

@@ -68,9 +68,10 @@ function isEligible(
   recipient: Recipient,
   ownedRoom: OwnedRoom,
 ): boolean {
-  const { membership, blockedUserIds } = recipient;
+  const { membership, level, blockedUserIds } = recipient;
   return (
     row.authorId !== membership.userId &&
+    (level !== 'off' || row.kind === 'emergency') &&
     !blockedUserIds.some(id => id === row.authorId || id === subject.askerId) &&
     row.createdAt >= membership.joinedAt &&
     hasPermission({ ...ownedRoom, membership }, SUBJECT_TYPES[row.kind].permission) &&
@@ -130,7 +131,8 @@ export async function resolveDeliveries(
   const mentionedUserIds = candidates.every(({ row }) => row.kind === 'message')
     ? [...new Set(candidates.flatMap(({ subject }) => subject.mentionedUserIds ?? []))]
     : undefined;
-  const members = await listRecipients(db, roomId, { userId, mentionedUserIds });
+  const includesLevelOff = candidates.some(({ row }) => row.kind === 'emergency');
+  const members = await listRecipients(db, roomId, { userId, mentionedUserIds, includesLevelOff });
   const selections = new Map(
     members.map(member => [member, selectCandidates(candidates, member, ownedRoom)]),
   );

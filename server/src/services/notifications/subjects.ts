@@ -3,6 +3,7 @@ import type { MessageRow } from '../../db/tables/messages.js';
 import type { MembershipRow, RoomRow } from '../../db/tables/rooms.js';
 import type { ScheduledEventRow } from '../../db/tables/scheduledEvents.js';
 import { findPendingInvites } from '../../repositories/addressedInvites.js';
+import { listRoomEmergencies } from '../../repositories/emergencies.js';
 import * as subjectRepository from '../../repositories/notificationSubjects.js';
 import type { OwnedRoom } from '../../repositories/rooms.js';
 import type { NotificationKind } from '../../schemas/notifications.js';
@@ -165,6 +166,16 @@ export const SUBJECT_TYPES: Record<NotificationKind, SubjectType> = {
       ),
   },
 
+  emergency: {
+    permission: 'view',
+    async findSubjects(db, room) {
+      const emergencies = await listRoomEmergencies(db, room.id);
+      return emergencies.map(({ id }) => ({
+        id,
+        formatBody: name => `Emergency: ${name} needs help`,
+      }));
+    },
+  },
   member_waiting: {
     permission: 'moderate',
     async findSubjects(db, room, ids) {

@@ -2,6 +2,7 @@ import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import type { MembershipRow } from '../../db/tables/rooms.js';
 import { ApiError } from '../../errors.js';
+import { deleteEmergencyOfSender } from '../../repositories/emergencies.js';
 import { addInviteUses } from '../../repositories/invites.js';
 import * as membershipRepository from '../../repositories/memberships.js';
 import {
@@ -63,6 +64,7 @@ export async function endMembership(
   if (membership.status === 'waiting' && membership.inviteId) {
     await addInviteUses(transaction, membership.inviteId, -1);
   }
+  await deleteEmergencyOfSender(transaction, membership.roomId, membership.userId);
   return membershipRepository.updateMembership(transaction, membership.roomId, membership.userId, {
     status,
     role: membership.role === 'listener' ? 'listener' : 'member',

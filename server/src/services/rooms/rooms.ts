@@ -14,6 +14,7 @@ import type { NewRoom, Room, RoomMode, RoomUpdate } from '../../schemas/rooms.js
 import type { Profile } from '../../schemas/users.js';
 import { getAiDenial } from '../access/aiAccess.js';
 import {
+  allowsEmergencies,
   listPermissions,
   listSendStates,
   requirePermission,
@@ -55,6 +56,8 @@ function toRoom(access: RoomAccess, memberCount: number, peers: Profile[] = []):
     messageTtlSec: room.messageTtlSec,
     turnLimitSec: room.turnLimitSec,
     replayEnabled: room.replayEnabled,
+    emergencyEnabled: room.emergencyEnabled,
+    allowsEmergencies: allowsEmergencies(room),
     aiEnabled: room.aiEnabled,
     usesAi: !getAiDenial(access),
     recordingStartedAt: room.recordingStartedAt?.toISOString() ?? null,

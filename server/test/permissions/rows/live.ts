@@ -24,6 +24,27 @@ export const rows: PermissionRow[] = [
     prepare: createOffer,
   },
   { name: 'media.leave', allowed: ALL_ROLES },
+  {
+    name: 'turn.request',
+    variant: 'to take over',
+    room: { mode: 'walkie' },
+    allowed: MODERATORS,
+    input: { priority: 'takeover' },
+  },
+  {
+    name: 'turn.request',
+    variant: 'for an emergency',
+    room: { mode: 'walkie' },
+    allowed: NON_LISTENERS,
+    input: { priority: 'emergency' },
+  },
+  {
+    name: 'turn.request',
+    variant: 'for an emergency in a public room',
+    room: { hidden: false },
+    allowed: [],
+    input: { priority: 'emergency' },
+  },
   { name: 'turn.request', allowed: NON_LISTENERS, denialEvent: 'turn.denied' },
   {
     name: 'turn.end',

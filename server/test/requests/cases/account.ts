@@ -86,6 +86,7 @@ export const accountCases: RequestCase[] = [
   { name: 'blockUser', prepare: ({ otherMember }) => ({ blockedId: otherMember.id }) },
   { name: 'unblockUser', actorName: 'member', prepare: blockOtherUsers },
   { name: 'listNotifications' },
+  { name: 'listEmergencies' },
   { name: 'listNotificationLevels' },
 
   { name: 'listRooms', prepare: createRoom },

@@ -20,3 +20,7 @@ export function addRoomPeer(slice: StoredRooms) {
 export function addSendStates(slice: StoredRooms) {
   return addRoomFields(slice, { sendStates: [] });
 }
+
+export function addEmergencySettings(slice: StoredRooms) {
+  return addRoomFields(slice, { emergencyEnabled: true, allowsEmergencies: false });
+}

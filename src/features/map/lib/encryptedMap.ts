@@ -30,13 +30,17 @@ export interface ReadableMap {
   pins: ReadableMeetPin[];
 }
 
-function isInRange({ lat, lng }: { lat: number; lng: number }): boolean {
+export function isInRange({ lat, lng }: { lat: number; lng: number }): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
 }
 
-/** A marker has no label for an earlier key, which the server could have supplied. */
-function readLocation(context: DecryptionContext, envelope: string, authorId: string): unknown {
-  const result = readEnvelope(context, envelope, { kind: 'location', authorId });
+/** For an item that has no label for an earlier key, which the server could have supplied. */
+export function readUnlabelledContent(
+  context: DecryptionContext,
+  envelope: string,
+  { kind, authorId }: { kind: 'location' | 'pin'; authorId: string },
+): unknown {
+  const result = readEnvelope(context, envelope, { kind, authorId });
   const isOutsideVerification =
     context.contacts[authorId]?.status === 'verified' && isSignedWithFormerKey(context, result);
   return typeof result === 'string' || isOutsideVerification ? null : result.content;
@@ -46,7 +50,10 @@ function decryptLocation(
   context: DecryptionContext,
   { envelope, ...fields }: EncryptedLocation,
 ): MemberLocation[] {
-  const content = readLocation(context, envelope, fields.userId);
+  const content = readUnlabelledContent(context, envelope, {
+    kind: 'location',
+    authorId: fields.userId,
+  });
   const types = { ...COORDINATE_TYPES, accuracyM: 'number', measuredAt: 'string' } as const;
   if (!hasFields<LocationPlaintext>(content, types) || !isInRange(content)) {
     return [];

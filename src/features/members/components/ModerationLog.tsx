@@ -5,11 +5,12 @@ import Mic from 'lucide-react-native/icons/mic';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Siren from 'lucide-react-native/icons/siren';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserCog from 'lucide-react-native/icons/user-cog';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 
-import type { ModerationAction } from '../../../api/generated';
+import type { LoggedAction } from '../../../api/generated';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconTile } from '../../../components/IconTile';
 import { ListRow } from '../../../components/ListRow';
@@ -21,7 +22,7 @@ import { useRoom } from '../../base/rooms/RoomContext';
 import { describeLogEntry } from '../lib/describeLogEntry';
 import { useModerationLogInfiniteQuery } from '../moderationApi';
 
-const ACTION_TILES: Record<ModerationAction, { icon: LucideIcon; tone: Tone }> = {
+const ACTION_TILES: Record<LoggedAction, { icon: LucideIcon; tone: Tone }> = {
   mute: { icon: MicOff, tone: 'warning' },
   unmute: { icon: Mic, tone: 'primary' },
   remove: { icon: UserMinus, tone: 'error' },
@@ -30,6 +31,8 @@ const ACTION_TILES: Record<ModerationAction, { icon: LucideIcon; tone: Tone }> =
   admit: { icon: UserCheck, tone: 'primary' },
   deny: { icon: DoorClosed, tone: 'neutral' },
   role: { icon: UserCog, tone: 'primary' },
+  raise_emergency: { icon: Siren, tone: 'error' },
+  clear_emergency: { icon: Siren, tone: 'neutral' },
 };
 
 export function ModerationLog() {
@@ -52,7 +55,7 @@ export function ModerationLog() {
         <EmptyState
           icon={ScrollText}
           title="Nothing to show yet"
-          message="When a host admits, mutes, removes or bans someone, it’s listed here."
+          message="When a host admits, mutes, removes or bans someone, it’s listed here. So is every emergency."
         />
       }
     />

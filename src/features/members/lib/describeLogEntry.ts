@@ -18,6 +18,8 @@ export function describeLogEntry({ action, actor, target, role }: Entry, viewerI
     admit: `admitted ${object}`,
     deny: `didn’t let ${object} in`,
     role: `made ${object} ${roleName}`,
+    raise_emergency: 'sent an emergency',
+    clear_emergency: `cleared the emergency sent by ${object}`,
   }[action];
   return `${subject} ${predicate}`;
 }

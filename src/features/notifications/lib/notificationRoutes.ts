@@ -17,6 +17,7 @@ export function getNotificationRoute({ kind, roomId, subjectId }: RoomNotificati
     case 'invite':
       return { name: 'Home', params: { screen: 'Rooms' } };
     case 'alert':
+    case 'emergency':
     case 'broadcast_live':
       return { name: 'Room', params: { roomId, screen: 'Live' } };
     case 'member_waiting':

@@ -1,6 +1,7 @@
 import Compass from 'lucide-react-native/icons/compass';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import History from 'lucide-react-native/icons/history';
+import Siren from 'lucide-react-native/icons/siren';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Timer from 'lucide-react-native/icons/timer';
 
@@ -10,6 +11,13 @@ import { ListRow } from '../../../components/ListRow';
 import { AI_DISCLOSURE } from '../../assistant/aiDisclosure';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { getMessageExpiryOption } from '../lib/messageExpiry';
+
+function describeEmergencies({ allowsEmergencies, hidden }: Room): string {
+  if (allowsEmergencies) {
+    return 'It alerts this room’s members, not emergency services.';
+  }
+  return hidden ? 'A host turned it off.' : 'It’s always off in public rooms.';
+}
 
 function describeJoinRules({ hidden, hasPassword, waitingRoom }: Room): string {
   return [
@@ -49,6 +57,13 @@ export function RoomDetails() {
               ? 'The last 15 minutes of talk stay in the server’s memory, never on disk, so members can hear them again.'
               : 'Members can’t play back earlier turns.'
           }
+        />
+      )}
+      {room.mode === 'walkie' && !room.peer && (
+        <ListRow
+          icon={Siren}
+          title={room.allowsEmergencies ? 'SOS is on' : 'SOS is off'}
+          subtitle={describeEmergencies(room)}
         />
       )}
       {room.messageTtlSec !== null && (

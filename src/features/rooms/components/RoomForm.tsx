@@ -2,6 +2,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import History from 'lucide-react-native/icons/history';
 import Lock from 'lucide-react-native/icons/lock';
+import Siren from 'lucide-react-native/icons/siren';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type Control, Controller, useController, useForm, useWatch } from 'react-hook-form';
 
@@ -35,7 +36,7 @@ const MODE_DESCRIPTIONS = {
 
 interface SettingSwitchProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle'> {
   control: Control<NewRoom>;
-  name: 'encrypted' | 'hidden' | 'waitingRoom' | 'replayEnabled' | 'aiEnabled';
+  name: 'encrypted' | 'hidden' | 'waitingRoom' | 'replayEnabled' | 'emergencyEnabled' | 'aiEnabled';
 }
 
 function SettingSwitch({ control, name, ...props }: SettingSwitchProps) {
@@ -73,6 +74,7 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
       password: undefined,
       messageTtlSec: getMessageExpiryOption(room?.messageTtlSec).value,
       replayEnabled: room?.replayEnabled ?? true,
+      emergencyEnabled: room?.emergencyEnabled ?? true,
       aiEnabled: room?.aiEnabled ?? true,
     },
   });
@@ -161,6 +163,15 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
             icon={History}
             title="Replay"
             subtitle="Hear the last 15 minutes again"
+          />
+        )}
+        {mode === 'walkie' && isHidden && (
+          <SettingSwitch
+            control={control}
+            name="emergencyEnabled"
+            icon={Siren}
+            title="SOS button"
+            subtitle="Members can sound an alarm"
           />
         )}
         {(room ?? user).limits.ai && !isEncrypted && (

@@ -100,6 +100,8 @@ export function ChannelCard({ roomId, isCompact }: { roomId: string; isCompact: 
   const speaker = useCurrentSpeaker(roomId);
   const notice = useAppSelector(state => selectChannelNotice(state, roomId));
   const audibleRoom = useAppSelector(selectAudibleRoom);
+  const emergencyTurnId = useAppSelector(state => state.talk.emergencyTurnIdByRoom[roomId]);
+  const isEmergency = speaker?.openTurn && speaker.openTurn.turnId === emergencyTurnId;
   const iconSize = isCompact ? 40 : 56;
 
   function renderDetail() {
@@ -140,6 +142,11 @@ export function ChannelCard({ roomId, isCompact }: { roomId: string; isCompact: 
           maxFontSizeMultiplier={1.4}
           isTabular
         >
+          {isEmergency && (
+            <Text variant="label" color="error" maxFontSizeMultiplier={1.4}>
+              {'Emergency · '}
+            </Text>
+          )}
           {renderDetail()}
         </Text>
       </View>

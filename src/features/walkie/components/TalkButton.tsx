@@ -1,4 +1,4 @@
-import { useId, useState } from 'react';
+import { type PropsWithChildren, useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, RadialGradient, Stop } from 'react-native-svg';
 
@@ -32,8 +32,11 @@ function Highlight({ size }: { size: number }) {
   );
 }
 
-/** The large talk button inside its countdown ring. It takes the space that its parent has left. */
-export function TalkButton({ roomId }: { roomId: string }) {
+/**
+ * The large talk button inside its countdown ring. It takes the space that its parent has left,
+ * and `children` are positioned in that space.
+ */
+export function TalkButton({ roomId, children }: PropsWithChildren<{ roomId: string }>) {
   const styles = useStyles();
   const { colors } = useTheme();
   const display = useTalkDisplay(roomId);
@@ -89,6 +92,7 @@ export function TalkButton({ roomId }: { roomId: string }) {
           </TalkTouchArea>
         </View>
       )}
+      {children}
     </View>
   );
 }

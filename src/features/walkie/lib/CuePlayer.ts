@@ -8,8 +8,10 @@ import { Vibration } from 'react-native';
 
 import deniedSound from '../../../../assets/sounds/denied.wav';
 import disconnectedSound from '../../../../assets/sounds/disconnected.wav';
+import emergencySound from '../../../../assets/sounds/emergency.wav';
 import endedSound from '../../../../assets/sounds/ended.wav';
 import grantedSound from '../../../../assets/sounds/granted.wav';
+import interruptedSound from '../../../../assets/sounds/interrupted.wav';
 import warningSound from '../../../../assets/sounds/warning.wav';
 import type { Sound, SoundPlayer } from '../../../platform/soundPlayer';
 
@@ -24,6 +26,8 @@ const CUES = {
     vibrate: () => notificationAsync(NotificationFeedbackType.Warning),
   },
   ended: { asset: endedSound, vibrate: () => impactAsync(ImpactFeedbackStyle.Light) },
+  interrupted: { asset: interruptedSound, vibrate: () => Vibration.vibrate([0, 120, 80, 120]) },
+  emergency: { asset: emergencySound, vibrate: () => Vibration.vibrate() },
   disconnected: { asset: disconnectedSound, vibrate: () => Vibration.vibrate() },
 };
 

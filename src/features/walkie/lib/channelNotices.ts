@@ -75,6 +75,12 @@ const CHANNEL_NOTICES: Record<TalkAvailability, ChannelNotice> = {
     title: 'A host muted you',
     message: 'You can still listen and chat.',
   },
+  takenOver: {
+    icon: Hourglass,
+    tone: 'warning',
+    title: 'A host took over',
+    message: 'You can talk again in a moment.',
+  },
   listener: {
     icon: Headphones,
     tone: 'primary',

@@ -1,10 +1,13 @@
+import type { TurnEndReason, TurnPriority } from '../../../api/generated';
+
 /**
  * - `hold`: a finger is on the button.
  * - `button`: a hardware talk button is held.
  * - `toggle`: hands-free or a screen reader; the next tap ends the turn.
  * - `system`: the Lock Screen, the notification or a headset.
+ * - `takeover`, `emergency`: hands-free, and takes the floor from another speaker.
  */
-export type PressKind = 'hold' | 'button' | 'toggle' | 'system';
+export type PressKind = 'hold' | 'button' | 'toggle' | 'system' | TurnPriority;
 
 /** Whether the turn ends when the user lets go. */
 export function isHeldPress(press: PressKind | undefined): boolean {
@@ -12,7 +15,7 @@ export function isHeldPress(press: PressKind | undefined): boolean {
 }
 
 /** How the last press ended. Each outcome has its own sound. */
-export type TalkOutcome = 'cancelled' | 'denied' | 'ended' | 'disconnected';
+export type TalkOutcome = 'cancelled' | 'denied' | 'ended' | 'interrupted' | 'disconnected';
 
 export type TalkState =
   | { status: 'idle'; outcome?: TalkOutcome }
@@ -36,7 +39,7 @@ export type TalkInput =
   | { type: 'sendingStarted' }
   /** The phone or the server denied the press, or the microphone failed. */
   | { type: 'denied' }
-  | { type: 'turnEnded'; turnId: string }
+  | { type: 'turnEnded'; turnId: string; reason: TurnEndReason }
   | { type: 'releaseConfirmed' }
   | { type: 'disconnected' };
 
@@ -90,7 +93,7 @@ export function getNextTalkState(state: TalkState, input: TalkInput): TalkState 
         return { ...state, status: 'transmitting' };
       }
       if (input.type === 'turnEnded' && input.turnId === state.turnId) {
-        return { status: 'idle', outcome: 'ended' };
+        return { status: 'idle', outcome: input.reason === 'takeover' ? 'interrupted' : 'ended' };
       }
       return findReleasingState(state, input) ?? state;
 
@@ -121,4 +124,9 @@ export function getActivePress(state: TalkState): PressKind | undefined {
     default:
       return state.press;
   }
+}
+
+export function getPressPriority(state: TalkState): TurnPriority | undefined {
+  const press = getActivePress(state);
+  return press === 'takeover' || press === 'emergency' ? press : undefined;
 }

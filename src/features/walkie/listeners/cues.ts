@@ -8,7 +8,11 @@ import {
   selectAudibleRoomId,
 } from '../../base/mediaSession/mediaSessionSlice';
 import { type Cue, CuePlayer } from '../lib/CuePlayer';
-import { selectAudibleTurn, selectSpeakerLabel } from '../playbackSelectors';
+import {
+  selectAudibleTurn,
+  selectIsEmergencyAudible,
+  selectSpeakerLabel,
+} from '../playbackSelectors';
 import { selectHasOutage } from '../talkSelectors';
 import { selectTalkState, selectTalkStatus, selectTurn } from '../talkSlice';
 
@@ -27,6 +31,7 @@ export function addCueListeners(startListening: StartListening): void {
     const isSoundAllowed =
       !extra.services.backgroundPushToTalk.hasSystemTones() ||
       cue === 'warning' ||
+      cue === 'interrupted' ||
       selectAudibleTurn(getState());
     if (areSoundsEnabled && isSoundAllowed) {
       cuePlayer.playSound(cue);
@@ -79,12 +84,14 @@ export function addCueListeners(startListening: StartListening): void {
         await delay(END_CLICK_DELAY_MS);
       }
       const { mediaSession, preferences } = getState();
+      const isEmergency = selectIsEmergencyAudible(getState());
+      const startCue = isEmergency ? 'emergency' : 'granted';
       if (
-        preferences.areSoundsEnabled &&
+        (preferences.areSoundsEnabled || isEmergency) &&
         mediaSession.connectedRoomIds.length > 0 &&
         !mediaSession.isInterrupted
       ) {
-        cuePlayer.playSound(speakerLabel ? 'granted' : 'ended');
+        cuePlayer.playSound(speakerLabel ? startCue : 'ended');
       }
     },
   });

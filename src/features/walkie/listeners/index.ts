@@ -1,6 +1,7 @@
 import type { StartListening } from '../../../app/redux';
 import { addAirtimeListeners } from './airtime';
 import { addAudioFocusListeners } from './audioFocus';
+import { addCooldownListener } from './cooldown';
 import { addCueListeners } from './cues';
 import { addDeliveryListeners } from './delivery';
 import { addLinkListeners } from './link';
@@ -16,6 +17,7 @@ import { addFloorListeners, addTransmissionListeners } from './turn';
 export function addWalkieListeners(startListening: StartListening): void {
   addAirtimeListeners(startListening);
   addAudioFocusListeners(startListening);
+  addCooldownListener(startListening);
   addCueListeners(startListening);
   addDeliveryListeners(startListening);
   addFloorListeners(startListening);

@@ -6,7 +6,7 @@ import { matchChange, type RootState, type StartListening } from '../../../app/r
 import { selectIsForeground } from '../../base/connection/connectionSlice';
 import { requestMicrophonePermission } from '../../base/mediaSession/devicePermissions';
 import { toastShown } from '../../base/toast/toastSlice';
-import { getActivePress, isHeldPress, type TalkState } from '../lib/talkMachine';
+import { getActivePress, getPressPriority, isHeldPress, type TalkState } from '../lib/talkMachine';
 import {
   selectAudibleWalkieRoomId,
   selectListenedRoom,
@@ -35,6 +35,8 @@ const END_MESSAGES: Partial<Record<TurnEndReason, string>> = {
   disconnected: 'Your turn ended because the connection dropped.',
   no_audio: 'Your turn ended because no sound was getting through.',
   moderator: 'A host ended your turn.',
+  takeover: 'A host took over. Wait 5 s to talk again.',
+  emergency: 'An emergency ended your turn.',
 };
 
 const turnEnded = getEventAction('turn.end');
@@ -61,7 +63,7 @@ async function prepareTurn({
   pause,
 }: ListenerApi): Promise<void> {
   const { isRestartBlocked, machine } = getState().talk;
-  if (isRestartBlocked && !isHeldPress(getActivePress(machine))) {
+  if (isRestartBlocked && !isHeldPress(getActivePress(machine)) && !getPressPriority(machine)) {
     dispatch(talkInputReceived({ type: 'denied' }));
     return;
   }
@@ -125,7 +127,13 @@ async function runTalkState(state: TalkState, listenerApi: ListenerApi): Promise
     case 'preparing':
       return prepareTurn(listenerApi);
     case 'requesting':
-      return listenerApi.pause(realtime.request({ type: 'turn.request', roomId: state.roomId }));
+      return listenerApi.pause(
+        realtime.request({
+          type: 'turn.request',
+          roomId: state.roomId,
+          priority: getPressPriority(state),
+        }),
+      );
     case 'starting':
       return startSending(listenerApi, state.roomId);
     case 'transmitting':

@@ -18,6 +18,7 @@ export interface Floor {
   speaker: Profile;
   startedAt: Date;
   limitMs: number;
+  isEmergency: boolean;
   cancelTimer: CancelTimer;
 }
 
@@ -65,6 +66,8 @@ interface BaseLiveCall extends BaseLiveRoom {
 export interface LiveWalkie extends BaseLiveRoom {
   mode: 'walkie';
   floor?: Floor;
+  /** When each user whose turn was taken over may press again, by user id. */
+  cooldownEndsAtMs: Map<string, number>;
   /** The floor's copy, for each user who has joined or pressed on their present socket. */
   accessByUser: Map<string, RoomAccess>;
   /** As last read from the database. */

@@ -41,6 +41,7 @@ function createLiveRoom({ id: roomId, mode }: RoomRow): LiveRoom {
       ...room,
       mode,
       accessByUser: new Map(),
+      cooldownEndsAtMs: new Map(),
       speakersByTurn: new LRUCache({ max: RECENT_TURN_COUNT }),
     };
   }

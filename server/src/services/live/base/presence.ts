@@ -11,7 +11,10 @@ import type { Floor } from './LiveRooms.js';
 const STATE_EVENT_INTERVAL_MS = 200;
 const PODIUM_STATE_EVENT_INTERVAL_MS = 2000;
 
-export function toOpenTurn({ turnId, speaker, startedAt, limitMs }: Floor, now: Date): OpenTurn {
+export function toOpenTurn(
+  { turnId, speaker, startedAt, limitMs, isEmergency }: Floor,
+  now: Date,
+): OpenTurn {
   const remainingMs = Math.max(0, startedAt.getTime() + limitMs - now.getTime());
   return {
     turnId,
@@ -20,6 +23,7 @@ export function toOpenTurn({ turnId, speaker, startedAt, limitMs }: Floor, now: 
     startedAt: startedAt.toISOString(),
     limitMs,
     remainingMs,
+    isEmergency,
   };
 }
 

@@ -5,6 +5,7 @@ import { startTestServer } from '../../../../test/startTestServer.js';
 import { findUser } from '../../../repositories/users.js';
 
 const TURN_LIMIT_MS = 10_000;
+const COOLDOWN_MS = 5000;
 const DAILY_AIRTIME_MS = 1_800_000;
 const INITIAL_AIRTIME_MS = DAILY_AIRTIME_MS - 15_000;
 
@@ -34,24 +35,58 @@ class FloorModel {
   turns = [];
   airtimeMs = [INITIAL_AIRTIME_MS, INITIAL_AIRTIME_MS];
   isMuted = [false, false];
+  cooldownMs = [0, 0];
   floor;
 
   apply({ type, userIndex, durationMs }) {
-    if (type === 'press') {
-      const limitMs = Math.min(TURN_LIMIT_MS, DAILY_AIRTIME_MS - this.airtimeMs[userIndex]);
-      if (!this.floor && !this.isMuted[userIndex] && limitMs > 0) {
-        this.floor = { userIndex, limitMs, durationMs: 0 };
-      }
-    } else if (type === 'wait' && this.floor) {
-      this.floor.durationMs = Math.min(this.floor.limitMs, this.floor.durationMs + durationMs);
+    if (type === 'press' || type === 'takeover') {
+      this.requestTurn(userIndex, type === 'takeover');
+    } else if (type === 'emergency') {
+      this.requestEmergencyTurn(userIndex);
+    } else if (type === 'wait') {
+      this.advanceTime(durationMs);
     } else if (type === 'mute' || type === 'unmute') {
       this.isMuted[userIndex] = type === 'mute';
     }
-    const endsOwnTurn =
-      ['release', 'disconnect', 'mute'].includes(type) && this.floor?.userIndex === userIndex;
-    if (this.floor && (endsOwnTurn || this.floor.durationMs === this.floor.limitMs)) {
-      this.airtimeMs[this.floor.userIndex] += this.floor.durationMs;
-      this.turns.push(this.floor);
+
+    if (['release', 'disconnect', 'mute'].includes(type) && this.floor?.userIndex === userIndex) {
+      this.endTurn();
+    }
+  }
+
+  requestTurn(userIndex, isTakeover) {
+    const limitMs = Math.min(TURN_LIMIT_MS, DAILY_AIRTIME_MS - this.airtimeMs[userIndex]);
+    if (this.isMuted[userIndex] || limitMs === 0 || this.cooldownMs[userIndex] > 0) {
+      return;
+    }
+    if (isTakeover && this.floor && !this.floor.isEmergency && this.floor.userIndex !== userIndex) {
+      this.cooldownMs[this.floor.userIndex] = COOLDOWN_MS;
+      this.endTurn('takeover');
+    }
+    this.floor ??= { userIndex, limitMs, durationMs: 0, isEmergency: false };
+  }
+
+  requestEmergencyTurn(userIndex) {
+    if (!this.isMuted[userIndex]) {
+      this.endTurn('emergency');
+      this.floor = { userIndex, limitMs: TURN_LIMIT_MS, durationMs: 0, isEmergency: true };
+    }
+  }
+
+  advanceTime(durationMs) {
+    this.cooldownMs = this.cooldownMs.map(remainingMs => remainingMs - durationMs);
+    if (this.floor) {
+      this.floor.durationMs = Math.min(this.floor.limitMs, this.floor.durationMs + durationMs);
+      if (this.floor.durationMs === this.floor.limitMs) {
+        this.endTurn();
+      }
+    }
+  }
+
+  endTurn(reason = expect.any(String)) {
+    if (this.floor) {
+      this.airtimeMs[this.floor.userIndex] += this.floor.isEmergency ? 0 : this.floor.durationMs;
+      this.turns.push({ ...this.floor, reason });
       this.floor = undefined;
     }
   }
@@ -77,6 +112,7 @@ async function runCommands(commands) {
     [{}, airtimeFields, airtimeFields].map(fields => server.createUser(fields)),
   );
   const { id: roomId } = await host.createRoom({ members, turnLimitSec: TURN_LIMIT_MS / 1000 });
+  await Promise.all(members.map(member => host.moderateMember(roomId, 'role', member, 'cohost')));
   const [observer, ...sockets] = await Promise.all([host, ...members].map(user => user.connect()));
 
   for (const { type, userIndex, durationMs } of commands) {
@@ -85,6 +121,9 @@ async function runCommands(commands) {
         type: type === 'press' ? 'turn.request' : 'turn.end',
         roomId,
       });
+    } else if (type === 'takeover' || type === 'emergency') {
+      await sockets[userIndex].request({ type: 'turn.request', roomId, priority: type });
+      await liveRooms.writeQueue.waitUntilIdle();
     } else if (type === 'disconnect') {
       sockets[userIndex].close();
       sockets[userIndex] = await members[userIndex].connect();
@@ -116,6 +155,9 @@ const commandArbitrary = fc.record({
     'wait',
     'wait',
     'wait',
+    'takeover',
+    'takeover',
+    'emergency',
     'release',
     'disconnect',
     'mute',
@@ -126,7 +168,7 @@ const commandArbitrary = fc.record({
 });
 
 it(
-  'keeps one speaker, the turn limit and exact airtime over random sequences',
+  'keeps one speaker, the priorities, the turn limit and exact airtime over random sequences',
   { timeout: 120_000 },
   async () => {
     const property = fc.asyncProperty(
@@ -139,9 +181,9 @@ it(
         const { users, turnEvents } = await runCommands(commands);
 
         expect(turnEvents).toMatchObject(
-          model.turns.flatMap(({ userIndex, limitMs, durationMs }) => [
-            { type: 'turn.granted', speakerId: users[userIndex].id, limitMs },
-            { type: 'turn.end', speakerId: users[userIndex].id, durationMs },
+          model.turns.flatMap(({ userIndex, limitMs, durationMs, isEmergency, reason }) => [
+            { type: 'turn.granted', speakerId: users[userIndex].id, limitMs, isEmergency },
+            { type: 'turn.end', speakerId: users[userIndex].id, durationMs, reason },
           ]),
         );
         expect(users.map(user => user.airtimeTodayMs)).toEqual(model.airtimeMs);

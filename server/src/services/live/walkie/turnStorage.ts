@@ -8,6 +8,7 @@ import * as turnRepository from '../../../repositories/turns.js';
 import * as userRepository from '../../../repositories/users.js';
 import { addAirtime, getAirtime } from '../../access/airtime.js';
 import { toUser } from '../../accounts/users.js';
+import { raiseEmergency } from '../../emergency/emergencies.js';
 import type { Floor } from '../base/LiveRooms.js';
 import { queueDeliveryTask } from './receipts.js';
 import { publishAirtime } from './speakerAccounts.js';
@@ -23,10 +24,19 @@ export function storeTurnStart(context: LiveContext, roomId: string, floor: Floo
   queueDeliveryTask(context, turnId, () => write);
 }
 
+/** Keeps a client from taking the floor for an emergency that is neither announced nor logged. */
+export function storeEmergency(context: LiveContext, roomId: string, senderId: string): void {
+  context.liveRooms.writeQueue
+    .run(roomId, async () => void (await raiseEmergency(context, senderId, roomId)))
+    .catch((error: unknown) =>
+      context.logger.error({ err: error, roomId }, 'The emergency of a turn was not stored'),
+    );
+}
+
 /** Returns the speaker, unless the account has been deleted. Idempotent. */
 function writeTurnEnd(
   db: Database,
-  { turnId, speaker, startedAt }: Floor,
+  { turnId, speaker, startedAt, isEmergency }: Floor,
   endedAt: Date,
 ): Promise<UserRow | undefined> {
   return db.transaction(async transaction => {
@@ -36,7 +46,9 @@ function writeTurnEnd(
     }
     const durationSec = Math.round((endedAt.getTime() - startedAt.getTime()) / 1000);
     await turnRepository.closeTurn(transaction, turnId, endedAt, durationSec);
-    return userRepository.updateUser(transaction, user.id, addAirtime(user, startedAt, endedAt));
+    return isEmergency
+      ? user
+      : userRepository.updateUser(transaction, user.id, addAirtime(user, startedAt, endedAt));
   });
 }
 
@@ -51,7 +63,7 @@ export function storeTurnEnd(
   const { turnId, speaker, startedAt } = floor;
   const endedAt = addMilliseconds(startedAt, durationMs);
   const cachedUser = liveRooms.accounts.get(speaker.id);
-  if (cachedUser) {
+  if (cachedUser && !floor.isEmergency) {
     publishAirtime(context, speaker.id, addAirtime(cachedUser, startedAt, endedAt));
   }
   liveRooms.writeQueue

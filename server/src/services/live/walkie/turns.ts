@@ -2,20 +2,24 @@ import { randomUUID } from 'node:crypto';
 
 import type { LiveContext } from '../../../context.js';
 import type { ClientEventOf } from '../../../schemas/events.js';
-import type { TurnDenialReason } from '../../../schemas/turns.js';
+import type { TurnDenialReason, TurnPriority } from '../../../schemas/turns.js';
 import { getRemainingAirtimeMs } from '../../access/airtime.js';
 import { assertPermission, hasPermission } from '../../access/permissions.js';
+import { EMERGENCY_TURN_RATE_LIMIT } from '../../emergency/emergencies.js';
 import { restartIdleTimer } from '../base/openRooms.js';
 import { toOpenTurn } from '../base/presence.js';
 import { endTurn, endTurnOfUser, queueTurnEnd } from './endTurn.js';
 import { type FloorMember, runFloorTask } from './floorMembers.js';
-import { storeTurnStart } from './turnStorage.js';
+import { storeEmergency, storeTurnStart } from './turnStorage.js';
 import { sendWakePushes } from './wakePushes.js';
 
 interface TurnLimit {
   limitMs: number;
   limitReason: 'time_limit' | 'airtime';
 }
+
+const EMERGENCY_LIMIT: TurnLimit = { limitMs: 10_000, limitReason: 'time_limit' };
+const TAKEOVER_COOLDOWN_MS = 5000;
 
 function getTurnLimit({ access, user }: FloorMember, now: Date): TurnLimit {
   const roomLimitMs = access.room.turnLimitSec * 1000;
@@ -25,9 +29,11 @@ function getTurnLimit({ access, user }: FloorMember, now: Date): TurnLimit {
     : { limitMs: roomLimitMs, limitReason: 'time_limit' };
 }
 
+/** Returns what keeps the member from talking even if the floor is free. */
 function findDenialReason(
-  { access, liveRoom }: FloorMember,
+  { access, liveRoom, user }: FloorMember,
   { limitMs }: TurnLimit,
+  now: Date,
 ): TurnDenialReason | undefined {
   if (!hasPermission(access, 'speak')) {
     return access.membership.mutedByHost ? 'muted' : 'listener';
@@ -35,7 +41,7 @@ function findDenialReason(
   if (limitMs === 0) {
     return 'airtime';
   }
-  return liveRoom.floor ? 'busy' : undefined;
+  return now.getTime() < (liveRoom.cooldownEndsAtMs.get(user.id) ?? 0) ? 'taken_over' : undefined;
 }
 
 /** The floor must be free. */
@@ -43,6 +49,7 @@ async function grantTurn(
   context: LiveContext,
   { access, liveRoom, user }: FloorMember,
   { limitMs, limitReason }: TurnLimit,
+  { isEmergency = false } = {},
 ): Promise<void> {
   const { clock, hub, relay } = context;
   const { roomId, peers, wakeableListeners = [] } = liveRoom;
@@ -53,6 +60,7 @@ async function grantTurn(
     turnId,
     speakerId: speaker.id,
     maxDurationMs: limitMs,
+    isEmergency,
     wakingListenerIds: wakeableListeners
       .map(listener => listener.userId)
       .filter(listenerId => !peers.get(listenerId)?.isConnected),
@@ -62,7 +70,7 @@ async function grantTurn(
     () => queueTurnEnd(context, roomId, turnId, limitReason),
     limitMs,
   );
-  const floor = { turnId, speaker, startedAt: clock.now(), limitMs, cancelTimer };
+  const floor = { turnId, speaker, startedAt: clock.now(), limitMs, isEmergency, cancelTimer };
   liveRoom.floor = floor;
   liveRoom.speakersByTurn.set(turnId, speaker);
   hub.sendToRoom(roomId, { type: 'turn.granted', roomId, ...toOpenTurn(floor, floor.startedAt) });
@@ -75,12 +83,55 @@ async function grantTurn(
   restartIdleTimer(context, liveRoom);
 }
 
-export function requestTurn(context: LiveContext, userId: string, roomId: string): Promise<void> {
+/** Only the permission and the rate limit can deny it. */
+async function grantEmergencyTurn(context: LiveContext, member: FloorMember): Promise<void> {
+  const {
+    access,
+    liveRoom: { roomId },
+    user,
+  } = member;
+  assertPermission(access, 'raiseEmergency');
+  await context.rateLimiter.consume(EMERGENCY_TURN_RATE_LIMIT, `${roomId}:${user.id}`);
+  await endTurn(context, roomId, 'emergency');
+  await grantTurn(context, member, EMERGENCY_LIMIT, { isEmergency: true });
+  storeEmergency(context, roomId, user.id);
+}
+
+/** Frees the floor, unless it is held for an emergency or by the member. */
+async function interruptSpeaker(
+  context: LiveContext,
+  { liveRoom, user }: FloorMember,
+): Promise<void> {
+  const { cooldownEndsAtMs, floor, roomId } = liveRoom;
+  if (floor && !floor.isEmergency && floor.speaker.id !== user.id) {
+    cooldownEndsAtMs.set(floor.speaker.id, context.clock.now().getTime() + TAKEOVER_COOLDOWN_MS);
+    await endTurn(context, roomId, 'takeover');
+  }
+}
+
+export function requestTurn(
+  context: LiveContext,
+  userId: string,
+  roomId: string,
+  priority?: TurnPriority,
+): Promise<void> {
   return runFloorTask(context, roomId, userId, async member => {
-    const limit = getTurnLimit(member, context.clock.now());
-    const reason = findDenialReason(member, limit);
-    if (reason) {
-      context.hub.sendToUser(userId, { type: 'turn.denied', roomId, reason });
+    if (priority === 'emergency') {
+      await grantEmergencyTurn(context, member);
+      return;
+    }
+    if (priority === 'takeover') {
+      assertPermission(member.access, 'takeOver');
+    }
+
+    const now = context.clock.now();
+    const limit = getTurnLimit(member, now);
+    const reason = findDenialReason(member, limit, now);
+    if (priority === 'takeover' && !reason) {
+      await interruptSpeaker(context, member);
+    }
+    if (reason || member.liveRoom.floor) {
+      context.hub.sendToUser(userId, { type: 'turn.denied', roomId, reason: reason ?? 'busy' });
       return;
     }
     await grantTurn(context, member, limit);
