@@ -41,7 +41,13 @@ export function addNewRoomListeners(startListening: StartListening): void {
 
   startListening({
     matcher: api.endpoints.acceptInvite.matchFulfilled,
-    effect: ({ payload }, listenerApi) => switchDirectRoomsOn(listenerApi, [payload.roomId]),
+    async effect({ payload: { roomId } }, listenerApi) {
+      // The response holds only the membership. The room follows `membership.updated`.
+      if (!selectRoom(listenerApi.getState(), roomId)) {
+        await listenerApi.condition((_action, state) => selectRoom(state, roomId) !== undefined);
+      }
+      await switchDirectRoomsOn(listenerApi, [roomId]);
+    },
   });
 
   startListening({
