@@ -81,7 +81,11 @@ export function createNodeDevices(onSendStart) {
     services: {
       audioSession: idleService,
       backgroundActivity: idleService,
-      backgroundPushToTalk: { async beginTransmission() {}, async endTransmission() {} },
+      backgroundPushToTalk: {
+        async beginTransmission() {},
+        async endTransmission() {},
+        async setSpeakerName() {},
+      },
       screenCapture: { ...idleService, start: () => captureStream('screen') },
       videoEffects: { ...idleService, start: async stream => stream },
       webRtc: {
