@@ -10,7 +10,7 @@ const SERVICE_LAYERS = [
   ['files', 'notifications'],
   ['rooms'],
   ['encryption', 'engagement', 'joining', 'recordings'],
-  ['chat', 'map'],
+  ['chat', 'map', 'replay'],
   ['assistant', 'emergency', 'moderation'],
   ['accounts'],
   ['billing', 'live'],

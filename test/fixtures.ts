@@ -3,6 +3,7 @@ const freeLimits = {
   maxListeners: 0,
   maxConferenceParticipants: 0,
   dailyAirtimeSec: 1800,
+  maxReplayMinutes: 15,
   recordings: false,
   ai: false,
 };
@@ -38,6 +39,7 @@ export const testRoom = {
   peer: null,
   encrypted: false,
   turnLimitSec: 30,
+  replayMinutes: 15,
   memberCount: 2,
   state: 'idle',
   listenerCount: 0,

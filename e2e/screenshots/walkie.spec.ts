@@ -72,7 +72,8 @@ test('walkie room', async ({ openPhone, proxyNetwork, server }) => {
   await phone.openRoom(room.name);
   await phone.getButton(/^Replay, /).click();
   await captureState(phone, /^Missed/, 'walkie-replay');
-  await phone.getButton(/^Play \d missed turn/).click();
+  await phone.getButton('Play all missed').click();
+  await phone.getButton('Back').click();
   await captureState(phone, /^Replaying/, 'walkie-replaying');
 
   await captureLandscape(phone, 'walkie');
@@ -117,7 +118,7 @@ test('walkie delivery', async ({ openPhone, proxyNetwork, server }) => {
 
 test('walkie on a bad network', async ({ proxyNetwork, walkie }) => {
   const { host, member, room } = walkie;
-  await host.patch(`/rooms/${room.id}`, { replayEnabled: false });
+  await host.patch(`/rooms/${room.id}`, { replayMinutes: 0 });
   const speaker = await TestParticipant.join(host, room.id);
   const { serverUrl, udpProxy } = await proxyNetwork(member);
   const phone = await walkie.enterRoom(member, { serverUrl });
@@ -140,7 +141,7 @@ test('walkie options', async ({ server, walkie }) => {
   const phone = await walkie.enterRoom(walkie.member);
   await phone.getButton('Replay').click();
   await captureState(phone, 'Nothing to replay', 'walkie-replay-empty');
-  await dismissSheet(phone);
+  await phone.getButton('Back').click();
   await phone.getButton(/^Audio output/).click();
   await captureScreen(phone, 'walkie-audio-output');
   await phone.getByRole('radio', 'Earpiece').click();

@@ -207,9 +207,10 @@ test('a turn that was missed in a dead spot counts as heard once it is replayed'
   network.setMode('online');
 
   await listener.getButton('Replay, 1 missed').click();
-  await listener.getButton('Play 1 missed turn').click();
+  await listener.getButton('Play all missed').click();
 
   await expect.poll(() => getToneDurationMs(listener, HOST_TONE_HZ)).toBeGreaterThan(400);
+  await listener.getButton('Back').click();
   await expect(listener.getButton('Replay')).toBeVisible();
   await expect(speaker.getText('Heard by 1 of 1')).toBeVisible();
 });

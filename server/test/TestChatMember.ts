@@ -48,7 +48,7 @@ export class TestChatMember {
 
   async listBodies(query?: object): Promise<string[]> {
     const { items } = await this.listMessages(query);
-    return items.map(message => message.body);
+    return items.filter(message => !message.notice).map(message => message.body);
   }
 
   async syncChat(lastEventId?: number): Promise<ChatSync> {

@@ -16,10 +16,10 @@ export async function joinWalkieRoom(user: TestUser, roomId: string): Promise<Te
 /** Creates a walkie room whose host and one member are both in its audio. */
 export async function createWalkieRoom(
   server: Pick<TestServer, 'createUser'>,
-  { memberFields, ...settings }: Partial<NewRoom> & { memberFields?: Partial<UserRow> } = {},
+  { hostFields, memberFields, ...settings }: Partial<NewRoom> & { hostFields?: Partial<UserRow>; memberFields?: Partial<UserRow> } = {},
 ) {
   const [hostUser, memberUser] = await Promise.all([
-    server.createUser({ displayName: 'Maya' }),
+    server.createUser({ displayName: 'Maya', ...hostFields }),
     server.createUser(memberFields),
   ]);
   const { id: roomId } = await hostUser.createRoom({ ...settings, members: [memberUser] });

@@ -20,6 +20,7 @@ export const addTagTypes = [
   "Notifications",
   "NotificationLevels",
   "Recordings",
+  "Replay",
   "Reports",
   "Polls",
   "Leaderboard",
@@ -667,6 +668,20 @@ const injectedRtkApi = api
           url: `/rooms/${queryArg.roomId}/recordings/${queryArg.recordingId}/export/${queryArg.verificationHash}`,
         }),
         providesTags: ["Recordings"],
+      }),
+      listReplayTurns: build.query<
+        ListReplayTurnsApiResponse,
+        ListReplayTurnsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/turns`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            turnId: queryArg.turnId,
+          },
+        }),
+        providesTags: ["Replay"],
       }),
       createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
         {
@@ -1316,6 +1331,15 @@ export type DownloadRecordingExportApiArg = {
   /** The SHA-256 hash of the signed manifest. */
   verificationHash: string;
 };
+export type ListReplayTurnsApiResponse =
+  /** status 200 Success */ ReplayTurnPage;
+export type ListReplayTurnsApiArg = {
+  roomId: string;
+  cursor?: string;
+  limit?: number;
+  /** Lists only this turn. */
+  turnId?: string;
+};
 export type CreateReportApiResponse = unknown;
 export type CreateReportApiArg = {
   roomId: string;
@@ -1567,6 +1591,7 @@ export type TierLimits = {
   maxConferenceParticipants: number;
   /** null when unlimited. */
   dailyAirtimeSec: number | null;
+  maxReplayMinutes: number;
   recordings: boolean;
   ai: boolean;
 };
@@ -1671,6 +1696,7 @@ export type RoomIconName =
   | "bike"
   | "mountain"
   | "house";
+export type ReplayMinutes = 0 | 15 | 720;
 export type RoomState = "idle" | "live" | "ended";
 export type Role = "host" | "cohost" | "presenter" | "member" | "listener";
 export type MembershipStatus = "waiting" | "active" | "banned" | "removed";
@@ -1723,7 +1749,7 @@ export type Room = {
   waitingRoom: boolean;
   messageTtlSec: number | null;
   turnLimitSec: number;
-  replayEnabled: boolean;
+  replayMinutes: ReplayMinutes;
   /** The hosts' setting. */
   emergencyEnabled: boolean;
   /** `emergencyEnabled`, in a hidden walkie room that is not a direct room. */
@@ -2049,6 +2075,15 @@ export type AiState =
   | "plan_required"
   | "turned_off"
   | "not_configured";
+export type RoomNotice =
+  | {
+      kind: "replay";
+      replayMinutes: ReplayMinutes;
+    }
+  | {
+      kind: "messageExpiry";
+      messageTtlSec: number | null;
+    };
 export type Message = {
   id: string;
   /** Orders the room's messages. Not contiguous. */
@@ -2072,6 +2107,8 @@ export type Message = {
   mentionNames: string[];
   /** Set on a question to the assistant. */
   assistantState: AiState | null;
+  /** A change that the author made to the room. The server wrote it, and `body` is empty. */
+  notice?: RoomNotice;
   pinned: boolean;
   reactions: {
     emoji: string;
@@ -2278,6 +2315,22 @@ export type RecordingExport = {
     verificationHash: string;
     issuedAt: string;
   }[];
+};
+export type ReplayTurn = {
+  /** The `turnId`. */
+  id: string;
+  speaker: Profile;
+  startedAt: string;
+  expiresAt: string;
+  durationMs: number;
+  /** null without AI. A `failed` transcript is attempted again. */
+  transcriptState: ("pending" | "ready" | "failed") | null;
+  /** Empty if the turn has no speech. */
+  transcript: string | null;
+};
+export type ReplayTurnPage = {
+  items: ReplayTurn[];
+  nextCursor: string | null;
 };
 export type ReportReason = "spam" | "harassment" | "inappropriate" | "other";
 export type NewReport = {
@@ -2598,12 +2651,6 @@ export type MissedTurn = {
   startedAt: string;
   isReplayable: boolean;
 };
-export type StoredTurn = {
-  turnId: string;
-  speaker: Profile;
-  startedAt: string;
-  durationSec: number;
-};
 export type PendingTurn = {
   turnId: string;
   priority: "emergency" | "normal" | "replay";
@@ -2901,9 +2948,13 @@ export type ServerEvent =
       recordingId: string;
     }
   | {
-      type: "replay.list";
+      type: "replay.updated";
       roomId: string;
-      turns: StoredTurn[];
+      turnId: string;
+    }
+  | {
+      type: "replay.removed";
+      roomId: string;
     }
   | {
       type: "playback.started";
@@ -2912,6 +2963,8 @@ export type ServerEvent =
       speaker: Profile;
       /** `queued` is a turn that waited for the phone to connect. */
       kind: "live" | "queued" | "replay";
+      /** Above 0 when an interrupted playback resumes. */
+      positionMs: number;
     }
   | {
       type: "playback.pending";
@@ -3248,10 +3301,6 @@ export type ClientEvent =
       ownTurnId?: string;
     }
   | {
-      type: "replay.list";
-      roomId: string;
-    }
-  | {
       type: "replay.start";
       roomId: string;
       turnIds: string[];
@@ -3383,6 +3432,7 @@ export const {
   useRevokeShareLinkMutation,
   useGetRecordingExportQuery,
   useDownloadRecordingExportQuery,
+  useListReplayTurnsQuery,
   useCreateReportMutation,
   useListReportsQuery,
   useResolveReportMutation,

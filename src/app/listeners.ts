@@ -23,6 +23,7 @@ import { addNotificationListeners } from '../features/notifications/notification
 import { addPodiumListeners } from '../features/podium/podiumListeners';
 import { addRecordingListeners } from '../features/recordings/recordingListeners';
 import { addWalkieListeners } from '../features/walkie/listeners';
+import { addReplayListeners } from '../features/walkie/replay/replayListeners';
 import { envelopeSource } from './envelopeSource';
 import type { StartListening } from './redux';
 
@@ -38,6 +39,7 @@ export function addAppListeners(startListening: StartListening): void {
   addHardwareButtonListeners(startListening);
   addInviteListeners(startListening);
   addKeepAliveListeners(startListening);
+  addReplayListeners(startListening);
   addReportListeners(startListening);
   addNotificationListeners(startListening);
   addPollListeners(startListening);

@@ -28,6 +28,7 @@ import { splashSlice } from '../features/podium/splash/splashSlice';
 import { linkSlice } from '../features/walkie/linkSlice';
 import { playbackSlice } from '../features/walkie/playbackSlice';
 import { receiptsSlice } from '../features/walkie/receiptsSlice';
+import { replaySlice } from '../features/walkie/replay/replaySlice';
 import { talkSlice } from '../features/walkie/talkSlice';
 import { navigationSlice } from '../navigation/navigationSlice';
 import { getRetainedState } from './retainedState';
@@ -55,6 +56,7 @@ const combinedReducer = combineSlices(
   playbackSlice,
   preferencesSlice,
   receiptsSlice,
+  replaySlice,
   roomsSlice,
   sessionSlice,
   splashSlice,

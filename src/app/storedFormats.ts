@@ -4,6 +4,7 @@ import {
   addRoomAppearance,
   addRoomPeer,
   addSendStates,
+  convertReplaySetting,
 } from '../features/base/rooms/storedFormat';
 import { addQueuedExpiry } from '../features/map/lib/addQueuedExpiry';
 import { listResumeRooms } from '../features/walkie/lib/storedFormat';
@@ -22,7 +23,7 @@ type Migration = (fields: StoredFields) => StoredFields;
 export const MIGRATIONS: Partial<Record<FormatName, Migration[]>> = {
   encryption: [markSharesUnchecked],
   map: [addQueuedExpiry],
-  rooms: [addRoomAppearance, addRoomPeer, addSendStates, addEmergencySettings],
+  rooms: [addRoomAppearance, addRoomPeer, addSendStates, addEmergencySettings, convertReplaySetting],
   talk: [listResumeRooms],
 };
 

@@ -19,6 +19,7 @@ import { PinnedMessagesScreen } from '../screens/room/PinnedMessagesScreen';
 import { PodiumFullScreen } from '../screens/room/PodiumFullScreen';
 import { RecordingScreen } from '../screens/room/RecordingScreen';
 import { RecordingsScreen } from '../screens/room/RecordingsScreen';
+import { ReplayScreen } from '../screens/room/ReplayScreen';
 import { RoomInfoScreen } from '../screens/room/RoomInfoScreen';
 import { SafetyNumberScreen } from '../screens/room/SafetyNumberScreen';
 import { SafetyNumbersScreen } from '../screens/room/SafetyNumbersScreen';
@@ -106,6 +107,7 @@ export function MainStack() {
           <Stack.Screen name="ScanSafetyNumber" component={ScanSafetyNumberScreen} />
           <Stack.Screen name="TransferRoom" component={TransferRoomScreen} />
           <Stack.Screen name="HostTools" component={HostToolsScreen} />
+          <Stack.Screen name="Replay" component={ReplayScreen} />
           <Stack.Screen name="Recordings" component={RecordingsScreen} />
           <Stack.Screen
             name="Recording"

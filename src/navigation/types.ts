@@ -58,6 +58,7 @@ export type MainStackParams = {
   ScanSafetyNumber: { roomId: string; user: Profile; safetyNumber: SafetyNumber };
   TransferRoom: { roomId: string };
   HostTools: { roomId: string; tab?: 'people' | 'invites' | 'log' | 'reports' };
+  Replay: { roomId: string };
   Recordings: { roomId: string };
   Recording: { roomId: string; recordingId: string };
   BannedPeople: { roomId: string };

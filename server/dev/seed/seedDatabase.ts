@@ -11,6 +11,7 @@ import { seedMessages } from './seedMessages.js';
 import { seedPodium } from './seedPodium.js';
 import { seedRecording } from './seedRecording.js';
 import { TEST_LOGINS } from './testLogins.js';
+import { seedReplay } from './seedReplay.js';
 
 export const WALKIE_ROOM_ID = '5c0e1c40-0000-4000-8000-000000000001';
 const CONFERENCE_ROOM_ID = '5c0e1c40-0000-4000-8000-00000000000c';
@@ -42,6 +43,7 @@ const SEED_ROOMS = [
     mode: 'walkie',
     ownerTier: 'free',
     encrypted: true,
+    replayMinutes: 0,
   },
 ] as const;
 
@@ -88,6 +90,7 @@ export async function seedDatabase(context: LiveContext): Promise<void> {
       await seedMap(context, room.id, users);
       await seedMessages(context, room.id, users);
       await seedRecording(context, room.id, users);
+      await seedReplay(context, room.id, users);
     }
     if (room.id === PODIUM_ROOM_ID) {
       await seedPodium(context, room.id, owner.id);

@@ -1,9 +1,12 @@
 // The entry point of the child process that `runAudioTask` forks.
 
+import { once } from 'node:events';
+
 /** Loaded on demand, because loading the encoder takes longer than splitting a short recording. */
 const taskLoaders = {
   mixRecording: async () => (await import('./mixRecording.js')).mixRecording,
   splitRecording: async () => (await import('./splitRecording.js')).splitRecording,
+  splitTurn: async () => (await import('./splitTurn.js')).splitTurn,
 };
 
 export type AudioTasks = {
@@ -13,10 +16,11 @@ export type AudioTasks = {
 // The channel also closes when the server is killed.
 process.once('disconnect', () => process.exit());
 
-const [taskName, inputJson] = process.argv.slice(2) as [keyof AudioTasks, string];
+const taskName = process.argv[2] as keyof AudioTasks;
+const [input] = (await once(process, 'message')) as [never];
 try {
   const runTask = await taskLoaders[taskName]();
-  process.send?.(await runTask(JSON.parse(inputJson) as never));
+  process.send?.(await runTask(input));
 } catch (error) {
   process.send?.(new Error(`${taskName} failed`, { cause: error }));
 }

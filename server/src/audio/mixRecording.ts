@@ -14,8 +14,9 @@ import {
   Quality,
 } from 'mediabunny';
 
-import { decodeRecording } from './decodeRecording.js';
+import { decodePackets } from './decodePackets.js';
 import { mixPackets } from './mixPackets.js';
+import { readRecording } from '../relay/recording/readRecording.js';
 
 /** Keeps speech up to 12 kHz, and encodes twice as fast as 48 kHz. */
 const SAMPLE_RATE = 24_000;
@@ -63,7 +64,7 @@ export async function mixRecording({ packetDirectory, durationSec, audioPath }: 
   await output.start();
 
   const energies = new Array<number>(WAVEFORM_LENGTH).fill(0);
-  const packets = decodeRecording(packetDirectory, durationSec, SAMPLE_RATE);
+  const packets = decodePackets(readRecording(packetDirectory), durationSec, SAMPLE_RATE);
   for await (const { startIndex, samples } of mixPackets(packets, sampleCount, SAMPLE_RATE)) {
     samples.forEach((sample, index) => {
       const intervalIndex = Math.floor(((startIndex + index) * WAVEFORM_LENGTH) / sampleCount);

@@ -17,7 +17,7 @@ export function runAudioTask<Name extends keyof AudioTasks>(
   options: { execArgv?: string[]; signal?: AbortSignal },
 ): Promise<TaskResult<Name>> {
   return new Promise((resolve, reject) => {
-    const child = fork(ENTRY_PATH, [taskName, JSON.stringify(input)], {
+    const child = fork(ENTRY_PATH, [taskName], {
       ...options,
       serialization: 'advanced',
     });
@@ -32,9 +32,10 @@ export function runAudioTask<Name extends keyof AudioTasks>(
       }
       child.disconnect();
     });
-    child.once('error', reject);
+    child.on('error', reject);
     child.once('exit', (exitCode, signalName) =>
       reject(new Error(`${taskName} exited with ${signalName ?? exitCode} and no result`)),
     );
+    child.send(input);
   });
 }

@@ -1,20 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { type DecodedPacket, decodeRecording } from './decodeRecording.js';
-import { encodeWav } from './wav.js';
-
-const SAMPLE_RATE = 16_000;
-/** About -50 dBFS. Speech models invent words for silence, so none is sent. */
-const MIN_SPEECH_RMS = 100;
-
-// Lengths are in samples.
-const MAX_SEGMENT_LENGTH = 30 * SAMPLE_RATE;
-const MIN_SEGMENT_LENGTH = 0.2 * SAMPLE_RATE;
-const MAX_PAUSE_LENGTH = 1.5 * SAMPLE_RATE;
-/** From this length a short pause ends a segment, so that the maximum seldom cuts a word. */
-const LONG_SEGMENT_LENGTH = 15 * SAMPLE_RATE;
-const SHORT_PAUSE_LENGTH = 0.2 * SAMPLE_RATE;
+import { readRecording } from '../relay/recording/readRecording.js';
+import { splitSpeech } from './splitSpeech.js';
 
 interface SplitInput {
   packetDirectory: string;
@@ -22,30 +10,10 @@ interface SplitInput {
   outputDirectory: string;
 }
 
-interface SpeechSegment {
+interface SegmentFile {
   speakerId: string;
   startSec: number;
   wavPath: string;
-}
-
-interface OpenSegment extends DecodedPacket {
-  /** The samples up to the end of the last packet with speech. */
-  length: number;
-}
-
-function hasSpeech(samples: Int16Array): boolean {
-  const energy = samples.reduce((sum, sample) => sum + sample * sample, 0);
-  return Math.sqrt(energy / samples.length) >= MIN_SPEECH_RMS;
-}
-
-function canAppendPacket(segment: OpenSegment, packet: DecodedPacket): boolean {
-  const offset = packet.startIndex - segment.startIndex;
-  const maxPauseLength =
-    segment.length < LONG_SEGMENT_LENGTH ? MAX_PAUSE_LENGTH : SHORT_PAUSE_LENGTH;
-  return (
-    offset - segment.length <= maxPauseLength &&
-    offset + packet.samples.length <= MAX_SEGMENT_LENGTH
-  );
 }
 
 /** Writes each stretch of one speaker's speech as a WAV file. Returns them in time order. */
@@ -53,38 +21,12 @@ export async function splitRecording({
   packetDirectory,
   durationSec,
   outputDirectory,
-}: SplitInput): Promise<SpeechSegment[]> {
-  const segments: SpeechSegment[] = [];
-  const openSegments = new Map<string, OpenSegment>();
-
-  async function closeSegment({ speakerId, startIndex, samples, length }: OpenSegment) {
-    openSegments.delete(speakerId);
-    if (length >= MIN_SEGMENT_LENGTH) {
-      const wavPath = path.join(outputDirectory, `${segments.length}.wav`);
-      await writeFile(wavPath, encodeWav(samples.subarray(0, length), SAMPLE_RATE));
-      segments.push({ speakerId, startSec: startIndex / SAMPLE_RATE, wavPath });
-    }
-  }
-
-  for await (const packet of decodeRecording(packetDirectory, durationSec, SAMPLE_RATE)) {
-    const { speakerId, startIndex, samples } = packet;
-    const previousSegment = openSegments.get(speakerId);
-    if (previousSegment && !canAppendPacket(previousSegment, packet)) {
-      await closeSegment(previousSegment);
-    }
-    const isSpeech = hasSpeech(samples);
-    if (isSpeech && !openSegments.has(speakerId)) {
-      const buffer = new Int16Array(MAX_SEGMENT_LENGTH);
-      openSegments.set(speakerId, { speakerId, startIndex, samples: buffer, length: 0 });
-    }
-    const segment = openSegments.get(speakerId);
-    segment?.samples.set(samples, startIndex - segment.startIndex);
-    if (segment && isSpeech) {
-      segment.length = startIndex - segment.startIndex + samples.length;
-    }
-  }
-  for (const segment of openSegments.values()) {
-    await closeSegment(segment);
+}: SplitInput): Promise<SegmentFile[]> {
+  const segments: SegmentFile[] = [];
+  for await (const { wav, ...segment } of splitSpeech(readRecording(packetDirectory), durationSec)) {
+    const wavPath = path.join(outputDirectory, `${segments.length}.wav`);
+    await writeFile(wavPath, wav);
+    segments.push({ ...segment, wavPath });
   }
   return segments.sort((first, second) => first.startSec - second.startSec);
 }

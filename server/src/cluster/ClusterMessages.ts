@@ -17,6 +17,11 @@ export interface RoomCommands {
   pauseAudio(roomId: string, userId: string): Promise<void>;
   publishRoomState(roomId: string): void;
   watchVacancy(roomId: string): Promise<void>;
+  /** These three reach the turns that the relay holds in memory for Replay. */
+  listMemoryTurnIds(roomId: string): Promise<string[]>;
+  /** Returns Base64. */
+  readMemoryTurn(roomId: string, turnId: string): Promise<string | undefined>;
+  discardReplayTurns(roomId: string, turnIds: string[]): void;
 }
 
 export interface CommandRequest {

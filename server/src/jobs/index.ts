@@ -8,6 +8,7 @@ import { mapJobs } from './map.js';
 import { notificationJobs } from './notifications.js';
 import { recordingJobs } from './recordings.js';
 import { reportJobs } from './reports.js';
+import { replayJobs } from './replay.js';
 
 export const jobs: Job[] = [
   ...assistantJobs,
@@ -18,5 +19,6 @@ export const jobs: Job[] = [
   ...mapJobs,
   ...notificationJobs,
   ...recordingJobs,
+  ...replayJobs,
   ...reportJobs,
 ];

@@ -6,7 +6,7 @@ export interface Job {
   /** A cron expression, for a job that runs on a schedule. */
   schedule?: string;
   /** Slow jobs have workers of their own, so that they delay no others. */
-  workerPool?: 'recordings' | 'assistant';
+  workerPool?: 'recordings' | 'assistant' | 'turnTranscripts';
   /** `signal` aborts when the server stops. A job that then throws runs again later. */
   run(context: ServerContext, payload: unknown, signal?: AbortSignal): Promise<void>;
 }

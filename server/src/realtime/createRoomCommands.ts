@@ -50,5 +50,8 @@ export function createRoomCommands(context: LiveContext): RoomCommands {
     pauseAudio: (roomId, userId) => pauseMedia(context, userId, roomId),
     publishRoomState: roomId => publishRoomState(context, roomId),
     watchVacancy: roomId => ensureIdleTimer(context, roomId),
+    listMemoryTurnIds: roomId => context.relay.listReplayableTurnIds(roomId),
+    readMemoryTurn: async (roomId, turnId) => (await context.relay.readTurnAudio({ roomId, turnId }))?.toString('base64'),
+    discardReplayTurns: (roomId, turnIds) => context.relay.discardReplayTurns({ roomId, turnIds }),
   };
 }

@@ -36,6 +36,18 @@ export interface TurnEnd extends TurnAddress {
   sentPacketCount?: number;
 }
 
+export interface CompletedTurn extends TurnAddress {
+  durationMs: number;
+  /** In the format of `walkie/turnFormat.ts`. */
+  audio: Buffer;
+}
+
+export interface ReplaySource {
+  turnId: string;
+  /** Holds the `audio` of a `CompletedTurn`. It is read if the turn is no longer in memory. */
+  file?: { filePath: string; durationMs: number };
+}
+
 /** One turn on its way to one listener. */
 export interface Playback extends PeerAddress {
   turnId: string;
@@ -123,8 +135,10 @@ export interface RelayEvents {
    * arrived, and `missingMs` never did. Both are 0 if nothing arrived on a new connection.
    */
   turnAudioCompleted: [TurnAddress & { speakerId: string; durationMs: number; missingMs: number }];
+  /** With `replayEnabled`, a turn that has audio is now in memory, for 15 minutes at most. */
+  replayTurnAdded: [CompletedTurn];
   /** The listener's queue has reached the turn, and the turn has audio or has ended. */
-  playbackStarted: [Playback];
+  playbackStarted: [Playback & { positionMs: number }];
   /** Follows each `playbackStarted`: on an interruption, the listener's confirmation, or 10 s without it. */
   playbackEnded: [PlaybackResult];
   /** Emitted only for a connection that has a gate. `null` means that its queue is empty. */
@@ -189,9 +203,13 @@ export interface MediaRelay {
   /** The turns that a connected user has yet to hear, without replays. */
   listQueuedTurnIds(peer: PeerAddress): Promise<string[]>;
 
+  /** The turns in memory. */
   listReplayableTurnIds(roomId: string): Promise<string[]>;
+  readTurnAudio(turn: TurnAddress): Promise<CompletedTurn['audio'] | undefined>;
+  /** Removes the turns from memory, and from every replay in progress. */
+  discardReplayTurns(request: { roomId: string; turnIds: string[] }): void;
   /** Plays stored turns to one listener, in order. Another user's turn pauses it; their own stops it. */
-  replayTurns(request: PeerAddress & { turnIds: string[] }): void;
+  replayTurns(request: PeerAddress & { sources: ReplaySource[] }): void;
   stopReplay(peer: PeerAddress): void;
 
   /**

@@ -97,6 +97,8 @@ export function createMediaRelay(
       findOrigin(peer.roomId)?.request('listQueuedTurnIds', peer) ?? [],
     listReplayableTurnIds: async roomId =>
       findOrigin(roomId)?.request('listReplayableTurnIds', { roomId }) ?? [],
+    readTurnAudio: async turn => findOrigin(turn.roomId)?.request('readTurnAudio', turn),
+    discardReplayTurns: request => findOrigin(request.roomId)?.send('discardReplayTurns', request),
     replayTurns: request => findOrigin(request.roomId)?.send('replayTurns', request),
     stopReplay: peer => findOrigin(peer.roomId)?.send('stopReplay', peer),
 

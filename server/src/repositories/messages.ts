@@ -48,6 +48,13 @@ export async function insertMessage(
   await insertMessageRow(db, message);
 }
 
+export async function insertNotice(
+  db: Database,
+  row: Pick<MessageRow, 'id' | 'roomId' | 'sequence' | 'authorId' | 'notice' | 'createdAt'>,
+): Promise<void> {
+  await db.insert(messages).values({ ...row, clientMessageId: row.id, body: '' });
+}
+
 /** Also returns an expired message or a tombstone. */
 export async function findMessage(
   db: Database,
@@ -125,7 +132,7 @@ export function listExpiredMessages(db: Database, roomId: string, now: Date, lim
 }
 
 export function listMessagesOfAuthor(db: Database, authorId: string, limit: number) {
-  return listRemovableMessages(db, eq(messages.authorId, authorId), limit);
+  return listRemovableMessages(db, and(eq(messages.authorId, authorId), isNull(messages.notice)), limit);
 }
 
 /** Returns the ids of the messages whose flag was set. */

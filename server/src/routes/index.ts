@@ -22,6 +22,7 @@ import { roomOperations } from './rooms.js';
 import { scheduledEventOperations } from './scheduledEvents.js';
 import { streetMapOperations } from './streetMap.js';
 import { userOperations } from './users.js';
+import { replayOperations } from './replay.js';
 
 /** Routes match in this order. */
 export const operations: Operation[] = [
@@ -41,6 +42,7 @@ export const operations: Operation[] = [
   ...moderationOperations,
   ...notificationOperations,
   ...recordingOperations,
+  ...replayOperations,
   ...reportOperations,
   ...pollOperations,
   ...questionOperations,

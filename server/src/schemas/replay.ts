@@ -2,15 +2,29 @@ import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './common.js';
 import { profileSchema } from './users.js';
+import { transcriptState } from '../db/tables/turns.js';
+import { createPageSchema, pageQuerySchema } from './pagination.js';
 
-const storedTurnSchema = z
+const replayTurnSchema = z
   .object({
-    turnId: idSchema,
+    id: idSchema.describe('The `turnId`.'),
     speaker: profileSchema,
     startedAt: timestampSchema,
-    durationSec: z.int(),
+    expiresAt: timestampSchema,
+    durationMs: z.int(),
+    transcriptState: z
+      .enum(transcriptState.enumValues)
+      .nullable()
+      .describe('null without AI. A `failed` transcript is attempted again.'),
+    transcript: z.string().nullable().describe('Empty if the turn has no speech.'),
   })
-  .meta({ id: 'StoredTurn' });
+  .meta({ id: 'ReplayTurn' });
+
+export const replayTurnPageSchema = createPageSchema('ReplayTurnPage', replayTurnSchema);
+
+export const replayQuerySchema = pageQuerySchema.extend({
+  turnId: idSchema.optional().describe('Lists only this turn.'),
+});
 
 const pendingTurnSchema = z
   .object({
@@ -21,7 +35,6 @@ const pendingTurnSchema = z
   .meta({ id: 'PendingTurn' });
 
 export const replayClientEvents = [
-  z.object({ type: z.literal('replay.list'), roomId: idSchema }),
   z.object({
     type: z.literal('replay.start'),
     roomId: idSchema,
@@ -42,8 +55,11 @@ export const replayClientEvents = [
 
 export const replayServerEvents = [
   z
-    .object({ type: z.literal('replay.list'), roomId: idSchema, turns: z.array(storedTurnSchema) })
-    .describe('The turns that the receiver can replay, oldest first.'),
+    .object({ type: z.literal('replay.updated'), roomId: idSchema, turnId: idSchema })
+    .describe('A turn was stored or transcribed. Access differs per viewer, so a client fetches it.'),
+  z
+    .object({ type: z.literal('replay.removed'), roomId: idSchema })
+    .describe('Turns were deleted before their expiry.'),
   z
     .object({
       type: z.literal('playback.started'),
@@ -53,6 +69,7 @@ export const replayServerEvents = [
       kind: z
         .enum(['live', 'queued', 'replay'])
         .describe('`queued` is a turn that waited for the phone to connect.'),
+      positionMs: z.int().describe('Above 0 when an interrupted playback resumes.'),
     })
     .describe("The relay is sending this turn's audio to the receiver."),
   z
@@ -75,4 +92,5 @@ export const replayServerEvents = [
   }),
 ] as const;
 
-export type StoredTurn = z.infer<typeof storedTurnSchema>;
+export type ReplayTurn = z.infer<typeof replayTurnSchema>;
+export type ReplayQuery = z.infer<typeof replayQuerySchema>;

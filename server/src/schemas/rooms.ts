@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { roomColor, roomIcon, roomMode, roomState } from '../db/tables/rooms.js';
+import { REPLAY_MINUTE_OPTIONS, roomColor, roomIcon, roomMode, roomState } from '../db/tables/rooms.js';
 import { idSchema, timestampSchema } from './common.js';
 import { fileUrlSchema } from './files.js';
 import { INPUT_LIMITS } from './limits.js';
@@ -14,6 +14,7 @@ export const roomModeSchema = z.enum(roomMode.enumValues).meta({ id: 'RoomMode' 
 export const roomStateSchema = z.enum(roomState.enumValues).meta({ id: 'RoomState' });
 export const roomColorSchema = z.enum(roomColor.enumValues).meta({ id: 'RoomColor' });
 const roomIconSchema = z.enum(roomIcon.enumValues).meta({ id: 'RoomIconName' });
+export const replayMinutesSchema = z.literal(REPLAY_MINUTE_OPTIONS).meta({ id: 'ReplayMinutes' });
 
 export const roomSchema = z
   .object({
@@ -32,7 +33,7 @@ export const roomSchema = z
     waitingRoom: z.boolean(),
     messageTtlSec: z.int().nullable(),
     turnLimitSec: z.int(),
-    replayEnabled: z.boolean(),
+    replayMinutes: replayMinutesSchema,
     emergencyEnabled: z.boolean().describe("The hosts' setting."),
     allowsEmergencies: z
       .boolean()
@@ -102,7 +103,7 @@ const roomSettingsSchema = z.object({
     .min(INPUT_LIMITS.turnLimitMinSec)
     .max(INPUT_LIMITS.turnLimitMaxSec)
     .optional(),
-  replayEnabled: z.boolean().optional(),
+  replayMinutes: replayMinutesSchema.optional(),
   emergencyEnabled: z.boolean().optional(),
   aiEnabled: z.boolean().optional(),
 });

@@ -23,6 +23,7 @@ export const tierLimitsSchema = z
     maxListeners: z.int().describe('0 when the tier has no podium mode.'),
     maxConferenceParticipants: z.int().describe('0 when the tier has no conference mode.'),
     dailyAirtimeSec: z.int().nullable().describe('null when unlimited.'),
+    maxReplayMinutes: z.int(),
     recordings: z.boolean(),
     ai: z.boolean(),
   })

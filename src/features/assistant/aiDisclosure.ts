@@ -1,2 +1,2 @@
 export const AI_DISCLOSURE =
-  'Recordings go to an AI service for transcripts and summaries, and so do recent messages when someone asks @assistant.';
+  'Recordings and Replay turns go to an AI service for transcripts and summaries, and so do recent messages when someone asks @assistant.';

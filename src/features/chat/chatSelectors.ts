@@ -28,11 +28,11 @@ const selectDecryptedMessages = createSelector(
     context ? decryptMessages(messages, context) : messages,
 );
 
-/** Every loaded message, except those of blocked users. */
+/** Every loaded message, except those of blocked users. Their room notices stay. */
 export const selectMessages = createSelector(
   [selectDecryptedMessages, selectBlockedUserIds],
   (messages, blockedUserIds) =>
-    messages.filter(message => !isBlockedMessage(message, blockedUserIds)),
+    messages.filter(message => message.notice !== undefined || !isBlockedMessage(message, blockedUserIds)),
 );
 
 export const selectMessage = createSelector(

@@ -136,7 +136,7 @@ describe('missed turns', () => {
   it('are requested when Replay is turned off', async () => {
     const { store } = await startPlayback();
 
-    store.dispatch(roomsLoaded([{ ...testRoom, replayEnabled: false }]));
+    store.dispatch(roomsLoaded([{ ...testRoom, replayMinutes: 0 }]));
 
     expect(listSentEvents('receipt.sync')).toHaveLength(1);
   });

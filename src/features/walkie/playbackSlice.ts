@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { PendingTurn, StoredTurn } from '../../api/generated';
+import type { PendingTurn } from '../../api/generated';
 import { getEventAction, type ServerEventOf } from '../../api/serverEvents';
 import { mediaDisconnected } from '../base/mediaSession/mediaSessionSlice';
 
@@ -20,16 +20,12 @@ interface PlaybackState {
   firstTurnByRoom: Record<string, QueuedTurn | undefined>;
   /** The newest ordinary turn that was let through. It ends before another one starts. */
   selectedTurnId: string | null;
-  storedTurnsByRoom: Record<string, StoredTurn[] | undefined>;
 }
-
-const NO_TURNS: StoredTurn[] = [];
 
 const initialState: PlaybackState = {
   playbacks: [],
   firstTurnByRoom: {},
   selectedTurnId: null,
-  storedTurnsByRoom: {},
 };
 
 function removePlayback(state: PlaybackState, roomId: string): void {
@@ -74,16 +70,12 @@ export const playbackSlice = createSlice({
       .addCase(mediaDisconnected, (state, { payload: roomId }) => removePlayback(state, roomId))
       .addCase(getEventAction('media.answer'), (state, { payload }) => {
         delete state.firstTurnByRoom[payload.roomId];
-      })
-      .addCase(getEventAction('replay.list'), (state, { payload }) => {
-        state.storedTurnsByRoom[payload.roomId] = payload.turns;
       });
   },
   selectors: {
     selectPlayback: state => state.playbacks.at(-1),
-    selectStoredTurns: (state, roomId: string) => state.storedTurnsByRoom[roomId] ?? NO_TURNS,
   },
 });
 
 export const { firstTurnReported, turnSelected } = playbackSlice.actions;
-export const { selectPlayback, selectStoredTurns } = playbackSlice.selectors;
+export const { selectPlayback } = playbackSlice.selectors;

@@ -16,6 +16,7 @@ import { timestamptz } from '../columns.js';
 import { aiState } from './recordings.js';
 import { rooms } from './rooms.js';
 import { users } from './users.js';
+import type { RoomNotice } from '../../schemas/roomNotices.js';
 
 export const messages = pgTable(
   'messages',
@@ -33,6 +34,8 @@ export const messages = pgTable(
     askerId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** Set on a question to the assistant. */
     assistantState: aiState(),
+    /** Set on a room notice, which has no body. `authorId` is the user who caused it. */
+    notice: jsonb().$type<RoomNotice>(),
     clientMessageId: text().notNull(),
     body: text().notNull(),
     /** Empty in an encrypted room. */

@@ -49,6 +49,12 @@ export const membershipStatus = pgEnum('membership_status', [
 ]);
 export const locationMode = pgEnum('location_mode', ['off', 'approx', 'exact']);
 
+/** A longer Replay stores its audio on disk. */
+export const MEMORY_REPLAY_MINUTES = 15;
+export const DISK_REPLAY_MINUTES = 720;
+export const REPLAY_MINUTE_OPTIONS = [0, MEMORY_REPLAY_MINUTES, DISK_REPLAY_MINUTES] as const;
+type ReplayMinutes = (typeof REPLAY_MINUTE_OPTIONS)[number];
+
 export const rooms = pgTable(
   'rooms',
   {
@@ -71,7 +77,8 @@ export const rooms = pgTable(
     waitingRoom: boolean().notNull().default(false),
     messageTtlSec: integer(),
     turnLimitSec: integer().notNull(),
-    replayEnabled: boolean().notNull().default(true),
+    /** How long a turn can be replayed. 0 turns Replay off. */
+    replayMinutes: integer().$type<ReplayMinutes>().notNull().default(MEMORY_REPLAY_MINUTES),
     emergencyEnabled: boolean().notNull().default(true),
     aiEnabled: boolean().notNull().default(true),
     /** The `createdAt` of the room's active recording. */

@@ -6,6 +6,7 @@ import {
   pgEnum,
   pgTable,
   primaryKey,
+  text,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
@@ -81,3 +82,31 @@ export const turnReceipts = pgTable(
     index('turn_receipts_user_index').on(table.userId, table.createdAt),
   ],
 );
+
+export const transcriptState = pgEnum('transcript_state', ['pending', 'ready', 'failed']);
+
+/** A turn that can be replayed. The row and its transcript are deleted with the audio. */
+export const replayTurns = pgTable(
+  'replay_turns',
+  {
+    id: uuid()
+      .primaryKey()
+      .references(() => turns.id, { onDelete: 'cascade' }),
+    /** The turn's `roomId` and `startedAt`, for the index of the timeline. */
+    roomId: uuid().notNull(),
+    createdAt: timestamptz().notNull(),
+    expiresAt: timestamptz().notNull(),
+    durationMs: integer().notNull(),
+    /** Null if the audio is only in the relay's memory. */
+    fileKey: text(),
+    /** Null if the room does not transcribe this turn. */
+    transcriptState: transcriptState(),
+    transcript: text(),
+  },
+  table => [
+    index('replay_turns_timeline_index').on(table.roomId, table.createdAt, table.id),
+    index('replay_turns_expiry_index').on(table.expiresAt),
+  ],
+);
+
+export type ReplayTurnRow = typeof replayTurns.$inferSelect;

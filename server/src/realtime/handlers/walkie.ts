@@ -1,7 +1,7 @@
 import type { LiveContext } from '../../context.js';
 import { claimFloorRoom } from '../../services/live/userRooms.js';
 import { confirmTurn, dismissTurns, syncReceipts } from '../../services/live/walkie/receipts.js';
-import { listReplayableTurns, startReplay } from '../../services/live/walkie/replay.js';
+import { startReplay } from '../../services/live/walkie/replay.js';
 import { releaseTurn, requestTurn } from '../../services/live/walkie/turns.js';
 import type { EventHandlers } from './types.js';
 
@@ -22,10 +22,6 @@ export const walkieHandlers: EventHandlers<
   'receipt.dismiss': dismissTurns,
   'receipt.sync': syncReceipts,
 
-  async 'replay.list'(context, userId, { roomId }) {
-    const turns = await listReplayableTurns(context, userId, roomId);
-    context.hub.sendToUser(userId, { type: 'replay.list', roomId, turns });
-  },
   'replay.start': startReplay,
   'replay.stop': ({ relay }, userId, { roomId }) => relay.stopReplay({ roomId, userId }),
 };

@@ -100,13 +100,17 @@ export class PlaybackQueue {
     this.#removeEntries(entry => entry.kind === 'replay');
   }
 
+  removeReplayTurns(turnIds: ReadonlySet<string>): void {
+    this.#removeEntries(({ kind, player }) => kind === 'replay' && turnIds.has(player.audio.turnId));
+  }
+
   clear(): void {
     this.#removeEntries(() => true);
   }
 
   #addEntry(player: TurnPlayer, kind: Entry['kind'], priority: Entry['priority']): void {
     const entry = { player, kind, priority, waitingSinceMs: performance.now() };
-    player.on('started', () => this.context.emit('playbackStarted', this.#describeEntry(entry)));
+    player.on('started', () => this.context.emit('playbackStarted', { ...this.#describeEntry(entry), positionMs: player.deliveredMs }));
     player.on('finished', () => {
       this.#discardExpiredEntries();
       this.#stopEntry(entry, { isFinished: true });

@@ -40,6 +40,14 @@ export class ReplayStore {
     return Array.from(this.#rooms.get(roomId)?.entries ?? [], entry => entry.audio);
   }
 
+  remove(roomId: string, turnIds: ReadonlySet<string>): void {
+    for (const entry of this.#rooms.get(roomId)?.entries ?? []) {
+      if (turnIds.has(entry.audio.turnId)) {
+        this.#remove(entry);
+      }
+    }
+  }
+
   clear(roomId: string): void {
     this.#rooms.get(roomId)?.entries.forEach(entry => this.#remove(entry));
   }

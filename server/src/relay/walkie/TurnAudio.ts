@@ -6,7 +6,7 @@ import { getOpusSampleCount, OPUS_SAMPLES_PER_MS } from '../rtp/opus.js';
 /** The packet duration that a walkie answer asks for. */
 export const FRAME_DURATION_MS = 20;
 
-const INITIAL_BYTES = 16 * 1024;
+const MIN_BUFFER_BYTES = 16 * 1024;
 /** 120 s at 128 kbit/s, four times the rate at which the app sends. */
 const MAX_BYTES = 2 * 1024 * 1024;
 /** A record is `spokenAtMs` as a double, `isSilent` as a byte, and the payload. */
@@ -40,7 +40,7 @@ export class TurnAudio extends EventEmitter<{ appended: [TurnFrame]; completed: 
   repairDelayMs = 0;
 
   readonly #recordOffsets: number[] = [];
-  #buffer = Buffer.alloc(INITIAL_BYTES);
+  #buffer = Buffer.alloc(0);
   #usedBytes = 0;
   #newestFrameEndMs = Infinity;
 
@@ -73,7 +73,7 @@ export class TurnAudio extends EventEmitter<{ appended: [TurnFrame]; completed: 
       return;
     }
     if (requiredBytes > this.#buffer.length) {
-      this.#resize(2 * requiredBytes);
+      this.#resize(Math.max(MIN_BUFFER_BYTES, 2 * requiredBytes));
     }
     const frame = { payload, isSilent, spokenAtMs: Math.min(spokenAtMs, this.#newestFrameEndMs) };
     this.#buffer.writeDoubleBE(frame.spokenAtMs, offset);
@@ -87,6 +87,9 @@ export class TurnAudio extends EventEmitter<{ appended: [TurnFrame]; completed: 
     this[payload.length > 0 ? 'durationMs' : 'missingMs'] += durationMs;
     this.emit('appended', frame);
   }
+
+  /** A player calls this before it reads. A live source appends without being asked. */
+  requestFrames(): void {}
 
   complete(): void {
     this.isComplete = true;

@@ -64,6 +64,7 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
     this.#probeCount = 0;
     downlink.on('settled', this.#settleFrame);
     this.audio.on('appended', this.#advance).on('completed', this.#advance);
+    this.audio.requestFrames();
     this.#advance();
   }
 

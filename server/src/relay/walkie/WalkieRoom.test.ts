@@ -147,7 +147,8 @@ describe('replay', () => {
     const { room, roomId, a, b } = await openRoom();
     await room.sendTurn('a', a, firstFrames);
 
-    relay.replayTurns({ roomId, userId: 'b', turnIds: await relay.listReplayableTurnIds(roomId) });
+    const sources = (await relay.listReplayableTurnIds(roomId)).map(turnId => ({ turnId }));
+    relay.replayTurns({ roomId, userId: 'b', sources });
 
     await expect.poll(() => b.audioFrames).toEqual([...firstFrames, ...firstFrames]);
     expect(a.audioFrames).toEqual([]);
@@ -157,7 +158,7 @@ describe('replay', () => {
     const { room, roomId, a, b } = await openRoom();
     const endings = room.collectEvents('playbackEnded');
     const turnId = await room.sendTurn('b', b, createNumberedFrames(100));
-    relay.replayTurns({ roomId, userId: 'b', turnIds: [turnId] });
+    relay.replayTurns({ roomId, userId: 'b', sources: [{ turnId }] });
 
     await room.sendTurn('a', a, secondFrames);
 

@@ -1,4 +1,4 @@
-import type { PlaybackGate, TurnEnd, TurnGrant } from '../MediaRelay.js';
+import type { PlaybackGate, ReplaySource, TurnEnd, TurnGrant } from '../MediaRelay.js';
 import { OPUS_SAMPLES_PER_MS } from '../rtp/opus.js';
 import { createSsrc } from '../rtp/rtpPacket.js';
 import { AudioDownlink } from '../transport/AudioDownlink.js';
@@ -13,6 +13,8 @@ import { PlaybackQueue } from './PlaybackQueue.js';
 import type { ReplayStore } from './ReplayStore.js';
 import { SpeakerUplink } from './SpeakerUplink.js';
 import { FRAME_DURATION_MS } from './TurnAudio.js';
+import { FileTurnAudio } from './FileTurnAudio.js';
+import { serializeTurn } from './turnFormat.js';
 
 /** Collects the floor holder's audio, and nobody else's, and queues it for every other user. */
 export class WalkieRoom extends Room {
@@ -93,14 +95,27 @@ export class WalkieRoom extends Room {
     return this.replayStore.list(this.roomId).map(turn => turn.turnId);
   }
 
-  replayTurns(userId: string, turnIds: string[]): void {
-    if (this.#turn || !this.#links.has(userId)) {
+  readTurnAudio(turnId: string): Buffer | undefined {
+    const audio = this.replayStore.list(this.roomId).find(turn => turn.turnId === turnId);
+    return audio && serializeTurn(audio);
+  }
+
+  replayTurns(userId: string, sources: ReplaySource[]): void {
+    if (this.#turn?.grant.speakerId === userId || !this.#links.has(userId)) {
       return;
     }
-    const storedTurns = new Map(
-      this.replayStore.list(this.roomId).map(turn => [turn.turnId, turn]),
+    const { roomId, context } = this;
+    const memoryTurns = new Map(this.replayStore.list(roomId).map(turn => [turn.turnId, turn]));
+    const turns = sources.flatMap(
+      ({ turnId, file }) =>
+        memoryTurns.get(turnId) ?? (file ? new FileTurnAudio({ roomId, turnId, ...file }, context.logError) : []),
     );
-    this.#getQueue(userId).startReplay(turnIds.flatMap(turnId => storedTurns.get(turnId) ?? []));
+    this.#getQueue(userId).startReplay(turns);
+  }
+
+  discardReplayTurns(turnIds: ReadonlySet<string>): void {
+    this.replayStore.remove(this.roomId, turnIds);
+    this.#queues.forEach(queue => queue.removeReplayTurns(turnIds));
   }
 
   stopReplay(userId: string): void {
@@ -108,9 +123,10 @@ export class WalkieRoom extends Room {
   }
 
   override async close(): Promise<void> {
-    this.setReplayEnabled(false);
     this.#turn?.end();
     await super.close();
+    // Last, so that a turn which the closing has completed is still reported.
+    this.setReplayEnabled(false);
   }
 
   protected validateOffer({ audio, video }: Offer): void {
@@ -171,6 +187,7 @@ export class WalkieRoom extends Room {
     const { durationMs, missingMs } = audio;
     if (this.#replayEnabled && durationMs > 0) {
       this.replayStore.add(roomId, audio);
+      this.context.emit('replayTurnAdded', { roomId, turnId, durationMs, audio: serializeTurn(audio) });
     }
     this.context.emit('turnAudioCompleted', { roomId, turnId, speakerId, durationMs, missingMs });
   }

@@ -33,6 +33,10 @@ export function hasMapAccess(
   return mode !== 'podium' || role !== 'listener';
 }
 
+export function hasReplay({ mode, encrypted, replayMinutes }: RoomAccess['room']): boolean {
+  return mode === 'walkie' && !encrypted && replayMinutes > 0;
+}
+
 /** Who may do what. Every rule also requires an active membership. */
 const RULES: Record<Permission, PermissionRule> = {
   view: isMember,
@@ -43,7 +47,7 @@ const RULES: Record<Permission, PermissionRule> = {
   manageInvites: isModerator,
   moderate: isModerator,
   speak: canSpeak,
-  replay: ({ room }) => room.mode === 'walkie' && room.replayEnabled,
+  replay: ({ room }) => hasReplay(room),
   chat: isMember,
   pinMessage: access => !isPodium(access) || isModerator(access),
   present: access => isPodium(access) && isOnStage(access),

@@ -3,6 +3,7 @@ import type { Occupancy } from '../../repositories/memberships.js';
 import type { OwnedRoom } from '../../repositories/rooms.js';
 import type { RoomMode } from '../../schemas/rooms.js';
 import type { Tier, TierLimits } from '../../schemas/users.js';
+import { DISK_REPLAY_MINUTES, MEMORY_REPLAY_MINUTES } from '../../db/tables/rooms.js';
 
 export const TIER_LIMITS: Record<Tier, TierLimits> = {
   free: {
@@ -10,6 +11,7 @@ export const TIER_LIMITS: Record<Tier, TierLimits> = {
     maxListeners: 0,
     maxConferenceParticipants: 0,
     dailyAirtimeSec: 30 * 60,
+    maxReplayMinutes: MEMORY_REPLAY_MINUTES,
     recordings: false,
     ai: false,
   },
@@ -18,6 +20,7 @@ export const TIER_LIMITS: Record<Tier, TierLimits> = {
     maxListeners: 500,
     maxConferenceParticipants: 25,
     dailyAirtimeSec: null,
+    maxReplayMinutes: DISK_REPLAY_MINUTES,
     recordings: false,
     ai: false,
   },
@@ -26,6 +29,7 @@ export const TIER_LIMITS: Record<Tier, TierLimits> = {
     maxListeners: 5000,
     maxConferenceParticipants: 50,
     dailyAirtimeSec: null,
+    maxReplayMinutes: DISK_REPLAY_MINUTES,
     recordings: true,
     ai: true,
   },
@@ -43,6 +47,12 @@ export function requireModeInTier(tier: Tier, mode: RoomMode): void {
   };
   if (capacityByMode[mode] === 0) {
     throw new ApiError('plan_required', `Tier "${tier}" does not include mode "${mode}"`);
+  }
+}
+
+export function requireReplayInTier(tier: Tier, replayMinutes: number): void {
+  if (replayMinutes > TIER_LIMITS[tier].maxReplayMinutes) {
+    throw new ApiError('plan_required', `Tier "${tier}" does not include replayMinutes ${replayMinutes}`);
   }
 }
 

@@ -17,6 +17,7 @@ import { publishReleasedRooms, releaseOwnedRooms } from '../rooms/ownership.js';
 import { publishSessionEnd } from './sessions.js';
 import { consumeCode } from './signInCodes.js';
 import { requireUser } from './users.js';
+import { removeReplayTurns } from '../rooms/replayRetention.js';
 
 async function endMemberships(transaction: Database, userId: string) {
   const memberships = [];
@@ -50,6 +51,7 @@ export async function deleteAccount(
       transaction,
       await accountRepository.listPersonalFileIds(transaction, userId),
     );
+    await removeReplayTurns(transaction, { speakerId: userId });
     await insertDeletedRecipient(transaction, userId);
     await accountRepository.deleteUser(transaction, userId, hashSha256(user.email));
     const chatEvents = [...authorEvents, ...mentionEvents];

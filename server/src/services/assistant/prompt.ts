@@ -41,6 +41,9 @@ export async function listSources(
   const blockedIds = question.authorId ? await listBlockedIds(db, question.authorId) : [];
   const minExpiry = addMinutes(now, MIN_SOURCE_LIFETIME_MINUTES);
   const candidates = history.filter(({ message }) => {
+    if (message.notice) {
+      return false;
+    }
     const expiresSoon = message.expiresAt !== null && message.expiresAt < minExpiry;
     // An earlier answer can quote a message that has been deleted since.
     const isUnrelatedAnswer = message.isFromAssistant && message.id !== question.replyToId;

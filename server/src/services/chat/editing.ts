@@ -7,7 +7,7 @@ import { requirePermission } from '../access/permissions.js';
 import { requireRoomEncryption } from '../encryption/currentKey.js';
 import { commitChatChange, recordUpdate } from './eventLog.js';
 import { parseBody } from './messageBody.js';
-import { requireVisibleMessage } from './messageViews.js';
+import { requireMutableMessage } from './messageViews.js';
 import { CHAT_RATE_LIMIT } from './sending.js';
 
 /** Every snapshot carries all pins. */
@@ -22,7 +22,7 @@ export async function editMessage(
   await context.rateLimiter.consume(CHAT_RATE_LIMIT, userId);
   await commitChatChange(context, roomId, async (transaction, now) => {
     const { room } = await requirePermission(transaction, userId, roomId, 'chat');
-    const message = await requireVisibleMessage(transaction, edit, now);
+    const message = await requireMutableMessage(transaction, edit, now);
     if (message.authorId !== userId) {
       throw new ApiError('forbidden', `User is not the author of message ${messageId}`);
     }
@@ -44,7 +44,7 @@ export async function setMessagePinned(
   await context.rateLimiter.consume(CHAT_RATE_LIMIT, userId);
   await commitChatChange(context, roomId, async (transaction, now) => {
     await requirePermission(transaction, userId, roomId, 'pinMessage');
-    const message = await requireVisibleMessage(transaction, { roomId, messageId }, now);
+    const message = await requireMutableMessage(transaction, { roomId, messageId }, now);
     if (message.pinned === pinned) {
       return undefined;
     }

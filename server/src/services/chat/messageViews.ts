@@ -50,6 +50,7 @@ export function toMessage(details: MessageDetails, now: Date): Message {
     mentions: message.mentions,
     mentionNames: details.mentionNames,
     assistantState: message.assistantState,
+    notice: message.notice ?? undefined,
     pinned: message.pinned,
     reactions: details.reactionCounts,
     createdAt: message.createdAt.toISOString(),
@@ -79,6 +80,15 @@ export async function requireVisibleMessage(
   const message = await findMessage(db, roomId, messageId);
   if (!message || getRemovalReason(message, now)) {
     throw new ApiError('not_found', `Room ${roomId} has no message ${messageId}`);
+  }
+  return message;
+}
+
+/** For an edit, deletion, pin or reaction, none of which applies to a room notice. */
+export async function requireMutableMessage(db: Database, target: MessageTarget, now: Date): Promise<MessageRow> {
+  const message = await requireVisibleMessage(db, target, now);
+  if (message.notice) {
+    throw new ApiError('forbidden', `Message ${message.id} is a room notice`);
   }
   return message;
 }

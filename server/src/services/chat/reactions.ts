@@ -6,7 +6,7 @@ import type { Reaction } from '../../schemas/messages.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schemas/pagination.js';
 import { requirePermission } from '../access/permissions.js';
 import { commitChatChange, recordUpdate } from './eventLog.js';
-import { type MessageTarget, requireVisibleMessage } from './messageViews.js';
+import { type MessageTarget, requireMutableMessage, requireVisibleMessage } from './messageViews.js';
 import { CHAT_RATE_LIMIT } from './sending.js';
 
 const REACTION_EVENT_INTERVAL_MS = 250;
@@ -36,7 +36,7 @@ export async function setReaction(
   await context.rateLimiter.consume(CHAT_RATE_LIMIT, userId);
   await commitChatChange(context, roomId, async (transaction, now) => {
     await requirePermission(transaction, userId, roomId, 'chat');
-    await requireVisibleMessage(transaction, target, now);
+    await requireMutableMessage(transaction, target, now);
     if (emoji) {
       await reactionRepository.upsertReaction(transaction, {
         messageId,

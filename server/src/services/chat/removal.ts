@@ -9,7 +9,7 @@ import type { RemovalReason } from '../../schemas/messages.js';
 import { requirePermission } from '../access/permissions.js';
 import { deleteAttachments } from '../files/files.js';
 import { type ChatLogEvent, commitChatChange, recordInvalidation } from './eventLog.js';
-import { type MessageTarget, requireVisibleMessage } from './messageViews.js';
+import { type MessageTarget, requireMutableMessage } from './messageViews.js';
 
 const REMOVAL_BATCH_SIZE = 500;
 
@@ -47,7 +47,7 @@ export async function deleteMessage(
   const { roomId } = target;
   await commitChatChange(context, roomId, async (transaction, now) => {
     await requirePermission(transaction, userId, roomId, 'view');
-    const message = await requireVisibleMessage(transaction, target, now);
+    const message = await requireMutableMessage(transaction, target, now);
     if (message.authorId !== userId) {
       await requirePermission(transaction, userId, roomId, 'moderate');
     }

@@ -59,7 +59,7 @@ export async function createMessage(
   const quotedMessage = replyToId
     ? await messageRepository.findMessage(transaction, roomId, replyToId)
     : undefined;
-  if (replyToId && !quotedMessage) {
+  if (replyToId && (!quotedMessage || quotedMessage.notice)) {
     throw new ApiError('not_found', `replyToId: Room ${roomId} has no message ${replyToId}`);
   }
   const attachments: MediaFile[] = [];

@@ -113,7 +113,7 @@ describe('a suspended iPhone', () => {
   });
 
   it('receives a 1 s turn and its reply whole when it connects 2 s after the push', async () => {
-    const room = await createWalkieRoom(server, { replayEnabled: false });
+    const room = await createWalkieRoom(server, { replayMinutes: 0 });
     const { user } = await addSuspendedListener(room);
 
     const wakeDelay = sleep(2000);

@@ -6,6 +6,7 @@ import { openLiveRoom } from './base/openRooms.js';
 import { publishRoomState } from './base/presence.js';
 import { syncRelayRecording } from './base/syncRelayRecording.js';
 import { endTurn } from './walkie/endTurn.js';
+import { hasReplay } from '../access/permissions.js';
 
 /** Ends the turn and every media connection. Clients that are still members join again. */
 export function closeLiveRoom(context: LiveContext, roomId: string): Promise<void> {
@@ -48,7 +49,7 @@ export async function applyRoomSettings(context: LiveContext, roomId: string): P
     for (const access of context.liveRooms.findWalkie(roomId)?.accessByUser.values() ?? []) {
       access.room = room;
     }
-    context.relay.configureRoom({ roomId, mode: room.mode, replayEnabled: room.replayEnabled });
+    context.relay.configureRoom({ roomId, mode: room.mode, replayEnabled: hasReplay(room) });
     await syncRelayRecording(context, roomId);
     return;
   }

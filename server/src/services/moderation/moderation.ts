@@ -19,6 +19,7 @@ import { endMembership, publishMembershipChange, toMembership } from '../rooms/m
 import { getJoinRole, requireJoinCapacity, requireRoleCapacity } from '../rooms/occupancy.js';
 import { runRoomTransaction } from '../rooms/roomTransactions.js';
 import { publishMeetPinRemovals, revokeInvitesAndMeetPins } from './memberRemoval.js';
+import { removeReplayTurns } from '../rooms/replayRetention.js';
 
 const TARGET_STATUSES: Record<ModerationAction, MembershipStatus[]> = {
   mute: ['active'],
@@ -119,6 +120,9 @@ export async function moderateMember(
   const isRemoval = request.action === 'remove' || request.action === 'ban';
   const { membership, pins } = await runRoomTransaction(context, roomId, async transaction => {
     const target = await commitAction(transaction, actorId, roomId, request, context.clock.now());
+    if (isRemoval) {
+      await removeReplayTurns(transaction, { roomId, speakerId: target.userId });
+    }
     return {
       membership: target,
       // This also covers a target who left just before the removal.

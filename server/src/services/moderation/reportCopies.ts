@@ -75,7 +75,7 @@ export async function copyReportSubject(
   }
   if (messageId) {
     const message = await findMessage(db, roomId, messageId);
-    if (!message) {
+    if (!message || message.notice) {
       throw new ApiError('not_found', `Room ${roomId} has no message ${messageId}`);
     }
     const messageCopy = getRemovalReason(message, now) ? null : toMessageCopy(message);

@@ -12,7 +12,7 @@ import { requireAiAccess } from '../access/aiAccess.js';
 import { getPacketDirectory } from '../files/recordingFiles.js';
 import { getRecordingKey } from './recordingViews.js';
 
-const segmentTextSchema = createLineSchema(0, 4000);
+export const segmentTextSchema = createLineSchema(0, 4000);
 
 /** Stores each segment as it is transcribed, and continues after the last stored one. */
 export async function transcribeRecording(

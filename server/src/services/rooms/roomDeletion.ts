@@ -9,6 +9,7 @@ import { requirePermission } from '../access/permissions.js';
 import { deleteFiles } from '../files/files.js';
 import { deleteRecordingFilesJob } from '../files/recordingFiles.js';
 import { runRoomTransaction } from './roomTransactions.js';
+import { removeReplayTurns } from './replayRetention.js';
 
 export const eraseRoomJob = { name: 'eraseRoom', payloadSchema: roomParamsSchema, maxAttempts: 25 };
 
@@ -23,6 +24,7 @@ export async function eraseRoom(transaction: Database, roomId: string): Promise<
   await roomRepository.lockRoom(transaction, roomId);
   await deleteFiles(transaction, await listRoomFileIds(transaction, roomId));
   await enqueueJob(transaction, deleteRecordingFilesJob, { roomId });
+  await removeReplayTurns(transaction, { roomId });
   await roomRepository.deleteRoom(transaction, roomId);
 }
 

@@ -2,7 +2,6 @@ import { hash } from '@node-rs/argon2';
 
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
-import { ApiError } from '../../errors.js';
 import * as membershipRepository from '../../repositories/memberships.js';
 import * as roomRepository from '../../repositories/rooms.js';
 import type { RoomAccess } from '../../repositories/rooms.js';
@@ -10,21 +9,18 @@ import { findProfiles } from '../../repositories/users.js';
 import { idSchema } from '../../schemas/common.js';
 import { INPUT_LIMITS } from '../../schemas/limits.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schemas/pagination.js';
-import type { NewRoom, Room, RoomMode, RoomUpdate } from '../../schemas/rooms.js';
+import type { NewRoom, Room } from '../../schemas/rooms.js';
 import type { Profile } from '../../schemas/users.js';
 import { getAiDenial } from '../access/aiAccess.js';
 import {
   allowsEmergencies,
   listPermissions,
   listSendStates,
-  requirePermission,
   requireRoomAccess,
 } from '../access/permissions.js';
-import { requireCapacity, requireModeInTier, TIER_LIMITS } from '../access/tiers.js';
+import { requireModeInTier, requireReplayInTier, TIER_LIMITS } from '../access/tiers.js';
 import { publishMembershipChange, toMembership } from './members.js';
-import { runRoomTransaction } from './roomTransactions.js';
 import { selectDefaultColor } from './selectDefaultColor.js';
-import { replaceSplashFiles } from './splashFiles.js';
 
 const ROOM_CREATION_RATE_LIMIT = { name: 'new rooms', maxCount: 100, windowSec: 3600 };
 
@@ -55,7 +51,7 @@ function toRoom(access: RoomAccess, memberCount: number, peers: Profile[] = []):
     waitingRoom: room.waitingRoom,
     messageTtlSec: room.messageTtlSec,
     turnLimitSec: room.turnLimitSec,
-    replayEnabled: room.replayEnabled,
+    replayMinutes: room.replayMinutes,
     emergencyEnabled: room.emergencyEnabled,
     allowsEmergencies: allowsEmergencies(room),
     aiEnabled: room.aiEnabled,
@@ -127,7 +123,7 @@ export async function createRoom(
       turnLimitSec: INPUT_LIMITS.turnLimitDefaultSec,
       ...settings,
       color,
-      replayEnabled: settings.encrypted ? false : settings.replayEnabled,
+      replayMinutes: settings.encrypted ? 0 : settings.replayMinutes,
       passwordHash,
       ownerId: userId,
       createdAt: now,
@@ -141,55 +137,9 @@ export async function createRoom(
     });
     const ownerAccess = await requireRoomAccess(transaction, userId, roomId);
     requireModeInTier(ownerAccess.ownerTier, settings.mode);
+    requireReplayInTier(ownerAccess.ownerTier, ownerAccess.room.replayMinutes);
     return ownerAccess;
   });
   publishMembershipChange(context, access.membership);
   return toRoom(access, 1);
-}
-
-async function requireModeChangeAllowed(
-  db: Database,
-  { room, ownerTier, membership }: RoomAccess,
-  mode: RoomMode,
-  listenerIds: string[],
-): Promise<void> {
-  requireModeInTier(ownerTier, mode);
-  const occupancy = await membershipRepository.getOccupancy(db, room.id);
-  requireCapacity({ room: { ...room, mode }, ownerTier }, occupancy);
-  if (listenerIds.some(listenerId => listenerId !== membership.userId)) {
-    throw new ApiError('room_in_use', `Other members are in the audio of room ${room.id}`);
-  }
-}
-
-export async function updateRoom(
-  context: ServerContext,
-  userId: string,
-  roomId: string,
-  { password, ...settings }: RoomUpdate,
-): Promise<Room> {
-  const listenerIds = settings.mode
-    ? await context.roomRouter.runCommand('listListenerIds', roomId)
-    : [];
-  const changedMemberships = await runRoomTransaction(context, roomId, async transaction => {
-    const access = await requirePermission(transaction, userId, roomId, 'editRoom');
-    const { room } = access;
-    if (settings.replayEnabled && room.encrypted) {
-      throw new ApiError('forbidden', 'replayEnabled cannot be true in an encrypted room');
-    }
-    const mode = settings.mode ?? room.mode;
-    if (mode !== room.mode) {
-      await requireModeChangeAllowed(transaction, access, mode, listenerIds);
-      await roomRepository.updateRoom(transaction, roomId, { state: 'idle' });
-    }
-    await replaceSplashFiles(transaction, access, settings);
-    const passwordHash = password && (await hash(password));
-    await roomRepository.updateRoom(transaction, roomId, { ...settings, mode, passwordHash });
-    // The other modes have no stage and no audience.
-    return room.mode === 'podium' && mode !== 'podium'
-      ? membershipRepository.replaceRoles(transaction, roomId, ['presenter', 'listener'], 'member')
-      : [];
-  });
-  changedMemberships.forEach(membership => publishMembershipChange(context, membership));
-  publishRoomChange(context, roomId);
-  return getRoom(context, userId, roomId);
 }

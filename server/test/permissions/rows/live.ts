@@ -54,8 +54,8 @@ export const rows: PermissionRow[] = [
   },
   { name: 'receipt.sync', allowed: ALL_ROLES },
   { name: 'receipt.dismiss', allowed: ALL_ROLES, input: { turnIds: [randomUUID()] } },
-  { name: 'replay.list', allowed: ALL_ROLES },
-  { name: 'replay.list', variant: 'with Replay off', room: { replayEnabled: false }, allowed: [] },
+  { name: 'listReplayTurns', allowed: ALL_ROLES },
+  { name: 'listReplayTurns', variant: 'with Replay off', room: { replayMinutes: 0 }, allowed: [] },
   {
     name: 'replay.start',
     allowed: ALL_ROLES,

@@ -116,7 +116,7 @@ export const liveCases: RequestCase[] = [
   { name: 'receipt.confirm', ...IN_WALKIE, input: { turnId: randomUUID() } },
   { name: 'receipt.dismiss', ...IN_WALKIE, prepare: ensureStoredTurn },
   { name: 'receipt.sync', ...IN_WALKIE, input: { ownTurnId: randomUUID() } },
-  { name: 'replay.list', ...IN_WALKIE, prepare: ensureStoredTurn },
+  { name: 'listReplayTurns', ...IN_WALKIE, prepare: ensureStoredTurn },
   { name: 'replay.start', ...IN_WALKIE, prepare: ensureStoredTurn },
   { name: 'replay.stop', ...IN_WALKIE },
   { name: 'playback.gate', ...IN_WALKIE, input: { isOpen: true } },

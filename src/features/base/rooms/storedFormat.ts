@@ -24,3 +24,10 @@ export function addSendStates(slice: StoredRooms) {
 export function addEmergencySettings(slice: StoredRooms) {
   return addRoomFields(slice, { emergencyEnabled: true, allowsEmergencies: false });
 }
+
+export function convertReplaySetting({ entities = {}, ...slice }: StoredRooms) {
+  const entries = Object.entries<{ replayEnabled?: boolean }>(entities).map(
+    ([id, { replayEnabled, ...room }]) => [id, { ...room, replayMinutes: replayEnabled ? 15 : 0 }] as const,
+  );
+  return { ...slice, entities: Object.fromEntries(entries) };
+}

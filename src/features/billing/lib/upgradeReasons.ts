@@ -8,6 +8,7 @@ export type UpgradeReason =
   | 'listeners'
   | 'participants'
   | 'airtime'
+  | 'replay'
   | 'recordings'
   | 'ai';
 
@@ -46,6 +47,10 @@ const PROMPTS: Record<UpgradeReason, UpgradePrompt> = {
     headline: 'Talk as much as you like',
     explanation: 'Pro and Premium have no daily airtime limit.',
   },
+  replay: {
+    headline: 'Catch up on a whole shift',
+    explanation: '12 hours of Replay come with Pro and Premium.',
+  },
   recordings: {
     headline: 'Keep every word',
     explanation: 'Recordings come with Premium.',
@@ -68,6 +73,7 @@ const ALLOWANCE_GETTERS: Record<UpgradeReason, (limits: TierLimits) => number> =
   listeners: limits => limits.maxListeners,
   participants: limits => limits.maxConferenceParticipants,
   airtime: limits => limits.dailyAirtimeSec ?? Infinity,
+  replay: limits => limits.maxReplayMinutes,
   recordings: limits => Number(limits.recordings),
   ai: limits => Number(limits.ai),
 };

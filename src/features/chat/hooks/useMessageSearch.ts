@@ -36,7 +36,7 @@ export function useMessageSearch(room: Room, input: string) {
         ? loadedMessages
             .filter(
               message =>
-                !message.unreadableStatus && matchesQuery(summarizeContent(message), query),
+                !message.unreadableStatus && !message.notice && matchesQuery(summarizeContent(message), query),
             )
             .reverse()
         : [],

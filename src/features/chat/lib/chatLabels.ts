@@ -1,4 +1,5 @@
 import { type ChatEntry, getAuthor, getContent, isSent, summarizeContent } from './messageContent';
+import { describeNotice } from './describeNotice';
 
 export function describeAuthor(entry: ChatEntry, userId?: string): string {
   if (!isSent(entry)) {
@@ -11,6 +12,9 @@ export function describeAuthor(entry: ChatEntry, userId?: string): string {
 /** Formats as "Theo: Fuel stop in 10" or "You sent a photo". */
 export function describeEntry(entry: ChatEntry, userId: string): string {
   const name = describeAuthor(entry, userId);
+  if (isSent(entry) && entry.notice) {
+    return describeNotice(entry.notice, name);
+  }
   const { text, photos, files } = getContent(entry);
   if (text || files.length > 0) {
     return `${name}: ${summarizeContent(entry)}`;

@@ -20,14 +20,20 @@ export interface ChatRow {
 }
 
 /** Such a row shows no day or author, so the next row must. */
-function isNotice(entry: ChatEntry | undefined): boolean {
+function isUnavailable(entry: ChatEntry | undefined): boolean {
   return entry !== undefined && isSent(entry) && entry.unreadableStatus === 'unavailable';
+}
+
+function isRoomNotice(entry: ChatEntry): boolean {
+  return isSent(entry) && entry.notice !== undefined;
 }
 
 function areGrouped(first: ChatEntry | undefined, second: ChatEntry | undefined): boolean {
   return (
     first !== undefined &&
     first.authorId === second?.authorId &&
+    !isRoomNotice(first) &&
+    !isRoomNotice(second) &&
     Date.parse(second.createdAt) - Date.parse(first.createdAt) < MAX_GROUP_GAP_MS &&
     isSameDay(first.createdAt, second.createdAt)
   );
@@ -70,7 +76,7 @@ export function buildRows(
     const next = entries[index + 1];
     const row = createRow(
       entry,
-      isNotice(previous) ? undefined : previous,
+      isUnavailable(previous) ? undefined : previous,
       next === firstUnread ? undefined : next,
       entry.authorId === userId,
       entry === firstUnread,

@@ -57,6 +57,13 @@ function decryptMessage(messageChanges, payloadChanges) {
   return decryptMessages([{ ...MESSAGE, ...messageChanges }], createContext(payloadChanges))[0];
 }
 
+it('shows a room notice without any text from the server', () => {
+  const notice = decryptMessage({ notice: { kind: 'messageExpiry', messageTtlSec: 3600 }, body: 'Meet at gate C', author: { ...MAYA, displayName: 'Meet at gate C' } });
+
+  expect(describeEntry(notice, 'theo')).toBe('Maya set new messages to disappear after 1 hour.');
+  expect(JSON.stringify(notice)).not.toContain('gate C');
+});
+
 describe('a message', () => {
   test('shows its signed text', () => {
     expect(decryptMessage().body).toBe('Gate B');

@@ -111,6 +111,19 @@ const createDecryptedMessage = weakMapMemoize(
   }),
 );
 
+/** Nobody signs a room notice, so it keeps nothing that could pass for a member's words. */
+const createNotice = weakMapMemoize(
+  (message: Message, author: Profile | null): DecryptedMessage => ({
+    ...message,
+    author,
+    body: '',
+    attachments: [],
+    mentions: [],
+    quote: null,
+    pinned: false,
+  }),
+);
+
 const createDecryptedQuote = weakMapMemoize(applyDecryptionResult<Quote>);
 
 function readBody(context: DecryptionContext, { body, authorId }: Quote): DecryptionResult {
@@ -183,6 +196,9 @@ export function decryptMessages(
   const isUnavailable = (message?: DecryptedMessage) => message?.unreadableStatus === 'unavailable';
   return messages
     .map(message => {
+      if (message.notice) {
+        return createNotice(message, findAuthor(context, message));
+      }
       const result = readMessage(context, message, seenIds);
       const hasFormerKey = isSignedWithFormerKey(context, result);
       const quote = message.quote && decryptQuote(context, message.quote, result);

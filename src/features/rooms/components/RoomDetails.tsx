@@ -11,6 +11,7 @@ import { ListRow } from '../../../components/ListRow';
 import { AI_DISCLOSURE } from '../../assistant/aiDisclosure';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { getMessageExpiryOption } from '../lib/messageExpiry';
+import { REPLAY_TEXTS } from '../../base/rooms/replayOptions';
 
 function describeEmergencies({ allowsEmergencies, hidden }: Room): string {
   if (allowsEmergencies) {
@@ -24,6 +25,16 @@ function describeJoinRules({ hidden, hasPassword, waitingRoom }: Room): string {
     hidden ? 'Join by invite only.' : 'Anyone can find it in Discover.',
     hasPassword && 'Needs a password.',
     waitingRoom && 'A host admits each person.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function describeReplay({ replayMinutes, limits, usesAi }: Room): string {
+  return [
+    REPLAY_TEXTS[replayMinutes].description,
+    replayMinutes > 0 && usesAi && 'Transcripts are stored for the same time.',
+    replayMinutes > limits.maxReplayMinutes && `On the host’s current plan, new turns last ${limits.maxReplayMinutes} minutes.`,
   ]
     .filter(Boolean)
     .join(' ');
@@ -51,12 +62,8 @@ export function RoomDetails() {
       {room.mode === 'walkie' && (
         <ListRow
           icon={History}
-          title={room.replayEnabled ? 'Replay is on' : 'Replay is off'}
-          subtitle={
-            room.replayEnabled
-              ? 'The last 15 minutes of talk stay in the server’s memory, never on disk, so members can hear them again.'
-              : 'Members can’t play back earlier turns.'
-          }
+          title={room.replayMinutes > 0 ? 'Replay is on' : 'Replay is off'}
+          subtitle={describeReplay(room)}
         />
       )}
       {room.mode === 'walkie' && !room.peer && (

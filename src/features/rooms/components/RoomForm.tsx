@@ -1,6 +1,5 @@
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import History from 'lucide-react-native/icons/history';
 import Lock from 'lucide-react-native/icons/lock';
 import Siren from 'lucide-react-native/icons/siren';
 import Sparkles from 'lucide-react-native/icons/sparkles';
@@ -27,6 +26,7 @@ import { MessageExpiryRow } from './MessageExpiryRow';
 import { ModeCards } from './ModeCards';
 import { PasswordRow } from './PasswordRow';
 import { TurnLimitCard } from './TurnLimitCard';
+import { ReplayRow } from './ReplayRow';
 
 const MODE_DESCRIPTIONS = {
   walkie: 'Everyone can hold to talk, one at a time.',
@@ -36,7 +36,7 @@ const MODE_DESCRIPTIONS = {
 
 interface SettingSwitchProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle'> {
   control: Control<NewRoom>;
-  name: 'encrypted' | 'hidden' | 'waitingRoom' | 'replayEnabled' | 'emergencyEnabled' | 'aiEnabled';
+  name: 'encrypted' | 'hidden' | 'waitingRoom' | 'emergencyEnabled' | 'aiEnabled';
 }
 
 function SettingSwitch({ control, name, ...props }: SettingSwitchProps) {
@@ -73,7 +73,7 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
       waitingRoom: room?.waitingRoom ?? false,
       password: undefined,
       messageTtlSec: getMessageExpiryOption(room?.messageTtlSec).value,
-      replayEnabled: room?.replayEnabled ?? true,
+      replayMinutes: room?.replayMinutes ?? 15,
       emergencyEnabled: room?.emergencyEnabled ?? true,
       aiEnabled: room?.aiEnabled ?? true,
     },
@@ -156,15 +156,7 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
         />
         <PasswordRow control={control} hasSavedPassword={room?.hasPassword ?? false} />
         <MessageExpiryRow control={control} />
-        {mode === 'walkie' && !isEncrypted && (
-          <SettingSwitch
-            control={control}
-            name="replayEnabled"
-            icon={History}
-            title="Replay"
-            subtitle="Hear the last 15 minutes again"
-          />
-        )}
+        {mode === 'walkie' && !isEncrypted && <ReplayRow control={control} room={room} />}
         {mode === 'walkie' && isHidden && (
           <SettingSwitch
             control={control}

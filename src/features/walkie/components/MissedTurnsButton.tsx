@@ -1,6 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
 import VolumeX from 'lucide-react-native/icons/volume-x';
-import { useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Room } from '../../../api/generated';
@@ -9,14 +8,14 @@ import { Button } from '../../../components/Button';
 import { selectMissedTurns } from '../receiptsSlice';
 import { replayTurns } from '../receiptThunks';
 import { useCurrentSpeaker } from '../useCurrentSpeaker';
-import { ReplaySheet } from './ReplaySheet';
+import { useMainNavigation } from '../../../navigation/types';
 
 /** Plays the room's missed turns, or lists them if any has no audio. Hidden while someone talks. */
 export function MissedTurnsButton({ room, style }: { room: Room; style?: StyleProp<ViewStyle> }) {
   const dispatch = useAppDispatch();
   const turns = useAppSelector(state => selectMissedTurns(state, room.id));
   const speaker = useCurrentSpeaker(room.id);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const navigation = useMainNavigation();
   const turnIds = turns.map(turn => turn.turnId);
   const label = `${turns.length} missed`;
   const action = turns.every(turn => turn.isReplayable)
@@ -25,14 +24,7 @@ export function MissedTurnsButton({ room, style }: { room: Room; style?: StylePr
         icon: Play,
         onPress: () => dispatch(replayTurns(room.id, turnIds)),
       }
-    : { 'aria-label': `Show ${label}`, icon: VolumeX, onPress: () => setIsSheetOpen(true) };
+    : { 'aria-label': `Show ${label}`, icon: VolumeX, onPress: () => navigation.navigate('Replay', { roomId: room.id }) };
 
-  return (
-    <>
-      {turns.length > 0 && !speaker && (
-        <Button label={label} variant="tonal" size="compact" style={style} {...action} />
-      )}
-      <ReplaySheet room={room} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
-    </>
-  );
+  return turns.length > 0 && !speaker ? <Button label={label} variant="tonal" size="compact" style={style} {...action} /> : null;
 }

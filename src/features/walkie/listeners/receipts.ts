@@ -23,7 +23,7 @@ function selectSilencedKey(state: RootState): string | undefined {
 }
 
 function listOutdatedRooms(action: unknown, state: RootState, previousState: RootState): Room[] {
-  return selectListenedRooms(state).filter(({ id: roomId, replayEnabled }) => {
+  return selectListenedRooms(state).filter(({ id: roomId, replayMinutes }) => {
     const previousRoom = selectListenedRoom(previousState, roomId);
     const hasBecomeTrue = (select: (state: RootState, roomId: string) => boolean) =>
       select(state, roomId) && !select(previousState, roomId);
@@ -32,7 +32,7 @@ function listOutdatedRooms(action: unknown, state: RootState, previousState: Roo
       (turnEnded.match(action) &&
         action.payload.roomId === roomId &&
         selectIsRoomBlocked(state, roomId)) ||
-      (previousRoom !== undefined && previousRoom.replayEnabled !== replayEnabled)
+      (previousRoom !== undefined && previousRoom.replayMinutes !== replayMinutes)
     );
   });
 }

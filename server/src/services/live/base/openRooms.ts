@@ -4,6 +4,7 @@ import type { LiveContext } from '../../../context.js';
 import type { RoomRow } from '../../../db/tables/rooms.js';
 import type { LiveRoom } from './LiveRooms.js';
 import { syncRelayRecording } from './syncRelayRecording.js';
+import { hasReplay } from '../../access/permissions.js';
 
 /** The longest outage after which devices resume, and for which an empty call lasts. */
 export const RESUME_TIMEOUT_MS = 30_000;
@@ -56,12 +57,12 @@ function createLiveRoom({ id: roomId, mode }: RoomRow): LiveRoom {
  * `room.mode`, it has the previous mode until `applyRoomSettings` closes it.
  */
 export function openLiveRoom(context: LiveContext, room: RoomRow): LiveRoom {
-  const { id: roomId, mode, replayEnabled } = room;
+  const { id: roomId, mode } = room;
   let liveRoom = context.liveRooms.rooms.get(roomId);
   if (!liveRoom) {
     liveRoom = createLiveRoom(room);
     context.liveRooms.rooms.set(roomId, liveRoom);
-    context.relay.configureRoom({ roomId, mode, replayEnabled });
+    context.relay.configureRoom({ roomId, mode, replayEnabled: hasReplay(room) });
     queueRoomTask(context, roomId, () => syncRelayRecording(context, roomId));
   }
   restartIdleTimer(context, liveRoom);

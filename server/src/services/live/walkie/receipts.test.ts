@@ -120,11 +120,11 @@ describe('delivery', () => {
 });
 
 describe('a missed turn', () => {
-  it.each([true, false])('is listed with replayEnabled %s', async replayEnabled => {
-    const { turnId, member } = await createMissedTurn({ replayEnabled });
+  it.each([15, 0])('is listed with replayMinutes %s', async replayMinutes => {
+    const { turnId, member } = await createMissedTurn({ replayMinutes });
 
     expect(await listMissedTurns(member)).toMatchObject([
-      { turnId, speaker: { displayName: 'Maya' }, isReplayable: replayEnabled },
+      { turnId, speaker: { displayName: 'Maya' }, isReplayable: replayMinutes > 0 },
     ]);
   });
 

@@ -6,6 +6,7 @@ import type { ClientEventOf } from '../../../schemas/events.js';
 import { MAX_MISSED_TURN_COUNT } from '../../../schemas/receipts.js';
 import { requirePermission } from '../../access/permissions.js';
 import { getReceiptCutoff } from '../../rooms/receiptRetention.js';
+import { listReplaySources } from './replay.js';
 
 /** A room's listeners confirm a turn together, just when the reply requests the floor. */
 const CONFIRMATION_BATCH_INTERVAL_MS = 250;
@@ -58,24 +59,25 @@ export function confirmTurn(
 }
 
 export async function sendMissedTurns(
-  { clock, db, hub, liveRooms, relay }: LiveContext,
+  context: LiveContext,
   userId: string,
   roomId: string,
 ): Promise<void> {
+  const { clock, db, hub, liveRooms, relay } = context;
   const { membership } = await requirePermission(db, userId, roomId, 'view');
   const since = max([membership.joinedAt, getReceiptCutoff(clock.now())]);
-  const [unheardTurns, replayableTurnIds, queuedTurnIds] = await Promise.all([
+  const [unheardTurns, queuedTurnIds] = await Promise.all([
     receiptRepository.listUnheardTurns(db, { userId, roomId, since, limit: MAX_MISSED_TURN_COUNT }),
-    relay.listReplayableTurnIds(roomId),
     relay.listQueuedTurnIds({ roomId, userId }),
   ]);
   const openTurnId = liveRooms.findWalkie(roomId)?.floor?.turnId;
+  const sources = await listReplaySources(context, membership, unheardTurns.map(turn => turn.turnId));
   const turns = unheardTurns
     .filter(turn => turn.turnId !== openTurnId && !queuedTurnIds.includes(turn.turnId))
     .map(turn => ({
       ...turn,
       startedAt: turn.startedAt.toISOString(),
-      isReplayable: replayableTurnIds.includes(turn.turnId),
+      isReplayable: sources.some(source => source.turnId === turn.turnId),
     }))
     .reverse();
   hub.sendToUser(userId, { type: 'receipt.missed', roomId, turns });

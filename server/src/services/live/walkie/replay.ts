@@ -1,39 +1,48 @@
 import type { LiveContext } from '../../../context.js';
+import type { MembershipRow } from '../../../db/tables/rooms.js';
 import { ApiError } from '../../../errors.js';
-import { listTurns } from '../../../repositories/turns.js';
+import type { CompletedTurn, ReplaySource } from '../../../relay/MediaRelay.js';
 import type { ClientEventOf } from '../../../schemas/events.js';
-import type { StoredTurn } from '../../../schemas/replay.js';
 import { requirePermission } from '../../access/permissions.js';
+import { getReplayFilePath } from '../../files/replayFiles.js';
+import { storeReplayTurn } from '../../replay/storeReplayTurn.js';
+import { listPlayableTurns } from '../../replay/timeline.js';
 
-/** Returns the turns in the relay's memory that were spoken while the user was a member. */
-export async function listReplayableTurns(
-  { db, liveRooms, relay }: LiveContext,
-  userId: string,
-  roomId: string,
-): Promise<StoredTurn[]> {
-  const { membership } = await requirePermission(db, userId, roomId, 'replay');
-  await liveRooms.writeQueue.waitForWrites(roomId);
-  const turns = await listTurns(db, await relay.listReplayableTurnIds(roomId));
-  return turns
-    .filter(turn => turn.startedAt >= membership.joinedAt)
-    .map(turn => ({ ...turn, startedAt: turn.startedAt.toISOString() }));
+/** Runs in the background, behind the write of the turn's own row. */
+export function queueReplayTurn(context: LiveContext, turn: CompletedTurn): void {
+  const { liveRooms, logger, relay } = context;
+  const { roomId, turnId } = turn;
+  liveRooms.writeQueue
+    .run(roomId, async () => {
+      if (!(await storeReplayTurn(context, turn))) {
+        relay.discardReplayTurns({ roomId, turnIds: [turnId] });
+      }
+    })
+    .catch((error: unknown) => logger.error({ err: error, turnId }, 'A turn was not stored for Replay'));
 }
 
-export async function startReplay(
-  context: LiveContext,
-  userId: string,
-  event: ClientEventOf<'replay.start'>,
-): Promise<void> {
-  const { roomId } = event;
-  const replayableTurns = await listReplayableTurns(context, userId, roomId);
-  const turnIds = replayableTurns
-    .map(turn => turn.turnId)
-    .filter(turnId => event.turnIds.includes(turnId));
+/** Returns those of `turnIds` that the member can replay, oldest first. */
+export async function listReplaySources(context: LiveContext, membership: MembershipRow, turnIds: string[]): Promise<ReplaySource[]> {
   if (turnIds.length === 0) {
+    return [];
+  }
+  await context.liveRooms.writeQueue.waitForWrites(membership.roomId);
+  const rows = await listPlayableTurns(context, membership, { turnIds, limit: turnIds.length });
+  return rows.reverse().map(({ turn: { id, durationMs, fileKey } }) => ({
+    turnId: id,
+    file: fileKey ? { filePath: getReplayFilePath(context.storage, fileKey), durationMs } : undefined,
+  }));
+}
+
+/** During another member's turn, the replay starts when that has been played. */
+export async function startReplay(context: LiveContext, userId: string, { roomId, turnIds }: ClientEventOf<'replay.start'>): Promise<void> {
+  const { membership } = await requirePermission(context.db, userId, roomId, 'replay');
+  const sources = await listReplaySources(context, membership, turnIds);
+  if (sources.length === 0) {
     throw new ApiError('not_found', 'None of turnIds can be replayed');
   }
-  if (context.liveRooms.findWalkie(roomId)?.floor) {
-    throw new ApiError('channel_busy', `Room ${roomId} has an open turn`);
+  if (context.liveRooms.findWalkie(roomId)?.floor?.speaker.id === userId) {
+    throw new ApiError('channel_busy', `User has an open turn in room ${roomId}`);
   }
-  context.relay.replayTurns({ roomId, userId, turnIds });
+  context.relay.replayTurns({ roomId, userId, sources });
 }

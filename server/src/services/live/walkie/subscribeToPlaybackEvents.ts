@@ -1,8 +1,9 @@
 import type { LiveContext } from '../../../context.js';
-import type { Playback, PlaybackResult } from '../../../relay/MediaRelay.js';
+import type { PlaybackResult, RelayEvents } from '../../../relay/MediaRelay.js';
 import { listTurns } from '../../../repositories/turns.js';
 import type { ServerEventOf } from '../../../schemas/events.js';
 import { discardReceipts, queueDeliveryTask, sendMissedTurns } from './receipts.js';
+import { queueReplayTurn } from './replay.js';
 
 /** About a syllable, plus the share of scattered losses that the decoder conceals. */
 const LOSS_TOLERANCE_MS = 200;
@@ -26,12 +27,12 @@ function getOutcome({
 
 async function announcePlayback(
   { db, hub, liveRooms }: LiveContext,
-  { roomId, userId, turnId, kind }: Playback,
+  { roomId, userId, turnId, kind, positionMs }: RelayEvents['playbackStarted'][0],
 ): Promise<void> {
   const recentSpeaker = liveRooms.findWalkie(roomId)?.speakersByTurn.get(turnId);
   const speaker = recentSpeaker ?? (await listTurns(db, [turnId]))[0]?.speaker;
   if (speaker) {
-    hub.sendToUser(userId, { type: 'playback.started', roomId, turnId, kind, speaker });
+    hub.sendToUser(userId, { type: 'playback.started', roomId, turnId, kind, speaker, positionMs });
   }
 }
 
@@ -68,6 +69,7 @@ export function subscribeToPlaybackEvents(context: LiveContext): void {
       hasGap: hasGap(missingMs, durationMs + missingMs),
     });
   });
+  relay.events.on('replayTurnAdded', turn => queueReplayTurn(context, turn));
   relay.events.on('linkQualityChanged', ({ roomId, userId, isWeak }) =>
     hub.sendToUser(userId, { type: 'media.quality', roomId, isWeak }),
   );

@@ -208,7 +208,7 @@ describe('replay', () => {
     );
   });
 
-  it.each([{ encrypted: true }, { replayEnabled: false }])(
+  it.each([{ encrypted: true }, { replayMinutes: 0 }])(
     'stores nothing in a room with %j',
     async settings => {
       const { roomId, host } = await createWalkieRoom(server, settings);

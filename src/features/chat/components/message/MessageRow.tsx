@@ -20,6 +20,7 @@ import { ResendOffer } from './ResendOffer';
 import { DaySeparator, UnreadDivider } from './RowSeparators';
 import { SendProgress } from './SendProgress';
 import { SwipeToReply } from './SwipeToReply';
+import { RoomNoticeRow } from './RoomNoticeRow';
 
 const AVATAR_SIZE = 30;
 
@@ -55,7 +56,7 @@ export const MessageRow = memo(function MessageRow(row: ChatRow) {
       {startsDay && <DaySeparator timestamp={entry.createdAt} />}
       {startsUnread && <UnreadDivider />}
       {epoch > previousEpoch && <ReaderNotice afterEpoch={previousEpoch} throughEpoch={epoch} />}
-      <SwipeToReply message={message}>
+      {message?.notice ? <RoomNoticeRow notice={message.notice} authorName={isOwn ? 'You' : getAuthor(message).displayName} /> : <SwipeToReply message={message}>
         {isHighlighted && <View style={styles.highlight} />}
         <View style={[styles.row, isOwn && styles.ownRow]}>
           {!isOwn && (
@@ -65,7 +66,7 @@ export const MessageRow = memo(function MessageRow(row: ChatRow) {
           )}
           <MessageBubble entry={entry} isOwn={isOwn} startsGroup={startsGroup} />
         </View>
-      </SwipeToReply>
+      </SwipeToReply>}
       {message?.assistantState && (
         <AssistantStatus question={message} state={message.assistantState} isOwn={isOwn} />
       )}

@@ -1,6 +1,6 @@
 import { Decoder } from '@evan/opus';
 
-import { readRecording } from '../relay/recording/readRecording.js';
+import type { RecordedPacket } from '../relay/recording/packetFile.js';
 import { OPUS_SAMPLES_PER_MS } from '../relay/rtp/opus.js';
 
 export interface DecodedPacket {
@@ -20,14 +20,14 @@ function decodePayload(decoder: Decoder, payload: Buffer): Int16Array | undefine
   }
 }
 
-/** Yields the audio that starts within `durationSec`, for all speakers in time order. */
-export async function* decodeRecording(
-  packetDirectory: string,
+/** Yields the audio that starts within `durationSec`. `packets` are in time order. */
+export async function* decodePackets(
+  packets: AsyncIterable<RecordedPacket> | Iterable<RecordedPacket>,
   durationSec: number,
   sampleRate: 16_000 | 24_000,
 ): AsyncGenerator<DecodedPacket, void> {
   const decoders = new Map<string, Decoder>();
-  for await (const { speakerId, offsetSamples, payload } of readRecording(packetDirectory)) {
+  for await (const { speakerId, offsetSamples, payload } of packets) {
     const offsetSec = offsetSamples / OPUS_SAMPLES_PER_MS / 1000;
     if (offsetSec >= durationSec) {
       return;

@@ -1,0 +1,31 @@
+import { useEffect } from 'react';
+
+import { useAppDispatch } from '../../app/redux';
+import { Header } from '../../components/Header';
+import { Screen } from '../../components/Screen';
+import { REPLAY_TEXTS } from '../../features/base/rooms/replayOptions';
+import { useRoom } from '../../features/base/rooms/RoomContext';
+import { RoomTheme } from '../../features/base/rooms/RoomTheme';
+import { syncReceipts } from '../../features/walkie/receiptThunks';
+import { MissedTurnList } from '../../features/walkie/replay/MissedTurnList';
+import { ReplayControls } from '../../features/walkie/replay/ReplayControls';
+import { ReplayTimeline } from '../../features/walkie/replay/ReplayTimeline';
+
+export function ReplayScreen() {
+  const dispatch = useAppDispatch();
+  const { id: roomId, color, name, permissions, replayMinutes } = useRoom();
+  const canReplay = permissions.includes('replay');
+
+  // The audio of a missed turn can have expired since the last synchronization.
+  useEffect(() => dispatch(syncReceipts(roomId)), [dispatch, roomId]);
+
+  return (
+    <Screen>
+      <Header title={canReplay ? `Replay · last ${REPLAY_TEXTS[replayMinutes].label}` : 'Missed turns'} subtitle={name} />
+      <RoomTheme color={color}>
+        {canReplay ? <ReplayTimeline roomId={roomId} /> : <MissedTurnList roomId={roomId} />}
+        <ReplayControls roomId={roomId} />
+      </RoomTheme>
+    </Screen>
+  );
+}
