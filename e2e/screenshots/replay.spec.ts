@@ -10,14 +10,24 @@ const TURNS = [
   [380, 0, 3, { transcript: 'Morning all. Load-in starts at the north gate.' }],
   [215, 3, 1, { transcript: '' }],
   [140, 2, 4, { transcriptState: 'failed' }],
-  [48, 1, 20, { transcript: 'The generator behind stage two is down. Can someone bring the spare from the truck?' }],
+  [
+    48,
+    1,
+    20,
+    {
+      transcript:
+        'The generator behind stage two is down. Can someone bring the spare from the truck?',
+    },
+  ],
   [47, 2, 3, { transcript: 'On my way, five minutes.' }],
   [0, 3, 6, { transcriptState: 'pending' }],
 ];
 
 test('the Replay timeline', async ({ openPhone, server }) => {
   const names = ['Alex', 'Maya', 'Christopher Oyelaran', 'Priya Raman'];
-  const users = await Promise.all(names.map(displayName => server.createUser({ displayName, tier: 'premium' })));
+  const users = await Promise.all(
+    names.map(displayName => server.createUser({ displayName, tier: 'premium' })),
+  );
   const [user, ...members] = users;
   const room = await user.createRoom({ members, replayMinutes: 720 });
   const context = { ...server.context, transcriber: undefined };

@@ -21,16 +21,24 @@ interface PastTurn {
 }
 
 /** Adds a turn to a room with 12 hours of Replay, and backdates its memberships so that they can play it. */
-export async function storePastTurn(context: ServerContext, { roomId, speakerId, frames, ageMinutes, missedByIds = [] }: PastTurn): Promise<string> {
+export async function storePastTurn(
+  context: ServerContext,
+  { roomId, speakerId, frames, ageMinutes, missedByIds = [] }: PastTurn,
+): Promise<string> {
   const { clock, db } = context;
   const turnId = randomUUID();
   const startedAt = subMinutes(clock.now(), ageMinutes);
   const durationMs = frames.length * FRAME_DURATION_MS;
   const endedAt = addMilliseconds(startedAt, durationMs);
-  await db.update(memberships).set({ joinedAt: startedAt }).where(and(eq(memberships.roomId, roomId), gt(memberships.joinedAt, startedAt)));
+  await db
+    .update(memberships)
+    .set({ joinedAt: startedAt })
+    .where(and(eq(memberships.roomId, roomId), gt(memberships.joinedAt, startedAt)));
   await db.insert(turns).values({ id: turnId, roomId, speakerId, startedAt, endedAt });
   for (const userId of missedByIds) {
-    await db.insert(turnReceipts).values({ turnId, userId, status: 'unheard', createdAt: startedAt });
+    await db
+      .insert(turnReceipts)
+      .values({ turnId, userId, status: 'unheard', createdAt: startedAt });
   }
   await storeReplayTurn(context, { roomId, turnId, durationMs, audio: serializePayloads(frames) });
   return turnId;

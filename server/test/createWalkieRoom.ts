@@ -16,7 +16,11 @@ export async function joinWalkieRoom(user: TestUser, roomId: string): Promise<Te
 /** Creates a walkie room whose host and one member are both in its audio. */
 export async function createWalkieRoom(
   server: Pick<TestServer, 'createUser'>,
-  { hostFields, memberFields, ...settings }: Partial<NewRoom> & { hostFields?: Partial<UserRow>; memberFields?: Partial<UserRow> } = {},
+  {
+    hostFields,
+    memberFields,
+    ...settings
+  }: Partial<NewRoom> & { hostFields?: Partial<UserRow>; memberFields?: Partial<UserRow> } = {},
 ) {
   const [hostUser, memberUser] = await Promise.all([
     server.createUser({ displayName: 'Maya', ...hostFields }),

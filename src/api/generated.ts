@@ -2443,7 +2443,7 @@ export type NewRoom = {
   waitingRoom?: boolean;
   messageTtlSec?: (3600 | 86400 | 604800) | null;
   turnLimitSec?: number;
-  replayEnabled?: boolean;
+  replayMinutes?: ReplayMinutes;
   emergencyEnabled?: boolean;
   aiEnabled?: boolean;
   encrypted?: boolean;
@@ -2463,7 +2463,7 @@ export type RoomUpdate = {
   waitingRoom?: boolean;
   messageTtlSec?: (3600 | 86400 | 604800) | null;
   turnLimitSec?: number;
-  replayEnabled?: boolean;
+  replayMinutes?: ReplayMinutes;
   emergencyEnabled?: boolean;
   aiEnabled?: boolean;
   /** null restores the default. */

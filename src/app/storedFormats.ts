@@ -23,7 +23,13 @@ type Migration = (fields: StoredFields) => StoredFields;
 export const MIGRATIONS: Partial<Record<FormatName, Migration[]>> = {
   encryption: [markSharesUnchecked],
   map: [addQueuedExpiry],
-  rooms: [addRoomAppearance, addRoomPeer, addSendStates, addEmergencySettings, convertReplaySetting],
+  rooms: [
+    addRoomAppearance,
+    addRoomPeer,
+    addSendStates,
+    addEmergencySettings,
+    convertReplaySetting,
+  ],
   talk: [listResumeRooms],
 };
 

@@ -10,8 +10,8 @@ import { seedMap } from './seedMap.js';
 import { seedMessages } from './seedMessages.js';
 import { seedPodium } from './seedPodium.js';
 import { seedRecording } from './seedRecording.js';
-import { TEST_LOGINS } from './testLogins.js';
 import { seedReplay } from './seedReplay.js';
+import { TEST_LOGINS } from './testLogins.js';
 
 export const WALKIE_ROOM_ID = '5c0e1c40-0000-4000-8000-000000000001';
 const CONFERENCE_ROOM_ID = '5c0e1c40-0000-4000-8000-00000000000c';

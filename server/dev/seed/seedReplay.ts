@@ -7,7 +7,11 @@ import { storePastTurn } from '../storePastTurn.js';
 const CONVERSATION_AGES_MINUTES = [310, 125, 40];
 
 /** Gives the room 12 hours of Replay, with three conversations in which each speaker talks once. */
-export async function seedReplay(context: ServerContext, roomId: string, speakers: { id: string }[]): Promise<void> {
+export async function seedReplay(
+  context: ServerContext,
+  roomId: string,
+  speakers: { id: string }[],
+): Promise<void> {
   await updateRoom(context.db, roomId, { replayMinutes: DISK_REPLAY_MINUTES });
   const frames = await encodeGreeting();
   for (const ageMinutes of CONVERSATION_AGES_MINUTES) {

@@ -14,9 +14,9 @@ import {
   Quality,
 } from 'mediabunny';
 
+import { readRecording } from '../relay/recording/readRecording.js';
 import { decodePackets } from './decodePackets.js';
 import { mixPackets } from './mixPackets.js';
-import { readRecording } from '../relay/recording/readRecording.js';
 
 /** Keeps speech up to 12 kHz, and encodes twice as fast as 48 kHz. */
 const SAMPLE_RATE = 24_000;

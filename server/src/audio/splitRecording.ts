@@ -23,7 +23,10 @@ export async function splitRecording({
   outputDirectory,
 }: SplitInput): Promise<SegmentFile[]> {
   const segments: SegmentFile[] = [];
-  for await (const { wav, ...segment } of splitSpeech(readRecording(packetDirectory), durationSec)) {
+  for await (const { wav, ...segment } of splitSpeech(
+    readRecording(packetDirectory),
+    durationSec,
+  )) {
     const wavPath = path.join(outputDirectory, `${segments.length}.wav`);
     await writeFile(wavPath, wav);
     segments.push({ ...segment, wavPath });

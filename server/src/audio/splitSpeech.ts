@@ -41,7 +41,12 @@ function canAppendPacket(segment: OpenSegment, packet: DecodedPacket): boolean {
 }
 
 /** Yields nothing for a segment that is too short for a word. */
-function* encodeSegment({ speakerId, startIndex, samples, length }: OpenSegment): Generator<SpeechSegment, void> {
+function* encodeSegment({
+  speakerId,
+  startIndex,
+  samples,
+  length,
+}: OpenSegment): Generator<SpeechSegment, void> {
   if (length >= MIN_SEGMENT_LENGTH) {
     const wav = encodeWav(samples.subarray(0, length), SAMPLE_RATE);
     yield { speakerId, startSec: startIndex / SAMPLE_RATE, wav };

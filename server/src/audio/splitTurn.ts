@@ -6,7 +6,11 @@ import { splitSpeech } from './splitSpeech.js';
 export async function splitTurn({ audio }: { audio: Buffer }): Promise<Buffer[]> {
   const packets = parseFrames(audio)
     .filter(frame => frame.payload.length > 0)
-    .map(({ payload, spokenAtMs }) => ({ speakerId: 'speaker', offsetSamples: spokenAtMs * OPUS_SAMPLES_PER_MS, payload }));
+    .map(({ payload, spokenAtMs }) => ({
+      speakerId: 'speaker',
+      offsetSamples: spokenAtMs * OPUS_SAMPLES_PER_MS,
+      payload,
+    }));
   const segments = [];
   for await (const { wav } of splitSpeech(packets, Infinity)) {
     segments.push(wav);

@@ -7,8 +7,8 @@ import type { Job } from './job.js';
 import { mapJobs } from './map.js';
 import { notificationJobs } from './notifications.js';
 import { recordingJobs } from './recordings.js';
-import { reportJobs } from './reports.js';
 import { replayJobs } from './replay.js';
+import { reportJobs } from './reports.js';
 
 export const jobs: Job[] = [
   ...assistantJobs,

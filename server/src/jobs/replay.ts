@@ -1,5 +1,9 @@
 import { transcribeTurn, transcribeTurnJob } from '../services/replay/turnTranscription.js';
-import { deleteExpiredReplayTurns, eraseReplayAudio, eraseReplayAudioJob } from '../services/rooms/replayRetention.js';
+import {
+  deleteExpiredReplayTurns,
+  eraseReplayAudio,
+  eraseReplayAudioJob,
+} from '../services/rooms/replayRetention.js';
 import { defineJob, type Job } from './job.js';
 
 export const replayJobs: Job[] = [

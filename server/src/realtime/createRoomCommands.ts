@@ -51,7 +51,8 @@ export function createRoomCommands(context: LiveContext): RoomCommands {
     publishRoomState: roomId => publishRoomState(context, roomId),
     watchVacancy: roomId => ensureIdleTimer(context, roomId),
     listMemoryTurnIds: roomId => context.relay.listReplayableTurnIds(roomId),
-    readMemoryTurn: async (roomId, turnId) => (await context.relay.readTurnAudio({ roomId, turnId }))?.toString('base64'),
+    readMemoryTurn: async (roomId, turnId) =>
+      (await context.relay.readTurnAudio({ roomId, turnId }))?.toString('base64'),
     discardReplayTurns: (roomId, turnIds) => context.relay.discardReplayTurns({ roomId, turnIds }),
   };
 }

@@ -132,7 +132,11 @@ export function listExpiredMessages(db: Database, roomId: string, now: Date, lim
 }
 
 export function listMessagesOfAuthor(db: Database, authorId: string, limit: number) {
-  return listRemovableMessages(db, and(eq(messages.authorId, authorId), isNull(messages.notice)), limit);
+  return listRemovableMessages(
+    db,
+    and(eq(messages.authorId, authorId), isNull(messages.notice)),
+    limit,
+  );
 }
 
 /** Returns the ids of the messages whose flag was set. */

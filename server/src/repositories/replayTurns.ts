@@ -9,18 +9,28 @@ import type { CreationKey } from '../schemas/creationKey.js';
 import { hasBlocked } from './blocks.js';
 import { profileColumns } from './users.js';
 
-export async function insertReplayTurn(db: Database, turn: typeof replayTurns.$inferInsert): Promise<void> {
+export async function insertReplayTurn(
+  db: Database,
+  turn: typeof replayTurns.$inferInsert,
+): Promise<void> {
   await db.insert(replayTurns).values(turn).onConflictDoNothing();
 }
 
-export async function findReplayTurn(db: Database, turnId: string): Promise<ReplayTurnRow | undefined> {
+export async function findReplayTurn(
+  db: Database,
+  turnId: string,
+): Promise<ReplayTurnRow | undefined> {
   const [turn] = await db.select().from(replayTurns).where(eq(replayTurns.id, turnId));
   return turn;
 }
 
 export type TranscriptFields = Pick<ReplayTurnRow, 'transcriptState'> & { transcript?: string };
 
-export async function updateTranscript(db: Database, turnId: string, fields: TranscriptFields): Promise<void> {
+export async function updateTranscript(
+  db: Database,
+  turnId: string,
+  fields: TranscriptFields,
+): Promise<void> {
   await db.update(replayTurns).set(fields).where(eq(replayTurns.id, turnId));
 }
 
@@ -34,7 +44,13 @@ export interface TurnSelection {
 export function listTurnsForMember(
   db: Database,
   { roomId, userId, joinedAt }: MembershipRow,
-  { turnIds, before, limit, memoryTurnIds, now }: TurnSelection & { memoryTurnIds: string[]; now: Date },
+  {
+    turnIds,
+    before,
+    limit,
+    memoryTurnIds,
+    now,
+  }: TurnSelection & { memoryTurnIds: string[]; now: Date },
 ) {
   return db
     .select({ turn: replayTurns, speaker: profileColumns })
@@ -57,9 +73,7 @@ export function listTurnsForMember(
 }
 
 export type TurnFilter = { roomId?: string; speakerId?: string; expiredBy?: Date } & (
-  | { roomId: string }
-  | { speakerId: string }
-  | { expiredBy: Date }
+  { roomId: string } | { speakerId: string } | { expiredBy: Date }
 );
 
 export function deleteReplayTurns(db: Database, { roomId, speakerId, expiredBy }: TurnFilter) {
@@ -69,7 +83,10 @@ export function deleteReplayTurns(db: Database, { roomId, speakerId, expiredBy }
       and(
         roomId ? eq(replayTurns.roomId, roomId) : undefined,
         speakerId
-          ? inArray(replayTurns.id, db.select({ id: turns.id }).from(turns).where(eq(turns.speakerId, speakerId)))
+          ? inArray(
+              replayTurns.id,
+              db.select({ id: turns.id }).from(turns).where(eq(turns.speakerId, speakerId)),
+            )
           : undefined,
         expiredBy && lte(replayTurns.expiresAt, expiredBy),
       ),
@@ -78,12 +95,22 @@ export function deleteReplayTurns(db: Database, { roomId, speakerId, expiredBy }
 }
 
 /** Makes the room's turns on disk expire `replayMinutes` after their start. Returns their files' keys. */
-export async function detachFiles(transaction: Database, roomId: string, replayMinutes: number): Promise<string[]> {
+export async function detachFiles(
+  transaction: Database,
+  roomId: string,
+  replayMinutes: number,
+): Promise<string[]> {
   const hasFile = and(eq(replayTurns.roomId, roomId), isNotNull(replayTurns.fileKey));
-  const rows = await transaction.select({ fileKey: replayTurns.fileKey }).from(replayTurns).where(hasFile);
+  const rows = await transaction
+    .select({ fileKey: replayTurns.fileKey })
+    .from(replayTurns)
+    .where(hasFile);
   await transaction
     .update(replayTurns)
-    .set({ fileKey: null, expiresAt: sql`${replayTurns.createdAt} + make_interval(mins => ${replayMinutes})` })
+    .set({
+      fileKey: null,
+      expiresAt: sql`${replayTurns.createdAt} + make_interval(mins => ${replayMinutes})`,
+    })
     .where(hasFile);
   return rows.flatMap(row => row.fileKey ?? []);
 }

@@ -17,12 +17,12 @@ import type { Operation } from './operation.js';
 import { pollOperations } from './polls.js';
 import { questionOperations } from './questions.js';
 import { recordingOperations } from './recordings.js';
+import { replayOperations } from './replay.js';
 import { reportOperations } from './reports.js';
 import { roomOperations } from './rooms.js';
 import { scheduledEventOperations } from './scheduledEvents.js';
 import { streetMapOperations } from './streetMap.js';
 import { userOperations } from './users.js';
-import { replayOperations } from './replay.js';
 
 /** Routes match in this order. */
 export const operations: Operation[] = [

@@ -13,6 +13,7 @@ export const replayOperations = [
     params: roomParamsSchema,
     query: replayQuerySchema,
     response: replayTurnPageSchema,
-    handle: (context, { userId, params, query }) => listReplayTurns(context, userId, params.roomId, query),
+    handle: (context, { userId, params, query }) =>
+      listReplayTurns(context, userId, params.roomId, query),
   }),
 ];

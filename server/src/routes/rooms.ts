@@ -10,11 +10,11 @@ import {
   roomUpdateSchema,
 } from '../schemas/rooms.js';
 import { joinRoom, previewRoom } from '../services/joining/joining.js';
+import { updateRoom } from '../services/moderation/roomSettings.js';
 import { deleteRoom } from '../services/rooms/roomDeletion.js';
 import { createRoom, getRoom, listRooms } from '../services/rooms/rooms.js';
 import { searchRooms } from '../services/rooms/roomSearch.js';
 import { defineOperation } from './operation.js';
-import { updateRoom } from '../services/moderation/roomSettings.js';
 
 export const roomOperations = [
   defineOperation({

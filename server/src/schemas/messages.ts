@@ -4,9 +4,9 @@ import { aiStateSchema } from './ai.js';
 import { idSchema, roomParamsSchema, timestampSchema } from './common.js';
 import { mediaFileSchema } from './files.js';
 import { createPageSchema, pageQuerySchema } from './pagination.js';
+import { roomNoticeSchema } from './roomNotices.js';
 import { createLineSchema } from './text.js';
 import { profileSchema } from './users.js';
-import { roomNoticeSchema } from './roomNotices.js';
 
 export const ASSISTANT_AUTHOR_ID = 'assistant';
 
@@ -51,7 +51,9 @@ export const messageSchema = z
     assistantState: aiStateSchema.nullable().describe('Set on a question to the assistant.'),
     notice: roomNoticeSchema
       .optional()
-      .describe('A change that the author made to the room. The server wrote it, and `body` is empty.'),
+      .describe(
+        'A change that the author made to the room. The server wrote it, and `body` is empty.',
+      ),
     pinned: z.boolean(),
     reactions: z.array(z.object({ emoji: z.string(), count: z.int() })),
     ownReaction: z

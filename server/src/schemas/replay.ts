@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { idSchema, timestampSchema } from './common.js';
-import { profileSchema } from './users.js';
 import { transcriptState } from '../db/tables/turns.js';
+import { idSchema, timestampSchema } from './common.js';
 import { createPageSchema, pageQuerySchema } from './pagination.js';
+import { profileSchema } from './users.js';
 
 const replayTurnSchema = z
   .object({
@@ -56,7 +56,9 @@ export const replayClientEvents = [
 export const replayServerEvents = [
   z
     .object({ type: z.literal('replay.updated'), roomId: idSchema, turnId: idSchema })
-    .describe('A turn was stored or transcribed. Access differs per viewer, so a client fetches it.'),
+    .describe(
+      'A turn was stored or transcribed. Access differs per viewer, so a client fetches it.',
+    ),
   z
     .object({ type: z.literal('replay.removed'), roomId: idSchema })
     .describe('Turns were deleted before their expiry.'),

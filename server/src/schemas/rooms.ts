@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { REPLAY_MINUTE_OPTIONS, roomColor, roomIcon, roomMode, roomState } from '../db/tables/rooms.js';
+import {
+  REPLAY_MINUTE_OPTIONS,
+  roomColor,
+  roomIcon,
+  roomMode,
+  roomState,
+} from '../db/tables/rooms.js';
 import { idSchema, timestampSchema } from './common.js';
 import { fileUrlSchema } from './files.js';
 import { INPUT_LIMITS } from './limits.js';

@@ -32,7 +32,9 @@ const selectDecryptedMessages = createSelector(
 export const selectMessages = createSelector(
   [selectDecryptedMessages, selectBlockedUserIds],
   (messages, blockedUserIds) =>
-    messages.filter(message => message.notice !== undefined || !isBlockedMessage(message, blockedUserIds)),
+    messages.filter(
+      message => message.notice !== undefined || !isBlockedMessage(message, blockedUserIds),
+    ),
 );
 
 export const selectMessage = createSelector(

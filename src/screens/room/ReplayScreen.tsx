@@ -21,7 +21,10 @@ export function ReplayScreen() {
 
   return (
     <Screen>
-      <Header title={canReplay ? `Replay · last ${REPLAY_TEXTS[replayMinutes].label}` : 'Missed turns'} subtitle={name} />
+      <Header
+        title={canReplay ? `Replay · last ${REPLAY_TEXTS[replayMinutes].label}` : 'Missed turns'}
+        subtitle={name}
+      />
       <RoomTheme color={color}>
         {canReplay ? <ReplayTimeline roomId={roomId} /> : <MissedTurnList roomId={roomId} />}
         <ReplayControls roomId={roomId} />

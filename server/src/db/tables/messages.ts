@@ -12,11 +12,11 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { MediaFile } from '../../schemas/files.js';
+import type { RoomNotice } from '../../schemas/roomNotices.js';
 import { timestamptz } from '../columns.js';
 import { aiState } from './recordings.js';
 import { rooms } from './rooms.js';
 import { users } from './users.js';
-import type { RoomNotice } from '../../schemas/roomNotices.js';
 
 export const messages = pgTable(
   'messages',

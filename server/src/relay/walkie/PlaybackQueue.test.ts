@@ -56,7 +56,10 @@ it('plays nothing to a user who stopped listening and came back', () => {
 
 it('resumes a replay after the live turn that interrupted it', () => {
   const { room, speaker, numbers } = queueTurn();
-  room.replayTurns('speaker', room.listReplayableTurnIds().map(turnId => ({ turnId })));
+  room.replayTurns(
+    'speaker',
+    room.listReplayableTurnIds().map(turnId => ({ turnId })),
+  );
   vi.advanceTimersByTime(190);
 
   const liveNumbers = room.sendTurn(room.connect('other'), 20);
@@ -67,7 +70,10 @@ it('resumes a replay after the live turn that interrupted it', () => {
 
 it('ends the replay of a user who takes the floor', () => {
   const { room, speaker, numbers } = queueTurn();
-  room.replayTurns('speaker', room.listReplayableTurnIds().map(turnId => ({ turnId })));
+  room.replayTurns(
+    'speaker',
+    room.listReplayableTurnIds().map(turnId => ({ turnId })),
+  );
   vi.advanceTimersByTime(190);
 
   room.sendTurn(speaker, 20);

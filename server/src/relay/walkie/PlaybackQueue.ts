@@ -101,7 +101,9 @@ export class PlaybackQueue {
   }
 
   removeReplayTurns(turnIds: ReadonlySet<string>): void {
-    this.#removeEntries(({ kind, player }) => kind === 'replay' && turnIds.has(player.audio.turnId));
+    this.#removeEntries(
+      ({ kind, player }) => kind === 'replay' && turnIds.has(player.audio.turnId),
+    );
   }
 
   clear(): void {
@@ -110,7 +112,12 @@ export class PlaybackQueue {
 
   #addEntry(player: TurnPlayer, kind: Entry['kind'], priority: Entry['priority']): void {
     const entry = { player, kind, priority, waitingSinceMs: performance.now() };
-    player.on('started', () => this.context.emit('playbackStarted', { ...this.#describeEntry(entry), positionMs: player.deliveredMs }));
+    player.on('started', () =>
+      this.context.emit('playbackStarted', {
+        ...this.#describeEntry(entry),
+        positionMs: player.deliveredMs,
+      }),
+    );
     player.on('finished', () => {
       this.#discardExpiredEntries();
       this.#stopEntry(entry, { isFinished: true });

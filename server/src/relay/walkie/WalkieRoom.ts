@@ -9,11 +9,11 @@ import { createOfferError, type Offer } from '../transport/sdp.js';
 import { Room } from '../worker/Room.js';
 import type { WorkerContext } from '../worker/WorkerContext.js';
 import { ActiveTurn } from './ActiveTurn.js';
+import { FileTurnAudio } from './FileTurnAudio.js';
 import { PlaybackQueue } from './PlaybackQueue.js';
 import type { ReplayStore } from './ReplayStore.js';
 import { SpeakerUplink } from './SpeakerUplink.js';
 import { FRAME_DURATION_MS } from './TurnAudio.js';
-import { FileTurnAudio } from './FileTurnAudio.js';
 import { serializeTurn } from './turnFormat.js';
 
 /** Collects the floor holder's audio, and nobody else's, and queues it for every other user. */
@@ -108,7 +108,8 @@ export class WalkieRoom extends Room {
     const memoryTurns = new Map(this.replayStore.list(roomId).map(turn => [turn.turnId, turn]));
     const turns = sources.flatMap(
       ({ turnId, file }) =>
-        memoryTurns.get(turnId) ?? (file ? new FileTurnAudio({ roomId, turnId, ...file }, context.logError) : []),
+        memoryTurns.get(turnId) ??
+        (file ? new FileTurnAudio({ roomId, turnId, ...file }, context.logError) : []),
     );
     this.#getQueue(userId).startReplay(turns);
   }
@@ -187,7 +188,12 @@ export class WalkieRoom extends Room {
     const { durationMs, missingMs } = audio;
     if (this.#replayEnabled && durationMs > 0) {
       this.replayStore.add(roomId, audio);
-      this.context.emit('replayTurnAdded', { roomId, turnId, durationMs, audio: serializeTurn(audio) });
+      this.context.emit('replayTurnAdded', {
+        roomId,
+        turnId,
+        durationMs,
+        audio: serializeTurn(audio),
+      });
     }
     this.context.emit('turnAudioCompleted', { roomId, turnId, speakerId, durationMs, missingMs });
   }

@@ -101,7 +101,10 @@ describe("the speaker's link", () => {
     const { room, speaker } = openRoom({ speakerLink: { outages: [[500, 1500]] } });
     const numbers = room.sendTurn(speaker, 100);
 
-    room.replayTurns('speaker', room.listReplayableTurnIds().map(turnId => ({ turnId })));
+    room.replayTurns(
+      'speaker',
+      room.listReplayableTurnIds().map(turnId => ({ turnId })),
+    );
     waitForPlayback();
 
     expect(speaker.playedNumbers).toEqual(numbers);

@@ -40,8 +40,10 @@ export function createCommands(context: WorkerContext) {
       rooms.walkie.get(roomId)?.listQueuedTurnIds(userId) ?? [],
     listReplayableTurnIds: ({ roomId }: RoomAddress) =>
       rooms.walkie.get(roomId)?.listReplayableTurnIds() ?? [],
-    readTurnAudio: ({ roomId, turnId }: Input<'readTurnAudio'>) => rooms.walkie.get(roomId)?.readTurnAudio(turnId),
-    discardReplayTurns: ({ roomId, turnIds }: Input<'discardReplayTurns'>) => rooms.walkie.get(roomId)?.discardReplayTurns(new Set(turnIds)),
+    readTurnAudio: ({ roomId, turnId }: Input<'readTurnAudio'>) =>
+      rooms.walkie.get(roomId)?.readTurnAudio(turnId),
+    discardReplayTurns: ({ roomId, turnIds }: Input<'discardReplayTurns'>) =>
+      rooms.walkie.get(roomId)?.discardReplayTurns(new Set(turnIds)),
     replayTurns: ({ roomId, userId, sources }: Input<'replayTurns'>) =>
       rooms.walkie.get(roomId)?.replayTurns(userId, sources),
     stopReplay: ({ roomId, userId }: Input<'stopReplay'>) =>

@@ -1,9 +1,9 @@
+import { DISK_REPLAY_MINUTES, MEMORY_REPLAY_MINUTES } from '../../db/tables/rooms.js';
 import { ApiError } from '../../errors.js';
 import type { Occupancy } from '../../repositories/memberships.js';
 import type { OwnedRoom } from '../../repositories/rooms.js';
 import type { RoomMode } from '../../schemas/rooms.js';
 import type { Tier, TierLimits } from '../../schemas/users.js';
-import { DISK_REPLAY_MINUTES, MEMORY_REPLAY_MINUTES } from '../../db/tables/rooms.js';
 
 export const TIER_LIMITS: Record<Tier, TierLimits> = {
   free: {
@@ -52,7 +52,10 @@ export function requireModeInTier(tier: Tier, mode: RoomMode): void {
 
 export function requireReplayInTier(tier: Tier, replayMinutes: number): void {
   if (replayMinutes > TIER_LIMITS[tier].maxReplayMinutes) {
-    throw new ApiError('plan_required', `Tier "${tier}" does not include replayMinutes ${replayMinutes}`);
+    throw new ApiError(
+      'plan_required',
+      `Tier "${tier}" does not include replayMinutes ${replayMinutes}`,
+    );
   }
 }
 

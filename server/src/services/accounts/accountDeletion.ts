@@ -14,10 +14,10 @@ import { deleteFiles } from '../files/files.js';
 import { publishMeetPinRemovals, revokeInvitesAndMeetPins } from '../moderation/memberRemoval.js';
 import { endMembership, publishMembershipChange } from '../rooms/members.js';
 import { publishReleasedRooms, releaseOwnedRooms } from '../rooms/ownership.js';
+import { removeReplayTurns } from '../rooms/replayRetention.js';
 import { publishSessionEnd } from './sessions.js';
 import { consumeCode } from './signInCodes.js';
 import { requireUser } from './users.js';
-import { removeReplayTurns } from '../rooms/replayRetention.js';
 
 async function endMemberships(transaction: Database, userId: string) {
   const memberships = [];

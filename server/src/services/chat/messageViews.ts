@@ -85,7 +85,11 @@ export async function requireVisibleMessage(
 }
 
 /** For an edit, deletion, pin or reaction, none of which applies to a room notice. */
-export async function requireMutableMessage(db: Database, target: MessageTarget, now: Date): Promise<MessageRow> {
+export async function requireMutableMessage(
+  db: Database,
+  target: MessageTarget,
+  now: Date,
+): Promise<MessageRow> {
   const message = await requireVisibleMessage(db, target, now);
   if (message.notice) {
     throw new ApiError('forbidden', `Message ${message.id} is a room notice`);

@@ -6,7 +6,11 @@ import type { Reaction } from '../../schemas/messages.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schemas/pagination.js';
 import { requirePermission } from '../access/permissions.js';
 import { commitChatChange, recordUpdate } from './eventLog.js';
-import { type MessageTarget, requireMutableMessage, requireVisibleMessage } from './messageViews.js';
+import {
+  type MessageTarget,
+  requireMutableMessage,
+  requireVisibleMessage,
+} from './messageViews.js';
 import { CHAT_RATE_LIMIT } from './sending.js';
 
 const REACTION_EVENT_INTERVAL_MS = 250;

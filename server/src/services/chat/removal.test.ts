@@ -98,7 +98,10 @@ describe('expiry', () => {
       await member.syncChat(0),
       (await member.user.get(`/rooms/${roomId}/messages/${messageId}`)).body,
     ];
-    expect(history.items).toMatchObject([{ body: 'Thanks', quoteRemovalReason: 'expired' }, { notice: { kind: 'messageExpiry' } }]);
+    expect(history.items).toMatchObject([
+      { body: 'Thanks', quoteRemovalReason: 'expired' },
+      { notice: { kind: 'messageExpiry' } },
+    ]);
     expect(JSON.stringify(responses)).not.toContain('door 4821');
   });
 

@@ -22,11 +22,19 @@ it.each([
 
   const { message } = await socket.waitForEvent('chat.message');
 
-  expect(message).toMatchObject({ authorId: host.id, notice: { kind, ...update }, expiresAt: null });
+  expect(message).toMatchObject({
+    authorId: host.id,
+    notice: { kind, ...update },
+    expiresAt: null,
+  });
 });
 
 it('announces nothing for a setting that keeps its value', async () => {
-  const { listMessages } = await updateNewRoom({ name: 'Gate', replayMinutes: 15, messageTtlSec: null });
+  const { listMessages } = await updateNewRoom({
+    name: 'Gate',
+    replayMinutes: 15,
+    messageTtlSec: null,
+  });
 
   expect(await listMessages()).toEqual([]);
 });
@@ -46,7 +54,9 @@ it.each([
   const { roomId, socket, listMessages } = await updateNewRoom({ replayMinutes: 0 });
   const [{ id: messageId }] = await listMessages();
 
-  expect(await socket.request({ ...event, roomId, messageId })).toMatchObject({ error: { code: 'forbidden' } });
+  expect(await socket.request({ ...event, roomId, messageId })).toMatchObject({
+    error: { code: 'forbidden' },
+  });
 });
 
 it('keeps a notice, without the name, when its author deletes the account and their messages', async () => {

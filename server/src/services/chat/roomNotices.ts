@@ -23,7 +23,14 @@ export async function createRoomNotices(
   for (const notice of notices) {
     const id = randomUUID();
     const eventId = await appendEvent(transaction, roomId, [id], now);
-    await insertNotice(transaction, { id, roomId, sequence: eventId, authorId: userId, notice, createdAt: now });
+    await insertNotice(transaction, {
+      id,
+      roomId,
+      sequence: eventId,
+      authorId: userId,
+      notice,
+      createdAt: now,
+    });
     const message = toMessage(await getNewMessageDetails(transaction, id), now);
     events.push({ type: 'chat.message', roomId, eventId, message });
   }

@@ -14,7 +14,11 @@ export function getReplayFilePath(storage: FileStorage, fileKey: string): string
   return storage.getPath(path.join('replay', fileKey));
 }
 
-export async function writeReplayFile(storage: FileStorage, fileKey: string, audio: Buffer): Promise<void> {
+export async function writeReplayFile(
+  storage: FileStorage,
+  fileKey: string,
+  audio: Buffer,
+): Promise<void> {
   const filePath = getReplayFilePath(storage, fileKey);
   await mkdir(path.dirname(filePath), { recursive: true });
   await writeFile(filePath, audio);
@@ -32,5 +36,8 @@ export async function deletePastHourDirectories(storage: FileStorage, now: Date)
   await mkdir(rootDirectory, { recursive: true });
   const names = await readdir(rootDirectory);
   const currentHourIndex = millisecondsToHours(now.getTime());
-  await deleteReplayFiles(storage, names.filter(name => Number(name) < currentHourIndex));
+  await deleteReplayFiles(
+    storage,
+    names.filter(name => Number(name) < currentHourIndex),
+  );
 }

@@ -1,12 +1,12 @@
 import type { LiveContext } from '../../context.js';
 import { deleteRoomListeners } from '../../repositories/channelListeners.js';
 import { findRoom } from '../../repositories/rooms.js';
+import { hasReplay } from '../access/permissions.js';
 import type { LiveRoom } from './base/LiveRooms.js';
 import { openLiveRoom } from './base/openRooms.js';
 import { publishRoomState } from './base/presence.js';
 import { syncRelayRecording } from './base/syncRelayRecording.js';
 import { endTurn } from './walkie/endTurn.js';
-import { hasReplay } from '../access/permissions.js';
 
 /** Ends the turn and every media connection. Clients that are still members join again. */
 export function closeLiveRoom(context: LiveContext, roomId: string): Promise<void> {

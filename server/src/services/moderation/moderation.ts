@@ -17,9 +17,9 @@ import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schema
 import { requirePermission } from '../access/permissions.js';
 import { endMembership, publishMembershipChange, toMembership } from '../rooms/members.js';
 import { getJoinRole, requireJoinCapacity, requireRoleCapacity } from '../rooms/occupancy.js';
+import { removeReplayTurns } from '../rooms/replayRetention.js';
 import { runRoomTransaction } from '../rooms/roomTransactions.js';
 import { publishMeetPinRemovals, revokeInvitesAndMeetPins } from './memberRemoval.js';
-import { removeReplayTurns } from '../rooms/replayRetention.js';
 
 const TARGET_STATUSES: Record<ModerationAction, MembershipStatus[]> = {
   mute: ['active'],

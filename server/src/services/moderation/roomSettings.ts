@@ -80,11 +80,22 @@ export async function updateRoom(
     const passwordHash = password && (await hash(password));
     await roomRepository.updateRoom(transaction, roomId, { ...settings, mode, passwordHash });
     return {
-      noticeEvents: await createRoomNotices(transaction, access.membership, listNotices(room, settings), now),
+      noticeEvents: await createRoomNotices(
+        transaction,
+        access.membership,
+        listNotices(room, settings),
+        now,
+      ),
       // The other modes have no stage and no audience.
-      memberships: room.mode === 'podium' && mode !== 'podium'
-      ? await membershipRepository.replaceRoles(transaction, roomId, ['presenter', 'listener'], 'member')
-      : [],
+      memberships:
+        room.mode === 'podium' && mode !== 'podium'
+          ? await membershipRepository.replaceRoles(
+              transaction,
+              roomId,
+              ['presenter', 'listener'],
+              'member',
+            )
+          : [],
     };
   });
   changes.memberships.forEach(membership => publishMembershipChange(context, membership));

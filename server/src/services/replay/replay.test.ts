@@ -10,8 +10,8 @@ import { startAiServer } from '../../../test/startAiServer.js';
 import { startServerProcess } from '../../../test/startServerProcess.js';
 import { startTestServer } from '../../../test/startTestServer.js';
 import { startUpgradedServer } from '../../../test/startUpgradedServer.js';
-import { findReplayTurn } from '../../repositories/replayTurns.js';
 import { insertBlock } from '../../repositories/blocks.js';
+import { findReplayTurn } from '../../repositories/replayTurns.js';
 import { updateUser } from '../../repositories/users.js';
 
 const aiServer = await startAiServer();
@@ -32,8 +32,15 @@ async function listFiles(turnId) {
 }
 
 /** The member speaks one turn. */
-async function createSpokenTurn({ tier = 'pro', frames = createNumberedFrames(10), ...settings } = {}, targetServer = server) {
-  const room = await createWalkieRoom(targetServer, { replayMinutes: 720, hostFields: { tier }, ...settings });
+async function createSpokenTurn(
+  { tier = 'pro', frames = createNumberedFrames(10), ...settings } = {},
+  targetServer = server,
+) {
+  const room = await createWalkieRoom(targetServer, {
+    replayMinutes: 720,
+    hostFields: { tier },
+    ...settings,
+  });
   const turnId = await room.member.sendTurn(frames);
   await room.host.socket.waitForEvent('replay.updated');
   const updateRoom = update => room.host.user.patch(`/rooms/${room.roomId}`, update).expect(200);
@@ -47,9 +54,12 @@ async function createPastTurns(agesMinutes, frameCount = 10) {
   for (const [index, ageMinutes] of agesMinutes.entries()) {
     const frames = createNumberedFrames(frameCount, index * frameCount);
     const turn = { roomId: room.roomId, speakerId: room.host.user.id, frames, ageMinutes };
-    turnIds.push(await storePastTurn(server.context, { ...turn, missedByIds: [room.member.user.id] }));
+    turnIds.push(
+      await storePastTurn(server.context, { ...turn, missedByIds: [room.member.user.id] }),
+    );
   }
-  const startReplay = () => room.member.socket.request({ type: 'replay.start', roomId: room.roomId, turnIds });
+  const startReplay = () =>
+    room.member.socket.request({ type: 'replay.start', roomId: room.roomId, turnIds });
   return { ...room, turnIds, startReplay };
 }
 
@@ -57,7 +67,11 @@ describe('the setting', () => {
   it('denies 12 hours to a new room of a free owner', async () => {
     const host = await server.createUser();
 
-    const { body } = await host.post('/rooms', { name: 'Crew', mode: 'walkie', replayMinutes: 720 });
+    const { body } = await host.post('/rooms', {
+      name: 'Crew',
+      mode: 'walkie',
+      replayMinutes: 720,
+    });
 
     expect(body).toMatchObject({ error: { code: 'plan_required' } });
   });
@@ -84,7 +98,10 @@ describe('the setting', () => {
 
     const { body } = await (await upgradedServer.signInUser(userId)).get('/rooms');
 
-    expect(Object.fromEntries(body.items.map(room => [room.name, room.replayMinutes]))).toEqual({ On: 15, Off: 0 });
+    expect(Object.fromEntries(body.items.map(room => [room.name, room.replayMinutes]))).toEqual({
+      On: 15,
+      Off: 0,
+    });
   });
 
   it('stores no new file after the plan has lapsed, and keeps the earlier one', async () => {
@@ -94,19 +111,29 @@ describe('the setting', () => {
     const laterTurnId = await member.sendTurn(createNumberedFrames(10));
 
     await expect.poll(() => listTurns(host)).toHaveLength(2);
-    expect([await listFiles(turnId), await listFiles(laterTurnId)]).toEqual([[expect.any(String)], []]);
+    expect([await listFiles(turnId), await listFiles(laterTurnId)]).toEqual([
+      [expect.any(String)],
+      [],
+    ]);
   });
 
   it('keeps only the last 15 minutes after a change to that', async () => {
     const { roomId, host, turnId, updateRoom } = await createSpokenTurn();
     const frames = createNumberedFrames(10);
-    const oldTurnId = await storePastTurn(server.context, { roomId, speakerId: host.user.id, frames, ageMinutes: 16 });
+    const oldTurnId = await storePastTurn(server.context, {
+      roomId,
+      speakerId: host.user.id,
+      frames,
+      ageMinutes: 16,
+    });
 
     await updateRoom({ replayMinutes: 15 });
 
     expect(await listTurns(host)).toMatchObject([{ id: turnId }]);
     expect(await findReplayTurn(server.db, oldTurnId)).toBeUndefined();
-    await expect.poll(() => Promise.all([turnId, oldTurnId].map(listFiles)), JOB_TIMEOUT).toEqual([[], []]);
+    await expect
+      .poll(() => Promise.all([turnId, oldTurnId].map(listFiles)), JOB_TIMEOUT)
+      .toEqual([[], []]);
   });
 });
 
@@ -162,8 +189,14 @@ describe('a turn on disk', () => {
 
     await host.sendTurn(createNumberedFrames(5, 1000));
 
-    const playback = await member.socket.waitForEvent('playback.started', event => event.positionMs > 0);
-    expect(playback).toMatchObject({ kind: 'replay', positionMs: 20 * member.frameNumbers.indexOf(1000) });
+    const playback = await member.socket.waitForEvent(
+      'playback.started',
+      event => event.positionMs > 0,
+    );
+    expect(playback).toMatchObject({
+      kind: 'replay',
+      positionMs: 20 * member.frameNumbers.indexOf(1000),
+    });
   });
 
   it('waits for a turn that is already open', async () => {
@@ -174,7 +207,9 @@ describe('a turn on disk', () => {
     host.media.sendFrames(createNumberedFrames(5, 1000));
     await host.releaseTurn();
 
-    await expect.poll(() => member.frameNumbers, JOB_TIMEOUT).toEqual([...createRange(5, 1000), ...createRange(10)]);
+    await expect
+      .poll(() => member.frameNumbers, JOB_TIMEOUT)
+      .toEqual([...createRange(5, 1000), ...createRange(10)]);
   });
 
   it('does not count as delivered if its file is gone', async () => {
@@ -183,7 +218,9 @@ describe('a turn on disk', () => {
 
     await startReplay();
 
-    expect(await member.socket.waitForEvent('playback.ended')).toMatchObject({ outcome: 'partial' });
+    expect(await member.socket.waitForEvent('playback.ended')).toMatchObject({
+      outcome: 'partial',
+    });
   });
 
   it('can be played as a missed turn hours later', async () => {
@@ -191,7 +228,9 @@ describe('a turn on disk', () => {
 
     member.socket.send({ type: 'receipt.sync', roomId });
 
-    expect((await member.socket.waitForEvent('receipt.missed')).turns).toMatchObject([{ isReplayable: true }]);
+    expect((await member.socket.waitForEvent('receipt.missed')).turns).toMatchObject([
+      { isReplayable: true },
+    ]);
   });
 
   it('survives a crash of the server', { timeout: 90_000 }, async () => {
@@ -250,7 +289,10 @@ describe('a transcript', () => {
   });
 
   it('is empty for silence, which the model never gets', async () => {
-    const { host } = await createSpokenTurn({ ...premium, frames: encodeSamples(new Int16Array(48_000)) });
+    const { host } = await createSpokenTurn({
+      ...premium,
+      frames: encodeSamples(new Int16Array(48_000)),
+    });
 
     await pollTurn(host).toMatchObject({ transcriptState: 'ready', transcript: '' });
   });
@@ -281,9 +323,12 @@ describe('a transcript', () => {
     await pollTurn(host).toMatchObject({ transcript: '500 Hz for 1 s' });
   });
 
-  it.each([{ tier: 'pro' }, { tier: 'premium', aiEnabled: false }])('is not made with %j', async settings => {
-    const { host } = await createSpokenTurn(settings);
+  it.each([{ tier: 'pro' }, { tier: 'premium', aiEnabled: false }])(
+    'is not made with %j',
+    async settings => {
+      const { host } = await createSpokenTurn(settings);
 
-    expect(await listTurns(host)).toMatchObject([{ transcriptState: null }]);
-  });
+      expect(await listTurns(host)).toMatchObject([{ transcriptState: null }]);
+    },
+  );
 });

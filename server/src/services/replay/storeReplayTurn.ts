@@ -15,7 +15,11 @@ import { runRoomTransaction } from '../rooms/roomTransactions.js';
 import { transcribeTurnJob } from './turnTranscription.js';
 
 /** Returns the file's key, or null if the disk refuses it. The turn then lasts as long as its memory copy. */
-async function storeFile({ logger, storage }: ServerContext, { turnId, audio }: CompletedTurn, expiresAt: Date): Promise<string | null> {
+async function storeFile(
+  { logger, storage }: ServerContext,
+  { turnId, audio }: CompletedTurn,
+  expiresAt: Date,
+): Promise<string | null> {
   const fileKey = createReplayFileKey(turnId, expiresAt);
   try {
     await writeReplayFile(storage, fileKey, audio);
@@ -30,7 +34,10 @@ async function storeFile({ logger, storage }: ServerContext, { turnId, audio }: 
  * Adds a turn to the room's timeline. Returns false if the room's setting or the speaker's
  * membership no longer permits that; the room's lock orders this against such a change. Idempotent.
  */
-export async function storeReplayTurn(context: ServerContext, completedTurn: CompletedTurn): Promise<boolean> {
+export async function storeReplayTurn(
+  context: ServerContext,
+  completedTurn: CompletedTurn,
+): Promise<boolean> {
   const { roomId, turnId, durationMs } = completedTurn;
   const isStored = await runRoomTransaction(context, roomId, async transaction => {
     const [turn] = await listTurns(transaction, [turnId]);
@@ -48,7 +55,10 @@ export async function storeReplayTurn(context: ServerContext, completedTurn: Com
       createdAt: turn.startedAt,
       expiresAt,
       durationMs: Math.round(durationMs),
-      fileKey: replayMinutes > MEMORY_REPLAY_MINUTES ? await storeFile(context, completedTurn, expiresAt) : null,
+      fileKey:
+        replayMinutes > MEMORY_REPLAY_MINUTES
+          ? await storeFile(context, completedTurn, expiresAt)
+          : null,
       transcriptState: isTranscribed ? 'pending' : null,
     });
     if (isTranscribed) {

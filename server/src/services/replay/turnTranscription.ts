@@ -6,7 +6,11 @@ import { runAudioTask } from '../../audio/runAudioTask.js';
 import type { ServerContext } from '../../context.js';
 import type { ReplayTurnRow } from '../../db/tables/turns.js';
 import type { Transcriber } from '../../integrations/ai/ai.js';
-import { findReplayTurn, type TranscriptFields, updateTranscript } from '../../repositories/replayTurns.js';
+import {
+  findReplayTurn,
+  type TranscriptFields,
+  updateTranscript,
+} from '../../repositories/replayTurns.js';
 import { idSchema } from '../../schemas/common.js';
 import { findAiDenial, requireAiAccess } from '../access/aiAccess.js';
 import { getReplayFilePath } from '../files/replayFiles.js';
@@ -19,7 +23,10 @@ export const transcribeTurnJob = {
   maxAttempts: 9,
 };
 
-async function readAudio({ roomRouter, storage }: ServerContext, { id, roomId, fileKey }: ReplayTurnRow): Promise<Buffer> {
+async function readAudio(
+  { roomRouter, storage }: ServerContext,
+  { id, roomId, fileKey }: ReplayTurnRow,
+): Promise<Buffer> {
   if (fileKey) {
     return readFile(getReplayFilePath(storage, fileKey));
   }
@@ -47,12 +54,20 @@ async function createTranscript(
   return texts.join(' ').trim();
 }
 
-async function storeTranscript({ db, hub }: ServerContext, { id: turnId, roomId }: ReplayTurnRow, fields: TranscriptFields): Promise<void> {
+async function storeTranscript(
+  { db, hub }: ServerContext,
+  { id: turnId, roomId }: ReplayTurnRow,
+  fields: TranscriptFields,
+): Promise<void> {
   await updateTranscript(db, turnId, fields);
   hub.sendToRoom(roomId, { type: 'replay.updated', roomId, turnId });
 }
 
-export async function transcribeTurn(context: ServerContext, { turnId }: { turnId: string }, signal?: AbortSignal): Promise<void> {
+export async function transcribeTurn(
+  context: ServerContext,
+  { turnId }: { turnId: string },
+  signal?: AbortSignal,
+): Promise<void> {
   const { db, transcriber } = context;
   const turn = await findReplayTurn(db, turnId);
   if (!turn || turn.transcriptState === 'ready') {

@@ -9,7 +9,11 @@ import { deletePastHourDirectories, deleteReplayFiles } from '../files/replayFil
 
 export const eraseReplayAudioJob = {
   name: 'eraseReplayAudio',
-  payloadSchema: z.object({ roomId: idSchema, turnIds: z.array(idSchema), fileKeys: z.array(z.string().min(1)) }),
+  payloadSchema: z.object({
+    roomId: idSchema,
+    turnIds: z.array(idSchema),
+    fileKeys: z.array(z.string().min(1)),
+  }),
   maxAttempts: 12,
 };
 
@@ -31,7 +35,12 @@ export async function removeReplayTurns(transaction: Database, filter: TurnFilte
 }
 
 /** Applies a lower setting, which is never one that uses the disk, to the turns already stored. */
-export async function shortenReplay(transaction: Database, roomId: string, replayMinutes: number, now: Date): Promise<void> {
+export async function shortenReplay(
+  transaction: Database,
+  roomId: string,
+  replayMinutes: number,
+  now: Date,
+): Promise<void> {
   if (replayMinutes === 0) {
     await removeReplayTurns(transaction, { roomId });
     return;
@@ -51,7 +60,11 @@ export async function eraseReplayAudio(
 }
 
 /** Queries hide an expired turn before this runs, and the relay's memory expires by itself. */
-export async function deleteExpiredReplayTurns({ clock, db, storage }: ServerContext): Promise<void> {
+export async function deleteExpiredReplayTurns({
+  clock,
+  db,
+  storage,
+}: ServerContext): Promise<void> {
   const now = clock.now();
   await deleteReplayFiles(storage, listFileKeys(await deleteReplayTurns(db, { expiredBy: now })));
   await deletePastHourDirectories(storage, now);

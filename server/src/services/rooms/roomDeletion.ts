@@ -8,8 +8,8 @@ import { roomParamsSchema } from '../../schemas/common.js';
 import { requirePermission } from '../access/permissions.js';
 import { deleteFiles } from '../files/files.js';
 import { deleteRecordingFilesJob } from '../files/recordingFiles.js';
-import { runRoomTransaction } from './roomTransactions.js';
 import { removeReplayTurns } from './replayRetention.js';
+import { runRoomTransaction } from './roomTransactions.js';
 
 export const eraseRoomJob = { name: 'eraseRoom', payloadSchema: roomParamsSchema, maxAttempts: 25 };
 

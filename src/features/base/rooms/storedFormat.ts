@@ -27,7 +27,8 @@ export function addEmergencySettings(slice: StoredRooms) {
 
 export function convertReplaySetting({ entities = {}, ...slice }: StoredRooms) {
   const entries = Object.entries<{ replayEnabled?: boolean }>(entities).map(
-    ([id, { replayEnabled, ...room }]) => [id, { ...room, replayMinutes: replayEnabled ? 15 : 0 }] as const,
+    ([id, { replayEnabled, ...room }]) =>
+      [id, { ...room, replayMinutes: replayEnabled ? 15 : 0 }] as const,
   );
   return { ...slice, entities: Object.fromEntries(entries) };
 }

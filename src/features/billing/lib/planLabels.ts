@@ -15,7 +15,8 @@ function listFeatures(limits: TierLimits): string[] {
     dailyAirtimeSec === null
       ? 'Unlimited airtime'
       : `${formatCount(dailyAirtimeSec / 60, 'minute')} of airtime a day`,
-    limits.maxReplayMinutes >= 60 && `${formatCount(limits.maxReplayMinutes / 60, 'hour')} of Replay`,
+    limits.maxReplayMinutes >= 60 &&
+      `${formatCount(limits.maxReplayMinutes / 60, 'hour')} of Replay`,
     maxListeners > 0 && `Broadcasts to ${formatCount(maxListeners, 'listener')}`,
     maxConferenceParticipants > 0 && `Video conferences for ${maxConferenceParticipants}`,
     limits.recordings && 'Recordings you can share and export',

@@ -36,7 +36,9 @@ export function useMessageSearch(room: Room, input: string) {
         ? loadedMessages
             .filter(
               message =>
-                !message.unreadableStatus && !message.notice && matchesQuery(summarizeContent(message), query),
+                !message.unreadableStatus &&
+                !message.notice &&
+                matchesQuery(summarizeContent(message), query),
             )
             .reverse()
         : [],

@@ -1,5 +1,5 @@
-import { type ChatEntry, getAuthor, getContent, isSent, summarizeContent } from './messageContent';
 import { describeNotice } from './describeNotice';
+import { type ChatEntry, getAuthor, getContent, isSent, summarizeContent } from './messageContent';
 
 export function describeAuthor(entry: ChatEntry, userId?: string): string {
   if (!isSent(entry)) {

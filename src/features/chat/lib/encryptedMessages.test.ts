@@ -58,7 +58,11 @@ function decryptMessage(messageChanges, payloadChanges) {
 }
 
 it('shows a room notice without any text from the server', () => {
-  const notice = decryptMessage({ notice: { kind: 'messageExpiry', messageTtlSec: 3600 }, body: 'Meet at gate C', author: { ...MAYA, displayName: 'Meet at gate C' } });
+  const notice = decryptMessage({
+    notice: { kind: 'messageExpiry', messageTtlSec: 3600 },
+    body: 'Meet at gate C',
+    author: { ...MAYA, displayName: 'Meet at gate C' },
+  });
 
   expect(describeEntry(notice, 'theo')).toBe('Maya set new messages to disappear after 1 hour.');
   expect(JSON.stringify(notice)).not.toContain('gate C');

@@ -22,7 +22,9 @@ export function ReplayRow({ control, room }: { control: Control<NewRoom>; room?:
     if (minutes > (room ?? user).limits.maxReplayMinutes && minutes !== room?.replayMinutes) {
       return {
         ...item,
-        subtitle: isOwner ? 'Comes with Pro and Premium. Tap to see plans.' : 'The host’s plan doesn’t include this.',
+        subtitle: isOwner
+          ? 'Comes with Pro and Premium. Tap to see plans.'
+          : 'The host’s plan doesn’t include this.',
         disabled: !isOwner,
         onPress: () => navigation.navigate('Plans', { reason: 'replay' }),
       };
@@ -32,7 +34,12 @@ export function ReplayRow({ control, room }: { control: Control<NewRoom>; room?:
 
   return (
     <>
-      <ListRow icon={History} title="Replay" value={REPLAY_TEXTS[field.value ?? 0].label} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon={History}
+        title="Replay"
+        value={REPLAY_TEXTS[field.value ?? 0].label}
+        onPress={() => setIsOpen(true)}
+      />
       <MenuSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}

@@ -9,9 +9,9 @@ import type { Room } from '../../../api/generated';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
 import { AI_DISCLOSURE } from '../../assistant/aiDisclosure';
+import { REPLAY_TEXTS } from '../../base/rooms/replayOptions';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { getMessageExpiryOption } from '../lib/messageExpiry';
-import { REPLAY_TEXTS } from '../../base/rooms/replayOptions';
 
 function describeEmergencies({ allowsEmergencies, hidden }: Room): string {
   if (allowsEmergencies) {
@@ -34,7 +34,8 @@ function describeReplay({ replayMinutes, limits, usesAi }: Room): string {
   return [
     REPLAY_TEXTS[replayMinutes].description,
     replayMinutes > 0 && usesAi && 'Transcripts are stored for the same time.',
-    replayMinutes > limits.maxReplayMinutes && `On the host’s current plan, new turns last ${limits.maxReplayMinutes} minutes.`,
+    replayMinutes > limits.maxReplayMinutes &&
+      `On the host’s current plan, new turns last ${limits.maxReplayMinutes} minutes.`,
   ]
     .filter(Boolean)
     .join(' ');

@@ -25,8 +25,8 @@ import { AppearanceRow } from './AppearanceRow';
 import { MessageExpiryRow } from './MessageExpiryRow';
 import { ModeCards } from './ModeCards';
 import { PasswordRow } from './PasswordRow';
-import { TurnLimitCard } from './TurnLimitCard';
 import { ReplayRow } from './ReplayRow';
+import { TurnLimitCard } from './TurnLimitCard';
 
 const MODE_DESCRIPTIONS = {
   walkie: 'Everyone can hold to talk, one at a time.',

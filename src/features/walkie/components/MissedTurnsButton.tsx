@@ -5,10 +5,10 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import type { Room } from '../../../api/generated';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { Button } from '../../../components/Button';
+import { useMainNavigation } from '../../../navigation/types';
 import { selectMissedTurns } from '../receiptsSlice';
 import { replayTurns } from '../receiptThunks';
 import { useCurrentSpeaker } from '../useCurrentSpeaker';
-import { useMainNavigation } from '../../../navigation/types';
 
 /** Plays the room's missed turns, or lists them if any has no audio. Hidden while someone talks. */
 export function MissedTurnsButton({ room, style }: { room: Room; style?: StyleProp<ViewStyle> }) {
@@ -24,7 +24,13 @@ export function MissedTurnsButton({ room, style }: { room: Room; style?: StylePr
         icon: Play,
         onPress: () => dispatch(replayTurns(room.id, turnIds)),
       }
-    : { 'aria-label': `Show ${label}`, icon: VolumeX, onPress: () => navigation.navigate('Replay', { roomId: room.id }) };
+    : {
+        'aria-label': `Show ${label}`,
+        icon: VolumeX,
+        onPress: () => navigation.navigate('Replay', { roomId: room.id }),
+      };
 
-  return turns.length > 0 && !speaker ? <Button label={label} variant="tonal" size="compact" style={style} {...action} /> : null;
+  return turns.length > 0 && !speaker ? (
+    <Button label={label} variant="tonal" size="compact" style={style} {...action} />
+  ) : null;
 }

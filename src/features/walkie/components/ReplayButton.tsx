@@ -4,8 +4,8 @@ import VolumeX from 'lucide-react-native/icons/volume-x';
 import type { Room } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
 import { CaptionedButton } from '../../../components/CaptionedButton';
-import { selectMissedTurns } from '../receiptsSlice';
 import { useMainNavigation } from '../../../navigation/types';
+import { selectMissedTurns } from '../receiptsSlice';
 
 /** With Replay off, it appears only while there are missed turns. */
 export function ReplayButton({ room, disabled }: { room: Room; disabled: boolean }) {

@@ -17,11 +17,20 @@ export function MissedTurnList({ roomId }: { roomId: string }) {
       {turns.length > 0 ? (
         <Banner icon={VolumeX} message="Replay is off in this room, so ask them to say it again." />
       ) : (
-        <EmptyState icon={History} title="You’re all caught up" message="Replay is off in this room." />
+        <EmptyState
+          icon={History}
+          title="You’re all caught up"
+          message="Replay is off in this room."
+        />
       )}
       {turns
         .map(({ turnId: id, speaker, startedAt }, index) => (
-          <TurnRow key={id} item={{ id, speaker, startedAt, isMissed: true }} isPlaying={false} isOldest={index === 0} />
+          <TurnRow
+            key={id}
+            item={{ id, speaker, startedAt, isMissed: true }}
+            isPlaying={false}
+            isOldest={index === 0}
+          />
         ))
         .reverse()}
     </ScrollBody>

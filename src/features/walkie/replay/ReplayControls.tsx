@@ -30,7 +30,9 @@ export function ReplayControls({ roomId }: { roomId: string }) {
   if (playingTurnId) {
     return (
       <View style={styles.controls}>
-        <SectionHeader title={`Playing ${requestedIds.indexOf(playingTurnId) + 1} of ${requestedIds.length}`} />
+        <SectionHeader
+          title={`Playing ${requestedIds.indexOf(playingTurnId) + 1} of ${requestedIds.length}`}
+        />
         <Button label="Stop replay" icon={Square} variant="tonal" onPress={stopReplay} />
       </View>
     );
@@ -40,12 +42,28 @@ export function ReplayControls({ roomId }: { roomId: string }) {
   }
   return (
     <View style={styles.controls}>
-      <SectionHeader title={formatCount(missedTurns.length, 'missed turn')} action={{ label: 'Clear missed', onPress: dismissMissedTurns }} />
-      {playableIds.length > 0 && <Button label="Play all missed" icon={Play} disabled={!canPlay} onPress={() => playTurns(playableIds)} />}
+      <SectionHeader
+        title={formatCount(missedTurns.length, 'missed turn')}
+        action={{ label: 'Clear missed', onPress: dismissMissedTurns }}
+      />
+      {playableIds.length > 0 && (
+        <Button
+          label="Play all missed"
+          icon={Play}
+          disabled={!canPlay}
+          onPress={() => playTurns(playableIds)}
+        />
+      )}
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, spacing }) => ({
-  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, borderTopWidth: 1, borderColor: colors.outline },
+  controls: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderColor: colors.outline,
+  },
 }));

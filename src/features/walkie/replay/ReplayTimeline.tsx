@@ -35,7 +35,14 @@ export function ReplayTimeline({ roomId }: { roomId: string }) {
   function renderItem(item: TimelineItem) {
     const isPlaying = item.id === playingTurnId;
     const handlePress = isPlaying ? stopReplay : () => playFrom(item);
-    return <TurnRow item={item} isPlaying={isPlaying} isOldest={item === items.at(-1)} onPress={canPlay && item.turn ? handlePress : undefined} />;
+    return (
+      <TurnRow
+        item={item}
+        isPlaying={isPlaying}
+        isOldest={item === items.at(-1)}
+        onPress={canPlay && item.turn ? handlePress : undefined}
+      />
+    );
   }
 
   return (
@@ -43,8 +50,23 @@ export function ReplayTimeline({ roomId }: { roomId: string }) {
       query={query}
       items={items}
       renderItem={renderItem}
-      header={!canPlay && items.length > 0 && <Banner icon={WifiOff} tone="warning" message="Turns can be played once the room’s audio is connected." />}
-      emptyState={<EmptyState icon={History} title="Nothing to replay" message="When someone talks, you can hear it again here." />}
+      header={
+        !canPlay &&
+        items.length > 0 && (
+          <Banner
+            icon={WifiOff}
+            tone="warning"
+            message="Turns can be played once the room’s audio is connected."
+          />
+        )
+      }
+      emptyState={
+        <EmptyState
+          icon={History}
+          title="Nothing to replay"
+          message="When someone talks, you can hear it again here."
+        />
+      }
     />
   );
 }

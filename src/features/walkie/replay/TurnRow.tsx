@@ -17,13 +17,23 @@ import { TurnProgress } from './TurnProgress';
 
 const AVATAR_SIZE = 36;
 
-const TRANSCRIPT_PLACEHOLDERS = { pending: 'Transcribing…', failed: 'Couldn’t transcribe this turn', ready: 'No speech detected' };
+const TRANSCRIPT_PLACEHOLDERS = {
+  pending: 'Transcribing…',
+  failed: 'Couldn’t transcribe this turn',
+  ready: 'No speech detected',
+};
 
 function Transcript({ turn: { transcript, transcriptState } }: { turn: ReplayTurn }) {
   if (transcript) {
     return <Text>{transcript}</Text>;
   }
-  return transcriptState && <Text variant="caption" color="onSurfaceVariant">{TRANSCRIPT_PLACEHOLDERS[transcriptState]}</Text>;
+  return (
+    transcriptState && (
+      <Text variant="caption" color="onSurfaceVariant">
+        {TRANSCRIPT_PLACEHOLDERS[transcriptState]}
+      </Text>
+    )
+  );
 }
 
 function describeTiming({ isMissed, startedAt, turn }: TimelineItem): string {
@@ -65,7 +75,14 @@ export function TurnRow({ item, isPlaying, isOldest, onPress }: Props) {
               {describeTiming(item)}
             </Text>
           </View>
-          {onPress && <IconTile icon={isPlaying ? Square : Play} tone={isMissed ? 'warning' : 'primary'} isFilled={isPlaying} shape="circle" />}
+          {onPress && (
+            <IconTile
+              icon={isPlaying ? Square : Play}
+              tone={isMissed ? 'warning' : 'primary'}
+              isFilled={isPlaying}
+              shape="circle"
+            />
+          )}
           {!turn && <Icon icon={VolumeX} color="onSurfaceVariant" />}
         </View>
         {turn && <Transcript turn={turn} />}
@@ -79,7 +96,14 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.md },
   gutter: { paddingTop: spacing.md },
   // Reaches across the list's gap and the next row's padding, to its avatar.
-  connector: { position: 'absolute', top: AVATAR_SIZE, bottom: -2 * spacing.md, left: AVATAR_SIZE / 2 - 1, width: 2, backgroundColor: colors.outline },
+  connector: {
+    position: 'absolute',
+    top: AVATAR_SIZE,
+    bottom: -2 * spacing.md,
+    left: AVATAR_SIZE / 2 - 1,
+    width: 2,
+    backgroundColor: colors.outline,
+  },
   card: {
     flex: 1,
     gap: spacing.sm,

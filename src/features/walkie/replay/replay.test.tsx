@@ -28,14 +28,18 @@ function createMissedTurn(number, isReplayable = true) {
 }
 
 const advanceTime = (durationMs = 50) => act(() => jest.advanceTimersByTimeAsync(durationMs));
-const findReplayRequest = () => FakeWebSocket.getLatest().sentEvents.find(event => event.type === 'replay.start');
+const findReplayRequest = () =>
+  FakeWebSocket.getLatest().sentEvents.find(event => event.type === 'replay.start');
 
 async function renderTimeline(turns) {
   const walkie = await createWalkieRuntime();
   const { request } = walkie.dependencies.http;
   request.mockImplementation(({ url, params }) =>
     url.endsWith('/turns')
-      ? Promise.resolve({ items: turns.filter(({ id }) => id === (params.turnId ?? id)), nextCursor: null })
+      ? Promise.resolve({
+          items: turns.filter(({ id }) => id === (params.turnId ?? id)),
+          nextCursor: null,
+        })
       : new Promise(() => {}),
   );
   walkie.store.dispatch(routeRequested({ name: 'Replay', params: { roomId: testRoom.id } }));
@@ -62,7 +66,10 @@ it('plays from the tapped turn to the newest', async () => {
 
 it('plays the missed turns that have audio', async () => {
   const { receiveEvent } = await renderTimeline([4, 3, 2].map(number => createTurn(number)));
-  await receiveEvent({ type: 'receipt.missed', turns: [createMissedTurn(1, false), createMissedTurn(2), createMissedTurn(4)] });
+  await receiveEvent({
+    type: 'receipt.missed',
+    turns: [createMissedTurn(1, false), createMissedTurn(2), createMissedTurn(4)],
+  });
 
   fireEvent.press(screen.getByLabelText('Play all missed'));
 
@@ -72,7 +79,13 @@ it('plays the missed turns that have audio', async () => {
 it('continues the progress of a resumed turn', async () => {
   const { receiveEvent } = await renderTimeline([createTurn(1)]);
 
-  await receiveEvent({ type: 'playback.started', kind: 'replay', turnId: 'turn-1', speaker, positionMs: 4000 });
+  await receiveEvent({
+    type: 'playback.started',
+    kind: 'replay',
+    turnId: 'turn-1',
+    speaker,
+    positionMs: 4000,
+  });
   await advanceTime(1000);
 
   expect(screen.getByLabelText('Played')).toHaveAccessibilityValue({ now: 50 });
@@ -93,7 +106,10 @@ it('loads only the turn that has changed', async () => {
 it('lists a missed turn without audio only once paging has reached its time', () => {
   const missedTurns = [createMissedTurn(1, false), createMissedTurn(3, false)];
 
-  const items = listTimelineItems([createTurn(4), createTurn(2)], missedTurns, { hasOlderTurns: true, nowMs: 0 });
+  const items = listTimelineItems([createTurn(4), createTurn(2)], missedTurns, {
+    hasOlderTurns: true,
+    nowMs: 0,
+  });
 
   expect(items.map(item => item.id)).toEqual(['turn-4', 'turn-3', 'turn-2']);
 });

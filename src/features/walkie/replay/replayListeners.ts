@@ -1,8 +1,8 @@
 import type { ReplayTurn, ReplayTurnPage } from '../../../api/generated';
 import { listenToEvent } from '../../../app/listenToEvent';
 import type { StartListening } from '../../../app/redux';
-import { syncReceipts } from '../receiptThunks';
 import { selectMissedTurns } from '../receiptsSlice';
+import { syncReceipts } from '../receiptThunks';
 import { replayApi } from './replayApi';
 import { replayTurnStarted } from './replaySlice';
 
@@ -20,20 +20,28 @@ function upsertTurn(pages: ReplayTurnPage[], turn: ReplayTurn): void {
 
 /** Keeps an open timeline current. A new turn loads alone, however many pages are open. */
 export function addReplayListeners(startListening: StartListening): void {
-  listenToEvent(startListening, 'replay.updated', async ({ roomId, turnId }, { dispatch, extra, getState }) => {
-    if (endpoints.replayTimeline.select(roomId)(getState()).isUninitialized) {
-      return;
-    }
-    // Not a query, which would be merged with a running one that predates the transcript.
-    const page = await extra.http.request<ReplayTurnPage>({ url: `/rooms/${roomId}/turns`, params: { turnId } }).catch(() => undefined);
-    // A page that is loading would overwrite the change.
-    await dispatch(util.getRunningQueryThunk('replayTimeline', roomId));
-    dispatch(
-      page
-        ? util.updateQueryData('replayTimeline', roomId, ({ pages }) => page.items.forEach(turn => upsertTurn(pages, turn)))
-        : util.invalidateTags(['Replay']),
-    );
-  });
+  listenToEvent(
+    startListening,
+    'replay.updated',
+    async ({ roomId, turnId }, { dispatch, extra, getState }) => {
+      if (endpoints.replayTimeline.select(roomId)(getState()).isUninitialized) {
+        return;
+      }
+      // Not a query, which would be merged with a running one that predates the transcript.
+      const page = await extra.http
+        .request<ReplayTurnPage>({ url: `/rooms/${roomId}/turns`, params: { turnId } })
+        .catch(() => undefined);
+      // A page that is loading would overwrite the change.
+      await dispatch(util.getRunningQueryThunk('replayTimeline', roomId));
+      dispatch(
+        page
+          ? util.updateQueryData('replayTimeline', roomId, ({ pages }) =>
+              page.items.forEach(turn => upsertTurn(pages, turn)),
+            )
+          : util.invalidateTags(['Replay']),
+      );
+    },
+  );
 
   listenToEvent(startListening, 'replay.removed', ({ roomId }, { dispatch, getState }) => {
     dispatch(util.invalidateTags(['Replay']));

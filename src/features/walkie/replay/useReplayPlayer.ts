@@ -25,5 +25,10 @@ export function useReplayPlayer(roomId: string) {
     }
   }
 
-  return { canPlay, playingTurnId, playTurns, stopReplay: () => realtime.send({ type: 'replay.stop', roomId }) };
+  return {
+    canPlay,
+    playingTurnId,
+    playTurns,
+    stopReplay: () => realtime.send({ type: 'replay.stop', roomId }),
+  };
 }

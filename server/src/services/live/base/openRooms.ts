@@ -2,9 +2,9 @@ import { LRUCache } from 'lru-cache';
 
 import type { LiveContext } from '../../../context.js';
 import type { RoomRow } from '../../../db/tables/rooms.js';
+import { hasReplay } from '../../access/permissions.js';
 import type { LiveRoom } from './LiveRooms.js';
 import { syncRelayRecording } from './syncRelayRecording.js';
-import { hasReplay } from '../../access/permissions.js';
 
 /** The longest outage after which devices resume, and for which an empty call lasts. */
 export const RESUME_TIMEOUT_MS = 30_000;

@@ -71,7 +71,11 @@ export async function sendMissedTurns(
     relay.listQueuedTurnIds({ roomId, userId }),
   ]);
   const openTurnId = liveRooms.findWalkie(roomId)?.floor?.turnId;
-  const sources = await listReplaySources(context, membership, unheardTurns.map(turn => turn.turnId));
+  const sources = await listReplaySources(
+    context,
+    membership,
+    unheardTurns.map(turn => turn.turnId),
+  );
   const turns = unheardTurns
     .filter(turn => turn.turnId !== openTurnId && !queuedTurnIds.includes(turn.turnId))
     .map(turn => ({

@@ -18,11 +18,17 @@ export function queueReplayTurn(context: LiveContext, turn: CompletedTurn): void
         relay.discardReplayTurns({ roomId, turnIds: [turnId] });
       }
     })
-    .catch((error: unknown) => logger.error({ err: error, turnId }, 'A turn was not stored for Replay'));
+    .catch((error: unknown) =>
+      logger.error({ err: error, turnId }, 'A turn was not stored for Replay'),
+    );
 }
 
 /** Returns those of `turnIds` that the member can replay, oldest first. */
-export async function listReplaySources(context: LiveContext, membership: MembershipRow, turnIds: string[]): Promise<ReplaySource[]> {
+export async function listReplaySources(
+  context: LiveContext,
+  membership: MembershipRow,
+  turnIds: string[],
+): Promise<ReplaySource[]> {
   if (turnIds.length === 0) {
     return [];
   }
@@ -30,12 +36,18 @@ export async function listReplaySources(context: LiveContext, membership: Member
   const rows = await listPlayableTurns(context, membership, { turnIds, limit: turnIds.length });
   return rows.reverse().map(({ turn: { id, durationMs, fileKey } }) => ({
     turnId: id,
-    file: fileKey ? { filePath: getReplayFilePath(context.storage, fileKey), durationMs } : undefined,
+    file: fileKey
+      ? { filePath: getReplayFilePath(context.storage, fileKey), durationMs }
+      : undefined,
   }));
 }
 
 /** During another member's turn, the replay starts when that has been played. */
-export async function startReplay(context: LiveContext, userId: string, { roomId, turnIds }: ClientEventOf<'replay.start'>): Promise<void> {
+export async function startReplay(
+  context: LiveContext,
+  userId: string,
+  { roomId, turnIds }: ClientEventOf<'replay.start'>,
+): Promise<void> {
   const { membership } = await requirePermission(context.db, userId, roomId, 'replay');
   const sources = await listReplaySources(context, membership, turnIds);
   if (sources.length === 0) {

@@ -17,10 +17,10 @@ import { ReaderNotice } from '../ReaderNotice';
 import { MessageBubble } from './MessageBubble';
 import { UnavailableHistoryNotice } from './MessageNotices';
 import { ResendOffer } from './ResendOffer';
+import { RoomNoticeRow } from './RoomNoticeRow';
 import { DaySeparator, UnreadDivider } from './RowSeparators';
 import { SendProgress } from './SendProgress';
 import { SwipeToReply } from './SwipeToReply';
-import { RoomNoticeRow } from './RoomNoticeRow';
 
 const AVATAR_SIZE = 30;
 
@@ -56,17 +56,24 @@ export const MessageRow = memo(function MessageRow(row: ChatRow) {
       {startsDay && <DaySeparator timestamp={entry.createdAt} />}
       {startsUnread && <UnreadDivider />}
       {epoch > previousEpoch && <ReaderNotice afterEpoch={previousEpoch} throughEpoch={epoch} />}
-      {message?.notice ? <RoomNoticeRow notice={message.notice} authorName={isOwn ? 'You' : getAuthor(message).displayName} /> : <SwipeToReply message={message}>
-        {isHighlighted && <View style={styles.highlight} />}
-        <View style={[styles.row, isOwn && styles.ownRow]}>
-          {!isOwn && (
-            <View style={styles.avatar}>
-              {endsGroup && message && <AuthorAvatar message={message} />}
-            </View>
-          )}
-          <MessageBubble entry={entry} isOwn={isOwn} startsGroup={startsGroup} />
-        </View>
-      </SwipeToReply>}
+      {message?.notice ? (
+        <RoomNoticeRow
+          notice={message.notice}
+          authorName={isOwn ? 'You' : getAuthor(message).displayName}
+        />
+      ) : (
+        <SwipeToReply message={message}>
+          {isHighlighted && <View style={styles.highlight} />}
+          <View style={[styles.row, isOwn && styles.ownRow]}>
+            {!isOwn && (
+              <View style={styles.avatar}>
+                {endsGroup && message && <AuthorAvatar message={message} />}
+              </View>
+            )}
+            <MessageBubble entry={entry} isOwn={isOwn} startsGroup={startsGroup} />
+          </View>
+        </SwipeToReply>
+      )}
       {message?.assistantState && (
         <AssistantStatus question={message} state={message.assistantState} isOwn={isOwn} />
       )}
