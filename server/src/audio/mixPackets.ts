@@ -1,4 +1,4 @@
-import type { DecodedPacket } from './decodeRecording.js';
+import type { DecodedPacket } from './decodePackets.js';
 
 const INT16_RANGE = 32_768;
 const LIMITER_THRESHOLD = 0.8;

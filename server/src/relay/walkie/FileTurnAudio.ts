@@ -6,7 +6,7 @@ import { parseFrames } from './turnFormat.js';
 
 /** Reads its file when playback reaches it, so a long replay holds one turn in memory at a time. */
 export class FileTurnAudio extends TurnAudio {
-  #loading: Promise<void> | undefined;
+  #isRequested = false;
 
   constructor(
     private readonly source: TurnAddress & { filePath: string; durationMs: number },
@@ -16,7 +16,10 @@ export class FileTurnAudio extends TurnAudio {
   }
 
   override requestFrames(): void {
-    this.#loading ??= this.#loadFile();
+    if (!this.#isRequested) {
+      this.#isRequested = true;
+      void this.#loadFile();
+    }
   }
 
   async #loadFile(): Promise<void> {

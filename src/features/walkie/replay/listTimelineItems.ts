@@ -4,7 +4,7 @@ export interface TimelineItem {
   id: string;
   speaker: Profile;
   startedAt: string;
-  isMissed: boolean;
+  isMissed?: boolean;
   /** Absent for a missed turn that has no audio. */
   turn?: ReplayTurn;
 }
