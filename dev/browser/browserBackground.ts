@@ -24,7 +24,10 @@ export const browserBackgroundActivity: BackgroundActivity = {
 
 /** To act as the Lock Screen: `dispatchEvent(new CustomEvent('backgroundTalk', { detail: event }))`. */
 export const browserBackgroundPushToTalk: BackgroundPushToTalk = {
-  suspendsBetweenTurns: false,
+  /** `sessionStorage.suspendsBetweenTurns = true` imitates iOS. */
+  get suspendsBetweenTurns() {
+    return sessionStorage.getItem('suspendsBetweenTurns') === 'true';
+  },
   setChannel: resolveImmediately,
   setSpeakerName: resolveImmediately,
   beginTransmission: resolveImmediately,

@@ -20,7 +20,7 @@ test.describe('between two phones', () => {
 
   test('the Rooms list previews an unread message', async () => {
     await expect(
-      receiver.getText('Walkie · Maya: Hello').or(receiver.getText('Live')),
+      receiver.getText('Walkie · Maya: Hello').or(receiver.getText(/^Walkie · \d listening/)),
     ).toBeVisible();
     await expect(receiver.getByRole('img', '1 unread')).toBeVisible();
   });

@@ -15,7 +15,12 @@ import { startEchoBot } from './echoBot/startEchoBot.js';
 import { readDevelopmentEnvironment } from './environment.js';
 import { fakeAiClients } from './fakeAi.js';
 import { createFakeStores } from './fakeStores.js';
-import { seedDatabase, WALKIE_ROOM_ID } from './seed/seedDatabase.js';
+import {
+  GATES_ROOM_ID,
+  MEDICS_ROOM_ID,
+  seedDatabase,
+  WALKIE_ROOM_ID,
+} from './seed/seedDatabase.js';
 import { TEST_LOGINS } from './seed/testLogins.js';
 
 const config = parseConfig(readDevelopmentEnvironment());
@@ -34,9 +39,23 @@ const server = await startServer(config, {
   stores: createFakeStores(),
 });
 await seedDatabase(server.context);
-const stopEchoBot = await startEchoBot(server, WALKIE_ROOM_ID);
+// Medics and Gates talk at the same time, so a listener of both hears one wait for the other.
+const greetingIntervalMs = 30_000;
+const stopBotFunctions = await Promise.all([
+  startEchoBot(server, WALKIE_ROOM_ID),
+  startEchoBot(server, MEDICS_ROOM_ID, {
+    email: 'medic-bot@squelch.test',
+    displayName: 'Medic Bot',
+    greetingIntervalMs,
+  }),
+  startEchoBot(server, GATES_ROOM_ID, {
+    email: 'gate-bot@squelch.test',
+    displayName: 'Gate Bot',
+    greetingIntervalMs,
+  }),
+]);
 stopOnSignal(() => {
-  stopEchoBot();
+  stopBotFunctions.forEach(stopBot => stopBot());
   return server.stop();
 });
 

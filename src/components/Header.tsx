@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '../theme/colors';
@@ -8,6 +8,9 @@ import { makeStyles } from '../theme/theme';
 import { IconButton } from './IconButton';
 import { StatusDot } from './StatusDot';
 import { Text } from './Text';
+
+/** Shown below every header inside its provider. */
+export const HeaderAccessoryContext = createContext<ReactNode>(null);
 
 export interface HeaderProps {
   title: string;
@@ -34,59 +37,67 @@ export function Header({
 }: PropsWithChildren<HeaderProps>) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const accessory = useContext(HeaderAccessoryContext);
 
   return (
-    <View style={[styles.bar, styles.barWithBack]}>
-      <IconButton
-        icon={ChevronLeft}
-        label="Back"
-        variant="plain"
-        onPress={() => navigation.goBack()}
-      />
-      {leading && <View style={styles.leading}>{leading}</View>}
-      <View style={styles.titles}>
-        <View style={styles.line}>
-          <Text
-            role="heading"
-            variant="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.5}
-            style={styles.text}
-          >
-            {title}
-          </Text>
-          {titleAccessory}
-        </View>
-        {subtitle ? (
+    <>
+      <View style={[styles.bar, styles.barWithBack]}>
+        <IconButton
+          icon={ChevronLeft}
+          label="Back"
+          variant="plain"
+          onPress={() => navigation.goBack()}
+        />
+        {leading && <View style={styles.leading}>{leading}</View>}
+        <View style={styles.titles}>
           <View style={styles.line}>
-            {badge ?? (statusColor && <StatusDot color={statusColor} />)}
             <Text
-              variant="caption"
-              color="onSurfaceVariant"
+              role="heading"
+              variant="heading"
               numberOfLines={1}
               maxFontSizeMultiplier={1.5}
               style={styles.text}
             >
-              {subtitle}
+              {title}
             </Text>
+            {titleAccessory}
           </View>
-        ) : null}
+          {subtitle ? (
+            <View style={styles.line}>
+              {badge ?? (statusColor && <StatusDot color={statusColor} />)}
+              <Text
+                variant="caption"
+                color="onSurfaceVariant"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.5}
+                style={styles.text}
+              >
+                {subtitle}
+              </Text>
+            </View>
+          ) : null}
+        </View>
+        <View style={styles.actions}>{children}</View>
       </View>
-      <View style={styles.actions}>{children}</View>
-    </View>
+      {accessory}
+    </>
   );
 }
 
 /** The header of a top-level tab. `children` are its actions. */
 export function LargeHeader({ title, children }: PropsWithChildren<{ title: string }>) {
   const styles = useStyles();
+  const accessory = useContext(HeaderAccessoryContext);
   return (
-    <View style={[styles.bar, styles.largeBar]}>
-      <Text role="heading" variant="display">
-        {title}
-      </Text>
-      <View style={styles.actions}>{children}</View>
-    </View>
+    <>
+      <View style={[styles.bar, styles.largeBar]}>
+        <Text role="heading" variant="display">
+          {title}
+        </Text>
+        <View style={styles.actions}>{children}</View>
+      </View>
+      {accessory}
+    </>
   );
 }
 

@@ -1,8 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
+import { HeaderAccessoryContext } from '../components/Header';
 import { useScreenFocusReporting } from '../features/notifications/useScreenFocusReporting';
 import { RoomProvider } from '../features/rooms/components/RoomProvider';
+import { TalkBar } from '../features/walkie/components/TalkBar';
 import { BlockedPeopleScreen } from '../screens/main/BlockedPeopleScreen';
 import { CreateRoomScreen } from '../screens/main/CreateRoomScreen';
 import { JoinRoomScreen } from '../screens/main/JoinRoomScreen';
@@ -44,6 +46,11 @@ import type { MainStackParams } from './types';
 import { useRequestedRoute } from './useRequestedRoute';
 
 const Stack = createNativeStackNavigator<MainStackParams>();
+const talkBar = <TalkBar />;
+
+function renderStackLayout({ children }: { children: ReactNode }) {
+  return <HeaderAccessoryContext value={talkBar}>{children}</HeaderAccessoryContext>;
+}
 
 function renderRoomLayout({
   route,
@@ -66,7 +73,7 @@ export function MainStack() {
 
   return (
     <ThemedNavigationContainer {...containerProps}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator layout={renderStackLayout} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="CreateRoom" component={CreateRoomScreen} />
         <Stack.Screen name="Plans" component={PlansScreen} />

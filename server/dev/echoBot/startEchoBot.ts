@@ -15,6 +15,14 @@ import { RelayClient } from '../RelayClient.js';
 const WAV_HEADER_BYTES = 44;
 const REPLY_DELAY_MS = 900;
 
+interface BotOptions {
+  /** One bot per address, because an account has one socket. */
+  email?: string;
+  displayName?: string;
+  /** Makes the bot also greet at this interval, whoever listens. */
+  greetingIntervalMs?: number;
+}
+
 type ServerEvents = { [Type in ServerEvent['type']]: [ServerEventOf<Type>] };
 
 /** greeting.wav is 48 kHz mono speech from eSpeak NG. */
@@ -30,10 +38,15 @@ export async function encodeGreeting(): Promise<Buffer[]> {
 export async function startEchoBot(
   { context, port }: Omit<RunningServer, 'stop'>,
   roomId: string,
+  {
+    email = 'echo-bot@squelch.test',
+    displayName = 'Echo Bot',
+    greetingIntervalMs,
+  }: BotOptions = {},
 ): Promise<() => void> {
   const { clock, config, db, logger } = context;
-  const { token, user } = await createSession(context, 'echo-bot@squelch.test');
-  await updateUser(db, user.id, { displayName: 'Echo Bot', tier: 'pro' });
+  const { token, user } = await createSession(context, email);
+  await updateUser(db, user.id, { displayName, tier: 'pro' });
   await upsertMembership(db, {
     roomId,
     userId: user.id,
@@ -92,7 +105,12 @@ export async function startEchoBot(
     return new Promise(resolve => events.once('media.answer', event => resolve(event.answerSdp)));
   });
 
+  const timer = greetingIntervalMs
+    ? setInterval(() => void requestTurn(greeting), greetingIntervalMs)
+    : undefined;
+
   return () => {
+    clearInterval(timer);
     media.close();
     socket.close();
   };

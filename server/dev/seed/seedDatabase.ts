@@ -14,6 +14,8 @@ import { seedReplay } from './seedReplay.js';
 import { TEST_LOGINS } from './testLogins.js';
 
 export const WALKIE_ROOM_ID = '5c0e1c40-0000-4000-8000-000000000001';
+export const MEDICS_ROOM_ID = '5c0e1c40-0000-4000-8000-000000000002';
+export const GATES_ROOM_ID = '5c0e1c40-0000-4000-8000-000000000003';
 const CONFERENCE_ROOM_ID = '5c0e1c40-0000-4000-8000-00000000000c';
 const PODIUM_ROOM_ID = '5c0e1c40-0000-4000-8000-00000000000b';
 const ENCRYPTED_ROOM_ID = '5c0e1c40-0000-4000-8000-00000000000e';
@@ -26,6 +28,22 @@ const SEED_ROOMS = [
     icon: 'music',
     mode: 'walkie',
     ownerTier: 'premium',
+  },
+  {
+    id: MEDICS_ROOM_ID,
+    name: 'Medics',
+    color: 'pink',
+    icon: 'medical',
+    mode: 'walkie',
+    ownerTier: 'premium',
+  },
+  {
+    id: GATES_ROOM_ID,
+    name: 'Gates',
+    color: 'blue',
+    icon: 'shield',
+    mode: 'walkie',
+    ownerTier: 'pro',
   },
   {
     id: CONFERENCE_ROOM_ID,

@@ -1,6 +1,7 @@
 import { getEventAction } from '../../api/serverEvents';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
 import { selectIsOnline } from '../base/connection/connectionSlice';
+import { listeningStopped, selectWalkieRoomIds } from '../base/mediaSession/mediaSessionSlice';
 import { toastShown } from '../base/toast/toastSlice';
 import { addDocumentListeners } from './documents/documentListeners';
 import { selectPodiumRoom, podiumRoomChanged } from './podiumSlice';
@@ -69,6 +70,28 @@ export function addPodiumListeners(startListening: StartListening): void {
       const [firstUser] = getState().podium.handUsers;
       if (firstUser && selectPodiumRoom(getState())?.permissions.includes('moderate')) {
         dispatch(toastShown(`${firstUser.displayName} raised a hand`));
+      }
+    },
+  });
+
+  // The end of a broadcast returns to the paused walkie rooms, after its closing music.
+  startListening({
+    predicate: (...args) =>
+      hasRoomChanged(...args) || matchChange(state => selectPodiumRoom(state)?.state)(...args),
+    async effect(
+      _action,
+      { cancelActiveListeners, condition, dispatch, getOriginalState, getState },
+    ) {
+      const [room, previousRoom] = [getState(), getOriginalState()].map(selectPodiumRoom);
+      cancelActiveListeners();
+      if (room?.state !== 'ended' || room.id !== previousRoom?.id) {
+        return;
+      }
+      if (getState().splash.podium) {
+        await condition((_nextAction, state) => !state.splash.podium);
+      }
+      if (selectWalkieRoomIds(getState()).length > 0) {
+        dispatch(listeningStopped());
       }
     },
   });

@@ -1,12 +1,14 @@
 import type { AppThunk } from '../../app/redux';
 import {
   listeningStarted,
+  listeningStopped,
   MAX_WALKIE_ROOM_COUNT,
   roomsSwitchedOn,
   selectWalkieRoomIds,
 } from '../base/mediaSession/mediaSessionSlice';
 import { selectRoom } from '../base/rooms/roomsSlice';
 import { toastShown } from '../base/toast/toastSlice';
+import { selectAudibleWalkieRoomId } from './talkSelectors';
 
 /** Keeps the talk room. Returns whether the room is on, and tells the user if the limit prevents it. */
 export function switchRoomOn(roomId: string): AppThunk<boolean> {
@@ -31,6 +33,15 @@ export function chooseTalkRoom(roomId: string): AppThunk {
   return dispatch => {
     if (dispatch(switchRoomOn(roomId))) {
       dispatch(listeningStarted(roomId));
+    }
+  };
+}
+
+/** Like `switchRoomOn`, and leaves a call or broadcast. */
+export function enterWalkieRoom(roomId: string): AppThunk {
+  return (dispatch, getState) => {
+    if (dispatch(switchRoomOn(roomId)) && !selectAudibleWalkieRoomId(getState())) {
+      dispatch(listeningStopped());
     }
   };
 }

@@ -20,12 +20,15 @@ interface PlaybackState {
   firstTurnByRoom: Record<string, QueuedTurn | undefined>;
   /** The newest ordinary turn that was let through. It ends before another one starts. */
   selectedTurnId: string | null;
+  /** The room, other than the talk room, that the answer control is offered for. */
+  answerRoomId: string | null;
 }
 
 const initialState: PlaybackState = {
   playbacks: [],
   firstTurnByRoom: {},
   selectedTurnId: null,
+  answerRoomId: null,
 };
 
 function removePlayback(state: PlaybackState, roomId: string): void {
@@ -52,6 +55,9 @@ export const playbackSlice = createSlice({
           }
         : undefined;
     },
+    answerRoomChanged(state, action: PayloadAction<string | null>) {
+      state.answerRoomId = action.payload;
+    },
     turnSelected(state, action: PayloadAction<string>) {
       state.selectedTurnId = action.payload;
     },
@@ -77,5 +83,5 @@ export const playbackSlice = createSlice({
   },
 });
 
-export const { firstTurnReported, turnSelected } = playbackSlice.actions;
+export const { answerRoomChanged, firstTurnReported, turnSelected } = playbackSlice.actions;
 export const { selectPlayback } = playbackSlice.selectors;

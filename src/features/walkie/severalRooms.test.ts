@@ -251,3 +251,58 @@ describe('a call', () => {
     expect(store.getState().toast.message).toBe('You’re back on the radio. 2 missed.');
   });
 });
+
+it('returns to the walkie rooms when a broadcast ends', async () => {
+  const { receiveEvent, store } = await createRadioRuntime({
+    otherRooms: [{ ...testRoom, id: 'briefing', mode: 'podium', state: 'live' }],
+  });
+  store.dispatch(listeningStarted('briefing'));
+
+  receiveEvent({ type: 'stage.changed', roomId: 'briefing', state: 'ended', splash: null });
+  await advanceTime(300);
+
+  expect(store.getState().mediaSession.connectedRoomIds).toEqual(allRoomIds);
+});
+
+describe('the answer control', () => {
+  async function hearTurn(roomId) {
+    const radio = await createRadioRuntime();
+    radio.startPlayback(roomId);
+    radio.finishPlayback(roomId);
+    return { ...radio, getAnswerRoomId: () => radio.store.getState().playback.answerRoomId };
+  }
+
+  it('is not offered after a turn in the talk room', async () => {
+    expect((await hearTurn(talkRoomId)).getAnswerRoomId()).toBeNull();
+  });
+
+  it('is offered for 8 s after a turn in another room', async () => {
+    const { getAnswerRoomId } = await hearTurn('medics');
+
+    await advanceTime(7900);
+    expect(getAnswerRoomId()).toBe('medics');
+
+    await advanceTime(200);
+    expect(getAnswerRoomId()).toBeNull();
+  });
+
+  it('stays while it is held', async () => {
+    const { getAnswerRoomId, store } = await hearTurn('medics');
+
+    store.dispatch(beginTouch('medics'));
+    await advanceTime(9000);
+
+    expect(getAnswerRoomId()).toBe('medics');
+  });
+
+  it('is absent for a moment before it names another room', async () => {
+    const { finishPlayback, getAnswerRoomId } = await hearTurn('medics');
+
+    finishPlayback('gates');
+    await advanceTime(500);
+    expect(getAnswerRoomId()).toBeNull();
+
+    await advanceTime(200);
+    expect(getAnswerRoomId()).toBe('gates');
+  });
+});

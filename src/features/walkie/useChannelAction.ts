@@ -1,10 +1,11 @@
 import { useDependencies } from '../../app/dependencies';
-import { useAppSelector } from '../../app/redux';
+import { useAppDispatch, useAppSelector } from '../../app/redux';
 import { useMainNavigation } from '../../navigation/types';
 import { useRoom } from '../base/rooms/RoomContext';
 import { useToast } from '../base/toast/useToast';
+import { chooseTalkRoom } from './listeningThunks';
 import { selectPlayback } from './playbackSlice';
-import { selectTalkAvailability } from './talkSelectors';
+import { selectTalkAvailability, selectTalkRoomId } from './talkSelectors';
 import { useCurrentSpeaker } from './useCurrentSpeaker';
 
 /** Returns the one thing that the user can do about the channel's state, if there is one. */
@@ -12,8 +13,10 @@ export function useChannelAction(): { label: string; onPress: () => unknown } | 
   const { id: roomId, permissions } = useRoom();
   const { realtime, services } = useDependencies();
   const { showError } = useToast();
+  const dispatch = useAppDispatch();
   const navigation = useMainNavigation();
   const availability = useAppSelector(state => selectTalkAvailability(state, roomId));
+  const isTalkRoom = useAppSelector(selectTalkRoomId) === roomId;
   const playback = useAppSelector(selectPlayback);
   const speaker = useCurrentSpeaker(roomId);
 
@@ -35,6 +38,9 @@ export function useChannelAction(): { label: string; onPress: () => unknown } | 
   }
   if (availability === 'microphoneDenied') {
     return { label: 'Open Settings', onPress: () => services.systemUi.openSettings() };
+  }
+  if (availability !== 'notListening' && !isTalkRoom) {
+    return { label: 'Make this my talk room', onPress: () => dispatch(chooseTalkRoom(roomId)) };
   }
   return undefined;
 }

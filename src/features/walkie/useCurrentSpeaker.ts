@@ -28,10 +28,12 @@ function selectShownTurn(state: RootState, roomId: string) {
 }
 
 /** Returns whom the user hears from the room, or else who has its floor. */
-export function useCurrentSpeaker(roomId: string): CurrentSpeaker | undefined {
+export function useCurrentSpeaker(roomId: string | undefined): CurrentSpeaker | undefined {
   const user = useCurrentUser();
-  const openTurn = useAppSelector(state => selectTurn(state, roomId));
-  const incomingTurn = useAppSelector(state => selectShownTurn(state, roomId));
+  const openTurn = useAppSelector(state => (roomId ? selectTurn(state, roomId) : undefined));
+  const incomingTurn = useAppSelector(state =>
+    roomId ? selectShownTurn(state, roomId) : undefined,
+  );
   const isAudible = useAppSelector(state => selectIncomingRoom(state)?.id === roomId);
   const playback = useAppSelector(selectPlayback);
   const isTransmitting = useAppSelector(state => selectTalkStatus(state) === 'transmitting');

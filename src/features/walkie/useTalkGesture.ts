@@ -2,7 +2,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 
 import { useAppDispatch, useAppSelector } from '../../app/redux';
-import { chooseTalkRoom } from './listeningThunks';
+import { enterWalkieRoom } from './listeningThunks';
 import { beginTouch, endTouch } from './talkThunks';
 
 /** A thumb that drifts, or slides off the control, keeps the turn. */
@@ -78,7 +78,7 @@ export function useTalkGesture({
         if (isListening) {
           dispatch(beginTouch(roomId));
         } else {
-          dispatch(chooseTalkRoom(roomId));
+          dispatch(enterWalkieRoom(roomId));
         }
       },
       onRelease() {

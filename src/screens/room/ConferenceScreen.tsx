@@ -9,6 +9,7 @@ import { selectAudibleRoomId } from '../../features/base/mediaSession/mediaSessi
 import { useRoom } from '../../features/base/rooms/RoomContext';
 import { DeviceCheck } from '../../features/conference/components/DeviceCheck';
 import { InviteButton } from '../../features/invites/components/InviteButton';
+import { TalkBar } from '../../features/walkie/components/TalkBar';
 import { ActiveCall } from './components/ActiveCall';
 import { RoomHeader } from './components/RoomHeader';
 
@@ -37,6 +38,7 @@ export function ConferenceScreen() {
       <RoomHeader>
         <InviteButton />
       </RoomHeader>
+      <TalkBar />
       {wasInCall && (!denialCode || hasCallEnded) ? (
         <EmptyState
           icon={PhoneOff}

@@ -17,6 +17,7 @@ import {
 import { useRoom } from '../../features/base/rooms/RoomContext';
 import { OpenPollCard } from '../../features/engage/polls/components/OpenPollCard';
 import { PodiumSplash } from '../../features/podium/components/PodiumSplash';
+import { TalkBar } from '../../features/walkie/components/TalkBar';
 import { OffAirCard } from './components/OffAirCard';
 import { PodiumBody } from './components/PodiumBody';
 import { PodiumHeader } from './components/PodiumHeader';
@@ -44,7 +45,11 @@ function ListenPrompt() {
       {audibleRoom && (
         <Banner
           icon={Headphones}
-          message={`You’re in ${audibleRoom.name}. Listening here leaves that room’s audio.`}
+          message={
+            audibleRoom.mode === 'walkie'
+              ? 'Listening here pauses your radio until the broadcast ends.'
+              : `You’re in ${audibleRoom.name}. Listening here leaves that room’s audio.`
+          }
         />
       )}
       {denial?.roomId === room.id && (
@@ -66,6 +71,7 @@ export function PodiumScreen() {
   return (
     <Screen>
       <PodiumHeader isListening={isListening} />
+      <TalkBar />
       {isListening ? <PodiumBody /> : <ListenPrompt />}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useAppDispatch } from '../../app/redux';
+import { useAppDispatch, useAppSelector } from '../../app/redux';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { roomOpened } from '../../features/base/mediaSession/mediaSessionSlice';
@@ -17,14 +17,17 @@ import { useMemberMenu } from '../../features/members/useMemberMenu';
 import { ChannelActions } from '../../features/walkie/components/ChannelActions';
 import { ChannelCard } from '../../features/walkie/components/ChannelCard';
 import { MemberStrip } from '../../features/walkie/components/MemberStrip';
+import { TalkBar } from '../../features/walkie/components/TalkBar';
 import { TalkButton } from '../../features/walkie/components/TalkButton';
 import { TalkOptions } from '../../features/walkie/components/TalkOptions';
+import { selectListenedRooms } from '../../features/walkie/talkSelectors';
 import { useChannelAction } from '../../features/walkie/useChannelAction';
 import { MIN_TOUCH_SIZE } from '../../theme/layout';
 import { makeStyles } from '../../theme/theme';
 import { RoomHeader } from './components/RoomHeader';
 
 const MIN_REGULAR_HEIGHT = 740;
+const TALK_BAR_HEIGHT = 58;
 
 export function WalkieScreen() {
   const styles = useStyles();
@@ -35,7 +38,10 @@ export function WalkieScreen() {
   const { openMemberMenu, memberMenu } = useMemberMenu();
   const { openInviteSheet, inviteSheet } = useInviteSheet();
   const isLandscape = width > height;
-  const isCompact = height < MIN_REGULAR_HEIGHT;
+  const hasTalkBar = useAppSelector(state =>
+    selectListenedRooms(state).some(({ id }) => id !== room.id),
+  );
+  const isCompact = height - (hasTalkBar ? TALK_BAR_HEIGHT : 0) < MIN_REGULAR_HEIGHT;
   const isTopRowShared = isCompact && !action;
   const topRow = (
     <View style={styles.topRow}>
@@ -63,6 +69,7 @@ export function WalkieScreen() {
         <InviteButton />
         <AlertButton />
       </RoomHeader>
+      <TalkBar excludedRoomId={room.id} />
       <ScrollBody
         alwaysBounceVertical={false}
         contentContainerStyle={[styles.body, isLandscape && styles.landscapeBody]}

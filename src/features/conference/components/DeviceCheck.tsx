@@ -69,7 +69,9 @@ export function DeviceCheck({ denialCode }: { denialCode: RequestErrorCode | und
         />
         {otherRoom && (
           <Text variant="caption" color="onSurfaceVariant" align="center">
-            You’ll stop hearing {otherRoom.name}.
+            {otherRoom.mode === 'walkie'
+              ? 'Your radio pauses until you leave the call.'
+              : `You’ll stop hearing ${otherRoom.name}.`}
           </Text>
         )}
         <OpenPollCard />

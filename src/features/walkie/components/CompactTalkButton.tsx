@@ -10,18 +10,26 @@ import { TalkTouchArea } from './TalkTouchArea';
 
 interface Props {
   roomId: string;
+  /** Tells a screen reader which of several rooms the button is for. */
+  roomName?: string;
   /** `wide` shows the label and the timer too. */
   shape?: 'round' | 'wide';
   isInList?: boolean;
 }
 
-export function CompactTalkButton({ roomId, shape = 'round', isInList }: Props) {
+export function CompactTalkButton({ roomId, roomName, shape = 'round', isInList }: Props) {
   const styles = useStyles();
   const display = useTalkDisplay(roomId);
   const turn = useAppSelector(state => selectTurn(state, roomId));
+  const label = roomName ? `${display.label}, ${roomName}` : display.label;
 
   return (
-    <TalkTouchArea roomId={roomId} display={display} isInList={isInList} style={styles[shape]}>
+    <TalkTouchArea
+      roomId={roomId}
+      display={{ ...display, label }}
+      isInList={isInList}
+      style={styles[shape]}
+    >
       {shape === 'wide' && display.phase === 'onAir' && turn ? (
         <Text variant="heading" color={display.foreground} isTabular maxFontSizeMultiplier={1.2}>
           <RemainingSeconds endsAtMs={turn.endsAtMs} />

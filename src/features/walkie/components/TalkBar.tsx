@@ -1,75 +1,86 @@
-import { useContext } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import type { Room } from '../../../api/generated';
-import { useAppSelector } from '../../../app/redux';
-import { Text } from '../../../components/Text';
+import { type RootState, useAppSelector } from '../../../app/redux';
 import { TONES } from '../../../theme/colors';
-import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles, useTheme } from '../../../theme/theme';
-import { LevelMeter } from '../../base/mediaSession/LevelMeter';
-import { RoomContext } from '../../base/rooms/RoomContext';
+import { selectIsRoomConnected } from '../../base/mediaSession/mediaSessionSlice';
 import { RoomIcon } from '../../base/rooms/RoomIcon';
 import { RoomTheme } from '../../base/rooms/RoomTheme';
-import { selectChannelNotice } from '../lib/channelNotices';
-import { selectAudibleWalkieRoom } from '../talkSelectors';
+import { selectIncomingRoom, selectOwnTurnRoomId } from '../playbackSelectors';
+import { selectMissedTurns } from '../receiptsSlice';
+import { selectListenedRooms, selectTalkRoomId } from '../talkSelectors';
 import { useCurrentSpeaker } from '../useCurrentSpeaker';
+import { AnswerButton } from './AnswerButton';
 import { CompactTalkButton } from './CompactTalkButton';
 import { MissedTurnsButton } from './MissedTurnsButton';
-import { RemainingSeconds } from './RemainingSeconds';
+import { QuietRoomsStatus, RoomStatus } from './TalkBarStatus';
 
-function AudibleTalkBar({ room }: { room: Room }) {
+function selectBarRooms(state: RootState, rooms: Room[]) {
+  const findRoom = (roomId?: string | null) => rooms.find(room => room.id === roomId);
+  const talkRoom = findRoom(selectTalkRoomId(state));
+  return {
+    talkRoom,
+    shownRoom:
+      findRoom(selectOwnTurnRoomId(state) ?? selectIncomingRoom(state)?.id) ??
+      talkRoom ??
+      rooms.find(room => !selectIsRoomConnected(state, room.id)),
+    answerRoom: rooms.find(room => room !== talkRoom && room.id === state.playback.answerRoomId),
+    missedRoom: rooms.find(room => selectMissedTurns(state, room.id).length > 0),
+  };
+}
+
+function ListenedRoomsBar({ rooms }: { rooms: Room[] }) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const isOtherRoom = useContext(RoomContext)?.id !== room.id;
-  const speaker = useCurrentSpeaker(room.id);
-  const ownTurn = speaker?.direction === 'outgoing' ? speaker.openTurn : undefined;
-  const notice = useAppSelector(state => selectChannelNotice(state, room.id));
+  const { answerRoom, missedRoom, shownRoom, talkRoom } = useAppSelector(
+    state => selectBarRooms(state, rooms),
+    shallowEqual,
+  );
+  const hasSeveralRooms = useAppSelector(state => selectListenedRooms(state).length > 1);
+  const speaker = useCurrentSpeaker(shownRoom?.id);
 
   return (
     <View
+      testID="talk-bar"
       style={[styles.bar, speaker && { backgroundColor: colors[TONES[speaker.tone].background] }]}
     >
-      <View style={styles.status}>
-        <RoomIcon room={room} size={32} />
-        <View style={styles.texts}>
-          <Text
-            variant="label"
-            color={speaker?.tone ?? (notice.tone === 'warning' ? 'warning' : 'onSurfaceVariant')}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
-            isTabular
-          >
-            {speaker?.title ?? notice.title}
-            {ownTurn && (
-              <>
-                {' · '}
-                <RemainingSeconds endsAtMs={ownTurn.endsAtMs} /> s
-              </>
-            )}
-          </Text>
-          {isOtherRoom && (
-            <Text variant="micro" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {room.name}
-            </Text>
+      {shownRoom ? (
+        <RoomStatus room={shownRoom} isNarrow={answerRoom !== undefined} />
+      ) : (
+        <QuietRoomsStatus rooms={rooms} isNarrow={answerRoom !== undefined} />
+      )}
+      {missedRoom && !speaker && !answerRoom && <MissedTurnsButton room={missedRoom} />}
+      {answerRoom && (
+        <RoomTheme key={answerRoom.id} color={answerRoom.color}>
+          <AnswerButton room={answerRoom} />
+        </RoomTheme>
+      )}
+      {talkRoom && (
+        <RoomTheme color={talkRoom.color}>
+          <CompactTalkButton
+            roomId={talkRoom.id}
+            roomName={hasSeveralRooms ? talkRoom.name : undefined}
+          />
+          {hasSeveralRooms && (
+            <View aria-hidden style={styles.talkRoomMark}>
+              <RoomIcon room={talkRoom} size={18} />
+            </View>
           )}
-        </View>
-        {speaker && <LevelMeter direction={speaker.direction} height={18} />}
-      </View>
-      <MissedTurnsButton room={room} />
-      <CompactTalkButton roomId={room.id} />
+        </RoomTheme>
+      )}
     </View>
   );
 }
 
-/** The audible walkie room's speaker and talk button, for screens other than Talk. */
-export function TalkBar() {
-  const room = useAppSelector(selectAudibleWalkieRoom);
-  return room ? (
-    <RoomTheme color={room.color}>
-      <AudibleTalkBar room={room} />
-    </RoomTheme>
-  ) : null;
+/**
+ * Who is heard in which room, the answer control and the talk room's button. `excludedRoomId` is
+ * a room whose speaker and button the screen shows by itself.
+ */
+export function TalkBar({ excludedRoomId }: { excludedRoomId?: string }) {
+  const rooms = useAppSelector(selectListenedRooms).filter(room => room.id !== excludedRoomId);
+  return rooms.length > 0 ? <ListenedRoomsBar rooms={rooms} /> : null;
 }
 
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({
@@ -85,14 +96,13 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  status: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    minHeight: MIN_TOUCH_SIZE,
-    paddingLeft: spacing.sm,
-    paddingRight: spacing.md,
+  talkRoomMark: {
+    position: 'absolute',
+    right: -4,
+    bottom: -4,
+    padding: 2,
+    borderRadius: 8,
+    backgroundColor: colors.surface,
+    pointerEvents: 'none',
   },
-  texts: { flex: 1 },
 }));

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { useAppDispatch } from '../../../app/redux';
 import { useTheme } from '../../../theme/theme';
-import { chooseTalkRoom } from '../listeningThunks';
+import { enterWalkieRoom } from '../listeningThunks';
 import { toggleTalk } from '../talkThunks';
 import type { TalkDisplay } from '../useTalkDisplay';
 import { useTalkGesture } from '../useTalkGesture';
@@ -41,7 +41,7 @@ export function TalkTouchArea({
     if (isListening) {
       dispatch(toggleTalk(roomId));
     } else {
-      dispatch(chooseTalkRoom(roomId));
+      dispatch(enterWalkieRoom(roomId));
     }
   }
 

@@ -1,5 +1,6 @@
 import type { StartListening } from '../../../app/redux';
 import { addAirtimeListeners } from './airtime';
+import { addAnswerListeners } from './answer';
 import { addAudioFocusListeners } from './audioFocus';
 import { addCooldownListener } from './cooldown';
 import { addCueListeners } from './cues';
@@ -16,6 +17,7 @@ import { addFloorListeners, addTransmissionListeners } from './turn';
 
 export function addWalkieListeners(startListening: StartListening): void {
   addAirtimeListeners(startListening);
+  addAnswerListeners(startListening);
   addAudioFocusListeners(startListening);
   addCooldownListener(startListening);
   addCueListeners(startListening);

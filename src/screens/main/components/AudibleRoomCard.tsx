@@ -2,25 +2,33 @@ import Power from 'lucide-react-native/icons/power';
 import { View } from 'react-native';
 
 import type { Room } from '../../../api/generated';
-import { useAppDispatch } from '../../../app/redux';
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { SectionHeader } from '../../../components/SectionHeader';
-import { roomSwitchedOff } from '../../../features/base/mediaSession/mediaSessionSlice';
+import { Text } from '../../../components/Text';
+import {
+  roomSwitchedOff,
+  selectWalkieRoomIds,
+} from '../../../features/base/mediaSession/mediaSessionSlice';
 import { RoomTheme } from '../../../features/base/rooms/RoomTheme';
 import { RecordingIndicator } from '../../../features/recordings/components/RecordingIndicator';
 import { CompactTalkButton } from '../../../features/walkie/components/CompactTalkButton';
 import { MissedTurnsButton } from '../../../features/walkie/components/MissedTurnsButton';
-import { useCurrentSpeaker } from '../../../features/walkie/useCurrentSpeaker';
+import { chooseTalkRoom } from '../../../features/walkie/listeningThunks';
 import { makeStyles } from '../../../theme/theme';
 import { RoomRow } from './RoomRow';
 
-/** The room that the user hears, at the top of the Rooms list. */
+/** The user's talk room, call or broadcast, at the top of the Rooms list. */
 export function AudibleRoomCard({ room }: { room: Room }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const speaker = useCurrentSpeaker(room.id);
+  const hasOtherRooms = useAppSelector(state =>
+    selectWalkieRoomIds(state).some(id => id !== room.id),
+  );
+  const isTalkRoomLost = useAppSelector(state => state.mediaSession.isTalkRoomLost);
+  const isWalkie = room.mode === 'walkie';
   const stopProps = {
     icon: Power,
     label: room.mode === 'conference' ? 'Leave call' : 'Stop listening',
@@ -30,9 +38,14 @@ export function AudibleRoomCard({ room }: { room: Room }) {
 
   return (
     <>
-      <SectionHeader title="You’re in" />
+      <View>
+        <SectionHeader
+          title={isWalkie && hasOtherRooms && !isTalkRoomLost ? 'Talk room' : 'You’re in'}
+        />
+        <MissedTurnsButton room={room} style={styles.missedTurns} />
+      </View>
       <Card style={styles.card}>
-        <RoomRow room={room} speaker={speaker} />
+        <RoomRow room={room} isInCard />
         {room.recordingStartedAt ? (
           <RecordingIndicator
             startedAt={room.recordingStartedAt}
@@ -40,11 +53,19 @@ export function AudibleRoomCard({ room }: { room: Room }) {
             style={styles.indicator}
           />
         ) : null}
-        {room.mode === 'walkie' ? (
+        {isWalkie ? (
           <View style={styles.controls}>
             <View style={styles.talkButton}>
               <RoomTheme color={room.color}>
-                <CompactTalkButton roomId={room.id} shape="wide" isInList />
+                {isTalkRoomLost ? (
+                  <Button
+                    label="Make this my talk room"
+                    variant="tonal"
+                    onPress={() => dispatch(chooseTalkRoom(room.id))}
+                  />
+                ) : (
+                  <CompactTalkButton roomId={room.id} shape="wide" isInList />
+                )}
               </RoomTheme>
             </View>
             <IconButton {...stopProps} size={52} />
@@ -52,7 +73,11 @@ export function AudibleRoomCard({ room }: { room: Room }) {
         ) : (
           <Button {...stopProps} />
         )}
-        <MissedTurnsButton room={room} style={styles.missedTurns} />
+        {!isWalkie && hasOtherRooms && (
+          <Text variant="caption" color="onSurfaceVariant" align="center" style={styles.footer}>
+            Your radio is paused until you leave.
+          </Text>
+        )}
       </Card>
     </>
   );
@@ -63,5 +88,12 @@ const useStyles = makeStyles(({ spacing }) => ({
   indicator: { marginBottom: spacing.md },
   controls: { flexDirection: 'row', gap: spacing.sm },
   talkButton: { flex: 1 },
-  missedTurns: { marginTop: spacing.sm },
+  // Beside the title, so that no row moves when it comes or goes.
+  missedTurns: {
+    position: 'absolute',
+    top: -9,
+    right: -spacing.md,
+    backgroundColor: 'transparent',
+  },
+  footer: { marginTop: spacing.sm },
 }));

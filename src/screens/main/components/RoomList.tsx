@@ -19,6 +19,7 @@ import { useRoomOrder } from '../../../features/rooms/useRoomOrder';
 import { makeStyles } from '../../../theme/theme';
 import { foldText } from '../../../utils/text';
 import { AudibleRoomCard } from './AudibleRoomCard';
+import { NotListeningCard } from './NotListeningCard';
 import { RoomListPlaceholder } from './RoomListPlaceholder';
 import { RoomRow } from './RoomRow';
 
@@ -37,6 +38,9 @@ export function RoomList() {
   });
   const [query, setQuery] = useState('');
 
+  const hasWalkieRoom = rooms.some(
+    room => room.mode === 'walkie' && room.membership.status === 'active',
+  );
   const listedRooms = rooms.filter(room =>
     query ? foldText(room.name).includes(foldText(query)) : room !== audibleRoom,
   );
@@ -45,6 +49,7 @@ export function RoomList() {
     <View style={styles.header}>
       <SearchField label="Search your rooms" value={query} onChangeText={setQuery} />
       {audibleRoom && !query && <AudibleRoomCard room={audibleRoom} />}
+      {!audibleRoom && !query && hasWalkieRoom && <NotListeningCard />}
       {listedRooms.length > 0 && <SectionHeader title="All rooms" />}
     </View>
   );

@@ -1,14 +1,17 @@
+import Mic from 'lucide-react-native/icons/mic';
 import Pin from 'lucide-react-native/icons/pin';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { Room } from '../../../api/generated';
-import { useAppSelector } from '../../../app/redux';
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { selectWalkieRoomIds } from '../../../features/base/mediaSession/mediaSessionSlice';
+import { isAwaitingPeer } from '../../../features/base/rooms/isAwaitingPeer';
 import { RoomIcon } from '../../../features/base/rooms/RoomIcon';
 import { describeAttendance, describeRoomType } from '../../../features/base/rooms/roomLabels';
 import { selectIsRoomPinned } from '../../../features/base/rooms/roomsSlice';
@@ -18,20 +21,28 @@ import { RoomActivity } from '../../../features/chat/components/RoomActivity';
 import { describeEntry } from '../../../features/chat/lib/chatLabels';
 import { EncryptedMark } from '../../../features/rooms/components/EncryptedMark';
 import { usePinMenuItem } from '../../../features/rooms/usePinMenuItem';
-import type { CurrentSpeaker } from '../../../features/walkie/useCurrentSpeaker';
+import { ListeningSwitch } from '../../../features/walkie/components/ListeningSwitch';
+import { chooseTalkRoom } from '../../../features/walkie/listeningThunks';
+import { selectTalkRoomId } from '../../../features/walkie/talkSelectors';
 import { useMainNavigation } from '../../../navigation/types';
 import { makeStyles } from '../../../theme/theme';
 import { RoomRowNotice } from './RoomRowNotice';
+import { RoomRowStatus } from './RoomRowStatus';
 
-/** `speaker` replaces the second line. */
-export function RoomRow({ room, speaker }: { room: Room; speaker?: CurrentSpeaker }) {
+/** `isInCard`: the audible room's card has the controls, so the row has no switch. */
+export function RoomRow({ room, isInCard = false }: { room: Room; isInCard?: boolean }) {
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const navigation = useMainNavigation();
   const isPinned = useAppSelector(state => selectIsRoomPinned(state, room.id));
   const pinMenuItem = usePinMenuItem(room.id);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isWaiting = room.membership.status === 'waiting';
   const isLive = !isWaiting && room.state === 'live';
+  const canListen = room.mode === 'walkie' && !isWaiting && !isAwaitingPeer(room);
+  const isOn = useAppSelector(state => selectWalkieRoomIds(state).includes(room.id));
+  const hasSwitch = (canListen || isOn) && !isInCard;
+  const isTalkRoom = useAppSelector(state => selectTalkRoomId(state) === room.id);
   const userId = useCurrentUser().id;
   const previewEntry = useAppSelector(state =>
     isLive ? undefined : selectLatestEntry(state, room.id),
@@ -39,7 +50,7 @@ export function RoomRow({ room, speaker }: { room: Room; speaker?: CurrentSpeake
   const summary = previewEntry ? describeEntry(previewEntry, userId) : describeAttendance(room);
 
   return (
-    <>
+    <View style={styles.container}>
       <Touchable
         onPress={() => navigation.navigate('Room', { roomId: room.id })}
         onLongPress={() => setIsMenuOpen(true)}
@@ -63,35 +74,51 @@ export function RoomRow({ room, speaker }: { room: Room; speaker?: CurrentSpeake
               </View>
             )}
           </View>
-          <Text
-            variant={speaker ? 'label' : 'caption'}
-            color={speaker?.tone ?? 'onSurfaceVariant'}
-            numberOfLines={1}
-          >
-            {speaker?.title ?? `${describeRoomType(room)} · ${summary}`}
-          </Text>
+          <RoomRowStatus
+            room={room}
+            summary={`${describeRoomType(room)} · ${summary}`}
+            hasSwitch={hasSwitch}
+          />
           <RoomRowNotice roomId={room.id} />
         </View>
         <View style={styles.status}>
           {isWaiting && <Badge label="Waiting" tone="warning" />}
-          {isLive && <Badge label="Live" tone="receive" hasDot />}
+          {isLive && !hasSwitch && <Badge label="Live" tone="receive" hasDot />}
           <RoomActivity roomId={room.id} timestamp={previewEntry?.createdAt} />
         </View>
       </Touchable>
+      {hasSwitch && <ListeningSwitch room={room} />}
       {isMenuOpen && (
         <MenuSheet
           isOpen
           onClose={() => setIsMenuOpen(false)}
           title={room.name}
-          items={[pinMenuItem]}
+          items={[
+            canListen &&
+              !isTalkRoom && {
+                title: 'Make this my talk room',
+                icon: Mic,
+                onPress: () => dispatch(chooseTalkRoom(room.id)),
+              },
+            pinMenuItem,
+          ]}
         />
       )}
-    </>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
+  container: { flexDirection: 'row' },
+  // The height has space for a line of `RoomRowNotice`, so that the rows below stay in place.
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 70,
+    paddingVertical: 6,
+  },
   texts: { flex: 1 },
   nameRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   status: { alignItems: 'flex-end', gap: spacing.xs },

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useAppSelector } from '../../../app/redux';
-import { Header, type HeaderProps } from '../../../components/Header';
+import { Header, HeaderAccessoryContext, type HeaderProps } from '../../../components/Header';
 import { selectIsOffline } from '../../../features/base/connection/connectionSlice';
 import { useRoom } from '../../../features/base/rooms/RoomContext';
 import { RoomIcon } from '../../../features/base/rooms/RoomIcon';
@@ -13,7 +13,7 @@ import { RoomMenu } from './RoomMenu';
 
 const MIN_WIDTH_FOR_ICON = 360;
 
-/** The header of every room tab. `children` are the tab's own actions. */
+/** The header of every room tab. `children` are the tab's own actions. Each tab places its talk bar. */
 export function RoomHeader({
   subtitle,
   badge,
@@ -25,7 +25,7 @@ export function RoomHeader({
   const liveColor = room.state === 'live' ? 'receive' : undefined;
 
   return (
-    <>
+    <HeaderAccessoryContext value={<RoomRecordingBar />}>
       <Header
         title={room.name}
         leading={hasIcon && <RoomIcon room={room} size={36} />}
@@ -37,7 +37,6 @@ export function RoomHeader({
         {children}
         <RoomMenu />
       </Header>
-      <RoomRecordingBar />
-    </>
+    </HeaderAccessoryContext>
   );
 }

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Room } from '../../../api/generated';
+import { useAppSelector } from '../../../app/redux';
+import { StatusDot } from '../../../components/StatusDot';
+import { Text } from '../../../components/Text';
+import { selectWalkieRoomIds } from '../../../features/base/mediaSession/mediaSessionSlice';
+import { selectMissedTurns } from '../../../features/walkie/receiptsSlice';
+import { useCurrentSpeaker } from '../../../features/walkie/useCurrentSpeaker';
+
+interface Props {
+  room: Room;
+  /** Shown while nobody talks. */
+  summary: string;
+  /** A switch leaves no space for badges, so this line marks a live room and its missed turns. */
+  hasSwitch: boolean;
+}
+
+/** The second line of a room's row. Its height never changes. */
+export function RoomRowStatus({ room, summary, hasSwitch }: Props) {
+  const speaker = useCurrentSpeaker(room.id);
+  const missedCount = useAppSelector(state =>
+    hasSwitch && selectWalkieRoomIds(state).includes(room.id)
+      ? selectMissedTurns(state, room.id).length
+      : 0,
+  );
+
+  return (
+    <View style={styles.line}>
+      {hasSwitch && room.state === 'live' && <StatusDot color="receive" />}
+      <Text
+        variant={speaker ? 'label' : 'caption'}
+        color={speaker?.tone ?? 'onSurfaceVariant'}
+        numberOfLines={1}
+        style={styles.text}
+      >
+        {missedCount > 0 && (
+          <>
+            <Text variant="label" color="warning">
+              {missedCount} missed
+            </Text>
+            {' · '}
+          </>
+        )}
+        {speaker?.title ?? summary}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  text: { flexShrink: 1 },
+});
