@@ -13,7 +13,7 @@ const SERVICE_LAYERS = [
   ['chat', 'map', 'replay'],
   ['assistant', 'emergency', 'moderation'],
   ['accounts'],
-  ['billing', 'live'],
+  ['billing', 'live', 'sync'],
 ];
 
 /** The directories of `src/services/live/`, lowest layer first. Its own files are above them. */

@@ -1,6 +1,8 @@
+import type { SyncCursors } from '../src/api/generated';
 import { createRuntime, type Runtime } from '../src/app/createRuntime';
 import type { PlatformServices } from '../src/platform/services';
 import type { KeyValueStorage } from '../src/platform/storage';
+import { createSyncChanges } from './createSyncChanges';
 import { FakeWebSocket } from './FakeWebSocket';
 import { testUser } from './fixtures';
 import { nodeCryptography } from './nodeCryptography';
@@ -51,8 +53,11 @@ export function createUnstartedRuntime(
       mockService,
     ),
   );
-  jest.spyOn(runtime.dependencies.http, 'request').mockImplementation(({ method = 'GET', url }) => {
+  jest.spyOn(runtime.dependencies.http, 'request').mockImplementation(({ method = 'GET', url, data }) => {
     const key = `${method} ${url}`;
+    if (key === 'POST /sync' && !(key in responses)) {
+      return createSyncChanges(responses, data as SyncCursors);
+    }
     return key in responses ? Promise.resolve(responses[key]) : new Promise(() => {});
   });
   return runtime;
@@ -61,6 +66,7 @@ export function createUnstartedRuntime(
 /**
  * Starts the app's runtime, signed in and with no screen. Its socket is a `FakeWebSocket`, and
  * `responses` maps a request such as `GET /rooms` to its body; other requests never finish.
+ * The synchronization returns the same data.
  */
 export async function createTestRuntime(
   services: Partial<PlatformServices> = {},

@@ -8,11 +8,14 @@ import {
   connectionLost,
   connectionSlice,
 } from '../../src/features/base/connection/connectionSlice';
+import { addSynchronizationListener } from '../../src/features/base/connection/syncListeners';
+import { syncSlice } from '../../src/features/base/connection/syncSlice';
 import { encryptionSlice } from '../../src/features/base/encryption/encryptionSlice';
 import { roomsLoaded, roomsSlice } from '../../src/features/base/rooms/roomsSlice';
 import { accountSlice } from '../../src/features/base/session/accountSlice';
-import { selectShownEntries } from '../../src/features/chat/chatSelectors';
+import { selectIsCacheLoaded, selectShownEntries } from '../../src/features/chat/chatSelectors';
 import { cacheLoaded, chatFocused, chatSlice } from '../../src/features/chat/chatSlice';
+import { chatSyncPart } from '../../src/features/chat/chatSyncPart';
 import { draftChanged, draftsSlice } from '../../src/features/chat/draftsSlice';
 import { addOutboxListeners } from '../../src/features/chat/listeners/outboxListeners';
 import { addSyncListeners } from '../../src/features/chat/listeners/syncListeners';
@@ -28,6 +31,7 @@ const CHAT_SLICES = [
   encryptionSlice,
   outboxSlice,
   roomsSlice,
+  syncSlice,
 ];
 
 /** The app's own socket, outbox and resume code, without screens. It needs a global `WebSocket`. */
@@ -42,10 +46,12 @@ export class HeadlessChatClient {
       http: new HttpClient(serverUrl),
       realtime: this.realtime,
       services: { crashReporter: { reportError: console.error }, ...services },
+      syncParts: [chatSyncPart],
       ...dependencies,
     };
     const listeners = createListenerMiddleware({ extra });
     addOutboxListeners(listeners.startListening);
+    addSynchronizationListener(listeners.startListening, selectIsCacheLoaded);
     addSyncListeners(listeners.startListening);
     addListeners?.(listeners.startListening);
     this.store = configureStore({

@@ -4,11 +4,14 @@ import { deriveContentKey, openEnvelope } from '../../src/crypto/envelope';
 import { Keyring } from '../../src/crypto/Keyring';
 import { selectIsOnline } from '../../src/features/base/connection/connectionSlice';
 import { selectDecryptionContext } from '../../src/features/base/encryption/encryptionSelectors';
+import { keySyncPart } from '../../src/features/base/encryption/keySyncPart';
 import { addEncryptionListeners } from '../../src/features/base/encryption/listeners';
 import { loadRoomKeys } from '../../src/features/base/encryption/roomKeyThunks';
 import { sendEncrypted } from '../../src/features/base/encryption/sendingThunks';
 import { sessionSlice } from '../../src/features/base/session/sessionSlice';
+import { userSyncPart } from '../../src/features/base/session/userSyncPart';
 import { selectMessages } from '../../src/features/chat/chatSelectors';
+import { chatSyncPart } from '../../src/features/chat/chatSyncPart';
 import { editMessage } from '../../src/features/chat/messageThunks';
 import { toReadableMap } from '../../src/features/map/lib/encryptedMap';
 import { mapSlice } from '../../src/features/map/mapSlice';
@@ -28,7 +31,7 @@ export class HeadlessEncryptedClient extends HeadlessChatClient {
     };
     super(serverUrl, user, room, {
       slices: [api, documentSlice, mapSlice, sessionSlice],
-      dependencies: { envelopeSource, keyring },
+      dependencies: { envelopeSource, keyring, syncParts: [userSyncPart, chatSyncPart, keySyncPart] },
       services: { cryptography: nodeCryptography, secureStorage },
       addListeners: startListening => addEncryptionListeners(startListening, envelopeSource),
     });

@@ -6,12 +6,14 @@ import { RealtimeClient } from '../../src/api/RealtimeClient';
 import { getEventAction } from '../../src/api/serverEvents';
 import { rootReducer } from '../../src/app/rootReducer';
 import { connectionLost } from '../../src/features/base/connection/connectionSlice';
+import { addSynchronizationListener } from '../../src/features/base/connection/syncListeners';
 import { addMediaSessionListeners } from '../../src/features/base/mediaSession/mediaSessionListeners';
 import {
   listeningStarted,
   listeningStopped,
 } from '../../src/features/base/mediaSession/mediaSessionSlice';
 import { addRoomListeners } from '../../src/features/base/rooms/roomListeners';
+import { roomSyncPart } from '../../src/features/base/rooms/roomSyncPart';
 import { loadRoom } from '../../src/features/base/rooms/roomThunks';
 import { addCallListeners } from '../../src/features/call/callListeners';
 import { cameraSwitched, microphoneSwitched } from '../../src/features/call/callSlice';
@@ -35,10 +37,11 @@ export class HeadlessMediaClient {
       onDisconnect: () => this.store.dispatch(connectionLost()),
     });
     const http = new HttpClient(serverUrl);
-    const extra = { http, media: new MediaSession(services), realtime: this.realtime, services };
+    const extra = { http, media: new MediaSession(services), realtime: this.realtime, services: { crashReporter: { reportError: console.error }, ...services }, syncParts: [roomSyncPart] };
     const { middleware, startListening } = createListenerMiddleware({ extra });
     addMediaSessionListeners(startListening);
     addCallListeners(startListening);
+    addSynchronizationListener(startListening, () => true);
     addRoomListeners(startListening);
     addFloorListeners(startListening);
     addTransmissionListeners(startListening);

@@ -1,3 +1,4 @@
+import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
 import helmet from 'helmet';
@@ -38,6 +39,11 @@ function createRequestTimer({ metrics }: ServerContext): RequestHandler {
   };
 }
 
+/** A stored file keeps its `Content-Length` and its byte ranges, whatever its type. */
+function isCompressible(request: Request, response: Response): boolean {
+  return !response.hasHeader('Accept-Ranges') && compression.filter(request, response);
+}
+
 export function createApp(context: ServerContext): Express {
   const app = express();
   app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
@@ -55,6 +61,7 @@ export function createApp(context: ServerContext): Express {
     context.lease.requireDatabase();
     next();
   });
+  app.use(compression({ filter: isCompressible }));
   app.use(express.json({ limit: MAX_PAYLOAD_BYTES }));
   app.use(createRouter(context, operations));
   app.use(createPageRouter(context));

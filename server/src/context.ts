@@ -20,6 +20,7 @@ import type { Coalescer } from './lib/Coalescer.js';
 import type { KeyedQueue } from './lib/KeyedQueue.js';
 import type { RateLimiter } from './lib/RateLimiter.js';
 import type { Metrics } from './metrics/createMetrics.js';
+import type { AdmissionControl } from './realtime/AdmissionControl.js';
 import type { RealtimeHub } from './realtime/RealtimeHub.js';
 import type { MediaRelay } from './relay/MediaRelay.js';
 import type { LiveRooms } from './services/live/base/LiveRooms.js';
@@ -68,6 +69,7 @@ export interface ServerContext extends Integrations {
   peers: PeerMonitor;
   roomRouter: RoomRouter;
   hub: RealtimeHub;
+  admission: AdmissionControl;
   domainEvents: DomainEventBus;
   coalescer: Coalescer;
   rateLimiter: RateLimiter;

@@ -19,6 +19,7 @@ import { KeyedQueue } from './lib/KeyedQueue.js';
 import { RateLimiter } from './lib/RateLimiter.js';
 import { createMetrics } from './metrics/createMetrics.js';
 import { startMetricsServer } from './metrics/startMetricsServer.js';
+import { AdmissionControl } from './realtime/AdmissionControl.js';
 import { createRoomCommands } from './realtime/createRoomCommands.js';
 import { drainTurns } from './realtime/drainTurns.js';
 import { RealtimeHub } from './realtime/RealtimeHub.js';
@@ -33,6 +34,8 @@ import { startNotificationDelivery } from './services/notifications/outbox.js';
 import { StreetMap } from './streetMap/StreetMap.js';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
+/** Node accepts one connection per event-loop turn, and the kernel drops those beyond its queue. */
+const ACCEPT_BACKLOG = 4096;
 
 export interface RunningServer {
   context: LiveContext;
@@ -86,6 +89,7 @@ export async function startServer(
     peers,
     roomRouter,
     hub: new RealtimeHub(cluster, domainEvents),
+    admission: new AdmissionControl(),
     relay: createMediaRelay(config, { logger, execArgv: integrations.relayWorkerExecArgv }),
     liveRooms: new LiveRooms(),
     roomTransactionQueue: new KeyedQueue(),
@@ -105,7 +109,7 @@ export async function startServer(
   startLiveRooms(context);
   const jobRunner = await startJobRunner(context, pool);
   const httpServer = createServer(createApp(context));
-  await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+  await once(httpServer.listen(config.PORT, config.HOST, ACCEPT_BACKLOG), 'listening');
   const stopRealtime = startRealtime(context, httpServer);
   const stopPodiums = startPodiums(context);
   const stopNotificationDelivery = startNotificationDelivery(context);

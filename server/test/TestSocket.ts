@@ -44,6 +44,13 @@ export class TestSocket {
     return this.#consumeEvent(type, isMatch) as Promise<ServerEventOf<Type>>;
   }
 
+  waitForAdmission(): Promise<ServerEvent> {
+    return this.#consumeEvent(
+      'connection.ready',
+      ({ type }) => type === 'connection.ready' || type === 'connection.deferred',
+    );
+  }
+
   /** Returns every event of `type` that the server sent before it answered a ping. */
   async listEvents<Type extends ServerEvent['type']>(type: Type): Promise<ServerEventOf<Type>[]> {
     await this.request({ type: 'connection.ping' });

@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import supertest from 'supertest';
 
 import type { Invite, ReceivedInvite } from '../src/schemas/invites.js';
@@ -47,9 +49,14 @@ export class TestUser {
     return this.request('post', '/media').attach('file', content, fileName);
   }
 
+  /** Like the app, it connects again when the server defers it. */
   async connect(): Promise<TestSocket> {
     const socket = new TestSocket(this.serverUrl, this.token);
-    await socket.waitForEvent('connection.ready');
+    const event = await socket.waitForAdmission();
+    if (event.type === 'connection.deferred') {
+      await sleep(event.retryAfterMs);
+      return this.connect();
+    }
     return socket;
   }
 

@@ -1,18 +1,21 @@
 import { nanoid } from '@reduxjs/toolkit';
 
-import { getBackoffDelayMs, getOverloadDelayMs } from '../utils/backoff';
+import { addJitter, getBackoffDelayMs, getOverloadDelayMs } from '../utils/backoff';
 import { RequestError } from './errors';
 import type { ClientEvent, ServerEvent } from './generated';
 import { PendingRequests } from './PendingRequests';
 
 const CONNECT_TIMEOUT_MS = 8000;
+/** About a minute, so that an idle phone returns soon after a restart of the server. */
+const FREQUENT_RETRY_COUNT = 18;
 
 /** A dead connection matters sooner while a room is audible, and pings cost battery otherwise. */
 const TIMINGS = {
   idle: {
     pingIntervalMs: 25_000,
     pongTimeoutMs: 10_000,
-    getRetryDelayMs: (retryCount: number) => getBackoffDelayMs(retryCount),
+    getRetryDelayMs: (retryCount: number) => 
+      getBackoffDelayMs(retryCount, retryCount < FREQUENT_RETRY_COUNT ? 4000 : 30_000),
   },
   media: {
     pingIntervalMs: 2000,
@@ -127,9 +130,9 @@ export class RealtimeClient {
     this.callbacks.onDisconnect();
   }
 
-  private scheduleRetry(): void {
+  private scheduleRetry(delayMs = this.timings.getRetryDelayMs(this.retryCount)): void {
     this.closeSocket();
-    this.setTimer(() => this.openSocket(), this.timings.getRetryDelayMs(this.retryCount));
+    this.setTimer(() => this.openSocket(), delayMs);
     this.retryCount += 1;
   }
 
@@ -145,6 +148,10 @@ export class RealtimeClient {
   }
 
   private handleEvent(event: ServerEvent): void {
+    if (event.type === 'connection.deferred') {
+      this.scheduleRetry(addJitter(event.retryAfterMs));
+      return;
+    }
     if (event.type === 'connection.ready') {
       this.isReady = true;
       this.retryCount = 0;

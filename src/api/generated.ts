@@ -4,6 +4,7 @@ export const addTagTypes = [
   "Auth",
   "Billing",
   "Blocks",
+  "ReceivedInvites",
   "Rooms",
   "Invites",
   "Alerts",
@@ -27,6 +28,7 @@ export const addTagTypes = [
   "Questions",
   "ScheduledEvents",
   "StreetMap",
+  "Sync",
   "Me",
   "Realtime",
 ] as const;
@@ -127,14 +129,14 @@ const injectedRtkApi = api
           url: `/me/blocks/${queryArg.blockedId}`,
           method: "PUT",
         }),
-        invalidatesTags: ["Blocks"],
+        invalidatesTags: ["Blocks", "ReceivedInvites"],
       }),
       unblockUser: build.mutation<UnblockUserApiResponse, UnblockUserApiArg>({
         query: (queryArg) => ({
           url: `/me/blocks/${queryArg.blockedId}`,
           method: "DELETE",
         }),
-        invalidatesTags: ["Blocks"],
+        invalidatesTags: ["Blocks", "ReceivedInvites"],
       }),
       openDirectRoom: build.mutation<
         OpenDirectRoomApiResponse,
@@ -144,7 +146,7 @@ const injectedRtkApi = api
           url: `/me/direct-rooms/${queryArg.peerId}`,
           method: "PUT",
         }),
-        invalidatesTags: ["Rooms", "Invites"],
+        invalidatesTags: ["Rooms", "Invites", "ReceivedInvites"],
       }),
       sendAlert: build.mutation<SendAlertApiResponse, SendAlertApiArg>({
         query: (queryArg) => ({
@@ -341,7 +343,7 @@ const injectedRtkApi = api
         ListReceivedInvitesApiArg
       >({
         query: () => ({ url: `/me/invites` }),
-        providesTags: ["Invites", "Blocks"],
+        providesTags: ["ReceivedInvites"],
       }),
       declineInvite: build.mutation<
         DeclineInviteApiResponse,
@@ -351,7 +353,7 @@ const injectedRtkApi = api
           url: `/invites/${queryArg.code}/decline`,
           method: "POST",
         }),
-        invalidatesTags: ["Invites"],
+        invalidatesTags: ["Invites", "ReceivedInvites"],
       }),
       previewInvite: build.query<PreviewInviteApiResponse, PreviewInviteApiArg>(
         {
@@ -366,7 +368,7 @@ const injectedRtkApi = api
             method: "POST",
             body: queryArg.joinRequest,
           }),
-          invalidatesTags: ["Invites", "Rooms"],
+          invalidatesTags: ["Invites", "Rooms", "ReceivedInvites"],
         },
       ),
       getRoomMap: build.query<GetRoomMapApiResponse, GetRoomMapApiArg>({
@@ -849,7 +851,7 @@ const injectedRtkApi = api
           method: "POST",
           body: queryArg.joinRequest,
         }),
-        invalidatesTags: ["Rooms"],
+        invalidatesTags: ["Rooms", "ReceivedInvites"],
       }),
       getRoom: build.query<GetRoomApiResponse, GetRoomApiArg>({
         query: (queryArg) => ({ url: `/rooms/${queryArg.roomId}` }),
@@ -955,6 +957,14 @@ const injectedRtkApi = api
           url: `/street-map/labels/${queryArg.zoom}/${queryArg.column}/${queryArg.row}`,
         }),
         providesTags: ["StreetMap"],
+      }),
+      synchronize: build.mutation<SynchronizeApiResponse, SynchronizeApiArg>({
+        query: (queryArg) => ({
+          url: `/sync`,
+          method: "POST",
+          body: queryArg.syncCursors,
+        }),
+        invalidatesTags: ["Sync"],
       }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
@@ -1500,6 +1510,10 @@ export type GetStreetLabelsApiArg = {
   column: number;
   row: number;
 };
+export type SynchronizeApiResponse = /** status 200 Success */ SyncChanges;
+export type SynchronizeApiArg = {
+  syncCursors: SyncCursors;
+};
 export type GetMeApiResponse = /** status 200 Success */ User;
 export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200 Success */ User;
@@ -1868,6 +1882,8 @@ export type RoomKeys = {
   recipients: KeyRecipient[];
   replacedKeys: ReplacedKey[];
   grantableItems: GrantableItem[];
+  /** The cursor of these keys in a synchronization. */
+  version: string;
 };
 export type KeyDistribution = {
   epoch: number;
@@ -2127,6 +2143,10 @@ export type ReadPosition = {
   userId: string;
   sequence: number;
 };
+export type ChatPreview = {
+  /** Those before the snapshot, up to 99. */
+  olderUnreadCount: number;
+};
 export type ChatSync = {
   eventId: number;
   /** null: `messages` holds the changes. Otherwise it replaces the cache, and holds the pins, the newest unread mentions and every message from this sequence on. */
@@ -2136,6 +2156,8 @@ export type ChatSync = {
   lastReadSequence: number;
   /** The two furthest positions, which tell any author whether someone else has read. Every position in an encrypted room. */
   readPositions: ReadPosition[];
+  /** Marks a snapshot of only the newest message and the newest unread mention. */
+  preview?: ChatPreview;
 };
 export type MessagePage = {
   items: Message[];
@@ -2571,6 +2593,62 @@ export type StreetLabel = {
 export type StreetLabels = {
   labels: StreetLabel[];
 };
+export type SyncChanges = {
+  user?: User;
+  /** Sorted by id. */
+  blockedUsers?: Profile[];
+  invites?: ReceivedInvite[];
+  rooms?: {
+    items: Room[];
+    removedIds: string[];
+  };
+  chats?: {
+    [key: string]: ChatSync;
+  };
+  keys?: {
+    [key: string]: RoomKeys;
+  };
+  notifications?: {
+    /** The newest since `createdSince`, every alert, and the valid `shownIds`. */
+    items: RoomNotification[];
+    nextCreatedSince: string;
+  };
+};
+export type ChatCursors = {
+  /** The rooms whose history the client keeps, the most recently opened first. */
+  histories: {
+    roomId: string;
+    lastEventId: number | null;
+    /** The first 16 hexadecimal digits of the SHA-256 of the JSON of the client's copy. */
+    readPositions: string;
+  }[];
+  /** The last event id of each room of which the client has a preview. */
+  previews: {
+    [key: string]: number;
+  };
+};
+export type SyncCursors = {
+  /** The first 16 hexadecimal digits of the SHA-256 of the JSON of the client's copy. */
+  user?: string;
+  /** The first 16 hexadecimal digits of the SHA-256 of the JSON of the client's copy. */
+  blockedUsers?: string;
+  /** The first 16 hexadecimal digits of the SHA-256 of the JSON of the client's copy. */
+  invites?: string;
+  rooms?: {
+    [key: string]: string;
+  };
+  chats?: ChatCursors;
+  keys?: {
+    [key: string]: {
+      version: string;
+      afterEpoch: number;
+    };
+  };
+  notifications?: {
+    shownIds: string[];
+    createdSince: string | null;
+  };
+};
 export type UserUpdate = {
   /** 1 to 40 characters (grapheme clusters). */
   displayName?: string;
@@ -2798,6 +2876,10 @@ export type ServerEvent =
   | {
       type: "connection.closing";
       reason: CloseReason;
+    }
+  | {
+      type: "connection.deferred";
+      retryAfterMs: number;
     }
   | {
       type: "ack";
@@ -3463,6 +3545,7 @@ export const {
   useGetStreetMapQuery,
   useDownloadStreetImageQuery,
   useGetStreetLabelsQuery,
+  useSynchronizeMutation,
   useGetMeQuery,
   useUpdateMeMutation,
   useDeleteMeMutation,

@@ -18,6 +18,7 @@ import { createPersistenceEnhancer } from './persistence';
 import type { AppDispatch } from './redux';
 import { rootReducer, type RootState } from './rootReducer';
 import { StorageReader } from './StorageReader';
+import { syncParts } from './syncParts';
 
 /** The whole app except its screens. */
 export interface Runtime {
@@ -30,6 +31,7 @@ export function createRuntime(config: AppConfig, services: PlatformServices): Ru
     config,
     services,
     envelopeSource,
+    syncParts,
     http: new HttpClient(config.serverUrl, services.fileSystem),
     keyring: new Keyring(),
     media: new MediaSession(services),

@@ -4,6 +4,7 @@ import type { HttpClient } from '../api/HttpClient';
 import type { RealtimeClient } from '../api/RealtimeClient';
 import type { AppConfig } from '../config/appConfig';
 import type { Keyring } from '../crypto/Keyring';
+import type { SyncPart } from '../features/base/connection/syncThunks';
 import type { EnvelopeSource } from '../features/base/encryption/encryptionSelectors';
 import type { MediaSession } from '../media/MediaSession';
 import type { PlatformServices } from '../platform/services';
@@ -18,6 +19,7 @@ export interface Dependencies {
   media: MediaSession;
   keyring: Keyring;
   envelopeSource: EnvelopeSource;
+  syncParts: SyncPart[];
   storageReader: StorageReader;
 }
 

@@ -1,6 +1,6 @@
-import { addBlockListeners } from '../features/base/blocks/blockListeners';
 import { addConnectionListeners } from '../features/base/connection/connectionListeners';
 import { addKeepAliveListeners } from '../features/base/connection/keepAliveListeners';
+import { addSynchronizationListener } from '../features/base/connection/syncListeners';
 import { addEncryptionListeners } from '../features/base/encryption/listeners';
 import { addMediaSessionListeners } from '../features/base/mediaSession/mediaSessionListeners';
 import { addRoomListeners } from '../features/base/rooms/roomListeners';
@@ -8,6 +8,7 @@ import { addSessionListeners } from '../features/base/session/sessionListeners';
 import { addBillingListeners } from '../features/billing/billingListeners';
 import { addCallListeners } from '../features/call/callListeners';
 import { addChatListeners } from '../features/chat/chatListeners';
+import { selectIsCacheLoaded } from '../features/chat/chatSelectors';
 import { addConferenceListeners } from '../features/conference/conferenceListeners';
 import { addAlertListeners } from '../features/direct/alertListeners';
 import { addEmergencyListeners } from '../features/emergency/listeners';
@@ -31,7 +32,6 @@ import type { StartListening } from './redux';
 export function addAppListeners(startListening: StartListening): void {
   addAlertListeners(startListening);
   addBillingListeners(startListening);
-  addBlockListeners(startListening);
   addChatListeners(startListening);
   addConnectionListeners(startListening);
   addEmergencyListeners(startListening);
@@ -54,5 +54,6 @@ export function addAppListeners(startListening: StartListening): void {
   addSessionListeners(startListening);
   addPodiumListeners(startListening);
   addStreetListeners(startListening);
+  addSynchronizationListener(startListening, selectIsCacheLoaded);
   addWalkieListeners(startListening);
 }

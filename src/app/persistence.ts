@@ -21,7 +21,7 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
   map: ['hasRequestedPermission', 'pinsByRoomId', 'queuedModes'],
   navigation: ['requestedRoute'],
   outbox: ['messages', 'cancellations'],
-  notifications: ['hasRequestedPermission', 'handledIdsByRoom'],
+  notifications: ['hasRequestedPermission', 'handledIdsByRoom', 'createdSince'],
   preferences: [
     'appearance',
     'isHandsFree',

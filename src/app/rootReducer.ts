@@ -3,6 +3,7 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { api } from '../api/generated';
 import { blocksSlice } from '../features/base/blocks/blocksSlice';
 import { connectionSlice } from '../features/base/connection/connectionSlice';
+import { syncSlice } from '../features/base/connection/syncSlice';
 import { encryptionSlice } from '../features/base/encryption/encryptionSlice';
 import { mediaSessionSlice } from '../features/base/mediaSession/mediaSessionSlice';
 import { preferencesSlice } from '../features/base/preferences/preferencesSlice';
@@ -62,6 +63,7 @@ const combinedReducer = combineSlices(
   splashSlice,
   podiumSlice,
   streetsSlice,
+  syncSlice,
   talkSlice,
   toastSlice,
   typingSlice,

@@ -1,4 +1,4 @@
-import { markSharesUnchecked } from '../features/base/encryption/lib/storedFormat';
+import { addKeyVersions, markSharesUnchecked } from '../features/base/encryption/lib/storedFormat';
 import {
   addEmergencySettings,
   addRoomAppearance,
@@ -21,7 +21,7 @@ type Migration = (fields: StoredFields) => StoredFields;
  * that it already reflects. Append one to rename or retype a field, and never edit a released one.
  */
 export const MIGRATIONS: Partial<Record<FormatName, Migration[]>> = {
-  encryption: [markSharesUnchecked],
+  encryption: [markSharesUnchecked, addKeyVersions],
   map: [addQueuedExpiry],
   rooms: [
     addRoomAppearance,

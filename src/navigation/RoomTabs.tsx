@@ -2,15 +2,16 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
 import MapIcon from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ComponentType } from 'react';
+import { type ComponentType, useEffect } from 'react';
 
 import type { RoomMode } from '../api/generated';
-import { useAppSelector } from '../app/redux';
+import { useAppDispatch, useAppSelector } from '../app/redux';
 import { isAwaitingPeer } from '../features/base/rooms/isAwaitingPeer';
 import { useRoom } from '../features/base/rooms/RoomContext';
 import { getRoomIcon } from '../features/base/rooms/roomIcons';
 import { ROOM_MODES } from '../features/base/rooms/roomLabels';
 import { selectUnreadCount } from '../features/chat/chatSelectors';
+import { roomEntered } from '../features/chat/chatSlice';
 import { selectUserWithWarning } from '../features/chat/readerSelectors';
 import { AwaitingPeerScreen } from '../screens/room/AwaitingPeerScreen';
 import { ChatScreen } from '../screens/room/ChatScreen';
@@ -31,9 +32,14 @@ const MODE_SCREENS: Record<RoomMode, ComponentType> = {
 };
 
 export function RoomTabs() {
+  const dispatch = useAppDispatch();
   const room = useRoom();
   const unreadCount = useAppSelector(state => selectUnreadCount(state, room.id));
   const hasKeyChange = useAppSelector(state => selectUserWithWarning(state, room.id) !== undefined);
+
+  useEffect(() => {
+    dispatch(roomEntered({ roomId: room.id, openedAtMs: Date.now() }));
+  }, [dispatch, room.id]);
 
   return (
     <Tabs.Navigator tabBar={renderTabBar} backBehavior="none">

@@ -2,6 +2,9 @@ import { type Placeholder, sql } from 'drizzle-orm';
 
 import type { Database } from './client.js';
 
+/** Precedes every id, so it starts a prepared query that pages by id. */
+export const NIL_UUID = '00000000-0000-0000-0000-000000000000';
+
 type PlaceholderValues = Record<string, unknown>;
 
 interface PreparedQuery<Result> {

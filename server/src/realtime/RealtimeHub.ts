@@ -7,6 +7,7 @@ import type { ServerEvent } from '../schemas/events.js';
 import { FrameWriter, type Recipient } from './FrameWriter.js';
 
 const POLICY_VIOLATION_CLOSE_CODE = 1008;
+const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 /** An event for more users is published once, to every instance, since most have one of them. */
 const MAX_USER_SUBJECT_COUNT = 20;
 
@@ -24,6 +25,12 @@ function serializeEvent(event: ServerEvent): Buffer {
 export function closeSocket(socket: WebSocket, reason: CloseReason): void {
   socket.send(serializeEvent({ type: 'connection.closing', reason }), { binary: false });
   socket.close(POLICY_VIOLATION_CLOSE_CODE, reason);
+}
+
+/** The time is an event, because a phone's WebSocket cannot read the headers of an HTTP response. */
+export function deferSocket(socket: WebSocket, retryAfterMs: number): void {
+  socket.send(serializeEvent({ type: 'connection.deferred', retryAfterMs }), { binary: false });
+  socket.close(TRY_AGAIN_LATER_CLOSE_CODE);
 }
 
 /**

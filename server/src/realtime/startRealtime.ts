@@ -12,6 +12,7 @@ import {
 } from './connectionRecovery.js';
 import { EventDispatcher } from './EventDispatcher.js';
 import { startHeartbeat } from './heartbeat.js';
+import { deferSocket } from './RealtimeHub.js';
 
 const SUBPROTOCOL = 'squelch';
 
@@ -21,7 +22,7 @@ function getToken(request: IncomingMessage): string | undefined {
 
 /** Serves `/realtime` on `httpServer`. Returns a function that closes every connection. */
 export function startRealtime(context: ServerContext, httpServer: Server): () => Promise<void> {
-  const { hub, lease, logger } = context;
+  const { admission, hub, lease, logger } = context;
   const dispatcher = new EventDispatcher(context);
   const tokensBySocket = new Map<WebSocket, string | undefined>();
   const socketServer = new WebSocketServer({
@@ -48,14 +49,15 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
   }
 
   // The token is checked after the upgrade, because a WebSocket client cannot read an HTTP status.
-  async function acceptConnection(socket: WebSocket, request: IncomingMessage): Promise<void> {
+  async function acceptConnection(socket: WebSocket, request: IncomingMessage) {
     const userId = await authenticateToken(context, getToken(request));
     if (socket.readyState !== WebSocket.OPEN) {
-      return;
+      return undefined;
     }
     lease.requireDatabase();
     registerConnection(userId, socket, request);
     await synchronizeConnection(context, userId, socket);
+    return userId;
   }
 
   function terminateSockets(): void {
@@ -67,9 +69,14 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
 
   socketServer.on('connection', (socket, request) => {
     socket.on('error', error => logger.debug({ err: error }, 'WebSocket protocol error'));
+    if (admission.isFull) {
+      deferSocket(socket, admission.reserveRetryDelayMs());
+      return;
+    }
     startHeartbeat(socket);
     socket.pause();
-    void acceptConnection(socket, request)
+    void admission
+      .runHandshake(() => acceptConnection(socket, request))
       .catch((error: unknown) => {
         if (!closeIfSignedOut(context, socket, error)) {
           socket.terminate();

@@ -1,7 +1,8 @@
-import { and, desc, eq, gt, inArray, not, notExists, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, not, notExists, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../db/client.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
 import { type InviteRow, invites } from '../db/tables/invites.js';
 import { memberships, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
@@ -14,7 +15,7 @@ const invitees = alias(users, 'invitees');
 const bans = alias(memberships, 'bans');
 
 /** An invite is pending until it is answered, revoked or expired, its creator leaves, or a ban or block applies. */
-function selectPendingInvites(db: Database, condition: SQL, now: Date) {
+function selectPendingInvites(db: Database, condition: SQL, now: Date | Placeholder) {
   const inviteeBans = db
     .select({ userId: bans.userId })
     .from(bans)
@@ -51,9 +52,14 @@ export function findPendingInvites(db: Database, inviteIds: string[], now: Date)
   return selectPendingInvites(db, inArray(invites.id, inviteIds), now);
 }
 
+const queryPendingInvites = definePreparedQuery('list_pending_invites', db => {
+  const isInvitee = eq(invites.inviteeId, sql.placeholder('inviteeId'));
+  return selectPendingInvites(db, isInvitee, sql.placeholder('now')).limit(sql.placeholder('limit'));
+});
+
 /** Newest first. */
 export function listPendingInvites(db: Database, inviteeId: string, now: Date, limit: number) {
-  return selectPendingInvites(db, eq(invites.inviteeId, inviteeId), now).limit(limit);
+  return queryPendingInvites(db, { inviteeId, now, limit });
 }
 
 /** An unanswered invite from the same creator is renewed, and keeps its id and code. */

@@ -1,13 +1,14 @@
-import { and, type Column, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { and, type Column, eq, gt, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
+import { definePreparedQuery, NIL_UUID } from '../db/preparedQuery.js';
 import { blocks } from '../db/tables/blocks.js';
 import { users } from '../db/tables/users.js';
 import type { Profile } from '../schemas/users.js';
 import { profileColumns } from './users.js';
 
 /** The condition that one user has blocked another. */
-export function hasBlocked(blockerId: Column | string, blockedId: Column | string): SQL {
+export function hasBlocked(blockerId: Column | Placeholder | string, blockedId: Column | string): SQL {
   const isPair = and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
   return sql`exists (select from ${blocks} where ${isPair})`;
 }
@@ -30,24 +31,29 @@ export async function deleteBlock(
     .where(and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId)));
 }
 
-export function listBlockedProfiles(
-  db: Database,
-  blockerId: string,
-  afterUserId: string | undefined,
-  limit: number,
-): Promise<Profile[]> {
-  return db
+const queryBlockedProfiles = definePreparedQuery('list_blocked_profiles', db =>
+  db
     .select(profileColumns)
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedId))
     .where(
       and(
-        eq(blocks.blockerId, blockerId),
-        afterUserId ? gt(blocks.blockedId, afterUserId) : undefined,
+        eq(blocks.blockerId, sql.placeholder('blockerId')),
+        gt(blocks.blockedId, sql.placeholder('afterUserId')),
       ),
     )
     .orderBy(blocks.blockedId)
-    .limit(limit);
+    .limit(sql.placeholder('limit')),
+);
+
+/** Returns all of them by default. */
+export function listBlockedProfiles(
+  db: Database,
+  blockerId: string,
+  afterUserId = NIL_UUID,
+  limit: number | null = null,
+): Promise<Profile[]> {
+  return queryBlockedProfiles(db, { blockerId, afterUserId, limit });
 }
 
 export async function listBlockedIds(db: Database, blockerId: string): Promise<string[]> {

@@ -1,4 +1,4 @@
-import { and, eq, gt, lt, lte, sql } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';
@@ -33,19 +33,6 @@ export async function appendEvent(
   const eventId = await allocateEventId(transaction, roomId);
   await insertEvent(transaction, { roomId, eventId, messageIds, createdAt });
   return eventId;
-}
-
-export function listEvents(db: Database, roomId: string, afterEventId: number, toEventId: number) {
-  return db
-    .select({ messageIds: chatEvents.messageIds })
-    .from(chatEvents)
-    .where(
-      and(
-        eq(chatEvents.roomId, roomId),
-        gt(chatEvents.eventId, afterEventId),
-        lte(chatEvents.eventId, toEventId),
-      ),
-    );
 }
 
 export async function deleteEvents(db: Database, createdBefore: Date): Promise<void> {

@@ -168,25 +168,33 @@ export async function lockSuccessorId(
   return successor?.userId;
 }
 
-export async function listActiveRoomIds(db: Database, userId: string): Promise<string[]> {
-  const rows = await db
+const queryActiveRoomIds = definePreparedQuery('list_active_room_ids', db =>
+  db
     .select({ roomId: memberships.roomId })
     .from(memberships)
     .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), isRoomNotDeleted))
-    .where(and(eq(memberships.userId, userId), isActive));
+    .where(and(eq(memberships.userId, sql.placeholder('userId')), isActive)),
+);
+
+export async function listActiveRoomIds(db: Database, userId: string): Promise<string[]> {
+  const rows = await queryActiveRoomIds(db, { userId });
   return rows.map(row => row.roomId);
 }
+
+const queryMemberCounts = definePreparedQuery('count_active_members', db =>
+  db
+    .select({ roomId: memberships.roomId, memberCount: count() })
+    .from(memberships)
+    .where(and(sql`${memberships.roomId} = any(${sql.placeholder('roomIds')})`, isActive))
+    .groupBy(memberships.roomId),
+);
 
 /** Returns the number of active memberships by room id. */
 export async function countActiveMembers(
   db: Database,
   roomIds: string[],
 ): Promise<Map<string, number>> {
-  const rows = await db
-    .select({ roomId: memberships.roomId, memberCount: count() })
-    .from(memberships)
-    .where(and(inArray(memberships.roomId, roomIds), isActive))
-    .groupBy(memberships.roomId);
+  const rows = roomIds.length > 0 ? await queryMemberCounts(db, { roomIds }) : [];
   return new Map(rows.map(row => [row.roomId, row.memberCount]));
 }
 

@@ -1,15 +1,21 @@
-import { and, arrayContains, asc, desc, eq, gt, gte, inArray, lt, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, gte, inArray, lt, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { definePreparedQuery } from '../db/preparedQuery.js';
 import { messages } from '../db/tables/messages.js';
+import { memberships } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import type { Message } from '../schemas/messages.js';
 import { isVisibleIn } from './messages.js';
 import { searchMessageIds } from './messageSearch.js';
+import { isUnreadMention, RECENT_MESSAGE_COUNT, selectNewestMessages } from './newestMessages.js';
 import { countReactions } from './reactions.js';
 import { profileColumns } from './users.js';
+
+/** Every snapshot carries all pins. */
+export const MAX_PINNED_MESSAGE_COUNT = 50;
+const SNAPSHOT_MENTION_COUNT = 20;
 
 const quotedMessages = alias(messages, 'quoted_messages');
 const quotedAuthors = alias(users, 'quoted_authors');
@@ -93,16 +99,46 @@ export async function getNewMessageDetails(
   return { ...row, reactionCounts: [], ownReaction: null };
 }
 
+const queryDetailsByIds = definePreparedQuery('list_message_details', db =>
+  selectDetails(db)
+    .where(sql`${messages.id} = any(${sql.placeholder('messageIds')})`)
+    .orderBy(messages.sequence),
+);
+
 /** Also returns expired messages and tombstones. */
 export async function listDetailsByIds(
   db: Database,
   viewerId: string | null,
   messageIds: string[],
 ): Promise<MessageDetails[]> {
-  const rows = await selectDetails(db)
-    .where(inArray(messages.id, messageIds))
-    .orderBy(messages.sequence);
+  const rows = messageIds.length > 0 ? await queryDetailsByIds(db, { messageIds }) : [];
   return addReactions(db, viewerId, rows);
+}
+
+const querySnapshotDetails = definePreparedQuery('list_snapshot_details', db =>
+  selectDetails(db)
+    .where(
+      sql`${messages.id} = any(array(
+        select snapshot.id from ${memberships}, lateral (
+          (${selectNewestMessages(RECENT_MESSAGE_COUNT)})
+          union (${selectNewestMessages(MAX_PINNED_MESSAGE_COUNT, sql`pinned`)})
+          union (${selectNewestMessages(SNAPSHOT_MENTION_COUNT, isUnreadMention)})
+        ) snapshot
+        where ${memberships.roomId} = ${sql.placeholder('roomId')}
+          and ${memberships.userId} = ${sql.placeholder('userId')}
+      ))`,
+    )
+    .orderBy(messages.sequence),
+);
+
+/** Returns the room's recent messages, its pins and the member's newest unread mentions. */
+export async function listSnapshotDetails(
+  db: Database,
+  userId: string,
+  roomId: string,
+  now: Date,
+): Promise<MessageDetails[]> {
+  return addReactions(db, userId, await querySnapshotDetails(db, { userId, roomId, now }));
 }
 
 interface HistoryFilter {
@@ -116,22 +152,6 @@ interface HistoryFilter {
   searchTerms?: string[];
   pinned?: true;
   createdSince?: Date;
-  /** Selects the messages that mention this member and follow their read position. */
-  unreadMentionsOf?: ReadingMember;
-}
-
-interface ReadingMember {
-  userId: string;
-  lastReadSequence: number;
-}
-
-function isUnreadMentionOf({ userId, lastReadSequence }: ReadingMember) {
-  return and(
-    gt(messages.sequence, lastReadSequence),
-    arrayContains(messages.mentions, [userId]),
-    // The condition of the partial index.
-    sql`${messages.mentions} <> '{}'`,
-  );
 }
 
 export async function listHistory(
@@ -146,7 +166,6 @@ export async function listHistory(
     searchTerms,
     pinned,
     createdSince,
-    unreadMentionsOf,
   }: HistoryFilter,
 ): Promise<MessageDetails[]> {
   const [isBeyond, sortBy] = direction === 'older' ? [lt, desc] : [gt, asc];
@@ -155,7 +174,6 @@ export async function listHistory(
     fromSequence === undefined ? undefined : isBeyond(messages.sequence, fromSequence),
     pinned && eq(messages.pinned, true),
     createdSince && gte(messages.createdAt, createdSince),
-    unreadMentionsOf && isUnreadMentionOf(unreadMentionsOf),
   );
   const matchingIds =
     searchTerms && (await searchMessageIds(db, { condition, searchTerms, sortBy, limit }));

@@ -1,5 +1,5 @@
 import { subMinutes } from 'date-fns/subMinutes';
-import { and, desc, eq, gt, inArray, isNull, lt, lte, ne, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, inArray, isNull, lt, lte, ne, not, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';
@@ -9,6 +9,7 @@ import { type NotificationRow, notifications } from '../db/tables/notifications.
 import { memberships } from '../db/tables/rooms.js';
 
 const DEDUPLICATION_WINDOW_MINUTES = 5;
+const MAX_ROW_COUNT_PER_ROOM = 50;
 
 type NewNotification = Pick<
   typeof notifications.$inferInsert,
@@ -78,18 +79,13 @@ export async function updateNotifications(
   await db.update(notifications).set(changes).where(inArray(notifications.id, ids));
 }
 
-/** Returns the newest rows of each of the user's rooms, without those of read messages. */
-export function listRecentNotifications(
-  db: Database,
-  userId: string,
-  limitPerRoom: number,
-): Promise<NotificationRow[]> {
+const queryRecentNotifications = definePreparedQuery('list_recent_notifications', db => {
   const recent = db
     .select()
     .from(notifications)
     .where(and(eq(notifications.roomId, memberships.roomId), ne(notifications.kind, 'invite')))
     .orderBy(desc(notifications.createdAt))
-    .limit(limitPerRoom)
+    .limit(MAX_ROW_COUNT_PER_ROOM)
     .as('recent');
   const unreadIds = db
     .select({ id: recent.id })
@@ -98,24 +94,38 @@ export function listRecentNotifications(
     .leftJoin(messages, eq(messages.id, recent.subjectId))
     .where(
       and(
-        eq(memberships.userId, userId),
+        eq(memberships.userId, sql.placeholder('userId')),
         eq(memberships.status, 'active'),
         or(isNull(messages.id), gt(messages.sequence, memberships.lastReadSequence)),
+        or(
+          gte(recent.createdAt, sql.placeholder('createdSince')),
+          eq(recent.kind, 'alert'),
+          sql`${recent.id} = any(${sql.placeholder('includedIds')})`,
+        ),
       ),
     );
   return db.select().from(notifications).where(inArray(notifications.id, unreadIds));
+});
+
+/**
+ * Returns the newest rows of each of the user's rooms, without those of read messages. A row from
+ * before `createdSince` must be an alert, which the app does not store, or in `includedIds`.
+ */
+export function listRecentNotifications(
+  db: Database,
+  userId: string,
+  createdSince: Date,
+  includedIds: string[],
+): Promise<NotificationRow[]> {
+  return queryRecentNotifications(db, { userId, createdSince, includedIds });
 }
 
 export async function deleteNotificationsBefore(db: Database, time: Date): Promise<void> {
   await db.delete(notifications).where(lt(notifications.createdAt, time));
 }
 
-/** These come from rooms that the user has not joined. */
-export async function listInviteNotifications(
-  db: Database,
-  inviteeId: string,
-): Promise<NotificationRow[]> {
-  const rows = await db
+const queryInviteNotifications = definePreparedQuery('list_invite_notifications', db =>
+  db
     .select({ notification: notifications })
     .from(invites)
     .innerJoin(
@@ -126,7 +136,15 @@ export async function listInviteNotifications(
         eq(notifications.subjectId, invites.id),
       ),
     )
-    .where(and(eq(invites.inviteeId, inviteeId), eq(invites.revoked, false)));
+    .where(and(eq(invites.inviteeId, sql.placeholder('inviteeId')), not(invites.revoked))),
+);
+
+/** These come from rooms that the user has not joined. */
+export async function listInviteNotifications(
+  db: Database,
+  inviteeId: string,
+): Promise<NotificationRow[]> {
+  const rows = await queryInviteNotifications(db, { inviteeId });
   return rows.map(row => row.notification);
 }
 

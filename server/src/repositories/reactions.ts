@@ -1,6 +1,7 @@
 import { and, count, eq, gt, inArray, min, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
 import { blocks } from '../db/tables/blocks.js';
 import { reactions } from '../db/tables/messages.js';
 import { memberships } from '../db/tables/rooms.js';
@@ -60,8 +61,8 @@ export function listReactions(
     .limit(limit);
 }
 
-/** Returns one row for each message and emoji, in order of first use. */
-export function countReactions(db: Database, viewerId: string | null, messageIds: string[]) {
+const queryReactionCounts = definePreparedQuery('count_reactions', db => {
+  const viewerId = sql.placeholder('viewerId');
   return db
     .select({
       messageId: reactions.messageId,
@@ -70,9 +71,19 @@ export function countReactions(db: Database, viewerId: string | null, messageIds
       includesViewer: sql<boolean | null>`bool_or(${reactions.userId} = ${viewerId})`,
     })
     .from(reactions)
-    .where(and(inArray(reactions.messageId, messageIds), isVisibleTo(viewerId)))
+    .where(
+      and(
+        sql`${reactions.messageId} = any(${sql.placeholder('messageIds')})`,
+        not(hasBlocked(viewerId, reactions.userId)),
+      ),
+    )
     .groupBy(reactions.messageId, reactions.emoji)
     .orderBy(min(reactions.createdAt));
+});
+
+/** Returns one row for each message and emoji, in order of first use. */
+export function countReactions(db: Database, viewerId: string | null, messageIds: string[]) {
+  return queryReactionCounts(db, { viewerId, messageIds });
 }
 
 /** Counts, for each active member of the room, the reactions of the users whom they have blocked. */

@@ -3,7 +3,7 @@ import { and, asc, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 import { type Database, getOnlyRow } from '../db/client.js';
 import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
 import { addFoldedName, matchName } from '../db/nameSearch.js';
-import { definePreparedQuery } from '../db/preparedQuery.js';
+import { definePreparedQuery, NIL_UUID } from '../db/preparedQuery.js';
 import { type MembershipRow, memberships, type RoomRow, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import type { CreationKey } from '../schemas/creationKey.js';
@@ -47,22 +47,27 @@ export async function findRoomAccess(
   return access;
 }
 
-export function listRoomAccess(
-  db: Database,
-  userId: string,
-  afterRoomId: string | undefined,
-  limit: number,
-): Promise<RoomAccess[]> {
-  return selectRoomAccess(db)
+const queryRoomAccessList = definePreparedQuery('list_room_access', db =>
+  selectRoomAccess(db)
     .where(
       and(
-        eq(memberships.userId, userId),
+        eq(memberships.userId, sql.placeholder('userId')),
         inArray(memberships.status, ['active', 'waiting']),
-        afterRoomId ? gt(memberships.roomId, afterRoomId) : undefined,
+        gt(memberships.roomId, sql.placeholder('afterRoomId')),
       ),
     )
     .orderBy(asc(memberships.roomId))
-    .limit(limit);
+    .limit(sql.placeholder('limit')),
+);
+
+/** Returns all of the user's rooms by default. */
+export function listRoomAccess(
+  db: Database,
+  userId: string,
+  afterRoomId = NIL_UUID,
+  limit: number | null = null,
+): Promise<RoomAccess[]> {
+  return queryRoomAccessList(db, { userId, afterRoomId, limit });
 }
 
 const lockRoomRow = definePreparedQuery('lock_room', db =>

@@ -11,7 +11,7 @@ export const directRoomOperations = [
     method: 'put',
     path: '/me/direct-rooms/{peerId}',
     summary: 'Enter the direct room with a person, who is invited unless they have accepted',
-    tags: ['Rooms', 'Invites'],
+    tags: ['Rooms', 'Invites', 'ReceivedInvites'],
     params: directRoomParamsSchema,
     response: roomSchema,
     handle: (context, { userId, params }) => openDirectRoom(context, userId, params.peerId),

@@ -22,6 +22,7 @@ import { reportOperations } from './reports.js';
 import { roomOperations } from './rooms.js';
 import { scheduledEventOperations } from './scheduledEvents.js';
 import { streetMapOperations } from './streetMap.js';
+import { syncOperations } from './sync.js';
 import { userOperations } from './users.js';
 
 /** Routes match in this order. */
@@ -49,5 +50,6 @@ export const operations: Operation[] = [
   ...roomOperations,
   ...scheduledEventOperations,
   ...streetMapOperations,
+  ...syncOperations,
   ...userOperations,
 ];

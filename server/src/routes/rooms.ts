@@ -64,7 +64,7 @@ export const roomOperations = [
     method: 'post',
     path: '/rooms/{roomId}/join',
     summary: 'Join a room that is not hidden, or its waiting room',
-    tags: ['Rooms'],
+    tags: ['Rooms', 'ReceivedInvites'],
     params: roomParamsSchema,
     body: joinRequestSchema,
     response: membershipSchema,

@@ -26,6 +26,9 @@ export const connectionServerEvents = [
   z
     .object({ type: z.literal('connection.closing'), reason: closeReasonSchema })
     .describe('The last event of a connection that the client must not reopen by itself.'),
+  z
+    .object({ type: z.literal('connection.deferred'), retryAfterMs: z.int() })
+    .describe('The only event of a connection that the server is too busy to admit.'),
   z.object({ type: z.literal('ack'), requestId: z.string() }),
   z.object({
     type: z.literal('error'),

@@ -101,6 +101,7 @@ export const roomKeysSchema = z
     recipients: z.array(keyRecipientSchema).describe('The rosters of `shares`.'),
     replacedKeys: z.array(replacedKeySchema),
     grantableItems: z.array(grantableItemSchema),
+    version: z.string().describe('The cursor of these keys in a synchronization.'),
   })
   .meta({ id: 'RoomKeys' });
 

@@ -73,7 +73,7 @@ export const inviteesSchema = z
   .object({ userIds: z.array(idSchema).min(1).max(INPUT_LIMITS.inviteeMaxCount) })
   .meta({ id: 'Invitees' });
 
-const receivedInviteSchema = z
+export const receivedInviteSchema = z
   .object({
     id: idSchema,
     code: z.string(),

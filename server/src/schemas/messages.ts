@@ -105,6 +105,11 @@ export const chatSyncSchema = z
     removals: z.array(messageRemovalSchema),
     lastReadSequence: z.int(),
     readPositions: readPositionsSchema,
+    preview: z
+      .object({ olderUnreadCount: z.int().describe('Those before the snapshot, up to 99.') })
+      .meta({ id: 'ChatPreview' })
+      .optional()
+      .describe('Marks a snapshot of only the newest message and the newest unread mention.'),
   })
   .meta({ id: 'ChatSync' });
 

@@ -6,7 +6,7 @@ import { createPageSchema } from './pagination.js';
 
 const notificationKindSchema = z.enum(notificationKind.enumValues).meta({ id: 'NotificationKind' });
 
-const notificationSchema = z
+export const notificationSchema = z
   .object({
     id: idSchema,
     kind: notificationKindSchema,

@@ -3,6 +3,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Message, Room } from '../../api/generated';
 import type { RootState } from '../../app/redux';
 import { selectBlockedUserIds } from '../base/blocks/blocksSlice';
+import { selectIsOffline } from '../base/connection/connectionSlice';
+import { selectSyncErrorCode } from '../base/connection/syncSlice';
 import { selectDecryptionContext } from '../base/encryption/encryptionSelectors';
 import { selectRoomKeys } from '../base/encryption/encryptionSlice';
 import { selectRoom, selectRooms } from '../base/rooms/roomsSlice';
@@ -17,6 +19,19 @@ const selectUserId = (state: RootState) => state.account.user?.id;
 
 export function selectIsCacheLoaded(state: RootState): boolean {
   return state.chat.isCacheLoaded;
+}
+
+/** A preview is enough until the user enters its room. */
+export function selectNeedsHistory(state: RootState, roomId: string): boolean {
+  const { lastEventId, preview } = selectRoomChat(state, roomId);
+  const isEntered = roomId === state.chat.enteredRoomId || roomId === state.chat.openRoomId;
+  return lastEventId === null || (preview !== null && isEntered);
+}
+
+export function selectChatErrorCode(state: RootState, roomId: string) {
+  return selectIsOffline(state)
+    ? 'no_connection'
+    : (selectRoomChat(state, roomId).syncErrorCode ?? selectSyncErrorCode(state));
 }
 
 const selectDecryptedMessages = createSelector(
@@ -108,7 +123,11 @@ function selectUnreadMessages(state: RootState, roomId: string): Message[] {
 }
 
 export function selectUnreadCount(state: RootState, roomId: string): number {
-  return selectUnreadMessages(state, roomId).length;
+  const { lastReadSequence, preview, startSequence } = selectRoomChat(state, roomId);
+  const messages = selectUnreadMessages(state, roomId);
+  return preview && lastReadSequence < startSequence
+    ? preview.olderUnreadCount + messages.filter(({ sequence }) => sequence >= startSequence).length
+    : messages.length;
 }
 
 export function selectHasUnreadMention(state: RootState, roomId: string): boolean {

@@ -5,6 +5,7 @@ import type { ChatSync, MessagePage } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import { userBlocked, userUnblocked } from '../base/blocks/blocksSlice';
 import { clockSynchronized } from '../base/connection/connectionSlice';
+import { synchronizationStarted } from '../base/connection/syncSlice';
 import { roomsRemoved } from '../base/rooms/roomsSlice';
 import { receiveAcknowledgement, receiveEvents, receiveSync } from './lib/eventLog';
 import {
@@ -23,9 +24,17 @@ import {
 interface ChatState {
   rooms: Record<string, RoomChat>;
   isCacheLoaded: boolean;
+  /** The room that the user entered last, on any tab. */
+  enteredRoomId: string | null;
   /** The room whose Chat tab has focus. */
   openRoomId: string | null;
   highlightedMessageId: string | null;
+}
+
+interface SyncResponse {
+  roomId: string;
+  sync: ChatSync;
+  requestedEventId: number;
 }
 
 export type RoomAction<Fields = unknown> = PayloadAction<{ roomId: string } & Fields>;
@@ -38,10 +47,14 @@ const isLogEvent = isAnyOf(
 );
 
 /** `update` receives a plain object, because a draft would wrap each message in a proxy. */
-function updateRoom(state: ChatState, roomId: string, update: (chat: RoomChat) => RoomChat): void {
+function upsertRoom(state: ChatState, roomId: string, update: (chat: RoomChat) => RoomChat): void {
   const chat = state.rooms[roomId];
-  if (chat) {
-    state.rooms[roomId] = update(current(chat));
+  state.rooms[roomId] = update(chat ? current(chat) : EMPTY_ROOM_CHAT);
+}
+
+function updateRoom(state: ChatState, roomId: string, update: (chat: RoomChat) => RoomChat): void {
+  if (state.rooms[roomId]) {
+    upsertRoom(state, roomId, update);
   }
 }
 
@@ -50,6 +63,7 @@ export const chatSlice = createSlice({
   initialState: (): ChatState => ({
     rooms: {},
     isCacheLoaded: false,
+    enteredRoomId: null,
     openRoomId: null,
     highlightedMessageId: null,
   }),
@@ -59,15 +73,27 @@ export const chatSlice = createSlice({
       state.isCacheLoaded = true;
     },
     syncStarted(state, { payload: { roomId, viewerId } }: RoomAction<Pick<RoomChat, 'viewerId'>>) {
-      state.rooms[roomId] = {
-        ...(state.rooms[roomId] ?? EMPTY_ROOM_CHAT),
-        viewerId,
-        isStale: false,
-      };
+      const chat = state.rooms[roomId] ?? EMPTY_ROOM_CHAT;
+      // A preview needs a snapshot, and its events wait for that.
+      const lastEventId = chat.preview ? null : chat.lastEventId;
+      state.rooms[roomId] = { ...chat, viewerId, lastEventId, isStale: false };
     },
-    syncFinished(state, { payload }: RoomAction<{ sync: ChatSync; requestedEventId: number }>) {
+    syncFinished(state, { payload }: PayloadAction<SyncResponse>) {
       const { roomId, sync, requestedEventId } = payload;
       updateRoom(state, roomId, chat => receiveSync(chat, sync, requestedEventId));
+    },
+    chatsSynchronized(
+      state,
+      { payload }: PayloadAction<{ responses: SyncResponse[] } & Pick<RoomChat, 'viewerId'>>,
+    ) {
+      const { responses, viewerId } = payload;
+      for (const { roomId, sync, requestedEventId } of responses) {
+        upsertRoom(state, roomId, chat => receiveSync({ ...chat, viewerId }, sync, requestedEventId));
+      }
+    },
+    roomEntered(state, { payload: { roomId, openedAtMs } }: RoomAction<{ openedAtMs: number }>) {
+      state.enteredRoomId = roomId;
+      upsertRoom(state, roomId, chat => ({ ...chat, openedAtMs }));
     },
     syncFailed(state, { payload }: RoomAction<{ errorCode: RequestErrorCode }>) {
       const { roomId, errorCode } = payload;
@@ -126,9 +152,10 @@ export const chatSlice = createSlice({
       .addCase(roomsRemoved, (state, { payload: roomIds }) => {
         roomIds.forEach(roomId => delete state.rooms[roomId]);
       })
-      .addCase(getEventAction('connection.ready'), state => {
-        for (const chat of Object.values(state.rooms)) {
-          chat.isStale = true;
+      .addCase(synchronizationStarted, state => {
+        // It resumes every history. A stale preview stays so until its replacement arrives.
+        for (const chat of Object.values(state.rooms).filter(({ preview }) => !preview)) {
+          chat.isStale = false;
         }
       })
       .addCase(clockSynchronized, (state, { payload: { serverTimeMs } }) => {
@@ -145,15 +172,16 @@ export const chatSlice = createSlice({
         updateRoom(state, roomId, chat => ({ ...chat, readPositions }));
       })
       .addMatcher(isAnyOf(userBlocked, userUnblocked), state => {
-        // The server counts reactions without those of blocked users, so each room needs a snapshot.
-        for (const chat of Object.values(state.rooms)) {
+        // The server counts reactions without those of blocked users, so each history needs a snapshot.
+        for (const chat of Object.values(state.rooms).filter(({ preview }) => !preview)) {
           chat.lastEventId = null;
           chat.isStale = true;
         }
       })
       .addMatcher(isLogEvent, (state, { payload: event }) => {
         const shouldTrim = event.type === 'chat.message' && event.roomId !== state.openRoomId;
-        updateRoom(state, event.roomId, chat =>
+        // An event can overtake the response that adds its room.
+        upsertRoom(state, event.roomId, chat =>
           receiveEvents(shouldTrim ? trimHistory(chat) : chat, [event]),
         );
       });
@@ -169,11 +197,13 @@ export const {
   cacheLoaded,
   chatBlurred,
   chatFocused,
+  chatsSynchronized,
   expiryReached,
   highlightChanged,
   historyReleased,
   reactionSaved,
   readReported,
+  roomEntered,
   roomRead,
   surroundingPagesLoaded,
   syncFailed,

@@ -22,11 +22,11 @@ function fetchPage(http: HttpClient, { roomId, ...params }: ListMessagesApiArg) 
   return http.request<MessagePage>({ url: `/rooms/${roomId}/messages`, params });
 }
 
-/** Resumes from the last applied event. */
+/** Resumes from the last applied event, or replaces a preview with the recent history. */
 export function syncRoom(roomId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { http }) => {
-    const { lastEventId } = selectRoomChat(getState(), roomId);
     dispatch(syncStarted({ roomId, viewerId: getState().account.user?.id ?? null }));
+    const { lastEventId } = selectRoomChat(getState(), roomId);
     try {
       const url = `/rooms/${roomId}/chat`;
       const sync = await http.request<ChatSync>({ url, params: { lastEventId } });

@@ -10,6 +10,7 @@ import {
   selectAreNotificationsOn,
   selectRemainingMs,
 } from '../notifications/notificationSelectors';
+import { notificationsListed } from '../notifications/notificationsSlice';
 import { notificationPressed, withdrawNotifications } from '../notifications/notificationThunks';
 import { selectOnAirStatus } from '../onAir/onAirSelectors';
 import { alertSeen, selectIncomingAlert } from './alertsSlice';
@@ -117,10 +118,10 @@ export function addAlertListeners(startListening: StartListening): void {
 
   // Repeats the report for an alert that was seen before the app had connected.
   startListening({
-    matcher: api.endpoints.listNotifications.matchFulfilled,
+    actionCreator: notificationsListed,
     async effect({ payload }, { dispatch, getState }) {
       const { seenIds } = getState().alerts;
-      for (const { id } of payload.items.filter(item => seenIds.includes(item.id))) {
+      for (const { id } of payload.filter(item => seenIds.includes(item.id))) {
         await dispatch(api.endpoints.markAlertSeen.initiate({ alertId: id }));
       }
     },

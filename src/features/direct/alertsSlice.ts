@@ -1,10 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { api, type RoomNotification } from '../../api/generated';
+import type { RoomNotification } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import type { RootState } from '../../app/redux';
 import { isAwaitingPeer } from '../base/rooms/isAwaitingPeer';
 import { selectRoom } from '../base/rooms/roomsSlice';
+import { notificationsListed } from '../notifications/notificationsSlice';
 
 interface AlertsState {
   /** The newest unseen alert of each direct room. */
@@ -45,8 +46,8 @@ export const alertsSlice = createSlice({
           }
         },
       )
-      .addMatcher(api.endpoints.listNotifications.matchFulfilled, (state, { payload }) =>
-        addAlerts(state, payload.items),
+      .addCase(notificationsListed, (state, { payload }) =>
+        addAlerts(state, payload),
       );
   },
 });

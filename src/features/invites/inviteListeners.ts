@@ -25,7 +25,7 @@ function openLink(dispatch: AppDispatch, url: string | null): void {
 
 export function addInviteListeners(startListening: StartListening): void {
   listenToEvent(startListening, 'invites.changed', (_event, { dispatch }) => {
-    dispatch(api.util.invalidateTags(['Invites']));
+    dispatch(api.util.invalidateTags(['ReceivedInvites']));
   });
 
   startListening({

@@ -81,10 +81,6 @@ function addDisplayListeners(startListening: StartListening): void {
       await listenerApi.dispatch(showNotification(notification));
     }
   });
-
-  listenToEvent(startListening, 'connection.ready', (_event, { dispatch }) =>
-    dispatch(synchronizeNotifications()),
-  );
 }
 
 function addWithdrawalListeners(startListening: StartListening): void {

@@ -11,7 +11,7 @@ import {
   selectIsTargetVisible,
   selectRemainingMs,
 } from './notificationSelectors';
-import { idHandled } from './notificationsSlice';
+import { idHandled, notificationsListed } from './notificationsSlice';
 
 /** Shown on the Engage tab too, where nothing else draws attention to them. */
 const EVENT_KINDS: NotificationKind[] = ['event_reminder', 'event_rescheduled', 'event_cancelled'];
@@ -54,26 +54,36 @@ export function withdrawNotifications(
   };
 }
 
-/** Withdraws what became obsolete while the socket was closed, and shows what was missed. */
-export function synchronizeNotifications(): AppThunk<Promise<void>> {
+/**
+ * Withdraws the `shownIds` that the server no longer lists, and shows what was missed. Read
+ * `shownIds` before the request, because its response cannot contain a later notification.
+ */
+export function applyNotifications(
+  notifications: RoomNotification[],
+  shownIds: string[],
+): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
-    // Listed before the request, because the response cannot contain a later notification.
-    const shownNotifications = await services.notificationDisplay.listShown();
-    const { data, isSuccess } = await dispatch(
-      api.endpoints.listNotifications.initiate(undefined, FETCH_ONCE),
-    );
-    if (!isSuccess) {
-      return;
-    }
-
-    const obsoleteIds = new Set(shownNotifications.map(({ id }) => id));
-    data.items.forEach(({ id }) => obsoleteIds.delete(id));
+    dispatch(notificationsListed(notifications));
+    const obsoleteIds = new Set(shownIds);
+    notifications.forEach(({ id }) => obsoleteIds.delete(id));
     await dispatch(withdrawNotifications(({ id }) => obsoleteIds.has(id)));
 
     if (!isSystemDeliveryActive(getState(), services.push)) {
-      for (const notification of data.items) {
+      for (const notification of notifications) {
         await dispatch(showNotification(notification));
       }
+    }
+  };
+}
+
+export function synchronizeNotifications(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    const shownIds = (await services.notificationDisplay.listShown()).map(({ id }) => id);
+    const { data, isSuccess } = await dispatch(
+      api.endpoints.listNotifications.initiate(undefined, FETCH_ONCE),
+    );
+    if (isSuccess) {
+      await dispatch(applyNotifications(data.items, shownIds));
     }
   };
 }

@@ -1,5 +1,6 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { RoomNotification } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 
 /** More than the server's list holds, so that a reconnect repeats nothing. */
@@ -18,6 +19,8 @@ interface NotificationsState {
   hasRegistrationFailed: boolean;
   /** The ids of the newest notifications received. No notification text is stored. */
   handledIdsByRoom: Record<string, string[]>;
+  /** The cursor of the next synchronization. */
+  createdSince: string | null;
   /** A message's removal can overtake its notification. */
   removedMessageIds: string[];
   focusedScreen: FocusedScreen | null;
@@ -30,6 +33,7 @@ export const notificationsSlice = createSlice({
     hasRequestedPermission: false,
     hasRegistrationFailed: false,
     handledIdsByRoom: {},
+    createdSince: null,
     removedMessageIds: [],
     focusedScreen: null,
   }),
@@ -46,6 +50,9 @@ export const notificationsSlice = createSlice({
     idHandled(state, { payload: { roomId, id } }: PayloadAction<{ roomId: string; id: string }>) {
       const ids = [...(state.handledIdsByRoom[roomId] ?? []), id];
       state.handledIdsByRoom[roomId] = ids.slice(-MAX_HANDLED_ID_COUNT_PER_ROOM);
+    },
+    syncCursorAdvanced(state, action: PayloadAction<string>) {
+      state.createdSince = action.payload;
     },
     screenFocused(state, action: PayloadAction<FocusedScreen | null>) {
       state.focusedScreen = action.payload;
@@ -68,4 +75,7 @@ export const {
   permissionRequested,
   registrationFinished,
   screenFocused,
+  syncCursorAdvanced,
 } = notificationsSlice.actions;
+
+export const notificationsListed = createAction<RoomNotification[]>('notifications/listed');

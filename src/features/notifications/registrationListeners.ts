@@ -1,9 +1,9 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
-import { api } from '../../api/generated';
 import type { RootState, StartListening } from '../../app/redux';
 import { foregroundChanged, selectIsForeground } from '../base/connection/connectionSlice';
 import { microphonePermissionChecked } from '../base/mediaSession/mediaSessionSlice';
+import { userSynchronized } from '../base/session/accountSlice';
 import {
   selectIsSignedIn,
   sessionNotFound,
@@ -45,7 +45,7 @@ export function addRegistrationListeners(startListening: StartListening): void {
 
   // Each connection loads the user, whose token the server may have cleared.
   startListening({
-    matcher: api.endpoints.getMe.matchFulfilled,
+    actionCreator: userSynchronized,
     effect: (_action, { dispatch }) => dispatch(synchronizePushToken()),
   });
 

@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
 import { filterActiveMemberIds } from '../../repositories/chatMembers.js';
+import { MAX_PINNED_MESSAGE_COUNT } from '../../repositories/messageDetails.js';
 import * as messageRepository from '../../repositories/messages.js';
 import type { ClientEventOf } from '../../schemas/events.js';
 import { requirePermission } from '../access/permissions.js';
@@ -9,9 +10,6 @@ import { commitChatChange, recordUpdate } from './eventLog.js';
 import { parseBody } from './messageBody.js';
 import { requireMutableMessage } from './messageViews.js';
 import { CHAT_RATE_LIMIT } from './sending.js';
-
-/** Every snapshot carries all pins. */
-export const MAX_PINNED_MESSAGE_COUNT = 50;
 
 export async function editMessage(
   context: ServerContext,

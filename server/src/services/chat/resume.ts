@@ -1,104 +1,158 @@
 import type { ServerContext } from '../../context.js';
-import type { MembershipRow, RoomRow } from '../../db/tables/rooms.js';
-import { listEvents } from '../../repositories/chatEvents.js';
-import { listFurthestReadPositions } from '../../repositories/chatMembers.js';
-import { listDetailsByIds, listHistory } from '../../repositories/messageDetails.js';
+import {
+  type ChatState,
+  listChatPreviews,
+  listChatStates,
+  MAX_RESUME_CHANGE_COUNT,
+} from '../../repositories/chatStates.js';
+import {
+  listDetailsByIds,
+  listSnapshotDetails,
+  type MessageDetails,
+} from '../../repositories/messageDetails.js';
+import { RECENT_MESSAGE_COUNT } from '../../repositories/newestMessages.js';
+import { hashContent } from '../../lib/hash.js';
 import type { ChatSync } from '../../schemas/messages.js';
+import type { ChatCursors } from '../../schemas/sync.js';
 import { requirePermission } from '../access/permissions.js';
-import { MAX_PINNED_MESSAGE_COUNT } from './editing.js';
 import { getRemovalReason, toViewerMessage } from './messageViews.js';
 
-/** Enough for the app to count unread messages up to "99+". */
-const SNAPSHOT_MESSAGE_COUNT = 100;
-const SNAPSHOT_MENTION_COUNT = 20;
-const MAX_RESUME_CHANGE_COUNT = 500;
+// A room's `eventId` is read before its content, so the content is never older than it.
 
-type SyncContent = Pick<ChatSync, 'snapshotStartSequence' | 'messages' | 'removals'>;
+/** Once the histories of a synchronization hold this many messages, the others become previews. */
+const MAX_SYNC_MESSAGE_COUNT = 1000;
 
-async function loadSnapshot(
-  { db, clock }: ServerContext,
-  membership: MembershipRow,
-): Promise<SyncContent> {
-  const { userId, roomId } = membership;
-  const now = clock.now();
-  const filter = { roomId, now, direction: 'older' } as const;
-  const recentRows = await listHistory(db, userId, { ...filter, limit: SNAPSHOT_MESSAGE_COUNT });
-  const startSequence = recentRows[SNAPSHOT_MESSAGE_COUNT - 1]?.message.sequence ?? 0;
-  const olderPinnedRows = await listHistory(db, userId, {
-    ...filter,
-    fromSequence: startSequence,
-    pinned: true,
-    limit: MAX_PINNED_MESSAGE_COUNT,
-  });
-  const olderMentionRows =
-    startSequence > membership.lastReadSequence
-      ? await listHistory(db, userId, {
-          ...filter,
-          fromSequence: startSequence,
-          unreadMentionsOf: membership,
-          limit: SNAPSHOT_MENTION_COUNT,
-        })
-      : [];
-  const rows = [
-    ...recentRows,
-    ...olderPinnedRows,
-    ...olderMentionRows.filter(row => !row.message.pinned),
-  ];
-  return {
-    snapshotStartSequence: startSequence,
-    messages: rows
-      .map(row => toViewerMessage(row, now))
-      .sort((first, second) => first.sequence - second.sequence),
-    removals: [],
-  };
+type SyncEntry = [roomId: string, sync: ChatSync];
+
+function createEmptySync({ eventId, lastReadSequence, readPositions }: ChatState): ChatSync {
+  const content = { snapshotStartSequence: null, messages: [], removals: [] };
+  return { ...content, eventId, lastReadSequence, readPositions };
 }
 
 /** Returns `undefined` when the log cannot cover the range, or a snapshot would be smaller. */
-async function loadChanges(
-  { db, clock }: ServerContext,
-  userId: string,
-  room: RoomRow,
-  lastEventId: number,
-): Promise<SyncContent | undefined> {
-  const missedEventCount = room.lastEventId - lastEventId;
-  const content: SyncContent = { snapshotStartSequence: null, messages: [], removals: [] };
-  if (missedEventCount === 0) {
-    return content;
-  }
-  if (missedEventCount > MAX_RESUME_CHANGE_COUNT) {
-    return undefined;
-  }
-  const events = await listEvents(db, room.id, lastEventId, room.lastEventId);
-  const messageIds = [...new Set(events.flatMap(event => event.messageIds))];
-  if (events.length !== missedEventCount || messageIds.length > MAX_RESUME_CHANGE_COUNT) {
-    return undefined;
-  }
-  const now = clock.now();
-  for (const row of await listDetailsByIds(db, userId, messageIds)) {
-    const reason = getRemovalReason(row.message, now);
-    if (reason) {
-      content.removals.push({ messageId: row.message.id, reason });
-    } else {
-      content.messages.push(toViewerMessage(row, now));
-    }
-  }
-  return content;
+function getResumableIds({ changedIds }: ChatState): string[] | undefined {
+  return changedIds && changedIds.length <= MAX_RESUME_CHANGE_COUNT ? changedIds : undefined;
 }
 
-/** `eventId` is read before the content, so the content is never older than it. */
+function createChanges(state: ChatState, rows: MessageDetails[], now: Date): ChatSync {
+  const sync = createEmptySync(state);
+  for (const row of rows.filter(({ message }) => message.roomId === state.roomId)) {
+    const reason = getRemovalReason(row.message, now);
+    if (reason) {
+      sync.removals.push({ messageId: row.message.id, reason });
+    } else {
+      sync.messages.push(toViewerMessage(row, now));
+    }
+  }
+  return sync;
+}
+
+async function loadSnapshot(
+  { db, clock }: ServerContext,
+  userId: string,
+  state: ChatState,
+): Promise<ChatSync> {
+  const now = clock.now();
+  const rows = await listSnapshotDetails(db, userId, state.roomId, now);
+  return {
+    ...createChanges(state, rows, now),
+    snapshotStartSequence: rows.at(-RECENT_MESSAGE_COUNT)?.message.sequence ?? 0,
+  };
+}
+
+async function loadHistories(
+  context: ServerContext,
+  userId: string,
+  states: ChatState[],
+): Promise<SyncEntry[]> {
+  const changedIds = states.flatMap(state => getResumableIds(state) ?? []);
+  const rows = await listDetailsByIds(context.db, userId, changedIds);
+  const entries: SyncEntry[] = [];
+  for (const state of states) {
+    const sync = getResumableIds(state)
+      ? createChanges(state, rows, context.clock.now())
+      : await loadSnapshot(context, userId, state);
+    entries.push([state.roomId, sync]);
+  }
+  return entries;
+}
+
+async function loadPreviews(
+  { db, clock }: ServerContext,
+  userId: string,
+  states: ChatState[],
+): Promise<SyncEntry[]> {
+  if (states.length === 0) {
+    return [];
+  }
+  const now = clock.now();
+  const roomIds = states.map(state => state.roomId);
+  const previews = await listChatPreviews(db, userId, roomIds, now);
+  const messageIds = previews
+    .flatMap(({ latestId, mentionId }) => [latestId, mentionId])
+    .filter(id => id !== null);
+  const rows = await listDetailsByIds(db, userId, messageIds);
+  return states.map(state => {
+    const changes = createChanges(state, rows, now);
+    const snapshotStartSequence = changes.messages.at(-1)?.sequence ?? 0;
+    const { olderUnreadCount = 0 } = previews.find(({ roomId }) => roomId === state.roomId) ?? {};
+    // A chat without events has no history to load later.
+    const preview = state.eventId > 0 ? { olderUnreadCount } : undefined;
+    return [state.roomId, { ...changes, snapshotStartSequence, preview }];
+  });
+}
+
 export async function syncChat(
   context: ServerContext,
   userId: string,
   roomId: string,
-  lastEventId: number | undefined,
+  lastEventId: number | null = null,
 ): Promise<ChatSync> {
-  const { room, membership } = await requirePermission(context.db, userId, roomId, 'view');
-  const changes =
-    lastEventId === undefined ? undefined : await loadChanges(context, userId, room, lastEventId);
-  return {
-    ...(changes ?? (await loadSnapshot(context, membership))),
-    eventId: room.lastEventId,
-    lastReadSequence: membership.lastReadSequence,
-    readPositions: await listFurthestReadPositions(context.db, room),
-  };
+  const states = await listChatStates(context.db, userId, [{ roomId, lastEventId }]);
+  const sync = new Map(await loadHistories(context, userId, states)).get(roomId);
+  if (sync) {
+    return sync;
+  }
+  // Throws the denial, unless the user has been admitted since the first query.
+  await requirePermission(context.db, userId, roomId, 'view');
+  return syncChat(context, userId, roomId, lastEventId);
+}
+
+/** Returns the chats of `roomIds` that differ from `cursors`. A room without a cursor gets a preview. */
+export async function syncChats(
+  context: ServerContext,
+  userId: string,
+  roomIds: string[],
+  cursors: ChatCursors,
+): Promise<Record<string, ChatSync>> {
+  const histories = new Map(cursors.histories.map(cursor => [cursor.roomId, cursor]));
+  const otherRoomIds = roomIds.filter(roomId => !histories.has(roomId));
+  const states = await listChatStates(context.db, userId, [
+    ...histories.values(),
+    ...otherRoomIds.map(roomId => ({ roomId, lastEventId: null })),
+  ]);
+
+  function hasChanged({ roomId, eventId, readPositions }: ChatState): boolean {
+    const history = histories.get(roomId);
+    return history
+      ? eventId !== history.lastEventId || hashContent(readPositions) !== history.readPositions
+      : eventId !== cursors.previews[roomId];
+  }
+
+  const historyStates: ChatState[] = [];
+  const previewStates: ChatState[] = [];
+  let messageCount = 0;
+  for (const state of states.filter(hasChanged)) {
+    const changeCount = getResumableIds(state)?.length ?? RECENT_MESSAGE_COUNT;
+    if (histories.has(state.roomId) && messageCount + changeCount <= MAX_SYNC_MESSAGE_COUNT) {
+      messageCount += changeCount;
+      historyStates.push(state);
+    } else {
+      previewStates.push(state);
+    }
+  }
+  return Object.fromEntries([
+    ...(await loadHistories(context, userId, historyStates)),
+    ...(await loadPreviews(context, userId, previewStates)),
+  ]);
 }

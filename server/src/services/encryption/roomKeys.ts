@@ -1,10 +1,12 @@
 import type { ServerContext } from '../../context.js';
-import type { Database } from '../../db/client.js';
+import { type Database, getOnlyRow } from '../../db/client.js';
 import { ApiError } from '../../errors.js';
 import { listReplacedKeys } from '../../repositories/identityKeys.js';
+import { listKeyVersions } from '../../repositories/keyVersions.js';
 import * as keyRepository from '../../repositories/roomKeys.js';
 import type { RoomAccess } from '../../repositories/rooms.js';
 import type { KeyDistribution, RoomKeys } from '../../schemas/encryption.js';
+import type { KeyCursors } from '../../schemas/sync.js';
 import { requirePermission } from '../access/permissions.js';
 import { queueRoomTransaction } from '../rooms/roomTransactions.js';
 import { getKeyState, listKeyMembers, matchesMembers } from './currentKey.js';
@@ -46,9 +48,28 @@ export function getRoomKeys(
       recipients: await keyRepository.listRecipients(snapshot, roomId, epochs),
       replacedKeys: await listReplacedKeys(snapshot, roomId),
       grantableItems: await listGrantableItems(snapshot, access),
+      version: getOnlyRow(await listKeyVersions(snapshot, [roomId])).version,
     };
   }
   return db.transaction(readRoomKeys, { isolationLevel: 'repeatable read' });
+}
+
+/** Returns the keys of the rooms among `roomIds` whose cursor is outdated. */
+export async function syncRoomKeys(
+  context: ServerContext,
+  userId: string,
+  roomIds: string[],
+  cursors: KeyCursors,
+): Promise<Record<string, RoomKeys>> {
+  const versions = roomIds.length > 0 ? await listKeyVersions(context.db, roomIds) : [];
+  const keysByRoom: Record<string, RoomKeys> = {};
+  for (const { roomId, version } of versions) {
+    const cursor = cursors[roomId];
+    if (cursor && cursor.version !== version) {
+      keysByRoom[roomId] = await getRoomKeys(context, userId, roomId, cursor.afterEpoch);
+    }
+  }
+  return keysByRoom;
 }
 
 /** Of two members who distribute the same epoch, the second gets `stale_room_key`. */

@@ -89,21 +89,26 @@ export async function getRoom(
   return toRoom(access, totalCount, await findPeers(db, [access]));
 }
 
+/** Returns all of the user's rooms by default, sorted by id. */
+export async function loadRooms(
+  db: Database,
+  userId: string,
+  afterRoomId?: string,
+  limit?: number,
+): Promise<Room[]> {
+  const rows = await roomRepository.listRoomAccess(db, userId, afterRoomId, limit);
+  const roomIds = rows.map(access => access.room.id);
+  const memberCounts = await membershipRepository.countActiveMembers(db, roomIds);
+  const peers = await findPeers(db, rows);
+  return rows.map(access => toRoom(access, memberCounts.get(access.room.id) ?? 0, peers));
+}
+
 export async function listRooms(
   { db }: ServerContext,
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Room>> {
-  const rows = await roomRepository.listRoomAccess(
-    db,
-    userId,
-    decodeCursor(idSchema, cursor),
-    limit + 1,
-  );
-  const roomIds = rows.map(access => access.room.id);
-  const memberCounts = await membershipRepository.countActiveMembers(db, roomIds);
-  const peers = await findPeers(db, rows);
-  const rooms = rows.map(access => toRoom(access, memberCounts.get(access.room.id) ?? 0, peers));
+  const rooms = await loadRooms(db, userId, decodeCursor(idSchema, cursor), limit + 1);
   return buildPage(rooms, limit, room => room.id);
 }
 

@@ -6,6 +6,7 @@ export const rows: PermissionRow[] = [
   { name: 'verifyCode', scope: 'public' },
   { name: 'deleteSession', scope: 'account' },
   { name: 'getMe', scope: 'account' },
+  { name: 'synchronize', scope: 'account' },
   { name: 'updateMe', scope: 'account' },
   { name: 'deleteMe', scope: 'account' },
   { name: 'connection.ping', scope: 'account' },

@@ -6,6 +6,7 @@ import type { Mailer } from '../../../src/integrations/mailer.js';
 import { insertBlock } from '../../../src/repositories/blocks.js';
 import { sendCode } from '../../../src/services/accounts/signInCodes.js';
 import { createRandomBase64 } from '../../roomKeys.js';
+import { NEW_PHONE_CURSORS } from '../../syncCursors.js';
 import type { CaseFixture, RequestCase } from '../requestCase.js';
 
 const AS_NEW_MEMBER = { actorName: 'member', needsNewActor: true } as const;
@@ -89,6 +90,7 @@ export const accountCases: RequestCase[] = [
   { name: 'listEmergencies' },
   { name: 'listNotificationLevels' },
 
+  { name: 'synchronize', input: NEW_PHONE_CURSORS },
   { name: 'listRooms', prepare: createRoom },
   { name: 'createRoom', input: { name: 'Road Trip', mode: 'walkie' } },
   // The seeded rooms must outlive the request.

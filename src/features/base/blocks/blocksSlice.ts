@@ -6,12 +6,10 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
-import type { RequestErrorCode } from '../../../api/errors';
 import type { Profile } from '../../../api/generated';
 
 interface BlocksState extends EntityState<Profile, string> {
   isLoaded: boolean;
-  loadErrorCode?: RequestErrorCode;
 }
 
 const adapter = createEntityAdapter<Profile>({
@@ -27,10 +25,6 @@ export const blocksSlice = createSlice({
     blocksLoaded(state, action: PayloadAction<Profile[]>) {
       adapter.setAll(state, action.payload);
       state.isLoaded = true;
-      state.loadErrorCode = undefined;
-    },
-    blocksLoadFailed(state, action: PayloadAction<RequestErrorCode>) {
-      state.loadErrorCode = action.payload;
     },
     userBlocked(state, action: PayloadAction<Profile>) {
       adapter.setOne(state, action.payload);
@@ -49,5 +43,5 @@ export const blocksSlice = createSlice({
   },
 });
 
-export const { blocksLoaded, blocksLoadFailed, userBlocked, userUnblocked } = blocksSlice.actions;
+export const { blocksLoaded, userBlocked, userUnblocked } = blocksSlice.actions;
 export const { selectBlockedUserIds, selectBlockedUsers, selectIsBlocked } = blocksSlice.selectors;

@@ -7,6 +7,8 @@ import { appStarted, type StartListening } from '../../../app/redux';
 import { clockSynchronized, foregroundChanged } from './connectionSlice';
 import { getPhoneTime, hasClockDrifted } from './serverTime';
 
+const UNSYNCHRONIZED_TAGS = addTagTypes.filter(tag => tag !== 'ReceivedInvites');
+
 export function addConnectionListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appStarted,
@@ -39,7 +41,7 @@ export function addConnectionListeners(startListening: StartListening): void {
   listenToEvent(startListening, 'connection.ready', (event, { dispatch }) => {
     dispatch(clockSynchronized({ serverTimeMs: Date.parse(event.serverTime), ...getPhoneTime() }));
     // Any cached query can have missed an event while the socket was closed.
-    dispatch(api.util.invalidateTags([...addTagTypes]));
+    dispatch(api.util.invalidateTags(UNSYNCHRONIZED_TAGS));
   });
 
   listenToEvent(startListening, 'connection.pong', (event, listenerApi) => {

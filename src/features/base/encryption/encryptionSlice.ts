@@ -4,6 +4,7 @@ import type { RequestErrorCode } from '../../../api/errors';
 import { getEventAction } from '../../../api/serverEvents';
 import type { MemberIdentity } from '../../../crypto/roster';
 import { roomsRemoved } from '../rooms/roomsSlice';
+import { userSynchronized } from '../session/accountSlice';
 import { type Contacts, recordIdentities } from './lib/contacts';
 import type { OpenedEnvelopes } from './lib/envelopeVerification';
 import type { CheckedRoomKeys } from './lib/rosterVerification';
@@ -18,7 +19,7 @@ interface EncryptionState {
   contacts: Contacts;
   rooms: Record<string, StoredRoomKeys>;
   /** A change deletes the room's entry, so a response that predates it is not marked `current`. */
-  keyStatuses: Partial<Record<string, 'loading' | 'current'>>;
+  keyStatuses: Partial<Record<string, 'synchronizing' | 'loading' | 'current'>>;
   loadErrorCodes: Partial<Record<string, RequestErrorCode>>;
   /** Plaintext, by room id. It is never persisted. */
   openedEnvelopes: Partial<Record<string, OpenedEnvelopes>>;
@@ -66,6 +67,17 @@ export const encryptionSlice = createSlice({
     roomKeysInvalidated(state, { payload: { roomId } }: RoomAction) {
       delete state.keyStatuses[roomId];
     },
+    keyCursorsSent(state, { payload: roomIds }: PayloadAction<string[]>) {
+      for (const roomId of roomIds) {
+        state.keyStatuses[roomId] ??= 'synchronizing';
+      }
+    },
+    roomKeysConfirmed(state, { payload: roomIds }: PayloadAction<string[]>) {
+      for (const roomId of roomIds.filter(id => state.keyStatuses[id] === 'synchronizing')) {
+        state.keyStatuses[roomId] = 'current';
+        delete state.loadErrorCodes[roomId];
+      }
+    },
     roomKeysRequested(state, { payload: { roomId } }: RoomAction) {
       state.keyStatuses[roomId] = 'loading';
     },
@@ -107,8 +119,14 @@ export const encryptionSlice = createSlice({
   extraReducers: builder => {
     builder
       .addCase(getEventAction('connection.ready'), state => {
-        state.isIdentityPublished = false;
         state.keyStatuses = {};
+      })
+      .addCase(userSynchronized, (state, { payload: { identityKey } }) => {
+        state.isIdentityPublished = identityKey !== null && identityKey === state.identityKey;
+        if (identityKey && !state.isIdentityPublished) {
+          // The response holds the shares of the identity that another phone has published.
+          state.keyStatuses = {};
+        }
       })
       .addCase(roomsRemoved, (state, { payload: roomIds }) => {
         for (const roomId of roomIds) {
@@ -134,7 +152,9 @@ export const {
   identityLoaded,
   identityPublished,
   identityReviewed,
+  keyCursorsSent,
   openedEnvelopesChanged,
+  roomKeysConfirmed,
   roomKeysFailed,
   roomKeysInvalidated,
   roomKeysLoaded,

@@ -71,7 +71,7 @@ export function loadIdentity(): AppThunk<Promise<void>> {
     });
 }
 
-/** Publishes once per connection, because another phone can have replaced the key in between. */
+/** Each synchronization tells whether another phone has replaced the published key. */
 export function publishIdentity(): AppThunk<Promise<void>> {
   return (dispatch, getState, { http, keyring }) =>
     keyring.runExclusively(PUBLICATION_LOCK, async () => {

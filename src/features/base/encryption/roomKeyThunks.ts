@@ -21,7 +21,7 @@ import { publishIdentity, requireUserId } from './identityThunks';
 import { type CheckedShare, checkRoomKeys } from './lib/rosterVerification';
 import { findShare, hasUncheckedShares } from './lib/storedRoomKeys';
 
-function selectLastLoadedEpoch(
+export function selectLastLoadedEpoch(
   state: RootState,
   roomId: string,
   envelopeSource: EnvelopeSource,
@@ -34,8 +34,11 @@ function selectLastLoadedEpoch(
     : 0;
 }
 
-/** Does nothing if the phone has the current keys, and every earlier one that it needs. */
-export function loadRoomKeys(roomId: string): AppThunk<Promise<void>> {
+/**
+ * Does nothing if the phone has the current keys, and every earlier one that it needs.
+ * `synchronized` replaces the request, unless the keys have changed since its cursor was sent.
+ */
+export function loadRoomKeys(roomId: string, synchronized?: { keys: RoomKeys; afterEpoch: number }): AppThunk<Promise<void>> {
   return (dispatch, getState, { envelopeSource, http, keyring }) =>
     keyring.runExclusively(`load:${roomId}`, async () => {
       if (!selectShouldLoadKeys(getState(), roomId, envelopeSource)) {
@@ -44,10 +47,14 @@ export function loadRoomKeys(roomId: string): AppThunk<Promise<void>> {
       const viewerId = requireUserId(getState());
       try {
         await dispatch(publishIdentity());
+        const status = getState().encryption.keyStatuses[roomId];
+        const received = status === 'synchronizing' ? synchronized : undefined;
         dispatch(roomKeysRequested({ roomId }));
-        const params = { afterEpoch: selectLastLoadedEpoch(getState(), roomId, envelopeSource) };
+        const params = {
+          afterEpoch: received?.afterEpoch ?? selectLastLoadedEpoch(getState(), roomId, envelopeSource),
+        };
         const viewer = { userId: viewerId, identityKey: keyring.getIdentity().publicKey };
-        const response = await http.request<RoomKeys>({ url: `/rooms/${roomId}/keys`, params });
+        const response = received?.keys ?? (await http.request<RoomKeys>({ url: `/rooms/${roomId}/keys`, params }));
         const keys = await checkRoomKeys(roomId, viewer, response);
         requireUserId(getState(), viewerId);
         if (getState().encryption.identityKey !== viewer.identityKey) {

@@ -9,7 +9,7 @@ import { selectActiveRoomIds } from './roomsSlice';
 const MAX_RETRY_DELAY_MS = 10_000;
 
 interface RoomWorker<Task> {
-  /** No task runs until the stored data that `selectTask` reads has been loaded. */
+  /** No task runs until the data that `selectTask` reads has been loaded. */
   selectIsLoaded: (state: RootState) => boolean;
   /** Derives the room's next task from the state, so that no trigger can be missed. */
   selectTask: (state: RootState, roomId: string) => Task | null | undefined;

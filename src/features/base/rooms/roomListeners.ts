@@ -3,13 +3,9 @@ import { listenToEvent } from '../../../app/listenToEvent';
 import type { StartListening } from '../../../app/redux';
 import { refetchOnEvent, selectLargeAudienceSize } from './audiencePacing';
 import { selectRoom } from './roomsSlice';
-import { loadRoom, loadRooms } from './roomThunks';
+import { loadRoom } from './roomThunks';
 
 export function addRoomListeners(startListening: StartListening): void {
-  listenToEvent(startListening, 'connection.ready', (_event, { dispatch }) =>
-    dispatch(loadRooms()),
-  );
-
   refetchOnEvent(startListening, 'room.updated', (roomId, { dispatch }) =>
     dispatch(loadRoom(roomId)),
   );

@@ -8,7 +8,7 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 
-import { getErrorCode, type RequestErrorCode } from '../../../api/errors';
+import { getErrorCode } from '../../../api/errors';
 import { api, type Room } from '../../../api/generated';
 import { getEventAction } from '../../../api/serverEvents';
 import { getExpiryMs, getSharing, sharingExpired } from './locationSharing';
@@ -28,7 +28,6 @@ interface RoomsState extends EntityState<Room, string> {
   /** The server reports leaving and being removed with the same event. */
   leavingRoomId?: string;
   isLoaded: boolean;
-  loadErrorCode?: RequestErrorCode;
 }
 
 const {
@@ -81,7 +80,6 @@ export const roomsSlice = createSlice({
       adapter.setAll(state, action.payload);
       enforceEncryption(state);
       state.isLoaded = true;
-      state.loadErrorCode = undefined;
     },
     encryptedRoomsRestored(state, action: PayloadAction<string[]>) {
       enforceEncryption(state, action.payload);
@@ -90,9 +88,6 @@ export const roomsSlice = createSlice({
       state.pinnedIds = state.pinnedIds.includes(roomId)
         ? state.pinnedIds.filter(id => id !== roomId)
         : [...state.pinnedIds, roomId];
-    },
-    roomsLoadFailed(state, action: PayloadAction<RequestErrorCode>) {
-      state.loadErrorCode = action.payload;
     },
   },
   extraReducers: builder => {
@@ -184,7 +179,7 @@ export const roomsSlice = createSlice({
   },
 });
 
-export const { encryptedRoomsRestored, roomPinToggled, roomsLoaded, roomsLoadFailed } =
+export const { encryptedRoomsRestored, roomPinToggled, roomsLoaded } =
   roomsSlice.actions;
 export const {
   selectIsRoomEncrypted,

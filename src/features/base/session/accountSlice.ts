@@ -1,4 +1,4 @@
-import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 
 import { api, type User } from '../../../api/generated';
 import { getEventAction } from '../../../api/serverEvents';
@@ -17,7 +17,12 @@ const isUserResponse = isAnyOf(
 export const accountSlice = createSlice({
   name: 'account',
   initialState: (): AccountState => ({ user: null }),
-  reducers: {},
+  reducers: {
+    /** Follows each connection, whether or not the user has changed. */
+    userSynchronized(state, action: PayloadAction<User>) {
+      state.user = action.payload;
+    },
+  },
   extraReducers: builder => {
     builder
       .addCase(getEventAction('user.updated'), (state, { payload }) => {
@@ -34,3 +39,5 @@ export const accountSlice = createSlice({
       });
   },
 });
+
+export const { userSynchronized } = accountSlice.actions;

@@ -1,10 +1,10 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { api } from '../../../api/generated';
-import { FETCH_ONCE } from '../../../api/queryOptions';
 import { listenToEvent } from '../../../app/listenToEvent';
 import { appStarted, type StartListening } from '../../../app/redux';
 import { getBackoffDelayMs } from '../../../utils/backoff';
+import { userSynchronized } from './accountSlice';
 import {
   endSession,
   restoreSession,
@@ -48,11 +48,13 @@ export function addSessionListeners(startListening: StartListening): void {
     }
   });
 
-  listenToEvent(startListening, 'connection.ready', async (_event, { dispatch }) => {
-    const { data: user } = await dispatch(api.endpoints.getMe.initiate(undefined, FETCH_ONCE));
-    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-    if (user && user.timeZone !== timeZone) {
-      await dispatch(api.endpoints.updateMe.initiate({ userUpdate: { timeZone } }));
-    }
+  startListening({
+    actionCreator: userSynchronized,
+    async effect({ payload: user }, { dispatch }) {
+      const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+      if (user.timeZone !== timeZone) {
+        await dispatch(api.endpoints.updateMe.initiate({ userUpdate: { timeZone } }));
+      }
+    },
   });
 }

@@ -8,9 +8,9 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { Skeleton } from '../../../components/Skeleton';
 import { makeStyles } from '../../../theme/theme';
-import { selectIsOffline } from '../../base/connection/connectionSlice';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { useToast } from '../../base/toast/useToast';
+import { selectChatErrorCode } from '../chatSelectors';
 import { selectRoomChat } from '../chatSlice';
 import { syncRoom } from '../historyThunks';
 import { BUBBLE_RADIUS } from './message/bubbleTheme';
@@ -30,9 +30,8 @@ export function ChatPlaceholder({ isLoading }: { isLoading: boolean }) {
   const dispatch = useAppDispatch();
   const { showError } = useToast();
   const { id: roomId, encrypted } = useRoom();
-  const { lastEventId, syncErrorCode } = useAppSelector(state => selectRoomChat(state, roomId));
-  const errorCode = useAppSelector(selectIsOffline) ? 'no_connection' : syncErrorCode;
-  const isLoaded = lastEventId !== null;
+  const errorCode = useAppSelector(state => selectChatErrorCode(state, roomId));
+  const isLoaded = useAppSelector(state => selectRoomChat(state, roomId).lastEventId !== null);
 
   if (isLoading || (!isLoaded && !errorCode)) {
     return (

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { selectIsOnline } from '../../base/connection/connectionSlice';
-import { selectHasGapAfter } from '../chatSelectors';
+import { selectChatErrorCode, selectHasGapAfter } from '../chatSelectors';
 import { selectRoomChat } from '../chatSlice';
 import { loadFirstUnreadPages } from '../historyThunks';
 
@@ -13,9 +13,13 @@ export function useUnreadHistory(
 ): 'ready' | 'loading' | 'unavailable' {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
+  // The snapshot that replaces a preview usually holds the first unread message.
+  const isAwaitingSnapshot = useAppSelector(
+    state => isOnline && selectRoomChat(state, roomId).preview !== null && !selectChatErrorCode(state, roomId),
+  );
   const isMissing = useAppSelector(
     state =>
-      isNeeded && selectHasGapAfter(state, roomId, selectRoomChat(state, roomId).lastReadSequence),
+      isNeeded && !isAwaitingSnapshot && selectHasGapAfter(state, roomId, selectRoomChat(state, roomId).lastReadSequence),
   );
   const [hasFinished, setHasFinished] = useState(false);
 
@@ -32,6 +36,9 @@ export function useUnreadHistory(
     };
   }, [dispatch, isMissing, isOnline, roomId]);
 
+  if (isAwaitingSnapshot) {
+    return 'loading';
+  }
   if (!isMissing) {
     return 'ready';
   }

@@ -17,7 +17,6 @@ function serializeChat(chat: RoomChat): string {
   const storedChat: RoomChat = {
     ...trimHistory(chat),
     pendingEvents: [],
-    isStale: true,
     syncErrorCode: null,
   };
   const json = serializeStoredValue('roomChat', storedChat);

@@ -42,10 +42,21 @@ export function receiveAcknowledgement(chat: RoomChat, message: Message): RoomCh
     : chat;
 }
 
-function applySnapshot(chat: RoomChat, sync: ChatSync, startSequence: number): RoomChat {
-  const messages = chat.messages.filter(message => message.sequence > sync.eventId);
+function applySnapshot(chat: RoomChat, sync: ChatSync, requestedEventId: number): RoomChat {
+  // Events that were applied while the request ran can have removed a message of the snapshot.
+  if ((chat.lastEventId ?? 0) > Math.max(sync.eventId, requestedEventId)) {
+    return chat;
+  }
   return upsertMessages(
-    { ...chat, messages, startSequence, detachedRange: null, lastEventId: sync.eventId },
+    {
+      ...chat,
+      messages: chat.messages.filter(message => message.sequence > sync.eventId),
+      startSequence: sync.snapshotStartSequence ?? 0,
+      detachedRange: null,
+      lastEventId: sync.eventId,
+      isStale: chat.isStale && !sync.preview,
+      preview: sync.preview ?? null,
+    },
     sync.messages,
   );
 }
@@ -64,7 +75,7 @@ export function receiveSync(chat: RoomChat, sync: ChatSync, requestedEventId: nu
   const syncedChat =
     sync.snapshotStartSequence === null
       ? applyChanges(chat, sync, requestedEventId)
-      : applySnapshot(chat, sync, sync.snapshotStartSequence);
+      : applySnapshot(chat, sync, requestedEventId);
   return {
     ...receiveEvents(syncedChat, []),
     syncErrorCode: null,

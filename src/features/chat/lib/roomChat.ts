@@ -1,5 +1,5 @@
 import type { RequestErrorCode } from '../../../api/errors';
-import type { Message, MessageRemoval, Quote, ReadPosition } from '../../../api/generated';
+import type { ChatPreview, Message, MessageRemoval, Quote, ReadPosition } from '../../../api/generated';
 import type { ServerEventOf } from '../../../api/serverEvents';
 
 /** The size of the server's snapshot, which is enough to count unread messages up to "99+". */
@@ -38,6 +38,10 @@ export interface RoomChat {
   viewerId: string | null;
   /** The latest `expiresAt` of the content that the phone has removed by its own clock. */
   expiredUntilMs: number;
+  /** Set while the phone has only what the Rooms list shows, and no history. */
+  preview: ChatPreview | null;
+  /** When the user last entered the room. */
+  openedAtMs: number;
 }
 
 export const EMPTY_ROOM_CHAT: RoomChat = {
@@ -46,13 +50,15 @@ export const EMPTY_ROOM_CHAT: RoomChat = {
   detachedRange: null,
   lastEventId: null,
   pendingEvents: [],
-  isStale: true,
+  isStale: false,
   syncErrorCode: null,
   lastReadSequence: 0,
   unreportedReadMessageId: null,
   readPositions: [],
   viewerId: null,
   expiredUntilMs: 0,
+  preview: null,
+  openedAtMs: 0,
 };
 
 function refreshQuote(message: Message, updates: Map<string, Message>): Message {
@@ -91,7 +97,8 @@ export function removeMessages(chat: RoomChat, removals: MessageRemoval[]): Room
       const quoteRemovalReason = message.quote && reasons.get(message.quote.id);
       return quoteRemovalReason ? { ...message, quote: null, quoteRemovalReason } : message;
     });
-  return { ...chat, messages };
+  // A preview lacks the previous message, and cannot tell whether a removed one was unread.
+  return { ...chat, messages, isStale: chat.isStale || chat.preview !== null };
 }
 
 /** Includes quotes, whose originals can be outside the loaded history. */

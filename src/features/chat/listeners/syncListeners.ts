@@ -1,8 +1,9 @@
 import { getErrorCode } from '../../../api/errors';
 import type { StartListening } from '../../../app/redux';
+import { selectIsSynchronized } from '../../base/connection/syncSlice';
 import { addRoomWorker } from '../../base/rooms/addRoomWorker';
 import { waitForRequestSlot } from '../../base/rooms/audiencePacing';
-import { selectIsCacheLoaded } from '../chatSelectors';
+import { selectIsCacheLoaded, selectNeedsHistory } from '../chatSelectors';
 import { readReported, selectRoomChat } from '../chatSlice';
 import { syncRoom } from '../historyThunks';
 
@@ -11,10 +12,11 @@ const READ_REPORT_INTERVAL_MS = 2000;
 
 export function addSyncListeners(startListening: StartListening): void {
   addRoomWorker(startListening, {
-    selectIsLoaded: selectIsCacheLoaded,
+    selectIsLoaded: selectIsSynchronized,
     selectTask(state, roomId) {
       const { isStale, pendingEvents } = selectRoomChat(state, roomId);
-      return isStale || pendingEvents.length > 0 ? roomId : null;
+      const isDue = isStale || pendingEvents.length > 0 || selectNeedsHistory(state, roomId);
+      return isDue ? roomId : null;
     },
     runTask: (roomId, { dispatch }) => dispatch(syncRoom(roomId)),
   });

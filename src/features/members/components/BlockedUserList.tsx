@@ -10,19 +10,22 @@ import { ListRow } from '../../../components/ListRow';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { selectBlockedUsers } from '../../base/blocks/blocksSlice';
-import { loadBlockedUsers, unblockUser } from '../../base/blocks/blockThunks';
+import { unblockUser } from '../../base/blocks/blockThunks';
 import { selectIsOffline } from '../../base/connection/connectionSlice';
 import { OfflineBanner } from '../../base/connection/OfflineBanner';
+import { selectSyncErrorCode } from '../../base/connection/syncSlice';
+import { synchronizeState } from '../../base/connection/syncThunks';
 
 export function BlockedUserList() {
   const dispatch = useAppDispatch();
   const users = useAppSelector(selectBlockedUsers);
-  const { isLoaded, loadErrorCode } = useAppSelector(state => state.blocks);
-  const errorCode = useAppSelector(selectIsOffline) ? 'no_connection' : loadErrorCode;
+  const isLoaded = useAppSelector(state => state.blocks.isLoaded);
+  const syncErrorCode = useAppSelector(selectSyncErrorCode);
+  const errorCode = useAppSelector(selectIsOffline) ? 'no_connection' : syncErrorCode;
 
   if (!isLoaded) {
     return errorCode ? (
-      <ErrorState error={{ code: errorCode }} onRetry={() => dispatch(loadBlockedUsers())} />
+      <ErrorState error={{ code: errorCode }} onRetry={() => dispatch(synchronizeState())} />
     ) : (
       <ListSkeleton rowCount={2} />
     );

@@ -13,7 +13,7 @@ import { useRefreshControl } from '../../../components/useRefreshControl';
 import { selectIsForeground } from '../../../features/base/connection/connectionSlice';
 import { OfflineBanner } from '../../../features/base/connection/OfflineBanner';
 import { selectAudibleRoom } from '../../../features/base/mediaSession/mediaSessionSlice';
-import { loadRooms } from '../../../features/base/rooms/roomThunks';
+import { synchronizeState } from '../../../features/base/connection/syncThunks';
 import { selectRoomsByActivity } from '../../../features/chat/chatSelectors';
 import { useRoomOrder } from '../../../features/rooms/useRoomOrder';
 import { makeStyles } from '../../../theme/theme';
@@ -34,7 +34,7 @@ export function RoomList() {
   const audibleRoom = useAppSelector(selectAudibleRoom);
   const refreshControl = useRefreshControl(() => {
     refreshOrder();
-    return dispatch(loadRooms());
+    return dispatch(synchronizeState());
   });
   const [query, setQuery] = useState('');
 

@@ -6,7 +6,8 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ErrorState } from '../../../components/ErrorState';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { selectIsOffline } from '../../../features/base/connection/connectionSlice';
-import { loadRooms } from '../../../features/base/rooms/roomThunks';
+import { selectSyncErrorCode } from '../../../features/base/connection/syncSlice';
+import { synchronizeState } from '../../../features/base/connection/syncThunks';
 import { useMainNavigation } from '../../../navigation/types';
 
 /** The Rooms list while it has no room: loading, failed or empty. */
@@ -15,12 +16,12 @@ export function RoomListPlaceholder() {
   const navigation = useMainNavigation();
   const isLoaded = useAppSelector(state => state.rooms.isLoaded);
   const errorCode = useAppSelector(state =>
-    selectIsOffline(state) ? 'no_connection' : state.rooms.loadErrorCode,
+    selectIsOffline(state) ? 'no_connection' : selectSyncErrorCode(state),
   );
 
   if (!isLoaded) {
     return errorCode ? (
-      <ErrorState error={{ code: errorCode }} onRetry={() => dispatch(loadRooms())} />
+      <ErrorState error={{ code: errorCode }} onRetry={() => dispatch(synchronizeState())} />
     ) : (
       <ListSkeleton />
     );

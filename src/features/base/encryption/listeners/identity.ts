@@ -1,6 +1,6 @@
 import { RequestError } from '../../../../api/errors';
-import { listenToEvent } from '../../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../../app/redux';
+import { userSynchronized } from '../../session/accountSlice';
 import { signedOut } from '../../session/sessionSlice';
 import { deleteIdentity, loadIdentity, publishIdentity, saveTrustRecord } from '../identityThunks';
 
@@ -30,9 +30,10 @@ export function addIdentityListeners(startListening: StartListening): void {
   });
 
   // Every account publishes a key, so that it is ready when a host admits the user to a room.
-  listenToEvent(startListening, 'connection.ready', (_event, { dispatch }) =>
-    dispatch(publishIdentity()).catch(rethrowUnexpectedError),
-  );
+  startListening({
+    actionCreator: userSynchronized,
+    effect: (_action, { dispatch }) => dispatch(publishIdentity()).catch(rethrowUnexpectedError),
+  });
 
   startListening({
     predicate: (_action, { encryption, rooms }, previousState) =>

@@ -4,6 +4,7 @@ import type { RootState, StartListening } from '../../../../app/redux';
 import { encodeBase64 } from '../../../../crypto/encoding';
 import { type Payload, readEpoch } from '../../../../crypto/envelope';
 import type { KeySource } from '../../../../crypto/Keyring';
+import { selectIsSynchronized } from '../../connection/syncSlice';
 import { addRoomWorker } from '../../rooms/addRoomWorker';
 import { selectIsRoomEncrypted } from '../../rooms/roomsSlice';
 import {
@@ -76,10 +77,8 @@ export function addRoomKeyListeners(
   startListening: StartListening,
   envelopeSource: EnvelopeSource,
 ): void {
-  const { selectIsLoaded } = envelopeSource;
-
   addRoomWorker(startListening, {
-    selectIsLoaded,
+    selectIsLoaded: selectIsSynchronized,
     selectTask: (state, roomId) =>
       selectIsRoomEncrypted(state, roomId) && selectShouldLoadKeys(state, roomId, envelopeSource)
         ? roomId
@@ -88,7 +87,7 @@ export function addRoomKeyListeners(
   });
 
   addRoomWorker(startListening, {
-    selectIsLoaded,
+    selectIsLoaded: envelopeSource.selectIsLoaded,
     selectTask: (state, roomId) => (listDueKeyGrants(state, roomId).length > 0 ? roomId : null),
     async runTask(roomId, listenerApi) {
       const memberCount = selectRoster(listenerApi.getState(), roomId).length;

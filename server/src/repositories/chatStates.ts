@@ -1,0 +1,114 @@
+import { and, eq, sql } from 'drizzle-orm';
+
+import type { Database } from '../db/client.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
+import { blocks } from '../db/tables/blocks.js';
+import { chatEvents } from '../db/tables/messages.js';
+import { memberships, rooms } from '../db/tables/rooms.js';
+import type { ChatSync } from '../schemas/messages.js';
+import { isUnreadMention, RECENT_MESSAGE_COUNT, selectNewestMessages } from './newestMessages.js';
+import { isRoomNotDeleted } from './rooms.js';
+
+export const MAX_RESUME_CHANGE_COUNT = 500;
+
+const isActiveViewer = and(
+  eq(memberships.userId, sql.placeholder('userId')),
+  eq(memberships.status, 'active'),
+);
+
+/** Equals `listFurthestReadPositions`. */
+const readPositions = sql<ChatSync['readPositions']>`to_json(array(
+  select json_build_object('userId', reader.user_id, 'sequence', reader.last_read_sequence)
+  from ${memberships} reader
+  where reader.room_id = ${rooms.id} and reader.status = 'active' and reader.last_read_sequence > 0
+  order by reader.last_read_sequence desc
+  limit case when not ${rooms.encrypted} then 2 end
+))`;
+
+const missedEventCount = sql`${rooms.lastEventId} - cursors.event_id`;
+
+const changedIds = sql<string[] | null>`case
+  when ${missedEventCount} between 0 and ${sql.raw(String(MAX_RESUME_CHANGE_COUNT))} then (
+    select coalesce(json_agg(distinct message_id) filter (where message_id is not null), '[]')
+    from ${chatEvents} event left join unnest(event.message_ids) message_id on true
+    where event.room_id = ${rooms.id} and event.event_id > cursors.event_id
+    having count(distinct event.event_id) = ${missedEventCount}
+  )
+end`;
+
+const queryChatStates = definePreparedQuery('list_chat_states', db =>
+  db
+    .select({
+      roomId: rooms.id,
+      eventId: rooms.lastEventId,
+      lastReadSequence: memberships.lastReadSequence,
+      readPositions,
+      changedIds,
+    })
+    .from(memberships)
+    .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), isRoomNotDeleted))
+    .innerJoin(
+      sql`unnest(${sql.placeholder('roomIds')}::uuid[], ${sql.placeholder('eventIds')}::int[])
+        with ordinality cursors (room_id, event_id, position)`,
+      sql`cursors.room_id = ${rooms.id}`,
+    )
+    .where(isActiveViewer)
+    .orderBy(sql`cursors.position`),
+);
+
+export interface ChatState extends Pick<ChatSync, 'eventId' | 'lastReadSequence' | 'readPositions'> {
+  roomId: string;
+  /** The messages that changed after the cursor. null if the log cannot cover that range. */
+  changedIds: string[] | null;
+}
+
+/** Keeps the order of `cursors`, and omits a room in which the user is not active. */
+export function listChatStates(
+  db: Database,
+  userId: string,
+  cursors: { roomId: string; lastEventId: number | null }[],
+): Promise<ChatState[]> {
+  const roomIds = cursors.map(cursor => cursor.roomId);
+  const eventIds = cursors.map(cursor => cursor.lastEventId);
+  return queryChatStates(db, { userId, roomIds, eventIds });
+}
+
+const isNotBlocked = sql`not exists (
+  select from ${blocks} block
+  where block.blocker_id = ${memberships.userId} and block.blocked_id in (author_id, asker_id)
+)`;
+
+const queryChatPreviews = definePreparedQuery('list_chat_previews', db =>
+  db
+    .select({
+      roomId: memberships.roomId,
+      latestId: sql<string | null>`preview.latest_id`,
+      mentionId: sql<string | null>`(${selectNewestMessages(1, and(isUnreadMention, isNotBlocked))})`,
+      olderUnreadCount: sql<number>`preview.older_unread_count::int`,
+    })
+    .from(memberships)
+    .innerJoin(
+      sql`lateral (
+        select
+          min(id::text) filter (where position = 1) as latest_id,
+          count(*) filter (
+            where position > 1
+              and sequence > ${memberships.lastReadSequence}
+              and created_at >= ${memberships.joinedAt}
+              and author_id is distinct from ${memberships.userId}
+          ) as older_unread_count
+        from (
+          select *, row_number() over (order by sequence desc) as position
+          from (${selectNewestMessages(RECENT_MESSAGE_COUNT, sql`true`, sql`*`)}) recent
+          where ${isNotBlocked}
+        ) shown
+      ) preview`,
+      sql`true`,
+    )
+    .where(and(isActiveViewer, sql`${memberships.roomId} = any(${sql.placeholder('roomIds')})`)),
+);
+
+/** Finds each room's newest message and unread mention, and counts the unread ones before the former. */
+export function listChatPreviews(db: Database, userId: string, roomIds: string[], now: Date) {
+  return queryChatPreviews(db, { userId, roomIds, now });
+}

@@ -1,0 +1,11 @@
+import type { SyncCursors } from '../src/schemas/sync.js';
+
+export const NEW_PHONE_CURSORS: Required<SyncCursors> = {
+  user: '',
+  blockedUsers: '',
+  invites: '',
+  rooms: {},
+  chats: { histories: [], previews: {} },
+  keys: {},
+  notifications: { shownIds: [], createdSince: null },
+};

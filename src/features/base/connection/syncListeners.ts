@@ -1,0 +1,32 @@
+import { listenToEvent } from '../../../app/listenToEvent';
+import type { RootState, StartListening } from '../../../app/redux';
+import { getBackoffDelayMs } from '../../../utils/backoff';
+import { selectIsOnline } from './connectionSlice';
+import { selectIsSynchronized } from './syncSlice';
+import { synchronizeState } from './syncThunks';
+
+const MAX_RETRY_DELAY_MS = 10_000;
+
+function selectIsSyncDue(state: RootState): boolean {
+  return selectIsOnline(state) && !selectIsSynchronized(state);
+}
+
+/** Synchronizes on each `connection.ready`, once the stored cursors have been loaded. */
+export function addSynchronizationListener(
+  startListening: StartListening,
+  selectIsLoaded: (state: RootState) => boolean,
+): void {
+  listenToEvent(startListening, 'connection.ready', async (_event, listenerApi) => {
+    const { cancelActiveListeners, condition, dispatch, getState, pause } = listenerApi;
+    cancelActiveListeners();
+    if (!selectIsLoaded(getState())) {
+      await condition((_action, state) => selectIsLoaded(state));
+    }
+    for (let failureCount = 0; selectIsSyncDue(getState()); failureCount += 1) {
+      await pause(dispatch(synchronizeState()));
+      if (selectIsSyncDue(getState())) {
+        await listenerApi.delay(getBackoffDelayMs(failureCount, MAX_RETRY_DELAY_MS));
+      }
+    }
+  });
+}
