@@ -4,6 +4,7 @@ export const NEW_PHONE_CURSORS: Required<SyncCursors> = {
   user: '',
   blockedUsers: '',
   invites: '',
+  emergencies: '',
   rooms: {},
   chats: { histories: [], previews: {} },
   keys: {},

@@ -38,6 +38,18 @@ it('waits longer after each failed attempt', () => {
   expect(delaysMs[2]).toBeGreaterThan(delaysMs[1]);
 });
 
+it('returns after about the time that a busy server names', () => {
+  const { client } = startClient();
+  client.reconnect();
+  const deferredAtMs = Date.now();
+
+  FakeWebSocket.getLatest().receive({ type: 'connection.deferred', retryAfterMs: 5000 });
+  jest.advanceTimersToNextTimer();
+
+  expect(FakeWebSocket.instances).toHaveLength(3);
+  expect(Math.abs(Date.now() - deferredAtMs - 5000)).toBeLessThanOrEqual(1000);
+});
+
 it('reports a disconnect when a ping is not answered', () => {
   const { callbacks } = startClient();
 

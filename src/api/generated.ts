@@ -2598,6 +2598,7 @@ export type SyncChanges = {
   /** Sorted by id. */
   blockedUsers?: Profile[];
   invites?: ReceivedInvite[];
+  emergencies?: Emergency[];
   rooms?: {
     items: Room[];
     removedIds: string[];
@@ -2634,6 +2635,8 @@ export type SyncCursors = {
   blockedUsers?: string;
   /** The first 16 hexadecimal digits of the SHA-256 of the JSON of the client's copy. */
   invites?: string;
+  /** The first 16 hexadecimal digits of the SHA-256 of the JSON of the client's copy. */
+  emergencies?: string;
   rooms?: {
     [key: string]: string;
   };

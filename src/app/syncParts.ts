@@ -4,6 +4,7 @@ import { keySyncPart } from '../features/base/encryption/keySyncPart';
 import { roomSyncPart } from '../features/base/rooms/roomSyncPart';
 import { userSyncPart } from '../features/base/session/userSyncPart';
 import { chatSyncPart } from '../features/chat/chatSyncPart';
+import { emergencySyncPart } from '../features/emergency/emergencySyncPart';
 import { inviteSyncPart } from '../features/invites/inviteSyncPart';
 import { notificationSyncPart } from '../features/notifications/notificationSyncPart';
 
@@ -15,6 +16,7 @@ export const syncParts: SyncPart[] = [
   userSyncPart,
   blockSyncPart,
   roomSyncPart,
+  emergencySyncPart,
   inviteSyncPart,
   chatSyncPart,
   keySyncPart,

@@ -1,9 +1,10 @@
 import { once } from 'node:events';
 
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { startTestServer } from '../../test/startTestServer.js';
 import { TestSocket } from '../../test/TestSocket.js';
+import { MAX_PENDING_COUNT } from './AdmissionControl.js';
 
 const MESSAGE_TOO_BIG_CLOSE_CODE = 1009;
 
@@ -61,4 +62,47 @@ it("sends a room's events to its members only", async () => {
   await host.patch(`/rooms/${room.id}`, { name: 'Renamed' });
 
   expect(await socket.listEvents('room.updated')).toEqual([]);
+});
+
+describe('while the limit of connecting phones is reached', () => {
+  let finishSynchronizations;
+
+  async function waitForDeferral() {
+    const socket = new TestSocket(server.url, (await server.createUser()).token);
+    return socket.waitForEvent('connection.deferred');
+  }
+
+  beforeEach(() => {
+    const synchronization = new Promise(resolve => (finishSynchronizations = resolve));
+    for (let index = 0; index < MAX_PENDING_COUNT; index += 1) {
+      void server.context.admission.runSynchronization(`user-${index}`, () => synchronization);
+    }
+    return () => finishSynchronizations();
+  });
+
+  it('defers a new connection with a retry time', async () => {
+    expect((await waitForDeferral()).retryAfterMs).toBeGreaterThanOrEqual(500);
+  });
+
+  it('spreads the retry times of many phones', () => {
+    const { admission } = server.context;
+
+    const delaysMs = Array.from({ length: 100 }, () => admission.reserveRetryDelayMs());
+
+    expect(delaysMs.at(-1)).toBeGreaterThan(delaysMs[0]);
+  });
+
+  it('answers the synchronization of an admitted phone', async () => {
+    const user = await server.createUser();
+
+    expect((await user.post('/sync', {})).status).toBe(200);
+  });
+
+  it('admits a connection when the others have finished', async () => {
+    finishSynchronizations();
+
+    const socket = new TestSocket(server.url, (await server.createUser()).token);
+
+    expect((await socket.waitForAdmission()).type).toBe('connection.ready');
+  });
 });

@@ -7,8 +7,10 @@ import { users } from '../db/tables/users.js';
 import type { Profile } from '../schemas/users.js';
 import { profileColumns } from './users.js';
 
+type UserIdOperand = Column | Placeholder | string;
+
 /** The condition that one user has blocked another. */
-export function hasBlocked(blockerId: Column | Placeholder | string, blockedId: Column | string): SQL {
+export function hasBlocked(blockerId: UserIdOperand, blockedId: UserIdOperand): SQL {
   const isPair = and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
   return sql`exists (select from ${blocks} where ${isPair})`;
 }

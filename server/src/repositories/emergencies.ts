@@ -1,6 +1,7 @@
 import { and, desc, eq, inArray, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
 import { emergencies, type EmergencyRow } from '../db/tables/emergencies.js';
 import { memberships, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
@@ -10,12 +11,12 @@ import { isRoomNotDeleted } from './rooms.js';
 import { profileColumns } from './users.js';
 
 /** Newest first. */
-async function listEmergencies(
+function selectEmergencies(
   db: Database,
   condition: SQL,
   isPositionVisible = sql`true`,
-): Promise<Emergency[]> {
-  const rows = await db
+) {
+  return db
     .select({
       id: emergencies.id,
       roomId: emergencies.roomId,
@@ -29,14 +30,18 @@ async function listEmergencies(
     .innerJoin(users, eq(users.id, emergencies.senderId))
     .where(condition)
     .orderBy(desc(emergencies.createdAt));
-  return rows.map(row => ({ ...row, createdAt: row.createdAt.toISOString() }));
 }
 
-export function listRoomEmergencies(db: Database, roomId: string): Promise<Emergency[]> {
-  return listEmergencies(db, eq(emergencies.roomId, roomId));
+function toEmergency(row: Awaited<ReturnType<typeof selectEmergencies>>[number]): Emergency {
+  return { ...row, createdAt: row.createdAt.toISOString() };
 }
 
-export function listVisibleEmergencies(db: Database, viewerId: string): Promise<Emergency[]> {
+export async function listRoomEmergencies(db: Database, roomId: string): Promise<Emergency[]> {
+  return (await selectEmergencies(db, eq(emergencies.roomId, roomId))).map(toEmergency);
+}
+
+const queryVisibleEmergencies = definePreparedQuery('list_visible_emergencies', db => {
+  const viewerId = sql.placeholder('viewerId');
   const roomIds = db
     .select({ id: rooms.id })
     .from(memberships)
@@ -46,7 +51,11 @@ export function listVisibleEmergencies(db: Database, viewerId: string): Promise<
     );
   const { senderId } = emergencies;
   const hasNoBlock = sql`not ${hasBlocked(viewerId, senderId)} and not ${hasBlocked(senderId, viewerId)}`;
-  return listEmergencies(db, inArray(emergencies.roomId, roomIds), hasNoBlock);
+  return selectEmergencies(db, inArray(emergencies.roomId, roomIds), hasNoBlock);
+});
+
+export async function listVisibleEmergencies(db: Database, viewerId: string): Promise<Emergency[]> {
+  return (await queryVisibleEmergencies(db, { viewerId })).map(toEmergency);
 }
 
 export async function upsertEmergency(db: Database, row: EmergencyRow): Promise<void> {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './common.js';
+import { emergencySchema } from './emergencies.js';
 import { roomKeysSchema } from './encryption.js';
 import { receivedInviteSchema } from './invites.js';
 import { chatSyncSchema } from './messages.js';
@@ -51,6 +52,7 @@ export const syncCursorsSchema = z
     user: contentHashSchema,
     blockedUsers: contentHashSchema,
     invites: contentHashSchema,
+    emergencies: contentHashSchema,
     rooms: z.record(idSchema, contentHashSchema),
     chats: chatCursorsSchema,
     keys: keyCursorsSchema,
@@ -64,6 +66,7 @@ export const syncChangesSchema = z
     user: userSchema,
     blockedUsers: z.array(profileSchema).describe('Sorted by id.'),
     invites: z.array(receivedInviteSchema),
+    emergencies: z.array(emergencySchema),
     rooms: z.object({ items: z.array(roomSchema), removedIds: z.array(idSchema) }),
     chats: z.record(idSchema, chatSyncSchema),
     keys: z.record(idSchema, roomKeysSchema),

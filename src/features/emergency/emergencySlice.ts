@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { getErrorCode, type RequestErrorCode } from '../../api/errors';
 import { api, type Emergency } from '../../api/generated';
@@ -76,3 +76,5 @@ export const emergencySlice = createSlice({
 });
 
 export const { attemptEnded, emergenciesLoaded } = emergencySlice.actions;
+
+export const emergenciesOutdated = createAction('emergency/emergenciesOutdated');

@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../context.js';
 import { hashContent } from '../../lib/hash.js';
 import { listBlockedProfiles } from '../../repositories/blocks.js';
+import { listVisibleEmergencies } from '../../repositories/emergencies.js';
 import type { Room } from '../../schemas/rooms.js';
 import type { SyncChanges, SyncCursors } from '../../schemas/sync.js';
 import { getUser } from '../accounts/users.js';
@@ -52,6 +53,7 @@ export async function loadChanges(
       cursors.invites,
       async () => (await listReceivedInvites(context, userId)).items,
     ),
+    emergencies: await loadIfChanged(cursors.emergencies, () => listVisibleEmergencies(context.db, userId)),
     rooms: cursors.rooms && diffRooms(rooms, cursors.rooms),
     chats: cursors.chats && (await syncChats(context, userId, roomIds, cursors.chats)),
     keys: cursors.keys && (await syncRoomKeys(context, userId, encryptedRoomIds, cursors.keys)),

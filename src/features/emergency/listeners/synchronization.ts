@@ -8,7 +8,7 @@ import { selectIsOnline } from '../../base/connection/connectionSlice';
 import { toastShown } from '../../base/toast/toastSlice';
 import { withdrawNotifications } from '../../notifications/notificationThunks';
 import { selectEmergencies, selectIsOwnEmergency } from '../emergencySelectors';
-import { emergenciesLoaded } from '../emergencySlice';
+import { emergenciesLoaded, emergenciesOutdated } from '../emergencySlice';
 
 const RETRY_DELAY_MS = 5000;
 
@@ -16,7 +16,7 @@ const membersChanged = getEventAction('members.changed');
 
 /** Each emergency event is included, because it outdates a response that is on its way. */
 const isReloadEvent = isAnyOf(
-  getEventAction('connection.ready'),
+  emergenciesOutdated,
   getEventAction('membership.updated'),
   getEventAction('emergency.updated'),
   getEventAction('emergency.cleared'),
