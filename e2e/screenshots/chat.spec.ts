@@ -151,10 +151,13 @@ test('attachments and failures', async ({ openPhone, tcpProxy, server }) => {
 });
 
 test('loading and error', async ({ openPhone, server }) => {
-  const { user } = await createChatRoom(server);
+  const user = await server.createUser({ displayName: 'Alex' });
   const heldRoutes = [];
   const prepare = page => page.route('**/chat', route => void heldRoutes.push(route));
   const phone = await openPhone(user, { prepare });
+  // A room that existed at the connection would have come with its preview.
+  await phone.getText('Create or join a room').waitFor();
+  await createChatRoom(server, { members: [user] });
   await openChat(phone);
   await captureScreen(phone, 'chat-loading');
   const failRoute = route => route.fulfill({ status: 500, json: { error: { code: 'internal' } } });

@@ -2,7 +2,6 @@ import {
   createChatResponses,
   createMessageEvent,
   createTestMessage,
-  createTestSnapshot,
 } from '../../test/chatFixtures';
 import { createTestRuntime } from '../../test/createTestRuntime';
 import { FakeWebSocket } from '../../test/FakeWebSocket';
@@ -20,8 +19,8 @@ let store, dependencies;
 const flushListeners = () => jest.advanceTimersByTimeAsync(500);
 const receiveEvent = event => FakeWebSocket.getLatest().receive(event);
 const correctClock = () => jest.setSystemTime(SERVER_TIME_MS);
-const getLastResumeRequest = () =>
-  dependencies.http.request.mock.calls.flat().findLast(({ url }) => url.endsWith('/chat'));
+const getLastSyncRequest = () =>
+  dependencies.http.request.mock.calls.flat().findLast(({ url }) => url === '/sync');
 
 async function reconnectSocket(time = serverTime) {
   dependencies.realtime.reconnect();
@@ -35,10 +34,9 @@ beforeEach(async () => {
   const responses = createChatResponses([createTestMessage(1, { expiresAt })]);
   ({ store, dependencies } = await createTestRuntime({}, responses));
   await reconnectSocket();
-  const noChanges = createTestSnapshot([], { eventId: 1, snapshotStartSequence: null });
   const sendRequest = dependencies.http.request.getMockImplementation();
   dependencies.http.request.mockImplementation(async request =>
-    request.params?.lastEventId ? noChanges : sendRequest(request),
+    request.data?.chats?.histories[0]?.lastEventId ? {} : sendRequest(request),
   );
 });
 afterEach(() => jest.clearAllTimers());
@@ -91,5 +89,5 @@ it('resumes as usual after a timely expiry', async () => {
 
   await reconnectSocket(expiresAt);
 
-  expect(getLastResumeRequest().params).toEqual({ lastEventId: 1 });
+  expect(getLastSyncRequest().data.chats.histories).toMatchObject([{ lastEventId: 1 }]);
 });

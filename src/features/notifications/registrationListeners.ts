@@ -1,5 +1,6 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
 
+import { api } from '../../api/generated';
 import type { RootState, StartListening } from '../../app/redux';
 import { foregroundChanged, selectIsForeground } from '../base/connection/connectionSlice';
 import { microphonePermissionChecked } from '../base/mediaSession/mediaSessionSlice';
@@ -45,7 +46,7 @@ export function addRegistrationListeners(startListening: StartListening): void {
 
   // Each connection loads the user, whose token the server may have cleared.
   startListening({
-    actionCreator: userSynchronized,
+    matcher: isAnyOf(userSynchronized, api.endpoints.getMe.matchFulfilled),
     effect: (_action, { dispatch }) => dispatch(synchronizePushToken()),
   });
 
