@@ -53,13 +53,15 @@ export function createUnstartedRuntime(
       mockService,
     ),
   );
-  jest.spyOn(runtime.dependencies.http, 'request').mockImplementation(({ method = 'GET', url, data }) => {
-    const key = `${method} ${url}`;
-    if (key === 'POST /sync' && !(key in responses)) {
-      return createSyncChanges(responses, data as SyncCursors);
-    }
-    return key in responses ? Promise.resolve(responses[key]) : new Promise(() => {});
-  });
+  jest
+    .spyOn(runtime.dependencies.http, 'request')
+    .mockImplementation(({ method = 'GET', url, data }) => {
+      const key = `${method} ${url}`;
+      if (key === 'POST /sync' && !(key in responses)) {
+        return createSyncChanges(responses, data as SyncCursors);
+      }
+      return key in responses ? Promise.resolve(responses[key]) : new Promise(() => {});
+    });
   return runtime;
 }
 

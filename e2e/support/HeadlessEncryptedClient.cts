@@ -31,7 +31,11 @@ export class HeadlessEncryptedClient extends HeadlessChatClient {
     };
     super(serverUrl, user, room, {
       slices: [api, documentSlice, mapSlice, sessionSlice],
-      dependencies: { envelopeSource, keyring, syncParts: [userSyncPart, chatSyncPart, keySyncPart] },
+      dependencies: {
+        envelopeSource,
+        keyring,
+        syncParts: [userSyncPart, chatSyncPart, keySyncPart],
+      },
       services: { cryptography: nodeCryptography, secureStorage },
       addListeners: startListening => addEncryptionListeners(startListening, envelopeSource),
     });

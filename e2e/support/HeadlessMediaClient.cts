@@ -37,7 +37,13 @@ export class HeadlessMediaClient {
       onDisconnect: () => this.store.dispatch(connectionLost()),
     });
     const http = new HttpClient(serverUrl);
-    const extra = { http, media: new MediaSession(services), realtime: this.realtime, services: { crashReporter: { reportError: console.error }, ...services }, syncParts: [roomSyncPart] };
+    const extra = {
+      http,
+      media: new MediaSession(services),
+      realtime: this.realtime,
+      services: { crashReporter: { reportError: console.error }, ...services },
+      syncParts: [roomSyncPart],
+    };
     const { middleware, startListening } = createListenerMiddleware({ extra });
     addMediaSessionListeners(startListening);
     addCallListeners(startListening);

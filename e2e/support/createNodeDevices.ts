@@ -15,6 +15,10 @@ class NodePeerConnection extends EventTarget {
     this.onChange = onChange;
   }
 
+  get relayClient() {
+    return this.#client;
+  }
+
   get sentDevice() {
     return this.connectionState === 'connected' ? this.#track?.label : undefined;
   }
@@ -77,6 +81,7 @@ export function createNodeDevices(onSendStart) {
   const idleService = { async start() {}, async stop() {} };
 
   return {
+    getRelayClient: () => connections.at(-1)?.relayClient,
     listSentDevices: () => connections.flatMap(({ sentDevice }) => sentDevice ?? []).sort(),
     services: {
       audioSession: idleService,

@@ -14,7 +14,7 @@ const TIMINGS = {
   idle: {
     pingIntervalMs: 25_000,
     pongTimeoutMs: 10_000,
-    getRetryDelayMs: (retryCount: number) => 
+    getRetryDelayMs: (retryCount: number) =>
       getBackoffDelayMs(retryCount, retryCount < FREQUENT_RETRY_COUNT ? 4000 : 30_000),
   },
   media: {

@@ -1,4 +1,15 @@
-import { and, desc, eq, gt, inArray, not, notExists, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  gt,
+  inArray,
+  not,
+  notExists,
+  type Placeholder,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../db/client.js';
@@ -54,7 +65,9 @@ export function findPendingInvites(db: Database, inviteIds: string[], now: Date)
 
 const queryPendingInvites = definePreparedQuery('list_pending_invites', db => {
   const isInvitee = eq(invites.inviteeId, sql.placeholder('inviteeId'));
-  return selectPendingInvites(db, isInvitee, sql.placeholder('now')).limit(sql.placeholder('limit'));
+  return selectPendingInvites(db, isInvitee, sql.placeholder('now')).limit(
+    sql.placeholder('limit'),
+  );
 });
 
 /** Newest first. */

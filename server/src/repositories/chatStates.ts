@@ -56,7 +56,10 @@ const queryChatStates = definePreparedQuery('list_chat_states', db =>
     .orderBy(sql`cursors.position`),
 );
 
-export interface ChatState extends Pick<ChatSync, 'eventId' | 'lastReadSequence' | 'readPositions'> {
+export interface ChatState extends Pick<
+  ChatSync,
+  'eventId' | 'lastReadSequence' | 'readPositions'
+> {
   roomId: string;
   /** The messages that changed after the cursor. null if the log cannot cover that range. */
   changedIds: string[] | null;
@@ -83,7 +86,9 @@ const queryChatPreviews = definePreparedQuery('list_chat_previews', db =>
     .select({
       roomId: memberships.roomId,
       latestId: sql<string | null>`preview.latest_id`,
-      mentionId: sql<string | null>`(${selectNewestMessages(1, and(isUnreadMention, isNotBlocked))})`,
+      mentionId: sql<
+        string | null
+      >`(${selectNewestMessages(1, and(isUnreadMention, isNotBlocked))})`,
       olderUnreadCount: sql<number>`preview.older_unread_count::int`,
     })
     .from(memberships)

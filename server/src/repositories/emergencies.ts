@@ -11,11 +11,7 @@ import { isRoomNotDeleted } from './rooms.js';
 import { profileColumns } from './users.js';
 
 /** Newest first. */
-function selectEmergencies(
-  db: Database,
-  condition: SQL,
-  isPositionVisible = sql`true`,
-) {
+function selectEmergencies(db: Database, condition: SQL, isPositionVisible = sql`true`) {
   return db
     .select({
       id: emergencies.id,

@@ -157,16 +157,7 @@ interface HistoryFilter {
 export async function listHistory(
   db: Database,
   viewerId: string | null,
-  {
-    roomId,
-    now,
-    limit,
-    direction,
-    fromSequence,
-    searchTerms,
-    pinned,
-    createdSince,
-  }: HistoryFilter,
+  { roomId, now, limit, direction, fromSequence, searchTerms, pinned, createdSince }: HistoryFilter,
 ): Promise<MessageDetails[]> {
   const [isBeyond, sortBy] = direction === 'older' ? [lt, desc] : [gt, asc];
   const condition = and(

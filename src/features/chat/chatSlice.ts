@@ -88,7 +88,9 @@ export const chatSlice = createSlice({
     ) {
       const { responses, viewerId } = payload;
       for (const { roomId, sync, requestedEventId } of responses) {
-        upsertRoom(state, roomId, chat => receiveSync({ ...chat, viewerId }, sync, requestedEventId));
+        upsertRoom(state, roomId, chat =>
+          receiveSync({ ...chat, viewerId }, sync, requestedEventId),
+        );
       }
     },
     roomEntered(state, { payload: { roomId, openedAtMs } }: RoomAction<{ openedAtMs: number }>) {

@@ -46,9 +46,7 @@ export const alertsSlice = createSlice({
           }
         },
       )
-      .addCase(notificationsListed, (state, { payload }) =>
-        addAlerts(state, payload),
-      );
+      .addCase(notificationsListed, (state, { payload }) => addAlerts(state, payload));
   },
 });
 

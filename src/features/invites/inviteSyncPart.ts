@@ -10,7 +10,9 @@ export const inviteSyncPart: SyncPart = (dispatch, getState) => ({
     if (invites) {
       const value = { items: invites, nextCursor: null };
       dispatch(
-        api.util.upsertQueryEntries([{ endpointName: 'listReceivedInvites', arg: undefined, value }]),
+        api.util.upsertQueryEntries([
+          { endpointName: 'listReceivedInvites', arg: undefined, value },
+        ]),
       );
     }
   },

@@ -1,4 +1,5 @@
 import type { ServerContext } from '../../context.js';
+import { hashContent } from '../../lib/hash.js';
 import {
   type ChatState,
   listChatPreviews,
@@ -11,7 +12,6 @@ import {
   type MessageDetails,
 } from '../../repositories/messageDetails.js';
 import { RECENT_MESSAGE_COUNT } from '../../repositories/newestMessages.js';
-import { hashContent } from '../../lib/hash.js';
 import type { ChatSync } from '../../schemas/messages.js';
 import type { ChatCursors } from '../../schemas/sync.js';
 import { requirePermission } from '../access/permissions.js';

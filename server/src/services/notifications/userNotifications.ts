@@ -52,7 +52,8 @@ export async function syncNotifications(
   const notifications = await loadNotifications(context, userId, cursor);
   const startIndex = notifications.length - MAX_SYNC_ITEM_COUNT;
   const items = notifications.filter(
-    ({ id, kind }, index) => index >= startIndex || kind === 'alert' || cursor.shownIds.includes(id),
+    ({ id, kind }, index) =>
+      index >= startIndex || kind === 'alert' || cursor.shownIds.includes(id),
   );
   return { items, nextCreatedSince };
 }

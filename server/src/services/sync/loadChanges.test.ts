@@ -15,14 +15,20 @@ async function fetchChanges(user, cursors = NEW_PHONE_CURSORS) {
 }
 
 async function fetchHistories(user, roomIds, lastEventId) {
-  const histories = roomIds.map(roomId => ({ roomId, lastEventId, readPositions: hashContent([]) }));
+  const histories = roomIds.map(roomId => ({
+    roomId,
+    lastEventId,
+    readPositions: hashContent([]),
+  }));
   return (await fetchChanges(user, { chats: { histories, previews: {} } })).chats;
 }
 
 it('returns nothing that the phone already has', async () => {
   const { roomId, host, member } = await createTestChat(server);
   await host.sendMessage('Doors at six');
-  const { user, blockedUsers, invites, emergencies, rooms, chats } = await fetchChanges(member.user);
+  const { user, blockedUsers, invites, emergencies, rooms, chats } = await fetchChanges(
+    member.user,
+  );
 
   const changes = await fetchChanges(member.user, {
     user: hashContent(user),
@@ -151,7 +157,9 @@ it('repeats an earlier notification only if the phone still shows it', async () 
   const [{ id }] = (await fetchChanges(member.user)).notifications.items;
   const createdSince = new Date(server.clock.now().getTime() + 1000).toISOString();
 
-  const changes = await fetchChanges(member.user, { notifications: { shownIds: [id], createdSince } });
+  const changes = await fetchChanges(member.user, {
+    notifications: { shownIds: [id], createdSince },
+  });
 
   expect(changes.notifications.items).toMatchObject([{ id }]);
 });

@@ -53,7 +53,9 @@ export async function loadChanges(
       cursors.invites,
       async () => (await listReceivedInvites(context, userId)).items,
     ),
-    emergencies: await loadIfChanged(cursors.emergencies, () => listVisibleEmergencies(context.db, userId)),
+    emergencies: await loadIfChanged(cursors.emergencies, () =>
+      listVisibleEmergencies(context.db, userId),
+    ),
     rooms: cursors.rooms && diffRooms(rooms, cursors.rooms),
     chats: cursors.chats && (await syncChats(context, userId, roomIds, cursors.chats)),
     keys: cursors.keys && (await syncRoomKeys(context, userId, encryptedRoomIds, cursors.keys)),

@@ -38,7 +38,10 @@ export function selectLastLoadedEpoch(
  * Does nothing if the phone has the current keys, and every earlier one that it needs.
  * `synchronized` replaces the request, unless the keys have changed since its cursor was sent.
  */
-export function loadRoomKeys(roomId: string, synchronized?: { keys: RoomKeys; afterEpoch: number }): AppThunk<Promise<void>> {
+export function loadRoomKeys(
+  roomId: string,
+  synchronized?: { keys: RoomKeys; afterEpoch: number },
+): AppThunk<Promise<void>> {
   return (dispatch, getState, { envelopeSource, http, keyring }) =>
     keyring.runExclusively(`load:${roomId}`, async () => {
       if (!selectShouldLoadKeys(getState(), roomId, envelopeSource)) {
@@ -51,10 +54,13 @@ export function loadRoomKeys(roomId: string, synchronized?: { keys: RoomKeys; af
         const received = status === 'synchronizing' ? synchronized : undefined;
         dispatch(roomKeysRequested({ roomId }));
         const params = {
-          afterEpoch: received?.afterEpoch ?? selectLastLoadedEpoch(getState(), roomId, envelopeSource),
+          afterEpoch:
+            received?.afterEpoch ?? selectLastLoadedEpoch(getState(), roomId, envelopeSource),
         };
         const viewer = { userId: viewerId, identityKey: keyring.getIdentity().publicKey };
-        const response = received?.keys ?? (await http.request<RoomKeys>({ url: `/rooms/${roomId}/keys`, params }));
+        const response =
+          received?.keys ??
+          (await http.request<RoomKeys>({ url: `/rooms/${roomId}/keys`, params }));
         const keys = await checkRoomKeys(roomId, viewer, response);
         requireUserId(getState(), viewerId);
         if (getState().encryption.identityKey !== viewer.identityKey) {

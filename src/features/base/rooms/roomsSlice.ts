@@ -179,8 +179,7 @@ export const roomsSlice = createSlice({
   },
 });
 
-export const { encryptedRoomsRestored, roomPinToggled, roomsLoaded } =
-  roomsSlice.actions;
+export const { encryptedRoomsRestored, roomPinToggled, roomsLoaded } = roomsSlice.actions;
 export const {
   selectIsRoomEncrypted,
   selectIsRoomPinned,

@@ -15,11 +15,16 @@ export function useUnreadHistory(
   const isOnline = useAppSelector(selectIsOnline);
   // The snapshot that replaces a preview usually holds the first unread message.
   const isAwaitingSnapshot = useAppSelector(
-    state => isOnline && selectRoomChat(state, roomId).preview !== null && !selectChatErrorCode(state, roomId),
+    state =>
+      isOnline &&
+      selectRoomChat(state, roomId).preview !== null &&
+      !selectChatErrorCode(state, roomId),
   );
   const isMissing = useAppSelector(
     state =>
-      isNeeded && !isAwaitingSnapshot && selectHasGapAfter(state, roomId, selectRoomChat(state, roomId).lastReadSequence),
+      isNeeded &&
+      !isAwaitingSnapshot &&
+      selectHasGapAfter(state, roomId, selectRoomChat(state, roomId).lastReadSequence),
   );
   const [hasFinished, setHasFinished] = useState(false);
 

@@ -1,5 +1,11 @@
 import type { RequestErrorCode } from '../../../api/errors';
-import type { ChatPreview, Message, MessageRemoval, Quote, ReadPosition } from '../../../api/generated';
+import type {
+  ChatPreview,
+  Message,
+  MessageRemoval,
+  Quote,
+  ReadPosition,
+} from '../../../api/generated';
 import type { ServerEventOf } from '../../../api/serverEvents';
 
 /** The size of the server's snapshot, which is enough to count unread messages up to "99+". */

@@ -17,6 +17,8 @@ export function markSharesUnchecked(fields: StoredFields): StoredFields {
 
 /** No version on the server is empty, so the next synchronization replaces it. */
 export function addKeyVersions({ rooms = {}, ...slice }: { rooms?: Record<string, object> }) {
-  const entries = Object.entries(rooms).map(([id, keys]) => [id, { ...keys, version: '' }] as const);
+  const entries = Object.entries(rooms).map(
+    ([id, keys]) => [id, { ...keys, version: '' }] as const,
+  );
   return { ...slice, rooms: Object.fromEntries(entries) };
 }
