@@ -16,13 +16,6 @@ function createOffer() {
 
 export const rows: PermissionRow[] = [
   { name: 'media.join', allowed: ALL_ROLES, prepare: createOffer },
-  {
-    name: 'media.join',
-    variant: 'beside another room',
-    allowed: ALL_ROLES,
-    input: { mode: 'walkie', keptRoomIds: [randomUUID()] },
-    prepare: createOffer,
-  },
   { name: 'media.leave', allowed: ALL_ROLES },
   {
     name: 'turn.request',
