@@ -8,6 +8,7 @@ export class TestNotificationDisplay implements NotificationDisplay {
   hasPermission = jest.fn(() => Promise.resolve(true));
   requestPermission = jest.fn(() => Promise.resolve(true));
   onPress = jest.fn();
+  showNotice = jest.fn(() => Promise.resolve());
 
   show(notification: RoomNotification): Promise<void> {
     this.shown.push(notification);

@@ -33,9 +33,7 @@ export const browserBackgroundPushToTalk: BackgroundPushToTalk = {
   beginTransmission: resolveImmediately,
   endTransmission: resolveImmediately,
   hasSystemTones: () => false,
-  isAudioActive: () => true,
   setCaptureEnabled: () => {},
-  addAudioListener: () => {},
   addListener: listener =>
     window.addEventListener('backgroundTalk', event => listener(event.detail)),
 };

@@ -28,6 +28,7 @@ export function createBrowserNotificationDisplay(): NotificationDisplay {
       entries.set(notification.id, { notification, handle });
       return Promise.resolve();
     },
+    showNotice: (title, body) => Promise.resolve(void new Notification(title, { body })),
     listShown: () => Promise.resolve([...entries.values()].map(entry => entry.notification)),
     withdraw: notificationId => Promise.resolve(closeNotification(notificationId)),
     onPress(listener) {

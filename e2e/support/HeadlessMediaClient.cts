@@ -30,7 +30,7 @@ import { MediaSession } from '../../src/media/MediaSession';
 
 /** The app's own talk, call and connection logic, without screens. It needs a global `WebSocket`. */
 export class HeadlessMediaClient {
-  constructor(serverUrl, user, room, services) {
+  constructor(serverUrl, user, room, services, listenerGroups = []) {
     this.room = room;
     this.realtime = new RealtimeClient(serverUrl, {
       onEvent: event => this.store.dispatch(getEventAction(event.type)(event)),
@@ -51,6 +51,7 @@ export class HeadlessMediaClient {
     addRoomListeners(startListening);
     addFloorListeners(startListening);
     addTransmissionListeners(startListening);
+    listenerGroups.forEach(addListeners => addListeners(startListening));
     this.store = configureStore({
       reducer: rootReducer,
       preloadedState: { account: { user: { id: user.id, limits: {} } } },

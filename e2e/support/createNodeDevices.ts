@@ -23,6 +23,10 @@ class NodePeerConnection extends EventTarget {
     return this.connectionState === 'connected' ? this.#track?.label : undefined;
   }
 
+  get audioFrames() {
+    return this.#client?.audioFrames ?? [];
+  }
+
   addTransceiver(trackOrKind, { direction }) {
     this.#transceivers.push({ kind: trackOrKind, direction });
     this.#track = direction === 'sendonly' ? trackOrKind : null;
@@ -83,6 +87,7 @@ export function createNodeDevices(onSendStart) {
   return {
     getRelayClient: () => connections.at(-1)?.relayClient,
     listSentDevices: () => connections.flatMap(({ sentDevice }) => sentDevice ?? []).sort(),
+    listReceivedFrames: () => connections.flatMap(({ audioFrames }) => audioFrames),
     services: {
       audioSession: idleService,
       backgroundActivity: idleService,
@@ -93,6 +98,7 @@ export function createNodeDevices(onSendStart) {
       },
       screenCapture: { ...idleService, start: () => captureStream('screen') },
       videoEffects: { ...idleService, start: async stream => stream },
+      wakeLock: { acquireLock() {}, releaseLock() {} },
       webRtc: {
         createPeerConnection() {
           connections.push(

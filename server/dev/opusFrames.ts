@@ -1,4 +1,4 @@
-import { Encoder } from '@evan/opus';
+import { Decoder, Encoder } from '@evan/opus';
 
 import { OPUS_SAMPLES_PER_MS } from '../src/relay/rtp/opus.js';
 
@@ -42,4 +42,14 @@ export function createNumberedFrames(count: number, firstNumber = 0): Buffer[] {
 
 export function readFrameNumber(frame: Buffer): number {
   return frame.readUInt16BE(1);
+}
+
+/** Returns each frame's frequency, from its zero crossings, to the nearest 25 Hz. */
+export function decodeFrequencies(frames: Buffer[]): number[] {
+  const decoder = new Decoder({ channels: 1, sample_rate: SAMPLE_RATE });
+  return frames.map(frame => {
+    const samples = new Int16Array(new Uint8Array(decoder.decode(frame)).buffer);
+    const crossings = samples.filter((sample, index) => sample < 0 !== (samples[index - 1] ?? sample) < 0);
+    return (crossings.length * SAMPLE_RATE) / samples.length / 2;
+  });
 }

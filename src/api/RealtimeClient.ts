@@ -42,6 +42,7 @@ export class RealtimeClient {
   private retryCount = 0;
   private timings = TIMINGS.idle;
   private minPongTimeoutMs = 0;
+  private lastEventAtMs = 0;
   /** The next step: a connect timeout, ping, pong timeout or retry. Only one is pending. */
   private timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -74,6 +75,11 @@ export class RealtimeClient {
     } else if (!this.socket) {
       this.reconnect();
     }
+  }
+
+  /** Returns the time since the server's newest event, including time that the phone slept. */
+  getSilenceMs(): number {
+    return this.isReady ? Math.abs(Date.now() - this.lastEventAtMs) : Infinity;
   }
 
   setPriority(priority: RealtimePriority): void {
@@ -156,6 +162,7 @@ export class RealtimeClient {
       this.isReady = true;
       this.retryCount = 0;
     }
+    this.lastEventAtMs = Date.now();
     this.setTimer(() => this.sendPing(), this.timings.pingIntervalMs);
 
     if (event.type === 'ack') {
@@ -165,7 +172,7 @@ export class RealtimeClient {
         event.requestId,
         new RequestError(event.error.code, event.error.message),
       );
-    } else {
+    } else if (event.type !== 'connection.heartbeat') {
       this.callbacks.onEvent(event);
     }
   }

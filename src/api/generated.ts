@@ -2877,6 +2877,9 @@ export type ServerEvent =
       serverTime: string;
     }
   | {
+      type: "connection.heartbeat";
+    }
+  | {
       type: "connection.closing";
       reason: CloseReason;
     }
@@ -2979,7 +2982,7 @@ export type ServerEvent =
       type: "media.closed";
       roomId: string;
       /** Chosen by the client, and repeated in the answer. */
-      offerId: string;
+      offerId?: string;
     }
   | {
       type: "media.quality";
@@ -3357,6 +3360,8 @@ export type ClientEvent =
       mode?: RoomMode;
       /** The other walkie rooms that the user listens to. With `mode: "walkie"`, this connection then starts with a closed playback.gate. Otherwise they are paused, and their turns count as missed. */
       keptRoomIds?: string[];
+      /** A walkie connection starts with a closed playback.gate even without `keptRoomIds`. */
+      isGated?: boolean;
       /** When reconnecting, the newest one from media.answer or call.revoked. */
       sendGrantId?: string | null;
       /** How long the client has been waiting for a media connection to this room. */
@@ -3365,6 +3370,8 @@ export type ClientEvent =
   | {
       type: "media.suspend";
       roomId: string;
+      /** The user stays a listener while this socket is open, and joins again on turn.granted. */
+      keepsSocket?: boolean;
     }
   | {
       type: "media.leave";
@@ -3406,6 +3413,8 @@ export type ClientEvent =
       type: "turn.request";
       roomId: string;
       priority?: TurnPriority;
+      /** The speech follows in turn.audio events, and no media connection is needed. */
+      isCaptured?: boolean;
     }
   | {
       type: "turn.end";
@@ -3414,6 +3423,13 @@ export type ClientEvent =
       turnId?: string;
       /** The audio packets that the media connection has sent so far, without retransmissions. It lets the relay repair lost final packets. */
       sentPacketCount?: number;
+    }
+  | {
+      type: "turn.audio";
+      roomId: string;
+      turnId: string;
+      /** 16 kHz mono, as 16-bit little-endian samples. */
+      pcmBase64: string;
     }
   | {
       type: "loc.update";

@@ -26,6 +26,7 @@ import { notificationsSlice } from '../features/notifications/notificationsSlice
 import { documentSlice } from '../features/podium/documents/documentSlice';
 import { podiumSlice } from '../features/podium/podiumSlice';
 import { splashSlice } from '../features/podium/splash/splashSlice';
+import { captureSlice } from '../features/walkie/captureSlice';
 import { linkSlice } from '../features/walkie/linkSlice';
 import { playbackSlice } from '../features/walkie/playbackSlice';
 import { receiptsSlice } from '../features/walkie/receiptsSlice';
@@ -40,6 +41,7 @@ const combinedReducer = combineSlices(
   api,
   blocksSlice,
   callSlice,
+  captureSlice,
   chatSlice,
   conferenceSlice,
   connectionSlice,

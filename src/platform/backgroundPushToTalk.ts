@@ -9,10 +9,13 @@ export interface TalkChannel {
 }
 
 export type BackgroundTalkEvent =
-  /** The user started a turn from the Lock Screen, the notification or a headset. */
-  | { type: 'transmissionStarted' }
+  /**
+   * The user started a turn from the Lock Screen, the notification or a headset. `capturedAtMs` is
+   * the `Date.now()` of a press that iOS captures. WebRTC then neither sends nor plays.
+   */
+  | { type: 'transmissionStarted'; capturedAtMs?: number }
   /** iOS started a turn from a headset. iOS 16 does so even without `hasHeadsetButtons`. */
-  | { type: 'headsetTransmissionStarted' }
+  | { type: 'headsetTransmissionStarted'; capturedAtMs?: number }
   /** The user or the system ended the transmission. */
   | { type: 'transmissionEnded' }
   /** The user left the channel in the system's interface. */
@@ -21,16 +24,14 @@ export type BackgroundTalkEvent =
   | { type: 'channelRestored'; roomId: string }
   /** A push announced a turn, and iOS has activated audio output for it. */
   | { type: 'turnPushReceived'; roomId: string }
-  | { type: 'tokenReceived'; token: string };
-
-export type TalkAudioEvent =
-  /** iOS activated or deactivated the channel's audio session. */
-  | { type: 'activated' | 'deactivated' }
-  /** A transmission began. WebRTC neither sends nor plays until `captureEnded`. */
-  | { type: 'captureStarted' }
+  | { type: 'tokenReceived'; token: string }
+  /** Whether iOS would play incoming audio now. It is `true` until the first of these events. */
+  | { type: 'systemAudioChanged'; isActive: boolean }
   /** About 100 ms of 16 kHz mono PCM, as 16-bit little-endian samples. The length varies. */
   | { type: 'chunkCaptured'; pcmBase64: string }
-  /** Follows the last chunk. The transmission continues if the capture failed or was disabled. */
+  /** Precedes `captureEnded`. The transmission continues. */
+  | { type: 'captureFailed' }
+  /** Follows the last chunk, which can follow `transmissionEnded`. */
   | { type: 'captureEnded' };
 
 /** Talk controls outside the app: PushToTalk on iOS, the foreground service on Android. */
@@ -49,15 +50,11 @@ export interface BackgroundPushToTalk {
   /** `true` while the system marks the start and end of a transmission with its own tones. */
   hasSystemTones(): boolean;
 
-  /** `false` while the system keeps the audio session inactive, so that nothing can be heard. */
-  isAudioActive(): boolean;
   /**
-   * While enabled, iOS captures each new transmission in place of WebRTC. Disabling also ends a
+   * While enabled, iOS captures each transmission that the system starts. Disabling also ends a
    * running capture. It is enabled at launch, because a Lock Screen press can precede JavaScript.
    */
   setCaptureEnabled(isEnabled: boolean): void;
-  /** Also receives the events from before this call. Android emits none. */
-  addAudioListener(listener: (event: TalkAudioEvent) => void): void;
 
   /** Receives only what the app did not request itself, including events from before this call. */
   addListener(listener: (event: BackgroundTalkEvent) => void): void;

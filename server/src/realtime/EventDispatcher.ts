@@ -73,9 +73,11 @@ export class EventDispatcher {
     return this.#queue.run(`${userId}:${namespace}`, async () => {
       if (event.type === 'media.join') {
         await this.#joinLimiter.run(event, routeEvent);
-        this.#mediaJoins.addJoin(userId, event);
       } else {
         await routeEvent();
+      }
+      if (event.type === 'media.join' || (event.type === 'media.suspend' && event.keepsSocket)) {
+        this.#mediaJoins.addJoin(userId, event);
       }
     });
   }

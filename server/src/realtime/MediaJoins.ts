@@ -1,8 +1,8 @@
 import type { ServerContext } from '../context.js';
-import type { ClientEventOf } from '../schemas/events.js';
 
 interface MediaJoin {
-  offerId: string;
+  /** Absent for a suspended listener. */
+  offerId?: string;
   instanceId: number | undefined;
 }
 
@@ -19,7 +19,7 @@ export class MediaJoins {
     context.peers.on('peerRemoved', instanceId => this.#closeJoins(instanceId));
   }
 
-  addJoin(userId: string, { roomId, offerId }: ClientEventOf<'media.join'>): void {
+  addJoin(userId: string, { roomId, offerId }: { roomId: string; offerId?: string }): void {
     const { hub, roomRouter } = this.context;
     if (hub.getSocket(userId)) {
       const joinsByRoom = this.#joins.get(userId) ?? new Map<string, MediaJoin>();

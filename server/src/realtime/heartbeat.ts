@@ -1,20 +1,28 @@
 import type { WebSocket } from 'ws';
 
-const PING_INTERVAL_MS = 20_000;
+import type { ServerEvent } from '../schemas/events.js';
 
-/** Terminates `socket` when a ping is still unanswered at the time of the next one. */
+/** Longer than the app's own ping interval, so that only a sleeping or vanished phone is pinged. */
+const SILENCE_TIMEOUT_MS = 30_000;
+const PONG_TIMEOUT_MS = 15_000;
+
+/** A WebSocket client answers a ping without showing it to the app. */
+const HEARTBEAT_FRAME = JSON.stringify({ type: 'connection.heartbeat' } satisfies ServerEvent);
+
+/** Pings `socket` whenever it has been silent, and terminates it if it stays so. */
 export function startHeartbeat(socket: WebSocket): void {
-  let isAwaitingPong = false;
-  const timer = setInterval(() => {
-    if (isAwaitingPong) {
-      socket.terminate();
-    } else {
-      isAwaitingPong = true;
-      socket.ping();
-    }
-  }, PING_INTERVAL_MS);
-  socket.on('pong', () => {
-    isAwaitingPong = false;
-  });
-  socket.on('close', () => clearInterval(timer));
+  let pongTimer: NodeJS.Timeout | undefined;
+  const silenceTimer = setTimeout(() => {
+    socket.ping();
+    socket.send(HEARTBEAT_FRAME);
+    pongTimer = setTimeout(() => socket.terminate(), PONG_TIMEOUT_MS);
+  }, SILENCE_TIMEOUT_MS);
+
+  function restartTimers(): void {
+    clearTimeout(pongTimer);
+    silenceTimer.refresh();
+  }
+
+  socket.on('message', restartTimers).on('pong', restartTimers);
+  socket.on('close', () => [silenceTimer, pongTimer].forEach(timer => clearTimeout(timer)));
 }

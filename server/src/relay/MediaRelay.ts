@@ -23,10 +23,20 @@ export interface TurnGrant extends TurnAddress {
   speakerId: string;
   /** The relay stops forwarding after this time, even if `endTurn` never arrives. */
   maxDurationMs: number;
-  /** Listeners without a connected peer. Each gets the whole turn if it connects within 30 s. */
+  /**
+   * Listeners who are being woken. Each gets the whole turn on a connection made within 30 s,
+   * unless their present one confirms some of it.
+   */
   wakingListenerIds: string[];
   /** The turn interrupts every other playback, which resumes after it. */
   isEmergency?: boolean;
+  /** The audio comes from `appendTurnPcm`, and the speaker's connection is ignored. */
+  isCaptured?: boolean;
+}
+
+export interface TurnPcm extends TurnAddress {
+  /** In the format of walkie/pcmFormat.ts. */
+  pcm: Uint8Array;
 }
 
 export interface TurnEnd extends TurnAddress {
@@ -191,6 +201,8 @@ export interface MediaRelay {
 
   /** Resolves when the relay forwards the speaker. */
   startTurn(grant: TurnGrant): Promise<void>;
+  /** Does nothing unless the turn is open and captured. */
+  appendTurnPcm(chunk: TurnPcm): void;
   /** Resolves when the floor is free. Repair and playback can continue after it. Never rejects. */
   endTurn(turn: TurnEnd): Promise<void>;
   /** Discards the turns that the user has yet to hear. They otherwise outlast a connection by 30 s. */

@@ -89,6 +89,7 @@ export function createMediaRelay(
     disconnectPeer: peer => rooms.get(peer.roomId)?.disconnectPeer(peer),
 
     startTurn: async grant => requireRoom(grant.roomId).origin.request('startTurn', grant),
+    appendTurnPcm: chunk => findOrigin(chunk.roomId)?.send('appendTurnPcm', chunk),
     endTurn: async turn => findOrigin(turn.roomId)?.sendAndWait('endTurn', turn),
     clearPlaybackQueue: peer => findOrigin(peer.roomId)?.send('clearPlaybackQueue', peer),
     setPlaybackGate: async request =>

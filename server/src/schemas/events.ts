@@ -20,7 +20,7 @@ import { replayClientEvents, replayServerEvents } from './replay.js';
 import { reportServerEvents } from './reports.js';
 import { roomServerEvents } from './rooms.js';
 import { scheduledEventServerEvents } from './scheduledEvents.js';
-import { turnClientEvents, turnServerEvents } from './turns.js';
+import { turnAudioEvent, turnClientEvents, turnServerEvents } from './turns.js';
 import { userServerEvents } from './users.js';
 
 export const clientEventSchema = z
@@ -34,6 +34,7 @@ export const clientEventSchema = z
     ...receiptClientEvents,
     ...replayClientEvents,
     ...turnClientEvents,
+    turnAudioEvent,
     ...mapClientEvents,
     ...pollClientEvents,
     ...questionClientEvents,

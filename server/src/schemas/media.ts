@@ -30,6 +30,10 @@ export const mediaClientEvents = [
         .describe(
           'The other walkie rooms that the user listens to. With `mode: "walkie"`, this connection then starts with a closed playback.gate. Otherwise they are paused, and their turns count as missed.',
         ),
+      isGated: z
+        .boolean()
+        .optional()
+        .describe('A walkie connection starts with a closed playback.gate even without `keptRoomIds`.'),
       sendGrantId: idSchema
         .nullish()
         .describe('When reconnecting, the newest one from media.answer or call.revoked.'),
@@ -49,7 +53,14 @@ export const mediaClientEvents = [
     )
     .describe("Enters the room's audio, and leaves that of any room outside `keptRoomIds`."),
   z
-    .object({ type: z.literal('media.suspend'), roomId: idSchema })
+    .object({
+      type: z.literal('media.suspend'),
+      roomId: idSchema,
+      keepsSocket: z
+        .boolean()
+        .optional()
+        .describe('The user stays a listener while this socket is open, and joins again on turn.granted.'),
+    })
     .describe(
       'Closes the media connection. A user with a pttToken stays a listener and is woken by push.',
     ),
@@ -69,8 +80,8 @@ export const mediaServerEvents = [
       .describe('If false, the client switches its microphone, camera and screen off.'),
   }),
   z
-    .object({ type: z.literal('media.closed'), roomId: idSchema, offerId: offerIdSchema })
-    .describe('The relay lost the connection. The client joins again.'),
+    .object({ type: z.literal('media.closed'), roomId: idSchema, offerId: offerIdSchema.optional() })
+    .describe('The relay lost the connection. The client joins again or, without `offerId`, repeats media.suspend.'),
   z
     .object({ type: z.literal('media.quality'), roomId: idSchema, isWeak: z.boolean() })
     .describe("Whether the receiver's walkie connection has recently lost audio."),

@@ -46,6 +46,10 @@ export const turnClientEvents = [
     type: z.literal('turn.request'),
     roomId: idSchema,
     priority: prioritySchema.optional(),
+    isCaptured: z
+      .boolean()
+      .optional()
+      .describe('The speech follows in turn.audio events, and no media connection is needed.'),
   }),
   z.object({
     type: z.literal('turn.end'),
@@ -60,6 +64,21 @@ export const turnClientEvents = [
       ),
   }),
 ] as const;
+
+/** 1.5 s. */
+const MAX_CHUNK_LENGTH = 64_000;
+
+export const turnAudioEvent = z
+  .object({
+    type: z.literal('turn.audio'),
+    roomId: idSchema,
+    turnId: idSchema,
+    pcmBase64: z
+      .base64()
+      .max(MAX_CHUNK_LENGTH)
+      .describe('16 kHz mono, as 16-bit little-endian samples.'),
+  })
+  .describe('Continues a captured turn, at most 20 s ahead of real time. Ignored after its end.');
 
 export const turnServerEvents = [
   z.object({ type: z.literal('turn.granted'), roomId: idSchema, ...openTurnSchema.shape }),

@@ -2,13 +2,9 @@ import { type AppThunk, matchChange, type RootState, type StartListening } from 
 import type { HardwareButton } from '../../platform/talkButtons';
 import { foregroundChanged, selectIsForeground } from '../base/connection/connectionSlice';
 import { getActivePress } from '../walkie/lib/talkMachine';
-import { resumeConnection } from '../walkie/listeners/suspension';
 import { selectAudibleWalkieRoomId } from '../walkie/talkSelectors';
 import { selectTalkState, talkInputReceived } from '../walkie/talkSlice';
 import { buttonPressChanged, buttonStatusChanged } from './hardwareButtonSlice';
-
-/** Covers the reconnection of a phone that the press has woken. */
-const PRESS_LOCK_TIMEOUT_MS = 10_000;
 
 function selectIsTesting(state: RootState): boolean {
   return state.hardwareButton.isTesting && selectIsForeground(state);
@@ -22,12 +18,10 @@ function selectWatchedButton(state: RootState): HardwareButton | null {
 
 /** Like a touch, a press also ends a turn that another control began. */
 function handlePress(): AppThunk {
-  return (dispatch, getState, { services }) => {
+  return (dispatch, getState) => {
     if (getActivePress(selectTalkState(getState()))) {
       dispatch(talkInputReceived({ type: 'released' }));
     } else if (!selectIsTesting(getState())) {
-      services.wakeLock.acquireLock('buttonPress', PRESS_LOCK_TIMEOUT_MS);
-      dispatch(resumeConnection());
       dispatch(talkInputReceived({ type: 'pressed', press: 'button' }));
     }
   };

@@ -88,6 +88,12 @@ export function selectSpeakerLabel(state: RootState): string | null {
     : `${room.peer ? 'Direct talk' : room.name}: ${name}`;
 }
 
+/** iOS activates audio only for a named speaker, and a waiting turn names none until it plays. */
+export function selectSystemLabel(state: RootState): string | null {
+  const waitingRoom = selectListenedRoom(state, selectNextTurn(state)?.roomId);
+  return selectSpeakerLabel(state) ?? waitingRoom?.name ?? null;
+}
+
 /** Returns the turn that the user hears now: live, late or replayed. */
 export function selectAudibleTurn(state: RootState): IncomingTurn | undefined {
   const room = selectIncomingRoom(state);
@@ -98,5 +104,14 @@ export function selectIsEmergencyAudible(state: RootState): boolean {
   const turn = selectAudibleTurn(state);
   return (
     turn !== undefined && Object.values(state.talk.emergencyTurnIdByRoom).includes(turn.turnId)
+  );
+}
+
+/** Whether the user is talking, or a turn is playing or about to. */
+export function selectHasTurn(state: RootState): boolean {
+  return (
+    selectTalkState(state).status !== 'idle' ||
+    selectIncomingSpeaker(state) !== undefined ||
+    selectNextTurn(state) !== undefined
   );
 }

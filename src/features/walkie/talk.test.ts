@@ -303,7 +303,7 @@ describe('system controls, with no screen mounted', () => {
     expect(listSentEventTypes()).toContain('media.join');
   });
 
-  it('take the turn of a Lock Screen press once the woken app has connected', async () => {
+  it('take the turn of an uncaptured press once the woken app has connected', async () => {
     const { acceptSocket, emitSystemEvent, isSending } = await createSuspendedRuntime();
 
     emitSystemEvent({ type: 'transmissionStarted' });
@@ -314,7 +314,7 @@ describe('system controls, with no screen mounted', () => {
     expect(isSending()).toBe(true);
   });
 
-  it('deny a Lock Screen press that has not connected after 5 s', async () => {
+  it('deny an uncaptured press that has not connected after 5 s', async () => {
     const { dependencies, emitSystemEvent, sounds } = await createSuspendedRuntime();
 
     emitSystemEvent({ type: 'transmissionStarted' });

@@ -137,6 +137,7 @@ export const talkSlice = createSlice({
   selectors: {
     selectTalkState: state => state.machine,
     selectTalkStatus: state => state.machine.status,
+    selectIsCapturedPress: state => getActivePress(state.machine) === 'captured',
     selectTurn: (state, roomId: string) => state.turnByRoom[roomId],
   },
 });
@@ -150,4 +151,4 @@ export const {
   talkInputReceived,
   turnReported,
 } = talkSlice.actions;
-export const { selectTalkState, selectTalkStatus, selectTurn } = talkSlice.selectors;
+export const { selectIsCapturedPress, selectTalkState, selectTalkStatus, selectTurn } = talkSlice.selectors;

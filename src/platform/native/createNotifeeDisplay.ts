@@ -94,6 +94,16 @@ async function showOnIos(notification: RoomNotification): Promise<void> {
   });
 }
 
+/** Only iOS captures a turn, so Android has no such notice and no channel for one. */
+async function showNotice(title: string, body: string): Promise<void> {
+  await notifee.displayNotification({
+    id: 'notice',
+    title,
+    body,
+    ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
+  });
+}
+
 /** Returns `undefined` for the app's other notifications, such as the foreground service's. */
 function parseNotification(source: Notification | undefined): RoomNotification | undefined {
   const json = source?.data?.notification;
@@ -132,6 +142,7 @@ export function createNotifeeDisplay(): NotificationDisplay {
     hasPermission: () => notifee.getNotificationSettings().then(isAuthorized),
     requestPermission: () => notifee.requestPermission().then(isAuthorized),
     show: isAndroid ? showOnAndroid : showOnIos,
+    showNotice,
     async listShown() {
       const entries = await notifee.getDisplayedNotifications();
       return entries.flatMap(entry => parseNotification(entry.notification) ?? []);

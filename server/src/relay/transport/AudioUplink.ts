@@ -6,7 +6,7 @@ import { EXTENSION_URIS } from './extensionUris.js';
 import type { OfferedMedia } from './sdp.js';
 
 const SILENCE_DBOV = -127;
-const MAX_PAUSE_LEVEL_DBOV = -55;
+export const MAX_PAUSE_LEVEL_DBOV = -55;
 const PACKETS_PER_REPORT = 25;
 
 // Every packet is multiplied by the audience and may go to disk, so a sender is limited to

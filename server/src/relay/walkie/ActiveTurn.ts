@@ -2,7 +2,9 @@ import { EventEmitter, once } from 'node:events';
 
 import type { TurnGrant } from '../MediaRelay.js';
 import { ArrivalPattern } from './ArrivalPattern.js';
+import { PcmSource } from './PcmSource.js';
 import { TurnAudio } from './TurnAudio.js';
+import type { TurnSource } from './TurnSource.js';
 
 /** A turn survives an outage of 4 s, and the loss of a few packets on either side of it. */
 const MEDIA_TIMEOUT_MS = 4200;
@@ -10,13 +12,6 @@ const MEDIA_TIMEOUT_MS = 4200;
 const DRAIN_TIMEOUT_MS = 500;
 /** The frames set the length of a playback, so they may not run far past the turn's limit. */
 const DURATION_TOLERANCE_MS = 1000;
-
-/** Where a turn's frames come from. */
-export interface TurnSource {
-  startTurn(audio: TurnAudio): void;
-  /** Completes the audio, now or within a few seconds. */
-  endTurn(sentPacketCount: number | undefined): void;
-}
 
 /** The time in which the floor holder may send: from the grant to the deadline or the drain's end. */
 export class ActiveTurn extends EventEmitter<{ mediaTimedOut: []; ended: [] }> {
@@ -33,12 +28,23 @@ export class ActiveTurn extends EventEmitter<{ mediaTimedOut: []; ended: [] }> {
     super();
     this.audio = new TurnAudio(grant, grant.maxDurationMs + DURATION_TOLERANCE_MS);
     this.#deadlineTimers = [setTimeout(() => this.end(), grant.maxDurationMs)];
+    if (grant.isCaptured) {
+      this.#setSource(new PcmSource());
+    }
   }
 
-  /** The previous source, if any, must have stopped appending. */
-  setSource(source: TurnSource): void {
-    this.#source = source;
-    source.startTurn(this.audio);
+  /** The previous uplink, if any, must have stopped appending. A captured turn uses none. */
+  setUplink(uplink: TurnSource): void {
+    if (!this.grant.isCaptured) {
+      this.#setSource(uplink);
+    }
+  }
+
+  appendPcm(pcm: Uint8Array): void {
+    if (this.#source instanceof PcmSource) {
+      this.addArrival();
+      this.#source.appendPcm(pcm);
+    }
   }
 
   /** Call it for each packet from the speaker. */
@@ -67,5 +73,10 @@ export class ActiveTurn extends EventEmitter<{ mediaTimedOut: []; ended: [] }> {
       this.audio.complete();
     }
     this.emit('ended');
+  }
+
+  #setSource(source: TurnSource): void {
+    this.#source = source;
+    source.startTurn(this.audio);
   }
 }

@@ -44,6 +44,18 @@ it('plays the unconfirmed frames of a failed connection on the next one', () => 
   expect(listener.playedNumbers).toEqual(numbers);
 });
 
+it('keeps a turn for a phone that was suspended with its connection open', () => {
+  const room = new SimulatedWalkieRoom();
+  room.connect('listener', { lossRatio: 1 });
+  const numbers = room.sendTurn(room.connect('speaker'), 50, { wakingListenerIds: ['listener'] });
+  vi.advanceTimersByTime(25_000);
+
+  const listener = room.connect('listener');
+  vi.advanceTimersByTime(2000);
+
+  expect(listener.playedNumbers).toEqual(numbers);
+});
+
 it('plays nothing to a user who stopped listening and came back', () => {
   const { room } = queueTurn();
 

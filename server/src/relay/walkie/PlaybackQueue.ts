@@ -16,6 +16,8 @@ interface Entry {
   kind: Playback['kind'];
   priority: PendingTurn['priority'];
   waitingSinceMs: number;
+  /** The listener's phone can be suspended while its connection looks open. */
+  isWakeable: boolean;
 }
 
 function getRank({ priority }: Entry): number {
@@ -31,6 +33,8 @@ export class PlaybackQueue {
   #gate: PlaybackGate | undefined;
   #current: Entry | undefined;
   #waiting: Entry[] = [];
+  /** Wakeable entries of which this connection confirmed nothing. The next one plays them. */
+  #unconfirmed: Entry[] = [];
   /** The entry that `pendingTurnChanged` last named to this connection. */
   #reportedEntry: Entry | undefined;
 
@@ -78,13 +82,15 @@ export class PlaybackQueue {
     this.#reportedEntry = undefined;
     this.#interruptCurrent();
     this.stopReplay();
+    this.#waiting.unshift(...this.#unconfirmed.splice(0));
+    this.#waiting.sort((first, second) => getRank(second) - getRank(first));
     this.#waiting.forEach(entry => (entry.kind = 'queued'));
   }
 
-  addTurn(audio: TurnAudio, { startIndex = 0, isEmergency = false } = {}): void {
+  addTurn(audio: TurnAudio, { startIndex = 0, isEmergency = false, isWakeable = false } = {}): void {
     const isQueued = !this.#downlink || this.#current?.kind === 'queued';
     const player = new TurnPlayer(audio, { startIndex, catchesUp: true });
-    this.#addEntry(player, isQueued ? 'queued' : 'live', isEmergency ? 'emergency' : 'normal');
+    this.#addEntry(player, isQueued ? 'queued' : 'live', isEmergency ? 'emergency' : 'normal', isWakeable);
   }
 
   /** Replaces a replay in progress. */
@@ -107,11 +113,12 @@ export class PlaybackQueue {
   }
 
   clear(): void {
+    this.#unconfirmed = [];
     this.#removeEntries(() => true);
   }
 
-  #addEntry(player: TurnPlayer, kind: Entry['kind'], priority: Entry['priority']): void {
-    const entry = { player, kind, priority, waitingSinceMs: performance.now() };
+  #addEntry(player: TurnPlayer, kind: Entry['kind'], priority: Entry['priority'], isWakeable = false): void {
+    const entry = { player, kind, priority, isWakeable, waitingSinceMs: performance.now() };
     player.on('started', () =>
       this.context.emit('playbackStarted', {
         ...this.#describeEntry(entry),
@@ -121,6 +128,10 @@ export class PlaybackQueue {
     player.on('finished', () => {
       this.#discardExpiredEntries();
       this.#stopEntry(entry, { isFinished: true });
+      if (isWakeable && player.deliveredMs === 0 && player.audio.durationMs > 0) {
+        entry.waitingSinceMs = performance.now();
+        this.#unconfirmed.push(entry);
+      }
       this.#playNext();
     });
     if (this.#current && getRank(entry) > getRank(this.#current)) {
@@ -150,6 +161,7 @@ export class PlaybackQueue {
   }
 
   #discardExpiredEntries(): void {
+    this.#unconfirmed = this.#unconfirmed.filter(entry => !this.#hasExpired(entry));
     const previousCount = this.#waiting.length;
     this.#waiting = this.#waiting.filter(entry => !this.#hasExpired(entry));
     if (this.#downlink && this.#waiting.length < previousCount) {

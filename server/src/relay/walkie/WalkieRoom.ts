@@ -1,4 +1,4 @@
-import type { PlaybackGate, ReplaySource, TurnEnd, TurnGrant } from '../MediaRelay.js';
+import type { PlaybackGate, ReplaySource, TurnEnd, TurnGrant, TurnPcm } from '../MediaRelay.js';
 import { OPUS_SAMPLES_PER_MS } from '../rtp/opus.js';
 import { createSsrc } from '../rtp/rtpPacket.js';
 import { AudioDownlink } from '../transport/AudioDownlink.js';
@@ -52,7 +52,7 @@ export class WalkieRoom extends Room {
     this.#recordTurn(turn);
     const uplink = this.#links.get(speakerId)?.uplink;
     if (uplink) {
-      turn.setSource(uplink);
+      turn.setUplink(uplink);
     }
 
     for (const [userId, queue] of this.#queues) {
@@ -62,8 +62,17 @@ export class WalkieRoom extends Room {
     }
     const listenerIds = new Set([...this.#queues.keys(), ...wakingListenerIds]);
     listenerIds.delete(speakerId);
-    listenerIds.forEach(userId => this.#getQueue(userId).addTurn(turn.audio, { isEmergency }));
+    for (const userId of listenerIds) {
+      const isWakeable = wakingListenerIds.includes(userId);
+      this.#getQueue(userId).addTurn(turn.audio, { isEmergency, isWakeable });
+    }
     this.stopReplay(speakerId);
+  }
+
+  appendTurnPcm({ turnId, pcm }: TurnPcm): void {
+    if (this.#turn?.grant.turnId === turnId) {
+      this.#turn.appendPcm(pcm);
+    }
   }
 
   async endTurn({ turnId, drain, sentPacketCount }: TurnEnd): Promise<void> {
@@ -150,7 +159,7 @@ export class WalkieRoom extends Room {
       queue.attach(downlink);
     }
     if (this.#turn?.grant.speakerId === userId) {
-      this.#turn.setSource(uplink);
+      this.#turn.setUplink(uplink);
     } else if (this.#turn && !queue.includes(this.#turn.audio)) {
       const { audio, grant } = this.#turn;
       queue.addTurn(audio, { startIndex: audio.frameCount, isEmergency: grant.isEmergency });

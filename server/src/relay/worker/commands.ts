@@ -31,6 +31,8 @@ export function createCommands(context: WorkerContext) {
 
     startTurn: (grant: Input<'startTurn'>) =>
       requireRoom(rooms.walkie, grant.roomId).startTurn(grant),
+    appendTurnPcm: (chunk: Input<'appendTurnPcm'>) =>
+      rooms.walkie.get(chunk.roomId)?.appendTurnPcm(chunk),
     endTurn: (turnEnd: Input<'endTurn'>) => rooms.walkie.get(turnEnd.roomId)?.endTurn(turnEnd),
     clearPlaybackQueue: ({ roomId, userId }: Input<'clearPlaybackQueue'>) =>
       rooms.walkie.get(roomId)?.clearPlaybackQueue(userId),

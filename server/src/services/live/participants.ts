@@ -19,7 +19,7 @@ import { admitToConference } from './conference/admission.js';
 import { endIdleSession } from './idleSessions.js';
 import { shedScreenViewer } from './podium/screenViewers.js';
 import { claimMediaRoom } from './userRooms.js';
-import { endTurnOfUser } from './walkie/endTurn.js';
+import { endTurnOfPeer, endTurnOfUser } from './walkie/endTurn.js';
 import { addFloorMember, reloadAccess } from './walkie/floorMembers.js';
 
 /** Closes the user's media connection and ends their turn. Call it in the room's queue. */
@@ -41,7 +41,12 @@ export async function disconnectPeer(
     restartIdleTimer(context, liveRoom);
     publishRoomState(context, roomId);
   }
-  await endTurnOfUser(context, roomId, userId, 'disconnected');
+  await endTurnOfPeer(context, roomId, userId);
+}
+
+function stopQueueingTurns({ liveRooms, relay }: LiveContext, roomId: string, userId: string): void {
+  liveRooms.findWalkie(roomId)?.suspendedUserIds.delete(userId);
+  relay.clearPlaybackQueue({ roomId, userId });
 }
 
 /** Like `disconnectPeer`, and the user's phone is no longer woken for turns. */
@@ -50,7 +55,7 @@ async function removeListener(context: LiveContext, roomId: string, userId: stri
   const conference = call?.mode === 'conference' ? call : undefined;
   const wasInConference = conference?.peers.has(userId);
   await disconnectPeer(context, roomId, userId);
-  context.relay.clearPlaybackQueue({ roomId, userId });
+  stopQueueingTurns(context, roomId, userId);
   conference?.admissionLimits.delete(userId);
   call?.sendGrants.delete(userId);
   await listenerRepository.deleteListener(context.db, roomId, userId);
@@ -58,10 +63,6 @@ async function removeListener(context: LiveContext, roomId: string, userId: stri
   if (wasInConference) {
     await endIdleSession(context, roomId);
   }
-}
-
-export function suspendMedia(context: LiveContext, userId: string, roomId: string): Promise<void> {
-  return context.liveRooms.queue.run(roomId, () => disconnectPeer(context, roomId, userId));
 }
 
 export function leaveMedia(context: LiveContext, userId: string, roomId: string): Promise<void> {
@@ -76,7 +77,7 @@ export function pauseMedia(context: LiveContext, userId: string, roomId: string)
   return context.liveRooms.queue.run(roomId, async () => {
     await endTurnOfUser(context, roomId, userId, 'released');
     await disconnectPeer(context, roomId, userId);
-    context.relay.clearPlaybackQueue({ roomId, userId });
+    stopQueueingTurns(context, roomId, userId);
     await listenerRepository.pauseListener(context.db, roomId, userId);
     publishRoomState(context, roomId);
   });
@@ -113,7 +114,7 @@ export async function joinMedia(
         : decideResumption(context, liveRoom, access, event);
     const answerSdp = await relay.connectPeer({ roomId, userId, offerSdp });
     liveRoom.peers.set(userId, { offerId, isConnected: false });
-    if (liveRoom.mode === 'walkie' && event.keptRoomIds?.length) {
+    if (liveRoom.mode === 'walkie' && (event.isGated || event.keptRoomIds?.length)) {
       await relay.setPlaybackGate({ roomId, userId, gate: { isOpen: false } });
     }
     await applyCallAccess(context, access);
@@ -142,7 +143,9 @@ export function markPeerConnected(context: LiveContext, roomId: string, userId: 
   }
   peer.isConnected = true;
   publishRoomState(context, roomId);
-  if (liveRoom.mode !== 'walkie') {
+  if (liveRoom.mode === 'walkie') {
+    liveRoom.suspendedUserIds.delete(userId);
+  } else {
     clearSendGrantTimeout(liveRoom, userId);
     publishCallJoin(context, liveRoom, userId);
   }

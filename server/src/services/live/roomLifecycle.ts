@@ -22,13 +22,17 @@ export function closeLiveRoom(context: LiveContext, roomId: string): Promise<voi
     for (const [userId, { offerId }] of liveRoom.peers) {
       context.hub.sendToUser(userId, { type: 'media.closed', roomId, offerId });
     }
+    if (liveRoom.mode === 'walkie') {
+      context.hub.sendToUsers(liveRoom.suspendedUserIds, { type: 'media.closed', roomId });
+    }
     publishRoomState(context, roomId);
   });
 }
 
 export async function closeIdleRoom(context: LiveContext, liveRoom: LiveRoom): Promise<void> {
-  const hasOpenTurn = liveRoom.mode === 'walkie' && liveRoom.floor !== undefined;
-  if (liveRoom.peers.size === 0 && !hasOpenTurn) {
+  const isInUse =
+    liveRoom.mode === 'walkie' && (liveRoom.floor !== undefined || liveRoom.suspendedUserIds.size > 0);
+  if (liveRoom.peers.size === 0 && !isInUse) {
     await closeLiveRoom(context, liveRoom.roomId);
   }
 }

@@ -7,6 +7,7 @@ import { endIdleSession } from './idleSessions.js';
 import { applyMembership, disconnectPeer, markPeerConnected } from './participants.js';
 import { applyRoomSettings, closeIdleRoom, closeLiveRoom } from './roomLifecycle.js';
 import { recountListeners, subscribeToCluster } from './subscribeToCluster.js';
+import { removeSuspendedListener } from './suspension.js';
 import { leaveListenedRooms } from './userRooms.js';
 import { subscribeToFloorEvents } from './walkie/subscribeToFloorEvents.js';
 import { subscribeToPlaybackEvents } from './walkie/subscribeToPlaybackEvents.js';
@@ -25,7 +26,10 @@ function subscribeToDomainEvents(context: LiveContext): void {
     roomIdsByUser.delete(userId);
     floorRoomIdByUser.delete(userId);
     for (const roomId of [...roomIds].filter(id => id !== undefined)) {
-      queueRoomTask(context, roomId, () => disconnectPeer(context, roomId, userId));
+      queueRoomTask(context, roomId, () => {
+        removeSuspendedListener(context, roomId, userId);
+        return disconnectPeer(context, roomId, userId);
+      });
     }
   });
   domainEvents.on('sessionEnded', userId => {

@@ -24,15 +24,20 @@ export async function leaveReplacedRooms(
   );
 }
 
+/** Makes the closing of the user's socket remove them from the room. */
+export function addSocketRoom({ liveRooms }: LiveContext, userId: string, roomId: string): void {
+  const roomIds = liveRooms.roomIdsByUser.get(userId) ?? new Set();
+  liveRooms.roomIdsByUser.set(userId, roomIds.add(roomId));
+}
+
 /** Makes the joined room and `keptRoomIds` the user's only rooms, on every instance. */
 export async function claimMediaRoom(
   context: LiveContext,
   userId: string,
   { roomId, mode, keptRoomIds = [] }: ClientEventOf<'media.join'>,
 ): Promise<void> {
-  const { cluster, db, liveRooms, roomRouter } = context;
-  const roomIds = liveRooms.roomIdsByUser.get(userId) ?? new Set();
-  liveRooms.roomIdsByUser.set(userId, roomIds.add(roomId));
+  const { cluster, db, roomRouter } = context;
+  addSocketRoom(context, userId, roomId);
   cluster.publishToPeers('audibleRoomChanged', userId, roomId, keptRoomIds);
   await leaveReplacedRooms(context, userId, roomId, keptRoomIds);
 

@@ -58,6 +58,7 @@ export const rows: PermissionRow[] = [
 
   // These only change something of the sender's own, and reveal nothing.
   { name: 'turn.end', allowed: ALL_ACTORS },
+  { name: 'turn.audio', allowed: ALL_ACTORS, input: { turnId: randomUUID(), pcmBase64: 'AAA=' } },
   { name: 'media.suspend', allowed: ALL_ACTORS },
   { name: 'playback.gate', allowed: ALL_ACTORS, input: { isOpen: true } },
   { name: 'replay.stop', allowed: ALL_ACTORS },

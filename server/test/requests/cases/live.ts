@@ -53,8 +53,15 @@ async function speakInTurn(fixture: CaseFixture) {
   await media.playFrames(createNumberedFrames(20));
 }
 
+/** Returns a chunk of 20 ms. */
+async function takeCapturedTurn(fixture: CaseFixture) {
+  await definePreparation({ type: 'turn.end' }, { type: 'turn.request', isCaptured: true })(fixture);
+  const turnId = fixture.server.context.liveRooms.findWalkie(fixture.roomId)?.floor?.turnId;
+  return { turnId, pcmBase64: Buffer.alloc(640).toString('base64') };
+}
+
 async function grantTurnToOtherMember({ server, otherMember, roomId }: CaseFixture) {
-  await requestTurn(server.context, otherMember.id, roomId);
+  await requestTurn(server.context, otherMember.id, { type: 'turn.request', roomId });
   return { turnId: server.context.liveRooms.findWalkie(roomId)?.floor?.turnId };
 }
 
@@ -106,6 +113,7 @@ export const liveCases: RequestCase[] = [
   { name: 'media.suspend', ...IN_WALKIE, prepare: joinMedia },
   { name: 'media.leave', ...IN_WALKIE, prepare: joinMedia },
   { name: 'turn.request', ...IN_WALKIE, prepare: releaseTurn },
+  { name: 'turn.audio', ...IN_WALKIE, prepare: takeCapturedTurn },
   { name: 'turn.end', ...IN_WALKIE, prepare: speakInTurn },
   {
     name: 'turn.end',

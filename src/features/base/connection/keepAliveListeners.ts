@@ -10,6 +10,8 @@ const LOCK_NAME = 'keepAlive';
 const LOCK_TIMEOUT_MS = 15_000;
 /** Without a network every alarm runs to its timeout, so that one is shorter. */
 const OFFLINE_LOCK_TIMEOUT_MS = 3000;
+/** The server sends a heartbeat every 30 s. */
+const MAX_SILENCE_MS = 35_000;
 
 /** The socket's timers stop while the phone sleeps. This keeps it awake for each check or reconnection. */
 export function addKeepAliveListeners(startListening: StartListening): void {
@@ -17,6 +19,10 @@ export function addKeepAliveListeners(startListening: StartListening): void {
     actionCreator: appStarted,
     effect(_action, { extra: { realtime, services }, getState }) {
       services.backgroundActivity.addKeepAliveListener(() => {
+        if (realtime.getSilenceMs() < MAX_SILENCE_MS) {
+          services.wakeLock.releaseLock(LOCK_NAME);
+          return;
+        }
         const timeoutMs = selectIsOnline(getState()) ? LOCK_TIMEOUT_MS : OFFLINE_LOCK_TIMEOUT_MS;
         services.wakeLock.acquireLock(LOCK_NAME, timeoutMs);
         realtime.checkConnection();

@@ -13,14 +13,18 @@ import {
   mediaDisconnected,
   promptExplanationChanged,
   roomLost,
+  selectAudibleRoom,
   selectAudibleRoomId,
   selectIsMediaConnected,
+  selectIsOutputReady,
   selectIsRoomConnected,
   selectSessionRooms,
 } from './mediaSessionSlice';
 import { getTrackLayout } from './trackLayout';
 
 const NO_ROOMS: Room[] = [];
+const CALL_LOCK_NAME = 'callConnection';
+const CALL_LOCK_TIMEOUT_MS = 30_000;
 
 const connectionRequired = createAction<Room>('mediaSession/connectionRequired');
 
@@ -28,6 +32,11 @@ function selectRequiredRooms(state: RootState): Room[] {
   return selectIsOnline(state) && !state.mediaSession.isSuspended
     ? selectSessionRooms(state)
     : NO_ROOMS;
+}
+
+function selectIsCallConnecting(state: RootState): boolean {
+  const mode = selectAudibleRoom(state)?.mode;
+  return mode !== undefined && mode !== 'walkie' && !selectIsMediaConnected(state);
 }
 
 /** Changes whenever the room's media connection has to be replaced. */
@@ -62,15 +71,16 @@ async function runMainConnection(
   const { id: roomId, mode } = room;
   const { iceServers, sendGrantId, walkieRoomIds } = getState().mediaSession;
   const keptRoomIds = walkieRoomIds.filter(id => id !== roomId);
+  const isGated = mode === 'walkie' && (keptRoomIds.length > 0 || !selectIsOutputReady(getState()));
   await runConnection(
     listenerApi,
     extra.media.createConnection(roomId, iceServers, getTrackLayout(room)),
-    { type: 'media.join', roomId, mode, keptRoomIds, offerId: nanoid(), sendGrantId, outageMs },
+    { type: 'media.join', roomId, mode, keptRoomIds, isGated, offerId: nanoid(), sendGrantId, outageMs },
     () => {
       if (mode !== 'walkie') {
         extra.media.retainAudio(roomId);
       }
-      dispatch(mediaConnected({ roomId, isGated: mode === 'walkie' && keptRoomIds.length > 0 }));
+      dispatch(mediaConnected({ roomId, isGated }));
     },
   );
   dispatch(mediaDisconnected(roomId));
@@ -93,6 +103,15 @@ export function addConnectionListeners(startListening: StartListening): void {
       },
     });
   }
+
+  // Without audio, nothing else keeps a background call running until it has reconnected.
+  startListening({
+    predicate: matchChange(selectIsCallConnecting),
+    effect: (_action, { extra: { services }, getState }) =>
+      selectIsCallConnecting(getState())
+        ? services.wakeLock.acquireLock(CALL_LOCK_NAME, CALL_LOCK_TIMEOUT_MS)
+        : services.wakeLock.releaseLock(CALL_LOCK_NAME),
+  });
 
   startListening({
     actionCreator: connectionRequired,

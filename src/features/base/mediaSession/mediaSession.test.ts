@@ -45,9 +45,10 @@ it('connects a listener on iOS only after explaining the microphone prompt', asy
   expect(connections).toHaveLength(2);
 });
 
-it('checks the socket under a wake lock when Android’s alarm fires', async () => {
+it('checks a silent socket under a wake lock when Android’s alarm fires', async () => {
   const { backgroundActivity, wakeLock } = (await createWalkieRuntime()).dependencies.services;
   wakeLock.releaseLock.mockClear();
+  jest.setSystemTime(Date.now() + 60_000);
 
   backgroundActivity.addKeepAliveListener.mock.lastCall[0]();
   expect(wakeLock.acquireLock).toHaveBeenLastCalledWith('keepAlive', expect.any(Number));

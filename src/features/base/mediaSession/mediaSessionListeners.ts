@@ -41,7 +41,7 @@ function selectNewTalkRoomId(state: RootState): string | undefined {
 
 function selectRealtimePriority(state: RootState) {
   const roomId = selectAudibleRoomId(state);
-  if (!roomId) {
+  if (!roomId || state.mediaSession.isSuspended) {
     return 'idle';
   }
   return selectLargeAudienceSize(state, roomId) > 0 ? 'audience' : 'media';

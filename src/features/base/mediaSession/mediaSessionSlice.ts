@@ -25,10 +25,14 @@ interface MediaSessionState {
   connectedRoomIds: string[];
   /** The server denied the last join because many people are joining. The app retries. */
   isJoinDeferred: boolean;
-  /** The media connection is closed on purpose until a push or the user wakes the app. */
+  /** The media connection is closed on purpose until a turn or the user wakes the app. */
   isSuspended: boolean;
   /** A phone call has taken the audio. */
   isInterrupted: boolean;
+  /** `false` while iOS would not play incoming audio. */
+  isSystemAudioActive: boolean;
+  /** The route has been opened for a walkie turn, which takes a Bluetooth headset up to 2 s. */
+  isRouteOpen: boolean;
   /** Why the server denied the last join. */
   denial: { roomId: string; code: RequestErrorCode } | null;
   /** Shown to the server on reconnecting, which then decides whether devices may resume. */
@@ -52,6 +56,8 @@ const initialState: MediaSessionState = {
   isJoinDeferred: false,
   isSuspended: false,
   isInterrupted: false,
+  isSystemAudioActive: true,
+  isRouteOpen: false,
   denial: null,
   sendGrantId: null,
   isMicrophoneDenied: false,
@@ -147,6 +153,12 @@ export const mediaSessionSlice = createSlice({
     suspensionChanged(state, action: PayloadAction<boolean>) {
       state.isSuspended = action.payload;
     },
+    systemAudioChanged(state, action: PayloadAction<{ isActive: boolean }>) {
+      state.isSystemAudioActive = action.payload.isActive;
+    },
+    routeStateChanged(state, action: PayloadAction<{ isOpen: boolean }>) {
+      state.isRouteOpen = action.payload.isOpen;
+    },
     microphonePermissionChecked(state, action: PayloadAction<{ isGranted: boolean }>) {
       state.isMicrophoneDenied = !action.payload.isGranted;
     },
@@ -190,6 +202,10 @@ export const mediaSessionSlice = createSlice({
     /** Whether the audible room is connected. */
     selectIsMediaConnected: state => state.connectedRoomIds.some(id => id === state.audibleRoomId),
     selectIsRoomConnected: (state, roomId: string) => state.connectedRoomIds.includes(roomId),
+    /** A turn waits in the relay until this is true. It does not wait for a phone call to end. */
+    selectIsOutputReady: state =>
+      state.isInterrupted ||
+      (state.isSystemAudioActive && (state.isRouteOpen || state.audioRoute !== 'bluetooth')),
     selectListenerIds: (state, roomId: string) => state.listenerIdsByRoom[roomId] ?? NO_LISTENERS,
   },
 });
@@ -208,12 +224,15 @@ export const {
   roomOpened,
   roomSwitchedOff,
   roomsSwitchedOn,
+  routeStateChanged,
   suspensionChanged,
+  systemAudioChanged,
   talkRoomChanged,
 } = mediaSessionSlice.actions;
 export const {
   selectAudibleRoomId,
   selectIsMediaConnected,
+  selectIsOutputReady,
   selectIsRoomConnected,
   selectListenerIds,
   selectWalkieRoomIds,

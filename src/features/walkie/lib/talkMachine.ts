@@ -5,9 +5,10 @@ import type { TurnEndReason, TurnPriority } from '../../../api/generated';
  * - `button`: a hardware talk button is held.
  * - `toggle`: hands-free or a screen reader; the next tap ends the turn.
  * - `system`: the Lock Screen, the notification or a headset.
+ * - `captured`: a system press that iOS records. It lasts until that speech has been sent.
  * - `takeover`, `emergency`: hands-free, and takes the floor from another speaker.
  */
-export type PressKind = 'hold' | 'button' | 'toggle' | 'system' | TurnPriority;
+export type PressKind = 'hold' | 'button' | 'toggle' | 'system' | 'captured' | TurnPriority;
 
 /** Whether the turn ends when the user lets go. */
 export function isHeldPress(press: PressKind | undefined): boolean {

@@ -12,7 +12,7 @@ import {
   type TurnLoss,
 } from '../receiptsSlice';
 import { syncReceipts } from '../receiptThunks';
-import { selectTalkState, selectTalkStatus } from '../talkSlice';
+import { selectIsCapturedPress, selectTalkState, selectTalkStatus } from '../talkSlice';
 
 /** Covers a 4 s outage at the release, and the 3 s for which the relay then repairs the turn. */
 const COMPLETION_TIMEOUT_MS = 10_000;
@@ -51,9 +51,11 @@ async function trackOwnTurn(
   // When the server ends the turn, this event precedes the end of the transmission.
   const pendingCompletion = take(isCompletion);
   const startedAtMs = performance.now();
+  // On a slow link, sending captured speech takes longer than saying it did.
+  const isCaptured = selectIsCapturedPress(getState());
   dispatch(ownTurnStarted({ roomId, turnId }));
   await condition((_action, state) => selectTalkStatus(state) !== 'transmitting');
-  const spokenMs = performance.now() - startedAtMs;
+  const spokenMs = isCaptured ? 0 : performance.now() - startedAtMs;
 
   const talkState = selectTalkState(getState());
   if ('outcome' in talkState && talkState.outcome === 'disconnected') {

@@ -2,6 +2,7 @@ import type { StartListening } from '../../../app/redux';
 import { addAirtimeListeners } from './airtime';
 import { addAnswerListeners } from './answer';
 import { addAudioFocusListeners } from './audioFocus';
+import { addCapturedTurnListeners } from './capturedTurn';
 import { addCooldownListener } from './cooldown';
 import { addCueListeners } from './cues';
 import { addDeliveryListeners } from './delivery';
@@ -19,6 +20,7 @@ export function addWalkieListeners(startListening: StartListening): void {
   addAirtimeListeners(startListening);
   addAnswerListeners(startListening);
   addAudioFocusListeners(startListening);
+  addCapturedTurnListeners(startListening);
   addCooldownListener(startListening);
   addCueListeners(startListening);
   addDeliveryListeners(startListening);

@@ -4,6 +4,7 @@ import { type ListenerApi, listenToEvent } from '../../../app/listenToEvent';
 import type { RootState, StartListening } from '../../../app/redux';
 import {
   mediaConnected,
+  selectIsOutputReady,
   selectIsRoomConnected,
   selectWalkieRoomIds,
 } from '../../base/mediaSession/mediaSessionSlice';
@@ -21,6 +22,9 @@ interface Gate {
 
 /** The talk room's gate is open while nothing else plays, so that its turns wait for no round trip. */
 function selectRequiredGate(state: RootState, roomId: string): Gate {
+  if (!selectIsOutputReady(state)) {
+    return { roomId, isOpen: false };
+  }
   const isTalkRoom = roomId === selectAudibleWalkieRoomId(state);
   const nextTurn = selectNextTurn(state);
   if (nextTurn?.roomId === roomId) {
@@ -40,7 +44,10 @@ function passesAudio({ isOpen, turnId }: Gate): boolean {
   return isOpen || turnId !== undefined;
 }
 
-/** Makes the rooms of a listener play one at a time. A single room needs no gate, and gets none. */
+/**
+ * Makes the rooms of a listener play one at a time, and only while the phone's output is ready. A
+ * single room gets no gate until it needs one.
+ */
 export function addPlaybackOrderListeners(startListening: StartListening): void {
   /** The gate of each connection that has one. `null` is unknown, after a failed request. */
   const sentGates = new Map<string, Gate | null>();
@@ -59,9 +66,10 @@ export function addPlaybackOrderListeners(startListening: StartListening): void 
   async function syncGates(listenerApi: ListenerApi): Promise<void> {
     const state = listenerApi.getState();
     const rooms = selectListenedRooms(state);
+    const needsGates = rooms.length > 1 || !selectIsOutputReady(state);
     const changedGates = rooms
       .filter(
-        ({ id }) => selectIsRoomConnected(state, id) && (rooms.length > 1 || sentGates.has(id)),
+        ({ id }) => selectIsRoomConnected(state, id) && (needsGates || sentGates.has(id)),
       )
       .map(({ id }) => selectRequiredGate(state, id))
       .filter(gate => !shallowEqual(gate, sentGates.get(gate.roomId)))
@@ -86,6 +94,7 @@ export function addPlaybackOrderListeners(startListening: StartListening): void 
   });
 
   const inputSelectors = [
+    selectIsOutputReady,
     selectOwnTurnRoomId,
     selectWalkieRoomIds,
     (state: RootState) => state.mediaSession.connectedRoomIds,

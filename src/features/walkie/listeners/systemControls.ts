@@ -13,15 +13,17 @@ import {
   selectIsOffline,
   selectIsOnline,
 } from '../../base/connection/connectionSlice';
-import { listeningStarted, listeningStopped } from '../../base/mediaSession/mediaSessionSlice';
+import { listeningStarted, listeningStopped, systemAudioChanged } from '../../base/mediaSession/mediaSessionSlice';
 import { addRecordingPrefix } from '../../base/rooms/addRecordingPrefix';
 import { selectRoom } from '../../base/rooms/roomsSlice';
 import { signedIn } from '../../base/session/sessionSlice';
+import { captureEnded, chunkCaptured } from '../captureSlice';
 import { resumeListening } from '../listeningThunks';
-import { selectNextTurn, selectSpeakerLabel } from '../playbackSelectors';
+import { selectSystemLabel } from '../playbackSelectors';
 import { selectAudibleWalkieRoom, selectTalkRestriction } from '../talkSelectors';
-import { pttTokenReceived, talkInputReceived } from '../talkSlice';
-import { resumeConnection, turnPushReceived } from './suspension';
+import { pttTokenReceived, selectIsCapturedPress, talkInputReceived } from '../talkSlice';
+import { beginCapturedPress } from './capturedTurn';
+import { wakeRequested } from './suspension';
 
 /** Keeps the system's audio active until the end of the turn and its click have played. */
 const SPEAKER_CLEAR_DELAY_MS = 300;
@@ -53,14 +55,23 @@ function handleSystemEvent(event: BackgroundTalkEvent): AppThunk<unknown> {
   return (dispatch, getState, { services }) => {
     switch (event.type) {
       case 'transmissionStarted':
-        dispatch(resumeConnection());
-        return dispatch(talkInputReceived({ type: 'pressed', press: 'system' }));
+        return event.capturedAtMs === undefined
+          ? dispatch(talkInputReceived({ type: 'pressed', press: 'system' }))
+          : dispatch(beginCapturedPress(event.capturedAtMs));
       case 'headsetTransmissionStarted':
         return getState().preferences.areHeadsetButtonsEnabled
-          ? dispatch(handleSystemEvent({ type: 'transmissionStarted' }))
+          ? dispatch(handleSystemEvent({ ...event, type: 'transmissionStarted' }))
           : services.backgroundPushToTalk.endTransmission();
       case 'transmissionEnded':
-        return dispatch(talkInputReceived({ type: 'released' }));
+        return selectIsCapturedPress(getState()) ? undefined : dispatch(talkInputReceived({ type: 'released' }));
+      case 'chunkCaptured':
+        return dispatch(chunkCaptured(event.pcmBase64));
+      case 'captureFailed':
+        return dispatch(talkInputReceived({ type: 'denied' }));
+      case 'captureEnded':
+        return dispatch(captureEnded());
+      case 'systemAudioChanged':
+        return dispatch(systemAudioChanged(event));
       case 'channelLeft':
         return dispatch(listeningStopped());
       case 'channelRestored':
@@ -69,7 +80,7 @@ function handleSystemEvent(event: BackgroundTalkEvent): AppThunk<unknown> {
           ? dispatch(listeningStarted(event.roomId))
           : services.backgroundPushToTalk.setChannel(selectChannel(getState()));
       case 'turnPushReceived':
-        return dispatch(turnPushReceived());
+        return dispatch(wakeRequested());
       case 'tokenReceived':
         return dispatch(pttTokenReceived(event.token));
     }
@@ -82,8 +93,6 @@ export function addSystemControlListeners(startListening: StartListening): void 
     actionCreator: signedIn,
     effect(_action, { dispatch, extra, unsubscribe }) {
       unsubscribe();
-      // Every turn is sent through WebRTC, which a capture would keep from the microphone.
-      extra.services.backgroundPushToTalk.setCaptureEnabled(false);
       extra.services.backgroundPushToTalk.addListener(event => dispatch(handleSystemEvent(event)));
     },
   });
@@ -106,14 +115,11 @@ export function addSystemControlListeners(startListening: StartListening): void 
   });
 
   startListening({
-    predicate: matchChange(selectSpeakerLabel),
-    async effect(_action, { cancelActiveListeners, condition, delay, extra, getState }) {
+    predicate: matchChange(selectSystemLabel),
+    async effect(_action, { cancelActiveListeners, delay, extra, getState }) {
       cancelActiveListeners();
-      const speakerName = selectSpeakerLabel(getState());
+      const speakerName = selectSystemLabel(getState());
       if (speakerName === null) {
-        if (selectNextTurn(getState())) {
-          await condition((_nextAction, state) => !selectNextTurn(state));
-        }
         await delay(SPEAKER_CLEAR_DELAY_MS);
       }
       await extra.services.backgroundPushToTalk.setSpeakerName(speakerName);

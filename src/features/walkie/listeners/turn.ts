@@ -15,6 +15,7 @@ import {
   selectTalkAvailability,
 } from '../talkSelectors';
 import {
+  selectIsCapturedPress,
   selectTalkState,
   selectTalkStatus,
   selectTurn,
@@ -22,6 +23,7 @@ import {
   turnReported,
 } from '../talkSlice';
 import { endTouch } from '../talkThunks';
+import { prepareCapturedTurn, sendCapturedSpeech } from './capturedTurn';
 
 /** The longest time from a press to sending. After it, the press is denied. */
 const START_TIMEOUT_MS = 5000;
@@ -87,7 +89,7 @@ async function prepareTurn({
 }
 
 async function startSending(
-  { delay, dispatch, extra: { media }, pause }: ListenerApi,
+  { delay, extra: { media }, pause }: ListenerApi,
   roomId: string,
 ): Promise<void> {
   const [initialPacketCount] = await pause(
@@ -96,7 +98,6 @@ async function startSending(
   do {
     await delay(SEND_POLL_INTERVAL_MS);
   } while ((await pause(media.getSentPacketCount(roomId))) <= initialPacketCount);
-  dispatch(talkInputReceived({ type: 'sendingStarted' }));
 }
 
 /** The server ends the turn too, but its event may never arrive. */
@@ -123,21 +124,27 @@ async function releaseFloor(
 /** Does the work that leads out of `state`. The next change of status cancels it. */
 async function runTalkState(state: TalkState, listenerApi: ListenerApi): Promise<void> {
   const { media, realtime, services } = listenerApi.extra;
+  const isCaptured = getActivePress(state) === 'captured';
   switch (state.status) {
     case 'preparing':
-      return prepareTurn(listenerApi);
+      return isCaptured ? prepareCapturedTurn(listenerApi) : prepareTurn(listenerApi);
     case 'requesting':
       return listenerApi.pause(
         realtime.request({
           type: 'turn.request',
           roomId: state.roomId,
           priority: getPressPriority(state),
+          isCaptured,
         }),
       );
     case 'starting':
-      return startSending(listenerApi, state.roomId);
+      if (!isCaptured) {
+        await startSending(listenerApi, state.roomId);
+      }
+      listenerApi.dispatch(talkInputReceived({ type: 'sendingStarted' }));
+      return;
     case 'transmitting':
-      return stopAtLimit(listenerApi, state.roomId);
+      return isCaptured ? sendCapturedSpeech(listenerApi, state) : stopAtLimit(listenerApi, state.roomId);
     case 'releasing':
       if (state.outcome === 'ended') {
         await listenerApi.take(turnEnded.match, RELEASE_TAIL_MS);
@@ -148,8 +155,9 @@ async function runTalkState(state: TalkState, listenerApi: ListenerApi): Promise
   }
 }
 
+/** A captured press has a timeout of its own. */
 function selectIsStartPending(state: RootState): boolean {
-  return ['preparing', 'requesting', 'starting'].includes(selectTalkStatus(state));
+  return !selectIsCapturedPress(state) && ['preparing', 'requesting', 'starting'].includes(selectTalkStatus(state));
 }
 
 /** Runs each state of `talkMachine`, from the press to the release. */

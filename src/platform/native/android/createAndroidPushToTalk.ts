@@ -78,8 +78,6 @@ export function createAndroidPushToTalk(
     hasSystemTones: () => false,
     addListener: listener => events.addListener(listener),
     // The app activates its own audio, and plays its own click once the microphone is sent.
-    isAudioActive: () => true,
     setCaptureEnabled: () => {},
-    addAudioListener: () => {},
   };
 }

@@ -12,6 +12,7 @@ const ACTIVATION_DELAY_MS = 1000;
 let nativeModule;
 let pushToTalk;
 let events;
+let isSystemAudioActive;
 let awakeUntilMs;
 
 jest.useFakeTimers();
@@ -50,7 +51,13 @@ function createPushToTalk() {
 }
 
 async function joinChannel() {
-  pushToTalk.addListener(event => events.push(event));
+  pushToTalk.addListener(event => {
+    if (event.type === 'systemAudioChanged') {
+      isSystemAudioActive = event.isActive;
+    } else {
+      events.push(event);
+    }
+  });
   await pushToTalk.setChannel(CHANNEL);
 }
 
@@ -323,10 +330,10 @@ describe('audio session', () => {
   test('is reported as active from its activation', async () => {
     await emitEvent('pushReceived', 'room-1');
     await jest.advanceTimersByTimeAsync(ACTIVATION_DELAY_MS);
-    expect(pushToTalk.isAudioActive()).toBe(false);
+    expect(isSystemAudioActive).toBe(false);
 
     await emitEvent('audioActivated');
-    expect(pushToTalk.isAudioActive()).toBe(true);
+    expect(isSystemAudioActive).toBe(true);
   });
 
   test('already holds a background task when iOS deactivates it and would suspend the app', async () => {
@@ -349,20 +356,20 @@ describe('audio session', () => {
 describe('capture', () => {
   function listAudioEvents() {
     const audioEvents = [];
-    pushToTalk.addAudioListener(event => audioEvents.push(event.pcmBase64 ?? event.type));
+    pushToTalk.addListener(event => audioEvents.push(event.pcmBase64 ?? event.type));
     return audioEvents;
   }
 
   test('of a press that ended before the app listened is delivered in order', async () => {
-    await emitEvent('systemTransmissionBegan');
     await emitEvent('captureStarted');
+    await emitEvent('systemTransmissionBegan');
     await emitEvent('audioActivated');
     await emitEvent('audioCaptured', 'AQA=');
     await emitEvent('transmissionEnded');
     await emitEvent('audioCaptured', 'AgA=');
     await emitEvent('captureEnded');
 
-    expect(listAudioEvents()).toEqual(['captureStarted', 'activated', 'AQA=', 'AgA=', 'captureEnded']);
+    expect(listAudioEvents()).toEqual(['transmissionStarted', 'AQA=', 'transmissionEnded', 'AgA=', 'captureEnded']);
   });
 
   test('drops a chunk that arrives after its end', async () => {
@@ -371,6 +378,6 @@ describe('capture', () => {
 
     await emitEvent('audioCaptured', 'AQA=');
 
-    expect(listAudioEvents()).toEqual(['captureStarted', 'captureEnded']);
+    expect(listAudioEvents()).toEqual(['captureEnded']);
   });
 });

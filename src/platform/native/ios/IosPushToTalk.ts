@@ -1,5 +1,5 @@
 import { SerialQueue } from '../../../utils/SerialQueue';
-import type { BackgroundPushToTalk, BackgroundTalkEvent, TalkAudioEvent, TalkChannel } from '../../backgroundPushToTalk';
+import type { BackgroundPushToTalk, BackgroundTalkEvent,  TalkChannel } from '../../backgroundPushToTalk';
 import type { CrashReporter } from '../../crashReporter';
 import type { ChannelEvent, Spec } from '../../specs/NativePushToTalkIOS';
 import type { WakeLock } from '../../wakeLock';
@@ -43,10 +43,11 @@ export class IosPushToTalk implements BackgroundPushToTalk {
     wakeLock: WakeLock,
     private readonly crashReporter: CrashReporter,
   ) {
-    this.audio = new SystemAudio(wakeLock);
+    this.audio = new SystemAudio(wakeLock, this.events);
     this.transmitter = new Transmitter(nativeModule);
     nativeModule.onChannelEvent(event => {
       this.handleEvent(event);
+      this.audio.reportPlayability(this.isJoined);
       Object.values(this.waiters).forEach(waiter => waiter.checkConditions());
     });
     nativeModule.startEvents();
@@ -69,7 +70,7 @@ export class IosPushToTalk implements BackgroundPushToTalk {
     }
     await this.waiters.playback.waitUntil(
       'PushToTalk audio activation',
-      () => this.isAudioActive() || this.speakerName === null,
+      () => this.audio.isActive || !this.isJoined || this.speakerName === null,
     );
   }
 
@@ -108,16 +109,8 @@ export class IosPushToTalk implements BackgroundPushToTalk {
     return this.isJoined;
   }
 
-  isAudioActive(): boolean {
-    return this.audio.isActive || !this.isJoined;
-  }
-
   setCaptureEnabled(isEnabled: boolean): void {
     this.nativeModule.setCaptureEnabled(isEnabled);
-  }
-
-  addAudioListener(listener: (event: TalkAudioEvent) => void): void {
-    this.audio.events.addListener(listener);
   }
 
   addListener(listener: (event: BackgroundTalkEvent) => void): void {
@@ -203,11 +196,11 @@ export class IosPushToTalk implements BackgroundPushToTalk {
         break;
       case 'systemTransmissionBegan':
         this.transmitter.handleBegin('system');
-        this.events.emit({ type: 'transmissionStarted' });
+        this.events.emit({ type: 'transmissionStarted', capturedAtMs: this.audio.getCaptureTimeMs() });
         break;
       case 'headsetTransmissionBegan':
         this.transmitter.handleBegin('system');
-        this.events.emit({ type: 'headsetTransmissionStarted' });
+        this.events.emit({ type: 'headsetTransmissionStarted', capturedAtMs: this.audio.getCaptureTimeMs() });
         break;
       case 'beginFailed':
         this.transmitter.handleBeginFailure();
@@ -231,6 +224,7 @@ export class IosPushToTalk implements BackgroundPushToTalk {
         this.audio.handleChunk(detail);
         break;
       case 'captureFailed':
+        this.events.emit({ type });
         this.crashReporter.reportError(new Error(`PushToTalk ${type}: ${detail}`));
         break;
       case 'pushReceived':

@@ -18,6 +18,9 @@ export interface Floor {
   speaker: Profile;
   startedAt: Date;
   limitMs: number;
+  limitReason: 'time_limit' | 'airtime';
+  /** The length of the speech that has arrived on the socket. Set only in a captured turn. */
+  capturedMs?: number;
   isEmergency: boolean;
   cancelTimer: CancelTimer;
 }
@@ -70,7 +73,11 @@ export interface LiveWalkie extends BaseLiveRoom {
   cooldownEndsAtMs: Map<string, number>;
   /** The floor's copy, for each user who has joined or pressed on their present socket. */
   accessByUser: Map<string, RoomAccess>;
-  /** As last read from the database. */
+  /** The listeners who have closed their media connection, and whom their open socket wakes. */
+  suspendedUserIds: Set<string>;
+  /** When each user's captured speech would end if it were played without a break. */
+  capturedSpeechEndsAtMs: Map<string, number>;
+  /** The listeners whom a push wakes, as last read from the database. */
   wakeableListeners?: WakeableListener[];
   /** Names the speaker to a listener who hears a turn after its end. */
   speakersByTurn: LRUCache<string, Profile>;

@@ -42,6 +42,8 @@ function createLiveRoom({ id: roomId, mode }: RoomRow): LiveRoom {
       ...room,
       mode,
       accessByUser: new Map(),
+      suspendedUserIds: new Set(),
+      capturedSpeechEndsAtMs: new Map(),
       cooldownEndsAtMs: new Map(),
       speakersByTurn: new LRUCache({ max: RECENT_TURN_COUNT }),
     };

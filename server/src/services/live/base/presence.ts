@@ -40,13 +40,14 @@ export async function loadWakeableListeners(
   return listeners;
 }
 
-/** Returns the users who hear the room: those connected, and those whom a push wakes. */
+/** Returns the users who hear the room: those connected, and those whom a turn wakes. */
 export async function listListenerIds(
   { db, liveRooms }: Pick<LiveContext, 'db' | 'liveRooms'>,
   roomId: string,
 ): Promise<string[]> {
   const wakeableListeners = await loadWakeableListeners({ db, liveRooms }, roomId);
   const listenerIds = new Set(wakeableListeners.map(listener => listener.userId));
+  liveRooms.findWalkie(roomId)?.suspendedUserIds.forEach(userId => listenerIds.add(userId));
   for (const [userId, peer] of liveRooms.rooms.get(roomId)?.peers ?? []) {
     if (peer.isConnected) {
       listenerIds.add(userId);

@@ -14,10 +14,10 @@ export async function endTurn(
   if (!floor) {
     return;
   }
-  const { turnId, speaker, startedAt, limitMs } = floor;
+  const { turnId, speaker, startedAt, limitMs, capturedMs = 0 } = floor;
   const elapsedMs = context.clock.now().getTime() - startedAt.getTime();
   const hasReachedLimit = reason === 'time_limit' || reason === 'airtime';
-  const durationMs = hasReachedLimit ? limitMs : Math.max(0, Math.min(elapsedMs, limitMs));
+  const durationMs = hasReachedLimit ? limitMs : Math.min(Math.max(elapsedMs, capturedMs), limitMs);
 
   floor.cancelTimer();
   await context.relay.endTurn({ roomId, turnId, drain: reason === 'released', sentPacketCount });
@@ -44,6 +44,16 @@ export function endTurnOfUser(
   return context.liveRooms.floorQueue.run(roomId, async () => {
     if (context.liveRooms.findWalkie(roomId)?.floor?.speaker.id === userId) {
       await endTurn(context, roomId, reason, sentPacketCount);
+    }
+  });
+}
+
+/** Ends the user's turn unless it is captured, which needs no media connection. Enters `floorQueue`. */
+export function endTurnOfPeer(context: LiveContext, roomId: string, userId: string): Promise<void> {
+  return context.liveRooms.floorQueue.run(roomId, async () => {
+    const floor = context.liveRooms.findWalkie(roomId)?.floor;
+    if (floor?.speaker.id === userId && floor.capturedMs === undefined) {
+      await endTurn(context, roomId, 'disconnected');
     }
   });
 }

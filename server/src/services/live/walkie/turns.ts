@@ -2,10 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import type { LiveContext } from '../../../context.js';
 import type { ClientEventOf } from '../../../schemas/events.js';
-import type { TurnDenialReason, TurnPriority } from '../../../schemas/turns.js';
+import type { TurnDenialReason } from '../../../schemas/turns.js';
 import { getRemainingAirtimeMs } from '../../access/airtime.js';
 import { assertPermission, hasPermission } from '../../access/permissions.js';
 import { EMERGENCY_TURN_RATE_LIMIT } from '../../emergency/emergencies.js';
+import type { Floor } from '../base/LiveRooms.js';
 import { restartIdleTimer } from '../base/openRooms.js';
 import { toOpenTurn } from '../base/presence.js';
 import { endTurn, endTurnOfUser, queueTurnEnd } from './endTurn.js';
@@ -13,10 +14,7 @@ import { type FloorMember, runFloorTask } from './floorMembers.js';
 import { storeEmergency, storeTurnStart } from './turnStorage.js';
 import { sendWakePushes } from './wakePushes.js';
 
-interface TurnLimit {
-  limitMs: number;
-  limitReason: 'time_limit' | 'airtime';
-}
+type TurnLimit = Pick<Floor, 'limitMs' | 'limitReason'>;
 
 const EMERGENCY_LIMIT: TurnLimit = { limitMs: 10_000, limitReason: 'time_limit' };
 const TAKEOVER_COOLDOWN_MS = 5000;
@@ -49,10 +47,10 @@ async function grantTurn(
   context: LiveContext,
   { access, liveRoom, user }: FloorMember,
   { limitMs, limitReason }: TurnLimit,
-  { isEmergency = false } = {},
+  { isEmergency = false, isCaptured = false },
 ): Promise<void> {
   const { clock, hub, relay } = context;
-  const { roomId, peers, wakeableListeners = [] } = liveRoom;
+  const { roomId, suspendedUserIds, wakeableListeners = [] } = liveRoom;
   const speaker = { id: user.id, displayName: user.displayName, avatarUrl: user.avatarUrl };
   const turnId = randomUUID();
   await relay.startTurn({
@@ -61,16 +59,15 @@ async function grantTurn(
     speakerId: speaker.id,
     maxDurationMs: limitMs,
     isEmergency,
-    wakingListenerIds: wakeableListeners
-      .map(listener => listener.userId)
-      .filter(listenerId => !peers.get(listenerId)?.isConnected),
+    isCaptured,
+    wakingListenerIds: [...suspendedUserIds, ...wakeableListeners.map(listener => listener.userId)],
   });
 
   const cancelTimer = clock.setTimer(
     () => queueTurnEnd(context, roomId, turnId, limitReason),
     limitMs,
   );
-  const floor = { turnId, speaker, startedAt: clock.now(), limitMs, isEmergency, cancelTimer };
+  const floor = { turnId, speaker, startedAt: clock.now(), limitMs, limitReason, isEmergency, capturedMs: isCaptured ? 0 : undefined, cancelTimer };
   liveRoom.floor = floor;
   liveRoom.speakersByTurn.set(turnId, speaker);
   hub.sendToRoom(roomId, { type: 'turn.granted', roomId, ...toOpenTurn(floor, floor.startedAt) });
@@ -112,8 +109,7 @@ async function interruptSpeaker(
 export function requestTurn(
   context: LiveContext,
   userId: string,
-  roomId: string,
-  priority?: TurnPriority,
+  { roomId, priority, isCaptured }: ClientEventOf<'turn.request'>,
 ): Promise<void> {
   return runFloorTask(context, roomId, userId, async member => {
     if (priority === 'emergency') {
@@ -134,7 +130,7 @@ export function requestTurn(
       context.hub.sendToUser(userId, { type: 'turn.denied', roomId, reason: reason ?? 'busy' });
       return;
     }
-    await grantTurn(context, member, limit);
+    await grantTurn(context, member, limit, { isCaptured });
   });
 }
 
