@@ -12,7 +12,9 @@ import { HeadlessMediaClient } from './HeadlessMediaClient.cts';
 export class HeadlessIphone extends HeadlessMediaClient {
   constructor(serverUrl, user, room, services) {
     const system = new FakePushToTalkModule();
-    const backgroundPushToTalk = new IosPushToTalk(system, services.wakeLock, { reportError: console.error });
+    const backgroundPushToTalk = new IosPushToTalk(system, services.wakeLock, {
+      reportError: console.error,
+    });
     super(serverUrl, user, room, { ...services, backgroundPushToTalk }, [
       addCapturedTurnListeners,
       addPlaybackOrderListeners,

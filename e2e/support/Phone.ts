@@ -37,6 +37,14 @@ export class Phone {
     return phone;
   }
 
+  /** `hidden` puts the app in the background. */
+  setVisibility(visibilityState: 'hidden' | 'visible') {
+    return this.page.evaluate(value => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, visibilityState);
+  }
+
   getByRole(role, name: string | RegExp) {
     return this.page.getByRole(role, { name, exact: true });
   }

@@ -15,13 +15,6 @@ async function expectTone(phone, toneHz) {
     .toBeGreaterThan(earlierDurationMs + 500);
 }
 
-function setVisibility({ page }, visibilityState) {
-  return page.evaluate(value => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibilityState);
-}
-
 test.describe('in a live broadcast', () => {
   let host, presenter, listener;
 
@@ -50,10 +43,10 @@ test.describe('in a live broadcast', () => {
   });
 
   test('a listener keeps hearing in the background', async () => {
-    await setVisibility(listener, 'hidden');
+    await listener.setVisibility('hidden');
 
     await expectTone(listener, HOST_TONE_HZ);
-    await setVisibility(listener, 'visible');
+    await listener.setVisibility('visible');
   });
 
   test.describe('with two raised hands', () => {

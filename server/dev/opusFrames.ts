@@ -49,7 +49,9 @@ export function decodeFrequencies(frames: Buffer[]): number[] {
   const decoder = new Decoder({ channels: 1, sample_rate: SAMPLE_RATE });
   return frames.map(frame => {
     const samples = new Int16Array(new Uint8Array(decoder.decode(frame)).buffer);
-    const crossings = samples.filter((sample, index) => sample < 0 !== (samples[index - 1] ?? sample) < 0);
+    const crossings = samples.filter(
+      (sample, index) => sample < 0 !== (samples[index - 1] ?? sample) < 0,
+    );
     return (crossings.length * SAMPLE_RATE) / samples.length / 2;
   });
 }

@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 
@@ -13,6 +13,7 @@ type ProxyMode = 'online' | 'offline' | 'blackhole';
 export async function startTcpProxy(serverUrl: string, getOneWayDelayMs?: () => number) {
   const sockets = new Set<Socket>();
   const stalledSockets = new WeakSet<Socket>();
+  const events = new EventEmitter<{ data: [Buffer] }>();
   let mode: ProxyMode = 'online';
 
   function forwardData(source: Socket, destination: Socket): void {
@@ -27,6 +28,7 @@ export async function startTcpProxy(serverUrl: string, getOneWayDelayMs?: () => 
 
     sockets.add(source);
     source.on('data', chunk => deliverInOrder(() => destination.write(chunk)));
+    source.on('data', (chunk: Buffer) => events.emit('data', chunk));
     source.on('error', () => source.destroy());
     source.on('close', () => {
       sockets.delete(source);
@@ -53,6 +55,8 @@ export async function startTcpProxy(serverUrl: string, getOneWayDelayMs?: () => 
 
   return {
     url: `http://127.0.0.1:${(proxy.address() as AddressInfo).port}`,
+    /** `data` reports each chunk, in either direction. */
+    events,
 
     setMode(nextMode: ProxyMode): void {
       mode = nextMode;

@@ -33,7 +33,9 @@ export const mediaClientEvents = [
       isGated: z
         .boolean()
         .optional()
-        .describe('A walkie connection starts with a closed playback.gate even without `keptRoomIds`.'),
+        .describe(
+          'A walkie connection starts with a closed playback.gate even without `keptRoomIds`.',
+        ),
       sendGrantId: idSchema
         .nullish()
         .describe('When reconnecting, the newest one from media.answer or call.revoked.'),
@@ -59,7 +61,9 @@ export const mediaClientEvents = [
       keepsSocket: z
         .boolean()
         .optional()
-        .describe('The user stays a listener while this socket is open, and joins again on turn.granted.'),
+        .describe(
+          'The user stays a listener while this socket is open, and joins again on turn.granted.',
+        ),
     })
     .describe(
       'Closes the media connection. A user with a pttToken stays a listener and is woken by push.',
@@ -80,8 +84,14 @@ export const mediaServerEvents = [
       .describe('If false, the client switches its microphone, camera and screen off.'),
   }),
   z
-    .object({ type: z.literal('media.closed'), roomId: idSchema, offerId: offerIdSchema.optional() })
-    .describe('The relay lost the connection. The client joins again or, without `offerId`, repeats media.suspend.'),
+    .object({
+      type: z.literal('media.closed'),
+      roomId: idSchema,
+      offerId: offerIdSchema.optional(),
+    })
+    .describe(
+      'The relay lost the connection. The client joins again or, without `offerId`, repeats media.suspend.',
+    ),
   z
     .object({ type: z.literal('media.quality'), roomId: idSchema, isWeak: z.boolean() })
     .describe("Whether the receiver's walkie connection has recently lost audio."),

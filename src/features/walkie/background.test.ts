@@ -15,7 +15,9 @@ afterEach(() => jest.clearAllTimers());
 const advanceTime = durationMs => jest.advanceTimersByTimeAsync(durationMs);
 
 function listSentEvents(type) {
-  return FakeWebSocket.instances.flatMap(socket => socket.sentEvents).filter(event => event.type === type);
+  return FakeWebSocket.instances
+    .flatMap(socket => socket.sentEvents)
+    .filter(event => event.type === type);
 }
 
 function createWakeLock() {
@@ -129,7 +131,10 @@ describe('a Lock Screen press on a suspended iPhone', () => {
     await advanceTime(500);
 
     expect(phone.system.isTransmitting).toBe(false);
-    expect(phone.showNotice).toHaveBeenCalledWith('The end of your turn wasn’t sent', expect.any(String));
+    expect(phone.showNotice).toHaveBeenCalledWith(
+      'The end of your turn wasn’t sent',
+      expect.any(String),
+    );
   });
 
   it('sends nothing for a headset whose button is switched off', async () => {
@@ -169,7 +174,10 @@ describe('an iPhone', () => {
   it('lets a turn that has already ended play only once its audio is active', async () => {
     const { receiveEvent } = await createIphone();
 
-    receiveEvent({ type: 'playback.pending', turn: { turnId: 'turn-9', priority: 'normal', ageMs: 0 } });
+    receiveEvent({
+      type: 'playback.pending',
+      turn: { turnId: 'turn-9', priority: 'normal', ageMs: 0 },
+    });
     await advanceTime(ACTIVATION_DELAY_MS - 1);
     expect(listSentEvents('playback.gate').at(-1).isOpen).toBe(false);
 
@@ -242,7 +250,10 @@ describe('a quiet Android phone in the background', () => {
   });
 
   it.each([
-    ['its socket is replaced', () => (phone.dependencies.realtime.reconnect(), phone.acceptSocket())],
+    [
+      'its socket is replaced',
+      () => (phone.dependencies.realtime.reconnect(), phone.acceptSocket()),
+    ],
     ['the server closes a room', () => phone.receiveEvent({ type: 'media.closed' })],
   ])('repeats its suspension when %s', async (_cause, causeLoss) => {
     causeLoss();
@@ -254,8 +265,14 @@ describe('a quiet Android phone in the background', () => {
 
 it("holds a turn until a Bluetooth headset's link is open", async () => {
   const { dependencies, emitAudioSessionEvent, receiveEvent } = await createWalkieRuntime();
-  emitAudioSessionEvent({ type: 'routesChanged', availableRoutes: ['bluetooth'], currentRoute: 'bluetooth' });
-  dependencies.services.audioSession.start.mockReturnValue(new Promise(resolve => setTimeout(resolve, 1500)));
+  emitAudioSessionEvent({
+    type: 'routesChanged',
+    availableRoutes: ['bluetooth'],
+    currentRoute: 'bluetooth',
+  });
+  dependencies.services.audioSession.start.mockReturnValue(
+    new Promise(resolve => setTimeout(resolve, 1500)),
+  );
 
   receiveEvent({ type: 'turn.granted', ...OTHER_TURN });
   await advanceTime(1400);

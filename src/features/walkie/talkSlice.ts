@@ -151,4 +151,5 @@ export const {
   talkInputReceived,
   turnReported,
 } = talkSlice.actions;
-export const { selectIsCapturedPress, selectTalkState, selectTalkStatus, selectTurn } = talkSlice.selectors;
+export const { selectIsCapturedPress, selectTalkState, selectTalkStatus, selectTurn } =
+  talkSlice.selectors;

@@ -87,10 +87,18 @@ export class PlaybackQueue {
     this.#waiting.forEach(entry => (entry.kind = 'queued'));
   }
 
-  addTurn(audio: TurnAudio, { startIndex = 0, isEmergency = false, isWakeable = false } = {}): void {
+  addTurn(
+    audio: TurnAudio,
+    { startIndex = 0, isEmergency = false, isWakeable = false } = {},
+  ): void {
     const isQueued = !this.#downlink || this.#current?.kind === 'queued';
     const player = new TurnPlayer(audio, { startIndex, catchesUp: true });
-    this.#addEntry(player, isQueued ? 'queued' : 'live', isEmergency ? 'emergency' : 'normal', isWakeable);
+    this.#addEntry(
+      player,
+      isQueued ? 'queued' : 'live',
+      isEmergency ? 'emergency' : 'normal',
+      isWakeable,
+    );
   }
 
   /** Replaces a replay in progress. */
@@ -117,7 +125,12 @@ export class PlaybackQueue {
     this.#removeEntries(() => true);
   }
 
-  #addEntry(player: TurnPlayer, kind: Entry['kind'], priority: Entry['priority'], isWakeable = false): void {
+  #addEntry(
+    player: TurnPlayer,
+    kind: Entry['kind'],
+    priority: Entry['priority'],
+    isWakeable = false,
+  ): void {
     const entry = { player, kind, priority, isWakeable, waitingSinceMs: performance.now() };
     player.on('started', () =>
       this.context.emit('playbackStarted', {

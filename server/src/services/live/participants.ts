@@ -44,7 +44,11 @@ export async function disconnectPeer(
   await endTurnOfPeer(context, roomId, userId);
 }
 
-function stopQueueingTurns({ liveRooms, relay }: LiveContext, roomId: string, userId: string): void {
+function stopQueueingTurns(
+  { liveRooms, relay }: LiveContext,
+  roomId: string,
+  userId: string,
+): void {
   liveRooms.findWalkie(roomId)?.suspendedUserIds.delete(userId);
   relay.clearPlaybackQueue({ roomId, userId });
 }

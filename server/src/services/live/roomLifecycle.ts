@@ -31,7 +31,8 @@ export function closeLiveRoom(context: LiveContext, roomId: string): Promise<voi
 
 export async function closeIdleRoom(context: LiveContext, liveRoom: LiveRoom): Promise<void> {
   const isInUse =
-    liveRoom.mode === 'walkie' && (liveRoom.floor !== undefined || liveRoom.suspendedUserIds.size > 0);
+    liveRoom.mode === 'walkie' &&
+    (liveRoom.floor !== undefined || liveRoom.suspendedUserIds.size > 0);
   if (liveRoom.peers.size === 0 && !isInUse) {
     await closeLiveRoom(context, liveRoom.roomId);
   }

@@ -12,7 +12,11 @@ afterAll(() => server.stop());
 
 async function createRoomWithSuspendedMember(settings) {
   const room = await createWalkieRoom(server, settings);
-  await room.member.socket.request({ type: 'media.suspend', roomId: room.roomId, keepsSocket: true });
+  await room.member.socket.request({
+    type: 'media.suspend',
+    roomId: room.roomId,
+    keepsSocket: true,
+  });
   return room;
 }
 
@@ -57,7 +61,10 @@ describe('a suspended listener with an open socket', () => {
 
     server.context.relay.events.emit('roomLost', { roomId });
 
-    expect(await member.socket.waitForEvent('media.closed')).toEqual({ type: 'media.closed', roomId });
+    expect(await member.socket.waitForEvent('media.closed')).toEqual({
+      type: 'media.closed',
+      roomId,
+    });
   });
 
   it('is denied a room that they do not listen to', async () => {
@@ -90,7 +97,9 @@ describe('a captured turn', () => {
   function sendSeconds({ socket, roomId }, turnId, secondCount) {
     const pcmBase64 = Buffer.alloc(1000 * PCM_BYTES_PER_MS, 'speech').toString('base64');
     return Promise.all(
-      createRange(secondCount).map(() => socket.request({ type: 'turn.audio', roomId, turnId, pcmBase64 })),
+      createRange(secondCount).map(() =>
+        socket.request({ type: 'turn.audio', roomId, turnId, pcmBase64 }),
+      ),
     );
   }
 
@@ -109,7 +118,9 @@ describe('a captured turn', () => {
     await sendSeconds(member, await takeCapturedTurn(member), 12);
 
     expect(await member.socket.listEvents('turn.end')).toMatchObject([{ reason: 'time_limit' }]);
-    expect(await member.socket.waitForEvent('turn.completed')).toMatchObject({ receivedMs: 10_000 });
+    expect(await member.socket.waitForEvent('turn.completed')).toMatchObject({
+      receivedMs: 10_000,
+    });
   });
 
   it("continues through the speaker's new media connection", async () => {

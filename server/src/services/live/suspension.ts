@@ -28,7 +28,11 @@ async function addSuspendedListener(
 }
 
 /** Call it in the room's queue, when the user's socket has closed. */
-export function removeSuspendedListener(context: LiveContext, roomId: string, userId: string): void {
+export function removeSuspendedListener(
+  context: LiveContext,
+  roomId: string,
+  userId: string,
+): void {
   const liveRoom = context.liveRooms.findWalkie(roomId);
   if (liveRoom?.suspendedUserIds.delete(userId)) {
     restartIdleTimer(context, liveRoom);

@@ -55,7 +55,10 @@ async function speakInTurn(fixture: CaseFixture) {
 
 /** Returns a chunk of 20 ms. */
 async function takeCapturedTurn(fixture: CaseFixture) {
-  await definePreparation({ type: 'turn.end' }, { type: 'turn.request', isCaptured: true })(fixture);
+  await definePreparation(
+    { type: 'turn.end' },
+    { type: 'turn.request', isCaptured: true },
+  )(fixture);
   const turnId = fixture.server.context.liveRooms.findWalkie(fixture.roomId)?.floor?.turnId;
   return { turnId, pcmBase64: Buffer.alloc(640).toString('base64') };
 }

@@ -75,7 +75,16 @@ async function runMainConnection(
   await runConnection(
     listenerApi,
     extra.media.createConnection(roomId, iceServers, getTrackLayout(room)),
-    { type: 'media.join', roomId, mode, keptRoomIds, isGated, offerId: nanoid(), sendGrantId, outageMs },
+    {
+      type: 'media.join',
+      roomId,
+      mode,
+      keptRoomIds,
+      isGated,
+      offerId: nanoid(),
+      sendGrantId,
+      outageMs,
+    },
     () => {
       if (mode !== 'walkie') {
         extra.media.retainAudio(roomId);

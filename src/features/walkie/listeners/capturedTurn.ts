@@ -2,11 +2,21 @@ import { createAction } from '@reduxjs/toolkit';
 
 import type { TurnDenialReason } from '../../../api/generated';
 import type { ListenerApi } from '../../../app/listenToEvent';
-import { type AppThunk, matchChange, type RootState, type StartListening } from '../../../app/redux';
+import {
+  type AppThunk,
+  matchChange,
+  type RootState,
+  type StartListening,
+} from '../../../app/redux';
 import { selectIsOnline } from '../../base/connection/connectionSlice';
 import { selectIsMediaConnected } from '../../base/mediaSession/mediaSessionSlice';
 import { toastShown } from '../../base/toast/toastSlice';
-import { captureDiscarded, captureStarted, chunksAcknowledged, selectHasUnsentSpeech } from '../captureSlice';
+import {
+  captureDiscarded,
+  captureStarted,
+  chunksAcknowledged,
+  selectHasUnsentSpeech,
+} from '../captureSlice';
 import type { TurnAddress } from '../receiptsSlice';
 import { selectTalkAvailability, selectTalkRoomId, type TalkAvailability } from '../talkSelectors';
 import { selectIsCapturedPress, selectTalkStatus, talkInputReceived } from '../talkSlice';
@@ -47,14 +57,21 @@ function selectCanDecide(state: RootState): boolean {
 }
 
 /** Waits for the socket and the first chunk. A release before the audio activates has none. */
-export async function prepareCapturedTurn({ condition, dispatch, getState }: ListenerApi): Promise<void> {
+export async function prepareCapturedTurn({
+  condition,
+  dispatch,
+  getState,
+}: ListenerApi): Promise<void> {
   if (!selectCanDecide(getState())) {
     await condition((_action, state) => selectCanDecide(state));
   }
   const roomId = selectTalkRoomId(getState());
   if (!selectHasUnsentSpeech(getState())) {
     dispatch(talkInputReceived({ type: 'released' }));
-  } else if (roomId && SENDABLE_AVAILABILITIES.includes(selectTalkAvailability(getState(), roomId))) {
+  } else if (
+    roomId &&
+    SENDABLE_AVAILABILITIES.includes(selectTalkAvailability(getState(), roomId))
+  ) {
     dispatch(talkInputReceived({ type: 'prepared', roomId }));
   } else {
     dispatch(talkInputReceived({ type: 'denied' }));
@@ -66,7 +83,8 @@ export async function sendCapturedSpeech(
   { condition, dispatch, extra: { realtime }, getState, pause }: ListenerApi,
   { roomId, turnId }: TurnAddress,
 ): Promise<void> {
-  const sendChunk = (pcmBase64: string) => realtime.request({ type: 'turn.audio', roomId, turnId, pcmBase64 });
+  const sendChunk = (pcmBase64: string) =>
+    realtime.request({ type: 'turn.audio', roomId, turnId, pcmBase64 });
 
   while (selectHasUnsentSpeech(getState())) {
     const { capture } = getState();
@@ -117,7 +135,9 @@ export function addCapturedTurnListeners(startListening: StartListening): void {
 
   startListening({
     predicate: (_action, state, previousState) =>
-      selectIsCapturedPress(previousState) && !selectIsCapturedPress(state) && selectHasUnsentSpeech(state),
+      selectIsCapturedPress(previousState) &&
+      !selectIsCapturedPress(state) &&
+      selectHasUnsentSpeech(state),
     async effect(_action, { dispatch, extra, getOriginalState, getState }) {
       const wasGranted = selectTalkStatus(getOriginalState()) === 'transmitting';
       const title = wasGranted ? 'The end of your turn wasn’t sent' : 'Your turn wasn’t sent';

@@ -68,9 +68,7 @@ export function addPlaybackOrderListeners(startListening: StartListening): void 
     const rooms = selectListenedRooms(state);
     const needsGates = rooms.length > 1 || !selectIsOutputReady(state);
     const changedGates = rooms
-      .filter(
-        ({ id }) => selectIsRoomConnected(state, id) && (needsGates || sentGates.has(id)),
-      )
+      .filter(({ id }) => selectIsRoomConnected(state, id) && (needsGates || sentGates.has(id)))
       .map(({ id }) => selectRequiredGate(state, id))
       .filter(gate => !shallowEqual(gate, sentGates.get(gate.roomId)))
       // The server applies them in order, so one room stops before the next one starts.

@@ -36,7 +36,11 @@ function selectActivity(state: RootState): 'notListening' | 'foreground' | 'turn
   return selectHasTurn(state) ? 'turn' : 'quiet';
 }
 
-function resumeConnections({ dispatch, extra: { realtime, services }, getState }: ListenerApi): void {
+function resumeConnections({
+  dispatch,
+  extra: { realtime, services },
+  getState,
+}: ListenerApi): void {
   // After iOS has suspended the app, the socket looks open but is dead, unless it announced a turn.
   if (services.backgroundPushToTalk.suspendsBetweenTurns && !selectIncomingSpeaker(getState())) {
     realtime.reconnect();
@@ -44,7 +48,13 @@ function resumeConnections({ dispatch, extra: { realtime, services }, getState }
   dispatch(suspensionChanged(false));
 }
 
-async function suspendWhenQuiet({ condition, delay, dispatch, extra, getState }: ListenerApi): Promise<void> {
+async function suspendWhenQuiet({
+  condition,
+  delay,
+  dispatch,
+  extra,
+  getState,
+}: ListenerApi): Promise<void> {
   const { backgroundPushToTalk, wakeLock } = extra.services;
   if (selectHasOutage(getState())) {
     await condition((_action, state) => !selectHasOutage(state), CONNECT_TIMEOUT_MS);
@@ -60,7 +70,9 @@ async function suspendWhenQuiet({ condition, delay, dispatch, extra, getState }:
 }
 
 function selectSuspendedRoomIds(state: RootState): string[] | undefined {
-  return state.mediaSession.isSuspended && selectIsOnline(state) ? selectWalkieRoomIds(state) : undefined;
+  return state.mediaSession.isSuspended && selectIsOnline(state)
+    ? selectWalkieRoomIds(state)
+    : undefined;
 }
 
 function isSuspensionLost(action: UnknownAction): boolean {
@@ -76,7 +88,9 @@ async function reportSuspension(
   const loss = take(isSuspensionLost);
   services.wakeLock.acquireLock(REQUEST_LOCK.name, REQUEST_LOCK.timeoutMs);
   await pause(
-    Promise.all(roomIds.map(roomId => realtime.request({ type: 'media.suspend', roomId, keepsSocket }))),
+    Promise.all(
+      roomIds.map(roomId => realtime.request({ type: 'media.suspend', roomId, keepsSocket })),
+    ),
   );
   services.wakeLock.releaseLock(REQUEST_LOCK.name);
   await loss;

@@ -13,7 +13,11 @@ import {
   selectIsOffline,
   selectIsOnline,
 } from '../../base/connection/connectionSlice';
-import { listeningStarted, listeningStopped, systemAudioChanged } from '../../base/mediaSession/mediaSessionSlice';
+import {
+  listeningStarted,
+  listeningStopped,
+  systemAudioChanged,
+} from '../../base/mediaSession/mediaSessionSlice';
 import { addRecordingPrefix } from '../../base/rooms/addRecordingPrefix';
 import { selectRoom } from '../../base/rooms/roomsSlice';
 import { signedIn } from '../../base/session/sessionSlice';
@@ -63,7 +67,9 @@ function handleSystemEvent(event: BackgroundTalkEvent): AppThunk<unknown> {
           ? dispatch(handleSystemEvent({ ...event, type: 'transmissionStarted' }))
           : services.backgroundPushToTalk.endTransmission();
       case 'transmissionEnded':
-        return selectIsCapturedPress(getState()) ? undefined : dispatch(talkInputReceived({ type: 'released' }));
+        return selectIsCapturedPress(getState())
+          ? undefined
+          : dispatch(talkInputReceived({ type: 'released' }));
       case 'chunkCaptured':
         return dispatch(chunkCaptured(event.pcmBase64));
       case 'captureFailed':

@@ -144,7 +144,9 @@ async function runTalkState(state: TalkState, listenerApi: ListenerApi): Promise
       listenerApi.dispatch(talkInputReceived({ type: 'sendingStarted' }));
       return;
     case 'transmitting':
-      return isCaptured ? sendCapturedSpeech(listenerApi, state) : stopAtLimit(listenerApi, state.roomId);
+      return isCaptured
+        ? sendCapturedSpeech(listenerApi, state)
+        : stopAtLimit(listenerApi, state.roomId);
     case 'releasing':
       if (state.outcome === 'ended') {
         await listenerApi.take(turnEnded.match, RELEASE_TAIL_MS);
@@ -157,7 +159,10 @@ async function runTalkState(state: TalkState, listenerApi: ListenerApi): Promise
 
 /** A captured press has a timeout of its own. */
 function selectIsStartPending(state: RootState): boolean {
-  return !selectIsCapturedPress(state) && ['preparing', 'requesting', 'starting'].includes(selectTalkStatus(state));
+  return (
+    !selectIsCapturedPress(state) &&
+    ['preparing', 'requesting', 'starting'].includes(selectTalkStatus(state))
+  );
 }
 
 /** Runs each state of `talkMachine`, from the press to the release. */

@@ -8,7 +8,7 @@ import { buildNotification, getServiceTypes, type ServiceState } from './service
 
 /** Must equal `TASK_KEY` in ForegroundService.kt. */
 const TASK_KEY = 'ForegroundService';
-/** The server's own pings keep the socket open. The alarm only finds one that has died silently. */
+/** The server's heartbeat keeps the socket open. The alarm only finds one that has died silently. */
 export const KEEP_ALIVE_INTERVAL_MS = 60_000;
 
 interface TaskData {

@@ -67,7 +67,16 @@ async function grantTurn(
     () => queueTurnEnd(context, roomId, turnId, limitReason),
     limitMs,
   );
-  const floor = { turnId, speaker, startedAt: clock.now(), limitMs, limitReason, isEmergency, capturedMs: isCaptured ? 0 : undefined, cancelTimer };
+  const floor = {
+    turnId,
+    speaker,
+    startedAt: clock.now(),
+    limitMs,
+    limitReason,
+    isEmergency,
+    capturedMs: isCaptured ? 0 : undefined,
+    cancelTimer,
+  };
   liveRoom.floor = floor;
   liveRoom.speakersByTurn.set(turnId, speaker);
   hub.sendToRoom(roomId, { type: 'turn.granted', roomId, ...toOpenTurn(floor, floor.startedAt) });
