@@ -1,6 +1,8 @@
+import type { ChannelEvent } from '../src/platform/specs/NativePushToTalkIOS';
+
 export const ACTIVATION_DELAY_MS = 1000;
 
-const sleep = delayMs => new Promise(resolve => setTimeout(resolve, delayMs));
+const sleep = (delayMs: number) => new Promise<void>(resolve => setTimeout(resolve, delayMs));
 
 /** NativePushToTalkIOS, with the event order of TalkChannelDelegate.swift and a slow activation. */
 export class FakePushToTalkModule {
@@ -8,10 +10,16 @@ export class FakePushToTalkModule {
   isTransmitting = false;
   isAudioActive = false;
   isCapturing = false;
-  speakerName = null;
+  speakerName: string | null = null;
+  private listener?: (event: ChannelEvent) => void;
+  private activationTimer?: ReturnType<typeof setTimeout>;
 
-  onChannelEvent(listener) {
-    this.emitEvent = (type, detail = '') => listener({ type, detail });
+  onChannelEvent(listener: (event: ChannelEvent) => void) {
+    this.listener = listener;
+  }
+
+  emitEvent(type: ChannelEvent['type'], detail = '') {
+    this.listener?.({ type, detail });
   }
 
   startEvents() {}
@@ -34,17 +42,17 @@ export class FakePushToTalkModule {
     this.endTransmission();
   }
 
-  setCaptureEnabled(isEnabled) {
+  setCaptureEnabled(isEnabled: boolean) {
     this.isCaptureEnabled = isEnabled;
     this.setCapturing(this.isCapturing && isEnabled);
   }
 
-  async setSpeakerName(name) {
+  async setSpeakerName(name: string | null) {
     this.speakerName = name;
     this.updateAudio();
   }
 
-  beginTransmission(type = 'systemTransmissionBegan') {
+  beginTransmission(type: ChannelEvent['type'] = 'systemTransmissionBegan') {
     this.isTransmitting = true;
     this.setCapturing(this.isCaptureEnabled && type !== 'appTransmissionBegan');
     this.emitEvent(type);
@@ -52,7 +60,7 @@ export class FakePushToTalkModule {
   }
 
   /** The capture delivers `finalChunk` after the release. */
-  endTransmission(finalChunk) {
+  endTransmission(finalChunk?: string) {
     this.isTransmitting = false;
     this.emitEvent('transmissionEnded');
     if (finalChunk) {
@@ -63,7 +71,7 @@ export class FakePushToTalkModule {
   }
 
   /** Holds the Lock Screen's button, says `chunks` of 100 ms from the tone on, and releases. */
-  async speak(chunks) {
+  async speak(chunks: string[]) {
     this.beginTransmission();
     await sleep(ACTIVATION_DELAY_MS);
     for (const chunk of chunks.slice(0, -1)) {
@@ -73,14 +81,14 @@ export class FakePushToTalkModule {
     this.endTransmission(chunks.at(-1));
   }
 
-  setCapturing(isCapturing) {
+  private setCapturing(isCapturing: boolean) {
     if (isCapturing !== this.isCapturing) {
       this.isCapturing = isCapturing;
       this.emitEvent(isCapturing ? 'captureStarted' : 'captureEnded');
     }
   }
 
-  updateAudio() {
+  private updateAudio() {
     if (this.isTransmitting || this.speakerName !== null) {
       this.activationTimer ??= setTimeout(() => this.setAudioActive(true), ACTIVATION_DELAY_MS);
     } else {
@@ -90,7 +98,7 @@ export class FakePushToTalkModule {
     }
   }
 
-  setAudioActive(isActive) {
+  private setAudioActive(isActive: boolean) {
     if (isActive !== this.isAudioActive) {
       this.isAudioActive = isActive;
       this.emitEvent(isActive ? 'audioActivated' : 'audioDeactivated');

@@ -1,4 +1,4 @@
-import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { matchChange, type StartListening } from '../../../app/redux';
 import { routeStateChanged } from '../../base/mediaSession/mediaSessionSlice';
 import { selectHasTurn } from '../playbackSelectors';
 import { selectAudibleWalkieRoomId } from '../talkSelectors';
