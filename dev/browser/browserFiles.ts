@@ -39,7 +39,8 @@ export const browserPhotoPicker: PhotoPicker = {
 export const browserFileSystem: FileSystem = {
   async createFormDataPart({ uri, name, mime }) {
     const response = await fetch(uri);
-    return new File([await response.blob()], name, { type: mime });
+    // React Native's FormData encodes the name in the same way.
+    return new File([await response.blob()], encodeURIComponent(name), { type: mime });
   },
 
   async readAsBase64({ uri }) {

@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -46,6 +46,42 @@ describe('uploading', () => {
     const response = await uploader.uploadFile(Buffer.from('a'), encodeURIComponent(name));
 
     expect(response.body.name).toBe(name);
+  });
+
+  it.each(['20%DE tax 100%Cash.pdf', '50%25 off.txt', '100%CE.txt'])(
+    'keeps the percent signs in %s',
+    async name => {
+      expect((await uploader.uploadFile(Buffer.from('a'), name)).body.name).toBe(name);
+    },
+  );
+
+  it('accepts a GIF of 120 frames at 720p', async () => {
+    const header = '4749463839610005d002800000000000ffffff';
+    const onePixelFrame = '21f90400040000002c0000000001000100000202440100';
+    const gif = Buffer.from(`${header}${onePixelFrame.repeat(120)}3b`, 'hex');
+
+    const { body: file } = await uploader.uploadFile(gif, 'clip.gif').expect(201);
+
+    const metadata = await sharp((await uploader.get(file.url)).body).metadata();
+    expect(metadata).toMatchObject({ width: 1280, height: 720, pages: 120 });
+  });
+
+  it.each(['\n', '\ufeff\r\n', ' '.repeat(1000)])('detects a PDF after leading bytes (%#)', async prefix => {
+    const response = await uploader.uploadFile(Buffer.from(`${prefix}%PDF-1.7\n`), 'plan.pdf');
+
+    expect(response.body.mime).toBe('application/pdf');
+  });
+
+  it('detects an MP3 after padding', async () => {
+    const content = Buffer.concat([Buffer.alloc(100), Buffer.from('fffb9064', 'hex'), Buffer.alloc(413)]);
+
+    expect((await uploader.uploadFile(content, 'song.mp3')).body.mime).toBe('audio/mpeg');
+  });
+
+  it('keeps the type of a 3GP file with a picture', async () => {
+    const video = await readFile(new URL('../../../test/geotagged/loci.3gp', import.meta.url));
+
+    expect((await uploader.uploadFile(video, 'clip.m4a')).body.mime).toBe('video/3gpp');
   });
 
   it('accepts a file of exactly 25 MB', async () => {

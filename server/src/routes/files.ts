@@ -46,6 +46,12 @@ function toUploadError(error: unknown): unknown {
       });
 }
 
+/** React Native percent-encodes the whole name. In a name of any other form, `%` is literal. */
+function decodeFileName(name: string): string {
+  const decodedName = querystring.unescape(name).toWellFormed();
+  return encodeURIComponent(decodedName) === name ? decodedName : name;
+}
+
 /** Streams the multipart field `file` to a temporary file. */
 async function receiveUpload(
   { storage }: ServerContext,
@@ -75,8 +81,7 @@ async function receiveUpload(
     await rm(path);
     throw createSizeError();
   }
-  // React Native percent-encodes the file name. Other clients can send a literal `%`.
-  const name = originalname.replace(/(%[\dA-F]{2})+/g, escapes => querystring.unescape(escapes));
+  const name = decodeFileName(originalname);
   return { temporaryPath: path, name, declaredMime: mimetype, sizeBytes: size };
 }
 

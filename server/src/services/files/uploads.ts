@@ -1,49 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 
-import { fileTypeFromFile } from 'file-type';
-
 import type { ServerContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
 import * as fileRepository from '../../repositories/files.js';
-import { ENCRYPTED_FILE_MIME } from '../../schemas/encryption.js';
 import type { MediaFile } from '../../schemas/files.js';
+import { detectMime } from './detectMime.js';
 import { deleteStoredFiles, getThumbnailKey, toMediaFile } from './files.js';
 import { IMAGE_MIME_TYPES, normalizeImage } from './images.js';
 
 const MAX_FILE_NAME_LENGTH = 255;
-
-/** Formats without a content signature, for which the declared type is harmless. */
-const PLAIN_TEXT_MIME_TYPES = new Set([
-  'text/plain',
-  'text/csv',
-  'text/markdown',
-  'application/json',
-]);
 
 export interface Upload {
   temporaryPath: string;
   name: string;
   declaredMime: string;
   sizeBytes: number;
-}
-
-async function detectMime({ temporaryPath, declaredMime }: Upload): Promise<string> {
-  // The random first bytes of ciphertext can match the signature of a format.
-  if (declaredMime === ENCRYPTED_FILE_MIME) {
-    return declaredMime;
-  }
-  const detectedType = await fileTypeFromFile(temporaryPath);
-  if (detectedType) {
-    return detectedType.mime;
-  }
-  if (IMAGE_MIME_TYPES.has(declaredMime)) {
-    throw new ApiError(
-      'invalid_image',
-      `file is declared as ${declaredMime} but has no image signature`,
-    );
-  }
-  return PLAIN_TEXT_MIME_TYPES.has(declaredMime) ? declaredMime : 'application/octet-stream';
 }
 
 /** Keeps the end of an overlong name, so that its extension survives. */
@@ -56,7 +28,7 @@ async function storeContent({ storage }: ServerContext, upload: Upload, fileId: 
   if (upload.sizeBytes === 0) {
     throw new ApiError('empty_file', 'file has 0 bytes');
   }
-  const mime = await detectMime(upload);
+  const mime = await detectMime(upload.temporaryPath, upload.declaredMime);
   if (!IMAGE_MIME_TYPES.has(mime)) {
     await storage.moveFile(upload.temporaryPath, fileId);
     return { mime, sizeBytes: upload.sizeBytes };

@@ -238,6 +238,15 @@ describe('splash files', () => {
     expect((await podium.listener.get(room.splashMusicUrl)).status).toBe(200);
   });
 
+  it.each(['3gp4', '3g2a', 'isom'])('accepts an M4A with brand %s as music', async brand => {
+    const song = readFileSync(new URL('../../../../../test/geotagged/song.m4a', import.meta.url));
+    song.write(brand, 8);
+
+    const room = await setSplashFile(await createPodiumRoom(server), 'splashMusicUrl', song, 'a.m4a');
+
+    expect(room.splashMusicName).toBe('a.m4a');
+  });
+
   it('deletes an image when the default is restored', async () => {
     const podium = await createPodiumRoom(server);
     const { splashStartUrl } = await setSplashFile(podium, 'splashStartUrl', await createImage());
