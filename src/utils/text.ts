@@ -1,5 +1,7 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
+import { foldText, splitNameQuery } from './textMatching.generated';
+
 /** Counts as the user and the server do: an emoji is one character, and outer spaces are none. */
 export function countCharacters(text: string): number {
   return countGraphemes(text.trim());
@@ -10,13 +12,10 @@ export function getInitial(name: string): string {
   return initial.toUpperCase();
 }
 
-/** Removes case and accents, for matching what a user types against a name. */
-export function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase()
-    .trim();
+/** The rule of the server's name search. */
+export function matchesName(name: string, query: string): boolean {
+  const foldedName = foldText(name);
+  return splitNameQuery(query).every(word => foldedName.includes(word));
 }
 
 /** Returns a react-hook-form `validate` rule for a required text field. */

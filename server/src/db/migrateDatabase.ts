@@ -5,6 +5,7 @@ import { runMigrations } from 'graphile-worker';
 import type { Logger } from 'pino';
 
 import { createDatabase, createPool } from './client.js';
+import { rebuildSearchIndex } from './rebuildSearchIndex.js';
 
 const MIGRATION_DIRECTORY = fileURLToPath(new URL('../../migrations', import.meta.url));
 
@@ -14,7 +15,9 @@ export async function migrateDatabase(databaseUrl: string, logger: Logger): Prom
   try {
     // The name indexes need it, and drizzle-kit generates no statement for an extension.
     await pool.query('create extension if not exists pg_trgm');
-    await migrate(createDatabase(pool), { migrationsFolder: MIGRATION_DIRECTORY });
+    const db = createDatabase(pool);
+    await migrate(db, { migrationsFolder: MIGRATION_DIRECTORY });
+    await rebuildSearchIndex(db);
     await runMigrations({ pgPool: pool });
   } finally {
     await pool.end();

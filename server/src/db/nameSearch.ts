@@ -1,22 +1,14 @@
 import { and, type Column, like, type SQL } from 'drizzle-orm';
 
-/** Removes case, accents and apostrophes. Not done in SQL, where it depends on the database's locale. */
-export function foldName(name: string): string {
-  return name
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f\u2019']/g, '')
-    .toLowerCase();
-}
+import { foldText, splitNameQuery } from '../lib/textMatching.js';
 
-/** Keeps `foldedName` in step with a name that `values` sets. */
+/** Keeps `foldedName` in step with a name that `values` sets. In SQL, folding would depend on the locale. */
 export function addFoldedName<Values>(values: Values, name: string | undefined): Values {
-  return name === undefined ? values : { ...values, foldedName: foldName(name) };
+  return name === undefined ? values : { ...values, foldedName: foldText(name) };
 }
 
 /** Matches a name that contains every word of `query`. Without a word, it matches every name. */
 export function matchName(foldedName: Column, query = ''): SQL | undefined {
-  const words = foldName(query)
-    .split(' ')
-    .filter(word => word !== '');
+  const words = splitNameQuery(query);
   return and(...words.map(word => like(foldedName, `%${word.replace(/[\\%_]/g, '\\$&')}%`)));
 }

@@ -5,8 +5,10 @@ import supertest from 'supertest';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 
 import { startTestServer } from '../../test/startTestServer.js';
+import { startUpgradedServer } from '../../test/startUpgradedServer.js';
 import { sessions, signInCodes } from '../db/tables/auth.js';
 import { findUser } from '../repositories/users.js';
+import { codeRequestSchema } from '../schemas/auth.js';
 import { TERMS_VERSION } from '../services/accounts/terms.js';
 
 const randomInt = vi.spyOn(crypto, 'randomInt');
@@ -34,6 +36,37 @@ async function submitWrongCodes(email, code, count) {
   return responses.map(response => response.body.error.code);
 }
 
+describe('email addresses', () => {
+  it.each([
+    ['Crew@BÜCHER.example', 'crew@xn--bcher-kva.example'],
+    ['crew@bu\u0308cher.example', 'crew@xn--bcher-kva.example'],
+    ['crew@xn—bcher-kva.example', 'crew@xn--bcher-kva.example'],
+    ['o’brien@example.com', "o'brien@example.com"],
+    ['ann. lee @example. Com. ', 'ann.lee@example.com'],
+    ['ａｎｎーｌｅｅ＠example。com', 'ann-lee@example.com'],
+    ['İnfo١٢@example.com', 'info12@example.com'],
+    ['Ann Lee <ann@example.com>', 'ann@example.com'],
+    ['mailto:ann@example.com', 'ann@example.com'],
+    ['José@example.com', 'josé@example.com'],
+  ])('reads "%s" as %s', (email, expectedEmail) => {
+    expect(codeRequestSchema.parse({ email }).email).toBe(expectedEmail);
+  });
+
+  it('signs in to an account of release 1.0 with the Unicode form of its domain', async () => {
+    const email = 'crew@bücher.example';
+    const { server: upgradedServer, userId } = await startUpgradedServer(async database => ({
+      userId: await database.insertUser({ email: 'crew@xn--bcher-kva.example' }),
+    }));
+    const upgradedClient = supertest(upgradedServer.url);
+    await upgradedClient.post('/auth/code').send({ email }).expect(204);
+    const code = upgradedServer.smtpServer.getSignInCode(email);
+
+    const response = await upgradedClient.post('/auth/verify').send({ email, code });
+
+    expect(response.body.user).toMatchObject({ id: userId, email });
+  });
+});
+
 describe('sign-in codes', () => {
   it('exchanges the mailed code for a working token', async () => {
     const email = createEmail();
@@ -53,7 +86,7 @@ describe('sign-in codes', () => {
     expect(response.body.user.id).toBe(user.id);
   });
 
-  it.each([' 012345 ', '012 345', '012-345', '０１２３４５'])(
+  it.each([' 012345 ', '012 345', '012-345', '０１２３４５', '٠١٢٣٤٥', '०१२३४५'])(
     'accepts code 012345 pasted as "%s" without counting a failed attempt',
     async pastedCode => {
       const email = createEmail();

@@ -1,26 +1,26 @@
 import { z } from 'zod';
 
+import { normalizeEmail } from '../lib/emailAddress.js';
+import { convertDigitsToAscii } from '../lib/textMatching.js';
 import { userSchema } from './users.js';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
-/** Pasted addresses often carry invisible format characters, and CJK keyboards type full-width. */
+/** The rule of HTML, which also admits the letters of every script (RFC 6531). */
+function isEmailAddress(text: string): boolean {
+  return z.regexes.html5Email.test(text.replace(/[\p{L}\p{M}]/gu, 'a'));
+}
+
 const emailSchema = z
   .string()
-  .overwrite(email =>
-    email
-      .normalize('NFKC')
-      .replace(/\p{Cf}/gu, '')
-      .trim()
-      .toLowerCase(),
-  )
+  .overwrite(normalizeEmail)
   .max(254)
-  .regex(z.regexes.html5Email, 'Expected an email address')
+  .refine(isEmailAddress, 'Expected an email address')
   .regex(/@.+\./, 'Expected a domain with a dot');
 
 const signInCodeSchema = z
   .string()
-  .overwrite(code => code.normalize('NFKC').replace(/[\s\p{P}\p{Cf}]/gu, ''))
+  .overwrite(code => convertDigitsToAscii(code.normalize('NFKC')).replace(/[\s\p{P}\p{Cf}]/gu, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), `Expected ${SIGN_IN_CODE_LENGTH} digits`)
   .describe('Spaces and punctuation are ignored.');
 

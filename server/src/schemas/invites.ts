@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { foldText } from '../lib/textMatching.js';
 import { durationSecSchema, idSchema, roomParamsSchema, timestampSchema } from './common.js';
 import { INPUT_LIMITS } from './limits.js';
 import { nameQuerySchema } from './members.js';
@@ -13,8 +14,7 @@ export const inviteParamsSchema = z.object({
   code: z
     .string()
     .overwrite(code =>
-      code
-        .normalize('NFKC')
+      foldText(code)
         .replace(/[^a-z\d]/gi, '')
         .toUpperCase(),
     )

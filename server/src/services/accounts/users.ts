@@ -2,6 +2,7 @@ import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import type { UserRow } from '../../db/tables/users.js';
 import { ApiError } from '../../errors.js';
+import { formatEmail } from '../../lib/emailAddress.js';
 import { listUserListeners } from '../../repositories/channelListeners.js';
 import { clearDeviceToken } from '../../repositories/deviceTokens.js';
 import * as membershipRepository from '../../repositories/memberships.js';
@@ -19,7 +20,7 @@ export function toUser(user: UserRow, now: Date): User {
   const airtime = getAirtime(user, now);
   return {
     id: user.id,
-    email: user.email,
+    email: formatEmail(user.email),
     displayName: user.displayName,
     avatarUrl: user.avatarUrl,
     tier: user.tier,

@@ -26,7 +26,7 @@ export async function editMessage(
     }
     await requireRoomEncryption(transaction, room, edit);
     await messageRepository.updateMessage(transaction, messageId, {
-      ...parseBody(room, edit.body, message.attachments.length),
+      ...parseBody(room, edit.body, message.attachments),
       mentions: await filterActiveMemberIds(transaction, roomId, edit.mentions),
       editedAt: now,
     });

@@ -3,6 +3,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { insertMessageHistory } from '../../../test/insertMessageHistory.js';
 import { createFirstRoomKey } from '../../../test/roomKeys.js';
 import { startTestServer } from '../../../test/startTestServer.js';
+import { startUpgradedServer } from '../../../test/startUpgradedServer.js';
 import { createTestChat } from '../../../test/TestChatMember.js';
 
 const server = await startTestServer();
@@ -40,7 +41,7 @@ describe('paging', () => {
 });
 
 describe('search', async () => {
-  const bodies = ['Meet at the Café', 'Привет, Мария', '明天开会', "It's 100% done 🎉"];
+  const bodies = ['Meet at the Café', 'Привет, Мария', '明天开会', "It's 100% done 🎉", '次のバス', 'パスワード', 'スーパー'];
   const { host } = await createTestChat(server);
   for (const body of bodies) {
     await host.sendMessage(body);
@@ -52,10 +53,43 @@ describe('search', async () => {
     ['开会', [bodies[2]]],
     ['it’s', [bodies[3]]],
     ['🎉', [bodies[3]]],
+    ['バス', [bodies[4]]],
     ['cafe done', []],
     ["%_':*\\", []],
   ])('answers the query "%s"', async (query, expectedBodies) => {
     expect(await host.listBodies({ query })).toEqual(expectedBodies);
+  });
+
+  it('finds a file by its name after the caption is edited', async () => {
+    const { url } = (await host.user.uploadFile(Buffer.from('a'), 'rigging_plan.txt')).body;
+    const { id } = await host.sendMessage('', { attachments: [{ url }] });
+
+    await host.sendEvent('chat.edit', { messageId: id, body: 'Latest' });
+
+    expect(await host.listBodies({ query: 'plan' })).toEqual(['Latest']);
+  });
+
+  it('finds the messages and names that release 1.0 stored', async () => {
+    const { server: upgradedServer, roomId, userId } = await startUpgradedServer(async database => {
+      const userId = await database.insertUser({ display_name: 'Yıldız', folded_name: 'yıldız' });
+      const roomId = await database.insertRoom(userId, { name: 'Łódź', folded_name: 'łodz', hidden: false });
+      await database.insertRow('messages', {
+        room_id: roomId,
+        sequence: 1,
+        client_message_id: '1',
+        body: 'バス',
+        search_terms: ['ハ', 'ス'],
+        attachments: JSON.stringify([{ name: 'timetable.pdf' }]),
+        created_at: new Date(),
+      });
+      return { roomId, userId };
+    });
+    const user = await upgradedServer.signInUser(userId);
+    const listResults = async (path, query) => (await user.get(path).query({ query })).body.items;
+
+    expect(await listResults(`/rooms/${roomId}/messages`, 'バス timetable')).toHaveLength(1);
+    expect(await listResults(`/rooms/${roomId}/members`, 'YILDIZ')).toHaveLength(1);
+    expect(await listResults('/rooms/search', 'lodz')).toHaveLength(1);
   });
 
   it('does not search ciphertext', async () => {

@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../context.js';
 import { getOnlyRow } from '../../db/client.js';
+import { extractQueryTerms } from '../../lib/textMatching.js';
 import { listDetailsByIds, listHistory } from '../../repositories/messageDetails.js';
 import {
   type Message,
@@ -9,7 +10,6 @@ import {
 } from '../../schemas/messages.js';
 import { buildPage, decodeCursor } from '../../schemas/pagination.js';
 import { requirePermission } from '../access/permissions.js';
-import { extractSearchTerms } from './messageBody.js';
 import { type MessageTarget, requireVisibleMessage, toViewerMessage } from './messageViews.js';
 
 export async function listMessages(
@@ -27,7 +27,7 @@ export async function listMessages(
     limit: limit + 1,
     fromSequence: decodeCursor(sequenceSchema, cursor) ?? fromSequence,
     createdSince: since && membership.joinedAt,
-    searchTerms: query === undefined ? undefined : extractSearchTerms(query),
+    searchTerms: query === undefined ? undefined : extractQueryTerms(query),
   });
   const messages = rows.map(row => toViewerMessage(row, now));
   return { ...buildPage(messages, limit, message => message.sequence), eventId: room.lastEventId };

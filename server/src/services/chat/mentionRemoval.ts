@@ -1,9 +1,9 @@
 import type { Database } from '../../db/client.js';
 import type { UserRow } from '../../db/tables/users.js';
+import { extractIndexTerms, findMentionRanges, getSearchableText } from '../../lib/textMatching.js';
 import { listMentioningMessages } from '../../repositories/accounts.js';
 import { updateMessage } from '../../repositories/messages.js';
 import { type ChatLogEvent, recordInvalidation } from './eventLog.js';
-import { extractSearchTerms } from './messageBody.js';
 
 const MAX_FORMER_NAME_COUNT = 20;
 
@@ -18,10 +18,10 @@ export function listFormerNames(user: UserRow, nextName = user.displayName): str
     .slice(0, MAX_FORMER_NAME_COUNT);
 }
 
-/** A match that continues with a letter or digit is the start of another, longer name. */
-function replaceMention(body: string, displayName: string): string {
-  return body.replaceAll(`@${displayName}`, (mention, index: number) =>
-    /^[\p{L}\p{N}]/u.test(body.slice(index + mention.length)) ? mention : '@Deleted user',
+function replaceMentions(body: string, names: string[]): string {
+  return findMentionRanges(body, names).reduceRight(
+    (text, { start, end }) => `${text.slice(0, start)}@Deleted user${text.slice(end)}`,
+    body,
   );
 }
 
@@ -36,14 +36,13 @@ export async function removeMentions(
     events.push(await recordInvalidation(transaction, roomId));
   }
 
-  // Longest first, because one name can start with another.
-  const names = listNames(user).sort((first, second) => second.length - first.length);
   // Read again under the rooms' locks, so that a simultaneous edit or deletion is not undone.
   for (const message of await listMentioningMessages(transaction, user.id)) {
-    const body = names.reduce(replaceMention, message.body);
+    const body = replaceMentions(message.body, listNames(user));
+    const text = getSearchableText({ ...message, body });
     await updateMessage(transaction, message.id, {
       body,
-      searchTerms: body === message.body ? message.searchTerms : extractSearchTerms(body),
+      searchTerms: body === message.body ? message.searchTerms : extractIndexTerms(text),
       mentions: message.mentions.filter(userId => userId !== user.id),
     });
   }

@@ -1,6 +1,8 @@
 import type { MessageRow } from '../../db/tables/messages.js';
 import type { RoomRow } from '../../db/tables/rooms.js';
 import { ApiError } from '../../errors.js';
+import { extractIndexTerms, getSearchableText } from '../../lib/textMatching.js';
+import type { MediaFile } from '../../schemas/files.js';
 import { INPUT_LIMITS } from '../../schemas/limits.js';
 import { createTextSchema } from '../../schemas/text.js';
 
@@ -8,22 +10,7 @@ type StoredBody = Pick<MessageRow, 'body' | 'searchTerms'>;
 
 const plaintextSchema = createTextSchema(0, INPUT_LIMITS.messageMaxLength);
 
-/** Emoji, and scripts that put no spaces between words, are indexed by character. */
-const SINGLE_CHARACTER_TERM_PATTERN =
-  /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}\p{Extended_Pictographic}]/gu;
-const TERM_PATTERN = /[\p{L}\p{N}\p{Extended_Pictographic}]{1,64}/gu;
-
-/** Returns the distinct words of `text`, without case and diacritics. */
-export function extractSearchTerms(text: string): string[] {
-  const foldedText = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/\p{M}/gu, '')
-    .replace(SINGLE_CHARACTER_TERM_PATTERN, ' $& ');
-  return [...new Set(foldedText.match(TERM_PATTERN))];
-}
-
-function parsePlaintext(input: string): StoredBody {
+function parsePlaintext(input: string, attachments: MediaFile[]): StoredBody {
   const { success, data: body } = plaintextSchema.safeParse(input);
   if (!success) {
     throw new ApiError(
@@ -31,7 +18,7 @@ function parsePlaintext(input: string): StoredBody {
       `body exceeds ${INPUT_LIMITS.messageMaxLength} characters`,
     );
   }
-  return { body, searchTerms: extractSearchTerms(body) };
+  return { body, searchTerms: extractIndexTerms(getSearchableText({ body, attachments })) };
 }
 
 /** Ciphertext is stored unchanged. Only the frame size limits it. */
@@ -43,9 +30,9 @@ function parseCiphertext(body: string): StoredBody {
 }
 
 /** The only code on the write path that interprets a body. */
-export function parseBody(room: RoomRow, input: string, attachmentCount: number): StoredBody {
-  const storedBody = room.encrypted ? parseCiphertext(input) : parsePlaintext(input);
-  if (storedBody.body === '' && attachmentCount === 0) {
+export function parseBody(room: RoomRow, input: string, attachments: MediaFile[]): StoredBody {
+  const storedBody = room.encrypted ? parseCiphertext(input) : parsePlaintext(input, attachments);
+  if (storedBody.body === '' && attachments.length === 0) {
     throw new ApiError('invalid_request', 'body: Expected text in a message without attachments');
   }
   return storedBody;

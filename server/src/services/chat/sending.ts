@@ -54,7 +54,6 @@ export async function createMessage(
   const roomId = room.id;
   const isFromAssistant = authorId === ASSISTANT_AUTHOR_ID;
   const authorUserId = isFromAssistant ? null : authorId;
-  const storedBody = parseBody(room, body, uploads.length);
   const expiresAt = getExpiry(room, now, expiryDeadlines);
   const quotedMessage = replyToId
     ? await messageRepository.findMessage(transaction, roomId, replyToId)
@@ -66,6 +65,7 @@ export async function createMessage(
   for (const { url } of uploads) {
     attachments.push(await attachFile(transaction, authorId, url, { roomId, expiresAt }));
   }
+  const storedBody = parseBody(room, body, attachments);
   const eventId = await appendEvent(transaction, roomId, [id], now);
   await messageRepository.insertMessage(transaction, {
     ...storedBody,

@@ -1,4 +1,4 @@
-import { foldName } from '../../db/nameSearch.js';
+import { foldText } from '../../lib/textMatching.js';
 import type { TranscriptSegmentRow } from '../../db/tables/recordings.js';
 import type { Profile } from '../../schemas/users.js';
 
@@ -26,7 +26,7 @@ export function assignSpeakerNames(
     speakerNumber,
     name: speakers.find(({ id }) => id === speakerId)?.displayName ?? 'Deleted user',
   }));
-  const areDistinct = new Set(entries.map(({ name }) => foldName(name))).size === entries.length;
+  const areDistinct = new Set(entries.map(({ name }) => foldText(name))).size === entries.length;
   return new Map(
     entries.map(({ speakerNumber, name }) => [
       speakerNumber,

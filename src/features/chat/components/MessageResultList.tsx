@@ -8,6 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useMainNavigation } from '../../../navigation/types';
 import { makeStyles } from '../../../theme/theme';
 import { formatTimeOrDay } from '../../../utils/format';
+import { getSearchableText, matchesQuery } from '../../../utils/textMatching.generated';
 import { useServerTime } from '../../base/connection/useServerTime';
 import { FormerKeyLabel } from '../../base/encryption/components/FormerKeyLabel';
 import type { DecryptedMessage } from '../lib/encryptedMessages';
@@ -37,6 +38,8 @@ export function MessageResultList({
 
   function renderMessage({ item: message, index }: { item: DecryptedMessage; index: number }) {
     const author = getAuthor(message);
+    const isFileNameMatch = query !== '' && !matchesQuery(message.body, query);
+    const content = isFileNameMatch ? getSearchableText(message) : summarizeContent(message);
     const openMessage = () =>
       navigation.popTo('Room', {
         roomId: message.roomId,
@@ -58,7 +61,7 @@ export function MessageResultList({
                 </Text>
               </View>
               <Text variant="caption" color="onSurfaceVariant" numberOfLines={3}>
-                {buildExcerpt(summarizeContent(message), query).map(({ text, isMatch }, key) =>
+                {buildExcerpt(content, query).map(({ text, isMatch }, key) =>
                   isMatch ? (
                     <Text key={key} variant="label" color="primary">
                       {text}

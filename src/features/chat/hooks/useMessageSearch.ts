@@ -2,14 +2,13 @@ import { useMemo } from 'react';
 
 import { type Room, useListMessagesQuery } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
+import { getSearchableText, matchesQuery } from '../../../utils/textMatching.generated';
 import { useDebouncedValue } from '../../../utils/useDebouncedValue';
 import { selectBlockedUserIds } from '../../base/blocks/blocksSlice';
 import { selectIsOffline } from '../../base/connection/connectionSlice';
 import { useServerTime } from '../../base/connection/useServerTime';
 import { selectMessages } from '../chatSelectors';
 import { isBlockedMessage } from '../lib/isBlockedMessage';
-import { summarizeContent } from '../lib/messageContent';
-import { matchesQuery } from '../lib/searchExcerpt';
 
 const MAX_RESULT_COUNT = 100;
 
@@ -38,7 +37,7 @@ export function useMessageSearch(room: Room, input: string) {
               message =>
                 !message.unreadableStatus &&
                 !message.notice &&
-                matchesQuery(summarizeContent(message), query),
+                matchesQuery(getSearchableText(message), query),
             )
             .reverse()
         : [],

@@ -4,7 +4,7 @@ import type { InputLimits, Room } from '../../../api/generated';
 import type { LocalFile } from '../../../platform/files';
 import { formatCount } from '../../../utils/format';
 import { countCharacters } from '../../../utils/text';
-import { findMentionRanges } from './mentions';
+import { findMentionRanges } from '../../../utils/textMatching.generated';
 
 export function describeFileError(fileName: string, code: RequestErrorCode): string {
   return `${fileName}: ${getErrorMessage({ code })}`;

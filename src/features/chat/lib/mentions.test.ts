@@ -4,9 +4,9 @@ import {
   findMentionQuery,
   resolveMentions,
 } from './mentions';
-import { isRightToLeft, splitIntoSegments } from './textSegments';
+import { addDirectionMarks, isRightToLeft, splitIntoSegments } from './textSegments';
 
-const members = ['Zoë Ann Lee', 'Мария', '李明', 'Ann', 'Ann Marie', 'C++ (Ops)'].map(
+const members = ['Zoë Ann Lee', 'Мария', '李明', 'Ann', 'Ann Marie', 'C++ (Ops)', 'Yıldız', 'Łucja'].map(
   displayName => ({ id: `id of ${displayName}`, displayName }),
 );
 
@@ -17,6 +17,9 @@ it.each([
   ['Hi @lee', ['Zoë Ann Lee']],
   ['@ма', ['Мария']],
   ['你好＠李', ['李明']],
+  ['@明', ['李明']],
+  ['@YILDIZ', ['Yıldız']],
+  ['@lucja', ['Łucja']],
   ['@Мария ', []],
   ['mail@ann', []],
   ['meet @ ann', []],
@@ -33,6 +36,7 @@ it.each([
   ['@ann and @Ann', ['Ann']],
   ['@李明你好', ['李明']],
   ['@C++ (Ops)', ['C++ (Ops)']],
+  ['@YILDIZ and ＠lucja’s van', ['Yıldız', 'Łucja']],
   ['@Annabel', []],
 ])('resolves the mentions in "%s"', (text, expectedNames) => {
   expect(listNames(resolveMentions(text, [], members))).toEqual(expectedNames);
@@ -74,7 +78,33 @@ it.each([
   ['18:00 نلتقي عند Gate B', true],
   ['שלום', true],
   ['The sign says خروج', false],
+  ['@Host نلتقي عند Door B الآن', true],
+  ['https://example.com שלום', true],
+  ['@ليلى meet at Door B', false],
+  ['@ليلى', true],
+  ['Выход خروج', false],
   ['👍', false],
 ])('reports %j as right-to-left: %s', (text, expected) => {
-  expect(isRightToLeft(text)).toBe(expected);
+  expect(isRightToLeft(splitIntoSegments(text, ['Host', 'ليلى']))).toBe(expected);
+});
+
+it('isolates a mention at the start of right-to-left text', () => {
+  const segments = addDirectionMarks(splitIntoSegments('@Host الآن', ['Host']));
+
+  expect(segments.map(({ text }) => text).join('')).toBe('\u200f\u2068@Host\u2069 الآن');
+});
+
+it.each([
+  ['地图在https://example.com/map，三点见', 'https://example.com/map'],
+  ['地図はexample.com/mapです', 'example.com/map'],
+  ['「https://example.com/map」。', 'https://example.com/map'],
+  ['https://example.com/map에서 봐요', 'https://example.com/map'],
+  ['https://example.com/map، شكرا', 'https://example.com/map'],
+  ['«https://example.com/map»👍', 'https://example.com/map'],
+  ['见https://example.com/wiki/北京。', 'https://example.com/wiki/北京'],
+  ['https://bücher.example/Köln–Bonn', 'https://bücher.example/Köln–Bonn'],
+])('finds the link in "%s"', (text, expectedLink) => {
+  const links = splitIntoSegments(text, []).filter(segment => segment.url);
+
+  expect(links.map(link => link.text)).toEqual([expectedLink]);
 });

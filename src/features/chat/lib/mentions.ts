@@ -1,10 +1,9 @@
 import type { Profile } from '../../../api/generated';
 import { deduplicateById } from '../../../utils/deduplicateById';
-import { foldText } from '../../../utils/text';
+import { findMentionRanges, foldText, MENTION_SIGN, type TextRange, UNSPACED_LETTER } from '../../../utils/textMatching.generated';
 
-/** Latin, Greek and Cyrillic. Scripts without spaces need no boundary around a mention. */
-const WORD_CHARACTER = '[\\w\\u00c0-\\u052f]';
-const QUERY_PATTERN = new RegExp(`(?<!${WORD_CHARACTER})[@＠](?!\\s)([^@＠\\n]{0,40})$`);
+const QUERY_PATTERN = new RegExp(`${MENTION_SIGN}(?!\\s)([^@＠\\n]{0,40})$`, 'u');
+const WORD_START_PATTERN = new RegExp(`^|(?<=[\\s\\p{P}])|(?=${UNSPACED_LETTER})`, 'gu');
 
 /** Completed and highlighted like a member, but never listed in a message's `mentions`. */
 export const ASSISTANT_PROFILE: Profile = {
@@ -12,11 +11,6 @@ export const ASSISTANT_PROFILE: Profile = {
   displayName: 'assistant',
   avatarUrl: null,
 };
-
-export interface TextRange {
-  start: number;
-  end: number;
-}
 
 /** Returns the index in `text` where an edit of `previousText` ends, which is where the cursor is. */
 export function findEditEnd(previousText: string, text: string): number {
@@ -46,25 +40,12 @@ export function findMentionQuery(
 
 /** Matches from the start of any word of a name, ignoring case and accents. */
 export function filterMentionCandidates(users: Profile[], query: string): Profile[] {
-  // The space after a whole name ends the search.
-  const prefix = foldText(query) + (query.endsWith(' ') ? ' ' : '');
-  return users.filter(user => ` ${foldText(user.displayName)}`.includes(` ${prefix}`));
-}
-
-/** Returns each `@name` in `text`. The longest name wins, so "@Ann Lee" does not mention Ann. */
-export function findMentionRanges(text: string, names: string[]): TextRange[] {
-  const alternatives = names
-    .filter(Boolean)
-    .sort((first, second) => second.length - first.length)
-    .map(name => name.replace(/[.*+?^${}()|[\]\\]/g, '\\$&'));
-  if (alternatives.length === 0) {
-    return [];
-  }
-  const pattern = `(?<!${WORD_CHARACTER})@(?:${alternatives.join('|')})(?!${WORD_CHARACTER})`;
-  return Array.from(text.matchAll(new RegExp(pattern, 'gi')), match => ({
-    start: match.index,
-    end: match.index + match[0].length,
-  }));
+  const prefix = foldText(query);
+  return users.filter(user => {
+    const name = foldText(user.displayName);
+    const wordStarts = [...name.matchAll(WORD_START_PATTERN)];
+    return wordStarts.some(({ index }) => name.startsWith(prefix, index));
+  });
 }
 
 /** A name that was typed out, not picked, mentions every member who has it. */
@@ -75,9 +56,11 @@ export function resolveMentions(
 ): Profile[] {
   const names = [...pickedUsers, ...members].map(user => user.displayName);
   const users = findMentionRanges(text, names).flatMap(({ start, end }) => {
-    const name = text.slice(start + 1, end).toLowerCase();
-    const hasName = (user: Profile) => user.displayName.toLowerCase() === name;
-    return (pickedUsers.some(hasName) ? pickedUsers : members).filter(hasName);
+    const name = text.slice(start + 1, end);
+    const hasName = (user: Profile) => foldText(user.displayName) === foldText(name);
+    const matches = (pickedUsers.some(hasName) ? pickedUsers : members).filter(hasName);
+    const exactMatches = matches.filter(user => user.displayName === name);
+    return exactMatches.length > 0 ? exactMatches : matches;
   });
   return deduplicateById(users);
 }

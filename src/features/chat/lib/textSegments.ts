@@ -1,8 +1,25 @@
 import { find as findLinks } from 'linkifyjs';
 
-import { findMentionRanges, type TextRange } from './mentions';
+import { findMentionRanges, type TextRange, UNSPACED_LETTER } from '../../../utils/textMatching.generated';
 
 const OPENABLE_URL_PATTERN = /^(https?|mailto):/i;
+/** Where a link starts or ends in text without spaces. linkify knows only whitespace. */
+const LINK_BOUNDARY_PATTERN = new RegExp(
+  [
+    // Emoji and punctuation outside ASCII, except what the titles of pages contain.
+    '((?![\\p{ASCII}\\p{Pd}·・’])[\\p{P}\\p{Extended_Pictographic}～])',
+    `(?<=[a-zA-Z])(?=${UNSPACED_LETTER})`,
+    `(?<=${UNSPACED_LETTER})(?=[a-zA-Z][\\w-]*[.:@])`,
+  ].join('|'),
+  'u',
+);
+/** The blocks that Unicode reserves for right-to-left scripts. */
+const RIGHT_TO_LEFT_PATTERN =
+  /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc\u{10800}-\u{10fff}\u{1e800}-\u{1efff}]/u;
+const LEFT_TO_RIGHT_MARK = '\u200e';
+const RIGHT_TO_LEFT_MARK = '\u200f';
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 export interface TextSegment {
   text: string;
@@ -10,11 +27,21 @@ export interface TextSegment {
   isMention?: boolean;
 }
 
+function findLinkRanges(text: string): (TextRange & { url: string })[] {
+  const ranges = [];
+  let offset = 0;
+  for (const part of text.split(LINK_BOUNDARY_PATTERN).filter(Boolean)) {
+    for (const { start, end, href } of findLinks(part, { defaultProtocol: 'https' })) {
+      ranges.push({ start: offset + start, end: offset + end, url: href });
+    }
+    offset += part.length;
+  }
+  return ranges.filter(({ url }) => OPENABLE_URL_PATTERN.test(url));
+}
+
 /** Splits a message into plain text, links and mentions. */
 export function splitIntoSegments(text: string, mentionNames: string[]): TextSegment[] {
-  const links = findLinks(text, { defaultProtocol: 'https' })
-    .filter(link => OPENABLE_URL_PATTERN.test(link.href))
-    .map(({ start, end, href }) => ({ start, end, url: href }));
+  const links = findLinkRanges(text);
   const mentions = findMentionRanges(text, mentionNames).map(range => ({
     ...range,
     isMention: true,
@@ -36,7 +63,27 @@ export function splitIntoSegments(text: string, mentionNames: string[]): TextSeg
   return [...segments, { text: text.slice(index) }].filter(segment => segment.text !== '');
 }
 
-/** Returns whether `text` has a letter of a right-to-left script before any Latin one. */
-export function isRightToLeft(text: string): boolean {
-  return /^[^a-z]*[\u05D0-\u08C9]/i.test(text);
+function isProse({ url, isMention }: TextSegment): boolean {
+  return !url && !isMention;
+}
+
+/** The first letter sets the direction. Mentions and links count only if no other text has one. */
+export function isRightToLeft(segments: TextSegment[]): boolean {
+  const text = [...segments.filter(isProse), ...segments].map(segment => segment.text).join('');
+  return RIGHT_TO_LEFT_PATTERN.test(/\p{L}/u.exec(text)?.[0] ?? '');
+}
+
+/** Makes the platform lay out mixed text by `isRightToLeft`, with each mention and link in one piece. */
+export function addDirectionMarks(segments: TextSegment[]): TextSegment[] {
+  if (segments.every(isProse) || !segments.some(({ text }) => RIGHT_TO_LEFT_PATTERN.test(text))) {
+    return segments;
+  }
+  return [
+    { text: isRightToLeft(segments) ? RIGHT_TO_LEFT_MARK : LEFT_TO_RIGHT_MARK },
+    ...segments.flatMap(segment =>
+      isProse(segment)
+        ? segment
+        : [{ text: FIRST_STRONG_ISOLATE }, segment, { text: POP_DIRECTIONAL_ISOLATE }],
+    ),
+  ];
 }

@@ -1,3 +1,5 @@
+import { foldText } from '../../../utils/textMatching.generated';
+
 const CODE_PATTERN = /^[a-z\d]{10}$/i;
 const LINK_PATTERN = /\/join\/([a-z\d]{5}-?[a-z\d]{5})(?![a-z\d])/i;
 /** In running text, only capitals and digits of the server's alphabet count, and no phone number. */
@@ -15,7 +17,7 @@ export function parseInviteLink(text: string): string | undefined {
 /** Finds the code in a typed code, a link, or a pasted message that contains either. */
 export function parseInviteCode(text: string): string | undefined {
   const candidate = normalizeCode(
-    parseInviteLink(text) ?? PRINTED_CODE_PATTERN.exec(text)?.[0] ?? text.normalize('NFKC'),
+    parseInviteLink(text) ?? PRINTED_CODE_PATTERN.exec(text)?.[0] ?? foldText(text),
   );
   return CODE_PATTERN.test(candidate) ? candidate : undefined;
 }

@@ -17,7 +17,7 @@ import { selectAudibleRoom } from '../../../features/base/mediaSession/mediaSess
 import { selectRoomsByActivity } from '../../../features/chat/chatSelectors';
 import { useRoomOrder } from '../../../features/rooms/useRoomOrder';
 import { makeStyles } from '../../../theme/theme';
-import { foldText } from '../../../utils/text';
+import { matchesName } from '../../../utils/text';
 import { AudibleRoomCard } from './AudibleRoomCard';
 import { NotListeningCard } from './NotListeningCard';
 import { RoomListPlaceholder } from './RoomListPlaceholder';
@@ -42,7 +42,7 @@ export function RoomList() {
     room => room.mode === 'walkie' && room.membership.status === 'active',
   );
   const listedRooms = rooms.filter(room =>
-    query ? foldText(room.name).includes(foldText(query)) : room !== audibleRoom,
+    query ? matchesName(room.name, query) : room !== audibleRoom,
   );
 
   const header = (

@@ -3,7 +3,7 @@ import { I18nManager, Linking, StyleSheet } from 'react-native';
 import { Text } from '../../../../components/Text';
 import { useToast } from '../../../base/toast/useToast';
 import { ASSISTANT_PROFILE } from '../../lib/mentions';
-import { isRightToLeft, splitIntoSegments, type TextSegment } from '../../lib/textSegments';
+import { addDirectionMarks, isRightToLeft, splitIntoSegments, type TextSegment } from '../../lib/textSegments';
 import { getBubbleColors } from './bubbleTheme';
 
 interface Props {
@@ -16,8 +16,9 @@ interface Props {
 export function MessageText({ text, mentionNames, isOwn, onLongPress }: Props) {
   const { showMessage } = useToast();
   const colors = getBubbleColors(isOwn);
+  const segments = splitIntoSegments(text, [...mentionNames, ASSISTANT_PROFILE.displayName]);
   // A phone aligns text by the app's direction, in which `right` is the trailing edge.
-  const align = isRightToLeft(text) === I18nManager.getConstants().isRTL ? undefined : 'right';
+  const align = isRightToLeft(segments) === I18nManager.getConstants().isRTL ? undefined : 'right';
 
   function renderSegment({ text: segmentText, url, isMention }: TextSegment, index: number) {
     if (url) {
@@ -47,7 +48,7 @@ export function MessageText({ text, mentionNames, isOwn, onLongPress }: Props) {
 
   return (
     <Text color={colors.text} align={align} style={styles.text}>
-      {splitIntoSegments(text, [...mentionNames, ASSISTANT_PROFILE.displayName]).map(renderSegment)}
+      {addDirectionMarks(segments).map(renderSegment)}
     </Text>
   );
 }
