@@ -7,7 +7,7 @@ import { users } from '../db/tables/users.js';
 import type { Profile } from '../schemas/users.js';
 import { profileColumns } from './users.js';
 
-type UserIdOperand = Column | Placeholder | string;
+type UserIdOperand = Column | Placeholder | SQL | string;
 
 /** The condition that one user has blocked another. */
 export function hasBlocked(blockerId: UserIdOperand, blockedId: UserIdOperand): SQL {

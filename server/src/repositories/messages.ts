@@ -1,7 +1,7 @@
-import { and, eq, gt, inArray, isNull, lt, lte, or, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNull, lt, lte, or, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
-import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
 import { type MessageRow, messages, reactions } from '../db/tables/messages.js';
 
 export type RemovableMessage = Pick<MessageRow, 'id' | 'attachments'>;
@@ -9,43 +9,12 @@ export type RemovableMessage = Pick<MessageRow, 'id' | 'attachments'>;
 const isNotRemoved = isNull(messages.removedAt);
 
 /** An expired message is hidden at once, before the expiry job removes it. */
-export function isVisibleIn(roomId: string, now: Date) {
+export function isVisibleIn(roomId: Placeholder | string, now: Placeholder | Date) {
   return and(
     eq(messages.roomId, roomId),
     isNotRemoved,
     or(isNull(messages.expiresAt), gt(messages.expiresAt, now)),
   );
-}
-
-const NEW_MESSAGE_COLUMNS = [
-  'id',
-  'roomId',
-  'sequence',
-  'authorId',
-  'isFromAssistant',
-  'askerId',
-  'clientMessageId',
-  'body',
-  'searchTerms',
-  'replyToId',
-  'attachments',
-  'mentions',
-  'createdAt',
-] satisfies (keyof MessageRow)[];
-
-const insertMessageRow = definePreparedQuery('insert_message', db =>
-  db.insert(messages).values({
-    ...createPlaceholders(NEW_MESSAGE_COLUMNS),
-    // Wrapped in SQL, because Drizzle's timestamp encoder throws when a placeholder is null.
-    expiresAt: sql`${sql.placeholder('expiresAt')}`,
-  }),
-);
-
-export async function insertMessage(
-  db: Database,
-  message: Pick<MessageRow, (typeof NEW_MESSAGE_COLUMNS)[number] | 'expiresAt'>,
-): Promise<void> {
-  await insertMessageRow(db, message);
 }
 
 export async function insertNotice(

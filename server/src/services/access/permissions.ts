@@ -90,16 +90,30 @@ export function listSendStates(access: RoomAccess): RoomAccess['room']['state'][
  * Returns the access of an active or waiting member. Any other user gets `room_not_found`, so a
  * response never confirms that a hidden room exists.
  */
+function requireMembership(access: RoomAccess | undefined, roomId: string): RoomAccess {
+  if (access?.membership.status !== 'active' && access?.membership.status !== 'waiting') {
+    throw new ApiError('room_not_found', `User has no membership in room ${roomId}`);
+  }
+  return access;
+}
+
 export async function requireRoomAccess(
   db: Database,
   userId: string,
   roomId: string,
 ): Promise<RoomAccess> {
-  const access = await findRoomAccess(db, userId, roomId);
-  if (access?.membership.status !== 'active' && access?.membership.status !== 'waiting') {
-    throw new ApiError('room_not_found', `User has no membership in room ${roomId}`);
-  }
-  return access;
+  return requireMembership(await findRoomAccess(db, userId, roomId), roomId);
+}
+
+/** Like `requirePermission`, for access that was read together with other data. */
+export function requireLoadedPermission(
+  access: RoomAccess | undefined,
+  roomId: string,
+  permission: Permission,
+): RoomAccess {
+  const memberAccess = requireMembership(access, roomId);
+  assertPermission(memberAccess, permission);
+  return memberAccess;
 }
 
 export async function requirePermission(
@@ -108,7 +122,5 @@ export async function requirePermission(
   roomId: string,
   permission: Permission,
 ): Promise<RoomAccess> {
-  const access = await requireRoomAccess(db, userId, roomId);
-  assertPermission(access, permission);
-  return access;
+  return requireLoadedPermission(await findRoomAccess(db, userId, roomId), roomId, permission);
 }

@@ -1,7 +1,10 @@
 import type { ServerContext } from '../../context.js';
 import { getOnlyRow } from '../../db/client.js';
 import { extractQueryTerms } from '../../lib/textMatching.js';
+import { findHistoryPage } from '../../repositories/chatAccess.js';
 import { listDetailsByIds, listHistory } from '../../repositories/messageDetails.js';
+import type { MessageDetails } from '../../repositories/messageJson.js';
+import type { RoomAccess } from '../../repositories/rooms.js';
 import {
   type Message,
   type MessagePage,
@@ -9,7 +12,7 @@ import {
   sequenceSchema,
 } from '../../schemas/messages.js';
 import { buildPage, decodeCursor } from '../../schemas/pagination.js';
-import { requirePermission } from '../access/permissions.js';
+import { requireLoadedPermission, requirePermission } from '../access/permissions.js';
 import { type MessageTarget, requireVisibleMessage, toViewerMessage } from './messageViews.js';
 
 export async function listMessages(
@@ -18,19 +21,30 @@ export async function listMessages(
   roomId: string,
   { cursor, limit, direction, fromSequence, query, since }: MessageQuery,
 ): Promise<MessagePage> {
-  const { room, membership } = await requirePermission(db, userId, roomId, 'view');
   const now = clock.now();
-  const rows = await listHistory(db, userId, {
+  const filter = {
     roomId,
     now,
     direction,
     limit: limit + 1,
     fromSequence: decodeCursor(sequenceSchema, cursor) ?? fromSequence,
-    createdSince: since && membership.joinedAt,
+  };
+  function toPage({ room }: RoomAccess, rows: MessageDetails[]): MessagePage {
+    const messages = rows.map(row => toViewerMessage(row, now));
+    return { ...buildPage(messages, limit, message => message.sequence), eventId: room.lastEventId };
+  }
+
+  if (query === undefined && !since) {
+    const { access, rows } = await findHistoryPage(db, { ...filter, userId });
+    return toPage(requireLoadedPermission(access, roomId, 'view'), rows);
+  }
+  const access = await requirePermission(db, userId, roomId, 'view');
+  const rows = await listHistory(db, userId, {
+    ...filter,
+    createdSince: since && access.membership.joinedAt,
     searchTerms: query === undefined ? undefined : extractQueryTerms(query),
   });
-  const messages = rows.map(row => toViewerMessage(row, now));
-  return { ...buildPage(messages, limit, message => message.sequence), eventId: room.lastEventId };
+  return toPage(access, rows);
 }
 
 export async function getMessage(

@@ -1,11 +1,8 @@
 import type { Database } from '../../db/client.js';
 import type { MessageRow } from '../../db/tables/messages.js';
 import { ApiError } from '../../errors.js';
-import {
-  listDetailsByIds,
-  type MessageDetails,
-  type QuoteRow,
-} from '../../repositories/messageDetails.js';
+import { listDetailsByIds } from '../../repositories/messageDetails.js';
+import type { MessageDetails, QuoteRow } from '../../repositories/messageJson.js';
 import { findMessage } from '../../repositories/messages.js';
 import {
   ASSISTANT_AUTHOR_ID,

@@ -6,15 +6,14 @@ import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import type { RoomRow } from '../../db/tables/rooms.js';
 import { ApiError } from '../../errors.js';
-import { appendEvent } from '../../repositories/chatEvents.js';
+import { findSenderAccess } from '../../repositories/chatAccess.js';
 import { filterActiveMemberIds } from '../../repositories/chatMembers.js';
-import { getNewMessageDetails } from '../../repositories/messageDetails.js';
-import * as messageRepository from '../../repositories/messages.js';
-import { enqueueNotification } from '../../repositories/notifications.js';
+import { findMessage } from '../../repositories/messages.js';
+import { postMessage } from '../../repositories/postMessage.js';
 import type { ClientEventOf, ServerEventOf } from '../../schemas/events.js';
 import type { MediaFile } from '../../schemas/files.js';
 import { ASSISTANT_AUTHOR_ID, type Message } from '../../schemas/messages.js';
-import { requirePermission } from '../access/permissions.js';
+import { requireLoadedPermission } from '../access/permissions.js';
 import { requireRoomEncryption } from '../encryption/currentKey.js';
 import { attachFile } from '../files/files.js';
 import {
@@ -50,13 +49,12 @@ export async function createMessage(
   now: Date,
   expiryDeadlines: Date[] = [],
 ): Promise<ServerEventOf<'chat.message'>> {
-  const id = randomUUID();
   const roomId = room.id;
   const isFromAssistant = authorId === ASSISTANT_AUTHOR_ID;
   const authorUserId = isFromAssistant ? null : authorId;
   const expiresAt = getExpiry(room, now, expiryDeadlines);
   const quotedMessage = replyToId
-    ? await messageRepository.findMessage(transaction, roomId, replyToId)
+    ? await findMessage(transaction, roomId, replyToId)
     : undefined;
   if (replyToId && (!quotedMessage || quotedMessage.notice)) {
     throw new ApiError('not_found', `replyToId: Room ${roomId} has no message ${replyToId}`);
@@ -65,13 +63,10 @@ export async function createMessage(
   for (const { url } of uploads) {
     attachments.push(await attachFile(transaction, authorId, url, { roomId, expiresAt }));
   }
-  const storedBody = parseBody(room, body, attachments);
-  const eventId = await appendEvent(transaction, roomId, [id], now);
-  await messageRepository.insertMessage(transaction, {
-    ...storedBody,
-    id,
+  const details = await postMessage(transaction, {
+    ...parseBody(room, body, attachments),
+    id: randomUUID(),
     roomId,
-    sequence: eventId,
     authorId: authorUserId,
     isFromAssistant,
     askerId: isFromAssistant ? (quotedMessage?.authorId ?? null) : null,
@@ -82,15 +77,8 @@ export async function createMessage(
     createdAt: now,
     expiresAt,
   });
-  await enqueueNotification(transaction, {
-    kind: 'message',
-    roomId,
-    subjectId: id,
-    authorId: authorUserId,
-    createdAt: now,
-  });
-  const message = toMessage(await getNewMessageDetails(transaction, id), now);
-  return { type: 'chat.message', roomId, eventId, message };
+  const message = toMessage(details, now);
+  return { type: 'chat.message', roomId, eventId: message.sequence, message };
 }
 
 /** Returns null for a retry of a message that has been removed since. */
@@ -103,13 +91,10 @@ export async function sendMessage(
   await context.rateLimiter.consume(CHAT_RATE_LIMIT, userId);
   let existingMessage: Message | undefined;
   const event = await commitChatChange(context, roomId, async (transaction, now) => {
-    const access = await requirePermission(transaction, userId, roomId, 'chat');
+    const key = { userId, roomId, clientMessageId: newMessage.clientMessageId };
+    const { access: loadedAccess, duplicate } = await findSenderAccess(transaction, key);
+    const access = requireLoadedPermission(loadedAccess, roomId, 'chat');
     const { room } = access;
-    const duplicate = await messageRepository.findSentMessage(
-      transaction,
-      userId,
-      newMessage.clientMessageId,
-    );
     if (!duplicate && isAssistantQuestion(newMessage.body)) {
       requireUnencryptedRoom(access);
       const question = await createMessage(transaction, room, userId, newMessage, now);
