@@ -25,9 +25,7 @@ export function normalizeEmail(input: string): string {
   const address = /<([^<>]+)>$/.exec(text)?.[1] ?? text.replace(/^mailto:/i, '');
   return convertDigitsToAscii(address)
     .replaceAll('İ', 'i')
-    .replace(DOMAIN_PATTERN, domain =>
-      /\P{ASCII}/u.test(domain) ? domainToASCII(domain) : domain,
-    )
+    .replace(DOMAIN_PATTERN, domain => (/\P{ASCII}/u.test(domain) ? domainToASCII(domain) : domain))
     .toLowerCase();
 }
 

@@ -29,7 +29,12 @@ interface PageFilter extends MemberKey {
 function defineAccessQuery<Data>(name: string, subquery: SQL<Data>) {
   const queryAccess = definePreparedQuery(name, db =>
     db
-      .select({ room: rooms, ownerTier: users.tier, membership: memberships, data: sql`${subquery}` })
+      .select({
+        room: rooms,
+        ownerTier: users.tier,
+        membership: memberships,
+        data: sql`${subquery}`,
+      })
       .from(memberships)
       .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), isRoomNotDeleted))
       .innerJoin(users, eq(users.id, rooms.ownerId))

@@ -57,7 +57,6 @@ export type MessageJson = JsonRow<MessageDetails['message']> & {
 const quotes = alias(messages, 'quotes');
 
 function pickFields(table: typeof messages | typeof quotes, names: (keyof MessageRow)[]) {
-
   return {
     ...Object.fromEntries(names.map(name => [name, table[name]])),
     author: selectJsonRow(profileColumns, sql`from ${users} where ${users.id} = ${table.authorId}`),

@@ -13,18 +13,30 @@ const MAX_ROW_COUNT_PER_ROOM = 50;
 
 type NewNotification = Pick<
   typeof notifications.$inferInsert,
-  'kind' | 'roomId' | 'subjectId' | 'authorId' | 'createdAt'
+  'kind' | 'roomId' | 'subjectId' | 'authorId' | 'addedMentions' | 'createdAt'
 >;
 
 const upsertNotification = definePreparedQuery('upsert_notification', db =>
   db
     .insert(notifications)
     .values({
-      ...createPlaceholders(['kind', 'roomId', 'subjectId', 'authorId', 'createdAt']),
+      ...createPlaceholders([
+        'kind',
+        'roomId',
+        'subjectId',
+        'authorId',
+        'addedMentions',
+        'createdAt',
+      ]),
       nextAttemptAt: sql.placeholder('createdAt'),
     })
     .onConflictDoUpdate({
-      target: [notifications.roomId, notifications.kind, notifications.subjectId],
+      target: [
+        notifications.roomId,
+        notifications.kind,
+        notifications.subjectId,
+        notifications.addedMentions,
+      ],
       set: {
         id: sql`excluded.id`,
         authorId: sql`excluded.author_id`,
@@ -46,8 +58,8 @@ export async function enqueueNotification(
   notification: NewNotification,
 ): Promise<void> {
   const windowStart = subMinutes(notification.createdAt, DEDUPLICATION_WINDOW_MINUTES);
-  const authorId = notification.authorId ?? null;
-  await upsertNotification(db, { ...notification, authorId, windowStart });
+  const { authorId = null, addedMentions = [] } = notification;
+  await upsertNotification(db, { ...notification, authorId, addedMentions, windowStart });
 }
 
 /** Leases due rows until `leaseEnd`. They become due again then, if their server has died. */

@@ -35,12 +35,25 @@ const insertMessageRows = definePreparedQuery('post_message', db => {
   const eventId = sql`(select * from ${counter})`;
   const event = db
     .$with('event')
-    .as(db.insert(chatEvents).values({ roomId, eventId, messageIds: sql`array[${id}::uuid]`, createdAt }));
-  const notification = db.$with('notification').as(
-    db
-      .insert(notifications)
-      .values({ kind: 'message', roomId, subjectId: id, authorId, createdAt, nextAttemptAt: createdAt }),
-  );
+    .as(
+      db
+        .insert(chatEvents)
+        .values({ roomId, eventId, messageIds: sql`array[${id}::uuid]`, createdAt }),
+    );
+  const notification = db
+    .$with('notification')
+    .as(
+      db
+        .insert(notifications)
+        .values({
+          kind: 'message',
+          roomId,
+          subjectId: id,
+          authorId,
+          createdAt,
+          nextAttemptAt: createdAt,
+        }),
+    );
   // Wrapped in SQL, because Drizzle's timestamp encoder throws when a placeholder is null.
   const expiresAt = sql`${sql.placeholder('expiresAt')}`;
   return db

@@ -66,14 +66,21 @@ describe('uploading', () => {
     expect(metadata).toMatchObject({ width: 1280, height: 720, pages: 120 });
   });
 
-  it.each(['\n', '\ufeff\r\n', ' '.repeat(1000)])('detects a PDF after leading bytes (%#)', async prefix => {
-    const response = await uploader.uploadFile(Buffer.from(`${prefix}%PDF-1.7\n`), 'plan.pdf');
+  it.each(['\n', '\ufeff\r\n', ' '.repeat(1000)])(
+    'detects a PDF after leading bytes (%#)',
+    async prefix => {
+      const response = await uploader.uploadFile(Buffer.from(`${prefix}%PDF-1.7\n`), 'plan.pdf');
 
-    expect(response.body.mime).toBe('application/pdf');
-  });
+      expect(response.body.mime).toBe('application/pdf');
+    },
+  );
 
   it('detects an MP3 after padding', async () => {
-    const content = Buffer.concat([Buffer.alloc(100), Buffer.from('fffb9064', 'hex'), Buffer.alloc(413)]);
+    const content = Buffer.concat([
+      Buffer.alloc(100),
+      Buffer.from('fffb9064', 'hex'),
+      Buffer.alloc(413),
+    ]);
 
     expect((await uploader.uploadFile(content, 'song.mp3')).body.mime).toBe('audio/mpeg');
   });

@@ -32,6 +32,8 @@ export const notifications = pgTable(
     /** The id of the message, pin, event, waiting user, report or room, according to `kind`. */
     subjectId: uuid().notNull(),
     authorId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+    /** Set on a further row for a message, which notifies only the members whom an edit mentioned. */
+    addedMentions: uuid().array().notNull().default([]),
     createdAt: timestamptz().notNull(),
     /** `null` once delivered or abandoned. During an attempt, the end of its lease. */
     nextAttemptAt: timestamptz(),
@@ -40,7 +42,12 @@ export const notifications = pgTable(
     retryUserIds: uuid().array(),
   },
   table => [
-    unique('notifications_subject_unique').on(table.roomId, table.kind, table.subjectId),
+    unique('notifications_subject_unique').on(
+      table.roomId,
+      table.kind,
+      table.subjectId,
+      table.addedMentions,
+    ),
     index('notifications_room_index').on(table.roomId, table.createdAt),
     index('notifications_author_index').on(table.authorId),
     index('notifications_due_index')

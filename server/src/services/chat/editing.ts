@@ -3,6 +3,7 @@ import { ApiError } from '../../errors.js';
 import { filterActiveMemberIds } from '../../repositories/chatMembers.js';
 import { MAX_PINNED_MESSAGE_COUNT } from '../../repositories/messageDetails.js';
 import * as messageRepository from '../../repositories/messages.js';
+import { enqueueNotification } from '../../repositories/notifications.js';
 import type { ClientEventOf } from '../../schemas/events.js';
 import { requirePermission } from '../access/permissions.js';
 import { requireRoomEncryption } from '../encryption/currentKey.js';
@@ -25,11 +26,23 @@ export async function editMessage(
       throw new ApiError('forbidden', `User is not the author of message ${messageId}`);
     }
     await requireRoomEncryption(transaction, room, edit);
+    const mentions = await filterActiveMemberIds(transaction, roomId, edit.mentions);
     await messageRepository.updateMessage(transaction, messageId, {
       ...parseBody(room, edit.body, message.attachments),
-      mentions: await filterActiveMemberIds(transaction, roomId, edit.mentions),
+      mentions,
       editedAt: now,
     });
+    const addedMentions = mentions.filter(id => !message.mentions.includes(id)).sort();
+    if (addedMentions.length > 0) {
+      await enqueueNotification(transaction, {
+        kind: 'message',
+        roomId,
+        subjectId: messageId,
+        authorId: userId,
+        addedMentions,
+        createdAt: now,
+      });
+    }
     return recordUpdate(transaction, roomId, [messageId], now);
   });
 }

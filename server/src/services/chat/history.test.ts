@@ -41,7 +41,15 @@ describe('paging', () => {
 });
 
 describe('search', async () => {
-  const bodies = ['Meet at the Café', 'Привет, Мария', '明天开会', "It's 100% done 🎉", '次のバス', 'パスワード', 'スーパー'];
+  const bodies = [
+    'Meet at the Café',
+    'Привет, Мария',
+    '明天开会',
+    "It's 100% done 🎉",
+    '次のバス',
+    'パスワード',
+    'スーパー',
+  ];
   const { host } = await createTestChat(server);
   for (const body of bodies) {
     await host.sendMessage(body);
@@ -70,9 +78,17 @@ describe('search', async () => {
   });
 
   it('finds the messages and names that release 1.0 stored', async () => {
-    const { server: upgradedServer, roomId, userId } = await startUpgradedServer(async database => {
+    const {
+      server: upgradedServer,
+      roomId,
+      userId,
+    } = await startUpgradedServer(async database => {
       const userId = await database.insertUser({ display_name: 'Yıldız', folded_name: 'yıldız' });
-      const roomId = await database.insertRoom(userId, { name: 'Łódź', folded_name: 'łodz', hidden: false });
+      const roomId = await database.insertRoom(userId, {
+        name: 'Łódź',
+        folded_name: 'łodz',
+        hidden: false,
+      });
       await database.insertRow('messages', {
         room_id: roomId,
         sequence: 1,

@@ -31,7 +31,10 @@ export async function listMessages(
   };
   function toPage({ room }: RoomAccess, rows: MessageDetails[]): MessagePage {
     const messages = rows.map(row => toViewerMessage(row, now));
-    return { ...buildPage(messages, limit, message => message.sequence), eventId: room.lastEventId };
+    return {
+      ...buildPage(messages, limit, message => message.sequence),
+      eventId: room.lastEventId,
+    };
   }
 
   if (query === undefined && !since) {

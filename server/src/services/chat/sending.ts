@@ -53,9 +53,7 @@ export async function createMessage(
   const isFromAssistant = authorId === ASSISTANT_AUTHOR_ID;
   const authorUserId = isFromAssistant ? null : authorId;
   const expiresAt = getExpiry(room, now, expiryDeadlines);
-  const quotedMessage = replyToId
-    ? await findMessage(transaction, roomId, replyToId)
-    : undefined;
+  const quotedMessage = replyToId ? await findMessage(transaction, roomId, replyToId) : undefined;
   if (replyToId && (!quotedMessage || quotedMessage.notice)) {
     throw new ApiError('not_found', `replyToId: Room ${roomId} has no message ${replyToId}`);
   }

@@ -65,6 +65,42 @@ async function createChat(settings = {}) {
   return { host, member, room, hostSocket, sendMessage, setLevel };
 }
 
+describe('a mention that an edit adds', () => {
+  async function addMention({ room, hostSocket, member }, messageId) {
+    const edit = { roomId: room.id, messageId, body: '@Ben Gate C', mentions: [member.id] };
+    await hostSocket.request({ type: 'chat.edit', ...edit });
+  }
+
+  test('notifies a member who has read the message', async () => {
+    const chat = await createChat();
+    const { id: messageId } = await chat.sendMessage('Gate C');
+    await flushOutbox();
+    const socket = await chat.member.connect();
+    await socket.request({ type: 'chat.read', roomId: chat.room.id, messageId });
+
+    await addMention(chat, messageId);
+
+    expect(await listAlertBodies(chat.member)).toEqual(['Maya: Gate C', 'Maya: @Ben Gate C']);
+  });
+
+  test('notifies nobody else again', async () => {
+    const otherMember = await createUser('Cleo');
+    const chat = await createChat({ members: [otherMember] });
+
+    await addMention(chat, (await chat.sendMessage('Gate C')).id);
+
+    expect(await listAlerts(otherMember)).toHaveLength(1);
+  });
+
+  test('replaces the pending notification of the unread message', async () => {
+    const chat = await createChat();
+
+    await addMention(chat, (await chat.sendMessage('Gate C')).id);
+
+    expect(await listPendingBodies(chat.member)).toEqual(['Maya: @Ben Gate C']);
+  });
+});
+
 describe('a chat message', () => {
   test('reaches a member as one push and one socket event with the same id', async () => {
     const { member, sendMessage } = await createChat();

@@ -63,11 +63,25 @@ function isMentioned({ subject }: Candidate, { membership }: Recipient): boolean
   return subject.mentionedUserIds?.includes(membership.userId) ?? false;
 }
 
-function isEligible(
-  { row, subject }: Candidate,
-  recipient: Recipient,
-  ownedRoom: OwnedRoom,
-): boolean {
+/** A mention that an edit added is news even to a member who has read the message. */
+function isRelevant(candidate: Candidate, recipient: Recipient): boolean {
+  const { addedMentions } = candidate.row;
+  return addedMentions.length > 0
+    ? addedMentions.includes(recipient.membership.userId) && isMentioned(candidate, recipient)
+    : (candidate.subject.isRelevantTo?.(recipient.membership) ?? true);
+}
+
+/** Keeps only the edit's row where a message has that and its original row. */
+function omitSupersededRows(candidates: Candidate[]): Candidate[] {
+  const isEdit = ({ row }: Candidate) => row.addedMentions.length > 0;
+  const editedIds = new Set(candidates.filter(isEdit).map(({ row }) => row.subjectId));
+  return candidates.filter(
+    candidate => isEdit(candidate) || !editedIds.has(candidate.row.subjectId),
+  );
+}
+
+function isEligible(candidate: Candidate, recipient: Recipient, ownedRoom: OwnedRoom): boolean {
+  const { row, subject } = candidate;
   const { membership, level, blockedUserIds } = recipient;
   return (
     row.authorId !== membership.userId &&
@@ -75,12 +89,14 @@ function isEligible(
     !blockedUserIds.some(id => id === row.authorId || id === subject.askerId) &&
     row.createdAt >= membership.joinedAt &&
     hasPermission({ ...ownedRoom, membership }, SUBJECT_TYPES[row.kind].permission) &&
-    (subject.isRelevantTo?.(membership) ?? true)
+    isRelevant(candidate, recipient)
   );
 }
 
 function selectCandidates(candidates: Candidate[], recipient: Recipient, ownedRoom: OwnedRoom) {
-  const eligible = candidates.filter(candidate => isEligible(candidate, recipient, ownedRoom));
+  const eligible = omitSupersededRows(
+    candidates.filter(candidate => isEligible(candidate, recipient, ownedRoom)),
+  );
   const isPlainMessage = (candidate: Candidate) =>
     candidate.row.kind === 'message' && !isMentioned(candidate, recipient);
   const plainMessages = recipient.level === 'all' ? eligible.filter(isPlainMessage) : [];

@@ -1,5 +1,5 @@
-import { foldText } from '../../lib/textMatching.js';
 import type { TranscriptSegmentRow } from '../../db/tables/recordings.js';
+import { foldText } from '../../lib/textMatching.js';
 import type { Profile } from '../../schemas/users.js';
 
 // The language model sees labels instead of names, and the stored text keeps them, so that a

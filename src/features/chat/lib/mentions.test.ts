@@ -6,9 +6,16 @@ import {
 } from './mentions';
 import { addDirectionMarks, isRightToLeft, splitIntoSegments } from './textSegments';
 
-const members = ['Zoë Ann Lee', 'Мария', '李明', 'Ann', 'Ann Marie', 'C++ (Ops)', 'Yıldız', 'Łucja'].map(
-  displayName => ({ id: `id of ${displayName}`, displayName }),
-);
+const members = [
+  'Zoë Ann Lee',
+  'Мария',
+  '李明',
+  'Ann',
+  'Ann Marie',
+  'C++ (Ops)',
+  'Yıldız',
+  'Łucja',
+].map(displayName => ({ id: `id of ${displayName}`, displayName }));
 
 const listNames = users => users.map(user => user.displayName);
 

@@ -1,6 +1,12 @@
 import type { Profile } from '../../../api/generated';
 import { deduplicateById } from '../../../utils/deduplicateById';
-import { findMentionRanges, foldText, MENTION_SIGN, type TextRange, UNSPACED_LETTER } from '../../../utils/textMatching.generated';
+import {
+  findMentionRanges,
+  foldText,
+  MENTION_SIGN,
+  type TextRange,
+  UNSPACED_LETTER,
+} from '../../../utils/textMatching.generated';
 
 const QUERY_PATTERN = new RegExp(`${MENTION_SIGN}(?!\\s)([^@＠\\n]{0,40})$`, 'u');
 const WORD_START_PATTERN = new RegExp(`^|(?<=[\\s\\p{P}])|(?=${UNSPACED_LETTER})`, 'gu');

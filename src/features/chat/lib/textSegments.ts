@@ -1,6 +1,10 @@
 import { find as findLinks } from 'linkifyjs';
 
-import { findMentionRanges, type TextRange, UNSPACED_LETTER } from '../../../utils/textMatching.generated';
+import {
+  findMentionRanges,
+  type TextRange,
+  UNSPACED_LETTER,
+} from '../../../utils/textMatching.generated';
 
 const OPENABLE_URL_PATTERN = /^(https?|mailto):/i;
 /** Where a link starts or ends in text without spaces. linkify knows only whitespace. */

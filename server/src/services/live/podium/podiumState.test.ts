@@ -242,7 +242,12 @@ describe('splash files', () => {
     const song = readFileSync(new URL('../../../../../test/geotagged/song.m4a', import.meta.url));
     song.write(brand, 8);
 
-    const room = await setSplashFile(await createPodiumRoom(server), 'splashMusicUrl', song, 'a.m4a');
+    const room = await setSplashFile(
+      await createPodiumRoom(server),
+      'splashMusicUrl',
+      song,
+      'a.m4a',
+    );
 
     expect(room.splashMusicName).toBe('a.m4a');
   });

@@ -3,7 +3,12 @@ import { I18nManager, Linking, StyleSheet } from 'react-native';
 import { Text } from '../../../../components/Text';
 import { useToast } from '../../../base/toast/useToast';
 import { ASSISTANT_PROFILE } from '../../lib/mentions';
-import { addDirectionMarks, isRightToLeft, splitIntoSegments, type TextSegment } from '../../lib/textSegments';
+import {
+  addDirectionMarks,
+  isRightToLeft,
+  splitIntoSegments,
+  type TextSegment,
+} from '../../lib/textSegments';
 import { getBubbleColors } from './bubbleTheme';
 
 interface Props {
