@@ -40,20 +40,16 @@ const insertMessageRows = definePreparedQuery('post_message', db => {
         .insert(chatEvents)
         .values({ roomId, eventId, messageIds: sql`array[${id}::uuid]`, createdAt }),
     );
-  const notification = db
-    .$with('notification')
-    .as(
-      db
-        .insert(notifications)
-        .values({
-          kind: 'message',
-          roomId,
-          subjectId: id,
-          authorId,
-          createdAt,
-          nextAttemptAt: createdAt,
-        }),
-    );
+  const notification = db.$with('notification').as(
+    db.insert(notifications).values({
+      kind: 'message',
+      roomId,
+      subjectId: id,
+      authorId,
+      createdAt,
+      nextAttemptAt: createdAt,
+    }),
+  );
   // Wrapped in SQL, because Drizzle's timestamp encoder throws when a placeholder is null.
   const expiresAt = sql`${sql.placeholder('expiresAt')}`;
   return db

@@ -7,6 +7,7 @@ import { IconButton } from '../../../../components/IconButton';
 import { InlineError } from '../../../../components/InlineError';
 import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
 import { makeStyles, useTheme } from '../../../../theme/theme';
+import type { TextRange } from '../../../../utils/textMatching.generated';
 import { useRoom } from '../../../base/rooms/RoomContext';
 import type { Draft } from '../../draftsSlice';
 import {
@@ -14,7 +15,6 @@ import {
   filterMentionCandidates,
   findEditEnd,
   findMentionQuery,
-  type TextRange,
 } from '../../lib/mentions';
 import { MentionPicker } from './MentionPicker';
 
