@@ -30,6 +30,7 @@ const FEATURE_ORDER = [
   'walkie',
   'hardwareButton',
   'call',
+  'radioCheck',
   'onAir',
   'direct',
   'recordings',

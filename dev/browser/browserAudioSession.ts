@@ -19,10 +19,12 @@ function reportRoute(currentRoute: AudioRoute): Promise<void> {
 /**
  * Reports a phone's routes, and leaves the browser's output as it is. To act as a headset or a
  * phone call: `dispatchEvent(new CustomEvent('audioSession', { detail: event }))`.
+ * `sessionStorage.volume = 0.1` imitates the volume keys.
  */
 export const browserAudioSession: AudioSession = {
   start: () => reportRoute('speaker'),
   stop: () => Promise.resolve(),
   setRoute: reportRoute,
+  getVolume: () => Promise.resolve(Number(sessionStorage.getItem('volume') ?? 1)),
   addListener: listener => window.addEventListener('audioSession', event => listener(event.detail)),
 };

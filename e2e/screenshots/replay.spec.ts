@@ -64,7 +64,7 @@ test('the Replay setting', async ({ openPhone, server }) => {
   await phone.getByRole('radio', /^12 hours/).click();
   await phone.getButton(/^Replay.*12 hours/).waitFor();
   await phone.getButton('Save changes').click();
-  await phone.openTab(/^Chat/);
+  await phone.openTab('Chat');
   await captureState(phone, /^You set Replay to 12 hours/, 'chat-room-notices');
   await selectRoomMenuItem(phone, 'Room info');
   await captureState(phone, 'Replay is on', 'room-info-long-replay');

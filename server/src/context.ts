@@ -24,6 +24,7 @@ import type { AdmissionControl } from './realtime/AdmissionControl.js';
 import type { RealtimeHub } from './realtime/RealtimeHub.js';
 import type { MediaRelay } from './relay/MediaRelay.js';
 import type { LiveRooms } from './services/live/base/LiveRooms.js';
+import type { RadioChecks } from './services/live/RadioChecks.js';
 import type { StreetMap } from './streetMap/StreetMap.js';
 
 /** What an entry point passes to `startServer`: real integrations, or stand-ins from `dev/`. */
@@ -70,6 +71,7 @@ export interface ServerContext extends Integrations {
   roomRouter: RoomRouter;
   hub: RealtimeHub;
   admission: AdmissionControl;
+  radioChecks: RadioChecks;
   domainEvents: DomainEventBus;
   coalescer: Coalescer;
   rateLimiter: RateLimiter;

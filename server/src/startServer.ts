@@ -27,6 +27,7 @@ import { startRealtime } from './realtime/startRealtime.js';
 import { createMediaRelay } from './relay/createMediaRelay.js';
 import { LiveRooms } from './services/live/base/LiveRooms.js';
 import { startPodiums } from './services/live/podium/startPodiums.js';
+import { RadioChecks } from './services/live/RadioChecks.js';
 import { startLiveRooms } from './services/live/startLiveRooms.js';
 import { closeAllLiveRooms } from './services/live/subscribeToCluster.js';
 import { startLocationRevocation } from './services/map/locationSharing.js';
@@ -78,6 +79,8 @@ export async function startServer(
   const cluster = new ClusterBus(nats, lease, peers);
   const roomRouter = new RoomRouter({ cluster, nats, lease, peers, db, logger });
   const domainEvents = new DomainEventBus(cluster, roomRouter, logger);
+  const hub = new RealtimeHub(cluster, domainEvents);
+  const relay = createMediaRelay(config, { logger, execArgv: integrations.relayWorkerExecArgv });
   const context: LiveContext = {
     ...integrations,
     config,
@@ -88,9 +91,10 @@ export async function startServer(
     lease,
     peers,
     roomRouter,
-    hub: new RealtimeHub(cluster, domainEvents),
+    hub,
+    relay,
+    radioChecks: new RadioChecks({ clock, domainEvents, hub, relay }),
     admission: new AdmissionControl(),
-    relay: createMediaRelay(config, { logger, execArgv: integrations.relayWorkerExecArgv }),
     liveRooms: new LiveRooms(),
     roomTransactionQueue: new KeyedQueue(),
     domainEvents,

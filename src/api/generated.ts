@@ -3014,6 +3014,19 @@ export type ServerEvent =
       notification: RoomNotification;
     }
   | {
+      type: "radioCheck.answer";
+      /** Chosen by the client, and repeated in the answer. */
+      offerId: string;
+      answerSdp: string;
+    }
+  | {
+      type: "radioCheck.closed";
+      /** Chosen by the client, and repeated in the answer. */
+      offerId: string;
+      /** `aborted`: the check timed out, or the relay lost its connection. */
+      outcome: "clear" | "silent" | "lossy" | "aborted";
+    }
+  | {
       type: "receipt.missed";
       roomId: string;
       turns: MissedTurn[];
@@ -3376,6 +3389,19 @@ export type ClientEvent =
   | {
       type: "media.leave";
       roomId: string;
+    }
+  | {
+      type: "radioCheck.join";
+      /** Chosen by the client, and repeated in the answer. */
+      offerId: string;
+      offerSdp: string;
+    }
+  | {
+      type: "radioCheck.play";
+      sentPacketCount?: number;
+    }
+  | {
+      type: "radioCheck.leave";
     }
   | {
       type: "receipt.confirm";

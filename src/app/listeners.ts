@@ -22,6 +22,7 @@ import { addStreetListeners } from '../features/map/streets/streetListeners';
 import { addReportListeners } from '../features/members/reportListeners';
 import { addNotificationListeners } from '../features/notifications/notificationListeners';
 import { addPodiumListeners } from '../features/podium/podiumListeners';
+import { addRadioCheckListeners } from '../features/radioCheck/radioCheckListeners';
 import { addRecordingListeners } from '../features/recordings/recordingListeners';
 import { addWalkieListeners } from '../features/walkie/listeners';
 import { addReplayListeners } from '../features/walkie/replay/replayListeners';
@@ -39,6 +40,7 @@ export function addAppListeners(startListening: StartListening): void {
   addHardwareButtonListeners(startListening);
   addInviteListeners(startListening);
   addKeepAliveListeners(startListening);
+  addRadioCheckListeners(startListening);
   addReplayListeners(startListening);
   addReportListeners(startListening);
   addNotificationListeners(startListening);

@@ -26,6 +26,7 @@ import { notificationsSlice } from '../features/notifications/notificationsSlice
 import { documentSlice } from '../features/podium/documents/documentSlice';
 import { podiumSlice } from '../features/podium/podiumSlice';
 import { splashSlice } from '../features/podium/splash/splashSlice';
+import { radioCheckSlice } from '../features/radioCheck/radioCheckSlice';
 import { captureSlice } from '../features/walkie/captureSlice';
 import { linkSlice } from '../features/walkie/linkSlice';
 import { playbackSlice } from '../features/walkie/playbackSlice';
@@ -58,6 +59,7 @@ const combinedReducer = combineSlices(
   outboxSlice,
   playbackSlice,
   preferencesSlice,
+  radioCheckSlice,
   receiptsSlice,
   replaySlice,
   roomsSlice,

@@ -36,6 +36,7 @@ import { EditProfileScreen } from '../screens/settings/EditProfileScreen';
 import { LicensesScreen } from '../screens/settings/LicensesScreen';
 import { NotificationSettingsScreen } from '../screens/settings/NotificationSettingsScreen';
 import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+import { RadioCheckScreen } from '../screens/settings/RadioCheckScreen';
 import { SavedAreasScreen } from '../screens/settings/SavedAreasScreen';
 import { TalkButtonScreen } from '../screens/settings/TalkButtonScreen';
 import { TalkSettingsScreen } from '../screens/settings/TalkSettingsScreen';
@@ -85,6 +86,7 @@ export function MainStack() {
 
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
+        <Stack.Screen name="RadioCheck" component={RadioCheckScreen} />
         <Stack.Screen name="TalkButton" component={TalkButtonScreen} />
         <Stack.Screen name="TalkSettings" component={TalkSettingsScreen} />
         <Stack.Screen name="Appearance" component={AppearanceScreen} />

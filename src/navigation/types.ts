@@ -38,6 +38,7 @@ export type MainStackParams = {
 
   EditProfile: undefined;
   NotificationSettings: undefined;
+  RadioCheck: undefined;
   TalkButton: undefined;
   TalkSettings: undefined;
   Appearance: undefined;

@@ -18,5 +18,7 @@ export interface AudioSession {
   start(usage: AudioUsage): Promise<void>;
   stop(): Promise<void>;
   setRoute(route: AudioRoute): Promise<void>;
+  /** The system's volume for a room's voices, from 0 to 1. Needs no `start`. */
+  getVolume(): Promise<number>;
   addListener(listener: (event: AudioSessionEvent) => void): void;
 }

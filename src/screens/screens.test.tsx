@@ -111,6 +111,7 @@ it.each([
 it.each([
   ['Home', { screen: 'Settings' }, 'Airtime today'],
   ['CreateRoom', undefined, 'Create room'],
+  ['RadioCheck', undefined, 'Start the check to test it'],
   ['TalkButton', undefined, 'Bluetooth button'],
   ['RoomInfo', { roomId }, otherUser.displayName],
 ])('renders the %s screen', async (name, params, expectedText) => {

@@ -4,13 +4,23 @@ import { KeyedQueue } from '../lib/KeyedQueue.js';
 import { parseInput } from '../lib/parseInput.js';
 import { reportError } from '../lib/reportError.js';
 import { frameHeaderSchema } from '../schemas/connection.js';
-import { type ClientEvent, clientEventSchema } from '../schemas/events.js';
+import { type ClientEvent, clientEventSchema, type RoomClientEvent } from '../schemas/events.js';
 import { refuseTurnWhileDraining } from './drainTurns.js';
 import { connectionHandlers } from './handlers/connection.js';
+import { radioCheckHandlers } from './handlers/radioCheck.js';
+import type { EventHandler } from './handlers/types.js';
 import { JoinLimiter } from './JoinLimiter.js';
 import { MediaJoins } from './MediaJoins.js';
 
 const EVENT_RATE_LIMIT = { name: 'events', maxCount: 1500, windowSec: 10 };
+
+const userEventHandlers = { ...connectionHandlers, ...radioCheckHandlers };
+
+type UserEvent = Exclude<ClientEvent, RoomClientEvent>;
+
+/** An event without a `roomId` is handled on the instance of its socket. */
+const handleUserEvent: EventHandler<UserEvent, ServerContext> = (context, userId, event) =>
+  (userEventHandlers[event.type] as typeof handleUserEvent)(context, userId, event);
 
 function parseFrame(frame: string): unknown {
   try {
@@ -69,7 +79,7 @@ export class EventDispatcher {
     const routeEvent = async () =>
       'roomId' in event
         ? this.context.roomRouter.runCommand('handleClientEvent', event.roomId, userId, event)
-        : connectionHandlers[event.type](this.context, userId, event);
+        : handleUserEvent(this.context, userId, event);
     return this.#queue.run(`${userId}:${namespace}`, async () => {
       if (event.type === 'media.join') {
         await this.#joinLimiter.run(event, routeEvent);

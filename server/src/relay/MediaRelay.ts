@@ -9,7 +9,8 @@ export interface PeerAddress {
 
 export interface RoomSettings {
   roomId: string;
-  mode: RoomMode;
+  /** An `echo` room plays one user's turn back to them; see `walkie/createEchoRoom.ts`. */
+  mode: RoomMode | 'echo';
   /** `false` also discards the audio that is already stored. */
   replayEnabled: boolean;
 }
@@ -160,6 +161,8 @@ export interface RelayEvents {
    * direction. A new connection is not weak.
    */
   linkQualityChanged: [PeerAddress & { isWeak: boolean }];
+  /** `lostMs` of the turn's `totalMs` did not complete the round trip. Silence is not played. */
+  echoFinished: [{ roomId: string; hasSpeech: boolean; totalMs: number; lostMs: number }];
   /** A worker died. The room is closed, with its peers and stored audio, until `configureRoom`. */
   roomLost: [{ roomId: string }];
 

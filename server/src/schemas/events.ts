@@ -14,6 +14,7 @@ import { notificationServerEvents } from './notifications.js';
 import { podiumClientEvents, podiumServerEvents } from './podium.js';
 import { pollClientEvents, pollServerEvents } from './polls.js';
 import { questionClientEvents, questionServerEvents } from './questions.js';
+import { radioCheckClientEvents, radioCheckServerEvents } from './radioCheck.js';
 import { receiptClientEvents, receiptServerEvents } from './receipts.js';
 import { recordingServerEvents } from './recordings.js';
 import { replayClientEvents, replayServerEvents } from './replay.js';
@@ -31,6 +32,7 @@ export const clientEventSchema = z
     ...documentClientEvents,
     ...podiumClientEvents,
     ...mediaClientEvents,
+    ...radioCheckClientEvents,
     ...receiptClientEvents,
     ...replayClientEvents,
     ...turnClientEvents,
@@ -54,6 +56,7 @@ export const serverEventSchema = z
     ...mediaServerEvents,
     ...memberServerEvents,
     ...notificationServerEvents,
+    ...radioCheckServerEvents,
     ...receiptServerEvents,
     ...recordingServerEvents,
     ...replayServerEvents,

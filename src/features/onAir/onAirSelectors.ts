@@ -9,6 +9,7 @@ import {
   selectEnabledDevices,
 } from '../call/callSelectors';
 import { selectTalkState, selectTalkStatus } from '../walkie/talkSlice';
+import { selectIsCheckRecording } from '../radioCheck/radioCheckSlice';
 
 /**
  * - `sending`: a device is being sent.
@@ -19,8 +20,11 @@ export type OnAirStatus = 'sending' | 'connecting' | 'interrupted' | 'muted';
 
 const TURN_DEVICES: Device[] = ['microphone'];
 
-/** Returns the room of the user's turn, or else their call or broadcast. */
+/** Returns the room of the user's turn, or else their call or broadcast. A radio check has none. */
 export function selectOnAirRoom(state: RootState): Room | undefined {
+  if (selectIsCheckRecording(state)) {
+    return undefined;
+  }
   const talkState = selectTalkState(state);
   return 'turnId' in talkState ? selectRoom(state, talkState.roomId) : selectAudibleRoom(state);
 }
@@ -28,13 +32,16 @@ export function selectOnAirRoom(state: RootState): Room | undefined {
 /** The devices that are sent to that room, or will be without another action by the user. */
 export function selectOnAirDevices(state: RootState): Device[] {
   const status = selectTalkStatus(state);
-  return status === 'starting' || status === 'transmitting'
+  return status === 'starting' || status === 'transmitting' || selectIsCheckRecording(state)
     ? TURN_DEVICES
     : selectEnabledDevices(state);
 }
 
 /** Returns `undefined` if the bar is hidden. It never depends on the screen. */
 export function selectOnAirStatus(state: RootState): OnAirStatus | undefined {
+  if (selectIsCheckRecording(state)) {
+    return 'sending';
+  }
   const devices = selectOnAirDevices(state);
   // The bar stays while the user is muted, so that muting moves nothing on the screen.
   const isParticipant = selectCallRoom(state)?.mode === 'conference' || selectCanSend(state);

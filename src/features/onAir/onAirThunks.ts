@@ -1,11 +1,13 @@
 import type { AppThunk } from '../../app/redux';
 import { sendingStopped } from '../call/callSlice';
 import { talkInputReceived } from '../walkie/talkSlice';
+import { recordingFinished } from '../radioCheck/radioCheckSlice';
 
 /** Ends the turn, or switches off every device. The user stays in the room's audio. */
 export function stopSending(): AppThunk {
   return dispatch => {
     dispatch(talkInputReceived({ type: 'released' }));
     dispatch(sendingStopped());
+    dispatch(recordingFinished());
   };
 }

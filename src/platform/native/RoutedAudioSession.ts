@@ -84,6 +84,10 @@ export class RoutedAudioSession implements AudioSession {
     });
   }
 
+  getVolume(): Promise<number> {
+    return this.driver.getVolume();
+  }
+
   addListener(listener: (event: AudioSessionEvent) => void): void {
     this.events.addListener(listener);
   }

@@ -16,6 +16,7 @@ export interface AudioDriver {
   /** Resolves when the request is accepted. Bluetooth can take seconds more to connect. */
   selectRoute(route: AudioRoute): Promise<void>;
   getState(): Promise<AudioState>;
+  getVolume(): Promise<number>;
   /** Calls `listener` when the result of `getState` may have changed. */
   onStateChange(listener: () => void): unknown;
 }

@@ -24,6 +24,8 @@ export interface Spec extends TurboModule {
   /** Also closes the Bluetooth SCO link. */
   clearRoute(): Promise<void>;
   getState(): Promise<AudioManagerState>;
+  /** The call volume, from 0 to 1. */
+  getVolume(): Promise<number>;
 
   /** The result of `getState` may have changed. */
   readonly onStateChange: CodegenTypes.EventEmitter<void>;

@@ -14,6 +14,7 @@ export interface Spec extends TurboModule {
   deactivate(): Promise<void>;
   selectRoute(route: string): Promise<void>;
   getState(): Promise<AudioState>;
+  getVolume(): Promise<number>;
 
   readonly onStateChange: CodegenTypes.EventEmitter<void>;
 }

@@ -23,6 +23,7 @@ import { selectHasOfflineMaps } from '../../features/map/streets/streetsSlice';
 import { selectAreNotificationsOn } from '../../features/notifications/notificationSelectors';
 import { useMainNavigation } from '../../navigation/types';
 import { AccountActions } from './components/AccountActions';
+import Ear from 'lucide-react-native/icons/ear';
 
 export function SettingsScreen() {
   const navigation = useMainNavigation();
@@ -71,6 +72,7 @@ export function SettingsScreen() {
             value={talkButton?.name}
             onPress={() => navigation.navigate('TalkButton')}
           />
+          <ListRow title="Radio check" icon={Ear} onPress={() => navigation.navigate('RadioCheck')} />
           <ListRow
             title="Appearance"
             icon={Palette}

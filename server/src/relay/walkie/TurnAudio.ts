@@ -112,6 +112,10 @@ export class TurnAudio extends EventEmitter<{ appended: [TurnFrame]; completed: 
     };
   }
 
+  listFrames(): TurnFrame[] {
+    return this.#recordOffsets.flatMap((_offset, index) => this.getFrame(index) ?? []);
+  }
+
   #resize(sizeBytes: number): void {
     const buffer = Buffer.alloc(sizeBytes);
     this.#buffer.copy(buffer, 0, 0, this.#usedBytes);

@@ -16,8 +16,7 @@ export function serializePayloads(payloads: Buffer[]): Buffer {
 }
 
 export function serializeTurn(audio: TurnAudio): Buffer {
-  const frames = Array.from({ length: audio.frameCount }, (_, index) => audio.getFrame(index));
-  return serializePayloads(frames.flatMap(frame => (frame ? [frame.payload] : [])));
+  return serializePayloads(audio.listFrames().map(frame => frame.payload));
 }
 
 /** `spokenAtMs` counts from 0. Silence is not marked, since a replay keeps its pauses. */

@@ -1,6 +1,7 @@
 import type { ConferenceRoom } from '../conference/ConferenceRoom.js';
 import type { RoomSettings } from '../MediaRelay.js';
 import type { PodiumRoom } from '../podium/PodiumRoom.js';
+import { createEchoRoom } from '../walkie/createEchoRoom.js';
 import { ReplayStore } from '../walkie/ReplayStore.js';
 import { WalkieRoom } from '../walkie/WalkieRoom.js';
 import type { Room } from './Room.js';
@@ -39,8 +40,8 @@ export class RoomRegistry {
   }
 
   async #createRoom({ roomId, mode }: RoomSettings): Promise<Room> {
-    if (mode === 'walkie') {
-      const room = new WalkieRoom(this.context, roomId, this.#replayStore);
+    if (mode === 'walkie' || mode === 'echo') {
+      const room = mode === 'echo' ? createEchoRoom(this.context, roomId) : new WalkieRoom(this.context, roomId, this.#replayStore);
       this.walkie.set(roomId, room);
       return room;
     }

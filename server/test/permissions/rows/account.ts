@@ -10,4 +10,7 @@ export const rows: PermissionRow[] = [
   { name: 'updateMe', scope: 'account' },
   { name: 'deleteMe', scope: 'account' },
   { name: 'connection.ping', scope: 'account' },
+  { name: 'radioCheck.join', scope: 'account' },
+  { name: 'radioCheck.play', scope: 'account' },
+  { name: 'radioCheck.leave', scope: 'account' },
 ];

@@ -130,6 +130,9 @@ export const liveCases: RequestCase[] = [
   { name: 'listReplayTurns', ...IN_WALKIE, prepare: ensureStoredTurn },
   { name: 'replay.start', ...IN_WALKIE, prepare: ensureStoredTurn },
   { name: 'replay.stop', ...IN_WALKIE },
+  { name: 'radioCheck.join', input: AUDIO_OFFER },
+  { name: 'radioCheck.play' },
+  { name: 'radioCheck.leave' },
   { name: 'playback.gate', ...IN_WALKIE, input: { isOpen: true } },
 
   { name: 'call.microphone', ...IN_CONFERENCE, input: { isOn: true }, prepare: joinMedia },

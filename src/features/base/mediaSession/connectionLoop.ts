@@ -15,10 +15,11 @@ const TRANSIENT_ERROR_CODES: RequestErrorCode[] = [
 ];
 
 type OfferEventOf<Type> = Omit<Extract<ClientEvent, { type: Type }>, 'offerSdp'>;
-type OfferEvent = OfferEventOf<'media.join'> | OfferEventOf<'video.publish'>;
+type OfferEvent = OfferEventOf<'media.join'> | OfferEventOf<'radioCheck.join'> | OfferEventOf<'video.publish'>;
 
 const REPLY_TYPES = {
   'media.join': { answer: 'media.answer', closed: 'media.closed' },
+  'radioCheck.join': { answer: 'radioCheck.answer', closed: 'radioCheck.closed' },
   'video.publish': { answer: 'video.answer', closed: 'video.closed' },
 } as const;
 

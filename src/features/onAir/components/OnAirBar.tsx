@@ -56,24 +56,28 @@ function MicrophoneButton({ color }: { color: ColorName }) {
   );
 }
 
-/** Says what is being sent to `room`, stops it, and leads back to the room. */
-export function OnAirBar({ room, status }: { room: Room; status: OnAirStatus }) {
+function describeTarget(room: Room | undefined, devices: Device[]): string {
+  const deviceLabel = devices.map(device => DEVICE_LABELS[device]).join(' + ');
+  if (!room) {
+    return `${deviceLabel} · Radio check, only you hear it`;
+  }
+  return addRecordingPrefix(room, deviceLabel ? `${deviceLabel} · ${room.name}` : `In ${room.name}`);
+}
+
+/** Says what is being sent, stops it, and leads back to `room`, which a radio check lacks. */
+export function OnAirBar({ room, status }: { room?: Room; status: OnAirStatus }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const devices = useAppSelector(selectOnAirDevices);
-  const turn = useAppSelector(state => selectTurn(state, room.id));
+  const turn = useAppSelector(state => room && selectTurn(state, room.id));
   const { title, foreground, background } = APPEARANCES[status];
-  const deviceLabel = devices.map(device => DEVICE_LABELS[device]).join(' + ');
-  const detail = addRecordingPrefix(
-    room,
-    deviceLabel ? `${deviceLabel} · ${room.name}` : `In ${room.name}`,
-  );
+  const detail = describeTarget(room, devices);
   const textProps = { color: foreground, numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
   return (
     <View style={[styles.bar, { backgroundColor: colors[background] }]}>
-      {room.mode === 'walkie' ? (
+      {!room || room.mode === 'walkie' ? (
         <View style={styles.action}>
           <Icon icon={Mic} color={foreground} />
         </View>
@@ -83,9 +87,10 @@ export function OnAirBar({ room, status }: { room: Room; status: OnAirStatus }) 
       <Touchable
         role="link"
         aria-label={`${title}. ${detail}`}
-        accessibilityHint="Opens the room"
+        accessibilityHint={room && 'Opens the room'}
+        isReadOnly={!room}
         onPress={() =>
-          dispatch(routeRequested({ name: 'Room', params: { roomId: room.id, screen: 'Live' } }))
+          room && dispatch(routeRequested({ name: 'Room', params: { roomId: room.id, screen: 'Live' } }))
         }
         style={styles.status}
       >
@@ -115,7 +120,7 @@ export function OnAirBar({ room, status }: { room: Room; status: OnAirStatus }) 
           </View>
         </Touchable>
       )}
-      {room.mode === 'conference' && (
+      {room?.mode === 'conference' && (
         <Touchable
           aria-label="Hang up"
           onPress={() => dispatch(listeningStopped())}

@@ -16,7 +16,7 @@ export function OnAirLayout({ children }: PropsWithChildren) {
 
   return (
     <TopBarLayout
-      bar={room && status && <OnAirBar room={room} status={status} />}
+      bar={status && <OnAirBar room={room} status={status} />}
       reservedHeight={isHeld ? 0 : ON_AIR_BAR_HEIGHT}
     >
       {children}

@@ -18,7 +18,9 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 const TRACK_PATH = buildTickPath(TICK_COUNT);
 const TICK_STROKE = { strokeWidth: 2.6, strokeLinecap: 'round' } as const;
 
-function RemainingTicks({ turn: { endsAtMs, limitMs }, color }: { turn: Turn; color: string }) {
+type Countdown = Pick<Turn, 'turnId' | 'endsAtMs' | 'limitMs'>;
+
+function RemainingTicks({ turn: { endsAtMs, limitMs }, color }: { turn: Countdown; color: string }) {
   const tickCount = useSharedValue((TICK_COUNT * (endsAtMs - Date.now())) / limitMs);
 
   useEffect(() => {
@@ -35,7 +37,7 @@ function RemainingTicks({ turn: { endsAtMs, limitMs }, color }: { turn: Turn; co
 
 interface Props {
   size: number;
-  turn: Turn | undefined;
+  turn: Countdown | undefined;
   color: ColorName;
 }
 

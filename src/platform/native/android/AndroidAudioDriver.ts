@@ -71,6 +71,10 @@ export class AndroidAudioDriver implements AudioDriver {
     });
   }
 
+  getVolume(): Promise<number> {
+    return this.nativeModule.getVolume();
+  }
+
   onStateChange(listener: () => void): void {
     this.listener = listener;
   }

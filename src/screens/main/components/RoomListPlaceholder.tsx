@@ -38,6 +38,7 @@ export function RoomListPlaceholder() {
         variant="text"
         onPress={() => navigation.navigate('JoinRoom')}
       />
+      <Button label="Try a radio check" variant="text" onPress={() => navigation.navigate('RadioCheck')} />
     </EmptyState>
   );
 }

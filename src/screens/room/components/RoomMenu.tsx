@@ -18,9 +18,10 @@ import { useRecordingControls } from '../../../features/recordings/useRecordingC
 import { usePinMenuItem } from '../../../features/rooms/usePinMenuItem';
 import { useMainNavigation } from '../../../navigation/types';
 import { formatCount } from '../../../utils/format';
+import Ear from 'lucide-react-native/icons/ear';
 
 export function RoomMenu() {
-  const { id: roomId, name, encrypted, peer, permissions } = useRoom();
+  const { id: roomId, name, encrypted, mode, peer, permissions } = useRoom();
   const navigation = useMainNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const { waitingMembers, reportCount } = useHostTasks();
@@ -83,6 +84,7 @@ export function RoomMenu() {
             icon: Images,
             onPress: () => navigation.navigate('SplashEditor', { roomId }),
           },
+          mode === 'walkie' && { title: 'Radio check', icon: Ear, onPress: () => navigation.navigate('RadioCheck') },
           pinMenuItem,
           permissions.includes('editRoom') && {
             title: 'Edit room',

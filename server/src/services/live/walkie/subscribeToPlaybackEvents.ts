@@ -4,14 +4,7 @@ import { listTurns } from '../../../repositories/turns.js';
 import type { ServerEventOf } from '../../../schemas/events.js';
 import { discardReceipts, queueDeliveryTask, sendMissedTurns } from './receipts.js';
 import { queueReplayTurn } from './replay.js';
-
-/** About a syllable, plus the share of scattered losses that the decoder conceals. */
-const LOSS_TOLERANCE_MS = 200;
-const LOSS_TOLERANCE_RATIO = 0.02;
-
-function hasGap(lostMs: number, totalMs: number): boolean {
-  return lostMs > Math.min(LOSS_TOLERANCE_MS + LOSS_TOLERANCE_RATIO * totalMs, totalMs / 2);
-}
+import { hasGap } from './hasGap.js';
 
 /** `durationMs` leaves out the speaker's own gaps, so those never count against a listener. */
 function getOutcome({

@@ -1,0 +1,29 @@
+import { withAudioProbe } from '../support/audioProbe.js';
+import { captureState } from '../support/captureScreen.js';
+import { test } from '../support/walkie.js';
+
+test('a radio check that passes', async ({ openPhone, server }) => {
+  const phone = await openPhone(await server.createUser(), { ...withAudioProbe(400), permissions: ['microphone', 'notifications'] });
+  await phone.getButton('Try a radio check').click();
+  await captureState(phone, 'Start the check to test it', 'radio-check');
+
+  await phone.getButton('Start check').click();
+  await captureState(phone, 'Say something', 'radio-check-recording');
+  await captureState(phone, 'Playing it back', 'radio-check-playing');
+  await captureState(phone, 'Loud and clear', 'radio-check-passed');
+});
+
+test('a radio check that finds problems', async ({ openPhone, proxyNetwork, server }) => {
+  const user = await server.createUser();
+  const { serverUrl } = await proxyNetwork(user, { conditions: { blackHole: true } });
+  const phone = await openPhone(user, { serverUrl, permissions: ['microphone'] });
+  await phone.page.evaluate(() => Object.assign(sessionStorage, { volume: 0.1, isBatteryRestricted: true }));
+  await phone.getButton('Try a radio check').click();
+
+  await phone.getButton('Start check').click();
+  await captureState(phone, 'Connecting…', 'radio-check-connecting');
+  await captureState(phone, 'Audio can’t get through', 'radio-check-blocked');
+  await phone.page.context().clearPermissions();
+  await phone.getButton('Battery settings').scrollIntoViewIfNeeded();
+  await captureState(phone, 'Battery settings', 'radio-check-remedies');
+});
