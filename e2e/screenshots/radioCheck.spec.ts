@@ -3,7 +3,10 @@ import { captureState } from '../support/captureScreen.js';
 import { test } from '../support/walkie.js';
 
 test('a radio check that passes', async ({ openPhone, server }) => {
-  const phone = await openPhone(await server.createUser(), { ...withAudioProbe(400), permissions: ['microphone', 'notifications'] });
+  const phone = await openPhone(await server.createUser(), {
+    ...withAudioProbe(400),
+    permissions: ['microphone', 'notifications'],
+  });
   await phone.getButton('Try a radio check').click();
   await captureState(phone, 'Start the check to test it', 'radio-check');
 
@@ -17,7 +20,9 @@ test('a radio check that finds problems', async ({ openPhone, proxyNetwork, serv
   const user = await server.createUser();
   const { serverUrl } = await proxyNetwork(user, { conditions: { blackHole: true } });
   const phone = await openPhone(user, { serverUrl, permissions: ['microphone'] });
-  await phone.page.evaluate(() => Object.assign(sessionStorage, { volume: 0.1, isBatteryRestricted: true }));
+  await phone.page.evaluate(() =>
+    Object.assign(sessionStorage, { volume: 0.1, isBatteryRestricted: true }),
+  );
   await phone.getButton('Try a radio check').click();
 
   await phone.getButton('Start check').click();

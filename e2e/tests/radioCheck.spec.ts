@@ -3,7 +3,10 @@ import { expect, test } from '../support/fixtures.js';
 
 const TONE_HZ = 400;
 
-test('a user without a room hears their own voice through the relay', async ({ openPhone, server }) => {
+test('a user without a room hears their own voice through the relay', async ({
+  openPhone,
+  server,
+}) => {
   const phone = await openPhone(await server.createUser(), withAudioProbe(TONE_HZ));
   await phone.getButton('Try a radio check').click();
 

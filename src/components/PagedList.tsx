@@ -9,6 +9,8 @@ import { ListCardItem } from './ListCard';
 import { ListSkeleton } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
 
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: 16 };
+
 interface Props<Item> {
   query: {
     data?: { pages: Page<Item>[] };
@@ -24,6 +26,8 @@ interface Props<Item> {
   renderItem: (item: Item) => ReactElement;
   /** Draws the items as the rows of one card. */
   isGrouped?: boolean;
+  /** Keeps the rows of a scrolled list still when items are added above them. */
+  growsAtTop?: boolean;
   header?: ReactNode;
   skeleton?: ReactElement;
   emptyState: ReactElement;
@@ -35,6 +39,7 @@ export function PagedList<Item extends { id: string }>({
   items = listItems(query.error ? query.currentData : query.data),
   renderItem,
   isGrouped,
+  growsAtTop,
   header,
   skeleton = <ListSkeleton />,
   emptyState,
@@ -79,6 +84,7 @@ export function PagedList<Item extends { id: string }>({
       ListFooterComponentStyle={styles.spaced}
       onEndReached={() => query.hasNextPage && !query.error && query.fetchNextPage()}
       refreshControl={refreshControl}
+      maintainVisibleContentPosition={growsAtTop ? SCROLL_ANCHOR : undefined}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       automaticallyAdjustKeyboardInsets

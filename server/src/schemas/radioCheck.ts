@@ -9,7 +9,9 @@ const radioCheckOutcomeSchema = z
 export const radioCheckClientEvents = [
   z
     .object({ type: z.literal('radioCheck.join'), offerId: offerIdSchema, offerSdp: z.string() })
-    .describe("Takes a walkie offer, and replaces the user's previous check. The relay keeps what arrives."),
+    .describe(
+      "Takes a walkie offer, and replaces the user's previous check. The relay keeps what arrives.",
+    ),
   z
     .object({ type: z.literal('radioCheck.play'), sentPacketCount: z.int32().min(0).optional() })
     .describe('Ends the speech. The relay then plays it back to its sender.'),
@@ -18,7 +20,11 @@ export const radioCheckClientEvents = [
 
 export const radioCheckServerEvents = [
   z.object({ type: z.literal('radioCheck.answer'), offerId: offerIdSchema, answerSdp: z.string() }),
-  z.object({ type: z.literal('radioCheck.closed'), offerId: offerIdSchema, outcome: radioCheckOutcomeSchema }),
+  z.object({
+    type: z.literal('radioCheck.closed'),
+    offerId: offerIdSchema,
+    outcome: radioCheckOutcomeSchema,
+  }),
 ] as const;
 
 export type RadioCheckOutcome = z.infer<typeof radioCheckOutcomeSchema>;

@@ -8,8 +8,8 @@ import {
   selectCanSend,
   selectEnabledDevices,
 } from '../call/callSelectors';
-import { selectTalkState, selectTalkStatus } from '../walkie/talkSlice';
 import { selectIsCheckRecording } from '../radioCheck/radioCheckSlice';
+import { selectTalkState, selectTalkStatus } from '../walkie/talkSlice';
 
 /**
  * - `sending`: a device is being sent.

@@ -4,7 +4,8 @@ import type { RadioCheckOutcome } from './radioCheckSlice';
 const MIN_VOLUME = 0.3;
 
 export type Topic = 'microphone' | 'notifications' | 'battery' | 'volume' | 'network';
-export type Remedy = 'allowMicrophone' | 'openSystemSettings' | 'openNotificationSettings' | 'openBatterySettings';
+export type Remedy =
+  'allowMicrophone' | 'openSystemSettings' | 'openNotificationSettings' | 'openBatterySettings';
 
 export interface Finding {
   status: 'ok' | 'problem' | 'unknown';
@@ -32,25 +33,40 @@ function checkMicrophone({ hasMicrophonePermission, isMicrophoneDenied, outcome 
     };
   }
   return outcome === 'silent' || outcome === 'noMicrophone'
-    ? { status: 'problem', message: 'No sound. Uncover it, check your headset, and close other apps that record.' }
+    ? {
+        status: 'problem',
+        message: 'No sound. Uncover it, check your headset, and close other apps that record.',
+      }
     : { status: 'ok', message: 'Allowed' };
 }
 
 function checkNotifications({ areNotificationsOn }: Facts): Finding {
   return areNotificationsOn
     ? { status: 'ok', message: 'On' }
-    : { status: 'problem', message: 'Alerts and emergencies won’t show while your phone is locked.', remedy: 'openNotificationSettings' };
+    : {
+        status: 'problem',
+        message: 'Alerts and emergencies won’t show while your phone is locked.',
+        remedy: 'openNotificationSettings',
+      };
 }
 
 function checkBattery({ isBatteryRestricted }: Facts): Finding {
   return isBatteryRestricted
-    ? { status: 'problem', message: 'Your phone may stop Squelch while the screen is off. Turn off battery optimisation for it.', remedy: 'openBatterySettings' }
+    ? {
+        status: 'problem',
+        message:
+          'Your phone may stop Squelch while the screen is off. Turn off battery optimisation for it.',
+        remedy: 'openBatterySettings',
+      }
     : { status: 'ok', message: 'Not restricted' };
 }
 
 function checkVolume({ volume }: Facts): Finding {
   return volume < MIN_VOLUME
-    ? { status: 'problem', message: `At ${formatPercent(volume)} you could miss a turn. Press volume up while your voice plays back.` }
+    ? {
+        status: 'problem',
+        message: `At ${formatPercent(volume)} you could miss a turn. Press volume up while your voice plays back.`,
+      }
     : { status: 'ok', message: formatPercent(volume) };
 }
 
@@ -59,10 +75,17 @@ function checkNetwork({ isOffline, outcome }: Facts): Finding {
     return { status: 'problem', message: 'You’re offline. Turn on Wi-Fi or mobile data.' };
   }
   if (outcome === 'blocked') {
-    return { status: 'problem', message: 'Voice traffic is blocked. Switch to mobile data, turn off any VPN, or ask whoever runs this network to allow UDP.' };
+    return {
+      status: 'problem',
+      message:
+        'Voice traffic is blocked. Switch to mobile data, turn off any VPN, or ask whoever runs this network to allow UDP.',
+    };
   }
   if (outcome === 'lossy') {
-    return { status: 'problem', message: 'The signal is weak. Move, or switch between Wi-Fi and mobile data.' };
+    return {
+      status: 'problem',
+      message: 'The signal is weak. Move, or switch between Wi-Fi and mobile data.',
+    };
   }
   return outcome === 'clear' || outcome === 'silent'
     ? { status: 'ok', message: 'Voice gets through' }

@@ -18,7 +18,9 @@ async function startRecording({ hasRoom = true } = {}) {
   }
   walkie.store.dispatch(checkStarted());
   await jest.advanceTimersByTimeAsync(10);
-  const { offerId } = FakeWebSocket.getLatest().sentEvents.find(event => event.type === 'radioCheck.join');
+  const { offerId } = FakeWebSocket.getLatest().sentEvents.find(
+    event => event.type === 'radioCheck.join',
+  );
   walkie.receiveEvent({ type: 'radioCheck.answer', offerId, answerSdp: 'answer' });
   await jest.advanceTimersByTimeAsync(100);
   return { ...walkie, offerId };
@@ -36,10 +38,19 @@ it.each([
   ["on the on-air bar's Stop", ({ store }) => store.dispatch(stopSending())],
   ['in the background', ({ store }) => store.dispatch(foregroundChanged(false))],
   ['when the socket closes', ({ closeSocket }) => closeSocket()],
-  ['for a phone call', ({ emitAudioSessionEvent }) => emitAudioSessionEvent({ type: 'interruptionStarted' })],
+  [
+    'for a phone call',
+    ({ emitAudioSessionEvent }) => emitAudioSessionEvent({ type: 'interruptionStarted' }),
+  ],
   [
     'for an incoming turn',
-    ({ receiveEvent }) => receiveEvent({ type: 'playback.started', kind: 'live', turnId: 'turn-1', speaker: { id: 'user-2', displayName: 'Sam' } }),
+    ({ receiveEvent }) =>
+      receiveEvent({
+        type: 'playback.started',
+        kind: 'live',
+        turnId: 'turn-1',
+        speaker: { id: 'user-2', displayName: 'Sam' },
+      }),
   ],
 ])('stops sending %s', async (_name, applyChange) => {
   const walkie = await startRecording();
@@ -60,14 +71,17 @@ it("yields to the user's own press", async () => {
   expect(connections.map(connection => connection.isSending)).toEqual([true, false]);
 });
 
-it.each([true, false])('leaves the microphone open afterwards only with a room: %s', async hasRoom => {
-  const { dependencies, offerId, receiveEvent } = await startRecording({ hasRoom });
+it.each([true, false])(
+  'leaves the microphone open afterwards only with a room: %s',
+  async hasRoom => {
+    const { dependencies, offerId, receiveEvent } = await startRecording({ hasRoom });
 
-  receiveEvent({ type: 'radioCheck.closed', offerId, outcome: 'clear' });
-  await jest.advanceTimersByTimeAsync(0);
+    receiveEvent({ type: 'radioCheck.closed', offerId, outcome: 'clear' });
+    await jest.advanceTimersByTimeAsync(0);
 
-  expect(dependencies.media.microphone.track !== null).toBe(hasRoom);
-});
+    expect(dependencies.media.microphone.track !== null).toBe(hasRoom);
+  },
+);
 
 it.each([
   [{}, []],
@@ -78,7 +92,13 @@ it.each([
   [{ volume: 0.2 }, ['volume']],
   [{ outcome: 'blocked' }, ['network']],
 ])('with %j finds the problems %j', (changes, expectedTopics) => {
-  const facts = { hasMicrophonePermission: true, areNotificationsOn: true, volume: 1, outcome: 'clear', ...changes };
+  const facts = {
+    hasMicrophonePermission: true,
+    areNotificationsOn: true,
+    volume: 1,
+    outcome: 'clear',
+    ...changes,
+  };
 
   const problems = listFindings(facts).filter(([, finding]) => finding.status === 'problem');
 

@@ -38,7 +38,11 @@ export function selectIsAudioInUse(state: RootState): boolean {
 }
 
 /** Resolves with whether the microphone can be used. */
-async function acquireAudio({ dispatch, extra: { media, services }, pause }: ListenerApi): Promise<boolean> {
+async function acquireAudio({
+  dispatch,
+  extra: { media, services },
+  pause,
+}: ListenerApi): Promise<boolean> {
   if (!(await pause(dispatch(requestMicrophonePermission())))) {
     return false;
   }
@@ -68,7 +72,10 @@ async function releaseAudio({ extra: { media, services }, getState }: ListenerAp
 }
 
 /** Resolves only if the check fails. The server's outcome cancels it. */
-async function runCheck(listenerApi: ListenerApi, offerId: string): Promise<RadioCheckOutcome | null> {
+async function runCheck(
+  listenerApi: ListenerApi,
+  offerId: string,
+): Promise<RadioCheckOutcome | null> {
   const { delay, dispatch, extra, getState } = listenerApi;
   if (!(await acquireAudio(listenerApi))) {
     return 'noMicrophone';
@@ -99,7 +106,10 @@ async function sendSpeech({ delay, dispatch, extra, pause }: ListenerApi): Promi
   dispatch(recordingFinished());
 }
 
-async function requestPlayback({ extra: { media, realtime, services }, pause }: ListenerApi): Promise<void> {
+async function requestPlayback({
+  extra: { media, realtime, services },
+  pause,
+}: ListenerApi): Promise<void> {
   await pause(media.stopSending());
   const sentPacketCount = await pause(media.getSentPacketCount(RADIO_CHECK_ID));
   // In a PushToTalk channel, iOS plays nothing unless it shows a speaker.
@@ -112,7 +122,9 @@ async function requestPlayback({ extra: { media, realtime, services }, pause }: 
 function selectMustEndCheck(state: RootState): boolean {
   const status = selectRadioCheckStatus(state);
   const isInBackground = status !== 'connecting' && !selectIsForeground(state);
-  return status !== 'idle' && (isInBackground || !selectIsOnline(state) || selectIsAudioInUse(state));
+  return (
+    status !== 'idle' && (isInBackground || !selectIsOnline(state) || selectIsAudioInUse(state))
+  );
 }
 
 export function addRadioCheckListeners(startListening: StartListening): void {

@@ -41,7 +41,10 @@ export const radioCheckSlice = createSlice({
         state.status = 'playing';
       }
     },
-    checkEnded: (_state, action: PayloadAction<RadioCheckOutcome | null>) => ({ ...initialState, outcome: action.payload }),
+    checkEnded: (_state, action: PayloadAction<RadioCheckOutcome | null>) => ({
+      ...initialState,
+      outcome: action.payload,
+    }),
   },
   selectors: {
     selectRadioCheckStatus: state => state.status,
@@ -50,5 +53,7 @@ export const radioCheckSlice = createSlice({
   },
 });
 
-export const { checkEnded, checkStarted, recordingFinished, recordingStarted } = radioCheckSlice.actions;
-export const { selectIsCheckRecording, selectIsCheckRunning, selectRadioCheckStatus } = radioCheckSlice.selectors;
+export const { checkEnded, checkStarted, recordingFinished, recordingStarted } =
+  radioCheckSlice.actions;
+export const { selectIsCheckRecording, selectIsCheckRunning, selectRadioCheckStatus } =
+  radioCheckSlice.selectors;

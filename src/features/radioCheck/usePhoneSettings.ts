@@ -23,8 +23,13 @@ export function usePhoneSettings(): PhoneSettings | undefined {
       return;
     }
     function readSettings() {
-      Promise.all([webRtc.hasPermission('microphone'), backgroundActivity.isBatteryRestricted(), audioSession.getVolume()]).then(
-        ([hasMicrophonePermission, isBatteryRestricted, volume]) => setSettings({ hasMicrophonePermission, isBatteryRestricted, volume }),
+      Promise.all([
+        webRtc.hasPermission('microphone'),
+        backgroundActivity.isBatteryRestricted(),
+        audioSession.getVolume(),
+      ]).then(
+        ([hasMicrophonePermission, isBatteryRestricted, volume]) =>
+          setSettings({ hasMicrophonePermission, isBatteryRestricted, volume }),
         crashReporter.reportError,
       );
     }

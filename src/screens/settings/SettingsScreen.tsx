@@ -1,5 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Ear from 'lucide-react-native/icons/ear';
 import Gem from 'lucide-react-native/icons/gem';
 import Info from 'lucide-react-native/icons/info';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -23,7 +24,6 @@ import { selectHasOfflineMaps } from '../../features/map/streets/streetsSlice';
 import { selectAreNotificationsOn } from '../../features/notifications/notificationSelectors';
 import { useMainNavigation } from '../../navigation/types';
 import { AccountActions } from './components/AccountActions';
-import Ear from 'lucide-react-native/icons/ear';
 
 export function SettingsScreen() {
   const navigation = useMainNavigation();
@@ -72,7 +72,11 @@ export function SettingsScreen() {
             value={talkButton?.name}
             onPress={() => navigation.navigate('TalkButton')}
           />
-          <ListRow title="Radio check" icon={Ear} onPress={() => navigation.navigate('RadioCheck')} />
+          <ListRow
+            title="Radio check"
+            icon={Ear}
+            onPress={() => navigation.navigate('RadioCheck')}
+          />
           <ListRow
             title="Appearance"
             icon={Palette}

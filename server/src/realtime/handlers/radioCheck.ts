@@ -7,6 +7,7 @@ export const radioCheckHandlers: EventHandlers<'radioCheck'> = {
     await rateLimiter.consume(RADIO_CHECK_RATE_LIMIT, userId);
     await radioChecks.openCheck(userId, event);
   },
-  'radioCheck.play': ({ radioChecks }, userId, { sentPacketCount }) => radioChecks.startPlayback(userId, sentPacketCount),
+  'radioCheck.play': ({ radioChecks }, userId, { sentPacketCount }) =>
+    radioChecks.startPlayback(userId, sentPacketCount),
   'radioCheck.leave': ({ radioChecks }, userId) => radioChecks.closeCheck(userId),
 };

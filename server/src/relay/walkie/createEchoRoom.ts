@@ -14,16 +14,24 @@ const MAX_TURN_DURATION_MS = 10_000;
 export function createEchoRoom(context: WorkerContext, roomId: string): WalkieRoom {
   const events = new EventEmitter<RelayEvents>();
   const replayStore = new ReplayStore();
-  const emit = (name: keyof RelayEvents, payload: unknown) => void events.emit(name, payload as never);
+  const emit = (name: keyof RelayEvents, payload: unknown) =>
+    void events.emit(name, payload as never);
   const room = new WalkieRoom({ ...context, emit }, roomId, replayStore);
 
   events.once('peerConnected', ({ userId: speakerId }) =>
-    room.startTurn({ roomId, turnId: roomId, speakerId, maxDurationMs: MAX_TURN_DURATION_MS, wakingListenerIds: [] }),
+    room.startTurn({
+      roomId,
+      turnId: roomId,
+      speakerId,
+      maxDurationMs: MAX_TURN_DURATION_MS,
+      wakingListenerIds: [],
+    }),
   );
   events.once('turnAudioCompleted', ({ turnId, speakerId, durationMs, missingMs }) => {
     const [audio] = replayStore.list(roomId);
     const totalMs = durationMs + missingMs;
-    const hasSpeech = audio?.listFrames().some(frame => frame.payload.length > 0 && !frame.isSilent) ?? false;
+    const hasSpeech =
+      audio?.listFrames().some(frame => frame.payload.length > 0 && !frame.isSilent) ?? false;
     const reportResult = ({ deliveredMs }: { deliveredMs: number }) =>
       context.emit('echoFinished', { roomId, hasSpeech, totalMs, lostMs: totalMs - deliveredMs });
     if (!hasSpeech) {

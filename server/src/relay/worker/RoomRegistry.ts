@@ -41,7 +41,10 @@ export class RoomRegistry {
 
   async #createRoom({ roomId, mode }: RoomSettings): Promise<Room> {
     if (mode === 'walkie' || mode === 'echo') {
-      const room = mode === 'echo' ? createEchoRoom(this.context, roomId) : new WalkieRoom(this.context, roomId, this.#replayStore);
+      const room =
+        mode === 'echo'
+          ? createEchoRoom(this.context, roomId)
+          : new WalkieRoom(this.context, roomId, this.#replayStore);
       this.walkie.set(roomId, room);
       return room;
     }

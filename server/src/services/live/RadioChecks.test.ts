@@ -37,15 +37,22 @@ async function countRelayRooms() {
 }
 
 it('plays the speech of a user without a room back to them', async () => {
-  expect(await runCheck(await connectNewUser())).toEqual({ outcome: 'clear', frameNumbers: createRange(10) });
+  expect(await runCheck(await connectNewUser())).toEqual({
+    outcome: 'clear',
+    frameNumbers: createRange(10),
+  });
 });
 
 it('reports a silent microphone', async () => {
-  expect(await runCheck(await connectNewUser(), { levelDbov: -100 })).toMatchObject({ outcome: 'silent' });
+  expect(await runCheck(await connectNewUser(), { levelDbov: -100 })).toMatchObject({
+    outcome: 'silent',
+  });
 });
 
 it('reports speech that never arrived', async () => {
-  expect(await runCheck(await connectNewUser(), { sentPacketCount: 40 })).toMatchObject({ outcome: 'lossy' });
+  expect(await runCheck(await connectNewUser(), { sentPacketCount: 40 })).toMatchObject({
+    outcome: 'lossy',
+  });
 });
 
 it('is inaudible in the room that the user listens to', async () => {

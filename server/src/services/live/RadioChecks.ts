@@ -28,7 +28,11 @@ interface Dependencies {
   relay: MediaRelay;
 }
 
-function getOutcome({ hasSpeech, lostMs, totalMs }: RelayEvents['echoFinished'][0]): RadioCheckOutcome {
+function getOutcome({
+  hasSpeech,
+  lostMs,
+  totalMs,
+}: RelayEvents['echoFinished'][0]): RadioCheckOutcome {
   if (totalMs === 0 || hasGap(lostMs, totalMs)) {
     return 'lossy';
   }
@@ -47,14 +51,20 @@ export class RadioChecks {
     relay.events.on('roomLost', ({ roomId }) => this.#finishCheck(roomId, 'aborted'));
   }
 
-  async openCheck(userId: string, { offerId, offerSdp }: ClientEventOf<'radioCheck.join'>): Promise<void> {
+  async openCheck(
+    userId: string,
+    { offerId, offerSdp }: ClientEventOf<'radioCheck.join'>,
+  ): Promise<void> {
     const { clock, hub, relay } = this.dependencies;
     this.closeCheck(userId);
     if (this.#checks.size >= MAX_CHECK_COUNT) {
       throw new ApiError('service_unavailable', `${MAX_CHECK_COUNT} radio checks are running`);
     }
     const roomId = randomUUID();
-    const cancelTimer = clock.setTimer(() => this.#finishCheck(roomId, 'aborted'), CHECK_TIMEOUT_MS);
+    const cancelTimer = clock.setTimer(
+      () => this.#finishCheck(roomId, 'aborted'),
+      CHECK_TIMEOUT_MS,
+    );
     this.#checks.set(userId, { userId, roomId, offerId, cancelTimer });
     relay.configureRoom({ roomId, mode: 'echo', replayEnabled: true });
     const answerSdp = await relay.connectPeer({ roomId, userId, offerSdp });
@@ -64,7 +74,12 @@ export class RadioChecks {
   async startPlayback(userId: string, sentPacketCount: number | undefined): Promise<void> {
     const roomId = this.#checks.get(userId)?.roomId;
     if (roomId) {
-      await this.dependencies.relay.endTurn({ roomId, turnId: roomId, drain: true, sentPacketCount });
+      await this.dependencies.relay.endTurn({
+        roomId,
+        turnId: roomId,
+        drain: true,
+        sentPacketCount,
+      });
     }
   }
 

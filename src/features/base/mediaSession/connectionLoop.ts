@@ -15,7 +15,8 @@ const TRANSIENT_ERROR_CODES: RequestErrorCode[] = [
 ];
 
 type OfferEventOf<Type> = Omit<Extract<ClientEvent, { type: Type }>, 'offerSdp'>;
-type OfferEvent = OfferEventOf<'media.join'> | OfferEventOf<'radioCheck.join'> | OfferEventOf<'video.publish'>;
+type OfferEvent =
+  OfferEventOf<'media.join'> | OfferEventOf<'radioCheck.join'> | OfferEventOf<'video.publish'>;
 
 const REPLY_TYPES = {
   'media.join': { answer: 'media.answer', closed: 'media.closed' },

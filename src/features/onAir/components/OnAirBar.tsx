@@ -61,7 +61,10 @@ function describeTarget(room: Room | undefined, devices: Device[]): string {
   if (!room) {
     return `${deviceLabel} · Radio check, only you hear it`;
   }
-  return addRecordingPrefix(room, deviceLabel ? `${deviceLabel} · ${room.name}` : `In ${room.name}`);
+  return addRecordingPrefix(
+    room,
+    deviceLabel ? `${deviceLabel} · ${room.name}` : `In ${room.name}`,
+  );
 }
 
 /** Says what is being sent, stops it, and leads back to `room`, which a radio check lacks. */
@@ -90,7 +93,8 @@ export function OnAirBar({ room, status }: { room?: Room; status: OnAirStatus })
         accessibilityHint={room && 'Opens the room'}
         isReadOnly={!room}
         onPress={() =>
-          room && dispatch(routeRequested({ name: 'Room', params: { roomId: room.id, screen: 'Live' } }))
+          room &&
+          dispatch(routeRequested({ name: 'Room', params: { roomId: room.id, screen: 'Live' } }))
         }
         style={styles.status}
       >

@@ -43,10 +43,19 @@ function RemedyButton({ remedy }: { remedy: Remedy }) {
   const navigation = useMainNavigation();
   const { backgroundActivity, crashReporter, systemUi } = useDependencies().services;
   const actions: Record<Remedy, { label: string; onPress: () => unknown }> = {
-    allowMicrophone: { label: 'Allow microphone', onPress: () => dispatch(requestMicrophonePermission()) },
+    allowMicrophone: {
+      label: 'Allow microphone',
+      onPress: () => dispatch(requestMicrophonePermission()),
+    },
     openSystemSettings: { label: 'Open Settings', onPress: () => systemUi.openSettings() },
-    openNotificationSettings: { label: 'Turn on', onPress: () => navigation.navigate('NotificationSettings') },
-    openBatterySettings: { label: 'Battery settings', onPress: () => backgroundActivity.openBatterySettings().catch(crashReporter.reportError) },
+    openNotificationSettings: {
+      label: 'Turn on',
+      onPress: () => navigation.navigate('NotificationSettings'),
+    },
+    openBatterySettings: {
+      label: 'Battery settings',
+      onPress: () => backgroundActivity.openBatterySettings().catch(crashReporter.reportError),
+    },
   };
   return <Button variant="tonal" size="compact" style={styles.remedy} {...actions[remedy]} />;
 }
@@ -73,7 +82,9 @@ function renderFinding([topic, { status, message, remedy }]: [Topic, Finding]) {
 export function FindingList() {
   const settings = usePhoneSettings();
   const isMicrophoneDenied = useAppSelector(state => state.mediaSession.isMicrophoneDenied);
-  const areNotificationsOn = useAppSelector(state => selectAreNotificationsOn(state) && !state.notifications.hasRegistrationFailed);
+  const areNotificationsOn = useAppSelector(
+    state => selectAreNotificationsOn(state) && !state.notifications.hasRegistrationFailed,
+  );
   const isOffline = useAppSelector(selectIsOffline);
   const outcome = useAppSelector(state => state.radioCheck.outcome);
 

@@ -20,7 +20,13 @@ const TICK_STROKE = { strokeWidth: 2.6, strokeLinecap: 'round' } as const;
 
 type Countdown = Pick<Turn, 'turnId' | 'endsAtMs' | 'limitMs'>;
 
-function RemainingTicks({ turn: { endsAtMs, limitMs }, color }: { turn: Countdown; color: string }) {
+function RemainingTicks({
+  turn: { endsAtMs, limitMs },
+  color,
+}: {
+  turn: Countdown;
+  color: string;
+}) {
   const tickCount = useSharedValue((TICK_COUNT * (endsAtMs - Date.now())) / limitMs);
 
   useEffect(() => {

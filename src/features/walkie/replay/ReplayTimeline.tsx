@@ -49,6 +49,7 @@ export function ReplayTimeline({ roomId }: { roomId: string }) {
     <PagedList
       query={query}
       items={items}
+      growsAtTop
       renderItem={renderItem}
       header={
         !canPlay &&

@@ -76,6 +76,18 @@ it('plays the missed turns that have audio', async () => {
   expect(findReplayRequest().turnIds).toEqual(['turn-2', 'turn-4']);
 });
 
+it('asks for older missed turns once the listed ones have been heard', async () => {
+  const { receiveEvent } = await renderTimeline([createTurn(1)]);
+  await receiveEvent({ type: 'receipt.missed', turns: [createMissedTurn(1)] });
+  const { sentEvents } = FakeWebSocket.getLatest();
+  sentEvents.length = 0;
+
+  await receiveEvent({ type: 'playback.ended', turnId: 'turn-1', outcome: 'delivered' });
+  await advanceTime(1000);
+
+  expect(sentEvents.map(event => event.type)).toContain('receipt.sync');
+});
+
 it('continues the progress of a resumed turn', async () => {
   const { receiveEvent } = await renderTimeline([createTurn(1)]);
 

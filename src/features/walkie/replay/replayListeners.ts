@@ -1,10 +1,13 @@
 import type { ReplayTurn, ReplayTurnPage } from '../../../api/generated';
 import { listenToEvent } from '../../../app/listenToEvent';
 import type { StartListening } from '../../../app/redux';
-import { selectMissedTurns } from '../receiptsSlice';
+import { selectMissedTurns, turnHeard } from '../receiptsSlice';
 import { syncReceipts } from '../receiptThunks';
 import { replayApi } from './replayApi';
 import { replayTurnStarted } from './replaySlice';
+
+/** The server stores confirmations in batches. */
+const CONFIRMATION_DELAY_MS = 1000;
 
 const { endpoints, util } = replayApi;
 
@@ -48,6 +51,18 @@ export function addReplayListeners(startListening: StartListening): void {
     if (selectMissedTurns(getState(), roomId).length > 0) {
       dispatch(syncReceipts(roomId));
     }
+  });
+
+  // The server lists only the newest missed turns, so older ones can remain after these.
+  startListening({
+    actionCreator: turnHeard,
+    async effect({ payload: { roomId } }, { delay, dispatch, getOriginalState, getState }) {
+      const hadMissedTurns = selectMissedTurns(getOriginalState(), roomId).length > 0;
+      if (hadMissedTurns && selectMissedTurns(getState(), roomId).length === 0) {
+        await delay(CONFIRMATION_DELAY_MS);
+        dispatch(syncReceipts(roomId));
+      }
+    },
   });
 
   listenToEvent(startListening, 'playback.started', ({ kind, positionMs }, { dispatch }) => {

@@ -38,7 +38,11 @@ export function RoomListPlaceholder() {
         variant="text"
         onPress={() => navigation.navigate('JoinRoom')}
       />
-      <Button label="Try a radio check" variant="text" onPress={() => navigation.navigate('RadioCheck')} />
+      <Button
+        label="Try a radio check"
+        variant="text"
+        onPress={() => navigation.navigate('RadioCheck')}
+      />
     </EmptyState>
   );
 }

@@ -1,5 +1,6 @@
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Ear from 'lucide-react-native/icons/ear';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Images from 'lucide-react-native/icons/images';
 import Info from 'lucide-react-native/icons/info';
@@ -18,7 +19,6 @@ import { useRecordingControls } from '../../../features/recordings/useRecordingC
 import { usePinMenuItem } from '../../../features/rooms/usePinMenuItem';
 import { useMainNavigation } from '../../../navigation/types';
 import { formatCount } from '../../../utils/format';
-import Ear from 'lucide-react-native/icons/ear';
 
 export function RoomMenu() {
   const { id: roomId, name, encrypted, mode, peer, permissions } = useRoom();
@@ -84,7 +84,11 @@ export function RoomMenu() {
             icon: Images,
             onPress: () => navigation.navigate('SplashEditor', { roomId }),
           },
-          mode === 'walkie' && { title: 'Radio check', icon: Ear, onPress: () => navigation.navigate('RadioCheck') },
+          mode === 'walkie' && {
+            title: 'Radio check',
+            icon: Ear,
+            onPress: () => navigation.navigate('RadioCheck'),
+          },
           pinMenuItem,
           permissions.includes('editRoom') && {
             title: 'Edit room',

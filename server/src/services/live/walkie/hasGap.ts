@@ -5,4 +5,3 @@ const LOSS_TOLERANCE_RATIO = 0.02;
 export function hasGap(lostMs: number, totalMs: number): boolean {
   return lostMs > Math.min(LOSS_TOLERANCE_MS + LOSS_TOLERANCE_RATIO * totalMs, totalMs / 2);
 }
-

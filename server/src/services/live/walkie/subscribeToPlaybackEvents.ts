@@ -2,9 +2,9 @@ import type { LiveContext } from '../../../context.js';
 import type { PlaybackResult, RelayEvents } from '../../../relay/MediaRelay.js';
 import { listTurns } from '../../../repositories/turns.js';
 import type { ServerEventOf } from '../../../schemas/events.js';
+import { hasGap } from './hasGap.js';
 import { discardReceipts, queueDeliveryTask, sendMissedTurns } from './receipts.js';
 import { queueReplayTurn } from './replay.js';
-import { hasGap } from './hasGap.js';
 
 /** `durationMs` leaves out the speaker's own gaps, so those never count against a listener. */
 function getOutcome({
