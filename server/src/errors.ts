@@ -39,6 +39,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   already_answered: 409,
   event_ended: 409,
   too_many_pins: 409,
+  too_many_site_points: 409,
   stale_room_key: 409,
   recording_not_ready: 409,
   invite_expired: 410,

@@ -59,6 +59,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   stale_room_key: 'Someone just joined or left. Please try again.',
   store_unavailable: 'The store isn’t responding. Please try again.',
   too_many_pins: 'This room has 50 pinned messages. Unpin one first.',
+  too_many_site_points: 'This site has 40 points. Remove one first.',
   unauthenticated: 'You were signed out. Sign in again to continue.',
   wrong_password: 'That password isn’t right. Check it with a host.',
 };

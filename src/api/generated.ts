@@ -418,6 +418,67 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Map"],
       }),
+      setSitePlan: build.mutation<SetSitePlanApiResponse, SetSitePlanApiArg>({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/site-plan`,
+          method: "PUT",
+          body: queryArg.sitePlanUpdate,
+        }),
+        invalidatesTags: ["Map"],
+      }),
+      deleteSitePlan: build.mutation<
+        DeleteSitePlanApiResponse,
+        DeleteSitePlanApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/site-plan`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Map"],
+      }),
+      setEncryptedSitePlan: build.mutation<
+        SetEncryptedSitePlanApiResponse,
+        SetEncryptedSitePlanApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/encrypted-site-plan`,
+          method: "PUT",
+          body: queryArg.encryptedSitePlanUpdate,
+        }),
+        invalidatesTags: ["Map"],
+      }),
+      createSitePoint: build.mutation<
+        CreateSitePointApiResponse,
+        CreateSitePointApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/site-points`,
+          method: "POST",
+          body: queryArg.newSitePoint,
+        }),
+        invalidatesTags: ["Map"],
+      }),
+      createEncryptedSitePoint: build.mutation<
+        CreateEncryptedSitePointApiResponse,
+        CreateEncryptedSitePointApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/encrypted-site-points`,
+          method: "POST",
+          body: queryArg.encryptedContent,
+        }),
+        invalidatesTags: ["Map"],
+      }),
+      deleteSitePoint: build.mutation<
+        DeleteSitePointApiResponse,
+        DeleteSitePointApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/rooms/${queryArg.roomId}/site-points/${queryArg.pointId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Map"],
+      }),
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
         query: (queryArg) => ({
           url: `/rooms/${queryArg.roomId}/members`,
@@ -1195,6 +1256,36 @@ export type DeleteMeetPinApiArg = {
   roomId: string;
   pinId: string;
 };
+export type SetSitePlanApiResponse = /** status 200 Success */ Site;
+export type SetSitePlanApiArg = {
+  roomId: string;
+  sitePlanUpdate: SitePlanUpdate;
+};
+export type DeleteSitePlanApiResponse = /** status 200 Success */ Site;
+export type DeleteSitePlanApiArg = {
+  roomId: string;
+};
+export type SetEncryptedSitePlanApiResponse = /** status 200 Success */ Site;
+export type SetEncryptedSitePlanApiArg = {
+  roomId: string;
+  encryptedSitePlanUpdate: EncryptedSitePlanUpdate;
+};
+export type CreateSitePointApiResponse = /** status 201 Success */ Site;
+export type CreateSitePointApiArg = {
+  roomId: string;
+  newSitePoint: NewSitePoint;
+};
+export type CreateEncryptedSitePointApiResponse =
+  /** status 201 Success */ Site;
+export type CreateEncryptedSitePointApiArg = {
+  roomId: string;
+  encryptedContent: EncryptedContent;
+};
+export type DeleteSitePointApiResponse = /** status 200 Success */ Site;
+export type DeleteSitePointApiArg = {
+  roomId: string;
+  pointId: string;
+};
 export type ListMembersApiResponse = /** status 200 Success */ MemberPage;
 export type ListMembersApiArg = {
   roomId: string;
@@ -1570,6 +1661,7 @@ export type ErrorCode =
   | "already_answered"
   | "event_ended"
   | "too_many_pins"
+  | "too_many_site_points"
   | "stale_room_key"
   | "recording_not_ready"
   | "invite_expired"
@@ -2033,9 +2125,42 @@ export type EncryptedMeetPin = {
   createdAt: string;
   envelope: string;
 };
+export type PlanPlacementOutput = {
+  lat: number;
+  lng: number;
+  /** The ground length of the image's longer edge. */
+  sizeM: number;
+  /** Clockwise, around the centre. */
+  rotationDeg: number;
+};
+export type SitePlan = {
+  id: string;
+  image: MediaFile;
+  placement: PlanPlacementOutput;
+};
+export type EncryptedSitePlan = {
+  id: string;
+  image: MediaFile;
+  envelope: string;
+};
+export type SitePoint = {
+  id: string;
+  lat: number;
+  lng: number;
+  label: string;
+};
+export type EncryptedSitePoint = {
+  id: string;
+  envelope: string;
+};
+export type Site = {
+  plan: (SitePlan | EncryptedSitePlan) | null;
+  points: (SitePoint | EncryptedSitePoint)[];
+};
 export type RoomMap = {
   locations: (MemberLocation | EncryptedLocation)[];
   pins: (MeetPin | EncryptedMeetPin)[];
+  site: Site;
 };
 export type LocationModeUpdate = {
   mode: LocationMode;
@@ -2043,6 +2168,32 @@ export type LocationModeUpdate = {
   expiresAt?: string | null;
 };
 export type NewMeetPin = {
+  lat: number;
+  lng: number;
+  /** 1 to 60 characters (grapheme clusters). */
+  label: string;
+};
+export type PlanPlacement = {
+  lat: number;
+  lng: number;
+  /** The ground length of the image's longer edge. */
+  sizeM: number;
+  /** Clockwise, around the centre. */
+  rotationDeg: number;
+};
+export type SitePlanUpdate = {
+  /** A new upload, or the current plan's image. */
+  imageUrl: string;
+  placement: PlanPlacement;
+};
+export type EncryptedSitePlanUpdate = {
+  /** A new upload, or the current plan's image. */
+  imageUrl: string;
+  envelope: string;
+  /** The epoch of the envelope. Refused with `stale_room_key` unless its key is the current one. */
+  keyEpoch: number;
+};
+export type NewSitePoint = {
   lat: number;
   lng: number;
   /** 1 to 60 characters (grapheme clusters). */
@@ -2966,6 +3117,13 @@ export type ServerEvent =
       pinId: string;
     }
   | {
+      type: "site.changed";
+      roomId: string;
+      site: Site;
+      /** The version of every item in the event. Ignore an item that had a higher one. */
+      version: number;
+    }
+  | {
       type: "media.answer";
       roomId: string;
       /** Chosen by the client, and repeated in the answer. */
@@ -3533,6 +3691,12 @@ export const {
   useCreateMeetPinMutation,
   useCreateEncryptedMeetPinMutation,
   useDeleteMeetPinMutation,
+  useSetSitePlanMutation,
+  useDeleteSitePlanMutation,
+  useSetEncryptedSitePlanMutation,
+  useCreateSitePointMutation,
+  useCreateEncryptedSitePointMutation,
+  useDeleteSitePointMutation,
   useListMembersQuery,
   useLeaveRoomMutation,
   useTransferOwnershipMutation,

@@ -1,6 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
-import path from 'node:path';
 
 import { subMinutes } from 'date-fns/subMinutes';
 
@@ -11,17 +9,10 @@ import { setMessagePinned } from '../../src/services/chat/editing.js';
 import { commitChatChange } from '../../src/services/chat/eventLog.js';
 import { setReaction } from '../../src/services/chat/reactions.js';
 import { createMessage, type NewMessage } from '../../src/services/chat/sending.js';
-import { storeUpload } from '../../src/services/files/uploads.js';
 import { drawSamplePhoto } from './drawSamplePhoto.js';
+import { storeFile } from './storeFile.js';
 
 const RUNNING_ORDER = '16:15 Soundcheck\n18:00 Radios on\n18:30 Doors\n20:00 Headliner\n';
-
-async function storeFile(context: ServerContext, uploader: UserRow, name: string, content: Buffer) {
-  const temporaryPath = path.join(context.storage.uploadDirectory, randomUUID());
-  await writeFile(temporaryPath, content);
-  const upload = { temporaryPath, name, declaredMime: 'text/plain', sizeBytes: content.length };
-  return storeUpload(context, uploader.id, upload);
-}
 
 /** Writes a short conversation between the first three of `users`. */
 export async function seedMessages(

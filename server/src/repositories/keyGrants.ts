@@ -4,7 +4,7 @@ import type { Database } from '../db/client.js';
 import { stageDocuments } from '../db/tables/documents.js';
 import { emergencies } from '../db/tables/emergencies.js';
 import { keyGrants } from '../db/tables/encryption.js';
-import { meetPins } from '../db/tables/map.js';
+import { meetPins, sitePlans, sitePoints } from '../db/tables/map.js';
 import type { GrantableItem } from '../schemas/encryption.js';
 
 const ITEM_SOURCES = {
@@ -14,6 +14,8 @@ const ITEM_SOURCES = {
     envelope: sql<string | null>`${emergencies.position} ->> 'envelope'`,
   },
   pin: { table: meetPins, envelope: sql<string | null>`${meetPins.content} ->> 'envelope'` },
+  sitePlan: { table: sitePlans, envelope: sql<string | null>`${sitePlans.content} ->> 'envelope'` },
+  sitePoint: { table: sitePoints, envelope: sql<string | null>`${sitePoints.content} ->> 'envelope'` },
 };
 
 export async function listEncryptedItems(

@@ -21,6 +21,7 @@ import { replayOperations } from './replay.js';
 import { reportOperations } from './reports.js';
 import { roomOperations } from './rooms.js';
 import { scheduledEventOperations } from './scheduledEvents.js';
+import { siteOperations } from './site.js';
 import { streetMapOperations } from './streetMap.js';
 import { syncOperations } from './sync.js';
 import { userOperations } from './users.js';
@@ -38,6 +39,7 @@ export const operations: Operation[] = [
   ...healthOperations,
   ...inviteOperations,
   ...mapOperations,
+  ...siteOperations,
   ...memberOperations,
   ...messageOperations,
   ...moderationOperations,

@@ -11,6 +11,7 @@ import { membershipSchema } from '../schemas/members.js';
 import { listLocations } from '../services/map/locations.js';
 import { setLocationMode } from '../services/map/locationSharing.js';
 import { createMeetPin, deleteMeetPin, listMeetPins } from '../services/map/meetPins.js';
+import { getSite } from '../services/map/sites.js';
 import { defineOperation } from './operation.js';
 
 export const mapOperations = [
@@ -18,13 +19,14 @@ export const mapOperations = [
     operationId: 'getRoomMap',
     method: 'get',
     path: '/rooms/{roomId}/map',
-    summary: 'Get the shared positions and meet pins',
+    summary: 'Get the shared positions, the meet pins and the site',
     tags: ['Map'],
     params: roomParamsSchema,
     response: roomMapSchema,
     handle: async (context, { userId, params }) => ({
       locations: await listLocations(context, userId, params.roomId),
       pins: await listMeetPins(context, userId, params.roomId),
+      site: await getSite(context, userId, params.roomId),
     }),
   }),
   defineOperation({

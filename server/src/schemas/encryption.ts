@@ -80,7 +80,7 @@ const keyShareSchema = z
 const grantableItemSchema = z
   .object({ id: idSchema, envelope: z.string(), grant: z.string().nullable() })
   .describe(
-    "A meet pin, an emergency's position or the open document, which later members may also read.",
+    "A meet pin, a site plan or point, an emergency's position or the open document, which later members may also read.",
   )
   .meta({ id: 'GrantableItem' });
 

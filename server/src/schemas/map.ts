@@ -1,15 +1,12 @@
 import { z } from 'zod';
 
 import { idSchema, itemVersionSchema, roomParamsSchema, timestampSchema } from './common.js';
+import { coordinatesShape } from './coordinates.js';
 import { encryptedContentSchema } from './encryption.js';
 import { INPUT_LIMITS } from './limits.js';
 import { locationModeSchema } from './members.js';
+import { siteChangedSchema, siteSchema } from './site.js';
 import { createLineSchema } from './text.js';
-
-const coordinatesShape = {
-  lat: z.number().min(-90).max(90),
-  lng: z.number().min(-180).max(180),
-};
 
 export const positionShape = { ...coordinatesShape, accuracyM: z.number().min(0).max(1_000_000) };
 
@@ -54,7 +51,7 @@ export const newMeetPinSchema = z
 export const meetPinParamsSchema = roomParamsSchema.extend({ pinId: idSchema });
 
 export const roomMapSchema = z
-  .object({ locations: z.array(storedLocationSchema), pins: z.array(storedMeetPinSchema) })
+  .object({ locations: z.array(storedLocationSchema), pins: z.array(storedMeetPinSchema), site: siteSchema })
   .meta({ id: 'RoomMap' });
 
 export const locationModeUpdateSchema = z
@@ -107,6 +104,7 @@ export const mapServerEvents = [
     .object({ type: z.literal('pin.created'), roomId: idSchema, pin: storedMeetPinSchema })
     .describe("Replaces the creator's earlier pin."),
   z.object({ type: z.literal('pin.removed'), roomId: idSchema, pinId: idSchema }),
+  siteChangedSchema,
 ] as const;
 
 export type MemberLocation = z.infer<typeof storedLocationSchema>;

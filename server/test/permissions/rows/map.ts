@@ -1,3 +1,6 @@
+import type { Site } from '../../../src/schemas/site.js';
+import { createFirstRoomKey } from '../../roomKeys.js';
+import { uploadImage } from '../../uploadImage.js';
 import {
   ALL_ROLES,
   MODERATORS,
@@ -21,6 +24,19 @@ async function createMeetPin({ otherMember, roomId }: RoomFixture) {
   return { pinId: (response.body as { id: string }).id };
 }
 
+async function uploadPlanImage({ actor }: RoomFixture) {
+  return { imageUrl: await uploadImage(actor) };
+}
+
+function createEnvelope({ host, roomId }: RoomFixture) {
+  return createFirstRoomKey(host, roomId);
+}
+
+async function createSitePoint({ host, roomId }: RoomFixture) {
+  const response = await host.post(`/rooms/${roomId}/site-points`, MEET_PIN);
+  return { pointId: (response.body as Site).points[0]?.id };
+}
+
 export const rows: PermissionRow[] = [
   ...MAP_ATTEMPTS.flatMap((attempt): PermissionRow[] => [
     { ...attempt, allowed: ALL_ROLES },
@@ -32,4 +48,15 @@ export const rows: PermissionRow[] = [
     allowed: MODERATORS,
     prepare: createMeetPin,
   },
+  { name: 'setSitePlan', allowed: MODERATORS, input: { placement: { ...POSITION, sizeM: 800, rotationDeg: 0 } }, prepare: uploadPlanImage },
+  {
+    name: 'setEncryptedSitePlan',
+    room: { encrypted: true },
+    allowed: MODERATORS,
+    prepare: async fixture => ({ ...(await uploadPlanImage(fixture)), ...(await createEnvelope(fixture)) }),
+  },
+  { name: 'deleteSitePlan', allowed: MODERATORS },
+  { name: 'createSitePoint', allowed: MODERATORS, input: MEET_PIN },
+  { name: 'createEncryptedSitePoint', room: { encrypted: true }, allowed: MODERATORS, prepare: createEnvelope },
+  { name: 'deleteSitePoint', allowed: MODERATORS, prepare: createSitePoint },
 ];
