@@ -2,7 +2,6 @@ import { updateMessage } from '../../server/src/repositories/messages.js';
 import { publishIdentityKey } from '../../server/test/roomKeys.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { attachFiles, chooseMenuItem, openChat, sendText } from '../support/chat.js';
-import { dismissSheet } from '../support/dismissSheet.js';
 import {
   goBack,
   HISTORY_NOTICE,
@@ -105,7 +104,7 @@ test('a new phone', async ({ encryptedRoom, openPhone, tcpProxy }) => {
   await captureScreen(phone, 'encryption-map-locked');
   await phone.getButton('People on the map').click();
   await captureScreen(phone, 'encryption-map-locked-people');
-  await dismissSheet(phone);
+  await phone.getButton('People on the map').click();
 
   memberClient.realtime.start(member.token);
   await phone.getButton('Directions').waitFor();

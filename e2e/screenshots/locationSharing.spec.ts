@@ -11,10 +11,11 @@ test('rooms that see the user', async ({ encryptedRoom, openPhone }) => {
   await host.put(`/rooms/${otherRoom.id}/location-mode`, { mode: 'approx' });
   const phone = await openPhone(host, getLocationOptions({ lat: -31.9505, lng: 115.8262 }));
   await openMap(phone, room);
+  await phone.getButton(/^Share location/).click();
   await phone.getByRole('radio', 'Approximate').click();
-  await phone.getButton(/^Sharing until/).click();
   await captureScreen(phone, 'map-duration');
-  await phone.getButton('Until I turn it off').click();
+  await phone.getByRole('radio', 'No end').click();
+  await phone.getButton('Done').click();
   await captureState(phone, 'Until turned off', 'map-no-end');
 
   await openSafetyNumber(phone, 'Jonas');

@@ -1,7 +1,7 @@
 import { captureLoadingAndError, captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/chat.js';
 import { dismissSheet } from '../support/dismissSheet.js';
-import { getLocationOptions, longPressMap, openMap, sharePosition } from '../support/map.js';
+import { getLocationOptions, longPressMap, openMap, selectLocationMode, sharePosition } from '../support/map.js';
 
 const OWN_POSITION = { lat: -31.9505, lng: 115.8262 };
 const CREW = [
@@ -30,7 +30,7 @@ async function openCrewMap(server, openPhone, serverUrl = server.url) {
   });
   const phone = await openPhone(user, { ...getLocationOptions(OWN_POSITION), serverUrl });
   await openMap(phone, room);
-  await phone.getByRole('radio', 'Exact').click();
+  await selectLocationMode(phone, 'Exact');
   await phone.getText('5 sharing location').waitFor();
   return phone;
 }
@@ -61,13 +61,17 @@ test('map sheets and no connection', async ({ server, openPhone, tcpProxy }) => 
   const phone = await openCrewMap(server, openPhone, tcpProxy.url);
   await phone.getButton('People on the map').click();
   await captureScreen(phone, 'map-people');
-  await dismissSheet(phone);
-  await phone.getButton('Meeting point: Gate B').click();
+  await phone.getButton('People on the map').click();
+  await phone.getButton(/^Ma.* and \d more$/).click();
+  await captureScreen(phone, 'map-cluster');
+  await phone.getButton('Close').click();
+  await phone.getButton(/^Gate B/).click();
   await captureScreen(phone, 'map-pin');
   await phone.getButton('Remove pin').click();
   await phone.getButton('Remove').waitFor();
   await captureScreen(phone, 'map-remove-pin');
   await dismissSheet(phone);
+  await phone.getButton('Close').click();
   await longPressMap(phone);
   await phone.getField('Label').fill('Behind the north car park’s ticket booth');
   await captureScreen(phone, 'map-new-pin');
@@ -83,7 +87,7 @@ test('map sheets and no connection', async ({ server, openPhone, tcpProxy }) => 
   await phone.getButton('Directions').waitFor();
   await phone.getText('Paused').waitFor();
   await captureScreen(phone, 'map-offline-launch');
-  await phone.getByRole('radio', 'Off').click();
+  await selectLocationMode(phone, 'Off');
   await phone.getText('Not sent yet').waitFor();
   await captureScreen(phone, 'map-mode-queued');
 });
@@ -97,7 +101,7 @@ test('map without positions', async ({ server, openPhone }) => {
   await captureScreen(phone, 'map-empty');
   await phone.getButton('People on the map').click();
   await captureScreen(phone, 'map-people-empty');
-  await dismissSheet(phone);
+  await phone.getButton('People on the map').click();
   await phone.getButton('Centre on me').click();
   await phone.getButton('Open Settings').waitFor();
   await captureScreen(phone, 'map-denied');

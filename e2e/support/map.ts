@@ -1,3 +1,5 @@
+import { drawFestivalPlan } from '../../server/dev/seed/drawFestivalPlan.js';
+
 /** Shares one position of `user` through the server's public interfaces. */
 export async function sharePosition(user, roomId, { mode = 'exact', ageMin = 0, lat, lng }) {
   await user.put(`/rooms/${roomId}/location-mode`, { mode }).expect(200);
@@ -23,4 +25,27 @@ export async function openMap(phone, room) {
 
 export async function longPressMap({ page }) {
   await page.getByTestId('map').click({ position: { x: 90, y: 140 }, delay: 1000 });
+}
+
+export async function selectLocationMode(phone, modeLabel: string) {
+  await phone.getButton(/^Share location/).click();
+  await phone.getByRole('radio', modeLabel).click();
+  await phone.getButton('Done').click();
+  await phone.getButton('Done').waitFor({ state: 'hidden' });
+}
+
+export async function dragSheetUp({ page }) {
+  await page.getByTestId('sheet-handle').hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 120, { steps: 12 });
+  await page.mouse.up();
+}
+
+/** Picks the festival's plan, which opens the alignment. */
+export async function pickSitePlan(phone) {
+  const buffer = await drawFestivalPlan();
+  await phone.getButton('People on the map').click();
+  const fileChooser = phone.page.waitForEvent('filechooser');
+  await phone.getButton(/^Add a site plan/).click();
+  await (await fileChooser).setFiles({ name: 'plan.png', mimeType: 'image/png', buffer });
 }

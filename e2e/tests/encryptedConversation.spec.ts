@@ -9,7 +9,7 @@ import { startTcpProxy } from '../../server/test/startTcpProxy.js';
 import { attachFiles, chooseMenuItem, getBubble, openChat, sendText } from '../support/chat.js';
 import { goBack } from '../support/encryption.js';
 import { expect, setUpSuite, test } from '../support/fixtures.js';
-import { getLocationOptions, longPressMap } from '../support/map.js';
+import { getLocationOptions, longPressMap, selectLocationMode } from '../support/map.js';
 
 const POSITION = { lat: -31.9487654, lng: 115.8262345 };
 const PLAINTEXTS = {
@@ -91,7 +91,7 @@ async function sendAttachments(sender, receiver) {
 
 async function shareLocationAndMeetPin(sender, receiver) {
   await Promise.all([sender, receiver].map(phone => phone.openTab('Map')));
-  await sender.getByRole('radio', 'Exact').click();
+  await selectLocationMode(sender, 'Exact');
   await receiver.getButton(/^Maya, /).waitFor();
   await longPressMap(sender);
   await sender.getField('Label').fill(PLAINTEXTS.pinLabel);

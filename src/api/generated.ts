@@ -1686,7 +1686,7 @@ export type ErrorResponse = {
   error: ErrorDetail;
 };
 export type CodeRequest = {
-  email: any & any;
+  email: string;
 };
 export type Tier = "free" | "pro" | "premium";
 export type TierLimits = {
@@ -1744,7 +1744,7 @@ export type Session = {
   user: User;
 };
 export type Credentials = {
-  email: any & any;
+  email: string;
   /** Spaces and punctuation are ignored. */
   code: string;
 };

@@ -6,6 +6,7 @@ import type { EnvelopeSource } from '../features/base/encryption/encryptionSelec
 import { selectRoomKeys } from '../features/base/encryption/encryptionSlice';
 import { selectIsCacheLoaded } from '../features/chat/chatSelectors';
 import { selectRoomChat } from '../features/chat/chatSlice';
+import { selectSiteItems } from '../features/map/mapSelectors';
 import { selectMeetPins } from '../features/map/mapSlice';
 import { selectReportedMessages } from '../features/members/reportsApi';
 import type { RootState } from './redux';
@@ -24,6 +25,7 @@ const selectEnvelopes = createSelector(
   [
     (state: RootState, roomId: string) => selectRoomChat(state, roomId).messages,
     selectMeetPins,
+    selectSiteItems,
     (state: RootState, roomId: string) => getMapSelector(roomId)(state).data?.locations,
     (state: RootState, roomId: string) => selectRoomKeys(state, roomId)?.grantableItems,
     (state: RootState, roomId: string) =>
@@ -34,13 +36,14 @@ const selectEnvelopes = createSelector(
   (
     messages,
     pins,
+    siteItems,
     locations = [],
     grantableItems = [],
     documentEnvelope,
     reportedMessages,
     emergencyPositions,
   ) => {
-    const items = [...emergencyPositions, ...pins, ...locations, ...grantableItems];
+    const items = [...emergencyPositions, ...pins, ...siteItems, ...locations, ...grantableItems];
     const texts = [
       documentEnvelope ?? '',
       ...items.map(item => ('envelope' in item ? item.envelope : '')),

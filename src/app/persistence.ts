@@ -18,7 +18,7 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
   drafts: ['byRoomId'],
   emergency: ['items'],
   encryption: ['identityKey', 'rooms'],
-  map: ['hasRequestedPermission', 'pinsByRoomId', 'queuedModes'],
+  map: ['hasRequestedPermission', 'lastView', 'pinsByRoomId', 'queuedModes', 'sitesByRoomId'],
   navigation: ['requestedRoute'],
   outbox: ['messages', 'cancellations'],
   notifications: ['hasRequestedPermission', 'handledIdsByRoom', 'createdSince'],

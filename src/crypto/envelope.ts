@@ -13,7 +13,7 @@ const KEY_ID_PATTERN = new RegExp(`^${VERSION}\\.${EPOCH}(?:(m)|e${EPOCH})?\\.`)
 
 /** What the author signs. A reader compares it with what the server says about the envelope. */
 export interface Payload {
-  kind: 'message' | 'location' | 'pin' | 'document' | 'grant';
+  kind: 'message' | 'location' | 'pin' | 'site' | 'document' | 'grant';
   authorId: string;
   /** By the server's clock. */
   sealedAtMs: number;

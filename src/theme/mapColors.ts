@@ -19,6 +19,7 @@ const lightMapColors = {
   landmarkLabel: '#96389F',
   businessLabel: '#805B0C',
   staleMarker: '#6B7280',
+  sitePoint: '#27334B',
   markerBorder: '#FFFFFF',
   markerShadow: 'rgba(16, 24, 40, 0.28)',
 };
@@ -45,6 +46,7 @@ const darkMapColors: MapColors = {
   landmarkLabel: '#DDA6EE',
   businessLabel: '#DDBF7C',
   staleMarker: '#6B7280',
+  sitePoint: '#27334B',
   markerBorder: '#F3F5FF',
   markerShadow: 'rgba(0, 0, 0, 0.5)',
 };

@@ -2,7 +2,7 @@ import { createMemoryStorage, createTestRuntime } from '../../../test/createTest
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
 import { roomsLoaded } from '../base/rooms/roomsSlice';
-import { selectMeetPins } from './mapSlice';
+import { positionMeasured, selectMeetPins, selectSite } from './mapSlice';
 
 const roomId = testRoom.id;
 const PIN = { id: 'pin-1', roomId, creatorId: 'user-2', label: 'Gate B', lat: 43.77, lng: 11.25 };
@@ -47,4 +47,26 @@ it('forgets the pins of a room that the user has left', async () => {
   store.dispatch(roomsLoaded([]));
 
   expect(listMeetPins(store)).toEqual([]);
+});
+
+it('ignores a site that arrives after a newer one', async () => {
+  const { store } = await startWithMeetPin();
+  const site = { plan: null, points: [PIN] };
+
+  await receiveEvent({ type: 'site.changed', site, version: 2 });
+  await receiveEvent({ type: 'site.changed', site: { plan: null, points: [] }, version: 1 });
+
+  expect(selectSite(store.getState(), roomId)).toEqual(site);
+});
+
+it.each([
+  [119_000, undefined],
+  [120_000, 'unavailable'],
+])('has, %d ms after the last position, failure %s', async (durationMs, expected) => {
+  const { store } = await createTestRuntime();
+  store.dispatch(positionMeasured({ lat: 0, lng: 0, accuracyM: 5, measuredAtMs: Date.now() }));
+
+  await jest.advanceTimersByTimeAsync(durationMs);
+
+  expect(store.getState().map.failure).toBe(expected);
 });

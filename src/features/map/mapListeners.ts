@@ -2,7 +2,7 @@ import { api, type RoomMap } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
 import type { AppThunk, StartListening } from '../../app/redux';
 import { trackItemVersions } from '../base/connection/itemVersions';
-import { meetPinCreated, meetPinRemoved } from './mapSlice';
+import { meetPinCreated, meetPinRemoved, siteChanged } from './mapSlice';
 import { addModeListeners } from './modeListeners';
 import { addSharingListeners } from './sharingListeners';
 
@@ -62,5 +62,12 @@ export function addMapListeners(startListening: StartListening): void {
   listenToEvent(startListening, 'pin.removed', async ({ roomId, pinId }, { dispatch }) => {
     await dispatch(waitForMapQuery(roomId));
     dispatch(meetPinRemoved({ roomId, pinId }));
+  });
+
+  listenToEvent(startListening, 'site.changed', async ({ roomId, site, version }, { dispatch }) => {
+    if (acceptVersion(`${roomId}:site`, version)) {
+      await dispatch(waitForMapQuery(roomId));
+      dispatch(siteChanged({ roomId, site }));
+    }
   });
 }

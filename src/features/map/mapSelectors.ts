@@ -8,13 +8,16 @@ import { selectNeedsApproval } from '../base/encryption/encryptionSelectors';
 import { selectAudibleRoomId } from '../base/mediaSession/mediaSessionSlice';
 import { getSharing, NO_SHARING } from '../base/rooms/locationSharing';
 import { selectRoom, selectRooms } from '../base/rooms/roomsSlice';
-import { selectMeetPins } from './mapSlice';
+import { selectMeetPins, selectSite } from './mapSlice';
 
 /** The room's pins, except those of blocked users. */
 export const selectVisibleMeetPins = createSelector(
   [selectMeetPins, selectBlockedUserIds],
   (pins, blockedUserIds) => pins.filter(pin => !blockedUserIds.has(pin.creatorId)),
 );
+
+/** The plan and the points, in the server's form. */
+export const selectSiteItems = createSelector([selectSite], ({ plan, points }) => (plan ? [plan, ...points] : points));
 
 const selectQueuedModes = (state: RootState) => state.map.queuedModes;
 
@@ -51,7 +54,7 @@ export function selectRoomsAwaitingApproval(state: RootState): Room[] {
 
 /** Returns why the room does not see what the user has chosen. */
 export function selectSharingWarning(state: RootState, roomId: string) {
-  const { queuedModes, failedRoomIds, position, failure } = state.map;
+  const { queuedModes, failedRoomIds, failure } = state.map;
   const isOff = selectSharing(state, roomId).mode === 'off';
   if (queuedModes[roomId] && (selectIsOffline(state) || failedRoomIds.includes(roomId))) {
     return isOff ? 'stopQueued' : 'changeQueued';
@@ -65,7 +68,7 @@ export function selectSharingWarning(state: RootState, roomId: string) {
   if (selectIsOffline(state)) {
     return 'offline';
   }
-  return position ? undefined : failure;
+  return failure;
 }
 
 /** The room that keeps receiving the position while the app is in the background. */

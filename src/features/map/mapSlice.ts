@@ -2,7 +2,7 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { getErrorCode, type RequestErrorCode } from '../../api/errors';
-import { api, type RoomMap } from '../../api/generated';
+import { api, type RoomMap, type Site } from '../../api/generated';
 import type { DevicePosition, PositionFailure } from '../../platform/geolocation';
 import { foregroundChanged } from '../base/connection/connectionSlice';
 import {
@@ -12,6 +12,7 @@ import {
   sharingExpired,
 } from '../base/rooms/locationSharing';
 import { roomsRemoved } from '../base/rooms/roomsSlice';
+import type { Camera } from './lib/camera';
 
 type StoredMeetPin = RoomMap['pins'][number];
 
@@ -24,6 +25,7 @@ interface MapState {
   watchRetainCount: number;
   /** The phone's exact position. It is never persisted. */
   position?: DevicePosition;
+  /** While this is set, `position` is the last known one. */
   failure?: PositionFailure;
   /** Modes that the server has not confirmed, by room id. They are sent until it does. */
   queuedModes: Record<string, Sharing>;
@@ -31,9 +33,14 @@ interface MapState {
   failedRoomIds: string[];
   /** Persisted in the server's form, so that a meeting point can be found without a connection. */
   pinsByRoomId: Partial<Record<string, StoredMeetPin[]>>;
+  /** Persisted like the pins. */
+  sitesByRoomId: Partial<Record<string, Site>>;
+  /** Where a map that has nothing to show starts. */
+  lastView?: Camera;
 }
 
 const NO_MEET_PINS: StoredMeetPin[] = [];
+const NO_SITE: Site = { plan: null, points: [] };
 /** The user has no map in the room, so the server takes no position either. */
 const DENIAL_CODES: (RequestErrorCode | undefined)[] = ['forbidden', 'room_not_found'];
 
@@ -49,6 +56,7 @@ export const mapSlice = createSlice({
     queuedModes: {},
     failedRoomIds: [],
     pinsByRoomId: {},
+    sitesByRoomId: {},
   }),
   reducers: {
     mapVisibilityChanged(state, action: PayloadAction<boolean>) {
@@ -74,6 +82,12 @@ export const mapSlice = createSlice({
       const { roomId, pinId } = payload;
       state.pinsByRoomId[roomId] = state.pinsByRoomId[roomId]?.filter(({ id }) => id !== pinId);
     },
+    siteChanged(state, { payload }: PayloadAction<{ roomId: string; site: Site }>) {
+      state.sitesByRoomId[payload.roomId] = payload.site;
+    },
+    viewSettled(state, action: PayloadAction<Camera>) {
+      state.lastView = action.payload;
+    },
     positionMeasured(state, action: PayloadAction<DevicePosition>) {
       state.position = action.payload;
       state.failure = undefined;
@@ -90,13 +104,16 @@ export const mapSlice = createSlice({
     },
     watchStopped(state) {
       state.position = undefined;
+      if (state.failure === 'unavailable') {
+        state.failure = undefined;
+      }
     },
   },
   extraReducers: builder => {
     builder
       .addCase(foregroundChanged, (state, { payload: isForeground }) => {
         // The user may have come back from the phone's settings.
-        if (isForeground) {
+        if (isForeground && !state.position) {
           state.failure = undefined;
         }
       })
@@ -108,10 +125,15 @@ export const mapSlice = createSlice({
         }
       })
       .addCase(roomsRemoved, (state, { payload: roomIds }) => {
-        roomIds.forEach(roomId => delete state.pinsByRoomId[roomId]);
+        for (const roomId of roomIds) {
+ delete state.pinsByRoomId[roomId];
+ delete state.sitesByRoomId[roomId];
+ }
       })
       .addMatcher(getRoomMap.matchFulfilled, (state, { meta, payload }) => {
-        state.pinsByRoomId[meta.arg.originalArgs.roomId] = payload.pins;
+        const { roomId } = meta.arg.originalArgs;
+ state.pinsByRoomId[roomId] = payload.pins;
+ state.sitesByRoomId[roomId] = payload.site;
       })
       .addMatcher(
         isAnyOf(setLocationMode.matchFulfilled, setLocationMode.matchRejected),
@@ -131,6 +153,7 @@ export const mapSlice = createSlice({
   },
   selectors: {
     selectMeetPins: (state, roomId: string) => state.pinsByRoomId[roomId] ?? NO_MEET_PINS,
+    selectSite: (state, roomId: string) => state.sitesByRoomId[roomId] ?? NO_SITE,
   },
 });
 
@@ -143,8 +166,10 @@ export const {
   meetPinRemoved,
   positionFailed,
   positionMeasured,
+  siteChanged,
+  viewSettled,
   watchReleased,
   watchRetained,
   watchStopped,
 } = mapSlice.actions;
-export const { selectMeetPins } = mapSlice.selectors;
+export const { selectMeetPins, selectSite } = mapSlice.selectors;

@@ -1,4 +1,4 @@
-import { createAction } from '@reduxjs/toolkit';
+import { createAction, isAnyOf } from '@reduxjs/toolkit';
 
 import { getErrorCode, type RequestErrorCode } from '../../api/errors';
 import { api, type Room } from '../../api/generated';
@@ -20,6 +20,8 @@ import { requestPosition, sendPosition } from './mapThunks';
 /** Keeps a sleeping phone awake until a position has been sent. */
 const POSITION_LOCK_TIMEOUT_MS = 500;
 const UPDATE_INTERVAL_MS = 15_000;
+/** A phone that loses its signal can stop reporting without an error. */
+const POSITION_TIMEOUT_MS = 120_000;
 
 /** Makes the listeners look for a position that became due while they waited. */
 const updateIntervalElapsed = createAction('map/updateIntervalElapsed');
@@ -76,6 +78,19 @@ function addWatchListener(startListening: StartListening): void {
         },
         watch.signal,
       );
+    },
+  });
+}
+
+function addTimeoutListener(startListening: StartListening): void {
+  startListening({
+    matcher: isAnyOf(positionMeasured, watchStopped),
+    async effect(action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      if (positionMeasured.match(action)) {
+        await listenerApi.delay(POSITION_TIMEOUT_MS);
+        listenerApi.dispatch(positionFailed('unavailable'));
+      }
     },
   });
 }
@@ -179,6 +194,7 @@ function addBackgroundActivityListener(startListening: StartListening): void {
 
 export function addSharingListeners(startListening: StartListening): void {
   addWatchListener(startListening);
+  addTimeoutListener(startListening);
   addPermissionListener(startListening);
   addSendListeners(startListening);
   addBackgroundActivityListener(startListening);

@@ -1,11 +1,9 @@
 import { type BottomTabScreenProps, useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
-import Users from 'lucide-react-native/icons/users';
 import { useCallback, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
 import { useAppDispatch } from '../../app/redux';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import type { Size } from '../../components/useMeasuredSize';
 import { useRoom } from '../../features/base/rooms/RoomContext';
@@ -22,7 +20,6 @@ export function MapScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Map'>)
   const tabBarHeight = useBottomTabBarHeight();
   const shared = useSharedItems(useRoom().id);
   const [size, setSize] = useState<Size>();
-  const [isListOpen, setIsListOpen] = useState(false);
   const sharingCount =
     shared.items.filter(item => item.type === 'member').length + shared.lockedUsers.length;
   const subtitle = sharingCount > 0 ? `${sharingCount} sharing location` : 'Nobody sharing yet';
@@ -43,25 +40,16 @@ export function MapScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Map'>)
 
   return (
     <Screen>
-      <RoomHeader subtitle={shared.isLoaded ? subtitle : undefined}>
-        <IconButton
-          icon={Users}
-          label="People on the map"
-          disabled={!shared.isLoaded}
-          onPress={() => setIsListOpen(true)}
-        />
-      </RoomHeader>
+      <RoomHeader subtitle={shared.isLoaded ? subtitle : undefined} />
       <TalkBar />
       <KeyChangeBanner style={{ marginHorizontal: 14, marginBottom: 8 }} />
-      <View onLayout={measureMap} style={{ flex: 1 }}>
+      <View testID="map-area" onLayout={measureMap} style={{ flex: 1 }}>
         {size && (
           <RoomMap
             shared={shared}
             size={size}
             bottomInset={tabBarHeight}
             focusTarget={route.params}
-            isListOpen={isListOpen}
-            onListClose={() => setIsListOpen(false)}
           />
         )}
       </View>

@@ -30,7 +30,7 @@ function getSendingKey(roomId: string, item: OutgoingItem): AppThunk<Promise<Roo
       return keyring.getRoomKey(roomId, { share: originalShare, editShare: share });
     }
     const kind = item.grantedKind ?? item.kind;
-    const isMapKey = kind === 'location' || kind === 'pin';
+    const isMapKey = kind === 'location' || kind === 'pin' || kind === 'site';
     if (isMapKey && !share.hasMapKey) {
       throw new RequestError('forbidden', `The share of epoch ${share.epoch} has no map key`);
     }

@@ -9,12 +9,13 @@ import { ChatCache } from '../lib/ChatCache';
 
 const SAVE_INTERVAL_MS = 250;
 
-function listReferencedFileKeys({ chat, drafts, outbox }: RootState): string[] {
+function listReferencedFileKeys({ chat, drafts, map, outbox }: RootState): string[] {
   const messages = Object.values(chat.rooms).flatMap(room => room.messages);
   const files = [
     ...messages.flatMap(message => message.attachments.map(toStoredFile)),
     ...Object.values(drafts.byRoomId).flatMap(draft => draft.files),
     ...outbox.messages.flatMap(message => message.files),
+    ...Object.values(map.sitesByRoomId).flatMap(site => (site?.plan ? toStoredFile(site.plan.image) : [])),
   ];
   return files.map(file => file.key);
 }
@@ -37,6 +38,7 @@ function hasContentChanged(state: RootState, savedState: RootState): boolean {
   return (
     state.chat.rooms !== savedState.chat.rooms ||
     state.outbox.messages !== savedState.outbox.messages ||
+    state.map.sitesByRoomId !== savedState.map.sitesByRoomId ||
     state.drafts !== savedState.drafts
   );
 }
@@ -81,6 +83,7 @@ function listFormerRoomIds(state: RootState): string[] {
     ...Object.keys(state.drafts.byRoomId),
     ...Object.keys(state.encryption.rooms),
     ...Object.keys(state.map.pinsByRoomId),
+    ...Object.keys(state.map.sitesByRoomId),
     ...state.outbox.messages.map(message => message.roomId),
   ].filter(roomId => !activeRoomIds.includes(roomId));
 }

@@ -13,7 +13,7 @@ interface Props {
   to: Point;
 }
 
-/** A dotted line from the viewer towards a pin. Render inside an `Svg`. */
+/** A dotted line from the viewer towards a destination. Render inside an `Svg`. */
 export function BearingLine({ camera, from: { x, y }, to: { x: targetX, y: targetY } }: Props) {
   const { colors } = useTheme();
 
@@ -29,7 +29,7 @@ export function BearingLine({ camera, from: { x, y }, to: { x: targetX, y: targe
     <OverlayPath
       camera={camera}
       buildPath={buildLine}
-      stroke={colors.transmit}
+      stroke={colors.primary}
       strokeWidth={3.5}
       strokeDasharray="0.1 8"
       strokeLinecap="round"

@@ -1,41 +1,44 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
-import { IconTile } from '../../../components/IconTile';
-import { getVisibleBounds } from '../lib/camera';
-import { type Cluster, clusterPoints } from '../lib/clusterPoints';
-import type { MapItem, MemberItem, MeetPinItem } from '../lib/mapItems';
+import { getVisibleBounds, MIN_LOCAL_ZOOM } from '../lib/camera';
+import { clusterItems } from '../lib/clusterPoints';
+import type { MapItem, MemberItem } from '../lib/mapItems';
 import {
   containsPoint,
-  type Coordinates,
   getWorldSize,
   projectCoordinates,
 } from '../lib/projection';
 import { hasStreets } from '../lib/streetTiles';
+import { useUnitSystem } from '../useUnitSystem';
 import { Anchor } from '../viewport/Anchor';
 import { BaseMap, type LayerProps } from '../viewport/BaseMap';
 import type { SharedCamera } from '../viewport/sharedCamera';
+import type { SitePlanLayer } from '../viewport/SitePlanImage';
 import { MOUNT_MARGIN } from '../viewport/useMapCamera';
 import { useMapColors } from '../viewport/useMapColors';
 import { type GestureCallbacks, useMapGesture } from '../viewport/useMapGesture';
 import { ApproximateArea } from './ApproximateArea';
 import { BearingLine } from './BearingLine';
+import { CONTROLS_HEIGHT } from './MapControls';
 import { Marker } from './Marker';
+import type { NewPoint } from './NewPointSheet';
+import { MeetPinSymbol, PIN_HEAD_OFFSET, SitePointSymbol } from './PlaceSymbols';
 import { getRings, RangeRingLabels, RangeRings } from './RangeRings';
 
-const MIN_LOCAL_ZOOM = 12;
+/** In screen points: the controls, and the part of a name that is above its point. */
+const LABEL_TOP_INSET = CONTROLS_HEIGHT + 18;
 
 interface Props extends LayerProps, GestureCallbacks {
   camera: SharedCamera;
+  plan?: SitePlanLayer;
   items: MapItem[];
+  selectedIds: string[];
   areas: MemberItem[];
   ownItem?: MemberItem;
-  pin?: MeetPinItem;
-  /** Where the user is about to drop a pin. */
-  newPinCoordinates?: Coordinates;
-  onSelect: (cluster: Cluster<MapItem>) => void;
+  newPoint?: NewPoint;
+  onSelect: (itemIds: string[]) => void;
 }
 
 /** Everything that moves with the camera. */
@@ -44,37 +47,43 @@ export function MapCanvas({
   view,
   size,
   streets,
+  plan,
   items,
+  selectedIds,
   areas,
   ownItem,
-  pin,
-  newPinCoordinates,
+  newPoint,
   onSelect,
   ...callbacks
 }: Props) {
   const colors = useMapColors();
+  const unitSystem = useUnitSystem();
   const gesture = useMapGesture(camera, size, callbacks);
   const { width, height } = size;
   const isLocal = view.zoom >= MIN_LOCAL_ZOOM;
+  const pin = items.find(item => item.type === 'pin');
+  const selectedItem = selectedIds.length === 1 ? items.find(({ id }) => id === selectedIds[0]) : undefined;
+  const destination = selectedItem ?? pin;
 
   const isNearViewport = (item: MapItem) =>
     containsPoint(
       getVisibleBounds(view, size, MOUNT_MARGIN + item.radius * getWorldSize(view.zoom)),
       item,
     );
-  const clusters = clusterPoints(items, view.zoom).filter(([item]) => isNearViewport(item));
+  const clusters = clusterItems(items, view.zoom, selectedItem?.id).filter(([item]) => isNearViewport(item));
   // Members in one cell share a circle. Stacked, their fills would hide the map.
   const areasByCell = new Map(
     areas.filter(isNearViewport).map(area => [`${area.x}_${area.y}`, area]),
   );
 
-  // Without streets, rings give the distance and direction from the viewer, or else from the pin.
+  // Without streets or a plan, rings give the distance and direction from the viewer or the pin.
   const ringCenter = [ownItem, pin].find(item => item && isNearViewport(item)) ?? ownItem ?? pin;
   const rings =
     ringCenter &&
     isLocal &&
+    !plan &&
     !hasStreets(streets.shownTiles, view) &&
-    getRings(ringCenter, view.zoom);
+    getRings(ringCenter, view.zoom, unitSystem);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -82,7 +91,7 @@ export function MapCanvas({
         testID="map"
         style={[styles.canvas, { backgroundColor: isLocal ? colors.land : colors.water }]}
       >
-        <BaseMap camera={camera} view={view} size={size} streets={streets} />
+        <BaseMap camera={camera} view={view} size={size} streets={streets} plan={plan} topInset={LABEL_TOP_INSET} />
         <View aria-hidden style={styles.overlay}>
           <Svg
             width={width}
@@ -93,18 +102,18 @@ export function MapCanvas({
             {[...areasByCell].map(([cell, area]) => (
               <ApproximateArea key={cell} camera={camera} item={area} />
             ))}
-            {isLocal && ownItem && pin && <BearingLine camera={camera} from={ownItem} to={pin} />}
+            {isLocal && ownItem && destination && <BearingLine camera={camera} from={ownItem} to={destination} />}
           </Svg>
           {rings && <RangeRingLabels camera={camera} rings={rings} />}
         </View>
         {clusters.map(cluster => (
           <Anchor key={cluster[0].id} camera={camera} point={cluster[0]}>
-            <Marker cluster={cluster} onPress={() => onSelect(cluster)} />
+            <Marker cluster={cluster} isSelected={cluster[0] === selectedItem} onPress={() => onSelect(cluster.map(({ id }) => id))} />
           </Anchor>
         ))}
-        {newPinCoordinates && (
-          <Anchor camera={camera} point={projectCoordinates(newPinCoordinates)}>
-            <IconTile icon={Flag} tone="transmit" shape="circle" />
+        {newPoint && (
+          <Anchor camera={camera} point={projectCoordinates(newPoint.coordinates)}>
+            {newPoint.type === 'pin' ? <View style={styles.newPin}><MeetPinSymbol /></View> : <SitePointSymbol />}
           </Anchor>
         )}
       </View>
@@ -114,5 +123,6 @@ export function MapCanvas({
 
 const styles = StyleSheet.create({
   canvas: { position: 'absolute', inset: 0, overflow: 'hidden', direction: 'ltr' },
+  newPin: { top: -PIN_HEAD_OFFSET },
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

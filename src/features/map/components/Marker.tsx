@@ -7,8 +7,9 @@ import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles, useTheme } from '../../../theme/theme';
 import { formatAge } from '../../../utils/format';
 import type { Cluster } from '../lib/clusterPoints';
-import { isApproximateItem, type MapItem } from '../lib/mapItems';
+import { isApproximateItem, type MapItem, type MemberItem } from '../lib/mapItems';
 import { MarkerDisc } from './MarkerDisc';
+import { MeetPinSymbol, PIN_HEAD_OFFSET, SitePointSymbol } from './PlaceSymbols';
 import { useItemColor } from './useItemColor';
 
 interface TagProps {
@@ -32,59 +33,69 @@ function Tag({ name, detail, color, backgroundColor }: TagProps) {
   );
 }
 
-function getStaleAge(item: MapItem): string | undefined {
-  return item.type === 'member' && item.isStale ? formatAge(item.ageMs) : undefined;
+function describeStaleness({ isStale, isSelf, ageMs }: MemberItem): string | undefined {
+  if (!isStale) {
+    return undefined;
+  }
+  return isSelf ? 'last known' : formatAge(ageMs);
 }
 
 function describeCluster([item, ...others]: Cluster<MapItem>): string {
   if (others.length > 0) {
     return `${item.name} and ${others.length} more`;
   }
-  if (item.type === 'pin') {
-    return `Meeting point: ${item.name}`;
+  if (item.type !== 'member') {
+    return `${item.type === 'pin' ? 'Meeting' : 'Site'} point: ${item.name}`;
   }
   const precision = item.isApproximate ? 'approximate location' : 'exact location';
-  return [item.name, precision, getStaleAge(item)].filter(Boolean).join(', ');
+  return [item.name, precision, describeStaleness(item)].filter(Boolean).join(', ');
+}
+
+/** An approximate position has no dot. */
+function AreaTag({ item, age }: { item: MemberItem; age?: string }) {
+  return <Tag name={item.name} detail={age ?? 'approx.'} color="onAccent" backgroundColor={useItemColor(item)} />;
+}
+
+function MarkerSymbol({ item, age }: { item: MapItem; age?: string }) {
+  switch (item.type) {
+    case 'pin':
+      return <MeetPinSymbol />;
+    case 'point':
+      return <SitePointSymbol />;
+    case 'member':
+      return item.isApproximate ? <AreaTag item={item} age={age} /> : <MarkerDisc item={item} />;
+  }
 }
 
 interface Props {
   cluster: Cluster<MapItem>;
+  isSelected: boolean;
   onPress: () => void;
 }
 
-/** Shows the first item of a cluster and counts the others. An approximate position has no dot. */
-export function Marker({ cluster, onPress }: Props) {
+/** Shows the first item of a cluster and counts the others. */
+export function Marker({ cluster, isSelected, onPress }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [item] = cluster;
-  const itemColor = useItemColor(item);
-  const age = getStaleAge(item)?.replace(' ago', '');
-  const isApproximate = isApproximateItem(item);
+  const age = item.type === 'member' ? describeStaleness(item)?.replace(' ago', '') : undefined;
   const isPin = item.type === 'pin';
+  const isHighlighted = isPin || isSelected;
 
   return (
     <>
-      {!isApproximate && (
-        <View aria-hidden style={styles.caption}>
+      {!isApproximateItem(item) && (
+        <View aria-hidden style={[styles.caption, styles[`${item.type}Caption`]]}>
           <Tag
             name={item.name}
             detail={age}
-            color={isPin ? 'onTransmit' : 'onSurface'}
-            backgroundColor={isPin ? itemColor : colors.surface}
+            color={isHighlighted ? 'onPrimary' : 'onSurface'}
+            backgroundColor={isHighlighted ? colors.primary : colors.surface}
           />
         </View>
       )}
-      <Touchable aria-label={describeCluster(cluster)} onPress={onPress} style={styles.target}>
-        {isApproximate ? (
-          <Tag
-            name={item.name}
-            detail={age ?? 'nearby'}
-            color="onAccent"
-            backgroundColor={itemColor}
-          />
-        ) : (
-          <MarkerDisc item={item} />
-        )}
+      <Touchable aria-label={describeCluster(cluster)} onPress={onPress} style={[styles.target, isPin && styles.pinTarget]}>
+        <MarkerSymbol item={item} age={age} />
         {cluster.length > 1 && (
           <View style={styles.count}>
             <Text variant="micro" color="surface" allowFontScaling={false}>
@@ -104,12 +115,11 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  caption: {
-    position: 'absolute',
-    top: '50%',
-    marginTop: MIN_TOUCH_SIZE / 2,
-    pointerEvents: 'none',
-  },
+  pinTarget: { top: -PIN_HEAD_OFFSET },
+  caption: { position: 'absolute', pointerEvents: 'none' },
+  memberCaption: { top: '50%', marginTop: MIN_TOUCH_SIZE / 2 },
+  pointCaption: { top: '50%', marginTop: 15 },
+  pinCaption: { bottom: '50%', marginBottom: PIN_HEAD_OFFSET + 20 },
   tag: {
     flexDirection: 'row',
     paddingHorizontal: spacing.sm,

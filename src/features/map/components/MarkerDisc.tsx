@@ -1,22 +1,17 @@
-import Flag from 'lucide-react-native/icons/flag';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Avatar } from '../../../components/Avatar';
-import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { getInitial } from '../../../utils/text';
-import type { MapItem } from '../lib/mapItems';
+import type { MemberItem } from '../lib/mapItems';
 import { useMapColors } from '../viewport/useMapColors';
 import { useItemColor } from './useItemColor';
 
 const RADIUS = 20;
 const INNER_RADIUS = 17;
 
-function DiscContent({ item }: { item: MapItem }) {
-  if (item.type === 'pin') {
-    return <Icon icon={Flag} size={17} color="onTransmit" />;
-  }
+function DiscContent({ item }: { item: MemberItem }) {
   if (item.isStale) {
     return (
       <Text variant="label" color="onAccent" allowFontScaling={false}>
@@ -27,8 +22,8 @@ function DiscContent({ item }: { item: MapItem }) {
   return <Avatar profile={item.profile} size={2 * INNER_RADIUS} />;
 }
 
-/** Marks an exact point: a member's avatar, grey once it is stale, or a pin's flag. */
-export function MarkerDisc({ item }: { item: MapItem }) {
+/** Marks an exact position with the member's avatar, which is grey once it is stale. */
+export function MarkerDisc({ item }: { item: MemberItem }) {
   const { markerBorder, markerShadow } = useMapColors();
   const color = useItemColor(item);
   return (

@@ -1,4 +1,5 @@
 import Flag from 'lucide-react-native/icons/flag';
+import Signpost from 'lucide-react-native/icons/signpost';
 import { useForm } from 'react-hook-form';
 
 import { getErrorMessage } from '../../../api/errorMessages';
@@ -6,6 +7,7 @@ import { useAppDispatch } from '../../../app/redux';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/FormTextField';
 import { InlineError } from '../../../components/InlineError';
+import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useSheetSelection } from '../../../components/useSheetSelection';
@@ -15,45 +17,74 @@ import { useCurrentUser } from '../../base/session/useCurrentUser';
 import { describeSurroundings } from '../lib/baseMap';
 import type { Coordinates } from '../lib/projection';
 import { sendMeetPin } from '../mapThunks';
+import { sendSitePoint } from '../site/siteThunks';
+import { useUnitSystem } from '../useUnitSystem';
+
+const TYPE_OPTIONS = [
+  { value: 'pin', label: 'Meeting point' },
+  { value: 'point', label: 'Site point' },
+] as const;
+
+const FORMS = {
+  pin: { title: 'New meeting point', defaultLabel: 'Meet here', action: 'Drop pin', icon: Flag },
+  point: { title: 'New site point', defaultLabel: '', action: 'Add point', icon: Signpost },
+};
+
+/** A meet pin or site point that the user is naming. */
+export interface NewPoint {
+  type: keyof typeof FORMS;
+  coordinates: Coordinates;
+}
 
 interface Props {
   /** The sheet is open while this is set. */
-  coordinates?: Coordinates;
-  isReplacement: boolean;
-  onClose: () => void;
+  point?: NewPoint;
+  hasOwnPin: boolean;
+  onChange: (point: NewPoint | undefined) => void;
 }
 
 /** The form outlives the sheet, so a label survives closing it to choose another point. */
-export function NewMeetPinSheet({ coordinates, isReplacement, onClose }: Props) {
+export function NewPointSheet({ point, hasOwnPin, onChange }: Props) {
   const dispatch = useAppDispatch();
   const room = useRoom();
+  const unitSystem = useUnitSystem();
   const { pinLabelMaxLength } = useCurrentUser().inputLimits;
   const { selectAction, sheetProps } = useSheetSelection({
-    isOpen: coordinates !== undefined,
-    onClose,
+    isOpen: point !== undefined,
+    onClose: () => onChange(undefined),
   });
+  const type = point?.type ?? 'pin';
+  const { title, defaultLabel, action, icon } = FORMS[type];
   const { control, formState, handleSubmit, reset, setError } = useForm({
-    defaultValues: { label: 'Meet here' },
+    values: { label: defaultLabel },
+    resetOptions: { keepDirtyValues: true },
   });
+  const pinNote = hasOwnPin ? 'This replaces your pin and notifies the room.' : 'This notifies the room.';
 
-  const submitMeetPin = handleSubmit(async ({ label }) => {
-    if (!coordinates) {
+  const submitPoint = handleSubmit(async ({ label }) => {
+    if (!point) {
       return;
     }
+    const content = { ...point.coordinates, label };
     try {
-      await dispatch(sendMeetPin(room, { ...coordinates, label }));
-      selectAction(reset);
+      await dispatch(type === 'pin' ? sendMeetPin(room, content) : sendSitePoint(room.id, content));
+      selectAction(() => reset({ label: FORMS.pin.defaultLabel }, { keepDirtyValues: false }));
     } catch (error) {
       setError('root', { message: getErrorMessage(error) });
     }
   });
 
   return (
-    <Sheet
-      {...sheetProps}
-      title="New meeting point"
-      message={coordinates && describeSurroundings(coordinates)}
-    >
+    <Sheet {...sheetProps} title={title} message={point && describeSurroundings(point.coordinates, unitSystem)}>
+      {point && room.permissions.includes('editRoom') && (
+        <SegmentedControl
+          label="Kind of point"
+          optionRole="radio"
+          options={TYPE_OPTIONS}
+          value={type}
+          onChange={newType => onChange({ ...point, type: newType })}
+        />
+      )}
       <FormTextField
         control={control}
         name="label"
@@ -64,19 +95,12 @@ export function NewMeetPinSheet({ coordinates, isReplacement, onClose }: Props) 
         characterLimit={pinLabelMaxLength}
         selectTextOnFocus
         enterKeyHint="done"
-        onSubmitEditing={() => submitMeetPin()}
+        onSubmitEditing={() => submitPoint()}
       />
       <InlineError message={formState.errors.root?.message} />
-      <Button
-        label="Drop pin"
-        icon={Flag}
-        isLoading={formState.isSubmitting}
-        onPress={submitMeetPin}
-      />
+      <Button label={action} icon={icon} isLoading={formState.isSubmitting} onPress={submitPoint} />
       <Text variant="caption" color="onSurfaceVariant" align="center">
-        {isReplacement
-          ? 'This replaces your pin and notifies the room.'
-          : 'This notifies the room.'}
+        {type === 'pin' ? pinNote : 'It stays on everyone’s map until a host removes it.'}
       </Text>
     </Sheet>
   );

@@ -1,7 +1,7 @@
 import { Text } from '../../../components/Text';
 import { makeStyles, useTheme } from '../../../theme/theme';
 import { type Camera, getScreenOffset } from '../lib/camera';
-import { formatDistance, getRoundDistanceM } from '../lib/distance';
+import { formatDistance, getRoundDistanceM, type UnitSystem } from '../lib/distance';
 import { getMetersPerUnit, getWorldSize, type Point } from '../lib/projection';
 import { Anchor } from '../viewport/Anchor';
 import { OverlayPath } from '../viewport/OverlayPath';
@@ -24,6 +24,7 @@ const CARDINAL_DIRECTIONS = [
 
 /** Lengths are in projected units. */
 interface Rings extends Point {
+  unitSystem: UnitSystem;
   intervalM: number;
   interval: number;
   compassRadius: number;
@@ -34,12 +35,12 @@ interface Props {
   rings: Rings;
 }
 
-export function getRings({ x, y }: Point, zoom: number): Rings {
+export function getRings({ x, y }: Point, zoom: number, unitSystem: UnitSystem): Rings {
   const metersPerUnit = getMetersPerUnit({ x, y });
-  const intervalM = getRoundDistanceM((MAX_RING_INTERVAL * metersPerUnit) / getWorldSize(zoom));
+  const intervalM = getRoundDistanceM((MAX_RING_INTERVAL * metersPerUnit) / getWorldSize(zoom), unitSystem);
   const interval = intervalM / metersPerUnit;
   const compassRadius = Math.floor(MAX_COMPASS_RADIUS / getWorldSize(zoom) / interval) * interval;
-  return { x, y, intervalM, interval, compassRadius };
+  return { x, y, unitSystem, intervalM, interval, compassRadius };
 }
 
 function buildCircle(camera: Camera, center: Point, projectedRadius: number): string {
@@ -117,7 +118,7 @@ export function RangeRingLabels({ camera, rings }: Props) {
       point: getPoint(direction, rings.compassRadius),
     })),
     ...RING_NUMBERS.map(ringNumber => ({
-      text: formatDistance(ringNumber * rings.intervalM),
+      text: formatDistance(ringNumber * rings.intervalM, rings.unitSystem),
       point: getPoint({ x: -Math.SQRT1_2, y: Math.SQRT1_2 }, ringNumber * rings.interval),
     })),
   ];

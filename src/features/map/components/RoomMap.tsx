@@ -8,88 +8,86 @@ import type { Size } from '../../../components/useMeasuredSize';
 import { makeStyles } from '../../../theme/theme';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { useCurrentUser } from '../../base/session/useCurrentUser';
-import { toastShown } from '../../base/toast/toastSlice';
-import { getInsetCenter, getPointAtOffset } from '../lib/camera';
-import type { Cluster } from '../lib/clusterPoints';
-import { createOwnItem, isApproximateItem, type MapItem } from '../lib/mapItems';
-import { type Coordinates, type Point, unprojectPoint } from '../lib/projection';
-import { hasStreets } from '../lib/streetTiles';
+import { useToast } from '../../base/toast/useToast';
+import { getInsetCenter, getPointAtOffset, MIN_LOCAL_ZOOM } from '../lib/camera';
+import { createOwnItem, isApproximateItem, isOwnItem } from '../lib/mapItems';
+import type { PlanFrame } from '../lib/planFrame';
+import { getWorldSize, type Point, unprojectPoint } from '../lib/projection';
 import { requestPosition } from '../mapThunks';
-import { StreetConsentCard } from '../streets/StreetConsentCard';
-import { StreetsButton } from '../streets/StreetsButton';
+import type { SheetPosition } from '../sheet/DraggableSheet';
+import { MapLegend } from '../sheet/MapLegend';
+import { MapSheet } from '../sheet/MapSheet';
+import { AlignmentPanel, type AlignmentTool } from '../site/AlignmentPanel';
+import { PlanGestureArea } from '../site/PlanGestureArea';
+import { SitePlanRow } from '../site/SitePlanRow';
+import { useSitePlan } from '../site/useSitePlan';
 import { useCameraTracking } from '../useCameraTracking';
 import type { SharedItems } from '../useSharedItems';
 import { readCamera } from '../viewport/sharedCamera';
-import { useMapCamera } from '../viewport/useMapCamera';
 import { useStreetLayer } from '../viewport/useStreetLayer';
-import { ItemListSheet } from './ItemListSheet';
 import { MapCanvas } from './MapCanvas';
-import { MapControls } from './MapControls';
-import { MapLegend } from './MapLegend';
-import { MapPanel } from './MapPanel';
-import { MeetPinSheet } from './MeetPinSheet';
-import { MeetPinSummary } from './MeetPinSummary';
-import { NewMeetPinSheet } from './NewMeetPinSheet';
-import { SurroundingsChip } from './SurroundingsChip';
+import { CONTROLS_HEIGHT, MapControls } from './MapControls';
+import { type NewPoint, NewPointSheet } from './NewPointSheet';
 
-/** In screen points. Keeps fitted markers and their names clear of the controls. */
-const FIT_PADDING = { top: 72, right: 76, bottom: 32, left: 56 };
-const MIN_ZOOM_BUTTONS_HEIGHT = 264;
-const MIN_SURROUNDINGS_ZOOM = 10;
+/** In screen points. Keeps fitted markers and their names clear of the controls and the sheet. */
+const FIT_PADDING = { top: CONTROLS_HEIGHT + 76, right: 56, bottom: 52, left: 56 };
+/** The share of the map's width that a new plan covers. */
+const NEW_PLAN_WIDTH_RATIO = 0.8;
 
 interface Props {
   shared: SharedItems;
   size: Size;
   /** The height of the tab bar, which lies over the map. */
   bottomInset: number;
-  /** Each new object moves the camera to its user. */
+  /** Each new object selects its user. */
   focusTarget?: { user: Profile };
-  isListOpen: boolean;
-  onListClose: () => void;
 }
 
-export function RoomMap({
-  shared,
-  size,
-  bottomInset,
-  focusTarget,
-  isListOpen,
-  onListClose,
-}: Props) {
+export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const toast = useToast();
   const user = useCurrentUser();
   const position = useAppSelector(state => state.map.position);
-  const [footerHeight, setFooterHeight] = useState(0);
-  const [clusterIds, setClusterIds] = useState<string[]>();
-  const [openPinId, setOpenPinId] = useState<string>();
-  const [newPinCoordinates, setNewPinCoordinates] = useState<Coordinates>();
+  const isPositionLost = useAppSelector(state => state.map.failure !== undefined);
+  const [sheetPosition, setSheetPosition] = useState<SheetPosition>('collapsed');
+  const [sheetHeight, setSheetHeight] = useState(0);
+  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [newPoint, setNewPoint] = useState<NewPoint>();
+  const [tool, setTool] = useState<AlignmentTool>('move');
 
-  const ownItem = position && createOwnItem(user, position);
-  const pins = shared.items.filter(item => item.type === 'pin');
-  const otherMembers = shared.items.filter(item => item.type === 'member' && !item.isSelf);
-  const items = [...pins, ...(ownItem ? [ownItem] : []), ...otherMembers];
-  const [newestPin] = pins;
-
-  const insets = { ...FIT_PADDING, bottom: FIT_PADDING.bottom + footerHeight };
-  const { camera, view } = useMapCamera();
+  const { plan } = shared;
+  const ownItem = position && createOwnItem(user, position, isPositionLost);
+  const items = [...(ownItem ? [ownItem] : []), ...shared.items.filter(item => !isOwnItem(item))];
+  const insets = { ...FIT_PADDING, bottom: FIT_PADDING.bottom + sheetHeight + bottomInset };
+  const { camera, view, trackItem, ...tracking } = useCameraTracking({ items, plan, size, insets });
   const streets = useStreetLayer(useRoom().id, view, size);
-  const tracking = useCameraTracking({ camera, items, size, insets });
-  const viewCenter = getPointAtOffset(view, getInsetCenter(insets));
-  const needsConsent = streets.isViewCovered && streets.hasConsent === undefined;
-  const needsSurroundings =
-    view.zoom >= MIN_SURROUNDINGS_ZOOM && !hasStreets(streets.shownTiles, viewCenter);
+  const sitePlan = useSitePlan(plan);
+  const layerProps = { camera, view, size, streets };
+  const legend = <MapLegend camera={camera} view={view} streets={streets} />;
 
-  const startNewPin = useCallback((point: Point) => {
+  const selectItems = useCallback(
+    (itemIds: string[]) => {
+      const [itemId] = itemIds;
+      setSelectedIds(itemIds);
+      setSheetPosition(itemId ? 'half' : 'collapsed');
+      if (itemId && itemIds.length === 1) {
+        trackItem(itemId);
+      }
+    },
+    [trackItem],
+  );
+
+  const startNewPoint = useCallback((point: Point, type: NewPoint['type'] = 'pin') => {
     void impactAsync();
-    setNewPinCoordinates(unprojectPoint(point));
+    setNewPoint({ type, coordinates: unprojectPoint(point) });
   }, []);
 
   const focusUser = useEffectEvent(({ id, displayName }: Profile) => {
     if (items.some(item => item.id === id)) {
-      tracking.trackItem(id);
+      selectItems([id]);
     } else {
-      dispatch(toastShown(`${displayName} isn’t on this room’s map right now.`));
+      toast.showMessage(`${displayName} isn’t on this room’s map right now.`);
     }
   });
 
@@ -99,113 +97,102 @@ export function RoomMap({
     }
   }, [focusTarget, shared.isLoaded]);
 
-  function selectCluster(cluster: Cluster<MapItem>) {
-    if (cluster.length === 1 && cluster[0].type === 'pin') {
-      setOpenPinId(cluster[0].id);
-    } else {
-      setClusterIds(cluster.map(({ id }) => id));
-    }
+  /** Returns a square in the middle of the visible map. */
+  function getViewFrame(): PlanFrame {
+    const current = readCamera(camera);
+    return {
+      ...getPointAtOffset(current, getInsetCenter(insets)),
+      size: (NEW_PLAN_WIDTH_RATIO * size.width) / getWorldSize(current.zoom),
+      rotationDeg: 0,
+    };
   }
 
-  function selectItem({ id, type }: MapItem) {
-    tracking.trackItem(id);
-    setOpenPinId(type === 'pin' ? id : undefined);
+  function pickPlan() {
+    tracking.stopTracking();
+    setTool(plan || view.zoom >= MIN_LOCAL_ZOOM ? 'move' : 'map');
+    sitePlan.pickImage(getViewFrame()).catch(toast.showError);
   }
 
-  function selectSummary() {
-    if (newestPin) {
-      selectItem(newestPin);
-    } else {
-      startNewPin(getPointAtOffset(readCamera(camera), getInsetCenter(insets)));
-    }
+  function movePlanToView() {
+    sitePlan.changeFrame(getViewFrame());
+    setTool('move');
+  }
+
+  function closeAlignment() {
+    sitePlan.closeDraft();
+    setSheetPosition('collapsed');
+    setTool('move');
   }
 
   function locateUser() {
-    tracking.trackItem(user.id);
+    trackItem(user.id);
     void dispatch(requestPosition());
   }
 
   return (
     <>
       <MapCanvas
-        camera={camera}
-        view={view}
-        size={size}
-        streets={streets}
+        {...layerProps}
+        plan={sitePlan.layer}
         items={items}
+        selectedIds={selectedIds}
         areas={shared.items.filter(isApproximateItem).filter(area => position ?? !area.isSelf)}
         ownItem={ownItem}
-        pin={newestPin}
-        newPinCoordinates={newPinCoordinates}
-        onSelect={selectCluster}
+        newPoint={newPoint}
+        onSelect={selectItems}
         onMoveStart={tracking.stopTracking}
-        onLongPress={startNewPin}
+        onLongPress={startNewPoint}
       />
-      <View style={styles.header}>
-        {needsConsent && <StreetConsentCard />}
-        {needsSurroundings && !needsConsent && <SurroundingsChip {...viewCenter} />}
-        <MapControls
-          hasZoomButtons={size.height - footerHeight >= MIN_ZOOM_BUTTONS_HEIGHT}
-          onLocate={locateUser}
-          onFit={items.length > 0 ? tracking.trackAll : undefined}
-          onZoom={tracking.changeZoom}
-        >
-          <StreetsButton camera={camera} size={size} streets={streets} />
-        </MapControls>
+      {sitePlan.draft && tool !== 'map' && <PlanGestureArea camera={camera} frame={sitePlan.frame} onChange={sitePlan.changeFrame} />}
+      <MapControls
+        {...layerProps}
+        viewCenter={getPointAtOffset(view, getInsetCenter(insets))}
+        onLocate={locateUser}
+        onFit={items.length > 0 || plan ? tracking.trackAll : undefined}
+        onZoom={tracking.changeZoom}
+      />
+      <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+        <View style={styles.panel}>
+          {sitePlan.draft ? (
+            <AlignmentPanel
+              draft={sitePlan.draft}
+              tool={tool}
+              zoom={view.zoom}
+              onToolChange={setTool}
+              onFrameChange={sitePlan.changeFrame}
+              onMoveToView={movePlanToView}
+              onClose={closeAlignment}
+            >
+              {legend}
+            </AlignmentPanel>
+          ) : (
+            <MapSheet
+              shared={shared}
+              items={items}
+              selectedIds={selectedIds}
+              origin={position}
+              position={sheetPosition}
+              maxHeight={size.height - bottomInset - CONTROLS_HEIGHT - 8}
+              sitePlanRow={<SitePlanRow shared={shared} image={sitePlan.image} onShow={tracking.trackStart} onPick={pickPlan} onAlign={sitePlan.startAlignment} />}
+              footer={legend}
+              onSelect={selectItems}
+              onAdd={type => startNewPoint(getViewFrame(), type)}
+              onPositionChange={setSheetPosition}
+              onHeightChange={setSheetHeight}
+            />
+          )}
+        </View>
       </View>
-      <View
-        onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-        style={[styles.footer, { paddingBottom: bottomInset }]}
-      >
-        <MapLegend camera={camera} view={view} streets={streets} />
-        <MapPanel shared={shared}>
-          <MeetPinSummary
-            pin={newestPin}
-            hasLockedPin={shared.hasLockedPin}
-            origin={position}
-            onPress={selectSummary}
-          />
-        </MapPanel>
-      </View>
-
-      <ItemListSheet
-        items={isListOpen ? items : clusterIds && items.filter(({ id }) => clusterIds.includes(id))}
-        lockedUsers={isListOpen ? shared.lockedUsers : []}
-        origin={position}
-        onSelect={selectItem}
-        onClose={() => {
-          setClusterIds(undefined);
-          onListClose();
-        }}
-      />
-      <MeetPinSheet
-        pin={pins.find(({ id }) => id === openPinId)}
-        origin={position}
-        onClose={() => setOpenPinId(undefined)}
-      />
-      <NewMeetPinSheet
-        coordinates={newPinCoordinates}
-        isReplacement={pins.some(({ creatorId }) => creatorId === user.id)}
-        onClose={() => setNewPinCoordinates(undefined)}
+      <NewPointSheet
+        point={newPoint}
+        hasOwnPin={items.some(item => item.type === 'pin' && item.creatorId === user.id)}
+        onChange={setNewPoint}
       />
     </>
   );
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.sm,
-    padding: spacing.md,
-    pointerEvents: 'box-none',
-  },
-  footer: {
-    position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    bottom: spacing.xs,
-    gap: 6,
-    pointerEvents: 'box-none',
-  },
+  footer: { position: 'absolute', left: spacing.md, right: spacing.md, bottom: spacing.xs, alignItems: 'center', pointerEvents: 'box-none' },
+  panel: { width: '100%', maxWidth: 480 },
 }));

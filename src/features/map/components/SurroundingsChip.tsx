@@ -1,21 +1,21 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
+import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles } from '../../../theme/theme';
 import { describeSurroundings } from '../lib/baseMap';
 import { type Point, unprojectPoint } from '../lib/projection';
+import { useUnitSystem } from '../useUnitSystem';
 
 /** Names the town nearest to a point. */
 export const SurroundingsChip = memo(function SurroundingsChip(point: Point) {
   const styles = useStyles();
+  const unitSystem = useUnitSystem();
   return (
     <View style={styles.chip}>
-      <Icon icon={MapPin} size={15} color="primary" />
-      <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.text}>
-        {describeSurroundings(unprojectPoint(point))}
+      <Text variant="micro" align="center" maxFontSizeMultiplier={1.2} style={styles.text}>
+        {describeSurroundings(unprojectPoint(point), unitSystem)}
       </Text>
     </View>
   );
@@ -27,9 +27,9 @@ const useStyles = makeStyles(({ radius, raisedSurface, spacing }) => ({
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    minHeight: MIN_TOUCH_SIZE + 2,
     paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
     borderRadius: radius.card,
     pointerEvents: 'none',
   },

@@ -29,9 +29,9 @@ it('names the countries and cities of a continent', () => {
 });
 
 it('gives the distance and direction from the nearest town', () => {
-  expect(describeSurroundings({ lat: -23.25, lng: 133.88 })).toBe('50 km north of Alice Springs');
+  expect(describeSurroundings({ lat: -23.25, lng: 133.88 }, 'metric')).toBe('50 km north of Alice Springs');
 });
 
 it('names no town in the middle of an ocean', () => {
-  expect(describeSurroundings({ lat: -48.9, lng: -123.4 })).toBe('Far from any town');
+  expect(describeSurroundings({ lat: -48.9, lng: -123.4 }, 'metric')).toBe('Far from any town');
 });

@@ -1,7 +1,7 @@
 import { streetRegions } from '../../../../assets/map/regions';
 import worldLabels from '../../../../assets/map/worldLabels.json';
 import worldTiles from '../../../../assets/map/worldTiles.json';
-import { formatDisplacement, getDistanceM } from './distance';
+import { formatDisplacement, getDistanceM, type UnitSystem } from './distance';
 import { createLabelSearch } from './labels';
 import {
   type Coordinates,
@@ -60,12 +60,12 @@ export function findNearestTown(coordinates: Coordinates) {
 }
 
 /** Formats as "2.1 km northeast of Subiaco". */
-export function describeSurroundings(coordinates: Coordinates): string {
+export function describeSurroundings(coordinates: Coordinates, unitSystem: UnitSystem): string {
   const town = findNearestTown(coordinates);
   if (!town) {
     return 'Far from any town';
   }
   return town.distanceM < TOWN_CENTER_RADIUS_M
     ? `In ${town.name}`
-    : `${formatDisplacement(town, coordinates)} of ${town.name}`;
+    : `${formatDisplacement(town, coordinates, unitSystem)} of ${town.name}`;
 }

@@ -13,6 +13,10 @@ const MIN_ZOOM = 0;
 export const MAX_ZOOM = 17.5;
 /** Shows a few blocks around one position. */
 export const STREET_ZOOM = 15.5;
+/** From here on, the view is a town or less. */
+export const MIN_LOCAL_ZOOM = 12;
+/** In screen points. Insets that leave less, as on a small screen, would zoom out to the world. */
+const MIN_FIT_SIZE = 96;
 
 /** `x` and `y` are the point at the centre of the viewport. `x` grows with each turn of the globe. */
 export interface Camera extends Point {
@@ -80,8 +84,8 @@ function findWesternEdge(circles: Circle[]): number {
   return values[gaps.indexOf(Math.max(...gaps))] ?? 0;
 }
 
-/** Returns the closest camera, up to `STREET_ZOOM`, that shows one or more circles inside `insets`. */
-export function fitCamera(circles: Circle[], size: Size, insets: Insets): Camera {
+/** Returns the closest camera, up to `maxZoom`, that shows one or more circles inside `insets`. */
+export function fitCamera(circles: Circle[], size: Size, insets: Insets, maxZoom = STREET_ZOOM): Camera {
   const westernEdge = findWesternEdge(circles);
   const unwrapX = (x: number) => (x < westernEdge ? x + 1 : x);
   const minX = Math.min(...circles.map(({ x, radius }) => unwrapX(x) - radius));
@@ -89,9 +93,9 @@ export function fitCamera(circles: Circle[], size: Size, insets: Insets): Camera
   const minY = Math.min(...circles.map(({ y, radius }) => y - radius));
   const maxY = Math.max(...circles.map(({ y, radius }) => y + radius));
 
-  const width = Math.max(size.width - insets.left - insets.right, 1);
-  const height = Math.max(size.height - insets.top - insets.bottom, 1);
+  const width = Math.max(size.width - insets.left - insets.right, MIN_FIT_SIZE);
+  const height = Math.max(size.height - insets.top - insets.bottom, MIN_FIT_SIZE);
   const worldSize = Math.min(width / (maxX - minX), height / (maxY - minY));
-  const zoom = clamp(Math.log2(worldSize / TILE_SIZE), MIN_ZOOM, STREET_ZOOM);
+  const zoom = clamp(Math.log2(worldSize / TILE_SIZE), MIN_ZOOM, maxZoom);
   return alignCamera({ x: (minX + maxX) / 2, y: (minY + maxY) / 2 }, getInsetCenter(insets), zoom);
 }

@@ -1,9 +1,12 @@
 import { type Circle, getScreenOffset } from './camera';
+import type { MapItem } from './mapItems';
 
 /** The room that a marker and its name take, in screen points. */
 const POINT_MARKER_WIDTH = 56;
 const AREA_MARKER_WIDTH = 124;
 const MARKER_HEIGHT = 56;
+
+const DRAWING_ORDER = ['point', 'pin', 'member'] as const;
 
 /** A cluster is drawn at its first item. */
 export type Cluster<Item> = [Item, ...Item[]];
@@ -28,4 +31,13 @@ export function clusterPoints<Item extends Circle>(items: Item[], zoom: number):
     }
   }
   return clusters;
+}
+
+/**
+ * Returns the markers in drawing order. Only items of one type share a marker, so no pin hides a
+ * person, and a selected item is the first of its cluster.
+ */
+export function clusterItems(items: MapItem[], zoom: number, selectedId?: string): Cluster<MapItem>[] {
+  const sortedItems = [...items].sort((first, second) => Number(second.id === selectedId) - Number(first.id === selectedId));
+  return DRAWING_ORDER.flatMap(type => clusterPoints(sortedItems.filter(item => item.type === type), zoom));
 }

@@ -11,6 +11,13 @@ const COMPASS_POINTS = [
   'northwest',
 ] as const;
 
+const UNITS = {
+  metric: { small: { symbol: 'm', lengthM: 1 }, large: { symbol: 'km', lengthM: 1000 } },
+  imperial: { small: { symbol: 'ft', lengthM: 0.3048 }, large: { symbol: 'mi', lengthM: 1609.344 } },
+};
+
+export type UnitSystem = keyof typeof UNITS;
+
 /** Returns the great-circle distance. */
 export function getDistanceM(from: Coordinates, to: Coordinates): number {
   const haversine =
@@ -36,24 +43,34 @@ export function getCompassPoint(from: Coordinates, to: Coordinates): string {
   return COMPASS_POINTS[Math.round(getBearing(from, to) / 45)] ?? 'north';
 }
 
-/** Formats as "35 m", "350 m", "1.2 km" or "1,200 km". */
-export function formatDistance(distanceM: number): string {
-  const stepM = distanceM < 100 ? 5 : 10;
-  const roundedM = Math.round(distanceM / stepM) * stepM;
-  if (roundedM < 1000) {
-    return `${roundedM} m`;
+/** Formats as "35 m", "1.2 km" or "1,200 km", or as "110 ft", "0.4 mi" or "750 mi". */
+export function formatDistance(distanceM: number, unitSystem: UnitSystem): string {
+  const { small, large } = UNITS[unitSystem];
+  const step = distanceM / small.lengthM < 100 ? 5 : 10;
+  const smallCount = Math.round(distanceM / small.lengthM / step) * step;
+  if (smallCount < 1000) {
+    return `${smallCount} ${small.symbol}`;
   }
-  const maximumFractionDigits = roundedM < 10_000 ? 1 : 0;
-  return `${(roundedM / 1000).toLocaleString('en-US', { maximumFractionDigits })} km`;
+  const largeCount = (smallCount * small.lengthM) / large.lengthM;
+  const maximumFractionDigits = largeCount < 10 ? 1 : 0;
+  return `${largeCount.toLocaleString('en-US', { maximumFractionDigits })} ${large.symbol}`;
+}
+
+/** Formats in whole kilometres or miles, and at least one. */
+export function formatRoughDistance(distanceM: number, unitSystem: UnitSystem): string {
+  const { lengthM } = UNITS[unitSystem].large;
+  return formatDistance(Math.max(Math.round(distanceM / lengthM), 1) * lengthM, unitSystem);
 }
 
 /** Formats as "350 m northeast". */
-export function formatDisplacement(from: Coordinates, to: Coordinates): string {
-  return `${formatDistance(getDistanceM(from, to))} ${getCompassPoint(from, to)}`;
+export function formatDisplacement(from: Coordinates, to: Coordinates, unitSystem: UnitSystem): string {
+  return `${formatDistance(getDistanceM(from, to), unitSystem)} ${getCompassPoint(from, to)}`;
 }
 
-/** Returns the largest of 1, 2, 5, 10, 20, 50, … that is not above `maxDistanceM`. */
-export function getRoundDistanceM(maxDistanceM: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(maxDistanceM));
-  return magnitude * ([5, 2].find(factor => factor * magnitude <= maxDistanceM) ?? 1);
+/** Returns the longest of 1, 2, 5, 10, 20, 50, … units that is not above `maxDistanceM`. */
+export function getRoundDistanceM(maxDistanceM: number, unitSystem: UnitSystem): number {
+  const { small, large } = UNITS[unitSystem];
+  const { lengthM } = maxDistanceM < large.lengthM / 5 ? small : large;
+  const magnitudeM = lengthM * 10 ** Math.floor(Math.log10(maxDistanceM / lengthM));
+  return magnitudeM * ([5, 2].find(factor => factor * magnitudeM <= maxDistanceM) ?? 1);
 }

@@ -5,6 +5,7 @@ import type {
   MemberLocation,
   NewMeetPin,
   RoomMap,
+  Site,
 } from '../../../api/generated';
 import {
   findKeySource,
@@ -15,6 +16,8 @@ import {
 } from '../../base/encryption/lib/envelopeVerification';
 
 const COORDINATE_TYPES = { lat: 'number', lng: 'number' } as const;
+
+export type SiteItem = NonNullable<Site['plan']> | Site['points'][number];
 
 interface LocationPlaintext extends Pick<MemberLocation, 'lat' | 'lng' | 'accuracyM'> {
   measuredAt: string;
@@ -81,7 +84,7 @@ function decryptMeetPin(
 /** Returns whether `item` was sealed before this phone had a key, and has not been granted since. */
 export function isLockedItem(
   context: DecryptionContext | null,
-  item: RoomMap['locations' | 'pins'][number],
+  item: RoomMap['locations' | 'pins'][number] | SiteItem,
 ): boolean {
   const keys = context?.keys;
   return keys !== undefined && 'envelope' in item && !findKeySource(keys, item.envelope);
@@ -89,7 +92,7 @@ export function isLockedItem(
 
 /** `context` is null in an unencrypted room. An encrypted room shows no unsigned item. */
 export function toReadableMap(
-  { locations, pins }: RoomMap,
+  { locations, pins }: Pick<RoomMap, 'locations' | 'pins'>,
   context: DecryptionContext | null,
 ): ReadableMap {
   if (!context) {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { snapToCell as snapOnServer } from '../../../../server/src/lib/snapToCell';
 import { fitCamera, getPointAtOffset, getScreenOffset, MAX_ZOOM, zoomCamera } from './camera';
 import { clusterPoints } from './clusterPoints';
-import { formatDisplacement, formatDistance, getDistanceM } from './distance';
+import { formatDisplacement, formatDistance, getDistanceM, getRoundDistanceM } from './distance';
 import { projectCircle } from './mapItems';
 import { MAX_LATITUDE, projectCoordinates, unprojectPoint } from './projection';
 import { CELL_RADIUS_M, snapToCell } from './snapToCell';
@@ -171,11 +171,26 @@ describe('distances', () => {
     [1240, '1.2 km'],
     [1_234_000, '1,234 km'],
   ])('formats %d m as %s', (distanceM, expected) => {
-    expect(formatDistance(distanceM)).toBe(expected);
+    expect(formatDistance(distanceM, 'metric')).toBe(expected);
+  });
+
+  it.each([
+    [33, '110 ft'],
+    [305, '0.2 mi'],
+    [9_300_000, '5,779 mi'],
+  ])('formats %d m in imperial units as "%s"', (distanceM, expected) => {
+    expect(formatDistance(distanceM, 'imperial')).toBe(expected);
+  });
+
+  it.each([
+    [200, '500 ft'],
+    [1000, '0.5 mi'],
+  ])('rounds a scale of %d m down to "%s"', (maxDistanceM, expected) => {
+    expect(formatDistance(getRoundDistanceM(maxDistanceM, 'imperial'), 'imperial')).toBe(expected);
   });
 
   it('measures from London to Paris', () => {
-    expect(formatDisplacement({ lat: 51.5074, lng: -0.1278 }, { lat: 48.8566, lng: 2.3522 })).toBe(
+    expect(formatDisplacement({ lat: 51.5074, lng: -0.1278 }, { lat: 48.8566, lng: 2.3522 }, 'metric')).toBe(
       '344 km southeast',
     );
   });

@@ -1,9 +1,10 @@
 import type { Member, Profile } from '../../../api/generated';
 import type { DevicePosition } from '../../../platform/geolocation';
 import type { Circle } from './camera';
-import { formatDisplacement, formatDistance, getCompassPoint, getDistanceM } from './distance';
+import { formatDisplacement, formatRoughDistance, getCompassPoint, getDistanceM, type UnitSystem } from './distance';
 import type { ReadableMap } from './encryptedMap';
 import { type Coordinates, getMetersPerUnit, projectCoordinates } from './projection';
+import type { ReadablePoint } from './readableSite';
 import { CELL_RADIUS_M } from './snapToCell';
 
 const STALE_AGE_MS = 10 * 60_000;
@@ -30,8 +31,13 @@ export interface MeetPinItem extends BaseItem {
   hasFormerKey?: boolean;
 }
 
+export interface SitePointItem extends BaseItem {
+  type: 'point';
+  hasFormerKey?: boolean;
+}
+
 /** Something that has a marker. */
-export type MapItem = MemberItem | MeetPinItem;
+export type MapItem = MemberItem | MeetPinItem | SitePointItem;
 
 export function projectCircle({ lat, lng }: Coordinates, radiusM = 0): Coordinates & Circle {
   const point = projectCoordinates({ lat, lng });
@@ -87,8 +93,13 @@ export function listSharedItems(
   return [...pinItems, ...memberItems.sort((first, second) => (first.id < second.id ? -1 : 1))];
 }
 
+export function createSitePointItem(point: ReadablePoint): SitePointItem {
+  const { id, label, hasFormerKey } = point;
+  return { type: 'point', id, name: label, ...projectCircle(point), hasFormerKey };
+}
+
 /** The viewer's own dot, which comes from the phone and is exact in every sharing mode. */
-export function createOwnItem(profile: Profile, position: DevicePosition): MemberItem {
+export function createOwnItem(profile: Profile, position: DevicePosition, isStale: boolean): MemberItem {
   return {
     type: 'member',
     id: profile.id,
@@ -97,9 +108,13 @@ export function createOwnItem(profile: Profile, position: DevicePosition): Membe
     profile,
     isSelf: true,
     isApproximate: false,
-    isStale: false,
+    isStale,
     ageMs: 0,
   };
+}
+
+export function isOwnItem(item: MapItem): boolean {
+  return item.type === 'member' && item.isSelf;
 }
 
 export function isApproximateItem(item: MapItem): item is MemberItem & { isApproximate: true } {
@@ -107,12 +122,12 @@ export function isApproximateItem(item: MapItem): item is MemberItem & { isAppro
 }
 
 /** Claims no more precision than the item has. */
-export function describeDistance(origin: Coordinates, item: MapItem): string {
+export function describeDistance(origin: Coordinates, item: MapItem, unitSystem: UnitSystem): string {
   const distanceM = getDistanceM(origin, item);
   if (!isApproximateItem(item)) {
-    return distanceM < SAME_POSITION_DISTANCE_M ? 'Right here' : formatDisplacement(origin, item);
+    return distanceM < SAME_POSITION_DISTANCE_M ? 'Right here' : formatDisplacement(origin, item, unitSystem);
   }
   return distanceM <= CELL_RADIUS_M
     ? 'In your area'
-    : `About ${formatDistance(Math.round(distanceM / 1000) * 1000)} ${getCompassPoint(origin, item)}`;
+    : `About ${formatRoughDistance(distanceM, unitSystem)} ${getCompassPoint(origin, item)}`;
 }

@@ -1,5 +1,5 @@
 import type { StreetCoverage } from '../../../api/generated';
-import { formatDistance } from './distance';
+import { formatDistance, type UnitSystem } from './distance';
 import { type Bounds, getBoundsCenter, getMetersPerUnit, overlapsBounds } from './projection';
 import { isTileCovered } from './streetTiles';
 import { getTileBounds, listTiles, MAX_STREET_TILE_ZOOM, type Tile } from './tiles';
@@ -47,9 +47,9 @@ export function canUpdateArea(area: AreaExtent, coverage: StreetCoverage): boole
 }
 
 /** Formats as "1.2 km × 2.5 km". */
-export function formatAreaDimensions(bounds: Bounds): string {
+export function formatAreaDimensions(bounds: Bounds, unitSystem: UnitSystem): string {
   const metersPerUnit = getMetersPerUnit(getBoundsCenter(bounds));
   return [bounds.maxX - bounds.minX, bounds.maxY - bounds.minY]
-    .map(length => formatDistance(length * metersPerUnit))
+    .map(length => formatDistance(length * metersPerUnit, unitSystem))
     .join(' × ');
 }

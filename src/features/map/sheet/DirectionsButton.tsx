@@ -1,29 +1,29 @@
 import Navigation from 'lucide-react-native/icons/navigation';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useDependencies } from '../../../app/dependencies';
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
-import type { MeetPinItem } from '../lib/mapItems';
+import { useToast } from '../../base/toast/useToast';
+import type { MapItem } from '../lib/mapItems';
 
 interface Props {
-  pin: MeetPinItem;
-  size: 'regular' | 'compact' | 'icon';
-  onError: (message: string) => void;
+  destination: MapItem;
+  isIconOnly?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function DirectionsButton({ pin: { lat, lng, name }, size, onError }: Props) {
+export function DirectionsButton({ destination: { lat, lng, name }, isIconOnly, style }: Props) {
+  const toast = useToast();
   const { geolocation } = useDependencies().services;
   const props = {
     label: 'Directions',
     icon: Navigation,
+    style,
     onPress: () =>
       void geolocation
         .openDirections({ lat, lng, label: name })
-        .catch(() => onError('This phone has no maps app to open.')),
+        .catch(() => toast.showMessage('This phone has no maps app to open.')),
   };
-  return size === 'icon' ? (
-    <IconButton {...props} variant="primary" />
-  ) : (
-    <Button {...props} size={size} />
-  );
+  return isIconOnly ? <IconButton {...props} variant="primary" /> : <Button {...props} size="compact" maxFontSizeMultiplier={1.4} />;
 }

@@ -5,13 +5,13 @@ import { IconTile } from '../../../components/IconTile';
 import { Skeleton } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
-import { lightColors } from '../../../theme/colors';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles } from '../../../theme/theme';
 import { FormerKeyLabel } from '../../base/encryption/components/FormerKeyLabel';
-import { useToast } from '../../base/toast/useToast';
+import type { UnitSystem } from '../lib/distance';
 import { describeDistance, type MeetPinItem } from '../lib/mapItems';
 import type { Coordinates } from '../lib/projection';
+import { useUnitSystem } from '../useUnitSystem';
 import { DirectionsButton } from './DirectionsButton';
 
 /** In points at the default text size. A narrower screen shows the button's icon only. */
@@ -20,8 +20,8 @@ const MIN_LABELLED_BUTTON_WIDTH = 375;
 const EMPTY_TEXTS = { title: 'Set a meeting point', subtitle: 'Touch and hold the map' };
 const LOCKED_TEXTS = { title: 'Meeting point is locked', subtitle: 'Waiting for a member’s phone' };
 
-function describeMeetPin(pin: MeetPinItem, origin?: Coordinates) {
-  const subtitle = origin ? describeDistance(origin, pin) : `Pinned by ${pin.creatorName}`;
+function describeMeetPin(pin: MeetPinItem, unitSystem: UnitSystem, origin?: Coordinates) {
+  const subtitle = origin ? describeDistance(origin, pin, unitSystem) : `Pinned by ${pin.creatorName}`;
   return { title: pin.name, subtitle };
 }
 
@@ -36,10 +36,10 @@ interface Props {
 /** The newest pin, or an invitation to drop one. */
 export function MeetPinSummary({ pin, hasLockedPin, origin, onPress }: Props) {
   const styles = useStyles();
-  const toast = useToast();
+  const unitSystem = useUnitSystem();
   const { width, fontScale } = useWindowDimensions();
   const placeholderTexts = hasLockedPin ? LOCKED_TEXTS : EMPTY_TEXTS;
-  const { title, subtitle } = pin ? describeMeetPin(pin, origin) : placeholderTexts;
+  const { title, subtitle } = pin ? describeMeetPin(pin, unitSystem, origin) : placeholderTexts;
 
   return (
     <View style={styles.row}>
@@ -47,8 +47,7 @@ export function MeetPinSummary({ pin, hasLockedPin, origin, onPress }: Props) {
         <IconTile
           icon={Flag}
           size={MIN_TOUCH_SIZE}
-          tone="transmit"
-          accentColor={pin && lightColors.transmit}
+          isFilled={pin !== undefined}
         />
         <View style={styles.fill}>
           <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
@@ -57,7 +56,6 @@ export function MeetPinSummary({ pin, hasLockedPin, origin, onPress }: Props) {
           <Text
             variant="caption"
             color="onSurfaceVariant"
-            numberOfLines={1}
             maxFontSizeMultiplier={1.4}
           >
             {subtitle}
@@ -67,9 +65,7 @@ export function MeetPinSummary({ pin, hasLockedPin, origin, onPress }: Props) {
       </Touchable>
       {pin && (
         <DirectionsButton
-          pin={pin}
-          size={width / fontScale < MIN_LABELLED_BUTTON_WIDTH ? 'icon' : 'compact'}
-          onError={toast.showMessage}
+          destination={pin} isIconOnly={width / fontScale < MIN_LABELLED_BUTTON_WIDTH}
         />
       )}
     </View>

@@ -20,11 +20,13 @@ import {
   MAX_AREA_TILE_COUNT,
   TYPICAL_TILE_BYTES,
 } from '../lib/savedAreas';
+import { useUnitSystem } from '../useUnitSystem';
 import { SavedAreaRow } from './SavedAreaRow';
 import { areaAdded, areaRemoved, selectSavedAreas } from './streetsSlice';
 
 export function SaveAreaSheet({ extent, onClose }: { extent: AreaExtent; onClose: () => void }) {
   const dispatch = useAppDispatch();
+  const unitSystem = useUnitSystem();
   const { selectAction, sheetProps } = useSheetSelection({ isOpen: true, onClose });
   const [areaId, setAreaId] = useState<string>();
   const area = useAppSelector(state => selectSavedAreas(state).find(({ id }) => id === areaId));
@@ -54,7 +56,7 @@ export function SaveAreaSheet({ extent, onClose }: { extent: AreaExtent; onClose
           <ListRow
             icon={MapIcon}
             title={name}
-            subtitle={`${formatAreaDimensions(extent.bounds)} · about ${formatFileSize(tileCount * TYPICAL_TILE_BYTES)}`}
+            subtitle={`${formatAreaDimensions(extent.bounds, unitSystem)} · about ${formatFileSize(tileCount * TYPICAL_TILE_BYTES)}`}
           />
           {isTooLarge && (
             <Banner

@@ -12,13 +12,15 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { makeStyles } from '../../../theme/theme';
 import { formatFileSize, formatPercent } from '../../../utils/format';
 import { selectIsOnline } from '../../base/connection/connectionSlice';
+import type { UnitSystem } from '../lib/distance';
 import { canUpdateArea, formatAreaDimensions, type SavedArea } from '../lib/savedAreas';
+import { useUnitSystem } from '../useUnitSystem';
 import { areaAdded, areaUpdated, selectCoverage } from './streetsSlice';
 
-function describeStatus({ status, bounds, progress, sizeBytes }: SavedArea, isOnline: boolean) {
+function describeStatus({ status, bounds, progress, sizeBytes }: SavedArea, isOnline: boolean, unitSystem: UnitSystem) {
   switch (status) {
     case 'saved':
-      return `Saved · ${formatAreaDimensions(bounds)} · ${formatFileSize(sizeBytes)}`;
+      return `Saved · ${formatAreaDimensions(bounds, unitSystem)} · ${formatFileSize(sizeBytes)}`;
     case 'downloading':
       return isOnline
         ? `Saving · ${formatPercent(progress)} · ${formatFileSize(sizeBytes)}`
@@ -34,6 +36,7 @@ export function SavedAreaRow({ area, onRemove }: { area: SavedArea; onRemove?: (
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
+  const unitSystem = useUnitSystem();
   const coverage = useAppSelector(selectCoverage);
   const { id, name, bounds, status } = area;
   const isSaved = status === 'saved';
@@ -44,7 +47,7 @@ export function SavedAreaRow({ area, onRemove }: { area: SavedArea; onRemove?: (
       <ListRow
         icon={isSaved ? Check : Download}
         title={name}
-        subtitle={describeStatus(area, isOnline)}
+        subtitle={describeStatus(area, isOnline, unitSystem)}
         subtitleColor={hasFailed ? 'error' : undefined}
         trailing={
           onRemove && (

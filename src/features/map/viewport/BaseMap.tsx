@@ -5,13 +5,15 @@ import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanim
 import type { StreetLabel } from '../../../api/generated';
 import type { Size } from '../../../components/useMeasuredSize';
 import { searchWorldLabels } from '../lib/baseMap';
-import { type Camera, getScreenOffset, getVisibleBounds } from '../lib/camera';
+import { type Camera, getPointAtOffset, getScreenOffset, getVisibleBounds, MIN_LOCAL_ZOOM } from '../lib/camera';
 import { placeLabels } from '../lib/placeLabels';
-import { containsPoint, TILE_SIZE } from '../lib/projection';
+import { isUnderPlan } from '../lib/planFrame';
+import { containsPoint, type Point, TILE_SIZE } from '../lib/projection';
 import { getMountKey, hasStreets } from '../lib/streetTiles';
 import { listTiles, WORLD_TILE_ZOOMS } from '../lib/tiles';
 import { BaseMapLabel } from './BaseMapLabel';
 import { readCamera, type ReadonlyCamera } from './sharedCamera';
+import { SitePlanImage, type SitePlanLayer } from './SitePlanImage';
 import { StreetTile } from './StreetTile';
 import { TileFrame } from './TileFrame';
 import { MOUNT_MARGIN, PAN_STEP } from './useMapCamera';
@@ -23,6 +25,12 @@ export interface LayerProps {
   view: Camera;
   size: Size;
   streets: StreetLayer;
+}
+
+interface Props extends LayerProps {
+  plan?: SitePlanLayer;
+  /** In screen points. Controls would cover the names in this strip, so it shows none. */
+  topInset: number;
 }
 
 function roundToTile(value: number, zoom: number): number {
@@ -61,19 +69,23 @@ function usePlacedLabels(candidates: StreetLabel[], zoom: number): StreetLabel[]
   return labels;
 }
 
-/** The world, the streets over it, and the names of both. */
-export const BaseMap = memo(function BaseMap({ camera, view, size, streets }: LayerProps) {
+/** From the bottom: the world, the streets, the site plan and the names. */
+export const BaseMap = memo(function BaseMap({ camera, view, size, streets, plan, topInset }: Props) {
+  const insetOffset = topInset - size.height / 2;
+  const minLabelY = useDerivedValue(() => getPointAtOffset(readCamera(camera), { x: 0, y: insetOffset }).y);
   const { origin, remainder } = useLayerOrigin(camera);
   const worldTiles = listTiles(
     getVisibleBounds(view, size, MOUNT_MARGIN),
     Math.max(Math.round(view.zoom), WORLD_TILE_ZOOMS[0]),
   );
+  // A plan has its own names, and hides the streets that these would name.
+  const isBesidePlan = (label: Point) => !plan?.savedPlan || !isUnderPlan(plan.savedPlan, label);
   const labelBounds = getVisibleBounds(view, size, PAN_STEP);
   const worldLabels = searchWorldLabels(labelBounds, view.zoom).filter(
-    label => !hasStreets(streets.shownTiles, label),
+    label => !hasStreets(streets.shownTiles, label) && (view.zoom < MIN_LOCAL_ZOOM || isBesidePlan(label)),
   );
   const streetLabels = usePlacedLabels(
-    streets.labels.filter(label => containsPoint(labelBounds, label)),
+    streets.labels.filter(label => containsPoint(labelBounds, label)).filter(isBesidePlan),
     view.zoom,
   );
 
@@ -89,8 +101,9 @@ export const BaseMap = memo(function BaseMap({ camera, view, size, streets }: La
           <StreetTile {...tile} canDownload={streets.canDownload} onResult={streets.setResult} />
         </TileFrame>
       ))}
+      {plan && <SitePlanImage camera={origin} {...plan} />}
       {[...worldLabels, ...streetLabels].map(label => (
-        <BaseMapLabel key={`${label.x}_${label.y}_${label.kind}`} camera={origin} label={label} />
+        <BaseMapLabel key={`${label.x}_${label.y}_${label.kind}`} camera={origin} label={label} minY={minLabelY} />
       ))}
     </Animated.View>
   );

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
 import { fonts } from '../../../theme/typography';
 import {
@@ -22,9 +23,13 @@ const HALO_PADDING = 4;
 interface Props {
   camera: ReadonlyCamera;
   label: MapLabel;
+  /** In projected units. A label further north is hidden. */
+  minY: DerivedValue<number>;
 }
 
-export const BaseMapLabel = memo(function BaseMapLabel({ camera, label }: Props) {
+export const BaseMapLabel = memo(function BaseMapLabel({ camera, label, minY }: Props) {
+  const { y } = label;
+  const isHidden = useDerivedValue(() => y < minY.get());
   const colors = useMapColors();
   const { fontSize, symbol, isUpperCase } = getLabelLayout(label.kind);
   const { color: colorName, icon: Glyph, isIconFilled } = LABEL_APPEARANCES[label.kind];
@@ -33,7 +38,7 @@ export const BaseMapLabel = memo(function BaseMapLabel({ camera, label }: Props)
   const outline = { borderColor: color, backgroundColor: colors.land };
 
   return (
-    <Anchor camera={camera} point={label}>
+    <Anchor camera={camera} point={label} isHidden={isHidden}>
       {symbol === 'dot' && <View style={[styles.dot, outline]} />}
       {Glyph && (
         <View style={[styles.icon, { backgroundColor: color }]}>

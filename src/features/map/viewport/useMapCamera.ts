@@ -11,7 +11,6 @@ export const PAN_STEP = 96;
 /** In screen points. Leaves React half a step of panning to mount the next tiles. */
 export const MOUNT_MARGIN = 1.5 * PAN_STEP;
 const ZOOM_STEP = 0.25;
-const WORLD_CAMERA: Camera = { x: 0.47, y: 0.51, zoom: 2.25 };
 
 function floorZoom(zoom: number): number {
   'worklet';
@@ -22,12 +21,12 @@ function floorZoom(zoom: number): number {
  * `camera` changes each frame, on the UI thread. `view` follows it in steps, and selects which tiles,
  * labels and markers are mounted.
  */
-export function useMapCamera() {
-  const x = useSharedValue(WORLD_CAMERA.x);
-  const y = useSharedValue(WORLD_CAMERA.y);
-  const zoom = useSharedValue(WORLD_CAMERA.zoom);
+export function useMapCamera(getInitialView: () => Camera) {
+  const [view, setView] = useState(getInitialView);
+  const x = useSharedValue(view.x);
+  const y = useSharedValue(view.y);
+  const zoom = useSharedValue(view.zoom);
   const camera: SharedCamera = useMemo(() => ({ x, y, zoom }), [x, y, zoom]);
-  const [view, setView] = useState(WORLD_CAMERA);
   const reportedView = useSharedValue(view);
 
   useAnimatedReaction(

@@ -61,7 +61,7 @@ export function precedesOwnKeys(keys: StoredRoomKeys, envelope: string): boolean
 }
 
 export function isGrantableKind(kind: Payload['kind']): boolean {
-  return kind === 'pin' || kind === 'document';
+  return kind === 'pin' || kind === 'site' || kind === 'document';
 }
 
 /** An epoch of release 1.0 whose roster is not available excludes nobody. */

@@ -1,0 +1,101 @@
+import Focus from 'lucide-react-native/icons/focus';
+import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { getErrorMessage } from '../../../api/errorMessages';
+import { useAppDispatch } from '../../../app/redux';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { DiscardGuard } from '../../../components/DiscardGuard';
+import { InlineError } from '../../../components/InlineError';
+import { SegmentedControl } from '../../../components/SegmentedControl';
+import { Text } from '../../../components/Text';
+import { makeStyles } from '../../../theme/theme';
+import { useRoom } from '../../base/rooms/RoomContext';
+import { formatDistance } from '../lib/distance';
+import { type PlanFrame, toPlacement } from '../lib/planFrame';
+import { useUnitSystem } from '../useUnitSystem';
+import { MoveControl, RotationControl, SizeControl } from './AlignmentControls';
+import { sendSitePlan } from './siteThunks';
+import type { PlanDraft } from './useSitePlan';
+
+const TOOL_OPTIONS = [
+  { value: 'map', label: 'Map' },
+  { value: 'move', label: 'Move' },
+  { value: 'size', label: 'Size' },
+  { value: 'rotate', label: 'Rotate' },
+] as const;
+
+/** With `map`, gestures move the camera. With every other tool they move the plan. */
+export type AlignmentTool = (typeof TOOL_OPTIONS)[number]['value'];
+
+interface Props {
+  draft: PlanDraft;
+  tool: AlignmentTool;
+  zoom: number;
+  onToolChange: (tool: AlignmentTool) => void;
+  onFrameChange: (frame: PlanFrame) => void;
+  onMoveToView: () => void;
+  onClose: () => void;
+}
+
+/** Aligns a plan with one finger or a screen reader, and saves it. `children` are the last row. */
+export function AlignmentPanel({ draft, tool, zoom, onToolChange, onFrameChange, onMoveToView, onClose, children }: PropsWithChildren<Props>) {
+  const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const roomId = useRoom().id;
+  const unitSystem = useUnitSystem();
+  const uploadRef = useRef<AbortController>(null);
+  const [isSaving, setIsSaving] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const placement = toPlacement(draft.frame);
+  const controlProps = { frame: draft.frame, onChange: onFrameChange };
+  const buttonProps = { size: 'compact', maxFontSizeMultiplier: 1.4 } as const;
+  const hints = {
+    map: 'Move the map until it shows your site',
+    move: 'Drag, pinch or twist the plan',
+    size: `The longer side is ${formatDistance(placement.sizeM, unitSystem)}`,
+    rotate: `Turned by ${Math.round(placement.rotationDeg)}°`,
+  };
+
+  useEffect(() => () => uploadRef.current?.abort(), []);
+
+  async function savePlan() {
+    uploadRef.current = new AbortController();
+    setIsSaving(true);
+    setErrorMessage(undefined);
+    try {
+      await dispatch(sendSitePlan(roomId, draft.source, placement, uploadRef.current.signal));
+      onClose();
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
+      setIsSaving(false);
+    }
+  }
+
+  return (
+    <Card style={styles.card}>
+      <Text role="status" variant="label" align="center" maxFontSizeMultiplier={1.3}>
+        {hints[tool]}
+      </Text>
+      <SegmentedControl label="Align the site plan" options={TOOL_OPTIONS} value={tool} onChange={onToolChange} />
+      {tool === 'map' && <Button {...buttonProps} label="Put the plan here" icon={Focus} variant="tonal" onPress={onMoveToView} />}
+      {tool === 'move' && <MoveControl {...controlProps} zoom={zoom} />}
+      {tool === 'size' && <SizeControl {...controlProps} />}
+      {tool === 'rotate' && <RotationControl {...controlProps} />}
+      <InlineError message={errorMessage} />
+      <View style={styles.buttons}>
+        <Button {...buttonProps} label="Cancel" variant="secondary" style={styles.button} onPress={onClose} />
+        <Button {...buttonProps} label="Save plan" isLoading={isSaving} style={styles.button} onPress={() => void savePlan()} />
+      </View>
+      {children}
+      <DiscardGuard hasChanges />
+    </Card>
+  );
+}
+
+const useStyles = makeStyles(({ radius, spacing }) => ({
+  card: { gap: spacing.sm, padding: spacing.md, paddingBottom: 0, borderRadius: radius.sheet },
+  buttons: { flexDirection: 'row', gap: spacing.sm, marginBottom: -spacing.sm },
+  button: { flex: 1 },
+}));
