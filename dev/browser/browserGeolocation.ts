@@ -7,7 +7,8 @@ export const browserGeolocation: Geolocation = {
   // A browser prompts when the watch starts.
   requestPermission: () => Promise.resolve(),
   watchPosition(observer, signal) {
-    const startWatch = () => navigator.geolocation.watchPosition(...createPositionCallbacks(observer));
+    const startWatch = () =>
+      navigator.geolocation.watchPosition(...createPositionCallbacks(observer));
     let watchId = startWatch();
     const timer = setInterval(() => {
       navigator.geolocation.clearWatch(watchId);

@@ -1,7 +1,13 @@
 import { captureLoadingAndError, captureScreen } from '../support/captureScreen.js';
 import { test } from '../support/chat.js';
 import { dismissSheet } from '../support/dismissSheet.js';
-import { getLocationOptions, longPressMap, openMap, selectLocationMode, sharePosition } from '../support/map.js';
+import {
+  getLocationOptions,
+  longPressMap,
+  openMap,
+  selectLocationMode,
+  sharePosition,
+} from '../support/map.js';
 
 const OWN_POSITION = { lat: -31.9505, lng: 115.8262 };
 const CREW = [

@@ -4,7 +4,14 @@ import { writeStreetArchive } from '../../server/test/streetArchives.js';
 import { captureScreen, captureState } from '../support/captureScreen.js';
 import { test } from '../support/chat.js';
 import { dismissSheet } from '../support/dismissSheet.js';
-import { dragSheetUp, getLocationOptions, openMap, pickSitePlan, selectLocationMode, sharePosition } from '../support/map.js';
+import {
+  dragSheetUp,
+  getLocationOptions,
+  openMap,
+  pickSitePlan,
+  selectLocationMode,
+  sharePosition,
+} from '../support/map.js';
 
 const CENTER = { lat: 43.7712, lng: 11.2535 };
 const CREW = [
@@ -18,11 +25,16 @@ test.use({
 
 test('a festival site', async ({ server, openPhone }) => {
   const host = await server.createUser({ displayName: 'Alex' });
-  const members = await Promise.all(CREW.map(({ displayName }) => server.createUser({ displayName })));
+  const members = await Promise.all(
+    CREW.map(({ displayName }) => server.createUser({ displayName })),
+  );
   const room = await host.createRoom({ members });
   await seedSite(server.context, room.id, host.id, CENTER);
   await Promise.all(members.map((member, index) => sharePosition(member, room.id, CREW[index])));
-  await members[0].post(`/rooms/${room.id}/meet-pins`, { label: 'Gate B', ...getPlanCoordinates(CENTER, 965, 330) });
+  await members[0].post(`/rooms/${room.id}/meet-pins`, {
+    label: 'Gate B',
+    ...getPlanCoordinates(CENTER, 965, 330),
+  });
   const phone = await openPhone(host, getLocationOptions(getPlanCoordinates(CENTER, 500, 800)));
   await openMap(phone, room);
   await selectLocationMode(phone, 'Exact');

@@ -1,5 +1,12 @@
 import { expect, setUpSuite, test } from '../support/fixtures.js';
-import { dragSheetUp, getLocationOptions, longPressMap, openMap, selectLocationMode, sharePosition } from '../support/map.js';
+import {
+  dragSheetUp,
+  getLocationOptions,
+  longPressMap,
+  openMap,
+  selectLocationMode,
+  sharePosition,
+} from '../support/map.js';
 
 const POSITION = { lat: -31.9487654, lng: 115.8262345 };
 

@@ -11,7 +11,12 @@ async function expectSite(phone) {
   await expect.poll(() => image.evaluate(element => element.naturalWidth)).toBe(2000);
 }
 
-test("an encrypted room's site reaches a later member", async ({ server, encryptedRoom, openPhone, tcpProxy }) => {
+test("an encrypted room's site reaches a later member", async ({
+  server,
+  encryptedRoom,
+  openPhone,
+  tcpProxy,
+}) => {
   const { host, room, addMember } = encryptedRoom;
   const hostPhone = await openPhone(host);
   await openMap(hostPhone, room);
@@ -43,4 +48,26 @@ test("an encrypted room's site reaches a later member", async ({ server, encrypt
     await phone.openTab('Map');
     await expectSite(phone);
   });
+});
+
+test('a drag moves the plan that a host is aligning', async ({ server, openPhone }) => {
+  const host = await server.createUser();
+  const room = await host.createRoom();
+  await host.post(`/rooms/${room.id}/site-points`, { label: LABEL, lat: 43.77, lng: 11.25 });
+  const phone = await openPhone(host);
+  const { mouse } = phone.page;
+  await openMap(phone, room);
+  await pickSitePlan(phone);
+  await phone.getButton('Move east').waitFor();
+
+  await mouse.move(150, 300);
+  await mouse.down();
+  await mouse.move(250, 300, { steps: 10 });
+  await mouse.up();
+  await phone.getButton('Save plan').click();
+
+  // 100 points at street zoom are 0.003° of longitude.
+  await expect
+    .poll(async () => (await host.get(`/rooms/${room.id}/map`)).body.site.plan?.placement.lng ?? 0)
+    .toBeCloseTo(11.253, 3);
 });

@@ -23,7 +23,8 @@ export function getPlanCoordinates(center: Coordinates, x: number, y: number): C
   const degreesPerUnit = SITE_SIZE_M / PLAN_HEIGHT / METERS_PER_DEGREE;
   return {
     lat: center.lat - (y - PLAN_HEIGHT / 2) * degreesPerUnit,
-    lng: center.lng + ((x - PLAN_WIDTH / 2) * degreesPerUnit) / Math.cos((center.lat * Math.PI) / 180),
+    lng:
+      center.lng + ((x - PLAN_WIDTH / 2) * degreesPerUnit) / Math.cos((center.lat * Math.PI) / 180),
   };
 }
 

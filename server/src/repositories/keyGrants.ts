@@ -15,7 +15,10 @@ const ITEM_SOURCES = {
   },
   pin: { table: meetPins, envelope: sql<string | null>`${meetPins.content} ->> 'envelope'` },
   sitePlan: { table: sitePlans, envelope: sql<string | null>`${sitePlans.content} ->> 'envelope'` },
-  sitePoint: { table: sitePoints, envelope: sql<string | null>`${sitePoints.content} ->> 'envelope'` },
+  sitePoint: {
+    table: sitePoints,
+    envelope: sql<string | null>`${sitePoints.content} ->> 'envelope'`,
+  },
 };
 
 export async function listEncryptedItems(

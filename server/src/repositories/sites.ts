@@ -17,7 +17,10 @@ export async function upsertSitePlan(
   db: Database,
   plan: typeof sitePlans.$inferInsert,
 ): Promise<void> {
-  await db.insert(sitePlans).values(plan).onConflictDoUpdate({ target: sitePlans.roomId, set: plan });
+  await db
+    .insert(sitePlans)
+    .values(plan)
+    .onConflictDoUpdate({ target: sitePlans.roomId, set: plan });
 }
 
 export function listSitePoints(db: Database, roomId: string) {

@@ -3,8 +3,8 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { createFirstRoomKey } from '../../test/roomKeys.js';
 import { startTestServer } from '../../test/startTestServer.js';
 import { uploadImage } from '../../test/uploadImage.js';
-import { deleteAccount } from '../services/accounts/accountDeletion.js';
 import { updateMembership } from '../repositories/memberships.js';
+import { deleteAccount } from '../services/accounts/accountDeletion.js';
 import { MAX_SITE_POINT_COUNT } from '../services/map/sites.js';
 
 const PLACEMENT = { lat: 43.77, lng: 11.25, sizeM: 800, rotationDeg: 12 };

@@ -51,7 +51,11 @@ export const newMeetPinSchema = z
 export const meetPinParamsSchema = roomParamsSchema.extend({ pinId: idSchema });
 
 export const roomMapSchema = z
-  .object({ locations: z.array(storedLocationSchema), pins: z.array(storedMeetPinSchema), site: siteSchema })
+  .object({
+    locations: z.array(storedLocationSchema),
+    pins: z.array(storedMeetPinSchema),
+    site: siteSchema,
+  })
   .meta({ id: 'RoomMap' });
 
 export const locationModeUpdateSchema = z

@@ -40,7 +40,10 @@ async function openMap({ permissions = ['view', 'useMap', 'editRoom'] } = {}) {
   const runtime = await createTestRuntime(
     { fileStore },
     {
-      'GET /rooms': { items: [{ ...testRoom, mode: 'conference', membership, permissions }], nextCursor: null },
+      'GET /rooms': {
+        items: [{ ...testRoom, mode: 'conference', membership, permissions }],
+        nextCursor: null,
+      },
       [`GET ${ROOM_PATH}/members`]: {
         items: [testUser, MAYA].map(user => ({ ...membership, userId: user.id, user })),
         nextCursor: null,
@@ -57,7 +60,9 @@ async function openMap({ permissions = ['view', 'useMap', 'editRoom'] } = {}) {
   dispatchAction(routeRequested({ name: 'Room', params: { roomId: testRoom.id, screen: 'Map' } }));
   render(<App {...runtime} />);
   await advanceTime();
-  fireEvent(screen.getByTestId('map-area'), 'layout', { nativeEvent: { layout: { width: 390, height: 760 } } });
+  fireEvent(screen.getByTestId('map-area'), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 760 } },
+  });
   dispatchAction(positionMeasured({ ...POSITION, measuredAtMs: Date.now() }));
   await advanceTime();
   return { ...runtime.dependencies, dispatchAction };
@@ -94,7 +99,9 @@ describe('a selected person', () => {
 
     await pressElement(screen.getByLabelText('Talk'));
 
-    expect(http.request).toHaveBeenLastCalledWith(expect.objectContaining({ url: expect.stringContaining(MAYA.id) }));
+    expect(http.request).toHaveBeenLastCalledWith(
+      expect.objectContaining({ url: expect.stringContaining(MAYA.id) }),
+    );
   });
 });
 
@@ -125,7 +132,11 @@ describe('the site', () => {
     await pressElement(screen.getByLabelText('Site point: Gate A'));
     await pressElement(screen.getByLabelText('Directions'));
 
-    expect(services.geolocation.openDirections).toHaveBeenCalledWith({ lat: 43.769, lng: 11.25, label: 'Gate A' });
+    expect(services.geolocation.openDirections).toHaveBeenCalledWith({
+      lat: 43.769,
+      lng: 11.25,
+      label: 'Gate A',
+    });
   });
 
   it('offers a member no editing', async () => {
@@ -144,10 +155,15 @@ describe('the site', () => {
     await pressElement(screen.getByText('Align on the map'));
     await pressElement(screen.getByText('Rotate'));
 
-    fireEvent(screen.getByLabelText('Rotation'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    fireEvent(screen.getByLabelText('Rotation'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
     await pressElement(screen.getByText('Save plan'));
 
     const [{ data }] = http.request.mock.calls.find(([{ url }]) => url.endsWith('/site-plan'));
-    expect(data).toMatchObject({ imageUrl: PLAN.image.url, placement: { sizeM: expect.closeTo(800), rotationDeg: expect.closeTo(5) } });
+    expect(data).toMatchObject({
+      imageUrl: PLAN.image.url,
+      placement: { sizeM: expect.closeTo(800), rotationDeg: expect.closeTo(5) },
+    });
   });
 });

@@ -17,7 +17,9 @@ export const selectVisibleMeetPins = createSelector(
 );
 
 /** The plan and the points, in the server's form. */
-export const selectSiteItems = createSelector([selectSite], ({ plan, points }) => (plan ? [plan, ...points] : points));
+export const selectSiteItems = createSelector([selectSite], ({ plan, points }) =>
+  plan ? [plan, ...points] : points,
+);
 
 const selectQueuedModes = (state: RootState) => state.map.queuedModes;
 

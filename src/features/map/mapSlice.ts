@@ -126,14 +126,14 @@ export const mapSlice = createSlice({
       })
       .addCase(roomsRemoved, (state, { payload: roomIds }) => {
         for (const roomId of roomIds) {
- delete state.pinsByRoomId[roomId];
- delete state.sitesByRoomId[roomId];
- }
+          delete state.pinsByRoomId[roomId];
+          delete state.sitesByRoomId[roomId];
+        }
       })
       .addMatcher(getRoomMap.matchFulfilled, (state, { meta, payload }) => {
         const { roomId } = meta.arg.originalArgs;
- state.pinsByRoomId[roomId] = payload.pins;
- state.sitesByRoomId[roomId] = payload.site;
+        state.pinsByRoomId[roomId] = payload.pins;
+        state.sitesByRoomId[roomId] = payload.site;
       })
       .addMatcher(
         isAnyOf(setLocationMode.matchFulfilled, setLocationMode.matchRejected),

@@ -4,7 +4,16 @@ import { useStore } from 'react-redux';
 import type { RootState } from '../../app/redux';
 import type { Size } from '../../components/useMeasuredSize';
 import { useRoom } from '../base/rooms/RoomContext';
-import { alignCamera, type Camera, fitCamera, getInsetCenter, type Insets, MAX_ZOOM, STREET_ZOOM, zoomCamera } from './lib/camera';
+import {
+  alignCamera,
+  type Camera,
+  fitCamera,
+  getInsetCenter,
+  type Insets,
+  MAX_ZOOM,
+  STREET_ZOOM,
+  zoomCamera,
+} from './lib/camera';
 import type { MapItem } from './lib/mapItems';
 import type { ReadablePlan } from './lib/readableSite';
 import { getTimeZoneCamera, listStartCircles } from './lib/startView';
@@ -26,7 +35,9 @@ interface Options {
 
 function fitStartView({ items, plan, size, insets }: Options): Camera | undefined {
   const circles = listStartCircles(items, plan);
-  return circles.length > 0 ? fitCamera(circles, size, insets, plan ? MAX_ZOOM : STREET_ZOOM) : undefined;
+  return circles.length > 0
+    ? fitCamera(circles, size, insets, plan ? MAX_ZOOM : STREET_ZOOM)
+    : undefined;
 }
 
 /** The camera starts at the site, the people, the last view or the phone's time zone. */
@@ -45,12 +56,18 @@ export function useCameraTracking(options: Options) {
 
   function findTargetCamera(): Camera | undefined {
     if (trackedItem?.radius === 0) {
-      return alignCamera(trackedItem, getInsetCenter(insets), Math.max(camera.zoom.get(), STREET_ZOOM));
+      return alignCamera(
+        trackedItem,
+        getInsetCenter(insets),
+        Math.max(camera.zoom.get(), STREET_ZOOM),
+      );
     }
     if (!target || target.type === 'item') {
       return trackedItem && fitCamera([trackedItem], size, insets);
     }
-    return target.type === 'all' && items.length > 0 ? fitCamera(items, size, insets) : fitStartView(options);
+    return target.type === 'all' && items.length > 0
+      ? fitCamera(items, size, insets)
+      : fitStartView(options);
   }
 
   const moveToTarget = useEffectEvent(() => {
@@ -63,7 +80,16 @@ export function useCameraTracking(options: Options) {
   // The whole group is fitted again when someone appears or leaves, not with each step they take.
   useEffect(
     () => moveToTarget(),
-    [target, items.length, plan?.id, trackedItem?.x, trackedItem?.y, size.width, size.height, insets.bottom],
+    [
+      target,
+      items.length,
+      plan?.id,
+      trackedItem?.x,
+      trackedItem?.y,
+      size.width,
+      size.height,
+      insets.bottom,
+    ],
   );
 
   // The view is stored as plaintext, and would tell where an encrypted room's members are.
@@ -71,7 +97,10 @@ export function useCameraTracking(options: Options) {
     if (isEncrypted) {
       return undefined;
     }
-    const timer = setTimeout(() => store.dispatch(viewSettled(readCamera(camera))), VIEW_SAVE_DELAY_MS);
+    const timer = setTimeout(
+      () => store.dispatch(viewSettled(readCamera(camera))),
+      VIEW_SAVE_DELAY_MS,
+    );
     return () => clearTimeout(timer);
   }, [store, camera, view, isEncrypted]);
 

@@ -26,10 +26,16 @@ export function useSharedItems(roomId: string) {
   const siteItems = useAppSelector(state => selectSiteItems(state, roomId));
   const locations = mapQuery.currentData?.locations;
 
-  const { plan, points } = useMemo(() => toReadableSite(site, decryptionContext), [site, decryptionContext]);
+  const { plan, points } = useMemo(
+    () => toReadableSite(site, decryptionContext),
+    [site, decryptionContext],
+  );
   const items = useMemo(() => {
     const readableMap = toReadableMap({ pins, locations: locations ?? [] }, decryptionContext);
-    return [...listSharedItems(readableMap, members, viewerId, nowMs), ...points.map(createSitePointItem)];
+    return [
+      ...listSharedItems(readableMap, members, viewerId, nowMs),
+      ...points.map(createSitePointItem),
+    ];
   }, [pins, points, locations, decryptionContext, members, viewerId, nowMs]);
   const lockedUserIds = (locations ?? [])
     .filter(location => location.userId !== viewerId && isLockedItem(decryptionContext, location))

@@ -60,18 +60,27 @@ export const sitePlans = pgTable(
   'site_plans',
   {
     id: uuid().primaryKey(),
-    roomId: uuid().notNull().references(() => rooms.id, { onDelete: 'cascade' }),
-    fileId: uuid().notNull().references(() => files.id, { onDelete: 'cascade' }),
+    roomId: uuid()
+      .notNull()
+      .references(() => rooms.id, { onDelete: 'cascade' }),
+    fileId: uuid()
+      .notNull()
+      .references(() => files.id, { onDelete: 'cascade' }),
     content: jsonb().$type<SitePlanContent>().notNull(),
   },
-  table => [unique('site_plans_room_key').on(table.roomId), index('site_plans_file_index').on(table.fileId)],
+  table => [
+    unique('site_plans_room_key').on(table.roomId),
+    index('site_plans_file_index').on(table.fileId),
+  ],
 );
 
 export const sitePoints = pgTable(
   'site_points',
   {
     id: uuid().primaryKey().defaultRandom(),
-    roomId: uuid().notNull().references(() => rooms.id, { onDelete: 'cascade' }),
+    roomId: uuid()
+      .notNull()
+      .references(() => rooms.id, { onDelete: 'cascade' }),
     content: jsonb().$type<PointContent>().notNull(),
     createdAt: timestamptz().notNull(),
   },

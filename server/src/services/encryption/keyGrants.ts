@@ -19,8 +19,8 @@ export async function listGrantableItems(
         ...documents,
         ...(await keyGrantRepository.listEncryptedItems(db, roomId, 'pin')),
         ...(await keyGrantRepository.listEncryptedItems(db, roomId, 'emergency')),
-...(await keyGrantRepository.listEncryptedItems(db, roomId, 'sitePlan')),
-...(await keyGrantRepository.listEncryptedItems(db, roomId, 'sitePoint')),
+        ...(await keyGrantRepository.listEncryptedItems(db, roomId, 'sitePlan')),
+        ...(await keyGrantRepository.listEncryptedItems(db, roomId, 'sitePoint')),
       ]
     : documents;
 }

@@ -109,7 +109,10 @@ export function createSitePoint(
   return changeSite(context, userId, roomId, async (transaction, { room }) => {
     await requireRoomEncryption(transaction, room, newPoint);
     if ((await siteRepository.countSitePoints(transaction, roomId)) >= MAX_SITE_POINT_COUNT) {
-      throw new ApiError('too_many_site_points', `Room ${roomId} has ${MAX_SITE_POINT_COUNT} site points`);
+      throw new ApiError(
+        'too_many_site_points',
+        `Room ${roomId} has ${MAX_SITE_POINT_COUNT} site points`,
+      );
     }
     await siteRepository.insertSitePoint(transaction, {
       roomId,

@@ -48,15 +48,28 @@ export const rows: PermissionRow[] = [
     allowed: MODERATORS,
     prepare: createMeetPin,
   },
-  { name: 'setSitePlan', allowed: MODERATORS, input: { placement: { ...POSITION, sizeM: 800, rotationDeg: 0 } }, prepare: uploadPlanImage },
+  {
+    name: 'setSitePlan',
+    allowed: MODERATORS,
+    input: { placement: { ...POSITION, sizeM: 800, rotationDeg: 0 } },
+    prepare: uploadPlanImage,
+  },
   {
     name: 'setEncryptedSitePlan',
     room: { encrypted: true },
     allowed: MODERATORS,
-    prepare: async fixture => ({ ...(await uploadPlanImage(fixture)), ...(await createEnvelope(fixture)) }),
+    prepare: async fixture => ({
+      ...(await uploadPlanImage(fixture)),
+      ...(await createEnvelope(fixture)),
+    }),
   },
   { name: 'deleteSitePlan', allowed: MODERATORS },
   { name: 'createSitePoint', allowed: MODERATORS, input: MEET_PIN },
-  { name: 'createEncryptedSitePoint', room: { encrypted: true }, allowed: MODERATORS, prepare: createEnvelope },
+  {
+    name: 'createEncryptedSitePoint',
+    room: { encrypted: true },
+    allowed: MODERATORS,
+    prepare: createEnvelope,
+  },
   { name: 'deleteSitePoint', allowed: MODERATORS, prepare: createSitePoint },
 ];

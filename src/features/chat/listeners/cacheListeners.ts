@@ -15,7 +15,9 @@ function listReferencedFileKeys({ chat, drafts, map, outbox }: RootState): strin
     ...messages.flatMap(message => message.attachments.map(toStoredFile)),
     ...Object.values(drafts.byRoomId).flatMap(draft => draft.files),
     ...outbox.messages.flatMap(message => message.files),
-    ...Object.values(map.sitesByRoomId).flatMap(site => (site?.plan ? toStoredFile(site.plan.image) : [])),
+    ...Object.values(map.sitesByRoomId).flatMap(site =>
+      site?.plan ? toStoredFile(site.plan.image) : [],
+    ),
   ];
   return files.map(file => file.key);
 }

@@ -5,11 +5,7 @@ import Svg from 'react-native-svg';
 import { getVisibleBounds, MIN_LOCAL_ZOOM } from '../lib/camera';
 import { clusterItems } from '../lib/clusterPoints';
 import type { MapItem, MemberItem } from '../lib/mapItems';
-import {
-  containsPoint,
-  getWorldSize,
-  projectCoordinates,
-} from '../lib/projection';
+import { containsPoint, getWorldSize, projectCoordinates } from '../lib/projection';
 import { hasStreets } from '../lib/streetTiles';
 import { useUnitSystem } from '../useUnitSystem';
 import { Anchor } from '../viewport/Anchor';
@@ -62,7 +58,8 @@ export function MapCanvas({
   const { width, height } = size;
   const isLocal = view.zoom >= MIN_LOCAL_ZOOM;
   const pin = items.find(item => item.type === 'pin');
-  const selectedItem = selectedIds.length === 1 ? items.find(({ id }) => id === selectedIds[0]) : undefined;
+  const selectedItem =
+    selectedIds.length === 1 ? items.find(({ id }) => id === selectedIds[0]) : undefined;
   const destination = selectedItem ?? pin;
 
   const isNearViewport = (item: MapItem) =>
@@ -70,7 +67,9 @@ export function MapCanvas({
       getVisibleBounds(view, size, MOUNT_MARGIN + item.radius * getWorldSize(view.zoom)),
       item,
     );
-  const clusters = clusterItems(items, view.zoom, selectedItem?.id).filter(([item]) => isNearViewport(item));
+  const clusters = clusterItems(items, view.zoom, selectedItem?.id).filter(([item]) =>
+    isNearViewport(item),
+  );
   // Members in one cell share a circle. Stacked, their fills would hide the map.
   const areasByCell = new Map(
     areas.filter(isNearViewport).map(area => [`${area.x}_${area.y}`, area]),
@@ -91,7 +90,14 @@ export function MapCanvas({
         testID="map"
         style={[styles.canvas, { backgroundColor: isLocal ? colors.land : colors.water }]}
       >
-        <BaseMap camera={camera} view={view} size={size} streets={streets} plan={plan} topInset={LABEL_TOP_INSET} />
+        <BaseMap
+          camera={camera}
+          view={view}
+          size={size}
+          streets={streets}
+          plan={plan}
+          topInset={LABEL_TOP_INSET}
+        />
         <View aria-hidden style={styles.overlay}>
           <Svg
             width={width}
@@ -102,18 +108,30 @@ export function MapCanvas({
             {[...areasByCell].map(([cell, area]) => (
               <ApproximateArea key={cell} camera={camera} item={area} />
             ))}
-            {isLocal && ownItem && destination && <BearingLine camera={camera} from={ownItem} to={destination} />}
+            {isLocal && ownItem && destination && (
+              <BearingLine camera={camera} from={ownItem} to={destination} />
+            )}
           </Svg>
           {rings && <RangeRingLabels camera={camera} rings={rings} />}
         </View>
         {clusters.map(cluster => (
           <Anchor key={cluster[0].id} camera={camera} point={cluster[0]}>
-            <Marker cluster={cluster} isSelected={cluster[0] === selectedItem} onPress={() => onSelect(cluster.map(({ id }) => id))} />
+            <Marker
+              cluster={cluster}
+              isSelected={cluster[0] === selectedItem}
+              onPress={() => onSelect(cluster.map(({ id }) => id))}
+            />
           </Anchor>
         ))}
         {newPoint && (
           <Anchor camera={camera} point={projectCoordinates(newPoint.coordinates)}>
-            {newPoint.type === 'pin' ? <View style={styles.newPin}><MeetPinSymbol /></View> : <SitePointSymbol />}
+            {newPoint.type === 'pin' ? (
+              <View style={styles.newPin}>
+                <MeetPinSymbol />
+              </View>
+            ) : (
+              <SitePointSymbol />
+            )}
           </Anchor>
         )}
       </View>

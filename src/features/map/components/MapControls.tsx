@@ -27,10 +27,21 @@ interface Props extends LayerProps {
 }
 
 /** One row along the top of the map. */
-export function MapControls({ camera, view, size, streets, viewCenter, onLocate, onFit, onZoom }: Props) {
+export function MapControls({
+  camera,
+  view,
+  size,
+  streets,
+  viewCenter,
+  onLocate,
+  onFit,
+  onZoom,
+}: Props) {
   const styles = useStyles();
   const needsSurroundings =
-    size.width >= MIN_SURROUNDINGS_WIDTH && view.zoom >= MIN_SURROUNDINGS_ZOOM && !hasStreets(streets.shownTiles, viewCenter);
+    size.width >= MIN_SURROUNDINGS_WIDTH &&
+    view.zoom >= MIN_SURROUNDINGS_ZOOM &&
+    !hasStreets(streets.shownTiles, viewCenter);
 
   return (
     <View style={styles.container}>
@@ -42,7 +53,9 @@ export function MapControls({ camera, view, size, streets, viewCenter, onLocate,
         {needsSurroundings && <SurroundingsChip {...viewCenter} />}
         <View style={styles.group}>
           <StreetsButton camera={camera} size={size} streets={streets} />
-          {onFit && <IconButton icon={Scan} label="Show everyone" variant="plain" onPress={onFit} />}
+          {onFit && (
+            <IconButton icon={Scan} label="Show everyone" variant="plain" onPress={onFit} />
+          )}
           <IconButton icon={LocateFixed} label="Centre on me" variant="plain" onPress={onLocate} />
         </View>
       </View>
@@ -56,7 +69,18 @@ export function MapControls({ camera, view, size, streets, viewCenter, onLocate,
 }
 
 const useStyles = makeStyles(({ radius, raisedSurface, spacing }) => ({
-  container: { gap: spacing.sm, paddingTop: spacing.sm, paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
-  row: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between', gap: spacing.sm, pointerEvents: 'box-none' },
+  container: {
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+    paddingHorizontal: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
   group: { ...raisedSurface, flexDirection: 'row', borderRadius: radius.pill },
 }));

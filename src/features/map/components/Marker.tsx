@@ -53,7 +53,14 @@ function describeCluster([item, ...others]: Cluster<MapItem>): string {
 
 /** An approximate position has no dot. */
 function AreaTag({ item, age }: { item: MemberItem; age?: string }) {
-  return <Tag name={item.name} detail={age ?? 'approx.'} color="onAccent" backgroundColor={useItemColor(item)} />;
+  return (
+    <Tag
+      name={item.name}
+      detail={age ?? 'approx.'}
+      color="onAccent"
+      backgroundColor={useItemColor(item)}
+    />
+  );
 }
 
 function MarkerSymbol({ item, age }: { item: MapItem; age?: string }) {
@@ -94,7 +101,11 @@ export function Marker({ cluster, isSelected, onPress }: Props) {
           />
         </View>
       )}
-      <Touchable aria-label={describeCluster(cluster)} onPress={onPress} style={[styles.target, isPin && styles.pinTarget]}>
+      <Touchable
+        aria-label={describeCluster(cluster)}
+        onPress={onPress}
+        style={[styles.target, isPin && styles.pinTarget]}
+      >
         <MarkerSymbol item={item} age={age} />
         {cluster.length > 1 && (
           <View style={styles.count}>

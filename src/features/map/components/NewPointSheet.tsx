@@ -59,7 +59,9 @@ export function NewPointSheet({ point, hasOwnPin, onChange }: Props) {
     values: { label: defaultLabel },
     resetOptions: { keepDirtyValues: true },
   });
-  const pinNote = hasOwnPin ? 'This replaces your pin and notifies the room.' : 'This notifies the room.';
+  const pinNote = hasOwnPin
+    ? 'This replaces your pin and notifies the room.'
+    : 'This notifies the room.';
 
   const submitPoint = handleSubmit(async ({ label }) => {
     if (!point) {
@@ -75,7 +77,11 @@ export function NewPointSheet({ point, hasOwnPin, onChange }: Props) {
   });
 
   return (
-    <Sheet {...sheetProps} title={title} message={point && describeSurroundings(point.coordinates, unitSystem)}>
+    <Sheet
+      {...sheetProps}
+      title={title}
+      message={point && describeSurroundings(point.coordinates, unitSystem)}
+    >
       {point && room.permissions.includes('editRoom') && (
         <SegmentedControl
           label="Kind of point"

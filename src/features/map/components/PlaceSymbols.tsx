@@ -40,7 +40,20 @@ export function SitePointSymbol() {
 }
 
 const styles = StyleSheet.create({
-  head: { width: HEAD_SIZE, height: HEAD_SIZE, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  head: {
+    width: HEAD_SIZE,
+    height: HEAD_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   pin: { position: 'absolute', top: 0, left: 0 },
-  point: { width: POINT_SIZE, height: POINT_SIZE, borderRadius: 9, borderWidth: 2, alignItems: 'center', justifyContent: 'center' },
+  point: {
+    width: POINT_SIZE,
+    height: POINT_SIZE,
+    borderRadius: 9,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

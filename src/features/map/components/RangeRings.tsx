@@ -37,7 +37,10 @@ interface Props {
 
 export function getRings({ x, y }: Point, zoom: number, unitSystem: UnitSystem): Rings {
   const metersPerUnit = getMetersPerUnit({ x, y });
-  const intervalM = getRoundDistanceM((MAX_RING_INTERVAL * metersPerUnit) / getWorldSize(zoom), unitSystem);
+  const intervalM = getRoundDistanceM(
+    (MAX_RING_INTERVAL * metersPerUnit) / getWorldSize(zoom),
+    unitSystem,
+  );
   const interval = intervalM / metersPerUnit;
   const compassRadius = Math.floor(MAX_COMPASS_RADIUS / getWorldSize(zoom) / interval) * interval;
   return { x, y, unitSystem, intervalM, interval, compassRadius };

@@ -143,7 +143,9 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
         onMoveStart={tracking.stopTracking}
         onLongPress={startNewPoint}
       />
-      {sitePlan.draft && tool !== 'map' && <PlanGestureArea camera={camera} frame={sitePlan.frame} onChange={sitePlan.changeFrame} />}
+      {sitePlan.draft && tool !== 'map' && (
+        <PlanGestureArea camera={camera} frame={sitePlan.frame} onChange={sitePlan.changeFrame} />
+      )}
       <MapControls
         {...layerProps}
         viewCenter={getPointAtOffset(view, getInsetCenter(insets))}
@@ -173,7 +175,15 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
               origin={position}
               position={sheetPosition}
               maxHeight={size.height - bottomInset - CONTROLS_HEIGHT - 8}
-              sitePlanRow={<SitePlanRow shared={shared} image={sitePlan.image} onShow={tracking.trackStart} onPick={pickPlan} onAlign={sitePlan.startAlignment} />}
+              sitePlanRow={
+                <SitePlanRow
+                  shared={shared}
+                  image={sitePlan.image}
+                  onShow={tracking.trackStart}
+                  onPick={pickPlan}
+                  onAlign={sitePlan.startAlignment}
+                />
+              }
               footer={legend}
               onSelect={selectItems}
               onAdd={type => startNewPoint(getViewFrame(), type)}
@@ -193,6 +203,13 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  footer: { position: 'absolute', left: spacing.md, right: spacing.md, bottom: spacing.xs, alignItems: 'center', pointerEvents: 'box-none' },
+  footer: {
+    position: 'absolute',
+    left: spacing.md,
+    right: spacing.md,
+    bottom: spacing.xs,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
   panel: { width: '100%', maxWidth: 480 },
 }));

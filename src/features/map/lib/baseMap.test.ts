@@ -29,7 +29,9 @@ it('names the countries and cities of a continent', () => {
 });
 
 it('gives the distance and direction from the nearest town', () => {
-  expect(describeSurroundings({ lat: -23.25, lng: 133.88 }, 'metric')).toBe('50 km north of Alice Springs');
+  expect(describeSurroundings({ lat: -23.25, lng: 133.88 }, 'metric')).toBe(
+    '50 km north of Alice Springs',
+  );
 });
 
 it('names no town in the middle of an ocean', () => {

@@ -85,7 +85,12 @@ function findWesternEdge(circles: Circle[]): number {
 }
 
 /** Returns the closest camera, up to `maxZoom`, that shows one or more circles inside `insets`. */
-export function fitCamera(circles: Circle[], size: Size, insets: Insets, maxZoom = STREET_ZOOM): Camera {
+export function fitCamera(
+  circles: Circle[],
+  size: Size,
+  insets: Insets,
+  maxZoom = STREET_ZOOM,
+): Camera {
   const westernEdge = findWesternEdge(circles);
   const unwrapX = (x: number) => (x < westernEdge ? x + 1 : x);
   const minX = Math.min(...circles.map(({ x, radius }) => unwrapX(x) - radius));

@@ -37,7 +37,18 @@ export function clusterPoints<Item extends Circle>(items: Item[], zoom: number):
  * Returns the markers in drawing order. Only items of one type share a marker, so no pin hides a
  * person, and a selected item is the first of its cluster.
  */
-export function clusterItems(items: MapItem[], zoom: number, selectedId?: string): Cluster<MapItem>[] {
-  const sortedItems = [...items].sort((first, second) => Number(second.id === selectedId) - Number(first.id === selectedId));
-  return DRAWING_ORDER.flatMap(type => clusterPoints(sortedItems.filter(item => item.type === type), zoom));
+export function clusterItems(
+  items: MapItem[],
+  zoom: number,
+  selectedId?: string,
+): Cluster<MapItem>[] {
+  const sortedItems = [...items].sort(
+    (first, second) => Number(second.id === selectedId) - Number(first.id === selectedId),
+  );
+  return DRAWING_ORDER.flatMap(type =>
+    clusterPoints(
+      sortedItems.filter(item => item.type === type),
+      zoom,
+    ),
+  );
 }

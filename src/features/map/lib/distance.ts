@@ -13,7 +13,10 @@ const COMPASS_POINTS = [
 
 const UNITS = {
   metric: { small: { symbol: 'm', lengthM: 1 }, large: { symbol: 'km', lengthM: 1000 } },
-  imperial: { small: { symbol: 'ft', lengthM: 0.3048 }, large: { symbol: 'mi', lengthM: 1609.344 } },
+  imperial: {
+    small: { symbol: 'ft', lengthM: 0.3048 },
+    large: { symbol: 'mi', lengthM: 1609.344 },
+  },
 };
 
 export type UnitSystem = keyof typeof UNITS;
@@ -63,7 +66,11 @@ export function formatRoughDistance(distanceM: number, unitSystem: UnitSystem): 
 }
 
 /** Formats as "350 m northeast". */
-export function formatDisplacement(from: Coordinates, to: Coordinates, unitSystem: UnitSystem): string {
+export function formatDisplacement(
+  from: Coordinates,
+  to: Coordinates,
+  unitSystem: UnitSystem,
+): string {
   return `${formatDistance(getDistanceM(from, to), unitSystem)} ${getCompassPoint(from, to)}`;
 }
 

@@ -190,8 +190,8 @@ describe('distances', () => {
   });
 
   it('measures from London to Paris', () => {
-    expect(formatDisplacement({ lat: 51.5074, lng: -0.1278 }, { lat: 48.8566, lng: 2.3522 }, 'metric')).toBe(
-      '344 km southeast',
-    );
+    expect(
+      formatDisplacement({ lat: 51.5074, lng: -0.1278 }, { lat: 48.8566, lng: 2.3522 }, 'metric'),
+    ).toBe('344 km southeast');
   });
 });

@@ -35,7 +35,12 @@ const FLORENCE = { lat: 43.77, lng: 11.25 };
 const PERTH = { lat: -31.95, lng: 115.86 };
 const PLAN = { placement: { ...PERTH, sizeM: 800, rotationDeg: 0 } };
 
-const createItemAt = (id, type, coordinates) => ({ id, type, isSelf: id === 'self', ...projectCircle(coordinates) });
+const createItemAt = (id, type, coordinates) => ({
+  id,
+  type,
+  isSelf: id === 'self',
+  ...projectCircle(coordinates),
+});
 
 describe('markers', () => {
   it('keep a person apart from a pin on the same spot', () => {
@@ -63,7 +68,10 @@ describe('the first view', () => {
   });
 
   it.each(['Asia/Kolkata', 'Asia/Calcutta'])('is the city of time zone %s', timeZone => {
-    expect(unprojectPoint(getTimeZoneCamera(timeZone))).toEqual({ lat: expect.closeTo(22.5), lng: expect.closeTo(88.4) });
+    expect(unprojectPoint(getTimeZoneCamera(timeZone))).toEqual({
+      lat: expect.closeTo(22.5),
+      lng: expect.closeTo(88.4),
+    });
   });
 });
 
@@ -78,7 +86,10 @@ describe('a site plan', () => {
     [0, false],
     [90, true],
   ])('that is wide and turned by %d° covers a point 330 m north: %s', (rotationDeg, expected) => {
-    const plan = { image: { width: 400, height: 100 }, placement: { ...PLAN.placement, rotationDeg } };
+    const plan = {
+      image: { width: 400, height: 100 },
+      placement: { ...PLAN.placement, rotationDeg },
+    };
 
     expect(isUnderPlan(plan, projectCircle({ ...PERTH, lat: PERTH.lat + 0.003 }))).toBe(expected);
   });

@@ -1,7 +1,13 @@
 import type { Member, Profile } from '../../../api/generated';
 import type { DevicePosition } from '../../../platform/geolocation';
 import type { Circle } from './camera';
-import { formatDisplacement, formatRoughDistance, getCompassPoint, getDistanceM, type UnitSystem } from './distance';
+import {
+  formatDisplacement,
+  formatRoughDistance,
+  getCompassPoint,
+  getDistanceM,
+  type UnitSystem,
+} from './distance';
 import type { ReadableMap } from './encryptedMap';
 import { type Coordinates, getMetersPerUnit, projectCoordinates } from './projection';
 import type { ReadablePoint } from './readableSite';
@@ -99,7 +105,11 @@ export function createSitePointItem(point: ReadablePoint): SitePointItem {
 }
 
 /** The viewer's own dot, which comes from the phone and is exact in every sharing mode. */
-export function createOwnItem(profile: Profile, position: DevicePosition, isStale: boolean): MemberItem {
+export function createOwnItem(
+  profile: Profile,
+  position: DevicePosition,
+  isStale: boolean,
+): MemberItem {
   return {
     type: 'member',
     id: profile.id,
@@ -122,10 +132,16 @@ export function isApproximateItem(item: MapItem): item is MemberItem & { isAppro
 }
 
 /** Claims no more precision than the item has. */
-export function describeDistance(origin: Coordinates, item: MapItem, unitSystem: UnitSystem): string {
+export function describeDistance(
+  origin: Coordinates,
+  item: MapItem,
+  unitSystem: UnitSystem,
+): string {
   const distanceM = getDistanceM(origin, item);
   if (!isApproximateItem(item)) {
-    return distanceM < SAME_POSITION_DISTANCE_M ? 'Right here' : formatDisplacement(origin, item, unitSystem);
+    return distanceM < SAME_POSITION_DISTANCE_M
+      ? 'Right here'
+      : formatDisplacement(origin, item, unitSystem);
   }
   return distanceM <= CELL_RADIUS_M
     ? 'In your area'

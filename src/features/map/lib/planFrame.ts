@@ -1,5 +1,13 @@
 import type { PlanPlacement, SitePlan } from '../../../api/generated';
-import { clamp, getMetersPerUnit, type Point, projectCoordinates, toRadians, unprojectPoint, wrapOffset } from './projection';
+import {
+  clamp,
+  getMetersPerUnit,
+  type Point,
+  projectCoordinates,
+  toRadians,
+  unprojectPoint,
+  wrapOffset,
+} from './projection';
 
 export const MIN_PLAN_SIZE_M = 10;
 export const MAX_PLAN_SIZE_M = 50_000;

@@ -1,4 +1,10 @@
-import type { NewSitePoint, PlanPlacement, Site, SitePlan, SitePoint } from '../../../api/generated';
+import type {
+  NewSitePoint,
+  PlanPlacement,
+  Site,
+  SitePlan,
+  SitePoint,
+} from '../../../api/generated';
 import {
   type DecryptionContext,
   hasFields,
@@ -47,7 +53,9 @@ function decryptPlan(context: DecryptionContext, plan: Site['plan']): ReadablePl
   const { content, hasFormerKey } = readSiteEnvelope(context, plan.envelope);
   const { file, placement } = Object(content) as Record<string, unknown>;
   const image = parseEncryptedFile(plan.image.url, file);
-  return image && isPlacement(placement) ? { id: plan.id, image, placement, hasFormerKey } : undefined;
+  return image && isPlacement(placement)
+    ? { id: plan.id, image, placement, hasFormerKey }
+    : undefined;
 }
 
 function decryptPoint(context: DecryptionContext, point: Site['points'][number]): ReadablePoint[] {
@@ -64,7 +72,10 @@ function decryptPoint(context: DecryptionContext, point: Site['points'][number])
 }
 
 /** `context` is null in an unencrypted room. An encrypted room shows no unsigned item. */
-export function toReadableSite({ plan, points }: Site, context: DecryptionContext | null): ReadableSite {
+export function toReadableSite(
+  { plan, points }: Site,
+  context: DecryptionContext | null,
+): ReadableSite {
   if (!context) {
     return {
       plan: plan && 'placement' in plan ? plan : undefined,

@@ -25,5 +25,9 @@ export function DirectionsButton({ destination: { lat, lng, name }, isIconOnly, 
         .openDirections({ lat, lng, label: name })
         .catch(() => toast.showMessage('This phone has no maps app to open.')),
   };
-  return isIconOnly ? <IconButton {...props} variant="primary" /> : <Button {...props} size="compact" maxFontSizeMultiplier={1.4} />;
+  return isIconOnly ? (
+    <IconButton {...props} variant="primary" />
+  ) : (
+    <Button {...props} size="compact" maxFontSizeMultiplier={1.4} />
+  );
 }

@@ -25,7 +25,10 @@ export interface DraggableSheetProps {
   onHeightChange: (height: number) => void;
 }
 
-function findNearestPosition(heights: Record<SheetPosition, number>, height: number): SheetPosition {
+function findNearestPosition(
+  heights: Record<SheetPosition, number>,
+  height: number,
+): SheetPosition {
   'worklet';
   if (height <= heights.half / 2) {
     return 'collapsed';
@@ -34,7 +37,15 @@ function findNearestPosition(heights: Record<SheetPosition, number>, height: num
 }
 
 /** Unlike `Sheet`, leaves the screen behind it usable. Dragging `header` reveals `children`. */
-export function DraggableSheet({ position, maxHeight, header, footer, children, onPositionChange, onHeightChange }: PropsWithChildren<DraggableSheetProps & { header: ReactNode }>) {
+export function DraggableSheet({
+  position,
+  maxHeight,
+  header,
+  footer,
+  children,
+  onPositionChange,
+  onHeightChange,
+}: PropsWithChildren<DraggableSheetProps & { header: ReactNode }>) {
   const styles = useStyles();
   const headerLayout = useMeasuredSize();
   const footerLayout = useMeasuredSize();
@@ -44,7 +55,10 @@ export function DraggableSheet({ position, maxHeight, header, footer, children, 
 
   const fixedHeight = headerLayout.size.height + footerLayout.size.height;
   const full = clamp(maxHeight - fixedHeight, 0, contentHeight);
-  const half = Math.min(Math.max(maxHeight * HALF_HEIGHT_RATIO - fixedHeight, MIN_HALF_BODY_HEIGHT), full);
+  const half = Math.min(
+    Math.max(maxHeight * HALF_HEIGHT_RATIO - fixedHeight, MIN_HALF_BODY_HEIGHT),
+    full,
+  );
   const heights = { collapsed: 0, half, full };
   const targetHeight = heights[position];
   const restingHeight = fixedHeight + Math.min(targetHeight, half);
@@ -65,7 +79,9 @@ export function DraggableSheet({ position, maxHeight, header, footer, children, 
   const pan = Gesture.Pan()
     .activeOffsetY([-8, 8])
     .onStart(() => scheduleOnRN(setIsDragging, true))
-    .onChange(({ changeY }) => bodyHeight.set(clamp(bodyHeight.get() - changeY, 0, Math.max(maxHeight - fixedHeight, 0))))
+    .onChange(({ changeY }) =>
+      bodyHeight.set(clamp(bodyHeight.get() - changeY, 0, Math.max(maxHeight - fixedHeight, 0))),
+    )
     .onEnd(({ velocityY }) => {
       const height = bodyHeight.get() - velocityY * FLING_DURATION_SEC;
       scheduleOnRN(endDrag, findNearestPosition(heights, height));
@@ -82,7 +98,10 @@ export function DraggableSheet({ position, maxHeight, header, footer, children, 
       </GestureDetector>
       <Animated.View style={[styles.body, bodyStyle]}>
         {(position !== 'collapsed' || isDragging) && (
-          <ScrollView contentContainerStyle={styles.section} onContentSizeChange={(_width, height) => setContentHeight(height)}>
+          <ScrollView
+            contentContainerStyle={styles.section}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
+          >
             {children}
           </ScrollView>
         )}

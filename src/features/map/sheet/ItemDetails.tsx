@@ -16,13 +16,23 @@ import { useRoom } from '../../base/rooms/RoomContext';
 import { useToast } from '../../base/toast/useToast';
 import { openDirectChat, startDirectTalk } from '../../direct/directThunks';
 import { getBearing } from '../lib/distance';
-import { isOwnItem, type MapItem, type MeetPinItem, type MemberItem, type SitePointItem } from '../lib/mapItems';
+import {
+  isOwnItem,
+  type MapItem,
+  type MeetPinItem,
+  type MemberItem,
+  type SitePointItem,
+} from '../lib/mapItems';
 import type { Coordinates } from '../lib/projection';
 import { requestPosition } from '../mapThunks';
 import { DirectionsButton } from './DirectionsButton';
 import { ItemIcon, useItemDescription } from './ItemRow';
 
-const ACTION_PROPS = { size: 'compact', maxFontSizeMultiplier: 1.4, style: { flexGrow: 1 } } as const;
+const ACTION_PROPS = {
+  size: 'compact',
+  maxFontSizeMultiplier: 1.4,
+  style: { flexGrow: 1 },
+} as const;
 
 interface Props {
   item: MapItem;
@@ -33,8 +43,19 @@ function MemberActions({ member }: { member: MemberItem }) {
   const dispatch = useAppDispatch();
   return (
     <>
-      <Button {...ACTION_PROPS} label="Talk" icon={Mic} variant="tonal" onPress={() => void dispatch(startDirectTalk(member.profile))} />
-      <IconButton label="Message" icon={MessageCircle} variant="tonal" onPress={() => void dispatch(openDirectChat(member.profile))} />
+      <Button
+        {...ACTION_PROPS}
+        label="Talk"
+        icon={Mic}
+        variant="tonal"
+        onPress={() => void dispatch(startDirectTalk(member.profile))}
+      />
+      <IconButton
+        label="Message"
+        icon={MessageCircle}
+        variant="tonal"
+        onPress={() => void dispatch(openDirectChat(member.profile))}
+      />
     </>
   );
 }
@@ -51,14 +72,21 @@ function RemoveButton({ item }: { item: MeetPinItem | SitePointItem }) {
     : permissions.includes('editRoom');
 
   function removeItem() {
-    const request = isPin ? deleteMeetPin({ roomId, pinId: item.id }) : deleteSitePoint({ roomId, pointId: item.id });
+    const request = isPin
+      ? deleteMeetPin({ roomId, pinId: item.id })
+      : deleteSitePoint({ roomId, pointId: item.id });
     request.unwrap().catch(toast.showError);
   }
 
   return (
     canRemove && (
       <>
-        <Button {...ACTION_PROPS} label={isPin ? 'Remove pin' : 'Remove point'} variant="secondary" onPress={() => setIsConfirming(true)} />
+        <Button
+          {...ACTION_PROPS}
+          label={isPin ? 'Remove pin' : 'Remove point'}
+          variant="secondary"
+          onPress={() => setIsConfirming(true)}
+        />
         <ConfirmSheet
           isOpen={isConfirming}
           onClose={() => setIsConfirming(false)}
@@ -123,7 +151,12 @@ export function ItemDetails({ item, origin }: Props) {
         </View>
       )}
       {!origin && (
-        <Button {...ACTION_PROPS} label="Show distance from me" variant="text" onPress={() => void dispatch(requestPosition())} />
+        <Button
+          {...ACTION_PROPS}
+          label="Show distance from me"
+          variant="text"
+          onPress={() => void dispatch(requestPosition())}
+        />
       )}
       {notes.length > 0 && (
         <Text variant="caption" color="onSurfaceVariant" style={styles.notes}>

@@ -14,7 +14,11 @@ import { useUnitSystem } from '../useUnitSystem';
 
 export const ROW_ICON_SIZE = 36;
 
-function describePosition(item: MapItem, origin: Coordinates | undefined, unitSystem: UnitSystem): string {
+function describePosition(
+  item: MapItem,
+  origin: Coordinates | undefined,
+  unitSystem: UnitSystem,
+): string {
   if (origin && !isOwnItem(item)) {
     return describeDistance(origin, item, unitSystem);
   }
@@ -24,14 +28,20 @@ function describePosition(item: MapItem, origin: Coordinates | undefined, unitSy
 /** Formats as "350 m northeast · 2 min ago". Without `origin`, names the nearest town. */
 export function useItemDescription(item: MapItem, origin: Coordinates | undefined): string {
   const position = describePosition(item, origin, useUnitSystem());
-  return item.type === 'member' && !item.isSelf ? `${position} · ${formatAge(item.ageMs)}` : position;
+  return item.type === 'member' && !item.isSelf
+    ? `${position} · ${formatAge(item.ageMs)}`
+    : position;
 }
 
 export function ItemIcon({ item, size }: { item: MapItem; size: number }) {
   if (item.type === 'member') {
     return <Avatar profile={item.profile} size={size} />;
   }
-  return item.type === 'pin' ? <IconTile icon={Flag} size={size} isFilled /> : <IconTile icon={Signpost} size={size} tone="neutral" />;
+  return item.type === 'pin' ? (
+    <IconTile icon={Flag} size={size} isFilled />
+  ) : (
+    <IconTile icon={Signpost} size={size} tone="neutral" />
+  );
 }
 
 interface Props {

@@ -12,8 +12,15 @@ export function MapLegend({ camera, view, streets }: Omit<LayerProps, 'size'>) {
   return (
     <View style={styles.row}>
       <ScaleBar camera={camera} view={view} />
-      <Text variant="micro" color="onSurfaceVariant" maxFontSizeMultiplier={1.2} style={styles.attribution}>
-        {streets.shownTiles.length > 0 ? '© OpenStreetMap contributors' : 'Natural Earth · GeoNames'}
+      <Text
+        variant="micro"
+        color="onSurfaceVariant"
+        maxFontSizeMultiplier={1.2}
+        style={styles.attribution}
+      >
+        {streets.shownTiles.length > 0
+          ? '© OpenStreetMap contributors'
+          : 'Natural Earth · GeoNames'}
       </Text>
     </View>
   );

@@ -41,12 +41,22 @@ interface OverviewProps extends ListProps {
 function ItemList({ items, origin, onSelect }: ListProps) {
   return [...items]
     .sort((first, second) =>
-      origin ? getDistanceM(origin, first) - getDistanceM(origin, second) : first.name.localeCompare(second.name),
+      origin
+        ? getDistanceM(origin, first) - getDistanceM(origin, second)
+        : first.name.localeCompare(second.name),
     )
     .map(item => <ItemRow key={item.id} item={item} origin={origin} onSelect={onSelect} />);
 }
 
-function Overview({ shared, items, pinSummary, sitePlanRow, onAdd, origin, onSelect }: OverviewProps & { pinSummary: ReactNode }) {
+function Overview({
+  shared,
+  items,
+  pinSummary,
+  sitePlanRow,
+  onAdd,
+  origin,
+  onSelect,
+}: OverviewProps & { pinSummary: ReactNode }) {
   const canEditSite = useRoom().permissions.includes('editRoom');
   const members = items.filter(item => item.type === 'member');
   const olderPins = items.filter(item => item.type === 'pin').slice(1);
@@ -57,28 +67,53 @@ function Overview({ shared, items, pinSummary, sitePlanRow, onAdd, origin, onSel
     <>
       <ItemList items={members} origin={origin} onSelect={onSelect} />
       {shared.lockedUsers.map(user => (
-        <ListRow key={user.id} title={user.displayName} subtitle="Appears with their next update" leading={<Avatar profile={user} size={ROW_ICON_SIZE} />} />
+        <ListRow
+          key={user.id}
+          title={user.displayName}
+          subtitle="Appears with their next update"
+          leading={<Avatar profile={user} size={ROW_ICON_SIZE} />}
+        />
       ))}
       {members.length + shared.lockedUsers.length === 0 && (
         <ListRow
           icon={Users}
           title={shared.isLoaded ? 'Nobody is here yet' : 'No locations yet'}
-          subtitle={shared.isLoaded ? 'Share your location to be the first' : 'They appear once you’re connected'}
+          subtitle={
+            shared.isLoaded
+              ? 'Share your location to be the first'
+              : 'They appear once you’re connected'
+          }
         />
       )}
       {(olderPins.length > 0 || pinSummary) && <SectionHeader title="Meeting points" />}
-{pinSummary}
+      {pinSummary}
       <ItemList items={olderPins} origin={origin} onSelect={onSelect} />
       {(hasSite || canEditSite) && <SectionHeader title="Site" />}
       {sitePlanRow}
       <ItemList items={points} origin={origin} onSelect={onSelect} />
-      {canEditSite && <ListRow icon={Plus} title="Add a site point" subtitle="Or touch and hold the map" onPress={() => onAdd('point')} />}
+      {canEditSite && (
+        <ListRow
+          icon={Plus}
+          title="Add a site point"
+          subtitle="Or touch and hold the map"
+          onPress={() => onAdd('point')}
+        />
+      )}
     </>
   );
 }
 
 /** Lists the people and the site, or shows the selection. */
-export function MapSheet({ selectedIds, shared, items, origin, sitePlanRow, onSelect, onAdd, ...sheetProps }: OverviewProps & DraggableSheetProps & { selectedIds: string[] }) {
+export function MapSheet({
+  selectedIds,
+  shared,
+  items,
+  origin,
+  sitePlanRow,
+  onSelect,
+  onAdd,
+  ...sheetProps
+}: OverviewProps & DraggableSheetProps & { selectedIds: string[] }) {
   const styles = useStyles();
   const selectedItems = items.filter(({ id }) => selectedIds.includes(id));
   const [selectedItem] = selectedItems;
@@ -88,16 +123,33 @@ export function MapSheet({ selectedIds, shared, items, origin, sitePlanRow, onSe
     const pin = items.find(item => item.type === 'pin');
     const isCompact = sheetProps.maxHeight < MIN_REGULAR_HEIGHT;
     const pinSummary = (
-      <MeetPinSummary pin={pin} hasLockedPin={shared.hasLockedPin} origin={origin} onPress={() => (pin ? onSelect([pin.id]) : onAdd('pin'))} />
+      <MeetPinSummary
+        pin={pin}
+        hasLockedPin={shared.hasLockedPin}
+        origin={origin}
+        onPress={() => (pin ? onSelect([pin.id]) : onAdd('pin'))}
+      />
     );
     const header = (
-      <OverviewHeader shared={shared} isExpanded={isExpanded} onToggle={() => sheetProps.onPositionChange(isExpanded ? 'collapsed' : 'half')}>
+      <OverviewHeader
+        shared={shared}
+        isExpanded={isExpanded}
+        onToggle={() => sheetProps.onPositionChange(isExpanded ? 'collapsed' : 'half')}
+      >
         {!isCompact && pinSummary}
       </OverviewHeader>
     );
     return (
       <DraggableSheet {...sheetProps} header={header}>
-        <Overview shared={shared} items={items} origin={origin} pinSummary={isCompact && pinSummary} sitePlanRow={sitePlanRow} onSelect={onSelect} onAdd={onAdd} />
+        <Overview
+          shared={shared}
+          items={items}
+          origin={origin}
+          pinSummary={isCompact && pinSummary}
+          sitePlanRow={sitePlanRow}
+          onSelect={onSelect}
+          onAdd={onAdd}
+        />
       </DraggableSheet>
     );
   }
@@ -117,7 +169,11 @@ export function MapSheet({ selectedIds, shared, items, origin, sitePlanRow, onSe
   );
   return (
     <DraggableSheet {...sheetProps} header={header}>
-      {isCluster ? <ItemList items={selectedItems} origin={origin} onSelect={onSelect} /> : <ItemDetails item={selectedItem} origin={origin} />}
+      {isCluster ? (
+        <ItemList items={selectedItems} origin={origin} onSelect={onSelect} />
+      ) : (
+        <ItemDetails item={selectedItem} origin={origin} />
+      )}
     </DraggableSheet>
   );
 }

@@ -21,7 +21,9 @@ const EMPTY_TEXTS = { title: 'Set a meeting point', subtitle: 'Touch and hold th
 const LOCKED_TEXTS = { title: 'Meeting point is locked', subtitle: 'Waiting for a member’s phone' };
 
 function describeMeetPin(pin: MeetPinItem, unitSystem: UnitSystem, origin?: Coordinates) {
-  const subtitle = origin ? describeDistance(origin, pin, unitSystem) : `Pinned by ${pin.creatorName}`;
+  const subtitle = origin
+    ? describeDistance(origin, pin, unitSystem)
+    : `Pinned by ${pin.creatorName}`;
   return { title: pin.name, subtitle };
 }
 
@@ -44,20 +46,12 @@ export function MeetPinSummary({ pin, hasLockedPin, origin, onPress }: Props) {
   return (
     <View style={styles.row}>
       <Touchable onPress={onPress} style={[styles.row, styles.fill]}>
-        <IconTile
-          icon={Flag}
-          size={MIN_TOUCH_SIZE}
-          isFilled={pin !== undefined}
-        />
+        <IconTile icon={Flag} size={MIN_TOUCH_SIZE} isFilled={pin !== undefined} />
         <View style={styles.fill}>
           <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
-          <Text
-            variant="caption"
-            color="onSurfaceVariant"
-            maxFontSizeMultiplier={1.4}
-          >
+          <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.4}>
             {subtitle}
           </Text>
           {pin?.hasFormerKey && <FormerKeyLabel />}
@@ -65,7 +59,8 @@ export function MeetPinSummary({ pin, hasLockedPin, origin, onPress }: Props) {
       </Touchable>
       {pin && (
         <DirectionsButton
-          destination={pin} isIconOnly={width / fontScale < MIN_LABELLED_BUTTON_WIDTH}
+          destination={pin}
+          isIconOnly={width / fontScale < MIN_LABELLED_BUTTON_WIDTH}
         />
       )}
     </View>

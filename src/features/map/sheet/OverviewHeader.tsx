@@ -31,7 +31,12 @@ interface Props {
 }
 
 /** What the collapsed sheet shows. `children` appear once the phone knows the room's pins. */
-export function OverviewHeader({ shared: { items, plan, isLoaded, error, refetch }, isExpanded, onToggle, children }: PropsWithChildren<Props>) {
+export function OverviewHeader({
+  shared: { items, plan, isLoaded, error, refetch },
+  isExpanded,
+  onToggle,
+  children,
+}: PropsWithChildren<Props>) {
   const styles = useStyles();
   const failure = useAppSelector(state => state.map.failure);
   // The screen's header reports a lost connection. A banner would cover a small screen's map.
@@ -51,7 +56,12 @@ export function OverviewHeader({ shared: { items, plan, isLoaded, error, refetch
       )}
       {failure && <PermissionBanner icon={LocateOff} message={FAILURE_MESSAGES[failure]} />}
       <View style={styles.row}>
-        <Touchable aria-label="People on the map" aria-expanded={isExpanded} style={styles.toggle} onPress={onToggle}>
+        <Touchable
+          aria-label="People on the map"
+          aria-expanded={isExpanded}
+          style={styles.toggle}
+          onPress={onToggle}
+        >
           <Text variant="title" maxFontSizeMultiplier={1.3}>
             People
           </Text>

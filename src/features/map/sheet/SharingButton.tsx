@@ -48,7 +48,9 @@ export function SharingButton() {
   return (
     <>
       <Touchable
-        aria-label={['Share location', status === 'off' ? 'off' : text, expiryText].filter(Boolean).join(', ')}
+        aria-label={['Share location', status === 'off' ? 'off' : text, expiryText]
+          .filter(Boolean)
+          .join(', ')}
         style={[styles.button, { backgroundColor: colors[background] }]}
         onPress={() => setIsOpen(true)}
       >

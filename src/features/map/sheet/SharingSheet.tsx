@@ -7,7 +7,11 @@ import { Sheet, type SheetProps } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { useSheetSelection } from '../../../components/useSheetSelection';
 import { getServerTimeMs } from '../../base/connection/serverTime';
-import { DEFAULT_SHARING_HOURS, describeExpiry, type Sharing } from '../../base/rooms/locationSharing';
+import {
+  DEFAULT_SHARING_HOURS,
+  describeExpiry,
+  type Sharing,
+} from '../../base/rooms/locationSharing';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { useToast } from '../../base/toast/useToast';
 import { formatDistance } from '../lib/distance';
@@ -65,7 +69,13 @@ export function SharingSheet(props: SheetProps) {
       <Text role="status" color="onSurfaceVariant">
         {descriptions[sharing.mode]}
       </Text>
-      <SegmentedControl label="Share my location" optionRole="radio" options={MODE_OPTIONS} value={sharing.mode} onChange={selectMode} />
+      <SegmentedControl
+        label="Share my location"
+        optionRole="radio"
+        options={MODE_OPTIONS}
+        value={sharing.mode}
+        onChange={selectMode}
+      />
       {sharing.mode !== 'off' && (
         <>
           <SectionHeader title={`Sharing until ${describeExpiry(sharing)}`} />

@@ -13,7 +13,13 @@ import { Slider } from '../../../components/Slider';
 import { makeStyles } from '../../../theme/theme';
 import { getPointAtOffset } from '../lib/camera';
 import { formatDistance } from '../lib/distance';
-import { MAX_PLAN_SIZE_M, MIN_PLAN_SIZE_M, type PlanFrame, toPlacement, toPlanFrame } from '../lib/planFrame';
+import {
+  MAX_PLAN_SIZE_M,
+  MIN_PLAN_SIZE_M,
+  type PlanFrame,
+  toPlacement,
+  toPlanFrame,
+} from '../lib/planFrame';
 import { useUnitSystem } from '../useUnitSystem';
 
 /** In screen points, so a closer zoom gives a finer step. */
@@ -73,7 +79,12 @@ export function SizeControl({ frame, onChange }: Props) {
 
   return (
     <View style={styles.row}>
-      <IconButton icon={Minus} label="Slightly smaller" variant="tonal" onPress={() => setSize(sizeM / SIZE_STEP_RATIO)} />
+      <IconButton
+        icon={Minus}
+        label="Slightly smaller"
+        variant="tonal"
+        onPress={() => setSize(sizeM / SIZE_STEP_RATIO)}
+      />
       <View style={styles.fill}>
         <Slider
           label="Size"
@@ -85,7 +96,12 @@ export function SizeControl({ frame, onChange }: Props) {
           onChange={value => setSize(2 ** (value / SLIDER_STEP_COUNT))}
         />
       </View>
-      <IconButton icon={Plus} label="Slightly larger" variant="tonal" onPress={() => setSize(sizeM * SIZE_STEP_RATIO)} />
+      <IconButton
+        icon={Plus}
+        label="Slightly larger"
+        variant="tonal"
+        onPress={() => setSize(sizeM * SIZE_STEP_RATIO)}
+      />
     </View>
   );
 }
@@ -97,11 +113,29 @@ export function RotationControl({ frame, onChange }: Props) {
 
   return (
     <View style={styles.row}>
-      <IconButton icon={RotateCcw} label="1 degree anticlockwise" variant="tonal" onPress={() => setRotation(degrees - 1)} />
+      <IconButton
+        icon={RotateCcw}
+        label="1 degree anticlockwise"
+        variant="tonal"
+        onPress={() => setRotation(degrees - 1)}
+      />
       <View style={styles.fill}>
-        <Slider label="Rotation" valueText={`${degrees} degrees`} value={degrees} min={-180} max={180} step={5} onChange={setRotation} />
+        <Slider
+          label="Rotation"
+          valueText={`${degrees} degrees`}
+          value={degrees}
+          min={-180}
+          max={180}
+          step={5}
+          onChange={setRotation}
+        />
       </View>
-      <IconButton icon={RotateCw} label="1 degree clockwise" variant="tonal" onPress={() => setRotation(degrees + 1)} />
+      <IconButton
+        icon={RotateCw}
+        label="1 degree clockwise"
+        variant="tonal"
+        onPress={() => setRotation(degrees + 1)}
+      />
     </View>
   );
 }

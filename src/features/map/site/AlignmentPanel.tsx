@@ -40,7 +40,16 @@ interface Props {
 }
 
 /** Aligns a plan with one finger or a screen reader, and saves it. `children` are the last row. */
-export function AlignmentPanel({ draft, tool, zoom, onToolChange, onFrameChange, onMoveToView, onClose, children }: PropsWithChildren<Props>) {
+export function AlignmentPanel({
+  draft,
+  tool,
+  zoom,
+  onToolChange,
+  onFrameChange,
+  onMoveToView,
+  onClose,
+  children,
+}: PropsWithChildren<Props>) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const roomId = useRoom().id;
@@ -78,15 +87,40 @@ export function AlignmentPanel({ draft, tool, zoom, onToolChange, onFrameChange,
       <Text role="status" variant="label" align="center" maxFontSizeMultiplier={1.3}>
         {hints[tool]}
       </Text>
-      <SegmentedControl label="Align the site plan" options={TOOL_OPTIONS} value={tool} onChange={onToolChange} />
-      {tool === 'map' && <Button {...buttonProps} label="Put the plan here" icon={Focus} variant="tonal" onPress={onMoveToView} />}
+      <SegmentedControl
+        label="Align the site plan"
+        options={TOOL_OPTIONS}
+        value={tool}
+        onChange={onToolChange}
+      />
+      {tool === 'map' && (
+        <Button
+          {...buttonProps}
+          label="Put the plan here"
+          icon={Focus}
+          variant="tonal"
+          onPress={onMoveToView}
+        />
+      )}
       {tool === 'move' && <MoveControl {...controlProps} zoom={zoom} />}
       {tool === 'size' && <SizeControl {...controlProps} />}
       {tool === 'rotate' && <RotationControl {...controlProps} />}
       <InlineError message={errorMessage} />
       <View style={styles.buttons}>
-        <Button {...buttonProps} label="Cancel" variant="secondary" style={styles.button} onPress={onClose} />
-        <Button {...buttonProps} label="Save plan" isLoading={isSaving} style={styles.button} onPress={() => void savePlan()} />
+        <Button
+          {...buttonProps}
+          label="Cancel"
+          variant="secondary"
+          style={styles.button}
+          onPress={onClose}
+        />
+        <Button
+          {...buttonProps}
+          label="Save plan"
+          isLoading={isSaving}
+          style={styles.button}
+          onPress={() => void savePlan()}
+        />
       </View>
       {children}
       <DiscardGuard hasChanges />

@@ -29,7 +29,11 @@ export function PlanGestureArea({ camera, frame, onChange }: Props) {
       .onChange(({ changeX, changeY }) => {
         const current = frame.get();
         const worldSize = getWorldSize(camera.zoom.get());
-        frame.set({ ...current, x: current.x + changeX / worldSize, y: current.y + changeY / worldSize });
+        frame.set({
+          ...current,
+          x: current.x + changeX / worldSize,
+          y: current.y + changeY / worldSize,
+        });
       })
       .onEnd(reportFrame);
 
@@ -43,7 +47,10 @@ export function PlanGestureArea({ camera, frame, onChange }: Props) {
     const rotation = Gesture.Rotation()
       .onChange(({ rotationChange }) => {
         const current = frame.get();
-        frame.set({ ...current, rotationDeg: current.rotationDeg + (rotationChange * 180) / Math.PI });
+        frame.set({
+          ...current,
+          rotationDeg: current.rotationDeg + (rotationChange * 180) / Math.PI,
+        });
       })
       .onEnd(reportFrame);
 

@@ -33,7 +33,13 @@ function describePlan({ uri, hasFailed }: PlanImage): string {
 }
 
 /** The state of the room's plan. Hosts add, align, replace and remove it here. */
-export function SitePlanRow({ shared: { plan, hasLockedSite }, image, onShow, onPick, onAlign }: Props) {
+export function SitePlanRow({
+  shared: { plan, hasLockedSite },
+  image,
+  onShow,
+  onPick,
+  onAlign,
+}: Props) {
   const toast = useToast();
   const { id: roomId, permissions } = useRoom();
   const [deleteSitePlan] = useDeleteSitePlanMutation();
@@ -48,7 +54,9 @@ export function SitePlanRow({ shared: { plan, hasLockedSite }, image, onShow, on
 
   return (
     <View>
-      {hasLockedSite && <ListRow icon={Lock} title="Site is locked" subtitle="Waiting for a member’s phone" />}
+      {hasLockedSite && (
+        <ListRow icon={Lock} title="Site is locked" subtitle="Waiting for a member’s phone" />
+      )}
       {plan && (
         <ListRow
           icon={MapIcon}
@@ -60,7 +68,12 @@ export function SitePlanRow({ shared: { plan, hasLockedSite }, image, onShow, on
       )}
       {plan?.hasFormerKey && <FormerKeyLabel />}
       {!plan && canEdit && (
-        <ListRow icon={ImagePlus} title="Add a site plan" subtitle="Lay a picture of your venue over the map" onPress={onPick} />
+        <ListRow
+          icon={ImagePlus}
+          title="Add a site plan"
+          subtitle="Lay a picture of your venue over the map"
+          onPress={onPick}
+        />
       )}
       <MenuSheet
         isOpen={openSheet === 'menu'}
@@ -69,7 +82,12 @@ export function SitePlanRow({ shared: { plan, hasLockedSite }, image, onShow, on
         items={[
           { title: 'Align on the map', icon: Move, disabled: !image.uri, onPress: onAlign },
           { title: 'Replace picture', icon: ImageIcon, onPress: onPick },
-          { title: 'Remove plan', icon: Trash2, isDestructive: true, onPress: () => setOpenSheet('removal') },
+          {
+            title: 'Remove plan',
+            icon: Trash2,
+            isDestructive: true,
+            onPress: () => setOpenSheet('removal'),
+          },
         ]}
       />
       <ConfirmSheet

@@ -15,17 +15,22 @@ export function sendSitePlan(
 ): AppThunk<Promise<void>> {
   return async dispatch => {
     const { setEncryptedSitePlan, setSitePlan } = api.endpoints;
-    const image = 'url' in source ? source : await dispatch(uploadPickedFile(roomId, source, { signal }));
+    const image =
+      'url' in source ? source : await dispatch(uploadPickedFile(roomId, source, { signal }));
     const imageUrl = image.url;
     if (!isEncryptedFile(image)) {
-      await dispatch(setSitePlan.initiate({ roomId, sitePlanUpdate: { imageUrl, placement } })).unwrap();
+      await dispatch(
+        setSitePlan.initiate({ roomId, sitePlanUpdate: { imageUrl, placement } }),
+      ).unwrap();
       return;
     }
     const content = { file: toFileDescriptor(image), placement };
     await dispatch(
       sendEncrypted(roomId, { kind: 'site', content }, encryptedContent => {
         const encryptedSitePlanUpdate = { imageUrl, ...encryptedContent };
-        return dispatch(setEncryptedSitePlan.initiate({ roomId, encryptedSitePlanUpdate })).unwrap();
+        return dispatch(
+          setEncryptedSitePlan.initiate({ roomId, encryptedSitePlanUpdate }),
+        ).unwrap();
       }),
     );
   };

@@ -26,7 +26,10 @@ export function usePlanImage(image: MediaFile | undefined): PlanImage {
       return null;
     }
     const storedFile = toStoredFile(image);
-    return (await fileStore.findFile(storedFile)) ?? dispatch(downloadRoomFile(image, storedFile, { signal }));
+    return (
+      (await fileStore.findFile(storedFile)) ??
+      dispatch(downloadRoomFile(image, storedFile, { signal }))
+    );
   });
 
   useEffect(() => {

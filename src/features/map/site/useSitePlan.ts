@@ -38,9 +38,17 @@ export function useSitePlan(plan: ReadablePlan | undefined) {
 
   /** A replacement starts where the current plan is, and a first plan at `defaultFrame`. */
   async function pickImage(defaultFrame: PlanFrame) {
-    const [photo] = await photoPicker.pickPhotos({ source: 'library', maxCount: 1, maxSizePx: MAX_IMAGE_SIZE_PX });
+    const [photo] = await photoPicker.pickPhotos({
+      source: 'library',
+      maxCount: 1,
+      maxSizePx: MAX_IMAGE_SIZE_PX,
+    });
     if (photo) {
-      setDraft({ source: photo, uri: photo.uri, frame: savedFrame ?? toPlanFrame(toPlacement(defaultFrame)) });
+      setDraft({
+        source: photo,
+        uri: photo.uri,
+        frame: savedFrame ?? toPlanFrame(toPlacement(defaultFrame)),
+      });
     }
   }
 

@@ -17,7 +17,11 @@ import { canUpdateArea, formatAreaDimensions, type SavedArea } from '../lib/save
 import { useUnitSystem } from '../useUnitSystem';
 import { areaAdded, areaUpdated, selectCoverage } from './streetsSlice';
 
-function describeStatus({ status, bounds, progress, sizeBytes }: SavedArea, isOnline: boolean, unitSystem: UnitSystem) {
+function describeStatus(
+  { status, bounds, progress, sizeBytes }: SavedArea,
+  isOnline: boolean,
+  unitSystem: UnitSystem,
+) {
   switch (status) {
     case 'saved':
       return `Saved · ${formatAreaDimensions(bounds, unitSystem)} · ${formatFileSize(sizeBytes)}`;

@@ -19,7 +19,10 @@ interface Props {
 export function Anchor({ camera, point: { x, y }, isHidden, children }: PropsWithChildren<Props>) {
   const position = useAnimatedStyle(() => {
     const offset = getScreenOffset(readCamera(camera), { x, y });
-    return { opacity: isHidden?.get() ? 0 : 1, transform: [{ translateX: offset.x }, { translateY: offset.y }] };
+    return {
+      opacity: isHidden?.get() ? 0 : 1,
+      transform: [{ translateX: offset.x }, { translateY: offset.y }],
+    };
   });
   return (
     <Animated.View pointerEvents="box-none" style={[styles.anchor, position]}>

@@ -5,7 +5,13 @@ import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanim
 import type { StreetLabel } from '../../../api/generated';
 import type { Size } from '../../../components/useMeasuredSize';
 import { searchWorldLabels } from '../lib/baseMap';
-import { type Camera, getPointAtOffset, getScreenOffset, getVisibleBounds, MIN_LOCAL_ZOOM } from '../lib/camera';
+import {
+  type Camera,
+  getPointAtOffset,
+  getScreenOffset,
+  getVisibleBounds,
+  MIN_LOCAL_ZOOM,
+} from '../lib/camera';
 import { placeLabels } from '../lib/placeLabels';
 import { isUnderPlan } from '../lib/planFrame';
 import { containsPoint, type Point, TILE_SIZE } from '../lib/projection';
@@ -70,9 +76,18 @@ function usePlacedLabels(candidates: StreetLabel[], zoom: number): StreetLabel[]
 }
 
 /** From the bottom: the world, the streets, the site plan and the names. */
-export const BaseMap = memo(function BaseMap({ camera, view, size, streets, plan, topInset }: Props) {
+export const BaseMap = memo(function BaseMap({
+  camera,
+  view,
+  size,
+  streets,
+  plan,
+  topInset,
+}: Props) {
   const insetOffset = topInset - size.height / 2;
-  const minLabelY = useDerivedValue(() => getPointAtOffset(readCamera(camera), { x: 0, y: insetOffset }).y);
+  const minLabelY = useDerivedValue(
+    () => getPointAtOffset(readCamera(camera), { x: 0, y: insetOffset }).y,
+  );
   const { origin, remainder } = useLayerOrigin(camera);
   const worldTiles = listTiles(
     getVisibleBounds(view, size, MOUNT_MARGIN),
@@ -82,7 +97,8 @@ export const BaseMap = memo(function BaseMap({ camera, view, size, streets, plan
   const isBesidePlan = (label: Point) => !plan?.savedPlan || !isUnderPlan(plan.savedPlan, label);
   const labelBounds = getVisibleBounds(view, size, PAN_STEP);
   const worldLabels = searchWorldLabels(labelBounds, view.zoom).filter(
-    label => !hasStreets(streets.shownTiles, label) && (view.zoom < MIN_LOCAL_ZOOM || isBesidePlan(label)),
+    label =>
+      !hasStreets(streets.shownTiles, label) && (view.zoom < MIN_LOCAL_ZOOM || isBesidePlan(label)),
   );
   const streetLabels = usePlacedLabels(
     streets.labels.filter(label => containsPoint(labelBounds, label)).filter(isBesidePlan),
@@ -103,7 +119,12 @@ export const BaseMap = memo(function BaseMap({ camera, view, size, streets, plan
       ))}
       {plan && <SitePlanImage camera={origin} {...plan} />}
       {[...worldLabels, ...streetLabels].map(label => (
-        <BaseMapLabel key={`${label.x}_${label.y}_${label.kind}`} camera={origin} label={label} minY={minLabelY} />
+        <BaseMapLabel
+          key={`${label.x}_${label.y}_${label.kind}`}
+          camera={origin}
+          label={label}
+          minY={minLabelY}
+        />
       ))}
     </Animated.View>
   );

@@ -18,7 +18,7 @@ export function ScaleBar({ camera, view }: Pick<LayerProps, 'camera' | 'view'>) 
   const unitSystem = useUnitSystem();
   const distanceM = getRoundDistanceM(
     (TARGET_WIDTH * getMetersPerUnit(view)) / getWorldSize(view.zoom),
- unitSystem,
+    unitSystem,
   );
   const text = formatDistance(distanceM, unitSystem);
   const length = useAnimatedStyle(() => {
@@ -30,7 +30,12 @@ export function ScaleBar({ camera, view }: Pick<LayerProps, 'camera' | 'view'>) 
   return (
     <View accessible role="img" aria-label={`Scale: ${text}`} style={styles.row}>
       <Animated.View style={[styles.bar, { borderColor: color }, length]} />
-      <Text variant="micro" numberOfLines={1} maxFontSizeMultiplier={1.2} style={{ color, fontSize: 10 }}>
+      <Text
+        variant="micro"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.2}
+        style={{ color, fontSize: 10 }}
+      >
         {text}
       </Text>
     </View>

@@ -22,7 +22,12 @@ export interface SitePlanLayer {
   savedPlan?: SitePlan;
 }
 
-export function SitePlanImage({ camera, uri, frame, savedPlan }: SitePlanLayer & { camera: ReadonlyCamera }) {
+export function SitePlanImage({
+  camera,
+  uri,
+  frame,
+  savedPlan,
+}: SitePlanLayer & { camera: ReadonlyCamera }) {
   const savedOpacity = useTheme().isDark ? DARK_OPACITY : 1;
   const position = useAnimatedStyle(() => {
     const current = readCamera(camera);
