@@ -26,7 +26,6 @@ test('sending an emergency', async ({ openPhone, server }) => {
   await captureState(phone, 'Hold 2 s to send', 'emergency-sheet');
   await dismissSheet(phone);
 
-  await phone.page.route('**/rooms/*/emergencies', route => route.abort());
   await pressTalkButton(phone, EMERGENCY_LABEL);
   await phone.page.waitForTimeout(800);
   await phone.page.screenshot({ path: 'screenshots/emergency-holding-light.png' });
@@ -74,11 +73,16 @@ test('receiving an emergency', async ({ openPhone, server }) => {
   cohost.close();
 });
 
-test('being taken over', async ({ openPhone, server }) => {
+test('taking over', async ({ openPhone, server }) => {
   const { phone, cohost } = await enterRoom({ openPhone, server });
+  await cohost.startTalking();
+  await captureState(phone, 'Take over', 'walkie-take-over');
+  await cohost.releaseTurn();
+
   await startTalking(phone);
-  await cohost.startTalking('takeover');
+  await cohost.takeTurn('takeover');
   await releaseTalkButton(phone);
-  await captureState(phone, /took over/, 'walkie-taken-over');
+  await cohost.releaseTurn();
+  await captureState(phone, /again in a moment/, 'walkie-taken-over');
   cohost.close();
 });
