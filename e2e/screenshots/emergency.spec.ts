@@ -83,6 +83,8 @@ test('taking over', async ({ openPhone, server }) => {
   await cohost.takeTurn('takeover');
   await releaseTalkButton(phone);
   await cohost.releaseTurn();
-  await captureState(phone, /again in a moment/, 'walkie-taken-over');
+  // The state lasts 5 s, which is too short for every variant.
+  await phone.getText(/again in a moment/).waitFor();
+  await phone.page.screenshot({ path: 'screenshots/walkie-taken-over-light.png' });
   cohost.close();
 });

@@ -51,7 +51,7 @@ async function startPhone({ position, isServerReachable = true } = {}) {
   });
   const requests = [];
   walkie.dependencies.http.request.mockImplementation(async ({ method, data }) => {
-    if (method !== 'POST' && method !== 'PUT') {
+    if (!method || method === 'GET') {
       return new Promise(() => {});
     }
     if (!isServerReachable) {
@@ -205,6 +205,17 @@ describe('the banner', () => {
       lng: 11.25,
       label: 'Maya',
     });
+  });
+
+  it('stays, with the cause, if clearing it fails', async () => {
+    const { receiveEvent } = await renderControl({ isServerReachable: false });
+    await act(() => receiveEvent({ type: 'emergency.updated', emergency: OWN_EMERGENCY }));
+    await fireEvent.press(screen.getByText('Details'));
+
+    await fireEvent.press(screen.getByText('Clear for everyone'));
+    await advanceTime(100);
+
+    expect(screen.getByText('No connection')).toBeOnTheScreen();
   });
 
   it('survives a restart without a connection', async () => {

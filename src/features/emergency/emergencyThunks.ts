@@ -1,11 +1,9 @@
-import { getErrorMessage } from '../../api/errorMessages';
 import { api, type Emergency } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
 import type { DevicePosition } from '../../platform/geolocation';
 import { sendEncrypted } from '../base/encryption/sendingThunks';
 import { cueRequested } from '../base/mediaSession/mediaSessionSlice';
 import { selectIsRoomEncrypted } from '../base/rooms/roomsSlice';
-import { toastShown } from '../base/toast/toastSlice';
 import { startPriorityTurn } from '../walkie/talkThunks';
 import type { PositionPlaintext } from './lib/readPosition';
 
@@ -41,16 +39,5 @@ export function sendEmergencyPosition(
         ).unwrap(),
       ),
     );
-  };
-}
-
-export function clearEmergency({ id: emergencyId, roomId }: Emergency): AppThunk<Promise<void>> {
-  return async dispatch => {
-    const { error } = await dispatch(
-      api.endpoints.clearEmergency.initiate({ roomId, emergencyId }),
-    );
-    if (error) {
-      dispatch(toastShown(getErrorMessage(error)));
-    }
   };
 }

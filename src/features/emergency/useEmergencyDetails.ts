@@ -9,8 +9,11 @@ import {
 } from '../base/encryption/encryptionSelectors';
 import { selectRoom } from '../base/rooms/roomsSlice';
 import { toastShown } from '../base/toast/toastSlice';
+import { formatDistance } from '../map/lib/distance';
 import { selectIsOwnEmergency } from './emergencySelectors';
 import { readPosition } from './lib/readPosition';
+
+const MIN_ACCURACY_M = 5;
 
 function describeMissingPosition(state: RootState, emergency: Emergency): string {
   if (!selectIsOwnEmergency(state, emergency)) {
@@ -46,7 +49,7 @@ export function useEmergencyDetails(emergency: Emergency) {
     title: isOwn ? 'Emergency sent' : `${displayName} needs help`,
     subtitle: room ? `${room.name} · ${age}` : age,
     positionText: position
-      ? `Position shared once, within ${Math.max(5, Math.ceil(position.accuracyM))} m`
+      ? `Position shared once · ±${formatDistance(Math.max(MIN_ACCURACY_M, position.accuracyM))}`
       : missingPositionText,
     canClear: isOwn || room?.permissions.includes('moderate') === true,
     openDirections: position && !isOwn ? () => openDirections(position) : undefined,

@@ -8,30 +8,42 @@ export const HOLD_DURATION_MS = 2000;
 
 /** Unlike `onLongPress`, which a movement of 10 points cancels, this tolerates a shaking hand. */
 export function useEmergencyHold(onComplete: () => void) {
-  const [status, setStatus] = useState<'idle' | 'holding' | 'completed'>('idle');
-  const isHolding = useAppSelector(selectIsForeground) && status === 'holding';
+  // Set by the touch, so that rendering does not lengthen the hold.
+  const [deadlineMs, setDeadlineMs] = useState<number>();
+  const [isCompleted, setIsCompleted] = useState(false);
+  const isForeground = useAppSelector(selectIsForeground);
   const completeHold = useEffectEvent(() => {
     onComplete();
-    setStatus('completed');
+    setDeadlineMs(undefined);
+    setIsCompleted(true);
   });
 
+  if (!isForeground && deadlineMs !== undefined) {
+    setDeadlineMs(undefined);
+  }
+
   useEffect(() => {
-    if (!isHolding) {
+    if (deadlineMs === undefined) {
       return undefined;
     }
-    void impactAsync(ImpactFeedbackStyle.Heavy);
-    const timer = setTimeout(() => completeHold(), HOLD_DURATION_MS);
+    const timer = setTimeout(() => completeHold(), deadlineMs - Date.now());
     return () => clearTimeout(timer);
-  }, [isHolding]);
+  }, [deadlineMs]);
+
+  function startHold() {
+    void impactAsync(ImpactFeedbackStyle.Heavy);
+    setDeadlineMs(Date.now() + HOLD_DURATION_MS);
+    setIsCompleted(false);
+  }
 
   return {
-    isHolding,
+    isHolding: deadlineMs !== undefined,
     /** The latest press lasted `HOLD_DURATION_MS`. */
-    isCompleted: status === 'completed',
+    isCompleted,
     pressProps: {
       pressRetentionOffset: 48,
-      onPressIn: () => setStatus('holding'),
-      onPressOut: () => setStatus(current => (current === 'holding' ? 'idle' : current)),
+      onPressIn: startHold,
+      onPressOut: () => setDeadlineMs(undefined),
     },
   };
 }

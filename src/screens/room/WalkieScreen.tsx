@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAppDispatch, useAppSelector } from '../../app/redux';
 import { Screen } from '../../components/Screen';
@@ -28,6 +29,8 @@ import { RoomHeader } from './components/RoomHeader';
 
 const MIN_REGULAR_HEIGHT = 740;
 const TALK_BAR_HEIGHT = 58;
+/** A small phone has less than this below an emergency banner and the on-air bar. */
+const MIN_HEIGHT_FOR_TOP_ROW = 470;
 
 export function WalkieScreen() {
   const styles = useStyles();
@@ -43,7 +46,9 @@ export function WalkieScreen() {
   );
   const isCompact = height - (hasTalkBar ? TALK_BAR_HEIGHT : 0) < MIN_REGULAR_HEIGHT;
   const isTopRowShared = isCompact && !action;
-  const topRow = (
+  const { top: topInset } = useSafeAreaInsets();
+  const hasTopRow = isLandscape || height - topInset >= MIN_HEIGHT_FOR_TOP_ROW;
+  const topRow = hasTopRow && (
     <View style={styles.topRow}>
       {isCompact && action ? (
         <ChannelActions action={action} isCompact />

@@ -1,15 +1,15 @@
 import Navigation from 'lucide-react-native/icons/navigation';
-import { useState } from 'react';
 import { View } from 'react-native';
 
-import type { Emergency } from '../../../api/generated';
+import { getErrorMessage } from '../../../api/errorMessages';
+import { type Emergency, useClearEmergencyMutation } from '../../../api/generated';
 import { useAppDispatch } from '../../../app/redux';
 import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
+import { InlineError } from '../../../components/InlineError';
 import { Text } from '../../../components/Text';
 import { routeRequested } from '../../../navigation/navigationSlice';
 import { makeStyles } from '../../../theme/theme';
-import { clearEmergency } from '../emergencyThunks';
 import { useEmergencyDetails } from '../useEmergencyDetails';
 
 export function EmergencyDetails({
@@ -21,7 +21,7 @@ export function EmergencyDetails({
 }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const [isClearing, setIsClearing] = useState(false);
+  const [clearEmergency, { error, isLoading }] = useClearEmergencyMutation();
   const { title, subtitle, positionText, canClear, openDirections } =
     useEmergencyDetails(emergency);
   const buttonProps = { size: 'compact', style: styles.action } as const;
@@ -33,9 +33,9 @@ export function EmergencyDetails({
     );
   }
 
-  function handleClear() {
-    setIsClearing(true);
-    void dispatch(clearEmergency(emergency)).then(() => setIsClearing(false));
+  function showDirections() {
+    onNavigate();
+    openDirections?.();
   }
 
   return (
@@ -55,19 +55,20 @@ export function EmergencyDetails({
       </View>
       <View style={styles.actions}>
         {openDirections && (
-          <Button label="Directions" icon={Navigation} onPress={openDirections} {...buttonProps} />
+          <Button label="Directions" icon={Navigation} onPress={showDirections} {...buttonProps} />
         )}
         <Button label="Open room" variant="tonal" onPress={openRoom} {...buttonProps} />
         {canClear && (
           <Button
             label="Clear for everyone"
             variant="secondary"
-            isLoading={isClearing}
-            onPress={handleClear}
+            isLoading={isLoading}
+            onPress={() => void clearEmergency({ roomId: emergency.roomId, emergencyId: emergency.id })}
             {...buttonProps}
           />
         )}
       </View>
+      <InlineError message={error && getErrorMessage(error)} />
     </View>
   );
 }

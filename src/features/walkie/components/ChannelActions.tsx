@@ -33,20 +33,20 @@ export function ChannelActions({ action, isCompact }: Props) {
   const canTakeOver = useAppSelector(state => selectCanTakeOver(state, room));
   const buttonProps = {
     size: 'compact',
+    variant: isCompact ? 'tonal' : 'text',
     maxFontSizeMultiplier: 1.2,
     style: [styles.button, isCompact && styles.wideButton],
   } satisfies Partial<ComponentProps<typeof Button>>;
 
   return (
     <View style={styles.row}>
-      <Button {...action} {...buttonProps} variant={isCompact ? 'tonal' : 'text'} />
+      <Button {...action} {...buttonProps} />
       {canTakeOver && (
         <Button
           {...buttonProps}
           label="Take over"
           accessibilityHint="Ends their turn and puts you on air, hands-free"
           icon={Mic}
-          variant="tonal"
           onPress={() => dispatch(startPriorityTurn(room.id, 'takeover'))}
         />
       )}
