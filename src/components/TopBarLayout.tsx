@@ -1,4 +1,11 @@
-import { createContext, type PropsWithChildren, type ReactNode, useContext, useMemo } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useContext,
+  useDeferredValue,
+  useMemo,
+} from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -24,7 +31,8 @@ export function TopBarLayout({ bar, reservedHeight, children }: PropsWithChildre
   const outerBars = useContext(TopBarContext);
   const insets = useSafeAreaInsets();
   const { top, left, right } = insets;
-  const screenTop = bar ? top + reservedHeight : top;
+  // A change renders every screen, which must not delay the turn that brought the bar.
+  const screenTop = top + useDeferredValue(bar ? reservedHeight : 0);
   const screenInsets = useMemo(() => ({ ...insets, top: screenTop }), [insets, screenTop]);
   const positionedBar = bar ? <View style={[styles.bar, { top, left, right }]}>{bar}</View> : null;
 

@@ -63,7 +63,9 @@ export function EmergencyDetails({
             label="Clear for everyone"
             variant="secondary"
             isLoading={isLoading}
-            onPress={() => void clearEmergency({ roomId: emergency.roomId, emergencyId: emergency.id })}
+            onPress={() =>
+              void clearEmergency({ roomId: emergency.roomId, emergencyId: emergency.id })
+            }
             {...buttonProps}
           />
         )}
