@@ -3,6 +3,8 @@ export class FakePeerConnection {
   connectionState = 'new';
   sentTrack: unknown = null;
   readonly incomingTrack = { kind: 'audio', enabled: true };
+  /** A test opens it, and replaces `send`. */
+  readonly dataChannel = { readyState: 'connecting', send() {} };
   private sentPacketCount = 0;
   private onStateChange = () => {};
 
@@ -24,6 +26,10 @@ export class FakePeerConnection {
     }
     const replaceTrack = (track: unknown) => Promise.resolve(void (this.sentTrack = track));
     return { sender: { replaceTrack }, setCodecPreferences() {} };
+  }
+
+  createDataChannel() {
+    return this.dataChannel;
   }
 
   createOffer() {

@@ -38,6 +38,11 @@ class NodePeerConnection extends EventTarget {
     return { sender, setCodecPreferences() {} };
   }
 
+  /** It never opens, so floor commands use the socket. */
+  createDataChannel() {
+    return { readyState: 'connecting' };
+  }
+
   createOffer() {
     const countKind = kind => this.#transceivers.filter(entry => entry.kind === kind).length;
     const [{ direction }] = this.#transceivers;

@@ -1,6 +1,8 @@
 import { EventEmitter, once } from 'node:events';
 
-import { type Audio, PeerConnection, type Track, type Video } from 'node-datachannel';
+import { type Audio, type DataChannel, PeerConnection, type Track, type Video } from 'node-datachannel';
+
+import { DATA_CHANNEL_CONFIG } from '../src/relay/transport/MessageChannel.js';
 
 const CONNECT_TIMEOUT_MS = 20_000;
 
@@ -8,6 +10,7 @@ const CONNECT_TIMEOUT_MS = 20_000;
 export abstract class ClientConnection<
   Events extends Record<keyof Events, unknown[]>,
 > extends EventEmitter<Events> {
+  dataChannel: DataChannel | undefined;
   protected readonly tracks: Track[] = [];
 
   readonly #connection: PeerConnection;
@@ -55,6 +58,7 @@ export abstract class ClientConnection<
   /** Seldom sends a DTLS close alert, so the relay can take 30 s to notice. */
   close(): void {
     this.tracks.forEach(track => track.close());
+    this.dataChannel?.close();
     this.#connection.close();
   }
 
@@ -67,6 +71,10 @@ export abstract class ClientConnection<
         throw error;
       }
     }
+  }
+
+  protected addDataChannel(): void {
+    this.dataChannel = this.#connection.createDataChannel('floor', DATA_CHANNEL_CONFIG);
   }
 
   protected addTrack(description: Audio | Video, onMessage: (data: Buffer) => void): Track {

@@ -25,6 +25,7 @@ export interface RelayClientOptions {
   audioTrackCount?: number;
   videoSlotCount?: number;
   receiveOnly?: boolean;
+  hasDataChannel?: boolean;
   /** `false` leaves `audioPackets` and `videoPackets` empty, for a client that runs for long. */
   collectPackets?: boolean;
   /** Asks for transport-wide sequence numbers on video. The caller must send the feedback. */
@@ -74,6 +75,9 @@ export class RelayClient extends ClientConnection<RelayClientEvents> {
         );
       }
       this.addTrack(description, data => this.#receivePacket('video', index, data));
+    }
+    if (options.hasDataChannel) {
+      this.addDataChannel();
     }
   }
 

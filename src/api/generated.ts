@@ -3299,6 +3299,12 @@ export type ServerEvent =
       users: Profile[];
     }
   | {
+      type: "turn.reply";
+      sequence: number;
+      /** The user's own open turn, after the command. */
+      turn: OpenTurn | null;
+    }
+  | {
       type: "turn.granted";
       roomId: string;
       turnId: string;
@@ -3603,6 +3609,8 @@ export type ClientEvent =
   | {
       type: "turn.end";
       roomId: string;
+      /** Grows with each command on a socket. It lets a client also send copies on the room's data channel: the command runs once, and never after a newer one. */
+      sequence?: number;
       /** A moderator passes it to end another member's turn. */
       turnId?: string;
       /** The audio packets that the media connection has sent so far, without retransmissions. It lets the relay repair lost final packets. */

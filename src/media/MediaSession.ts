@@ -2,6 +2,7 @@ import type { IceServer, VideoKind } from '../api/generated';
 import type { PlatformServices } from '../platform/services';
 import type { PeerConnection, WebRtc } from '../platform/webRtc';
 import { Camera } from './Camera';
+import { FloorChannel } from './FloorChannel';
 import { IncomingAudio } from './IncomingAudio';
 import { Microphone } from './Microphone';
 import { MicrophoneLoopback } from './MicrophoneLoopback';
@@ -21,11 +22,13 @@ export interface TrackLayout {
   canSend: boolean;
   audioTrackCount: number;
   videoSlotCount: number;
+  hasFloorChannel?: boolean;
 }
 
 interface MainConnection {
   connection: RelayConnection;
   audioSender: RTCRtpSender;
+  floorChannel: FloorChannel | undefined;
 }
 
 /** The main connection to each room that the user hears, and the devices that feed those rooms. */
@@ -61,7 +64,8 @@ export class MediaSession {
     const { sender: audioSender } = peer.addTransceiver('audio', {
       direction: layout.canSend ? 'sendrecv' : 'recvonly',
     });
-    this.connections.set(roomId, { connection, audioSender });
+    const floorChannel = layout.hasFloorChannel ? new FloorChannel(peer) : undefined;
+    this.connections.set(roomId, { connection, audioSender, floorChannel });
     for (let index = 1; index < layout.audioTrackCount; index += 1) {
       peer.addTransceiver('audio', { direction: 'recvonly' });
     }
@@ -79,6 +83,10 @@ export class MediaSession {
       throw new Error(`createVideoUplink requires an open ${kind}`);
     }
     return new VideoUplink(this.webRtc, iceServers, kind, track);
+  }
+
+  findFloorChannel(roomId: string): FloorChannel | undefined {
+    return this.findOpenConnection(roomId)?.floorChannel;
   }
 
   closeConnection(roomId: string): void {

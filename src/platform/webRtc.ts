@@ -9,6 +9,7 @@ export type PeerConnection = Pick<
   | 'close'
   | 'connectionState'
   | 'createAnswer'
+  | 'createDataChannel'
   | 'createOffer'
   | 'getStats'
   | 'setLocalDescription'

@@ -6,6 +6,7 @@ import { listListenerIds, publishRoomState } from '../services/live/base/presenc
 import { leaveMedia, pauseMedia } from '../services/live/participants.js';
 import { applyPodiumState } from '../services/live/podium/podiumState.js';
 import { ensureIdleTimer } from '../services/live/roomLifecycle.js';
+import { runFloorCommand } from '../services/live/walkie/floorCommands.js';
 import { refuseTurnWhileDraining } from './drainTurns.js';
 import { callHandlers } from './handlers/call.js';
 import { chatHandlers } from './handlers/chat.js';
@@ -35,14 +36,18 @@ export function createRoomCommands(context: LiveContext): RoomCommands {
         RoomClientEvent,
         LiveContext
       >;
-      return handleEvent(context, userId, event);
+      const runHandler = () => handleEvent(context, userId, event);
+      const isFloorCommand = event.type === 'turn.request' || event.type === 'turn.end';
+      return isFloorCommand && event.sequence !== undefined
+        ? runFloorCommand(context, userId, event.sequence, runHandler)
+        : runHandler();
     },
     emitDomainEvent: (_roomId, name, args) => context.domainEvents.emitLocally(name, args),
     applyBroadcastEnd: roomId =>
       queueRoomTask(context, roomId, () => applyPodiumState(context, roomId, 'ended')),
     leaveAudio: (roomId, userId) => leaveMedia(context, userId, roomId),
     findOpenTurnId: roomId =>
-      context.liveRooms.queue.run(
+      context.liveRooms.floorQueue.run(
         roomId,
         () => context.liveRooms.findWalkie(roomId)?.floor?.turnId,
       ),

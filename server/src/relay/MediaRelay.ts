@@ -7,6 +7,10 @@ export interface PeerAddress {
   userId: string;
 }
 
+export interface PeerMessage extends PeerAddress {
+  message: string;
+}
+
 export interface RoomSettings {
   roomId: string;
   /** An `echo` room plays one user's turn back to them; see `walkie/createEchoRoom.ts`. */
@@ -163,6 +167,8 @@ export interface RelayEvents {
   linkQualityChanged: [PeerAddress & { isWeak: boolean }];
   /** `lostMs` of the turn's `totalMs` did not complete the round trip. Silence is not played. */
   echoFinished: [{ roomId: string; hasSpeech: boolean; totalMs: number; lostMs: number }];
+  /** A message on a walkie peer's data channel. At most 50 a second from each. */
+  peerMessage: [PeerMessage];
   /** A worker died. The room is closed, with its peers and stored audio, until `configureRoom`. */
   roomLost: [{ roomId: string }];
 
@@ -208,6 +214,8 @@ export interface MediaRelay {
   appendTurnPcm(chunk: TurnPcm): void;
   /** Resolves when the floor is free. Repair and playback can continue after it. Never rejects. */
   endTurn(turn: TurnEnd): Promise<void>;
+  /** The message can be lost. A peer without a data channel gets none. */
+  sendPeerMessage(request: PeerMessage): void;
   /** Discards the turns that the user has yet to hear. They otherwise outlast a connection by 30 s. */
   clearPlaybackQueue(peer: PeerAddress): void;
   /**

@@ -8,6 +8,7 @@ import { createWorkerSettings, type RelayConfig } from './workerSettings.js';
 const MAIN_CONNECTION_EVENTS = new Set<keyof RelayEvents>([
   'peerConnected',
   'peerDisconnected',
+  'peerMessage',
   'videoSlotChanged',
   'downlinkChanged',
 ]);
@@ -88,6 +89,7 @@ export function createMediaRelay(
     connectPeer: async peer => requireRoom(peer.roomId).connectPeer(peer),
     disconnectPeer: peer => rooms.get(peer.roomId)?.disconnectPeer(peer),
 
+    sendPeerMessage: request => findOrigin(request.roomId)?.send('sendPeerMessage', request),
     startTurn: async grant => requireRoom(grant.roomId).origin.request('startTurn', grant),
     appendTurnPcm: chunk => findOrigin(chunk.roomId)?.send('appendTurnPcm', chunk),
     endTurn: async turn => findOrigin(turn.roomId)?.sendAndWait('endTurn', turn),

@@ -3,6 +3,14 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from './common.js';
 import { profileSchema } from './users.js';
 
+const sequenceSchema = z
+  .int()
+  .min(0)
+  .optional()
+  .describe(
+    "Grows with each command on a socket. It lets a client also send copies on the room's data channel: the command runs once, and never after a newer one.",
+  );
+
 export const openTurnSchema = z
   .object({
     turnId: idSchema,
@@ -45,6 +53,7 @@ export const turnClientEvents = [
   z.object({
     type: z.literal('turn.request'),
     roomId: idSchema,
+    sequence: sequenceSchema,
     priority: prioritySchema.optional(),
     isCaptured: z
       .boolean()
@@ -54,6 +63,7 @@ export const turnClientEvents = [
   z.object({
     type: z.literal('turn.end'),
     roomId: idSchema,
+    sequence: sequenceSchema,
     turnId: idSchema.optional().describe("A moderator passes it to end another member's turn."),
     sentPacketCount: z
       .int32()
@@ -64,6 +74,8 @@ export const turnClientEvents = [
       ),
   }),
 ] as const;
+
+export const floorCommandSchema = z.discriminatedUnion('type', turnClientEvents);
 
 /** 1.5 s. */
 const MAX_CHUNK_LENGTH = 64_000;
@@ -81,6 +93,13 @@ export const turnAudioEvent = z
   .describe('Continues a captured turn, at most 20 s ahead of real time. Ignored after its end.');
 
 export const turnServerEvents = [
+  z
+    .object({
+      type: z.literal('turn.reply'),
+      sequence: z.int(),
+      turn: openTurnSchema.nullable().describe("The user's own open turn, after the command."),
+    })
+    .describe("Answers a command on the room's data channel. It is never sent on the socket."),
   z.object({ type: z.literal('turn.granted'), roomId: idSchema, ...openTurnSchema.shape }),
   z.object({ type: z.literal('turn.denied'), roomId: idSchema, reason: denialReasonSchema }),
   z

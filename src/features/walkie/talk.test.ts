@@ -105,6 +105,93 @@ describe('a held turn', () => {
   });
 });
 
+describe('while the socket is stalled', () => {
+  const createTurn = turnId => ({
+    turnId,
+    speakerId: testUser.id,
+    speaker: testUser,
+    limitMs: TURN_LIMIT_MS,
+    remainingMs: TURN_LIMIT_MS,
+  });
+
+  async function pressButton() {
+    const walkie = await createWalkieRuntime();
+    const commands = [];
+    const channel = Object.assign(walkie.connections[0].dataChannel, {
+      readyState: 'open',
+      send: message => commands.push(JSON.parse(message)),
+    });
+    FakeWebSocket.prototype.send.mockImplementation(() => {});
+    walkie.store.dispatch(beginTouch());
+    await advanceTime(100);
+
+    function receiveReply(turn, { sequence } = commands.at(-1)) {
+      channel.onmessage({ data: JSON.stringify({ type: 'turn.reply', sequence, turn }) });
+      return advanceTime(300);
+    }
+    return { ...walkie, commands, receiveReply };
+  }
+
+  async function pressButtonAgain() {
+    const walkie = await pressButton();
+    walkie.store.dispatch(endTouch());
+    await advanceTime(10);
+    walkie.store.dispatch(beginTouch());
+    await walkie.receiveReply(null);
+    return walkie;
+  }
+
+  it('repeats a request on the media connection until it is answered', async () => {
+    const { commands, receiveReply } = await pressButton();
+
+    await receiveReply(createTurn('turn-1'));
+
+    expect(commands).toEqual(Array(3).fill({ ...commands[0], type: 'turn.request' }));
+  });
+
+  it.each([
+    ['granted', createTurn('turn-1')],
+    ['denied', null],
+  ])('sounds "%s" for a reply on the media connection', async (expectedSound, turn) => {
+    const { receiveReply, sounds } = await pressButton();
+
+    await receiveReply(turn);
+
+    expect(sounds).toEqual([expectedSound]);
+  });
+
+  it("sends no audio for an earlier press's grant on either path", async () => {
+    const { commands, isSending, receiveEvent, receiveReply } = await pressButtonAgain();
+
+    receiveEvent({ type: 'turn.granted', ...createTurn('turn-1') });
+    await receiveReply(createTurn('turn-1'), commands[0]);
+
+    expect(isSending()).toBe(false);
+  });
+
+  it('keeps a turn when the events of the previous one arrive', async () => {
+    const { isSending, receiveEvent, receiveReply } = await pressButtonAgain();
+    await receiveReply(createTurn('turn-2'));
+
+    receiveEvent({ type: 'turn.granted', ...createTurn('turn-1') });
+    receiveEvent({ type: 'turn.end', turnId: 'turn-1', reason: 'released' });
+    receiveEvent({ type: 'turn.denied', reason: 'busy' });
+    await advanceTime(300);
+
+    expect(isSending()).toBe(true);
+  });
+
+  it("sends no audio for a grant that arrives after its turn's end", async () => {
+    const { isSending, receiveEvent, receiveReply } = await pressButtonAgain();
+    receiveEvent({ type: 'turn.granted', ...createTurn('turn-2') });
+    receiveEvent({ type: 'turn.end', turnId: 'turn-2', reason: 'moderator' });
+
+    await receiveReply(createTurn('turn-2'));
+
+    expect(isSending()).toBe(false);
+  });
+});
+
 it.each([
   ['the user may no longer speak', { permissions: ['view'] }],
   ['the audible room is no longer a walkie room', { mode: 'podium' }],

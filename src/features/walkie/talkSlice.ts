@@ -40,7 +40,7 @@ interface TalkSliceState {
   emergencyTurnIdByRoom: Record<string, string | undefined>;
   /** A host has just taken over the user's turn in this room, so the server denies a press. */
   cooldownRoomId: string | null;
-  lastTurnByRoom: Record<string, { speaker: Profile; endedAtMs: number } | undefined>;
+  lastTurnByRoom: Record<string, { turnId: string; speaker: Profile; endedAtMs: number } | undefined>;
   /** The PushToTalk token of the joined iOS channel. */
   pttToken: string | null;
 }
@@ -88,6 +88,10 @@ export const talkSlice = createSlice({
       if (turn?.isEmergency) {
         state.emergencyTurnIdByRoom[roomId] = turn.turnId;
       }
+      // A grant on the media connection can overtake older reports on the socket.
+      if ('turnId' in state.machine && state.machine.roomId === roomId) {
+        return;
+      }
       if (!turn) {
         delete state.turnByRoom[roomId];
       } else if (turn.turnId !== state.turnByRoom[roomId]?.turnId) {
@@ -111,7 +115,7 @@ export const talkSlice = createSlice({
         const turn = state.turnByRoom[roomId];
         if (turn?.turnId === turnId) {
           const endedAtMs = turn.endsAtMs - turn.limitMs + durationMs;
-          state.lastTurnByRoom[roomId] = { speaker: turn.speaker, endedAtMs };
+          state.lastTurnByRoom[roomId] = { turnId, speaker: turn.speaker, endedAtMs };
           delete state.turnByRoom[roomId];
         }
         state.machine = getNextTalkState(state.machine, { type: 'turnEnded', turnId, reason });

@@ -4,6 +4,7 @@ import { EventEmitter } from 'node:events';
 import { type Audio, PeerConnection, type Track, type Video } from 'node-datachannel';
 
 import { catchErrors, type WorkerContext } from '../worker/WorkerContext.js';
+import { DATA_CHANNEL_CONFIG, MAX_MESSAGE_BYTES, MessageChannel } from './MessageChannel.js';
 import { applyPublicAddress, createOfferError, type Offer } from './sdp.js';
 
 const CONNECT_TIMEOUT_MS = 30_000;
@@ -27,6 +28,7 @@ export abstract class Connection<
   Events extends ConnectionEvents & Record<keyof Events, unknown[]>,
 > extends EventEmitter<Events> {
   state: 'connecting' | 'connected' | 'closed' = 'connecting';
+  messageChannel: MessageChannel | undefined;
 
   readonly #connection: PeerConnection;
   readonly #tracks: Track[] = [];
@@ -39,6 +41,7 @@ export abstract class Connection<
       bindAddress: context.settings.bindAddress,
       enableIceUdpMux: true,
       disableAutoNegotiation: true,
+      maxMessageSize: MAX_MESSAGE_BYTES,
       ...context.getNextPortRange(),
     });
     this.#connection.onStateChange(
@@ -60,6 +63,7 @@ export abstract class Connection<
     clearTimeout(this.#connectTimer);
     // Closing only the connection leaks the native memory of its tracks.
     this.#tracks.forEach(track => track.close());
+    this.messageChannel?.close();
     this.#connection.close();
   }
 
@@ -89,6 +93,25 @@ export abstract class Connection<
       );
     }
     return track;
+  }
+
+  /** Call it after the last `addTrack`. */
+  protected addMessageChannel(onMessage: (message: string) => void): void {
+    const handleClosure = catchErrors(this.context, () => this.#handleClosure());
+    const channel = this.#connection.createDataChannel('floor', DATA_CHANNEL_CONFIG);
+    channel.onClosed(handleClosure);
+    this.messageChannel = new MessageChannel(
+      channel,
+      catchErrors(this.context, message => {
+        if (this.state !== 'closed') {
+          onMessage(message);
+        }
+      }),
+    );
+    // Nothing would read the messages of any other channel.
+    this.#connection.onDataChannel(handleClosure);
+    // The connection's own state now waits for the SCTP handshake, which audio does not need.
+    this.#waitUntilTracksOpen();
   }
 
   #createAnswer(offer: Offer): string {

@@ -14,6 +14,7 @@ interface PeerEvents extends ConnectionEvents {
   audio: [UplinkPacket];
   audioFeedback: [data: Buffer];
   videoFeedback: [slotIndex: number, data: Buffer];
+  message: [message: string];
 }
 
 /** A client's main connection: one microphone uplink and a fixed set of downlink tracks. */
@@ -29,6 +30,9 @@ export class Peer extends Connection<PeerEvents> {
     this.answerSdp = this.acceptOffer(offer, () => {
       offer.audio.forEach(media => this.#addAudioTrack(media, audioProfile));
       offer.video.forEach(media => this.#addVideoTrack(media));
+      if (offer.hasDataChannel) {
+        this.addMessageChannel(message => this.emit('message', message));
+      }
     });
   }
 

@@ -30,6 +30,7 @@ export interface Offer {
   sdp: string;
   audio: OfferedMedia[];
   video: OfferedMedia[];
+  hasDataChannel: boolean;
 }
 
 export function createOfferError(reason: string, cause?: unknown): ApiError {
@@ -74,13 +75,14 @@ function parseMedia(media: MediaDescription): OfferedMedia {
   };
 }
 
-export function parseOffer(offerSdp: string): Offer {
+export function parseOffer(offerSdp: string, { allowsDataChannel = false } = {}): Offer {
   if (offerSdp.length > MAX_OFFER_LENGTH) {
     throw createOfferError(`longer than ${MAX_OFFER_LENGTH} characters`);
   }
   const session = parse(offerSdp);
-  const media = session.media.map(parseMedia);
-  if (new Set(media.map(({ mid }) => mid)).size !== media.length) {
+  const hasDataChannel = allowsDataChannel && session.media.at(-1)?.type === 'application';
+  const media = (hasDataChannel ? session.media.slice(0, -1) : session.media).map(parseMedia);
+  if (new Set(session.media.map(({ mid }) => String(mid))).size !== session.media.length) {
     throw createOfferError('mids must be unique');
   }
   const { fingerprint, iceUfrag, icePwd } = { ...session, ...session.media[0] };
@@ -91,6 +93,7 @@ export function parseOffer(offerSdp: string): Offer {
     sdp: write(session).replace(/^a=(candidate|end-of-candidates).*\r\n/gm, ''),
     audio: media.filter(({ kind }) => kind === 'audio'),
     video: media.filter(({ kind }) => kind === 'video'),
+    hasDataChannel,
   };
 }
 

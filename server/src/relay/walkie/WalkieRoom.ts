@@ -18,6 +18,7 @@ import { serializeTurn } from './turnFormat.js';
 
 /** Collects the floor holder's audio, and nobody else's, and queues it for every other user. */
 export class WalkieRoom extends Room {
+  protected override readonly allowsDataChannel = true;
   readonly #queues = new Map<string, PlaybackQueue>();
   readonly #links = new Map<string, { uplink: SpeakerUplink; quality: LinkQuality }>();
   #turn: ActiveTurn | undefined;
@@ -141,7 +142,7 @@ export class WalkieRoom extends Room {
 
   protected validateOffer({ audio, video }: Offer): void {
     if (audio.length !== 1 || video.length > 0 || !audio[0]?.receives) {
-      throw createOfferError('a walkie offer needs exactly one m-line, with sendrecv audio');
+      throw createOfferError('a walkie offer needs exactly one sendrecv audio m-line, and no video');
     }
   }
 

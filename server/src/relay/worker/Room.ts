@@ -11,6 +11,7 @@ import type { WorkerContext } from './WorkerContext.js';
 /** The peers of one room in one worker. A subclass decides what is forwarded to whom. */
 export abstract class Room {
   protected readonly peers = new Map<string, Peer>();
+  protected readonly allowsDataChannel: boolean = false;
   protected recorder: RoomRecorder | undefined;
 
   constructor(
@@ -26,7 +27,7 @@ export abstract class Room {
   protected abstract handleAudio(userId: string, packet: UplinkPacket): void;
 
   connectPeer(userId: string, offerSdp: string): string {
-    const offer = parseOffer(offerSdp);
+    const offer = parseOffer(offerSdp, { allowsDataChannel: this.allowsDataChannel });
     this.validateOffer(offer);
     const peer = new Peer(this.context, offer, this.audioProfile);
     this.#removePeer(userId);
@@ -34,6 +35,7 @@ export abstract class Room {
 
     const address = { roomId: this.roomId, userId };
     peer.on('audio', packet => this.handleAudio(userId, packet));
+    peer.on('message', message => this.context.emit('peerMessage', { ...address, message }));
     peer.on('connected', () => {
       this.context.emit('peerConnected', address);
       this.attachPeer(userId, peer);
@@ -47,6 +49,10 @@ export abstract class Room {
 
   disconnectPeer(userId: string): void {
     this.#removePeer(userId);
+  }
+
+  sendPeerMessage(userId: string, message: string): void {
+    this.peers.get(userId)?.messageChannel?.send(message);
   }
 
   countConnectedPeers(): number {

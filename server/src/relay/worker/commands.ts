@@ -29,6 +29,8 @@ export function createCommands(context: WorkerContext) {
     disconnectPeer: ({ roomId, userId }: Input<'disconnectPeer'>) =>
       rooms.all.get(roomId)?.disconnectPeer(userId),
 
+    sendPeerMessage: ({ roomId, userId, message }: Input<'sendPeerMessage'>) =>
+      rooms.walkie.get(roomId)?.sendPeerMessage(userId, message),
     startTurn: (grant: Input<'startTurn'>) =>
       requireRoom(rooms.walkie, grant.roomId).startTurn(grant),
     appendTurnPcm: (chunk: Input<'appendTurnPcm'>) =>

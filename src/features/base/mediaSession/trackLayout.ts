@@ -6,7 +6,7 @@ export const CONFERENCE_SLOT_COUNT = 8;
 export function getTrackLayout({ mode, permissions }: Room): TrackLayout {
   switch (mode) {
     case 'walkie':
-      return { canSend: true, audioTrackCount: 1, videoSlotCount: 0 };
+      return { canSend: true, audioTrackCount: 1, videoSlotCount: 0, hasFloorChannel: true };
     case 'conference':
       return { canSend: true, audioTrackCount: 3, videoSlotCount: CONFERENCE_SLOT_COUNT };
     case 'podium':

@@ -24,6 +24,7 @@ import {
 } from '../talkSlice';
 import { endTouch } from '../talkThunks';
 import { prepareCapturedTurn, sendCapturedSpeech } from './capturedTurn';
+import { FloorClient } from './FloorClient';
 
 /** The longest time from a press to sending. After it, the press is denied. */
 const START_TIMEOUT_MS = 5000;
@@ -109,34 +110,21 @@ async function stopAtLimit(
   dispatch(talkInputReceived({ type: 'limitReached' }));
 }
 
-async function releaseFloor(
-  { dispatch, extra, pause }: ListenerApi,
-  roomId: string,
-): Promise<void> {
-  // Statistics fail on a connection that is closing, and the floor must still be released.
-  const sentPacketCount = await extra.media.getSentPacketCount(roomId).catch(() => undefined);
-  const request = extra.realtime.request({ type: 'turn.end', roomId, sentPacketCount });
-  // A request fails when the socket has closed, and the server then frees the floor by itself.
-  await pause(Promise.allSettled([request]));
-  dispatch(talkInputReceived({ type: 'releaseConfirmed' }));
+/** Keeps sending for `RELEASE_TAIL_MS`, unless the server ends the turn sooner. */
+async function sendTail({ getState, take }: ListenerApi, roomId: string): Promise<void> {
+  const turnId = selectTurn(getState(), roomId)?.turnId;
+  await take(action => turnEnded.match(action) && action.payload.turnId === turnId, RELEASE_TAIL_MS);
 }
 
 /** Does the work that leads out of `state`. The next change of status cancels it. */
-async function runTalkState(state: TalkState, listenerApi: ListenerApi): Promise<void> {
-  const { media, realtime, services } = listenerApi.extra;
+async function runTalkState(state: TalkState, floorClient: FloorClient, listenerApi: ListenerApi): Promise<void> {
+  const { media, services } = listenerApi.extra;
   const isCaptured = getActivePress(state) === 'captured';
   switch (state.status) {
     case 'preparing':
       return isCaptured ? prepareCapturedTurn(listenerApi) : prepareTurn(listenerApi);
     case 'requesting':
-      return listenerApi.pause(
-        realtime.request({
-          type: 'turn.request',
-          roomId: state.roomId,
-          priority: getPressPriority(state),
-          isCaptured,
-        }),
-      );
+      return floorClient.requestFloor(listenerApi, { roomId: state.roomId, priority: getPressPriority(state), isCaptured });
     case 'starting':
       if (!isCaptured) {
         await startSending(listenerApi, state.roomId);
@@ -149,9 +137,9 @@ async function runTalkState(state: TalkState, listenerApi: ListenerApi): Promise
         : stopAtLimit(listenerApi, state.roomId);
     case 'releasing':
       if (state.outcome === 'ended') {
-        await listenerApi.take(turnEnded.match, RELEASE_TAIL_MS);
+        await sendTail(listenerApi, state.roomId);
       }
-      return media.stopSending().finally(() => releaseFloor(listenerApi, state.roomId));
+      return media.stopSending().finally(() => floorClient.releaseFloor(listenerApi, state.roomId));
     case 'idle':
       await Promise.all([media.stopSending(), services.backgroundPushToTalk.endTransmission()]);
   }
@@ -167,6 +155,8 @@ function selectIsStartPending(state: RootState): boolean {
 
 /** Runs each state of `talkMachine`, from the press to the release. */
 export function addTransmissionListeners(startListening: StartListening): void {
+  const floorClient = new FloorClient();
+
   startListening({
     predicate: matchChange(selectTalkStatus),
     async effect(_action, listenerApi) {
@@ -174,7 +164,7 @@ export function addTransmissionListeners(startListening: StartListening): void {
       try {
         // Lets the other listeners see this state before it changes again.
         await listenerApi.pause(Promise.resolve());
-        await runTalkState(selectTalkState(listenerApi.getState()), listenerApi);
+        await runTalkState(selectTalkState(listenerApi.getState()), floorClient, listenerApi);
       } catch (error) {
         listenerApi.throwIfCancelled();
         listenerApi.dispatch(talkInputReceived({ type: 'denied' }));
@@ -207,15 +197,8 @@ export function addFloorListeners(startListening: StartListening): void {
     dispatch(turnReported({ roomId, turn, receivedAtMs: Date.now() }));
   });
 
-  listenToEvent(startListening, 'turn.granted', (event, { dispatch, getState }) => {
+  listenToEvent(startListening, 'turn.granted', (event, { dispatch }) => {
     dispatch(turnReported({ roomId: event.roomId, turn: event, receivedAtMs: Date.now() }));
-    if (event.speakerId === getState().account.user?.id) {
-      dispatch(talkInputReceived({ type: 'granted', turnId: event.turnId }));
-    }
-  });
-
-  listenToEvent(startListening, 'turn.denied', (_event, { dispatch }) => {
-    dispatch(talkInputReceived({ type: 'denied' }));
   });
 
   listenToEvent(startListening, 'turn.end', (event, { dispatch, getState }) => {

@@ -122,6 +122,8 @@ export class LiveRooms {
   readonly queue = new KeyedQueue();
   /** Keyed by room id. Every change of a floor runs in it, and none awaits the database or `queue`. */
   readonly floorQueue = new KeyedQueue();
+  /** Each user's newest `turn.request` or `turn.end` that had a `sequence`. */
+  readonly floorCommandByUser = new Map<string, { sequence: number; result: Promise<void> }>();
   /** Keyed by room id. Stores turns and airtime after the floor has decided. */
   readonly writeQueue = new WriteQueue();
   /** The users of every `accessByUser`, by id. Their airtime includes turns that are not stored yet. */

@@ -1,13 +1,15 @@
 import { RECOVERY_INTERVAL_MS } from '../../../cluster/timeouts.js';
 import type { LiveContext } from '../../../context.js';
 import { queueTurnEnd } from './endTurn.js';
+import { handlePeerMessage } from './floorCommands.js';
 import { applyMembershipState } from './floorMembers.js';
 import { applyAirtime, reloadAccount } from './speakerAccounts.js';
 
 /** Their next request then waits in the room's queue, behind the removal of their connection. */
 function removeFloorMember(context: LiveContext, userId: string): void {
-  const { accounts, rooms } = context.liveRooms;
+  const { accounts, floorCommandByUser, rooms } = context.liveRooms;
   accounts.delete(userId);
+  floorCommandByUser.delete(userId);
   for (const liveRoom of rooms.values()) {
     if (liveRoom.mode === 'walkie') {
       liveRoom.accessByUser.delete(userId);
@@ -44,6 +46,11 @@ export function subscribeToFloorEvents(context: LiveContext): void {
     if (lease.hasDatabase) {
       coalescer.schedule('accountRecovery', RECOVERY_INTERVAL_MS, () => reloadAccounts(context));
     }
+  });
+  relay.events.on('peerMessage', message => {
+    handlePeerMessage(context, message).catch((error: unknown) =>
+      logger.debug({ err: error }, 'A floor command on a data channel failed'),
+    );
   });
   relay.events.on('turnMediaTimedOut', ({ roomId, turnId }) =>
     queueTurnEnd(context, roomId, turnId, 'no_audio'),
