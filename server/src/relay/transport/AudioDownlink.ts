@@ -17,6 +17,11 @@ import { type SentPacket, UnsettledPackets } from './UnsettledPackets.js';
 
 /** Above this loss, every packet asks for an acknowledgement. */
 const MAX_CLEAN_LOSS_RATIO = 0.005;
+/** On a clean link, one packet in this many does. Nothing else reveals an outage while it lasts. */
+const CLEAN_ACKNOWLEDGEMENT_INTERVAL = 10;
+/** Added to the round trip. A phone holds an acknowledgement for up to 250 ms, and one can be lost. */
+const ACKNOWLEDGEMENT_TIMEOUT_MS = 450;
+const MAX_ROUND_TRIP_MS = 1000;
 /** A phone sends at most one NACK per packet, and 20 acknowledgements a second. */
 const MAX_FEEDBACK_COUNT_PER_SECOND = 100;
 
@@ -85,6 +90,13 @@ export class AudioDownlink extends EventEmitter<{
     this.send(OPUS_SILENCE_FRAME);
   }
 
+  /** Whether the acknowledgement of a packet from `firstSequenceNumber` on is overdue. */
+  hasOutage(firstSequenceNumber: number): boolean {
+    const packet = this.#unsettledPackets.findUnacknowledged(firstSequenceNumber);
+    const excessMs = packet ? performance.now() - packet.sentAtMs - ACKNOWLEDGEMENT_TIMEOUT_MS : 0;
+    return excessMs > 0 && excessMs > Math.min(this.#redundancy.minRoundTripMs, MAX_ROUND_TRIP_MS);
+  }
+
   /** Settles every frame without waiting for feedback. */
   assumeDelivery(): void {
     this.#settlePackets(this.#unsettledPackets.settleAll());
@@ -112,6 +124,7 @@ export class AudioDownlink extends EventEmitter<{
     // A receiver cannot NACK the first packets after a long silence, so those are acknowledged.
     const needsAcknowledgement =
       lossRatio > MAX_CLEAN_LOSS_RATIO ||
+      packet.sequenceNumber % CLEAN_ACKNOWLEDGEMENT_INTERVAL === 0 ||
       this.#settledSequenceNumber < this.#spurtStartSequenceNumber;
     const extensions = needsAcknowledgement
       ? serializeTransportSequence(this.#transportExtensionId, this.#transportSequenceNumber)

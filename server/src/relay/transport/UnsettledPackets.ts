@@ -40,6 +40,14 @@ export class UnsettledPackets {
     return this.#settle(this.#packets.push(packet) - MAX_PACKET_COUNT);
   }
 
+  /** Returns the oldest packet from `firstSequenceNumber` on that asked for an acknowledgement. */
+  findUnacknowledged(firstSequenceNumber: number): SentPacket | undefined {
+    return this.#packets.find(
+      ({ sequenceNumber, transportSequenceNumber }) =>
+        sequenceNumber >= firstSequenceNumber && transportSequenceNumber !== undefined,
+    );
+  }
+
   settleAll(): SentPacket[] {
     return this.#settle(this.#packets.length);
   }

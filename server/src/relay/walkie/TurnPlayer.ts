@@ -39,8 +39,8 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
 
   /** The frame index of each unsettled sequence number, oldest first. */
   readonly #unsettledIndexes = new Map<number, number>();
-  /** The silent frames that count as delivered, unless playback returns to before them. */
-  #skippedIndexes: number[] = [];
+  /** The frames that were sent or skipped, except those that an outage took. None is sent again. */
+  readonly #playedIndexes = new Set<number>();
   #nextIndex: number;
   #downlink: AudioDownlink | undefined;
   /** Any frame is late for the initial value, so the first one sets the offset. */
@@ -48,6 +48,7 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
   /** When the newest sent frame ends. */
   #sentUntilMs = 0;
   #probeCount = 0;
+  #nextProbeAtMs = 0;
   #repeatedFrameCount = 0;
   #timer: NodeJS.Timeout | undefined;
 
@@ -76,8 +77,8 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
     this.#downlink = undefined;
     this.#offsetMs = -Infinity;
     this.hasStarted = false;
-    const [firstUnsettledIndex = this.#nextIndex] = this.#unsettledIndexes.values();
-    this.#rewindTo(firstUnsettledIndex);
+    this.#unsettledIndexes.forEach(index => this.#requeueFrame(index));
+    this.#unsettledIndexes.clear();
   }
 
   readonly #advance = (): void => {
@@ -92,7 +93,17 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
       this.hasStarted = true;
       this.emit('started');
     }
+    // A frame that was sent now could arrive before the ones that the outage has taken.
+    if (this.#hasOutage(downlink) && this.#probeCount < MAX_PROBE_COUNT) {
+      this.#sendProbe(downlink);
+      return;
+    }
     for (; frame; frame = this.audio.getFrame(this.#nextIndex)) {
+      if (this.#playedIndexes.has(this.#nextIndex)) {
+        this.#offsetMs = Math.max(this.#offsetMs - getFrameDurationMs(frame), 0);
+        this.#nextIndex += 1;
+        continue;
+      }
       this.#raiseOffset(downlink, frame, nowMs);
       const waitMs = frame.spokenAtMs + this.#offsetMs - nowMs;
       if (waitMs >= MIN_WAIT_MS) {
@@ -106,6 +117,11 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
     }
   };
 
+  #hasOutage(downlink: AudioDownlink): boolean {
+    const [firstSequenceNumber] = this.#unsettledIndexes.keys();
+    return firstSequenceNumber !== undefined && downlink.hasOutage(firstSequenceNumber);
+  }
+
   #raiseOffset(downlink: AudioDownlink, { spokenAtMs }: TurnFrame, nowMs: number): void {
     if (nowMs - spokenAtMs > this.#offsetMs + MAX_JITTER_MS) {
       this.#offsetMs = Math.max(nowMs - spokenAtMs, this.audio.repairDelayMs);
@@ -118,10 +134,10 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
   }
 
   #playFrame(downlink: AudioDownlink, frame: TurnFrame, index: number): void {
+    this.#playedIndexes.add(index);
     const excessMs = this.#offsetMs - this.audio.repairDelayMs;
     if (this.options.catchesUp && excessMs > FRAME_DURATION_MS / 2 && this.#isInPause(index)) {
       this.#offsetMs -= Math.min(getFrameDurationMs(frame), excessMs);
-      this.#skippedIndexes.push(index);
       this.deliveredMs += this.#getDurationMs(index);
     } else if (frame.payload.length > 0) {
       this.#unsettledIndexes.set(downlink.send(frame.payload), index);
@@ -145,9 +161,20 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
   #confirmDelivery(downlink: AudioDownlink): void {
     if (this.#unsettledIndexes.size === 0 || this.#probeCount >= MAX_PROBE_COUNT) {
       this.emit('finished');
+    } else {
+      this.#sendProbe(downlink);
+    }
+  }
+
+  /** Sends at most one in `PROBE_INTERVAL_MS`, however often a new frame calls it. */
+  #sendProbe(downlink: AudioDownlink): void {
+    const waitMs = this.#nextProbeAtMs - performance.now();
+    if (waitMs >= MIN_WAIT_MS) {
+      this.#timer = setTimeout(this.#advance, waitMs);
       return;
     }
     this.#probeCount += 1;
+    this.#nextProbeAtMs = performance.now() + PROBE_INTERVAL_MS;
     this.#timer = setTimeout(this.#advance, PROBE_INTERVAL_MS);
     downlink.sendProbe();
   }
@@ -158,13 +185,14 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
       return;
     }
     this.#unsettledIndexes.delete(sequenceNumber);
+    this.#probeCount = 0;
     if (outcome === 'delivered') {
       this.deliveredMs += this.#getDurationMs(index);
     } else if (outcome === 'outage' && this.#repeatedFrameCount < MAX_REPEATED_FRAME_COUNT) {
-      this.#repeatedFrameCount += this.#nextIndex - index;
-      this.#rewindTo(index);
+      this.#repeatedFrameCount += 1;
+      this.#requeueFrame(index);
     }
-    if (this.#unsettledIndexes.size === 0) {
+    if (this.#unsettledIndexes.size === 0 || outcome === 'outage') {
       clearTimeout(this.#timer);
       this.#timer = setTimeout(this.#advance);
     }
@@ -176,12 +204,8 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
     return frame?.payload.length ? getFrameDurationMs(frame) : 0;
   }
 
-  #rewindTo(index: number): void {
-    for (const skippedIndex of this.#skippedIndexes.filter(skipped => skipped >= index)) {
-      this.deliveredMs -= this.#getDurationMs(skippedIndex);
-    }
-    this.#skippedIndexes = this.#skippedIndexes.filter(skipped => skipped < index);
-    this.#nextIndex = index;
-    this.#unsettledIndexes.clear();
+  #requeueFrame(index: number): void {
+    this.#playedIndexes.delete(index);
+    this.#nextIndex = Math.min(this.#nextIndex, index);
   }
 }
