@@ -36,6 +36,7 @@ function installAudioProbe({ toneHz, captureDelayMs }) {
   };
 
   async function recordFrames(track) {
+    let index = 0;
     for await (const frame of new MediaStreamTrackProcessor({ track, maxBufferSize: 1000 })
       .readable) {
       const samples = new Float32Array(frame.numberOfFrames);
@@ -46,9 +47,10 @@ function installAudioProbe({ toneHz, captureDelayMs }) {
           (sample, index) => sample * samples[index - 1] < 0,
         ).length;
         const frequencyHz = (crossingCount * frame.sampleRate) / samples.length / 2;
-        probe.frames.push({ timeMs: Date.now(), toneHz: Math.round(frequencyHz / 400) * 400 });
+        probe.frames.push({ index, timeMs: Date.now(), toneHz: Math.round(frequencyHz / 400) * 400 });
       }
       frame.close();
+      index += 1;
     }
   }
 
