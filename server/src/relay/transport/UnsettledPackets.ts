@@ -18,6 +18,7 @@ export interface SentPacket {
   data: Buffer;
   /** A packet that is still `unreported` when it is settled counts as received. */
   status: 'unreported' | 'received' | 'lost';
+  isNacked?: boolean;
 }
 
 function countByStatus(packets: SentPacket[], status: SentPacket['status']): number {
@@ -42,6 +43,10 @@ export class UnsettledPackets {
 
   /** Returns the oldest packet from `firstSequenceNumber` on that asked for an acknowledgement. */
   findUnacknowledged(firstSequenceNumber: number): SentPacket | undefined {
+    // A receiver that has settled packets by reports alone sends no acknowledgements.
+    if (!this.#hasAcknowledgement && this.#firstSequenceNumber > 0) {
+      return undefined;
+    }
     return this.#packets.find(
       ({ sequenceNumber, transportSequenceNumber }) =>
         sequenceNumber >= firstSequenceNumber && transportSequenceNumber !== undefined,
@@ -57,6 +62,7 @@ export class UnsettledPackets {
       const packet = this.#packets[this.#getIndex(sequenceNumber)];
       if (packet) {
         packet.status = 'lost';
+        packet.isNacked = true;
       }
     }
     return [
@@ -92,7 +98,7 @@ export class UnsettledPackets {
 
   /**
    * libwebrtc NACKs at most the last second of an outage, but sends a report with each NACK. The
-   * losses that only the report counts are the packets just before the first known loss.
+   * losses that only the report counts are the packets just before the first NACKed one.
    */
   #applyReport({ highestSequenceNumber, totalLostCount }: ReceptionReport): SentPacket[] {
     const count = this.#getIndex(highestSequenceNumber) + 1;
@@ -103,10 +109,12 @@ export class UnsettledPackets {
     const unexplainedCount = totalLostCount - this.#settledLostCount;
     this.#settledLostCount = totalLostCount;
 
-    const firstLostIndex = packets.findIndex(packet => packet.status === 'lost');
+    const firstNackedIndex = packets.findIndex(packet => packet.isNacked);
+    const endIndex =
+      firstNackedIndex >= 0 ? firstNackedIndex : packets.findLastIndex(packet => packet.status === 'lost');
     const candidates =
-      firstLostIndex >= 0
-        ? packets.slice(0, firstLostIndex)
+      endIndex >= 0
+        ? packets.slice(0, endIndex)
         : packets.slice(-MAX_UNLOCATED_LOSS_COUNT - 1, -1);
     candidates
       .filter(packet => packet.status === 'unreported')

@@ -35,6 +35,7 @@ export function describeAudio(media: OfferedMedia, ssrc: number, profile: AudioP
   description.parseSdpLine(`a=ptime:${profile.packetDurationMs}`);
   if (profile.retransmits) {
     description.parseSdpLine(`a=rtcp-fb:${media.payloadType} nack`);
+    acceptExtensions(description, media, [EXTENSION_URIS.transportSequence]);
   }
   if (profile.retransmits && media.redundancyPayloadType) {
     // It follows Opus, so the client accepts it but does not send it.
