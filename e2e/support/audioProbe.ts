@@ -47,7 +47,14 @@ function installAudioProbe({ toneHz, captureDelayMs }) {
           (sample, index) => sample * samples[index - 1] < 0,
         ).length;
         const frequencyHz = (crossingCount * frame.sampleRate) / samples.length / 2;
-        probe.frames.push({ index, timeMs: Date.now(), toneHz: Math.round(frequencyHz / 400) * 400 });
+        // A busy page reads a frame late, while its audio has already been played.
+        const decodedAtMs = Math.round(Date.now() - performance.now() + frame.timestamp / 1000);
+        probe.frames.push({
+          index,
+          decodedAtMs,
+          timeMs: Date.now(),
+          toneHz: Math.round(frequencyHz / 400) * 400,
+        });
       }
       frame.close();
       index += 1;

@@ -1,6 +1,12 @@
 import { EventEmitter, once } from 'node:events';
 
-import { type Audio, type DataChannel, PeerConnection, type Track, type Video } from 'node-datachannel';
+import {
+  type Audio,
+  type DataChannel,
+  PeerConnection,
+  type Track,
+  type Video,
+} from 'node-datachannel';
 
 import { DATA_CHANNEL_CONFIG } from '../src/relay/transport/MessageChannel.js';
 

@@ -3602,6 +3602,8 @@ export type ClientEvent =
   | {
       type: "turn.request";
       roomId: string;
+      /** Grows with each command on a socket. It lets a client also send copies on the room's data channel: the command runs once, and never after a newer one. */
+      sequence?: number;
       priority?: TurnPriority;
       /** The speech follows in turn.audio events, and no media connection is needed. */
       isCaptured?: boolean;

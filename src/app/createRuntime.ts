@@ -11,6 +11,7 @@ import { connectionLost } from '../features/base/connection/connectionSlice';
 import { storageFailed } from '../features/base/session/sessionSlice';
 import { MediaSession } from '../media/MediaSession';
 import type { PlatformServices } from '../platform/services';
+import { batchTalkActions } from './batchTalkActions';
 import type { Dependencies } from './dependencies';
 import { envelopeSource } from './envelopeSource';
 import { addAppListeners } from './listeners';
@@ -61,7 +62,7 @@ export function createRuntime(config: AppConfig, services: PlatformServices): Ru
         serializableCheck: false,
       })
         .prepend(listenerMiddleware.middleware)
-        .concat(baseApi.middleware),
+        .concat(batchTalkActions, baseApi.middleware),
     // Prepended, so that `appStarted` passes through the middleware.
     enhancers: getDefaultEnhancers =>
       getDefaultEnhancers().prepend(createPersistenceEnhancer(dependencies)),

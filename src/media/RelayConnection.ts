@@ -43,14 +43,14 @@ export class RelayConnection {
    */
   async connect(exchangeSdp: (offerSdp: string) => Promise<string>): Promise<void> {
     const offer = await this.peer.createOffer({});
-    await this.peer.setLocalDescription(offer);
     if (this.isClosed) {
       throw new Error('The relay connection closed before its offer was sent');
     }
-    await this.peer.setRemoteDescription({
-      type: 'answer',
-      sdp: await exchangeSdp(offer.sdp ?? ''),
-    });
+    const [sdp] = await Promise.all([
+      exchangeSdp(offer.sdp ?? ''),
+      this.peer.setLocalDescription(offer),
+    ]);
+    await this.peer.setRemoteDescription({ type: 'answer', sdp });
 
     const timer = setTimeout(() => this.close(), CONNECT_TIMEOUT_MS);
     await Promise.race([this.connected, this.closed]);

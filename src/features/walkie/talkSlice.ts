@@ -40,7 +40,10 @@ interface TalkSliceState {
   emergencyTurnIdByRoom: Record<string, string | undefined>;
   /** A host has just taken over the user's turn in this room, so the server denies a press. */
   cooldownRoomId: string | null;
-  lastTurnByRoom: Record<string, { turnId: string; speaker: Profile; endedAtMs: number } | undefined>;
+  lastTurnByRoom: Record<
+    string,
+    { turnId: string; speaker: Profile; endedAtMs: number } | undefined
+  >;
   /** The PushToTalk token of the joined iOS channel. */
   pttToken: string | null;
 }

@@ -111,11 +111,11 @@ export class UnsettledPackets {
 
     const firstNackedIndex = packets.findIndex(packet => packet.isNacked);
     const endIndex =
-      firstNackedIndex >= 0 ? firstNackedIndex : packets.findLastIndex(packet => packet.status === 'lost');
+      firstNackedIndex >= 0
+        ? firstNackedIndex
+        : packets.findLastIndex(packet => packet.status === 'lost');
     const candidates =
-      endIndex >= 0
-        ? packets.slice(0, endIndex)
-        : packets.slice(-MAX_UNLOCATED_LOSS_COUNT - 1, -1);
+      endIndex >= 0 ? packets.slice(0, endIndex) : packets.slice(-MAX_UNLOCATED_LOSS_COUNT - 1, -1);
     candidates
       .filter(packet => packet.status === 'unreported')
       .reverse()

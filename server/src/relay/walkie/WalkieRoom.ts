@@ -142,7 +142,9 @@ export class WalkieRoom extends Room {
 
   protected validateOffer({ audio, video }: Offer): void {
     if (audio.length !== 1 || video.length > 0 || !audio[0]?.receives) {
-      throw createOfferError('a walkie offer needs exactly one sendrecv audio m-line, and no video');
+      throw createOfferError(
+        'a walkie offer needs exactly one sendrecv audio m-line, and no video',
+      );
     }
   }
 

@@ -41,7 +41,9 @@ describe('clean links', () => {
     room.sendTurn(speaker, 100);
 
     const sizes = listener.relayPackets.slice(10, 100).map(({ data }) => data.length);
-    expect(sizes.filter(size => size !== PLAIN_PACKET_BYTES)).toEqual(Array(9).fill(PLAIN_PACKET_BYTES + 8));
+    expect(sizes.filter(size => size !== PLAIN_PACKET_BYTES)).toEqual(
+      Array(9).fill(PLAIN_PACKET_BYTES + 8),
+    );
   });
 });
 

@@ -84,7 +84,11 @@ it("plays each frame once and in order across a listener's outage of 1.5 s or mo
   const longOutage = fc
     .tuple(fc.integer({ min: 1000, max: 2000 }), fc.integer({ min: 1500, max: 4000 }))
     .map(([startMs, durationMs]) => [startMs, startMs + durationMs]);
-  const listenerLink = fc.record({ ...linkFields, lossRatio: fc.constant(0), outages: fc.tuple(longOutage) });
+  const listenerLink = fc.record({
+    ...linkFields,
+    lossRatio: fc.constant(0),
+    outages: fc.tuple(longOutage),
+  });
   const property = fc.property(listenerLink, link => {
     vi.clearAllTimers();
     const room = new SimulatedWalkieRoom();

@@ -41,7 +41,9 @@ export class FloorClient {
 
     const reply = await pause(Promise.race(answers));
     // The socket's acknowledgement follows the events of its command, so the store has the result.
-    const turnId = reply ? applyReply(listenerApi, roomId, reply) : selectOwnTurnId(getState(), roomId);
+    const turnId = reply
+      ? applyReply(listenerApi, roomId, reply)
+      : selectOwnTurnId(getState(), roomId);
     dispatch(talkInputReceived(turnId ? { type: 'granted', turnId } : { type: 'denied' }));
   }
 

@@ -113,18 +113,29 @@ async function stopAtLimit(
 /** Keeps sending for `RELEASE_TAIL_MS`, unless the server ends the turn sooner. */
 async function sendTail({ getState, take }: ListenerApi, roomId: string): Promise<void> {
   const turnId = selectTurn(getState(), roomId)?.turnId;
-  await take(action => turnEnded.match(action) && action.payload.turnId === turnId, RELEASE_TAIL_MS);
+  await take(
+    action => turnEnded.match(action) && action.payload.turnId === turnId,
+    RELEASE_TAIL_MS,
+  );
 }
 
 /** Does the work that leads out of `state`. The next change of status cancels it. */
-async function runTalkState(state: TalkState, floorClient: FloorClient, listenerApi: ListenerApi): Promise<void> {
+async function runTalkState(
+  state: TalkState,
+  floorClient: FloorClient,
+  listenerApi: ListenerApi,
+): Promise<void> {
   const { media, services } = listenerApi.extra;
   const isCaptured = getActivePress(state) === 'captured';
   switch (state.status) {
     case 'preparing':
       return isCaptured ? prepareCapturedTurn(listenerApi) : prepareTurn(listenerApi);
     case 'requesting':
-      return floorClient.requestFloor(listenerApi, { roomId: state.roomId, priority: getPressPriority(state), isCaptured });
+      return floorClient.requestFloor(listenerApi, {
+        roomId: state.roomId,
+        priority: getPressPriority(state),
+        isCaptured,
+      });
     case 'starting':
       if (!isCaptured) {
         await startSending(listenerApi, state.roomId);

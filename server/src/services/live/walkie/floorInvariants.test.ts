@@ -124,7 +124,11 @@ async function runCommands(commands) {
 
   const sentEvents = [[], []];
   const sendCopy = (userIndex, event) =>
-    handlePeerMessage(server.context, { roomId, userId: members[userIndex].id, message: JSON.stringify(event) });
+    handlePeerMessage(server.context, {
+      roomId,
+      userId: members[userIndex].id,
+      message: JSON.stringify(event),
+    });
 
   for (const [sequence, { type, userIndex, durationMs }] of commands.entries()) {
     if (type in FLOOR_EVENTS) {
