@@ -22,6 +22,7 @@ async function enterRoom({ openPhone, server }) {
 
 test('sending an emergency', async ({ openPhone, server }) => {
   const { phone, cohost } = await enterRoom({ openPhone, server });
+  await phone.page.setViewportSize({ width: 320, height: 568 });
   await phone.getButton(EMERGENCY_LABEL).click();
   await captureState(phone, 'Hold 2 s to send', 'emergency-sheet');
   await dismissSheet(phone);

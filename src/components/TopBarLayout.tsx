@@ -1,11 +1,4 @@
-import {
-  createContext,
-  type PropsWithChildren,
-  type ReactNode,
-  useContext,
-  useDeferredValue,
-  useMemo,
-} from 'react';
+import { createContext, type PropsWithChildren, type ReactNode, useContext, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
@@ -31,8 +24,8 @@ export function TopBarLayout({ bar, reservedHeight, children }: PropsWithChildre
   const outerBars = useContext(TopBarContext);
   const insets = useSafeAreaInsets();
   const { top, left, right } = insets;
-  // A change renders every screen, which must not delay the turn that brought the bar.
-  const screenTop = top + useDeferredValue(bar ? reservedHeight : 0);
+  // Not deferred: a nested bar is positioned by it, and would lie hidden under this one.
+  const screenTop = bar ? top + reservedHeight : top;
   const screenInsets = useMemo(() => ({ ...insets, top: screenTop }), [insets, screenTop]);
   const positionedBar = bar ? <View style={[styles.bar, { top, left, right }]}>{bar}</View> : null;
 
