@@ -10,6 +10,7 @@ import {
 import { selectRoom } from '../base/rooms/roomsSlice';
 import { toastShown } from '../base/toast/toastSlice';
 import { formatDistance } from '../map/lib/distance';
+import { useUnitSystem } from '../map/useUnitSystem';
 import { selectIsOwnEmergency } from './emergencySelectors';
 import { readPosition } from './lib/readPosition';
 
@@ -36,6 +37,7 @@ export function useEmergencyDetails(emergency: Emergency) {
   const context = useAppSelector(state => selectDecryptionContext(state, emergency.roomId));
   const missingPositionText = useAppSelector(state => describeMissingPosition(state, emergency));
   const age = formatAge(useServerTime(20_000) - Date.parse(emergency.createdAt));
+  const unitSystem = useUnitSystem();
   const position = readPosition(emergency, context);
   const { displayName } = emergency.sender;
 
@@ -49,7 +51,7 @@ export function useEmergencyDetails(emergency: Emergency) {
     title: isOwn ? 'Emergency sent' : `${displayName} needs help`,
     subtitle: room ? `${room.name} · ${age}` : age,
     positionText: position
-      ? `Position shared once · ±${formatDistance(Math.max(MIN_ACCURACY_M, position.accuracyM))}`
+      ? `Position shared once · ±${formatDistance(Math.max(MIN_ACCURACY_M, position.accuracyM), unitSystem)}`
       : missingPositionText,
     canClear: isOwn || room?.permissions.includes('moderate') === true,
     openDirections: position && !isOwn ? () => openDirections(position) : undefined,
