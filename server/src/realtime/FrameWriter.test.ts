@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
-import { afterAll, expect, it, onTestFinished } from 'vitest';
+import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket, WebSocketServer } from 'ws';
 
 import { FrameWriter } from './FrameWriter.js';
@@ -54,4 +54,28 @@ it('drops a client that stops reading before 2 MB wait for it', async () => {
     writer.sendFrame([recipient], Buffer.alloc(100_000));
     await yieldToEventLoop();
   }
+});
+
+it('writes deferred frames that closely follow another in one write', async () => {
+  const [recipient] = await connectRecipients(1);
+  const countedRecipient = { ...recipient, transport: { cork: vi.fn(), uncork: vi.fn() } };
+  const writer = new FrameWriter();
+
+  ['first', 'second', 'third'].forEach(text =>
+    writer.deferFrame([countedRecipient], Buffer.from(text)),
+  );
+
+  await expect.poll(() => recipient.messages).toEqual(['first', 'second', 'third']);
+  expect(countedRecipient.transport.uncork).toHaveBeenCalledOnce();
+});
+
+it('delivers a frame that is deferred just after a write', async () => {
+  const recipients = await connectRecipients(1);
+  const writer = new FrameWriter();
+  writer.deferFrame(recipients, Buffer.from('first'));
+  await yieldToEventLoop();
+
+  writer.deferFrame(recipients, Buffer.from('second'));
+
+  await expect.poll(() => recipients[0].messages).toEqual(['first', 'second']);
 });

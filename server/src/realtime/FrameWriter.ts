@@ -8,6 +8,7 @@ const MAX_BUFFERED_BYTES = 1024 * 1024;
 const MAX_IMMEDIATE_RECIPIENT_COUNT = 100;
 /** Under half a millisecond of work. A turn grant waits for one batch at each of its steps. */
 const BATCH_SIZE = 16;
+const MAX_DEFERRAL_MS = 15;
 
 export interface Recipient {
   socket: WebSocket;
@@ -22,17 +23,42 @@ export interface Recipient {
 export class FrameWriter {
   readonly #backlog = new Map<Recipient, Buffer[]>();
   #isBatchScheduled = false;
+  #isDeferring = false;
 
   sendFrame(recipients: Recipient[], frame: Buffer): void {
     for (const recipient of recipients) {
-      const frames = this.#backlog.get(recipient) ?? [];
-      frames.push(frame);
-      this.#backlog.set(recipient, frames);
+      const frames = this.#appendFrame(recipient, frame);
       if (recipients.length <= MAX_IMMEDIATE_RECIPIENT_COUNT) {
         this.#writeFrames(recipient, frames);
       }
     }
     this.#scheduleBatch();
+  }
+
+  /**
+   * Like `sendFrame`, but while such frames follow each other closely, each waits for up to
+   * `MAX_DEFERRAL_MS`. Writes are most of the cost of a busy chat.
+   */
+  deferFrame(recipients: Recipient[], frame: Buffer): void {
+    recipients.forEach(recipient => this.#appendFrame(recipient, frame));
+    if (!this.#isDeferring) {
+      this.#flushDeferredFrames();
+    }
+  }
+
+  #flushDeferredFrames(): void {
+    this.#isDeferring = this.#backlog.size > 0;
+    if (this.#isDeferring) {
+      this.#scheduleBatch();
+      setTimeout(() => this.#flushDeferredFrames(), MAX_DEFERRAL_MS);
+    }
+  }
+
+  #appendFrame(recipient: Recipient, frame: Buffer): Buffer[] {
+    const frames = this.#backlog.get(recipient) ?? [];
+    frames.push(frame);
+    this.#backlog.set(recipient, frames);
+    return frames;
   }
 
   #scheduleBatch(): void {

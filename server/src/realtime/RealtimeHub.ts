@@ -10,6 +10,7 @@ const POLICY_VIOLATION_CLOSE_CODE = 1008;
 const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 /** An event for more users is published once, to every instance, since most have one of them. */
 const MAX_USER_SUBJECT_COUNT = 20;
+const DEFERRABLE_EVENT_TYPES = new Set<ServerEvent['type']>(['chat.message', 'chat.ack']);
 
 interface Connection extends Recipient {
   openedAtMs: number;
@@ -187,7 +188,12 @@ export class RealtimeHub {
         absentUserIds.push(userId);
       }
     }
-    this.#frameWriter.sendFrame(recipients, serializeEvent(event));
+    const frame = serializeEvent(event);
+    if (DEFERRABLE_EVENT_TYPES.has(event.type)) {
+      this.#frameWriter.deferFrame(recipients, frame);
+    } else {
+      this.#frameWriter.sendFrame(recipients, frame);
+    }
     return absentUserIds;
   }
 

@@ -1,6 +1,7 @@
-import { and, desc, eq, gt, gte, inArray, lt, ne } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, inArray, lt, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
+import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';
 import type { MessageRow } from '../db/tables/messages.js';
 import { memberships, type RoomRow } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
@@ -26,22 +27,32 @@ export async function filterActiveMemberIds(
   return [...new Set(userIds)].filter(userId => rows.some(row => row.userId === userId));
 }
 
+const updateReadPosition = definePreparedQuery('advance_read_position', db => {
+  const { id, roomId, sequence, userId } = createPlaceholders([
+    'id',
+    'roomId',
+    'sequence',
+    'userId',
+  ]);
+  return db
+    .update(memberships)
+    .set({ lastReadMessageId: sql`${id}`, lastReadSequence: sql`${sequence}` })
+    .where(
+      and(
+        eq(memberships.roomId, roomId),
+        eq(memberships.userId, userId),
+        lt(memberships.lastReadSequence, sequence),
+      ),
+    );
+});
+
 /** Returns whether the position moved. It never moves backwards. */
 export async function advanceReadPosition(
   db: Database,
   userId: string,
   message: Pick<MessageRow, 'id' | 'roomId' | 'sequence'>,
 ): Promise<boolean> {
-  const { rowCount } = await db
-    .update(memberships)
-    .set({ lastReadMessageId: message.id, lastReadSequence: message.sequence })
-    .where(
-      and(
-        eq(memberships.roomId, message.roomId),
-        eq(memberships.userId, userId),
-        lt(memberships.lastReadSequence, message.sequence),
-      ),
-    );
+  const { rowCount } = await updateReadPosition(db, { userId, ...message });
   return rowCount === 1;
 }
 

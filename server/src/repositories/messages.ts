@@ -36,16 +36,25 @@ export async function insertNotice(
   await db.insert(messages).values({ ...row, clientMessageId: row.id, body: '' });
 }
 
+const queryMessage = definePreparedQuery('find_message', db =>
+  db
+    .select()
+    .from(messages)
+    .where(
+      and(
+        eq(messages.id, sql.placeholder('messageId')),
+        eq(messages.roomId, sql.placeholder('roomId')),
+      ),
+    ),
+);
+
 /** Also returns an expired message or a tombstone. */
 export async function findMessage(
   db: Database,
   roomId: string,
   messageId: string,
 ): Promise<MessageRow | undefined> {
-  const [message] = await db
-    .select()
-    .from(messages)
-    .where(and(eq(messages.id, messageId), eq(messages.roomId, roomId)));
+  const [message] = await queryMessage(db, { roomId, messageId });
   return message;
 }
 

@@ -1,7 +1,6 @@
-import { and, count, eq, gt, inArray, min, not, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, not } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
-import { definePreparedQuery } from '../db/preparedQuery.js';
 import { blocks } from '../db/tables/blocks.js';
 import { reactions } from '../db/tables/messages.js';
 import { memberships } from '../db/tables/rooms.js';
@@ -9,10 +8,6 @@ import { users } from '../db/tables/users.js';
 import type { Reaction } from '../schemas/messages.js';
 import { hasBlocked } from './blocks.js';
 import { profileColumns } from './users.js';
-
-function isVisibleTo(viewerId: string | null) {
-  return viewerId ? not(hasBlocked(viewerId, reactions.userId)) : undefined;
-}
 
 export async function upsertReaction(
   db: Database,
@@ -53,37 +48,12 @@ export function listReactions(
     .where(
       and(
         eq(reactions.messageId, messageId),
-        isVisibleTo(viewerId),
+        not(hasBlocked(viewerId, reactions.userId)),
         afterUserId ? gt(reactions.userId, afterUserId) : undefined,
       ),
     )
     .orderBy(reactions.userId)
     .limit(limit);
-}
-
-const queryReactionCounts = definePreparedQuery('count_reactions', db => {
-  const viewerId = sql.placeholder('viewerId');
-  return db
-    .select({
-      messageId: reactions.messageId,
-      emoji: reactions.emoji,
-      count: count(),
-      includesViewer: sql<boolean | null>`bool_or(${reactions.userId} = ${viewerId})`,
-    })
-    .from(reactions)
-    .where(
-      and(
-        sql`${reactions.messageId} = any(${sql.placeholder('messageIds')})`,
-        not(hasBlocked(viewerId, reactions.userId)),
-      ),
-    )
-    .groupBy(reactions.messageId, reactions.emoji)
-    .orderBy(min(reactions.createdAt));
-});
-
-/** Returns one row for each message and emoji, in order of first use. */
-export function countReactions(db: Database, viewerId: string | null, messageIds: string[]) {
-  return queryReactionCounts(db, { viewerId, messageIds });
 }
 
 /** Counts, for each active member of the room, the reactions of the users whom they have blocked. */

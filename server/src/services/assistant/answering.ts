@@ -1,7 +1,7 @@
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import type { MessageRow } from '../../db/tables/messages.js';
-import type { MessageDetails } from '../../repositories/messageDetails.js';
+import type { MessageDetails } from '../../repositories/messageJson.js';
 import { findMessage, updateMessage } from '../../repositories/messages.js';
 import { findRoom } from '../../repositories/rooms.js';
 import { findProfiles } from '../../repositories/users.js';

@@ -5,7 +5,8 @@ import type { MessageRow } from '../../db/tables/messages.js';
 import type { CompletionRequest } from '../../integrations/ai/ai.js';
 import { splitIntoChunks } from '../../integrations/ai/modelRequests.js';
 import { listBlockedIds } from '../../repositories/blocks.js';
-import { listHistory, type MessageDetails } from '../../repositories/messageDetails.js';
+import { listHistory } from '../../repositories/messageDetails.js';
+import type { MessageDetails } from '../../repositories/messageJson.js';
 
 const MAX_MESSAGE_COUNT = 40;
 const MAX_CONTEXT_BYTES = 7000;

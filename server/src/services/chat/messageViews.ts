@@ -36,8 +36,8 @@ function toQuote(message: QuoteRow, author: Profile | null): Quote {
 export function toMessage(details: MessageDetails, now: Date): Message {
   const { message, quotedMessage } = details;
   const quoteRemovalReason = message.replyToId ? getRemovalReason(quotedMessage, now) : null;
-  return {
-    ...toQuote(message, details.author),
+  // V8 adds fields to a spread copy so slowly that it took a fifth of the time of a page.
+  return Object.assign(toQuote(message, details.author), {
     roomId: message.roomId,
     clientMessageId: message.clientMessageId,
     replyToId: message.replyToId,
@@ -52,11 +52,11 @@ export function toMessage(details: MessageDetails, now: Date): Message {
     reactions: details.reactionCounts,
     createdAt: message.createdAt.toISOString(),
     editedAt: message.editedAt?.toISOString() ?? null,
-  };
+  });
 }
 
 export function toViewerMessage(details: MessageDetails, now: Date): Message {
-  return { ...toMessage(details, now), ownReaction: details.ownReaction };
+  return Object.assign(toMessage(details, now), { ownReaction: details.ownReaction });
 }
 
 /** Returns the visible messages among `messageIds`, in the form that the whole room receives. */

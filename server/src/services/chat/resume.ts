@@ -6,11 +6,8 @@ import {
   listChatStates,
   MAX_RESUME_CHANGE_COUNT,
 } from '../../repositories/chatStates.js';
-import {
-  listDetailsByIds,
-  listSnapshotDetails,
-  type MessageDetails,
-} from '../../repositories/messageDetails.js';
+import { listDetailsByIds, listSnapshotDetails } from '../../repositories/messageDetails.js';
+import type { MessageDetails } from '../../repositories/messageJson.js';
 import { RECENT_MESSAGE_COUNT } from '../../repositories/newestMessages.js';
 import type { ChatSync } from '../../schemas/messages.js';
 import type { ChatCursors } from '../../schemas/sync.js';

@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Database } from '../../db/client.js';
+import { type Database, getOnlyRow } from '../../db/client.js';
 import { appendEvent } from '../../repositories/chatEvents.js';
-import { getNewMessageDetails } from '../../repositories/messageDetails.js';
 import { insertNotice } from '../../repositories/messages.js';
 import type { RoomNotice } from '../../schemas/roomNotices.js';
 import type { ChatLogEvent } from './eventLog.js';
-import { toMessage } from './messageViews.js';
+import { loadMessages } from './messageViews.js';
 
 /**
  * Announces in the chat what the user changed. Call it in the transaction of that change, under the
@@ -31,7 +30,7 @@ export async function createRoomNotices(
       notice,
       createdAt: now,
     });
-    const message = toMessage(await getNewMessageDetails(transaction, id), now);
+    const message = getOnlyRow(await loadMessages(transaction, [id], now));
     events.push({ type: 'chat.message', roomId, eventId, message });
   }
   return events;
