@@ -1,11 +1,13 @@
 import { isAnyOf, type Middleware, SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
 
 import { getEventAction } from '../api/serverEvents';
+import { routeStateChanged } from '../features/base/mediaSession/mediaSessionSlice';
 import { holdChanged, talkInputReceived, turnReported } from '../features/walkie/talkSlice';
 
 const isTalkAction = isAnyOf(
   talkInputReceived,
   holdChanged,
+  routeStateChanged,
   turnReported,
   getEventAction('turn.granted'),
 );
