@@ -23,7 +23,7 @@ const TURNS = [
   [0, 3, 6, { transcriptState: 'pending' }],
 ];
 
-test('the Replay timeline', async ({ openPhone, server }) => {
+test('the Replay timeline', async ({ openPhone, proxyNetwork, server }) => {
   const names = ['Alex', 'Maya', 'Christopher Oyelaran', 'Priya Raman'];
   const users = await Promise.all(
     names.map(displayName => server.createUser({ displayName, tier: 'premium' })),
@@ -41,7 +41,8 @@ test('the Replay timeline', async ({ openPhone, server }) => {
     });
     await updateTranscript(server.db, turnId, { transcriptState: 'ready', ...transcriptFields });
   }
-  const phone = await openPhone(user);
+  const network = await proxyNetwork(user);
+  const phone = await openPhone(user, { serverUrl: network.serverUrl });
   await phone.openRoom(room.name);
 
   await phone.getButton('Replay, 2 missed').click();
@@ -49,6 +50,8 @@ test('the Replay timeline', async ({ openPhone, server }) => {
   await phone.getButton('Play all missed').click();
   await captureState(phone, /^0:0[3-9]$/, 'replay-playing');
   await phone.getButton('Stop replay').click();
+  network.setMode('offline');
+  await captureState(phone, /^Turns can be played once/, 'replay-offline');
 });
 
 test('the Replay setting', async ({ openPhone, server }) => {
@@ -68,4 +71,23 @@ test('the Replay setting', async ({ openPhone, server }) => {
   await captureState(phone, /^You set Replay to 12 hours/, 'chat-room-notices');
   await selectRoomMenuItem(phone, 'Room info');
   await captureState(phone, 'Replay is on', 'room-info-long-replay');
+});
+
+test('the Replay setting on the free plan', async ({ walkie }) => {
+  const phone = await walkie.enterRoom(walkie.host);
+  await selectRoomMenuItem(phone, 'Edit room');
+  await phone.getButton(/^Replay.*15 minutes/).click();
+  await captureState(phone, /^Comes with Pro/, 'replay-setting-free');
+});
+
+test('a notice in an encrypted room', async ({ openPhone, server }) => {
+  const [host, member] = await Promise.all(
+    ['Maya', 'Jonas'].map(displayName => server.createUser({ displayName })),
+  );
+  const room = await host.createRoom({ members: [member], encrypted: true });
+  await host.patch(`/rooms/${room.id}`, { messageTtlSec: 3600 });
+  const phone = await openPhone(member);
+  await phone.openRoom(room.name);
+  await phone.openTab('Chat');
+  await captureState(phone, /set new messages to disappear/, 'encrypted-room-notice');
 });

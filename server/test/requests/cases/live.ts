@@ -23,6 +23,8 @@ const CAMERA_OFFER = {
   offerId: randomUUID(),
   offerSdp: createOfferSdp(new VideoUplinkClient()),
 };
+/** Enough for a second page. */
+const STORED_TURN_COUNT = 2;
 const JOIN_EVENT = { type: 'media.join', ...AUDIO_OFFER };
 
 /** Returns a `prepare` function in which the actor sends `events` to the room. */
@@ -68,18 +70,21 @@ async function grantTurnToOtherMember({ server, otherMember, roomId }: CaseFixtu
   return { turnId: server.context.liveRooms.findWalkie(roomId)?.floor?.turnId };
 }
 
-async function ensureStoredTurn({ server, actor, otherMember, roomId }: CaseFixture) {
+async function ensureStoredTurns({ server, actor, otherMember, roomId }: CaseFixture) {
   // A member replays only the turns since they joined.
   await updateMembership(server.db, roomId, actor.id, { joinedAt: subDays(Date.now(), 1) });
-  const [storedTurnId] = await server.context.relay.listReplayableTurnIds(roomId);
-  if (storedTurnId) {
-    return { turnIds: [storedTurnId] };
+  const turnIds = await server.context.relay.listReplayableTurnIds(roomId);
+  if (turnIds.length >= STORED_TURN_COUNT) {
+    return { turnIds };
   }
   const speaker = await TestParticipant.join(otherMember, roomId);
   await speaker.waitUntilListed();
-  const turnId = await speaker.sendTurn(createNumberedFrames(50));
+  while (turnIds.length < STORED_TURN_COUNT) {
+    turnIds.push(await speaker.sendTurn(createNumberedFrames(50)));
+    await speaker.socket.waitForEvent('replay.updated');
+  }
   speaker.close();
-  return { turnIds: [turnId] };
+  return { turnIds };
 }
 
 async function buildSubscription(fixture: CaseFixture) {
@@ -125,10 +130,10 @@ export const liveCases: RequestCase[] = [
     prepare: grantTurnToOtherMember,
   },
   { name: 'receipt.confirm', ...IN_WALKIE, input: { turnId: randomUUID() } },
-  { name: 'receipt.dismiss', ...IN_WALKIE, prepare: ensureStoredTurn },
+  { name: 'receipt.dismiss', ...IN_WALKIE, prepare: ensureStoredTurns },
   { name: 'receipt.sync', ...IN_WALKIE, input: { ownTurnId: randomUUID() } },
-  { name: 'listReplayTurns', ...IN_WALKIE, prepare: ensureStoredTurn },
-  { name: 'replay.start', ...IN_WALKIE, prepare: ensureStoredTurn },
+  { name: 'listReplayTurns', ...IN_WALKIE, prepare: ensureStoredTurns },
+  { name: 'replay.start', ...IN_WALKIE, prepare: ensureStoredTurns },
   { name: 'replay.stop', ...IN_WALKIE },
   { name: 'radioCheck.join', input: AUDIO_OFFER },
   { name: 'radioCheck.play' },

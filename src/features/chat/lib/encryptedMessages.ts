@@ -197,7 +197,7 @@ export function decryptMessages(
   return messages
     .map(message => {
       if (message.notice) {
-        return createNotice(message, findAuthor(context, message));
+        return createNotice(message, context.keys ? findAuthor(context, message) : message.author);
       }
       const result = readMessage(context, message, seenIds);
       const hasFormerKey = isSignedWithFormerKey(context, result);
