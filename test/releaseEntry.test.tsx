@@ -12,6 +12,7 @@ jest.mock('react-native-device-info', () =>
   require('react-native-device-info/jest/react-native-device-info-mock'),
 );
 // These create C++ objects when they are imported.
+jest.mock('expo-audio', () => ({}));
 jest.mock('react-native-vision-camera', () => ({}));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({}));
 // Sentry does nothing without a DSN, and Jest would have to compile hundreds of its files.

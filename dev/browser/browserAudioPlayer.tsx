@@ -8,7 +8,9 @@ async function fetchObjectUrl({ uri, headers }: AudioPlayerProps['source']): Pro
   return URL.createObjectURL(await response.blob());
 }
 
-function Player({
+const PICTURE_STYLE = { position: 'absolute', inset: 0, width: '100%', height: '100%' } as const;
+
+export function BrowserPlayer({
   ref,
   source,
   isPlaying,
@@ -18,8 +20,10 @@ function Player({
   onInterruption,
   onEnd,
   onError,
-}: AudioPlayerProps) {
-  const audioRef = useRef<HTMLAudioElement>(null);
+  hasPicture = false,
+}: AudioPlayerProps & { hasPicture?: boolean }) {
+  const MediaElement = hasPicture ? 'video' : 'audio';
+  const audioRef = useRef<HTMLVideoElement>(null);
   const [objectUrl, setObjectUrl] = useState<string>();
   const reportError = useEffectEvent(onError);
   const reportInterruption = useEffectEvent(onInterruption);
@@ -47,11 +51,12 @@ function Player({
   }, [isPlaying, objectUrl, rate]);
 
   return (
-    <audio
+    <MediaElement
       ref={audioRef}
       data-testid="recording-audio"
       src={objectUrl}
-      onLoadedMetadata={onLoad}
+      style={hasPicture ? PICTURE_STYLE : undefined}
+      onLoadedMetadata={event => onLoad(event.currentTarget.duration)}
       onTimeUpdate={event => onProgress(event.currentTarget.currentTime)}
       onEnded={onEnd}
       onError={onError}
@@ -59,4 +64,4 @@ function Player({
   );
 }
 
-export const browserAudioPlayer: AudioPlayer = { Player, IdlePlayer: () => null };
+export const browserAudioPlayer: AudioPlayer = { Player: BrowserPlayer, IdlePlayer: () => null };

@@ -1,5 +1,6 @@
 import type { FileSystem, FileUi, LocalFile } from '../../src/platform/files';
 import type { PhotoPicker } from '../../src/platform/photoPicker';
+import { loadVideo } from './browserVideoFiles';
 
 const ACCEPTED_TYPES = { allFiles: '', pdf: 'application/pdf', audio: 'audio/*' };
 
@@ -34,6 +35,12 @@ export const browserFileUi: FileUi = {
 
 export const browserPhotoPicker: PhotoPicker = {
   pickPhotos: ({ maxCount }) => openFileDialog('image/*', maxCount),
+
+  async pickVideos({ maxCount }) {
+    const files = await openFileDialog('video/*', maxCount);
+    const videos = await Promise.all(files.map(({ uri }) => loadVideo(uri).catch(() => null)));
+    return files.map((file, index) => ({ ...file, durationSec: videos[index]?.duration }));
+  },
 };
 
 export const browserFileSystem: FileSystem = {

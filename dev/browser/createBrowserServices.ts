@@ -16,6 +16,8 @@ import { browserQrCamera } from './browserQrCamera';
 import { browserScreenCapture } from './browserScreenCapture';
 import { browserSoundPlayer } from './browserSoundPlayer';
 import { browserTileStore } from './browserTileStore';
+import { browserVideoFiles } from './browserVideoFiles';
+import { browserVoiceRecorder } from './browserVoiceRecorder';
 import { browserWebRtc } from './browserWebRtc';
 import { browserWebView } from './browserWebView';
 import { CanvasVideoEffects } from './CanvasVideoEffects';
@@ -62,6 +64,8 @@ export function createBrowserServices(): PlatformServices {
     talkButtons: fakeTalkButtons,
     tileStore: browserTileStore,
     videoEffects: new CanvasVideoEffects(),
+    videoFiles: browserVideoFiles,
+    voiceRecorder: browserVoiceRecorder,
     wakeLock: { acquireLock: () => {}, releaseLock: () => {} },
     webRtc: browserWebRtc,
     webView: browserWebView,

@@ -526,6 +526,7 @@ const injectedRtkApi = api
             limit: queryArg.limit,
             direction: queryArg.direction,
             since: queryArg.since,
+            category: queryArg.category,
             fromSequence: queryArg.fromSequence,
             query: queryArg.query,
           },
@@ -1317,6 +1318,8 @@ export type ListMessagesApiArg = {
   direction?: "older" | "newer";
   /** Omits the messages from before the caller joined. */
   since?: "joining";
+  /** Only messages with photos or videos, with other files, or with text that resembles a link. Every attachment of an encrypted room counts as a file. */
+  category?: "photos" | "files" | "links";
   /** Exclusive. `cursor` overrides it. */
   fromSequence?: number;
   /** Words, or their beginnings, to search for. */
@@ -1994,6 +1997,17 @@ export type KeyDistribution = {
     wrappedKey: string;
   }[];
 };
+export type AttachmentRoleOutput =
+  | {
+      type: "voice";
+      durationMs: number;
+      waveform: number[];
+    }
+  | {
+      type: "poster";
+      /** 0 if unknown. */
+      durationMs: number;
+    };
 export type MediaFile = {
   /** Relative to the server address. */
   url: string;
@@ -2003,6 +2017,7 @@ export type MediaFile = {
   thumbnailUrl: string | null;
   width: number | null;
   height: number | null;
+  role?: AttachmentRoleOutput;
 };
 export type Invite = {
   id: string;
@@ -3351,6 +3366,17 @@ export type VideoSubscription = {
   /** Simulcast layer 0 is the smallest. */
   maxLayer: number;
 };
+export type AttachmentRole =
+  | {
+      type: "voice";
+      durationMs: number;
+      waveform: number[];
+    }
+  | {
+      type: "poster";
+      /** 0 if unknown. */
+      durationMs: number;
+    };
 export type PagePoint = {
   x: number;
   y: number;
@@ -3399,6 +3425,7 @@ export type ClientEvent =
       keyEpoch?: number;
       attachments?: {
         url: string;
+        role?: AttachmentRole;
       }[];
       replyToId?: string | null;
     }

@@ -7,6 +7,7 @@ import { selectRoomKeys } from '../features/base/encryption/encryptionSlice';
 import { selectIsCacheLoaded } from '../features/chat/chatSelectors';
 import { selectRoomChat } from '../features/chat/chatSlice';
 import { selectSiteItems } from '../features/map/mapSelectors';
+import { selectPagedMediaMessages } from '../features/chat/roomMedia/mediaItems';
 import { selectMeetPins } from '../features/map/mapSlice';
 import { selectReportedMessages } from '../features/members/reportsApi';
 import type { RootState } from './redux';
@@ -30,6 +31,7 @@ const selectEnvelopes = createSelector(
     (state: RootState, roomId: string) => selectRoomKeys(state, roomId)?.grantableItems,
     (state: RootState, roomId: string) =>
       state.document.roomId === roomId ? state.document.current?.envelope : null,
+    selectPagedMediaMessages,
     selectReportedMessages,
     selectEmergencyPositions,
   ],
@@ -40,6 +42,7 @@ const selectEnvelopes = createSelector(
     locations = [],
     grantableItems = [],
     documentEnvelope,
+    mediaMessages,
     reportedMessages,
     emergencyPositions,
   ) => {
@@ -47,7 +50,7 @@ const selectEnvelopes = createSelector(
     const texts = [
       documentEnvelope ?? '',
       ...items.map(item => ('envelope' in item ? item.envelope : '')),
-      ...reportedMessages.map(({ body }) => body),
+      ...[...mediaMessages, ...reportedMessages].map(({ body }) => body),
       ...messages.flatMap(({ body, quote }) => [quote?.body ?? '', body]).reverse(),
     ];
     return [...new Set(texts)].filter(text => readEpoch(text) !== null);

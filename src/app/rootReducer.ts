@@ -15,7 +15,10 @@ import { callSlice } from '../features/call/callSlice';
 import { chatSlice } from '../features/chat/chatSlice';
 import { draftsSlice } from '../features/chat/draftsSlice';
 import { outboxSlice } from '../features/chat/outboxSlice';
+import { attachmentPlaybackSlice } from '../features/chat/playback/attachmentPlaybackSlice';
+import { roomMediaSlice } from '../features/chat/roomMedia/roomMediaSlice';
 import { typingSlice } from '../features/chat/typingSlice';
+import { voiceRecordingSlice } from '../features/chat/voice/voiceRecordingSlice';
 import { conferenceSlice } from '../features/conference/conferenceSlice';
 import { alertsSlice } from '../features/direct/alertsSlice';
 import { emergencySlice } from '../features/emergency/emergencySlice';
@@ -40,6 +43,7 @@ const combinedReducer = combineSlices(
   accountSlice,
   alertsSlice,
   api,
+  attachmentPlaybackSlice,
   blocksSlice,
   callSlice,
   captureSlice,
@@ -62,6 +66,7 @@ const combinedReducer = combineSlices(
   radioCheckSlice,
   receiptsSlice,
   replaySlice,
+  roomMediaSlice,
   roomsSlice,
   sessionSlice,
   splashSlice,
@@ -71,6 +76,7 @@ const combinedReducer = combineSlices(
   talkSlice,
   toastSlice,
   typingSlice,
+  voiceRecordingSlice,
 );
 
 export type RootState = ReturnType<typeof combinedReducer>;

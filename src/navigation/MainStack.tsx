@@ -45,6 +45,7 @@ import { RoomTabs } from './RoomTabs';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import type { MainStackParams } from './types';
 import { useRequestedRoute } from './useRequestedRoute';
+import { RoomMediaScreen } from '../screens/room/RoomMediaScreen';
 
 const Stack = createNativeStackNavigator<MainStackParams>();
 const talkBar = <TalkBar />;
@@ -106,6 +107,7 @@ export function MainStack() {
             options={{ fullScreenGestureEnabled: false }}
           />
           <Stack.Screen name="EditRoom" component={EditRoomScreen} />
+          <Stack.Screen name="RoomMedia" component={RoomMediaScreen} />
           <Stack.Screen name="PinnedMessages" component={PinnedMessagesScreen} />
           <Stack.Screen name="SearchMessages" component={SearchMessagesScreen} />
           <Stack.Screen name="RoomInfo" component={RoomInfoScreen} />

@@ -52,6 +52,7 @@ export type MainStackParams = {
   PinnedMessages: { roomId: string };
   SearchMessages: { roomId: string };
   RoomInfo: { roomId: string };
+  RoomMedia: { roomId: string };
   Members: { roomId: string };
   AddPeople: { roomId: string };
   SafetyNumbers: { roomId: string };

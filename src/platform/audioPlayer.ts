@@ -11,7 +11,7 @@ export interface AudioPlayerProps {
   rate: number;
   /** While true, the room owns the audio session and the audio focus. */
   isRoomAudible: boolean;
-  onLoad: () => void;
+  onLoad: (durationSec: number) => void;
   onProgress: (positionSec: number) => void;
   /** The system paused playback, as when headphones are unplugged. */
   onInterruption: () => void;

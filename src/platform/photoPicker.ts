@@ -7,7 +7,13 @@ export interface PhotoPickerOptions {
   maxSizePx: number;
 }
 
+export interface PickedFile extends LocalFile {
+  durationSec?: number;
+}
+
 export interface PhotoPicker {
   /** Resolves with no photos when the user cancels. Rejects with `PermissionDeniedError`. */
   pickPhotos(options: PhotoPickerOptions): Promise<LocalFile[]>;
+  /** The same for videos. */
+  pickVideos(options: Omit<PhotoPickerOptions, 'maxSizePx'>): Promise<PickedFile[]>;
 }

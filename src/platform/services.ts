@@ -21,6 +21,8 @@ import type { SystemUi } from './system';
 import type { TalkButtons } from './talkButtons';
 import type { TileStore } from './tileStore';
 import type { VideoEffects } from './videoEffects';
+import type { VideoFiles } from './videoFiles';
+import type { VoiceRecorder } from './voiceRecorder';
 import type { WakeLock } from './wakeLock';
 import type { WebRtc } from './webRtc';
 import type { WebView } from './webView';
@@ -54,6 +56,8 @@ export interface PlatformServices {
   talkButtons: TalkButtons;
   tileStore: TileStore;
   videoEffects: VideoEffects;
+  videoFiles: VideoFiles;
+  voiceRecorder: VoiceRecorder;
   wakeLock: WakeLock;
   webRtc: WebRtc;
   webView: WebView;

@@ -2,7 +2,7 @@ import { and, asc, desc, gt, gte, inArray, lt, type Placeholder, sql } from 'dri
 
 import type { Database } from '../db/client.js';
 import { definePreparedQuery } from '../db/preparedQuery.js';
-import { messages } from '../db/tables/messages.js';
+import { createCategoryConditions, messages } from '../db/tables/messages.js';
 import { memberships } from '../db/tables/rooms.js';
 import {
   type MessageDetails,
@@ -69,6 +69,8 @@ export async function listSnapshotDetails(
   return parseRows(await querySnapshotDetails(db, { userId, roomId, now }));
 }
 
+const categoryConditions = createCategoryConditions(messages);
+
 interface HistoryFilter {
   roomId: string;
   now: Date;
@@ -79,17 +81,19 @@ interface HistoryFilter {
   /** Each must begin a term of the message. None may contain a quote or a backslash. */
   searchTerms?: string[];
   createdSince?: Date;
+  category?: keyof typeof categoryConditions;
 }
 
 export async function listHistory(
   db: Database,
   viewerId: string | null,
-  { roomId, now, limit, direction, fromSequence, searchTerms, createdSince }: HistoryFilter,
+  { roomId, now, limit, direction, fromSequence, searchTerms, createdSince, category }: HistoryFilter,
 ): Promise<MessageDetails[]> {
   const [isBeyond, sortBy] = direction === 'older' ? [lt, desc] : [gt, asc];
   const condition = and(
     isVisibleIn(roomId, now),
     fromSequence === undefined ? undefined : isBeyond(messages.sequence, fromSequence),
+    category && categoryConditions[category],
     createdSince && gte(messages.createdAt, createdSince),
   );
   const matchingIds =

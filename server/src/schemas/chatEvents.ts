@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema } from './common.js';
 import { keyEpochSchema } from './encryption.js';
-import { fileUrlSchema } from './files.js';
+import { attachmentRoleSchema, fileUrlSchema, omitPosters } from './files.js';
 import { INPUT_LIMITS } from './limits.js';
 import { messageRemovalSchema, messageSchema, readPositionsSchema } from './messages.js';
 
@@ -27,8 +27,16 @@ export const chatClientEvents = [
       clientMessageId: clientMessageIdSchema,
       ...contentFields,
       attachments: z
-        .array(z.object({ url: fileUrlSchema }))
-        .max(INPUT_LIMITS.messageMaxAttachmentCount)
+        .array(z.object({ url: fileUrlSchema, role: attachmentRoleSchema.optional() }))
+        .max(2 * INPUT_LIMITS.messageMaxAttachmentCount)
+        .refine(
+          files => omitPosters(files).length <= INPUT_LIMITS.messageMaxAttachmentCount,
+          `Expected at most ${INPUT_LIMITS.messageMaxAttachmentCount} attachments besides posters`,
+        )
+        .refine(
+          files => files.every(({ role }, index) => role?.type !== 'poster' || (index > 0 && !files[index - 1]?.role)),
+          'Expected each poster to follow an attachment without a role',
+        )
         .optional(),
       replyToId: idSchema.nullish(),
     })

@@ -20,6 +20,24 @@ export const fileUrlSchema = z
     'Expected a url returned by POST /media',
   );
 
+const MAX_VOICE_DURATION_MS = 5 * 60_000;
+const MAX_WAVEFORM_LEVEL_COUNT = 64;
+
+export const attachmentRoleSchema = z
+  .discriminatedUnion('type', [
+    z
+      .object({
+        type: z.literal('voice'),
+        durationMs: z.int().min(1).max(MAX_VOICE_DURATION_MS),
+        waveform: z.array(z.int().min(0).max(100)).max(MAX_WAVEFORM_LEVEL_COUNT),
+      })
+      .describe('A voice message.'),
+    z
+      .object({ type: z.literal('poster'), durationMs: z.int().min(0).describe('0 if unknown.') })
+      .describe('The thumbnail of the preceding attachment, which is a video.'),
+  ])
+  .meta({ id: 'AttachmentRole' });
+
 export const mediaFileSchema = z
   .object({
     url: z.string().describe('Relative to the server address.'),
@@ -29,7 +47,12 @@ export const mediaFileSchema = z
     thumbnailUrl: z.string().nullable(),
     width: z.int().nullable(),
     height: z.int().nullable(),
+    role: attachmentRoleSchema.optional(),
   })
   .meta({ id: 'MediaFile' });
 
 export type MediaFile = z.infer<typeof mediaFileSchema>;
+
+export function omitPosters<File extends Pick<MediaFile, 'role'>>(files: File[]): File[] {
+  return files.filter(({ role }) => role?.type !== 'poster');
+}

@@ -80,6 +80,12 @@ export const messageQuerySchema = pageQuerySchema.extend({
     .enum(['joining'])
     .optional()
     .describe('Omits the messages from before the caller joined.'),
+  category: z
+    .enum(['photos', 'files', 'links'])
+    .optional()
+    .describe(
+      'Only messages with photos or videos, with other files, or with text that resembles a link. Every attachment of an encrypted room counts as a file.',
+    ),
   fromSequence: sequenceParameterSchema.optional().describe('Exclusive. `cursor` overrides it.'),
   query: createLineSchema(1, 200).optional().describe('Words, or their beginnings, to search for.'),
 });

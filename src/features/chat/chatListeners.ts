@@ -10,15 +10,19 @@ import { addExpiryListeners } from './listeners/expiryListeners';
 import { addOutboxListeners } from './listeners/outboxListeners';
 import { addSyncListeners } from './listeners/syncListeners';
 import { addTypingListeners } from './listeners/typingListeners';
+import { addAttachmentPlaybackListeners } from './playback/playbackListeners';
+import { addVoiceRecordingListeners } from './voice/voiceRecordingListeners';
 
 const HIGHLIGHT_DURATION_MS = 2000;
 
 export function addChatListeners(startListening: StartListening): void {
+  addAttachmentPlaybackListeners(startListening);
   addCacheListeners(startListening);
   addExpiryListeners(startListening);
   addOutboxListeners(startListening);
   addSyncListeners(startListening);
   addTypingListeners(startListening);
+  addVoiceRecordingListeners(startListening);
 
   startListening({
     actionCreator: highlightChanged,

@@ -1,11 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 
 import type { Profile } from '../../api/generated';
-import type { StoredFile } from '../../platform/files';
+import type { QueuedFile } from '../base/files/toStoredFile';
 import { roomsRemoved } from '../base/rooms/roomsSlice';
 import type { RoomAction } from './chatSlice';
 import { describeFileError } from './lib/draftValidation';
 import { fileRejected, messageQueued } from './outboxSlice';
+import { omitFile } from './lib/attachments';
 
 export interface Draft {
   text: string;
@@ -13,7 +14,7 @@ export interface Draft {
   mentionedUsers: Profile[];
   /** The id only, so that a stored draft keeps no text of an expired message. */
   replyToId: string | null;
-  files: StoredFile[];
+  files: QueuedFile[];
   /** Why a file was left out, in the user's words. */
   errorMessage: string | null;
 }
@@ -53,7 +54,7 @@ export const draftsSlice = createSlice({
           text: [message.body, draft.text].filter(Boolean).join('\n'),
           mentionedUsers: [...message.mentionedUsers, ...draft.mentionedUsers],
           replyToId: draft.replyToId ?? message.replyToId,
-          files: [...message.files.filter(({ key }) => key !== file.key), ...draft.files],
+          files: [...omitFile(message.files, file.key), ...draft.files],
           errorMessage: describeFileError(file.name, errorCode),
         };
       })

@@ -18,7 +18,7 @@ import { isBlockedMessage } from './lib/isBlockedMessage';
 
 // These requests bypass the query cache, which would keep a second copy of expired messages.
 
-function fetchPage(http: HttpClient, { roomId, ...params }: ListMessagesApiArg) {
+export function fetchPage(http: HttpClient, { roomId, ...params }: ListMessagesApiArg) {
   return http.request<MessagePage>({ url: `/rooms/${roomId}/messages`, params });
 }
 

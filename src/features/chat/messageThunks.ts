@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import type { InputLimits, Message, Profile } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
-import type { LocalFile } from '../../platform/files';
+import type { PickedFile } from '../../platform/photoPicker';
 import { getServerTimeMs } from '../base/connection/serverTime';
 import { sendEncrypted } from '../base/encryption/sendingThunks';
 import { isEncryptedFile, toFileDescriptor } from '../base/files/encryptedFiles';
@@ -13,11 +13,13 @@ import { validateFile, validateFileCount } from './lib/draftValidation';
 import type { DecryptedMessage, MessagePlaintext } from './lib/encryptedMessages';
 import { resolveMentions } from './lib/mentions';
 import { messageQueued } from './outboxSlice';
+import { omitPosters } from './lib/attachments';
+import { importPickedFile } from './lib/importPickedFile';
 
 /** Copies the acceptable files into the draft, and explains the others. */
 export function addDraftFiles(
   roomId: string,
-  pickedFiles: LocalFile[],
+  pickedFiles: PickedFile[],
   limits: InputLimits,
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services }) => {
@@ -25,15 +27,13 @@ export function addDraftFiles(
     const errorMessages = new Set<string>();
     for (const pickedFile of pickedFiles) {
       const errorMessage =
-        validateFile(pickedFile, limits) ?? validateFileCount(getDraftFiles().length + 1, limits);
+        validateFile(pickedFile, limits) ?? validateFileCount(omitPosters(getDraftFiles()).length + 1, limits);
       if (errorMessage) {
         errorMessages.add(errorMessage);
         continue;
       }
-      const { uri, ...metadata } = pickedFile;
-      const file = { ...metadata, key: nanoid() };
-      await services.fileStore.importFile(uri, file);
-      dispatch(draftChanged({ roomId, files: [...getDraftFiles(), file] }));
+      const files = await importPickedFile(services, pickedFile);
+      dispatch(draftChanged({ roomId, files: [...getDraftFiles(), ...files] }));
     }
     dispatch(draftChanged({ roomId, errorMessage: [...errorMessages].join('\n') || null }));
   };

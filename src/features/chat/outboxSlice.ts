@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { RequestErrorCode } from '../../api/errors';
 import type { MediaFile, Message, Profile } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
-import type { StoredFile } from '../../platform/files';
+import type { QueuedFile } from '../base/files/toStoredFile';
 import { roomsRemoved } from '../base/rooms/roomsSlice';
 
 export interface OutgoingMessage extends Pick<
@@ -11,7 +11,7 @@ export interface OutgoingMessage extends Pick<
   'roomId' | 'clientMessageId' | 'authorId' | 'body' | 'replyToId' | 'createdAt'
 > {
   mentionedUsers: Profile[];
-  files: StoredFile[];
+  files: QueuedFile[];
   /** One for each of the first `files`, so that a retry skips the finished uploads. */
   uploads: MediaFile[];
   /** A failed message holds back the later ones of its room, which keeps their order. */
@@ -93,7 +93,7 @@ export const outboxSlice = createSlice({
       state,
       action: PayloadAction<{
         message: OutgoingMessage;
-        file: StoredFile;
+        file: QueuedFile;
         errorCode: RequestErrorCode;
       }>,
     ) {

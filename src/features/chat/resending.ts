@@ -3,11 +3,10 @@ import { nanoid } from '@reduxjs/toolkit';
 import { RequestError } from '../../api/errors';
 import type { MediaFile, Message, Profile } from '../../api/generated';
 import type { AppThunk, RootState } from '../../app/redux';
-import type { StoredFile } from '../../platform/files';
 import { getServerTimeMs } from '../base/connection/serverTime';
 import { selectRoomKeys } from '../base/encryption/encryptionSlice';
 import { downloadRoomFile } from '../base/files/fileTransfer';
-import { toStoredFile } from '../base/files/toStoredFile';
+import { type QueuedFile, toStoredFile } from '../base/files/toStoredFile';
 import { selectRoomChat } from './chatSlice';
 import type { DecryptedMessage } from './lib/encryptedMessages';
 import { listUnreachedMembers } from './lib/readers';
@@ -41,14 +40,14 @@ export function selectUnreachedMembers(state: RootState, message: DecryptedMessa
 }
 
 /** An upload belongs to one message, so a copy uploads its files again. */
-function copyAttachment(attachment: MediaFile): AppThunk<Promise<StoredFile>> {
+function copyAttachment(attachment: MediaFile): AppThunk<Promise<QueuedFile>> {
   return async (dispatch, _getState, { services }) => {
     const source = await dispatch(downloadRoomFile(attachment, toStoredFile(attachment), {}));
     if (!source) {
       throw new RequestError('file_unavailable', `The download of ${attachment.url} left no file`);
     }
-    const { name, mime, sizeBytes } = attachment;
-    const file = { key: nanoid(), name, mime, sizeBytes };
+    const { name, mime, sizeBytes, role } = attachment;
+    const file = { key: nanoid(), name, mime, sizeBytes, role };
     await services.fileStore.importFile(source.uri, file);
     return file;
   };

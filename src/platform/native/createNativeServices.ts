@@ -24,6 +24,7 @@ import { nativeQrCamera } from './nativeQrCamera';
 import { nativeScreenCapture } from './nativeScreenCapture';
 import { nativeSystemUi } from './nativeSystemUi';
 import { nativeTileStore } from './nativeTileStore';
+import { nativeVideoFiles } from './nativeVideoFiles';
 import { nativeWebRtc } from './nativeWebRtc';
 import { nativeWebView } from './nativeWebView';
 
@@ -52,6 +53,7 @@ export function createNativeServices(config: AppConfig): PlatformServices {
     systemUi: nativeSystemUi,
     tileStore: nativeTileStore,
     videoEffects: new FrameProcessorEffects(NativeVideoEffects),
+    videoFiles: nativeVideoFiles,
     webRtc: nativeWebRtc,
     webView: nativeWebView,
   };

@@ -6,6 +6,7 @@ import NativeSoundPlayerIOS from '../specs/NativeSoundPlayerIOS';
 import NativeWakeLock from '../specs/NativeWakeLock';
 import { createIosGeolocation } from './ios/createIosGeolocation';
 import { createIosSoundPlayer } from './ios/createIosSoundPlayer';
+import { createIosVoiceRecorder } from './ios/createIosVoiceRecorder';
 import { iosBackgroundActivity } from './ios/iosBackgroundActivity';
 import { IosPushToTalk } from './ios/IosPushToTalk';
 import { RoutedAudioSession } from './RoutedAudioSession';
@@ -21,6 +22,7 @@ export function createSystemServices(crashReporter: CrashReporter): SystemServic
     geolocation: createIosGeolocation(NativeLocationIOS),
     soundPlayer: createIosSoundPlayer(NativeSoundPlayerIOS),
     talkButtons: createTalkButtons(),
+    voiceRecorder: createIosVoiceRecorder(() => NativeAudioSessionIOS.restoreSession().catch(crashReporter.reportError)),
     wakeLock: NativeWakeLock,
   };
 }

@@ -8,6 +8,7 @@ import { androidGeolocation } from './android/androidGeolocation';
 import { androidSoundPlayer } from './android/androidSoundPlayer';
 import { createAndroidPushToTalk } from './android/createAndroidPushToTalk';
 import { ForegroundService } from './android/ForegroundService';
+import { expoVoiceRecorder } from './expoVoiceRecorder';
 import { RoutedAudioSession } from './RoutedAudioSession';
 import type { SystemServices } from './systemServices';
 import { createTalkButtons } from './talkButtons/createTalkButtons';
@@ -24,6 +25,7 @@ export function createSystemServices(crashReporter: CrashReporter): SystemServic
     geolocation: androidGeolocation,
     soundPlayer: androidSoundPlayer,
     talkButtons: createTalkButtons(new TalkKeys(NativeTalkKeysAndroid)),
+    voiceRecorder: expoVoiceRecorder,
     wakeLock: NativeWakeLock,
   };
 }

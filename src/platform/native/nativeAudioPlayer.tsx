@@ -4,7 +4,7 @@ import Video, { type VideoRef } from 'react-native-video';
 
 import type { AudioPlayer, AudioPlayerProps } from '../audioPlayer';
 
-function Player({
+export function NativePlayer({
   ref,
   source,
   isPlaying,
@@ -15,7 +15,8 @@ function Player({
   onInterruption,
   onEnd,
   onError,
-}: AudioPlayerProps) {
+  hasPicture = false,
+}: AudioPlayerProps & { hasPicture?: boolean }) {
   const videoRef = useRef<VideoRef>(null);
   useImperativeHandle(ref, () => ({ seekTo: positionSec => videoRef.current?.seek(positionSec) }));
 
@@ -27,15 +28,16 @@ function Player({
       rate={rate}
       disableFocus={isRoomAudible}
       ignoreSilentSwitch="ignore"
-      playInBackground
+      playInBackground={!hasPicture}
       playWhenInactive
-      onLoad={onLoad}
+      onLoad={({ duration }) => onLoad(duration)}
       onProgress={({ currentTime }) => onProgress(currentTime)}
       onAudioBecomingNoisy={onInterruption}
       onAudioFocusChanged={({ hasAudioFocus }) => !hasAudioFocus && onInterruption()}
       onEnd={onEnd}
       onError={onError}
-      style={styles.hidden}
+      resizeMode="contain"
+      style={hasPicture ? StyleSheet.absoluteFill : styles.hidden}
     />
   );
 }
@@ -45,6 +47,6 @@ function IdlePlayer() {
   return Platform.OS === 'ios' ? <Video paused style={styles.hidden} /> : null;
 }
 
-export const nativeAudioPlayer: AudioPlayer = { Player, IdlePlayer };
+export const nativeAudioPlayer: AudioPlayer = { Player: NativePlayer, IdlePlayer };
 
 const styles = StyleSheet.create({ hidden: { position: 'absolute', width: 0, height: 0 } });

@@ -9,5 +9,6 @@ export type SystemServices = Pick<
   | 'geolocation'
   | 'soundPlayer'
   | 'talkButtons'
+  | 'voiceRecorder'
   | 'wakeLock'
 >;

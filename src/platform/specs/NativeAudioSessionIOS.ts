@@ -12,6 +12,8 @@ export type AudioState = {
 export interface Spec extends TurboModule {
   activate(isCall: boolean): Promise<void>;
   deactivate(): Promise<void>;
+  /** Undoes the category and the activation that expo-audio has set. */
+  restoreSession(): Promise<void>;
   selectRoute(route: string): Promise<void>;
   getState(): Promise<AudioState>;
   getVolume(): Promise<number>;

@@ -17,6 +17,8 @@ import { RoomDetails } from '../../features/rooms/components/RoomDetails';
 import { RoomExitActions } from '../../features/rooms/components/RoomExitActions';
 import { RoomSummary } from '../../features/rooms/components/RoomSummary';
 import type { MainScreenProps } from '../../navigation/types';
+import Images from 'lucide-react-native/icons/images';
+import { ListRow } from '../../components/ListRow';
 
 export function RoomInfoScreen({ navigation }: MainScreenProps<'RoomInfo'>) {
   const room = useRoom();
@@ -39,6 +41,7 @@ export function RoomInfoScreen({ navigation }: MainScreenProps<'RoomInfo'>) {
         <RoomSummary room={room} />
         <ListCard>
           <NotificationLevelRow roomId={room.id} />
+<ListRow icon={Images} title="Photos, files and links" onPress={() => navigation.navigate('RoomMedia', { roomId: room.id })} />
         </ListCard>
         <RoomDetails />
         {room.encrypted && <EncryptionCard />}

@@ -9,6 +9,7 @@ import { roomOpened } from '../../features/base/mediaSession/mediaSessionSlice';
 import { useRoom } from '../../features/base/rooms/RoomContext';
 import { describeAttendance } from '../../features/base/rooms/roomLabels';
 import { RoomTheme } from '../../features/base/rooms/RoomTheme';
+import { useVoiceMessageAction } from '../../features/chat/voice/useVoiceMessageAction';
 import { AlertButton } from '../../features/direct/components/AlertButton';
 import { EmergencyControl } from '../../features/emergency/components/EmergencyControl';
 import { OpenPollCard } from '../../features/engage/polls/components/OpenPollCard';
@@ -37,7 +38,8 @@ export function WalkieScreen() {
   const room = useRoom();
   const dispatch = useAppDispatch();
   const { width, height } = useWindowDimensions();
-  const action = useChannelAction();
+  const channelAction = useChannelAction();
+  const action = useVoiceMessageAction() ?? channelAction;
   const { openMemberMenu, memberMenu } = useMemberMenu();
   const { openInviteSheet, inviteSheet } = useInviteSheet();
   const isLandscape = width > height;

@@ -1,5 +1,6 @@
 import { isNotNull, isNull, sql } from 'drizzle-orm';
 import {
+  type AnyPgColumn,
   boolean,
   index,
   integer,
@@ -17,6 +18,26 @@ import { timestamptz } from '../columns.js';
 import { aiState } from './recordings.js';
 import { rooms } from './rooms.js';
 import { users } from './users.js';
+
+const IS_PICTURE = '@.mime like_regex "^(image/(jpeg|png|webp|gif)|video/)"';
+
+function hasAttachment(column: AnyPgColumn, jsonPathCondition: string) {
+  return sql`${column} @? ${sql.raw(`'$[*] ? (!exists(@.role) && ${jsonPathCondition})'`)}`;
+}
+
+/** The conditions of the Room media indexes. A query must repeat one exactly to use its index. */
+export function createCategoryConditions({
+  attachments,
+  body,
+  searchTerms,
+}: Record<'attachments' | 'body' | 'searchTerms', AnyPgColumn>) {
+  return {
+    photos: hasAttachment(attachments, IS_PICTURE),
+    files: hasAttachment(attachments, `!(${IS_PICTURE})`),
+    // Matches more than links, and the app decides. Ciphertext has no search terms.
+    links: sql`${searchTerms} <> '{}' and ${body} ~ '://|[^[:space:].][.][^[:space:][:digit:][:punct:]]{2}'`,
+  };
+}
 
 export const messages = pgTable(
   'messages',
@@ -62,6 +83,9 @@ export const messages = pgTable(
     index('messages_pinned_index')
       .on(table.roomId, table.sequence)
       .where(sql`${table.pinned}`),
+    ...Object.entries(createCategoryConditions(table)).map(([category, condition]) =>
+      index(`messages_${category}_index`).on(table.roomId, table.sequence).where(condition),
+    ),
     index('messages_unpublished_index')
       .on(table.roomId)
       .where(sql`${table.hasUnpublishedReactions}`),

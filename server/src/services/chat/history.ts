@@ -19,7 +19,7 @@ export async function listMessages(
   { db, clock }: ServerContext,
   userId: string,
   roomId: string,
-  { cursor, limit, direction, fromSequence, query, since }: MessageQuery,
+  { cursor, limit, direction, fromSequence, query, since, category }: MessageQuery,
 ): Promise<MessagePage> {
   const now = clock.now();
   const filter = {
@@ -37,13 +37,14 @@ export async function listMessages(
     };
   }
 
-  if (query === undefined && !since) {
+  if (query === undefined && !since && !category) {
     const { access, rows } = await findHistoryPage(db, { ...filter, userId });
     return toPage(requireLoadedPermission(access, roomId, 'view'), rows);
   }
   const access = await requirePermission(db, userId, roomId, 'view');
   const rows = await listHistory(db, userId, {
     ...filter,
+    category,
     createdSince: since && access.membership.joinedAt,
     searchTerms: query === undefined ? undefined : extractQueryTerms(query),
   });

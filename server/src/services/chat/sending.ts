@@ -58,8 +58,9 @@ export async function createMessage(
     throw new ApiError('not_found', `replyToId: Room ${roomId} has no message ${replyToId}`);
   }
   const attachments: MediaFile[] = [];
-  for (const { url } of uploads) {
-    attachments.push(await attachFile(transaction, authorId, url, { roomId, expiresAt }));
+  for (const { url, role } of uploads) {
+    const file = await attachFile(transaction, authorId, url, { roomId, expiresAt });
+    attachments.push({ ...file, role });
   }
   const details = await postMessage(transaction, {
     ...parseBody(room, body, attachments),

@@ -9,6 +9,7 @@ import type { OwnedRoom } from '../../repositories/rooms.js';
 import type { NotificationKind } from '../../schemas/notifications.js';
 import type { Permission } from '../../schemas/permissions.js';
 import { getAiDenial } from '../access/aiAccess.js';
+import { type MediaFile, omitPosters } from '../../schemas/files.js';
 
 export interface Addressee {
   userId: string;
@@ -37,12 +38,23 @@ interface SubjectType {
   findSubjects(db: Database, room: RoomRow, ids: string[], now: Date): Promise<Subject[]>;
 }
 
+function describeFileType({ mime, role, thumbnailUrl }: MediaFile): string {
+  if (role?.type === 'voice') {
+    return 'voice message';
+  }
+  if (mime.startsWith('video/')) {
+    return 'video';
+  }
+  return thumbnailUrl ? 'photo' : 'file';
+}
+
 function describeMessage({ body, attachments }: MessageRow): string {
   if (body) {
     return body;
   }
-  const noun = attachments.every(file => file.thumbnailUrl) ? 'photo' : 'file';
-  return attachments.length === 1 ? `Sent a ${noun}` : `Sent ${attachments.length} ${noun}s`;
+  const nouns = omitPosters(attachments).map(describeFileType);
+  const noun = new Set(nouns).size === 1 ? nouns[0] : 'file';
+  return nouns.length === 1 ? `Sent a ${noun}` : `Sent ${nouns.length} ${noun}s`;
 }
 
 function toMessageSubject(message: MessageRow, room: RoomRow): Subject {

@@ -38,6 +38,9 @@ async function createFailedQuestion({ server, roomId, actor }: CaseFixture) {
 
 export const contentCases: RequestCase[] = [
   { name: 'chat.send', variant: 'with a reply', input: { body: '@Alex Yes' }, prepare: buildReply },
+  { name: 'listMessages', variant: 'with photos', input: { category: 'photos' } },
+  { name: 'listMessages', variant: 'with files', input: { category: 'files' } },
+  { name: 'listMessages', variant: 'with links', input: { category: 'links' } },
   { name: 'listMessages', variant: 'with a common word', input: { query: 'gate' } },
   { name: 'listMessages', variant: 'with a rare word', input: { query: 'ticket4999' } },
   { name: 'listMessages', variant: 'with a word of other rooms', input: { query: 'welcome' } },

@@ -1,6 +1,7 @@
 import type { MediaFile } from '../../../api/generated';
 import type { FileSecret } from '../../../crypto/fileCipher';
 import { hasFields } from '../encryption/lib/envelopeVerification';
+import { parseAttachmentRole } from './attachmentRole';
 
 const MAX_NAME_LENGTH = 255;
 /** Control characters, and the direction overrides that can disguise an extension. */
@@ -18,8 +19,8 @@ export function isEncryptedFile(file: object): file is EncryptedFile {
 }
 
 export function toFileDescriptor(file: EncryptedFile): FileDescriptor {
-  const { name, mime, sizeBytes, width, height, secret } = file;
-  return { name, mime, sizeBytes, width, height, secret };
+  const { name, mime, sizeBytes, width, height, role, secret } = file;
+  return { name, mime, sizeBytes, width, height, role, secret };
 }
 
 function parseDimension(value: unknown): number | null {
@@ -38,7 +39,7 @@ export function parseEncryptedFile(url: string, descriptor: unknown): EncryptedF
   ) {
     return null;
   }
-  const { name, mime, sizeBytes, width, height, secret } = descriptor;
+  const { name, mime, sizeBytes, width, height, role, secret } = descriptor;
   return {
     url,
     thumbnailUrl: null,
@@ -47,6 +48,7 @@ export function parseEncryptedFile(url: string, descriptor: unknown): EncryptedF
     sizeBytes,
     width: parseDimension(width),
     height: parseDimension(height),
+    role: parseAttachmentRole(role),
     secret,
   };
 }

@@ -3,8 +3,10 @@ import { hashFileSecret } from '../../../crypto/fileCipher';
 import type { StoredFile } from '../../../platform/files';
 import { isEncryptedFile } from './encryptedFiles';
 
-/** A file on the server, or one that waits on this phone to be uploaded. */
-export type Attachment = MediaFile | StoredFile;
+/** A file that waits on this phone to be uploaded. */
+export type QueuedFile = StoredFile & Pick<MediaFile, 'role'>;
+
+export type Attachment = MediaFile | QueuedFile;
 
 /** Returns where this phone keeps its copy of `attachment`. */
 export function toStoredFile(attachment: Attachment): StoredFile {

@@ -18,6 +18,8 @@ import { KeyChangeBanner } from './KeyChangeBanner';
 import { MessageArea } from './MessageArea';
 import { PinnedBar } from './PinnedBar';
 import { MessageOverlay, type Overlay } from './sheets/MessageOverlay';
+import { PlaybackOutlet } from '../playback/PlaybackOutlet';
+import { recordingEnded, selectRecordingRoomId } from '../voice/voiceRecordingSlice';
 
 interface Props {
   /** Each new object jumps to its message. */
@@ -43,6 +45,15 @@ export function ChatView({ jumpTarget }: Props) {
       void jumpToMessage(jumpTarget.messageId);
     }
   }, [jumpTarget, jumpToMessage]);
+
+  // The microphone is open only while the recording bar can be seen.
+  const isComposerHidden = Boolean(overlay ?? editedMessage) || isAuthorMenuOpen;
+  const isRecording = useAppSelector(selectRecordingRoomId) === roomId;
+  useEffect(() => {
+    if (isRecording && isComposerHidden) {
+      dispatch(recordingEnded('review'));
+    }
+  }, [dispatch, isComposerHidden, isRecording]);
 
   const commands = useMemo((): MessageCommands => {
     function openOverlay(nextOverlay: Overlay) {
@@ -84,6 +95,7 @@ export function ChatView({ jumpTarget }: Props) {
           <Composer inputRef={inputRef} onSend={scrollToLatest} />
         )}
       </KeyboardAvoidingView>
+      <PlaybackOutlet />
       {overlay && (
         <MessageOverlay overlay={overlay} onChange={setOverlay} onEdit={setEditedMessageId} />
       )}

@@ -2,7 +2,7 @@ import { getErrorMessage } from '../../../api/errorMessages';
 import type { RequestErrorCode } from '../../../api/errors';
 import type { InputLimits, Room } from '../../../api/generated';
 import type { LocalFile } from '../../../platform/files';
-import { formatCount } from '../../../utils/format';
+import { formatCount, formatFileSize } from '../../../utils/format';
 import { countCharacters } from '../../../utils/text';
 import { findMentionRanges } from '../../../utils/textMatching.generated';
 
@@ -12,11 +12,16 @@ export function describeFileError(fileName: string, code: RequestErrorCode): str
 
 // Each validator returns the error message for the user, or null.
 
-export function validateFile({ name, sizeBytes }: LocalFile, limits: InputLimits): string | null {
+export function validateFile({ name, mime, sizeBytes }: LocalFile, limits: InputLimits): string | null {
   if (sizeBytes === 0) {
     return describeFileError(name, 'empty_file');
   }
-  return sizeBytes > limits.uploadMaxBytes ? describeFileError(name, 'file_too_large') : null;
+  if (sizeBytes <= limits.uploadMaxBytes) {
+    return null;
+  }
+  return mime.startsWith('video/')
+    ? `That video is ${formatFileSize(sizeBytes)}, and the limit is ${formatFileSize(limits.uploadMaxBytes)}. Trim it, or film a shorter one.`
+    : describeFileError(name, 'file_too_large');
 }
 
 export function validateFileCount(fileCount: number, limits: InputLimits): string | null {

@@ -2,10 +2,9 @@ import type { Profile, Quote } from '../../../api/generated';
 import type { Attachment } from '../../base/files/toStoredFile';
 import type { OutgoingMessage } from '../outboxSlice';
 import type { DecryptedMessage } from './encryptedMessages';
+import { describeAttachment, isPhoto, omitPosters } from './attachments';
 
 export const ASSISTANT_AUTHOR_ID = 'assistant';
-
-const PHOTO_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/gif'];
 
 /** A message in the list, sent or still queued. */
 export type ChatEntry = DecryptedMessage | OutgoingMessage;
@@ -20,13 +19,13 @@ export function isSent(entry: ChatEntry): entry is DecryptedMessage {
   return 'id' in entry;
 }
 
-export function isPhoto(attachment: Attachment): boolean {
-  return PHOTO_MIME_TYPES.includes(attachment.mime);
+export function getAttachments(message: Quote | OutgoingMessage): Attachment[] {
+  return 'files' in message ? message.files : message.attachments;
 }
 
 /** Every screen reads a message's text and attachments through this function. */
 export function getContent(message: Quote | OutgoingMessage): MessageContent {
-  const attachments: Attachment[] = 'files' in message ? message.files : message.attachments;
+  const attachments = omitPosters(getAttachments(message));
   return {
     text: message.body,
     photos: attachments.filter(isPhoto),
@@ -41,7 +40,7 @@ export function summarizeContent(message: Quote | OutgoingMessage): string {
     return text.replace(/\s+/g, ' ');
   }
   if (files.length > 0) {
-    return files.map(file => file.name).join(', ');
+    return files.map(describeAttachment).join(', ');
   }
   return photos.length === 1 ? 'Photo' : `${photos.length} photos`;
 }

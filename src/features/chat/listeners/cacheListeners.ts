@@ -5,21 +5,14 @@ import { toStoredFile } from '../../base/files/toStoredFile';
 import { roomsRemoved, selectActiveRoomIds } from '../../base/rooms/roomsSlice';
 import { signedOut } from '../../base/session/sessionSlice';
 import { cacheLoaded } from '../chatSlice';
+import { selectReferencedFiles } from '../fileSelectors';
 import { ChatCache } from '../lib/ChatCache';
 
 const SAVE_INTERVAL_MS = 250;
 
-function listReferencedFileKeys({ chat, drafts, map, outbox }: RootState): string[] {
-  const messages = Object.values(chat.rooms).flatMap(room => room.messages);
-  const files = [
-    ...messages.flatMap(message => message.attachments.map(toStoredFile)),
-    ...Object.values(drafts.byRoomId).flatMap(draft => draft.files),
-    ...outbox.messages.flatMap(message => message.files),
-    ...Object.values(map.sitesByRoomId).flatMap(site =>
-      site?.plan ? toStoredFile(site.plan.image) : [],
-    ),
-  ];
-  return files.map(file => file.key);
+function listReferencedFileKeys(state: RootState): string[] {
+  const sitePlans = Object.values(state.map.sitesByRoomId).flatMap(site => site?.plan?.image ?? []);
+  return [...selectReferencedFiles(state), ...sitePlans].map(file => toStoredFile(file).key);
 }
 
 /** Considers only `knownKeys`, which it updates: a file that is being imported has no reference yet. */
@@ -41,6 +34,7 @@ function hasContentChanged(state: RootState, savedState: RootState): boolean {
     state.chat.rooms !== savedState.chat.rooms ||
     state.outbox.messages !== savedState.outbox.messages ||
     state.map.sitesByRoomId !== savedState.map.sitesByRoomId ||
+    state.roomMedia.messages !== savedState.roomMedia.messages ||
     state.drafts !== savedState.drafts
   );
 }

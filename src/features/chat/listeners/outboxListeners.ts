@@ -1,7 +1,7 @@
 import { RequestError, type RequestErrorCode, toRequestError } from '../../../api/errors';
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { matchChange, type StartListening } from '../../../app/redux';
-import type { StoredFile } from '../../../platform/files';
+import type { QueuedFile } from '../../base/files/toStoredFile';
 import { selectNeedsApproval } from '../../base/encryption/encryptionSelectors';
 import { uploadRoomFile } from '../../base/files/fileTransfer';
 import { addRoomWorker } from '../../base/rooms/addRoomWorker';
@@ -18,6 +18,8 @@ import {
   uploadFinished,
   uploadProgressed,
 } from '../outboxSlice';
+import type { MediaFile } from '../../../api/generated';
+import { isEncryptedFile } from '../../base/files/encryptedFiles';
 
 const TRANSIENT_ERROR_CODES: RequestErrorCode[] = [
   'approval_required',
@@ -37,7 +39,7 @@ const REJECTED_FILE_ERROR_CODES: RequestErrorCode[] = [
 /** `http.uploadFile` makes the three retries, so any error here is final. */
 async function uploadAttachment(
   message: OutgoingMessage,
-  file: StoredFile,
+  file: QueuedFile,
   signal: AbortSignal,
   { dispatch, extra: { services } }: ListenerApi,
 ): Promise<void> {
@@ -55,7 +57,7 @@ async function uploadAttachment(
     }
     const options = { signal, onProgress: reportProgress };
     const upload = await dispatch(uploadRoomFile(roomId, localFile, options));
-    dispatch(uploadFinished({ clientMessageId, upload }));
+    dispatch(uploadFinished({ clientMessageId, upload: { ...upload, role: file.role } }));
   } catch (error) {
     const errorCode = toRequestError(error).code;
     dispatch(
@@ -64,6 +66,12 @@ async function uploadAttachment(
         : messageFailed({ clientMessageId, errorCode }),
     );
   }
+}
+
+/** The role of an encrypted file travels only inside the envelope. */
+function toAttachmentFields(upload: MediaFile) {
+  const { url, role } = upload;
+  return isEncryptedFile(upload) ? { url } : { url, role };
 }
 
 /** The server's `chat.ack` takes the message off the queue. Until then it is safe to send again. */
@@ -84,7 +92,7 @@ async function postMessage(
           ...bodyFields,
           replyToId,
           mentions: mentionedUsers.map(user => user.id),
-          attachments: uploads.map(({ url }) => ({ url })),
+          attachments: uploads.map(toAttachmentFields),
         }),
       ),
     );

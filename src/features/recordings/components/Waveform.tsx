@@ -6,6 +6,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { Text } from '../../../components/Text';
 import { useMeasuredSize } from '../../../components/useMeasuredSize';
+import type { ColorName } from '../../../theme/colors';
 import { useTheme } from '../../../theme/theme';
 import { formatDuration } from '../../../utils/format';
 import { resampleLevels } from '../lib/timeline';
@@ -20,6 +21,9 @@ interface Props {
   positionSec: number;
   durationSec: number;
   onSeek: (positionSec: number) => void;
+  playedColor?: ColorName;
+  remainingColor?: ColorName;
+  hasTimes?: boolean;
 }
 
 function createBarPaths(levels: number[], width: number, height: number): string[] {
@@ -32,7 +36,7 @@ function createBarPaths(levels: number[], width: number, height: number): string
 }
 
 /** The seek bar, with the elapsed and the remaining time. A drag seeks when it ends. */
-export function Waveform({ levels, height, positionSec, durationSec, onSeek }: Props) {
+export function Waveform({ levels, height, positionSec, durationSec, onSeek, playedColor = 'primary', remainingColor = 'onSurfaceVariant', hasTimes = true }: Props) {
   const { colors } = useTheme();
   const { size, onLayout } = useMeasuredSize();
   const [dragPositionSec, setDragPositionSec] = useState<number>();
@@ -75,23 +79,23 @@ export function Waveform({ levels, height, positionSec, durationSec, onSeek }: P
           onLayout={onLayout}
         >
           <Svg width="100%" height={height} strokeWidth={BAR_WIDTH} strokeLinecap="round">
-            <Path d={barPaths.slice(0, playedBarCount).join('')} stroke={colors.primary} />
+            <Path d={barPaths.slice(0, playedBarCount).join('')} stroke={colors[playedColor]} />
             <Path
               d={barPaths.slice(playedBarCount).join('')}
-              stroke={colors.onSurfaceVariant}
+              stroke={colors[remainingColor]}
               strokeOpacity={0.35}
             />
           </Svg>
         </View>
       </GestureDetector>
-      <View aria-hidden style={styles.times}>
+      {hasTimes && <View aria-hidden style={styles.times}>
         <Text variant="caption" color="onSurfaceVariant" isTabular maxFontSizeMultiplier={1.4}>
           {formatDuration(shownSec)}
         </Text>
         <Text variant="caption" color="onSurfaceVariant" isTabular maxFontSizeMultiplier={1.4}>
           −{formatDuration(durationSec - Math.floor(shownSec))}
         </Text>
-      </View>
+      </View>}
     </View>
   );
 }

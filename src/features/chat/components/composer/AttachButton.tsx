@@ -15,10 +15,13 @@ import { useRoom } from '../../../base/rooms/RoomContext';
 import { useCurrentUser } from '../../../base/session/useCurrentUser';
 import { draftChanged } from '../../draftsSlice';
 import { addDraftFiles } from '../../messageThunks';
+import Film from 'lucide-react-native/icons/film';
+import Video from 'lucide-react-native/icons/video';
 
 const PHOTO_MAX_SIZE_PX = 2560;
 
 type FileSource = 'library' | 'camera' | 'files';
+type MediaType = 'photo' | 'video';
 
 export function AttachButton() {
   const dispatch = useAppDispatch();
@@ -27,16 +30,19 @@ export function AttachButton() {
   const { inputLimits } = useCurrentUser();
   const [menuState, setMenuState] = useState<'closed' | 'open' | 'cameraDenied'>('closed');
 
-  function pickFiles(source: FileSource) {
+  function pickFiles(source: FileSource, mediaType?: MediaType) {
+    if (source === 'files') {
+      return fileUi.pickFiles({ type: 'allFiles', allowsMultiple: true });
+    }
     const maxCount = inputLimits.messageMaxAttachmentCount;
-    return source === 'files'
-      ? fileUi.pickFiles({ type: 'allFiles', allowsMultiple: true })
+    return mediaType === 'video'
+      ? photoPicker.pickVideos({ source, maxCount })
       : photoPicker.pickPhotos({ source, maxCount, maxSizePx: PHOTO_MAX_SIZE_PX });
   }
 
-  async function attachFiles(source: FileSource) {
+  async function attachFiles(source: FileSource, mediaType?: MediaType) {
     try {
-      await dispatch(addDraftFiles(roomId, await pickFiles(source), inputLimits));
+      await dispatch(addDraftFiles(roomId, await pickFiles(source, mediaType), inputLimits));
     } catch (error) {
       if (error instanceof PermissionDeniedError) {
         setMenuState('cameraDenied');
@@ -65,12 +71,14 @@ export function AttachButton() {
         title="Add to your message"
         items={[
           { title: 'Photos', icon: ImageIcon, onPress: () => void attachFiles('library') },
+          { title: 'Videos', icon: Film, onPress: () => void attachFiles('library', 'video') },
           { title: 'Camera', icon: Camera, onPress: () => void attachFiles('camera') },
+          { title: 'Film a video', icon: Video, onPress: () => void attachFiles('camera', 'video') },
           { title: 'Files', icon: FileText, onPress: () => void attachFiles('files') },
         ]}
       >
         {menuState === 'cameraDenied' && (
-          <PermissionBanner icon={Camera} message="Allow the camera to take a photo." />
+          <PermissionBanner icon={Camera} message="Allow the camera to take a photo or video." />
         )}
       </MenuSheet>
     </>

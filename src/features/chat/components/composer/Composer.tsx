@@ -2,7 +2,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Reply from 'lucide-react-native/icons/reply';
 import type { RefObject } from 'react';
-import type { TextInput } from 'react-native';
+import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { useAppDispatch, useAppSelector } from '../../../../app/redux';
 import { Banner } from '../../../../components/Banner';
@@ -20,6 +20,15 @@ import { AttachButton } from './AttachButton';
 import { ComposerContextBar } from './ComposerContextBar';
 import { DraftFiles } from './DraftFiles';
 import { MessageInput } from './MessageInput';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import { PermissionBanner } from '../../../../components/PermissionBanner';
+import { spacing } from '../../../../theme/layout';
+import type { QueuedFile } from '../../../base/files/toStoredFile';
+import { isVoiceMessage, omitFile, omitPosters } from '../../lib/attachments';
+import { RecordButton } from '../../voice/RecordButton';
+import { RecordingBar } from '../../voice/RecordingBar';
+import { VoiceReview } from '../../voice/VoiceReview';
+import { selectRecordingRoomId } from '../../voice/voiceRecordingSlice';
 
 interface Props {
   inputRef: RefObject<TextInput | null>;
@@ -34,20 +43,27 @@ export function Composer({ inputRef, onSend }: Props) {
   const draft = useAppSelector(state => selectDraft(state, room.id));
   const quotedMessage = useAppSelector(state => selectMessage(state, room.id, draft.replyToId));
   const isEmpty = useAppSelector(state => selectIsDraftEmpty(state, room.id));
+  const isRecording = useAppSelector(selectRecordingRoomId) === room.id;
+  const wasDenied = useAppSelector(
+    state => state.voiceRecording.wasDenied && state.mediaSession.isMicrophoneDenied,
+  );
+  const voiceFile = draft.files.find(isVoiceMessage);
+  const otherFiles = draft.files.filter(file => file !== voiceFile);
   const inputError =
     validateAssistantUse(draft.text, room) ??
     validateText(draft.text, inputLimits) ??
-    validateFileCount(draft.files.length, inputLimits);
+    validateFileCount(omitPosters(draft.files).length, inputLimits);
 
   const updateDraft = (changes: Partial<Draft>) =>
     dispatch(draftChanged({ roomId: room.id, ...changes }));
+  const removeFile = ({ key }: QueuedFile) => updateDraft({ files: omitFile(draft.files, key) });
 
   const sendButton = (
     <IconButton
       icon={ArrowUp}
       label="Send"
-      variant={isEmpty ? 'secondary' : 'primary'}
-      disabled={isEmpty || inputError !== null}
+      variant="primary"
+      disabled={inputError !== null}
       onPress={() => {
         dispatch(sendDraft(room.id, members));
         onSend();
@@ -55,17 +71,8 @@ export function Composer({ inputRef, onSend }: Props) {
     />
   );
 
-  return (
-    <MessageInput
-      inputRef={inputRef}
-      label="Message"
-      value={draft}
-      onChange={updateDraft}
-      members={members}
-      errorMessage={inputError}
-      leading={<AttachButton />}
-      trailing={sendButton}
-    >
+  const notices = (<>
+{wasDenied && <PermissionBanner icon={MicOff} message="Allow the microphone to record a voice message." />}
       {draft.errorMessage && (
         <Banner
           icon={CircleAlert}
@@ -83,9 +90,42 @@ export function Composer({ inputRef, onSend }: Props) {
           onCancel={() => updateDraft({ replyToId: null })}
         />
       )}
-      {draft.files.length > 0 && (
-        <DraftFiles files={draft.files} onChange={files => updateDraft({ files })} />
-      )}
+</>);
+
+  if (isRecording) {
+    return (
+      <View style={styles.voiceComposer}>
+        {notices}
+        <RecordingBar canSend={isEmpty} onSend={onSend} />
+      </View>
+    );
+  }
+  if (voiceFile && otherFiles.length === 0 && draft.text === '') {
+    return (
+      <View style={styles.voiceComposer}>
+        {notices}
+        <VoiceReview file={voiceFile} onDiscard={() => removeFile(voiceFile)} sendButton={sendButton} />
+      </View>
+    );
+  }
+  return (
+    <MessageInput
+      inputRef={inputRef}
+      label="Message"
+      value={draft}
+      onChange={updateDraft}
+      members={members}
+      errorMessage={inputError}
+      leading={<AttachButton />}
+      trailing={isEmpty ? <RecordButton /> : sendButton}
+    >
+{notices}
+{voiceFile && <VoiceReview file={voiceFile} onDiscard={() => removeFile(voiceFile)} sendButton={null} />}
+{otherFiles.length > 0 && <DraftFiles files={otherFiles} onRemove={removeFile} />}
     </MessageInput>
   );
 }
+
+const styles = StyleSheet.create({
+  voiceComposer: { gap: 6, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+});

@@ -6,21 +6,22 @@ import { Icon } from '../../../../components/Icon';
 import { IconTile } from '../../../../components/IconTile';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
-import type { StoredFile } from '../../../../platform/files';
+import type { QueuedFile } from '../../../base/files/toStoredFile';
 import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
 import { makeStyles } from '../../../../theme/theme';
 import { formatFileSize } from '../../../../utils/format';
-import { isPhoto } from '../../lib/messageContent';
+import { findPoster, isPhoto, isVideo, omitPosters } from '../../lib/attachments';
+import { VideoThumbnail } from '../VideoThumbnail';
 import { PhotoThumbnail } from '../PhotoThumbnail';
 
 const TILE_SIZE = 68;
 
 interface Props {
-  files: StoredFile[];
-  onChange: (files: StoredFile[]) => void;
+  files: QueuedFile[];
+  onRemove: (file: QueuedFile) => void;
 }
 
-export function DraftFiles({ files, onChange }: Props) {
+export function DraftFiles({ files, onRemove }: Props) {
   const styles = useStyles();
   return (
     <ScrollView
@@ -30,11 +31,11 @@ export function DraftFiles({ files, onChange }: Props) {
       style={styles.strip}
       contentContainerStyle={styles.content}
     >
-      {files.map(file => (
+      {omitPosters(files).map(file => (
         <View key={file.key} style={styles.tile}>
-          {isPhoto(file) ? (
-            <PhotoThumbnail photo={file} style={StyleSheet.absoluteFill} />
-          ) : (
+          {isPhoto(file) && <PhotoThumbnail photo={file} style={StyleSheet.absoluteFill} />}
+          {isVideo(file) && <VideoThumbnail video={file} poster={findPoster(files, file)} isCompact />}
+          {!isPhoto(file) && !isVideo(file) && (
             <View style={styles.document}>
               <IconTile icon={FileText} />
               <View style={styles.texts}>
@@ -49,7 +50,7 @@ export function DraftFiles({ files, onChange }: Props) {
           )}
           <Touchable
             aria-label={`Remove ${file.name}`}
-            onPress={() => onChange(files.filter(other => other !== file))}
+            onPress={() => onRemove(file)}
             style={styles.removeButton}
           >
             <View style={styles.removeIcon}>

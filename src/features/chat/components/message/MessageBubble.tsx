@@ -7,10 +7,11 @@ import { makeStyles, useTheme } from '../../../../theme/theme';
 import { FormerKeyLabel } from '../../../base/encryption/components/FormerKeyLabel';
 import { toStoredFile } from '../../../base/files/toStoredFile';
 import type { ChatRow } from '../../lib/chatRows';
-import { getAuthor, getContent, isSent } from '../../lib/messageContent';
+import { getAttachments, getAuthor, getContent, isSent } from '../../lib/messageContent';
 import { useMessageCommands } from '../../MessageCommandsContext';
 import { BUBBLE_PADDING, BUBBLE_RADIUS, getBubbleColors } from './bubbleTheme';
-import { FileTile } from './FileTile';
+import { AttachmentTile } from './AttachmentTile';
+import { findPoster, getAttachmentKind } from '../../lib/attachments';
 import { UnreadableText } from './MessageNotices';
 import { MessageQuote } from './MessageQuote';
 import { MessageStatus } from './MessageStatus';
@@ -30,6 +31,7 @@ export function MessageBubble({
   const { isDark } = useTheme();
   const commands = useMessageCommands();
   const { text, photos, files } = getContent(entry);
+  const attachments = getAttachments(entry);
   const message = isSent(entry) ? entry : undefined;
   const author = message && startsGroup && !isOwn ? getAuthor(message) : undefined;
   const noticeColor = getBubbleColors(isOwn).secondary;
@@ -54,7 +56,7 @@ export function MessageBubble({
         styles.bubble,
         isOwn ? styles.own : styles.other,
         !startsGroup && !startsWithPhoto && (isOwn ? styles.groupedOwn : styles.groupedOther),
-        photos.length > 0 && styles.withPhotos,
+        attachments.some(file => getAttachmentKind(file) !== 'document') && styles.withMedia,
         pressed && styles.pressed,
       ]}
     >
@@ -77,7 +79,7 @@ export function MessageBubble({
         />
       )}
       {files.map(file => (
-        <FileTile key={toStoredFile(file).key} file={file} isOwn={isOwn} onLongPress={openMenu} />
+        <AttachmentTile key={toStoredFile(file).key} file={file} poster={findPoster(attachments, file)} isOwn={isOwn} onLongPress={openMenu} />
       ))}
       {message?.hasFormerKey && <FormerKeyLabel color={noticeColor} />}
       <View style={styles.footer}>
@@ -124,7 +126,7 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
   },
   groupedOwn: { borderTopRightRadius: TAIL_RADIUS },
   groupedOther: { borderTopLeftRadius: TAIL_RADIUS },
-  withPhotos: { width: 260 },
+  withMedia: { width: 260 },
   pressed: { opacity: 0.85 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.sm },
 }));

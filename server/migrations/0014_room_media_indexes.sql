@@ -1,0 +1,3 @@
+CREATE INDEX "messages_photos_index" ON "messages" USING btree ("room_id","sequence") WHERE "messages"."attachments" @? '$[*] ? (!exists(@.role) && @.mime like_regex "^(image/(jpeg|png|webp|gif)|video/)")';--> statement-breakpoint
+CREATE INDEX "messages_files_index" ON "messages" USING btree ("room_id","sequence") WHERE "messages"."attachments" @? '$[*] ? (!exists(@.role) && !(@.mime like_regex "^(image/(jpeg|png|webp|gif)|video/)"))';--> statement-breakpoint
+CREATE INDEX "messages_links_index" ON "messages" USING btree ("room_id","sequence") WHERE "messages"."search_terms" <> '{}' and "messages"."body" ~ '://|[^[:space:].][.][^[:space:][:digit:][:punct:]]{2}';
