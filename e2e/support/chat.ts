@@ -58,3 +58,12 @@ export async function chooseMenuItem(phone, text, itemName) {
   await openMessageMenu(phone, text);
   await phone.getButton(itemName).click();
 }
+
+/** Leaves the recording running. */
+export async function recordVoiceMessage(phone, durationSec = 2) {
+  await phone.getButton('Record a voice message').click();
+  await phone.page
+    .getByRole('timer')
+    .getByText(new RegExp(`^0:0[${durationSec}-9]$`))
+    .waitFor();
+}

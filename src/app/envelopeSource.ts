@@ -6,8 +6,8 @@ import type { EnvelopeSource } from '../features/base/encryption/encryptionSelec
 import { selectRoomKeys } from '../features/base/encryption/encryptionSlice';
 import { selectIsCacheLoaded } from '../features/chat/chatSelectors';
 import { selectRoomChat } from '../features/chat/chatSlice';
-import { selectSiteItems } from '../features/map/mapSelectors';
 import { selectPagedMediaMessages } from '../features/chat/roomMedia/mediaItems';
+import { selectSiteItems } from '../features/map/mapSelectors';
 import { selectMeetPins } from '../features/map/mapSlice';
 import { selectReportedMessages } from '../features/members/reportsApi';
 import type { RootState } from './redux';

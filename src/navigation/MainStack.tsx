@@ -23,6 +23,7 @@ import { RecordingScreen } from '../screens/room/RecordingScreen';
 import { RecordingsScreen } from '../screens/room/RecordingsScreen';
 import { ReplayScreen } from '../screens/room/ReplayScreen';
 import { RoomInfoScreen } from '../screens/room/RoomInfoScreen';
+import { RoomMediaScreen } from '../screens/room/RoomMediaScreen';
 import { SafetyNumberScreen } from '../screens/room/SafetyNumberScreen';
 import { SafetyNumbersScreen } from '../screens/room/SafetyNumbersScreen';
 import { ScanSafetyNumberScreen } from '../screens/room/ScanSafetyNumberScreen';
@@ -45,7 +46,6 @@ import { RoomTabs } from './RoomTabs';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 import type { MainStackParams } from './types';
 import { useRequestedRoute } from './useRequestedRoute';
-import { RoomMediaScreen } from '../screens/room/RoomMediaScreen';
 
 const Stack = createNativeStackNavigator<MainStackParams>();
 const talkBar = <TalkBar />;

@@ -87,7 +87,16 @@ interface HistoryFilter {
 export async function listHistory(
   db: Database,
   viewerId: string | null,
-  { roomId, now, limit, direction, fromSequence, searchTerms, createdSince, category }: HistoryFilter,
+  {
+    roomId,
+    now,
+    limit,
+    direction,
+    fromSequence,
+    searchTerms,
+    createdSince,
+    category,
+  }: HistoryFilter,
 ): Promise<MessageDetails[]> {
   const [isBeyond, sortBy] = direction === 'older' ? [lt, desc] : [gt, asc];
   const condition = and(

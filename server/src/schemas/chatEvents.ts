@@ -34,7 +34,11 @@ export const chatClientEvents = [
           `Expected at most ${INPUT_LIMITS.messageMaxAttachmentCount} attachments besides posters`,
         )
         .refine(
-          files => files.every(({ role }, index) => role?.type !== 'poster' || (index > 0 && !files[index - 1]?.role)),
+          files =>
+            files.every(
+              ({ role }, index) =>
+                role?.type !== 'poster' || (index > 0 && !files[index - 1]?.role),
+            ),
           'Expected each poster to follow an attachment without a role',
         )
         .optional(),

@@ -4,9 +4,9 @@ import type { Profile } from '../../api/generated';
 import type { QueuedFile } from '../base/files/toStoredFile';
 import { roomsRemoved } from '../base/rooms/roomsSlice';
 import type { RoomAction } from './chatSlice';
+import { omitFile } from './lib/attachments';
 import { describeFileError } from './lib/draftValidation';
 import { fileRejected, messageQueued } from './outboxSlice';
-import { omitFile } from './lib/attachments';
 
 export interface Draft {
   text: string;

@@ -9,12 +9,12 @@ import { isEncryptedFile, toFileDescriptor } from '../base/files/encryptedFiles'
 import { selectIsRoomEncrypted } from '../base/rooms/roomsSlice';
 import { reactionSaved } from './chatSlice';
 import { draftChanged, selectDraft } from './draftsSlice';
+import { omitPosters } from './lib/attachments';
 import { validateFile, validateFileCount } from './lib/draftValidation';
 import type { DecryptedMessage, MessagePlaintext } from './lib/encryptedMessages';
+import { importPickedFile } from './lib/importPickedFile';
 import { resolveMentions } from './lib/mentions';
 import { messageQueued } from './outboxSlice';
-import { omitPosters } from './lib/attachments';
-import { importPickedFile } from './lib/importPickedFile';
 
 /** Copies the acceptable files into the draft, and explains the others. */
 export function addDraftFiles(
@@ -27,7 +27,8 @@ export function addDraftFiles(
     const errorMessages = new Set<string>();
     for (const pickedFile of pickedFiles) {
       const errorMessage =
-        validateFile(pickedFile, limits) ?? validateFileCount(omitPosters(getDraftFiles()).length + 1, limits);
+        validateFile(pickedFile, limits) ??
+        validateFileCount(omitPosters(getDraftFiles()).length + 1, limits);
       if (errorMessage) {
         errorMessages.add(errorMessage);
         continue;

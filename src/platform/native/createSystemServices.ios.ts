@@ -22,7 +22,9 @@ export function createSystemServices(crashReporter: CrashReporter): SystemServic
     geolocation: createIosGeolocation(NativeLocationIOS),
     soundPlayer: createIosSoundPlayer(NativeSoundPlayerIOS),
     talkButtons: createTalkButtons(),
-    voiceRecorder: createIosVoiceRecorder(() => NativeAudioSessionIOS.restoreSession().catch(crashReporter.reportError)),
+    voiceRecorder: createIosVoiceRecorder(() =>
+      NativeAudioSessionIOS.restoreSession().catch(crashReporter.reportError),
+    ),
     wakeLock: NativeWakeLock,
   };
 }

@@ -1,8 +1,10 @@
+import Images from 'lucide-react-native/icons/images';
 import Pencil from 'lucide-react-native/icons/pencil';
 
 import { Header } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { OfflineBanner } from '../../features/base/connection/OfflineBanner';
@@ -17,8 +19,6 @@ import { RoomDetails } from '../../features/rooms/components/RoomDetails';
 import { RoomExitActions } from '../../features/rooms/components/RoomExitActions';
 import { RoomSummary } from '../../features/rooms/components/RoomSummary';
 import type { MainScreenProps } from '../../navigation/types';
-import Images from 'lucide-react-native/icons/images';
-import { ListRow } from '../../components/ListRow';
 
 export function RoomInfoScreen({ navigation }: MainScreenProps<'RoomInfo'>) {
   const room = useRoom();
@@ -41,7 +41,11 @@ export function RoomInfoScreen({ navigation }: MainScreenProps<'RoomInfo'>) {
         <RoomSummary room={room} />
         <ListCard>
           <NotificationLevelRow roomId={room.id} />
-<ListRow icon={Images} title="Photos, files and links" onPress={() => navigation.navigate('RoomMedia', { roomId: room.id })} />
+          <ListRow
+            icon={Images}
+            title="Photos, files and links"
+            onPress={() => navigation.navigate('RoomMedia', { roomId: room.id })}
+          />
         </ListCard>
         <RoomDetails />
         {room.encrypted && <EncryptionCard />}

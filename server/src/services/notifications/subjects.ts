@@ -6,10 +6,10 @@ import { findPendingInvites } from '../../repositories/addressedInvites.js';
 import { listRoomEmergencies } from '../../repositories/emergencies.js';
 import * as subjectRepository from '../../repositories/notificationSubjects.js';
 import type { OwnedRoom } from '../../repositories/rooms.js';
+import { type MediaFile, omitPosters } from '../../schemas/files.js';
 import type { NotificationKind } from '../../schemas/notifications.js';
 import type { Permission } from '../../schemas/permissions.js';
 import { getAiDenial } from '../access/aiAccess.js';
-import { type MediaFile, omitPosters } from '../../schemas/files.js';
 
 export interface Addressee {
   userId: string;

@@ -12,14 +12,14 @@ import { selectMessage } from '../chatSelectors';
 import { draftChanged } from '../draftsSlice';
 import { useTimeline } from '../hooks/useTimeline';
 import { type MessageCommands, MessageCommandsContext } from '../MessageCommandsContext';
+import { PlaybackOutlet } from '../playback/PlaybackOutlet';
+import { recordingEnded, selectRecordingRoomId } from '../voice/voiceRecordingSlice';
 import { Composer } from './composer/Composer';
 import { MessageEditor } from './composer/MessageEditor';
 import { KeyChangeBanner } from './KeyChangeBanner';
 import { MessageArea } from './MessageArea';
 import { PinnedBar } from './PinnedBar';
 import { MessageOverlay, type Overlay } from './sheets/MessageOverlay';
-import { PlaybackOutlet } from '../playback/PlaybackOutlet';
-import { recordingEnded, selectRecordingRoomId } from '../voice/voiceRecordingSlice';
 
 interface Props {
   /** Each new object jumps to its message. */

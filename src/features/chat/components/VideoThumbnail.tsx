@@ -40,7 +40,11 @@ export function VideoThumbnail({ video, poster, isCompact }: Props) {
 }
 
 const useStyles = makeStyles(({ colors, radius }) => ({
-  container: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.mediaBackground },
+  container: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.mediaBackground,
+  },
   playIcon: { padding: 14, borderRadius: radius.pill, backgroundColor: colors.mediaOverlay },
   badge: {
     position: 'absolute',

@@ -42,7 +42,8 @@ export function findPoster(attachments: Attachment[], video: Attachment): Attach
 /** Omits the file with `key`, and its poster. */
 export function omitFile<File extends Attachment & { key: string }>(files: File[], key: string) {
   return files.filter(
-    (file, index) => (file.role?.type === 'poster' ? files[index - 1] : file)?.key !== key && file.key !== key,
+    (file, index) =>
+      (file.role?.type === 'poster' ? files[index - 1] : file)?.key !== key && file.key !== key,
   );
 }
 

@@ -12,7 +12,10 @@ export function describeFileError(fileName: string, code: RequestErrorCode): str
 
 // Each validator returns the error message for the user, or null.
 
-export function validateFile({ name, mime, sizeBytes }: LocalFile, limits: InputLimits): string | null {
+export function validateFile(
+  { name, mime, sizeBytes }: LocalFile,
+  limits: InputLimits,
+): string | null {
   if (sizeBytes === 0) {
     return describeFileError(name, 'empty_file');
   }

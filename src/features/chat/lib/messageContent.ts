@@ -1,8 +1,8 @@
 import type { Profile, Quote } from '../../../api/generated';
 import type { Attachment } from '../../base/files/toStoredFile';
 import type { OutgoingMessage } from '../outboxSlice';
-import type { DecryptedMessage } from './encryptedMessages';
 import { describeAttachment, isPhoto, omitPosters } from './attachments';
+import type { DecryptedMessage } from './encryptedMessages';
 
 export const ASSISTANT_AUTHOR_ID = 'assistant';
 

@@ -1,9 +1,11 @@
 import { RequestError, type RequestErrorCode, toRequestError } from '../../../api/errors';
+import type { MediaFile } from '../../../api/generated';
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { matchChange, type StartListening } from '../../../app/redux';
-import type { QueuedFile } from '../../base/files/toStoredFile';
 import { selectNeedsApproval } from '../../base/encryption/encryptionSelectors';
+import { isEncryptedFile } from '../../base/files/encryptedFiles';
 import { uploadRoomFile } from '../../base/files/fileTransfer';
+import type { QueuedFile } from '../../base/files/toStoredFile';
 import { addRoomWorker } from '../../base/rooms/addRoomWorker';
 import { selectIsCacheLoaded, selectMessage } from '../chatSelectors';
 import { sendMessageBody } from '../messageThunks';
@@ -18,8 +20,6 @@ import {
   uploadFinished,
   uploadProgressed,
 } from '../outboxSlice';
-import type { MediaFile } from '../../../api/generated';
-import { isEncryptedFile } from '../../base/files/encryptedFiles';
 
 const TRANSIENT_ERROR_CODES: RequestErrorCode[] = [
   'approval_required',

@@ -15,7 +15,10 @@ interface PlayButtonProps extends Pick<ComponentProps<typeof IconButton>, 'varia
   playback: AttachmentPlayback;
 }
 
-export function PlayButton({ playback: { file, isPlaying, togglePlaying }, variant }: PlayButtonProps) {
+export function PlayButton({
+  playback: { file, isPlaying, togglePlaying },
+  variant,
+}: PlayButtonProps) {
   return (
     <IconButton
       icon={isPlaying ? Pause : Play}
@@ -26,7 +29,13 @@ export function PlayButton({ playback: { file, isPlaying, togglePlaying }, varia
   );
 }
 
-export function SeekBar({ playback, isOwn = false }: { playback: AttachmentPlayback; isOwn?: boolean }) {
+export function SeekBar({
+  playback,
+  isOwn = false,
+}: {
+  playback: AttachmentPlayback;
+  isOwn?: boolean;
+}) {
   const { role } = playback.file;
   const { accent, secondary } = getBubbleColors(isOwn);
   return (

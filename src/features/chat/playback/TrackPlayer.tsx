@@ -68,7 +68,9 @@ export function TrackPlayer({ track, onDownloadProgress }: Props) {
       onLoad={durationSec => updateTrack({ status: 'loaded', durationSec })}
       onProgress={positionSec => updateTrack({ positionSec })}
       onInterruption={() => updateTrack({ isPlaying: false })}
-      onEnd={() => updateTrack({ isPlaying: false, positionSec: 0, seekTarget: { positionSec: 0 } })}
+      onEnd={() =>
+        updateTrack({ isPlaying: false, positionSec: 0, seekTarget: { positionSec: 0 } })
+      }
       onError={() => updateTrack({ status: 'unplayable', isPlaying: false })}
     />
   );

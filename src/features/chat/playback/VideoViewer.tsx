@@ -43,7 +43,9 @@ export function VideoViewer({ track }: { track: Track }) {
           { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right },
         ]}
       >
-        {!hasFailed(track) && <TrackPlayer track={track} onDownloadProgress={setDownloadFraction} />}
+        {!hasFailed(track) && (
+          <TrackPlayer track={track} onDownloadProgress={setDownloadFraction} />
+        )}
         <View style={styles.header}>
           <IconButton icon={X} label="Close video" variant="overlay" onPress={closeViewer} />
           {'url' in file && (

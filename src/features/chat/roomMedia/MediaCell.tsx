@@ -45,5 +45,10 @@ export function MediaCell({ file, message, onOpenPhoto, onShowInChat }: Props) {
 
 const useStyles = makeStyles(({ colors, radius }) => ({
   cell: { width: `${100 / COLUMN_COUNT}%`, aspectRatio: 1, padding: 2 },
-  tile: { flex: 1, borderRadius: radius.md, backgroundColor: colors.surfaceVariant, overflow: 'hidden' },
+  tile: {
+    flex: 1,
+    borderRadius: radius.md,
+    backgroundColor: colors.surfaceVariant,
+    overflow: 'hidden',
+  },
 }));

@@ -22,8 +22,16 @@ import type { MediaCategory } from './roomMediaSlice';
 import { useRoomMedia } from './useRoomMedia';
 
 const EMPTY_STATES = {
-  photos: { icon: Images, title: 'No photos yet', message: 'Photos and videos from the chat appear here.' },
-  files: { icon: FileText, title: 'No files yet', message: 'Documents and audio files from the chat appear here.' },
+  photos: {
+    icon: Images,
+    title: 'No photos yet',
+    message: 'Photos and videos from the chat appear here.',
+  },
+  files: {
+    icon: FileText,
+    title: 'No files yet',
+    message: 'Documents and audio files from the chat appear here.',
+  },
   links: { icon: LinkIcon, title: 'No links yet', message: 'Links from the chat appear here.' },
 };
 
@@ -71,7 +79,9 @@ export function MediaList({ category }: { category: MediaCategory }) {
         />
       );
     }
-    return isLoading ? <ActivityIndicator aria-label="Loading more" color={colors.primary} /> : null;
+    return isLoading ? (
+      <ActivityIndicator aria-label="Loading more" color={colors.primary} />
+    ) : null;
   }
 
   return (

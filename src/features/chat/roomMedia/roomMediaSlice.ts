@@ -23,7 +23,9 @@ interface RoomMediaState {
   paging: Record<MediaFilter, Paging>;
 }
 
-type PageAction<Fields = unknown> = PayloadAction<{ filter: MediaFilter; requestId: string } & Fields>;
+type PageAction<Fields = unknown> = PayloadAction<
+  { filter: MediaFilter; requestId: string } & Fields
+>;
 
 const initialState: RoomMediaState = {
   messages: [],

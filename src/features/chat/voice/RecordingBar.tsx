@@ -9,7 +9,11 @@ import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { formatDuration } from '../../../utils/format';
 import { VoiceBar } from './VoiceBar';
-import { MAX_VOICE_DURATION_MS, MIN_VOICE_DURATION_MS, recordingEnded } from './voiceRecordingSlice';
+import {
+  MAX_VOICE_DURATION_MS,
+  MIN_VOICE_DURATION_MS,
+  recordingEnded,
+} from './voiceRecordingSlice';
 
 const COUNTDOWN_SEC = 30;
 

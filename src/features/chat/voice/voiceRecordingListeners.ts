@@ -93,7 +93,11 @@ async function saveRecording(
     return;
   }
   const waveform = resampleLevels(levels, WAVEFORM_LEVEL_COUNT);
-  const file: QueuedFile = { ...metadata, key: nanoid(), role: { type: 'voice', durationMs, waveform } };
+  const file: QueuedFile = {
+    ...metadata,
+    key: nanoid(),
+    role: { type: 'voice', durationMs, waveform },
+  };
   await extra.services.fileStore.importFile(uri, file);
   const files = [...selectDraft(getState(), room.id).files, file];
   dispatch(draftChanged({ roomId: room.id, files }));

@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { chatBlurred } from '../chatSlice';
 
@@ -28,13 +28,12 @@ const initialState: VoiceRecordingState = {
   wasDenied: false,
 };
 
+export const recordingRequested = createAction<{ roomId: string }>('voiceRecording/requested');
+
 export const voiceRecordingSlice = createSlice({
   name: 'voiceRecording',
   initialState,
   reducers: {
-    recordingRequested(state, _action: PayloadAction<{ roomId: string }>) {
-      state.wasDenied = false;
-    },
     recordingDenied(state) {
       state.wasDenied = true;
     },
@@ -59,12 +58,6 @@ export const voiceRecordingSlice = createSlice({
   selectors: { selectRecordingRoomId: state => state.roomId },
 });
 
-export const {
-  levelMeasured,
-  recorderClosed,
-  recordingDenied,
-  recordingEnded,
-  recordingRequested,
-  recordingStarted,
-} = voiceRecordingSlice.actions;
+export const { levelMeasured, recorderClosed, recordingDenied, recordingEnded, recordingStarted } =
+  voiceRecordingSlice.actions;
 export const { selectRecordingRoomId } = voiceRecordingSlice.selectors;

@@ -36,7 +36,16 @@ function createBarPaths(levels: number[], width: number, height: number): string
 }
 
 /** The seek bar, with the elapsed and the remaining time. A drag seeks when it ends. */
-export function Waveform({ levels, height, positionSec, durationSec, onSeek, playedColor = 'primary', remainingColor = 'onSurfaceVariant', hasTimes = true }: Props) {
+export function Waveform({
+  levels,
+  height,
+  positionSec,
+  durationSec,
+  onSeek,
+  playedColor = 'primary',
+  remainingColor = 'onSurfaceVariant',
+  hasTimes = true,
+}: Props) {
   const { colors } = useTheme();
   const { size, onLayout } = useMeasuredSize();
   const [dragPositionSec, setDragPositionSec] = useState<number>();
@@ -88,14 +97,16 @@ export function Waveform({ levels, height, positionSec, durationSec, onSeek, pla
           </Svg>
         </View>
       </GestureDetector>
-      {hasTimes && <View aria-hidden style={styles.times}>
-        <Text variant="caption" color="onSurfaceVariant" isTabular maxFontSizeMultiplier={1.4}>
-          {formatDuration(shownSec)}
-        </Text>
-        <Text variant="caption" color="onSurfaceVariant" isTabular maxFontSizeMultiplier={1.4}>
-          −{formatDuration(durationSec - Math.floor(shownSec))}
-        </Text>
-      </View>}
+      {hasTimes && (
+        <View aria-hidden style={styles.times}>
+          <Text variant="caption" color="onSurfaceVariant" isTabular maxFontSizeMultiplier={1.4}>
+            {formatDuration(shownSec)}
+          </Text>
+          <Text variant="caption" color="onSurfaceVariant" isTabular maxFontSizeMultiplier={1.4}>
+            −{formatDuration(durationSec - Math.floor(shownSec))}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }

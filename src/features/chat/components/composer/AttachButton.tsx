@@ -1,7 +1,9 @@
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
+import Film from 'lucide-react-native/icons/film';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Plus from 'lucide-react-native/icons/plus';
+import Video from 'lucide-react-native/icons/video';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -15,8 +17,6 @@ import { useRoom } from '../../../base/rooms/RoomContext';
 import { useCurrentUser } from '../../../base/session/useCurrentUser';
 import { draftChanged } from '../../draftsSlice';
 import { addDraftFiles } from '../../messageThunks';
-import Film from 'lucide-react-native/icons/film';
-import Video from 'lucide-react-native/icons/video';
 
 const PHOTO_MAX_SIZE_PX = 2560;
 
@@ -73,7 +73,11 @@ export function AttachButton() {
           { title: 'Photos', icon: ImageIcon, onPress: () => void attachFiles('library') },
           { title: 'Videos', icon: Film, onPress: () => void attachFiles('library', 'video') },
           { title: 'Camera', icon: Camera, onPress: () => void attachFiles('camera') },
-          { title: 'Film a video', icon: Video, onPress: () => void attachFiles('camera', 'video') },
+          {
+            title: 'Film a video',
+            icon: Video,
+            onPress: () => void attachFiles('camera', 'video'),
+          },
           { title: 'Files', icon: FileText, onPress: () => void attachFiles('files') },
         ]}
       >

@@ -1,5 +1,6 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import MicOff from 'lucide-react-native/icons/mic-off';
 import Reply from 'lucide-react-native/icons/reply';
 import type { RefObject } from 'react';
 import { StyleSheet, type TextInput, View } from 'react-native';
@@ -7,28 +8,27 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../../app/redux';
 import { Banner } from '../../../../components/Banner';
 import { IconButton } from '../../../../components/IconButton';
+import { PermissionBanner } from '../../../../components/PermissionBanner';
+import { spacing } from '../../../../theme/layout';
+import type { QueuedFile } from '../../../base/files/toStoredFile';
 import { useRoom } from '../../../base/rooms/RoomContext';
 import { useCurrentUser } from '../../../base/session/useCurrentUser';
 import { selectMessage } from '../../chatSelectors';
 import { type Draft, draftChanged, selectDraft, selectIsDraftEmpty } from '../../draftsSlice';
 import { useOtherMembers } from '../../hooks/useOtherMembers';
+import { isVoiceMessage, omitFile, omitPosters } from '../../lib/attachments';
 import { describeAuthor } from '../../lib/chatLabels';
 import { validateAssistantUse, validateFileCount, validateText } from '../../lib/draftValidation';
 import { summarizeContent } from '../../lib/messageContent';
 import { sendDraft } from '../../messageThunks';
+import { RecordButton } from '../../voice/RecordButton';
+import { RecordingBar } from '../../voice/RecordingBar';
+import { selectRecordingRoomId } from '../../voice/voiceRecordingSlice';
+import { VoiceReview } from '../../voice/VoiceReview';
 import { AttachButton } from './AttachButton';
 import { ComposerContextBar } from './ComposerContextBar';
 import { DraftFiles } from './DraftFiles';
 import { MessageInput } from './MessageInput';
-import MicOff from 'lucide-react-native/icons/mic-off';
-import { PermissionBanner } from '../../../../components/PermissionBanner';
-import { spacing } from '../../../../theme/layout';
-import type { QueuedFile } from '../../../base/files/toStoredFile';
-import { isVoiceMessage, omitFile, omitPosters } from '../../lib/attachments';
-import { RecordButton } from '../../voice/RecordButton';
-import { RecordingBar } from '../../voice/RecordingBar';
-import { VoiceReview } from '../../voice/VoiceReview';
-import { selectRecordingRoomId } from '../../voice/voiceRecordingSlice';
 
 interface Props {
   inputRef: RefObject<TextInput | null>;
@@ -71,8 +71,11 @@ export function Composer({ inputRef, onSend }: Props) {
     />
   );
 
-  const notices = (<>
-{wasDenied && <PermissionBanner icon={MicOff} message="Allow the microphone to record a voice message." />}
+  const notices = (
+    <>
+      {wasDenied && (
+        <PermissionBanner icon={MicOff} message="Allow the microphone to record a voice message." />
+      )}
       {draft.errorMessage && (
         <Banner
           icon={CircleAlert}
@@ -90,7 +93,8 @@ export function Composer({ inputRef, onSend }: Props) {
           onCancel={() => updateDraft({ replyToId: null })}
         />
       )}
-</>);
+    </>
+  );
 
   if (isRecording) {
     return (
@@ -104,7 +108,11 @@ export function Composer({ inputRef, onSend }: Props) {
     return (
       <View style={styles.voiceComposer}>
         {notices}
-        <VoiceReview file={voiceFile} onDiscard={() => removeFile(voiceFile)} sendButton={sendButton} />
+        <VoiceReview
+          file={voiceFile}
+          onDiscard={() => removeFile(voiceFile)}
+          sendButton={sendButton}
+        />
       </View>
     );
   }
@@ -119,9 +127,11 @@ export function Composer({ inputRef, onSend }: Props) {
       leading={<AttachButton />}
       trailing={isEmpty ? <RecordButton /> : sendButton}
     >
-{notices}
-{voiceFile && <VoiceReview file={voiceFile} onDiscard={() => removeFile(voiceFile)} sendButton={null} />}
-{otherFiles.length > 0 && <DraftFiles files={otherFiles} onRemove={removeFile} />}
+      {notices}
+      {voiceFile && (
+        <VoiceReview file={voiceFile} onDiscard={() => removeFile(voiceFile)} sendButton={null} />
+      )}
+      {otherFiles.length > 0 && <DraftFiles files={otherFiles} onRemove={removeFile} />}
     </MessageInput>
   );
 }

@@ -6,13 +6,13 @@ import { Icon } from '../../../../components/Icon';
 import { IconTile } from '../../../../components/IconTile';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
-import type { QueuedFile } from '../../../base/files/toStoredFile';
 import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
 import { makeStyles } from '../../../../theme/theme';
 import { formatFileSize } from '../../../../utils/format';
+import type { QueuedFile } from '../../../base/files/toStoredFile';
 import { findPoster, isPhoto, isVideo, omitPosters } from '../../lib/attachments';
-import { VideoThumbnail } from '../VideoThumbnail';
 import { PhotoThumbnail } from '../PhotoThumbnail';
+import { VideoThumbnail } from '../VideoThumbnail';
 
 const TILE_SIZE = 68;
 
@@ -34,7 +34,9 @@ export function DraftFiles({ files, onRemove }: Props) {
       {omitPosters(files).map(file => (
         <View key={file.key} style={styles.tile}>
           {isPhoto(file) && <PhotoThumbnail photo={file} style={StyleSheet.absoluteFill} />}
-          {isVideo(file) && <VideoThumbnail video={file} poster={findPoster(files, file)} isCompact />}
+          {isVideo(file) && (
+            <VideoThumbnail video={file} poster={findPoster(files, file)} isCompact />
+          )}
           {!isPhoto(file) && !isVideo(file) && (
             <View style={styles.document}>
               <IconTile icon={FileText} />

@@ -57,3 +57,14 @@ it('disables Send for a text over the limit', async () => {
 
   expect(screen.getByLabelText('Send')).toBeDisabled();
 });
+
+it('refuses an oversized video without copying it', async () => {
+  const { store, dependencies } = await renderDraft('');
+  const file = { uri: 'file:///a.mp4', name: 'a.mp4', mime: 'video/mp4', sizeBytes: 80 * 2 ** 20 };
+
+  await act(() => store.dispatch(addDraftFiles(testRoom.id, [file], testUser.inputLimits)));
+  await flushUpdates();
+
+  expect(screen.getByText(/^That video is 80.0 MB, and the limit is 25.0 MB/)).toBeOnTheScreen();
+  expect(dependencies.services.fileStore.importFile).not.toHaveBeenCalled();
+});

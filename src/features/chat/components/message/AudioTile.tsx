@@ -14,7 +14,10 @@ import { useToast } from '../../../base/toast/useToast';
 import { isVoiceMessage } from '../../lib/attachments';
 import { nextVoiceRateSelected, selectVoiceRate } from '../../playback/attachmentPlaybackSlice';
 import { PlayButton, SeekBar } from '../../playback/PlaybackControls';
-import { type AttachmentPlayback, useAttachmentPlayback } from '../../playback/useAttachmentPlayback';
+import {
+  type AttachmentPlayback,
+  useAttachmentPlayback,
+} from '../../playback/useAttachmentPlayback';
 import { getBubbleColors } from './bubbleTheme';
 
 function describeProgress({ file, isLoading, positionSec, durationSec }: AttachmentPlayback) {

@@ -6,12 +6,12 @@ import { getAccentTextColor } from '../../../../theme/colors';
 import { makeStyles, useTheme } from '../../../../theme/theme';
 import { FormerKeyLabel } from '../../../base/encryption/components/FormerKeyLabel';
 import { toStoredFile } from '../../../base/files/toStoredFile';
+import { findPoster, getAttachmentKind } from '../../lib/attachments';
 import type { ChatRow } from '../../lib/chatRows';
 import { getAttachments, getAuthor, getContent, isSent } from '../../lib/messageContent';
 import { useMessageCommands } from '../../MessageCommandsContext';
-import { BUBBLE_PADDING, BUBBLE_RADIUS, getBubbleColors } from './bubbleTheme';
 import { AttachmentTile } from './AttachmentTile';
-import { findPoster, getAttachmentKind } from '../../lib/attachments';
+import { BUBBLE_PADDING, BUBBLE_RADIUS, getBubbleColors } from './bubbleTheme';
 import { UnreadableText } from './MessageNotices';
 import { MessageQuote } from './MessageQuote';
 import { MessageStatus } from './MessageStatus';
@@ -79,7 +79,13 @@ export function MessageBubble({
         />
       )}
       {files.map(file => (
-        <AttachmentTile key={toStoredFile(file).key} file={file} poster={findPoster(attachments, file)} isOwn={isOwn} onLongPress={openMenu} />
+        <AttachmentTile
+          key={toStoredFile(file).key}
+          file={file}
+          poster={findPoster(attachments, file)}
+          isOwn={isOwn}
+          onLongPress={openMenu}
+        />
       ))}
       {message?.hasFormerKey && <FormerKeyLabel color={noticeColor} />}
       <View style={styles.footer}>

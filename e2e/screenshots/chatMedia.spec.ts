@@ -1,0 +1,82 @@
+import { readFile } from 'node:fs/promises';
+
+import { drawSamplePhoto } from '../../server/dev/seed/drawSamplePhoto.js';
+import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
+import {
+  attachFiles,
+  createChatRoom,
+  openChat,
+  recordVoiceMessage,
+  test,
+} from '../support/chat.js';
+import { selectRoomMenuItem } from '../support/roomMenu.js';
+
+const WAVEFORM = Array.from({ length: 64 }, (_, index) =>
+  Math.round(10 + 90 * Math.abs(Math.sin(index / 5) * Math.cos(index / 13))),
+);
+
+async function sendFile(host, content, fileName, role) {
+  const { url } = (await host.user.uploadFile(content, fileName)).body;
+  await host.sendMessage('', { attachments: [{ url, role }] });
+}
+
+async function openRoomMedia(phone) {
+  await selectRoomMenuItem(phone, 'Room info');
+  await phone.getButton('Photos, files and links').click();
+}
+
+test('voice messages', async ({ openPhone, server, tcpProxy }) => {
+  const { user, host } = await createChatRoom(server);
+  const sound = await readFile('assets/sounds/alarm.wav');
+  await sendFile(host, sound, 'Walk-in music.wav');
+  await sendFile(host, sound, 'voice.wav', {
+    type: 'voice',
+    durationMs: 42_000,
+    waveform: WAVEFORM,
+  });
+  const phone = await openChat(await openPhone(user, { serverUrl: tcpProxy.url }));
+  await phone.getButton('Play Voice message').waitFor();
+  await phone.openTab('Talk');
+  tcpProxy.setMode('offline');
+  await captureState(phone, 'Record a voice message', 'voice-offer');
+  await recordVoiceMessage(phone);
+  await captureScreen(phone, 'voice-recording');
+  await phone.getButton('Stop and review').click();
+  await phone.getButton('Play Voice message').nth(1).waitFor();
+  await phone.getByRole('slider', 'Playback position').last().click();
+  await captureScreen(phone, 'voice-review');
+  await phone.getButton('Send').click();
+  await phone.getButton('Play Walk-in music.wav').click();
+  await captureState(phone, /^Couldn’t download/, 'voice-queued');
+});
+
+test('video and room media', async ({ openPhone, server }) => {
+  const { user, host } = await createChatRoom(server);
+  for (const index of [0, 1, 2, 0]) {
+    await sendFile(host, await drawSamplePhoto(index), 'stage.jpg');
+  }
+  await sendFile(host, Buffer.from('Doors 18:30'), 'Running order.txt');
+  await sendFile(host, await readFile('assets/sounds/alarm.wav'), 'Walk-in music.wav');
+  await host.sendMessage('Parking map: https://example.com/festival/parking');
+  const phone = await openChat(await openPhone(user));
+  await attachFiles(phone, 'Videos', 'e2e/support/gradient.webm');
+  await captureState(phone, '0:08', 'video-draft');
+  await phone.getButton('Send').click();
+  await captureState(phone, /^0:08 · /, 'video-message');
+  await phone.getButton('Play gradient.webm').click();
+  await captureState(phone, /^0:0[1-7] \/ 0:08/, 'video-viewer');
+  await phone.getButton('Close video').click();
+
+  await openRoomMedia(phone);
+  for (const category of ['Photos', 'Files', 'Links']) {
+    await phone.getByRole('tab', category).click();
+    await captureScreen(phone, `room-media-${category.toLowerCase()}`);
+  }
+});
+
+test('empty room media', async ({ openPhone, server }) => {
+  const { user } = await createChatRoom(server);
+  const phone = await openChat(await openPhone(user));
+  await captureLoadingAndError(phone, /category=/, 'room-media', () => openRoomMedia(phone));
+  await captureState(phone, 'No photos yet', 'room-media-empty');
+});
