@@ -1,7 +1,11 @@
-/** About one second of work, so that an admitted phone never reaches a timeout. */
-export const MAX_PENDING_COUNT = 200;
-/** A phone's synchronization can be slow to arrive, or go to another instance. */
-const SYNC_ARRIVAL_TIMEOUT_MS = 1000;
+/** Under a second of work, so that an admitted phone never reaches a timeout. */
+export const MAX_PENDING_COUNT = 50;
+/**
+ * An idle event loop has emptied the accept queue. A synchronization that has not arrived by then
+ * is on a slow link or went to another instance, and must not hold up other phones.
+ */
+const SYNC_IDLE_TIMEOUT_MS = 20;
+const SYNC_TIMEOUT_MS = 10_000;
 /** The interval between the retries of two deferred phones. */
 const RETRY_INTERVAL_MS = 4;
 const MIN_RETRY_DELAY_MS = 500;
@@ -14,14 +18,21 @@ const MAX_RETRY_DELAY_MS = 30_000;
 export class AdmissionControl {
   #runningCount = 0;
   /** The users whose socket is ready and whose synchronization has not arrived. */
-  readonly #timersByUser = new Map<string, NodeJS.Timeout>();
+  readonly #deadlinesByUser = new Map<string, { timeMs: number; idleTimeMs: number }>();
   #lastRetryAtMs = 0;
 
-  get isFull(): boolean {
-    return this.#runningCount + this.#timersByUser.size >= MAX_PENDING_COUNT;
+  hasCapacity(): boolean {
+    const nowMs = performance.now();
+    const { idleTime } = performance.nodeTiming;
+    for (const [userId, deadline] of this.#deadlinesByUser) {
+      if (nowMs >= deadline.timeMs || idleTime >= deadline.idleTimeMs) {
+        this.#deadlinesByUser.delete(userId);
+      }
+    }
+    return this.#runningCount + this.#deadlinesByUser.size < MAX_PENDING_COUNT;
   }
 
-  /** Gives each deferred phone a later time than the previous one, so that they return in a line. */
+  /** Gives each deferred phone a later time than the previous one, which spreads their retries. */
   reserveRetryDelayMs(): number {
     const nowMs = performance.now();
     const nextDelayMs = this.#lastRetryAtMs + RETRY_INTERVAL_MS - nowMs;
@@ -34,14 +45,15 @@ export class AdmissionControl {
   async runHandshake(acceptConnection: () => Promise<string | undefined>): Promise<void> {
     const userId = await this.#runTask(acceptConnection);
     if (userId) {
-      this.#stopWaiting(userId);
-      const timer = setTimeout(() => this.#stopWaiting(userId), SYNC_ARRIVAL_TIMEOUT_MS);
-      this.#timersByUser.set(userId, timer.unref());
+      this.#deadlinesByUser.set(userId, {
+        timeMs: performance.now() + SYNC_TIMEOUT_MS,
+        idleTimeMs: performance.nodeTiming.idleTime + SYNC_IDLE_TIMEOUT_MS,
+      });
     }
   }
 
   runSynchronization<Result>(userId: string, loadChanges: () => Promise<Result>): Promise<Result> {
-    this.#stopWaiting(userId);
+    this.#deadlinesByUser.delete(userId);
     return this.#runTask(loadChanges);
   }
 
@@ -52,10 +64,5 @@ export class AdmissionControl {
     } finally {
       this.#runningCount -= 1;
     }
-  }
-
-  #stopWaiting(userId: string): void {
-    clearTimeout(this.#timersByUser.get(userId));
-    this.#timersByUser.delete(userId);
   }
 }

@@ -4,7 +4,7 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { startTestServer } from '../../test/startTestServer.js';
 import { TestSocket } from '../../test/TestSocket.js';
-import { MAX_PENDING_COUNT } from './AdmissionControl.js';
+import { AdmissionControl, MAX_PENDING_COUNT } from './AdmissionControl.js';
 
 const MESSAGE_TOO_BIG_CLOSE_CODE = 1009;
 
@@ -104,5 +104,25 @@ describe('while the limit of connecting phones is reached', () => {
     const socket = new TestSocket(server.url, (await server.createUser()).token);
 
     expect((await socket.waitForAdmission()).type).toBe('connection.ready');
+  });
+});
+
+describe('phones whose synchronization has not arrived', () => {
+  async function admitPhones() {
+    const admission = new AdmissionControl();
+    for (let index = 0; index < MAX_PENDING_COUNT; index += 1) {
+      await admission.runHandshake(async () => `user-${index}`);
+    }
+    return admission;
+  }
+
+  it('count toward the limit while the event loop is busy', async () => {
+    expect((await admitPhones()).hasCapacity()).toBe(false);
+  });
+
+  it('stop counting once the event loop has been idle', async () => {
+    const admission = await admitPhones();
+
+    await expect.poll(() => admission.hasCapacity()).toBe(true);
   });
 });

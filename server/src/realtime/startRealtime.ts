@@ -69,7 +69,7 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
 
   socketServer.on('connection', (socket, request) => {
     socket.on('error', error => logger.debug({ err: error }, 'WebSocket protocol error'));
-    if (admission.isFull) {
+    if (!admission.hasCapacity()) {
       deferSocket(socket, admission.reserveRetryDelayMs());
       return;
     }
