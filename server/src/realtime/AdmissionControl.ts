@@ -1,3 +1,5 @@
+import { performance } from 'node:perf_hooks';
+
 /** Under a second of work, so that an admitted phone never reaches a timeout. */
 export const MAX_PENDING_COUNT = 50;
 /**
