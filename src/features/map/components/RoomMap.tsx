@@ -30,7 +30,7 @@ import { CONTROLS_HEIGHT, MapControls } from './MapControls';
 import { type NewPoint, NewPointSheet } from './NewPointSheet';
 
 /** In screen points. Keeps fitted markers and their names clear of the controls and the sheet. */
-const FIT_PADDING = { top: CONTROLS_HEIGHT + 76, right: 56, bottom: 52, left: 56 };
+const FIT_PADDING = { top: CONTROLS_HEIGHT + 82, right: 56, bottom: 52, left: 56 };
 /** The share of the map's width that a new plan covers. */
 const NEW_PLAN_WIDTH_RATIO = 0.8;
 
