@@ -50,7 +50,7 @@ function createResponses(mode) {
       [testUser, otherUser].map(user => ({ ...testRoom.membership, userId: user.id, user })),
     ),
     [`GET /rooms/${roomId}/polls`]: createPage([poll]),
-    [`GET /rooms/${roomId}/map`]: { locations: [], pins: [pin] },
+    [`GET /rooms/${roomId}/map`]: { locations: [], pins: [pin], site: { plan: null, points: [] } },
     [`GET /rooms/${roomId}/chat`]: {
       eventId: 1,
       snapshotStartSequence: 0,
@@ -99,7 +99,7 @@ it.each([
   ['Live', 'podium', 'Not started yet'],
   ['Live', 'conference', 'Start call'],
   ['Chat', 'walkie', message.body],
-  ['Map', 'walkie', 'Pinned by Sam'],
+  ['Map', 'walkie', 'Share location'],
   ['Engage', 'walkie', poll.question],
 ])('renders the %s tab of a %s room', async (tab, mode, expectedText) => {
   await renderRoute({ name: 'Room', params: { roomId, screen: tab } }, mode);

@@ -127,7 +127,9 @@ describe('after sharing was turned off without a connection', () => {
 
     await jest.advanceTimersByTimeAsync(10_000);
 
-    const modeCalls = app.http.request.mock.calls.filter(([{ url }]) => url.endsWith('/location-mode'));
+    const modeCalls = app.http.request.mock.calls.filter(([{ url }]) =>
+      url.endsWith('/location-mode'),
+    );
     expect(modeCalls).toMatchObject([[{ data: { mode: 'off' } }]]);
   });
 });
