@@ -44,7 +44,7 @@ export function readFrameNumber(frame: Buffer): number {
   return frame.readUInt16BE(1);
 }
 
-/** Returns each frame's frequency, from its zero crossings, to the nearest 25 Hz. */
+/** Returns each frame's frequency, from its zero crossings. */
 export function decodeFrequencies(frames: Buffer[]): number[] {
   const decoder = new Decoder({ channels: 1, sample_rate: SAMPLE_RATE });
   return frames.map(frame => {

@@ -27,6 +27,7 @@ const UNCHECKED_ID_FIELDS = {
   'receipt.confirm': 'turnId',
   'receipt.dismiss': 'turnIds',
   'receipt.sync': 'ownTurnId',
+  'turn.audio': 'turnId',
   'turn.end': 'turnId',
   'video.subscribe': 'subscriptions',
 };

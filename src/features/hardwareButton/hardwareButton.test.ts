@@ -20,6 +20,7 @@ const KNOX_ACTION = 'com.samsung.android.knox.intent.action.HARD_KEY_REPORT';
 
 let keysModule;
 let talkButtons;
+let wakeLock;
 
 const advanceTime = (durationMs = 300) => jest.advanceTimersByTimeAsync(durationMs);
 
@@ -40,7 +41,8 @@ beforeEach(() => {
     onDiscoverPeripheral: createNativeEvent(),
   });
   keysModule = { setActions: jest.fn(), onBroadcast: createNativeEvent() };
-  talkButtons = createTalkButtons(new TalkKeys(keysModule));
+  wakeLock = { acquireLock: jest.fn() };
+  talkButtons = createTalkButtons(wakeLock, new TalkKeys(keysModule));
 });
 afterEach(() => jest.clearAllTimers());
 
@@ -101,6 +103,16 @@ describe('a Bluetooth button', () => {
     expect(walkie.floor.requestCount).toBe(2);
   });
 
+  it('wakes a suspended Android phone', async () => {
+    const walkie = await startWithButton(BLUETOOTH_BUTTON);
+    await advanceTime(11_000);
+    expect(walkie.store.getState().mediaSession.isSuspended).toBe(true);
+
+    await notifyValue(1);
+
+    expect(walkie.isSending()).toBe(true);
+  });
+
   it('wakes a suspended iPhone', async () => {
     const walkie = await startWithButton(BLUETOOTH_BUTTON, { suspendsBetweenTurns: true });
     await advanceTime(2000);
@@ -144,6 +156,15 @@ describe('a Bluetooth button', () => {
     await advanceTime(RETRY_DELAY_MS);
 
     expect(walkie.getButtonStatus()).toBe('ready');
+  });
+
+  it('keeps the phone awake for its first five retries only', async () => {
+    BleManager.connect.mockRejectedValue('Device disconnected');
+    await startWithButton(BLUETOOTH_BUTTON);
+
+    await advanceTime(10 * RETRY_DELAY_MS);
+
+    expect(wakeLock.acquireLock).toHaveBeenCalledTimes(5);
   });
 
   it('connects when Bluetooth is turned on', async () => {

@@ -1,9 +1,9 @@
 import { createRadioRuntime } from '../../../test/createRadioRuntime';
-import { mockService } from '../../../test/createTestRuntime';
+import { createMemoryStorage, createTestRuntime, mockService } from '../../../test/createTestRuntime';
 import { createWalkieRuntime } from '../../../test/createWalkieRuntime';
 import { ACTIVATION_DELAY_MS, FakePushToTalkModule } from '../../../test/FakePushToTalkModule';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
-import { testRoom } from '../../../test/fixtures';
+import { testRoom, testUser } from '../../../test/fixtures';
 import { IosPushToTalk } from '../../platform/native/ios/IosPushToTalk';
 import { foregroundChanged } from '../base/connection/connectionSlice';
 
@@ -150,6 +150,23 @@ describe('a Lock Screen press on a suspended iPhone', () => {
 });
 
 describe('an iPhone', () => {
+  it('requests the floor for a Lock Screen press that ended before the app had launched', async () => {
+    const system = new FakePushToTalkModule();
+    const backgroundPushToTalk = new IosPushToTalk(system, mockService(), mockService());
+    void system.speak(['hello']);
+    await advanceTime(2000);
+    system.emitEvent('restored', testRoom.id);
+    const storage = createMemoryStorage({
+      'v1:account': JSON.stringify({ user: testUser }),
+      'v1:rooms': JSON.stringify({ ids: [testRoom.id], entities: { [testRoom.id]: testRoom } }),
+    });
+
+    await createTestRuntime({ backgroundPushToTalk, storage });
+    await advanceTime(100);
+
+    expect(listSentEvents('turn.request')).toMatchObject([{ roomId: testRoom.id, isCaptured: true }]);
+  });
+
   it('sends a system press through WebRTC while it has a media connection', async () => {
     const phone = await createIphone();
 

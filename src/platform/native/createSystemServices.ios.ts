@@ -21,7 +21,7 @@ export function createSystemServices(crashReporter: CrashReporter): SystemServic
     backgroundPushToTalk: new IosPushToTalk(NativePushToTalkIOS, NativeWakeLock, crashReporter),
     geolocation: createIosGeolocation(NativeLocationIOS),
     soundPlayer: createIosSoundPlayer(NativeSoundPlayerIOS),
-    talkButtons: createTalkButtons(),
+    talkButtons: createTalkButtons(NativeWakeLock),
     voiceRecorder: createIosVoiceRecorder(() =>
       NativeAudioSessionIOS.restoreSession().catch(crashReporter.reportError),
     ),

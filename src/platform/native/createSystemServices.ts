@@ -24,7 +24,7 @@ export function createSystemServices(crashReporter: CrashReporter): SystemServic
     backgroundPushToTalk: createAndroidPushToTalk(service, NativeWakeLock, crashReporter),
     geolocation: androidGeolocation,
     soundPlayer: androidSoundPlayer,
-    talkButtons: createTalkButtons(new TalkKeys(NativeTalkKeysAndroid)),
+    talkButtons: createTalkButtons(NativeWakeLock, new TalkKeys(NativeTalkKeysAndroid)),
     voiceRecorder: expoVoiceRecorder,
     wakeLock: NativeWakeLock,
   };

@@ -61,12 +61,17 @@ export function addSenderListeners(startListening: StartListening): void {
     predicate: (_action, state, previousState) =>
       findConfirmedEmergency(state, previousState) !== undefined,
     async effect(_action, listenerApi) {
-      const { dispatch, getOriginalState, getState } = listenerApi;
+      const { dispatch, extra, getOriginalState, getState } = listenerApi;
       const emergency = findConfirmedEmergency(getState(), getOriginalState());
       if (emergency) {
         dispatch(attemptEnded());
         dispatch(watchRetained());
-        await sharePosition(emergency, listenerApi).finally(() => dispatch(watchReleased()));
+        // The sender can lock the phone, whose timers then stop.
+        extra.services.wakeLock.acquireLock('emergencyPosition', POSITION_TIMEOUT_MS);
+        await sharePosition(emergency, listenerApi).finally(() => {
+          dispatch(watchReleased());
+          extra.services.wakeLock.releaseLock('emergencyPosition');
+        });
       }
     },
   });

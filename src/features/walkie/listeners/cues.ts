@@ -41,7 +41,6 @@ export function addCueListeners(startListening: StartListening): void {
     }
   }
 
-  // Not at launch: on iOS, loading a sound activates the audio session, which stops other apps' music.
   startListening({
     predicate: matchChange(selectAudibleRoomId),
     effect(_action, listenerApi) {

@@ -234,8 +234,11 @@ export function addFloorListeners(startListening: StartListening): void {
   ]) {
     startListening({
       predicate: matchChange(selectCause),
-      effect(_action, { dispatch }) {
-        dispatch(talkInputReceived({ type: 'released' }));
+      effect(_action, { dispatch, getOriginalState }) {
+        // A Lock Screen press that launches the app can precede the restoration of its room.
+        if (selectAudibleWalkieRoomId(getOriginalState())) {
+          dispatch(talkInputReceived({ type: 'released' }));
+        }
       },
     });
   }

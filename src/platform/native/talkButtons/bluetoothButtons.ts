@@ -1,12 +1,15 @@
 import BleManager, { type Peripheral } from 'react-native-ble-manager';
 
 import type { ButtonObserver, ButtonStatus, SearchObserver } from '../../talkButtons';
+import type { WakeLock } from '../../wakeLock';
 import { requestScanPermission, watchAdapter } from './bluetoothAdapter';
 
 /** The characteristic notifies 1 for a press and 0 for a release. */
 const SERVICE_UUID = 'ffe0';
 const CHARACTERISTIC_UUID = 'ffe1';
 export const RETRY_DELAY_MS = 2000;
+/** Later retries wait until something else wakes the phone, so a faulty button drains no battery. */
+const MAX_LOCKED_RETRY_COUNT = 5;
 
 /** `uuid` is in its 16-bit or its 128-bit form, in either case. */
 function matchesUuid(uuid: string, shortUuid: string): boolean {
@@ -56,10 +59,12 @@ export function watchBluetoothButton(
   id: string,
   observer: ButtonObserver,
   signal: AbortSignal,
+  wakeLock: WakeLock,
 ): Promise<void> {
   let phase: 'unavailable' | 'connecting' | 'connected' = 'unavailable';
   /** Identifies the latest attempt. The outcome of an earlier one is ignored. */
   let attemptId = 0;
+  let retryCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function cancelAttempt(): void {
@@ -87,11 +92,16 @@ export function watchBluetoothButton(
 
   function handleConnected(): void {
     phase = 'connected';
+    retryCount = 0;
     observer.onStatus('ready');
   }
 
   function scheduleRetry(): void {
     cancelAttempt();
+    retryCount += 1;
+    if (retryCount <= MAX_LOCKED_RETRY_COUNT) {
+      wakeLock.acquireLock('buttonRetry', 2 * RETRY_DELAY_MS);
+    }
     retryTimer = setTimeout(() => startAttempt(true), RETRY_DELAY_MS);
   }
 

@@ -1,9 +1,10 @@
 import type { TalkButtons } from '../../talkButtons';
+import type { WakeLock } from '../../wakeLock';
 import { findBluetoothButtons, watchBluetoothButton } from './bluetoothButtons';
 import type { TalkKeys } from './TalkKeys';
 
 /** `keys` is absent on iOS, which reports no hardware key to an app. */
-export function createTalkButtons(keys?: TalkKeys): TalkButtons {
+export function createTalkButtons(wakeLock: WakeLock, keys?: TalkKeys): TalkButtons {
   return {
     supportsKeys: keys !== undefined,
     findButtons: (kind, observer, signal) =>
@@ -13,6 +14,6 @@ export function createTalkButtons(keys?: TalkKeys): TalkButtons {
     watchButton: ({ kind, id }, observer, signal) =>
       kind === 'key'
         ? Promise.resolve(keys?.watchKey(id, observer, signal))
-        : watchBluetoothButton(id, observer, signal),
+        : watchBluetoothButton(id, observer, signal, wakeLock),
   };
 }
