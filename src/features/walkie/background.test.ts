@@ -1,6 +1,11 @@
 import { createRadioRuntime } from '../../../test/createRadioRuntime';
-import { createMemoryStorage, createTestRuntime, mockService } from '../../../test/createTestRuntime';
+import {
+  createMemoryStorage,
+  createTestRuntime,
+  mockService,
+} from '../../../test/createTestRuntime';
 import { createWalkieRuntime } from '../../../test/createWalkieRuntime';
+import { FakePeerConnection } from '../../../test/FakePeerConnection';
 import { ACTIVATION_DELAY_MS, FakePushToTalkModule } from '../../../test/FakePushToTalkModule';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
@@ -156,15 +161,21 @@ describe('an iPhone', () => {
     void system.speak(['hello']);
     await advanceTime(2000);
     system.emitEvent('restored', testRoom.id);
+    const webRtc = mockService({
+      createPeerConnection: () => new FakePeerConnection(),
+      hasPermission: async () => true,
+    });
     const storage = createMemoryStorage({
       'v1:account': JSON.stringify({ user: testUser }),
       'v1:rooms': JSON.stringify({ ids: [testRoom.id], entities: { [testRoom.id]: testRoom } }),
     });
 
-    await createTestRuntime({ backgroundPushToTalk, storage });
+    await createTestRuntime({ backgroundPushToTalk, storage, webRtc });
     await advanceTime(100);
 
-    expect(listSentEvents('turn.request')).toMatchObject([{ roomId: testRoom.id, isCaptured: true }]);
+    expect(listSentEvents('turn.request')).toMatchObject([
+      { roomId: testRoom.id, isCaptured: true },
+    ]);
   });
 
   it('sends a system press through WebRTC while it has a media connection', async () => {
@@ -239,11 +250,11 @@ describe('a quiet Android phone in the background', () => {
     expect(sentEvents).toEqual([]);
   });
 
-  it('joins its rooms for a turn in any of them', async () => {
+  it('joins its rooms for a turn in any of them, that one first', async () => {
     phone.receiveEvent({ type: 'turn.granted', roomId: 'gates', ...OTHER_TURN });
     await advanceTime(200);
 
-    expect(listConnectedRoomIds()).toEqual(roomIds);
+    expect(listConnectedRoomIds()).toEqual(['gates', testRoom.id, 'medics']);
   });
 
   it('stays awake after a turn until it has released everything again', async () => {

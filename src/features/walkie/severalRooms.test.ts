@@ -202,7 +202,7 @@ describe('in the background', () => {
     ).toHaveBeenLastCalledWith('Medics: Maya');
   });
 
-  it('rejoins every room after a push for one of them', async () => {
+  it('rejoins every room after a push, starting with the push’s room', async () => {
     const radio = await createRadioRuntime({ suspendsBetweenTurns: true });
     radio.store.dispatch(foregroundChanged(false));
     await advanceTime(2000);
@@ -213,7 +213,11 @@ describe('in the background', () => {
     radio.acceptSocket();
     await advanceTime(200);
 
-    expect(radio.store.getState().mediaSession.connectedRoomIds).toEqual(allRoomIds);
+    expect(radio.store.getState().mediaSession.connectedRoomIds).toEqual([
+      'gates',
+      testRoom.id,
+      'medics',
+    ]);
   });
 });
 

@@ -153,8 +153,10 @@ export function addConnectionListeners(startListening: StartListening): void {
           }
         }
       }
+      const isWaking = (room: Room) => room.id === getState().mediaSession.wakingRoomId;
       selectRequiredRooms(getState())
         .filter(room => !loops.has(getConnectionKey(room)))
+        .sort((first, second) => Number(isWaking(second)) - Number(isWaking(first)))
         .forEach(room => dispatch(connectionRequired(room)));
     },
   });

@@ -27,6 +27,8 @@ interface MediaSessionState {
   isJoinDeferred: boolean;
   /** The media connection is closed on purpose until a turn or the user wakes the app. */
   isSuspended: boolean;
+  /** The room whose turn ended the last suspension. It is joined first. */
+  wakingRoomId: string | null;
   /** A phone call has taken the audio. */
   isInterrupted: boolean;
   /** `false` while iOS would not play incoming audio. */
@@ -55,6 +57,7 @@ const initialState: MediaSessionState = {
   connectedRoomIds: [],
   isJoinDeferred: false,
   isSuspended: false,
+  wakingRoomId: null,
   isInterrupted: false,
   isSystemAudioActive: true,
   isRouteOpen: false,
@@ -150,8 +153,12 @@ export const mediaSessionSlice = createSlice({
     mediaDisconnected(state, { payload: roomId }: PayloadAction<string>) {
       state.connectedRoomIds = state.connectedRoomIds.filter(id => id !== roomId);
     },
-    suspensionChanged(state, action: PayloadAction<boolean>) {
-      state.isSuspended = action.payload;
+    suspensionStarted(state) {
+      state.isSuspended = true;
+    },
+    suspensionEnded(state, { payload: wakingRoomId }: PayloadAction<string | undefined>) {
+      state.isSuspended = false;
+      state.wakingRoomId = wakingRoomId ?? null;
     },
     systemAudioChanged(state, action: PayloadAction<{ isActive: boolean }>) {
       state.isSystemAudioActive = action.payload.isActive;
@@ -225,7 +232,8 @@ export const {
   roomSwitchedOff,
   roomsSwitchedOn,
   routeStateChanged,
-  suspensionChanged,
+  suspensionEnded,
+  suspensionStarted,
   systemAudioChanged,
   talkRoomChanged,
 } = mediaSessionSlice.actions;

@@ -5,8 +5,12 @@ import type { ListenerApi } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
 import { selectIsForeground, selectIsOnline } from '../../base/connection/connectionSlice';
 import { maintainConnection } from '../../base/mediaSession/connectionLoop';
-import { selectWalkieRoomIds, suspensionChanged } from '../../base/mediaSession/mediaSessionSlice';
-import { selectHasTurn, selectIncomingSpeaker, selectSystemLabel } from '../playbackSelectors';
+import {
+  selectWalkieRoomIds,
+  suspensionEnded,
+  suspensionStarted,
+} from '../../base/mediaSession/mediaSessionSlice';
+import { selectHasTurn, selectIncomingRoom, selectSystemLabel } from '../playbackSelectors';
 import { selectAudibleWalkieRoomId, selectHasOutage } from '../talkSelectors';
 
 /** iOS expects an app to stop soon after its audio. */
@@ -24,7 +28,7 @@ const connectionReady = getEventAction('connection.ready');
 const mediaClosed = getEventAction('media.closed');
 
 /** Reopens the media connections, for a turn that the socket has not announced. */
-export const wakeRequested = createAction('talk/wakeRequested');
+export const wakeRequested = createAction<{ roomId?: string }>('talk/wakeRequested');
 
 function selectActivity(state: RootState): 'notListening' | 'foreground' | 'turn' | 'quiet' {
   if (!selectAudibleWalkieRoomId(state)) {
@@ -36,16 +40,16 @@ function selectActivity(state: RootState): 'notListening' | 'foreground' | 'turn
   return selectHasTurn(state) ? 'turn' : 'quiet';
 }
 
-function resumeConnections({
-  dispatch,
-  extra: { realtime, services },
-  getState,
-}: ListenerApi): void {
+function resumeConnections(
+  { dispatch, extra: { realtime, services }, getState }: ListenerApi,
+  pushedRoomId: string | undefined,
+): void {
+  const announcedRoom = selectIncomingRoom(getState());
   // After iOS has suspended the app, the socket looks open but is dead, unless it announced a turn.
-  if (services.backgroundPushToTalk.suspendsBetweenTurns && !selectIncomingSpeaker(getState())) {
+  if (services.backgroundPushToTalk.suspendsBetweenTurns && !announcedRoom) {
     realtime.reconnect();
   }
-  dispatch(suspensionChanged(false));
+  dispatch(suspensionEnded(announcedRoom?.id ?? pushedRoomId));
 }
 
 async function suspendWhenQuiet({
@@ -61,7 +65,7 @@ async function suspendWhenQuiet({
   }
   await delay(backgroundPushToTalk.suspendsBetweenTurns ? IOS_SUSPEND_DELAY_MS : SUSPEND_DELAY_MS);
   if (selectActivity(getState()) === 'quiet') {
-    dispatch(suspensionChanged(true));
+    dispatch(suspensionStarted());
     extra.media.microphone.close();
     wakeLock.releaseLock(ACTIVITY_LOCK.name);
   }
@@ -117,7 +121,10 @@ export function addSuspensionListeners(startListening: StartListening): void {
       }
 
       if (listenerApi.getState().mediaSession.isSuspended) {
-        resumeConnections(listenerApi);
+        resumeConnections(
+          listenerApi,
+          wakeRequested.match(action) ? action.payload.roomId : undefined,
+        );
       } else if (wakeRequested.match(action)) {
         // iOS can have suspended the app unannounced.
         realtime.checkConnection();
@@ -134,7 +141,7 @@ export function addSuspensionListeners(startListening: StartListening): void {
       if (roomIds) {
         await maintainConnection(listenerApi, () => reportSuspension(listenerApi, roomIds));
         // The server denies a room that the phone has not joined, or is no longer a member of.
-        listenerApi.dispatch(wakeRequested());
+        listenerApi.dispatch(wakeRequested({}));
       }
     },
   });

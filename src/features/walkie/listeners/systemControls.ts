@@ -86,7 +86,7 @@ function handleSystemEvent(event: BackgroundTalkEvent): AppThunk<unknown> {
           ? dispatch(listeningStarted(event.roomId))
           : services.backgroundPushToTalk.setChannel(selectChannel(getState()));
       case 'turnPushReceived':
-        return dispatch(wakeRequested());
+        return dispatch(wakeRequested(event));
       case 'tokenReceived':
         return dispatch(pttTokenReceived(event.token));
     }
