@@ -14,6 +14,7 @@ const BASE_FEATURE_ORDER = [
   'connection',
   'session',
   'rooms',
+  'users',
   'blocks',
   'mediaSession',
   'encryption',

@@ -13,6 +13,7 @@ import { syncSlice } from '../../src/features/base/connection/syncSlice';
 import { encryptionSlice } from '../../src/features/base/encryption/encryptionSlice';
 import { roomsLoaded, roomsSlice } from '../../src/features/base/rooms/roomsSlice';
 import { accountSlice } from '../../src/features/base/session/accountSlice';
+import { usersSlice } from '../../src/features/base/users/usersSlice';
 import { selectIsCacheLoaded, selectShownEntries } from '../../src/features/chat/chatSelectors';
 import { cacheLoaded, chatFocused, chatSlice } from '../../src/features/chat/chatSlice';
 import { chatSyncPart } from '../../src/features/chat/chatSyncPart';
@@ -32,6 +33,7 @@ const CHAT_SLICES = [
   outboxSlice,
   roomsSlice,
   syncSlice,
+  usersSlice,
 ];
 
 /** The app's own socket, outbox and resume code, without screens. It needs a global `WebSocket`. */

@@ -7,6 +7,7 @@ export const NEW_PHONE_CURSORS: Required<SyncCursors> = {
   emergencies: '',
   rooms: {},
   chats: { histories: [], previews: {} },
+  profiles: { changedSince: null },
   keys: {},
   notifications: { shownIds: [], createdSince: null },
 };

@@ -2772,6 +2772,10 @@ export type SyncChanges = {
   chats?: {
     [key: string]: ChatSync;
   };
+  profiles?: {
+    items: Profile[];
+    nextChangedSince: string;
+  };
   keys?: {
     [key: string]: RoomKeys;
   };
@@ -2807,6 +2811,9 @@ export type SyncCursors = {
     [key: string]: string;
   };
   chats?: ChatCursors;
+  profiles?: {
+    changedSince: string | null;
+  };
   keys?: {
     [key: string]: {
       version: string;
@@ -3357,6 +3364,10 @@ export type ServerEvent =
   | {
       type: "user.updated";
       user: User;
+    }
+  | {
+      type: "profile.updated";
+      profile: Profile;
     };
 export type VideoSubscription = {
   senderId: string;

@@ -39,6 +39,7 @@ const PERSISTED_FIELDS: { [Name in keyof RootState]?: (keyof RootState[Name])[] 
   session: ['signOutReason', 'formerUserId'],
   streets: ['coverage', 'cacheSizeBytes', 'consentByRoomId', 'savedAreas'],
   talk: ['resumeRoomIds'],
+  users: ['profiles', 'memberIdsByRoom', 'changedSince'],
 };
 
 /** These hold the unsent text of every room, encrypted rooms included. */

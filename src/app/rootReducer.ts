@@ -11,6 +11,7 @@ import { roomsSlice } from '../features/base/rooms/roomsSlice';
 import { accountSlice } from '../features/base/session/accountSlice';
 import { sessionSlice } from '../features/base/session/sessionSlice';
 import { toastSlice } from '../features/base/toast/toastSlice';
+import { usersSlice } from '../features/base/users/usersSlice';
 import { callSlice } from '../features/call/callSlice';
 import { chatSlice } from '../features/chat/chatSlice';
 import { draftsSlice } from '../features/chat/draftsSlice';
@@ -76,6 +77,7 @@ const combinedReducer = combineSlices(
   talkSlice,
   toastSlice,
   typingSlice,
+  usersSlice,
   voiceRecordingSlice,
 );
 

@@ -3,6 +3,7 @@ import type { SyncPart } from '../features/base/connection/syncThunks';
 import { keySyncPart } from '../features/base/encryption/keySyncPart';
 import { roomSyncPart } from '../features/base/rooms/roomSyncPart';
 import { userSyncPart } from '../features/base/session/userSyncPart';
+import { profileSyncPart } from '../features/base/users/profileSyncPart';
 import { chatSyncPart } from '../features/chat/chatSyncPart';
 import { emergencySyncPart } from '../features/emergency/emergencySyncPart';
 import { inviteSyncPart } from '../features/invites/inviteSyncPart';
@@ -19,6 +20,7 @@ export const syncParts: SyncPart[] = [
   emergencySyncPart,
   inviteSyncPart,
   chatSyncPart,
+  profileSyncPart,
   keySyncPart,
   notificationSyncPart,
 ];

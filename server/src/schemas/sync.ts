@@ -46,6 +46,8 @@ const notificationCursorSchema = z.object({
   createdSince: timestampSchema.nullable(),
 });
 
+const profileCursorSchema = z.object({ changedSince: timestampSchema.nullable() });
+
 /** Each field is one part. The server answers only the parts that the request has. */
 export const syncCursorsSchema = z
   .object({
@@ -55,6 +57,7 @@ export const syncCursorsSchema = z
     emergencies: contentHashSchema,
     rooms: z.record(idSchema, contentHashSchema),
     chats: chatCursorsSchema,
+    profiles: profileCursorSchema,
     keys: keyCursorsSchema,
     notifications: notificationCursorSchema,
   })
@@ -69,6 +72,7 @@ export const syncChangesSchema = z
     emergencies: z.array(emergencySchema),
     rooms: z.object({ items: z.array(roomSchema), removedIds: z.array(idSchema) }),
     chats: z.record(idSchema, chatSyncSchema),
+    profiles: z.object({ items: z.array(profileSchema), nextChangedSince: timestampSchema }),
     keys: z.record(idSchema, roomKeysSchema),
     notifications: z.object({
       items: z
@@ -83,5 +87,6 @@ export const syncChangesSchema = z
 export type ChatCursors = z.infer<typeof chatCursorsSchema>;
 export type KeyCursors = z.infer<typeof keyCursorsSchema>;
 export type NotificationCursor = z.infer<typeof notificationCursorSchema>;
+export type ProfileCursor = z.infer<typeof profileCursorSchema>;
 export type SyncCursors = z.infer<typeof syncCursorsSchema>;
 export type SyncChanges = z.infer<typeof syncChangesSchema>;

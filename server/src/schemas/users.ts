@@ -71,6 +71,7 @@ export const accountDeletionOptionsSchema = z.object({
 
 export const userServerEvents = [
   z.object({ type: z.literal('user.updated'), user: userSchema }),
+  z.object({ type: z.literal('profile.updated'), profile: profileSchema }),
 ] as const;
 
 export type Tier = z.infer<typeof tierSchema>;

@@ -4,7 +4,8 @@ import { api } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import { listenToEvent } from '../../app/listenToEvent';
 import type { StartListening } from '../../app/redux';
-import { highlightChanged } from './chatSlice';
+import { profilesPruned } from '../base/users/usersSlice';
+import { cacheLoaded, highlightChanged } from './chatSlice';
 import { addCacheListeners } from './listeners/cacheListeners';
 import { addExpiryListeners } from './listeners/expiryListeners';
 import { addOutboxListeners } from './listeners/outboxListeners';
@@ -32,6 +33,17 @@ export function addChatListeners(startListening: StartListening): void {
         await listenerApi.delay(HIGHLIGHT_DURATION_MS);
         listenerApi.dispatch(highlightChanged(null));
       }
+    },
+  });
+
+  startListening({
+    actionCreator: cacheLoaded,
+    effect({ payload: chats }, { dispatch }) {
+      const authorIds = Object.values(chats)
+        .flatMap(chat => chat.messages)
+        .flatMap(({ authorId, quote }) => [authorId, quote?.authorId])
+        .filter(authorId => typeof authorId === 'string');
+      dispatch(profilesPruned({ authorIds }));
     },
   });
 

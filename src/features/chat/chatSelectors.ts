@@ -8,12 +8,14 @@ import { selectSyncErrorCode } from '../base/connection/syncSlice';
 import { selectDecryptionContext } from '../base/encryption/encryptionSelectors';
 import { selectRoomKeys } from '../base/encryption/encryptionSlice';
 import { selectRoom, selectRooms } from '../base/rooms/roomsSlice';
+import { selectProfiles } from '../base/users/usersSlice';
 import { selectRoomChat } from './chatSlice';
 import { type DecryptedMessage, decryptMessages } from './lib/encryptedMessages';
 import { getShownRange } from './lib/historyPages';
 import { isBlockedMessage } from './lib/isBlockedMessage';
 import type { ChatEntry } from './lib/messageContent';
 import { couldOpenMessage } from './lib/readers';
+import { resolveAuthors } from './lib/resolveAuthors';
 
 const selectUserId = (state: RootState) => state.account.user?.id;
 
@@ -34,11 +36,13 @@ export function selectChatErrorCode(state: RootState, roomId: string) {
     : (selectRoomChat(state, roomId).syncErrorCode ?? selectSyncErrorCode(state));
 }
 
+const selectResolvedMessages = createSelector(
+  [(state: RootState, roomId: string) => selectRoomChat(state, roomId).messages, selectProfiles],
+  (messages, profiles) => messages.map(message => resolveAuthors(message, profiles)),
+);
+
 const selectDecryptedMessages = createSelector(
-  [
-    (state: RootState, roomId: string) => selectRoomChat(state, roomId).messages,
-    selectDecryptionContext,
-  ],
+  [selectResolvedMessages, selectDecryptionContext],
   (messages, context): DecryptedMessage[] =>
     context ? decryptMessages(messages, context) : messages,
 );
@@ -133,6 +137,15 @@ export function selectUnreadCount(state: RootState, roomId: string): number {
 export function selectHasUnreadMention(state: RootState, roomId: string): boolean {
   const userId = selectUserId(state) ?? '';
   return selectUnreadMessages(state, roomId).some(message => message.mentions.includes(userId));
+}
+
+/** Includes a message that has returned to the draft, until the user has dismissed the reason. */
+export function selectHasFailedMessage({ drafts, outbox }: RootState, roomId: string): boolean {
+  const draft = drafts.byRoomId[roomId];
+  return (
+    Boolean(draft?.hasReturnedMessage && draft.errorMessage) ||
+    outbox.messages.some(message => message.roomId === roomId && message.errorCode)
+  );
 }
 
 export function selectIsReadByOthers(state: RootState, message: DecryptedMessage): boolean {

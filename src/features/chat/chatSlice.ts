@@ -28,6 +28,8 @@ interface ChatState {
   enteredRoomId: string | null;
   /** The room whose Chat tab has focus. */
   openRoomId: string | null;
+  /** The room whose Chat tab lost focus while it was scrolled back. It keeps its place. */
+  scrolledBackRoomId: string | null;
   highlightedMessageId: string | null;
 }
 
@@ -65,6 +67,7 @@ export const chatSlice = createSlice({
     isCacheLoaded: false,
     enteredRoomId: null,
     openRoomId: null,
+    scrolledBackRoomId: null,
     highlightedMessageId: null,
   }),
   reducers: {
@@ -109,6 +112,9 @@ export const chatSlice = createSlice({
     },
     historyReleased(state, { payload }: RoomAction) {
       updateRoom(state, payload.roomId, trimHistory);
+      if (state.scrolledBackRoomId === payload.roomId) {
+        state.scrolledBackRoomId = null;
+      }
     },
     expiryReached(state, { payload: nowMs }: PayloadAction<number>) {
       for (const roomId of Object.keys(state.rooms)) {
@@ -140,7 +146,8 @@ export const chatSlice = createSlice({
     chatFocused(state, { payload }: RoomAction) {
       state.openRoomId = payload.roomId;
     },
-    chatBlurred(state, { payload }: RoomAction) {
+    chatBlurred(state, { payload }: RoomAction<{ isScrolledBack: boolean }>) {
+      state.scrolledBackRoomId = payload.isScrolledBack ? payload.roomId : null;
       if (state.openRoomId === payload.roomId) {
         state.openRoomId = null;
       }
@@ -181,7 +188,8 @@ export const chatSlice = createSlice({
         }
       })
       .addMatcher(isLogEvent, (state, { payload: event }) => {
-        const shouldTrim = event.type === 'chat.message' && event.roomId !== state.openRoomId;
+        const isInUse = [state.openRoomId, state.scrolledBackRoomId].includes(event.roomId);
+        const shouldTrim = event.type === 'chat.message' && !isInUse;
         // An event can overtake the response that adds its room.
         upsertRoom(state, event.roomId, chat =>
           receiveEvents(shouldTrim ? trimHistory(chat) : chat, [event]),

@@ -17,6 +17,8 @@ export interface Draft {
   files: QueuedFile[];
   /** Why a file was left out, in the user's words. */
   errorMessage: string | null;
+  /** Set when a queued message comes back because the server rejected its file. */
+  hasReturnedMessage?: boolean;
 }
 
 interface DraftsState {
@@ -56,6 +58,7 @@ export const draftsSlice = createSlice({
           replyToId: draft.replyToId ?? message.replyToId,
           files: [...omitFile(message.files, file.key), ...draft.files],
           errorMessage: describeFileError(file.name, errorCode),
+          hasReturnedMessage: true,
         };
       })
       .addCase(roomsRemoved, (state, { payload: roomIds }) => {

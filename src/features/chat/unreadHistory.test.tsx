@@ -12,8 +12,8 @@ import { testRoom, testUser } from '../../../test/fixtures';
 import { AppProviders } from '../../app/AppProviders';
 import { foregroundChanged } from '../base/connection/connectionSlice';
 import { RoomContext } from '../base/rooms/RoomContext';
-import { selectHasUnreadMention } from './chatSelectors';
-import { roomRead, selectRoomChat } from './chatSlice';
+import { selectHasUnreadMention, selectShownEntries } from './chatSelectors';
+import { roomRead, selectRoomChat, surroundingPagesLoaded } from './chatSlice';
 import { ChatView } from './components/ChatView';
 
 // Jest has no layout. This list shows the one row at which it opens.
@@ -53,12 +53,12 @@ async function servePage({ params: { direction } = {} }) {
     : { items: [], nextCursor: null, eventId: MESSAGE_COUNT };
 }
 
-async function openChat() {
+async function openChat(jumpTarget) {
   render(
     <AppProviders {...runtime}>
       <NavigationContainer>
         <RoomContext value={testRoom}>
-          <ChatView />
+          <ChatView jumpTarget={jumpTarget} />
         </RoomContext>
       </NavigationContainer>
     </AppProviders>,
@@ -112,6 +112,22 @@ it('returns from the background to the first unread message', async () => {
   await flushUpdates();
 
   expect(getLastReadSequence()).toBe(2);
+});
+
+it('stays at an old message when another arrives while the chat is hidden', async () => {
+  const { dispatch, getState } = runtime.store;
+  receiveMessages(1, MESSAGE_COUNT);
+  dispatch(roomRead({ roomId, messageId: `message-${MESSAGE_COUNT}`, sequence: MESSAGE_COUNT }));
+  const pages = [await servePage({}), await servePage({ params: { direction: 'newer' } })];
+  dispatch(surroundingPagesLoaded({ roomId, pages }));
+  await openChat({ messageId: 'message-20' });
+
+  act(() => void dispatch(foregroundChanged(false)));
+  act(() => receiveMessages(MESSAGE_COUNT + 1, MESSAGE_COUNT + 1));
+  act(() => void dispatch(foregroundChanged(true)));
+  await flushUpdates();
+
+  expect(selectShownEntries(getState(), roomId).map(({ id }) => id)).toContain('message-20');
 });
 
 it('keeps the marker of an early mention, also after a restart', async () => {

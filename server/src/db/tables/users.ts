@@ -16,6 +16,8 @@ export const users = pgTable(
     /** Newest first. Account deletion erases them from mentions, and nothing else reads them. */
     formerNames: text().array().notNull().default([]),
     avatarUrl: text(),
+    /** The last change of `displayName` or `avatarUrl`. */
+    profileChangedAt: timestamptz(),
     tier: tier().notNull().default('free'),
     timeZone: text().notNull().default('UTC'),
     airtimeTodayMs: integer().notNull().default(0),
@@ -29,7 +31,7 @@ export const users = pgTable(
     termsAcceptedAt: timestamptz(),
     createdAt: timestamptz().notNull(),
   },
-  table => [index('users_name_index').using('gin', table.foldedName.op('gin_trgm_ops'))],
+  table => [index('users_name_index').using('gin', table.foldedName.op('gin_trgm_ops')), index('users_profile_change_index').on(table.profileChangedAt)],
 );
 
 export type UserRow = typeof users.$inferSelect;

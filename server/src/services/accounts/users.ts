@@ -5,7 +5,6 @@ import { ApiError } from '../../errors.js';
 import { formatEmail } from '../../lib/emailAddress.js';
 import { listUserListeners } from '../../repositories/channelListeners.js';
 import { clearDeviceToken } from '../../repositories/deviceTokens.js';
-import * as membershipRepository from '../../repositories/memberships.js';
 import * as userRepository from '../../repositories/users.js';
 import { getFileId } from '../../schemas/files.js';
 import { INPUT_LIMITS } from '../../schemas/limits.js';
@@ -14,7 +13,7 @@ import { getAirtime } from '../access/airtime.js';
 import { TIER_LIMITS } from '../access/tiers.js';
 import { listFormerNames } from '../chat/mentionRemoval.js';
 import { attachFile, deleteFiles } from '../files/files.js';
-import { publishMemberListChange } from '../rooms/members.js';
+import { publishProfileChange } from './profileChanges.js';
 
 export function toUser(user: UserRow, now: Date): User {
   const airtime = getAirtime(user, now);
@@ -76,6 +75,7 @@ export async function updateUser(
   if (Object.keys(update).length === 0) {
     return getUser(context, userId);
   }
+  const changesProfile = update.displayName !== undefined || update.avatarUrl !== undefined;
   const updatedUser = await context.db.transaction(async transaction => {
     const user = requireUser(await userRepository.lockUser(transaction, userId));
     if (update.avatarUrl !== undefined && update.avatarUrl !== user.avatarUrl) {
@@ -89,14 +89,13 @@ export async function updateUser(
       }
     }
     const formerNames = listFormerNames(user, update.displayName);
-    return userRepository.updateUser(transaction, userId, { ...update, formerNames });
+    const profileChangedAt = changesProfile ? context.clock.now() : user.profileChangedAt;
+    return userRepository.updateUser(transaction, userId, { ...update, formerNames, profileChangedAt });
   });
 
   context.domainEvents.emit('userChanged', userId);
-  if (update.displayName !== undefined || update.avatarUrl !== undefined) {
-    for (const roomId of await membershipRepository.listActiveRoomIds(context.db, userId)) {
-      publishMemberListChange(context, roomId);
-    }
+  if (changesProfile) {
+    await publishProfileChange(context, updatedUser);
   }
   if (update.pttToken !== undefined) {
     await recountListenedRooms(context, userId);

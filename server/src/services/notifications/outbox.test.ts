@@ -83,6 +83,18 @@ describe('a mention that an edit adds', () => {
     expect(await listAlertBodies(chat.member)).toEqual(['Maya: Gate C', 'Maya: @Ben Gate C']);
   });
 
+  test('stays pending for a member who read the message and went offline', async () => {
+    const chat = await createChat();
+    const { id: messageId } = await chat.sendMessage('Gate C');
+    const socket = await chat.member.connect();
+    await socket.request({ type: 'chat.read', roomId: chat.room.id, messageId });
+    socket.close();
+
+    await addMention(chat, messageId);
+
+    expect(await listPendingBodies(chat.member)).toEqual(['Maya: @Ben Gate C']);
+  });
+
   test('notifies nobody else again', async () => {
     const otherMember = await createUser('Cleo');
     const chat = await createChat({ members: [otherMember] });

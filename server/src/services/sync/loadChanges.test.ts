@@ -163,3 +163,45 @@ it('repeats an earlier notification only if the phone still shows it', async () 
 
   expect(changes.notifications.items).toMatchObject([{ id }]);
 });
+
+describe('a changed name', () => {
+  const renameUser = user => user.patch('/me', { displayName: 'Sam' }).expect(200);
+
+  async function listChangesDuring(viewer, applyChange) {
+    const changedSince = (await fetchChanges(viewer)).profiles.nextChangedSince;
+    await applyChange();
+    return (await fetchChanges(viewer, { profiles: { changedSince } })).profiles.items;
+  }
+
+  it('reaches a connected member', async () => {
+    const { host, member } = await createTestChat(server);
+
+    await renameUser(member.user);
+
+    const { profile } = await host.socket.waitForEvent('profile.updated');
+    expect(profile).toEqual({ id: member.user.id, displayName: 'Sam', avatarUrl: null });
+  });
+
+  it('reaches a member who was offline', async () => {
+    const { host, member } = await createTestChat(server);
+
+    const profiles = await listChangesDuring(host.user, () => renameUser(member.user));
+
+    expect(profiles).toEqual([{ id: member.user.id, displayName: 'Sam', avatarUrl: null }]);
+  });
+
+  it('reaches a former room in which the user has written', async () => {
+    const { roomId, host, member } = await createTestChat(server);
+    await member.sendMessage('Bye');
+    await host.user.moderateMember(roomId, 'remove', member.user);
+
+    expect(await listChangesDuring(host.user, () => renameUser(member.user))).toHaveLength(1);
+  });
+
+  it('does not reach any other former room', async () => {
+    const { roomId, host, member } = await createTestChat(server);
+    await host.user.moderateMember(roomId, 'remove', member.user);
+
+    expect(await listChangesDuring(host.user, () => renameUser(member.user))).toEqual([]);
+  });
+});

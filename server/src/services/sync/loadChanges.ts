@@ -4,6 +4,7 @@ import { listBlockedProfiles } from '../../repositories/blocks.js';
 import { listVisibleEmergencies } from '../../repositories/emergencies.js';
 import type { Room } from '../../schemas/rooms.js';
 import type { SyncChanges, SyncCursors } from '../../schemas/sync.js';
+import { syncProfiles } from '../accounts/profileChanges.js';
 import { getUser } from '../accounts/users.js';
 import { syncChats } from '../chat/resume.js';
 import { syncRoomKeys } from '../encryption/roomKeys.js';
@@ -58,6 +59,7 @@ export async function loadChanges(
     ),
     rooms: cursors.rooms && diffRooms(rooms, cursors.rooms),
     chats: cursors.chats && (await syncChats(context, userId, roomIds, cursors.chats)),
+    profiles: cursors.profiles && (await syncProfiles(context, roomIds, cursors.profiles)),
     keys: cursors.keys && (await syncRoomKeys(context, userId, encryptedRoomIds, cursors.keys)),
     notifications:
       cursors.notifications && (await syncNotifications(context, userId, cursors.notifications)),

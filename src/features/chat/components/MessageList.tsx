@@ -1,5 +1,5 @@
 import { LegendList, type OnViewableItemsChangedInfo } from '@legendapp/list/react-native';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { makeStyles } from '../../../theme/theme';
 import { useRoom } from '../../base/rooms/RoomContext';
@@ -23,7 +23,7 @@ const renderRow = ({ item }: { item: ChatRow }) => <MessageRow {...item} />;
 export function MessageList({ timeline }: { timeline: Timeline }) {
   const styles = useStyles();
   const roomId = useRoom().id;
-  const { rows, listRef, initialPosition, scrollToLatest } = timeline;
+  const { rows, listRef, initialPosition, scrollToLatest, setIsScrolledBack } = timeline;
   const [initialScrollIndex] = useState(initialPosition);
   const [viewableRows, setViewableRows] = useState<ChatRow[]>([]);
   const trackViewableRows = useCallback(
@@ -39,6 +39,8 @@ export function MessageList({ timeline }: { timeline: Timeline }) {
   const olderPaging = useHistoryPaging(roomId, 'older', isNearStart || rows.length === 0);
   const newerPaging = useHistoryPaging(roomId, 'newer', isNearEnd);
   useReadTracking(roomId, viewableRows, timeline.unreadStatus === 'ready');
+  const isScrolledBack = isScrolledUp || newerPaging.hasMore;
+  useEffect(() => setIsScrolledBack(isScrolledBack), [isScrolledBack, setIsScrolledBack]);
 
   return (
     <>
@@ -68,7 +70,7 @@ export function MessageList({ timeline }: { timeline: Timeline }) {
         style={styles.list}
         contentContainerStyle={styles.content}
       />
-      {(isScrolledUp || newerPaging.hasMore) && <JumpToLatestButton onPress={scrollToLatest} />}
+      {isScrolledBack && <JumpToLatestButton onPress={scrollToLatest} />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { formatTimeOrDay } from '../../../utils/format';
 import { useServerTime } from '../../base/connection/useServerTime';
-import { selectHasUnreadMention, selectUnreadCount } from '../chatSelectors';
+import { selectHasFailedMessage, selectHasUnreadMention, selectUnreadCount } from '../chatSelectors';
 
 /** The end of a row in the Rooms list: the time, the unread count and a failed send. */
 export function RoomActivity({ roomId, timestamp }: { roomId: string; timestamp?: string }) {
@@ -17,9 +17,7 @@ export function RoomActivity({ roomId, timestamp }: { roomId: string; timestamp?
   const nowMs = useServerTime(60_000);
   const unreadCount = useAppSelector(state => selectUnreadCount(state, roomId));
   const isMentioned = useAppSelector(state => selectHasUnreadMention(state, roomId));
-  const hasFailedMessage = useAppSelector(({ outbox }) =>
-    outbox.messages.some(message => message.roomId === roomId && message.errorCode),
-  );
+  const hasFailedMessage = useAppSelector(state => selectHasFailedMessage(state, roomId));
 
   if (!timestamp && unreadCount === 0 && !hasFailedMessage) {
     return null;

@@ -56,6 +56,10 @@ export function useTimeline(roomId: string) {
   const { showError } = useToast();
   const userId = useCurrentUser().id;
   const listRef = useRef<LegendListRef>(null);
+  const isScrolledBackRef = useRef(false);
+  const setIsScrolledBack = useCallback((isScrolledBack: boolean) => {
+    isScrolledBackRef.current = isScrolledBack;
+  }, []);
   const [readPosition, setReadPosition] = useState(() =>
     captureReadPosition(store.getState(), roomId),
   );
@@ -105,11 +109,11 @@ export function useTimeline(roomId: string) {
         return;
       }
       dispatch(chatFocused({ roomId }));
-      if (isLoaded) {
+      if (isLoaded && store.getState().chat.scrolledBackRoomId !== roomId) {
         anchorAtUnread();
       }
-      return () => void dispatch(chatBlurred({ roomId }));
-    }, [anchorAtUnread, dispatch, isForeground, isLoaded, roomId]),
+      return () => void dispatch(chatBlurred({ roomId, isScrolledBack: isLoaded && isScrolledBackRef.current }));
+    }, [anchorAtUnread, dispatch, isForeground, isLoaded, roomId, store]),
   );
 
   // A resume can deliver the unread messages after the chat has opened.
@@ -184,6 +188,7 @@ export function useTimeline(roomId: string) {
     jumpToMessage,
     scrollToMessage,
     scrollToLatest,
+    setIsScrolledBack,
   };
 }
 

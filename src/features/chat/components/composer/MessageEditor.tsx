@@ -6,6 +6,7 @@ import type { TextInput } from 'react-native';
 import { getErrorMessage } from '../../../../api/errorMessages';
 import type { Message } from '../../../../api/generated';
 import { useAppDispatch } from '../../../../app/redux';
+import { DiscardGuard } from '../../../../components/DiscardGuard';
 import { IconButton } from '../../../../components/IconButton';
 import { useRoom } from '../../../base/rooms/RoomContext';
 import { useCurrentUser } from '../../../base/session/useCurrentUser';
@@ -75,6 +76,7 @@ export function MessageEditor({ message, onClose }: { message: Message; onClose:
         cancelLabel="Cancel editing"
         onCancel={onClose}
       />
+      <DiscardGuard hasChanges={body !== originalText} />
     </MessageInput>
   );
 }
