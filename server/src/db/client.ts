@@ -18,6 +18,8 @@ const CONNECTION_TIMEOUT_MS = 10_000;
 const SESSION_OPTIONS = [
   // The default page cost assumes a spinning disk, and scans 20,000 users to join 100 members.
   '-c random_page_cost=1.1',
+  // The estimate for subqueries that rarely run would trigger compilation, which outlasts any query.
+  '-c jit=off',
   // Releases the row locks of a frozen or unreachable instance before its rooms move.
   '-c idle_in_transaction_session_timeout=12s',
 ].join(' ');

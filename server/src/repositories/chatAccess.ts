@@ -72,11 +72,13 @@ function definePageQuery(direction: PageFilter['direction']) {
     isVisibleIn(sql.placeholder('roomId'), sql.placeholder('now')),
     isBeyond(messages.sequence, sql.placeholder('fromSequence')),
   );
+  // If PostgreSQL sees the value of the limit, it plans the statement again for every page.
+  const limit = sql`(select ${sql.placeholder('limit')}::int)`;
   return defineAccessQuery<MessageJson[]>(
     `list_${direction}_messages`,
     sql`(select json_agg(page.message) from (
       select ${selectMessageJson(sql.placeholder('userId'))} as message from ${messages}
-      where ${condition} order by ${sortBy(messages.sequence)} limit ${sql.placeholder('limit')}
+      where ${condition} order by ${sortBy(messages.sequence)} limit ${limit}
     ) page)`,
   );
 }
