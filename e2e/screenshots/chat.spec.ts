@@ -83,6 +83,22 @@ test('conversation', async ({ openPhone, server }) => {
   await captureScreen(phone, 'chat-pins-empty');
 });
 
+test('mixed scripts and a discarded edit', async ({ openPhone, server }) => {
+  const { user, host } = await createChatRoom(server);
+  await host.sendMessage('@Alex نلتقي عند Door B الآن', { mentions: [user.id] });
+  await host.sendMessage('地图在https://example.com/map，三点见');
+  const phone = await openChat(await openPhone(user));
+  await sendText(phone, 'Copy that');
+  await expect(phone.getButton(/, Sent/)).toBeVisible();
+  await captureScreen(phone, 'chat-mixed-scripts');
+
+  await chooseMenuItem(phone, 'Copy that', 'Edit');
+  await phone.getField('Edit message').fill('On my way');
+  await phone.getButton('Back').click();
+  await expect(phone.getButton('Keep editing')).toBeVisible();
+  await captureScreen(phone, 'chat-edit-discard');
+});
+
 test('search', async ({ openPhone, server }) => {
   const { user } = await createConversation(server);
   const phone = await openChat(await openPhone(user));

@@ -17,7 +17,8 @@ export function ServerImage({ url, ...props }: Props) {
 
   useEffect(() => {
     if (hasFailed) {
-      const startNextAttempt = () => setAttempt({ attemptIndex: attemptIndex + 1, hasFailed: false });
+      const startNextAttempt = () =>
+        setAttempt({ attemptIndex: attemptIndex + 1, hasFailed: false });
       const timer = setTimeout(startNextAttempt, getBackoffDelayMs(attemptIndex));
       return () => clearTimeout(timer);
     }

@@ -108,7 +108,11 @@ const queryRecentNotifications = definePreparedQuery('list_recent_notifications'
       and(
         eq(memberships.userId, sql.placeholder('userId')),
         eq(memberships.status, 'active'),
-        or(isNull(messages.id), gt(messages.sequence, memberships.lastReadSequence), sql`${memberships.userId} = any(${recent.addedMentions})`),
+        or(
+          isNull(messages.id),
+          gt(messages.sequence, memberships.lastReadSequence),
+          sql`${memberships.userId} = any(${recent.addedMentions})`,
+        ),
         or(
           gte(recent.createdAt, sql.placeholder('createdSince')),
           eq(recent.kind, 'alert'),

@@ -14,7 +14,11 @@ const queryChangedProfiles = definePreparedQuery('list_changed_profiles', db => 
     .select({ id: messages.id })
     .from(messages)
     .where(
-      and(eq(messages.authorId, memberships.userId), eq(messages.roomId, memberships.roomId), isNull(messages.removedAt)),
+      and(
+        eq(messages.authorId, memberships.userId),
+        eq(messages.roomId, memberships.roomId),
+        isNull(messages.removedAt),
+      ),
     )
     .limit(1);
   const visibleMemberships = db
@@ -30,10 +34,16 @@ const queryChangedProfiles = definePreparedQuery('list_changed_profiles', db => 
   return db
     .select(profileColumns)
     .from(users)
-    .where(and(gt(users.profileChangedAt, sql.placeholder('changedSince')), exists(visibleMemberships)));
+    .where(
+      and(gt(users.profileChangedAt, sql.placeholder('changedSince')), exists(visibleMemberships)),
+    );
 });
 
 /** Covers the members of `roomIds`, and the former members whose messages remain there. */
-export function listChangedProfiles(db: Database, roomIds: string[], changedSince: Date): Promise<Profile[]> {
+export function listChangedProfiles(
+  db: Database,
+  roomIds: string[],
+  changedSince: Date,
+): Promise<Profile[]> {
   return queryChangedProfiles(db, { roomIds, changedSince });
 }

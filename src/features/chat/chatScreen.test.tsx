@@ -33,10 +33,15 @@ async function restartApp({ dependencies: { services } }, responses) {
 async function renderInRoom(runtime, content) {
   render(
     <AppProviders {...runtime}>
-      <NavigationContainer ref={navigation} initialState={{ routes: [{ name: 'Rooms' }, { name: 'Room' }] }}>
+      <NavigationContainer
+        ref={navigation}
+        initialState={{ routes: [{ name: 'Rooms' }, { name: 'Room' }] }}
+      >
         <Stack.Navigator>
           <Stack.Screen name="Rooms">{() => null}</Stack.Screen>
-          <Stack.Screen name="Room">{() => <RoomContext value={testRoom}>{content}</RoomContext>}</Stack.Screen>
+          <Stack.Screen name="Room">
+            {() => <RoomContext value={testRoom}>{content}</RoomContext>}
+          </Stack.Screen>
         </Stack.Navigator>
       </NavigationContainer>
     </AppProviders>,
@@ -65,7 +70,9 @@ describe('a renamed author', () => {
   it('gets the new name on a phone that was offline', async () => {
     const runtime = await createTestRuntime({}, createChatResponses([message]));
 
-    const { store } = await restartApp(runtime, { 'POST /sync': { profiles: { items: [profile] } } });
+    const { store } = await restartApp(runtime, {
+      'POST /sync': { profiles: { items: [profile] } },
+    });
 
     expect(selectMessages(store.getState(), roomId)).toMatchObject(expectedMessages);
   });
@@ -74,7 +81,10 @@ describe('a renamed author', () => {
 it('mentions a member who has not written, after a restart without the member list', async () => {
   const user = { id: 'user-3', displayName: 'Łucja', avatarUrl: null };
   const composer = <Composer inputRef={{ current: null }} onSend={jest.fn()} />;
-  const responses = { ...createChatResponses(), [`GET /rooms/${roomId}/members`]: { items: [{ user }] } };
+  const responses = {
+    ...createChatResponses(),
+    [`GET /rooms/${roomId}/members`]: { items: [{ user }] },
+  };
   const firstRuntime = await createTestRuntime({}, responses);
   await renderInRoom(firstRuntime, composer);
   screen.unmount();

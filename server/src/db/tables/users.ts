@@ -31,7 +31,10 @@ export const users = pgTable(
     termsAcceptedAt: timestamptz(),
     createdAt: timestamptz().notNull(),
   },
-  table => [index('users_name_index').using('gin', table.foldedName.op('gin_trgm_ops')), index('users_profile_change_index').on(table.profileChangedAt)],
+  table => [
+    index('users_name_index').using('gin', table.foldedName.op('gin_trgm_ops')),
+    index('users_profile_change_index').on(table.profileChangedAt),
+  ],
 );
 
 export type UserRow = typeof users.$inferSelect;

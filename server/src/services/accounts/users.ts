@@ -90,7 +90,11 @@ export async function updateUser(
     }
     const formerNames = listFormerNames(user, update.displayName);
     const profileChangedAt = changesProfile ? context.clock.now() : user.profileChangedAt;
-    return userRepository.updateUser(transaction, userId, { ...update, formerNames, profileChangedAt });
+    return userRepository.updateUser(transaction, userId, {
+      ...update,
+      formerNames,
+      profileChangedAt,
+    });
   });
 
   context.domainEvents.emit('userChanged', userId);

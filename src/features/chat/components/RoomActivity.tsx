@@ -9,7 +9,11 @@ import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { formatTimeOrDay } from '../../../utils/format';
 import { useServerTime } from '../../base/connection/useServerTime';
-import { selectHasFailedMessage, selectHasUnreadMention, selectUnreadCount } from '../chatSelectors';
+import {
+  selectHasFailedMessage,
+  selectHasUnreadMention,
+  selectUnreadCount,
+} from '../chatSelectors';
 
 /** The end of a row in the Rooms list: the time, the unread count and a failed send. */
 export function RoomActivity({ roomId, timestamp }: { roomId: string; timestamp?: string }) {

@@ -27,10 +27,9 @@ export function useOtherMembers(room: Room): Profile[] {
 
   return useMemo(() => {
     const recentMessages = messages?.slice(-RECENT_AUTHOR_MESSAGE_COUNT) ?? [];
-    const users = [
-      ...recentMessages.flatMap(message => message.author ?? []),
-      ...members,
-    ].filter(user => user.id !== userId && !blockedUserIds.has(user.id));
+    const users = [...recentMessages.flatMap(message => message.author ?? []), ...members].filter(
+      user => user.id !== userId && !blockedUserIds.has(user.id),
+    );
     return deduplicateById(users);
   }, [blockedUserIds, members, messages, userId]);
 }

@@ -112,7 +112,10 @@ export function useTimeline(roomId: string) {
       if (isLoaded && store.getState().chat.scrolledBackRoomId !== roomId) {
         anchorAtUnread();
       }
-      return () => void dispatch(chatBlurred({ roomId, isScrolledBack: isLoaded && isScrolledBackRef.current }));
+      return () =>
+        void dispatch(
+          chatBlurred({ roomId, isScrolledBack: isLoaded && isScrolledBackRef.current }),
+        );
     }, [anchorAtUnread, dispatch, isForeground, isLoaded, roomId, store]),
   );
 
