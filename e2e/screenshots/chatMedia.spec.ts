@@ -80,3 +80,12 @@ test('empty room media', async ({ openPhone, server }) => {
   await captureLoadingAndError(phone, /category=/, 'room-media', () => openRoomMedia(phone));
   await captureState(phone, 'No photos yet', 'room-media-empty');
 });
+
+test('refused video and microphone', async ({ openPhone, server }) => {
+  const { user } = await createChatRoom(server);
+  const phone = await openChat(await openPhone(user, { permissions: [] }));
+  await phone.getButton('Record a voice message').click();
+  const buffer = Buffer.alloc(26 * 2 ** 20);
+  await attachFiles(phone, 'Videos', { name: 'show.mp4', mimeType: 'video/mp4', buffer });
+  await captureState(phone, /^That video is 26/, 'video-refused');
+});

@@ -46,7 +46,7 @@ export function ChatView({ jumpTarget }: Props) {
     }
   }, [jumpTarget, jumpToMessage]);
 
-  // The microphone is open only while the recording bar can be seen.
+  // These hide the recording bar, which shows that the microphone is open.
   const isComposerHidden = Boolean(overlay ?? editedMessage) || isAuthorMenuOpen;
   const isRecording = useAppSelector(selectRecordingRoomId) === roomId;
   useEffect(() => {

@@ -3,12 +3,11 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useDependencies } from '../../../app/dependencies';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import type { AudioPlayerHandle, AudioPlayerProps } from '../../../platform/audioPlayer';
-import { downloadRoomFile } from '../../base/files/fileTransfer';
-import { toStoredFile } from '../../base/files/toStoredFile';
 import { selectAudibleRoomId } from '../../base/mediaSession/mediaSessionSlice';
 import { isVideo, isVoiceMessage } from '../lib/attachments';
 import { selectHasLiveAudio } from '../liveAudioSelectors';
 import { selectVoiceRate, type Track, trackChanged } from './attachmentPlaybackSlice';
+import { loadLocalCopy } from './loadLocalCopy';
 
 interface Props {
   track: Track;
@@ -19,7 +18,7 @@ interface Props {
 export function TrackPlayer({ track, onDownloadProgress }: Props) {
   const { file, seekTarget } = track;
   const dispatch = useAppDispatch();
-  const { audioPlayer, fileStore, videoFiles } = useDependencies().services;
+  const { audioPlayer, videoFiles } = useDependencies().services;
   const { Player } = isVideo(file) ? videoFiles : audioPlayer;
   const playerRef = useRef<AudioPlayerHandle>(null);
   const [source, setSource] = useState<AudioPlayerProps['source']>();
@@ -30,12 +29,7 @@ export function TrackPlayer({ track, onDownloadProgress }: Props) {
   const updateTrack = (changes: Partial<Track>) => void dispatch(trackChanged(changes));
 
   const loadSource = useEffectEvent(async (signal: AbortSignal) => {
-    const storedFile = toStoredFile(file);
-    let copy = await fileStore.findFile(storedFile);
-    if (!copy && 'url' in file) {
-      const options = { signal, onProgress: onDownloadProgress };
-      copy = await dispatch(downloadRoomFile(file, storedFile, options)).catch(() => null);
-    }
+    const copy = await dispatch(loadLocalCopy(file, { signal, onProgress: onDownloadProgress }));
     if (copy) {
       setSource({ uri: copy.uri, headers: {} });
     } else if (!signal.aborted) {

@@ -12,8 +12,8 @@ import {
 } from './attachmentPlaybackSlice';
 
 const FAILURE_NOTICES: Partial<Record<Track['status'], string>> = {
-  downloadFailed: 'Couldn’t download. Try again.',
-  unplayable: 'This phone can’t play it.',
+  downloadFailed: 'Couldn’t download',
+  unplayable: 'This phone can’t play it',
 };
 
 function selectTrackOf(state: RootState, file: Attachment): Track | undefined {

@@ -65,7 +65,7 @@ export function MediaRow({ item, onShowInChat }: { item: MediaItem; onShowInChat
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: spacing.md },
+  row: { paddingTop: spacing.md, paddingBottom: spacing.xs },
   link: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: MIN_TOUCH_SIZE },
   text: { flexShrink: 1 },
   origin: { flexDirection: 'row', alignItems: 'center', minHeight: 32, paddingLeft: 50 },

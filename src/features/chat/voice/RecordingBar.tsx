@@ -79,7 +79,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     flexDirection: 'row-reverse',
     alignItems: 'center',
     gap: 2,
-    marginHorizontal: spacing.xs,
+    marginLeft: spacing.sm,
     overflow: 'hidden',
   },
   bar: { width: 3, minHeight: 3, borderRadius: radius.pill, backgroundColor: colors.primary },

@@ -18,6 +18,7 @@ import {
   type AttachmentPlayback,
   useAttachmentPlayback,
 } from '../../playback/useAttachmentPlayback';
+import { useVoicePrefetch } from '../../playback/useVoicePrefetch';
 import { getBubbleColors } from './bubbleTheme';
 
 function describeProgress({ file, isLoading, positionSec, durationSec }: AttachmentPlayback) {
@@ -40,6 +41,7 @@ export function AudioTile({ file, isOwn }: { file: Attachment; isOwn: boolean })
   const { progress, shareAttachment } = useAttachmentDownload(useToast().showMessage);
   const colors = getBubbleColors(isOwn);
   const isVoice = isVoiceMessage(file);
+  useVoicePrefetch(file);
 
   return (
     <View style={styles.row}>

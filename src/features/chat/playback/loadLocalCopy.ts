@@ -1,0 +1,18 @@
+import type { AppThunk } from '../../../app/redux';
+import type { DownloadRequest, LocalFile } from '../../../platform/files';
+import { downloadRoomFile } from '../../base/files/fileTransfer';
+import { type Attachment, toStoredFile } from '../../base/files/toStoredFile';
+
+/** Downloads `file` unless the phone has it. Resolves with null if the download fails. */
+export function loadLocalCopy(
+  file: Attachment,
+  options: Pick<DownloadRequest, 'signal' | 'onProgress'>,
+): AppThunk<Promise<LocalFile | null>> {
+  return async (dispatch, _getState, { services }) => {
+    const storedFile = toStoredFile(file);
+    const copy = await services.fileStore.findFile(storedFile);
+    return !copy && 'url' in file
+      ? dispatch(downloadRoomFile(file, storedFile, options)).catch(() => null)
+      : copy;
+  };
+}
