@@ -49,7 +49,7 @@ export interface DomainEvents {
   userDisconnected: [userId: string];
   /** The user signed out, signed in on another phone or deleted the account. */
   sessionEnded: [userId: string];
-  /** The profile, time zone or plan changed. */
+  /** The profile, time zone or plan changed, or someone blocked or unblocked the user. */
   userChanged: [userId: string];
   /** Role, status or mute changed, or the membership was deleted. */
   membershipChanged: [roomId: string, userId: string, state: MembershipState];

@@ -33,6 +33,8 @@ export interface TurnGrant extends TurnAddress {
    * unless their present one confirms some of it.
    */
   wakingListenerIds: string[];
+  /** Listeners who get none of the turn, even if they are being woken or connect during it. */
+  excludedListenerIds?: string[];
   /** The turn interrupts every other playback, which resumes after it. */
   isEmergency?: boolean;
   /** The audio comes from `appendTurnPcm`, and the speaker's connection is ignored. */

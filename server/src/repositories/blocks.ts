@@ -62,3 +62,8 @@ export async function listBlockedIds(db: Database, blockerId: string): Promise<s
   const rows = await db.select().from(blocks).where(eq(blocks.blockerId, blockerId));
   return rows.map(row => row.blockedId);
 }
+
+export async function listBlockerIds(db: Database, blockedId: string): Promise<string[]> {
+  const rows = await db.select().from(blocks).where(eq(blocks.blockedId, blockedId));
+  return rows.map(row => row.blockerId);
+}

@@ -1,9 +1,10 @@
-import { and, desc, eq, gte, inArray, lt, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, lt, ne, not, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { memberships } from '../db/tables/rooms.js';
 import { channelListeners, turnReceipts, turns } from '../db/tables/turns.js';
 import { users } from '../db/tables/users.js';
+import { hasBlocked } from './blocks.js';
 import { profileColumns } from './users.js';
 
 /** Adds an unheard receipt for everyone who listens to the turn's room, connected or not. */
@@ -75,7 +76,7 @@ export function listReceipts(db: Database, turnId: string) {
 
 export type Receipt = Awaited<ReturnType<typeof listReceipts>>[number];
 
-/** Returns the turns newest first. */
+/** Returns the turns newest first, without those of anyone whom the user has blocked. */
 export function listUnheardTurns(
   db: Database,
   { userId, roomId, since, limit }: { userId: string; roomId: string; since: Date; limit: number },
@@ -85,7 +86,7 @@ export function listUnheardTurns(
     .from(turnReceipts)
     .innerJoin(turns, eq(turns.id, turnReceipts.turnId))
     .innerJoin(users, eq(users.id, turns.speakerId))
-    .where(and(isUnheardBy(userId), gte(turnReceipts.createdAt, since), eq(turns.roomId, roomId)))
+    .where(and(isUnheardBy(userId), gte(turnReceipts.createdAt, since), eq(turns.roomId, roomId), not(hasBlocked(userId, turns.speakerId))))
     .orderBy(desc(turnReceipts.createdAt))
     .limit(limit);
 }

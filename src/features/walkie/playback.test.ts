@@ -2,9 +2,10 @@ import { createWalkieRuntime } from '../../../test/createWalkieRuntime';
 import { FakePeerConnection } from '../../../test/FakePeerConnection';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom } from '../../../test/fixtures';
+import { userBlocked } from '../base/blocks/blocksSlice';
 import { roomsLoaded } from '../base/rooms/roomsSlice';
 import { selectChannelNotice } from './lib/channelNotices';
-import { selectIncomingSpeaker } from './playbackSelectors';
+import { selectHasTurn, selectIncomingSpeaker } from './playbackSelectors';
 import { selectMissedTurns } from './receiptsSlice';
 import { selectTalkAvailability } from './talkSelectors';
 
@@ -203,5 +204,22 @@ describe('a weak signal', () => {
     }
 
     expect(getTitle(store)).toBe(expectedTitle);
+  });
+});
+
+describe("a blocked user's turn", () => {
+  async function grantBlockedTurn() {
+    const { receiveEvent, store } = await createWalkieRuntime();
+    store.dispatch(userBlocked(turn.speaker));
+    receiveEvent({ type: 'turn.granted', ...turn });
+    return store.getState();
+  }
+
+  it("takes none of the phone's audio", async () => {
+    expect(selectHasTurn(await grantBlockedTurn())).toBe(false);
+  });
+
+  it('keeps the talk button busy', async () => {
+    expect(selectTalkAvailability(await grantBlockedTurn(), roomId)).toBe('busy');
   });
 });

@@ -1,5 +1,6 @@
 import type { Profile, Room } from '../../api/generated';
 import type { RootState } from '../../app/redux';
+import { selectIsBlocked } from '../base/blocks/blocksSlice';
 import { selectIsRoomConnected } from '../base/mediaSession/mediaSessionSlice';
 import { type QueuedTurn, selectPlayback } from './playbackSlice';
 import {
@@ -59,6 +60,7 @@ export function selectIncomingRoom(state: RootState): Room | undefined {
     const turn = selectOtherMemberTurn(state, roomId);
     return (
       turn &&
+      !selectIsBlocked(state, turn.speaker.id) &&
       !selectIsRoomBlocked(state, roomId) &&
       (selectOwnTurnRoomId(state) ?? roomId) === roomId &&
       (selectNextTurn(state) ?? turn).turnId === turn.turnId

@@ -1,5 +1,6 @@
 import type { Profile } from '../../api/generated';
 import { type RootState, useAppSelector } from '../../app/redux';
+import { selectBlockedUserIds } from '../base/blocks/blocksSlice';
 import { selectIsRoomConnected } from '../base/mediaSession/mediaSessionSlice';
 import { useCurrentUser } from '../base/session/useCurrentUser';
 import { selectAudibleTurn, selectIncomingRoom } from './playbackSelectors';
@@ -12,7 +13,7 @@ export interface CurrentSpeaker {
   title: string;
   tone: 'transmit' | 'receive';
   direction: 'outgoing' | 'incoming';
-  /** `false` for a turn that waits for another room, or whose room is switched off. */
+  /** `false` for a turn that waits for another room, whose room is switched off, or whose speaker is blocked. */
   isAudible: boolean;
   /** Absent once the speaker has released the floor. */
   openTurn?: Turn;
@@ -36,6 +37,7 @@ export function useCurrentSpeaker(roomId: string | undefined): CurrentSpeaker | 
   );
   const isAudible = useAppSelector(state => selectIncomingRoom(state)?.id === roomId);
   const playback = useAppSelector(selectPlayback);
+  const blockedUserIds = useAppSelector(selectBlockedUserIds);
   const isTransmitting = useAppSelector(state => selectTalkStatus(state) === 'transmitting');
 
   if (isTransmitting && openTurn?.speaker.id === user.id) {
@@ -53,9 +55,10 @@ export function useCurrentSpeaker(roomId: string | undefined): CurrentSpeaker | 
   }
   const { speaker, turnId } = incomingTurn;
   const isReplay = playback?.turnId === turnId && playback.kind === 'replay';
+  const name = blockedUserIds.has(speaker.id) ? 'A blocked person' : speaker.displayName;
   return {
     profile: speaker,
-    title: isReplay ? `Replaying ${speaker.displayName}` : `${speaker.displayName} is talking`,
+    title: isReplay ? `Replaying ${speaker.displayName}` : `${name} is talking`,
     openTurn: openTurn?.turnId === turnId ? openTurn : undefined,
     tone: 'receive',
     direction: 'incoming',

@@ -33,6 +33,10 @@ export class ActiveTurn extends EventEmitter<{ mediaTimedOut: []; ended: [] }> {
     }
   }
 
+  isAudibleTo(userId: string): boolean {
+    return userId !== this.grant.speakerId && !this.grant.excludedListenerIds?.includes(userId);
+  }
+
   /** The previous uplink, if any, must have stopped appending. A captured turn uses none. */
   setUplink(uplink: TurnSource): void {
     if (!this.grant.isCaptured) {

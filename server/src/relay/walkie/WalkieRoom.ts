@@ -61,9 +61,8 @@ export class WalkieRoom extends Room {
         this.#queues.delete(userId);
       }
     }
-    const listenerIds = new Set([...this.#queues.keys(), ...wakingListenerIds]);
-    listenerIds.delete(speakerId);
-    for (const userId of listenerIds) {
+    const userIds = new Set([...this.#queues.keys(), ...wakingListenerIds]);
+    for (const userId of [...userIds].filter(id => turn.isAudibleTo(id))) {
       const isWakeable = wakingListenerIds.includes(userId);
       this.#getQueue(userId).addTurn(turn.audio, { isEmergency, isWakeable });
     }
@@ -163,7 +162,7 @@ export class WalkieRoom extends Room {
     }
     if (this.#turn?.grant.speakerId === userId) {
       this.#turn.setUplink(uplink);
-    } else if (this.#turn && !queue.includes(this.#turn.audio)) {
+    } else if (this.#turn?.isAudibleTo(userId) && !queue.includes(this.#turn.audio)) {
       const { audio, grant } = this.#turn;
       queue.addTurn(audio, { startIndex: audio.frameCount, isEmergency: grant.isEmergency });
     }

@@ -25,6 +25,7 @@ export async function blockUser(
     throw new ApiError('not_found', `No user has id ${blockedId}`);
   }
   await blockRepository.insertBlock(context.db, blockerId, blockedId);
+  context.domainEvents.emit('userChanged', blockedId);
   await endDirectTalk(context, blockerId, blockedId);
   await republishMutualLocations(context, blockerId, blockedId);
 }
@@ -35,6 +36,7 @@ export async function unblockUser(
   blockedId: string,
 ): Promise<void> {
   await blockRepository.deleteBlock(context.db, blockerId, blockedId);
+  context.domainEvents.emit('userChanged', blockedId);
   await republishMutualLocations(context, blockerId, blockedId);
 }
 

@@ -128,6 +128,8 @@ export class LiveRooms {
   readonly writeQueue = new WriteQueue();
   /** The users of every `accessByUser`, by id. Their airtime includes turns that are not stored yet. */
   readonly accounts = new Map<string, UserRow>();
+  /** Who has blocked each user of `accounts`. */
+  readonly blockerIdsByUser = new Map<string, string[]>();
   /**
    * Orders the receipts of a turn, keyed by turn id, and the playback events of a listener, keyed
    * by user id. It is separate from `floorQueue`, so that neither delays a grant.

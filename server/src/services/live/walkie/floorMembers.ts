@@ -14,6 +14,8 @@ export interface FloorMember {
   liveRoom: LiveWalkie;
   access: RoomAccess;
   user: UserRow;
+  /** The users who have blocked this one, and must not hear their turns. */
+  blockerIds: string[];
 }
 
 function findFloorMember(
@@ -24,8 +26,9 @@ function findFloorMember(
   const liveRoom = liveRooms.findWalkie(roomId);
   const access = liveRoom?.accessByUser.get(userId);
   const user = liveRooms.accounts.get(userId);
-  return liveRoom && access && user && hasPermission(access, 'view')
-    ? { liveRoom, access, user }
+  const blockerIds = liveRooms.blockerIdsByUser.get(userId);
+  return liveRoom && access && user && blockerIds && hasPermission(access, 'view')
+    ? { liveRoom, access, user, blockerIds }
     : undefined;
 }
 

@@ -1,13 +1,15 @@
 import type { LiveContext } from '../../../context.js';
+import { listBlockerIds } from '../../../repositories/blocks.js';
 import { findUser } from '../../../repositories/users.js';
 import { type Airtime, getAirtime, mergeAirtime } from '../../access/airtime.js';
 
 async function readAccount({ clock, db, liveRooms }: LiveContext, userId: string): Promise<void> {
-  const storedUser = await findUser(db, userId);
+  const [storedUser, blockerIds] = await Promise.all([findUser(db, userId), listBlockerIds(db, userId)]);
   if (storedUser) {
     const now = clock.now();
     const cachedAirtime = getAirtime(liveRooms.accounts.get(userId) ?? storedUser, now);
     liveRooms.accounts.set(userId, mergeAirtime(storedUser, cachedAirtime, now));
+    liveRooms.blockerIdsByUser.set(userId, blockerIds);
   }
 }
 

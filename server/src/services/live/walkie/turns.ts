@@ -45,7 +45,7 @@ function findDenialReason(
 /** The floor must be free. */
 async function grantTurn(
   context: LiveContext,
-  { access, liveRoom, user }: FloorMember,
+  { access, blockerIds, liveRoom, user }: FloorMember,
   { limitMs, limitReason }: TurnLimit,
   { isEmergency = false, isCaptured = false },
 ): Promise<void> {
@@ -60,6 +60,7 @@ async function grantTurn(
     maxDurationMs: limitMs,
     isEmergency,
     isCaptured,
+    excludedListenerIds: blockerIds,
     wakingListenerIds: [...suspendedUserIds, ...wakeableListeners.map(listener => listener.userId)],
   });
 
@@ -80,7 +81,7 @@ async function grantTurn(
   liveRoom.floor = floor;
   liveRoom.speakersByTurn.set(turnId, speaker);
   hub.sendToRoom(roomId, { type: 'turn.granted', roomId, ...toOpenTurn(floor, floor.startedAt) });
-  sendWakePushes(context, speaker.id, {
+  sendWakePushes(context, [speaker.id, ...blockerIds], {
     roomId,
     roomName: access.room.name,
     speakerName: speaker.displayName,

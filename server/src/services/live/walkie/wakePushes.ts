@@ -16,7 +16,7 @@ async function sendWakePush(context: LiveContext, push: TurnPush): Promise<void>
  */
 export function sendWakePushes(
   context: LiveContext,
-  speakerId: string,
+  excludedUserIds: string[],
   turn: Omit<TurnPush, 'deviceToken'>,
 ): void {
   const { roomId } = turn;
@@ -25,7 +25,7 @@ export function sendWakePushes(
     .then(listeners =>
       Promise.all(
         listeners
-          .filter(listener => listener.userId !== speakerId)
+          .filter(listener => !excludedUserIds.includes(listener.userId))
           .map(({ pttToken }) => sendWakePush(context, { ...turn, deviceToken: pttToken })),
       ),
     )
