@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { ErrorBoundary } from '../components/ErrorBoundary';
 import { MicrophonePromptSheet } from '../features/base/mediaSession/MicrophonePromptSheet';
 import { Toast } from '../features/base/toast/Toast';
 import { IncomingAlert } from '../features/direct/components/IncomingAlert';
@@ -9,7 +10,6 @@ import { RoomAudioGuard } from '../features/recordings/components/RoomAudioGuard
 import { RootNavigator } from '../navigation/RootNavigator';
 import { AppProviders } from './AppProviders';
 import type { Runtime } from './createRuntime';
-import { ErrorBoundary } from './ErrorBoundary';
 import { appMounted } from './redux';
 
 export function App({ store, dependencies }: Runtime) {

@@ -218,6 +218,19 @@ describe('the banner', () => {
     expect(screen.getByText('No connection')).toBeOnTheScreen();
   });
 
+  it('leaves the screen and the sender’s name visible if it fails to render', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const { receiveEvent } = await renderControl();
+
+    await act(() =>
+      receiveEvent({ type: 'emergency.updated', emergency: { ...EMERGENCY, position: 'invalid' } }),
+    );
+    consoleError.mockRestore();
+
+    expect(screen.getByText('Maya needs help')).toBeOnTheScreen();
+    expect(screen.getByLabelText('SOS, emergency')).toBeOnTheScreen();
+  });
+
   it('survives a restart without a connection', async () => {
     const { dependencies, receiveEvent } = await startPhone();
     receiveEvent({ type: 'emergency.updated', emergency: EMERGENCY });

@@ -1,11 +1,15 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Component, type PropsWithChildren } from 'react';
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
 
-import { Button } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
-import { Screen } from '../components/Screen';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
 
-type Props = PropsWithChildren<{ onError: (error: unknown) => void }>;
+type Props = PropsWithChildren<{
+  onError: (error: unknown) => void;
+  /** Replaces the default, which fills the screen. */
+  fallback?: ReactNode;
+}>;
 
 export class ErrorBoundary extends Component<Props, { hasError: boolean }> {
   override state = { hasError: false };
@@ -21,6 +25,9 @@ export class ErrorBoundary extends Component<Props, { hasError: boolean }> {
   override render() {
     if (!this.state.hasError) {
       return this.props.children;
+    }
+    if (this.props.fallback) {
+      return this.props.fallback;
     }
     return (
       <Screen>
