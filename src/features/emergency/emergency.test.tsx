@@ -189,6 +189,20 @@ describe('the alarm', () => {
     await advanceTime(100);
     expect([alarm.play.mock.calls.length, alarm.setVolume.mock.lastCall]).toEqual([2, [1]]);
   });
+
+  it('stays silent when the sender’s turn is replayed', async () => {
+    const { alarm, receiveEvent } = await startPhone();
+    receiveEvent({ type: 'turn.granted', ...MAYA_TURN, isEmergency: true });
+    receiveEvent({ type: 'turn.end', ...MAYA_TURN, reason: 'released', durationMs: 100 });
+    await advanceTime(5000);
+    alarm.play.mockClear();
+
+    receiveEvent({ type: 'playback.started', ...MAYA_TURN, kind: 'replay' });
+    receiveEvent({ type: 'playback.ended', ...MAYA_TURN, outcome: 'delivered' });
+    await advanceTime(100);
+
+    expect(alarm.play).not.toHaveBeenCalled();
+  });
 });
 
 describe('the banner', () => {

@@ -102,10 +102,11 @@ export function selectAudibleTurn(state: RootState): IncomingTurn | undefined {
   return room && selectIsRoomConnected(state, room.id) ? selectIncomingTurn(state) : undefined;
 }
 
+/** The replay of an emergency's turn does not count. */
 export function selectIsEmergencyAudible(state: RootState): boolean {
   const turn = selectAudibleTurn(state);
   return (
-    turn !== undefined && Object.values(state.talk.emergencyTurnIdByRoom).includes(turn.turnId)
+    turn !== undefined && selectPlayback(state)?.kind !== 'replay' && Object.values(state.talk.emergencyTurnIdByRoom).includes(turn.turnId)
   );
 }
 
