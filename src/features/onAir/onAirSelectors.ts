@@ -9,7 +9,7 @@ import {
   selectEnabledDevices,
 } from '../call/callSelectors';
 import { selectIsCheckRecording } from '../radioCheck/radioCheckSlice';
-import { selectTalkState, selectTalkStatus } from '../walkie/talkSlice';
+import { selectIsCapturedPress, selectTalkState, selectTalkStatus } from '../walkie/talkSlice';
 
 /**
  * - `sending`: a device is being sent.
@@ -19,6 +19,11 @@ import { selectTalkState, selectTalkStatus } from '../walkie/talkSlice';
 export type OnAirStatus = 'sending' | 'connecting' | 'interrupted' | 'muted';
 
 const TURN_DEVICES: Device[] = ['microphone'];
+
+/** Whether speech is being taken without the room's media connection. */
+function selectIsCapturing(state: RootState): boolean {
+  return selectIsCheckRecording(state) || selectIsCapturedPress(state);
+}
 
 /** Returns the room of the user's turn, or else their call or broadcast. A radio check has none. */
 export function selectOnAirRoom(state: RootState): Room | undefined {
@@ -32,14 +37,14 @@ export function selectOnAirRoom(state: RootState): Room | undefined {
 /** The devices that are sent to that room, or will be without another action by the user. */
 export function selectOnAirDevices(state: RootState): Device[] {
   const status = selectTalkStatus(state);
-  return status === 'starting' || status === 'transmitting' || selectIsCheckRecording(state)
+  return status === 'starting' || status === 'transmitting' || selectIsCapturing(state)
     ? TURN_DEVICES
     : selectEnabledDevices(state);
 }
 
 /** Returns `undefined` if the bar is hidden. It never depends on the screen. */
 export function selectOnAirStatus(state: RootState): OnAirStatus | undefined {
-  if (selectIsCheckRecording(state)) {
+  if (selectIsCapturing(state)) {
     return 'sending';
   }
   const devices = selectOnAirDevices(state);

@@ -61,6 +61,10 @@ const initialState: TalkSliceState = {
   pttToken: null,
 };
 
+function isTalkingIn(machine: TalkState, roomId: string): boolean {
+  return 'roomId' in machine && machine.roomId === roomId;
+}
+
 export const talkSlice = createSlice({
   name: 'talk',
   initialState,
@@ -128,16 +132,21 @@ export const talkSlice = createSlice({
         state.lastTurnByRoom = {};
         state.machine = getNextTalkState(state.machine, { type: 'disconnected' });
       })
+      .addCase(mediaDisconnected, (state, { payload: roomId }) => {
+        // Captured speech travels on the socket.
+        if (isTalkingIn(state.machine, roomId) && getActivePress(state.machine) !== 'captured') {
+          state.machine = getNextTalkState(state.machine, { type: 'disconnected' });
+        }
+      })
       // Leaving the room closes the media connection, which must not count as a disconnection.
-      .addMatcher(isAnyOf(listeningStarted, listeningStopped), (state, { payload: roomId }) => {
-        if ('roomId' in state.machine && state.machine.roomId !== roomId) {
+      .addCase(roomSwitchedOff, (state, { payload: roomId }) => {
+        if (isTalkingIn(state.machine, roomId)) {
           state.machine = getNextTalkState(state.machine, { type: 'released' });
         }
       })
-      .addMatcher(isAnyOf(roomSwitchedOff, mediaDisconnected), (state, action) => {
-        if ('roomId' in state.machine && state.machine.roomId === action.payload) {
-          const type = roomSwitchedOff.match(action) ? 'released' : 'disconnected';
-          state.machine = getNextTalkState(state.machine, { type });
+      .addMatcher(isAnyOf(listeningStarted, listeningStopped), (state, { payload: roomId }) => {
+        if ('roomId' in state.machine && state.machine.roomId !== roomId) {
+          state.machine = getNextTalkState(state.machine, { type: 'released' });
         }
       });
   },

@@ -11,6 +11,7 @@ import { Sheet } from '../../../components/Sheet';
 import { routeRequested } from '../../../navigation/navigationSlice';
 import { microphoneSwitched } from '../../call/callSlice';
 import { startScreenShare } from '../../call/callThunks';
+import { beginCapturedPress } from '../../walkie/listeners/capturedTurn';
 import { toggleTalk } from '../../walkie/talkThunks';
 import { OnAirLayout } from './OnAirLayout';
 
@@ -63,6 +64,16 @@ it.each([
   await advanceTime();
 
   expect(walkie.isSending()).toBe(false);
+});
+
+it('shows a headset press whose speech is captured while there is no connection', async () => {
+  const walkie = await createWalkieRuntime();
+  walkie.closeSocket();
+  walkie.store.dispatch(beginCapturedPress(Date.now()));
+
+  await renderLayout(walkie);
+
+  expect(screen.getByRole('link', { name: /^You’re on air\. Mic/ })).toBeVisible();
 });
 
 it('shows a camera and a screen that are sent while the microphone is off', async () => {
