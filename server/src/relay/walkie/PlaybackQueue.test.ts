@@ -105,6 +105,21 @@ it('resumes a turn after the emergency that interrupted it', () => {
   expect(listener.playedNumbers).toEqual(numbers.toSpliced(10, 0, ...emergencyNumbers));
 });
 
+it('reports the end of an announced turn that is stopped before its first frame', () => {
+  const { room } = queueTurn();
+  const grant = { turnId: 'next', speakerId: 'speaker', maxDurationMs: 10_000 };
+  room.startTurn({ ...grant, wakingListenerIds: ['listener'] });
+  room.connect('listener');
+  vi.advanceTimersByTime(2000);
+
+  room.setPlaybackGate('listener', { isOpen: false });
+
+  expect(room.listEvents('playbackEnded')).toMatchObject([
+    { turnId: 'turn-0', hasNext: true },
+    { turnId: 'next', hasNext: false },
+  ]);
+});
+
 describe('behind a closed gate', () => {
   function holdTurns(...turnOptions) {
     const room = new SimulatedWalkieRoom();
@@ -166,8 +181,9 @@ describe('behind a closed gate', () => {
     expect(listener.playedNumbers).toEqual(turns[0]);
   });
 
-  it('plays the turns on a new connection without a gate', () => {
+  it.each([0, 45_000])('plays a turn that has waited %d ms on a new connection', waitedMs => {
     const { room, turns } = holdTurns({});
+    vi.advanceTimersByTime(waitedMs);
 
     const listener = room.connect('listener');
     vi.advanceTimersByTime(2000);

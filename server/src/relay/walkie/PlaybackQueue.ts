@@ -37,6 +37,9 @@ export class PlaybackQueue {
   #unconfirmed: Entry[] = [];
   /** The entry that `pendingTurnChanged` last named to this connection. */
   #reportedEntry: Entry | undefined;
+  /** The entry that `hasNext` announced. The phone stays busy until it ends, even if it never starts. */
+  #announcedEntry: Entry | undefined;
+  #detachedAtMs = 0;
 
   constructor(
     private readonly context: Pick<WorkerContext, 'emit'>,
@@ -77,6 +80,9 @@ export class PlaybackQueue {
   }
 
   detach(): void {
+    if (this.#downlink) {
+      this.#detachedAtMs = performance.now();
+    }
     this.#downlink = undefined;
     this.#gate = undefined;
     this.#reportedEntry = undefined;
@@ -167,10 +173,10 @@ export class PlaybackQueue {
   }
 
   #hasExpired({ player, priority, waitingSinceMs }: Entry): boolean {
-    const waitedMs = performance.now() - waitingSinceMs;
-    return this.#downlink
-      ? waitedMs >= BACKLOG_TIMEOUT_MS && priority === 'normal' && player.audio.isComplete
-      : waitedMs >= CONNECT_TIMEOUT_MS;
+    const nowMs = performance.now();
+    const disconnectedMs = this.#downlink ? 0 : nowMs - Math.max(waitingSinceMs, this.#detachedAtMs);
+    const isBacklog = priority === 'normal' && player.audio.isComplete;
+    return disconnectedMs >= CONNECT_TIMEOUT_MS || (isBacklog && nowMs - waitingSinceMs >= BACKLOG_TIMEOUT_MS);
   }
 
   #discardExpiredEntries(): void {
@@ -225,16 +231,18 @@ export class PlaybackQueue {
 
   #stopEntry(entry: Entry, { isFinished }: { isFinished: boolean }): void {
     const { player, kind } = entry;
-    if (player.hasStarted) {
+    const [nextEntry] = this.#waiting;
+    const hasNext = isFinished && nextEntry?.kind === kind && this.#passesGate(nextEntry);
+    if (player.hasStarted || entry === this.#announcedEntry) {
       this.context.emit('playbackEnded', {
         ...this.#describeEntry(entry),
         isFinished,
         durationMs: player.audio.durationMs,
         deliveredMs: player.deliveredMs,
-        hasNext:
-          isFinished && this.#waiting[0]?.kind === kind && this.#passesGate(this.#waiting[0]),
+        hasNext,
       });
     }
+    this.#announcedEntry = hasNext ? nextEntry : undefined;
     player.pause();
     this.#current = undefined;
   }
