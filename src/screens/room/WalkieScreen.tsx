@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { type PropsWithChildren, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -33,6 +33,15 @@ const TALK_BAR_HEIGHT = 58;
 /** A small phone has less than this below an emergency banner and the on-air bar. */
 const MIN_HEIGHT_FOR_TOP_ROW = 470;
 
+/** Reads the inset itself, so that the appearance of a top bar does not render the whole screen. */
+function TopRow({ children }: PropsWithChildren) {
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const { top: topInset } = useSafeAreaInsets();
+  const hasSpace = width > height || height - topInset >= MIN_HEIGHT_FOR_TOP_ROW;
+  return hasSpace ? <View style={styles.topRow}>{children}</View> : null;
+}
+
 export function WalkieScreen() {
   const styles = useStyles();
   const room = useRoom();
@@ -48,10 +57,8 @@ export function WalkieScreen() {
   );
   const isCompact = height - (hasTalkBar ? TALK_BAR_HEIGHT : 0) < MIN_REGULAR_HEIGHT;
   const isTopRowShared = isCompact && !action;
-  const { top: topInset } = useSafeAreaInsets();
-  const hasTopRow = isLandscape || height - topInset >= MIN_HEIGHT_FOR_TOP_ROW;
-  const topRow = hasTopRow && (
-    <View style={styles.topRow}>
+  const topRow = (
+    <TopRow>
       {isCompact && action ? (
         <ChannelActions action={action} isCompact />
       ) : (
@@ -62,7 +69,7 @@ export function WalkieScreen() {
           onInvite={room.permissions.includes('invite') ? openInviteSheet : undefined}
         />
       )}
-    </View>
+    </TopRow>
   );
 
   useEffect(() => {
