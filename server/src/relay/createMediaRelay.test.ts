@@ -11,6 +11,7 @@ import { RelayClient } from '../../dev/RelayClient.js';
 import { connectWeriftClient } from '../../test/connectWeriftClient.js';
 import { relayWorkerExecArgv } from '../../test/relayWorkerExecArgv.js';
 import { createTestRelay, TestRelayRoom } from '../../test/TestRelayRoom.js';
+import { EXTENSION_URIS } from './transport/extensionUris.js';
 import { applyPublicAddress } from './transport/sdp.js';
 import { createWorkerSettings } from './workerSettings.js';
 
@@ -25,6 +26,15 @@ function createOffer(options = {}) {
   client.close();
   return offerSdp;
 }
+
+it('accepts the extension without which libwebrtc acknowledges no walkie audio', async () => {
+  const { roomId } = new TestRelayRoom(relay);
+  const extensionLine = `a=extmap:3 ${EXTENSION_URIS.transportSequence}\r\n`;
+
+  const answerSdp = await relay.connectPeer({ roomId, userId: 'a', offerSdp: createOffer() + extensionLine });
+
+  expect(answerSdp).toContain(extensionLine);
+});
 
 it.each([
   ['is empty', ''],

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { afterAll, describe, expect, it } from 'vitest';
+import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { joinWalkieRoom } from '../../../test/createWalkieRoom.js';
 import { createFirstRoomKey } from '../../../test/roomKeys.js';
+import { startServerProcess } from '../../../test/startServerProcess.js';
 import { startTestServer } from '../../../test/startTestServer.js';
 
 const POSITION = { lat: 43.77, lng: 11.25, accuracyM: 10 };
@@ -65,6 +66,20 @@ describe('an emergency', () => {
     await raiseEmergency();
 
     await expect.poll(findHostPush, { timeout: 10_000 }).toMatchObject({ isRinging: false });
+  });
+
+  it('is listed with its position after a crash of the server', { timeout: 90_000 }, async () => {
+    const serverProcess = await startServerProcess();
+    onTestFinished(() => serverProcess.stop());
+    const [host, sender] = await Promise.all([1, 2].map(() => serverProcess.createUser()));
+    const room = await host.createRoom({ members: [sender] });
+    const { body } = await sender.post(`/rooms/${room.id}/emergencies`).expect(201);
+    await sender.put(`/rooms/${room.id}/emergencies/${body.id}/position`, POSITION).expect(204);
+
+    await serverProcess.kill();
+    await serverProcess.restart();
+
+    expect(await listEmergencies(host)).toMatchObject([{ id: body.id, position: POSITION }]);
   });
 
   it('is listed for a member who joins later', async () => {
