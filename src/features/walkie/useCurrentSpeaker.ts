@@ -15,6 +15,7 @@ export interface CurrentSpeaker {
   direction: 'outgoing' | 'incoming';
   /** `false` for a turn that waits for another room, whose room is switched off, or whose speaker is blocked. */
   isAudible: boolean;
+  isBlocked?: boolean;
   /** Absent once the speaker has released the floor. */
   openTurn?: Turn;
 }
@@ -55,7 +56,8 @@ export function useCurrentSpeaker(roomId: string | undefined): CurrentSpeaker | 
   }
   const { speaker, turnId } = incomingTurn;
   const isReplay = playback?.turnId === turnId && playback.kind === 'replay';
-  const name = blockedUserIds.has(speaker.id) ? 'A blocked person' : speaker.displayName;
+  const isBlocked = blockedUserIds.has(speaker.id);
+  const name = isBlocked ? 'A blocked person' : speaker.displayName;
   return {
     profile: speaker,
     title: isReplay ? `Replaying ${speaker.displayName}` : `${name} is talking`,
@@ -63,5 +65,6 @@ export function useCurrentSpeaker(roomId: string | undefined): CurrentSpeaker | 
     tone: 'receive',
     direction: 'incoming',
     isAudible,
+    isBlocked,
   };
 }

@@ -12,7 +12,7 @@ export function BlockSheet({ user, isOpen, onClose }: SheetProps & { user: Profi
       isOpen={isOpen}
       onClose={onClose}
       title={`Block ${user.displayName}?`}
-      message="You won’t see their messages, reactions or questions, and direct talk and alerts end. Neither of you will see the other’s location. They won’t be told. You’ll still hear them live in rooms you share."
+      message="You won’t see their messages, reactions or questions, or hear their walkie turns or emergencies. Direct talk and alerts end. Neither of you will see the other’s location. They won’t be told. You’ll still hear them in calls and broadcasts."
       confirmLabel="Block"
       onConfirm={() => dispatch(blockUser(user))}
     />

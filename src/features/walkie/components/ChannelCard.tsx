@@ -81,7 +81,7 @@ function SpeakerDetail({
       : 'Nobody else is listening';
   }
   if (!speaker.isAudible) {
-    return 'You’ll hear it from the start';
+    return speaker.isBlocked ? 'You won’t hear them' : 'You’ll hear it from the start';
   }
   if (!speaker.openTurn) {
     return playbackKind === 'live' ? 'Finishing' : 'An earlier turn';
