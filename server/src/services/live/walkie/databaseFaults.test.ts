@@ -91,6 +91,18 @@ describe('during a database outage', () => {
       expect(await host.socket.listEvents('turn.granted')).toHaveLength(1);
     },
   );
+
+  it('plays no turn to a member whose ban was the last commit', async () => {
+    const { roomId, host, member } = await createWalkieRoom(server);
+    const userId = member.user.id;
+    const membership = await updateMembership(server.db, roomId, userId, { status: 'banned' });
+    await setDatabaseMode('offline');
+
+    publishMembershipChange(context, membership);
+    await host.startTalking();
+
+    expect(await context.relay.listQueuedTurnIds({ roomId, userId })).toEqual([]);
+  });
 });
 
 describe('after a database outage', () => {

@@ -82,7 +82,7 @@ export async function runFloorTask(
   });
 }
 
-/** Makes a mute or a ban act on the floor before `reloadAccess` has read it. */
+/** Makes a mute or a ban act on the floor and on playback before `reloadAccess` has read it. */
 export async function applyMembershipState(
   context: LiveContext,
   roomId: string,
@@ -94,6 +94,7 @@ export async function applyMembershipState(
     liveRoom.wakeableListeners = liveRoom.wakeableListeners?.filter(
       listener => listener.userId !== userId,
     );
+    context.relay.disconnectPeer({ roomId, userId });
   }
   const previousAccess = liveRoom?.accessByUser.get(userId);
   if (!liveRoom || !previousAccess) {
