@@ -13,7 +13,6 @@ import {
   selectWalkieRoomIds,
 } from '../../../features/base/mediaSession/mediaSessionSlice';
 import { RoomTheme } from '../../../features/base/rooms/RoomTheme';
-import { RecordingIndicator } from '../../../features/recordings/components/RecordingIndicator';
 import { CompactTalkButton } from '../../../features/walkie/components/CompactTalkButton';
 import { MissedTurnsButton } from '../../../features/walkie/components/MissedTurnsButton';
 import { chooseTalkRoom } from '../../../features/walkie/listeningThunks';
@@ -46,13 +45,6 @@ export function AudibleRoomCard({ room }: { room: Room }) {
       </View>
       <Card style={styles.card}>
         <RoomRow room={room} isInCard />
-        {room.recordingStartedAt ? (
-          <RecordingIndicator
-            startedAt={room.recordingStartedAt}
-            label="Being recorded"
-            style={styles.indicator}
-          />
-        ) : null}
         {isWalkie ? (
           <View style={styles.controls}>
             <View style={styles.talkButton}>
@@ -85,7 +77,6 @@ export function AudibleRoomCard({ room }: { room: Room }) {
 
 const useStyles = makeStyles(({ spacing }) => ({
   card: { gap: 0, paddingTop: spacing.xs },
-  indicator: { marginBottom: spacing.md },
   controls: { flexDirection: 'row', gap: spacing.sm },
   talkButton: { flex: 1 },
   // Beside the title, so that no row moves when it comes or goes.

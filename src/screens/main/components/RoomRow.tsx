@@ -78,6 +78,7 @@ export function RoomRow({ room, isInCard = false }: { room: Room; isInCard?: boo
             room={room}
             summary={`${describeRoomType(room)} · ${summary}`}
             hasSwitch={hasSwitch}
+            isRecorded={(isInCard || isOn) && Boolean(room.recordingStartedAt)}
           />
           <RoomRowNotice roomId={room.id} />
         </View>

@@ -14,10 +14,12 @@ interface Props {
   summary: string;
   /** A switch leaves no space for badges, so this line marks a live room and its missed turns. */
   hasSwitch: boolean;
+  /** Set only for a room whose audio the user is in. */
+  isRecorded: boolean;
 }
 
 /** The second line of a room's row. Its height never changes. */
-export function RoomRowStatus({ room, summary, hasSwitch }: Props) {
+export function RoomRowStatus({ room, summary, hasSwitch, isRecorded }: Props) {
   const speaker = useCurrentSpeaker(room.id);
   const missedCount = useAppSelector(state =>
     hasSwitch && selectWalkieRoomIds(state).includes(room.id)
@@ -38,6 +40,14 @@ export function RoomRowStatus({ room, summary, hasSwitch }: Props) {
           <>
             <Text variant="label" color="warning">
               {missedCount} missed
+            </Text>
+            {' · '}
+          </>
+        )}
+        {isRecorded && (
+          <>
+            <Text variant="label" color="error">
+              Being recorded
             </Text>
             {' · '}
           </>
