@@ -31,7 +31,11 @@ it('accepts the extension without which libwebrtc acknowledges no walkie audio',
   const { roomId } = new TestRelayRoom(relay);
   const extensionLine = `a=extmap:3 ${EXTENSION_URIS.transportSequence}\r\n`;
 
-  const answerSdp = await relay.connectPeer({ roomId, userId: 'a', offerSdp: createOffer() + extensionLine });
+  const answerSdp = await relay.connectPeer({
+    roomId,
+    userId: 'a',
+    offerSdp: createOffer() + extensionLine,
+  });
 
   expect(answerSdp).toContain(extensionLine);
 });

@@ -86,7 +86,14 @@ export function listUnheardTurns(
     .from(turnReceipts)
     .innerJoin(turns, eq(turns.id, turnReceipts.turnId))
     .innerJoin(users, eq(users.id, turns.speakerId))
-    .where(and(isUnheardBy(userId), gte(turnReceipts.createdAt, since), eq(turns.roomId, roomId), not(hasBlocked(userId, turns.speakerId))))
+    .where(
+      and(
+        isUnheardBy(userId),
+        gte(turnReceipts.createdAt, since),
+        eq(turns.roomId, roomId),
+        not(hasBlocked(userId, turns.speakerId)),
+      ),
+    )
     .orderBy(desc(turnReceipts.createdAt))
     .limit(limit);
 }

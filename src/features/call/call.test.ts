@@ -6,6 +6,7 @@ import { preferencesChanged } from '../base/preferences/preferencesSlice';
 import { selectActiveSpeakerId } from '../conference/conferenceSelectors';
 import { microphoneTestSwitched } from '../conference/conferenceSlice';
 import { startPodium } from '../podium/podiumThunks';
+import { talkInputReceived } from '../walkie/talkSlice';
 import {
   cameraFlipped,
   cameraPreviewOpened,
@@ -20,6 +21,14 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 describe('devices', () => {
+  it('keeps sending the microphone after a press of a talk button', async () => {
+    const call = await startCall();
+
+    await call.runActions(talkInputReceived({ type: 'pressed', press: 'button' }));
+
+    expect(call.listSentDevices()).toContain('microphone');
+  });
+
   it('closes every device on leaving', async () => {
     const call = await startCall();
     await call.runActions(startScreenShare());

@@ -106,7 +106,9 @@ export function selectAudibleTurn(state: RootState): IncomingTurn | undefined {
 export function selectIsEmergencyAudible(state: RootState): boolean {
   const turn = selectAudibleTurn(state);
   return (
-    turn !== undefined && selectPlayback(state)?.kind !== 'replay' && Object.values(state.talk.emergencyTurnIdByRoom).includes(turn.turnId)
+    turn !== undefined &&
+    selectPlayback(state)?.kind !== 'replay' &&
+    Object.values(state.talk.emergencyTurnIdByRoom).includes(turn.turnId)
   );
 }
 

@@ -174,9 +174,14 @@ export class PlaybackQueue {
 
   #hasExpired({ player, priority, waitingSinceMs }: Entry): boolean {
     const nowMs = performance.now();
-    const disconnectedMs = this.#downlink ? 0 : nowMs - Math.max(waitingSinceMs, this.#detachedAtMs);
+    const disconnectedMs = this.#downlink
+      ? 0
+      : nowMs - Math.max(waitingSinceMs, this.#detachedAtMs);
     const isBacklog = priority === 'normal' && player.audio.isComplete;
-    return disconnectedMs >= CONNECT_TIMEOUT_MS || (isBacklog && nowMs - waitingSinceMs >= BACKLOG_TIMEOUT_MS);
+    return (
+      disconnectedMs >= CONNECT_TIMEOUT_MS ||
+      (isBacklog && nowMs - waitingSinceMs >= BACKLOG_TIMEOUT_MS)
+    );
   }
 
   #discardExpiredEntries(): void {

@@ -28,7 +28,13 @@ export function EmergencyLayout({ children }: PropsWithChildren) {
               // Emergencies are stored, so one that fails to render would crash every launch.
               <ErrorBoundary
                 onError={crashReporter.reportError}
-                fallback={<EmergencyPill icon={Siren} title={`${latest.sender.displayName} needs help`} subtitle="The details can’t be shown" />}
+                fallback={
+                  <EmergencyPill
+                    icon={Siren}
+                    title={`${latest.sender.displayName} needs help`}
+                    subtitle="The details can’t be shown"
+                  />
+                }
               >
                 <EmergencyBanner latest={latest} emergencies={emergencies} />
               </ErrorBoundary>

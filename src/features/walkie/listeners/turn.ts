@@ -101,6 +101,13 @@ async function startSending(
   } while ((await pause(media.getSentPacketCount(roomId))) <= initialPacketCount);
 }
 
+/** During a call the walkie connections are closed, and the call's microphone must stay attached. */
+async function stopSending({ extra, getState }: ListenerApi): Promise<void> {
+  if (selectAudibleWalkieRoomId(getState())) {
+    await extra.media.stopSending();
+  }
+}
+
 /** The server ends the turn too, but its event may never arrive. */
 async function stopAtLimit(
   { delay, dispatch, getState }: ListenerApi,
@@ -125,7 +132,7 @@ async function runTalkState(
   floorClient: FloorClient,
   listenerApi: ListenerApi,
 ): Promise<void> {
-  const { media, services } = listenerApi.extra;
+  const { services } = listenerApi.extra;
   const isCaptured = getActivePress(state) === 'captured';
   switch (state.status) {
     case 'preparing':
@@ -150,9 +157,14 @@ async function runTalkState(
       if (state.outcome === 'ended') {
         await sendTail(listenerApi, state.roomId);
       }
-      return media.stopSending().finally(() => floorClient.releaseFloor(listenerApi, state.roomId));
+      return stopSending(listenerApi).finally(() =>
+        floorClient.releaseFloor(listenerApi, state.roomId),
+      );
     case 'idle':
-      await Promise.all([media.stopSending(), services.backgroundPushToTalk.endTransmission()]);
+      await Promise.all([
+        stopSending(listenerApi),
+        services.backgroundPushToTalk.endTransmission(),
+      ]);
   }
 }
 

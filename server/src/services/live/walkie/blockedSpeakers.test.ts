@@ -3,14 +3,22 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { createNumberedFrames } from '../../../../dev/opusFrames.js';
-import { createRange, createWalkieRoom, joinWalkieRoom } from '../../../../test/createWalkieRoom.js';
+import {
+  createRange,
+  createWalkieRoom,
+  joinWalkieRoom,
+} from '../../../../test/createWalkieRoom.js';
 import { startTestServer } from '../../../../test/startTestServer.js';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
 
 async function createRoomWithBlock(blockerFields) {
-  const { roomId, host: blocked, member: blocker } = await createWalkieRoom(server, { memberFields: blockerFields });
+  const {
+    roomId,
+    host: blocked,
+    member: blocker,
+  } = await createWalkieRoom(server, { memberFields: blockerFields });
   const bystanderUser = await server.createUser({ displayName: 'Jonas' });
   await bystanderUser.post(`/invites/${(await blocked.user.createInvite(roomId)).code}/accept`, {});
   const bystander = await joinWalkieRoom(bystanderUser, roomId);
@@ -40,7 +48,9 @@ describe("a blocked user's turn", () => {
 
     await joinWalkieRoom(blocker.user, roomId);
 
-    expect(await server.context.relay.listQueuedTurnIds({ roomId, userId: blocker.user.id })).toEqual([]);
+    expect(
+      await server.context.relay.listQueuedTurnIds({ roomId, userId: blocker.user.id }),
+    ).toEqual([]);
   });
 
   it("does not wake the blocker's phone", async () => {

@@ -4,7 +4,10 @@ import { findUser } from '../../../repositories/users.js';
 import { type Airtime, getAirtime, mergeAirtime } from '../../access/airtime.js';
 
 async function readAccount({ clock, db, liveRooms }: LiveContext, userId: string): Promise<void> {
-  const [storedUser, blockerIds] = await Promise.all([findUser(db, userId), listBlockerIds(db, userId)]);
+  const [storedUser, blockerIds] = await Promise.all([
+    findUser(db, userId),
+    listBlockerIds(db, userId),
+  ]);
   if (storedUser) {
     const now = clock.now();
     const cachedAirtime = getAirtime(liveRooms.accounts.get(userId) ?? storedUser, now);
