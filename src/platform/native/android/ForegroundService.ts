@@ -6,7 +6,7 @@ import type { CrashReporter } from '../../crashReporter';
 import type { Control, ServiceType, Spec } from '../../specs/NativeForegroundServiceAndroid';
 import { buildNotification, getServiceTypes, type ServiceState } from './serviceContent';
 
-/** Must equal `TASK_KEY` in ForegroundService.kt. */
+/** Must equal `TASK_KEY` in HeadlessTask.kt. */
 const TASK_KEY = 'ForegroundService';
 /** The server's heartbeat keeps the socket open. The alarm only finds one that has died silently. */
 export const KEEP_ALIVE_INTERVAL_MS = 60_000;
