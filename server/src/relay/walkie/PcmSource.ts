@@ -1,6 +1,7 @@
 import { Encoder } from '@evan/opus';
 
 import { MAX_PAUSE_LEVEL_DBOV } from '../transport/AudioUplink.js';
+import { GainControl } from './GainControl.js';
 import { PCM_BYTES_PER_MS, PCM_SAMPLE_RATE } from './pcmFormat.js';
 import { FRAME_DURATION_MS, type TurnAudio } from './TurnAudio.js';
 import type { TurnSource } from './TurnSource.js';
@@ -23,6 +24,7 @@ export class PcmSource implements TurnSource {
     sample_rate: PCM_SAMPLE_RATE,
     application: 'voip',
   });
+  readonly #gainControl = new GainControl();
   #audio: TurnAudio | undefined;
   /** Less than one frame. */
   #remainder = Buffer.alloc(0);
@@ -50,7 +52,7 @@ export class PcmSource implements TurnSource {
   }
 
   #appendFrame(pcm: Buffer): void {
-    const samples = new Int16Array(new Uint8Array(pcm).buffer);
+    const samples = this.#gainControl.amplifySamples(new Int16Array(new Uint8Array(pcm).buffer));
     this.#startedAtMs ??= performance.now();
     this.#audio?.append({
       payload: Buffer.from(this.#encoder.encode(samples)),
