@@ -4,7 +4,7 @@ import alarmSound from '../../../../assets/sounds/alarm.wav';
 import { type ListenerApi, listenToEvent } from '../../../app/listenToEvent';
 import type { RootState, StartListening } from '../../../app/redux';
 import { selectIsForeground } from '../../base/connection/connectionSlice';
-import { selectWalkieRoomIds } from '../../base/mediaSession/mediaSessionSlice';
+import { selectAudibleRoomId, selectWalkieRoomIds } from '../../base/mediaSession/mediaSessionSlice';
 import { selectRemainingMs } from '../../notifications/notificationSelectors';
 import { selectOnAirStatus } from '../../onAir/onAirSelectors';
 import { selectAudibleTurn, selectIsEmergencyAudible } from '../../walkie/playbackSelectors';
@@ -42,7 +42,8 @@ function canPlaySound({ extra, getState }: ListenerApi): boolean {
 }
 
 async function playAlarm({ condition, extra, getState }: ListenerApi): Promise<void> {
-  const sound = await extra.services.soundPlayer.loadSound(alarmSound);
+  const usage = selectAudibleRoomId(getState()) ? 'room' : 'ring';
+  const sound = await extra.services.soundPlayer.loadSound(alarmSound, usage);
   const endsAtMs = Date.now() + ALARM_DURATION_MS;
   let volume = selectAlarmVolume(getState());
   const hasVolumeChanged = () => selectAlarmVolume(getState()) !== volume;
