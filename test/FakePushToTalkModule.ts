@@ -47,6 +47,10 @@ export class FakePushToTalkModule {
     this.setCapturing(this.isCapturing && isEnabled);
   }
 
+  startCapture() {
+    this.setCapturing(this.isCaptureEnabled);
+  }
+
   async setSpeakerName(name: string | null) {
     this.speakerName = name;
     this.updateAudio();

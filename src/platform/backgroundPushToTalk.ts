@@ -20,6 +20,8 @@ export type BackgroundTalkEvent =
   | { type: 'transmissionEnded' }
   /** The user left the channel in the system's interface. */
   | { type: 'channelLeft' }
+  /** iOS refused to join the channel, as it always does in the background. */
+  | { type: 'joinFailed' }
   /** iOS launched the app with its channel still joined. */
   | { type: 'channelRestored'; roomId: string }
   /** A push announced a turn, and iOS has activated audio output for it. */
@@ -46,6 +48,11 @@ export interface BackgroundPushToTalk {
 
   /** Resolves when the microphone may be used, at once if the system started the transmission. */
   beginTransmission(): Promise<void>;
+  /**
+   * Begins a transmission that is captured, and reported as `transmissionStarted`, like a Lock
+   * Screen press. Requires `hasSystemTones`.
+   */
+  beginCapturedTransmission?(): Promise<void>;
   endTransmission(): Promise<void>;
   /** `true` while the system marks the start and end of a transmission with its own tones. */
   hasSystemTones(): boolean;

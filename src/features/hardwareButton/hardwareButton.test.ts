@@ -1,7 +1,11 @@
 import BleManager from 'react-native-ble-manager';
 
 import { createNativeEvent } from '../../../test/createNativeEvent';
+import { mockService } from '../../../test/createTestRuntime';
 import { createWalkieRuntime, TURN_LIMIT_MS } from '../../../test/createWalkieRuntime';
+import { ACTIVATION_DELAY_MS, FakePushToTalkModule } from '../../../test/FakePushToTalkModule';
+import { FakeWebSocket } from '../../../test/FakeWebSocket';
+import { IosPushToTalk } from '../../platform/native/ios/IosPushToTalk';
 import { RETRY_DELAY_MS } from '../../platform/native/talkButtons/bluetoothButtons';
 import { createTalkButtons } from '../../platform/native/talkButtons/createTalkButtons';
 import { TalkKeys } from '../../platform/native/talkButtons/TalkKeys';
@@ -48,7 +52,7 @@ afterEach(() => jest.clearAllTimers());
 
 /** Listens to a walkie room with `talkButton` paired and the screen off. */
 async function startWithButton(talkButton, options) {
-  const walkie = await createWalkieRuntime({ ...options, services: { talkButtons } });
+  const walkie = await createWalkieRuntime({ ...options, services: { ...options?.services, talkButtons } });
   walkie.store.dispatch(preferencesChanged({ talkButton }));
   walkie.store.dispatch(foregroundChanged(false));
   await advanceTime();
@@ -274,3 +278,40 @@ it.each([
     expect(walkie.floor.requestCount).toBe(expectedCount);
   },
 );
+
+describe('a Bluetooth button in the channel of a suspended iPhone', () => {
+  let system;
+  let walkie;
+
+  beforeEach(async () => {
+    system = new FakePushToTalkModule();
+    const backgroundPushToTalk = new IosPushToTalk(system, mockService(), mockService());
+    walkie = await startWithButton(BLUETOOTH_BUTTON, { services: { backgroundPushToTalk } });
+    await advanceTime(2000);
+  });
+
+  it('sends the speech of a press that ends before the socket opens', async () => {
+    await notifyValue(1);
+    await advanceTime(ACTIVATION_DELAY_MS);
+    system.emitEvent('audioCaptured', 'hello');
+    await notifyValue(0);
+
+    walkie.acceptSocket();
+    await advanceTime(1000);
+
+    expect(FakeWebSocket.getLatest().sentEvents).toContainEqual(
+      expect.objectContaining({ type: 'turn.audio', pcmBase64: 'hello' }),
+    );
+    expect(walkie.floor).toMatchObject({ requestCount: 1, openTurnId: undefined });
+  });
+
+  it('stops capturing when it disconnects during a press', async () => {
+    await notifyValue(1);
+    expect(system.isCapturing).toBe(true);
+
+    disconnectButton();
+    await advanceTime();
+
+    expect(system).toMatchObject({ isCapturing: false, isTransmitting: false });
+  });
+});

@@ -11,6 +11,7 @@ import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
 import { IosPushToTalk } from '../../platform/native/ios/IosPushToTalk';
 import { foregroundChanged } from '../base/connection/connectionSlice';
+import { audioSessionChanged, listeningStarted, listeningStopped } from '../base/mediaSession/mediaSessionSlice';
 
 const OTHER_TURN = { turnId: 'turn-9', speaker: { id: 'user-2', displayName: 'Maya' } };
 
@@ -82,6 +83,17 @@ describe('a Lock Screen press on a suspended iPhone', () => {
   it('continues the turn of an earlier press that is still unsent', async () => {
     void phone.system.speak(['first']).then(() => phone.system.speak(['second']));
     await connectAfter(3000);
+
+    expect(listSentChunks()).toEqual(['first', 'second']);
+  });
+
+  it('is sent when its activation ends an interruption from before the suspension', async () => {
+    phone.store.dispatch(audioSessionChanged({ type: 'interruptionStarted' }));
+
+    void phone.system.speak(['first', 'second']);
+    await advanceTime(ACTIVATION_DELAY_MS);
+    phone.store.dispatch(audioSessionChanged({ type: 'interruptionEnded' }));
+    await connectAfter(500);
 
     expect(listSentChunks()).toEqual(['first', 'second']);
   });
@@ -185,6 +197,20 @@ describe('an iPhone', () => {
     await advanceTime(ACTIVATION_DELAY_MS + 200);
 
     expect(phone.isSending()).toBe(true);
+  });
+
+  it('shows a notification when iOS refuses its channel in the background', async () => {
+    const phone = await createIphone();
+    phone.store.dispatch(listeningStopped());
+    await lockPhone(phone);
+    phone.system.requestJoin = async () => phone.system.emitEvent('joinFailed');
+
+    phone.store.dispatch(listeningStarted(testRoom.id));
+    await advanceTime(30_000);
+
+    expect(phone.showNotice.mock.calls).toEqual([
+      [`You’re not hearing ${testRoom.name}`, 'Tap to resume listening'],
+    ]);
   });
 
   it('holds a background task until its suspension is acknowledged', async () => {

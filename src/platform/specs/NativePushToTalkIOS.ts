@@ -43,6 +43,8 @@ export interface Spec extends TurboModule {
   /** Does nothing on iOS 16, where the buttons are always enabled. */
   setHeadsetButtonsEnabled(isEnabled: boolean): Promise<void>;
   setCaptureEnabled(isEnabled: boolean): void;
+  /** Captures the running transmission, if capture is enabled. */
+  startCapture(): void;
   setSpeakerName(name: string | null): Promise<void>;
 
   readonly onChannelEvent: CodegenTypes.EventEmitter<ChannelEvent>;

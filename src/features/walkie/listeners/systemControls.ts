@@ -55,6 +55,19 @@ function selectUnsavedToken(state: RootState): string | null | undefined {
     : undefined;
 }
 
+/** Without a channel, no turn wakes a suspended app. */
+function reportMissingChannel(): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { services }) => {
+    const room = selectAudibleWalkieRoom(getState());
+    if (room && !selectIsForeground(getState())) {
+      await services.notificationDisplay.showNotice(
+        `You’re not hearing ${room.name}`,
+        'Tap to resume listening',
+      );
+    }
+  };
+}
+
 function handleSystemEvent(event: BackgroundTalkEvent): AppThunk<unknown> {
   return (dispatch, getState, { services }) => {
     switch (event.type) {
@@ -80,6 +93,8 @@ function handleSystemEvent(event: BackgroundTalkEvent): AppThunk<unknown> {
         return dispatch(systemAudioChanged(event));
       case 'channelLeft':
         return dispatch(listeningStopped());
+      case 'joinFailed':
+        return dispatch(reportMissingChannel());
       case 'channelRestored':
         dispatch(resumeListening());
         return selectRoom(getState(), event.roomId)?.mode === 'walkie'

@@ -240,20 +240,24 @@ export function addFloorListeners(startListening: StartListening): void {
     effect: (_action, { dispatch }) => dispatch(endTouch()),
   });
 
-  for (const selectCause of [
-    selectAudibleWalkieRoomId,
-    (state: RootState) => state.mediaSession.isInterrupted,
-  ]) {
-    startListening({
-      predicate: matchChange(selectCause),
-      effect(_action, { dispatch, getOriginalState }) {
-        // A Lock Screen press that launches the app can precede the restoration of its room.
-        if (selectAudibleWalkieRoomId(getOriginalState())) {
-          dispatch(talkInputReceived({ type: 'released' }));
-        }
-      },
-    });
-  }
+  startListening({
+    predicate: matchChange(selectAudibleWalkieRoomId),
+    effect(_action, { dispatch, getOriginalState }) {
+      // A Lock Screen press that launches the app can precede the restoration of its room.
+      if (selectAudibleWalkieRoomId(getOriginalState())) {
+        dispatch(talkInputReceived({ type: 'released' }));
+      }
+    },
+  });
+
+  // A suspended iPhone learns of an interruption's end only when the next press activates audio.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      state.mediaSession.isInterrupted && !previousState.mediaSession.isInterrupted,
+    effect(_action, { dispatch }) {
+      dispatch(talkInputReceived({ type: 'released' }));
+    },
+  });
 
   // The prompt and the first capture happen on entering, so that the first press waits for neither.
   startListening({

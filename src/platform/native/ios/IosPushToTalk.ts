@@ -33,6 +33,7 @@ export class IosPushToTalk implements BackgroundPushToTalk {
   private isLeaveRequested = false;
   /** Between `beginTransmission` and `endTransmission`, with or without a channel. */
   private isAppTransmitting = false;
+  private isCaptureRequested = false;
   private speakerName: string | null = null;
   /** Set while iOS shows the speaker of a push instead of `speakerName`. */
   private pushedTurnTimer?: ReturnType<typeof setTimeout>;
@@ -96,6 +97,13 @@ export class IosPushToTalk implements BackgroundPushToTalk {
       transmitter.handleBeginFailure();
       throw error;
     }
+  }
+
+  beginCapturedTransmission(): Promise<void> {
+    this.isCaptureRequested = true;
+    return this.beginTransmission().finally(() => {
+      this.isCaptureRequested = false;
+    });
   }
 
   endTransmission(): Promise<void> {
@@ -188,11 +196,19 @@ export class IosPushToTalk implements BackgroundPushToTalk {
         }
         break;
       case 'joinFailed':
+        this.waiters.channel.rejectAll(new Error(`PushToTalk ${type}: ${detail}`));
+        this.events.emit({ type });
+        break;
       case 'leaveFailed':
         this.waiters.channel.rejectAll(new Error(`PushToTalk ${type}: ${detail}`));
         break;
       case 'appTransmissionBegan':
         this.transmitter.handleBegin('app');
+        if (this.isCaptureRequested) {
+          // The event comes first, because its listener enables capture.
+          this.events.emit({ type: 'transmissionStarted', capturedAtMs: Date.now() });
+          this.nativeModule.startCapture();
+        }
         break;
       case 'systemTransmissionBegan':
         this.transmitter.handleBegin('system');
