@@ -52,7 +52,10 @@ afterEach(() => jest.clearAllTimers());
 
 /** Listens to a walkie room with `talkButton` paired and the screen off. */
 async function startWithButton(talkButton, options) {
-  const walkie = await createWalkieRuntime({ ...options, services: { ...options?.services, talkButtons } });
+  const walkie = await createWalkieRuntime({
+    ...options,
+    services: { ...options?.services, talkButtons },
+  });
   walkie.store.dispatch(preferencesChanged({ talkButton }));
   walkie.store.dispatch(foregroundChanged(false));
   await advanceTime();

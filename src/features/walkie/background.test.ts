@@ -11,7 +11,11 @@ import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
 import { IosPushToTalk } from '../../platform/native/ios/IosPushToTalk';
 import { foregroundChanged } from '../base/connection/connectionSlice';
-import { audioSessionChanged, listeningStarted, listeningStopped } from '../base/mediaSession/mediaSessionSlice';
+import {
+  audioSessionChanged,
+  listeningStarted,
+  listeningStopped,
+} from '../base/mediaSession/mediaSessionSlice';
 
 const OTHER_TURN = { turnId: 'turn-9', speaker: { id: 'user-2', displayName: 'Maya' } };
 

@@ -4,7 +4,10 @@ import alarmSound from '../../../../assets/sounds/alarm.wav';
 import { type ListenerApi, listenToEvent } from '../../../app/listenToEvent';
 import type { RootState, StartListening } from '../../../app/redux';
 import { selectIsForeground } from '../../base/connection/connectionSlice';
-import { selectAudibleRoomId, selectWalkieRoomIds } from '../../base/mediaSession/mediaSessionSlice';
+import {
+  selectAudibleRoomId,
+  selectWalkieRoomIds,
+} from '../../base/mediaSession/mediaSessionSlice';
 import { selectRemainingMs } from '../../notifications/notificationSelectors';
 import { selectOnAirStatus } from '../../onAir/onAirSelectors';
 import { selectAudibleTurn, selectIsEmergencyAudible } from '../../walkie/playbackSelectors';
