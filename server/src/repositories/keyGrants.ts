@@ -7,7 +7,7 @@ import { keyGrants } from '../db/tables/encryption.js';
 import { meetPins, sitePlans, sitePoints } from '../db/tables/map.js';
 import type { GrantableItem } from '../schemas/encryption.js';
 
-const ITEM_SOURCES = {
+export const ITEM_SOURCES = {
   document: { table: stageDocuments, envelope: sql<string | null>`${stageDocuments.envelope}` },
   emergency: {
     table: emergencies,

@@ -2,11 +2,15 @@ import { sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { definePreparedQuery } from '../db/preparedQuery.js';
-import { stageDocuments } from '../db/tables/documents.js';
 import { keyEpochs, keyGrants, replacedKeys } from '../db/tables/encryption.js';
-import { meetPins } from '../db/tables/map.js';
 import { memberships, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
+import { ITEM_SOURCES } from './keyGrants.js';
+
+const grantableItemLists = Object.values(ITEM_SOURCES).map(
+  ({ table, envelope }) =>
+    sql`array(select (id, ${envelope}) from ${table} where room_id = rooms.id order by 1)`,
+);
 
 /** Covers every source of `RoomKeys`. It only detects changes, so the hash need not be secure. */
 const version = sql<string>`md5(concat(
@@ -21,8 +25,7 @@ const version = sql<string>`md5(concat(
     select (user_id, identity_key, last_read_sequence)
     from ${replacedKeys} where room_id = rooms.id order by 1
   ),
-  array(select (id, envelope) from ${stageDocuments} where room_id = rooms.id order by 1),
-  array(select (id, content ->> 'envelope') from ${meetPins} where room_id = rooms.id order by 1),
+  ${sql.join(grantableItemLists, sql`, `)},
   array(select (item_id, key_epoch) from ${keyGrants} where room_id = rooms.id order by 1)
 ))`;
 

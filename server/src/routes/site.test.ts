@@ -1,6 +1,6 @@
 import { afterAll, describe, expect, it } from 'vitest';
 
-import { createFirstRoomKey } from '../../test/roomKeys.js';
+import { createFirstRoomKey, getRoomKeys } from '../../test/roomKeys.js';
 import { startTestServer } from '../../test/startTestServer.js';
 import { uploadImage } from '../../test/uploadImage.js';
 import { updateMembership } from '../repositories/memberships.js';
@@ -146,5 +146,18 @@ describe('an encrypted room', () => {
 
     const { plan, points } = await getSite();
     expect(grantableItems).toMatchObject([{ id: plan.id }, { id: points[0].id }]);
+  });
+
+  it('synchronizes the room’s keys after a new point', async () => {
+    const { host, roomId, path } = await createRoom({ encrypted: true });
+    const content = await createFirstRoomKey(host, roomId);
+    const { version } = await getRoomKeys(host, roomId);
+    await host.post(`${path}/encrypted-site-points`, content).expect(201);
+
+    const { body } = await host.post('/sync', { keys: { [roomId]: { version, afterEpoch: 1 } } });
+
+    expect(body.keys).toMatchObject({
+      [roomId]: { grantableItems: [{ envelope: content.envelope }] },
+    });
   });
 });
