@@ -323,6 +323,17 @@ describe('a transcript', () => {
     await pollTurn(host).toMatchObject({ transcript: '500 Hz for 1 s' });
   });
 
+  it('gets no further attempt once the relay has lost the audio', async () => {
+    aiServer.interceptors.transcription = response => response.sendStatus(400);
+    const { roomId, host, turnId } = await createSpokenTurn({ ...premium, replayMinutes: 15 });
+    await pollTurn(host).toMatchObject({ transcriptState: 'failed' });
+    await server.context.roomRouter.runCommand('discardReplayTurns', roomId, [turnId]);
+
+    await server.runJob('transcribeTurn', { turnId });
+
+    expect(await findReplayTurn(server.db, turnId)).toMatchObject({ transcriptState: null });
+  });
+
   it.each([{ tier: 'pro' }, { tier: 'premium', aiEnabled: false }])(
     'is not made with %j',
     async settings => {

@@ -23,18 +23,16 @@ export const transcribeTurnJob = {
   maxAttempts: 9,
 };
 
+/** Returns `undefined` if the audio was only in memory, and a restart or the size limit dropped it. */
 async function readAudio(
   { roomRouter, storage }: ServerContext,
   { id, roomId, fileKey }: ReplayTurnRow,
-): Promise<Buffer> {
+): Promise<Buffer | undefined> {
   if (fileKey) {
     return readFile(getReplayFilePath(storage, fileKey));
   }
   const base64Audio = await roomRouter.runCommand('readMemoryTurn', roomId, id);
-  if (!base64Audio) {
-    throw new Error(`The relay no longer has turn ${id}`);
-  }
-  return Buffer.from(base64Audio, 'base64');
+  return base64Audio ? Buffer.from(base64Audio, 'base64') : undefined;
 }
 
 /** Writes nothing to disk. */
@@ -43,15 +41,18 @@ async function createTranscript(
   transcriber: Transcriber,
   turn: ReplayTurnRow,
   signal?: AbortSignal,
-): Promise<string> {
+): Promise<TranscriptFields> {
   const { db, relayWorkerExecArgv: execArgv } = context;
   const audio = await readAudio(context, turn);
+  if (!audio) {
+    return { transcriptState: null };
+  }
   const texts = [];
   for (const wav of await runAudioTask('splitTurn', { audio }, { execArgv, signal })) {
     await requireAiAccess(db, turn.roomId);
     texts.push(segmentTextSchema.parse(await transcriber.transcribeAudio(wav, signal)));
   }
-  return texts.join(' ').trim();
+  return { transcriptState: 'ready', transcript: texts.join(' ').trim() };
 }
 
 async function storeTranscript(
@@ -78,8 +79,8 @@ export async function transcribeTurn(
     return;
   }
   try {
-    const transcript = await createTranscript(context, transcriber, turn, signal);
-    await storeTranscript(context, turn, { transcriptState: 'ready', transcript });
+    const fields = await createTranscript(context, transcriber, turn, signal);
+    await storeTranscript(context, turn, fields);
   } catch (error) {
     signal?.throwIfAborted();
     await storeTranscript(context, turn, { transcriptState: 'failed' });
