@@ -36,6 +36,8 @@ const SEED_ROOMS = [
     icon: 'medical',
     mode: 'walkie',
     ownerTier: 'premium',
+    // A public room has no emergencies.
+    hidden: true,
   },
   {
     id: GATES_ROOM_ID,
@@ -44,6 +46,7 @@ const SEED_ROOMS = [
     icon: 'shield',
     mode: 'walkie',
     ownerTier: 'pro',
+    hidden: true,
   },
   {
     id: CONFERENCE_ROOM_ID,
@@ -82,9 +85,9 @@ export async function seedDatabase(context: LiveContext): Promise<void> {
       continue;
     }
     await insertRoom(db, {
+      hidden: false,
       ...room,
       ownerId: owner.id,
-      hidden: false,
       turnLimitSec: INPUT_LIMITS.turnLimitDefaultSec,
       createdAt: now,
     });
