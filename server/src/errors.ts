@@ -33,6 +33,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   not_in_call: 409,
   screen_in_use: 409,
   room_in_use: 409,
+  emergency_open: 409,
   not_live: 409,
   page_full: 409,
   poll_closed: 409,

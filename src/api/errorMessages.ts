@@ -11,6 +11,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   cancelled: 'Cancelled.',
   channel_busy: 'Someone is talking. Try again when they finish.',
   code_expired: 'That code has expired. Ask for a new one.',
+  emergency_open: 'Clear the emergency before you make the room public or change its mode.',
   empty_file: 'That file is empty.',
   event_ended: 'That event is already over.',
   export_not_configured: 'Signed exports aren’t set up on this server yet.',

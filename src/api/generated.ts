@@ -1658,6 +1658,7 @@ export type ErrorCode =
   | "not_in_call"
   | "screen_in_use"
   | "room_in_use"
+  | "emergency_open"
   | "not_live"
   | "page_full"
   | "poll_closed"

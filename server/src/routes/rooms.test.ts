@@ -162,6 +162,25 @@ describe('changing the mode', () => {
   });
 });
 
+describe('a room with an open emergency', () => {
+  async function updateRoom(update) {
+    const host = await server.createUser({ tier: 'pro' });
+    const room = await host.createRoom();
+    await host.post(`/rooms/${room.id}/emergencies`).expect(201);
+    return (await host.patch(`/rooms/${room.id}`, update)).body;
+  }
+
+  it.each([{ hidden: false }, { mode: 'podium' }])('refuses %o', async update => {
+    expect(await updateRoom(update)).toMatchObject({ error: { code: 'emergency_open' } });
+  });
+
+  it('accepts other changes', async () => {
+    const update = { name: 'Medics', hidden: true, mode: 'walkie' };
+
+    expect(await updateRoom(update)).toMatchObject(update);
+  });
+});
+
 describe('searching rooms', async () => {
   const host = await server.createUser();
   await host.createRoom({ name: 'Zoë’s Sunday Riders', hidden: false });

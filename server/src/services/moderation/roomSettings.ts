@@ -4,6 +4,7 @@ import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import type { RoomRow } from '../../db/tables/rooms.js';
 import { ApiError } from '../../errors.js';
+import { listRoomEmergencies } from '../../repositories/emergencies.js';
 import * as membershipRepository from '../../repositories/memberships.js';
 import * as roomRepository from '../../repositories/rooms.js';
 import type { RoomAccess } from '../../repositories/rooms.js';
@@ -29,6 +30,13 @@ async function requireModeChangeAllowed(
   requireCapacity({ room: { ...room, mode }, ownerTier }, occupancy);
   if (listenerIds.some(listenerId => listenerId !== membership.userId)) {
     throw new ApiError('room_in_use', `Other members are in the audio of room ${room.id}`);
+  }
+}
+
+/** Its exact position would reach strangers in a public room, and the listeners of a podium. */
+async function requireNoOpenEmergency(db: Database, roomId: string): Promise<void> {
+  if ((await listRoomEmergencies(db, roomId)).length > 0) {
+    throw new ApiError('emergency_open', `Room ${roomId} has an open emergency`);
   }
 }
 
@@ -72,6 +80,9 @@ export async function updateRoom(
       await shortenReplay(transaction, roomId, replayMinutes, now);
     }
     const mode = settings.mode ?? room.mode;
+    if (mode !== room.mode || (room.hidden && settings.hidden === false)) {
+      await requireNoOpenEmergency(transaction, roomId);
+    }
     if (mode !== room.mode) {
       await requireModeChangeAllowed(transaction, access, mode, listenerIds);
       await roomRepository.updateRoom(transaction, roomId, { state: 'idle' });
