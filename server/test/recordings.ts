@@ -7,7 +7,7 @@ import type { NewRoom } from '../src/schemas/rooms.js';
 import type { TestServer } from './startTestServer.js';
 import type { TestUser } from './TestUser.js';
 
-const POLL_INTERVAL_MS = 100;
+const MIN_POLL_INTERVAL_MS = 100;
 
 export function toRecordingPath({ roomId, recordingId }: RecordingKey): string {
   return `/rooms/${roomId}/recordings/${recordingId}`;
@@ -36,12 +36,14 @@ export async function waitForRecording(
   path: string,
   predicate = (recording: Recording) => recording.aiState !== 'pending',
 ): Promise<Recording> {
+  const startedAtMs = performance.now();
   for (;;) {
     const recording = (await user.get(path).expect(200)).body as Recording;
     if (predicate(recording)) {
       return recording;
     }
-    await sleep(POLL_INTERVAL_MS);
+    // The audio task has a low priority, so frequent requests would starve it on a busy machine.
+    await sleep(Math.max(MIN_POLL_INTERVAL_MS, (performance.now() - startedAtMs) / 10));
   }
 }
 

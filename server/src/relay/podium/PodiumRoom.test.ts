@@ -29,10 +29,10 @@ async function openRoom() {
   return { room, roomId: room.roomId, host, firstListener, secondListener };
 }
 
-/** Repeats one frame until the test ends, and returns it. */
+/** Repeats one frame for 60 s, the timeout of a test, and returns it. */
 function startSpeaking(client) {
   const [frame] = createNumberedFrames(1, 7);
-  void client.playFrames(Array(1000).fill(frame));
+  void client.playFrames(Array(3000).fill(frame));
   return frame;
 }
 
