@@ -64,6 +64,8 @@ test('invite entry', async ({ openPhone, server }) => {
   const phone = await openPhone(await server.createUser());
   await phone.getButton('Join').click();
   await captureScreen(phone, 'join-code');
+  await phone.getButton('Continue').click();
+  await captureState(phone, /^Enter an invite link/, 'join-invalid-code');
   await phone.getField('Invite link or code').fill('M9FWC-MH3MJ');
   await phone.getField('Invite link or code').press('Enter');
   await captureState(phone, /^We can’t find that invite/, 'join-unknown-code');

@@ -167,7 +167,7 @@ test('recordings that do not load', async ({ aiServer, openPhone, server }) => {
   );
   await expect(phone.getText(/^The audio didn’t load/)).toBeVisible();
   await phone.page.context().setOffline(true);
-  await expect(phone.getText(/^You’re offline/)).toBeVisible();
+  await expect(phone.getText('You’re offline. Reconnecting…')).toBeVisible();
   await captureScreen(phone, 'recording-offline');
 
   await host.delete(path).expect(204);

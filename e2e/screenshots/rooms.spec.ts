@@ -29,16 +29,11 @@ test('rooms list', async ({ openPhone, server, tcpProxy }) => {
   tcpProxy.setMode('offline');
   const phone = await openPhone(user, { serverUrl: tcpProxy.url });
   await captureState(phone, 'No connection', 'rooms-never-loaded');
-  await captureLoadingAndError(
-    phone,
-    url => url.pathname === '/rooms',
-    'rooms',
-    async () => {
-      tcpProxy.setMode('online');
-      await phone.page.reload();
-      await phone.getByRole('progressbar', 'Loading').waitFor();
-    },
-  );
+  await captureLoadingAndError(phone, '**/sync', 'rooms', async () => {
+    tcpProxy.setMode('online');
+    await phone.page.reload();
+    await phone.getByRole('progressbar', 'Loading').waitFor();
+  });
   await captureState(phone, /Start without me/, 'rooms');
 
   tcpProxy.setMode('offline');

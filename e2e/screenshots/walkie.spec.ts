@@ -80,7 +80,9 @@ test('walkie room', async ({ openPhone, proxyNetwork, server }) => {
 
   await phone.getButton('Back').click();
   await phone.openRoom('Sunday Riders');
-  await captureScreen(phone, 'walkie-not-listening');
+  await captureState(phone, 'You’re not listening', 'walkie-not-listening');
+  await phone.getButton('Start listening').click();
+  await captureState(phone, 'Hold to talk', 'walkie-second-room');
   participants.forEach(participant => participant.close());
 });
 
