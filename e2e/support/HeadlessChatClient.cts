@@ -1,44 +1,24 @@
-import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 
 import { HttpClient } from '../../src/api/HttpClient';
 import { RealtimeClient } from '../../src/api/RealtimeClient';
 import { getEventAction } from '../../src/api/serverEvents';
-import { blocksSlice } from '../../src/features/base/blocks/blocksSlice';
-import {
-  connectionLost,
-  connectionSlice,
-} from '../../src/features/base/connection/connectionSlice';
+import { rootReducer } from '../../src/app/rootReducer';
+import { connectionLost } from '../../src/features/base/connection/connectionSlice';
 import { addSynchronizationListener } from '../../src/features/base/connection/syncListeners';
-import { syncSlice } from '../../src/features/base/connection/syncSlice';
-import { encryptionSlice } from '../../src/features/base/encryption/encryptionSlice';
-import { roomsLoaded, roomsSlice } from '../../src/features/base/rooms/roomsSlice';
-import { accountSlice } from '../../src/features/base/session/accountSlice';
-import { usersSlice } from '../../src/features/base/users/usersSlice';
+import { roomsLoaded } from '../../src/features/base/rooms/roomsSlice';
 import { selectIsCacheLoaded, selectShownEntries } from '../../src/features/chat/chatSelectors';
-import { cacheLoaded, chatFocused, chatSlice } from '../../src/features/chat/chatSlice';
+import { cacheLoaded, chatFocused } from '../../src/features/chat/chatSlice';
 import { chatSyncPart } from '../../src/features/chat/chatSyncPart';
-import { draftChanged, draftsSlice } from '../../src/features/chat/draftsSlice';
+import { draftChanged } from '../../src/features/chat/draftsSlice';
 import { addOutboxListeners } from '../../src/features/chat/listeners/outboxListeners';
 import { addSyncListeners } from '../../src/features/chat/listeners/syncListeners';
 import { sendDraft } from '../../src/features/chat/messageThunks';
-import { outboxSlice, selectUnsentMessageCount } from '../../src/features/chat/outboxSlice';
-
-const CHAT_SLICES = [
-  accountSlice,
-  blocksSlice,
-  chatSlice,
-  connectionSlice,
-  draftsSlice,
-  encryptionSlice,
-  outboxSlice,
-  roomsSlice,
-  syncSlice,
-  usersSlice,
-];
+import { selectUnsentMessageCount } from '../../src/features/chat/outboxSlice';
 
 /** The app's own socket, outbox and resume code, without screens. It needs a global `WebSocket`. */
 export class HeadlessChatClient {
-  constructor(serverUrl, user, room, { slices = [], dependencies, services, addListeners } = {}) {
+  constructor(serverUrl, user, room, { dependencies, services, addListeners } = {}) {
     this.roomId = room.id;
     this.realtime = new RealtimeClient(serverUrl, {
       onEvent: event => this.store.dispatch(getEventAction(event.type)(event)),
@@ -57,7 +37,7 @@ export class HeadlessChatClient {
     addSyncListeners(listeners.startListening);
     addListeners?.(listeners.startListening);
     this.store = configureStore({
-      reducer: combineSlices(...CHAT_SLICES, ...slices),
+      reducer: rootReducer,
       preloadedState: { account: { user: { id: user.id } } },
       middleware: getDefaultMiddleware =>
         getDefaultMiddleware({

@@ -1,4 +1,3 @@
-import { api } from '../../src/api/generated';
 import { envelopeSource } from '../../src/app/envelopeSource';
 import { deriveContentKey, openEnvelope } from '../../src/crypto/envelope';
 import { Keyring } from '../../src/crypto/Keyring';
@@ -8,15 +7,12 @@ import { keySyncPart } from '../../src/features/base/encryption/keySyncPart';
 import { addEncryptionListeners } from '../../src/features/base/encryption/listeners';
 import { loadRoomKeys } from '../../src/features/base/encryption/roomKeyThunks';
 import { sendEncrypted } from '../../src/features/base/encryption/sendingThunks';
-import { sessionSlice } from '../../src/features/base/session/sessionSlice';
 import { userSyncPart } from '../../src/features/base/session/userSyncPart';
 import { selectMessages } from '../../src/features/chat/chatSelectors';
 import { chatSyncPart } from '../../src/features/chat/chatSyncPart';
 import { editMessage } from '../../src/features/chat/messageThunks';
 import { toReadableMap } from '../../src/features/map/lib/encryptedMap';
-import { mapSlice } from '../../src/features/map/mapSlice';
 import { sendPosition } from '../../src/features/map/mapThunks';
-import { documentSlice } from '../../src/features/podium/documents/documentSlice';
 import { nodeCryptography } from '../../test/nodeCryptography';
 import { HeadlessChatClient } from './HeadlessChatClient.cts';
 
@@ -30,7 +26,6 @@ export class HeadlessEncryptedClient extends HeadlessChatClient {
       setItem: async (key, value) => void keychain.set(key, value),
     };
     super(serverUrl, user, room, {
-      slices: [api, documentSlice, mapSlice, sessionSlice],
       dependencies: {
         envelopeSource,
         keyring,
