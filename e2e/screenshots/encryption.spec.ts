@@ -160,7 +160,7 @@ test('new readers, sending again and resetting keys', async ({ encryptedRoom, op
   const oldPhone = await startClient(member);
   const phone = await openChat(await openPhone(host));
   await expect.poll(() => oldPhone.getKeys().members.length).toBe(2);
-  await oldPhone.dropPin({ lat: -33.9536, lng: 115.0739, label: 'Bakery' });
+  await oldPhone.submitMeetPin({ lat: -33.9536, lng: 115.0739, label: 'Bakery' });
   oldPhone.realtime.stop();
   await phone.getText(/^Jonas can read/).waitFor();
   await captureScreen(phone, 'encryption-readers-empty');

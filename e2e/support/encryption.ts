@@ -62,7 +62,8 @@ export async function openSafetyNumber(phone, displayName) {
 }
 
 export async function readSafetyNumber(phone) {
-  await phone.getByRole('img', 'Safety number QR code').waitFor();
+  // The number's 10,400 hashes take seconds of CPU time without V8's optimizing compilers.
+  await phone.getByRole('img', 'Safety number QR code').waitFor({ timeout: 90_000 });
   return (await phone.page.getByTestId('safety-number').innerText()).split(/\s+/);
 }
 

@@ -16,7 +16,7 @@ const { HeadlessMediaClient } = createRequire(import.meta.url)(
 
 const SEED = Number(process.env.FAULT_SEED ?? 4821);
 const ROUND_COUNT = 30;
-const POLL_OPTIONS = { intervals: [5], timeout: 10_000 };
+const POLL_OPTIONS = { intervals: [5] };
 
 const roundArbitrary = fc.record({
   screenName: fc.constantFrom('Rooms', 'Live', 'Chat', 'Map', 'Engage', 'Settings'),
