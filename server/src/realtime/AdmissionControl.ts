@@ -2,28 +2,93 @@ import { performance } from 'node:perf_hooks';
 
 /** Under a second of work, so that an admitted phone never reaches a timeout. */
 export const MAX_PENDING_COUNT = 50;
+/** About as many phones as an instance admits within `QUEUE_TIMEOUT_MS`. */
+export const MAX_QUEUE_LENGTH = 1000;
+/** Leaves 3 s of the app's connect timeout to the network and the accept queue. */
+export const QUEUE_TIMEOUT_MS = 5000;
 /**
  * An idle event loop has emptied the accept queue. A synchronization that has not arrived by then
  * is on a slow link or went to another instance, and must not hold up other phones.
  */
 const SYNC_IDLE_TIMEOUT_MS = 20;
 const SYNC_TIMEOUT_MS = 10_000;
+const DEADLINE_CHECK_INTERVAL_MS = 20;
 /** The interval between the retries of two deferred phones. */
 const RETRY_INTERVAL_MS = 4;
 const MIN_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 30_000;
 
+interface Handshake {
+  /** Resolves with the user's id, or `undefined` if the socket has closed. Never rejects. */
+  acceptSocket(): Promise<string | undefined>;
+  deferSocket(retryAfterMs: number): void;
+}
+
 /**
  * Limits the phones that are connecting at once. Each counts from its handshake to the end of its
- * synchronization, which is never refused, so admitted phones finish before more are taken.
+ * synchronization, which is never refused, so admitted phones finish before more are taken. The
+ * next ones wait on their open socket, because their retries would take the time of a slow server.
  */
 export class AdmissionControl {
   #runningCount = 0;
   /** The users whose socket is ready and whose synchronization has not arrived. */
   readonly #deadlinesByUser = new Map<string, { timeMs: number; idleTimeMs: number }>();
+  /** The deadline of each waiting handshake, oldest first. */
+  readonly #queue = new Map<Handshake, number>();
+  #queueTimer: NodeJS.Timeout | undefined;
   #lastRetryAtMs = 0;
 
-  hasCapacity(): boolean {
+  queueHandshake(handshake: Handshake): void {
+    if (this.#queue.size < MAX_QUEUE_LENGTH) {
+      this.#queue.set(handshake, performance.now() + QUEUE_TIMEOUT_MS);
+      this.#processQueue();
+    } else {
+      handshake.deferSocket(this.#reserveRetryDelayMs());
+    }
+  }
+
+  async runSynchronization<Result>(
+    userId: string,
+    loadChanges: () => Promise<Result>,
+  ): Promise<Result> {
+    this.#deadlinesByUser.delete(userId);
+    this.#runningCount += 1;
+    try {
+      return await loadChanges();
+    } finally {
+      this.#runningCount -= 1;
+      this.#processQueue();
+    }
+  }
+
+  #processQueue(): void {
+    clearTimeout(this.#queueTimer);
+    for (const [handshake, deadlineMs] of this.#queue) {
+      if (this.#hasCapacity()) {
+        void this.#runHandshake(handshake);
+      } else if (performance.now() >= deadlineMs) {
+        handshake.deferSocket(this.#reserveRetryDelayMs());
+      } else {
+        this.#queueTimer = setTimeout(() => this.#processQueue(), DEADLINE_CHECK_INTERVAL_MS);
+        return;
+      }
+      this.#queue.delete(handshake);
+    }
+  }
+
+  async #runHandshake(handshake: Handshake): Promise<void> {
+    this.#runningCount += 1;
+    const userId = await handshake.acceptSocket();
+    this.#runningCount -= 1;
+    if (userId) {
+      this.#deadlinesByUser.set(userId, {
+        timeMs: performance.now() + SYNC_TIMEOUT_MS,
+        idleTimeMs: performance.nodeTiming.idleTime + SYNC_IDLE_TIMEOUT_MS,
+      });
+    }
+  }
+
+  #hasCapacity(): boolean {
     const nowMs = performance.now();
     const { idleTime } = performance.nodeTiming;
     for (const [userId, deadline] of this.#deadlinesByUser) {
@@ -35,36 +100,11 @@ export class AdmissionControl {
   }
 
   /** Gives each deferred phone a later time than the previous one, which spreads their retries. */
-  reserveRetryDelayMs(): number {
+  #reserveRetryDelayMs(): number {
     const nowMs = performance.now();
     const nextDelayMs = this.#lastRetryAtMs + RETRY_INTERVAL_MS - nowMs;
     const delayMs = Math.min(Math.max(nextDelayMs, MIN_RETRY_DELAY_MS), MAX_RETRY_DELAY_MS);
     this.#lastRetryAtMs = nowMs + delayMs;
     return Math.round(delayMs);
-  }
-
-  /** `acceptConnection` resolves with the user's id, or `undefined` if the socket has closed. */
-  async runHandshake(acceptConnection: () => Promise<string | undefined>): Promise<void> {
-    const userId = await this.#runTask(acceptConnection);
-    if (userId) {
-      this.#deadlinesByUser.set(userId, {
-        timeMs: performance.now() + SYNC_TIMEOUT_MS,
-        idleTimeMs: performance.nodeTiming.idleTime + SYNC_IDLE_TIMEOUT_MS,
-      });
-    }
-  }
-
-  runSynchronization<Result>(userId: string, loadChanges: () => Promise<Result>): Promise<Result> {
-    this.#deadlinesByUser.delete(userId);
-    return this.#runTask(loadChanges);
-  }
-
-  async #runTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    this.#runningCount += 1;
-    try {
-      return await task();
-    } finally {
-      this.#runningCount -= 1;
-    }
   }
 }

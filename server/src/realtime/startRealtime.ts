@@ -37,6 +37,7 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
   function registerConnection(userId: string, socket: WebSocket, request: IncomingMessage): void {
     hub.addConnection(userId, { socket, transport: request.socket });
     tokensBySocket.set(socket, getToken(request));
+    startHeartbeat(socket);
     socket.on('message', (frame: Buffer) => {
       if (socket.readyState === WebSocket.OPEN) {
         void dispatcher.dispatchFrame(userId, frame.toString());
@@ -49,15 +50,25 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
   }
 
   // The token is checked after the upgrade, because a WebSocket client cannot read an HTTP status.
-  async function acceptConnection(socket: WebSocket, request: IncomingMessage) {
-    const userId = await authenticateToken(context, getToken(request));
-    if (socket.readyState !== WebSocket.OPEN) {
+  async function acceptSocket(socket: WebSocket, request: IncomingMessage) {
+    socket.pause();
+    try {
+      const userId = await authenticateToken(context, getToken(request));
+      if (socket.readyState !== WebSocket.OPEN) {
+        return undefined;
+      }
+      lease.requireDatabase();
+      registerConnection(userId, socket, request);
+      await synchronizeConnection(context, userId, socket);
+      return userId;
+    } catch (error) {
+      if (!closeIfSignedOut(context, socket, error)) {
+        socket.terminate();
+      }
       return undefined;
+    } finally {
+      socket.resume();
     }
-    lease.requireDatabase();
-    registerConnection(userId, socket, request);
-    await synchronizeConnection(context, userId, socket);
-    return userId;
   }
 
   function terminateSockets(): void {
@@ -69,20 +80,10 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
 
   socketServer.on('connection', (socket, request) => {
     socket.on('error', error => logger.debug({ err: error }, 'WebSocket protocol error'));
-    if (!admission.hasCapacity()) {
-      deferSocket(socket, admission.reserveRetryDelayMs());
-      return;
-    }
-    startHeartbeat(socket);
-    socket.pause();
-    void admission
-      .runHandshake(() => acceptConnection(socket, request))
-      .catch((error: unknown) => {
-        if (!closeIfSignedOut(context, socket, error)) {
-          socket.terminate();
-        }
-      })
-      .finally(() => socket.resume());
+    admission.queueHandshake({
+      acceptSocket: () => acceptSocket(socket, request),
+      deferSocket: retryAfterMs => deferSocket(socket, retryAfterMs),
+    });
   });
 
   return async () => {
