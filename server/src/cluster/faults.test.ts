@@ -19,6 +19,7 @@ import { enqueueJob } from '../repositories/jobQueue.js';
 import { updateMembership } from '../repositories/memberships.js';
 import { lockRoom } from '../repositories/rooms.js';
 import { deleteStoredFilesJob } from '../services/files/files.js';
+import { startNotificationDelivery } from '../services/notifications/outbox.js';
 import { DATABASE_OUTAGE_TIMEOUT_MS } from './timeouts.js';
 
 const WRITER_COUNT = 5;
@@ -154,6 +155,20 @@ describe('a database outage', () => {
     const reply = await member.socket.request({ ...event, roomId });
 
     expect(reply.error.code).toBe('service_unavailable');
+  });
+
+  it('pauses notification delivery instead of logging its failures', async () => {
+    await setDatabaseMode('offline');
+    const logger = { error: vi.fn() };
+    vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+    const stopDelivery = startNotificationDelivery({ ...server.context, logger });
+
+    vi.advanceTimersToNextTimer();
+    const stopped = stopDelivery();
+    vi.useRealTimers();
+    await stopped;
+
+    expect(logger.error).not.toHaveBeenCalled();
   });
 
   it('does not interrupt a turn', async () => {

@@ -173,9 +173,11 @@ export function startNotificationDelivery(context: ServerContext): () => Promise
   }
 
   const timer = setInterval(() => {
-    activePoll ??= drainOutbox()
-      .catch((error: unknown) => context.logger.error({ err: error }, 'Outbox poll failed'))
-      .finally(() => (activePoll = undefined));
+    if (context.lease.hasDatabase) {
+      activePoll ??= drainOutbox()
+        .catch((error: unknown) => context.logger.error({ err: error }, 'Outbox poll failed'))
+        .finally(() => (activePoll = undefined));
+    }
   }, POLL_INTERVAL_MS);
 
   return async () => {
