@@ -1,7 +1,7 @@
 import type { LiveContext } from '../../context.js';
 import { finishRecording } from '../recordings/capture.js';
 import { queueRoomTask } from './base/openRooms.js';
-import { publishRoomState } from './base/presence.js';
+import { resendRoomState } from './base/presence.js';
 import { subscribeToCallEvents } from './call/subscribeToCallEvents.js';
 import { endIdleSession } from './idleSessions.js';
 import { applyMembership, disconnectPeer, markPeerConnected } from './participants.js';
@@ -15,10 +15,10 @@ import { subscribeToPlaybackEvents } from './walkie/subscribeToPlaybackEvents.js
 function subscribeToDomainEvents(context: LiveContext): void {
   const { domainEvents, liveRooms, logger } = context;
 
-  domainEvents.on('userConnected', (_userId, roomIds) => {
+  domainEvents.on('userConnected', (userId, roomIds) => {
     roomIds
-      .filter(roomId => liveRooms.rooms.has(roomId))
-      .forEach(roomId => publishRoomState(context, roomId));
+      .flatMap(roomId => liveRooms.rooms.get(roomId) ?? [])
+      .forEach(liveRoom => resendRoomState(context, liveRoom, userId));
   });
   domainEvents.on('userDisconnected', userId => {
     const { floorRoomIdByUser, roomIdsByUser } = liveRooms;

@@ -53,6 +53,8 @@ interface BaseLiveRoom {
   roomId: string;
   /** Keyed by user id. */
   peers: Map<string, LivePeer>;
+  /** The listeners in the last `room.state`. Unset while the next is stored, or if that failed. */
+  publishedListenerIds?: string[];
   /** The recording that the relay is writing. */
   recordingId?: string;
   cancelIdleTimer?: CancelTimer;

@@ -6,7 +6,7 @@ import {
 import { updateListenerCount } from '../../../repositories/presence.js';
 import type { ServerEventOf } from '../../../schemas/events.js';
 import type { OpenTurn } from '../../../schemas/turns.js';
-import type { Floor } from './LiveRooms.js';
+import type { Floor, LiveRoom } from './LiveRooms.js';
 
 const STATE_EVENT_INTERVAL_MS = 200;
 const PODIUM_STATE_EVENT_INTERVAL_MS = 2000;
@@ -56,25 +56,40 @@ export async function listListenerIds(
   return [...listenerIds];
 }
 
-async function sendRoomState(context: LiveContext, roomId: string): Promise<void> {
-  const listenerIds = await listListenerIds(context, roomId);
-  const { instanceId } = context.lease;
-  const state = await updateListenerCount(context.db, roomId, listenerIds.length, instanceId);
-  if (!state) {
-    return;
-  }
-  // Read after the last await, so that this event never contradicts an earlier turn event.
-  const liveRoom = context.liveRooms.rooms.get(roomId);
-  const floor = liveRoom?.mode === 'walkie' ? liveRoom.floor : undefined;
-  const event: ServerEventOf<'room.state'> = {
+function createStateEvent(
+  { clock, liveRooms }: LiveContext,
+  roomId: string,
+  state: ServerEventOf<'room.state'>['state'],
+  listenerIds: string[],
+): ServerEventOf<'room.state'> {
+  const floor = liveRooms.findWalkie(roomId)?.floor;
+  return {
     type: 'room.state',
     roomId,
     state,
     listenerCount: listenerIds.length,
-    listenerIds: liveRoom?.mode === 'podium' ? [] : listenerIds,
-    turn: floor ? toOpenTurn(floor, context.clock.now()) : null,
+    listenerIds: liveRooms.findPodium(roomId) ? [] : listenerIds,
+    turn: floor ? toOpenTurn(floor, clock.now()) : null,
   };
-  context.hub.sendToRoom(roomId, event);
+}
+
+function setPublishedListeners({ liveRooms }: LiveContext, roomId: string, listenerIds: string[] | undefined): void {
+  const liveRoom = liveRooms.rooms.get(roomId);
+  if (liveRoom) {
+    liveRoom.publishedListenerIds = listenerIds;
+  }
+}
+
+async function sendRoomState(context: LiveContext, roomId: string): Promise<void> {
+  setPublishedListeners(context, roomId, undefined);
+  const listenerIds = await listListenerIds(context, roomId);
+  const { instanceId } = context.lease;
+  const state = await updateListenerCount(context.db, roomId, listenerIds.length, instanceId);
+  if (state) {
+    setPublishedListeners(context, roomId, listenerIds);
+    // Created after the last await, so that it never contradicts an earlier turn event.
+    context.hub.sendToRoom(roomId, createStateEvent(context, roomId, state, listenerIds));
+  }
 }
 
 /** Stores the room's listener count and sends `room.state` to its members. Coalesced. */
@@ -84,4 +99,15 @@ export function publishRoomState(context: LiveContext, roomId: string): void {
   context.coalescer.schedule(`roomState:${roomId}`, intervalMs, () =>
     sendRoomState(context, roomId),
   );
+}
+
+/** For a member who has connected. Only the database has the state of a podium. */
+export function resendRoomState(context: LiveContext, liveRoom: LiveRoom, userId: string): void {
+  const { roomId, mode, publishedListenerIds: listenerIds } = liveRoom;
+  if (listenerIds && mode !== 'podium') {
+    const state = listenerIds.length > 0 ? 'live' : 'idle';
+    context.hub.sendToUser(userId, createStateEvent(context, roomId, state, listenerIds));
+  } else {
+    publishRoomState(context, roomId);
+  }
 }

@@ -88,6 +88,21 @@ describe('the floor', () => {
     });
   });
 
+  it('sends the room state only to the member who has connected', async () => {
+    const [host, member] = await Promise.all([server.createUser(), server.createUser()]);
+    const { id: roomId } = await host.createRoom({ members: [member] });
+    const { socket: hostSocket } = await joinWalkieRoom(host, roomId);
+    await expect
+      .poll(() => server.context.liveRooms.rooms.get(roomId).publishedListenerIds)
+      .toEqual([host.id]);
+    const previousEvents = await hostSocket.listEvents('room.state');
+
+    const event = await (await member.connect()).waitForEvent('room.state');
+
+    expect(event).toMatchObject({ state: 'live', listenerIds: [host.id] });
+    expect(await hostSocket.listEvents('room.state')).toEqual(previousEvents);
+  });
+
   it.each([
     ['muted', 'mute', undefined],
     ['listener', 'role', 'listener'],
