@@ -1,11 +1,12 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { definePreparedQuery } from '../db/preparedQuery.js';
 import { blocks } from '../db/tables/blocks.js';
-import { chatEvents } from '../db/tables/messages.js';
+import { chatEvents, messages } from '../db/tables/messages.js';
 import { memberships, rooms } from '../db/tables/rooms.js';
 import type { ChatSync } from '../schemas/messages.js';
+import { type MessageDetails, type MessageJson, parseMessageJson, selectMessageJson } from './messageJson.js';
 import { isUnreadMention, RECENT_MESSAGE_COUNT, selectNewestMessages } from './newestMessages.js';
 import { isRoomNotDeleted } from './rooms.js';
 
@@ -27,33 +28,47 @@ const readPositions = sql<ChatSync['readPositions']>`to_json(array(
 
 const missedEventCount = sql`${rooms.lastEventId} - cursors.event_id`;
 
-const changedIds = sql<string[] | null>`case
-  when ${missedEventCount} between 0 and ${sql.raw(String(MAX_RESUME_CHANGE_COUNT))} then (
-    select coalesce(json_agg(distinct message_id) filter (where message_id is not null), '[]')
-    from ${chatEvents} event left join unnest(event.message_ids) message_id on true
-    where event.room_id = ${rooms.id} and event.event_id > cursors.event_id
-    having count(distinct event.event_id) = ${missedEventCount}
-  )
-end`;
+const maxChangeCount = sql.raw(String(MAX_RESUME_CHANGE_COUNT));
 
-const queryChatStates = definePreparedQuery('list_chat_states', db =>
-  db
-    .select({
-      roomId: rooms.id,
-      eventId: rooms.lastEventId,
-      lastReadSequence: memberships.lastReadSequence,
-      readPositions,
-      changedIds,
-    })
-    .from(memberships)
-    .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), isRoomNotDeleted))
-    .innerJoin(
-      sql`unnest(${sql.placeholder('roomIds')}::uuid[], ${sql.placeholder('eventIds')}::int[])
-        with ordinality cursors (room_id, event_id, position)`,
-      sql`cursors.room_id = ${rooms.id}`,
-    )
-    .where(isActiveViewer)
-    .orderBy(sql`cursors.position`),
+/** Has no row if the log cannot cover the missed events. */
+const changes = sql`lateral (
+  select coalesce(array_agg(distinct message_id) filter (where message_id is not null), '{}') as ids
+  from ${chatEvents} event left join unnest(event.message_ids) message_id on true
+  where ${missedEventCount} <= ${maxChangeCount}
+    and event.room_id = ${rooms.id} and event.event_id > cursors.event_id
+  having count(distinct event.event_id) = ${missedEventCount}
+) changes`;
+
+function defineStateQuery(name: string, cursors: SQL, changedMessages: SQL<MessageJson[] | null>) {
+  return definePreparedQuery(name, db =>
+    db
+      .select({
+        roomId: rooms.id,
+        eventId: rooms.lastEventId,
+        lastReadSequence: memberships.lastReadSequence,
+        readPositions,
+        changedIds: sql<string[] | null>`to_json(changes.ids)`,
+        changedMessages,
+      })
+      .from(memberships)
+      .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), isRoomNotDeleted))
+      .innerJoin(sql`${cursors} cursors (room_id, event_id, position)`, sql`cursors.room_id = ${rooms.id}`)
+      .leftJoin(changes, sql`cardinality(changes.ids) <= ${maxChangeCount}`)
+      .where(isActiveViewer)
+      .orderBy(sql`cursors.position`),
+  );
+}
+
+const queryChatStates = defineStateQuery('list_chat_states', sql`unnest(${sql.placeholder('roomIds')}::uuid[], ${sql.placeholder('eventIds')}::int[])
+    with ordinality`, sql`null`);
+
+const queryChatChanges = defineStateQuery(
+  'find_chat_changes',
+  sql`(values (${sql.placeholder('roomId')}::uuid, ${sql.placeholder('lastEventId')}::int, 1))`,
+  sql`to_json(array(
+    select ${selectMessageJson(sql.placeholder('userId'))} from ${messages}
+    where ${messages.id} = any(changes.ids) order by ${messages.sequence}
+  ))`,
 );
 
 export interface ChatState extends Pick<
@@ -61,7 +76,10 @@ export interface ChatState extends Pick<
   'eventId' | 'lastReadSequence' | 'readPositions'
 > {
   roomId: string;
-  /** The messages that changed after the cursor. null if the log cannot cover that range. */
+  /**
+   * The messages that changed after the cursor. null if the log cannot cover that range, or a
+   * snapshot would be smaller.
+   */
   changedIds: string[] | null;
 }
 
@@ -74,6 +92,17 @@ export function listChatStates(
   const roomIds = cursors.map(cursor => cursor.roomId);
   const eventIds = cursors.map(cursor => cursor.lastEventId);
   return queryChatStates(db, { userId, roomIds, eventIds });
+}
+
+/** Like `listChatStates` for one room, with the messages of `changedIds` from the same statement. */
+export async function findChatChanges(
+  db: Database,
+  userId: string,
+  roomId: string,
+  lastEventId: number | null,
+): Promise<{ state: ChatState; rows: MessageDetails[] } | undefined> {
+  const [state] = await queryChatChanges(db, { userId, roomId, lastEventId });
+  return state && { state, rows: (state.changedMessages ?? []).map(parseMessageJson) };
 }
 
 const isNotBlocked = sql`not exists (

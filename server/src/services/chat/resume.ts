@@ -2,9 +2,9 @@ import type { ServerContext } from '../../context.js';
 import { hashContent } from '../../lib/hash.js';
 import {
   type ChatState,
+  findChatChanges,
   listChatPreviews,
   listChatStates,
-  MAX_RESUME_CHANGE_COUNT,
 } from '../../repositories/chatStates.js';
 import { listDetailsByIds, listSnapshotDetails } from '../../repositories/messageDetails.js';
 import type { MessageDetails } from '../../repositories/messageJson.js';
@@ -24,11 +24,6 @@ type SyncEntry = [roomId: string, sync: ChatSync];
 function createEmptySync({ eventId, lastReadSequence, readPositions }: ChatState): ChatSync {
   const content = { snapshotStartSequence: null, messages: [], removals: [] };
   return { ...content, eventId, lastReadSequence, readPositions };
-}
-
-/** Returns `undefined` when the log cannot cover the range, or a snapshot would be smaller. */
-function getResumableIds({ changedIds }: ChatState): string[] | undefined {
-  return changedIds && changedIds.length <= MAX_RESUME_CHANGE_COUNT ? changedIds : undefined;
 }
 
 function createChanges(state: ChatState, rows: MessageDetails[], now: Date): ChatSync {
@@ -62,11 +57,11 @@ async function loadHistories(
   userId: string,
   states: ChatState[],
 ): Promise<SyncEntry[]> {
-  const changedIds = states.flatMap(state => getResumableIds(state) ?? []);
+  const changedIds = states.flatMap(state => state.changedIds ?? []);
   const rows = await listDetailsByIds(context.db, userId, changedIds);
   const entries: SyncEntry[] = [];
   for (const state of states) {
-    const sync = getResumableIds(state)
+    const sync = state.changedIds
       ? createChanges(state, rows, context.clock.now())
       : await loadSnapshot(context, userId, state);
     entries.push([state.roomId, sync]);
@@ -105,10 +100,12 @@ export async function syncChat(
   roomId: string,
   lastEventId: number | null = null,
 ): Promise<ChatSync> {
-  const states = await listChatStates(context.db, userId, [{ roomId, lastEventId }]);
-  const sync = new Map(await loadHistories(context, userId, states)).get(roomId);
-  if (sync) {
-    return sync;
+  const changes = await findChatChanges(context.db, userId, roomId, lastEventId);
+  if (changes) {
+    const { state, rows } = changes;
+    return state.changedIds
+      ? createChanges(state, rows, context.clock.now())
+      : loadSnapshot(context, userId, state);
   }
   // Throws the denial, unless the user has been admitted since the first query.
   await requirePermission(context.db, userId, roomId, 'view');
@@ -140,7 +137,7 @@ export async function syncChats(
   const previewStates: ChatState[] = [];
   let messageCount = 0;
   for (const state of states.filter(hasChanged)) {
-    const changeCount = getResumableIds(state)?.length ?? RECENT_MESSAGE_COUNT;
+    const changeCount = state.changedIds?.length ?? RECENT_MESSAGE_COUNT;
     if (histories.has(state.roomId) && messageCount + changeCount <= MAX_SYNC_MESSAGE_COUNT) {
       messageCount += changeCount;
       historyStates.push(state);
