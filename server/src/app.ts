@@ -1,3 +1,5 @@
+import { constants as zlib } from 'node:zlib';
+
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type Request, type RequestHandler, type Response } from 'express';
@@ -12,6 +14,12 @@ import { createRouter } from './routes/createRouter.js';
 import { createErrorHandler } from './routes/errorHandler.js';
 import { operations } from './routes/index.js';
 import { MAX_PAYLOAD_BYTES } from './schemas/limits.js';
+
+/** The defaults take 2 to 5 times the CPU time, for JSON that is 4 to 13% smaller. */
+const COMPRESSION_LEVELS = {
+  level: zlib.Z_BEST_SPEED,
+  brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
+};
 
 function getRoutePattern(request: Request): string {
   return (request.route as { path: string } | undefined)?.path ?? 'No route';
@@ -61,7 +69,7 @@ export function createApp(context: ServerContext): Express {
     context.lease.requireDatabase();
     next();
   });
-  app.use(compression({ filter: isCompressible }));
+  app.use(compression({ ...COMPRESSION_LEVELS, filter: isCompressible }));
   app.use(express.json({ limit: MAX_PAYLOAD_BYTES }));
   app.use(createRouter(context, operations));
   app.use(createPageRouter(context));
