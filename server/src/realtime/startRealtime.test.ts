@@ -4,7 +4,12 @@ import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { startTestServer } from '../../test/startTestServer.js';
 import { TestSocket } from '../../test/TestSocket.js';
-import { AdmissionControl, MAX_PENDING_COUNT, MAX_QUEUE_LENGTH, QUEUE_TIMEOUT_MS } from './AdmissionControl.js';
+import {
+  AdmissionControl,
+  MAX_PENDING_COUNT,
+  MAX_QUEUE_LENGTH,
+  QUEUE_TIMEOUT_MS,
+} from './AdmissionControl.js';
 
 const MESSAGE_TOO_BIG_CLOSE_CODE = 1009;
 

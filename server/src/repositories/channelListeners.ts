@@ -1,7 +1,7 @@
 import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
-import { definePreparedQuery } from '../db/preparedQuery.js';
+import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';
 import { memberships } from '../db/tables/rooms.js';
 import { channelListeners, turns } from '../db/tables/turns.js';
 import { users } from '../db/tables/users.js';
@@ -11,14 +11,18 @@ export interface WakeableListener {
   pttToken: string;
 }
 
-export async function upsertListener(db: Database, roomId: string, userId: string): Promise<void> {
-  await db
+const insertOrResumeListener = definePreparedQuery('upsert_listener', db =>
+  db
     .insert(channelListeners)
-    .values({ roomId, userId })
+    .values(createPlaceholders(['roomId', 'userId']))
     .onConflictDoUpdate({
       target: [channelListeners.userId, channelListeners.roomId],
       set: { isPaused: false },
-    });
+    }),
+);
+
+export async function upsertListener(db: Database, roomId: string, userId: string): Promise<void> {
+  await insertOrResumeListener(db, { roomId, userId });
 }
 
 export async function pauseListener(db: Database, roomId: string, userId: string): Promise<void> {
@@ -42,8 +46,15 @@ export async function countListeners(db: Database, roomId: string): Promise<numb
   return db.$count(channelListeners, eq(channelListeners.roomId, roomId));
 }
 
+const queryUserListeners = definePreparedQuery('list_user_listeners', db =>
+  db
+    .select()
+    .from(channelListeners)
+    .where(eq(channelListeners.userId, sql.placeholder('userId'))),
+);
+
 export function listUserListeners(db: Database, userId: string) {
-  return db.select().from(channelListeners).where(eq(channelListeners.userId, userId));
+  return queryUserListeners(db, { userId });
 }
 
 export async function listListenedRoomIds(db: Database, userIds: string[]): Promise<string[]> {

@@ -6,7 +6,12 @@ import { blocks } from '../db/tables/blocks.js';
 import { chatEvents, messages } from '../db/tables/messages.js';
 import { memberships, rooms } from '../db/tables/rooms.js';
 import type { ChatSync } from '../schemas/messages.js';
-import { type MessageDetails, type MessageJson, parseMessageJson, selectMessageJson } from './messageJson.js';
+import {
+  type MessageDetails,
+  type MessageJson,
+  parseMessageJson,
+  selectMessageJson,
+} from './messageJson.js';
 import { isUnreadMention, RECENT_MESSAGE_COUNT, selectNewestMessages } from './newestMessages.js';
 import { isRoomNotDeleted } from './rooms.js';
 
@@ -52,15 +57,22 @@ function defineStateQuery(name: string, cursors: SQL, changedMessages: SQL<Messa
       })
       .from(memberships)
       .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), isRoomNotDeleted))
-      .innerJoin(sql`${cursors} cursors (room_id, event_id, position)`, sql`cursors.room_id = ${rooms.id}`)
+      .innerJoin(
+        sql`${cursors} cursors (room_id, event_id, position)`,
+        sql`cursors.room_id = ${rooms.id}`,
+      )
       .leftJoin(changes, sql`cardinality(changes.ids) <= ${maxChangeCount}`)
       .where(isActiveViewer)
       .orderBy(sql`cursors.position`),
   );
 }
 
-const queryChatStates = defineStateQuery('list_chat_states', sql`unnest(${sql.placeholder('roomIds')}::uuid[], ${sql.placeholder('eventIds')}::int[])
-    with ordinality`, sql`null`);
+const queryChatStates = defineStateQuery(
+  'list_chat_states',
+  sql`unnest(${sql.placeholder('roomIds')}::uuid[], ${sql.placeholder('eventIds')}::int[])
+    with ordinality`,
+  sql`null`,
+);
 
 const queryChatChanges = defineStateQuery(
   'find_chat_changes',

@@ -1,6 +1,17 @@
-import { and, eq, getTableColumns, inArray, ne, notExists, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  getTableColumns,
+  inArray,
+  ne,
+  notExists,
+  type Placeholder,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
 import { instances, roomPlacements } from '../db/tables/cluster.js';
 import { rooms } from '../db/tables/rooms.js';
 
@@ -83,6 +94,27 @@ export async function deleteUnlockedInstance(db: Database, instanceId: number): 
   return rowCount === 1;
 }
 
+const insertPlacement = definePreparedQuery('claim_room', db =>
+  db
+    .insert(roomPlacements)
+    .select(
+      db
+        .select({
+          roomId: rooms.id,
+          instanceId: sql`${sql.placeholder('instanceId')}::integer`.as('instance_id'),
+        })
+        .from(rooms)
+        .where(eq(rooms.id, sql.placeholder('roomId')))
+        .for('key share'),
+    )
+    // Unlike `do nothing`, this returns the existing row.
+    .onConflictDoUpdate({
+      target: roomPlacements.roomId,
+      set: { instanceId: sql`${roomPlacements.instanceId}` },
+    })
+    .returning(),
+);
+
 /**
  * Gives the room to `instanceId` unless an instance has it. Returns the room's instance, or
  * `undefined` if the room does not exist.
@@ -92,26 +124,16 @@ export async function claimRoom(
   roomId: string,
   instanceId: number,
 ): Promise<number | undefined> {
-  const [placement] = await db
-    .insert(roomPlacements)
-    .select(
-      db
-        .select({ roomId: rooms.id, instanceId: sql`${instanceId}::integer`.as('instance_id') })
-        .from(rooms)
-        .where(eq(rooms.id, roomId))
-        .for('key share'),
-    )
-    // Unlike `do nothing`, this returns the existing row.
-    .onConflictDoUpdate({
-      target: roomPlacements.roomId,
-      set: { instanceId: sql`${roomPlacements.instanceId}` },
-    })
-    .returning();
+  const [placement] = await insertPlacement(db, { roomId, instanceId });
   return placement?.instanceId;
 }
 
 /** The condition that fences a write of live state: false once the room is on another instance. */
-export function hasNoOtherInstance(db: Database, roomId: string, instanceId: number): SQL {
+export function hasNoOtherInstance(
+  db: Database,
+  roomId: Placeholder,
+  instanceId: Placeholder,
+): SQL {
   return notExists(
     db
       .select()

@@ -120,12 +120,28 @@ const queryRecentNotifications = definePreparedQuery('list_recent_notifications'
         ),
       ),
     );
-  return db.select().from(notifications).where(inArray(notifications.id, unreadIds));
+  const inviteIds = db
+    .select({ id: notifications.id })
+    .from(invites)
+    .innerJoin(
+      notifications,
+      and(
+        eq(notifications.roomId, invites.roomId),
+        eq(notifications.kind, 'invite'),
+        eq(notifications.subjectId, invites.id),
+      ),
+    )
+    .where(and(eq(invites.inviteeId, sql.placeholder('userId')), not(invites.revoked)));
+  return db
+    .select()
+    .from(notifications)
+    .where(inArray(notifications.id, unreadIds.unionAll(inviteIds)));
 });
 
 /**
- * Returns the newest rows of each of the user's rooms, without those of read messages. A row from
- * before `createdSince` must be an alert, which the app does not store, or in `includedIds`.
+ * Returns the user's invites, and the newest rows of each of their rooms without those of read
+ * messages. A room's row from before `createdSince` must be an alert, which the app does not store,
+ * or in `includedIds`.
  */
 export function listRecentNotifications(
   db: Database,
@@ -138,30 +154,6 @@ export function listRecentNotifications(
 
 export async function deleteNotificationsBefore(db: Database, time: Date): Promise<void> {
   await db.delete(notifications).where(lt(notifications.createdAt, time));
-}
-
-const queryInviteNotifications = definePreparedQuery('list_invite_notifications', db =>
-  db
-    .select({ notification: notifications })
-    .from(invites)
-    .innerJoin(
-      notifications,
-      and(
-        eq(notifications.roomId, invites.roomId),
-        eq(notifications.kind, 'invite'),
-        eq(notifications.subjectId, invites.id),
-      ),
-    )
-    .where(and(eq(invites.inviteeId, sql.placeholder('inviteeId')), not(invites.revoked))),
-);
-
-/** These come from rooms that the user has not joined. */
-export async function listInviteNotifications(
-  db: Database,
-  inviteeId: string,
-): Promise<NotificationRow[]> {
-  const rows = await queryInviteNotifications(db, { inviteeId });
-  return rows.map(row => row.notification);
 }
 
 export async function deleteAlerts(

@@ -1,8 +1,21 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
 import { type RoomRow, rooms } from '../db/tables/rooms.js';
 import { hasNoOtherInstance } from './instances.js';
+
+const storeListenerCount = definePreparedQuery('update_listener_count', db => {
+  const roomId = sql.placeholder('roomId');
+  return db
+    .update(rooms)
+    .set({
+      listenerCount: sql`${sql.placeholder('listenerCount')}`,
+      state: sql`case when ${rooms.mode} = 'podium' then ${rooms.state} else ${sql.placeholder('state')} end`,
+    })
+    .where(and(eq(rooms.id, roomId), hasNoOtherInstance(db, roomId, sql.placeholder('instanceId'))))
+    .returning({ state: rooms.state });
+});
 
 /**
  * Stores the count and returns the room's state, unless the room has moved away from `instanceId`.
@@ -15,14 +28,7 @@ export async function updateListenerCount(
   instanceId: number,
 ): Promise<RoomRow['state'] | undefined> {
   const state = listenerCount > 0 ? 'live' : 'idle';
-  const [room] = await db
-    .update(rooms)
-    .set({
-      listenerCount,
-      state: sql`case when ${rooms.mode} = 'podium' then ${rooms.state} else ${state} end`,
-    })
-    .where(and(eq(rooms.id, roomId), hasNoOtherInstance(db, roomId, instanceId)))
-    .returning({ state: rooms.state });
+  const [room] = await storeListenerCount(db, { roomId, listenerCount, state, instanceId });
   return room?.state;
 }
 

@@ -2,6 +2,7 @@ import { and, eq, gt, lte, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
+import { definePreparedQuery } from '../db/preparedQuery.js';
 import { type RecordingRow, recordings } from '../db/tables/recordings.js';
 import { rooms } from '../db/tables/rooms.js';
 import type { CreationKey } from '../schemas/creationKey.js';
@@ -33,14 +34,18 @@ export async function findRecording(
   return recording;
 }
 
+const queryActiveRecording = definePreparedQuery('find_active_recording', db =>
+  db
+    .select()
+    .from(recordings)
+    .where(and(eq(recordings.roomId, sql.placeholder('roomId')), isActive)),
+);
+
 export async function findActiveRecording(
   db: Database,
   roomId: string,
 ): Promise<RecordingRow | undefined> {
-  const [recording] = await db
-    .select()
-    .from(recordings)
-    .where(and(eq(recordings.roomId, roomId), isActive));
+  const [recording] = await queryActiveRecording(db, { roomId });
   return recording;
 }
 

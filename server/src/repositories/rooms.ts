@@ -21,21 +21,20 @@ export interface RoomAccess extends OwnedRoom {
 
 export const isRoomNotDeleted = isNull(rooms.deletedAt);
 
-function selectRoomAccess(db: Database) {
-  return db
-    .select({ room: rooms, ownerTier: users.tier, membership: memberships })
-    .from(memberships)
-    .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), isRoomNotDeleted))
-    .innerJoin(users, eq(users.id, rooms.ownerId));
-}
+const accessColumns = { room: rooms, ownerTier: users.tier, membership: memberships };
 
 const queryRoomAccess = definePreparedQuery('find_room_access', db =>
-  selectRoomAccess(db).where(
-    and(
-      eq(memberships.roomId, sql.placeholder('roomId')),
-      eq(memberships.userId, sql.placeholder('userId')),
+  db
+    .select(accessColumns)
+    .from(memberships)
+    .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), isRoomNotDeleted))
+    .innerJoin(users, eq(users.id, rooms.ownerId))
+    .where(
+      and(
+        eq(memberships.roomId, sql.placeholder('roomId')),
+        eq(memberships.userId, sql.placeholder('userId')),
+      ),
     ),
-  ),
 );
 
 export async function findRoomAccess(
@@ -47,8 +46,17 @@ export async function findRoomAccess(
   return access;
 }
 
+const memberCount = sql<number>`(
+  select count(*)::int from ${memberships} member
+  where member.room_id = ${rooms.id} and member.status = 'active'
+)`;
+
 const queryRoomAccessList = definePreparedQuery('list_room_access', db =>
-  selectRoomAccess(db)
+  db
+    .select({ ...accessColumns, memberCount })
+    .from(memberships)
+    .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), isRoomNotDeleted))
+    .innerJoin(users, eq(users.id, rooms.ownerId))
     .where(
       and(
         eq(memberships.userId, sql.placeholder('userId')),
@@ -66,7 +74,7 @@ export function listRoomAccess(
   userId: string,
   afterRoomId = NIL_UUID,
   limit: number | null = null,
-): Promise<RoomAccess[]> {
+): Promise<(RoomAccess & { memberCount: number })[]> {
   return queryRoomAccessList(db, { userId, afterRoomId, limit });
 }
 

@@ -1,4 +1,4 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { addFoldedName } from '../db/nameSearch.js';
@@ -29,8 +29,15 @@ export async function lockUser(db: Database, userId: string): Promise<UserRow | 
   return user;
 }
 
+const queryProfiles = definePreparedQuery('find_profiles', db =>
+  db
+    .select(profileColumns)
+    .from(users)
+    .where(sql`${users.id} = any(${sql.placeholder('userIds')})`),
+);
+
 export function findProfiles(db: Database, userIds: string[]): Promise<Profile[]> {
-  return db.select(profileColumns).from(users).where(inArray(users.id, userIds));
+  return queryProfiles(db, { userIds });
 }
 
 /** Returns the user with `email`, created if absent, and locks the row. */

@@ -2,10 +2,7 @@ import { subSeconds } from 'date-fns/subSeconds';
 
 import type { ServerContext } from '../../context.js';
 import { listLevels, upsertLevel } from '../../repositories/notificationRecipients.js';
-import {
-  listInviteNotifications,
-  listRecentNotifications,
-} from '../../repositories/notifications.js';
+import { listRecentNotifications } from '../../repositories/notifications.js';
 import type { RoomNotification, RoomNotificationLevel } from '../../schemas/notifications.js';
 import type { Page } from '../../schemas/pagination.js';
 import type { NotificationCursor, SyncChanges } from '../../schemas/sync.js';
@@ -23,10 +20,12 @@ async function loadNotifications(
   userId: string,
   { createdSince, shownIds }: NotificationCursor,
 ): Promise<RoomNotification[]> {
-  const recentRows = [
-    ...(await listRecentNotifications(db, userId, new Date(createdSince ?? 0), shownIds)),
-    ...(await listInviteNotifications(db, userId)),
-  ];
+  const recentRows = await listRecentNotifications(
+    db,
+    userId,
+    new Date(createdSince ?? 0),
+    shownIds,
+  );
   const items: RoomNotification[] = [];
   for (const [roomId, rows] of groupByRoom(recentRows)) {
     const deliveries = await resolveDeliveries(db, { roomId, rows, now: clock.now(), userId });

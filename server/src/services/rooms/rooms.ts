@@ -97,10 +97,8 @@ export async function loadRooms(
   limit?: number,
 ): Promise<Room[]> {
   const rows = await roomRepository.listRoomAccess(db, userId, afterRoomId, limit);
-  const roomIds = rows.map(access => access.room.id);
-  const memberCounts = await membershipRepository.countActiveMembers(db, roomIds);
   const peers = await findPeers(db, rows);
-  return rows.map(access => toRoom(access, memberCounts.get(access.room.id) ?? 0, peers));
+  return rows.map(access => toRoom(access, access.memberCount, peers));
 }
 
 export async function listRooms(

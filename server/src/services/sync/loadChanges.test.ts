@@ -6,6 +6,7 @@ import { startTestServer } from '../../../test/startTestServer.js';
 import { NEW_PHONE_CURSORS } from '../../../test/syncCursors.js';
 import { createTestChat } from '../../../test/TestChatMember.js';
 import { hashContent } from '../../lib/hash.js';
+import { raiseEmergency } from '../emergency/emergencies.js';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -53,6 +54,33 @@ it('tells a banned member only that the room is gone', async () => {
   });
 
   expect(changes).toEqual({ rooms: { items: [], removedIds: [roomId] }, chats: {}, keys: {} });
+});
+
+describe('a list that is usually empty', () => {
+  it('has a blocked user', async () => {
+    const { host, member } = await createTestChat(server);
+    await member.user.put(`/me/blocks/${host.user.id}`).expect(204);
+
+    expect((await fetchChanges(member.user)).blockedUsers).toMatchObject([{ id: host.user.id }]);
+  });
+
+  it('has an invite and its notification', async () => {
+    const { host, member } = await createTestChat(server);
+    const { id: roomId } = await host.user.createRoom();
+    await host.user.inviteContacts(roomId, [member.user]);
+
+    expect(await fetchChanges(member.user)).toMatchObject({
+      invites: [{ room: { id: roomId } }],
+      notifications: { items: [{ kind: 'invite', roomId }] },
+    });
+  });
+
+  it("has another member's emergency", async () => {
+    const { roomId, host, member } = await createTestChat(server);
+    await raiseEmergency(server.context, host.user.id, roomId);
+
+    expect((await fetchChanges(member.user)).emergencies).toMatchObject([{ roomId }]);
+  });
 });
 
 it('compresses its response', async () => {

@@ -2,10 +2,11 @@ import type { ServerContext } from '../../context.js';
 import { hashContent } from '../../lib/hash.js';
 import { listBlockedProfiles } from '../../repositories/blocks.js';
 import { listVisibleEmergencies } from '../../repositories/emergencies.js';
+import { findSyncSummary } from '../../repositories/syncSummaries.js';
 import type { Room } from '../../schemas/rooms.js';
 import type { SyncChanges, SyncCursors } from '../../schemas/sync.js';
 import { syncProfiles } from '../accounts/profileChanges.js';
-import { getUser } from '../accounts/users.js';
+import { requireUser, toUser } from '../accounts/users.js';
 import { syncChats } from '../chat/resume.js';
 import { syncRoomKeys } from '../encryption/roomKeys.js';
 import { listReceivedInvites } from '../joining/addressedInvites.js';
@@ -15,7 +16,7 @@ import { loadRooms } from '../rooms/rooms.js';
 /** For a part that is sent whole. Returns `undefined` if it was not requested or has not changed. */
 async function loadIfChanged<Value>(
   knownHash: string | undefined,
-  loadValue: () => Promise<Value>,
+  loadValue: () => Promise<Value> | Value,
 ): Promise<Value | undefined> {
   if (knownHash === undefined) {
     return undefined;
@@ -41,21 +42,22 @@ export async function loadChanges(
   userId: string,
   cursors: SyncCursors,
 ): Promise<SyncChanges> {
+  const summary = await findSyncSummary(context.db, userId);
+  const user = requireUser(summary?.user);
   const rooms = await loadRooms(context.db, userId);
   const visibleRooms = rooms.filter(room => room.permissions.includes('view'));
   const roomIds = visibleRooms.map(room => room.id);
   const encryptedRoomIds = visibleRooms.filter(room => room.encrypted).map(room => room.id);
   return {
-    user: await loadIfChanged(cursors.user, () => getUser(context, userId)),
+    user: await loadIfChanged(cursors.user, () => toUser(user, context.clock.now())),
     blockedUsers: await loadIfChanged(cursors.blockedUsers, () =>
-      listBlockedProfiles(context.db, userId),
+      summary?.hasBlocks ? listBlockedProfiles(context.db, userId) : [],
     ),
-    invites: await loadIfChanged(
-      cursors.invites,
-      async () => (await listReceivedInvites(context, userId)).items,
+    invites: await loadIfChanged(cursors.invites, async () =>
+      summary?.hasInvites ? (await listReceivedInvites(context, userId)).items : [],
     ),
     emergencies: await loadIfChanged(cursors.emergencies, () =>
-      listVisibleEmergencies(context.db, userId),
+      summary?.hasEmergencies ? listVisibleEmergencies(context.db, userId) : [],
     ),
     rooms: cursors.rooms && diffRooms(rooms, cursors.rooms),
     chats: cursors.chats && (await syncChats(context, userId, roomIds, cursors.chats)),

@@ -73,7 +73,11 @@ function createStateEvent(
   };
 }
 
-function setPublishedListeners({ liveRooms }: LiveContext, roomId: string, listenerIds: string[] | undefined): void {
+function setPublishedListeners(
+  { liveRooms }: LiveContext,
+  roomId: string,
+  listenerIds: string[] | undefined,
+): void {
   const liveRoom = liveRooms.rooms.get(roomId);
   if (liveRoom) {
     liveRoom.publishedListenerIds = listenerIds;
