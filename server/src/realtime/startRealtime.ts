@@ -51,6 +51,9 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
 
   // The token is checked after the upgrade, because a WebSocket client cannot read an HTTP status.
   async function acceptSocket(socket: WebSocket, request: IncomingMessage) {
+    if (socket.readyState !== WebSocket.OPEN) {
+      return undefined;
+    }
     socket.pause();
     try {
       const userId = await authenticateToken(context, getToken(request));
