@@ -41,9 +41,23 @@ export async function openTurn(db: Database, turn: NewTurn): Promise<void> {
   }
 }
 
+const isTurn = eq(turns.id, sql.placeholder('turnId'));
+
+const queryTurnEnd = definePreparedQuery('find_turn_end', db =>
+  db.select({ endedAt: turns.endedAt }).from(turns).where(isTurn),
+);
+
 export async function hasTurnEnded(db: Database, turnId: string, endedAt: Date): Promise<boolean> {
-  return (await db.$count(turns, and(eq(turns.id, turnId), eq(turns.endedAt, endedAt)))) > 0;
+  const [turn] = await queryTurnEnd(db, { turnId });
+  return turn?.endedAt?.getTime() === endedAt.getTime();
 }
+
+const updateTurnEnd = definePreparedQuery('close_turn', db =>
+  db
+    .update(turns)
+    .set({ endedAt: sql`${sql.placeholder('endedAt')}`, durationSec: sql`${sql.placeholder('durationSec')}` })
+    .where(isTurn),
+);
 
 export async function closeTurn(
   db: Database,
@@ -51,7 +65,7 @@ export async function closeTurn(
   endedAt: Date,
   durationSec: number,
 ): Promise<void> {
-  await db.update(turns).set({ endedAt, durationSec }).where(eq(turns.id, turnId));
+  await updateTurnEnd(db, { turnId, endedAt, durationSec });
 }
 
 /** Returns the turns oldest first. */

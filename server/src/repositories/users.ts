@@ -24,8 +24,12 @@ export async function findUser(db: Database, userId: string): Promise<UserRow | 
   return user;
 }
 
+const lockUserRow = definePreparedQuery('lock_user', db =>
+  db.select().from(users).where(eq(users.id, sql.placeholder('userId'))).for('no key update'),
+);
+
 export async function lockUser(db: Database, userId: string): Promise<UserRow | undefined> {
-  const [user] = await db.select().from(users).where(eq(users.id, userId)).for('no key update');
+  const [user] = await lockUserRow(db, { userId });
   return user;
 }
 
