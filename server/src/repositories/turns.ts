@@ -55,7 +55,10 @@ export async function hasTurnEnded(db: Database, turnId: string, endedAt: Date):
 const updateTurnEnd = definePreparedQuery('close_turn', db =>
   db
     .update(turns)
-    .set({ endedAt: sql`${sql.placeholder('endedAt')}`, durationSec: sql`${sql.placeholder('durationSec')}` })
+    .set({
+      endedAt: sql`${sql.placeholder('endedAt')}`,
+      durationSec: sql`${sql.placeholder('durationSec')}`,
+    })
     .where(isTurn),
 );
 

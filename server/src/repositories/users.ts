@@ -25,7 +25,11 @@ export async function findUser(db: Database, userId: string): Promise<UserRow | 
 }
 
 const lockUserRow = definePreparedQuery('lock_user', db =>
-  db.select().from(users).where(eq(users.id, sql.placeholder('userId'))).for('no key update'),
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update'),
 );
 
 export async function lockUser(db: Database, userId: string): Promise<UserRow | undefined> {
