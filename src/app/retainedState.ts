@@ -11,6 +11,19 @@ function getOwnerId({ account, session }: State): string | undefined {
   return account?.user?.id ?? session?.formerUserId;
 }
 
+function isAccountChange(state: State, action: UnknownAction): boolean {
+  if (!api.endpoints.verifyCode.matchFulfilled(action)) {
+    return false;
+  }
+  const ownerId = getOwnerId(state);
+  return ownerId !== undefined && ownerId !== action.payload.user.id;
+}
+
+/** A listener's predicate for the actions with which `getRetainedState` resets the slices. */
+export function isStateReset(action: UnknownAction, _state: State, previousState: State): boolean {
+  return signedOut.match(action) || isAccountChange(previousState, action);
+}
+
 /** Includes which rooms are encrypted, so that none of the content can be sent as plaintext. */
 function pickUnsentContent(state: State): State {
   return {
@@ -28,11 +41,7 @@ export function getRetainedState(state: State, action: UnknownAction): State {
     const isInvoluntary = action.payload !== undefined && action.payload !== 'account_deleted';
     return isInvoluntary ? { preferences, ...pickUnsentContent(state) } : { preferences };
   }
-  if (api.endpoints.verifyCode.matchFulfilled(action)) {
-    const ownerId = getOwnerId(state);
-    if (ownerId && ownerId !== action.payload.user.id) {
-      return { preferences, api: state.api, navigation: state.navigation };
-    }
-  }
-  return state;
+  return isAccountChange(state, action)
+    ? { preferences, api: state.api, navigation: state.navigation }
+    : state;
 }

@@ -78,6 +78,14 @@ it('gives nothing to another account', async () => {
   expect(runtime.store.getState().drafts.byRoomId).toEqual({});
 });
 
+it('loads the rooms of another account', async () => {
+  const runtime = await restartAfterSignOut('session_replaced', { ...testUser, id: 'user-9' });
+
+  await signIn(runtime);
+
+  expect(runtime.store.getState().rooms.ids).toEqual([roomId]);
+});
+
 it('keeps nothing of a deleted account', async () => {
   const { store } = await restartAfterSignOut('account_deleted');
 

@@ -1,9 +1,9 @@
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { appStarted, matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { isStateReset } from '../../../app/retainedState';
 import type { FileStore } from '../../../platform/files';
 import { toStoredFile } from '../../base/files/toStoredFile';
 import { roomsRemoved, selectActiveRoomIds } from '../../base/rooms/roomsSlice';
-import { signedOut } from '../../base/session/sessionSlice';
 import { cacheLoaded } from '../chatSlice';
 import { selectReferencedFiles } from '../fileSelectors';
 import { ChatCache } from '../lib/ChatCache';
@@ -90,15 +90,15 @@ export function addCacheListeners(startListening: StartListening): void {
     effect: (_action, listenerApi) => maintainCache(listenerApi),
   });
 
-  // Sign-out has reset the slice, and the next account has nothing to load.
+  // The next account has nothing to load, and its synchronization waits for this.
   startListening({
-    actionCreator: signedOut,
+    predicate: isStateReset,
     effect: (_action, listenerApi) => void listenerApi.dispatch(cacheLoaded({})),
   });
 
   // Includes the files that no message refers to, such as exports and splash music.
   startListening({
-    actionCreator: signedOut,
+    predicate: isStateReset,
     async effect(_action, listenerApi) {
       const { fileStore } = listenerApi.extra.services;
       const fileKeys = new Set(await fileStore.listKeys());

@@ -1,8 +1,8 @@
 import { RequestError } from '../../../api/errors';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { isStateReset } from '../../../app/retainedState';
 import type { TileStore } from '../../../platform/tileStore';
 import { selectIsOnline } from '../../base/connection/connectionSlice';
-import { signedOut } from '../../base/session/sessionSlice';
 import { areaUpdated, selectSavedAreas, tileCacheTrimmed } from './streetsSlice';
 import { downloadArea } from './tileThunks';
 
@@ -44,7 +44,7 @@ export function addStreetListeners(startListening: StartListening): void {
   });
 
   startListening({
-    actionCreator: signedOut,
+    predicate: isStateReset,
     effect: (_action, { extra }) => extra.services.tileStore.deleteCache(),
   });
 
