@@ -1,6 +1,9 @@
 import { createTestRuntime } from '../../test/createTestRuntime';
+import { createEpoch, createRoomKeys, encryptedRoom, maya, startEncryptedApp, viewer } from '../../test/encryptedRoom';
 import { testRoom } from '../../test/fixtures';
 import { createPoll } from '../features/engage/polls/pollsApi';
+import { sendMeetPin } from '../features/map/mapThunks';
+import { sendSitePoint } from '../features/map/site/siteThunks';
 import { RequestError } from './errors';
 import { api } from './generated';
 
@@ -38,6 +41,22 @@ it('repeats the key when a timed poll is started again after a lost response', a
   await startPoll();
 
   expect(countKeys('/polls')).toBe(1);
+});
+
+it.each([
+  ['encrypted-meet-pins', point => sendMeetPin(encryptedRoom, point)],
+  ['encrypted-site-points', point => sendSitePoint(roomId, point)],
+])('repeats the key for %s, although the envelope differs', async (path, sendPoint) => {
+  const keys = createRoomKeys([await createEpoch(1, [viewer, maya])]);
+  const app = await startEncryptedApp({ keys });
+  request = app.runtime.dependencies.http.request;
+  request.mockRejectedValue(new RequestError('no_connection', 'Network Error'));
+  const point = { lat: 43.77, lng: 11.25, label: 'Gate B' };
+
+  await app.store.dispatch(sendPoint(point)).catch(() => {});
+  await app.store.dispatch(sendPoint(point)).catch(() => {});
+
+  expect(countKeys(path)).toBe(1);
 });
 
 it('uses a new key for changed input', async () => {

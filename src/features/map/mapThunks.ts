@@ -3,7 +3,7 @@ import type { AppThunk } from '../../app/redux';
 import type { DevicePosition } from '../../platform/geolocation';
 import { selectClockOffsetMs } from '../base/connection/connectionSlice';
 import { getServerTimeMs } from '../base/connection/serverTime';
-import { sendEncrypted } from '../base/encryption/sendingThunks';
+import { postEncrypted, sendEncrypted } from '../base/encryption/sendingThunks';
 import { DEFAULT_SHARING_HOURS, getExpiry, NO_SHARING } from '../base/rooms/locationSharing';
 import { snapToCell } from './lib/snapToCell';
 import { selectSharing, selectViewingRooms } from './mapSelectors';
@@ -92,17 +92,13 @@ export function sendPosition(room: Room, position: DevicePosition): AppThunk<Pro
 /** The only way by which a pin leaves the phone. */
 export function sendMeetPin(room: Room, newMeetPin: NewMeetPin): AppThunk<Promise<void>> {
   return async dispatch => {
-    const { createEncryptedMeetPin, createMeetPin } = api.endpoints;
     const roomId = room.id;
     if (!room.encrypted) {
-      await dispatch(createMeetPin.initiate({ roomId, newMeetPin })).unwrap();
+      await dispatch(api.endpoints.createMeetPin.initiate({ roomId, newMeetPin })).unwrap();
       return;
     }
     const content = { ...newMeetPin, label: newMeetPin.label.trim() };
-    await dispatch(
-      sendEncrypted(roomId, { kind: 'pin', content }, encryptedContent =>
-        dispatch(createEncryptedMeetPin.initiate({ roomId, encryptedContent })).unwrap(),
-      ),
-    );
+    const url = `/rooms/${roomId}/encrypted-meet-pins`;
+    await dispatch(postEncrypted(roomId, url, { kind: 'pin', content }));
   };
 }

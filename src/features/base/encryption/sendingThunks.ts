@@ -63,3 +63,17 @@ export function sendEncrypted(
     }
   };
 }
+
+/** Creates `item` at `url`. Each attempt has a new envelope, so the plaintext identifies a repeat. */
+export function postEncrypted(
+  roomId: string,
+  url: string,
+  item: OutgoingItem,
+): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { http }) => {
+    const request = { method: 'POST', url };
+    return http.idempotencyKeys.sendMutation({ ...request, body: item }, headers =>
+      dispatch(sendEncrypted(roomId, item, data => http.request({ ...request, data, headers }))),
+    );
+  };
+}

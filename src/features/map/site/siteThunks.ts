@@ -1,7 +1,7 @@
 import { api, type MediaFile, type NewSitePoint, type PlanPlacement } from '../../../api/generated';
 import type { AppThunk } from '../../../app/redux';
 import type { LocalFile } from '../../../platform/files';
-import { sendEncrypted } from '../../base/encryption/sendingThunks';
+import { postEncrypted, sendEncrypted } from '../../base/encryption/sendingThunks';
 import { isEncryptedFile, toFileDescriptor } from '../../base/files/encryptedFiles';
 import { uploadPickedFile } from '../../base/files/fileTransfer';
 import { selectIsRoomEncrypted } from '../../base/rooms/roomsSlice';
@@ -38,16 +38,12 @@ export function sendSitePlan(
 
 export function sendSitePoint(roomId: string, newSitePoint: NewSitePoint): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { createEncryptedSitePoint, createSitePoint } = api.endpoints;
     if (!selectIsRoomEncrypted(getState(), roomId)) {
-      await dispatch(createSitePoint.initiate({ roomId, newSitePoint })).unwrap();
+      await dispatch(api.endpoints.createSitePoint.initiate({ roomId, newSitePoint })).unwrap();
       return;
     }
     const content = { ...newSitePoint, label: newSitePoint.label.trim() };
-    await dispatch(
-      sendEncrypted(roomId, { kind: 'site', content }, encryptedContent =>
-        dispatch(createEncryptedSitePoint.initiate({ roomId, encryptedContent })).unwrap(),
-      ),
-    );
+    const url = `/rooms/${roomId}/encrypted-site-points`;
+    await dispatch(postEncrypted(roomId, url, { kind: 'site', content }));
   };
 }
