@@ -5,6 +5,7 @@ import {
   createChatResponses,
   createMessageEvent,
   createTestMessage,
+  createTestSnapshot,
 } from '../../../test/chatFixtures';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
@@ -97,6 +98,20 @@ it('moves to the first unread message that a resume delivers after the chat has 
   await openChat();
 
   act(() => receiveMessages(2, 20));
+  await flushUpdates();
+
+  expect(getLastReadSequence()).toBe(2);
+});
+
+it('moves to the first message of an outage during which the chat stayed open', async () => {
+  receiveMessages(1, 1);
+  await openChat();
+  const createdAt = new Date().toISOString();
+  const backlog = [2, 3, 4].map(sequence => createTestMessage(sequence, { createdAt }));
+  const chats = { [roomId]: createTestSnapshot(backlog, { snapshotStartSequence: null }) };
+  runtime.dependencies.http.request.mockResolvedValue({ chats });
+
+  act(() => FakeWebSocket.getLatest().receive({ type: 'connection.ready', serverTime: createdAt }));
   await flushUpdates();
 
   expect(getLastReadSequence()).toBe(2);

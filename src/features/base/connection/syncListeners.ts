@@ -1,15 +1,10 @@
 import { listenToEvent } from '../../../app/listenToEvent';
 import type { RootState, StartListening } from '../../../app/redux';
 import { getBackoffDelayMs } from '../../../utils/backoff';
-import { selectIsOnline } from './connectionSlice';
-import { selectIsSynchronized } from './syncSlice';
+import { selectIsSyncDue } from './syncSlice';
 import { synchronizeState } from './syncThunks';
 
 const MAX_RETRY_DELAY_MS = 10_000;
-
-function selectIsSyncDue(state: RootState): boolean {
-  return selectIsOnline(state) && !selectIsSynchronized(state);
-}
 
 /** Synchronizes on each `connection.ready`, once the stored cursors have been loaded. */
 export function addSynchronizationListener(

@@ -2,6 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { RequestErrorCode } from '../../../api/errors';
 import { getEventAction } from '../../../api/serverEvents';
+import type { RootState } from '../../../app/redux';
+import { selectIsOnline } from './connectionSlice';
 
 interface SyncState {
   /** Only this request's response is applied. */
@@ -36,3 +38,7 @@ export const syncSlice = createSlice({
 export const { synchronizationFailed, synchronizationFinished, synchronizationStarted } =
   syncSlice.actions;
 export const { selectIsSynchronized, selectSyncErrorCode } = syncSlice.selectors;
+
+export function selectIsSyncDue(state: RootState): boolean {
+  return selectIsOnline(state) && !selectIsSynchronized(state);
+}

@@ -6,6 +6,7 @@ import { useStore } from 'react-redux';
 import { type RootState, useAppDispatch, useAppSelector } from '../../../app/redux';
 import { selectIsForeground } from '../../base/connection/connectionSlice';
 import { getServerTimeMs } from '../../base/connection/serverTime';
+import { selectIsSyncDue } from '../../base/connection/syncSlice';
 import { useCurrentUser } from '../../base/session/useCurrentUser';
 import { useToast } from '../../base/toast/useToast';
 import {
@@ -118,6 +119,15 @@ export function useTimeline(roomId: string) {
         );
     }, [anchorAtUnread, dispatch, isForeground, isLoaded, roomId, store]),
   );
+
+  // A list at its end would follow the backlog of an outage, and so mark all of it as read.
+  const isSyncDue = useAppSelector(selectIsSyncDue);
+  useEffect(() => {
+    const hasFocus = selectOpenChatRoomId(store.getState()) === roomId;
+    if (isSyncDue && hasFocus && !isScrolledBackRef.current) {
+      anchorAtUnread();
+    }
+  }, [anchorAtUnread, isSyncDue, roomId, store]);
 
   // A resume can deliver the unread messages after the chat has opened.
   const hasDivider = firstUnread !== undefined;
