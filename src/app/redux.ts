@@ -1,6 +1,5 @@
 import {
   createAction,
-  createAsyncThunk,
   type ThunkAction,
   type ThunkDispatch,
   type TypedStartListening,
@@ -19,11 +18,6 @@ export type StartListening = TypedStartListening<RootState, AppDispatch, Depende
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
-export const createAppThunk = createAsyncThunk.withTypes<{
-  state: RootState;
-  dispatch: AppDispatch;
-  extra: Dependencies;
-}>();
 
 /** The first action: the persisted slices have been loaded. */
 export const appStarted = createAction(REMEMBER_REHYDRATED);

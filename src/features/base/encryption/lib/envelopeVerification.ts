@@ -118,7 +118,7 @@ export function readEnvelope(
   return payload.kind === kind && isAttributed && isAuthorized ? payload : 'rejected';
 }
 
-/** Returns whether the author has a safety number, and it does not cover `reading`. */
+/** Returns whether the author has a safety number, and it does not cover `result`. */
 export function isSignedWithFormerKey(
   { contacts }: DecryptionContext,
   result: OpenedEnvelope | UnreadableStatus,
