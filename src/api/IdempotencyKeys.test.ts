@@ -1,5 +1,12 @@
 import { createTestRuntime } from '../../test/createTestRuntime';
-import { createEpoch, createRoomKeys, encryptedRoom, maya, startEncryptedApp, viewer } from '../../test/encryptedRoom';
+import {
+  createEpoch,
+  createRoomKeys,
+  encryptedRoom,
+  maya,
+  startEncryptedApp,
+  viewer,
+} from '../../test/encryptedRoom';
 import { testRoom } from '../../test/fixtures';
 import { createPoll } from '../features/engage/polls/pollsApi';
 import { sendMeetPin } from '../features/map/mapThunks';

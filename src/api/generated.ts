@@ -2116,6 +2116,8 @@ export type MemberLocation = {
   mode: LocationMode;
   /** When the phone measured the position. */
   updatedAt: string;
+  /** When the sharing ends, and maps remove the position. */
+  expiresAt: string | null;
 };
 export type EncryptedLocation = {
   roomId: string;
@@ -2123,6 +2125,8 @@ export type EncryptedLocation = {
   mode: LocationMode;
   /** When the phone measured the position. */
   updatedAt: string;
+  /** When the sharing ends, and maps remove the position. */
+  expiresAt: string | null;
   envelope: string;
 };
 export type MeetPin = {

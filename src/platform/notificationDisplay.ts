@@ -7,7 +7,7 @@ export interface NotificationDisplay {
   requestPermission(): Promise<boolean>;
   /** Android withdraws the notification after `timeoutMs`, even if the app is not running. */
   show(notification: RoomNotification, timeoutMs: number): Promise<void>;
-  /** Tells a locked iPhone's user of a failure. It replaces the previous notice, and is not in `listShown`. */
+  /** Reports a failure in the background. It replaces a notice with the same `title`, and is not in `listShown`. */
   showNotice(title: string, body: string): Promise<void>;
   /** Includes pushes that the operating system showed, and notifications of an earlier launch. */
   listShown(): Promise<RoomNotification[]>;

@@ -18,6 +18,8 @@ import { memberships } from '../db/tables/rooms.js';
 import type { Role } from '../schemas/members.js';
 import { hasBlocked } from './blocks.js';
 
+export type SharedLocationRow = LocationRow & { expiresAt: Date | null };
+
 /** Orders a position update against a concurrent change of the member's mode, role or status. */
 export async function lockLocationMode(db: Database, roomId: string, userId: string) {
   const [sharing] = await db
@@ -88,9 +90,9 @@ function hasNoBlockWith(userId: string) {
 export function listLocations(
   db: Database,
   { roomId, roles, viewerId, now }: { roomId: string; roles: Role[]; viewerId: string; now: Date },
-): Promise<LocationRow[]> {
+): Promise<SharedLocationRow[]> {
   return db
-    .select(getTableColumns(locations))
+    .select({ ...getTableColumns(locations), expiresAt: memberships.locationExpiresAt })
     .from(locations)
     .innerJoin(memberships, isLocationOfMembership)
     .where(

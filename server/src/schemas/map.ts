@@ -17,6 +17,9 @@ const locationSchema = z
     ...positionShape,
     mode: locationModeSchema,
     updatedAt: timestampSchema.describe('When the phone measured the position.'),
+    expiresAt: timestampSchema
+      .nullable()
+      .describe('When the sharing ends, and maps remove the position.'),
   })
   .meta({ id: 'MemberLocation' });
 

@@ -1,6 +1,7 @@
 import { createMemoryStorage, createTestRuntime } from '../../../test/createTestRuntime';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
+import { api } from '../../api/generated';
 import { roomsLoaded } from '../base/rooms/roomsSlice';
 import { positionMeasured, selectMeetPins, selectSite } from './mapSlice';
 
@@ -57,6 +58,21 @@ it('ignores a site that arrives after a newer one', async () => {
   await receiveEvent({ type: 'site.changed', site: { plan: null, points: [] }, version: 1 });
 
   expect(selectSite(store.getState(), roomId)).toEqual(site);
+});
+
+it.each([
+  [59_000, 1],
+  [60_000, 0],
+])('has, %d ms into the last minute of a share, %d positions', async (durationMs, expected) => {
+  const expiresAt = new Date(Date.now() + 60_000).toISOString();
+  const roomMap = { pins: [], locations: [{ userId: 'user-2', mode: 'exact', expiresAt }] };
+  const { store } = await createTestRuntime({}, { [`GET /rooms/${roomId}/map`]: roomMap });
+  store.dispatch(api.endpoints.getRoomMap.initiate({ roomId }));
+
+  await jest.advanceTimersByTimeAsync(durationMs);
+
+  const { data } = api.endpoints.getRoomMap.select({ roomId })(store.getState());
+  expect(data.locations).toHaveLength(expected);
 });
 
 it.each([

@@ -1,7 +1,9 @@
 import { api, type RoomMap } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
-import type { AppThunk, StartListening } from '../../app/redux';
+import type { AppThunk, RootState, StartListening } from '../../app/redux';
+import { addExpiryListener } from '../base/connection/addExpiryListener';
 import { trackItemVersions } from '../base/connection/itemVersions';
+import { getExpiryMs } from '../base/rooms/locationSharing';
 import { meetPinCreated, meetPinRemoved, siteChanged } from './mapSlice';
 import { addModeListeners } from './modeListeners';
 import { addSharingListeners } from './sharingListeners';
@@ -27,10 +29,37 @@ function replaceLocations(
   };
 }
 
+function selectNextExpiryMs(state: RootState): number {
+  const locations = api.util
+    .selectCachedArgsForQuery(state, 'getRoomMap')
+    .flatMap(query => api.endpoints.getRoomMap.select(query)(state).data?.locations ?? []);
+  return Math.min(...locations.map(getExpiryMs));
+}
+
+/** The server's `loc.removed` follows up to a minute later, and needs a connection. */
+function removeExpiredLocations(nowMs: number): AppThunk {
+  return (dispatch, getState) => {
+    for (const query of api.util.selectCachedArgsForQuery(getState(), 'getRoomMap')) {
+      dispatch(
+        api.util.updateQueryData('getRoomMap', query, roomMap => {
+          if (roomMap.locations.some(location => getExpiryMs(location) <= nowMs)) {
+            roomMap.locations = roomMap.locations.filter(location => getExpiryMs(location) > nowMs);
+          }
+        }),
+      );
+    }
+  };
+}
+
 export function addMapListeners(startListening: StartListening): void {
   // First, so that an expired mode is off before a position is measured or sent for it.
   addModeListeners(startListening);
   addSharingListeners(startListening);
+  addExpiryListener(startListening, {
+    sliceNames: ['api'],
+    selectNextExpiryMs,
+    onExpiry: (nowMs, dispatch) => dispatch(removeExpiredLocations(nowMs)),
+  });
 
   const acceptVersion = trackItemVersions(startListening);
 

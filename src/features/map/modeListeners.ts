@@ -3,8 +3,8 @@ import { createAction } from '@reduxjs/toolkit';
 import { api } from '../../api/generated';
 import type { ListenerApi } from '../../app/listenToEvent';
 import type { RootState, StartListening } from '../../app/redux';
+import { addExpiryListener } from '../base/connection/addExpiryListener';
 import { selectIsForeground, selectIsOnline } from '../base/connection/connectionSlice';
-import { getServerTimeMs } from '../base/connection/serverTime';
 import {
   getExpiryMs,
   getSharing,
@@ -13,7 +13,7 @@ import {
 } from '../base/rooms/locationSharing';
 import { selectRooms } from '../base/rooms/roomsSlice';
 import { toastShown } from '../base/toast/toastSlice';
-import { selectRoomsAwaitingApproval } from './mapSelectors';
+import { selectBackgroundSharingRoom, selectRoomsAwaitingApproval } from './mapSelectors';
 
 const RETRY_DELAY_MS = 3000;
 
@@ -55,31 +55,18 @@ function addQueuedModeListener(startListening: StartListening): void {
   });
 }
 
-function getNextExpiryMs(state: RootState): number {
+function selectNextExpiryMs(state: RootState): number {
   const confirmedModes = selectRooms(state).map(room => getSharing(room.membership));
   return Math.min(...[...confirmedModes, ...Object.values(state.map.queuedModes)].map(getExpiryMs));
 }
 
 /** The server enforces the end too. This stops measuring, with or without a connection. */
-function addExpiryListener(startListening: StartListening): void {
-  startListening({
-    // Timers stand still in a suspended app, so a resume and each position check the time again.
-    predicate: (_action, state, previousState) =>
-      state.rooms !== previousState.rooms ||
-      state.map !== previousState.map ||
-      state.connection !== previousState.connection,
-    async effect(_action, listenerApi) {
-      listenerApi.cancelActiveListeners();
-      const expiryMs = getNextExpiryMs(listenerApi.getState());
-      if (expiryMs === Infinity) {
-        return;
-      }
-      const nowMs = getServerTimeMs(listenerApi.getState());
-      if (expiryMs > nowMs) {
-        await listenerApi.delay(expiryMs - nowMs);
-      }
-      listenerApi.dispatch(sharingExpired(Math.max(expiryMs, nowMs)));
-    },
+function addSharingExpiryListener(startListening: StartListening): void {
+  addExpiryListener(startListening, {
+    // Timers stand still in a suspended app, so each position in `map` checks the time again.
+    sliceNames: ['rooms', 'map'],
+    selectNextExpiryMs,
+    onExpiry: (nowMs, dispatch) => dispatch(sharingExpired(nowMs)),
   });
 }
 
@@ -94,22 +81,28 @@ function addPauseListener(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
       Boolean(findNewlyPausedRoom(state, previousState)),
-    async effect(_action, listenerApi) {
-      const room = findNewlyPausedRoom(listenerApi.getState(), listenerApi.getOriginalState());
-      if (!selectIsForeground(listenerApi.getState())) {
-        await listenerApi.condition((_nextAction, state) => selectIsForeground(state));
+    async effect(_action, { condition, dispatch, extra, getOriginalState, getState }) {
+      const room = findNewlyPausedRoom(getState(), getOriginalState());
+      if (!room) {
+        return;
       }
-      if (room) {
-        listenerApi.dispatch(
-          toastShown(`Location paused in ${room.name}: a safety number changed`),
-        );
+      const title = `Location paused in ${room.name}`;
+      if (!selectIsForeground(getState())) {
+        // The other rooms receive no position in the background anyway.
+        if (room.id === selectBackgroundSharingRoom(getState())?.id) {
+          extra.services.notificationDisplay
+            .showNotice(title, 'A safety number changed. Open the room to check it.')
+            .catch(extra.services.crashReporter.reportError);
+        }
+        await condition((_nextAction, state) => selectIsForeground(state));
       }
+      dispatch(toastShown(`${title}: a safety number changed`));
     },
   });
 }
 
 export function addModeListeners(startListening: StartListening): void {
-  addExpiryListener(startListening);
+  addSharingExpiryListener(startListening);
   addQueuedModeListener(startListening);
   addPauseListener(startListening);
 }

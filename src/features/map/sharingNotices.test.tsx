@@ -8,6 +8,7 @@ import { testRoom } from '../../../test/fixtures';
 import { RequestError } from '../../api/errors';
 import { App } from '../../app/App';
 import { routeRequested } from '../../navigation/navigationSlice';
+import { foregroundChanged } from '../base/connection/connectionSlice';
 import { identityReviewed } from '../base/encryption/encryptionSlice';
 import { listeningStarted } from '../base/mediaSession/mediaSessionSlice';
 import { positionFailed, positionMeasured } from './mapSlice';
@@ -88,7 +89,7 @@ describe('Stop all', () => {
 });
 
 describe("after a verified member's key has changed", () => {
-  async function changeVerifiedKey(locationMode = 'exact') {
+  async function changeVerifiedKey(locationMode = 'exact', precedingActions = []) {
     const [oldKey, newKey] = [1, 2].map(() => createMember(OTHER_USER.id).identityKey);
     const createKeys = identityKey => ({
       members: [{ user: OTHER_USER, identityKey }],
@@ -108,6 +109,9 @@ describe("after a verified member's key has changed", () => {
         identityReviewed({ userId: OTHER_USER.id, identityKey, isVerified: true }),
       );
     await reviewKey(oldKey);
+    for (const action of precedingActions) {
+      await app.dispatchAction(action);
+    }
     app.responses['GET /rooms/A/keys'] = createKeys(newKey);
     act(() => FakeWebSocket.getLatest().receive({ type: 'keys.changed', roomId: 'A' }));
     await advanceTime();
@@ -120,6 +124,14 @@ describe("after a verified member's key has changed", () => {
     expect(
       screen.getByText('Location paused in Room A: a safety number changed'),
     ).toBeOnTheScreen();
+  });
+
+  it('notifies a phone that was sharing in the background', async () => {
+    const app = await changeVerifiedKey('exact', [listeningStarted('A'), foregroundChanged(false)]);
+
+    expect(app.services.notificationDisplay.showNotice.mock.calls).toEqual([
+      ['Location paused in Room A', expect.stringContaining('safety number')],
+    ]);
   });
 
   it('marks the room until the user accepts the key', async () => {

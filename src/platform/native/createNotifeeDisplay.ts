@@ -14,6 +14,13 @@ import type { RoomNotification } from '../../api/generated';
 import type { NotificationDisplay } from '../notificationDisplay';
 import { BufferedEmitter } from './BufferedEmitter';
 
+const NOTICE_CHANNEL: AndroidChannel = {
+  id: 'notices',
+  name: 'Warnings',
+  importance: AndroidImportance.HIGH,
+  sound: 'default',
+};
+
 function getChannel({ kind, isMention }: RoomNotification): AndroidChannel {
   const importance = AndroidImportance.HIGH;
   if (kind === 'alert') {
@@ -94,10 +101,22 @@ async function showOnIos(notification: RoomNotification): Promise<void> {
   });
 }
 
-/** Only iOS captures a turn, so Android has no such notice and no channel for one. */
-async function showNotice(title: string, body: string): Promise<void> {
+async function showNoticeOnAndroid(title: string, body: string): Promise<void> {
   await notifee.displayNotification({
-    id: 'notice',
+    id: `notice:${title}`,
+    title: escapeHtml(title),
+    body: escapeHtml(body),
+    android: {
+      channelId: await notifee.createChannel(NOTICE_CHANNEL),
+      smallIcon: 'ic_notification',
+      pressAction: { id: 'default' },
+    },
+  });
+}
+
+async function showNoticeOnIos(title: string, body: string): Promise<void> {
+  await notifee.displayNotification({
+    id: `notice:${title}`,
     title,
     body,
     ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
@@ -142,7 +161,7 @@ export function createNotifeeDisplay(): NotificationDisplay {
     hasPermission: () => notifee.getNotificationSettings().then(isAuthorized),
     requestPermission: () => notifee.requestPermission().then(isAuthorized),
     show: isAndroid ? showOnAndroid : showOnIos,
-    showNotice,
+    showNotice: isAndroid ? showNoticeOnAndroid : showNoticeOnIos,
     async listShown() {
       const entries = await notifee.getDisplayedNotifications();
       return entries.flatMap(entry => parseNotification(entry.notification) ?? []);

@@ -66,6 +66,24 @@ describe('the duration', () => {
     expect(await sharing.listLocations()).toMatchObject([POSITION]);
   });
 
+  it('accompanies a forwarded position', async () => {
+    const expiresAt = getTimestampIn(1);
+
+    const { host } = await startSharing(expiresAt);
+
+    expect(await host.socket.listEvents('loc.updated')).toMatchObject([
+      { location: { expiresAt } },
+    ]);
+  });
+
+  it('accompanies a listed position', async () => {
+    const expiresAt = getTimestampIn(1);
+
+    const sharing = await startSharing(expiresAt);
+
+    expect(await sharing.listLocations()).toMatchObject([{ expiresAt }]);
+  });
+
   it('does not start if the request arrives after its end', async () => {
     const { membership } = await startSharing(getTimestampIn(-1));
 

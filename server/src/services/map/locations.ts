@@ -2,7 +2,7 @@ import { clamp, subDays, subSeconds } from 'date-fns';
 
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
-import type { LocationContent, LocationRow } from '../../db/tables/map.js';
+import type { LocationContent } from '../../db/tables/map.js';
 import { snapToCell } from '../../lib/snapToCell.js';
 import { createItemVersion } from '../../repositories/itemVersions.js';
 import * as locationRepository from '../../repositories/locations.js';
@@ -15,9 +15,10 @@ import { listMapRoles, listPositionViewerIds } from './mapViewers.js';
 
 const UPDATE_INTERVAL_SEC = 15;
 
-function toMemberLocation(row: LocationRow): MemberLocation {
+function toMemberLocation(row: locationRepository.SharedLocationRow): MemberLocation {
   const { roomId, userId, content, mode } = row;
-  return { roomId, userId, ...content, mode, updatedAt: row.updatedAt.toISOString() };
+  const expiresAt = row.expiresAt?.toISOString() ?? null;
+  return { roomId, userId, ...content, mode, updatedAt: row.updatedAt.toISOString(), expiresAt };
 }
 
 function toLocationContent(update: LocationUpdate, mode: LocationMode): LocationContent {
@@ -74,7 +75,7 @@ export async function updateLocation(
     }
     const viewerIds = await listPositionViewerIds(transaction, access, userId);
     return {
-      location: toMemberLocation(row),
+      location: toMemberLocation({ ...row, expiresAt: access.membership.locationExpiresAt }),
       viewerIds,
       version: await createItemVersion(transaction),
     };
