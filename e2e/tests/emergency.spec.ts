@@ -35,11 +35,11 @@ test('in an encrypted room, only members can read the position, later ones inclu
   server,
 }) => {
   const sender = await server.createUser({ displayName: 'Maya' });
-  const newcomer = await server.createUser();
+  const newMember = await server.createUser();
   const room = await sender.createRoom({ encrypted: true });
   const [senderPhone, newcomerPhone] = await Promise.all([
     openPhone(sender, getLocationOptions({ lat: 43.77, lng: 11.25 })),
-    openPhone(newcomer),
+    openPhone(newMember),
   ]);
   await senderPhone.openRoom(room.name);
   await sendEmergency(senderPhone);
@@ -47,7 +47,7 @@ test('in an encrypted room, only members can read the position, later ones inclu
     .poll(async () => (await sender.get('/emergencies')).body.items[0]?.position)
     .toEqual({ envelope: expect.any(String) });
 
-  await newcomer.post(`/invites/${(await sender.createInvite(room.id)).code}/accept`, {});
+  await newMember.post(`/invites/${(await sender.createInvite(room.id)).code}/accept`, {});
 
   await expect(newcomerPhone.getButton('Directions')).toBeVisible();
 });

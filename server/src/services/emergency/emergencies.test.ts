@@ -84,15 +84,15 @@ describe('an emergency', () => {
 
   it('is listed for a member who joins later', async () => {
     const { host, roomId, raiseEmergency } = await createRoom();
-    const newcomer = await server.createUser();
+    const newMember = await server.createUser();
     await raiseEmergency();
-    expect(await listEmergencies(newcomer)).toEqual([]);
+    expect(await listEmergencies(newMember)).toEqual([]);
 
-    await newcomer
+    await newMember
       .post(`/invites/${(await host.createInvite(roomId)).code}/accept`, {})
       .expect(200);
 
-    expect(await listEmergencies(newcomer)).toMatchObject([{ roomId }]);
+    expect(await listEmergencies(newMember)).toMatchObject([{ roomId }]);
   });
 
   it('is logged when it is raised and when it is cleared', async () => {

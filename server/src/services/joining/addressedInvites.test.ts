@@ -93,11 +93,11 @@ describe('an addressed invite', () => {
 
   test('does not reach someone who shares no room', async () => {
     const { host, room } = await createCrew();
-    const stranger = await server.createUser();
+    const unrelatedUser = await server.createUser();
 
-    await host.inviteContacts(room.id, [stranger]).expect(204);
+    await host.inviteContacts(room.id, [unrelatedUser]).expect(204);
 
-    expect(await stranger.listReceivedInvites()).toEqual([]);
+    expect(await unrelatedUser.listReceivedInvites()).toEqual([]);
   });
 
   test('is pushed to the invitee', async () => {
