@@ -133,7 +133,7 @@ it('selects the mode that led to Plans once the plan includes it', async () => {
   expect(podiumCard).toBeChecked();
 });
 
-it('keeps Send in the composer of an audible room after sending', async () => {
+it('replaces Send with a disabled button in an audible room', async () => {
   await renderRoute({ name: 'Room', params: { roomId } });
   fireEvent.press(screen.getByText('Chat'));
   await advanceTime();
@@ -142,7 +142,7 @@ it('keeps Send in the composer of an audible room after sending', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Send' }));
   await advanceTime();
 
-  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Record a voice message' })).toBeDisabled();
 });
 
 it('discloses a recording and AI before a typed code joins the room', async () => {
