@@ -4,6 +4,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { RecordingGuard } from '../features/chat/voice/RecordingGuard';
 import { ThemeProvider } from '../theme/ThemeProvider';
 import type { Runtime } from './createRuntime';
 import { DependenciesContext } from './dependencies';
@@ -21,7 +22,7 @@ export function AppProviders({ store, dependencies, children }: PropsWithChildre
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <PreferredThemeProvider>{children}</PreferredThemeProvider>
+              <PreferredThemeProvider><RecordingGuard>{children}</RecordingGuard></PreferredThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

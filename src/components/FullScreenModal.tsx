@@ -2,10 +2,12 @@ import type { PropsWithChildren } from 'react';
 // eslint-disable-next-line @typescript-eslint/no-restricted-imports
 import { Modal } from 'react-native';
 
+import { useReportModalOpen } from './ModalOpenContext';
 import { TopBarOutlet } from './TopBarLayout';
 
 /** Covers everything except the top bar. */
 export function FullScreenModal({ onClose, children }: PropsWithChildren<{ onClose: () => void }>) {
+  useReportModalOpen(true);
   return (
     <Modal
       transparent

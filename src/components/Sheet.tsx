@@ -3,6 +3,7 @@ import { Platform, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
 
 import { makeStyles, useTheme } from '../theme/theme';
+import { useReportModalOpen } from './ModalOpenContext';
 import { Text } from './Text';
 import { TopBarOutlet } from './TopBarLayout';
 
@@ -34,6 +35,7 @@ export function Sheet({
   // The library positions the sheet when its size changes. Following the backdrop's width makes that
   // happen after a rotation has been measured, not before.
   const [width, setWidth] = useState<number>();
+  useReportModalOpen(isOpen);
 
   useEffect(() => {
     if (isOpen) {

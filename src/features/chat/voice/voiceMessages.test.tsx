@@ -5,6 +5,8 @@ import { mockService } from '../../../../test/createTestRuntime';
 import { createWalkieRuntime } from '../../../../test/createWalkieRuntime';
 import { testRoom } from '../../../../test/fixtures';
 import { AppProviders } from '../../../app/AppProviders';
+import { FullScreenModal } from '../../../components/FullScreenModal';
+import { Sheet } from '../../../components/Sheet';
 import { foregroundChanged } from '../../base/connection/connectionSlice';
 import { RoomContext } from '../../base/rooms/RoomContext';
 import { signedOut } from '../../base/session/sessionSlice';
@@ -57,15 +59,17 @@ async function startRecordingApp() {
   return app;
 }
 
-async function renderChat({ store, dependencies }) {
-  render(
-    <AppProviders store={store} dependencies={dependencies}>
+function renderInApp({ store, dependencies }, content) {
+  render(<AppProviders store={store} dependencies={dependencies}>{content}</AppProviders>);
+}
+
+async function renderChat(app) {
+  renderInApp(app,
       <NavigationContainer>
         <RoomContext value={testRoom}>
           <ChatView />
         </RoomContext>
-      </NavigationContainer>
-    </AppProviders>,
+      </NavigationContainer>,
   );
   await advanceTime(1000);
 }
@@ -81,6 +85,8 @@ afterEach(() => jest.clearAllTimers());
 test.each([
   ['leaving the chat', app => app.store.dispatch(chatBlurred({ roomId }))],
   ['leaving the app', app => app.store.dispatch(foregroundChanged(false))],
+  ['a sheet', app => renderInApp(app, <Sheet isOpen onClose={jest.fn()} />)],
+  ['a modal', app => renderInApp(app, <FullScreenModal onClose={jest.fn()} />)],
   ['a phone call', app => app.emitAudioSessionEvent({ type: 'interruptionStarted' })],
   ['the user’s own turn', app => app.emitSystemEvent({ type: 'transmissionStarted' })],
   [
