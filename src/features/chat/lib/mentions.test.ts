@@ -2,6 +2,7 @@ import {
   filterMentionCandidates,
   findEditEnd,
   findMentionQuery,
+  listHighlightedNames,
   resolveMentions,
 } from './mentions';
 import { addDirectionMarks, isRightToLeft, splitIntoSegments } from './textSegments';
@@ -18,6 +19,8 @@ const members = [
 ].map(displayName => ({ id: `id of ${displayName}`, displayName }));
 
 const listNames = users => users.map(user => user.displayName);
+const listHighlights = (text, names) =>
+  splitIntoSegments(text, listHighlightedNames(text, names)).filter(segment => segment.isMention).map(segment => segment.text);
 
 it.each([
   ['@zoe a', ['Zoë Ann Lee']],
@@ -68,6 +71,14 @@ it('splits text into mentions, links and plain text', () => {
   ]);
 });
 
+it('highlights a mention of a user who was renamed since', () => {
+  expect(listHighlights('Thanks @May, see you', ['Maya Chen'])).toEqual(['@May']);
+});
+
+it('highlights no other @word beside a mention by the current name', () => {
+  expect(listHighlights('@Ann see you @noon', ['Ann'])).toEqual(['@Ann']);
+});
+
 it('does not link a local file', () => {
   expect(splitIntoSegments('file:///data/app', [])).toEqual([{ text: 'file:///data/app' }]);
 });
@@ -109,6 +120,11 @@ it.each([
   ['https://example.com/map، شكرا', 'https://example.com/map'],
   ['«https://example.com/map»👍', 'https://example.com/map'],
   ['见https://example.com/wiki/北京。', 'https://example.com/wiki/北京'],
+  ['https://ja.wikipedia.org/wiki/JR東日本', 'https://ja.wikipedia.org/wiki/JR東日本'],
+  ['见https://example.com/wiki/卡拉OK机。', 'https://example.com/wiki/卡拉OK机'],
+  ['https://example.com/資料v2.pdf', 'https://example.com/資料v2.pdf'],
+  ['https://example.com/wiki/Tokyoです', 'https://example.com/wiki/Tokyo'],
+  ['https://example.com/map三点见', 'https://example.com/map'],
   ['https://bücher.example/Köln–Bonn', 'https://bücher.example/Köln–Bonn'],
 ])('finds the link in "%s"', (text, expectedLink) => {
   const links = splitIntoSegments(text, []).filter(segment => segment.url);

@@ -9,6 +9,7 @@ import {
 } from '../../../utils/textMatching.generated';
 
 const QUERY_PATTERN = new RegExp(`${MENTION_SIGN}(?!\\s)([^@＠\\n]{0,40})$`, 'u');
+const MENTION_WORD_PATTERN = new RegExp(`${MENTION_SIGN}[\\p{L}\\p{M}\\p{N}]+`, 'gu');
 const WORD_START_PATTERN = new RegExp(`^|(?<=[\\s\\p{P}])|(?=${UNSPACED_LETTER})`, 'gu');
 
 /** Completed and highlighted like a member, but never listed in a message's `mentions`. */
@@ -52,6 +53,16 @@ export function filterMentionCandidates(users: Profile[], query: string): Profil
     const wordStarts = [...name.matchAll(WORD_START_PATTERN)];
     return wordStarts.some(({ index }) => name.startsWith(prefix, index));
   });
+}
+
+/**
+ * Returns the names to highlight in `text`. The server sends the current `mentionNames`, so if
+ * `text` lacks one of them, that user was renamed, and every `@word` can be the former name.
+ */
+export function listHighlightedNames(text: string, mentionNames: string[]): string[] {
+  const hasRenamedUser = mentionNames.some(name => findMentionRanges(text, [name]).length === 0);
+  const words = hasRenamedUser ? (text.match(MENTION_WORD_PATTERN) ?? []) : [];
+  return [...mentionNames, ...words.map(word => word.slice(1)), ASSISTANT_PROFILE.displayName];
 }
 
 /** A name that was typed out, not picked, mentions every member who has it. */

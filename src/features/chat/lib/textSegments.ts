@@ -7,13 +7,19 @@ import {
 } from '../../../utils/textMatching.generated';
 
 const OPENABLE_URL_PATTERN = /^(https?|mailto):/i;
+/**
+ * A change of script inside the title of a page or file, as in `/JR東日本` and `/資料v2.pdf`. Text
+ * that follows a lowercase word, as in `/map三点见`, or that starts with hiragana, is prose.
+ */
+const TITLE_AFTER_LATIN = `(?<=(?:/|${UNSPACED_LETTER})[A-Z]+[a-z]*)\\P{sc=Hiragana}`;
+const TITLE_BEFORE_LATIN = `(?<=/[A-Z]*${UNSPACED_LETTER}{2,})(?!https?:|www\\.)`;
 /** Where a link starts or ends in text without spaces. linkify knows only whitespace. */
 const LINK_BOUNDARY_PATTERN = new RegExp(
   [
     // Emoji and punctuation outside ASCII, except what the titles of pages contain.
     '((?![\\p{ASCII}\\p{Pd}·・’])[\\p{P}\\p{Extended_Pictographic}～])',
-    `(?<=[a-zA-Z])(?=${UNSPACED_LETTER})`,
-    `(?<=${UNSPACED_LETTER})(?=[a-zA-Z][\\w-]*[.:@])`,
+    `(?<=[a-zA-Z])(?=${UNSPACED_LETTER})(?!${TITLE_AFTER_LATIN})`,
+    `(?<=${UNSPACED_LETTER})(?=[a-zA-Z][\\w-]*[.:@])(?!${TITLE_BEFORE_LATIN})`,
   ].join('|'),
   'u',
 );

@@ -2,7 +2,7 @@ import { I18nManager, Linking, StyleSheet } from 'react-native';
 
 import { Text } from '../../../../components/Text';
 import { useToast } from '../../../base/toast/useToast';
-import { ASSISTANT_PROFILE } from '../../lib/mentions';
+import { listHighlightedNames } from '../../lib/mentions';
 import {
   addDirectionMarks,
   isRightToLeft,
@@ -21,7 +21,7 @@ interface Props {
 export function MessageText({ text, mentionNames, isOwn, onLongPress }: Props) {
   const { showMessage } = useToast();
   const colors = getBubbleColors(isOwn);
-  const segments = splitIntoSegments(text, [...mentionNames, ASSISTANT_PROFILE.displayName]);
+  const segments = splitIntoSegments(text, listHighlightedNames(text, mentionNames));
   // A phone aligns text by the app's direction, in which `right` is the trailing edge.
   const align = isRightToLeft(segments) === I18nManager.getConstants().isRTL ? undefined : 'right';
 
