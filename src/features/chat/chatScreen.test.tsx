@@ -5,15 +5,44 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createChatResponses, createTestMessage } from '../../../test/chatFixtures';
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
-import { testRoom } from '../../../test/fixtures';
+import { testRoom, testUser } from '../../../test/fixtures';
 import { AppProviders } from '../../app/AppProviders';
 import { ServerImage } from '../../components/ServerImage';
 import { RoomContext } from '../base/rooms/RoomContext';
 import { selectMessages } from './chatSelectors';
+import { ChatView } from './components/ChatView';
 import { Composer } from './components/composer/Composer';
 import { MessageEditor } from './components/composer/MessageEditor';
+import { MessageResultList } from './components/MessageResultList';
 import { RoomActivity } from './components/RoomActivity';
+import { useMessageSearch } from './hooks/useMessageSearch';
 import { fileRejected } from './outboxSlice';
+
+// Jest has no layout, so this list renders every row.
+jest.mock('@legendapp/list/react-native', () => {
+  const { Fragment } = require('react');
+  return {
+    LegendList: ({ data, keyExtractor, renderItem }) =>
+      data.map(item => <Fragment key={keyExtractor(item)}>{renderItem({ item })}</Fragment>),
+  };
+});
+
+// This sheet closes without an animation.
+jest.mock('../../components/Sheet', () => {
+  const { useEffect, useRef } = require('react');
+  const { Text } = require('react-native');
+  function Sheet({ isOpen, onClose, title, children }) {
+    const wasOpenRef = useRef(isOpen);
+    useEffect(() => {
+      if (wasOpenRef.current && !isOpen) {
+        onClose();
+      }
+      wasOpenRef.current = isOpen;
+    });
+    return isOpen && (<><Text>{title}</Text>{children}</>);
+  }
+  return { Sheet };
+});
 
 const roomId = testRoom.id;
 const Stack = createNativeStackNavigator();
@@ -76,6 +105,22 @@ describe('a renamed author', () => {
 
     expect(selectMessages(store.getState(), roomId)).toMatchObject(expectedMessages);
   });
+
+  it('gets the new name in search results from the server', async () => {
+    function SearchResults() {
+      return <MessageResultList messages={useMessageSearch(testRoom, 'message').messages} />;
+    }
+    const runtime = await createTestRuntime({}, {
+      ...createChatResponses(),
+      [`GET /rooms/${roomId}/messages`]: { items: [message], nextCursor: null },
+    });
+    await renderInRoom(runtime, <SearchResults />);
+
+    act(() => FakeWebSocket.getLatest().receive({ type: 'profile.updated', profile }));
+    await flushUpdates();
+
+    expect(screen.getByText('Maya Chen')).toBeOnTheScreen();
+  });
 });
 
 it('mentions a member who has not written, after a restart without the member list', async () => {
@@ -117,6 +162,38 @@ it('asks before Back discards an edit', async () => {
   await flushUpdates();
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe.each(['Reply', 'Edit'])('%s on another message during an edit', menuItem => {
+  async function pressText(text) {
+    fireEvent.press(screen.getByText(text));
+    await flushUpdates();
+  }
+
+  async function selectMenuItem(messageIndex, title) {
+    fireEvent(screen.getAllByTestId('message-bubble')[messageIndex], 'longPress');
+    await pressText(title);
+  }
+
+  beforeEach(async () => {
+    const messages = [1, 2].map(sequence => createTestMessage(sequence, { authorId: testUser.id }));
+    await renderInRoom(await createTestRuntime({}, createChatResponses(messages)), <ChatView />);
+    await selectMenuItem(0, 'Edit');
+    fireEvent.changeText(screen.getByDisplayValue('Message 1'), 'Gate B');
+    await selectMenuItem(1, menuItem);
+  });
+
+  it('keeps the edit if the user declines', async () => {
+    await pressText('Keep editing');
+
+    expect(screen.getByDisplayValue('Gate B')).toBeOnTheScreen();
+  });
+
+  it('discards the edit if the user agrees', async () => {
+    await pressText('Discard');
+
+    expect(screen.queryByDisplayValue('Gate B')).not.toBeOnTheScreen();
+  });
 });
 
 it('loads a photo again after a failure', async () => {

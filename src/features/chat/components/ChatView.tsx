@@ -1,9 +1,10 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import type { Profile } from '../../../api/generated';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
+import type { DiscardGuardHandle } from '../../../components/DiscardGuard';
 import { makeStyles } from '../../../theme/theme';
 import { OfflineBanner } from '../../base/connection/OfflineBanner';
 import { useRoom } from '../../base/rooms/RoomContext';
@@ -34,6 +35,7 @@ export function ChatView({ jumpTarget }: Props) {
   const timeline = useTimeline(roomId);
   const { jumpToMessage, scrollToLatest, scrollToMessage } = timeline;
   const inputRef = useRef<TextInput>(null);
+  const editGuardRef = useRef<DiscardGuardHandle>(null);
   const [overlay, setOverlay] = useState<Overlay>();
   const [selectedAuthor, setSelectedAuthor] = useState<Profile>();
   const [isAuthorMenuOpen, setIsAuthorMenuOpen] = useState(false);
@@ -46,14 +48,28 @@ export function ChatView({ jumpTarget }: Props) {
     }
   }, [jumpTarget, jumpToMessage]);
 
-  // These hide the recording bar, which shows that the microphone is open.
-  const isComposerHidden = Boolean(overlay ?? editedMessage) || isAuthorMenuOpen;
+  // The editor replaces the recording bar, which shows that the microphone is open.
+  const isEditing = editedMessage !== undefined;
   const isRecording = useAppSelector(selectRecordingRoomId) === roomId;
   useEffect(() => {
-    if (isRecording && isComposerHidden) {
+    if (isRecording && isEditing) {
       dispatch(recordingEnded('review'));
     }
-  }, [dispatch, isComposerHidden, isRecording]);
+  }, [dispatch, isEditing, isRecording]);
+
+  const leaveEdit = useCallback((onLeave: () => void) => {
+    if (editGuardRef.current) {
+      editGuardRef.current.confirmDiscard(onLeave);
+    } else {
+      onLeave();
+    }
+  }, []);
+
+  function startEdit(messageId: string) {
+    if (messageId !== editedMessageId) {
+      leaveEdit(() => setEditedMessageId(messageId));
+    }
+  }
 
   const commands = useMemo((): MessageCommands => {
     function openOverlay(nextOverlay: Overlay) {
@@ -69,14 +85,14 @@ export function ChatView({ jumpTarget }: Props) {
       },
       openReactions: entry => openOverlay({ type: 'reactions', entry }),
       openPhoto: (entry, photoIndex) => openOverlay({ type: 'photo', entry, photoIndex }),
-      startReply(message) {
+      startReply: message => leaveEdit(() => {
         setEditedMessageId(undefined);
         dispatch(draftChanged({ roomId, replyToId: message.id }));
         inputRef.current?.focus();
-      },
+      }),
       scrollToMessage,
     };
-  }, [dispatch, roomId, scrollToMessage]);
+  }, [dispatch, leaveEdit, roomId, scrollToMessage]);
 
   return (
     <MessageCommandsContext value={commands}>
@@ -89,6 +105,7 @@ export function ChatView({ jumpTarget }: Props) {
           <MessageEditor
             key={editedMessage.id}
             message={editedMessage}
+            discardGuardRef={editGuardRef}
             onClose={() => setEditedMessageId(undefined)}
           />
         ) : (
@@ -97,7 +114,7 @@ export function ChatView({ jumpTarget }: Props) {
       </KeyboardAvoidingView>
       <PlaybackOutlet />
       {overlay && (
-        <MessageOverlay overlay={overlay} onChange={setOverlay} onEdit={setEditedMessageId} />
+        <MessageOverlay overlay={overlay} onChange={setOverlay} onEdit={startEdit} />
       )}
       {selectedAuthor && (
         <PersonMenu

@@ -7,8 +7,10 @@ import { useDebouncedValue } from '../../../utils/useDebouncedValue';
 import { selectBlockedUserIds } from '../../base/blocks/blocksSlice';
 import { selectIsOffline } from '../../base/connection/connectionSlice';
 import { useServerTime } from '../../base/connection/useServerTime';
+import { selectProfiles } from '../../base/users/usersSlice';
 import { selectMessages } from '../chatSelectors';
 import { isBlockedMessage } from '../lib/isBlockedMessage';
+import { resolveAuthors } from '../lib/resolveAuthors';
 
 const MAX_RESULT_COUNT = 100;
 
@@ -18,6 +20,7 @@ export function useMessageSearch(room: Room, input: string) {
   const isLocal = useAppSelector(selectIsOffline) || room.encrypted;
   const loadedMessages = useAppSelector(state => selectMessages(state, room.id));
   const blockedUserIds = useAppSelector(selectBlockedUserIds);
+  const profiles = useAppSelector(selectProfiles);
   const nowMs = useServerTime(1000);
   const {
     currentData: page,
@@ -47,7 +50,7 @@ export function useMessageSearch(room: Room, input: string) {
     message =>
       !isBlockedMessage(message, blockedUserIds) &&
       (!message.expiresAt || Date.parse(message.expiresAt) > nowMs),
-  );
+  ).map(message => resolveAuthors(message, profiles));
 
   return {
     query,

@@ -4,10 +4,12 @@ import type { RootState } from '../../../app/redux';
 import { selectBlockedUserIds } from '../../base/blocks/blocksSlice';
 import { selectDecryptionContext } from '../../base/encryption/encryptionSelectors';
 import type { Attachment } from '../../base/files/toStoredFile';
+import { selectProfiles } from '../../base/users/usersSlice';
 import { selectRoomChat } from '../chatSlice';
 import { getAttachmentKind } from '../lib/attachments';
 import { type DecryptedMessage, decryptMessages } from '../lib/encryptedMessages';
 import { isBlockedMessage } from '../lib/isBlockedMessage';
+import { resolveAuthors } from '../lib/resolveAuthors';
 import { splitIntoSegments } from '../lib/textSegments';
 import type { MediaCategory } from './roomMediaSlice';
 
@@ -29,11 +31,13 @@ export const selectMediaMessages = createSelector(
     selectPagedMediaMessages,
     selectDecryptionContext,
     selectBlockedUserIds,
+    selectProfiles,
   ],
-  (chatMessages, pagedMessages, context, blockedUserIds): DecryptedMessage[] => {
+  (chatMessages, pagedMessages, context, blockedUserIds, profiles): DecryptedMessage[] => {
     const chatIds = new Set(chatMessages.map(({ id }) => id));
     const messages = [...chatMessages, ...pagedMessages.filter(({ id }) => !chatIds.has(id))]
       .filter(message => !isBlockedMessage(message, blockedUserIds))
+      .map(message => resolveAuthors(message, profiles))
       .sort((first, second) => first.sequence - second.sequence);
     return (context ? decryptMessages(messages, context) : messages).reverse();
   },

@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useRef, useState } from 'react';
+import { type Ref, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
 import { getErrorMessage } from '../../../../api/errorMessages';
 import type { Message } from '../../../../api/generated';
 import { useAppDispatch } from '../../../../app/redux';
-import { DiscardGuard } from '../../../../components/DiscardGuard';
+import { DiscardGuard, type DiscardGuardHandle } from '../../../../components/DiscardGuard';
 import { IconButton } from '../../../../components/IconButton';
 import { useRoom } from '../../../base/rooms/RoomContext';
 import { useCurrentUser } from '../../../base/session/useCurrentUser';
@@ -18,8 +18,14 @@ import { editMessage } from '../../messageThunks';
 import { ComposerContextBar } from './ComposerContextBar';
 import { MessageInput, type MessageInputValue } from './MessageInput';
 
+interface Props {
+  message: Message;
+  discardGuardRef?: Ref<DiscardGuardHandle>;
+  onClose: () => void;
+}
+
 /** Replaces the composer during an edit, which leaves the room's draft untouched. */
-export function MessageEditor({ message, onClose }: { message: Message; onClose: () => void }) {
+export function MessageEditor({ message, discardGuardRef, onClose }: Props) {
   const dispatch = useAppDispatch();
   const room = useRoom();
   const members = useOtherMembers(room);
@@ -76,7 +82,7 @@ export function MessageEditor({ message, onClose }: { message: Message; onClose:
         cancelLabel="Cancel editing"
         onCancel={onClose}
       />
-      <DiscardGuard hasChanges={body !== originalText} />
+      <DiscardGuard ref={discardGuardRef} hasChanges={body !== originalText} />
     </MessageInput>
   );
 }
