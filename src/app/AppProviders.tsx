@@ -22,7 +22,9 @@ export function AppProviders({ store, dependencies, children }: PropsWithChildre
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
-              <PreferredThemeProvider><RecordingGuard>{children}</RecordingGuard></PreferredThemeProvider>
+              <PreferredThemeProvider>
+                <RecordingGuard>{children}</RecordingGuard>
+              </PreferredThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

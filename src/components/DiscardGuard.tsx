@@ -19,7 +19,9 @@ export function DiscardGuard({ hasChanges, ref }: Props) {
   const navigation = useNavigation();
   const [request, setRequest] = useState<{ onDiscard: () => void }>();
 
-  usePreventRemove(hasChanges, ({ data }) => setRequest({ onDiscard: () => navigation.dispatch(data.action) }));
+  usePreventRemove(hasChanges, ({ data }) =>
+    setRequest({ onDiscard: () => navigation.dispatch(data.action) }),
+  );
   useImperativeHandle(ref, () => ({
     confirmDiscard: onDiscard => (hasChanges ? setRequest({ onDiscard }) : onDiscard()),
   }));

@@ -39,7 +39,14 @@ jest.mock('../../components/Sheet', () => {
       }
       wasOpenRef.current = isOpen;
     });
-    return isOpen && (<><Text>{title}</Text>{children}</>);
+    return (
+      isOpen && (
+        <>
+          <Text>{title}</Text>
+          {children}
+        </>
+      )
+    );
   }
   return { Sheet };
 });
@@ -110,10 +117,13 @@ describe('a renamed author', () => {
     function SearchResults() {
       return <MessageResultList messages={useMessageSearch(testRoom, 'message').messages} />;
     }
-    const runtime = await createTestRuntime({}, {
-      ...createChatResponses(),
-      [`GET /rooms/${roomId}/messages`]: { items: [message], nextCursor: null },
-    });
+    const runtime = await createTestRuntime(
+      {},
+      {
+        ...createChatResponses(),
+        [`GET /rooms/${roomId}/messages`]: { items: [message], nextCursor: null },
+      },
+    );
     await renderInRoom(runtime, <SearchResults />);
 
     act(() => FakeWebSocket.getLatest().receive({ type: 'profile.updated', profile }));

@@ -85,11 +85,12 @@ export function ChatView({ jumpTarget }: Props) {
       },
       openReactions: entry => openOverlay({ type: 'reactions', entry }),
       openPhoto: (entry, photoIndex) => openOverlay({ type: 'photo', entry, photoIndex }),
-      startReply: message => leaveEdit(() => {
-        setEditedMessageId(undefined);
-        dispatch(draftChanged({ roomId, replyToId: message.id }));
-        inputRef.current?.focus();
-      }),
+      startReply: message =>
+        leaveEdit(() => {
+          setEditedMessageId(undefined);
+          dispatch(draftChanged({ roomId, replyToId: message.id }));
+          inputRef.current?.focus();
+        }),
       scrollToMessage,
     };
   }, [dispatch, leaveEdit, roomId, scrollToMessage]);
@@ -113,9 +114,7 @@ export function ChatView({ jumpTarget }: Props) {
         )}
       </KeyboardAvoidingView>
       <PlaybackOutlet />
-      {overlay && (
-        <MessageOverlay overlay={overlay} onChange={setOverlay} onEdit={startEdit} />
-      )}
+      {overlay && <MessageOverlay overlay={overlay} onChange={setOverlay} onEdit={startEdit} />}
       {selectedAuthor && (
         <PersonMenu
           key={selectedAuthor.id}

@@ -46,11 +46,13 @@ export function useMessageSearch(room: Room, input: string) {
         : [],
     [isLocal, loadedMessages, query],
   );
-  const serverMatches = page?.items.filter(
-    message =>
-      !isBlockedMessage(message, blockedUserIds) &&
-      (!message.expiresAt || Date.parse(message.expiresAt) > nowMs),
-  ).map(message => resolveAuthors(message, profiles));
+  const serverMatches = page?.items
+    .filter(
+      message =>
+        !isBlockedMessage(message, blockedUserIds) &&
+        (!message.expiresAt || Date.parse(message.expiresAt) > nowMs),
+    )
+    .map(message => resolveAuthors(message, profiles));
 
   return {
     query,

@@ -20,7 +20,9 @@ const members = [
 
 const listNames = users => users.map(user => user.displayName);
 const listHighlights = (text, names) =>
-  splitIntoSegments(text, listHighlightedNames(text, names)).filter(segment => segment.isMention).map(segment => segment.text);
+  splitIntoSegments(text, listHighlightedNames(text, names))
+    .filter(segment => segment.isMention)
+    .map(segment => segment.text);
 
 it.each([
   ['@zoe a', ['Zoë Ann Lee']],

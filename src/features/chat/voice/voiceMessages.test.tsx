@@ -60,16 +60,21 @@ async function startRecordingApp() {
 }
 
 function renderInApp({ store, dependencies }, content) {
-  render(<AppProviders store={store} dependencies={dependencies}>{content}</AppProviders>);
+  render(
+    <AppProviders store={store} dependencies={dependencies}>
+      {content}
+    </AppProviders>,
+  );
 }
 
 async function renderChat(app) {
-  renderInApp(app,
-      <NavigationContainer>
-        <RoomContext value={testRoom}>
-          <ChatView />
-        </RoomContext>
-      </NavigationContainer>,
+  renderInApp(
+    app,
+    <NavigationContainer>
+      <RoomContext value={testRoom}>
+        <ChatView />
+      </RoomContext>
+    </NavigationContainer>,
   );
   await advanceTime(1000);
 }
