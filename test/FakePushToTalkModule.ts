@@ -26,8 +26,9 @@ export class FakePushToTalkModule {
   async updateChannel() {}
   async setHeadsetButtonsEnabled() {}
 
-  async requestJoin() {
+  requestJoin() {
     this.emitEvent('joined');
+    return Promise.resolve();
   }
 
   requestLeave() {
@@ -51,9 +52,10 @@ export class FakePushToTalkModule {
     this.setCapturing(this.isCaptureEnabled);
   }
 
-  async setSpeakerName(name: string | null) {
+  setSpeakerName(name: string | null) {
     this.speakerName = name;
     this.updateAudio();
+    return Promise.resolve();
   }
 
   beginTransmission(type: ChannelEvent['type'] = 'systemTransmissionBegan') {
