@@ -7,7 +7,7 @@ import { useAppSelector } from '../../../app/redux';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import type { HardwareButton } from '../../../platform/talkButtons';
-import { BluetoothProblem } from './BluetoothProblem';
+import { BluetoothStatusBanner } from './BluetoothStatusBanner';
 
 /** The paired button's connection, and a test of it. */
 export function PairedButtonCard({ button }: { button: HardwareButton }) {
@@ -29,7 +29,7 @@ export function PairedButtonCard({ button }: { button: HardwareButton }) {
           message="It connects by itself when it’s awake and in range."
         />
       )}
-      <BluetoothProblem status={status} />
+      <BluetoothStatusBanner status={status} />
     </Card>
   );
 }

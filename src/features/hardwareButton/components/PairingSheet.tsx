@@ -15,7 +15,7 @@ import type { HardwareButton } from '../../../platform/talkButtons';
 import { makeStyles, useTheme } from '../../../theme/theme';
 import { preferencesChanged } from '../../base/preferences/preferencesSlice';
 import { usePairing } from '../usePairing';
-import { BluetoothProblem } from './BluetoothProblem';
+import { BluetoothStatusBanner } from './BluetoothStatusBanner';
 
 const PRESS_HINTS = {
   key: 'Nothing happens? In your phone’s settings, assign the key to Squelch or to push-to-talk. Volume keys don’t work.',
@@ -44,7 +44,7 @@ function PairingStep({ kind, onPaired }: StepProps) {
   if (status !== 'searching' && status !== 'ready') {
     return (
       <>
-        <BluetoothProblem status={status} />
+        <BluetoothStatusBanner status={status} />
         <Button label="Try again" onPress={restartSearch} />
       </>
     );

@@ -5,7 +5,7 @@ import { PermissionBanner } from '../../../components/PermissionBanner';
 import type { ButtonStatus } from '../../../platform/talkButtons';
 
 /** Says why Bluetooth cannot be used, if it cannot. */
-export function BluetoothProblem({ status }: { status: ButtonStatus }) {
+export function BluetoothStatusBanner({ status }: { status: ButtonStatus }) {
   switch (status) {
     case 'denied':
       return (
