@@ -5,7 +5,8 @@ import { WebSocket } from 'ws';
 
 import type { ServerEvent, ServerEventOf } from '../src/schemas/events.js';
 
-const EVENT_TIMEOUT_MS = 10_000;
+/** A server's first `media.join` starts a relay worker, which is slow on a busy machine. */
+const EVENT_TIMEOUT_MS = 30_000;
 
 /** A realtime client that records what it receives. */
 export class TestSocket {
