@@ -21,25 +21,29 @@ export function releaseTalkButton(phone) {
   return phone.page.mouse.up();
 }
 
+/** Creates a walkie room of two users. `enterRoom(user, options)` opens a phone and waits for its audio. */
+export async function createWalkie({ server, openPhone }) {
+  const host = await server.createUser({ displayName: 'Maya' });
+  const member = await server.createUser({ displayName: 'Jonas' });
+  const room = await host.createRoom({ members: [member] });
+
+  async function enterRoom(user, { captureDelayMs, ...options } = {}) {
+    const toneHz = user === host ? HOST_TONE_HZ : MEMBER_TONE_HZ;
+    const phone = await openPhone(user, {
+      ...withAudioProbe(toneHz, { captureDelayMs }),
+      ...options,
+    });
+    await phone.openRoom(room.name);
+    await expect(phone.getByRole('listitem', 'You, listening')).toBeVisible();
+    return phone;
+  }
+
+  return { host, member, room, enterRoom };
+}
+
 export const test = baseTest.extend({
-  /** A walkie room with two users. `enterRoom(user, options)` opens a phone and waits for its audio. */
   async walkie({ server, openPhone }, use) {
-    const host = await server.createUser({ displayName: 'Maya' });
-    const member = await server.createUser({ displayName: 'Jonas' });
-    const room = await host.createRoom({ members: [member] });
-
-    async function enterRoom(user, { captureDelayMs, ...options } = {}) {
-      const toneHz = user === host ? HOST_TONE_HZ : MEMBER_TONE_HZ;
-      const phone = await openPhone(user, {
-        ...withAudioProbe(toneHz, { captureDelayMs }),
-        ...options,
-      });
-      await phone.openRoom(room.name);
-      await expect(phone.getByRole('listitem', 'You, listening')).toBeVisible();
-      return phone;
-    }
-
-    await use({ host, member, room, enterRoom });
+    await use(await createWalkie({ server, openPhone }));
   },
 
   /** `proxyNetwork(user)` routes that user's socket and media through proxies that a test can impair. */

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
 import { attachFiles, createChatRoom, openChat, sendText, test } from '../support/chat.js';
-import { expect } from '../support/fixtures.js';
+import { expect, setUpSuite } from '../support/fixtures.js';
 
 const MINUTE_MS = 60_000;
 
@@ -84,52 +84,50 @@ test('messages queued offline survive a restart and a failed upload, and arrive 
   expect(uploadAttemptCount).toBe(5);
 });
 
-test('a damaged photo returns its caption to the draft with an error', async ({
-  openPhone,
-  server,
-}) => {
-  const { user } = await createChatRoom(server);
-  const phone = await openChat(await openPhone(user));
-  const field = phone.getField('Message');
-  await field.fill('My caption');
+test.describe('attachments', () => {
+  let phone;
 
-  await attachFiles(phone, 'Photos', { ...photoFile, buffer: rotatedPhoto.subarray(0, 400) });
-  await expect(phone.getButton('Remove photo.jpg')).toBeVisible();
-  await phone.getButton('Send').click();
-  await expect(
-    phone.getText('photo.jpg: That photo is damaged and can’t be opened.'),
-  ).toBeVisible();
-  await expect(field).toHaveValue('My caption');
-});
-
-test('a rotated JPEG named .HEIC shows as an upright 3:4 photo', async ({ openPhone, server }) => {
-  const { user } = await createChatRoom(server);
-  const phone = await openChat(await openPhone(user));
-
-  await attachFiles(phone, 'Files', {
-    ...photoFile,
-    name: 'IMG_0001.HEIC',
-    mimeType: 'image/heic',
+  setUpSuite(async ({ server, openPhone }) => {
+    const { user, host } = await createChatRoom(server);
+    const { body: file } = await host.user.uploadFile(
+      Buffer.from('16:15 Soundcheck'),
+      'Running order.txt',
+    );
+    await host.sendMessage('', { attachments: [file] });
+    phone = await openChat(await openPhone(user));
   });
-  await phone.getButton('Send').click();
 
-  const photo = phone.getButton('Photo');
-  await expect(photo.locator('img')).toHaveJSProperty('naturalWidth', 300);
-  const { width, height } = await photo.boundingBox();
-  expect(width / height).toBeCloseTo(3 / 4);
-});
+  test('a tap opens a received file', async () => {
+    const download = phone.page.waitForEvent('download');
+    await phone.getButton('Running order.txt, 1 KB').click();
 
-test('a tap opens a received file', async ({ openPhone, server }) => {
-  const { user, host } = await createChatRoom(server);
-  const { body: file } = await host.user.uploadFile(
-    Buffer.from('16:15 Soundcheck'),
-    'Running order.txt',
-  );
-  await host.sendMessage('', { attachments: [file] });
-  const phone = await openChat(await openPhone(user));
+    expect(await readFile(await (await download).path(), 'utf8')).toBe('16:15 Soundcheck');
+  });
 
-  const download = phone.page.waitForEvent('download');
-  await phone.getButton('Running order.txt, 1 KB').click();
+  test('a rotated JPEG named .HEIC shows as an upright 3:4 photo', async () => {
+    await attachFiles(phone, 'Files', {
+      ...photoFile,
+      name: 'IMG_0001.HEIC',
+      mimeType: 'image/heic',
+    });
+    await phone.getButton('Send').click();
 
-  expect(await readFile(await (await download).path(), 'utf8')).toBe('16:15 Soundcheck');
+    const photo = phone.getButton('Photo');
+    await expect(photo.locator('img')).toHaveJSProperty('naturalWidth', 300);
+    const { width, height } = await photo.boundingBox();
+    expect(width / height).toBeCloseTo(3 / 4);
+  });
+
+  test('a damaged photo returns its caption to the draft with an error', async () => {
+    const field = phone.getField('Message');
+    await field.fill('My caption');
+
+    await attachFiles(phone, 'Photos', { ...photoFile, buffer: rotatedPhoto.subarray(0, 400) });
+    await expect(phone.getButton('Remove photo.jpg')).toBeVisible();
+    await phone.getButton('Send').click();
+    await expect(
+      phone.getText('photo.jpg: That photo is damaged and can’t be opened.'),
+    ).toBeVisible();
+    await expect(field).toHaveValue('My caption');
+  });
 });

@@ -1,41 +1,47 @@
-import { expect, test } from '../support/fixtures.js';
+import { expect, setUpSuite, test } from '../support/fixtures.js';
 import { openSetting } from '../support/settings.js';
 
-test('a profile change survives an accidental Back and is saved', async ({ openPhone, server }) => {
-  const phone = await openPhone(await server.createUser());
-  await openSetting(phone, 'Alex');
-  await phone.getField('Your name').fill('Sam');
+test.describe('in Settings', () => {
+  let user, phone;
 
-  await phone.getButton('Back').click();
-  await phone.getButton('Keep editing').click();
-  await phone.getButton('Save changes').click();
+  setUpSuite(async ({ server, openPhone }) => {
+    user = await server.createUser();
+    phone = await openPhone(user);
+  });
 
-  await expect(phone.getButton(/^Sam/)).toBeVisible();
-});
+  test('a profile change survives an accidental Back and is saved', async () => {
+    await openSetting(phone, 'Alex');
+    await phone.getField('Your name').fill('Sam');
 
-test('a talk setting survives a restart', async ({ openPhone, server }) => {
-  const phone = await openPhone(await server.createUser());
-  await openSetting(phone, 'Talk and sound');
-  await phone.getByRole('switch', /^Hands-free/).click();
-  await phone.page.waitForFunction(() =>
-    sessionStorage.getItem('storage:v1:preferences')?.includes('"isHandsFree":true'),
-  );
+    await phone.getButton('Back').click();
+    await phone.getButton('Keep editing').click();
+    await phone.getButton('Save changes').click();
 
-  await phone.page.reload();
-  await openSetting(phone, 'Talk and sound');
+    await expect(phone.getButton(/^Sam/)).toBeVisible();
+  });
 
-  await expect(phone.getByRole('switch', /^Hands-free/)).toBeChecked();
-});
+  test('a talk setting survives a restart', async () => {
+    await openSetting(phone, 'Talk and sound');
+    await phone.getByRole('switch', /^Hands-free/).click();
+    await phone.page.waitForFunction(() =>
+      sessionStorage.getItem('storage:v1:preferences')?.includes('"isHandsFree":true'),
+    );
 
-test('signing out revokes the session', async ({ openPhone, server }) => {
-  const user = await server.createUser();
-  const phone = await openPhone(user);
-  await openSetting(phone, 'Sign out');
+    await phone.page.reload();
+    await openSetting(phone, 'Talk and sound');
 
-  await phone.getButton('Sign out of this phone').click();
+    await expect(phone.getByRole('switch', /^Hands-free/)).toBeChecked();
+    await phone.getButton('Back').click();
+  });
 
-  await expect(phone.getButton('Send me a code')).toBeVisible();
-  await expect.poll(async () => (await user.get('/me')).status).toBe(401);
+  test('signing out revokes the session', async () => {
+    await openSetting(phone, 'Sign out');
+
+    await phone.getButton('Sign out of this phone').click();
+
+    await expect(phone.getButton('Send me a code')).toBeVisible();
+    await expect.poll(async () => (await user.get('/me')).status).toBe(401);
+  });
 });
 
 test('deleting the account returns to sign-in with a confirmation', async ({

@@ -8,8 +8,9 @@ import {
   listSounds,
   setMicrophoneTone,
 } from '../support/audioProbe.js';
-import { expect } from '../support/fixtures.js';
+import { expect, setUpSuite } from '../support/fixtures.js';
 import {
+  createWalkie,
   HOST_TONE_HZ,
   MEMBER_TONE_HZ,
   pressTalkButton,
@@ -19,6 +20,7 @@ import {
 } from '../support/walkie.js';
 
 const OFF_AIR_TONE_HZ = 2400;
+const ROOMS_LIST_TONE_HZ = 2000;
 
 test(
   'a new account has no rooms, and its first walkie room is live with the user as host',
@@ -48,21 +50,54 @@ test(
   },
 );
 
-test(
-  'a listener sees the speaker and "Channel busy"',
-  { tag: '@acceptance-2' },
-  async ({ walkie }) => {
-    const [speaker, listener] = await Promise.all([
-      walkie.enterRoom(walkie.host),
-      walkie.enterRoom(walkie.member),
-    ]);
+test.describe('between two phones', () => {
+  let speaker, listener;
 
+  setUpSuite(async suite => {
+    const { enterRoom, host, member } = await createWalkie(suite);
+    [speaker, listener] = await Promise.all([enterRoom(host), enterRoom(member)]);
+  });
+
+  test.afterEach(async () => {
+    await releaseTalkButton(speaker);
+    await expect(listener.getButton('Hold to talk')).toBeEnabled();
+  });
+
+  test("the listener decodes the speaker's tone during the turn and only then", async () => {
+    await setMicrophoneTone(speaker, OFF_AIR_TONE_HZ);
+    await speaker.page.waitForTimeout(500);
+    expect(await getSentPacketCount(speaker)).toBe(0);
+
+    await setMicrophoneTone(speaker, HOST_TONE_HZ);
+    await startTalking(speaker);
+    await expect.poll(() => getToneDurationMs(listener, HOST_TONE_HZ)).toBeGreaterThan(500);
+    await releaseTalkButton(speaker);
+    await expect(listener.getButton('Hold to talk')).toBeEnabled();
+    const sentPacketCount = await getSentPacketCount(speaker);
+    await setMicrophoneTone(speaker, OFF_AIR_TONE_HZ);
+    await speaker.page.waitForTimeout(500);
+
+    expect(await getSentPacketCount(speaker)).toBe(sentPacketCount);
+    expect(await getToneDurationMs(listener, OFF_AIR_TONE_HZ)).toBe(0);
+    await expect.poll(() => listSounds(listener)).toEqual(['granted', 'ended']);
+  });
+
+  test('a listener sees the speaker and "Channel busy"', { tag: '@acceptance-2' }, async () => {
     await startTalking(speaker);
 
     await expect(listener.getText('Maya is talking')).toBeVisible();
     await expect(listener.getButton('Channel busy')).toBeDisabled();
-  },
-);
+  });
+
+  test('the room stays audible on the Rooms list, which has a talk control', async () => {
+    await Promise.all([speaker, listener].map(phone => phone.getButton('Back').click()));
+    await setMicrophoneTone(speaker, ROOMS_LIST_TONE_HZ);
+
+    await startTalking(speaker);
+
+    await expect.poll(() => getToneDurationMs(listener, ROOMS_LIST_TONE_HZ)).toBeGreaterThan(200);
+  });
+});
 
 test(
   'holding for 15 s gives one 10 s turn that ends with the click',
@@ -104,31 +139,6 @@ test(
     await expect(speaker.getText('Daily limit reached')).toBeVisible();
   },
 );
-
-test("the listener decodes the speaker's tone during the turn and only then", async ({
-  walkie,
-}) => {
-  const [speaker, listener] = await Promise.all([
-    walkie.enterRoom(walkie.host),
-    walkie.enterRoom(walkie.member),
-  ]);
-  await setMicrophoneTone(speaker, OFF_AIR_TONE_HZ);
-  await speaker.page.waitForTimeout(500);
-  expect(await getSentPacketCount(speaker)).toBe(0);
-
-  await setMicrophoneTone(speaker, HOST_TONE_HZ);
-  await startTalking(speaker);
-  await expect.poll(() => getToneDurationMs(listener, HOST_TONE_HZ)).toBeGreaterThan(500);
-  await releaseTalkButton(speaker);
-  await expect(listener.getButton('Hold to talk')).toBeEnabled();
-  const sentPacketCount = await getSentPacketCount(speaker);
-  await setMicrophoneTone(speaker, OFF_AIR_TONE_HZ);
-  await speaker.page.waitForTimeout(500);
-
-  expect(await getSentPacketCount(speaker)).toBe(sentPacketCount);
-  expect(await getToneDurationMs(listener, OFF_AIR_TONE_HZ)).toBe(0);
-  await expect.poll(() => listSounds(listener)).toEqual(['granted', 'ended']);
-});
 
 test('a 100 ms tone at the click arrives whole when the microphone takes 2 s to open', async ({
   walkie,
@@ -233,16 +243,4 @@ test("a turn continues after almost 4 s without the speaker's media", async ({
 
   await expect.poll(() => getToneDurationMs(listener, OFF_AIR_TONE_HZ)).toBeGreaterThan(200);
   await expect(speaker.getButton('Release to end')).toBeVisible();
-});
-
-test('the room stays audible on the Rooms list, which has a talk control', async ({ walkie }) => {
-  const [speaker, listener] = await Promise.all([
-    walkie.enterRoom(walkie.host),
-    walkie.enterRoom(walkie.member),
-  ]);
-  await Promise.all([speaker, listener].map(phone => phone.getButton('Back').click()));
-
-  await startTalking(speaker);
-
-  await expect.poll(() => getToneDurationMs(listener, HOST_TONE_HZ)).toBeGreaterThan(200);
 });
