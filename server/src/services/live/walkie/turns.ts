@@ -80,7 +80,10 @@ async function grantTurn(
   };
   liveRoom.floor = floor;
   liveRoom.speakersByTurn.set(turnId, speaker);
-  hub.sendToRoom(roomId, { type: 'turn.granted', roomId, ...toOpenTurn(floor, floor.startedAt) });
+  const event = { type: 'turn.granted' as const, roomId, ...toOpenTurn(floor, floor.startedAt) };
+  // The speaker's audio waits for this event, so it precedes the writes to the rest of the room.
+  hub.sendToUser(speaker.id, event);
+  hub.sendToRoom(roomId, event, [speaker.id]);
   sendWakePushes(context, [speaker.id, ...blockerIds], {
     roomId,
     roomName: access.room.name,
