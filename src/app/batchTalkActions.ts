@@ -1,8 +1,10 @@
-import { isAnyOf, type Middleware, SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
+import { isAnyOf, isFluxStandardAction, type Middleware, SHOULD_AUTOBATCH } from '@reduxjs/toolkit';
 
 import { getEventAction } from '../api/serverEvents';
 import { routeStateChanged } from '../features/base/mediaSession/mediaSessionSlice';
+import { selectIsEmergencyTurnPending } from '../features/emergency/emergencySelectors';
 import { holdChanged, talkInputReceived, turnReported } from '../features/walkie/talkSlice';
+import type { RootState } from './rootReducer';
 
 const isTalkAction = isAnyOf(
   talkInputReceived,
@@ -15,6 +17,11 @@ const isTalkAction = isAnyOf(
 /**
  * Defers the rendering of a press to the next frame. React would otherwise render between each of
  * its steps, before the request is sent and again before the microphone is attached.
+ * An emergency's alert and banners arrive during its press, so they are deferred too.
  */
-export const batchTalkActions: Middleware = () => next => action =>
-  next(isTalkAction(action) ? { ...action, meta: { [SHOULD_AUTOBATCH]: true } } : action);
+export const batchTalkActions: Middleware<object, RootState> = store => next => action => {
+  const isDeferred = isTalkAction(action) || selectIsEmergencyTurnPending(store.getState());
+  return isDeferred && isFluxStandardAction(action)
+    ? next({ ...action, meta: { ...(action.meta as object), [SHOULD_AUTOBATCH]: true } })
+    : next(action);
+};

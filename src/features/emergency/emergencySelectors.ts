@@ -3,6 +3,8 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { Emergency } from '../../api/generated';
 import type { RootState } from '../../app/redux';
 import { selectBlockedUserIds } from '../base/blocks/blocksSlice';
+import { getActivePress } from '../walkie/lib/talkMachine';
+import { selectTalkState } from '../walkie/talkSlice';
 
 /** The open emergencies, newest first, except those of blocked users. */
 export const selectEmergencies = createSelector(
@@ -21,4 +23,9 @@ export function listNewEmergencies(state: RootState, previousState: RootState): 
     return [];
   }
   return selectEmergencies(state).filter(({ id }) => !previousItems.some(item => item.id === id));
+}
+
+export function selectIsEmergencyTurnPending(state: RootState): boolean {
+  const talkState = selectTalkState(state);
+  return getActivePress(talkState) === 'emergency' && talkState.status !== 'transmitting';
 }

@@ -4,9 +4,8 @@ import type { RootState, StartListening } from '../../../app/redux';
 import { toastShown } from '../../base/toast/toastSlice';
 import { watchReleased, watchRetained } from '../../map/mapSlice';
 import { requestPosition } from '../../map/mapThunks';
-import { getActivePress } from '../../walkie/lib/talkMachine';
-import { selectTalkState, selectTalkStatus } from '../../walkie/talkSlice';
-import { listNewEmergencies, selectIsOwnEmergency } from '../emergencySelectors';
+import { selectTalkStatus } from '../../walkie/talkSlice';
+import { listNewEmergencies, selectIsEmergencyTurnPending, selectIsOwnEmergency } from '../emergencySelectors';
 import { attemptEnded } from '../emergencySlice';
 import { sendEmergencyPosition } from '../emergencyThunks';
 
@@ -51,11 +50,6 @@ async function sharePosition(
   }
 }
 
-function selectIsTurnPending(state: RootState): boolean {
-  const talkState = selectTalkState(state);
-  return getActivePress(talkState) === 'emergency' && talkState.status !== 'transmitting';
-}
-
 export function addSenderListeners(startListening: StartListening): void {
   startListening({
     predicate: (_action, state, previousState) =>
@@ -79,8 +73,8 @@ export function addSenderListeners(startListening: StartListening): void {
   startListening({
     matcher: api.endpoints.raiseEmergency.matchPending,
     async effect(_action, { condition, dispatch, getState }) {
-      if (selectIsTurnPending(getState())) {
-        await condition((_nextAction, state) => !selectIsTurnPending(state));
+      if (selectIsEmergencyTurnPending(getState())) {
+        await condition((_nextAction, state) => !selectIsEmergencyTurnPending(state));
       }
       if (selectTalkStatus(getState()) !== 'transmitting') {
         dispatch(toastShown('Your voice isn’t being sent.'));
