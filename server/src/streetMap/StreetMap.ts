@@ -1,4 +1,3 @@
-import { constants, getPriority, setPriority } from 'node:os';
 import path from 'node:path';
 
 import { LRUCache } from 'lru-cache';
@@ -25,8 +24,6 @@ import type { RenderTask } from './worker.js';
 const WORKER_URL = new URL(`worker${path.extname(import.meta.url)}`, import.meta.url);
 /** For each worker. A task behind more would outlast the app's request timeout. */
 const MAX_QUEUED_TASK_COUNT = 100;
-/** Requests and live audio get the CPU first, but a busy host still renders. */
-const NICENESS_INCREMENT = 5;
 
 type StreetMapConfig = Pick<
   Config,
@@ -45,11 +42,6 @@ async function readCoverage(filePath: string): Promise<StreetCoverage> {
     bounds,
     minZoom: Math.max(header.minZoom, MIN_TILE_ZOOM),
   };
-}
-
-function lowerPriority(processId: number): void {
-  const niceness = Math.min(getPriority() + NICENESS_INCREMENT, constants.priority.PRIORITY_LOW);
-  setPriority(processId, niceness);
 }
 
 /** Renders the tiles of `STREET_MAP_FILE` on demand, in child processes, and caches them in memory. */
@@ -94,8 +86,6 @@ export class StreetMap {
     });
     // The pool replaces a worker that has exited.
     pool.on('error', error => logger.warn({ err: error }, 'A tile worker exited'));
-    // In this runtime, `threadId` is the process id.
-    pool.threads.forEach(({ threadId }) => lowerPriority(threadId));
     return new StreetMap(coverage, pool, config.STREET_MAP_CACHE_MB * 2 ** 20);
   }
 

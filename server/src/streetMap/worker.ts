@@ -2,6 +2,7 @@
 
 import type { ColorScheme, Tile } from '../schemas/streetMap.js';
 import { listLabels } from './listLabels.js';
+import { lowerPriority } from './lowerPriority.js';
 import { renderImage } from './renderImage.js';
 import { StreetArchive } from './StreetArchive.js';
 
@@ -10,6 +11,7 @@ export interface RenderTask {
   content: ColorScheme | 'labels';
 }
 
+lowerPriority();
 const archive = await StreetArchive.open(process.argv[2] as string);
 
 /** Returns a WebP image, or labels as JSON. */
