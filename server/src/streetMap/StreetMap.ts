@@ -79,8 +79,6 @@ export class StreetMap {
       execArgv,
       runtime: 'child_process',
       serialization: 'advanced',
-      // A worker draws one image while sharp encodes another.
-      concurrentTasksPerWorker: 2,
       minThreads: config.STREET_MAP_WORKER_COUNT,
       maxThreads: config.STREET_MAP_WORKER_COUNT,
     });
