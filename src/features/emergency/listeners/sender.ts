@@ -5,7 +5,11 @@ import { toastShown } from '../../base/toast/toastSlice';
 import { watchReleased, watchRetained } from '../../map/mapSlice';
 import { requestPosition } from '../../map/mapThunks';
 import { selectTalkStatus } from '../../walkie/talkSlice';
-import { listNewEmergencies, selectIsEmergencyTurnPending, selectIsOwnEmergency } from '../emergencySelectors';
+import {
+  listNewEmergencies,
+  selectIsEmergencyTurnPending,
+  selectIsOwnEmergency,
+} from '../emergencySelectors';
 import { attemptEnded } from '../emergencySlice';
 import { sendEmergencyPosition } from '../emergencyThunks';
 
