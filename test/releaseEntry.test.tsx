@@ -39,6 +39,7 @@ const NATIVE_MODULE_NAMES = [
       'RNCGeolocation',
       'RNSound',
       'TalkKeysAndroid',
+      'TimersAndroid',
     ],
     ios: [
       'AudioSessionIOS',
@@ -61,8 +62,11 @@ it('launches to the sign-in screen without an error', async () => {
   }
   jest.spyOn(AppRegistry, 'registerComponent');
   jest.spyOn(console, 'error');
+  const fakeTimers = { setTimeout, clearTimeout };
 
   require('../index');
+  // Android's entry replaces them with those of `TimersAndroid`, whose mock never fires.
+  Object.assign(globalThis, fakeTimers);
   const [, getRootComponent] = AppRegistry.registerComponent.mock.lastCall;
   const RootComponent = getRootComponent();
   render(<RootComponent />);

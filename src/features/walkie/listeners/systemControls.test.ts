@@ -26,7 +26,8 @@ describe('system controls, with no screen mounted', () => {
 
     walkie.emitSystemEvent({ type: 'transmissionEnded' });
     await advanceTime(500);
-    expectNoTurn(walkie);
+    expect(walkie.floor.openTurnId).toBeUndefined();
+    expect(walkie.isSending()).toBe(false);
   });
 
   it("show the speaker's name", async () => {
