@@ -18,8 +18,15 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     { ...createProject('ios'), testPathIgnorePatterns: ['<rootDir>/test/native/'] },
-    // Only components and native adapters differ by platform.
-    { ...createProject('android'), testMatch: ['**/*.test.tsx', '**/platform/**/*.test.ts'] },
+    // Only the entry, the native adapters, and the sheets and bars around a screen differ by platform.
+    {
+      ...createProject('android'),
+      testMatch: [
+        '<rootDir>/test/*.test.tsx',
+        '<rootDir>/src/{app,components,screens,features/onAir}/**/*.test.tsx',
+        '**/platform/**/*.test.{ts,tsx}',
+      ],
+    },
     // Checks android/ and ios/ without an SDK.
     { displayName: 'native', roots: ['<rootDir>/test/native'] },
   ],
