@@ -3,6 +3,7 @@ import { captureScreen, captureState } from '../support/captureScreen.js';
 import { dismissSheet } from '../support/dismissSheet.js';
 import { EMERGENCY_LABEL, sendEmergency } from '../support/emergency.js';
 import { getLocationOptions } from '../support/map.js';
+import { selectRoomMenuItem } from '../support/roomMenu.js';
 import { pressTalkButton, releaseTalkButton, startTalking, test } from '../support/walkie.js';
 
 const POSITION = { lat: 43.77, lng: 11.25, accuracyM: 12 };
@@ -88,4 +89,31 @@ test('taking over', async ({ openPhone, server }) => {
   await phone.getText(/again in a moment/).waitFor();
   await phone.page.screenshot({ path: 'screenshots/walkie-taken-over-light.png' });
   cohost.close();
+});
+
+test('the log entries and setting of emergencies', async ({ openPhone, server }) => {
+  const { phone, room, members, cohost } = await enterRoom({ openPhone, server });
+  const { body: emergency } = await members[1].post(`/rooms/${room.id}/emergencies`);
+  await members[0].delete(`/rooms/${room.id}/emergencies/${emergency.id}`);
+  await selectRoomMenuItem(phone, 'Host tools');
+  await phone.openTab('Log');
+  await captureState(phone, /cleared the emergency/, 'emergency-log');
+  await phone.getButton('Back').click();
+
+  await selectRoomMenuItem(phone, 'Edit room');
+  await phone.getText('SOS button').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'emergency-setting');
+  cohost.close();
+});
+
+test('an unconfirmed emergency', async ({ proxyNetwork, walkie }) => {
+  const network = await proxyNetwork(walkie.member);
+  const phone = await walkie.enterRoom(walkie.member, { serverUrl: network.serverUrl });
+  network.setMode('offline');
+  // The request stays pending, because the handler never answers it.
+  await phone.page.route('**/emergencies', () => {});
+  await pressTalkButton(phone, EMERGENCY_LABEL);
+  await phone.getText('Sending emergency…').waitFor();
+  await releaseTalkButton(phone);
+  await captureScreen(phone, 'emergency-sending');
 });
