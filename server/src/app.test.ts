@@ -31,3 +31,9 @@ it.each([
 it('reports health when the database answers', async () => {
   expect((await user.get('/health')).status).toBe(200);
 });
+
+it("keeps an idle connection open for longer than a proxy's 60 s", async () => {
+  const response = await user.get('/health').set('Connection', 'keep-alive');
+
+  expect(response.headers['keep-alive']).toBe('timeout=75');
+});

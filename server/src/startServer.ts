@@ -37,6 +37,12 @@ import { StreetMap } from './streetMap/StreetMap.js';
 const SHUTDOWN_TIMEOUT_MS = 5000;
 /** Node accepts one connection per event-loop turn, and the kernel drops those beyond its queue. */
 const ACCEPT_BACKLOG = 4096;
+const HTTP_TIMEOUTS_MS = {
+  // Exceeds a proxy's 60 s. A request on a connection that this side is closing would get a 502.
+  keepAliveTimeout: 75_000,
+  // The time that the app allows an upload.
+  requestTimeout: 15 * 60_000,
+};
 
 export interface RunningServer {
   context: LiveContext;
@@ -112,7 +118,7 @@ export async function startServer(
   });
   startLiveRooms(context);
   const jobRunner = await startJobRunner(context, pool);
-  const httpServer = createServer(createApp(context));
+  const httpServer = createServer(HTTP_TIMEOUTS_MS, createApp(context));
   await once(httpServer.listen(config.PORT, config.HOST, ACCEPT_BACKLOG), 'listening');
   const stopRealtime = startRealtime(context, httpServer);
   const stopPodiums = startPodiums(context);

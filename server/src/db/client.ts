@@ -15,14 +15,15 @@ const CASING = 'snake_case';
 const MIN_CONNECTION_COUNT = 4;
 const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
-const SESSION_OPTIONS = [
+/** Sent as statements, because PgBouncer refuses the `options` start-up parameter. */
+const SESSION_SETTINGS = [
   // The default page cost assumes a spinning disk, and scans 20,000 users to join 100 members.
-  '-c random_page_cost=1.1',
+  'set random_page_cost = 1.1',
   // The estimate for subqueries that rarely run would trigger compilation, which outlasts any query.
-  '-c jit=off',
+  'set jit = off',
   // Releases the row locks of a frozen or unreachable instance before its rooms move.
-  '-c idle_in_transaction_session_timeout=12s',
-].join(' ');
+  "set idle_in_transaction_session_timeout = '12s'",
+].join('; ');
 
 export function createPool(databaseUrl: string, logger: Logger) {
   const sockets = new Set<Socket>();
@@ -32,7 +33,8 @@ export function createPool(databaseUrl: string, logger: Logger) {
     min: MIN_CONNECTION_COUNT,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    options: SESSION_OPTIONS,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits the result.
+    onConnect: client => client.query(SESSION_SETTINGS),
     stream() {
       const socket = new Socket();
       sockets.add(socket);

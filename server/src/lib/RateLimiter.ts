@@ -17,6 +17,10 @@ export interface RateLimit {
 
 type Limiter = RateLimiterMemory | RateLimiterPostgres;
 
+function getCounterKey(limit: RateLimit, key: string): string {
+  return limit.isShared ? hashSha256(`${limit.name}:${key}`) : key;
+}
+
 /** Declare each `RateLimit` beside the code that consumes it. */
 export class RateLimiter {
   readonly #limiters = new Map<RateLimit, Limiter>();
@@ -24,10 +28,8 @@ export class RateLimiter {
   constructor(private readonly pool: pg.Pool) {}
 
   async consume(limit: RateLimit, key: string): Promise<void> {
-    const limiter = this.#limiters.get(limit) ?? this.#createLimiter(limit);
-    this.#limiters.set(limit, limiter);
     try {
-      await limiter.consume(limit.isShared ? hashSha256(`${limit.name}:${key}`) : key);
+      await this.#getLimiter(limit).consume(getCounterKey(limit, key));
     } catch (rejection) {
       if (!(rejection instanceof RateLimiterRes)) {
         throw new DatabaseConnectionError(rejection);
@@ -37,6 +39,17 @@ export class RateLimiter {
         `More than ${limit.maxCount} ${limit.name} in ${limit.windowSec} s`,
       );
     }
+  }
+
+  /** Reverses one `consume`, for an action that failed through no fault of the caller. */
+  async refund(limit: RateLimit, key: string): Promise<void> {
+    await this.#getLimiter(limit).reward(getCounterKey(limit, key));
+  }
+
+  #getLimiter(limit: RateLimit): Limiter {
+    const limiter = this.#limiters.get(limit) ?? this.#createLimiter(limit);
+    this.#limiters.set(limit, limiter);
+    return limiter;
   }
 
   #createLimiter({ maxCount, windowSec, isShared }: RateLimit): Limiter {

@@ -7,6 +7,7 @@ import { afterAll, describe, expect, it, vi } from 'vitest';
 import { startTestServer } from '../../test/startTestServer.js';
 import { startUpgradedServer } from '../../test/startUpgradedServer.js';
 import { sessions, signInCodes } from '../db/tables/auth.js';
+import { createSmtpMailer } from '../integrations/mailer.js';
 import { findUser } from '../repositories/users.js';
 import { codeRequestSchema } from '../schemas/auth.js';
 import { TERMS_VERSION } from '../services/accounts/terms.js';
@@ -64,6 +65,41 @@ describe('email addresses', () => {
     const response = await upgradedClient.post('/auth/verify').send({ email, code });
 
     expect(response.body.user).toMatchObject({ id: userId, email });
+  });
+});
+
+describe('mail', () => {
+  async function requestUndeliverableCode(email) {
+    vi.spyOn(server.context.mailer, 'sendMail').mockRejectedValueOnce(new Error('421 Try later'));
+    await client.post('/auth/code').send({ email }).expect(503);
+  }
+
+  it('does not count failed mails against the limit of sign-in codes', async () => {
+    const email = createEmail();
+    for (let index = 0; index < 10; index++) {
+      await requestUndeliverableCode(email);
+    }
+
+    expect((await client.post('/auth/code').send({ email })).status).toBe(204);
+  });
+
+  it('keeps the previous code valid after a failed mail', async () => {
+    const email = createEmail();
+    const code = await requestCode(email);
+
+    await requestUndeliverableCode(email);
+
+    expect((await verifyCode(email, code)).status).toBe(200);
+  });
+
+  it('sends nothing without TLS to a host that is not loopback', async () => {
+    // 0.0.0.0 is not a loopback address, but it reaches the test's own SMTP server.
+    const smtpUrl = server.smtpServer.url.replace('127.0.0.1', '0.0.0.0');
+    const mailer = createSmtpMailer(smtpUrl, 'no-reply@squelch.test');
+
+    const sending = mailer.sendMail({ to: createEmail(), subject: 'Code', text: '012345' });
+
+    await expect(sending).rejects.toMatchObject({ code: 'ETLS' });
   });
 });
 

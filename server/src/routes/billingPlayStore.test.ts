@@ -118,6 +118,15 @@ it("accepts the Play Console's test notification", async () => {
   expect((await sendNotification({ testNotification: { version: '1.0' } })).status).toBe(204);
 });
 
+it.each(['subscriptionNotification', 'voidedPurchaseNotification'])(
+  'acknowledges a %s with an unknown token, so that Pub/Sub does not repeat it',
+  async notificationType => {
+    const response = await sendNotification({ [notificationType]: { purchaseToken: 'unknown' } });
+
+    expect(response.status).toBe(204);
+  },
+);
+
 it('refuses a notification from another service account', async () => {
   const identityToken = playStore.createIdentityToken('other@squelch.test');
 

@@ -18,15 +18,10 @@ function hashCode({ email, code }: Credentials): string {
   return hashSha256(`${email}:${code}`);
 }
 
-/** Mails a new code to `email`. The previous code becomes invalid. */
+/** Mails a new code to `email`. Once the mail is accepted, the previous code becomes invalid. */
 export async function sendCode(context: ServerContext, email: string): Promise<void> {
   await context.rateLimiter.consume(CODE_RATE_LIMIT, email);
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  await codeRepository.upsertCode(context.db, {
-    emailHash: hashSha256(email),
-    codeHash: hashCode({ email, code }),
-    expiresAt: addMinutes(context.clock.now(), CODE_LIFETIME_MINUTES),
-  });
   try {
     await context.mailer.sendMail({
       to: email,
@@ -37,10 +32,16 @@ export async function sendCode(context: ServerContext, email: string): Promise<v
         'If you did not ask for it, you can ignore this email.\n',
     });
   } catch (error) {
+    await context.rateLimiter.refund(CODE_RATE_LIMIT, email);
     throw new ApiError('mail_unavailable', 'The SMTP server did not accept the message', {
       cause: error,
     });
   }
+  await codeRepository.upsertCode(context.db, {
+    emailHash: hashSha256(email),
+    codeHash: hashCode({ email, code }),
+    expiresAt: addMinutes(context.clock.now(), CODE_LIFETIME_MINUTES),
+  });
 }
 
 /** Consumes the code, or throws `invalid_code`, `code_expired` or `locked`. */

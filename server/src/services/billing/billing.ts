@@ -44,7 +44,16 @@ export async function handleStoreNotification(
   notification: StoreNotification,
 ): Promise<void> {
   const purchaseId = await requireStore(context, store).readNotification(notification);
-  if (purchaseId) {
+  if (!purchaseId) {
+    return;
+  }
+  try {
     await syncSubscription(context, { store, purchaseId });
+  } catch (error) {
+    if (!(error instanceof ApiError && error.code === 'invalid_receipt')) {
+      throw error;
+    }
+    // A store repeats a refused notification for days, and no repeat of this one can succeed.
+    context.logger.warn({ store, reason: error.message }, 'Store notification ignored');
   }
 }
