@@ -47,7 +47,7 @@ export interface DomainEvents {
   userConnected: [userId: string, activeRoomIds: string[]];
   /** Also precedes each new connection, since the previous one can have been on a lost instance. */
   userDisconnected: [userId: string];
-  /** The user signed out, signed in on another phone or deleted the account. */
+  /** The session was revoked, replaced or expired, or its account was suspended or deleted. */
   sessionEnded: [userId: string];
   /** The profile, time zone or plan changed, or someone blocked or unblocked the user. */
   userChanged: [userId: string];

@@ -30,11 +30,15 @@ export async function createTestEnvironment(beforeMigration?: (pool: pg.Pool) =>
   await migrateDatabase(databaseUrl, logger);
   const db = createDatabase(pool);
 
-  async function createSession(serverUrl: string, user: UserRow): Promise<TestUser> {
+  async function createSession(
+    serverUrl: string,
+    user: UserRow,
+    now = new Date(),
+  ): Promise<TestUser> {
     const token = randomUUID();
     await db
       .insert(sessions)
-      .values({ tokenHash: hashSha256(token), userId: user.id, createdAt: new Date() });
+      .values({ tokenHash: hashSha256(token), userId: user.id, createdAt: now, lastUsedAt: now });
     return new TestUser(serverUrl, user.id, user.email, token);
   }
 
@@ -54,7 +58,11 @@ export async function createTestEnvironment(beforeMigration?: (pool: pg.Pool) =>
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     },
 
-    async createUser(serverUrl: string, fields: Partial<UserRow> = {}): Promise<TestUser> {
+    async createUser(
+      serverUrl: string,
+      fields: Partial<UserRow> = {},
+      now?: Date,
+    ): Promise<TestUser> {
       const user = await db
         .insert(users)
         .values({
@@ -65,7 +73,7 @@ export async function createTestEnvironment(beforeMigration?: (pool: pg.Pool) =>
         })
         .returning()
         .then(getOnlyRow);
-      return createSession(serverUrl, user);
+      return createSession(serverUrl, user, now);
     },
 
     /** Signs in an existing user who has no session. */

@@ -64,7 +64,7 @@ export async function startTestServer({
     db: environment.db,
     databaseProxy,
 
-    createUser: (fields?: Partial<UserRow>) => environment.createUser(url, fields),
+    createUser: (fields?: Partial<UserRow>) => environment.createUser(url, fields, clock.now()),
     signInUser: (userId: string) => environment.signInUser(url, userId),
 
     /** Runs a job now. The queue follows PostgreSQL's clock, which `clock.advance` does not move. */

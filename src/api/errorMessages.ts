@@ -1,6 +1,7 @@
 import { getErrorCode, type RequestErrorCode } from './errors';
 
 const MESSAGES: Record<RequestErrorCode, string> = {
+  account_suspended: 'Your account has been suspended for breaking the terms of use.',
   already_answered: 'You’ve already answered. Your first answer counts.',
   assistant_unavailable: 'The assistant can’t read an end-to-end encrypted room.',
   approval_required: 'A safety number has changed. Accept it in Chat first.',
@@ -18,6 +19,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   file_too_large: 'That file is larger than 25 MB.',
   file_unavailable: 'That upload is no longer available. Add the file again.',
   forbidden: 'You don’t have permission to do that in this room.',
+  hidden_by_operator: 'The Squelch team removed this room from Discover, so it has to stay hidden.',
   image_too_large: 'That photo is larger than 100 megapixels.',
   internal: 'Something went wrong. Please try again.',
   invalid_audio: 'That file can’t be played on every phone. Use an MP3, M4A or WAV file.',
@@ -37,6 +39,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   member_not_found: 'That person has left, or another host got there first.',
   message_too_long: 'A message can have up to 4,000 characters.',
   mode_changed: 'A host changed this room’s mode.',
+  name_not_allowed: 'That name can’t appear in Discover. Change it, or keep the room hidden.',
   no_connection: 'No connection',
   no_shared_room: 'You no longer share a room with this person.',
   not_accepted: 'They need to accept direct talk first.',

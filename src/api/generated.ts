@@ -1635,11 +1635,14 @@ export type ErrorCode =
   | "invalid_event_time"
   | "file_unavailable"
   | "invalid_receipt"
+  | "name_not_allowed"
   | "unauthenticated"
   | "session_replaced"
+  | "account_suspended"
   | "plan_required"
   | "forbidden"
   | "banned"
+  | "hidden_by_operator"
   | "no_shared_room"
   | "assistant_unavailable"
   | "password_required"
@@ -2863,7 +2866,8 @@ export type CloseReason =
   | "unauthenticated"
   | "session_replaced"
   | "connection_replaced"
-  | "account_deleted";
+  | "account_deleted"
+  | "account_suspended";
 export type InkColor = "orange" | "blue" | "green" | "black";
 export type PagePointOutput = {
   x: number;

@@ -19,3 +19,5 @@ export const REQUEST_TIMEOUT_MS = 8000;
 export const RECOVERY_INTERVAL_MS = 1000;
 /** The interval between checks of sessions and memberships while a peer is unreachable. */
 export const ACCESS_CHECK_INTERVAL_MS = 5000;
+/** The interval between checks of the open sockets' sessions, for ends that no message announced. */
+export const SESSION_CHECK_INTERVAL_MS = 10_000;

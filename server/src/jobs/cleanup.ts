@@ -1,3 +1,4 @@
+import { endExpiredSessions } from '../services/accounts/sessions.js';
 import { deleteStaleSignInData } from '../services/accounts/signInCodes.js';
 import {
   deleteStoredFiles,
@@ -15,6 +16,7 @@ export const cleanupJobs: Job[] = [
     db.transaction(transaction => eraseRoom(transaction, roomId)),
   ),
   { name: 'deleteUnusedFiles', schedule: '10 * * * *', run: deleteUnusedFiles },
+  { name: 'endExpiredSessions', schedule: '15 * * * *', run: endExpiredSessions },
   { name: 'deleteStaleSignInData', schedule: '20 * * * *', run: deleteStaleSignInData },
   { name: 'deleteOldIdempotentRequests', schedule: '25 * * * *', run: deleteOldIdempotentRequests },
   { name: 'deleteExpiredReceipts', schedule: '35 * * * *', run: deleteExpiredReceipts },

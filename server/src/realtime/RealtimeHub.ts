@@ -44,6 +44,7 @@ export class RealtimeHub {
   readonly #frameWriter = new FrameWriter();
   /** Covers every instance, so that a late message about an old connection spares a newer one. */
   readonly #openedAtMsByUser = new Map<string, number>();
+  #revocationCount = 0;
 
   constructor(
     private readonly cluster: ClusterBus,
@@ -57,7 +58,10 @@ export class RealtimeHub {
         .get(roomId)
         ?.forEach(userId => this.#applySubscription(userId, roomId, false));
     });
-    cluster.on('connectionRevoked', (...revocation) => this.#closeOlderConnection(...revocation));
+    cluster.on('connectionRevoked', (...revocation) => {
+      this.#revocationCount += 1;
+      this.#closeOlderConnection(...revocation);
+    });
     cluster.on('connectionOpened', (userId, openedAtMs) => {
       if (openedAtMs >= this.#getOpenedAtMs(userId)) {
         this.#openedAtMsByUser.set(userId, openedAtMs);
@@ -75,6 +79,11 @@ export class RealtimeHub {
 
   get connectionCount(): number {
     return this.#connections.size;
+  }
+
+  /** Counts the ended sessions, so that a query result that is older than one is not trusted. */
+  get revocationCount(): number {
+    return this.#revocationCount;
   }
 
   /** Replaces the user's previous connection. */

@@ -5,8 +5,7 @@ import type { ServerContext } from '../context.js';
 import { reportError } from '../lib/reportError.js';
 import { listActiveRoomIds } from '../repositories/memberships.js';
 import { createIceServers } from '../services/access/iceServers.js';
-import { authenticateToken } from '../services/accounts/sessions.js';
-import { closeSocket } from './RealtimeHub.js';
+import type { SocketSessions } from './SocketSessions.js';
 
 /** Leaves half of the pool to other work. */
 const CONCURRENT_CHECK_COUNT = 10;
@@ -33,37 +32,21 @@ export async function synchronizeConnection(
   }
 }
 
-/** Closes `socket` if `error` says that its session has ended. Returns whether it did. */
-export function closeIfSignedOut(
-  { logger }: ServerContext,
-  socket: WebSocket,
-  error: unknown,
-): boolean {
-  const { code } = reportError(logger, error);
-  const isSignedOut = code === 'unauthenticated' || code === 'session_replaced';
-  if (isSignedOut) {
-    closeSocket(socket, code);
-  }
-  return isSignedOut;
-}
-
 /** A lost message can be a ban or a sign-out, so each open socket is checked as a new one is. */
-export function startConnectionRecovery(
-  context: ServerContext,
-  tokensBySocket: ReadonlyMap<WebSocket, string | undefined>,
-): void {
-  const { coalescer, lease, peers } = context;
+export function startConnectionRecovery(context: ServerContext, sessions: SocketSessions): void {
+  const { coalescer, lease, logger, peers } = context;
   const staleSockets = new Set<WebSocket>();
   type UpdateConnection = (...args: Parameters<typeof subscribeToRooms>) => Promise<unknown>;
 
   async function checkSocket(socket: WebSocket, updateConnection: UpdateConnection) {
     try {
-      const userId = await authenticateToken(context, tokensBySocket.get(socket));
-      await updateConnection(context, userId, socket);
-    } catch (error) {
-      if (tokensBySocket.has(socket) && !closeIfSignedOut(context, socket, error)) {
-        scheduleRecovery([socket]);
+      const userId = await sessions.verifySocket(socket);
+      if (userId) {
+        await updateConnection(context, userId, socket);
       }
+    } catch (error) {
+      reportError(logger, error);
+      scheduleRecovery([socket]);
     }
   }
 
@@ -84,10 +67,10 @@ export function startConnectionRecovery(
     });
   }
 
-  peers.on('messagesLost', () => scheduleRecovery([...tokensBySocket.keys()]));
+  peers.on('messagesLost', () => scheduleRecovery(sessions.listSockets()));
   peers.on('peerUnreachable', () =>
     coalescer.schedule('connectionAccess', ACCESS_CHECK_INTERVAL_MS, () =>
-      checkSockets([...tokensBySocket.keys()], subscribeToRooms),
+      checkSockets(sessions.listSockets(), subscribeToRooms),
     ),
   );
 }

@@ -3,28 +3,25 @@ import type { IncomingMessage, Server } from 'node:http';
 import { WebSocket, WebSocketServer } from 'ws';
 
 import type { ServerContext } from '../context.js';
+import { reportError } from '../lib/reportError.js';
 import { MAX_PAYLOAD_BYTES } from '../schemas/limits.js';
-import { authenticateToken } from '../services/accounts/sessions.js';
-import {
-  closeIfSignedOut,
-  startConnectionRecovery,
-  synchronizeConnection,
-} from './connectionRecovery.js';
+import { startConnectionRecovery, synchronizeConnection } from './connectionRecovery.js';
 import { EventDispatcher } from './EventDispatcher.js';
 import { startHeartbeat } from './heartbeat.js';
 import { deferSocket } from './RealtimeHub.js';
+import { SocketSessions } from './SocketSessions.js';
 
 const SUBPROTOCOL = 'squelch';
 
-function getToken(request: IncomingMessage): string | undefined {
-  return request.headers['sec-websocket-protocol']?.split(',')[1]?.trim();
+function getToken(request: IncomingMessage): string {
+  return request.headers['sec-websocket-protocol']?.split(',')[1]?.trim() ?? '';
 }
 
 /** Serves `/realtime` on `httpServer`. Returns a function that closes every connection. */
 export function startRealtime(context: ServerContext, httpServer: Server): () => Promise<void> {
   const { admission, hub, lease, logger } = context;
   const dispatcher = new EventDispatcher(context);
-  const tokensBySocket = new Map<WebSocket, string | undefined>();
+  const sessions = new SocketSessions(context);
   const socketServer = new WebSocketServer({
     server: httpServer,
     path: '/realtime',
@@ -36,17 +33,14 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
 
   function registerConnection(userId: string, socket: WebSocket, request: IncomingMessage): void {
     hub.addConnection(userId, { socket, transport: request.socket });
-    tokensBySocket.set(socket, getToken(request));
+    sessions.addSocket(socket, { userId, token: getToken(request) });
     startHeartbeat(socket);
     socket.on('message', (frame: Buffer) => {
       if (socket.readyState === WebSocket.OPEN) {
         void dispatcher.dispatchFrame(userId, frame.toString());
       }
     });
-    socket.on('close', () => {
-      tokensBySocket.delete(socket);
-      hub.removeConnection(userId, socket);
-    });
+    socket.on('close', () => hub.removeConnection(userId, socket));
   }
 
   // The token is checked after the upgrade, because a WebSocket client cannot read an HTTP status.
@@ -56,8 +50,8 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
     }
     socket.pause();
     try {
-      const userId = await authenticateToken(context, getToken(request));
-      if (socket.readyState !== WebSocket.OPEN) {
+      const userId = await sessions.authenticateSocket(socket, getToken(request));
+      if (!userId || socket.readyState !== WebSocket.OPEN) {
         return undefined;
       }
       lease.requireDatabase();
@@ -65,9 +59,8 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
       await synchronizeConnection(context, userId, socket);
       return userId;
     } catch (error) {
-      if (!closeIfSignedOut(context, socket, error)) {
-        socket.terminate();
-      }
+      reportError(logger, error);
+      socket.terminate();
       return undefined;
     } finally {
       socket.resume();
@@ -79,7 +72,7 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
   }
 
   lease.on('lost', terminateSockets);
-  startConnectionRecovery(context, tokensBySocket);
+  startConnectionRecovery(context, sessions);
 
   socketServer.on('connection', (socket, request) => {
     socket.on('error', error => logger.debug({ err: error }, 'WebSocket protocol error'));
@@ -90,6 +83,7 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
   });
 
   return async () => {
+    sessions.stop();
     const closed = new Promise(resolve => socketServer.close(resolve));
     terminateSockets();
     await closed;

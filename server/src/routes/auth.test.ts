@@ -1,21 +1,29 @@
 import crypto, { randomUUID } from 'node:crypto';
 import { syncBuiltinESMExports } from 'node:module';
 
+import { eq } from 'drizzle-orm';
 import supertest from 'supertest';
 import { afterAll, describe, expect, it, vi } from 'vitest';
 
+import { createWalkieRoom } from '../../test/createWalkieRoom.js';
 import { startTestServer } from '../../test/startTestServer.js';
 import { startUpgradedServer } from '../../test/startUpgradedServer.js';
+import { TestSocket } from '../../test/TestSocket.js';
+import { SESSION_CHECK_INTERVAL_MS } from '../cluster/timeouts.js';
 import { sessions, signInCodes } from '../db/tables/auth.js';
 import { createSmtpMailer } from '../integrations/mailer.js';
+import { hashSha256 } from '../lib/hash.js';
+import * as sessionRepository from '../repositories/sessions.js';
 import { findUser } from '../repositories/users.js';
 import { codeRequestSchema } from '../schemas/auth.js';
+import { signOut } from '../services/accounts/sessions.js';
 import { TERMS_VERSION } from '../services/accounts/terms.js';
 
 const randomInt = vi.spyOn(crypto, 'randomInt');
 syncBuiltinESMExports();
 
 const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 
 const server = await startTestServer();
 const client = supertest(server.url);
@@ -234,6 +242,107 @@ describe('sessions', () => {
     await user.delete('/auth/session').expect(204);
 
     expect((await user.get('/me')).body.error.code).toBe('unauthenticated');
+  });
+
+  it('closes the socket and frees the floor of a session that was deleted in the database', async () => {
+    const { host, member } = await createWalkieRoom(server);
+    await member.startTalking();
+    // A paused client does not answer the close frame.
+    member.socket.socket.pause();
+
+    await server.db.delete(sessions).where(eq(sessions.userId, member.user.id));
+    server.clock.advance(SESSION_CHECK_INTERVAL_MS);
+
+    expect((await host.socket.waitForEvent('turn.end')).reason).toBe('disconnected');
+    member.socket.socket.resume();
+    expect((await member.socket.waitForEvent('connection.closing')).reason).toBe('unauthenticated');
+  });
+
+  it('refuses a socket whose session ends during its authentication', async () => {
+    const user = await server.createUser();
+    const { findSession } = sessionRepository;
+    vi.spyOn(sessionRepository, 'findSession').mockImplementationOnce(async (...args) => {
+      const session = await findSession(...args);
+      await signOut(server.context, user.id);
+      return session;
+    });
+
+    const socket = new TestSocket(server.url, user.token);
+
+    await socket.waitForEvent('connection.closing');
+    expect(socket.events).toEqual([{ type: 'connection.closing', reason: 'unauthenticated' }]);
+  });
+});
+
+describe('session expiry', () => {
+  const getLastUseMs = async user =>
+    (await sessionRepository.findSession(server.db, hashSha256(user.token))).lastUsedAt.getTime();
+
+  it('refuses a session after more than 180 days without use', async () => {
+    const user = await server.createUser();
+
+    server.clock.advance(182 * DAY_MS);
+
+    expect((await user.get('/me')).body.error.code).toBe('unauthenticated');
+  });
+
+  it('counts the 180 days from the last request', async () => {
+    const user = await server.createUser();
+    server.clock.advance(180 * DAY_MS);
+    await user.get('/me').expect(200);
+
+    server.clock.advance(180 * DAY_MS);
+    await server.runJob('endExpiredSessions');
+
+    await user.get('/me').expect(200);
+  });
+
+  it('counts an open socket as use', async () => {
+    const user = await server.createUser();
+    const socket = await user.connect();
+    const connectedAtMs = await getLastUseMs(user);
+    server.clock.advance(100 * DAY_MS);
+    await expect.poll(() => getLastUseMs(user)).toBeGreaterThan(connectedAtMs);
+    socket.close();
+
+    server.clock.advance(100 * DAY_MS);
+
+    await user.get('/me').expect(200);
+  });
+
+  it('writes nothing for a request within a day of the last one', async () => {
+    const user = await server.createUser();
+    const lastUseMs = await getLastUseMs(user);
+    server.clock.advance(DAY_MS / 2);
+
+    await user.get('/me').expect(200);
+
+    expect(await getLastUseMs(user)).toBe(lastUseMs);
+  });
+
+  it('deletes an expired session with its push tokens', async () => {
+    const user = await server.createUser({ pushToken: 'cc33', pttToken: 'dd44' });
+    server.clock.advance(182 * DAY_MS);
+
+    await server.runJob('endExpiredSessions');
+
+    expect(await server.db.$count(sessions, eq(sessions.userId, user.id))).toBe(0);
+    expect(await findUser(server.db, user.id)).toMatchObject({ pushToken: null, pttToken: null });
+  });
+
+  it('counts the upgrade from release 1.0 as a use of each session', async () => {
+    const { server: upgradedServer } = await startUpgradedServer(async database => {
+      await database.insertRow('sessions', {
+        token_hash: hashSha256('old-token'),
+        user_id: await database.insertUser(),
+        created_at: new Date(Date.now() - 400 * DAY_MS),
+      });
+    });
+
+    await supertest(upgradedServer.url)
+      .get('/me')
+      .auth('old-token', { type: 'bearer' })
+      .expect(200);
   });
 });
 

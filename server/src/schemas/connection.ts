@@ -7,7 +7,13 @@ import { iceServerSchema } from './media.js';
 export const frameHeaderSchema = z.object({ requestId: z.string().max(64).optional() });
 
 const closeReasonSchema = z
-  .enum(['unauthenticated', 'session_replaced', 'connection_replaced', 'account_deleted'])
+  .enum([
+    'unauthenticated',
+    'session_replaced',
+    'connection_replaced',
+    'account_deleted',
+    'account_suspended',
+  ])
   .meta({ id: 'CloseReason' });
 
 export const connectionClientEvents = [z.object({ type: z.literal('connection.ping') })] as const;

@@ -18,6 +18,8 @@ export const sessions = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     createdAt: timestamptz().notNull(),
+    /** Written at most once in `SESSION_RENEWAL_INTERVAL_HOURS`. */
+    lastUsedAt: timestamptz().notNull().defaultNow(),
     /** A replaced session is kept, so that its phone can be told why it was signed out. */
     replacedAt: timestamptz(),
   },

@@ -36,6 +36,8 @@ export const reports = pgTable(
     reporterId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** Null for a message of the assistant or of a deleted account. */
     targetId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** Set in a report of the room itself, which only the operator sees: its name at that time. */
+    roomName: text(),
     messageId: uuid(),
     questionId: uuid(),
     messageCopy: jsonb().$type<MessageCopy>(),

@@ -72,6 +72,8 @@ export const rooms = pgTable(
     /** Set in a direct room: the person whom the owner addressed. Neither of the two is a host. */
     peerId: uuid().references(() => users.id),
     hidden: boolean().notNull().default(true),
+    /** The hosts cannot turn `hidden` off. */
+    isHiddenByOperator: boolean().notNull().default(false),
     passwordHash: text(),
     encrypted: boolean().notNull().default(false),
     waitingRoom: boolean().notNull().default(false),

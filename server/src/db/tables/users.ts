@@ -19,6 +19,10 @@ export const users = pgTable(
     /** The last change of `displayName` or `avatarUrl`. */
     profileChangedAt: timestamptz(),
     tier: tier().notNull().default('free'),
+    /** A plan that the operator granted. `tier` is the higher of it and the store subscriptions. */
+    grantedTier: tier(),
+    grantExpiresAt: timestamptz(),
+    suspendedAt: timestamptz(),
     timeZone: text().notNull().default('UTC'),
     airtimeTodayMs: integer().notNull().default(0),
     airtimeDate: date(),

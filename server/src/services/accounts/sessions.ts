@@ -1,5 +1,8 @@
 import { randomBytes } from 'node:crypto';
 
+import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
+
 import type { ServerContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
 import { hashSha256 } from '../../lib/hash.js';
@@ -11,8 +14,10 @@ import { consumeCode } from './signInCodes.js';
 import { recordTermsAcceptance } from './terms.js';
 import { toUser } from './users.js';
 
+export const SESSION_IDLE_DAYS = 180;
+const SESSION_RENEWAL_INTERVAL_HOURS = 24;
 const TOKEN_BYTE_COUNT = 32;
-const NO_DEVICE_TOKENS = { pushToken: null, pttToken: null };
+export const NO_DEVICE_TOKENS = { pushToken: null, pttToken: null };
 
 export function publishSessionEnd(
   context: ServerContext,
@@ -23,18 +28,35 @@ export function publishSessionEnd(
   context.hub.closeConnection(userId, reason);
 }
 
+function assertNotSuspended({ suspendedAt }: { suspendedAt: Date | null }): void {
+  if (suspendedAt) {
+    throw new ApiError('account_suspended', 'The operator has suspended the account');
+  }
+}
+
+function getRenewalCutoff(now: Date): Date {
+  return subHours(now, SESSION_RENEWAL_INTERVAL_HOURS);
+}
+
+/** `lastUsedAt` can precede the last use by one renewal interval. */
+function getExpiryCutoff(now: Date): Date {
+  return subDays(getRenewalCutoff(now), SESSION_IDLE_DAYS);
+}
+
 /** Creates the account if it is absent, and revokes the session of the user's previous phone. */
 export async function createSession(context: ServerContext, email: string): Promise<Session> {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
   const now = context.clock.now();
   const user = await context.db.transaction(async transaction => {
     const account = await userRepository.upsertUser(transaction, email, now);
+    assertNotSuspended(account);
     const userId = account.id;
     await recordTermsAcceptance(transaction, account, now);
     await sessionRepository.replaceSession(transaction, {
       tokenHash: hashSha256(token),
       userId,
       createdAt: now,
+      lastUsedAt: now,
     });
     return userRepository.updateUser(transaction, userId, NO_DEVICE_TOKENS);
   });
@@ -55,17 +77,54 @@ export async function signOut(context: ServerContext, userId: string): Promise<v
   publishSessionEnd(context, userId, 'unauthenticated');
 }
 
-/** Returns the id of the user that `token` belongs to. */
+/** Also deletes the push tokens, so that the phone of an expired session gets no notifications. */
+export async function endExpiredSessions(context: ServerContext): Promise<void> {
+  const cutoff = getExpiryCutoff(context.clock.now());
+  for (const { userId } of await sessionRepository.listUnusedSessions(context.db, cutoff)) {
+    const hasEnded = await context.db.transaction(async transaction => {
+      await userRepository.lockUser(transaction, userId);
+      const isDeleted = await sessionRepository.deleteUnusedSession(transaction, userId, cutoff);
+      if (isDeleted) {
+        await userRepository.updateUser(transaction, userId, NO_DEVICE_TOKENS);
+      }
+      return isDeleted;
+    });
+    if (hasEnded) {
+      publishSessionEnd(context, userId, 'unauthenticated');
+    }
+  }
+}
+
+/** Returns the id of the user that `token` belongs to, and counts as a use of the session. */
 export async function authenticateToken(
-  { db }: ServerContext,
+  { db, clock }: ServerContext,
   token: string | undefined,
 ): Promise<string> {
+  const now = clock.now();
   const session = token && (await sessionRepository.findSession(db, hashSha256(token)));
-  if (!session) {
-    throw new ApiError('unauthenticated', 'The session token is missing or unknown');
+  if (!session || session.lastUsedAt < getExpiryCutoff(now)) {
+    throw new ApiError('unauthenticated', 'The session token is missing, unknown or expired');
   }
+  assertNotSuspended(session);
   if (session.replacedAt) {
     throw new ApiError('session_replaced', 'A newer sign-in revoked the session token');
   }
+  if (session.lastUsedAt < getRenewalCutoff(now)) {
+    await sessionRepository.renewSession(db, hashSha256(token), now);
+  }
   return session.userId;
+}
+
+/** Returns, from one query, those of `tokens` that `authenticateToken` would refuse or renew. */
+export async function filterStaleTokens(
+  { db, clock }: ServerContext,
+  tokens: string[],
+): Promise<string[]> {
+  const tokensByHash = new Map(tokens.map(token => [hashSha256(token), token]));
+  const staleHashes = await sessionRepository.filterStaleTokenHashes(
+    db,
+    [...tokensByHash.keys()],
+    getRenewalCutoff(clock.now()),
+  );
+  return staleHashes.flatMap(hash => tokensByHash.get(hash) ?? []);
 }

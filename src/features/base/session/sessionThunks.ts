@@ -60,7 +60,9 @@ async function revokeToken(http: HttpClient, token: string): Promise<boolean> {
     return true;
   } catch (error) {
     const code = getErrorCode(error);
-    return code === 'unauthenticated' || code === 'session_replaced';
+    return (
+      code === 'unauthenticated' || code === 'session_replaced' || code === 'account_suspended'
+    );
   }
 }
 
