@@ -55,6 +55,18 @@ it('closes every device after a mute that was lifted before the room was reloade
   expect(call.listOpenDevices()).toEqual([]);
 });
 
+it('keeps a reopened device when the server repeats the revocation', async () => {
+  const call = await startCall();
+  receiveEvent({ type: 'call.revoked', sendGrantId: 'grant-2' });
+  await call.runActions();
+  await call.runActions(startScreenShare());
+
+  receiveEvent({ type: 'call.revoked', sendGrantId: 'grant-2' });
+  await call.runActions();
+
+  expect(call.listSentDevices()).toEqual(['screen']);
+});
+
 it('does not share a screen whose prompt outlasted the permission', async () => {
   const call = await startCall();
   call.store.dispatch(startScreenShare());

@@ -27,8 +27,10 @@ export function addResumptionListeners(startListening: StartListening): void {
     }
   });
 
-  listenToEvent(startListening, 'call.revoked', ({ roomId }, { dispatch, getState }) => {
-    if (roomId === selectCallRoom(getState())?.id) {
+  listenToEvent(startListening, 'call.revoked', ({ roomId, sendGrantId }, { dispatch, getOriginalState }) => {
+    const state = getOriginalState();
+    // The server repeats the newest revocation after an outage.
+    if (roomId === selectCallRoom(state)?.id && sendGrantId !== state.mediaSession.sendGrantId) {
       dispatch(sendingStopped());
     }
   });

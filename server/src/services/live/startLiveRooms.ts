@@ -1,7 +1,10 @@
 import type { LiveContext } from '../../context.js';
 import { finishRecording } from '../recordings/capture.js';
+import type { LiveRoom } from './base/LiveRooms.js';
 import { queueRoomTask } from './base/openRooms.js';
+import { resendPeerState } from './base/peerState.js';
 import { resendRoomState } from './base/presence.js';
+import { publishCallJoin } from './call/callEvents.js';
 import { subscribeToCallEvents } from './call/subscribeToCallEvents.js';
 import { endIdleSession } from './idleSessions.js';
 import { applyMembership, disconnectPeer, markPeerConnected } from './participants.js';
@@ -12,13 +15,24 @@ import { leaveListenedRooms } from './userRooms.js';
 import { subscribeToFloorEvents } from './walkie/subscribeToFloorEvents.js';
 import { subscribeToPlaybackEvents } from './walkie/subscribeToPlaybackEvents.js';
 
+function resendLiveState(context: LiveContext, liveRoom: LiveRoom, userId: string): void {
+  resendRoomState(context, liveRoom, userId);
+  // Only a socket that stayed open has joined a room. The peer of an earlier one is being removed.
+  if (context.liveRooms.roomIdsByUser.get(userId)?.has(liveRoom.roomId)) {
+    resendPeerState(context, liveRoom, userId);
+    if (liveRoom.mode !== 'walkie' && liveRoom.peers.get(userId)?.isConnected) {
+      publishCallJoin(context, liveRoom, userId);
+    }
+  }
+}
+
 function subscribeToDomainEvents(context: LiveContext): void {
   const { domainEvents, liveRooms, logger } = context;
 
   domainEvents.on('userConnected', (userId, roomIds) => {
     roomIds
       .flatMap(roomId => liveRooms.rooms.get(roomId) ?? [])
-      .forEach(liveRoom => resendRoomState(context, liveRoom, userId));
+      .forEach(liveRoom => resendLiveState(context, liveRoom, userId));
   });
   domainEvents.on('userDisconnected', userId => {
     const { floorRoomIdByUser, roomIdsByUser } = liveRooms;

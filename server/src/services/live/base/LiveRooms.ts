@@ -9,6 +9,7 @@ import { KeyedQueue } from '../../../lib/KeyedQueue.js';
 import type { VideoKind } from '../../../relay/MediaRelay.js';
 import type { WakeableListener } from '../../../repositories/channelListeners.js';
 import type { RoomAccess } from '../../../repositories/rooms.js';
+import type { ServerEvent } from '../../../schemas/events.js';
 import type { Role } from '../../../schemas/members.js';
 import type { Splash } from '../../../schemas/podium.js';
 import type { Profile } from '../../../schemas/users.js';
@@ -29,6 +30,8 @@ export interface LivePeer {
   offerId: string;
   /** `false` until ICE and DTLS have completed. */
   isConnected: boolean;
+  /** The newest event for each key of `storePeerState`. */
+  stateEvents?: Map<string, ServerEvent>;
 }
 
 /** A user in a conference, or on the stage of a podium. */

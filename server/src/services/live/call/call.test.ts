@@ -117,6 +117,36 @@ describe('video', () => {
   });
 });
 
+describe('after messages were lost', () => {
+  function reportMessageLoss({ socket }) {
+    socket.events.length = 0;
+    server.context.peers.reportMessageLoss();
+  }
+
+  it('tells a viewer again whose video a slot shows', async () => {
+    const { host, member } = await createCall();
+    await startVideo(member);
+    await watchCameras(host, [member]);
+    const event = await host.socket.waitForEvent('video.slot');
+
+    reportMessageLoss(host);
+
+    expect(await host.socket.waitForEvent('video.slot')).toEqual(event);
+  });
+
+  it('repeats the revocation of a mute that has been lifted', async () => {
+    const { roomId, host, member } = await createCall();
+    await host.user.moderateMember(roomId, 'mute', member.user);
+    await pollParticipant(host, member).toMatchObject({ isMutedByHost: true });
+    await host.user.moderateMember(roomId, 'unmute', member.user);
+    const events = await member.socket.listEvents('call.revoked');
+
+    reportMessageLoss(member);
+
+    expect(await member.socket.waitForEvent('call.revoked')).toEqual(events.at(-1));
+  });
+});
+
 describe('moderation', () => {
   it('drops the audio that a muted client keeps sending', async () => {
     const { roomId, host, member } = await createCall();

@@ -6,6 +6,7 @@ import type { RoomAccess } from '../../../repositories/rooms.js';
 import type { ClientEventOf } from '../../../schemas/events.js';
 import type { LiveCall } from '../base/LiveRooms.js';
 import { RESUME_TIMEOUT_MS } from '../base/openRooms.js';
+import { sendPeerState } from '../base/peerState.js';
 import { getSendPermissions, isCallParticipant } from './sendPermissions.js';
 
 interface ResumeDecision {
@@ -69,15 +70,15 @@ export function expireSendGrants({ clock }: LiveContext, liveRoom: LiveCall): vo
 
 /** Keeps the user's devices off until they switch them on again, whether or not they are connected. */
 export function revokeSendGrant(
-  { hub, liveRooms }: LiveContext,
+  context: LiveContext,
   roomId: string,
   userId: string,
 ): void {
-  const liveRoom = liveRooms.findCall(roomId);
+  const liveRoom = context.liveRooms.findCall(roomId);
   const grant = liveRoom?.sendGrants.get(userId);
   if (grant) {
     grant.id = randomUUID();
-    hub.sendToUser(userId, { type: 'call.revoked', roomId, sendGrantId: grant.id });
+    sendPeerState(context, userId, 'sendGrant', { type: 'call.revoked', roomId, sendGrantId: grant.id });
   }
   const participant = liveRoom?.participants.get(userId);
   if (participant?.microphoneState === 'on') {

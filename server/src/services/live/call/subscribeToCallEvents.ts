@@ -1,4 +1,5 @@
 import type { LiveContext } from '../../../context.js';
+import { sendPeerState } from '../base/peerState.js';
 import { publishCallState } from './callEvents.js';
 import { updateParticipant } from './callParticipants.js';
 
@@ -7,7 +8,7 @@ import { updateParticipant } from './callParticipants.js';
  * about a replaced uplink is handled before `publishVideo` stores its successor.
  */
 export function subscribeToCallEvents(context: LiveContext): void {
-  const { hub, liveRooms, relay } = context;
+  const { liveRooms, relay } = context;
 
   relay.events.on('activeSpeakersChanged', ({ roomId, userIds }) => {
     const liveRoom = liveRooms.findCall(roomId);
@@ -24,7 +25,7 @@ export function subscribeToCallEvents(context: LiveContext): void {
         uplink.isConnected = true;
       } else if (uplink) {
         uplinks.delete(kind);
-        hub.sendToUser(userId, { type: 'video.closed', roomId, offerId: uplink.offerId });
+        sendPeerState(context, userId, `uplink:${kind}`, { type: 'video.closed', roomId, offerId: uplink.offerId });
       }
     }),
   );
@@ -41,12 +42,12 @@ export function subscribeToCallEvents(context: LiveContext): void {
   relay.events.on('videoDemandChanged', ({ roomId, userId, kind, layerCount }) => {
     const uplink = liveRooms.findCall(roomId)?.participants.get(userId)?.uplinks.get(kind);
     if (uplink) {
-      hub.sendToUser(userId, { type: 'video.demand', roomId, offerId: uplink.offerId, layerCount });
+      sendPeerState(context, userId, `uplink:${kind}`, { type: 'video.demand', roomId, offerId: uplink.offerId, layerCount });
     }
   });
 
   relay.events.on('videoSlotChanged', ({ roomId, userId, slotIndex, source }) =>
-    hub.sendToUser(userId, { type: 'video.slot', roomId, slotIndex, source }),
+    sendPeerState(context, userId, `slot:${slotIndex}`, { type: 'video.slot', roomId, slotIndex, source }),
   );
 
   relay.events.on('downlinkChanged', ({ isWeak, ...address }) =>

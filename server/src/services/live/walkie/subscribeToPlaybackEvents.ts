@@ -2,6 +2,7 @@ import type { LiveContext } from '../../../context.js';
 import type { PlaybackResult, RelayEvents } from '../../../relay/MediaRelay.js';
 import { listTurns } from '../../../repositories/turns.js';
 import type { ServerEventOf } from '../../../schemas/events.js';
+import { sendPeerState, storePeerState } from '../base/peerState.js';
 import { hasGap } from './hasGap.js';
 import { discardReceipts, queueDeliveryTask, sendMissedTurns } from './receipts.js';
 import { queueReplayTurn } from './replay.js';
@@ -19,13 +20,14 @@ function getOutcome({
 }
 
 async function announcePlayback(
-  { db, hub, liveRooms }: LiveContext,
+  context: LiveContext,
   { roomId, userId, turnId, kind, positionMs }: RelayEvents['playbackStarted'][0],
 ): Promise<void> {
+  const { db, liveRooms } = context;
   const recentSpeaker = liveRooms.findWalkie(roomId)?.speakersByTurn.get(turnId);
   const speaker = recentSpeaker ?? (await listTurns(db, [turnId]))[0]?.speaker;
   if (speaker) {
-    hub.sendToUser(userId, { type: 'playback.started', roomId, turnId, kind, speaker, positionMs });
+    sendPeerState(context, userId, 'playback', { type: 'playback.started', roomId, turnId, kind, speaker, positionMs });
   }
 }
 
@@ -38,14 +40,16 @@ export function subscribeToPlaybackEvents(context: LiveContext): void {
   );
   relay.events.on('playbackEnded', result => {
     const { roomId, userId, turnId, hasNext } = result;
-    const outcome = getOutcome(result);
-    queueDeliveryTask(context, userId, () =>
-      hub.sendToUser(userId, { type: 'playback.ended', roomId, turnId, outcome, hasNext }),
-    );
+    const event = { type: 'playback.ended', roomId, turnId, hasNext } as const;
+    queueDeliveryTask(context, userId, () => {
+      hub.sendToUser(userId, { ...event, outcome: getOutcome(result) });
+      // A repeated `delivered` would confirm a turn that the phone had silenced.
+      storePeerState(context, userId, 'playback', { ...event, outcome: 'interrupted' });
+    });
   });
   // Not queued, so that an emergency never waits for the query of `announcePlayback`.
   relay.events.on('pendingTurnChanged', ({ roomId, userId, turn }) =>
-    hub.sendToUser(userId, { type: 'playback.pending', roomId, turn }),
+    sendPeerState(context, userId, 'pendingTurn', { type: 'playback.pending', roomId, turn }),
   );
   relay.events.on('backlogExpired', ({ roomId, userId }) =>
     queueDeliveryTask(context, userId, () => sendMissedTurns(context, userId, roomId)),
@@ -64,6 +68,6 @@ export function subscribeToPlaybackEvents(context: LiveContext): void {
   });
   relay.events.on('replayTurnAdded', turn => queueReplayTurn(context, turn));
   relay.events.on('linkQualityChanged', ({ roomId, userId, isWeak }) =>
-    hub.sendToUser(userId, { type: 'media.quality', roomId, isWeak }),
+    sendPeerState(context, userId, 'linkQuality', { type: 'media.quality', roomId, isWeak }),
   );
 }
