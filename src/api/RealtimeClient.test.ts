@@ -50,6 +50,20 @@ it('returns after about the time that a busy server names', () => {
   expect(Math.abs(Date.now() - deferredAtMs - 5000)).toBeLessThanOrEqual(1000);
 });
 
+it('waits for admission while heartbeats arrive', () => {
+  const { client } = startClient();
+  client.setPriority('media');
+  client.reconnect();
+  const socket = FakeWebSocket.getLatest();
+
+  for (let elapsedMs = 0; elapsedMs < 20_000; elapsedMs += 5000) {
+    jest.advanceTimersByTime(5000);
+    socket.receive({ type: 'connection.heartbeat' });
+  }
+
+  expect(FakeWebSocket.getLatest()).toBe(socket);
+});
+
 it('reports a disconnect when a ping is not answered', () => {
   const { callbacks } = startClient();
 

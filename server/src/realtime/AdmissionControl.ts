@@ -2,10 +2,8 @@ import { performance } from 'node:perf_hooks';
 
 /** Under a second of work, so that an admitted phone never reaches a timeout. */
 export const MAX_PENDING_COUNT = 50;
-/** About as many phones as an instance admits within `QUEUE_TIMEOUT_MS`. */
-export const MAX_QUEUE_LENGTH = 1000;
-/** Leaves 3 s of the app's connect timeout to the network and the accept queue. */
-export const QUEUE_TIMEOUT_MS = 5000;
+/** A full broadcast. */
+export const MAX_QUEUE_LENGTH = 5000;
 /**
  * An idle event loop has emptied the accept queue. A synchronization that has not arrived by then
  * is on a slow link or went to another instance, and must not hold up other phones.
@@ -18,9 +16,11 @@ const RETRY_INTERVAL_MS = 4;
 const MIN_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 30_000;
 
+/** Sends `connection.ready`. Returns the user's id, unless the socket has closed. Never rejects. */
+type AcceptSocket = () => Promise<string | undefined> | string | undefined;
+
 interface Handshake {
-  /** Resolves with the user's id, or `undefined` if the socket has closed. Never rejects. */
-  acceptSocket(): Promise<string | undefined>;
+  acceptSocket: AcceptSocket;
   deferSocket(retryAfterMs: number): void;
 }
 
@@ -33,18 +33,23 @@ export class AdmissionControl {
   #runningCount = 0;
   /** The users whose socket is ready and whose synchronization has not arrived. */
   readonly #deadlinesByUser = new Map<string, { timeMs: number; idleTimeMs: number }>();
-  /** The deadline of each waiting handshake, oldest first. */
-  readonly #queue = new Map<Handshake, number>();
+  /** Oldest first. */
+  readonly #queue = new Set<AcceptSocket>();
   #queueTimer: NodeJS.Timeout | undefined;
   #lastRetryAtMs = 0;
 
   queueHandshake(handshake: Handshake): void {
     if (this.#queue.size < MAX_QUEUE_LENGTH) {
-      this.#queue.set(handshake, performance.now() + QUEUE_TIMEOUT_MS);
-      this.#processQueue();
+      this.queueSocket(handshake.acceptSocket);
     } else {
       handshake.deferSocket(this.#reserveRetryDelayMs());
     }
+  }
+
+  /** Never refuses, so it also suits an open socket that must synchronize again. */
+  queueSocket(acceptSocket: AcceptSocket): void {
+    this.#queue.add(acceptSocket);
+    this.#processQueue();
   }
 
   async runSynchronization<Result>(
@@ -63,22 +68,19 @@ export class AdmissionControl {
 
   #processQueue(): void {
     clearTimeout(this.#queueTimer);
-    for (const [handshake, deadlineMs] of this.#queue) {
-      if (this.#hasCapacity()) {
-        void this.#runHandshake(handshake);
-      } else if (performance.now() >= deadlineMs) {
-        handshake.deferSocket(this.#reserveRetryDelayMs());
-      } else {
+    for (const acceptSocket of this.#queue) {
+      if (!this.#hasCapacity()) {
         this.#queueTimer = setTimeout(() => this.#processQueue(), DEADLINE_CHECK_INTERVAL_MS);
         return;
       }
-      this.#queue.delete(handshake);
+      this.#queue.delete(acceptSocket);
+      void this.#admitSocket(acceptSocket);
     }
   }
 
-  async #runHandshake(handshake: Handshake): Promise<void> {
+  async #admitSocket(acceptSocket: AcceptSocket): Promise<void> {
     this.#runningCount += 1;
-    const userId = await handshake.acceptSocket();
+    const userId = await acceptSocket();
     this.#runningCount -= 1;
     if (userId) {
       this.#deadlinesByUser.set(userId, {

@@ -122,15 +122,21 @@ export class RealtimeHub {
     return [...this.#connections.keys()];
   }
 
-  /** Replaces the subscriptions of `socket`. Returns its rooms, or `undefined` if it has closed. */
+  /** Returns the rooms that `socket` is subscribed to, or `undefined` if it has closed. */
+  listRoomIds(userId: string, socket: WebSocket): string[] | undefined {
+    const connection = this.#connections.get(userId);
+    return connection?.socket === socket ? [...connection.roomIds] : undefined;
+  }
+
+  /** Replaces the subscriptions of `socket`, unless it has closed. */
   async loadSubscriptions(
     userId: string,
     socket: WebSocket,
     queryRoomIds: () => Promise<string[]>,
-  ): Promise<string[] | undefined> {
+  ): Promise<void> {
     const connection = this.#connections.get(userId);
     if (connection?.socket !== socket) {
-      return undefined;
+      return;
     }
     // A change that the query misses must arrive on the user's subject.
     await this.cluster.waitForSubscriptions();
@@ -143,7 +149,6 @@ export class RealtimeHub {
       this.#applySubscription(userId, roomId, roomIds.has(roomId));
     }
     await this.cluster.waitForSubscriptions();
-    return this.getSocket(userId) === socket ? [...roomIds] : undefined;
   }
 
   setSubscription(userId: string, roomId: string, isSubscribed: boolean): void {

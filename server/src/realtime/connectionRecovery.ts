@@ -10,32 +10,39 @@ import type { SocketSessions } from './SocketSessions.js';
 /** Leaves half of the pool to other work. */
 const CONCURRENT_CHECK_COUNT = 10;
 
-/** Subscribes the socket to its user's rooms. Returns them, unless the socket has closed. */
 function subscribeToRooms({ db, hub }: ServerContext, userId: string, socket: WebSocket) {
   return hub.loadSubscriptions(userId, socket, () => listActiveRoomIds(db, userId));
 }
 
-/** Subscribes the socket and sends `connection.ready`, on which the app fetches what it has missed. */
+/** The app then fetches what it has missed. Returns `false` if the socket has closed. */
+function sendReadyEvent(context: ServerContext, userId: string, socket: WebSocket): boolean {
+  const roomIds = context.hub.listRoomIds(userId, socket);
+  if (!roomIds) {
+    return false;
+  }
+  context.hub.sendToUser(userId, {
+    type: 'connection.ready',
+    serverTime: context.clock.now().toISOString(),
+    iceServers: createIceServers(context, userId),
+  });
+  context.domainEvents.emit('userConnected', userId, roomIds);
+  return true;
+}
+
 export async function synchronizeConnection(
   context: ServerContext,
   userId: string,
   socket: WebSocket,
 ): Promise<void> {
-  const roomIds = await subscribeToRooms(context, userId, socket);
-  if (roomIds) {
-    context.hub.sendToUser(userId, {
-      type: 'connection.ready',
-      serverTime: context.clock.now().toISOString(),
-      iceServers: createIceServers(context, userId),
-    });
-    context.domainEvents.emit('userConnected', userId, roomIds);
-  }
+  await subscribeToRooms(context, userId, socket);
+  sendReadyEvent(context, userId, socket);
 }
 
 /** A lost message can be a ban or a sign-out, so each open socket is checked as a new one is. */
 export function startConnectionRecovery(context: ServerContext, sessions: SocketSessions): void {
-  const { coalescer, lease, logger, peers } = context;
+  const { admission, coalescer, lease, logger, peers } = context;
   const staleSockets = new Set<WebSocket>();
+  const queuedSockets = new Set<WebSocket>();
   type UpdateConnection = (...args: Parameters<typeof subscribeToRooms>) => Promise<unknown>;
 
   async function checkSocket(socket: WebSocket, updateConnection: UpdateConnection) {
@@ -58,12 +65,24 @@ export function startConnectionRecovery(context: ServerContext, sessions: Socket
     }
   }
 
+  /** A ban acts at once. Only the phone's synchronization waits for admission. */
+  const recoverConnection: UpdateConnection = async (_context, userId, socket) => {
+    await subscribeToRooms(context, userId, socket);
+    if (!queuedSockets.has(socket)) {
+      queuedSockets.add(socket);
+      admission.queueSocket(() => {
+        queuedSockets.delete(socket);
+        return lease.hasDatabase && sendReadyEvent(context, userId, socket) ? userId : undefined;
+      });
+    }
+  };
+
   function scheduleRecovery(sockets: WebSocket[]): void {
     sockets.forEach(socket => staleSockets.add(socket));
     coalescer.schedule('connectionRecovery', RECOVERY_INTERVAL_MS, () => {
       const dueSockets = [...staleSockets];
       staleSockets.clear();
-      return checkSockets(dueSockets, synchronizeConnection);
+      return checkSockets(dueSockets, recoverConnection);
     });
   }
 

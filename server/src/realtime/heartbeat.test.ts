@@ -2,14 +2,14 @@ import { EventEmitter } from 'node:events';
 
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
-import { startHeartbeat } from './heartbeat.js';
+import { HEARTBEAT_TIMINGS, startHeartbeat } from './heartbeat.js';
 
-let socket;
+let socket, stopHeartbeat;
 
 beforeEach(() => {
   vi.useFakeTimers();
   socket = Object.assign(new EventEmitter(), { ping: vi.fn(), send: vi.fn(), terminate: vi.fn() });
-  startHeartbeat(socket);
+  stopHeartbeat = startHeartbeat(socket);
 });
 afterEach(() => void vi.useRealTimers());
 
@@ -34,4 +34,14 @@ it('terminates a client that has been silent for 45 s', () => {
   vi.advanceTimersByTime(45_000);
 
   expect(socket.terminate).toHaveBeenCalled();
+});
+
+it('sends a client that waits for admission an event every 4 s', () => {
+  stopHeartbeat();
+  startHeartbeat(socket, HEARTBEAT_TIMINGS.queued);
+  socket.ping.mockImplementation(() => setTimeout(() => socket.emit('pong'), 100));
+
+  vi.advanceTimersByTime(42_000);
+
+  expect(socket.send).toHaveBeenCalledTimes(10);
 });

@@ -7,7 +7,7 @@ import { reportError } from '../lib/reportError.js';
 import { MAX_PAYLOAD_BYTES } from '../schemas/limits.js';
 import { startConnectionRecovery, synchronizeConnection } from './connectionRecovery.js';
 import { EventDispatcher } from './EventDispatcher.js';
-import { startHeartbeat } from './heartbeat.js';
+import { HEARTBEAT_TIMINGS, startHeartbeat } from './heartbeat.js';
 import { deferSocket } from './RealtimeHub.js';
 import { SocketSessions } from './SocketSessions.js';
 
@@ -76,8 +76,12 @@ export function startRealtime(context: ServerContext, httpServer: Server): () =>
 
   socketServer.on('connection', (socket, request) => {
     socket.on('error', error => logger.debug({ err: error }, 'WebSocket protocol error'));
+    const stopQueueHeartbeat = startHeartbeat(socket, HEARTBEAT_TIMINGS.queued);
     admission.queueHandshake({
-      acceptSocket: () => acceptSocket(socket, request),
+      acceptSocket() {
+        stopQueueHeartbeat();
+        return acceptSocket(socket, request);
+      },
       deferSocket: retryAfterMs => deferSocket(socket, retryAfterMs),
     });
   });
