@@ -21,6 +21,9 @@ const COMPRESSION_LEVELS = {
   brotli: { params: { [zlib.BROTLI_PARAM_QUALITY]: 1 } },
 };
 
+/** Above the size of one room, which is what most synchronizations return after a restart. */
+const COMPRESSION_THRESHOLD_BYTES = 2048;
+
 function getRoutePattern(request: Request): string {
   return (request.route as { path: string } | undefined)?.path ?? 'No route';
 }
@@ -55,6 +58,8 @@ function isCompressible(request: Request, response: Response): boolean {
 export function createApp(context: ServerContext): Express {
   const app = express();
   app.set('trust proxy', context.config.TRUSTED_PROXY_COUNT);
+  // No client stores a response, so its hash is wasted. `false` would also apply to stored files.
+  app.set('etag', () => undefined);
   app.use(createRequestLogger(context.logger));
   app.use(createRequestTimer(context));
   app.use(helmet());
@@ -69,7 +74,7 @@ export function createApp(context: ServerContext): Express {
     context.lease.requireDatabase();
     next();
   });
-  app.use(compression({ ...COMPRESSION_LEVELS, filter: isCompressible }));
+  app.use(compression({ ...COMPRESSION_LEVELS, threshold: COMPRESSION_THRESHOLD_BYTES, filter: isCompressible }));
   app.use(express.json({ limit: MAX_PAYLOAD_BYTES }));
   app.use(createRouter(context, operations));
   app.use(createPageRouter(context));

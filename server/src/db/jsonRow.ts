@@ -1,4 +1,4 @@
-import { type Column, type SQL, sql } from 'drizzle-orm';
+import { type Column, getTableColumns, type SQL, sql, type Table } from 'drizzle-orm';
 
 /** A row as `selectJsonRow` returns it: each timestamp is a string. */
 export type JsonRow<Row> = {
@@ -14,4 +14,16 @@ export function selectJsonRow<Value>(
     ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
   );
   return sql`(select row_to_json(fields) from (select ${sql.join(columns, sql`, `)} ${clauses}) fields)`;
+}
+
+/** Selects a whole row as one JSON value, since `pg` and Drizzle take time for each result column. */
+export function selectTableRow<Source extends Table>(table: Source): SQL<Source['$inferSelect']> {
+  const columns: Record<string, Column> = getTableColumns(table);
+  const dateNames = Object.keys(columns).filter(name => columns[name]?.dataType === 'date');
+  return selectJsonRow(columns).mapWith((row: Record<string, string | Date | null>) => {
+    for (const name of dateNames) {
+      row[name] = row[name] ? new Date(row[name]) : null;
+    }
+    return row;
+  });
 }

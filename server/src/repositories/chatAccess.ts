@@ -9,7 +9,7 @@ import { memberships, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import { type MessageJson, parseMessageJson, selectMessageJson } from './messageJson.js';
 import { isVisibleIn } from './messages.js';
-import { isRoomNotDeleted, type RoomAccess } from './rooms.js';
+import { accessColumns, isRoomNotDeleted, type RoomAccess } from './rooms.js';
 
 const MAX_SEQUENCE = 2 ** 31 - 1;
 
@@ -29,12 +29,7 @@ interface PageFilter extends MemberKey {
 function defineAccessQuery<Data>(name: string, subquery: SQL<Data>) {
   const queryAccess = definePreparedQuery(name, db =>
     db
-      .select({
-        room: rooms,
-        ownerTier: users.tier,
-        membership: memberships,
-        data: sql`${subquery}`,
-      })
+      .select({ ...accessColumns, data: sql`${subquery}` })
       .from(memberships)
       .innerJoin(rooms, and(eq(rooms.id, memberships.roomId), isRoomNotDeleted))
       .innerJoin(users, eq(users.id, rooms.ownerId))
@@ -51,19 +46,36 @@ function defineAccessQuery<Data>(name: string, subquery: SQL<Data>) {
   };
 }
 
+/** PostgreSQL's `xmin` of each row, which every update of that row changes. */
+export interface AccessVersions {
+  roomVersion: string;
+  membershipVersion: string;
+}
+
+interface SenderData {
+  /** The message that the user has already sent with `clientMessageId`, in any room. */
+  duplicate: Pick<MessageRow, 'id' | 'roomId'> | null;
+  versions: AccessVersions;
+}
+
 const querySenderAccess = defineAccessQuery(
   'find_sender_access',
-  selectJsonRow<Pick<MessageRow, 'id' | 'roomId'>>(
-    { id: messages.id, roomId: messages.roomId },
-    sql`from ${messages} where ${messages.authorId} = ${sql.placeholder('userId')}
-      and ${messages.clientMessageId} = ${sql.placeholder('clientMessageId')}`,
-  ),
+  selectJsonRow<SenderData>({
+    duplicate: selectJsonRow(
+      { id: messages.id, roomId: messages.roomId },
+      sql`from ${messages} where ${messages.authorId} = ${sql.placeholder('userId')}
+        and ${messages.clientMessageId} = ${sql.placeholder('clientMessageId')}`,
+    ),
+    versions: selectJsonRow({
+      roomVersion: sql`${rooms}.xmin`,
+      membershipVersion: sql`${memberships}.xmin`,
+    }),
+  }),
 );
 
-/** `duplicate` is the message that the user has already sent with `clientMessageId`, in any room. */
 export async function findSenderAccess(db: Database, key: MemberKey & { clientMessageId: string }) {
   const { access, data } = await querySenderAccess(db, key);
-  return { access, duplicate: data };
+  return { access, duplicate: data?.duplicate, versions: data?.versions };
 }
 
 function definePageQuery(direction: PageFilter['direction']) {

@@ -12,7 +12,7 @@ export function findVisibleMessages(db: Database, roomId: string, ids: string[],
   return db
     .select()
     .from(messages)
-    .where(and(inArray(messages.id, ids), isVisibleIn(roomId, now)));
+    .where(and(sql`${messages.id} = any(${sql.param(ids)})`, isVisibleIn(roomId, now)));
 }
 
 export function findMeetPins(db: Database, ids: string[]) {

@@ -2,6 +2,7 @@ import { and, asc, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
+import { selectTableRow } from '../db/jsonRow.js';
 import { addFoldedName, matchName } from '../db/nameSearch.js';
 import { definePreparedQuery, NIL_UUID } from '../db/preparedQuery.js';
 import { type MembershipRow, memberships, type RoomRow, rooms } from '../db/tables/rooms.js';
@@ -21,7 +22,7 @@ export interface RoomAccess extends OwnedRoom {
 
 export const isRoomNotDeleted = isNull(rooms.deletedAt);
 
-const accessColumns = { room: rooms, ownerTier: users.tier, membership: memberships };
+export const accessColumns = { room: selectTableRow(rooms), ownerTier: users.tier, membership: selectTableRow(memberships) };
 
 const queryRoomAccess = definePreparedQuery('find_room_access', db =>
   db

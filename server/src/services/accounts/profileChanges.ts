@@ -28,9 +28,10 @@ export async function syncProfiles(
   { db, clock }: ServerContext,
   roomIds: string[],
   { changedSince }: ProfileCursor,
+  hasChanges: boolean,
 ): Promise<SyncChanges['profiles']> {
   return {
     nextChangedSince: subSeconds(clock.now(), CURSOR_OVERLAP_SEC).toISOString(),
-    items: changedSince ? await listChangedProfiles(db, roomIds, new Date(changedSince)) : [],
+    items: hasChanges && changedSince ? await listChangedProfiles(db, roomIds, new Date(changedSince)) : [],
   };
 }

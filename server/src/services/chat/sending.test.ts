@@ -1,10 +1,13 @@
-import { afterAll, describe, expect, it } from 'vitest';
+import { sql } from 'drizzle-orm';
+import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createFirstRoomKey } from '../../../test/roomKeys.js';
 import { startTestServer } from '../../../test/startTestServer.js';
 import { createTestChat, TestChatMember } from '../../../test/TestChatMember.js';
 import { updateMessage } from '../../repositories/messages.js';
 import { upsertReaction } from '../../repositories/reactions.js';
+import { updateRoom } from '../../repositories/rooms.js';
+import { runRoomTransaction } from '../rooms/roomTransactions.js';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -54,6 +57,46 @@ describe('sending', () => {
     expect(await nonMember.tryEvent('chat.send', { clientMessageId: '1', body: 'Hi' })).toBe(
       'room_not_found',
     );
+  });
+
+  async function sendDuringChange({ roomId, socket }, applyChange) {
+    const { reply } = await runRoomTransaction(server.context, roomId, async transaction => {
+      const event = { type: 'chat.send', roomId, clientMessageId: 'waiting', body: 'Here' };
+      const pendingReply = socket.request(event);
+      const isWaiting = sql`datname = current_database() and wait_event_type = 'Lock'`;
+      await expect.poll(() => server.db.$count(sql`pg_stat_activity`, isWaiting)).toBeGreaterThan(0);
+      await applyChange(transaction);
+      return { reply: pendingReply };
+    });
+    return reply;
+  }
+
+  it("refuses a member who is banned while the message waits for the room's lock", async () => {
+    const { member } = await createTestChat(server);
+
+    const reply = await sendDuringChange(member, transaction =>
+      transaction.execute(sql`update memberships set status = 'banned' where user_id = ${member.user.id}`),
+    );
+
+    expect(reply.type).toBe('error');
+  });
+
+  it("applies an expiry that is set while the message waits for the room's lock", async () => {
+    const { roomId, member } = await createTestChat(server);
+
+    await sendDuringChange(member, transaction => updateRoom(transaction, roomId, { messageTtlSec: 3600 }));
+
+    expect((await member.socket.waitForEvent('chat.ack')).message.expiresAt).not.toBeNull();
+  });
+
+  it('posts plain text without a transaction', async () => {
+    const { host } = await createTestChat(server);
+    const startTransaction = vi.spyOn(server.context.db, 'transaction');
+    onTestFinished(() => startTransaction.mockRestore());
+
+    await host.sendMessage('Here');
+
+    expect(startTransaction).not.toHaveBeenCalled();
   });
 
   it('keeps each mentioned member once, and no other user', async () => {

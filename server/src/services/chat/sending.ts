@@ -8,14 +8,16 @@ import type { RoomRow } from '../../db/tables/rooms.js';
 import { ApiError } from '../../errors.js';
 import { findSenderAccess } from '../../repositories/chatAccess.js';
 import { filterActiveMemberIds } from '../../repositories/chatMembers.js';
+import type { MessageDetails } from '../../repositories/messageJson.js';
 import { findMessage } from '../../repositories/messages.js';
-import { postMessage } from '../../repositories/postMessage.js';
+import { type NewMessageRow, postMessage, postMessageIfUnchanged } from '../../repositories/postMessage.js';
 import type { ClientEventOf, ServerEventOf } from '../../schemas/events.js';
 import type { MediaFile } from '../../schemas/files.js';
 import { ASSISTANT_AUTHOR_ID, type Message } from '../../schemas/messages.js';
 import { requireLoadedPermission } from '../access/permissions.js';
 import { requireRoomEncryption } from '../encryption/currentKey.js';
 import { attachFile } from '../files/files.js';
+import { queueRoomChange } from '../rooms/roomTransactions.js';
 import {
   isAssistantQuestion,
   requestAnswer,
@@ -37,6 +39,35 @@ function getExpiry({ messageTtlSec }: RoomRow, now: Date, deadlines: Date[]): Da
   return candidates.length > 0 ? min(candidates) : null;
 }
 
+function createRow(
+  room: RoomRow,
+  authorId: string,
+  { clientMessageId, body }: NewMessage,
+  now: Date,
+  attachments: MediaFile[] = [],
+): NewMessageRow {
+  const isFromAssistant = authorId === ASSISTANT_AUTHOR_ID;
+  return {
+    id: randomUUID(),
+    roomId: room.id,
+    authorId: isFromAssistant ? null : authorId,
+    isFromAssistant,
+    askerId: null,
+    clientMessageId,
+    replyToId: null,
+    attachments,
+    mentions: [],
+    createdAt: now,
+    expiresAt: getExpiry(room, now, []),
+    ...parseBody(room, body, attachments),
+  };
+}
+
+function toMessageEvent(details: MessageDetails, now: Date): ServerEventOf<'chat.message'> {
+  const message = toMessage(details, now);
+  return { type: 'chat.message', roomId: message.roomId, eventId: message.sequence, message };
+}
+
 /**
  * Call inside `commitChatChange`. `authorId` is a user id or `ASSISTANT_AUTHOR_ID`. The message
  * expires no later than any of `expiryDeadlines`.
@@ -45,13 +76,12 @@ export async function createMessage(
   transaction: Database,
   room: RoomRow,
   authorId: string,
-  { clientMessageId, body, attachments: uploads = [], mentions, replyToId }: NewMessage,
+  newMessage: NewMessage,
   now: Date,
   expiryDeadlines: Date[] = [],
 ): Promise<ServerEventOf<'chat.message'>> {
   const roomId = room.id;
-  const isFromAssistant = authorId === ASSISTANT_AUTHOR_ID;
-  const authorUserId = isFromAssistant ? null : authorId;
+  const { attachments: uploads = [], mentions, replyToId } = newMessage;
   const expiresAt = getExpiry(room, now, expiryDeadlines);
   const quotedMessage = replyToId ? await findMessage(transaction, roomId, replyToId) : undefined;
   if (replyToId && (!quotedMessage || quotedMessage.notice)) {
@@ -63,21 +93,45 @@ export async function createMessage(
     attachments.push({ ...file, role });
   }
   const details = await postMessage(transaction, {
-    ...parseBody(room, body, attachments),
-    id: randomUUID(),
-    roomId,
-    authorId: authorUserId,
-    isFromAssistant,
-    askerId: isFromAssistant ? (quotedMessage?.authorId ?? null) : null,
-    clientMessageId,
+    ...createRow(room, authorId, newMessage, now, attachments),
+    askerId: authorId === ASSISTANT_AUTHOR_ID ? (quotedMessage?.authorId ?? null) : null,
     replyToId: replyToId ?? null,
-    attachments,
     mentions: await filterActiveMemberIds(transaction, roomId, mentions),
-    createdAt: now,
     expiresAt,
   });
-  const message = toMessage(details, now);
-  return { type: 'chat.message', roomId, eventId: message.sequence, message };
+  return toMessageEvent(details, now);
+}
+
+function isPlainText(newMessage: NewMessage): boolean {
+  const { body, attachments, mentions, replyToId } = newMessage;
+  const hasReferences = Boolean(attachments?.length || mentions?.length || replyToId);
+  return !hasReferences && !('keyEpoch' in newMessage) && !isAssistantQuestion(body);
+}
+
+/**
+ * Plain text depends only on the room and the sender's membership, so it needs two statements
+ * instead of a transaction's five. Returns `undefined` if it has posted nothing.
+ */
+async function tryPostPlainText(
+  { clock, db, hub }: ServerContext,
+  userId: string,
+  roomId: string,
+  newMessage: NewMessage,
+): Promise<Message | undefined> {
+  const key = { userId, roomId, clientMessageId: newMessage.clientMessageId };
+  const { access, duplicate, versions } = await findSenderAccess(db, key);
+  const { room } = requireLoadedPermission(access, roomId, 'chat');
+  if (duplicate || room.encrypted || !versions) {
+    return undefined;
+  }
+  const now = clock.now();
+  const row = createRow(room, userId, newMessage, now);
+  const details = await postMessageIfUnchanged(db, row, versions);
+  const event = details && toMessageEvent(details, now);
+  if (event) {
+    hub.sendToRoom(roomId, event);
+  }
+  return event?.message;
 }
 
 /** Returns null for a retry of a message that has been removed since. */
@@ -88,6 +142,13 @@ export async function sendMessage(
   newMessage: NewMessage,
 ): Promise<Message | null> {
   await context.rateLimiter.consume(CHAT_RATE_LIMIT, userId);
+  const plainMessage =
+    isPlainText(newMessage) &&
+    (await queueRoomChange(context, roomId, () => tryPostPlainText(context, userId, roomId, newMessage)));
+  if (plainMessage) {
+    return plainMessage;
+  }
+
   let existingMessage: Message | undefined;
   const event = await commitChatChange(context, roomId, async (transaction, now) => {
     const key = { userId, roomId, clientMessageId: newMessage.clientMessageId };

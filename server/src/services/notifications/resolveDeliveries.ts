@@ -5,7 +5,7 @@ import type { Database } from '../../db/client.js';
 import type { NotificationRow } from '../../db/tables/notifications.js';
 import type { RoomRow } from '../../db/tables/rooms.js';
 import { listRecipients, type Recipient } from '../../repositories/notificationRecipients.js';
-import { findOwnedRoom, type OwnedRoom } from '../../repositories/rooms.js';
+import { findOwnedRoom, type OwnedRoom, type RoomAccess } from '../../repositories/rooms.js';
 import { findProfiles } from '../../repositories/users.js';
 import type { RoomNotification } from '../../schemas/notifications.js';
 import { hasPermission } from '../access/permissions.js';
@@ -46,8 +46,9 @@ async function loadCandidates(db: Database, room: RoomRow, rows: NotificationRow
     const kindRows = rows.filter(row => row.kind === kind);
     const subjectIds = kindRows.map(row => row.subjectId);
     const subjects = await SUBJECT_TYPES[kind].findSubjects(db, room, subjectIds, now);
+    const subjectsById = new Map(subjects.map(subject => [subject.id, subject]));
     for (const row of kindRows) {
-      const subject = subjects.find(({ id }) => id === row.subjectId);
+      const subject = subjectsById.get(row.subjectId);
       const lifetimeEnd = addHours(row.createdAt, NOTIFICATION_LIFETIME_HOURS);
       const expiresAt = min([lifetimeEnd, subject?.expiresAt ?? lifetimeEnd]);
       const authorName = authors.find(({ id }) => id === row.authorId)?.displayName || 'Someone';
@@ -80,22 +81,23 @@ function omitSupersededRows(candidates: Candidate[]): Candidate[] {
   );
 }
 
-function isEligible(candidate: Candidate, recipient: Recipient, ownedRoom: OwnedRoom): boolean {
+function isEligible(candidate: Candidate, recipient: Recipient, access: RoomAccess): boolean {
   const { row, subject } = candidate;
   const { membership, level, blockedUserIds } = recipient;
   return (
     row.authorId !== membership.userId &&
     (level !== 'off' || row.kind === 'emergency') &&
     !blockedUserIds.some(id => id === row.authorId || id === subject.askerId) &&
-    row.createdAt >= membership.joinedAt &&
-    hasPermission({ ...ownedRoom, membership }, SUBJECT_TYPES[row.kind].permission) &&
+    row.createdAt.getTime() >= membership.joinedAt.getTime() &&
+    hasPermission(access, SUBJECT_TYPES[row.kind].permission) &&
     isRelevant(candidate, recipient)
   );
 }
 
 function selectCandidates(candidates: Candidate[], recipient: Recipient, ownedRoom: OwnedRoom) {
+  const access = { ...ownedRoom, membership: recipient.membership };
   const eligible = omitSupersededRows(
-    candidates.filter(candidate => isEligible(candidate, recipient, ownedRoom)),
+    candidates.filter(candidate => isEligible(candidate, recipient, access)),
   );
   const isPlainMessage = (candidate: Candidate) =>
     candidate.row.kind === 'message' && !isMentioned(candidate, recipient);

@@ -46,9 +46,10 @@ export async function syncNotifications(
   context: ServerContext,
   userId: string,
   cursor: NotificationCursor,
+  hasNotifications: boolean,
 ): Promise<SyncChanges['notifications']> {
   const nextCreatedSince = subSeconds(context.clock.now(), SYNC_OVERLAP_SEC).toISOString();
-  const notifications = await loadNotifications(context, userId, cursor);
+  const notifications = hasNotifications || cursor.shownIds.length > 0 ? await loadNotifications(context, userId, cursor) : [];
   const startIndex = notifications.length - MAX_SYNC_ITEM_COUNT;
   const items = notifications.filter(
     ({ id, kind }, index) =>

@@ -22,12 +22,11 @@ export function runRoomTransaction<Result>(
  * For a change that many members can make at once. Such changes wait in memory, so that they
  * neither fill the connection pool nor get ahead of a host's `runRoomTransaction`.
  */
-export function queueRoomTransaction<Result>(
-  context: ServerContext,
+export function queueRoomChange<Result>(
+  { clock, roomTransactionQueue }: ServerContext,
   roomId: string,
-  task: (transaction: Database) => Promise<Result>,
+  task: () => Promise<Result>,
 ): Promise<Result> {
-  const { clock, roomTransactionQueue } = context;
   const deadlineMs = clock.now().getTime() + QUEUE_TIMEOUT_MS;
   return roomTransactionQueue.run(roomId, () => {
     if (clock.now().getTime() > deadlineMs) {
@@ -36,6 +35,14 @@ export function queueRoomTransaction<Result>(
         `Room ${roomId} was busy for ${QUEUE_TIMEOUT_MS} ms`,
       );
     }
-    return runRoomTransaction(context, roomId, task);
+    return task();
   });
+}
+
+export function queueRoomTransaction<Result>(
+  context: ServerContext,
+  roomId: string,
+  task: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return queueRoomChange(context, roomId, () => runRoomTransaction(context, roomId, task));
 }

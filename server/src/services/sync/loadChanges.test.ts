@@ -6,6 +6,7 @@ import { startTestServer } from '../../../test/startTestServer.js';
 import { NEW_PHONE_CURSORS } from '../../../test/syncCursors.js';
 import { createTestChat } from '../../../test/TestChatMember.js';
 import { hashContent } from '../../lib/hash.js';
+import { enqueueNotification } from '../../repositories/notifications.js';
 import { raiseEmergency } from '../emergency/emergencies.js';
 
 const server = await startTestServer();
@@ -85,6 +86,7 @@ describe('a list that is usually empty', () => {
 
 it('compresses its response', async () => {
   const { member } = await createTestChat(server);
+  await member.user.createRoom();
 
   const response = await member.user.post('/sync', NEW_PHONE_CURSORS);
 
@@ -176,6 +178,17 @@ describe('room keys', () => {
   ])('are returned after %s', async (_change, changeRoom) => {
     expect(await listChangedRooms(changeRoom)).toHaveLength(1);
   });
+});
+
+it('returns an open alert from before its cursor', async () => {
+  const { roomId, host, member } = await createTestChat(server);
+  const createdAt = server.clock.now();
+  await enqueueNotification(server.db, { kind: 'alert', roomId, subjectId: member.user.id, authorId: host.user.id, createdAt });
+  const createdSince = new Date(createdAt.getTime() + 1000).toISOString();
+
+  const changes = await fetchChanges(member.user, { notifications: { shownIds: [], createdSince } });
+
+  expect(changes.notifications.items).toMatchObject([{ kind: 'alert' }]);
 });
 
 it('repeats an earlier notification only if the phone still shows it', async () => {

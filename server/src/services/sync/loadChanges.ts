@@ -42,8 +42,16 @@ export async function loadChanges(
   userId: string,
   cursors: SyncCursors,
 ): Promise<SyncChanges> {
-  const summary = await findSyncSummary(context.db, userId);
+  const summary = await findSyncSummary(context.db, {
+    userId,
+    profilesSince: new Date(cursors.profiles?.changedSince ?? 0),
+    notificationsSince: new Date(cursors.notifications?.createdSince ?? 0),
+  });
   const user = requireUser(summary?.user);
+  const hasProfileChanges = Boolean(summary?.hasProfileChanges);
+  const hasNotifications = Boolean(
+    summary && (summary.hasNewNotifications || summary.hasAlerts || summary.hasInvites),
+  );
   const rooms = await loadRooms(context.db, userId);
   const visibleRooms = rooms.filter(room => room.permissions.includes('view'));
   const roomIds = visibleRooms.map(room => room.id);
@@ -61,9 +69,9 @@ export async function loadChanges(
     ),
     rooms: cursors.rooms && diffRooms(rooms, cursors.rooms),
     chats: cursors.chats && (await syncChats(context, userId, roomIds, cursors.chats)),
-    profiles: cursors.profiles && (await syncProfiles(context, roomIds, cursors.profiles)),
+    profiles: cursors.profiles && (await syncProfiles(context, roomIds, cursors.profiles, hasProfileChanges)),
     keys: cursors.keys && (await syncRoomKeys(context, userId, encryptedRoomIds, cursors.keys)),
     notifications:
-      cursors.notifications && (await syncNotifications(context, userId, cursors.notifications)),
+      cursors.notifications && (await syncNotifications(context, userId, cursors.notifications, hasNotifications)),
   };
 }
