@@ -74,7 +74,13 @@ export function createApp(context: ServerContext): Express {
     context.lease.requireDatabase();
     next();
   });
-  app.use(compression({ ...COMPRESSION_LEVELS, threshold: COMPRESSION_THRESHOLD_BYTES, filter: isCompressible }));
+  app.use(
+    compression({
+      ...COMPRESSION_LEVELS,
+      threshold: COMPRESSION_THRESHOLD_BYTES,
+      filter: isCompressible,
+    }),
+  );
   app.use(express.json({ limit: MAX_PAYLOAD_BYTES }));
   app.use(createRouter(context, operations));
   app.use(createPageRouter(context));

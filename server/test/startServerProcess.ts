@@ -9,6 +9,7 @@ import type { UserRow } from '../src/db/tables/users.js';
 import { createTestEnvironment } from './createTestEnvironment.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+const SOURCE_ARGUMENTS = ['--import', 'tsx', 'src/main.ts'];
 
 interface LogEntry {
   level: number;
@@ -19,8 +20,9 @@ interface LogEntry {
 /** Runs the production entry point, and resolves when it is listening. */
 export function spawnServer(
   variables: Record<string, string>,
+  nodeArguments = SOURCE_ARGUMENTS,
 ): Promise<{ child: ChildProcess; port: number }> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+  const child = spawn(process.execPath, nodeArguments, {
     cwd: SERVER_DIRECTORY,
     env: { ...process.env, ...variables, LOG_LEVEL: 'info' },
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -39,10 +41,13 @@ export function spawnServer(
 }
 
 /** Starts the server as a child process, for tests that kill it and for benchmarks. */
-export async function startServerProcess(extraVariables: Record<string, string> = {}) {
+export async function startServerProcess(
+  extraVariables: Record<string, string> = {},
+  nodeArguments = SOURCE_ARGUMENTS,
+) {
   const environment = await createTestEnvironment();
   const variables = { ...environment.variables, ...extraVariables };
-  let server = await spawnServer(variables);
+  let server = await spawnServer(variables, nodeArguments);
   const url = `http://127.0.0.1:${server.port}`;
 
   async function kill(signal: NodeJS.Signals = 'SIGKILL'): Promise<number | null> {
@@ -63,7 +68,7 @@ export async function startServerProcess(extraVariables: Record<string, string> 
     /** Kills the process if it is running, and starts another on the same port and database. */
     async restart(): Promise<void> {
       await kill();
-      server = await spawnServer({ ...variables, PORT: String(server.port) });
+      server = await spawnServer({ ...variables, PORT: String(server.port) }, nodeArguments);
     },
 
     async stop(): Promise<void> {

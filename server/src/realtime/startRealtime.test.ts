@@ -4,11 +4,7 @@ import { afterAll, beforeEach, describe, expect, it, onTestFinished, vi } from '
 
 import { startTestServer } from '../../test/startTestServer.js';
 import { TestSocket } from '../../test/TestSocket.js';
-import {
-  AdmissionControl,
-  MAX_PENDING_COUNT,
-  MAX_QUEUE_LENGTH,
-} from './AdmissionControl.js';
+import { AdmissionControl, MAX_PENDING_COUNT, MAX_QUEUE_LENGTH } from './AdmissionControl.js';
 
 const MESSAGE_TOO_BIG_CLOSE_CODE = 1009;
 

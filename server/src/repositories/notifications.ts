@@ -88,7 +88,10 @@ export async function updateNotifications(
   ids: string[],
   changes: Pick<NotificationRow, 'nextAttemptAt' | 'retryUserIds'>,
 ): Promise<void> {
-  await db.update(notifications).set(changes).where(sql`${notifications.id} = any(${sql.param(ids)})`);
+  await db
+    .update(notifications)
+    .set(changes)
+    .where(sql`${notifications.id} = any(${sql.param(ids)})`);
 }
 
 const queryRecentNotifications = definePreparedQuery('list_recent_notifications', db => {

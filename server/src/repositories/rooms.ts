@@ -22,7 +22,11 @@ export interface RoomAccess extends OwnedRoom {
 
 export const isRoomNotDeleted = isNull(rooms.deletedAt);
 
-export const accessColumns = { room: selectTableRow(rooms), ownerTier: users.tier, membership: selectTableRow(memberships) };
+export const accessColumns = {
+  room: selectTableRow(rooms),
+  ownerTier: users.tier,
+  membership: selectTableRow(memberships),
+};
 
 const queryRoomAccess = definePreparedQuery('find_room_access', db =>
   db

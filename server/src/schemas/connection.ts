@@ -31,7 +31,9 @@ export const connectionServerEvents = [
   z.object({ type: z.literal('connection.pong'), serverTime: timestampSchema }),
   z
     .object({ type: z.literal('connection.heartbeat') })
-    .describe('Sent every 4 s until admission, and then after 30 s without a frame from the client, which then need not ping.'),
+    .describe(
+      'Sent every 4 s until admission, and then after 30 s without a frame from the client, which then need not ping.',
+    ),
   z
     .object({ type: z.literal('connection.closing'), reason: closeReasonSchema })
     .describe('The last event of a connection that the client must not reopen by itself.'),

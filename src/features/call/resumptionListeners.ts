@@ -27,13 +27,17 @@ export function addResumptionListeners(startListening: StartListening): void {
     }
   });
 
-  listenToEvent(startListening, 'call.revoked', ({ roomId, sendGrantId }, { dispatch, getOriginalState }) => {
-    const state = getOriginalState();
-    // The server repeats the newest revocation after an outage.
-    if (roomId === selectCallRoom(state)?.id && sendGrantId !== state.mediaSession.sendGrantId) {
-      dispatch(sendingStopped());
-    }
-  });
+  listenToEvent(
+    startListening,
+    'call.revoked',
+    ({ roomId, sendGrantId }, { dispatch, getOriginalState }) => {
+      const state = getOriginalState();
+      // The server repeats the newest revocation after an outage.
+      if (roomId === selectCallRoom(state)?.id && sendGrantId !== state.mediaSession.sendGrantId) {
+        dispatch(sendingStopped());
+      }
+    },
+  );
 
   startListening({
     predicate: (_action, state, previousState) =>

@@ -32,6 +32,9 @@ export async function syncProfiles(
 ): Promise<SyncChanges['profiles']> {
   return {
     nextChangedSince: subSeconds(clock.now(), CURSOR_OVERLAP_SEC).toISOString(),
-    items: hasChanges && changedSince ? await listChangedProfiles(db, roomIds, new Date(changedSince)) : [],
+    items:
+      hasChanges && changedSince
+        ? await listChangedProfiles(db, roomIds, new Date(changedSince))
+        : [],
   };
 }

@@ -64,7 +64,9 @@ describe('sending', () => {
       const event = { type: 'chat.send', roomId, clientMessageId: 'waiting', body: 'Here' };
       const pendingReply = socket.request(event);
       const isWaiting = sql`datname = current_database() and wait_event_type = 'Lock'`;
-      await expect.poll(() => server.db.$count(sql`pg_stat_activity`, isWaiting)).toBeGreaterThan(0);
+      await expect
+        .poll(() => server.db.$count(sql`pg_stat_activity`, isWaiting))
+        .toBeGreaterThan(0);
       await applyChange(transaction);
       return { reply: pendingReply };
     });
@@ -75,7 +77,9 @@ describe('sending', () => {
     const { member } = await createTestChat(server);
 
     const reply = await sendDuringChange(member, transaction =>
-      transaction.execute(sql`update memberships set status = 'banned' where user_id = ${member.user.id}`),
+      transaction.execute(
+        sql`update memberships set status = 'banned' where user_id = ${member.user.id}`,
+      ),
     );
 
     expect(reply.type).toBe('error');
@@ -84,7 +88,9 @@ describe('sending', () => {
   it("applies an expiry that is set while the message waits for the room's lock", async () => {
     const { roomId, member } = await createTestChat(server);
 
-    await sendDuringChange(member, transaction => updateRoom(transaction, roomId, { messageTtlSec: 3600 }));
+    await sendDuringChange(member, transaction =>
+      updateRoom(transaction, roomId, { messageTtlSec: 3600 }),
+    );
 
     expect((await member.socket.waitForEvent('chat.ack')).message.expiresAt).not.toBeNull();
   });

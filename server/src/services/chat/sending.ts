@@ -10,7 +10,11 @@ import { findSenderAccess } from '../../repositories/chatAccess.js';
 import { filterActiveMemberIds } from '../../repositories/chatMembers.js';
 import type { MessageDetails } from '../../repositories/messageJson.js';
 import { findMessage } from '../../repositories/messages.js';
-import { type NewMessageRow, postMessage, postMessageIfUnchanged } from '../../repositories/postMessage.js';
+import {
+  type NewMessageRow,
+  postMessage,
+  postMessageIfUnchanged,
+} from '../../repositories/postMessage.js';
 import type { ClientEventOf, ServerEventOf } from '../../schemas/events.js';
 import type { MediaFile } from '../../schemas/files.js';
 import { ASSISTANT_AUTHOR_ID, type Message } from '../../schemas/messages.js';
@@ -144,7 +148,9 @@ export async function sendMessage(
   await context.rateLimiter.consume(CHAT_RATE_LIMIT, userId);
   const plainMessage =
     isPlainText(newMessage) &&
-    (await queueRoomChange(context, roomId, () => tryPostPlainText(context, userId, roomId, newMessage)));
+    (await queueRoomChange(context, roomId, () =>
+      tryPostPlainText(context, userId, roomId, newMessage),
+    ));
   if (plainMessage) {
     return plainMessage;
   }

@@ -49,7 +49,10 @@ export async function syncNotifications(
   hasNotifications: boolean,
 ): Promise<SyncChanges['notifications']> {
   const nextCreatedSince = subSeconds(context.clock.now(), SYNC_OVERLAP_SEC).toISOString();
-  const notifications = hasNotifications || cursor.shownIds.length > 0 ? await loadNotifications(context, userId, cursor) : [];
+  const notifications =
+    hasNotifications || cursor.shownIds.length > 0
+      ? await loadNotifications(context, userId, cursor)
+      : [];
   const startIndex = notifications.length - MAX_SYNC_ITEM_COUNT;
   const items = notifications.filter(
     ({ id, kind }, index) =>

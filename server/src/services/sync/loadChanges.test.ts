@@ -183,10 +183,18 @@ describe('room keys', () => {
 it('returns an open alert from before its cursor', async () => {
   const { roomId, host, member } = await createTestChat(server);
   const createdAt = server.clock.now();
-  await enqueueNotification(server.db, { kind: 'alert', roomId, subjectId: member.user.id, authorId: host.user.id, createdAt });
+  await enqueueNotification(server.db, {
+    kind: 'alert',
+    roomId,
+    subjectId: member.user.id,
+    authorId: host.user.id,
+    createdAt,
+  });
   const createdSince = new Date(createdAt.getTime() + 1000).toISOString();
 
-  const changes = await fetchChanges(member.user, { notifications: { shownIds: [], createdSince } });
+  const changes = await fetchChanges(member.user, {
+    notifications: { shownIds: [], createdSince },
+  });
 
   expect(changes.notifications.items).toMatchObject([{ kind: 'alert' }]);
 });

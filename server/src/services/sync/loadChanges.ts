@@ -69,9 +69,12 @@ export async function loadChanges(
     ),
     rooms: cursors.rooms && diffRooms(rooms, cursors.rooms),
     chats: cursors.chats && (await syncChats(context, userId, roomIds, cursors.chats)),
-    profiles: cursors.profiles && (await syncProfiles(context, roomIds, cursors.profiles, hasProfileChanges)),
+    profiles:
+      cursors.profiles &&
+      (await syncProfiles(context, roomIds, cursors.profiles, hasProfileChanges)),
     keys: cursors.keys && (await syncRoomKeys(context, userId, encryptedRoomIds, cursors.keys)),
     notifications:
-      cursors.notifications && (await syncNotifications(context, userId, cursors.notifications, hasNotifications)),
+      cursors.notifications &&
+      (await syncNotifications(context, userId, cursors.notifications, hasNotifications)),
   };
 }

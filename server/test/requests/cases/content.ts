@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { quizScores } from '../../../src/db/tables/polls.js';
-import { updateMembership } from '../../../src/repositories/memberships.js';
+import { updateMembership, upsertMembership } from '../../../src/repositories/memberships.js';
 import { updateMessage } from '../../../src/repositories/messages.js';
+import type { Emergency } from '../../../src/schemas/emergencies.js';
 import { sendMessage } from '../../../src/services/chat/sending.js';
 import type { CaseFixture, RequestCase } from '../requestCase.js';
 
@@ -36,6 +37,23 @@ async function createFailedQuestion({ server, roomId, actor }: CaseFixture) {
   return { messageId };
 }
 
+async function raiseOwnEmergency({ actor, roomId }: CaseFixture) {
+  const response = await actor.post(`/rooms/${roomId}/emergencies`);
+  return { emergencyId: (response.body as Emergency).id };
+}
+
+/** The sender is new, which keeps each emergency under the rate limit. */
+async function raiseOtherEmergency(fixture: CaseFixture) {
+  const { server, roomId } = fixture;
+  const actor = await server.createUser();
+  const membership = { roomId, userId: actor.id, joinedAt: server.clock.now() };
+  await upsertMembership(server.db, { ...membership, role: 'member', status: 'active' });
+  const input = await raiseOwnEmergency({ ...fixture, actor });
+  // Keeps the seeded room below its capacity.
+  await updateMembership(server.db, roomId, actor.id, { status: 'removed' });
+  return input;
+}
+
 export const contentCases: RequestCase[] = [
   { name: 'chat.send', variant: 'with a reply', input: { body: '@Alex Yes' }, prepare: buildReply },
   { name: 'listMessages', variant: 'with photos', input: { category: 'photos' } },
@@ -63,6 +81,19 @@ export const contentCases: RequestCase[] = [
     variant: 'of a message',
     input: { reason: 'spam' },
     prepare: selectPopularMessage,
+  },
+  {
+    name: 'clearEmergency',
+    room: { mode: 'walkie' },
+    actorName: 'member',
+    needsNewActor: true,
+    prepare: raiseOwnEmergency,
+  },
+  {
+    name: 'clearEmergency',
+    variant: 'of another sender',
+    room: { mode: 'walkie' },
+    prepare: raiseOtherEmergency,
   },
   { name: 'getRoomMap', room: { mode: 'walkie' } },
   {

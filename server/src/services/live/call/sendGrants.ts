@@ -69,16 +69,16 @@ export function expireSendGrants({ clock }: LiveContext, liveRoom: LiveCall): vo
 }
 
 /** Keeps the user's devices off until they switch them on again, whether or not they are connected. */
-export function revokeSendGrant(
-  context: LiveContext,
-  roomId: string,
-  userId: string,
-): void {
+export function revokeSendGrant(context: LiveContext, roomId: string, userId: string): void {
   const liveRoom = context.liveRooms.findCall(roomId);
   const grant = liveRoom?.sendGrants.get(userId);
   if (grant) {
     grant.id = randomUUID();
-    sendPeerState(context, userId, 'sendGrant', { type: 'call.revoked', roomId, sendGrantId: grant.id });
+    sendPeerState(context, userId, 'sendGrant', {
+      type: 'call.revoked',
+      roomId,
+      sendGrantId: grant.id,
+    });
   }
   const participant = liveRoom?.participants.get(userId);
   if (participant?.microphoneState === 'on') {

@@ -25,7 +25,11 @@ export function subscribeToCallEvents(context: LiveContext): void {
         uplink.isConnected = true;
       } else if (uplink) {
         uplinks.delete(kind);
-        sendPeerState(context, userId, `uplink:${kind}`, { type: 'video.closed', roomId, offerId: uplink.offerId });
+        sendPeerState(context, userId, `uplink:${kind}`, {
+          type: 'video.closed',
+          roomId,
+          offerId: uplink.offerId,
+        });
       }
     }),
   );
@@ -42,12 +46,22 @@ export function subscribeToCallEvents(context: LiveContext): void {
   relay.events.on('videoDemandChanged', ({ roomId, userId, kind, layerCount }) => {
     const uplink = liveRooms.findCall(roomId)?.participants.get(userId)?.uplinks.get(kind);
     if (uplink) {
-      sendPeerState(context, userId, `uplink:${kind}`, { type: 'video.demand', roomId, offerId: uplink.offerId, layerCount });
+      sendPeerState(context, userId, `uplink:${kind}`, {
+        type: 'video.demand',
+        roomId,
+        offerId: uplink.offerId,
+        layerCount,
+      });
     }
   });
 
   relay.events.on('videoSlotChanged', ({ roomId, userId, slotIndex, source }) =>
-    sendPeerState(context, userId, `slot:${slotIndex}`, { type: 'video.slot', roomId, slotIndex, source }),
+    sendPeerState(context, userId, `slot:${slotIndex}`, {
+      type: 'video.slot',
+      roomId,
+      slotIndex,
+      source,
+    }),
   );
 
   relay.events.on('downlinkChanged', ({ isWeak, ...address }) =>

@@ -27,7 +27,14 @@ async function announcePlayback(
   const recentSpeaker = liveRooms.findWalkie(roomId)?.speakersByTurn.get(turnId);
   const speaker = recentSpeaker ?? (await listTurns(db, [turnId]))[0]?.speaker;
   if (speaker) {
-    sendPeerState(context, userId, 'playback', { type: 'playback.started', roomId, turnId, kind, speaker, positionMs });
+    sendPeerState(context, userId, 'playback', {
+      type: 'playback.started',
+      roomId,
+      turnId,
+      kind,
+      speaker,
+      positionMs,
+    });
   }
 }
 
