@@ -14,6 +14,7 @@ const SERVICE_LAYERS = [
   ['assistant', 'emergency', 'moderation'],
   ['accounts'],
   ['billing', 'live', 'sync'],
+  ['operator'],
 ];
 
 /** The directories of `src/services/live/`, lowest layer first. Its own files are above them. */

@@ -97,6 +97,18 @@ h2 + p {
   margin-top: -0.5rem;
 }
 
+dt {
+  padding-top: 0.75rem;
+  border-top: 1px solid var(--outline);
+}
+
+dd {
+  padding: 0.25rem 0 0.75rem;
+  color: var(--primary);
+  font-size: 0.9rem;
+  font-weight: 800;
+}
+
 a {
   color: var(--primary);
 }

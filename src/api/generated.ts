@@ -1696,6 +1696,10 @@ export type CodeRequest = {
   email: string;
 };
 export type Tier = "free" | "pro" | "premium";
+export type PlanGrant = {
+  tier: Tier;
+  expiresAt: string;
+};
 export type TierLimits = {
   maxMembers: number;
   /** 0 when the tier has no podium mode. */
@@ -1735,6 +1739,8 @@ export type User = {
   avatarUrl: string | null;
   email: string;
   tier: Tier;
+  /** A plan from the operator. `tier` is the higher of it and the store subscription. */
+  planGrant: PlanGrant | null;
   timeZone: string;
   airtimeTodaySec: number;
   airtimeDate: string;
@@ -1769,7 +1775,7 @@ export type Subscription = {
 export type BillingOverview = {
   /** From the lowest tier to the highest. */
   plans: Plan[];
-  /** The source of the user's tier. */
+  /** The user's highest active one. */
   subscription: Subscription | null;
 };
 export type PurchaseReceipt = {
@@ -2078,6 +2084,7 @@ export type RoomPreview = {
   color: RoomColor;
   /** null selects the icon of `mode`. */
   icon: RoomIconName | null;
+  hidden: boolean;
   hasPassword: boolean;
   encrypted: boolean;
   waitingRoom: boolean;

@@ -23,6 +23,7 @@ export interface ListRowProps extends AccessibilityProps {
   isDestructive?: boolean;
   disabled?: boolean;
   onPress?: () => void;
+  onLongPress?: () => void;
 }
 
 export function ListRow({

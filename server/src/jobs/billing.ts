@@ -1,3 +1,4 @@
+import { expirePlanGrants } from '../services/billing/planGrants.js';
 import {
   acknowledgePurchase,
   acknowledgePurchaseJob,
@@ -8,4 +9,5 @@ import { defineJob, type Job } from './job.js';
 export const billingJobs: Job[] = [
   defineJob(acknowledgePurchaseJob, acknowledgePurchase),
   { name: 'expireSubscriptions', schedule: '*/10 * * * *', run: expireSubscriptions },
+  { name: 'expirePlanGrants', schedule: '*/10 * * * *', run: expirePlanGrants },
 ];

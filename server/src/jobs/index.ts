@@ -6,6 +6,7 @@ import { engagementJobs } from './engagement.js';
 import type { Job } from './job.js';
 import { mapJobs } from './map.js';
 import { notificationJobs } from './notifications.js';
+import { operatorJobs } from './operator.js';
 import { recordingJobs } from './recordings.js';
 import { replayJobs } from './replay.js';
 import { reportJobs } from './reports.js';
@@ -18,6 +19,7 @@ export const jobs: Job[] = [
   ...engagementJobs,
   ...mapJobs,
   ...notificationJobs,
+  ...operatorJobs,
   ...recordingJobs,
   ...replayJobs,
   ...reportJobs,

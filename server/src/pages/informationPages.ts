@@ -4,6 +4,7 @@ import { Router } from 'express';
 
 import type { ServerContext } from '../context.js';
 import { TERMS_VERSION } from '../services/accounts/terms.js';
+import { RETENTION_TEXTS } from './retentionTexts.js';
 import { sendPage } from './sendPage.js';
 
 const TITLES_BY_VIEW_NAME = {
@@ -17,7 +18,7 @@ export function createInformationPageRouter({ config }: ServerContext): Router {
   const updateDate = format(parseISO(TERMS_VERSION), 'd MMMM yyyy');
   for (const [viewName, title] of Object.entries(TITLES_BY_VIEW_NAME)) {
     router.get(`/${viewName}`, (_request, response) => {
-      sendPage(response, viewName, { title, updateDate, contactEmail: config.OPERATOR_EMAIL });
+      sendPage(response, viewName, { title, updateDate, contactEmail: config.OPERATOR_EMAIL, retention: RETENTION_TEXTS });
     });
   }
   return router;

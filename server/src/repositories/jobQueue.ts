@@ -8,6 +8,8 @@ export interface JobType<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;
   maxAttempts: number;
+  /** A lower number runs first. The default is 0. */
+  priority?: number;
 }
 
 interface JobOptions {
@@ -29,6 +31,7 @@ export async function enqueueJob<Payload>(
       ${JSON.stringify(payload)}::json,
       run_at => ${runAt ?? null},
       job_key => ${jobKey ?? null},
+      priority => ${jobType.priority ?? 0},
       max_attempts => ${jobType.maxAttempts}
     )`);
 }

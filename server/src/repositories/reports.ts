@@ -36,11 +36,12 @@ function selectReports(db: Database) {
 
 export type ReportDetails = Awaited<ReturnType<typeof selectReports>>[number];
 
-/** A host can neither read nor resolve a report about themselves. */
+/** A host can neither read nor resolve a report about themselves or about the room. */
 export function isOpenFor(roomId: string, viewerId: string) {
   return and(
     eq(reports.roomId, roomId),
     isNull(reports.resolvedAt),
+    isNull(reports.roomName),
     sql`${reports.targetId} is distinct from ${viewerId}`,
   );
 }
@@ -61,6 +62,22 @@ export async function findReport(
     and(eq(reports.id, reportId), eq(reports.roomId, roomId)),
   );
   return details;
+}
+
+export async function findReportById(db: Database, reportId: string): Promise<ReportRow | undefined> {
+  const [report] = await db.select().from(reports).where(eq(reports.id, reportId));
+  return report;
+}
+
+/** Returns the reports of every room, newest first. */
+export function listAllReports(
+  db: Database,
+  { includesResolved, limit }: { includesResolved: boolean; limit: number },
+): Promise<ReportDetails[]> {
+  return selectReports(db)
+    .where(includesResolved ? undefined : isNull(reports.resolvedAt))
+    .orderBy(...orderNewestFirst(reports))
+    .limit(limit);
 }
 
 interface ReportFilter {
@@ -93,6 +110,10 @@ export async function resolveReport(
     .set({ resolvedAt })
     .where(and(eq(reports.id, reportId), isOpenFor(roomId, viewerId)));
   return rowCount === 1;
+}
+
+export async function markResolved(db: Database, reportId: string, resolvedAt: Date): Promise<void> {
+  await db.update(reports).set({ resolvedAt }).where(eq(reports.id, reportId));
 }
 
 export async function clearCopy(db: Database, reportId: string): Promise<void> {

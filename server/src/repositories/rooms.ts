@@ -160,6 +160,15 @@ export async function findRoom(db: Database, roomId: string): Promise<RoomRow | 
   return room;
 }
 
+/** Newest first, without direct rooms. */
+export function listRoomsOfOwner(db: Database, ownerId: string): Promise<RoomRow[]> {
+  return db
+    .select()
+    .from(rooms)
+    .where(and(eq(rooms.ownerId, ownerId), isNull(rooms.peerId), isRoomNotDeleted))
+    .orderBy(...orderNewestFirst(rooms));
+}
+
 export function insertRoom(db: Database, room: typeof rooms.$inferInsert): Promise<RoomRow> {
   return db.insert(rooms).values(addFoldedName(room, room.name)).returning().then(getOnlyRow);
 }

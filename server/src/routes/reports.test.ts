@@ -33,6 +33,36 @@ async function createReportedRoom() {
   return room;
 }
 
+describe('a report of a room', () => {
+  async function reportRoom(hidden) {
+    const [host, cohost, stranger] = await Promise.all([1, 2, 3].map(() => server.createUser()));
+    const { id: roomId } = await host.createRoom({ hidden, members: [cohost] });
+    await host.moderateMember(roomId, 'role', cohost, 'cohost');
+    const path = `/rooms/${roomId}/reports`;
+    return { cohost, roomId, path, response: await stranger.post(path, { reason: 'spam' }) };
+  }
+
+  it('reaches the operator from a non-member', async () => {
+    const { roomId } = await reportRoom(false);
+
+    await expect
+      .poll(() => server.smtpServer.mails.find(mail => mail.source.includes(roomId))?.source)
+      .toContain('the room "Main Stage Crew"');
+  });
+
+  it("is not shown to the room's hosts", async () => {
+    const { cohost, path } = await reportRoom(false);
+
+    expect((await cohost.get(path)).body.items).toEqual([]);
+  });
+
+  it('does not confirm that a hidden room exists', async () => {
+    const { response } = await reportRoom(true);
+
+    expect(response.body.error.code).toBe('room_not_found');
+  });
+});
+
 describe('reports', () => {
   it('shows the host a reported message and its author', async () => {
     const { host, author, path } = await createReportedRoom();

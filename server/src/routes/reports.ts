@@ -9,7 +9,7 @@ export const reportOperations = [
     operationId: 'createReport',
     method: 'post',
     path: '/rooms/{roomId}/reports',
-    summary: "Report a person or a message to the room's hosts and the operator",
+    summary: 'Report a person, a message, a question or a public room',
     tags: ['Reports'],
     params: roomParamsSchema,
     body: newReportSchema,

@@ -2,6 +2,8 @@ import { afterAll, describe, expect, it } from 'vitest';
 
 import { joinWalkieRoom } from '../../test/createWalkieRoom.js';
 import { startTestServer } from '../../test/startTestServer.js';
+import { containsProfanity } from '../lib/containsProfanity.js';
+import { updateRoom } from '../repositories/rooms.js';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -210,4 +212,42 @@ it('finds a member by a name that they have changed', async () => {
   expect((await host.get(`/rooms/${room.id}/members?query=ines`)).body.items).toMatchObject([
     { userId: member.id },
   ]);
+});
+
+describe('the word filter', () => {
+  const REFUSED_NAME = 'Shit Show';
+
+  it.each(['sh1t talk', 'ShitTalk', 'Bullshit', 'F.U.C.K', 'ｆｕｃｋ', 'Fückyou', 'Assholes'])('refuses "%s"', name => {
+    expect(containsProfanity(name)).toBe(true);
+  });
+
+  it.each(['Scunthorpe', 'Penistone', 'Essex Analysts', 'Cockpit', 'Fukuoka', 'Shiitake', 'Moby Dick', 'Rio Negro', 'Fire Retardant', 'Sex Education', 'Room 455', 'Gate A55'])('accepts "%s"', name => {
+    expect(containsProfanity(name)).toBe(false);
+  });
+
+  it('applies to a new public room', async () => {
+    const host = await server.createUser();
+
+    const response = await host.post('/rooms', { name: REFUSED_NAME, mode: 'walkie', hidden: false });
+
+    expect(response.body.error.code).toBe('name_not_allowed');
+  });
+
+  it.each([
+    ['a public room is renamed', { hidden: false }, { name: REFUSED_NAME }],
+    ['a hidden room becomes public', { name: REFUSED_NAME }, { hidden: false }],
+  ])('applies when %s', async (_description, settings, update) => {
+    const host = await server.createUser();
+    const { id } = await host.createRoom(settings);
+
+    expect((await host.patch(`/rooms/${id}`, update)).body.error.code).toBe('name_not_allowed');
+  });
+
+  it('lets a host edit a room that was already public under a refused name', async () => {
+    const host = await server.createUser();
+    const { id } = await host.createRoom({ name: REFUSED_NAME });
+    await updateRoom(server.db, id, { hidden: false });
+
+    await host.patch(`/rooms/${id}`, { name: REFUSED_NAME, hidden: false, waitingRoom: true }).expect(200);
+  });
 });

@@ -33,7 +33,7 @@ const subscriptionSchema = z
 export const billingOverviewSchema = z
   .object({
     plans: z.array(planSchema).describe('From the lowest tier to the highest.'),
-    subscription: subscriptionSchema.nullable().describe("The source of the user's tier."),
+    subscription: subscriptionSchema.nullable().describe("The user's highest active one."),
   })
   .meta({ id: 'BillingOverview' });
 

@@ -77,6 +77,7 @@ export const roomPreviewSchema = roomSchema
     mode: true,
     color: true,
     icon: true,
+    hidden: true,
     hasPassword: true,
     encrypted: true,
     waitingRoom: true,

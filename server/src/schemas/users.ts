@@ -34,11 +34,14 @@ export const profileSchema = z
   .object({ id: idSchema, displayName: z.string(), avatarUrl: z.string().nullable() })
   .meta({ id: 'Profile' });
 
+const planGrantSchema = z.object({ tier: tierSchema, expiresAt: timestampSchema }).meta({ id: 'PlanGrant' });
+
 export const userSchema = z
   .object({
     ...profileSchema.shape,
     email: z.string(),
     tier: tierSchema,
+    planGrant: planGrantSchema.nullable().describe('A plan from the operator. `tier` is the higher of it and the store subscription.'),
     timeZone: z.string(),
     airtimeTodaySec: z.int(),
     airtimeDate: z.iso.date(),
@@ -80,3 +83,4 @@ export type Profile = z.infer<typeof profileSchema>;
 export type User = z.infer<typeof userSchema>;
 export type UserUpdate = z.infer<typeof userUpdateSchema>;
 export type AccountDeletionOptions = z.infer<typeof accountDeletionOptionsSchema>;
+export type PlanGrant = z.infer<typeof planGrantSchema>;

@@ -10,6 +10,7 @@ import { jobs } from '../../src/jobs/index.js';
 import { enqueueJob } from '../../src/repositories/jobQueue.js';
 import { deleteStoredFilesJob } from '../../src/services/files/files.js';
 import { createRange } from '../createWalkieRoom.js';
+import { runAdmin } from '../runAdmin.js';
 import { connectMedia } from '../TestParticipant.js';
 import { startCluster } from './startCluster.js';
 
@@ -218,6 +219,16 @@ describe('sessions', () => {
     await user.withServer(second).delete('/auth/session').expect(204);
 
     expect((await socket.waitForEvent('connection.closing')).reason).toBe('unauthenticated');
+  });
+
+  it('ends the turn and socket of a suspended speaker whose room is on another instance', async () => {
+    const { host, member } = await createSplitRoom();
+    await member.startTalking();
+
+    await runAdmin(cluster.db, ['suspend', member.user.email]);
+
+    expect((await member.socket.waitForEvent('connection.closing')).reason).toBe('account_suspended');
+    expect((await host.socket.waitForEvent('turn.end')).speakerId).toBe(member.user.id);
   });
 
   it('counts sign-in emails across instances', async () => {

@@ -14,6 +14,7 @@ import { ResendCodeButton } from '../../features/account/components/ResendCodeBu
 import { CODE_LENGTH } from '../../features/account/lib/signInCode';
 import type { AuthScreenProps } from '../../navigation/types';
 import { makeStyles } from '../../theme/theme';
+import { SuspensionBanner } from './components/SuspensionBanner';
 
 export function VerifyCodeScreen({ route }: AuthScreenProps<'VerifyCode'>) {
   const styles = useStyles();
@@ -63,7 +64,7 @@ export function VerifyCodeScreen({ route }: AuthScreenProps<'VerifyCode'>) {
           </Text>
         </View>
         <CodeInput code={code} hasError={error !== undefined} onChange={changeCode} />
-        <InlineError message={error && getErrorMessage(error)} />
+        {error?.code === 'account_suspended' ? <SuspensionBanner /> : <InlineError message={error && getErrorMessage(error)} />}
         <ResendCodeButton email={email} onSent={() => changeCode('')} />
       </ScrollBody>
     </Screen>

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { addMinutes } from 'date-fns/addMinutes';
-import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 
 import type { ServerContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
@@ -11,6 +11,7 @@ import * as codeRepository from '../../repositories/signInCodes.js';
 import { type Credentials, SIGN_IN_CODE_LENGTH } from '../../schemas/auth.js';
 import { verifyWithAttemptLimit } from '../requests/attemptLimit.js';
 
+export const SIGN_IN_DATA_RETENTION_HOURS = 24;
 const CODE_LIFETIME_MINUTES = 10;
 const CODE_RATE_LIMIT = { name: 'sign-in codes', maxCount: 10, windowSec: 600, isShared: true };
 
@@ -64,7 +65,7 @@ export async function consumeCode(context: ServerContext, credentials: Credentia
 }
 
 export async function deleteStaleSignInData({ db, clock }: ServerContext): Promise<void> {
-  const cutoff = subDays(clock.now(), 1);
+  const cutoff = subHours(clock.now(), SIGN_IN_DATA_RETENTION_HOURS);
   await codeRepository.deleteCodesExpiredBefore(db, cutoff);
   await attemptRepository.deleteCountersUpdatedBefore(db, cutoff);
 }

@@ -47,8 +47,8 @@ async function findAccountId(db: Database, accountId?: string): Promise<string |
   return userId && (await userRepository.findUser(db, userId))?.id;
 }
 
-/** Derives each user's tier from their subscriptions, and returns the users whose tier changed. */
-async function updateTiers(
+/** Derives each user's tier from their subscriptions and grant, and returns those whose tier changed. */
+export async function updateTiers(
   transaction: Database,
   userIds: (string | undefined)[],
 ): Promise<UserRow[]> {
@@ -56,7 +56,8 @@ async function updateTiers(
   for (const userId of new Set(userIds.filter(id => id !== undefined).sort())) {
     const user = await userRepository.lockUser(transaction, userId);
     const highest = await subscriptionRepository.findHighestActiveSubscription(transaction, userId);
-    const tier = highest?.tier ?? 'free';
+    const heldTiers = [highest?.tier, user?.grantedTier];
+    const tier = tierSchema.options.findLast(option => heldTiers.includes(option)) ?? 'free';
     if (user && user.tier !== tier) {
       changedUsers.push(await userRepository.updateUser(transaction, userId, { tier }));
     }
@@ -64,7 +65,7 @@ async function updateTiers(
   return changedUsers;
 }
 
-async function publishTierChanges(context: ServerContext, users: UserRow[]): Promise<void> {
+export async function publishTierChanges(context: ServerContext, users: UserRow[]): Promise<void> {
   const { clock, db, hub } = context;
   for (const user of users) {
     context.domainEvents.emit('userChanged', user.id);

@@ -9,7 +9,7 @@ import { queueRoomTransaction } from '../rooms/roomTransactions.js';
 import { listBlockerUpdates } from './blockedReactions.js';
 import { loadMessages } from './messageViews.js';
 
-const RETENTION_DAYS = 30;
+export const CHAT_LOG_RETENTION_DAYS = 30;
 
 export type ChatLogEvent = ServerEventOf<
   'chat.message' | 'chat.updated' | 'chat.removed' | 'chat.invalidated'
@@ -65,7 +65,7 @@ export async function recordInvalidation(
 }
 
 export async function pruneChatLog({ db, clock }: ServerContext): Promise<void> {
-  const cutoff = subDays(clock.now(), RETENTION_DAYS);
+  const cutoff = subDays(clock.now(), CHAT_LOG_RETENTION_DAYS);
   await eventRepository.deleteEvents(db, cutoff);
   await deleteTombstones(db, cutoff);
 }

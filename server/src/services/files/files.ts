@@ -12,7 +12,7 @@ import { findRoomAccess } from '../../repositories/rooms.js';
 import { getFileId, getFileUrl, type MediaFile } from '../../schemas/files.js';
 import { hasPermission } from '../access/permissions.js';
 
-const UNUSED_FILE_LIFETIME_HOURS = 24;
+export const UNUSED_FILE_LIFETIME_HOURS = 24;
 const CLEANUP_BATCH_SIZE = 10_000;
 
 export const deleteStoredFilesJob = {

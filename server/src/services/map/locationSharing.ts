@@ -14,7 +14,7 @@ import { listPositionViewerIds } from './mapViewers.js';
 
 type LocationSharing = Pick<MembershipRow, 'locationMode' | 'locationExpiresAt'>;
 
-const MAX_SHARING_HOURS = 8;
+export const MAX_SHARING_HOURS = 8;
 const NO_SHARING: LocationSharing = { locationMode: 'off', locationExpiresAt: null };
 
 /** Returns `off` from the expiry on, also before `endExpiredSharing` has stored that. */

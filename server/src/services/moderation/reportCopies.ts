@@ -17,7 +17,7 @@ import { requireQuestion } from '../engagement/questions.js';
 import { deleteAttachments } from '../files/files.js';
 import { runRoomTransaction } from '../rooms/roomTransactions.js';
 
-const COPY_LIFETIME_HOURS = 30 * 24;
+export const COPY_LIFETIME_HOURS = 30 * 24;
 
 type ReportSubject = Pick<ReportRow, 'targetId'> &
   Partial<Pick<ReportRow, 'messageCopy' | 'questionText' | 'copyExpiresAt'>>;

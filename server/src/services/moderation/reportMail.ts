@@ -19,8 +19,14 @@ export function formatMessageText({ report: { messageCopy }, room }: ReportDetai
     : null;
 }
 
-function describeUser(user: Profile | null): string {
+export function describeUser(user: Profile | null): string {
   return user ? `${user.displayName} (${user.id})` : 'no account';
+}
+
+export function describeSubject({ report, target }: ReportDetails): string {
+  return report.roomName
+    ? `the room "${report.roomName}", owned by ${describeUser(target)}`
+    : describeUser(target);
 }
 
 export async function mailReport(
@@ -32,10 +38,11 @@ export async function mailReport(
   if (!details || !config.OPERATOR_EMAIL) {
     return;
   }
-  const { report, room, reporter, target } = details;
+  const { report, room, reporter } = details;
   const lines = [
+    `Report: ${reportId}`,
     `Room: ${room.name} (${roomId})`,
-    `Reported: ${describeUser(target)}`,
+    `Reported: ${describeSubject(details)}`,
     `Reporter: ${describeUser(reporter)}`,
     `Time: ${report.createdAt.toISOString()}`,
     report.details && `\nDetails:\n${report.details}`,

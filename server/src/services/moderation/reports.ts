@@ -6,6 +6,7 @@ import { enqueueNotification } from '../../repositories/notifications.js';
 import { insertReportFiles } from '../../repositories/reportFiles.js';
 import * as reportRepository from '../../repositories/reports.js';
 import type { ReportDetails } from '../../repositories/reports.js';
+import { findRoom } from '../../repositories/rooms.js';
 import { creationKeySchema, getCreationKey } from '../../schemas/creationKey.js';
 import { getFileId } from '../../schemas/files.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schemas/pagination.js';
@@ -39,7 +40,33 @@ async function publishReportChange({ db, hub }: ServerContext, roomId: string): 
   hub.sendToUsers(await listModeratorIds(db, roomId), { type: 'reports.changed', roomId });
 }
 
-export async function createReport(
+/** Only the operator gets it, because it is about the hosts. */
+async function reportRoom(
+  { db, clock, rateLimiter }: ServerContext,
+  reporterId: string,
+  roomId: string,
+  { reason, details = '' }: NewReport,
+): Promise<void> {
+  const room = await findRoom(db, roomId);
+  if (!room || room.hidden) {
+    throw new ApiError('room_not_found', `No public room has id ${roomId}`);
+  }
+  await rateLimiter.consume(REPORT_RATE_LIMIT, reporterId);
+  await db.transaction(async transaction => {
+    const { id: reportId } = await reportRepository.insertReport(transaction, {
+      roomId,
+      roomName: room.name,
+      reporterId,
+      targetId: room.ownerId,
+      reason,
+      details,
+      createdAt: clock.now(),
+    });
+    await enqueueJob(transaction, mailReportJob, { roomId, reportId });
+  });
+}
+
+async function reportContent(
   context: ServerContext,
   reporterId: string,
   roomId: string,
@@ -71,6 +98,18 @@ export async function createReport(
     });
   });
   await publishReportChange(context, roomId);
+}
+
+export function createReport(
+  context: ServerContext,
+  reporterId: string,
+  roomId: string,
+  newReport: NewReport,
+): Promise<void> {
+  const { targetId, messageId, questionId } = newReport;
+  return targetId || messageId || questionId
+    ? reportContent(context, reporterId, roomId, newReport)
+    : reportRoom(context, reporterId, roomId, newReport);
 }
 
 export async function listReports(
@@ -106,4 +145,17 @@ export async function resolveReport(
     }
   });
   await publishReportChange(context, roomId);
+}
+
+export async function resolveReportAsOperator(context: ServerContext, reportId: string): Promise<void> {
+  const report = await reportRepository.findReportById(context.db, reportId);
+  if (!report) {
+    throw new ApiError('not_found', `No report has id ${reportId}`);
+  }
+  const now = context.clock.now();
+  await runRoomTransaction(context, report.roomId, async transaction => {
+    await reportRepository.markResolved(transaction, reportId, now);
+    await eraseReportCopy(transaction, reportId, now);
+  });
+  await publishReportChange(context, report.roomId);
 }

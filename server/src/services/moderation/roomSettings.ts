@@ -14,6 +14,7 @@ import { requirePermission } from '../access/permissions.js';
 import { requireCapacity, requireModeInTier, requireReplayInTier } from '../access/tiers.js';
 import { createRoomNotices } from '../chat/roomNotices.js';
 import { publishMembershipChange } from '../rooms/members.js';
+import { assertListingAllowed } from '../rooms/publicListing.js';
 import { shortenReplay } from '../rooms/replayRetention.js';
 import { getRoom, publishRoomChange } from '../rooms/rooms.js';
 import { runRoomTransaction } from '../rooms/roomTransactions.js';
@@ -72,6 +73,7 @@ export async function updateRoom(
   const changes = await runRoomTransaction(context, roomId, async transaction => {
     const access = await requirePermission(transaction, userId, roomId, 'editRoom');
     const { room } = access;
+    assertListingAllowed(room, settings);
     const now = context.clock.now();
     const { replayMinutes = room.replayMinutes } = settings;
     if (replayMinutes > room.replayMinutes) {

@@ -8,7 +8,7 @@ import { findSharedRecording, updateRecording } from '../../repositories/recordi
 import type { RecordingKey, ShareLink } from '../../schemas/recordings.js';
 import { publishRecordingChange, requireAudio, requireRecording } from './recordingViews.js';
 
-const LINK_LIFETIME_HOURS = 7 * 24;
+export const LINK_LIFETIME_HOURS = 7 * 24;
 const TOKEN_BYTES = 16;
 
 function toShareLink({ config }: ServerContext, shareToken: string, expiresAt: Date): ShareLink {

@@ -9,7 +9,7 @@ import { reportError } from '../../lib/reportError.js';
 import { decryptText, encryptText } from '../../lib/textCipher.js';
 import * as requestRepository from '../../repositories/idempotentRequests.js';
 
-const RETENTION_HOURS = 24;
+export const REQUEST_RETENTION_HOURS = 24;
 const POLL_INTERVAL_MS = 250;
 
 interface IdempotentRequest {
@@ -62,5 +62,5 @@ export async function runIdempotently(
 }
 
 export function deleteOldIdempotentRequests({ db, clock }: ServerContext): Promise<void> {
-  return requestRepository.deleteRequestsBefore(db, subHours(clock.now(), RETENTION_HOURS));
+  return requestRepository.deleteRequestsBefore(db, subHours(clock.now(), REQUEST_RETENTION_HOURS));
 }

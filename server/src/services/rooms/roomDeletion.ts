@@ -40,16 +40,25 @@ export function publishRoomDeletion(
 }
 
 /** Ends all access to the room at once, and leaves `eraseRoom` to a job. */
+async function markRoomDeleted(transaction: Database, roomId: string, deletedAt: Date): Promise<RoomDeletion> {
+  await roomRepository.updateRoom(transaction, roomId, { deletedAt });
+  await enqueueJob(transaction, eraseRoomJob, { roomId });
+  return { roomId, waitingUserIds: await listWaitingUserIds(transaction, roomId) };
+}
+
 export async function deleteRoom(
   context: ServerContext,
   userId: string,
   roomId: string,
 ): Promise<void> {
-  const waitingUserIds = await runRoomTransaction(context, roomId, async transaction => {
+  const deletion = await runRoomTransaction(context, roomId, async transaction => {
     await requirePermission(transaction, userId, roomId, 'deleteRoom');
-    await roomRepository.updateRoom(transaction, roomId, { deletedAt: context.clock.now() });
-    await enqueueJob(transaction, eraseRoomJob, { roomId });
-    return listWaitingUserIds(transaction, roomId);
+    return markRoomDeleted(transaction, roomId, context.clock.now());
   });
-  publishRoomDeletion(context, { roomId, waitingUserIds });
+  publishRoomDeletion(context, deletion);
+}
+
+export async function deleteRoomAsOperator(context: ServerContext, roomId: string): Promise<void> {
+  const deletion = await runRoomTransaction(context, roomId, transaction => markRoomDeleted(transaction, roomId, context.clock.now()));
+  publishRoomDeletion(context, deletion);
 }

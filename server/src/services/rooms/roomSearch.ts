@@ -18,6 +18,7 @@ export function toRoomPreview(
     mode: room.mode,
     color: room.color,
     icon: room.icon,
+    hidden: room.hidden,
     hasPassword: room.passwordHash !== null,
     encrypted: room.encrypted,
     waitingRoom: room.waitingRoom,

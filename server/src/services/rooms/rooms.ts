@@ -20,6 +20,7 @@ import {
 } from '../access/permissions.js';
 import { requireModeInTier, requireReplayInTier, TIER_LIMITS } from '../access/tiers.js';
 import { publishMembershipChange, toMembership } from './members.js';
+import { assertPublicName } from './publicListing.js';
 import { selectDefaultColor } from './selectDefaultColor.js';
 
 const ROOM_CREATION_RATE_LIMIT = { name: 'new rooms', maxCount: 100, windowSec: 3600 };
@@ -115,6 +116,9 @@ export async function createRoom(
   userId: string,
   { password, ...settings }: NewRoom,
 ): Promise<Room> {
+  if (settings.hidden === false) {
+    assertPublicName(settings.name);
+  }
   await context.rateLimiter.consume(ROOM_CREATION_RATE_LIMIT, userId);
   const passwordHash = password && (await hash(password));
   const color =

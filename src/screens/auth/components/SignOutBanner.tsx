@@ -8,6 +8,7 @@ import { Banner } from '../../../components/Banner';
 import type { SignOutReason } from '../../../features/base/session/sessionSlice';
 import { selectUnsentMessageCount } from '../../../features/chat/outboxSlice';
 import { formatCount } from '../../../utils/format';
+import { SuspensionBanner } from './SuspensionBanner';
 
 function describeSignOut(reason: SignOutReason, unsentCount: number): string {
   const explanation = getErrorMessage({ code: reason });
@@ -22,6 +23,9 @@ export function SignOutBanner({ style }: { style: StyleProp<ViewStyle> }) {
   const unsentCount = useAppSelector(selectUnsentMessageCount);
   if (!reason) {
     return null;
+  }
+  if (reason === 'account_suspended') {
+    return <SuspensionBanner style={style} />;
   }
   return reason === 'account_deleted' ? (
     <Banner icon={Check} message="Your account has been deleted." style={style} />

@@ -3,6 +3,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useState } from 'react';
 
+import type { RoomPreview } from '../../../../api/generated';
 import { Button } from '../../../../components/Button';
 import { EmptyState } from '../../../../components/EmptyState';
 import { PagedList } from '../../../../components/PagedList';
@@ -13,7 +14,7 @@ import { OfflineBanner } from '../../../base/connection/OfflineBanner';
 import { usePublicRoomsInfiniteQuery } from '../discoverApi';
 import { PublicRoomRow } from './PublicRoomRow';
 
-export function PublicRoomList() {
+export function PublicRoomList({ onOpenMenu }: { onOpenMenu: (room: RoomPreview) => void }) {
   const navigation = useMainNavigation();
   const isFocused = useIsFocused();
   const [text, setText] = useState('');
@@ -55,7 +56,7 @@ export function PublicRoomList() {
     <PagedList
       query={query}
       isGrouped
-      renderItem={room => <PublicRoomRow room={room} />}
+      renderItem={room => <PublicRoomRow room={room} onOpenMenu={() => onOpenMenu(room)} />}
       header={
         <>
           <SearchField label="Search public rooms" value={text} onChangeText={setText} />

@@ -7,7 +7,7 @@ import { RoomIcon } from '../../../base/rooms/RoomIcon';
 import { describeAttendance, ROOM_MODES } from '../../../base/rooms/roomLabels';
 import { selectRoom } from '../../../base/rooms/roomsSlice';
 
-export function PublicRoomRow({ room }: { room: RoomPreview }) {
+export function PublicRoomRow({ room, onOpenMenu }: { room: RoomPreview; onOpenMenu: () => void }) {
   const navigation = useMainNavigation();
   const status = useAppSelector(state => selectRoom(state, room.id)?.membership.status);
   const details = [
@@ -30,6 +30,9 @@ export function PublicRoomRow({ room }: { room: RoomPreview }) {
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={renderBadge()}
       onPress={() => navigation.navigate(status ? 'Room' : 'RoomPreview', { roomId: room.id })}
+      onLongPress={onOpenMenu}
+      accessibilityActions={[{ name: 'longpress', label: 'Room options' }]}
+      onAccessibilityAction={onOpenMenu}
     />
   );
 }
