@@ -8,7 +8,13 @@ import { getOperatorLogEntry, type OperatorLogDetails } from '../repositories/op
 import { submitOperatorCommand } from '../services/operator/commandQueue.js';
 import type { AdminContext } from './AdminContext.js';
 import { AdminError } from './AdminError.js';
-import { parseLastDay, parsePaidTier, requireAccount, requireOpenReport, requireRoom } from './arguments.js';
+import {
+  parseLastDay,
+  parsePaidTier,
+  requireAccount,
+  requireOpenReport,
+  requireRoom,
+} from './arguments.js';
 import { formatLogEntry } from './records.js';
 
 const RESULT_TIMEOUT_SEC = 10;
@@ -32,7 +38,10 @@ interface ChangeOptions {
   yes?: boolean;
 }
 
-async function waitForResult({ db, clock }: AdminContext, entryId: number): Promise<OperatorLogDetails> {
+async function waitForResult(
+  { db, clock }: AdminContext,
+  entryId: number,
+): Promise<OperatorLogDetails> {
   for (;;) {
     const details = await getOperatorLogEntry(db, entryId);
     const { createdAt, finishedAt } = details.entry;
@@ -63,7 +72,10 @@ export function addChangeCommands(program: Command, context: AdminContext): void
   }
 
   function addCommand(name: OperatorCommand['name'], description: string): Command {
-    return program.command(name).description(description).option('--note <text>', 'the reason, for the log');
+    return program
+      .command(name)
+      .description(description)
+      .option('--note <text>', 'the reason, for the log');
   }
 
   program.commandsGroup('Change:');

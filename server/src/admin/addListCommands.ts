@@ -32,7 +32,10 @@ export function addListCommands(program: Command, { db, printOutput }: AdminCont
   }
 
   async function formatRooms(rooms: RoomRow[]): Promise<string[]> {
-    const memberCounts = await countActiveMembers(db, rooms.map(room => room.id));
+    const memberCounts = await countActiveMembers(
+      db,
+      rooms.map(room => room.id),
+    );
     return rooms.map(room => formatRoom(room, memberCounts.get(room.id) ?? 0));
   }
 

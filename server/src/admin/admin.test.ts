@@ -38,13 +38,19 @@ describe('suspend', () => {
     await room[speaker].startTalking();
     await expect.poll(() => room[listener].frameNumbers.length).toBeGreaterThan(0);
 
-    await Promise.all([runCommand('suspend', user.email), sleep(1000).then(async () => {
-      const frameCount = room[listener].frameNumbers.length;
-      expect(socket.events.at(-1)).toEqual({ type: 'connection.closing', reason: 'account_suspended' });
-      expect(await getErrorCode(user.get('/me'))).toBe('account_suspended');
-      await sleep(200);
-      expect(room[listener].frameNumbers).toHaveLength(frameCount);
-    })]);
+    await Promise.all([
+      runCommand('suspend', user.email),
+      sleep(1000).then(async () => {
+        const frameCount = room[listener].frameNumbers.length;
+        expect(socket.events.at(-1)).toEqual({
+          type: 'connection.closing',
+          reason: 'account_suspended',
+        });
+        expect(await getErrorCode(user.get('/me'))).toBe('account_suspended');
+        await sleep(200);
+        expect(room[listener].frameNumbers).toHaveLength(frameCount);
+      }),
+    ]);
   });
 
   it('tells a phone that connects later', async () => {
@@ -136,7 +142,10 @@ describe('rooms', () => {
 
 describe('reports', () => {
   async function createReport(displayName) {
-    const [host, target] = await Promise.all([server.createUser(), server.createUser({ displayName })]);
+    const [host, target] = await Promise.all([
+      server.createUser(),
+      server.createUser({ displayName }),
+    ]);
     const path = `/rooms/${(await host.createRoom({ members: [target] })).id}/reports`;
     await host.post(path, { targetId: target.id, reason: 'spam' }).expect(204);
     const listReports = async () => (await host.get(path)).body.items;
@@ -164,7 +173,10 @@ describe('grant-plan', () => {
   const getTimeMs = dayCount => server.clock.now().getTime() + dayCount * DAY_MS;
   const getDate = dayCount => new Date(getTimeMs(dayCount)).toISOString().slice(0, 10);
   const purchasePlan = (user, tier, dayCount) =>
-    user.post('/billing/verify', { store: 'app_store', receipt: `fake:${user.id}:${tier}:${getTimeMs(dayCount)}` });
+    user.post('/billing/verify', {
+      store: 'app_store',
+      receipt: `fake:${user.id}:${tier}:${getTimeMs(dayCount)}`,
+    });
 
   it('tells the phone of the plan and its end', async () => {
     const user = await server.createUser();
@@ -182,12 +194,15 @@ describe('grant-plan', () => {
     ['premium', 'pro', 30, 'premium'],
     ['pro', 'premium', 30, 'premium'],
     ['pro', 'premium', -1, 'pro'],
-  ])('combines granted %s and %s that is paid for %i days to %s', async (grantedTier, paidTier, dayCount, expectedTier) => {
-    const user = await server.createUser();
-    await runCommand('grant-plan', user.email, grantedTier, getDate(5));
+  ])(
+    'combines granted %s and %s that is paid for %i days to %s',
+    async (grantedTier, paidTier, dayCount, expectedTier) => {
+      const user = await server.createUser();
+      await runCommand('grant-plan', user.email, grantedTier, getDate(5));
 
-    expect((await purchasePlan(user, paidTier, dayCount)).body.tier).toBe(expectedTier);
-  });
+      expect((await purchasePlan(user, paidTier, dayCount)).body.tier).toBe(expectedTier);
+    },
+  );
 
   it('returns to the paid plan after the last day', async () => {
     const user = await server.createUser();
@@ -213,9 +228,14 @@ describe('grant-plan', () => {
 });
 
 describe('input', () => {
-  it.each(['2030-03-31', '2030/3/31', '31 March 2030', 'until mar 31st, 2030'])('reads "%s" as the end of that day in the time zone', input => {
-    expect(parseLastDay(input, 'Asia/Tokyo', new Date(0))).toEqual(new Date('2030-03-31T14:59:59.999Z'));
-  });
+  it.each(['2030-03-31', '2030/3/31', '31 March 2030', 'until mar 31st, 2030'])(
+    'reads "%s" as the end of that day in the time zone',
+    input => {
+      expect(parseLastDay(input, 'Asia/Tokyo', new Date(0))).toEqual(
+        new Date('2030-03-31T14:59:59.999Z'),
+      );
+    },
+  );
 
   it('accepts an email or id as it is pasted from a mail', async () => {
     const { id, email } = await server.createUser();
@@ -233,7 +253,10 @@ describe('input', () => {
   ])('refuses to grant %s until %s', async (plan, date, expectedText) => {
     const { email } = await server.createUser();
 
-    expect(await runCommand('grant-plan', email, plan, date)).toEqual({ exitCode: 1, output: expect.stringContaining(expectedText) });
+    expect(await runCommand('grant-plan', email, plan, date)).toEqual({
+      exitCode: 1,
+      output: expect.stringContaining(expectedText),
+    });
   });
 
   it.each([
@@ -245,7 +268,10 @@ describe('input', () => {
     [['resolve-report', '12'], 'No report has the id'],
     [['log', '--limit', 'ten'], 'Expected --limit'],
   ])('explains the error in %j', async (args, expectedText) => {
-    expect(await runCommand(...args)).toEqual({ exitCode: 1, output: expect.stringContaining(expectedText) });
+    expect(await runCommand(...args)).toEqual({
+      exitCode: 1,
+      output: expect.stringContaining(expectedText),
+    });
   });
 });
 

@@ -76,7 +76,9 @@ export function parseLastDay(input: string, timeZone: string, now: Date): Date {
     .replace(/^until\b/i, '')
     .replace(/[\s\p{P}]+/gu, ' ')
     .trim();
-  const day = DATE_FORMATS.map(format => parse(text, format, now, { in: tz(timeZone) })).find(isValid);
+  const day = DATE_FORMATS.map(format => parse(text, format, now, { in: tz(timeZone) })).find(
+    isValid,
+  );
   if (!day || !/\d{4}/.test(text)) {
     throw new AdminError(`Expected a date as YYYY-MM-DD or "31 March 2030", received "${input}".`);
   }

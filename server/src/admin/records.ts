@@ -5,7 +5,11 @@ import { formatEmail } from '../lib/emailAddress.js';
 import type { OperatorLogDetails } from '../repositories/operatorLog.js';
 import type { ReportDetails } from '../repositories/reports.js';
 import { getFileId } from '../schemas/files.js';
-import { describeSubject, describeUser, formatMessageText } from '../services/moderation/reportMail.js';
+import {
+  describeSubject,
+  describeUser,
+  formatMessageText,
+} from '../services/moderation/reportMail.js';
 import { formatRecord, formatTime } from './terminalText.js';
 
 export function formatReport(details: ReportDetails): string {
@@ -69,7 +73,8 @@ export function formatLogEntry({ entry, email }: OperatorLogDetails): string {
     Account: email && `${formatEmail(email)} (${entry.userId})`,
     Room: 'roomId' in command ? `${command.roomName} (${command.roomId})` : null,
     Report: 'reportId' in command ? command.reportId : null,
-    Plan: 'tier' in command ? `${command.tier} until ${formatTime(new Date(command.expiresAt))}` : null,
+    Plan:
+      'tier' in command ? `${command.tier} until ${formatTime(new Date(command.expiresAt))}` : null,
     Note: entry.note,
     Operator: entry.operatorName,
     Time: formatTime(entry.createdAt),

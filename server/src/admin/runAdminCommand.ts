@@ -34,7 +34,9 @@ export async function runAdminCommand(args: string[], context: AdminContext): Pr
     }
     if (error instanceof DrizzleQueryError) {
       const reason = escapeText(error.cause?.message || 'no connection');
-      printError(`error: The database failed: ${reason}. Check DATABASE_URL, and that "npm run migrate" has run.`);
+      printError(
+        `error: The database failed: ${reason}. Check DATABASE_URL, and that "npm run migrate" has run.`,
+      );
       return 1;
     }
     throw error;

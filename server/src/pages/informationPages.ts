@@ -18,7 +18,12 @@ export function createInformationPageRouter({ config }: ServerContext): Router {
   const updateDate = format(parseISO(TERMS_VERSION), 'd MMMM yyyy');
   for (const [viewName, title] of Object.entries(TITLES_BY_VIEW_NAME)) {
     router.get(`/${viewName}`, (_request, response) => {
-      sendPage(response, viewName, { title, updateDate, contactEmail: config.OPERATOR_EMAIL, retention: RETENTION_TEXTS });
+      sendPage(response, viewName, {
+        title,
+        updateDate,
+        contactEmail: config.OPERATOR_EMAIL,
+        retention: RETENTION_TEXTS,
+      });
     });
   }
   return router;

@@ -18,7 +18,10 @@ function selectEntries(db: Database) {
     .leftJoin(users, eq(users.id, operatorLog.userId));
 }
 
-export function insertOperatorLogEntry(db: Database, entry: NewOperatorLogEntry): Promise<OperatorLogRow> {
+export function insertOperatorLogEntry(
+  db: Database,
+  entry: NewOperatorLogEntry,
+): Promise<OperatorLogRow> {
   return db.insert(operatorLog).values(entry).returning().then(getOnlyRow);
 }
 

@@ -64,7 +64,10 @@ export async function findReport(
   return details;
 }
 
-export async function findReportById(db: Database, reportId: string): Promise<ReportRow | undefined> {
+export async function findReportById(
+  db: Database,
+  reportId: string,
+): Promise<ReportRow | undefined> {
   const [report] = await db.select().from(reports).where(eq(reports.id, reportId));
   return report;
 }
@@ -112,7 +115,11 @@ export async function resolveReport(
   return rowCount === 1;
 }
 
-export async function markResolved(db: Database, reportId: string, resolvedAt: Date): Promise<void> {
+export async function markResolved(
+  db: Database,
+  reportId: string,
+  resolvedAt: Date,
+): Promise<void> {
   await db.update(reports).set({ resolvedAt }).where(eq(reports.id, reportId));
 }
 

@@ -17,7 +17,9 @@ export async function expireRevokedInvites(db: Database, now: Date): Promise<voi
   await db
     .update(invites)
     .set({ expiresAt: now })
-    .where(and(eq(invites.revoked, true), or(isNull(invites.expiresAt), gt(invites.expiresAt, now))));
+    .where(
+      and(eq(invites.revoked, true), or(isNull(invites.expiresAt), gt(invites.expiresAt, now))),
+    );
 }
 
 /** An exhausted invite stays until it expires or is revoked, because Host tools lists it. */
@@ -38,10 +40,21 @@ export async function deleteModerationLog(db: Database, cutoff: Date): Promise<v
   const earlierInvites = db
     .select({ id: invites.id })
     .from(invites)
-    .where(and(eq(invites.roomId, moderationLog.roomId), lte(invites.createdAt, moderationLog.at), not(invites.revoked)));
+    .where(
+      and(
+        eq(invites.roomId, moderationLog.roomId),
+        lte(invites.createdAt, moderationLog.at),
+        not(invites.revoked),
+      ),
+    );
   await db
     .delete(moderationLog)
-    .where(and(lt(moderationLog.at, cutoff), or(ne(moderationLog.action, 'remove'), notExists(earlierInvites))));
+    .where(
+      and(
+        lt(moderationLog.at, cutoff),
+        or(ne(moderationLog.action, 'remove'), notExists(earlierInvites)),
+      ),
+    );
 }
 
 export async function deleteOperatorLog(db: Database, cutoff: Date): Promise<void> {

@@ -217,18 +217,38 @@ it('finds a member by a name that they have changed', async () => {
 describe('the word filter', () => {
   const REFUSED_NAME = 'Shit Show';
 
-  it.each(['sh1t talk', 'ShitTalk', 'Bullshit', 'F.U.C.K', 'ｆｕｃｋ', 'Fückyou', 'Assholes'])('refuses "%s"', name => {
-    expect(containsProfanity(name)).toBe(true);
-  });
+  it.each(['sh1t talk', 'ShitTalk', 'Bullshit', 'F.U.C.K', 'ｆｕｃｋ', 'Fückyou', 'Assholes'])(
+    'refuses "%s"',
+    name => {
+      expect(containsProfanity(name)).toBe(true);
+    },
+  );
 
-  it.each(['Scunthorpe', 'Penistone', 'Essex Analysts', 'Cockpit', 'Fukuoka', 'Shiitake', 'Moby Dick', 'Rio Negro', 'Fire Retardant', 'Sex Education', 'Room 455', 'Gate A55'])('accepts "%s"', name => {
+  it.each([
+    'Scunthorpe',
+    'Penistone',
+    'Essex Analysts',
+    'Cockpit',
+    'Fukuoka',
+    'Shiitake',
+    'Moby Dick',
+    'Rio Negro',
+    'Fire Retardant',
+    'Sex Education',
+    'Room 455',
+    'Gate A55',
+  ])('accepts "%s"', name => {
     expect(containsProfanity(name)).toBe(false);
   });
 
   it('applies to a new public room', async () => {
     const host = await server.createUser();
 
-    const response = await host.post('/rooms', { name: REFUSED_NAME, mode: 'walkie', hidden: false });
+    const response = await host.post('/rooms', {
+      name: REFUSED_NAME,
+      mode: 'walkie',
+      hidden: false,
+    });
 
     expect(response.body.error.code).toBe('name_not_allowed');
   });
@@ -248,6 +268,8 @@ describe('the word filter', () => {
     const { id } = await host.createRoom({ name: REFUSED_NAME });
     await updateRoom(server.db, id, { hidden: false });
 
-    await host.patch(`/rooms/${id}`, { name: REFUSED_NAME, hidden: false, waitingRoom: true }).expect(200);
+    await host
+      .patch(`/rooms/${id}`, { name: REFUSED_NAME, hidden: false, waitingRoom: true })
+      .expect(200);
   });
 });

@@ -23,7 +23,11 @@ export const newReportSchema = z
     reason: reportReasonSchema,
     details: createTextSchema(0, INPUT_LIMITS.messageMaxLength).optional(),
   })
-  .meta({ id: 'NewReport', description: 'Without an id, it reports a public room to the operator, and needs no membership.' });
+  .meta({
+    id: 'NewReport',
+    description:
+      'Without an id, it reports a public room to the operator, and needs no membership.',
+  });
 
 const reportSchema = z
   .object({

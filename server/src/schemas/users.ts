@@ -34,14 +34,18 @@ export const profileSchema = z
   .object({ id: idSchema, displayName: z.string(), avatarUrl: z.string().nullable() })
   .meta({ id: 'Profile' });
 
-const planGrantSchema = z.object({ tier: tierSchema, expiresAt: timestampSchema }).meta({ id: 'PlanGrant' });
+const planGrantSchema = z
+  .object({ tier: tierSchema, expiresAt: timestampSchema })
+  .meta({ id: 'PlanGrant' });
 
 export const userSchema = z
   .object({
     ...profileSchema.shape,
     email: z.string(),
     tier: tierSchema,
-    planGrant: planGrantSchema.nullable().describe('A plan from the operator. `tier` is the higher of it and the store subscription.'),
+    planGrant: planGrantSchema
+      .nullable()
+      .describe('A plan from the operator. `tier` is the higher of it and the store subscription.'),
     timeZone: z.string(),
     airtimeTodaySec: z.int(),
     airtimeDate: z.iso.date(),

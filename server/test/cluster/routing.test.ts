@@ -227,7 +227,9 @@ describe('sessions', () => {
 
     await runAdmin(cluster.db, ['suspend', member.user.email]);
 
-    expect((await member.socket.waitForEvent('connection.closing')).reason).toBe('account_suspended');
+    expect((await member.socket.waitForEvent('connection.closing')).reason).toBe(
+      'account_suspended',
+    );
     expect((await host.socket.waitForEvent('turn.end')).speakerId).toBe(member.user.id);
   });
 

@@ -9,6 +9,7 @@ import {
   selectIsOnline,
 } from '../base/connection/connectionSlice';
 import { isReceiptDenial, verifyEntitlement } from './billingThunks';
+import { includesTier } from './lib/planGrants';
 
 const entitlementChanged = createAction('billing/entitlementChanged');
 
@@ -37,7 +38,7 @@ export function addBillingListeners(startListening: StartListening): void {
       }
       // After a temporary failure, the next matching action sends the receipt again.
       const isSettled = await dispatch(verifyEntitlement(entitlement)).then(
-        tier => tier === entitlement.planId,
+        tier => includesTier(tier, entitlement.planId),
         isReceiptDenial,
       );
       if (isSettled) {

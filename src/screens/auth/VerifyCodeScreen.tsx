@@ -64,7 +64,11 @@ export function VerifyCodeScreen({ route }: AuthScreenProps<'VerifyCode'>) {
           </Text>
         </View>
         <CodeInput code={code} hasError={error !== undefined} onChange={changeCode} />
-        {error?.code === 'account_suspended' ? <SuspensionBanner /> : <InlineError message={error && getErrorMessage(error)} />}
+        {error?.code === 'account_suspended' ? (
+          <SuspensionBanner />
+        ) : (
+          <InlineError message={error && getErrorMessage(error)} />
+        )}
         <ResendCodeButton email={email} onSent={() => changeCode('')} />
       </ScrollBody>
     </Screen>

@@ -28,7 +28,14 @@ export function DiscoverScreen() {
         title={selectedRoom?.name}
         items={[{ title: 'Report room', icon: Flag, onPress: () => setOpenSheet('report') }]}
       />
-      {selectedRoom && <ReportRoomSheet key={selectedRoom.id} roomId={selectedRoom.id} isOpen={openSheet === 'report'} onClose={closeSheet} />}
+      {selectedRoom && (
+        <ReportRoomSheet
+          key={selectedRoom.id}
+          roomId={selectedRoom.id}
+          isOpen={openSheet === 'report'}
+          onClose={closeSheet}
+        />
+      )}
     </Screen>
   );
 }

@@ -15,7 +15,9 @@ export function RoomPreviewScreen({
   route: { params },
 }: MainScreenProps<'RoomPreview'>) {
   const [isReporting, setIsReporting] = useState(false);
-  const { currentData: invitedRoom } = api.endpoints.previewInvite.useQueryState('code' in params ? params : skipToken);
+  const { currentData: invitedRoom } = api.endpoints.previewInvite.useQueryState(
+    'code' in params ? params : skipToken,
+  );
   const room = 'code' in params ? invitedRoom : { id: params.roomId, hidden: false };
   const isPublic = room?.hidden === false;
 
@@ -29,14 +31,23 @@ export function RoomPreviewScreen({
   return (
     <Screen>
       <Header title="Join a room">
-        {isPublic && <IconButton icon={Flag} label="Report room" onPress={() => setIsReporting(true)} />}
+        {isPublic && (
+          <IconButton icon={Flag} label="Report room" onPress={() => setIsReporting(true)} />
+        )}
       </Header>
       <JoinForm
         key={'code' in params ? params.code : params.roomId}
         target={params}
         onJoined={openRoom}
       />
-      {isPublic && <ReportRoomSheet key={`report:${room.id}`} roomId={room.id} isOpen={isReporting} onClose={() => setIsReporting(false)} />}
+      {isPublic && (
+        <ReportRoomSheet
+          key={`report:${room.id}`}
+          roomId={room.id}
+          isOpen={isReporting}
+          onClose={() => setIsReporting(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -19,6 +19,7 @@ import { AirtimeCard } from '../../features/account/components/AirtimeCard';
 import { OfflineBanner } from '../../features/base/connection/OfflineBanner';
 import { APPEARANCE_NAMES } from '../../features/base/preferences/appearanceNames';
 import { useCurrentUser } from '../../features/base/session/useCurrentUser';
+import { describeGrant } from '../../features/billing/lib/planGrants';
 import { TIER_NAMES } from '../../features/billing/lib/planLabels';
 import { selectHasOfflineMaps } from '../../features/map/streets/streetsSlice';
 import { selectAreNotificationsOn } from '../../features/notifications/notificationSelectors';
@@ -51,6 +52,7 @@ export function SettingsScreen() {
         <ListCard>
           <ListRow
             title="Plan"
+            subtitle={user.planGrant ? describeGrant(user.planGrant) : undefined}
             icon={Gem}
             value={TIER_NAMES[user.tier]}
             onPress={() => navigation.navigate('Plans')}

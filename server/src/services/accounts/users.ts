@@ -23,7 +23,10 @@ export function toUser(user: UserRow, now: Date): User {
     displayName: user.displayName,
     avatarUrl: user.avatarUrl,
     tier: user.tier,
-    planGrant: user.grantedTier && user.grantExpiresAt ? { tier: user.grantedTier, expiresAt: user.grantExpiresAt.toISOString() } : null,
+    planGrant:
+      user.grantedTier && user.grantExpiresAt
+        ? { tier: user.grantedTier, expiresAt: user.grantExpiresAt.toISOString() }
+        : null,
     timeZone: user.timeZone,
     airtimeTodaySec: Math.floor(airtime.airtimeTodayMs / 1000),
     airtimeDate: airtime.airtimeDate,

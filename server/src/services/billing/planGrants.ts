@@ -24,7 +24,10 @@ export async function setPlanGrant(
 export async function expirePlanGrants(context: ServerContext): Promise<void> {
   const users = await context.db.transaction(async transaction => {
     const grantees = await clearExpiredGrants(transaction, context.clock.now());
-    const changedUsers = await updateTiers(transaction, grantees.map(grantee => grantee.id));
+    const changedUsers = await updateTiers(
+      transaction,
+      grantees.map(grantee => grantee.id),
+    );
     return grantees.map(grantee => changedUsers.find(({ id }) => id === grantee.id) ?? grantee);
   });
   await publishTierChanges(context, users);

@@ -8,7 +8,9 @@ export async function setHiddenByOperator(
   roomId: string,
   isHiddenByOperator: boolean,
 ): Promise<void> {
-  const changes = isHiddenByOperator ? { isHiddenByOperator, hidden: true } : { isHiddenByOperator };
+  const changes = isHiddenByOperator
+    ? { isHiddenByOperator, hidden: true }
+    : { isHiddenByOperator };
   await updateRoom(context.db, roomId, changes);
   publishRoomChange(context, roomId);
 }

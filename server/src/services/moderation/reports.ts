@@ -147,7 +147,10 @@ export async function resolveReport(
   await publishReportChange(context, roomId);
 }
 
-export async function resolveReportAsOperator(context: ServerContext, reportId: string): Promise<void> {
+export async function resolveReportAsOperator(
+  context: ServerContext,
+  reportId: string,
+): Promise<void> {
   const report = await reportRepository.findReportById(context.db, reportId);
   if (!report) {
     throw new ApiError('not_found', `No report has id ${reportId}`);

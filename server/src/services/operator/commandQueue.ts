@@ -2,7 +2,10 @@ import { z } from 'zod';
 
 import type { Database } from '../../db/client.js';
 import { enqueueJob } from '../../repositories/jobQueue.js';
-import { insertOperatorLogEntry, type NewOperatorLogEntry } from '../../repositories/operatorLog.js';
+import {
+  insertOperatorLogEntry,
+  type NewOperatorLogEntry,
+} from '../../repositories/operatorLog.js';
 
 /** Each job applies the oldest pending entry, so the order holds whichever job runs first. */
 export const applyOperatorCommandJob = {

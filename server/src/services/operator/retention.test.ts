@@ -25,31 +25,61 @@ const getPastTime = dayCount => subDays(server.clock.now(), dayCount);
 const pruneRecords = () => server.runJob('pruneRecords');
 
 async function createRoom(settings) {
-  const [host, member] = await Promise.all([server.createUser({ tier: 'pro' }), server.createUser()]);
+  const [host, member] = await Promise.all([
+    server.createUser({ tier: 'pro' }),
+    server.createUser(),
+  ]);
   const { id: roomId } = await host.createRoom({ ...settings, members: [member] });
-  const listItems = async (user, path) => (await user.get(`/rooms/${roomId}/${path}`).expect(200)).body.items;
+  const listItems = async (user, path) =>
+    (await user.get(`/rooms/${roomId}/${path}`).expect(200)).body.items;
   return { host, member, roomId, listItems };
 }
 
 const reportFields = { reason: 'spam', details: '', createdAt: new Date(0) };
 
 it.each([
-  ['turns', turns, 'startedAt', (roomId, speakerId) => ({ roomId, speakerId, endedAt: new Date() })],
+  [
+    'turns',
+    turns,
+    'startedAt',
+    (roomId, speakerId) => ({ roomId, speakerId, endedAt: new Date() }),
+  ],
   ['expiredInvites', invites, 'expiresAt', roomId => ({ roomId, code: randomUUID() })],
-  ['replacedSessions', sessions, 'replacedAt', (_roomId, userId) => ({ userId, tokenHash: randomUUID() })],
+  [
+    'replacedSessions',
+    sessions,
+    'replacedAt',
+    (_roomId, userId) => ({ userId, tokenHash: randomUUID() }),
+  ],
   ['resolvedReports', reports, 'resolvedAt', roomId => ({ roomId, ...reportFields })],
   ['moderationLog', moderationLog, 'at', roomId => ({ roomId, action: 'mute' })],
-  ['operatorLog', operatorLog, 'finishedAt', () => ({ command: { name: 'suspend' }, operatorName: 'root' })],
-])('deletes %s after their retention time, and no sooner', async (name, table, timeField, createFields) => {
-  const { roomId, host } = await createRoom();
-  const times = [1, -1].map(dayCount => getPastTime(RETENTION_DAYS[name] + dayCount));
-  await server.db.insert(table).values(times.map(time => ({ createdAt: new Date(0), ...createFields(roomId, host.id), [timeField]: time })));
+  [
+    'operatorLog',
+    operatorLog,
+    'finishedAt',
+    () => ({ command: { name: 'suspend' }, operatorName: 'root' }),
+  ],
+])(
+  'deletes %s after their retention time, and no sooner',
+  async (name, table, timeField, createFields) => {
+    const { roomId, host } = await createRoom();
+    const times = [1, -1].map(dayCount => getPastTime(RETENTION_DAYS[name] + dayCount));
+    await server.db
+      .insert(table)
+      .values(
+        times.map(time => ({
+          createdAt: new Date(0),
+          ...createFields(roomId, host.id),
+          [timeField]: time,
+        })),
+      );
 
-  await pruneRecords();
+    await pruneRecords();
 
-  const rowCounts = times.map(time => server.db.$count(table, eq(table[timeField], time)));
-  expect(await Promise.all(rowCounts)).toEqual([0, 1]);
-});
+    const rowCounts = times.map(time => server.db.$count(table, eq(table[timeField], time)));
+    expect(await Promise.all(rowCounts)).toEqual([0, 1]);
+  },
+);
 
 it('deletes an old job only if it has no attempts left', async () => {
   for (const attemptCount of [1, 2]) {
@@ -61,7 +91,9 @@ it('deletes an old job only if it has no attempts left', async () => {
 
   await pruneRecords();
 
-  const { rows } = await server.db.execute(sql`select attempts from graphile_worker.jobs where task_identifier = 'unknownJob'`);
+  const { rows } = await server.db.execute(
+    sql`select attempts from graphile_worker.jobs where task_identifier = 'unknownJob'`,
+  );
   expect(rows).toEqual([{ attempts: 1 }]);
 });
 
@@ -82,7 +114,13 @@ it('calls a revoked invite expired for 30 days, then forgets it', async () => {
 describe('pruning keeps', () => {
   it('the oldest missed turn of Replay', async () => {
     const { host, member, roomId, listItems } = await createRoom({ replayMinutes: 720 });
-    await storePastTurn(server.context, { roomId, speakerId: host.id, frames: createNumberedFrames(50), ageMinutes: 710, missedByIds: [member.id] });
+    await storePastTurn(server.context, {
+      roomId,
+      speakerId: host.id,
+      frames: createNumberedFrames(50),
+      ageMinutes: 710,
+      missedByIds: [member.id],
+    });
     const [expectedTurn] = await listItems(member, 'turns');
 
     await pruneRecords();
@@ -93,7 +131,10 @@ describe('pruning keeps', () => {
   it('the old invites that Host tools lists, also exhausted ones', async () => {
     const { host, roomId, listItems } = await createRoom();
     await host.createInvite(roomId, { maxUses: 1 });
-    await server.db.update(invites).set({ createdAt: new Date(0), uses: 1 }).where(eq(invites.roomId, roomId));
+    await server.db
+      .update(invites)
+      .set({ createdAt: new Date(0), uses: 1 })
+      .where(eq(invites.roomId, roomId));
 
     await pruneRecords();
 
@@ -113,8 +154,14 @@ describe('pruning keeps', () => {
     const { host, member, roomId } = await createRoom();
     const { id, code } = await host.createInvite(roomId);
     await host.moderateMember(roomId, 'remove', member);
-    await server.db.update(invites).set({ createdAt: getPastTime(500) }).where(eq(invites.id, id));
-    await server.db.update(moderationLog).set({ at: getPastTime(400) }).where(eq(moderationLog.roomId, roomId));
+    await server.db
+      .update(invites)
+      .set({ createdAt: getPastTime(500) })
+      .where(eq(invites.id, id));
+    await server.db
+      .update(moderationLog)
+      .set({ at: getPastTime(400) })
+      .where(eq(moderationLog.roomId, roomId));
 
     await pruneRecords();
 

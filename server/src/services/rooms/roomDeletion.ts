@@ -40,7 +40,11 @@ export function publishRoomDeletion(
 }
 
 /** Ends all access to the room at once, and leaves `eraseRoom` to a job. */
-async function markRoomDeleted(transaction: Database, roomId: string, deletedAt: Date): Promise<RoomDeletion> {
+async function markRoomDeleted(
+  transaction: Database,
+  roomId: string,
+  deletedAt: Date,
+): Promise<RoomDeletion> {
   await roomRepository.updateRoom(transaction, roomId, { deletedAt });
   await enqueueJob(transaction, eraseRoomJob, { roomId });
   return { roomId, waitingUserIds: await listWaitingUserIds(transaction, roomId) };
@@ -59,6 +63,8 @@ export async function deleteRoom(
 }
 
 export async function deleteRoomAsOperator(context: ServerContext, roomId: string): Promise<void> {
-  const deletion = await runRoomTransaction(context, roomId, transaction => markRoomDeleted(transaction, roomId, context.clock.now()));
+  const deletion = await runRoomTransaction(context, roomId, transaction =>
+    markRoomDeleted(transaction, roomId, context.clock.now()),
+  );
   publishRoomDeletion(context, deletion);
 }

@@ -12,6 +12,7 @@ import { makeStyles } from '../../../theme/theme';
 import { LegalLinks } from '../../account/about/LegalLinks';
 import { useCurrentUser } from '../../base/session/useCurrentUser';
 import { useGetStorePlansQuery } from '../billingApi';
+import { describeGrant } from '../lib/planGrants';
 import { describeRenewal, listAddedFeatures, STORE_NAMES, TIER_NAMES } from '../lib/planLabels';
 import { getSuggestedTier, type UpgradeReason } from '../lib/upgradeReasons';
 import { PlanCard } from './PlanCard';
@@ -39,6 +40,14 @@ export function PlanComparison({
   // Kept from the first render, so that a purchase does not make the banner appear.
   const [hasHighestLimit] = useState(reason !== undefined && suggestedTier === user.tier);
   const getPrice = (tier: Tier) => storePlans.data?.find(plan => plan.id === tier)?.displayPrice;
+
+  function getFootnote(tier: Tier): string | undefined {
+    const lines = [
+      user.planGrant?.tier === tier && describeGrant(user.planGrant),
+      subscription?.tier === tier && describeRenewal(subscription),
+    ];
+    return lines.filter(Boolean).join('\n') || undefined;
+  }
 
   return (
     <ScrollBody
@@ -74,7 +83,7 @@ export function PlanComparison({
             features={listAddedFeatures(limits, plans[index - 1]?.limits)}
             price={getPrice(tier)}
             isPriceLoading={tier !== 'free' && !storePlans.data && storePlans.isFetching}
-            footnote={subscription?.tier === tier ? describeRenewal(subscription) : undefined}
+            footnote={getFootnote(tier)}
             isCurrent={tier === user.tier}
             isSelected={tier === selectedTier}
             onPress={() => setSelectedTier(tier)}

@@ -8,6 +8,7 @@ import { Button } from '../../../components/Button';
 import { selectIsOffline } from '../../base/connection/connectionSlice';
 import { OfflineBanner } from '../../base/connection/OfflineBanner';
 import { useCurrentUser } from '../../base/session/useCurrentUser';
+import { includesTier } from '../lib/planGrants';
 import { STORE_NAMES, TIER_NAMES } from '../lib/planLabels';
 import { usePurchase } from '../usePurchase';
 import { ManageSubscriptionButton } from './ManageSubscriptionButton';
@@ -33,7 +34,8 @@ export function PurchaseActions({ selectedTier, hasPrice, subscription, onActiva
   }
 
   function renderMainButton() {
-    if (selectedTier !== 'free' && selectedTier !== user.tier) {
+    const isGranted = includesTier(user.planGrant?.tier, selectedTier);
+    if (selectedTier !== 'free' && selectedTier !== user.tier && !isGranted) {
       return (
         <Button
           label={`Continue with ${TIER_NAMES[selectedTier]}`}

@@ -22,7 +22,13 @@ interface Props extends SheetProps {
   describeError?: (error: unknown) => string;
 }
 
-export function ReportFormSheet({ roomId, subject, placeholder, describeError = getErrorMessage, ...props }: Props) {
+export function ReportFormSheet({
+  roomId,
+  subject,
+  placeholder,
+  describeError = getErrorMessage,
+  ...props
+}: Props) {
   const { messageMaxLength } = useCurrentUser().inputLimits;
   const { showMessage } = useToast();
   const { selectAction, sheetProps } = useSheetSelection(props);

@@ -4,7 +4,9 @@ import type { SheetProps } from '../../../components/Sheet';
 import { ReportFormSheet } from './ReportFormSheet';
 
 function describeError(error: unknown): string {
-  return getErrorCode(error) === 'room_not_found' ? 'This room is no longer in Discover.' : getErrorMessage(error);
+  return getErrorCode(error) === 'room_not_found'
+    ? 'This room is no longer in Discover.'
+    : getErrorMessage(error);
 }
 
 /** For a public room. The user need not be a member. */

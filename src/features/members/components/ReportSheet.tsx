@@ -28,11 +28,11 @@ export function ReportSheet({ subject, ...props }: Props) {
       message={`It goes to ${recipients}. The person you report won’t see it.`}
       roomId={room.id}
       subject={'user' in subject ? { targetId: subject.user.id } : subject}
-        placeholder={
-          room.encrypted
-            ? 'This room is encrypted, so we see only what you write here.'
-            : 'What happened?'
-        }
+      placeholder={
+        room.encrypted
+          ? 'This room is encrypted, so we see only what you write here.'
+          : 'What happened?'
+      }
     />
   );
 }
