@@ -7,7 +7,7 @@ import tseslint from 'typescript-eslint';
 /** The directories of `src/services/`, lowest layer first. */
 const SERVICE_LAYERS = [
   ['access', 'requests'],
-  ['files', 'notifications'],
+  ['ai', 'files', 'notifications'],
   ['rooms'],
   ['encryption', 'engagement', 'joining', 'recordings'],
   ['chat', 'map', 'replay'],
@@ -80,6 +80,19 @@ export default defineConfig(
             ...createLayerZones('./src/services/live', LIVE_LAYERS),
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ['src/**/*.ts'],
+    ignores: ['**/*.test.ts', 'src/integrations/ai/*'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['languageModel', 'transcriber'].map(property => ({
+          property,
+          message: "Use AiGateway, which checks the room and each author's consent.",
+        })),
       ],
     },
   },

@@ -2,6 +2,7 @@ import { encodeGreeting } from '../../server/dev/echoBot/startEchoBot.js';
 import { storeRecording } from '../../server/dev/storeRecording.js';
 import { insertRecording, updateRecording } from '../../server/src/repositories/recordings.js';
 import { upsertTranslation } from '../../server/src/repositories/transcripts.js';
+import { updateUser } from '../../server/src/repositories/users.js';
 import { publishRecordingChange } from '../../server/src/services/recordings/recordingViews.js';
 import {
   createPremiumRoom,
@@ -16,6 +17,7 @@ import { captureLoadingAndError, captureScreen, captureState } from '../support/
 import { dismissSheet } from '../support/dismissSheet.js';
 import { expect } from '../support/fixtures.js';
 import { askAssistant, holdRequests, openRecordings, test } from '../support/recordings.js';
+import { selectRoomMenuItem } from '../support/roomMenu.js';
 
 const LINES = [
   'Morning, everyone. This is the safety briefing for tonight.',
@@ -216,4 +218,38 @@ test('an earlier export', async ({ openPhone, server }) => {
   await member.delete('/me').expect(204);
   await phone.getButton('Export recording').click();
   await captureState(phone, 'Earlier exports', 'recording-earlier-export');
+});
+
+test('AI consent and delays', async ({ aiServer, openPhone, server }) => {
+  const { host, member, room, roomId } = await createPremiumRoom(server, { name: 'Stage Crew' });
+  await updateUser(server.db, member.id, { aiConsent: null });
+  const { recording } = await createRecording(server, roomId, [host, member]);
+  const phone = await openPhone(member);
+  await phone.openRoom(room.name);
+  await captureState(phone, 'Choose', 'ai-consent-bar');
+  await phone.getText('Choose').click();
+  await captureState(phone, 'What you say', 'ai-consent-sheet');
+  await phone.getButton('Don’t allow').click();
+
+  await phone.openTab('Chat');
+  await askAssistant(phone, 'When do the gates open?');
+  await captureState(phone, 'Review', 'ai-consent-assistant');
+  aiServer.interceptors.chat = response => response.sendStatus(503);
+  await phone.getButton('Review').click();
+  await phone.getButton('Allow').click();
+  await captureState(phone, /^The AI service is busy/, 'ai-delayed-assistant');
+
+  await selectRoomMenuItem(phone, 'Recordings');
+  await phone.getButton(/Today/).click();
+  await captureState(phone, /^Some parts are left out/, 'ai-consent-recording');
+  await updateRecording(server.db, recording.id, { aiState: 'delayed', summary: null });
+  publishRecordingChange(server.context, { roomId, recordingId: recording.id });
+  await captureState(phone, /will come later/, 'ai-delayed-recording');
+
+  for (let index = 0; index < 3; index++) {
+    await phone.getButton('Back').click();
+  }
+  await phone.openTab('Settings');
+  await phone.getButton('Privacy').click();
+  await captureState(phone, 'Allowed', 'ai-consent-setting');
 });

@@ -20,6 +20,8 @@ const TURNS = [
     },
   ],
   [47, 2, 3, { transcript: 'On my way, five minutes.' }],
+  [0, 1, 2, { transcriptState: 'consent_required' }],
+  [0, 2, 4, { transcriptState: 'delayed' }],
   [0, 3, 6, { transcriptState: 'pending' }],
 ];
 

@@ -39,6 +39,7 @@ export function createFakeCompletion(inputJson: string, schemaName = 'none'): st
 }
 
 export const fakeAiClients: AiClients = {
+  aiProviderName: 'Stand-in AI',
   languageModel: {
     completeText: ({ input, jsonSchema }) =>
       Promise.resolve(createFakeCompletion(input, jsonSchema?.name)),

@@ -44,6 +44,7 @@ const environmentSchema = z.object({
   APP_STORE_SANDBOX_API_URL: z.url().default('https://api.storekit-sandbox.apple.com'),
   PLAY_STORE_KEY_FILE: z.string().optional(),
 
+  AI_PROVIDER_NAME: z.string().optional(),
   LANGUAGE_MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
   LANGUAGE_MODEL_NAME: z.string().default('default'),
   LANGUAGE_MODEL_API_KEY: z.string().optional(),

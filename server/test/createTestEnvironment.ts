@@ -68,6 +68,7 @@ export async function createTestEnvironment(beforeMigration?: (pool: pg.Pool) =>
         .values({
           email: `${randomUUID()}@squelch.test`,
           displayName: 'Alex',
+          aiConsent: true,
           createdAt: new Date(),
           ...fields,
         })

@@ -87,6 +87,7 @@ export async function startAiServer({ timeoutMs = 20_000 } = {}) {
   const server = await startHttpServer(app);
 
   const variables = {
+    AI_PROVIDER_NAME: 'Example AI',
     LANGUAGE_MODEL_URL: `${server.url}/v1/chat/completions`,
     LANGUAGE_MODEL_NAME: MODEL_NAME,
     LANGUAGE_MODEL_API_KEY: API_KEY,
@@ -96,6 +97,7 @@ export async function startAiServer({ timeoutMs = 20_000 } = {}) {
   };
   const endpoint = { model: MODEL_NAME, apiKey: API_KEY, timeoutMs };
   const clients = {
+    aiProviderName: variables.AI_PROVIDER_NAME,
     languageModel: createLanguageModel({ ...endpoint, url: variables.LANGUAGE_MODEL_URL }),
     transcriber: createTranscriber({ ...endpoint, url: variables.TRANSCRIBER_URL }),
   };
@@ -108,6 +110,11 @@ export async function startAiServer({ timeoutMs = 20_000 } = {}) {
   });
 }
 
-export function sendCompletion(response: Response, content: string | null): void {
-  response.json({ choices: [{ index: 0, message: { role: 'assistant', content } }] });
+export function sendCompletion(
+  response: Response,
+  content: string | null,
+  finishReason = 'stop',
+): void {
+  const message = { role: 'assistant', content };
+  response.json({ choices: [{ index: 0, message, finish_reason: finishReason }] });
 }

@@ -38,6 +38,12 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      getAiProvider: build.query<GetAiProviderApiResponse, GetAiProviderApiArg>(
+        {
+          query: () => ({ url: `/ai-provider` }),
+          providesTags: ["Assistant"],
+        },
+      ),
       retryAssistantQuestion: build.mutation<
         RetryAssistantQuestionApiResponse,
         RetryAssistantQuestionApiArg
@@ -1058,6 +1064,8 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type GetAiProviderApiResponse = /** status 200 Success */ AiProvider;
+export type GetAiProviderApiArg = void;
 export type RetryAssistantQuestionApiResponse = unknown;
 export type RetryAssistantQuestionApiArg = {
   roomId: string;
@@ -1623,6 +1631,10 @@ export type OpenRealtimeApiResponse =
 export type OpenRealtimeApiArg = {
   clientEvent: ClientEvent;
 };
+export type AiProvider = {
+  /** null if the server has no AI endpoint. */
+  name: string | null;
+};
 export type ErrorCode =
   | "invalid_request"
   | "invalid_code"
@@ -1748,6 +1760,8 @@ export type User = {
   pttToken: string | null;
   pushToken: string | null;
   identityKey: string | null;
+  /** null until the user has answered. */
+  aiConsent: boolean | null;
   createdAt: string;
   limits: TierLimits;
   inputLimits: InputLimits;
@@ -2271,7 +2285,9 @@ export type AiState =
   | "rate_limited"
   | "plan_required"
   | "turned_off"
-  | "not_configured";
+  | "not_configured"
+  | "delayed"
+  | "consent_required";
 export type RoomNotice =
   | {
       kind: "replay";
@@ -2476,6 +2492,8 @@ export type Translation = {
   chapterTitles: string[];
   /** One per entry of `transcript`. */
   transcriptTexts: string[];
+  /** Segments left untranslated for lack of consent. */
+  omittedSegmentCount: number;
 };
 export type ShareLink = {
   url: string;
@@ -2490,6 +2508,8 @@ export type Recording = {
   durationSec: number;
   createdAt: string;
   aiState: AiState;
+  /** The texts leave out speakers who had not consented. */
+  hasOmittedSpeech: boolean;
   /** The levels of equal intervals, from 0 to 100. */
   waveform: number[];
   chapters: Chapter[];
@@ -2526,8 +2546,9 @@ export type ReplayTurn = {
   startedAt: string;
   expiresAt: string;
   durationMs: number;
-  /** null without AI. A `failed` transcript is attempted again. */
-  transcriptState: ("pending" | "ready" | "failed") | null;
+  /** null without AI. A `delayed` transcript is attempted again. */
+  transcriptState:
+    ("pending" | "ready" | "failed" | "delayed" | "consent_required") | null;
   /** Empty if the turn has no speech. */
   transcript: string | null;
 };
@@ -2847,6 +2868,7 @@ export type UserUpdate = {
   timeZone?: string;
   pttToken?: string | null;
   pushToken?: string | null;
+  aiConsent?: boolean;
 };
 export type CallParticipant = {
   id: string;
@@ -3713,6 +3735,7 @@ export type ClientEvent =
       upvoted?: boolean;
     };
 export const {
+  useGetAiProviderQuery,
   useRetryAssistantQuestionMutation,
   useRequestCodeMutation,
   useVerifyCodeMutation,

@@ -28,8 +28,12 @@ export function listRecordedSpeakers(db: Database, recordingId: string) {
     .where(eq(recordingSpeakers.recordingId, recordingId));
 }
 
-export function countSegments(db: Database, recordingId: string): Promise<number> {
-  return db.$count(transcriptSegments, eq(transcriptSegments.recordingId, recordingId));
+export async function listSegmentIndexes(db: Database, recordingId: string): Promise<number[]> {
+  const rows = await db
+    .select({ segmentIndex: transcriptSegments.segmentIndex })
+    .from(transcriptSegments)
+    .where(eq(transcriptSegments.recordingId, recordingId));
+  return rows.map(row => row.segmentIndex);
 }
 
 /** Returns the segments that have text, in time order. */

@@ -17,7 +17,7 @@ export const userOperations = [
     operationId: 'updateMe',
     method: 'patch',
     path: '/me',
-    summary: 'Update the profile, time zone or device tokens',
+    summary: 'Update the profile, time zone, AI consent or device tokens',
     tags: ['Me'],
     body: userUpdateSchema,
     response: userSchema,

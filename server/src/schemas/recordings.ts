@@ -50,6 +50,7 @@ const translationSchema = z
     summary: z.string().nullable(),
     chapterTitles: z.array(z.string()).describe('One per entry of `chapters`.'),
     transcriptTexts: z.array(z.string()).describe('One per entry of `transcript`.'),
+    omittedSegmentCount: z.int().describe('Segments left untranslated for lack of consent.'),
   })
   .meta({ id: 'Translation' });
 
@@ -61,6 +62,7 @@ export const recordingSchema = z
   .object({
     ...recordingListItemSchema.shape,
     aiState: aiStateSchema,
+    hasOmittedSpeech: z.boolean().describe('The texts leave out speakers who had not consented.'),
     waveform: z.array(z.int()).describe('The levels of equal intervals, from 0 to 100.'),
     chapters: z.array(chapterSchema),
     transcript: z.array(transcriptSegmentSchema),

@@ -15,7 +15,7 @@ const replayTurnSchema = z
     transcriptState: z
       .enum(transcriptState.enumValues)
       .nullable()
-      .describe('null without AI. A `failed` transcript is attempted again.'),
+      .describe('null without AI. A `delayed` transcript is attempted again.'),
     transcript: z.string().nullable().describe('Empty if the turn has no speech.'),
   })
   .meta({ id: 'ReplayTurn' });

@@ -53,6 +53,7 @@ export const userSchema = z
     pttToken: z.string().nullable(),
     pushToken: z.string().nullable(),
     identityKey: z.string().nullable(),
+    aiConsent: z.boolean().nullable().describe('null until the user has answered.'),
     createdAt: timestampSchema,
     limits: tierLimitsSchema,
     inputLimits: inputLimitsSchema,
@@ -68,6 +69,7 @@ export const userUpdateSchema = z
     timeZone: z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone'),
     pttToken: deviceTokenSchema.nullable(),
     pushToken: deviceTokenSchema.nullable(),
+    aiConsent: z.boolean(),
   })
   .partial()
   .meta({ id: 'UserUpdate' });

@@ -3,8 +3,15 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { type AiState, type Message, useRetryAssistantQuestionMutation } from '../../api/generated';
 import { Banner } from '../../components/Banner';
 import { makeStyles } from '../../theme/theme';
+import { useCurrentUser } from '../base/session/useCurrentUser';
 import { useToast } from '../base/toast/useToast';
+import { AiConsentBanner } from './AiConsentBanner';
 import { useAiNotice } from './useAiNotice';
+
+const PROGRESS_MESSAGES = {
+  pending: 'The assistant is answering…',
+  delayed: 'The AI service is busy. The answer will follow.',
+};
 
 interface Props {
   question: Message;
@@ -15,6 +22,7 @@ interface Props {
 /** Below a question to the assistant, until it has an answer. */
 export function AssistantStatus({ question: { id: messageId, roomId }, state, isOwn }: Props) {
   const styles = useStyles();
+  const { aiConsent } = useCurrentUser();
   const { showError } = useToast();
   const [requestRetry] = useRetryAssistantQuestionMutation();
   const retryQuestion = () => void requestRetry({ roomId, messageId }).unwrap().catch(showError);
@@ -24,8 +32,11 @@ export function AssistantStatus({ question: { id: messageId, roomId }, state, is
     isOwn ? retryQuestion : undefined,
   );
 
-  if (state === 'pending') {
-    return <Banner icon={Sparkles} message="The assistant is answering…" style={styles.banner} />;
+  if (state === 'pending' || state === 'delayed') {
+    return <Banner icon={Sparkles} message={PROGRESS_MESSAGES[state]} style={styles.banner} />;
+  }
+  if (state === 'consent_required' && isOwn && !aiConsent) {
+    return <AiConsentBanner onAllow={retryQuestion} style={styles.banner} />;
   }
   return notice && <Banner icon={Sparkles} tone="warning" {...notice} style={styles.banner} />;
 }

@@ -1,2 +1,2 @@
 export const AI_DISCLOSURE =
-  'Recordings and Replay turns go to an AI service for transcripts and summaries, and so do recent messages when someone asks @assistant.';
+  'Only if you allow it, your speech goes to an AI service for transcripts and summaries, and so do your recent messages when someone asks @assistant.';

@@ -26,12 +26,15 @@ export function useAiNotice(
 
   switch (state) {
     case 'pending':
+    case 'delayed':
     case 'ready':
       return undefined;
     case 'failed':
       return { message: failureMessage, action: retry };
     case 'rate_limited':
       return { message: 'That’s too many questions. Wait a few minutes.', action: retry };
+    case 'consent_required':
+      return { message: 'Whoever said this hadn’t allowed AI features.', action: retry };
     case 'not_configured':
       return { message: 'AI features aren’t set up on this server.', action: retry };
     case 'plan_required':

@@ -9,7 +9,7 @@ import {
 import { useToast } from '../base/toast/useToast';
 import { applyTranslation } from './lib/applyTranslation';
 
-/** `language` is null for the original. Selecting one requests its translation if none is stored. */
+/** `language` is null for the original. Selecting one requests its translation unless a complete one is stored. */
 export function useTranslation(recording: Recording) {
   const { id: recordingId, roomId, translations } = recording;
   const { showError } = useToast();
@@ -22,7 +22,9 @@ export function useTranslation(recording: Recording) {
 
   function selectLanguage(nextLanguage: Language | null) {
     setLanguage(nextLanguage);
-    if (nextLanguage && translations[nextLanguage]?.state !== 'ready') {
+    const translation = nextLanguage && translations[nextLanguage];
+    const isComplete = translation?.state === 'ready' && !translation.omittedSegmentCount;
+    if (nextLanguage && !isComplete) {
       requestTranslation({ roomId, recordingId, language: nextLanguage })
         .unwrap()
         .catch((error: unknown) => {

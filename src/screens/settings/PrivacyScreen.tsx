@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { SectionHeader } from '../../components/SectionHeader';
 import { PublicPageRow } from '../../features/account/about/PublicPageRow';
+import { AiConsentRow } from '../../features/assistant/AiConsentRow';
 import { selectBlockedUsers } from '../../features/base/blocks/blocksSlice';
 import { ViewingRoomList } from '../../features/map/components/ViewingRoomList';
 import type { MainScreenProps } from '../../navigation/types';
@@ -29,6 +30,7 @@ export function PrivacyScreen({ navigation }: MainScreenProps<'Privacy'>) {
             value={blockedCount > 0 ? String(blockedCount) : 'None'}
             onPress={() => navigation.navigate('BlockedPeople')}
           />
+          <AiConsentRow />
           <PublicPageRow title="Privacy policy" icon={FileText} page="privacy" />
         </ListCard>
         <ViewingRoomList />

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   doublePrecision,
   index,
   integer,
@@ -32,6 +33,8 @@ export const aiState = pgEnum('ai_state', [
   'plan_required',
   'turned_off',
   'not_configured',
+  'delayed',
+  'consent_required',
 ]);
 
 export const language = pgEnum('translation_language', [
@@ -63,6 +66,8 @@ export const recordings = pgTable(
     /** Titles and the summary refer to people by speaker label, never by name. */
     chapters: jsonb().$type<{ title: string; startSec: number }[]>().notNull().default([]),
     summary: text(),
+    /** Whether the texts leave out a speaker who had not consented to AI processing. */
+    hasOmittedSpeech: boolean().notNull().default(false),
     shareToken: text(),
     shareExpiresAt: timestamptz(),
     createdAt: timestamptz().notNull(),
@@ -147,6 +152,8 @@ export const translations = pgTable(
     summary: text(),
     chapterTitles: text().array().notNull().default([]),
     transcriptTexts: text().array().notNull().default([]),
+    /** The segments that keep their original text, because their speaker had not consented. */
+    omittedSegmentCount: integer().notNull().default(0),
   },
   table => [
     primaryKey({ name: 'translations_pkey', columns: [table.recordingId, table.language] }),

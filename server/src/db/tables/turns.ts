@@ -83,7 +83,13 @@ export const turnReceipts = pgTable(
   ],
 );
 
-export const transcriptState = pgEnum('transcript_state', ['pending', 'ready', 'failed']);
+export const transcriptState = pgEnum('transcript_state', [
+  'pending',
+  'ready',
+  'failed',
+  'delayed',
+  'consent_required',
+]);
 
 /** A turn that can be replayed. The row and its transcript are deleted with the audio. */
 export const replayTurns = pgTable(

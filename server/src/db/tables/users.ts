@@ -1,4 +1,4 @@
-import { date, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import { timestamptz } from '../columns.js';
 
@@ -31,6 +31,9 @@ export const users = pgTable(
     pushToken: text().unique('users_push_token_unique'),
     /** The public key of the phone on which the account is signed in. */
     identityKey: text(),
+    /** Whether the user's speech and text may go to an AI endpoint. Null until they have answered. */
+    aiConsent: boolean(),
+    aiConsentChangedAt: timestamptz(),
     termsVersion: text(),
     termsAcceptedAt: timestamptz(),
     createdAt: timestamptz().notNull(),

@@ -18,6 +18,8 @@ export interface Transcriber {
 
 /** A client is absent if the operator has configured no endpoint for it. */
 export interface AiClients {
+  /** Who runs the endpoints, as shown to users. */
+  aiProviderName?: string;
   languageModel?: LanguageModel;
   transcriber?: Transcriber;
 }

@@ -3,13 +3,35 @@ import { z } from 'zod';
 import type { Config } from '../../config.js';
 import { parseJson } from '../../lib/parseJson.js';
 import type { AiClients, LanguageModel, Transcriber } from './ai.js';
+import { AiTokenLimitError } from './aiErrors.js';
 import { type Endpoint, postToEndpoint } from './postToEndpoint.js';
 
-const choiceSchema = z.object({ message: z.object({ content: z.string().trim().min(1) }) });
+/**
+ * A reasoning model's leading block. Some chat templates put the opening tag into the prompt, and a
+ * model that stops early writes no closing tag.
+ */
+const REASONING_PATTERN = /^.*?<\/think>|^\s*<think>.*/s;
+
+const choiceSchema = z.object({
+  finish_reason: z.string().nullish(),
+  message: z.object({ content: z.string().nullish() }),
+});
 const completionSchema = z.object({ choices: z.tuple([choiceSchema]) });
 
 /** Also rejects the `{ "error" }` that whisper.cpp sends with status 200. */
 const transcriptionSchema = z.object({ text: z.string() });
+
+function parseCompletion(response: string): string {
+  const [{ finish_reason: finishReason, message }] = parseJson(completionSchema, response).choices;
+  if (finishReason === 'length') {
+    throw new AiTokenLimitError('The completion was truncated: finish_reason is length');
+  }
+  const text = message.content?.replace(REASONING_PATTERN, '').trim();
+  if (!text || finishReason === 'content_filter') {
+    throw new Error(`The completion has no usable content: finish_reason is ${finishReason}`);
+  }
+  return text;
+}
 
 export function createLanguageModel(endpoint: Endpoint): LanguageModel {
   return {
@@ -23,8 +45,7 @@ export function createLanguageModel(endpoint: Endpoint): LanguageModel {
         response_format: jsonSchema && { type: 'json_schema', json_schema: jsonSchema },
       });
       const body = new Blob([json], { type: 'application/json' });
-      const response = await postToEndpoint(endpoint, { body, signal });
-      return parseJson(completionSchema, response).choices[0].message.content;
+      return parseCompletion(await postToEndpoint(endpoint, { body, signal }));
     },
   };
 }
@@ -45,8 +66,14 @@ export function createTranscriber(endpoint: Endpoint, language?: string): Transc
 }
 
 export function createAiClients(config: Config): AiClients {
+  if (!config.LANGUAGE_MODEL_URL && !config.TRANSCRIBER_URL) {
+    return {};
+  }
+  if (!config.AI_PROVIDER_NAME) {
+    throw new Error('AI_PROVIDER_NAME is required with LANGUAGE_MODEL_URL or TRANSCRIBER_URL');
+  }
   const timeoutMs = config.AI_TIMEOUT_SEC * 1000;
-  const clients: AiClients = {};
+  const clients: AiClients = { aiProviderName: config.AI_PROVIDER_NAME };
   if (config.LANGUAGE_MODEL_URL) {
     clients.languageModel = createLanguageModel({
       url: config.LANGUAGE_MODEL_URL,

@@ -1,6 +1,7 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { AiTokenLimitError, AiUnavailableError } from './aiErrors.js';
 
-const RETRY_DELAYS_MS = [250, 1000];
+/** No error code is common to llama.cpp, Ollama and vLLM, but their messages all match this. */
+const TOKEN_LIMIT_PATTERN = /context[ _](length|size|window)|maximum model length/i;
 
 export interface Endpoint {
   url: string;
@@ -14,27 +15,32 @@ interface EndpointRequest {
   signal?: AbortSignal;
 }
 
-/** Omits the response body, which can quote the request and so hold users' text. */
-class HttpStatusError extends Error {
-  constructor(readonly status: number) {
-    super(`The AI endpoint responded with status ${status}`);
-  }
+/** `Retry-After` is a number of seconds or an HTTP date. Returns 0 if it is absent or invalid. */
+function parseRetryAfterMs(headers: Headers): number {
+  const value = headers.get('Retry-After') ?? '';
+  const delayMs = /^[\d.]+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.now();
+  return delayMs > 0 ? delayMs : 0;
 }
 
-function isTransientError(error: unknown): boolean {
-  return !(error instanceof HttpStatusError) || error.status === 429 || error.status >= 500;
+/** The message omits `body`, which can quote the request and so hold users' text. */
+function createStatusError({ status, headers }: Response, body: string): Error {
+  const message = `The AI endpoint responded with status ${status}`;
+  if (status === 413 || TOKEN_LIMIT_PATTERN.test(body)) {
+    return new AiTokenLimitError(message);
+  }
+  if (status === 408 || status === 429 || status >= 500) {
+    return new AiUnavailableError(message, { retryAfterMs: parseRetryAfterMs(headers) });
+  }
+  return new Error(message);
 }
 
 async function sendRequest(
   { url, apiKey, timeoutMs }: Endpoint,
   { body, signal }: EndpointRequest,
-): Promise<string> {
+): Promise<{ response: Response; text: string }> {
   // Node 20 can garbage-collect an `AbortSignal.timeout` that only `AbortSignal.any` refers to.
   const timeout = new AbortController();
-  const timer = setTimeout(
-    () => timeout.abort(new Error(`The AI endpoint did not respond in ${timeoutMs} ms`)),
-    timeoutMs,
-  );
+  const timer = setTimeout(() => timeout.abort(), timeoutMs);
   try {
     const response = await fetch(url, {
       method: 'POST',
@@ -42,30 +48,24 @@ async function sendRequest(
       body,
       signal: signal ? AbortSignal.any([signal, timeout.signal]) : timeout.signal,
     });
-    const text = await response.text();
-    if (!response.ok) {
-      throw new HttpStatusError(response.status);
-    }
-    return text;
+    return { response, text: await response.text() };
+  } catch (error) {
+    signal?.throwIfAborted();
+    const reason = timeout.signal.aborted ? `did not respond in ${timeoutMs} ms` : 'is unreachable';
+    throw new AiUnavailableError(`The AI endpoint ${reason}`, { cause: error });
   } finally {
     clearTimeout(timer);
   }
 }
 
-/** Returns the response body. Retries a network error, a timeout, 429 and 5xx twice. */
+/** Makes one attempt, and returns the response body. */
 export async function postToEndpoint(
   endpoint: Endpoint,
   request: EndpointRequest,
 ): Promise<string> {
-  for (const delayMs of RETRY_DELAYS_MS) {
-    try {
-      return await sendRequest(endpoint, request);
-    } catch (error) {
-      if (!isTransientError(error)) {
-        throw error;
-      }
-      await sleep(delayMs, undefined, { signal: request.signal });
-    }
+  const { response, text } = await sendRequest(endpoint, request);
+  if (!response.ok) {
+    throw createStatusError(response, text);
   }
-  return sendRequest(endpoint, request);
+  return text;
 }

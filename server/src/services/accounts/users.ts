@@ -34,6 +34,7 @@ export function toUser(user: UserRow, now: Date): User {
     pttToken: user.pttToken,
     pushToken: user.pushToken,
     identityKey: user.identityKey,
+    aiConsent: user.aiConsent,
     createdAt: user.createdAt.toISOString(),
     limits: TIER_LIMITS[user.tier],
     inputLimits: INPUT_LIMITS,
@@ -98,6 +99,7 @@ export async function updateUser(
       ...update,
       formerNames,
       profileChangedAt,
+      aiConsentChangedAt: update.aiConsent === undefined ? undefined : context.clock.now(),
     });
   });
 

@@ -1,18 +1,21 @@
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import type { MessageRow } from '../../db/tables/messages.js';
-import type { MessageDetails } from '../../repositories/messageJson.js';
+import { insertAnswerSources } from '../../repositories/aiConsent.js';
 import { findMessage, updateMessage } from '../../repositories/messages.js';
 import { findRoom } from '../../repositories/rooms.js';
 import { findProfiles } from '../../repositories/users.js';
 import type { AiState } from '../../schemas/ai.js';
 import { ASSISTANT_AUTHOR_ID } from '../../schemas/messages.js';
-import { findAiDenial } from '../access/aiAccess.js';
+import { AiGateway } from '../ai/AiGateway.js';
+import { type AiPayload, handleAiFailure, isAiInProgress } from '../ai/aiJobs.js';
+import { answerQuestionJob } from '../chat/assistantQuestions.js';
 import { type ChatLogEvent, commitChatChange, recordUpdate } from '../chat/eventLog.js';
 import { getRemovalReason, loadMessages, type MessageTarget } from '../chat/messageViews.js';
 import { createMessage } from '../chat/sending.js';
 import { convertNamesToMentions } from './convertNamesToMentions.js';
-import { createPrompt, listSources } from './prompt.js';
+import { type Answer, generateAnswer } from './prompt.js';
+import { listAuthorIds, loadSources } from './sources.js';
 
 async function findPendingQuestion(
   db: Database,
@@ -20,15 +23,15 @@ async function findPendingQuestion(
   now: Date,
 ): Promise<MessageRow | undefined> {
   const message = await findMessage(db, roomId, messageId);
-  const isPending = message?.assistantState === 'pending' && !getRemovalReason(message, now);
+  const isPending =
+    message && isAiInProgress(message.assistantState) && !getRemovalReason(message, now);
   return isPending ? message : undefined;
 }
 
 async function createAnswer(
   transaction: Database,
   { roomId, messageId }: MessageTarget,
-  text: string,
-  sources: MessageDetails[],
+  { text, sources }: Answer,
   now: Date,
 ): Promise<ChatLogEvent> {
   const messages = sources.map(source => source.message);
@@ -52,26 +55,36 @@ async function createAnswer(
     clientMessageId: messageId,
     replyToId: messageId,
   };
-  return createMessage(transaction, room, ASSISTANT_AUTHOR_ID, answer, now, expiryDeadlines);
+  const event = await createMessage(
+    transaction,
+    room,
+    ASSISTANT_AUTHOR_ID,
+    answer,
+    now,
+    expiryDeadlines,
+  );
+  await insertAnswerSources(transaction, event.message.id, listAuthorIds(sources));
+  return event;
 }
 
 /** Stores the state and the answer in one transaction, so that a repeated job never answers twice. */
-async function completeQuestion(
+async function storeOutcome(
   context: ServerContext,
   target: MessageTarget,
   assistantState: AiState,
-  answer?: { text: string; sources: MessageDetails[] },
+  answer?: Answer,
 ): Promise<void> {
   const { roomId, messageId } = target;
   let answerEvent: ChatLogEvent | undefined;
   await commitChatChange(context, roomId, async (transaction, now) => {
-    if (!(await findPendingQuestion(transaction, target, now))) {
+    const question = await findPendingQuestion(transaction, target, now);
+    if (!question || question.assistantState === assistantState) {
       return undefined;
     }
     await updateMessage(transaction, messageId, { assistantState });
     const updateEvent = await recordUpdate(transaction, roomId, [messageId], now);
     if (answer) {
-      answerEvent = await createAnswer(transaction, target, answer.text, answer.sources, now);
+      answerEvent = await createAnswer(transaction, target, answer, now);
     }
     return updateEvent;
   });
@@ -82,26 +95,27 @@ async function completeQuestion(
 
 export async function answerQuestion(
   context: ServerContext,
-  target: MessageTarget,
+  payload: MessageTarget & AiPayload,
   signal?: AbortSignal,
 ): Promise<void> {
-  const { clock, db, languageModel, logger } = context;
-  const question = await findPendingQuestion(db, target, clock.now());
+  const { clock, db } = context;
+  const question = await findPendingQuestion(db, payload, clock.now());
   if (!question) {
     return;
   }
-  const denial = await findAiDenial(db, target.roomId);
-  if (denial || !languageModel) {
-    await completeQuestion(context, target, denial ?? 'not_configured');
-    return;
-  }
   try {
-    const sources = await listSources(db, question, clock.now());
-    const text = await languageModel.completeText({ ...createPrompt(sources), signal });
-    await completeQuestion(context, target, 'ready', { text, sources });
+    const { sources, hasOmittedMessages } = await loadSources(db, question, clock.now());
+    if (sources[0]?.message.id !== question.id) {
+      await storeOutcome(context, payload, 'consent_required');
+      return;
+    }
+    const gateway = new AiGateway(context, question.roomId, signal);
+    const model = gateway.createLanguageModel(listAuthorIds(sources));
+    const answer = await generateAnswer(model, sources, hasOmittedMessages);
+    await storeOutcome(context, payload, 'ready', answer);
   } catch (error) {
     signal?.throwIfAborted();
-    logger.warn({ err: error, ...target }, 'Answering an assistant question failed');
-    await completeQuestion(context, target, 'failed');
+    const failure = { jobType: answerQuestionJob, payload, error };
+    await handleAiFailure(context, failure, state => storeOutcome(context, payload, state));
   }
 }

@@ -23,9 +23,9 @@ async function openChat(settings) {
   const { host, member, roomId } = await createPremiumRoom(server, settings);
   const socket = await member.connect();
 
-  async function sendMessage(body) {
+  async function sendMessage(body, fields) {
     const clientMessageId = randomUUID();
-    socket.send({ type: 'chat.send', roomId, clientMessageId, body });
+    socket.send({ type: 'chat.send', roomId, clientMessageId, body, ...fields });
     const ack = await socket.waitForEvent(
       'chat.ack',
       event => event.clientMessageId === clientMessageId,
@@ -133,6 +133,7 @@ describe('answers', () => {
 
     expect(JSON.parse(aiServer.chatInputs[0])).toEqual({
       messages: [{ author: 'Jonas', text: 'Gate C is open' }],
+      hasOmittedMessages: false,
       question: { author: 'Jonas', text: QUESTION },
     });
   });
@@ -178,6 +179,31 @@ describe('answers', () => {
     expect((await member.get(`/rooms/${roomId}/messages`)).body.items).toHaveLength(2);
   });
 
+  it('drops older messages that exceed the token limit', async () => {
+    const chat = await openChat();
+    await chat.sendMessage('older');
+    await chat.sendMessage('newer');
+    aiServer.interceptors.chat = vi
+      .fn((_response, next) => next())
+      .mockImplementationOnce(response => response.status(400).send('context_length_exceeded'));
+
+    await chat.askQuestion();
+
+    expect(JSON.parse(aiServer.chatInputs[0]).messages).toMatchObject([{ text: 'newer' }]);
+  });
+
+  it('answers a question that a rate limit has delayed', async () => {
+    const chat = await openChat();
+    aiServer.interceptors.chat = response => response.set('Retry-After', '300').sendStatus(429);
+    const question = await chat.sendMessage(QUESTION);
+    expect(await chat.waitForState()).toBe('delayed');
+    aiServer.reset();
+
+    await server.runJob('answerAssistantQuestion', { roomId: chat.roomId, messageId: question.id });
+
+    expect((await chat.waitForAnswer(question)).body).toContain('Stand-in answer');
+  });
+
   it('answers on a retry after a failure', async () => {
     const chat = await openChat();
     aiServer.interceptors.chat = response => response.sendStatus(400);
@@ -191,9 +217,44 @@ describe('answers', () => {
   });
 });
 
+describe('consent', () => {
+  async function openChatWithHostMessage() {
+    const chat = await openChat();
+    await (await TestChatMember.connect(chat.host, chat.roomId)).sendMessage('door 4821');
+    return chat;
+  }
+
+  it('omits the messages and the name of a member without consent', async () => {
+    const chat = await openChatWithHostMessage();
+    await chat.sendMessage('Thanks @Maya', { mentions: [chat.host.id] });
+    await chat.host.patch('/me', { aiConsent: false }).expect(200);
+
+    await chat.askQuestion();
+
+    expect(JSON.parse(aiServer.chatInputs[0])).toMatchObject({
+      messages: [{ author: 'Jonas', text: 'Thanks @someone' }],
+      hasOmittedMessages: true,
+    });
+  });
+
+  it.each([true, false])(
+    'sends an earlier answer only while its sources consent: %s',
+    async aiConsent => {
+      const chat = await openChatWithHostMessage();
+      const answer = await chat.askQuestion();
+      await chat.host.patch('/me', { aiConsent }).expect(200);
+
+      await chat.waitForAnswer(await chat.sendMessage(QUESTION, { replyToId: answer.id }));
+
+      expect(aiServer.chatInputs[1].includes('Stand-in answer')).toBe(aiConsent);
+    },
+  );
+});
+
 describe('denials', () => {
   it.each([
     ['turned_off', ({ host, roomId }) => host.patch(`/rooms/${roomId}`, { aiEnabled: false })],
+    ['consent_required', ({ member }) => updateUser(server.db, member.id, { aiConsent: null })],
     ['plan_required', ({ host }) => updateUser(server.db, host.id, { tier: 'pro' })],
     [
       'not_configured',

@@ -6,8 +6,10 @@ import { updateMessage } from '../../repositories/messages.js';
 import type { RoomAccess } from '../../repositories/rooms.js';
 import type { AiState } from '../../schemas/ai.js';
 import { messageParamsSchema } from '../../schemas/messages.js';
-import { getAiDenial } from '../access/aiAccess.js';
 import { requirePermission } from '../access/permissions.js';
+import { getClientDenial } from '../ai/AiGateway.js';
+import { aiPayloadShape, isAiInProgress } from '../ai/aiJobs.js';
+import { haveConsented } from '../ai/consent.js';
 import { commitChatChange, recordUpdate } from './eventLog.js';
 import { type MessageTarget, requireVisibleMessage } from './messageViews.js';
 
@@ -16,8 +18,9 @@ const ROOM_RATE_LIMIT = { name: 'assistant questions in a room', maxCount: 40, w
 
 export const answerQuestionJob = {
   name: 'answerAssistantQuestion',
-  payloadSchema: messageParamsSchema,
+  payloadSchema: messageParamsSchema.extend(aiPayloadShape),
   maxAttempts: 25,
+  maxDelayMinutes: 10,
 };
 
 export function isAssistantQuestion(body: string): boolean {
@@ -31,12 +34,17 @@ export function requireUnencryptedRoom({ room }: RoomAccess): void {
 }
 
 async function admitQuestion(
-  { languageModel, rateLimiter }: ServerContext,
+  context: ServerContext,
+  transaction: Database,
   access: RoomAccess,
 ): Promise<AiState> {
-  const denial = getAiDenial(access);
-  if (denial || !languageModel) {
-    return denial ?? 'not_configured';
+  const { rateLimiter } = context;
+  const denial = getClientDenial(context, 'languageModel', access);
+  if (denial) {
+    return denial;
+  }
+  if (!(await haveConsented(transaction, [access.membership.userId]))) {
+    return 'consent_required';
   }
   try {
     await rateLimiter.consume(QUESTION_RATE_LIMIT, access.membership.userId);
@@ -57,7 +65,7 @@ export async function requestAnswer(
   access: RoomAccess,
   messageId: string,
 ): Promise<AiState> {
-  const assistantState = await admitQuestion(context, access);
+  const assistantState = await admitQuestion(context, transaction, access);
   await updateMessage(transaction, messageId, { assistantState });
   if (assistantState === 'pending') {
     await enqueueJob(transaction, answerQuestionJob, { roomId: access.room.id, messageId });
@@ -79,7 +87,7 @@ export async function retryQuestion(
     if (authorId !== userId) {
       throw new ApiError('forbidden', `User is not the author of message ${messageId}`);
     }
-    if (!assistantState || assistantState === 'pending' || assistantState === 'ready') {
+    if (!assistantState || isAiInProgress(assistantState) || assistantState === 'ready') {
       return undefined;
     }
     if ((await requestAnswer(context, transaction, access, messageId)) === 'rate_limited') {

@@ -7,7 +7,7 @@ import { type ChatLogEvent, recordInvalidation } from './eventLog.js';
 
 const MAX_FORMER_NAME_COUNT = 20;
 
-function listNames({ displayName, formerNames }: UserRow): string[] {
+export function listNames({ displayName, formerNames }: UserRow): string[] {
   return [displayName, ...formerNames].filter(name => name !== '');
 }
 
@@ -18,9 +18,9 @@ export function listFormerNames(user: UserRow, nextName = user.displayName): str
     .slice(0, MAX_FORMER_NAME_COUNT);
 }
 
-function replaceMentions(body: string, names: string[]): string {
+export function replaceMentions(body: string, names: string[], substituteName: string): string {
   return findMentionRanges(body, names).reduceRight(
-    (text, { start, end }) => `${text.slice(0, start)}@Deleted user${text.slice(end)}`,
+    (text, { start, end }) => `${text.slice(0, start)}@${substituteName}${text.slice(end)}`,
     body,
   );
 }
@@ -38,7 +38,7 @@ export async function removeMentions(
 
   // Read again under the rooms' locks, so that a simultaneous edit or deletion is not undone.
   for (const message of await listMentioningMessages(transaction, user.id)) {
-    const body = replaceMentions(message.body, listNames(user));
+    const body = replaceMentions(message.body, listNames(user), 'Deleted user');
     const text = getSearchableText({ ...message, body });
     await updateMessage(transaction, message.id, {
       body,

@@ -47,18 +47,19 @@ async function createTextFiles(
   recording: RecordingRow,
 ): Promise<Record<string, Buffer>> {
   const { id, roomName, createdAt, durationSec } = recording;
-  const { summary, chapters, transcript } = toReadableTexts(
+  const { summary, chapters, transcript, omissionNotes } = toReadableTexts(
     await loadRecordingTexts(db, recording, 'recorded'),
   );
   return {
     'recording.json': encodeLines([
       JSON.stringify({ id, roomName, createdAt, durationSec }, null, 2),
     ]),
-    'summary.txt': encodeLines(summary ? [summary] : []),
+    'summary.txt': encodeLines(summary ? [summary, ...omissionNotes] : []),
     'chapters.txt': encodeLines(chapters.map(({ time, title }) => `[${time}] ${title}`)),
-    'transcript.txt': encodeLines(
-      transcript.map(({ time, speakerName, text }) => `[${time}] ${speakerName}: ${text}`),
-    ),
+    'transcript.txt': encodeLines([
+      ...omissionNotes,
+      ...transcript.map(({ time, speakerName, text }) => `[${time}] ${speakerName}: ${text}`),
+    ]),
     'README.txt': encodeLines([
       'To check that nothing in this export has changed, download the public key of the server',
       `that you trust, such as ${config.PUBLIC_URL}${PUBLIC_KEY_PATH}, and run:`,

@@ -1,5 +1,6 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 
+import { sql } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import {
@@ -11,7 +12,9 @@ import {
 } from '../../../test/recordings.js';
 import { sendCompletion, startAiServer } from '../../../test/startAiServer.js';
 import { startTestServer } from '../../../test/startTestServer.js';
+import { startUpgradedServer } from '../../../test/startUpgradedServer.js';
 import { insertRecording } from '../../repositories/recordings.js';
+import { AiConsentError, AiGateway } from '../ai/AiGateway.js';
 import { getPacketDirectory } from '../files/recordingFiles.js';
 
 const aiServer = await startAiServer();
@@ -35,21 +38,25 @@ async function listStoredFiles(recordingId) {
   return paths.flatMap(path => path.split(`${recordingId}/`).slice(1));
 }
 
+async function loadTranslation(user, path, language) {
+  await user.put(`${path}/translations/${language}`).expect(204);
+  const { translations } = await waitForRecording(
+    user,
+    path,
+    result => result.translations[language].state !== 'pending',
+  );
+  return translations[language];
+}
+
+const setConsent = (user, aiConsent) => user.patch('/me', { aiConsent }).expect(200);
+
 describe('a complete recording', () => {
   let host, member, path, recording;
   beforeAll(async () => {
     ({ host, member, path, recording } = await createRecordedRoom());
   });
 
-  async function translateRecording(language) {
-    await member.put(`${path}/translations/${language}`).expect(204);
-    const { translations } = await waitForRecording(
-      member,
-      path,
-      result => result.translations[language].state !== 'pending',
-    );
-    return translations[language];
-  }
+  const translateRecording = language => loadTranslation(member, path, language);
 
   it('has a summary and chapters', () => {
     expect(recording).toMatchObject({
@@ -81,6 +88,7 @@ describe('a complete recording', () => {
       summary: `Stand-in translation (ja): ${recording.summary}`,
       chapterTitles: ['Stand-in translation (ja): Stand-in chapter 1'],
       transcriptTexts: ['400', '800'].map(hz => `Stand-in translation (ja): ${hz} Hz for 1 s`),
+      omittedSegmentCount: 0,
     });
   });
 
@@ -101,6 +109,55 @@ describe('a complete recording', () => {
     expect((await translateRecording('ar')).state).toBe('ready');
   });
 
+  it('translates nothing of a speaker without consent, until they consent', async () => {
+    await setConsent(member, false);
+    const partialTranslation = await translateRecording('de');
+    const sentTexts = aiServer.chatInputs.flatMap(input => JSON.parse(input).texts);
+    await setConsent(member, true);
+
+    expect(sentTexts).toEqual(['400 Hz for 1 s']);
+    expect(partialTranslation).toMatchObject({
+      summary: recording.summary,
+      transcriptTexts: ['Stand-in translation (de): 400 Hz for 1 s', '800 Hz for 1 s'],
+      omittedSegmentCount: 1,
+    });
+    expect((await translateRecording('de')).omittedSegmentCount).toBe(0);
+  });
+
+  it('repeats no request of a translation that meets a rate limit halfway', async () => {
+    aiServer.interceptors.chat = vi
+      .fn((_response, next) => next())
+      .mockImplementationOnce((_response, next) => next())
+      .mockImplementationOnce(response => response.sendStatus(429));
+
+    expect((await translateRecording('fr')).state).toBe('ready');
+    expect(aiServer.chatInputs).toHaveLength(3);
+  });
+
+  it('queues a delayed translation no earlier than Retry-After', async () => {
+    const minRunAt = new Date(server.clock.now().getTime() + 1_800_000);
+    aiServer.interceptors.chat = response => response.set('Retry-After', '1800').sendStatus(429);
+
+    expect((await translateRecording('pt')).state).toBe('delayed');
+
+    const query = sql`select 1 from graphile_worker.jobs
+      where task_identifier = 'translateRecording' and run_at >= ${minRunAt}`;
+    await expect.poll(async () => (await server.db.execute(query)).rowCount).toBe(1);
+  });
+
+  it('fails a translation that has been delayed for an hour', async () => {
+    aiServer.interceptors.chat = response => response.sendStatus(503);
+
+    await server.runJob('translateRecording', {
+      roomId: recording.roomId,
+      recordingId: recording.id,
+      language: 'zh',
+      delayedSinceMs: server.clock.now().getTime() - 3_600_000,
+    });
+
+    expect((await host.get(path)).body.translations.zh.state).toBe('failed');
+  });
+
   it('cannot be read through another room', async () => {
     const otherRoom = await host.createRoom();
 
@@ -108,7 +165,68 @@ describe('a complete recording', () => {
   });
 });
 
+describe('consent', () => {
+  it('leaves a speaker without consent out of the texts, but not out of the audio', async () => {
+    const { host, member, roomId } = await createPremiumRoom(server);
+    await setConsent(host, false);
+    aiServer.interceptors.transcription = vi.fn((_response, next) => next());
+
+    const { recording } = await createRecording(server, roomId, [host, member]);
+
+    expect(aiServer.interceptors.transcription).toHaveBeenCalledTimes(1);
+    expect(recording).toMatchObject({
+      hasOmittedSpeech: true,
+      transcript: [{ text: '800 Hz for 1 s' }],
+    });
+    expect(recording.waveform[15]).toBeGreaterThan(50);
+  });
+
+  it('transcribes on a retry if no speaker had consented', async () => {
+    const { host, roomId } = await createPremiumRoom(server);
+    await setConsent(host, false);
+    const { path, recording } = await createRecording(server, roomId, [host]);
+    expect(recording.aiState).toBe('consent_required');
+
+    await setConsent(host, true);
+
+    expect(await retryRecording(host, path)).toMatchObject({
+      hasOmittedSpeech: false,
+      transcript: [{ text: '400 Hz for 1 s' }],
+    });
+  });
+
+  it('is enforced by the gateway for a caller that does not filter', async () => {
+    const { host, member, roomId } = await createPremiumRoom(server);
+    await setConsent(member, false);
+    const model = new AiGateway(server.context, roomId).createLanguageModel([host.id, member.id]);
+
+    await expect(model.completeText({ instructions: '', input: '' })).rejects.toThrow(
+      AiConsentError,
+    );
+  });
+
+  it('is unanswered for a user of release 1.0', async () => {
+    const upgrade = await startUpgradedServer(async database => ({
+      userId: await database.insertUser(),
+    }));
+    const user = await upgrade.server.signInUser(upgrade.userId);
+
+    expect((await user.get('/me')).body.aiConsent).toBeNull();
+  });
+});
+
 describe('failures', () => {
+  it('only delays the texts while the model loads', async () => {
+    aiServer.interceptors.chat = response => response.set('Retry-After', '1800').sendStatus(503);
+    const { host, path, recording, roomId } = await createRecordedRoom();
+    expect(recording).toMatchObject({ state: 'ready', aiState: 'delayed' });
+    aiServer.reset();
+
+    await server.runJob('processRecording', { roomId, recordingId: recording.id });
+
+    expect((await host.get(path)).body.summary).toContain('Stand-in summary');
+  });
+
   it.each([
     ['a transcription error', 'transcription', response => response.sendStatus(400)],
     ['an invalid summary', 'chat', response => sendCompletion(response, 'Sure!')],

@@ -7,7 +7,9 @@ import { enqueueJob } from '../../repositories/jobQueue.js';
 import { findRecording, updateRecording } from '../../repositories/recordings.js';
 import { listTranscript } from '../../repositories/transcripts.js';
 import { type RecordingKey, recordingKeySchema } from '../../schemas/recordings.js';
-import { addAccessCheck, findAiDenial } from '../access/aiAccess.js';
+import { AiGateway } from '../ai/AiGateway.js';
+import { type AiPayload, aiPayloadShape, handleAiFailure, isAiInProgress } from '../ai/aiJobs.js';
+import { filterByConsent } from '../ai/consent.js';
 import { getAudioPath, getPacketDirectory } from '../files/recordingFiles.js';
 import { runRoomTransaction } from '../rooms/roomTransactions.js';
 import { getRecordingKey, publishRecordingChange, requireRecording } from './recordingViews.js';
@@ -16,11 +18,11 @@ import { transcribeRecording } from './transcription.js';
 
 const RETRY_RATE_LIMIT = { name: 'recording retries', maxCount: 30, windowSec: 3600 };
 
-/** The queue retries only an interrupted run. After an error, a host chooses whether to retry. */
 export const processRecordingJob = {
   name: 'processRecording',
-  payloadSchema: recordingKeySchema,
+  payloadSchema: recordingKeySchema.extend(aiPayloadShape),
   maxAttempts: 25,
+  maxDelayMinutes: 24 * 60,
 };
 
 async function mixAudio(
@@ -45,35 +47,41 @@ async function generateTexts(
   recording: RecordingRow,
   signal?: AbortSignal,
 ): Promise<Partial<RecordingRow>> {
-  const { db, languageModel, transcriber } = context;
-  const denial = await findAiDenial(db, recording.roomId);
-  if (denial || !transcriber) {
-    return { aiState: denial ?? 'not_configured' };
+  const gateway = new AiGateway(context, recording.roomId, signal);
+  const { hasOmittedSpeech } = await transcribeRecording(context, gateway, recording);
+  const transcript = await listTranscript(context.db, recording.id);
+  const segments = await filterByConsent(context.db, transcript, segment => [segment.speakerId]);
+  const isPartial = hasOmittedSpeech || segments.length < transcript.length;
+  await updateRecording(context.db, recording.id, { hasOmittedSpeech: isPartial });
+  if (segments.length === 0) {
+    return { aiState: isPartial ? 'consent_required' : 'ready' };
   }
-  await transcribeRecording(context, transcriber, recording, signal);
-  const transcript = await listTranscript(db, recording.id);
-  if (transcript.length === 0) {
-    return { aiState: 'ready' };
-  }
-  if (!languageModel) {
-    return { aiState: 'not_configured' };
-  }
-  const checkedModel = addAccessCheck(languageModel, db, recording.roomId);
-  return { aiState: 'ready', ...(await summarizeTranscript(checkedModel, transcript, signal)) };
+  const model = gateway.createLanguageModel(segments.map(segment => segment.speakerId));
+  return { aiState: 'ready', ...(await summarizeTranscript(model, segments)) };
 }
 
 /** Mixes, transcribes and summarizes, skipping whatever an earlier run has stored. */
 export async function processRecording(
   context: ServerContext,
-  key: RecordingKey,
+  payload: RecordingKey & AiPayload,
   signal?: AbortSignal,
 ): Promise<void> {
-  const { db, logger, storage } = context;
-  const recording = await findRecording(db, key);
-  if (recording?.aiState !== 'pending') {
+  const { db, storage } = context;
+  const recording = await findRecording(db, payload);
+  if (!recording || !isAiInProgress(recording.aiState)) {
     return;
   }
+  const key = getRecordingKey(recording);
   let hasAudio = recording.audioSha256 !== null;
+
+  async function storeOutcome(changes: Partial<RecordingRow>): Promise<void> {
+    await updateRecording(db, key.recordingId, {
+      ...changes,
+      state: hasAudio ? 'ready' : 'failed',
+    });
+    publishRecordingChange(context, key);
+  }
+
   let changes: Partial<RecordingRow>;
   try {
     if (!hasAudio) {
@@ -83,11 +91,11 @@ export async function processRecording(
     changes = await generateTexts(context, recording, signal);
   } catch (error) {
     signal?.throwIfAborted();
-    logger.warn({ err: error, ...key }, 'Processing a recording failed');
-    changes = { aiState: (await findAiDenial(db, key.roomId)) ?? 'failed' };
+    const failure = { jobType: processRecordingJob, payload, error };
+    await handleAiFailure(context, failure, aiState => storeOutcome({ aiState }));
+    return;
   }
-  await updateRecording(db, recording.id, { ...changes, state: hasAudio ? 'ready' : 'failed' });
-  publishRecordingChange(context, key);
+  await storeOutcome(changes);
   if (changes.aiState === 'ready') {
     await rm(getPacketDirectory(storage, key), { recursive: true, force: true });
   }
@@ -102,7 +110,7 @@ export async function retryRecording(
   await context.rateLimiter.consume(RETRY_RATE_LIMIT, userId);
   await runRoomTransaction(context, key.roomId, async transaction => {
     const { recording } = await requireRecording(transaction, userId, key, 'record');
-    if (recording.aiState !== 'pending' && recording.aiState !== 'ready') {
+    if (!isAiInProgress(recording.aiState) && recording.aiState !== 'ready') {
       await updateRecording(transaction, recording.id, { state: 'processing', aiState: 'pending' });
       await enqueueJob(transaction, processRecordingJob, key);
     }

@@ -16,7 +16,7 @@ import { assignSpeakerNames, getSpeakerName, replaceSpeakerLabels } from './spea
 
 export type RecordingTexts = Pick<
   Recording,
-  'chapters' | 'transcript' | 'speakers' | 'summary' | 'translations'
+  'chapters' | 'hasOmittedSpeech' | 'transcript' | 'speakers' | 'summary' | 'translations'
 >;
 
 export function getRecordingKey({ roomId, id }: RecordingRow): RecordingKey {
@@ -56,6 +56,7 @@ export async function loadRecordingTexts(
 
   return {
     speakers,
+    hasOmittedSpeech: recording.hasOmittedSpeech,
     transcript: segments.map(({ startSec, speakerId, speakerNumber, text }) => ({
       startSec,
       speakerId,
@@ -68,15 +69,18 @@ export async function loadRecordingTexts(
     })),
     summary: recording.summary && insertSpeakerNames(recording.summary),
     translations: Object.fromEntries(
-      translations.map(({ language, state, summary, chapterTitles, transcriptTexts }) => [
-        language,
-        {
-          state,
-          summary: summary && insertSpeakerNames(summary),
-          chapterTitles: chapterTitles.map(insertSpeakerNames),
-          transcriptTexts,
-        },
-      ]),
+      translations.map(
+        ({ language, state, summary, chapterTitles, transcriptTexts, omittedSegmentCount }) => [
+          language,
+          {
+            state,
+            summary: summary && insertSpeakerNames(summary),
+            chapterTitles: chapterTitles.map(insertSpeakerNames),
+            transcriptTexts,
+            omittedSegmentCount,
+          },
+        ],
+      ),
     ),
   };
 }

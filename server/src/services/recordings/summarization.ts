@@ -2,7 +2,11 @@ import { z } from 'zod';
 
 import type { TranscriptSegmentRow } from '../../db/tables/recordings.js';
 import type { LanguageModel } from '../../integrations/ai/ai.js';
-import { completeJson, splitIntoChunks } from '../../integrations/ai/modelRequests.js';
+import {
+  completeJson,
+  processChunks,
+  splitIntoChunks,
+} from '../../integrations/ai/modelRequests.js';
 import type { Chapter } from '../../schemas/recordings.js';
 import { createLineSchema, createTextSchema } from '../../schemas/text.js';
 import { formatSpeakerLabel, LABEL_INSTRUCTIONS } from './speakerLabels.js';
@@ -41,12 +45,11 @@ function formatLine({ speakerNumber, text }: Segment, lineIndex = 0): string {
 export async function summarizeTranscript(
   languageModel: LanguageModel,
   transcript: Segment[],
-  signal?: AbortSignal,
 ): Promise<{ summary: string; chapters: Chapter[] }> {
   let summary = '';
   const chapters: Chapter[] = [];
-  for (const segments of splitIntoChunks(transcript, MAX_CHUNK_BYTES, formatLine)) {
-    const input: string = JSON.stringify({
+  await processChunks(splitIntoChunks(transcript, MAX_CHUNK_BYTES, formatLine), async segments => {
+    const input = JSON.stringify({
       earlierSummary: summary,
       lines: segments.map(formatLine),
     });
@@ -55,7 +58,6 @@ export async function summarizeTranscript(
       schema: createReplySchema(segments.length),
       instructions: INSTRUCTIONS,
       input,
-      signal,
     });
     summary = reply.summary;
     segments.forEach(({ startSec }, lineIndex) => {
@@ -64,6 +66,6 @@ export async function summarizeTranscript(
         chapters.push({ title: chapter.title, startSec: chapters.length === 0 ? 0 : startSec });
       }
     });
-  }
+  });
   return { summary, chapters };
 }

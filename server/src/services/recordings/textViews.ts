@@ -1,5 +1,8 @@
 import type { RecordingTexts } from './recordingViews.js';
 
+const OMITTED_SPEECH_NOTE = 'Some parts are left out, because not everyone allowed AI features.';
+const UNTRANSLATED_NOTE = 'Some parts aren’t translated, because not everyone allowed AI features.';
+
 /** Formats as `m:ss`, or as `h:mm:ss` from one hour. */
 export function formatOffset(offsetSec: number): string {
   const clockTime = new Date(offsetSec * 1000).toISOString().slice(11, 19);
@@ -15,11 +18,15 @@ export function listTranslatedLanguages({ translations }: RecordingTexts) {
 
 /** The texts of a recording as the public page and the export show them. */
 export function toReadableTexts(
-  { summary, chapters, transcript, translations }: RecordingTexts,
+  { summary, chapters, transcript, translations, hasOmittedSpeech }: RecordingTexts,
   language?: string,
 ) {
   const translation = language ? translations[language] : undefined;
   return {
+    omissionNotes: [
+      ...(hasOmittedSpeech ? [OMITTED_SPEECH_NOTE] : []),
+      ...(translation?.omittedSegmentCount ? [UNTRANSLATED_NOTE] : []),
+    ],
     summary: translation?.summary ?? summary,
     chapters: chapters.map(({ startSec, title }, index) => ({
       startSec,

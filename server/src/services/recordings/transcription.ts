@@ -4,34 +4,44 @@ import path from 'node:path';
 import { runAudioTask } from '../../audio/runAudioTask.js';
 import type { ServerContext } from '../../context.js';
 import type { RecordingRow } from '../../db/tables/recordings.js';
-import type { Transcriber } from '../../integrations/ai/ai.js';
-import { countSegments, insertSegment, insertSpeaker } from '../../repositories/transcripts.js';
+import {
+  insertSegment,
+  insertSpeaker,
+  listSegmentIndexes,
+} from '../../repositories/transcripts.js';
 import { findUser } from '../../repositories/users.js';
 import { createLineSchema } from '../../schemas/text.js';
-import { requireAiAccess } from '../access/aiAccess.js';
+import type { AiGateway } from '../ai/AiGateway.js';
+import { haveConsented } from '../ai/consent.js';
 import { getPacketDirectory } from '../files/recordingFiles.js';
 import { getRecordingKey } from './recordingViews.js';
 
 export const segmentTextSchema = createLineSchema(0, 4000);
 
-/** Stores each segment as it is transcribed, and continues after the last stored one. */
+/** Stores each segment as it is transcribed, and skips those that an earlier run stored. */
 export async function transcribeRecording(
   { db, relayWorkerExecArgv: execArgv, storage }: ServerContext,
-  transcriber: Transcriber,
+  gateway: AiGateway,
   recording: RecordingRow,
-  signal?: AbortSignal,
-): Promise<void> {
+): Promise<{ hasOmittedSpeech: boolean }> {
+  await gateway.requireAccess('transcriber');
+  const { signal } = gateway;
   const packetDirectory = getPacketDirectory(storage, getRecordingKey(recording));
   const outputDirectory = await mkdtemp(path.join(packetDirectory, 'segments-'));
   try {
     const input = { packetDirectory, outputDirectory, durationSec: recording.durationSec };
     const segments = await runAudioTask('splitRecording', input, { execArgv, signal });
     const speakerIds = [...new Set(segments.map(segment => segment.speakerId))];
-    const remainingEntries = [...segments.entries()].slice(await countSegments(db, recording.id));
+    const storedIndexes = new Set(await listSegmentIndexes(db, recording.id));
+    const remainingEntries = [...segments.entries()].filter(([index]) => !storedIndexes.has(index));
+    let hasOmittedSpeech = false;
 
     for (const [segmentIndex, { speakerId, startSec, wavPath }] of remainingEntries) {
-      await requireAiAccess(db, recording.roomId);
-      const text = await transcriber.transcribeAudio(await readFile(wavPath), signal);
+      if (!(await haveConsented(db, [speakerId]))) {
+        hasOmittedSpeech = true;
+        continue;
+      }
+      const text = await gateway.transcribeAudio(speakerId, await readFile(wavPath));
       const speaker = await findUser(db, speakerId);
       if (speaker) {
         const { id: userId, displayName } = speaker;
@@ -46,6 +56,7 @@ export async function transcribeRecording(
         text: segmentTextSchema.parse(text),
       });
     }
+    return { hasOmittedSpeech };
   } finally {
     await rm(outputDirectory, { recursive: true, force: true });
   }

@@ -312,15 +312,23 @@ describe('a transcript', () => {
     await pollTurn(host).toMatchObject({ transcript: '500 Hz for 1 s' });
   });
 
-  it('has no text while the model fails, and gets it on a later attempt', async () => {
-    aiServer.interceptors.transcription = response => response.sendStatus(400);
+  it('has no text while the model loads, and gets it on a later attempt', async () => {
+    aiServer.interceptors.transcription = response => response.sendStatus(503);
     const { host, turnId } = await createSpokenTurn(premium);
-    await pollTurn(host).toMatchObject({ transcriptState: 'failed', transcript: null });
+    await pollTurn(host).toMatchObject({ transcriptState: 'delayed', transcript: null });
 
     aiServer.reset();
-    await server.runJob('transcribeTurn', { turnId });
 
     await pollTurn(host).toMatchObject({ transcript: '500 Hz for 1 s' });
+  });
+
+  it('is not made for a speaker without consent', async () => {
+    aiServer.interceptors.transcription = response => response.sendStatus(503);
+    const { host, member } = await createSpokenTurn(premium);
+
+    await member.user.patch('/me', { aiConsent: false }).expect(200);
+
+    await pollTurn(host).toMatchObject({ transcriptState: 'consent_required', transcript: null });
   });
 
   it('gets no further attempt once the relay has lost the audio', async () => {

@@ -7,9 +7,9 @@ import { enqueueJob } from '../../repositories/jobQueue.js';
 import { insertReplayTurn } from '../../repositories/replayTurns.js';
 import { findRoomAccess } from '../../repositories/rooms.js';
 import { listTurns } from '../../repositories/turns.js';
-import { getAiDenial } from '../access/aiAccess.js';
 import { hasPermission } from '../access/permissions.js';
 import { TIER_LIMITS } from '../access/tiers.js';
+import { getClientDenial } from '../ai/AiGateway.js';
 import { createReplayFileKey, writeReplayFile } from '../files/replayFiles.js';
 import { runRoomTransaction } from '../rooms/roomTransactions.js';
 import { transcribeTurnJob } from './turnTranscription.js';
@@ -48,7 +48,7 @@ export async function storeReplayTurn(
     const { maxReplayMinutes } = TIER_LIMITS[access.ownerTier];
     const replayMinutes = Math.min(access.room.replayMinutes, maxReplayMinutes);
     const expiresAt = addMinutes(turn.startedAt, replayMinutes);
-    const isTranscribed = context.transcriber !== undefined && !getAiDenial(access);
+    const isTranscribed = !getClientDenial(context, 'transcriber', access);
     await insertReplayTurn(transaction, {
       id: turnId,
       roomId,

@@ -5,6 +5,7 @@ export const rows: PermissionRow[] = [
   { name: 'requestCode', scope: 'public' },
   { name: 'verifyCode', scope: 'public' },
   { name: 'deleteSession', scope: 'account' },
+  { name: 'getAiProvider', scope: 'account' },
   { name: 'getMe', scope: 'account' },
   { name: 'synchronize', scope: 'account' },
   { name: 'updateMe', scope: 'account' },

@@ -73,6 +73,7 @@ export const accountCases: RequestCase[] = [
   { name: 'requestCode', prepare: createEmail },
   { name: 'verifyCode', prepare: createCredentials },
   { name: 'deleteSession', ...AS_NEW_MEMBER },
+  { name: 'getAiProvider' },
   { name: 'getMe' },
   { name: 'updateMe', input: { displayName: 'Maya' } },
   { name: 'deleteMe', ...AS_NEW_MEMBER },

@@ -45,11 +45,11 @@ export function LanguagePicker({ language, state, onSelect }: Props) {
             <Icon icon={ChevronDown} size={16} color="primary" />
           </View>
         </Touchable>
-        {state === 'pending' && (
+        {(state === 'pending' || state === 'delayed') && (
           <View role="status" aria-live="polite" style={styles.row}>
             <ActivityIndicator aria-hidden color={colors.primary} />
             <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.2}>
-              Translating…
+              {state === 'pending' ? 'Translating…' : 'Waiting for AI…'}
             </Text>
           </View>
         )}

@@ -15,10 +15,14 @@ export function MissingText({ recording, textName }: { recording: Recording; tex
   const failureMessage = `The AI service failed, but the audio is safe.${retryRecording ? '' : ' A host can try again.'}`;
   const notice = useAiNotice(recording.aiState, failureMessage, retryRecording);
 
-  if (recording.aiState === 'pending') {
+  if (recording.aiState === 'pending' || recording.aiState === 'delayed') {
+    const progress =
+      recording.aiState === 'pending'
+        ? `Writing the ${textName}.`
+        : `The AI service is busy, so the ${textName} will come later.`;
     return (
       <>
-        <Banner icon={Sparkles} message={`Writing the ${textName}. You can listen meanwhile.`} />
+        <Banner icon={Sparkles} message={`${progress} You can listen meanwhile.`} />
         <ListSkeleton rowCount={3} />
       </>
     );

@@ -5,6 +5,7 @@ import type { Recording } from '../../../api/generated';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
+import { getTextCaveat } from '../lib/getTextCaveat';
 import { usePlayback } from '../usePlayback';
 import { useTranslation } from '../useTranslation';
 import { ChapterList } from './ChapterList';
@@ -39,6 +40,7 @@ export function RecordingPlayer({
   const isLandscape = width > height;
   const isTextComplete = recording.aiState === 'ready';
   const showsTranscript = tab === 'transcript' && transcript.length > 0;
+  const caveat = (isTextComplete || showsTranscript) && getTextCaveat(recording, language);
 
   function renderOverview() {
     if (tab === 'summary' && summary) {
@@ -71,9 +73,9 @@ export function RecordingPlayer({
           {isTextComplete && transcript.length > 0 && (
             <LanguagePicker language={language} state={state} onSelect={selectLanguage} />
           )}
-          {!isTextComplete && showsTranscript && (
-            <Text variant="caption" color="warning" align="center">
-              This transcript may be incomplete.
+          {caveat && (
+            <Text variant="caption" color="warning" align="center" maxFontSizeMultiplier={1.4}>
+              {caveat}
             </Text>
           )}
         </View>

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useAppSelector } from '../../../app/redux';
 import { Header, HeaderAccessoryContext, type HeaderProps } from '../../../components/Header';
+import { AiConsentBar } from '../../../features/assistant/AiConsentBar';
 import { selectIsOffline } from '../../../features/base/connection/connectionSlice';
 import { useRoom } from '../../../features/base/rooms/RoomContext';
 import { RoomIcon } from '../../../features/base/rooms/RoomIcon';
@@ -12,6 +13,13 @@ import { EncryptedMark } from '../../../features/rooms/components/EncryptedMark'
 import { RoomMenu } from './RoomMenu';
 
 const MIN_WIDTH_FOR_ICON = 360;
+
+const ROOM_BARS = (
+  <>
+    <RoomRecordingBar />
+    <AiConsentBar />
+  </>
+);
 
 /** The header of every room tab. `children` are the tab's own actions. Each tab places its talk bar. */
 export function RoomHeader({
@@ -25,7 +33,7 @@ export function RoomHeader({
   const liveColor = room.state === 'live' ? 'receive' : undefined;
 
   return (
-    <HeaderAccessoryContext value={<RoomRecordingBar />}>
+    <HeaderAccessoryContext value={ROOM_BARS}>
       <Header
         title={room.name}
         leading={hasIcon && <RoomIcon room={room} size={36} />}
