@@ -41,7 +41,7 @@ export async function handleAiFailure<Payload extends AiPayload>(
     await storeState(error.denial);
     return;
   }
-  logger.warn({ err: error, job: jobType.name, ...payload }, 'An AI job did not complete');
+  logger.warn({ err: error, job: jobType.name, payload }, 'An AI job did not complete');
   const nowMs = clock.now().getTime();
   const { delayedSinceMs = nowMs } = payload;
   const backoffMs = Math.min(MIN_BACKOFF_MS + (nowMs - delayedSinceMs) / 2, MAX_BACKOFF_MS);

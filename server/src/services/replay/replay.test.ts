@@ -314,7 +314,7 @@ describe('a transcript', () => {
 
   it('has no text while the model loads, and gets it on a later attempt', async () => {
     aiServer.interceptors.transcription = response => response.sendStatus(503);
-    const { host, turnId } = await createSpokenTurn(premium);
+    const { host } = await createSpokenTurn(premium);
     await pollTurn(host).toMatchObject({ transcriptState: 'delayed', transcript: null });
 
     aiServer.reset();
