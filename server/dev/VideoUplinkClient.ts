@@ -3,17 +3,20 @@ import {
   PictureLossIndication,
   RtcpPacketConverter,
   RTP_EXTENSION_URI,
+  RtpHeader,
+  RtpPacket,
   serializeTransportWideCC,
-  Vp8Packetizer,
-} from 'werift';
+} from 'werift-rtp';
 
 import { createSsrc } from '../src/relay/rtp/rtpPacket.js';
+import { serializeVp8Descriptor } from '../src/relay/video/videoPacket.js';
 import { ClientConnection } from './ClientConnection.js';
 
 const PAYLOAD_TYPE = 96;
 const RID_EXTENSION_ID = 1;
 const TRANSPORT_SEQUENCE_EXTENSION_ID = 2;
 const TICKS_PER_MS = 90;
+const MAX_FRAGMENT_BYTES = 1196;
 
 interface VideoUplinkClientEvents {
   closed: [];
@@ -22,17 +25,13 @@ interface VideoUplinkClientEvents {
 
 /** Sends already encoded VP8 frames to the relay, as a phone's camera or screen does. */
 export class VideoUplinkClient extends ClientConnection<VideoUplinkClientEvents> {
-  readonly #layers: { ssrc: number; rid: string; packetizer: Vp8Packetizer }[];
+  readonly #layers: { ssrc: number; rid: string; sequenceNumber: number; pictureId: number }[];
   readonly #track: Track;
   #transportSequenceNumber = 0;
 
   constructor({ layerCount = 3, bindAddress }: { layerCount?: number; bindAddress?: string } = {}) {
     super(bindAddress);
-    this.#layers = Array.from({ length: layerCount }, (_, layer) => {
-      const ssrc = createSsrc();
-      const packetizer = new Vp8Packetizer({ ssrc, payloadType: PAYLOAD_TYPE });
-      return { ssrc, rid: `r${layer}`, packetizer };
-    });
+    this.#layers = Array.from({ length: layerCount }, (_, layer) => ({ ssrc: createSsrc(), rid: `r${layer}`, sequenceNumber: 0, pictureId: 0 }));
     const description = new Video('0', 'SendOnly');
     description.addVP8Codec(PAYLOAD_TYPE);
     [
@@ -50,15 +49,27 @@ export class VideoUplinkClient extends ClientConnection<VideoUplinkClientEvents>
       throw new RangeError(`layer must be below ${this.#layers.length}, but is ${layer}`);
     }
     const timestamp = (performance.now() * TICKS_PER_MS) >>> 0;
-    for (const packet of stream.packetizer.packetize(frame, timestamp)) {
-      packet.header.extensions = [
-        { id: RID_EXTENSION_ID, payload: Buffer.from(stream.rid) },
-        {
-          id: TRANSPORT_SEQUENCE_EXTENSION_ID,
-          payload: serializeTransportWideCC(this.#transportSequenceNumber++ & 0xffff),
-        },
-      ];
-      this.sendPacket(packet.serialize());
+    stream.pictureId += 1;
+    for (let offset = 0; offset < frame.length; offset += MAX_FRAGMENT_BYTES) {
+      const header = new RtpHeader({
+        payloadType: PAYLOAD_TYPE,
+        ssrc: stream.ssrc,
+        sequenceNumber: stream.sequenceNumber++ & 0xffff,
+        timestamp,
+        marker: offset + MAX_FRAGMENT_BYTES >= frame.length,
+        extensions: [
+          { id: RID_EXTENSION_ID, payload: Buffer.from(stream.rid) },
+          {
+            id: TRANSPORT_SEQUENCE_EXTENSION_ID,
+            payload: serializeTransportWideCC(this.#transportSequenceNumber++ & 0xffff),
+          },
+        ],
+      });
+      const payload = Buffer.concat([
+        serializeVp8Descriptor(offset === 0, stream.pictureId),
+        frame.subarray(offset, offset + MAX_FRAGMENT_BYTES),
+      ]);
+      this.sendPacket(new RtpPacket(header, payload).serialize());
     }
   }
 

@@ -1,4 +1,4 @@
-import { GenericNack, Red, RtcpReceiverInfo, RtcpRrPacket } from 'werift';
+import { GenericNack, Red, RtcpReceiverInfo, RtcpRrPacket } from 'werift-rtp';
 
 import { readFrameNumber } from '../dev/opusFrames.js';
 import { OPUS_SILENCE_FRAME } from '../src/relay/rtp/opus.js';

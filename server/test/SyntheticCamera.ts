@@ -1,4 +1,4 @@
-import { Vp8RtpPayload } from 'werift';
+import { Vp8RtpPayload } from 'werift-rtp';
 
 import videoBitrates from '../../src/media/videoBitrates.json' with { type: 'json' };
 import { VideoUplinkClient } from '../dev/VideoUplinkClient.js';

@@ -18,9 +18,7 @@ export async function connectWeriftClient(
   exchangeSdp: (offerSdp: string) => Promise<string>,
 ): Promise<RTCPeerConnection> {
   const connection = new RTCPeerConnection({
-    // Both are needed: each defaults to a public STUN server.
     iceServers: [],
-    iceUseDefaultStunServer: false,
     iceUseIpv6: false,
     iceInterfaceAddresses: { udp4: '127.0.0.1' },
     bundlePolicy: 'max-bundle',
@@ -32,6 +30,8 @@ export async function connectWeriftClient(
   });
   onTestFinished(() => connection.close());
   kinds.forEach(kind => connection.addTransceiver(kind, { direction: 'recvonly' }));
+  // With no `iceServers`, werift falls back to a public STUN server.
+  connection.iceTransports.forEach(transport => (transport.connection.stunServer = undefined));
   const offer = await connection.createOffer();
   await connection.setLocalDescription(offer);
   await connection.setRemoteDescription({ type: 'answer', sdp: await exchangeSdp(offer.sdp) });

@@ -1,5 +1,5 @@
 import { afterAll, expect, it, vi } from 'vitest';
-import { RtcpPacketConverter, RtpHeader, RtpPacket } from 'werift';
+import { RtcpPacketConverter, RtpHeader, RtpPacket } from 'werift-rtp';
 
 import { AudioUplink } from './AudioUplink.js';
 import { EXTENSION_URIS } from './extensionUris.js';

@@ -1,4 +1,6 @@
-import type { TransportWideCC } from 'werift';
+import type { TransportWideCC } from 'werift-rtp';
+
+import { listArrivals } from './listArrivals.js';
 
 /** Bounds the memory used for a client that sends no feedback. */
 const HISTORY_SIZE = 2048;
@@ -37,17 +39,16 @@ export class DeliveryTracker {
   /** Returns first reports only: the timing of a retransmission says nothing about the link. */
   applyFeedback(feedback: TransportWideCC): Delivery[] {
     const deliveries: Delivery[] = [];
-    const results = feedback.packetStatusCount <= HISTORY_SIZE ? feedback.packetResults : [];
-    for (const { sequenceNumber, received, receivedAtMs } of results) {
+    for (const { sequenceNumber, receivedAtMs } of listArrivals(feedback)) {
       const packet = this.#history[sequenceNumber % HISTORY_SIZE];
       if (packet?.sequenceNumber !== sequenceNumber || packet.status === 'received') {
         continue;
       }
       if (packet.status === 'unknown') {
         const { sentAtMs, sizeBytes } = packet;
-        deliveries.push({ sentAtMs, sizeBytes, receivedAtMs: received ? receivedAtMs : undefined });
+        deliveries.push({ sentAtMs, sizeBytes, receivedAtMs });
       }
-      packet.status = received ? 'received' : 'lost';
+      packet.status = receivedAtMs === undefined ? 'lost' : 'received';
     }
     return deliveries;
   }

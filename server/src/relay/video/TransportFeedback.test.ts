@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 
+import { listArrivals } from './listArrivals.js';
 import { parseRtcpPackets } from './parseRtcpPackets.js';
 import { TransportFeedback } from './TransportFeedback.js';
 
@@ -13,9 +14,9 @@ function reportArrivals(transportFeedback, arrivals) {
     transportFeedback.addPacket({ ssrc: 7, extensions }, nowMs);
   }
   const [{ feedback }] = parseRtcpPackets(transportFeedback.takeFeedback(1).serialize());
-  return feedback.packetResults.map(({ sequenceNumber, received, receivedAtMs }) => [
+  return listArrivals(feedback).map(({ sequenceNumber, receivedAtMs }) => [
     sequenceNumber,
-    received ? receivedAtMs : null,
+    receivedAtMs ?? null,
   ]);
 }
 
@@ -48,4 +49,31 @@ it('starts again after a long outage', () => {
 
 it('has no feedback while nothing arrives', () => {
   expect(new TransportFeedback(EXTENSION_ID).takeFeedback(1)).toBeUndefined();
+});
+
+/** `bodyHex` is the status chunks and the deltas. The base sequence number is 0. */
+function createFeedbackData(statusCount, bodyHex) {
+  const data = Buffer.from(`8fcd${'00'.repeat(18)}${bodyHex}`, 'hex');
+  data.writeUInt16BE(data.length / 4 - 1, 2);
+  data.writeUInt16BE(statusCount, 14);
+  return data;
+}
+
+it('reads a status vector', () => {
+  const [{ feedback }] = parseRtcpPackets(createFeedbackData(3, 'a8000408'));
+
+  expect(listArrivals(feedback).map(arrival => arrival.receivedAtMs)).toEqual([1, undefined, 3]);
+});
+
+it.each([
+  ['one packet', [65_528]],
+  ['a compound packet', [2000, 2000]],
+])('drops %s that claims more than 2,048 statuses', (_title, statusCounts) => {
+  const packets = statusCounts.map(count => createFeedbackData(count, '1fff'.repeat(8)));
+
+  expect(parseRtcpPackets(Buffer.concat(packets))).toEqual([]);
+});
+
+it('drops feedback whose chunks end before its status count', () => {
+  expect(parseRtcpPackets(createFeedbackData(100, '00010001'))).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { PacketStatus, RecvDelta, RunLengthChunk, TransportWideCC } from 'werift';
+import { PacketStatus, RecvDelta, RunLengthChunk, TransportWideCC } from 'werift-rtp';
 
 import { findExtension, type ParsedRtpPacket, subtractSequenceNumbers } from '../rtp/rtpPacket.js';
 
@@ -17,6 +17,14 @@ function createDelta(ticks: number): RecvDelta {
       ? PacketStatus.TypeTCCPacketReceivedSmallDelta
       : PacketStatus.TypeTCCPacketReceivedLargeDelta;
   return new RecvDelta({ type, delta: ticks * TICK_US });
+}
+
+/** werift-rtp pads a packet to 32 bits only if its header declares padding. */
+function needsPadding({ packetChunks, recvDeltas }: TransportWideCC): boolean {
+  const largeDeltaCount = recvDeltas.filter(
+    delta => delta.type === PacketStatus.TypeTCCPacketReceivedLargeDelta,
+  ).length;
+  return (2 * packetChunks.length + recvDeltas.length + largeDeltaCount) % 4 !== 0;
 }
 
 /** Tells a sender when each of its packets arrived, from which it estimates its bandwidth. */
@@ -83,6 +91,7 @@ export class TransportFeedback {
       }
       chunk.runLength += 1;
     }
+    feedback.header.padding = needsPadding(feedback);
     return feedback;
   }
 }

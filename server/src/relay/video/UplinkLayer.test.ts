@@ -2,6 +2,7 @@ import { afterAll, expect, it, vi } from 'vitest';
 
 import { parseRtcpPackets } from './parseRtcpPackets.js';
 import { UplinkLayer } from './UplinkLayer.js';
+import { parseVideoPacket } from './videoPacket.js';
 
 vi.useFakeTimers();
 afterAll(() => vi.useRealTimers());
@@ -57,4 +58,18 @@ it('answers a sender report with its timestamp and the loss', () => {
   expect(feedback.at(-1).reports).toMatchObject([
     { ssrc: 7, lsr: 0x2222_3333, highestSequence: 4, packetsLost: 1, fractionLost: 63 },
   ]);
+});
+
+it.each([
+  ['no extension', '10'],
+  ['a short picture id', '908011'],
+  ['a temporal layer only', '902041'],
+  ['every field', '90f081110541'],
+])('reads a key frame after a VP8 descriptor with %s', (_title, descriptorHex) => {
+  const payload = Buffer.from(`${descriptorHex}000000`, 'hex');
+
+  expect(parseVideoPacket({ payload }, 0)).toMatchObject({
+    startsKeyFrame: true,
+    payload: Buffer.alloc(3),
+  });
 });

@@ -3,7 +3,7 @@ import {
   PictureLossIndication,
   RtcpPayloadSpecificFeedback,
   type RtcpSrPacket,
-} from 'werift';
+} from 'werift-rtp';
 
 import { ReceptionStatistics } from '../rtp/ReceptionStatistics.js';
 import type { RtpPacket } from '../rtp/rtpPacket.js';

@@ -1,5 +1,3 @@
-import { createVp8PayloadDescriptor } from 'werift';
-
 import {
   serializeRtpPacket,
   serializeTransportSequence,
@@ -9,7 +7,7 @@ import {
 import type { DownlinkTrack } from '../transport/DownlinkTrack.js';
 import { EXTENSION_URIS } from '../transport/extensionUris.js';
 import type { DeliveryTracker, SentPacket } from './DeliveryTracker.js';
-import { PACKET_OVERHEAD_BYTES, type VideoPacket } from './videoPacket.js';
+import { PACKET_OVERHEAD_BYTES, serializeVp8Descriptor, type VideoPacket } from './videoPacket.js';
 
 const TICKS_PER_MS = 90;
 const HISTORY_MS = 1000;
@@ -65,10 +63,7 @@ export class VideoDownlink {
     this.#sourceTimestamp = packet.timestamp;
     this.#pictureId += packet.startsFrame ? 1 : 0;
     this.#isInsideFrame = !packet.endsFrame;
-    const descriptor = createVp8PayloadDescriptor({
-      start: packet.startsFrame,
-      pictureId: this.#pictureId,
-    });
+    const descriptor = serializeVp8Descriptor(packet.startsFrame, this.#pictureId);
     return this.#sendPayload(Buffer.concat([descriptor, packet.payload]), packet.endsFrame);
   }
 

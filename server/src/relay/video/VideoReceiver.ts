@@ -1,4 +1,4 @@
-import { GenericNack, PictureLossIndication, TransportWideCC } from 'werift';
+import { GenericNack, PictureLossIndication, TransportWideCC } from 'werift-rtp';
 
 import type { PeerAddress, VideoSourceId, VideoSubscription } from '../MediaRelay.js';
 import type { Peer } from '../transport/Peer.js';

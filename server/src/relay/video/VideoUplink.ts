@@ -1,4 +1,4 @@
-import { RtcpSrPacket } from 'werift';
+import { RtcpSrPacket } from 'werift-rtp';
 
 import { findExtension, isRtcp, type ParsedRtpPacket, parseRtpPacket } from '../rtp/rtpPacket.js';
 import { Connection, type ConnectionEvents } from '../transport/Connection.js';

@@ -7,7 +7,7 @@ import { WalkieRoom } from '../walkie/WalkieRoom.js';
 import type { Room } from './Room.js';
 import type { WorkerContext } from './WorkerContext.js';
 
-/** These modules import werift, which would delay a new worker's first walkie connection. */
+/** These modules import werift-rtp, which would delay a new worker's first walkie connection. */
 export async function importVideoRooms() {
   const { ConferenceRoom } = await import('../conference/ConferenceRoom.js');
   const { PodiumRoom } = await import('../podium/PodiumRoom.js');
