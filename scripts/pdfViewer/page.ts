@@ -37,9 +37,23 @@ class BundledDataFactory {
   }
 }
 
+class BundledCMapFactory {
+  async fetch({ name }: { name: string }) {
+    const cMapData = await new BundledDataFactory().fetch({ filename: `${name}.bcmap` });
+    return { cMapData, isCompressed: true };
+  }
+}
+
+const DOCUMENT_OPTIONS = {
+  CMapReaderFactory: BundledCMapFactory,
+  StandardFontDataFactory: BundledDataFactory,
+  WasmFactory: BundledDataFactory,
+  isEvalSupported: false,
+};
+
 async function openDocument(): Promise<void> {
   const data = await new Blob(chunks.splice(0)).arrayBuffer();
-  pdf = await getDocument({ data, BinaryDataFactory: BundledDataFactory }).promise;
+  pdf = await getDocument({ data, ...DOCUMENT_OPTIONS }).promise;
   postEvent({ type: 'opened', pageCount: pdf.numPages });
 }
 

@@ -31,7 +31,12 @@ export class VideoUplinkClient extends ClientConnection<VideoUplinkClientEvents>
 
   constructor({ layerCount = 3, bindAddress }: { layerCount?: number; bindAddress?: string } = {}) {
     super(bindAddress);
-    this.#layers = Array.from({ length: layerCount }, (_, layer) => ({ ssrc: createSsrc(), rid: `r${layer}`, sequenceNumber: 0, pictureId: 0 }));
+    this.#layers = Array.from({ length: layerCount }, (_, layer) => ({
+      ssrc: createSsrc(),
+      rid: `r${layer}`,
+      sequenceNumber: 0,
+      pictureId: 0,
+    }));
     const description = new Video('0', 'SendOnly');
     description.addVP8Codec(PAYLOAD_TYPE);
     [

@@ -1,4 +1,10 @@
-import { RtcpHeader, type RtcpPacket, RtcpPacketConverter, RtcpTransportLayerFeedback, TransportWideCC } from 'werift-rtp';
+import {
+  RtcpHeader,
+  type RtcpPacket,
+  RtcpPacketConverter,
+  RtcpTransportLayerFeedback,
+  TransportWideCC,
+} from 'werift-rtp';
 
 /** For a whole compound packet. werift-rtp allocates an object for each status that is claimed. */
 const MAX_STATUS_COUNT = 2048;
