@@ -3,9 +3,10 @@ import { readFile } from 'node:fs/promises';
 
 import { addHours } from 'date-fns/addHours';
 import { startOfHour } from 'date-fns/startOfHour';
+import sharp from 'sharp';
 
 import { encodeTone } from '../../server/dev/opusFrames.js';
-import { createSlideDeck } from '../../server/dev/samplePdf.js';
+import { createPdf, createSlideDeck, drawText } from '../../server/dev/samplePdf.js';
 import { drawSamplePhoto } from '../../server/dev/seed/drawSamplePhoto.js';
 import { updateUser } from '../../server/src/repositories/users.js';
 import {
@@ -25,6 +26,7 @@ import {
   getDocumentPage,
   pickFile,
   pickPdf,
+  presentPdf,
   startPodium,
   test,
 } from '../support/podium.js';
@@ -85,8 +87,8 @@ test('broadcast as a listener', async ({ podium, server }) => {
   await phone.getButton('Exit full screen').click();
 
   host.close();
-  await phone.getText(/^The host is reconnecting/).waitFor();
-  await captureScreen(phone, 'podium-host-reconnecting');
+  await phone.getText(/^The host is away/).waitFor();
+  await captureScreen(phone, 'podium-host-away');
   proxy.setMode('offline');
   await phone.getText(/^You’re offline/).waitFor();
   await captureScreen(phone, 'podium-offline');
@@ -152,7 +154,7 @@ test('broadcast as the host', async ({ podium, server }) => {
   for (const { socket } of listeners) {
     await socket.request({ type: 'hand.raise', roomId });
   }
-  await phone.getText('4 raised hands').waitFor();
+  await phone.getButton('4 raised hands').waitFor();
   await phone.getText('Priya raised a hand').waitFor({ state: 'hidden' });
   await phone.getByRole('switch', 'Pen').click();
   await drawOnPage(phone, 1, PEAK_CIRCLE);
@@ -169,6 +171,62 @@ test('broadcast as the host', async ({ podium, server }) => {
   await phone.getText('Latest recording').waitFor();
   await captureScreen(phone, 'podium-host-ended');
   listeners.forEach(listener => listener.close());
+});
+
+test('broadcast with a portrait page', async ({ podium, server }) => {
+  const { roomId } = podium;
+  const lines = [
+    'Keep gates C and D clear',
+    'Radios on channel two',
+    'First aid is at the west tent',
+  ];
+  const content =
+    drawText('Stewards handbook', { x: 60, y: 740, size: 44, font: 'Bold' }) +
+    lines.map((line, index) => drawText(line, { x: 60, y: 660 - 50 * index, size: 28 })).join('');
+  await updateUser(server.db, podium.listener.id, { displayName: 'Jonas Lindqvist-Okafor' });
+  await startPodium(await podium.host.connect(), roomId);
+  const host = await podium.enterRoom(podium.host);
+  const guest = await podium.enterRoom(podium.listener);
+  const listener = await TestParticipant.join(podium.otherListener, roomId, LISTENER_OFFER);
+  await guest.getButton('Raise hand').click();
+  await presentPdf(host, createPdf(new Array(18).fill({ width: 595, height: 842, content })));
+  await listener.socket.request({ type: 'hand.raise', roomId });
+  await host.getButton('Unmute').click();
+  await host.getButton('2 raised hands').click();
+  await captureScreen(host, 'podium-hands');
+  await host.getButton(/^Invite Jonas/).click();
+  await host.getButton(/^Jonas.*Guest/).waitFor();
+  await captureScreen(host, 'podium-portrait-host');
+  await captureScreen(guest, 'podium-portrait-guest');
+  await host.getButton(/Go to page$/).click();
+  await captureScreen(host, 'podium-page-picker');
+  await host.getByRole('radio', 'Page 12').click();
+
+  await host.getButton('End').click();
+  await host.getByRole('switch', /^Leave the PDF/).click();
+  await captureScreen(host, 'podium-leave-pdf');
+  await host.getButton('End broadcast').click();
+  await guest.openTab('Chat');
+  await captureState(guest, 'The PDF from the broadcast', 'podium-pdf-in-chat');
+  listener.close();
+});
+
+test('broadcast that its host leaves', async ({ podium }) => {
+  const logo =
+    '<svg width="600" height="400"><path d="M150 300 300 80 450 300 300 230z" fill="#111"/></svg>';
+  const { url } = (
+    await podium.host.uploadFile(await sharp(Buffer.from(logo)).png().toBuffer(), 'Logo.png')
+  ).body;
+  await podium.host.patch(`/rooms/${podium.roomId}`, { splashStartUrl: url });
+  const phone = await podium.enterRoom(podium.host);
+  await captureScreen(phone, 'podium-transparent-logo');
+  await phone.getButton('Go live').click();
+  await phone.getButton('Skip for everyone').click();
+  await captureScreen(phone, 'podium-host-speaking');
+  await phone.getButton('Back').click();
+  await phone.getButton('Stop listening').click();
+  await captureState(phone, /is still live$/, 'podium-still-live');
+  await phone.getButton('Keep it live').click();
 });
 
 test('broadcast restrictions', async ({ podium }) => {

@@ -39,7 +39,7 @@ test.describe('in a live broadcast', () => {
   });
 
   test('a listener sees the size of the audience', async () => {
-    await expect(listener.getText('3 listening')).toBeVisible();
+    await expect(listener.getText('2 listening')).toBeVisible();
   });
 
   test('a listener keeps hearing in the background', async () => {
@@ -62,11 +62,12 @@ test.describe('in a live broadcast', () => {
 
     test.describe('after the first is invited to the stage', () => {
       test.beforeAll(async () => {
+        await host.getButton('2 raised hands').click();
         await host.getButton('Invite Jonas to the stage').click();
         await presenter.getButton('Unmute').click();
       });
 
-      test('a listener hears the presenter', async () => {
+      test('a listener hears the guest', async () => {
         await expectTone(listener, PRESENTER_TONE_HZ);
       });
 
@@ -74,8 +75,8 @@ test.describe('in a live broadcast', () => {
         await expect(listener.getText('You’re first in line')).toBeVisible();
       });
 
-      test('a presenter who is returned to the audience is a listener again', async () => {
-        await host.getButton(/^Jonas, Presenter/).click();
+      test('a guest who is returned to the audience is a listener again', async () => {
+        await host.getButton(/^Jonas, Guest/).click();
         await host.getButton('Return to audience').click();
 
         await expect(presenter.getButton('Raise hand')).toBeVisible();
@@ -121,12 +122,12 @@ test("a listener sees the host's shared screen until it stops", async ({ podium 
   await expect(screen).toBeHidden();
 });
 
-test('a listener is told while the host is reconnecting', async ({ podium }) => {
+test('a listener is told while the host is away', async ({ podium }) => {
   const joinPodium = () => TestParticipant.join(podium.host, podium.roomId, SPEAKER_OFFER);
   const host = await joinPodium();
   await startPodium(host.socket, podium.roomId);
   const listener = await podium.enterRoom(podium.listener);
-  const notice = listener.getText(/^The host is reconnecting/);
+  const notice = listener.getText(/^The host is away/);
   await expect(listener.getButton(/^Maya, Host/)).toBeVisible();
 
   host.close();

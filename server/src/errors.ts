@@ -38,6 +38,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   room_in_use: 409,
   emergency_open: 409,
   not_live: 409,
+  hand_unavailable: 409,
   page_full: 409,
   poll_closed: 409,
   already_answered: 409,

@@ -45,6 +45,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   not_accepted: 'They need to accept direct talk first.',
   not_found: 'That’s no longer available.',
   not_in_call: 'Join the call first.',
+  hand_unavailable: 'That person has left or lowered their hand.',
   not_live: 'The broadcast isn’t live right now.',
   page_full: 'This page is full of ink. Undo or clear some to draw more.',
   password_required: 'Enter the room’s password.',

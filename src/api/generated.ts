@@ -1675,6 +1675,7 @@ export type ErrorCode =
   | "room_in_use"
   | "emergency_open"
   | "not_live"
+  | "hand_unavailable"
   | "page_full"
   | "poll_closed"
   | "already_answered"
@@ -1831,7 +1832,8 @@ export type RoomIconName =
   | "house";
 export type ReplayMinutes = 0 | 15 | 720;
 export type RoomState = "idle" | "live" | "ended";
-export type Role = "host" | "cohost" | "presenter" | "member" | "listener";
+export type Role =
+  "host" | "cohost" | "presenter" | "guest" | "member" | "listener";
 export type MembershipStatus = "waiting" | "active" | "banned" | "removed";
 export type LocationMode = "off" | "approx" | "exact";
 export type Membership = {
@@ -1897,7 +1899,7 @@ export type Room = {
   /** Active memberships, podium listeners included. */
   memberCount: number;
   state: RoomState;
-  /** People in the room's audio. */
+  /** People in the room's audio, without a podium's stage. */
   listenerCount: number;
   splashStartUrl: string | null;
   splashEndUrl: string | null;
@@ -2107,7 +2109,7 @@ export type RoomPreview = {
   /** Set while the room is recorded. */
   recordingStartedAt: string | null;
   state: RoomState;
-  /** People in the room's audio. */
+  /** People in the room's audio, without a podium's stage. */
   listenerCount: number;
   /** Active memberships, podium listeners included. */
   memberCount: number;
@@ -3355,7 +3357,7 @@ export type ServerEvent =
       type: "hand.queue";
       roomId: string;
       totalCount: number;
-      /** The first 50, in order. */
+      /** The first 50 who are in the audio, in order. */
       users: Profile[];
     }
   | {
@@ -3592,6 +3594,8 @@ export type ClientEvent =
   | {
       type: "stage.leave";
       roomId: string;
+      /** For moderators. Defaults to the sender. */
+      targetId?: string;
     }
   | {
       type: "hand.raise";
@@ -3602,6 +3606,11 @@ export type ClientEvent =
       roomId: string;
       /** For moderators. Defaults to the sender. */
       targetId?: string;
+    }
+  | {
+      type: "hand.invite";
+      roomId: string;
+      targetId: string;
     }
   | {
       type: "media.join";

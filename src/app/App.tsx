@@ -6,6 +6,7 @@ import { Toast } from '../features/base/toast/Toast';
 import { IncomingAlert } from '../features/direct/components/IncomingAlert';
 import { EmergencyLayout } from '../features/emergency/components/EmergencyLayout';
 import { OnAirLayout } from '../features/onAir/components/OnAirLayout';
+import { StillLiveSheet } from '../features/podium/components/StillLiveSheet';
 import { RoomAudioGuard } from '../features/recordings/components/RoomAudioGuard';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { AppProviders } from './AppProviders';
@@ -23,6 +24,7 @@ export function App({ store, dependencies }: Runtime) {
           <ErrorBoundary onError={dependencies.services.crashReporter.reportError}>
             <RootNavigator />
             <MicrophonePromptSheet />
+            <StillLiveSheet />
             <Toast />
             <IncomingAlert />
             <RoomAudioGuard />

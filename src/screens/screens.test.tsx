@@ -8,6 +8,7 @@ import { FakeWebSocket } from '../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../test/fixtures';
 import { getEventAction } from '../api/serverEvents';
 import { App } from '../app/App';
+import { listeningStopped } from '../features/base/mediaSession/mediaSessionSlice';
 import { roomsLoaded } from '../features/base/rooms/roomsSlice';
 import { routeRequested } from '../navigation/navigationSlice';
 
@@ -41,11 +42,11 @@ const poll = {
 };
 const pin = { id: 'pin-1', creatorId: otherUser.id, label: 'Gate B', lat: 43.77, lng: 11.25 };
 
-function createResponses(mode) {
+function createResponses(mode, roomFields) {
   const createPage = items => ({ items, nextCursor: null });
   return {
     'GET /invites/ABCDE23456': { ...testRoom, recordingStartedAt: createdAt, usesAi: true },
-    'GET /rooms': createPage([{ ...testRoom, mode }]),
+    'GET /rooms': createPage([{ ...testRoom, mode, ...roomFields }]),
     [`GET /rooms/${roomId}/members`]: createPage(
       [testUser, otherUser].map(user => ({ ...testRoom.membership, userId: user.id, user })),
     ),
@@ -80,15 +81,17 @@ function findStringsOutsideText(node) {
   return node.type === 'Text' ? [] : (node.children ?? []).flatMap(findStringsOutsideText);
 }
 
-async function renderRoute(route, mode = 'walkie') {
+async function renderRoute(route, mode = 'walkie', roomFields = {}) {
   const webRtc = mockService({ createPeerConnection: () => new FakePeerConnection() });
-  const runtime = await createTestRuntime({ webRtc }, createResponses(mode));
+  const webView = { BundledPage: () => null };
+  const runtime = await createTestRuntime({ webRtc, webView }, createResponses(mode, roomFields));
   await advanceTime();
   runtime.store.dispatch(routeRequested(route));
   render(<App {...runtime} />);
   await advanceTime();
   emitLayoutEvents();
   await advanceTime();
+  return runtime;
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -220,5 +223,96 @@ describe('with an audible walkie room', () => {
     await advanceTime();
 
     expect(screen.getByText(/^This room is full/)).toBeOnTheScreen();
+  });
+});
+
+describe('the stage', () => {
+  const hostFields = {
+    permissions: ['view', 'speak', 'present', 'controlBroadcast'],
+    sendStates: ['live'],
+  };
+  const file = { url: '/media/document-1', name: 'Plan.pdf' };
+  const document = { id: 'document-1', file, pageCount: 12, pageIndex: 0, strokes: [] };
+
+  async function renderStage({ role = 'host', ...roomFields }) {
+    const { dependencies, store } = await renderRoute(
+      { name: 'Room', params: { roomId } },
+      'podium',
+      {
+        state: 'live',
+        membership: { ...testRoom.membership, role },
+        ...roomFields,
+      },
+    );
+    async function dispatch(action) {
+      act(() => void store.dispatch(action));
+      await advanceTime();
+    }
+    const receiveEvent = event => dispatch(getEventAction(event.type)({ roomId, ...event }));
+    const listUrls = () => dependencies.http.request.mock.calls.map(([{ url }]) => url);
+    return { dispatch, receiveEvent, listUrls };
+  }
+
+  it('does not return to the opening splash after the user stops listening', async () => {
+    const { dispatch } = await renderStage({ role: 'listener', permissions: ['view'] });
+
+    await dispatch(listeningStopped());
+
+    expect(screen.getByLabelText('Live now')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Opening screen')).toBeNull();
+  });
+
+  it('offers Go live to a host who is not in its audio', async () => {
+    const { dispatch } = await renderStage({ ...hostFields, state: 'idle' });
+
+    await dispatch(listeningStopped());
+
+    expect(screen.getByLabelText('Go live')).toBeOnTheScreen();
+  });
+
+  it('gives a guest the microphone, but no control of the document', async () => {
+    const { receiveEvent } = await renderStage({ role: 'guest', permissions: ['view', 'speak'] });
+
+    await receiveEvent({ type: 'doc.state', document });
+
+    expect(screen.getByLabelText('Unmute')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/Document options|Next page|Share your screen/)).toBeNull();
+  });
+
+  it('offers Unmute in full screen', async () => {
+    const { receiveEvent } = await renderStage(hostFields);
+    await receiveEvent({ type: 'doc.state', document });
+
+    fireEvent.press(screen.getByLabelText('Full screen'));
+    await advanceTime();
+
+    expect(screen.queryByLabelText('End')).toBeNull();
+    expect(screen.getByLabelText('Unmute')).toBeEnabled();
+  });
+
+  describe('in a large audience', () => {
+    const listenerFields = { role: 'listener', permissions: ['view'], memberCount: 101 };
+    const expectedUrls = [`/rooms/${roomId}/recordings`, `/rooms/${roomId}/events`];
+
+    it('requests the latest recording and the next event', async () => {
+      const { listUrls } = await renderStage({ ...listenerFields, state: 'idle' });
+
+      expect(listUrls()).toEqual(expect.arrayContaining(expectedUrls));
+    });
+
+    it('delays those requests when the broadcast ends', async () => {
+      const { random: getRandom } = Math;
+      // A constant would make the generated ids collide.
+      const random = jest.spyOn(Math, 'random').mockImplementation(() => 0.5 + getRandom() / 2);
+      const { listUrls, receiveEvent } = await renderStage(listenerFields);
+      random.mockRestore();
+
+      await receiveEvent({ type: 'stage.changed', state: 'ended', splash: null });
+      expect(listUrls()).not.toContain(expectedUrls[0]);
+
+      await act(() => jest.advanceTimersByTimeAsync(404));
+      await advanceTime();
+      expect(listUrls()).toEqual(expect.arrayContaining(expectedUrls));
+    });
   });
 });

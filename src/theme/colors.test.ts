@@ -1,4 +1,5 @@
 import { ACCENT_COLORS, darkColors, LIGHT_ACCENT_COLORS, lightColors, TONES } from './colors';
+import { SPLASH_MATTE_COLOR } from './podiumColors';
 import { ROOM_COLORS } from './roomColors';
 
 const MIN_CONTRAST_RATIO = 4.5;
@@ -62,3 +63,10 @@ it.each(ACCENT_COLORS)('keeps initials readable on accent %s', accent => {
 it.each(LIGHT_ACCENT_COLORS)('keeps a name in %s readable on the dark surface', accent => {
   expect(getContrastRatio(darkColors.surface, accent)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
 });
+
+it.each(['#000000', '#1B2A55', '#FFFFFF'])(
+  'shows a transparent %s logo on a splash at 3:1',
+  logoColor => {
+    expect(getContrastRatio(logoColor, SPLASH_MATTE_COLOR)).toBeGreaterThanOrEqual(3);
+  },
+);

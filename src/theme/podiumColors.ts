@@ -10,6 +10,9 @@ export const POINTER_COLORS = { dot: '#FF2233', halo: 'rgba(255, 34, 51, 0.24)' 
 
 export const PAPER_COLOR = '#FFFFFF';
 
+/** A mid tone behind a splash image, on which both a black and a white transparent logo show. */
+export const SPLASH_MATTE_COLOR = '#8892B5';
+
 /** The backdrop of the stage and its default splash screens. Text on it is `onMedia`. */
 export const ARTWORK_COLORS = {
   opening: { top: '#161B5C', bottom: '#4450CE', glow: '#FF8347' },

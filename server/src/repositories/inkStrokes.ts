@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { inkStrokes } from '../db/tables/documents.js';
@@ -28,6 +28,22 @@ export async function countPoints(db: Database, page: PageKey): Promise<number> 
     .where(isOnPage(page))
     .then(getOnlyRow);
   return total;
+}
+
+export async function hasSegment(
+  db: Database,
+  authorId: string,
+  { strokeId, offset, points }: InkSegment,
+): Promise<boolean> {
+  const strokeCount = await db.$count(
+    inkStrokes,
+    and(
+      eq(inkStrokes.id, strokeId),
+      eq(inkStrokes.authorId, authorId),
+      gte(pointCount, offset + points.length),
+    ),
+  );
+  return strokeCount > 0;
 }
 
 /** Returns false if the segment neither starts a new stroke nor continues one of `authorId`. */

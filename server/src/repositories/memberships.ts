@@ -148,7 +148,7 @@ export async function listModeratorIds(db: Database, roomId: string): Promise<st
   return rows.map(row => row.userId);
 }
 
-/** Returns the longest-standing co-host, else member or presenter, else listener. */
+/** Returns the longest-standing co-host, else member or presenter, else listener or guest. */
 export async function lockSuccessorId(
   db: Database,
   roomId: string,
@@ -159,7 +159,7 @@ export async function lockSuccessorId(
     .from(memberships)
     .where(and(eq(memberships.roomId, roomId), isActive, ne(memberships.userId, ownerId)))
     .orderBy(
-      sql`case ${memberships.role} when 'cohost' then 0 when 'listener' then 2 else 1 end`,
+      sql`case ${memberships.role} when 'cohost' then 0 when 'guest' then 2 when 'listener' then 2 else 1 end`,
       memberships.joinedAt,
       memberships.userId,
     )

@@ -32,7 +32,7 @@ const isLevelOfMembership = and(
 /** A podium's audience defaults to `mentions`, because thousands of people share its chat. */
 const effectiveLevel = sql<NotificationLevel>`coalesce(
   ${notificationLevels.level}::text,
-  case when ${rooms.mode} = 'podium' and ${memberships.role} = 'listener' then 'mentions' else 'all' end
+  case when ${rooms.mode} = 'podium' and ${memberships.role} in ('guest', 'listener') then 'mentions' else 'all' end
 )`;
 
 export function listRecipients(

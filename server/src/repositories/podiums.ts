@@ -1,7 +1,7 @@
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
-import { rooms } from '../db/tables/rooms.js';
+import { type MembershipRow, memberships, rooms } from '../db/tables/rooms.js';
 
 const isPodiumOnAir = and(eq(rooms.mode, 'podium'), eq(rooms.state, 'live'));
 
@@ -24,4 +24,19 @@ export async function markIdlePodiumsEnded(db: Database, occupiedBefore: Date): 
     .where(and(isPodiumOnAir, lt(rooms.stageOccupiedAt, occupiedBefore)))
     .returning({ id: rooms.id });
   return rows.map(row => row.id);
+}
+
+/** Returns the memberships that it changed. */
+export function restoreAudienceRoles(db: Database, roomId: string): Promise<MembershipRow[]> {
+  return db
+    .update(memberships)
+    .set({ role: sql`${memberships.audienceRole}` })
+    .where(
+      and(
+        eq(memberships.roomId, roomId),
+        eq(memberships.status, 'active'),
+        eq(memberships.role, 'guest'),
+      ),
+    )
+    .returning();
 }

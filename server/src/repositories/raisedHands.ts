@@ -2,9 +2,6 @@ import { and, eq } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { raisedHands } from '../db/tables/raisedHands.js';
-import { users } from '../db/tables/users.js';
-import type { Profile } from '../schemas/users.js';
-import { profileColumns } from './users.js';
 
 /** Without `userId`, matches every hand in the room. */
 function matchHands(roomId: string, userId?: string) {
@@ -30,12 +27,12 @@ export function countHands(db: Database, roomId: string, userId?: string): Promi
   return db.$count(raisedHands, matchHands(roomId, userId));
 }
 
-export function listHands(db: Database, roomId: string, limit: number): Promise<Profile[]> {
-  return db
-    .select(profileColumns)
+/** In the order of raising. */
+export async function listHandUserIds(db: Database, roomId: string): Promise<string[]> {
+  const rows = await db
+    .select({ userId: raisedHands.userId })
     .from(raisedHands)
-    .innerJoin(users, eq(users.id, raisedHands.userId))
     .where(matchHands(roomId))
-    .orderBy(raisedHands.sequence)
-    .limit(limit);
+    .orderBy(raisedHands.sequence);
+  return rows.map(row => row.userId);
 }

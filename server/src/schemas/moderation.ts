@@ -12,8 +12,8 @@ const moderationActionSchema = loggedActionSchema
   .exclude(['raise_emergency', 'clear_emergency'])
   .meta({ id: 'ModerationAction' });
 
-/** The host role moves only with ownership. */
-const assignableRoleSchema = roleSchema.exclude(['host']).meta({ id: 'AssignableRole' });
+/** The host role moves only with ownership, and only `hand.invite` makes a guest. */
+const assignableRoleSchema = roleSchema.exclude(['host', 'guest']).meta({ id: 'AssignableRole' });
 
 export const moderationRequestSchema = z
   .object({

@@ -10,6 +10,8 @@ const splashSchema = z
   .object({ kind: splashKindSchema, remainingMs: z.int() })
   .meta({ id: 'Splash' });
 
+const targetIdSchema = idSchema.optional().describe('For moderators. Defaults to the sender.');
+
 export const podiumClientEvents = [
   z
     .object({ type: z.literal('stage.sync'), roomId: idSchema })
@@ -18,14 +20,17 @@ export const podiumClientEvents = [
   z.object({ type: z.literal('stage.end'), roomId: idSchema }),
   z.object({ type: z.literal('stage.skipSplash'), roomId: idSchema }),
   z
-    .object({ type: z.literal('stage.leave'), roomId: idSchema })
-    .describe('A presenter becomes a listener.'),
+    .object({ type: z.literal('stage.leave'), roomId: idSchema, targetId: targetIdSchema })
+    .describe('A presenter or a guest returns to the audience.'),
   z.object({ type: z.literal('hand.raise'), roomId: idSchema }),
   z.object({
     type: z.literal('hand.lower'),
     roomId: idSchema,
-    targetId: idSchema.optional().describe('For moderators. Defaults to the sender.'),
+    targetId: targetIdSchema,
   }),
+  z
+    .object({ type: z.literal('hand.invite'), roomId: idSchema, targetId: idSchema })
+    .describe('Makes the target a guest, who may speak until the broadcast ends.'),
 ] as const;
 
 export const podiumServerEvents = [
@@ -46,7 +51,7 @@ export const podiumServerEvents = [
       type: z.literal('hand.queue'),
       roomId: idSchema,
       totalCount: z.int(),
-      users: z.array(profileSchema).describe('The first 50, in order.'),
+      users: z.array(profileSchema).describe('The first 50 who are in the audio, in order.'),
     })
     .describe('Sent to moderators and to the listed users. Coalesced per room.'),
 ] as const;

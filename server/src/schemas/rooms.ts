@@ -50,7 +50,7 @@ export const roomSchema = z
     maxMembers: z.int(),
     memberCount: z.int().describe('Active memberships, podium listeners included.'),
     state: roomStateSchema,
-    listenerCount: z.int().describe("People in the room's audio."),
+    listenerCount: z.int().describe("People in the room's audio, without a podium's stage."),
     splashStartUrl: z.string().nullable(),
     splashEndUrl: z.string().nullable(),
     splashMusicUrl: z.string().nullable(),

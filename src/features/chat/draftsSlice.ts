@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Profile } from '../../api/generated';
 import type { QueuedFile } from '../base/files/toStoredFile';
@@ -6,7 +6,7 @@ import { roomsRemoved } from '../base/rooms/roomsSlice';
 import type { RoomAction } from './chatSlice';
 import { omitFile } from './lib/attachments';
 import { describeFileError } from './lib/draftValidation';
-import { fileRejected, messageQueued } from './outboxSlice';
+import { fileRejected } from './outboxSlice';
 
 export interface Draft {
   text: string;
@@ -44,12 +44,12 @@ export const draftsSlice = createSlice({
     draftChanged(state, { payload: { roomId, ...changes } }: RoomAction<Partial<Draft>>) {
       state.byRoomId[roomId] = { ...getDraft(state, roomId), ...changes };
     },
+    draftSent(state, { payload: roomId }: PayloadAction<string>) {
+      delete state.byRoomId[roomId];
+    },
   },
   extraReducers: builder => {
     builder
-      .addCase(messageQueued, (state, { payload }) => {
-        delete state.byRoomId[payload.roomId];
-      })
       .addCase(fileRejected, (state, { payload: { message, file, errorCode } }) => {
         const draft = getDraft(state, message.roomId);
         state.byRoomId[message.roomId] = {
@@ -74,5 +74,5 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { draftChanged } = draftsSlice.actions;
+export const { draftChanged, draftSent } = draftsSlice.actions;
 export const { selectDraft, selectIsDraftEmpty } = draftsSlice.selectors;

@@ -8,13 +8,13 @@ import { sendEncrypted } from '../base/encryption/sendingThunks';
 import { isEncryptedFile, toFileDescriptor } from '../base/files/encryptedFiles';
 import { selectIsRoomEncrypted } from '../base/rooms/roomsSlice';
 import { reactionSaved } from './chatSlice';
-import { draftChanged, selectDraft } from './draftsSlice';
+import { draftChanged, draftSent, selectDraft } from './draftsSlice';
 import { omitPosters } from './lib/attachments';
 import { validateFile, validateFileCount } from './lib/draftValidation';
 import type { DecryptedMessage, MessagePlaintext } from './lib/encryptedMessages';
 import { importPickedFile } from './lib/importPickedFile';
 import { resolveMentions } from './lib/mentions';
-import { messageQueued } from './outboxSlice';
+import { messageQueued, type OutgoingMessage } from './outboxSlice';
 
 /** Copies the acceptable files into the draft, and explains the others. */
 export function addDraftFiles(
@@ -40,29 +40,44 @@ export function addDraftFiles(
   };
 }
 
-/** Moves the room's draft to the outbox. A second tap finds the draft empty. */
-export function sendDraft(roomId: string, members: Profile[]): AppThunk {
+function queueMessage(
+  content: Pick<OutgoingMessage, 'roomId' | 'body' | 'files' | 'replyToId' | 'mentionedUsers'>,
+): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
-    const { text, files, replyToId, mentionedUsers } = selectDraft(state, roomId);
-    const body = text.trim();
-    if (body === '' && files.length === 0) {
-      return;
-    }
     dispatch(
       messageQueued({
-        roomId,
+        ...content,
         clientMessageId: nanoid(),
         authorId: state.account.user?.id ?? null,
-        body,
-        files,
-        replyToId,
-        mentionedUsers: resolveMentions(body, mentionedUsers, members),
         createdAt: new Date(getServerTimeMs(state)).toISOString(),
         uploads: [],
         errorCode: null,
       }),
     );
+  };
+}
+
+/** Moves the room's draft to the outbox. A second tap finds the draft empty. */
+export function sendDraft(roomId: string, members: Profile[]): AppThunk {
+  return (dispatch, getState) => {
+    const draft = selectDraft(getState(), roomId);
+    const { files, replyToId } = draft;
+    const body = draft.text.trim();
+    if (body === '' && files.length === 0) {
+      return;
+    }
+    const mentionedUsers = resolveMentions(body, draft.mentionedUsers, members);
+    dispatch(queueMessage({ roomId, body, files, replyToId, mentionedUsers }));
+    dispatch(draftSent(roomId));
+  };
+}
+
+/** Sends a copy of `file`, and leaves the room's draft unchanged. */
+export function sendFile(roomId: string, file: PickedFile, body: string): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { services }) => {
+    const files = await importPickedFile(services, file);
+    dispatch(queueMessage({ roomId, body, files, replyToId: null, mentionedUsers: [] }));
   };
 }
 

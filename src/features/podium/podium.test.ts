@@ -10,8 +10,10 @@ import {
 } from '../base/mediaSession/mediaSessionSlice';
 import { roomsLoaded } from '../base/rooms/roomsSlice';
 import { videoRequested } from '../call/callSlice';
+import { draftChanged, selectDraft } from '../chat/draftsSlice';
+import { selectShownDocument } from './documents/documentSelectors';
 import { selectDocument } from './documents/documentSlice';
-import { drawSegment } from './documents/inkThunks';
+import { drawSegment, postDocumentToChat, turnPage } from './documents/documentThunks';
 import { recordOnStartSwitched } from './podiumSlice';
 import { startPodium } from './podiumThunks';
 
@@ -23,7 +25,7 @@ const documentEvent = {
   document: {
     id: page.documentId,
     file: { url: '/media/document-1', name: 'Plan.pdf' },
-    pageCount: 2,
+    pageCount: 12,
     pageIndex: 0,
     strokes: [],
   },
@@ -107,6 +109,99 @@ describe('documents', () => {
     await receiveEvent({ type: 'doc.ink', ...page, authorId: testUser.id, segment });
 
     expect(selectDocument(store.getState()).strokes).toMatchObject([{ points: segment.points }]);
+  });
+
+  describe('ink drawn as an outage starts', () => {
+    async function drawAndReconnect() {
+      const podium = await enterPodium();
+      await podium.receiveEvent(readyEvent);
+      await podium.receiveEvent(documentEvent);
+      void podium.store.dispatch(drawSegment(page, testUser.id, segment));
+      FakeWebSocket.getLatest().onclose();
+      await jest.advanceTimersByTimeAsync(2000);
+      await podium.receiveEvent(readyEvent);
+      return podium;
+    }
+
+    it('is sent again', async () => {
+      await drawAndReconnect();
+
+      expect(listSentEvents('doc.ink')).toMatchObject([{ segment }]);
+    });
+
+    it('stays on a page that arrives without it', async () => {
+      const { receiveEvent, store } = await drawAndReconnect();
+
+      await receiveEvent(documentEvent);
+
+      expect(selectDocument(store.getState()).strokes).toMatchObject([{ points: segment.points }]);
+    });
+  });
+
+  describe('a page turn', () => {
+    async function turnPages(turnCount) {
+      const podium = await enterPodium();
+      const getPageIndex = () => selectShownDocument(podium.store.getState()).pageIndex;
+      await podium.receiveEvent(readyEvent);
+      await podium.receiveEvent(documentEvent);
+      for (let index = 0; index < turnCount; index++) {
+        void podium.store.dispatch(turnPage({ ...page, pageIndex: getPageIndex() + 1 }));
+      }
+      return { ...podium, getPageIndex, requests: listSentEvents('doc.page') };
+    }
+
+    it('starts from the previous one before that is answered', async () => {
+      const { requests } = await turnPages(4);
+
+      expect(requests.map(({ pageIndex }) => pageIndex)).toEqual([1, 2, 3, 4]);
+    });
+
+    it('is not reverted by the answer to an earlier one', async () => {
+      const { getPageIndex, receiveEvent, requests } = await turnPages(4);
+
+      await receiveEvent({
+        ...documentEvent,
+        document: { ...documentEvent.document, pageIndex: 1 },
+      });
+      await receiveEvent({ type: 'ack', requestId: requests[0].requestId });
+
+      expect(getPageIndex()).toBe(4);
+    });
+
+    it('is reverted if the server refuses it', async () => {
+      const { getPageIndex, receiveEvent, requests } = await turnPages(1);
+
+      await receiveEvent({
+        type: 'error',
+        requestId: requests[0].requestId,
+        error: { code: 'forbidden' },
+      });
+
+      expect(getPageIndex()).toBe(0);
+    });
+  });
+
+  describe('posting in the chat', () => {
+    const file = { uri: 'file:///plan', name: 'Plan.pdf', mime: 'application/pdf', sizeBytes: 10 };
+
+    it('queues a message with the file', async () => {
+      const { store } = await enterPodium();
+
+      await store.dispatch(postDocumentToChat(roomId, file));
+
+      expect(store.getState().outbox.messages).toMatchObject([
+        { roomId, files: [{ name: 'Plan.pdf' }] },
+      ]);
+    });
+
+    it("keeps the user's draft", async () => {
+      const { store } = await enterPodium();
+      store.dispatch(draftChanged({ roomId, text: 'Thanks' }));
+
+      await store.dispatch(postDocumentToChat(roomId, file));
+
+      expect(selectDraft(store.getState(), roomId).text).toBe('Thanks');
+    });
   });
 
   it('ignores ink for another page', async () => {
@@ -195,6 +290,42 @@ describe('a host', () => {
     await jest.advanceTimersByTimeAsync(0);
 
     expect(countRequests(`/rooms/${roomId}/recordings`)).toBe(expectedCount);
+  });
+
+  it('joins the audio unmuted by going live from outside it', async () => {
+    const { realtime, store } = await enterPodium({ sendStates: ['live'] });
+    jest.spyOn(realtime, 'request').mockResolvedValue();
+    store.dispatch(listeningStopped());
+
+    await store.dispatch(startPodium(roomId));
+
+    expect(store.getState().podium.roomId).toBe(roomId);
+    expect(store.getState().call.isMicrophoneOn).toBe(true);
+  });
+
+  it.each([
+    ['stopping listening', listeningStopped()],
+    ["entering another room's audio", listeningStarted('room-2')],
+  ])('is offered to end after %s', async (_title, action) => {
+    const { store } = await enterPodium({ permissions: ['view', 'controlBroadcast'] });
+
+    store.dispatch(action);
+
+    expect(store.getState().podium.unattendedRoomId).toBe(roomId);
+  });
+
+  it('is not offered to end while a co-host stays on stage', async () => {
+    const { receiveEvent, store } = await enterPodium({
+      permissions: ['view', 'controlBroadcast'],
+    });
+    await receiveEvent({
+      type: 'call.participants',
+      participants: [{ id: 'user-2', role: 'cohost' }],
+    });
+
+    store.dispatch(listeningStopped());
+
+    expect(store.getState().podium.unattendedRoomId).toBeNull();
   });
 
   it('is told of the first raised hand', async () => {

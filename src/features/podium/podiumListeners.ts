@@ -2,9 +2,11 @@ import { getEventAction } from '../../api/serverEvents';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
 import { selectIsOnline } from '../base/connection/connectionSlice';
 import { listeningStopped, selectWalkieRoomIds } from '../base/mediaSession/mediaSessionSlice';
+import { isOnStage } from '../base/rooms/isOnStage';
 import { toastShown } from '../base/toast/toastSlice';
+import { selectParticipants } from '../call/callSelectors';
 import { addDocumentListeners } from './documents/documentListeners';
-import { selectPodiumRoom, podiumRoomChanged } from './podiumSlice';
+import { selectPodiumRoom, podiumRoomChanged, unattendedRoomChanged } from './podiumSlice';
 import { addSplashListeners } from './splash/splashListeners';
 
 /** Changes whenever the stage has to be fetched again. A new moderator needs the raised hands. */
@@ -15,8 +17,19 @@ function selectSyncKey(state: RootState): string | undefined {
 
 const hasRoomChanged = matchChange(state => selectPodiumRoom(state)?.id);
 
-function selectCanPresent(state: RootState): boolean | undefined {
-  return selectPodiumRoom(state)?.permissions.includes('present');
+function selectIsOnStage(state: RootState): boolean | undefined {
+  const room = selectPodiumRoom(state);
+  return room && isOnStage(room);
+}
+
+/** The id of the audible broadcast, while it is live and the user is its only host on stage. */
+function selectSolelyHostedRoomId(state: RootState): string | undefined {
+  const room = selectPodiumRoom(state);
+  const hasOtherHost = selectParticipants(state).some(
+    ({ id, role }) => id !== room?.membership.userId && (role === 'host' || role === 'cohost'),
+  );
+  const isHosting = room?.state === 'live' && room.permissions.includes('controlBroadcast');
+  return isHosting && !hasOtherHost ? room.id : undefined;
 }
 
 export function addPodiumListeners(startListening: StartListening): void {
@@ -27,11 +40,15 @@ export function addPodiumListeners(startListening: StartListening): void {
         dispatch,
         extra: { realtime },
       } = listenerApi;
+      const unattendedRoomId = selectSolelyHostedRoomId(listenerApi.getOriginalState());
       const { roomId: previousRoomId, isHandRaised } = listenerApi.getState().podium;
       if (previousRoomId && isHandRaised) {
         realtime.send({ type: 'hand.lower', roomId: previousRoomId });
       }
       dispatch(podiumRoomChanged(selectPodiumRoom(listenerApi.getState())?.id ?? null));
+      if (unattendedRoomId) {
+        dispatch(unattendedRoomChanged(unattendedRoomId));
+      }
     },
   });
 
@@ -53,17 +70,17 @@ export function addPodiumListeners(startListening: StartListening): void {
   });
 
   startListening({
-    predicate: (...args) => matchChange(selectCanPresent)(...args) && !hasRoomChanged(...args),
+    predicate: (...args) => matchChange(selectIsOnStage)(...args) && !hasRoomChanged(...args),
     effect(_action, listenerApi) {
       const { dispatch } = listenerApi;
-      const message = selectCanPresent(listenerApi.getState())
+      const message = selectIsOnStage(listenerApi.getState())
         ? 'You’re on stage. Unmute when you’re ready.'
         : 'You’re back in the audience.';
       dispatch(toastShown(message));
     },
   });
 
-  // The queue is out of view in full screen, on other tabs and below a document on a small phone.
+  // The queue is out of view in full screen and on other tabs.
   startListening({
     predicate: matchChange(state => state.podium.handCount > 0),
     effect(_action, { dispatch, getState }) {

@@ -15,6 +15,8 @@ interface PodiumState {
   handUsers: Profile[];
   /** Going live from this phone also starts a recording. */
   recordsOnStart: boolean;
+  /** A live broadcast whose audio the user left as its only host. */
+  unattendedRoomId: string | null;
 }
 
 const initialState: PodiumState = {
@@ -24,6 +26,7 @@ const initialState: PodiumState = {
   handCount: 0,
   handUsers: [],
   recordsOnStart: false,
+  unattendedRoomId: null,
 };
 
 /** The audible room became the podium with this id, or is no longer a podium. */
@@ -35,6 +38,9 @@ export const podiumSlice = createSlice({
   reducers: {
     recordOnStartSwitched(state, action: PayloadAction<boolean>) {
       state.recordsOnStart = action.payload;
+    },
+    unattendedRoomChanged(state, action: PayloadAction<string | null>) {
+      state.unattendedRoomId = action.payload;
     },
   },
   extraReducers: builder => {
@@ -63,7 +69,7 @@ export const podiumSlice = createSlice({
   },
 });
 
-export const { recordOnStartSwitched } = podiumSlice.actions;
+export const { recordOnStartSwitched, unattendedRoomChanged } = podiumSlice.actions;
 
 /** The audible room, if it is a podium. The podium, document and splash slices describe this room. */
 export function selectPodiumRoom(state: RootState): Room | undefined {

@@ -1,14 +1,16 @@
 import { api } from '../../api/generated';
 import type { AppThunk } from '../../app/redux';
+import { listeningStarted, selectAudibleRoomId } from '../base/mediaSession/mediaSessionSlice';
 import { microphoneSwitched } from '../call/callSlice';
-import { selectPodiumRoom } from './podiumSlice';
 
-/** Goes live and unmutes, unless the user has moved to another room's audio meanwhile. */
+/** Goes live, joins the audio and unmutes, unless the user has chosen other audio meanwhile. */
 export function startPodium(roomId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState, { realtime }) => {
-    const { recordsOnStart } = getState().podium;
+    const initialRoomId = selectAudibleRoomId(getState());
+    const recordsOnStart = initialRoomId === roomId && getState().podium.recordsOnStart;
     await realtime.request({ type: 'stage.start', roomId });
-    if (selectPodiumRoom(getState())?.id === roomId) {
+    if (selectAudibleRoomId(getState()) === initialRoomId) {
+      dispatch(listeningStarted(roomId));
       dispatch(microphoneSwitched(true));
     }
     if (recordsOnStart) {

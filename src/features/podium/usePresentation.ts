@@ -2,14 +2,14 @@ import { useAppSelector } from '../../app/redux';
 import { useRoom } from '../base/rooms/RoomContext';
 import { selectScreenSharer } from '../call/callSelectors';
 import { useVideoSubscriptions } from '../call/useVideoSubscriptions';
-import { selectDocument } from './documents/documentSlice';
+import { selectShownDocument } from './documents/documentSelectors';
 
 /** Returns what the stage shows, and subscribes to it if it is a screen. Call it once per screen. */
 export function usePresentation() {
   const { state: roomState, permissions, membership } = useRoom();
   const isSplashPlaying = useAppSelector(state => state.splash.podium !== null);
   const sharer = useAppSelector(selectScreenSharer);
-  const presentedDocument = useAppSelector(selectDocument);
+  const presentedDocument = useAppSelector(selectShownDocument);
   const isLive = roomState === 'live';
   useVideoSubscriptions(
     sharer && sharer.id !== membership.userId

@@ -2,9 +2,9 @@ import { AccessibilityInfo, Vibration } from 'react-native';
 
 import announcementSound from '../../../assets/sounds/recording.wav';
 import { api } from '../../api/generated';
-import { listenToEvent } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
 import { selectAudibleRoom, selectIsMediaConnected } from '../base/mediaSession/mediaSessionSlice';
+import { refetchOnEvent } from '../base/rooms/audiencePacing';
 import { toastShown } from '../base/toast/toastSlice';
 import { selectCallRoom } from '../call/callSelectors';
 
@@ -29,7 +29,7 @@ function selectCallRecordingStart(state: RootState): string | null {
 }
 
 export function addRecordingListeners(startListening: StartListening): void {
-  listenToEvent(startListening, 'recording.changed', (_event, { dispatch }) => {
+  refetchOnEvent(startListening, 'recording.changed', (_roomId, { dispatch }) => {
     dispatch(api.util.invalidateTags(['Recordings']));
   });
 

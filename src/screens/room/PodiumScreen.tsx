@@ -1,6 +1,8 @@
 import Headphones from 'lucide-react-native/icons/headphones';
+import Presentation from 'lucide-react-native/icons/presentation';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '../../api/errorMessages';
 import { useAppDispatch, useAppSelector } from '../../app/redux';
@@ -14,10 +16,13 @@ import {
   selectAudibleRoom,
   selectAudibleRoomId,
 } from '../../features/base/mediaSession/mediaSessionSlice';
+import { isOnStage } from '../../features/base/rooms/isOnStage';
 import { useRoom } from '../../features/base/rooms/RoomContext';
 import { OpenPollCard } from '../../features/engage/polls/components/OpenPollCard';
+import { GoLiveButton } from '../../features/podium/components/GoLiveButton';
 import { PodiumSplash } from '../../features/podium/components/PodiumSplash';
 import { TalkBar } from '../../features/walkie/components/TalkBar';
+import { spacing } from '../../theme/layout';
 import { OffAirCard } from './components/OffAirCard';
 import { PodiumBody } from './components/PodiumBody';
 import { PodiumHeader } from './components/PodiumHeader';
@@ -28,18 +33,28 @@ function ListenPrompt() {
   const room = useRoom();
   const audibleRoom = useAppSelector(selectAudibleRoom);
   const denial = useAppSelector(state => state.mediaSession.denial);
+  const canGoLive = room.state !== 'live' && room.permissions.includes('controlBroadcast');
+  const joinLabel = isOnStage(room) ? 'Join the stage' : 'Listen here';
+  const joinText = isOnStage(room) ? 'Joining the stage' : 'Listening here';
 
   return (
     <ScrollBody
       footer={
-        <Button
-          label="Listen here"
-          icon={Headphones}
-          onPress={() => dispatch(listeningStarted(room.id))}
-        />
+        <View style={styles.buttons}>
+          <Button
+            label={canGoLive ? 'Prepare' : joinLabel}
+            icon={isOnStage(room) ? Presentation : Headphones}
+            variant={canGoLive ? 'secondary' : 'primary'}
+            style={styles.button}
+            onPress={() => dispatch(listeningStarted(room.id))}
+          />
+          {canGoLive && <GoLiveButton style={styles.button} />}
+        </View>
       }
     >
-      <PodiumSplash />
+      <View style={styles.splash}>
+        <PodiumSplash />
+      </View>
       {room.state !== 'live' && <OffAirCard />}
       <OpenPollCard />
       {audibleRoom && (
@@ -47,8 +62,8 @@ function ListenPrompt() {
           icon={Headphones}
           message={
             audibleRoom.mode === 'walkie'
-              ? 'Listening here pauses your radio until the broadcast ends.'
-              : `You’re in ${audibleRoom.name}. Listening here leaves that room’s audio.`
+              ? `${joinText} pauses your radio until the broadcast ends.`
+              : `You’re in ${audibleRoom.name}. ${joinText} leaves that room’s audio.`
           }
         />
       )}
@@ -76,3 +91,9 @@ export function PodiumScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  splash: { flexGrow: 1, minHeight: 150 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

@@ -40,7 +40,14 @@ export const roomIcon = pgEnum('room_icon', [
   'mountain',
   'house',
 ]);
-export const role = pgEnum('member_role', ['host', 'cohost', 'presenter', 'member', 'listener']);
+export const role = pgEnum('member_role', [
+  'host',
+  'cohost',
+  'presenter',
+  'guest',
+  'member',
+  'listener',
+]);
 export const membershipStatus = pgEnum('membership_status', [
   'waiting',
   'active',
@@ -129,6 +136,8 @@ export const memberships = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     role: role().notNull(),
+    /** The role that a guest returns to. Meaningless with any other `role`. */
+    audienceRole: role().notNull().default('listener'),
     status: membershipStatus().notNull(),
     mutedByHost: boolean().notNull().default(false),
     locationMode: locationMode().notNull().default('off'),

@@ -7,8 +7,9 @@ import {
   setDocumentPage,
 } from '../../services/live/podium/documents.js';
 import { lowerHand, raiseHand } from '../../services/live/podium/hands.js';
-import { leaveStage, setPodiumState, syncPodium } from '../../services/live/podium/podiumState.js';
+import { setPodiumState, syncPodium } from '../../services/live/podium/podiumState.js';
 import { skipSplash } from '../../services/live/podium/splashes.js';
+import { inviteGuest, leaveStage } from '../../services/live/podium/stageRoles.js';
 import type { EventHandlers } from './types.js';
 
 export const podiumHandlers: EventHandlers<'stage' | 'hand' | 'doc', LiveContext> = {
@@ -16,10 +17,11 @@ export const podiumHandlers: EventHandlers<'stage' | 'hand' | 'doc', LiveContext
   'stage.start': (context, userId, { roomId }) => setPodiumState(context, userId, roomId, 'live'),
   'stage.end': (context, userId, { roomId }) => setPodiumState(context, userId, roomId, 'ended'),
   'stage.skipSplash': (context, userId, { roomId }) => skipSplash(context, userId, roomId),
-  'stage.leave': (context, userId, { roomId }) => leaveStage(context, userId, roomId),
+  'stage.leave': leaveStage,
 
   'hand.raise': raiseHand,
   'hand.lower': lowerHand,
+  'hand.invite': inviteGuest,
 
   'doc.sync': syncDocument,
   'doc.open': openDocument,

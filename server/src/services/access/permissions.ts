@@ -12,8 +12,10 @@ const isOwner: PermissionRule = access =>
   !isDirect(access) && access.room.ownerId === access.membership.userId;
 const isModerator: PermissionRule = ({ membership }) =>
   membership.role === 'host' || membership.role === 'cohost';
-const isOnStage: PermissionRule = access =>
+const hasPresentingRole: PermissionRule = access =>
   isModerator(access) || access.membership.role === 'presenter';
+const isGuest: PermissionRule = ({ membership }) => membership.role === 'guest';
+export const isOnStage: PermissionRule = access => hasPresentingRole(access) || isGuest(access);
 const isListener: PermissionRule = ({ membership }) => membership.role === 'listener';
 const isPodium: PermissionRule = ({ room }) => room.mode === 'podium';
 const hasSpeakingRole: PermissionRule = access =>
@@ -30,7 +32,7 @@ export function hasMapAccess(
   mode: RoomAccess['room']['mode'],
   role: RoomAccess['membership']['role'],
 ): boolean {
-  return mode !== 'podium' || role !== 'listener';
+  return mode !== 'podium' || (role !== 'listener' && role !== 'guest');
 }
 
 export function hasReplay({ mode, encrypted, replayMinutes }: RoomAccess['room']): boolean {
@@ -43,16 +45,16 @@ const RULES: Record<Permission, PermissionRule> = {
   editRoom: isModerator,
   deleteRoom: isOwner,
   transferOwnership: isOwner,
-  invite: access => !isListener(access) && !isDirect(access),
+  invite: access => !isListener(access) && !isGuest(access) && !isDirect(access),
   manageInvites: isModerator,
   moderate: isModerator,
   speak: canSpeak,
   replay: ({ room }) => hasReplay(room),
   chat: isMember,
   pinMessage: access => !isPodium(access) || isModerator(access),
-  present: access => isPodium(access) && isOnStage(access),
+  present: access => isPodium(access) && hasPresentingRole(access),
   controlBroadcast: access => isPodium(access) && isModerator(access),
-  createEngagement: access => (isPodium(access) ? isOnStage(access) : !isDirect(access)),
+  createEngagement: access => (isPodium(access) ? hasPresentingRole(access) : !isDirect(access)),
   useMap: ({ room, membership }) => hasMapAccess(room.mode, membership.role),
   record: access => isModerator(access) && !access.room.encrypted,
   alert: isDirect,

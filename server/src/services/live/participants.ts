@@ -18,6 +18,7 @@ import {
 import { admitToConference } from './conference/admission.js';
 import { endIdleSession } from './idleSessions.js';
 import { shedScreenViewer } from './podium/screenViewers.js';
+import { refreshHandQueue } from './podium/hands.js';
 import { claimMediaRoom } from './userRooms.js';
 import { endTurnOfPeer, endTurnOfUser } from './walkie/endTurn.js';
 import { addFloorMember, reloadAccess } from './walkie/floorMembers.js';
@@ -32,6 +33,7 @@ export async function disconnectPeer(
   if (liveRoom?.peers.delete(userId)) {
     context.relay.disconnectPeer({ roomId, userId });
     if (liveRoom.mode === 'podium') {
+      refreshHandQueue(context, roomId);
       liveRoom.screenViewerIds.delete(userId);
     }
     if (liveRoom.mode !== 'walkie') {
@@ -154,6 +156,7 @@ export function markPeerConnected(context: LiveContext, roomId: string, userId: 
     publishCallJoin(context, liveRoom, userId);
   }
   if (liveRoom.mode === 'podium') {
+    refreshHandQueue(context, roomId);
     shedScreenViewer(context);
   }
 }

@@ -105,7 +105,7 @@ export async function updateRoom(
           ? await membershipRepository.replaceRoles(
               transaction,
               roomId,
-              ['presenter', 'listener'],
+              ['presenter', 'guest', 'listener'],
               'member',
             )
           : [],

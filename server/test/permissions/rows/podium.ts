@@ -13,6 +13,23 @@ export const rows: PermissionRow[] = [
   { name: 'stage.end', room, allowed: MODERATORS },
   { name: 'stage.skipSplash', room, allowed: MODERATORS },
   { name: 'stage.leave', room, allowed: ['presenter'] },
+  {
+    name: 'stage.leave',
+    variant: 'of another member',
+    room,
+    allowed: MODERATORS,
+    async prepare({ host, otherMember, roomId }) {
+      await host.moderateMember(roomId, 'role', otherMember, 'presenter');
+      return { targetId: otherMember.id };
+    },
+  },
+  {
+    name: 'hand.invite',
+    room,
+    allowed: MODERATORS,
+    allowedCode: 'not_live',
+    input: { targetId: randomUUID() },
+  },
   { name: 'hand.raise', room, allowed: ['member', 'listener'], allowedCode: 'not_live' },
   { name: 'hand.lower', room, allowed: ALL_ROLES },
   {

@@ -9,6 +9,7 @@ import { updateMembership } from '../../../src/repositories/memberships.js';
 import { deleteHands, insertHand } from '../../../src/repositories/raisedHands.js';
 import { deleteRecording, findActiveRecording } from '../../../src/repositories/recordings.js';
 import { updateRoom } from '../../../src/repositories/rooms.js';
+import { joinMedia as connectPeer } from '../../../src/services/live/participants.js';
 import { requestTurn } from '../../../src/services/live/walkie/turns.js';
 import { createOfferSdp } from '../../createOfferSdp.js';
 import { startRecording } from '../../recordings.js';
@@ -102,6 +103,20 @@ async function raiseHand({ server, roomId, actor }: CaseFixture) {
   await insertHand(server.db, roomId, actor.id);
 }
 
+async function raiseHandOfListener(fixture: CaseFixture) {
+  const { server, roomId, otherMember } = fixture;
+  await startPodium(fixture);
+  await updateMembership(server.db, roomId, otherMember.id, { role: 'listener' });
+  await connectPeer(server.context, otherMember.id, { type: 'media.join', roomId, ...AUDIO_OFFER });
+  await insertHand(server.db, roomId, otherMember.id);
+  return { targetId: otherMember.id };
+}
+
+async function assignGuestRole({ server, roomId, otherMember }: CaseFixture) {
+  await updateMembership(server.db, roomId, otherMember.id, { role: 'guest' });
+  return { targetId: otherMember.id };
+}
+
 /** Deletes the row instead of stopping, because a stop starts a process that mixes the audio. */
 async function discardRecording({ server, roomId }: CaseFixture) {
   const recording = await findActiveRecording(server.db, roomId);
@@ -148,6 +163,8 @@ export const liveCases: RequestCase[] = [
   { name: 'stage.end', prepare: startPodium },
   { name: 'hand.raise', actorName: 'listener', prepare: startPodium },
   { name: 'hand.lower', actorName: 'listener', prepare: raiseHand },
+  { name: 'hand.invite', prepare: raiseHandOfListener },
+  { name: 'stage.leave', prepare: assignGuestRole },
   { name: 'startRecording', prepare: discardRecording },
   { name: 'stopRecording', prepare: beginRecording },
 ];

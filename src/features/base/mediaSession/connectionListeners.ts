@@ -4,6 +4,7 @@ import type { Room } from '../../../api/generated';
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
 import { selectIsOnline } from '../connection/connectionSlice';
+import { isOnStage } from '../rooms/isOnStage';
 import { maintainConnection, runConnection } from './connectionLoop';
 import { requestMicrophonePermission } from './devicePermissions';
 import {
@@ -44,8 +45,8 @@ function getConnectionKey(room: Room): string {
   return `${room.id}:${room.mode}:${getTrackLayout(room).canSend}`;
 }
 
-function isListenerOnly({ mode, permissions }: Room): boolean {
-  return !permissions.includes(mode === 'podium' ? 'present' : 'speak');
+function isListenerOnly(room: Room): boolean {
+  return room.mode === 'podium' ? !isOnStage(room) : !room.permissions.includes('speak');
 }
 
 /** On iOS, WebRTC's audio unit enables its input even if the connection only receives. */

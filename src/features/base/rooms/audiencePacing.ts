@@ -13,18 +13,23 @@ export function selectLargeAudienceSize(state: RootState, roomId: string): numbe
   return isListener && room.memberCount > MAX_SMALL_ROOM_MEMBER_COUNT ? room.memberCount : 0;
 }
 
+/** Returns the period over which the user's audience spreads a request. It is 0 in a small room. */
+export function selectRequestSpreadMs(state: RootState, roomId: string): number {
+  return selectLargeAudienceSize(state, roomId) * SPREAD_MS_PER_MEMBER;
+}
+
 /** Waits a random time in a large audience, whose phones all react to the same event. */
 export async function waitForRequestSlot(listenerApi: ListenerApi, roomId: string): Promise<void> {
-  const audienceSize = selectLargeAudienceSize(listenerApi.getState(), roomId);
-  if (audienceSize > 0) {
-    await listenerApi.delay(Math.random() * audienceSize * SPREAD_MS_PER_MEMBER);
+  const spreadMs = selectRequestSpreadMs(listenerApi.getState(), roomId);
+  if (spreadMs > 0) {
+    await listenerApi.delay(Math.random() * spreadMs);
   }
 }
 
 /** Runs `refetch` after `waitForRequestSlot`. Events that arrive during the wait share that run. */
 export function refetchOnEvent(
   startListening: StartListening,
-  type: 'room.updated' | 'leaderboard.changed' | 'schedule.changed',
+  type: 'room.updated' | 'leaderboard.changed' | 'schedule.changed' | 'recording.changed',
   refetch: (roomId: string, listenerApi: ListenerApi) => unknown,
 ): void {
   const waitingRoomIds = new Set<string>();

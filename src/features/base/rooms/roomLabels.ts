@@ -17,6 +17,7 @@ export const ROLE_LABELS: Record<Role, string> = {
   host: 'Host',
   cohost: 'Co-host',
   presenter: 'Presenter',
+  guest: 'Guest',
   member: 'Member',
   listener: 'Listener',
 };

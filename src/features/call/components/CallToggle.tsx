@@ -36,26 +36,28 @@ interface Props {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
   disabled?: boolean;
+  size?: number;
 }
 
 /** A round switch that is filled while its source is on. */
-export function CallToggle({ source, isOn, onChange, disabled }: Props) {
+export function CallToggle({ source, isOn, onChange, disabled, size = CALL_BUTTON_SIZE }: Props) {
   return (
     <IconButton
       {...APPEARANCES[source][isOn ? 'on' : 'off']}
       variant={isOn ? 'inverse' : 'secondary'}
-      size={CALL_BUTTON_SIZE}
+      size={size}
       disabled={disabled}
       onPress={() => onChange(!isOn)}
     />
   );
 }
 
-export function MicrophoneToggle() {
+export function MicrophoneToggle({ size }: Pick<Props, 'size'>) {
   const dispatch = useAppDispatch();
   return (
     <CallToggle
       source="microphone"
+      size={size}
       isOn={useAppSelector(selectIsMicrophoneOn)}
       disabled={!useAppSelector(selectCanSend)}
       onChange={isOn => dispatch(microphoneSwitched(isOn))}
@@ -63,11 +65,12 @@ export function MicrophoneToggle() {
   );
 }
 
-export function ScreenShareToggle() {
+export function ScreenShareToggle({ size }: Pick<Props, 'size'>) {
   const dispatch = useAppDispatch();
   return (
     <CallToggle
       source="screen"
+      size={size}
       isOn={useAppSelector(selectIsSharingScreen)}
       disabled={!useAppSelector(selectCanSend)}
       onChange={isOn => void (isOn ? dispatch(startScreenShare()) : dispatch(screenShareStopped()))}

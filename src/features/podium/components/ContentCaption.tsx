@@ -1,18 +1,12 @@
-import Maximize from 'lucide-react-native/icons/maximize-2';
 import { View } from 'react-native';
 
-import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
-import { useMainNavigation } from '../../../navigation/types';
 import { makeStyles } from '../../../theme/theme';
-import { useRoom } from '../../base/rooms/RoomContext';
+import { FullScreenButton } from './FullScreenButton';
 
 /** Names what is on the stage, and opens it in full screen. A long `title` leaves `detail` visible. */
 export function ContentCaption({ title, detail }: { title: string; detail: string }) {
   const styles = useStyles();
-  const navigation = useMainNavigation();
-  const { id: roomId } = useRoom();
-
   return (
     <View style={styles.row}>
       <Text
@@ -33,12 +27,7 @@ export function ContentCaption({ title, detail }: { title: string; detail: strin
       >
         {`· ${detail}`}
       </Text>
-      <IconButton
-        icon={Maximize}
-        label="Full screen"
-        variant="plain"
-        onPress={() => navigation.navigate('PodiumFullScreen', { roomId })}
-      />
+      <FullScreenButton />
     </View>
   );
 }
@@ -48,7 +37,7 @@ const useStyles = makeStyles(({ spacing }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    marginVertical: -spacing.md,
+    marginVertical: -spacing.sm,
     paddingLeft: spacing.xs,
   },
   title: { flexShrink: 1 },

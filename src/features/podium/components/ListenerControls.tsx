@@ -38,7 +38,14 @@ export function ListenerControls() {
   return (
     <>
       {isHandRaised && (
-        <Text role="status" aria-live="polite" variant="label" color="primary" align="center">
+        <Text
+          role="status"
+          aria-live="polite"
+          variant="label"
+          color="primary"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+        >
           {describePosition(position)}
         </Text>
       )}
@@ -48,6 +55,7 @@ export function ListenerControls() {
             label={isHandRaised ? 'Lower hand' : 'Raise hand'}
             icon={Hand}
             variant={isHandRaised ? 'tonal' : 'primary'}
+            maxFontSizeMultiplier={1.3}
             style={styles.button}
             onPress={() =>
               sendRequest({ type: isHandRaised ? 'hand.lower' : 'hand.raise', roomId })
@@ -59,6 +67,7 @@ export function ListenerControls() {
             label="Ask"
             icon={MessageCircleQuestion}
             variant="secondary"
+            maxFontSizeMultiplier={1.3}
             style={styles.button}
             onPress={() => setIsAsking(true)}
           />

@@ -1,3 +1,4 @@
+import Clock from 'lucide-react-native/icons/clock';
 import MicOff from 'lucide-react-native/icons/mic-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Users from 'lucide-react-native/icons/users';
@@ -9,6 +10,7 @@ import { useDebouncedValue } from '../../../utils/useDebouncedValue';
 import { selectIsOffline } from '../../base/connection/connectionSlice';
 import { OfflineBanner } from '../../base/connection/OfflineBanner';
 import { selectIsMediaConnected } from '../../base/mediaSession/mediaSessionSlice';
+import { isOnStage } from '../../base/rooms/isOnStage';
 import { useRoom } from '../../base/rooms/RoomContext';
 
 /** A shorter gap, as when someone is invited to the stage, is not worth moving the layout for. */
@@ -16,7 +18,8 @@ const CONNECTION_NOTICE_DELAY_MS = 1500;
 
 /** The most important thing that keeps the user from hearing or being heard. */
 export function PodiumNotice() {
-  const { state: roomState, membership, permissions } = useRoom();
+  const room = useRoom();
+  const { state: roomState, membership } = room;
   const isOffline = useAppSelector(selectIsOffline);
   const isConnected = useAppSelector(selectIsMediaConnected);
   const wasConnected = useDebouncedValue(isConnected, CONNECTION_NOTICE_DELAY_MS);
@@ -24,10 +27,10 @@ export function PodiumNotice() {
   const wasHostAbsent = useDebouncedValue(isHostAbsent, CONNECTION_NOTICE_DELAY_MS);
   const isMicrophoneDenied = useAppSelector(state => state.mediaSession.isMicrophoneDenied);
   const isJoinDeferred = useAppSelector(state => state.mediaSession.isJoinDeferred);
-  const canPresent = permissions.includes('present');
+  const isSpeaker = isOnStage(room);
 
   if (isOffline) {
-    const impactText = canPresent ? 'Nobody can hear you' : 'You can’t hear the broadcast';
+    const impactText = isSpeaker ? 'Nobody can hear you' : 'You can’t hear the broadcast';
     return <OfflineBanner message={`You’re offline. ${impactText} until you reconnect.`} />;
   }
   if (isJoinDeferred) {
@@ -46,15 +49,13 @@ export function PodiumNotice() {
     return !wasConnected && <Banner icon={RefreshCw} tone="neutral" message="Connecting audio…" />;
   }
   if (isHostAbsent && wasHostAbsent) {
-    return (
-      <Banner icon={RefreshCw} tone="warning" message="The host is reconnecting. Stay tuned." />
-    );
+    return <Banner icon={Clock} tone="warning" message="The host is away. Stay tuned." />;
   }
-  if (canPresent && membership.mutedByHost) {
+  if (isSpeaker && membership.mutedByHost) {
     return <Banner icon={MicOff} tone="warning" message="A host has muted you." />;
   }
   return (
-    canPresent &&
+    isSpeaker &&
     isMicrophoneDenied && (
       <PermissionBanner icon={MicOff} message="Allow the microphone to speak on stage." />
     )

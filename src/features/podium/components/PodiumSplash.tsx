@@ -13,7 +13,9 @@ import { selectIsMicrophoneOn } from '../../call/callSelectors';
 import { SplashView } from '../splash/components/SplashView';
 import { musicMuteToggled } from '../splash/splashSlice';
 
-/** Stays on the stage, without music, while the room is not live. */
+const KINDS_BY_STATE = { idle: 'opening', live: 'live', ended: 'closing' } as const;
+
+/** Stays on the stage, without music, while the room is not live or the user is not listening. */
 export function PodiumSplash() {
   const dispatch = useAppDispatch();
   const navigation = useMainNavigation();
@@ -25,7 +27,10 @@ export function PodiumSplash() {
   const isHost = permissions.includes('controlBroadcast');
 
   return (
-    <SplashView kind={roomState === 'ended' ? 'closing' : 'opening'} style={styles.splash}>
+    <SplashView
+      kind={isPlaying && roomState === 'live' ? 'opening' : KINDS_BY_STATE[roomState]}
+      style={styles.splash}
+    >
       {isPlaying && !isMicrophoneOn && (
         <IconButton
           icon={isMuted ? VolumeOff : Volume}
@@ -54,4 +59,4 @@ export function PodiumSplash() {
   );
 }
 
-const styles = StyleSheet.create({ splash: { flexGrow: 1 } });
+const styles = StyleSheet.create({ splash: { flex: 1, minHeight: 0 } });

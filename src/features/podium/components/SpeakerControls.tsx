@@ -1,112 +1,85 @@
-import RadioTower from 'lucide-react-native/icons/radio-tower';
-import { useState } from 'react';
-import { View } from 'react-native';
+import Mic from 'lucide-react-native/icons/mic';
+import MicOff from 'lucide-react-native/icons/mic-off';
+import { useWindowDimensions, View } from 'react-native';
 
-import { useAppDispatch } from '../../../app/redux';
-import { Button } from '../../../components/Button';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
+import { useAppDispatch, useAppSelector } from '../../../app/redux';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { makeStyles } from '../../../theme/theme';
-import { useRealtimeRequest } from '../../base/connection/useRealtimeRequest';
 import { useRoom } from '../../base/rooms/RoomContext';
-import { usePlanErrorHandler } from '../../billing/usePlanErrorHandler';
-import {
-  CALL_BUTTON_SIZE,
-  MicrophoneToggle,
-  ScreenShareToggle,
-} from '../../call/components/CallToggle';
+import { selectCanSend, selectIsMicrophoneOn } from '../../call/callSelectors';
+import { microphoneSwitched } from '../../call/callSlice';
+import { ScreenShareToggle } from '../../call/components/CallToggle';
 import { DocumentButton } from '../documents/components/DocumentButton';
-import { startPodium } from '../podiumThunks';
+import { EndButton } from './EndButton';
+import { GoLiveButton } from './GoLiveButton';
+import { HandQueueButton } from './HandQueueButton';
+import { LeaveStageButton } from './LeaveStageButton';
 
-function GoLiveButton() {
+const CONTROL_SIZE = 48;
+const MIN_WIDTH_FOR_HOST_LABEL = 360;
+
+function MicrophoneButton({ hasLabel }: { hasLabel: boolean }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const handlePlanError = usePlanErrorHandler(
-    'podium',
-    'The room’s owner needs Pro or Premium for broadcasts.',
-  );
-  const { id: roomId } = useRoom();
-  const [isStarting, setIsStarting] = useState(false);
-
-  async function handlePress() {
-    setIsStarting(true);
-    try {
-      await dispatch(startPodium(roomId));
-    } catch (error) {
-      setIsStarting(false);
-      handlePlanError(error);
-    }
-  }
+  const isOn = useAppSelector(selectIsMicrophoneOn);
+  const canSend = useAppSelector(selectCanSend);
+  const label = isOn ? 'Mute' : 'Unmute';
+  const color = isOn ? 'background' : 'onPrimary';
 
   return (
-    <Button
-      label="Go live"
-      icon={RadioTower}
-      isLoading={isStarting}
-      style={styles.mainButton}
-      onPress={handlePress}
-    />
+    <Touchable
+      aria-label={label}
+      disabled={!canSend}
+      style={[styles.microphone, isOn && styles.openMicrophone]}
+      onPress={() => dispatch(microphoneSwitched(!isOn))}
+    >
+      <Icon icon={isOn ? Mic : MicOff} size={20} color={color} />
+      {hasLabel && (
+        <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={1.2}>
+          {label}
+        </Text>
+      )}
+    </Touchable>
   );
 }
 
-function EndButton() {
-  const styles = useStyles();
-  const sendRequest = useRealtimeRequest();
-  const { id: roomId, name, recordingStartedAt } = useRoom();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  return (
-    <>
-      <Button
-        label="End"
-        variant="danger"
-        style={styles.mainButton}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={`End “${name}”?`}
-        message={`Everyone sees the closing screen${recordingStartedAt ? ', and the recording is saved' : ''}. You can go live again later.`}
-        confirmLabel="End broadcast"
-        onConfirm={() => sendRequest({ type: 'stage.end', roomId })}
-      />
-    </>
-  );
-}
-
-function JoinAudienceButton() {
-  const styles = useStyles();
-  const sendRequest = useRealtimeRequest();
-  const { id: roomId } = useRoom();
-  return (
-    <Button
-      label="Leave stage"
-      variant="secondary"
-      style={styles.mainButton}
-      onPress={() => sendRequest({ type: 'stage.leave', roomId })}
-    />
-  );
-}
-
-/** The controls of hosts and presenters. */
+/** The controls of hosts, presenters and guests. */
 export function SpeakerControls() {
   const styles = useStyles();
   const { state, permissions } = useRoom();
-  const isLive = state === 'live';
+  const { width } = useWindowDimensions();
   const isHost = permissions.includes('controlBroadcast');
-  const HostButton = isLive ? EndButton : GoLiveButton;
+  const canPresent = permissions.includes('present');
+  const isLive = state === 'live';
 
   return (
-    <View style={styles.row}>
-      {isLive && <MicrophoneToggle />}
-      {isLive && <ScreenShareToggle />}
-      <DocumentButton size={CALL_BUTTON_SIZE} />
-      {isHost ? <HostButton /> : <JoinAudienceButton />}
+    <View style={[styles.row, !isLive && styles.wrappingRow]}>
+      {isLive && <MicrophoneButton hasLabel={!isHost || width >= MIN_WIDTH_FOR_HOST_LABEL} />}
+      {isLive && canPresent && <ScreenShareToggle size={CONTROL_SIZE} />}
+      {canPresent && <DocumentButton size={CONTROL_SIZE} />}
+      {isHost && isLive && <HandQueueButton size={CONTROL_SIZE} />}
+      {isHost &&
+        (isLive ? <EndButton size={CONTROL_SIZE} /> : <GoLiveButton style={styles.wideButton} />)}
+      {!isHost && <LeaveStageButton size={CONTROL_SIZE} hasLabel={!isLive || !canPresent} />}
     </View>
   );
 }
 
-const useStyles = makeStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
-  mainButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
+const useStyles = makeStyles(({ colors, radius, spacing }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrappingRow: { flexWrap: 'wrap' },
+  wideButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  microphone: {
+    flexGrow: 1,
+    height: CONTROL_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
+  openMicrophone: { backgroundColor: colors.onSurface },
 }));

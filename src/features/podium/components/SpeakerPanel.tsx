@@ -1,25 +1,31 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../../app/redux';
+import { useMeasuredSize } from '../../../components/useMeasuredSize';
 import { radius, spacing } from '../../../theme/layout';
 import { darkTheme, ThemeContext } from '../../../theme/theme';
 import { LevelMeter } from '../../base/mediaSession/LevelMeter';
-import { selectIsMicrophoneOn } from '../../call/callSelectors';
+import { selectIsMicrophoneOn, selectParticipants } from '../../call/callSelectors';
 import { PodiumArtwork } from './PodiumArtwork';
-import { SpeakerGrid } from './SpeakerGrid';
+import { SpeakerList } from './SpeakerList';
+
+/** For two large speakers, with a share of the level meter. */
+const LARGE_ROW_HEIGHT = 230;
 
 /** Fills the stage with its speakers while nothing is presented. It is dark in both themes. */
 export function SpeakerPanel() {
   const isMicrophoneOn = useAppSelector(selectIsMicrophoneOn);
+  const speakerCount = useAppSelector(selectParticipants).length;
+  const { size, onLayout } = useMeasuredSize();
+  const fitsLargeAvatars = size.height >= Math.ceil(speakerCount / 2) * LARGE_ROW_HEIGHT;
+
   return (
     <ThemeContext value={darkTheme}>
-      <View style={styles.frame}>
+      <View onLayout={onLayout} style={styles.frame}>
         <PodiumArtwork variant="live" />
-        <View style={styles.content}>
-          <SpeakerGrid isLarge />
-          <View style={styles.meter}>
-            <LevelMeter direction={isMicrophoneOn ? 'outgoing' : 'incoming'} />
-          </View>
+        <SpeakerList layout="grid" avatarSize={fitsLargeAvatars ? 96 : 56} />
+        <View style={styles.meter}>
+          <LevelMeter direction={isMicrophoneOn ? 'outgoing' : 'incoming'} />
         </View>
       </View>
     </ThemeContext>
@@ -29,11 +35,9 @@ export function SpeakerPanel() {
 const styles = StyleSheet.create({
   frame: {
     ...darkTheme.raisedSurface,
-    flexGrow: 1,
-    justifyContent: 'center',
+    flex: 1,
     overflow: 'hidden',
     borderRadius: radius.card,
   },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.sm, paddingVertical: spacing.lg },
-  meter: { alignItems: 'center' },
+  meter: { alignItems: 'center', paddingBottom: spacing.md },
 });

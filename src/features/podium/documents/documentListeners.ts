@@ -2,6 +2,7 @@ import { listenToEvent } from '../../../app/listenToEvent';
 import { matchChange, type StartListening } from '../../../app/redux';
 import { selectDocumentSource } from './documentSelectors';
 import { downloadChanged, downloadRetried, selectDocument } from './documentSlice';
+import { sendInk } from './documentThunks';
 import { loadDocument } from './documentTransfer';
 
 const hasDocumentChanged = matchChange(state => selectDocument(state)?.id);
@@ -50,6 +51,12 @@ export function addDocumentListeners(startListening: StartListening): void {
   listenToEvent(startListening, 'connection.ready', (_event, listenerApi) => {
     if (listenerApi.getState().document.download.status === 'failed') {
       listenerApi.dispatch(downloadRetried());
+    }
+  });
+
+  listenToEvent(startListening, 'connection.ready', async (_event, { dispatch, getState }) => {
+    for (const update of getState().document.pendingInk) {
+      await dispatch(sendInk(update));
     }
   });
 }

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { MediaFile } from '../../../api/generated';
+import type { MediaFile, StageDocument } from '../../../api/generated';
 import type { RootState } from '../../../app/redux';
 import { selectDecryptionContext } from '../../base/encryption/encryptionSelectors';
 import {
@@ -25,4 +25,15 @@ export const selectDocumentSource = createSelector(
       ? result
       : (parseEncryptedFile(presentedDocument.file.url, result.content) ?? 'rejected');
   },
+);
+
+/** The document at the page that this phone has turned to, before the server confirms it. */
+export const selectShownDocument = createSelector(
+  [selectDocument, (state: RootState) => state.document.requestedPage],
+  (presentedDocument, page): StageDocument | null =>
+    page &&
+    page.documentId === presentedDocument?.id &&
+    page.pageIndex !== presentedDocument.pageIndex
+      ? { ...presentedDocument, pageIndex: page.pageIndex, strokes: [] }
+      : presentedDocument,
 );

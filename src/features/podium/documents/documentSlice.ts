@@ -1,13 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { InkColor, StageDocument } from '../../../api/generated';
+import type { InkColor, InkSegment, StageDocument } from '../../../api/generated';
 import { getEventAction, type ServerEventOf } from '../../../api/serverEvents';
 import type { LocalFile } from '../../../platform/files';
 import { podiumRoomChanged } from '../podiumSlice';
 
 type AnnotationTool = 'pointer' | 'pen';
 export type PageAddress = Pick<ServerEventOf<'doc.ink'>, 'roomId' | 'documentId' | 'pageIndex'>;
-type InkUpdate = Omit<ServerEventOf<'doc.ink'>, 'type'>;
+export type InkUpdate = Omit<ServerEventOf<'doc.ink'>, 'type'>;
 
 type Download =
   | { status: 'loading'; progress: number }
@@ -17,6 +17,10 @@ type Download =
 interface DocumentState {
   roomId: string | null;
   current: StageDocument | null;
+  /** The newest page turn that the server has not answered. */
+  requestedPage: PageAddress | null;
+  /** The user's ink that the server has not acknowledged, oldest first. */
+  pendingInk: InkUpdate[];
   download: Download;
   pointer: ServerEventOf<'doc.pointer'> | null;
   tool: AnnotationTool | null;
@@ -26,6 +30,8 @@ interface DocumentState {
 const initialState: DocumentState = {
   roomId: null,
   current: null,
+  requestedPage: null,
+  pendingInk: [],
   download: { status: 'loading', progress: 0 },
   pointer: null,
   tool: null,
@@ -37,7 +43,7 @@ function isCurrentPage({ current }: DocumentState, { documentId, pageIndex }: Pa
 }
 
 /** Idempotent, because the author applies a segment both when drawing it and when it comes back. */
-function applyInk(state: DocumentState, { payload }: PayloadAction<InkUpdate>): void {
+function applyInk(state: DocumentState, payload: InkUpdate): void {
   if (!state.current || !isCurrentPage(state, payload)) {
     return;
   }
@@ -46,7 +52,12 @@ function applyInk(state: DocumentState, { payload }: PayloadAction<InkUpdate>): 
   if (stroke) {
     stroke.points.splice(offset, points.length, ...points);
   } else if (offset === 0) {
-    state.current.strokes.push({ id: strokeId, authorId: payload.authorId, color, points });
+    state.current.strokes.push({
+      id: strokeId,
+      authorId: payload.authorId,
+      color,
+      points: [...points],
+    });
   }
 }
 
@@ -67,7 +78,18 @@ export const documentSlice = createSlice({
     inkColorSelected(state, action: PayloadAction<InkColor>) {
       state.inkColor = action.payload;
     },
-    inkDrawn: applyInk,
+    requestedPageChanged(state, action: PayloadAction<PageAddress | null>) {
+      state.requestedPage = action.payload;
+    },
+    inkDrawn(state, { payload }: PayloadAction<InkUpdate>) {
+      state.pendingInk.push(payload);
+      applyInk(state, payload);
+    },
+    inkSettled(state, { payload: { strokeId, offset } }: PayloadAction<InkSegment>) {
+      state.pendingInk = state.pendingInk.filter(
+        ({ segment }) => segment.strokeId !== strokeId || segment.offset !== offset,
+      );
+    },
   },
   extraReducers: builder => {
     builder
@@ -79,10 +101,18 @@ export const documentSlice = createSlice({
         if (payload.document?.id !== state.current?.id) {
           state.download = initialState.download;
         }
-        state.current = payload.document;
+        // The copy of each stroke keeps `applyInk` from changing the action's payload.
+        state.current = payload.document && {
+          ...payload.document,
+          strokes: payload.document.strokes.map(stroke => ({
+            ...stroke,
+            points: [...stroke.points],
+          })),
+        };
+        state.pendingInk.forEach(update => applyInk(state, update));
         state.pointer = null;
       })
-      .addCase(getEventAction('doc.ink'), applyInk)
+      .addCase(getEventAction('doc.ink'), (state, { payload }) => applyInk(state, payload))
       .addCase(getEventAction('doc.erased'), ({ current }, { payload }) => {
         if (current) {
           current.strokes = current.strokes.filter(({ id }) => !payload.strokeIds.includes(id));
@@ -101,6 +131,13 @@ export const documentSlice = createSlice({
   },
 });
 
-export const { downloadChanged, downloadRetried, inkColorSelected, inkDrawn, toolSelected } =
-  documentSlice.actions;
+export const {
+  downloadChanged,
+  downloadRetried,
+  inkColorSelected,
+  inkDrawn,
+  inkSettled,
+  requestedPageChanged,
+  toolSelected,
+} = documentSlice.actions;
 export const { selectDocument, selectDocumentFile } = documentSlice.selectors;

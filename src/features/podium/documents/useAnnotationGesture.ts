@@ -12,7 +12,7 @@ import { selectIsOnline } from '../../base/connection/connectionSlice';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { useCurrentUser } from '../../base/session/useCurrentUser';
 import type { PageAddress } from './documentSlice';
-import { drawSegment } from './inkThunks';
+import { drawSegment } from './documentThunks';
 import { toPagePoint } from './lib/pageGeometry';
 import { PointBatcher } from './lib/PointBatcher';
 

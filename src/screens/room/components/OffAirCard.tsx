@@ -9,7 +9,6 @@ import { ListRow } from '../../../components/ListRow';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useServerTime } from '../../../features/base/connection/useServerTime';
 import { selectAudibleRoomId } from '../../../features/base/mediaSession/mediaSessionSlice';
-import { selectLargeAudienceSize } from '../../../features/base/rooms/audiencePacing';
 import { useRoom } from '../../../features/base/rooms/RoomContext';
 import { EventRow } from '../../../features/engage/events/components/EventRow';
 import { useEventsInfiniteQuery } from '../../../features/engage/events/eventsApi';
@@ -20,7 +19,6 @@ import { formatCount } from '../../../utils/format';
 
 function StatusRow({ isListening }: { isListening: boolean }) {
   const { state, listenerCount, permissions } = useRoom();
-  const otherCount = listenerCount - (isListening ? 1 : 0);
   const isEnded = state === 'ended';
 
   function getSubtitle(): string {
@@ -35,8 +33,8 @@ function StatusRow({ isListening }: { isListening: boolean }) {
     if (isEnded) {
       return 'You can go live again at any time.';
     }
-    return otherCount > 0
-      ? `${formatCount(otherCount, 'person is', 'people are')} waiting. Nobody hears you until you go live.`
+    return listenerCount > 0
+      ? `${formatCount(listenerCount, 'person is', 'people are')} waiting. Nobody hears you until you go live.`
       : 'Members get a notification when you go live.';
   }
 
@@ -63,12 +61,10 @@ function RecordOnStartRow() {
 }
 
 /** Explains a broadcast that is not live, with its latest recording and its next event. */
-export function OffAirCard() {
+export function OffAirCard({ defersRequests: skip }: { defersRequests?: boolean }) {
   const { id: roomId, limits, permissions, recordingStartedAt } = useRoom();
   const isListening = useAppSelector(selectAudibleRoomId) === roomId;
   const nowMs = useServerTime(30_000);
-  // A large audience would request both lists at the moment when the broadcast ends.
-  const skip = useAppSelector(state => selectLargeAudienceSize(state, roomId) > 0);
   const recordingsQuery = useRecordingsInfiniteQuery(roomId, { skip });
   const eventsQuery = useEventsInfiniteQuery({ roomId, period: 'upcoming' }, { skip });
   const [latestRecording] = listItems(recordingsQuery.currentData);

@@ -1,80 +1,85 @@
 import { useWindowDimensions, View } from 'react-native';
 
-import { Card } from '../../../components/Card';
-import { ScrollBody } from '../../../components/ScrollBody';
+import { isOnStage } from '../../../features/base/rooms/isOnStage';
 import { useRoom } from '../../../features/base/rooms/RoomContext';
 import { SharedScreen } from '../../../features/call/components/SharedScreen';
-import { OpenPollCard } from '../../../features/engage/polls/components/OpenPollCard';
-import { TopQuestionCard } from '../../../features/engage/questions/components/TopQuestionCard';
 import { ContentCaption } from '../../../features/podium/components/ContentCaption';
-import { HandQueueCard } from '../../../features/podium/components/HandQueueCard';
+import { FullScreenButton } from '../../../features/podium/components/FullScreenButton';
 import { ListenerControls } from '../../../features/podium/components/ListenerControls';
 import { PodiumNotice } from '../../../features/podium/components/PodiumNotice';
 import { PodiumSplash } from '../../../features/podium/components/PodiumSplash';
 import { SpeakerControls } from '../../../features/podium/components/SpeakerControls';
-import { SpeakerGrid } from '../../../features/podium/components/SpeakerGrid';
 import { SpeakerPanel } from '../../../features/podium/components/SpeakerPanel';
 import { DocumentCard } from '../../../features/podium/documents/components/DocumentCard';
+import { DocumentToolbar } from '../../../features/podium/documents/components/DocumentToolbar';
 import { usePresentation } from '../../../features/podium/usePresentation';
 import { makeStyles } from '../../../theme/theme';
-import { OffAirCard } from './OffAirCard';
+import { PodiumCards } from './PodiumCards';
 
-/** The stage of the audible room. In landscape, the presentation and the rest are two columns. */
+/**
+ * The stage of the audible room. The presentation shrinks to keep every control on screen. In
+ * landscape, the presentation and the rest are two columns.
+ */
 export function PodiumBody() {
   const styles = useStyles();
-  const { state, permissions } = useRoom();
+  const room = useRoom();
   const { width, height } = useWindowDimensions();
-  const presentation = usePresentation();
+  const { type, presentedDocument, sharer } = usePresentation();
   const isLandscape = width > height;
-  const fillsHeight = presentation.type !== 'document';
-  const canPresent = permissions.includes('present');
-  const controls = canPresent ? <SpeakerControls /> : <ListenerControls />;
+
+  function getPaneStyles() {
+    if (isLandscape) {
+      return { main: styles.filling, side: styles.sideColumn };
+    }
+    return {
+      main: [styles.portraitMain, !presentedDocument && styles.growing],
+      side: [presentedDocument && styles.growing, room.state !== 'live' && styles.shrinking],
+    };
+  }
+  const paneStyles = getPaneStyles();
 
   return (
-    <ScrollBody
-      alwaysBounceVertical={false}
-      footer={!isLandscape && controls}
-      contentContainerStyle={[styles.body, isLandscape && styles.landscapeBody]}
-    >
-      <View style={[styles.group, fillsHeight && styles.filling, isLandscape && styles.column]}>
+    <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+      <View style={[styles.pane, paneStyles.main]}>
         <PodiumNotice />
-        {presentation.type === 'splash' && <PodiumSplash />}
-        {presentation.type === 'speakers' && <SpeakerPanel />}
-        {presentation.type === 'document' && (
-          <DocumentCard
-            key={presentation.presentedDocument.id}
-            presentedDocument={presentation.presentedDocument}
-          />
+        {type === 'splash' && <PodiumSplash />}
+        {type === 'speakers' && <SpeakerPanel />}
+        {presentedDocument && (
+          <DocumentCard key={presentedDocument.id} presentedDocument={presentedDocument} />
         )}
-        {presentation.type === 'screen' && (
+        {sharer && (
           <>
-            <SharedScreen sharer={presentation.sharer} style={styles.sharedScreen} />
-            <ContentCaption title={presentation.sharer.displayName} detail="Shared screen" />
+            <SharedScreen sharer={sharer} style={styles.filling} />
+            <ContentCaption title={sharer.displayName} detail="Shared screen" />
           </>
         )}
       </View>
-      <View style={[styles.group, isLandscape && styles.column]}>
-        {isLandscape && controls}
-        <OpenPollCard />
-        {state !== 'live' && <OffAirCard />}
-        {permissions.includes('moderate') && <HandQueueCard />}
-        {canPresent && <TopQuestionCard />}
-        {state === 'live' && presentation.type !== 'speakers' && (
-          <Card style={styles.speakers}>
-            <SpeakerGrid />
-          </Card>
+      <View style={[styles.pane, paneStyles.side]}>
+        {presentedDocument && room.permissions.includes('present') && (
+          <DocumentToolbar presentedDocument={presentedDocument}>
+            <FullScreenButton />
+          </DocumentToolbar>
         )}
+        <PodiumCards showsSpeakers={type !== 'speakers'} />
+        {isOnStage(room) ? <SpeakerControls /> : <ListenerControls />}
       </View>
-    </ScrollBody>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  body: { paddingBottom: spacing.xs },
-  landscapeBody: { flexDirection: 'row' },
-  group: { gap: spacing.md },
-  filling: { flexGrow: 1 },
-  column: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
-  speakers: { paddingHorizontal: spacing.sm },
-  sharedScreen: { flexGrow: 1, minHeight: 220 },
+  body: {
+    flex: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+  landscapeBody: { flexDirection: 'row', gap: spacing.lg },
+  pane: { gap: spacing.sm },
+  portraitMain: { flexShrink: 1, minHeight: '36%' },
+  sideColumn: { width: 328 },
+  filling: { flex: 1 },
+  growing: { flexGrow: 1 },
+  shrinking: { flexShrink: 1 },
 }));

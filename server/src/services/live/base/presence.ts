@@ -86,7 +86,9 @@ function setPublishedListeners(
 
 async function sendRoomState(context: LiveContext, roomId: string): Promise<void> {
   setPublishedListeners(context, roomId, undefined);
-  const listenerIds = await listListenerIds(context, roomId);
+  const userIds = await listListenerIds(context, roomId);
+  const stageParticipants = context.liveRooms.findPodium(roomId)?.participants;
+  const listenerIds = userIds.filter(userId => !stageParticipants?.has(userId));
   const { instanceId } = context.lease;
   const state = await updateListenerCount(context.db, roomId, listenerIds.length, instanceId);
   if (state) {

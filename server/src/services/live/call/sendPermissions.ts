@@ -1,17 +1,22 @@
 import type { LiveContext } from '../../../context.js';
 import type { SendPermissions } from '../../../relay/MediaRelay.js';
 import { findRoomAccess, type RoomAccess } from '../../../repositories/rooms.js';
-import { hasPermission, listSendStates } from '../../access/permissions.js';
+import { hasPermission, isOnStage, listSendStates } from '../../access/permissions.js';
 
 /** Everyone in a conference, and those on the stage of a podium. */
 export function isCallParticipant(access: RoomAccess): boolean {
-  return access.room.mode === 'conference' || hasPermission(access, 'present');
+  return access.room.mode === 'conference' || isOnStage(access);
 }
 
 /** What a member may send in a conference or podium room. */
 export function getSendPermissions(access: RoomAccess): SendPermissions {
   const canSend = listSendStates(access).includes(access.room.state);
-  return { audio: canSend, screen: canSend, camera: canSend && access.room.mode === 'conference' };
+  const isConference = access.room.mode === 'conference';
+  return {
+    audio: canSend,
+    screen: canSend && (isConference || hasPermission(access, 'present')),
+    camera: canSend && isConference,
+  };
 }
 
 export function applySendPermissions({ liveRooms, relay }: LiveContext, access: RoomAccess): void {

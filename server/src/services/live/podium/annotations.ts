@@ -21,6 +21,10 @@ export async function addInk(
   const { roomId, segment } = event;
   await rateLimiter.consume(INK_RATE_LIMIT, userId);
   await editDocument(context, userId, event, async () => {
+    // After an outage, the phone repeats each segment whose reply it did not get.
+    if (await strokeRepository.hasSegment(db, userId, segment)) {
+      return;
+    }
     const pointCount = await strokeRepository.countPoints(db, event);
     if (pointCount + segment.points.length > MAX_PAGE_POINT_COUNT) {
       throw new ApiError('page_full', `A page holds ${MAX_PAGE_POINT_COUNT} ink points`);

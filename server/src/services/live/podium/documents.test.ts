@@ -119,6 +119,17 @@ describe('ink', () => {
     ]);
   });
 
+  it('acknowledges a repeated segment without storing it twice', async () => {
+    const { drawInk, fetchDocument } = await createPresentation();
+    const strokeId = randomUUID();
+    await drawInk({ strokeId });
+
+    const reply = await drawInk({ strokeId });
+
+    expect(reply.type).toBe('ack');
+    expect((await fetchDocument()).strokes).toMatchObject([{ points: POINTS }]);
+  });
+
   it('stays on its own page', async () => {
     const { drawInk, fetchDocument, page, socket } = await createPresentation();
     await drawInk();

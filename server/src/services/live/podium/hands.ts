@@ -2,21 +2,44 @@ import type { LiveContext } from '../../../context.js';
 import { ApiError } from '../../../errors.js';
 import { listModeratorIds } from '../../../repositories/memberships.js';
 import * as handRepository from '../../../repositories/raisedHands.js';
+import { findProfiles } from '../../../repositories/users.js';
 import type { ClientEventOf } from '../../../schemas/events.js';
-import { hasPermission, requirePermission } from '../../access/permissions.js';
+import { isOnStage, requirePermission } from '../../access/permissions.js';
 
 const QUEUE_EVENT_INTERVAL_MS = 500;
+const PRESENCE_CHECK_INTERVAL_MS = 1000;
 const LISTED_HAND_COUNT = 50;
 
-export function publishHandQueue({ coalescer, db, hub }: LiveContext, roomId: string): void {
+export function isInAudio({ liveRooms }: LiveContext, roomId: string, userId: string): boolean {
+  return liveRooms.findPodium(roomId)?.peers.has(userId) ?? false;
+}
+
+/** The hand of someone who is not in the audio keeps its position, but is not listed. */
+export function publishHandQueue(context: LiveContext, roomId: string): void {
+  const { coalescer, db, hub } = context;
   coalescer.schedule(`hands:${roomId}`, QUEUE_EVENT_INTERVAL_MS, async () => {
-    const [users, totalCount, moderatorIds] = await Promise.all([
-      handRepository.listHands(db, roomId, LISTED_HAND_COUNT),
-      handRepository.countHands(db, roomId),
+    const userIds = await handRepository.listHandUserIds(db, roomId);
+    const presentIds = userIds.filter(userId => isInAudio(context, roomId, userId));
+    const listedIds = presentIds.slice(0, LISTED_HAND_COUNT);
+    const [profiles, moderatorIds] = await Promise.all([
+      findProfiles(db, listedIds),
       listModeratorIds(db, roomId),
     ]);
-    const recipientIds = [...moderatorIds, ...users.map(user => user.id)];
-    hub.sendToUsers(recipientIds, { type: 'hand.queue', roomId, totalCount, users });
+    hub.sendToUsers([...moderatorIds, ...listedIds], {
+      type: 'hand.queue',
+      roomId,
+      totalCount: presentIds.length,
+      users: listedIds.flatMap(userId => profiles.find(({ id }) => id === userId) ?? []),
+    });
+  });
+}
+
+/** Call it after someone has joined or left the podium's audio. */
+export function refreshHandQueue(context: LiveContext, roomId: string): void {
+  context.coalescer.schedule(`handPresence:${roomId}`, PRESENCE_CHECK_INTERVAL_MS, async () => {
+    if ((await handRepository.countHands(context.db, roomId)) > 0) {
+      publishHandQueue(context, roomId);
+    }
   });
 }
 
@@ -39,7 +62,7 @@ export async function raiseHand(
   { roomId }: ClientEventOf<'hand.raise'>,
 ): Promise<void> {
   const access = await requirePermission(context.db, userId, roomId, 'view');
-  if (access.room.mode !== 'podium' || hasPermission(access, 'present')) {
+  if (access.room.mode !== 'podium' || isOnStage(access)) {
     throw new ApiError('forbidden', 'Only the audience of a podium can raise a hand');
   }
   if (access.room.state !== 'live') {

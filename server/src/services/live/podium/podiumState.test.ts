@@ -8,11 +8,14 @@ import { createNumberedFrames } from '../../../../dev/opusFrames.js';
 import {
   createPodiumRoom,
   LISTENER_OFFER,
+  openSlideDeck,
   SPEAKER_OFFER,
 } from '../../../../test/createPodiumRoom.js';
 import { startTestServer } from '../../../../test/startTestServer.js';
 import { TestParticipant } from '../../../../test/TestParticipant.js';
+import { findRoomAccess } from '../../../repositories/rooms.js';
 import { updateUser } from '../../../repositories/users.js';
+import { getSendPermissions } from '../call/sendPermissions.js';
 
 const PERMITTED_FRAME_NUMBER = 1000;
 
@@ -165,12 +168,105 @@ describe('going live', () => {
   });
 });
 
-describe('raised hands', () => {
-  async function raiseHand(user, roomId) {
-    const socket = await user.connect();
-    await socket.request({ type: 'hand.raise', roomId });
-    return socket;
+it('does not count the stage as listening', async () => {
+  const { host, listener, otherListener, roomId } = await createOnAirPodium();
+  await joinMedia(host, roomId, SPEAKER_OFFER);
+  await joinMedia(listener, roomId, LISTENER_OFFER);
+  const socket = await otherListener.connect();
+
+  server.clock.advance(2000);
+
+  expect((await socket.waitForEvent('room.state')).listenerCount).toBe(1);
+});
+
+async function raiseHand(user, roomId) {
+  const { socket } = await joinMedia(user, roomId, LISTENER_OFFER);
+  await socket.request({ type: 'hand.raise', roomId });
+  return socket;
+}
+
+function inviteListener({ hostSocket, listener, roomId }) {
+  return hostSocket.request({ type: 'hand.invite', roomId, targetId: listener.id });
+}
+
+describe('a guest', () => {
+  async function createPodiumWithGuest(formerRole = 'listener') {
+    const podium = await createOnAirPodium();
+    await podium.host.moderateMember(podium.roomId, 'role', podium.listener, formerRole);
+    const guestSocket = await raiseHand(podium.listener, podium.roomId);
+    expect((await inviteListener(podium)).type).toBe('ack');
+    return { ...podium, guestSocket };
   }
+
+  const getRole = async ({ listener, roomId }) => (await getRoom(listener, roomId)).membership.role;
+
+  it('gains only the permission to speak', async () => {
+    const { listener, roomId } = await createPodiumWithGuest();
+
+    expect((await getRoom(listener, roomId)).permissions).toEqual(['view', 'speak', 'chat']);
+  });
+
+  it('may send audio, but no screen', async () => {
+    const { listener, roomId } = await createPodiumWithGuest();
+
+    const access = await findRoomAccess(server.db, listener.id, roomId);
+
+    expect(getSendPermissions(access)).toEqual({ audio: true, screen: false, camera: false });
+  });
+
+  it.each(['doc.close', 'doc.clear'])('is refused %s', async type => {
+    const { guestSocket, host, hostSocket, roomId } = await createPodiumWithGuest();
+    const page = await openSlideDeck(host, hostSocket, roomId);
+
+    expect((await guestSocket.request({ type, ...page })).error.code).toBe('forbidden');
+  });
+
+  it.each(['listener', 'member'])('is a %s again after the end', async formerRole => {
+    const podium = await createPodiumWithGuest(formerRole);
+
+    await podium.hostSocket.request({ type: 'stage.end', roomId: podium.roomId });
+
+    expect(await getRole(podium)).toBe(formerRole);
+  });
+
+  it('has the former role after leaving the stage', async () => {
+    const podium = await createPodiumWithGuest('member');
+
+    await podium.guestSocket.request({ type: 'stage.leave', roomId: podium.roomId });
+
+    expect(await getRole(podium)).toBe('member');
+  });
+
+  it('is a listener again after the broadcast times out', async () => {
+    const podium = await createPodiumWithGuest();
+    await podium.guestSocket.request({ type: 'media.leave', roomId: podium.roomId });
+
+    server.clock.advance(11 * 60_000);
+
+    await expect.poll(() => getRole(podium)).toBe('listener');
+  });
+});
+
+describe('raised hands', () => {
+  it('omits the hand of a listener who has left the audio', async () => {
+    const { hostSocket, listener, roomId } = await createOnAirPodium();
+    const socket = await raiseHand(listener, roomId);
+    await hostSocket.waitForEvent('hand.queue', event => event.totalCount === 1);
+
+    await socket.request({ type: 'media.leave', roomId });
+
+    const { users } = await hostSocket.waitForEvent('hand.queue', event => event.totalCount === 0);
+    expect(users).toEqual([]);
+  });
+
+  it('refuses to invite a listener who has left the audio', async () => {
+    const podium = await createOnAirPodium();
+    const socket = await raiseHand(podium.listener, podium.roomId);
+
+    await socket.request({ type: 'media.leave', roomId: podium.roomId });
+
+    expect((await inviteListener(podium)).error.code).toBe('hand_unavailable');
+  });
 
   it('keeps their order when someone reconnects and raises again', async () => {
     const { host, listener, otherListener, roomId } = await createOnAirPodium();
@@ -196,10 +292,7 @@ describe('raised hands', () => {
   });
 
   it.each([
-    [
-      'is invited to the stage',
-      ({ host, listener, roomId }) => host.moderateMember(roomId, 'role', listener, 'presenter'),
-    ],
+    ['is invited to the stage', inviteListener],
     ['is removed', ({ host, listener, roomId }) => host.moderateMember(roomId, 'remove', listener)],
     [
       'is there at the end',

@@ -1,20 +1,18 @@
 import type { LiveContext } from '../../../context.js';
 import type { RoomRow } from '../../../db/tables/rooms.js';
-import { ApiError } from '../../../errors.js';
-import { updateMembership } from '../../../repositories/memberships.js';
 import { enqueueNotification } from '../../../repositories/notifications.js';
 import { countHands } from '../../../repositories/raisedHands.js';
 import { updateRoom } from '../../../repositories/rooms.js';
 import { hasPermission, requirePermission } from '../../access/permissions.js';
 import { requireModeInTier } from '../../access/tiers.js';
 import { finishRecording } from '../../recordings/capture.js';
-import { publishMembershipChange } from '../../rooms/members.js';
 import { runRoomTransaction } from '../../rooms/roomTransactions.js';
 import { openLiveRoom } from '../base/openRooms.js';
 import { revokeSendGrants } from '../call/sendGrants.js';
 import { refreshSendPermissions } from '../call/sendPermissions.js';
 import { publishHandQueue, removeHands } from './hands.js';
 import { getSplash, startSplash } from './splashes.js';
+import { returnGuestsToAudience } from './stageRoles.js';
 
 type PodiumState = 'live' | 'ended';
 
@@ -68,6 +66,8 @@ export async function applyPodiumState(
     state,
     splash: getSplash(context, roomId),
   });
+  // A start repeats this, in case the server stopped while it was ending the last broadcast.
+  await returnGuestsToAudience(context, roomId);
   if (state === 'ended') {
     await finishRecording(context, roomId);
   }
@@ -105,19 +105,4 @@ export async function syncPodium(
   if (isRaised || hasPermission(access, 'moderate')) {
     publishHandQueue(context, roomId);
   }
-}
-
-export async function leaveStage(
-  context: LiveContext,
-  userId: string,
-  roomId: string,
-): Promise<void> {
-  const listener = await runRoomTransaction(context, roomId, async transaction => {
-    const { membership } = await requirePermission(transaction, userId, roomId, 'present');
-    if (membership.role !== 'presenter') {
-      throw new ApiError('forbidden', `Role "${membership.role}" cannot leave the stage`);
-    }
-    return updateMembership(transaction, roomId, userId, { role: 'listener' });
-  });
-  publishMembershipChange(context, listener);
 }

@@ -1,11 +1,13 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import FileUp from 'lucide-react-native/icons/file-up';
 import FileX from 'lucide-react-native/icons/file-x';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useState } from 'react';
 
 import { useDependencies } from '../../../../app/dependencies';
-import { useAppSelector } from '../../../../app/redux';
+import { useAppDispatch, useAppSelector } from '../../../../app/redux';
 import { Button } from '../../../../components/Button';
+import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { IconButton } from '../../../../components/IconButton';
 import { MenuSheet } from '../../../../components/MenuSheet';
 import type { LocalFile } from '../../../../platform/files';
@@ -14,18 +16,21 @@ import { useRealtimeRequest } from '../../../base/connection/useRealtimeRequest'
 import { useRoom } from '../../../base/rooms/RoomContext';
 import { useToast } from '../../../base/toast/useToast';
 import { selectDocument, selectDocumentFile } from '../documentSlice';
+import { postDocumentToChat } from '../documentThunks';
 import { PresentDocumentSheet } from './PresentDocumentSheet';
 
-/** Picks a PDF to present. While one is on the stage, it offers to replace or remove it. */
+/** Picks a PDF to present. While one is on the stage, it offers to post, replace or remove it. */
 export function DocumentButton({ size }: { size: number }) {
   const styles = useStyles();
+  const dispatch = useAppDispatch();
   const { id: roomId, state: roomState } = useRoom();
   const { fileUi } = useDependencies().services;
   const { showError } = useToast();
   const sendRequest = useRealtimeRequest();
   const documentId = useAppSelector(state => selectDocument(state)?.id);
-  const documentName = useAppSelector(state => selectDocumentFile(state)?.name);
+  const documentFile = useAppSelector(selectDocumentFile);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const [pickedFile, setPickedFile] = useState<LocalFile>();
 
   function pickDocument() {
@@ -48,7 +53,7 @@ export function DocumentButton({ size }: { size: number }) {
         <IconButton
           icon={documentId ? FileText : FileUp}
           label={documentId ? 'Document options' : 'Add a PDF'}
-          variant={documentId ? 'inverse' : 'secondary'}
+          variant="secondary"
           size={size}
           onPress={documentId ? () => setIsMenuOpen(true) : pickDocument}
         />
@@ -56,17 +61,31 @@ export function DocumentButton({ size }: { size: number }) {
       <MenuSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
-        title={documentName ?? 'Document'}
+        title={documentFile?.name ?? 'Document'}
         items={[
+          documentFile !== undefined && {
+            title: 'Post in the chat',
+            subtitle: 'Everyone can read and save it, without the ink',
+            icon: MessageCircle,
+            onPress: () => void dispatch(postDocumentToChat(roomId, documentFile)),
+          },
           { title: 'Present another PDF', icon: FileUp, onPress: pickDocument },
-          documentId !== undefined && {
+          {
             title: 'Stop presenting',
             subtitle: 'Deletes the document and its ink',
             icon: FileX,
             isDestructive: true,
-            onPress: () => sendRequest({ type: 'doc.close', roomId, documentId }),
+            onPress: () => setIsConfirming(true),
           },
         ]}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title="Stop presenting?"
+        message="The document and its ink are deleted from the stage for everyone."
+        confirmLabel="Delete document"
+        onConfirm={() => documentId && sendRequest({ type: 'doc.close', roomId, documentId })}
       />
       {pickedFile && (
         <PresentDocumentSheet file={pickedFile} onClose={() => setPickedFile(undefined)} />

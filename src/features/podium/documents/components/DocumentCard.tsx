@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { StageDocument } from '../../../../api/generated';
 import { useAppSelector } from '../../../../app/redux';
@@ -10,14 +10,11 @@ import { ContentCaption } from '../../components/ContentCaption';
 import { selectDocumentFile } from '../documentSlice';
 import { usePdfViewer } from '../usePdfViewer';
 import { DocumentPage } from './DocumentPage';
-import { DocumentToolbar } from './DocumentToolbar';
 
-const MAX_WINDOW_HEIGHT_RATIO = 0.46;
-
+/** Takes the height of a full-width page, and shrinks where its parent has less. */
 export function DocumentCard({ presentedDocument }: { presentedDocument: StageDocument }) {
   const styles = useStyles();
   const canPresent = useRoom().permissions.includes('present');
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO;
   const { size, onLayout } = useMeasuredSize();
   const file = useAppSelector(selectDocumentFile);
   const { pageIndex, pageCount } = presentedDocument;
@@ -26,26 +23,25 @@ export function DocumentCard({ presentedDocument }: { presentedDocument: StageDo
 
   return (
     <>
-      <View
-        onLayout={onLayout}
-        style={[styles.frame, { height: size.width / viewer.aspectRatio, maxHeight }]}
-      >
+      <View onLayout={onLayout} style={[styles.frame, { height: size.width / viewer.aspectRatio }]}>
         <DocumentPage presentedDocument={presentedDocument} viewer={viewer} />
       </View>
-      <ContentCaption
-        title={file?.name ?? 'Document'}
-        detail={`Page ${pageIndex + 1} of ${pageCount}`}
-      />
-      {canPresent && <DocumentToolbar presentedDocument={presentedDocument} />}
+      {!canPresent && (
+        <ContentCaption
+          title={file?.name ?? 'Document'}
+          detail={`Page ${pageIndex + 1} of ${pageCount}`}
+        />
+      )}
     </>
   );
 }
 
 const useStyles = makeStyles(({ colors, radius, raisedSurface }) => ({
   frame: {
-    minHeight: 150,
+    flexGrow: 1,
+    flexShrink: 1,
     overflow: 'hidden',
-    borderRadius: radius.card,
+    borderRadius: radius.lg,
     backgroundColor: colors.surfaceVariant,
     boxShadow: raisedSurface.boxShadow,
   },

@@ -32,12 +32,14 @@ export function FullScreenDocument({ presentedDocument }: { presentedDocument: S
     <View style={[styles.area, isLandscape && styles.landscapeArea]}>
       <View style={styles.area}>
         {canPresent ? page : <ZoomableView aspectRatio={viewer.aspectRatio}>{page}</ZoomableView>}
-        <View style={styles.pageNumber}>
-          <Badge
-            tone="neutral"
-            label={`${presentedDocument.pageIndex + 1} / ${presentedDocument.pageCount}`}
-          />
-        </View>
+        {!canPresent && (
+          <View style={styles.pageNumber}>
+            <Badge
+              tone="neutral"
+              label={`${presentedDocument.pageIndex + 1} / ${presentedDocument.pageCount}`}
+            />
+          </View>
+        )}
       </View>
       {canPresent && (
         <View style={styles.toolbar}>

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { getErrorMessage } from '../../../../api/errorMessages';
-import { useAppDispatch } from '../../../../app/redux';
+import { useAppDispatch, useAppSelector } from '../../../../app/redux';
 import { Button } from '../../../../components/Button';
 import { InlineError } from '../../../../components/InlineError';
 import { Sheet } from '../../../../components/Sheet';
@@ -12,6 +12,7 @@ import { makeStyles } from '../../../../theme/theme';
 import { formatCount } from '../../../../utils/format';
 import { useRoom } from '../../../base/rooms/RoomContext';
 import { useCurrentUser } from '../../../base/session/useCurrentUser';
+import { selectDocument } from '../documentSlice';
 import { presentDocument } from '../documentTransfer';
 import { usePdfViewer } from '../usePdfViewer';
 import { PageNotice } from './PageNotice';
@@ -80,13 +81,17 @@ function DocumentPreview({ file, onDone }: { file: LocalFile; onDone: () => void
 /** Opens a picked file on this phone first, so that the audience never gets one that cannot be shown. */
 export function PresentDocumentSheet({ file, onClose }: { file: LocalFile; onClose: () => void }) {
   const isLive = useRoom().state === 'live';
+  const hasDocument = useAppSelector(state => selectDocument(state) !== null);
+  const [isReplacing] = useState(hasDocument);
   const [isOpen, setIsOpen] = useState(true);
+  const visibilityMessage = isLive ? undefined : 'Listeners see it once the broadcast is live.';
+
   return (
     <Sheet
       isOpen={isOpen}
       onClose={onClose}
-      title="Present a document"
-      message={isLive ? undefined : 'Listeners see it once the broadcast is live.'}
+      title={isReplacing ? 'Replace the document?' : 'Present a document'}
+      message={isReplacing ? 'The one on the stage is deleted, with its ink.' : visibilityMessage}
     >
       <DocumentPreview file={file} onDone={() => setIsOpen(false)} />
     </Sheet>

@@ -11,12 +11,14 @@ import { SplashImage } from './SplashImage';
 
 const TEXTS = {
   opening: { label: 'Opening screen', greeting: 'Welcome to' },
+  live: { label: 'Live now', greeting: 'Live now in' },
   closing: { label: 'Closing screen', greeting: 'Thanks for listening to' },
 };
 const MAX_LARGE_NAME_LENGTH = 24;
 
 interface Props {
-  kind: SplashKind;
+  /** `live` is for someone outside the audio of a running broadcast, and has no custom image. */
+  kind: SplashKind | 'live';
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,7 +26,7 @@ interface Props {
 export function SplashView({ kind, style, children }: PropsWithChildren<Props>) {
   const styles = useStyles();
   const room = useRoom();
-  const imageUrl = room[SPLASH_IMAGE_FIELDS[kind]];
+  const imageUrl = kind !== 'live' && room[SPLASH_IMAGE_FIELDS[kind]];
 
   return (
     <View style={[styles.frame, style]}>
@@ -63,7 +65,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.outline,
-    backgroundColor: colors.mediaBackground,
+    backgroundColor: colors.surface,
   },
   content: { position: 'absolute', inset: 0, justifyContent: 'center' },
   titles: { gap: spacing.xs, padding: spacing.xl },
