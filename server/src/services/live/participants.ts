@@ -17,8 +17,8 @@ import {
 } from './call/sendGrants.js';
 import { admitToConference } from './conference/admission.js';
 import { endIdleSession } from './idleSessions.js';
-import { shedScreenViewer } from './podium/screenViewers.js';
 import { refreshHandQueue } from './podium/hands.js';
+import { shedScreenViewer } from './podium/screenViewers.js';
 import { claimMediaRoom } from './userRooms.js';
 import { endTurnOfPeer, endTurnOfUser } from './walkie/endTurn.js';
 import { addFloorMember, reloadAccess } from './walkie/floorMembers.js';
