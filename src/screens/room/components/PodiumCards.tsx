@@ -46,7 +46,7 @@ export function PodiumCards({ showsSpeakers }: { showsSpeakers: boolean }) {
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      style={styles.list}
+      style={[styles.list, !isLive && styles.scrollingList]}
       contentContainerStyle={styles.content}
     >
       {isLive ? (
@@ -65,6 +65,7 @@ export function PodiumCards({ showsSpeakers }: { showsSpeakers: boolean }) {
 const useStyles = makeStyles(({ spacing }) => ({
   // The list overlaps the gaps around it, so that it does not clip the cards' shadows.
   list: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
+  scrollingList: { marginBottom: 0 },
   content: {
     flexGrow: 1,
     gap: spacing.sm,
