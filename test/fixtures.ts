@@ -4,6 +4,7 @@ const freeLimits = {
   maxConferenceParticipants: 0,
   dailyAirtimeSec: 1800,
   maxReplayMinutes: 15,
+  maxStorageBytes: 1024 ** 3,
   recordings: false,
   ai: false,
 };

@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { drawSamplePhoto } from '../../server/dev/seed/drawSamplePhoto.js';
+import { insertFile } from '../../server/src/repositories/files.js';
+import { TestChatMember } from '../../server/test/TestChatMember.js';
 import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
 import {
   attachFiles,
@@ -10,6 +13,7 @@ import {
   test,
 } from '../support/chat.js';
 import { selectRoomMenuItem } from '../support/roomMenu.js';
+import { openSetting } from '../support/settings.js';
 
 const WAVEFORM = Array.from({ length: 64 }, (_, index) =>
   Math.round(10 + 90 * Math.abs(Math.sin(index / 5) * Math.cos(index / 13))),
@@ -88,4 +92,44 @@ test('refused video and microphone', async ({ openPhone, server }) => {
   const buffer = Buffer.alloc(26 * 2 ** 20);
   await attachFiles(phone, 'Videos', { name: 'show.mp4', mimeType: 'video/mp4', buffer });
   await captureState(phone, /^That video is 26/, 'video-refused');
+});
+
+test('storage when it is full', async ({ openPhone, server }) => {
+  const { room, user } = await createChatRoom(server);
+  const sender = await TestChatMember.connect(user, room.id);
+  await sendFile(sender, Buffer.alloc(25 * 1024 ** 2), 'Festival site survey and rigging plots.zip');
+  await sendFile(sender, await drawSamplePhoto(0), 'stage.jpg');
+  await sendFile(sender, await readFile('assets/sounds/alarm.wav'), 'Walk-in music.wav');
+  const { used, limit } = (await user.get('/me/usage')).body.storageBytes;
+  await insertFile(server.db, {
+    id: randomUUID(),
+    uploaderId: user.id,
+    name: 'archive.zip',
+    mime: 'application/zip',
+    sizeBytes: limit - used,
+    createdAt: new Date(),
+  });
+  const phone = await openChat(await openPhone(user));
+  const photo = { name: 'gate.jpg', mimeType: 'image/jpeg', buffer: await drawSamplePhoto(1) };
+  await attachFiles(phone, 'Photos', photo);
+  await phone.getButton('Send').click();
+  await captureState(phone, 'Free up space', 'chat-storage-full');
+  await phone.getButton('Free up space').click();
+  await captureState(phone, 'Your largest uploads', 'usage-full');
+  await phone.getButton(/^Delete Festival/).click();
+  await captureScreen(phone, 'usage-delete');
+  await phone.getButton('Delete for everyone').click();
+  await captureState(phone, /^The photos, videos/, 'usage');
+  await phone.getButton('Get more storage').click();
+  await captureState(phone, '20 GB for photos and files', 'plans-storage');
+});
+
+test('storage when it is empty, at the limit of owned rooms', async ({ openPhone, server }) => {
+  const user = await server.createUser();
+  await Promise.all(Array.from({ length: 100 }, () => user.createRoom()));
+  const phone = await openPhone(user);
+  await captureLoadingAndError(phone, '**/me/usage', 'usage', () =>
+    openSetting(phone, 'Storage and limits'),
+  );
+  await captureState(phone, 'Nothing to delete', 'usage-room-limit');
 });

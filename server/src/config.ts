@@ -21,6 +21,7 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().min(1),
   MEDIA_DIRECTORY: z.string().min(1),
 
+  MEDIA_RESERVE_MB: z.coerce.number().int().min(0).default(1024),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),

@@ -45,6 +45,13 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   event_ended: 409,
   too_many_pins: 409,
   too_many_site_points: 409,
+  too_many_owned_rooms: 409,
+  too_many_joined_rooms: 409,
+  too_many_invites: 409,
+  too_many_polls: 409,
+  too_many_events: 409,
+  new_owner_at_limit: 409,
+  storage_full: 409,
   stale_room_key: 409,
   recording_not_ready: 409,
   invite_expired: 410,
@@ -61,6 +68,7 @@ export const HTTP_STATUS_BY_ERROR_CODE = {
   mail_unavailable: 503,
   service_unavailable: 503,
   store_unavailable: 503,
+  disk_full: 507,
 } as const;
 
 export type ErrorCode = keyof typeof HTTP_STATUS_BY_ERROR_CODE;

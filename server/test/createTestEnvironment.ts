@@ -52,6 +52,7 @@ export async function createTestEnvironment(beforeMigration?: (pool: pg.Pool) =>
       SMTP_URL: 'smtp://127.0.0.1',
       MAIL_FROM: 'no-reply@squelch.test',
       MEDIA_DIRECTORY: mediaDirectory,
+      MEDIA_RESERVE_MB: '1',
       RELAY_BIND_ADDRESS: '127.0.0.1',
       RELAY_WORKER_COUNT: '1',
       RELAY_EDGE_WORKER_COUNT: '1',

@@ -9,6 +9,8 @@ import { createIdempotencyHeaders, IdempotencyKeys } from './IdempotencyKeys';
 const REQUEST_TIMEOUT_MS = 12_000;
 const UPLOAD_TIMEOUT_MS = 15 * 60_000;
 const UPLOAD_RETRY_COUNT = 3;
+/** A smaller file takes little longer to send than the check would. */
+const UPLOAD_CHECK_MIN_BYTES = 512 * 1024;
 
 export interface UploadOptions {
   signal?: AbortSignal;
@@ -78,6 +80,11 @@ export class HttpClient {
     file: LocalFile,
     { signal, onProgress }: UploadOptions = {},
   ): Promise<MediaFile> {
+    const { sizeBytes } = file;
+    // A phone reads the server's refusal only after it has sent the whole body.
+    if (sizeBytes >= UPLOAD_CHECK_MIN_BYTES) {
+      await this.request({ url: '/me/upload-check', params: { sizeBytes }, signal });
+    }
     const data = new FormData();
     data.append('file', await this.fileSystem.createFormDataPart(file));
     return this.request({

@@ -29,6 +29,7 @@ export const addTagTypes = [
   "ScheduledEvents",
   "StreetMap",
   "Sync",
+  "Usage",
   "Me",
   "Realtime",
 ] as const;
@@ -266,6 +267,15 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ["Files"],
+      }),
+      checkUpload: build.query<CheckUploadApiResponse, CheckUploadApiArg>({
+        query: (queryArg) => ({
+          url: `/me/upload-check`,
+          params: {
+            sizeBytes: queryArg.sizeBytes,
+          },
+        }),
+        providesTags: ["Files"],
       }),
       downloadFile: build.query<DownloadFileApiResponse, DownloadFileApiArg>({
         query: (queryArg) => ({ url: `/media/${queryArg.fileId}` }),
@@ -1034,6 +1044,20 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Sync"],
       }),
+      getUsage: build.query<GetUsageApiResponse, GetUsageApiArg>({
+        query: () => ({ url: `/me/usage` }),
+        providesTags: ["Usage"],
+      }),
+      deleteLargeMessage: build.mutation<
+        DeleteLargeMessageApiResponse,
+        DeleteLargeMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/usage/messages/${queryArg.messageId}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Usage"],
+      }),
       getMe: build.query<GetMeApiResponse, GetMeApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["Me"],
@@ -1172,6 +1196,10 @@ export type UploadFileApiArg = {
   body: {
     file: Blob;
   };
+};
+export type CheckUploadApiResponse = unknown;
+export type CheckUploadApiArg = {
+  sizeBytes: number;
 };
 export type DownloadFileApiResponse = /** status 200 Success */ Blob;
 export type DownloadFileApiArg = {
@@ -1616,6 +1644,12 @@ export type SynchronizeApiResponse = /** status 200 Success */ SyncChanges;
 export type SynchronizeApiArg = {
   syncCursors: SyncCursors;
 };
+export type GetUsageApiResponse = /** status 200 Success */ Usage;
+export type GetUsageApiArg = void;
+export type DeleteLargeMessageApiResponse = unknown;
+export type DeleteLargeMessageApiArg = {
+  messageId: string;
+};
 export type GetMeApiResponse = /** status 200 Success */ User;
 export type GetMeApiArg = void;
 export type UpdateMeApiResponse = /** status 200 Success */ User;
@@ -1682,6 +1716,13 @@ export type ErrorCode =
   | "event_ended"
   | "too_many_pins"
   | "too_many_site_points"
+  | "too_many_owned_rooms"
+  | "too_many_joined_rooms"
+  | "too_many_invites"
+  | "too_many_polls"
+  | "too_many_events"
+  | "new_owner_at_limit"
+  | "storage_full"
   | "stale_room_key"
   | "recording_not_ready"
   | "invite_expired"
@@ -1697,7 +1738,8 @@ export type ErrorCode =
   | "export_not_configured"
   | "mail_unavailable"
   | "service_unavailable"
-  | "store_unavailable";
+  | "store_unavailable"
+  | "disk_full";
 export type ErrorDetail = {
   code: ErrorCode;
   message: string;
@@ -1722,6 +1764,8 @@ export type TierLimits = {
   /** null when unlimited. */
   dailyAirtimeSec: number | null;
   maxReplayMinutes: number;
+  /** The total size of the uploads of one account. */
+  maxStorageBytes: number;
   recordings: boolean;
   ai: boolean;
 };
@@ -1745,6 +1789,16 @@ export type InputLimits = {
   pollMaxOptionCount: number;
   questionMaxLength: number;
   eventTitleMaxLength: number;
+  /** Per account, without direct rooms. */
+  ownedRoomMaxCount: number;
+  /** Per account, with owned and direct rooms. */
+  joinedRoomMaxCount: number;
+  /** Per creator and room. */
+  openInviteMaxCount: number;
+  /** Per room. */
+  openPollMaxCount: number;
+  /** Per room. */
+  upcomingEventMaxCount: number;
 };
 export type User = {
   id: string;
@@ -2863,6 +2917,25 @@ export type SyncCursors = {
     createdSince: string | null;
   };
 };
+export type Quota = {
+  /** Can exceed limit, as after a lapsed plan. */
+  used: number;
+  limit: number;
+};
+export type LargeMessage = {
+  id: string;
+  roomId: string;
+  attachments: MediaFile[];
+  sizeBytes: number;
+  createdAt: string;
+};
+export type Usage = {
+  storageBytes: Quota;
+  ownedRooms: Quota;
+  joinedRooms: Quota;
+  /** The user's messages with the largest attachments, also in rooms that they left. */
+  largestMessages: LargeMessage[];
+};
 export type UserUpdate = {
   /** 1 to 40 characters (grapheme clusters). */
   displayName?: string;
@@ -3769,6 +3842,7 @@ export const {
   useDistributeRoomKeyMutation,
   useSetKeyGrantMutation,
   useUploadFileMutation,
+  useCheckUploadQuery,
   useDownloadFileQuery,
   useDownloadThumbnailQuery,
   useGetHealthQuery,
@@ -3851,6 +3925,8 @@ export const {
   useDownloadStreetImageQuery,
   useGetStreetLabelsQuery,
   useSynchronizeMutation,
+  useGetUsageQuery,
+  useDeleteLargeMessageMutation,
   useGetMeQuery,
   useUpdateMeMutation,
   useDeleteMeMutation,

@@ -41,6 +41,7 @@ import { RadioCheckScreen } from '../screens/settings/RadioCheckScreen';
 import { SavedAreasScreen } from '../screens/settings/SavedAreasScreen';
 import { TalkButtonScreen } from '../screens/settings/TalkButtonScreen';
 import { TalkSettingsScreen } from '../screens/settings/TalkSettingsScreen';
+import { UsageScreen } from '../screens/settings/UsageScreen';
 import { HomeTabs } from './HomeTabs';
 import { RoomTabs } from './RoomTabs';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
@@ -84,6 +85,7 @@ export function MainStack() {
         <Stack.Screen name="RoomPreview" component={RoomPreviewScreen} />
         <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
         <Stack.Screen name="SavedAreas" component={SavedAreasScreen} />
+        <Stack.Screen name="Usage" component={UsageScreen} />
 
         <Stack.Screen name="EditProfile" component={EditProfileScreen} />
         <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />

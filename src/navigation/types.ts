@@ -42,6 +42,7 @@ export type MainStackParams = {
   TalkButton: undefined;
   TalkSettings: undefined;
   Appearance: undefined;
+  Usage: undefined;
   Privacy: undefined;
   About: undefined;
   Licenses: undefined;

@@ -46,6 +46,14 @@ function createResponses(mode, roomFields) {
   const createPage = items => ({ items, nextCursor: null });
   return {
     'GET /invites/ABCDE23456': { ...testRoom, recordingStartedAt: createdAt, usesAi: true },
+    'GET /me/usage': {
+      storageBytes: { used: 1024 ** 3, limit: 1024 ** 3 },
+      ownedRooms: { used: 100, limit: 100 },
+      joinedRooms: { used: 101, limit: 500 },
+      largestMessages: [
+        { ...message, sizeBytes: 9, attachments: [{ name: 'plan.pdf', mime: 'application/pdf' }] },
+      ],
+    },
     'GET /rooms': createPage([{ ...testRoom, mode, ...roomFields }]),
     [`GET /rooms/${roomId}/members`]: createPage(
       [testUser, otherUser].map(user => ({ ...testRoom.membership, userId: user.id, user })),
@@ -116,6 +124,7 @@ it.each([
   ['CreateRoom', undefined, 'Create room'],
   ['RadioCheck', undefined, 'Start the check to test it'],
   ['TalkButton', undefined, 'Bluetooth button'],
+  ['Usage', undefined, /^Your storage is full/],
   ['RoomInfo', { roomId }, otherUser.displayName],
 ])('renders the %s screen', async (name, params, expectedText) => {
   await renderRoute({ name, params });

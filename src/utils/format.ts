@@ -4,6 +4,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 const WEEK_DAY_COUNT = 7;
 const KILOBYTE = 1024;
 const MEGABYTE = 1024 * KILOBYTE;
+const GIGABYTE = 1024 * MEGABYTE;
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${count.toLocaleString('en-US')} ${count === 1 ? singular : plural}`;
@@ -64,6 +65,9 @@ export function formatTimeOrDay(timestamp: string, nowMs: number): string {
 }
 
 export function formatFileSize(sizeBytes: number): string {
+  if (sizeBytes >= GIGABYTE) {
+    return `${Number((sizeBytes / GIGABYTE).toFixed(1))} GB`;
+  }
   return sizeBytes < MEGABYTE
     ? `${Math.ceil(sizeBytes / KILOBYTE)} KB`
     : `${(sizeBytes / MEGABYTE).toFixed(1)} MB`;

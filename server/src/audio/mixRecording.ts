@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream } from 'node:fs';
-import { rename } from 'node:fs/promises';
+import { rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
@@ -46,13 +46,11 @@ function toWaveform(energies: number[]): number[] {
   return energies.map(energy => Math.round(100 * Math.sqrt(energy / maxEnergy)));
 }
 
-/** Writes the mix as fast-start M4A. `audioPath` appears only when it is complete. */
-export async function mixRecording({ packetDirectory, durationSec, audioPath }: MixInput) {
+async function writeMix({ packetDirectory, durationSec, audioPath }: MixInput) {
   const sampleCount = Math.ceil(durationSec * SAMPLE_RATE);
-  const temporaryPath = path.join(packetDirectory, `${randomUUID()}.m4a`);
   const output = new Output({
     format: new Mp4OutputFormat({ fastStart: 'reserve' }),
-    target: new FilePathTarget(temporaryPath, { chunkSize: 2 ** 20 }),
+    target: new FilePathTarget(audioPath, { chunkSize: 2 ** 20 }),
   });
   const source = new AudioSampleSource({
     codec: 'aac',
@@ -81,8 +79,17 @@ export async function mixRecording({ packetDirectory, durationSec, audioPath }: 
     block.close();
   }
   await output.finalize();
+  return { audioSha256: await hashFile(audioPath), waveform: toWaveform(energies) };
+}
 
-  const audioSha256 = await hashFile(temporaryPath);
-  await rename(temporaryPath, audioPath);
-  return { audioSha256, waveform: toWaveform(energies) };
+/** Writes the mix as fast-start M4A. `audioPath` appears only when it is complete. */
+export async function mixRecording(input: MixInput) {
+  const temporaryPath = path.join(input.packetDirectory, `${randomUUID()}.m4a`);
+  try {
+    const mix = await writeMix({ ...input, audioPath: temporaryPath });
+    await rename(temporaryPath, input.audioPath);
+    return mix;
+  } finally {
+    await rm(temporaryPath, { force: true });
+  }
 }

@@ -1,5 +1,5 @@
 import { statSync } from 'node:fs';
-import { mkdir, readdir, rename, rm } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, statfs } from 'node:fs/promises';
 import path from 'node:path';
 
 /** Stores files under `MEDIA_DIRECTORY`. Keys come from the server, never from a client. */
@@ -22,6 +22,11 @@ export class FileStorage {
 
   getPath(key: string): string {
     return path.join(this.#fileDirectory, key);
+  }
+
+  async getFreeBytes(): Promise<number> {
+    const { bavail, bsize } = await statfs(this.#fileDirectory);
+    return bavail * bsize;
   }
 
   moveFile(sourcePath: string, key: string): Promise<void> {

@@ -1,4 +1,4 @@
-import { Histogram, Registry } from 'prom-client';
+import { Counter, Histogram, Registry } from 'prom-client';
 
 const DURATION_BUCKETS_SEC = [0.005, 0.015, 0.05, 0.15, 0.5, 1.5, 5];
 
@@ -19,6 +19,12 @@ export function createMetrics() {
       help: 'Time to handle a WebSocket event. outcome is "ok" or the error code.',
       labelNames: ['type', 'outcome'],
       buckets: DURATION_BUCKETS_SEC,
+      registers: [registry],
+    }),
+    diskFullCount: new Counter({
+      name: 'squelch_disk_full_total',
+      help: 'Writes to MEDIA_DIRECTORY that were refused or failed for lack of space.',
+      labelNames: ['writer'],
       registers: [registry],
     }),
   };

@@ -16,15 +16,15 @@ const RELAY_METRICS = [
 ] as const;
 
 function registerServerMetrics(context: LiveContext, pool: pg.Pool): void {
-  const { hub, lease, liveRooms, metrics, peers } = context;
+  const { hub, lease, liveRooms, metrics, peers, storage } = context;
 
-  function addGauge(name: string, help: string, getValue: () => number): void {
+  function addGauge(name: string, help: string, getValue: () => number | Promise<number>): void {
     new Gauge({
       name: `squelch_${name}`,
       help,
       registers: [metrics.registry],
-      collect() {
-        this.set(getValue());
+      async collect() {
+        this.set(await getValue());
       },
     });
   }
@@ -34,6 +34,7 @@ function registerServerMetrics(context: LiveContext, pool: pg.Pool): void {
   addGauge('database_up', '1 while the database answers.', () => Number(lease.hasDatabase));
   addGauge('database_queue', 'Queries waiting for a connection.', () => pool.waitingCount);
   addGauge('cluster_peers', 'Other running instances.', () => peers.peerCount);
+  addGauge('media_free_bytes', 'Free space for MEDIA_DIRECTORY.', () => storage.getFreeBytes());
 }
 
 function registerRelayMetrics({ metrics, relay }: LiveContext): void {

@@ -191,7 +191,7 @@ export interface RelayEvents {
   downlinkChanged: [PeerAddress & { isWeak: boolean }];
 
   /** A write failed and the recording stopped. What was written stays readable. */
-  recordingFailed: [{ roomId: string }];
+  recordingFailed: [{ roomId: string; isDiskFull: boolean }];
 }
 
 /**

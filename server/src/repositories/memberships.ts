@@ -3,6 +3,7 @@ import {
   type Column,
   count,
   eq,
+  gte,
   inArray,
   ne,
   notInArray,
@@ -16,8 +17,9 @@ import { matchName } from '../db/nameSearch.js';
 import { definePreparedQuery } from '../db/preparedQuery.js';
 import { type MembershipRow, memberships, membershipStatus, rooms } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
+import { INPUT_LIMITS } from '../schemas/limits.js';
 import type { MembershipStatus, MemberSortKey, Role } from '../schemas/members.js';
-import { isRoomNotDeleted } from './rooms.js';
+import { isRoomNotDeleted, isRoomOwnedBy } from './rooms.js';
 import { profileColumns } from './users.js';
 
 const isActive = eq(memberships.status, 'active');
@@ -148,7 +150,10 @@ export async function listModeratorIds(db: Database, roomId: string): Promise<st
   return rows.map(row => row.userId);
 }
 
-/** Returns the longest-standing co-host, else member or presenter, else listener or guest. */
+/**
+ * Returns the longest-standing co-host, else member or presenter, else listener or guest. Those who
+ * own `ownedRoomMaxCount` rooms come last, because the alternative is to delete the room.
+ */
 export async function lockSuccessorId(
   db: Database,
   roomId: string,
@@ -159,6 +164,7 @@ export async function lockSuccessorId(
     .from(memberships)
     .where(and(eq(memberships.roomId, roomId), isActive, ne(memberships.userId, ownerId)))
     .orderBy(
+      gte(db.$count(rooms, isRoomOwnedBy(memberships.userId)), INPUT_LIMITS.ownedRoomMaxCount),
       sql`case ${memberships.role} when 'cohost' then 0 when 'guest' then 2 when 'listener' then 2 else 1 end`,
       memberships.joinedAt,
       memberships.userId,

@@ -28,6 +28,12 @@ export const accessColumns = {
   membership: selectTableRow(memberships),
 };
 
+/** The rooms that count against a user's quota. A direct room has an owner only formally. */
+export function isRoomOwnedBy(userId: typeof memberships.userId) {
+  return and(eq(rooms.ownerId, userId), isNull(rooms.peerId), isRoomNotDeleted);
+}
+
+
 const queryRoomAccess = definePreparedQuery('find_room_access', db =>
   db
     .select(accessColumns)

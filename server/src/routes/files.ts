@@ -12,11 +12,17 @@ import { idSchema } from '../schemas/common.js';
 import { ENCRYPTED_FILE_MIME, ENCRYPTED_FILE_OVERHEAD_BYTES } from '../schemas/encryption.js';
 import { mediaFileSchema } from '../schemas/files.js';
 import { INPUT_LIMITS } from '../schemas/limits.js';
+import { runMediaWrite } from '../services/files/diskSpace.js';
 import { getReadableFile, getThumbnailKey } from '../services/files/files.js';
-import { storeUpload, type Upload } from '../services/files/uploads.js';
+import { requireUploadSpace, storeUpload, type Upload } from '../services/files/uploads.js';
 import { defineOperation } from './operation.js';
 
 const UPLOAD_RATE_LIMIT = { name: 'uploads', maxCount: 200, windowSec: 600 };
+/** Bounds a user's temporary files, which no quota counts. Each upload is refunded when it ends. */
+const OPEN_UPLOAD_LIMIT = { name: 'unfinished uploads', maxCount: 20, windowSec: 900 };
+const MAX_FILE_BYTES = INPUT_LIMITS.uploadMaxBytes + ENCRYPTED_FILE_OVERHEAD_BYTES;
+/** An upper bound for the boundaries and part headers that `Content-Length` includes. */
+const MULTIPART_OVERHEAD_BYTES = 8192;
 
 const DOWNLOAD_OPTIONS = {
   dotfiles: 'allow',
@@ -52,6 +58,17 @@ function decodeFileName(name: string): string {
   return encodeURIComponent(decodedName) === name ? decodedName : name;
 }
 
+function getMinFileBytes(request: Request): number {
+  return Math.max(1, Number(request.get('Content-Length') ?? 0) - MULTIPART_OVERHEAD_BYTES);
+}
+
+async function requireAcceptableSize(context: ServerContext, userId: string, sizeBytes: number) {
+  if (sizeBytes > MAX_FILE_BYTES) {
+    throw createSizeError();
+  }
+  await requireUploadSpace(context, userId, sizeBytes);
+}
+
 /** Streams the multipart field `file` to a temporary file. */
 async function receiveUpload(
   { storage }: ServerContext,
@@ -62,7 +79,7 @@ async function receiveUpload(
     dest: storage.uploadDirectory,
     defParamCharset: 'utf8',
     limits: {
-      fileSize: INPUT_LIMITS.uploadMaxBytes + ENCRYPTED_FILE_OVERHEAD_BYTES,
+      fileSize: MAX_FILE_BYTES,
       files: 1,
       fields: 10,
       fieldSize: 1024,
@@ -98,8 +115,25 @@ export const fileOperations = [
     isIdempotent: true,
     async handle(context, { userId, request, response }) {
       await context.rateLimiter.consume(UPLOAD_RATE_LIMIT, userId);
-      return storeUpload(context, userId, await receiveUpload(context, request, response));
+      await requireAcceptableSize(context, userId, getMinFileBytes(request));
+      try {
+        await context.rateLimiter.consume(OPEN_UPLOAD_LIMIT, userId);
+        return await runMediaWrite(context, 'upload', async () =>
+          storeUpload(context, userId, await receiveUpload(context, request, response)),
+        );
+      } finally {
+        await context.rateLimiter.refund(OPEN_UPLOAD_LIMIT, userId);
+      }
     },
+  }),
+  defineOperation({
+    operationId: 'checkUpload',
+    method: 'get',
+    path: '/me/upload-check',
+    summary: 'Get the refusal, if any, that an upload of this size would get',
+    tags: ['Files'],
+    query: z.object({ sizeBytes: z.coerce.number().int().min(1) }),
+    handle: (context, { userId, query }) => requireAcceptableSize(context, userId, query.sizeBytes),
   }),
   defineOperation({
     operationId: 'downloadFile',

@@ -24,6 +24,7 @@ import { scheduledEventOperations } from './scheduledEvents.js';
 import { siteOperations } from './site.js';
 import { streetMapOperations } from './streetMap.js';
 import { syncOperations } from './sync.js';
+import { usageOperations } from './usage.js';
 import { userOperations } from './users.js';
 
 /** Routes match in this order. */
@@ -53,5 +54,6 @@ export const operations: Operation[] = [
   ...scheduledEventOperations,
   ...streetMapOperations,
   ...syncOperations,
+  ...usageOperations,
   ...userOperations,
 ];

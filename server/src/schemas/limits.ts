@@ -21,10 +21,15 @@ export const inputLimitsSchema = z
     pollMaxOptionCount: z.int(),
     questionMaxLength: z.int(),
     eventTitleMaxLength: z.int(),
+    ownedRoomMaxCount: z.int().describe('Per account, without direct rooms.'),
+    joinedRoomMaxCount: z.int().describe('Per account, with owned and direct rooms.'),
+    openInviteMaxCount: z.int().describe('Per creator and room.'),
+    openPollMaxCount: z.int().describe('Per room.'),
+    upcomingEventMaxCount: z.int().describe('Per room.'),
   })
   .meta({ id: 'InputLimits' });
 
-/** The request schemas enforce these, and `GET /me` passes them to the app's forms. */
+/** The request schemas and `quotas.ts` enforce these, and `GET /me` passes them to the app's forms. */
 export const INPUT_LIMITS: z.infer<typeof inputLimitsSchema> = {
   displayNameMaxLength: 40,
   roomNameMaxLength: 60,
@@ -45,6 +50,11 @@ export const INPUT_LIMITS: z.infer<typeof inputLimitsSchema> = {
   pollMaxOptionCount: 10,
   questionMaxLength: 300,
   eventTitleMaxLength: 80,
+  ownedRoomMaxCount: 100,
+  joinedRoomMaxCount: 500,
+  openInviteMaxCount: 500,
+  openPollMaxCount: 50,
+  upcomingEventMaxCount: 200,
 };
 
 /** The size limit of a JSON body and of a WebSocket frame. */

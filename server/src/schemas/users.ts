@@ -24,6 +24,7 @@ export const tierLimitsSchema = z
     maxConferenceParticipants: z.int().describe('0 when the tier has no conference mode.'),
     dailyAirtimeSec: z.int().nullable().describe('null when unlimited.'),
     maxReplayMinutes: z.int(),
+    maxStorageBytes: z.int().describe('The total size of the uploads of one account.'),
     recordings: z.boolean(),
     ai: z.boolean(),
   })

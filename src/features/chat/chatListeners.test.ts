@@ -6,13 +6,14 @@ import {
 import { createTestRuntime, mockService } from '../../../test/createTestRuntime';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
+import { RequestError } from '../../api/errors';
 import { userBlocked } from '../base/blocks/blocksSlice';
 import { endSession } from '../base/session/sessionThunks';
 import { selectLatestEntry, selectShownEntries, selectUnreadCount } from './chatSelectors';
 import { roomRead } from './chatSlice';
 import { draftChanged } from './draftsSlice';
 import { addDraftFiles, sendDraft } from './messageThunks';
-import { messageCancelled } from './outboxSlice';
+import { messageCancelled, messageRetried } from './outboxSlice';
 
 const MINUTE_MS = 60_000;
 const roomId = testRoom.id;
@@ -164,5 +165,60 @@ describe('outbox', () => {
     await flushListeners();
 
     expect(listSentEvents('chat.send')).toMatchObject([{ body: 'Next' }]);
+  });
+});
+
+describe.each(['storage_full', 'disk_full'])('a file that is refused with %s', errorCode => {
+  async function sendRefusedFile() {
+    const file = { ...pickedFile, sizeBytes: 20_000_000 };
+    const fileStore = mockService({ findFile: () => Promise.resolve(file) });
+    const app = await startApp([], { fileStore });
+    const sendRequest = app.http.request.getMockImplementation();
+    const checkUpload = jest.fn().mockRejectedValueOnce(new RequestError(errorCode, 'No space'));
+    app.http.request.mockImplementation(config =>
+      config.url === '/me/upload-check' ? checkUpload() : sendRequest(config),
+    );
+    await app.store.dispatch(addDraftFiles(roomId, [file], testUser.inputLimits));
+    sendText(app.store, 'With a file');
+    await flushListeners();
+    const countUploads = () => app.http.request.mock.calls.filter(([{ url }]) => url === '/media').length;
+    return { ...app, countUploads };
+  }
+
+  it('stays in the outbox with its text, and is not uploaded', async () => {
+    const { store, countUploads } = await sendRefusedFile();
+
+    expect(store.getState().outbox.messages).toMatchObject([
+      { body: 'With a file', files: [{ name: 'plan.pdf' }], errorCode },
+    ]);
+    expect(countUploads()).toBe(0);
+  });
+
+  it('lets a later message pass', async () => {
+    const { store } = await sendRefusedFile();
+
+    sendText(store, 'Next');
+    await flushListeners();
+
+    expect(listSentEvents('chat.send')).toMatchObject([{ body: 'Next' }]);
+  });
+
+  it('is not retried by a reconnection', async () => {
+    const { realtime, countUploads } = await sendRefusedFile();
+
+    realtime.reconnect();
+    FakeWebSocket.getLatest().receive({ type: 'connection.ready', serverTime: new Date().toISOString() });
+    await flushListeners();
+
+    expect(countUploads()).toBe(0);
+  });
+
+  it('is uploaded when the user tries again', async () => {
+    const { store, countUploads } = await sendRefusedFile();
+
+    store.dispatch(messageRetried(store.getState().outbox.messages[0]));
+    await flushListeners();
+
+    expect(countUploads()).toBe(1);
   });
 });

@@ -32,6 +32,11 @@ interface OutboxState {
 
 type MessageAction<Fields = unknown> = PayloadAction<{ clientMessageId: string } & Fields>;
 
+/** Such a message lets later ones pass, and is sent again only when the user asks. */
+export function isWaitingForSpace({ errorCode }: OutgoingMessage): boolean {
+  return errorCode === 'storage_full' || errorCode === 'disk_full';
+}
+
 function findMessage(state: OutboxState, clientMessageId: string) {
   return state.messages.find(message => message.clientMessageId === clientMessageId);
 }
@@ -106,7 +111,7 @@ export const outboxSlice = createSlice({
         removeMessage(state, payload.clientMessageId);
       })
       .addCase(getEventAction('connection.ready'), state => {
-        for (const message of state.messages) {
+        for (const message of state.messages.filter(entry => !isWaitingForSpace(entry))) {
           message.errorCode = null;
         }
       })

@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Ear from 'lucide-react-native/icons/ear';
 import Gem from 'lucide-react-native/icons/gem';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
 import Info from 'lucide-react-native/icons/info';
 import MapIcon from 'lucide-react-native/icons/map';
 import Palette from 'lucide-react-native/icons/palette';
@@ -56,6 +57,11 @@ export function SettingsScreen() {
             icon={Gem}
             value={TIER_NAMES[user.tier]}
             onPress={() => navigation.navigate('Plans')}
+          />
+          <ListRow
+            title="Storage and limits"
+            icon={HardDrive}
+            onPress={() => navigation.navigate('Usage')}
           />
           <ListRow
             title="Notifications"

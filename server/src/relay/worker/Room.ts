@@ -1,5 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 
+import { isDiskFullError } from '../../lib/isDiskFullError.js';
 import type { RecordingTarget } from '../MediaRelay.js';
 import { RoomRecorder } from '../recording/RoomRecorder.js';
 import type { UplinkPacket } from '../transport/AudioUplink.js';
@@ -62,7 +63,7 @@ export abstract class Room {
   async startRecording({ directory, offsetMs }: RecordingTarget): Promise<void> {
     const recorder = new RoomRecorder(directory, offsetMs, error => {
       this.context.logError(error);
-      this.context.emit('recordingFailed', { roomId: this.roomId });
+      this.context.emit('recordingFailed', { roomId: this.roomId, isDiskFull: isDiskFullError(error) });
     });
     await mkdir(directory, { recursive: true });
     await this.#replaceRecorder(recorder);

@@ -5,6 +5,8 @@ import type { OwnedRoom } from '../../repositories/rooms.js';
 import type { RoomMode } from '../../schemas/rooms.js';
 import type { Tier, TierLimits } from '../../schemas/users.js';
 
+const GIGABYTE = 1024 ** 3;
+
 export const TIER_LIMITS: Record<Tier, TierLimits> = {
   free: {
     maxMembers: 15,
@@ -12,6 +14,7 @@ export const TIER_LIMITS: Record<Tier, TierLimits> = {
     maxConferenceParticipants: 0,
     dailyAirtimeSec: 30 * 60,
     maxReplayMinutes: MEMORY_REPLAY_MINUTES,
+    maxStorageBytes: GIGABYTE,
     recordings: false,
     ai: false,
   },
@@ -21,6 +24,7 @@ export const TIER_LIMITS: Record<Tier, TierLimits> = {
     maxConferenceParticipants: 25,
     dailyAirtimeSec: null,
     maxReplayMinutes: DISK_REPLAY_MINUTES,
+    maxStorageBytes: 20 * GIGABYTE,
     recordings: false,
     ai: false,
   },
@@ -30,6 +34,7 @@ export const TIER_LIMITS: Record<Tier, TierLimits> = {
     maxConferenceParticipants: 50,
     dailyAirtimeSec: null,
     maxReplayMinutes: DISK_REPLAY_MINUTES,
+    maxStorageBytes: 100 * GIGABYTE,
     recordings: true,
     ai: true,
   },

@@ -3,6 +3,7 @@ import type { Database } from '../../db/client.js';
 import { appendEvent } from '../../repositories/chatEvents.js';
 import * as messageRepository from '../../repositories/messages.js';
 import type { RemovableMessage } from '../../repositories/messages.js';
+import { findMessageWithAttachments } from '../../repositories/usage.js';
 import type { ClientEventOf, ServerEventOf } from '../../schemas/events.js';
 import { getFileId } from '../../schemas/files.js';
 import type { RemovalReason } from '../../schemas/messages.js';
@@ -53,6 +54,21 @@ export async function deleteMessage(
     }
     return removeMessages(transaction, roomId, [message], 'deleted', now);
   });
+}
+
+/** Needs no membership, because the files count against the author's quota after they have left. */
+export async function deleteOwnAttachmentMessage(
+  context: ServerContext,
+  userId: string,
+  messageId: string,
+): Promise<void> {
+  const roomId = (await findMessageWithAttachments(context.db, userId, messageId))?.roomId;
+  if (roomId) {
+    await commitChatChange(context, roomId, async (transaction, now) => {
+      const message = await findMessageWithAttachments(transaction, userId, messageId);
+      return message && removeMessages(transaction, roomId, [message], 'deleted', now);
+    });
+  }
 }
 
 /** For a sender who got no acknowledgement, and so does not know whether the message was posted. */

@@ -8,6 +8,7 @@ import { creationKeySchema } from '../../schemas/creationKey.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schemas/pagination.js';
 import { type NewPoll, type Poll, type PollParams, pollParamsSchema } from '../../schemas/polls.js';
 import { requirePermission } from '../access/permissions.js';
+import { requirePollQuota } from '../access/quotas.js';
 import { resolveDeadline } from '../requests/deadlines.js';
 import { CREATION_RATE_LIMIT, requireCreatorOrModerator } from './engagement.js';
 import { enqueueLeaderboardRebuild } from './leaderboard.js';
@@ -77,6 +78,7 @@ export async function createPoll(
   const poll = await context.db.transaction(async transaction => {
     const values = { ...newPoll, roomId, creatorId: userId, closesAt, createdAt };
     const row = await pollRepository.insertPoll(transaction, values);
+    await requirePollQuota(transaction, roomId);
     if (closesAt) {
       await enqueueJob(
         transaction,

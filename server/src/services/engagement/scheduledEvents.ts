@@ -22,6 +22,7 @@ import {
   scheduledEventSortKeySchema,
 } from '../../schemas/scheduledEvents.js';
 import { requirePermission } from '../access/permissions.js';
+import { requireEventQuota } from '../access/quotas.js';
 import { NOTIFICATION_LIFETIME_HOURS } from '../notifications/resolveDeliveries.js';
 import { CREATION_RATE_LIMIT, requireCreatorOrModerator } from './engagement.js';
 import { scheduleReminder } from './eventReminders.js';
@@ -138,6 +139,7 @@ export async function createScheduledEvent(
   await context.rateLimiter.consume(CREATION_RATE_LIMIT, userId);
   const event = await context.db.transaction(async transaction => {
     const row = await eventRepository.insertEvent(transaction, values);
+    await requireEventQuota(transaction, roomId, now);
     await rsvpRepository.upsertRsvp(transaction, { eventId: row.id, userId, answer: 'yes' });
     await scheduleReminder(transaction, row, now);
     return row;
@@ -163,6 +165,9 @@ export async function updateScheduledEvent(
       ...changes,
       isReminderSent: event.isReminderSent && !hasNewStart,
     });
+    if (event.endsAt <= now) {
+      await requireEventQuota(transaction, event.roomId, now);
+    }
     if (hasNewStart) {
       await scheduleReminder(transaction, updatedEvent, now);
       await enqueueNotification(transaction, {

@@ -3,6 +3,7 @@ import { copyFile, stat } from 'node:fs/promises';
 import sharp from 'sharp';
 
 import { ApiError } from '../../errors.js';
+import { isDiskFullError } from '../../lib/isDiskFullError.js';
 
 const MAX_PIXEL_COUNT = 100_000_000;
 /** Encoding more, over all frames of an animation, would take many seconds. */
@@ -18,8 +19,10 @@ interface ImagePaths {
   thumbnailPath: string;
 }
 
-function throwInvalidImage(error: unknown): never {
-  throw new ApiError('invalid_image', 'file is not a decodable image', { cause: error });
+function throwImageError(error: unknown): never {
+  throw isDiskFullError(error)
+    ? error
+    : new ApiError('invalid_image', 'file is not a decodable image', { cause: error });
 }
 
 /**
@@ -29,7 +32,7 @@ function throwInvalidImage(error: unknown): never {
 export async function normalizeImage({ sourcePath, outputPath, thumbnailPath }: ImagePaths) {
   const metadata = await sharp(sourcePath, { limitInputPixels: false })
     .metadata()
-    .catch(throwInvalidImage);
+    .catch(throwImageError);
   const pixelCount = metadata.width * metadata.height;
   if (pixelCount > MAX_PIXEL_COUNT) {
     throw new ApiError(
@@ -47,12 +50,12 @@ export async function normalizeImage({ sourcePath, outputPath, thumbnailPath }: 
     await sharp(sourcePath, { ...options, animated: true })
       .jpeg({ quality: JPEG_QUALITY, force: false })
       .toFile(outputPath)
-      .catch(throwInvalidImage);
+      .catch(throwImageError);
   }
   await sharp(sourcePath, options)
     .resize(THUMBNAIL_SIZE_PX, THUMBNAIL_SIZE_PX, { fit: 'inside', withoutEnlargement: true })
     .webp()
     .toFile(thumbnailPath)
-    .catch(throwInvalidImage);
+    .catch(throwImageError);
   return { sizeBytes: (await stat(outputPath)).size, ...metadata.autoOrient };
 }

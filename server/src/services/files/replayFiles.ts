@@ -21,7 +21,12 @@ export async function writeReplayFile(
 ): Promise<void> {
   const filePath = getReplayFilePath(storage, fileKey);
   await mkdir(path.dirname(filePath), { recursive: true });
-  await writeFile(filePath, audio);
+  try {
+    await writeFile(filePath, audio);
+  } catch (error) {
+    await rm(filePath, { force: true });
+    throw error;
+  }
 }
 
 export async function deleteReplayFiles(storage: FileStorage, fileKeys: string[]): Promise<void> {

@@ -4,8 +4,11 @@ import { rm } from 'node:fs/promises';
 import type { ServerContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
 import * as fileRepository from '../../repositories/files.js';
+import { lockUsage } from '../../repositories/usage.js';
 import type { MediaFile } from '../../schemas/files.js';
+import { requireStorageQuota } from '../access/quotas.js';
 import { detectMime } from './detectMime.js';
+import { requireDiskSpace } from './diskSpace.js';
 import { deleteStoredFiles, getThumbnailKey, toMediaFile } from './files.js';
 import { IMAGE_MIME_TYPES, normalizeImage } from './images.js';
 
@@ -41,6 +44,16 @@ async function storeContent({ storage }: ServerContext, upload: Upload, fileId: 
   return { mime, ...image };
 }
 
+/** Refuses an upload before its content arrives. `storeUpload` checks the stored size again. */
+export async function requireUploadSpace(
+  context: ServerContext,
+  uploaderId: string,
+  sizeBytes: number,
+): Promise<void> {
+  await requireStorageQuota(context.db, uploaderId, sizeBytes, context.clock.now());
+  await requireDiskSpace(context, 'upload', sizeBytes);
+}
+
 export async function storeUpload(
   context: ServerContext,
   uploaderId: string,
@@ -48,12 +61,18 @@ export async function storeUpload(
 ): Promise<MediaFile> {
   const fileId = randomUUID();
   try {
-    const file = await fileRepository.insertFile(context.db, {
-      ...(await storeContent(context, upload, fileId)),
-      id: fileId,
-      uploaderId,
-      name: sanitizeFileName(upload.name),
-      createdAt: context.clock.now(),
+    const content = await storeContent(context, upload, fileId);
+    const createdAt = context.clock.now();
+    const file = await context.db.transaction(async transaction => {
+      await lockUsage(transaction, uploaderId);
+      await requireStorageQuota(transaction, uploaderId, content.sizeBytes, createdAt);
+      return fileRepository.insertFile(transaction, {
+        ...content,
+        id: fileId,
+        uploaderId,
+        name: sanitizeFileName(upload.name),
+        createdAt,
+      });
     });
     return toMediaFile(file);
   } catch (error) {

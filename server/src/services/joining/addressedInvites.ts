@@ -12,6 +12,7 @@ import { idSchema } from '../../schemas/common.js';
 import type { Contact, ContactQuery, ReceivedInvite } from '../../schemas/invites.js';
 import { buildPage, decodeCursor, type Page } from '../../schemas/pagination.js';
 import { requirePermission } from '../access/permissions.js';
+import { requireInviteQuota } from '../access/quotas.js';
 import { toRoomPreview } from '../rooms/roomSearch.js';
 import { queueRoomTransaction } from '../rooms/roomTransactions.js';
 import { generateCode } from './invites.js';
@@ -46,6 +47,7 @@ export async function addAddressedInvites(
     transaction,
     inviteeIds.map(inviteeId => ({ ...fields, inviteeId, code: generateCode() })),
   );
+  await requireInviteQuota(transaction, { roomId, creatorId }, createdAt);
   for (const { id: subjectId } of invites) {
     await enqueueNotification(transaction, {
       kind: 'invite',

@@ -8,6 +8,7 @@ import { deleteAlerts } from '../../repositories/notifications.js';
 import * as roomRepository from '../../repositories/rooms.js';
 import { INPUT_LIMITS } from '../../schemas/limits.js';
 import type { Room } from '../../schemas/rooms.js';
+import { requireJoinedRoomQuota } from '../access/quotas.js';
 import { endMembership, publishMembershipChange } from '../rooms/members.js';
 import { getRoom } from '../rooms/rooms.js';
 import { runRoomTransaction } from '../rooms/roomTransactions.js';
@@ -74,13 +75,15 @@ export async function openDirectRoom(
       return undefined;
     }
     await revokeInvitesOfInvitee(transaction, roomId, userId);
-    return membershipRepository.upsertMembership(transaction, {
+    const membership = await membershipRepository.upsertMembership(transaction, {
       roomId,
       userId,
       role: 'member',
       status: 'active',
       joinedAt: now,
     });
+    await requireJoinedRoomQuota(transaction, userId);
+    return membership;
   });
   if (newMembership) {
     publishMembershipChange(context, newMembership);

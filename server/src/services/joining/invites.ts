@@ -10,6 +10,7 @@ import { creationKeySchema, getCreationKey } from '../../schemas/creationKey.js'
 import type { Invite, ListedInvite, NewInvite } from '../../schemas/invites.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schemas/pagination.js';
 import { requirePermission } from '../access/permissions.js';
+import { requireInviteQuota } from '../access/quotas.js';
 import { resolveDeadline } from '../requests/deadlines.js';
 import { queueRoomTransaction } from '../rooms/roomTransactions.js';
 
@@ -54,7 +55,7 @@ export async function createInvite(
   const invite = await queueRoomTransaction(context, roomId, async transaction => {
     await requirePermission(transaction, userId, roomId, 'invite');
     const createdAt = context.clock.now();
-    return inviteRepository.insertInvite(transaction, {
+    const row = await inviteRepository.insertInvite(transaction, {
       roomId,
       creatorId: userId,
       code: generateCode(),
@@ -62,6 +63,8 @@ export async function createInvite(
       maxUses: limits.maxUses,
       createdAt,
     });
+    await requireInviteQuota(transaction, { roomId, creatorId: userId }, createdAt);
+    return row;
   });
   return toInvite(invite, context.config.PUBLIC_URL);
 }

@@ -14,6 +14,7 @@ import * as roomRepository from '../../repositories/rooms.js';
 import type { OwnedRoom } from '../../repositories/rooms.js';
 import type { Membership, Role } from '../../schemas/members.js';
 import type { RoomPreview } from '../../schemas/rooms.js';
+import { requireJoinedRoomQuota } from '../access/quotas.js';
 import { verifyWithAttemptLimit } from '../requests/attemptLimit.js';
 import { publishMembershipChange, toMembership } from '../rooms/members.js';
 import { getJoinRole, requireJoinCapacity } from '../rooms/occupancy.js';
@@ -156,7 +157,7 @@ export async function joinRoom(
         createdAt: now,
       });
     }
-    return membershipRepository.upsertMembership(transaction, {
+    const newMembership = await membershipRepository.upsertMembership(transaction, {
       roomId,
       userId,
       role: getJoinRole(room.mode, formerRole),
@@ -164,6 +165,8 @@ export async function joinRoom(
       inviteId: invite?.id ?? null,
       joinedAt: now,
     });
+    await requireJoinedRoomQuota(transaction, userId);
+    return newMembership;
   });
   publishMembershipChange(context, joined);
   return toMembership(joined);

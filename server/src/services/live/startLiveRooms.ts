@@ -78,9 +78,12 @@ function subscribeToRelayEvents(context: LiveContext): void {
       }
     });
   });
-  relay.events.on('recordingFailed', ({ roomId }) =>
-    queueRoomTask(context, roomId, () => finishRecording(context, roomId)),
-  );
+  relay.events.on('recordingFailed', ({ roomId, isDiskFull }) => {
+    if (isDiskFull) {
+      context.metrics.diskFullCount.inc({ writer: 'recording' });
+    }
+    queueRoomTask(context, roomId, () => finishRecording(context, roomId));
+  });
   relay.events.on('roomLost', ({ roomId }) =>
     queueRoomTask(context, roomId, () => closeLiveRoom(context, roomId)),
   );

@@ -11,6 +11,7 @@ import { updateRoom } from '../../repositories/rooms.js';
 import type { RecordingListItem } from '../../schemas/recordings.js';
 import { requirePermission } from '../access/permissions.js';
 import { TIER_LIMITS } from '../access/tiers.js';
+import { requireDiskSpace } from '../files/diskSpace.js';
 import { getPacketDirectory } from '../files/recordingFiles.js';
 import { publishRoomChange } from '../rooms/rooms.js';
 import { runRoomTransaction } from '../rooms/roomTransactions.js';
@@ -21,6 +22,8 @@ const MIN_DURATION_SEC = 1;
 const MAX_DURATION_SEC = 4 * 3600;
 /** A host can start a recording before anyone has joined. */
 const FIRST_JOIN_TIMEOUT_SEC = 300;
+/** The packets of a few minutes. */
+const MIN_FREE_BYTES = 1024 ** 2;
 const START_RATE_LIMIT = { name: 'new recordings', maxCount: 60, windowSec: 3600 };
 
 /** The live room reacts to `roomChanged` by starting or stopping the capture in the relay. */
@@ -51,6 +54,7 @@ export async function startRecording(
     if (!TIER_LIMITS[ownerTier].recordings) {
       throw new ApiError('plan_required', `Tier "${ownerTier}" does not include recordings`);
     }
+    await requireDiskSpace(context, 'recording', MIN_FREE_BYTES);
     const createdAt = context.clock.now();
     const row = await recordingRepository.insertRecording(transaction, { roomId, createdAt });
     await updateRoom(transaction, roomId, { recordingStartedAt: createdAt });

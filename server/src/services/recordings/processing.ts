@@ -10,6 +10,7 @@ import { type RecordingKey, recordingKeySchema } from '../../schemas/recordings.
 import { AiGateway } from '../ai/AiGateway.js';
 import { type AiPayload, aiPayloadShape, handleAiFailure, isAiInProgress } from '../ai/aiJobs.js';
 import { filterByConsent } from '../ai/consent.js';
+import { runMediaWrite } from '../files/diskSpace.js';
 import { getAudioPath, getPacketDirectory } from '../files/recordingFiles.js';
 import { runRoomTransaction } from '../rooms/roomTransactions.js';
 import { getRecordingKey, publishRecordingChange, requireRecording } from './recordingViews.js';
@@ -37,7 +38,9 @@ async function mixAudio(
     durationSec: recording.durationSec,
     audioPath: getAudioPath(storage, key),
   };
-  const mix = await runAudioTask('mixRecording', input, { execArgv, signal });
+  const mix = await runMediaWrite(context, 'recording', () =>
+    runAudioTask('mixRecording', input, { execArgv, signal }),
+  );
   await updateRecording(db, recording.id, mix);
   publishRecordingChange(context, key);
 }

@@ -1,7 +1,7 @@
 import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 
-import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { createNumberedFrames, encodeSamples, encodeTone } from '../../../dev/opusFrames.js';
 import { storePastTurn } from '../../../dev/storePastTurn.js';
@@ -174,6 +174,15 @@ describe('the timeline', () => {
 });
 
 describe('a turn on disk', () => {
+  it('stays in memory only while the disk is full', async () => {
+    vi.spyOn(server.context.storage, 'getFreeBytes').mockResolvedValueOnce(0);
+
+    const { host, turnId } = await createSpokenTurn();
+
+    expect(await listFiles(turnId)).toEqual([]);
+    expect(await listTurns(host)).toHaveLength(1);
+  });
+
   it('plays whole and in order with the others', async () => {
     const { member, startReplay } = await createPastTurns([300, 200, 100]);
 

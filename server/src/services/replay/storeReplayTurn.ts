@@ -10,22 +10,24 @@ import { listTurns } from '../../repositories/turns.js';
 import { hasPermission } from '../access/permissions.js';
 import { TIER_LIMITS } from '../access/tiers.js';
 import { getClientDenial } from '../ai/AiGateway.js';
+import { requireDiskSpace, runMediaWrite } from '../files/diskSpace.js';
 import { createReplayFileKey, writeReplayFile } from '../files/replayFiles.js';
 import { runRoomTransaction } from '../rooms/roomTransactions.js';
 import { transcribeTurnJob } from './turnTranscription.js';
 
 /** Returns the file's key, or null if the disk refuses it. The turn then lasts as long as its memory copy. */
 async function storeFile(
-  { logger, storage }: ServerContext,
+  context: ServerContext,
   { turnId, audio }: CompletedTurn,
   expiresAt: Date,
 ): Promise<string | null> {
   const fileKey = createReplayFileKey(turnId, expiresAt);
   try {
-    await writeReplayFile(storage, fileKey, audio);
+    await requireDiskSpace(context, 'replay', audio.length);
+    await runMediaWrite(context, 'replay', () => writeReplayFile(context.storage, fileKey, audio));
     return fileKey;
   } catch (error) {
-    logger.error({ err: error, turnId }, 'The audio of a turn was not written');
+    context.logger.error({ err: error, turnId }, 'The audio of a turn was not written');
     return null;
   }
 }

@@ -8,6 +8,7 @@ import { insertLogEntries } from '../../repositories/moderationLog.js';
 import * as roomRepository from '../../repositories/rooms.js';
 import type { Room } from '../../schemas/rooms.js';
 import { requirePermission } from '../access/permissions.js';
+import { requireOwnedRoomQuota } from '../access/quotas.js';
 import { publishMembershipChange } from './members.js';
 import { requireRoleCapacity } from './occupancy.js';
 import { eraseRoom, publishRoomDeletion, type RoomDeletion } from './roomDeletion.js';
@@ -50,10 +51,12 @@ export async function transferOwnership(
     await insertLogEntries(transaction, [
       { roomId, actorId: ownerId, action: 'role', targetId, role: 'host', at: context.clock.now() },
     ]);
-    return [
+    const changedMemberships = [
       await membershipRepository.updateMembership(transaction, roomId, ownerId, { role: 'cohost' }),
       await assignOwner(transaction, roomId, targetId),
     ];
+    await requireOwnedRoomQuota(transaction, targetId, 'new_owner_at_limit');
+    return changedMemberships;
   });
   memberships.forEach(membership => publishMembershipChange(context, membership));
   publishRoomChange(context, roomId);

@@ -18,6 +18,7 @@ import {
   listSendStates,
   requireRoomAccess,
 } from '../access/permissions.js';
+import { requireJoinedRoomQuota, requireOwnedRoomQuota } from '../access/quotas.js';
 import { requireModeInTier, requireReplayInTier, TIER_LIMITS } from '../access/tiers.js';
 import { publishMembershipChange, toMembership } from './members.js';
 import { assertPublicName } from './publicListing.js';
@@ -145,6 +146,8 @@ export async function createRoom(
     const ownerAccess = await requireRoomAccess(transaction, userId, roomId);
     requireModeInTier(ownerAccess.ownerTier, settings.mode);
     requireReplayInTier(ownerAccess.ownerTier, ownerAccess.room.replayMinutes);
+    await requireOwnedRoomQuota(transaction, userId, 'too_many_owned_rooms');
+    await requireJoinedRoomQuota(transaction, userId);
     return ownerAccess;
   });
   publishMembershipChange(context, access.membership);

@@ -15,6 +15,9 @@ async function postPhoto({ server, roomId, otherMember }: RoomFixture) {
 
 export const rows: PermissionRow[] = [
   { name: 'uploadFile', scope: 'account' },
+  { name: 'checkUpload', scope: 'account' },
+  { name: 'getUsage', scope: 'account' },
+  { name: 'deleteLargeMessage', scope: 'account' },
   { name: 'downloadFile', allowed: ALL_ROLES, denialCode: 'not_found', prepare: postPhoto },
   { name: 'downloadThumbnail', allowed: ALL_ROLES, denialCode: 'not_found', prepare: postPhoto },
 ];

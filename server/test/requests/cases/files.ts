@@ -6,6 +6,7 @@ import { createSlideDeck, SLIDE_COUNT } from '../../../dev/samplePdf.js';
 import { transcriptSegments } from '../../../src/db/tables/recordings.js';
 import { hashSha256 } from '../../../src/lib/hash.js';
 import { findDocument } from '../../../src/repositories/documents.js';
+import { findSentMessage } from '../../../src/repositories/messages.js';
 import { insertRecording } from '../../../src/repositories/recordings.js';
 import { getFileId, type MediaFile } from '../../../src/schemas/files.js';
 import type { RecordingExport } from '../../../src/schemas/recordings.js';
@@ -26,6 +27,14 @@ async function uploadDocument({ actor }: CaseFixture) {
 async function buildAttachment(fixture: CaseFixture) {
   const { fileUrl } = await uploadDocument(fixture);
   return { clientMessageId: randomUUID(), body: '', attachments: [{ url: fileUrl }] };
+}
+
+async function postAttachment(fixture: CaseFixture) {
+  const { actor, roomId, server } = fixture;
+  const content = await buildAttachment(fixture);
+  const socket = await fixture.getSocket();
+  await socket.request({ type: 'chat.send', roomId, ...content });
+  return { messageId: (await findSentMessage(server.db, actor.id, content.clientMessageId))?.id };
 }
 
 async function ensureDocument(fixture: CaseFixture) {
@@ -83,6 +92,9 @@ async function describeExport(fixture: CaseFixture) {
 export const fileCases: RequestCase[] = [
   { name: 'uploadFile', input: SLIDE_DECK },
   { name: 'chat.send', variant: 'with an attachment', prepare: buildAttachment },
+  { name: 'checkUpload', input: { sizeBytes: 1_000_000 } },
+  { name: 'getUsage' },
+  { name: 'deleteLargeMessage', prepare: postAttachment },
 
   { name: 'doc.open', prepare: uploadDocument },
   { name: 'doc.close', prepare: ensureDocument },

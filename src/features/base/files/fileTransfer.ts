@@ -12,7 +12,7 @@ import type { PlatformServices } from '../../../platform/services';
 import { selectIsRoomEncrypted } from '../rooms/roomsSlice';
 import { type EncryptedFile, isEncryptedFile } from './encryptedFiles';
 
-const CIPHERTEXT_FIELDS = { name: 'encrypted', mime: 'application/vnd.squelch.encrypted' };
+export const CIPHERTEXT_FIELDS = { name: 'encrypted', mime: 'application/vnd.squelch.encrypted' };
 /** A GIF would lose its animation. */
 const REENCODED_MIME_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 /** Sent as JPEG, which every phone can show. */

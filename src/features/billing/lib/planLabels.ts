@@ -1,5 +1,5 @@
 import type { StoreName, Subscription, Tier, TierLimits } from '../../../api/generated';
-import { formatCount } from '../../../utils/format';
+import { formatCount, formatFileSize } from '../../../utils/format';
 
 export const TIER_NAMES: Record<Tier, string> = { free: 'Free', pro: 'Pro', premium: 'Premium' };
 
@@ -15,6 +15,7 @@ function listFeatures(limits: TierLimits): string[] {
     dailyAirtimeSec === null
       ? 'Unlimited airtime'
       : `${formatCount(dailyAirtimeSec / 60, 'minute')} of airtime a day`,
+    `${formatFileSize(limits.maxStorageBytes)} for photos and files`,
     limits.maxReplayMinutes >= 60 &&
       `${formatCount(limits.maxReplayMinutes / 60, 'hour')} of Replay`,
     maxListeners > 0 && `Broadcasts to ${formatCount(maxListeners, 'listener')}`,

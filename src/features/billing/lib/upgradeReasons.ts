@@ -9,6 +9,7 @@ export type UpgradeReason =
   | 'participants'
   | 'airtime'
   | 'replay'
+  | 'storage'
   | 'recordings'
   | 'ai';
 
@@ -51,6 +52,10 @@ const PROMPTS: Record<UpgradeReason, UpgradePrompt> = {
     headline: 'Catch up on a whole shift',
     explanation: '12 hours of Replay come with Pro and Premium.',
   },
+  storage: {
+    headline: 'Keep more photos and files',
+    explanation: 'Your plan sets how much you can upload.',
+  },
   recordings: {
     headline: 'Keep every word',
     explanation: 'Recordings come with Premium.',
@@ -74,6 +79,7 @@ const ALLOWANCE_GETTERS: Record<UpgradeReason, (limits: TierLimits) => number> =
   participants: limits => limits.maxConferenceParticipants,
   airtime: limits => limits.dailyAirtimeSec ?? Infinity,
   replay: limits => limits.maxReplayMinutes,
+  storage: limits => limits.maxStorageBytes,
   recordings: limits => Number(limits.recordings),
   ai: limits => Number(limits.ai),
 };

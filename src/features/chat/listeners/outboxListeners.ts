@@ -13,6 +13,7 @@ import {
   type Cancellation,
   cancellationConfirmed,
   fileRejected,
+  isWaitingForSpace,
   messageFailed,
   messageTransmitted,
   type OutgoingMessage,
@@ -124,7 +125,7 @@ export function addOutboxListeners(startListening: StartListening): void {
       if (cancellation) {
         return cancellation;
       }
-      const oldestMessage = state.outbox.messages.find(message => message.roomId === roomId);
+      const oldestMessage = state.outbox.messages.find(message => message.roomId === roomId && !isWaitingForSpace(message));
       return !oldestMessage || oldestMessage.errorCode || selectNeedsApproval(state, roomId)
         ? null
         : oldestMessage;

@@ -4,14 +4,32 @@ import { View } from 'react-native';
 
 import { getErrorMessage } from '../../../../api/errorMessages';
 import { useAppDispatch, useAppSelector } from '../../../../app/redux';
+import { Button } from '../../../../components/Button';
 import { Icon } from '../../../../components/Icon';
 import { IconButton } from '../../../../components/IconButton';
 import { Text } from '../../../../components/Text';
 import { Touchable } from '../../../../components/Touchable';
+import { useMainNavigation } from '../../../../navigation/types';
 import { MIN_TOUCH_SIZE } from '../../../../theme/layout';
 import { makeStyles } from '../../../../theme/theme';
 import { formatPercent } from '../../../../utils/format';
 import { messageCancelled, messageRetried, type OutgoingMessage } from '../../outboxSlice';
+
+function StorageFullNotice({ onRetry }: { onRetry: () => void }) {
+  const styles = useStyles();
+  const navigation = useMainNavigation();
+  return (
+    <View style={styles.notice}>
+      <Text variant="label" color="warning">
+        Not sent: your storage is full
+      </Text>
+      <View style={styles.noticeActions}>
+        <Button label="Free up space" size="compact" onPress={() => navigation.navigate('Usage')} />
+        <Button label="Try again" size="compact" variant="text" onPress={onRetry} />
+      </View>
+    </View>
+  );
+}
 
 /** Below a queued message: its upload, or its failure. */
 export function SendProgress({
@@ -22,11 +40,15 @@ export function SendProgress({
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const fraction = useAppSelector(state => state.outbox.uploadProgress[clientMessageId]);
+  const retryMessage = () => dispatch(messageRetried({ clientMessageId }));
 
+  if (errorCode === 'storage_full') {
+    return <StorageFullNotice onRetry={retryMessage} />;
+  }
   if (errorCode) {
     return (
       <Touchable
-        onPress={() => dispatch(messageRetried({ clientMessageId }))}
+        onPress={retryMessage}
         style={[styles.bar, styles.failure]}
       >
         <Icon icon={RotateCw} size={16} color="error" />
@@ -87,6 +109,17 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     paddingVertical: spacing.sm,
     backgroundColor: colors.errorContainer,
   },
+  notice: {
+    alignSelf: 'flex-end',
+    gap: spacing.sm,
+    maxWidth: '90%',
+    marginHorizontal: 14,
+    marginVertical: 2,
+    padding: spacing.md,
+    borderRadius: MIN_TOUCH_SIZE / 2,
+    backgroundColor: colors.warningContainer,
+  },
+  noticeActions: { flexDirection: 'row', flexWrap: 'wrap' },
   upload: { backgroundColor: colors.surface },
   texts: { flexShrink: 1 },
   track: {
