@@ -97,7 +97,11 @@ test('refused video and microphone', async ({ openPhone, server }) => {
 test('storage when it is full', async ({ openPhone, server }) => {
   const { room, user } = await createChatRoom(server);
   const sender = await TestChatMember.connect(user, room.id);
-  await sendFile(sender, Buffer.alloc(25 * 1024 ** 2), 'Festival site survey and rigging plots.zip');
+  await sendFile(
+    sender,
+    Buffer.alloc(25 * 1024 ** 2),
+    'Festival site survey and rigging plots.zip',
+  );
   await sendFile(sender, await drawSamplePhoto(0), 'stage.jpg');
   await sendFile(sender, await readFile('assets/sounds/alarm.wav'), 'Walk-in music.wav');
   const { used, limit } = (await user.get('/me/usage')).body.storageBytes;

@@ -33,7 +33,6 @@ export function isRoomOwnedBy(userId: typeof memberships.userId) {
   return and(eq(rooms.ownerId, userId), isNull(rooms.peerId), isRoomNotDeleted);
 }
 
-
 const queryRoomAccess = definePreparedQuery('find_room_access', db =>
   db
     .select(accessColumns)

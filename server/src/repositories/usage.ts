@@ -106,7 +106,11 @@ export function listLargestMessages(db: Database, authorId: string, now: Date, l
     .limit(limit);
 }
 
-export async function findMessageWithAttachments(db: Database, authorId: string, messageId: string) {
+export async function findMessageWithAttachments(
+  db: Database,
+  authorId: string,
+  messageId: string,
+) {
   const [message] = await db
     .select()
     .from(messages)

@@ -20,7 +20,8 @@ export const usageOperations = [
     operationId: 'deleteLargeMessage',
     method: 'delete',
     path: '/me/usage/messages/{messageId}',
-    summary: "Delete one of the user's messages that has attachments, also in a room that they left",
+    summary:
+      "Delete one of the user's messages that has attachments, also in a room that they left",
     tags: ['Usage'],
     params: z.object({ messageId: idSchema }),
     handle: (context, { userId, params }) =>

@@ -172,7 +172,8 @@ describe.each(['storage_full', 'disk_full'])('a file that is refused with %s', e
   async function sendRefusedFile() {
     const file = { ...pickedFile, sizeBytes: 20_000_000 };
     const fileStore = mockService({ findFile: () => Promise.resolve(file) });
-    const app = await startApp([], { fileStore });
+    const binaryFiles = mockService({ readBytes: () => Promise.resolve(new Uint8Array(64)) });
+    const app = await startApp([], { binaryFiles, fileStore });
     const sendRequest = app.http.request.getMockImplementation();
     const checkUpload = jest.fn().mockRejectedValueOnce(new RequestError(errorCode, 'No space'));
     app.http.request.mockImplementation(config =>
@@ -181,7 +182,8 @@ describe.each(['storage_full', 'disk_full'])('a file that is refused with %s', e
     await app.store.dispatch(addDraftFiles(roomId, [file], testUser.inputLimits));
     sendText(app.store, 'With a file');
     await flushListeners();
-    const countUploads = () => app.http.request.mock.calls.filter(([{ url }]) => url === '/media').length;
+    const countUploads = () =>
+      app.http.request.mock.calls.filter(([{ url }]) => url === '/media').length;
     return { ...app, countUploads };
   }
 
@@ -207,7 +209,10 @@ describe.each(['storage_full', 'disk_full'])('a file that is refused with %s', e
     const { realtime, countUploads } = await sendRefusedFile();
 
     realtime.reconnect();
-    FakeWebSocket.getLatest().receive({ type: 'connection.ready', serverTime: new Date().toISOString() });
+    FakeWebSocket.getLatest().receive({
+      type: 'connection.ready',
+      serverTime: new Date().toISOString(),
+    });
     await flushListeners();
 
     expect(countUploads()).toBe(0);

@@ -13,11 +13,7 @@ import { LargeMessageList } from './components/LargeMessageList';
 import { RoomQuotaCard, StorageCard } from './components/QuotaCards';
 
 export function UsageScreen() {
-  const {
-    data: usage,
-    error,
-    refetch,
-  } = useGetUsageQuery();
+  const { data: usage, error, refetch } = useGetUsageQuery();
   // A purchase on the Plans screen changes the limit.
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
 

@@ -63,7 +63,10 @@ export abstract class Room {
   async startRecording({ directory, offsetMs }: RecordingTarget): Promise<void> {
     const recorder = new RoomRecorder(directory, offsetMs, error => {
       this.context.logError(error);
-      this.context.emit('recordingFailed', { roomId: this.roomId, isDiskFull: isDiskFullError(error) });
+      this.context.emit('recordingFailed', {
+        roomId: this.roomId,
+        isDiskFull: isDiskFullError(error),
+      });
     });
     await mkdir(directory, { recursive: true });
     await this.#replaceRecorder(recorder);

@@ -186,7 +186,9 @@ describe('owned rooms', () => {
 
   it('transfers the 100th room once among simultaneous requests', async () => {
     const [host, target] = await Promise.all(createList(2, () => server.createUser()));
-    const hostedRooms = await Promise.all(createList(2, () => host.createRoom({ members: [target] })));
+    const hostedRooms = await Promise.all(
+      createList(2, () => host.createRoom({ members: [target] })),
+    );
     await addRooms(target, 99);
 
     const outcomes = await listOutcomes(

@@ -125,7 +125,9 @@ export function addOutboxListeners(startListening: StartListening): void {
       if (cancellation) {
         return cancellation;
       }
-      const oldestMessage = state.outbox.messages.find(message => message.roomId === roomId && !isWaitingForSpace(message));
+      const oldestMessage = state.outbox.messages.find(
+        message => message.roomId === roomId && !isWaitingForSpace(message),
+      );
       return !oldestMessage || oldestMessage.errorCode || selectNeedsApproval(state, roomId)
         ? null
         : oldestMessage;

@@ -7,7 +7,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import Video from 'lucide-react-native/icons/video';
 import { useState } from 'react';
 
-import { type LargeMessage, type MediaFile, useDeleteLargeMessageMutation } from '../../../api/generated';
+import {
+  type LargeMessage,
+  type MediaFile,
+  useDeleteLargeMessageMutation,
+} from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
@@ -21,13 +25,28 @@ import { useServerTime } from '../../../features/base/connection/useServerTime';
 import { CIPHERTEXT_FIELDS } from '../../../features/base/files/fileTransfer';
 import { selectRoom } from '../../../features/base/rooms/roomsSlice';
 import { useToast } from '../../../features/base/toast/useToast';
-import { describeAttachment, getAttachmentKind, omitPosters } from '../../../features/chat/lib/attachments';
+import {
+  describeAttachment,
+  getAttachmentKind,
+  omitPosters,
+} from '../../../features/chat/lib/attachments';
 import { formatCount, formatDay, formatFileSize } from '../../../utils/format';
 
 const CLOCK_INTERVAL_MS = 60_000;
 const PREVIEW_SIZE = 44;
-const THUMBNAIL_STYLE = { width: PREVIEW_SIZE, height: PREVIEW_SIZE, borderRadius: PREVIEW_SIZE / 3 };
-const ICONS = { photo: ImageIcon, poster: Video, video: Video, voice: Mic, audio: Music, document: FileText };
+const THUMBNAIL_STYLE = {
+  width: PREVIEW_SIZE,
+  height: PREVIEW_SIZE,
+  borderRadius: PREVIEW_SIZE / 3,
+};
+const ICONS = {
+  photo: ImageIcon,
+  poster: Video,
+  video: Video,
+  voice: Mic,
+  audio: Music,
+  document: FileText,
+};
 
 function isCiphertext({ mime }: MediaFile): boolean {
   return mime === CIPHERTEXT_FIELDS.mime;
@@ -47,7 +66,10 @@ function FilePreview({ file }: { file: MediaFile }) {
   return file.thumbnailUrl ? (
     <ServerImage url={file.thumbnailUrl} style={THUMBNAIL_STYLE} />
   ) : (
-    <IconTile icon={isCiphertext(file) ? Lock : ICONS[getAttachmentKind(file)]} size={PREVIEW_SIZE} />
+    <IconTile
+      icon={isCiphertext(file) ? Lock : ICONS[getAttachmentKind(file)]}
+      size={PREVIEW_SIZE}
+    />
   );
 }
 
@@ -62,7 +84,9 @@ function LargeMessageRow({ message, onDelete }: { message: LargeMessage; onDelet
       title={title}
       subtitle={[formatFileSize(message.sizeBytes), roomName ?? 'A room you left', day].join(' · ')}
       leading={previewFile && <FilePreview file={previewFile} />}
-      trailing={<IconButton icon={Trash} label={`Delete ${title}`} variant="plain" onPress={onDelete} />}
+      trailing={
+        <IconButton icon={Trash} label={`Delete ${title}`} variant="plain" onPress={onDelete} />
+      }
     />
   );
 }
@@ -83,10 +107,18 @@ export function LargeMessageList({ messages }: { messages: LargeMessage[] }) {
       <SectionHeader title="Your largest uploads" />
       <ListCard>
         {messages.length === 0 && (
-          <ListRow icon={ImageIcon} title="Nothing to delete" subtitle="Files that you send in a chat appear here." />
+          <ListRow
+            icon={ImageIcon}
+            title="Nothing to delete"
+            subtitle="Files that you send in a chat appear here."
+          />
         )}
         {messages.map(message => (
-          <LargeMessageRow key={message.id} message={message} onDelete={() => setMessageToDelete(message)} />
+          <LargeMessageRow
+            key={message.id}
+            message={message}
+            onDelete={() => setMessageToDelete(message)}
+          />
         ))}
       </ListCard>
       <Text variant="caption" color="onSurfaceVariant" align="center">

@@ -18,7 +18,13 @@ interface MeterProps extends Quota {
   formatValue?: (value: number) => string;
 }
 
-function QuotaMeter({ label, used, limit, isFull = used >= limit, formatValue = String }: MeterProps) {
+function QuotaMeter({
+  label,
+  used,
+  limit,
+  isFull = used >= limit,
+  formatValue = String,
+}: MeterProps) {
   const styles = useStyles();
   return (
     <View style={styles.meter}>
@@ -42,16 +48,23 @@ export function StorageCard({ quota: { used, limit } }: { quota: Quota }) {
   const navigation = useMainNavigation();
   const { inputLimits, tier } = useCurrentUser();
   const isFull = used + inputLimits.uploadMaxBytes > limit;
-  const status = used < limit ? `Only ${formatFileSize(limit - used)} left.` : 'Your storage is full.';
+  const status =
+    used < limit ? `Only ${formatFileSize(limit - used)} left.` : 'Your storage is full.';
 
   return (
     <Card>
-      <QuotaMeter label="Storage" used={used} limit={limit} isFull={isFull} formatValue={formatFileSize} />
+      <QuotaMeter
+        label="Storage"
+        used={used}
+        limit={limit}
+        isFull={isFull}
+        formatValue={formatFileSize}
+      />
       {isFull ? (
         <Banner
           tone="warning"
           icon={TriangleAlert}
-          message={`${status} Delete uploads below to send more. Talk and text still work, and nothing is removed for you.`}
+          message={`${status} Delete uploads below to send more. Talk and text still work.`}
         />
       ) : (
         <Text variant="caption" color="onSurfaceVariant">

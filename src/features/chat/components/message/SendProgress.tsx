@@ -47,10 +47,7 @@ export function SendProgress({
   }
   if (errorCode) {
     return (
-      <Touchable
-        onPress={retryMessage}
-        style={[styles.bar, styles.failure]}
-      >
+      <Touchable onPress={retryMessage} style={[styles.bar, styles.failure]}>
         <Icon icon={RotateCw} size={16} color="error" />
         <View style={styles.texts}>
           <Text variant="label" color="error">
