@@ -13,6 +13,7 @@ import { findUser } from '../../repositories/users.js';
 import { createLineSchema } from '../../schemas/text.js';
 import type { AiGateway } from '../ai/AiGateway.js';
 import { haveConsented } from '../ai/consent.js';
+import { runMediaWrite } from '../files/diskSpace.js';
 import { getPacketDirectory } from '../files/recordingFiles.js';
 import { getRecordingKey } from './recordingViews.js';
 
@@ -20,17 +21,20 @@ export const segmentTextSchema = createLineSchema(0, 4000);
 
 /** Stores each segment as it is transcribed, and skips those that an earlier run stored. */
 export async function transcribeRecording(
-  { db, relayWorkerExecArgv: execArgv, storage }: ServerContext,
+  context: ServerContext,
   gateway: AiGateway,
   recording: RecordingRow,
 ): Promise<{ hasOmittedSpeech: boolean }> {
+  const { db, relayWorkerExecArgv: execArgv, storage } = context;
   await gateway.requireAccess('transcriber');
   const { signal } = gateway;
   const packetDirectory = getPacketDirectory(storage, getRecordingKey(recording));
   const outputDirectory = await mkdtemp(path.join(packetDirectory, 'segments-'));
   try {
     const input = { packetDirectory, outputDirectory, durationSec: recording.durationSec };
-    const segments = await runAudioTask('splitRecording', input, { execArgv, signal });
+    const segments = await runMediaWrite(context, 'recording', () =>
+      runAudioTask('splitRecording', input, { execArgv, signal }),
+    );
     const speakerIds = [...new Set(segments.map(segment => segment.speakerId))];
     const storedIndexes = new Set(await listSegmentIndexes(db, recording.id));
     const remainingEntries = [...segments.entries()].filter(([index]) => !storedIndexes.has(index));
