@@ -23,7 +23,6 @@ const FIRST_SEQUENCE_NUMBER = 0xfff0;
 const HISTORY_MS = 3000;
 const MAX_NACK_AGE_PACKET_COUNT = 45;
 const REPORT_INTERVAL_MS = 5000;
-const JITTER_BUFFER_MS = 150;
 
 export const OFFERED_MEDIA: OfferedMedia = {
   kind: 'audio',
@@ -39,7 +38,11 @@ export const OFFERED_MEDIA: OfferedMedia = {
   ]),
 };
 
-/** A model of libwebrtc's audio sender and receiver, for tests in virtual time. */
+/**
+ * A model of libwebrtc's audio sender and receiver, for tests in virtual time. Its jitter buffer
+ * knows only timestamps. It plays a frame `jitterBufferMs` after its arrival, whatever is missing
+ * before it, and discards a frame that it has played past.
+ */
 export class SimulatedPhone {
   /** The numbers of the frames that left the jitter buffer. */
   readonly playedNumbers: number[] = [];
@@ -53,7 +56,7 @@ export class SimulatedPhone {
   #playedTimestamp = -1;
   readonly #transportFeedback = new TransportFeedback(TRANSPORT_EXTENSION_ID);
 
-  constructor(readonly sendPacket: (data: Buffer) => void) {
+  constructor(readonly sendPacket: (data: Buffer) => void, private readonly jitterBufferMs: number) {
     setInterval(() => this.sendReport([]), REPORT_INTERVAL_MS);
     setInterval(() => {
       const feedback = this.#transportFeedback.takeFeedback(SSRC);
@@ -137,7 +140,7 @@ export class SimulatedPhone {
     for (const { block, timestampOffset = 0 } of blocks) {
       this.#bufferedFrames.push({ timestamp: timestamp - timestampOffset, payload: block });
     }
-    setTimeout(() => this.#playUntil(timestamp), JITTER_BUFFER_MS);
+    setTimeout(() => this.#playUntil(timestamp), this.jitterBufferMs);
   }
 
   #playUntil(endTimestamp: number): void {

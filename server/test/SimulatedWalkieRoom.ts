@@ -24,6 +24,8 @@ interface NetworkConditions {
   lossRatio?: number;
   duplicationRatio?: number;
   outages?: [number, number][];
+  /** How much longer than `jitterMs` the phone's jitter buffer is. */
+  bufferMarginMs?: number;
 }
 
 interface TurnOptions {
@@ -64,6 +66,7 @@ export class SimulatedWalkieRoom extends WalkieRoom {
       requestRetransmission: (numbers: number[]) => microphone.requestRetransmission(numbers),
       close: (): void => void peer.removeAllListeners(),
     }) as unknown as Peer;
+    const { jitterMs = 0, bufferMarginMs = 40 } = conditions;
     const phone = new SimulatedPhone(data =>
       this.#transmit(conditions, () => {
         const packet = microphone.receive(data);
@@ -73,6 +76,7 @@ export class SimulatedWalkieRoom extends WalkieRoom {
           peer.emit('audioFeedback', data);
         }
       }),
+      jitterMs + bufferMarginMs,
     );
     peer.on('audio', packet => this.handleAudio(userId, packet));
     this.disconnectPeer(userId);

@@ -79,6 +79,8 @@ export interface PlaybackResult extends Playback {
   durationMs: number;
   /** How much of `durationMs` has reached the listener, over all starts of this playback. */
   deliveredMs: number;
+  /** The most speech in a row that did not reach the listener. */
+  longestGapMs: number;
   /** Another playback of the same `kind` follows at once. */
   hasNext: boolean;
 }
@@ -151,7 +153,7 @@ export interface RelayEvents {
    * The turn has ended and its repair is over, which can take 3 s more. `durationMs` of audio
    * arrived, and `missingMs` never did. Both are 0 if nothing arrived on a new connection.
    */
-  turnAudioCompleted: [TurnAddress & { speakerId: string; durationMs: number; missingMs: number }];
+  turnAudioCompleted: [TurnAddress & { speakerId: string; durationMs: number; missingMs: number; longestGapMs: number }];
   /** With `replayEnabled`, a turn that has audio is now in memory, for 15 minutes at most. */
   replayTurnAdded: [CompletedTurn];
   /** The listener's queue has reached the turn, and the turn has audio or has ended. */

@@ -1,45 +1,25 @@
 // werift's parser expands 32 bytes of transport feedback into as many as 65,535 objects, and
 // loading werift would delay a worker's first walkie connection.
-const SENDER_REPORT = 200;
-const RECEIVER_REPORT = 201;
 const TRANSPORT_LAYER_FEEDBACK = 205;
 const NACK_FORMAT = 1;
 const TRANSPORT_WIDE_FORMAT = 15;
 
 const FEEDBACK_HEADER_BYTES = 12;
-const REPORT_BLOCK_BYTES = 24;
 const MAX_NACK_ITEM_COUNT = 64;
 const MAX_STATUS_COUNT = 2048;
-
-export interface ReceptionReport {
-  highestSequenceNumber: number;
-  totalLostCount: number;
-}
 
 /** `statuses[index]` is whether transport-wide number `baseSequenceNumber + index` arrived. */
 export interface Acknowledgement {
   baseSequenceNumber: number;
+  /** How many acknowledgements the receiver sent before this one, modulo 256. */
+  feedbackCount: number;
   statuses: boolean[];
 }
 
 /** What one compound RTCP packet says about one stream. */
 export interface RtcpFeedback {
   nackedSequenceNumbers: number[];
-  report?: ReceptionReport;
   acknowledgement?: Acknowledgement;
-}
-
-/** RFC 3550, section 6.4.1. */
-function findReport(blocks: Buffer, ssrc: number): ReceptionReport | undefined {
-  for (let offset = 0; offset + REPORT_BLOCK_BYTES <= blocks.length; offset += REPORT_BLOCK_BYTES) {
-    if (blocks.readUInt32BE(offset) === ssrc) {
-      return {
-        totalLostCount: blocks.readIntBE(offset + 5, 3),
-        highestSequenceNumber: blocks.readUInt16BE(offset + 10),
-      };
-    }
-  }
-  return undefined;
 }
 
 /** RFC 4585, section 6.2.1. */
@@ -78,11 +58,15 @@ function parseAcknowledgement(body: Buffer): Acknowledgement | undefined {
   for (let offset = 8; offset < body.length && statuses.length < statusCount; offset += 2) {
     statuses.push(...parseStatusChunk(body.readUInt16BE(offset)));
   }
-  return { baseSequenceNumber: body.readUInt16BE(0), statuses: statuses.slice(0, statusCount) };
+  return {
+    baseSequenceNumber: body.readUInt16BE(0),
+    feedbackCount: body.readUInt8(7),
+    statuses: statuses.slice(0, statusCount),
+  };
 }
 
 /** Ignores other kinds of packet, and a truncated one. */
-export function parseRtcpFeedback(data: Buffer, ssrc: number): RtcpFeedback {
+export function parseRtcpFeedback(data: Buffer): RtcpFeedback {
   const feedback: RtcpFeedback = { nackedSequenceNumbers: [] };
   let remainder = data;
   while (remainder.length >= 4) {
@@ -93,9 +77,7 @@ export function parseRtcpFeedback(data: Buffer, ssrc: number): RtcpFeedback {
     const packet = remainder.subarray(0, sizeBytes);
     const format = packet.readUInt8(0) & 0x1f;
     const type = packet.readUInt8(1);
-    if (type === SENDER_REPORT || type === RECEIVER_REPORT) {
-      feedback.report ??= findReport(packet.subarray(type === SENDER_REPORT ? 28 : 8), ssrc);
-    } else if (type === TRANSPORT_LAYER_FEEDBACK && format === NACK_FORMAT) {
+    if (type === TRANSPORT_LAYER_FEEDBACK && format === NACK_FORMAT) {
       feedback.nackedSequenceNumbers = parseNackItems(packet.subarray(FEEDBACK_HEADER_BYTES));
     } else if (type === TRANSPORT_LAYER_FEEDBACK && format === TRANSPORT_WIDE_FORMAT) {
       feedback.acknowledgement ??= parseAcknowledgement(packet.subarray(FEEDBACK_HEADER_BYTES));

@@ -1,32 +1,22 @@
 import { EventEmitter } from 'node:events';
 
-import { getOpusSampleCount, OPUS_SAMPLES_PER_MS, OPUS_SILENCE_FRAME } from '../rtp/opus.js';
-import { canCarryBlock, serializeRedundantPayload } from '../rtp/redundantPayload.js';
+import { OPUS_SILENCE_FRAME } from '../rtp/opus.js';
 import { parseRtcpFeedback } from '../rtp/rtcpFeedback.js';
-import {
-  type RtpPacket,
-  serializeRtpPacket,
-  serializeTransportSequence,
-  writePayloadType,
-} from '../rtp/rtpPacket.js';
+import { AcknowledgementTimeout } from './AcknowledgementTimeout.js';
+import { AudioPacketizer } from './AudioPacketizer.js';
 import type { DownlinkTrack } from './DownlinkTrack.js';
-import { EXTENSION_URIS } from './extensionUris.js';
 import { type LinkQuality, MIN_OUTAGE_PACKET_COUNT } from './LinkQuality.js';
-import { MAX_REDUNDANT_FRAME_COUNT, RedundancyControl } from './RedundancyControl.js';
-import { type SentPacket, UnsettledPackets } from './UnsettledPackets.js';
+import { RedundancyControl } from './RedundancyControl.js';
+import { type FrameOutcome, type SettledPacket, UnsettledPackets } from './UnsettledPackets.js';
 
-/** Above this loss, every packet asks for an acknowledgement. */
-const MAX_CLEAN_LOSS_RATIO = 0.005;
-/** On a clean link, one packet in this many does. Nothing else reveals an outage while it lasts. */
-const CLEAN_ACKNOWLEDGEMENT_INTERVAL = 10;
-/** Added to the round trip. A phone holds an acknowledgement for up to 250 ms, and one can be lost. */
-const ACKNOWLEDGEMENT_TIMEOUT_MS = 450;
-const MAX_ROUND_TRIP_MS = 1000;
+/** A probe that overtook a frame would make the phone report that frame as missing. */
+const MAX_REORDERING_MS = 125;
+/** Probes slow down as an outage lasts, so that those of a whole turn fit in `UnsettledPackets`. */
+const MIN_PROBE_INTERVAL_MS = 25;
+const MAX_PROBE_INTERVAL_MS = 250;
+const PROBE_BACKOFF_RATIO = 0.05;
 /** A phone sends at most one NACK per packet, and 20 acknowledgements a second. */
 const MAX_FEEDBACK_COUNT_PER_SECOND = 100;
-
-/** `outage` is a loss in a run of at least `MIN_OUTAGE_PACKET_COUNT` frames. */
-export type FrameOutcome = 'delivered' | 'lost' | 'outage';
 
 /**
  * One walkie listener's audio track. It numbers the frames, protects them against the link's
@@ -35,15 +25,14 @@ export type FrameOutcome = 'delivered' | 'lost' | 'outage';
 export class AudioDownlink extends EventEmitter<{
   settled: [sequenceNumber: number, outcome: FrameOutcome];
 }> {
-  readonly #transportExtensionId: number | undefined;
+  /** The earliest time for `sendProbe`. */
+  nextProbeAtMs = 0;
+
+  readonly #packetizer: AudioPacketizer;
   readonly #unsettledPackets = new UnsettledPackets();
   readonly #redundancy = new RedundancyControl();
-  #recentPackets: RtpPacket[] = [];
-  #sequenceNumber = 0;
-  #transportSequenceNumber = 0;
-  #timestamp = 0;
-  #spurtStartSequenceNumber = 0;
-  #settledSequenceNumber = -1;
+  readonly #timeout = new AcknowledgementTimeout();
+  #lastFrameAtMs = 0;
   #feedbackWindow = { endsAtMs: 0, count: 0 };
 
   constructor(
@@ -51,9 +40,7 @@ export class AudioDownlink extends EventEmitter<{
     private readonly quality: LinkQuality,
   ) {
     super();
-    this.#transportExtensionId = track.media.extensionIdsByUri.get(
-      EXTENSION_URIS.transportSequence,
-    );
+    this.#packetizer = new AudioPacketizer(track.ssrc, track.media);
   }
 
   /**
@@ -61,45 +48,44 @@ export class AudioDownlink extends EventEmitter<{
    * contiguous timestamp it would see delay, and grow.
    */
   endSpurt(): void {
-    this.#spurtStartSequenceNumber = this.#sequenceNumber;
+    this.#packetizer.endSpurt();
   }
 
   /** Returns the sequence number that `settled` will carry. */
   send(payload: Buffer): number {
-    const sequenceNumber = this.#sequenceNumber++;
-    const marker = sequenceNumber === this.#spurtStartSequenceNumber;
-    const clockTimestamp = Math.round(performance.now() * OPUS_SAMPLES_PER_MS);
-    const timestamp = marker ? Math.max(clockTimestamp, this.#timestamp) : this.#timestamp;
-    const packet = { ssrc: this.track.ssrc, sequenceNumber, timestamp, marker, payload };
-
-    const sentPacket = this.#serializePacket(packet);
-    this.track.send(sentPacket.data);
-    this.#timestamp = timestamp + getOpusSampleCount(payload);
-    this.#recentPackets = [...this.#recentPackets, packet].slice(-MAX_REDUNDANT_FRAME_COUNT);
-    this.#settlePackets(this.#unsettledPackets.add(sentPacket));
-    return sequenceNumber;
+    this.#lastFrameAtMs = performance.now();
+    this.nextProbeAtMs = this.#lastFrameAtMs + MAX_REORDERING_MS;
+    return this.#sendPacket(payload, { isProbe: false });
   }
 
-  /** Sends a silent frame that asks for an acknowledgement, since lost final frames leave no gap. */
+  /** Sends a silent frame, whose acknowledgement reports the frames before it. */
   sendProbe(): void {
-    if (this.#transportExtensionId === undefined) {
-      this.assumeDelivery();
-      return;
-    }
-    this.endSpurt();
-    this.send(OPUS_SILENCE_FRAME);
+    const nowMs = performance.now();
+    const backoffMs = PROBE_BACKOFF_RATIO * (nowMs - this.#lastFrameAtMs);
+    this.nextProbeAtMs = nowMs + Math.min(Math.max(backoffMs, MIN_PROBE_INTERVAL_MS), MAX_PROBE_INTERVAL_MS);
+    this.#packetizer.endSpurt();
+    this.#packetizer.clearRedundancy();
+    this.#sendPacket(OPUS_SILENCE_FRAME, { isProbe: true });
   }
 
-  /** Whether the acknowledgement of a packet from `firstSequenceNumber` on is overdue. */
-  hasOutage(firstSequenceNumber: number): boolean {
-    const packet = this.#unsettledPackets.findUnacknowledged(firstSequenceNumber);
-    const excessMs = packet ? performance.now() - packet.sentAtMs - ACKNOWLEDGEMENT_TIMEOUT_MS : 0;
-    return excessMs > 0 && excessMs > Math.min(this.#redundancy.minRoundTripMs, MAX_ROUND_TRIP_MS);
+  /** Whether the client offered the header extension that asks for acknowledgements. */
+  get isAcknowledged(): boolean {
+    return this.#packetizer.requestsAcknowledgements;
+  }
+
+  /** Considers the packets that were sent from `sinceMs` on. */
+  isAcknowledgementOverdue(sinceMs: number): boolean {
+    const packet = this.#unsettledPackets.findFirstSince(sinceMs);
+    if (!packet || !this.isAcknowledged) {
+      return false;
+    }
+    const timeoutMs = this.#timeout.getTimeoutMs(this.quality.getLossRatio('downlink'));
+    return performance.now() - packet.sentAtMs > timeoutMs;
   }
 
   /** Settles every frame without waiting for feedback. */
   assumeDelivery(): void {
-    this.#settlePackets(this.#unsettledPackets.settleAll());
+    this.#emitOutcomes(this.#unsettledPackets.settleAll());
   }
 
   handleFeedback(data: Buffer): void {
@@ -110,79 +96,76 @@ export class AudioDownlink extends EventEmitter<{
     if (++this.#feedbackWindow.count > MAX_FEEDBACK_COUNT_PER_SECOND) {
       return;
     }
-    const packets = this.#unsettledPackets.applyFeedback(parseRtcpFeedback(data, this.track.ssrc));
-    const newestPacket = packets.at(-1);
-    if (newestPacket) {
-      this.#redundancy.addRoundTrip(nowMs - newestPacket.sentAtMs);
+    const { nackedSequenceNumbers, acknowledgement } = parseRtcpFeedback(data);
+    if (nackedSequenceNumbers.length > 0) {
+      this.#unsettledPackets.markMissing(nackedSequenceNumbers);
+      this.#retransmitLostPackets(this.#unsettledPackets.listLost());
     }
-    this.#settlePackets(packets);
+    if (acknowledgement) {
+      const packets = this.#unsettledPackets.applyAcknowledgement(acknowledgement);
+      this.#measureDelay(packets);
+      this.#measureLoss(packets);
+      this.#detectOutage(packets);
+      this.#retransmitLostPackets(packets.filter(packet => packet.outcome === 'lost'));
+      this.#emitOutcomes(packets);
+    }
   }
 
-  #serializePacket(packet: RtpPacket): SentPacket {
-    const { payloadType, redundancyPayloadType } = this.track.media;
+  #sendPacket(payload: Buffer, { isProbe }: { isProbe: boolean }): number {
     const lossRatio = this.quality.getLossRatio('downlink');
-    // A receiver cannot NACK the first packets after a long silence, so those are acknowledged.
-    const needsAcknowledgement =
-      lossRatio > MAX_CLEAN_LOSS_RATIO ||
-      packet.sequenceNumber % CLEAN_ACKNOWLEDGEMENT_INTERVAL === 0 ||
-      this.#settledSequenceNumber < this.#spurtStartSequenceNumber;
-    const extensions = needsAcknowledgement
-      ? serializeTransportSequence(this.#transportExtensionId, this.#transportSequenceNumber)
-      : undefined;
-
-    const blocks = redundancyPayloadType ? this.#listRedundantBlocks(packet, lossRatio) : [];
-    const encoding =
-      redundancyPayloadType && blocks.length > 0
-        ? {
-            payloadType: redundancyPayloadType,
-            payload: serializeRedundantPayload(packet, blocks, payloadType),
-          }
-        : { payloadType, payload: packet.payload };
-    const data = serializeRtpPacket({ ...packet, payload: encoding.payload }, extensions);
-    writePayloadType(data, encoding.payloadType);
-    return {
-      sequenceNumber: packet.sequenceNumber,
-      transportSequenceNumber: extensions ? this.#transportSequenceNumber++ : undefined,
-      redundantFrameCount: blocks.length,
-      sentAtMs: performance.now(),
-      data,
-      status: 'unreported',
-    };
-  }
-
-  #listRedundantBlocks(packet: RtpPacket, lossRatio: number): RtpPacket[] {
-    const frameCount = this.#redundancy.getRedundantFrameCount(lossRatio);
-    return this.#recentPackets.filter(
-      block =>
-        packet.sequenceNumber - block.sequenceNumber <= frameCount && canCarryBlock(packet, block),
+    const redundantFrameCount = this.#redundancy.getRedundantFrameCount(lossRatio);
+    const packet = this.#packetizer.createPacket(payload, redundantFrameCount);
+    const sentAtMs = performance.now();
+    this.track.send(packet.data);
+    this.#emitOutcomes(
+      this.#unsettledPackets.add({ ...packet, sentAtMs, isProbe, status: 'unreported' }),
     );
+    return packet.sequenceNumber;
   }
 
-  #settlePackets(packets: SentPacket[]): void {
-    const lostRun: SentPacket[] = [];
-    for (const packet of packets) {
-      this.#settledSequenceNumber = packet.sequenceNumber;
-      if (packet.status === 'lost') {
-        lostRun.push(packet);
-      } else {
-        this.quality.addArrival('downlink', lostRun.length);
-        this.#settleLostRun(lostRun.splice(0), packet.redundantFrameCount);
-        this.emit('settled', packet.sequenceNumber, 'delivered');
+  /** Sends the same bytes once more, which the jitter buffer orders or discards. */
+  #retransmitLostPackets(packets: SettledPacket[]): void {
+    for (const packet of this.#redundancy.hasQueue ? [] : packets) {
+      if (packet.status === 'missing' && !packet.isProbe && !packet.isRetransmitted) {
+        packet.isRetransmitted = true;
+        this.track.send(packet.data);
       }
     }
-    this.#settleLostRun(lostRun, 0);
   }
 
-  /** A packet is settled once, so no number of NACKs makes it be sent more than twice. */
-  #settleLostRun(lostRun: SentPacket[], recoveredCount: number): void {
-    const lostCount = lostRun.length - recoveredCount;
-    const lossOutcome = lostCount >= MIN_OUTAGE_PACKET_COUNT ? 'outage' : 'lost';
-    lostRun.forEach(({ sequenceNumber, data }, index) => {
-      const outcome = index < lostCount ? lossOutcome : 'delivered';
-      if (outcome === 'lost' && !this.#redundancy.hasQueue) {
-        this.track.send(data);
+  #measureDelay(packets: SettledPacket[]): void {
+    const agesMs = packets
+      .filter(packet => packet.status === 'received' && !packet.isRetransmitted)
+      .map(packet => performance.now() - packet.sentAtMs);
+    if (agesMs.length > 0) {
+      this.#redundancy.addRoundTrip(Math.min(...agesMs));
+      this.#timeout.addDelay(Math.max(...agesMs));
+    }
+  }
+
+  #measureLoss(packets: SettledPacket[]): void {
+    let missingCount = 0;
+    for (const { status, isProbe } of packets) {
+      if (status === 'missing') {
+        missingCount += 1;
+        continue;
       }
-      this.emit('settled', sequenceNumber, outcome);
-    });
+      // Few packets precede a probe, so an outage before one could pass for random loss.
+      if (missingCount >= MIN_OUTAGE_PACKET_COUNT || !isProbe) {
+        this.quality.addArrival('downlink', missingCount);
+      }
+      missingCount = 0;
+    }
+  }
+
+  /** An outage that took only acknowledgements counts too. */
+  #detectOutage(packets: SettledPacket[]): void {
+    if (packets.filter(packet => packet.status !== 'received').length >= MIN_OUTAGE_PACKET_COUNT) {
+      this.#timeout.addOutage();
+    }
+  }
+
+  #emitOutcomes(packets: SettledPacket[]): void {
+    packets.forEach(({ sequenceNumber, outcome }) => this.emit('settled', sequenceNumber, outcome));
   }
 }

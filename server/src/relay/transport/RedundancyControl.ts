@@ -20,17 +20,12 @@ export class RedundancyControl {
     return this.#queue !== undefined;
   }
 
-  /** `Infinity` before the first sample. */
-  get minRoundTripMs(): number {
-    return Math.min(...this.#roundTripsMs);
-  }
-
   addRoundTrip(roundTripMs: number): void {
     const nowMs = performance.now();
     if (this.#roundTripsMs.push(roundTripMs) > ROUND_TRIP_SAMPLE_COUNT) {
       this.#roundTripsMs.shift();
     }
-    if (roundTripMs - this.minRoundTripMs <= MAX_QUEUE_DELAY_MS) {
+    if (roundTripMs - Math.min(...this.#roundTripsMs) <= MAX_QUEUE_DELAY_MS) {
       this.#queue = undefined;
       return;
     }

@@ -1,137 +1,137 @@
-import type { Acknowledgement, ReceptionReport, RtcpFeedback } from '../rtp/rtcpFeedback.js';
+import type { Acknowledgement } from '../rtp/rtcpFeedback.js';
 import { subtractSequenceNumbers } from '../rtp/rtpPacket.js';
+import { MAX_REDUNDANT_FRAME_COUNT } from './RedundancyControl.js';
 
-/** 30 s of audio. A phone sends a report at least every 7.5 s. */
+/** 30 s of audio. */
 const MAX_PACKET_COUNT = 1500;
-/** Up to this many packets go unreported when an acknowledgement or two are lost. */
-const MAX_UNREPORTED_COUNT = 15;
-/** Enough to raise the measured loss, which turns acknowledgements on. */
-const MAX_UNLOCATED_LOSS_COUNT = 2;
+/** A few lost acknowledgements leave this much unreported. A longer span can hide an outage. */
+const MAX_UNREPORTED_MS = 400;
+
+/**
+ * `lost`: the listener may not have played the frame, and may have played a later one.
+ * `unplayed`: the listener has reported that neither the frame nor any later one arrived.
+ */
+export type FrameOutcome = 'delivered' | 'lost' | 'unplayed';
 
 export interface SentPacket {
+  /** Also its transport-wide sequence number. */
   sequenceNumber: number;
-  /** Present if the packet asked for an acknowledgement. */
-  transportSequenceNumber: number | undefined;
   /** How many of the packets just before it this one repeats. */
   redundantFrameCount: number;
   sentAtMs: number;
   data: Buffer;
-  /** A packet that is still `unreported` when it is settled counts as received. */
-  status: 'unreported' | 'received' | 'lost';
-  isNacked?: boolean;
+  /** A probe holds no speech. */
+  isProbe: boolean;
+  /** Without a report, an `unreported` packet counts as delivered, and a `doubtful` one as lost. */
+  status: 'unreported' | 'doubtful' | 'received' | 'missing';
+  isRetransmitted?: boolean;
 }
 
-function countByStatus(packets: SentPacket[], status: SentPacket['status']): number {
-  return packets.filter(packet => packet.status === status).length;
+export interface SettledPacket extends SentPacket {
+  outcome: FrameOutcome;
 }
 
-/**
- * The consecutive packets of a downlink whose fate is not known yet. Each method returns the
- * packets that it settles, oldest first.
- */
+function countsAsReceived({ status }: SentPacket): boolean {
+  return status === 'received' || status === 'unreported';
+}
+
+/** The consecutive packets of a downlink whose outcome is not decided yet, oldest first. */
 export class UnsettledPackets {
   readonly #packets: SentPacket[] = [];
   /** That of `#packets[0]`. A downlink numbers its packets from 0. */
   #firstSequenceNumber = 0;
-  /** The receiver's `totalLostCount`, as far as the settled packets explain it. */
-  #settledLostCount = 0;
   #hasAcknowledgement = false;
 
-  add(packet: SentPacket): SentPacket[] {
-    return this.#settle(this.#packets.push(packet) - MAX_PACKET_COUNT);
+  add(packet: SentPacket): SettledPacket[] {
+    return this.#packets.push(packet) > MAX_PACKET_COUNT ? this.#settle(1) : [];
   }
 
-  /** Returns the oldest packet from `firstSequenceNumber` on that asked for an acknowledgement. */
-  findUnacknowledged(firstSequenceNumber: number): SentPacket | undefined {
-    // A receiver that has settled packets by reports alone sends no acknowledgements.
-    if (!this.#hasAcknowledgement && this.#firstSequenceNumber > 0) {
-      return undefined;
+  findFirstSince(sinceMs: number): SentPacket | undefined {
+    return this.#packets.find(packet => packet.sentAtMs >= sinceMs);
+  }
+
+  markMissing(sequenceNumbers: number[]): void {
+    sequenceNumbers
+      .flatMap(sequenceNumber => this.#packets[this.#getIndex(sequenceNumber)] ?? [])
+      .forEach(packet => (packet.status = 'missing'));
+  }
+
+  /** Settles the packets up to the newest one that arrived. */
+  applyAcknowledgement(acknowledgement: Acknowledgement): SettledPacket[] {
+    const { baseSequenceNumber, feedbackCount, statuses } = acknowledgement;
+    const baseIndex = this.#getIndex(baseSequenceNumber);
+    if (baseIndex + statuses.length > this.#packets.length) {
+      return [];
     }
-    return this.#packets.find(
-      ({ sequenceNumber, transportSequenceNumber }) =>
-        sequenceNumber >= firstSequenceNumber && transportSequenceNumber !== undefined,
-    );
+    this.#markPacketsBefore(baseIndex, feedbackCount === 0 && !this.#hasAcknowledgement);
+    this.#hasAcknowledgement = true;
+
+    // A late packet makes libwebrtc report again from there, but it forgets arrivals after 500 ms.
+    const startsAtLatePacket =
+      statuses[0] && (baseIndex < 0 || this.#packets[baseIndex]?.status === 'missing');
+    statuses.forEach((hasArrived, offset) => {
+      const packet = this.#packets[baseIndex + offset];
+      if (packet && (hasArrived || !startsAtLatePacket)) {
+        packet.status = hasArrived ? 'received' : 'missing';
+      }
+    });
+    return this.#settle(this.#packets.findLastIndex(packet => packet.status === 'received') + 1);
   }
 
-  settleAll(): SentPacket[] {
+  /** The missing packets that only a retransmission can repair. */
+  listLost(): SettledPacket[] {
+    const count = this.#packets.findLastIndex(packet => packet.status === 'missing') + 1;
+    return this.#decideOutcomes(count).filter(packet => packet.outcome === 'lost');
+  }
+
+  settleAll(): SettledPacket[] {
     return this.#settle(this.#packets.length);
   }
 
-  applyFeedback({ nackedSequenceNumbers, report, acknowledgement }: RtcpFeedback): SentPacket[] {
-    for (const sequenceNumber of nackedSequenceNumbers) {
-      const packet = this.#packets[this.#getIndex(sequenceNumber)];
-      if (packet) {
-        packet.status = 'lost';
-        packet.isNacked = true;
-      }
+  /** A receiver's first acknowledgement starts at the first packet that reached it. */
+  #markPacketsBefore(baseIndex: number, isFirstAcknowledgement: boolean): void {
+    const basePacket = this.#packets[baseIndex];
+    if (!basePacket) {
+      return;
     }
-    return [
-      ...(acknowledgement ? this.#applyAcknowledgement(acknowledgement) : []),
-      ...(report ? this.#applyReport(report) : []),
-    ];
+    const packets = this.#packets
+      .slice(0, baseIndex)
+      .filter(packet => packet.status === 'unreported');
+    const oldestFrame = packets.find(packet => !packet.isProbe) ?? basePacket;
+    if (isFirstAcknowledgement) {
+      packets.forEach(packet => (packet.status = 'missing'));
+    } else if (basePacket.sentAtMs - oldestFrame.sentAtMs > MAX_UNREPORTED_MS) {
+      packets.forEach(packet => (packet.status = 'doubtful'));
+    }
   }
 
-  #applyAcknowledgement({ baseSequenceNumber, statuses }: Acknowledgement): SentPacket[] {
-    let unacknowledgedCount = 0;
-    for (const packet of this.#packets) {
-      if (packet.transportSequenceNumber === undefined) {
-        continue;
-      }
-      const index = subtractSequenceNumbers(packet.transportSequenceNumber, baseSequenceNumber);
-      if (index >= statuses.length) {
-        break;
-      }
-      // A receiver's first acknowledgement starts at the first packet that reached it.
-      if (index >= 0 || !this.#hasAcknowledgement) {
-        packet.status = statuses[index] ? 'received' : 'lost';
-      }
-      unacknowledgedCount += Number(packet.status !== 'received');
-    }
-    this.#hasAcknowledgement = true;
-
-    const count = this.#packets.findLastIndex(packet => packet.status === 'received') + 1;
-    const unreportedCount = countByStatus(this.#packets.slice(0, count), 'unreported');
-    // An outage may have begun among the unreported packets. The next report gives its length.
-    const needsReport = unacknowledgedCount > 1 && unreportedCount > MAX_UNREPORTED_COUNT;
-    return needsReport ? [] : this.#settle(count);
+  #decideOutcomes(count: number): SettledPacket[] {
+    const lastPlayableIndex = this.#packets.findLastIndex(
+      ({ isProbe, status, isRetransmitted }) =>
+        !isProbe && (status !== 'missing' || isRetransmitted),
+    );
+    return this.#packets.slice(0, count).map((packet, index) => {
+      const lossOutcome = index > lastPlayableIndex ? 'unplayed' : 'lost';
+      const outcome: FrameOutcome = this.#isDelivered(index) ? 'delivered' : lossOutcome;
+      return Object.assign(packet, { outcome });
+    });
   }
 
-  /**
-   * libwebrtc NACKs at most the last second of an outage, but sends a report with each NACK. The
-   * losses that only the report counts are the packets just before the first NACKed one.
-   */
-  #applyReport({ highestSequenceNumber, totalLostCount }: ReceptionReport): SentPacket[] {
-    const count = this.#getIndex(highestSequenceNumber) + 1;
-    if (count < 0 || count > this.#packets.length) {
-      return [];
-    }
-    const packets = this.#settle(count);
-    const unexplainedCount = totalLostCount - this.#settledLostCount;
-    this.#settledLostCount = totalLostCount;
-
-    const firstNackedIndex = packets.findIndex(packet => packet.isNacked);
-    const endIndex =
-      firstNackedIndex >= 0
-        ? firstNackedIndex
-        : packets.findLastIndex(packet => packet.status === 'lost');
-    const candidates =
-      endIndex >= 0 ? packets.slice(0, endIndex) : packets.slice(-MAX_UNLOCATED_LOSS_COUNT - 1, -1);
-    candidates
-      .filter(packet => packet.status === 'unreported')
-      .reverse()
-      .slice(0, Math.max(unexplainedCount, 0))
-      .forEach(packet => (packet.status = 'lost'));
-    return packets;
+  /** Whether the packet arrived, or a later one that repeats its frame. */
+  #isDelivered(index: number): boolean {
+    return this.#packets
+      .slice(index, index + 1 + MAX_REDUNDANT_FRAME_COUNT)
+      .some((packet, distance) => countsAsReceived(packet) && packet.redundantFrameCount >= distance);
   }
 
   #getIndex(sequenceNumber: number): number {
     return subtractSequenceNumbers(sequenceNumber, this.#firstSequenceNumber);
   }
 
-  #settle(count: number): SentPacket[] {
-    const packets = this.#packets.splice(0, count);
-    this.#firstSequenceNumber += packets.length;
-    this.#settledLostCount += countByStatus(packets, 'lost');
+  #settle(count: number): SettledPacket[] {
+    const packets = this.#decideOutcomes(count);
+    this.#packets.splice(0, count);
+    this.#firstSequenceNumber += count;
     return packets;
   }
 }

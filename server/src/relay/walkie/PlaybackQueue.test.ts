@@ -33,7 +33,22 @@ it.each([
   expect(listener.playedNumbers).toHaveLength(expectedCount);
 });
 
-it('plays the unconfirmed frames of a failed connection on the next one', () => {
+it('repeats nothing on a new connection that the previous one may have played', () => {
+  const { room, numbers } = queueTurn();
+  const previousListener = room.connect('listener');
+  vi.advanceTimersByTime(290);
+  previousListener.conditions.lossRatio = 1;
+  vi.advanceTimersByTime(3000);
+
+  const listener = room.connect('listener');
+  vi.advanceTimersByTime(2000);
+
+  const [firstNumber] = listener.playedNumbers;
+  expect(firstNumber).toBeGreaterThan(previousListener.playedNumbers.at(-1));
+  expect(listener.playedNumbers).toEqual(numbers.slice(firstNumber));
+});
+
+it('plays a turn whole on a new connection if the previous one confirmed none of it', () => {
   const { room, numbers } = queueTurn();
   room.connect('listener', { lossRatio: 1 });
   vi.advanceTimersByTime(3000);

@@ -66,7 +66,7 @@ export class PlaybackQueue {
   setGate(gate: PlaybackGate): void {
     this.#gate = gate;
     if (this.#current && !this.#passesGate(this.#current)) {
-      this.#downlink?.assumeDelivery();
+      this.#current.player.assumeDelivery();
       this.#interruptCurrent();
     }
     this.#discardExpiredEntries();
@@ -154,7 +154,7 @@ export class PlaybackQueue {
       this.#playNext();
     });
     if (this.#current && getRank(entry) > getRank(this.#current)) {
-      this.#downlink?.assumeDelivery();
+      this.#current.player.assumeDelivery();
       this.#interruptCurrent();
     }
     this.#discardExpiredEntries();
@@ -166,7 +166,7 @@ export class PlaybackQueue {
   #removeEntries(isRemoved: (entry: Entry) => boolean): void {
     this.#waiting = this.#waiting.filter(entry => !isRemoved(entry));
     if (this.#current && isRemoved(this.#current)) {
-      this.#downlink?.assumeDelivery();
+      this.#current.player.assumeDelivery();
       this.#stopEntry(this.#current, { isFinished: false });
     }
     this.#playNext();
@@ -244,6 +244,7 @@ export class PlaybackQueue {
         isFinished,
         durationMs: player.audio.durationMs,
         deliveredMs: player.deliveredMs,
+        longestGapMs: player.longestGapMs,
         hasNext,
       });
     }

@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 
 import type { TurnAddress } from '../MediaRelay.js';
 import { getOpusSampleCount, OPUS_SAMPLES_PER_MS } from '../rtp/opus.js';
+import { GapMeter } from './GapMeter.js';
 
 /** The packet duration that a walkie answer asks for. */
 export const FRAME_DURATION_MS = 20;
@@ -36,6 +37,7 @@ export class TurnAudio extends EventEmitter<{ appended: [TurnFrame]; completed: 
   /** The length of the frames that arrived, and of those that never did. */
   durationMs = 0;
   missingMs = 0;
+  readonly gaps = new GapMeter();
   /** How late the source expects to append a repaired frame. Players stay this far behind. */
   repairDelayMs = 0;
 
@@ -84,7 +86,13 @@ export class TurnAudio extends EventEmitter<{ appended: [TurnFrame]; completed: 
 
     const durationMs = getFrameDurationMs(frame);
     this.#newestFrameEndMs = frame.spokenAtMs + durationMs;
-    this[payload.length > 0 ? 'durationMs' : 'missingMs'] += durationMs;
+    if (payload.length > 0) {
+      this.durationMs += durationMs;
+      this.gaps.endGap();
+    } else {
+      this.missingMs += durationMs;
+      this.gaps.extendGap(durationMs);
+    }
     this.emit('appended', frame);
   }
 

@@ -1,6 +1,8 @@
 import { EventEmitter } from 'node:events';
 
-import type { AudioDownlink, FrameOutcome } from '../transport/AudioDownlink.js';
+import type { AudioDownlink } from '../transport/AudioDownlink.js';
+import type { FrameOutcome } from '../transport/UnsettledPackets.js';
+import { GapMeter } from './GapMeter.js';
 import {
   FRAME_DURATION_MS,
   getFrameDurationMs,
@@ -15,8 +17,8 @@ const MIN_WAIT_MS = 5;
 /** Catching up keeps this many silent frames after speech, and before it. */
 const TRAILING_SILENCE_FRAME_COUNT = 6;
 const LEADING_SILENCE_FRAME_COUNT = 2;
-const PROBE_INTERVAL_MS = 100;
-const MAX_PROBE_COUNT = 100;
+/** How long a listener has to acknowledge a frame, once the turn's audio is complete. */
+const CONFIRMATION_TIMEOUT_MS = 10_000;
 /** 30 s per turn. A listener that keeps reporting outages cannot prolong a turn further. */
 const MAX_REPEATED_FRAME_COUNT = 1500;
 
@@ -29,7 +31,7 @@ interface PlayerOptions {
 /**
  * Sends one turn to one listener. Each frame is due at its `spokenAtMs` plus an offset, which is 0
  * on clean links. The offset grows when a frame is late or must be sent again, and shrinks in
- * pauses. The turn may still be growing.
+ * pauses. The turn may still be growing. A frame is sent again only if it is known to be `unplayed`.
  */
 export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
   /** The length of the frames that reached the listener or were skipped as silence. */
@@ -39,16 +41,19 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
 
   /** The frame index of each unsettled sequence number, oldest first. */
   readonly #unsettledIndexes = new Map<number, number>();
-  /** The frames that were sent or skipped, except those that an outage took. None is sent again. */
+  /** The frames that were sent or skipped, except the `unplayed` ones. None is sent again. */
   readonly #playedIndexes = new Set<number>();
+  readonly #gaps = new GapMeter();
   #nextIndex: number;
   #downlink: AudioDownlink | undefined;
   /** Any frame is late for the initial value, so the first one sets the offset. */
   #offsetMs = -Infinity;
   /** When the newest sent frame ends. */
   #sentUntilMs = 0;
-  #probeCount = 0;
-  #nextProbeAtMs = 0;
+  #isAwaitingAcknowledgement = false;
+  #startedAtMs = 0;
+  #confirmationDeadlineMs: number | undefined;
+  #hasSettledFrame = false;
   #repeatedFrameCount = 0;
   #timer: NodeJS.Timeout | undefined;
 
@@ -60,16 +65,34 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
     this.#nextIndex = options.startIndex;
   }
 
+  /** The most speech in a row that the listener lost, or has yet to confirm. */
+  get longestGapMs(): number {
+    const [firstIndex = this.#nextIndex] = this.#unsettledIndexes.values();
+    return Math.max(this.#gaps.longestMs, (this.audio.frameCount - firstIndex) * FRAME_DURATION_MS);
+  }
+
   play(downlink: AudioDownlink): void {
     this.#downlink = downlink;
-    this.#probeCount = 0;
+    this.#startedAtMs = performance.now();
+    this.#confirmationDeadlineMs = undefined;
+    this.#hasSettledFrame = false;
     downlink.on('settled', this.#settleFrame);
     this.audio.on('appended', this.#advance).on('completed', this.#advance);
     this.audio.requestFrames();
     this.#advance();
   }
 
-  /** The next `play` continues from the first frame that is not known to have arrived. */
+  /** Counts the frames in flight as delivered, unless their acknowledgement is overdue. */
+  assumeDelivery(): void {
+    if (this.#downlink && !this.#hasOutage(this.#downlink)) {
+      this.#downlink.assumeDelivery();
+    }
+  }
+
+  /**
+   * The next `play` continues after the frames that were sent, since the listener may have played
+   * them. It starts over for a phone that acknowledged nothing, which is suspended or gone.
+   */
   pause(): void {
     clearTimeout(this.#timer);
     this.audio.off('appended', this.#advance).off('completed', this.#advance);
@@ -77,12 +100,14 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
     this.#downlink = undefined;
     this.#offsetMs = -Infinity;
     this.hasStarted = false;
-    this.#unsettledIndexes.forEach(index => this.#requeueFrame(index));
+    const outcome = this.#hasSettledFrame ? 'lost' : 'unplayed';
+    this.#unsettledIndexes.forEach(index => this.#applyOutcome(index, outcome));
     this.#unsettledIndexes.clear();
   }
 
   readonly #advance = (): void => {
     clearTimeout(this.#timer);
+    this.#isAwaitingAcknowledgement = false;
     const downlink = this.#downlink;
     if (!downlink) {
       return;
@@ -93,9 +118,9 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
       this.hasStarted = true;
       this.emit('started');
     }
-    // A frame that was sent now could arrive before the ones that the outage has taken.
-    if (this.#hasOutage(downlink) && this.#probeCount < MAX_PROBE_COUNT) {
-      this.#sendProbe(downlink);
+    // A frame that arrived now would make the listener play past those that an outage has taken.
+    if (this.#hasOutage(downlink)) {
+      this.#awaitAcknowledgement(downlink);
       return;
     }
     for (; frame; frame = this.audio.getFrame(this.#nextIndex)) {
@@ -118,8 +143,7 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
   };
 
   #hasOutage(downlink: AudioDownlink): boolean {
-    const [firstSequenceNumber] = this.#unsettledIndexes.keys();
-    return firstSequenceNumber !== undefined && downlink.hasOutage(firstSequenceNumber);
+    return this.#unsettledIndexes.size > 0 && downlink.isAcknowledgementOverdue(this.#startedAtMs);
   }
 
   #raiseOffset(downlink: AudioDownlink, { spokenAtMs }: TurnFrame, nowMs: number): void {
@@ -159,24 +183,31 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
 
   /** Keeps the next turn waiting, because an outage may have taken the end of this one. */
   #confirmDelivery(downlink: AudioDownlink): void {
-    if (this.#unsettledIndexes.size === 0 || this.#probeCount >= MAX_PROBE_COUNT) {
+    if (!downlink.isAcknowledged) {
+      downlink.assumeDelivery();
+    }
+    if (this.#unsettledIndexes.size === 0) {
       this.emit('finished');
     } else {
-      this.#sendProbe(downlink);
+      this.#awaitAcknowledgement(downlink);
     }
   }
 
-  /** Sends at most one in `PROBE_INTERVAL_MS`, however often a new frame calls it. */
-  #sendProbe(downlink: AudioDownlink): void {
-    const waitMs = this.#nextProbeAtMs - performance.now();
-    if (waitMs >= MIN_WAIT_MS) {
-      this.#timer = setTimeout(this.#advance, waitMs);
+  /** Sends a probe when one is due, however often it is called. */
+  #awaitAcknowledgement(downlink: AudioDownlink): void {
+    const nowMs = performance.now();
+    if (this.audio.isComplete) {
+      this.#confirmationDeadlineMs ??= nowMs + CONFIRMATION_TIMEOUT_MS;
+    }
+    if (nowMs >= (this.#confirmationDeadlineMs ?? Infinity)) {
+      this.emit('finished');
       return;
     }
-    this.#probeCount += 1;
-    this.#nextProbeAtMs = performance.now() + PROBE_INTERVAL_MS;
-    this.#timer = setTimeout(this.#advance, PROBE_INTERVAL_MS);
-    downlink.sendProbe();
+    if (downlink.nextProbeAtMs - nowMs < MIN_WAIT_MS) {
+      downlink.sendProbe();
+    }
+    this.#isAwaitingAcknowledgement = true;
+    this.#timer = setTimeout(this.#advance, downlink.nextProbeAtMs - nowMs);
   }
 
   readonly #settleFrame = (sequenceNumber: number, outcome: FrameOutcome): void => {
@@ -185,18 +216,27 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
       return;
     }
     this.#unsettledIndexes.delete(sequenceNumber);
-    this.#probeCount = 0;
-    if (outcome === 'delivered') {
-      this.deliveredMs += this.#getDurationMs(index);
-    } else if (outcome === 'outage' && this.#repeatedFrameCount < MAX_REPEATED_FRAME_COUNT) {
-      this.#repeatedFrameCount += 1;
-      this.#requeueFrame(index);
-    }
-    if (this.#unsettledIndexes.size === 0 || outcome === 'outage') {
+    this.#hasSettledFrame = true;
+    this.#confirmationDeadlineMs = undefined;
+    this.#applyOutcome(index, outcome);
+    if (this.#isAwaitingAcknowledgement || outcome === 'unplayed') {
       clearTimeout(this.#timer);
       this.#timer = setTimeout(this.#advance);
     }
   };
+
+  #applyOutcome(index: number, outcome: FrameOutcome): void {
+    if (outcome === 'delivered') {
+      this.deliveredMs += this.#getDurationMs(index);
+      this.#gaps.endGap();
+    } else if (outcome === 'unplayed' && this.#repeatedFrameCount < MAX_REPEATED_FRAME_COUNT) {
+      this.#repeatedFrameCount += 1;
+      this.#playedIndexes.delete(index);
+      this.#nextIndex = Math.min(this.#nextIndex, index);
+    } else if (!this.audio.getFrame(index)?.isSilent) {
+      this.#gaps.extendGap(this.#getDurationMs(index));
+    }
+  }
 
   /** A frame that never reached the relay has no length. */
   #getDurationMs(index: number): number {
@@ -204,8 +244,4 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
     return frame?.payload.length ? getFrameDurationMs(frame) : 0;
   }
 
-  #requeueFrame(index: number): void {
-    this.#playedIndexes.delete(index);
-    this.#nextIndex = Math.min(this.#nextIndex, index);
-  }
 }

@@ -206,7 +206,7 @@ export class WalkieRoom extends Room {
         audio: serializeTurn(audio),
       });
     }
-    this.context.emit('turnAudioCompleted', { roomId, turnId, speakerId, durationMs, missingMs });
+    this.context.emit('turnAudioCompleted', { roomId, turnId, speakerId, durationMs, missingMs, longestGapMs: audio.gaps.longestMs });
   }
 
   #getQueue(userId: string): PlaybackQueue {

@@ -1,10 +1,15 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { Red } from 'werift';
 
 import { createNumberedFrames } from '../../../dev/opusFrames.js';
+import { OFFERED_MEDIA } from '../../../test/SimulatedPhone.js';
 import { SimulatedWalkieRoom } from '../../../test/SimulatedWalkieRoom.js';
+import { OPUS_SILENCE_FRAME } from '../rtp/opus.js';
+import { parseRtpPacket } from '../rtp/rtpPacket.js';
+import { AudioPacketizer } from '../transport/AudioPacketizer.js';
 
-/** An RTP header and one numbered frame. */
-const PLAIN_PACKET_BYTES = 15;
+/** An RTP header, a transport-wide sequence number and one numbered frame. */
+const PLAIN_PACKET_BYTES = 12 + 8 + 3;
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -35,16 +40,29 @@ describe('clean links', () => {
     expect(new Set(numbers.map(number => getAddedDelayMs(listener, number)))).toEqual(new Set([0]));
   });
 
-  it('get 8 added bytes in one packet of 10, once the start of the turn is acknowledged', () => {
+  it('get each frame once, without redundancy', () => {
     const { room, speaker, listener } = openRoom();
 
     room.sendTurn(speaker, 100);
 
-    const sizes = listener.relayPackets.slice(10, 100).map(({ data }) => data.length);
-    expect(sizes.filter(size => size !== PLAIN_PACKET_BYTES)).toEqual(
-      Array(9).fill(PLAIN_PACKET_BYTES + 8),
-    );
+    const sizes = listener.relayPackets.slice(0, 100).map(({ data }) => data.length);
+    expect(sizes).toEqual(Array(100).fill(PLAIN_PACKET_BYTES));
   });
+});
+
+it('hides the in-band FEC of the first frame after a wait behind silence', () => {
+  const frameWithFec = Buffer.from([0x78, 0xc0, 0]);
+  const packetizer = new AudioPacketizer(1, OFFERED_MEDIA);
+  packetizer.createPacket(frameWithFec, 0);
+  vi.advanceTimersByTime(200);
+
+  packetizer.endSpurt();
+  const { data } = packetizer.createPacket(frameWithFec, 0);
+
+  expect(Red.deSerialize(parseRtpPacket(data).payload).blocks).toMatchObject([
+    { block: OPUS_SILENCE_FRAME, timestampOffset: 960 },
+    { block: frameWithFec },
+  ]);
 });
 
 describe("the speaker's link", () => {
@@ -128,13 +146,33 @@ describe("the listener's link", () => {
     expect(listener.playedNumbers).toEqual(numbers);
   });
 
-  it('plays each frame once after an outage of 300 ms', () => {
-    const { room, speaker, listener } = openRoom({ listenerLink: { outages: [[500, 800]] } });
+  it('does not go back to an outage that the listener has played past', () => {
+    const { room, speaker, listener } = openRoom({ listenerLink: { outages: [[500, 700]] } });
 
     const numbers = room.sendTurn(speaker, 150);
     waitForPlayback();
 
-    expect(listener.playedNumbers.toSorted((first, second) => first - second)).toEqual(numbers);
+    expect(listener.playedNumbers).toEqual(numbers.toSpliced(20, 10));
+  });
+
+  it('loses only the first of several outages of 200 ms', () => {
+    const outages = [500, 1230, 2050, 2870].map(startMs => [startMs, startMs + 200]);
+    const { room, speaker, listener } = openRoom({ listenerLink: { outages } });
+
+    const numbers = room.sendTurn(speaker, 150);
+    waitForPlayback();
+
+    expect(listener.playedNumbers).toEqual(numbers.toSpliced(20, 10));
+  });
+
+  it('repairs a short outage by retransmission if the jitter buffer is long enough', () => {
+    const listenerLink = { outages: [[500, 700]], bufferMarginMs: 150 };
+    const { room, speaker, listener } = openRoom({ listenerLink });
+
+    const numbers = room.sendTurn(speaker, 150);
+    waitForPlayback();
+
+    expect(listener.playedNumbers).toEqual(numbers);
   });
 
   it('loses under 2% of the frames at 30% loss', () => {

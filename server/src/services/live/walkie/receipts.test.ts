@@ -44,6 +44,7 @@ describe('playback', () => {
   it.each([
     ['delivered', { durationMs: 10_000, deliveredMs: 9800 }],
     ['partial', { durationMs: 10_000, deliveredMs: 9000 }],
+    ['partial', { durationMs: 60_000, deliveredMs: 59_700, longestGapMs: 300 }],
     ['partial', { durationMs: 200, deliveredMs: 0 }],
   ])('has outcome "%s" for %j', async (outcome, result) => {
     const { roomId, member } = await createWalkieRoom(server);

@@ -12,11 +12,12 @@ function getOutcome({
   isFinished,
   durationMs,
   deliveredMs,
+  longestGapMs,
 }: PlaybackResult): ServerEventOf<'playback.ended'>['outcome'] {
   if (!isFinished) {
     return 'interrupted';
   }
-  return hasGap(durationMs - deliveredMs, durationMs) ? 'partial' : 'delivered';
+  return hasGap(durationMs - deliveredMs, durationMs, longestGapMs) ? 'partial' : 'delivered';
 }
 
 async function announcePlayback(
@@ -61,7 +62,8 @@ export function subscribeToPlaybackEvents(context: LiveContext): void {
   relay.events.on('backlogExpired', ({ roomId, userId }) =>
     queueDeliveryTask(context, userId, () => sendMissedTurns(context, userId, roomId)),
   );
-  relay.events.on('turnAudioCompleted', ({ roomId, turnId, speakerId, durationMs, missingMs }) => {
+  relay.events.on('turnAudioCompleted', completion => {
+    const { roomId, turnId, speakerId, durationMs, missingMs, longestGapMs } = completion;
     if (durationMs === 0) {
       discardReceipts(context, turnId);
     }
@@ -70,7 +72,7 @@ export function subscribeToPlaybackEvents(context: LiveContext): void {
       roomId,
       turnId,
       receivedMs: Math.round(durationMs),
-      hasGap: hasGap(missingMs, durationMs + missingMs),
+      hasGap: hasGap(missingMs, durationMs + missingMs, longestGapMs),
     });
   });
   relay.events.on('replayTurnAdded', turn => queueReplayTurn(context, turn));
