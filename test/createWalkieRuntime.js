@@ -1,5 +1,6 @@
 import { listeningStarted } from '../src/features/base/mediaSession/mediaSessionSlice';
 import { CuePlayer } from '../src/features/walkie/lib/CuePlayer';
+import { beginTouch } from '../src/features/walkie/talkThunks';
 import { createTestRuntime, mockService } from './createTestRuntime';
 import { FakePeerConnection } from './FakePeerConnection';
 import { FakeWebSocket } from './FakeWebSocket';
@@ -121,4 +122,12 @@ export async function createWalkieRuntime({
         iceServers: [],
       }),
   };
+}
+
+/** Holds the talk button of a new runtime for 300 ms, which is longer than a grant takes. */
+export async function startTurn(options) {
+  const walkie = await createWalkieRuntime(options);
+  walkie.store.dispatch(beginTouch());
+  await jest.advanceTimersByTimeAsync(300);
+  return walkie;
 }

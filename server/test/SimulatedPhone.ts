@@ -56,7 +56,10 @@ export class SimulatedPhone {
   #playedTimestamp = -1;
   readonly #transportFeedback = new TransportFeedback(TRANSPORT_EXTENSION_ID);
 
-  constructor(readonly sendPacket: (data: Buffer) => void, private readonly jitterBufferMs: number) {
+  constructor(
+    readonly sendPacket: (data: Buffer) => void,
+    private readonly jitterBufferMs: number,
+  ) {
     setInterval(() => this.sendReport([]), REPORT_INTERVAL_MS);
     setInterval(() => {
       const feedback = this.#transportFeedback.takeFeedback(SSRC);

@@ -67,15 +67,16 @@ export class SimulatedWalkieRoom extends WalkieRoom {
       close: (): void => void peer.removeAllListeners(),
     }) as unknown as Peer;
     const { jitterMs = 0, bufferMarginMs = 40 } = conditions;
-    const phone = new SimulatedPhone(data =>
-      this.#transmit(conditions, () => {
-        const packet = microphone.receive(data);
-        if (packet) {
-          peer.emit('audio', packet);
-        } else {
-          peer.emit('audioFeedback', data);
-        }
-      }),
+    const phone = new SimulatedPhone(
+      data =>
+        this.#transmit(conditions, () => {
+          const packet = microphone.receive(data);
+          if (packet) {
+            peer.emit('audio', packet);
+          } else {
+            peer.emit('audioFeedback', data);
+          }
+        }),
       jitterMs + bufferMarginMs,
     );
     peer.on('audio', packet => this.handleAudio(userId, packet));

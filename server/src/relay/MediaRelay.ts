@@ -153,7 +153,14 @@ export interface RelayEvents {
    * The turn has ended and its repair is over, which can take 3 s more. `durationMs` of audio
    * arrived, and `missingMs` never did. Both are 0 if nothing arrived on a new connection.
    */
-  turnAudioCompleted: [TurnAddress & { speakerId: string; durationMs: number; missingMs: number; longestGapMs: number }];
+  turnAudioCompleted: [
+    TurnAddress & {
+      speakerId: string;
+      durationMs: number;
+      missingMs: number;
+      longestGapMs: number;
+    },
+  ];
   /** With `replayEnabled`, a turn that has audio is now in memory, for 15 minutes at most. */
   replayTurnAdded: [CompletedTurn];
   /** The listener's queue has reached the turn, and the turn has audio or has ended. */

@@ -34,7 +34,8 @@ export class AcknowledgementTimeout {
     const delaysMs = this.#delaysMs.toSorted((first, second) => first - second);
     const delayMs = delaysMs[Math.ceil(DELAY_QUANTILE * (delaysMs.length - 1))] ?? INITIAL_DELAY_MS;
     const hadOutage = performance.now() - this.#lastOutageAtMs < OUTAGE_MEMORY_MS;
-    const marginMs = hadOutage && lossRatio < MIN_RANDOM_LOSS_RATIO ? MARGIN_AFTER_OUTAGE_MS : MARGIN_MS;
+    const marginMs =
+      hadOutage && lossRatio < MIN_RANDOM_LOSS_RATIO ? MARGIN_AFTER_OUTAGE_MS : MARGIN_MS;
     return delayMs + marginMs + 100 * lossRatio * MARGIN_MS_PER_LOSS_PERCENT;
   }
 }

@@ -62,7 +62,8 @@ export class AudioDownlink extends EventEmitter<{
   sendProbe(): void {
     const nowMs = performance.now();
     const backoffMs = PROBE_BACKOFF_RATIO * (nowMs - this.#lastFrameAtMs);
-    this.nextProbeAtMs = nowMs + Math.min(Math.max(backoffMs, MIN_PROBE_INTERVAL_MS), MAX_PROBE_INTERVAL_MS);
+    this.nextProbeAtMs =
+      nowMs + Math.min(Math.max(backoffMs, MIN_PROBE_INTERVAL_MS), MAX_PROBE_INTERVAL_MS);
     this.#packetizer.endSpurt();
     this.#packetizer.clearRedundancy();
     this.#sendPacket(OPUS_SILENCE_FRAME, { isProbe: true });

@@ -121,7 +121,9 @@ export class UnsettledPackets {
   #isDelivered(index: number): boolean {
     return this.#packets
       .slice(index, index + 1 + MAX_REDUNDANT_FRAME_COUNT)
-      .some((packet, distance) => countsAsReceived(packet) && packet.redundantFrameCount >= distance);
+      .some(
+        (packet, distance) => countsAsReceived(packet) && packet.redundantFrameCount >= distance,
+      );
   }
 
   #getIndex(sequenceNumber: number): number {

@@ -243,5 +243,4 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
     const frame = this.audio.getFrame(index);
     return frame?.payload.length ? getFrameDurationMs(frame) : 0;
   }
-
 }

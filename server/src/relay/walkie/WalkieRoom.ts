@@ -206,7 +206,14 @@ export class WalkieRoom extends Room {
         audio: serializeTurn(audio),
       });
     }
-    this.context.emit('turnAudioCompleted', { roomId, turnId, speakerId, durationMs, missingMs, longestGapMs: audio.gaps.longestMs });
+    this.context.emit('turnAudioCompleted', {
+      roomId,
+      turnId,
+      speakerId,
+      durationMs,
+      missingMs,
+      longestGapMs: audio.gaps.longestMs,
+    });
   }
 
   #getQueue(userId: string): PlaybackQueue {

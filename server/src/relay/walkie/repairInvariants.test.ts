@@ -41,62 +41,67 @@ const conversations = fc.sample(conversation, { ...PARAMETERS, numRuns: 40 });
 const sortNumbers = numbers => [...numbers].sort((first, second) => first - second);
 
 // Each conversation is simulated once, for all of its properties.
-describe.each(conversations)('random conversation %#', ({ seed, speakerLinks, listenerLink, turns }) => {
-  let playedNumbers, starts, ends, addedTimerCount;
+describe.each(conversations)(
+  'random conversation %#',
+  ({ seed, speakerLinks, listenerLink, turns }) => {
+    let playedNumbers, starts, ends, addedTimerCount;
 
-  beforeAll(() => {
-    vi.useFakeTimers();
-    const room = new SimulatedWalkieRoom(seed);
-    room.setReplayEnabled(false);
-    const speakers = speakerLinks.map((conditions, index) => room.connect(`speaker-${index}`, conditions));
-    ({ playedNumbers } = room.connect('listener', listenerLink));
-    const initialTimerCount = vi.getTimerCount();
-    for (const { speakerIndex, frameCount, drain } of turns) {
-      room.sendTurn(speakers[speakerIndex], frameCount, { drain });
-    }
-    // Ends between the phones' periodic reports, so that no packet is in flight.
-    vi.advanceTimersByTime(52_000 - room.getElapsedMs());
-    addedTimerCount = vi.getTimerCount() - initialTimerCount;
-    [starts, ends] = ['playbackStarted', 'playbackEnded'].map(name =>
-      room.listEvents(name).filter(event => event.userId === 'listener'),
-    );
-  });
-
-  it('plays each frame at most once and in order', () => {
-    expect(playedNumbers).toEqual(sortNumbers(new Set(playedNumbers)));
-  });
-
-  // A frame that had entered another turn would be missing from its own turn's length.
-  it('plays each frame in its own turn', () => {
-    const turnIndexes = playedNumbers.map(number => Math.floor(number / FRAME_NUMBERS_PER_TURN));
-
-    ends.forEach(({ durationMs }, turnIndex) => {
-      const playedMs = 20 * turnIndexes.filter(index => index === turnIndex).length;
-      expect(playedMs).toBeLessThanOrEqual(durationMs);
+    beforeAll(() => {
+      vi.useFakeTimers();
+      const room = new SimulatedWalkieRoom(seed);
+      room.setReplayEnabled(false);
+      const speakers = speakerLinks.map((conditions, index) =>
+        room.connect(`speaker-${index}`, conditions),
+      );
+      ({ playedNumbers } = room.connect('listener', listenerLink));
+      const initialTimerCount = vi.getTimerCount();
+      for (const { speakerIndex, frameCount, drain } of turns) {
+        room.sendTurn(speakers[speakerIndex], frameCount, { drain });
+      }
+      // Ends between the phones' periodic reports, so that no packet is in flight.
+      vi.advanceTimersByTime(52_000 - room.getElapsedMs());
+      addedTimerCount = vi.getTimerCount() - initialTimerCount;
+      [starts, ends] = ['playbackStarted', 'playbackEnded'].map(name =>
+        room.listEvents(name).filter(event => event.userId === 'listener'),
+      );
     });
-  });
 
-  it("loses at most one acknowledgement timeout to each of the listener's outages", () => {
-    const { delayMs, jitterMs, lossRatio, outages } = listenerLink;
-    const sentMs = ends.reduce((sum, event) => sum + event.durationMs, 0);
-    const timeoutMs = Math.max(2 * (delayMs + jitterMs) + 100, 450) + 150 + 1000 * lossRatio;
-    const randomLossMs = lossRatio * Math.max(sentMs / 4, 1000);
+    it('plays each frame at most once and in order', () => {
+      expect(playedNumbers).toEqual(sortNumbers(new Set(playedNumbers)));
+    });
 
-    expect(sentMs - 20 * playedNumbers.length).toBeLessThanOrEqual(
-      outages.length * timeoutMs + randomLossMs,
-    );
-  });
+    // A frame that had entered another turn would be missing from its own turn's length.
+    it('plays each frame in its own turn', () => {
+      const turnIndexes = playedNumbers.map(number => Math.floor(number / FRAME_NUMBERS_PER_TURN));
 
-  it('starts and ends the playback of each turn once, in order', () => {
-    const expected = turns.map((_, index) => ({ turnId: `turn-${index}` }));
+      ends.forEach(({ durationMs }, turnIndex) => {
+        const playedMs = 20 * turnIndexes.filter(index => index === turnIndex).length;
+        expect(playedMs).toBeLessThanOrEqual(durationMs);
+      });
+    });
 
-    expect([starts, ends]).toMatchObject([expected, expected]);
-  });
+    it("loses at most one acknowledgement timeout to each of the listener's outages", () => {
+      const { delayMs, jitterMs, lossRatio, outages } = listenerLink;
+      const sentMs = ends.reduce((sum, event) => sum + event.durationMs, 0);
+      const timeoutMs = Math.max(2 * (delayMs + jitterMs) + 100, 450) + 150 + 1000 * lossRatio;
+      const randomLossMs = lossRatio * Math.max(sentMs / 4, 1000);
 
-  it('leaves no timer that would keep a turn in memory', () => {
-    expect(addedTimerCount).toBe(0);
-  });
-});
+      expect(sentMs - 20 * playedNumbers.length).toBeLessThanOrEqual(
+        outages.length * timeoutMs + randomLossMs,
+      );
+    });
+
+    it('starts and ends the playback of each turn once, in order', () => {
+      const expected = turns.map((_, index) => ({ turnId: `turn-${index}` }));
+
+      expect([starts, ends]).toMatchObject([expected, expected]);
+    });
+
+    it('leaves no timer that would keep a turn in memory', () => {
+      expect(addedTimerCount).toBe(0);
+    });
+  },
+);
 
 describe('one outage of 20 ms to 4 s, at a round trip of 100 ms', () => {
   /** Passes the outcome of a 6 s turn to `check`. */
@@ -106,7 +111,10 @@ describe('one outage of 20 ms to 4 s, at a round trip of 100 ms', () => {
       vi.clearAllTimers();
       const room = new SimulatedWalkieRoom();
       const [speaker, listener] = ['speaker', 'listener'].map(id =>
-        room.connect(id, { delayMs: 50, outages: id === userId ? [[startMs, startMs + durationMs]] : [] }),
+        room.connect(id, {
+          delayMs: 50,
+          outages: id === userId ? [[startMs, startMs + durationMs]] : [],
+        }),
       );
       room.sendTurn(speaker, 300);
       vi.advanceTimersByTime(15_000);
@@ -175,7 +183,12 @@ describe('frames that the listener may have played are not sent anew', () => {
     const unsettledPackets = new UnsettledPackets();
     for (const sequenceNumber of [0, 1, 2, 3]) {
       const isProbe = sequenceNumber === 3;
-      unsettledPackets.add({ sequenceNumber, isProbe, redundantFrameCount: 0, status: 'unreported' });
+      unsettledPackets.add({
+        sequenceNumber,
+        isProbe,
+        redundantFrameCount: 0,
+        status: 'unreported',
+      });
     }
     unsettledPackets.markMissing(nackedNumbers);
     return unsettledPackets.applyAcknowledgement(acknowledgement).map(packet => packet.outcome);

@@ -27,7 +27,7 @@ const NO_ROOMS: Room[] = [];
 const CALL_LOCK_NAME = 'callConnection';
 const CALL_LOCK_TIMEOUT_MS = 30_000;
 
-const connectionRequired = createAction<Room>('mediaSession/connectionRequired');
+export const connectionRequired = createAction<Room>('mediaSession/connectionRequired');
 
 function selectRequiredRooms(state: RootState): Room[] {
   return selectIsOnline(state) && !state.mediaSession.isSuspended
