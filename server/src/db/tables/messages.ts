@@ -75,7 +75,8 @@ export const messages = pgTable(
   },
   table => [
     uniqueIndex('messages_client_id_index').on(table.authorId, table.clientMessageId),
-    index('messages_room_index').on(table.roomId),
+    // Without `sequence`, a plan made for the average room sorts the whole history of a large one.
+    index('messages_room_index').on(table.roomId, table.sequence),
     index('messages_asker_index').on(table.askerId),
     uniqueIndex('messages_history_index')
       .on(table.roomId, table.sequence)
