@@ -1,4 +1,4 @@
-import { and, eq, exists, gt, inArray, ne, not, notInArray, sql } from 'drizzle-orm';
+import { and, eq, exists, gt, inArray, ne, not, notExists, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import type { Database } from '../db/client.js';
@@ -18,7 +18,7 @@ const cursorUsers = alias(users, 'cursor_users');
  * A contact shares a room with the viewer, who has not blocked them. One who has blocked the viewer
  * stays a contact, because their absence would reveal the block.
  */
-function isContactOf(db: Database, viewerId: string, sourceRoomId?: string) {
+function isContactOf(db: Database, viewerId: string, isSourceRoom?: SQL) {
   const memberIds = db
     .select({ userId: memberships.userId })
     .from(viewerMemberships)
@@ -28,7 +28,7 @@ function isContactOf(db: Database, viewerId: string, sourceRoomId?: string) {
       and(
         eq(viewerMemberships.userId, viewerId),
         eq(viewerMemberships.status, 'active'),
-        sourceRoomId ? eq(rooms.id, sourceRoomId) : undefined,
+        isSourceRoom,
       ),
     );
   return and(
@@ -66,10 +66,12 @@ export function listInvitableContacts(
   { viewerId, roomId, sourceRoomId, query, afterUserId, limit }: ContactFilter,
   now: Date,
 ): Promise<Contact[]> {
-  const excludedIds = db
+  // The room's own members, who can be thousands, are never invitable.
+  const isSourceRoom = and(ne(rooms.id, roomId), sourceRoomId ? eq(rooms.id, sourceRoomId) : undefined);
+  const roomMemberships = db
     .select({ userId: memberships.userId })
     .from(memberships)
-    .where(and(eq(memberships.roomId, roomId), ne(memberships.status, 'removed')));
+    .where(and(eq(memberships.roomId, roomId), eq(memberships.userId, users.id), ne(memberships.status, 'removed')));
   const openInvites = db
     .select({ id: invites.id })
     .from(invites)
@@ -92,8 +94,8 @@ export function listInvitableContacts(
     .from(users)
     .where(
       and(
-        isContactOf(db, viewerId, sourceRoomId),
-        notInArray(users.id, excludedIds),
+        isContactOf(db, viewerId, isSourceRoom),
+        notExists(roomMemberships),
         matchName(users.foldedName, query),
         afterUserId
           ? sql`(${users.foldedName}, ${users.id}) > ${selectSortKey(afterUserId)}`
