@@ -18,6 +18,7 @@ import type { CaseFixture, RequestCase } from '../requestCase.js';
 
 const IN_WALKIE = { room: { mode: 'walkie' } } as const;
 const IN_CONFERENCE = { room: { mode: 'conference' } } as const;
+const AS_NEW_MEMBER = { actorName: 'member', needsNewActor: true } as const;
 const AUDIO_OFFER = { offerId: randomUUID(), offerSdp: createOfferSdp(new RelayClient()) };
 const CAMERA_OFFER = {
   kind: 'camera',
@@ -136,6 +137,7 @@ export const liveCases: RequestCase[] = [
   { name: 'media.suspend', ...IN_WALKIE, prepare: joinMedia },
   { name: 'media.leave', ...IN_WALKIE, prepare: joinMedia },
   { name: 'turn.request', ...IN_WALKIE, prepare: releaseTurn },
+  { name: 'turn.request', variant: 'for an emergency', ...IN_WALKIE, ...AS_NEW_MEMBER, input: { priority: 'emergency' } },
   { name: 'turn.audio', ...IN_WALKIE, prepare: takeCapturedTurn },
   { name: 'turn.end', ...IN_WALKIE, prepare: speakInTurn },
   {
@@ -150,7 +152,7 @@ export const liveCases: RequestCase[] = [
   { name: 'listReplayTurns', ...IN_WALKIE, prepare: ensureStoredTurns },
   { name: 'replay.start', ...IN_WALKIE, prepare: ensureStoredTurns },
   { name: 'replay.stop', ...IN_WALKIE },
-  { name: 'radioCheck.join', input: AUDIO_OFFER },
+  { name: 'radioCheck.join', ...AS_NEW_MEMBER, input: AUDIO_OFFER },
   { name: 'radioCheck.play' },
   { name: 'radioCheck.leave' },
   { name: 'playback.gate', ...IN_WALKIE, input: { isOpen: true } },
