@@ -4,7 +4,7 @@ import type { ServerEvent } from '../schemas/events.js';
 
 export const HEARTBEAT_TIMINGS = {
   /** The app abandons a socket that is not ready 6 s after its last event. */
-  queued: { silenceTimeoutMs: 4000, pongTimeoutMs: 2000 },
+  queued: { silenceTimeoutMs: 4000, pongTimeoutMs: 4000 },
   /** Longer than the app's own ping interval, so that only a sleeping or vanished phone is pinged. */
   admitted: { silenceTimeoutMs: 30_000, pongTimeoutMs: 15_000 },
 };

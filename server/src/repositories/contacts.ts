@@ -67,11 +67,20 @@ export function listInvitableContacts(
   now: Date,
 ): Promise<Contact[]> {
   // The room's own members, who can be thousands, are never invitable.
-  const isSourceRoom = and(ne(rooms.id, roomId), sourceRoomId ? eq(rooms.id, sourceRoomId) : undefined);
+  const isSourceRoom = and(
+    ne(rooms.id, roomId),
+    sourceRoomId ? eq(rooms.id, sourceRoomId) : undefined,
+  );
   const roomMemberships = db
     .select({ userId: memberships.userId })
     .from(memberships)
-    .where(and(eq(memberships.roomId, roomId), eq(memberships.userId, users.id), ne(memberships.status, 'removed')));
+    .where(
+      and(
+        eq(memberships.roomId, roomId),
+        eq(memberships.userId, users.id),
+        ne(memberships.status, 'removed'),
+      ),
+    );
   const openInvites = db
     .select({ id: invites.id })
     .from(invites)

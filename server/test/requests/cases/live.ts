@@ -137,7 +137,13 @@ export const liveCases: RequestCase[] = [
   { name: 'media.suspend', ...IN_WALKIE, prepare: joinMedia },
   { name: 'media.leave', ...IN_WALKIE, prepare: joinMedia },
   { name: 'turn.request', ...IN_WALKIE, prepare: releaseTurn },
-  { name: 'turn.request', variant: 'for an emergency', ...IN_WALKIE, ...AS_NEW_MEMBER, input: { priority: 'emergency' } },
+  {
+    name: 'turn.request',
+    variant: 'for an emergency',
+    ...IN_WALKIE,
+    ...AS_NEW_MEMBER,
+    input: { priority: 'emergency' },
+  },
   { name: 'turn.audio', ...IN_WALKIE, prepare: takeCapturedTurn },
   { name: 'turn.end', ...IN_WALKIE, prepare: speakInTurn },
   {
