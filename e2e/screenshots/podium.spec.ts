@@ -273,8 +273,6 @@ test('broadcast with a large audience', async ({ podium, server }) => {
 
   await host.getButton('Go live').click();
   await host.getButton('Skip for everyone').click();
-  await host.getButton('Share your screen').click();
-  await host.getButton('Stop sharing').waitFor();
   simulateListeners(server, roomId, 4810);
 
   let unblockJoins;
@@ -289,10 +287,25 @@ test('broadcast with a large audience', async ({ podium, server }) => {
   const listener = await podium.enterRoom(podium.listener);
   await captureState(listener, /^Lots of people are joining/, 'podium-join-deferred');
   unblockJoins();
+});
 
-  await listener.getText('Too many people are watching').waitFor({ timeout: 30_000 });
-  await captureScreen(listener, 'podium-screen-full');
-  await captureState(host, /^The audience is too large/, 'podium-sharing-screen-full');
+test.describe('beyond the viewer limit', () => {
+  test.use({ serverOptions: { variables: { RELAY_MAX_VIEWERS_PER_EDGE: '0' } } });
+
+  test('shared screen as stills', async ({ podium, server }) => {
+    await startPodium(await podium.host.connect(), podium.roomId);
+    const host = await podium.enterRoom(podium.host, {
+      prepare: page => addVideoProbe(page, 'white'),
+    });
+    const listener = await podium.enterRoom(podium.listener);
+    await host.getButton('Share your screen').click();
+    simulateListeners(server, podium.roomId, 4810);
+
+    await captureState(listener, /^Still picture/, 'podium-screen-still');
+    await captureState(host, /^Some listeners get still pictures/, 'podium-sharing-stills');
+    await listener.getButton('Full screen').click();
+    await captureScreen(listener, 'podium-still-full-screen');
+  });
 });
 
 test('microphone explanation on an iPhone', async ({ openPhone, podium }) => {

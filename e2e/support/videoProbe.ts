@@ -74,6 +74,12 @@ export function addVideoProbe(page, colorName: string, { grain = 0, frameRate = 
   });
 }
 
+function getColorName(pixel: number[]): string {
+  const isMatch = name =>
+    COLORS[name].every((value, index) => Math.abs(value - pixel[index]) < COLOR_TOLERANCE);
+  return Object.keys(COLORS).find(isMatch) ?? 'other';
+}
+
 /**
  * Waits for the next decoded frame of the first video in `container`, and names the colour near its
  * top. Returns `'other'` for a colour outside `COLORS`, and `null` if no moving video is showing.
@@ -93,9 +99,21 @@ export async function readVideoColor(container) {
     context.drawImage(video, 0, 0, 10, 10);
     return [...context.getImageData(1, 0, 1, 1).data];
   });
-  const isMatch = name =>
-    COLORS[name].every((value, index) => Math.abs(value - pixel[index]) < COLOR_TOLERANCE);
-  return pixel && (Object.keys(COLORS).find(isMatch) ?? 'other');
+  return pixel && getColorName(pixel);
+}
+
+/** Like `readVideoColor`, for the first image in `container`. */
+export async function readImageColor(container) {
+  const pixel = await container.evaluate(element => {
+    const image = element.querySelector('img');
+    if (!image?.complete) {
+      return null;
+    }
+    const context = new OffscreenCanvas(10, 10).getContext('2d');
+    context.drawImage(image, 0, 0, 10, 10);
+    return [...context.getImageData(1, 0, 1, 1).data];
+  });
+  return pixel && getColorName(pixel);
 }
 
 /** Counts the camera and screen captures that have not been stopped. */

@@ -1,9 +1,9 @@
-import { simulateListeners, SPEAKER_OFFER } from '../../server/test/createPodiumRoom.js';
+import { LISTENER_OFFER, SPEAKER_OFFER } from '../../server/test/createPodiumRoom.js';
 import { TestParticipant } from '../../server/test/TestParticipant.js';
 import { getToneDurationMs, withAudioProbe } from '../support/audioProbe.js';
 import { expect, setUpSuite } from '../support/fixtures.js';
 import { createPodium, startPodium, test } from '../support/podium.js';
-import { addVideoProbe, readVideoColor } from '../support/videoProbe.js';
+import { addVideoProbe, readImageColor, readVideoColor } from '../support/videoProbe.js';
 
 const HOST_TONE_HZ = 400;
 const PRESENTER_TONE_HZ = 1200;
@@ -87,39 +87,35 @@ test.describe('in a live broadcast', () => {
   });
 });
 
-test('a listener of a crowded broadcast gets the screen once it has capacity', async ({
-  podium,
-  server,
-}) => {
-  await startPodium(await podium.host.connect(), podium.roomId);
-  const host = await podium.enterRoom(podium.host, {
-    prepare: page => addVideoProbe(page, 'white'),
+test.describe('with video for one listener', () => {
+  test.use({ serverOptions: { variables: { RELAY_MAX_VIEWERS_PER_EDGE: '1' } } });
+
+  test("another sees the host's screen as stills, then as video, until it stops", async ({
+    podium,
+  }) => {
+    const { roomId } = podium;
+    await startPodium(await podium.host.connect(), roomId);
+    const viewer = await TestParticipant.join(podium.otherListener, roomId, LISTENER_OFFER);
+    const subscriptions = [{ slotIndex: 0, senderId: podium.host.id, kind: 'screen', maxLayer: 0 }];
+    await viewer.socket.request({ type: 'video.subscribe', roomId, subscriptions });
+    const host = await podium.enterRoom(podium.host, {
+      prepare: page => addVideoProbe(page, 'white'),
+    });
+    const listener = await podium.enterRoom(podium.listener);
+    const screen = listener.getByRole('img', 'Maya’s screen');
+
+    await host.getButton('Share your screen').click();
+    await expect.poll(() => readImageColor(screen)).toBe('white');
+    await expect(listener.getText(/^Still picture/)).toBeVisible();
+    await expect(host.getText(/^Some listeners get still pictures/)).toBeVisible();
+
+    await viewer.socket.request({ type: 'media.leave', roomId });
+    await expect.poll(() => readVideoColor(screen)).toBe('white');
+    await expect(listener.getText(/^Still picture/)).toBeHidden();
+
+    await host.getButton('Stop sharing').click();
+    await expect(screen).toBeHidden();
   });
-  const listener = await podium.enterRoom(podium.listener);
-  const removeListeners = simulateListeners(server, podium.roomId, 3500);
-
-  await host.getButton('Share your screen').click();
-  await expect(listener.getText('Too many people are watching')).toBeVisible();
-  await expect(host.getText(/^The audience is too large/)).toBeVisible();
-
-  removeListeners();
-  await listener.getButton('Try again').click();
-  await expect.poll(() => readVideoColor(listener.getByRole('img', 'Maya’s screen'))).toBe('white');
-});
-
-test("a listener sees the host's shared screen until it stops", async ({ podium }) => {
-  await startPodium(await podium.host.connect(), podium.roomId);
-  const host = await podium.enterRoom(podium.host, {
-    prepare: page => addVideoProbe(page, 'white'),
-  });
-  const listener = await podium.enterRoom(podium.listener);
-  const screen = listener.getByRole('img', 'Maya’s screen');
-
-  await host.getButton('Share your screen').click();
-  await expect.poll(() => readVideoColor(screen)).toBe('white');
-
-  await host.getButton('Stop sharing').click();
-  await expect(screen).toBeHidden();
 });
 
 test('a listener is told while the host is away', async ({ podium }) => {

@@ -79,6 +79,7 @@ const environmentSchema = z.object({
   RELAY_FIRST_PORT: z.coerce.number().int().min(1).max(64_000).optional(),
   RELAY_WORKER_COUNT: z.coerce.number().int().min(1).max(64).default(2),
   RELAY_EDGE_WORKER_COUNT: z.coerce.number().int().min(1).max(64).default(2),
+  RELAY_MAX_VIEWERS_PER_EDGE: z.coerce.number().int().min(0).default(250),
 });
 
 export type Config = z.infer<typeof environmentSchema>;

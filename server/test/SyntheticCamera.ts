@@ -11,6 +11,8 @@ const LABEL_BYTES = 40;
 export class SyntheticCamera extends VideoUplinkClient {
   /** The layers from this index up are paused. */
   activeLayerCount = Infinity;
+  /** Sent in place of each key frame, such as a real one from `encodeSlide`. */
+  keyFrame: Buffer | undefined;
 
   readonly #keyFrameLayers: Set<number>;
   readonly #timer = setInterval(() => this.#sendFrames(), 1000 / FRAMES_PER_SECOND);
@@ -35,10 +37,11 @@ export class SyntheticCamera extends VideoUplinkClient {
     }
     this.bitrates.slice(0, this.activeLayerCount).forEach((bitrate, layer) => {
       const frame = Buffer.alloc(Math.round(bitrate / 8 / FRAMES_PER_SECOND), ' ');
+      const isKeyFrame = this.#keyFrameLayers.delete(layer);
       // The lowest bit of a VP8 frame tag is 0 for a key frame.
-      frame.set([this.#keyFrameLayers.delete(layer) ? 0 : 1, 0, 0, layer]);
+      frame.set([isKeyFrame ? 0 : 1, 0, 0, layer]);
       frame.write(this.label, FRAME_TAG_BYTES + 1, LABEL_BYTES);
-      this.sendFrame(layer, frame);
+      this.sendFrame(layer, isKeyFrame ? (this.keyFrame ?? frame) : frame);
     });
   }
 }

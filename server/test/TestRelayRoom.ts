@@ -28,6 +28,7 @@ export function createTestRelay(
       RELAY_BIND_ADDRESS: '127.0.0.1',
       RELAY_WORKER_COUNT: 1,
       RELAY_EDGE_WORKER_COUNT: 1,
+      RELAY_MAX_VIEWERS_PER_EDGE: 250,
       ...config,
     },
     { logger, execArgv: relayWorkerExecArgv },

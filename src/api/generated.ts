@@ -3111,6 +3111,14 @@ export type ServerEvent =
   | {
       type: "video.full";
       roomId: string;
+      isFull: boolean;
+    }
+  | {
+      type: "video.still";
+      roomId: string;
+      senderId: string;
+      /** A WebP file. */
+      imageBase64: string;
     }
   | {
       type: "chat.ack";
@@ -3537,6 +3545,10 @@ export type ClientEvent =
       type: "video.subscribe";
       roomId: string;
       subscriptions: VideoSubscription[];
+    }
+  | {
+      type: "video.stillAck";
+      roomId: string;
     }
   | {
       type: "chat.send";

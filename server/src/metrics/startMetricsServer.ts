@@ -9,10 +9,12 @@ import type { LiveContext } from '../context.js';
 
 const RELAY_METRICS = [
   [Gauge, 'peerCount', 'peers', 'Connected media clients.'],
+  [Gauge, 'viewerCount', 'screen_viewers', 'Listeners who get a shared screen as video.'],
   [Gauge, 'memoryBytes', 'resident_memory_bytes', 'Resident memory.'],
   [Counter, 'cpuTimeMs', 'cpu_milliseconds_total', 'CPU time.'],
   [Counter, 'sentPacketCount', 'sent_packets_total', 'Packets sent.'],
   [Counter, 'failedPacketCount', 'failed_packets_total', 'Packets that could not be sent.'],
+  [Counter, 'shedPacketCount', 'shed_packets_total', 'Speech packets dropped under overload.'],
 ] as const;
 
 function registerServerMetrics(context: LiveContext, pool: pg.Pool): void {

@@ -122,6 +122,13 @@ export interface VideoSubscription extends VideoSourceId {
   maxLayer: number;
 }
 
+export interface CapturedStill {
+  roomId: string;
+  senderId: string;
+  /** A key frame as a WebP file. The relay does not check that it decodes. */
+  image: Buffer;
+}
+
 export interface RecordingTarget {
   roomId: string;
   /** Created if absent. `readRecording` reads it. */
@@ -130,14 +137,18 @@ export interface RecordingTarget {
   offsetMs: number;
 }
 
-/** Counts and `cpuTimeMs` are totals since the worker started. */
+/** Packet counts and `cpuTimeMs` are totals since the worker started. */
 export interface WorkerStats {
   pid: number;
   roomIds: string[];
   /** Connected main connections. */
   peerCount: number;
+  /** Podium listeners who get video. */
+  viewerCount: number;
   sentPacketCount: number;
   failedPacketCount: number;
+  /** Packets of speech that overload kept from an audience. Each counts once per audience. */
+  shedPacketCount: number;
   cpuTimeMs: number;
   memoryBytes: number;
 }
@@ -198,6 +209,10 @@ export interface RelayEvents {
   videoSlotChanged: [PeerAddress & { slotIndex: number; source: VideoSourceId | null }];
   /** `isWeak` is true while the receiver gets less video than it subscribed to. */
   downlinkChanged: [PeerAddress & { isWeak: boolean }];
+  /** `isLimited` is true while a podium's listener subscribes to video that their worker cannot afford. */
+  viewerLimitChanged: [PeerAddress & { isLimited: boolean }];
+  /** After `setStillCapture`: at most every 3 s, while the screen sends frames. */
+  stillCaptured: [CapturedStill];
 
   /** A write failed and the recording stopped. What was written stays readable. */
   recordingFailed: [{ roomId: string; isDiskFull: boolean }];
@@ -260,6 +275,8 @@ export interface MediaRelay {
    * starts when it connects. An unknown or repeated `slotIndex` is ignored.
    */
   setVideoSubscriptions(request: PeerAddress & { subscriptions: VideoSubscription[] }): void;
+  /** Captures stills of a podium's shared screen, and of later ones, until it is disabled. */
+  setStillCapture(request: { roomId: string; isEnabled: boolean }): void;
 
   /** Writes an open room's forwarded audio to disk, until `stopRecording` or the room closes. */
   startRecording(target: RecordingTarget): Promise<void>;

@@ -11,6 +11,7 @@ const MAIN_CONNECTION_EVENTS = new Set<keyof RelayEvents>([
   'peerMessage',
   'videoSlotChanged',
   'downlinkChanged',
+  'viewerLimitChanged',
 ]);
 
 /** Routes each call to the worker process that holds the room or the peer. */
@@ -112,6 +113,7 @@ export function createMediaRelay(
       findOrigin(uplink.roomId)?.send('disconnectVideoUplink', uplink),
     setVideoSubscriptions: request =>
       rooms.get(request.roomId)?.findWorker(request.userId)?.send('setVideoSubscriptions', request),
+    setStillCapture: request => findOrigin(request.roomId)?.send('setStillCapture', request),
 
     startRecording: async target =>
       requireRoom(target.roomId).origin.request('startRecording', target),

@@ -12,6 +12,7 @@ export type RelayConfig = Pick<
   | 'RELAY_FIRST_PORT'
   | 'RELAY_WORKER_COUNT'
   | 'RELAY_EDGE_WORKER_COUNT'
+  | 'RELAY_MAX_VIEWERS_PER_EDGE'
 >;
 
 /** Connections that are given the same range share one free port from it. Both ends are inclusive. */
@@ -25,6 +26,7 @@ export interface WorkerSettings {
   publicAddress?: string;
   /** One range for each of the worker's ports. */
   portRanges: PortRange[];
+  maxViewerCount: number;
 }
 
 function createPortRanges(firstPort: number, rangeLength: number): PortRange[] {
@@ -38,6 +40,7 @@ export function createWorkerSettings(config: RelayConfig, workerIndex: number): 
   return {
     bindAddress: config.RELAY_BIND_ADDRESS,
     publicAddress: config.RELAY_PUBLIC_ADDRESS,
+    maxViewerCount: config.RELAY_MAX_VIEWERS_PER_EDGE,
     portRanges: config.RELAY_FIRST_PORT
       ? createPortRanges(config.RELAY_FIRST_PORT + workerIndex * PORTS_PER_WORKER, 1)
       : createPortRanges(FIRST_DYNAMIC_PORT, DYNAMIC_RANGE_LENGTH),

@@ -60,6 +60,7 @@ export const callClientEvents = [
       subscriptions: z.array(videoSubscriptionSchema).max(MAX_SUBSCRIPTION_COUNT),
     })
     .describe('Replaces the subscriptions, most important first. Repeat after every media.join.'),
+  z.object({ type: z.literal('video.stillAck'), roomId: idSchema }).describe('Answers video.still. Without it, the next still waits for 30 s.'),
 ] as const;
 
 export const callServerEvents = [
@@ -104,10 +105,18 @@ export const callServerEvents = [
     })
     .describe('The slot now shows this source, or has stopped.'),
   z
-    .object({ type: z.literal('video.full'), roomId: idSchema })
+    .object({ type: z.literal('video.full'), roomId: idSchema, isFull: z.boolean() })
     .describe(
-      'The shared screen has too many viewers. Sent to each listener who does not get it, and to the sharer.',
+      'Whether the user gets video.still in place of a podium’s shared screen. To its sharer: whether anyone does.',
     ),
+  z
+    .object({
+      type: z.literal('video.still'),
+      roomId: idSchema,
+      senderId: idSchema,
+      imageBase64: z.string().describe('A WebP file.'),
+    })
+    .describe('The newest picture of the shared screen.'),
 ] as const;
 
 export type CallParticipant = z.infer<typeof callParticipantSchema>;

@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import type { VideoSubscription } from '../../api/generated';
+import { getEventAction } from '../../api/serverEvents';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
 import { selectIsForeground } from '../base/connection/connectionSlice';
 import { addRecordingPrefix } from '../base/rooms/addRecordingPrefix';
@@ -90,6 +91,13 @@ export function addCallListeners(startListening: StartListening): void {
         await listenerApi.delay(UNSUBSCRIBE_DELAY_MS);
       }
       listenerApi.extra.realtime.send({ type: 'video.subscribe', roomId, subscriptions });
+    },
+  });
+
+  startListening({
+    actionCreator: getEventAction('video.still'),
+    effect({ payload: { roomId } }, { extra }) {
+      extra.realtime.send({ type: 'video.stillAck', roomId });
     },
   });
 

@@ -82,3 +82,8 @@ export function selectIsVideoPlaying(state: RootState, source: VideoSource): boo
   const slotIndex = selectSlotIndex(state, source);
   return slotIndex !== undefined && isSameSource(state.call.slotSources[slotIndex], source);
 }
+
+export function selectStillUri(state: RootState, senderId: string): string | undefined {
+  const still = state.call.screenStill;
+  return still?.senderId === senderId ? still.uri : undefined;
+}

@@ -8,7 +8,6 @@ import type {
 } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import type { CameraFacing } from '../../media/Camera';
-import { foregroundChanged } from '../base/connection/connectionSlice';
 import { assignSlots, type VideoRequest } from './lib/videoSlots';
 
 /** What lasts from joining a conference or podium room until leaving it. */
@@ -21,8 +20,10 @@ interface SessionState {
   isCameraOn: boolean;
   /** What each video slot shows, as confirmed by the relay. */
   slotSources: Record<number, VideoSource | null>;
-  /** A podium's shared screen has no capacity for this listener or, for its sharer, for some listeners. */
+  /** This user gets a podium's shared screen as stills or, for its sharer, some listeners do. */
   isScreenFull: boolean;
+  /** The newest still, until video replaces it or the share ends. */
+  screenStill: { senderId: string; uri: string } | null;
 }
 
 interface CallState extends SessionState {
@@ -44,6 +45,7 @@ const initialSessionState: SessionState = {
   isCameraOn: false,
   slotSources: {},
   isScreenFull: false,
+  screenStill: null,
 };
 
 const initialState: CallState = {
@@ -106,9 +108,6 @@ export const callSlice = createSlice({
     },
     videoRequested(state, action: PayloadAction<VideoRequest[]>) {
       state.subscriptions = assignSlots(action.payload, state.subscriptions);
-      if (action.payload.length > 0) {
-        state.isScreenFull = false;
-      }
     },
   },
   extraReducers: builder => {
@@ -117,15 +116,13 @@ export const callSlice = createSlice({
         state.slotSources = {};
         state.isScreenFull = false;
       })
-      .addCase(foregroundChanged, (state, { payload: isForeground }) => {
-        // A viewer subscribes again on returning. A sharer has no subscriptions.
-        if (!isForeground && state.subscriptions.length > 0) {
-          state.isScreenFull = false;
-        }
-      })
       .addCase(getEventAction('call.participants'), (state, { payload }) => {
         if (payload.roomId === state.roomId) {
           state.participants = payload.participants;
+          const sharer = payload.participants.find(({ isSharingScreen }) => isSharingScreen);
+          if (sharer?.id !== state.screenStill?.senderId) {
+            state.screenStill = null;
+          }
         }
       })
       .addCase(getEventAction('call.speakers'), (state, { payload }) => {
@@ -135,11 +132,20 @@ export const callSlice = createSlice({
       })
       .addCase(getEventAction('video.full'), (state, { payload }) => {
         if (payload.roomId === state.roomId) {
-          state.isScreenFull = true;
+          state.isScreenFull = payload.isFull;
+        }
+      })
+      .addCase(getEventAction('video.still'), (state, { payload }) => {
+        if (payload.roomId === state.roomId) {
+          const uri = `data:image/webp;base64,${payload.imageBase64}`;
+          state.screenStill = { senderId: payload.senderId, uri };
         }
       })
       .addCase(getEventAction('video.slot'), (state, { payload }) => {
         state.slotSources[payload.slotIndex] = payload.source;
+        if (payload.source?.kind === 'screen') {
+          state.screenStill = null;
+        }
       });
   },
 });

@@ -23,6 +23,7 @@ function getDecayedLevel(speaker: Speaker, nowMs: number): number {
 /** Selects the loudest users by the level in each packet, without decoding any audio. */
 export class SpeakerSelector {
   readonly #speakers = new Map<string, Speaker>();
+  #limit = MAX_SPEAKER_COUNT;
 
   /** In the order of selection. */
   get selectedIds(): string[] {
@@ -47,6 +48,18 @@ export class SpeakerSelector {
     return true;
   }
 
+  /** Returns the users whom a lower limit deselects, which are the quietest. */
+  setLimit(limit: number, nowMs: number): string[] {
+    this.#limit = limit;
+    const removedIds: string[] = [];
+    while (this.#speakers.size > limit) {
+      const { id } = this.#findQuietest(nowMs);
+      this.#speakers.delete(id);
+      removedIds.push(id);
+    }
+    return removedIds;
+  }
+
   remove(userId: string): void {
     this.#speakers.delete(userId);
   }
@@ -57,11 +70,15 @@ export class SpeakerSelector {
       .map(([userId]) => userId);
   }
 
+  #findQuietest(nowMs: number): { id: string; levelDbov: number } {
+    return [...this.#speakers]
+      .map(([id, speaker]) => ({ id, levelDbov: getDecayedLevel(speaker, nowMs) }))
+      .reduce((left, right) => (right.levelDbov < left.levelDbov ? right : left));
+  }
+
   #selectSpeaker(userId: string, levelDbov: number, nowMs: number): Speaker | undefined {
-    if (this.#speakers.size === MAX_SPEAKER_COUNT) {
-      const quietest = [...this.#speakers]
-        .map(([id, speaker]) => ({ id, levelDbov: getDecayedLevel(speaker, nowMs) }))
-        .reduce((left, right) => (right.levelDbov < left.levelDbov ? right : left));
+    if (this.#speakers.size === this.#limit) {
+      const quietest = this.#findQuietest(nowMs);
       if (levelDbov < quietest.levelDbov + REPLACEMENT_MARGIN_DB) {
         return undefined;
       }

@@ -1,5 +1,6 @@
 import { AudioRewriter } from '../rtp/AudioRewriter.js';
-import { type RtpPacket, serializeRtpPacket } from '../rtp/rtpPacket.js';
+import { serializeRtpPacket } from '../rtp/rtpPacket.js';
+import type { UplinkPacket } from '../transport/AudioUplink.js';
 import { FIRST_AUDIO_SSRC } from '../transport/Peer.js';
 
 /** A packet of a selected speaker. */
@@ -7,7 +8,7 @@ export interface SpeakerPacket {
   speakerId: string;
   /** Everyone who is selected at this moment. */
   selectedIds: string[];
-  packet: RtpPacket;
+  packet: UplinkPacket;
 }
 
 export interface TrackPacket {

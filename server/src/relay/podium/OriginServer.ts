@@ -8,6 +8,7 @@ import type { SpeakerPacket } from '../conference/SpeakerTracks.js';
 import type { VideoRouter } from '../video/VideoRouter.js';
 import type { VideoSink, VideoSource } from '../video/VideoSource.js';
 import type { WorkerContext } from '../worker/WorkerContext.js';
+import { getMonotonicTimeMs } from './getMonotonicTimeMs.js';
 import { type EdgeMessage, type OriginMessage, WorkerLink } from './WorkerLink.js';
 
 interface Edge {
@@ -43,7 +44,8 @@ export class OriginServer {
   }
 
   sendAudio(speakerPacket: SpeakerPacket): void {
-    this.#edges.forEach(edge => edge.link.send({ type: 'audio', speakerPacket }));
+    const sentAtMs = getMonotonicTimeMs();
+    this.#edges.forEach(edge => edge.link.send({ type: 'audio', speakerPacket, sentAtMs }));
   }
 
   async close(): Promise<void> {
@@ -71,7 +73,7 @@ export class OriginServer {
 
   #addSource({ link, sinks }: Edge, source: VideoSource): void {
     const { id } = source;
-    sinks.set(source, { handlePacket: packet => link.send({ type: 'video', id, packet }) });
+    sinks.set(source, { handlePacket: packet => link.send({ type: 'video', id, packet, sentAtMs: getMonotonicTimeMs() }) });
     link.send({ type: 'sourceAdded', id, layerCount: source.bitrates.length });
   }
 

@@ -7,9 +7,10 @@ import type { VideoPacket } from '../video/videoPacket.js';
 
 const LENGTH_PREFIX_BYTES = 4;
 
+/** `sentAtMs` is from `getMonotonicTimeMs`. */
 export type OriginMessage =
-  | { type: 'audio'; speakerPacket: SpeakerPacket }
-  | { type: 'video'; id: VideoSourceId; packet: VideoPacket }
+  | { type: 'audio'; speakerPacket: SpeakerPacket; sentAtMs: number }
+  | { type: 'video'; id: VideoSourceId; packet: VideoPacket; sentAtMs: number }
   | { type: 'sourceAdded'; id: VideoSourceId; layerCount: number }
   | { type: 'sourceRemoved'; id: VideoSourceId };
 

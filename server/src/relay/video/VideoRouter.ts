@@ -56,6 +56,10 @@ export class VideoRouter extends EventEmitter<VideoRouterEvents> {
   }
 
   setSubscriptions(userId: string, peer: Peer, subscriptions: VideoSubscription[]): void {
+    // A receiver has a timer, which thousands of listeners without video must not cost.
+    if (subscriptions.length === 0 && !this.#receivers.has(userId)) {
+      return;
+    }
     const address = { roomId: this.roomId, userId };
     const receiver =
       this.#receivers.get(userId) ??

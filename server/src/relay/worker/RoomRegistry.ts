@@ -1,5 +1,6 @@
 import type { ConferenceRoom } from '../conference/ConferenceRoom.js';
 import type { RoomSettings } from '../MediaRelay.js';
+import { LoadControl } from '../podium/LoadControl.js';
 import type { PodiumRoom } from '../podium/PodiumRoom.js';
 import { createEchoRoom } from '../walkie/createEchoRoom.js';
 import { ReplayStore } from '../walkie/ReplayStore.js';
@@ -23,8 +24,14 @@ export class RoomRegistry {
   readonly podium = new Map<string, PodiumRoom>();
 
   readonly #replayStore = new ReplayStore();
+  /** Created with the worker's first podium. */
+  #loadControl: LoadControl | undefined;
 
   constructor(private readonly context: WorkerContext) {}
+
+  get viewerCount(): number {
+    return this.#loadControl?.viewerQueue.admittedCount ?? 0;
+  }
 
   async configure(settings: RoomSettings): Promise<void> {
     if (!this.all.has(settings.roomId)) {
@@ -49,11 +56,15 @@ export class RoomRegistry {
       return room;
     }
     const { ConferenceRoom, PodiumRoom } = await importVideoRooms();
-    const room = new (mode === 'podium' ? PodiumRoom : ConferenceRoom)(this.context, roomId);
-    this.video.set(roomId, room);
-    if (room instanceof PodiumRoom) {
-      this.podium.set(roomId, room);
+    if (mode === 'conference') {
+      const room = new ConferenceRoom(this.context, roomId);
+      this.video.set(roomId, room);
+      return room;
     }
+    this.#loadControl ??= new LoadControl(this.context);
+    const room = new PodiumRoom(this.context, roomId, this.#loadControl);
+    this.video.set(roomId, room);
+    this.podium.set(roomId, room);
     return room;
   }
 }

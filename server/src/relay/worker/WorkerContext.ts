@@ -4,6 +4,7 @@ import type { PortRange, WorkerSettings } from '../workerSettings.js';
 export interface PacketCounters {
   sentPacketCount: number;
   failedPacketCount: number;
+  shedPacketCount: number;
 }
 
 /** The dependencies of everything that runs in one worker process. */

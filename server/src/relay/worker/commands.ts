@@ -62,6 +62,8 @@ export function createCommands(context: WorkerContext) {
     setVideoSubscriptions: ({ roomId, userId, subscriptions }: Input<'setVideoSubscriptions'>) =>
       rooms.video.get(roomId)?.setVideoSubscriptions(userId, subscriptions),
 
+    setStillCapture: ({ roomId, isEnabled }: Input<'setStillCapture'>) =>
+      rooms.podium.get(roomId)?.setStillCapture(isEnabled),
     listenForEdges: ({ roomId }: RoomAddress) => requireRoom(rooms.podium, roomId).listenForEdges(),
     connectToOrigin: ({ roomId, socketPath }: RoomAddress & { socketPath: string }) =>
       requireRoom(rooms.podium, roomId).connectToOrigin(socketPath),
@@ -81,6 +83,7 @@ export function createCommands(context: WorkerContext) {
         pid: process.pid,
         roomIds: [...rooms.all.keys()],
         peerCount: peerCounts.reduce((sum, count) => sum + count, 0),
+        viewerCount: rooms.viewerCount,
         cpuTimeMs: (user + system) / 1000,
         memoryBytes: process.memoryUsage.rss(),
       };

@@ -19,7 +19,7 @@ let connectionCount = 0;
 const roomQueue = new KeyedQueue();
 const commands = createCommands({
   settings,
-  counters: { sentPacketCount: 0, failedPacketCount: 0 },
+  counters: { sentPacketCount: 0, failedPacketCount: 0, shedPacketCount: 0 },
   getNextPortRange: () => settings.portRanges[connectionCount++ % settings.portRanges.length],
   emit: (name, payload) => sendMessage({ type: 'event', name, payload }),
   logError,

@@ -18,7 +18,7 @@ import {
 import { admitToConference } from './conference/admission.js';
 import { endIdleSession } from './idleSessions.js';
 import { refreshHandQueue } from './podium/hands.js';
-import { shedScreenViewer } from './podium/screenViewers.js';
+import { stopStills } from './podium/screenStills.js';
 import { claimMediaRoom } from './userRooms.js';
 import { endTurnOfPeer, endTurnOfUser } from './walkie/endTurn.js';
 import { addFloorMember, reloadAccess } from './walkie/floorMembers.js';
@@ -34,7 +34,7 @@ export async function disconnectPeer(
     context.relay.disconnectPeer({ roomId, userId });
     if (liveRoom.mode === 'podium') {
       refreshHandQueue(context, roomId);
-      liveRoom.screenViewerIds.delete(userId);
+      stopStills(context, liveRoom, userId);
     }
     if (liveRoom.mode !== 'walkie') {
       removeParticipant(context, liveRoom, userId);
@@ -157,7 +157,6 @@ export function markPeerConnected(context: LiveContext, roomId: string, userId: 
   }
   if (liveRoom.mode === 'podium') {
     refreshHandQueue(context, roomId);
-    shedScreenViewer(context);
   }
 }
 

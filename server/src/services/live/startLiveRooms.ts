@@ -8,6 +8,7 @@ import { publishCallJoin } from './call/callEvents.js';
 import { subscribeToCallEvents } from './call/subscribeToCallEvents.js';
 import { endIdleSession } from './idleSessions.js';
 import { applyMembership, disconnectPeer, markPeerConnected } from './participants.js';
+import { subscribeToStillEvents } from './podium/screenStills.js';
 import { applyRoomSettings, closeIdleRoom, closeLiveRoom } from './roomLifecycle.js';
 import { recountListeners, subscribeToCluster } from './subscribeToCluster.js';
 import { removeSuspendedListener } from './suspension.js';
@@ -106,6 +107,7 @@ export function startLiveRooms(context: LiveContext): void {
   subscribeToRelayEvents(context);
   subscribeToIdleEvents(context);
   subscribeToCallEvents(context);
+  subscribeToStillEvents(context);
   subscribeToFloorEvents(context);
   subscribeToPlaybackEvents(context);
   subscribeToCluster(context);

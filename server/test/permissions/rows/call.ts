@@ -24,4 +24,5 @@ export const rows: PermissionRow[] = [
   { name: 'call.microphone', allowed: ALL_ACTORS, input: { isOn: true } },
   { name: 'video.unpublish', allowed: ALL_ACTORS, input: { kind: 'camera' } },
   { name: 'video.subscribe', allowed: ALL_ACTORS, input: { subscriptions: [] } },
+  { name: 'video.stillAck', allowed: ALL_ACTORS },
 ];

@@ -168,6 +168,7 @@ export const liveCases: RequestCase[] = [
   { name: 'video.unpublish', ...IN_CONFERENCE, input: { kind: 'camera' }, prepare: publishCamera },
   { name: 'video.subscribe', ...IN_CONFERENCE, prepare: buildSubscription },
 
+  { name: 'video.stillAck', actorName: 'listener' },
   { name: 'stage.end', prepare: startPodium },
   { name: 'hand.raise', actorName: 'listener', prepare: startPodium },
   { name: 'hand.lower', actorName: 'listener', prepare: raiseHand },

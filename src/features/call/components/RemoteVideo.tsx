@@ -12,21 +12,24 @@ const FADE_DURATION_MS = 200;
 
 interface Props extends Pick<VideoViewProps, 'fit' | 'onResize'> {
   source: VideoSource;
+  /** Keeps the cover away while the slot is stopped, which leaves its last frame in view. */
+  isUncovered?: boolean;
 }
 
 /**
  * Fills its parent with a source that `useVideoSubscriptions` has requested. `children` cover the
  * video until the relay confirms the source, because a slot shows its previous sender until then.
  */
-export function RemoteVideo({ source, children, ...props }: PropsWithChildren<Props>) {
+export function RemoteVideo({ source, isUncovered = false, children, ...props }: PropsWithChildren<Props>) {
   const styles = useStyles();
   const { media, services } = useDependencies();
   const { VideoView } = services.webRtc;
   const slotIndex = useAppSelector(state => selectSlotIndex(state, source));
   const isPlaying = useAppSelector(state => selectIsVideoPlaying(state, source));
   const stream = slotIndex === undefined ? undefined : media.slotStreams[slotIndex];
+  const isCoverHidden = isPlaying || isUncovered;
   const coverStyle = useAnimatedStyle(() => ({
-    opacity: isPlaying ? withTiming(0, { duration: FADE_DURATION_MS }) : 1,
+    opacity: isCoverHidden ? withTiming(0, { duration: FADE_DURATION_MS }) : 1,
   }));
 
   return (
@@ -34,7 +37,7 @@ export function RemoteVideo({ source, children, ...props }: PropsWithChildren<Pr
       {stream && <VideoView stream={stream} {...props} />}
       <Animated.View
         testID="video-cover"
-        aria-hidden={isPlaying}
+        aria-hidden={isCoverHidden}
         style={[styles.cover, coverStyle]}
       >
         {children}

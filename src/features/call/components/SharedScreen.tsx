@@ -1,6 +1,6 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import ScreenShare from 'lucide-react-native/icons/screen-share';
-import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { CallParticipant } from '../../../api/generated';
@@ -10,24 +10,22 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { ZoomableView } from '../../../components/ZoomableView';
 import { makeStyles, useTheme } from '../../../theme/theme';
-import { selectIsVideoPlaying, selectOwnParticipant } from '../callSelectors';
-import { screenShareStopped, videoRequested } from '../callSlice';
+import { selectIsVideoPlaying, selectOwnParticipant, selectStillUri } from '../callSelectors';
+import { screenShareStopped } from '../callSlice';
 import { RemoteVideo } from './RemoteVideo';
+import { ScreenStill } from './ScreenStill';
+import { TileLabel } from './TileLabel';
 
-interface NoticeProps {
-  icon: ReactNode;
-  title: string;
-  message: string;
-  action: { label: string; onPress: () => void };
-}
-
-function ScreenNotice({ icon, title, message, action }: NoticeProps) {
+/** Showing the capture itself would nest the screen in itself. */
+function OwnScreenNotice() {
   const styles = useStyles();
+  const dispatch = useAppDispatch();
+  const isFull = useAppSelector(state => state.call.isScreenFull);
   return (
     <View style={styles.notice}>
-      {icon}
+      <Icon icon={ScreenShare} size={32} color="transmit" />
       <Text variant="heading" align="center" maxFontSizeMultiplier={1.3}>
-        {title}
+        You’re sharing your screen
       </Text>
       <Text
         variant="caption"
@@ -36,68 +34,72 @@ function ScreenNotice({ icon, title, message, action }: NoticeProps) {
         aria-live="polite"
         maxFontSizeMultiplier={1.3}
       >
-        {message}
+        {isFull
+          ? 'Some listeners get still pictures, so pause on each thing you show.'
+          : 'Others can see your notifications too.'}
       </Text>
-      <Button {...action} variant="secondary" size="compact" style={styles.noticeButton} />
+      <Button
+        label="Stop sharing"
+        variant="secondary"
+        size="compact"
+        onPress={() => dispatch(screenShareStopped())}
+        style={styles.noticeButton}
+      />
     </View>
-  );
-}
-
-/** Showing the capture itself would nest the screen in itself. */
-function OwnScreenNotice({ isFull }: { isFull: boolean }) {
-  const dispatch = useAppDispatch();
-  return (
-    <ScreenNotice
-      icon={<Icon icon={ScreenShare} size={32} color="transmit" />}
-      title="You’re sharing your screen"
-      message={
-        isFull
-          ? 'The audience is too large for everyone to see it. A PDF reaches them all.'
-          : 'Others can see your notifications too.'
-      }
-      action={{ label: 'Stop sharing', onPress: () => dispatch(screenShareStopped()) }}
-    />
-  );
-}
-
-function ViewerLimitNotice() {
-  const dispatch = useAppDispatch();
-  const subscriptions = useAppSelector(state => state.call.subscriptions);
-  return (
-    <ScreenNotice
-      icon={<Icon icon={Users} size={32} color="onSurfaceVariant" />}
-      title="Too many people are watching"
-      message="You can’t see the screen right now, but you’ll still hear everything."
-      action={{ label: 'Try again', onPress: () => dispatch(videoRequested(subscriptions)) }}
-    />
   );
 }
 
 function RemoteScreen({ sharer }: { sharer: CallParticipant }) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const source = { senderId: sharer.id, kind: 'screen' } as const;
   const isWeak = useAppSelector(state => selectOwnParticipant(state)?.hasWeakConnection);
+  const isPlaying = useAppSelector(state => selectIsVideoPlaying(state, source));
+  const isFull = useAppSelector(state => state.call.isScreenFull);
+  const stillUri = useAppSelector(state => selectStillUri(state, sharer.id));
   const [aspectRatio, setAspectRatio] = useState(1);
+  const [hasPicture, setHasPicture] = useState(false);
+  if (isPlaying && !hasPicture) {
+    setHasPicture(true);
+  }
 
   return (
-    <View accessible role="img" aria-label={`${sharer.displayName}’s screen`} style={styles.screen}>
-      <ZoomableView aspectRatio={aspectRatio}>
-        <RemoteVideo
-          source={{ senderId: sharer.id, kind: 'screen' }}
-          fit="contain"
-          onResize={({ width, height }) => setAspectRatio(width / height || 1)}
-        >
-          <View style={styles.notice}>
-            <ActivityIndicator color={colors.onSurfaceVariant} />
-            <Text variant="caption" color="onSurfaceVariant" align="center">
-              {isWeak
-                ? 'Your connection is too weak to show the screen. You’ll still hear everyone.'
-                : `Loading ${sharer.displayName}’s screen…`}
-            </Text>
-          </View>
-        </RemoteVideo>
-      </ZoomableView>
-    </View>
+    <>
+      <View accessible role="img" aria-label={`${sharer.displayName}’s screen`} style={styles.screen}>
+        <ZoomableView aspectRatio={aspectRatio}>
+          <RemoteVideo
+            source={source}
+            fit="contain"
+            // Between video and stills, the previous picture stays until the next one shows.
+            isUncovered={hasPicture && (isFull || stillUri !== undefined)}
+            onResize={({ width, height }) => setAspectRatio(width / height || 1)}
+          >
+            <View style={styles.notice}>
+              <ActivityIndicator color={colors.onSurfaceVariant} />
+              <Text variant="caption" color="onSurfaceVariant" align="center">
+                {isWeak && !isFull
+                  ? 'Your connection is too weak to show the screen. You’ll still hear everyone.'
+                  : `Loading ${sharer.displayName}’s screen…`}
+              </Text>
+            </View>
+          </RemoteVideo>
+          {stillUri && (
+            <ScreenStill
+              uri={stillUri}
+              onLoad={({ width, height }) => {
+                setAspectRatio(width / height);
+                setHasPicture(true);
+              }}
+            />
+          )}
+        </ZoomableView>
+      </View>
+      {stillUri && (
+        <TileLabel name="Still picture · auto-refreshes">
+          <Icon icon={RefreshCw} size={14} color="onMedia" />
+        </TileLabel>
+      )}
+    </>
   );
 }
 
@@ -111,16 +113,11 @@ export function SharedScreen({
 }) {
   const styles = useStyles();
   const isOwn = useAppSelector(state => state.account.user?.id === sharer.id);
-  const isFull = useAppSelector(
-    state =>
-      state.call.isScreenFull &&
-      !selectIsVideoPlaying(state, { senderId: sharer.id, kind: 'screen' }),
-  );
 
-  if (isOwn || isFull) {
+  if (isOwn) {
     return (
       <View style={[styles.frame, style]}>
-        {isOwn ? <OwnScreenNotice isFull={isFull} /> : <ViewerLimitNotice />}
+        <OwnScreenNotice />
       </View>
     );
   }

@@ -13,7 +13,7 @@ import { selectIsCameraOn } from '../../call/callSelectors';
 import { cameraPreviewClosed, cameraPreviewOpened } from '../../call/callSlice';
 import { AvatarBackdrop } from './AvatarBackdrop';
 import { FlipCameraButton, OwnVideo } from './OwnVideo';
-import { TileLabel } from './TileLabel';
+import { TileLabel } from '../../call/components/TileLabel';
 
 /** Asks for the permission, and holds the camera open while `isEnabled`. */
 function useCameraPreview(isEnabled: boolean): void {

@@ -18,7 +18,7 @@ import { tilePinToggled } from '../conferenceSlice';
 import { describeTile, getTileName, type Tile } from '../lib/tiles';
 import { AvatarBackdrop } from './AvatarBackdrop';
 import { FlipCameraButton, OwnVideo } from './OwnVideo';
-import { TileLabel } from './TileLabel';
+import { TileLabel } from '../../call/components/TileLabel';
 
 /** A tile with a shorter side has no room for buttons. Its menu has the same actions. */
 const MIN_REGULAR_SIDE = 140;

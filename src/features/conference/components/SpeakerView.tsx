@@ -23,7 +23,7 @@ import { TILE_GAP } from '../lib/tileLayout';
 import { getVideoRequests, type Tile } from '../lib/tiles';
 import { useOwnTile } from '../useOwnTile';
 import { ParticipantTile } from './ParticipantTile';
-import { TileLabel } from './TileLabel';
+import { TileLabel } from '../../call/components/TileLabel';
 
 const THUMBNAIL_SIZE = { width: 98, height: 104 };
 const INSET_SIZE = { width: 104, height: 148 };

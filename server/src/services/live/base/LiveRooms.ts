@@ -13,6 +13,7 @@ import type { ServerEvent } from '../../../schemas/events.js';
 import type { Role } from '../../../schemas/members.js';
 import type { Splash } from '../../../schemas/podium.js';
 import type { Profile } from '../../../schemas/users.js';
+import type { StillQueue } from './StillQueue.js';
 
 export interface Floor {
   turnId: string;
@@ -34,6 +35,17 @@ export interface LivePeer {
   stateEvents?: Map<string, ServerEvent>;
 }
 
+/** The newest picture of a podium's shared screen. */
+export interface ScreenStill {
+  id: string;
+  /** A WebP file. */
+  imageBase64: string;
+  /** Raw RGB pixels, for the comparison with the next picture. */
+  thumbnail: Buffer;
+  /** The size before any reduction. */
+  capturedBytes: number;
+}
+
 /** A user in a conference, or on the stage of a podium. */
 export interface LiveParticipant {
   profile: Profile;
@@ -42,7 +54,7 @@ export interface LiveParticipant {
   /** `revoked`: it was on when the permission was withdrawn, and is blocked until it is switched. */
   microphoneState: 'off' | 'on' | 'revoked';
   hasWeakDownlink: boolean;
-  uplinks: Map<VideoKind, LivePeer & { isWeak?: boolean }>;
+  uplinks: Map<VideoKind, LivePeer & { isWeak?: boolean; still?: ScreenStill }>;
 }
 
 /** One unbroken period in which a participant's devices may stay on. It outlasts their connection. */
@@ -99,8 +111,8 @@ export interface LiveConference extends BaseLiveCall {
 
 export interface LivePodium extends BaseLiveCall {
   mode: 'podium';
-  /** The listeners who receive the shared screen. */
-  screenViewerIds: Set<string>;
+  /** The users who get the shared screen as stills. */
+  stillQueue: StillQueue;
   splash?: { kind: Splash['kind']; endsAtMs: number };
 }
 

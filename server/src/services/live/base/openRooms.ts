@@ -4,6 +4,7 @@ import type { LiveContext } from '../../../context.js';
 import type { RoomRow } from '../../../db/tables/rooms.js';
 import { hasReplay } from '../../access/permissions.js';
 import type { LiveRoom } from './LiveRooms.js';
+import { StillQueue } from './StillQueue.js';
 import { syncRelayRecording } from './syncRelayRecording.js';
 
 /** The longest outage after which devices resume, and for which an empty call lasts. */
@@ -51,7 +52,7 @@ function createLiveRoom({ id: roomId, mode }: RoomRow): LiveRoom {
   const call = { ...room, participants: new Map(), sendGrants: new Map(), speakerIds: [] };
   return mode === 'conference'
     ? { ...call, mode, admissionLimits: new Map() }
-    : { ...call, mode, screenViewerIds: new Set() };
+    : { ...call, mode, stillQueue: new StillQueue() };
 }
 
 /**

@@ -48,3 +48,14 @@ export function unpublishVideo(
     context.relay.disconnectVideoUplink({ roomId, userId, kind });
   });
 }
+
+/** Needs no permission check: only a member with `view` has a peer. */
+export function subscribeToVideo(
+  { liveRooms, relay }: LiveContext,
+  userId: string,
+  { roomId, subscriptions }: ClientEventOf<'video.subscribe'>,
+): void {
+  if (liveRooms.findCall(roomId)?.peers.has(userId)) {
+    relay.setVideoSubscriptions({ roomId, userId, subscriptions });
+  }
+}
