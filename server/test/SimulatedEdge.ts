@@ -41,7 +41,10 @@ export class SimulatedEdge {
   constructor(private readonly costs: EdgeCosts) {
     this.#stubEventLoop();
     const counters = { sentPacketCount: 0, failedPacketCount: 0, shedPacketCount: 0 };
-    this.#control = new LoadControl({ counters, settings: { maxViewerCount: 250 } } as WorkerContext);
+    this.#control = new LoadControl({
+      counters,
+      settings: { maxViewerCount: 250 },
+    } as WorkerContext);
     this.#audience = new Audience(3, this.#control, counters);
     const packetsByListener = new Map([
       [0, this.firstListenerPackets],

@@ -60,7 +60,9 @@ export const callClientEvents = [
       subscriptions: z.array(videoSubscriptionSchema).max(MAX_SUBSCRIPTION_COUNT),
     })
     .describe('Replaces the subscriptions, most important first. Repeat after every media.join.'),
-  z.object({ type: z.literal('video.stillAck'), roomId: idSchema }).describe('Answers video.still. Without it, the next still waits for 30 s.'),
+  z
+    .object({ type: z.literal('video.stillAck'), roomId: idSchema })
+    .describe('Answers video.still. Without it, the next still waits for 30 s.'),
 ] as const;
 
 export const callServerEvents = [

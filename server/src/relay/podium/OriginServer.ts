@@ -73,7 +73,10 @@ export class OriginServer {
 
   #addSource({ link, sinks }: Edge, source: VideoSource): void {
     const { id } = source;
-    sinks.set(source, { handlePacket: packet => link.send({ type: 'video', id, packet, sentAtMs: getMonotonicTimeMs() }) });
+    sinks.set(source, {
+      handlePacket: packet =>
+        link.send({ type: 'video', id, packet, sentAtMs: getMonotonicTimeMs() }),
+    });
     link.send({ type: 'sourceAdded', id, layerCount: source.bitrates.length });
   }
 

@@ -29,7 +29,11 @@ export class PodiumRoom extends ConferenceRoom {
   #isCapturingStills = false;
   #stillCapturer: StillCapturer | undefined;
 
-  constructor(context: WorkerContext, roomId: string, private readonly loadControl: LoadControl) {
+  constructor(
+    context: WorkerContext,
+    roomId: string,
+    private readonly loadControl: LoadControl,
+  ) {
     super(context, roomId, { packetDurationMs: 60, retransmits: false, keyFrameIntervalMs: 2000 });
     this.videoRouter.on('sourceAdded', () => this.#restartStillCapturer());
     this.videoRouter.on('sourceRemoved', () => this.#restartStillCapturer());
@@ -83,7 +87,9 @@ export class PodiumRoom extends ConferenceRoom {
       return;
     }
     const trackCount = peer.audioTracks.length;
-    const audience = this.#audiencesByTrackCount.get(trackCount) ?? new Audience(trackCount, this.loadControl, this.context.counters);
+    const audience =
+      this.#audiencesByTrackCount.get(trackCount) ??
+      new Audience(trackCount, this.loadControl, this.context.counters);
     this.#audiencesByTrackCount.set(trackCount, audience);
     audience.peers.set(userId, peer);
   }
@@ -132,7 +138,9 @@ export class PodiumRoom extends ConferenceRoom {
   #handleOriginMessage(message: OriginMessage): void {
     switch (message.type) {
       case 'audio':
-        this.#audiencesByTrackCount.forEach(audience => audience.send(message.speakerPacket, message.sentAtMs));
+        this.#audiencesByTrackCount.forEach(audience =>
+          audience.send(message.speakerPacket, message.sentAtMs),
+        );
         break;
       case 'video': {
         const { id, packet, sentAtMs } = message;

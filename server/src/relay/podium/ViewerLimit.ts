@@ -37,7 +37,10 @@ export class ViewerLimit {
     }
     if (timeMs >= this.#increaseAtMs) {
       const headroom = Math.max(0, TARGET_UTILIZATION - this.#peakUtilization);
-      this.#setValue(viewerCount + headroom / UTILIZATION_PER_VIEWER, timeMs + INCREASE_INTERVAL_MS);
+      this.#setValue(
+        viewerCount + headroom / UTILIZATION_PER_VIEWER,
+        timeMs + INCREASE_INTERVAL_MS,
+      );
     }
   }
 

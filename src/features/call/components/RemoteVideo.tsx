@@ -20,7 +20,12 @@ interface Props extends Pick<VideoViewProps, 'fit' | 'onResize'> {
  * Fills its parent with a source that `useVideoSubscriptions` has requested. `children` cover the
  * video until the relay confirms the source, because a slot shows its previous sender until then.
  */
-export function RemoteVideo({ source, isUncovered = false, children, ...props }: PropsWithChildren<Props>) {
+export function RemoteVideo({
+  source,
+  isUncovered = false,
+  children,
+  ...props
+}: PropsWithChildren<Props>) {
   const styles = useStyles();
   const { media, services } = useDependencies();
   const { VideoView } = services.webRtc;

@@ -21,6 +21,7 @@ export function ScreenStill({ uri, onLoad }: Props) {
       style={[StyleSheet.absoluteFill, hasLoaded && styles.letterbox]}
     >
       <Image
+        testID="screen-still"
         source={{ uri }}
         contentFit="contain"
         cachePolicy="none"

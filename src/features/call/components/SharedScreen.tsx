@@ -65,7 +65,12 @@ function RemoteScreen({ sharer }: { sharer: CallParticipant }) {
 
   return (
     <>
-      <View accessible role="img" aria-label={`${sharer.displayName}’s screen`} style={styles.screen}>
+      <View
+        accessible
+        role="img"
+        aria-label={`${sharer.displayName}’s screen`}
+        style={styles.screen}
+      >
         <ZoomableView aspectRatio={aspectRatio}>
           <RemoteVideo
             source={source}

@@ -11,9 +11,9 @@ import { requestCameraPermission } from '../../base/mediaSession/devicePermissio
 import { useCurrentUser } from '../../base/session/useCurrentUser';
 import { selectIsCameraOn } from '../../call/callSelectors';
 import { cameraPreviewClosed, cameraPreviewOpened } from '../../call/callSlice';
+import { TileLabel } from '../../call/components/TileLabel';
 import { AvatarBackdrop } from './AvatarBackdrop';
 import { FlipCameraButton, OwnVideo } from './OwnVideo';
-import { TileLabel } from '../../call/components/TileLabel';
 
 /** Asks for the permission, and holds the camera open while `isEnabled`. */
 function useCameraPreview(isEnabled: boolean): void {

@@ -13,12 +13,12 @@ import type { Size } from '../../../components/useMeasuredSize';
 import { makeStyles } from '../../../theme/theme';
 import { selectIsSpeaking } from '../../call/callSelectors';
 import { RemoteVideo } from '../../call/components/RemoteVideo';
+import { TileLabel } from '../../call/components/TileLabel';
 import { selectPinnedTileId } from '../conferenceSelectors';
 import { tilePinToggled } from '../conferenceSlice';
 import { describeTile, getTileName, type Tile } from '../lib/tiles';
 import { AvatarBackdrop } from './AvatarBackdrop';
 import { FlipCameraButton, OwnVideo } from './OwnVideo';
-import { TileLabel } from '../../call/components/TileLabel';
 
 /** A tile with a shorter side has no room for buttons. Its menu has the same actions. */
 const MIN_REGULAR_SIDE = 140;

@@ -12,6 +12,7 @@ import { makeStyles } from '../../../theme/theme';
 import { CONFERENCE_SLOT_COUNT } from '../../base/mediaSession/trackLayout';
 import { selectScreenSharer } from '../../call/callSelectors';
 import { SharedScreen } from '../../call/components/SharedScreen';
+import { TileLabel } from '../../call/components/TileLabel';
 import type { VideoRequest } from '../../call/lib/videoSlots';
 import { useVideoSubscriptions } from '../../call/useVideoSubscriptions';
 import {
@@ -23,7 +24,6 @@ import { TILE_GAP } from '../lib/tileLayout';
 import { getVideoRequests, type Tile } from '../lib/tiles';
 import { useOwnTile } from '../useOwnTile';
 import { ParticipantTile } from './ParticipantTile';
-import { TileLabel } from '../../call/components/TileLabel';
 
 const THUMBNAIL_SIZE = { width: 98, height: 104 };
 const INSET_SIZE = { width: 104, height: 148 };

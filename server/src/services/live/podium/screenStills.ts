@@ -48,7 +48,12 @@ function scheduleBatch(context: LiveContext, roomId: string, intervalMs = BATCH_
       scheduleBatch(context, roomId, IDLE_INTERVAL_MS);
       return;
     }
-    hub.sendToUsers(userIds, { type: 'video.still', roomId, senderId: share.senderId, imageBase64 });
+    hub.sendToUsers(userIds, {
+      type: 'video.still',
+      roomId,
+      senderId: share.senderId,
+      imageBase64,
+    });
     const podiumCount = liveRooms.listPodiums().filter(({ stillQueue }) => stillQueue.size).length;
     scheduleBatch(context, roomId, podiumCount * BATCH_INTERVAL_MS);
   });
