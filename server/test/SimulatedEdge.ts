@@ -1,3 +1,5 @@
+import { performance } from 'node:perf_hooks';
+
 import { onTestFinished, vi } from 'vitest';
 
 import { Audience } from '../src/relay/podium/Audience.js';
@@ -92,24 +94,20 @@ export class SimulatedEdge {
   }
 
   #stubEventLoop(): void {
-    const hrtime = process.hrtime;
-    const getRealTimeNs = hrtime.bigint.bind(hrtime);
-    hrtime.bigint = () => BigInt(Math.round(this.#nowMs * 1e6));
     vi.stubGlobal('setImmediate', (callback: () => void) => this.#immediates.push(callback));
     vi.stubGlobal('setInterval', (callback: () => void, intervalMs: number) => {
       this.#timer = { callback, intervalMs, dueAtMs: intervalMs };
       return { unref() {} };
     });
-    vi.stubGlobal('performance', {
-      now: () => this.#nowMs,
-      eventLoopUtilization: (earlier = { activeMs: 0, nowMs: 0 }) => ({
-        activeMs: this.#activeMs,
-        nowMs: this.#nowMs,
-        utilization: (this.#activeMs - earlier.activeMs) / (this.#nowMs - earlier.nowMs),
-      }),
+    vi.spyOn(process.hrtime, 'bigint').mockImplementation(() => BigInt(Math.round(this.#nowMs * 1e6)));
+    vi.spyOn(performance, 'now').mockImplementation(() => this.#nowMs);
+    vi.spyOn(performance, 'eventLoopUtilization').mockImplementation(earlier => {
+      const active = this.#activeMs - (earlier?.active ?? 0);
+      const idle = this.#nowMs - this.#activeMs - (earlier?.idle ?? 0);
+      return { active, idle, utilization: active / (active + idle) };
     });
     onTestFinished(() => {
-      hrtime.bigint = getRealTimeNs;
+      vi.restoreAllMocks();
       vi.unstubAllGlobals();
     });
   }

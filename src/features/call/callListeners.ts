@@ -23,6 +23,7 @@ const NO_SUBSCRIPTIONS: VideoSubscription[] = [];
 /** Opening full screen empties the subscriptions for a moment, which must not end the video. */
 const UNSUBSCRIBE_DELAY_MS = 500;
 
+const stillReceived = getEventAction('video.still');
 const isDeviceSwitch = isAnyOf(cameraSwitched, microphoneSwitched);
 
 /** `undefined` while disconnected, so that every new connection gets the subscriptions again. */
@@ -95,7 +96,7 @@ export function addCallListeners(startListening: StartListening): void {
   });
 
   startListening({
-    actionCreator: getEventAction('video.still'),
+    actionCreator: stillReceived,
     effect({ payload: { roomId } }, { extra }) {
       extra.realtime.send({ type: 'video.stillAck', roomId });
     },

@@ -1,3 +1,5 @@
+import { performance } from 'node:perf_hooks';
+
 import type { WorkerContext } from '../worker/WorkerContext.js';
 import { type LoadSample, SAMPLE_INTERVAL_MS } from './LoadSample.js';
 import { SendScheduler } from './SendScheduler.js';
