@@ -99,7 +99,9 @@ export class SimulatedEdge {
       this.#timer = { callback, intervalMs, dueAtMs: intervalMs };
       return { unref() {} };
     });
-    vi.spyOn(process.hrtime, 'bigint').mockImplementation(() => BigInt(Math.round(this.#nowMs * 1e6)));
+    vi.spyOn(process.hrtime, 'bigint').mockImplementation(() =>
+      BigInt(Math.round(this.#nowMs * 1e6)),
+    );
     vi.spyOn(performance, 'now').mockImplementation(() => this.#nowMs);
     vi.spyOn(performance, 'eventLoopUtilization').mockImplementation(earlier => {
       const active = this.#activeMs - (earlier?.active ?? 0);
