@@ -9,11 +9,10 @@ import { SerialQueue } from '../../src/utils/SerialQueue';
 
 const DEFAULT_FRAME_RATE = 24;
 
-async function loadImage(assetId: number): Promise<HTMLImageElement> {
-  const image = new Image();
-  image.src = Asset.fromModule(assetId).uri;
-  await image.decode();
-  return image;
+/** An image element is decoded on a low-priority thread, for which a busy machine stalls the page. */
+async function loadImage(assetId: number): Promise<ImageBitmap> {
+  const response = await fetch(Asset.fromModule(assetId).uri);
+  return createImageBitmap(await response.blob());
 }
 
 function createSilhouette(width: number, height: number): Path2D {
@@ -28,7 +27,7 @@ function createSilhouette(width: number, height: number): Path2D {
 export class CanvasVideoEffects implements VideoEffects {
   private readonly queue = new SerialQueue();
   private isEnabled = false;
-  private scene: HTMLImageElement | null = null;
+  private scene: ImageBitmap | null = null;
   private stopRendering?: () => void;
 
   async start(camera: MediaStream, background: VideoBackground): Promise<MediaStream> {

@@ -14,6 +14,7 @@ test('a person hears direct talk after accepting it', async ({ walkie }) => {
   await peer.getButton('Back').click();
   await peer.getButton('Accept Maya').click();
   await expect(peer.getText('Channel is free')).toBeVisible();
+  await expect(caller.getText('Channel is free')).toBeVisible();
   await startTalking(caller);
 
   await expect.poll(() => getToneDurationMs(peer, HOST_TONE_HZ)).toBeGreaterThan(300);
