@@ -35,7 +35,7 @@ const launchOptions = {
 const NO_OPTIMIZATION_FLAG = '--js-flags=--max-opt=1';
 
 export default defineConfig({
-  globalSetup: './server/test/setUpTemplateDatabase.ts',
+  globalSetup: './server/test/setUpTestRun.ts',
   workers: 2,
   timeout: 180_000,
   expect: { timeout: 30_000 },

@@ -6,7 +6,7 @@ export default defineConfig({
     include: ['{src,dev,test}/**/*.test.ts'],
     // They need nats-server. `npm run test:cluster` runs them.
     exclude: ['test/cluster/**'],
-    globalSetup: 'test/setUpTemplateDatabase.ts',
+    globalSetup: 'test/setUpTestRun.ts',
     // Loading the server takes longer than most files' tests, so files share their worker's modules.
     isolate: false,
     // Most tests wait on sockets and real-time audio, not on the CPU.

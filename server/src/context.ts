@@ -36,8 +36,8 @@ export interface Integrations extends AiClients {
   mailer: Mailer;
   pushSender: PushSender;
   stores: Stores;
-  /** Node options of the relay workers and audio tasks. Defaults to those of this process. */
-  relayWorkerExecArgv?: string[];
+  /** Holds the compiled workers, for a process whose children cannot run the source. */
+  buildDirectory?: string;
 }
 
 export type MembershipState = Pick<MembershipRow, 'role' | 'status' | 'mutedByHost'>;

@@ -69,7 +69,7 @@ export async function startServer(
   integrations: Integrations,
 ): Promise<RunningServer> {
   const { clock, logger } = integrations;
-  const streetMap = await StreetMap.open(config, logger, integrations.relayWorkerExecArgv);
+  const streetMap = await StreetMap.open(config, logger, integrations.buildDirectory);
   const pool = createPool(config.DATABASE_URL, logger);
   const db = createDatabase(pool);
   const nats = config.NATS_URL ? await NatsClient.connect(config.NATS_URL, logger) : undefined;
@@ -86,7 +86,7 @@ export async function startServer(
   const roomRouter = new RoomRouter({ cluster, nats, lease, peers, db, logger });
   const domainEvents = new DomainEventBus(cluster, roomRouter, logger);
   const hub = new RealtimeHub(cluster, domainEvents);
-  const relay = createMediaRelay(config, { logger, execArgv: integrations.relayWorkerExecArgv });
+  const relay = createMediaRelay(config, { logger, buildDirectory: integrations.buildDirectory });
   const context: LiveContext = {
     ...integrations,
     config,

@@ -15,7 +15,6 @@ import type {
 } from '../src/relay/MediaRelay.js';
 import type { RelayConfig } from '../src/relay/workerSettings.js';
 import type { RoomMode } from '../src/schemas/rooms.js';
-import { relayWorkerExecArgv } from './relayWorkerExecArgv.js';
 import type { UdpProxy } from './UdpProxy.js';
 
 /** The relay alone, with real workers and no database. */
@@ -31,7 +30,7 @@ export function createTestRelay(
       RELAY_MAX_VIEWERS_PER_EDGE: 250,
       ...config,
     },
-    { logger, execArgv: relayWorkerExecArgv },
+    { logger, buildDirectory: process.env.TEST_BUILD_DIRECTORY },
   );
 }
 

@@ -22,7 +22,7 @@ export async function createTestEnvironment(beforeMigration?: (pool: pg.Pool) =>
   const databaseUrl = replaceDatabaseName(readDevelopmentEnvironment().DATABASE_URL, databaseName);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'squelch-media-'));
   const logger = createLogger('silent');
-  // `beforeMigration` needs an empty database, and a benchmark runs without `setUpTemplateDatabase`.
+  // `beforeMigration` needs an empty database, and a benchmark runs without `setUpTestRun`.
   const templateName = beforeMigration ? undefined : process.env.TEST_TEMPLATE_DATABASE;
   await createDatabaseIfAbsent(databaseUrl, templateName);
   const pool = createPool(databaseUrl, logger);

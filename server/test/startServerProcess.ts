@@ -9,7 +9,7 @@ import type { UserRow } from '../src/db/tables/users.js';
 import { createTestEnvironment } from './createTestEnvironment.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
-const SOURCE_ARGUMENTS = ['--import', 'tsx', 'src/main.ts'];
+const TEST_BUILD_ARGUMENTS = [`${process.env.TEST_BUILD_DIRECTORY}/main.js`];
 
 interface LogEntry {
   level: number;
@@ -20,7 +20,7 @@ interface LogEntry {
 /** Runs the production entry point, and resolves when it is listening. */
 export function spawnServer(
   variables: Record<string, string>,
-  nodeArguments = SOURCE_ARGUMENTS,
+  nodeArguments = TEST_BUILD_ARGUMENTS,
 ): Promise<{ child: ChildProcess; port: number }> {
   const child = spawn(process.execPath, nodeArguments, {
     cwd: SERVER_DIRECTORY,
@@ -43,7 +43,7 @@ export function spawnServer(
 /** Starts the server as a child process, for tests that kill it and for benchmarks. */
 export async function startServerProcess(
   extraVariables: Record<string, string> = {},
-  nodeArguments = SOURCE_ARGUMENTS,
+  nodeArguments = TEST_BUILD_ARGUMENTS,
 ) {
   const environment = await createTestEnvironment();
   const variables = { ...environment.variables, ...extraVariables };

@@ -9,7 +9,6 @@ import { jobs } from '../src/jobs/index.js';
 import { createLogger } from '../src/lib/logger.js';
 import { startServer } from '../src/startServer.js';
 import { createTestEnvironment } from './createTestEnvironment.js';
-import { relayWorkerExecArgv } from './relayWorkerExecArgv.js';
 import { startServiceProxy } from './startServiceProxy.js';
 import { startSmtpServer } from './startSmtpServer.js';
 import { TestClock } from './TestClock.js';
@@ -47,7 +46,7 @@ export async function startTestServer({
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     pushSender,
-    relayWorkerExecArgv,
+    buildDirectory: process.env.TEST_BUILD_DIRECTORY,
     stores: createFakeStores(),
     ...integrations,
   });

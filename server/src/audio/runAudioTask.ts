@@ -1,12 +1,8 @@
 import { fork } from 'node:child_process';
 import { constants, setPriority } from 'node:os';
-import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 
+import { getWorkerPath } from '../workerPaths.js';
 import type { AudioTasks } from './main.js';
-
-const MODULE_PATH = path.parse(fileURLToPath(import.meta.url));
-const ENTRY_PATH = path.join(MODULE_PATH.dir, `main${MODULE_PATH.ext}`);
 
 type TaskResult<Name extends keyof AudioTasks> = Awaited<ReturnType<AudioTasks[Name]>>;
 
@@ -14,11 +10,11 @@ type TaskResult<Name extends keyof AudioTasks> = Awaited<ReturnType<AudioTasks[N
 export function runAudioTask<Name extends keyof AudioTasks>(
   taskName: Name,
   input: Parameters<AudioTasks[Name]>[0],
-  options: { execArgv?: string[]; signal?: AbortSignal },
+  { buildDirectory, signal }: { buildDirectory?: string; signal?: AbortSignal },
 ): Promise<TaskResult<Name>> {
   return new Promise((resolve, reject) => {
-    const child = fork(ENTRY_PATH, [taskName], {
-      ...options,
+    const child = fork(getWorkerPath('audio', buildDirectory), [taskName], {
+      signal,
       serialization: 'advanced',
     });
     if (child.pid) {

@@ -1,11 +1,10 @@
 import { type ChildProcess, fork } from 'node:child_process';
 import { EventEmitter, once } from 'node:events';
-import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 
 import type { Logger } from 'pino';
 
 import { ApiError } from '../errors.js';
+import { getWorkerPath } from '../workerPaths.js';
 import type { RelayEvents } from './MediaRelay.js';
 import type {
   CommandInput,
@@ -16,16 +15,13 @@ import type {
 } from './worker/protocol.js';
 import type { WorkerSettings } from './workerSettings.js';
 
-const MODULE_PATH = path.parse(fileURLToPath(import.meta.url));
-const ENTRY_PATH = path.join(MODULE_PATH.dir, 'worker', `main${MODULE_PATH.ext}`);
 const RESTART_DELAY_MS = 1000;
 const STOP_TIMEOUT_MS = 2000;
 
 export interface WorkerProcessOptions {
   settings: WorkerSettings;
   logger: Logger;
-  /** Node options of the worker. Defaults to those of this process. */
-  execArgv?: string[];
+  buildDirectory?: string;
 }
 
 interface WorkerProcessEvents {
@@ -103,10 +99,9 @@ export class WorkerProcess extends EventEmitter<WorkerProcessEvents> {
   }
 
   #spawn(): ChildProcess {
-    const { settings, execArgv } = this.options;
+    const { settings, buildDirectory } = this.options;
     clearTimeout(this.#restartTimer);
-    const child = fork(ENTRY_PATH, [JSON.stringify(settings)], {
-      execArgv,
+    const child = fork(getWorkerPath('relay', buildDirectory), [JSON.stringify(settings)], {
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });

@@ -9,7 +9,6 @@ import { afterAll, expect, it } from 'vitest';
 import { createNumberedFrames } from '../../dev/opusFrames.js';
 import { RelayClient } from '../../dev/RelayClient.js';
 import { connectWeriftClient } from '../../test/connectWeriftClient.js';
-import { relayWorkerExecArgv } from '../../test/relayWorkerExecArgv.js';
 import { createTestRelay, TestRelayRoom } from '../../test/TestRelayRoom.js';
 import { EXTENSION_URIS } from './transport/extensionUris.js';
 import { applyPublicAddress } from './transport/sdp.js';
@@ -117,7 +116,7 @@ it('reports the rooms of a killed worker and serves them again', async () => {
 
 it('ends its workers when the server process is killed', async () => {
   const script = fileURLToPath(new URL('../../test/relayProcess.ts', import.meta.url));
-  const server = spawn(process.execPath, [...relayWorkerExecArgv, script]);
+  const server = spawn(process.execPath, ['--import', 'tsx', script]);
   await once(server.stdout, 'data');
 
   server.kill('SIGKILL');

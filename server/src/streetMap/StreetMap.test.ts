@@ -1,7 +1,6 @@
 import { Tinypool } from 'tinypool';
 import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
 
-import { relayWorkerExecArgv } from '../../test/relayWorkerExecArgv.js';
 import { TEST_TILE, writeStreetArchive } from '../../test/streetArchives.js';
 import { createLogger } from '../lib/logger.js';
 import { StreetMap } from './StreetMap.js';
@@ -17,7 +16,11 @@ async function openStreetMap() {
     STREET_MAP_WORKER_COUNT: 1,
     STREET_MAP_CACHE_MB: 1,
   };
-  const streetMap = await StreetMap.open(config, createLogger('silent'), relayWorkerExecArgv);
+  const streetMap = await StreetMap.open(
+    config,
+    createLogger('silent'),
+    process.env.TEST_BUILD_DIRECTORY,
+  );
   onTestFinished(() => streetMap.stop());
   return streetMap;
 }

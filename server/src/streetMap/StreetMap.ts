@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import { LRUCache } from 'lru-cache';
 import type { Logger } from 'pino';
 import { Tinypool } from 'tinypool';
@@ -14,6 +12,7 @@ import {
   type StreetLabel,
   type Tile,
 } from '../schemas/streetMap.js';
+import { getWorkerPath } from '../workerPaths.js';
 import * as labelRules from './labelRules.js';
 import { StreetArchive } from './StreetArchive.js';
 import { STREET_COLORS } from './streetColors.js';
@@ -21,7 +20,6 @@ import * as streetStyle from './streetStyle.js';
 import { getTileKey, getTileRange } from './tiles.js';
 import type { RenderTask } from './worker.js';
 
-const WORKER_URL = new URL(`worker${path.extname(import.meta.url)}`, import.meta.url);
 /** For each worker. A task behind more would outlast the app's request timeout. */
 const MAX_QUEUED_TASK_COUNT = 100;
 
@@ -67,16 +65,15 @@ export class StreetMap {
   static async open(
     config: StreetMapConfig,
     logger: Logger,
-    execArgv?: string[],
+    buildDirectory?: string,
   ): Promise<StreetMap | undefined> {
     if (!config.STREET_MAP_FILE) {
       return undefined;
     }
     const coverage = await readCoverage(config.STREET_MAP_FILE);
     const pool = new Tinypool({
-      filename: WORKER_URL.href,
+      filename: getWorkerPath('streetMap', buildDirectory),
       argv: [config.STREET_MAP_FILE],
-      execArgv,
       runtime: 'child_process',
       serialization: 'advanced',
       minThreads: config.STREET_MAP_WORKER_COUNT,

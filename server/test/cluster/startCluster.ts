@@ -7,7 +7,6 @@ import { createLogger } from '../../src/lib/logger.js';
 import { INPUT_LIMITS } from '../../src/schemas/limits.js';
 import { startServer } from '../../src/startServer.js';
 import { createTestEnvironment } from '../createTestEnvironment.js';
-import { relayWorkerExecArgv } from '../relayWorkerExecArgv.js';
 import { spawnServer } from '../startServerProcess.js';
 import { startServiceProxy } from '../startServiceProxy.js';
 import { startSmtpServer } from '../startSmtpServer.js';
@@ -62,7 +61,7 @@ export async function startCluster() {
         logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
         mailer: createSmtpMailer(smtpServer.url, variables.MAIL_FROM),
         pushSender: new TestPushSender(),
-        relayWorkerExecArgv,
+        buildDirectory: process.env.TEST_BUILD_DIRECTORY,
         stores: createFakeStores(),
       });
       let shutdown: Promise<void> | undefined;

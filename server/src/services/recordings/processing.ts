@@ -31,7 +31,7 @@ async function mixAudio(
   recording: RecordingRow,
   signal?: AbortSignal,
 ): Promise<void> {
-  const { db, relayWorkerExecArgv: execArgv, storage } = context;
+  const { db, buildDirectory, storage } = context;
   const key = getRecordingKey(recording);
   const input = {
     packetDirectory: getPacketDirectory(storage, key),
@@ -39,7 +39,7 @@ async function mixAudio(
     audioPath: getAudioPath(storage, key),
   };
   const mix = await runMediaWrite(context, 'recording', () =>
-    runAudioTask('mixRecording', input, { execArgv, signal }),
+    runAudioTask('mixRecording', input, { buildDirectory, signal }),
   );
   await updateRecording(db, recording.id, mix);
   publishRecordingChange(context, key);

@@ -25,7 +25,7 @@ export async function transcribeRecording(
   gateway: AiGateway,
   recording: RecordingRow,
 ): Promise<{ hasOmittedSpeech: boolean }> {
-  const { db, relayWorkerExecArgv: execArgv, storage } = context;
+  const { db, buildDirectory, storage } = context;
   await gateway.requireAccess('transcriber');
   const { signal } = gateway;
   const packetDirectory = getPacketDirectory(storage, getRecordingKey(recording));
@@ -33,7 +33,7 @@ export async function transcribeRecording(
   try {
     const input = { packetDirectory, outputDirectory, durationSec: recording.durationSec };
     const segments = await runMediaWrite(context, 'recording', () =>
-      runAudioTask('splitRecording', input, { execArgv, signal }),
+      runAudioTask('splitRecording', input, { buildDirectory, signal }),
     );
     const speakerIds = [...new Set(segments.map(segment => segment.speakerId))];
     const storedIndexes = new Set(await listSegmentIndexes(db, recording.id));

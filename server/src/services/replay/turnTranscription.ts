@@ -43,7 +43,7 @@ async function createTranscript(
   turn: ReplayTurnRow,
   signal?: AbortSignal,
 ): Promise<TranscriptFields> {
-  const { db, relayWorkerExecArgv: execArgv } = context;
+  const { db, buildDirectory } = context;
   const gateway = new AiGateway(context, turn.roomId, signal);
   await gateway.requireAccess('transcriber');
   const speakerId = (await listTurns(db, [turn.id]))[0]?.speaker.id;
@@ -55,7 +55,7 @@ async function createTranscript(
     return { transcriptState: null };
   }
   const texts = [];
-  for (const wav of await runAudioTask('splitTurn', { audio }, { execArgv, signal })) {
+  for (const wav of await runAudioTask('splitTurn', { audio }, { buildDirectory, signal })) {
     texts.push(segmentTextSchema.parse(await gateway.transcribeAudio(speakerId, wav)));
   }
   return { transcriptState: 'ready', transcript: texts.join(' ').trim() };
