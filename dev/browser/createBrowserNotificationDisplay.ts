@@ -1,11 +1,11 @@
 import type { RoomNotification } from '../../src/api/generated';
 import type { NotificationDisplay } from '../../src/platform/notificationDisplay';
-import type { NotificationListener } from '../../src/platform/push';
+import type { PressListener } from '../../src/platform/push';
 
-/** Shows the browser's own notifications. */
+/** Shows the browser's own notifications, which have no buttons. */
 export function createBrowserNotificationDisplay(): NotificationDisplay {
   const entries = new Map<string, { notification: RoomNotification; handle: Notification }>();
-  let pressListener: NotificationListener | undefined;
+  let pressListener: PressListener | undefined;
 
   function closeNotification(notificationId: string): void {
     entries.get(notificationId)?.handle.close();
@@ -23,7 +23,7 @@ export function createBrowserNotificationDisplay(): NotificationDisplay {
       handle.onclick = () => {
         focus();
         closeNotification(notification.id);
-        pressListener?.(notification);
+        pressListener?.({ notification });
       };
       entries.set(notification.id, { notification, handle });
       return Promise.resolve();

@@ -1,5 +1,5 @@
 import { seedEngagement } from '../../server/dev/seed/seedEngagement.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureState } from '../support/captureScreen.js';
 import { dismissSheet } from '../support/dismissSheet.js';
 import { expect, test } from '../support/fixtures.js';
 import { openEngageTab } from '../support/openEngageTab.js';
@@ -134,4 +134,22 @@ test('engage loading and error', async ({ server, openPhone }) => {
   await phone.openTab('Q&A');
   await expect(phone.getButton('Try again')).toBeVisible();
   await captureScreen(phone, 'engage-error');
+});
+
+test('engage people and a past start', async ({ server, openPhone }) => {
+  const { host, members, room } = await createBriefingRoom(server);
+  const memberIds = members.map(member => member.id);
+  await seedEngagement(server.context, { roomId: room.id, hostId: host.id, memberIds });
+  const phone = await openEngageTab(await openPhone(host), room);
+  await phone.getButton(/^Rank \d, Omar/).click();
+  await captureState(phone, 'Show on map', 'engage-person');
+  await dismissSheet(phone);
+
+  await phone.openTab('Q&A');
+  await captureState(phone, 'Answered', 'engage-questions');
+  await phone.openTab('Events');
+  await phone.getButton('New event').click();
+  await phone.getField('Start date').fill('2026-01-01');
+  await phone.getField('End date').fill('2090-01-01');
+  await captureState(phone, /^That start was/, 'engage-past-start');
 });

@@ -1,7 +1,9 @@
 import { memberships } from '../../server/src/db/tables/rooms.js';
 import { users } from '../../server/src/db/tables/users.js';
+import { updateUser } from '../../server/src/repositories/users.js';
 import { TestParticipant } from '../../server/test/TestParticipant.js';
 import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
+import { dismissSheet } from '../support/dismissSheet.js';
 import { expect, test } from '../support/fixtures.js';
 import { selectRoomMenuItem } from '../support/roomMenu.js';
 
@@ -180,4 +182,26 @@ test('a broadcast with 5,000 listeners', async ({ openPhone, server }) => {
   expect((await nextPage).ok()).toBe(true);
   await phone.getField('Search people').fill('4999');
   await captureState(phone, 'Steward 4999', 'members-search');
+});
+
+test('denying, banning and disconnecting', async ({ openPhone, server }) => {
+  const { host, maya, room } = await createBusyRoom(server);
+  await updateUser(server.db, host.id, { tier: 'pro' });
+  const phone = await openPhone(host);
+  await phone.openRoom(room.name);
+  await selectRoomMenuItem(phone, 'Host tools');
+  await phone.getButton('Deny Omar').click();
+  await captureState(phone, 'Keep Omar out?', 'host-deny');
+  await dismissSheet(phone);
+  await phone.getButton('Back').click();
+
+  const listener = await TestParticipant.join(maya, room.id);
+  await selectRoomMenuItem(phone, 'Edit room');
+  await phone.getByRole('radio', /^Conference/).click();
+  await phone.getByRole('switch', /^Waiting room/).click();
+  await phone.getButton('Save changes').click();
+  await captureState(phone, 'Disconnect listeners?', 'host-disconnect-listeners');
+  await phone.getButton('Disconnect and save').click();
+  await expect(phone.getButton('Start call')).toBeVisible();
+  listener.close();
 });

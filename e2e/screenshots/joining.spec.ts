@@ -1,3 +1,4 @@
+import { updateUser } from '../../server/src/repositories/users.js';
 import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
 
@@ -85,4 +86,28 @@ test('invite entry', async ({ openPhone, server }) => {
 
   await phone.page.goto(`${server.url}/join/${(await host.createInvite(room.id)).code}`);
   await captureScreen(phone, 'join-landing-page');
+});
+
+test('rooms of a lapsed plan', async ({ openPhone, server }) => {
+  const [host, guest] = await Promise.all([
+    server.createUser({ tier: 'pro' }),
+    server.createUser(),
+  ]);
+  const conference = await host.createRoom({
+    name: 'Standup',
+    mode: 'conference',
+    members: [guest],
+  });
+  const invite = await host.createInvite((await host.createRoom({ mode: 'podium' })).id);
+  await updateUser(server.db, host.id, { tier: 'free' });
+  const phone = await openPhone(guest);
+  await phone.getButton('Join').click();
+  await phone.getField('Invite link or code').fill(invite.code);
+  await phone.getButton('Continue').click();
+  await captureState(phone, 'This broadcast is paused', 'join-lapsed');
+
+  await phone.getButton('Back to Rooms').click();
+  await phone.openRoom(conference.name);
+  await phone.getButton('Start call').click();
+  await captureState(phone, /^Calls need/, 'conference-lapsed');
 });

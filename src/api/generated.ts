@@ -1686,9 +1686,11 @@ export type ErrorCode =
   | "session_replaced"
   | "account_suspended"
   | "plan_required"
+  | "broadcast_lapsed"
   | "forbidden"
   | "banned"
   | "hidden_by_operator"
+  | "recently_denied"
   | "no_shared_room"
   | "assistant_unavailable"
   | "password_required"
@@ -2484,7 +2486,8 @@ export type NotificationKind =
   | "broadcast_live"
   | "invite"
   | "alert"
-  | "emergency";
+  | "emergency"
+  | "call_started";
 export type RoomNotification = {
   id: string;
   kind: NotificationKind;
@@ -2699,6 +2702,8 @@ export type Question = {
 export type QuestionPage = {
   items: Question[];
   nextCursor: string | null;
+  /** All of the viewer's upvotes in the room. qa.updated can bring a question of any page. */
+  upvotedIds: string[];
 };
 export type QuestionSort = "votes" | "newest";
 export type NewQuestion = {
@@ -2752,6 +2757,8 @@ export type RoomUpdate = {
   splashEndUrl?: string | null;
   /** null restores the default. */
   splashMusicUrl?: string | null;
+  /** Changes `mode` although others are in the audio, instead of failing with room_in_use. */
+  disconnectListeners?: boolean;
 };
 export type RsvpAnswer = "yes" | "maybe" | "no";
 export type ScheduledEvent = {
@@ -3711,6 +3718,8 @@ export type ClientEvent =
       isGated?: boolean;
       /** When reconnecting, the newest one from media.answer or call.revoked. */
       sendGrantId?: string | null;
+      /** A join that would start a conference call fails with call_ended instead. */
+      requiresActiveCall?: boolean;
       /** How long the client has been waiting for a media connection to this room. */
       outageMs?: number;
     }

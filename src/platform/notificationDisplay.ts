@@ -1,5 +1,5 @@
 import type { RoomNotification } from '../api/generated';
-import type { NotificationListener } from './push';
+import type { PressListener } from './push';
 
 export interface NotificationDisplay {
   hasPermission(): Promise<boolean>;
@@ -13,5 +13,5 @@ export interface NotificationDisplay {
   listShown(): Promise<RoomNotification[]>;
   withdraw(notificationId: string): Promise<void>;
   /** Reports a tap on a notification from `show`, including one that launched the app. */
-  onPress(listener: NotificationListener): void;
+  onPress(listener: PressListener): void;
 }

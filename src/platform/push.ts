@@ -2,6 +2,17 @@ import type { RoomNotification } from '../api/generated';
 
 export type NotificationListener = (notification: RoomNotification) => void;
 
+/** The id of a call notification's Join button. */
+export const JOIN_ACTION_ID = 'join';
+
+export interface NotificationPress {
+  notification: RoomNotification;
+  /** Anything but `JOIN_ACTION_ID` means a tap on the notification itself. */
+  actionId?: string;
+}
+
+export type PressListener = (press: NotificationPress) => void;
+
 /** The phone's push service: APNs on iOS. Android has none, and relies on the app's own socket. */
 export interface Push {
   /** Whether the operating system shows a push by itself while the app is in the background. */
@@ -13,5 +24,5 @@ export interface Push {
   /** Reports a push that arrived in the foreground. The operating system does not show it. */
   onMessage(listener: NotificationListener): void;
   /** Reports a tap on a push that the operating system showed, including one that launched the app. */
-  onPress(listener: NotificationListener): void;
+  onPress(listener: PressListener): void;
 }

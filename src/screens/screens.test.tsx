@@ -1,14 +1,19 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, TextInput } from 'react-native';
 
 import { createTestRuntime, mockService } from '../../test/createTestRuntime';
 import { createWalkieRuntime } from '../../test/createWalkieRuntime';
 import { FakePeerConnection } from '../../test/FakePeerConnection';
 import { FakeWebSocket } from '../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../test/fixtures';
+import { RequestError } from '../api/errors';
 import { getEventAction } from '../api/serverEvents';
 import { App } from '../app/App';
-import { listeningStopped } from '../features/base/mediaSession/mediaSessionSlice';
+import {
+  callAnswered,
+  joinDenied,
+  listeningStopped,
+} from '../features/base/mediaSession/mediaSessionSlice';
 import { roomsLoaded } from '../features/base/rooms/roomsSlice';
 import { routeRequested } from '../navigation/navigationSlice';
 
@@ -40,10 +45,25 @@ const poll = {
   ownOptionIndex: null,
   createdAt,
 };
+const question = {
+  id: 'question-1',
+  roomId,
+  authorId: otherUser.id,
+  author: otherUser,
+  text: 'Parking?',
+  upvoteCount: 0,
+  createdAt,
+};
 const pin = { id: 'pin-1', creatorId: otherUser.id, label: 'Gate B', lat: 43.77, lng: 11.25 };
 
+const createPage = items => ({ items, nextCursor: null });
+const dateTimePicker = {
+  Input: ({ label, onChange }) => (
+    <TextInput aria-label={label} onChangeText={text => onChange(new Date(text))} />
+  ),
+};
+
 function createResponses(mode, roomFields) {
-  const createPage = items => ({ items, nextCursor: null });
   return {
     'GET /invites/ABCDE23456': { ...testRoom, recordingStartedAt: createdAt, usesAi: true },
     'GET /me/usage': {
@@ -89,17 +109,26 @@ function findStringsOutsideText(node) {
   return node.type === 'Text' ? [] : (node.children ?? []).flatMap(findStringsOutsideText);
 }
 
-async function renderRoute(route, mode = 'walkie', roomFields = {}) {
+async function renderRoute(route, mode = 'walkie', roomFields = {}, extraResponses = {}) {
   const webRtc = mockService({ createPeerConnection: () => new FakePeerConnection() });
   const webView = { BundledPage: () => null };
-  const runtime = await createTestRuntime({ webRtc, webView }, createResponses(mode, roomFields));
+  const responses = { ...createResponses(mode, roomFields), ...extraResponses };
+  const runtime = await createTestRuntime({ dateTimePicker, webRtc, webView }, responses);
   await advanceTime();
   runtime.store.dispatch(routeRequested(route));
   render(<App {...runtime} />);
   await advanceTime();
   emitLayoutEvents();
   await advanceTime();
-  return runtime;
+  return { ...runtime, responses };
+}
+
+/** Also waits for a sheet to close, and for the next one to open. */
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  for (let stepIndex = 0; stepIndex < 3; stepIndex += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(500));
+  }
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -324,4 +353,209 @@ describe('the stage', () => {
       expect(listUrls()).toEqual(expect.arrayContaining(expectedUrls));
     });
   });
+});
+
+it('says that the call has ended after Join on a stale notification', async () => {
+  const { store } = await renderRoute({ name: 'Room', params: { roomId } }, 'conference');
+  act(() => void store.dispatch(callAnswered(roomId)));
+  await advanceTime();
+
+  act(() => void store.dispatch(joinDenied({ roomId, code: 'call_ended' })));
+  await advanceTime();
+
+  expect(screen.getByText('The call has ended')).toBeOnTheScreen();
+});
+
+describe('the first-run name screen', () => {
+  async function renderNameScreen() {
+    await renderRoute({ name: 'Home' }, 'walkie', {}, { 'DELETE /auth/session': null });
+    const user = { ...testUser, displayName: '' };
+    act(() => FakeWebSocket.getLatest().receive({ type: 'user.updated', user }));
+    await advanceTime();
+  }
+
+  it('refuses a name of invisible characters', async () => {
+    await renderNameScreen();
+    fireEvent.changeText(screen.getByLabelText('Your name'), '\u200b\u3164');
+
+    await pressButton('Continue');
+
+    expect(screen.getByText('Enter your name.')).toBeOnTheScreen();
+  });
+
+  it('leads back to sign-in', async () => {
+    await renderNameScreen();
+
+    await pressButton('Back to sign-in');
+
+    expect(screen.getByText('Send me a code')).toBeOnTheScreen();
+  });
+});
+
+describe('for a host', () => {
+  const permissions = [...testRoom.permissions, 'moderate', 'editRoom', 'manageInvites'];
+  const membersRequest = `GET /rooms/${roomId}/members`;
+  const ban = expect.objectContaining({ data: { action: 'ban', targetId: otherUser.id } });
+
+  async function renderAsHost(name, params, extraResponses) {
+    const { dependencies, responses } = await renderRoute(
+      { name, params: { roomId, ...params } },
+      'conference',
+      { ownerId: testUser.id, permissions },
+      extraResponses,
+    );
+    return { request: dependencies.http.request, responses };
+  }
+
+  it('bans a waiting person', async () => {
+    const { request } = await renderAsHost('HostTools');
+
+    await pressButton('Deny Sam');
+    await pressButton(/^Ban from room/);
+
+    expect(request).toHaveBeenCalledWith(ban);
+  });
+
+  it('bans the author of a message who has left', async () => {
+    const { request } = await renderAsHost(
+      'Room',
+      { screen: 'Chat' },
+      { [membersRequest]: createPage([]) },
+    );
+    fireEvent(screen.getByText(message.body), 'longPress');
+    await advanceTime();
+
+    await pressButton('Ban Sam');
+    await pressButton('Ban');
+
+    expect(request).toHaveBeenCalledWith(ban);
+  });
+
+  it('offers Ban in the sheet of a person who has left', async () => {
+    await renderAsHost(
+      'Room',
+      { screen: 'Engage', params: { section: 'questions' } },
+      {
+        [membersRequest]: createPage([]),
+        [`GET /rooms/${roomId}/questions`]: createPage([question]),
+      },
+    );
+
+    await pressButton('Contact Sam');
+
+    expect(screen.getByText('Ban from room')).toBeOnTheScreen();
+  });
+
+  it('offers to disconnect the listeners who block a change of mode', async () => {
+    const { request } = await renderAsHost('EditRoom');
+    fireEvent.press(screen.getByLabelText(/^Walkie/));
+    request.mockRejectedValueOnce(new RequestError('room_in_use', ''));
+
+    await pressButton('Save changes');
+    await pressButton('Disconnect and save');
+
+    expect(request.mock.lastCall[0].data).toMatchObject({
+      mode: 'walkie',
+      disconnectListeners: true,
+    });
+  });
+
+  it('counts a use of the invite whose sheet is open', async () => {
+    const invitesRequest = `GET /rooms/${roomId}/invites`;
+    const invite = {
+      id: 'invite-1',
+      code: 'ABCDE23456',
+      url: 'https://squelch.app/join/ABCDE23456',
+      uses: 0,
+      maxUses: 1,
+      expiresAt: null,
+    };
+    const { responses } = await renderAsHost(
+      'HostTools',
+      { tab: 'invites' },
+      {
+        [invitesRequest]: createPage([invite]),
+        // RTK Query refetches only once no request is pending.
+        [`GET /rooms/${roomId}/reports`]: createPage([]),
+        'GET /me/invites': createPage([]),
+        'GET /me': testUser,
+        'PUT /me/identity-key': null,
+      },
+    );
+    await pressButton(/^ABCDE/);
+
+    responses[invitesRequest] = createPage([{ ...invite, uses: 1 }]);
+    act(() =>
+      FakeWebSocket.getLatest().receive({ type: 'members.changed', roomId, memberCount: 3 }),
+    );
+    await advanceTime();
+
+    expect(screen.getByRole('heading', { name: 'Used up' })).toBeOnTheScreen();
+  });
+});
+
+describe("a person's sheet", () => {
+  const event = {
+    id: 'event-1',
+    roomId,
+    title: 'Soundcheck',
+    startsAt: '2100-01-01T10:00:00Z',
+    endsAt: '2100-01-01T11:00:00Z',
+    rsvpCounts: { yes: 1, maybe: 0, no: 0 },
+    attendeePreview: [],
+  };
+  const entries = [{ user: otherUser, rank: 1, score: 1, totalAnsweredMs: 900 }];
+  const responses = {
+    [`GET /rooms/${roomId}/leaderboard`]: { entries, quizCount: 1 },
+    [`GET /rooms/${roomId}/questions`]: createPage([question]),
+    [`GET /rooms/${roomId}/events`]: createPage([event]),
+    [`GET /rooms/${roomId}/events/${event.id}/rsvps`]: createPage([
+      { user: otherUser, answer: 'yes' },
+    ]),
+    [`GET /rooms/${roomId}/messages/${message.id}/reactions`]: createPage([
+      { user: otherUser, emoji: '👍' },
+    ]),
+  };
+
+  it.each([
+    ['polls', [/^Rank 1, Sam/]],
+    ['questions', ['Contact Sam']],
+    ['events', ['1 going', /Sam/]],
+  ])('opens from the %s of Engage', async (section, buttonNames) => {
+    const params = { roomId, screen: 'Engage', params: { section } };
+    await renderRoute({ name: 'Room', params }, 'walkie', {}, responses);
+
+    for (const name of buttonNames) {
+      await pressButton(name);
+    }
+
+    expect(screen.getByText('Show on map')).toBeOnTheScreen();
+  });
+
+  it('opens from the reactions of a message', async () => {
+    await renderRoute(
+      { name: 'Room', params: { roomId, screen: 'Chat' } },
+      'walkie',
+      {},
+      responses,
+    );
+    fireEvent(screen.getByText(message.body), 'longPress');
+    await advanceTime();
+    await pressButton('Reactions');
+
+    await pressButton('Sam');
+
+    expect(screen.getByText('Show on map')).toBeOnTheScreen();
+  });
+});
+
+it('warns of an event that starts in the past', async () => {
+  await renderRoute({ name: 'EventEditor', params: { roomId } });
+
+  fireEvent.changeText(screen.getByLabelText('Start date'), '2020-01-01');
+  await advanceTime();
+  fireEvent.changeText(screen.getByLabelText('End date'), '2100-01-01');
+  await advanceTime();
+
+  expect(screen.getByText(/^That start was \d+ years ago/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
-import { foldText, splitNameQuery } from './textMatching.generated';
+import { foldText, hasVisibleCharacter, splitNameQuery } from './textMatching.generated';
 
 /** Counts as the user and the server do: an emoji is one character, and outer spaces are none. */
 export function countCharacters(text: string): number {
@@ -21,10 +21,9 @@ export function matchesName(name: string, query: string): boolean {
 /** Returns a react-hook-form `validate` rule for a required text field. */
 export function createTextValidator(requiredMessage: string, maxLength: number) {
   return (text: string): string | true => {
-    const length = countCharacters(text);
-    if (length === 0) {
+    if (!hasVisibleCharacter(text)) {
       return requiredMessage;
     }
-    return length <= maxLength || `Use at most ${maxLength} characters.`;
+    return countCharacters(text) <= maxLength || `Use at most ${maxLength} characters.`;
   };
 }

@@ -62,6 +62,10 @@ const IGNORED_PATTERN = /[\p{Default_Ignorable_Code_Point}\u0640'‘’ʻʼ]/gu;
 /** What precedes a word without a space: an apostrophe, as in "l'hôtel", or the Arabic article. */
 const ATTACHED_PREFIX_PATTERN = /['’]|(?<![\p{L}\p{M}])[\u0648\u0641\u0628]?\u0627\u0644/gu;
 
+/** The last three are blank symbols: a Braille cell, an object placeholder and a notehead. */
+const VISIBLE_CHARACTER_PATTERN =
+  /[^\s\p{Default_Ignorable_Code_Point}\p{Cc}\p{Cf}\p{M}\u2800\ufffc\u{1d159}]/u;
+
 const UNSPACED_SCRIPTS =
   '\\p{sc=Han}\\p{sc=Hiragana}\\p{sc=Katakana}ー\\p{sc=Thai}\\p{sc=Lao}\\p{sc=Khmer}\\p{sc=Myanmar}';
 /** A letter that may follow a name or a link without a space. Korean attaches its particles. */
@@ -82,6 +86,10 @@ const TOKEN_PATTERN = new RegExp(
   ].join('|'),
   'gu',
 );
+
+export function hasVisibleCharacter(text: string): boolean {
+  return VISIBLE_CHARACTER_PATTERN.test(text);
+}
 
 /** Unicode encodes each script's digits in a run from 0 to 9, and some runs are adjacent. */
 export function convertDigitsToAscii(text: string): string {

@@ -73,6 +73,17 @@ test("a ringing alert is time-sensitive and names the app's sound", async () => 
   });
 });
 
+test('an alert has the category that selects its buttons', async () => {
+  await apns.pushSender.sendAlert({
+    deviceToken: 'a1b2',
+    category: 'call_started',
+    expiresAt: new Date(),
+    data: {},
+  });
+
+  expect(apns.requests[0].payload.aps.category).toBe('call_started');
+});
+
 test('a request has a provider token signed with the key', async () => {
   await apns.pushSender.sendTurnPush(turnPush);
 

@@ -21,7 +21,8 @@ export function createApnsSender(
 
   async function sendPush(
     deviceToken: string,
-    fields: Partial<apn.Notification>,
+    // The library has a setter for `category`, which its types omit.
+    fields: Partial<apn.Notification> & { category?: string },
   ): Promise<PushResult> {
     const notification = new apn.Notification({ ...fields, priority: IMMEDIATE_PRIORITY });
     for (const connection of connections) {
@@ -45,13 +46,14 @@ export function createApnsSender(
 
   return {
     isConfigured: true,
-    sendAlert: ({ deviceToken, id, threadId, title, body, isRinging, expiresAt, data }) =>
+    sendAlert: ({ deviceToken, id, threadId, category, title, body, isRinging, expiresAt, data }) =>
       sendPush(deviceToken, {
         pushType: 'alert',
         topic: bundleId,
         collapseId: id,
         expiry: Math.floor(expiresAt.getTime() / 1000),
         threadId,
+        category,
         alert: { title, body },
         ...(isRinging ? RINGING_FIELDS : { sound: 'default' }),
         payload: data,

@@ -7,6 +7,8 @@ export interface AlertPush {
   id: string;
   /** The phone groups the alerts that share it. */
   threadId: string;
+  /** Selects the buttons that the app has registered under this name, if any. */
+  category: string;
   title: string;
   body: string;
   /** Plays the app's ring instead of the default sound, also during a Focus. */

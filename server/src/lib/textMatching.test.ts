@@ -1,8 +1,13 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { convertDigitsToAscii, foldText, matchesQuery } from './textMatching.js';
+import {
+  convertDigitsToAscii,
+  foldText,
+  hasVisibleCharacter,
+  matchesQuery,
+} from './textMatching.js';
 
 it('is identical to the copy in the app', async () => {
   const readSource = path => readFile(new URL(path, import.meta.url), 'utf8');
@@ -68,4 +73,15 @@ it.each([
   ['?', 'Ready?'],
 ])('does not find %s in %s', (query, text) => {
   expect(matchesQuery(text, query)).toBe(false);
+});
+
+describe('hasVisibleCharacter', () => {
+  it.each(['', ' \u00a0', '\u200b\u200d', '\u3164', '\u2800', '\u202e', '\u0301', '\u{e0041}'])(
+    'is false for %j',
+    text => expect(hasVisibleCharacter(text)).toBe(false),
+  );
+
+  it.each(['\u200bA', '李', '❤️', '👩‍🚒', '.'])('is true for %j', text =>
+    expect(hasVisibleCharacter(text)).toBe(true),
+  );
 });

@@ -14,7 +14,11 @@ import { sendPage } from './sendPage.js';
 const SHARE_LINK_RATE_LIMIT = { name: 'share link requests', maxCount: 10_000, windowSec: 300 };
 
 const startSecSchema = z.coerce.number().min(0).optional().catch(undefined);
-const dateFormat = new Intl.DateTimeFormat('en-US', { dateStyle: 'long', timeZone: 'UTC' });
+const dateFormat = new Intl.DateTimeFormat('en-US', {
+  dateStyle: 'long',
+  timeStyle: 'short',
+  timeZone: 'UTC',
+});
 
 function sendInvalidLinkPage(response: Response): void {
   sendPage(response.status(404), 'notice', {
@@ -48,7 +52,7 @@ export function createRecordingPageRouter(context: ServerContext): Router {
       language,
       seekUrlPrefix: language ? `?language=${language}&t=` : '?t=',
       title: roomName,
-      date: dateFormat.format(recording.createdAt),
+      date: `${dateFormat.format(recording.createdAt)} UTC`,
       waveform: recording.waveform,
       audioUrl: `/listen/${recording.shareToken}/audio.m4a`,
       startSec: startSecSchema.parse(request.query.t),

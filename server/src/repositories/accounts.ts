@@ -4,8 +4,10 @@ import type { Database } from '../db/client.js';
 import { signInCodes } from '../db/tables/auth.js';
 import { files } from '../db/tables/files.js';
 import { messages } from '../db/tables/messages.js';
+import { polls } from '../db/tables/polls.js';
 import { questions } from '../db/tables/questions.js';
 import { type MembershipRow, memberships, rooms } from '../db/tables/rooms.js';
+import { scheduledEvents } from '../db/tables/scheduledEvents.js';
 import { users } from '../db/tables/users.js';
 
 export async function findUserIdByEmail(db: Database, email: string): Promise<string | undefined> {
@@ -31,6 +33,20 @@ export function listQuestionKeys(db: Database, userId: string) {
     .select({ roomId: questions.roomId, questionId: questions.id })
     .from(questions)
     .where(eq(questions.authorId, userId));
+}
+
+export function listPollKeys(db: Database, userId: string) {
+  return db
+    .select({ roomId: polls.roomId, pollId: polls.id })
+    .from(polls)
+    .where(eq(polls.creatorId, userId));
+}
+
+export function listEventKeys(db: Database, userId: string) {
+  return db
+    .select({ roomId: scheduledEvents.roomId, eventId: scheduledEvents.id })
+    .from(scheduledEvents)
+    .where(and(eq(scheduledEvents.creatorId, userId), eq(scheduledEvents.isCancelled, false)));
 }
 
 export function listMentioningMessages(db: Database, userId: string) {

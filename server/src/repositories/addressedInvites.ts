@@ -101,3 +101,12 @@ export async function revokeInvitesOfInvitee(
     .set({ revoked: true })
     .where(and(eq(invites.roomId, roomId), eq(invites.inviteeId, inviteeId), not(invites.revoked)));
 }
+
+/** Returns the people who have not answered an invite to the room. */
+export async function listInviteeIds(db: Database, roomId: string): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ inviteeId: invites.inviteeId })
+    .from(invites)
+    .where(and(eq(invites.roomId, roomId), not(invites.revoked)));
+  return rows.flatMap(row => row.inviteeId ?? []);
+}

@@ -41,10 +41,11 @@ export function listLogEntries(
     .limit(limit);
 }
 
-/** Returns when a host last removed `targetId` from the room or, without it, anyone. */
-export async function findLastRemovalTime(
+/** Returns when a host last applied `action` to `targetId` or, without it, to anyone. */
+export async function findLastActionTime(
   db: Database,
   roomId: string,
+  action: 'remove' | 'deny',
   targetId?: string,
 ): Promise<Date | undefined> {
   const [entry] = await db
@@ -53,7 +54,7 @@ export async function findLastRemovalTime(
     .where(
       and(
         eq(moderationLog.roomId, roomId),
-        eq(moderationLog.action, 'remove'),
+        eq(moderationLog.action, action),
         targetId === undefined ? undefined : eq(moderationLog.targetId, targetId),
       ),
     )

@@ -103,16 +103,15 @@ export async function setUpvote(
     where id in (select question_id from changed)`);
 }
 
-export async function findUpvotedIds(
+export async function listUpvotedIds(
   db: Database,
+  roomId: string,
   userId: string,
-  questionIds: string[],
-): Promise<Set<string>> {
+): Promise<string[]> {
   const rows = await db
-    .select()
+    .select({ id: questions.id })
     .from(questionUpvotes)
-    .where(
-      and(eq(questionUpvotes.userId, userId), inArray(questionUpvotes.questionId, questionIds)),
-    );
-  return new Set(rows.map(row => row.questionId));
+    .innerJoin(questions, eq(questions.id, questionUpvotes.questionId))
+    .where(and(eq(questionUpvotes.userId, userId), eq(questions.roomId, roomId)));
+  return rows.map(row => row.id);
 }

@@ -1,4 +1,4 @@
-import { and, asc, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
+import { and, asc, eq, gt, inArray, isNull, ne, or, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { isCreatedBefore, orderNewestFirst } from '../db/creationOrder.js';
@@ -135,7 +135,10 @@ interface RoomSearchFilter {
   limit: number;
 }
 
-/** Newest first. `status` is that of the viewer's membership. */
+/**
+ * Newest first, without the podiums of lapsed plans, which nobody can join. `status` is that of the
+ * viewer's membership.
+ */
 export function searchPublicRooms(
   db: Database,
   { viewerId, query, before, limit }: RoomSearchFilter,
@@ -150,6 +153,7 @@ export function searchPublicRooms(
         eq(rooms.hidden, false),
         isRoomNotDeleted,
         matchName(rooms.foldedName, query),
+        or(ne(rooms.mode, 'podium'), ne(users.tier, 'free')),
         isCreatedBefore(rooms, before),
       ),
     )

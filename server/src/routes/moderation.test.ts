@@ -55,6 +55,46 @@ describe('the waiting room', () => {
     expect(await joinRoom(nextUser)).toMatchObject({ status: 'waiting' });
   });
 
+  describe('after a denial', () => {
+    async function denyMember() {
+      const room = await createRoom({ waitingRoom: true });
+      await room.host.moderateMember(room.roomId, 'deny', room.member).expect(200);
+      return room;
+    }
+
+    it('refuses another request', async () => {
+      const { member, joinRoom } = await denyMember();
+
+      expect((await joinRoom(member)).error.code).toBe('recently_denied');
+    });
+
+    it('accepts a request 24 hours later', async () => {
+      const { member, joinRoom } = await denyMember();
+
+      server.clock.advance(24 * 3_600_000);
+
+      expect(await joinRoom(member)).toMatchObject({ status: 'waiting' });
+    });
+
+    it('accepts a request with a new invite', async () => {
+      const { host, member, roomId } = await denyMember();
+      server.clock.advance(1000);
+
+      const { code } = await host.createInvite(roomId);
+
+      expect((await member.post(`/invites/${code}/accept`)).body.status).toBe('waiting');
+    });
+  });
+
+  it('admits those who wait when it is turned off', async () => {
+    const { host, member, roomId } = await createRoom({ waitingRoom: true });
+    const socket = await member.connect();
+
+    await host.patch(`/rooms/${roomId}`, { waitingRoom: false });
+
+    expect((await socket.waitForEvent('membership.updated')).membership.status).toBe('active');
+  });
+
   it('never exceeds capacity with simultaneous admissions', async () => {
     const members = await createUsers(17);
     const { host, roomId } = await createRoom({ waitingRoom: true, members });

@@ -34,6 +34,17 @@ async function listQuestions(sort = 'votes', cursor?) {
     : body.items;
 }
 
+it("lists the viewer's upvote of a question on a later page", async () => {
+  const question = await askQuestion(host);
+  await sendUpvote(question);
+  server.clock.advance(1000);
+  await askQuestion(host);
+
+  const { body } = await listener.get(path).query({ sort: 'newest', limit: 1 });
+
+  expect(body).toMatchObject({ items: [{ upvoted: false }], upvotedIds: [question.id] });
+});
+
 it('counts a repeated upvote once', async () => {
   const question = await askQuestion(host);
 

@@ -57,3 +57,28 @@ describe("a room above the limit of its owner's lapsed plan", async () => {
     expect((await joinAsNewUser(room)).body.error.code).toBe('room_full');
   });
 });
+
+it.each(['conference', 'podium'])('lets a lapsed %s of 16 become a walkie room', async mode => {
+  const { host, roomId } = await createFilledRoom(16, { mode });
+  await updateUser(server.db, host.id, { tier: 'free' });
+
+  const response = await host.patch(`/rooms/${roomId}`, { mode: 'walkie' });
+
+  expect(response.body).toMatchObject({ mode: 'walkie', memberCount: 16 });
+});
+
+describe('a public podium whose plan has lapsed', async () => {
+  const room = await createFilledRoom(2, { mode: 'podium', hidden: false });
+  const paidRoom = await createFilledRoom(2, { mode: 'podium', hidden: false });
+  await updateUser(server.db, room.host.id, { tier: 'free' });
+
+  it('tells a joiner the cause', async () => {
+    expect((await joinAsNewUser(room)).body.error.code).toBe('broadcast_lapsed');
+  });
+
+  it('is not in Discover', async () => {
+    const response = await paidRoom.host.get('/rooms/search').expect(200);
+
+    expect(response.body.items).toMatchObject([{ id: paidRoom.roomId }]);
+  });
+});

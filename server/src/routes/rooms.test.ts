@@ -3,7 +3,9 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { joinWalkieRoom } from '../../test/createWalkieRoom.js';
 import { startTestServer } from '../../test/startTestServer.js';
 import { containsProfanity } from '../lib/containsProfanity.js';
+import { countListeners, upsertListener } from '../repositories/channelListeners.js';
 import { updateRoom } from '../repositories/rooms.js';
+import { updateUser } from '../repositories/users.js';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
@@ -136,6 +138,27 @@ describe('changing a room', () => {
   });
 });
 
+describe('a name of invisible characters', async () => {
+  const name = '\u200b\u3164';
+  const host = await server.createUser();
+  const roomPath = `/rooms/${(await host.createRoom()).id}`;
+  const times = { startsAt: '2100-01-01T10:00:00Z', endsAt: '2100-01-01T11:00:00Z' };
+
+  it.each([
+    ['a person', 'patch', '/me', { displayName: name }],
+    ['a room', 'patch', roomPath, { name }],
+    ['a meet pin', 'post', `${roomPath}/meet-pins`, { lat: 0, lng: 0, label: name }],
+    ['a poll', 'post', `${roomPath}/polls`, { question: name, options: ['A', 'B'] }],
+    ['an option', 'post', `${roomPath}/polls`, { question: 'Lunch?', options: ['A', name] }],
+    ['a question', 'post', `${roomPath}/questions`, { text: name }],
+    ['an event', 'post', `${roomPath}/events`, { title: name, ...times }],
+  ])('is refused for %s', async (_subject, method, path, body) => {
+    const response = await host[method](path, body);
+
+    expect(response.body.error.message).toContain('Expected a visible character');
+  });
+});
+
 describe('changing the mode', () => {
   async function createProRoom() {
     const [host, member] = await Promise.all([
@@ -152,6 +175,18 @@ describe('changing the mode', () => {
     const response = await host.patch(`/rooms/${room.id}`, { mode: 'conference' });
 
     expect(response.body.error.code).toBe('room_in_use');
+  });
+
+  it('disconnects a suspended iPhone on request', async () => {
+    const { host, member, room } = await createProRoom();
+    await updateUser(server.db, member.id, { pttToken: 'a1b2' });
+    await upsertListener(server.db, room.id, member.id);
+    const path = `/rooms/${room.id}`;
+    await host.patch(path, { mode: 'conference' }).expect(409);
+
+    await host.patch(path, { mode: 'conference', disconnectListeners: true }).expect(200);
+
+    await expect.poll(() => countListeners(server.db, room.id)).toBe(0);
   });
 
   it('is allowed while only the editor is in the audio', async () => {

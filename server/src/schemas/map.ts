@@ -6,7 +6,7 @@ import { encryptedContentSchema } from './encryption.js';
 import { INPUT_LIMITS } from './limits.js';
 import { locationModeSchema } from './members.js';
 import { siteChangedSchema, siteSchema } from './site.js';
-import { createLineSchema } from './text.js';
+import { createNameSchema } from './text.js';
 
 export const positionShape = { ...coordinatesShape, accuracyM: z.number().min(0).max(1_000_000) };
 
@@ -48,7 +48,7 @@ const storedLocationSchema = z.union([locationSchema, encryptedLocationSchema]);
 export const storedMeetPinSchema = z.union([meetPinSchema, encryptedMeetPinSchema]);
 
 export const newMeetPinSchema = z
-  .object({ ...coordinatesShape, label: createLineSchema(1, INPUT_LIMITS.pinLabelMaxLength) })
+  .object({ ...coordinatesShape, label: createNameSchema(INPUT_LIMITS.pinLabelMaxLength) })
   .meta({ id: 'NewMeetPin' });
 
 export const meetPinParamsSchema = roomParamsSchema.extend({ pinId: idSchema });

@@ -39,6 +39,10 @@ export const mediaClientEvents = [
       sendGrantId: idSchema
         .nullish()
         .describe('When reconnecting, the newest one from media.answer or call.revoked.'),
+      requiresActiveCall: z
+        .boolean()
+        .optional()
+        .describe('A join that would start a conference call fails with call_ended instead.'),
       outageMs: z
         .int()
         .min(0)

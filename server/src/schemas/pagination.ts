@@ -14,8 +14,12 @@ export const pageQuerySchema = z.object({
 
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
+export function createPageShape<Item extends z.ZodType>(itemSchema: Item) {
+  return { items: z.array(itemSchema), nextCursor: z.string().nullable() };
+}
+
 export function createPageSchema<Item extends z.ZodType>(id: string, itemSchema: Item) {
-  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() }).meta({ id });
+  return z.object(createPageShape(itemSchema)).meta({ id });
 }
 
 export function decodeCursor<Schema extends z.ZodType>(

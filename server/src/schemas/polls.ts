@@ -10,7 +10,7 @@ import {
 import { scheduledTimeSchema } from './engagement.js';
 import { INPUT_LIMITS } from './limits.js';
 import { createPageSchema } from './pagination.js';
-import { createLineSchema } from './text.js';
+import { createNameSchema } from './text.js';
 import { profileSchema } from './users.js';
 
 export const pollParamsSchema = roomParamsSchema.extend({ pollId: idSchema });
@@ -41,9 +41,9 @@ export const pollPageSchema = createPageSchema('PollPage', pollSchema);
 
 export const newPollSchema = z
   .object({
-    question: createLineSchema(1, INPUT_LIMITS.pollQuestionMaxLength),
+    question: createNameSchema(INPUT_LIMITS.pollQuestionMaxLength),
     options: z
-      .array(createLineSchema(1, INPUT_LIMITS.pollOptionMaxLength))
+      .array(createNameSchema(INPUT_LIMITS.pollOptionMaxLength))
       .min(INPUT_LIMITS.pollMinOptionCount)
       .max(INPUT_LIMITS.pollMaxOptionCount)
       .refine(options => new Set(options).size === options.length, 'Expected distinct options'),

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { idSchema, itemVersionSchema, roomParamsSchema, timestampSchema } from './common.js';
 import { creationKeySchema } from './creationKey.js';
 import { INPUT_LIMITS } from './limits.js';
-import { createPageSchema, pageQuerySchema } from './pagination.js';
-import { createLineSchema } from './text.js';
+import { createPageShape, pageQuerySchema } from './pagination.js';
+import { createNameSchema } from './text.js';
 import { profileSchema } from './users.js';
 
 export const questionParamsSchema = roomParamsSchema.extend({ questionId: idSchema });
@@ -27,7 +27,16 @@ export const questionSchema = z
   .object({ ...sharedQuestionSchema.shape, upvoted: z.boolean().describe('By the viewer.') })
   .meta({ id: 'Question' });
 
-export const questionPageSchema = createPageSchema('QuestionPage', questionSchema);
+export const questionPageSchema = z
+  .object({
+    ...createPageShape(questionSchema),
+    upvotedIds: z
+      .array(idSchema)
+      .describe(
+        "All of the viewer's upvotes in the room. qa.updated can bring a question of any page.",
+      ),
+  })
+  .meta({ id: 'QuestionPage' });
 
 const questionSortSchema = z.enum(['votes', 'newest']).meta({ id: 'QuestionSort' });
 
@@ -41,7 +50,7 @@ export const questionSortKeySchema = creationKeySchema.extend({
 });
 
 export const newQuestionSchema = z
-  .object({ text: createLineSchema(1, INPUT_LIMITS.questionMaxLength) })
+  .object({ text: createNameSchema(INPUT_LIMITS.questionMaxLength) })
   .meta({ id: 'NewQuestion' });
 
 export const questionUpdateSchema = z
@@ -70,6 +79,7 @@ export const questionServerEvents = [
 
 export type SharedQuestion = z.infer<typeof sharedQuestionSchema>;
 export type Question = z.infer<typeof questionSchema>;
+export type QuestionPage = z.infer<typeof questionPageSchema>;
 export type QuestionParams = z.infer<typeof questionParamsSchema>;
 export type QuestionQuery = z.infer<typeof questionQuerySchema>;
 export type QuestionSort = z.infer<typeof questionSortSchema>;

@@ -13,7 +13,7 @@ import { INPUT_LIMITS } from './limits.js';
 import { membershipSchema } from './members.js';
 import { createPageSchema } from './pagination.js';
 import { permissionSchema } from './permissions.js';
-import { createLineSchema } from './text.js';
+import { createLineSchema, createNameSchema } from './text.js';
 import { profileSchema, tierLimitsSchema } from './users.js';
 
 export const roomModeSchema = z.enum(roomMode.enumValues).meta({ id: 'RoomMode' });
@@ -94,7 +94,7 @@ export const roomPreviewSchema = roomSchema
 export const roomPreviewPageSchema = createPageSchema('RoomPreviewPage', roomPreviewSchema);
 
 const roomSettingsSchema = z.object({
-  name: createLineSchema(1, INPUT_LIMITS.roomNameMaxLength),
+  name: createNameSchema(INPUT_LIMITS.roomNameMaxLength),
   mode: roomModeSchema,
   color: roomColorSchema.optional(),
   icon: roomIconSchema.nullish(),
@@ -127,6 +127,11 @@ export const roomUpdateSchema = roomSettingsSchema
     splashStartUrl: splashUrlSchema,
     splashEndUrl: splashUrlSchema,
     splashMusicUrl: splashUrlSchema,
+    disconnectListeners: z
+      .boolean()
+      .describe(
+        'Changes `mode` although others are in the audio, instead of failing with room_in_use.',
+      ),
   })
   .partial()
   .strict()

@@ -5,7 +5,7 @@ import { idSchema, roomParamsSchema, timestampSchema } from './common.js';
 import { scheduledTimeSchema } from './engagement.js';
 import { INPUT_LIMITS } from './limits.js';
 import { createPageSchema, pageQuerySchema } from './pagination.js';
-import { createLineSchema } from './text.js';
+import { createNameSchema } from './text.js';
 import { profileSchema } from './users.js';
 
 export const scheduledEventParamsSchema = roomParamsSchema.extend({ eventId: idSchema });
@@ -44,7 +44,7 @@ export const scheduledEventSortKeySchema = z.object({
 
 export const scheduledEventInputSchema = z
   .object({
-    title: createLineSchema(1, INPUT_LIMITS.eventTitleMaxLength),
+    title: createNameSchema(INPUT_LIMITS.eventTitleMaxLength),
     startsAt: scheduledTimeSchema,
     endsAt: scheduledTimeSchema,
   })

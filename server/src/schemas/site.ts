@@ -5,7 +5,7 @@ import { coordinatesShape } from './coordinates.js';
 import { encryptedContentSchema } from './encryption.js';
 import { fileUrlSchema, mediaFileSchema } from './files.js';
 import { INPUT_LIMITS } from './limits.js';
-import { createLineSchema } from './text.js';
+import { createNameSchema } from './text.js';
 
 const planPlacementSchema = z
   .object({
@@ -27,7 +27,7 @@ export const encryptedSitePlanUpdateSchema = z
   .meta({ id: 'EncryptedSitePlanUpdate' });
 
 export const newSitePointSchema = z
-  .object({ ...coordinatesShape, label: createLineSchema(1, INPUT_LIMITS.pinLabelMaxLength) })
+  .object({ ...coordinatesShape, label: createNameSchema(INPUT_LIMITS.pinLabelMaxLength) })
   .meta({ id: 'NewSitePoint' });
 
 const sitePlanSchema = z

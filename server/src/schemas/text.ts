@@ -1,6 +1,8 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 
+import { hasVisibleCharacter } from '../lib/textMatching.js';
+
 /** Bounds text that stacks combining marks, which would otherwise count as one character. */
 const MAX_CODE_UNITS_PER_CHARACTER = 16;
 
@@ -33,4 +35,9 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
 export function createLineSchema(minLength: number, maxLength: number): z.ZodString {
   const schema = z.string().overwrite(text => normalizeText(text).replace(/\s+/g, ' '));
   return limitLength(schema, minLength, maxLength);
+}
+
+/** A line that identifies something to other people: a name, title, label, question or option. */
+export function createNameSchema(maxLength: number): z.ZodString {
+  return createLineSchema(1, maxLength).refine(hasVisibleCharacter, 'Expected a visible character');
 }

@@ -4,7 +4,7 @@ import { tier } from '../db/tables/users.js';
 import { idSchema, timestampSchema } from './common.js';
 import { fileUrlSchema } from './files.js';
 import { INPUT_LIMITS, inputLimitsSchema } from './limits.js';
-import { createLineSchema } from './text.js';
+import { createNameSchema } from './text.js';
 
 function isTimeZone(timeZone: string): boolean {
   try {
@@ -65,7 +65,7 @@ const deviceTokenSchema = z.string().regex(/^[\w-]{1,512}$/);
 
 export const userUpdateSchema = z
   .object({
-    displayName: createLineSchema(1, INPUT_LIMITS.displayNameMaxLength),
+    displayName: createNameSchema(INPUT_LIMITS.displayNameMaxLength),
     avatarUrl: fileUrlSchema.nullable(),
     timeZone: z.string().max(64).refine(isTimeZone, 'Expected an IANA time zone'),
     pttToken: deviceTokenSchema.nullable(),

@@ -110,3 +110,9 @@ describe('comparison', () => {
     ]);
   });
 });
+
+it("says that unlimited airtime is the buyer's alone", () => {
+  const limits = { ...testUser.limits, dailyAirtimeSec: null };
+
+  expect(listAddedFeatures(limits, testUser.limits)).toEqual(['Unlimited airtime for you alone']);
+});

@@ -3,8 +3,9 @@ import { RETENTION_TIMEOUT_MS } from '../../media/RetainedPeer';
 import { foregroundChanged } from '../base/connection/connectionSlice';
 import { audioSessionChanged, listeningStopped } from '../base/mediaSession/mediaSessionSlice';
 import { preferencesChanged } from '../base/preferences/preferencesSlice';
-import { selectActiveSpeakerId } from '../conference/conferenceSelectors';
-import { microphoneTestSwitched } from '../conference/conferenceSlice';
+import { roomsLoaded } from '../base/rooms/roomsSlice';
+import { selectActiveSpeakerId, selectPinnedTileId } from '../conference/conferenceSelectors';
+import { microphoneTestSwitched, tilePinToggled } from '../conference/conferenceSlice';
 import { startPodium } from '../podium/podiumThunks';
 import { talkInputReceived } from '../walkie/talkSlice';
 import {
@@ -161,6 +162,80 @@ it("switches every device off from the call's notification", async () => {
   await call.runActions();
 
   expect(call.listOpenDevices()).toEqual([]);
+});
+
+describe('Join on a notification', () => {
+  function pressJoin({ services, runActions }, roomId = room.id) {
+    const [listener] = services.notificationDisplay.onPress.mock.lastCall;
+    listener({ notification: { kind: 'call_started', roomId }, actionId: 'join' });
+    return runActions();
+  }
+
+  async function answerCall(...precedingActions) {
+    const call = await startCall();
+    await call.runActions(listeningStopped(), ...precedingActions);
+    await pressJoin(call);
+    return call;
+  }
+
+  const listConnectedRoomIds = ({ store }) => store.getState().mediaSession.connectedRoomIds;
+
+  it('enters the call with the microphone and camera closed', async () => {
+    const call = await answerCall();
+
+    expect(listConnectedRoomIds(call)).toEqual([room.id]);
+    expect(call.listOpenDevices()).toEqual([]);
+  });
+
+  it('asks the server not to start a call', async () => {
+    const { sentEvents } = await answerCall();
+
+    const joins = sentEvents.filter(({ type }) => type === 'media.join');
+    expect(joins.map(join => join.requiresActiveCall)).toEqual([false, true]);
+  });
+
+  it.each([
+    [1000, [room.id]],
+    [60_000, []],
+  ])('with the app on screen %d ms later, connects to %j', async (delayMs, expectedRoomIds) => {
+    const call = await answerCall(foregroundChanged(false));
+
+    await advanceTime(delayMs);
+    await call.runActions(foregroundChanged(true));
+
+    expect(listConnectedRoomIds(call)).toEqual(expectedRoomIds);
+  });
+
+  it('does not take the user out of another call', async () => {
+    const call = await startCall();
+    await call.runActions(roomsLoaded([room, { ...room, id: 'room-2' }]));
+
+    await pressJoin(call, 'room-2');
+
+    expect(listConnectedRoomIds(call)).toEqual([room.id]);
+  });
+});
+
+describe('a pinned tile', () => {
+  const ines = { id: 'ines' };
+  const sharer = { id: 'theo', isSharingScreen: true };
+
+  it.each([
+    ["outlasts its person's reconnection", [sharer], 2000, 'ines'],
+    ['outlasts the reconnection of a person who shares a screen', [ines], 2000, 'ines'],
+    ['is cleared by a new shared screen', [ines], 60_000, undefined],
+  ])('%s', async (_name, remainingParticipants, absenceMs, expectedId) => {
+    const { store, runActions } = await startCall();
+    receiveEvent({ type: 'call.participants', participants: [ines, sharer] });
+    await runActions(tilePinToggled('ines'));
+
+    receiveEvent({ type: 'call.participants', participants: remainingParticipants });
+    await advanceTime(absenceMs);
+    receiveEvent({ type: 'call.participants', participants: [ines, sharer] });
+    await runActions();
+
+    expect(selectPinnedTileId(store.getState())).toBe(expectedId);
+  });
 });
 
 describe('the active speaker', () => {

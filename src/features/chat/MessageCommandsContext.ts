@@ -1,12 +1,12 @@
 import { createContext, useContext } from 'react';
 
-import type { Message } from '../../api/generated';
+import type { Message, Profile } from '../../api/generated';
 import type { ChatEntry } from './lib/messageContent';
 
 /** What a row can ask of the screen. The value never changes, so it re-renders no row. */
 export interface MessageCommands {
   openMenu: (entry: ChatEntry) => void;
-  openAuthor: (message: Message) => void;
+  openPerson: (user: Profile) => void;
   openReactions: (message: Message) => void;
   openPhoto: (message: Message, photoIndex: number) => void;
   startReply: (message: Message) => void;

@@ -4,19 +4,27 @@ import type { ListenerApi } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
 import { selectIsForeground } from '../base/connection/connectionSlice';
 import { requestMicrophonePermission } from '../base/mediaSession/devicePermissions';
-import { selectAudibleRoomId } from '../base/mediaSession/mediaSessionSlice';
+import { callAnswered, selectAudibleRoomId } from '../base/mediaSession/mediaSessionSlice';
+import { selectRoom } from '../base/rooms/roomsSlice';
+import { selectIsSignedIn } from '../base/session/sessionSlice';
 import { toastShown } from '../base/toast/toastSlice';
 import { selectCallRoom, selectScreenSharer } from '../call/callSelectors';
+import { joinPressed } from '../notifications/notificationThunks';
 import { selectAudibleWalkieRoomId } from '../walkie/talkSelectors';
 import { selectOtherTiles } from './conferenceSelectors';
 import {
   activeSpeakerChanged,
+  answerPendingChanged,
   microphoneTestSwitched,
+  sharedScreenClosed,
   sharedScreenOpened,
 } from './conferenceSlice';
 
 /** The relay reports even a cough for most of a second. */
 const SPEAKER_SWITCH_DELAY_MS = 1200;
+/** The longest outage after which the server lets a shared screen resume. */
+const SCREEN_RESUME_TIMEOUT_MS = 30_000;
+const ANSWER_TIMEOUT_MS = 10_000;
 
 /** Another user who is speaking while the active speaker is not. */
 function selectNextSpeakerId(state: RootState): string | undefined {
@@ -59,7 +67,31 @@ async function stopMicrophoneTest(listenerApi: ListenerApi): Promise<void> {
   }
 }
 
+/**
+ * Enters the call with the microphone and camera off, once the app is on screen. A user who is in
+ * another call stays in it, and decides in the device check.
+ */
+async function answerCall({ condition, dispatch, getState }: ListenerApi, roomId: string) {
+  const isReady = (state: RootState) =>
+    selectIsSignedIn(state) &&
+    selectIsForeground(state) &&
+    selectRoom(state, roomId)?.mode === 'conference';
+  dispatch(answerPendingChanged(true));
+  if (!isReady(getState())) {
+    await condition((_action, state) => isReady(state), ANSWER_TIMEOUT_MS);
+  }
+  if (isReady(getState()) && !selectCallRoom(getState())) {
+    dispatch(callAnswered(roomId));
+  }
+  dispatch(answerPendingChanged(false));
+}
+
 export function addConferenceListeners(startListening: StartListening): void {
+  startListening({
+    actionCreator: joinPressed,
+    effect: ({ payload: { roomId } }, listenerApi) => answerCall(listenerApi, roomId),
+  });
+
   startListening({
     predicate: matchChange(selectNextSpeakerId),
     async effect(_action, listenerApi) {
@@ -78,10 +110,15 @@ export function addConferenceListeners(startListening: StartListening): void {
 
   startListening({
     predicate: matchChange(state => selectScreenSharer(state)?.id),
-    effect(_action, listenerApi) {
-      const { dispatch } = listenerApi;
-      if (selectScreenSharer(listenerApi.getState())) {
-        dispatch(sharedScreenOpened());
+    async effect(_action, listenerApi) {
+      const { cancelActiveListeners, dispatch } = listenerApi;
+      cancelActiveListeners();
+      const sharerId = selectScreenSharer(listenerApi.getState())?.id;
+      if (!sharerId) {
+        await listenerApi.delay(SCREEN_RESUME_TIMEOUT_MS);
+        dispatch(sharedScreenClosed());
+      } else if (sharerId !== listenerApi.getState().conference.screenSharerId) {
+        dispatch(sharedScreenOpened(sharerId));
       }
     },
   });

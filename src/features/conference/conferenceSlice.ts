@@ -9,19 +9,25 @@ interface ConferenceState {
   /** `null` until the user chooses; `selectView` then decides. */
   chosenView: ConferenceView | null;
   pinnedTileId: string | null;
+  /** Who shares a screen, or did until an outage that can still end. */
+  screenSharerId: string | null;
   /** Other users who have been the active speaker, newest first. */
   recentSpeakerIds: string[];
   /** The order of the other users' tiles. */
   orderedIds: string[];
   isTestingMicrophone: boolean;
+  /** Join was pressed on a notification, and the app is still opening. */
+  isAnswerPending: boolean;
 }
 
 const initialState: ConferenceState = {
   chosenView: null,
   pinnedTileId: null,
+  screenSharerId: null,
   recentSpeakerIds: [],
   orderedIds: [],
   isTestingMicrophone: false,
+  isAnswerPending: false,
 };
 
 export const conferenceSlice = createSlice({
@@ -35,11 +41,18 @@ export const conferenceSlice = createSlice({
     tilePinToggled(state, action: PayloadAction<string>) {
       state.pinnedTileId = state.pinnedTileId === action.payload ? null : action.payload;
     },
-    sharedScreenOpened(state) {
+    sharedScreenOpened(state, { payload: sharerId }: PayloadAction<string>) {
+      state.screenSharerId = sharerId;
       state.pinnedTileId = null;
       if (state.chosenView === 'grid') {
         state.chosenView = null;
       }
+    },
+    sharedScreenClosed(state) {
+      state.screenSharerId = null;
+    },
+    answerPendingChanged(state, action: PayloadAction<boolean>) {
+      state.isAnswerPending = action.payload;
     },
     activeSpeakerChanged(state, action: PayloadAction<{ speakerId: string; otherIds: string[] }>) {
       const { speakerId, otherIds } = action.payload;
@@ -57,8 +70,10 @@ export const conferenceSlice = createSlice({
 
 export const {
   activeSpeakerChanged,
+  answerPendingChanged,
   microphoneTestSwitched,
   tilePinToggled,
+  sharedScreenClosed,
   sharedScreenOpened,
   viewChosen,
 } = conferenceSlice.actions;

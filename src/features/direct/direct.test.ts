@@ -59,7 +59,7 @@ async function startApp({ room = directRoom, notifications = [] } = {}) {
       await flushEffects();
     },
     async pressNotification(notification) {
-      display.onPress.mock.lastCall[0](notification);
+      display.onPress.mock.lastCall[0]({ notification });
       await flushEffects();
     },
     countRequests: url =>

@@ -18,6 +18,7 @@ export function useMemberMenu() {
     memberMenu: member && (
       <MemberMenu
         key={member.userId}
+        user={member.user}
         member={member}
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}

@@ -1,3 +1,4 @@
+import { getErrorMessage } from '../../api/errorMessages';
 import { getErrorCode } from '../../api/errors';
 import {
   type AssignableRole,
@@ -16,7 +17,7 @@ import { describeLogEntry } from './lib/describeLogEntry';
 
 /** Sends moderation requests for the current room and shows each outcome in a toast. */
 export function useModeration() {
-  const { id: roomId, mode, ownerId } = useRoom();
+  const { id: roomId, limits, mode, ownerId } = useRoom();
   const user = useCurrentUser();
   const navigation = useMainNavigation();
   const { showError, showMessage } = useToast();
@@ -42,6 +43,8 @@ export function useModeration() {
         showError(error);
         if (getErrorCode(error) === 'room_full') {
           offerUpgrade(action === 'role' ? 'members' : joinLimit);
+        } else if (getErrorCode(error) === 'broadcast_lapsed') {
+          offerUpgrade('podium');
         }
       });
   }
@@ -52,6 +55,9 @@ export function useModeration() {
       .then(({ admittedCount, waitingCount }) => {
         if (waitingCount === 0) {
           showMessage(`You admitted ${formatCount(admittedCount, 'person', 'people')}`);
+        } else if (mode === 'podium' && limits.maxListeners === 0) {
+          showMessage(getErrorMessage({ code: 'broadcast_lapsed' }));
+          offerUpgrade('podium');
         } else {
           showMessage(`The room is full, with ${waitingCount} still waiting.`);
           offerUpgrade(joinLimit);

@@ -1,10 +1,11 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
-import { api, type RoomNotification } from '../../api/generated';
+import { api } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import { type ListenerApi, listenToEvent } from '../../app/listenToEvent';
 import { appStarted, matchChange, type StartListening } from '../../app/redux';
 import { routeRequested } from '../../navigation/navigationSlice';
+import { JOIN_ACTION_ID, type NotificationPress } from '../../platform/push';
 import { userBlocked } from '../base/blocks/blocksSlice';
 import {
   clockSynchronized,
@@ -19,6 +20,7 @@ import { selectIsTargetVisible, selectRemainingMs } from './notificationSelector
 import { screenFocused } from './notificationsSlice';
 import {
   isSystemDeliveryActive,
+  joinPressed,
   notificationPressed,
   notificationShown,
   showNotification,
@@ -44,7 +46,10 @@ function addDisplayListeners(startListening: StartListening): void {
   startListening({
     actionCreator: appStarted,
     effect(_action, { dispatch, extra: { services } }) {
-      const openTarget = (notification: RoomNotification) => {
+      const openTarget = ({ notification, actionId }: NotificationPress) => {
+        if (actionId === JOIN_ACTION_ID) {
+          dispatch(joinPressed(notification));
+        }
         dispatch(routeRequested(getNotificationRoute(notification)));
         dispatch(notificationPressed(notification));
       };

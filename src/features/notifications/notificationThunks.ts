@@ -19,6 +19,7 @@ const EVENT_KINDS: NotificationKind[] = ['event_reminder', 'event_rescheduled', 
 export const notificationPressed = createAction<RoomNotification>(
   'notifications/notificationPressed',
 );
+export const joinPressed = createAction<RoomNotification>('notifications/joinPressed');
 export const notificationShown = createAction('notifications/notificationShown');
 
 /** Whether the operating system shows what arrives while the app is not in the foreground. */

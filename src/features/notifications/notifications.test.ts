@@ -122,7 +122,7 @@ describe('display', () => {
 
   test('a tap on a push requests its message', async () => {
     const app = await startApp({
-      push: { onPress: listener => listener(createNotification('a')) },
+      push: { onPress: listener => listener({ notification: createNotification('a') }) },
     });
 
     expect(app.store.getState().navigation.requestedRoute).toEqual({
@@ -241,4 +241,13 @@ describe('registration', () => {
     await dispatchAction(endSession());
     expect(services.backgroundActivity.stop).toHaveBeenCalledWith('messages');
   });
+});
+
+it("shows a call's notification while the room's chat is on screen", async () => {
+  const app = await startApp();
+  await app.dispatchAction(screenFocused({ name: 'Chat', roomId }));
+
+  await app.receiveNotification(createNotification('a', { kind: 'call_started' }));
+
+  expect(app.getShownIds()).toEqual(['a']);
 });

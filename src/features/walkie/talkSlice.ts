@@ -4,6 +4,7 @@ import type { OpenTurn, Profile } from '../../api/generated';
 import { getEventAction } from '../../api/serverEvents';
 import { connectionLost } from '../base/connection/connectionSlice';
 import {
+  callAnswered,
   listeningStarted,
   listeningStopped,
   mediaDisconnected,
@@ -144,11 +145,14 @@ export const talkSlice = createSlice({
           state.machine = getNextTalkState(state.machine, { type: 'released' });
         }
       })
-      .addMatcher(isAnyOf(listeningStarted, listeningStopped), (state, { payload: roomId }) => {
-        if ('roomId' in state.machine && state.machine.roomId !== roomId) {
-          state.machine = getNextTalkState(state.machine, { type: 'released' });
-        }
-      });
+      .addMatcher(
+        isAnyOf(callAnswered, listeningStarted, listeningStopped),
+        (state, { payload: roomId }) => {
+          if ('roomId' in state.machine && state.machine.roomId !== roomId) {
+            state.machine = getNextTalkState(state.machine, { type: 'released' });
+          }
+        },
+      );
   },
   selectors: {
     selectTalkState: state => state.machine,

@@ -1,17 +1,21 @@
 import notifee, {
+  type AndroidAction,
   type AndroidChannel,
   AndroidImportance,
   AndroidStyle,
   AuthorizationStatus,
   type Event,
+  type EventDetail,
   EventType,
+  type IOSNotificationCategory,
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 
-import type { RoomNotification } from '../../api/generated';
+import type { NotificationKind, RoomNotification } from '../../api/generated';
 import type { NotificationDisplay } from '../notificationDisplay';
+import { JOIN_ACTION_ID, type NotificationPress } from '../push';
 import { BufferedEmitter } from './BufferedEmitter';
 
 const NOTICE_CHANNEL: AndroidChannel = {
@@ -19,6 +23,17 @@ const NOTICE_CHANNEL: AndroidChannel = {
   name: 'Warnings',
   importance: AndroidImportance.HIGH,
   sound: 'default',
+};
+
+const ANDROID_JOIN_ACTION: AndroidAction = {
+  title: 'Join',
+  pressAction: { id: JOIN_ACTION_ID, launchActivity: 'default' },
+};
+
+/** A notification's category is its kind, also in the server's pushes. */
+const IOS_CALL_CATEGORY: IOSNotificationCategory = {
+  id: 'call_started' satisfies NotificationKind,
+  actions: [{ id: JOIN_ACTION_ID, title: 'Join', foreground: true }],
 };
 
 function getChannel({ kind, isMention }: RoomNotification): AndroidChannel {
@@ -42,6 +57,9 @@ function getChannel({ kind, isMention }: RoomNotification): AndroidChannel {
       sound: 'default',
       vibrationPattern,
     };
+  }
+  if (kind === 'call_started') {
+    return { id: 'calls', name: 'Calls', importance, sound: 'default' };
   }
   if (kind === 'invite') {
     return { id: 'invites', name: 'Invites', importance, sound: 'default' };
@@ -78,6 +96,7 @@ async function showOnAndroid(notification: RoomNotification, timeoutMs: number):
       timeoutAfter: timeoutMs,
       ...(notification.kind === 'alert' && { loopSound: true, lightUpScreen: true }),
       ...(notification.kind === 'emergency' && { lightUpScreen: true }),
+      ...(notification.kind === 'call_started' && { actions: [ANDROID_JOIN_ACTION] }),
     },
   });
 }
@@ -92,6 +111,7 @@ async function showOnIos(notification: RoomNotification): Promise<void> {
     data: { notification: JSON.stringify({ ...notification, body }) },
     ios: {
       threadId: notification.roomId,
+      categoryId: notification.kind,
       sound: 'default',
       ...((notification.kind === 'alert' || notification.kind === 'emergency') && {
         sound: 'alert.wav',
@@ -135,18 +155,18 @@ function isAuthorized(settings: NotificationSettings): boolean {
 
 export function createNotifeeDisplay(): NotificationDisplay {
   const isAndroid = Platform.OS === 'android';
-  const presses = new BufferedEmitter<RoomNotification>();
+  const presses = new BufferedEmitter<NotificationPress>();
 
-  function handlePress(source: Notification | undefined): void {
-    const notification = parseNotification(source);
+  function handlePress(detail: EventDetail | null): void {
+    const notification = parseNotification(detail?.notification);
     if (notification) {
-      presses.emit(notification);
+      presses.emit({ notification, actionId: detail?.pressAction?.id });
     }
   }
 
   function handleEvent({ type, detail }: Event): void {
-    if (type === EventType.PRESS) {
-      handlePress(detail.notification);
+    if (type === EventType.PRESS || type === EventType.ACTION_PRESS) {
+      handlePress(detail);
     }
   }
 
@@ -154,7 +174,9 @@ export function createNotifeeDisplay(): NotificationDisplay {
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(event => Promise.resolve(handleEvent(event)));
   if (isAndroid) {
-    void notifee.getInitialNotification().then(initial => handlePress(initial?.notification));
+    void notifee.getInitialNotification().then(handlePress);
+  } else {
+    void notifee.setNotificationCategories([IOS_CALL_CATEGORY]);
   }
 
   return {

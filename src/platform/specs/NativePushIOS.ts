@@ -4,6 +4,8 @@ export type PushEvent = {
   type: 'received' | 'pressed';
   /** The `notification` field of the APNs payload. */
   notificationJson: string;
+  /** The `actionIdentifier` of a press. */
+  actionId?: string;
 };
 
 export interface Spec extends TurboModule {

@@ -1,12 +1,10 @@
-import PhoneOff from 'lucide-react-native/icons/phone-off';
 import { useState } from 'react';
 
 import { useAppSelector } from '../../app/redux';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { selectAudibleRoomId } from '../../features/base/mediaSession/mediaSessionSlice';
 import { useRoom } from '../../features/base/rooms/RoomContext';
+import { AfterCall } from '../../features/conference/components/AfterCall';
 import { DeviceCheck } from '../../features/conference/components/DeviceCheck';
 import { InviteButton } from '../../features/invites/components/InviteButton';
 import { TalkBar } from '../../features/walkie/components/TalkBar';
@@ -14,14 +12,15 @@ import { ActiveCall } from './components/ActiveCall';
 import { RoomHeader } from './components/RoomHeader';
 
 export function ConferenceScreen() {
-  const roomId = useRoom().id;
+  const { id: roomId, state: roomState } = useRoom();
+  const isAnswerPending = useAppSelector(state => state.conference.isAnswerPending);
   const isInCall = useAppSelector(selectAudibleRoomId) === roomId;
   const denialCode = useAppSelector(({ mediaSession }) =>
     mediaSession.denial?.roomId === roomId ? mediaSession.denial.code : undefined,
   );
   const hasCallEnded = denialCode === 'call_ended';
   // The device check opens the camera, so after a call it returns only on request.
-  const [wasInCall, setWasInCall] = useState(false);
+  const [wasInCall, setWasInCall] = useState(hasCallEnded && roomState !== 'live');
   if (isInCall && !wasInCall) {
     setWasInCall(true);
   }
@@ -40,18 +39,9 @@ export function ConferenceScreen() {
       </RoomHeader>
       <TalkBar />
       {wasInCall && (!denialCode || hasCallEnded) ? (
-        <EmptyState
-          icon={PhoneOff}
-          title={hasCallEnded ? 'The call has ended' : 'You left the call'}
-          message="Your camera and microphone are off."
-        >
-          <Button
-            label={hasCallEnded ? 'Call again' : 'Rejoin'}
-            onPress={() => setWasInCall(false)}
-          />
-        </EmptyState>
+        <AfterCall hasCallEnded={hasCallEnded} onReturn={() => setWasInCall(false)} />
       ) : (
-        <DeviceCheck denialCode={hasCallEnded ? undefined : denialCode} />
+        !isAnswerPending && <DeviceCheck denialCode={hasCallEnded ? undefined : denialCode} />
       )}
     </Screen>
   );

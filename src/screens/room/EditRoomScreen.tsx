@@ -1,19 +1,14 @@
 import { useState } from 'react';
 
-import {
-  type NewRoom,
-  type Room,
-  type RoomUpdate,
-  useUpdateRoomMutation,
-} from '../../api/generated';
+import { type Room, type RoomUpdate, useUpdateRoomMutation } from '../../api/generated';
 import { Header } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { useRoom } from '../../features/base/rooms/RoomContext';
-import { RoomForm } from '../../features/rooms/components/RoomForm';
+import { RoomForm, type RoomSubmission } from '../../features/rooms/components/RoomForm';
 import type { MainScreenProps } from '../../navigation/types';
 
 /** Sending only these keeps what another host saved while the form was open. */
-function getChangedSettings(room: Room, settings: NewRoom): RoomUpdate {
+function getChangedSettings(room: Room, settings: RoomSubmission): RoomUpdate {
   return Object.fromEntries(
     Object.entries(settings).filter(([name, value]) => value !== room[name as keyof Room]),
   );
@@ -24,7 +19,7 @@ export function EditRoomScreen({ navigation }: MainScreenProps<'EditRoom'>) {
   const [initialRoom] = useState(room);
   const [updateRoom] = useUpdateRoomMutation();
 
-  async function submitRoom(settings: NewRoom) {
+  async function submitRoom(settings: RoomSubmission) {
     const roomUpdate = getChangedSettings(initialRoom, settings);
     await updateRoom({ roomId: room.id, roomUpdate }).unwrap();
     navigation.goBack();

@@ -49,7 +49,7 @@ export function DeleteAccountScreen() {
         <ListCard>
           <ListRow
             title="Your profile is erased"
-            subtitle="Your name, email, photo and location are deleted, and you leave every room."
+            subtitle="Your name, email, photo, location and Q&A questions are deleted, and you leave every room."
             icon={UserX}
           />
           <ListRow
@@ -68,7 +68,7 @@ export function DeleteAccountScreen() {
         <ListCard>
           <SwitchRow
             title="Also delete my messages"
-            subtitle="With their photos and files, in every room."
+            subtitle="With your photos, files, polls and events, in every room."
             value={deleteMessages}
             onChange={setDeleteMessages}
           />

@@ -17,6 +17,7 @@ export const notificationKind = pgEnum('notification_kind', [
   'invite',
   'alert',
   'emergency',
+  'call_started',
 ]);
 export const notificationLevel = pgEnum('notification_level', ['all', 'mentions', 'off']);
 

@@ -64,10 +64,13 @@ export function requireReplayInTier(tier: Tier, replayMinutes: number): void {
   }
 }
 
-/** Throws `room_full` if `occupancy` exceeds a limit. Only a podium counts listeners separately. */
+/** Throws if `occupancy` exceeds a limit. Only a podium counts listeners separately. */
 export function requireCapacity({ room, ownerTier }: OwnedRoom, occupancy: Occupancy): void {
   const { maxMembers, maxListeners } = TIER_LIMITS[ownerTier];
   const listenerCount = room.mode === 'podium' ? occupancy.listenerCount : 0;
+  if (listenerCount > 0 && maxListeners === 0) {
+    throw new ApiError('broadcast_lapsed', `The owner's tier "${ownerTier}" allows no listeners`);
+  }
   if (occupancy.totalCount - listenerCount > maxMembers) {
     throw new ApiError('room_full', `Tier "${ownerTier}" allows ${maxMembers} members`);
   }

@@ -157,6 +157,24 @@ describe('messages', () => {
     expect(await findTablesContaining(server.db, 'marmalade')).toEqual([]);
   });
 
+  it.each([
+    ['polls', { question: 'Lunch?', options: ['Yes', 'No'] }],
+    ['questions', { text: 'Lunch?' }],
+    [
+      'events',
+      { title: 'Lunch', startsAt: '2100-01-01T12:00:00Z', endsAt: '2100-01-01T13:00:00Z' },
+    ],
+  ])('removes %s when deleteMessages is true', async (collection, body) => {
+    const { user, member, roomId } = await createSharedRoom();
+    const path = `/rooms/${roomId}/${collection}`;
+    await user.post(path, body).expect(201);
+    const { body: otherItem } = await member.post(path, body).expect(201);
+
+    await user.delete('/me?deleteMessages=true').expect(204);
+
+    expect((await member.get(path)).body.items).toMatchObject([{ id: otherItem.id }]);
+  });
+
   it('replaces a mention but not a longer name that starts the same', async () => {
     const { user, member, roomId } = await createSharedRoom({ displayName: 'Ann' });
     await sendMessage(member, roomId, '@Ann, ask @Anna', { mentions: [user.id] });

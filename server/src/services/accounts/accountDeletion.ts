@@ -9,7 +9,10 @@ import type { Credentials } from '../../schemas/auth.js';
 import type { AccountDeletionOptions } from '../../schemas/users.js';
 import { removeMentions } from '../chat/mentionRemoval.js';
 import { removeMessageAuthor } from '../chat/removal.js';
+import { publishPollChange } from '../engagement/pollResults.js';
+import { erasePoll } from '../engagement/polls.js';
 import { publishQuestionChange } from '../engagement/questions.js';
+import { publishScheduleChange, storeEventCancellation } from '../engagement/scheduledEvents.js';
 import { deleteFiles } from '../files/files.js';
 import { publishMeetPinRemovals, revokeInvitesAndMeetPins } from '../moderation/memberRemoval.js';
 import { endMembership, publishMembershipChange } from '../rooms/members.js';
@@ -27,6 +30,18 @@ async function endMemberships(transaction: Database, userId: string) {
     memberships.push(await endMembership(transaction, membership, 'removed'));
   }
   return { memberships, pins };
+}
+
+async function removePollsAndEvents(transaction: Database, userId: string, now: Date) {
+  const polls = await accountRepository.listPollKeys(transaction, userId);
+  for (const poll of polls) {
+    await erasePoll(transaction, poll);
+  }
+  const events = await accountRepository.listEventKeys(transaction, userId);
+  for (const event of events) {
+    await storeEventCancellation(transaction, event, null, now);
+  }
+  return { polls, events };
 }
 
 export async function deleteAccount(
@@ -47,6 +62,9 @@ export async function deleteAccount(
     const mentionEvents = await removeMentions(transaction, user);
     const { memberships, pins } = await endMemberships(transaction, userId);
     const questions = await accountRepository.listQuestionKeys(transaction, userId);
+    const { polls, events } = deleteMessages
+      ? await removePollsAndEvents(transaction, userId, clock.now())
+      : { polls: [], events: [] };
     await deleteFiles(
       transaction,
       await accountRepository.listPersonalFileIds(transaction, userId),
@@ -55,7 +73,7 @@ export async function deleteAccount(
     await insertDeletedRecipient(transaction, userId);
     await accountRepository.deleteUser(transaction, userId, hashSha256(user.email));
     const chatEvents = [...authorEvents, ...mentionEvents];
-    return { releasedRooms, chatEvents, memberships, pins, questions };
+    return { releasedRooms, chatEvents, memberships, pins, questions, polls, events };
   });
 
   publishSessionEnd(context, userId, 'account_deleted');
@@ -64,6 +82,8 @@ export async function deleteAccount(
   changes.chatEvents.forEach(event => hub.sendToRoom(event.roomId, event));
   publishMeetPinRemovals(context, changes.pins);
   changes.questions.forEach(question => publishQuestionChange(context, question));
+  changes.polls.forEach(({ roomId, pollId }) => publishPollChange(context, roomId, pollId));
+  changes.events.forEach(({ roomId }) => publishScheduleChange(context, roomId));
 }
 
 /** For the web page, which has no session. Returns false if the email has no account. */

@@ -151,6 +151,17 @@ export async function closePoll(
   await finalizePoll(context, params);
 }
 
+/** Call `publishPollChange` after the commit. */
+export async function erasePoll(
+  transaction: Database,
+  { roomId, pollId }: PollParams,
+): Promise<void> {
+  const deletedPoll = await pollRepository.deletePoll(transaction, pollId);
+  if (deletedPoll?.isScored) {
+    await enqueueLeaderboardRebuild(transaction, roomId);
+  }
+}
+
 export async function deletePoll(
   context: ServerContext,
   userId: string,
@@ -159,11 +170,6 @@ export async function deletePoll(
   const { roomId, pollId } = params;
   const access = await requirePermission(context.db, userId, roomId, 'view');
   requireCreatorOrModerator(access, (await requirePoll(context.db, params)).creatorId);
-  await context.db.transaction(async transaction => {
-    const deletedPoll = await pollRepository.deletePoll(transaction, pollId);
-    if (deletedPoll?.isScored) {
-      await enqueueLeaderboardRebuild(transaction, roomId);
-    }
-  });
+  await context.db.transaction(transaction => erasePoll(transaction, params));
   publishPollChange(context, roomId, pollId);
 }

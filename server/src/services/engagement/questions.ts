@@ -3,9 +3,10 @@ import type { Database } from '../../db/client.js';
 import { ApiError } from '../../errors.js';
 import { createItemVersion } from '../../repositories/itemVersions.js';
 import * as questionRepository from '../../repositories/questions.js';
-import { buildPage, decodeCursor, type Page } from '../../schemas/pagination.js';
+import { buildPage, decodeCursor } from '../../schemas/pagination.js';
 import {
   type Question,
+  type QuestionPage,
   type QuestionParams,
   type QuestionQuery,
   questionSortKeySchema,
@@ -47,7 +48,7 @@ export async function listQuestions(
   userId: string,
   roomId: string,
   { sort, cursor, limit }: QuestionQuery,
-): Promise<Page<Question>> {
+): Promise<QuestionPage> {
   await requirePermission(db, userId, roomId, 'view');
   const after = decodeCursor(questionSortKeySchema, cursor);
   const questions = await questionRepository.listQuestions(db, {
@@ -56,13 +57,13 @@ export async function listQuestions(
     after,
     limit: limit + 1,
   });
-  const questionIds = questions.map(question => question.id);
-  const upvotedIds = await questionRepository.findUpvotedIds(db, userId, questionIds);
-  return buildPage(
-    questions.map(question => ({ ...question, upvoted: upvotedIds.has(question.id) })),
+  const upvotedIds = await questionRepository.listUpvotedIds(db, roomId, userId);
+  const page = buildPage(
+    questions.map(question => ({ ...question, upvoted: upvotedIds.includes(question.id) })),
     limit,
     question => questionSortKeySchema.parse(question),
   );
+  return { ...page, upvotedIds };
 }
 
 export async function askQuestion(

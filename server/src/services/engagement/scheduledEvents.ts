@@ -37,7 +37,7 @@ export const deleteCancelledEventJob: JobType<ScheduledEventParams> = {
   maxAttempts: 10,
 };
 
-function publishScheduleChange({ coalescer, hub }: ServerContext, roomId: string): void {
+export function publishScheduleChange({ coalescer, hub }: ServerContext, roomId: string): void {
   coalescer.schedule(`schedule:${roomId}`, CHANGE_INTERVAL_MS, () =>
     hub.sendToRoom(roomId, { type: 'schedule.changed', roomId }),
   );
@@ -182,6 +182,26 @@ export async function updateScheduledEvent(
   publishScheduleChange(context, params.roomId);
 }
 
+/** Call `publishScheduleChange` after the commit. */
+export async function storeEventCancellation(
+  transaction: Database,
+  params: ScheduledEventParams,
+  actorId: string | null,
+  now: Date,
+): Promise<void> {
+  await eventRepository.updateEvent(transaction, params.eventId, { isCancelled: true });
+  await enqueueNotification(transaction, {
+    kind: 'event_cancelled',
+    roomId: params.roomId,
+    subjectId: params.eventId,
+    authorId: actorId,
+    createdAt: now,
+  });
+  await enqueueJob(transaction, deleteCancelledEventJob, params, {
+    runAt: addHours(now, NOTIFICATION_LIFETIME_HOURS),
+  });
+}
+
 export async function cancelScheduledEvent(
   context: ServerContext,
   userId: string,
@@ -192,17 +212,7 @@ export async function cancelScheduledEvent(
   await context.db.transaction(async transaction => {
     const event = requireEvent(await eventRepository.lockEvent(transaction, params));
     requireCreatorOrModerator(access, event.creatorId);
-    await eventRepository.updateEvent(transaction, event.id, { isCancelled: true });
-    await enqueueNotification(transaction, {
-      kind: 'event_cancelled',
-      roomId: event.roomId,
-      subjectId: event.id,
-      authorId: userId,
-      createdAt: now,
-    });
-    await enqueueJob(transaction, deleteCancelledEventJob, params, {
-      runAt: addHours(now, NOTIFICATION_LIFETIME_HOURS),
-    });
+    await storeEventCancellation(transaction, params, userId, now);
   });
   publishScheduleChange(context, params.roomId);
 }

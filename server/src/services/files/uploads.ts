@@ -3,6 +3,7 @@ import { rm } from 'node:fs/promises';
 
 import type { ServerContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
+import { hasVisibleCharacter } from '../../lib/textMatching.js';
 import * as fileRepository from '../../repositories/files.js';
 import { lockUsage } from '../../repositories/usage.js';
 import type { MediaFile } from '../../schemas/files.js';
@@ -24,7 +25,8 @@ export interface Upload {
 /** Keeps the end of an overlong name, so that its extension survives. */
 function sanitizeFileName(name: string): string {
   const printableName = name.replace(/[\p{Cc}\p{Bidi_Control}]/gu, '').trim();
-  return printableName.slice(-MAX_FILE_NAME_LENGTH).toWellFormed() || 'file';
+  const truncatedName = printableName.slice(-MAX_FILE_NAME_LENGTH).toWellFormed();
+  return hasVisibleCharacter(truncatedName) ? truncatedName : 'file';
 }
 
 async function storeContent({ storage }: ServerContext, upload: Upload, fileId: string) {

@@ -204,3 +204,15 @@ describe('an addressed invite', () => {
     expect((await fixture.acceptInvite()).error.code).toBe('invite_expired');
   });
 });
+
+test.each([
+  ['the room', ({ room }) => `/rooms/${room.id}`],
+  ["its only member's account", () => '/me'],
+])('an invitee is told when %s is deleted', async (_subject, getPath) => {
+  const fixture = await inviteBen();
+  const socket = await fixture.ben.connect();
+
+  await fixture.host.delete(getPath(fixture)).expect(204);
+
+  expect(await socket.listEvents('invites.changed')).toHaveLength(1);
+});

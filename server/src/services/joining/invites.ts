@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context.js';
 import type { InviteRow } from '../../db/tables/invites.js';
 import { ApiError } from '../../errors.js';
 import * as inviteRepository from '../../repositories/invites.js';
-import { findLastRemovalTime } from '../../repositories/moderationLog.js';
+import { findLastActionTime } from '../../repositories/moderationLog.js';
 import { findRoom } from '../../repositories/rooms.js';
 import { creationKeySchema, getCreationKey } from '../../schemas/creationKey.js';
 import type { Invite, ListedInvite, NewInvite } from '../../schemas/invites.js';
@@ -79,7 +79,7 @@ export async function ensurePersonalInvite(
   roomId: string,
 ): Promise<Invite> {
   await requirePermission(context.db, userId, roomId, 'invite');
-  const removedAt = await findLastRemovalTime(context.db, roomId);
+  const removedAt = await findLastActionTime(context.db, roomId, 'remove');
   const invite = await inviteRepository.findUnlimitedInvite(context.db, roomId, userId, removedAt);
   return invite
     ? toInvite(invite, context.config.PUBLIC_URL)

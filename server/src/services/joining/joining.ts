@@ -1,4 +1,5 @@
 import { verify } from '@node-rs/argon2';
+import { addHours } from 'date-fns/addHours';
 
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
@@ -8,7 +9,7 @@ import { ApiError } from '../../errors.js';
 import { findPendingInvites, revokeInvitesOfInvitee } from '../../repositories/addressedInvites.js';
 import * as inviteRepository from '../../repositories/invites.js';
 import * as membershipRepository from '../../repositories/memberships.js';
-import { findLastRemovalTime } from '../../repositories/moderationLog.js';
+import { findLastActionTime } from '../../repositories/moderationLog.js';
 import { enqueueNotification } from '../../repositories/notifications.js';
 import * as roomRepository from '../../repositories/rooms.js';
 import type { OwnedRoom } from '../../repositories/rooms.js';
@@ -21,6 +22,8 @@ import { getJoinRole, requireJoinCapacity } from '../rooms/occupancy.js';
 import { toRoomPreview } from '../rooms/roomSearch.js';
 import { queueRoomTransaction } from '../rooms/roomTransactions.js';
 import { isInviteUsable } from './invites.js';
+
+const DENIAL_COOLDOWN_HOURS = 24;
 
 /** An invite's code, or the id of a room that is not hidden. */
 type JoinTarget = { code: string } | { roomId: string };
@@ -57,8 +60,22 @@ async function canAcceptInvite(db: Database, invite: InviteRow, now: Date): Prom
 
 /** A removed person needs an invite that was made after the removal. */
 async function precedesRemoval(db: Database, invite: InviteRow, userId: string): Promise<boolean> {
-  const removedAt = await findLastRemovalTime(db, invite.roomId, userId);
+  const removedAt = await findLastActionTime(db, invite.roomId, 'remove', userId);
   return removedAt !== undefined && invite.createdAt <= removedAt;
+}
+
+/** Whether a host recently denied the user's last request. An invite made since then overrides that. */
+async function isInDenialCooldown(
+  db: Database,
+  { roomId, userId, joinedAt }: MembershipRow,
+  invite: InviteRow | undefined,
+  now: Date,
+): Promise<boolean> {
+  const deniedAt = await findLastActionTime(db, roomId, 'deny', userId);
+  if (!deniedAt || deniedAt < joinedAt || (invite && invite.createdAt > deniedAt)) {
+    return false;
+  }
+  return now < addHours(deniedAt, DENIAL_COOLDOWN_HOURS);
 }
 
 /** Throws every denial except a password's. `membership` is set for a user who has already joined. */
@@ -81,6 +98,16 @@ async function validateJoin(
   }
   if (resolved.invite && membership && (await precedesRemoval(db, resolved.invite, userId))) {
     throw new ApiError('invite_expired', 'The invite was created before the user was removed');
+  }
+  if (
+    resolved.room.waitingRoom &&
+    membership &&
+    (await isInDenialCooldown(db, membership, resolved.invite, now))
+  ) {
+    throw new ApiError(
+      'recently_denied',
+      `A host denied the user less than ${DENIAL_COOLDOWN_HOURS} hours ago`,
+    );
   }
   await requireJoinCapacity(db, resolved);
   return { ...resolved, formerRole: membership?.role };

@@ -1,9 +1,11 @@
 import type { ServerContext } from '../../context.js';
+import type { Database } from '../../db/client.js';
+import type { MembershipRow } from '../../db/tables/rooms.js';
 import { ApiError } from '../../errors.js';
 import * as membershipRepository from '../../repositories/memberships.js';
 import type { Occupancy } from '../../repositories/memberships.js';
 import { insertLogEntries } from '../../repositories/moderationLog.js';
-import { type OwnedRoom } from '../../repositories/rooms.js';
+import type { OwnedRoom, RoomAccess } from '../../repositories/rooms.js';
 import type { AdmissionResult } from '../../schemas/moderation.js';
 import { requirePermission } from '../access/permissions.js';
 import { requireCapacity } from '../access/tiers.js';
@@ -23,7 +25,37 @@ function hasCapacity(ownedRoom: OwnedRoom, occupancy: Occupancy): boolean {
   }
 }
 
-/** Admits the waiting people in order of arrival until the room is full. */
+/** Admits the waiting people until the room is full. The caller holds the room's lock. */
+export async function admitInArrivalOrder(
+  transaction: Database,
+  access: RoomAccess,
+  at: Date,
+): Promise<{ admitted: MembershipRow[]; waitingCount: number }> {
+  const { id: roomId, mode } = access.room;
+  const actorId = access.membership.userId;
+  const occupancy = await membershipRepository.getOccupancy(transaction, roomId);
+  const waitingIds = await membershipRepository.listWaitingUserIds(transaction, roomId);
+  const admittedIds = waitingIds.filter((_userId, index) =>
+    hasCapacity(access, addJoiningMembers(occupancy, mode, index + 1)),
+  );
+  if (admittedIds.length === 0) {
+    return { admitted: [], waitingCount: waitingIds.length };
+  }
+  await insertLogEntries(
+    transaction,
+    admittedIds.map(targetId => ({ roomId, actorId, action: 'admit', targetId, at })),
+  );
+  return {
+    admitted: await membershipRepository.updateMemberships(transaction, roomId, admittedIds, {
+      status: 'active',
+      // The room can have become a podium since they asked. Otherwise each keeps their role.
+      role: mode === 'podium' ? 'listener' : undefined,
+      joinedAt: at,
+    }),
+    waitingCount: waitingIds.length - admittedIds.length,
+  };
+}
+
 export async function admitWaitingMembers(
   context: ServerContext,
   actorId: string,
@@ -34,29 +66,7 @@ export async function admitWaitingMembers(
     roomId,
     async transaction => {
       const access = await requirePermission(transaction, actorId, roomId, 'moderate');
-      const { mode } = access.room;
-      const occupancy = await membershipRepository.getOccupancy(transaction, roomId);
-      const waitingIds = await membershipRepository.listWaitingUserIds(transaction, roomId);
-      const admittedIds = waitingIds.filter((_userId, index) =>
-        hasCapacity(access, addJoiningMembers(occupancy, mode, index + 1)),
-      );
-      if (admittedIds.length === 0) {
-        return { admitted: [], waitingCount: waitingIds.length };
-      }
-      const at = context.clock.now();
-      await insertLogEntries(
-        transaction,
-        admittedIds.map(targetId => ({ roomId, actorId, action: 'admit', targetId, at })),
-      );
-      return {
-        admitted: await membershipRepository.updateMemberships(transaction, roomId, admittedIds, {
-          status: 'active',
-          // The room can have become a podium since they asked. Otherwise each keeps their role.
-          role: mode === 'podium' ? 'listener' : undefined,
-          joinedAt: at,
-        }),
-        waitingCount: waitingIds.length - admittedIds.length,
-      };
+      return admitInArrivalOrder(transaction, access, context.clock.now());
     },
   );
   admitted.forEach(membership => publishMembershipChange(context, membership));

@@ -13,6 +13,7 @@ import type { Room, RoomMode, RoomUpdate } from '../../schemas/rooms.js';
 import { requirePermission } from '../access/permissions.js';
 import { requireCapacity, requireModeInTier, requireReplayInTier } from '../access/tiers.js';
 import { createRoomNotices } from '../chat/roomNotices.js';
+import { admitInArrivalOrder } from '../joining/waitingRoom.js';
 import { publishMembershipChange } from '../rooms/members.js';
 import { assertListingAllowed } from '../rooms/publicListing.js';
 import { shortenReplay } from '../rooms/replayRetention.js';
@@ -28,7 +29,9 @@ async function requireModeChangeAllowed(
 ): Promise<void> {
   requireModeInTier(ownerTier, mode);
   const occupancy = await membershipRepository.getOccupancy(db, room.id);
-  requireCapacity({ room: { ...room, mode }, ownerTier }, occupancy);
+  // A lapsed plan evicts nobody, so the room keeps the member limit under which it was filled.
+  const capacityTier = ownerTier === 'free' ? 'pro' : ownerTier;
+  requireCapacity({ room: { ...room, mode }, ownerTier: capacityTier }, occupancy);
   if (listenerIds.some(listenerId => listenerId !== membership.userId)) {
     throw new ApiError('room_in_use', `Other members are in the audio of room ${room.id}`);
   }
@@ -65,11 +68,12 @@ export async function updateRoom(
   context: ServerContext,
   userId: string,
   roomId: string,
-  { password, ...settings }: RoomUpdate,
+  { password, disconnectListeners, ...settings }: RoomUpdate,
 ): Promise<Room> {
-  const listenerIds = settings.mode
-    ? await context.roomRouter.runCommand('listListenerIds', roomId)
-    : [];
+  const listenerIds =
+    settings.mode && !disconnectListeners
+      ? await context.roomRouter.runCommand('listListenerIds', roomId)
+      : [];
   const changes = await runRoomTransaction(context, roomId, async transaction => {
     const access = await requirePermission(transaction, userId, roomId, 'editRoom');
     const { room } = access;
@@ -87,7 +91,7 @@ export async function updateRoom(
     }
     if (mode !== room.mode) {
       await requireModeChangeAllowed(transaction, access, mode, listenerIds);
-      await roomRepository.updateRoom(transaction, roomId, { state: 'idle' });
+      await roomRepository.updateRoom(transaction, roomId, { state: 'idle', listenerCount: 0 });
     }
     await replaceSplashFiles(transaction, access, settings);
     const passwordHash = password && (await hash(password));
@@ -109,9 +113,14 @@ export async function updateRoom(
               'member',
             )
           : [],
+      admission:
+        room.waitingRoom && settings.waitingRoom === false
+          ? await admitInArrivalOrder(transaction, { ...access, room: { ...room, mode } }, now)
+          : undefined,
     };
   });
   changes.memberships.forEach(membership => publishMembershipChange(context, membership));
+  changes.admission?.admitted.forEach(membership => publishMembershipChange(context, membership));
   changes.noticeEvents.forEach(event => context.hub.sendToRoom(roomId, event));
   publishRoomChange(context, roomId);
   return getRoom(context, userId, roomId);

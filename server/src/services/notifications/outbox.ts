@@ -48,6 +48,7 @@ async function sendPush(
     deviceToken,
     id: notification.id,
     threadId: notification.roomId,
+    category: notification.kind,
     title: notification.title,
     body,
     isRinging,

@@ -1,3 +1,5 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
 import type { Database } from '../../db/client.js';
 import type { MessageRow } from '../../db/tables/messages.js';
 import type { MembershipRow, RoomRow } from '../../db/tables/rooms.js';
@@ -10,6 +12,9 @@ import { type MediaFile, omitPosters } from '../../schemas/files.js';
 import type { NotificationKind } from '../../schemas/notifications.js';
 import type { Permission } from '../../schemas/permissions.js';
 import { getAiDenial } from '../access/aiAccess.js';
+
+/** A phone that was unreachable for longer is not told of the call, which has probably ended. */
+const CALL_LIFETIME_MINUTES = 30;
 
 export interface Addressee {
   userId: string;
@@ -114,6 +119,11 @@ function describeInvite(inviterName: string, ownedRoom: OwnedRoom): string {
     .join(' ');
 }
 
+/** Join skips the device check, so the text discloses a recording. */
+function describeCall(callerName: string, room: RoomRow): string {
+  return `${callerName} started a call${room.recordingStartedAt ? ' that is being recorded' : ''}`;
+}
+
 export const SUBJECT_TYPES: Record<NotificationKind, SubjectType> = {
   message: {
     permission: 'view',
@@ -208,11 +218,25 @@ export const SUBJECT_TYPES: Record<NotificationKind, SubjectType> = {
     },
   },
 
+  call_started: {
+    permission: 'view',
+    findSubjects: (_db, room, ids, now) =>
+      Promise.resolve(
+        room.mode === 'conference' && room.state === 'live'
+          ? ids.map(id => ({
+              id,
+              formatBody: name => describeCall(name, room),
+              expiresAt: addMinutes(now, CALL_LIFETIME_MINUTES),
+            }))
+          : [],
+      ),
+  },
+
   broadcast_live: {
     permission: 'view',
     findSubjects: (_db, room, ids) =>
       Promise.resolve(
-        room.state === 'live'
+        room.mode === 'podium' && room.state === 'live'
           ? ids.map(id => ({ id, formatBody: name => `${name} is live now` }))
           : [],
       ),

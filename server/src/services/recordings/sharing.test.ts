@@ -32,6 +32,12 @@ describe('share links', () => {
     return new URL(response.body.url).pathname;
   }
 
+  it("names the time zone of the recording's date", async () => {
+    const page = await visitor.get(await issueLink());
+
+    expect(page.text).toMatch(/Recording · \w+ \d+, \d{4} at \d+:\d\d\s[AP]M UTC/);
+  });
+
   it('serves a range of the audio without a session for 7 days', async () => {
     const link = await issueLink();
 

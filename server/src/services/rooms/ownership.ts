@@ -11,7 +11,12 @@ import { requirePermission } from '../access/permissions.js';
 import { requireOwnedRoomQuota } from '../access/quotas.js';
 import { publishMembershipChange } from './members.js';
 import { requireRoleCapacity } from './occupancy.js';
-import { eraseRoom, publishRoomDeletion, type RoomDeletion } from './roomDeletion.js';
+import {
+  eraseRoom,
+  loadRoomDeletion,
+  publishRoomDeletion,
+  type RoomDeletion,
+} from './roomDeletion.js';
 import { getRoom, publishRoomChange } from './rooms.js';
 import { runRoomTransaction } from './roomTransactions.js';
 
@@ -84,8 +89,7 @@ export async function releaseOwnedRooms(
     if (successorId) {
       successors.push(await assignOwner(transaction, roomId, successorId));
     } else {
-      const waitingUserIds = await membershipRepository.listWaitingUserIds(transaction, roomId);
-      deletions.push({ roomId, waitingUserIds });
+      deletions.push(await loadRoomDeletion(transaction, roomId));
       await eraseRoom(transaction, roomId);
     }
   }

@@ -1,5 +1,6 @@
 import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
+import { listInviteeIds } from '../../repositories/addressedInvites.js';
 import { listRoomFileIds } from '../../repositories/files.js';
 import { enqueueJob } from '../../repositories/jobQueue.js';
 import { listWaitingUserIds } from '../../repositories/memberships.js';
@@ -13,10 +14,20 @@ import { runRoomTransaction } from './roomTransactions.js';
 
 export const eraseRoomJob = { name: 'eraseRoom', payloadSchema: roomParamsSchema, maxAttempts: 25 };
 
+/** Waiting and invited users receive no room event, so they are told individually. */
 export interface RoomDeletion {
   roomId: string;
-  /** These users receive no room event, so they are told individually. */
   waitingUserIds: string[];
+  inviteeIds: string[];
+}
+
+/** Call before `eraseRoom`. */
+export async function loadRoomDeletion(db: Database, roomId: string): Promise<RoomDeletion> {
+  return {
+    roomId,
+    waitingUserIds: await listWaitingUserIds(db, roomId),
+    inviteeIds: await listInviteeIds(db, roomId),
+  };
 }
 
 /** Deletes the room's rows and files. Its time grows with the room's history. */
@@ -31,8 +42,9 @@ export async function eraseRoom(transaction: Database, roomId: string): Promise<
 /** Call after the commit. */
 export function publishRoomDeletion(
   context: ServerContext,
-  { roomId, waitingUserIds }: RoomDeletion,
+  { roomId, waitingUserIds, inviteeIds }: RoomDeletion,
 ): void {
+  context.hub.sendToUsers(inviteeIds, { type: 'invites.changed' });
   context.hub.sendToUsers(waitingUserIds, { type: 'room.deleted', roomId });
   context.hub.sendToRoom(roomId, { type: 'room.deleted', roomId });
   context.hub.removeRoom(roomId);
@@ -47,7 +59,7 @@ async function markRoomDeleted(
 ): Promise<RoomDeletion> {
   await roomRepository.updateRoom(transaction, roomId, { deletedAt });
   await enqueueJob(transaction, eraseRoomJob, { roomId });
-  return { roomId, waitingUserIds: await listWaitingUserIds(transaction, roomId) };
+  return loadRoomDeletion(transaction, roomId);
 }
 
 export async function deleteRoom(

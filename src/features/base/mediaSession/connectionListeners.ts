@@ -70,7 +70,7 @@ async function runMainConnection(
 ): Promise<void> {
   const { dispatch, extra, getState } = listenerApi;
   const { id: roomId, mode } = room;
-  const { iceServers, sendGrantId, walkieRoomIds } = getState().mediaSession;
+  const { answeredRoomId, iceServers, sendGrantId, walkieRoomIds } = getState().mediaSession;
   const keptRoomIds = walkieRoomIds.filter(id => id !== roomId);
   const isGated = mode === 'walkie' && (keptRoomIds.length > 0 || !selectIsOutputReady(getState()));
   await runConnection(
@@ -84,6 +84,7 @@ async function runMainConnection(
       isGated,
       offerId: nanoid(),
       sendGrantId,
+      requiresActiveCall: answeredRoomId === roomId,
       outageMs,
     },
     () => {

@@ -22,6 +22,8 @@ interface MediaSessionState {
   walkieRoomIds: string[];
   /** The talk room was taken from the user, who has yet to choose another. */
   isTalkRoomLost: boolean;
+  /** The conference that the user entered from its notification, where no new call may start. */
+  answeredRoomId: string | null;
   connectedRoomIds: string[];
   /** The server denied the last join because many people are joining. The app retries. */
   isJoinDeferred: boolean;
@@ -54,6 +56,7 @@ const initialState: MediaSessionState = {
   audibleRoomId: null,
   walkieRoomIds: [],
   isTalkRoomLost: false,
+  answeredRoomId: null,
   connectedRoomIds: [],
   isJoinDeferred: false,
   isSuspended: false,
@@ -76,6 +79,7 @@ function setAudibleRoom(state: MediaSessionState, roomId: string): void {
     state.sendGrantId = null;
   }
   state.audibleRoomId = roomId;
+  state.answeredRoomId = null;
   state.isJoinDeferred = false;
   state.isSuspended = false;
   state.denial = null;
@@ -110,6 +114,10 @@ export const mediaSessionSlice = createSlice({
     listeningStarted(state, { payload: roomId }: PayloadAction<string>) {
       state.isTalkRoomLost &&= !state.walkieRoomIds.includes(roomId);
       setAudibleRoom(state, roomId);
+    },
+    callAnswered(state, { payload: roomId }: PayloadAction<string>) {
+      setAudibleRoom(state, roomId);
+      state.answeredRoomId = roomId;
     },
     /** Follows `listeningStarted` and `roomOpened` for a walkie room. */
     talkRoomChanged(state, action: PayloadAction<string>) {
@@ -219,6 +227,7 @@ export const mediaSessionSlice = createSlice({
 
 export const {
   audioSessionChanged,
+  callAnswered,
   joinDeferred,
   joinDenied,
   listeningStarted,

@@ -4,7 +4,6 @@ import { type PropsWithChildren, useState } from 'react';
 import { View } from 'react-native';
 
 import type { BillingOverview, Tier } from '../../../api/generated';
-import { useDependencies } from '../../../app/dependencies';
 import { Banner } from '../../../components/Banner';
 import { ScrollBody } from '../../../components/ScrollBody';
 import { Text } from '../../../components/Text';
@@ -13,7 +12,7 @@ import { LegalLinks } from '../../account/about/LegalLinks';
 import { useCurrentUser } from '../../base/session/useCurrentUser';
 import { useGetStorePlansQuery } from '../billingApi';
 import { describeGrant } from '../lib/planGrants';
-import { describeRenewal, listAddedFeatures, STORE_NAMES, TIER_NAMES } from '../lib/planLabels';
+import { describeRenewal, listAddedFeatures, TIER_NAMES } from '../lib/planLabels';
 import { getSuggestedTier, type UpgradeReason } from '../lib/upgradeReasons';
 import { PlanCard } from './PlanCard';
 import { PurchaseActions } from './PurchaseActions';
@@ -32,7 +31,6 @@ export function PlanComparison({
   children,
 }: PropsWithChildren<Props>) {
   const styles = useStyles();
-  const { billing } = useDependencies().services;
   const user = useCurrentUser();
   const storePlans = useGetStorePlansQuery();
   const suggestedTier = getSuggestedTier(plans, user, reason);
@@ -54,7 +52,7 @@ export function PlanComparison({
       footer={
         <PurchaseActions
           selectedTier={selectedTier}
-          hasPrice={getPrice(selectedTier) !== undefined}
+          price={getPrice(selectedTier)}
           subscription={subscription}
           onActivated={onActivated}
         />
@@ -92,8 +90,7 @@ export function PlanComparison({
       </View>
       <View>
         <Text variant="caption" color="onSurfaceVariant" align="center">
-          Each plan includes the one before it. A paid plan renews every month until you cancel it
-          in {STORE_NAMES[subscription?.store ?? billing.store]}.
+          Each plan includes the one before it.
         </Text>
         <LegalLinks />
       </View>

@@ -5,6 +5,7 @@ import { useDependencies } from '../../../app/dependencies';
 import { useAppSelector } from '../../../app/redux';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
+import { Text } from '../../../components/Text';
 import { selectIsOffline } from '../../base/connection/connectionSlice';
 import { OfflineBanner } from '../../base/connection/OfflineBanner';
 import { useCurrentUser } from '../../base/session/useCurrentUser';
@@ -15,12 +16,12 @@ import { ManageSubscriptionButton } from './ManageSubscriptionButton';
 
 interface Props {
   selectedTier: Tier;
-  hasPrice: boolean;
+  price: string | undefined;
   subscription: Subscription | null;
   onActivated: (tier: Tier) => void;
 }
 
-export function PurchaseActions({ selectedTier, hasPrice, subscription, onActivated }: Props) {
+export function PurchaseActions({ selectedTier, price, subscription, onActivated }: Props) {
   const { billing } = useDependencies().services;
   const user = useCurrentUser();
   const isOffline = useAppSelector(selectIsOffline);
@@ -37,12 +38,22 @@ export function PurchaseActions({ selectedTier, hasPrice, subscription, onActiva
     const isGranted = includesTier(user.planGrant?.tier, selectedTier);
     if (selectedTier !== 'free' && selectedTier !== user.tier && !isGranted) {
       return (
-        <Button
-          label={`Continue with ${TIER_NAMES[selectedTier]}`}
-          disabled={isBlocked || !hasPrice}
-          isLoading={pendingAction === 'purchase'}
-          onPress={() => startPurchase(selectedTier)}
-        />
+        <>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+          >
+            Renews monthly{price ? ` at ${price}` : ''}. Cancel in {STORE_NAMES[billing.store]}.
+          </Text>
+          <Button
+            label={`Continue with ${TIER_NAMES[selectedTier]}`}
+            disabled={isBlocked || !price}
+            isLoading={pendingAction === 'purchase'}
+            onPress={() => startPurchase(selectedTier)}
+          />
+        </>
       );
     }
     return subscription ? (

@@ -13,7 +13,7 @@ function listFeatures(limits: TierLimits): string[] {
   return [
     `Walkie rooms for ${maxMembers} people`,
     dailyAirtimeSec === null
-      ? 'Unlimited airtime'
+      ? 'Unlimited airtime for you alone'
       : `${formatCount(dailyAirtimeSec / 60, 'minute')} of airtime a day`,
     `${formatFileSize(limits.maxStorageBytes)} for photos and files`,
     limits.maxReplayMinutes >= 60 &&

@@ -46,7 +46,8 @@ const PROMPTS: Record<UpgradeReason, UpgradePrompt> = {
   },
   airtime: {
     headline: 'Talk as much as you like',
-    explanation: 'Pro and Premium have no daily airtime limit.',
+    explanation:
+      'Pro and Premium lift your own daily airtime limit. Others in your rooms keep theirs.',
   },
   replay: {
     headline: 'Catch up on a whole shift',

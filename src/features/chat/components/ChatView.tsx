@@ -2,13 +2,12 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
-import type { Profile } from '../../../api/generated';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import type { DiscardGuardHandle } from '../../../components/DiscardGuard';
 import { makeStyles } from '../../../theme/theme';
 import { OfflineBanner } from '../../base/connection/OfflineBanner';
 import { useRoom } from '../../base/rooms/RoomContext';
-import { PersonMenu } from '../../members/components/PersonMenu';
+import { usePersonMenu } from '../../members/usePersonMenu';
 import { selectMessage } from '../chatSelectors';
 import { draftChanged } from '../draftsSlice';
 import { useTimeline } from '../hooks/useTimeline';
@@ -37,8 +36,7 @@ export function ChatView({ jumpTarget }: Props) {
   const inputRef = useRef<TextInput>(null);
   const editGuardRef = useRef<DiscardGuardHandle>(null);
   const [overlay, setOverlay] = useState<Overlay>();
-  const [selectedAuthor, setSelectedAuthor] = useState<Profile>();
-  const [isAuthorMenuOpen, setIsAuthorMenuOpen] = useState(false);
+  const { openPersonMenu, personMenu } = usePersonMenu();
   const [editedMessageId, setEditedMessageId] = useState<string>();
   const editedMessage = useAppSelector(state => selectMessage(state, roomId, editedMessageId));
 
@@ -78,10 +76,9 @@ export function ChatView({ jumpTarget }: Props) {
     }
     return {
       openMenu: entry => openOverlay({ type: 'menu', entry }),
-      openAuthor({ author }) {
+      openPerson(user) {
         Keyboard.dismiss();
-        setSelectedAuthor(author ?? undefined);
-        setIsAuthorMenuOpen(true);
+        openPersonMenu(user);
       },
       openReactions: entry => openOverlay({ type: 'reactions', entry }),
       openPhoto: (entry, photoIndex) => openOverlay({ type: 'photo', entry, photoIndex }),
@@ -93,7 +90,7 @@ export function ChatView({ jumpTarget }: Props) {
         }),
       scrollToMessage,
     };
-  }, [dispatch, leaveEdit, roomId, scrollToMessage]);
+  }, [dispatch, leaveEdit, openPersonMenu, roomId, scrollToMessage]);
 
   return (
     <MessageCommandsContext value={commands}>
@@ -115,14 +112,7 @@ export function ChatView({ jumpTarget }: Props) {
       </KeyboardAvoidingView>
       <PlaybackOutlet />
       {overlay && <MessageOverlay overlay={overlay} onChange={setOverlay} onEdit={startEdit} />}
-      {selectedAuthor && (
-        <PersonMenu
-          key={selectedAuthor.id}
-          user={selectedAuthor}
-          isOpen={isAuthorMenuOpen}
-          onClose={() => setIsAuthorMenuOpen(false)}
-        />
-      )}
+      {personMenu}
     </MessageCommandsContext>
   );
 }

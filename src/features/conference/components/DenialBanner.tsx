@@ -26,7 +26,7 @@ export function DenialBanner({ code }: { code: RequestErrorCode }) {
       tone="warning"
       message={
         code === 'plan_required'
-          ? 'Calls need the room’s owner to have Pro or Premium.'
+          ? 'Calls need the room’s owner to have Pro or Premium. A host can make this a free walkie room in Edit room.'
           : getErrorMessage({ code })
       }
       action={

@@ -8,7 +8,7 @@ function createPages() {
 it("keeps the viewer's own fields when a room-wide update arrives", () => {
   const data = createPages();
 
-  mergeItems(data, [{ id: 'first', upvoteCount: 2 }], [], { upvoted: false });
+  mergeItems(data, [{ id: 'first', upvoteCount: 2 }], [], () => ({ upvoted: false }));
 
   expect(listItems(data)).toEqual([{ id: 'first', upvoteCount: 2, upvoted: true }]);
 });
@@ -16,7 +16,7 @@ it("keeps the viewer's own fields when a room-wide update arrives", () => {
 it('removes a deleted item', () => {
   const data = createPages();
 
-  mergeItems(data, [], ['first'], { upvoted: false });
+  mergeItems(data, [], ['first'], () => ({ upvoted: false }));
 
   expect(listItems(data)).toEqual([]);
 });

@@ -20,17 +20,17 @@ export function updateItem<Item extends Entity>(
 
 /**
  * Mutates `data` to match a room-wide event. Such an event omits the viewer's own fields, so a
- * cached item keeps them and a new one gets `viewerDefaults`.
+ * cached item keeps them and a new one gets them from `getViewerFields`.
  */
 export function mergeItems<Shared extends Entity, ViewerFields>(
   data: Pages<NoInfer<Shared & ViewerFields>>,
   sharedItems: Shared[],
   deletedIds: string[],
-  viewerDefaults: ViewerFields,
+  getViewerFields: (id: string) => ViewerFields,
 ): void {
   for (const item of sharedItems) {
     if (!updateItem<Shared>(data, item.id, item)) {
-      data.pages[0]?.items.push({ ...item, ...viewerDefaults });
+      data.pages[0]?.items.push({ ...item, ...getViewerFields(item.id) });
     }
   }
   for (const page of data.pages) {

@@ -47,3 +47,15 @@ it.each([
 
   expect(await getToastAfterUpdate('Live', cachedPolls, closedQuiz)).toBe(expectedMessage);
 });
+
+it("ignores a poll of an unloaded page, which has the viewer's vote", async () => {
+  const firstPage = { items: [{ ...quiz, createdAt: '2027-01-02T00:00:00Z' }], nextCursor: 'next' };
+  const { store } = await createTestRuntime({}, { [`GET /rooms/${roomId}/polls`]: firstPage });
+  await store.dispatch(api.endpoints.polls.initiate(roomId));
+  const polls = [{ ...quiz, id: 'quiz-0', createdAt: '2027-01-01T00:00:00Z' }];
+
+  FakeWebSocket.getLatest().receive({ type: 'poll.updated', roomId, polls, deletedIds: [] });
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(api.endpoints.polls.select(roomId)(store.getState()).data.pages).toEqual([firstPage]);
+});

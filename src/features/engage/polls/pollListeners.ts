@@ -6,7 +6,7 @@ import { refetchOnEvent } from '../../base/rooms/audiencePacing';
 import { toastShown } from '../../base/toast/toastSlice';
 import { mergeItems } from '../lib/pages';
 import { describeQuizResult } from './lib/pollLabels';
-import { selectCachedPolls, updateCachedPolls } from './pollsApi';
+import { selectCachedPolls, selectIsOnUnloadedPage, updateCachedPolls } from './pollsApi';
 
 const NOT_VOTED: Pick<Poll, 'ownOptionIndex'> = { ownOptionIndex: null };
 const SCREENS_WITH_POLLS = ['Live', 'Engage'];
@@ -33,14 +33,16 @@ export function addPollListeners(startListening: StartListening): void {
   const acceptVersion = trackItemVersions(startListening);
   listenToEvent(startListening, 'poll.updated', (event, { dispatch, getState }) => {
     const { roomId, version } = event;
-    const polls = event.polls.filter(({ id }) => acceptVersion(id, version));
+    const polls = event.polls.filter(
+      poll => acceptVersion(poll.id, version) && !selectIsOnUnloadedPage(getState(), poll),
+    );
     const deletedIds = event.deletedIds.filter(id => acceptVersion(id, version));
     const announcement = polls.map(poll => selectAnnouncement(getState(), poll)).find(Boolean);
     if (announcement) {
       dispatch(toastShown(announcement));
     }
     return dispatch(
-      updateCachedPolls(roomId, data => mergeItems(data, polls, deletedIds, NOT_VOTED)),
+      updateCachedPolls(roomId, data => mergeItems(data, polls, deletedIds, () => NOT_VOTED)),
     );
   });
 

@@ -1,4 +1,4 @@
-import { api, type Poll, type PollPage } from '../../../api/generated';
+import { api, type Poll, type PollPage, type SharedPoll } from '../../../api/generated';
 import { CURSOR_PAGINATION, listItems } from '../../../api/pagination';
 import type { AppThunk, RootState } from '../../../app/redux';
 import { type Pages, updateItem } from '../lib/pages';
@@ -23,6 +23,14 @@ export const { usePollsInfiniteQuery } = pollsApi;
 export function selectCachedPolls(state: RootState, roomId: string): Poll[] | undefined {
   const { data } = pollsApi.endpoints.polls.select(roomId)(state);
   return data && listItems(data);
+}
+
+/** Only that page has the viewer's vote, so an event must not add the poll to the cache. */
+export function selectIsOnUnloadedPage(state: RootState, poll: SharedPoll): boolean {
+  const lastPage = pollsApi.endpoints.polls.select(poll.roomId)(state).data?.pages.at(-1);
+  return lastPage?.nextCursor
+    ? lastPage.items.every(({ createdAt }) => poll.createdAt < createdAt)
+    : false;
 }
 
 /** Waits for a running request first, because its older response would undo `update`. */

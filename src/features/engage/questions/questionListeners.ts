@@ -4,8 +4,6 @@ import { trackItemVersions } from '../../base/connection/itemVersions';
 import { mergeItems } from '../lib/pages';
 import { updateCachedQuestions } from './questionsApi';
 
-const NOT_UPVOTED = { upvoted: false };
-
 export function addQuestionListeners(startListening: StartListening): void {
   const acceptVersion = trackItemVersions(startListening);
   listenToEvent(startListening, 'qa.updated', async (event, { dispatch }) => {
@@ -13,7 +11,11 @@ export function addQuestionListeners(startListening: StartListening): void {
     const questions = event.questions.filter(({ id }) => acceptVersion(id, version));
     const deletedIds = event.deletedIds.filter(id => acceptVersion(id, version));
     await dispatch(
-      updateCachedQuestions(roomId, data => mergeItems(data, questions, deletedIds, NOT_UPVOTED)),
+      updateCachedQuestions(roomId, data =>
+        mergeItems(data, questions, deletedIds, id => ({
+          upvoted: data.pages.some(page => page.upvotedIds.includes(id)),
+        })),
+      ),
     );
   });
 }

@@ -1,7 +1,7 @@
 import { api, type Question, type QuestionPage, type QuestionSort } from '../../../api/generated';
 import { CURSOR_PAGINATION } from '../../../api/pagination';
 import type { AppThunk } from '../../../app/redux';
-import { type Pages, updateItem } from '../lib/pages';
+import { updateItem } from '../lib/pages';
 import { SORT_OPTIONS } from './lib/sortQuestions';
 
 const questionsApi = api.injectEndpoints({
@@ -26,7 +26,7 @@ export const { useQuestionsInfiniteQuery } = questionsApi;
 /** Waits for a running request first, because its older response would undo `update`. */
 export function updateCachedQuestions(
   roomId: string,
-  update: (data: Pages<Question>) => void,
+  update: (data: { pages: QuestionPage[] }) => void,
 ): AppThunk<Promise<unknown>> {
   return dispatch =>
     Promise.all(
@@ -43,6 +43,14 @@ export function updateCachedQuestions(
 export function setUpvote({ id, roomId }: Question, upvoted: boolean): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { realtime }) => {
     await realtime.request({ type: 'qa.upvote', roomId, questionId: id, upvoted });
-    await dispatch(updateCachedQuestions(roomId, data => updateItem(data, id, { upvoted })));
+    await dispatch(
+      updateCachedQuestions(roomId, data => {
+        updateItem(data, id, { upvoted });
+        for (const page of data.pages) {
+          const otherIds = page.upvotedIds.filter(upvotedId => upvotedId !== id);
+          page.upvotedIds = upvoted ? [...otherIds, id] : otherIds;
+        }
+      }),
+    );
   };
 }

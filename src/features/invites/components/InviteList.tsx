@@ -4,6 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 
 import type { Invite, ListedInvite } from '../../../api/generated';
+import { listItems } from '../../../api/pagination';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
@@ -24,6 +25,8 @@ export function InviteList() {
   const nowMs = useServerTime(10_000);
   const [openSheet, setOpenSheet] = useState<'new' | 'manage'>();
   const [selectedInvite, setSelectedInvite] = useState<Invite | ListedInvite>();
+  // The list has the current count of uses, but lacks an invite that was just made or revoked.
+  const listedInvite = listItems(query.currentData).find(({ id }) => id === selectedInvite?.id);
   const closeSheet = () => setOpenSheet(undefined);
 
   function showInvite(invite: Invite | ListedInvite) {
@@ -67,7 +70,7 @@ export function InviteList() {
       <NewInviteSheet isOpen={openSheet === 'new'} onClose={closeSheet} onCreated={showInvite} />
       {selectedInvite && (
         <ManageInviteSheet
-          invite={selectedInvite}
+          invite={listedInvite ?? selectedInvite}
           nowMs={nowMs}
           isOpen={openSheet === 'manage'}
           onClose={closeSheet}

@@ -76,7 +76,7 @@ export function JoinForm({ target, onJoined }: Props) {
     if (!denial) {
       return <ErrorState error={preview.error} onRetry={reloadPreview} />;
     }
-    const isTemporary = denial === 'full' || denial === 'locked';
+    const isTemporary = ['full', 'lapsed', 'locked'].includes(denial);
     return <AccessNotice reason={denial} onRetry={isTemporary ? reloadPreview : undefined} />;
   }
 

@@ -3,9 +3,11 @@ import type { AccessReason } from '../../rooms/components/AccessNotice';
 
 const DENIAL_REASONS: Partial<Record<RequestErrorCode, AccessReason>> = {
   banned: 'banned',
+  broadcast_lapsed: 'lapsed',
   invite_expired: 'inviteExpired',
   invite_not_found: 'inviteNotFound',
   locked: 'locked',
+  recently_denied: 'denied',
   room_full: 'full',
   room_not_found: 'notPublic',
 };

@@ -8,7 +8,7 @@ import UserCog from 'lucide-react-native/icons/user-cog';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 
-import type { Member } from '../../../api/generated';
+import type { Member, Profile } from '../../../api/generated';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { MenuSheet } from '../../../components/MenuSheet';
@@ -19,27 +19,35 @@ import { unblockUser } from '../../base/blocks/blockThunks';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { ROLE_LABELS } from '../../base/rooms/roomLabels';
 import { PersonActions } from '../../direct/components/PersonActions';
+import { canBanUser } from '../lib/canBanUser';
 import { useModeration } from '../useModeration';
+import { BanSheet } from './BanSheet';
 import { BlockSheet } from './BlockSheet';
 import { ReportSheet } from './ReportSheet';
 import { RoleSheet } from './RoleSheet';
 
 type SheetName = 'role' | 'remove' | 'ban' | 'report' | 'block';
 
+interface Props extends SheetProps {
+  user: Profile;
+  /** Unknown for someone who has left, and for most listeners of a large broadcast. */
+  member: Member | undefined;
+}
+
 /** What the user can do about another person in the room. */
-export function MemberMenu({ member, ...props }: SheetProps & { member: Member }) {
+export function MemberMenu({ user, member, ...props }: Props) {
   const dispatch = useAppDispatch();
   const navigation = useMainNavigation();
   const room = useRoom();
   const { moderateMember } = useModeration();
-  const { user, status, mutedByHost } = member;
+  const { status, mutedByHost } = member ?? {};
   const isBlocked = useAppSelector(state => selectIsBlocked(state, user.id));
   const [openSheet, setOpenSheet] = useState<SheetName>();
 
-  const canBan =
-    room.permissions.includes('moderate') && user.id !== room.ownerId && status !== 'banned';
+  const canBan = canBanUser(room, user.id) && status !== 'banned';
   const canModerate = canBan && status === 'active';
-  const roleLabel = room.peer ? undefined : ROLE_LABELS[member.role];
+  const isAbsent = member !== undefined && status !== 'active';
+  const roleLabel = member && !room.peer ? ROLE_LABELS[member.role] : undefined;
   const getSheetProps = (name: SheetName) => ({
     isOpen: openSheet === name,
     onClose: () => setOpenSheet(undefined),
@@ -50,9 +58,9 @@ export function MemberMenu({ member, ...props }: SheetProps & { member: Member }
       <MenuSheet
         {...props}
         title={user.displayName}
-        message={status === 'active' ? roleLabel : 'Not in this room'}
+        message={isAbsent ? 'Not in this room' : roleLabel}
         renderHeader={selectAction =>
-          status === 'active' && <PersonActions user={user} selectAction={selectAction} />
+          !isAbsent && <PersonActions user={user} selectAction={selectAction} />
         }
         items={[
           canModerate && {
@@ -89,7 +97,7 @@ export function MemberMenu({ member, ...props }: SheetProps & { member: Member }
           },
         ]}
       />
-      <RoleSheet {...getSheetProps('role')} member={member} />
+      {member && <RoleSheet {...getSheetProps('role')} member={member} />}
       <ReportSheet {...getSheetProps('report')} subject={{ user }} />
       <BlockSheet {...getSheetProps('block')} user={user} />
       <ConfirmSheet
@@ -99,13 +107,7 @@ export function MemberMenu({ member, ...props }: SheetProps & { member: Member }
         confirmLabel="Remove"
         onConfirm={() => moderateMember('remove', user)}
       />
-      <ConfirmSheet
-        {...getSheetProps('ban')}
-        title={`Ban ${user.displayName}?`}
-        message="They can’t come back until a host unbans them. Invites they made stop working."
-        confirmLabel="Ban"
-        onConfirm={() => moderateMember('ban', user)}
-      />
+      <BanSheet {...getSheetProps('ban')} user={user} />
     </>
   );
 }

@@ -1,4 +1,7 @@
+import Ban from 'lucide-react-native/icons/ban';
+import DoorClosed from 'lucide-react-native/icons/door-closed';
 import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Member } from '../../../api/generated';
@@ -7,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { ListCard } from '../../../components/ListCard';
 import { ListRow } from '../../../components/ListRow';
+import { MenuSheet } from '../../../components/MenuSheet';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { makeStyles } from '../../../theme/theme';
 import { formatAge } from '../../../utils/format';
@@ -21,30 +25,53 @@ function WaitingRow({ member: { user, joinedAt }, nowMs }: { member: Member; now
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const { moderateMember, isLoading } = useModeration();
+  const [isDenying, setIsDenying] = useState(false);
 
   return (
-    <ListRow
-      leading={width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar profile={user} />}
-      title={user.displayName}
-      subtitle={formatAge(nowMs - Date.parse(joinedAt))}
-      trailing={
-        <View style={styles.actions}>
-          <IconButton
-            icon={X}
-            label={`Deny ${user.displayName}`}
-            disabled={isLoading}
-            onPress={() => moderateMember('deny', user)}
-          />
-          <Button
-            label="Admit"
-            aria-label={`Admit ${user.displayName}`}
-            size="compact"
-            disabled={isLoading}
-            onPress={() => moderateMember('admit', user)}
-          />
-        </View>
-      }
-    />
+    <>
+      <ListRow
+        leading={width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar profile={user} />}
+        title={user.displayName}
+        subtitle={formatAge(nowMs - Date.parse(joinedAt))}
+        trailing={
+          <View style={styles.actions}>
+            <IconButton
+              icon={X}
+              label={`Deny ${user.displayName}`}
+              disabled={isLoading}
+              onPress={() => setIsDenying(true)}
+            />
+            <Button
+              label="Admit"
+              aria-label={`Admit ${user.displayName}`}
+              size="compact"
+              disabled={isLoading}
+              onPress={() => moderateMember('admit', user)}
+            />
+          </View>
+        }
+      />
+      <MenuSheet
+        isOpen={isDenying}
+        onClose={() => setIsDenying(false)}
+        title={`Keep ${user.displayName} out?`}
+        items={[
+          {
+            title: 'Deny this request',
+            subtitle: 'They can ask again in 24 hours',
+            icon: DoorClosed,
+            onPress: () => moderateMember('deny', user),
+          },
+          {
+            title: 'Ban from room',
+            subtitle: 'They can’t ask until a host unbans them',
+            icon: Ban,
+            isDestructive: true,
+            onPress: () => moderateMember('ban', user),
+          },
+        ]}
+      />
+    </>
   );
 }
 

@@ -19,6 +19,7 @@ export function getNotificationRoute({ kind, roomId, subjectId }: RoomNotificati
     case 'alert':
     case 'emergency':
     case 'broadcast_live':
+    case 'call_started':
       return { name: 'Room', params: { roomId, screen: 'Live' } };
     case 'member_waiting':
       return { name: 'HostTools', params: { roomId, tab: 'people' } };

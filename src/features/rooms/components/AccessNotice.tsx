@@ -1,4 +1,5 @@
 import Ban from 'lucide-react-native/icons/ban';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
@@ -29,7 +30,8 @@ const NOTICES = {
     icon: DoorClosed,
     tone: 'neutral',
     title: 'You weren’t let in',
-    message: 'A host declined your request. Check with them before you ask again.',
+    message:
+      'A host declined your request. You can ask again after 24 hours, or with a new invite.',
   },
   left: {
     icon: DoorClosed,
@@ -66,6 +68,12 @@ const NOTICES = {
     tone: 'warning',
     title: 'This room is full',
     message: 'Ask the host to make space, then try again.',
+  },
+  lapsed: {
+    icon: CirclePause,
+    tone: 'warning',
+    title: 'This broadcast is paused',
+    message: 'Its owner’s plan doesn’t include broadcasts. You can join once they upgrade.',
   },
   locked: {
     icon: LockKeyhole,

@@ -3,12 +3,14 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Lock from 'lucide-react-native/icons/lock';
 import Siren from 'lucide-react-native/icons/siren';
 import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState } from 'react';
 import { type Control, Controller, useController, useForm, useWatch } from 'react-hook-form';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import { getErrorCode } from '../../../api/errors';
-import type { NewRoom, Room } from '../../../api/generated';
+import type { NewRoom, Room, RoomUpdate } from '../../../api/generated';
 import { Button } from '../../../components/Button';
+import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { FormTextField } from '../../../components/FormTextField';
 import { InlineError } from '../../../components/InlineError';
@@ -46,16 +48,18 @@ function SettingSwitch({ control, name, ...props }: SettingSwitchProps) {
 
 function describeSaveError(error: unknown): string {
   return getErrorCode(error) === 'room_full'
-    ? 'This room has too many people for that mode.'
+    ? 'This room has too many people for that mode. Remove some in Host tools first.'
     : getErrorMessage(error);
 }
+
+export type RoomSubmission = NewRoom & Pick<RoomUpdate, 'disconnectListeners'>;
 
 interface Props {
   /** The room to edit. Absent for a new room. */
   room?: Room;
   submitLabel: string;
   /** A rejection is shown in the form, with the values kept. */
-  onSubmit: (settings: NewRoom) => Promise<void>;
+  onSubmit: (submission: RoomSubmission) => Promise<void>;
 }
 
 export function RoomForm({ room, submitLabel, onSubmit }: Props) {
@@ -79,15 +83,23 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
     },
   });
   const { errors, isDirty, isSubmitting } = formState;
-  const [mode, isEncrypted, isHidden] = useWatch({
+  const [mode, isEncrypted, isHidden, hasWaitingRoom] = useWatch({
     control,
-    name: ['mode', 'encrypted', 'hidden'],
+    name: ['mode', 'encrypted', 'hidden', 'waitingRoom'],
   });
+  const [isConfirmingDisconnection, setIsConfirmingDisconnection] = useState(false);
 
-  const submitForm = handleSubmit(settings =>
-    onSubmit(settings).catch((error: unknown) =>
-      setError('root', { message: describeSaveError(error) }),
-    ),
+  function handleSaveError(error: unknown) {
+    if (getErrorCode(error) === 'room_in_use') {
+      setIsConfirmingDisconnection(true);
+    } else {
+      setError('root', { message: describeSaveError(error) });
+    }
+  }
+
+  const submitForm = handleSubmit(settings => onSubmit(settings).catch(handleSaveError));
+  const submitAndDisconnect = handleSubmit(settings =>
+    onSubmit({ ...settings, disconnectListeners: true }).catch(handleSaveError),
   );
 
   return (
@@ -152,7 +164,11 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
           name="waitingRoom"
           icon={DoorOpen}
           title="Waiting room"
-          subtitle="A host admits each person"
+          subtitle={
+            room?.waitingRoom && !hasWaitingRoom
+              ? 'Saving lets in anyone who is waiting'
+              : 'A host admits each person'
+          }
         />
         <PasswordRow control={control} hasSavedPassword={room?.hasPassword ?? false} />
         <MessageExpiryRow control={control} />
@@ -176,6 +192,14 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
           />
         )}
       </ListCard>
+      <ConfirmSheet
+        isOpen={isConfirmingDisconnection}
+        onClose={() => setIsConfirmingDisconnection(false)}
+        title="Disconnect listeners?"
+        message="Others still have this room’s audio on, maybe on a locked phone. Changing the mode turns it off. They stay members."
+        confirmLabel="Disconnect and save"
+        onConfirm={submitAndDisconnect}
+      />
       <DiscardGuard hasChanges={isDirty && !isSubmitting} />
     </ScrollBody>
   );

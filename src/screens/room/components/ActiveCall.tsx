@@ -55,7 +55,7 @@ function HiddenScreenBanner() {
         message={
           isOwn ? 'You’re sharing your screen.' : `${sharer.displayName} is sharing a screen.`
         }
-        action={{ label: 'View', onPress: () => dispatch(sharedScreenOpened()) }}
+        action={{ label: 'View', onPress: () => dispatch(sharedScreenOpened(sharer.id)) }}
         style={styles.notice}
       />
     )

@@ -107,6 +107,8 @@ export interface LiveConference extends BaseLiveCall {
    * lapsed plan evicts nobody.
    */
   admissionLimits: Map<string, number>;
+  /** Who started the call, until the room has been notified of it. */
+  callerId?: string;
 }
 
 export interface LivePodium extends BaseLiveCall {

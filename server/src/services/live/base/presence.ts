@@ -6,6 +6,7 @@ import {
 import { updateListenerCount } from '../../../repositories/presence.js';
 import type { ServerEventOf } from '../../../schemas/events.js';
 import type { OpenTurn } from '../../../schemas/turns.js';
+import { announceCall } from './announceCall.js';
 import type { Floor, LiveRoom } from './LiveRooms.js';
 
 const STATE_EVENT_INTERVAL_MS = 200;
@@ -95,6 +96,9 @@ async function sendRoomState(context: LiveContext, roomId: string): Promise<void
     setPublishedListeners(context, roomId, listenerIds);
     // Created after the last await, so that it never contradicts an earlier turn event.
     context.hub.sendToRoom(roomId, createStateEvent(context, roomId, state, listenerIds));
+  }
+  if (state === 'live') {
+    await announceCall(context, roomId);
   }
 }
 

@@ -9,6 +9,7 @@ import {
 } from '../../../../test/callActions.js';
 import { startTestServer } from '../../../../test/startTestServer.js';
 import { readSyntheticFrames, SyntheticCamera } from '../../../../test/SyntheticCamera.js';
+import { insertBlock } from '../../../repositories/blocks.js';
 import { updateUser } from '../../../repositories/users.js';
 
 let server;
@@ -27,7 +28,7 @@ async function joinCallWithCleanup(user, roomId) {
 
 /** Returns `participantCount` people in a call, its host first, and a member who is not in it. */
 async function createCall({ tier = 'pro', participantCount = 2 } = {}) {
-  const owner = await server.createUser({ tier });
+  const owner = await server.createUser({ displayName: 'Maya', tier });
   const [absentMember, ...members] = await Promise.all(
     Array.from({ length: participantCount }, () => server.createUser()),
   );
@@ -52,10 +53,16 @@ function pollParticipant(observer, subject) {
 }
 
 /** The server checks the limits before it reads the offer. */
-async function getDenialCode(user, roomId) {
+async function getDenialCode(user, roomId, fields = {}) {
   const socket = await user.connect();
   onTestFinished(() => socket.close());
-  const reply = await socket.request({ type: 'media.join', roomId, offerId: '1', offerSdp: '' });
+  const reply = await socket.request({
+    type: 'media.join',
+    roomId,
+    offerId: '1',
+    offerSdp: '',
+    ...fields,
+  });
   return reply.error.code;
 }
 
@@ -193,7 +200,91 @@ describe('moderation', () => {
   });
 });
 
+describe('the notification of a call', () => {
+  const listNotifications = async user => (await user.get('/notifications')).body.items;
+
+  async function createAnnouncedCall() {
+    const call = await createCall({ participantCount: 1 });
+    await expect.poll(() => listNotifications(call.absentMember)).toHaveLength(1);
+    const [notification] = await listNotifications(call.absentMember);
+    return { ...call, notification };
+  }
+
+  async function restartCall({ roomId, host, absentMember }, pauseMs) {
+    await host.socket.request({ type: 'media.leave', roomId });
+    await expect.poll(() => listNotifications(absentMember)).toEqual([]);
+    server.clock.advance(pauseMs);
+    await joinCallWithCleanup(host.user, roomId);
+    await expect.poll(() => server.context.liveRooms.findCall(roomId).callerId).toBeUndefined();
+  }
+
+  it('names the caller to the other members', async () => {
+    const { notification } = await createAnnouncedCall();
+
+    expect(notification).toMatchObject({
+      kind: 'call_started',
+      body: 'Maya started a call',
+    });
+  });
+
+  it('is not repeated for a restart within minutes', async () => {
+    const call = await createAnnouncedCall();
+
+    await restartCall(call, 60_000);
+
+    expect(await listNotifications(call.absentMember)).toMatchObject([
+      { id: call.notification.id },
+    ]);
+  });
+
+  it('is repeated for a later call', async () => {
+    const call = await createAnnouncedCall();
+
+    await restartCall(call, 6 * 60_000);
+
+    expect((await listNotifications(call.absentMember))[0].id).not.toBe(call.notification.id);
+  });
+
+  it('does not reach a member who muted the room', async () => {
+    const { roomId, absentMember } = await createAnnouncedCall();
+
+    await absentMember.put(`/rooms/${roomId}/notification-level`, { level: 'off' });
+
+    expect(await listNotifications(absentMember)).toEqual([]);
+  });
+
+  it('does not reach a member who blocked the caller', async () => {
+    const { host, absentMember } = await createAnnouncedCall();
+
+    await insertBlock(server.db, absentMember.id, host.user.id);
+
+    expect(await listNotifications(absentMember)).toEqual([]);
+  });
+
+  it('cannot be answered once the call has ended', async () => {
+    const { roomId, host, absentMember } = await createCall({ participantCount: 1 });
+
+    await host.socket.request({ type: 'media.leave', roomId });
+
+    expect(await getDenialCode(absentMember, roomId, { requiresActiveCall: true })).toBe(
+      'call_ended',
+    );
+  });
+});
+
 describe('limits', () => {
+  it('counts a disconnected participant of a full call for 30 s', async () => {
+    const { roomId, host, member, absentMember } = await createCall({ participantCount: 25 });
+    await pollParticipant(host, member).toBeDefined();
+    member.close();
+    await pollParticipant(host, member).toBeUndefined();
+    expect(await getDenialCode(absentMember, roomId)).toBe('call_full');
+
+    server.clock.advance(30_000);
+
+    expect((await joinCallWithCleanup(absentMember, roomId)).media.isConnected).toBe(true);
+  });
+
   it.each([
     ['pro', 25],
     ['premium', 50],

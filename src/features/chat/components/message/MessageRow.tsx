@@ -25,7 +25,7 @@ import { SwipeToReply } from './SwipeToReply';
 const AVATAR_SIZE = 30;
 
 function AuthorAvatar({ message }: { message: Message }) {
-  const { openAuthor } = useMessageCommands();
+  const { openPerson } = useMessageCommands();
   const author = getAuthor(message);
   return message.authorId === ASSISTANT_AUTHOR_ID ? (
     <IconTile icon={Sparkles} size={AVATAR_SIZE} shape="circle" />
@@ -34,7 +34,7 @@ function AuthorAvatar({ message }: { message: Message }) {
       aria-label={`Contact ${author.displayName}`}
       hitSlop={(MIN_TOUCH_SIZE - AVATAR_SIZE) / 2}
       isReadOnly={!message.author}
-      onPress={() => openAuthor(message)}
+      onPress={() => openPerson(author)}
     >
       <Avatar profile={author} size={AVATAR_SIZE} />
     </Touchable>

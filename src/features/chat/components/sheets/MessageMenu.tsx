@@ -1,3 +1,4 @@
+import Ban from 'lucide-react-native/icons/ban';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Flag from 'lucide-react-native/icons/flag';
 import Heart from 'lucide-react-native/icons/heart';
@@ -14,6 +15,7 @@ import type { SheetProps } from '../../../../components/Sheet';
 import { useRoom } from '../../../base/rooms/RoomContext';
 import { useCurrentUser } from '../../../base/session/useCurrentUser';
 import { useToast } from '../../../base/toast/useToast';
+import { canBanUser } from '../../../members/lib/canBanUser';
 import type { DecryptedMessage } from '../../lib/encryptedMessages';
 import { useMessageCommands } from '../../MessageCommandsContext';
 import { toggleMessagePin, toggleReaction } from '../../messageThunks';
@@ -21,7 +23,7 @@ import { EmojiPicker } from './EmojiPicker';
 import { MessageSummary } from './MessageSummary';
 import { useCopyMenuItem } from './useCopyMenuItem';
 
-export type MessageSheetType = 'reactions' | 'readers' | 'report' | 'delete';
+export type MessageSheetType = 'reactions' | 'readers' | 'report' | 'delete' | 'ban';
 
 interface Props extends Omit<SheetProps, 'message'> {
   message: DecryptedMessage;
@@ -33,7 +35,8 @@ export function MessageMenu({ message, isOpen, onClose, onEdit, onOpenSheet }: P
   const dispatch = useAppDispatch();
   const { showError } = useToast();
   const { startReply } = useMessageCommands();
-  const { permissions } = useRoom();
+  const room = useRoom();
+  const { permissions } = room;
   const isOwn = useCurrentUser().id === message.authorId;
   const copyItem = useCopyMenuItem(message);
   const [hasReacted, setHasReacted] = useState(false);
@@ -71,6 +74,13 @@ export function MessageMenu({ message, isOpen, onClose, onEdit, onOpenSheet }: P
           isDestructive: true,
           onPress: () => onOpenSheet('delete'),
         },
+        message.author !== null &&
+          canBanUser(room, message.author.id) && {
+            title: `Ban ${message.author.displayName}`,
+            icon: Ban,
+            isDestructive: true,
+            onPress: () => onOpenSheet('ban'),
+          },
       ]}
     >
       <MessageSummary entry={message} />

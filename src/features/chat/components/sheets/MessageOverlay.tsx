@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../../app/redux';
 import { ConfirmSheet } from '../../../../components/ConfirmSheet';
 import { useToast } from '../../../base/toast/useToast';
+import { BanSheet } from '../../../members/components/BanSheet';
 import { ReportSheet } from '../../../members/components/ReportSheet';
 import { selectMessage } from '../../chatSelectors';
 import { type ChatEntry, isSent } from '../../lib/messageContent';
@@ -71,6 +72,8 @@ export function MessageOverlay({ overlay, onChange, onEdit }: Props) {
       return <ReadersSheet {...sheetProps} message={entry} />;
     case 'report':
       return <ReportSheet {...sheetProps} subject={{ messageId: entry.id }} />;
+    case 'ban':
+      return entry.author && <BanSheet {...sheetProps} user={entry.author} />;
     case 'delete':
       return (
         <ConfirmSheet

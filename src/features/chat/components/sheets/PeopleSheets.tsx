@@ -14,9 +14,12 @@ import { ListRow } from '../../../../components/ListRow';
 import { Sheet, type SheetProps } from '../../../../components/Sheet';
 import { ListSkeleton } from '../../../../components/Skeleton';
 import { Text } from '../../../../components/Text';
+import { useSheetSelection } from '../../../../components/useSheetSelection';
 import { selectRoomKeys } from '../../../base/encryption/encryptionSlice';
+import { useCurrentUser } from '../../../base/session/useCurrentUser';
 import type { DecryptedMessage } from '../../lib/encryptedMessages';
 import { couldOpenMessage } from '../../lib/readers';
+import { useMessageCommands } from '../../MessageCommandsContext';
 import { MessageSummary } from './MessageSummary';
 
 const MAX_ROW_COUNT = 100;
@@ -36,6 +39,10 @@ function getQueryArguments({ roomId, id }: Message) {
 }
 
 function PeopleSheet({ entry, rows, emptyText, query, ...props }: PeopleSheetProps) {
+  const viewerId = useCurrentUser().id;
+  const { openPerson } = useMessageCommands();
+  const { selectAction, sheetProps } = useSheetSelection(props);
+
   function renderRows(): ReactNode {
     if (!rows) {
       return query.error ? (
@@ -50,12 +57,13 @@ function PeopleSheet({ entry, rows, emptyText, query, ...props }: PeopleSheetPro
         title={user.displayName}
         leading={<Avatar profile={user} size={36} />}
         trailing={emoji && <Text variant="title">{emoji}</Text>}
+        onPress={user.id === viewerId ? undefined : () => selectAction(() => openPerson(user))}
       />
     ));
   }
 
   return (
-    <Sheet {...props} message={rows?.length === 0 ? emptyText : undefined}>
+    <Sheet {...props} {...sheetProps} message={rows?.length === 0 ? emptyText : undefined}>
       <MessageSummary entry={entry} />
       <View>{renderRows()}</View>
       {query.data?.nextCursor && (

@@ -1,12 +1,15 @@
 import { addHours } from 'date-fns/addHours';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { differenceInMilliseconds } from 'date-fns/differenceInMilliseconds';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { startOfHour } from 'date-fns/startOfHour';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
 import { getErrorMessage } from '../../../../api/errorMessages';
 import type { ScheduledEvent, ScheduledEventInput } from '../../../../api/generated';
+import { Banner } from '../../../../components/Banner';
 import { Button } from '../../../../components/Button';
 import { DiscardGuard } from '../../../../components/DiscardGuard';
 import { FormTextField } from '../../../../components/FormTextField';
@@ -49,7 +52,7 @@ export function EventForm({ event, onSubmit }: Props) {
     defaultValues,
     mode: 'onChange',
   });
-  const { errors, isDirty, isSubmitting } = formState;
+  const { dirtyFields, errors, isDirty, isSubmitting } = formState;
   const { field: startField } = useController({ control, name: 'startsAt' });
   const { field: endField } = useController({
     control,
@@ -62,6 +65,9 @@ export function EventForm({ event, onSubmit }: Props) {
       },
     },
   });
+
+  // An event that is under way needs no warning about its unchanged start.
+  const hasPastStart = startField.value.getTime() < nowMs && (!event || dirtyFields.startsAt);
 
   function moveEvent(startsAt: Date) {
     const durationMs = differenceInMilliseconds(endField.value, startField.value);
@@ -102,6 +108,13 @@ export function EventForm({ event, onSubmit }: Props) {
         <DateTimeRow label="End" value={endField.value} onChange={endField.onChange} />
       </ListCard>
       <InlineError message={errors.endsAt?.message} />
+      {hasPastStart && !errors.endsAt && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          message={`That start was ${formatDistanceStrict(startField.value, nowMs)} ago. Check the date and time.`}
+        />
+      )}
       <Text variant="caption" color="onSurfaceVariant" style={styles.note}>
         Everyone sees the time in their own time zone. People who answer Going or Maybe get a
         reminder, and are told if the start changes.

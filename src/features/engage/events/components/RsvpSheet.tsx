@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { ScheduledEvent } from '../../../../api/generated';
+import type { Profile, ScheduledEvent } from '../../../../api/generated';
 import { Avatar } from '../../../../components/Avatar';
 import { Button } from '../../../../components/Button';
 import { ErrorState } from '../../../../components/ErrorState';
@@ -8,11 +8,18 @@ import { ListRow } from '../../../../components/ListRow';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { Sheet, type SheetProps } from '../../../../components/Sheet';
 import { ListSkeleton } from '../../../../components/Skeleton';
+import { useSheetSelection } from '../../../../components/useSheetSelection';
 import { useCurrentUser } from '../../../base/session/useCurrentUser';
+import { usePersonMenu } from '../../../members/usePersonMenu';
 import { useRsvpsInfiniteQuery } from '../eventsApi';
 import { RSVP_OPTIONS } from '../lib/eventLabels';
 
-function RsvpList({ event }: { event: ScheduledEvent }) {
+interface RsvpListProps {
+  event: ScheduledEvent;
+  onSelect: (user: Profile) => void;
+}
+
+function RsvpList({ event, onSelect }: RsvpListProps) {
   const viewerId = useCurrentUser().id;
   const query = useRsvpsInfiniteQuery({ roomId: event.roomId, eventId: event.id });
   const rsvps = query.currentData?.pages.flatMap(page => page.items);
@@ -42,6 +49,7 @@ function RsvpList({ event }: { event: ScheduledEvent }) {
               key={user.id}
               title={user.id === viewerId ? 'You' : user.displayName}
               leading={<Avatar profile={user} size={36} />}
+              onPress={user.id === viewerId ? undefined : () => onSelect(user)}
             />
           ))}
         </View>
@@ -59,9 +67,14 @@ function RsvpList({ event }: { event: ScheduledEvent }) {
 }
 
 export function RsvpSheet({ event, ...props }: SheetProps & { event: ScheduledEvent }) {
+  const { selectAction, sheetProps } = useSheetSelection(props);
+  const { openPersonMenu, personMenu } = usePersonMenu();
   return (
-    <Sheet title={event.title} {...props}>
-      <RsvpList event={event} />
-    </Sheet>
+    <>
+      <Sheet title={event.title} {...sheetProps}>
+        <RsvpList event={event} onSelect={user => selectAction(() => openPersonMenu(user))} />
+      </Sheet>
+      {personMenu}
+    </>
   );
 }

@@ -15,23 +15,32 @@ import { Icon } from '../../../../components/Icon';
 import { ListCard } from '../../../../components/ListCard';
 import { SectionHeader } from '../../../../components/SectionHeader';
 import { Text } from '../../../../components/Text';
+import { Touchable } from '../../../../components/Touchable';
 import { makeStyles } from '../../../../theme/theme';
 import { useRoom } from '../../../base/rooms/RoomContext';
 import { useCurrentUser } from '../../../base/session/useCurrentUser';
 import { useToast } from '../../../base/toast/useToast';
+import { usePersonMenu } from '../../../members/usePersonMenu';
 import { formatAnswerTime } from '../lib/pollLabels';
 
-function LeaderboardRow({ entry, quizCount }: { entry: LeaderboardEntry; quizCount: number }) {
+interface RowProps {
+  entry: LeaderboardEntry;
+  quizCount: number;
+  onPress: () => void;
+}
+
+function LeaderboardRow({ entry, quizCount, onPress }: RowProps) {
   const styles = useStyles();
-  const name = entry.user.id === useCurrentUser().id ? 'You' : entry.user.displayName;
+  const isOwnEntry = entry.user.id === useCurrentUser().id;
+  const name = isOwnEntry ? 'You' : entry.user.displayName;
   const score = `${entry.score} of ${quizCount}`;
   const answerTime = formatAnswerTime(entry.totalAnsweredMs);
 
   return (
-    <View
-      accessible
-      role="listitem"
+    <Touchable
       aria-label={`Rank ${entry.rank}, ${name}, ${score} correct, ${answerTime}`}
+      isReadOnly={isOwnEntry}
+      onPress={onPress}
       style={styles.row}
     >
       <View style={styles.rank}>
@@ -51,7 +60,7 @@ function LeaderboardRow({ entry, quizCount }: { entry: LeaderboardEntry; quizCou
         {answerTime}
       </Text>
       <Badge label={score} />
-    </View>
+    </Touchable>
   );
 }
 
@@ -62,6 +71,7 @@ export function Leaderboard() {
   const { currentData: leaderboard, error, refetch } = useGetLeaderboardQuery({ roomId });
   const [resetLeaderboard] = useResetLeaderboardMutation();
   const [isConfirming, setIsConfirming] = useState(false);
+  const { openPersonMenu, personMenu } = usePersonMenu();
   const resetAction = { label: 'Reset', onPress: () => setIsConfirming(true) };
 
   if (!leaderboard && error) {
@@ -85,9 +95,15 @@ export function Leaderboard() {
       />
       <ListCard>
         {leaderboard.entries.map(entry => (
-          <LeaderboardRow key={entry.user.id} entry={entry} quizCount={leaderboard.quizCount} />
+          <LeaderboardRow
+            key={entry.user.id}
+            entry={entry}
+            quizCount={leaderboard.quizCount}
+            onPress={() => openPersonMenu(entry.user)}
+          />
         ))}
       </ListCard>
+      {personMenu}
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}

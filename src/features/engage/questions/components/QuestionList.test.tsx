@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 
 import { createTestRuntime } from '../../../../../test/createTestRuntime';
+import { FakeWebSocket } from '../../../../../test/FakeWebSocket';
 import { testRoom } from '../../../../../test/fixtures';
 import { AppProviders } from '../../../../app/AppProviders';
 import { userBlocked } from '../../../base/blocks/blocksSlice';
@@ -23,10 +24,12 @@ const question = {
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
-it('hides the question of a blocked person', async () => {
+async function renderQuestions(upvotedIds = []) {
   const runtime = await createTestRuntime(
     {},
-    { [`GET /rooms/${testRoom.id}/questions`]: { items: [question], nextCursor: null } },
+    {
+      [`GET /rooms/${testRoom.id}/questions`]: { items: [question], nextCursor: null, upvotedIds },
+    },
   );
   render(
     <AppProviders {...runtime}>
@@ -36,6 +39,27 @@ it('hides the question of a blocked person', async () => {
     </AppProviders>,
   );
   await screen.findByText(question.text);
+  return runtime;
+}
+
+it("shows the viewer's upvote on a question that an event brings from another page", async () => {
+  await renderQuestions(['other-question']);
+  const questions = [{ ...question, id: 'other-question', text: 'Parking?', upvoted: undefined }];
+
+  await act(async () =>
+    FakeWebSocket.getLatest().receive({
+      type: 'qa.updated',
+      roomId: testRoom.id,
+      questions,
+      deletedIds: [],
+    }),
+  );
+
+  expect(await screen.findByLabelText(/^Upvote Parking/)).toBeChecked();
+});
+
+it('hides the question of a blocked person', async () => {
+  const runtime = await renderQuestions();
 
   act(() => void runtime.store.dispatch(userBlocked(author)));
 
