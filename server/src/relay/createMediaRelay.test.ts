@@ -8,7 +8,6 @@ import { afterAll, expect, it } from 'vitest';
 
 import { createNumberedFrames } from '../../dev/opusFrames.js';
 import { RelayClient } from '../../dev/RelayClient.js';
-import { connectWeriftClient } from '../../test/connectWeriftClient.js';
 import { createTestRelay, TestRelayRoom } from '../../test/TestRelayRoom.js';
 import { EXTENSION_URIS } from './transport/extensionUris.js';
 import { applyPublicAddress } from './transport/sdp.js';
@@ -83,16 +82,15 @@ it('ignores malformed RTP and RTCP', async () => {
 it('reports a disconnection only when the client closed the connection', async () => {
   const room = new TestRelayRoom(relay);
   const disconnections = room.collectEvents('peerDisconnected');
-  const a = await connectWeriftClient(['audio'], offerSdp =>
-    relay.connectPeer({ roomId: room.roomId, userId: 'a', offerSdp }),
-  );
+  const a = await room.connect('a', { hasDataChannel: true });
+  await expect.poll(() => a.dataChannel.isOpen()).toBe(true);
   await room.connect('b');
   await expect.poll(() => relay.getStats()).toMatchObject([{ peerCount: 2 }]);
 
   await room.connect('b');
   relay.disconnectPeer({ roomId: room.roomId, userId: 'b' });
   await relay.getStats();
-  await a.close();
+  a.close();
 
   await expect.poll(() => disconnections).toEqual([{ roomId: room.roomId, userId: 'a' }]);
 });
