@@ -62,6 +62,8 @@ export function createUnstartedRuntime(
       }
       return key in responses ? Promise.resolve(responses[key]) : new Promise(() => {});
     });
+  // Sends every synchronization to the route above.
+  jest.spyOn(runtime.dependencies.realtime, 'requestChanges').mockResolvedValue(null);
   return runtime;
 }
 

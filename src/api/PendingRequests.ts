@@ -1,12 +1,13 @@
 import { RequestError } from './errors';
+import type { ServerEvent } from './generated';
 
 const REPLY_TIMEOUT_MS = 12_000;
 
-/** The events that wait for the server's `ack` or `error`. */
+/** The events that wait for the server's reply or `error`. */
 export class PendingRequests {
-  private readonly callbacks = new Map<string, (error?: RequestError) => void>();
+  private readonly callbacks = new Map<string, (result: ServerEvent | RequestError) => void>();
 
-  waitForReply(requestId: string): Promise<void> {
+  waitForReply(requestId: string): Promise<ServerEvent> {
     return new Promise((resolve, reject) => {
       const timer = setTimeout(
         () =>
@@ -16,19 +17,19 @@ export class PendingRequests {
           ),
         REPLY_TIMEOUT_MS,
       );
-      this.callbacks.set(requestId, error => {
+      this.callbacks.set(requestId, result => {
         clearTimeout(timer);
-        if (error) {
-          reject(error);
+        if (result instanceof RequestError) {
+          reject(result);
         } else {
-          resolve();
+          resolve(result);
         }
       });
     });
   }
 
-  settle(requestId: string, error?: RequestError): void {
-    this.callbacks.get(requestId)?.(error);
+  settle(requestId: string, result: ServerEvent | RequestError): void {
+    this.callbacks.get(requestId)?.(result);
     this.callbacks.delete(requestId);
   }
 

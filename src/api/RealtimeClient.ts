@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import { addJitter, getBackoffDelayMs, getOverloadDelayMs } from '../utils/backoff';
 import { RequestError } from './errors';
-import type { ClientEvent, ServerEvent } from './generated';
+import type { ClientEvent, ServerEvent, SyncChanges, SyncCursors } from './generated';
 import { PendingRequests } from './PendingRequests';
 
 const CONNECT_TIMEOUT_MS = 8000;
@@ -101,7 +101,20 @@ export class RealtimeClient {
   }
 
   /** Resolves when the server has handled `event`. Rejects with a `RequestError`. */
-  request(event: ClientEvent): Promise<void> {
+  async request(event: ClientEvent): Promise<void> {
+    await this.sendRequest(event);
+  }
+
+  /** Resolves with `null` if the socket is not ready, or the changes are too large for it. */
+  async requestChanges(cursors: SyncCursors): Promise<SyncChanges | null> {
+    if (!this.isReady) {
+      return null;
+    }
+    const reply = await this.sendRequest({ type: 'sync.request', cursors });
+    return reply.type === 'sync.changes' ? reply.changes : null;
+  }
+
+  private sendRequest(event: ClientEvent): Promise<ServerEvent> {
     const requestId = nanoid();
     return this.send({ ...event, requestId })
       ? this.pendingRequests.waitForReply(requestId)
@@ -165,8 +178,8 @@ export class RealtimeClient {
     this.lastEventAtMs = Date.now();
     this.setTimer(() => this.sendPing(), this.timings.pingIntervalMs);
 
-    if (event.type === 'ack') {
-      this.pendingRequests.settle(event.requestId);
+    if ((event.type === 'ack' || event.type === 'sync.changes') && event.requestId) {
+      this.pendingRequests.settle(event.requestId, event);
     } else if (event.type === 'error' && event.requestId) {
       this.pendingRequests.settle(
         event.requestId,

@@ -3335,6 +3335,12 @@ export type ServerEvent =
       outcome: "clear" | "silent" | "lossy" | "aborted";
     }
   | {
+      requestId?: string;
+      type: "sync.changes";
+      /** Null above 8 kB. Use `POST /sync` then. */
+      changes: SyncChanges | null;
+    }
+  | {
       type: "receipt.missed";
       roomId: string;
       turns: MissedTurn[];
@@ -3745,6 +3751,11 @@ export type ClientEvent =
     }
   | {
       type: "radioCheck.leave";
+    }
+  | {
+      requestId?: string;
+      type: "sync.request";
+      cursors: SyncCursors;
     }
   | {
       type: "receipt.confirm";

@@ -83,6 +83,21 @@ it('reconnects a member of 200 rooms with one request', async () => {
   expect(app.listRequests()).toEqual(['/sync']);
 });
 
+it('reconnects a member of a few rooms on the socket alone', async () => {
+  const app = await startApp();
+  app.dependencies.realtime.requestChanges.mockRestore();
+  await app.reconnectSocket({});
+  const { sentEvents } = FakeWebSocket.getLatest();
+  const { requestId } = sentEvents.find(({ type }) => type === 'sync.request');
+
+  const rooms = { items: [{ ...testRoom, name: 'Renamed' }], removedIds: [] };
+  await receiveEvent({ type: 'sync.changes', requestId, changes: { ...NO_CHANGES, rooms } });
+  await flushListeners();
+
+  expect(app.store.getState().rooms.entities[roomId].name).toBe('Renamed');
+  expect(app.listRequests()).not.toContain('/sync');
+});
+
 it('stores the keys that have changed', async () => {
   const app = await startApp([{ ...testRoom, encrypted: true }]);
 

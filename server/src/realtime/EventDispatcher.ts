@@ -8,13 +8,14 @@ import { type ClientEvent, clientEventSchema, type RoomClientEvent } from '../sc
 import { refuseTurnWhileDraining } from './drainTurns.js';
 import { connectionHandlers } from './handlers/connection.js';
 import { radioCheckHandlers } from './handlers/radioCheck.js';
+import { syncHandlers } from './handlers/sync.js';
 import type { EventHandler } from './handlers/types.js';
 import { JoinLimiter } from './JoinLimiter.js';
 import { MediaJoins } from './MediaJoins.js';
 
 const EVENT_RATE_LIMIT = { name: 'events', maxCount: 1500, windowSec: 10 };
 
-const userEventHandlers = { ...connectionHandlers, ...radioCheckHandlers };
+const userEventHandlers = { ...connectionHandlers, ...radioCheckHandlers, ...syncHandlers };
 
 type UserEvent = Exclude<ClientEvent, RoomClientEvent>;
 

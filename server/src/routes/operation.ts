@@ -13,6 +13,8 @@ const USER_RATE_LIMIT = { name: 'requests', maxCount: 1200, windowSec: 60 };
 const ADDRESS_RATE_LIMIT = { name: 'unauthenticated requests', maxCount: 5000, windowSec: 300 };
 const ATTEMPT_TIMEOUT_MS = 30_000;
 
+const absentInputSchema = z.unknown();
+
 interface Contract<Params, Query, Body, Result> {
   /** Names the app's generated hook: `listRooms` becomes `useListRoomsQuery`. */
   operationId: string;
@@ -83,9 +85,9 @@ function createOperationFactory<Caller extends { userId?: string }>(
     async execute(context, request, response) {
       const caller = await identifyCaller(context, request, contract.rateLimit);
       const input = {
-        params: parseInput(contract.params ?? z.unknown(), request.params),
-        query: parseInput(contract.query ?? z.unknown(), request.query),
-        body: parseInput(contract.body ?? z.unknown(), request.body ?? {}),
+        params: parseInput(contract.params ?? absentInputSchema, request.params),
+        query: parseInput(contract.query ?? absentInputSchema, request.query),
+        body: parseInput(contract.body ?? absentInputSchema, request.body ?? {}),
         request,
         response,
       } as Input<Params, Query, Body>;

@@ -1,9 +1,6 @@
 import { syncChangesSchema, syncCursorsSchema } from '../schemas/sync.js';
-import { loadChanges } from '../services/sync/loadChanges.js';
+import { loadChanges, SYNC_RATE_LIMIT } from '../services/sync/loadChanges.js';
 import { defineOperation } from './operation.js';
-
-/** A limit of its own, so that an unsteady connection cannot use up that of other requests. */
-const SYNC_RATE_LIMIT = { name: 'synchronizations', maxCount: 300, windowSec: 60 };
 
 export const syncOperations = [
   defineOperation({

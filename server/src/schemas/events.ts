@@ -21,6 +21,7 @@ import { replayClientEvents, replayServerEvents } from './replay.js';
 import { reportServerEvents } from './reports.js';
 import { roomServerEvents } from './rooms.js';
 import { scheduledEventServerEvents } from './scheduledEvents.js';
+import { syncClientEvents, syncServerEvents } from './sync.js';
 import { turnAudioEvent, turnClientEvents, turnServerEvents } from './turns.js';
 import { userServerEvents } from './users.js';
 
@@ -33,6 +34,7 @@ export const clientEventSchema = z
     ...podiumClientEvents,
     ...mediaClientEvents,
     ...radioCheckClientEvents,
+    ...syncClientEvents,
     ...receiptClientEvents,
     ...replayClientEvents,
     ...turnClientEvents,
@@ -57,6 +59,7 @@ export const serverEventSchema = z
     ...memberServerEvents,
     ...notificationServerEvents,
     ...radioCheckServerEvents,
+    ...syncServerEvents,
     ...receiptServerEvents,
     ...recordingServerEvents,
     ...replayServerEvents,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema, timestampSchema } from './common.js';
+import { frameHeaderSchema } from './connection.js';
 import { emergencySchema } from './emergencies.js';
 import { roomKeysSchema } from './encryption.js';
 import { receivedInviteSchema } from './invites.js';
@@ -83,6 +84,19 @@ export const syncChangesSchema = z
   })
   .partial()
   .meta({ id: 'SyncChanges', description: 'Omits each part and room that has not changed.' });
+
+export const syncClientEvents = [
+  frameHeaderSchema
+    .extend({ type: z.literal('sync.request'), cursors: syncCursorsSchema })
+    .describe('`POST /sync` without a second connection, for a client that expects few changes.'),
+] as const;
+
+export const syncServerEvents = [
+  frameHeaderSchema.extend({
+    type: z.literal('sync.changes'),
+    changes: syncChangesSchema.nullable().describe('Null above 8 kB. Use `POST /sync` then.'),
+  }),
+] as const;
 
 export type ChatCursors = z.infer<typeof chatCursorsSchema>;
 export type KeyCursors = z.infer<typeof keyCursorsSchema>;

@@ -1,9 +1,9 @@
 import { tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
-import { max } from 'date-fns/max';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
+import { LRUCache } from 'lru-cache';
 
 import type { UserRow } from '../../db/tables/users.js';
 import { TIER_LIMITS } from './tiers.js';
@@ -16,23 +16,37 @@ export interface Airtime {
 
 type AirtimeAccount = Pick<UserRow, keyof Airtime | 'tier' | 'timeZone'>;
 
+/** The day last computed for each zone. Converting between zones costs as much as a statement. */
+const daysByZone = new LRUCache<string, { startsAt: Date; period: Airtime }>({ max: 1000 });
+
+function getDayPeriod(timeZone: string, time: Date): Airtime {
+  const cachedDay = daysByZone.get(timeZone);
+  if (cachedDay && cachedDay.startsAt <= time && time < cachedDay.period.airtimeResetsAt) {
+    return cachedDay.period;
+  }
+  const startsAt = startOfDay(time, { in: tz(timeZone) });
+  const period = {
+    airtimeTodayMs: 0,
+    airtimeDate: formatISO(startsAt, { representation: 'date' }),
+    airtimeResetsAt: new Date(startOfDay(addDays(startsAt, 1)).getTime()),
+  };
+  daysByZone.set(timeZone, { startsAt, period });
+  return period;
+}
+
 /**
  * Returns the airtime period that contains `now`. A stored period keeps its end when the time zone
  * changes, and each new period has a later date, so a zone change never causes an extra reset.
  */
 export function getAirtime(user: AirtimeAccount, now: Date): Airtime {
-  const { airtimeTodayMs, airtimeDate, airtimeResetsAt } = user;
+  const { airtimeTodayMs, airtimeDate, airtimeResetsAt, timeZone } = user;
   if (airtimeDate && airtimeResetsAt && now < airtimeResetsAt) {
     return { airtimeTodayMs, airtimeDate, airtimeResetsAt };
   }
-  const inUserZone = { in: tz(user.timeZone) };
-  const earliestDay = airtimeDate ? addDays(parseISO(airtimeDate, inUserZone), 1) : now;
-  const day = max([now, earliestDay], inUserZone);
-  return {
-    airtimeTodayMs: 0,
-    airtimeDate: formatISO(day, { representation: 'date' }),
-    airtimeResetsAt: new Date(startOfDay(addDays(day, 1)).getTime()),
-  };
+  const today = getDayPeriod(timeZone, now);
+  return airtimeDate && airtimeDate >= today.airtimeDate
+    ? getDayPeriod(timeZone, addDays(parseISO(airtimeDate, { in: tz(timeZone) }), 1))
+    : today;
 }
 
 /** Returns `Infinity` for a tier without a daily limit. */

@@ -93,6 +93,30 @@ it('compresses its response', async () => {
   expect(response.headers['content-encoding']).toBe('gzip');
 });
 
+describe('on the socket', () => {
+  async function requestChanges(user, cursors) {
+    const socket = await user.connect();
+    await socket.request({ type: 'sync.request', cursors });
+    return socket.events.find(({ type }) => type === 'sync.changes').changes;
+  }
+
+  it('returns what the route returns', async () => {
+    const { member } = await createTestChat(server);
+
+    const changes = await requestChanges(member.user, { rooms: {} });
+
+    expect(changes).toEqual(await fetchChanges(member.user, { rooms: {} }));
+  });
+
+  it('leaves large changes to the route', async () => {
+    const { roomId, host, member } = await createTestChat(server);
+    await insertMessageHistory(server.db, roomId, host.user.id, 100);
+    const histories = [{ roomId, lastEventId: null, readPositions: '' }];
+
+    expect(await requestChanges(member.user, { chats: { histories, previews: {} } })).toBeNull();
+  });
+});
+
 describe('a preview', () => {
   it('holds the newest message and mention, and counts the other unread ones', async () => {
     const { roomId, host, member } = await createTestChat(server);

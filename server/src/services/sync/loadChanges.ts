@@ -13,6 +13,9 @@ import { listReceivedInvites } from '../joining/addressedInvites.js';
 import { syncNotifications } from '../notifications/userNotifications.js';
 import { loadRooms } from '../rooms/rooms.js';
 
+/** A limit of its own, so that an unsteady connection cannot use up that of other requests. */
+export const SYNC_RATE_LIMIT = { name: 'synchronizations', maxCount: 300, windowSec: 60 };
+
 /** For a part that is sent whole. Returns `undefined` if it was not requested or has not changed. */
 async function loadIfChanged<Value>(
   knownHash: string | undefined,

@@ -8,6 +8,7 @@ export const rows: PermissionRow[] = [
   { name: 'getAiProvider', scope: 'account' },
   { name: 'getMe', scope: 'account' },
   { name: 'synchronize', scope: 'account' },
+  { name: 'sync.request', scope: 'account' },
   { name: 'updateMe', scope: 'account' },
   { name: 'deleteMe', scope: 'account' },
   { name: 'connection.ping', scope: 'account' },

@@ -92,6 +92,7 @@ export const accountCases: RequestCase[] = [
   { name: 'listNotificationLevels' },
 
   { name: 'synchronize', input: NEW_PHONE_CURSORS },
+  { name: 'sync.request', input: { cursors: NEW_PHONE_CURSORS } },
   { name: 'listRooms', prepare: createRoom },
   { name: 'createRoom', input: { name: 'Road Trip', mode: 'walkie' } },
   // The seeded rooms must outlive the request.
