@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { MicrophonePromptSheet } from '../features/base/mediaSession/MicrophonePromptSheet';
-import { Toast } from '../features/base/toast/Toast';
+import { ToastLayout } from '../features/base/toast/ToastLayout';
 import { IncomingAlert } from '../features/direct/components/IncomingAlert';
 import { EmergencyLayout } from '../features/emergency/components/EmergencyLayout';
 import { OnAirLayout } from '../features/onAir/components/OnAirLayout';
@@ -22,10 +22,11 @@ export function App({ store, dependencies }: Runtime) {
       <EmergencyLayout>
         <OnAirLayout>
           <ErrorBoundary onError={dependencies.services.crashReporter.reportError}>
-            <RootNavigator />
-            <MicrophonePromptSheet />
-            <StillLiveSheet />
-            <Toast />
+            <ToastLayout>
+              <RootNavigator />
+              <MicrophonePromptSheet />
+              <StillLiveSheet />
+            </ToastLayout>
             <IncomingAlert />
             <RoomAudioGuard />
           </ErrorBoundary>

@@ -3,9 +3,10 @@ import type { PropsWithChildren } from 'react';
 import { Modal } from 'react-native';
 
 import { useReportModalOpen } from './ModalOpenContext';
+import { OverlayOutlet } from './OverlayLayout';
 import { TopBarOutlet } from './TopBarLayout';
 
-/** Covers everything except the top bar. */
+/** Covers everything except the top bar and the toast. */
 export function FullScreenModal({ onClose, children }: PropsWithChildren<{ onClose: () => void }>) {
   useReportModalOpen(true);
   return (
@@ -18,6 +19,7 @@ export function FullScreenModal({ onClose, children }: PropsWithChildren<{ onClo
       onRequestClose={onClose}
     >
       {children}
+      <OverlayOutlet />
       <TopBarOutlet />
     </Modal>
   );

@@ -1,14 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type PropsWithChildren, useContext } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../theme/theme';
+import { type ContentWidth, useContentInsets } from './useContentInsets';
 
 /** The root of every screen. Inside tabs, the tab bar takes the bottom inset. */
-export function Screen({ children }: PropsWithChildren) {
+export function Screen({ width, children }: PropsWithChildren<{ width?: ContentWidth }>) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const insets = useContentInsets(width);
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
 
   return (

@@ -1,9 +1,10 @@
 import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef, ScrollView } from 'react-native-actions-sheet';
 
 import { makeStyles, useTheme } from '../theme/theme';
 import { useReportModalOpen } from './ModalOpenContext';
+import { OverlayOutlet } from './OverlayLayout';
 import { Text } from './Text';
 import { TopBarOutlet } from './TopBarLayout';
 
@@ -12,6 +13,13 @@ import { TopBarOutlet } from './TopBarLayout';
  * is dismissed instead of the modal, which then stays and blocks every touch.
  */
 const IOS_DISMISSAL_DELAY_MS = 150;
+
+const MAX_PHONE_WIDTH = 480;
+
+/** Beyond a phone's width, the sheet grows slowly. At a fixed width, a rotation would misplace it. */
+function getSheetWidth(backdropWidth: number): number {
+  return Math.min(backdropWidth, MAX_PHONE_WIDTH + (backdropWidth - MAX_PHONE_WIDTH) / 4);
+}
 
 export interface SheetProps {
   isOpen: boolean;
@@ -34,7 +42,8 @@ export function Sheet({
   const sheetRef = useRef<ActionSheetRef>(null);
   // The library positions the sheet when its size changes. Following the backdrop's width makes that
   // happen after a rotation has been measured, not before.
-  const [width, setWidth] = useState<number>();
+  const [backdropWidth, setBackdropWidth] = useState<number>();
+  const { width: windowWidth } = useWindowDimensions();
   useReportModalOpen(isOpen);
 
   useEffect(() => {
@@ -63,11 +72,16 @@ export function Sheet({
       backdropProps={{
         role: 'button',
         'aria-label': 'Close sheet',
-        onLayout: ({ nativeEvent }) => setWidth(nativeEvent.layout.width),
+        onLayout: ({ nativeEvent }) => setBackdropWidth(nativeEvent.layout.width),
       }}
-      containerStyle={{ ...styles.sheet, width: width ?? '100%' }}
+      containerStyle={{ ...styles.sheet, width: getSheetWidth(backdropWidth ?? windowWidth) }}
       indicatorStyle={styles.handle}
-      ExtraOverlayComponent={<TopBarOutlet />}
+      ExtraOverlayComponent={
+        <>
+          <OverlayOutlet />
+          <TopBarOutlet />
+        </>
+      }
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         {title ? (

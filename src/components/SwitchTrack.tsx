@@ -4,12 +4,17 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { makeStyles } from '../theme/theme';
 
 const THUMB_TRAVEL = 18;
+const INACTIVE_THUMB_SCALE = 0.7;
+const TIMING = { duration: 140 };
 
 /** The picture of a switch. The control around it takes the touch and has the role. */
 export function SwitchTrack({ value }: { value: boolean }) {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 140 }) }],
+    transform: [
+      { translateX: withTiming(value ? THUMB_TRAVEL : 0, TIMING) },
+      { scale: withTiming(value ? 1 : INACTIVE_THUMB_SCALE, TIMING) },
+    ],
   }));
 
   return (
@@ -23,16 +28,17 @@ const useStyles = makeStyles(({ colors, radius }) => ({
   track: {
     width: 46,
     height: 28,
-    padding: 4,
+    padding: 3,
     borderRadius: radius.pill,
-    backgroundColor: colors.surfaceVariant,
+    borderWidth: 1,
+    borderColor: colors.controlOutline,
   },
-  activeTrack: { backgroundColor: colors.primary },
+  activeTrack: { borderColor: colors.primary, backgroundColor: colors.primary },
   thumb: {
     width: 20,
     height: 20,
     borderRadius: radius.pill,
-    backgroundColor: colors.onSurfaceVariant,
+    backgroundColor: colors.controlOutline,
   },
   activeThumb: { backgroundColor: colors.onPrimary },
 }));

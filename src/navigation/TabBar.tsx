@@ -12,6 +12,7 @@ import { CountBadge } from '../components/CountBadge';
 import { IconTile } from '../components/IconTile';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { useContentInsets } from '../components/useContentInsets';
 import { makeStyles, useTheme } from '../theme/theme';
 
 /** The `tabBarStyle` of a tab that draws under the bar and keeps its own controls clear of it. */
@@ -57,9 +58,10 @@ export function renderTabBar(props: BottomTabBarProps) {
 }
 
 /** Looks floating, but takes its own space in the layout, so that it never covers content. */
-function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
   const styles = useStyles();
   const { colors, spacing } = useTheme();
+  const insets = useContentInsets();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const focusedOptions = descriptors[state.routes[state.index]?.key ?? '']?.options;
 

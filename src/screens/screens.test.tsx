@@ -1,5 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Linking, TextInput } from 'react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { Linking, Modal, TextInput } from 'react-native';
 
 import { createTestRuntime, mockService } from '../../test/createTestRuntime';
 import { createWalkieRuntime } from '../../test/createWalkieRuntime';
@@ -15,6 +15,7 @@ import {
   listeningStopped,
 } from '../features/base/mediaSession/mediaSessionSlice';
 import { roomsLoaded } from '../features/base/rooms/roomsSlice';
+import { toastShown } from '../features/base/toast/toastSlice';
 import { routeRequested } from '../navigation/navigationSlice';
 
 const roomId = testRoom.id;
@@ -364,6 +365,30 @@ it('says that the call has ended after Join on a stale notification', async () =
   await advanceTime();
 
   expect(screen.getByText('The call has ended')).toBeOnTheScreen();
+});
+
+describe('a toast that precedes a sheet', () => {
+  async function showToastAndSheet() {
+    const { store } = await renderRoute({ name: 'Room', params: { roomId, screen: 'Engage' } });
+    act(() => void store.dispatch(toastShown('Saved')));
+    await pressButton('Room menu');
+  }
+
+  it('moves above the sheet', async () => {
+    await showToastAndSheet();
+
+    expect(within(screen.UNSAFE_getByType(Modal)).getByText('Saved')).toBeOnTheScreen();
+    expect(screen.getAllByText('Saved')).toHaveLength(1);
+  });
+
+  it('leaves 4 s after it first appeared', async () => {
+    await showToastAndSheet();
+
+    await act(() => jest.advanceTimersByTimeAsync(2500));
+    await act(() => jest.advanceTimersByTimeAsync(200));
+
+    expect(screen.queryByText('Saved')).toBeNull();
+  });
 });
 
 describe('the first-run name screen', () => {

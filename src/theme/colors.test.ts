@@ -56,6 +56,13 @@ it.each(THEMES)('keeps the %s accent apart from the on-air colours', (_name, col
   expect(getHueDistance(colors.primary, colors.receive)).toBeGreaterThan(30);
 });
 
+it.each([
+  ['light', lightColors],
+  ['dark', darkColors],
+])('shows a switch that is off at 3:1 in the %s theme', (_name, colors) => {
+  expect(getContrastRatio(colors.controlOutline, colors.surface)).toBeGreaterThanOrEqual(3);
+});
+
 it.each(ACCENT_COLORS)('keeps initials readable on accent %s', accent => {
   expect(getContrastRatio(lightColors.onAccent, accent)).toBeGreaterThanOrEqual(MIN_CONTRAST_RATIO);
 });

@@ -27,13 +27,13 @@ export function ConferenceScreen() {
 
   if (isInCall) {
     return (
-      <Screen>
+      <Screen width="full">
         <ActiveCall />
       </Screen>
     );
   }
   return (
-    <Screen>
+    <Screen width="split">
       <RoomHeader>
         <InviteButton />
       </RoomHeader>

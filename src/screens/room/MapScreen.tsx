@@ -39,7 +39,7 @@ export function MapScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Map'>)
   }
 
   return (
-    <Screen>
+    <Screen width="full">
       <RoomHeader subtitle={shared.isLoaded ? subtitle : undefined} />
       <TalkBar />
       <KeyChangeBanner style={{ marginHorizontal: 14, marginBottom: 8 }} />

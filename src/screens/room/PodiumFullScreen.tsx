@@ -35,7 +35,7 @@ export function PodiumFullScreen({ navigation }: MainScreenProps<'PodiumFullScre
 
   return (
     <ThemeContext value={darkTheme}>
-      <Screen>
+      <Screen width="full">
         <StatusBar hidden={isFocused} />
         <View style={styles.content}>
           {presentedDocument && (

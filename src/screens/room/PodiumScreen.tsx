@@ -84,7 +84,7 @@ export function PodiumScreen() {
   }, [dispatch, roomId]);
 
   return (
-    <Screen>
+    <Screen width={isListening ? 'full' : 'column'}>
       <PodiumHeader isListening={isListening} />
       <TalkBar />
       {isListening ? <PodiumBody /> : <ListenPrompt />}

@@ -69,7 +69,7 @@ export function RecordingScreen({ navigation, route }: MainScreenProps<'Recordin
   }
 
   return (
-    <Screen>
+    <Screen width="split">
       <Header title={room.name} subtitle={subtitle}>
         {recording?.mediaUrl ? (
           <>

@@ -78,7 +78,7 @@ export function WalkieScreen() {
 
   // The talk button keeps its position in the tree, so that a rotation does not end a turn.
   return (
-    <Screen>
+    <Screen width="split">
       <RoomHeader subtitle={`${describeAttendance(room)} · ${room.turnLimitSec} s turns`}>
         <InviteButton />
         <AlertButton />

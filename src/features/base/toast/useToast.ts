@@ -4,7 +4,6 @@ import { getErrorMessage } from '../../../api/errorMessages';
 import { useAppDispatch } from '../../../app/redux';
 import { toastShown } from './toastSlice';
 
-/** A sheet covers the toast, so a sheet that stays open shows its errors inline. */
 export function useToast() {
   const dispatch = useAppDispatch();
   return useMemo(() => {

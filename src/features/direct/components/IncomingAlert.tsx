@@ -2,7 +2,6 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Mic from 'lucide-react-native/icons/mic';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Profile, RoomNotification } from '../../../api/generated';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
@@ -11,6 +10,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconTile } from '../../../components/IconTile';
 import { Text } from '../../../components/Text';
+import { useContentInsets } from '../../../components/useContentInsets';
 import { makeStyles } from '../../../theme/theme';
 import { formatAge } from '../../../utils/format';
 import { useServerTime } from '../../base/connection/useServerTime';
@@ -21,7 +21,7 @@ import { startDirectTalk } from '../directThunks';
 function AlertCard({ alert, sender }: { alert: RoomNotification; sender: Profile }) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, left, right } = useContentInsets();
   const ageMs = useServerTime(20_000) - Date.parse(alert.createdAt);
 
   useEffect(() => {
