@@ -87,7 +87,7 @@ test('engage forms', async ({ server, openPhone }) => {
   await expect(phone.getText('No polls yet')).toBeVisible();
   await captureScreen(phone, 'engage-polls-empty');
 
-  await phone.getButton('Create a poll').click();
+  await phone.getButton('Create a poll or quiz').click();
   await phone.getButton('Start poll').click();
   await expect(phone.getText('Write a question.')).toBeVisible();
   await captureScreen(phone, 'engage-new-poll-errors');

@@ -318,6 +318,15 @@ describe('the stage', () => {
     expect(screen.queryByLabelText(/Document options|Next page|Share your screen/)).toBeNull();
   });
 
+  it('offers an invite in the room menu while live', async () => {
+    await renderStage({ ...hostFields, permissions: [...hostFields.permissions, 'invite'] });
+
+    await pressButton('Room menu');
+    await pressButton('Invite people');
+
+    expect(screen.getByText('Show the code, or share the link.')).toBeOnTheScreen();
+  });
+
   it('offers Unmute in full screen', async () => {
     const { receiveEvent } = await renderStage(hostFields);
     await receiveEvent({ type: 'doc.state', document });
@@ -431,6 +440,29 @@ describe('for a host', () => {
     );
     return { request: dependencies.http.request, responses };
   }
+
+  it('admits the only waiting person from the room itself', async () => {
+    const member = { ...testRoom.membership, userId: otherUser.id, user: otherUser };
+    const { request } = await renderAsHost(
+      'Room',
+      { screen: 'Engage' },
+      { [membersRequest]: createPage([{ ...member, status: 'waiting' }]) },
+    );
+
+    await pressButton('Admit');
+
+    expect(request).toHaveBeenCalledWith(
+      expect.objectContaining({ data: { action: 'admit', targetId: otherUser.id } }),
+    );
+  });
+
+  it('lists several waiting people before admitting any', async () => {
+    await renderAsHost('Room', { screen: 'Engage' });
+
+    await pressButton('See who');
+
+    expect(screen.getByText('Waiting · 2')).toBeOnTheScreen();
+  });
 
   it('bans a waiting person', async () => {
     const { request } = await renderAsHost('HostTools');

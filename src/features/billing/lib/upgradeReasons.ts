@@ -26,11 +26,11 @@ const DEFAULT_PROMPT: UpgradePrompt = {
 const PROMPTS: Record<UpgradeReason, UpgradePrompt> = {
   conference: {
     headline: 'Bring everyone on camera',
-    explanation: 'Conference rooms come with Pro and Premium.',
+    explanation: 'Conference rooms come with Pro. To record their sound, choose Premium.',
   },
   podium: {
     headline: 'Speak to a crowd',
-    explanation: 'Broadcast rooms come with Pro and Premium.',
+    explanation: 'Broadcast rooms come with Pro. To record their sound, choose Premium.',
   },
   members: {
     headline: 'Make room for more people',

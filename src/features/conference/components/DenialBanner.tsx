@@ -17,18 +17,18 @@ const UPGRADE_REASONS: Partial<Record<RequestErrorCode, UpgradeReason>> = {
 export function DenialBanner({ code }: { code: RequestErrorCode }) {
   const navigation = useMainNavigation();
   const user = useCurrentUser();
-  const canUpgrade = useRoom().ownerId === user.id && user.tier !== 'premium';
+  const isOwner = useRoom().ownerId === user.id;
+  const canUpgrade = isOwner && user.tier !== 'premium';
   const reason = canUpgrade ? UPGRADE_REASONS[code] : undefined;
+  const planMessage = isOwner
+    ? 'Calls need Pro or Premium. You can also make this a free walkie room in Edit room.'
+    : 'Calls need the room’s owner to have Pro or Premium. A host can make this a free walkie room.';
 
   return (
     <Banner
       icon={CircleAlert}
       tone="warning"
-      message={
-        code === 'plan_required'
-          ? 'Calls need the room’s owner to have Pro or Premium. A host can make this a free walkie room in Edit room.'
-          : getErrorMessage({ code })
-      }
+      message={code === 'plan_required' ? planMessage : getErrorMessage({ code })}
       action={
         reason && { label: 'See plans', onPress: () => navigation.navigate('Plans', { reason }) }
       }

@@ -8,6 +8,7 @@ import { selectIsOffline } from '../../../features/base/connection/connectionSli
 import { useRoom } from '../../../features/base/rooms/RoomContext';
 import { RoomIcon } from '../../../features/base/rooms/RoomIcon';
 import { describeAttendance } from '../../../features/base/rooms/roomLabels';
+import { WaitingBar } from '../../../features/members/components/WaitingBar';
 import { RoomRecordingBar } from '../../../features/recordings/components/RoomRecordingBar';
 import { EncryptedMark } from '../../../features/rooms/components/EncryptedMark';
 import { RoomMenu } from './RoomMenu';
@@ -18,6 +19,7 @@ const ROOM_BARS = (
   <>
     <RoomRecordingBar />
     <AiConsentBar />
+    <WaitingBar />
   </>
 );
 

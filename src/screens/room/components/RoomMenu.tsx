@@ -7,6 +7,7 @@ import Info from 'lucide-react-native/icons/info';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Shield from 'lucide-react-native/icons/shield';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +15,7 @@ import { CountBadge } from '../../../components/CountBadge';
 import { IconButton } from '../../../components/IconButton';
 import { MenuSheet } from '../../../components/MenuSheet';
 import { useRoom } from '../../../features/base/rooms/RoomContext';
+import { useInviteSheet } from '../../../features/invites/useInviteSheet';
 import { useHostTasks } from '../../../features/members/useHostTasks';
 import { useRecordingControls } from '../../../features/recordings/useRecordingControls';
 import { usePinMenuItem } from '../../../features/rooms/usePinMenuItem';
@@ -21,11 +23,12 @@ import { useMainNavigation } from '../../../navigation/types';
 import { formatCount } from '../../../utils/format';
 
 export function RoomMenu() {
-  const { id: roomId, name, encrypted, mode, peer, permissions } = useRoom();
+  const { id: roomId, name, encrypted, mode, peer, permissions, state } = useRoom();
   const navigation = useMainNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const { waitingMembers, reportCount } = useHostTasks();
   const { canRecord, isRecording, startRecording } = useRecordingControls();
+  const { openInviteSheet, inviteSheet } = useInviteSheet();
   const pinMenuItem = usePinMenuItem(roomId);
   const hostTasks = [
     waitingMembers.length > 0 && `${waitingMembers.length} waiting`,
@@ -50,6 +53,14 @@ export function RoomMenu() {
         onClose={() => setIsOpen(false)}
         title={name}
         items={[
+          // The header of a live stage or call has no space for its invite button.
+          state === 'live' &&
+            mode !== 'walkie' &&
+            permissions.includes('invite') && {
+              title: 'Invite people',
+              icon: UserPlus,
+              onPress: openInviteSheet,
+            },
           {
             title: 'Room info',
             icon: Info,
@@ -97,6 +108,7 @@ export function RoomMenu() {
           },
         ]}
       />
+      {inviteSheet}
     </>
   );
 }

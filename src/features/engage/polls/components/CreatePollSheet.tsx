@@ -81,7 +81,9 @@ export function CreatePollSheet({ isOpen, onClose }: SheetProps) {
         label="Question"
         placeholder="What do you want to ask?"
         multiline
-        submitBehavior="blurAndSubmit"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('options.0.text')}
       />
       <PollOptionFields form={form} />
       <SectionHeader title="Time limit" />

@@ -64,7 +64,7 @@ export function PollList({ onCreate }: { onCreate?: () => void }) {
               : 'Polls and quizzes from the hosts will show up here.'
           }
         >
-          {onCreate && <Button label="Create a poll" onPress={onCreate} />}
+          {onCreate && <Button label="Create a poll or quiz" onPress={onCreate} />}
         </EmptyState>
       }
     />

@@ -26,7 +26,7 @@ export function PollOptionFields({ form }: { form: UseFormReturn<PollFormValues>
   const styles = useStyles();
   const { pollMinOptionCount, pollMaxOptionCount, pollOptionMaxLength } =
     useCurrentUser().inputLimits;
-  const { control, clearErrors, getValues, setValue } = form;
+  const { control, clearErrors, getValues, setFocus, setValue } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'options' });
   const [isQuiz, options] = useWatch({ control, name: ['isQuiz', 'options'] });
   const validateText = createTextValidator(
@@ -55,6 +55,7 @@ export function PollOptionFields({ form }: { form: UseFormReturn<PollFormValues>
       {fields.map((field, index) => {
         const label = `Option ${index + 1}`;
         const isCorrect = options[index]?.isCorrect ?? false;
+        const isLast = index === fields.length - 1;
         return (
           <View key={field.id} style={styles.row}>
             {isQuiz && (
@@ -80,6 +81,9 @@ export function PollOptionFields({ form }: { form: UseFormReturn<PollFormValues>
                 label={label}
                 isLabelHidden
                 placeholder={label}
+                enterKeyHint={isLast ? 'done' : 'next'}
+                submitBehavior={isLast ? 'blurAndSubmit' : 'submit'}
+                onSubmitEditing={isLast ? undefined : () => setFocus(`options.${index + 1}.text`)}
                 trailing={
                   fields.length > pollMinOptionCount && (
                     <IconButton
