@@ -3,7 +3,7 @@ import { updateUser } from '../../server/src/repositories/users.js';
 import { switchMicrophone } from '../../server/test/callActions.js';
 import { startRecording } from '../../server/test/recordings.js';
 import { captureLandscape } from '../support/captureLandscape.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureState, TABLET_VARIANTS } from '../support/captureScreen.js';
 import { expectVideo, getTile, pressJoin, test } from '../support/conference.js';
 import { dismissSheet } from '../support/dismissSheet.js';
 import { recordClip } from '../support/ReplayCamera.js';
@@ -30,7 +30,7 @@ test('conference room', async ({ browser, conference, previewUrl, proxyNetwork }
 
   await pressJoin(phone);
   await expectVideo(getTile(phone, 'Ines'), 'green');
-  await captureScreen(phone, 'conference-grid');
+  await captureScreen(phone, 'conference-grid', TABLET_VARIANTS);
   await captureLandscape(phone, 'conference-grid');
 
   await phone.getButton('Speaker view').click();
@@ -104,6 +104,19 @@ test('conference of two with a shared screen', async ({ conference }) => {
   await sharer.getText('Poll is open').waitFor();
   await captureScreen(sharer, 'conference-notices');
   await captureLandscape(sharer, 'conference-notices', { width: 740, height: 336 });
+});
+
+test('conference that ends during an outage', async ({ conference, proxyNetwork, server }) => {
+  const network = await proxyNetwork(conference.host);
+  const phone = await conference.joinConference(conference.host, { serverUrl: network.serverUrl });
+  network.setMode('offline');
+  await phone.getText('Connecting…').first().waitFor();
+  server.clock.advance(70_000);
+  network.setMode('online');
+  await captureState(phone, 'The call has ended', 'conference-ended');
+
+  await conference.addParticipant('Maya');
+  await captureState(phone, 'A new call has started', 'conference-restarted');
 });
 
 test('conference whose plan has lapsed', async ({ conference, server }) => {

@@ -1,8 +1,10 @@
 import { memberships } from '../../server/src/db/tables/rooms.js';
 import { users } from '../../server/src/db/tables/users.js';
 import { updateUser } from '../../server/src/repositories/users.js';
+import { TestChatMember } from '../../server/test/TestChatMember.js';
 import { TestParticipant } from '../../server/test/TestParticipant.js';
 import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
+import { openMessageMenu } from '../support/chat.js';
 import { dismissSheet } from '../support/dismissSheet.js';
 import { expect, test } from '../support/fixtures.js';
 import { selectRoomMenuItem } from '../support/roomMenu.js';
@@ -204,4 +206,28 @@ test('denying, banning and disconnecting', async ({ openPhone, server }) => {
   await phone.getButton('Disconnect and save').click();
   await expect(phone.getButton('Start call')).toBeVisible();
   listener.close();
+});
+
+test('moderating from a room’s tabs', async ({ openPhone, server }) => {
+  const [host, member, ...waitingUsers] = await Promise.all(
+    NAMES.slice(0, 4).map(displayName => server.createUser({ displayName, tier: 'pro' })),
+  );
+  const room = await host.createRoom({ mode: 'podium', members: [member] });
+  await host.patch(`/rooms/${room.id}`, { waitingRoom: true });
+  const { code } = await host.createInvite(room.id);
+  const author = await TestChatMember.connect(member, room.id);
+  const message = await author.sendMessage('Selling backstage passes, message me');
+  await author.sendEvent('chat.react', { messageId: message.id, emoji: '👍' });
+  const phone = await openPhone(host);
+  await phone.openRoom(room.name);
+
+  await waitingUsers[1].post(`/invites/${code}/accept`);
+  await captureState(phone, /asks to join$/, 'host-waiting-bar');
+  await waitingUsers[0].post(`/invites/${code}/accept`);
+  await phone.openTab('Chat');
+  await openMessageMenu(phone, message.body);
+  await captureState(phone, 'Ban Maya', 'host-message-menu');
+  await phone.getButton('Reactions').click();
+  await phone.getByRole('heading', 'Reactions').waitFor();
+  await captureScreen(phone, 'host-reactions');
 });

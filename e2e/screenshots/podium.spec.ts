@@ -18,7 +18,7 @@ import {
 import { startTcpProxy } from '../../server/test/startTcpProxy.js';
 import { TestParticipant } from '../../server/test/TestParticipant.js';
 import { captureLandscape } from '../support/captureLandscape.js';
-import { captureScreen, captureState } from '../support/captureScreen.js';
+import { captureScreen, captureState, TABLET_VARIANTS } from '../support/captureScreen.js';
 import { dismissSheet } from '../support/dismissSheet.js';
 import {
   createEllipse,
@@ -33,6 +33,13 @@ import {
 import { addVideoProbe } from '../support/videoProbe.js';
 
 const PEAK_CIRCLE = createEllipse({ x: 0.575, y: 0.42 }, 0.105, 0.1);
+
+const COMPACT_SIZE = { width: 360, height: 640 };
+const COMPACT_VARIANTS = [
+  { suffix: 'compact', ...COMPACT_SIZE },
+  { suffix: 'compact-dark', colorScheme: 'dark', ...COMPACT_SIZE },
+  { suffix: 'compact-large-text', fontScale: 2, ...COMPACT_SIZE },
+];
 
 test('broadcast as a listener', async ({ podium, server }) => {
   const { roomId } = podium;
@@ -56,6 +63,7 @@ test('broadcast as a listener', async ({ podium, server }) => {
   void host.media.playFrames(new Array(120).fill(encodeTone(400, 1000)).flat());
   await captureScreen(phone, 'podium-opening');
   await host.socket.request({ type: 'stage.skipSplash', roomId });
+  await captureState(phone, 'Presenter', 'podium-listener');
   await phone.getButton('Raise hand').click();
   await captureScreen(phone, 'podium-hand-raised');
   await phone.getButton('Lower hand').click();
@@ -106,7 +114,7 @@ test('broadcast as the host', async ({ podium, server }) => {
   const phone = await podium.enterRoom(podium.host);
   await phone.getByRole('switch', 'Record when live').click();
   await captureScreen(phone, 'podium-host-ready');
-  await phone.getButton('Splash screens').click();
+  await phone.getButton('Opening and closing').click();
   await captureScreen(phone, 'podium-splash-editor');
   await phone.openTab('Closing');
   await pickFile(phone, 'Choose image', {
@@ -137,6 +145,8 @@ test('broadcast as the host', async ({ podium, server }) => {
   await captureScreen(phone, 'podium-host-document-ready');
   await phone.getButton('Document options').click();
   await captureScreen(phone, 'podium-document-menu');
+  await phone.getButton(/^Stop presenting/).click();
+  await captureState(phone, 'Stop presenting?', 'podium-stop-presenting');
   await dismissSheet(phone);
 
   await phone.getButton('Go live').click();
@@ -158,7 +168,7 @@ test('broadcast as the host', async ({ podium, server }) => {
   await phone.getText('Priya raised a hand').waitFor({ state: 'hidden' });
   await phone.getByRole('switch', 'Pen').click();
   await drawOnPage(phone, 1, PEAK_CIRCLE);
-  await captureScreen(phone, 'podium-host-live');
+  await captureScreen(phone, 'podium-host-live', TABLET_VARIANTS);
   await phone.getButton('Full screen').click();
   await getDocumentPage(phone, 1).waitFor();
   await captureLandscape(phone, 'podium-host-full-screen');
@@ -196,8 +206,11 @@ test('broadcast with a portrait page', async ({ podium, server }) => {
   await captureScreen(host, 'podium-hands');
   await host.getButton(/^Invite Jonas/).click();
   await host.getButton(/^Jonas.*Guest/).waitFor();
-  await captureScreen(host, 'podium-portrait-host');
+  await captureScreen(host, 'podium-portrait-host', COMPACT_VARIANTS);
   await captureScreen(guest, 'podium-portrait-guest');
+  await guest.getButton('Leave stage').click();
+  await captureState(guest, 'Leave the stage?', 'podium-leave-stage');
+  await guest.getButton('Cancel').click();
   await host.getButton(/Go to page$/).click();
   await captureScreen(host, 'podium-page-picker');
   await host.getByRole('radio', 'Page 12').click();

@@ -10,6 +10,11 @@ const VARIANTS = [
   { suffix: 'light' },
 ];
 
+export const TABLET_VARIANTS = [
+  { suffix: 'tablet', width: 820, height: 1180 },
+  { suffix: 'tablet-landscape', colorScheme: 'dark', width: 1180, height: 820 },
+];
+
 /** The area that an open keyboard leaves. A sheet is repositioned only if the width changes too. */
 const KEYBOARD_VARIANT = { suffix: 'keyboard', width: 393, height: 844 - KEYBOARD_HEIGHT };
 
@@ -30,11 +35,12 @@ async function captureVariant(page, name: string, variant) {
 }
 
 /** Saves screenshots/<name>-<suffix>.png for each variant; the keyboard's while a field has focus. */
-export async function captureScreen({ page }, name: string) {
+export async function captureScreen({ page }, name: string, extraVariants = []) {
   // A sheet that is resized while it opens ends up off screen.
   await page.waitForTimeout(ANIMATION_DURATION_MS);
   const hasFocusedField = (await page.locator('input:focus, textarea:focus').count()) > 0;
-  for (const variant of hasFocusedField ? [KEYBOARD_VARIANT, ...VARIANTS] : VARIANTS) {
+  const variants = [...extraVariants, ...VARIANTS];
+  for (const variant of hasFocusedField ? [KEYBOARD_VARIANT, ...variants] : variants) {
     await captureVariant(page, name, variant);
   }
 }

@@ -100,7 +100,7 @@ test.describe('a listener who joins during a presentation', () => {
   test('sees no ink after the presenter clears it', async () => {
     await expect(strokes).toHaveCount(1);
 
-    await host.getButton('Clear ink').click();
+    await host.getButton('Clear drawings').click();
     await host.getButton('Clear page').click();
 
     await expect(strokes).toHaveCount(0);
@@ -152,7 +152,7 @@ test.describe('a listener who joins during a presentation', () => {
     test('returns to the room when the document closes', async () => {
       await host.getButton('Document options').click();
       await host.getButton(/^Stop presenting/).click();
-      await host.getButton('Delete document').click();
+      await host.getButton('Remove the PDF').click();
 
       await listener.getButton('Ask').click();
       await expect(listener.getField('Your question')).toBeVisible();

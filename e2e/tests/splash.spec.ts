@@ -72,7 +72,7 @@ test.describe('a listener of a custom opening splash', () => {
     listener = await podium.enterRoom(podium.listener, {
       prepare: page => page.addInitScript(installMusicProbe),
     });
-    await host.getButton('Splash screens').click();
+    await host.getButton('Opening and closing').click();
     await pickFile(host, 'Choose image', {
       name: 'Poster.png',
       mimeType: 'image/png',
@@ -104,7 +104,7 @@ test.describe('a listener of a custom opening splash', () => {
 
 test("the editor's preview plays the music without going live", async ({ podium }) => {
   const host = await podium.enterRoom(podium.host, withAudioProbe(HOST_TONE_HZ));
-  await host.getButton('Splash screens').click();
+  await host.getButton('Opening and closing').click();
 
   await host.getButton('Preview with music').click();
 

@@ -50,7 +50,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   not_in_call: 'Join the call first.',
   hand_unavailable: 'That person has left or lowered their hand.',
   not_live: 'The broadcast isn’t live right now.',
-  page_full: 'This page is full of ink. Undo or clear some to draw more.',
+  page_full: 'This page is full of drawings. Undo or clear some to draw more.',
   password_required: 'Enter the room’s password.',
   payload_too_large: 'That’s too long to send.',
   plan_required: 'That needs a paid plan.',

@@ -27,16 +27,16 @@ export function SplashEditorScreen() {
 
   return (
     <Screen>
-      <Header title="Splash screens" subtitle={name} />
+      <Header title="Opening and closing" subtitle={name} />
       <ScrollBody>
-        <SegmentedControl label="Splash screen" options={KINDS} value={kind} onChange={setKind} />
+        <SegmentedControl label="Screen" options={KINDS} value={kind} onChange={setKind} />
         <SplashImageEditor key={kind} kind={kind} />
         <SectionHeader title="Music" />
         <SplashMusicEditor />
         <Text variant="caption" color="onSurfaceVariant" align="center">
           The first 10 seconds play when you go live and when you end. Use an MP3, M4A or WAV file
           of up to 25 MB.
-          {encrypted && ' Splash images and music aren’t end-to-end encrypted.'}
+          {encrypted && ' These images and the music aren’t end-to-end encrypted.'}
         </Text>
       </ScrollBody>
     </Screen>

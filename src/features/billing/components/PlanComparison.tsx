@@ -49,6 +49,7 @@ export function PlanComparison({
 
   return (
     <ScrollBody
+      hasFooterDivider
       footer={
         <PurchaseActions
           selectedTier={selectedTier}

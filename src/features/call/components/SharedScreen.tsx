@@ -100,7 +100,7 @@ function RemoteScreen({ sharer }: { sharer: CallParticipant }) {
         </ZoomableView>
       </View>
       {stillUri && (
-        <TileLabel name="Still picture · auto-refreshes">
+        <TileLabel name="Still picture · updates itself">
           <Icon icon={RefreshCw} size={14} color="onMedia" />
         </TileLabel>
       )}

@@ -87,6 +87,6 @@ export function ListenerControls() {
 
 const useStyles = makeStyles(({ spacing }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  secondaryControls: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  secondaryControls: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1, paddingHorizontal: spacing.md },
 }));

@@ -50,7 +50,7 @@ export function PodiumSplash() {
       {!isPlaying && isHost && (
         <IconButton
           icon={Pencil}
-          label="Splash screens"
+          label="Opening and closing"
           variant="overlay"
           onPress={() => navigation.navigate('SplashEditor', { roomId })}
         />

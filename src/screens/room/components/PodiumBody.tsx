@@ -47,11 +47,9 @@ export function PodiumBody() {
         {presentedDocument && (
           <DocumentCard key={presentedDocument.id} presentedDocument={presentedDocument} />
         )}
-        {sharer && (
-          <>
-            <SharedScreen sharer={sharer} style={styles.filling} />
-            <ContentCaption title={sharer.displayName} detail="Shared screen" />
-          </>
+        {sharer && <SharedScreen sharer={sharer} style={styles.filling} />}
+        {sharer && sharer.id !== room.membership.userId && (
+          <ContentCaption title={sharer.displayName} detail="Shared screen" />
         )}
       </View>
       <View style={[styles.pane, paneStyles.side]}>

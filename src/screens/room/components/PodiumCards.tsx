@@ -42,12 +42,14 @@ export function PodiumCards({ showsSpeakers }: { showsSpeakers: boolean }) {
   const spreadMs = useAppSelector(state => selectRequestSpreadMs(state, roomId));
   const [spreadFraction] = useState(Math.random);
   const wasLive = useDebouncedValue(isLive, spreadFraction * spreadMs);
+  const { width, height } = useWindowDimensions();
+  const canScroll = !isLive || width > height;
 
   return (
     <ScrollView
       alwaysBounceVertical={false}
-      style={[styles.list, !isLive && styles.scrollingList]}
-      contentContainerStyle={styles.content}
+      style={[styles.list, !canScroll && styles.fixedList]}
+      contentContainerStyle={[styles.content, !canScroll && styles.fixedContent]}
     >
       {isLive ? (
         <LiveCards showsSpeakers={showsSpeakers} />
@@ -64,8 +66,9 @@ export function PodiumCards({ showsSpeakers }: { showsSpeakers: boolean }) {
 
 const useStyles = makeStyles(({ spacing }) => ({
   // The list overlaps the gaps around it, so that it does not clip the cards' shadows.
-  list: { marginHorizontal: -spacing.lg, marginVertical: -spacing.sm },
-  scrollingList: { marginBottom: 0 },
+  list: { marginHorizontal: -spacing.lg, marginTop: -spacing.sm },
+  fixedList: { marginBottom: -spacing.xxl },
+  fixedContent: { paddingBottom: spacing.xxl },
   content: {
     flexGrow: 1,
     gap: spacing.sm,

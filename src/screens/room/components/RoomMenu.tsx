@@ -91,7 +91,8 @@ export function RoomMenu() {
               onPress: () => navigation.navigate('Recordings', { roomId }),
             },
           permissions.includes('controlBroadcast') && {
-            title: 'Splash screens',
+            title: 'Opening and closing',
+            subtitle: 'Pictures and music',
             icon: Images,
             onPress: () => navigation.navigate('SplashEditor', { roomId }),
           },

@@ -65,14 +65,14 @@ export function DocumentButton({ size }: { size: number }) {
         items={[
           documentFile !== undefined && {
             title: 'Post in the chat',
-            subtitle: 'Everyone can read and save it, without the ink',
+            subtitle: 'Everyone can read and save it, without the drawings',
             icon: MessageCircle,
             onPress: () => void dispatch(postDocumentToChat(roomId, documentFile)),
           },
           { title: 'Present another PDF', icon: FileUp, onPress: pickDocument },
           {
             title: 'Stop presenting',
-            subtitle: 'Deletes the document and its ink',
+            subtitle: 'Removes the PDF and the drawings on it',
             icon: FileX,
             isDestructive: true,
             onPress: () => setIsConfirming(true),
@@ -83,8 +83,8 @@ export function DocumentButton({ size }: { size: number }) {
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Stop presenting?"
-        message="The document and its ink are deleted from the stage for everyone."
-        confirmLabel="Delete document"
+        message="The PDF leaves the stage for everyone, and the drawings on it are lost. Your own file stays."
+        confirmLabel="Remove the PDF"
         onConfirm={() => documentId && sendRequest({ type: 'doc.close', roomId, documentId })}
       />
       {pickedFile && (

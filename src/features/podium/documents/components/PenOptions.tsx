@@ -54,7 +54,7 @@ export function PenOptions({ page, strokes, flexDirection }: Props) {
 
   return (
     <View style={{ flexDirection }}>
-      <View role="radiogroup" aria-label="Ink colour" style={[styles.swatches, { flexDirection }]}>
+      <View role="radiogroup" aria-label="Pen colour" style={[styles.swatches, { flexDirection }]}>
         {COLOR_OPTIONS.map(option => (
           <ColorSwatch key={option.color} {...option} />
         ))}
@@ -68,7 +68,7 @@ export function PenOptions({ page, strokes, flexDirection }: Props) {
       />
       <IconButton
         icon={Eraser}
-        label="Clear ink"
+        label="Clear drawings"
         variant="plain"
         disabled={strokes.length === 0}
         onPress={() => setIsConfirming(true)}
@@ -76,8 +76,8 @@ export function PenOptions({ page, strokes, flexDirection }: Props) {
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={`Clear the ink on page ${page.pageIndex + 1}?`}
-        message="This erases every presenter’s ink on the page, and can’t be undone."
+        title={`Clear the drawings on page ${page.pageIndex + 1}?`}
+        message="This erases every presenter’s drawings on the page, and can’t be undone."
         confirmLabel="Clear page"
         onConfirm={() => sendRequest({ type: 'doc.clear', ...page })}
       />

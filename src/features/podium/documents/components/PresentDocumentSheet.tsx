@@ -91,7 +91,9 @@ export function PresentDocumentSheet({ file, onClose }: { file: LocalFile; onClo
       isOpen={isOpen}
       onClose={onClose}
       title={isReplacing ? 'Replace the document?' : 'Present a document'}
-      message={isReplacing ? 'The one on the stage is deleted, with its ink.' : visibilityMessage}
+      message={
+        isReplacing ? 'The one on the stage is removed, with its drawings.' : visibilityMessage
+      }
     >
       <DocumentPreview file={file} onDone={() => setIsOpen(false)} />
     </Sheet>
