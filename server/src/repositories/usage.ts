@@ -1,4 +1,4 @@
-import { and, count, desc, eq, gt, inArray, isNull, lt, not, or, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, inArray, isNull, lt, lte, not, or, type SQL, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { definePreparedQuery } from '../db/preparedQuery.js';
@@ -25,14 +25,14 @@ export async function lockUsage(transaction: Database, subjectId: string): Promi
   );
 }
 
-/** Omits expired files, which their uploader can no longer see or delete. */
-export async function sumStoredBytes(db: Database, userId: string, now: Date): Promise<number> {
-  const { storedBytes } = await db
-    .select({ storedBytes: sql`coalesce(sum(${files.sizeBytes}), 0)`.mapWith(Number) })
+export function sumStoredBytes(db: Database, userId: string, now: Date) {
+  const sumBytes = (condition: SQL) =>
+    sql`coalesce(sum(${files.sizeBytes}) filter (where ${condition}), 0)`.mapWith(Number);
+  return db
+    .select({ totalBytes: sumBytes(sql`true`), expiredBytes: sumBytes(lte(files.expiresAt, now)) })
     .from(files)
-    .where(and(eq(files.uploaderId, userId), or(isNull(files.expiresAt), gt(files.expiresAt, now))))
+    .where(eq(files.uploaderId, userId))
     .then(getOnlyRow);
-  return storedBytes;
 }
 
 const queryRoomCounts = definePreparedQuery('count_user_rooms', db =>

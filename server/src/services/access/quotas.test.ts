@@ -29,13 +29,14 @@ const uploadBytes = (user, sizeBytes) => user.uploadFile(Buffer.alloc(sizeBytes)
 const getUsage = async user => (await user.get('/me/usage').expect(200)).body;
 const listMediaFiles = () => readdir(server.variables.MEDIA_DIRECTORY, { recursive: true });
 
-async function addStoredBytes(user, totalBytes) {
+async function addStoredBytes(user, totalBytes, expiresAt) {
   const rows = createList(Math.ceil(totalBytes / GIGABYTE), (_, index) => ({
     id: randomUUID(),
     uploaderId: user.id,
     name: 'data.bin',
     mime: 'application/octet-stream',
     sizeBytes: Math.min(GIGABYTE, totalBytes - index * GIGABYTE),
+    expiresAt,
     createdAt: new Date(),
   }));
   await server.db.insert(files).values(rows);
@@ -131,6 +132,14 @@ describe('stored uploads', () => {
     await addStoredBytes(member.user, 1.5 * GIGABYTE);
 
     expect((await host.user.get(attachments[0].url)).status).toBe(200);
+  });
+
+  it('counts the deleted files that reports hold only beyond one more quota', async () => {
+    const user = await server.createUser();
+
+    await addStoredBytes(user, GIGABYTE + 100, new Date(0));
+
+    expect((await getUsage(user)).storageBytes.used).toBe(100);
   });
 
   it("lists the user's own messages, largest first", async () => {

@@ -14,12 +14,15 @@ function requireWithinLimit(count: number, limitName: keyof typeof INPUT_LIMITS,
   }
 }
 
+/**
+ * An uploader can neither see nor delete an expired file, which a report can hold for 30 days. Such
+ * files are exempt up to one more `limit`, so that reports cannot store an unlimited amount.
+ */
 export async function getStorageQuota(db: Database, userId: string, now: Date): Promise<Quota> {
   const user = await findUser(db, userId);
-  return {
-    used: await usageRepository.sumStoredBytes(db, userId, now),
-    limit: TIER_LIMITS[user?.tier ?? 'free'].maxStorageBytes,
-  };
+  const limit = TIER_LIMITS[user?.tier ?? 'free'].maxStorageBytes;
+  const { totalBytes, expiredBytes } = await usageRepository.sumStoredBytes(db, userId, now);
+  return { used: totalBytes - Math.min(expiredBytes, limit), limit };
 }
 
 /** Throws unless the user can store `sizeBytes` more. It is binding only after `lockUsage`. */
