@@ -94,6 +94,15 @@ describe('a listener beyond the viewer limit', () => {
     expect(await receiveStill(otherListener)).toMatchObject({ isBlue: true });
   });
 
+  it('is told so again after messages were lost', async () => {
+    const { listener } = await startScreenShare();
+    listener.socket.events.length = 0;
+
+    server.context.peers.reportMessageLoss();
+
+    expect((await listener.socket.waitForEvent('video.full')).isFull).toBe(true);
+  });
+
   it('is reported to the sharer until they leave', async () => {
     const { host, listener, roomId } = await startScreenShare();
     const getIsFull = async () => (await host.socket.listEvents('video.full')).at(-1).isFull;

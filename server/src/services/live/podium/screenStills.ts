@@ -2,6 +2,7 @@ import type { LiveContext } from '../../../context.js';
 import type { CapturedStill, PeerAddress } from '../../../relay/MediaRelay.js';
 import type { ClientEventOf } from '../../../schemas/events.js';
 import type { LivePodium } from '../base/LiveRooms.js';
+import { sendPeerState } from '../base/peerState.js';
 import type { StillQueue, StillReason } from '../base/StillQueue.js';
 import { createStill } from './createStill.js';
 
@@ -110,7 +111,7 @@ function setStillReason(
   if (podium?.peers.has(userId)) {
     updateQueue(context, podium, queue => queue.setReason(userId, reason, applies));
     const isFull = podium.stillQueue.has(userId);
-    context.hub.sendToUser(userId, { type: 'video.full', roomId, isFull });
+    sendPeerState(context, userId, 'stills', { type: 'video.full', roomId, isFull });
   }
 }
 
