@@ -104,11 +104,10 @@ export function listLocations(
     );
 }
 
+const isSharing = sql`${memberships.locationMode} <> 'off'`;
+
 function listSharingMemberships(db: Database, condition: SQL | undefined) {
-  return db
-    .select()
-    .from(memberships)
-    .where(and(sql`${memberships.locationMode} <> 'off'`, condition));
+  return db.select().from(memberships).where(and(isSharing, condition));
 }
 
 export function listRoomShares(db: Database, roomId: string) {
@@ -117,6 +116,13 @@ export function listRoomShares(db: Database, roomId: string) {
 
 export function listExpiredShares(db: Database, now: Date) {
   return listSharingMemberships(db, lte(memberships.locationExpiresAt, now));
+}
+
+export async function expireUserShares(db: Database, userId: string, now: Date): Promise<void> {
+  await db
+    .update(memberships)
+    .set({ locationExpiresAt: now })
+    .where(and(isSharing, eq(memberships.userId, userId)));
 }
 
 /** Returns the sharing memberships of `userId` in the rooms that `viewerId` also belongs to. */

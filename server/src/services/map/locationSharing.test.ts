@@ -5,6 +5,7 @@ import { startTestServer } from '../../../test/startTestServer.js';
 import { startUpgradedServer } from '../../../test/startUpgradedServer.js';
 import { createTestChat } from '../../../test/TestChatMember.js';
 import { locations } from '../../db/tables/map.js';
+import { suspendAccount } from '../accounts/accountSuspension.js';
 
 const HOUR_MS = 3_600_000;
 const POSITION = { lat: 43.77, lng: 11.25, accuracyM: 5 };
@@ -55,6 +56,14 @@ describe('the duration', () => {
     await server.runJob('endExpiredSharing');
 
     expect(await sharing.listLocations()).toMatchObject([POSITION]);
+  });
+
+  it('ends when the account is suspended', async () => {
+    const sharing = await startSharing(null);
+
+    await suspendAccount(server.context, sharing.member.user.id);
+
+    expect(await sharing.countRows()).toBe(0);
   });
 
   it('can be extended without losing the position', async () => {
