@@ -9,7 +9,7 @@ import type { RoomRow } from '../db/tables/rooms.js';
 import type { UserRow } from '../db/tables/users.js';
 import { normalizeEmail } from '../lib/emailAddress.js';
 import { findUserIdByEmail } from '../repositories/accounts.js';
-import { findReportById } from '../repositories/reports.js';
+import { findReport } from '../repositories/reports.js';
 import { findRoom } from '../repositories/rooms.js';
 import { findUser } from '../repositories/users.js';
 import type { Tier } from '../schemas/users.js';
@@ -52,7 +52,7 @@ export async function requireRoom(db: Database, input: string): Promise<RoomRow>
 
 export async function requireOpenReport(db: Database, input: string): Promise<ReportRow> {
   const reportId = extractId(input);
-  const report = reportId && (await findReportById(db, reportId));
+  const report = reportId && (await findReport(db, reportId))?.report;
   if (!report) {
     throw new AdminError(`No report has the id "${input}". The command "reports" shows ids.`);
   }

@@ -7,7 +7,7 @@ import type { PeerMonitor } from './PeerMonitor.js';
 
 export type Subject = 'all' | `room.${string}` | `user.${string}`;
 
-type Envelope = [senderId: number, name: string, args: unknown[]];
+type BusMessage = [senderId: number, name: string, args: unknown[]];
 
 /** Carries messages between instances. Without NATS, it reaches this instance only. */
 export class ClusterBus extends EventEmitter<ClusterMessages> {
@@ -29,7 +29,7 @@ export class ClusterBus extends EventEmitter<ClusterMessages> {
   /** Emits the messages that peers publish to `subject`, except those of a removed instance. */
   subscribe(subject: Subject): void {
     if (this.nats && !this.#unsubscribeFunctions.has(subject)) {
-      const unsubscribe = this.nats.subscribe<Envelope>(subject, ([senderId, name, args]) => {
+      const unsubscribe = this.nats.subscribe<BusMessage>(subject, ([senderId, name, args]) => {
         if (!this.peers.isRemoved(senderId)) {
           this.#emitMessage(name, args);
         }
@@ -66,7 +66,7 @@ export class ClusterBus extends EventEmitter<ClusterMessages> {
     name: Name,
     ...args: ClusterMessages[Name]
   ): void {
-    this.nats?.publish(subject, [this.lease.instanceId, name, args] satisfies Envelope);
+    this.nats?.publish(subject, [this.lease.instanceId, name, args] satisfies BusMessage);
   }
 
   #emitMessage(name: string, args: unknown[]): void {

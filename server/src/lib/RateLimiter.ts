@@ -41,7 +41,7 @@ export class RateLimiter {
     }
   }
 
-  /** Reverses one `consume`, for an action that failed through no fault of the caller. */
+  /** Reverses one `consume`. */
   async refund(limit: RateLimit, key: string): Promise<void> {
     await this.#getLimiter(limit).reward(getCounterKey(limit, key));
   }

@@ -10,6 +10,8 @@ import type { SocketSessions } from './SocketSessions.js';
 /** Leaves half of the pool to other work. */
 const CONCURRENT_CHECK_COUNT = 10;
 
+type UpdateConnection = (userId: string, socket: WebSocket) => Promise<void>;
+
 function subscribeToRooms({ db, hub }: ServerContext, userId: string, socket: WebSocket) {
   return hub.loadSubscriptions(userId, socket, () => listActiveRoomIds(db, userId));
 }
@@ -43,13 +45,12 @@ export function startConnectionRecovery(context: ServerContext, sessions: Socket
   const { admission, coalescer, lease, logger, peers } = context;
   const staleSockets = new Set<WebSocket>();
   const queuedSockets = new Set<WebSocket>();
-  type UpdateConnection = (...args: Parameters<typeof subscribeToRooms>) => Promise<unknown>;
 
   async function checkSocket(socket: WebSocket, updateConnection: UpdateConnection) {
     try {
       const userId = await sessions.verifySocket(socket);
       if (userId) {
-        await updateConnection(context, userId, socket);
+        await updateConnection(userId, socket);
       }
     } catch (error) {
       reportError(logger, error);
@@ -66,7 +67,7 @@ export function startConnectionRecovery(context: ServerContext, sessions: Socket
   }
 
   /** A ban acts at once. Only the phone's synchronization waits for admission. */
-  const recoverConnection: UpdateConnection = async (_context, userId, socket) => {
+  async function recoverConnection(userId: string, socket: WebSocket): Promise<void> {
     await subscribeToRooms(context, userId, socket);
     if (!queuedSockets.has(socket)) {
       queuedSockets.add(socket);
@@ -75,7 +76,7 @@ export function startConnectionRecovery(context: ServerContext, sessions: Socket
         return lease.hasDatabase && sendReadyEvent(context, userId, socket) ? userId : undefined;
       });
     }
-  };
+  }
 
   function scheduleRecovery(sockets: WebSocket[]): void {
     sockets.forEach(socket => staleSockets.add(socket));
@@ -89,7 +90,9 @@ export function startConnectionRecovery(context: ServerContext, sessions: Socket
   peers.on('messagesLost', () => scheduleRecovery(sessions.listSockets()));
   peers.on('peerUnreachable', () =>
     coalescer.schedule('connectionAccess', ACCESS_CHECK_INTERVAL_MS, () =>
-      checkSockets(sessions.listSockets(), subscribeToRooms),
+      checkSockets(sessions.listSockets(), (userId, socket) =>
+        subscribeToRooms(context, userId, socket),
+      ),
     ),
   );
 }

@@ -1,4 +1,3 @@
-/** The chat's two most frequent operations read their data together with the member's access. */
 import { and, asc, desc, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
@@ -26,6 +25,7 @@ interface PageFilter extends MemberKey {
   fromSequence: number | undefined;
 }
 
+/** The chat's two most frequent operations read their data together with the member's access. */
 function defineAccessQuery<Data>(name: string, subquery: SQL<Data>) {
   const queryAccess = definePreparedQuery(name, db =>
     db

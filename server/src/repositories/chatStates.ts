@@ -15,7 +15,7 @@ import {
 import { isUnreadMention, RECENT_MESSAGE_COUNT, selectNewestMessages } from './newestMessages.js';
 import { isRoomNotDeleted } from './rooms.js';
 
-export const MAX_RESUME_CHANGE_COUNT = 500;
+const MAX_RESUME_CHANGE_COUNT = 500;
 
 const isActiveViewer = and(
   eq(memberships.userId, sql.placeholder('userId')),

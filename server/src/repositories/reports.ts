@@ -55,21 +55,10 @@ export function insertReport(
 
 export async function findReport(
   db: Database,
-  roomId: string,
   reportId: string,
 ): Promise<ReportDetails | undefined> {
-  const [details] = await selectReports(db).where(
-    and(eq(reports.id, reportId), eq(reports.roomId, roomId)),
-  );
+  const [details] = await selectReports(db).where(eq(reports.id, reportId));
   return details;
-}
-
-export async function findReportById(
-  db: Database,
-  reportId: string,
-): Promise<ReportRow | undefined> {
-  const [report] = await db.select().from(reports).where(eq(reports.id, reportId));
-  return report;
 }
 
 /** Returns the reports of every room, newest first. */

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { addFoldedName } from '../db/nameSearch.js';
@@ -69,4 +69,13 @@ export function updateUser(
     .where(eq(users.id, userId))
     .returning()
     .then(getOnlyRow);
+}
+
+/** Returns the users whose plan grant it removed. Their `tier` is unchanged. */
+export function clearExpiredGrants(db: Database, now: Date): Promise<UserRow[]> {
+  return db
+    .update(users)
+    .set({ grantedTier: null, grantExpiresAt: null })
+    .where(lte(users.grantExpiresAt, now))
+    .returning();
 }

@@ -17,7 +17,7 @@ export interface Acknowledgement {
 }
 
 /** What one compound RTCP packet says about one stream. */
-export interface RtcpFeedback {
+interface RtcpFeedback {
   nackedSequenceNumbers: number[];
   acknowledgement?: Acknowledgement;
 }

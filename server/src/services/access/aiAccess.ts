@@ -1,7 +1,7 @@
 import type { OwnedRoom } from '../../repositories/rooms.js';
 import { TIER_LIMITS } from './tiers.js';
 
-type AiDenial = 'plan_required' | 'turned_off';
+export type AiDenial = 'plan_required' | 'turned_off';
 
 /** Returns why the room's content must not go to an AI endpoint, or `undefined` if it may. */
 export function getAiDenial({ room, ownerTier }: OwnedRoom): AiDenial | undefined {

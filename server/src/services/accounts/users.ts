@@ -42,7 +42,7 @@ export function toUser(user: UserRow, now: Date): User {
 }
 
 /** The account can be deleted between the authentication of a request and its handler. */
-export function requireUser(user: UserRow | undefined): UserRow {
+export function requireUser<Row>(user: Row | undefined): Row {
   if (!user) {
     throw new ApiError('unauthenticated', 'The account has been deleted');
   }

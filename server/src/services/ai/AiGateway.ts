@@ -4,7 +4,7 @@ import type { ServerContext } from '../../context.js';
 import type { AiClients, LanguageModel } from '../../integrations/ai/ai.js';
 import { AiUnavailableError } from '../../integrations/ai/aiErrors.js';
 import { findOwnedRoom, type OwnedRoom } from '../../repositories/rooms.js';
-import { getAiDenial } from '../access/aiAccess.js';
+import { type AiDenial, getAiDenial } from '../access/aiAccess.js';
 import { type AuthorId, haveConsented } from './consent.js';
 
 /** They span the one-minute window of a typical rate limit. */
@@ -12,10 +12,10 @@ const RETRY_DELAYS_MS = [1000, 10_000, 60_000];
 const MAX_RETRY_AFTER_MS = 60_000;
 
 type ClientName = 'languageModel' | 'transcriber';
-type Denial = 'plan_required' | 'turned_off' | 'not_configured';
+type ClientDenial = AiDenial | 'not_configured';
 
 export class AiDeniedError extends Error {
-  constructor(readonly denial: Denial) {
+  constructor(readonly denial: ClientDenial) {
     super(`The AI request is denied: ${denial}`);
   }
 }
@@ -27,7 +27,7 @@ export function getClientDenial(
   clients: AiClients,
   clientName: ClientName,
   ownedRoom: OwnedRoom,
-): Denial | undefined {
+): ClientDenial | undefined {
   return getAiDenial(ownedRoom) ?? (clients[clientName] ? undefined : 'not_configured');
 }
 

@@ -22,7 +22,7 @@ interface AiJobType<Payload> extends JobType<Payload> {
   maxDelayMinutes: number;
 }
 
-export type AiFailureState = AiDeniedError['denial'] | 'delayed' | 'failed';
+type AiFailureState = AiDeniedError['denial'] | 'delayed' | 'failed';
 
 export function isAiInProgress(state: AiState | null): boolean {
   return state === 'pending' || state === 'delayed';

@@ -1,6 +1,5 @@
 import type { ServerContext } from '../../context.js';
-import { clearExpiredGrants } from '../../repositories/planGrants.js';
-import { updateUser } from '../../repositories/users.js';
+import { clearExpiredGrants, updateUser } from '../../repositories/users.js';
 import type { PlanGrant } from '../../schemas/users.js';
 import { publishTierChanges, updateTiers } from './subscriptions.js';
 

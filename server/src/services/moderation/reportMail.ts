@@ -34,7 +34,7 @@ export async function mailReport(
   roomId: string,
   reportId: string,
 ): Promise<void> {
-  const details = await findReport(db, roomId, reportId);
+  const details = await findReport(db, reportId);
   if (!details || !config.OPERATOR_EMAIL) {
     return;
   }

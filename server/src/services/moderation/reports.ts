@@ -136,7 +136,7 @@ export async function resolveReport(
 ): Promise<void> {
   await requirePermission(context.db, userId, roomId, 'moderate');
   const now = context.clock.now();
-  if (!(await reportRepository.findReport(context.db, roomId, reportId))) {
+  if ((await reportRepository.findReport(context.db, reportId))?.report.roomId !== roomId) {
     throw new ApiError('not_found', `Room ${roomId} has no report ${reportId}`);
   }
   await runRoomTransaction(context, roomId, async transaction => {
@@ -151,7 +151,7 @@ export async function resolveReportAsOperator(
   context: ServerContext,
   reportId: string,
 ): Promise<void> {
-  const report = await reportRepository.findReportById(context.db, reportId);
+  const report = (await reportRepository.findReport(context.db, reportId))?.report;
   if (!report) {
     throw new ApiError('not_found', `No report has id ${reportId}`);
   }

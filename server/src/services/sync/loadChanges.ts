@@ -45,16 +45,15 @@ export async function loadChanges(
   userId: string,
   cursors: SyncCursors,
 ): Promise<SyncChanges> {
-  const summary = await findSyncSummary(context.db, {
-    userId,
-    profilesSince: new Date(cursors.profiles?.changedSince ?? 0),
-    notificationsSince: new Date(cursors.notifications?.createdSince ?? 0),
-  });
-  const user = requireUser(summary?.user);
-  const hasProfileChanges = Boolean(summary?.hasProfileChanges);
-  const hasNotifications = Boolean(
-    summary && (summary.hasNewNotifications || summary.hasAlerts || summary.hasInvites),
+  const summary = requireUser(
+    await findSyncSummary(context.db, {
+      userId,
+      profilesSince: new Date(cursors.profiles?.changedSince ?? 0),
+      notificationsSince: new Date(cursors.notifications?.createdSince ?? 0),
+    }),
   );
+  const { user, hasBlocks, hasEmergencies, hasInvites, hasProfileChanges } = summary;
+  const hasNotifications = summary.hasNewNotifications || summary.hasAlerts || hasInvites;
   const rooms = await loadRooms(context.db, userId);
   const visibleRooms = rooms.filter(room => room.permissions.includes('view'));
   const roomIds = visibleRooms.map(room => room.id);
@@ -62,13 +61,13 @@ export async function loadChanges(
   return {
     user: await loadIfChanged(cursors.user, () => toUser(user, context.clock.now())),
     blockedUsers: await loadIfChanged(cursors.blockedUsers, () =>
-      summary?.hasBlocks ? listBlockedProfiles(context.db, userId) : [],
+      hasBlocks ? listBlockedProfiles(context.db, userId) : [],
     ),
     invites: await loadIfChanged(cursors.invites, async () =>
-      summary?.hasInvites ? (await listReceivedInvites(context, userId)).items : [],
+      hasInvites ? (await listReceivedInvites(context, userId)).items : [],
     ),
     emergencies: await loadIfChanged(cursors.emergencies, () =>
-      summary?.hasEmergencies ? listVisibleEmergencies(context.db, userId) : [],
+      hasEmergencies ? listVisibleEmergencies(context.db, userId) : [],
     ),
     rooms: cursors.rooms && diffRooms(rooms, cursors.rooms),
     chats: cursors.chats && (await syncChats(context, userId, roomIds, cursors.chats)),

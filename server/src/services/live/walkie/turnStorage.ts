@@ -27,7 +27,7 @@ export function storeTurnStart(context: LiveContext, roomId: string, floor: Floo
 /** Keeps a client from taking the floor for an emergency that is neither announced nor logged. */
 export function storeEmergency(context: LiveContext, roomId: string, senderId: string): void {
   context.liveRooms.writeQueue
-    .run(roomId, async () => void (await raiseEmergency(context, senderId, roomId)))
+    .run(roomId, () => raiseEmergency(context, senderId, roomId))
     .catch((error: unknown) =>
       context.logger.error({ err: error, roomId }, 'The emergency of a turn was not stored'),
     );
