@@ -88,6 +88,16 @@ describe('suspend', () => {
     expect(await findUser(server.db, user.id)).toMatchObject({ pushToken: null, pttToken: null });
   });
 
+  it("withdraws the account's unanswered invites", async () => {
+    const [user, invitee] = await Promise.all([server.createUser(), server.createUser()]);
+    await user.createRoom({ members: [invitee] });
+    await user.inviteContacts((await user.createRoom()).id, [invitee]).expect(204);
+
+    await runCommand('suspend', user.email);
+
+    expect(await invitee.listReceivedInvites()).toEqual([]);
+  });
+
   it('refuses a sign-in until the account is restored', async () => {
     const user = await server.createUser();
 

@@ -4,6 +4,7 @@ import {
   eq,
   gt,
   inArray,
+  isNull,
   not,
   notExists,
   type Placeholder,
@@ -25,7 +26,10 @@ const owners = alias(users, 'owners');
 const invitees = alias(users, 'invitees');
 const bans = alias(memberships, 'bans');
 
-/** An invite is pending until it is answered, revoked or expired, its creator leaves, or a ban or block applies. */
+/**
+ * An invite is pending until it is answered, revoked or expired, its creator leaves or is suspended,
+ * or a ban or block applies.
+ */
 function selectPendingInvites(db: Database, condition: SQL, now: Date | Placeholder) {
   const inviteeBans = db
     .select({ userId: bans.userId })
@@ -51,6 +55,7 @@ function selectPendingInvites(db: Database, condition: SQL, now: Date | Placehol
         not(invites.revoked),
         gt(invites.expiresAt, now),
         eq(memberships.status, 'active'),
+        isNull(users.suspendedAt),
         notExists(inviteeBans),
         not(hasBlocked(invitees.id, users.id)),
         not(hasBlocked(users.id, invitees.id)),
