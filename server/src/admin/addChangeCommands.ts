@@ -14,6 +14,7 @@ import {
   requireAccount,
   requireOpenReport,
   requireRoom,
+  requireSuspendedEmailHash,
 } from './arguments.js';
 import { formatLogEntry } from './records.js';
 
@@ -94,6 +95,13 @@ export function addChangeCommands(program: Command, context: AdminContext): void
         await runChange({ name }, options, (await requireAccount(db, input)).id);
       });
   }
+
+  addCommand('restore-email', 'let the email of a deleted, suspended account sign in again')
+    .argument('<email>')
+    .action(async (input: string, options: ChangeOptions) => {
+      const emailHash = await requireSuspendedEmailHash(db, input);
+      await runChange({ name: 'restore-email', emailHash }, options);
+    });
 
   addCommand('grant-plan', 'give an account a plan without a store, replacing an earlier grant')
     .argument('<account>', 'an email or an account id')

@@ -23,10 +23,14 @@ afterAll(() => server.stop());
 const runCommand = (...args) => runAdmin(server.db, args, server.clock);
 const getErrorCode = async request => (await request).body.error?.code;
 
-async function signIn({ email }) {
+async function requestCredentials({ email }) {
   await supertest(server.url).post('/auth/code').send({ email }).expect(204);
-  const code = server.smtpServer.getSignInCode(email);
-  return supertest(server.url).post('/auth/verify').send({ email, code });
+  return { email, code: server.smtpServer.getSignInCode(email) };
+}
+
+async function signIn(user) {
+  const credentials = await requestCredentials(user);
+  return supertest(server.url).post('/auth/verify').send(credentials);
 }
 
 describe('suspend', () => {
@@ -105,6 +109,19 @@ describe('suspend', () => {
     expect(await getErrorCode(signIn(user))).toBe('account_suspended');
 
     await runCommand('restore', user.email);
+    expect((await signIn(user)).status).toBe(200);
+  });
+
+  it('outlasts the deletion of the account, until restore-email', async () => {
+    const user = await server.createUser();
+    await runCommand('suspend', user.email);
+    const credentials = await requestCredentials(user);
+
+    await supertest(server.url).post('/delete-account/confirmation').type('form').send(credentials);
+    expect(await findUser(server.db, user.id)).toBeUndefined();
+    expect(await getErrorCode(signIn(user))).toBe('account_suspended');
+
+    await runCommand('restore-email', user.email);
     expect((await signIn(user)).status).toBe(200);
   });
 });
@@ -292,6 +309,7 @@ describe('input', () => {
     [['suspnd'], 'Did you mean suspend?'],
     [['suspend'], "missing required argument 'account'"],
     [['suspend', 'nobody@squelch.test'], 'No account has'],
+    [['restore-email', 'nobody@squelch.test'], 'is not the email of'],
     [['hide-room', 'Cheap Tickets'], 'No room has the id'],
     [['resolve-report', '12'], 'No report has the id'],
     [['log', '--limit', 'ten'], 'Expected --limit'],

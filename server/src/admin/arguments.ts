@@ -8,9 +8,11 @@ import type { ReportRow } from '../db/tables/reports.js';
 import type { RoomRow } from '../db/tables/rooms.js';
 import type { UserRow } from '../db/tables/users.js';
 import { normalizeEmail } from '../lib/emailAddress.js';
+import { hashSha256 } from '../lib/hash.js';
 import { findUserIdByEmail } from '../repositories/accounts.js';
 import { findReport } from '../repositories/reports.js';
 import { findRoom } from '../repositories/rooms.js';
+import { isEmailSuspended } from '../repositories/suspendedEmails.js';
 import { findUser } from '../repositories/users.js';
 import type { Tier } from '../schemas/users.js';
 import { AdminError } from './AdminError.js';
@@ -29,11 +31,20 @@ export async function requireAccount(db: Database, input: string): Promise<UserR
   const userId = extractId(input) ?? (await findUserIdByEmail(db, normalizeEmail(input)));
   const user = userId && (await findUser(db, userId));
   if (!user) {
-    throw new AdminError(
-      `No account has the email or id "${input}". An account exists from its first sign-in.`,
-    );
+    const hint = (await isEmailSuspended(db, hashSha256(normalizeEmail(input))))
+      ? 'Its owner deleted it while it was suspended. "restore-email" lets them sign in again.'
+      : 'An account exists from its first sign-in.';
+    throw new AdminError(`No account has the email or id "${input}". ${hint}`);
   }
   return user;
+}
+
+export async function requireSuspendedEmailHash(db: Database, input: string): Promise<string> {
+  const emailHash = hashSha256(normalizeEmail(input));
+  if (!(await isEmailSuspended(db, emailHash))) {
+    throw new AdminError(`"${input}" is not the email of a deleted, suspended account.`);
+  }
+  return emailHash;
 }
 
 export async function requireRoom(db: Database, input: string): Promise<RoomRow> {

@@ -1,7 +1,7 @@
 import { and, eq, gt, isNull, lt, lte, ne, not, notExists, or, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
-import { sessions } from '../db/tables/auth.js';
+import { sessions, suspendedEmails } from '../db/tables/auth.js';
 import { invites } from '../db/tables/invites.js';
 import { moderationLog } from '../db/tables/moderation.js';
 import { operatorLog } from '../db/tables/operatorLog.js';
@@ -29,6 +29,10 @@ export async function deleteExpiredInvites(db: Database, cutoff: Date): Promise<
 
 export async function deleteReplacedSessions(db: Database, cutoff: Date): Promise<void> {
   await db.delete(sessions).where(lt(sessions.replacedAt, cutoff));
+}
+
+export async function deleteSuspendedEmails(db: Database, cutoff: Date): Promise<void> {
+  await db.delete(suspendedEmails).where(lt(suspendedEmails.createdAt, cutoff));
 }
 
 export async function deleteResolvedReports(db: Database, cutoff: Date): Promise<void> {

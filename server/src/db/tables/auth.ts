@@ -31,6 +31,12 @@ export const sessions = pgTable(
   ],
 );
 
+/** The emails of accounts that were deleted while suspended. They cannot start a new account. */
+export const suspendedEmails = pgTable('suspended_emails', {
+  emailHash: text().primaryKey(),
+  createdAt: timestamptz().notNull(),
+});
+
 export const failedAttempts = pgTable('failed_attempts', {
   keyHash: text().primaryKey(),
   failureCount: integer().notNull().default(0),

@@ -6,6 +6,7 @@ import { type UserRow, users } from './users.js';
 /** The account of a command is the entry's `userId`. */
 export type OperatorCommand =
   | { name: 'suspend' | 'restore' | 'revoke-sessions' | 'revoke-plan' }
+  | { name: 'restore-email'; emailHash: string }
   | { name: 'grant-plan'; tier: UserRow['tier']; expiresAt: string }
   | { name: 'hide-room' | 'unlock-room' | 'delete-room'; roomId: string; roomName: string }
   | { name: 'resolve-report'; reportId: string };

@@ -4,6 +4,7 @@ import { hashSha256 } from '../../lib/hash.js';
 import * as accountRepository from '../../repositories/accounts.js';
 import { insertDeletedRecipient } from '../../repositories/roomKeys.js';
 import { lockRoomsOfUser } from '../../repositories/rooms.js';
+import { insertSuspendedEmail } from '../../repositories/suspendedEmails.js';
 import { lockUser } from '../../repositories/users.js';
 import type { Credentials } from '../../schemas/auth.js';
 import type { AccountDeletionOptions } from '../../schemas/users.js';
@@ -71,6 +72,9 @@ export async function deleteAccount(
     );
     await removeReplayTurns(transaction, { speakerId: userId });
     await insertDeletedRecipient(transaction, userId);
+    if (user.suspendedAt) {
+      await insertSuspendedEmail(transaction, hashSha256(user.email), clock.now());
+    }
     await accountRepository.deleteUser(transaction, userId, hashSha256(user.email));
     const chatEvents = [...authorEvents, ...mentionEvents];
     return { releasedRooms, chatEvents, memberships, pins, questions, polls, events };

@@ -7,6 +7,7 @@ import type { ServerContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
 import { hashSha256 } from '../../lib/hash.js';
 import * as sessionRepository from '../../repositories/sessions.js';
+import { isEmailSuspended } from '../../repositories/suspendedEmails.js';
 import * as userRepository from '../../repositories/users.js';
 import type { Credentials, Session } from '../../schemas/auth.js';
 import type { CloseReason } from '../../schemas/connection.js';
@@ -50,6 +51,10 @@ export async function createSession(context: ServerContext, email: string): Prom
   const user = await context.db.transaction(async transaction => {
     const account = await userRepository.upsertUser(transaction, email, now);
     assertNotSuspended(account);
+    // After `upsertUser`, which waits for a deletion of the account that is in progress.
+    if (await isEmailSuspended(transaction, hashSha256(email))) {
+      throw new ApiError('account_suspended', 'email belonged to a suspended account');
+    }
     const userId = account.id;
     await recordTermsAcceptance(transaction, account, now);
     await sessionRepository.replaceSession(transaction, {

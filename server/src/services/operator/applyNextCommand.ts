@@ -3,6 +3,7 @@ import type { OperatorLogRow } from '../../db/tables/operatorLog.js';
 import { ApiError } from '../../errors.js';
 import { reportError } from '../../lib/reportError.js';
 import { finishEntry, lockOldestPendingEntry } from '../../repositories/operatorLog.js';
+import { deleteSuspendedEmail } from '../../repositories/suspendedEmails.js';
 import { restoreAccount, suspendAccount } from '../accounts/accountSuspension.js';
 import { signOut } from '../accounts/sessions.js';
 import { setPlanGrant } from '../billing/planGrants.js';
@@ -26,6 +27,8 @@ async function applyCommand(context: ServerContext, entry: OperatorLogRow): Prom
       return suspendAccount(context, requireUserId(entry));
     case 'restore':
       return restoreAccount(context, requireUserId(entry));
+    case 'restore-email':
+      return deleteSuspendedEmail(context.db, command.emailHash);
     case 'revoke-sessions':
       return signOut(context, requireUserId(entry));
     case 'grant-plan':

@@ -8,7 +8,7 @@ import { afterAll, describe, expect, it } from 'vitest';
 import { createNumberedFrames } from '../../../dev/opusFrames.js';
 import { storePastTurn } from '../../../dev/storePastTurn.js';
 import { startTestServer } from '../../../test/startTestServer.js';
-import { sessions } from '../../db/tables/auth.js';
+import { sessions, suspendedEmails } from '../../db/tables/auth.js';
 import { invites } from '../../db/tables/invites.js';
 import { moderationLog } from '../../db/tables/moderation.js';
 import { operatorLog } from '../../db/tables/operatorLog.js';
@@ -51,6 +51,7 @@ it.each([
     'replacedAt',
     (_roomId, userId) => ({ userId, tokenHash: randomUUID() }),
   ],
+  ['suspendedEmails', suspendedEmails, 'createdAt', () => ({ emailHash: randomUUID() })],
   ['resolvedReports', reports, 'resolvedAt', roomId => ({ roomId, ...reportFields })],
   ['moderationLog', moderationLog, 'at', roomId => ({ roomId, action: 'mute' })],
   [

@@ -8,6 +8,7 @@ export const RETENTION_DAYS = {
   turns: 7,
   expiredInvites: 30,
   replacedSessions: 30,
+  suspendedEmails: 365,
   resolvedReports: 90,
   moderationLog: 365,
   operatorLog: 365,
@@ -21,6 +22,7 @@ export async function pruneRecords({ db, clock }: ServerContext): Promise<void> 
   await retentionRepository.expireRevokedInvites(db, now);
   await retentionRepository.deleteExpiredInvites(db, getCutoff('expiredInvites'));
   await retentionRepository.deleteReplacedSessions(db, getCutoff('replacedSessions'));
+  await retentionRepository.deleteSuspendedEmails(db, getCutoff('suspendedEmails'));
   await retentionRepository.deleteResolvedReports(db, getCutoff('resolvedReports'));
   await retentionRepository.deleteModerationLog(db, getCutoff('moderationLog'));
   await retentionRepository.deleteOperatorLog(db, getCutoff('operatorLog'));
