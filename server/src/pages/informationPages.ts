@@ -13,7 +13,7 @@ const TITLES_BY_VIEW_NAME = {
   support: 'Help and contact',
 };
 
-export function createInformationPageRouter({ config }: ServerContext): Router {
+export function createInformationPageRouter({ aiProviderName, config }: ServerContext): Router {
   const router = Router();
   const updateDate = format(parseISO(TERMS_VERSION), 'd MMMM yyyy');
   for (const [viewName, title] of Object.entries(TITLES_BY_VIEW_NAME)) {
@@ -21,6 +21,7 @@ export function createInformationPageRouter({ config }: ServerContext): Router {
       sendPage(response, viewName, {
         title,
         updateDate,
+        aiProviderName,
         contactEmail: config.OPERATOR_EMAIL,
         retention: RETENTION_TEXTS,
       });
