@@ -5,7 +5,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { useState } from 'react';
 
 import { getErrorMessage } from '../../api/errorMessages';
-import { useDeleteMeMutation } from '../../api/generated';
+import { useDeleteMeMutation, useGetBillingOverviewQuery } from '../../api/generated';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -20,7 +20,10 @@ import { useCurrentUser } from '../../features/base/session/useCurrentUser';
 import { ManageSubscriptionButton } from '../../features/billing/components/ManageSubscriptionButton';
 
 export function DeleteAccountScreen() {
-  const { email, tier } = useCurrentUser();
+  const { email } = useCurrentUser();
+  const { data: billing } = useGetBillingOverviewQuery(undefined, {
+    refetchOnMountOrArgChange: true,
+  });
   const [deleteMe, { error, isLoading }] = useDeleteMeMutation();
   const [deleteMessages, setDeleteMessages] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -42,7 +45,7 @@ export function DeleteAccountScreen() {
       <Header title="Delete account" subtitle={email} />
       <ScrollBody footer={footer}>
         <Banner
-          tone={tier === 'free' ? 'neutral' : 'warning'}
+          tone={billing?.subscription ? 'warning' : 'neutral'}
           icon={CreditCard}
           message="Deleting your account doesn’t cancel a subscription. The store keeps billing you until you cancel it there."
         />
@@ -73,7 +76,7 @@ export function DeleteAccountScreen() {
             onChange={setDeleteMessages}
           />
         </ListCard>
-        {tier !== 'free' && <ManageSubscriptionButton />}
+        {billing?.subscription && <ManageSubscriptionButton />}
       </ScrollBody>
       <ConfirmSheet
         isOpen={isConfirming}
