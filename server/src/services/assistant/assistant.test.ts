@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import supertest from 'supertest';
 import { afterAll, afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { createPremiumRoom } from '../../../test/recordings.js';
@@ -223,6 +224,10 @@ describe('consent', () => {
     await (await TestChatMember.connect(chat.host, chat.roomId)).sendMessage('door 4821');
     return chat;
   }
+
+  it('is explained on the privacy page, with the name of the provider', async () => {
+    expect((await supertest(server.url).get('/privacy')).text).toContain('Example AI');
+  });
 
   it('omits the messages and the name of a member without consent', async () => {
     const chat = await openChatWithHostMessage();
