@@ -1,7 +1,7 @@
 import type { LiveContext } from '../../context.js';
 import { requirePermission } from '../../services/access/permissions.js';
 import { joinMedia, leaveMedia } from '../../services/live/participants.js';
-import { suspendMedia } from '../../services/live/suspension.js';
+import { suspendMedia } from '../../services/live/suspendedListeners.js';
 import type { EventHandlers } from './types.js';
 
 export const mediaHandlers: EventHandlers<'media', LiveContext> = {

@@ -51,7 +51,7 @@ function stopQueueingTurns(
   roomId: string,
   userId: string,
 ): void {
-  liveRooms.findWalkie(roomId)?.suspendedUserIds.delete(userId);
+  liveRooms.findWalkie(roomId)?.suspendedListenerIds.delete(userId);
   relay.clearPlaybackQueue({ roomId, userId });
 }
 
@@ -150,7 +150,7 @@ export function markPeerConnected(context: LiveContext, roomId: string, userId: 
   peer.isConnected = true;
   publishRoomState(context, roomId);
   if (liveRoom.mode === 'walkie') {
-    liveRoom.suspendedUserIds.delete(userId);
+    liveRoom.suspendedListenerIds.delete(userId);
   } else {
     clearSendGrantTimeout(liveRoom, userId);
     publishCallJoin(context, liveRoom, userId);

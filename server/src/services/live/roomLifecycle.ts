@@ -23,7 +23,7 @@ export function closeLiveRoom(context: LiveContext, roomId: string): Promise<voi
       context.hub.sendToUser(userId, { type: 'media.closed', roomId, offerId });
     }
     if (liveRoom.mode === 'walkie') {
-      context.hub.sendToUsers(liveRoom.suspendedUserIds, { type: 'media.closed', roomId });
+      context.hub.sendToUsers(liveRoom.suspendedListenerIds, { type: 'media.closed', roomId });
     }
     publishRoomState(context, roomId);
   });
@@ -32,7 +32,7 @@ export function closeLiveRoom(context: LiveContext, roomId: string): Promise<voi
 export async function closeIdleRoom(context: LiveContext, liveRoom: LiveRoom): Promise<void> {
   const isInUse =
     liveRoom.mode === 'walkie' &&
-    (liveRoom.floor !== undefined || liveRoom.suspendedUserIds.size > 0);
+    (liveRoom.floor !== undefined || liveRoom.suspendedListenerIds.size > 0);
   if (liveRoom.peers.size === 0 && !isInUse) {
     await closeLiveRoom(context, liveRoom.roomId);
   }

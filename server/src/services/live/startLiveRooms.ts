@@ -11,7 +11,7 @@ import { applyMembership, disconnectPeer, markPeerConnected } from './participan
 import { subscribeToStillEvents } from './podium/screenStills.js';
 import { applyRoomSettings, closeIdleRoom, closeLiveRoom } from './roomLifecycle.js';
 import { recountListeners, subscribeToCluster } from './subscribeToCluster.js';
-import { removeSuspendedListener } from './suspension.js';
+import { removeSuspendedListener } from './suspendedListeners.js';
 import { leaveListenedRooms } from './userRooms.js';
 import { subscribeToFloorEvents } from './walkie/subscribeToFloorEvents.js';
 import { subscribeToPlaybackEvents } from './walkie/subscribeToPlaybackEvents.js';

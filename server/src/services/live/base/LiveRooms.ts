@@ -27,7 +27,7 @@ export interface Floor {
   cancelTimer: CancelTimer;
 }
 
-export interface LivePeer {
+interface LivePeer {
   offerId: string;
   /** `false` until ICE and DTLS have completed. */
   isConnected: boolean;
@@ -58,7 +58,7 @@ export interface LiveParticipant {
 }
 
 /** One unbroken period in which a participant's devices may stay on. It outlasts their connection. */
-export interface SendGrant {
+interface SendGrant {
   id: string;
   /** Set while the participant is disconnected. */
   expiresAtMs?: number;
@@ -91,7 +91,7 @@ export interface LiveWalkie extends BaseLiveRoom {
   /** The floor's copy, for each user who has joined or pressed on their present socket. */
   accessByUser: Map<string, RoomAccess>;
   /** The listeners who have closed their media connection, and whom their open socket wakes. */
-  suspendedUserIds: Set<string>;
+  suspendedListenerIds: Set<string>;
   /** When each user's captured speech would end if it were played without a break. */
   capturedSpeechEndsAtMs: Map<string, number>;
   /** The listeners whom a push wakes, as last read from the database. */

@@ -43,7 +43,7 @@ function createLiveRoom({ id: roomId, mode }: RoomRow): LiveRoom {
       ...room,
       mode,
       accessByUser: new Map(),
-      suspendedUserIds: new Set(),
+      suspendedListenerIds: new Set(),
       capturedSpeechEndsAtMs: new Map(),
       cooldownEndsAtMs: new Map(),
       speakersByTurn: new LRUCache({ max: RECENT_TURN_COUNT }),

@@ -48,7 +48,7 @@ export async function listListenerIds(
 ): Promise<string[]> {
   const wakeableListeners = await loadWakeableListeners({ db, liveRooms }, roomId);
   const listenerIds = new Set(wakeableListeners.map(listener => listener.userId));
-  liveRooms.findWalkie(roomId)?.suspendedUserIds.forEach(userId => listenerIds.add(userId));
+  liveRooms.findWalkie(roomId)?.suspendedListenerIds.forEach(userId => listenerIds.add(userId));
   for (const [userId, peer] of liveRooms.rooms.get(roomId)?.peers ?? []) {
     if (peer.isConnected) {
       listenerIds.add(userId);

@@ -50,7 +50,7 @@ async function grantTurn(
   { isEmergency = false, isCaptured = false },
 ): Promise<void> {
   const { clock, hub, relay } = context;
-  const { roomId, suspendedUserIds, wakeableListeners = [] } = liveRoom;
+  const { roomId, suspendedListenerIds, wakeableListeners = [] } = liveRoom;
   const speaker = { id: user.id, displayName: user.displayName, avatarUrl: user.avatarUrl };
   const turnId = randomUUID();
   await relay.startTurn({
@@ -61,7 +61,7 @@ async function grantTurn(
     isEmergency,
     isCaptured,
     excludedListenerIds: blockerIds,
-    wakingListenerIds: [...suspendedUserIds, ...wakeableListeners.map(listener => listener.userId)],
+    wakingListenerIds: [...suspendedListenerIds, ...wakeableListeners.map(listener => listener.userId)],
   });
 
   const cancelTimer = clock.setTimer(

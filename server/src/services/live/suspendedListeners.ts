@@ -23,7 +23,7 @@ async function addSuspendedListener(
   if (liveRoom?.mode !== 'walkie') {
     throw new ApiError('not_found', `The user does not listen to walkie room ${roomId}`);
   }
-  liveRoom.suspendedUserIds.add(userId);
+  liveRoom.suspendedListenerIds.add(userId);
   publishRoomState(context, roomId);
 }
 
@@ -34,7 +34,7 @@ export function removeSuspendedListener(
   userId: string,
 ): void {
   const liveRoom = context.liveRooms.findWalkie(roomId);
-  if (liveRoom?.suspendedUserIds.delete(userId)) {
+  if (liveRoom?.suspendedListenerIds.delete(userId)) {
     restartIdleTimer(context, liveRoom);
     publishRoomState(context, roomId);
   }
