@@ -125,3 +125,14 @@ export async function updateRoom(
   publishRoomChange(context, roomId);
   return getRoom(context, userId, roomId);
 }
+
+/** With `false`, the room stays hidden until a host lists it. */
+export async function setHiddenByOperator(
+  context: ServerContext,
+  roomId: string,
+  isHiddenByOperator: boolean,
+): Promise<void> {
+  const hidden = isHiddenByOperator ? true : undefined;
+  await roomRepository.updateRoom(context.db, roomId, { isHiddenByOperator, hidden });
+  publishRoomChange(context, roomId);
+}

@@ -7,8 +7,8 @@ import { deleteSuspendedEmail } from '../../repositories/suspendedEmails.js';
 import { restoreAccount, suspendAccount } from '../accounts/accountSuspension.js';
 import { signOut } from '../accounts/sessions.js';
 import { setPlanGrant } from '../billing/planGrants.js';
-import { setHiddenByOperator } from '../moderation/operatorHiding.js';
 import { resolveReportAsOperator } from '../moderation/reports.js';
+import { setHiddenByOperator } from '../moderation/roomSettings.js';
 import { deleteRoomAsOperator } from '../rooms/roomDeletion.js';
 
 function requireUserId({ userId }: OperatorLogRow): string {

@@ -27,6 +27,13 @@ export interface Floor {
   cancelTimer: CancelTimer;
 }
 
+export interface SpeakerAccount {
+  /** Their airtime includes turns that are not stored yet. */
+  user: UserRow;
+  /** The users who have blocked this one, and must not hear their turns. */
+  blockerIds: string[];
+}
+
 interface LivePeer {
   offerId: string;
   /** `false` until ICE and DTLS have completed. */
@@ -145,10 +152,8 @@ export class LiveRooms {
   readonly floorCommandByUser = new Map<string, { sequence: number; result: Promise<void> }>();
   /** Keyed by room id. Stores turns and airtime after the floor has decided. */
   readonly writeQueue = new WriteQueue();
-  /** The users of every `accessByUser`, by id. Their airtime includes turns that are not stored yet. */
-  readonly accounts = new Map<string, UserRow>();
-  /** Who has blocked each user of `accounts`. */
-  readonly blockerIdsByUser = new Map<string, string[]>();
+  /** The users of every `accessByUser`, by id. */
+  readonly accounts = new Map<string, SpeakerAccount>();
   /**
    * Orders the receipts of a turn, keyed by turn id, and the playback events of a listener, keyed
    * by user id. It is separate from `floorQueue`, so that neither delays a grant.

@@ -1,21 +1,17 @@
 import type { LiveContext, MembershipState } from '../../../context.js';
-import type { UserRow } from '../../../db/tables/users.js';
 import { ApiError } from '../../../errors.js';
 import { findRoomAccess, type RoomAccess } from '../../../repositories/rooms.js';
 import { hasPermission, requirePermission } from '../../access/permissions.js';
-import type { LiveWalkie } from '../base/LiveRooms.js';
+import type { LiveWalkie, SpeakerAccount } from '../base/LiveRooms.js';
 import { openLiveRoom } from '../base/openRooms.js';
 import { loadWakeableListeners } from '../base/presence.js';
 import { endTurnOfUser } from './endTurn.js';
 import { loadAccount } from './speakerAccounts.js';
 
 /** All that the floor needs to decide on a user's request. It is held in memory. */
-export interface FloorMember {
+export interface FloorMember extends SpeakerAccount {
   liveRoom: LiveWalkie;
   access: RoomAccess;
-  user: UserRow;
-  /** The users who have blocked this one, and must not hear their turns. */
-  blockerIds: string[];
 }
 
 function findFloorMember(
@@ -25,10 +21,9 @@ function findFloorMember(
 ): FloorMember | undefined {
   const liveRoom = liveRooms.findWalkie(roomId);
   const access = liveRoom?.accessByUser.get(userId);
-  const user = liveRooms.accounts.get(userId);
-  const blockerIds = liveRooms.blockerIdsByUser.get(userId);
-  return liveRoom && access && user && blockerIds && hasPermission(access, 'view')
-    ? { liveRoom, access, user, blockerIds }
+  const account = liveRooms.accounts.get(userId);
+  return liveRoom && access && account && hasPermission(access, 'view')
+    ? { ...account, liveRoom, access }
     : undefined;
 }
 

@@ -10,9 +10,9 @@ async function readAccount({ clock, db, liveRooms }: LiveContext, userId: string
   ]);
   if (storedUser) {
     const now = clock.now();
-    const cachedAirtime = getAirtime(liveRooms.accounts.get(userId) ?? storedUser, now);
-    liveRooms.accounts.set(userId, mergeAirtime(storedUser, cachedAirtime, now));
-    liveRooms.blockerIdsByUser.set(userId, blockerIds);
+    const cachedAirtime = getAirtime(liveRooms.accounts.get(userId)?.user ?? storedUser, now);
+    const user = mergeAirtime(storedUser, cachedAirtime, now);
+    liveRooms.accounts.set(userId, { user, blockerIds });
   }
 }
 
@@ -43,8 +43,8 @@ export function applyAirtime(
   userId: string,
   airtime: Airtime,
 ): void {
-  const user = liveRooms.accounts.get(userId);
-  if (user) {
-    liveRooms.accounts.set(userId, mergeAirtime(user, airtime, clock.now()));
+  const account = liveRooms.accounts.get(userId);
+  if (account) {
+    account.user = mergeAirtime(account.user, airtime, clock.now());
   }
 }

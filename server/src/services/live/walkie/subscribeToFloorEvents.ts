@@ -7,9 +7,8 @@ import { applyAirtime, reloadAccount } from './speakerAccounts.js';
 
 /** Their next request then waits in the room's queue, behind the removal of their connection. */
 function removeFloorMember(context: LiveContext, userId: string): void {
-  const { accounts, blockerIdsByUser, floorCommandByUser, rooms } = context.liveRooms;
+  const { accounts, floorCommandByUser, rooms } = context.liveRooms;
   accounts.delete(userId);
-  blockerIdsByUser.delete(userId);
   floorCommandByUser.delete(userId);
   for (const liveRoom of rooms.values()) {
     if (liveRoom.mode === 'walkie') {

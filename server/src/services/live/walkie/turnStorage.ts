@@ -62,7 +62,7 @@ export function storeTurnEnd(
   const { clock, db, hub, liveRooms, logger } = context;
   const { turnId, speaker, startedAt } = floor;
   const endedAt = addMilliseconds(startedAt, durationMs);
-  const cachedUser = liveRooms.accounts.get(speaker.id);
+  const cachedUser = liveRooms.accounts.get(speaker.id)?.user;
   if (cachedUser && !floor.isEmergency) {
     publishAirtime(context, speaker.id, addAirtime(cachedUser, startedAt, endedAt));
   }
