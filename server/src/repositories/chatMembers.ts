@@ -1,9 +1,9 @@
-import { and, desc, eq, gt, gte, inArray, lt, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, lt, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js';
 import type { MessageRow } from '../db/tables/messages.js';
-import { memberships, type RoomRow } from '../db/tables/rooms.js';
+import { memberships } from '../db/tables/rooms.js';
 import { users } from '../db/tables/users.js';
 import type { Profile } from '../schemas/users.js';
 import { profileColumns } from './users.js';
@@ -54,16 +54,6 @@ export async function advanceReadPosition(
 ): Promise<boolean> {
   const { rowCount } = await updateReadPosition(db, { userId, ...message });
   return rowCount === 1;
-}
-
-/** Returns all of an encrypted room, where the furthest members may be unable to open a message. */
-export function listFurthestReadPositions(db: Database, room: RoomRow) {
-  const query = db
-    .select({ userId: memberships.userId, sequence: memberships.lastReadSequence })
-    .from(memberships)
-    .where(and(isActiveIn(room.id), gt(memberships.lastReadSequence, 0)))
-    .orderBy(desc(memberships.lastReadSequence));
-  return room.encrypted ? query : query.limit(2);
 }
 
 /** Excludes the author. */

@@ -22,7 +22,7 @@ const isActiveViewer = and(
   eq(memberships.status, 'active'),
 );
 
-/** Equals `listFurthestReadPositions`. */
+/** The two furthest, or all in an encrypted room, where those two may be unable to open a message. */
 const readPositions = sql<ChatSync['readPositions']>`to_json(array(
   select json_build_object('userId', reader.user_id, 'sequence', reader.last_read_sequence)
   from ${memberships} reader
@@ -30,6 +30,11 @@ const readPositions = sql<ChatSync['readPositions']>`to_json(array(
   order by reader.last_read_sequence desc
   limit case when not ${rooms.encrypted} then 2 end
 ))`;
+
+export async function listReadPositions(db: Database, roomId: string) {
+  const [room] = await db.select({ readPositions }).from(rooms).where(eq(rooms.id, roomId));
+  return room?.readPositions ?? [];
+}
 
 const missedEventCount = sql`${rooms.lastEventId} - cursors.event_id`;
 

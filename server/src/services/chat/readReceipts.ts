@@ -1,6 +1,7 @@
 import type { ServerContext } from '../../context.js';
 import { ApiError } from '../../errors.js';
 import * as chatMemberRepository from '../../repositories/chatMembers.js';
+import { listReadPositions } from '../../repositories/chatStates.js';
 import { findMessage } from '../../repositories/messages.js';
 import { idSchema } from '../../schemas/common.js';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../schemas/pagination.js';
@@ -16,14 +17,14 @@ export async function markMessageRead(
   userId: string,
   { roomId, messageId }: MessageTarget,
 ): Promise<void> {
-  const { room } = await requirePermission(db, userId, roomId, 'view');
+  await requirePermission(db, userId, roomId, 'view');
   const message = await findMessage(db, roomId, messageId);
   if (!message) {
     throw new ApiError('not_found', `Room ${roomId} has no message ${messageId}`);
   }
   if (await chatMemberRepository.advanceReadPosition(db, userId, message)) {
     coalescer.schedule(`reads:${roomId}`, READ_EVENT_INTERVAL_MS, async () => {
-      const readPositions = await chatMemberRepository.listFurthestReadPositions(db, room);
+      const readPositions = await listReadPositions(db, roomId);
       hub.sendToRoom(roomId, { type: 'chat.read', roomId, readPositions });
     });
   }
