@@ -178,18 +178,21 @@ it('selects the mode that led to Plans once the plan includes it', async () => {
 it.each([
   ['a granted plan', null, 0],
   ['a store subscription', { store: 'app_store', tier: 'pro' }, 1],
-])('offers Manage subscription on Delete account only if needed: %s', async (_name, subscription, expectedCount) => {
-  const runtime = await createTestRuntime({}, { 'GET /billing': { plans: [], subscription } });
-  FakeWebSocket.getLatest().receive({ type: 'user.updated', user: { ...testUser, tier: 'pro' } });
-  runtime.store.dispatch(routeRequested({ name: 'DeleteAccount' }));
+])(
+  'offers Manage subscription on Delete account only if needed: %s',
+  async (_name, subscription, expectedCount) => {
+    const runtime = await createTestRuntime({}, { 'GET /billing': { plans: [], subscription } });
+    FakeWebSocket.getLatest().receive({ type: 'user.updated', user: { ...testUser, tier: 'pro' } });
+    runtime.store.dispatch(routeRequested({ name: 'DeleteAccount' }));
 
-  render(<App {...runtime} />);
-  await advanceTime();
-  await advanceTime();
+    render(<App {...runtime} />);
+    await advanceTime();
+    await advanceTime();
 
-  expect(screen.getByText('Delete my account')).toBeOnTheScreen();
-  expect(screen.queryAllByText('Manage subscription')).toHaveLength(expectedCount);
-});
+    expect(screen.getByText('Delete my account')).toBeOnTheScreen();
+    expect(screen.queryAllByText('Manage subscription')).toHaveLength(expectedCount);
+  },
+);
 
 it('replaces Send with a disabled button in an audible room', async () => {
   await renderRoute({ name: 'Room', params: { roomId } });

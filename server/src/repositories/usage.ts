@@ -1,4 +1,18 @@
-import { and, count, desc, eq, gt, inArray, isNull, lt, lte, not, or, type SQL, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  gt,
+  inArray,
+  isNull,
+  lt,
+  lte,
+  not,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { definePreparedQuery } from '../db/preparedQuery.js';

@@ -8,9 +8,7 @@ import { createLineSchema } from './text.js';
 import { profileSchema } from './users.js';
 
 export const roleSchema = z.enum(role.enumValues).meta({ id: 'Role' });
-const membershipStatusSchema = z
-  .enum(membershipStatus.enumValues)
-  .meta({ id: 'MembershipStatus' });
+const membershipStatusSchema = z.enum(membershipStatus.enumValues).meta({ id: 'MembershipStatus' });
 export const locationModeSchema = z.enum(locationMode.enumValues).meta({ id: 'LocationMode' });
 
 export const membershipSchema = z

@@ -33,7 +33,11 @@ export function recountListeners({ coalescer, db, logger, roomRouter }: LiveCont
 function listMediaUserIds(liveRoom: LiveRoom): Set<string> {
   const senderIds =
     liveRoom.mode === 'walkie'
-      ? [liveRoom.floor?.speaker.id, ...liveRoom.accessByUser.keys(), ...liveRoom.suspendedListenerIds]
+      ? [
+          liveRoom.floor?.speaker.id,
+          ...liveRoom.accessByUser.keys(),
+          ...liveRoom.suspendedListenerIds,
+        ]
       : liveRoom.sendGrants.keys();
   return new Set([...senderIds, ...liveRoom.peers.keys()].filter(id => id !== undefined));
 }

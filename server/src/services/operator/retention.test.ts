@@ -65,15 +65,13 @@ it.each([
   async (name, table, timeField, createFields) => {
     const { roomId, host } = await createRoom();
     const times = [1, -1].map(dayCount => getPastTime(RETENTION_DAYS[name] + dayCount));
-    await server.db
-      .insert(table)
-      .values(
-        times.map(time => ({
-          createdAt: new Date(0),
-          ...createFields(roomId, host.id),
-          [timeField]: time,
-        })),
-      );
+    await server.db.insert(table).values(
+      times.map(time => ({
+        createdAt: new Date(0),
+        ...createFields(roomId, host.id),
+        [timeField]: time,
+      })),
+    );
 
     await pruneRecords();
 

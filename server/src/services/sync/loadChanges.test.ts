@@ -6,7 +6,6 @@ import { startTestServer } from '../../../test/startTestServer.js';
 import { NEW_PHONE_CURSORS } from '../../../test/syncCursors.js';
 import { createTestChat } from '../../../test/TestChatMember.js';
 import { hashContent } from '../../lib/hash.js';
-import { enqueueNotification } from '../../repositories/notifications.js';
 import { raiseEmergency } from '../emergency/emergencies.js';
 
 const server = await startTestServer();
@@ -205,16 +204,11 @@ describe('room keys', () => {
 });
 
 it('returns an open alert from before its cursor', async () => {
-  const { roomId, host, member } = await createTestChat(server);
-  const createdAt = server.clock.now();
-  await enqueueNotification(server.db, {
-    kind: 'alert',
-    roomId,
-    subjectId: member.user.id,
-    authorId: host.user.id,
-    createdAt,
-  });
-  const createdSince = new Date(createdAt.getTime() + 1000).toISOString();
+  const { host, member } = await createTestChat(server);
+  await member.user.put(`/me/direct-rooms/${host.user.id}`);
+  const directRoom = (await host.user.put(`/me/direct-rooms/${member.user.id}`)).body;
+  await host.user.put(`/rooms/${directRoom.id}/alert`).expect(204);
+  const createdSince = new Date(server.clock.now().getTime() + 1000).toISOString();
 
   const changes = await fetchChanges(member.user, {
     notifications: { shownIds: [], createdSince },

@@ -61,7 +61,10 @@ async function grantTurn(
     isEmergency,
     isCaptured,
     excludedListenerIds: blockerIds,
-    wakingListenerIds: [...suspendedListenerIds, ...wakeableListeners.map(listener => listener.userId)],
+    wakingListenerIds: [
+      ...suspendedListenerIds,
+      ...wakeableListeners.map(listener => listener.userId),
+    ],
   });
 
   const cancelTimer = clock.setTimer(
