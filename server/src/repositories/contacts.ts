@@ -13,6 +13,7 @@ import { profileColumns } from './users.js';
 
 const viewerMemberships = alias(memberships, 'viewer_memberships');
 const cursorUsers = alias(users, 'cursor_users');
+const isBroadcastListener = sql`(${rooms.mode} = 'podium' and ${memberships.role} = 'listener')`;
 
 /**
  * A contact shares a room with the viewer, who has not blocked them. One who has blocked the viewer
@@ -60,7 +61,10 @@ interface ContactFilter {
   limit: number;
 }
 
-/** Returns the contacts who are not active, waiting or banned in the room, sorted by name. */
+/**
+ * Returns the contacts who are not active, waiting or banned in the room, sorted by name. The
+ * listeners of a broadcast would outnumber the others, so they need `query` or `sourceRoomId`.
+ */
 export function listInvitableContacts(
   db: Database,
   { viewerId, roomId, sourceRoomId, query, afterUserId, limit }: ContactFilter,
@@ -70,6 +74,7 @@ export function listInvitableContacts(
   const isSourceRoom = and(
     ne(rooms.id, roomId),
     sourceRoomId ? eq(rooms.id, sourceRoomId) : undefined,
+    sourceRoomId || query ? undefined : not(isBroadcastListener),
   );
   const roomMemberships = db
     .select({ userId: memberships.userId })

@@ -78,6 +78,28 @@ describe('the contact list', () => {
   });
 });
 
+describe('a listener of a broadcast', () => {
+  async function createListener() {
+    const fixture = await createCrew();
+    const owner = await server.createUser({ tier: 'premium' });
+    const listener = await server.createUser({ displayName: 'Lena', foldedName: 'lena' });
+    await owner.createRoom({ mode: 'podium', members: [fixture.host, listener] });
+    return fixture;
+  }
+
+  test('is not in the unfiltered contacts', async () => {
+    const { listNames } = await createListener();
+
+    expect(await listNames()).toEqual(['Alex', 'Ben', 'Zoë']);
+  });
+
+  test('is found by name', async () => {
+    const { listNames } = await createListener();
+
+    expect(await listNames({ query: 'lena' })).toEqual(['Lena']);
+  });
+});
+
 describe('an addressed invite', () => {
   test('reaches each of several contacts', async () => {
     const { host, ben, zoe, room } = await createCrew();
