@@ -70,14 +70,14 @@ export class AudioDownlink extends EventEmitter<{
   }
 
   /** Whether the client offered the header extension that asks for acknowledgements. */
-  get isAcknowledged(): boolean {
+  get requestsAcknowledgements(): boolean {
     return this.#packetizer.requestsAcknowledgements;
   }
 
   /** Considers the packets that were sent from `sinceMs` on. */
   isAcknowledgementOverdue(sinceMs: number): boolean {
     const packet = this.#unsettledPackets.findFirstSince(sinceMs);
-    if (!packet || !this.isAcknowledged) {
+    if (!packet || !this.requestsAcknowledgements) {
       return false;
     }
     const timeoutMs = this.#timeout.getTimeoutMs(this.quality.getLossRatio('downlink'));

@@ -183,7 +183,7 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
 
   /** Keeps the next turn waiting, because an outage may have taken the end of this one. */
   #confirmDelivery(downlink: AudioDownlink): void {
-    if (!downlink.isAcknowledged) {
+    if (!downlink.requestsAcknowledgements) {
       downlink.assumeDelivery();
     }
     if (this.#unsettledIndexes.size === 0) {
