@@ -80,7 +80,7 @@ paths['/realtime'] = {
 const document = createDocument(
   {
     openapi: '3.1.0',
-    info: { title: 'Squelch API', version: '1.0.0' },
+    info: { title: 'Squelch API', version: '1.1.0' },
     components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
     security: [{ sessionToken: [] }],
     paths,
