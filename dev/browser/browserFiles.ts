@@ -29,6 +29,7 @@ function saveFile({ uri, name }: LocalFile): Promise<void> {
 export const browserFileUi: FileUi = {
   pickFiles: ({ type, allowsMultiple }) =>
     openFileDialog(ACCEPTED_TYPES[type], allowsMultiple ? Infinity : 1),
+  deletePickedCopy: ({ uri }) => URL.revokeObjectURL(uri),
   openFile: file => saveFile(file).then(() => true),
   shareFile: saveFile,
 };

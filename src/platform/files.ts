@@ -44,6 +44,8 @@ export interface FileUi {
     type: 'allFiles' | 'pdf' | 'audio';
     allowsMultiple: boolean;
   }): Promise<LocalFile[]>;
+  /** Deletes the copy that `pickFiles` or `PhotoPicker` has made, and never the user's original. */
+  deletePickedCopy(file: LocalFile): void;
   /** Resolves with false if no installed app can show `file`. */
   openFile(file: LocalFile): Promise<boolean>;
   shareFile(file: LocalFile): Promise<void>;

@@ -107,6 +107,17 @@ describe('cache', () => {
     expect(services.fileStore.deleteFile).toHaveBeenCalledWith('file-1');
   });
 
+  it.each([
+    ['accepted', pickedFile],
+    ['refused', { ...pickedFile, sizeBytes: 0 }],
+  ])("deletes the picker's copy of a file that is %s", async (_outcome, file) => {
+    const { store, services } = await startApp([]);
+
+    await store.dispatch(addDraftFiles(roomId, [file], testUser.inputLimits));
+
+    expect(services.fileUi.deletePickedCopy).toHaveBeenCalledWith(file);
+  });
+
   it('deletes a file that no message refers to on sign-out', async () => {
     const { store, services } = await startApp([]);
     services.fileStore.listKeys = async () => ['splash-music'];

@@ -25,16 +25,21 @@ export function addDraftFiles(
   return async (dispatch, getState, { services }) => {
     const getDraftFiles = () => selectDraft(getState(), roomId).files;
     const errorMessages = new Set<string>();
-    for (const pickedFile of pickedFiles) {
-      const errorMessage =
-        validateFile(pickedFile, limits) ??
-        validateFileCount(omitPosters(getDraftFiles()).length + 1, limits);
-      if (errorMessage) {
-        errorMessages.add(errorMessage);
-        continue;
+    try {
+      for (const pickedFile of pickedFiles) {
+        const errorMessage =
+          validateFile(pickedFile, limits) ??
+          validateFileCount(omitPosters(getDraftFiles()).length + 1, limits);
+        if (errorMessage) {
+          errorMessages.add(errorMessage);
+          continue;
+        }
+        const files = await importPickedFile(services, pickedFile);
+        dispatch(draftChanged({ roomId, files: [...getDraftFiles(), ...files] }));
       }
-      const files = await importPickedFile(services, pickedFile);
-      dispatch(draftChanged({ roomId, files: [...getDraftFiles(), ...files] }));
+    } finally {
+      // The picker's copy would outlast the message.
+      pickedFiles.forEach(file => services.fileUi.deletePickedCopy(file));
     }
     dispatch(draftChanged({ roomId, errorMessage: [...errorMessages].join('\n') || null }));
   };

@@ -1,7 +1,8 @@
 import { errorCodes, isErrorWithCode, pick, types } from '@react-native-documents/picker';
 import { viewDocument } from '@react-native-documents/viewer';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import type { FileUi } from '../files';
 
@@ -13,6 +14,7 @@ export const nativeFileUi: FileUi = {
   async pickFiles(options) {
     try {
       const documents = await pick({
+        mode: 'import',
         allowMultiSelection: options.allowsMultiple,
         type: types[options.type],
       });
@@ -27,6 +29,14 @@ export const nativeFileUi: FileUi = {
         return [];
       }
       throw error;
+    }
+  },
+
+  deletePickedCopy({ uri }) {
+    // Every picker of iOS returns a copy. Android's document picker returns the original.
+    const isCopy = Platform.OS === 'ios' || uri.startsWith(Paths.cache.uri);
+    if (isCopy && new File(uri).exists) {
+      new File(uri).delete();
     }
   },
 

@@ -1,3 +1,4 @@
+import { Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import {
   type Asset,
@@ -13,10 +14,15 @@ import type { PhotoPicker, PhotoPickerOptions } from '../photoPicker';
 
 /** At the reduced `videoQuality`, this length stays below the upload limit. */
 const MAX_FILMING_DURATION_SEC = 120;
+const ANDROID_COPY_PREFIX = 'rn_image_picker_lib_temp_';
 
 /** On iOS the picker reports a JPEG as `image/jpg`, which is not a MIME type. */
 function normalizeMime(type: string): string {
   return type === 'image/jpg' ? 'image/jpeg' : type;
+}
+
+function listAndroidCopies() {
+  return Paths.cache.list().filter(({ name }) => name.startsWith(ANDROID_COPY_PREFIX));
 }
 
 async function pickAssets(
@@ -28,7 +34,13 @@ async function pickAssets(
     throw new PermissionDeniedError('camera');
   }
   const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
+  const earlierCopies = listAndroidCopies();
   const { assets = [], errorCode, errorMessage } = await launchPicker(options);
+  // On Android the picker copies an asset up to three times, and reports one copy.
+  const keptUris = [...earlierCopies, ...assets].map(({ uri }) => uri);
+  listAndroidCopies()
+    .filter(({ name }) => !keptUris.some(uri => uri?.endsWith(name)))
+    .forEach(copy => copy.delete());
   if (errorCode) {
     throw new Error(`The photo picker failed with ${errorCode}: ${errorMessage}`);
   }
