@@ -8,6 +8,7 @@ import { selectChannelNotice } from './lib/channelNotices';
 import { selectHasTurn, selectIncomingSpeaker } from './playbackSelectors';
 import { selectMissedTurns } from './receiptsSlice';
 import { selectTalkAvailability } from './talkSelectors';
+import { startPriorityTurn, toggleTalk } from './talkThunks';
 
 const roomId = testRoom.id;
 const turn = { turnId: 'turn-1', speaker: { id: 'user-2', displayName: 'Maya' } };
@@ -70,6 +71,38 @@ describe('a turn that is still playing after its release', () => {
     await advanceTime(100);
 
     expect(sounds).toEqual(['granted', 'ended']);
+  });
+});
+
+describe('a turn that the user takes over', () => {
+  const listGateStates = () => listSentEvents('playback.gate').map(gate => gate.isOpen);
+
+  async function takeFloor() {
+    const walkie = await startPlayback();
+    walkie.store.dispatch(startPriorityTurn(roomId, 'takeover'));
+    await advanceTime(200);
+    return walkie;
+  }
+
+  it('is not held if its playback ends at once', async () => {
+    const { endPlayback } = await takeFloor();
+
+    endPlayback('delivered');
+    await advanceTime(1000);
+
+    expect(listGateStates()).toEqual([]);
+  });
+
+  it("has the rest of its playback held until the user's turn ends", async () => {
+    const { receiveEvent, store } = await takeFloor();
+    await advanceTime(1000);
+    receiveEvent({ type: 'playback.pending', turn: { ...turn, priority: 'normal', ageMs: 0 } });
+    expect(listGateStates()).toEqual([false]);
+
+    store.dispatch(toggleTalk());
+    await advanceTime(500);
+
+    expect(listGateStates()).toEqual([false, true]);
   });
 });
 

@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux';
 
 import { type ListenerApi, listenToEvent } from '../../../app/listenToEvent';
-import type { RootState, StartListening } from '../../../app/redux';
+import { matchChange, type RootState, type StartListening } from '../../../app/redux';
 import {
   mediaConnected,
   selectIsOutputReady,
@@ -9,10 +9,13 @@ import {
   selectWalkieRoomIds,
 } from '../../base/mediaSession/mediaSessionSlice';
 import { selectNextTurn, selectOwnTurnRoomId } from '../playbackSelectors';
-import { firstTurnReported, turnSelected } from '../playbackSlice';
+import { firstTurnReported, selectPlayback, turnSelected } from '../playbackSlice';
 import { selectAudibleWalkieRoomId, selectListenedRooms } from '../talkSelectors';
+import { selectTalkStatus } from '../talkSlice';
 
 const RETRY_DELAY_MS = 500;
+/** A live playback ends within this time of its turn, and then leaves no fragment to play later. */
+const MAX_OVERLAP_MS = 400;
 
 interface Gate {
   roomId: string;
@@ -38,6 +41,11 @@ function selectRequiredGate(state: RootState, roomId: string): Gate {
     roomId,
     isOpen: isTalkRoom && isQuiet && (selectOwnTurnRoomId(state) ?? roomId) === roomId,
   };
+}
+
+/** A user who takes the floor can be behind the room, which then plays on during their turn. */
+function selectOverlappingRoomId(state: RootState): string | undefined {
+  return selectTalkStatus(state) === 'transmitting' ? selectPlayback(state)?.roomId : undefined;
 }
 
 function passesAudio({ isOpen, turnId }: Gate): boolean {
@@ -87,6 +95,18 @@ export function addPlaybackOrderListeners(startListening: StartListening): void 
         sentGates.set(roomId, { roomId, isOpen: false });
       } else {
         sentGates.delete(roomId);
+      }
+    },
+  });
+
+  startListening({
+    predicate: matchChange(selectOverlappingRoomId),
+    async effect(_action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      const roomId = selectOverlappingRoomId(listenerApi.getState());
+      if (roomId) {
+        await listenerApi.delay(MAX_OVERLAP_MS);
+        await sendGate(listenerApi, { roomId, isOpen: false });
       }
     },
   });
