@@ -1,9 +1,10 @@
 /**
  * - `call`: conference or broadcast audio, with the microphone if it is permitted.
+ * - `emergency`: the search for an emergency's position.
  * - `location`: location sharing.
  * - `messages`: the "Stay connected" setting.
  */
-export type ActivityKind = 'call' | 'location' | 'messages';
+export type ActivityKind = 'call' | 'emergency' | 'location' | 'messages';
 
 /** Keeps the app running in the background. Android's foreground service runs while any activity does. */
 export interface BackgroundActivity {

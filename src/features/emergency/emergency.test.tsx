@@ -156,6 +156,42 @@ describe('sending', () => {
     expect(geolocation.watchPosition.mock.lastCall[1].aborted).toBe(true);
   });
 
+  it('measures from before the confirmation, without a restart', async () => {
+    const { dependencies, geolocation, raiseEmergency } = await startPhone();
+    geolocation.watchPosition.mockResolvedValue();
+    dependencies.http.request.mockReturnValue(
+      new Promise(resolve => setTimeout(resolve, 3000, OWN_EMERGENCY)),
+    );
+    await raiseEmergency();
+    const [, signal] = geolocation.watchPosition.mock.lastCall;
+
+    await advanceTime(10_000);
+
+    expect(signal.aborted).toBe(false);
+  });
+
+  it('runs a background activity until the position has been sent', async () => {
+    const { dependencies, geolocation, raiseEmergency } = await startPhone();
+    const { start, stop } = dependencies.services.backgroundActivity;
+    geolocation.watchPosition.mockResolvedValue();
+    await raiseEmergency(10_000);
+    expect(start).toHaveBeenCalledWith('emergency', expect.any(String));
+    expect(stop).not.toHaveBeenCalledWith('emergency');
+
+    geolocation.watchPosition.mock.lastCall[0].onPosition(POSITION);
+    await advanceTime(3000);
+
+    expect(stop).toHaveBeenCalledWith('emergency');
+  });
+
+  it('stops measuring when the alert fails', async () => {
+    const phone = await startPhone({ position: POSITION, isServerReachable: false });
+
+    await phone.raiseEmergency();
+
+    expect(phone.geolocation.watchPosition.mock.lastCall[1].aborted).toBe(true);
+  });
+
   it('shares no position for an emergency that this phone did not send', async () => {
     const { receiveEvent, requests } = await startPhone({ position: POSITION });
 

@@ -1,6 +1,7 @@
 import { api, type Emergency } from '../../../api/generated';
 import type { ListenerApi } from '../../../app/listenToEvent';
-import type { RootState, StartListening } from '../../../app/redux';
+import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { waitUntil } from '../../../app/waitUntil';
 import { toastShown } from '../../base/toast/toastSlice';
 import { watchReleased, watchRetained } from '../../map/mapSlice';
 import { requestPosition } from '../../map/mapThunks';
@@ -18,6 +19,7 @@ const TARGET_ACCURACY_M = 100;
 const ACCURACY_TIMEOUT_MS = 5000;
 const POSITION_RETRY_DELAY_MS = 2000;
 const POSITION_TIMEOUT_MS = 5 * 60_000;
+const LOCK_NAME = 'emergencyPosition';
 
 /** Only an emergency that this phone is sending counts, so the server cannot ask for a position. */
 function findConfirmedEmergency(state: RootState, previousState: RootState): Emergency | undefined {
@@ -28,18 +30,21 @@ function findConfirmedEmergency(state: RootState, previousState: RootState): Eme
   );
 }
 
-async function sharePosition(
-  emergency: Emergency,
-  { condition, delay, dispatch, getState }: ListenerApi,
-): Promise<void> {
+function selectIsAwaitingConfirmation({ emergency: { attempt } }: RootState): boolean {
+  return attempt !== null && !attempt.errorCode;
+}
+
+function selectIsPositionAccurate(state: RootState): boolean {
+  return (state.map.position?.accuracyM ?? Infinity) <= TARGET_ACCURACY_M;
+}
+
+async function sharePosition(emergency: Emergency, listenerApi: ListenerApi): Promise<void> {
+  const { delay, dispatch, getState } = listenerApi;
   const deadlineMs = Date.now() + POSITION_TIMEOUT_MS;
-  const isAccurate = () => (getState().map.position?.accuracyM ?? Infinity) <= TARGET_ACCURACY_M;
   const isOpen = () => getState().emergency.items.some(({ id }) => id === emergency.id);
 
-  await dispatch(requestPosition());
-  if (!isAccurate()) {
-    await condition(isAccurate, ACCURACY_TIMEOUT_MS);
-  }
+  await waitUntil(listenerApi, state => !state.map.isRequestingPermission);
+  await waitUntil(listenerApi, selectIsPositionAccurate, ACCURACY_TIMEOUT_MS);
   while (isOpen() && Date.now() < deadlineMs) {
     const { position } = getState().map;
     if (position) {
@@ -55,33 +60,55 @@ async function sharePosition(
 }
 
 export function addSenderListeners(startListening: StartListening): void {
+  // First, so that it retains the watch before the next listener releases it.
   startListening({
     predicate: (_action, state, previousState) =>
       findConfirmedEmergency(state, previousState) !== undefined,
     async effect(_action, listenerApi) {
-      const { dispatch, extra, getOriginalState, getState } = listenerApi;
+      const { dispatch, getOriginalState, getState } = listenerApi;
       const emergency = findConfirmedEmergency(getState(), getOriginalState());
       if (emergency) {
-        dispatch(attemptEnded());
         dispatch(watchRetained());
-        // The sender can lock the phone, whose timers then stop.
-        extra.services.wakeLock.acquireLock('emergencyPosition', POSITION_TIMEOUT_MS);
-        await sharePosition(emergency, listenerApi).finally(() => {
-          dispatch(watchReleased());
-          extra.services.wakeLock.releaseLock('emergencyPosition');
-        });
+        dispatch(attemptEnded());
+        await sharePosition(emergency, listenerApi).finally(() => dispatch(watchReleased()));
+      }
+    },
+  });
+
+  // Neither system lets a locked phone start measuring, so this does not wait for the server.
+  startListening({
+    predicate: matchChange(selectIsAwaitingConfirmation),
+    async effect(_action, { dispatch, getState }) {
+      if (selectIsAwaitingConfirmation(getState())) {
+        dispatch(watchRetained());
+        await dispatch(requestPosition());
+      } else {
+        dispatch(watchReleased());
+      }
+    },
+  });
+
+  // A locked phone would stop its timers, and Android would withhold its positions.
+  startListening({
+    predicate: matchChange(state => state.map.watchRetainCount),
+    async effect(_action, { extra, getState }) {
+      const { backgroundActivity, wakeLock } = extra.services;
+      if (getState().map.watchRetainCount > 0) {
+        wakeLock.acquireLock(LOCK_NAME, POSITION_TIMEOUT_MS);
+        await backgroundActivity.start('emergency', 'Finding your position');
+      } else {
+        wakeLock.releaseLock(LOCK_NAME);
+        await backgroundActivity.stop('emergency');
       }
     },
   });
 
   startListening({
     matcher: api.endpoints.raiseEmergency.matchPending,
-    async effect(_action, { condition, dispatch, getState }) {
-      if (selectIsEmergencyTurnPending(getState())) {
-        await condition((_nextAction, state) => !selectIsEmergencyTurnPending(state));
-      }
-      if (selectTalkStatus(getState()) !== 'transmitting') {
-        dispatch(toastShown('Your voice isn’t being sent.'));
+    async effect(_action, listenerApi) {
+      await waitUntil(listenerApi, state => !selectIsEmergencyTurnPending(state));
+      if (selectTalkStatus(listenerApi.getState()) !== 'transmitting') {
+        listenerApi.dispatch(toastShown('Your voice isn’t being sent.'));
       }
     },
   });

@@ -80,6 +80,7 @@ describe('lifetime', () => {
 describe('service types', () => {
   test.each([
     ['call', ['mediaPlayback', 'microphone']],
+    ['emergency', ['location']],
     ['location', ['location']],
     ['messages', ['specialUse']],
   ])('activity %s requests %j', async (kind, expected) => {

@@ -20,7 +20,8 @@ export async function getServiceTypes({ channel, activities }: ServiceState): Pr
   if (hasAudio && (await PermissionsAndroid.check('android.permission.RECORD_AUDIO'))) {
     types.push('microphone');
   }
-  if (activities.has('location') && (await PermissionsAndroid.check('android.permission.ACCESS_COARSE_LOCATION'))) {
+  const hasLocation = activities.has('location') || activities.has('emergency');
+  if (hasLocation && (await PermissionsAndroid.check('android.permission.ACCESS_COARSE_LOCATION'))) {
     types.push('location');
   }
   if (activities.has('messages')) {
