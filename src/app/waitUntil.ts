@@ -1,13 +1,13 @@
 import type { ListenerApi } from './listenToEvent';
 import type { RootState } from './redux';
 
-/** Like `condition`, which tests only the states after later actions, and not the present one. */
+/** Like `condition`, but also tests the present state. Rejects if the listener is cancelled. */
 export async function waitUntil(
-  { condition, getState }: ListenerApi,
+  listenerApi: ListenerApi,
   isSatisfied: (state: RootState) => boolean,
   timeoutMs?: number,
 ): Promise<void> {
-  if (!isSatisfied(getState())) {
-    await condition((_action, state) => isSatisfied(state), timeoutMs);
-  }
+  await (isSatisfied(listenerApi.getState())
+    ? listenerApi.pause(Promise.resolve())
+    : listenerApi.condition((_action, state) => isSatisfied(state), timeoutMs));
 }

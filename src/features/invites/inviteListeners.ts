@@ -9,6 +9,7 @@ import {
   type RootState,
   type StartListening,
 } from '../../app/redux';
+import { waitUntil } from '../../app/waitUntil';
 import { routeRequested } from '../../navigation/navigationSlice';
 import { parseInviteLink } from './lib/inviteCode';
 
@@ -38,12 +39,10 @@ export function addInviteListeners(startListening: StartListening): void {
   // Android's service can outlive the activity. The link that starts the next one emits no event.
   startListening({
     actionCreator: appMounted,
-    async effect(_action, { condition, dispatch, getState }) {
+    async effect(_action, listenerApi) {
       // Loading the stored state would overwrite the requested route.
-      if (!selectIsRestored(getState())) {
-        await condition((_nextAction, state) => selectIsRestored(state));
-      }
-      openLink(dispatch, await Linking.getInitialURL());
+      await waitUntil(listenerApi, selectIsRestored);
+      openLink(listenerApi.dispatch, await Linking.getInitialURL());
     },
   });
 }

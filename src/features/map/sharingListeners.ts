@@ -4,6 +4,7 @@ import { getErrorCode, type RequestErrorCode } from '../../api/errors';
 import { api, type Room } from '../../api/generated';
 import type { ListenerApi } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
+import { waitUntil } from '../../app/waitUntil';
 import type { DevicePosition } from '../../platform/geolocation';
 import { selectIsForeground, selectIsOnline } from '../base/connection/connectionSlice';
 import { selectNeedsApproval } from '../base/encryption/encryptionSelectors';
@@ -184,9 +185,7 @@ function addBackgroundActivityListener(startListening: StartListening): void {
         await services.backgroundActivity.stop('location');
         return;
       }
-      if (!selectIsForeground(listenerApi.getState())) {
-        await listenerApi.condition((_nextAction, state) => selectIsForeground(state));
-      }
+      await waitUntil(listenerApi, selectIsForeground);
       await services.backgroundActivity.start('location', description);
     },
   });

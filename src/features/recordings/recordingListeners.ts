@@ -3,6 +3,7 @@ import { AccessibilityInfo, Vibration } from 'react-native';
 import announcementSound from '../../../assets/sounds/recording.wav';
 import { api } from '../../api/generated';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
+import { waitUntil } from '../../app/waitUntil';
 import { selectAudibleRoom, selectIsMediaConnected } from '../base/mediaSession/mediaSessionSlice';
 import { refetchOnEvent } from '../base/rooms/audiencePacing';
 import { toastShown } from '../base/toast/toastSlice';
@@ -58,9 +59,7 @@ export function addRecordingListeners(startListening: StartListening): void {
         return;
       }
       // Until the call's audio session is active, an iPhone's silent switch mutes the sound.
-      if (!selectIsMediaConnected(listenerApi.getState())) {
-        await listenerApi.condition((_nextAction, state) => selectIsMediaConnected(state));
-      }
+      await waitUntil(listenerApi, selectIsMediaConnected);
       Vibration.vibrate();
       const sound = await listenerApi.extra.services.soundPlayer.loadSound(announcementSound);
       try {

@@ -1,5 +1,6 @@
 import { listenToEvent } from '../../../app/listenToEvent';
 import type { RootState, StartListening } from '../../../app/redux';
+import { waitUntil } from '../../../app/waitUntil';
 import { getBackoffDelayMs } from '../../../utils/backoff';
 import { selectIsSyncDue } from './syncSlice';
 import { synchronizeState } from './syncThunks';
@@ -12,11 +13,9 @@ export function addSynchronizationListener(
   selectIsLoaded: (state: RootState) => boolean,
 ): void {
   listenToEvent(startListening, 'connection.ready', async (_event, listenerApi) => {
-    const { cancelActiveListeners, condition, dispatch, getState, pause } = listenerApi;
+    const { cancelActiveListeners, dispatch, getState, pause } = listenerApi;
     cancelActiveListeners();
-    if (!selectIsLoaded(getState())) {
-      await condition((_action, state) => selectIsLoaded(state));
-    }
+    await waitUntil(listenerApi, selectIsLoaded);
     for (let failureCount = 0; selectIsSyncDue(getState()); failureCount += 1) {
       await pause(dispatch(synchronizeState()));
       if (selectIsSyncDue(getState())) {

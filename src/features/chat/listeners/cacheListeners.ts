@@ -1,6 +1,7 @@
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { appStarted, matchChange, type RootState, type StartListening } from '../../../app/redux';
 import { isStateReset } from '../../../app/retainedState';
+import { waitUntil } from '../../../app/waitUntil';
 import type { FileStore } from '../../../platform/files';
 import { toStoredFile } from '../../base/files/toStoredFile';
 import { roomsRemoved, selectActiveRoomIds } from '../../base/rooms/roomsSlice';
@@ -56,16 +57,9 @@ async function maintainCache(listenerApi: ListenerApi) {
     await deleteUnreferencedFiles(fileStore, knownFileKeys, savedState).catch(
       crashReporter.reportError,
     );
-    if (!hasContentChanged(listenerApi.getState(), savedState)) {
-      await listenerApi.condition((_action, state) => hasContentChanged(state, savedState));
-    }
+    await waitUntil(listenerApi, state => hasContentChanged(state, savedState));
     // Android runs no timers in the background, and the process can end there at any time.
-    if (listenerApi.getState().connection.isForeground) {
-      await listenerApi.condition(
-        (_action, state) => !state.connection.isForeground,
-        SAVE_INTERVAL_MS,
-      );
-    }
+    await waitUntil(listenerApi, state => !state.connection.isForeground, SAVE_INTERVAL_MS);
   }
 }
 

@@ -2,6 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 
 import type { ListenerApi } from '../../../app/listenToEvent';
 import type { RootState, StartListening } from '../../../app/redux';
+import { waitUntil } from '../../../app/waitUntil';
 import type { LocalFile } from '../../../platform/files';
 import type { VoiceRecording } from '../../../platform/voiceRecorder';
 import { selectIsForeground } from '../../base/connection/connectionSlice';
@@ -134,14 +135,12 @@ async function releaseAudioSession({ extra, getState }: ListenerApi): Promise<vo
 }
 
 async function handleRequest(roomId: string, listenerApi: ListenerApi): Promise<void> {
-  const { condition, dispatch, getState } = listenerApi;
+  const { dispatch, getState } = listenerApi;
   if (!(await dispatch(requestMicrophonePermission()))) {
     dispatch(recordingDenied());
     return;
   }
-  if (!selectIsChatVisible(getState(), roomId)) {
-    await condition((_action, state) => selectIsChatVisible(state, roomId), CHAT_OPEN_TIMEOUT_MS);
-  }
+  await waitUntil(listenerApi, state => selectIsChatVisible(state, roomId), CHAT_OPEN_TIMEOUT_MS);
   if (selectIsAudioBusy(getState())) {
     dispatch(toastShown('You can record when the live talk or call is over.'));
     return;

@@ -1,5 +1,6 @@
 import { listenToEvent } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { waitUntil } from '../../../app/waitUntil';
 import { answerRoomChanged, selectPlayback } from '../playbackSlice';
 import { selectTalkRoomId } from '../talkSelectors';
 
@@ -22,7 +23,7 @@ function selectQuietAnswerRoomId(state: RootState): string | null {
 /** Offers the answer control after each turn from outside the talk room. */
 export function addAnswerListeners(startListening: StartListening): void {
   listenToEvent(startListening, 'playback.ended', async ({ roomId, outcome }, listenerApi) => {
-    const { condition, delay, dispatch, getState } = listenerApi;
+    const { delay, dispatch, getState } = listenerApi;
     const { answerRoomId, playbacks } = listenerApi.getOriginalState().playback;
     const isReplay = playbacks.some(
       playback => playback.roomId === roomId && playback.kind === 'replay',
@@ -32,9 +33,7 @@ export function addAnswerListeners(startListening: StartListening): void {
     }
     listenerApi.cancelActiveListeners();
     if (answerRoomId && answerRoomId !== roomId) {
-      if (selectIsAnswering(getState())) {
-        await condition((_action, state) => !selectIsAnswering(state));
-      }
+      await waitUntil(listenerApi, state => !selectIsAnswering(state));
       dispatch(answerRoomChanged(null));
       await delay(REPLACEMENT_DELAY_MS);
     }

@@ -8,6 +8,7 @@ import {
   type RootState,
   type StartListening,
 } from '../../../app/redux';
+import { waitUntil } from '../../../app/waitUntil';
 import { selectIsOnline } from '../../base/connection/connectionSlice';
 import { selectIsMediaConnected } from '../../base/mediaSession/mediaSessionSlice';
 import { toastShown } from '../../base/toast/toastSlice';
@@ -57,14 +58,9 @@ function selectCanDecide(state: RootState): boolean {
 }
 
 /** Waits for the socket and the first chunk. A release before the audio activates has none. */
-export async function prepareCapturedTurn({
-  condition,
-  dispatch,
-  getState,
-}: ListenerApi): Promise<void> {
-  if (!selectCanDecide(getState())) {
-    await condition((_action, state) => selectCanDecide(state));
-  }
+export async function prepareCapturedTurn(listenerApi: ListenerApi): Promise<void> {
+  const { dispatch, getState } = listenerApi;
+  await waitUntil(listenerApi, selectCanDecide);
   const roomId = selectTalkRoomId(getState());
   if (!selectHasUnsentSpeech(getState())) {
     dispatch(talkInputReceived({ type: 'released' }));

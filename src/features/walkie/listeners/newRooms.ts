@@ -1,6 +1,7 @@
 import { api } from '../../../api/generated';
 import type { ListenerApi } from '../../../app/listenToEvent';
 import type { RootState, StartListening } from '../../../app/redux';
+import { waitUntil } from '../../../app/waitUntil';
 import { selectIsForeground } from '../../base/connection/connectionSlice';
 import { selectAudibleRoomId } from '../../base/mediaSession/mediaSessionSlice';
 import { isAwaitingPeer } from '../../base/rooms/isAwaitingPeer';
@@ -15,13 +16,11 @@ function listAcceptedRoomIds(state: RootState, previousState: RootState): string
     .map(room => room.id);
 }
 
-async function switchDirectRoomsOn(
-  { condition, dispatch, getState }: ListenerApi,
-  roomIds: string[],
-) {
+async function switchDirectRoomsOn(listenerApi: ListenerApi, roomIds: string[]) {
+  const { dispatch, getState } = listenerApi;
   // Neither system lets an app in the background start listening to its first room.
-  if (!selectAudibleRoomId(getState()) && !selectIsForeground(getState())) {
-    await condition((_action, state) => selectIsForeground(state));
+  if (!selectAudibleRoomId(getState())) {
+    await waitUntil(listenerApi, selectIsForeground);
   }
   roomIds
     .filter(roomId => selectRoom(getState(), roomId)?.peer)
@@ -43,9 +42,7 @@ export function addNewRoomListeners(startListening: StartListening): void {
     matcher: api.endpoints.acceptInvite.matchFulfilled,
     async effect({ payload: { roomId } }, listenerApi) {
       // The response holds only the membership. The room follows `membership.updated`.
-      if (!selectRoom(listenerApi.getState(), roomId)) {
-        await listenerApi.condition((_action, state) => selectRoom(state, roomId) !== undefined);
-      }
+      await waitUntil(listenerApi, state => selectRoom(state, roomId) !== undefined);
       await switchDirectRoomsOn(listenerApi, [roomId]);
     },
   });

@@ -2,6 +2,7 @@ import { shallowEqual } from 'react-redux';
 
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { waitUntil } from '../../../app/waitUntil';
 import { selectIsForeground } from '../../base/connection/connectionSlice';
 import {
   cueRequested,
@@ -29,10 +30,9 @@ function selectIsPaused(state: RootState): boolean {
   );
 }
 
-async function announceReturn({ condition, dispatch, extra, getState, pause }: ListenerApi) {
-  if (selectHasOutage(getState())) {
-    await condition((_action, state) => !selectHasOutage(state));
-  }
+async function announceReturn(listenerApi: ListenerApi) {
+  const { dispatch, extra, getState, pause } = listenerApi;
+  await waitUntil(listenerApi, state => !selectHasOutage(state));
   const rooms = selectListenedRooms(getState());
   const results = await pause(
     Promise.allSettled(

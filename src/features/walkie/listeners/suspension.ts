@@ -3,6 +3,7 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import { getEventAction } from '../../../api/serverEvents';
 import type { ListenerApi } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { waitUntil } from '../../../app/waitUntil';
 import { selectIsForeground, selectIsOnline } from '../../base/connection/connectionSlice';
 import { maintainConnection } from '../../base/mediaSession/connectionLoop';
 import {
@@ -52,17 +53,10 @@ function resumeConnections(
   dispatch(suspensionEnded(announcedRoom?.id ?? pushedRoomId));
 }
 
-async function suspendWhenQuiet({
-  condition,
-  delay,
-  dispatch,
-  extra,
-  getState,
-}: ListenerApi): Promise<void> {
+async function suspendWhenQuiet(listenerApi: ListenerApi): Promise<void> {
+  const { delay, dispatch, extra, getState } = listenerApi;
   const { backgroundPushToTalk, wakeLock } = extra.services;
-  if (selectHasOutage(getState())) {
-    await condition((_action, state) => !selectHasOutage(state), CONNECT_TIMEOUT_MS);
-  }
+  await waitUntil(listenerApi, state => !selectHasOutage(state), CONNECT_TIMEOUT_MS);
   await delay(backgroundPushToTalk.suspendsBetweenTurns ? IOS_SUSPEND_DELAY_MS : SUSPEND_DELAY_MS);
   if (selectActivity(getState()) === 'quiet') {
     dispatch(suspensionStarted());

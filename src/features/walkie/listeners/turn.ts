@@ -3,6 +3,7 @@ import type { TurnEndReason } from '../../../api/generated';
 import { getEventAction } from '../../../api/serverEvents';
 import { type ListenerApi, listenToEvent } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
+import { waitUntil } from '../../../app/waitUntil';
 import { selectIsForeground } from '../../base/connection/connectionSlice';
 import { requestMicrophonePermission } from '../../base/mediaSession/devicePermissions';
 import { toastShown } from '../../base/toast/toastSlice';
@@ -58,21 +59,14 @@ function selectIsConnecting(state: RootState): boolean {
   );
 }
 
-async function prepareTurn({
-  condition,
-  dispatch,
-  extra,
-  getState,
-  pause,
-}: ListenerApi): Promise<void> {
+async function prepareTurn(listenerApi: ListenerApi): Promise<void> {
+  const { dispatch, extra, getState, pause } = listenerApi;
   const { isRestartBlocked, machine } = getState().talk;
   if (isRestartBlocked && !isHeldPress(getActivePress(machine)) && !getPressPriority(machine)) {
     dispatch(talkInputReceived({ type: 'denied' }));
     return;
   }
-  if (selectIsConnecting(getState())) {
-    await condition((_action, state) => !selectIsConnecting(state));
-  }
+  await waitUntil(listenerApi, state => !selectIsConnecting(state));
   if (selectAvailability(getState()) === 'ready') {
     // iOS refuses a transmission while it shows the speaker of another room, or of a replay.
     await pause(extra.services.backgroundPushToTalk.setSpeakerName(null));
