@@ -6,6 +6,7 @@ import { addCapturedTurnListeners } from './capturedTurn';
 import { addCooldownListener } from './cooldown';
 import { addCueListeners } from './cues';
 import { addDeliveryListeners } from './delivery';
+import { addFloorListeners } from './floor';
 import { addLinkListeners } from './link';
 import { addNewRoomListeners } from './newRooms';
 import { addPlaybackOrderListeners } from './playbackOrder';
@@ -14,7 +15,7 @@ import { addRestartBlockListeners } from './restartBlock';
 import { addResumeListeners } from './resume';
 import { addSuspensionListeners } from './suspension';
 import { addSystemControlListeners } from './systemControls';
-import { addFloorListeners, addTransmissionListeners } from './turn';
+import { addTransmissionListeners } from './turn';
 
 export function addWalkieListeners(startListening: StartListening): void {
   addAirtimeListeners(startListening);
