@@ -11,7 +11,7 @@ import { listResumeRooms } from '../features/walkie/lib/storedFormat';
 import type { RootState } from './rootReducer';
 
 /** A persisted slice, one room's entry in the chat cache, or a keychain record. */
-export type FormatName = keyof RootState | 'roomChat' | 'identity' | 'trust';
+type FormatName = keyof RootState | 'roomChat' | 'identity' | 'trust';
 
 type StoredFields = Record<string, unknown>;
 type Migration = (fields: StoredFields) => StoredFields;

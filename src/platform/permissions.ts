@@ -1,7 +1,5 @@
-type DevicePermission = 'microphone' | 'camera' | 'location' | 'notifications';
-
 export class PermissionDeniedError extends Error {
-  constructor(readonly permission: DevicePermission) {
+  constructor(permission: 'camera') {
     super(`The user denied the ${permission} permission`);
     this.name = 'PermissionDeniedError';
   }

@@ -16,7 +16,7 @@ export type PeerConnection = Pick<
   | 'setRemoteDescription'
 >;
 
-export type CaptureDevice = 'microphone' | 'camera';
+type CaptureDevice = 'microphone' | 'camera';
 
 export interface VideoViewProps {
   stream: MediaStream;

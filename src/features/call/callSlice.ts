@@ -11,7 +11,7 @@ import type { CameraFacing } from '../../media/Camera';
 import { assignSlots, type VideoRequest } from './lib/videoSlots';
 
 /** What lasts from joining a conference or podium room until leaving it. */
-interface SessionState {
+interface ParticipationState {
   participants: CallParticipant[];
   speakerIds: string[];
   /** The user's choice. It outlasts a reconnection, during which nothing is sent. */
@@ -26,7 +26,7 @@ interface SessionState {
   screenStill: { senderId: string; uri: string } | null;
 }
 
-interface CallState extends SessionState {
+interface CallState extends ParticipationState {
   /** Events of the previous room can still arrive after a switch. */
   roomId: string | null;
   subscriptions: VideoSubscription[];
@@ -38,7 +38,7 @@ interface CallState extends SessionState {
   cameraFailure: 'denied' | 'unavailable' | null;
 }
 
-const initialSessionState: SessionState = {
+const initialParticipationState: ParticipationState = {
   participants: [],
   speakerIds: [],
   isMicrophoneOn: false,
@@ -49,7 +49,7 @@ const initialSessionState: SessionState = {
 };
 
 const initialState: CallState = {
-  ...initialSessionState,
+  ...initialParticipationState,
   roomId: null,
   subscriptions: [],
   streamIds: { camera: null, screen: null },
@@ -64,7 +64,7 @@ export const callSlice = createSlice({
   reducers: {
     callRoomChanged: (state, { payload: roomId }: PayloadAction<string | null>) => ({
       ...state,
-      ...initialSessionState,
+      ...initialParticipationState,
       roomId,
     }),
     microphoneSwitched(state, action: PayloadAction<boolean>) {

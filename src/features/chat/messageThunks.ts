@@ -45,15 +45,16 @@ export function addDraftFiles(
   };
 }
 
-function queueMessage(
+export function queueMessage(
   content: Pick<OutgoingMessage, 'roomId' | 'body' | 'files' | 'replyToId' | 'mentionedUsers'>,
+  clientMessageId = nanoid(),
 ): AppThunk {
   return (dispatch, getState) => {
     const state = getState();
     dispatch(
       messageQueued({
         ...content,
-        clientMessageId: nanoid(),
+        clientMessageId,
         authorId: state.account.user?.id ?? null,
         createdAt: new Date(getServerTimeMs(state)).toISOString(),
         uploads: [],

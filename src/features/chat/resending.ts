@@ -3,14 +3,13 @@ import { nanoid } from '@reduxjs/toolkit';
 import { RequestError } from '../../api/errors';
 import type { MediaFile, Message, Profile } from '../../api/generated';
 import type { AppThunk, RootState } from '../../app/redux';
-import { getServerTimeMs } from '../base/connection/serverTime';
 import { selectRoomKeys } from '../base/encryption/encryptionSlice';
 import { downloadRoomFile } from '../base/files/fileTransfer';
 import { type QueuedFile, toStoredFile } from '../base/files/toStoredFile';
 import { selectRoomChat } from './chatSlice';
 import type { DecryptedMessage } from './lib/encryptedMessages';
 import { listUnreachedMembers } from './lib/readers';
-import { messageQueued } from './outboxSlice';
+import { queueMessage } from './messageThunks';
 
 const ID_SEPARATOR = '+';
 
@@ -56,28 +55,17 @@ function copyAttachment(attachment: MediaFile): AppThunk<Promise<QueuedFile>> {
 /** Queues a copy of `message` as a new message, which is sealed for the current members. */
 export function resendMessage(message: DecryptedMessage): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { roomId, authorId, body, replyToId, attachments, mentions } = message;
+    const { roomId, body, replyToId, attachments, mentions } = message;
     const files = await Promise.all(attachments.map(file => dispatch(copyAttachment(file))));
     const state = getState();
     if (selectHasCopy(state, message)) {
       return;
     }
-    dispatch(
-      messageQueued({
-        roomId,
-        clientMessageId: getCopyPrefix(message) + nanoid(),
-        authorId,
-        body,
-        files,
-        replyToId,
-        // The other members have had their mention.
-        mentionedUsers: selectUnreachedMembers(state, message).filter(({ id }) =>
-          mentions.includes(id),
-        ),
-        createdAt: new Date(getServerTimeMs(state)).toISOString(),
-        uploads: [],
-        errorCode: null,
-      }),
+    // The other members have had their mention.
+    const mentionedUsers = selectUnreachedMembers(state, message).filter(({ id }) =>
+      mentions.includes(id),
     );
+    const copyId = getCopyPrefix(message) + nanoid();
+    dispatch(queueMessage({ roomId, body, files, replyToId, mentionedUsers }, copyId));
   };
 }

@@ -13,7 +13,7 @@ export interface Finding {
   remedy?: Remedy;
 }
 
-export interface Facts {
+interface Facts {
   hasMicrophonePermission: boolean;
   /** The user has denied the prompt, which the system may not show again. */
   isMicrophoneDenied: boolean;

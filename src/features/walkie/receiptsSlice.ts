@@ -18,7 +18,7 @@ export type TurnLoss = 'certain' | 'possible';
 
 export type Delivery = ServerEventOf<'receipt.delivery'>;
 
-export interface OwnTurn {
+interface OwnTurn {
   turnId: string;
   /** No other turn has been granted or played since. */
   isLastInRoom: boolean;

@@ -3,6 +3,7 @@ import { createSlice, isAnyOf, original, type PayloadAction } from '@reduxjs/too
 import type { RequestErrorCode } from '../../../api/errors';
 import { getEventAction } from '../../../api/serverEvents';
 import type { MemberIdentity } from '../../../crypto/roster';
+import { mapValues } from '../../../utils/mapValues';
 import { roomsRemoved } from '../rooms/roomsSlice';
 import { userSynchronized } from '../session/accountSlice';
 import { type Contacts, recordIdentities } from './lib/contacts';
@@ -169,8 +170,5 @@ export const {
 } = encryptionSlice.selectors;
 
 export function trimForPersistence(state: EncryptionState): EncryptionState {
-  const entries = Object.entries(state.rooms).map(
-    ([id, keys]) => [id, omitOldShares(keys)] as const,
-  );
-  return { ...state, rooms: Object.fromEntries(entries) };
+  return { ...state, rooms: mapValues(state.rooms, omitOldShares) };
 }

@@ -17,8 +17,7 @@ export function EncryptedImage({ photo, ...props }: Props) {
 
   const loadPhoto = useEffectEvent(async (signal: AbortSignal) => {
     try {
-      const options = { signal, onProgress: () => {} };
-      const file = await dispatch(downloadRoomFile(photo, toStoredFile(photo), options));
+      const file = await dispatch(downloadRoomFile(photo, toStoredFile(photo), { signal }));
       setUri(file?.uri);
     } catch (error) {
       if (!signal.aborted) {

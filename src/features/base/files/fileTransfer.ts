@@ -130,7 +130,7 @@ async function downloadAndDecrypt(
   }
 }
 
-/** Stores the readable content of `source` as `destination`. */
+/** Stores the readable content of `source` as `destination`, unless the phone has it. */
 export function downloadRoomFile(
   source: MediaFile,
   destination: StoredFile,
@@ -139,12 +139,14 @@ export function downloadRoomFile(
   return (_dispatch, _getState, { http, keyring, services }) =>
     // A photo's tile and its viewer can ask for the same file at once.
     keyring.runExclusively(`download:${destination.key}`, async () => {
-      const request = { ...http.getFileSource(source.url), ...options };
-      if (!isEncryptedFile(source)) {
-        await services.fileStore.downloadFile(request, destination);
-      } else if (!(await services.fileStore.findFile(destination))) {
-        await downloadAndDecrypt(services, request, source.secret, destination);
+      const copy = await services.fileStore.findFile(destination);
+      if (copy) {
+        return copy;
       }
+      const request = { ...http.getFileSource(source.url), ...options };
+      await (isEncryptedFile(source)
+        ? downloadAndDecrypt(services, request, source.secret, destination)
+        : services.fileStore.downloadFile(request, destination));
       return services.fileStore.findFile(destination);
     });
 }

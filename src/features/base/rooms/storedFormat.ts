@@ -1,10 +1,9 @@
+import { mapValues } from '../../../utils/mapValues';
+
 type StoredRooms = { entities?: Record<string, object> };
 
 function addRoomFields({ entities = {}, ...slice }: StoredRooms, fields: object) {
-  const entries = Object.entries(entities).map(
-    ([id, room]) => [id, { ...fields, ...room }] as const,
-  );
-  return { ...slice, entities: Object.fromEntries(entries) };
+  return { ...slice, entities: mapValues(entities, room => ({ ...fields, ...room })) };
 }
 
 /** The next load of the rooms replaces these values. */
@@ -26,9 +25,9 @@ export function addEmergencySettings(slice: StoredRooms) {
 }
 
 export function convertReplaySetting({ entities = {}, ...slice }: StoredRooms) {
-  const entries = Object.entries<{ replayEnabled?: boolean }>(entities).map(
-    ([id, { replayEnabled, ...room }]) =>
-      [id, { ...room, replayMinutes: replayEnabled ? 15 : 0 }] as const,
-  );
-  return { ...slice, entities: Object.fromEntries(entries) };
+  const rooms = mapValues(entities, ({ replayEnabled, ...room }: { replayEnabled?: boolean }) => ({
+    ...room,
+    replayMinutes: replayEnabled ? 15 : 0,
+  }));
+  return { ...slice, entities: rooms };
 }

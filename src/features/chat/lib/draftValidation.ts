@@ -39,7 +39,7 @@ export function validateText(text: string, limits: InputLimits): string | null {
 }
 
 export function validateAssistantUse(text: string, room: Room): string | null {
-  return room.encrypted && findMentionRanges(text.replace(/＠/g, '@'), ['assistant']).length > 0
+  return room.encrypted && findMentionRanges(text, ['assistant']).length > 0
     ? 'The assistant can’t read this room, because it’s end-to-end encrypted. Remove @assistant to send.'
     : null;
 }

@@ -41,7 +41,7 @@ interface EncryptionFields extends Pick<MessagePlaintext, 'quotedSignedId'> {
   hasFormerKey?: boolean;
 }
 
-export type DecryptedQuote = Quote & EncryptionFields;
+type DecryptedQuote = Quote & EncryptionFields;
 
 export interface DecryptedMessage extends Message, EncryptionFields {
   quote: DecryptedQuote | null;

@@ -8,11 +8,8 @@ export function loadLocalCopy(
   file: Attachment,
   options: Pick<DownloadRequest, 'signal' | 'onProgress'>,
 ): AppThunk<Promise<LocalFile | null>> {
-  return async (dispatch, _getState, { services }) => {
-    const storedFile = toStoredFile(file);
-    const copy = await services.fileStore.findFile(storedFile);
-    return !copy && 'url' in file
-      ? dispatch(downloadRoomFile(file, storedFile, options)).catch(() => null)
-      : copy;
-  };
+  return (dispatch, _getState, { services }) =>
+    'url' in file
+      ? dispatch(downloadRoomFile(file, toStoredFile(file), options)).catch(() => null)
+      : services.fileStore.findFile(file);
 }

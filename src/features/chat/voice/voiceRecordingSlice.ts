@@ -7,7 +7,7 @@ export const MAX_VOICE_DURATION_MS = 5 * 60_000;
 const RECENT_LEVEL_COUNT = 60;
 
 /** `review` leaves the recording in the draft. */
-export type RecordingOutcome = 'send' | 'review' | 'discard';
+type RecordingOutcome = 'send' | 'review' | 'discard';
 
 interface VoiceRecordingState {
   /** Set for as long as the microphone can be open. */

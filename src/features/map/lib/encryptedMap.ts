@@ -17,7 +17,7 @@ import {
 
 const COORDINATE_TYPES = { lat: 'number', lng: 'number' } as const;
 
-export type SiteItem = NonNullable<Site['plan']> | Site['points'][number];
+type SiteItem = NonNullable<Site['plan']> | Site['points'][number];
 
 interface LocationPlaintext extends Pick<MemberLocation, 'lat' | 'lng' | 'accuracyM'> {
   measuredAt: string;

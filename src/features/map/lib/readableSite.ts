@@ -23,7 +23,7 @@ interface Signed {
 export type ReadablePlan = SitePlan & Signed;
 export type ReadablePoint = SitePoint & Signed;
 
-export interface ReadableSite {
+interface ReadableSite {
   plan?: ReadablePlan;
   points: ReadablePoint[];
 }

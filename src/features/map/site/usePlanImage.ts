@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { MediaFile } from '../../../api/generated';
-import { useDependencies } from '../../../app/dependencies';
 import { useAppDispatch } from '../../../app/redux';
 import { downloadRoomFile } from '../../base/files/fileTransfer';
 import { toStoredFile } from '../../base/files/toStoredFile';
@@ -17,20 +16,13 @@ export interface PlanImage {
 /** Returns the phone's copy of `image`, which is downloaded once and kept as long as its plan. */
 export function usePlanImage(image: MediaFile | undefined): PlanImage {
   const dispatch = useAppDispatch();
-  const { fileStore } = useDependencies().services;
   const [result, setResult] = useState<PlanImage & { url?: string }>({});
   const url = image?.url;
 
-  const loadFile = useEffectEvent(async (signal: AbortSignal) => {
-    if (!image) {
-      return null;
-    }
-    const storedFile = toStoredFile(image);
-    return (
-      (await fileStore.findFile(storedFile)) ??
-      dispatch(downloadRoomFile(image, storedFile, { signal }))
-    );
-  });
+  const loadFile = useEffectEvent(
+    async (signal: AbortSignal) =>
+      image && dispatch(downloadRoomFile(image, toStoredFile(image), { signal })),
+  );
 
   useEffect(() => {
     const controller = new AbortController();

@@ -8,7 +8,7 @@ import type { TurnEndReason, TurnPriority } from '../../../api/generated';
  * - `captured`: a system press that iOS records. It lasts until that speech has been sent.
  * - `takeover`, `emergency`: hands-free, and takes the floor from another speaker.
  */
-export type PressKind = 'hold' | 'button' | 'toggle' | 'system' | 'captured' | TurnPriority;
+type PressKind = 'hold' | 'button' | 'toggle' | 'system' | 'captured' | TurnPriority;
 
 /** Whether the turn ends when the user lets go. */
 export function isHeldPress(press: PressKind | undefined): boolean {
@@ -16,7 +16,7 @@ export function isHeldPress(press: PressKind | undefined): boolean {
 }
 
 /** How the last press ended. Each outcome has its own sound. */
-export type TalkOutcome = 'cancelled' | 'denied' | 'ended' | 'interrupted' | 'disconnected';
+type TalkOutcome = 'cancelled' | 'denied' | 'ended' | 'interrupted' | 'disconnected';
 
 export type TalkState =
   | { status: 'idle'; outcome?: TalkOutcome }

@@ -120,17 +120,11 @@ export function addSystemControlListeners(startListening: StartListening): void 
 
   startListening({
     predicate: (_action, state, previousState) =>
-      !shallowEqual(selectChannel(state), selectChannel(previousState)),
-    effect: (_action, { extra, getState }) =>
-      extra.services.backgroundPushToTalk.setChannel(selectChannel(getState())),
-  });
-
-  // iOS refuses the join when a call ends in the background.
-  startListening({
-    predicate: (_action, state, previousState) =>
-      selectIsForeground(state) &&
-      !selectIsForeground(previousState) &&
-      selectChannel(state) !== null,
+      !shallowEqual(selectChannel(state), selectChannel(previousState)) ||
+      // iOS refuses the join when a call ends in the background.
+      (selectIsForeground(state) &&
+        !selectIsForeground(previousState) &&
+        selectChannel(state) !== null),
     effect: (_action, { extra, getState }) =>
       extra.services.backgroundPushToTalk.setChannel(selectChannel(getState())),
   });

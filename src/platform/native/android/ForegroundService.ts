@@ -9,7 +9,7 @@ import { buildNotification, getServiceTypes, type ServiceState } from './service
 /** Must equal `TASK_KEY` in HeadlessTask.kt. */
 const TASK_KEY = 'ForegroundService';
 /** The server's heartbeat keeps the socket open. The alarm only finds one that has died silently. */
-export const KEEP_ALIVE_INTERVAL_MS = 60_000;
+const KEEP_ALIVE_INTERVAL_MS = 60_000;
 
 interface TaskData {
   /** Set when Android restarted the service by its restart plan. */
