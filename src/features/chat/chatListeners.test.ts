@@ -25,6 +25,8 @@ const pickedFile = {
   sizeBytes: 9,
 };
 
+const binaryFiles = mockService({ readBytes: () => Promise.resolve(new Uint8Array(64)) });
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
@@ -157,7 +159,7 @@ describe('outbox', () => {
 
   it('sends the next message when an upload is cancelled', async () => {
     const fileStore = mockService({ findFile: () => Promise.resolve(pickedFile) });
-    const { store, http } = await startApp([], { fileStore });
+    const { store, http } = await startApp([], { binaryFiles, fileStore });
     jest
       .spyOn(http, 'uploadFile')
       .mockImplementation(
@@ -168,6 +170,7 @@ describe('outbox', () => {
     sendText(store, 'With a file');
     sendText(store, 'Next');
     await flushListeners();
+    expect(http.uploadFile).toHaveBeenCalled();
 
     store.dispatch(messageCancelled(store.getState().outbox.messages[0]));
     await flushListeners();
@@ -183,7 +186,6 @@ describe.each(['storage_full', 'disk_full'])('a file that is refused with %s', e
   async function sendRefusedFile() {
     const file = { ...pickedFile, sizeBytes: 20_000_000 };
     const fileStore = mockService({ findFile: () => Promise.resolve(file) });
-    const binaryFiles = mockService({ readBytes: () => Promise.resolve(new Uint8Array(64)) });
     const app = await startApp([], { binaryFiles, fileStore });
     const sendRequest = app.http.request.getMockImplementation();
     const checkUpload = jest.fn().mockRejectedValueOnce(new RequestError(errorCode, 'No space'));

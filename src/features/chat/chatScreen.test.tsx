@@ -18,14 +18,7 @@ import { RoomActivity } from './components/RoomActivity';
 import { useMessageSearch } from './hooks/useMessageSearch';
 import { fileRejected } from './outboxSlice';
 
-// Jest has no layout, so this list renders every row.
-jest.mock('@legendapp/list/react-native', () => {
-  const { Fragment } = require('react');
-  return {
-    LegendList: ({ data, keyExtractor, renderItem }) =>
-      data.map(item => <Fragment key={keyExtractor(item)}>{renderItem({ item })}</Fragment>),
-  };
-});
+jest.mock('@legendapp/list/react-native', () => require('../../../test/FakeLegendList'));
 
 // This sheet closes without an animation.
 jest.mock('../../components/Sheet', () => {

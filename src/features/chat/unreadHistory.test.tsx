@@ -1,5 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { act, render } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 
 import {
   createChatResponses,
@@ -10,12 +9,10 @@ import {
 import { createTestRuntime } from '../../../test/createTestRuntime';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
-import { AppProviders } from '../../app/AppProviders';
+import { renderChatView } from '../../../test/renderChatView';
 import { foregroundChanged } from '../base/connection/connectionSlice';
-import { RoomContext } from '../base/rooms/RoomContext';
 import { selectHasUnreadMention, selectShownEntries } from './chatSelectors';
 import { roomRead, selectRoomChat, surroundingPagesLoaded } from './chatSlice';
-import { ChatView } from './components/ChatView';
 
 // Jest has no layout. This list shows the one row at which it opens.
 jest.mock('@legendapp/list/react-native', () => {
@@ -55,15 +52,7 @@ async function servePage({ params: { direction } = {} }) {
 }
 
 async function openChat(jumpTarget) {
-  render(
-    <AppProviders {...runtime}>
-      <NavigationContainer>
-        <RoomContext value={testRoom}>
-          <ChatView jumpTarget={jumpTarget} />
-        </RoomContext>
-      </NavigationContainer>
-    </AppProviders>,
-  );
+  renderChatView(runtime, { jumpTarget });
   await flushUpdates();
 }
 

@@ -1,5 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createChatResponses,
@@ -9,25 +8,14 @@ import {
 import { createTestRuntime } from '../../../../test/createTestRuntime';
 import { FakeWebSocket } from '../../../../test/FakeWebSocket';
 import { testRoom } from '../../../../test/fixtures';
-import { AppProviders } from '../../../app/AppProviders';
-import { RoomContext } from '../../base/rooms/RoomContext';
+import { renderChatView } from '../../../../test/renderChatView';
 import { roomRead } from '../chatSlice';
-import { ChatView } from './ChatView';
 import { MessageBubble } from './message/MessageBubble';
 
 // Every render of a row renders its bubble.
 jest.mock('./message/MessageBubble', () => ({ MessageBubble: jest.fn(() => null) }));
 
-// Jest has no layout. This list calls `renderItem` for all of its last 20 rows on every render.
-jest.mock('@legendapp/list/react-native', () => {
-  const { Fragment } = require('react');
-  return {
-    LegendList: ({ data, keyExtractor, renderItem }) =>
-      data
-        .slice(-20)
-        .map(item => <Fragment key={keyExtractor(item)}>{renderItem({ item })}</Fragment>),
-  };
-});
+jest.mock('@legendapp/list/react-native', () => require('../../../../test/FakeLegendList'));
 
 const MESSAGE_COUNT = 10_000;
 
@@ -45,15 +33,7 @@ beforeEach(async () => {
   runtime.store.dispatch(
     roomRead({ roomId: testRoom.id, messageId: messages.at(-1).id, sequence: MESSAGE_COUNT }),
   );
-  render(
-    <AppProviders {...runtime}>
-      <NavigationContainer>
-        <RoomContext value={testRoom}>
-          <ChatView />
-        </RoomContext>
-      </NavigationContainer>
-    </AppProviders>,
-  );
+  renderChatView(runtime);
   await flushUpdates();
   expect(listRenderedSequences()).toContain(MESSAGE_COUNT);
   MessageBubble.mockClear();

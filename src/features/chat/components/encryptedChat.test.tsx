@@ -1,5 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import {
   createEpoch,
@@ -15,39 +14,16 @@ import {
   viewer,
 } from '../../../../test/encryptedRoom';
 import { FakeWebSocket } from '../../../../test/FakeWebSocket';
-import { AppProviders } from '../../../app/AppProviders';
-import { RoomContext } from '../../base/rooms/RoomContext';
-import { ChatView } from './ChatView';
+import { renderChatView } from '../../../../test/renderChatView';
 
-// Jest has no layout, so this list renders every row.
-jest.mock('@legendapp/list/react-native', () => {
-  const { Fragment } = require('react');
-  return {
-    LegendList: ({ data, keyExtractor, renderItem, ListFooterComponent }) => (
-      <>
-        {data.map(item => (
-          <Fragment key={keyExtractor(item)}>{renderItem({ item })}</Fragment>
-        ))}
-        {ListFooterComponent}
-      </>
-    ),
-  };
-});
+jest.mock('@legendapp/list/react-native', () => require('../../../../test/FakeLegendList'));
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 async function renderChat(responses) {
   const app = await startEncryptedApp(responses);
-  render(
-    <AppProviders {...app.runtime}>
-      <NavigationContainer>
-        <RoomContext value={encryptedRoom}>
-          <ChatView />
-        </RoomContext>
-      </NavigationContainer>
-    </AppProviders>,
-  );
+  renderChatView(app.runtime, { room: encryptedRoom });
   await act(flushListeners);
   return app;
 }

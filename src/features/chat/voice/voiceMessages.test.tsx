@@ -1,17 +1,15 @@
-import { NavigationContainer } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { mockService } from '../../../../test/createTestRuntime';
 import { createWalkieRuntime } from '../../../../test/createWalkieRuntime';
 import { testRoom } from '../../../../test/fixtures';
+import { renderChatView } from '../../../../test/renderChatView';
 import { AppProviders } from '../../../app/AppProviders';
 import { FullScreenModal } from '../../../components/FullScreenModal';
 import { Sheet } from '../../../components/Sheet';
 import { foregroundChanged } from '../../base/connection/connectionSlice';
-import { RoomContext } from '../../base/rooms/RoomContext';
 import { signedOut } from '../../base/session/sessionSlice';
 import { chatBlurred, chatFocused } from '../chatSlice';
-import { ChatView } from '../components/ChatView';
 import { selectDraft } from '../draftsSlice';
 import { recordingEnded, recordingRequested } from './voiceRecordingSlice';
 
@@ -68,14 +66,7 @@ function renderInApp({ store, dependencies }, content) {
 }
 
 async function renderChat(app) {
-  renderInApp(
-    app,
-    <NavigationContainer>
-      <RoomContext value={testRoom}>
-        <ChatView />
-      </RoomContext>
-    </NavigationContainer>,
-  );
+  renderChatView(app);
   await advanceTime(1000);
 }
 

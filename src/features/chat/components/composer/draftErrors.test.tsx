@@ -1,28 +1,17 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createChatResponses } from '../../../../../test/chatFixtures';
 import { createTestRuntime } from '../../../../../test/createTestRuntime';
 import { testRoom, testUser } from '../../../../../test/fixtures';
-import { AppProviders } from '../../../../app/AppProviders';
-import { RoomContext } from '../../../base/rooms/RoomContext';
+import { renderChatView } from '../../../../../test/renderChatView';
 import { addDraftFiles } from '../../messageThunks';
-import { ChatView } from '../ChatView';
 
 const flushUpdates = () => act(() => jest.advanceTimersByTimeAsync(1000));
 
 async function renderDraft(text) {
   const runtime = await createTestRuntime({}, createChatResponses());
   await flushUpdates();
-  render(
-    <AppProviders {...runtime}>
-      <NavigationContainer>
-        <RoomContext value={testRoom}>
-          <ChatView />
-        </RoomContext>
-      </NavigationContainer>
-    </AppProviders>,
-  );
+  renderChatView(runtime);
   await flushUpdates();
   fireEvent.changeText(screen.getByLabelText('Message'), text);
   await flushUpdates();
