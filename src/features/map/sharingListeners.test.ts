@@ -157,6 +157,7 @@ it('names the audible room in the background indicator', async () => {
   app.dispatch(listeningStarted(testRoom.id));
 
   app.reportPosition();
+  await jest.advanceTimersByTimeAsync(0);
 
   expect(app.services.backgroundActivity.start).toHaveBeenCalledWith(
     'location',
