@@ -4,7 +4,11 @@ import { matchChange, type RootState, type StartListening } from '../../../app/r
 import { selectIsForeground } from '../../base/connection/connectionSlice';
 import { requestMicrophonePermission } from '../../base/mediaSession/devicePermissions';
 import { toastShown } from '../../base/toast/toastSlice';
-import { selectAudibleWalkieRoomId, selectListenedRoom, selectListenedRooms } from '../talkSelectors';
+import {
+  selectAudibleWalkieRoomId,
+  selectListenedRoom,
+  selectListenedRooms,
+} from '../talkSelectors';
 import { talkInputReceived, turnReported } from '../talkSlice';
 import { endTouch } from '../talkThunks';
 

@@ -4,8 +4,18 @@ import type { ListenerApi } from '../../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../../app/redux';
 import { waitUntil } from '../../../app/waitUntil';
 import { getActivePress, getPressPriority, isHeldPress, type TalkState } from '../lib/talkMachine';
-import { selectAudibleWalkieRoomId, selectPressRoomId, selectTalkAvailability } from '../talkSelectors';
-import { selectIsCapturedPress, selectTalkState, selectTalkStatus, selectTurn, talkInputReceived } from '../talkSlice';
+import {
+  selectAudibleWalkieRoomId,
+  selectPressRoomId,
+  selectTalkAvailability,
+} from '../talkSelectors';
+import {
+  selectIsCapturedPress,
+  selectTalkState,
+  selectTalkStatus,
+  selectTurn,
+  talkInputReceived,
+} from '../talkSlice';
 import { prepareCapturedTurn, sendCapturedSpeech } from './capturedTurn';
 import { FloorClient } from './FloorClient';
 
