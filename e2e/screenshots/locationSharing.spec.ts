@@ -12,10 +12,9 @@ test('rooms that see the user', async ({ encryptedRoom, openPhone }) => {
   const phone = await openPhone(host, getLocationOptions({ lat: -31.9505, lng: 115.8262 }));
   await openMap(phone, room);
   await phone.getButton(/^Share location/).click();
-  await phone.getByRole('radio', 'Approximate').click();
-  await captureScreen(phone, 'map-duration');
+  await captureScreen(phone, 'map-sharing');
   await phone.getByRole('radio', 'No end').click();
-  await phone.getButton('Done').click();
+  await phone.getByRole('radio', /^Approximate/).click();
   await captureState(phone, 'Until turned off', 'map-no-end');
 
   await openSafetyNumber(phone, 'Jonas');

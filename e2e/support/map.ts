@@ -29,9 +29,8 @@ export async function longPressMap({ page }) {
 
 export async function selectLocationMode(phone, modeLabel: string) {
   await phone.getButton(/^Share location/).click();
-  await phone.getByRole('radio', modeLabel).click();
-  await phone.getButton('Done').click();
-  await phone.getButton('Done').waitFor({ state: 'hidden' });
+  await phone.getByRole('radio', new RegExp(`^${modeLabel}`)).click();
+  await phone.getButton('Close sheet').waitFor({ state: 'hidden' });
 }
 
 export async function dragSheetUp({ page }) {

@@ -33,8 +33,14 @@ async function pressElement(element) {
   await advanceTime();
 }
 
-async function openMap({ permissions = ['view', 'useMap', 'editRoom'] } = {}) {
-  const membership = { ...testRoom.membership, locationMode: 'exact' };
+const findRequest = (http, path) =>
+  http.request.mock.calls.map(([request]) => request).find(({ url }) => url === ROOM_PATH + path);
+
+async function openMap({
+  permissions = ['view', 'useMap', 'editRoom'],
+  locationMode = 'exact',
+} = {}) {
+  const membership = { ...testRoom.membership, locationMode };
   const updatedAt = new Date(Date.now() - 120_000).toISOString();
   const fileStore = mockService({ findFile: async () => ({ uri: 'file:///plan.png' }) });
   const runtime = await createTestRuntime(
@@ -105,6 +111,16 @@ describe('a selected person', () => {
   });
 });
 
+it('starts sharing for the duration that was chosen first', async () => {
+  const { http } = await openMap({ locationMode: 'off' });
+  await pressElement(screen.getByText('Share location'));
+
+  await pressElement(screen.getByText('No end'));
+  await pressElement(screen.getByText('Approximate'));
+
+  expect(findRequest(http, '/location-mode').data).toEqual({ mode: 'approx', expiresAt: null });
+});
+
 describe('the sharing status', () => {
   it('is paused when the phone reports that it has no position', async () => {
     const { dispatchAction } = await openMap();
@@ -160,8 +176,7 @@ describe('the site', () => {
     });
     await pressElement(screen.getByText('Save plan'));
 
-    const [{ data }] = http.request.mock.calls.find(([{ url }]) => url.endsWith('/site-plan'));
-    expect(data).toMatchObject({
+    expect(findRequest(http, '/site-plan').data).toMatchObject({
       imageUrl: PLAN.image.url,
       placement: { sizeM: expect.closeTo(800), rotationDeg: expect.closeTo(5) },
     });

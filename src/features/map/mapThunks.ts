@@ -27,9 +27,13 @@ export function requestPosition(): AppThunk<Promise<void>> {
 
 /**
  * The mode stays queued, and the room gets no position, until the server has confirmed it. A switch
- * between exact and approximate keeps the time at which sharing ends.
+ * between exact and approximate ignores `hours`, and keeps the time at which sharing ends.
  */
-export function changeLocationMode(roomId: string, mode: LocationMode): AppThunk<Promise<void>> {
+export function changeLocationMode(
+  roomId: string,
+  mode: LocationMode,
+  hours: number | null = DEFAULT_SHARING_HOURS,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (mode === 'off') {
       dispatch(modeQueued({ roomId, sharing: NO_SHARING }));
@@ -37,9 +41,7 @@ export function changeLocationMode(roomId: string, mode: LocationMode): AppThunk
     }
     const sharing = selectSharing(getState(), roomId);
     const expiresAt =
-      sharing.mode === 'off'
-        ? getExpiry(DEFAULT_SHARING_HOURS, getServerTimeMs(getState()))
-        : sharing.expiresAt;
+      sharing.mode === 'off' ? getExpiry(hours, getServerTimeMs(getState())) : sharing.expiresAt;
     dispatch(modeQueued({ roomId, sharing: { mode, expiresAt } }));
     await dispatch(requestPosition());
   };

@@ -1,11 +1,13 @@
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useState } from 'react';
+
 import type { LocationMode } from '../../../api/generated';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
-import { Button } from '../../../components/Button';
-import { SectionHeader } from '../../../components/SectionHeader';
+import { MenuSheet } from '../../../components/MenuSheet';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { Sheet, type SheetProps } from '../../../components/Sheet';
-import { Text } from '../../../components/Text';
-import { useSheetSelection } from '../../../components/useSheetSelection';
+import type { SheetProps } from '../../../components/Sheet';
 import { getServerTimeMs } from '../../base/connection/serverTime';
 import {
   DEFAULT_SHARING_HOURS,
@@ -23,12 +25,6 @@ const CELL_SIZE_M = 1000;
 /** One hour, and a minute for a correction of the clock. */
 const MAX_SHORT_DURATION_MS = 61 * 60_000;
 
-const MODE_OPTIONS = [
-  { value: 'off', label: 'Off' },
-  { value: 'approx', label: 'Approximate' },
-  { value: 'exact', label: 'Exact' },
-] as const;
-
 const DURATION_OPTIONS = [
   { value: 1, label: '1 hour' },
   { value: DEFAULT_SHARING_HOURS, label: `${DEFAULT_SHARING_HOURS} hours` },
@@ -43,52 +39,65 @@ function getDurationHours({ expiresAt }: Sharing, nowMs: number): number | null 
   return Date.parse(expiresAt) - nowMs <= MAX_SHORT_DURATION_MS ? 1 : DEFAULT_SHARING_HOURS;
 }
 
-/** Each choice applies at once. */
+/** Choosing a mode closes the sheet. While the user shares, a duration applies at once. */
 export function SharingSheet(props: SheetProps) {
   const dispatch = useAppDispatch();
   const toast = useToast();
   const roomId = useRoom().id;
-  const unitSystem = useUnitSystem();
+  const cellSize = formatDistance(CELL_SIZE_M, useUnitSystem());
   const sharing = useAppSelector(state => selectSharing(state, roomId));
-  const hours = useAppSelector(state => getDurationHours(sharing, getServerTimeMs(state)));
-  const { selectAction, sheetProps } = useSheetSelection(props);
-  const descriptions = {
-    off: 'Nobody in this room sees where you are.',
-    approx: `This room sees your area, to about ${formatDistance(CELL_SIZE_M, unitSystem)}.`,
-    exact: 'This room sees exactly where you are.',
-  };
+  const remainingHours = useAppSelector(state => getDurationHours(sharing, getServerTimeMs(state)));
+  const [initialHours, setInitialHours] = useState<number | null>(DEFAULT_SHARING_HOURS);
+  const isOff = sharing.mode === 'off';
 
   function selectMode(mode: LocationMode) {
     if (mode !== sharing.mode) {
-      dispatch(changeLocationMode(roomId, mode)).catch(toast.showError);
+      dispatch(changeLocationMode(roomId, mode, initialHours)).catch(toast.showError);
+      setInitialHours(DEFAULT_SHARING_HOURS);
     }
   }
 
+  function selectDuration(hours: number | null) {
+    if (isOff) {
+      setInitialHours(hours);
+    } else {
+      dispatch(changeSharingDuration(roomId, hours));
+    }
+  }
+
+  const modeOptions = [
+    { mode: 'exact', icon: MapPin, title: 'Exact', subtitle: 'This room sees where you are' },
+    {
+      mode: 'approx',
+      icon: CircleDashed,
+      title: 'Approximate',
+      subtitle: `This room sees your area, to about ${cellSize}`,
+    },
+    { mode: 'off', icon: MapPinOff, title: 'Off', subtitle: 'Nobody in this room sees you' },
+  ] as const;
+
   return (
-    <Sheet {...sheetProps} title="Share my location">
-      <Text role="status" color="onSurfaceVariant">
-        {descriptions[sharing.mode]}
-      </Text>
+    <MenuSheet
+      {...props}
+      title="Share my location"
+      message={
+        isOff
+          ? 'Choose for how long, and what this room sees.'
+          : `You’re sharing until ${describeExpiry(sharing)}.`
+      }
+      items={modeOptions.map(({ mode, ...option }) => ({
+        ...option,
+        isSelected: mode === sharing.mode,
+        onPress: () => selectMode(mode),
+      }))}
+    >
       <SegmentedControl
-        label="Share my location"
+        label="For how long"
         optionRole="radio"
-        options={MODE_OPTIONS}
-        value={sharing.mode}
-        onChange={selectMode}
+        options={DURATION_OPTIONS}
+        value={isOff ? initialHours : remainingHours}
+        onChange={selectDuration}
       />
-      {sharing.mode !== 'off' && (
-        <>
-          <SectionHeader title={`Sharing until ${describeExpiry(sharing)}`} />
-          <SegmentedControl
-            label="For how long"
-            optionRole="radio"
-            options={DURATION_OPTIONS}
-            value={hours}
-            onChange={newHours => dispatch(changeSharingDuration(roomId, newHours))}
-          />
-        </>
-      )}
-      <Button label="Done" onPress={() => selectAction()} />
-    </Sheet>
+    </MenuSheet>
   );
 }
