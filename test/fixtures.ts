@@ -22,6 +22,7 @@ export const testUser = {
   inputLimits: {
     displayNameMaxLength: 40,
     roomNameMaxLength: 60,
+    pinLabelMaxLength: 40,
     inviteeMaxCount: 100,
     messageMaxLength: 4000,
     messageMaxAttachmentCount: 10,

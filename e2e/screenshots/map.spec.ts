@@ -73,7 +73,7 @@ test('map sheets and no connection', async ({ server, openPhone, tcpProxy }) => 
   await phone.getButton('Close').click();
   await phone.getButton(/^Gate B/).click();
   await captureScreen(phone, 'map-pin');
-  await phone.getButton('Remove pin').click();
+  await phone.getButton('Remove point').click();
   await phone.getButton('Remove').waitFor();
   await captureScreen(phone, 'map-remove-pin');
   await dismissSheet(phone);
@@ -81,7 +81,7 @@ test('map sheets and no connection', async ({ server, openPhone, tcpProxy }) => 
   await longPressMap(phone);
   await phone.getField('Label').fill('Behind the north car park’s ticket booth');
   await captureScreen(phone, 'map-new-pin');
-  await phone.getButton('Drop pin').click();
+  await phone.getButton('Set meeting point').click();
   await phone.getButton(/^Meeting point: Behind/).waitFor();
 
   tcpProxy.setMode('offline');

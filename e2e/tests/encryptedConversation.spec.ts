@@ -95,7 +95,7 @@ async function shareLocationAndMeetPin(sender, receiver) {
   await receiver.getButton(/^Maya, /).waitFor();
   await longPressMap(sender);
   await sender.getField('Label').fill(PLAINTEXTS.pinLabel);
-  await sender.getButton('Drop pin').click();
+  await sender.getButton('Set meeting point').click();
   await receiver.getButton(/^Meeting point: /).waitFor();
   await Promise.all([sender, receiver].map(phone => phone.openTab('Chat')));
 }

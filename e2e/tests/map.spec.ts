@@ -65,7 +65,7 @@ test.describe('a pin that a member drops with a long press', () => {
 
     await longPressMap(memberPhone);
     await memberPhone.getField('Label').fill('Gate B');
-    await memberPhone.getButton('Drop pin').click();
+    await memberPhone.getButton('Set meeting point').click();
   });
 
   test('opens in the maps app', async () => {
@@ -82,7 +82,7 @@ test.describe('a pin that a member drops with a long press', () => {
 
   test('can be removed by a host', async () => {
     await hostPhone.getButton('Meeting point: Gate B').click();
-    await hostPhone.getButton('Remove pin').click();
+    await hostPhone.getButton('Remove point').click();
     await hostPhone.getButton('Remove').click();
 
     await expect(memberPhone.getText('Set a meeting point')).toBeVisible();

@@ -471,6 +471,9 @@ const injectedRtkApi = api
           url: `/rooms/${queryArg.roomId}/site-points`,
           method: "POST",
           body: queryArg.newSitePoint,
+          params: {
+            replacedPointId: queryArg.replacedPointId,
+          },
         }),
         invalidatesTags: ["Map"],
       }),
@@ -482,6 +485,9 @@ const injectedRtkApi = api
           url: `/rooms/${queryArg.roomId}/encrypted-site-points`,
           method: "POST",
           body: queryArg.encryptedContent,
+          params: {
+            replacedPointId: queryArg.replacedPointId,
+          },
         }),
         invalidatesTags: ["Map"],
       }),
@@ -1310,12 +1316,16 @@ export type SetEncryptedSitePlanApiArg = {
 export type CreateSitePointApiResponse = /** status 201 Success */ Site;
 export type CreateSitePointApiArg = {
   roomId: string;
+  /** A point to remove in the same transaction. */
+  replacedPointId?: string;
   newSitePoint: NewSitePoint;
 };
 export type CreateEncryptedSitePointApiResponse =
   /** status 201 Success */ Site;
 export type CreateEncryptedSitePointApiArg = {
   roomId: string;
+  /** A point to remove in the same transaction. */
+  replacedPointId?: string;
   encryptedContent: EncryptedContent;
 };
 export type DeleteSitePointApiResponse = /** status 200 Success */ Site;

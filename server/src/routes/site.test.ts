@@ -119,6 +119,23 @@ describe('a site point', () => {
     expect((await addPoint()).body.error.code).toBe('too_many_site_points');
   });
 
+  it('replaces the point that was edited', async () => {
+    const { host, path, addPoint, getSite } = await createRoom();
+    const [point] = (await addPoint()).body.points;
+    const editedPoint = { ...POINT, label: 'Gate C' };
+
+    await host.post(`${path}/site-points?replacedPointId=${point.id}`, editedPoint).expect(201);
+
+    expect((await getSite()).points).toMatchObject([editedPoint]);
+  });
+
+  it('cannot be replaced through another room', async () => {
+    const [room, otherRoom] = await Promise.all([createRoom(), createRoom()]);
+    const [point] = (await otherRoom.addPoint()).body.points;
+
+    await room.host.post(`${room.path}/site-points?replacedPointId=${point.id}`, POINT).expect(404);
+  });
+
   it('cannot be removed through another room', async () => {
     const [room, otherRoom] = await Promise.all([createRoom(), createRoom()]);
     const [point] = (await otherRoom.addPoint()).body.points;

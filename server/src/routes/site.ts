@@ -2,6 +2,7 @@ import { roomParamsSchema } from '../schemas/common.js';
 import { encryptedContentSchema } from '../schemas/encryption.js';
 import {
   encryptedSitePlanUpdateSchema,
+  newSitePointQuerySchema,
   newSitePointSchema,
   sitePlanUpdateSchema,
   sitePointParamsSchema,
@@ -57,12 +58,13 @@ export const siteOperations = [
     summary: 'Name a lasting point, such as a gate',
     tags: ['Map'],
     params: roomParamsSchema,
+    query: newSitePointQuerySchema,
     body: newSitePointSchema,
     response: siteSchema,
     status: 201,
     isIdempotent: true,
-    handle: (context, { userId, params, body }) =>
-      createSitePoint(context, userId, params.roomId, body),
+    handle: (context, { userId, params, query, body }) =>
+      createSitePoint(context, userId, params.roomId, body, query.replacedPointId),
   }),
   defineOperation({
     operationId: 'createEncryptedSitePoint',
@@ -71,12 +73,13 @@ export const siteOperations = [
     summary: 'Name a lasting point in an encrypted room',
     tags: ['Map'],
     params: roomParamsSchema,
+    query: newSitePointQuerySchema,
     body: encryptedContentSchema,
     response: siteSchema,
     status: 201,
     isIdempotent: true,
-    handle: (context, { userId, params, body }) =>
-      createSitePoint(context, userId, params.roomId, body),
+    handle: (context, { userId, params, query, body }) =>
+      createSitePoint(context, userId, params.roomId, body, query.replacedPointId),
   }),
   defineOperation({
     operationId: 'deleteSitePoint',

@@ -55,6 +55,10 @@ export const siteSchema = z
 
 export const sitePointParamsSchema = roomParamsSchema.extend({ pointId: idSchema });
 
+export const newSitePointQuerySchema = z.object({
+  replacedPointId: idSchema.optional().describe('A point to remove in the same transaction.'),
+});
+
 export const siteChangedSchema = z.object({
   type: z.literal('site.changed'),
   roomId: idSchema,

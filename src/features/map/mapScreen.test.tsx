@@ -141,6 +141,18 @@ describe('the sharing status', () => {
   });
 });
 
+it('sets a meeting point at the person on whom the map is centred', async () => {
+  const { http } = await openMap();
+  await pressElement(screen.getByLabelText('People on the map'));
+  await pressElement(screen.getByText('Set a new meeting point'));
+
+  await pressElement(screen.getByLabelText('Maya, exact location'));
+  await pressElement(screen.getByText('Next'));
+  await pressElement(screen.getByText('Set meeting point'));
+
+  expect(findRequest(http, '/meet-pins').data.lat).toBeCloseTo(NORTH.lat, 5);
+});
+
 describe('the site', () => {
   it('gives directions to a point', async () => {
     const { services } = await openMap();
@@ -152,6 +164,21 @@ describe('the site', () => {
       lat: 43.769,
       lng: 11.25,
       label: 'Gate A',
+    });
+  });
+
+  it('renames a point without moving it', async () => {
+    const { http } = await openMap();
+    await pressElement(screen.getByLabelText('Site point: Gate A'));
+    await pressElement(screen.getByText('Edit'));
+    await pressElement(screen.getByText('Next'));
+
+    fireEvent.changeText(screen.getByDisplayValue('Gate A'), 'Main gate');
+    await pressElement(screen.getByText('Save'));
+
+    expect(findRequest(http, '/site-points')).toMatchObject({
+      params: { replacedPointId: 'point-1' },
+      data: { label: 'Main gate', lat: expect.closeTo(43.769, 5), lng: expect.closeTo(11.25, 5) },
     });
   });
 

@@ -100,14 +100,25 @@ export function deleteSitePlan(
   });
 }
 
+async function deleteExistingPoint(db: Database, roomId: string, pointId: string): Promise<void> {
+  if (!(await siteRepository.deleteSitePoint(db, roomId, pointId))) {
+    throw new ApiError('not_found', `Room ${roomId} has no site point ${pointId}`);
+  }
+}
+
+/** An edit creates a point too, because a key grant belongs to one envelope and its id. */
 export function createSitePoint(
   context: ServerContext,
   userId: string,
   roomId: string,
   newPoint: NewSitePoint | EncryptedContent,
+  replacedPointId?: string,
 ): Promise<Site> {
   return changeSite(context, userId, roomId, async (transaction, { room }) => {
     await requireRoomEncryption(transaction, room, newPoint);
+    if (replacedPointId) {
+      await deleteExistingPoint(transaction, roomId, replacedPointId);
+    }
     if ((await siteRepository.countSitePoints(transaction, roomId)) >= MAX_SITE_POINT_COUNT) {
       throw new ApiError(
         'too_many_site_points',
@@ -127,9 +138,7 @@ export function deleteSitePoint(
   userId: string,
   { roomId, pointId }: { roomId: string; pointId: string },
 ): Promise<Site> {
-  return changeSite(context, userId, roomId, async transaction => {
-    if (!(await siteRepository.deleteSitePoint(transaction, roomId, pointId))) {
-      throw new ApiError('not_found', `Room ${roomId} has no site point ${pointId}`);
-    }
-  });
+  return changeSite(context, userId, roomId, transaction =>
+    deleteExistingPoint(transaction, roomId, pointId),
+  );
 }

@@ -20,7 +20,7 @@ import { BearingLine } from './BearingLine';
 import { CONTROLS_HEIGHT } from './MapControls';
 import { Marker } from './Marker';
 import type { NewPoint } from './NewPointSheet';
-import { MeetPinSymbol, PIN_HEAD_OFFSET, SitePointSymbol } from './PlaceSymbols';
+import { NewPointSymbol } from './PlaceSymbols';
 import { getRings, RangeRingLabels, RangeRings } from './RangeRings';
 
 /** In screen points: the controls, and the part of a name that is above its point. */
@@ -125,13 +125,7 @@ export function MapCanvas({
         ))}
         {newPoint && (
           <Anchor camera={camera} point={projectCoordinates(newPoint.coordinates)}>
-            {newPoint.type === 'pin' ? (
-              <View style={styles.newPin}>
-                <MeetPinSymbol />
-              </View>
-            ) : (
-              <SitePointSymbol />
-            )}
+            <NewPointSymbol type={newPoint.type} />
           </Anchor>
         )}
       </View>
@@ -141,6 +135,5 @@ export function MapCanvas({
 
 const styles = StyleSheet.create({
   canvas: { position: 'absolute', inset: 0, overflow: 'hidden', direction: 'ltr' },
-  newPin: { top: -PIN_HEAD_OFFSET },
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

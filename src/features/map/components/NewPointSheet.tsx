@@ -15,6 +15,7 @@ import { createTextValidator } from '../../../utils/text';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { useCurrentUser } from '../../base/session/useCurrentUser';
 import { describeSurroundings } from '../lib/baseMap';
+import type { MapItem } from '../lib/mapItems';
 import type { Coordinates } from '../lib/projection';
 import { sendMeetPin } from '../mapThunks';
 import { sendSitePoint } from '../site/siteThunks';
@@ -26,14 +27,16 @@ const TYPE_OPTIONS = [
 ] as const;
 
 const FORMS = {
-  pin: { title: 'New meeting point', defaultLabel: 'Meet here', action: 'Drop pin', icon: Flag },
-  point: { title: 'New site point', defaultLabel: '', action: 'Add point', icon: Signpost },
+  pin: { noun: 'meeting point', defaultLabel: 'Meet here', action: 'Set meeting point', icon: Flag },
+  point: { noun: 'site point', defaultLabel: '', action: 'Add point', icon: Signpost },
 };
 
 /** A meet pin or site point that the user is naming. */
 export interface NewPoint {
   type: keyof typeof FORMS;
   coordinates: Coordinates;
+  /** The point that is being edited. */
+  replacedPoint?: Pick<MapItem, 'id' | 'name'>;
 }
 
 interface Props {
@@ -54,13 +57,14 @@ export function NewPointSheet({ point, hasOwnPin, onChange }: Props) {
     onClose: () => onChange(undefined),
   });
   const type = point?.type ?? 'pin';
-  const { title, defaultLabel, action, icon } = FORMS[type];
+  const replacedPoint = point?.replacedPoint;
+  const { noun, defaultLabel, action, icon } = FORMS[type];
   const { control, formState, handleSubmit, reset, setError } = useForm({
-    values: { label: defaultLabel },
+    values: { label: replacedPoint?.name ?? defaultLabel },
     resetOptions: { keepDirtyValues: true },
   });
   const pinNote = hasOwnPin
-    ? 'This replaces your pin and notifies the room.'
+    ? 'This replaces your earlier one and notifies the room.'
     : 'This notifies the room.';
 
   const submitPoint = handleSubmit(async ({ label }) => {
@@ -69,7 +73,7 @@ export function NewPointSheet({ point, hasOwnPin, onChange }: Props) {
     }
     const content = { ...point.coordinates, label };
     try {
-      await dispatch(type === 'pin' ? sendMeetPin(room, content) : sendSitePoint(room.id, content));
+      await dispatch(type === 'pin' ? sendMeetPin(room, content) : sendSitePoint(room.id, content, replacedPoint?.id));
       selectAction(() => reset({ label: FORMS.pin.defaultLabel }, { keepDirtyValues: false }));
     } catch (error) {
       setError('root', { message: getErrorMessage(error) });
@@ -79,10 +83,10 @@ export function NewPointSheet({ point, hasOwnPin, onChange }: Props) {
   return (
     <Sheet
       {...sheetProps}
-      title={title}
+      title={`${replacedPoint ? 'Edit' : 'New'} ${noun}`}
       message={point && describeSurroundings(point.coordinates, unitSystem)}
     >
-      {point && room.permissions.includes('editRoom') && (
+      {point && !replacedPoint && room.permissions.includes('editRoom') && (
         <SegmentedControl
           label="Kind of point"
           optionRole="radio"
@@ -104,7 +108,7 @@ export function NewPointSheet({ point, hasOwnPin, onChange }: Props) {
         onSubmitEditing={() => submitPoint()}
       />
       <InlineError message={formState.errors.root?.message} />
-      <Button label={action} icon={icon} isLoading={formState.isSubmitting} onPress={submitPoint} />
+      <Button label={replacedPoint ? 'Save' : action} icon={icon} isLoading={formState.isSubmitting} onPress={submitPoint} />
       <Text variant="caption" color="onSurfaceVariant" align="center">
         {type === 'pin' ? pinNote : 'It stays on everyone’s map until a host removes it.'}
       </Text>

@@ -39,7 +39,19 @@ export function SitePointSymbol() {
   );
 }
 
+/** The view's centre is the point's position. */
+export function NewPointSymbol({ type }: { type: 'pin' | 'point' }) {
+  return type === 'pin' ? (
+    <View style={styles.newPin}>
+      <MeetPinSymbol />
+    </View>
+  ) : (
+    <SitePointSymbol />
+  );
+}
+
 const styles = StyleSheet.create({
+  newPin: { top: -PIN_HEAD_OFFSET },
   head: {
     width: HEAD_SIZE,
     height: HEAD_SIZE,

@@ -28,6 +28,7 @@ import { useStreetLayer } from '../viewport/useStreetLayer';
 import { MapCanvas } from './MapCanvas';
 import { CONTROLS_HEIGHT, MapControls } from './MapControls';
 import { type NewPoint, NewPointSheet } from './NewPointSheet';
+import { PlacementMarker, PlacementPanel, type UnplacedPoint } from './PointPlacement';
 
 /** In screen points. Keeps fitted markers and their names clear of the controls and the sheet. */
 const FIT_PADDING = { top: CONTROLS_HEIGHT + 82, right: 56, bottom: 52, left: 56 };
@@ -53,6 +54,7 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
   const [sheetPosition, setSheetPosition] = useState<SheetPosition>('collapsed');
   const [sheetHeight, setSheetHeight] = useState(0);
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [unplacedPoint, setUnplacedPoint] = useState<UnplacedPoint>();
   const [newPoint, setNewPoint] = useState<NewPoint>();
   const [tool, setTool] = useState<AlignmentTool>('move');
 
@@ -78,10 +80,15 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
     [trackItem],
   );
 
-  const startNewPoint = useCallback((point: Point, type: NewPoint['type'] = 'pin') => {
-    void impactAsync();
-    setNewPoint({ type, coordinates: unprojectPoint(point) });
-  }, []);
+  const placePoint = useCallback(
+    (point: Point) => {
+      void impactAsync();
+      setNewPoint({ type: 'pin', ...unplacedPoint, coordinates: unprojectPoint(point) });
+      setUnplacedPoint(undefined);
+      selectItems([]);
+    },
+    [selectItems, unplacedPoint],
+  );
 
   const focusUser = useEffectEvent(({ id, displayName }: Profile) => {
     if (items.some(item => item.id === id)) {
@@ -105,6 +112,15 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
       size: (NEW_PLAN_WIDTH_RATIO * size.width) / getWorldSize(current.zoom),
       rotationDeg: 0,
     };
+  }
+
+  function startPlacement(point: UnplacedPoint) {
+    if (point.replacedPoint) {
+      trackItem(point.replacedPoint.id);
+    } else {
+      tracking.stopTracking();
+    }
+    setUnplacedPoint(point);
   }
 
   function pickPlan() {
@@ -141,8 +157,9 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
         newPoint={newPoint}
         onSelect={selectItems}
         onMoveStart={tracking.stopTracking}
-        onLongPress={startNewPoint}
+        onLongPress={placePoint}
       />
+      {unplacedPoint && <PlacementMarker point={unplacedPoint} offset={getInsetCenter(insets)} />}
       {sitePlan.draft && tool !== 'map' && (
         <PlanGestureArea camera={camera} frame={sitePlan.frame} onChange={sitePlan.changeFrame} />
       )}
@@ -155,7 +172,16 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
       />
       <View style={[styles.footer, { paddingBottom: bottomInset }]}>
         <View style={styles.panel}>
-          {sitePlan.draft ? (
+          {unplacedPoint && (
+            <PlacementPanel
+              point={unplacedPoint}
+              onConfirm={() => placePoint(getViewFrame())}
+              onCancel={() => setUnplacedPoint(undefined)}
+            >
+              {legend}
+            </PlacementPanel>
+          )}
+          {sitePlan.draft && (
             <AlignmentPanel
               draft={sitePlan.draft}
               tool={tool}
@@ -167,7 +193,8 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
             >
               {legend}
             </AlignmentPanel>
-          ) : (
+          )}
+          {!unplacedPoint && !sitePlan.draft && (
             <MapSheet
               shared={shared}
               items={items}
@@ -186,7 +213,7 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
               }
               footer={legend}
               onSelect={selectItems}
-              onAdd={type => startNewPoint(getViewFrame(), type)}
+              onPlace={startPlacement}
               onPositionChange={setSheetPosition}
               onHeightChange={setSheetHeight}
             />
@@ -194,6 +221,7 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
         </View>
       </View>
       <NewPointSheet
+        key={newPoint?.replacedPoint?.id}
         point={newPoint}
         hasOwnPin={items.some(item => item.type === 'pin' && item.creatorId === user.id)}
         onChange={setNewPoint}

@@ -1,5 +1,7 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -39,6 +41,10 @@ interface Props {
   origin?: Coordinates;
 }
 
+interface EditProps {
+  onEdit: (item: MeetPinItem | SitePointItem) => void;
+}
+
 function MemberActions({ member }: { member: MemberItem }) {
   const dispatch = useAppDispatch();
   return (
@@ -60,16 +66,15 @@ function MemberActions({ member }: { member: MemberItem }) {
   );
 }
 
-function RemoveButton({ item }: { item: MeetPinItem | SitePointItem }) {
+function PointActions({ item, onEdit }: EditProps & { item: MeetPinItem | SitePointItem }) {
   const toast = useToast();
   const { id: roomId, membership, permissions } = useRoom();
   const [deleteMeetPin] = useDeleteMeetPinMutation();
   const [deleteSitePoint] = useDeleteSitePointMutation();
   const [isConfirming, setIsConfirming] = useState(false);
   const isPin = item.type === 'pin';
-  const canRemove = isPin
-    ? item.creatorId === membership.userId || permissions.includes('moderate')
-    : permissions.includes('editRoom');
+  const canEdit = isPin ? item.creatorId === membership.userId : permissions.includes('editRoom');
+  const canRemove = canEdit || (isPin && permissions.includes('moderate'));
 
   function removeItem() {
     const request = isPin
@@ -81,9 +86,18 @@ function RemoveButton({ item }: { item: MeetPinItem | SitePointItem }) {
   return (
     canRemove && (
       <>
-        <Button
-          {...ACTION_PROPS}
-          label={isPin ? 'Remove pin' : 'Remove point'}
+        {canEdit && (
+          <Button
+            {...ACTION_PROPS}
+            label="Edit"
+            icon={Pencil}
+            variant="tonal"
+            onPress={() => onEdit(item)}
+          />
+        )}
+        <IconButton
+          label="Remove point"
+          icon={Trash}
           variant="secondary"
           onPress={() => setIsConfirming(true)}
         />
@@ -105,7 +119,7 @@ function listNotes({ item, origin }: Props, isEncrypted: boolean): string[] {
   if (item.type !== 'member') {
     const bearing = origin && `bearing ${Math.round(getBearing(origin, item)) % 360}°`;
     return [
-      item.type === 'pin' ? `Pinned by ${item.creatorName}` : '',
+      item.type === 'pin' ? `Set by ${item.creatorName}` : '',
       bearing ? `${coordinates} · ${bearing}` : coordinates,
     ].filter(Boolean);
   }
@@ -136,7 +150,7 @@ export function ItemTitle({ item, origin }: Props) {
 }
 
 /** What the user can do with the selected person, pin or site point. */
-export function ItemDetails({ item, origin }: Props) {
+export function ItemDetails({ item, origin, onEdit }: Props & EditProps) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const notes = listNotes({ item, origin }, useRoom().encrypted);
@@ -147,7 +161,7 @@ export function ItemDetails({ item, origin }: Props) {
       {!isOwnItem(item) && (
         <View style={styles.actions}>
           <DirectionsButton destination={item} style={ACTION_PROPS.style} />
-          {item.type === 'member' ? <MemberActions member={item} /> : <RemoveButton item={item} />}
+          {item.type === 'member' ? <MemberActions member={item} /> : <PointActions item={item} onEdit={onEdit} />}
         </View>
       )}
       {!origin && (

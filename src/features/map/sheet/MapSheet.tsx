@@ -11,6 +11,7 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { useRoom } from '../../base/rooms/RoomContext';
+import type { UnplacedPoint } from '../components/PointPlacement';
 import { getDistanceM } from '../lib/distance';
 import type { MapItem } from '../lib/mapItems';
 import type { Coordinates } from '../lib/projection';
@@ -34,7 +35,7 @@ interface ListProps {
 interface OverviewProps extends ListProps {
   shared: SharedItems;
   sitePlanRow: ReactNode;
-  onAdd: (type: 'pin' | 'point') => void;
+  onPlace: (point: UnplacedPoint) => void;
 }
 
 /** Nearest first, or by name without `origin`. */
@@ -53,13 +54,13 @@ function Overview({
   items,
   pinSummary,
   sitePlanRow,
-  onAdd,
+  onPlace,
   origin,
   onSelect,
 }: OverviewProps & { pinSummary: ReactNode }) {
   const canEditSite = useRoom().permissions.includes('editRoom');
   const members = items.filter(item => item.type === 'member');
-  const olderPins = items.filter(item => item.type === 'pin').slice(1);
+  const pins = items.filter(item => item.type === 'pin');
   const points = items.filter(item => item.type === 'point');
   const hasSite = shared.plan !== undefined || shared.hasLockedSite || points.length > 0;
 
@@ -85,9 +86,17 @@ function Overview({
           }
         />
       )}
-      {(olderPins.length > 0 || pinSummary) && <SectionHeader title="Meeting points" />}
+      {(pins.length > 0 || pinSummary) && <SectionHeader title="Meeting points" />}
       {pinSummary}
-      <ItemList items={olderPins} origin={origin} onSelect={onSelect} />
+      <ItemList items={pins.slice(1)} origin={origin} onSelect={onSelect} />
+      {pins.length > 0 && (
+        <ListRow
+          icon={Plus}
+          title="Set a new meeting point"
+          subtitle="Or touch and hold the map"
+          onPress={() => onPlace({ type: 'pin' })}
+        />
+      )}
       {(hasSite || canEditSite) && <SectionHeader title="Site" />}
       {sitePlanRow}
       <ItemList items={points} origin={origin} onSelect={onSelect} />
@@ -95,8 +104,8 @@ function Overview({
         <ListRow
           icon={Plus}
           title="Add a site point"
-          subtitle="Or touch and hold the map"
-          onPress={() => onAdd('point')}
+          subtitle="Name a gate, a hut or a first aid post"
+          onPress={() => onPlace({ type: 'point' })}
         />
       )}
     </>
@@ -111,7 +120,7 @@ export function MapSheet({
   origin,
   sitePlanRow,
   onSelect,
-  onAdd,
+  onPlace,
   ...sheetProps
 }: OverviewProps & DraggableSheetProps & { selectedIds: string[] }) {
   const styles = useStyles();
@@ -127,7 +136,7 @@ export function MapSheet({
         pin={pin}
         hasLockedPin={shared.hasLockedPin}
         origin={origin}
-        onPress={() => (pin ? onSelect([pin.id]) : onAdd('pin'))}
+        onPress={() => (pin ? onSelect([pin.id]) : onPlace({ type: 'pin' }))}
       />
     );
     const header = (
@@ -148,7 +157,7 @@ export function MapSheet({
           pinSummary={isCompact && pinSummary}
           sitePlanRow={sitePlanRow}
           onSelect={onSelect}
-          onAdd={onAdd}
+          onPlace={onPlace}
         />
       </DraggableSheet>
     );
@@ -172,7 +181,11 @@ export function MapSheet({
       {isCluster ? (
         <ItemList items={selectedItems} origin={origin} onSelect={onSelect} />
       ) : (
-        <ItemDetails item={selectedItem} origin={origin} />
+        <ItemDetails
+          item={selectedItem}
+          origin={origin}
+          onEdit={replacedPoint => onPlace({ type: replacedPoint.type, replacedPoint })}
+        />
       )}
     </DraggableSheet>
   );

@@ -17,13 +17,13 @@ import { DirectionsButton } from './DirectionsButton';
 /** In points at the default text size. A narrower screen shows the button's icon only. */
 const MIN_LABELLED_BUTTON_WIDTH = 375;
 
-const EMPTY_TEXTS = { title: 'Set a meeting point', subtitle: 'Touch and hold the map' };
-const LOCKED_TEXTS = { title: 'Meeting point is locked', subtitle: 'Waiting for a member’s phone' };
+const EMPTY_TEXTS = { title: 'Set a meeting point', subtitle: 'Show everyone where to go' };
+const LOCKED_TEXTS = { title: 'Meeting point is locked', subtitle: 'Opens when another member is online' };
 
 function describeMeetPin(pin: MeetPinItem, unitSystem: UnitSystem, origin?: Coordinates) {
   const subtitle = origin
     ? describeDistance(origin, pin, unitSystem)
-    : `Pinned by ${pin.creatorName}`;
+    : `Set by ${pin.creatorName}`;
   return { title: pin.name, subtitle };
 }
 

@@ -1,17 +1,14 @@
 import Focus from 'lucide-react-native/icons/focus';
 import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import { useAppDispatch } from '../../../app/redux';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { InlineError } from '../../../components/InlineError';
 import { SegmentedControl } from '../../../components/SegmentedControl';
-import { Text } from '../../../components/Text';
-import { makeStyles } from '../../../theme/theme';
 import { useRoom } from '../../base/rooms/RoomContext';
+import { EditPanel } from '../components/EditPanel';
 import { formatDistance } from '../lib/distance';
 import { type PlanFrame, toPlacement } from '../lib/planFrame';
 import { useUnitSystem } from '../useUnitSystem';
@@ -50,7 +47,6 @@ export function AlignmentPanel({
   onClose,
   children,
 }: PropsWithChildren<Props>) {
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const roomId = useRoom().id;
   const unitSystem = useUnitSystem();
@@ -59,7 +55,6 @@ export function AlignmentPanel({
   const [errorMessage, setErrorMessage] = useState<string>();
   const placement = toPlacement(draft.frame);
   const controlProps = { frame: draft.frame, onChange: onFrameChange };
-  const buttonProps = { size: 'compact', maxFontSizeMultiplier: 1.4 } as const;
   const hints = {
     map: 'Move the map until it shows your site',
     move: 'Drag, pinch or twist the plan',
@@ -83,10 +78,14 @@ export function AlignmentPanel({
   }
 
   return (
-    <Card style={styles.card}>
-      <Text role="status" variant="label" align="center" maxFontSizeMultiplier={1.3}>
-        {hints[tool]}
-      </Text>
+    <EditPanel
+      hint={hints[tool]}
+      confirmLabel="Save plan"
+      isSaving={isSaving}
+      footer={children}
+      onConfirm={() => void savePlan()}
+      onCancel={onClose}
+    >
       <SegmentedControl
         label="Align the site plan"
         options={TOOL_OPTIONS}
@@ -95,10 +94,11 @@ export function AlignmentPanel({
       />
       {tool === 'map' && (
         <Button
-          {...buttonProps}
           label="Put the plan here"
           icon={Focus}
           variant="tonal"
+          size="compact"
+          maxFontSizeMultiplier={1.4}
           onPress={onMoveToView}
         />
       )}
@@ -106,30 +106,7 @@ export function AlignmentPanel({
       {tool === 'size' && <SizeControl {...controlProps} />}
       {tool === 'rotate' && <RotationControl {...controlProps} />}
       <InlineError message={errorMessage} />
-      <View style={styles.buttons}>
-        <Button
-          {...buttonProps}
-          label="Cancel"
-          variant="secondary"
-          style={styles.button}
-          onPress={onClose}
-        />
-        <Button
-          {...buttonProps}
-          label="Save plan"
-          isLoading={isSaving}
-          style={styles.button}
-          onPress={() => void savePlan()}
-        />
-      </View>
-      {children}
       <DiscardGuard hasChanges />
-    </Card>
+    </EditPanel>
   );
 }
-
-const useStyles = makeStyles(({ radius, spacing }) => ({
-  card: { gap: spacing.sm, padding: spacing.md, paddingBottom: 0, borderRadius: radius.sheet },
-  buttons: { flexDirection: 'row', gap: spacing.sm, marginBottom: -spacing.sm },
-  button: { flex: 1 },
-}));

@@ -55,7 +55,7 @@ export function SitePlanRow({
   return (
     <View>
       {hasLockedSite && (
-        <ListRow icon={Lock} title="Site is locked" subtitle="Waiting for a member’s phone" />
+        <ListRow icon={Lock} title="Site is locked" subtitle="Opens when another member is online" />
       )}
       {plan && (
         <ListRow

@@ -36,14 +36,15 @@ export function sendSitePlan(
   };
 }
 
-export function sendSitePoint(roomId: string, newSitePoint: NewSitePoint): AppThunk<Promise<void>> {
+export function sendSitePoint(roomId: string, newSitePoint: NewSitePoint, replacedPointId?: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (!selectIsRoomEncrypted(getState(), roomId)) {
-      await dispatch(api.endpoints.createSitePoint.initiate({ roomId, newSitePoint })).unwrap();
+      await dispatch(api.endpoints.createSitePoint.initiate({ roomId, newSitePoint, replacedPointId })).unwrap();
       return;
     }
     const content = { ...newSitePoint, label: newSitePoint.label.trim() };
-    const url = `/rooms/${roomId}/encrypted-site-points`;
+    const query = replacedPointId ? `?replacedPointId=${replacedPointId}` : '';
+    const url = `/rooms/${roomId}/encrypted-site-points${query}`;
     await dispatch(postEncrypted(roomId, url, { kind: 'site', content }));
   };
 }
