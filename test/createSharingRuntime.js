@@ -26,6 +26,7 @@ export async function createSharingRuntime(locationMode, responses = {}, locatio
 
   return {
     dispatch: store.dispatch,
+    getState: store.getState,
     services: dependencies.services,
     http: dependencies.http,
     request,

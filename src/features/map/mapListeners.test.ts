@@ -1,7 +1,9 @@
+import { createSharingRuntime } from '../../../test/createSharingRuntime';
 import { createMemoryStorage, createTestRuntime } from '../../../test/createTestRuntime';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
 import { api } from '../../api/generated';
+import { listeningStarted } from '../base/mediaSession/mediaSessionSlice';
 import { roomsLoaded } from '../base/rooms/roomsSlice';
 import { positionMeasured, selectMeetPins, selectSite } from './mapSlice';
 
@@ -58,6 +60,16 @@ it('ignores a site that arrives after a newer one', async () => {
   await receiveEvent({ type: 'site.changed', site: { plan: null, points: [] }, version: 1 });
 
   expect(selectSite(store.getState(), roomId)).toEqual(site);
+});
+
+it("keeps the talk room's positions while its map is closed", async () => {
+  const roomMap = { pins: [], locations: [{ userId: 'user-2', mode: 'exact' }] };
+  const { dispatch, getState } = await createSharingRuntime('exact', { [`GET /rooms/${roomId}/map`]: roomMap });
+  dispatch(listeningStarted(roomId));
+
+  await jest.advanceTimersByTimeAsync(120_000);
+
+  expect(api.endpoints.getRoomMap.select({ roomId })(getState()).data).toEqual(roomMap);
 });
 
 it.each([

@@ -1,9 +1,11 @@
 import { api, type RoomMap } from '../../api/generated';
 import { listenToEvent } from '../../app/listenToEvent';
-import type { AppThunk, RootState, StartListening } from '../../app/redux';
+import { type AppThunk, matchChange, type RootState, type StartListening } from '../../app/redux';
 import { addExpiryListener } from '../base/connection/addExpiryListener';
 import { trackItemVersions } from '../base/connection/itemVersions';
 import { getExpiryMs } from '../base/rooms/locationSharing';
+import { MEMBER_LIST_LIMIT } from '../base/rooms/useMembers';
+import { selectBackgroundSharingRoom } from './mapSelectors';
 import { meetPinCreated, meetPinRemoved, siteChanged } from './mapSlice';
 import { addModeListeners } from './modeListeners';
 import { addSharingListeners } from './sharingListeners';
@@ -51,10 +53,32 @@ function removeExpiredLocations(nowMs: number): AppThunk {
   };
 }
 
+/** Keeps one room's positions current while its map is closed, so that it can open offline. */
+function addSubscriptionListener(startListening: StartListening): void {
+  const { getRoomMap, listMembers } = api.endpoints;
+  const selectRoomId = (state: RootState) => selectBackgroundSharingRoom(state)?.id;
+  let subscriptions: { unsubscribe: () => void }[] = [];
+
+  startListening({
+    predicate: matchChange(selectRoomId),
+    effect(_action, { dispatch, getState }) {
+      const roomId = selectRoomId(getState());
+      subscriptions.forEach(subscription => subscription.unsubscribe());
+      subscriptions = roomId
+        ? [
+            dispatch(getRoomMap.initiate({ roomId })),
+            dispatch(listMembers.initiate({ roomId, limit: MEMBER_LIST_LIMIT })),
+          ]
+        : [];
+    },
+  });
+}
+
 export function addMapListeners(startListening: StartListening): void {
   // First, so that an expired mode is off before a position is measured or sent for it.
   addModeListeners(startListening);
   addSharingListeners(startListening);
+  addSubscriptionListener(startListening);
   addExpiryListener(startListening, {
     sliceNames: ['api'],
     selectNextExpiryMs,
