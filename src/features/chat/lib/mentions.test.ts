@@ -77,6 +77,14 @@ it('highlights a mention of a user who was renamed since', () => {
   expect(listHighlights('Thanks @May, see you', ['Maya Chen'])).toEqual(['@May']);
 });
 
+it('highlights no @word if several could be the former name', () => {
+  expect(listHighlights('Thanks @May, see you @noon', ['Maya Chen'])).toEqual([]);
+});
+
+it('finds the former name beside a mention by the current name', () => {
+  expect(listHighlights('@Ann and @May', ['Ann', 'Maya Chen'])).toEqual(['@Ann', '@May']);
+});
+
 it('highlights no other @word beside a mention by the current name', () => {
   expect(listHighlights('@Ann see you @noon', ['Ann'])).toEqual(['@Ann']);
 });

@@ -57,12 +57,20 @@ export function filterMentionCandidates(users: Profile[], query: string): Profil
 
 /**
  * Returns the names to highlight in `text`. The server sends the current `mentionNames`, so if
- * `text` lacks one of them, that user was renamed, and every `@word` can be the former name.
+ * `text` lacks one of them, that user was renamed. The other `@words` count as the former names only
+ * if they do not outnumber the renamed users.
  */
 export function listHighlightedNames(text: string, mentionNames: string[]): string[] {
-  const hasRenamedUser = mentionNames.some(name => findMentionRanges(text, [name]).length === 0);
-  const words = hasRenamedUser ? (text.match(MENTION_WORD_PATTERN) ?? []) : [];
-  return [...mentionNames, ...words.map(word => word.slice(1)), ASSISTANT_PROFILE.displayName];
+  const names = [...mentionNames, ASSISTANT_PROFILE.displayName];
+  const missingNames = mentionNames.filter(name => findMentionRanges(text, [name]).length === 0);
+  if (missingNames.length === 0) {
+    return names;
+  }
+  const mentionIndexes = findMentionRanges(text, names).map(({ start }) => start);
+  const otherWords = [...text.matchAll(MENTION_WORD_PATTERN)]
+    .filter(({ index }) => !mentionIndexes.includes(index))
+    .map(([word]) => word.slice(1));
+  return new Set(otherWords).size <= missingNames.length ? [...names, ...otherWords] : names;
 }
 
 /** A name that was typed out, not picked, mentions every member who has it. */
