@@ -1,5 +1,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ComponentProps } from 'react';
 
 import { IconButton } from '../../../components/IconButton';
@@ -16,12 +17,13 @@ interface PlayButtonProps extends Pick<ComponentProps<typeof IconButton>, 'varia
 }
 
 export function PlayButton({
-  playback: { file, isPlaying, togglePlaying },
+  playback: { file, isPlaying, hasDownloadFailed, togglePlaying },
   variant,
 }: PlayButtonProps) {
+  const playIcon = hasDownloadFailed ? RotateCw : Play;
   return (
     <IconButton
-      icon={isPlaying ? Pause : Play}
+      icon={isPlaying ? Pause : playIcon}
       label={`${isPlaying ? 'Pause' : 'Play'} ${describeAttachment(file)}`}
       variant={variant}
       onPress={togglePlaying}

@@ -33,10 +33,11 @@ export function useAttachmentPlayback(file: Attachment) {
     file,
     isPlaying,
     isLoading: isPlaying && track?.status === 'loading',
+    hasDownloadFailed: track?.status === 'downloadFailed',
     positionSec: Math.min(track?.positionSec ?? 0, durationSec),
     durationSec,
     /** Why nothing plays, in the user's words. */
-    notice: isSuspended ? 'Paused for live audio' : track && FAILURE_NOTICES[track.status],
+    notice: isSuspended ? 'Paused for live talk' : track && FAILURE_NOTICES[track.status],
     togglePlaying: () => void dispatch(playbackToggled(file)),
     seekTo: (targetSec: number) =>
       void dispatch(seekRequested({ file, positionSec: clamp(targetSec, 0, durationSec) })),

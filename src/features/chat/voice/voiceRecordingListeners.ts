@@ -79,7 +79,7 @@ function describeAutomaticStop(state: RootState): string {
     return 'That’s the 5-minute limit. Your voice message is ready to send.';
   }
   return selectIsAudioBusy(state)
-    ? 'Recording stopped for live audio. What you said is saved.'
+    ? 'Recording stopped for a live talk or call. What you said is saved.'
     : 'Recording stopped. Your voice message is saved in the chat, unsent.';
 }
 

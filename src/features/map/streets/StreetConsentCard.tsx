@@ -20,7 +20,7 @@ export function StreetConsentCard() {
         Show streets?
       </Text>
       <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.3}>
-        The server would see which area you look at. Positions and pins stay encrypted.
+        We would see which area you look at. Locations and meeting points stay encrypted.
       </Text>
       <View style={styles.buttons}>
         <Button

@@ -15,18 +15,18 @@ const STATEMENTS: { icon: LucideIcon; color: ColorName; title: string; detail: s
     icon: Check,
     color: 'receive',
     title: 'Only members can read',
-    detail: 'Messages, photos, files and their names, documents, locations and meet pins.',
+    detail: 'Messages, voice messages, photos, files and their names, documents, locations and meeting points.',
   },
   {
     icon: Mic,
     color: 'warning',
-    title: 'Voice and video reach the server',
-    detail: 'They’re encrypted on the way there and back. The server relays them and stores none.',
+    title: 'Live talk and video pass through us',
+    detail: 'They’re encrypted on the way, but not end to end. We store none of it.',
   },
   {
     icon: Eye,
     color: 'warning',
-    title: 'The server still sees',
+    title: 'We can still see',
     detail:
       'The room’s name and splash screens, members’ names and photos, who sends when and how much, mentions, reactions, polls, Q&A, events, and drawings on documents.',
   },

@@ -72,7 +72,7 @@ export function AttachButton() {
         items={[
           { title: 'Photos', icon: ImageIcon, onPress: () => void attachFiles('library') },
           { title: 'Videos', icon: Film, onPress: () => void attachFiles('library', 'video') },
-          { title: 'Camera', icon: Camera, onPress: () => void attachFiles('camera') },
+          { title: 'Take a photo', icon: Camera, onPress: () => void attachFiles('camera') },
           {
             title: 'Film a video',
             icon: Video,
