@@ -18,6 +18,7 @@ import { openSetting } from '../support/settings.js';
 const WAVEFORM = Array.from({ length: 64 }, (_, index) =>
   Math.round(10 + 90 * Math.abs(Math.sin(index / 5) * Math.cos(index / 13))),
 );
+const VOICE_ROLE = { type: 'voice', durationMs: 42_000, waveform: WAVEFORM };
 
 async function sendFile(host, content, fileName, role) {
   const { url } = (await host.user.uploadFile(content, fileName)).body;
@@ -33,11 +34,7 @@ test('voice messages', async ({ openPhone, server, tcpProxy }) => {
   const { user, host } = await createChatRoom(server);
   const sound = await readFile('assets/sounds/alarm.wav');
   await sendFile(host, sound, 'Walk-in music.wav');
-  await sendFile(host, sound, 'voice.wav', {
-    type: 'voice',
-    durationMs: 42_000,
-    waveform: WAVEFORM,
-  });
+  await sendFile(host, sound, 'voice.wav', VOICE_ROLE);
   const phone = await openChat(await openPhone(user, { serverUrl: tcpProxy.url }));
   await phone.getButton('Play Voice message').waitFor();
   await phone.openTab('Talk');
@@ -52,6 +49,28 @@ test('voice messages', async ({ openPhone, server, tcpProxy }) => {
   await phone.getButton('Send').click();
   await phone.getButton('Play Walk-in music.wav').click();
   await captureState(phone, /^Couldn’t download/, 'voice-queued');
+});
+
+test('voice messages that fail', async ({ openPhone, server }) => {
+  const { user, host } = await createChatRoom(server);
+  const sound = await readFile('assets/sounds/alarm.wav');
+  await sendFile(host, sound.subarray(0, 30), 'voice.wav', VOICE_ROLE);
+  const prepare = page => page.route('**/media/*', route => route.abort());
+  const phone = await openChat(await openPhone(user, { prepare }));
+  await phone.getButton('Play Voice message').click();
+  await captureState(phone, /^Couldn’t download/, 'voice-download-failed');
+  await phone.page.unrouteAll();
+  await phone.getButton('Play Voice message').click();
+  await phone.getText('This phone can’t play it').waitFor();
+  await captureScreen(phone, 'voice-unplayable');
+
+  await recordVoiceMessage(phone);
+  await phone.setVisibility('hidden');
+  await phone.setVisibility('visible');
+  await captureState(phone, /^Recording stopped/, 'voice-interrupted');
+  await phone.page.route('**/media', route => route.abort());
+  await phone.getButton('Send').click();
+  await captureState(phone, 'Failed, tap to retry', 'voice-send-failed');
 });
 
 test('video and room media', async ({ openPhone, server }) => {

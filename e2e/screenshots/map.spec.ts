@@ -78,6 +78,9 @@ test('map sheets and no connection', async ({ server, openPhone, tcpProxy }) => 
   await captureScreen(phone, 'map-remove-pin');
   await dismissSheet(phone);
   await phone.getButton('Close').click();
+  await phone.getButton('People on the map').click();
+  await phone.getButton(/^Set a new meeting point/).click();
+  await captureScreen(phone, 'map-place-pin');
   await longPressMap(phone);
   await phone.getField('Label').fill('Behind the north car park’s ticket booth');
   await captureScreen(phone, 'map-new-pin');

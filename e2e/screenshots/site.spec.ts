@@ -49,7 +49,9 @@ test('a festival site', async ({ server, openPhone }) => {
   await captureState(phone, 'Replace picture', 'site-plan-menu');
   await dismissSheet(phone);
   await phone.getButton(/^Gate A/).click();
-  await captureState(phone, 'Remove point', 'site-point');
+  await captureState(phone, 'Edit', 'site-point');
+  await phone.getButton('Edit').click();
+  await captureScreen(phone, 'site-move-point');
 });
 
 test('adding a site', async ({ server, openPhone }) => {
@@ -67,6 +69,7 @@ test('adding a site', async ({ server, openPhone }) => {
   await phone.getButton('Save plan').click();
   await phone.getButton('People on the map').click();
   await phone.getButton(/^Add a site point/).click();
+  await phone.getButton('Next').click();
   await phone.getField('Label').fill('Crew entrance');
   await captureScreen(phone, 'site-new-point');
 });

@@ -54,6 +54,29 @@ test('streets saved for an offline restart', async ({ server, openPhone, tcpProx
   await captureState(phone, 'No saved areas', 'saved-areas-empty');
 });
 
+test('streets that cannot be saved', async ({ server, openPhone, tcpProxy }) => {
+  const { phone } = await openCityMap(server, openPhone, { serverUrl: tcpProxy.url });
+  await phone.getText(ATTRIBUTION).waitFor();
+  await phone.page.route('**/labels/12/**', route => route.abort());
+  await phone.getButton('Save this area').click();
+  await phone.getButton('Save').click();
+  await captureState(phone, /^The download stopped/, 'streets-download-failed');
+
+  tcpProxy.setMode('offline');
+  await phone.getText('Reconnecting…').first().waitFor();
+  await phone.getButton('Try again').click();
+  await captureState(phone, /^Waiting for a connection ·/, 'streets-waiting');
+
+  await phone.page.evaluate(() => {
+    Cache.prototype.put = () => Promise.reject(new Error('The storage quota is exceeded'));
+  });
+  tcpProxy.setMode('online');
+  await phone.getButton('Done').click();
+  await phone.getButton('Back').click();
+  await openSetting(phone, 'Saved areas');
+  await captureState(phone, /^Couldn’t save/, 'saved-areas-full');
+});
+
 test('streets in an encrypted room', async ({ server, openPhone }) => {
   const { phone } = await openCityMap(server, openPhone, { encrypted: true });
   await captureState(phone, 'Show streets?', 'streets-consent');
