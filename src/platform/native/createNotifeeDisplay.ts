@@ -71,7 +71,7 @@ function getChannel({ kind, isMention }: RoomNotification): AndroidChannel {
   }
   return kind === 'member_waiting' || kind === 'report'
     ? { id: 'hosting', name: 'Join requests and reports', importance }
-    : { id: 'activity', name: 'Meet pins, events and broadcasts', importance };
+    : { id: 'activity', name: 'Meeting points, events and broadcasts', importance };
 }
 
 /** Android renders a notification's title and body as HTML. */

@@ -310,7 +310,7 @@ describe('room activity', () => {
       .post(`/rooms/${room.id}/meet-pins`, { lat: 52.5, lng: 13.4, label: 'Gate C' })
       .expect(201);
 
-    expect(await listAlertBodies(member)).toEqual(['Maya dropped a meet pin: Gate C']);
+    expect(await listAlertBodies(member)).toEqual(['Maya set a meeting point: Gate C']);
   });
 
   test('a waiting member is announced to the host until admitted', async () => {

@@ -140,7 +140,7 @@ export const SUBJECT_TYPES: Record<NotificationKind, SubjectType> = {
       return pins.map(({ id, content }) => ({
         id,
         formatBody: name =>
-          `${name} dropped a meet pin${'label' in content ? `: ${content.label}` : ''}`,
+          `${name} set a meeting point${'label' in content ? `: ${content.label}` : ''}`,
       }));
     },
   },

@@ -25,7 +25,7 @@ export const LEVEL_LABELS: Record<NotificationLevel, LevelLabels> = {
     icon: AtSign,
     shortTitle: 'Mentions',
     title: 'Mentions and activity',
-    description: 'Mentions of you, meet pins, events, calls and broadcasts',
+    description: 'Mentions of you, meeting points, events, calls and broadcasts',
   },
   off: {
     icon: BellOff,
