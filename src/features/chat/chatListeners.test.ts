@@ -240,3 +240,30 @@ describe.each(['storage_full', 'disk_full'])('a file that is refused with %s', e
     expect(countUploads()).toBe(1);
   });
 });
+
+it.each([
+  ['restarts an upload that stalls', 0, 2],
+  ['keeps an upload that continues', 0.5, 1],
+])('%s after a reconnection', async (_name, fraction, expectedCount) => {
+  const fileStore = mockService({ findFile: () => Promise.resolve(pickedFile) });
+  const binaryFiles = mockService({ readBytes: () => Promise.resolve(new Uint8Array(64)) });
+  const { store, http, realtime } = await startApp([], { binaryFiles, fileStore });
+  jest
+    .spyOn(http, 'uploadFile')
+    .mockImplementation(
+      (_file, { signal }) =>
+        new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    );
+  await store.dispatch(addDraftFiles(roomId, [pickedFile], testUser.inputLimits));
+  sendText(store, 'With a file');
+  await flushListeners();
+
+  realtime.reconnect();
+  const socket = FakeWebSocket.getLatest();
+  socket.receive({ type: 'connection.ready', serverTime: new Date().toISOString() });
+  setInterval(() => socket.receive({ type: 'connection.pong' }), 1000);
+  http.uploadFile.mock.lastCall[1].onProgress(fraction);
+  await jest.advanceTimersByTimeAsync(11_000);
+
+  expect(http.uploadFile).toHaveBeenCalledTimes(expectedCount);
+});

@@ -1,6 +1,6 @@
 import { RequestError, type RequestErrorCode, toRequestError } from '../../../api/errors';
 import type { MediaFile } from '../../../api/generated';
-import type { ListenerApi } from '../../../app/listenToEvent';
+import { type ListenerApi, listenToEvent } from '../../../app/listenToEvent';
 import { matchChange, type StartListening } from '../../../app/redux';
 import { selectNeedsApproval } from '../../base/encryption/encryptionSelectors';
 import { isEncryptedFile } from '../../base/files/encryptedFiles';
@@ -22,6 +22,7 @@ import {
   uploadProgressed,
 } from '../outboxSlice';
 
+const UPLOAD_STALL_TIMEOUT_MS = 10_000;
 const TRANSIENT_ERROR_CODES: RequestErrorCode[] = [
   'approval_required',
   'no_connection',
@@ -37,7 +38,7 @@ const REJECTED_FILE_ERROR_CODES: RequestErrorCode[] = [
   'malformed_media',
 ];
 
-/** `http.uploadFile` makes the three retries, so any error here is final. */
+/** `http.uploadFile` makes the three retries, so any error but an abort is final. */
 async function uploadAttachment(
   message: OutgoingMessage,
   file: QueuedFile,
@@ -60,6 +61,9 @@ async function uploadAttachment(
     const upload = await dispatch(uploadRoomFile(roomId, localFile, options));
     dispatch(uploadFinished({ clientMessageId, upload: { ...upload, role: file.role } }));
   } catch (error) {
+    if (signal.aborted) {
+      return;
+    }
     const errorCode = toRequestError(error).code;
     dispatch(
       REJECTED_FILE_ERROR_CODES.includes(errorCode)
@@ -116,6 +120,22 @@ async function sendCancellation(
 
 export function addOutboxListeners(startListening: StartListening): void {
   const uploadControllers = new Map<string, AbortController>();
+
+  // An upload whose connection died in an outage would block its room until the HTTP timeout. After
+  // an abort, the worker starts it again.
+  listenToEvent(startListening, 'connection.ready', async (_event, { delay, getState }) => {
+    const earlierUploads = [...uploadControllers];
+    const earlierProgress = getState().outbox.uploadProgress;
+    if (earlierUploads.length === 0) {
+      return;
+    }
+    await delay(UPLOAD_STALL_TIMEOUT_MS);
+    for (const [clientMessageId, controller] of earlierUploads) {
+      if (getState().outbox.uploadProgress[clientMessageId] === earlierProgress[clientMessageId]) {
+        controller.abort();
+      }
+    }
+  });
 
   // One worker does both, so that a cancellation cannot overtake its message.
   addRoomWorker<OutgoingMessage | Cancellation>(startListening, {
