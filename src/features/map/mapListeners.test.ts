@@ -64,7 +64,9 @@ it('ignores a site that arrives after a newer one', async () => {
 
 it("keeps the talk room's positions while its map is closed", async () => {
   const roomMap = { pins: [], locations: [{ userId: 'user-2', mode: 'exact' }] };
-  const { dispatch, getState } = await createSharingRuntime('exact', { [`GET /rooms/${roomId}/map`]: roomMap });
+  const { dispatch, getState } = await createSharingRuntime('exact', {
+    [`GET /rooms/${roomId}/map`]: roomMap,
+  });
   dispatch(listeningStarted(roomId));
 
   await jest.advanceTimersByTimeAsync(120_000);

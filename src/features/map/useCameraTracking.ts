@@ -109,6 +109,7 @@ export function useCameraTracking(options: Options) {
   return {
     camera,
     view,
+    trackedItem,
     stopTracking,
     trackStart: () => setTarget({ type: 'start' }),
     trackAll: () => setTarget({ type: 'all' }),

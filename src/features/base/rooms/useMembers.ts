@@ -7,6 +7,9 @@ export const MEMBER_LIST_LIMIT = 200;
 
 /** Returns up to `MEMBER_LIST_LIMIT` members, hosts first. */
 export function useMembers(roomId: string) {
-  const { currentData, error, isLoading, refetch } = useListMembersQuery({ roomId, limit: MEMBER_LIST_LIMIT });
+  const { currentData, error, isLoading, refetch } = useListMembersQuery({
+    roomId,
+    limit: MEMBER_LIST_LIMIT,
+  });
   return { members: currentData?.items ?? NO_MEMBERS, error, isLoading, refetch };
 }

@@ -27,7 +27,12 @@ const TYPE_OPTIONS = [
 ] as const;
 
 const FORMS = {
-  pin: { noun: 'meeting point', defaultLabel: 'Meet here', action: 'Set meeting point', icon: Flag },
+  pin: {
+    noun: 'meeting point',
+    defaultLabel: 'Meet here',
+    action: 'Set meeting point',
+    icon: Flag,
+  },
   point: { noun: 'site point', defaultLabel: '', action: 'Add point', icon: Signpost },
 };
 
@@ -73,7 +78,11 @@ export function NewPointSheet({ point, hasOwnPin, onChange }: Props) {
     }
     const content = { ...point.coordinates, label };
     try {
-      await dispatch(type === 'pin' ? sendMeetPin(room, content) : sendSitePoint(room.id, content, replacedPoint?.id));
+      await dispatch(
+        type === 'pin'
+          ? sendMeetPin(room, content)
+          : sendSitePoint(room.id, content, replacedPoint?.id),
+      );
       selectAction(() => reset({ label: FORMS.pin.defaultLabel }, { keepDirtyValues: false }));
     } catch (error) {
       setError('root', { message: getErrorMessage(error) });
@@ -108,7 +117,12 @@ export function NewPointSheet({ point, hasOwnPin, onChange }: Props) {
         onSubmitEditing={() => submitPoint()}
       />
       <InlineError message={formState.errors.root?.message} />
-      <Button label={replacedPoint ? 'Save' : action} icon={icon} isLoading={formState.isSubmitting} onPress={submitPoint} />
+      <Button
+        label={replacedPoint ? 'Save' : action}
+        icon={icon}
+        isLoading={formState.isSubmitting}
+        onPress={submitPoint}
+      />
       <Text variant="caption" color="onSurfaceVariant" align="center">
         {type === 'pin' ? pinNote : 'It stays on everyone’s map until a host removes it.'}
       </Text>

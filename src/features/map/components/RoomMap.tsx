@@ -28,7 +28,12 @@ import { useStreetLayer } from '../viewport/useStreetLayer';
 import { MapCanvas } from './MapCanvas';
 import { CONTROLS_HEIGHT, MapControls } from './MapControls';
 import { type NewPoint, NewPointSheet } from './NewPointSheet';
-import { PlacementMarker, PlacementPanel, type UnplacedPoint } from './PointPlacement';
+import {
+  PLACEMENT_PANEL_HEIGHT,
+  PlacementMarker,
+  PlacementPanel,
+  type UnplacedPoint,
+} from './PointPlacement';
 
 /** In screen points. Keeps fitted markers and their names clear of the controls and the sheet. */
 const FIT_PADDING = { top: CONTROLS_HEIGHT + 82, right: 56, bottom: 52, left: 56 };
@@ -61,7 +66,8 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
   const { plan } = shared;
   const ownItem = position && createOwnItem(user, position, isPositionLost);
   const items = [...(ownItem ? [ownItem] : []), ...shared.items.filter(item => !isOwnItem(item))];
-  const insets = { ...FIT_PADDING, bottom: FIT_PADDING.bottom + sheetHeight + bottomInset };
+  const panelHeight = unplacedPoint ? PLACEMENT_PANEL_HEIGHT : sheetHeight;
+  const insets = { ...FIT_PADDING, bottom: FIT_PADDING.bottom + panelHeight + bottomInset };
   const { camera, view, trackItem, ...tracking } = useCameraTracking({ items, plan, size, insets });
   const streets = useStreetLayer(useRoom().id, view, size);
   const sitePlan = useSitePlan(plan);
@@ -175,7 +181,7 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
           {unplacedPoint && (
             <PlacementPanel
               point={unplacedPoint}
-              onConfirm={() => placePoint(getViewFrame())}
+              onConfirm={() => placePoint(tracking.trackedItem ?? getViewFrame())}
               onCancel={() => setUnplacedPoint(undefined)}
             >
               {legend}

@@ -161,7 +161,11 @@ export function ItemDetails({ item, origin, onEdit }: Props & EditProps) {
       {!isOwnItem(item) && (
         <View style={styles.actions}>
           <DirectionsButton destination={item} style={ACTION_PROPS.style} />
-          {item.type === 'member' ? <MemberActions member={item} /> : <PointActions item={item} onEdit={onEdit} />}
+          {item.type === 'member' ? (
+            <MemberActions member={item} />
+          ) : (
+            <PointActions item={item} onEdit={onEdit} />
+          )}
         </View>
       )}
       {!origin && (

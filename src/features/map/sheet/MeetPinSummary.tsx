@@ -18,12 +18,13 @@ import { DirectionsButton } from './DirectionsButton';
 const MIN_LABELLED_BUTTON_WIDTH = 375;
 
 const EMPTY_TEXTS = { title: 'Set a meeting point', subtitle: 'Show everyone where to go' };
-const LOCKED_TEXTS = { title: 'Meeting point is locked', subtitle: 'Opens when another member is online' };
+const LOCKED_TEXTS = {
+  title: 'Meeting point is locked',
+  subtitle: 'Opens when another member is online',
+};
 
 function describeMeetPin(pin: MeetPinItem, unitSystem: UnitSystem, origin?: Coordinates) {
-  const subtitle = origin
-    ? describeDistance(origin, pin, unitSystem)
-    : `Set by ${pin.creatorName}`;
+  const subtitle = origin ? describeDistance(origin, pin, unitSystem) : `Set by ${pin.creatorName}`;
   return { title: pin.name, subtitle };
 }
 

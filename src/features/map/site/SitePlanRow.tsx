@@ -55,7 +55,11 @@ export function SitePlanRow({
   return (
     <View>
       {hasLockedSite && (
-        <ListRow icon={Lock} title="Site is locked" subtitle="Opens when another member is online" />
+        <ListRow
+          icon={Lock}
+          title="Site is locked"
+          subtitle="Opens when another member is online"
+        />
       )}
       {plan && (
         <ListRow

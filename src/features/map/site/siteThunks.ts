@@ -36,10 +36,16 @@ export function sendSitePlan(
   };
 }
 
-export function sendSitePoint(roomId: string, newSitePoint: NewSitePoint, replacedPointId?: string): AppThunk<Promise<void>> {
+export function sendSitePoint(
+  roomId: string,
+  newSitePoint: NewSitePoint,
+  replacedPointId?: string,
+): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     if (!selectIsRoomEncrypted(getState(), roomId)) {
-      await dispatch(api.endpoints.createSitePoint.initiate({ roomId, newSitePoint, replacedPointId })).unwrap();
+      await dispatch(
+        api.endpoints.createSitePoint.initiate({ roomId, newSitePoint, replacedPointId }),
+      ).unwrap();
       return;
     }
     const content = { ...newSitePoint, label: newSitePoint.label.trim() };

@@ -15,7 +15,8 @@ const STATEMENTS: { icon: LucideIcon; color: ColorName; title: string; detail: s
     icon: Check,
     color: 'receive',
     title: 'Only members can read',
-    detail: 'Messages, voice messages, photos, files and their names, documents, locations and meeting points.',
+    detail:
+      'Messages, voice messages, photos, files and their names, documents, locations and meeting points.',
   },
   {
     icon: Mic,
