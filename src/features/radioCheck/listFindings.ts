@@ -78,7 +78,7 @@ function checkNetwork({ isOffline, outcome }: Facts): Finding {
     return {
       status: 'problem',
       message:
-        'Voice traffic is blocked. Switch to mobile data, turn off any VPN, or ask whoever runs this network to allow UDP.',
+        'Switch to mobile data, turn off any VPN, or ask whoever runs this network to allow voice calls (UDP).',
     };
   }
   if (outcome === 'lossy') {

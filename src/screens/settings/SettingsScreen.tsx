@@ -52,24 +52,6 @@ export function SettingsScreen() {
         <AirtimeCard />
         <ListCard>
           <ListRow
-            title="Plan"
-            subtitle={user.planGrant ? describeGrant(user.planGrant) : undefined}
-            icon={Gem}
-            value={TIER_NAMES[user.tier]}
-            onPress={() => navigation.navigate('Plans')}
-          />
-          <ListRow
-            title="Storage and limits"
-            icon={HardDrive}
-            onPress={() => navigation.navigate('Usage')}
-          />
-          <ListRow
-            title="Notifications"
-            icon={Bell}
-            value={areNotificationsOn ? 'On' : 'Off'}
-            onPress={() => navigation.navigate('NotificationSettings')}
-          />
-          <ListRow
             title="Talk and sound"
             icon={Volume2}
             onPress={() => navigation.navigate('TalkSettings')}
@@ -85,6 +67,14 @@ export function SettingsScreen() {
             icon={Ear}
             onPress={() => navigation.navigate('RadioCheck')}
           />
+        </ListCard>
+        <ListCard>
+          <ListRow
+            title="Notifications"
+            icon={Bell}
+            value={areNotificationsOn ? 'On' : 'Off'}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
           <ListRow
             title="Appearance"
             icon={Palette}
@@ -98,6 +88,20 @@ export function SettingsScreen() {
               onPress={() => navigation.navigate('SavedAreas')}
             />
           )}
+        </ListCard>
+        <ListCard>
+          <ListRow
+            title="Plan"
+            subtitle={user.planGrant ? describeGrant(user.planGrant) : undefined}
+            icon={Gem}
+            value={TIER_NAMES[user.tier]}
+            onPress={() => navigation.navigate('Plans')}
+          />
+          <ListRow
+            title="Storage and limits"
+            icon={HardDrive}
+            onPress={() => navigation.navigate('Usage')}
+          />
           <ListRow
             title="Privacy"
             icon={ShieldCheck}

@@ -1,4 +1,5 @@
-import Hand from 'lucide-react-native/icons/hand';
+import Lock from 'lucide-react-native/icons/lock';
+import LockOpen from 'lucide-react-native/icons/lock-open';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
@@ -28,7 +29,7 @@ export function TalkSettingsScreen() {
           <SwitchRow
             title="Hands-free"
             subtitle="Tap to start and tap to stop, instead of holding."
-            icon={Hand}
+            icon={preferences.isHandsFree ? Lock : LockOpen}
             value={preferences.isHandsFree}
             onChange={isHandsFree => dispatch(preferencesChanged({ isHandsFree }))}
           />

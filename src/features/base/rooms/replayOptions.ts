@@ -6,10 +6,10 @@ export const REPLAY_TEXTS: Record<ReplayMinutes, { label: string; description: s
   0: { label: 'Off', description: 'Members can’t play back earlier turns.' },
   15: {
     label: '15 minutes',
-    description: 'Audio stays in the server’s memory for 15 minutes, never on disk.',
+    description: 'Members can hear a turn again for 15 minutes. Then it’s gone.',
   },
   720: {
     label: '12 hours',
-    description: 'Audio is stored on the server’s disk for 12 hours, then deleted.',
+    description: 'Turns are saved for members for 12 hours, then deleted.',
   },
 };

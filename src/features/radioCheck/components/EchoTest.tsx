@@ -32,7 +32,7 @@ const TEXTS: Record<
   },
   clear: {
     title: 'Loud and clear',
-    message: 'Your voice reached the server and came back whole.',
+    message: 'Your voice came back with nothing missing.',
     color: 'receive',
   },
   silent: {

@@ -43,8 +43,10 @@ export function MemberTile({
             <IconTile icon={MicOff} tone="warning" size={22} shape="circle" />
           </View>
         )}
-        {isListening && !talkingColor && !member.mutedByHost && (
-          <View style={styles.listeningDot} />
+        {!talkingColor && !member.mutedByHost && (
+          <View style={styles.presenceMark}>
+            <View style={[styles.dot, isListening ? styles.listeningDot : styles.awayDot]} />
+          </View>
         )}
       </View>
       <Text
@@ -79,19 +81,19 @@ export function MemberTileSkeleton({ avatarSize }: Pick<Props, 'avatarSize'>) {
   );
 }
 
-const useStyles = makeStyles(({ colors, radius }) => ({
+const useStyles = makeStyles(({ colors, isDark, radius }) => ({
   tile: { width: 61, alignItems: 'center', gap: 7, paddingTop: 6, paddingHorizontal: 2 },
-  awayAvatar: { opacity: 0.38 },
+  awayAvatar: { opacity: isDark ? 0.65 : 0.45 },
   mutedMark: { position: 'absolute', right: -5, bottom: -4 },
-  listeningDot: {
+  presenceMark: {
     position: 'absolute',
     right: -1,
     bottom: -1,
-    width: 13,
-    height: 13,
+    padding: 2,
     borderRadius: radius.pill,
-    borderWidth: 2,
-    borderColor: colors.background,
-    backgroundColor: colors.receive,
+    backgroundColor: colors.background,
   },
+  dot: { width: 10, height: 10, borderRadius: radius.pill },
+  listeningDot: { backgroundColor: colors.receive },
+  awayDot: { borderWidth: 2, borderColor: colors.onSurfaceVariant },
 }));
