@@ -4,12 +4,14 @@ import { IconTile } from '../../../components/IconTile';
 import { getRoomIcon } from './roomIcons';
 import { RoomTheme } from './RoomTheme';
 
+export const ROOM_ICON_SIZE = 46;
+
 interface Props {
   room: Pick<Room, 'color' | 'icon' | 'mode'> & Partial<Pick<Room, 'peer'>>;
   size?: number;
 }
 
-export function RoomIcon({ room, size = 46 }: Props) {
+export function RoomIcon({ room, size = ROOM_ICON_SIZE }: Props) {
   if (room.peer) {
     return <Avatar profile={room.peer} size={size} />;
   }

@@ -12,12 +12,20 @@ import {
   roomSwitchedOff,
   selectWalkieRoomIds,
 } from '../../../features/base/mediaSession/mediaSessionSlice';
+import { isOnStage } from '../../../features/base/rooms/isOnStage';
 import { RoomTheme } from '../../../features/base/rooms/RoomTheme';
 import { CompactTalkButton } from '../../../features/walkie/components/CompactTalkButton';
 import { MissedTurnsButton } from '../../../features/walkie/components/MissedTurnsButton';
 import { chooseTalkRoom } from '../../../features/walkie/listeningThunks';
 import { makeStyles } from '../../../theme/theme';
 import { RoomRow } from './RoomRow';
+
+function describePresence(room: Room): string {
+  if (room.mode === 'conference') {
+    return 'You’re in a call';
+  }
+  return room.mode === 'podium' && isOnStage(room) ? 'You’re on stage' : 'You’re listening to';
+}
 
 /** The user's talk room, call or broadcast, at the top of the Rooms list. */
 export function AudibleRoomCard({ room }: { room: Room }) {
@@ -39,7 +47,7 @@ export function AudibleRoomCard({ room }: { room: Room }) {
     <>
       <View>
         <SectionHeader
-          title={isWalkie && hasOtherRooms && !isTalkRoomLost ? 'Talk room' : 'You’re in'}
+          title={isWalkie && hasOtherRooms && !isTalkRoomLost ? 'Talk room' : describePresence(room)}
         />
         <MissedTurnsButton room={room} style={styles.missedTurns} />
       </View>

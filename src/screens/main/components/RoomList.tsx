@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
+import type { Room } from '../../../api/generated';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListCardItem } from '../../../components/ListCard';
@@ -23,6 +24,12 @@ import { NotListeningCard } from './NotListeningCard';
 import { RoomListPlaceholder } from './RoomListPlaceholder';
 import { RoomRow } from './RoomRow';
 
+const MIN_ROOM_COUNT_FOR_SEARCH = 5;
+
+function isActiveWalkieRoom(room: Room): boolean {
+  return room.mode === 'walkie' && room.membership.status === 'active';
+}
+
 export function RoomList() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -38,19 +45,22 @@ export function RoomList() {
   });
   const [query, setQuery] = useState('');
 
-  const hasWalkieRoom = rooms.some(
-    room => room.mode === 'walkie' && room.membership.status === 'active',
-  );
+  const hasSearch = rooms.length >= MIN_ROOM_COUNT_FOR_SEARCH || query !== '';
   const listedRooms = rooms.filter(room =>
     query ? matchesName(room.name, query) : room !== audibleRoom,
   );
 
   const header = (
     <View style={styles.header}>
-      <SearchField label="Search your rooms" value={query} onChangeText={setQuery} />
+      {hasSearch && <SearchField label="Search your rooms" value={query} onChangeText={setQuery} />}
       {audibleRoom && !query && <AudibleRoomCard room={audibleRoom} />}
-      {!audibleRoom && !query && hasWalkieRoom && <NotListeningCard />}
-      {listedRooms.length > 0 && <SectionHeader title="All rooms" />}
+      {!audibleRoom && !query && rooms.some(isActiveWalkieRoom) && <NotListeningCard />}
+      {listedRooms.length > 0 && (
+        <View style={styles.columnTitles}>
+          <SectionHeader title={audibleRoom && !query ? 'Other rooms' : 'All rooms'} />
+          {listedRooms.some(isActiveWalkieRoom) && <SectionHeader title="Listen" />}
+        </View>
+      )}
     </View>
   );
   const noMatches = query ? (
@@ -88,5 +98,6 @@ export function RoomList() {
 const useStyles = makeStyles(({ spacing }) => ({
   content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.xs },
   offlineBanner: { marginHorizontal: spacing.lg, marginVertical: spacing.sm },
+  columnTitles: { flexDirection: 'row', justifyContent: 'space-between', paddingRight: spacing.lg },
   header: { gap: spacing.md, paddingBottom: spacing.md },
 }));

@@ -51,6 +51,7 @@ export function RoomRow({ room, isInCard = false }: { room: Room; isInCard?: boo
 
   return (
     <View style={styles.container}>
+<View style={styles.controls}>
       <Touchable
         onPress={() => navigation.navigate('Room', { roomId: room.id })}
         onLongPress={() => setIsMenuOpen(true)}
@@ -80,7 +81,6 @@ export function RoomRow({ room, isInCard = false }: { room: Room; isInCard?: boo
             hasSwitch={hasSwitch}
             isRecorded={(isInCard || isOn) && Boolean(room.recordingStartedAt)}
           />
-          <RoomRowNotice roomId={room.id} />
         </View>
         <View style={styles.status}>
           {isWaiting && <Badge label="Waiting" tone="warning" />}
@@ -89,6 +89,8 @@ export function RoomRow({ room, isInCard = false }: { room: Room; isInCard?: boo
         </View>
       </Touchable>
       {hasSwitch && <ListeningSwitch room={room} />}
+</View>
+      <RoomRowNotice roomId={room.id} />
       {isMenuOpen && (
         <MenuSheet
           isOpen
@@ -110,14 +112,14 @@ export function RoomRow({ room, isInCard = false }: { room: Room; isInCard?: boo
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  container: { flexDirection: 'row' },
   // The height has space for a line of `RoomRowNotice`, so that the rows below stay in place.
+  container: { minHeight: 70 },
+  controls: { flexGrow: 1, flexDirection: 'row' },
   row: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 70,
     paddingVertical: 6,
   },
   texts: { flex: 1 },

@@ -6,6 +6,7 @@ import { useAppSelector } from '../../../app/redux';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { selectNeedsApproval } from '../../../features/base/encryption/encryptionSelectors';
+import { ROOM_ICON_SIZE } from '../../../features/base/rooms/RoomIcon';
 import { useSharingNotice } from '../../../features/map/useSharingNotice';
 import { makeStyles } from '../../../theme/theme';
 
@@ -27,7 +28,6 @@ export function RoomRowNotice({ roomId }: { roomId: string }) {
       <Text
         variant="micro"
         color={color}
-        numberOfLines={1}
         maxFontSizeMultiplier={1.7}
         style={styles.text}
       >
@@ -38,6 +38,14 @@ export function RoomRowNotice({ roomId }: { roomId: string }) {
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: spacing.xs },
+  // Starts below the room's name, and also has the width of its badges and switch.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    marginTop: -spacing.sm,
+    marginBottom: 6,
+    marginLeft: ROOM_ICON_SIZE + spacing.md,
+  },
   text: { flex: 1 },
 }));
