@@ -30,6 +30,14 @@ test('a new room avoids the color of a room that its creator has joined', async 
   expect(await countColors(member)).toBe(2);
 });
 
+test('the rooms of different hosts do not all get the color of their common name', async () => {
+  const hosts = await Promise.all(Array.from({ length: 10 }, () => server.createUser()));
+
+  const rooms = await Promise.all(hosts.map(host => host.createRoom({ name: 'Family' })));
+
+  expect(new Set(rooms.map(room => room.color)).size).toBeGreaterThan(1);
+});
+
 test("a member gets the host's color and icon", async () => {
   const [host, member] = [await server.createUser(), await server.createUser()];
   const room = await host.createRoom({ members: [member] });

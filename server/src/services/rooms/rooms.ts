@@ -124,7 +124,7 @@ export async function createRoom(
   const passwordHash = password && (await hash(password));
   const color =
     settings.color ??
-    selectDefaultColor(settings.name, await roomRepository.listRoomColors(context.db, userId));
+    selectDefaultColor(userId, await roomRepository.listRoomColors(context.db, userId));
   const now = context.clock.now();
   const access = await context.db.transaction(async transaction => {
     const { id: roomId } = await roomRepository.insertRoom(transaction, {

@@ -1,13 +1,12 @@
 import type { Room } from '../../../api/generated';
 import { Avatar } from '../../../components/Avatar';
-import { IconTile } from '../../../components/IconTile';
-import { getRoomIcon } from './roomIcons';
 import { RoomTheme } from './RoomTheme';
+import { RoomTile } from './RoomTile';
 
 export const ROOM_ICON_SIZE = 46;
 
 interface Props {
-  room: Pick<Room, 'color' | 'icon' | 'mode'> & Partial<Pick<Room, 'peer'>>;
+  room: Pick<Room, 'color' | 'icon' | 'mode' | 'name'> & Partial<Pick<Room, 'peer'>>;
   size?: number;
 }
 
@@ -17,7 +16,7 @@ export function RoomIcon({ room, size = ROOM_ICON_SIZE }: Props) {
   }
   return (
     <RoomTheme color={room.color}>
-      <IconTile icon={getRoomIcon(room)} size={size} isFilled />
+      <RoomTile room={room} size={size} isFilled />
     </RoomTheme>
   );
 }

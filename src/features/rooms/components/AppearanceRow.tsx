@@ -14,8 +14,9 @@ import { Sheet } from '../../../components/Sheet';
 import { Touchable } from '../../../components/Touchable';
 import { makeStyles } from '../../../theme/theme';
 import { RoomIcon } from '../../base/rooms/RoomIcon';
-import { getRoomIcon, ROOM_ICONS } from '../../base/rooms/roomIcons';
+import { ROOM_ICONS } from '../../base/rooms/roomIcons';
 import { RoomTheme } from '../../base/rooms/RoomTheme';
+import { RoomTile } from '../../base/rooms/RoomTile';
 
 const OPTION_SIZE = 48;
 
@@ -65,7 +66,7 @@ export function AppearanceRow({ control }: { control: Control<NewRoom> }) {
   const styles = useStyles();
   const { field: colorField } = useController({ control, name: 'color' });
   const { field: iconField } = useController({ control, name: 'icon' });
-  const mode = useWatch({ control, name: 'mode' });
+  const [mode, name] = useWatch({ control, name: ['mode', 'name'] });
   const [isOpen, setIsOpen] = useState(false);
   const selectedColor = colorField.value;
   const selectedIcon = iconField.value ?? null;
@@ -75,7 +76,7 @@ export function AppearanceRow({ control }: { control: Control<NewRoom> }) {
       <ListRow
         leading={
           selectedColor ? (
-            <RoomIcon room={{ color: selectedColor, icon: selectedIcon, mode }} size={36} />
+            <RoomIcon room={{ color: selectedColor, icon: selectedIcon, mode, name }} size={36} />
           ) : (
             <IconTile icon={selectedIcon ? ROOM_ICONS[selectedIcon].icon : Palette} />
           )
@@ -114,10 +115,9 @@ export function AppearanceRow({ control }: { control: Control<NewRoom> }) {
                 isSelected={icon === selectedIcon}
                 onPress={() => iconField.onChange(icon)}
               >
-                <IconTile
-                  icon={getRoomIcon({ icon, mode })}
+                <RoomTile
+                  room={{ icon, mode, name }}
                   size={OPTION_SIZE}
-                  tone="neutral"
                   isFilled={icon === selectedIcon}
                 />
               </Option>
