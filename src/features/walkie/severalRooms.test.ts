@@ -3,6 +3,7 @@ import { createTestRuntime } from '../../../test/createTestRuntime';
 import { createWalkieRuntime } from '../../../test/createWalkieRuntime';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom } from '../../../test/fixtures';
+import { api } from '../../api/generated';
 import { foregroundChanged } from '../base/connection/connectionSlice';
 import {
   listeningStarted,
@@ -159,6 +160,23 @@ describe('the set of rooms', () => {
 
     expect(radio.listSentEvents('media.leave')).toMatchObject([{ roomId: 'medics' }]);
     expect(radio.store.getState().mediaSession.connectedRoomIds).toEqual([talkRoomId, 'gates']);
+  });
+
+  it.each([
+    ['walkie', 'active', [talkRoomId, 'medics']],
+    ['walkie', 'waiting', [talkRoomId]],
+    ['conference', 'active', [talkRoomId]],
+  ])('after an invite to a %s room makes the user %s, is %j', async (mode, status, expectedIds) => {
+    const membership = { ...testRoom.membership, roomId: 'medics', status };
+    const { dependencies, store } = await createWalkieRuntime({
+      otherRooms: [{ ...testRoom, id: 'medics', mode, membership }],
+    });
+    dependencies.http.request.mockResolvedValueOnce(membership);
+
+    store.dispatch(api.endpoints.acceptInvite.initiate({ code: 'ABCDE23456', joinRequest: {} }));
+    await advanceTime(200);
+
+    expect(selectWalkieRoomIds(store.getState())).toEqual(expectedIds);
   });
 
   it('refuses a ninth room', async () => {

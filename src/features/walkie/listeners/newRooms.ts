@@ -16,18 +16,22 @@ function listAcceptedRoomIds(state: RootState, previousState: RootState): string
     .map(room => room.id);
 }
 
-async function switchDirectRoomsOn(listenerApi: ListenerApi, roomIds: string[]) {
+async function switchWalkieRoomsOn(listenerApi: ListenerApi, roomIds: string[]) {
   const { dispatch, getState } = listenerApi;
   // Neither system lets an app in the background start listening to its first room.
   if (!selectAudibleRoomId(getState())) {
     await waitUntil(listenerApi, selectIsForeground);
   }
   roomIds
-    .filter(roomId => selectRoom(getState(), roomId)?.peer)
-    .forEach(roomId => dispatch(switchRoomOn(roomId)));
+    .flatMap(roomId => selectRoom(getState(), roomId) ?? [])
+    .filter(room => room.mode === 'walkie' && room.membership.status === 'active')
+    .forEach(room => dispatch(switchRoomOn(room.id)));
 }
 
-/** Starts listening to a walkie room that the user creates, and to a direct room once it is accepted. */
+/**
+ * Starts listening to a walkie room that the user creates or joins by invite, and to a direct room
+ * once it is accepted.
+ */
 export function addNewRoomListeners(startListening: StartListening): void {
   startListening({
     matcher: api.endpoints.createRoom.matchFulfilled,
@@ -43,7 +47,7 @@ export function addNewRoomListeners(startListening: StartListening): void {
     async effect({ payload: { roomId } }, listenerApi) {
       // The response holds only the membership. The room follows `membership.updated`.
       await waitUntil(listenerApi, state => selectRoom(state, roomId) !== undefined);
-      await switchDirectRoomsOn(listenerApi, [roomId]);
+      await switchWalkieRoomsOn(listenerApi, [roomId]);
     },
   });
 
@@ -51,7 +55,7 @@ export function addNewRoomListeners(startListening: StartListening): void {
     predicate: (_action, state, previousState) =>
       state.rooms !== previousState.rooms && listAcceptedRoomIds(state, previousState).length > 0,
     effect: (_action, listenerApi) =>
-      switchDirectRoomsOn(
+      switchWalkieRoomsOn(
         listenerApi,
         listAcceptedRoomIds(listenerApi.getState(), listenerApi.getOriginalState()),
       ),
