@@ -83,6 +83,7 @@ test('an encrypted room', async ({ encryptedRoom, openPhone, server }) => {
 
   await phone.page.reload();
   await phone.getButton(/^Create/).click();
+  await phone.getButton(/^More options/).click();
   await phone.getByRole('switch', /^End-to-end encryption/).click();
   await phone.getText('Not available').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'encryption-switch');

@@ -1,3 +1,4 @@
+import { runAdmin } from '../../server/test/runAdmin.js';
 import { TestChatMember } from '../../server/test/TestChatMember.js';
 import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
 import { test } from '../support/chat.js';
@@ -50,6 +51,9 @@ test('creating, inviting and editing', async ({ openPhone, server }) => {
   await phone.getField('Room name').fill('Road Trip');
   await captureScreen(phone, 'room-form');
 
+  await phone.getButton(/^More options/).click();
+  await phone.getText('End-to-end encryption').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'room-form-options');
   await phone.getButton(/^Password/).click();
   await phone.getField('Room password').fill('north gate');
   await captureScreen(phone, 'room-form-password');
@@ -74,6 +78,27 @@ test('creating, inviting and editing', async ({ openPhone, server }) => {
   await phone.page.context().setOffline(true);
   await phone.getButton('Save changes').click();
   await captureState(phone, 'No connection', 'room-edit-offline');
+});
+
+test('a room that cannot be public', async ({ openPhone, server }) => {
+  const host = await server.createUser();
+  const room = await host.createRoom({ name: 'Cheap Tickets', hidden: false });
+  await runAdmin(server.db, ['hide-room', room.id]);
+  const phone = await openPhone(host);
+  await phone.getButton('Create').click();
+  await phone.getField('Room name').fill('Shit Show');
+  await phone.getButton(/^More options/).click();
+  await phone.getByRole('switch', /^Hidden/).click();
+  await phone.getButton('Create room').click();
+  await captureState(phone, /^That name can’t appear/, 'room-form-name-not-allowed');
+  await phone.getButton('Back').click();
+  await phone.getButton('Discard').click();
+
+  await phone.openRoom(room.name);
+  await selectRoomMenuItem(phone, 'Edit room');
+  await phone.getByRole('switch', /^Hidden/).click();
+  await phone.getButton('Save changes').click();
+  await captureState(phone, /has to stay hidden/, 'room-edit-hidden-by-operator');
 });
 
 test('inviting to a full room', async ({ openPhone, server }) => {

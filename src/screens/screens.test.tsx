@@ -194,6 +194,51 @@ it.each([
   },
 );
 
+describe('New room', () => {
+  it('shows its settings only after More options', async () => {
+    await renderRoute({ name: 'CreateRoom' });
+    expect(screen.queryByText('End-to-end encryption')).toBeNull();
+
+    fireEvent.press(screen.getByText('More options'));
+    await advanceTime();
+
+    expect(screen.getByText('End-to-end encryption')).toBeOnTheScreen();
+  });
+
+  it('creates a hidden room if More options stays closed', async () => {
+    const { dependencies } = await renderRoute({ name: 'CreateRoom' });
+    fireEvent.changeText(screen.getByLabelText('Room name'), 'Road Trip');
+
+    fireEvent.press(screen.getByText('Create room'));
+    await advanceTime();
+
+    expect(dependencies.http.request.mock.lastCall[0].data).toMatchObject({ hidden: true });
+  });
+
+  it('clears the refusal of a name when the name is edited', async () => {
+    const { dependencies } = await renderRoute({ name: 'CreateRoom' });
+    dependencies.http.request.mockRejectedValueOnce(new RequestError('name_not_allowed', ''));
+    fireEvent.changeText(screen.getByLabelText('Room name'), 'Refused');
+    fireEvent.press(screen.getByText('Create room'));
+    await advanceTime();
+    expect(screen.getByText(/^That name can’t appear/)).toBeOnTheScreen();
+
+    fireEvent.changeText(screen.getByLabelText('Room name'), 'Road Trip');
+    await advanceTime();
+
+    expect(screen.queryByText(/^That name can’t appear/)).toBeNull();
+  });
+});
+
+it.each([
+  ['Medics', 'M'],
+  ['north gate #2', 'N2'],
+])('marks the walkie room "%s" with %s', async (name, expectedInitials) => {
+  await renderRoute({ name: 'Home' }, 'walkie', { name, icon: null });
+
+  expect(screen.getByText(expectedInitials, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 it('replaces Send with a disabled button in an audible room', async () => {
   await renderRoute({ name: 'Room', params: { roomId } });
   fireEvent.press(screen.getByText('Chat'));

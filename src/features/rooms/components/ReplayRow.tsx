@@ -9,7 +9,13 @@ import { useMainNavigation } from '../../../navigation/types';
 import { REPLAY_MINUTE_OPTIONS, REPLAY_TEXTS } from '../../base/rooms/replayOptions';
 import { useCurrentUser } from '../../base/session/useCurrentUser';
 
-export function ReplayRow({ control, room }: { control: Control<NewRoom>; room?: Room }) {
+interface Props {
+  control: Control<NewRoom>;
+  room?: Room;
+  disabled?: boolean;
+}
+
+export function ReplayRow({ control, room, disabled }: Props) {
   const navigation = useMainNavigation();
   const user = useCurrentUser();
   const { field } = useController({ control, name: 'replayMinutes' });
@@ -37,7 +43,8 @@ export function ReplayRow({ control, room }: { control: Control<NewRoom>; room?:
       <ListRow
         icon={History}
         title="Replay"
-        value={REPLAY_TEXTS[field.value ?? 0].label}
+        value={REPLAY_TEXTS[disabled ? 0 : (field.value ?? 0)].label}
+        disabled={disabled}
         onPress={() => setIsOpen(true)}
       />
       <MenuSheet

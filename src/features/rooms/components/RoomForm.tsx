@@ -1,10 +1,8 @@
-import DoorOpen from 'lucide-react-native/icons/door-open';
-import EyeOff from 'lucide-react-native/icons/eye-off';
-import Lock from 'lucide-react-native/icons/lock';
-import Siren from 'lucide-react-native/icons/siren';
-import Sparkles from 'lucide-react-native/icons/sparkles';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
-import { type Control, Controller, useController, useForm, useWatch } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import { getErrorCode } from '../../../api/errors';
@@ -13,38 +11,24 @@ import { Button } from '../../../components/Button';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { DiscardGuard } from '../../../components/DiscardGuard';
 import { FormTextField } from '../../../components/FormTextField';
+import { Icon } from '../../../components/Icon';
 import { InlineError } from '../../../components/InlineError';
 import { ListCard } from '../../../components/ListCard';
-import type { ListRowProps } from '../../../components/ListRow';
+import { ListRow } from '../../../components/ListRow';
 import { ScrollBody } from '../../../components/ScrollBody';
-import { SwitchRow } from '../../../components/SwitchRow';
 import { Text } from '../../../components/Text';
 import { createTextValidator } from '../../../utils/text';
-import { CoverageRows } from '../../base/encryption/components/CoverageRows';
 import { useCurrentUser } from '../../base/session/useCurrentUser';
 import { getMessageExpiryOption } from '../lib/messageExpiry';
 import { AppearanceRow } from './AppearanceRow';
-import { MessageExpiryRow } from './MessageExpiryRow';
 import { ModeCards } from './ModeCards';
-import { PasswordRow } from './PasswordRow';
-import { ReplayRow } from './ReplayRow';
-import { TurnLimitCard } from './TurnLimitCard';
+import { RoomOptions } from './RoomOptions';
 
 const MODE_DESCRIPTIONS = {
   walkie: 'Everyone can hold to talk, one at a time.',
   podium: 'Hosts and presenters speak to an audience.',
   conference: 'A video call where everyone can talk.',
 };
-
-interface SettingSwitchProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle'> {
-  control: Control<NewRoom>;
-  name: 'encrypted' | 'hidden' | 'waitingRoom' | 'emergencyEnabled' | 'aiEnabled';
-}
-
-function SettingSwitch({ control, name, ...props }: SettingSwitchProps) {
-  const { field } = useController({ control, name });
-  return <SwitchRow {...props} value={field.value === true} onChange={field.onChange} />;
-}
 
 function describeSaveError(error: unknown): string {
   return getErrorCode(error) === 'room_full'
@@ -83,15 +67,20 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
     },
   });
   const { errors, isDirty, isSubmitting } = formState;
-  const [mode, isEncrypted, isHidden, hasWaitingRoom] = useWatch({
-    control,
-    name: ['mode', 'encrypted', 'hidden', 'waitingRoom'],
-  });
+  const mode = useWatch({ control, name: 'mode' });
+  const [hasOptions, setHasOptions] = useState(room !== undefined);
   const [isConfirmingDisconnection, setIsConfirmingDisconnection] = useState(false);
+
+  function showOptions() {
+    Keyboard.dismiss();
+    setHasOptions(true);
+  }
 
   function handleSaveError(error: unknown) {
     if (getErrorCode(error) === 'room_in_use') {
       setIsConfirmingDisconnection(true);
+    } else if (getErrorCode(error) === 'name_not_allowed') {
+      setError('name', { message: getErrorMessage(error) }, { shouldFocus: true });
     } else {
       setError('root', { message: describeSaveError(error) });
     }
@@ -118,6 +107,7 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
         label="Room name"
         placeholder="Name your room"
         characterLimit={roomNameMaxLength}
+        autoFocus={!room}
         autoCapitalize="words"
         enterKeyHint="done"
       />
@@ -131,67 +121,19 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
       <Text variant="caption" color="onSurfaceVariant" align="center">
         {MODE_DESCRIPTIONS[mode]}
       </Text>
-      {mode === 'walkie' && (
-        <Controller
-          control={control}
-          name="turnLimitSec"
-          render={({ field }) => (
-            <TurnLimitCard value={field.value ?? turnLimitDefaultSec} onChange={field.onChange} />
-          )}
-        />
-      )}
       <ListCard>
         <AppearanceRow control={control} />
-        {!room && (
-          <SettingSwitch
-            control={control}
-            name="encrypted"
-            icon={Lock}
-            title="End-to-end encryption"
-            subtitle="Can’t be changed later"
-          />
-        )}
-        {!room && isEncrypted && <CoverageRows />}
-        <SettingSwitch
-          control={control}
-          name="hidden"
-          icon={EyeOff}
-          title="Hidden"
-          subtitle={isHidden ? 'Join by invite only' : 'Anyone can find it in Discover'}
-        />
-        <SettingSwitch
-          control={control}
-          name="waitingRoom"
-          icon={DoorOpen}
-          title="Waiting room"
-          subtitle={
-            room?.waitingRoom && !hasWaitingRoom
-              ? 'Saving lets in anyone who is waiting'
-              : 'A host admits each person'
-          }
-        />
-        <PasswordRow control={control} hasSavedPassword={room?.hasPassword ?? false} />
-        <MessageExpiryRow control={control} />
-        {mode === 'walkie' && !isEncrypted && <ReplayRow control={control} room={room} />}
-        {mode === 'walkie' && isHidden && (
-          <SettingSwitch
-            control={control}
-            name="emergencyEnabled"
-            icon={Siren}
-            title="SOS button"
-            subtitle="Members can sound an alarm"
-          />
-        )}
-        {(room ?? user).limits.ai && !isEncrypted && (
-          <SettingSwitch
-            control={control}
-            name="aiEnabled"
-            icon={Sparkles}
-            title="AI features"
-            subtitle="Transcripts, summaries and @assistant"
+        {!hasOptions && (
+          <ListRow
+            icon={SlidersHorizontal}
+            title="More options"
+            subtitle="It starts invite-only. Add a password, encryption and more."
+            trailing={<Icon icon={ChevronDown} size={18} color="onSurfaceVariant" />}
+            onPress={showOptions}
           />
         )}
       </ListCard>
+      {hasOptions && <RoomOptions control={control} room={room} />}
       <ConfirmSheet
         isOpen={isConfirmingDisconnection}
         onClose={() => setIsConfirmingDisconnection(false)}

@@ -1,5 +1,7 @@
+import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';
 
+import type { NewRoom } from '../../../api/generated';
 import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Slider } from '../../../components/Slider';
@@ -9,14 +11,11 @@ import { useCurrentUser } from '../../base/session/useCurrentUser';
 
 const STEP_SEC = 5;
 
-interface Props {
-  value: number;
-  onChange: (turnLimitSec: number) => void;
-}
-
-export function TurnLimitCard({ value, onChange }: Props) {
+export function TurnLimitCard({ control }: { control: Control<NewRoom> }) {
   const styles = useStyles();
-  const { turnLimitMinSec, turnLimitMaxSec } = useCurrentUser().inputLimits;
+  const { turnLimitDefaultSec, turnLimitMinSec, turnLimitMaxSec } = useCurrentUser().inputLimits;
+  const { field } = useController({ control, name: 'turnLimitSec' });
+  const value = field.value ?? turnLimitDefaultSec;
 
   return (
     <Card style={styles.card}>
@@ -31,7 +30,7 @@ export function TurnLimitCard({ value, onChange }: Props) {
         min={turnLimitMinSec}
         max={turnLimitMaxSec}
         step={STEP_SEC}
-        onChange={onChange}
+        onChange={field.onChange}
       />
     </Card>
   );

@@ -46,7 +46,7 @@ export function PublicRoomList({ onOpenMenu }: { onOpenMenu: (room: RoomPreview)
     <EmptyState
       icon={Compass}
       title="No public rooms yet"
-      message="Create a room and turn off Hidden, and anyone can find it here."
+      message="To list a new room here, turn off Hidden under More options."
     >
       <Button label="Create a room" onPress={() => navigation.navigate('CreateRoom')} />
     </EmptyState>
