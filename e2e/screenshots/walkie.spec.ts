@@ -181,6 +181,15 @@ test('walkie restrictions', async ({ server, walkie: { enterRoom, host, member, 
   await captureState(hostPhone, 'Daily limit reached', 'walkie-airtime-limit');
 });
 
+test('a blocked speaker', async ({ walkie: { enterRoom, host, member, room } }) => {
+  await member.put(`/me/blocks/${host.id}`);
+  const speaker = await TestParticipant.join(host, room.id);
+  const phone = await enterRoom(member);
+  await speaker.startTalking();
+  await captureState(phone, 'You won’t hear them', 'walkie-blocked-speaker');
+  speaker.close();
+});
+
 test('a role that changes, and a room that is deleted', async ({ walkie }) => {
   const { host, member, room } = walkie;
   await host.moderateMember(room.id, 'role', member, 'cohost');
