@@ -6,7 +6,7 @@ import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
 import { RequestError } from '../../api/errors';
 import { AppProviders } from '../../app/AppProviders';
-import { microphonePermissionChecked } from '../base/mediaSession/mediaSessionSlice';
+import { microphonePermissionChecked, roomSwitchedOff, selectWalkieRoomIds } from '../base/mediaSession/mediaSessionSlice';
 import { RoomContext } from '../base/rooms/RoomContext';
 import { OnAirLayout } from '../onAir/components/OnAirLayout';
 import { EmergencyControl } from './components/EmergencyControl';
@@ -255,6 +255,18 @@ describe('the banner', () => {
       lng: 11.25,
       label: 'Maya',
     });
+  });
+
+  it('switches the room on when it opens it', async () => {
+    const { receiveEvent, store } = await renderControl();
+    await act(() => void store.dispatch(roomSwitchedOff(roomId)));
+    await act(() => receiveEvent({ type: 'emergency.updated', emergency: EMERGENCY }));
+    await fireEvent.press(screen.getByText('Details'));
+
+    await fireEvent.press(screen.getByText('Open room'));
+    await advanceTime(200);
+
+    expect(selectWalkieRoomIds(store.getState())).toEqual([roomId]);
   });
 
   it('stays, with the cause, if clearing it fails', async () => {

@@ -10,6 +10,7 @@ import { InlineError } from '../../../components/InlineError';
 import { Text } from '../../../components/Text';
 import { routeRequested } from '../../../navigation/navigationSlice';
 import { makeStyles } from '../../../theme/theme';
+import { switchRoomOn } from '../../walkie/listeningThunks';
 import { useEmergencyDetails } from '../useEmergencyDetails';
 
 export function EmergencyDetails({
@@ -28,6 +29,7 @@ export function EmergencyDetails({
 
   function openRoom() {
     onNavigate();
+    dispatch(switchRoomOn(emergency.roomId));
     dispatch(
       routeRequested({ name: 'Room', params: { roomId: emergency.roomId, screen: 'Live' } }),
     );
