@@ -42,7 +42,7 @@ test('room colours, pins and received invites', async ({ openPhone, server }) =>
   await phone.getButton('Back').click();
   await phone.getButton('Accept Catering').click();
   await phone.openTab('Chat');
-  await captureState(phone, 'Channel is free', 'talk-bar-other-room');
+  await captureState(phone, 'Talk room', 'talk-bar-other-room');
 });
 
 test('adding people from other rooms', async ({ openPhone, server }) => {

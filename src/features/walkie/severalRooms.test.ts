@@ -317,6 +317,26 @@ describe('the answer control', () => {
     expect(getAnswerRoomId()).toBe('medics');
   });
 
+  it('is withdrawn when an emergency plays in another room', async () => {
+    const { getAnswerRoomId, receiveEvent, startPlayback } = await hearTurn('gates');
+    const speaker = { id: 'user-2', displayName: 'Maya' };
+
+    receiveEvent({
+      type: 'turn.granted',
+      roomId: 'medics',
+      turnId: 'medics-turn',
+      speakerId: speaker.id,
+      speaker,
+      isEmergency: true,
+      limitMs: 10_000,
+      remainingMs: 10_000,
+    });
+    startPlayback('medics');
+    await advanceTime(10);
+
+    expect(getAnswerRoomId()).toBeNull();
+  });
+
   it('is absent for a moment before it names another room', async () => {
     const { finishPlayback, getAnswerRoomId } = await hearTurn('medics');
 

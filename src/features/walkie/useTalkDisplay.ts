@@ -13,7 +13,7 @@ import type { ColorName } from '../../theme/colors';
 import { INITIAL_TALK_STATE, isHeldPress } from './lib/talkMachine';
 import { getActivePress } from './lib/talkMachine';
 import { selectPressRoomId, selectTalkAvailability, type TalkAvailability } from './talkSelectors';
-import { selectTalkState } from './talkSlice';
+import { selectTalkState, selectTalkStatus } from './talkSlice';
 
 /** What every talk control shows. */
 export interface TalkDisplay {
@@ -52,6 +52,7 @@ export function useTalkDisplay(roomId: string): TalkDisplay {
   const talkState = useAppSelector(state =>
     isPressRoom ? selectTalkState(state) : INITIAL_TALK_STATE,
   );
+  const isOnAirElsewhere = useAppSelector(state => !isPressRoom && selectTalkStatus(state) === 'transmitting');
   const isHandsFree = useAppSelector(state => state.preferences.isHandsFree);
   const isHeld = useAppSelector(state => state.talk.isHeld);
   const isRestartBlocked = useAppSelector(state => state.talk.isRestartBlocked);
@@ -93,6 +94,15 @@ export function useTalkDisplay(roomId: string): TalkDisplay {
       label: 'Wait for the click',
       icon: Mic,
       ...PRIMARY_COLORS,
+    };
+  }
+  if (isHeld && isOnAirElsewhere) {
+    return {
+      phase: 'unavailable',
+      availability,
+      label: 'On air elsewhere',
+      icon: MicOff,
+      ...UNAVAILABLE_COLORS,
     };
   }
   // The press was denied or its turn is over. A lit button under the finger would look on air.

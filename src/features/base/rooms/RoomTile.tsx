@@ -7,7 +7,7 @@ import { makeStyles } from '../../../theme/theme';
 import { getInitial } from '../../../utils/text';
 import { getRoomIcon } from './roomIcons';
 
-const MIN_SIZE_FOR_TWO_INITIALS = 32;
+const MIN_FONT_SIZE = 9;
 
 /** Uses the first and the last word, so that "North Gate 1" and "North Gate 2" differ. */
 function getInitials(name: string): string {
@@ -25,12 +25,12 @@ interface Props {
 /** A walkie room without an icon shows its initials, which tell two rooms of one colour apart. */
 export function RoomTile({ room, size, isFilled }: Props) {
   const styles = useStyles();
-  const initials = size < MIN_SIZE_FOR_TWO_INITIALS ? getInitial(room.name) : getInitials(room.name);
+  const initials = getInitials(room.name);
 
   if (room.icon || room.mode !== 'walkie' || !initials) {
     return <IconTile icon={getRoomIcon(room)} size={size} tone="neutral" isFilled={isFilled} />;
   }
-  const fontSize = Math.max(11, size * 0.37);
+  const fontSize = Math.max(MIN_FONT_SIZE, size * 0.37);
   return (
     <View
       aria-hidden

@@ -65,7 +65,7 @@ function ListenedRoomsBar({ rooms }: { rooms: Room[] }) {
           />
           {hasSeveralRooms && (
             <View aria-hidden style={styles.talkRoomMark}>
-              <RoomIcon room={talkRoom} size={18} />
+              <RoomIcon room={talkRoom} size={20} />
             </View>
           )}
         </RoomTheme>

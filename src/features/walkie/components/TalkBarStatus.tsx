@@ -13,7 +13,7 @@ import { LevelMeter } from '../../base/mediaSession/LevelMeter';
 import { addRecordingPrefix } from '../../base/rooms/addRecordingPrefix';
 import { RoomContext } from '../../base/rooms/RoomContext';
 import { RoomIcon } from '../../base/rooms/RoomIcon';
-import { selectChannelNotice } from '../lib/channelNotices';
+import { FREE_CHANNEL, selectChannelNotice } from '../lib/channelNotices';
 import { selectListenedRooms, selectTalkRoomId } from '../talkSelectors';
 import { useCurrentSpeaker } from '../useCurrentSpeaker';
 import { RemainingSeconds } from './RemainingSeconds';
@@ -31,6 +31,8 @@ export function RoomStatus({ room, isNarrow }: { room: Room; isNarrow: boolean }
   const speaker = useCurrentSpeaker(room.id);
   const ownTurn = speaker?.direction === 'outgoing' ? speaker.openTurn : undefined;
   const notice = useAppSelector(state => selectChannelNotice(state, room.id));
+  // On another room's Talk tab, "Channel is free" would be read as the state of that room.
+  const noticeTitle = hasSeveralRooms && notice === FREE_CHANNEL ? 'Talk room' : notice.title;
 
   return (
     <View style={[styles.status, isNarrow && styles.narrowStatus]}>
@@ -42,7 +44,7 @@ export function RoomStatus({ room, isNarrow }: { room: Room; isNarrow: boolean }
           isTabular
           {...LINE_PROPS}
         >
-          {speaker?.title ?? notice.title}
+          {speaker?.title ?? noticeTitle}
           {ownTurn && (
             <>
               {' · '}

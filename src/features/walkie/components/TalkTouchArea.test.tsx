@@ -3,9 +3,11 @@ import { DeviceEventEmitter, Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { createRadioRuntime } from '../../../../test/createRadioRuntime';
 import { TURN_LIMIT_MS, createWalkieRuntime } from '../../../../test/createWalkieRuntime';
 import { testRoom } from '../../../../test/fixtures';
 import { AppProviders } from '../../../app/AppProviders';
+import { beginTouch } from '../talkThunks';
 import { TalkButton } from './TalkButton';
 
 const advanceTime = durationMs => act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -18,8 +20,8 @@ function resizeScreen(size) {
   fireEvent(screen.getByTestId('talk-button-area'), 'layout', { nativeEvent: { layout: size } });
 }
 
-async function renderTalkButton() {
-  const walkie = await createWalkieRuntime();
+async function renderTalkButton(createRuntime = createWalkieRuntime) {
+  const walkie = await createRuntime();
   render(
     <AppProviders {...walkie}>
       <TalkButton roomId={testRoom.id} />
@@ -80,4 +82,13 @@ it('asks for a new press while the finger outlasts the turn', async () => {
   await advanceTime(TURN_LIMIT_MS + 1000);
 
   expect(screen.getByRole('button', { name: 'Let go, then hold' })).toBeDisabled();
+});
+
+it('does not ask for a release while the user talks in another room', async () => {
+  const { store } = await renderTalkButton(createRadioRuntime);
+
+  act(() => void store.dispatch(beginTouch('medics')));
+  await advanceTime(500);
+
+  expect(screen.getByRole('button', { name: 'On air elsewhere' })).toBeDisabled();
 });

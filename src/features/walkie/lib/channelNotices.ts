@@ -22,7 +22,7 @@ interface ChannelNotice {
   message: string;
 }
 
-const FREE_CHANNEL: ChannelNotice = {
+export const FREE_CHANNEL: ChannelNotice = {
   icon: Radio,
   tone: 'primary',
   title: 'Channel is free',

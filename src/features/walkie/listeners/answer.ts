@@ -14,6 +14,17 @@ function selectIsAnswering({ playback, talk }: RootState): boolean {
   );
 }
 
+/** A press that is meant for the emergency must not go to the room that spoke before it. */
+function selectMustWithdrawAnswer(state: RootState): boolean {
+  const { answerRoomId } = state.playback;
+  const playback = selectPlayback(state);
+  if (!answerRoomId || !playback || playback.roomId === answerRoomId) {
+    return false;
+  }
+  const isEmergency = playback.turnId === state.talk.emergencyTurnIdByRoom[playback.roomId];
+  return isEmergency && !selectIsAnswering(state);
+}
+
 /** The timeout runs only while nobody talks in the offered room. */
 function selectQuietAnswerRoomId(state: RootState): string | null {
   const roomId = state.playback.answerRoomId;
@@ -38,6 +49,13 @@ export function addAnswerListeners(startListening: StartListening): void {
       await delay(REPLACEMENT_DELAY_MS);
     }
     dispatch(answerRoomChanged(roomId));
+  });
+
+  startListening({
+    predicate: (_action, state) => selectMustWithdrawAnswer(state),
+    effect(_action, { dispatch }) {
+      dispatch(answerRoomChanged(null));
+    },
   });
 
   startListening({
