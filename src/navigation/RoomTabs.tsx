@@ -8,7 +8,6 @@ import type { RoomMode } from '../api/generated';
 import { useAppDispatch, useAppSelector } from '../app/redux';
 import { isAwaitingPeer } from '../features/base/rooms/isAwaitingPeer';
 import { useRoom } from '../features/base/rooms/RoomContext';
-import { getRoomIcon } from '../features/base/rooms/roomIcons';
 import { ROOM_MODES } from '../features/base/rooms/roomLabels';
 import { selectUnreadCount } from '../features/chat/chatSelectors';
 import { roomEntered } from '../features/chat/chatSlice';
@@ -46,7 +45,7 @@ export function RoomTabs() {
       <Tabs.Screen
         name="Live"
         component={isAwaitingPeer(room) ? AwaitingPeerScreen : MODE_SCREENS[room.mode]}
-        options={createTabOptions(ROOM_MODES[room.mode].tabLabel, getRoomIcon(room))}
+        options={createTabOptions(ROOM_MODES[room.mode].tabLabel, ROOM_MODES[room.mode].icon)}
       />
       <Tabs.Screen
         name="Chat"

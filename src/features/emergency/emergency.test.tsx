@@ -6,7 +6,11 @@ import { FakeWebSocket } from '../../../test/FakeWebSocket';
 import { testRoom, testUser } from '../../../test/fixtures';
 import { RequestError } from '../../api/errors';
 import { AppProviders } from '../../app/AppProviders';
-import { microphonePermissionChecked, roomSwitchedOff, selectWalkieRoomIds } from '../base/mediaSession/mediaSessionSlice';
+import {
+  microphonePermissionChecked,
+  roomSwitchedOff,
+  selectWalkieRoomIds,
+} from '../base/mediaSession/mediaSessionSlice';
 import { RoomContext } from '../base/rooms/RoomContext';
 import { OnAirLayout } from '../onAir/components/OnAirLayout';
 import { EmergencyControl } from './components/EmergencyControl';

@@ -4,12 +4,15 @@ import type { DevicePosition } from '../../platform/geolocation';
 import { sendEncrypted } from '../base/encryption/sendingThunks';
 import { cueRequested } from '../base/mediaSession/mediaSessionSlice';
 import { selectIsRoomEncrypted } from '../base/rooms/roomsSlice';
+import { toastDismissed } from '../base/toast/toastSlice';
 import { startPriorityTurn } from '../walkie/talkThunks';
 import type { PositionPlaintext } from './lib/readPosition';
 
 /** The alert and the turn are separate requests, so that neither waits for the other. */
 export function sendEmergency(roomId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
+    // The toast can still say that the previous emergency was cleared.
+    dispatch(toastDismissed());
     dispatch(startPriorityTurn(roomId, 'emergency'));
     await dispatch(api.endpoints.raiseEmergency.initiate({ roomId }));
     if (getState().emergency.attempt?.errorCode) {

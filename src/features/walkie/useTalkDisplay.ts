@@ -52,7 +52,9 @@ export function useTalkDisplay(roomId: string): TalkDisplay {
   const talkState = useAppSelector(state =>
     isPressRoom ? selectTalkState(state) : INITIAL_TALK_STATE,
   );
-  const isOnAirElsewhere = useAppSelector(state => !isPressRoom && selectTalkStatus(state) === 'transmitting');
+  const isOnAirElsewhere = useAppSelector(
+    state => !isPressRoom && selectTalkStatus(state) === 'transmitting',
+  );
   const isHandsFree = useAppSelector(state => state.preferences.isHandsFree);
   const isHeld = useAppSelector(state => state.talk.isHeld);
   const isRestartBlocked = useAppSelector(state => state.talk.isRestartBlocked);

@@ -3,6 +3,8 @@ import { type RoomColor, roomColorSchema } from '../../schemas/rooms.js';
 const COLORS = roomColorSchema.options;
 /** Coprime with the number of colors, so that successive rooms skip the neighboring hues. */
 const HUE_STRIDE = 3;
+/** A user's first room gets none of the muted colors, which start at this index. */
+const VIVID_COLOR_COUNT = COLORS.indexOf('olive');
 
 /**
  * Returns the color that occurs least in `usedColors`. `seed` breaks a tie, so that the first
@@ -10,7 +12,7 @@ const HUE_STRIDE = 3;
  */
 export function selectDefaultColor(seed: string, usedColors: RoomColor[]): RoomColor {
   const checksum = Buffer.from(seed).reduce((sum, byte) => sum + byte, 0);
-  const startIndex = checksum % COLORS.length;
+  const startIndex = checksum % VIVID_COLOR_COUNT;
 
   function getRank(color: RoomColor): number {
     const useCount = usedColors.filter(usedColor => usedColor === color).length;

@@ -17,7 +17,10 @@ import { PasswordRow } from './PasswordRow';
 import { ReplayRow } from './ReplayRow';
 import { TurnLimitCard } from './TurnLimitCard';
 
-interface SettingSwitchProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle' | 'disabled'> {
+interface SettingSwitchProps extends Pick<
+  ListRowProps,
+  'icon' | 'title' | 'subtitle' | 'disabled'
+> {
   control: Control<NewRoom>;
   name: 'encrypted' | 'hidden' | 'waitingRoom' | 'emergencyEnabled' | 'aiEnabled';
 }

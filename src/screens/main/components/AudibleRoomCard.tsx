@@ -47,7 +47,9 @@ export function AudibleRoomCard({ room }: { room: Room }) {
     <>
       <View>
         <SectionHeader
-          title={isWalkie && hasOtherRooms && !isTalkRoomLost ? 'Talk room' : describePresence(room)}
+          title={
+            isWalkie && hasOtherRooms && !isTalkRoomLost ? 'Talk room' : describePresence(room)
+          }
         />
         <MissedTurnsButton room={room} style={styles.missedTurns} />
       </View>

@@ -51,45 +51,45 @@ export function RoomRow({ room, isInCard = false }: { room: Room; isInCard?: boo
 
   return (
     <View style={styles.container}>
-<View style={styles.controls}>
-      <Touchable
-        onPress={() => navigation.navigate('Room', { roomId: room.id })}
-        onLongPress={() => setIsMenuOpen(true)}
-        style={styles.row}
-      >
-        <RoomIcon room={room} />
-        <View style={styles.texts}>
-          <View style={styles.nameRow}>
-            <Text
-              variant="heading"
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.7}
-              style={styles.name}
-            >
-              {room.name}
-            </Text>
-            {room.encrypted && <EncryptedMark />}
-            {isPinned && (
-              <View accessible role="img" aria-label="Pinned">
-                <Icon icon={Pin} size={14} color="onSurfaceVariant" />
-              </View>
-            )}
+      <View style={styles.controls}>
+        <Touchable
+          onPress={() => navigation.navigate('Room', { roomId: room.id })}
+          onLongPress={() => setIsMenuOpen(true)}
+          style={styles.row}
+        >
+          <RoomIcon room={room} />
+          <View style={styles.texts}>
+            <View style={styles.nameRow}>
+              <Text
+                variant="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={1.7}
+                style={styles.name}
+              >
+                {room.name}
+              </Text>
+              {room.encrypted && <EncryptedMark />}
+              {isPinned && (
+                <View accessible role="img" aria-label="Pinned">
+                  <Icon icon={Pin} size={14} color="onSurfaceVariant" />
+                </View>
+              )}
+            </View>
+            <RoomRowStatus
+              room={room}
+              summary={`${describeRoomType(room)} · ${summary}`}
+              hasSwitch={hasSwitch}
+              isRecorded={(isInCard || isOn) && Boolean(room.recordingStartedAt)}
+            />
           </View>
-          <RoomRowStatus
-            room={room}
-            summary={`${describeRoomType(room)} · ${summary}`}
-            hasSwitch={hasSwitch}
-            isRecorded={(isInCard || isOn) && Boolean(room.recordingStartedAt)}
-          />
-        </View>
-        <View style={styles.status}>
-          {isWaiting && <Badge label="Waiting" tone="warning" />}
-          {isLive && !hasSwitch && <Badge label="Live" tone="receive" hasDot />}
-          <RoomActivity roomId={room.id} timestamp={previewEntry?.createdAt} />
-        </View>
-      </Touchable>
-      {hasSwitch && <ListeningSwitch room={room} />}
-</View>
+          <View style={styles.status}>
+            {isWaiting && <Badge label="Waiting" tone="warning" />}
+            {isLive && !hasSwitch && <Badge label="Live" tone="receive" hasDot />}
+            <RoomActivity roomId={room.id} timestamp={previewEntry?.createdAt} />
+          </View>
+        </Touchable>
+        {hasSwitch && <ListeningSwitch room={room} />}
+      </View>
       <RoomRowNotice roomId={room.id} />
       {isMenuOpen && (
         <MenuSheet
