@@ -7,6 +7,7 @@ import {
   selectLocationMode,
   sharePosition,
 } from '../support/map.js';
+import { installRenderProbe } from '../support/renderProbe.js';
 
 const POSITION = { lat: -31.9487654, lng: 115.8262345 };
 
@@ -14,16 +15,6 @@ async function createRoom(server) {
   const host = await server.createUser({ displayName: 'Alex' });
   const member = await server.createUser({ displayName: 'Priya' });
   return { host, member, room: await host.createRoom({ members: [member] }) };
-}
-
-/** React reports each commit to the developer tools' hook, in production builds too. */
-function countCommits() {
-  globalThis.commitCount = 0;
-  globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
-    supportsFiber: true,
-    inject: () => 1,
-    onCommitFiberRoot: () => globalThis.commitCount++,
-  };
 }
 
 test('others see an approximate location as a circle, not a point @acceptance-9', async ({
@@ -170,11 +161,11 @@ test('panning with 100 markers causes no render per frame', async ({ server, ope
     lat: POSITION.lat + 0.011,
     lng: POSITION.lng + 0.007,
   });
-  const phone = await openPhone(host, { prepare: page => page.addInitScript(countCommits) });
+  const phone = await openPhone(host, { prepare: page => page.addInitScript(installRenderProbe) });
   const { page } = phone;
   await openMap(phone, room);
   const pinMarker = phone.getButton('Meeting point: Gate B');
-  const getCommitCount = () => page.evaluate(() => globalThis.commitCount);
+  const getCommitCount = () => page.evaluate(() => window.renderProbe.commitCount);
   await expect.poll(() => server.context.relay.getStats()).toMatchObject([{ peerCount: 1 }]);
   await (await pinMarker.elementHandle()).waitForElementState('stable');
   await page.mouse.move(4, 140);
