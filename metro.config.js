@@ -14,7 +14,7 @@ config.resolver.blockList = [
   ...['server', 'dist', '.cache', 'screenshots', 'test-results'].map(createDirectoryPattern),
 ];
 
-// A module is evaluated at its first use, so a launch for a pushed turn does not load the map's data.
+// A module is evaluated at its first use, so a launch for a pushed turn loads no screen.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });

@@ -18,6 +18,11 @@ jest.mock('react-native-vision-camera-barcode-scanner', () => ({}));
 // Sentry does nothing without a DSN, and Jest would have to compile hundreds of its files.
 jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }));
 
+const mockLoadAsset = jest.fn();
+jest.mock('../assets/licenses.json', () => mockLoadAsset('licenses'));
+jest.mock('../assets/map/worldLabels.json', () => mockLoadAsset('worldLabels'));
+jest.mock('../assets/map/worldTiles.json', () => mockLoadAsset('worldTiles'));
+
 const NATIVE_MODULE_NAMES = [
   'Billing',
   'BleManager',
@@ -52,14 +57,16 @@ const NATIVE_MODULE_NAMES = [
   }),
 ];
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.clearAllTimers());
-
-it('launches to the sign-in screen without an error', async () => {
+beforeAll(() => {
   process.env.EXPO_PUBLIC_SERVER_URL = 'https://server.example';
   for (const name of NATIVE_MODULE_NAMES) {
     NativeModules[name] = mockService();
   }
+});
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+it('launches to the sign-in screen without an error', async () => {
   jest.spyOn(AppRegistry, 'registerComponent');
   jest.spyOn(console, 'error');
   const fakeTimers = { setTimeout, clearTimeout };
@@ -73,4 +80,11 @@ it('launches to the sign-in screen without an error', async () => {
 
   expect(await screen.findByRole('button', { name: 'Send me a code' })).toBeVisible();
   expect(console.error).not.toHaveBeenCalled();
+});
+
+// Jest evaluates every static import, so this holds whichever of them Metro inlines.
+it('imports neither the world map nor the licences', () => {
+  require('../index');
+
+  expect(mockLoadAsset).not.toHaveBeenCalled();
 });

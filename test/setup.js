@@ -13,3 +13,12 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('@react-native-clipboard/clipboard', () =>
   require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
 );
+// Jest runs `import()` only with Node's experimental VM modules.
+jest.mock('../src/screens/lazyComponents', () => ({
+  get LicenseList() {
+    return require('../src/features/account/about/LicenseList').LicenseList;
+  },
+  get RoomMap() {
+    return require('../src/features/map/components/RoomMap').RoomMap;
+  },
+}));

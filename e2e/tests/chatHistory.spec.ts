@@ -18,6 +18,16 @@ test.describe('a long history', () => {
     await expect(phone.getText('Message 10000')).toBeInViewport();
   });
 
+  test('opens without loading the map, the PDF viewer or the licences', async () => {
+    const urls = await phone.page.evaluate(() =>
+      performance.getEntriesByType('resource').map(resource => resource.name),
+    );
+
+    expect(urls.filter(url => /\.(html|js)$/.test(url))).toEqual([
+      expect.stringContaining('/index-'),
+    ]);
+  });
+
   test.describe('that is scrolled up', () => {
     let heldRequest;
 

@@ -1,6 +1,6 @@
 import { type BottomTabScreenProps, useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { startTransition, Suspense, useCallback, useState } from 'react';
 import { type LayoutChangeEvent, View } from 'react-native';
 
 import { useAppDispatch } from '../../app/redux';
@@ -8,11 +8,11 @@ import { Screen } from '../../components/Screen';
 import type { Size } from '../../components/useMeasuredSize';
 import { useRoom } from '../../features/base/rooms/RoomContext';
 import { KeyChangeBanner } from '../../features/chat/components/KeyChangeBanner';
-import { RoomMap } from '../../features/map/components/RoomMap';
 import { mapVisibilityChanged } from '../../features/map/mapSlice';
 import { useSharedItems } from '../../features/map/useSharedItems';
 import { TalkBar } from '../../features/walkie/components/TalkBar';
 import type { RoomTabParams } from '../../navigation/types';
+import { RoomMap } from '../lazyComponents';
 import { RoomHeader } from './components/RoomHeader';
 
 export function MapScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Map'>) {
@@ -34,7 +34,8 @@ export function MapScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Map'>)
   function measureMap({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A hidden tab has no size.
     if (layout.height > 0) {
-      setSize({ width: layout.width, height: layout.height });
+      // Outside a transition, React would show the `Suspense` fallback for at least 300 ms.
+      startTransition(() => setSize({ width: layout.width, height: layout.height }));
     }
   }
 
@@ -44,14 +45,16 @@ export function MapScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Map'>)
       <TalkBar />
       <KeyChangeBanner style={{ marginHorizontal: 14, marginBottom: 8 }} />
       <View testID="map-area" onLayout={measureMap} style={{ flex: 1 }}>
-        {size && (
-          <RoomMap
-            shared={shared}
-            size={size}
-            bottomInset={tabBarHeight}
-            focusTarget={route.params}
-          />
-        )}
+        <Suspense>
+          {size && (
+            <RoomMap
+              shared={shared}
+              size={size}
+              bottomInset={tabBarHeight}
+              focusTarget={route.params}
+            />
+          )}
+        </Suspense>
       </View>
     </Screen>
   );

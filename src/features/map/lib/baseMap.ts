@@ -1,4 +1,3 @@
-import { streetRegions } from '../../../../assets/map/regions';
 import worldLabels from '../../../../assets/map/worldLabels.json';
 import worldTiles from '../../../../assets/map/worldTiles.json';
 import { formatDisplacement, getDistanceM, type UnitSystem } from './distance';
@@ -34,11 +33,6 @@ export function readWorldTile(tile: Tile) {
   const values = (worldTiles as TileIndex<string>)[getTileKey(source)]?.split('|');
   const entries = WORLD_LAYERS.map((layer, index) => [layer, values?.[index] ?? '']);
   return { source, paths: Object.fromEntries(entries) as Record<WorldLayer, string> };
-}
-
-export function findBundledTile(tile: Tile) {
-  const key = getTileKey(tile);
-  return streetRegions.find(({ tiles }) => key in tiles)?.tiles[key];
 }
 
 export function findNearestTown(coordinates: Coordinates) {

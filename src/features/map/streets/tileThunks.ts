@@ -5,7 +5,7 @@ import type { StreetLabel, StreetLabels } from '../../../api/generated';
 import type { AppThunk } from '../../../app/redux';
 import type { TileFile, TileFileInfo } from '../../../platform/tileStore';
 import type { MapScheme } from '../../../theme/mapColors';
-import { findBundledTile } from '../lib/baseMap';
+import { findBundledTile } from '../lib/findBundledTile';
 import { isTileInArea, listAreaTiles, type SavedArea } from '../lib/savedAreas';
 import { getTileKey, type Tile } from '../lib/tiles';
 import { areaUpdated, selectCoverage, selectSavedAreas, tileFileCached } from './streetsSlice';

@@ -5,8 +5,8 @@ import { type RootState, useAppSelector } from '../../../app/redux';
 import type { Size } from '../../../components/useMeasuredSize';
 import { selectIsOffline } from '../../base/connection/connectionSlice';
 import { selectIsRoomEncrypted } from '../../base/rooms/roomsSlice';
-import { findBundledTile } from '../lib/baseMap';
 import { type Camera, getVisibleBounds } from '../lib/camera';
+import { findBundledTile } from '../lib/findBundledTile';
 import { isTileInArea, type SavedArea } from '../lib/savedAreas';
 import {
   getMountKey,
