@@ -47,13 +47,15 @@ const selectDecryptedMessages = createSelector(
     context ? decryptMessages(messages, context) : messages,
 );
 
-/** Every loaded message, except those of blocked users. Their room notices stay. */
+/** The room notices of a blocked user stay. */
+function isShownMessage(message: Message, blockedUserIds: ReadonlySet<string>): boolean {
+  return message.notice !== undefined || !isBlockedMessage(message, blockedUserIds);
+}
+
+/** Every loaded message, except those of blocked users. */
 export const selectMessages = createSelector(
   [selectDecryptedMessages, selectBlockedUserIds],
-  (messages, blockedUserIds) =>
-    messages.filter(
-      message => message.notice !== undefined || !isBlockedMessage(message, blockedUserIds),
-    ),
+  (messages, blockedUserIds) => messages.filter(message => isShownMessage(message, blockedUserIds)),
 );
 
 export const selectMessage = createSelector(
@@ -162,12 +164,24 @@ export function selectLatestEntry(state: RootState, roomId: string): ChatEntry |
   return selectQueuedMessages(state, roomId).at(-1) ?? selectMessages(state, roomId).at(-1);
 }
 
-/** Returns a new array on each call: pass `shallowEqual` to `useAppSelector`. */
-export function selectRoomsByActivity(state: RootState): Room[] {
-  const getActivityTimeMs = ({ id, membership: { joinedAt } }: Room) =>
-    Math.max(Date.parse(joinedAt), Date.parse(selectLatestEntry(state, id)?.createdAt ?? joinedAt));
-  return selectRooms(state)
-    .map(room => ({ room, activityTimeMs: getActivityTimeMs(room) }))
-    .sort((first, second) => second.activityTimeMs - first.activityTimeMs)
-    .map(({ room }) => room);
-}
+/** Its inputs are slices, so that the actions of a turn do not sort the rooms again. */
+export const selectRoomsByActivity = createSelector(
+  [
+    selectRooms,
+    (state: RootState) => state.chat.rooms,
+    (state: RootState) => state.outbox.messages,
+    selectBlockedUserIds,
+  ],
+  (rooms, chats, queuedMessages, blockedUserIds): Room[] => {
+    function getActivityTimeMs({ id, membership: { joinedAt } }: Room): number {
+      const latestEntry =
+        queuedMessages.findLast(message => message.roomId === id) ??
+        chats[id]?.messages.findLast(message => isShownMessage(message, blockedUserIds));
+      return Math.max(Date.parse(joinedAt), Date.parse(latestEntry?.createdAt ?? joinedAt));
+    }
+    return rooms
+      .map(room => ({ room, activityTimeMs: getActivityTimeMs(room) }))
+      .sort((first, second) => second.activityTimeMs - first.activityTimeMs)
+      .map(({ room }) => room);
+  },
+);

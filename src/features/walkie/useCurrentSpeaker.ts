@@ -1,8 +1,9 @@
+import { shallowEqual } from 'react-redux';
+
 import type { Profile } from '../../api/generated';
 import { type RootState, useAppSelector } from '../../app/redux';
-import { selectBlockedUserIds } from '../base/blocks/blocksSlice';
+import { selectIsBlocked } from '../base/blocks/blocksSlice';
 import { selectIsRoomConnected } from '../base/mediaSession/mediaSessionSlice';
-import { useCurrentUser } from '../base/session/useCurrentUser';
 import { selectAudibleTurn, selectIncomingRoom } from './playbackSelectors';
 import { selectPlayback } from './playbackSlice';
 import { selectListenedRoom, selectOtherMemberTurn } from './talkSelectors';
@@ -29,19 +30,10 @@ function selectShownTurn(state: RootState, roomId: string) {
     : selectOtherMemberTurn(state, roomId);
 }
 
-/** Returns whom the user hears from the room, or else who has its floor. */
-export function useCurrentSpeaker(roomId: string | undefined): CurrentSpeaker | undefined {
-  const user = useCurrentUser();
-  const openTurn = useAppSelector(state => (roomId ? selectTurn(state, roomId) : undefined));
-  const incomingTurn = useAppSelector(state =>
-    roomId ? selectShownTurn(state, roomId) : undefined,
-  );
-  const isAudible = useAppSelector(state => selectIncomingRoom(state)?.id === roomId);
-  const playback = useAppSelector(selectPlayback);
-  const blockedUserIds = useAppSelector(selectBlockedUserIds);
-  const isTransmitting = useAppSelector(state => selectTalkStatus(state) === 'transmitting');
-
-  if (isTransmitting && openTurn?.speaker.id === user.id) {
+function selectCurrentSpeaker(state: RootState, roomId: string): CurrentSpeaker | undefined {
+  const { user } = state.account;
+  const openTurn = selectTurn(state, roomId);
+  if (user && openTurn?.speaker.id === user.id && selectTalkStatus(state) === 'transmitting') {
     return {
       profile: user,
       title: 'You’re on air',
@@ -51,12 +43,14 @@ export function useCurrentSpeaker(roomId: string | undefined): CurrentSpeaker | 
       isAudible: true,
     };
   }
+  const incomingTurn = selectShownTurn(state, roomId);
   if (!incomingTurn) {
     return undefined;
   }
   const { speaker, turnId } = incomingTurn;
+  const playback = selectPlayback(state);
   const isReplay = playback?.turnId === turnId && playback.kind === 'replay';
-  const isBlocked = blockedUserIds.has(speaker.id);
+  const isBlocked = selectIsBlocked(state, speaker.id);
   const name = isBlocked ? 'A blocked person' : speaker.displayName;
   return {
     profile: speaker,
@@ -64,7 +58,15 @@ export function useCurrentSpeaker(roomId: string | undefined): CurrentSpeaker | 
     openTurn: openTurn?.turnId === turnId ? openTurn : undefined,
     tone: 'receive',
     direction: 'incoming',
-    isAudible,
+    isAudible: selectIncomingRoom(state)?.id === roomId,
     isBlocked,
   };
+}
+
+/** Returns whom the user hears from the room, or else who has its floor. */
+export function useCurrentSpeaker(roomId: string | undefined): CurrentSpeaker | undefined {
+  return useAppSelector(
+    state => (roomId ? selectCurrentSpeaker(state, roomId) : undefined),
+    shallowEqual,
+  );
 }

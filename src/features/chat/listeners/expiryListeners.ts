@@ -1,12 +1,20 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import type { RootState, StartListening } from '../../../app/redux';
 import { addExpiryListener } from '../../base/connection/addExpiryListener';
 import { expiryReached } from '../chatSlice';
-import { listExpiries } from '../lib/roomChat';
+import { listExpiries, type RoomChat } from '../lib/roomChat';
+
+/** Memoized, so that a change in one room does not read the messages of the others. */
+const getNextExpiryMs = weakMapMemoize((chat: RoomChat) =>
+  listExpiries(chat).reduce(
+    (earliestMs, { expiresAtMs }) => Math.min(earliestMs, expiresAtMs),
+    Infinity,
+  ),
+);
 
 function selectNextExpiryMs(state: RootState): number {
-  return Object.values(state.chat.rooms)
-    .flatMap(listExpiries)
-    .reduce((earliestMs, { expiresAtMs }) => Math.min(earliestMs, expiresAtMs), Infinity);
+  return Math.min(...Object.values(state.chat.rooms).map(chat => getNextExpiryMs(chat)));
 }
 
 /** Removes each message at its `expiresAt`, with or without a connection. */
