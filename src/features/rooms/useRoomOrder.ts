@@ -13,9 +13,8 @@ function moveToFront(rooms: Room[], leadingIds: string[]): Room[] {
 }
 
 function sortByJoinTime(rooms: Room[]): Room[] {
-  return [...rooms].sort((first, second) =>
-    first.membership.joinedAt.localeCompare(second.membership.joinedAt),
-  );
+  const getJoinTimeMs = (room: Room) => Date.parse(room.membership.joinedAt);
+  return [...rooms].sort((first, second) => getJoinTimeMs(first) - getJoinTimeMs(second));
 }
 
 /**

@@ -4,6 +4,7 @@ import Animated, {
   Easing,
   ReduceMotion,
   useAnimatedProps,
+  useDerivedValue,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
@@ -17,6 +18,8 @@ import type { Turn } from '../talkSlice';
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const TRACK_PATH = buildTickPath(TICK_COUNT);
 const TICK_STROKE = { strokeWidth: 2.6, strokeLinecap: 'round' } as const;
+/** Each step redraws the whole ring, and shortens its last tick by under 2 points. */
+const STEPS_PER_TICK = 8;
 
 type Countdown = Pick<Turn, 'turnId' | 'endsAtMs' | 'limitMs'>;
 
@@ -37,7 +40,10 @@ function RemainingTicks({
     );
   }, [endsAtMs, tickCount]);
 
-  const pathProps = useAnimatedProps(() => ({ d: buildTickPath(tickCount.get()) }));
+  const drawnTickCount = useDerivedValue(
+    () => Math.ceil(tickCount.get() * STEPS_PER_TICK) / STEPS_PER_TICK,
+  );
+  const pathProps = useAnimatedProps(() => ({ d: buildTickPath(drawnTickCount.get()) }));
   return <AnimatedPath animatedProps={pathProps} stroke={color} {...TICK_STROKE} />;
 }
 

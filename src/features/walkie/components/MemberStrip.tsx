@@ -57,6 +57,8 @@ export function MemberStrip({ roomId, isCompact, onSelect, onInvite }: Props) {
       data={[...members].sort((first, second) => getRank(first) - getRank(second))}
       keyExtractor={member => member.userId}
       renderItem={renderMember}
+      // Every mounted tile renders when a turn starts or ends.
+      windowSize={3}
       ListEmptyComponent={<MemberTileSkeleton avatarSize={avatarSize} />}
       ListFooterComponent={
         onInvite && members.length === 1 ? (

@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { shallowEqual } from 'react-redux';
 
 import type { Room } from '../../../api/generated';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
@@ -33,7 +32,7 @@ function isActiveWalkieRoom(room: Room): boolean {
 export function RoomList() {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const roomsByActivity = useAppSelector(selectRoomsByActivity, shallowEqual);
+  const roomsByActivity = useAppSelector(selectRoomsByActivity);
   const pinnedIds = useAppSelector(state => state.rooms.pinnedIds);
   const isForeground = useAppSelector(selectIsForeground);
   const isVisible = useIsFocused() && isForeground && roomsByActivity.length > 0;
@@ -81,6 +80,8 @@ export function RoomList() {
             <RoomRow room={item} />
           </ListCardItem>
         )}
+        // Every mounted row runs its selectors on each action, also below an open room.
+        windowSize={5}
         ListHeaderComponent={rooms.length > 0 ? header : null}
         ListEmptyComponent={rooms.length > 0 ? noMatches : <RoomListPlaceholder />}
         refreshControl={refreshControl}

@@ -1,6 +1,6 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Pin from 'lucide-react-native/icons/pin';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Room } from '../../../api/generated';
@@ -29,8 +29,13 @@ import { makeStyles } from '../../../theme/theme';
 import { RoomRowNotice } from './RoomRowNotice';
 import { RoomRowStatus } from './RoomRowStatus';
 
-/** `isInCard`: the audible room's card has the controls, so the row has no switch. */
-export function RoomRow({ room, isInCard = false }: { room: Room; isInCard?: boolean }) {
+interface Props {
+  room: Room;
+  /** The audible room's card has the controls, so the row has no switch. */
+  isInCard?: boolean;
+}
+
+export const RoomRow = memo(function RoomRow({ room, isInCard = false }: Props) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const navigation = useMainNavigation();
@@ -109,7 +114,7 @@ export function RoomRow({ room, isInCard = false }: { room: Room; isInCard?: boo
       )}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ spacing }) => ({
   // The height has space for a line of `RoomRowNotice`, so that the rows below stay in place.

@@ -1,10 +1,11 @@
 import { selectionAsync } from 'expo-haptics';
 import Reply from 'lucide-react-native/icons/reply';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   clamp,
+  type SharedValue,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -21,11 +22,27 @@ const REPLY_DISTANCE = 56;
 const MAX_DISTANCE = 72;
 const ICON_SIZE = 32;
 
+/** Fades in at the edge that the row moves away from. */
+function ReplyIcon({ offset }: { offset: SharedValue<number> }) {
+  const styles = useStyles();
+  const iconStyle = useAnimatedStyle(() => ({
+    alignItems: offset.get() > 0 ? 'flex-start' : 'flex-end',
+    opacity: Math.min(Math.abs(offset.get()) / REPLY_DISTANCE, 1),
+  }));
+  return (
+    <Animated.View style={[styles.icon, iconStyle]}>
+      <IconTile icon={Reply} size={ICON_SIZE} shape="circle" />
+    </Animated.View>
+  );
+}
+
 /** A swipe either way replies. A queued message, which has no id yet, does not move. */
 export function SwipeToReply({ message, children }: PropsWithChildren<{ message?: Message }>) {
   const styles = useStyles();
   const { startReply } = useMessageCommands();
   const offset = useSharedValue(0);
+  // A hidden icon in every row would slow scrolling.
+  const [wasSwiped, setWasSwiped] = useState(false);
 
   function replyToMessage() {
     if (message) {
@@ -38,6 +55,7 @@ export function SwipeToReply({ message, children }: PropsWithChildren<{ message?
     .enabled(message !== undefined)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
+    .onStart(() => scheduleOnRN(setWasSwiped, true))
     .onUpdate(({ translationX }) => offset.set(clamp(translationX, -MAX_DISTANCE, MAX_DISTANCE)))
     .onEnd((_event, isCompleted) => {
       if (isCompleted && Math.abs(offset.get()) >= REPLY_DISTANCE) {
@@ -47,18 +65,11 @@ export function SwipeToReply({ message, children }: PropsWithChildren<{ message?
     });
 
   const contentStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  // The icon fades in at the edge that the row moves away from.
-  const iconStyle = useAnimatedStyle(() => ({
-    alignItems: offset.get() > 0 ? 'flex-start' : 'flex-end',
-    opacity: Math.min(Math.abs(offset.get()) / REPLY_DISTANCE, 1),
-  }));
 
   return (
     <GestureDetector gesture={pan} touchAction="pan-y">
       <View collapsable={false} style={styles.container}>
-        <Animated.View style={[styles.icon, iconStyle]}>
-          <IconTile icon={Reply} size={ICON_SIZE} shape="circle" />
-        </Animated.View>
+        {wasSwiped && <ReplyIcon offset={offset} />}
         <Animated.View style={contentStyle}>{children}</Animated.View>
       </View>
     </GestureDetector>
