@@ -1,9 +1,10 @@
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import { getVisibleBounds, MIN_LOCAL_ZOOM } from '../lib/camera';
-import { clusterItems } from '../lib/clusterPoints';
+import { type Cluster, clusterItems } from '../lib/clusterPoints';
 import type { MapItem, MemberItem } from '../lib/mapItems';
 import { containsPoint, getWorldSize, projectCoordinates } from '../lib/projection';
 import { hasStreets } from '../lib/streetTiles';
@@ -37,6 +38,29 @@ interface Props extends LayerProps, GestureCallbacks {
   onSelect: (itemIds: string[]) => void;
 }
 
+interface AnchoredMarkerProps extends Pick<Props, 'camera' | 'onSelect'> {
+  cluster: Cluster<MapItem>;
+  isSelected: boolean;
+}
+
+/** Memoized, so that a step of panning renders only the markers that come into view. */
+const AnchoredMarker = memo(function AnchoredMarker({
+  camera,
+  cluster,
+  isSelected,
+  onSelect,
+}: AnchoredMarkerProps) {
+  return (
+    <Anchor camera={camera} point={cluster[0]}>
+      <Marker
+        cluster={cluster}
+        isSelected={isSelected}
+        onPress={() => onSelect(cluster.map(({ id }) => id))}
+      />
+    </Anchor>
+  );
+});
+
 /** Everything that moves with the camera. */
 export function MapCanvas({
   camera,
@@ -67,9 +91,12 @@ export function MapCanvas({
       getVisibleBounds(view, size, MOUNT_MARGIN + item.radius * getWorldSize(view.zoom)),
       item,
     );
-  const clusters = clusterItems(items, view.zoom, selectedItem?.id).filter(([item]) =>
-    isNearViewport(item),
+  const selectedId = selectedItem?.id;
+  const allClusters = useMemo(
+    () => clusterItems(items, view.zoom, selectedId),
+    [items, view.zoom, selectedId],
   );
+  const clusters = allClusters.filter(([item]) => isNearViewport(item));
   // Members in one cell share a circle. Stacked, their fills would hide the map.
   const areasByCell = new Map(
     areas.filter(isNearViewport).map(area => [`${area.x}_${area.y}`, area]),
@@ -115,13 +142,13 @@ export function MapCanvas({
           {rings && <RangeRingLabels camera={camera} rings={rings} />}
         </View>
         {clusters.map(cluster => (
-          <Anchor key={cluster[0].id} camera={camera} point={cluster[0]}>
-            <Marker
-              cluster={cluster}
-              isSelected={cluster[0] === selectedItem}
-              onPress={() => onSelect(cluster.map(({ id }) => id))}
-            />
-          </Anchor>
+          <AnchoredMarker
+            key={cluster[0].id}
+            camera={camera}
+            cluster={cluster}
+            isSelected={cluster[0] === selectedItem}
+            onSelect={onSelect}
+          />
         ))}
         {newPoint && (
           <Anchor camera={camera} point={projectCoordinates(newPoint.coordinates)}>

@@ -1,5 +1,5 @@
 import { impactAsync } from 'expo-haptics';
-import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import type { Profile } from '../../../api/generated';
@@ -64,8 +64,14 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
   const [tool, setTool] = useState<AlignmentTool>('move');
 
   const { plan } = shared;
-  const ownItem = position && createOwnItem(user, position, isPositionLost);
-  const items = [...(ownItem ? [ownItem] : []), ...shared.items.filter(item => !isOwnItem(item))];
+  const ownItem = useMemo(
+    () => position && createOwnItem(user, position, isPositionLost),
+    [user, position, isPositionLost],
+  );
+  const items = useMemo(
+    () => [...(ownItem ? [ownItem] : []), ...shared.items.filter(item => !isOwnItem(item))],
+    [ownItem, shared.items],
+  );
   const panelHeight = unplacedPoint ? PLACEMENT_PANEL_HEIGHT : sheetHeight;
   const insets = { ...FIT_PADDING, bottom: FIT_PADDING.bottom + panelHeight + bottomInset };
   const { camera, view, trackItem, ...tracking } = useCameraTracking({ items, plan, size, insets });
