@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 
@@ -34,16 +35,28 @@ export function formatAge(ageMs: number): string {
   return hours < 24 ? `${hours} h ago` : `${formatCount(Math.floor(hours / 24), 'day')} ago`;
 }
 
+const createDateFormat = lruMemoize(
+  (optionsJson: string, _epochMinute: number) =>
+    new Intl.DateTimeFormat(undefined, JSON.parse(optionsJson) as Intl.DateTimeFormatOptions),
+  { maxSize: 8 },
+);
+
+/** A formatter is too slow to create for each row. It is renewed each minute, to follow the phone's time zone. */
+function formatDate(timestamp: string | number | Date, options: Intl.DateTimeFormatOptions) {
+  const epochMinute = Math.floor(Date.now() / 60_000);
+  return createDateFormat(JSON.stringify(options), epochMinute).format(new Date(timestamp));
+}
+
 /** Formats the time of day in the phone's locale. */
 export function formatTime(timestamp: string | number | Date): string {
-  return new Date(timestamp).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' });
+  return formatDate(timestamp, { hour: 'numeric', minute: '2-digit' });
 }
 
 function formatPastDay(timestamp: string, nowMs: number, style: 'short' | 'long'): string {
   const isRecent = differenceInCalendarDays(nowMs, timestamp) < WEEK_DAY_COUNT;
   const year = isSameYear(timestamp, nowMs) ? undefined : 'numeric';
-  return new Date(timestamp).toLocaleDateString(
-    undefined,
+  return formatDate(
+    timestamp,
     isRecent ? { weekday: style } : { year, month: style, day: 'numeric' },
   );
 }
