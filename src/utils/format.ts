@@ -1,4 +1,3 @@
-import { lruMemoize } from '@reduxjs/toolkit';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 
@@ -35,16 +34,18 @@ export function formatAge(ageMs: number): string {
   return hours < 24 ? `${hours} h ago` : `${formatCount(Math.floor(hours / 24), 'day')} ago`;
 }
 
-const createDateFormat = lruMemoize(
-  (optionsJson: string, _epochMinute: number) =>
-    new Intl.DateTimeFormat(undefined, JSON.parse(optionsJson) as Intl.DateTimeFormatOptions),
-  { maxSize: 8 },
-);
+const dateFormats = new Map<string, { dateFormat: Intl.DateTimeFormat; epochMinute: number }>();
 
 /** A formatter is too slow to create for each row. It is renewed each minute, to follow the phone's time zone. */
 function formatDate(timestamp: string | number | Date, options: Intl.DateTimeFormatOptions) {
+  const key = JSON.stringify(options);
   const epochMinute = Math.floor(Date.now() / 60_000);
-  return createDateFormat(JSON.stringify(options), epochMinute).format(new Date(timestamp));
+  let entry = dateFormats.get(key);
+  if (entry?.epochMinute !== epochMinute) {
+    entry = { dateFormat: new Intl.DateTimeFormat(undefined, options), epochMinute };
+    dateFormats.set(key, entry);
+  }
+  return entry.dateFormat.format(new Date(timestamp));
 }
 
 /** Formats the time of day in the phone's locale. */
