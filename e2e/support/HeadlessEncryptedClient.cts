@@ -16,11 +16,11 @@ import { sendPosition } from '../../src/features/map/mapThunks';
 import { nodeCryptography } from '../../test/nodeCryptography';
 import { HeadlessChatClient } from './HeadlessChatClient.cts';
 
-/** Adds the app's encryption code. Each instance has an empty keychain, like a new phone. */
+/** Adds the app's encryption code. Without `keychainItems` it is a new phone. */
 export class HeadlessEncryptedClient extends HeadlessChatClient {
-  constructor(serverUrl, user, room) {
+  constructor(serverUrl, user, room, keychainItems = {}) {
     const keyring = new Keyring();
-    const keychain = new Map();
+    const keychain = new Map(Object.entries(keychainItems));
     const secureStorage = {
       getItem: async key => keychain.get(key) ?? null,
       setItem: async (key, value) => void keychain.set(key, value),

@@ -8,8 +8,12 @@ interface Timer {
 
 /** Runs at real speed, and `advance` moves it forward. */
 export class TestClock implements Clock {
-  #offsetMs = 0;
+  #offsetMs: number;
   readonly #timers = new Set<Timer>();
+
+  constructor(startTime?: Date) {
+    this.#offsetMs = startTime ? startTime.getTime() - Date.now() : 0;
+  }
 
   now(): Date {
     return new Date(Date.now() + this.#offsetMs);

@@ -16,8 +16,10 @@ import { hashSha256 } from '../src/lib/hash.js';
 import { createLogger } from '../src/lib/logger.js';
 import { TestUser } from './TestUser.js';
 
+export type BeforeMigration = (pool: pg.Pool, mediaDirectory: string) => Promise<void>;
+
 /** Creates a migrated database and a media directory, and the variables that point a server at them. */
-export async function createTestEnvironment(beforeMigration?: (pool: pg.Pool) => Promise<void>) {
+export async function createTestEnvironment(beforeMigration?: BeforeMigration) {
   const databaseName = `squelch_test_${randomUUID().replaceAll('-', '')}`;
   const databaseUrl = replaceDatabaseName(readDevelopmentEnvironment().DATABASE_URL, databaseName);
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'squelch-media-'));
@@ -26,7 +28,7 @@ export async function createTestEnvironment(beforeMigration?: (pool: pg.Pool) =>
   const templateName = beforeMigration ? undefined : process.env.TEST_TEMPLATE_DATABASE;
   await createDatabaseIfAbsent(databaseUrl, templateName);
   const pool = createPool(databaseUrl, logger);
-  await beforeMigration?.(pool);
+  await beforeMigration?.(pool, mediaDirectory);
   await migrateDatabase(databaseUrl, logger);
   const db = createDatabase(pool);
 

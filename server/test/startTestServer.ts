@@ -1,5 +1,3 @@
-import type pg from 'pg';
-
 import { createFakeStores } from '../dev/fakeStores.js';
 import { parseConfig } from '../src/config.js';
 import type { Integrations } from '../src/context.js';
@@ -8,7 +6,7 @@ import { createSmtpMailer } from '../src/integrations/mailer.js';
 import { jobs } from '../src/jobs/index.js';
 import { createLogger } from '../src/lib/logger.js';
 import { startServer } from '../src/startServer.js';
-import { createTestEnvironment } from './createTestEnvironment.js';
+import { type BeforeMigration, createTestEnvironment } from './createTestEnvironment.js';
 import { startServiceProxy } from './startServiceProxy.js';
 import { startSmtpServer } from './startSmtpServer.js';
 import { TestClock } from './TestClock.js';
@@ -17,7 +15,9 @@ import { TestPushSender } from './TestPushSender.js';
 interface TestServerOptions {
   variables?: Record<string, string>;
   integrations?: Partial<Integrations>;
-  beforeMigration?: (pool: pg.Pool) => Promise<void>;
+  beforeMigration?: BeforeMigration;
+  /** The clock's initial time, instead of the real one. */
+  startTime?: Date;
   /** Connects the server, but not `db`, through `databaseProxy`. */
   hasDatabaseProxy?: boolean;
 }
@@ -27,6 +27,7 @@ export async function startTestServer({
   variables,
   integrations,
   beforeMigration,
+  startTime,
   hasDatabaseProxy,
 }: TestServerOptions = {}) {
   const environment = await createTestEnvironment(beforeMigration);
@@ -39,7 +40,7 @@ export async function startTestServer({
     SMTP_URL: smtpServer.url,
     ...variables,
   });
-  const clock = new TestClock();
+  const clock = new TestClock(startTime);
   const pushSender = new TestPushSender();
   const server = await startServer(config, {
     clock,
