@@ -37,7 +37,9 @@ const ENCRYPTED_QUEUE = [
 /** Runs in the page. */
 async function restoreStorage({ keychain, storage, files }) {
   for (const [prefix, items] of Object.entries({ keychain, storage })) {
-    Object.entries(items).forEach(([key, value]) => sessionStorage.setItem(`${prefix}:${key}`, value));
+    Object.entries(items).forEach(([key, value]) =>
+      sessionStorage.setItem(`${prefix}:${key}`, value),
+    );
   }
   sessionStorage.setItem('fileStore:cacheName', 'files');
   const cache = await caches.open('files');
@@ -83,7 +85,9 @@ test.describe('a phone and a server with the data of release 1.0', () => {
     openChatForSuite(PLAIN_ROOM);
 
     test('shows its cached history', async () => {
-      await expect(getBubble(phone, '@Maya see you at the Café')).toContainText('Doors open at six');
+      await expect(getBubble(phone, '@Maya see you at the Café')).toContainText(
+        'Doors open at six',
+      );
     });
 
     test('keeps its draft', async () => {
@@ -95,7 +99,9 @@ test.describe('a phone and a server with the data of release 1.0', () => {
     openChatForSuite(ENCRYPTED_ROOM);
 
     test('decrypts its cached history', async () => {
-      await expect(getBubble(phone, '@Alex bringing the radios')).toContainText(ENCRYPTED_HISTORY[0]);
+      await expect(getBubble(phone, '@Alex bringing the radios')).toContainText(
+        ENCRYPTED_HISTORY[0],
+      );
     });
 
     test('keeps its draft', async () => {
@@ -165,13 +171,6 @@ test.describe('a phone and a server with the data of release 1.0', () => {
       await phone.openTab('Rooms');
     });
 
-    test('shows an encrypted document', async () => {
-      await phone.openRoom('Board Update');
-
-      await expect(getDocumentPage(phone, 1)).toBeVisible();
-      await goBack(phone, 1);
-    });
-
     test.describe('the encrypted room', () => {
       openChatForSuite(ENCRYPTED_ROOM);
 
@@ -190,7 +189,9 @@ test.describe('a phone and a server with the data of release 1.0', () => {
 
         await phone.getButton(/^Door codes\.txt/).click();
 
-        expect(await readFile(await (await download).path(), 'utf8')).toBe('The vault code is 7731');
+        expect(await readFile(await (await download).path(), 'utf8')).toBe(
+          'The vault code is 7731',
+        );
       });
 
       test('keeps a member verified', async () => {
@@ -206,6 +207,13 @@ test.describe('a phone and a server with the data of release 1.0', () => {
 
         await expect(phone.getButton(/^Maya, /)).toBeVisible();
       });
+    });
+
+    test('shows an encrypted document', async () => {
+      await phone.openRoom('Board Update');
+      await phone.getButton('Join the stage').click();
+
+      await expect(getDocumentPage(phone, 1)).toBeVisible();
     });
   });
 });
