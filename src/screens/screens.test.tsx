@@ -528,6 +528,21 @@ describe('for a host', () => {
     expect(screen.getByText('Waiting · 2')).toBeOnTheScreen();
   });
 
+  it('does not offer to find a broadcast’s listener on the map', async () => {
+    const member = { ...testRoom.membership, userId: otherUser.id, user: otherUser };
+    await renderRoute(
+      { name: 'RoomInfo', params: { roomId } },
+      'podium',
+      { ownerId: testUser.id, permissions },
+      { [membersRequest]: createPage([{ ...member, role: 'listener' }]) },
+    );
+
+    await pressButton(/Sam/);
+
+    expect(screen.getByText('Alert')).toBeOnTheScreen();
+    expect(screen.queryByText('Show on map')).toBeNull();
+  });
+
   it('bans a waiting person', async () => {
     const { request } = await renderAsHost('HostTools');
 

@@ -4,7 +4,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Mic from 'lucide-react-native/icons/mic';
 import { View } from 'react-native';
 
-import type { Profile } from '../../../api/generated';
+import type { Profile, Role } from '../../../api/generated';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
 import { CaptionedButton } from '../../../components/CaptionedButton';
 import { Text } from '../../../components/Text';
@@ -22,16 +22,20 @@ const ACTIONS = [
 
 interface Props {
   user: Profile;
+  /** The user's role in the room, if it is known. */
+  role?: Role;
   /** Closes the enclosing sheet, then runs the action. */
   selectAction: (run: () => void) => void;
 }
 
 /** The first row of every sheet about another person. */
-export function PersonActions({ user, selectAction }: Props) {
+export function PersonActions({ user, role, selectAction }: Props) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const room = useRoom();
   const isBlocked = useAppSelector(state => selectIsBlocked(state, user.id));
+  // A broadcast's audience shares no positions.
+  const isInAudience = room.mode === 'podium' && (role === 'listener' || role === 'guest');
 
   function showOnMap() {
     dispatch(
@@ -56,7 +60,7 @@ export function PersonActions({ user, selectAction }: Props) {
             onPress={() => selectAction(() => void dispatch(createThunk(user)))}
           />
         ))}
-        {room.permissions.includes('useMap') && (
+        {room.permissions.includes('useMap') && !isInAudience && (
           <CaptionedButton
             caption="Show on map"
             icon={MapPin}

@@ -60,7 +60,7 @@ export function MemberMenu({ user, member, ...props }: Props) {
         title={user.displayName}
         message={isAbsent ? 'Not in this room' : roleLabel}
         renderHeader={selectAction =>
-          !isAbsent && <PersonActions user={user} selectAction={selectAction} />
+          !isAbsent && <PersonActions user={user} role={member?.role} selectAction={selectAction} />
         }
         items={[
           canModerate && {

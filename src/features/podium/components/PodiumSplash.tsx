@@ -1,6 +1,6 @@
+import Music from 'lucide-react-native/icons/music';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import Volume from 'lucide-react-native/icons/volume-2';
 import VolumeOff from 'lucide-react-native/icons/volume-x';
 import { StyleSheet } from 'react-native';
 
@@ -33,7 +33,7 @@ export function PodiumSplash() {
     >
       {isPlaying && !isMicrophoneOn && (
         <IconButton
-          icon={isMuted ? VolumeOff : Volume}
+          icon={isMuted ? VolumeOff : Music}
           label={isMuted ? 'Unmute music' : 'Mute music'}
           variant="overlay"
           onPress={() => dispatch(musicMuteToggled())}

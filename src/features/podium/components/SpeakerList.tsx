@@ -90,7 +90,11 @@ export function SpeakerList({ layout, avatarSize }: Props) {
           onClose={() => setSelectedSpeaker(undefined)}
           title={selectedSpeaker.displayName}
           renderHeader={selectAction => (
-            <PersonActions user={selectedSpeaker} selectAction={selectAction} />
+            <PersonActions
+              user={selectedSpeaker}
+              role={selectedSpeaker.role}
+              selectAction={selectAction}
+            />
           )}
           items={[
             permissions.includes('controlBroadcast') &&

@@ -26,6 +26,9 @@ import { InviteButton } from '../../../features/invites/components/InviteButton'
 import { makeStyles, useTheme } from '../../../theme/theme';
 import { RoomHeader } from './RoomHeader';
 
+/** In a shorter landscape window, the tiles need the height of the tab bar. */
+const MIN_HEIGHT_FOR_TAB_BAR = 600;
+
 function ViewButton() {
   const dispatch = useAppDispatch();
   const isGrid = useAppSelector(selectView) === 'grid';
@@ -72,15 +75,15 @@ export function ActiveCall() {
   const isOnlyParticipant = useAppSelector(state => selectParticipants(state).length === 1);
   const [selectedTile, setSelectedTile] = useState<Tile>();
   const isLandscape = width > height;
+  const hidesTabBar = isLandscape && height < MIN_HEIGHT_FOR_TAB_BAR;
   useKeepAwake('conference', { suppressDeactivateWarnings: true });
 
-  // In landscape the tiles need the height of the tab bar.
   useEffect(() => {
-    if (isLandscape) {
+    if (hidesTabBar) {
       navigation.setOptions({ tabBarStyle: { display: 'none' } });
       return () => navigation.setOptions({ tabBarStyle: undefined });
     }
-  }, [isLandscape, navigation]);
+  }, [hidesTabBar, navigation]);
 
   return (
     <>
@@ -91,10 +94,8 @@ export function ActiveCall() {
       <View
         style={[
           styles.fill,
-          isLandscape && {
-            flexDirection: 'row',
-            paddingBottom: Math.max(insets.bottom, spacing.sm),
-          },
+          isLandscape && styles.row,
+          hidesTabBar && { paddingBottom: Math.max(insets.bottom, spacing.sm) },
         ]}
       >
         <View style={styles.fill}>
@@ -117,5 +118,6 @@ export function ActiveCall() {
 
 const useStyles = makeStyles(({ spacing }) => ({
   fill: { flex: 1 },
+  row: { flexDirection: 'row' },
   notice: { marginTop: spacing.sm, marginHorizontal: spacing.md },
 }));
