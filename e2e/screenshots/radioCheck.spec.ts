@@ -44,7 +44,7 @@ test('a radio check that fails', async ({ openPhone, proxyNetwork, server }) => 
     await phone.getText('Say something').waitFor();
   }
 
-  await phone.page.evaluate(() => window.audioProbe.oscillator.stop());
+  await phone.page.evaluate(() => void (window.audioProbe.gain.gain.value = 0.00001));
   await startCheck();
   await captureState(phone, 'We didn’t hear you', 'radio-check-silent');
 
