@@ -25,6 +25,7 @@ import { drainTurns } from './realtime/drainTurns.js';
 import { RealtimeHub } from './realtime/RealtimeHub.js';
 import { startRealtime } from './realtime/startRealtime.js';
 import { createMediaRelay } from './relay/createMediaRelay.js';
+import { resetOutdatedConsents } from './repositories/aiConsent.js';
 import { LiveRooms } from './services/live/base/LiveRooms.js';
 import { startPodiums } from './services/live/podium/startPodiums.js';
 import { RadioChecks } from './services/live/RadioChecks.js';
@@ -117,6 +118,10 @@ export async function startServer(
     throw error;
   });
   startLiveRooms(context);
+  // Before the job runner starts, because a queued job can send an AI request.
+  if (context.aiProviderName) {
+    await resetOutdatedConsents(db, context.aiProviderName, clock.now());
+  }
   const jobRunner = await startJobRunner(context, pool);
   const httpServer = createServer(HTTP_TIMEOUTS_MS, createApp(context));
   await once(httpServer.listen(config.PORT, config.HOST, ACCEPT_BACKLOG), 'listening');

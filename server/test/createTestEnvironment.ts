@@ -72,6 +72,7 @@ export async function createTestEnvironment(beforeMigration?: BeforeMigration) {
           email: `${randomUUID()}@squelch.test`,
           displayName: 'Alex',
           aiConsent: true,
+          aiConsentProviderName: 'Example AI',
           createdAt: new Date(),
           ...fields,
         })

@@ -66,8 +66,9 @@ export async function startServerProcess(
     createUser: (fields?: Partial<UserRow>) => environment.createUser(url, fields),
 
     /** Kills the process if it is running, and starts another on the same port and database. */
-    async restart(): Promise<void> {
+    async restart(changedVariables: Record<string, string> = {}): Promise<void> {
       await kill();
+      Object.assign(variables, changedVariables);
       server = await spawnServer({ ...variables, PORT: String(server.port) }, nodeArguments);
     },
 

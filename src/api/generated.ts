@@ -3373,6 +3373,11 @@ export type ServerEvent =
       recordingId: string;
     }
   | {
+      type: "recording.aborted";
+      roomId: string;
+      reason: "disk_full" | "write_failed";
+    }
+  | {
       type: "replay.updated";
       roomId: string;
       turnId: string;

@@ -75,7 +75,9 @@ export async function seedDatabase(context: LiveContext): Promise<void> {
   const users = await Promise.all(
     TEST_LOGINS.map(async ({ email, ...profile }) => {
       const user = await upsertUser(db, email, now);
-      return user.displayName ? user : updateUser(db, user.id, profile);
+      return user.displayName
+        ? user
+        : updateUser(db, user.id, { ...profile, aiConsentProviderName: context.aiProviderName });
     }),
   );
 

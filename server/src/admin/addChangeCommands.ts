@@ -123,7 +123,7 @@ export function addChangeCommands(program: Command, context: AdminContext): void
       });
   }
 
-  addCommand('delete-room', 'erase a room with its messages, files, recordings and reports')
+  addCommand('delete-room', 'erase a room and everything in it, except its open reports')
     .argument('<room>', 'a room id')
     .option('--yes', 'confirm the deletion, which cannot be undone')
     .action(async (input: string, options: ChangeOptions) => {

@@ -6,6 +6,7 @@ import type { OperatorLogDetails } from '../repositories/operatorLog.js';
 import type { ReportDetails } from '../repositories/reports.js';
 import { getFileId } from '../schemas/files.js';
 import {
+  describeRoom,
   describeSubject,
   describeUser,
   formatMessageText,
@@ -13,14 +14,14 @@ import {
 import { formatRecord, formatTime } from './terminalText.js';
 
 export function formatReport(details: ReportDetails): string {
-  const { report, room, reporter } = details;
-  const attachments = room.encrypted ? [] : report.messageCopy?.attachments;
+  const { report, reporter } = details;
+  const attachments = report.isCopyEncrypted ? [] : report.messageCopy?.attachments;
   return formatRecord({
     Report: report.id,
     Time: formatTime(report.createdAt),
     Resolved: report.resolvedAt && formatTime(report.resolvedAt),
     Reason: report.reason,
-    Room: `${room.name || 'Direct talk'} (${report.roomId})`,
+    Room: describeRoom(details),
     Reported: describeSubject(details),
     Reporter: describeUser(reporter),
     Details: report.details,

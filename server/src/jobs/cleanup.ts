@@ -12,8 +12,8 @@ import { defineJob, type Job } from './job.js';
 
 export const cleanupJobs: Job[] = [
   defineJob(deleteStoredFilesJob, (context, { fileIds }) => deleteStoredFiles(context, fileIds)),
-  defineJob(eraseRoomJob, ({ db }, { roomId }) =>
-    db.transaction(transaction => eraseRoom(transaction, roomId)),
+  defineJob(eraseRoomJob, ({ db, clock }, { roomId }) =>
+    db.transaction(transaction => eraseRoom(transaction, roomId, clock.now())),
   ),
   { name: 'deleteUnusedFiles', schedule: '10 * * * *', run: deleteUnusedFiles },
   { name: 'endExpiredSessions', schedule: '15 * * * *', run: endExpiredSessions },

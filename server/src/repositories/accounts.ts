@@ -9,6 +9,7 @@ import { questions } from '../db/tables/questions.js';
 import { type MembershipRow, memberships, rooms } from '../db/tables/rooms.js';
 import { scheduledEvents } from '../db/tables/scheduledEvents.js';
 import { users } from '../db/tables/users.js';
+import { isFileNotReported } from './reportFiles.js';
 
 export async function findUserIdByEmail(db: Database, email: string): Promise<string | undefined> {
   const [user] = await db.select({ id: users.id }).from(users).where(eq(users.email, email));
@@ -73,7 +74,7 @@ export async function listPersonalFileIds(db: Database, userId: string): Promise
   const rows = await db
     .select({ id: files.id })
     .from(files)
-    .where(and(eq(files.uploaderId, userId), isNull(files.roomId)));
+    .where(and(eq(files.uploaderId, userId), isNull(files.roomId), isFileNotReported));
   return rows.map(row => row.id);
 }
 

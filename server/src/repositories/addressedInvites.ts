@@ -107,11 +107,20 @@ export async function revokeInvitesOfInvitee(
     .where(and(eq(invites.roomId, roomId), eq(invites.inviteeId, inviteeId), not(invites.revoked)));
 }
 
-/** Returns the people who have not answered an invite to the room. */
-export async function listInviteeIds(db: Database, roomId: string): Promise<string[]> {
+/** Returns the people who have not answered an invite to `roomId` from `creatorId`. */
+export async function listInviteeIds(
+  db: Database,
+  { roomId, creatorId }: { roomId?: string; creatorId?: string },
+): Promise<string[]> {
   const rows = await db
     .selectDistinct({ inviteeId: invites.inviteeId })
     .from(invites)
-    .where(and(eq(invites.roomId, roomId), not(invites.revoked)));
+    .where(
+      and(
+        roomId ? eq(invites.roomId, roomId) : undefined,
+        creatorId ? eq(invites.creatorId, creatorId) : undefined,
+        not(invites.revoked),
+      ),
+    );
   return rows.flatMap(row => row.inviteeId ?? []);
 }

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { answerSources } from '../db/tables/answerSources.js';
@@ -10,6 +10,23 @@ export async function listConsentingIds(db: Database, userIds: string[]): Promis
     .from(users)
     .where(and(inArray(users.id, userIds), eq(users.aiConsent, true)));
   return rows.map(row => row.id);
+}
+
+/** Deletes the answers that were not given for `providerName`, so that the app asks again. */
+export async function resetOutdatedConsents(
+  db: Database,
+  providerName: string,
+  now: Date,
+): Promise<void> {
+  await db
+    .update(users)
+    .set({ aiConsent: null, aiConsentProviderName: null, aiConsentChangedAt: now })
+    .where(
+      and(
+        isNotNull(users.aiConsent),
+        sql`${users.aiConsentProviderName} is distinct from ${providerName}`,
+      ),
+    );
 }
 
 export async function insertAnswerSources(

@@ -2,8 +2,9 @@ import { and, eq, inArray, isNull, lt, sql } from 'drizzle-orm';
 
 import { type Database, getOnlyRow } from '../db/client.js';
 import { type FileRow, files } from '../db/tables/files.js';
+import { isFileNotReported } from './reportFiles.js';
 
-const isUnused = and(isNull(files.roomId), eq(files.isAvatar, false));
+const isUnused = and(isNull(files.roomId), eq(files.isAvatar, false), isFileNotReported);
 
 export type FileUsage = { roomId: string; expiresAt?: Date | null } | { isAvatar: true };
 

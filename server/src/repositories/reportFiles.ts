@@ -1,9 +1,13 @@
-import { and, eq, inArray, lte } from 'drizzle-orm';
+import { and, eq, lte, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/client.js';
 import { files } from '../db/tables/files.js';
 import { reportFiles, reports } from '../db/tables/reports.js';
 import { isOpenFor } from './reports.js';
+
+/** A condition on `files`. A file that a report holds has no `roomId` after its room is erased. */
+export const isFileNotReported = sql`not exists (
+  select from ${reportFiles} where ${eq(reportFiles.fileId, files.id)})`;
 
 export async function insertReportFiles(
   db: Database,
@@ -17,10 +21,11 @@ export async function insertReportFiles(
 
 /** Returns those of `fileIds` that a report holds. */
 export async function listReportedFileIds(db: Database, fileIds: string[]): Promise<string[]> {
+  // One array parameter, because a room can have more files than a statement can have parameters.
   const rows = await db
     .selectDistinct({ fileId: reportFiles.fileId })
     .from(reportFiles)
-    .where(inArray(reportFiles.fileId, fileIds));
+    .where(sql`${reportFiles.fileId} = any(${sql.param(fileIds)})`);
   return rows.map(row => row.fileId);
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lte, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { type Database, getOnlyRow } from '../db/client.js';
@@ -15,7 +15,7 @@ function selectReports(db: Database) {
   return db
     .select({
       report: reports,
-      room: { name: rooms.name, encrypted: rooms.encrypted },
+      room: { name: rooms.name },
       reporter: {
         id: reporters.id,
         displayName: reporters.displayName,
@@ -25,7 +25,7 @@ function selectReports(db: Database) {
       targetMembership: memberships,
     })
     .from(reports)
-    .innerJoin(rooms, eq(rooms.id, reports.roomId))
+    .leftJoin(rooms, eq(rooms.id, reports.roomId))
     .leftJoin(reporters, eq(reporters.id, reports.reporterId))
     .leftJoin(users, eq(users.id, reports.targetId))
     .leftJoin(
@@ -117,6 +117,10 @@ export async function clearCopy(db: Database, reportId: string): Promise<void> {
     .update(reports)
     .set({ messageCopy: null, questionText: null, copyExpiresAt: null })
     .where(eq(reports.id, reportId));
+}
+
+export async function deleteResolvedRoomReports(db: Database, roomId: string): Promise<void> {
+  await db.delete(reports).where(and(eq(reports.roomId, roomId), isNotNull(reports.resolvedAt)));
 }
 
 export function listExpiredCopies(db: Database, now: Date) {

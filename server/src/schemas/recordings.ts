@@ -86,6 +86,8 @@ export const recordingExportSchema = z
   })
   .meta({ id: 'RecordingExport' });
 
+const abortReasonSchema = z.enum(['disk_full', 'write_failed']);
+
 export const recordingServerEvents = [
   z
     .object({
@@ -95,8 +97,12 @@ export const recordingServerEvents = [
     })
     .describe('Sent before capture starts, so that the indicator needs no request.'),
   z.object({ type: z.literal('recording.changed'), roomId: idSchema, recordingId: idSchema }),
+  z
+    .object({ type: z.literal('recording.aborted'), roomId: idSchema, reason: abortReasonSchema })
+    .describe('Tells the hosts why the server stopped a recording.'),
 ] as const;
 
+export type AbortReason = z.infer<typeof abortReasonSchema>;
 export type Language = z.infer<typeof languageSchema>;
 export type RecordingKey = z.infer<typeof recordingKeySchema>;
 export type TranslationKey = z.infer<typeof translationKeySchema>;

@@ -13,7 +13,11 @@ import { useSheetSelection } from '../../components/useSheetSelection';
 import { useToast } from '../base/toast/useToast';
 
 function ConsentQuestion({ onAnswer }: { onAnswer: (aiConsent: boolean) => void }) {
-  const { data: provider, error, refetch } = useGetAiProviderQuery();
+  const {
+    data: provider,
+    error,
+    refetch,
+  } = useGetAiProviderQuery(undefined, { refetchOnMountOrArgChange: true });
 
   if (!provider) {
     return error ? (

@@ -154,6 +154,14 @@ it("shows a recording in the call's notification", async () => {
   );
 });
 
+it('says why a full disk stopped a recording', async () => {
+  const { store } = await startCall();
+
+  receiveEvent({ type: 'recording.aborted', reason: 'disk_full' });
+
+  expect(store.getState().toast.message).toBe('Recording stopped. The server is out of space.');
+});
+
 it("switches every device off from the call's notification", async () => {
   const call = await startCall();
   const [, , onStop] = call.services.backgroundActivity.start.mock.lastCall;

@@ -2,6 +2,7 @@ import { AccessibilityInfo, Vibration } from 'react-native';
 
 import announcementSound from '../../../assets/sounds/recording.wav';
 import { api } from '../../api/generated';
+import { listenToEvent } from '../../app/listenToEvent';
 import { matchChange, type RootState, type StartListening } from '../../app/redux';
 import { waitUntil } from '../../app/waitUntil';
 import { selectAudibleRoom, selectIsMediaConnected } from '../base/mediaSession/mediaSessionSlice';
@@ -10,6 +11,10 @@ import { toastShown } from '../base/toast/toastSlice';
 import { selectCallRoom } from '../call/callSelectors';
 
 const RECORDING_NOTICE = 'The room you’re in is being recorded';
+const ABORT_NOTICES = {
+  disk_full: 'Recording stopped. The server is out of space.',
+  write_failed: 'Recording stopped. The server couldn’t save more of it.',
+};
 const ANNOUNCEMENT_DURATION_MS = 3000;
 const SCREENS_WITH_INDICATOR = [
   'Rooms',
@@ -32,6 +37,10 @@ function selectCallRecordingStart(state: RootState): string | null {
 export function addRecordingListeners(startListening: StartListening): void {
   refetchOnEvent(startListening, 'recording.changed', (_roomId, { dispatch }) => {
     dispatch(api.util.invalidateTags(['Recordings']));
+  });
+
+  listenToEvent(startListening, 'recording.aborted', ({ reason }, { dispatch }) => {
+    dispatch(toastShown(ABORT_NOTICES[reason]));
   });
 
   // A room stays audible on screens that have no indicator, such as Settings.

@@ -5,7 +5,7 @@ import { timestamptz } from '../columns.js';
 import { rooms } from './rooms.js';
 import { users } from './users.js';
 
-/** A file is in use while it has a `roomId` or `isAvatar`. A job deletes the others. */
+/** A file is in use while it has a `roomId`, `isAvatar` or a report. A job deletes the others. */
 export const files = pgTable(
   'files',
   {

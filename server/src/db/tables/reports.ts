@@ -1,10 +1,18 @@
 import { isNotNull } from 'drizzle-orm';
-import { index, jsonb, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import type { MediaFile } from '../../schemas/files.js';
 import { timestamptz } from '../columns.js';
 import { files } from './files.js';
-import { rooms } from './rooms.js';
 import { users } from './users.js';
 
 export const reportReason = pgEnum('report_reason', [
@@ -30,9 +38,8 @@ export const reports = pgTable(
   'reports',
   {
     id: uuid().primaryKey().defaultRandom(),
-    roomId: uuid()
-      .notNull()
-      .references(() => rooms.id, { onDelete: 'cascade' }),
+    /** No foreign key, because an open report outlives its room. */
+    roomId: uuid().notNull(),
     reporterId: uuid().references(() => users.id, { onDelete: 'set null' }),
     /** Null for a message of the assistant or of a deleted account. */
     targetId: uuid().references(() => users.id, { onDelete: 'set null' }),
@@ -41,6 +48,7 @@ export const reports = pgTable(
     messageId: uuid(),
     questionId: uuid(),
     messageCopy: jsonb().$type<MessageCopy>(),
+    isCopyEncrypted: boolean().notNull().default(false),
     questionText: text(),
     /** When a job erases `messageCopy` and `questionText`, unless resolving has done so. */
     copyExpiresAt: timestamptz(),

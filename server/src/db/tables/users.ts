@@ -33,6 +33,8 @@ export const users = pgTable(
     identityKey: text(),
     /** Whether the user's speech and text may go to an AI endpoint. Null until they have answered. */
     aiConsent: boolean(),
+    /** The `AI_PROVIDER_NAME` that `aiConsent` was given for. */
+    aiConsentProviderName: text(),
     aiConsentChangedAt: timestamptz(),
     termsVersion: text(),
     termsAcceptedAt: timestamptz(),

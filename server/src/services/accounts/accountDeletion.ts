@@ -15,7 +15,7 @@ import { erasePoll } from '../engagement/polls.js';
 import { publishQuestionChange } from '../engagement/questions.js';
 import { publishScheduleChange, storeEventCancellation } from '../engagement/scheduledEvents.js';
 import { deleteFiles } from '../files/files.js';
-import { publishMeetPinRemovals, revokeInvitesAndMeetPins } from '../moderation/memberRemoval.js';
+import { publishRevocation, revokeInvitesAndMeetPins } from '../moderation/memberRemoval.js';
 import { endMembership, publishMembershipChange } from '../rooms/members.js';
 import { publishReleasedRooms, releaseOwnedRooms } from '../rooms/ownership.js';
 import { removeReplayTurns } from '../rooms/replayRetention.js';
@@ -25,12 +25,12 @@ import { requireUser } from './users.js';
 
 async function endMemberships(transaction: Database, userId: string) {
   const memberships = [];
-  const pins = [];
+  const revocations = [];
   for (const membership of await accountRepository.listMemberships(transaction, userId)) {
-    pins.push(...(await revokeInvitesAndMeetPins(transaction, membership)));
+    revocations.push(await revokeInvitesAndMeetPins(transaction, membership));
     memberships.push(await endMembership(transaction, membership, 'removed'));
   }
-  return { memberships, pins };
+  return { memberships, revocations };
 }
 
 async function removePollsAndEvents(transaction: Database, userId: string, now: Date) {
@@ -55,13 +55,13 @@ export async function deleteAccount(
   const changes = await db.transaction(async transaction => {
     const user = requireUser(await lockUser(transaction, userId));
     await lockRoomsOfUser(transaction, userId);
-    const releasedRooms = await releaseOwnedRooms(transaction, userId);
+    const releasedRooms = await releaseOwnedRooms(transaction, userId, clock.now());
     const authorEvents = await removeMessageAuthor(transaction, userId, {
       shouldDeleteMessages: deleteMessages,
       now: clock.now(),
     });
     const mentionEvents = await removeMentions(transaction, user);
-    const { memberships, pins } = await endMemberships(transaction, userId);
+    const { memberships, revocations } = await endMemberships(transaction, userId);
     const questions = await accountRepository.listQuestionKeys(transaction, userId);
     const { polls, events } = deleteMessages
       ? await removePollsAndEvents(transaction, userId, clock.now())
@@ -77,14 +77,14 @@ export async function deleteAccount(
     }
     await accountRepository.deleteUser(transaction, userId, hashSha256(user.email));
     const chatEvents = [...authorEvents, ...mentionEvents];
-    return { releasedRooms, chatEvents, memberships, pins, questions, polls, events };
+    return { releasedRooms, chatEvents, memberships, revocations, questions, polls, events };
   });
 
   publishSessionEnd(context, userId, 'account_deleted');
   changes.memberships.forEach(membership => publishMembershipChange(context, membership));
   publishReleasedRooms(context, changes.releasedRooms);
   changes.chatEvents.forEach(event => hub.sendToRoom(event.roomId, event));
-  publishMeetPinRemovals(context, changes.pins);
+  changes.revocations.forEach(revocation => publishRevocation(context, revocation));
   changes.questions.forEach(question => publishQuestionChange(context, question));
   changes.polls.forEach(({ roomId, pollId }) => publishPollChange(context, roomId, pollId));
   changes.events.forEach(({ roomId }) => publishScheduleChange(context, roomId));

@@ -99,7 +99,10 @@ export async function updateUser(
       ...update,
       formerNames,
       profileChangedAt,
-      aiConsentChangedAt: update.aiConsent === undefined ? undefined : context.clock.now(),
+      ...(update.aiConsent !== undefined && {
+        aiConsentProviderName: context.aiProviderName ?? null,
+        aiConsentChangedAt: context.clock.now(),
+      }),
     });
   });
 

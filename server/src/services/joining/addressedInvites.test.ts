@@ -1,5 +1,6 @@
 import { afterAll, describe, expect, test } from 'vitest';
 
+import { runAdmin } from '../../../test/runAdmin.js';
 import { startTestServer } from '../../../test/startTestServer.js';
 
 const DAY_MS = 86_400_000;
@@ -235,6 +236,23 @@ test.each([
   const socket = await fixture.ben.connect();
 
   await fixture.host.delete(getPath(fixture)).expect(204);
+
+  expect(await socket.listEvents('invites.changed')).toHaveLength(1);
+});
+
+test.each([
+  ['leaves', ({ zoe, room }) => zoe.post(`/rooms/${room.id}/leave`).expect(204)],
+  ['is removed', ({ host, zoe, room }) => host.moderateMember(room.id, 'remove', zoe).expect(200)],
+  ['deletes their account', ({ zoe }) => zoe.delete('/me').expect(204)],
+  ['is suspended', ({ zoe }) => runAdmin(server.db, ['suspend', zoe.id], server.clock)],
+])('an invitee is told when the inviter %s', async (_title, removeInviter) => {
+  const fixture = await createCrew();
+  const { ben, zoe, room } = fixture;
+  await joinByLink(zoe, fixture);
+  await zoe.inviteContacts(room.id, [ben]).expect(204);
+  const socket = await ben.connect();
+
+  await removeInviter(fixture);
 
   expect(await socket.listEvents('invites.changed')).toHaveLength(1);
 });

@@ -1,5 +1,5 @@
 import type { LiveContext } from '../../context.js';
-import { finishRecording } from '../recordings/capture.js';
+import { abortRecording } from '../recordings/capture.js';
 import type { LiveRoom } from './base/LiveRooms.js';
 import { queueRoomTask } from './base/openRooms.js';
 import { resendPeerState } from './base/peerState.js';
@@ -83,7 +83,8 @@ function subscribeToRelayEvents(context: LiveContext): void {
     if (isDiskFull) {
       context.metrics.diskFullCount.inc({ writer: 'recording' });
     }
-    queueRoomTask(context, roomId, () => finishRecording(context, roomId));
+    const reason = isDiskFull ? 'disk_full' : 'write_failed';
+    queueRoomTask(context, roomId, () => abortRecording(context, roomId, reason));
   });
   relay.events.on('roomLost', ({ roomId }) =>
     queueRoomTask(context, roomId, () => closeLiveRoom(context, roomId)),

@@ -19,7 +19,7 @@ import { endMembership, publishMembershipChange, toMembership } from '../rooms/m
 import { getJoinRole, requireJoinCapacity, requireRoleCapacity } from '../rooms/occupancy.js';
 import { removeReplayTurns } from '../rooms/replayRetention.js';
 import { runRoomTransaction } from '../rooms/roomTransactions.js';
-import { publishMeetPinRemovals, revokeInvitesAndMeetPins } from './memberRemoval.js';
+import { publishRevocation, revokeInvitesAndMeetPins } from './memberRemoval.js';
 
 const TARGET_STATUSES: Record<ModerationAction, MembershipStatus[]> = {
   mute: ['active'],
@@ -118,19 +118,25 @@ export async function moderateMember(
   request: ModerationRequest,
 ): Promise<Membership> {
   const isRemoval = request.action === 'remove' || request.action === 'ban';
-  const { membership, pins } = await runRoomTransaction(context, roomId, async transaction => {
-    const target = await commitAction(transaction, actorId, roomId, request, context.clock.now());
-    if (isRemoval) {
-      await removeReplayTurns(transaction, { roomId, speakerId: target.userId });
-    }
-    return {
-      membership: target,
-      // This also covers a target who left just before the removal.
-      pins: isRemoval ? await revokeInvitesAndMeetPins(transaction, target) : [],
-    };
-  });
+  const { membership, revocation } = await runRoomTransaction(
+    context,
+    roomId,
+    async transaction => {
+      const target = await commitAction(transaction, actorId, roomId, request, context.clock.now());
+      if (isRemoval) {
+        await removeReplayTurns(transaction, { roomId, speakerId: target.userId });
+      }
+      return {
+        membership: target,
+        // This also covers a target who left just before the removal.
+        revocation: isRemoval ? await revokeInvitesAndMeetPins(transaction, target) : null,
+      };
+    },
+  );
   publishMembershipChange(context, membership);
-  publishMeetPinRemovals(context, pins);
+  if (revocation) {
+    publishRevocation(context, revocation);
+  }
   return toMembership(membership);
 }
 

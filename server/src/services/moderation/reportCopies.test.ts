@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 
 import sharp from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
 
 import { findTablesContaining } from '../../../test/findTablesContaining.js';
+import { runAdmin } from '../../../test/runAdmin.js';
 import { startTestServer } from '../../../test/startTestServer.js';
 import { startUpgradedServer } from '../../../test/startUpgradedServer.js';
 import { getFileId } from '../../schemas/files.js';
@@ -30,12 +32,12 @@ async function resolveNewestReport(room) {
   await room.host.post(`/rooms/${room.roomId}/reports/${report.id}/resolve`).expect(204);
 }
 
-async function createReportedPhoto() {
-  const [host, reporter, author] = await Promise.all([1, 2, 3].map(() => server.createUser()));
-  const { id: roomId } = await host.createRoom({
-    members: [reporter, author],
-    messageTtlSec: 3600,
-  });
+function expireCopies() {
+  server.clock.advance(30 * DAY_MS);
+  return server.runJob('eraseExpiredReportCopies');
+}
+
+async function postReportedPhoto({ author, reporter, roomId }) {
   const { url } = (await author.uploadFile(photo, 'photo.jpg')).body;
   const body = `Cheap tickets ${randomUUID()}`;
   const socket = await author.connect();
@@ -47,9 +49,18 @@ async function createReportedPhoto() {
     attachments: [{ url }],
   });
   const messageId = (await socket.waitForEvent('chat.ack')).message.id;
-  const room = { host, reporter, author, socket, roomId, messageId, body, url };
+  const room = { reporter, author, socket, roomId, messageId, body, url };
   await reportMessage(room);
   return room;
+}
+
+async function createReportedPhoto() {
+  const [host, reporter, author] = await Promise.all([1, 2, 3].map(() => server.createUser()));
+  const { id: roomId } = await host.createRoom({
+    members: [reporter, author],
+    messageTtlSec: 3600,
+  });
+  return { host, ...(await postReportedPhoto({ author, reporter, roomId })) };
 }
 
 describe.each([
@@ -117,13 +128,7 @@ describe('the photo of a deleted message', () => {
 
 it.each([
   ['when the report is resolved', resolveNewestReport],
-  [
-    'after 30 days',
-    () => {
-      server.clock.advance(30 * DAY_MS);
-      return server.runJob('eraseExpiredReportCopies');
-    },
-  ],
+  ['after 30 days', expireCopies],
 ])('erases the copy of a deleted message %s', async (_title, endRetention) => {
   const room = await createReportedPhoto();
   await deleteMessage(room);
@@ -132,6 +137,84 @@ it.each([
 
   expect(await findTablesContaining(server.db, room.body)).toEqual([]);
   await expect.poll(() => findTablesContaining(server.db, getFileId(room.url))).toEqual([]);
+});
+
+describe('a report of a deleted room', () => {
+  const runCommand = (...args) => runAdmin(server.db, args, server.clock);
+  const findFileTables = ({ url }) => findTablesContaining(server.db, getFileId(url));
+
+  async function deleteRoom({ host, roomId }) {
+    await host.delete(`/rooms/${roomId}`).expect(204);
+    await server.runJob('eraseRoom', { roomId });
+  }
+
+  async function createDeletedRoom() {
+    const room = await createReportedPhoto();
+    const [{ id: reportId }] = await listReports(room);
+    await deleteRoom(room);
+    return { ...room, reportId };
+  }
+
+  it('shows the operator its text', async () => {
+    const { body } = await createDeletedRoom();
+
+    expect((await runCommand('reports')).output).toContain(body);
+  });
+
+  it('is all that remains of the room', async () => {
+    const { roomId } = await createDeletedRoom();
+
+    await expect.poll(() => findTablesContaining(server.db, roomId)).toEqual(['reports']);
+  });
+
+  it('is erased with the room if it was resolved', async () => {
+    const room = await createReportedPhoto();
+    await resolveNewestReport(room);
+
+    await deleteRoom(room);
+
+    await expect.poll(() => findTablesContaining(server.db, room.roomId)).toEqual([]);
+  });
+
+  it('hides its photo from the author', async () => {
+    const { author, url } = await createDeletedRoom();
+
+    expect((await author.get(url)).status).toBe(404);
+  });
+
+  it('keeps its photo when unused files are deleted', async () => {
+    const room = await createDeletedRoom();
+
+    server.clock.advance(2 * DAY_MS);
+    await server.runJob('deleteUnusedFiles');
+
+    expect(await findFileTables(room)).toContain('files');
+  });
+
+  it("keeps its photo when the room is deleted with the author's account", async () => {
+    const [author, reporter] = await Promise.all([server.createUser(), server.createUser()]);
+    const { id: roomId } = await author.createRoom({ members: [reporter] });
+    const room = await postReportedPhoto({ author, reporter, roomId });
+    await author.moderateMember(roomId, 'remove', reporter).expect(200);
+
+    await author.delete('/me').expect(204);
+
+    expect((await findFileTables(room)).sort()).toEqual(['files', 'report_files', 'reports']);
+  });
+
+  it.each([
+    ['when the operator resolves it', ({ reportId }) => runCommand('resolve-report', reportId)],
+    ['after 30 days', expireCopies],
+  ])('loses its copy %s', async (_title, endRetention) => {
+    const room = await createDeletedRoom();
+    const photoPath = server.context.storage.getPath(getFileId(room.url));
+    expect(existsSync(photoPath)).toBe(true);
+
+    await endRetention(room);
+
+    expect(await findTablesContaining(server.db, room.body)).toEqual([]);
+    await expect.poll(() => existsSync(photoPath)).toBe(false);
+  });
 });
 
 it('keeps the photo in the chat when the report is resolved', async () => {
@@ -190,4 +273,27 @@ it('copies the message of an open report of release 1.0', async () => {
   const [{ message }] = await listReports({ ...upgrade, host });
   expect(message.body).toBe('Cheap tickets');
   expect((await host.get(message.attachments[0].url)).text).toBe('Offer');
+});
+
+it('shows the operator no ciphertext from a report of release 1.0', async () => {
+  const upgrade = await startUpgradedServer(async database => {
+    const roomId = await database.insertRoom(await database.insertUser(), { encrypted: true });
+    const rowFields = { room_id: roomId, created_at: new Date() };
+    const messageId = await database.insertRow('messages', {
+      ...rowFields,
+      sequence: 1,
+      client_message_id: 'first',
+      body: 'sq1.ciphertext',
+    });
+    await database.insertRow('reports', {
+      ...rowFields,
+      message_id: messageId,
+      reason: 'spam',
+      details: '',
+    });
+  });
+
+  const { output } = await runAdmin(upgrade.server.db, ['reports'], upgrade.server.clock);
+
+  expect(output).toContain('(encrypted or erased)');
 });

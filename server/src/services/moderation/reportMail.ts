@@ -8,19 +8,25 @@ import { getThumbnailKey } from '../files/files.js';
 
 export const mailReportJob = {
   name: 'mailReport',
-  payloadSchema: z.object({ roomId: z.uuid(), reportId: z.uuid() }),
+  payloadSchema: z.object({ reportId: z.uuid() }),
   maxAttempts: 12,
 };
 
 /** Returns the body and the file names, or null if the copy is encrypted or gone. */
-export function formatMessageText({ report: { messageCopy }, room }: ReportDetails): string | null {
-  return messageCopy && !room.encrypted
+export function formatMessageText({ report }: ReportDetails): string | null {
+  const { messageCopy, isCopyEncrypted } = report;
+  return messageCopy && !isCopyEncrypted
     ? [messageCopy.body, ...messageCopy.attachments.map(file => file.name)].join('\n').trim()
     : null;
 }
 
 export function describeUser(user: Profile | null): string {
   return user ? `${user.displayName} (${user.id})` : 'no account';
+}
+
+export function describeRoom({ report, room }: ReportDetails): string {
+  const name = room ? room.name || 'Direct talk' : 'Deleted room';
+  return `${name} (${report.roomId})`;
 }
 
 export function describeSubject({ report, target }: ReportDetails): string {
@@ -31,17 +37,16 @@ export function describeSubject({ report, target }: ReportDetails): string {
 
 export async function mailReport(
   { db, config, mailer, storage }: ServerContext,
-  roomId: string,
   reportId: string,
 ): Promise<void> {
   const details = await findReport(db, reportId);
   if (!details || !config.OPERATOR_EMAIL) {
     return;
   }
-  const { report, room, reporter } = details;
+  const { report, reporter } = details;
   const lines = [
     `Report: ${reportId}`,
-    `Room: ${room.name} (${roomId})`,
+    `Room: ${describeRoom(details)}`,
     `Reported: ${describeSubject(details)}`,
     `Reporter: ${describeUser(reporter)}`,
     `Time: ${report.createdAt.toISOString()}`,

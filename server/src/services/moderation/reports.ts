@@ -62,7 +62,7 @@ async function reportRoom(
       details,
       createdAt: clock.now(),
     });
-    await enqueueJob(transaction, mailReportJob, { roomId, reportId });
+    await enqueueJob(transaction, mailReportJob, { reportId });
   });
 }
 
@@ -72,7 +72,7 @@ async function reportContent(
   roomId: string,
   newReport: NewReport,
 ): Promise<void> {
-  await requirePermission(context.db, reporterId, roomId, 'view');
+  const { room } = await requirePermission(context.db, reporterId, roomId, 'view');
   await context.rateLimiter.consume(REPORT_RATE_LIMIT, reporterId);
   const createdAt = context.clock.now();
   // The room's lock keeps a deletion from erasing the files before the report holds them.
@@ -81,6 +81,7 @@ async function reportContent(
     const { id: reportId } = await reportRepository.insertReport(transaction, {
       ...newReport,
       ...subject,
+      isCopyEncrypted: room.encrypted,
       roomId,
       reporterId,
       details: newReport.details ?? '',
@@ -88,7 +89,7 @@ async function reportContent(
     });
     const fileIds = subject.messageCopy?.attachments.map(({ url }) => getFileId(url)) ?? [];
     await insertReportFiles(transaction, reportId, fileIds);
-    await enqueueJob(transaction, mailReportJob, { roomId, reportId });
+    await enqueueJob(transaction, mailReportJob, { reportId });
     await enqueueNotification(transaction, {
       kind: 'report',
       roomId,

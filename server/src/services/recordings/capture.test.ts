@@ -8,6 +8,7 @@ import { startAiServer } from '../../../test/startAiServer.js';
 import { startServerProcess } from '../../../test/startServerProcess.js';
 import { startTestServer } from '../../../test/startTestServer.js';
 import { TestParticipant } from '../../../test/TestParticipant.js';
+import { resetOutdatedConsents } from '../../repositories/aiConsent.js';
 import { unlockOrphanedJobs } from '../../repositories/workerPools.js';
 
 const aiServer = await startAiServer();
@@ -53,6 +54,19 @@ describe('starting and stopping', () => {
     await startRecording(host, roomId);
 
     expect((await socket.waitForEvent('recording.toggled')).recordingStartedAt).not.toBeNull();
+  });
+
+  it('tells the host when a full disk ends the recording', async () => {
+    const { host, roomId } = await createPremiumRoom(server);
+    const socket = await host.connect();
+    await startRecording(host, roomId);
+
+    server.context.relay.events.emit('recordingFailed', { roomId, isDiskFull: true });
+
+    expect(await socket.waitForEvent('recording.aborted')).toMatchObject({
+      roomId,
+      reason: 'disk_full',
+    });
   });
 
   it('tells a member who joins the audio later', async () => {
@@ -166,6 +180,24 @@ describe('crash recovery', { timeout: 90_000 }, () => {
       '300 Hz for 1 s',
       '700 Hz for 1 s',
     ]);
+  });
+
+  it('keeps a consent that was given for the same AI provider', async () => {
+    const user = await server.createUser({ aiConsent: null, aiConsentProviderName: null });
+    await user.patch('/me', { aiConsent: true }).expect(200);
+
+    await resetOutdatedConsents(server.db, aiServer.variables.AI_PROVIDER_NAME, server.clock.now());
+
+    expect((await user.get('/me')).body.aiConsent).toBe(true);
+  });
+
+  it('asks again, and transcribes nothing, when AI_PROVIDER_NAME has changed', async () => {
+    const { serverProcess, host, roomId, path } = await startRecordedProcess();
+
+    await serverProcess.restart({ AI_PROVIDER_NAME: 'Other AI' });
+
+    expect((await host.get('/me')).body.aiConsent).toBeNull();
+    expect(listTexts(await stopRecording(host, roomId, path))).toEqual([]);
   });
 
   it('resumes the job that the crash interrupted', async () => {

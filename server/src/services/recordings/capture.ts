@@ -6,9 +6,10 @@ import type { ServerContext } from '../../context.js';
 import type { RecordingRow } from '../../db/tables/recordings.js';
 import { ApiError } from '../../errors.js';
 import { enqueueJob } from '../../repositories/jobQueue.js';
+import { listModeratorIds } from '../../repositories/memberships.js';
 import * as recordingRepository from '../../repositories/recordings.js';
 import { updateRoom } from '../../repositories/rooms.js';
-import type { RecordingListItem } from '../../schemas/recordings.js';
+import type { AbortReason, RecordingListItem } from '../../schemas/recordings.js';
 import { requirePermission } from '../access/permissions.js';
 import { TIER_LIMITS } from '../access/tiers.js';
 import { requireDiskSpace } from '../files/diskSpace.js';
@@ -83,6 +84,17 @@ export async function finishRecording(context: ServerContext, roomId: string): P
   if (recording) {
     publishRecordingToggle(context, recording, null);
   }
+}
+
+/** Ends a recording whose capture failed, and tells the hosts why. */
+export async function abortRecording(
+  context: ServerContext,
+  roomId: string,
+  reason: AbortReason,
+): Promise<void> {
+  await finishRecording(context, roomId);
+  const hostIds = await listModeratorIds(context.db, roomId);
+  context.hub.sendToUsers(hostIds, { type: 'recording.aborted', roomId, reason });
 }
 
 export async function stopRecording(

@@ -2,6 +2,7 @@ import type { ServerContext } from '../../context.js';
 import type { Database } from '../../db/client.js';
 import type { MembershipRow } from '../../db/tables/rooms.js';
 import { ApiError } from '../../errors.js';
+import { listInviteeIds } from '../../repositories/addressedInvites.js';
 import { deleteEmergencyOfSender } from '../../repositories/emergencies.js';
 import { addInviteUses } from '../../repositories/invites.js';
 import * as membershipRepository from '../../repositories/memberships.js';
@@ -86,6 +87,8 @@ export async function leaveRoom(
     return endMembership(transaction, access.membership, 'removed');
   });
   publishMembershipChange(context, membership);
+  const inviteeIds = await listInviteeIds(context.db, { roomId, creatorId: userId });
+  context.hub.sendToUsers(inviteeIds, { type: 'invites.changed' });
 }
 
 export async function listMembers(

@@ -76,6 +76,7 @@ export async function transferOwnership(
 export async function releaseOwnedRooms(
   transaction: Database,
   ownerId: string,
+  now: Date,
 ): Promise<ReleasedRooms> {
   const successors: MembershipRow[] = [];
   const deletions: RoomDeletion[] = [];
@@ -90,7 +91,7 @@ export async function releaseOwnedRooms(
       successors.push(await assignOwner(transaction, roomId, successorId));
     } else {
       deletions.push(await loadRoomDeletion(transaction, roomId));
-      await eraseRoom(transaction, roomId);
+      await eraseRoom(transaction, roomId, now);
     }
   }
   return { successors, deletions };

@@ -4,10 +4,11 @@ import { listInviteeIds } from '../../repositories/addressedInvites.js';
 import { listRoomFileIds } from '../../repositories/files.js';
 import { enqueueJob } from '../../repositories/jobQueue.js';
 import { listWaitingUserIds } from '../../repositories/memberships.js';
+import { deleteResolvedRoomReports } from '../../repositories/reports.js';
 import * as roomRepository from '../../repositories/rooms.js';
 import { roomParamsSchema } from '../../schemas/common.js';
 import { requirePermission } from '../access/permissions.js';
-import { deleteFiles } from '../files/files.js';
+import { deleteAttachments } from '../files/files.js';
 import { deleteRecordingFilesJob } from '../files/recordingFiles.js';
 import { removeReplayTurns } from './replayRetention.js';
 import { runRoomTransaction } from './roomTransactions.js';
@@ -26,14 +27,18 @@ export async function loadRoomDeletion(db: Database, roomId: string): Promise<Ro
   return {
     roomId,
     waitingUserIds: await listWaitingUserIds(db, roomId),
-    inviteeIds: await listInviteeIds(db, roomId),
+    inviteeIds: await listInviteeIds(db, { roomId }),
   };
 }
 
-/** Deletes the room's rows and files. Its time grows with the room's history. */
-export async function eraseRoom(transaction: Database, roomId: string): Promise<void> {
+/**
+ * Deletes the room's rows and files, except its open reports and the files that they hold. Its time
+ * grows with the room's history.
+ */
+export async function eraseRoom(transaction: Database, roomId: string, now: Date): Promise<void> {
   await roomRepository.lockRoom(transaction, roomId);
-  await deleteFiles(transaction, await listRoomFileIds(transaction, roomId));
+  await deleteResolvedRoomReports(transaction, roomId);
+  await deleteAttachments(transaction, await listRoomFileIds(transaction, roomId), now);
   await enqueueJob(transaction, deleteRecordingFilesJob, { roomId });
   await removeReplayTurns(transaction, { roomId });
   await roomRepository.deleteRoom(transaction, roomId);
