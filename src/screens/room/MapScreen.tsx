@@ -1,7 +1,7 @@
 import { type BottomTabScreenProps, useBottomTabBarHeight } from '@react-navigation/bottom-tabs';
 import { useFocusEffect } from '@react-navigation/native';
 import { startTransition, Suspense, useCallback, useState } from 'react';
-import { type LayoutChangeEvent, View } from 'react-native';
+import { ActivityIndicator, type LayoutChangeEvent, View } from 'react-native';
 
 import { useAppDispatch } from '../../app/redux';
 import { Screen } from '../../components/Screen';
@@ -12,11 +12,13 @@ import { mapVisibilityChanged } from '../../features/map/mapSlice';
 import { useSharedItems } from '../../features/map/useSharedItems';
 import { TalkBar } from '../../features/walkie/components/TalkBar';
 import type { RoomTabParams } from '../../navigation/types';
+import { useTheme } from '../../theme/theme';
 import { RoomMap } from '../lazyComponents';
 import { RoomHeader } from './components/RoomHeader';
 
 export function MapScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Map'>) {
   const dispatch = useAppDispatch();
+  const { colors } = useTheme();
   const tabBarHeight = useBottomTabBarHeight();
   const shared = useSharedItems(useRoom().id);
   const [size, setSize] = useState<Size>();
@@ -34,7 +36,7 @@ export function MapScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Map'>)
   function measureMap({ nativeEvent: { layout } }: LayoutChangeEvent) {
     // A hidden tab has no size.
     if (layout.height > 0) {
-      // Outside a transition, React would show the `Suspense` fallback for at least 300 ms.
+      // Keeps the spinner while the map loads. A `Suspense` fallback would stay for at least 300 ms.
       startTransition(() => setSize({ width: layout.width, height: layout.height }));
     }
   }
@@ -46,13 +48,15 @@ export function MapScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Map'>)
       <KeyChangeBanner style={{ marginHorizontal: 14, marginBottom: 8 }} />
       <View testID="map-area" onLayout={measureMap} style={{ flex: 1 }}>
         <Suspense>
-          {size && (
+          {size ? (
             <RoomMap
               shared={shared}
               size={size}
               bottomInset={tabBarHeight}
               focusTarget={route.params}
             />
+          ) : (
+            <ActivityIndicator aria-label="Loading the map" color={colors.primary} style={{ flex: 1 }} />
           )}
         </Suspense>
       </View>

@@ -40,6 +40,8 @@ function ListenedRoomsBar({ rooms }: { rooms: Room[] }) {
   );
   const hasSeveralRooms = useAppSelector(state => selectListenedRooms(state).length > 1);
   const speaker = useCurrentSpeaker(shownRoom?.id);
+  const showsMissedTurns = missedRoom !== undefined && !speaker && !answerRoom;
+  const isNarrow = showsMissedTurns || answerRoom !== undefined;
 
   return (
     <View
@@ -47,11 +49,11 @@ function ListenedRoomsBar({ rooms }: { rooms: Room[] }) {
       style={[styles.bar, speaker && { backgroundColor: colors[TONES[speaker.tone].background] }]}
     >
       {shownRoom ? (
-        <RoomStatus room={shownRoom} isNarrow={answerRoom !== undefined} />
+        <RoomStatus room={shownRoom} isNarrow={isNarrow} />
       ) : (
-        <QuietRoomsStatus rooms={rooms} isNarrow={answerRoom !== undefined} />
+        <QuietRoomsStatus rooms={rooms} isNarrow={isNarrow} />
       )}
-      {missedRoom && !speaker && !answerRoom && <MissedTurnsButton room={missedRoom} />}
+      {showsMissedTurns && <MissedTurnsButton room={missedRoom} />}
       {answerRoom && (
         <RoomTheme key={answerRoom.id} color={answerRoom.color}>
           <AnswerButton room={answerRoom} />

@@ -29,7 +29,7 @@ const STATEMENTS: { icon: LucideIcon; color: ColorName; title: string; detail: s
     color: 'warning',
     title: 'We can still see',
     detail:
-      'The room’s name and splash screens, members’ names and photos, who sends when and how much, mentions, reactions, polls, Q&A, events, and drawings on documents.',
+      'The room’s name, a broadcast’s opening and closing, members’ names and photos, who sends when and how much, mentions, reactions, polls, Q&A, events, and drawings on documents.',
   },
   {
     icon: Ban,
