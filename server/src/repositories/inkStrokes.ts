@@ -40,7 +40,7 @@ export async function hasSegment(
     and(
       eq(inkStrokes.id, strokeId),
       eq(inkStrokes.authorId, authorId),
-      gte(pointCount, offset + points.length),
+      gte(sql`${pointCount} - ${points.length}`, offset),
     ),
   );
   return strokeCount > 0;
