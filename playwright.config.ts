@@ -53,7 +53,7 @@ export default defineConfig({
       name: 'e2e',
       testDir: 'e2e/tests',
       // Real-time audio breaks up when a shared machine stalls. A test that needs this is listed as flaky.
-      retries: process.env.CI ? 1 : 0,
+      retries: process.env.CI ? 2 : 0,
       use: {
         launchOptions: { ...launchOptions, args: [...launchOptions.args, NO_OPTIMIZATION_FLAG] },
       },
