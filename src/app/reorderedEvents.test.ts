@@ -8,7 +8,7 @@ const id = 'item-1';
 const EMPTY_PAGE = { items: [], nextCursor: null };
 const RESPONSES = {
   [`GET /rooms/${roomId}/polls`]: EMPTY_PAGE,
-  [`GET /rooms/${roomId}/questions`]: EMPTY_PAGE,
+  [`GET /rooms/${roomId}/questions`]: { ...EMPTY_PAGE, upvotedIds: [] },
   [`GET /rooms/${roomId}/map`]: { locations: [], pins: [] },
 };
 

@@ -16,7 +16,7 @@ export function findOperation(operationId: string): Operation | undefined {
 /** `input` holds the path parameters, and the fields of the query or body. */
 export async function sendRequest(
   user: TestUser,
-  { method, path, query, consumesFile }: Operation,
+  { method, path, query, body, consumesFile }: Operation,
   input: object,
 ): Promise<Reply> {
   const fields = new Map<string, unknown>(Object.entries(input));
@@ -29,7 +29,7 @@ export async function sendRequest(
   const data = Object.fromEntries(fields);
   if (consumesFile) {
     request.attach('file', data.content as Buffer, String(data.fileName));
-  } else if (query) {
+  } else if (query && !body) {
     request.query(data);
   } else if (method !== 'get') {
     request.send(data);

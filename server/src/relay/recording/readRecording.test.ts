@@ -115,6 +115,6 @@ it('reports a failed write and keeps forwarding', async () => {
 
   await room.sendTurn('a', a, frames);
 
-  await expect.poll(() => failures).toEqual([{ roomId }]);
+  await expect.poll(() => failures).toEqual([{ roomId, isDiskFull: false }]);
   await expect.poll(() => b.audioFrames).toEqual(frames);
 });
