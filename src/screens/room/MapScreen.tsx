@@ -56,7 +56,11 @@ export function MapScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Map'>)
               focusTarget={route.params}
             />
           ) : (
-            <ActivityIndicator aria-label="Loading the map" color={colors.primary} style={{ flex: 1 }} />
+            <ActivityIndicator
+              aria-label="Loading the map"
+              color={colors.primary}
+              style={{ flex: 1 }}
+            />
           )}
         </Suspense>
       </View>
