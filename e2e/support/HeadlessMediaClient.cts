@@ -21,10 +21,8 @@ import { startScreenShare } from '../../src/features/call/callThunks';
 import { screenFocused } from '../../src/features/notifications/notificationsSlice';
 import { selectOnAirDevices, selectOnAirStatus } from '../../src/features/onAir/onAirSelectors';
 import { stopSending } from '../../src/features/onAir/onAirThunks';
-import {
-  addFloorListeners,
-  addTransmissionListeners,
-} from '../../src/features/walkie/listeners/turn';
+import { addFloorListeners } from '../../src/features/walkie/listeners/floor';
+import { addTransmissionListeners } from '../../src/features/walkie/listeners/turn';
 import { talkInputReceived } from '../../src/features/walkie/talkSlice';
 import { MediaSession } from '../../src/media/MediaSession';
 
