@@ -1,236 +1,25 @@
-import { createTestRuntime, mockService } from '../../../test/createTestRuntime';
-import { FakePeerConnection } from '../../../test/FakePeerConnection';
+import {
+  enterPodium,
+  listSentEvents,
+  readyEvent,
+  roomId,
+  splashEvent,
+} from '../../../test/enterPodium';
 import { FakeWebSocket } from '../../../test/FakeWebSocket';
-import { testRoom, testUser } from '../../../test/fixtures';
 import { api } from '../../api/generated';
 import {
   listeningStarted,
   listeningStopped,
   mediaConnected,
 } from '../base/mediaSession/mediaSessionSlice';
-import { roomsLoaded } from '../base/rooms/roomsSlice';
 import { videoRequested } from '../call/callSlice';
-import { draftChanged, selectDraft } from '../chat/draftsSlice';
-import { selectShownDocument } from './documents/documentSelectors';
-import { selectDocument } from './documents/documentSlice';
-import { drawSegment, postDocumentToChat, turnPage } from './documents/documentThunks';
 import { recordOnStartSwitched } from './podiumSlice';
 import { startPodium } from './podiumThunks';
-
-const roomId = testRoom.id;
-const page = { roomId, documentId: 'document-1', pageIndex: 0 };
-const segment = { strokeId: 'stroke-1', color: 'blue', offset: 0, points: [{ x: 0.5, y: 0.5 }] };
-const documentEvent = {
-  type: 'doc.state',
-  document: {
-    id: page.documentId,
-    file: { url: '/media/document-1', name: 'Plan.pdf' },
-    pageCount: 12,
-    pageIndex: 0,
-    strokes: [],
-  },
-};
-const splashEvent = { type: 'stage.splash', splash: { kind: 'opening', remainingMs: 4000 } };
-const readyEvent = {
-  type: 'connection.ready',
-  serverTime: new Date().toISOString(),
-  iceServers: [],
-};
-
-const listSentEvents = type =>
-  FakeWebSocket.getLatest().sentEvents.filter(event => event.type === type);
 
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => {
   jest.restoreAllMocks();
   jest.useRealTimers();
-});
-
-async function enterPodium(roomFields = {}) {
-  const sound = { play: jest.fn(), setVolume: jest.fn(), release: jest.fn() };
-  const { store, dependencies } = await createTestRuntime({
-    soundPlayer: { loadSound: async () => sound },
-    webRtc: mockService({
-      createPeerConnection: () => new FakePeerConnection(),
-      listVideoDecoders: () => [],
-    }),
-  });
-  const membership = { ...testRoom.membership, role: 'listener' };
-  store.dispatch(
-    roomsLoaded([
-      {
-        ...testRoom,
-        mode: 'podium',
-        state: 'live',
-        membership,
-        permissions: ['view'],
-        sendStates: [],
-        ...roomFields,
-      },
-    ]),
-  );
-  store.dispatch(listeningStarted(roomId));
-  await jest.advanceTimersByTimeAsync(0);
-
-  async function receiveEvent(event) {
-    FakeWebSocket.getLatest().receive({ roomId, ...event });
-    await jest.advanceTimersByTimeAsync(0);
-  }
-
-  /** Forgets the events that connecting sent, and returns the offer's id. */
-  async function connectMedia() {
-    await receiveEvent(readyEvent);
-    const [{ offerId, requestId }] = listSentEvents('media.join');
-    await receiveEvent({
-      type: 'media.answer',
-      offerId,
-      answerSdp: 'answer',
-      iceServers: [],
-      canResume: true,
-    });
-    await receiveEvent({ type: 'ack', requestId });
-    FakeWebSocket.getLatest().sentEvents.length = 0;
-    return offerId;
-  }
-
-  function countRequests(path) {
-    return dependencies.http.request.mock.calls.filter(([{ url }]) => url === path).length;
-  }
-
-  return { ...dependencies, store, sound, receiveEvent, connectMedia, countRequests };
-}
-
-describe('documents', () => {
-  it('does not repeat ink when the server sends it back to its author', async () => {
-    const { receiveEvent, store } = await enterPodium();
-    await receiveEvent(documentEvent);
-
-    void store.dispatch(drawSegment(page, testUser.id, segment));
-    await receiveEvent({ type: 'doc.ink', ...page, authorId: testUser.id, segment });
-
-    expect(selectDocument(store.getState()).strokes).toMatchObject([{ points: segment.points }]);
-  });
-
-  describe('ink drawn as an outage starts', () => {
-    async function drawAndReconnect() {
-      const podium = await enterPodium();
-      await podium.receiveEvent(readyEvent);
-      await podium.receiveEvent(documentEvent);
-      void podium.store.dispatch(drawSegment(page, testUser.id, segment));
-      FakeWebSocket.getLatest().onclose();
-      await jest.advanceTimersByTimeAsync(2000);
-      await podium.receiveEvent(readyEvent);
-      return podium;
-    }
-
-    it('is sent again', async () => {
-      await drawAndReconnect();
-
-      expect(listSentEvents('doc.ink')).toMatchObject([{ segment }]);
-    });
-
-    it('stays on a page that arrives without it', async () => {
-      const { receiveEvent, store } = await drawAndReconnect();
-
-      await receiveEvent(documentEvent);
-
-      expect(selectDocument(store.getState()).strokes).toMatchObject([{ points: segment.points }]);
-    });
-  });
-
-  describe('a page turn', () => {
-    async function turnPages(turnCount) {
-      const podium = await enterPodium();
-      const getPageIndex = () => selectShownDocument(podium.store.getState()).pageIndex;
-      await podium.receiveEvent(readyEvent);
-      await podium.receiveEvent(documentEvent);
-      for (let index = 0; index < turnCount; index++) {
-        void podium.store.dispatch(turnPage({ ...page, pageIndex: getPageIndex() + 1 }));
-      }
-      return { ...podium, getPageIndex, requests: listSentEvents('doc.page') };
-    }
-
-    it('starts from the previous one before that is answered', async () => {
-      const { requests } = await turnPages(4);
-
-      expect(requests.map(({ pageIndex }) => pageIndex)).toEqual([1, 2, 3, 4]);
-    });
-
-    it('is not reverted by the answer to an earlier one', async () => {
-      const { getPageIndex, receiveEvent, requests } = await turnPages(4);
-
-      await receiveEvent({
-        ...documentEvent,
-        document: { ...documentEvent.document, pageIndex: 1 },
-      });
-      await receiveEvent({ type: 'ack', requestId: requests[0].requestId });
-
-      expect(getPageIndex()).toBe(4);
-    });
-
-    it('is reverted if the server refuses it', async () => {
-      const { getPageIndex, receiveEvent, requests } = await turnPages(1);
-
-      await receiveEvent({
-        type: 'error',
-        requestId: requests[0].requestId,
-        error: { code: 'forbidden' },
-      });
-
-      expect(getPageIndex()).toBe(0);
-    });
-  });
-
-  describe('posting in the chat', () => {
-    const file = { uri: 'file:///plan', name: 'Plan.pdf', mime: 'application/pdf', sizeBytes: 10 };
-
-    it('queues a message with the file', async () => {
-      const { store } = await enterPodium();
-
-      await store.dispatch(postDocumentToChat(roomId, file));
-
-      expect(store.getState().outbox.messages).toMatchObject([
-        { roomId, files: [{ name: 'Plan.pdf' }] },
-      ]);
-    });
-
-    it("keeps the user's draft", async () => {
-      const { store } = await enterPodium();
-      store.dispatch(draftChanged({ roomId, text: 'Thanks' }));
-
-      await store.dispatch(postDocumentToChat(roomId, file));
-
-      expect(selectDraft(store.getState(), roomId).text).toBe('Thanks');
-    });
-  });
-
-  it('ignores ink for another page', async () => {
-    const { receiveEvent, store } = await enterPodium();
-    await receiveEvent(documentEvent);
-
-    await receiveEvent({ type: 'doc.ink', ...page, pageIndex: 1, authorId: 'user-2', segment });
-
-    expect(selectDocument(store.getState()).strokes).toEqual([]);
-  });
-
-  it('repeats a failed download after reconnecting', async () => {
-    const { receiveEvent, services } = await enterPodium();
-    services.fileStore.downloadFile.mockRejectedValueOnce(new Error('Network request failed'));
-    await receiveEvent(documentEvent);
-
-    await receiveEvent({ type: 'connection.ready', serverTime: new Date().toISOString() });
-
-    expect(services.fileStore.downloadFile).toHaveBeenCalledTimes(2);
-  });
-
-  it("deletes the phone's copy on leaving", async () => {
-    const { receiveEvent, services, store } = await enterPodium();
-    await receiveEvent(documentEvent);
-
-    store.dispatch(listeningStopped());
-
-    expect(services.fileStore.deleteFile).toHaveBeenCalledWith(page.documentId);
-  });
 });
 
 describe('splash music', () => {
