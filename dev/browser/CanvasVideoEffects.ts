@@ -9,7 +9,6 @@ import { SerialQueue } from '../../src/utils/SerialQueue';
 
 const DEFAULT_FRAME_RATE = 24;
 
-/** An image element is decoded on a low-priority thread, for which a busy machine stalls the page. */
 async function loadImage(assetId: number): Promise<ImageBitmap> {
   const response = await fetch(Asset.fromModule(assetId).uri);
   return createImageBitmap(await response.blob());

@@ -156,6 +156,8 @@ test.describe('a background', () => {
     await maya.getButton('Change background').click();
     await maya.getByRole('radio', 'Aurora').click();
     await maya.getButton('Done').click();
+    // The closing sheet has a second "Flip camera" button.
+    await expect(maya.getButton('Done')).toBeHidden();
   });
 
   test('reaches the others', async () => {
