@@ -69,6 +69,10 @@ export class SimulatedPhone {
     }, FEEDBACK_INTERVAL_MS);
   }
 
+  get packetSpan(): number {
+    return Math.max(this.#highestNumber - this.#lowestNumber + 1, 0);
+  }
+
   sendFrame(payload: Buffer, levelDbov = -20): void {
     const index = this.sentPacketCount++;
     const sequenceNumber = FIRST_SEQUENCE_NUMBER + index;
@@ -91,7 +95,7 @@ export class SimulatedPhone {
     const report = new RtcpReceiverInfo({
       ssrc: FIRST_AUDIO_SSRC,
       highestSequence: this.#highestNumber,
-      packetsLost: this.#highestNumber - this.#lowestNumber + 1 - this.#receivedNumbers.size,
+      packetsLost: this.packetSpan - this.#receivedNumbers.size,
       ...{ fractionLost: 0, jitter: 0, lsr: 0, dlsr: 0 },
     });
     const nack = new GenericNack({ senderSsrc: SSRC, mediaSourceSsrc: FIRST_AUDIO_SSRC, lost });

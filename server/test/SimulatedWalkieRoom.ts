@@ -16,7 +16,7 @@ import { OFFERED_MEDIA, SimulatedPhone } from './SimulatedPhone.js';
 /** The frames of the turn with index `n` are numbered from `n * FRAME_NUMBERS_PER_TURN`. */
 export const FRAME_NUMBERS_PER_TURN = 1000;
 
-/** Both directions. `outages` are `[startMs, endMs]` since the room was created. */
+/** In both directions, except `uplinkOutages`. An outage is `[startMs, endMs]` since the room was created. */
 interface NetworkConditions {
   delayMs?: number;
   /** A random extra delay up to this, which reorders packets. */
@@ -24,6 +24,7 @@ interface NetworkConditions {
   lossRatio?: number;
   duplicationRatio?: number;
   outages?: [number, number][];
+  uplinkOutages?: [number, number][];
   /** How much longer than `jitterMs` the phone's jitter buffer is. */
   bufferMarginMs?: number;
 }
@@ -38,6 +39,8 @@ interface TurnOptions {
 /** The real walkie room with simulated phones and networks. Requires `vi.useFakeTimers()`. */
 export class SimulatedWalkieRoom extends WalkieRoom {
   readonly #createdAtMs = performance.now();
+  readonly #phones = new Map<string, SimulatedPhone>();
+  #nextPeer: Peer;
   #turnCount = 0;
 
   constructor(private randomState = 1) {
@@ -57,7 +60,11 @@ export class SimulatedWalkieRoom extends WalkieRoom {
       if (!isRtcp(data)) {
         relayPackets.push({ data, sentAtMs: this.getElapsedMs() });
       }
-      this.#transmit(conditions, () => phone.receivePacket(data));
+      this.#transmit(conditions, () => {
+        if (this.#phones.get(userId) === phone) {
+          phone.receivePacket(data);
+        }
+      });
     };
     const track = { ssrc: FIRST_AUDIO_SSRC, media: OFFERED_MEDIA, send } as DownlinkTrack;
     const microphone = new AudioUplink(OFFERED_MEDIA, track);
@@ -67,9 +74,13 @@ export class SimulatedWalkieRoom extends WalkieRoom {
       close: (): void => void peer.removeAllListeners(),
     }) as unknown as Peer;
     const { jitterMs = 0, bufferMarginMs = 40 } = conditions;
+    const getUplinkConditions = () => ({
+      ...conditions,
+      outages: [...(conditions.outages ?? []), ...(conditions.uplinkOutages ?? [])],
+    });
     const phone = new SimulatedPhone(
       data =>
-        this.#transmit(conditions, () => {
+        this.#transmit(getUplinkConditions(), () => {
           const packet = microphone.receive(data);
           if (packet) {
             peer.emit('audio', packet);
@@ -79,10 +90,11 @@ export class SimulatedWalkieRoom extends WalkieRoom {
         }),
       jitterMs + bufferMarginMs,
     );
-    peer.on('audio', packet => this.handleAudio(userId, packet));
-    this.disconnectPeer(userId);
-    this.peers.set(userId, peer);
-    this.attachPeer(userId, peer);
+    const previousPacketSpan = this.#phones.get(userId)?.packetSpan;
+    this.#phones.set(userId, phone);
+    this.#nextPeer = peer;
+    this.connectPeer({ roomId: this.roomId, userId, offerSdp: '', previousPacketSpan });
+    peer.emit('connected');
     return Object.assign(phone, { userId, conditions, relayPackets });
   }
 
@@ -109,6 +121,10 @@ export class SimulatedWalkieRoom extends WalkieRoom {
 
   getElapsedMs(): number {
     return performance.now() - this.#createdAtMs;
+  }
+
+  protected override createPeer(): Peer {
+    return this.#nextPeer;
   }
 
   #getRemainingOutageMs({ outages = [] }: NetworkConditions): number {

@@ -3737,6 +3737,8 @@ export type ClientEvent =
       keptRoomIds?: string[];
       /** A walkie connection starts with a closed playback.gate even without `keptRoomIds`. */
       isGated?: boolean;
+      /** The audio packets received plus those lost on this room's last answered walkie connection. An interrupted turn continues after them. */
+      previousPacketSpan?: number;
       /** When reconnecting, the newest one from media.answer or call.revoked. */
       sendGrantId?: string | null;
       /** A join that would start a conference call fails with call_ended instead. */

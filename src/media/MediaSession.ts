@@ -9,7 +9,12 @@ import { MicrophoneLoopback } from './MicrophoneLoopback';
 import { RelayConnection } from './RelayConnection';
 import { RetainedPeer } from './RetainedPeer';
 import { ScreenShare } from './ScreenShare';
-import { type CheckStatistics, readAudioStatistic, readCheckStatistics } from './statistics';
+import {
+  type CheckStatistics,
+  readAudioStatistic,
+  readCheckStatistics,
+  readPacketSpan,
+} from './statistics';
 import { VideoUplink } from './VideoUplink';
 
 /** The relay uses no others, and each codec lengthens every video m-line of an offer. */
@@ -43,6 +48,8 @@ export class MediaSession {
   private readonly webRtc: WebRtc;
   /** Keyed by room id. */
   private readonly connections = new Map<string, MainConnection>();
+  /** The final statistics of each walkie room's last answered connection. */
+  private readonly previousReports = new Map<string, Promise<RTCStatsReport>>();
   private retainedPeer: RetainedPeer | null = null;
 
   constructor({ screenCapture, videoEffects, webRtc }: PlatformServices) {
@@ -56,9 +63,12 @@ export class MediaSession {
   /** Replaces the room's main connection. The new one sends nothing until `startSending`. */
   createConnection(roomId: string, iceServers: IceServer[], layout: TrackLayout): RelayConnection {
     this.closeConnection(roomId);
-    const connection = new RelayConnection(this.webRtc, iceServers, closingPeer =>
-      this.closePeer(closingPeer),
-    );
+    const connection = new RelayConnection(this.webRtc, iceServers, closingPeer => {
+      if (connection.isAnswered && layout.hasFloorChannel) {
+        this.previousReports.set(roomId, closingPeer.getStats());
+      }
+      this.closePeer(closingPeer);
+    });
     const { peer } = connection;
     this.incomingAudio.addConnection(connection);
     const { sender: audioSender } = peer.addTransceiver('audio', {
@@ -133,6 +143,11 @@ export class MediaSession {
       readAudioStatistic(report, 'outbound-rtp', 'packetsSent') -
       readAudioStatistic(report, 'outbound-rtp', 'retransmittedPacketsSent')
     );
+  }
+
+  /** Tells the relay where a turn continues that the room's previous connection was playing. */
+  async getPreviousPacketSpan(roomId: string): Promise<number> {
+    return readPacketSpan((await this.previousReports.get(roomId)) ?? new Map());
   }
 
   async getCheckStatistics(roomId: string): Promise<CheckStatistics> {

@@ -8,6 +8,8 @@ export class RelayConnection {
   readonly peer: PeerConnection;
   /** Resolves when the transport has failed or `close` was called. */
   readonly closed: Promise<void>;
+  /** Whether the relay has accepted the offer, and so has replaced the previous connection. */
+  isAnswered = false;
   private readonly connected: Promise<void>;
   private resolveClosed = () => {};
   private isClosed = false;
@@ -50,6 +52,7 @@ export class RelayConnection {
       exchangeSdp(offer.sdp ?? ''),
       this.peer.setLocalDescription(offer),
     ]);
+    this.isAnswered = true;
     await this.peer.setRemoteDescription({ type: 'answer', sdp });
 
     const timer = setTimeout(() => this.close(), CONNECT_TIMEOUT_MS);

@@ -19,6 +19,20 @@ export function readAudioStatistic(
   return maximum;
 }
 
+/**
+ * The audio packets from the first that arrived to the last. A duplicate counts as received and as
+ * a negative loss, so it adds nothing.
+ */
+export function readPacketSpan(report: RTCStatsReport): number {
+  let packetSpan = 0;
+  report.forEach((entry: RTCInboundRtpStreamStats) => {
+    if (entry.type === 'inbound-rtp' && entry.kind === 'audio') {
+      packetSpan = (entry.packetsReceived ?? 0) + (entry.packetsLost ?? 0);
+    }
+  });
+  return packetSpan;
+}
+
 /** The ICE connectivity checks of the path in use. They continue while no media flows. */
 export interface CheckStatistics {
   /** Since the path was first tried. It includes a check that is in flight. */

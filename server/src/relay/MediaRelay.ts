@@ -7,6 +7,15 @@ export interface PeerAddress {
   userId: string;
 }
 
+export interface PeerOffer extends PeerAddress {
+  offerSdp: string;
+  /**
+   * The audio packets from the first to the last that arrived on the user's last answered walkie
+   * connection, with those lost in between. An interrupted turn continues after them.
+   */
+  previousPacketSpan?: number;
+}
+
 export interface PeerMessage extends PeerAddress {
   message: string;
 }
@@ -230,7 +239,7 @@ export interface MediaRelay {
   closeRoom(roomId: string): void;
 
   /** Replaces the user's peer and returns the SDP answer, which lists the relay's candidates. */
-  connectPeer(peer: PeerAddress & { offerSdp: string }): Promise<string>;
+  connectPeer(offer: PeerOffer): Promise<string>;
   /** Also closes the user's video uplinks. */
   disconnectPeer(peer: PeerAddress): void;
 

@@ -1,4 +1,4 @@
-import type { PeerAddress, RoomSettings } from './MediaRelay.js';
+import type { PeerAddress, PeerOffer, RoomSettings } from './MediaRelay.js';
 import { parseOffer } from './transport/sdp.js';
 import type { WorkerProcess } from './WorkerProcess.js';
 
@@ -30,11 +30,8 @@ export class RoomPlacement {
     return this.findWorker(userId) === worker && !this.#pendingChanges.has(userId);
   }
 
-  async connectPeer({
-    roomId,
-    userId,
-    offerSdp,
-  }: PeerAddress & { offerSdp: string }): Promise<string> {
+  async connectPeer(offer: PeerOffer): Promise<string> {
+    const { roomId, userId, offerSdp } = offer;
     const previousWorker = this.findWorker(userId);
     const worker = this.#isListener(offerSdp) ? this.#findLeastUsedEdge() : this.origin;
     if (previousWorker && previousWorker !== worker) {
@@ -42,7 +39,7 @@ export class RoomPlacement {
     }
     (this.#userIdsByWorker.get(worker) ?? this.#openEdge(worker)).add(userId);
 
-    const answer = worker.request('connectPeer', { roomId, userId, offerSdp });
+    const answer = worker.request('connectPeer', offer);
     this.#pendingChanges.set(userId, answer);
     try {
       const link = worker === this.origin ? undefined : this.#ensureLink(worker);

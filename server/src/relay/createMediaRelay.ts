@@ -87,7 +87,7 @@ export function createMediaRelay(
       rooms.get(roomId)?.close();
       rooms.delete(roomId);
     },
-    connectPeer: async peer => requireRoom(peer.roomId).connectPeer(peer),
+    connectPeer: async offer => requireRoom(offer.roomId).connectPeer(offer),
     disconnectPeer: peer => rooms.get(peer.roomId)?.disconnectPeer(peer),
 
     sendPeerMessage: request => findOrigin(request.roomId)?.send('sendPeerMessage', request),

@@ -36,6 +36,13 @@ export const mediaClientEvents = [
         .describe(
           'A walkie connection starts with a closed playback.gate even without `keptRoomIds`.',
         ),
+      previousPacketSpan: z
+        .int()
+        .nonnegative()
+        .optional()
+        .describe(
+          "The audio packets received plus those lost on this room's last answered walkie connection. An interrupted turn continues after them.",
+        ),
       sendGrantId: idSchema
         .nullish()
         .describe('When reconnecting, the newest one from media.answer or call.revoked.'),

@@ -1,5 +1,3 @@
-import { EventEmitter } from 'node:events';
-
 import { OPUS_SILENCE_FRAME } from '../rtp/opus.js';
 import { parseRtcpFeedback } from '../rtp/rtcpFeedback.js';
 import { AcknowledgementTimeout } from './AcknowledgementTimeout.js';
@@ -7,7 +5,7 @@ import { AudioPacketizer } from './AudioPacketizer.js';
 import type { DownlinkTrack } from './DownlinkTrack.js';
 import { type LinkQuality, MIN_OUTAGE_PACKET_COUNT } from './LinkQuality.js';
 import { RedundancyControl } from './RedundancyControl.js';
-import { type FrameOutcome, type SettledPacket, UnsettledPackets } from './UnsettledPackets.js';
+import { type SentPacket, type SettledPacket, UnsettledPackets } from './UnsettledPackets.js';
 
 /** A probe that overtook a frame would make the phone report that frame as missing. */
 const MAX_REORDERING_MS = 125;
@@ -20,11 +18,9 @@ const MAX_FEEDBACK_COUNT_PER_SECOND = 100;
 
 /**
  * One walkie listener's audio track. It numbers the frames, protects them against the link's
- * loss, and emits `settled` once for each of them, in order.
+ * loss, and reports the outcome of each once, in order.
  */
-export class AudioDownlink extends EventEmitter<{
-  settled: [sequenceNumber: number, outcome: FrameOutcome];
-}> {
+export class AudioDownlink {
   /** The earliest time for `sendProbe`. */
   nextProbeAtMs = 0;
 
@@ -39,7 +35,6 @@ export class AudioDownlink extends EventEmitter<{
     private readonly track: DownlinkTrack,
     private readonly quality: LinkQuality,
   ) {
-    super();
     this.#packetizer = new AudioPacketizer(track.ssrc, track.media);
   }
 
@@ -51,11 +46,10 @@ export class AudioDownlink extends EventEmitter<{
     this.#packetizer.endSpurt();
   }
 
-  /** Returns the sequence number that `settled` will carry. */
-  send(payload: Buffer): number {
+  send(payload: Buffer, onSettled: SentPacket['onSettled']): void {
     this.#lastFrameAtMs = performance.now();
     this.nextProbeAtMs = this.#lastFrameAtMs + MAX_REORDERING_MS;
-    return this.#sendPacket(payload, { isProbe: false });
+    this.#sendPacket(payload, { isProbe: false, onSettled });
   }
 
   /** Sends a silent frame, whose acknowledgement reports the frames before it. */
@@ -86,7 +80,12 @@ export class AudioDownlink extends EventEmitter<{
 
   /** Settles every frame without waiting for feedback. */
   assumeDelivery(): void {
-    this.#emitOutcomes(this.#unsettledPackets.settleAll());
+    this.#reportOutcomes(this.#unsettledPackets.settleAll());
+  }
+
+  /** Settles the frames of a closed connection by what the listener reports on the next one. */
+  applyPacketSpan(packetSpan: number): void {
+    this.#reportOutcomes(this.#unsettledPackets.applyPacketSpan(packetSpan));
   }
 
   handleFeedback(data: Buffer): void {
@@ -108,20 +107,19 @@ export class AudioDownlink extends EventEmitter<{
       this.#measureLoss(packets);
       this.#detectOutage(packets);
       this.#retransmitLostPackets(packets.filter(packet => packet.outcome === 'lost'));
-      this.#emitOutcomes(packets);
+      this.#reportOutcomes(packets);
     }
   }
 
-  #sendPacket(payload: Buffer, { isProbe }: { isProbe: boolean }): number {
+  #sendPacket(payload: Buffer, options: Pick<SentPacket, 'isProbe' | 'onSettled'>): void {
     const lossRatio = this.quality.getLossRatio('downlink');
     const redundantFrameCount = this.#redundancy.getRedundantFrameCount(lossRatio);
     const packet = this.#packetizer.createPacket(payload, redundantFrameCount);
     const sentAtMs = performance.now();
     this.track.send(packet.data);
-    this.#emitOutcomes(
-      this.#unsettledPackets.add({ ...packet, sentAtMs, isProbe, status: 'unreported' }),
+    this.#reportOutcomes(
+      this.#unsettledPackets.add({ ...packet, ...options, sentAtMs, status: 'unreported' }),
     );
-    return packet.sequenceNumber;
   }
 
   /** Sends the same bytes once more, which the jitter buffer orders or discards. */
@@ -166,7 +164,7 @@ export class AudioDownlink extends EventEmitter<{
     }
   }
 
-  #emitOutcomes(packets: SettledPacket[]): void {
-    packets.forEach(({ sequenceNumber, outcome }) => this.emit('settled', sequenceNumber, outcome));
+  #reportOutcomes(packets: SettledPacket[]): void {
+    packets.forEach(({ onSettled, outcome }) => onSettled?.(outcome));
   }
 }

@@ -25,6 +25,7 @@ export interface SentPacket {
   /** Without a report, an `unreported` packet counts as delivered, and a `doubtful` one as lost. */
   status: 'unreported' | 'doubtful' | 'received' | 'missing';
   isRetransmitted?: boolean;
+  onSettled?: (outcome: FrameOutcome) => void;
 }
 
 export interface SettledPacket extends SentPacket {
@@ -40,7 +41,8 @@ export class UnsettledPackets {
   readonly #packets: SentPacket[] = [];
   /** That of `#packets[0]`. A downlink numbers its packets from 0. */
   #firstSequenceNumber = 0;
-  #hasAcknowledgement = false;
+  /** Where the listener's first acknowledgement started. */
+  #firstReceivedNumber: number | undefined;
 
   add(packet: SentPacket): SettledPacket[] {
     return this.#packets.push(packet) > MAX_PACKET_COUNT ? this.#settle(1) : [];
@@ -63,8 +65,11 @@ export class UnsettledPackets {
     if (baseIndex + statuses.length > this.#packets.length) {
       return [];
     }
-    this.#markPacketsBefore(baseIndex, feedbackCount === 0 && !this.#hasAcknowledgement);
-    this.#hasAcknowledgement = true;
+    this.#markPacketsBefore(
+      baseIndex,
+      feedbackCount === 0 && this.#firstReceivedNumber === undefined,
+    );
+    this.#firstReceivedNumber ??= this.#firstSequenceNumber + baseIndex;
 
     // A late packet makes libwebrtc report again from there, but it forgets arrivals after 500 ms.
     const startsAtLatePacket =
@@ -76,6 +81,22 @@ export class UnsettledPackets {
       }
     });
     return this.#settle(this.#packets.findLastIndex(packet => packet.status === 'received') + 1);
+  }
+
+  /**
+   * Settles every packet by the listener's `packetSpan` (see `PeerOffer`). Without an
+   * acknowledgement the span's start is unknown, so any packet may have been played.
+   */
+  applyPacketSpan(packetSpan: number): SettledPacket[] {
+    const startNumber = this.#firstReceivedNumber;
+    for (const packet of this.#packets) {
+      if (startNumber === undefined) {
+        packet.status = packetSpan === 0 ? 'missing' : 'doubtful';
+      } else if (packet.sequenceNumber >= startNumber + packetSpan) {
+        packet.status = 'missing';
+      }
+    }
+    return this.settleAll();
   }
 
   /** The missing packets that only a retransmission can repair. */

@@ -33,7 +33,7 @@ it.each([
   expect(listener.playedNumbers).toHaveLength(expectedCount);
 });
 
-it('repeats nothing on a new connection that the previous one may have played', () => {
+it('continues on a new connection after the last frame that reached the previous one', () => {
   const { room, numbers } = queueTurn();
   const previousListener = room.connect('listener');
   vi.advanceTimersByTime(290);
@@ -43,9 +43,19 @@ it('repeats nothing on a new connection that the previous one may have played', 
   const listener = room.connect('listener');
   vi.advanceTimersByTime(2000);
 
-  const [firstNumber] = listener.playedNumbers;
-  expect(firstNumber).toBeGreaterThan(previousListener.playedNumbers.at(-1));
-  expect(listener.playedNumbers).toEqual(numbers.slice(firstNumber));
+  expect([...previousListener.playedNumbers, ...listener.playedNumbers]).toEqual(numbers);
+});
+
+it('repeats nothing to a phone that received frames but could not acknowledge them', () => {
+  const { room, numbers } = queueTurn();
+  const previousListener = room.connect('listener', { uplinkOutages: [[0, Infinity]] });
+  vi.advanceTimersByTime(3000);
+
+  const listener = room.connect('listener');
+  vi.advanceTimersByTime(2000);
+
+  expect(previousListener.playedNumbers).not.toEqual([]);
+  expect([...previousListener.playedNumbers, ...listener.playedNumbers]).toEqual(numbers);
 });
 
 it('plays a turn whole on a new connection if the previous one confirmed none of it', () => {
@@ -174,6 +184,19 @@ describe('behind a closed gate', () => {
     expect(listener.playedNumbers).toEqual(turns[0].slice(0, 10));
 
     setGate({ isOpen: true }, 2000);
+    expect(listener.playedNumbers).toEqual(turns[0]);
+  });
+
+  it('loses nothing to an outage during which the gate closed', () => {
+    const { listener, turns, setGate } = holdTurns({});
+    setGate({ isOpen: true }, 190);
+    listener.conditions.lossRatio = 1;
+    vi.advanceTimersByTime(1000);
+
+    setGate({ isOpen: false }, 1000);
+    listener.conditions.lossRatio = 0;
+    setGate({ isOpen: true }, 2000);
+
     expect(listener.playedNumbers).toEqual(turns[0]);
   });
 

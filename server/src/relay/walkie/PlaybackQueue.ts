@@ -30,6 +30,8 @@ function getRank({ priority }: Entry): number {
  */
 export class PlaybackQueue {
   #downlink: AudioDownlink | undefined;
+  /** The last connection's, until the user's next offer says what arrived. */
+  #closedDownlink: AudioDownlink | undefined;
   #gate: PlaybackGate | undefined;
   #current: Entry | undefined;
   #waiting: Entry[] = [];
@@ -81,6 +83,7 @@ export class PlaybackQueue {
 
   detach(): void {
     if (this.#downlink) {
+      this.#closedDownlink = this.#downlink;
       this.#detachedAtMs = performance.now();
     }
     this.#downlink = undefined;
@@ -91,6 +94,12 @@ export class PlaybackQueue {
     this.#waiting.unshift(...this.#unconfirmed.splice(0));
     this.#waiting.sort((first, second) => getRank(second) - getRank(first));
     this.#waiting.forEach(entry => (entry.kind = 'queued'));
+  }
+
+  /** Decides where the turns that `detach` interrupted continue. */
+  applyPacketSpan(packetSpan: number): void {
+    this.#closedDownlink?.applyPacketSpan(packetSpan);
+    this.#closedDownlink = undefined;
   }
 
   addTurn(

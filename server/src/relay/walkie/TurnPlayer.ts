@@ -39,8 +39,8 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
   /** Whether `started` has been emitted since `play`. */
   hasStarted = false;
 
-  /** The frame index of each unsettled sequence number, oldest first. */
-  readonly #unsettledIndexes = new Map<number, number>();
+  /** The frames whose outcome the downlink has yet to report, oldest first. */
+  readonly #unsettledIndexes = new Set<number>();
   /** The frames that were sent or skipped, except the `unplayed` ones. None is sent again. */
   readonly #playedIndexes = new Set<number>();
   readonly #gaps = new GapMeter();
@@ -53,7 +53,6 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
   #isAwaitingAcknowledgement = false;
   #startedAtMs = 0;
   #confirmationDeadlineMs: number | undefined;
-  #hasSettledFrame = false;
   #repeatedFrameCount = 0;
   #timer: NodeJS.Timeout | undefined;
 
@@ -67,16 +66,17 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
 
   /** The most speech in a row that the listener lost, or has yet to confirm. */
   get longestGapMs(): number {
-    const [firstIndex = this.#nextIndex] = this.#unsettledIndexes.values();
+    const [firstIndex = this.#nextIndex] = this.#unsettledIndexes;
     return Math.max(this.#gaps.longestMs, (this.audio.frameCount - firstIndex) * FRAME_DURATION_MS);
   }
 
   play(downlink: AudioDownlink): void {
     this.#downlink = downlink;
-    this.#startedAtMs = performance.now();
+    // An outage that began before a pause is still one.
+    if (this.#unsettledIndexes.size === 0) {
+      this.#startedAtMs = performance.now();
+    }
     this.#confirmationDeadlineMs = undefined;
-    this.#hasSettledFrame = false;
-    downlink.on('settled', this.#settleFrame);
     this.audio.on('appended', this.#advance).on('completed', this.#advance);
     this.audio.requestFrames();
     this.#advance();
@@ -89,20 +89,13 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
     }
   }
 
-  /**
-   * The next `play` continues after the frames that were sent, since the listener may have played
-   * them. It starts over for a phone that acknowledged nothing, which is suspended or gone.
-   */
+  /** The frames in flight still settle, and decide where the next `play` continues. */
   pause(): void {
     clearTimeout(this.#timer);
     this.audio.off('appended', this.#advance).off('completed', this.#advance);
-    this.#downlink?.off('settled', this.#settleFrame);
     this.#downlink = undefined;
     this.#offsetMs = -Infinity;
     this.hasStarted = false;
-    const outcome = this.#hasSettledFrame ? 'lost' : 'unplayed';
-    this.#unsettledIndexes.forEach(index => this.#applyOutcome(index, outcome));
-    this.#unsettledIndexes.clear();
   }
 
   readonly #advance = (): void => {
@@ -164,7 +157,8 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
       this.#offsetMs -= Math.min(getFrameDurationMs(frame), excessMs);
       this.deliveredMs += this.#getDurationMs(index);
     } else if (frame.payload.length > 0) {
-      this.#unsettledIndexes.set(downlink.send(frame.payload), index);
+      this.#unsettledIndexes.add(index);
+      downlink.send(frame.payload, outcome => this.#settleFrame(index, outcome));
       this.#sentUntilMs = frame.spokenAtMs + this.#offsetMs + getFrameDurationMs(frame);
     } else {
       downlink.endSpurt();
@@ -210,20 +204,15 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
     this.#timer = setTimeout(this.#advance, downlink.nextProbeAtMs - nowMs);
   }
 
-  readonly #settleFrame = (sequenceNumber: number, outcome: FrameOutcome): void => {
-    const index = this.#unsettledIndexes.get(sequenceNumber);
-    if (index === undefined) {
-      return;
-    }
-    this.#unsettledIndexes.delete(sequenceNumber);
-    this.#hasSettledFrame = true;
+  #settleFrame(index: number, outcome: FrameOutcome): void {
+    this.#unsettledIndexes.delete(index);
     this.#confirmationDeadlineMs = undefined;
     this.#applyOutcome(index, outcome);
     if (this.#isAwaitingAcknowledgement || outcome === 'unplayed') {
       clearTimeout(this.#timer);
       this.#timer = setTimeout(this.#advance);
     }
-  };
+  }
 
   #applyOutcome(index: number, outcome: FrameOutcome): void {
     if (outcome === 'delivered') {

@@ -1,4 +1,11 @@
-import type { PlaybackGate, ReplaySource, TurnEnd, TurnGrant, TurnPcm } from '../MediaRelay.js';
+import type {
+  PeerOffer,
+  PlaybackGate,
+  ReplaySource,
+  TurnEnd,
+  TurnGrant,
+  TurnPcm,
+} from '../MediaRelay.js';
 import { OPUS_SAMPLES_PER_MS } from '../rtp/opus.js';
 import { createSsrc } from '../rtp/rtpPacket.js';
 import { AudioDownlink } from '../transport/AudioDownlink.js';
@@ -30,6 +37,12 @@ export class WalkieRoom extends Room {
     private readonly replayStore: ReplayStore,
   ) {
     super(context, roomId, { packetDurationMs: FRAME_DURATION_MS, retransmits: true });
+  }
+
+  override connectPeer(offer: PeerOffer): string {
+    const answerSdp = super.connectPeer(offer);
+    this.#queues.get(offer.userId)?.applyPacketSpan(offer.previousPacketSpan ?? 0);
+    return answerSdp;
   }
 
   setReplayEnabled(replayEnabled: boolean): void {

@@ -148,6 +148,49 @@ describe('one outage of 20 ms to 4 s, at a round trip of 100 ms', () => {
   });
 });
 
+describe('a listener who reconnects in mid-turn', () => {
+  const reconnection = fc.record({
+    seed: fc.integer({ min: 1, max: 2 ** 30 }),
+    reconnectAtMs: fc.integer({ min: 20, max: 6000 }),
+  });
+
+  function playTurn({ seed, reconnectAtMs }, conditions) {
+    vi.clearAllTimers();
+    const room = new SimulatedWalkieRoom(seed);
+    const phones = [room.connect('listener', conditions)];
+    setTimeout(() => phones.push(room.connect('listener', { delayMs: 50 })), reconnectAtMs);
+    const sentNumbers = room.sendTurn(room.connect('speaker'), 300);
+    vi.advanceTimersByTime(15_000);
+    return { sentNumbers, playedNumbers: phones.flatMap(phone => phone.playedNumbers) };
+  }
+
+  it('hears no frame twice, whichever direction had failed', () => {
+    const uplinkOutages = fc.array(outage, { maxLength: 2 });
+    const property = fc.property(reconnection, link, uplinkOutages, (timing, base, outages) => {
+      const { playedNumbers } = playTurn(timing, { ...base, uplinkOutages: outages });
+
+      expect(new Set(playedNumbers).size).toBe(playedNumbers.length);
+    });
+    fc.assert(property, { ...PARAMETERS, numRuns: 50 });
+  });
+
+  it('hears every frame in order after an outage that the connection did not survive', () => {
+    const property = fc.property(
+      reconnection,
+      fc.integer({ min: 300, max: 6000 }),
+      (timing, startMs) => {
+        const { sentNumbers, playedNumbers } = playTurn(
+          { ...timing, reconnectAtMs: startMs + timing.reconnectAtMs },
+          { delayMs: 50, outages: [[startMs, Infinity]] },
+        );
+
+        expect(playedNumbers).toEqual(sentNumbers);
+      },
+    );
+    fc.assert(property, PARAMETERS);
+  });
+});
+
 it('waits for at most 500 packets of a speaker who skips sequence numbers', () => {
   const steps = fc.array(fc.integer({ min: 1, max: 250 }), { maxLength: 50, size: 'max' });
   const [payload] = createNumberedFrames(1);

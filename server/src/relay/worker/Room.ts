@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 
 import { isDiskFullError } from '../../lib/isDiskFullError.js';
-import type { RecordingTarget } from '../MediaRelay.js';
+import type { PeerOffer, RecordingTarget } from '../MediaRelay.js';
 import { RoomRecorder } from '../recording/RoomRecorder.js';
 import type { UplinkPacket } from '../transport/AudioUplink.js';
 import type { AudioProfile } from '../transport/mediaDescriptions.js';
@@ -27,10 +27,8 @@ export abstract class Room {
   protected abstract detachPeer(userId: string): void;
   protected abstract handleAudio(userId: string, packet: UplinkPacket): void;
 
-  connectPeer(userId: string, offerSdp: string): string {
-    const offer = parseOffer(offerSdp, { allowsDataChannel: this.allowsDataChannel });
-    this.validateOffer(offer);
-    const peer = new Peer(this.context, offer, this.audioProfile);
+  connectPeer({ userId, offerSdp }: PeerOffer): string {
+    const peer = this.createPeer(offerSdp);
     this.#removePeer(userId);
     this.peers.set(userId, peer);
 
@@ -81,6 +79,12 @@ export abstract class Room {
       this.#removePeer(userId);
     }
     await this.stopRecording();
+  }
+
+  protected createPeer(offerSdp: string): Peer {
+    const offer = parseOffer(offerSdp, { allowsDataChannel: this.allowsDataChannel });
+    this.validateOffer(offer);
+    return new Peer(this.context, offer, this.audioProfile);
   }
 
   async #replaceRecorder(recorder: RoomRecorder | undefined): Promise<void> {

@@ -24,8 +24,8 @@ export function createCommands(context: WorkerContext) {
     configureRoom: (settings: Input<'configureRoom'>) => rooms.configure(settings),
     closeRoom: ({ roomId }: RoomAddress) => rooms.close(roomId),
     closeAllRooms: () => Promise.all([...rooms.all.keys()].map(roomId => rooms.close(roomId))),
-    connectPeer: ({ roomId, userId, offerSdp }: Input<'connectPeer'>) =>
-      requireRoom(rooms.all, roomId).connectPeer(userId, offerSdp),
+    connectPeer: (offer: Input<'connectPeer'>) =>
+      requireRoom(rooms.all, offer.roomId).connectPeer(offer),
     disconnectPeer: ({ roomId, userId }: Input<'disconnectPeer'>) =>
       rooms.all.get(roomId)?.disconnectPeer(userId),
 

@@ -94,7 +94,7 @@ export async function joinMedia(
   userId: string,
   event: ClientEventOf<'media.join'>,
 ): Promise<void> {
-  const { roomId, mode, offerId, offerSdp } = event;
+  const { roomId, mode, offerId, offerSdp, previousPacketSpan } = event;
   const { db, hub, liveRooms, relay } = context;
   await claimMediaRoom(context, userId, event);
 
@@ -118,7 +118,7 @@ export async function joinMedia(
       liveRoom.mode === 'walkie'
         ? NO_SEND_GRANT
         : decideResumption(context, liveRoom, access, event);
-    const answerSdp = await relay.connectPeer({ roomId, userId, offerSdp });
+    const answerSdp = await relay.connectPeer({ roomId, userId, offerSdp, previousPacketSpan });
     liveRoom.peers.set(userId, { offerId, isConnected: false });
     if (liveRoom.mode === 'walkie' && (event.isGated || event.keptRoomIds?.length)) {
       await relay.setPlaybackGate({ roomId, userId, gate: { isOpen: false } });

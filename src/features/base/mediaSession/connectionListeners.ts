@@ -26,6 +26,8 @@ import { getTrackLayout } from './trackLayout';
 const NO_ROOMS: Room[] = [];
 const CALL_LOCK_NAME = 'callConnection';
 const CALL_LOCK_TIMEOUT_MS = 30_000;
+/** Repeating a moment of speech is better than waiting longer for a closed peer's statistics. */
+const STATISTICS_TIMEOUT_MS = 250;
 
 export const connectionRequired = createAction<Room>('mediaSession/connectionRequired');
 
@@ -68,8 +70,12 @@ async function runMainConnection(
   room: Room,
   outageMs: number,
 ): Promise<void> {
-  const { dispatch, extra, getState } = listenerApi;
+  const { delay, dispatch, extra, getState, pause } = listenerApi;
   const { id: roomId, mode } = room;
+  const previousPacketSpan = await Promise.race([
+    pause(extra.media.getPreviousPacketSpan(roomId)),
+    delay(STATISTICS_TIMEOUT_MS).then(() => 0),
+  ]);
   const { answeredRoomId, iceServers, sendGrantId, walkieRoomIds } = getState().mediaSession;
   const keptRoomIds = walkieRoomIds.filter(id => id !== roomId);
   const isGated = mode === 'walkie' && (keptRoomIds.length > 0 || !selectIsOutputReady(getState()));
@@ -86,6 +92,7 @@ async function runMainConnection(
       sendGrantId,
       requiresActiveCall: answeredRoomId === roomId,
       outageMs,
+      previousPacketSpan,
     },
     () => {
       if (mode !== 'walkie') {

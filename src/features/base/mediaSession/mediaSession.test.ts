@@ -21,6 +21,30 @@ it('leaves the audio instead of joining a call when a walkie room becomes a conf
   expect(mediaEventTypes).toEqual(['media.leave']);
 });
 
+describe('a replaced walkie connection', () => {
+  async function replaceConnection(statistics) {
+    const { connections, dependencies } = await createWalkieRuntime();
+    connections[0].getStats = () => statistics;
+
+    dependencies.media.closeConnection(testRoom.id);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    return FakeWebSocket.getLatest().sentEvents.filter(({ type }) => type === 'media.join');
+  }
+
+  it('tells the relay how far its audio had arrived', async () => {
+    const entry = { type: 'inbound-rtp', kind: 'audio', packetsReceived: 95, packetsLost: 5 };
+
+    const joins = await replaceConnection(Promise.resolve([entry]));
+
+    expect(joins).toMatchObject([{ previousPacketSpan: 0 }, { previousPacketSpan: 100 }]);
+  });
+
+  it('is replaced even if its statistics never arrive', async () => {
+    expect(await replaceConnection(new Promise(() => {}))).toHaveLength(2);
+  });
+});
+
 it('mutes the room for the duration of a phone call', async () => {
   const { connections, emitAudioSessionEvent } = await createWalkieRuntime();
 
