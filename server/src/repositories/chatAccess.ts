@@ -46,36 +46,19 @@ function defineAccessQuery<Data>(name: string, subquery: SQL<Data>) {
   };
 }
 
-/** PostgreSQL's `xmin` of each row, which every update of that row changes. */
-export interface AccessVersions {
-  roomVersion: string;
-  membershipVersion: string;
-}
-
-interface SenderData {
-  /** The message that the user has already sent with `clientMessageId`, in any room. */
-  duplicate: Pick<MessageRow, 'id' | 'roomId'> | null;
-  versions: AccessVersions;
-}
-
 const querySenderAccess = defineAccessQuery(
   'find_sender_access',
-  selectJsonRow<SenderData>({
-    duplicate: selectJsonRow(
-      { id: messages.id, roomId: messages.roomId },
-      sql`from ${messages} where ${messages.authorId} = ${sql.placeholder('userId')}
-        and ${messages.clientMessageId} = ${sql.placeholder('clientMessageId')}`,
-    ),
-    versions: selectJsonRow({
-      roomVersion: sql`${rooms}.xmin`,
-      membershipVersion: sql`${memberships}.xmin`,
-    }),
-  }),
+  selectJsonRow<Pick<MessageRow, 'id' | 'roomId'>>(
+    { id: messages.id, roomId: messages.roomId },
+    sql`from ${messages} where ${messages.authorId} = ${sql.placeholder('userId')}
+      and ${messages.clientMessageId} = ${sql.placeholder('clientMessageId')}`,
+  ),
 );
 
+/** `duplicate` is the message that the user has already sent with `clientMessageId`, in any room. */
 export async function findSenderAccess(db: Database, key: MemberKey & { clientMessageId: string }) {
-  const { access, data } = await querySenderAccess(db, key);
-  return { access, duplicate: data?.duplicate, versions: data?.versions };
+  const { access, data: duplicate } = await querySenderAccess(db, key);
+  return { access, duplicate };
 }
 
 function definePageQuery(direction: PageFilter['direction']) {

@@ -5,8 +5,8 @@ import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js'
 import { chatEvents, type MessageRow, messages } from '../db/tables/messages.js';
 import { notifications } from '../db/tables/notifications.js';
 import { memberships, rooms } from '../db/tables/rooms.js';
-import type { AccessVersions } from './chatAccess.js';
 import { type MessageDetails, parseMessageJson, selectMessageJson } from './messageJson.js';
+import { isRoomNotDeleted } from './rooms.js';
 
 const NEW_MESSAGE_COLUMNS = [
   'id',
@@ -28,12 +28,12 @@ export type NewMessageRow = Pick<MessageRow, (typeof NEW_MESSAGE_COLUMNS)[number
 
 const row = createPlaceholders(NEW_MESSAGE_COLUMNS);
 
-/** The statement stores nothing if `targetRoomId` is null. */
-function definePostQuery(name: string, targetRoomId: SQL) {
+/** The statement stores nothing if `roomId` is null. `expiresAt` can use the room's columns. */
+function definePostQuery(name: string, { roomId, expiresAt }: Record<'roomId' | 'expiresAt', SQL>) {
   const steps = {
     counter: sql`
-      update ${rooms} set last_event_id = last_event_id + 1 where id = ${targetRoomId}
-      returning id as room_id, last_event_id as event_id`,
+      update ${rooms} set last_event_id = last_event_id + 1 where id = ${roomId}
+      returning id as room_id, last_event_id as event_id, ${expiresAt} as expires_at`,
     posted: sql`
       insert into ${messages} (
         id, room_id, sequence, author_id, is_from_assistant, asker_id, client_message_id, body,
@@ -42,7 +42,7 @@ function definePostQuery(name: string, targetRoomId: SQL) {
       select ${row.id}, room_id, event_id, ${row.authorId}, ${row.isFromAssistant}, ${row.askerId},
         ${row.clientMessageId}, ${row.body}, ${row.searchTerms}, ${row.replyToId},
         ${sql.param(row.attachments, messages.attachments)}, ${row.mentions}, ${row.createdAt},
-        ${row.expiresAt}
+        expires_at
       from counter returning *`,
     event: sql`
       insert into ${chatEvents} (room_id, event_id, message_ids, created_at)
@@ -59,22 +59,29 @@ function definePostQuery(name: string, targetRoomId: SQL) {
   );
 }
 
-const queryPost = definePostQuery('post_message', sql`${row.roomId}`);
+const queryPost = definePostQuery('post_message', {
+  roomId: sql`${row.roomId}`,
+  expiresAt: sql`${row.expiresAt}::timestamptz`,
+});
 
 // A locking read sees a change that commits while it waits. Every writer locks the room first.
-const queryConditionalPost = definePostQuery(
-  'post_message_if_unchanged',
-  sql`(
+const queryMemberPost = definePostQuery('post_member_message', {
+  roomId: sql`(
     select room_id from ${memberships}
-    where user_id = ${row.authorId} and xmin = ${sql.placeholder('membershipVersion')}
+    where user_id = ${row.authorId} and status = 'active'
       and room_id = (
         select id from ${rooms}
-        where id = ${row.roomId} and xmin = ${sql.placeholder('roomVersion')}
+        where id = ${row.roomId} and not encrypted and ${isRoomNotDeleted}
         for no key update
+      )
+      and not exists (
+        select from ${messages}
+        where author_id = ${row.authorId} and client_message_id = ${row.clientMessageId}
       )
     for share
   )`,
-);
+  expiresAt: sql`${row.createdAt}::timestamptz + make_interval(secs => message_ttl_sec)`,
+});
 
 /** Stores a message, its event and its notification in one statement. Call under the room's lock. */
 export async function postMessage(
@@ -85,14 +92,14 @@ export async function postMessage(
 }
 
 /**
- * Like `postMessage`, and takes the lock itself. Stores nothing and returns `undefined` if the room
- * or the author's membership has changed since `versions` were read.
+ * Like `postMessage`, and takes the lock and applies the room's expiry itself. Stores nothing and
+ * returns `undefined` unless the author is an active member, the room is not encrypted and
+ * `clientMessageId` is new.
  */
-export async function postMessageIfUnchanged(
+export async function tryPostMessage(
   db: Database,
   message: NewMessageRow,
-  versions: AccessVersions,
 ): Promise<MessageDetails | undefined> {
-  const [posted] = await queryConditionalPost(db, { ...message, ...versions });
+  const [posted] = await queryMemberPost(db, message);
   return posted && parseMessageJson(posted.json);
 }

@@ -50,6 +50,7 @@ const RULES: Record<Permission, PermissionRule> = {
   moderate: isModerator,
   speak: canSpeak,
   replay: ({ room }) => hasReplay(room),
+  // `tryPostMessage` applies this rule in SQL.
   chat: isMember,
   pinMessage: access => !isPodium(access) || isModerator(access),
   present: access => isPodium(access) && hasPresentingRole(access),

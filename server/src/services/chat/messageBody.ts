@@ -30,7 +30,11 @@ function parseCiphertext(body: string): StoredBody {
 }
 
 /** The only code on the write path that interprets a body. */
-export function parseBody(room: RoomRow, input: string, attachments: MediaFile[]): StoredBody {
+export function parseBody(
+  room: Pick<RoomRow, 'encrypted'>,
+  input: string,
+  attachments: MediaFile[],
+): StoredBody {
   const storedBody = room.encrypted ? parseCiphertext(input) : parsePlaintext(input, attachments);
   if (storedBody.body === '' && attachments.length === 0) {
     throw new ApiError('invalid_request', 'body: Expected text in a message without attachments');

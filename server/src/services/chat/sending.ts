@@ -10,11 +10,7 @@ import { findSenderAccess } from '../../repositories/chatAccess.js';
 import { filterActiveMemberIds } from '../../repositories/chatMembers.js';
 import type { MessageDetails } from '../../repositories/messageJson.js';
 import { findMessage } from '../../repositories/messages.js';
-import {
-  type NewMessageRow,
-  postMessage,
-  postMessageIfUnchanged,
-} from '../../repositories/postMessage.js';
+import { type NewMessageRow, postMessage, tryPostMessage } from '../../repositories/postMessage.js';
 import type { ClientEventOf, ServerEventOf } from '../../schemas/events.js';
 import type { MediaFile } from '../../schemas/files.js';
 import { ASSISTANT_AUTHOR_ID, type Message } from '../../schemas/messages.js';
@@ -44,7 +40,7 @@ function getExpiry({ messageTtlSec }: RoomRow, now: Date, deadlines: Date[]): Da
 }
 
 function createRow(
-  room: RoomRow,
+  room: Pick<RoomRow, 'id' | 'encrypted'>,
   authorId: string,
   { clientMessageId, body }: NewMessage,
   now: Date,
@@ -62,7 +58,7 @@ function createRow(
     attachments,
     mentions: [],
     createdAt: now,
-    expiresAt: getExpiry(room, now, []),
+    expiresAt: null,
     ...parseBody(room, body, attachments),
   };
 }
@@ -113,8 +109,8 @@ function isPlainText(newMessage: NewMessage): boolean {
 }
 
 /**
- * Plain text depends only on the room and the sender's membership, so it needs two statements
- * instead of a transaction's five. Returns `undefined` if it has posted nothing.
+ * Plain text from an active member needs one statement instead of a transaction's five. Returns
+ * `undefined` if it has posted nothing, and the transaction then finds the reason.
  */
 async function tryPostPlainText(
   { clock, db, hub }: ServerContext,
@@ -122,15 +118,9 @@ async function tryPostPlainText(
   roomId: string,
   newMessage: NewMessage,
 ): Promise<Message | undefined> {
-  const key = { userId, roomId, clientMessageId: newMessage.clientMessageId };
-  const { access, duplicate, versions } = await findSenderAccess(db, key);
-  const { room } = requireLoadedPermission(access, roomId, 'chat');
-  if (duplicate || room.encrypted || !versions) {
-    return undefined;
-  }
   const now = clock.now();
-  const row = createRow(room, userId, newMessage, now);
-  const details = await postMessageIfUnchanged(db, row, versions);
+  const row = createRow({ id: roomId, encrypted: false }, userId, newMessage, now);
+  const details = await tryPostMessage(db, row);
   const event = details && toMessageEvent(details, now);
   if (event) {
     hub.sendToRoom(roomId, event);
