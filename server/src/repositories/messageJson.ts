@@ -102,6 +102,14 @@ export function selectMessageJson(viewerId: Placeholder | string | null): SQL<Me
   return selectJsonRow({ ...fields, quote, mentionNames, reactionGroups });
 }
 
+/** For a message without a quote, mentions or reactions. PostgreSQL sets up even an unused subquery. */
+export const plainMessageJson = selectJsonRow<MessageJson>({
+  ...pickFields(messages, MESSAGE_COLUMNS),
+  quote: sql`null`,
+  mentionNames: sql`null`,
+  reactionGroups: sql`null`,
+});
+
 function parseTime(time: string | null): Date | null {
   return time === null ? null : new Date(time);
 }

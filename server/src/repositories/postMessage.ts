@@ -5,7 +5,13 @@ import { createPlaceholders, definePreparedQuery } from '../db/preparedQuery.js'
 import { chatEvents, type MessageRow, messages } from '../db/tables/messages.js';
 import { notifications } from '../db/tables/notifications.js';
 import { memberships, rooms } from '../db/tables/rooms.js';
-import { type MessageDetails, parseMessageJson, selectMessageJson } from './messageJson.js';
+import {
+  type MessageDetails,
+  type MessageJson,
+  parseMessageJson,
+  plainMessageJson,
+  selectMessageJson,
+} from './messageJson.js';
 import { isRoomNotDeleted } from './rooms.js';
 
 const NEW_MESSAGE_COLUMNS = [
@@ -28,8 +34,15 @@ export type NewMessageRow = Pick<MessageRow, (typeof NEW_MESSAGE_COLUMNS)[number
 
 const row = createPlaceholders(NEW_MESSAGE_COLUMNS);
 
-/** The statement stores nothing if `roomId` is null. `expiresAt` can use the room's columns. */
-function definePostQuery(name: string, { roomId, expiresAt }: Record<'roomId' | 'expiresAt', SQL>) {
+interface PostExpressions {
+  /** The statement stores nothing if it is null. */
+  roomId: SQL;
+  /** It can use the room's columns. */
+  expiresAt: SQL;
+  json: SQL<MessageJson>;
+}
+
+function definePostQuery(name: string, { roomId, expiresAt, json }: PostExpressions) {
   const steps = {
     counter: sql`
       update ${rooms} set last_event_id = last_event_id + 1 where id = ${roomId}
@@ -54,7 +67,7 @@ function definePostQuery(name: string, { roomId, expiresAt }: Record<'roomId' | 
   return definePreparedQuery(name, db =>
     db
       .with(...Object.entries(steps).map(([alias, step]) => db.$with(alias, {}).as(step)))
-      .select({ json: selectMessageJson(null) })
+      .select({ json })
       .from(sql`posted ${messages}`),
   );
 }
@@ -62,6 +75,7 @@ function definePostQuery(name: string, { roomId, expiresAt }: Record<'roomId' | 
 const queryPost = definePostQuery('post_message', {
   roomId: sql`${row.roomId}`,
   expiresAt: sql`${row.expiresAt}::timestamptz`,
+  json: selectMessageJson(null),
 });
 
 // A locking read sees a change that commits while it waits. Every writer locks the room first.
@@ -81,6 +95,7 @@ const queryMemberPost = definePostQuery('post_member_message', {
     for share
   )`,
   expiresAt: sql`${row.createdAt}::timestamptz + make_interval(secs => message_ttl_sec)`,
+  json: plainMessageJson,
 });
 
 /** Stores a message, its event and its notification in one statement. Call under the room's lock. */
@@ -92,7 +107,7 @@ export async function postMessage(
 }
 
 /**
- * Like `postMessage`, and takes the lock and applies the room's expiry itself. Stores nothing and
+ * Like `postMessage` for plain text, and takes the lock and applies the room's expiry itself. Stores nothing and
  * returns `undefined` unless the author is an active member, the room is not encrypted and
  * `clientMessageId` is new.
  */
