@@ -136,6 +136,7 @@ export class PlaybackQueue {
   }
 
   clear(): void {
+    this.#closedDownlink = undefined;
     this.#unconfirmed = [];
     this.#removeEntries(() => true);
   }

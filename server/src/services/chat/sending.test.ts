@@ -95,6 +95,14 @@ describe('sending', () => {
     expect((await member.socket.waitForEvent('chat.ack')).message.expiresAt).not.toBeNull();
   });
 
+  it('refuses plain text in a room that is encrypted', async () => {
+    const { host } = await createTestChat(server, { encrypted: true });
+
+    await host.tryEvent('chat.send', { clientMessageId: '1', body: 'Door 4821' });
+
+    expect(await host.listBodies()).toEqual([]);
+  });
+
   it('posts plain text without a transaction', async () => {
     const { host } = await createTestChat(server);
     const startTransaction = vi.spyOn(server.context.db, 'transaction');
