@@ -10,8 +10,13 @@ const ROOMS = [
 ];
 
 test('several rooms', async ({ openPhone, server }) => {
-  const user = await server.createUser({ displayName: 'Alex', tier: 'pro' });
-  await user.createRoom({ name: 'Safety Briefing', mode: 'podium' });
+  const user = await server.createUser({
+    displayName: 'Alex',
+    email: 'alex.r@example.com',
+    tier: 'pro',
+  });
+  const presenter = await server.createUser({ displayName: 'Ines' });
+  await presenter.createRoom({ name: 'Safety Briefing', mode: 'podium', members: [user] });
   await user.createRoom({ name: 'Sunday Riders' });
   const speakers = [];
   for (const { name, hostName, ...appearance } of ROOMS) {
