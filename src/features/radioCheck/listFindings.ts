@@ -21,6 +21,7 @@ interface Facts {
   isBatteryRestricted: boolean;
   volume: number;
   isOffline: boolean;
+  isCheckRunning: boolean;
   outcome: RadioCheckOutcome | null;
 }
 
@@ -70,9 +71,12 @@ function checkVolume({ volume }: Facts): Finding {
     : { status: 'ok', message: formatPercent(volume) };
 }
 
-function checkNetwork({ isOffline, outcome }: Facts): Finding {
+function checkNetwork({ isCheckRunning, isOffline, outcome }: Facts): Finding {
   if (isOffline) {
     return { status: 'problem', message: 'You’re offline. Turn on Wi-Fi or mobile data.' };
+  }
+  if (isCheckRunning) {
+    return { status: 'unknown', message: 'Testing…' };
   }
   if (outcome === 'blocked') {
     return {

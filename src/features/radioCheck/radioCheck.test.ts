@@ -104,3 +104,9 @@ it.each([
 
   expect(problems.map(([topic]) => topic)).toEqual(expectedTopics);
 });
+
+it('reports the network as being tested while the check runs', () => {
+  const findings = listFindings({ volume: 1, isCheckRunning: true, outcome: null });
+
+  expect(findings).toContainEqual(['network', { status: 'unknown', message: 'Testing…' }]);
+});

@@ -36,7 +36,8 @@ export function EchoButton({ disabled }: { disabled: boolean }) {
   const dispatch = useAppDispatch();
   const { colors } = useTheme();
   const { status, recordingEndsAtMs: endsAtMs } = useAppSelector(state => state.radioCheck);
-  const { label, action, foreground, background } = APPEARANCES[status];
+  const { label, action } = APPEARANCES[status];
+  const { foreground, background } = disabled ? TONES.neutral : APPEARANCES[status];
   const countdown = { turnId: RADIO_CHECK_ID, endsAtMs, limitMs: RECORDING_LIMIT_MS };
 
   return (
@@ -48,7 +49,7 @@ export function EchoButton({ disabled }: { disabled: boolean }) {
       />
       <Touchable
         aria-label={label}
-        disabled={disabled}
+        isReadOnly={disabled}
         onPress={() => dispatch(action)}
         style={[styles.button, { backgroundColor: colors[background] }]}
       >

@@ -98,5 +98,10 @@ export function EchoTest() {
 
 const useStyles = makeStyles(({ spacing }) => ({
   // Fits a message of two lines, so that the list below stays still.
-  texts: { gap: spacing.xs, minHeight: 72, paddingHorizontal: spacing.lg },
+  texts: {
+    gap: spacing.xs,
+    minHeight: 72,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
 }));

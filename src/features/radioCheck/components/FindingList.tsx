@@ -21,6 +21,7 @@ import { selectIsOffline } from '../../base/connection/connectionSlice';
 import { requestMicrophonePermission } from '../../base/mediaSession/devicePermissions';
 import { selectAreNotificationsOn } from '../../notifications/notificationSelectors';
 import { type Finding, listFindings, type Remedy, type Topic } from '../listFindings';
+import { selectIsCheckRunning } from '../radioCheckSlice';
 import { usePhoneSettings } from '../usePhoneSettings';
 
 const TOPICS = {
@@ -86,12 +87,20 @@ export function FindingList() {
     state => selectAreNotificationsOn(state) && !state.notifications.hasRegistrationFailed,
   );
   const isOffline = useAppSelector(selectIsOffline);
+  const isCheckRunning = useAppSelector(selectIsCheckRunning);
   const outcome = useAppSelector(state => state.radioCheck.outcome);
 
   if (!settings) {
     return <ListSkeleton rowCount={5} />;
   }
-  const facts = { ...settings, isMicrophoneDenied, areNotificationsOn, isOffline, outcome };
+  const facts = {
+    ...settings,
+    isMicrophoneDenied,
+    areNotificationsOn,
+    isOffline,
+    isCheckRunning,
+    outcome,
+  };
   return <ListCard>{listFindings(facts).map(renderFinding)}</ListCard>;
 }
 
