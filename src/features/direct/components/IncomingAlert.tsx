@@ -23,6 +23,7 @@ function AlertCard({ alert, sender }: { alert: RoomNotification; sender: Profile
   const dispatch = useAppDispatch();
   const { top, left, right } = useContentInsets();
   const ageMs = useServerTime(20_000) - Date.parse(alert.createdAt);
+  const buttonProps = { maxFontSizeMultiplier: 1.4, style: styles.action };
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(`${sender.displayName} is trying to reach you`);
@@ -51,10 +52,10 @@ function AlertCard({ alert, sender }: { alert: RoomNotification; sender: Profile
         <Button
           label="Dismiss"
           variant="secondary"
-          style={styles.action}
           onPress={() => dispatch(alertSeen(alert))}
+          {...buttonProps}
         />
-        <Button label="Answer" icon={Mic} style={styles.action} onPress={answerAlert} />
+        <Button label="Answer" icon={Mic} onPress={answerAlert} {...buttonProps} />
       </View>
     </Card>
   );

@@ -14,7 +14,7 @@ import { useEmergencyDetails } from '../useEmergencyDetails';
 import { EmergencyDetails } from './EmergencyDetails';
 import { EmergencyPill } from './EmergencyPill';
 
-const MAX_DETAILS_HEIGHT_RATIO = 0.55;
+const MAX_DETAILS_HEIGHT_RATIO = 0.5;
 
 /** Shows `latest`, and expands to all `emergencies`. iOS could not open a sheet above another. */
 export function EmergencyBanner({
@@ -62,15 +62,15 @@ export function EmergencyBanner({
                 onNavigate={toggleDetails}
               />
             ))}
-            <Text
-              variant="caption"
-              color="onSurfaceVariant"
-              align="center"
-              maxFontSizeMultiplier={1.4}
-            >
-              {EMERGENCY_SERVICES_NOTICE}
-            </Text>
           </ScrollView>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+          >
+            {EMERGENCY_SERVICES_NOTICE}
+          </Text>
         </Card>
       )}
     </>

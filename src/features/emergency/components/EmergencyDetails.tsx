@@ -25,7 +25,11 @@ export function EmergencyDetails({
   const [clearEmergency, { error, isLoading }] = useClearEmergencyMutation();
   const { title, subtitle, positionText, canClear, openDirections } =
     useEmergencyDetails(emergency);
-  const buttonProps = { size: 'compact', style: styles.action } as const;
+  const buttonProps = {
+    size: 'compact',
+    maxFontSizeMultiplier: 1.4,
+    style: styles.action,
+  } as const;
 
   function openRoom() {
     onNavigate();

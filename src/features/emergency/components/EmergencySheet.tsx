@@ -18,7 +18,7 @@ import { HoldProgress } from './HoldProgress';
 
 const EFFECTS = [
   { icon: Siren, title: 'Alerts the whole room', subtitle: 'With an alarm and a notification' },
-  { icon: Mic, title: 'Puts you on air for 10 s', subtitle: 'Hands-free, whoever is talking' },
+  { icon: Mic, title: 'Puts you on air for 10 s', subtitle: 'Hands-free, even on a busy channel' },
   { icon: MapPin, title: 'Shares your position once', subtitle: 'Even if your sharing is off' },
 ];
 
@@ -63,7 +63,7 @@ export function EmergencySheet({ room, ...props }: SheetProps & { room: Room }) 
         <Banner
           icon={MicOff}
           tone="warning"
-          message={`${denialCause}, so you can’t send one here.`}
+          message={`${denialCause}, so you can’t send one here. If you’re in danger, phone for help.`}
         />
       )}
     </Sheet>
