@@ -209,6 +209,18 @@ describe('with an audible walkie room', () => {
     expect(screen.getByLabelText(label)).toBeVisible();
   });
 
+  it('leaves the missed turns out of the talk bar on their Replay screen', async () => {
+    const turns = [{ turnId: 'turn-1', speaker: otherUser, startedAt: createdAt }];
+
+    await renderAfterActions(
+      getEventAction('receipt.missed')({ roomId, turns }),
+      routeRequested({ name: 'Replay', params: { roomId } }),
+    );
+
+    expect(screen.getByText('1 missed turn')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Show 1 missed' })).toBeNull();
+  });
+
   it('warns in the invite sheet that the room is full', async () => {
     await renderAfterActions(
       roomsLoaded([{ ...testRoom, memberCount: 15, maxMembers: 15 }]),

@@ -51,10 +51,10 @@ function selectCurrentSpeaker(state: RootState, roomId: string): CurrentSpeaker 
   const playback = selectPlayback(state);
   const isReplay = playback?.turnId === turnId && playback.kind === 'replay';
   const isBlocked = selectIsBlocked(state, speaker.id);
-  const name = isBlocked ? 'A blocked person' : speaker.displayName;
+  const liveTitle = isBlocked ? 'Blocked person talking' : `${speaker.displayName} is talking`;
   return {
     profile: speaker,
-    title: isReplay ? `Replaying ${speaker.displayName}` : `${name} is talking`,
+    title: isReplay ? `Replaying ${speaker.displayName}` : liveTitle,
     openTurn: openTurn?.turnId === turnId ? openTurn : undefined,
     tone: 'receive',
     direction: 'incoming',

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 
 import { useAppDispatch } from '../../app/redux';
-import { Header } from '../../components/Header';
+import { Header, HeaderAccessoryContext } from '../../components/Header';
 import { Screen } from '../../components/Screen';
 import { REPLAY_TEXTS } from '../../features/base/rooms/replayOptions';
 import { useRoom } from '../../features/base/rooms/RoomContext';
 import { RoomTheme } from '../../features/base/rooms/RoomTheme';
+import { TalkBar } from '../../features/walkie/components/TalkBar';
 import { syncReceipts } from '../../features/walkie/receiptThunks';
 import { MissedTurnList } from '../../features/walkie/replay/MissedTurnList';
 import { ReplayControls } from '../../features/walkie/replay/ReplayControls';
@@ -21,10 +22,12 @@ export function ReplayScreen() {
 
   return (
     <Screen>
-      <Header
-        title={canReplay ? `Replay · last ${REPLAY_TEXTS[replayMinutes].label}` : 'Missed turns'}
-        subtitle={name}
-      />
+      <HeaderAccessoryContext value={<TalkBar replayRoomId={roomId} />}>
+        <Header
+          title={canReplay ? `Replay · last ${REPLAY_TEXTS[replayMinutes].label}` : 'Missed turns'}
+          subtitle={name}
+        />
+      </HeaderAccessoryContext>
       <RoomTheme color={color}>
         {canReplay ? <ReplayTimeline roomId={roomId} /> : <MissedTurnList roomId={roomId} />}
         <ReplayControls roomId={roomId} />

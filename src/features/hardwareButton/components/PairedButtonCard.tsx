@@ -19,7 +19,7 @@ export function PairedButtonCard({ button }: { button: HardwareButton }) {
         <EmptyState
           icon={isPressed ? Check : CircleDot}
           title={isPressed ? `${button.name} works` : `${button.name} is ready`}
-          message="Hold it to talk in the room you’re listening to. Try it here: nobody hears you on this screen."
+          message="Hold it to speak in your talk room. Try it here: nobody hears you on this screen."
         />
       ) : (
         <EmptyState

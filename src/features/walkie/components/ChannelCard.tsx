@@ -12,6 +12,7 @@ import { selectClockOffsetMs } from '../../base/connection/connectionSlice';
 import { useServerTime } from '../../base/connection/useServerTime';
 import { LevelMeter } from '../../base/mediaSession/LevelMeter';
 import { selectAudibleRoom, selectListenerIds } from '../../base/mediaSession/mediaSessionSlice';
+import { selectRoom } from '../../base/rooms/roomsSlice';
 import { useCurrentUser } from '../../base/session/useCurrentUser';
 import { AIRTIME_WARNINGS_SEC, describeRemainingAirtime } from '../lib/airtime';
 import { selectChannelNotice } from '../lib/channelNotices';
@@ -43,6 +44,7 @@ function FreeChannelDetail({ roomId, message }: { roomId: string; message: strin
   const isSignalWeak = useAppSelector(selectIsSignalWeak);
   const remainingAirtimeSec = useAppSelector(selectRemainingAirtimeSec);
   const isOnlyParticipant = useAppSelector(state => selectOtherListenerCount(state, roomId) === 0);
+  const peer = useAppSelector(state => selectRoom(state, roomId)?.peer);
   const nowMs = useServerTime(20_000) - useAppSelector(selectClockOffsetMs);
   const lastOwnTurn = ownTurn?.isLastInRoom ? ownTurn : undefined;
 
@@ -59,7 +61,10 @@ function FreeChannelDetail({ roomId, message }: { roomId: string; message: strin
     return message;
   }
   if (!lastTurn) {
-    return isOnlyParticipant ? 'Nobody else is listening yet' : message;
+    const aloneMessage = peer
+      ? `${peer.displayName} isn’t listening yet`
+      : 'Nobody else is listening yet';
+    return isOnlyParticipant ? aloneMessage : message;
   }
   const name = lastTurn.speaker.id === user.id ? 'You' : lastTurn.speaker.displayName;
   return `${name} spoke ${formatAge(nowMs - lastTurn.endedAtMs)}`;

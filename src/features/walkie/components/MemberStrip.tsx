@@ -67,6 +67,7 @@ export function MemberStrip({ roomId, isCompact, onSelect, onInvite }: Props) {
             icon={UserPlus}
             variant="tonal"
             size="compact"
+            maxFontSizeMultiplier={1.4}
             onPress={onInvite}
           />
         ) : null

@@ -17,7 +17,14 @@ import { CompactTalkButton } from './CompactTalkButton';
 import { MissedTurnsButton } from './MissedTurnsButton';
 import { QuietRoomsStatus, RoomStatus } from './TalkBarStatus';
 
-function selectBarRooms(state: RootState, rooms: Room[]) {
+interface Props {
+  /** A room whose speaker and button the screen shows by itself. */
+  excludedRoomId?: string;
+  /** A room whose missed turns the screen lists by itself. */
+  replayRoomId?: string;
+}
+
+function selectBarRooms(state: RootState, rooms: Room[], replayRoomId?: string) {
   const findRoom = (roomId?: string | null) => rooms.find(room => room.id === roomId);
   const talkRoom = findRoom(selectTalkRoomId(state));
   return {
@@ -27,21 +34,24 @@ function selectBarRooms(state: RootState, rooms: Room[]) {
       talkRoom ??
       rooms.find(room => !selectIsRoomConnected(state, room.id)),
     answerRoom: rooms.find(room => room !== talkRoom && room.id === state.playback.answerRoomId),
-    missedRoom: rooms.find(room => selectMissedTurns(state, room.id).length > 0),
+    missedRoom: rooms.find(
+      room => room.id !== replayRoomId && selectMissedTurns(state, room.id).length > 0,
+    ),
   };
 }
 
-function ListenedRoomsBar({ rooms }: { rooms: Room[] }) {
+function ListenedRoomsBar({ rooms, replayRoomId }: { rooms: Room[]; replayRoomId?: string }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { answerRoom, missedRoom, shownRoom, talkRoom } = useAppSelector(
-    state => selectBarRooms(state, rooms),
+    state => selectBarRooms(state, rooms, replayRoomId),
     shallowEqual,
   );
   const hasSeveralRooms = useAppSelector(state => selectListenedRooms(state).length > 1);
   const speaker = useCurrentSpeaker(shownRoom?.id);
   const showsMissedTurns = missedRoom !== undefined && !speaker && !answerRoom;
   const isNarrow = showsMissedTurns || answerRoom !== undefined;
+  const statusShowsTalkRoomIcon = shownRoom === talkRoom && !isNarrow;
 
   return (
     <View
@@ -65,7 +75,7 @@ function ListenedRoomsBar({ rooms }: { rooms: Room[] }) {
             roomId={talkRoom.id}
             roomName={hasSeveralRooms ? talkRoom.name : undefined}
           />
-          {hasSeveralRooms && (
+          {hasSeveralRooms && !statusShowsTalkRoomIcon && (
             <View aria-hidden style={styles.talkRoomMark}>
               <RoomIcon room={talkRoom} size={20} />
             </View>
@@ -76,13 +86,10 @@ function ListenedRoomsBar({ rooms }: { rooms: Room[] }) {
   );
 }
 
-/**
- * Who is heard in which room, the answer control and the talk room's button. `excludedRoomId` is
- * a room whose speaker and button the screen shows by itself.
- */
-export function TalkBar({ excludedRoomId }: { excludedRoomId?: string }) {
+/** Who is heard in which room, the answer control and the talk room's button. */
+export function TalkBar({ excludedRoomId, replayRoomId }: Props) {
   const rooms = useAppSelector(selectListenedRooms).filter(room => room.id !== excludedRoomId);
-  return rooms.length > 0 ? <ListenedRoomsBar rooms={rooms} /> : null;
+  return rooms.length > 0 ? <ListenedRoomsBar rooms={rooms} replayRoomId={replayRoomId} /> : null;
 }
 
 const useStyles = makeStyles(({ colors, radius, spacing }) => ({

@@ -45,7 +45,7 @@ export function RoomStatus({ room, isNarrow }: { room: Room; isNarrow: boolean }
           {...LINE_PROPS}
         >
           {speaker?.title ?? noticeTitle}
-          {ownTurn && (
+          {ownTurn && !isNarrow && (
             <>
               {' · '}
               <RemainingSeconds endsAtMs={ownTurn.endsAtMs} /> s

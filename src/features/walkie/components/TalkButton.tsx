@@ -13,7 +13,9 @@ import { TalkTouchArea } from './TalkTouchArea';
 
 const MAX_RING_SIZE = 320;
 const BUTTON_TO_RING_RATIO = 0.8;
-const MIN_SIZE_FOR_LARGE_LABEL = 190;
+/** The button size that each label variant needs at the default font scale. */
+const MIN_SIZE_BY_LABEL_VARIANT = { title: 190, bodyStrong: 130 };
+const MAX_LABEL_SCALE = 1.3;
 const GLOW_ALPHA_HEX = '4D';
 
 function Highlight({ size }: { size: number }) {
@@ -47,6 +49,8 @@ export function TalkButton({ roomId, children }: PropsWithChildren<{ roomId: str
   const size = Math.round(ringSize * BUTTON_TO_RING_RATIO);
   const isHighlighted = display.phase !== 'unavailable' && display.availability !== 'notListening';
   const hasTimer = display.phase === 'onAir' && turn;
+  const labelVariant = size < MIN_SIZE_BY_LABEL_VARIANT.title || hasTimer ? 'bodyStrong' : 'title';
+  const fittingLabelScale = Math.max(1, size / MIN_SIZE_BY_LABEL_VARIANT[labelVariant]);
   const glowStyle = { boxShadow: `0 12px 36px ${colors[display.background]}${GLOW_ALPHA_HEX}` };
 
   return (
@@ -82,10 +86,10 @@ export function TalkButton({ roomId, children }: PropsWithChildren<{ roomId: str
               </View>
             )}
             <Text
-              variant={size < MIN_SIZE_FOR_LARGE_LABEL || hasTimer ? 'bodyStrong' : 'title'}
+              variant={labelVariant}
               color={display.foreground}
               align="center"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={Math.min(fittingLabelScale, MAX_LABEL_SCALE)}
             >
               {display.label}
             </Text>

@@ -33,7 +33,7 @@ const WEAK_SIGNAL: ChannelNotice = {
   icon: TriangleAlert,
   tone: 'warning',
   title: 'Weak signal',
-  message: 'You can talk, but it may arrive late.',
+  message: 'Your voice may arrive late.',
 };
 
 const CHANNEL_NOTICES: Record<TalkAvailability, ChannelNotice> = {
@@ -49,19 +49,19 @@ const CHANNEL_NOTICES: Record<TalkAvailability, ChannelNotice> = {
     icon: VolumeX,
     tone: 'warning',
     title: 'No audio',
-    message: 'Audio isn’t getting through. Try another network.',
+    message: 'Try another network.',
   },
   notListening: {
     icon: VolumeOff,
     tone: 'neutral',
     title: 'You’re not listening',
-    message: 'You won’t hear this room until you start.',
+    message: 'Start listening to hear this room.',
   },
   offline: {
     icon: CloudOff,
     tone: 'warning',
     title: 'You’re offline',
-    message: 'You’ll be back in as soon as there’s signal.',
+    message: 'You’ll rejoin when there’s signal.',
   },
   interrupted: {
     icon: PhoneCall,
@@ -103,7 +103,7 @@ const CHANNEL_NOTICES: Record<TalkAvailability, ChannelNotice> = {
     icon: MicOff,
     tone: 'warning',
     title: 'Microphone is off',
-    message: 'Allow it to talk. You can still listen.',
+    message: 'To talk, allow it in Settings.',
   },
 };
 

@@ -19,8 +19,8 @@ const AVATAR_SIZE = 36;
 
 const TRANSCRIPT_PLACEHOLDERS = {
   pending: 'Transcribing…',
-  delayed: 'The AI service is busy. The text will follow',
-  consent_required: 'No text: the speaker hadn’t allowed AI',
+  delayed: 'The AI service is busy. The text will follow.',
+  consent_required: 'No text: the speaker hadn’t allowed AI features',
   failed: 'Couldn’t transcribe this turn',
   ready: 'No speech detected',
 };
