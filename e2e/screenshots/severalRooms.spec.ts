@@ -15,7 +15,7 @@ test('several rooms', async ({ openPhone, server }) => {
     email: 'alex.r@example.com',
     tier: 'pro',
   });
-  const presenter = await server.createUser({ displayName: 'Ines' });
+  const presenter = await server.createUser({ displayName: 'Ines', tier: 'pro' });
   await presenter.createRoom({ name: 'Safety Briefing', mode: 'podium', members: [user] });
   await user.createRoom({ name: 'Sunday Riders' });
   const speakers = [];
