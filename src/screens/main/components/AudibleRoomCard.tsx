@@ -63,6 +63,7 @@ export function AudibleRoomCard({ room }: { room: Room }) {
                   <Button
                     label="Make this my talk room"
                     variant="tonal"
+                    maxFontSizeMultiplier={1.4}
                     onPress={() => dispatch(chooseTalkRoom(room.id))}
                   />
                 ) : (
@@ -87,7 +88,7 @@ export function AudibleRoomCard({ room }: { room: Room }) {
 
 const useStyles = makeStyles(({ spacing }) => ({
   card: { gap: 0, paddingTop: spacing.xs },
-  controls: { flexDirection: 'row', gap: spacing.sm },
+  controls: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   talkButton: { flex: 1 },
   // Beside the title, so that no row moves when it comes or goes.
   missedTurns: {
