@@ -66,7 +66,7 @@ function BackgroundOption({ background, label }: Option) {
 }
 
 /** Opens the background picker, which previews the camera even while it is not being sent. */
-export function BackgroundButton() {
+export function BackgroundButton({ size = CALL_BUTTON_SIZE }: { size?: number }) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
   const [isOpen, setIsOpen] = useState(false);
@@ -77,7 +77,7 @@ export function BackgroundButton() {
         icon={WandSparkles}
         label="Change background"
         variant="secondary"
-        size={CALL_BUTTON_SIZE}
+        size={size}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title="Background">

@@ -12,9 +12,10 @@ interface Props {
   isOn: boolean;
   /** Receives `true` only if the camera permission is granted. */
   onChange: (isOn: boolean) => void;
+  size?: number;
 }
 
-export function CameraToggle({ isOn, onChange }: Props) {
+export function CameraToggle({ isOn, onChange, size }: Props) {
   const dispatch = useAppDispatch();
   const { systemUi } = useDependencies().services;
   const canSend = useRoom().permissions.includes('speak');
@@ -37,6 +38,7 @@ export function CameraToggle({ isOn, onChange }: Props) {
     <>
       <CallToggle
         source="camera"
+        size={size}
         isOn={isOn}
         disabled={!canSend}
         onChange={() => void toggleCamera()}

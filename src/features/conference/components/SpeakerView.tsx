@@ -2,7 +2,7 @@ import Maximize from 'lucide-react-native/icons/maximize-2';
 import Minimize from 'lucide-react-native/icons/minimize-2';
 import ScreenShare from 'lucide-react-native/icons/screen-share';
 import { useCallback, useState } from 'react';
-import { FlatList, View, type ViewToken } from 'react-native';
+import { FlatList, useWindowDimensions, View, type ViewToken } from 'react-native';
 
 import { useAppSelector } from '../../../app/redux';
 import { Icon } from '../../../components/Icon';
@@ -26,6 +26,8 @@ import { useOwnTile } from '../useOwnTile';
 import { ParticipantTile } from './ParticipantTile';
 
 const THUMBNAIL_SIZE = { width: 98, height: 104 };
+const COMPACT_THUMBNAIL_SIZE = { width: 80, height: 84 };
+const MIN_WIDTH_FOR_REGULAR_THUMBNAILS = 360;
 const INSET_SIZE = { width: 104, height: 148 };
 const COMPACT_INSET_SIZE = { width: 72, height: 96 };
 const MIN_REGULAR_MAIN_TILE_SIDE = 420;
@@ -40,6 +42,7 @@ interface Props {
 export function SpeakerView({ isLandscape, onSelect }: Props) {
   const styles = useStyles();
   const { size: mainTileSize, onLayout } = useMeasuredSize();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_REGULAR_THUMBNAILS;
   const ownTile = useOwnTile();
   const tiles = [ownTile, ...useAppSelector(selectOtherTiles)];
   const pinnedTileId = useAppSelector(selectPinnedTileId);
@@ -120,7 +123,11 @@ export function SpeakerView({ isLandscape, onSelect }: Props) {
           showsVerticalScrollIndicator={false}
           data={thumbnails}
           renderItem={({ item }) => (
-            <ParticipantTile tile={item} size={THUMBNAIL_SIZE} onSelect={onSelect} />
+            <ParticipantTile
+              tile={item}
+              size={isNarrow ? COMPACT_THUMBNAIL_SIZE : THUMBNAIL_SIZE}
+              onSelect={onSelect}
+            />
           )}
           windowSize={3}
           viewabilityConfig={VIEWABILITY_CONFIG}

@@ -94,7 +94,7 @@ export function ActiveCall() {
       <View
         style={[
           styles.fill,
-          isLandscape && styles.row,
+          isLandscape && styles.landscapeBody,
           hidesTabBar && { paddingBottom: Math.max(insets.bottom, spacing.sm) },
         ]}
       >
@@ -104,9 +104,11 @@ export function ActiveCall() {
           ) : (
             <SpeakerView isLandscape={isLandscape} onSelect={setSelectedTile} />
           )}
-          <HiddenScreenBanner />
-          <SendingNotice style={styles.notice} />
-          <OpenPollCard style={styles.notice} />
+          <View style={styles.notices}>
+            <HiddenScreenBanner />
+            <SendingNotice style={styles.notice} />
+            <OpenPollCard style={styles.notice} />
+          </View>
           <CallStatus />
         </View>
         <CallControls isVertical={isLandscape} />
@@ -118,6 +120,14 @@ export function ActiveCall() {
 
 const useStyles = makeStyles(({ spacing }) => ({
   fill: { flex: 1 },
-  row: { flexDirection: 'row' },
-  notice: { marginTop: spacing.sm, marginHorizontal: spacing.md },
+  landscapeBody: { flexDirection: 'row', paddingBottom: spacing.sm },
+  // In a wide window, notices share a row and leave the height to the tiles.
+  notices: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: spacing.sm },
+  notice: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 280,
+    marginTop: spacing.sm,
+    marginHorizontal: spacing.xs,
+  },
 }));
