@@ -130,6 +130,5 @@ test('conference whose plan has lapsed', async ({ conference, server }) => {
   await captureScreen(phone, 'conference-denied');
 
   await phone.page.context().setOffline(true);
-  await phone.getButton('No connection').waitFor();
-  await captureScreen(phone, 'conference-check-offline');
+  await captureState(phone, /^You’re offline/, 'conference-check-offline');
 });

@@ -1,6 +1,7 @@
 import { updateUser } from '../../server/src/repositories/users.js';
 import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
+import { addVideoProbe } from '../support/videoProbe.js';
 
 test('discover and denials', async ({ openPhone, server }) => {
   const [host, guest, ...members] = await Promise.all(
@@ -100,7 +101,7 @@ test('rooms of a lapsed plan', async ({ openPhone, server }) => {
   });
   const invite = await host.createInvite((await host.createRoom({ mode: 'podium' })).id);
   await updateUser(server.db, host.id, { tier: 'free' });
-  const phone = await openPhone(guest);
+  const phone = await openPhone(guest, { prepare: page => addVideoProbe(page, 'violet') });
   await phone.getButton('Join').click();
   await phone.getField('Invite link or code').fill(invite.code);
   await phone.getButton('Continue').click();

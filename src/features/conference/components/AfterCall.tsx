@@ -1,8 +1,10 @@
 import PhoneOff from 'lucide-react-native/icons/phone-off';
 import Video from 'lucide-react-native/icons/video';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { spacing } from '../../../theme/layout';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { Attendees } from './Attendees';
 
@@ -24,8 +26,14 @@ export function AfterCall({ hasCallEnded, onReturn }: Props) {
 
   return (
     <EmptyState icon={icon} title={title} message="Your camera and microphone are off.">
-      {isLive && <Attendees />}
+      {isLive && (
+        <View style={styles.attendees}>
+          <Attendees />
+        </View>
+      )}
       <Button label={label} onPress={onReturn} />
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({ attendees: { marginBottom: spacing.sm } });

@@ -32,7 +32,13 @@ export function Attendees() {
           <Avatar profile={profile} size={AVATAR_SIZE} />
         </View>
       ))}
-      <Text variant="caption" color="onSurfaceVariant" numberOfLines={2} style={styles.names}>
+      <Text
+        variant="caption"
+        color="onSurfaceVariant"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
+        style={styles.names}
+      >
         {members.length === 0
           ? describeAttendance(room)
           : describeAttendees(profiles.map(profile => profile.displayName))}

@@ -8,6 +8,7 @@ import { ScrollBody } from '../../../components/ScrollBody';
 import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 import { selectIsOffline } from '../../base/connection/connectionSlice';
+import { OfflineBanner } from '../../base/connection/OfflineBanner';
 import { selectAudibleRoom } from '../../base/mediaSession/mediaSessionSlice';
 import { preferencesChanged } from '../../base/preferences/preferencesSlice';
 import { useRoom } from '../../base/rooms/RoomContext';
@@ -60,10 +61,11 @@ export function DeviceCheck({ denialCode }: { denialCode: RequestErrorCode | und
           />
           <BackgroundButton />
         </View>
-        {denialCode ? <DenialBanner code={denialCode} /> : <Attendees />}
+        <OfflineBanner message="You’re offline. You can join once you reconnect." />
+        {!isOffline && (denialCode ? <DenialBanner code={denialCode} /> : <Attendees />)}
         <SendingNotice />
         <Button
-          label={isOffline ? 'No connection' : joinLabel}
+          label={joinLabel}
           disabled={isOffline}
           onPress={() => dispatch(joinConference(room.id))}
         />
