@@ -220,7 +220,9 @@ test('broadcast with a portrait page', async ({ podium, server }) => {
   await captureScreen(host, 'podium-leave-pdf');
   await host.getButton('End broadcast').click();
   await guest.openTab('Chat');
-  await captureState(guest, 'The PDF from the broadcast', 'podium-pdf-in-chat');
+  await guest.getText('The PDF from the broadcast').waitFor();
+  await guest.getText('You’re back in the audience.').waitFor({ state: 'hidden' });
+  await captureScreen(guest, 'podium-pdf-in-chat');
   listener.close();
 });
 
@@ -270,7 +272,7 @@ test('broadcast with a shared screen', async ({ podium }) => {
   await presenter.getButton('Full screen').click();
   await captureScreen(presenter, 'podium-shared-full-screen');
   await host.getButton(/^Jonas, Presenter/).click();
-  await captureScreen(host, 'podium-presenter-menu');
+  await captureState(host, 'Return to audience', 'podium-presenter-menu');
 });
 
 test('broadcast with a large audience', async ({ podium, server }) => {

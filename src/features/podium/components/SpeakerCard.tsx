@@ -1,21 +1,28 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { CallParticipant } from '../../../api/generated';
 import { useMeasuredSize } from '../../../components/useMeasuredSize';
 import { makeStyles } from '../../../theme/theme';
 import { SpeakerList } from './SpeakerList';
 
-const MIN_ROW_HEIGHT = 132;
+/** The largest variant comes first. */
+const LIST_VARIANTS = [
+  { minHeight: 220, listProps: { layout: 'row', avatarSize: 80 } },
+  { minHeight: 132, listProps: { layout: 'row', avatarSize: 56 } },
+  { minHeight: 76, listProps: { layout: 'strip', avatarSize: 44, isCentered: true } },
+] as const;
+const SMALLEST_LIST_PROPS = { layout: 'strip', avatarSize: 34 } as const;
 
 /** The speakers, in the height that the presentation leaves. */
-export function SpeakerCard() {
+export function SpeakerCard({ onSelect }: { onSelect: (speaker: CallParticipant) => void }) {
   const styles = useStyles();
   const { size, onLayout } = useMeasuredSize();
-  const isTall = size.height >= MIN_ROW_HEIGHT;
+  const variant = LIST_VARIANTS.find(({ minHeight }) => size.height >= minHeight);
 
   return (
     <View onLayout={onLayout} style={styles.card}>
       <View style={StyleSheet.absoluteFill}>
-        <SpeakerList layout={isTall ? 'row' : 'strip'} avatarSize={isTall ? 56 : 34} />
+        <SpeakerList {...(variant?.listProps ?? SMALLEST_LIST_PROPS)} onSelect={onSelect} />
       </View>
     </View>
   );

@@ -1,18 +1,13 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
-import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 
 import type { CallParticipant, Role } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
 import { IconTile } from '../../../components/IconTile';
-import { MenuSheet } from '../../../components/MenuSheet';
 import { Text } from '../../../components/Text';
 import { makeStyles, useTheme } from '../../../theme/theme';
-import { useRealtimeRequest } from '../../base/connection/useRealtimeRequest';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { selectParticipants } from '../../call/callSelectors';
-import { PersonActions } from '../../direct/components/PersonActions';
 import { Speaker } from './Speaker';
 
 const ROLE_ORDER: Role[] = ['host', 'cohost', 'presenter', 'guest'];
@@ -21,9 +16,12 @@ interface Props {
   /** A `grid` wraps and scrolls down. The others scroll sideways, and a `strip` is one line high. */
   layout: 'grid' | 'row' | 'strip';
   avatarSize: number;
+  /** Centres a `strip`, which otherwise starts at the left edge. */
+  isCentered?: boolean;
+  onSelect: (speaker: CallParticipant) => void;
 }
 
-function EmptySpeakerList({ layout, avatarSize }: Props) {
+function EmptySpeakerList({ layout, avatarSize }: Pick<Props, 'layout' | 'avatarSize'>) {
   const styles = useStyles();
   const { colors } = useTheme();
   const isLoaded = useAppSelector(state => state.podium.isHostAbsent);
@@ -53,61 +51,32 @@ function EmptySpeakerList({ layout, avatarSize }: Props) {
 }
 
 /** The people on stage, hosts first. */
-export function SpeakerList({ layout, avatarSize }: Props) {
+export function SpeakerList({ layout, avatarSize, isCentered, onSelect }: Props) {
   const styles = useStyles();
-  const { id: roomId, membership, permissions } = useRoom();
-  const sendRequest = useRealtimeRequest();
-  const [selectedSpeaker, setSelectedSpeaker] = useState<CallParticipant>();
+  const { membership } = useRoom();
   const speakers = [...useAppSelector(selectParticipants)].sort(
     (first, second) => ROLE_ORDER.indexOf(first.role) - ROLE_ORDER.indexOf(second.role),
   );
 
   return (
-    <>
-      <ScrollView
-        horizontal={layout !== 'grid'}
-        alwaysBounceHorizontal={false}
-        alwaysBounceVertical={false}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={[styles.content, styles[layout]]}
-      >
-        {speakers.length === 0 && <EmptySpeakerList layout={layout} avatarSize={avatarSize} />}
-        {speakers.map(speaker => (
-          <Speaker
-            key={speaker.id}
-            speaker={speaker}
-            avatarSize={avatarSize}
-            isInline={layout === 'strip'}
-            onPress={
-              speaker.id !== membership.userId ? () => setSelectedSpeaker(speaker) : undefined
-            }
-          />
-        ))}
-      </ScrollView>
-      {selectedSpeaker && (
-        <MenuSheet
-          isOpen
-          onClose={() => setSelectedSpeaker(undefined)}
-          title={selectedSpeaker.displayName}
-          renderHeader={selectAction => (
-            <PersonActions
-              user={selectedSpeaker}
-              role={selectedSpeaker.role}
-              selectAction={selectAction}
-            />
-          )}
-          items={[
-            permissions.includes('controlBroadcast') &&
-              (selectedSpeaker.role === 'presenter' || selectedSpeaker.role === 'guest') && {
-                title: 'Return to audience',
-                icon: Users,
-                onPress: () =>
-                  sendRequest({ type: 'stage.leave', roomId, targetId: selectedSpeaker.id }),
-              },
-          ]}
+    <ScrollView
+      horizontal={layout !== 'grid'}
+      alwaysBounceHorizontal={false}
+      alwaysBounceVertical={false}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={[styles.content, styles[layout], isCentered && styles.centered]}
+    >
+      {speakers.length === 0 && <EmptySpeakerList layout={layout} avatarSize={avatarSize} />}
+      {speakers.map(speaker => (
+        <Speaker
+          key={speaker.id}
+          speaker={speaker}
+          avatarSize={avatarSize}
+          isInline={layout === 'strip'}
+          onPress={speaker.id !== membership.userId ? () => onSelect(speaker) : undefined}
         />
-      )}
-    </>
+      ))}
+    </ScrollView>
   );
 }
 
@@ -122,6 +91,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   },
   row: { alignItems: 'center', justifyContent: 'space-evenly', gap: spacing.sm },
   strip: { alignItems: 'center', gap: spacing.lg },
+  centered: { justifyContent: 'space-evenly' },
   spinner: {
     justifyContent: 'center',
     borderRadius: radius.pill,

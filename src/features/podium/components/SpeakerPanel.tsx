@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import type { CallParticipant } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
 import { useMeasuredSize } from '../../../components/useMeasuredSize';
 import { radius, spacing } from '../../../theme/layout';
@@ -13,7 +14,7 @@ import { SpeakerList } from './SpeakerList';
 const LARGE_ROW_HEIGHT = 230;
 
 /** Fills the stage with its speakers while nothing is presented. It is dark in both themes. */
-export function SpeakerPanel() {
+export function SpeakerPanel({ onSelect }: { onSelect: (speaker: CallParticipant) => void }) {
   const isMicrophoneOn = useAppSelector(selectIsMicrophoneOn);
   const speakerCount = useAppSelector(selectParticipants).length;
   const { size, onLayout } = useMeasuredSize();
@@ -23,10 +24,12 @@ export function SpeakerPanel() {
     <ThemeContext value={darkTheme}>
       <View onLayout={onLayout} style={styles.frame}>
         <PodiumArtwork variant="live" />
-        <SpeakerList layout="grid" avatarSize={fitsLargeAvatars ? 96 : 56} />
-        <View style={styles.meter}>
-          <LevelMeter direction={isMicrophoneOn ? 'outgoing' : 'incoming'} />
-        </View>
+        <SpeakerList layout="grid" avatarSize={fitsLargeAvatars ? 96 : 56} onSelect={onSelect} />
+        {speakerCount > 0 && (
+          <View style={styles.meter}>
+            <LevelMeter direction={isMicrophoneOn ? 'outgoing' : 'incoming'} />
+          </View>
+        )}
       </View>
     </ThemeContext>
   );

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import type { CallParticipant } from '../../../api/generated';
 import { isOnStage } from '../../../features/base/rooms/isOnStage';
 import { useRoom } from '../../../features/base/rooms/RoomContext';
 import { SharedScreen } from '../../../features/call/components/SharedScreen';
@@ -9,6 +11,7 @@ import { ListenerControls } from '../../../features/podium/components/ListenerCo
 import { PodiumNotice } from '../../../features/podium/components/PodiumNotice';
 import { PodiumSplash } from '../../../features/podium/components/PodiumSplash';
 import { SpeakerControls } from '../../../features/podium/components/SpeakerControls';
+import { SpeakerMenu } from '../../../features/podium/components/SpeakerMenu';
 import { SpeakerPanel } from '../../../features/podium/components/SpeakerPanel';
 import { DocumentCard } from '../../../features/podium/documents/components/DocumentCard';
 import { DocumentToolbar } from '../../../features/podium/documents/components/DocumentToolbar';
@@ -25,6 +28,7 @@ export function PodiumBody() {
   const room = useRoom();
   const { width, height } = useWindowDimensions();
   const { type, presentedDocument, sharer } = usePresentation();
+  const [selectedSpeaker, setSelectedSpeaker] = useState<CallParticipant>();
   const isLandscape = width > height;
 
   function getPaneStyles() {
@@ -39,29 +43,34 @@ export function PodiumBody() {
   const paneStyles = getPaneStyles();
 
   return (
-    <View style={[styles.body, isLandscape && styles.landscapeBody]}>
-      <View style={[styles.pane, paneStyles.main]}>
-        <PodiumNotice />
-        {type === 'splash' && <PodiumSplash />}
-        {type === 'speakers' && <SpeakerPanel />}
-        {presentedDocument && (
-          <DocumentCard key={presentedDocument.id} presentedDocument={presentedDocument} />
-        )}
-        {sharer && <SharedScreen sharer={sharer} style={styles.filling} />}
-        {sharer && sharer.id !== room.membership.userId && (
-          <ContentCaption title={sharer.displayName} detail="Shared screen" />
-        )}
+    <>
+      <View style={[styles.body, isLandscape && styles.landscapeBody]}>
+        <View style={[styles.pane, paneStyles.main]}>
+          <PodiumNotice />
+          {type === 'splash' && <PodiumSplash />}
+          {type === 'speakers' && <SpeakerPanel onSelect={setSelectedSpeaker} />}
+          {presentedDocument && (
+            <DocumentCard key={presentedDocument.id} presentedDocument={presentedDocument} />
+          )}
+          {sharer && <SharedScreen sharer={sharer} style={styles.filling} />}
+          {sharer && sharer.id !== room.membership.userId && (
+            <ContentCaption title={sharer.displayName} detail="Shared screen" />
+          )}
+        </View>
+        <View style={[styles.pane, paneStyles.side]}>
+          {presentedDocument && room.permissions.includes('present') && (
+            <DocumentToolbar presentedDocument={presentedDocument}>
+              <FullScreenButton />
+            </DocumentToolbar>
+          )}
+          <PodiumCards showsSpeakers={type !== 'speakers'} onSelectSpeaker={setSelectedSpeaker} />
+          {isOnStage(room) ? <SpeakerControls /> : <ListenerControls />}
+        </View>
       </View>
-      <View style={[styles.pane, paneStyles.side]}>
-        {presentedDocument && room.permissions.includes('present') && (
-          <DocumentToolbar presentedDocument={presentedDocument}>
-            <FullScreenButton />
-          </DocumentToolbar>
-        )}
-        <PodiumCards showsSpeakers={type !== 'speakers'} />
-        {isOnStage(room) ? <SpeakerControls /> : <ListenerControls />}
-      </View>
-    </View>
+      {selectedSpeaker && (
+        <SpeakerMenu speaker={selectedSpeaker} onClose={() => setSelectedSpeaker(undefined)} />
+      )}
+    </>
   );
 }
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 
+import type { CallParticipant } from '../../../api/generated';
 import { useAppSelector } from '../../../app/redux';
 import { selectRequestSpreadMs } from '../../../features/base/rooms/audiencePacing';
 import { useRoom } from '../../../features/base/rooms/RoomContext';
@@ -14,19 +15,26 @@ import { OffAirCard } from './OffAirCard';
 /** A shorter window shows one card beside a presentation, and none while the pen's options are open. */
 const MIN_HEIGHT_FOR_ALL_CARDS = 740;
 
-function LiveCards({ showsSpeakers }: { showsSpeakers: boolean }) {
+interface Props {
+  showsSpeakers: boolean;
+  onSelectSpeaker: (speaker: CallParticipant) => void;
+}
+
+function LiveCards({ showsSpeakers, onSelectSpeaker }: Props) {
   const canPresent = useRoom().permissions.includes('present');
-  const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_ALL_CARDS;
+  const { width, height } = useWindowDimensions();
+  // In landscape, a column without the presenter's toolbar has the height for both cards.
+  const fitsAllCards = height >= MIN_HEIGHT_FOR_ALL_CARDS || (width > height && !canPresent);
   const isDrawing = useAppSelector(
     ({ document }) => canPresent && document.current !== null && document.tool === 'pen',
   );
 
-  if (isShort && showsSpeakers) {
-    return !isDrawing && <OpenPollCard fallback={<SpeakerCard />} />;
+  if (!fitsAllCards && showsSpeakers) {
+    return !isDrawing && <OpenPollCard fallback={<SpeakerCard onSelect={onSelectSpeaker} />} />;
   }
   return (
     <>
-      {showsSpeakers && <SpeakerCard />}
+      {showsSpeakers && <SpeakerCard onSelect={onSelectSpeaker} />}
       <OpenPollCard />
       {canPresent && <TopQuestionCard />}
     </>
@@ -34,7 +42,7 @@ function LiveCards({ showsSpeakers }: { showsSpeakers: boolean }) {
 }
 
 /** The cards between the presentation and the controls. */
-export function PodiumCards({ showsSpeakers }: { showsSpeakers: boolean }) {
+export function PodiumCards(props: Props) {
   const styles = useStyles();
   const { id: roomId, state: roomState, permissions } = useRoom();
   const isLive = roomState === 'live';
@@ -52,7 +60,7 @@ export function PodiumCards({ showsSpeakers }: { showsSpeakers: boolean }) {
       contentContainerStyle={[styles.content, !canScroll && styles.fixedContent]}
     >
       {isLive ? (
-        <LiveCards showsSpeakers={showsSpeakers} />
+        <LiveCards {...props} />
       ) : (
         <>
           <OpenPollCard />
