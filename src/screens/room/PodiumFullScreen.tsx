@@ -41,7 +41,7 @@ export function PodiumFullScreen({ navigation }: MainScreenProps<'PodiumFullScre
           {presentedDocument && (
             <FullScreenDocument key={presentedDocument.id} presentedDocument={presentedDocument} />
           )}
-          {sharer && <SharedScreen sharer={sharer} style={styles.content} />}
+          {sharer && <SharedScreen sharer={sharer} style={styles.sharedScreen} />}
           <View style={[styles.topBar, !isPortrait && styles.row]}>
             <View style={[styles.buttons, isPortrait && styles.row]}>
               <IconButton
@@ -67,6 +67,7 @@ export function PodiumFullScreen({ navigation }: MainScreenProps<'PodiumFullScre
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
+  sharedScreen: { flex: 1, borderRadius: 0, backgroundColor: darkTheme.colors.background },
   topBar: {
     position: 'absolute',
     top: spacing.md,

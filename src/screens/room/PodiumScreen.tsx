@@ -52,11 +52,6 @@ function ListenPrompt() {
         </View>
       }
     >
-      <View style={styles.splash}>
-        <PodiumSplash />
-      </View>
-      {room.state !== 'live' && <OffAirCard />}
-      <OpenPollCard />
       {audibleRoom && (
         <Banner
           icon={Headphones}
@@ -70,6 +65,11 @@ function ListenPrompt() {
       {denial?.roomId === room.id && (
         <Banner icon={TriangleAlert} tone="warning" message={getErrorMessage(denial)} />
       )}
+      <View style={styles.splash}>
+        <PodiumSplash />
+      </View>
+      {room.state !== 'live' && <OffAirCard />}
+      <OpenPollCard />
     </ScrollBody>
   );
 }

@@ -42,6 +42,7 @@ function OwnScreenNotice() {
         label="Stop sharing"
         variant="secondary"
         size="compact"
+        maxFontSizeMultiplier={1.3}
         onPress={() => dispatch(screenShareStopped())}
         style={styles.noticeButton}
       />

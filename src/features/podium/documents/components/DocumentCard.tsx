@@ -8,6 +8,7 @@ import { makeStyles } from '../../../../theme/theme';
 import { useRoom } from '../../../base/rooms/RoomContext';
 import { ContentCaption } from '../../components/ContentCaption';
 import { selectDocumentFile } from '../documentSlice';
+import { fitPage } from '../lib/pageGeometry';
 import { usePdfViewer } from '../usePdfViewer';
 import { DocumentPage } from './DocumentPage';
 
@@ -19,16 +20,20 @@ export function DocumentCard({ presentedDocument }: { presentedDocument: StageDo
   const file = useAppSelector(selectDocumentFile);
   const { pageIndex, pageCount } = presentedDocument;
   const viewer = usePdfViewer(file, pageIndex);
+  // A loading or error notice needs the whole area.
+  const isPageShown = viewer.shownPageIndex !== undefined && !viewer.failure;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <>
-      <View onLayout={onLayout} style={[styles.frame, { height: size.width / viewer.aspectRatio }]}>
-        <DocumentPage presentedDocument={presentedDocument} viewer={viewer} />
+      <View onLayout={onLayout} style={[styles.area, { height: size.width / viewer.aspectRatio }]}>
+        <View style={[styles.frame, isPageShown ? fitPage(size, viewer.aspectRatio) : size]}>
+          <DocumentPage presentedDocument={presentedDocument} viewer={viewer} />
+        </View>
       </View>
       {!canPresent && (
         <ContentCaption
-          title={file?.name ?? 'Document'}
+          title={file?.name ?? 'PDF'}
           detail={`Page ${pageIndex + 1} of ${pageCount}`}
         />
       )}
@@ -37,9 +42,9 @@ export function DocumentCard({ presentedDocument }: { presentedDocument: StageDo
 }
 
 const useStyles = makeStyles(({ colors, radius, raisedSurface }) => ({
+  area: { flexGrow: 1, flexShrink: 1, alignItems: 'center', justifyContent: 'center' },
   frame: {
-    flexGrow: 1,
-    flexShrink: 1,
+    position: 'absolute',
     overflow: 'hidden',
     borderRadius: radius.lg,
     backgroundColor: colors.surfaceVariant,

@@ -29,7 +29,7 @@ export function PdfPage({
         accessible={isShown}
         role="img"
         aria-label={isShown ? `Page ${shownPageIndex + 1}` : undefined}
-        style={[styles.page, size]}
+        style={[isShown && styles.page, size]}
       >
         <View aria-hidden style={styles.webView}>
           <BundledPage {...pageProps} />

@@ -20,13 +20,13 @@ export function SplashMusicEditor() {
       <ListRow
         icon={Music}
         title={splashMusicName ?? 'Squelch theme'}
-        subtitle="Both screens"
         trailing={
           <Button
             label="Change"
             aria-label="Change music"
             variant="tonal"
             size="compact"
+            maxFontSizeMultiplier={1.3}
             isLoading={isSaving}
             onPress={replaceFile}
           />

@@ -3,6 +3,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { SplashKind } from '../../../../api/generated';
 import { Text } from '../../../../components/Text';
+import { useMeasuredSize } from '../../../../components/useMeasuredSize';
 import { makeStyles } from '../../../../theme/theme';
 import { useRoom } from '../../../base/rooms/RoomContext';
 import { PodiumArtwork } from '../../components/PodiumArtwork';
@@ -15,6 +16,8 @@ const TEXTS = {
   closing: { label: 'Closing screen', greeting: 'Thanks for listening to' },
 };
 const MAX_LARGE_NAME_LENGTH = 24;
+/** In a shorter frame, a third line of the name would touch the controls and the waveform. */
+const MIN_HEIGHT_FOR_THREE_LINES = 230;
 
 interface Props {
   /** `live` is for someone outside the audio of a running broadcast, and has no custom image. */
@@ -25,11 +28,12 @@ interface Props {
 /** The room's own image, or the default design. `children` are controls for its top right corner. */
 export function SplashView({ kind, style, children }: PropsWithChildren<Props>) {
   const styles = useStyles();
+  const { size, onLayout } = useMeasuredSize();
   const room = useRoom();
   const imageUrl = kind !== 'live' && room[SPLASH_IMAGE_FIELDS[kind]];
 
   return (
-    <View style={[styles.frame, style]}>
+    <View onLayout={onLayout} style={[styles.frame, style]}>
       <View accessible role="img" aria-label={TEXTS[kind].label} style={styles.content}>
         {imageUrl ? (
           <SplashImage url={imageUrl} />
@@ -44,7 +48,7 @@ export function SplashView({ kind, style, children }: PropsWithChildren<Props>) 
                 variant={room.name.length > MAX_LARGE_NAME_LENGTH ? 'title' : 'display'}
                 color="onMedia"
                 align="center"
-                numberOfLines={3}
+                numberOfLines={size.height < MIN_HEIGHT_FOR_THREE_LINES ? 2 : 3}
                 maxFontSizeMultiplier={1.3}
               >
                 {room.name}
