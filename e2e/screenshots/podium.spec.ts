@@ -70,7 +70,7 @@ test('broadcast as a listener', async ({ podium, server }) => {
 
   const downloadRoute = new Promise(resolve => phone.page.route('**/media/*', resolve));
   const page = await openSlideDeck(podium.host, host.socket, roomId);
-  await phone.getText(/^Loading the document/).waitFor();
+  await phone.getText(/^Loading the PDF/).waitFor();
   await captureScreen(phone, 'podium-document-loading');
   await (await downloadRoute).abort();
   await phone.page.unroute('**/media/*');
@@ -133,17 +133,19 @@ test('broadcast as the host', async ({ podium, server }) => {
   await phone.getButton('Back').click();
 
   await pickPdf(phone, Buffer.from('not a PDF'));
-  await phone.getButton('Close').waitFor();
-  await captureScreen(phone, 'podium-document-damaged');
-  await phone.getButton('Close').click();
-  await pickPdf(phone, createSlideDeck());
+  await captureState(phone, 'Choose another PDF', 'podium-document-damaged');
+  await pickFile(phone, 'Choose another PDF', {
+    name: 'Crowd plan.pdf',
+    mimeType: 'application/pdf',
+    buffer: createSlideDeck(),
+  });
   await getDocumentPage(phone, 1).waitFor();
   await captureScreen(phone, 'podium-document-preview');
   await phone.getButton('Present').click();
   await phone.getButton('Close sheet').waitFor({ state: 'hidden' });
   await getDocumentPage(phone, 1).waitFor();
   await captureScreen(phone, 'podium-host-document-ready');
-  await phone.getButton('Document options').click();
+  await phone.getButton('PDF options').click();
   await captureScreen(phone, 'podium-document-menu');
   await phone.getButton(/^Stop presenting/).click();
   await captureState(phone, 'Stop presenting?', 'podium-stop-presenting');
@@ -216,7 +218,7 @@ test('broadcast with a portrait page', async ({ podium, server }) => {
   await host.getByRole('radio', 'Page 12').click();
 
   await host.getButton('End').click();
-  await host.getByRole('switch', /^Leave the PDF/).click();
+  await host.getByRole('switch', /^Post the PDF/).click();
   await captureScreen(host, 'podium-leave-pdf');
   await host.getButton('End broadcast').click();
   await guest.openTab('Chat');

@@ -150,7 +150,7 @@ test.describe('a listener who joins during a presentation', () => {
     });
 
     test('returns to the room when the document closes', async () => {
-      await host.getButton('Document options').click();
+      await host.getButton('PDF options').click();
       await host.getButton(/^Stop presenting/).click();
       await host.getButton('Remove the PDF').click();
 

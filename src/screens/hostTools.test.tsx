@@ -69,7 +69,7 @@ describe('the stage', () => {
     await receiveEvent({ type: 'doc.state', document });
 
     expect(screen.getByLabelText('Unmute')).toBeOnTheScreen();
-    expect(screen.queryByLabelText(/Document options|Next page|Share your screen/)).toBeNull();
+    expect(screen.queryByLabelText(/PDF options|Next page|Share your screen/)).toBeNull();
   });
 
   it('offers an invite in the room menu while live', async () => {

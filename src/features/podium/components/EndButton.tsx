@@ -51,8 +51,8 @@ export function EndButton({ size }: { size: number }) {
         {documentFile && (
           <SwitchRow
             icon={FileText}
-            title="Leave the PDF"
-            subtitle="Posts it in the chat, to read and save"
+            title="Post the PDF in the chat"
+            subtitle="Everyone can read and save it"
             value={postsDocument}
             onChange={setPostsDocument}
           />

@@ -83,7 +83,7 @@ export function HandQueueButton({ size }: { size: number }) {
         ))}
         {hasHands && (
           <Text variant="caption" color="onSurfaceVariant">
-            Guests can only speak, and return to the audience when the broadcast ends.
+            Someone you invite can speak, but not present, until the broadcast ends.
           </Text>
         )}
       </Sheet>

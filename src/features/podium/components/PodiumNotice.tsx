@@ -56,8 +56,6 @@ export function PodiumNotice() {
   }
   return (
     isSpeaker &&
-    isMicrophoneDenied && (
-      <PermissionBanner icon={MicOff} message="Allow the microphone to speak on stage." />
-    )
+    isMicrophoneDenied && <PermissionBanner icon={MicOff} message="Microphone access is off." />
   );
 }

@@ -52,7 +52,7 @@ export function DocumentButton({ size }: { size: number }) {
       ) : (
         <IconButton
           icon={documentId ? FileText : FileUp}
-          label={documentId ? 'Document options' : 'Add a PDF'}
+          label={documentId ? 'PDF options' : 'Add a PDF'}
           variant="secondary"
           size={size}
           onPress={documentId ? () => setIsMenuOpen(true) : pickDocument}
@@ -61,7 +61,7 @@ export function DocumentButton({ size }: { size: number }) {
       <MenuSheet
         isOpen={isMenuOpen}
         onClose={() => setIsMenuOpen(false)}
-        title={documentFile?.name ?? 'Document'}
+        title={documentFile?.name ?? 'PDF'}
         items={[
           documentFile !== undefined && {
             title: 'Post in the chat',
@@ -88,7 +88,11 @@ export function DocumentButton({ size }: { size: number }) {
         onConfirm={() => documentId && sendRequest({ type: 'doc.close', roomId, documentId })}
       />
       {pickedFile && (
-        <PresentDocumentSheet file={pickedFile} onClose={() => setPickedFile(undefined)} />
+        <PresentDocumentSheet
+          file={pickedFile}
+          onPickAgain={pickDocument}
+          onClose={() => setPickedFile(undefined)}
+        />
       )}
     </>
   );

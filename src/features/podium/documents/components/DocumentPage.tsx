@@ -15,30 +15,35 @@ function LoadingStatus({ viewer }: { viewer: PdfViewer }) {
   const source = useAppSelector(selectDocumentSource);
 
   if (source === 'unavailable') {
-    return <PageNotice message="Waiting for another member’s phone to unlock the document…" />;
+    return <PageNotice message="Waiting for another member’s phone to unlock the PDF…" />;
   }
   if (source === 'rejected') {
     return (
       <PageNotice
         isError
-        message="This document couldn’t be verified. It needs to be presented again."
+        message="This PDF couldn’t be verified. It needs to be presented again."
       />
     );
   }
   if (download.status === 'failed') {
     return (
-      <PageNotice isError message="The document couldn’t be downloaded.">
-        <Button label="Try again" size="compact" onPress={() => dispatch(downloadRetried())} />
+      <PageNotice isError message="The PDF couldn’t be downloaded.">
+        <Button
+          label="Try again"
+          size="compact"
+          maxFontSizeMultiplier={1.4}
+          onPress={() => dispatch(downloadRetried())}
+        />
       </PageNotice>
     );
   }
   if (download.status === 'loading') {
-    return <PageNotice message={`Loading the document… ${Math.round(download.progress * 100)}%`} />;
+    return <PageNotice message={`Loading the PDF… ${Math.round(download.progress * 100)}%`} />;
   }
   if (viewer.failure) {
     return <PageNotice isError message="This page is damaged and can’t be shown." />;
   }
-  return viewer.shownPageIndex === undefined && <PageNotice message="Opening the document…" />;
+  return viewer.shownPageIndex === undefined && <PageNotice message="Opening the PDF…" />;
 }
 
 /** The page that the presenter shows, with its annotations. Fills its parent. */

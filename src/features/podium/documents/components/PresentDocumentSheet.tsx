@@ -7,6 +7,7 @@ import { Button } from '../../../../components/Button';
 import { InlineError } from '../../../../components/InlineError';
 import { Sheet } from '../../../../components/Sheet';
 import { Text } from '../../../../components/Text';
+import { useSheetSelection } from '../../../../components/useSheetSelection';
 import type { LocalFile } from '../../../../platform/files';
 import { makeStyles } from '../../../../theme/theme';
 import { formatCount } from '../../../../utils/format';
@@ -25,7 +26,13 @@ const FAILURE_MESSAGES = {
   tooManyPages: 'This PDF has more than 500 pages. Split it into parts.',
 };
 
-function DocumentPreview({ file, onDone }: { file: LocalFile; onDone: () => void }) {
+interface Props {
+  file: LocalFile;
+  onPickAgain: () => void;
+  onClose: () => void;
+}
+
+function DocumentPreview({ file, onPickAgain, onClose }: Props) {
   const styles = useStyles();
   const dispatch = useAppDispatch();
   const { id: roomId } = useRoom();
@@ -47,7 +54,7 @@ function DocumentPreview({ file, onDone }: { file: LocalFile; onDone: () => void
     try {
       const options = { signal: uploadController.signal, onProgress: setProgress };
       await dispatch(presentDocument({ roomId, file, pageCount }, options));
-      onDone();
+      onClose();
     } catch (error) {
       setErrorMessage(getErrorMessage(error));
       setProgress(undefined);
@@ -59,13 +66,15 @@ function DocumentPreview({ file, onDone }: { file: LocalFile; onDone: () => void
       <View style={styles.preview}>
         <PdfPage viewer={viewer} />
         {failure && <PageNotice isError message={FAILURE_MESSAGES[failure]} />}
-        {!failure && pageCount === 0 && <PageNotice message="Checking the document…" />}
+        {!failure && pageCount === 0 && <PageNotice message="Checking the PDF…" />}
       </View>
       <Text variant="label" align="center" numberOfLines={2} ellipsizeMode="middle">
         {pageCount > 0 ? `${file.name} · ${formatCount(pageCount, 'page')}` : file.name}
       </Text>
       <InlineError message={errorMessage} />
-      {!failure && (
+      {failure ? (
+        <Button label="Choose another PDF" onPress={onPickAgain} />
+      ) : (
         <Button
           label={progress === undefined ? 'Present' : `Uploading… ${Math.round(progress * 100)}%`}
           disabled={pageCount === 0}
@@ -73,29 +82,32 @@ function DocumentPreview({ file, onDone }: { file: LocalFile; onDone: () => void
           onPress={uploadDocument}
         />
       )}
-      <Button label={failure ? 'Close' : 'Cancel'} variant="secondary" onPress={onDone} />
+      <Button label="Cancel" variant="secondary" onPress={onClose} />
     </>
   );
 }
 
 /** Opens a picked file on this phone first, so that the audience never gets one that cannot be shown. */
-export function PresentDocumentSheet({ file, onClose }: { file: LocalFile; onClose: () => void }) {
+export function PresentDocumentSheet({ file, onPickAgain, onClose }: Props) {
   const isLive = useRoom().state === 'live';
   const hasDocument = useAppSelector(state => selectDocument(state) !== null);
   const [isReplacing] = useState(hasDocument);
-  const [isOpen, setIsOpen] = useState(true);
+  const { selectAction, sheetProps } = useSheetSelection({ isOpen: true, onClose });
   const visibilityMessage = isLive ? undefined : 'Listeners see it once the broadcast is live.';
 
   return (
     <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={isReplacing ? 'Replace the document?' : 'Present a document'}
+      {...sheetProps}
+      title={isReplacing ? 'Replace the PDF?' : 'Present a PDF'}
       message={
         isReplacing ? 'The one on the stage is removed, with its drawings.' : visibilityMessage
       }
     >
-      <DocumentPreview file={file} onDone={() => setIsOpen(false)} />
+      <DocumentPreview
+        file={file}
+        onPickAgain={() => selectAction(onPickAgain)}
+        onClose={() => selectAction()}
+      />
     </Sheet>
   );
 }
