@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
 import { type MenuItem, MenuSheet } from '../../../components/MenuSheet';
+import { Text } from '../../../components/Text';
 import { makeStyles } from '../../../theme/theme';
 
 interface Props {
@@ -42,7 +43,9 @@ export function CardMenu({ name, items, deletion, children }: PropsWithChildren<
             onPress: () => setIsConfirming(true),
           },
         ]}
-      />
+      >
+        <Text role="heading" variant="heading" numberOfLines={2}>{`“${name}”`}</Text>
+      </MenuSheet>
       {deletion && (
         <ConfirmSheet
           isOpen={isConfirming}

@@ -28,7 +28,11 @@ export function FilterChips<Value>({ label, options, value, onChange }: Props<Va
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <Text variant="label" color={isSelected ? 'primary' : 'onSurfaceVariant'}>
+              <Text
+                variant="label"
+                color={isSelected ? 'primary' : 'onSurfaceVariant'}
+                maxFontSizeMultiplier={1.4}
+              >
                 {option.label}
               </Text>
             </View>

@@ -61,7 +61,7 @@ export function PollContent({ poll, menu }: { poll: Poll; menu?: ReactNode }) {
           )}
           {poll.isQuiz && <Badge label="Quiz" tone="warning" icon={Trophy} />}
         </View>
-        <Text variant="caption" color="onSurfaceVariant" isTabular>
+        <Text variant="caption" color="onSurfaceVariant" isTabular maxFontSizeMultiplier={1.4}>
           {formatCount(poll.voteCount, poll.isQuiz ? 'answer' : 'vote')}
         </Text>
         {menu}
