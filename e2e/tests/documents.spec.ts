@@ -200,7 +200,7 @@ test.describe('a PDF is explained and cannot be presented', () => {
     host = await podium.enterRoom(podium.host);
   });
 
-  test.afterEach(() => host.getButton('Close').click());
+  test.afterEach(() => host.getButton('Cancel').click());
 
   for (const [defect, message, pdf] of [
     [
