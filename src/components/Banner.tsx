@@ -60,7 +60,7 @@ const useStyles = makeStyles(({ radius, spacing }) => ({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 136, paddingVertical: spacing.md },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', paddingVertical: spacing.md },
   action: {
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,

@@ -14,6 +14,9 @@ import { RoomList } from './components/RoomList';
 
 const MIN_WIDTH_FOR_ICONS = 360;
 
+/** Keeps the buttons on the title's line. */
+const MAX_BUTTON_FONT_SCALE = 1.3;
+
 export function RoomsScreen() {
   const navigation = useMainNavigation();
   const cardRoomId = useAppSelector(selectAudibleWalkieRoomId);
@@ -28,12 +31,14 @@ export function RoomsScreen() {
             icon={hasIcons ? Link : undefined}
             variant="secondary"
             size="compact"
+            maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
             onPress={() => navigation.navigate('JoinRoom')}
           />
           <Button
             label="Create"
             icon={hasIcons ? Plus : undefined}
             size="compact"
+            maxFontSizeMultiplier={MAX_BUTTON_FONT_SCALE}
             onPress={() => navigation.navigate('CreateRoom')}
           />
         </LargeHeader>

@@ -10,6 +10,9 @@ import { toastDismissed } from './toastSlice';
 
 const DURATION_MS = 4000;
 
+/** Keeps a one-line toast within the header's height, clear of the talk bar. */
+const MAX_FONT_SCALE = 1.4;
+
 /**
  * Shows the toast above every screen, sheet and modal in `children`. It lies over the header, where
  * it covers neither a talk control nor the keyboard.
@@ -41,6 +44,7 @@ export function ToastLayout({ children }: PropsWithChildren) {
           pointerEvents="none"
           visible={isVisible}
           duration={Infinity}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           onDismiss={() => dispatch(toastDismissed())}
           wrapperStyle={[styles.wrapper, { top, paddingLeft: left, paddingRight: right }]}
           style={styles.snackbar}

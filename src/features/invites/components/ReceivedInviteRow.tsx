@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { type ReceivedInvite, useDeclineInviteMutation } from '../../../api/generated';
 import { useAppDispatch } from '../../../app/redux';
@@ -11,6 +11,9 @@ import { makeStyles } from '../../../theme/theme';
 import { RoomIcon } from '../../base/rooms/RoomIcon';
 import { useToast } from '../../base/toast/useToast';
 import { acceptReceivedInvite } from '../inviteThunks';
+
+/** Below this width at normal text size, the two buttons leave the name too little space. */
+const MIN_WIDTH_FOR_ICON = 350;
 
 /** Accepting skips the room's preview, so this has the preview's disclosures. */
 function describeReceivedInvite({ inviter, isDirect, room }: ReceivedInvite): string {
@@ -27,6 +30,7 @@ function describeReceivedInvite({ inviter, isDirect, room }: ReceivedInvite): st
 
 export function ReceivedInviteRow({ invite }: { invite: ReceivedInvite }) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const { showError } = useToast();
   const [declineInvite, { isLoading: isDeclining }] = useDeclineInviteMutation();
@@ -43,7 +47,9 @@ export function ReceivedInviteRow({ invite }: { invite: ReceivedInvite }) {
   return (
     <View style={styles.row}>
       <View style={styles.summary}>
-        <RoomIcon room={{ ...invite.room, peer }} size={40} />
+        {width / fontScale >= MIN_WIDTH_FOR_ICON && (
+          <RoomIcon room={{ ...invite.room, peer }} size={40} />
+        )}
         <View style={styles.texts}>
           <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {name}
@@ -65,6 +71,7 @@ export function ReceivedInviteRow({ invite }: { invite: ReceivedInvite }) {
           label="Accept"
           aria-label={`Accept ${name}`}
           size="compact"
+          maxFontSizeMultiplier={1.3}
           disabled={isAccepting || isDeclining}
           onPress={acceptInvite}
         />
@@ -85,7 +92,7 @@ const useStyles = makeStyles(({ spacing }) => ({
   summary: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 170,
+    flexBasis: 120,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -45,6 +45,7 @@ function WaitingRow({ member: { user, joinedAt }, nowMs }: { member: Member; now
               label="Admit"
               aria-label={`Admit ${user.displayName}`}
               size="compact"
+              maxFontSizeMultiplier={1.3}
               disabled={isLoading}
               onPress={() => moderateMember('admit', user)}
             />

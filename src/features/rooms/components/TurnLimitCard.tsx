@@ -20,7 +20,9 @@ export function TurnLimitCard({ control }: { control: Control<NewRoom> }) {
   return (
     <Card style={styles.card}>
       <View style={styles.titleRow}>
-        <Text variant="heading">Turn limit</Text>
+        <Text variant="heading" maxFontSizeMultiplier={1.7}>
+          Turn limit
+        </Text>
         <Badge label={`${value} s`} />
       </View>
       <Slider

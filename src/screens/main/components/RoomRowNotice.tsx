@@ -25,7 +25,7 @@ export function RoomRowNotice({ roomId }: { roomId: string }) {
   return (
     <View style={styles.row}>
       <Icon icon={needsApproval ? ShieldAlert : MapPin} size={13} color={color} />
-      <Text variant="micro" color={color} maxFontSizeMultiplier={1.7} style={styles.text}>
+      <Text variant="micro" color={color} maxFontSizeMultiplier={1.5} style={styles.text}>
         {notice.text}
       </Text>
     </View>

@@ -8,6 +8,8 @@ import { selectWalkieRoomIds } from '../../../features/base/mediaSession/mediaSe
 import { selectMissedTurns } from '../../../features/walkie/receiptsSlice';
 import { useCurrentSpeaker } from '../../../features/walkie/useCurrentSpeaker';
 
+const MAX_FONT_SCALE = 1.5;
+
 interface Props {
   room: Room;
   /** Shown while nobody talks. */
@@ -34,11 +36,12 @@ export function RoomRowStatus({ room, summary, hasSwitch, isRecorded }: Props) {
         variant={speaker ? 'label' : 'caption'}
         color={speaker?.tone ?? 'onSurfaceVariant'}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.text}
       >
         {missedCount > 0 && (
           <>
-            <Text variant="label" color="warning">
+            <Text variant="label" color="warning" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {missedCount} missed
             </Text>
             {' · '}
@@ -46,7 +49,7 @@ export function RoomRowStatus({ room, summary, hasSwitch, isRecorded }: Props) {
         )}
         {isRecorded && (
           <>
-            <Text variant="label" color="error">
+            <Text variant="label" color="error" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               Being recorded
             </Text>
             {' · '}
