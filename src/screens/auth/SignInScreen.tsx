@@ -1,7 +1,7 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Users from 'lucide-react-native/icons/users';
 import { useForm } from 'react-hook-form';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getErrorMessage } from '../../api/errorMessages';
@@ -11,20 +11,19 @@ import { useAppSelector } from '../../app/redux';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
-import { Logo } from '../../components/Logo';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
 import { Text } from '../../components/Text';
 import { LegalLinks } from '../../features/account/about/LegalLinks';
 import type { AuthScreenProps } from '../../navigation/types';
 import { makeStyles } from '../../theme/theme';
+import { FlexibleLogo } from './components/FlexibleLogo';
 import { SignOutBanner } from './components/SignOutBanner';
 
 const INVALID_EMAIL_MESSAGE = 'Enter an email address like name@example.com.';
 
 export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
   const styles = useStyles();
-  const { height } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const hasInvite = useAppSelector(
     state => state.navigation.requestedRoute?.name === 'RoomPreview',
@@ -80,7 +79,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
           />
         )}
         <View style={styles.hero}>
-          {!isKeyboardVisible && <Logo size={Math.min(184, height * 0.22)} />}
+          {!isKeyboardVisible && <FlexibleLogo />}
           <Text role="heading" variant="display" style={styles.name} maxFontSizeMultiplier={1.2}>
             Squelch
           </Text>
@@ -95,8 +94,14 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>) {
 
 const useStyles = makeStyles(({ spacing }) => ({
   banner: { marginTop: spacing.md },
-  hero: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-  name: { marginTop: spacing.lg, fontSize: 42, lineHeight: 52, letterSpacing: -1 },
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingTop: spacing.md,
+  },
+  name: { marginTop: spacing.md, fontSize: 42, lineHeight: 52, letterSpacing: -1 },
   terms: { marginBottom: -spacing.md },
   form: { gap: spacing.md },
 }));

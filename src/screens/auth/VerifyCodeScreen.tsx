@@ -21,6 +21,7 @@ export function VerifyCodeScreen({ route }: AuthScreenProps<'VerifyCode'>) {
   const { email } = route.params;
   const [code, setCode] = useState('');
   const [verifyCode, { error, isLoading, reset }] = useVerifyCodeMutation();
+  const isSuspended = error?.code === 'account_suspended';
 
   async function submitCode(fullCode: string) {
     const result = await verifyCode({ credentials: { email, code: fullCode } });
@@ -63,13 +64,19 @@ export function VerifyCodeScreen({ route }: AuthScreenProps<'VerifyCode'>) {
             minutes.
           </Text>
         </View>
-        <CodeInput code={code} hasError={error !== undefined} onChange={changeCode} />
-        {error?.code === 'account_suspended' ? (
+        <CodeInput
+          code={code}
+          hasError={error !== undefined && !isSuspended}
+          onChange={changeCode}
+        />
+        {isSuspended ? (
           <SuspensionBanner />
         ) : (
-          <InlineError message={error && getErrorMessage(error)} />
+          <>
+            <InlineError message={error && getErrorMessage(error)} />
+            <ResendCodeButton email={email} onSent={() => changeCode('')} />
+          </>
         )}
-        <ResendCodeButton email={email} onSent={() => changeCode('')} />
       </ScrollBody>
     </Screen>
   );

@@ -3,7 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { usePublicPage } from './usePublicPage';
 
-const LINK_PROPS = { role: 'link', variant: 'text', size: 'compact' } as const;
+const LINK_PROPS = {
+  role: 'link',
+  variant: 'text',
+  size: 'compact',
+  maxFontSizeMultiplier: 1.4,
+} as const;
 
 export function LegalLinks() {
   const openPage = usePublicPage();
