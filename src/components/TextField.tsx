@@ -16,6 +16,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   isLabelHidden?: boolean;
   value: string;
   icon?: LucideIcon;
+  /** Shown below the field while there is no `error`. */
+  hint?: string;
   error?: string;
   /** Shows a counter. Unlike `maxLength`, it never cuts pasted text. */
   characterLimit?: number;
@@ -26,6 +28,7 @@ export function TextField({
   label,
   isLabelHidden,
   icon,
+  hint,
   error,
   characterLimit,
   trailing,
@@ -79,6 +82,11 @@ export function TextField({
         {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
       {props.multiline && counter}
+      {hint && !error ? (
+        <Text variant="caption" color="onSurfaceVariant" style={styles.label}>
+          {hint}
+        </Text>
+      ) : null}
       <InlineError message={error} />
     </View>
   );

@@ -13,7 +13,6 @@ import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScrollBody } from '../../components/ScrollBody';
-import { Text } from '../../components/Text';
 import { parseInviteCode } from '../../features/invites/lib/inviteCode';
 import { getJoinDenial } from '../../features/invites/lib/joinDenials';
 import type { MainScreenProps } from '../../navigation/types';
@@ -56,15 +55,13 @@ export function JoinRoomScreen({ navigation }: MainScreenProps<'JoinRoom'>) {
           label="Invite link or code"
           icon={Link}
           placeholder="ABCDE-23456"
+          hint="You can paste the whole message you were sent."
           autoFocus
           autoCapitalize="characters"
           autoCorrect={false}
           enterKeyHint="go"
           onSubmitEditing={openPreview}
         />
-        <Text variant="caption" color="onSurfaceVariant">
-          You can paste the whole message you were sent.
-        </Text>
         <ListCard>
           <ListRow
             icon={ScanQrCode}

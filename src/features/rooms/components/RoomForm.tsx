@@ -93,6 +93,7 @@ export function RoomForm({ room, submitLabel, onSubmit }: Props) {
 
   return (
     <ScrollBody
+      hasFooterDivider={errors.root !== undefined}
       footer={
         <>
           <InlineError message={errors.root?.message} />
