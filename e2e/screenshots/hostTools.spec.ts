@@ -222,7 +222,7 @@ test('moderating from a room’s tabs', async ({ openPhone, server }) => {
   await phone.openRoom(room.name);
 
   await waitingUsers[1].post(`/invites/${code}/accept`);
-  await captureState(phone, /asks to join$/, 'host-waiting-bar');
+  await captureState(phone, /^Waiting to join:/, 'host-waiting-bar');
   await waitingUsers[0].post(`/invites/${code}/accept`);
   await phone.openTab('Chat');
   await openMessageMenu(phone, message.body);

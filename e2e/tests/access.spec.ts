@@ -48,7 +48,7 @@ test('a joiner waits until the host admits them, and the log records it @accepta
 
   await expect(guestPhone.getByRole('tab', 'Talk')).toBeVisible();
   await hostPhone.openTab('Log');
-  await expect(hostPhone.page.getByText('You admitted Omarjust now')).toBeVisible();
+  await expect(hostPhone.page.getByText('You admitted OmarJust now')).toBeVisible();
 });
 
 test('a banned member is removed and an invite link fails for them @acceptance-7', async ({

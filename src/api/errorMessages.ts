@@ -7,7 +7,7 @@ const MESSAGES: Record<RequestErrorCode, string> = {
   approval_required: 'A safety number has changed. Accept it in Chat first.',
   banned: 'A host has banned you from this room.',
   billing_not_configured: 'Purchases aren’t set up on this server yet.',
-  broadcast_lapsed: 'Nobody can join this broadcast while its owner is on the Free plan.',
+  broadcast_lapsed: 'Nobody can join this broadcast while its host is on the Free plan.',
   call_ended: 'The call ended while you were disconnected.',
   call_full: 'This call is full. You can join when someone leaves.',
   cancelled: 'Cancelled.',

@@ -1,6 +1,6 @@
 import type { ColorName } from '../theme/colors';
 
-export type ControlVariant = 'primary' | 'secondary' | 'tonal' | 'danger' | 'text';
+export type ControlVariant = 'primary' | 'secondary' | 'tonal' | 'danger' | 'text' | 'dangerText';
 
 export const CONTROL_COLORS: Record<
   ControlVariant,
@@ -11,4 +11,5 @@ export const CONTROL_COLORS: Record<
   tonal: { foreground: 'primary', background: 'primaryContainer' },
   danger: { foreground: 'onError', background: 'error' },
   text: { foreground: 'primary' },
+  dangerText: { foreground: 'error' },
 };

@@ -12,6 +12,10 @@ export function getInitial(name: string): string {
   return initial.toUpperCase();
 }
 
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** The rule of the server's name search. */
 export function matchesName(name: string, query: string): boolean {
   const foldedName = foldText(name);

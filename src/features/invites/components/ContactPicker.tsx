@@ -28,7 +28,7 @@ import { SourceRoomButton } from './SourceRoomButton';
 const NO_MATCHES = {
   icon: SearchX,
   title: 'No matches',
-  message: 'Nobody in those rooms has that name.',
+  message: 'Check the spelling, or send them the invite link.',
 };
 const NO_CONTACTS = {
   icon: Users,

@@ -21,7 +21,8 @@ import { NewInviteSheet } from './NewInviteSheet';
 
 export function InviteList() {
   const styles = useStyles();
-  const query = useInvitesInfiniteQuery(useRoom().id, { refetchOnMountOrArgChange: true });
+  const room = useRoom();
+  const query = useInvitesInfiniteQuery(room.id, { refetchOnMountOrArgChange: true });
   const nowMs = useServerTime(10_000);
   const [openSheet, setOpenSheet] = useState<'new' | 'manage'>();
   const [selectedInvite, setSelectedInvite] = useState<Invite | ListedInvite>();
@@ -36,11 +37,13 @@ export function InviteList() {
 
   function renderInvite(invite: ListedInvite) {
     const endLabel = describeInviteEnd(invite, nowMs);
+    const creatorName =
+      invite.creator?.id === room.membership.userId ? 'you' : invite.creator?.displayName;
     return (
       <ListRow
         icon={invite.invitee ? UserPlus : Link}
         title={invite.invitee ? `For ${invite.invitee.displayName}` : formatInviteCode(invite.code)}
-        subtitle={`${describeInviteLimits(invite, nowMs)}\nBy ${invite.creator?.displayName ?? 'Deleted user'}`}
+        subtitle={`${describeInviteLimits(invite, nowMs)}\nBy ${creatorName ?? 'a deleted user'}`}
         trailing={endLabel && <Badge label={endLabel} tone="neutral" />}
         onPress={() => showInvite(invite)}
       />

@@ -39,7 +39,7 @@ export function ManageInviteSheet({ invite, nowMs, ...props }: Props) {
         {!endLabel && !inviteeName && <InviteDetails invite={invite} />}
         <Button
           label="Revoke invite"
-          variant="text"
+          variant="dangerText"
           onPress={() => selectAction(() => setIsConfirming(true))}
         />
       </Sheet>

@@ -16,12 +16,19 @@ export function describeInviteEnd(
   return maxUses !== null && uses >= maxUses ? 'Used up' : undefined;
 }
 
-/** Returns "2 of 5 used · 3 hours left" or "1 use · No expiry". */
+function describeUses(uses: number, maxUses: number | null): string {
+  if (uses === 0 && (maxUses === null || maxUses === 1)) {
+    return 'Not used yet';
+  }
+  return maxUses === null ? `Used ${formatCount(uses, 'time')}` : `${uses} of ${maxUses} used`;
+}
+
+/** Returns "2 of 5 used · 3 hours left" or "Used 3 times · No expiry". */
 export function describeInviteLimits(
   { uses, maxUses, expiresAt }: InviteLimits,
   nowMs: number,
 ): string {
-  const usage = maxUses === null ? formatCount(uses, 'use') : `${uses} of ${maxUses} used`;
+  const usage = describeUses(uses, maxUses);
   if (expiresAt === null) {
     return `${usage} · No expiry`;
   }

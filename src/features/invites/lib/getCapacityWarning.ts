@@ -7,7 +7,7 @@ export function getCapacityWarning(
   inviteeCount = 1,
 ): string | null {
   if (mode === 'podium' && limits.maxListeners === 0) {
-    return 'Nobody can join this broadcast while its owner is on the Free plan.';
+    return 'Nobody can join this broadcast while its host is on the Free plan.';
   }
   if (mode !== 'podium' || encrypted) {
     const vacancyCount = maxMembers - memberCount;

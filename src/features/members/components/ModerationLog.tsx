@@ -17,6 +17,7 @@ import { ListRow } from '../../../components/ListRow';
 import { PagedList } from '../../../components/PagedList';
 import type { Tone } from '../../../theme/colors';
 import { formatAge } from '../../../utils/format';
+import { capitalizeText } from '../../../utils/text';
 import { useServerTime } from '../../base/connection/useServerTime';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { describeLogEntry } from '../lib/describeLogEntry';
@@ -48,7 +49,7 @@ export function ModerationLog() {
         <ListRow
           leading={<IconTile {...ACTION_TILES[entry.action]} />}
           title={describeLogEntry(entry, room.membership.userId)}
-          subtitle={formatAge(nowMs - Date.parse(entry.at))}
+          subtitle={capitalizeText(formatAge(nowMs - Date.parse(entry.at)))}
         />
       )}
       emptyState={

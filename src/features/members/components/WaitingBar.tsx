@@ -21,13 +21,13 @@ export function WaitingBar() {
   return waitingMembers.length === 1 ? (
     <PromptBar
       icon={DoorOpen}
-      message={`${user.displayName} asks to join`}
+      message={`Waiting to join: ${user.displayName}`}
       action={{ label: 'Admit', disabled: isLoading, onPress: () => moderateMember('admit', user) }}
     />
   ) : (
     <PromptBar
       icon={DoorOpen}
-      message={`${waitingMembers.length}${hasMoreWaiting ? '+' : ''} people ask to join`}
+      message={`${waitingMembers.length}${hasMoreWaiting ? '+' : ''} people are waiting to join`}
       action={{ label: 'See who', onPress: () => navigation.navigate('HostTools', { roomId }) }}
     />
   );

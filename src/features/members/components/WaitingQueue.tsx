@@ -14,6 +14,7 @@ import { MenuSheet } from '../../../components/MenuSheet';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { makeStyles } from '../../../theme/theme';
 import { formatAge } from '../../../utils/format';
+import { capitalizeText } from '../../../utils/text';
 import { useServerTime } from '../../base/connection/useServerTime';
 import { useHostTasks } from '../useHostTasks';
 import { useModeration } from '../useModeration';
@@ -32,7 +33,7 @@ function WaitingRow({ member: { user, joinedAt }, nowMs }: { member: Member; now
       <ListRow
         leading={width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar profile={user} />}
         title={user.displayName}
-        subtitle={formatAge(nowMs - Date.parse(joinedAt))}
+        subtitle={capitalizeText(formatAge(nowMs - Date.parse(joinedAt)))}
         trailing={
           <View style={styles.actions}>
             <IconButton

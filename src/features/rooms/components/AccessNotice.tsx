@@ -73,7 +73,7 @@ const NOTICES = {
     icon: CirclePause,
     tone: 'warning',
     title: 'This broadcast is paused',
-    message: 'Its owner’s plan doesn’t include broadcasts. You can join once they upgrade.',
+    message: 'The host’s plan doesn’t include broadcasts. You can join once they upgrade.',
   },
   locked: {
     icon: LockKeyhole,

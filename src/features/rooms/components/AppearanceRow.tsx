@@ -89,7 +89,7 @@ export function AppearanceRow({ control }: { control: Control<NewRoom> }) {
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title="Colour and icon"
-        message="Everyone sees them in Rooms and when they talk."
+        message="Everyone in the room sees them."
       >
         <SectionHeader title="Colour" />
         <View role="radiogroup" aria-label="Colour" style={styles.grid}>

@@ -33,7 +33,7 @@ function describeJoinRules({ hidden, hasPassword, waitingRoom }: Room): string {
 function describeReplay({ replayMinutes, limits, usesAi }: Room): string {
   return [
     REPLAY_TEXTS[replayMinutes].description,
-    replayMinutes > 0 && usesAi && 'Transcripts last as long.',
+    replayMinutes > 0 && usesAi && 'Transcripts are kept for the same time.',
     replayMinutes > limits.maxReplayMinutes &&
       `On the host’s current plan, new turns last ${limits.maxReplayMinutes} minutes.`,
   ]

@@ -48,7 +48,7 @@ export function RoomOptions({ control, room }: { control: Control<NewRoom>; room
           name="hidden"
           icon={EyeOff}
           title="Hidden"
-          subtitle={isHidden ? 'Join by invite only' : 'Anyone can find it in Discover'}
+          subtitle={isHidden ? 'Join by invite only' : 'Off, so anyone can find it in Discover'}
         />
         <SettingSwitch
           control={control}

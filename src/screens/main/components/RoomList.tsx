@@ -67,7 +67,7 @@ export function RoomList() {
       icon={SearchX}
       tone="neutral"
       title="No matches"
-      message="None of your rooms has that name."
+      message="None of your rooms has that name. Check the spelling, or look in Discover."
     />
   ) : null;
 

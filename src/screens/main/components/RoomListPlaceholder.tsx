@@ -35,7 +35,7 @@ export function RoomListPlaceholder() {
       <Button label="Create a room" onPress={() => navigation.navigate('CreateRoom')} />
       <Button
         label="I have an invite"
-        variant="text"
+        variant="secondary"
         onPress={() => navigation.navigate('JoinRoom')}
       />
       <Button

@@ -46,7 +46,7 @@ export function ReportCard({ report, onSelectMember }: Props) {
         trailing={target?.status === 'banned' && <Badge label="Banned" tone="error" />}
       />
       {(report.messageId ?? report.questionId) && <ReportedContent report={report} />}
-      {report.details !== '' && <Text>{report.details}</Text>}
+      {report.details !== '' && <Text>“{report.details}”</Text>}
       <Text variant="caption" color="onSurfaceVariant">
         Reported by {reporter?.displayName ?? 'a deleted user'} · {age}
       </Text>
