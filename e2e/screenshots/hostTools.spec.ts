@@ -8,6 +8,7 @@ import { openMessageMenu } from '../support/chat.js';
 import { dismissSheet } from '../support/dismissSheet.js';
 import { expect, test } from '../support/fixtures.js';
 import { selectRoomMenuItem } from '../support/roomMenu.js';
+import { waitForToastDismissal } from '../support/waitForToastDismissal.js';
 
 const NAMES = [
   'Alex',
@@ -69,9 +70,11 @@ test('host tools', async ({ openPhone, server }) => {
   await phone.getButton('Change role').click();
   await captureState(phone, 'Role for Theo', 'host-role');
   await phone.getByRole('radio', /^Listener/).click();
+  await waitForToastDismissal(phone, 'You made Theo a listener');
   await phone.getButton('Banned people').click();
   await captureScreen(phone, 'host-banned');
   await phone.getButton('Unban Sam').click();
+  await waitForToastDismissal(phone, 'You unbanned Sam');
   await captureState(phone, 'Nobody is banned', 'host-banned-empty');
   await phone.getButton('Back').click();
 
@@ -95,6 +98,7 @@ test('host tools', async ({ openPhone, server }) => {
 
   await phone.openTab('People');
   await phone.getButton('Admit all').click();
+  await waitForToastDismissal(phone, 'You admitted 2 people');
   await captureState(phone, 'Members · 7 of 15', 'host-people-admitted');
   await phone.getButton(/^Maximiliana/).click();
   await phone.getButton('Ban from room').click();
@@ -124,10 +128,12 @@ test('room info', async ({ openPhone, server }) => {
   await phone.getButton('Report').click();
   await captureState(phone, 'Report Theo', 'room-info-report');
   await phone.getButton('Send report').click();
+  await waitForToastDismissal(phone, 'Report sent. Thank you.');
   await phone.getButton(/^Theo/).click();
   await phone.getButton('Block').click();
   await captureState(phone, 'Block Theo?', 'room-info-block');
   await phone.getButton('Block').click();
+  await waitForToastDismissal(phone, 'Theo is blocked');
   await expect(phone.getText('Blocked')).toBeVisible();
   await phone.getButton('Delete room').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'room-info-actions');

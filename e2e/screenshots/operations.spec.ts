@@ -1,6 +1,7 @@
 import { runAdmin } from '../../server/test/runAdmin.js';
 import { captureScreen, captureState } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
+import { waitForToastDismissal } from '../support/waitForToastDismissal.js';
 
 test('a granted plan, then a suspension', async ({ openPhone, server }) => {
   const user = await server.createUser({ email: 'alex@example.com' });
@@ -31,6 +32,7 @@ test('reporting a public room', async ({ openPhone, server }) => {
   await captureState(phone, 'Report this room', 'report-room');
   await phone.getButton('Send report').click();
   await phone.getText('Report this room').waitFor({ state: 'hidden' });
+  await waitForToastDismissal(phone, 'Report sent. Thank you.');
 
   await phone.openRoom(room.name);
   await captureState(phone, 'Join room', 'join-preview-public');

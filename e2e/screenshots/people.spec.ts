@@ -3,6 +3,7 @@ import { captureState } from '../support/captureScreen.js';
 import { test } from '../support/fixtures.js';
 import { sharePosition } from '../support/map.js';
 import { selectRoomMenuItem } from '../support/roomMenu.js';
+import { waitForToastDismissal } from '../support/waitForToastDismissal.js';
 
 async function createCrew(server) {
   const [user, ...crew] = await Promise.all(
@@ -60,6 +61,7 @@ test('adding people from other rooms', async ({ openPhone, server }) => {
   await phone.getField('Search people').fill('Omar');
   await captureState(phone, 'No matches', 'add-people-no-matches');
   await phone.getButton('Invite 2 people').click();
+  await waitForToastDismissal(phone, 'Invited 2 people');
   await selectRoomMenuItem(phone, 'Host tools');
   await phone.getText('Invites').click();
   await captureState(phone, 'For Maya', 'host-tools-addressed-invites');
