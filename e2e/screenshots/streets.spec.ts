@@ -7,6 +7,8 @@ import { openSetting } from '../support/settings.js';
 
 const POSITION = { lat: 43.7712, lng: 11.2535 };
 const ATTRIBUTION = '© OpenStreetMap contributors';
+/** The archive starts at zoom 15, so a download requests this after some progress. */
+const LATE_TILE_URL = '**/labels/16/**';
 
 test.use({
   serverOptions: { variables: { STREET_MAP_FILE: writeStreetArchive(createCityArchive()) } },
@@ -29,7 +31,7 @@ test('streets saved for an offline restart', async ({ server, openPhone, tcpProx
 
   let resumeDownload;
   const resumption = new Promise(resolve => (resumeDownload = resolve));
-  await phone.page.route('**/labels/16/**', route => resumption.then(() => route.continue()));
+  await phone.page.route(LATE_TILE_URL, route => resumption.then(() => route.continue()));
   await phone.getButton('Save').click();
   await captureState(phone, /^Saving · [1-9]\d%/, 'streets-saving');
   resumeDownload();
@@ -57,10 +59,11 @@ test('streets saved for an offline restart', async ({ server, openPhone, tcpProx
 test('streets that cannot be saved', async ({ server, openPhone, tcpProxy }) => {
   const { phone } = await openCityMap(server, openPhone, { serverUrl: tcpProxy.url });
   await phone.getText(ATTRIBUTION).waitFor();
-  await phone.page.route('**/labels/12/**', route => route.abort());
+  await phone.page.route(LATE_TILE_URL, route => route.abort());
   await phone.getButton('Save this area').click();
   await phone.getButton('Save').click();
   await captureState(phone, /^The download stopped/, 'streets-download-failed');
+  await phone.page.unroute(LATE_TILE_URL);
 
   tcpProxy.setMode('offline');
   await phone.getText('Reconnecting…').first().waitFor();
