@@ -1,4 +1,5 @@
-import type { StreetLabelKind } from '../../../api/generated';
+import type { StreetLabel, StreetLabelKind } from '../../../api/generated';
+import type { MapScheme } from '../../../theme/mapColors';
 import { type Bounds, containsPoint, type Point } from './projection';
 import { getTileKey, listTiles, type Tile, type TileIndex } from './tiles';
 
@@ -9,7 +10,11 @@ export interface MapLabel extends Point {
   kind: LabelKind;
   /** Clockwise, in degrees. */
   angle: number;
+  /** The scheme of the image under the label, which can differ from the app's. */
+  scheme?: MapScheme;
 }
+
+export type TileLabel = StreetLabel & { scheme: MapScheme };
 
 export const MAX_ZOOM_BY_WORLD_LABEL_KIND = {
   ocean: 6,

@@ -1,5 +1,5 @@
-import type { StreetLabel } from '../../../api/generated';
 import { estimateLabelWidth, getLabelBox } from './labelLayout';
+import type { TileLabel } from './labels';
 import { getWorldSize, toRadians } from './projection';
 
 // These lengths are in screen points.
@@ -10,7 +10,7 @@ const MIN_SPAN_RATIO = 0.85;
 
 /** A rotated rectangle in screen points, which includes half of the spacing on each side. */
 interface Footprint {
-  label: StreetLabel;
+  label: TileLabel;
   x: number;
   y: number;
   halfWidth: number;
@@ -19,7 +19,7 @@ interface Footprint {
   sin: number;
 }
 
-function getFootprint(label: StreetLabel, worldSize: number): Footprint {
+function getFootprint(label: TileLabel, worldSize: number): Footprint {
   const { width, top, bottom } = getLabelBox(label);
   return {
     label,
@@ -58,10 +58,10 @@ function areColliding(first: Footprint, second: Footprint): boolean {
  * so that a label entering at the edge of the view never replaces one that the user is reading.
  */
 export function placeLabels(
-  candidates: StreetLabel[],
+  candidates: TileLabel[],
   zoom: number,
-  shownLabels: StreetLabel[] = [],
-): StreetLabel[] {
+  shownLabels: TileLabel[] = [],
+): TileLabel[] {
   const worldSize = getWorldSize(zoom);
   const shownSet = new Set(shownLabels);
   const sortedCandidates = candidates

@@ -1,4 +1,5 @@
-import type { StreetCoverage, StreetLabel } from '../../../api/generated';
+import type { StreetCoverage } from '../../../api/generated';
+import type { TileLabel } from './labels';
 import {
   type Bounds,
   containsPoint,
@@ -18,7 +19,7 @@ import {
 const MAX_FALLBACK_ZOOM_DIFFERENCE = 3;
 
 /** A tile without a result is loading. */
-export type TileResult = { status: 'shown'; labels: StreetLabel[] } | { status: 'failed' };
+export type TileResult = { status: 'shown'; labels: TileLabel[] } | { status: 'failed' };
 
 /** The results of the mounted tiles, by `getMountKey`. */
 export type TileResults = ReadonlyMap<string, TileResult & { tile: Tile }>;

@@ -7,7 +7,9 @@ import { testRoom } from '../../../../test/fixtures';
 import { RequestError } from '../../../api/errors';
 import { App } from '../../../app/App';
 import { routeRequested } from '../../../navigation/navigationSlice';
+import { MAP_COLORS } from '../../../theme/mapColors';
 import { connectionLost } from '../../base/connection/connectionSlice';
+import { preferencesChanged } from '../../base/preferences/preferencesSlice';
 import { signedOut } from '../../base/session/sessionSlice';
 import { getBoundsAround, projectCoordinates } from '../lib/projection';
 import { listAreaTiles } from '../lib/savedAreas';
@@ -119,6 +121,20 @@ describe('the map', () => {
     await restartPhone(phone, { isOffline: true });
 
     expect(screen.getByText('Via Roma', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('keeps the light scheme’s name colour on a light tile that dark mode cannot replace', async () => {
+    const phone = await startPhone();
+    await openMap(phone);
+    screen.unmount();
+    const offlinePhone = await startPhone({ previousPhone: phone, isOffline: true });
+    offlinePhone.store.dispatch(preferencesChanged({ appearance: 'dark' }));
+
+    await openMap(offlinePhone);
+
+    expect(screen.getByText('Via Roma', { includeHiddenElements: true })).toHaveStyle({
+      color: MAP_COLORS.light.streetLabel,
+    });
   });
 
   it('shows a saved area that it has never shown, after an offline restart', async () => {

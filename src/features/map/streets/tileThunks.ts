@@ -6,6 +6,7 @@ import type { AppThunk } from '../../../app/redux';
 import type { TileFile, TileFileInfo } from '../../../platform/tileStore';
 import type { MapScheme } from '../../../theme/mapColors';
 import { findBundledTile } from '../lib/findBundledTile';
+import type { TileLabel } from '../lib/labels';
 import { isTileInArea, listAreaTiles, type SavedArea } from '../lib/savedAreas';
 import { getTileKey, type Tile } from '../lib/tiles';
 import { areaUpdated, selectCoverage, selectSavedAreas, tileFileCached } from './streetsSlice';
@@ -17,7 +18,7 @@ type TilePart = (typeof TILE_PARTS)[number];
 export interface TileContent {
   /** An asset id or a file's URI. */
   image: number | string;
-  labels: StreetLabel[];
+  labels: TileLabel[];
 }
 
 interface LoadOptions {
@@ -79,6 +80,14 @@ function loadPart(
   };
 }
 
+function createContent(
+  image: TileContent['image'],
+  scheme: MapScheme,
+  labels: StreetLabel[],
+): TileContent {
+  return { image, labels: labels.map(label => ({ ...label, scheme })) };
+}
+
 export function loadTile(
   tile: Tile,
   scheme: MapScheme,
@@ -87,19 +96,21 @@ export function loadTile(
   return async (dispatch, _getState, { services }) => {
     const bundledTile = findBundledTile(tile);
     if (bundledTile) {
-      return { image: bundledTile[scheme], labels: bundledTile.readLabels() };
+      return createContent(bundledTile[scheme], scheme, bundledTile.readLabels());
     }
+    const loadImage = async (imageScheme: MapScheme, imageOptions: LoadOptions) => {
+      const { uri } = await dispatch(loadPart(tile, imageScheme, imageOptions));
+      return { uri, scheme: imageScheme };
+    };
     // A phone that turns dark at dusk without a connection keeps the streets that it saw by day.
     const loadOtherImage = () =>
-      dispatch(
-        loadPart(tile, scheme === 'dark' ? 'light' : 'dark', { ...options, canDownload: false }),
-      );
-    const [imageFile, labelFile] = await Promise.all([
-      dispatch(loadPart(tile, scheme, options)).catch(loadOtherImage),
+      loadImage(scheme === 'dark' ? 'light' : 'dark', { ...options, canDownload: false });
+    const [image, labelFile] = await Promise.all([
+      loadImage(scheme, options).catch(loadOtherImage),
       dispatch(loadPart(tile, 'labels', options)),
     ]);
     const { labels } = JSON.parse(await services.tileStore.readText(labelFile.uri)) as StreetLabels;
-    return { image: imageFile.uri, labels };
+    return createContent(image.uri, image.scheme, labels);
   };
 }
 

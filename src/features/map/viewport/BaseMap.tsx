@@ -2,7 +2,6 @@ import { memo, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
 
-import type { StreetLabel } from '../../../api/generated';
 import type { Size } from '../../../components/useMeasuredSize';
 import { searchWorldLabels } from '../lib/baseMap';
 import {
@@ -12,6 +11,7 @@ import {
   getVisibleBounds,
   MIN_LOCAL_ZOOM,
 } from '../lib/camera';
+import type { TileLabel } from '../lib/labels';
 import { placeLabels } from '../lib/placeLabels';
 import { isUnderPlan } from '../lib/planFrame';
 import { containsPoint, type Point, TILE_SIZE } from '../lib/projection';
@@ -62,8 +62,8 @@ function useLayerOrigin(camera: ReadonlyCamera) {
 }
 
 /** A label stays while the user pans, and each zoom step selects afresh. */
-function usePlacedLabels(candidates: StreetLabel[], zoom: number): StreetLabel[] {
-  const shown = useRef({ zoom, labels: [] as StreetLabel[] });
+function usePlacedLabels(candidates: TileLabel[], zoom: number): TileLabel[] {
+  const shown = useRef({ zoom, labels: [] as TileLabel[] });
   const labels = placeLabels(
     candidates,
     zoom,

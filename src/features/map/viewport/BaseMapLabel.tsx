@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { type DerivedValue, useDerivedValue } from 'react-native-reanimated';
 
+import { MAP_COLORS } from '../../../theme/mapColors';
 import { fonts } from '../../../theme/typography';
 import {
   DOT_TEXT_OFFSET,
@@ -14,7 +15,7 @@ import type { MapLabel } from '../lib/labels';
 import { Anchor } from './Anchor';
 import { LABEL_APPEARANCES } from './labelAppearances';
 import type { ReadonlyCamera } from './sharedCamera';
-import { useMapColors } from './useMapColors';
+import { useMapScheme } from './useMapColors';
 
 const GLYPH_SIZE = 10;
 /** Keeps the halo inside the text's own bounds, where Android draws it. */
@@ -30,7 +31,8 @@ interface Props {
 export const BaseMapLabel = memo(function BaseMapLabel({ camera, label, minY }: Props) {
   const { y } = label;
   const isHidden = useDerivedValue(() => y < minY.get());
-  const colors = useMapColors();
+  const appScheme = useMapScheme();
+  const colors = MAP_COLORS[label.scheme ?? appScheme];
   const { fontSize, symbol, isUpperCase } = getLabelLayout(label.kind);
   const { color: colorName, icon: Glyph, isIconFilled } = LABEL_APPEARANCES[label.kind];
   const color = colors[colorName];
