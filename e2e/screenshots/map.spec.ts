@@ -63,6 +63,21 @@ test('map at each zoom', async ({ server, openPhone }) => {
   }
 });
 
+test('a person north of a meeting point', async ({ server, openPhone }) => {
+  const user = await server.createUser({ displayName: 'Alex' });
+  const room = await user.createRoom();
+  await user.post(`/rooms/${room.id}/meet-pins`, {
+    label: 'Gate B',
+    lat: OWN_POSITION.lat - 0.0015,
+    lng: OWN_POSITION.lng,
+  });
+  const phone = await openPhone(user, getLocationOptions(OWN_POSITION));
+  await openMap(phone, room);
+  await selectLocationMode(phone, 'Approximate');
+  await phone.getButton('Centre on me').click();
+  await captureState(phone, 'Live · approx.', 'map-person-at-pin');
+});
+
 test('map sheets and no connection', async ({ server, openPhone, tcpProxy }) => {
   const phone = await openCrewMap(server, openPhone, tcpProxy.url);
   await phone.getButton('People on the map').click();

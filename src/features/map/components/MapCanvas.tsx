@@ -4,6 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Svg from 'react-native-svg';
 
 import { getVisibleBounds, MIN_LOCAL_ZOOM } from '../lib/camera';
+import { type CaptionSide, findCaptionSide } from '../lib/captionSide';
 import { type Cluster, clusterItems } from '../lib/clusterPoints';
 import type { MapItem, MemberItem } from '../lib/mapItems';
 import { containsPoint, getWorldSize, projectCoordinates } from '../lib/projection';
@@ -40,6 +41,7 @@ interface Props extends LayerProps, GestureCallbacks {
 
 interface AnchoredMarkerProps extends Pick<Props, 'camera' | 'onSelect'> {
   cluster: Cluster<MapItem>;
+  captionSide?: CaptionSide;
   isSelected: boolean;
 }
 
@@ -47,6 +49,7 @@ interface AnchoredMarkerProps extends Pick<Props, 'camera' | 'onSelect'> {
 const AnchoredMarker = memo(function AnchoredMarker({
   camera,
   cluster,
+  captionSide,
   isSelected,
   onSelect,
 }: AnchoredMarkerProps) {
@@ -54,6 +57,7 @@ const AnchoredMarker = memo(function AnchoredMarker({
     <Anchor camera={camera} point={cluster[0]}>
       <Marker
         cluster={cluster}
+        captionSide={captionSide}
         isSelected={isSelected}
         onPress={() => onSelect(cluster.map(({ id }) => id))}
       />
@@ -97,6 +101,7 @@ export function MapCanvas({
     [items, view.zoom, selectedId],
   );
   const clusters = allClusters.filter(([item]) => isNearViewport(item));
+  const shownItems = clusters.map(([item]) => item);
   // Members in one cell share a circle. Stacked, their fills would hide the map.
   const areasByCell = new Map(
     areas.filter(isNearViewport).map(area => [`${area.x}_${area.y}`, area]),
@@ -146,6 +151,7 @@ export function MapCanvas({
             key={cluster[0].id}
             camera={camera}
             cluster={cluster}
+            captionSide={findCaptionSide(cluster[0], shownItems, view.zoom)}
             isSelected={cluster[0] === selectedItem}
             onSelect={onSelect}
           />

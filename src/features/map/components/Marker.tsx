@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -6,11 +6,26 @@ import type { ColorName } from '../../../theme/colors';
 import { MIN_TOUCH_SIZE } from '../../../theme/layout';
 import { makeStyles, useTheme } from '../../../theme/theme';
 import { formatAge } from '../../../utils/format';
+import type { CaptionSide } from '../lib/captionSide';
 import type { Cluster } from '../lib/clusterPoints';
 import { isApproximateItem, type MapItem, type MemberItem } from '../lib/mapItems';
 import { MarkerDisc } from './MarkerDisc';
 import { MeetPinSymbol, PIN_HEAD_OFFSET, SitePointSymbol } from './PlaceSymbols';
 import { useItemColor } from './useItemColor';
+
+/** In screen points, from an item's position to the nearer edge of its name. */
+const CAPTION_OFFSETS = {
+  member: { above: MIN_TOUCH_SIZE / 2, below: MIN_TOUCH_SIZE / 2 },
+  point: { above: 15, below: 15 },
+  pin: { above: PIN_HEAD_OFFSET + 20, below: 8 },
+};
+
+function getCaptionPosition({ type }: MapItem, side: CaptionSide): ViewStyle {
+  const offset = CAPTION_OFFSETS[type][side];
+  return side === 'above'
+    ? { bottom: '50%', marginBottom: offset }
+    : { top: '50%', marginTop: offset };
+}
 
 interface TagProps {
   name: string;
@@ -76,12 +91,14 @@ function MarkerSymbol({ item, age }: { item: MapItem; age?: string }) {
 
 interface Props {
   cluster: Cluster<MapItem>;
+  /** Without it the name is hidden. */
+  captionSide?: CaptionSide;
   isSelected: boolean;
   onPress: () => void;
 }
 
 /** Shows the first item of a cluster and counts the others. */
-export function Marker({ cluster, isSelected, onPress }: Props) {
+export function Marker({ cluster, captionSide, isSelected, onPress }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [item] = cluster;
@@ -91,8 +108,8 @@ export function Marker({ cluster, isSelected, onPress }: Props) {
 
   return (
     <>
-      {!isApproximateItem(item) && (
-        <View aria-hidden style={[styles.caption, styles[`${item.type}Caption`]]}>
+      {captionSide && !isApproximateItem(item) && (
+        <View aria-hidden style={[styles.caption, getCaptionPosition(item, captionSide)]}>
           <Tag
             name={item.name}
             detail={age}
@@ -108,7 +125,7 @@ export function Marker({ cluster, isSelected, onPress }: Props) {
       >
         <MarkerSymbol item={item} age={age} />
         {cluster.length > 1 && (
-          <View style={styles.count}>
+          <View style={[styles.count, isPin && styles.pinCount]}>
             <Text variant="micro" color="surface" allowFontScaling={false}>
               +{cluster.length - 1}
             </Text>
@@ -128,9 +145,6 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
   },
   pinTarget: { top: -PIN_HEAD_OFFSET },
   caption: { position: 'absolute', pointerEvents: 'none' },
-  memberCaption: { top: '50%', marginTop: MIN_TOUCH_SIZE / 2 },
-  pointCaption: { top: '50%', marginTop: 15 },
-  pinCaption: { bottom: '50%', marginBottom: PIN_HEAD_OFFSET + 20 },
   tag: {
     flexDirection: 'row',
     paddingHorizontal: spacing.sm,
@@ -151,4 +165,6 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.surface,
     backgroundColor: colors.onSurface,
   },
+  // Clear of the name above the pin.
+  pinCount: { top: 4, right: -16 },
 }));
