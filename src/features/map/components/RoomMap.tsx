@@ -72,6 +72,9 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
     () => [...(ownItem ? [ownItem] : []), ...shared.items.filter(item => !isOwnItem(item))],
     [ownItem, shared.items],
   );
+  // `PlacementMarker` replaces the marker of the point that is being moved.
+  const movedId = unplacedPoint?.replacedPoint?.id;
+  const canvasItems = useMemo(() => items.filter(({ id }) => id !== movedId), [items, movedId]);
   const panelHeight = unplacedPoint ? PLACEMENT_PANEL_HEIGHT : sheetHeight;
   const insets = { ...FIT_PADDING, bottom: FIT_PADDING.bottom + panelHeight + bottomInset };
   const { camera, view, trackItem, ...tracking } = useCameraTracking({ items, plan, size, insets });
@@ -162,7 +165,7 @@ export function RoomMap({ shared, size, bottomInset, focusTarget }: Props) {
       <MapCanvas
         {...layerProps}
         plan={sitePlan.layer}
-        items={items}
+        items={canvasItems}
         selectedIds={selectedIds}
         areas={shared.items.filter(isApproximateItem).filter(area => position ?? !area.isSelf)}
         ownItem={ownItem}

@@ -61,6 +61,7 @@ export function DraggableSheet({
   );
   const heights = { collapsed: 0, half, full };
   const targetHeight = heights[position];
+  const isBodyClipped = targetHeight > 0 && targetHeight < contentHeight;
   const restingHeight = fixedHeight + Math.min(targetHeight, half);
 
   useEffect(() => {
@@ -96,7 +97,7 @@ export function DraggableSheet({
           {header}
         </View>
       </GestureDetector>
-      <Animated.View style={[styles.body, bodyStyle]}>
+      <Animated.View style={[styles.body, isBodyClipped && styles.clippedBody, bodyStyle]}>
         {(position !== 'collapsed' || isDragging) && (
           <ScrollView
             contentContainerStyle={styles.section}
@@ -126,4 +127,5 @@ const useStyles = makeStyles(({ colors, radius, raisedSurface, spacing }) => ({
     backgroundColor: colors.onSurfaceVariant,
   },
   body: { overflow: 'hidden' },
+  clippedBody: { borderBottomWidth: 1, borderColor: colors.outline },
 }));

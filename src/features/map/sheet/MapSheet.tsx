@@ -154,7 +154,7 @@ export function MapSheet({
           shared={shared}
           items={items}
           origin={origin}
-          pinSummary={isCompact && pinSummary}
+          pinSummary={isCompact && <View style={styles.pinRow}>{pinSummary}</View>}
           sitePlanRow={sitePlanRow}
           onSelect={onSelect}
           onPlace={onPlace}
@@ -193,5 +193,6 @@ export function MapSheet({
 
 const useStyles = makeStyles(({ spacing }) => ({
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  pinRow: { paddingVertical: spacing.sm },
   title: { flex: 1, paddingHorizontal: spacing.xs },
 }));

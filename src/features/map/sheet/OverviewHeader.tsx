@@ -50,7 +50,11 @@ export function OverviewHeader({
         <Banner
           tone="warning"
           icon={CloudOff}
-          message={`Locations didn’t load. ${getErrorMessage(error)}`}
+          message={
+            isOffline
+              ? 'Locations appear once you’re connected.'
+              : `Locations didn’t load. ${getErrorMessage(error)}`
+          }
           action={{ label: 'Try again', onPress: refetch }}
         />
       )}

@@ -17,7 +17,7 @@ import { SharingSheet } from './SharingSheet';
 
 const STATUSES = {
   off: { text: 'Share location', tone: 'primary' },
-  approx: { text: 'Live · approximate', tone: 'receive' },
+  approx: { text: 'Live · approx.', tone: 'receive' },
   exact: { text: 'Live · exact', tone: 'receive' },
   locating: { text: 'Finding you…', tone: 'neutral' },
   queued: { text: 'Not sent yet', tone: 'warning' },

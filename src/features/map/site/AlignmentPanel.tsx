@@ -59,7 +59,7 @@ export function AlignmentPanel({
     map: 'Move the map until it shows your site',
     move: 'Drag, pinch or twist the plan',
     size: `The longer side is ${formatDistance(placement.sizeM, unitSystem)}`,
-    rotate: `Turned by ${Math.round(placement.rotationDeg)}°`,
+    rotate: `Rotated by ${Math.round(placement.rotationDeg)}°`,
   };
 
   useEffect(() => () => uploadRef.current?.abort(), []);

@@ -7,6 +7,8 @@ import { makeStyles } from '../../../theme/theme';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { consentChanged } from './streetsSlice';
 
+const BUTTON_PROPS = { size: 'compact', maxFontSizeMultiplier: 1.3, style: { flex: 1 } } as const;
+
 /** An encrypted room's question before its map requests the first tile. */
 export function StreetConsentCard() {
   const styles = useStyles();
@@ -23,17 +25,11 @@ export function StreetConsentCard() {
         We would see which area you look at. Locations and meeting points stay encrypted.
       </Text>
       <View style={styles.buttons}>
+        <Button {...BUTTON_PROPS} label="Show" onPress={() => setConsent(true)} />
         <Button
-          label="Show"
-          size="compact"
-          style={styles.button}
-          onPress={() => setConsent(true)}
-        />
-        <Button
+          {...BUTTON_PROPS}
           label="No thanks"
-          size="compact"
           variant="secondary"
-          style={styles.button}
           onPress={() => setConsent(false)}
         />
       </View>
@@ -45,10 +41,9 @@ const useStyles = makeStyles(({ radius, raisedSurface, spacing }) => ({
   card: {
     ...raisedSurface,
     flex: 1,
-    maxWidth: 360,
+    maxWidth: 480,
     padding: spacing.md,
     borderRadius: radius.card,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.sm },
-  button: { flexGrow: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.sm, marginTop: spacing.sm },
 }));
