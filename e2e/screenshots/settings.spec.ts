@@ -3,6 +3,8 @@ import { dismissSheet } from '../support/dismissSheet.js';
 import { expect, test } from '../support/fixtures.js';
 import { openSetting, setBillingOutcome } from '../support/settings.js';
 
+test.use({ serverOptions: { variables: { OPERATOR_EMAIL: 'help@example.com' } } });
+
 function createUser(server, fields = {}) {
   const now = new Date();
   return server.createUser({

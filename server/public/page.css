@@ -104,7 +104,7 @@ dt {
 
 dd {
   padding: 0.25rem 0 0.75rem;
-  color: var(--primary);
+  color: var(--on-surface-variant);
   font-size: 0.9rem;
   font-weight: 800;
 }
@@ -131,6 +131,18 @@ input:not([type='checkbox']) {
   background: var(--surface);
   color: inherit;
   font: inherit;
+}
+
+label + input {
+  margin-top: -0.5rem;
+}
+
+::placeholder {
+  color: var(--on-surface-variant);
+}
+
+:focus-visible {
+  outline: 2px solid var(--primary);
 }
 
 .checkbox {

@@ -2,6 +2,10 @@ audio {
   width: 100%;
 }
 
+.date {
+  font-size: 0.8125rem;
+}
+
 .waveform {
   width: 100%;
   height: 4rem;
@@ -24,6 +28,7 @@ audio {
   justify-content: space-between;
   gap: 1rem;
   min-height: 3rem;
+  padding: 0.6rem 0;
   color: inherit;
   text-decoration: none;
 }
