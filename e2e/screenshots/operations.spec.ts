@@ -10,7 +10,7 @@ test('a granted plan, then a suspension', async ({ openPhone, server }) => {
   await phone.openTab('Settings');
   await captureState(phone, /^Given to you until/, 'settings-granted-plan');
   await phone.getButton(/^Plan/).click();
-  await captureState(phone, 'You’re on Premium', 'plans-granted');
+  await captureState(phone, 'You’re on Premium.', 'plans-granted');
 
   await runAdmin(server.db, ['suspend', user.email]);
   await captureState(phone, /has been suspended/, 'sign-in-suspended');

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import Info from 'lucide-react-native/icons/info';
 
 import type { Subscription, Tier } from '../../../api/generated';
@@ -59,7 +60,7 @@ export function PurchaseActions({ selectedTier, price, subscription, onActivated
     return subscription ? (
       <ManageSubscriptionButton />
     ) : (
-      <Button label={`You’re on ${TIER_NAMES[user.tier]}`} variant="secondary" disabled />
+      <Banner icon={Check} message={`You’re on ${TIER_NAMES[user.tier]}.`} />
     );
   }
 

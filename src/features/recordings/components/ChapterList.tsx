@@ -19,7 +19,6 @@ export function ChapterList({ chapters, playback }: { chapters: Chapter[]; playb
         <ListRow
           key={index}
           title={title}
-          value={formatDuration(startSec)}
           aria-selected={index === activeIndex}
           accessibilityHint="Plays this chapter"
           leading={
@@ -33,7 +32,11 @@ export function ChapterList({ chapters, playback }: { chapters: Chapter[]; playb
               </Text>
             </View>
           }
-          trailing={null}
+          trailing={
+            <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={1.5}>
+              {formatDuration(startSec)}
+            </Text>
+          }
           onPress={() => playback.playFrom(startSec)}
         />
       ))}

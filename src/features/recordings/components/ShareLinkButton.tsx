@@ -62,7 +62,7 @@ function ShareLinkForm({
         <ListRow
           icon={RefreshCw}
           title="Replace link"
-          subtitle="Starts 7 new days. This one stops working."
+          subtitle="A new link lasts 7 days. This one stops working."
           trailing={null}
           disabled={isIssuing || isRevoking}
           onPress={() => changeLink(issueLink)}

@@ -127,8 +127,8 @@ export function LargeMessageList({ messages }: { messages: LargeMessage[] }) {
       {messageToDelete && (
         <ConfirmSheet
           isOpen
-          title="Delete this message?"
-          message={`${describeFiles(messageToDelete)}, ${formatFileSize(messageToDelete.sizeBytes)}. The message and its files are deleted for everyone in the room.`}
+          title={`Delete “${describeFiles(messageToDelete)}”?`}
+          message={`This frees ${formatFileSize(messageToDelete.sizeBytes)}. The message and its files are deleted for everyone in the room.`}
           confirmLabel="Delete for everyone"
           onConfirm={() => deleteMessage(messageToDelete)}
           onClose={() => setMessageToDelete(undefined)}
