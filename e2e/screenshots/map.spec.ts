@@ -1,4 +1,4 @@
-import { captureLoadingAndError, captureScreen } from '../support/captureScreen.js';
+import { captureLoadingAndError, captureScreen, captureState } from '../support/captureScreen.js';
 import { test } from '../support/chat.js';
 import { dismissSheet } from '../support/dismissSheet.js';
 import {
