@@ -14,6 +14,10 @@ it('ignores a member beside the caption', () => {
   expect(findCaptionSide(createItem('pin'), [member], ZOOM)).toBe('above');
 });
 
+it('moves the caption of a site point away from a pin', () => {
+  expect(findCaptionSide(createItem('point'), [createItem('pin', 60)], ZOOM)).toBe('above');
+});
+
 it.each([
   { type: 'pin', memberOffsets: [], expected: 'above' },
   { type: 'pin', memberOffsets: [0], expected: 'above' },

@@ -8,6 +8,7 @@ export type CaptionSide = 'above' | 'below';
 const MAX_CAPTION_WIDTH = 102;
 const CAPTION_PADDING = 18;
 const CHARACTER_WIDTH = 7;
+const PIN_BOUNDS = { minX: -18, maxX: 18, minY: -52, maxY: 4 };
 const EXACT_MEMBER_BOUNDS = { minX: -24, maxX: 24, minY: -20, maxY: 42 };
 const APPROXIMATE_MEMBER_BOUNDS = { minX: -56, maxX: 56, minY: -10, maxY: 10 };
 
@@ -22,6 +23,13 @@ const CAPTION_POSITIONS = {
     { side: 'above', minY: -35, maxY: -15 },
   ],
 } as const;
+
+function getMarkerBounds(item: MapItem): Bounds {
+  if (item.type !== 'member') {
+    return PIN_BOUNDS;
+  }
+  return item.isApproximate ? APPROXIMATE_MEMBER_BOUNDS : EXACT_MEMBER_BOUNDS;
+}
 
 function translateBounds({ minX, maxX, minY, maxY }: Bounds, { x, y }: Point): Bounds {
   return { minX: minX + x, maxX: maxX + x, minY: minY + y, maxY: maxY + y };
@@ -38,8 +46,8 @@ function overlapsOnScreen(first: Bounds, second: Bounds): boolean {
 }
 
 /**
- * Returns the side of `item` on which no member in `shownItems` covers its name at `zoom`, or
- * undefined if both sides are covered. Members are drawn on top, so their names never move.
+ * Returns the side of `item` on which no member or pin in `shownItems` covers its name at `zoom`,
+ * or undefined if both sides are covered. Members are drawn on top, so their names never move.
  */
 export function findCaptionSide(
   item: MapItem,
@@ -49,18 +57,18 @@ export function findCaptionSide(
   if (item.type === 'member') {
     return 'below';
   }
-  const memberBounds = shownItems
-    .filter(other => other.type === 'member')
-    .map(member =>
+  const coveringBounds = shownItems
+    .filter(other => other.type !== 'point' && other.type !== item.type)
+    .map(other =>
       translateBounds(
-        member.isApproximate ? APPROXIMATE_MEMBER_BOUNDS : EXACT_MEMBER_BOUNDS,
-        getScreenOffset({ x: item.x, y: item.y, zoom }, member),
+        getMarkerBounds(other),
+        getScreenOffset({ x: item.x, y: item.y, zoom }, other),
       ),
     );
   const width = Math.min(item.name.length * CHARACTER_WIDTH + CAPTION_PADDING, MAX_CAPTION_WIDTH);
 
   return CAPTION_POSITIONS[item.type].find(({ minY, maxY }) => {
     const captionBounds = { minX: -width / 2, maxX: width / 2, minY, maxY };
-    return !memberBounds.some(bounds => overlapsOnScreen(bounds, captionBounds));
+    return !coveringBounds.some(bounds => overlapsOnScreen(bounds, captionBounds));
   })?.side;
 }

@@ -70,7 +70,6 @@ export function SavedAreaRow({ area, onRemove }: { area: SavedArea; onRemove?: (
       {hasFailed && (
         <Button
           label="Try again"
-          variant="secondary"
           size="compact"
           style={styles.footer}
           onPress={() => dispatch(areaUpdated({ id, status: 'downloading' }))}
