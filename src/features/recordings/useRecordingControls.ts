@@ -10,7 +10,7 @@ export function useRecordingControls() {
   const [requestStop, { isLoading: isStopping }] = useStopRecordingMutation();
   const handleStartError = usePlanErrorHandler(
     'recordings',
-    'The room’s owner needs Premium for recordings.',
+    'The room’s host needs Premium for recordings.',
   );
 
   return {

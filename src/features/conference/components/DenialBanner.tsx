@@ -22,7 +22,7 @@ export function DenialBanner({ code }: { code: RequestErrorCode }) {
   const reason = canUpgrade ? UPGRADE_REASONS[code] : undefined;
   const planMessage = isOwner
     ? 'Calls need Pro or Premium. You can also make this a free walkie room in Edit room.'
-    : 'Calls need the room’s owner to have Pro or Premium. A host can make this a free walkie room.';
+    : 'Calls need the room’s host to have Pro or Premium. A host can make this a free walkie room.';
 
   return (
     <Banner

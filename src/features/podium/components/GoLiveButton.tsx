@@ -12,7 +12,7 @@ export function GoLiveButton({ style }: { style?: StyleProp<ViewStyle> }) {
   const dispatch = useAppDispatch();
   const handlePlanError = usePlanErrorHandler(
     'podium',
-    'The room’s owner needs Pro or Premium for broadcasts.',
+    'The room’s host needs Pro or Premium for broadcasts.',
   );
   const { id: roomId } = useRoom();
   const [isStarting, setIsStarting] = useState(false);
