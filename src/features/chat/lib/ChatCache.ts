@@ -26,6 +26,8 @@ function serializeChat(chat: RoomChat): string {
 /** Stores each room's recent messages under a key of its own, so a new message rewrites one room. */
 export class ChatCache {
   private savedChats: Chats = {};
+  /** Includes the rooms whose write failed, which `savedChats` can lack. */
+  private indexedRoomIds: string[] = [];
 
   constructor(private readonly storage: KeyValueStorage) {}
 
@@ -41,23 +43,28 @@ export class ChatCache {
       }),
     );
     this.savedChats = chats;
+    this.indexedRoomIds = roomIds;
     return chats;
   }
 
-  /** The order of the steps keeps every stored room in the index, even after a crash. */
+  /**
+   * The order of the steps keeps every stored room in the index, even after a crash.
+   * After a failure, the next call repeats the writes.
+   */
   async saveChats(chats: Chats): Promise<void> {
-    const removedRoomIds = Object.keys(this.savedChats).filter(roomId => !chats[roomId]);
+    const removedRoomIds = this.indexedRoomIds.filter(roomId => !chats[roomId]);
     const changes = Object.entries(chats).filter(([id, chat]) => chat !== this.savedChats[id]);
     if (removedRoomIds.length + changes.length === 0) {
       return;
     }
     await Promise.all(removedRoomIds.map(roomId => this.storage.removeItem(getRoomKey(roomId))));
     await this.storage.setItem(INDEX_KEY, JSON.stringify(Object.keys(chats)));
-    this.savedChats = chats;
+    this.indexedRoomIds = Object.keys(chats);
     await Promise.all(
       changes.map(([roomId, chat]) =>
         this.storage.setItem(getRoomKey(roomId), serializeChat(chat)),
       ),
     );
+    this.savedChats = chats;
   }
 }
