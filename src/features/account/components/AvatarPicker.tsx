@@ -46,7 +46,10 @@ export function AvatarPicker({ profile, isUploading, onUploadingChange, onChange
       });
       if (photo) {
         onUploadingChange(true);
-        onChange((await dispatch(uploadPickedFile(null, photo))).url);
+        const upload = await dispatch(uploadPickedFile(null, photo)).finally(() =>
+          services.fileUi.deletePickedCopy(photo),
+        );
+        onChange(upload.url);
       }
     } catch (uploadError) {
       setError(uploadError);

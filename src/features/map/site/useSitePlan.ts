@@ -4,6 +4,7 @@ import { useSharedValue } from 'react-native-reanimated';
 import type { MediaFile } from '../../../api/generated';
 import { useDependencies } from '../../../app/dependencies';
 import type { LocalFile } from '../../../platform/files';
+import { usePickedFileCleanup } from '../../base/files/usePickedFileCleanup';
 import { type PlanFrame, toPlacement, toPlanFrame } from '../lib/planFrame';
 import type { ReadablePlan } from '../lib/readableSite';
 import { usePlanImage } from './usePlanImage';
@@ -31,6 +32,7 @@ export function useSitePlan(plan: ReadablePlan | undefined) {
   const savedPlan = draft ? undefined : plan;
 
   useEffect(() => frame.set(shownFrame), [frame, shownFrame]);
+  usePickedFileCleanup(draft && 'uri' in draft.source ? draft.source : undefined);
 
   const changeFrame = useCallback((newFrame: PlanFrame) => {
     setDraft(current => current && { ...current, frame: toPlanFrame(toPlacement(newFrame)) });

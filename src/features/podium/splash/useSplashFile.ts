@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { RequestError } from '../../../api/errors';
 import { useUpdateRoomMutation } from '../../../api/generated';
+import { useDependencies } from '../../../app/dependencies';
 import { useAppDispatch } from '../../../app/redux';
 import type { LocalFile } from '../../../platform/files';
 import { uploadPickedFile } from '../../base/files/fileTransfer';
@@ -14,6 +15,7 @@ import type { SplashField } from './splashFields';
 export function useSplashFile(field: SplashField, pickFiles: () => Promise<LocalFile[]>) {
   const { id: roomId } = useRoom();
   const dispatch = useAppDispatch();
+  const { fileUi } = useDependencies().services;
   const { uploadMaxBytes } = useCurrentUser().inputLimits;
   const { showError } = useToast();
   const [updateRoom] = useUpdateRoomMutation();
@@ -36,7 +38,7 @@ export function useSplashFile(field: SplashField, pickFiles: () => Promise<Local
     isSaving,
     replaceFile: () =>
       pickFiles()
-        .then(([file]) => file && saveFile(file))
+        .then(([file]) => file && saveFile(file).finally(() => fileUi.deletePickedCopy(file)))
         .catch(showError),
     resetFile: () => saveFile(null).catch(showError),
   };

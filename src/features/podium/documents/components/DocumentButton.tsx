@@ -13,6 +13,7 @@ import { MenuSheet } from '../../../../components/MenuSheet';
 import type { LocalFile } from '../../../../platform/files';
 import { makeStyles } from '../../../../theme/theme';
 import { useRealtimeRequest } from '../../../base/connection/useRealtimeRequest';
+import { usePickedFileCleanup } from '../../../base/files/usePickedFileCleanup';
 import { useRoom } from '../../../base/rooms/RoomContext';
 import { useToast } from '../../../base/toast/useToast';
 import { selectDocument, selectDocumentFile } from '../documentSlice';
@@ -32,6 +33,7 @@ export function DocumentButton({ size }: { size: number }) {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
   const [pickedFile, setPickedFile] = useState<LocalFile>();
+  usePickedFileCleanup(pickedFile);
 
   function pickDocument() {
     fileUi
