@@ -115,6 +115,7 @@ test('search', async ({ openPhone, server }) => {
     phone.getField('Search messages').fill('doors'),
   );
   await phone.getButton(/Doors open/).click();
+  await expect(phone.page.getByTestId('message-bubble').getByText(/^Doors open/)).toBeInViewport();
   await captureScreen(phone, 'chat-earlier-message');
 });
 

@@ -110,7 +110,9 @@ export function useTimeline(roomId: string) {
         return;
       }
       dispatch(chatFocused({ roomId }));
-      if (isLoaded && store.getState().chat.scrolledBackRoomId !== roomId) {
+      const { scrolledBackRoomId, highlightedMessageId } = store.getState().chat;
+      // A jump from another screen starts before the focus event, and keeps its anchor.
+      if (isLoaded && scrolledBackRoomId !== roomId && highlightedMessageId === null) {
         anchorAtUnread();
       }
       return () =>
