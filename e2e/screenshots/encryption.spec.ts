@@ -50,8 +50,7 @@ test('an encrypted room', async ({ encryptedRoom, openPhone, server }) => {
   await goBack(phone, 1);
 
   await selectRoomMenuItem(phone, 'Room info');
-  await phone.getText('Only members can read').waitFor();
-  await phone.getButton('Safety numbers').scrollIntoViewIfNeeded();
+  await phone.getText('Only members can read').evaluate(title => title.scrollIntoView());
   await captureScreen(phone, 'encryption-room-info');
   await phone.getButton('Safety numbers').click();
   await phone.getButton(new RegExp(LONG_NAME)).click();

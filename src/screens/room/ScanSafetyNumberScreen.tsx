@@ -15,8 +15,7 @@ import type { MainScreenProps } from '../../navigation/types';
 
 const ERROR_MESSAGES = {
   unrelated: 'That QR code isn’t a safety number.',
-  mismatch:
-    'The numbers don’t match. Check that they opened the number for you. If they did, send nothing private.',
+  mismatch: 'The numbers don’t match. If their screen shows your name, send nothing private.',
 };
 
 export function ScanSafetyNumberScreen({ navigation, route }: MainScreenProps<'ScanSafetyNumber'>) {
@@ -54,7 +53,7 @@ export function ScanSafetyNumberScreen({ navigation, route }: MainScreenProps<'S
           </>
         }
       >
-        <QrScanner hint="Point the camera at the code on their phone" onScan={verifyCode} />
+        <QrScanner hint="Point the camera at their code" onScan={verifyCode} />
       </ScrollBody>
     </Screen>
   );

@@ -36,7 +36,7 @@ const STATEMENTS: { icon: LucideIcon; color: ColorName; title: string; detail: s
     color: 'onSurfaceVariant',
     title: 'Not available',
     detail:
-      'Recording, replay and the assistant. A new member or phone can’t read earlier messages.',
+      'Recording, Replay and the assistant. A new member or phone can’t read earlier messages.',
   },
 ];
 
@@ -63,6 +63,6 @@ export function CoverageRows() {
 const useStyles = makeStyles(({ spacing }) => ({
   list: { gap: spacing.md, paddingVertical: spacing.lg, paddingLeft: spacing.sm },
   // Aligns the text with the titles of the card's rows.
-  row: { flexDirection: 'row', gap: spacing.md + spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.md + spacing.sm + 2 },
   texts: { flex: 1, gap: 2 },
 }));

@@ -36,7 +36,7 @@ export function ResetKeysCard() {
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Reset your keys?"
-        message="Your old keys will open nothing new. You’ll lose the earlier messages in all your encrypted rooms, and everyone there will see that your safety number changed. This can’t be undone."
+        message="Your old keys won’t unlock new messages. You’ll lose the earlier messages in all your encrypted rooms, and everyone there will see that your safety number changed. This can’t be undone."
         confirmLabel="Reset keys"
         onConfirm={resetKeys}
       />

@@ -29,7 +29,7 @@ export function SafetyNumberCard({ user, groups }: Props) {
       <View style={styles.person}>
         <Avatar profile={user} size={48} />
         <View style={styles.titles}>
-          <Text variant="heading" numberOfLines={1}>
+          <Text variant="heading" numberOfLines={2}>
             {user.displayName}
           </Text>
           <TrustBadge userId={user.id} />
@@ -76,7 +76,13 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.outline,
   },
   // Both phones must show the groups in one order, whatever their language.
-  groups: { direction: 'ltr', flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  groups: {
+    direction: 'ltr',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: spacing.sm,
+    marginHorizontal: -spacing.sm,
+  },
   group: { flexGrow: 1, minWidth: '24%', alignItems: 'center', paddingHorizontal: 2 },
   digits: { letterSpacing: 1 },
 }));

@@ -1,4 +1,5 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
 
 import { useAppSelector } from '../../../../app/redux';
 import { Avatar } from '../../../../components/Avatar';
@@ -13,7 +14,7 @@ import { RoomKeysPlaceholder } from './RoomKeysPlaceholder';
 import { TrustBadge } from './TrustBadge';
 
 /** Lists exactly the people for whom this phone encrypts. */
-export function SafetyNumberList() {
+export function SafetyNumberList({ emptyAction }: { emptyAction: ReactNode }) {
   const navigation = useMainNavigation();
   const { id: roomId, membership } = useRoom();
   const members = useAppSelector(state => selectRoomKeys(state, roomId)?.members);
@@ -27,8 +28,10 @@ export function SafetyNumberList() {
       <EmptyState
         icon={ShieldCheck}
         title="Nobody to verify yet"
-        message="Invite someone. You’ll have a safety number with each person who joins."
-      />
+        message="You’ll have a safety number with each person who joins."
+      >
+        {emptyAction}
+      </EmptyState>
     );
   }
   return (

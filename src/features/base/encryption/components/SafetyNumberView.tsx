@@ -71,7 +71,7 @@ export function SafetyNumberView({ user }: { user: Profile }) {
       <SafetyNumberCard user={user} groups={safetyNumber?.groups} />
       <Text variant="caption" color="onSurfaceVariant" align="center">
         Scan the code on {user.displayName}’s phone, or compare the digits in person. If they match,
-        nobody is in between you.
+        it’s really them.
       </Text>
       <Button
         label={isVerified ? 'Clear verification' : 'Mark as verified'}
