@@ -42,5 +42,5 @@ export function AssistantStatus({ question: { id: messageId, roomId }, state, is
 }
 
 const useStyles = makeStyles(({ spacing }) => ({
-  banner: { marginHorizontal: 14, marginVertical: spacing.xs },
+  banner: { marginHorizontal: spacing.lg, marginVertical: spacing.xs },
 }));

@@ -45,7 +45,7 @@ export function MapScreen({ route }: BottomTabScreenProps<RoomTabParams, 'Map'>)
     <Screen width="full">
       <RoomHeader subtitle={shared.isLoaded ? subtitle : undefined} />
       <TalkBar />
-      <KeyChangeBanner style={{ marginHorizontal: 14, marginBottom: 8 }} />
+      <KeyChangeBanner style={{ marginHorizontal: 16, marginBottom: 8 }} />
       <View testID="map-area" onLayout={measureMap} style={{ flex: 1 }}>
         <Suspense>
           {size ? (

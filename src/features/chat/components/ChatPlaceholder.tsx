@@ -78,6 +78,6 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     overflow: 'hidden',
     backgroundColor: colors.background,
   },
-  content: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xl },
+  content: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xs },
   card: { marginHorizontal: spacing.xl, padding: 0 },
 }));

@@ -119,5 +119,5 @@ export function ChatView({ jumpTarget }: Props) {
 
 const useStyles = makeStyles(({ spacing }) => ({
   container: { flex: 1 },
-  banner: { marginHorizontal: 14, marginBottom: spacing.xs },
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.xs },
 }));

@@ -72,7 +72,7 @@ const useStyles = makeStyles(({ raisedSurface, spacing }) => ({
     zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: 14,
+    marginHorizontal: spacing.lg,
     paddingRight: spacing.xs,
     borderRadius: 22,
   },

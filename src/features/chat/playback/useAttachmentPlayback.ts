@@ -34,6 +34,7 @@ export function useAttachmentPlayback(file: Attachment) {
     isPlaying,
     isLoading: isPlaying && track?.status === 'loading',
     hasDownloadFailed: track?.status === 'downloadFailed',
+    isUnplayable: track?.status === 'unplayable',
     positionSec: Math.min(track?.positionSec ?? 0, durationSec),
     durationSec,
     /** Why nothing plays, in the user's words. */

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Message } from '../../../api/generated';
 import { useAppDispatch } from '../../../app/redux';
+import { Skeleton } from '../../../components/Skeleton';
 import { Touchable } from '../../../components/Touchable';
-import { makeStyles } from '../../../theme/theme';
+import { makeStyles, useTheme } from '../../../theme/theme';
 import type { Attachment } from '../../base/files/toStoredFile';
 import { PhotoThumbnail } from '../components/PhotoThumbnail';
 import { VideoThumbnail } from '../components/VideoThumbnail';
@@ -12,6 +13,9 @@ import { describeAuthor } from '../lib/chatLabels';
 import { playbackToggled } from '../playback/attachmentPlaybackSlice';
 
 export const COLUMN_COUNT = 3;
+/** Rounded down, so that a row of cells never exceeds 100% and wraps. */
+const CELL_WIDTH = '33.33%';
+const SKELETON_CELL_COUNT = 3 * COLUMN_COUNT;
 
 interface Props {
   file: Attachment;
@@ -43,8 +47,23 @@ export function MediaCell({ file, message, onOpenPhoto, onShowInChat }: Props) {
   );
 }
 
+export function MediaGridSkeleton() {
+  const styles = useStyles();
+  const { radius } = useTheme();
+  return (
+    <View accessible role="progressbar" aria-label="Loading" style={styles.grid}>
+      {Array.from({ length: SKELETON_CELL_COUNT }, (_, index) => (
+        <View key={index} style={styles.cell}>
+          <Skeleton height="100%" borderRadius={radius.md} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const useStyles = makeStyles(({ colors, radius }) => ({
-  cell: { width: `${100 / COLUMN_COUNT}%`, aspectRatio: 1, padding: 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { width: CELL_WIDTH, aspectRatio: 1, padding: 2 },
   tile: {
     flex: 1,
     borderRadius: radius.md,

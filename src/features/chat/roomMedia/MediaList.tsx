@@ -15,7 +15,7 @@ import { makeStyles, useTheme } from '../../../theme/theme';
 import { useRoom } from '../../base/rooms/RoomContext';
 import { PhotoViewer } from '../components/viewer/PhotoViewer';
 import { getContent } from '../lib/messageContent';
-import { COLUMN_COUNT, MediaCell } from './MediaCell';
+import { COLUMN_COUNT, MediaCell, MediaGridSkeleton } from './MediaCell';
 import type { MediaItem } from './mediaItems';
 import { MediaRow } from './MediaRow';
 import type { MediaCategory } from './roomMediaSlice';
@@ -65,7 +65,10 @@ export function MediaList({ category }: { category: MediaCategory }) {
     if (errorCode) {
       return <ErrorState error={{ code: errorCode }} onRetry={retryLoading} />;
     }
-    return isLoading ? <ListSkeleton /> : <EmptyState {...EMPTY_STATES[category]} />;
+    if (isLoading) {
+      return category === 'photos' ? <MediaGridSkeleton /> : <ListSkeleton />;
+    }
+    return <EmptyState {...EMPTY_STATES[category]} />;
   }
 
   function renderFooter() {

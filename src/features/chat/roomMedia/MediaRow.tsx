@@ -15,6 +15,8 @@ import { describeAuthor } from '../lib/chatLabels';
 import { summarizeContent } from '../lib/messageContent';
 import type { MediaItem } from './mediaItems';
 
+const TILE_GAP = 10;
+
 function LinkTile({ url, summary }: { url: string; summary: string }) {
   const { showMessage } = useToast();
   return (
@@ -23,7 +25,7 @@ function LinkTile({ url, summary }: { url: string; summary: string }) {
       onPress={() => Linking.openURL(url).catch(() => showMessage('That link can’t be opened.'))}
       style={styles.link}
     >
-      <IconTile icon={LinkIcon} size={40} />
+      <IconTile icon={LinkIcon} size={MIN_TOUCH_SIZE} />
       <View style={styles.text}>
         <Text variant="label" color="primary" numberOfLines={2}>
           {url.replace(/^https:\/\//, '')}
@@ -66,7 +68,13 @@ export function MediaRow({ item, onShowInChat }: { item: MediaItem; onShowInChat
 
 const styles = StyleSheet.create({
   row: { paddingTop: spacing.md, paddingBottom: spacing.xs },
-  link: { flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: MIN_TOUCH_SIZE },
+  link: { flexDirection: 'row', alignItems: 'center', gap: TILE_GAP, minHeight: MIN_TOUCH_SIZE },
   text: { flexShrink: 1 },
-  origin: { flexDirection: 'row', alignItems: 'center', minHeight: 32, paddingLeft: 50 },
+  origin: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 32,
+    paddingVertical: spacing.xs,
+    paddingLeft: MIN_TOUCH_SIZE + TILE_GAP,
+  },
 });

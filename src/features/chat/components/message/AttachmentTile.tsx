@@ -3,12 +3,13 @@ import { clamp } from 'react-native-reanimated';
 
 import { useAppDispatch } from '../../../../app/redux';
 import { Touchable } from '../../../../components/Touchable';
+import { spacing } from '../../../../theme/layout';
 import type { Attachment } from '../../../base/files/toStoredFile';
 import { getAttachmentKind } from '../../lib/attachments';
 import { playbackToggled } from '../../playback/attachmentPlaybackSlice';
 import { VideoThumbnail } from '../VideoThumbnail';
 import { AudioTile } from './AudioTile';
-import { BUBBLE_RADIUS } from './bubbleTheme';
+import { BUBBLE_PADDING, BUBBLE_RADIUS, MEDIA_INSET } from './bubbleTheme';
 import { FileTile } from './FileTile';
 
 const MIN_ASPECT_RATIO = 3 / 4;
@@ -18,6 +19,8 @@ interface Props {
   file: Attachment;
   poster?: Attachment;
   isOwn: boolean;
+  /** Extends a video to the top edge of the bubble. */
+  isFirstChild?: boolean;
   onLongPress?: () => void;
 }
 
@@ -27,14 +30,18 @@ function getAspectRatio(poster: Attachment | undefined): number {
     : MAX_ASPECT_RATIO;
 }
 
-function VideoTile({ file, poster, onLongPress }: Props) {
+function VideoTile({ file, poster, isFirstChild, onLongPress }: Props) {
   const dispatch = useAppDispatch();
   return (
     <Touchable
       aria-label={`Play ${file.name}`}
       onPress={() => dispatch(playbackToggled(file))}
       onLongPress={onLongPress}
-      style={[styles.video, { aspectRatio: getAspectRatio(poster) }]}
+      style={[
+        styles.video,
+        isFirstChild && styles.firstChild,
+        { aspectRatio: getAspectRatio(poster) },
+      ]}
     >
       <VideoThumbnail video={file} poster={poster} />
     </Touchable>
@@ -51,5 +58,11 @@ export function AttachmentTile(props: Props) {
 }
 
 const styles = StyleSheet.create({
-  video: { marginHorizontal: -5, borderRadius: BUBBLE_RADIUS - 8, overflow: 'hidden' },
+  video: {
+    marginTop: 2,
+    marginHorizontal: MEDIA_INSET - BUBBLE_PADDING,
+    borderRadius: BUBBLE_RADIUS - MEDIA_INSET,
+    overflow: 'hidden',
+  },
+  firstChild: { marginTop: MEDIA_INSET - spacing.sm },
 });

@@ -11,7 +11,7 @@ import { formatDuration, formatFileSize } from '../../../../utils/format';
 import type { Attachment } from '../../../base/files/toStoredFile';
 import { useAttachmentDownload } from '../../../base/files/useAttachmentDownload';
 import { useToast } from '../../../base/toast/useToast';
-import { isVoiceMessage } from '../../lib/attachments';
+import { describeAttachment, isVoiceMessage } from '../../lib/attachments';
 import { nextVoiceRateSelected, selectVoiceRate } from '../../playback/attachmentPlaybackSlice';
 import { PlayButton, SeekBar } from '../../playback/PlaybackControls';
 import {
@@ -41,6 +41,8 @@ export function AudioTile({ file, isOwn }: { file: Attachment; isOwn: boolean })
   const { progress, shareAttachment } = useAttachmentDownload(useToast().showMessage);
   const colors = getBubbleColors(isOwn);
   const isVoice = isVoiceMessage(file);
+  // Another app may play what this one cannot, so Share replaces the rate.
+  const hasRateButton = isVoice && !playback.isUnplayable;
   useVoicePrefetch(file);
 
   return (
@@ -57,7 +59,7 @@ export function AudioTile({ file, isOwn }: { file: Attachment; isOwn: boolean })
           {playback.notice ?? describeProgress(playback)}
         </Text>
       </View>
-      {isVoice && (
+      {hasRateButton && (
         <Touchable
           aria-label={`Playback speed ${voiceRate}×`}
           onPress={() => dispatch(nextVoiceRateSelected())}
@@ -68,9 +70,9 @@ export function AudioTile({ file, isOwn }: { file: Attachment; isOwn: boolean })
           </Text>
         </Touchable>
       )}
-      {!isVoice && 'url' in file && (
+      {!hasRateButton && 'url' in file && (
         <Touchable
-          aria-label={`Share ${file.name}`}
+          aria-label={`Share ${describeAttachment(file)}`}
           disabled={progress !== null}
           onPress={() => shareAttachment(file)}
           style={styles.action}

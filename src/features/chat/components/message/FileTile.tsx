@@ -41,7 +41,7 @@ export function FileTile({ file, isOwn, onLongPress }: Props) {
         onLongPress={onLongPress}
         style={styles.file}
       >
-        <IconTile icon={isDownloading ? X : FileText} size={40} />
+        <IconTile icon={isDownloading ? X : FileText} size={MIN_TOUCH_SIZE} />
         <View style={styles.texts}>
           <Text variant="label" color={colors.text} numberOfLines={2}>
             {file.name}

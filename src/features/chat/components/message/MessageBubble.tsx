@@ -6,7 +6,7 @@ import { getAccentTextColor } from '../../../../theme/colors';
 import { makeStyles, useTheme } from '../../../../theme/theme';
 import { FormerKeyLabel } from '../../../base/encryption/components/FormerKeyLabel';
 import { toStoredFile } from '../../../base/files/toStoredFile';
-import { findPoster, getAttachmentKind } from '../../lib/attachments';
+import { findPoster, getAttachmentKind, isVideo } from '../../lib/attachments';
 import type { ChatRow } from '../../lib/chatRows';
 import { getAttachments, getAuthor, getContent, isSent } from '../../lib/messageContent';
 import { useMessageCommands } from '../../MessageCommandsContext';
@@ -35,7 +35,9 @@ export function MessageBubble({
   const message = isSent(entry) ? entry : undefined;
   const author = message && startsGroup && !isOwn ? getAuthor(message) : undefined;
   const noticeColor = getBubbleColors(isOwn).secondary;
-  const startsWithPhoto = photos.length > 0 && !author && !entry.replyToId;
+  const hasHeader = author !== undefined || Boolean(entry.replyToId);
+  const startsWithPhoto = !hasHeader && photos.length > 0;
+  const startsWithVideo = !hasHeader && !startsWithPhoto && files.slice(0, 1).some(isVideo);
   const mentionNames = isSent(entry)
     ? entry.mentionNames
     : entry.mentionedUsers.map(user => user.displayName);
@@ -55,7 +57,10 @@ export function MessageBubble({
       style={({ pressed }) => [
         styles.bubble,
         isOwn ? styles.own : styles.other,
-        !startsGroup && !startsWithPhoto && (isOwn ? styles.groupedOwn : styles.groupedOther),
+        !startsGroup &&
+          !startsWithPhoto &&
+          !startsWithVideo &&
+          (isOwn ? styles.groupedOwn : styles.groupedOther),
         attachments.some(file => getAttachmentKind(file) !== 'document') && styles.withMedia,
         pressed && styles.pressed,
       ]}
@@ -78,12 +83,13 @@ export function MessageBubble({
           onLongPress={openMenu}
         />
       )}
-      {files.map(file => (
+      {files.map((file, index) => (
         <AttachmentTile
           key={toStoredFile(file).key}
           file={file}
           poster={findPoster(attachments, file)}
           isOwn={isOwn}
+          isFirstChild={startsWithVideo && index === 0}
           onLongPress={openMenu}
         />
       ))}

@@ -89,7 +89,7 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     flexDirection: 'row',
     alignItems: 'flex-end',
     gap: spacing.sm,
-    paddingHorizontal: 14,
+    paddingHorizontal: spacing.lg,
     paddingTop: 2,
     paddingBottom: 1,
   },

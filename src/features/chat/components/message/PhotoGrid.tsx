@@ -10,9 +10,8 @@ import { makeStyles } from '../../../../theme/theme';
 import { selectIsOnline } from '../../../base/connection/connectionSlice';
 import type { Attachment } from '../../../base/files/toStoredFile';
 import { PhotoThumbnail } from '../PhotoThumbnail';
-import { BUBBLE_PADDING, BUBBLE_RADIUS } from './bubbleTheme';
+import { BUBBLE_PADDING, BUBBLE_RADIUS, MEDIA_INSET } from './bubbleTheme';
 
-const INSET = 3;
 const MIN_ASPECT_RATIO = 0.6;
 const MAX_ASPECT_RATIO = 2.5;
 const DEFAULT_ASPECT_RATIO = 4 / 3;
@@ -74,13 +73,13 @@ const useStyles = makeStyles(({ colors, spacing }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    rowGap: INSET,
+    rowGap: MEDIA_INSET,
     marginTop: 2,
-    marginHorizontal: INSET - BUBBLE_PADDING,
-    borderRadius: BUBBLE_RADIUS - INSET,
+    marginHorizontal: MEDIA_INSET - BUBBLE_PADDING,
+    borderRadius: BUBBLE_RADIUS - MEDIA_INSET,
     overflow: 'hidden',
   },
-  firstChild: { marginTop: INSET - spacing.sm },
+  firstChild: { marginTop: MEDIA_INSET - spacing.sm },
   tile: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceVariant },
   wideTile: { width: '100%', aspectRatio: 2 },
   squareTile: { width: '49.4%', aspectRatio: 1 },

@@ -34,13 +34,7 @@ export function ResendOffer({ message }: { message: DecryptedMessage }) {
       <Text variant="caption" color="warning" style={styles.text}>
         {names} changed phone or keys, and can’t open this.
       </Text>
-      <Button
-        label="Send again"
-        variant="secondary"
-        size="compact"
-        isLoading={isCopying}
-        onPress={handleResend}
-      />
+      <Button label="Send again" size="compact" isLoading={isCopying} onPress={handleResend} />
     </View>
   );
 }
@@ -54,7 +48,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     alignSelf: 'flex-end',
     gap: spacing.sm,
     width: '82%',
-    marginHorizontal: 14,
+    marginHorizontal: spacing.lg,
     marginVertical: 2,
     padding: spacing.sm,
     paddingLeft: spacing.md,

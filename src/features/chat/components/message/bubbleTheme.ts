@@ -2,6 +2,8 @@ import type { ColorName } from '../../../../theme/colors';
 
 export const BUBBLE_RADIUS = 22;
 export const BUBBLE_PADDING = 13;
+/** The distance from a photo or video to the edge of its bubble. */
+export const MEDIA_INSET = 3;
 
 interface BubbleColors {
   text: ColorName;
