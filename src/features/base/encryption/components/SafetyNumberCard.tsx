@@ -76,13 +76,7 @@ const useStyles = makeStyles(({ colors, radius, spacing }) => ({
     borderColor: colors.outline,
   },
   // Both phones must show the groups in one order, whatever their language.
-  groups: {
-    direction: 'ltr',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: spacing.sm,
-    marginHorizontal: -spacing.sm,
-  },
+  groups: { direction: 'ltr', flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   group: { flexGrow: 1, minWidth: '24%', alignItems: 'center', paddingHorizontal: 2 },
   digits: { letterSpacing: 1 },
 }));
