@@ -40,7 +40,7 @@ interface TurnOptions {
 export class SimulatedWalkieRoom extends WalkieRoom {
   readonly #createdAtMs = performance.now();
   readonly #phones = new Map<string, SimulatedPhone>();
-  #nextPeer: Peer;
+  #nextPeer!: Peer;
   #turnCount = 0;
 
   constructor(private randomState = 1) {
