@@ -65,7 +65,10 @@ export class MediaSession {
     this.closeConnection(roomId);
     const connection = new RelayConnection(this.webRtc, iceServers, closingPeer => {
       if (connection.isAnswered && layout.hasFloorChannel) {
-        this.previousReports.set(roomId, closingPeer.getStats());
+        this.previousReports.set(
+          roomId,
+          closingPeer.getStats().catch(() => new Map()),
+        );
       }
       this.closePeer(closingPeer);
     });

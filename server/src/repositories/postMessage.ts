@@ -107,9 +107,9 @@ export async function postMessage(
 }
 
 /**
- * Like `postMessage` for plain text, and takes the lock and applies the room's expiry itself. Stores nothing and
- * returns `undefined` unless the author is an active member, the room is not encrypted and
- * `clientMessageId` is new.
+ * Like `postMessage` for plain text, and takes the lock and applies the room's expiry itself.
+ * Stores nothing and returns `undefined` unless the author is an active member, the room is not
+ * encrypted and `clientMessageId` is new.
  */
 export async function tryPostMessage(
   db: Database,

@@ -40,7 +40,7 @@ export function useAiNotice(
     case 'plan_required':
       return limits.ai
         ? { message: 'This room didn’t have Premium at the time.', action: retry }
-        : { message: 'The room’s owner needs Premium for AI features.', action: openPlans };
+        : { message: 'The room’s host needs Premium for AI features.', action: openPlans };
     case 'turned_off':
       return aiEnabled
         ? { message: 'AI features were off at the time.', action: retry }

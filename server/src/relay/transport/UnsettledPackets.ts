@@ -41,7 +41,8 @@ export class UnsettledPackets {
   readonly #packets: SentPacket[] = [];
   /** That of `#packets[0]`. A downlink numbers its packets from 0. */
   #firstSequenceNumber = 0;
-  /** Where the listener's first acknowledgement started. */
+  #hasAcknowledgement = false;
+  /** Stays unknown if the listener's first acknowledgement was lost. */
   #firstReceivedNumber: number | undefined;
 
   add(packet: SentPacket): SettledPacket[] {
@@ -65,11 +66,12 @@ export class UnsettledPackets {
     if (baseIndex + statuses.length > this.#packets.length) {
       return [];
     }
-    this.#markPacketsBefore(
-      baseIndex,
-      feedbackCount === 0 && this.#firstReceivedNumber === undefined,
-    );
-    this.#firstReceivedNumber ??= this.#firstSequenceNumber + baseIndex;
+    const isFirstAcknowledgement = feedbackCount === 0 && !this.#hasAcknowledgement;
+    if (isFirstAcknowledgement) {
+      this.#firstReceivedNumber = this.#firstSequenceNumber + baseIndex;
+    }
+    this.#markPacketsBefore(baseIndex, isFirstAcknowledgement);
+    this.#hasAcknowledgement = true;
 
     // A late packet makes libwebrtc report again from there, but it forgets arrivals after 500 ms.
     const startsAtLatePacket =
@@ -84,17 +86,18 @@ export class UnsettledPackets {
   }
 
   /**
-   * Settles every packet by the listener's `packetSpan` (see `PeerOffer`). Without an
-   * acknowledgement the span's start is unknown, so any packet may have been played.
+   * Settles every packet by the listener's `packetSpan` (see `PeerOffer`). If the span's start is
+   * unknown, any packet may have been played.
    */
   applyPacketSpan(packetSpan: number): SettledPacket[] {
-    const startNumber = this.#firstReceivedNumber;
-    for (const packet of this.#packets) {
-      if (startNumber === undefined) {
-        packet.status = packetSpan === 0 ? 'missing' : 'doubtful';
-      } else if (packet.sequenceNumber >= startNumber + packetSpan) {
-        packet.status = 'missing';
-      }
+    if (this.#firstReceivedNumber === undefined) {
+      this.#packets.forEach(packet => (packet.status = packetSpan === 0 ? 'missing' : 'doubtful'));
+    } else {
+      const lastIndex = this.#firstReceivedNumber + packetSpan - 1 - this.#firstSequenceNumber;
+      this.#markPacketsBefore(lastIndex, false);
+      this.#packets
+        .slice(Math.max(lastIndex + 1, 0))
+        .forEach(packet => (packet.status = 'missing'));
     }
     return this.settleAll();
   }

@@ -58,6 +58,27 @@ it('repeats nothing to a phone that received frames but could not acknowledge th
   expect([...previousListener.playedNumbers, ...listener.playedNumbers]).toEqual(numbers);
 });
 
+it.each([
+  [
+    'its first acknowledgements were lost',
+    { uplinkOutages: [[0, 1500]], outages: [[1800, Infinity]] },
+  ],
+  [
+    'only probes arrived at its end',
+    { uplinkOutages: [[1500, Infinity]], outages: [[1500, 3000]] },
+  ],
+])('does not count the lost frames of a connection as heard if %s', (_name, conditions) => {
+  const { room } = queueTurn();
+  const previousListener = room.connect('listener', conditions);
+  vi.advanceTimersByTime(3000);
+
+  const listener = room.connect('listener');
+  vi.advanceTimersByTime(2000);
+
+  const playedCount = previousListener.playedNumbers.length + listener.playedNumbers.length;
+  expect(room.listEvents('playbackEnded').at(-1).deliveredMs).toBeLessThanOrEqual(20 * playedCount);
+});
+
 it('plays a turn whole on a new connection if the previous one confirmed none of it', () => {
   const { room, numbers } = queueTurn();
   room.connect('listener', { lossRatio: 1 });
@@ -196,6 +217,21 @@ describe('behind a closed gate', () => {
     setGate({ isOpen: false }, 1000);
     listener.conditions.lossRatio = 0;
     setGate({ isOpen: true }, 2000);
+
+    expect(listener.playedNumbers).toEqual(turns[0]);
+  });
+
+  it('loses nothing to an outage during which an emergency began and the gate closed', () => {
+    const { room, listener, turns, setGate } = holdTurns({});
+    setGate({ isOpen: true }, 190);
+    listener.conditions.lossRatio = 1;
+    vi.advanceTimersByTime(1000);
+    const emergency = { turnId: 'emergency', speakerId: 'speaker', isEmergency: true };
+    room.startTurn({ ...emergency, maxDurationMs: 10_000, wakingListenerIds: [] });
+
+    setGate({ isOpen: false }, 1000);
+    listener.conditions.lossRatio = 0;
+    setGate({ isOpen: true }, 15_000);
 
     expect(listener.playedNumbers).toEqual(turns[0]);
   });

@@ -82,9 +82,9 @@ export class TurnPlayer extends EventEmitter<{ started: []; finished: [] }> {
     this.#advance();
   }
 
-  /** Counts the frames in flight as delivered, unless their acknowledgement is overdue. */
+  /** Counts the frames in flight as delivered, unless any turn's acknowledgement is overdue. */
   assumeDelivery(): void {
-    if (this.#downlink && !this.#hasOutage(this.#downlink)) {
+    if (this.#downlink && !this.#downlink.isAcknowledgementOverdue(0)) {
       this.#downlink.assumeDelivery();
     }
   }

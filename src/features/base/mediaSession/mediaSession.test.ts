@@ -22,9 +22,9 @@ it('leaves the audio instead of joining a call when a walkie room becomes a conf
 });
 
 describe('a replaced walkie connection', () => {
-  async function replaceConnection(statistics) {
+  async function replaceConnection(getStats) {
     const { connections, dependencies } = await createWalkieRuntime();
-    connections[0].getStats = () => statistics;
+    connections[0].getStats = getStats;
 
     dependencies.media.closeConnection(testRoom.id);
     await jest.advanceTimersByTimeAsync(1000);
@@ -35,13 +35,19 @@ describe('a replaced walkie connection', () => {
   it('tells the relay how far its audio had arrived', async () => {
     const entry = { type: 'inbound-rtp', kind: 'audio', packetsReceived: 95, packetsLost: 5 };
 
-    const joins = await replaceConnection(Promise.resolve([entry]));
+    const joins = await replaceConnection(() => Promise.resolve([entry]));
 
     expect(joins).toMatchObject([{ previousPacketSpan: 0 }, { previousPacketSpan: 100 }]);
   });
 
+  it('is replaced even if its statistics fail', async () => {
+    expect(await replaceConnection(() => Promise.reject(new Error('No statistics')))).toHaveLength(
+      2,
+    );
+  });
+
   it('is replaced even if its statistics never arrive', async () => {
-    expect(await replaceConnection(new Promise(() => {}))).toHaveLength(2);
+    expect(await replaceConnection(() => new Promise(() => {}))).toHaveLength(2);
   });
 });
 
