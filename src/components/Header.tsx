@@ -8,6 +8,7 @@ import { makeStyles } from '../theme/theme';
 import { IconButton } from './IconButton';
 import { StatusDot } from './StatusDot';
 import { Text } from './Text';
+import { HeaderCoveredContext } from './TopBarLayout';
 
 /** Shown below every header inside its provider. */
 export const HeaderAccessoryContext = createContext<ReactNode>(null);
@@ -38,10 +39,11 @@ export function Header({
   const styles = useStyles();
   const navigation = useNavigation();
   const accessory = useContext(HeaderAccessoryContext);
+  const isCovered = useContext(HeaderCoveredContext);
 
   return (
     <>
-      <View style={[styles.bar, styles.barWithBack]}>
+      <View style={[styles.bar, styles.barWithBack, isCovered && styles.covered]}>
         <IconButton
           icon={ChevronLeft}
           label="Back"
@@ -110,6 +112,7 @@ const useStyles = makeStyles(({ spacing }) => ({
     paddingVertical: spacing.sm,
   },
   barWithBack: { paddingLeft: spacing.xs },
+  covered: { opacity: 0 },
   largeBar: {
     flexWrap: 'wrap',
     alignContent: 'center',

@@ -5,6 +5,9 @@ import { FullWindowOverlay } from 'react-native-screens';
 
 const TopBarContext = createContext<ReactNode>(null);
 
+/** Whether a bar lies over the screen's header, which large text makes taller than the bar. */
+export const HeaderCoveredContext = createContext(false);
+
 /** Repeats the bars inside a native modal, which lies above the root view. */
 export function TopBarOutlet() {
   return useContext(TopBarContext);
@@ -22,6 +25,8 @@ interface Props {
  */
 export function TopBarLayout({ bar, reservedHeight, children }: PropsWithChildren<Props>) {
   const outerBars = useContext(TopBarContext);
+  const isCoveredByOuterBar = useContext(HeaderCoveredContext);
+  const isHeaderCovered = isCoveredByOuterBar || (Boolean(bar) && reservedHeight === 0);
   const insets = useSafeAreaInsets();
   const { top, left, right } = insets;
   // Not deferred: a nested bar is positioned by it, and would lie hidden under this one.
@@ -38,7 +43,9 @@ export function TopBarLayout({ bar, reservedHeight, children }: PropsWithChildre
         </>
       }
     >
-      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={screenInsets}>
+        <HeaderCoveredContext value={isHeaderCovered}>{children}</HeaderCoveredContext>
+      </SafeAreaInsetsContext>
       {positionedBar && Platform.OS === 'ios' ? (
         // Also above the system's pickers and share sheet, which can hold no outlet.
         <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
