@@ -12,7 +12,11 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
+  /** 0 sets no limit. */
+  titleLineCount?: number;
   subtitle?: string;
+  /** 0 sets no limit. */
+  subtitleLineCount?: number;
   subtitleColor?: ColorName;
   icon?: LucideIcon;
   leading?: ReactNode;
@@ -28,7 +32,9 @@ export interface ListRowProps extends AccessibilityProps {
 
 export function ListRow({
   title,
+  titleLineCount = 2,
   subtitle,
+  subtitleLineCount,
   subtitleColor = 'onSurfaceVariant',
   icon,
   leading,
@@ -50,7 +56,7 @@ export function ListRow({
           <Text
             variant="heading"
             color={isDestructive ? 'error' : 'onSurface'}
-            numberOfLines={2}
+            numberOfLines={titleLineCount}
             maxFontSizeMultiplier={1.7}
             style={styles.title}
           >
@@ -63,7 +69,7 @@ export function ListRow({
           ) : null}
         </View>
         {subtitle ? (
-          <Text variant="caption" color={subtitleColor}>
+          <Text variant="caption" color={subtitleColor} numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

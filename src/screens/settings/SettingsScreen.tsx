@@ -44,6 +44,7 @@ export function SettingsScreen() {
           <ListRow
             title={user.displayName}
             subtitle={user.email}
+            subtitleLineCount={1}
             leading={<Avatar profile={user} size={52} />}
             accessibilityHint="Edits your name and photo"
             onPress={() => navigation.navigate('EditProfile')}

@@ -49,6 +49,7 @@ export function ModerationLog() {
         <ListRow
           leading={<IconTile {...ACTION_TILES[entry.action]} />}
           title={describeLogEntry(entry, room.membership.userId)}
+          titleLineCount={0}
           subtitle={capitalizeText(formatAge(nowMs - Date.parse(entry.at)))}
         />
       )}
