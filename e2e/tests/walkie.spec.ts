@@ -46,7 +46,7 @@ test(
     await phone.getButton('Back').click();
     await phone.getButton('Back').click();
 
-    await expect(phone.getButton(/^Road Trip/)).toContainText('Live');
+    await expect(phone.getButton(/^Road Trip/)).toContainText('1 listening');
   },
 );
 

@@ -1,7 +1,7 @@
 import Mic from 'lucide-react-native/icons/mic';
 import Pin from 'lucide-react-native/icons/pin';
 import { memo, useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Room } from '../../../api/generated';
 import { useAppDispatch, useAppSelector } from '../../../app/redux';
@@ -29,6 +29,9 @@ import { makeStyles } from '../../../theme/theme';
 import { RoomRowNotice } from './RoomRowNotice';
 import { RoomRowStatus } from './RoomRowStatus';
 
+/** In a narrower window, a row with a switch omits the time to leave space for the name. */
+const MIN_WIDTH_FOR_TIME = 360;
+
 interface Props {
   room: Room;
   /** The audible room's card has the controls, so the row has no switch. */
@@ -47,6 +50,8 @@ export const RoomRow = memo(function RoomRow({ room, isInCard = false }: Props) 
   const canListen = room.mode === 'walkie' && !isWaiting && !isAwaitingPeer(room);
   const isOn = useAppSelector(state => selectWalkieRoomIds(state).includes(room.id));
   const hasSwitch = (canListen || isOn) && !isInCard;
+  const fitsTime = useWindowDimensions().width >= MIN_WIDTH_FOR_TIME || !hasSwitch;
+  const hasLiveDot = isLive && (hasSwitch || isInCard);
   const isTalkRoom = useAppSelector(state => selectTalkRoomId(state) === room.id);
   const userId = useCurrentUser().id;
   const previewEntry = useAppSelector(state =>
@@ -84,13 +89,17 @@ export const RoomRow = memo(function RoomRow({ room, isInCard = false }: Props) 
               room={room}
               summary={`${describeRoomType(room)} · ${summary}`}
               hasSwitch={hasSwitch}
+              hasLiveDot={hasLiveDot}
               isRecorded={(isInCard || isOn) && Boolean(room.recordingStartedAt)}
             />
           </View>
           <View style={styles.status}>
             {isWaiting && <Badge label="Waiting" tone="warning" />}
-            {isLive && !hasSwitch && <Badge label="Live" tone="receive" hasDot />}
-            <RoomActivity roomId={room.id} timestamp={previewEntry?.createdAt} />
+            {isLive && !hasLiveDot && <Badge label="Live" tone="receive" hasDot />}
+            <RoomActivity
+              roomId={room.id}
+              timestamp={fitsTime ? previewEntry?.createdAt : undefined}
+            />
           </View>
         </Touchable>
         {hasSwitch && <ListeningSwitch room={room} />}

@@ -14,14 +14,15 @@ interface Props {
   room: Room;
   /** Shown while nobody talks. */
   summary: string;
-  /** A switch leaves no space for badges, so this line marks a live room and its missed turns. */
+  /** A switch leaves no space for badges, so this line counts the missed turns. */
   hasSwitch: boolean;
+  hasLiveDot: boolean;
   /** Set only for a room whose audio the user is in. */
   isRecorded: boolean;
 }
 
 /** The second line of a room's row. Its height never changes. */
-export function RoomRowStatus({ room, summary, hasSwitch, isRecorded }: Props) {
+export function RoomRowStatus({ room, summary, hasSwitch, hasLiveDot, isRecorded }: Props) {
   const speaker = useCurrentSpeaker(room.id);
   const missedCount = useAppSelector(state =>
     hasSwitch && selectWalkieRoomIds(state).includes(room.id)
@@ -31,7 +32,7 @@ export function RoomRowStatus({ room, summary, hasSwitch, isRecorded }: Props) {
 
   return (
     <View style={styles.line}>
-      {hasSwitch && room.state === 'live' && <StatusDot color="receive" />}
+      {hasLiveDot && <StatusDot color="receive" />}
       <Text
         variant={speaker ? 'label' : 'caption'}
         color={speaker?.tone ?? 'onSurfaceVariant'}
