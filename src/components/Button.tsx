@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { MIN_TOUCH_SIZE } from '../theme/layout';
 import { makeStyles, useTheme } from '../theme/theme';
-import { CONTROL_COLORS, type ControlVariant } from './controlColors';
+import { CONTROL_COLORS, type ControlVariant, getDisabledColors } from './controlColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -26,18 +26,22 @@ export function Button({
   isLoading,
   maxFontSizeMultiplier,
   disabled,
+  isReadOnly,
   style,
   ...props
 }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { foreground, background } = CONTROL_COLORS[variant];
+  const { foreground, background } = disabled
+    ? getDisabledColors(variant)
+    : CONTROL_COLORS[variant];
 
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      disabled={disabled || isLoading}
+      disabled={isLoading}
+      isReadOnly={disabled || isReadOnly}
       style={[
         styles.button,
         styles[size],

@@ -18,7 +18,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
 
   return (
     <EmptyState tone="warning" {...content}>
-      <Button label="Try again" variant="secondary" onPress={onRetry} />
+      <Button label="Try again" variant="tonal" onPress={onRetry} />
     </EmptyState>
   );
 }
