@@ -110,7 +110,7 @@ test('conference that ends during an outage', async ({ conference, proxyNetwork,
   const network = await proxyNetwork(conference.host);
   const phone = await conference.joinConference(conference.host, { serverUrl: network.serverUrl });
   network.setMode('offline');
-  await phone.getText('Connecting…').first().waitFor();
+  await phone.getText('Reconnecting…').first().waitFor();
   server.clock.advance(70_000);
   network.setMode('online');
   await captureState(phone, 'The call has ended', 'conference-ended');

@@ -19,7 +19,7 @@ test('on-air bar during a call', async ({ conference, proxyNetwork, server }) =>
   await captureState(phone, 'You’re muted', 'on-air-muted');
 
   network.setMode('offline');
-  await captureState(phone, 'Connecting…', 'on-air-connecting');
+  await captureState(phone, 'Reconnecting…', 'on-air-connecting');
   server.clock.advance(70_000);
   network.setMode('online');
   await captureState(phone, 'The call has ended', 'on-air-call-ended');

@@ -12,6 +12,7 @@ import { routeRequested } from '../../../navigation/navigationSlice';
 import { type ColorName, TONES } from '../../../theme/colors';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme/layout';
 import { makeStyles, useTheme } from '../../../theme/theme';
+import { selectIsOffline } from '../../base/connection/connectionSlice';
 import { listeningStopped } from '../../base/mediaSession/mediaSessionSlice';
 import { addRecordingPrefix } from '../../base/rooms/addRecordingPrefix';
 import { type Device, selectCanSend, selectIsMicrophoneOn } from '../../call/callSelectors';
@@ -74,7 +75,9 @@ export function OnAirBar({ room, status }: { room?: Room; status: OnAirStatus })
   const dispatch = useAppDispatch();
   const devices = useAppSelector(selectOnAirDevices);
   const turn = useAppSelector(state => room && selectTurn(state, room.id));
-  const { title, foreground, background } = APPEARANCES[status];
+  const isOffline = useAppSelector(selectIsOffline);
+  const { title: statusTitle, foreground, background } = APPEARANCES[status];
+  const title = status === 'connecting' && isOffline ? 'Reconnecting…' : statusTitle;
   const detail = describeTarget(room, devices);
   const textProps = { color: foreground, numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
 
