@@ -84,7 +84,7 @@ export function formatFileSize(sizeBytes: number): string {
   }
   return sizeBytes < MEGABYTE
     ? `${Math.ceil(sizeBytes / KILOBYTE)} KB`
-    : `${(sizeBytes / MEGABYTE).toFixed(1)} MB`;
+    : `${Number((sizeBytes / MEGABYTE).toFixed(1))} MB`;
 }
 
 export function formatPercent(fraction: number): string {

@@ -19,10 +19,10 @@ it.each([
 });
 
 it.each([
-  [59.9, '59 s'],
-  [1448, '24 min'],
-  [3590, '1 h'],
-  [3900, '1 h 5 min'],
+  [59.9, '59\u00A0s'],
+  [1448, '24\u00A0min'],
+  [3590, '1\u00A0h'],
+  [3900, '1\u00A0h 5\u00A0min'],
 ])('formats a length of %d s as %s', (durationSec, expectedText) => {
   expect(formatLength(durationSec)).toBe(expectedText);
 });

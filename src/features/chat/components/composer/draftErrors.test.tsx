@@ -54,6 +54,6 @@ it('refuses an oversized video without copying it', async () => {
   await act(() => store.dispatch(addDraftFiles(testRoom.id, [file], testUser.inputLimits)));
   await flushUpdates();
 
-  expect(screen.getByText(/^That video is 80.0 MB, and the limit is 25.0 MB/)).toBeOnTheScreen();
+  expect(screen.getByText(/^That video is 80 MB, and the limit is 25 MB/)).toBeOnTheScreen();
   expect(dependencies.services.fileStore.importFile).not.toHaveBeenCalled();
 });
