@@ -237,7 +237,8 @@ describe('an iPhone', () => {
       turn: { turnId: 'turn-9', priority: 'normal', ageMs: 0 },
     });
     await advanceTime(ACTIVATION_DELAY_MS - 1);
-    expect(listSentEvents('playback.gate').at(-1).isOpen).toBe(false);
+    expect(listSentEvents('media.join').at(-1).isGated).toBe(true);
+    expect(listSentEvents('playback.gate')).toEqual([]);
 
     await advanceTime(1);
     expect(listSentEvents('playback.gate').at(-1).isOpen).toBe(true);
