@@ -90,9 +90,10 @@ export function Header({
 export function LargeHeader({ title, children }: PropsWithChildren<{ title: string }>) {
   const styles = useStyles();
   const accessory = useContext(HeaderAccessoryContext);
+  const isCovered = useContext(HeaderCoveredContext);
   return (
     <>
-      <View style={[styles.bar, styles.largeBar]}>
+      <View style={[styles.bar, styles.largeBar, isCovered && styles.covered]}>
         <Text role="heading" variant="display">
           {title}
         </Text>

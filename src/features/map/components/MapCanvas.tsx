@@ -14,7 +14,7 @@ import { Anchor } from '../viewport/Anchor';
 import { BaseMap, type LayerProps } from '../viewport/BaseMap';
 import type { SharedCamera } from '../viewport/sharedCamera';
 import type { SitePlanLayer } from '../viewport/SitePlanImage';
-import { MOUNT_MARGIN } from '../viewport/useMapCamera';
+import { MOUNT_MARGIN, ZOOM_STEP } from '../viewport/useMapCamera';
 import { useMapColors } from '../viewport/useMapColors';
 import { type GestureCallbacks, useMapGesture } from '../viewport/useMapGesture';
 import { ApproximateArea } from './ApproximateArea';
@@ -151,7 +151,7 @@ export function MapCanvas({
             key={cluster[0].id}
             camera={camera}
             cluster={cluster}
-            captionSide={findCaptionSide(cluster[0], shownItems, view.zoom)}
+            captionSide={findCaptionSide(cluster[0], shownItems, view.zoom + ZOOM_STEP / 2)}
             isSelected={cluster[0] === selectedItem}
             onSelect={onSelect}
           />

@@ -10,7 +10,8 @@ import { readCamera, type SharedCamera } from './sharedCamera';
 export const PAN_STEP = 96;
 /** In screen points. Leaves React half a step of panning to mount the next tiles. */
 export const MOUNT_MARGIN = 1.5 * PAN_STEP;
-const ZOOM_STEP = 0.25;
+/** `view.zoom` is the camera's zoom, rounded down to a multiple of this. */
+export const ZOOM_STEP = 0.25;
 
 function floorZoom(zoom: number): number {
   'worklet';

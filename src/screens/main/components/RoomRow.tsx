@@ -29,7 +29,7 @@ import { makeStyles } from '../../../theme/theme';
 import { RoomRowNotice } from './RoomRowNotice';
 import { RoomRowStatus } from './RoomRowStatus';
 
-/** In a narrower window, a row with a switch omits the time to leave space for the name. */
+/** At normal text size. In a narrower window, a row with a switch leaves the space to the name. */
 const MIN_WIDTH_FOR_TIME = 360;
 
 interface Props {
@@ -50,7 +50,8 @@ export const RoomRow = memo(function RoomRow({ room, isInCard = false }: Props) 
   const canListen = room.mode === 'walkie' && !isWaiting && !isAwaitingPeer(room);
   const isOn = useAppSelector(state => selectWalkieRoomIds(state).includes(room.id));
   const hasSwitch = (canListen || isOn) && !isInCard;
-  const fitsTime = useWindowDimensions().width >= MIN_WIDTH_FOR_TIME || !hasSwitch;
+  const { width, fontScale } = useWindowDimensions();
+  const fitsTime = width / fontScale >= MIN_WIDTH_FOR_TIME || !hasSwitch;
   const hasLiveDot = isLive && (hasSwitch || isInCard);
   const isTalkRoom = useAppSelector(state => selectTalkRoomId(state) === room.id);
   const userId = useCurrentUser().id;
