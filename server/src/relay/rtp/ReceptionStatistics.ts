@@ -17,11 +17,14 @@ export class ReceptionStatistics {
   #totalLostCount = 0;
   #highestSequenceNumber: number | undefined;
 
+  /** A run of `minIgnoredRunLength` or more missing packets does not count as loss. */
+  constructor(private readonly minIgnoredRunLength = Infinity) {}
+
   addPacket(sequenceNumber: number): void {
     const previous = this.#highestSequenceNumber ?? sequenceNumber - 1;
     const step = Math.max(subtractSequenceNumbers(sequenceNumber, previous), 0);
     this.#highestSequenceNumber = previous + step;
-    this.expectedCount += step;
+    this.expectedCount += step > this.minIgnoredRunLength ? 1 : step;
     this.#receivedCount += 1;
   }
 

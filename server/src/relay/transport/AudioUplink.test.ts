@@ -44,6 +44,16 @@ it.each([
   expect(reports[0].fractionLost / 255).toBeCloseTo(expected);
 });
 
+it('reports only the minimum loss after an outage', () => {
+  const { receivePacket, reports } = createUplink();
+
+  for (let index = 0; index < 25; index++) {
+    receivePacket(index < 10 ? index : index + 100);
+  }
+
+  expect(reports.map(report => report.fractionLost)).toEqual([Math.floor(0.08 * 255)]);
+});
+
 it('drops a flood and accepts packets again afterwards', () => {
   const { receivePacket } = createUplink();
 

@@ -3,6 +3,7 @@ import { serializeNack } from '../rtp/rtcpFeedback.js';
 import { createSsrc, findExtension, parseRtpPacket, type RtpPacket } from '../rtp/rtpPacket.js';
 import type { DownlinkTrack } from './DownlinkTrack.js';
 import { EXTENSION_URIS } from './extensionUris.js';
+import { MIN_OUTAGE_PACKET_COUNT } from './LinkQuality.js';
 import type { OfferedMedia } from './sdp.js';
 
 const SILENCE_DBOV = -127;
@@ -37,7 +38,8 @@ function readLevelDbov(extension: Buffer | undefined): number {
 export class AudioUplink {
   /** Replaces the client's SSRC, which another connection could also choose. */
   readonly #ssrc = createSsrc();
-  readonly #statistics = new ReceptionStatistics();
+  /** FEC cannot repair an outage, and would take bits from the speech that follows it. */
+  readonly #statistics = new ReceptionStatistics(MIN_OUTAGE_PACKET_COUNT);
   #clientSsrc = 0;
   #allowanceUsedUntilMs = 0;
 

@@ -1,5 +1,5 @@
 /** Each loss ratio that a link reaches adds one earlier frame to every packet. */
-const LOSS_RATIO_STEPS = [0.02, 0.05, 0.09];
+const LOSS_RATIO_STEPS = [0.02, 0.05, 0.09, 0.22];
 export const MAX_REDUNDANT_FRAME_COUNT = LOSS_RATIO_STEPS.length;
 
 const ROUND_TRIP_SAMPLE_COUNT = 200;
