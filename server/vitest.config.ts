@@ -11,6 +11,8 @@ export default defineConfig({
     isolate: false,
     // Most tests wait on sockets and real-time audio, not on the CPU.
     maxWorkers: 3,
+    // All the workers' servers must fit in PostgreSQL's default of 100 connections.
+    env: { TEST_POOL_SIZE: '8' },
     testTimeout: 60_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000, interval: 20 } },

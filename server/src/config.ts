@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { DEFAULT_POOL_SIZE } from './db/client.js';
+
 const fingerprintListSchema = z
   .string()
   .transform(list => list.split(',').map(fingerprint => fingerprint.trim().toUpperCase()))
@@ -21,6 +23,8 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().min(1),
   MEDIA_DIRECTORY: z.string().min(1),
 
+  // The job queue keeps four of the pool's connections for LISTEN.
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(8).default(DEFAULT_POOL_SIZE),
   MEDIA_RESERVE_MB: z.coerce.number().int().min(0).default(1024),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),

@@ -1,6 +1,8 @@
+import { sql } from 'drizzle-orm';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { startServerProcess } from '../test/startServerProcess.js';
+import { startTestServer } from '../test/startTestServer.js';
 import { parseConfig } from './config.js';
 
 it('exits with code 0 on SIGTERM while a client is connected', async () => {
@@ -10,6 +12,19 @@ it('exits with code 0 on SIGTERM while a client is connected', async () => {
   await user.connect();
 
   expect(await server.kill('SIGTERM')).toBe(0);
+});
+
+it('runs its queries on at most DATABASE_POOL_SIZE connections', async () => {
+  const server = await startTestServer({ variables: { DATABASE_POOL_SIZE: '9' } });
+  onTestFinished(() => server.stop());
+
+  const results = await Promise.all(
+    Array.from({ length: 30 }, () =>
+      server.context.db.execute(sql`select pg_backend_pid() as pid, pg_sleep(0.05)`),
+    ),
+  );
+
+  expect(new Set(results.map(({ rows }) => rows[0].pid)).size).toBeLessThanOrEqual(9);
 });
 
 it('names a missing environment variable', () => {

@@ -71,7 +71,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const { clock, logger } = integrations;
   const streetMap = await StreetMap.open(config, logger, integrations.buildDirectory);
-  const pool = createPool(config.DATABASE_URL, logger);
+  const pool = createPool(config.DATABASE_URL, logger, config.DATABASE_POOL_SIZE);
   const db = createDatabase(pool);
   const nats = config.NATS_URL ? await NatsClient.connect(config.NATS_URL, logger) : undefined;
   const peers = new PeerMonitor(nats);

@@ -8,13 +8,16 @@ import type pg from 'pg';
 
 import { createDatabaseIfAbsent, dropDatabase, replaceDatabaseName } from '../dev/databases.js';
 import { readDevelopmentEnvironment } from '../dev/environment.js';
-import { createDatabase, createPool, getOnlyRow } from '../src/db/client.js';
+import { createDatabase, createPool, DEFAULT_POOL_SIZE, getOnlyRow } from '../src/db/client.js';
 import { migrateDatabase } from '../src/db/migrateDatabase.js';
 import { sessions } from '../src/db/tables/auth.js';
 import { type UserRow, users } from '../src/db/tables/users.js';
 import { hashSha256 } from '../src/lib/hash.js';
 import { createLogger } from '../src/lib/logger.js';
 import { TestUser } from './TestUser.js';
+
+/** Vitest lowers it. Benchmarks keep the production default. */
+const POOL_SIZE = Number(process.env.TEST_POOL_SIZE ?? DEFAULT_POOL_SIZE);
 
 export type BeforeMigration = (pool: pg.Pool, mediaDirectory: string) => Promise<void>;
 
@@ -27,7 +30,7 @@ export async function createTestEnvironment(beforeMigration?: BeforeMigration) {
   // `beforeMigration` needs an empty database, and a benchmark runs without `setUpTestRun`.
   const templateName = beforeMigration ? undefined : process.env.TEST_TEMPLATE_DATABASE;
   await createDatabaseIfAbsent(databaseUrl, templateName);
-  const pool = createPool(databaseUrl, logger);
+  const pool = createPool(databaseUrl, logger, POOL_SIZE);
   await beforeMigration?.(pool, mediaDirectory);
   await migrateDatabase(databaseUrl, logger);
   const db = createDatabase(pool);
@@ -48,6 +51,7 @@ export async function createTestEnvironment(beforeMigration?: BeforeMigration) {
     db,
     variables: {
       DATABASE_URL: databaseUrl,
+      DATABASE_POOL_SIZE: String(POOL_SIZE),
       HOST: '127.0.0.1',
       PORT: '0',
       PUBLIC_URL: 'https://squelch.app',

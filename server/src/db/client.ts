@@ -13,7 +13,7 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 const CASING = 'snake_case';
 /** Kept open while idle, so that a join after a quiet period does not wait for a new connection. */
 const MIN_CONNECTION_COUNT = 4;
-const MAX_CONNECTION_COUNT = 20;
+export const DEFAULT_POOL_SIZE = 20;
 const CONNECTION_TIMEOUT_MS = 10_000;
 /** Sent as statements, because PgBouncer refuses the `options` start-up parameter. */
 const SESSION_SETTINGS = [
@@ -25,13 +25,13 @@ const SESSION_SETTINGS = [
   "set idle_in_transaction_session_timeout = '12s'",
 ].join('; ');
 
-export function createPool(databaseUrl: string, logger: Logger) {
+export function createPool(databaseUrl: string, logger: Logger, poolSize = DEFAULT_POOL_SIZE) {
   const sockets = new Set<Socket>();
   let isAvailable = true;
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     min: MIN_CONNECTION_COUNT,
-    max: MAX_CONNECTION_COUNT,
+    max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits the result.
     onConnect: client => client.query(SESSION_SETTINGS),
