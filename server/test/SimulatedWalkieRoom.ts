@@ -67,7 +67,7 @@ export class SimulatedWalkieRoom extends WalkieRoom {
       });
     };
     const track = { ssrc: FIRST_AUDIO_SSRC, media: OFFERED_MEDIA, send } as DownlinkTrack;
-    const microphone = new AudioUplink(OFFERED_MEDIA, track);
+    const microphone = new AudioUplink(OFFERED_MEDIA, track, { retransmits: true });
     const peer = Object.assign(new EventEmitter(), {
       audioTracks: [track],
       requestRetransmission: (numbers: number[]) => microphone.requestRetransmission(numbers),

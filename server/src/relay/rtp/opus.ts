@@ -26,12 +26,3 @@ export function getOpusSampleCount(payload: Buffer): number {
   const durationMs = Math.max(frameCount, 1) * getFrameDurationMs(toc >> 3);
   return Math.min(durationMs, MAX_PACKET_DURATION_MS) * OPUS_SAMPLES_PER_MS;
 }
-
-/**
- * Whether a packet of one mono frame, of up to 20 ms, also holds the frame before it. SILK's LBRR
- * flag follows its voice activity flag (RFC 6716, section 4.2.3).
- */
-export function hasInBandFec(payload: Buffer): boolean {
-  const hasSilkLayer = (payload[0] ?? 0) >> 3 < 16;
-  return hasSilkLayer && ((payload[1] ?? 0) & 0x40) !== 0;
-}

@@ -1,9 +1,4 @@
-import {
-  getOpusSampleCount,
-  hasInBandFec,
-  OPUS_SAMPLES_PER_MS,
-  OPUS_SILENCE_FRAME,
-} from '../rtp/opus.js';
+import { getOpusSampleCount, OPUS_SAMPLES_PER_MS } from '../rtp/opus.js';
 import { canCarryBlock, serializeRedundantPayload } from '../rtp/redundantPayload.js';
 import {
   type RtpPacket,
@@ -16,28 +11,13 @@ import { MAX_REDUNDANT_FRAME_COUNT } from './RedundancyControl.js';
 import type { OfferedMedia } from './sdp.js';
 import type { SentPacket } from './UnsettledPackets.js';
 
-const SILENCE_SAMPLE_COUNT = getOpusSampleCount(OPUS_SILENCE_FRAME);
-
-interface FramePacket extends RtpPacket {
-  /** It follows a gap in the timestamps, or a silent frame whose loss would leave one. */
-  followsSilence: boolean;
-}
-
-/**
- * A decoder fills the gap before a spurt from its first frame's in-band FEC, which holds a frame
- * that it has already played. A silent block at that timestamp takes precedence.
- */
-function listLeadingSilence(packet: FramePacket): RtpPacket[] {
-  const timestamp = packet.timestamp - SILENCE_SAMPLE_COUNT;
-  return packet.followsSilence && hasInBandFec(packet.payload)
-    ? [{ ...packet, timestamp, payload: OPUS_SILENCE_FRAME }]
-    : [];
-}
+/** A shorter wait leaves the timestamps contiguous. */
+const MIN_GAP_SAMPLE_COUNT = 20 * OPUS_SAMPLES_PER_MS;
 
 /** Turns the frames of one listener's track into numbered RTP packets. */
 export class AudioPacketizer {
   readonly #transportExtensionId: number | undefined;
-  #recentPackets: FramePacket[] = [];
+  #recentPackets: RtpPacket[] = [];
   #sequenceNumber = 0;
   /** Where the previous frame ended. */
   #timestamp = -Infinity;
@@ -70,25 +50,21 @@ export class AudioPacketizer {
     const sequenceNumber = this.#sequenceNumber++;
     const clockTimestamp = Math.round(performance.now() * OPUS_SAMPLES_PER_MS);
     const marker = this.#hasSpurtEnded;
-    const hasGap = marker && clockTimestamp >= this.#timestamp + SILENCE_SAMPLE_COUNT;
+    const hasGap = marker && clockTimestamp >= this.#timestamp + MIN_GAP_SAMPLE_COUNT;
     const timestamp = hasGap ? clockTimestamp : this.#timestamp;
-    const followsSilence = hasGap || this.#recentPackets.at(-1)?.payload === OPUS_SILENCE_FRAME;
-    const packet = { ssrc: this.ssrc, sequenceNumber, timestamp, marker, payload, followsSilence };
+    const packet = { ssrc: this.ssrc, sequenceNumber, timestamp, marker, payload };
 
     const redundantPackets = this.#recentPackets.filter(
       earlier =>
         sequenceNumber - earlier.sequenceNumber <= maxRedundantFrameCount &&
-        [...listLeadingSilence(earlier), earlier].every(block => canCarryBlock(packet, block)),
+        canCarryBlock(packet, earlier),
     );
     this.#hasSpurtEnded = false;
     this.#timestamp = timestamp + getOpusSampleCount(payload);
     if (this.media.redundancyPayloadType) {
       this.#recentPackets = [...this.#recentPackets, packet].slice(-MAX_REDUNDANT_FRAME_COUNT);
     }
-    const data = this.#serializePacket(packet, [
-      ...redundantPackets.flatMap(earlier => [...listLeadingSilence(earlier), earlier]),
-      ...listLeadingSilence(packet),
-    ]);
+    const data = this.#serializePacket(packet, redundantPackets);
     return { sequenceNumber, redundantFrameCount: redundantPackets.length, data };
   }
 

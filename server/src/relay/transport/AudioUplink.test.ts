@@ -6,11 +6,12 @@ import { EXTENSION_URIS } from './extensionUris.js';
 
 vi.useFakeTimers();
 
-function createUplink() {
+function createUplink(profile = { retransmits: false }) {
   const reports = [];
   const uplink = new AudioUplink(
     { payloadType: 111, extensionIdsByUri: new Map([[EXTENSION_URIS.audioLevel, 5]]) },
     { ssrc: 1, send: data => reports.push(...RtcpPacketConverter.deSerialize(data)[0].reports) },
+    profile,
   );
   function receivePacket(sequenceNumber, extensions = []) {
     const header = new RtpHeader({ ssrc: 7, payloadType: 111, sequenceNumber, extensions });
@@ -52,6 +53,16 @@ it('reports only the minimum loss after an outage', () => {
   }
 
   expect(reports.map(report => report.fractionLost)).toEqual([Math.floor(0.08 * 255)]);
+});
+
+it('reports no loss to a client that retransmits', () => {
+  const { receivePacket, reports } = createUplink({ retransmits: true });
+
+  for (let sequenceNumber = 0; sequenceNumber < 50; sequenceNumber += 2) {
+    receivePacket(sequenceNumber);
+  }
+
+  expect(reports).toEqual([]);
 });
 
 it('drops a flood and accepts packets again afterwards', () => {

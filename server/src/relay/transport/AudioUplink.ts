@@ -4,6 +4,7 @@ import { createSsrc, findExtension, parseRtpPacket, type RtpPacket } from '../rt
 import type { DownlinkTrack } from './DownlinkTrack.js';
 import { EXTENSION_URIS } from './extensionUris.js';
 import { MIN_OUTAGE_PACKET_COUNT } from './LinkQuality.js';
+import type { AudioProfile } from './mediaDescriptions.js';
 import type { OfferedMedia } from './sdp.js';
 
 const SILENCE_DBOV = -127;
@@ -34,7 +35,7 @@ function readLevelDbov(extension: Buffer | undefined): number {
   return extension?.length ? -(extension.readUInt8() & 0x7f) : SILENCE_DBOV;
 }
 
-/** Parses one client's microphone packets and answers them with receiver reports. */
+/** Parses one client's microphone packets, and reports their loss to an encoder that uses FEC. */
 export class AudioUplink {
   /** Replaces the client's SSRC, which another connection could also choose. */
   readonly #ssrc = createSsrc();
@@ -46,6 +47,7 @@ export class AudioUplink {
   constructor(
     private readonly media: OfferedMedia,
     private readonly feedbackTrack: DownlinkTrack,
+    private readonly profile: Pick<AudioProfile, 'retransmits'>,
   ) {}
 
   receive(data: Buffer): UplinkPacket | undefined {
@@ -56,14 +58,8 @@ export class AudioUplink {
     }
     const { sequenceNumber, timestamp, marker, payload } = packet;
     this.#clientSsrc = packet.ssrc;
-    this.#statistics.addPacket(sequenceNumber);
-    if (this.#statistics.expectedCount >= PACKETS_PER_REPORT) {
-      const report = this.#statistics.createReport({
-        senderSsrc: this.feedbackTrack.ssrc,
-        sourceSsrc: packet.ssrc,
-        minLossRatio: MIN_REPORTED_LOSS_RATIO,
-      });
-      this.feedbackTrack.send(report);
+    if (!this.profile.retransmits) {
+      this.#reportLoss(sequenceNumber);
     }
     const levelExtensionId = this.media.extensionIdsByUri.get(EXTENSION_URIS.audioLevel);
     const levelExtension = findExtension(packet, levelExtensionId);
@@ -76,6 +72,18 @@ export class AudioUplink {
     this.feedbackTrack.send(
       serializeNack(this.feedbackTrack.ssrc, this.#clientSsrc, sequenceNumbers),
     );
+  }
+
+  #reportLoss(sequenceNumber: number): void {
+    this.#statistics.addPacket(sequenceNumber);
+    if (this.#statistics.expectedCount >= PACKETS_PER_REPORT) {
+      const report = this.#statistics.createReport({
+        senderSsrc: this.feedbackTrack.ssrc,
+        sourceSsrc: this.#clientSsrc,
+        minLossRatio: MIN_REPORTED_LOSS_RATIO,
+      });
+      this.feedbackTrack.send(report);
+    }
   }
 
   #consumeAllowance(sizeBytes: number): boolean {

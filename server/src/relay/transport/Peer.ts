@@ -50,7 +50,7 @@ export class Peer extends Connection<PeerEvents> {
     const downlink = new DownlinkTrack(ssrc, media, track, this.context.counters);
     this.audioTracks.push(downlink);
     if (media.sends) {
-      this.#microphone = new AudioUplink(media, downlink);
+      this.#microphone = new AudioUplink(media, downlink, profile);
     }
   }
 

@@ -1,5 +1,8 @@
-/** Each loss ratio that a link reaches adds one earlier frame to every packet. */
-const LOSS_RATIO_STEPS = [0.02, 0.05, 0.09, 0.22];
+/**
+ * Each loss ratio that a link reaches adds one earlier frame to every packet. One lost packet keeps
+ * the average above the first step for 6 s.
+ */
+const LOSS_RATIO_STEPS = [0.0001, 0.02, 0.05, 0.09, 0.22];
 export const MAX_REDUNDANT_FRAME_COUNT = LOSS_RATIO_STEPS.length;
 
 const ROUND_TRIP_SAMPLE_COUNT = 200;
@@ -8,13 +11,15 @@ const MAX_QUEUE_DELAY_MS = 120;
 const MIN_QUEUE_DURATION_MS = 300;
 /** Feedback that follows a pause in the audio is late without any queue. */
 const MIN_QUEUE_SAMPLE_COUNT = 5;
-const SUSPENSION_MS = 30_000;
+const CONGESTION_MEMORY_MS = 30_000;
+/** A packet with one earlier frame fits in 64 kbit/s. */
+const MAX_CONGESTED_FRAME_COUNT = 1;
 
-/** Chooses a downlink's redundancy from its loss, and suspends it on a link that it would fill. */
+/** Chooses a downlink's redundancy from its loss, and limits it on a link that it would fill. */
 export class RedundancyControl {
   readonly #roundTripsMs: number[] = [];
   #queue: { sinceMs: number; sampleCount: number } | undefined;
-  #suspendedUntilMs = 0;
+  #congestedUntilMs = 0;
 
   get hasQueue(): boolean {
     return this.#queue !== undefined;
@@ -35,13 +40,15 @@ export class RedundancyControl {
       queue.sampleCount >= MIN_QUEUE_SAMPLE_COUNT &&
       nowMs - queue.sinceMs >= MIN_QUEUE_DURATION_MS
     ) {
-      this.#suspendedUntilMs = nowMs + SUSPENSION_MS;
+      this.#congestedUntilMs = nowMs + CONGESTION_MEMORY_MS;
     }
   }
 
   getRedundantFrameCount(lossRatio: number): number {
-    return performance.now() < this.#suspendedUntilMs
-      ? 0
-      : LOSS_RATIO_STEPS.filter(step => lossRatio >= step).length;
+    const frameCount = LOSS_RATIO_STEPS.filter(step => lossRatio >= step).length;
+    if (performance.now() >= this.#congestedUntilMs) {
+      return frameCount;
+    }
+    return this.hasQueue ? 0 : Math.min(frameCount, MAX_CONGESTED_FRAME_COUNT);
   }
 }

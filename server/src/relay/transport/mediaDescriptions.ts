@@ -3,12 +3,21 @@ import { Audio, type Direction, Video } from 'node-datachannel';
 import { EXTENSION_URIS } from './extensionUris.js';
 import type { OfferedMedia } from './sdp.js';
 
-const OPUS_PARAMETERS = 'minptime=10;useinbandfec=1;usedtx=0';
+/** Wideband speech without in-band FEC. The bytes that it saves pay for the acknowledgements. */
+export const REPAIRED_AUDIO_BITRATE = 16_000;
+
+const OPUS_PARAMETERS = {
+  repaired: `minptime=10;useinbandfec=0;usedtx=0;maxplaybackrate=16000;maxaveragebitrate=${REPAIRED_AUDIO_BITRATE}`,
+  unrepaired: 'minptime=10;useinbandfec=1;usedtx=0',
+};
 const VIDEO_CLOCK_RATE = 90_000;
 
 export interface AudioProfile {
   packetDurationMs: 20 | 60;
-  /** Whether lost packets are repaired, by retransmission in both directions and by redundancy. */
+  /**
+   * Whether lost packets are repaired, by retransmission in both directions and by redundancy.
+   * Otherwise, every packet carries Opus's in-band FEC.
+   */
   retransmits: boolean;
 }
 
@@ -30,7 +39,8 @@ function acceptExtensions(description: Audio | Video, media: OfferedMedia, uris:
 export function describeAudio(media: OfferedMedia, ssrc: number, profile: AudioProfile): Audio {
   const description = new Audio(media.mid, getAnswerDirection(media));
   const streamId = `audio-${media.mid}`;
-  description.addOpusCodec(media.payloadType, OPUS_PARAMETERS);
+  const opusParameters = OPUS_PARAMETERS[profile.retransmits ? 'repaired' : 'unrepaired'];
+  description.addOpusCodec(media.payloadType, opusParameters);
   description.addSSRC(ssrc, streamId, streamId, streamId);
   description.parseSdpLine(`a=ptime:${profile.packetDurationMs}`);
   if (profile.retransmits) {

@@ -1,13 +1,13 @@
 import { Encoder } from '@evan/opus';
 
 import { MAX_PAUSE_LEVEL_DBOV } from '../transport/AudioUplink.js';
+import { REPAIRED_AUDIO_BITRATE } from '../transport/mediaDescriptions.js';
 import { GainControl } from './GainControl.js';
 import { PCM_BYTES_PER_MS, PCM_SAMPLE_RATE } from './pcmFormat.js';
 import { FRAME_DURATION_MS, type TurnAudio } from './TurnAudio.js';
 import type { TurnSource } from './TurnSource.js';
 
 const FRAME_BYTES = FRAME_DURATION_MS * PCM_BYTES_PER_MS;
-const BITRATE = 32_000;
 const FULL_SCALE = 32_768;
 /** Chunks are about 100 ms long and arrive over TCP. Playback stays this far behind them. */
 const JITTER_DELAY_MS = 300;
@@ -31,7 +31,7 @@ export class PcmSource implements TurnSource {
   #startedAtMs: number | undefined;
 
   startTurn(audio: TurnAudio): void {
-    this.#encoder.bitrate = BITRATE;
+    this.#encoder.bitrate = REPAIRED_AUDIO_BITRATE;
     this.#audio = audio;
     audio.repairDelayMs = JITTER_DELAY_MS;
   }
