@@ -137,6 +137,7 @@ export class AudioDownlink {
       .filter(packet => packet.status === 'received' && !packet.isRetransmitted)
       .map(packet => performance.now() - packet.sentAtMs);
     if (agesMs.length > 0) {
+      this.#redundancy.addArrivals(agesMs.length);
       this.#redundancy.addRoundTrip(Math.min(...agesMs));
       this.#timeout.addDelay(Math.max(...agesMs));
     }

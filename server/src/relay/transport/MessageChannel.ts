@@ -11,8 +11,12 @@ export const MAX_MESSAGE_BYTES = 2048;
 /** Five presses a second, with five copies of each request and release. */
 const MAX_MESSAGE_COUNT_PER_SECOND = 50;
 
-// The default of 5 would close the whole connection after a short run of losses.
-setSctpSettings({ maxRetransmitAttempts: 30 });
+setSctpSettings({
+  // The default of 5 would close the whole connection after a short run of losses.
+  maxRetransmitAttempts: 30,
+  // ICE already detects a vanished client, so an idle link needs no heartbeat every 10 s.
+  heartbeatInterval: 10 * 60_000,
+});
 
 /** The text messages of a data channel. It drops incoming ones above the rate limit. */
 export class MessageChannel {

@@ -4,6 +4,8 @@
  */
 const LOSS_RATIO_STEPS = [0.0001, 0.02, 0.05, 0.09, 0.22];
 export const MAX_REDUNDANT_FRAME_COUNT = LOSS_RATIO_STEPS.length;
+/** A new link gets one earlier frame until this many packets have shown that it is clean. */
+const MIN_CLEAN_PACKET_COUNT = 20;
 
 const ROUND_TRIP_SAMPLE_COUNT = 200;
 /** A link is congested when its round trip stays this far above its minimum for this long. */
@@ -20,9 +22,14 @@ export class RedundancyControl {
   readonly #roundTripsMs: number[] = [];
   #queue: { sinceMs: number; sampleCount: number } | undefined;
   #congestedUntilMs = 0;
+  #arrivalCount = 0;
 
   get hasQueue(): boolean {
     return this.#queue !== undefined;
+  }
+
+  addArrivals(packetCount: number): void {
+    this.#arrivalCount += packetCount;
   }
 
   addRoundTrip(roundTripMs: number): void {
@@ -45,7 +52,9 @@ export class RedundancyControl {
   }
 
   getRedundantFrameCount(lossRatio: number): number {
-    const frameCount = LOSS_RATIO_STEPS.filter(step => lossRatio >= step).length;
+    const stepCount = LOSS_RATIO_STEPS.filter(step => lossRatio >= step).length;
+    const minFrameCount = this.#arrivalCount < MIN_CLEAN_PACKET_COUNT ? 1 : 0;
+    const frameCount = Math.max(stepCount, minFrameCount);
     if (performance.now() >= this.#congestedUntilMs) {
       return frameCount;
     }

@@ -35,13 +35,13 @@ describe('clean links', () => {
     expect(new Set(numbers.map(number => getAddedDelayMs(listener, number)))).toEqual(new Set([0]));
   });
 
-  it('get each frame once, without redundancy', () => {
+  it("get each frame once, without redundancy, after the connection's first 600 ms", () => {
     const { room, speaker, listener } = openRoom();
 
     room.sendTurn(speaker, 100);
 
-    const sizes = listener.relayPackets.slice(0, 100).map(({ data }) => data.length);
-    expect(sizes).toEqual(Array(100).fill(PLAIN_PACKET_BYTES));
+    const sizes = listener.relayPackets.slice(30, 100).map(({ data }) => data.length);
+    expect(sizes).toEqual(Array(70).fill(PLAIN_PACKET_BYTES));
   });
 });
 
@@ -127,22 +127,22 @@ describe("the listener's link", () => {
   });
 
   it('does not go back to an outage that the listener has played past', () => {
-    const { room, speaker, listener } = openRoom({ listenerLink: { outages: [[500, 700]] } });
+    const { room, speaker, listener } = openRoom({ listenerLink: { outages: [[1000, 1200]] } });
 
     const numbers = room.sendTurn(speaker, 150);
     waitForPlayback();
 
-    expect(listener.playedNumbers).toEqual(numbers.toSpliced(20, 10));
+    expect(listener.playedNumbers).toEqual(numbers.toSpliced(45, 10));
   });
 
   it('loses only the first of several outages of 200 ms', () => {
-    const outages = [500, 1230, 2050, 2870].map(startMs => [startMs, startMs + 200]);
+    const outages = [1000, 1730, 2550, 3370].map(startMs => [startMs, startMs + 200]);
     const { room, speaker, listener } = openRoom({ listenerLink: { outages } });
 
-    const numbers = room.sendTurn(speaker, 150);
+    const numbers = room.sendTurn(speaker, 175);
     waitForPlayback();
 
-    expect(listener.playedNumbers).toEqual(numbers.toSpliced(20, 10));
+    expect(listener.playedNumbers).toEqual(numbers.toSpliced(45, 10));
   });
 
   it('repairs a short outage by retransmission if the jitter buffer is long enough', () => {
@@ -155,14 +155,23 @@ describe("the listener's link", () => {
     expect(listener.playedNumbers).toEqual(numbers);
   });
 
-  it('repairs a lost packet by redundancy for 5 s after a single earlier loss', () => {
-    const outages = [500, 5500].map(startMs => [startMs, startMs + 20]);
-    const { room, speaker, listener } = openRoom({ listenerLink: { outages } });
+  it('repairs the first lost packet of a new connection by redundancy', () => {
+    const { room, speaker, listener } = openRoom({ listenerLink: { outages: [[400, 420]] } });
 
-    const numbers = room.sendTurn(speaker, 300);
+    const numbers = room.sendTurn(speaker, 50);
     waitForPlayback();
 
-    expect(listener.playedNumbers).toEqual(numbers.toSpliced(20, 1));
+    expect(listener.playedNumbers).toEqual(numbers);
+  });
+
+  it('repairs a lost packet by redundancy for 5 s after a single earlier loss', () => {
+    const outages = [1000, 6000].map(startMs => [startMs, startMs + 20]);
+    const { room, speaker, listener } = openRoom({ listenerLink: { outages } });
+
+    const numbers = room.sendTurn(speaker, 350);
+    waitForPlayback();
+
+    expect(listener.playedNumbers).toEqual(numbers.toSpliced(45, 1));
   });
 
   it('loses under 2% of the frames at 30% loss', () => {
