@@ -111,10 +111,18 @@ export function listSounds({ page }): Promise<string[]> {
   return page.evaluate(() => window.audioProbe.sounds.map(sound => sound.name));
 }
 
-/** Counts the audio packets that the newest connection has sent. */
-export function getSentPacketCount({ page }): Promise<number> {
+/** The `outbound-rtp` statistics of the newest connection. */
+function getSenderStatistics({ page }) {
   return page.evaluate(async () => {
     const report = await window.audioProbe.connections.at(-1).getStats();
-    return [...report.values()].find(entry => entry.type === 'outbound-rtp')?.packetsSent ?? 0;
+    return [...report.values()].find(entry => entry.type === 'outbound-rtp');
   });
+}
+
+export async function getSentPacketCount(phone): Promise<number> {
+  return (await getSenderStatistics(phone))?.packetsSent ?? 0;
+}
+
+export async function getEncoderBitrate(phone): Promise<number | undefined> {
+  return (await getSenderStatistics(phone))?.targetBitrate;
 }

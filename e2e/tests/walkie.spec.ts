@@ -3,6 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { listTurns } from '../../server/src/repositories/turns.js';
 import { updateUser } from '../../server/src/repositories/users.js';
 import {
+  getEncoderBitrate,
   getSentPacketCount,
   getToneDurationMs,
   listSounds,
@@ -96,6 +97,12 @@ test.describe('between two phones', () => {
     await startTalking(speaker);
 
     await expect.poll(() => getToneDurationMs(listener, ROOMS_LIST_TONE_HZ)).toBeGreaterThan(200);
+  });
+
+  test('the speaker encodes at 16 kbit/s', async () => {
+    await startTalking(speaker);
+
+    await expect.poll(() => getEncoderBitrate(speaker)).toBe(16_000);
   });
 });
 
