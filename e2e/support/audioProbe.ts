@@ -111,18 +111,26 @@ export function listSounds({ page }): Promise<string[]> {
   return page.evaluate(() => window.audioProbe.sounds.map(sound => sound.name));
 }
 
-/** The `outbound-rtp` statistics of the newest connection. */
-function getSenderStatistics({ page }) {
-  return page.evaluate(async () => {
-    const report = await window.audioProbe.connections.at(-1).getStats();
-    return [...report.values()].find(entry => entry.type === 'outbound-rtp');
-  });
+/** Reads `field` from the first entry that has it, in the newest connection's statistics. */
+function readStatistic({ page }, type: string, field: string): Promise<number | undefined> {
+  return page.evaluate(
+    async query => {
+      const report = await window.audioProbe.connections.at(-1).getStats();
+      const entries = [...report.values()].filter(entry => entry.type === query.type);
+      return entries.find(entry => query.field in entry)?.[query.field];
+    },
+    { type, field },
+  );
 }
 
 export async function getSentPacketCount(phone): Promise<number> {
-  return (await getSenderStatistics(phone))?.packetsSent ?? 0;
+  return (await readStatistic(phone, 'outbound-rtp', 'packetsSent')) ?? 0;
 }
 
-export async function getEncoderBitrate(phone): Promise<number | undefined> {
-  return (await getSenderStatistics(phone))?.targetBitrate;
+export function getEncoderBitrate(phone) {
+  return readStatistic(phone, 'outbound-rtp', 'targetBitrate');
+}
+
+export function getSendEstimate(phone) {
+  return readStatistic(phone, 'candidate-pair', 'availableOutgoingBitrate');
 }

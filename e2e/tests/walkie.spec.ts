@@ -4,6 +4,7 @@ import { listTurns } from '../../server/src/repositories/turns.js';
 import { updateUser } from '../../server/src/repositories/users.js';
 import {
   getEncoderBitrate,
+  getSendEstimate,
   getSentPacketCount,
   getToneDurationMs,
   listSounds,
@@ -90,6 +91,19 @@ test.describe('between two phones', () => {
     await expect(listener.getButton('Channel busy')).toBeDisabled();
   });
 
+  test('the speaker encodes at 16 kbit/s', async () => {
+    await startTalking(speaker);
+
+    await expect.poll(() => getEncoderBitrate(speaker)).toBe(16_000);
+  });
+
+  test('the send estimate, which paces acknowledgements, survives 4 s of speech', async () => {
+    await startTalking(speaker);
+    await sleep(4000);
+
+    expect(await getSendEstimate(speaker)).toBe(300_000);
+  });
+
   test('the room stays audible on the Rooms list, which has a talk control', async () => {
     await Promise.all([speaker, listener].map(phone => phone.getButton('Back').click()));
     await setMicrophoneTone(speaker, ROOMS_LIST_TONE_HZ);
@@ -97,12 +111,6 @@ test.describe('between two phones', () => {
     await startTalking(speaker);
 
     await expect.poll(() => getToneDurationMs(listener, ROOMS_LIST_TONE_HZ)).toBeGreaterThan(200);
-  });
-
-  test('the speaker encodes at 16 kbit/s', async () => {
-    await startTalking(speaker);
-
-    await expect.poll(() => getEncoderBitrate(speaker)).toBe(16_000);
   });
 });
 

@@ -6,10 +6,14 @@ import type { OfferedMedia } from './sdp.js';
 /** Wideband speech without in-band FEC. The bytes that it saves pay for the acknowledgements. */
 export const REPAIRED_AUDIO_BITRATE = 16_000;
 
-const OPUS_PARAMETERS = {
-  repaired: `minptime=10;useinbandfec=0;usedtx=0;maxplaybackrate=16000;maxaveragebitrate=${REPAIRED_AUDIO_BITRATE}`,
-  unrepaired: 'minptime=10;useinbandfec=1;usedtx=0',
-};
+const OPUS_PARAMETERS = 'minptime=10;useinbandfec=1;usedtx=0';
+const REPAIRED_OPUS_PARAMETERS = [
+  'minptime=10;useinbandfec=0;usedtx=0;maxplaybackrate=16000',
+  `maxaveragebitrate=${REPAIRED_AUDIO_BITRATE}`,
+  // libwebrtc's initial send estimate, in kbit/s. Without transport feedback it would decay once
+  // the phone has talked, and the phone would then acknowledge every 250 ms instead of every 50.
+  'x-google-min-bitrate=300',
+].join(';');
 const VIDEO_CLOCK_RATE = 90_000;
 
 export interface AudioProfile {
@@ -39,7 +43,7 @@ function acceptExtensions(description: Audio | Video, media: OfferedMedia, uris:
 export function describeAudio(media: OfferedMedia, ssrc: number, profile: AudioProfile): Audio {
   const description = new Audio(media.mid, getAnswerDirection(media));
   const streamId = `audio-${media.mid}`;
-  const opusParameters = OPUS_PARAMETERS[profile.retransmits ? 'repaired' : 'unrepaired'];
+  const opusParameters = profile.retransmits ? REPAIRED_OPUS_PARAMETERS : OPUS_PARAMETERS;
   description.addOpusCodec(media.payloadType, opusParameters);
   description.addSSRC(ssrc, streamId, streamId, streamId);
   description.parseSdpLine(`a=ptime:${profile.packetDurationMs}`);
